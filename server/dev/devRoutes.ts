@@ -1,0 +1,13 @@
+import express, { Router } from "express";
+import type { Context } from "../src/dependencies.ts";
+import type { StandIns } from "./createStandIns.ts";
+import { addTestLoginRoutes } from "./routes/testLogins.ts";
+
+export type DevContext = Context & StandIns;
+
+/** The routes under /dev that the dev panel and the end-to-end tests call. */
+export function createDevRouter(context: DevContext): Router {
+  const router = Router().use(express.json());
+  addTestLoginRoutes(router, context);
+  return router;
+}

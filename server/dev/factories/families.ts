@@ -1,0 +1,34 @@
+import { randomUUID } from "node:crypto";
+import type { ChildGrade } from "../../src/domain/enums.ts";
+import { insertRow, type FactoryContext } from "./insertRow.ts";
+import { createUser } from "./users.ts";
+
+interface ChildFields {
+  id: string;
+  name: string;
+  grade: ChildGrade;
+  linkedStudentUserId?: string;
+}
+
+export async function addGuardian(context: FactoryContext, childId: string, userId: string) {
+  await insertRow(context.db, "guardians", { childId, userId, createdAt: context.clock.now() });
+}
+
+export async function createChild(
+  context: FactoryContext,
+  parentId: string,
+  overrides: Partial<ChildFields> = {},
+) {
+  const child: ChildFields = { id: randomUUID(), name: "민준", grade: "middle1", ...overrides };
+  await insertRow(context.db, "children", { ...child, parentId, createdAt: context.clock.now() });
+  await addGuardian(context, child.id, parentId);
+  return child;
+}
+
+/** Creates a parent, one child, and the student user who is paired with that child. */
+export async function createFamily(context: FactoryContext) {
+  const parent = await createUser(context);
+  const student = await createUser(context, { role: "student", email: null, displayName: "민준" });
+  const child = await createChild(context, parent.id, { linkedStudentUserId: student.id });
+  return { parent, student, child };
+}

@@ -1,0 +1,32 @@
+import type { Router } from "express";
+import { z } from "zod";
+import type { Context } from "../../src/dependencies.ts";
+import { roleSchema } from "../../src/domain/enums.ts";
+import { createSession } from "../../src/features/sessions/service.ts";
+import { createAcademyOwner } from "../factories/academyOwners.ts";
+import { createFamily } from "../factories/families.ts";
+import { createUser } from "../factories/users.ts";
+import { SAMPLE_USERS } from "../sampleData/accounts.ts";
+
+const roleBodySchema = z.object({ role: roleSchema });
+const userBodySchema = roleBodySchema.extend({ displayName: z.string().optional() });
+const academyBodySchema = z.object({ name: z.string() });
+
+export function addTestLoginRoutes(router: Router, context: Context): void {
+  router.post("/sample-sessions", async (request, response) => {
+    const user = SAMPLE_USERS[roleBodySchema.parse(request.body).role];
+    response.json({ ...user, token: await createSession(context, user.id) });
+  });
+
+  router.post("/users", async (request, response) => {
+    response.json(await createUser(context, userBodySchema.parse(request.body)));
+  });
+
+  router.post("/families", async (_request, response) => {
+    response.json(await createFamily(context));
+  });
+
+  router.post("/academy-owners", async (request, response) => {
+    response.json(await createAcademyOwner(context, academyBodySchema.parse(request.body)));
+  });
+}

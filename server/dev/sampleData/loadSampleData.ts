@@ -1,0 +1,17 @@
+import sql from "sql-template-tag";
+import { queryOptionalRow } from "../../src/db/query.ts";
+import { runInTransaction } from "../../src/db/transaction.ts";
+import type { Dependencies } from "../../src/dependencies.ts";
+import { loadSampleAccounts } from "./accounts.ts";
+import { loadSampleDirectory } from "./directory.ts";
+
+/** Loads the fictional data, unless the database already has an academy. */
+export async function loadSampleData(dependencies: Dependencies): Promise<void> {
+  await runInTransaction(dependencies.pool, async (db) => {
+    if (await queryOptionalRow(db, sql`SELECT 1 FROM academies LIMIT 1`)) return;
+
+    const context = { ...dependencies, db };
+    await loadSampleDirectory(context);
+    await loadSampleAccounts(context);
+  });
+}

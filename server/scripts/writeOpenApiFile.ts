@@ -1,0 +1,9 @@
+import { writeFile } from "node:fs/promises";
+import { createOpenApiDocument } from "../src/http/openApi.ts";
+import { routes } from "../src/routes.ts";
+
+const document = createOpenApiDocument(routes);
+await writeFile(
+  new URL("../openapi.json", import.meta.url),
+  `${JSON.stringify(document, null, 2)}\n`,
+);

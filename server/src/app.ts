@@ -1,0 +1,30 @@
+import express, { type Express } from "express";
+import helmet from "helmet";
+import type { Dependencies } from "./dependencies.ts";
+import { ApiError } from "./errors/ApiError.ts";
+import { createRouter } from "./http/createRouter.ts";
+import { createErrorHandler } from "./http/errorHandler.ts";
+import { createRateLimit } from "./http/rateLimit.ts";
+import { createRequestLog } from "./http/requestLog.ts";
+import { routes as allRoutes } from "./routes.ts";
+
+const MAX_BODY_SIZE = "256kb";
+
+export function createApp(dependencies: Dependencies, routes = allRoutes): Express {
+  const { settings, logger } = dependencies;
+  const app = express();
+  app.set("trust proxy", settings.TRUSTED_PROXY_COUNT);
+  // The app keeps its own cache and sends no conditional requests.
+  app.set("etag", false);
+
+  app.use(createRequestLog(logger));
+  app.use(helmet());
+  app.use(createRateLimit(settings.RATE_LIMIT_PER_MINUTE));
+  app.use(express.json({ limit: MAX_BODY_SIZE }));
+  app.use(createRouter(routes, dependencies));
+  app.use((request) => {
+    throw new ApiError("notFound", `no route matches ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

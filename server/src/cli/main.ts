@@ -1,0 +1,9 @@
+import { Command } from "commander";
+import { exitWithError } from "../errors/OperatorError.ts";
+import { addMigrateCommand } from "./migrateCommand.ts";
+
+const program = new Command("cli").description("Hakwongil operator commands");
+
+addMigrateCommand(program);
+
+program.parseAsync().catch(exitWithError);

@@ -1,0 +1,41 @@
+import pg from "pg";
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const DEFAULT_STATEMENT_TIMEOUT_MS = 8000;
+
+interface PoolOptions {
+  databaseUrl: string;
+  size?: number;
+  /** 0 disables the timeout. */
+  statementTimeoutMs?: number;
+  /** Receives connection errors. The pool replaces the failed connection. */
+  onConnectionError: (error: Error) => void;
+}
+
+/** Makes rows match the API's JSON: dates as YYYY-MM-DD, instants as ISO text, counts as numbers. */
+function createTypeParsers(): pg.TypeOverrides {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  return types;
+}
+
+/** An unhandled error event on the pool, or on a client that is in use, would end the process. */
+export function handleConnectionErrors(pool: pg.Pool, listener: (error: Error) => void): void {
+  pool.on("connect", (client) => client.on("error", listener));
+  pool.on("error", listener);
+}
+
+export function createPool(options: PoolOptions): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: options.databaseUrl,
+    max: options.size,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: options.statementTimeoutMs ?? DEFAULT_STATEMENT_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  handleConnectionErrors(pool, options.onConnectionError);
+  return pool;
+}

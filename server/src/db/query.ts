@@ -1,0 +1,54 @@
+import type { ClientBase, QueryResult, QueryResultRow } from "pg";
+import type { Sql } from "sql-template-tag";
+
+/** A pool, or a client inside a transaction. */
+export type Database = Pick<ClientBase, "query">;
+
+const MAX_PREPARED_STATEMENT_COUNT = 1000;
+const statementNamesByText = new Map<string, string>();
+
+/** A named statement is parsed once for each connection. Past the limit, statements are unnamed. */
+function getStatementName(text: string): string | undefined {
+  if (!statementNamesByText.has(text) && statementNamesByText.size < MAX_PREPARED_STATEMENT_COUNT) {
+    statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
+  }
+  return statementNamesByText.get(text);
+}
+
+function runStatement<Row extends QueryResultRow>(
+  db: Database,
+  { text, values }: Sql,
+): Promise<QueryResult<Row>> {
+  return db.query<Row>({ name: getStatementName(text), text, values });
+}
+
+export async function queryRows<Row extends QueryResultRow>(
+  db: Database,
+  statement: Sql,
+): Promise<Row[]> {
+  const { rows } = await runStatement<Row>(db, statement);
+  return rows;
+}
+
+export async function queryOptionalRow<Row extends QueryResultRow>(
+  db: Database,
+  statement: Sql,
+): Promise<Row | null> {
+  const { rows } = await runStatement<Row>(db, statement);
+  return rows[0] ?? null;
+}
+
+export async function queryRow<Row extends QueryResultRow>(
+  db: Database,
+  statement: Sql,
+): Promise<Row> {
+  const row = await queryOptionalRow<Row>(db, statement);
+  if (!row) throw new Error(`Expected 1 row, received 0: ${statement.text}`);
+  return row;
+}
+
+/** Returns the number of affected rows. */
+export async function executeStatement(db: Database, statement: Sql): Promise<number> {
+  const { rowCount } = await runStatement(db, statement);
+  return rowCount ?? 0;
+}

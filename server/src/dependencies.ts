@@ -1,0 +1,18 @@
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+import type { Database } from "./db/query.ts";
+import type { ServerSettings } from "./settings.ts";
+import type { Clock } from "./time/clock.ts";
+
+/** What an entry point passes to the API and the job runner. */
+export interface Dependencies {
+  settings: ServerSettings;
+  logger: Logger;
+  pool: Pool;
+  clock: Clock;
+}
+
+/** What a route handler, job or service receives. `db` is the open transaction, if there is one. */
+export interface Context extends Dependencies {
+  db: Database;
+}

@@ -1,0 +1,47 @@
+export const commonErrors = {
+  malformedRequest: {
+    status: 400,
+    ko: "요청을 읽지 못했어요. 앱을 업데이트한 뒤 다시 시도해 주세요.",
+    en: "We couldn't read that request. Update the app and try again.",
+  },
+  unauthenticated: {
+    status: 401,
+    ko: "로그인이 필요해요.",
+    en: "Please sign in.",
+  },
+  forbidden: {
+    status: 403,
+    ko: "이 계정으로는 이용할 수 없어요.",
+    en: "This account can't do that.",
+  },
+  notFound: {
+    status: 404,
+    ko: "찾는 정보가 없어요. 삭제되었을 수 있어요.",
+    en: "We couldn't find that. It may have been deleted.",
+  },
+  bodyTooLarge: {
+    status: 413,
+    ko: "내용이 너무 길어요. 줄여서 다시 보내 주세요.",
+    en: "That's too much to send at once. Shorten it and try again.",
+  },
+  invalidInput: {
+    status: 422,
+    ko: "입력한 내용을 확인해 주세요.",
+    en: "Please check what you entered.",
+  },
+  rateLimited: {
+    status: 429,
+    ko: "요청이 너무 많아요. 잠시 후 다시 시도해 주세요.",
+    en: "Too many requests. Try again in a moment.",
+  },
+  internalError: {
+    status: 500,
+    ko: "문제가 생겼어요. 잠시 후 다시 시도해 주세요.",
+    en: "Something went wrong. Try again in a moment.",
+  },
+  serviceUnavailable: {
+    status: 503,
+    ko: "지금은 서비스에 연결할 수 없어요. 잠시 후 다시 시도해 주세요.",
+    en: "The service is unavailable right now. Try again in a moment.",
+  },
+};

@@ -1,0 +1,26 @@
+import { Router } from "express";
+import type { Dependencies } from "../dependencies.ts";
+import type { Route } from "./defineRoute.ts";
+
+function countPathParameters(route: Route): number {
+  return route.path.split("{").length - 1;
+}
+
+export function createRouter(routes: Route[], dependencies: Dependencies): Router {
+  const router = Router();
+  const context = { ...dependencies, db: dependencies.pool };
+  // As in OpenAPI, /academies/markers matches before /academies/{academyId}.
+  const sortedRoutes = routes.toSorted((a, b) => countPathParameters(a) - countPathParameters(b));
+
+  for (const route of sortedRoutes) {
+    const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");
+    router[route.method](expressPath, async (request, response) => {
+      response.locals.operationId = route.operationId;
+      if (route.token !== "ignored") response.setHeader("Cache-Control", "no-store");
+      const responseBody = await route.execute(request, context);
+      if (route.schemas.response) response.json(responseBody);
+      else response.status(204).end();
+    });
+  }
+  return router;
+}

@@ -1,0 +1,111 @@
+import type { Request } from "express";
+import { z } from "zod";
+import { runInTransaction } from "../db/transaction.ts";
+import type { Context } from "../dependencies.ts";
+import type { Language } from "../domain/enums.ts";
+import { runIdempotentWrite } from "../features/idempotency/service.ts";
+import type { AccessPolicy } from "./access.ts";
+import { authenticateRequest } from "./authenticate.ts";
+import { getRequestLanguage } from "./language.ts";
+import { parseInput } from "./parseInput.ts";
+
+export const writeHeadersSchema = z.object({ "idempotency-key": z.uuid().optional() });
+
+interface RouteMetadata {
+  operationId: string;
+  summary: string;
+  method: "get" | "post" | "put" | "patch" | "delete";
+  /** In OpenAPI syntax: /academies/{academyId}. */
+  path: string;
+  /**
+   * A write runs in one transaction and honors the Idempotency-Key header. Set this to false when
+   * the handler calls an outside service or must commit before it refuses the request.
+   */
+  isTransactional?: boolean;
+}
+
+interface RouteInput<Params, Query, Body, Actor> {
+  params: Params;
+  query: Query;
+  body: Body;
+  actor: Actor;
+  language: Language;
+  clientAddress: string;
+}
+
+type ObjectSchema<Output> = z.ZodObject & z.ZodType<Output>;
+
+interface RouteDefinition<Params, Query, Body, Actor, Response> extends RouteMetadata {
+  access: AccessPolicy<Actor, NoInfer<Params>>;
+  params?: ObjectSchema<Params>;
+  query?: ObjectSchema<Query>;
+  body?: z.ZodType<Body>;
+  /** Without a response schema the route answers 204. */
+  response?: z.ZodType<Response>;
+  handle: (
+    input: RouteInput<Params, Query, Body, Actor>,
+    context: Context,
+  ) => Promise<NoInfer<Response>>;
+}
+
+export interface Route extends Required<RouteMetadata> {
+  token: AccessPolicy<unknown>["token"];
+  schemas: { params?: z.ZodObject; query?: z.ZodObject; body?: z.ZodType; response?: z.ZodType };
+  execute: (request: Request, context: Context) => Promise<unknown>;
+}
+
+function parseOptionalInput<Output>(
+  schema: z.ZodType<Output> | undefined,
+  input: unknown,
+  language: Language,
+): Output {
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-type-assertion -- Without a schema, defineRoute defaults Output to undefined.
+  return schema ? parseInput(schema, input, language) : (undefined as Output);
+}
+
+/** Declares a route once for validation, authorization, handler types and the OpenAPI file. */
+export function defineRoute<
+  Actor,
+  Params = undefined,
+  Query = undefined,
+  Body = undefined,
+  Response = void,
+>(definition: RouteDefinition<Params, Query, Body, Actor, Response>): Route {
+  const { operationId, summary, method, path, access, handle } = definition;
+  const isTransactional = definition.isTransactional ?? method !== "get";
+
+  async function execute(request: Request, context: Context): Promise<unknown> {
+    const language = getRequestLanguage(request);
+    const session = access.token === "ignored" ? null : await authenticateRequest(context, request);
+    const params = parseOptionalInput<Params>(definition.params, request.params, language);
+    const input = {
+      params,
+      actor: access.authorize(session, params),
+      query: parseOptionalInput<Query>(definition.query, request.query, language),
+      body: parseOptionalInput(definition.body, request.body, language),
+      language,
+      clientAddress: request.ip ?? "",
+    };
+    if (!isTransactional) return handle(input, context);
+
+    const key = parseInput(writeHeadersSchema, request.headers, language)["idempotency-key"];
+    return runInTransaction(context.pool, (db) => {
+      const transactionContext = { ...context, db };
+      const write = () => handle(input, transactionContext);
+      if (!key || !session) return write();
+      const scope = { userId: session.userId, key, operationId };
+      return runIdempotentWrite(transactionContext, scope, write);
+    });
+  }
+
+  return {
+    operationId,
+    summary,
+    method,
+    path,
+    isTransactional,
+    token: access.token,
+    schemas: definition,
+    execute,
+  };
+}

@@ -1,0 +1,86 @@
+import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { runOnce } from "graphile-worker";
+import supertest from "supertest";
+import { afterAll, beforeAll, beforeEach, inject } from "vitest";
+import { createStandIns } from "../dev/createStandIns.ts";
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseName,
+  replaceDatabaseName,
+} from "../dev/databases.ts";
+import { createApp } from "../src/app.ts";
+import { createCoreDependencies } from "../src/createCoreDependencies.ts";
+import type { Route } from "../src/http/defineRoute.ts";
+import { createRunnerOptions } from "../src/jobs/runner.ts";
+import { createLogger } from "../src/logger.ts";
+import { parseSettings, serverSettingsSchema } from "../src/settings.ts";
+import { TestClock } from "./TestClock.ts";
+
+// DELETE is several times faster than TRUNCATE on nearly empty tables.
+const DELETE_ALL_ROWS = `
+  DO $$ DECLARE table_name text; BEGIN
+    FOR table_name IN
+      SELECT relname FROM pg_class
+      WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND relname <> 'migrations'
+      ORDER BY oid DESC
+    LOOP EXECUTE format('DELETE FROM %I', table_name); END LOOP;
+    PERFORM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs));
+  END $$`;
+
+/**
+ * Serves the API on a database of this test file's own. Each test starts with empty tables, new
+ * stand-ins and the clock at TEST_START_TIME. The result is also a Context for factories.
+ */
+export function setUpTestApi(routes?: Route[]) {
+  const templateUrl = inject("templateDatabaseUrl");
+  const templateName = getDatabaseName(templateUrl);
+  const databaseUrl = replaceDatabaseName(
+    templateUrl,
+    `${templateName}_${randomBytes(6).toString("hex")}`,
+  );
+  const settings = parseSettings(serverSettingsSchema, {
+    DATABASE_URL: databaseUrl,
+    SECRET_KEY: randomBytes(32).toString("hex"),
+    LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
+  });
+  const core = createCoreDependencies(settings, createLogger(settings.LOG_LEVEL));
+  const server = createServer();
+
+  const api = {
+    ...core,
+    ...createStandIns(),
+    db: core.pool,
+    clock: new TestClock(),
+    guest: supertest(server),
+    /** Returns a client that sends the user's bearer token. */
+    as: (user: { token: string }) => supertest.agent(server).auth(user.token, { type: "bearer" }),
+    /** Runs every job that is due, including the jobs that those enqueue. */
+    async runJobs(): Promise<void> {
+      await runOnce({ ...createRunnerOptions(api), connectionString: databaseUrl });
+    },
+  };
+
+  beforeAll(async () => {
+    await createDatabaseIfMissing(databaseUrl, templateName);
+    await once(server.listen(0, "127.0.0.1"), "listening");
+  });
+
+  beforeEach(async () => {
+    await api.pool.query(DELETE_ALL_ROWS);
+    Object.assign(api, createStandIns(), { clock: new TestClock() });
+    server.removeAllListeners("request").on("request", createApp(api, routes));
+  });
+
+  afterAll(async () => {
+    server.close();
+    await api.pool.end();
+    await dropDatabase(databaseUrl);
+  });
+
+  return api;
+}
+
+export type TestApi = ReturnType<typeof setUpTestApi>;

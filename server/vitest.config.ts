@@ -1,0 +1,13 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["{src,dev,test}/**/*.test.ts"],
+    globalSetup: "test/globalSetup.ts",
+    // Each test file has its own database and dependencies, so workers can keep loaded modules.
+    isolate: false,
+    env: { TZ: "UTC" },
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+  },
+});
