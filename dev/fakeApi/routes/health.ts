@@ -1,0 +1,6 @@
+import type { FakeHandlers } from "../types";
+
+export function createHealthRoutes() {
+  const handlers: FakeHandlers = { getHealth: () => ({ status: "ok" }) };
+  return { handlers };
+}

@@ -1,0 +1,23 @@
+import { setSession, useSession, type Session } from "../../src/state/session";
+import { devServer } from "../apiConnection";
+import { PanelSection } from "./PanelSection";
+
+const ROLES: Session["role"][] = ["parent", "student", "director"];
+
+async function signInAsSampleUser(role: Session["role"]): Promise<void> {
+  const { data } = await devServer.post<{ id: string; token: string }>("/sample-sessions", {
+    role,
+  });
+  setSession({ token: data.token, userId: data.id, role });
+}
+
+export function AccountSection() {
+  const session = useSession();
+  const roleButtons = ROLES.map((role) => ({
+    label: role,
+    isActive: session?.role === role,
+    onPress: () => signInAsSampleUser(role),
+  }));
+  const guestButton = { label: "guest", isActive: !session, onPress: () => setSession(null) };
+  return <PanelSection title="Sample account" buttons={[guestButton, ...roleButtons]} />;
+}

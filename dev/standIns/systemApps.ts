@@ -1,0 +1,8 @@
+import type { SystemApps } from "../../src/services/systemApps";
+import { recordSystemCall } from "../deviceSimulation";
+
+export const recordedSystemApps: SystemApps = {
+  openSettings: () => recordSystemCall("openSettings"),
+  openDialer: (phoneNumber) => recordSystemCall("openDialer", phoneNumber),
+  shareText: (text) => recordSystemCall("shareText", text),
+};

@@ -1,0 +1,66 @@
+import expoConfig from "eslint-config-expo/flat.js";
+import jest from "eslint-plugin-jest";
+import { defineConfig } from "eslint/config";
+import tseslint from "typescript-eslint";
+
+const TEST_FILES = ["**/*.test.{ts,tsx}"];
+
+// Metro does not tree-shake, so these entry points would add the whole package to the bundle.
+const BARREL_IMPORTS = [
+  { name: "date-fns", message: "Import one function, such as date-fns/format." },
+  { name: "date-fns/locale", message: "Import one locale, such as date-fns/locale/ko." },
+  { name: "@expo/vector-icons", message: "Use components/ui/Icon." },
+];
+
+export default defineConfig(
+  { ignores: ["server", "**/dist", "**/.expo", ".cache", "src/api/schema.ts"] },
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      // TypeScript reports these faults, and the rules parse every imported package to find them.
+      "import/default": "off",
+      "import/export": "off",
+      "import/named": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    extends: [tseslint.configs.strictTypeChecked],
+    languageOptions: {
+      parserOptions: { project: "./tsconfig.source.json", tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/no-unsafe-type-assertion": "error",
+      "@typescript-eslint/no-confusing-void-expression": ["error", { ignoreArrowShorthand: true }],
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true }],
+    },
+  },
+  {
+    files: ["index.ts", "App.tsx", "src/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-globals": ["error", { name: "__DEV__", message: "Pass stand-ins from dev/." }],
+      "no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            ...BARREL_IMPORTS,
+            { name: "react-native", importNames: ["Alert"], message: "Use state/dialog." },
+          ],
+          patterns: [{ group: ["**/dev/**"], message: "The app must not import from dev/." }],
+        },
+      ],
+    },
+  },
+  { files: [...TEST_FILES, "**/*.spec.ts"], extends: [tseslint.configs.disableTypeChecked] },
+  { files: TEST_FILES, extends: [jest.configs["flat/recommended"]] },
+  { files: ["test/*.js"], languageOptions: { globals: jest.environments.globals.globals } },
+);

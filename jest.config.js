@@ -1,0 +1,26 @@
+const sharedOptions = {
+  roots: ["<rootDir>/src", "<rootDir>/test"],
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/mockNativeModules.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/resetState.ts"],
+  clearMocks: true,
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: "ios",
+      preset: "jest-expo/ios",
+      testMatch: ["**/*.test.ts?(x)"],
+    },
+    {
+      ...sharedOptions,
+      displayName: "android",
+      preset: "jest-expo/android",
+      // Only the device services and the entry point run different code on each platform.
+      testMatch: ["<rootDir>/src/services/**/*.test.ts?(x)", "<rootDir>/test/*.test.ts?(x)"],
+    },
+  ],
+};

@@ -1,0 +1,69 @@
+// Writes the app's API types, endpoint table and field limits from server/openapi.json.
+import { readFile, writeFile } from "node:fs/promises";
+import openapiTypescript, { astToString } from "openapi-typescript";
+
+interface JsonSchema {
+  $ref?: string;
+  anyOf?: JsonSchema[];
+  oneOf?: JsonSchema[];
+  properties?: Record<string, JsonSchema>;
+  items?: JsonSchema;
+  maxLength?: number;
+  maxItems?: number;
+  maximum?: number;
+}
+
+interface Operation {
+  operationId: string;
+  requestBody?: { content: { "application/json": { schema: JsonSchema } } };
+}
+
+interface OpenApiDocument {
+  paths: Record<string, Record<string, Operation>>;
+  components: { schemas: Record<string, JsonSchema> };
+}
+
+const documentText = await readFile("server/openapi.json", "utf8");
+// eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- openapiTypescript validates the same text below.
+const document: OpenApiDocument = JSON.parse(documentText);
+
+/** Returns the upper bound of each field below `schema`, by dotted path without array indexes. */
+function collectLimits(schema: JsonSchema, path: string[] = []): [string, number][] {
+  const referencedSchema = document.components.schemas[schema.$ref?.split("/").at(-1) ?? ""];
+  if (referencedSchema) return collectLimits(referencedSchema, path);
+
+  const variants = [schema.items ?? [], schema.anyOf ?? [], schema.oneOf ?? []].flat();
+  const limits = [
+    ...variants.flatMap((variant) => collectLimits(variant, path)),
+    ...Object.entries(schema.properties ?? {}).flatMap(([name, property]) =>
+      collectLimits(property, [...path, name]),
+    ),
+  ];
+  const ownLimit = schema.maxLength ?? schema.maxItems ?? schema.maximum;
+  return ownLimit === undefined ? limits : [...limits, [path.join("."), ownLimit]];
+}
+
+async function writeApiFile(fileName: string, source: string): Promise<void> {
+  const header = "// Generated from server/openapi.json by `npm run generate:api`. Do not edit.";
+  await writeFile(`src/api/${fileName}`, `${header}\n\n${source}`);
+}
+
+function formatConstant(name: string, entries: [string, object][]): string {
+  const lines = entries.map(([key, value]) => `  ${key}: ${JSON.stringify(value)},\n`);
+  return `export const ${name} = {\n${lines.join("")}} as const;\n`;
+}
+
+const endpoints: [string, object][] = [];
+const fieldLimits: [string, object][] = [];
+for (const [path, operationsByMethod] of Object.entries(document.paths)) {
+  for (const [method, { operationId, requestBody }] of Object.entries(operationsByMethod)) {
+    endpoints.push([operationId, { method, path }]);
+    const limits = collectLimits(requestBody?.content["application/json"].schema ?? {});
+    if (limits.length > 0) fieldLimits.push([operationId, Object.fromEntries(limits)]);
+  }
+}
+
+const typeDeclarations = await openapiTypescript(documentText, { defaultNonNullable: false });
+await writeApiFile("schema.ts", astToString(typeDeclarations));
+await writeApiFile("endpoints.ts", formatConstant("endpoints", endpoints));
+await writeApiFile("fieldLimits.ts", formatConstant("fieldLimits", fieldLimits));

@@ -1,0 +1,60 @@
+import { onlineManager } from "@tanstack/react-query";
+import { createRefusal } from "../../dev/fakeApi/errors";
+import { signInAs, testEnvironment } from "../../test/testEnvironment";
+import { updatePreferences } from "../state/preferences";
+import { useSessionStore } from "../state/session";
+import { callApi } from "./client";
+import { NetworkError } from "./errors";
+
+describe("callApi", () => {
+  it("sends the session token as a bearer header", async () => {
+    const { token } = signInAs("parent");
+
+    await callApi("getHealth", {});
+
+    expect(testEnvironment.api.requests[0].headers.Authorization).toBe(`Bearer ${token}`);
+  });
+
+  it("sends the app's language", async () => {
+    updatePreferences({ language: "ko" });
+
+    await callApi("getHealth", {});
+
+    expect(testEnvironment.api.requests[0].headers["Accept-Language"]).toBe("ko");
+  });
+
+  it("rejects with the server's message", async () => {
+    testEnvironment.api.handlers.getHealth = () =>
+      Promise.reject(createRefusal(403, "forbidden", "Not yours."));
+
+    await expect(callApi("getHealth", {})).rejects.toThrow("Not yours.");
+  });
+
+  it("rejects with a NetworkError without a response", async () => {
+    onlineManager.setOnline(false);
+
+    await expect(callApi("getHealth", {})).rejects.toBeInstanceOf(NetworkError);
+  });
+
+  it("expires the session when the server refuses its token", async () => {
+    signInAs("parent");
+    testEnvironment.api.handlers.getHealth = () =>
+      Promise.reject(createRefusal(401, "unauthenticated"));
+
+    await expect(callApi("getHealth", {})).rejects.toThrow();
+
+    expect(useSessionStore.getState()).toMatchObject({ session: null, hasExpired: true });
+  });
+
+  it("keeps a new session when the refused token belongs to the previous one", async () => {
+    signInAs("parent");
+    testEnvironment.api.handlers.getHealth = () => {
+      signInAs("director");
+      throw createRefusal(401, "unauthenticated");
+    };
+
+    await expect(callApi("getHealth", {})).rejects.toThrow();
+
+    expect(useSessionStore.getState().session.role).toBe("director");
+  });
+});

@@ -1,0 +1,68 @@
+import axios, { type AxiosAdapter } from "axios";
+import { REQUEST_TIMEOUT_MS } from "../constants/config";
+import { getLanguage } from "../locales/i18n";
+import { expireSession, useSessionStore } from "../state/session";
+import { endpoints } from "./endpoints";
+import { ApiError, NetworkError } from "./errors";
+import { fillPathTemplate } from "./pathTemplate";
+import type { OperationId, RequestInput, ResponseBody, Schemas } from "./types";
+
+export interface ApiConnection {
+  baseURL: string;
+  adapter?: AxiosAdapter;
+}
+
+export interface RequestOptions {
+  signal?: AbortSignal;
+  /** A UUID. The server applies requests with the same key once. */
+  idempotencyKey?: string;
+}
+
+const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  // Serializes arrays as subject=math&subject=english.
+  paramsSerializer: { indexes: null },
+});
+
+function getAuthorizationHeader(): string | undefined {
+  const { session } = useSessionStore.getState();
+  return session ? `Bearer ${session.token}` : undefined;
+}
+
+httpClient.interceptors.request.use((request) => {
+  request.headers.set("Accept-Language", getLanguage());
+  request.headers.set("Authorization", getAuthorizationHeader());
+  return request;
+});
+
+httpClient.interceptors.response.use(null, (error: unknown) => {
+  if (!axios.isAxiosError<Schemas["ErrorResponse"] | null>(error)) throw error;
+  const { response, config } = error;
+  if (!response?.data?.code) throw new NetworkError(error.message);
+
+  const isCurrentSession = config?.headers.Authorization === getAuthorizationHeader();
+  if (response.data.code === "unauthenticated" && isCurrentSession) expireSession();
+  throw new ApiError(response.status, response.data);
+});
+
+export function configureApiClient(connection: ApiConnection): void {
+  Object.assign(httpClient.defaults, connection);
+}
+
+/** Sends an operation of the OpenAPI file. Rejects with an ApiError or a NetworkError. */
+export async function callApi<Id extends OperationId>(
+  operationId: Id,
+  input: RequestInput<Id>,
+  { signal, idempotencyKey }: RequestOptions = {},
+): Promise<ResponseBody<Id>> {
+  const { method, path } = endpoints[operationId];
+  const response = await httpClient.request<ResponseBody<Id>>({
+    method,
+    url: fillPathTemplate(path, input.path),
+    params: input.query,
+    data: input.body,
+    headers: { "Idempotency-Key": idempotencyKey },
+    signal,
+  });
+  return response.data;
+}

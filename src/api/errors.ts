@@ -1,0 +1,37 @@
+import { t } from "i18next";
+import type { Schemas } from "./types";
+
+/** The server answered with an error. `message` is written for the user. */
+export class ApiError extends Error {
+  override name = "ApiError";
+  readonly status: number;
+  readonly code: Schemas["ErrorCode"];
+  readonly fields: Record<string, string>;
+
+  constructor(status: number, response: Schemas["ErrorResponse"]) {
+    super(response.message, { cause: response.detail });
+    this.status = status;
+    this.code = response.code;
+    this.fields = response.fields ?? {};
+  }
+}
+
+/** The API gave no answer: no connection, a timeout, or a reply from a proxy in between. */
+export class NetworkError extends Error {
+  override name = "NetworkError";
+}
+
+export function hasErrorCode(error: unknown, code: Schemas["ErrorCode"]): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Whether the same request can succeed later. */
+export function isTransientError(error: unknown): boolean {
+  if (error instanceof ApiError) return error.status === 429 || error.status >= 500;
+  return error instanceof NetworkError;
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return error.message;
+  return t(error instanceof NetworkError ? "common.networkError" : "common.unexpectedError");
+}

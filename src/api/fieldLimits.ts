@@ -1,0 +1,4 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const fieldLimits = {
+} as const;

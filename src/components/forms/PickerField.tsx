@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { Column } from "../ui/Flex";
+import { Icon, type IconName } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+import { Field, type FieldLabelProps } from "./Field";
+import { useInputBoxStyle } from "./useInputBoxStyle";
+
+export interface PickerLabelProps extends FieldLabelProps {
+  placeholder?: string;
+}
+
+interface PickerFieldProps extends PickerLabelProps {
+  valueText: string | null;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** An input box that shows a chosen value and opens its picker. */
+export function PickerField({
+  valueText,
+  placeholder,
+  icon = "chevron-down",
+  onPress,
+  ...labelProps
+}: PickerFieldProps) {
+  const { t } = useTranslation();
+  const boxStyle = useInputBoxStyle({ hasError: labelProps.error !== undefined });
+  const text = valueText ?? placeholder ?? t("forms.select");
+
+  function openPicker() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <Field {...labelProps}>
+      <Touchable aria-label={`${labelProps.label}: ${text}`} onPress={openPicker} style={boxStyle}>
+        <Column fill>
+          <Text color={valueText === null ? "textMuted" : "text"}>{text}</Text>
+        </Column>
+        <Icon name={icon} size={18} color="textMuted" />
+      </Touchable>
+    </Field>
+  );
+}

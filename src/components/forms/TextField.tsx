@@ -1,0 +1,84 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+import { MAX_FONT_SCALE, SPACE, TYPOGRAPHY } from "../../constants/theme";
+import { createStylesHook } from "../../hooks/createStylesHook";
+import { useColors, useThemeScheme } from "../../hooks/useColors";
+import { Icon, type IconName } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { Field, type FieldProps } from "./Field";
+import { useInputBoxStyle } from "./useInputBoxStyle";
+
+export interface TextFieldProps
+  extends
+    FieldProps<string>,
+    Omit<TextInputProps, "value" | "onChange" | "onChangeText" | "onFocus" | "onBlur"> {
+  ref?: Ref<TextInput>;
+  onBlur?: () => void;
+  icon?: IconName;
+  /** Shown after the text, such as "원". */
+  unit?: string;
+  /** Buttons at the end of the box. */
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  onChange,
+  onBlur,
+  icon,
+  unit,
+  trailing,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const scheme = useThemeScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useInputBoxStyle({ isFocused, hasError: error !== undefined });
+
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+      <View style={boxStyle}>
+        {icon && <Icon name={icon} color="textMuted" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          {...inputProps}
+        />
+        {unit !== undefined && (
+          <Text variant="caption" color="textMuted" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACE.md,
+    fontFamily: TYPOGRAPHY.body.fontFamily,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+  },
+  multiline: { minHeight: 120, lineHeight: TYPOGRAPHY.body.lineHeight, textAlignVertical: "top" },
+  unit: { flexShrink: 0 },
+}));

@@ -1,0 +1,15 @@
+import { t } from "i18next";
+import { formatMoney, MAX_AMOUNT_KRW } from "../../utils/money";
+import { isValidPhone } from "../../utils/phone";
+
+/** The `validate` function of a MoneyField. */
+export function validateAmount(amountKRW: number): string | undefined {
+  if (Number.isNaN(amountKRW)) return t("forms.invalidAmount");
+  if (amountKRW <= MAX_AMOUNT_KRW) return undefined;
+  return t("forms.amountTooLarge", { amount: formatMoney(MAX_AMOUNT_KRW) });
+}
+
+/** The `validate` function of a PhoneField. */
+export function validatePhone(digits: string): string | undefined {
+  return isValidPhone(digits) ? undefined : t("forms.invalidPhone");
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACE, TAB_BAR_HEIGHT } from "../../constants/theme";
+import { DisplayHeading } from "../ui/DisplayHeading";
+import { Column, Row } from "../ui/Flex";
+import { Text } from "../ui/Text";
+import { ContentInsetContext } from "./ContentInsetContext";
+
+interface TabScreenProps {
+  title: string;
+  subtitle: string;
+  /** Round IconButtons. */
+  actions?: ReactNode;
+  /** The height of anything that floats above the tab bar. */
+  floatingHeight?: number;
+  children?: ReactNode;
+}
+
+/** The frame of a tab's screen. Put a ScrollContent or a PagedList inside. */
+export function TabScreen({
+  title,
+  subtitle,
+  actions,
+  floatingHeight = 0,
+  children,
+}: TabScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Column fill style={{ paddingTop: insets.top }}>
+      <Row gap="sm" style={styles.header}>
+        <Column fill>
+          <DisplayHeading numberOfLines={2}>{title}</DisplayHeading>
+          <Text variant="secondary" color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        </Column>
+        {actions}
+      </Row>
+      <ContentInsetContext value={insets.bottom + TAB_BAR_HEIGHT + floatingHeight + SPACE.xxl}>
+        {children}
+      </ContentInsetContext>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+});

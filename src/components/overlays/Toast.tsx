@@ -1,0 +1,65 @@
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SPACE, TAB_BAR_HEIGHT } from "../../constants/theme";
+import { createStylesHook } from "../../hooks/createStylesHook";
+import { useDeviceServices } from "../../services/DeviceServices";
+import { hideToast, type ToastContent } from "../../state/toast";
+import { Row } from "../ui/Flex";
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { TextButton } from "../ui/TextButton";
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 6000;
+
+export function Toast({ toast }: { toast: ToastContent }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { haptics } = useDeviceServices();
+  const { kind, message, action } = toast;
+
+  useEffect(() => {
+    haptics.play(toast.kind);
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isBrief = toast.kind === "success" && !toast.action;
+    const timer = setTimeout(hideToast, isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, haptics]);
+
+  return (
+    <KeyboardStickyView
+      style={[
+        styles.position,
+        !action && styles.passThrough,
+        { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACE.xxl },
+      ]}
+    >
+      <Row role="alert" gap="sm" style={[styles.toast, kind === "error" && styles.error]}>
+        <Icon name={kind === "error" ? "alert-circle" : "checkmark-circle"} color="onPrimary" />
+        <Text variant="secondary" weight="semiBold" color="onPrimary" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            color="onPrimary"
+            onPress={() => {
+              hideToast();
+              return action.onPress();
+            }}
+          />
+        )}
+      </Row>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  position: { position: "absolute", left: SPACE.lg, right: SPACE.lg },
+  passThrough: { pointerEvents: "none" },
+  toast: { paddingHorizontal: SPACE.lg, borderRadius: RADIUS.button, backgroundColor: colors.text },
+  error: { backgroundColor: colors.dangerText },
+  message: { flex: 1, paddingVertical: 14 },
+}));

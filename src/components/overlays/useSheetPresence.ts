@@ -1,0 +1,28 @@
+import { use, useEffect, useId } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { DURATION_MS } from "../../constants/theme";
+import { presentSheet, removeSheet, useSheetStore } from "../../state/sheets";
+import { SheetIdContext } from "./SheetIdContext";
+
+/** A sheet is presented once its layer is free, and until its closing animation has ended. */
+export function useSheetPresence(isOpen: boolean) {
+  const sheetId = useId();
+  const parentId = use(SheetIdContext);
+  const isPresented = useSheetStore((state) => state.sheetIds.includes(sheetId));
+  const isLayerFree = useSheetStore((state) => isOpen && state.sheetIds.at(-1) === parentId);
+  const closingDurationMs = useReducedMotion() ? 0 : DURATION_MS.sheet;
+
+  useEffect(() => {
+    if (isLayerFree) presentSheet(sheetId, parentId);
+  }, [isLayerFree, sheetId, parentId]);
+
+  useEffect(() => {
+    if (isOpen || !isPresented) return;
+    const timer = setTimeout(() => removeSheet(sheetId), closingDurationMs);
+    return () => clearTimeout(timer);
+  }, [isOpen, isPresented, sheetId, closingDurationMs]);
+
+  useEffect(() => () => removeSheet(sheetId), [sheetId]);
+
+  return { sheetId, isPresented };
+}

@@ -1,0 +1,35 @@
+import { RADIUS, type Tone } from "../../constants/theme";
+import { useColors } from "../../hooks/useColors";
+import { sumBy } from "../../utils/collections";
+import { Column } from "./Flex";
+import { Text } from "./Text";
+
+const TONES: Tone[] = ["primary", "secondary", "accent", "success", "warning"];
+
+/** A three-syllable Korean name starts with the family name, which many people share. */
+function getInitial(name: string): string {
+  const initialIndex = /^[가-힣]{3}$/.test(name) ? 1 : 0;
+  return Array.from(name)[initialIndex]?.toUpperCase() ?? "";
+}
+
+export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
+  const nameHash = sumBy(Array.from(name), (character) => character.charCodeAt(0));
+  const tone = TONES[nameHash % TONES.length] ?? "primary";
+  const backgroundColor = useColors()[`${tone}Soft`];
+  return (
+    <Column
+      aria-hidden
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, borderRadius: RADIUS.pill, backgroundColor }}
+    >
+      <Text
+        variant={size > 48 ? "title" : "heading"}
+        color={`${tone}Text`}
+        allowFontScaling={false}
+      >
+        {getInitial(name)}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,23 @@
+import type { Tone } from "../../constants/theme";
+import { useColors } from "../../hooks/useColors";
+import { Column } from "./Flex";
+import { Icon, type IconName } from "./Icon";
+
+export interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon, tone = "primary", size = 44 }: IconTileProps) {
+  const backgroundColor = useColors()[`${tone}Soft`];
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, borderRadius: size * 0.28, backgroundColor }}
+    >
+      <Icon name={icon} size={size / 2} color={`${tone}Text`} />
+    </Column>
+  );
+}

@@ -1,0 +1,20 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { confirmDiscard } from "../state/dialog";
+
+/** Asks before a screen with unsaved input closes. Call the returned function after saving. */
+export function useDiscardGuard(isDirty: boolean): () => void {
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    const decision = isSavedRef.current ? Promise.resolve(true) : confirmDiscard();
+    void decision.then((shouldLeave) => {
+      if (shouldLeave) navigation.dispatch(data.action);
+    });
+  });
+
+  return function allowLeaving() {
+    isSavedRef.current = true;
+  };
+}

@@ -1,0 +1,28 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { loadAsync as loadFonts } from "expo-font";
+import { AppState } from "react-native";
+import { clearAccountCache } from "./cache/queryClient";
+import { FONT_FILES } from "./constants/fonts";
+import { initializeTranslations } from "./locales/i18n";
+import type { DeviceServices } from "./services/DeviceServices";
+import { restorePersistedStores } from "./state/createPersistedStore";
+import { restoreSession, useSessionStore } from "./state/session";
+
+/** Loads what the first screen needs, and connects the stores to the device services. */
+export async function initializeApp(services: DeviceServices): Promise<void> {
+  onlineManager.setEventListener(services.network.subscribe);
+  AppState.addEventListener("change", (status) => focusManager.setFocused(status === "active"));
+
+  await Promise.all([
+    loadFonts(FONT_FILES),
+    restorePersistedStores(),
+    restoreSession(services.tokenStorage),
+  ]);
+  await initializeTranslations();
+
+  useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (previousSession && previousSession.userId !== session?.userId) {
+      void clearAccountCache(previousSession.userId);
+    }
+  });
+}

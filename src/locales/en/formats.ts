@@ -1,0 +1,21 @@
+import type * as ko from "../ko";
+import type { Translation } from "../Translation";
+
+export const formats: Translation<typeof ko.formats> = {
+  money: "₩{{amount}}",
+  justNow: "just now",
+  minutesAgo: "{{count}} min ago",
+  hoursAgo: "{{count}} hr ago",
+  yesterday: "yesterday",
+  datePatterns: {
+    time: "h:mm a",
+    monthDay: "MMM d",
+    monthDayWeekday: "EEEE, MMM d",
+    monthDayTime: "MMM d, h:mm a",
+    fullDate: "MMM d, yyyy",
+    month: "MMM",
+    yearMonth: "MMMM yyyy",
+    year: "yyyy",
+    weekday: "EEE",
+  },
+};

@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { CompareScreen } from "../screens/Compare";
+import { GuestHomeScreen } from "../screens/GuestHome";
+import { MoreScreen } from "../screens/More";
+import { MyAcademyScreen } from "../screens/MyAcademy";
+import { MyFamilyScreen } from "../screens/MyFamily";
+import { SearchScreen } from "../screens/Search";
+import { StudentHomeScreen } from "../screens/StudentHome";
+import { useSession } from "../state/session";
+import { TabBar } from "./TabBar";
+import type { TabParamList } from "./types";
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const HOME_SCREENS = {
+  guest: GuestHomeScreen,
+  parent: MyFamilyScreen,
+  student: StudentHomeScreen,
+  director: MyAcademyScreen,
+};
+
+function HomeScreen() {
+  const session = useSession();
+  const Screen = HOME_SCREENS[session?.role ?? "guest"];
+  return <Screen key={session?.userId} />;
+}
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Search" component={SearchScreen} />
+      <Tabs.Screen name="Compare" component={CompareScreen} />
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

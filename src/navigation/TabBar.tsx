@@ -1,0 +1,54 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { LinearGradient } from "expo-linear-gradient";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Row } from "../components/ui/Flex";
+import { SPACE, TAB_BAR_HEIGHT } from "../constants/theme";
+import { useColors } from "../hooks/useColors";
+import { useSession } from "../state/session";
+import { TabButton } from "./TabButton";
+import type { TabParamList } from "./types";
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { background } = useColors();
+  const isDirector = useSession()?.role === "director";
+
+  const bindTab = (name: keyof TabParamList) => ({
+    isActive: state.routeNames[state.index] === name,
+    onPress: () => navigation.navigate(name),
+  });
+
+  return (
+    <View style={[styles.container, { paddingBottom: insets.bottom }]}>
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        locations={[0, 0.3]}
+        style={styles.fade}
+      />
+      <Row role="tablist" justify="space-around" style={styles.tabs}>
+        <TabButton icon="search" label={t("tabs.Search")} {...bindTab("Search")} />
+        <TabButton icon="podium" label={t("tabs.Compare")} {...bindTab("Compare")} />
+        <TabButton
+          icon={isDirector ? "school" : "people"}
+          label={t(isDirector ? "tabs.MyAcademy" : "tabs.MyFamily")}
+          {...bindTab("Home")}
+        />
+        <TabButton icon="ellipsis-horizontal-circle" label={t("tabs.More")} {...bindTab("More")} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  fade: {
+    position: "absolute",
+    top: -SPACE.xl,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: "none",
+  },
+  tabs: { height: TAB_BAR_HEIGHT, paddingHorizontal: SPACE.md },
+});

@@ -1,0 +1,11 @@
+import { useTranslation } from "react-i18next";
+import { TabScreen } from "../../components/layout/TabScreen";
+import { useNow } from "../../hooks/useNow";
+import { formatInstant } from "../../utils/dates";
+
+export function CompareScreen() {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t("tabs.Compare")} subtitle={formatInstant(useNow(), "monthDayWeekday")} />
+  );
+}

@@ -1,0 +1,9 @@
+import { useTranslation } from "react-i18next";
+import { TabScreen } from "../../components/layout/TabScreen";
+import { useNow } from "../../hooks/useNow";
+import { formatInstant } from "../../utils/dates";
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  return <TabScreen title={t("tabs.More")} subtitle={formatInstant(useNow(), "monthDayWeekday")} />;
+}

@@ -1,0 +1,5 @@
+export type HapticFeedback = "selection" | "success" | "error";
+
+export interface Haptics {
+  play: (feedback: HapticFeedback) => void;
+}

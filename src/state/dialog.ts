@@ -1,0 +1,38 @@
+import { t } from "i18next";
+import { create } from "zustand";
+
+interface DialogOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". Null leaves only the confirm button. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+export interface OpenDialog extends DialogOptions {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+export const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({ dialog: null }));
+
+export function closeDialog(isConfirmed: boolean): void {
+  useDialogStore.getState().dialog?.resolve(isConfirmed);
+  useDialogStore.setState({ dialog: null });
+}
+
+/** Resolves to true when the user presses the confirm button. */
+export function showDialog(options: DialogOptions): Promise<boolean> {
+  closeDialog(false);
+  return new Promise((resolve) => useDialogStore.setState({ dialog: { ...options, resolve } }));
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return showDialog({
+    title: t("forms.discardTitle"),
+    message: t("forms.discardMessage"),
+    confirmLabel: t("forms.discard"),
+    cancelLabel: t("forms.keepEditing"),
+    isDestructive: true,
+  });
+}

@@ -1,0 +1,28 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+import { queryClient } from "../src/cache/queryClient";
+import { initializeTranslations } from "../src/locales/i18n";
+import { restorePersistedStores } from "../src/state/createPersistedStore";
+import { closeDialog } from "../src/state/dialog";
+import { setSession } from "../src/state/session";
+import { hideToast } from "../src/state/toast";
+import { resetTestEnvironment } from "./testEnvironment";
+
+beforeAll(async () => {
+  await initializeTranslations();
+  // A garbage collection timer would keep the Jest worker alive.
+  queryClient.setQueryDefaults([], { gcTime: Infinity });
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
+});
+
+beforeEach(async () => {
+  resetTestEnvironment();
+  onlineManager.setOnline(true);
+  queryClient.clear();
+  setSession(null);
+  closeDialog(false);
+  hideToast();
+  await AsyncStorage.clear();
+  await restorePersistedStores();
+});
