@@ -1,5 +1,18 @@
 import { createFakeAdapter, type RecordedRequest } from "./createFakeAdapter";
+import { createAccountRoutes } from "./routes/account";
+import { createAttendanceRoutes } from "./routes/attendance";
+import { createCommunityRoutes } from "./routes/community";
+import { createDirectorRoutes } from "./routes/director";
+import { createDirectoryRoutes } from "./routes/directory";
+import { createFamilyRoutes } from "./routes/family";
+import { createFavoriteRoutes } from "./routes/favorites";
 import { createHealthRoutes } from "./routes/health";
+import { createInquiryRoutes } from "./routes/inquiries";
+import { createMarkerRoutes } from "./routes/markers";
+import { createMessageRoutes } from "./routes/messages";
+import { createNotificationRoutes } from "./routes/notifications";
+import { createRosterRoutes } from "./routes/roster";
+import { createSafetyRoutes } from "./routes/safety";
 import type { FakeHandlers } from "./types";
 
 /**
@@ -8,7 +21,20 @@ import type { FakeHandlers } from "./types";
  */
 export function createFakeApi() {
   const features = {
+    account: createAccountRoutes(),
+    attendance: createAttendanceRoutes(),
+    community: createCommunityRoutes(),
+    director: createDirectorRoutes(),
+    directory: createDirectoryRoutes(),
+    family: createFamilyRoutes(),
+    favorites: createFavoriteRoutes(),
     health: createHealthRoutes(),
+    inquiries: createInquiryRoutes(),
+    markers: createMarkerRoutes(),
+    messages: createMessageRoutes(),
+    notifications: createNotificationRoutes(),
+    roster: createRosterRoutes(),
+    safety: createSafetyRoutes(),
   };
   const handlers: FakeHandlers = {};
   for (const feature of Object.values(features)) Object.assign(handlers, feature.handlers);

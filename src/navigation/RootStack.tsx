@@ -1,12 +1,20 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { COLORS_BY_SCHEME } from "../constants/theme";
 import { useThemeScheme } from "../hooks/useColors";
+import { accountScreens } from "./groups/account";
+import { attendanceScreens } from "./groups/attendance";
+import { communityScreens } from "./groups/community";
+import { directorScreens } from "./groups/director";
+import { directoryScreens } from "./groups/directory";
+import { familyScreens } from "./groups/family";
+import { inquiryScreens } from "./groups/inquiry";
+import { messageScreens } from "./groups/message";
+import { notificationScreens } from "./groups/notification";
+import { rosterScreens } from "./groups/roster";
+import { safetyScreens } from "./groups/safety";
 import { MainTabs } from "./MainTabs";
 import { navigationRef } from "./navigationRef";
-import type { RootStackParamList } from "./types";
-
-const Stack = createNativeStackNavigator<RootStackParamList>();
+import { Stack } from "./Stack";
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...COLORS_BY_SCHEME.light } },
@@ -19,6 +27,17 @@ export function RootStack({ onReady }: { onReady: () => void }) {
     <NavigationContainer ref={navigationRef} theme={theme} onReady={onReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
+        {accountScreens}
+        {attendanceScreens}
+        {communityScreens}
+        {directorScreens}
+        {directoryScreens}
+        {familyScreens}
+        {inquiryScreens}
+        {messageScreens}
+        {notificationScreens}
+        {rosterScreens}
+        {safetyScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,9 +1,25 @@
 import type { LocalizedText } from "../domain/enums.ts";
+import { accountErrors } from "./definitions/account.ts";
+import { attendanceErrors } from "./definitions/attendance.ts";
 import { commonErrors } from "./definitions/common.ts";
+import { communityErrors } from "./definitions/community.ts";
+import { familyErrors } from "./definitions/family.ts";
+import { messageErrors } from "./definitions/message.ts";
+import { rosterErrors } from "./definitions/roster.ts";
+import { safetyErrors } from "./definitions/safety.ts";
+import { verificationErrors } from "./definitions/verification.ts";
 
 /** Every error code of the API, with its HTTP status and its message in each language. */
 export const errorCatalog = {
+  ...accountErrors,
+  ...attendanceErrors,
   ...commonErrors,
+  ...communityErrors,
+  ...familyErrors,
+  ...messageErrors,
+  ...rosterErrors,
+  ...safetyErrors,
+  ...verificationErrors,
 } satisfies Record<string, LocalizedText & { status: number }>;
 
 export type ErrorCode = keyof typeof errorCatalog;

@@ -1,0 +1,6 @@
+import type { FakeHandlers } from "../types";
+
+export function createCommunityRoutes() {
+  const handlers: FakeHandlers = {};
+  return { handlers };
+}

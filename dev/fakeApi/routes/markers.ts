@@ -1,0 +1,6 @@
+import type { FakeHandlers } from "../types";
+
+export function createMarkerRoutes() {
+  const handlers: FakeHandlers = {};
+  return { handlers };
+}

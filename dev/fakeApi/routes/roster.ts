@@ -1,0 +1,6 @@
+import type { FakeHandlers } from "../types";
+
+export function createRosterRoutes() {
+  const handlers: FakeHandlers = {};
+  return { handlers };
+}

@@ -1,0 +1,3 @@
+import type { Route } from "../../http/defineRoute.ts";
+
+export const spendingRoutes: Route[] = [];

@@ -1,0 +1,9 @@
+import { Stack } from "../Stack";
+
+export type DirectorParamList = {
+  Verification: undefined;
+  CourseList: undefined;
+  TimetableEditor: undefined;
+};
+
+export const directorScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,7 @@
+import { Stack } from "../Stack";
+
+export type DirectoryParamList = {
+  AcademyDetail: { academyId: string };
+};
+
+export const directoryScreens = <Stack.Group>{null}</Stack.Group>;
