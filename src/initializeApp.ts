@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { loadAsync as loadFonts } from "expo-font";
 import { AppState } from "react-native";
+import { startEditQueue } from "./cache/editQueue";
 import { clearAccountCache } from "./cache/queryClient";
 import { FONT_FILES } from "./constants/fonts";
 import { initializeTranslations } from "./locales/i18n";
@@ -19,6 +20,7 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
     restoreSession(services.tokenStorage),
   ]);
   await initializeTranslations();
+  startEditQueue();
 
   useSessionStore.subscribe(({ session }, { session: previousSession }) => {
     if (previousSession && previousSession.userId !== session?.userId) {

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
+import { startEditQueue } from "../src/cache/editQueue";
 import { queryClient } from "../src/cache/queryClient";
 import { initializeTranslations } from "../src/locales/i18n";
 import { restorePersistedStores } from "../src/state/createPersistedStore";
@@ -7,6 +8,8 @@ import { closeDialog } from "../src/state/dialog";
 import { setSession } from "../src/state/session";
 import { hideToast } from "../src/state/toast";
 import { resetTestEnvironment } from "./testEnvironment";
+
+let stopEditQueue: () => void;
 
 beforeAll(async () => {
   await initializeTranslations();
@@ -25,4 +28,7 @@ beforeEach(async () => {
   hideToast();
   await AsyncStorage.clear();
   await restorePersistedStores();
+  stopEditQueue = startEditQueue();
 });
+
+afterEach(() => stopEditQueue());

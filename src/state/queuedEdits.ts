@@ -1,0 +1,57 @@
+import type { OperationId, RequestInput } from "../api/types";
+import { createPersistedStore } from "./createPersistedStore";
+
+/** A write of the API. A check of `operationId` narrows `input`. */
+export type EditRequest<Id extends OperationId = OperationId> = {
+  [Key in Id]: {
+    operationId: Key;
+    input: RequestInput<Key>;
+    /** Names the record for the user if the server refuses the edit. */
+    label: string;
+    /** Set this on an edit that changes what guests see. */
+    changesDirectory?: boolean;
+  };
+}[Id];
+
+export type EditState =
+  | { status: "pending" }
+  | { status: "applied"; appliedAt: number }
+  | { status: "refused"; errorMessage: string };
+
+export type QueuedEdit<Id extends OperationId = OperationId> = EditRequest<Id> &
+  EditState & {
+    /** Also the request's idempotency key. */
+    id: string;
+    userId: string;
+  };
+
+/** The edits of every account on this phone, oldest first. */
+export const useQueuedEditsStore = createPersistedStore<{ edits: QueuedEdit[] }>(
+  { name: "queuedEdits", version: 1 },
+  { edits: [] },
+);
+
+export function appendEdit(edit: QueuedEdit): void {
+  useQueuedEditsStore.setState(({ edits }) => ({ edits: [...edits, edit] }));
+}
+
+export function setEditState(editId: string, state: EditState): void {
+  useQueuedEditsStore.setState(({ edits }) => ({
+    edits: edits.map((edit) => (edit.id === editId ? { ...edit, ...state } : edit)),
+  }));
+}
+
+export function removeEdits(shouldRemove: (edit: QueuedEdit) => boolean): void {
+  useQueuedEditsStore.setState(({ edits }) => ({
+    edits: edits.filter((edit) => !shouldRemove(edit)),
+  }));
+}
+
+export function discardEdit(editId: string): void {
+  removeEdits((edit) => edit.id === editId);
+}
+
+/** For sign-out and account deletion. An expired session keeps its edits. */
+export function clearQueuedEdits(userId: string): void {
+  removeEdits((edit) => edit.userId === userId);
+}
