@@ -1,10 +1,22 @@
 import type { DeviceServices } from "../src/services/DeviceServices";
+import { createMockLocation, createMockNotifications, createMockQrScanner } from "./mockServices";
 
 export function createTestServices() {
   return {
+    audio: { startLoop: jest.fn().mockResolvedValue(undefined), stopLoop: jest.fn() },
     haptics: { play: jest.fn() },
+    keepAwake: { activate: jest.fn(() => jest.fn()) },
+    location: createMockLocation(),
     network: { subscribe: jest.fn() },
-    systemApps: { openSettings: jest.fn(), openDialer: jest.fn(), shareText: jest.fn() },
+    notifications: createMockNotifications(),
+    pdf: { share: jest.fn().mockResolvedValue(undefined) },
+    qrScanner: createMockQrScanner(),
+    systemApps: {
+      openSettings: jest.fn(),
+      openLocationSettings: jest.fn(),
+      openDialer: jest.fn(),
+      shareText: jest.fn(),
+    },
     tokenStorage: { read: jest.fn(), write: jest.fn(), clear: jest.fn() },
   } satisfies DeviceServices;
 }

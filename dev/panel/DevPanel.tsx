@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Platform, Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 import { Text } from "../../src/components/ui/Text";
 import { SPACE } from "../../src/constants/theme";
@@ -7,6 +7,7 @@ import { createStylesHook } from "../../src/hooks/createStylesHook";
 import { useDeviceSimulation } from "../deviceSimulation";
 import { AccountSection } from "./AccountSection";
 import { DeviceSection } from "./DeviceSection";
+import { SensorSections } from "./SensorSections";
 
 const MIN_SIDE_BY_SIDE_WIDTH = 760;
 
@@ -15,6 +16,7 @@ function PanelSections() {
   return (
     <ScrollView style={styles.sections} contentContainerStyle={styles.sectionsContent}>
       <AccountSection />
+      {Platform.OS === "web" && <SensorSections />}
       <DeviceSection />
     </ScrollView>
   );

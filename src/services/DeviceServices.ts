@@ -1,13 +1,25 @@
 import { createContext, use } from "react";
+import type { DeviceAudio } from "./audio";
 import type { Haptics } from "./haptics";
+import type { KeepAwake } from "./keepAwake";
+import type { DeviceLocation } from "./location";
 import type { NetworkStatus } from "./network";
+import type { DeviceNotifications } from "./notifications";
+import type { Pdf } from "./pdf";
+import type { QrScanner } from "./qrScanner";
 import type { SystemApps } from "./systemApps";
 import type { TokenStorage } from "./tokenStorage";
 
 /** Everything that the app needs from the device. The entry point passes the implementations. */
 export interface DeviceServices {
+  audio: DeviceAudio;
   haptics: Haptics;
+  keepAwake: KeepAwake;
+  location: DeviceLocation;
   network: NetworkStatus;
+  notifications: DeviceNotifications;
+  pdf: Pdf;
+  qrScanner: QrScanner;
   systemApps: SystemApps;
   tokenStorage: TokenStorage;
 }

@@ -1,13 +1,25 @@
 import type { DeviceServices } from "./DeviceServices";
+import { expoAudio } from "./expo/audio";
 import { expoHaptics } from "./expo/haptics";
+import { expoKeepAwake } from "./expo/keepAwake";
+import { expoLocation } from "./expo/location";
 import { expoNetwork } from "./expo/network";
+import { expoNotifications } from "./expo/notifications";
+import { expoPdf } from "./expo/pdf";
+import { expoQrScanner } from "./expo/qrScanner";
 import { expoSystemApps } from "./expo/systemApps";
 import { expoTokenStorage } from "./expo/tokenStorage";
 
 export function createExpoServices(): DeviceServices {
   return {
+    audio: expoAudio,
     haptics: expoHaptics,
+    keepAwake: expoKeepAwake,
+    location: expoLocation,
     network: expoNetwork,
+    notifications: expoNotifications,
+    pdf: expoPdf,
+    qrScanner: expoQrScanner,
     systemApps: expoSystemApps,
     tokenStorage: expoTokenStorage,
   };

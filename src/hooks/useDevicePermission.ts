@@ -1,0 +1,26 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
+import { useDeviceServices } from "../services/DeviceServices";
+import type { PermissionStatus } from "../services/permission";
+
+const PERMISSION_SCOPE = "permission";
+
+/** `status` is undefined until the first read, and is read again whenever the app resumes. */
+export function useDevicePermission(serviceName: "notifications" | "qrScanner") {
+  const service = useDeviceServices()[serviceName];
+  const queryClient = useQueryClient();
+  const { data: status } = useQuery({
+    queryKey: [PERMISSION_SCOPE, serviceName],
+    queryFn: () => service.getPermission(),
+    staleTime: 0,
+    networkMode: "always",
+  });
+
+  const requestPermission = useCallback(async (): Promise<PermissionStatus> => {
+    const newStatus = await service.requestPermission();
+    queryClient.setQueryData([PERMISSION_SCOPE, serviceName], newStatus);
+    return newStatus;
+  }, [service, serviceName, queryClient]);
+
+  return { status, requestPermission };
+}

@@ -1,0 +1,113 @@
+import { isRunningInExpoGo } from "expo";
+import { getIosPushNotificationServiceEnvironmentAsync } from "expo-application";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import {
+  NOTIFICATION_CHANNELS,
+  type DeviceNotification,
+  type DeviceNotifications,
+  type NotificationChannel,
+  type PushToken,
+} from "../notifications";
+import { getPermissionStatus } from "./permission";
+
+// Android does not let an app raise a channel's importance after creating it.
+const CHANNEL_IMPORTANCE: Record<NotificationChannel, Notifications.AndroidImportance> = {
+  attendance: Notifications.AndroidImportance.HIGH,
+  safety: Notifications.AndroidImportance.MAX,
+  general: Notifications.AndroidImportance.DEFAULT,
+};
+
+// Without a handler, a notification that arrives while the app is visible is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+});
+
+async function convertPushToken(deviceToken: Notifications.DevicePushToken): Promise<PushToken> {
+  const token = String(deviceToken.data);
+  if (Platform.OS === "android") return { platform: "android", token };
+  // An App Store build has no provisioning profile, so its environment is null.
+  const environment = await getIosPushNotificationServiceEnvironmentAsync();
+  const apnsEnvironment = environment === "development" ? "sandbox" : "production";
+  return { platform: "ios", token, apnsEnvironment };
+}
+
+function convertNotification({ request }: Notifications.Notification): DeviceNotification {
+  const { title, body, data } = request.content;
+  return { title: title ?? "", body: body ?? "", data: data ?? {} };
+}
+
+export const expoNotifications: DeviceNotifications = {
+  async configureChannels(names) {
+    if (Platform.OS !== "android") return;
+    for (const channel of NOTIFICATION_CHANNELS) {
+      await Notifications.setNotificationChannelAsync(channel, {
+        name: names[channel],
+        importance: CHANNEL_IMPORTANCE[channel],
+      });
+    }
+  },
+
+  getPermission: () => Notifications.getPermissionsAsync().then(getPermissionStatus),
+  requestPermission: () => Notifications.requestPermissionsAsync().then(getPermissionStatus),
+
+  async getPushToken() {
+    if (isRunningInExpoGo()) return null;
+    return convertPushToken(await Notifications.getDevicePushTokenAsync());
+  },
+
+  subscribeToPushToken(listener) {
+    if (isRunningInExpoGo()) return () => undefined;
+    let lastToken: unknown;
+    const subscription = Notifications.addPushTokenListener((deviceToken) => {
+      // Every getPushToken call also emits this event, so a listener that calls it would loop.
+      if (deviceToken.data === lastToken) return;
+      lastToken = deviceToken.data;
+      void convertPushToken(deviceToken).then(listener);
+    });
+    return () => subscription.remove();
+  },
+
+  subscribeToReceived(listener) {
+    const subscription = Notifications.addNotificationReceivedListener((notification) =>
+      listener(convertNotification(notification)),
+    );
+    return () => subscription.remove();
+  },
+
+  subscribeToTaps(listener) {
+    let lastTapKey: string | undefined;
+    function reportTap({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      // The tap that launched the app can arrive both as the stored response and as an event.
+      const tapKey = `${notification.request.identifier}:${notification.date}`;
+      if (tapKey === lastTapKey) return;
+      lastTapKey = tapKey;
+      listener(convertNotification(notification));
+    }
+
+    const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) reportTap(launchResponse);
+    return () => subscription.remove();
+  },
+
+  async scheduleLocal({ id, channel, date, ...content }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { ...content, sound: true },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: channel },
+    });
+  },
+
+  async cancelLocal(id) {
+    await Notifications.cancelScheduledNotificationAsync(id);
+    await Notifications.dismissNotificationAsync(id);
+  },
+};

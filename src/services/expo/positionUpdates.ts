@@ -1,0 +1,88 @@
+import { isRunningInExpoGo } from "expo";
+import * as Location from "expo-location";
+import { defineTask } from "expo-task-manager";
+import {
+  POSITION_UPDATE_INTERVAL_MS,
+  type DeviceLocation,
+  type Position,
+  type PositionListener,
+} from "../location";
+import { convertLocation, readPosition } from "./position";
+
+const TASK_NAME = "positionUpdates";
+
+// iOS ignores timeInterval. The tolerance accepts an Android update that arrives slightly early.
+const MIN_REPORT_INTERVAL_MS = POSITION_UPDATE_INTERVAL_MS - 5_000;
+
+const listeners = new Set<PositionListener>();
+let lastReportTime = -Infinity;
+let foregroundTimer: ReturnType<typeof setInterval> | undefined;
+
+async function reportPosition(position: Position): Promise<void> {
+  await Promise.allSettled(Array.from(listeners, (listener) => listener(position)));
+}
+
+// A background launch evaluates the bundle and runs the task without rendering.
+defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
+  const location = error ? undefined : data.locations.at(-1);
+  // The absolute value keeps updates running after the user sets the clock back.
+  if (!location || Math.abs(Date.now() - lastReportTime) < MIN_REPORT_INTERVAL_MS) return;
+  lastReportTime = Date.now();
+  await reportPosition(convertLocation(location));
+});
+
+async function pollPosition(): Promise<void> {
+  const position = await readPosition();
+  if (position && foregroundTimer !== undefined) await reportPosition(position);
+}
+
+function stopForegroundUpdates(): void {
+  clearInterval(foregroundTimer);
+  foregroundTimer = undefined;
+}
+
+function startForegroundUpdates(): "foreground" {
+  stopForegroundUpdates();
+  foregroundTimer = setInterval(() => void pollPosition(), POSITION_UPDATE_INTERVAL_MS);
+  void pollPosition();
+  return "foreground";
+}
+
+export const positionUpdates: Pick<
+  DeviceLocation,
+  "startUpdates" | "stopUpdates" | "subscribeToUpdates"
+> = {
+  async startUpdates({ title, body }) {
+    if (isRunningInExpoGo()) return startForegroundUpdates();
+
+    stopForegroundUpdates();
+    lastReportTime = -Infinity;
+    try {
+      await Location.startLocationUpdatesAsync(TASK_NAME, {
+        accuracy: Location.Accuracy.High,
+        timeInterval: POSITION_UPDATE_INTERVAL_MS,
+        // The defaults of these two options stop the updates while the phone is stationary.
+        distanceInterval: 0,
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: { notificationTitle: title, notificationBody: body },
+      });
+      return "background";
+    } catch {
+      // Android refuses to start a foreground service while the app is not visible.
+      return startForegroundUpdates();
+    }
+  },
+
+  async stopUpdates() {
+    stopForegroundUpdates();
+    if (!isRunningInExpoGo() && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) {
+      await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }
+  },
+
+  subscribeToUpdates(listener) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  },
+};
