@@ -1,6 +1,7 @@
 import express, { Router } from "express";
 import type { Context } from "../src/dependencies.ts";
 import type { StandIns } from "./createStandIns.ts";
+import { addPushRoutes } from "./routes/pushes.ts";
 import { addTestLoginRoutes } from "./routes/testLogins.ts";
 
 export type DevContext = Context & StandIns;
@@ -9,5 +10,6 @@ export type DevContext = Context & StandIns;
 export function createDevRouter(context: DevContext): Router {
   const router = Router().use(express.json());
   addTestLoginRoutes(router, context);
+  addPushRoutes(router, context);
   return router;
 }

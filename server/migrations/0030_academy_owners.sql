@@ -7,3 +7,6 @@ CREATE TABLE academy_owners (
   user_id uuid NOT NULL UNIQUE REFERENCES users ON DELETE CASCADE,
   verified_at timestamptz NOT NULL
 );
+
+ALTER TABLE notifications
+  ADD FOREIGN KEY (owned_academy_id) REFERENCES academy_owners ON DELETE CASCADE;

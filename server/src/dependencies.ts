@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 import type { Database } from "./db/query.ts";
+import type { PushSender } from "./integrations/push/PushSender.ts";
 import type { ServerSettings } from "./settings.ts";
 import type { Clock } from "./time/clock.ts";
 
@@ -10,6 +11,7 @@ export interface Dependencies {
   logger: Logger;
   pool: Pool;
   clock: Clock;
+  pushSender: PushSender;
 }
 
 /** What a route handler, job or service receives. `db` is the open transaction, if there is one. */

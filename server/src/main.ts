@@ -4,6 +4,7 @@ import { createCoreDependencies } from "./createCoreDependencies.ts";
 import { migrateDatabase } from "./db/migrate.ts";
 import type { Dependencies } from "./dependencies.ts";
 import { exitWithError } from "./errors/OperatorError.ts";
+import { DevicePushSender } from "./features/notifications/DevicePushSender.ts";
 import { createLogger } from "./logger.ts";
 import { parseSettings, readEnvironment, serverSettingsSchema } from "./settings.ts";
 import { startServer } from "./startServer.ts";
@@ -19,6 +20,7 @@ async function main(): Promise<void> {
   const core = createCoreDependencies(settings, createLogger(settings.LOG_LEVEL));
   const dependencies: Dependencies = {
     ...core,
+    pushSender: new DevicePushSender(core, {}),
   };
   await startServer(createApp(dependencies), dependencies);
 }

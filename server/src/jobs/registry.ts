@@ -1,7 +1,13 @@
+import {
+  deliverPushesJob,
+  deliverUrgentPushesJob,
+} from "../features/notifications/deliveryJobs.ts";
 import type { Job } from "./defineJob.ts";
 
 const jobsByName: Record<string, Job> = {
   // One line for each job.
+  deliverPushesJob,
+  deliverUrgentPushesJob,
 };
 
 export const jobs = Object.values(jobsByName);

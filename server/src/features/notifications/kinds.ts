@@ -1,0 +1,105 @@
+import { z } from "zod";
+import type { Role } from "../../domain/enums.ts";
+
+export const notificationKindSchema = z
+  .enum([
+    "attendance",
+    "attendanceCorrection",
+    "notArrived",
+    "alarm",
+    "locationSharingStarted",
+    "locationSharingEnded",
+    "locationSharingRequested",
+    "tuitionChange",
+    "inquiry",
+    "verificationResult",
+    "notice",
+    "grade",
+    "report",
+    "paymentReminder",
+    "familyLinkChange",
+    "rosterLinkChange",
+    "question",
+    "reply",
+    "review",
+  ])
+  .meta({ id: "NotificationKind" });
+export type NotificationKind = z.output<typeof notificationKindSchema>;
+
+/** A topic is one switch in the user's settings. The settings list them in this order. */
+export const notificationTopicSchema = z
+  .enum([
+    "attendance",
+    "notArrived",
+    "alarm",
+    "locationSharing",
+    "notice",
+    "grade",
+    "report",
+    "paymentReminder",
+    "tuitionChange",
+    "inquiry",
+    "question",
+    "review",
+    "reply",
+    "verificationResult",
+    "linkChange",
+  ])
+  .meta({ id: "NotificationTopic" });
+export type NotificationTopic = z.output<typeof notificationTopicSchema>;
+
+interface KindDefinition {
+  topic: NotificationTopic;
+  /** The Android notification channel. */
+  channelId: "attendance" | "safety" | "general";
+  /** A high priority push has its own worker pool and wakes a dozing phone. */
+  priority: "high" | "normal";
+}
+
+export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
+  attendance: { topic: "attendance", channelId: "attendance", priority: "high" },
+  attendanceCorrection: { topic: "attendance", channelId: "attendance", priority: "high" },
+  notArrived: { topic: "notArrived", channelId: "attendance", priority: "high" },
+  alarm: { topic: "alarm", channelId: "safety", priority: "high" },
+  locationSharingStarted: { topic: "locationSharing", channelId: "safety", priority: "high" },
+  locationSharingEnded: { topic: "locationSharing", channelId: "safety", priority: "high" },
+  locationSharingRequested: { topic: "locationSharing", channelId: "safety", priority: "high" },
+  tuitionChange: { topic: "tuitionChange", channelId: "general", priority: "normal" },
+  inquiry: { topic: "inquiry", channelId: "general", priority: "normal" },
+  verificationResult: { topic: "verificationResult", channelId: "general", priority: "normal" },
+  notice: { topic: "notice", channelId: "general", priority: "normal" },
+  grade: { topic: "grade", channelId: "general", priority: "normal" },
+  report: { topic: "report", channelId: "general", priority: "normal" },
+  paymentReminder: { topic: "paymentReminder", channelId: "general", priority: "normal" },
+  familyLinkChange: { topic: "linkChange", channelId: "general", priority: "normal" },
+  rosterLinkChange: { topic: "linkChange", channelId: "general", priority: "normal" },
+  question: { topic: "question", channelId: "general", priority: "normal" },
+  reply: { topic: "reply", channelId: "general", priority: "normal" },
+  review: { topic: "review", channelId: "general", priority: "normal" },
+};
+
+/** The roles whose settings show each topic. */
+export const TOPIC_ROLES: Record<NotificationTopic, Role[]> = {
+  attendance: ["parent"],
+  notArrived: ["parent"],
+  alarm: ["parent"],
+  locationSharing: ["parent", "student"],
+  notice: ["parent", "student"],
+  grade: ["parent"],
+  report: ["parent"],
+  paymentReminder: ["parent"],
+  tuitionChange: ["parent"],
+  inquiry: ["director"],
+  question: ["director"],
+  review: ["director"],
+  reply: ["parent", "director"],
+  verificationResult: ["director"],
+  linkChange: ["parent", "director"],
+};
+
+export type StoredSettings = Partial<Record<NotificationTopic, boolean>>;
+
+/** Every topic but notArrived is enabled by default. */
+export function isTopicEnabled(topic: NotificationTopic, storedSettings: StoredSettings): boolean {
+  return storedSettings[topic] ?? topic !== "notArrived";
+}
