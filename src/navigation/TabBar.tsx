@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Row } from "../components/ui/Flex";
 import { SPACE, TAB_BAR_HEIGHT } from "../constants/theme";
 import { useColors } from "../hooks/useColors";
+import { useComparisonCount } from "../state/comparison";
 import { useSession } from "../state/session";
 import { TabButton } from "./TabButton";
 import type { TabParamList } from "./types";
@@ -13,6 +14,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { background } = useColors();
   const isDirector = useSession()?.role === "director";
+  const comparisonCount = useComparisonCount();
 
   const bindTab = (name: keyof TabParamList) => ({
     isActive: state.routeNames[state.index] === name,
@@ -28,7 +30,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       />
       <Row role="tablist" justify="space-around" style={styles.tabs}>
         <TabButton icon="search" label={t("tabs.Search")} {...bindTab("Search")} />
-        <TabButton icon="podium" label={t("tabs.Compare")} {...bindTab("Compare")} />
+        <TabButton
+          icon="podium"
+          label={t("tabs.Compare")}
+          badgeCount={comparisonCount}
+          {...bindTab("Compare")}
+        />
         <TabButton
           icon={isDirector ? "school" : "people"}
           label={t(isDirector ? "tabs.MyAcademy" : "tabs.MyFamily")}

@@ -1,0 +1,31 @@
+import { create } from "zustand";
+import type { Region } from "../utils/regions";
+import { EMPTY_FILTERS, type SearchFilters } from "../utils/searchCriteria";
+import { createPersistedStore } from "./createPersistedStore";
+
+export interface SearchState {
+  region: Region;
+  filters: SearchFilters;
+  sort: "name" | "tuition" | "rating";
+}
+
+/** Kept across restarts, so that the app opens on a search whose results are cached. */
+export const useSearchStore = createPersistedStore<SearchState>(
+  { name: "search", version: 1 },
+  { region: {}, filters: EMPTY_FILTERS, sort: "name" },
+);
+
+/** Starts again with each launch. */
+export const useSearchSessionStore = create(() => ({ nameQuery: "", isNoticeDismissed: false }));
+
+export function updateSearch(changes: Partial<SearchState>): void {
+  useSearchStore.setState(changes);
+}
+
+export function setNameQuery(nameQuery: string): void {
+  useSearchSessionStore.setState({ nameQuery });
+}
+
+export function dismissAccuracyNotice(): void {
+  useSearchSessionStore.setState({ isNoticeDismissed: true });
+}
