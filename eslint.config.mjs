@@ -13,7 +13,7 @@ const BARREL_IMPORTS = [
 ];
 
 export default defineConfig(
-  { ignores: ["server", "**/dist", "**/.expo", ".cache", "src/api/schema.ts"] },
+  { ignores: ["server", "**/dist", "**/.expo", ".cache", "assets", "src/api/schema.ts"] },
   expoConfig,
   {
     rules: {

@@ -1,6 +1,7 @@
 import type { DeviceServices } from "../src/services/DeviceServices";
 import { browserAudio } from "./standIns/audio";
 import { simulatedLocation } from "./standIns/location";
+import { browserMapHost } from "./standIns/mapHost";
 import { browserNetwork } from "./standIns/network";
 import { simulatedNotifications } from "./standIns/notifications";
 import { browserPdf } from "./standIns/pdf";
@@ -14,6 +15,7 @@ export function createBrowserServices(): DeviceServices {
     haptics: { play: () => undefined },
     keepAwake: { activate: () => () => undefined },
     location: simulatedLocation,
+    mapHost: browserMapHost,
     network: browserNetwork,
     notifications: simulatedNotifications,
     pdf: browserPdf,

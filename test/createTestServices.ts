@@ -1,4 +1,5 @@
 import type { DeviceServices } from "../src/services/DeviceServices";
+import { createMockMapHost } from "./createMockMapHost";
 import { createMockLocation, createMockNotifications, createMockQrScanner } from "./mockServices";
 
 export function createTestServices() {
@@ -7,6 +8,7 @@ export function createTestServices() {
     haptics: { play: jest.fn() },
     keepAwake: { activate: jest.fn(() => jest.fn()) },
     location: createMockLocation(),
+    mapHost: createMockMapHost(),
     network: { subscribe: jest.fn() },
     notifications: createMockNotifications(),
     pdf: { share: jest.fn().mockResolvedValue(undefined) },

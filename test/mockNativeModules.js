@@ -19,3 +19,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+jest.mock("react-native-webview", () => ({ WebView: jest.fn(() => null) }));
+// Metro writes this module, so it may not exist when the tests run.
+jest.mock(
+  "../assets/map/generated",
+  () => ({ mapPageHtml: "<html></html>", tileArchiveAssetId: null }),
+  { virtual: true },
+);

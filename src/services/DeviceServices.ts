@@ -3,6 +3,7 @@ import type { DeviceAudio } from "./audio";
 import type { Haptics } from "./haptics";
 import type { KeepAwake } from "./keepAwake";
 import type { DeviceLocation } from "./location";
+import type { MapHost } from "./mapHost";
 import type { NetworkStatus } from "./network";
 import type { DeviceNotifications } from "./notifications";
 import type { Pdf } from "./pdf";
@@ -16,6 +17,7 @@ export interface DeviceServices {
   haptics: Haptics;
   keepAwake: KeepAwake;
   location: DeviceLocation;
+  mapHost: MapHost;
   network: NetworkStatus;
   notifications: DeviceNotifications;
   pdf: Pdf;

@@ -3,6 +3,7 @@ import { expoAudio } from "./expo/audio";
 import { expoHaptics } from "./expo/haptics";
 import { expoKeepAwake } from "./expo/keepAwake";
 import { expoLocation } from "./expo/location";
+import { expoMapHost } from "./expo/mapHost";
 import { expoNetwork } from "./expo/network";
 import { expoNotifications } from "./expo/notifications";
 import { expoPdf } from "./expo/pdf";
@@ -16,6 +17,7 @@ export function createExpoServices(): DeviceServices {
     haptics: expoHaptics,
     keepAwake: expoKeepAwake,
     location: expoLocation,
+    mapHost: expoMapHost,
     network: expoNetwork,
     notifications: expoNotifications,
     pdf: expoPdf,

@@ -1,0 +1,68 @@
+import Supercluster from "supercluster";
+import { MAP_ZOOM } from "../geography";
+import type { MapMarker } from "../messages";
+
+const CLUSTER_RADIUS_PX = 54;
+const TILE_SIZE_PX = 256;
+const SERVER_CLUSTER_ZOOM_STEP = 2;
+
+export interface MarkerGroup {
+  /** What is drawn: the only member, or a cluster that counts the members. */
+  marker: MapMarker;
+  memberIds: string[];
+  /** The zoom at which the group splits, or null when it never does. */
+  expansionZoom: number | null;
+}
+
+function isClusterable({ kind, isSelected }: MapMarker, zoom: number): boolean {
+  if (isSelected) return false;
+  // At street level, a cluster would claim a position that a dong's academies do not have.
+  if (kind === "dong") return zoom < MAP_ZOOM.dong;
+  return kind === "academy" || kind === "building" || kind === "cluster";
+}
+
+function createSingleGroup(marker: MapMarker, zoom: number): MarkerGroup {
+  const expansionZoom =
+    marker.kind === "cluster" ? Math.min(zoom + SERVER_CLUSTER_ZOOM_STEP, MAP_ZOOM.max) : null;
+  return { marker, memberIds: [marker.id], expansionZoom };
+}
+
+/** Merges the search results that would overlap at `zoom`. */
+export function clusterMarkers(markers: MapMarker[], zoom: number): MarkerGroup[] {
+  const index = new Supercluster<MapMarker, object>({
+    radius: CLUSTER_RADIUS_PX,
+    extent: TILE_SIZE_PX,
+    minZoom: zoom,
+    maxZoom: MAP_ZOOM.max,
+  });
+  index.load(
+    markers
+      .filter((marker) => isClusterable(marker, zoom))
+      .map((marker) => ({
+        type: "Feature",
+        properties: marker,
+        geometry: { type: "Point", coordinates: [marker.lng, marker.lat] },
+      })),
+  );
+
+  const clusteredGroups = index
+    .getClusters([-180, -90, 180, 90], zoom)
+    .map(({ properties, geometry }): MarkerGroup => {
+      if (!("cluster" in properties)) return createSingleGroup(properties, zoom);
+
+      const members = index
+        .getLeaves(properties.cluster_id, Infinity)
+        .map((leaf) => leaf.properties);
+      const count = members.reduce((sum, member) => sum + (member.count ?? 1), 0);
+      const text = count.toLocaleString("en-US");
+      const [lng = 0, lat = 0] = geometry.coordinates;
+      const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
+      return {
+        marker: { id: `${lat},${lng}`, kind: "cluster", lat, lng, count, text, label: text },
+        memberIds: members.map((member) => member.id),
+        expansionZoom: expansionZoom <= MAP_ZOOM.max ? expansionZoom : null,
+      };
+    });
+  const otherMarkers = markers.filter((marker) => !isClusterable(marker, zoom));
+  return [...clusteredGroups, ...otherMarkers.map((marker) => createSingleGroup(marker, zoom))];
+}

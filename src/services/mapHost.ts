@@ -1,0 +1,26 @@
+import type { ComponentType, Ref } from "react";
+
+export interface MapWebViewHandle {
+  sendMessage: (text: string) => void;
+}
+
+export interface MapWebViewProps {
+  ref: Ref<MapWebViewHandle>;
+  /** Read by screen readers. */
+  label: string;
+  onMessage: (text: string) => void;
+  onProcessTerminated: () => void;
+  onLoadError: () => void;
+}
+
+export interface TileArchive {
+  /** Returns fewer than `length` bytes at the end of the archive. */
+  readBytes: (offset: number, length: number) => Promise<Uint8Array>;
+}
+
+export interface MapHost {
+  /** Runs the bundled map page. */
+  WebView: ComponentType<MapWebViewProps>;
+  /** Null in a build without street tiles. */
+  tileArchive: TileArchive | null;
+}
