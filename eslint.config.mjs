@@ -12,6 +12,25 @@ const BARREL_IMPORTS = [
   { name: "@expo/vector-icons", message: "Use components/ui/Icon." },
 ];
 
+// Node and Chromium have all of these, so no test detects their use.
+const HERMES_MESSAGE = "Hermes lacks this on at least one platform.";
+const HERMES_MISSING_PROPERTIES = [
+  {
+    object: "Intl",
+    allowProperties: ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"],
+  },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { property: "toSorted" },
+  { property: "formatToParts" },
+  { property: "formatRange" },
+];
+const HERMES_MISSING_OPTIONS = [
+  "Property[key.name='notation'][value.value='compact']",
+  "Property[key.name='signDisplay']",
+];
+
 export default defineConfig(
   { ignores: ["server", "**/dist", "**/.expo", ".cache", "assets", "src/api/schema.ts"] },
   expoConfig,
@@ -48,6 +67,14 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       "no-restricted-globals": ["error", { name: "__DEV__", message: "Pass stand-ins from dev/." }],
+      "no-restricted-properties": [
+        "error",
+        ...HERMES_MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        ...HERMES_MISSING_OPTIONS.map((selector) => ({ selector, message: HERMES_MESSAGE })),
+      ],
       "no-restricted-imports": [
         "error",
         {
