@@ -6,10 +6,12 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { configureApiClient, type ApiConnection } from "./src/api/client";
 import { queryClient } from "./src/cache/queryClient";
+import { ErrorBoundary } from "./src/components/layout/ErrorBoundary";
 import { ThemeSurface } from "./src/components/layout/ThemeSurface";
 import { OverlayHost } from "./src/components/overlays/OverlayHost";
 import { initializeApp } from "./src/initializeApp";
 import { RootStack } from "./src/navigation/RootStack";
+import { RecoveryScreen } from "./src/screens/Recovery";
 import { DeviceServicesContext, type DeviceServices } from "./src/services/DeviceServices";
 
 /** Returns the root component. The splash screen stays until fonts and stored state are loaded. */
@@ -35,9 +37,11 @@ export function createApp(services: DeviceServices, apiConnection: ApiConnection
           <KeyboardProvider>
             <DeviceServicesContext value={services}>
               <QueryClientProvider client={queryClient}>
-                <Suspense>
-                  <InitializedApp />
-                </Suspense>
+                <ErrorBoundary fallback={<RecoveryScreen />} onError={SplashScreen.hide}>
+                  <Suspense>
+                    <InitializedApp />
+                  </Suspense>
+                </ErrorBoundary>
               </QueryClientProvider>
             </DeviceServicesContext>
           </KeyboardProvider>

@@ -14,12 +14,12 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
   onlineManager.setEventListener(services.network.subscribe);
   AppState.addEventListener("change", (status) => focusManager.setFocused(status === "active"));
 
+  // The recovery screen needs the translations when one of these steps fails.
   await Promise.all([
     loadFonts(FONT_FILES),
     restorePersistedStores(),
     restoreSession(services.tokenStorage),
-  ]);
-  await initializeTranslations();
+  ]).finally(initializeTranslations);
   startEditQueue();
 
   useSessionStore.subscribe(({ session }, { session: previousSession }) => {
