@@ -26,6 +26,8 @@ const markerSchema = v.object({
   /** The first four are search results, which merge into a cluster where they would overlap. */
   kind: v.picklist(["academy", "building", "dong", "cluster", "pin", "person", "device"]),
   text: v.optional(v.string()),
+  /** A smaller line below the text. */
+  caption: v.optional(v.string()),
   /** Read by screen readers. */
   label: v.string(),
   /** The number of academies that a search result represents. */

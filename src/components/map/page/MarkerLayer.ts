@@ -4,20 +4,16 @@ import { clusterMarkers, type MarkerGroup } from "./clusterMarkers";
 
 const SELECTED_Z_INDEX_OFFSET = 10_000;
 
-function createMarkerElement({
-  kind,
-  text = "",
-  label,
-  count = 1,
-  isSelected,
-  isMuted,
-}: MapMarker) {
+function createMarkerElement(marker: MapMarker): HTMLElement {
+  const { kind, text = "", caption, label, count = 1, isSelected, isMuted } = marker;
   const element = DomUtil.create("button", `marker marker-${kind}`);
   element.classList.toggle("is-selected", isSelected === true);
   element.classList.toggle("is-muted", isMuted === true);
   element.setAttribute("aria-label", label);
   element.style.setProperty("--digitCount", String(String(count).length));
-  DomUtil.create("span", "marker-text", element).textContent = text;
+  const textElement = DomUtil.create("span", "marker-text", element);
+  textElement.textContent = text;
+  if (caption) DomUtil.create("span", "marker-caption", textElement).textContent = caption;
   DomUtil.create("span", "marker-symbol", element);
   return element;
 }

@@ -10,8 +10,9 @@ import {
 } from "protomaps-leaflet";
 import { createClassFilter } from "./featureFilters";
 import type { Palette } from "./palette";
+import { ShortNameSymbolizer } from "./ShortNameSymbolizer";
 
-const LABEL_PADDING = 6;
+const LABEL_PADDING = 3;
 
 /** In priority order: a label is dropped when it would overlap an earlier one. */
 export function createLabelRules(palette: Palette): LabelRule[] {
@@ -26,7 +27,9 @@ export function createLabelRules(palette: Palette): LabelRule[] {
   const createPointLabel = (fill: string, fontSize: number, fontWeight?: number) =>
     new Padding(
       LABEL_PADDING,
-      new CenteredTextSymbolizer(createTextStyle(fill, fontSize, fontWeight)),
+      new ShortNameSymbolizer(
+        new CenteredTextSymbolizer(createTextStyle(fill, fontSize, fontWeight)),
+      ),
     );
   const roadLabel = new LineLabelSymbolizer({
     ...createTextStyle(palette.minorLabel, 11),

@@ -85,6 +85,11 @@
   box-shadow: 0 1px 4px #0003;
   text-overflow: ellipsis;
 }
+.marker-caption {
+  display: block;
+  font-size: 11px;
+  font-weight: 500;
+}
 .marker-text:empty {
   display: none;
 }
@@ -113,14 +118,15 @@
 }
 
 .marker-cluster .marker-text {
-  --diameter: calc(24px + var(--digitCount) * 7px);
+  --diameter: calc(26px + var(--digitCount) * 6px);
   display: grid;
   place-content: center;
-  width: var(--diameter);
-  height: var(--diameter);
-  padding: 0;
+  min-width: var(--diameter);
+  min-height: var(--diameter);
+  padding: 3px 7px;
   border: 2px solid var(--surface);
-  border-radius: 50%;
+  border-radius: 32px;
+  line-height: 15px;
 }
 
 /* A dong's bubble is dashed and has no tip, because it points at no building. */
@@ -134,7 +140,6 @@
   background: var(--secondarySoft);
   font-size: 12px;
   line-height: 15px;
-  white-space: pre;
 }
 
 .marker-pin .marker-symbol {
