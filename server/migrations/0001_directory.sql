@@ -37,9 +37,15 @@ CREATE TABLE academies (
   owner_edited_fields text[] NOT NULL DEFAULT '{}',
   course_source text CHECK (course_source IN ('owner', 'office', 'neis')),
   course_source_date date,
+  review_count integer NOT NULL DEFAULT 0 CHECK (review_count >= 0),
+  rating_sum integer NOT NULL DEFAULT 0,
   updated_at timestamptz NOT NULL,
+  CHECK (rating_sum BETWEEN review_count AND 5 * review_count),
   CHECK (num_nulls(lat, lng, position_precision) IN (0, 3))
 );
+
+CREATE FUNCTION sum_extras(extras jsonb) RETURNS bigint LANGUAGE sql IMMUTABLE
+RETURN (SELECT COALESCE(sum((extra -> 'amountKRW')::integer), 0) FROM jsonb_array_elements(extras) AS extra);
 
 CREATE TABLE courses (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -53,6 +59,7 @@ CREATE TABLE courses (
   are_minutes_estimated boolean NOT NULL DEFAULT false,
   -- Array of { label, amountKRW }.
   extras jsonb NOT NULL DEFAULT '[]' CHECK (jsonb_typeof(extras) = 'array'),
+  monthly_total_krw bigint NOT NULL GENERATED ALWAYS AS (monthly_fee_krw + sum_extras(extras)) STORED,
   is_regular boolean NOT NULL
 );
 CREATE INDEX ON courses (academy_id, sort_index);

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { AcademyType, GradeBand, Subject } from "../../src/domain/enums.ts";
+import { refreshSearchIndex } from "../../src/features/academies/searchIndex.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 
 export interface CourseFields {
@@ -30,12 +31,13 @@ export interface AcademyFields {
   lat?: number;
   lng?: number;
   positionPrecision?: "entrance" | "building";
+  reviewCount?: number;
+  ratingSum?: number;
   courses: Partial<CourseFields>[];
 }
 
-const DEFAULT_COURSE: CourseFields = {
+const DEFAULT_COURSE: Omit<CourseFields, "subjects"> = {
   name: "중등 수학",
-  subjects: ["math"],
   gradeBands: ["middle"],
   monthlyFeeKRW: 300_000,
   monthlyMinutes: null,
@@ -70,9 +72,10 @@ export async function createAcademy(
     updatedAt: context.clock.now(),
   });
   for (const [sortIndex, courseOverrides] of courses.entries()) {
-    const course = { ...DEFAULT_COURSE, ...courseOverrides };
+    const course = { ...DEFAULT_COURSE, subjects: academy.subjects, ...courseOverrides };
     const extras = JSON.stringify(course.extras);
     await insertRow(context.db, "courses", { ...course, extras, academyId: academy.id, sortIndex });
   }
+  await refreshSearchIndex(context.db, [academy.id]);
   return academy;
 }

@@ -1,0 +1,56 @@
+import sql, { type Sql } from "sql-template-tag";
+import { matchKeyPrefix } from "../regions/areaKeys.ts";
+
+export const MIN_AVERAGE_SAMPLE_SIZE = 3;
+
+/** A bound value, or an expression such as a column of the enclosing query. */
+type TextOperand = Sql | string | null;
+
+/** A NULL subject or gradeBand means that none is selected. */
+export interface PriceGroup {
+  sido: TextOperand;
+  sigungu: TextOperand;
+  dong: TextOperand;
+  subject: TextOperand;
+  gradeBand: TextOperand;
+}
+
+/** The city is a metropolitan `sido`, or the 시 or 군 of a province (a name that ends in 도). */
+function createKeyPrefixes({ sido, sigungu, dong }: PriceGroup) {
+  const sigunguKey = sql`${sido}::text || '/' || ${sigungu}::text || '/'`;
+  return {
+    dong: sql`(${sigunguKey} || NULLIF(${dong}::text, '') || '/')`,
+    sigungu: sql`(${sigunguKey})`,
+    city: sql`(${sido}::text || '/' ||
+      CASE WHEN ${sido}::text LIKE '%도' THEN split_part(${sigungu}::text, ' ', 1) ELSE '' END)`,
+  };
+}
+
+/**
+ * Selects one AreaAverage row, for a LATERAL join: the dong's, else the district's. Selects no row
+ * when both have too few priced academies.
+ */
+export function selectAreaAverage(group: PriceGroup): Sql {
+  const keys = createKeyPrefixes(group);
+  return sql`
+    SELECT area_total.level, area_total.area_name AS "areaName",
+      round(area_total.monthly_total_sum_krw::numeric / area_total.academy_count) AS "averageKRW",
+      area_total.academy_count AS "sampleSize"
+    FROM area_averages AS area_total
+    WHERE area_total.subject = COALESCE(${group.subject}::text, 'any')
+      AND area_total.grade_band = COALESCE(${group.gradeBand}::text, 'any')
+      AND area_total.area_key = ANY(ARRAY[${keys.dong}, ${keys.sigungu}])
+      AND area_total.academy_count >= ${MIN_AVERAGE_SAMPLE_SIZE}
+    ORDER BY area_total.level = 'dong' DESC
+    LIMIT 1`;
+}
+
+/** Selects `academy_id` and `monthly_total_krw` of each open, priced academy in the area. */
+export function selectAreaPrices(group: PriceGroup, level: "dong" | "sigungu" | "city"): Sql {
+  return sql`
+    SELECT area_price.academy_id, area_price.monthly_total_krw
+    FROM academy_prices AS area_price
+    WHERE area_price.subject = COALESCE(${group.subject}::text, 'any')
+      AND area_price.grade_band = COALESCE(${group.gradeBand}::text, 'any')
+      AND ${matchKeyPrefix(sql`area_price.dong_key`, createKeyPrefixes(group)[level])}`;
+}

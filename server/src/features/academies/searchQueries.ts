@@ -1,0 +1,119 @@
+import sql, { type Sql } from "sql-template-tag";
+import { queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
+import { getArea } from "../regions/areaKeys.ts";
+import { selectAcademyCard } from "./queries.ts";
+import type { AcademyCard } from "./schemas.ts";
+import {
+  createNullableConditions,
+  getGradeBandKeys,
+  matchNameTokens,
+  matchRequiredFilters,
+  matchSubjects,
+} from "./searchFilters.ts";
+import type { SearchQuery } from "./searchSchemas.ts";
+import {
+  matchKeysAfter,
+  selectIndexedSortKeys,
+  selectSortValue,
+  UNKNOWN_SORT_VALUE,
+  type SortKey,
+} from "./sortQueries.ts";
+
+export interface SearchRow {
+  /** Up to `limit + 1` matches. */
+  matches: { sortKey: SortKey; card: AcademyCard }[];
+  knownCount: number;
+  unknownCount: number;
+  unknownGradeCount: number;
+  unknownTuitionCount: number;
+  unknownCapacityCount: number;
+}
+
+function selectMatches(sortKeys: Sql, query: SearchQuery): Sql {
+  return sql`(
+    SELECT COALESCE(json_agg(match), '[]') FROM (
+      SELECT json_build_array(sort_value, search_name, academy_id) AS "sortKey",
+        ${selectAcademyCard(sql`page.academy_id`, query)} AS card
+      FROM (
+        SELECT * FROM (${sortKeys}) AS sort_key
+        ORDER BY sort_value, search_name, academy_id LIMIT ${query.limit + 1}
+      ) AS page
+    ) AS match
+  ) AS matches`;
+}
+
+/** Reads only the page. `query` must satisfy `hasStoredCounts`. */
+export function searchWithAreaCounts(db: Database, query: SearchQuery, cursor: SortKey) {
+  return queryRow<SearchRow>(
+    db,
+    sql`
+      SELECT ${selectMatches(selectIndexedSortKeys(query, cursor), query)},
+        COALESCE(sum(academy_count) FILTER (WHERE grade_band <> 'unknown'), 0) AS "knownCount",
+        COALESCE(sum(academy_count) FILTER (WHERE grade_band = 'unknown'), 0) AS "unknownCount",
+        COALESCE(sum(academy_count) FILTER (WHERE grade_band = 'unknown'), 0) AS "unknownGradeCount",
+        0 AS "unknownTuitionCount", 0 AS "unknownCapacityCount"
+      FROM area_counts
+      WHERE area_key = ${getArea(query).key} AND ${matchSubjects(sql`subject_mask`, query.subject)}
+        AND grade_band = ANY(${getGradeBandKeys({ grade: query.grade, includeUnknown: true })})`,
+  );
+}
+
+/** Reads only the page of a search whose `matchCount` the caller has. */
+export function searchWithKnownCount(
+  db: Database,
+  query: SearchQuery,
+  cursor: SortKey,
+  matchCount: number,
+) {
+  return queryRow<SearchRow>(
+    db,
+    sql`
+      SELECT ${selectMatches(selectIndexedSortKeys(query, cursor), query)},
+        ${matchCount}::integer AS "knownCount", 0 AS "unknownCount", 0 AS "unknownGradeCount",
+        0 AS "unknownTuitionCount", 0 AS "unknownCapacityCount"`,
+  );
+}
+
+function matchMarker({ buildingLat, buildingLng, precision }: SearchQuery): Sql {
+  if (precision === "dong") return sql`entry.position IS NULL`;
+  if (buildingLat === undefined) return sql`TRUE`;
+  // The indexed operator ~= has a tolerance of several meters.
+  return sql`entry.position ~= project_position(${buildingLat}, ${buildingLng})
+    AND entry.lat = ${buildingLat} AND entry.lng = ${buildingLng}`;
+}
+
+/** Answers any search by counting and sorting every entry of the region or the name's tokens. */
+export function searchWithScan(db: Database, query: SearchQuery, cursor: SortKey) {
+  const conditions = createNullableConditions(query);
+  const sortKeys = sql`
+    SELECT sort_value, search_name, academy_id FROM candidate
+    WHERE COALESCE(has_grade AND has_tuition AND has_capacity, ${query.includeUnknown ?? false})
+      AND ${matchKeysAfter(sql`sort_value`, cursor)}`;
+  return queryRow<SearchRow>(
+    db,
+    sql`
+      WITH candidate AS (
+        SELECT COALESCE(${selectSortValue(query)}, ${UNKNOWN_SORT_VALUE}) AS sort_value,
+          search_name, academy_id, ${conditions.grade} AS has_grade,
+          ${conditions.tuition} AS has_tuition, ${conditions.capacity} AS has_capacity
+        FROM search_entries AS entry
+        WHERE ${matchRequiredFilters(query)} AND ${matchNameTokens(query)} AND ${matchMarker(query)}
+          AND ${conditions.all} IS NOT FALSE
+      )
+      SELECT ${selectMatches(sortKeys, query)},
+        count(*) FILTER (WHERE has_grade AND has_tuition AND has_capacity) AS "knownCount",
+        count(*) FILTER (WHERE (has_grade AND has_tuition AND has_capacity) IS NULL) AS "unknownCount",
+        count(*) FILTER (WHERE has_grade IS NULL) AS "unknownGradeCount",
+        count(*) FILTER (WHERE has_tuition IS NULL) AS "unknownTuitionCount",
+        count(*) FILTER (WHERE has_capacity IS NULL) AS "unknownCapacityCount"
+      FROM candidate`,
+  );
+}
+
+export async function countNameToken(db: Database, token: string): Promise<number> {
+  const row = await queryOptionalRow<{ academyCount: number }>(
+    db,
+    sql`SELECT academy_count AS "academyCount" FROM name_token_counts WHERE token = ${token}`,
+  );
+  return row?.academyCount ?? 0;
+}

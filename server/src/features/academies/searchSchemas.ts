@@ -1,0 +1,103 @@
+import { z } from "zod";
+import { gradeBandSchema, subjectSchema } from "../../domain/enums.ts";
+import {
+  amountSchema,
+  createTextSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from "../../domain/fields.ts";
+import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
+import { checkRegionFilter, regionFilterShape } from "../regions/schemas.ts";
+import { academyCardSchema } from "./schemas.ts";
+
+/** Unlike z.coerce, reads an empty parameter as absent, not as 0. */
+export function createNumberParameter<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess(
+    (text) => (text === undefined || text === "" ? undefined : Number(text)),
+    schema,
+  );
+}
+
+const subjectsParameterSchema = z
+  .preprocess((value) => [...new Set([value].flat())], z.array(subjectSchema))
+  .optional()
+  .describe("May repeat; any of the subjects matches.");
+
+/** The parameters that choose an academy's representative course. */
+export const priceSelectionSchema = z.object({
+  subject: subjectsParameterSchema,
+  grade: gradeBandSchema.optional(),
+  min: createNumberParameter(amountSchema.optional())
+    .optional()
+    .describe("Lowest monthly total in KRW."),
+  max: createNumberParameter(amountSchema.optional())
+    .optional()
+    .describe("Highest monthly total in KRW."),
+});
+export type PriceSelection = z.output<typeof priceSelectionSchema>;
+
+export const searchFiltersSchema = z
+  .object({
+    ...regionFilterShape,
+    ...priceSelectionSchema.shape,
+    cap: createNumberParameter(z.int().min(0).max(100_000).optional())
+      .optional()
+      .describe("Lowest capacity."),
+    nameQuery: createTextSchema(50, 0)
+      .optional()
+      .describe("Part of a name. An initial consonant matches any syllable that starts with it."),
+    includeUnknown: z
+      .preprocess((text) => z.stringbool().safeParse(text).data, z.boolean())
+      .optional()
+      .describe("Also match academies whose filtered grade, tuition or capacity is unknown."),
+  })
+  .superRefine(checkRegionFilter)
+  .refine(({ min = 0, max = Infinity }) => min <= max, {
+    path: ["max"],
+    error: "must not be less than min",
+  });
+export type SearchFilters = z.output<typeof searchFiltersSchema>;
+
+export const searchQuerySchema = searchFiltersSchema
+  .safeExtend({
+    ...pageQuerySchema.shape,
+    sort: z
+      .enum(["name", "tuition", "rating", "distance"])
+      .meta({ id: "AcademySort" })
+      .default("name"),
+    lat: createNumberParameter(latitudeSchema).optional().describe("Origin of distanceM."),
+    lng: createNumberParameter(longitudeSchema).optional(),
+    buildingLat: createNumberParameter(latitudeSchema)
+      .optional()
+      .describe("With buildingLng, lists the academies of a building marker."),
+    buildingLng: createNumberParameter(longitudeSchema).optional(),
+    precision: z
+      .literal("dong")
+      .optional()
+      .describe("With sido, sigungu and dong, lists the academies of a dong marker."),
+  })
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+    path: ["lng"],
+    error: "lat and lng must be given together",
+  })
+  .refine(({ sort, lat }) => sort !== "distance" || lat !== undefined, {
+    path: ["lat"],
+    error: "required when sort is distance",
+  })
+  .refine((query) => (query.buildingLat === undefined) === (query.buildingLng === undefined), {
+    path: ["buildingLng"],
+    error: "buildingLat and buildingLng must be given together",
+  });
+export type SearchQuery = z.output<typeof searchQuerySchema>;
+
+export const searchResultSchema = createPageSchema(academyCardSchema)
+  .extend({
+    totalCount: z.int(),
+    unknownCounts: z
+      .object({ total: z.int(), grade: z.int(), tuition: z.int(), capacity: z.int() })
+      .describe(
+        "Academies that match only with includeUnknown. One academy can have several unknown values.",
+      ),
+  })
+  .meta({ id: "AcademySearchResult" });
+export type SearchResult = z.output<typeof searchResultSchema>;

@@ -1,0 +1,149 @@
+// Every list is ordered by (sort_value, search_name, academy_id), which is also its cursor.
+import sql, { empty, type Sql } from "sql-template-tag";
+import { getArea, matchKeyPrefix } from "../regions/areaKeys.ts";
+import { selectProjectedDistance } from "./distance.ts";
+import {
+  getGradeBandKeys,
+  getSubjectKeys,
+  matchFilters,
+  selectMonthlyTotal,
+} from "./searchFilters.ts";
+import type { SearchQuery } from "./searchSchemas.ts";
+
+export type SortKey = [sortValue: number, searchName: string, academyId: string];
+
+/** Exceeds every price and distance, so that academies without one sort last. */
+export const UNKNOWN_SORT_VALUE = 1e15;
+
+export const FIRST_SORT_KEY: SortKey = [
+  -UNKNOWN_SORT_VALUE,
+  "",
+  "00000000-0000-0000-0000-000000000000",
+];
+
+export function matchKeysAfter(sortValue: Sql, [value, name, academyId]: SortKey): Sql {
+  return sql`(${sortValue}, search_name, academy_id) > (${value}, ${name}, ${academyId})`;
+}
+
+/**
+ * Reads one row more than the page. PostgreSQL plans a bound LIMIT as a tenth of all rows, so the
+ * constant one, the largest page, tells it that an index in the sort order pays.
+ */
+export function limitToPage(orderedRows: Sql, { limit }: SearchQuery): Sql {
+  return sql`(SELECT * FROM (${orderedRows} LIMIT 101) AS largest_page LIMIT ${limit + 1})`;
+}
+
+/** The sort value of the search_entries row `entry`; NULL when it has none. */
+export function selectSortValue(query: SearchQuery): Sql {
+  switch (query.sort) {
+    case "name":
+      return sql`NULL::float8`;
+    case "tuition":
+      return sql`${selectMonthlyTotal(query)}::float8`;
+    case "rating":
+      return sql`entry.rating_rank`;
+    case "distance": {
+      const dongPosition = sql`SELECT position FROM areas WHERE area_key = entry.dong_key AND name <> ''`;
+      return selectProjectedDistance(sql`COALESCE(entry.position, (${dongPosition}))`, query);
+    }
+  }
+}
+
+function selectKeysByName(query: SearchQuery, cursor: SortKey): Sql {
+  const [, name, academyId] = cursor[0] === UNKNOWN_SORT_VALUE ? cursor : FIRST_SORT_KEY;
+  return limitToPage(
+    sql`
+      SELECT ${UNKNOWN_SORT_VALUE}::float8 AS sort_value, search_name, academy_id
+      FROM search_entries AS entry
+      WHERE ${matchFilters(query)} AND num_nulls(${selectSortValue(query)}) <> 0
+        AND (search_name, academy_id) > (${name}, ${academyId})
+      ORDER BY search_name, academy_id`,
+    query,
+  );
+}
+
+function selectKeysByRating(query: SearchQuery, cursor: SortKey): Sql {
+  return limitToPage(
+    sql`
+      SELECT rating_rank AS sort_value, search_name, academy_id FROM search_entries AS entry
+      WHERE ${matchFilters(query)} AND rating_rank IS NOT NULL
+        AND ${matchKeysAfter(sql`rating_rank`, cursor)}
+      ORDER BY rating_rank, search_name, academy_id`,
+    query,
+  );
+}
+
+/** Reads a page for each selected subject; an academy appears under its cheapest one. */
+function selectKeysByTuition(query: SearchQuery, [value, name, academyId]: SortKey): Sql {
+  const subjectKeys = getSubjectKeys(query);
+  const area = getArea(query);
+  const isInArea =
+    area.level === "country" ? sql`dong_key IS NOT NULL` : matchKeyPrefix(sql`dong_key`, area.key);
+  const cheapestSubjectFilter = sql`
+    WHERE subject_key = (
+      SELECT subject FROM academy_prices
+      WHERE academy_id = price.academy_id AND subject = ANY(${subjectKeys}) AND grade_band = grade_band_key
+      ORDER BY monthly_total_krw, subject LIMIT 1
+    )`;
+  const prices = sql`
+    SELECT * FROM (
+      SELECT monthly_total_krw AS sort_value, search_name, academy_id FROM academy_prices
+      WHERE subject = subject_key AND grade_band = grade_band_key AND ${isInArea}
+        AND ${matchKeysAfter(sql`monthly_total_krw`, [Math.floor(value), name, academyId])}
+      ORDER BY monthly_total_krw, search_name, academy_id
+    ) AS price
+    ${subjectKeys.length > 1 ? cheapestSubjectFilter : empty}`;
+  return sql`
+    SELECT price.*
+    FROM unnest(${subjectKeys}::text[]) AS subject_key,
+      unnest(${getGradeBandKeys(query)}::text[]) AS grade_band_key,
+      LATERAL ${limitToPage(prices, query)} AS price`;
+}
+
+/** Reads a page of the academies with a position of their own, and a page from the nearest dongs. */
+function selectKeysByDistance(query: SearchQuery, cursor: SortKey): Sql {
+  const entryDistance = selectProjectedDistance(sql`entry.position`, query);
+  const dongDistance = selectProjectedDistance(sql`areas.position`, query);
+  const dongEntries = sql`
+    SELECT search_name, academy_id FROM search_entries AS entry
+    WHERE entry.dong_key = dong.area_key AND entry.position IS NULL
+      AND ${matchFilters({ ...query, sido: undefined })} AND ${matchKeysAfter(sql`dong.distance`, cursor)}
+    ORDER BY search_name, academy_id`;
+  return sql`
+    (
+      SELECT ${entryDistance} AS sort_value, search_name, academy_id FROM search_entries AS entry
+      WHERE ${matchFilters(query)} AND entry.position IS NOT NULL
+        AND ${matchKeysAfter(entryDistance, cursor)}
+      ORDER BY sort_value FETCH FIRST ${query.limit + 1} ROWS WITH TIES
+    ) UNION ALL (
+      SELECT dong.distance, entry.*
+      FROM (
+        SELECT area_key, ${dongDistance} AS distance FROM areas
+        WHERE level = 'dong' AND name <> '' AND ${dongDistance} >= ${cursor[0]}
+          AND ${query.sido ? matchKeyPrefix(sql`area_key`, getArea(query).key) : sql`TRUE`}
+        ORDER BY distance
+      ) AS dong, LATERAL ${limitToPage(dongEntries, query)} AS entry
+      ORDER BY dong.distance FETCH FIRST ${query.limit + 1} ROWS WITH TIES
+    )`;
+}
+
+const KEY_SELECTORS = {
+  tuition: selectKeysByTuition,
+  rating: selectKeysByRating,
+  distance: selectKeysByDistance,
+};
+
+/**
+ * Selects an unordered superset of the page after `cursor` from indexes in the sort order, so the
+ * cost depends on neither the number of matches nor the page number.
+ */
+export function selectIndexedSortKeys(query: SearchQuery, cursor: SortKey): Sql {
+  const keysWithoutValue = selectKeysByName(query, cursor);
+  if (query.sort === "name" || cursor[0] === UNKNOWN_SORT_VALUE) return keysWithoutValue;
+  return sql`
+    WITH key_with_value AS (${KEY_SELECTORS[query.sort](query, cursor)})
+    SELECT * FROM key_with_value
+    UNION ALL
+    SELECT * FROM ${keysWithoutValue} AS key_without_value
+    WHERE (SELECT count(*) FROM key_with_value) <= ${query.limit}`;
+}

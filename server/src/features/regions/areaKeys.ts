@@ -1,0 +1,30 @@
+import sql, { type Sql } from "sql-template-tag";
+
+export const SIDO_WITHOUT_DISTRICTS = "세종특별자치시";
+
+export type AreaLevel = "sido" | "sigungu" | "dong";
+
+export interface Area {
+  level: AreaLevel | "country";
+  /** The path of names that migrations/0003_search_index.sql describes. */
+  key: string;
+}
+
+export function getArea(region: { sido?: string; sigungu?: string; dong?: string }): Area {
+  const { sido, sigungu = "", dong } = region;
+  if (!sido) return { level: "country", key: "" };
+  if (dong) return { level: "dong", key: `${sido}/${sigungu}/${dong}/` };
+  if (sigungu || sido === SIDO_WITHOUT_DISTRICTS) {
+    return { level: "sigungu", key: `${sido}/${sigungu}/` };
+  }
+  return { level: "sido", key: `${sido}/` };
+}
+
+/** A range up to the last code point, which, unlike LIKE, uses an index in a prepared statement. */
+export function matchKeyPrefix(keyColumn: Sql, prefix: Sql | string): Sql {
+  return sql`${keyColumn} >= ${prefix} AND ${keyColumn} < ${prefix} || U&'\\+10FFFF'`;
+}
+
+/** The key of the dong of the academies row `academy`. */
+export const ACADEMY_DONG_KEY = sql`
+  academy.sido || '/' || academy.sigungu || '/' || COALESCE(academy.dong, '') || '/'`;

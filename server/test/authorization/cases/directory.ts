@@ -1,0 +1,11 @@
+import { EVERYONE, type AuthorizationCases } from "../scenario.ts";
+
+export default {
+  listRegions: { allowed: EVERYONE },
+  searchAcademies: { allowed: EVERYONE },
+  getAcademy: { allowed: EVERYONE },
+  listMarkers: {
+    allowed: EVERYONE,
+    createRequest: () => ({ query: { south: 33, west: 124, north: 39, east: 132 } }),
+  },
+} satisfies AuthorizationCases;
