@@ -3,7 +3,7 @@ import type { ServerDriver } from "./ServerDriver";
 interface SentPush {
   title: string;
   body: string;
-  data: Record<string, string | number>;
+  data: Record<string, string>;
 }
 
 /** Returns the user's pushes, oldest first. A job sends them, so assert with `expect.poll`. */

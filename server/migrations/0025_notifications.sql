@@ -41,7 +41,9 @@ CREATE TABLE push_tokens (
   session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
   platform text NOT NULL CHECK (platform IN ('android', 'ios')),
   token text NOT NULL UNIQUE,
-  registered_at timestamptz NOT NULL
+  apns_environment text CHECK (apns_environment IN ('sandbox', 'production')),
+  registered_at timestamptz NOT NULL,
+  CHECK ((platform = 'ios') = (apns_environment IS NOT NULL))
 );
 
 CREATE TABLE worker_pool_heartbeats (

@@ -25,3 +25,14 @@ export async function enqueueJob<Payload>(
         run_at := now() + ${delayMs} * interval '1 millisecond')`,
   );
 }
+
+/** graphile-worker keeps a job that has used all its attempts indefinitely. */
+export async function deleteFailedJobs(db: Database, minAgeDays: number): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      SELECT 1 FROM graphile_worker.complete_jobs(ARRAY(
+        SELECT id FROM graphile_worker.jobs
+        WHERE attempts >= max_attempts AND run_at < now() - ${minAgeDays} * interval '1 day'))`,
+  );
+}

@@ -2,12 +2,14 @@ import {
   deliverPushesJob,
   deliverUrgentPushesJob,
 } from "../features/notifications/deliveryJobs.ts";
+import { purgeExpiredRowsJob } from "../features/retention/purgeJob.ts";
 import type { Job } from "./defineJob.ts";
 
 const jobsByName: Record<string, Job> = {
   // One line for each job.
   deliverPushesJob,
   deliverUrgentPushesJob,
+  purgeExpiredRowsJob,
 };
 
 export const jobs = Object.values(jobsByName);

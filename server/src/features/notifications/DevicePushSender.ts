@@ -30,12 +30,11 @@ export class DevicePushSender implements PushSender {
 
   async send(userId: string, title: string, body: string, data: PushData): Promise<void> {
     const { pool, clock } = this.dependencies;
-    const { channelId, priority } = NOTIFICATION_KINDS[data.kind];
+    const { channelId } = NOTIFICATION_KINDS[data.kind];
     const message = {
       title: truncateText(title, MAX_TITLE_LENGTH),
       body: truncateText(body, MAX_BODY_LENGTH),
       channelId,
-      priority,
       data,
     };
     const { notificationId } = data;
@@ -48,9 +47,9 @@ export class DevicePushSender implements PushSender {
     if (failure) throw failure.reason;
   }
 
-  private async sendToDevice({ sessionId, platform, token }: Device, message: PushMessage) {
+  private async sendToDevice({ sessionId, service, token }: Device, message: PushMessage) {
     const { pool, clock, logger } = this.dependencies;
-    const client = this.clients[platform];
+    const client = this.clients[service];
     if (!client) return;
 
     const result = await client.send(token, message);
@@ -58,10 +57,10 @@ export class DevicePushSender implements PushSender {
       case "accepted":
         return recordDelivery(pool, message.data.notificationId, sessionId);
       case "invalidToken":
-        logger.warn({ platform, reason: result.reason }, "push token is invalid");
+        logger.warn({ service, reason: result.reason }, "push token is invalid");
         return deleteInvalidPushToken(pool, token, result.invalidatedAt ?? clock.now());
       case "rejected":
-        logger.error({ platform, reason: result.reason }, "push was rejected and is not retried");
+        logger.error({ service, reason: result.reason }, "push was rejected and is not retried");
     }
   }
 }

@@ -12,7 +12,7 @@ const RETRY_DELAYS_MS = [3000, 30_000, 300_000];
 const MAX_JOB_ATTEMPTS = 25;
 
 const payloadSchema = z.object({
-  notificationIds: z.array(z.int()),
+  notificationIds: z.array(z.string()),
   retryCount: z.int().default(0),
 });
 

@@ -1,14 +1,8 @@
-import sql, { type Sql } from "sql-template-tag";
+import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../db/query.ts";
 import type { PushData } from "../../integrations/push/PushSender.ts";
 import type { StoredSettings } from "./kinds.ts";
-
-/** A subquery that returns the user's StoredSettings. */
-export function selectStoredSettings(userId: Sql | string): Sql {
-  return sql`(
-    SELECT coalesce(json_object_agg(topic, is_enabled), '{}')
-    FROM notification_settings WHERE user_id = ${userId})`;
-}
+import { selectStoredSettings } from "./queries.ts";
 
 export interface PendingPush {
   title: string;
@@ -18,12 +12,12 @@ export interface PendingPush {
 }
 
 /** A notification that was deleted after it was enqueued is absent from the result. */
-export function listPendingPushes(db: Database, notificationIds: number[]) {
+export function listPendingPushes(db: Database, notificationIds: string[]) {
   return queryRows<PendingPush>(
     db,
     sql`
       SELECT title, body,
-        json_strip_nulls(json_build_object('notificationId', id, 'userId', user_id, 'kind', kind,
+        json_strip_nulls(json_build_object('notificationId', id::text, 'userId', user_id, 'kind', kind,
           'childId', child_id, 'academyId', academy_id, 'recordId', record_id)) AS data,
         ${selectStoredSettings(sql`notifications.user_id`)} AS "storedSettings"
       FROM notifications

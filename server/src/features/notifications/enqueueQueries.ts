@@ -81,7 +81,7 @@ export async function insertNotificationsWithJobs(
       ), batched AS (
         SELECT id, (row_number() OVER () - 1) / ${NOTIFICATIONS_PER_JOB} AS batch_index FROM inserted
       )
-      SELECT (graphile_worker.add_job(${job.name}, json_build_object('notificationIds', json_agg(id)),
+      SELECT (graphile_worker.add_job(${job.name}, json_build_object('notificationIds', json_agg(id::text)),
         priority := least(batch_index, 1)::integer, max_attempts := ${job.maxAttempts})).id
       FROM batched
       GROUP BY batch_index`,

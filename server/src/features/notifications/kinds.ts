@@ -52,7 +52,7 @@ interface KindDefinition {
   topic: NotificationTopic;
   /** The Android notification channel. */
   channelId: "attendance" | "safety" | "general";
-  /** A high priority push has its own worker pool and wakes a dozing phone. */
+  /** A high priority push is sent by the urgent worker pool. */
   priority: "high" | "normal";
 }
 
@@ -102,4 +102,8 @@ export type StoredSettings = Partial<Record<NotificationTopic, boolean>>;
 /** Every topic but notArrived is enabled by default. */
 export function isTopicEnabled(topic: NotificationTopic, storedSettings: StoredSettings): boolean {
   return storedSettings[topic] ?? topic !== "notArrived";
+}
+
+export function isTopicEditable(topic: NotificationTopic): boolean {
+  return topic !== "alarm";
 }

@@ -1,12 +1,11 @@
 import type { PushData } from "./PushSender.ts";
 
-export type PushPlatform = "android" | "ios";
+export type PushService = "fcm" | "apns" | "apnsSandbox";
 
 export interface PushMessage {
   title: string;
   body: string;
   channelId: string;
-  priority: "high" | "normal";
   data: PushData;
 }
 
@@ -16,11 +15,11 @@ export type PushResult =
   /** The payload or the server's configuration is wrong, so a retry would fail too. */
   | { status: "rejected"; reason: string };
 
-/** Sends to one device through one provider. */
+/** Sends to one device through one service. */
 export interface PushClient {
   /** Rejects on a timeout, a connection error or a retryable response. */
   send(token: string, message: PushMessage): Promise<PushResult>;
 }
 
-/** A platform whose provider is not configured has no client. */
-export type PushClients = Partial<Record<PushPlatform, PushClient>>;
+/** A service that is not configured has no client. */
+export type PushClients = Partial<Record<PushService, PushClient>>;

@@ -1,11 +1,17 @@
-/** A push failure that a later attempt can overcome. */
+const MAX_RETRY_AFTER_MS = 3_600_000;
+
+/** A response of FCM or APNs that asks for a retry. */
 export class PushError extends Error {
   override readonly name = "PushError";
-  /** The minimum delay that the provider's Retry-After header asks for. */
+  /** 0 unless the Retry-After header holds a number of seconds. */
   readonly retryAfterMs: number;
 
-  constructor(message: string, retryAfterMs = 0) {
+  constructor(message: string, retryAfterHeader?: string | null) {
     super(message);
-    this.retryAfterMs = retryAfterMs;
+    this.retryAfterMs = Math.min((Number(retryAfterHeader) || 0) * 1000, MAX_RETRY_AFTER_MS);
   }
+}
+
+export function isRetryableStatus(status: number): boolean {
+  return status === 408 || status === 429 || status >= 500;
 }

@@ -2,7 +2,7 @@ import type { NotificationKind } from "../../features/notifications/kinds.ts";
 
 /** What the app needs to open a tapped push. */
 export interface PushData {
-  notificationId: number;
+  notificationId: string;
   /** The recipient. The app ignores a tap while another account is signed in. */
   userId: string;
   kind: NotificationKind;

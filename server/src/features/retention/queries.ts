@@ -1,0 +1,29 @@
+import sql, { raw } from "sql-template-tag";
+import { executeStatement, type Database } from "../../db/query.ts";
+
+/** Keeps each DELETE well inside the statement timeout. */
+const BATCH_ROW_COUNT = 5000;
+
+const TIME_COLUMNS = {
+  sessions: "expires_at",
+  idempotency_keys: "created_at",
+  notifications: "created_at",
+};
+
+export async function deleteRowsBefore(
+  db: Database,
+  tableName: keyof typeof TIME_COLUMNS,
+  cutoff: Date,
+): Promise<void> {
+  const table = raw(tableName);
+  const statement = sql`
+    DELETE FROM ${table}
+    WHERE ctid = ANY (ARRAY(
+      SELECT ctid FROM ${table}
+      WHERE ${raw(TIME_COLUMNS[tableName])} < ${cutoff}
+      LIMIT ${BATCH_ROW_COUNT}))`;
+  let rowCount;
+  do {
+    rowCount = await executeStatement(db, statement);
+  } while (rowCount > 0);
+}
