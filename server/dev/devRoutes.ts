@@ -2,6 +2,7 @@ import express, { Router } from "express";
 import type { Context } from "../src/dependencies.ts";
 import type { StandIns } from "./createStandIns.ts";
 import { addPushRoutes } from "./routes/pushes.ts";
+import { addSignInCodeRoutes } from "./routes/signInCodes.ts";
 import { addTestLoginRoutes } from "./routes/testLogins.ts";
 
 export type DevContext = Context & StandIns;
@@ -11,5 +12,6 @@ export function createDevRouter(context: DevContext): Router {
   const router = Router().use(express.json());
   addTestLoginRoutes(router, context);
   addPushRoutes(router, context);
+  addSignInCodeRoutes(router, context);
   return router;
 }

@@ -23,6 +23,7 @@ async function main(): Promise<void> {
     pretty({ singleLine: true, ignore: "pid,hostname" }),
   );
   const dependencies = { ...createCoreDependencies(settings, logger), ...createStandIns() };
+  dependencies.mailer.onSend = ({ to, subject }) => logger.info(`mail to ${to}: ${subject}`);
   await loadSampleData(dependencies);
 
   const app = express()

@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 import type { Database } from "./db/query.ts";
+import type { Mailer } from "./integrations/mail/Mailer.ts";
 import type { PushSender } from "./integrations/push/PushSender.ts";
 import type { ServerSettings } from "./settings.ts";
 import type { Clock } from "./time/clock.ts";
@@ -11,6 +12,7 @@ export interface Dependencies {
   logger: Logger;
   pool: Pool;
   clock: Clock;
+  mailer: Mailer;
   pushSender: PushSender;
 }
 

@@ -1,3 +1,4 @@
+import { purgeExpiredCodesJob } from "../features/codes/purgeExpiredCodesJob.ts";
 import {
   deliverPushesJob,
   deliverUrgentPushesJob,
@@ -10,6 +11,7 @@ const jobsByName: Record<string, Job> = {
   deliverPushesJob,
   deliverUrgentPushesJob,
   purgeExpiredRowsJob,
+  purgeExpiredCodesJob,
 };
 
 export const jobs = Object.values(jobsByName);

@@ -1,3 +1,34 @@
-import type { Route } from "../../http/defineRoute.ts";
+import { allowUser } from "../../http/access.ts";
+import { defineRoute, type Route } from "../../http/defineRoute.ts";
+import { getProfile } from "./queries.ts";
+import { profileChangesSchema, profileSchema } from "./schemas.ts";
+import { deleteAccount, updateProfile } from "./service.ts";
 
-export const accountRoutes: Route[] = [];
+export const accountRoutes: Route[] = [
+  defineRoute({
+    operationId: "getProfile",
+    summary: "Read the user's profile with their children or guardians",
+    method: "get",
+    path: "/me",
+    access: allowUser,
+    response: profileSchema,
+    handle: ({ actor }, { db }) => getProfile(db, actor.userId),
+  }),
+  defineRoute({
+    operationId: "updateProfile",
+    summary: "Change fields of the user's profile",
+    method: "patch",
+    path: "/me",
+    access: allowUser,
+    body: profileChangesSchema,
+    handle: ({ actor, body }, context) => updateProfile(context, actor, body),
+  }),
+  defineRoute({
+    operationId: "deleteAccount",
+    summary: "Delete the account and its personal data",
+    method: "delete",
+    path: "/me",
+    access: allowUser,
+    handle: ({ actor }, context) => deleteAccount(context, actor),
+  }),
+];

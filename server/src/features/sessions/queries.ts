@@ -46,3 +46,7 @@ export async function insertSession(db: Database, session: NewSession): Promise<
         ${session.createdAt}, ${session.expiresAt})`,
   );
 }
+
+export async function deleteSession(db: Database, sessionId: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM sessions WHERE id = ${sessionId}`);
+}

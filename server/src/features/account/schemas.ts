@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { childGradeSchema, languageSchema, roleSchema } from "../../domain/enums.ts";
+import { createTextSchema, phoneSchema } from "../../domain/fields.ts";
+
+export const displayNameSchema = createTextSchema(40);
+
+const neighborhoodSchema = z.object({
+  sido: createTextSchema(40),
+  sigungu: createTextSchema(40, 0).describe("Empty for 세종특별자치시."),
+  dong: createTextSchema(40),
+});
+export type Neighborhood = z.output<typeof neighborhoodSchema>;
+
+export const profileSchema = z
+  .object({
+    id: z.uuid(),
+    role: roleSchema,
+    displayName: z.string(),
+    email: z.string().nullable().describe("Null for a student who signed in with a pairing code."),
+    phone: z.string().nullable(),
+    language: languageSchema.describe("The language of pushes."),
+    neighborhood: neighborhoodSchema.nullable(),
+    children: z.array(z.object({ id: z.uuid(), name: z.string(), grade: childGradeSchema })),
+    guardians: z
+      .array(z.object({ id: z.uuid(), displayName: z.string(), phone: z.string().nullable() }))
+      .describe("The guardians of a paired student."),
+  })
+  .meta({ id: "Profile" });
+export type Profile = z.output<typeof profileSchema>;
+
+export const profileChangesSchema = z
+  .object({
+    role: roleSchema,
+    displayName: displayNameSchema,
+    phone: phoneSchema.nullable(),
+    language: languageSchema,
+    neighborhood: neighborhoodSchema,
+  })
+  .partial();
+export type ProfileChanges = z.output<typeof profileChangesSchema>;

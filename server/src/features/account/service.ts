@@ -1,0 +1,44 @@
+import type { Context } from "../../dependencies.ts";
+import { ApiError } from "../../errors/ApiError.ts";
+import { findChildLinkForUpdate } from "../linking/childLinkQueries.ts";
+import { revokeGuardianAccess } from "../linking/guardianService.ts";
+import { endOwnPairing } from "../linking/pairingService.ts";
+import type { Session } from "../sessions/queries.ts";
+import { deleteUser, eraseOwnerDetails, transferPrimaryGuardian } from "./deletionQueries.ts";
+import { isKnownNeighborhood, updateUser } from "./queries.ts";
+import type { ProfileChanges } from "./schemas.ts";
+
+function hasLinkedRecords({ childIds, linkedChildId, ownedAcademyId }: Session): boolean {
+  return childIds.length > 0 || linkedChildId !== null || ownedAcademyId !== null;
+}
+
+export async function updateProfile({ db }: Context, user: Session, changes: ProfileChanges) {
+  const { role = user.role, neighborhood } = changes;
+  if (role !== user.role && hasLinkedRecords(user)) {
+    throw new ApiError("roleInUse", `role ${user.role} has linked records`);
+  }
+  if (neighborhood && !(await isKnownNeighborhood(db, neighborhood))) {
+    throw new ApiError(
+      "unknownNeighborhood",
+      `neighborhood.dong ${neighborhood.dong} is not a region`,
+    );
+  }
+  await updateUser(db, user.userId, changes);
+}
+
+/**
+ * Foreign keys delete or detach the user's records. Only a rule that a foreign key cannot express
+ * needs a step here.
+ */
+export async function deleteAccount(context: Context, user: Session) {
+  const { db } = context;
+  // A fixed lock order prevents a deadlock between two guardians who both delete their accounts.
+  for (const childId of user.childIds.toSorted()) {
+    await findChildLinkForUpdate(db, childId);
+    await transferPrimaryGuardian(db, childId, user.userId);
+    await revokeGuardianAccess(context, childId, user.userId);
+  }
+  if (user.linkedChildId) await endOwnPairing(context, user.linkedChildId);
+  if (user.ownedAcademyId) await eraseOwnerDetails(db, user.ownedAcademyId);
+  await deleteUser(db, user.userId);
+}

@@ -1,0 +1,123 @@
+import sql from "sql-template-tag";
+import { executeStatement, queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
+import type { ChildLinks } from "./schemas.ts";
+
+export interface ChildLink {
+  id: string;
+  name: string;
+  parentId: string;
+  studentUserId: string | null;
+}
+
+/** Every change to a child's links takes this lock first. */
+export function findChildLinkForUpdate(db: Database, childId: string) {
+  return queryOptionalRow<ChildLink>(
+    db,
+    sql`
+      SELECT id, name, parent_id AS "parentId", linked_student_user_id AS "studentUserId"
+      FROM children WHERE id = ${childId} FOR NO KEY UPDATE`,
+  );
+}
+
+export async function isPairedByEmail(db: Database, child: ChildLink) {
+  const row = await queryOptionalRow(
+    db,
+    sql`SELECT 1 FROM users WHERE id = ${child.studentUserId} AND email IS NOT NULL`,
+  );
+  return row !== null;
+}
+
+export function getChildLinks(db: Database, childId: string, userId: string, now: Date) {
+  return queryRow<ChildLinks>(
+    db,
+    sql`
+      SELECT
+        to_json(ARRAY(
+          SELECT json_build_object(
+            'id', users.id, 'displayName', display_name, 'isPrimary', users.id = children.parent_id)
+          FROM guardians JOIN users ON users.id = guardians.user_id
+          WHERE guardians.child_id = children.id
+          ORDER BY users.id <> children.parent_id, guardians.created_at, users.id
+        )) AS guardians,
+        (
+          SELECT json_build_object(
+            'displayName', display_name,
+            'hasEmail', email IS NOT NULL,
+            'sessions', ARRAY(
+              SELECT json_build_object('id', sessions.id, 'createdAt',
+                to_char(sessions.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+              FROM sessions
+              WHERE sessions.user_id = users.id AND email IS NULL AND expires_at > ${now}
+              ORDER BY sessions.created_at, sessions.id
+            ))
+          FROM users WHERE users.id = children.linked_student_user_id
+        ) AS student,
+        (
+          SELECT expires_at FROM link_codes
+          WHERE child_id = children.id AND issued_by_user_id = ${userId}
+            AND kind = 'guardianInvite' AND expires_at > ${now}
+        ) AS "inviteExpiresAt"
+      FROM children WHERE id = ${childId}`,
+  );
+}
+
+/** A trigger deletes the previous student if they have no mail address. */
+export async function setLinkedStudent(
+  db: Database,
+  childId: string,
+  studentUserId: string | null,
+  pairedByUserId: string | null = null,
+) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE children
+      SET linked_student_user_id = ${studentUserId}, paired_by_user_id = ${pairedByUserId}
+      WHERE id = ${childId}`,
+  );
+}
+
+export async function deleteStudentSession(db: Database, childId: string, sessionId: string) {
+  await executeStatement(
+    db,
+    sql`
+      DELETE FROM sessions USING children JOIN users ON users.id = children.linked_student_user_id
+      WHERE children.id = ${childId} AND users.email IS NULL
+        AND sessions.user_id = users.id AND sessions.id = ${sessionId}`,
+  );
+}
+
+/** Ends the sessions, or the pairing by mail, that the codes of `guardianId` gave a student. */
+export async function revokeIssuedStudentAccess(db: Database, childId: string, guardianId: string) {
+  await executeStatement(
+    db,
+    sql`
+      DELETE FROM sessions USING children
+      WHERE children.id = ${childId} AND sessions.user_id = children.linked_student_user_id
+        AND sessions.issued_by_user_id = ${guardianId}`,
+  );
+  await executeStatement(
+    db,
+    sql`
+      UPDATE children SET linked_student_user_id = NULL, paired_by_user_id = NULL
+      WHERE id = ${childId} AND paired_by_user_id = ${guardianId}`,
+  );
+}
+
+/** Returns false when `userId` is already a guardian of the child. */
+export async function insertGuardian(db: Database, childId: string, userId: string, now: Date) {
+  const rowCount = await executeStatement(
+    db,
+    sql`
+      INSERT INTO guardians (child_id, user_id, created_at) VALUES (${childId}, ${userId}, ${now})
+      ON CONFLICT DO NOTHING`,
+  );
+  return rowCount === 1;
+}
+
+export async function deleteGuardian(db: Database, childId: string, userId: string) {
+  await executeStatement(
+    db,
+    sql`DELETE FROM guardians WHERE child_id = ${childId} AND user_id = ${userId}`,
+  );
+}

@@ -1,0 +1,67 @@
+import type { Context } from "../../dependencies.ts";
+import { ApiError } from "../../errors/ApiError.ts";
+import { getProfile } from "../account/queries.ts";
+import { enqueueNotification } from "../notifications/enqueueNotification.ts";
+import type { Session } from "../sessions/queries.ts";
+import {
+  deleteGuardian,
+  insertGuardian,
+  revokeIssuedStudentAccess,
+  type ChildLink,
+} from "./childLinkQueries.ts";
+import { withdrawConsents } from "./consentQueries.ts";
+import { lockChildLink, redeemLinkCode } from "./linkCodeService.ts";
+
+export function acceptGuardianInvite(context: Context, code: string, { userId }: Session) {
+  const entry = { kind: "guardianInvite", code, throttleSubject: userId } as const;
+  return redeemLinkCode(context, entry, async (transactionContext, { child }) => {
+    // Before the insert, so that only the existing guardians are recipients.
+    await notifyNewGuardian(transactionContext, child, userId);
+    if (!(await insertGuardian(transactionContext.db, child.id, userId, context.clock.now()))) {
+      throw new ApiError("alreadyGuardian", `user is already a guardian of childId ${child.id}`);
+    }
+    return { childId: child.id, childName: child.name };
+  });
+}
+
+/** The primary guardian removes any other guardian; the others can only remove themselves. */
+export async function removeGuardian(
+  context: Context,
+  actorId: string,
+  { childId, guardianId }: { childId: string; guardianId: string },
+) {
+  const { parentId } = await lockChildLink(context, childId);
+  if (actorId !== parentId && actorId !== guardianId) {
+    throw new ApiError("forbidden", `user is not parentId of childId ${childId}`);
+  }
+  if (guardianId === parentId) {
+    throw new ApiError("primaryGuardianNotRemovable", `guardianId ${guardianId} is the parentId`);
+  }
+  await revokeGuardianAccess(context, childId, guardianId);
+}
+
+/** The guardian's codes and notifications for the child are deleted by their foreign keys. */
+export async function revokeGuardianAccess(
+  { db, clock }: Context,
+  childId: string,
+  userId: string,
+) {
+  await revokeIssuedStudentAccess(db, childId, userId);
+  await withdrawConsents(db, { childId, userId }, clock.now());
+  await deleteGuardian(db, childId, userId);
+}
+
+async function notifyNewGuardian(context: Context, child: ChildLink, userId: string) {
+  const { displayName } = await getProfile(context.db, userId);
+  await enqueueNotification(context, {
+    kind: "familyLinkChange",
+    recipients: "guardians",
+    childId: child.id,
+    sourceUserId: userId,
+    title: { ko: "새 보호자가 연결됐어요", en: "Guardian added" },
+    body: {
+      ko: `${displayName} 님이 ${child.name} 학생의 보호자가 되었어요.`,
+      en: `${displayName} is now a guardian of ${child.name}.`,
+    },
+  });
+}

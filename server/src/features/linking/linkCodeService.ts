@@ -1,0 +1,58 @@
+import { runInTransaction } from "../../db/transaction.ts";
+import type { Context } from "../../dependencies.ts";
+import { ApiError } from "../../errors/ApiError.ts";
+import { generateCode, hashCode, throttleCodeEntry } from "../codes/singleUseCodes.ts";
+import { findChildLinkForUpdate, type ChildLink } from "./childLinkQueries.ts";
+import {
+  deleteLinkCode,
+  findLinkCode,
+  replaceLinkCode,
+  type LinkCodeKey,
+  type LinkCodeKind,
+} from "./linkCodeQueries.ts";
+
+const LINK_CODE_KINDS = {
+  pairing: { lifetime: { minutes: 10 }, errorCode: "invalidPairingCode" },
+  guardianInvite: { lifetime: { hours: 24 }, errorCode: "invalidGuardianInviteCode" },
+} as const;
+
+interface CodeEntry {
+  kind: LinkCodeKind;
+  code: string;
+  throttleSubject: string;
+}
+
+export interface RedeemedCode {
+  child: ChildLink;
+  issuedByUserId: string;
+}
+
+export async function lockChildLink({ db }: Context, childId: string): Promise<ChildLink> {
+  const child = await findChildLinkForUpdate(db, childId);
+  if (!child) throw new ApiError("notFound", `childId ${childId} does not exist`);
+  return child;
+}
+
+export async function issueLinkCode(context: Context, key: LinkCodeKey) {
+  const { code, codeHash, expiresAt } = generateCode(context, LINK_CODE_KINDS[key.kind].lifetime);
+  await replaceLinkCode(context.db, key, codeHash, expiresAt);
+  return { code, expiresAt };
+}
+
+/** Consumes a code and runs `createLink` in one transaction, so a refusal leaves the code valid. */
+export async function redeemLinkCode<Result>(
+  context: Context,
+  { kind, code, throttleSubject }: CodeEntry,
+  createLink: (transactionContext: Context, redeemedCode: RedeemedCode) => Promise<Result>,
+): Promise<Result> {
+  await throttleCodeEntry(context, throttleSubject);
+
+  return runInTransaction(context.pool, async (db) => {
+    const key = await findLinkCode(db, kind, hashCode(context, code), context.clock.now());
+    const child = key && (await findChildLinkForUpdate(db, key.childId));
+    if (!child || !(await deleteLinkCode(db, key))) {
+      throw new ApiError(LINK_CODE_KINDS[kind].errorCode, "code is unknown, expired or used");
+    }
+    return createLink({ ...context, db }, { child, issuedByUserId: key.issuedByUserId });
+  });
+}

@@ -1,0 +1,63 @@
+import { once } from "node:events";
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+import { expect, it, onTestFinished } from "vitest";
+import { createSignInMail } from "../../features/auth/signInMail.ts";
+import { createSmtpMailer } from "./smtpMailer.ts";
+
+async function startLoopbackServer(options = {}) {
+  const receivedMails = [];
+  const server = new SMTPServer({
+    disabledCommands: ["STARTTLS", "AUTH"],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    async onData(stream, _session, callback) {
+      receivedMails.push(await simpleParser(stream));
+      callback();
+    },
+    ...options,
+  });
+  const listener = server.listen(0, "127.0.0.1");
+  await once(listener, "listening");
+  onTestFinished(() => server.close());
+
+  const settings = {
+    SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
+    MAIL_FROM: "학원길 <no-reply@example.com>",
+  };
+  return { settings, receivedMails };
+}
+
+const mail = createSignInMail("mom@example.com", "012345", "ko");
+
+it("delivers a sign-in code to the SMTP server", async () => {
+  const { settings, receivedMails } = await startLoopbackServer();
+
+  await createSmtpMailer(settings).send(mail);
+
+  expect(receivedMails).toMatchObject([
+    {
+      from: { value: [{ name: "학원길", address: "no-reply@example.com" }] },
+      to: { text: "mom@example.com" },
+      subject: "[학원길] 인증번호 012345",
+      text: expect.stringContaining("012345"),
+      html: expect.stringContaining("012345"),
+    },
+  ]);
+});
+
+it("rejects when the server refuses the recipient", async () => {
+  const { settings } = await startLoopbackServer({
+    onRcptTo: (_address, _session, callback) => callback(new Error("Unknown mailbox")),
+  });
+
+  await expect(createSmtpMailer(settings).send(mail)).rejects.toThrow("Unknown mailbox");
+});
+
+it("times out when the server sends no greeting", async () => {
+  const { settings } = await startLoopbackServer({ onConnect: () => undefined });
+
+  await expect(createSmtpMailer(settings, 50).send(mail)).rejects.toMatchObject({
+    code: "ETIMEDOUT",
+  });
+});
