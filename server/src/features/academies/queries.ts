@@ -19,7 +19,7 @@ const SUMMARY_COLUMNS = sql`
   academy.dong, academy.subjects, academy.grades, academy.capacity,
   owner.user_id IS NOT NULL AS "isVerified",
   round(academy.rating_sum::numeric / NULLIF(academy.review_count, 0), 1) AS rating,
-  academy.review_count AS "reviewCount", to_json(price) AS price`;
+  academy.review_count AS "reviewCount", to_json(price.*) AS price`;
 
 /** Selects an AcademyPrice: of the selected subjects, the cheapest inside the tuition range. */
 function selectPrice(selection: PriceSelection): Sql {
@@ -32,10 +32,10 @@ function selectPrice(selection: PriceSelection): Sql {
   });
   return sql`
     SELECT representative.subject, representative."gradeBand",
-      (SELECT course FROM (
+      (SELECT to_json(course.*) AS course FROM (
         SELECT ${COURSE_COLUMNS} FROM courses AS course WHERE course.id = representative.course_id
       ) AS course),
-      (SELECT average FROM (${average}) AS average)
+      (SELECT to_json(average.*) AS average FROM (${average}) AS average)
     FROM (
       SELECT course_id, NULLIF(subject, 'any') AS subject,
         CASE WHEN grade_band NOT IN ('any', 'unknown') THEN grade_band END AS "gradeBand"
@@ -64,7 +64,7 @@ export function selectAcademyCard(academyId: Sql, options: PriceSelection & Orig
     (SELECT position FROM areas WHERE area_key = ${ACADEMY_DONG_KEY} AND name <> '')
   )`;
   return sql`(
-    SELECT to_json(card) FROM (
+    SELECT to_json(card.*) FROM (
       SELECT ${SUMMARY_COLUMNS},
         ${options.lat === undefined ? sql`NULL` : selectDistanceM(position, options)} AS "distanceM",
         academy.lat IS NULL AS "isDistanceApproximate"
@@ -93,14 +93,14 @@ export function findPublishedAcademy(
           AS "positionPrecision",
         academy.course_source AS "courseSource", academy.course_source_date AS "courseSourceDate",
         owner.user_id AS "verifiedOwnerId", academy.updated_at AS "updatedAt",
-        (SELECT COALESCE(json_agg(course), '[]') FROM (
+        (SELECT COALESCE(json_agg(course.*), '[]') FROM (
           SELECT ${COURSE_COLUMNS} FROM courses AS course
           WHERE course.academy_id = academy.id ORDER BY course.sort_index
         ) AS course) AS courses,
-        (SELECT COALESCE(json_agg(instructor), '[]') FROM (
+        (SELECT COALESCE(json_agg(instructor.*), '[]') FROM (
           SELECT id, name, subject FROM instructors WHERE academy_id = academy.id ORDER BY sort_index
         ) AS instructor) AS instructors,
-        (SELECT COALESCE(json_agg(slot), '[]') FROM (
+        (SELECT COALESCE(json_agg(slot.*), '[]') FROM (
           SELECT slot.id, class.id AS "classId", class.name AS "className", slot.weekday,
             to_char(slot.start_time, 'HH24:MI') AS start, to_char(slot.end_time, 'HH24:MI') AS "end"
           FROM classes AS class JOIN timetable_slots AS slot ON slot.class_id = class.id

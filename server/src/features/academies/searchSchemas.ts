@@ -11,12 +11,22 @@ import { checkRegionFilter, regionFilterShape } from "../regions/schemas.ts";
 import { academyCardSchema } from "./schemas.ts";
 
 /** Unlike z.coerce, reads an empty parameter as absent, not as 0. */
-export function createNumberParameter<Schema extends z.ZodType>(schema: Schema) {
+function createNumberParameter<Schema extends z.ZodType>(schema: Schema) {
   return z.preprocess(
     (text) => (text === undefined || text === "" ? undefined : Number(text)),
     schema,
   );
 }
+
+/** PostgreSQL raises an underflow error when it projects a coordinate such as 5e-324. */
+function isProjectable(degrees: number): boolean {
+  return degrees === 0 || Math.abs(degrees) > 1e-30;
+}
+
+export const latitudeParameterSchema = createNumberParameter(latitudeSchema.refine(isProjectable));
+export const longitudeParameterSchema = createNumberParameter(
+  longitudeSchema.refine(isProjectable),
+);
 
 const subjectsParameterSchema = z
   .preprocess((value) => [...new Set([value].flat())], z.array(subjectSchema))
@@ -65,12 +75,12 @@ export const searchQuerySchema = searchFiltersSchema
       .enum(["name", "tuition", "rating", "distance"])
       .meta({ id: "AcademySort" })
       .default("name"),
-    lat: createNumberParameter(latitudeSchema).optional().describe("Origin of distanceM."),
-    lng: createNumberParameter(longitudeSchema).optional(),
-    buildingLat: createNumberParameter(latitudeSchema)
+    lat: latitudeParameterSchema.optional().describe("Origin of distanceM."),
+    lng: longitudeParameterSchema.optional(),
+    buildingLat: latitudeParameterSchema
       .optional()
       .describe("With buildingLng, lists the academies of a building marker."),
-    buildingLng: createNumberParameter(longitudeSchema).optional(),
+    buildingLng: longitudeParameterSchema.optional(),
     precision: z
       .literal("dong")
       .optional()

@@ -1,16 +1,19 @@
 import { z } from "zod";
-import { latitudeSchema, longitudeSchema } from "../../domain/fields.ts";
-import { createNumberParameter, searchFiltersSchema } from "../academies/searchSchemas.ts";
+import {
+  latitudeParameterSchema,
+  longitudeParameterSchema,
+  searchFiltersSchema,
+} from "../academies/searchSchemas.ts";
 import { boundsSchema } from "../regions/schemas.ts";
 
 export const MAX_MARKER_COUNT = 500;
 
 export const markerQuerySchema = searchFiltersSchema
   .safeExtend({
-    south: createNumberParameter(latitudeSchema).nonoptional(),
-    west: createNumberParameter(longitudeSchema).nonoptional(),
-    north: createNumberParameter(latitudeSchema).nonoptional(),
-    east: createNumberParameter(longitudeSchema).nonoptional(),
+    south: latitudeParameterSchema.nonoptional(),
+    west: longitudeParameterSchema.nonoptional(),
+    north: latitudeParameterSchema.nonoptional(),
+    east: longitudeParameterSchema.nonoptional(),
   })
   .refine(({ south, north }) => south < north, { path: ["north"], error: "must exceed south" })
   .refine(({ west, east }) => west < east, { path: ["east"], error: "must exceed west" });

@@ -1,0 +1,82 @@
+import { expect, it } from "vitest";
+import { createAcademy } from "../../../dev/factories/academies.ts";
+import { dumpTables } from "../../../test/dumpTables.ts";
+import { setUpTestApi } from "../../../test/testApi.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import { refreshSearchIndex } from "./searchIndex.ts";
+
+const api = setUpTestApi();
+const GANGNAM = { sido: "서울특별시", sigungu: "강남구" };
+
+function updateAndRefresh(academy, statement) {
+  return runInTransaction(api.pool, async (db) => {
+    await db.query(statement, [academy.id]);
+    await refreshSearchIndex(db, [academy.id]);
+  });
+}
+
+async function searchAcademies(query = {}) {
+  return (await api.guest.get("/academies").query(query)).body;
+}
+
+it("changes no row when the academy is unchanged", async () => {
+  const academy = await createAcademy(api, {
+    lat: 37.5,
+    lng: 127.06,
+    positionPrecision: "building",
+    courses: [{}],
+  });
+  const tablesBefore = await dumpTables(api.db);
+
+  await refreshSearchIndex(api.db, [academy.id, academy.id]);
+
+  expect(await dumpTables(api.db)).toEqual(tablesBefore);
+});
+
+it("removes an academy that closes from the list and its count", async () => {
+  const academy = await createAcademy(api);
+
+  await updateAndRefresh(academy, "UPDATE academies SET status = 'closed' WHERE id = $1");
+
+  expect(await searchAcademies()).toMatchObject({ items: [], totalCount: 0 });
+});
+
+it("keeps the average exact when tuition edits run concurrently", async () => {
+  const academies = await Promise.all(
+    Array.from({ length: 4 }, () =>
+      createAcademy(api, { courses: [{ name: "A" }, { name: "B" }] }),
+    ),
+  );
+
+  await Promise.all(
+    academies.flatMap((academy) => [
+      updateAndRefresh(
+        academy,
+        "UPDATE courses SET monthly_fee_krw = 100000 WHERE academy_id = $1 AND name = 'A'",
+      ),
+      updateAndRefresh(
+        academy,
+        "UPDATE courses SET monthly_fee_krw = 200000 WHERE academy_id = $1 AND name = 'B'",
+      ),
+    ]),
+  );
+
+  const { items } = await searchAcademies();
+  expect(items[0].price.average).toMatchObject({ averageKRW: 100_000, sampleSize: 4 });
+});
+
+it("keeps the counts exact when academies swap dongs concurrently", async () => {
+  const dongs = ["대치동", "역삼동", "대치동", "역삼동", "대치동"];
+  const academies = await Promise.all(dongs.map((dong) => createAcademy(api, { dong })));
+
+  await Promise.all(
+    academies.map((academy) =>
+      updateAndRefresh(
+        academy,
+        "UPDATE academies SET dong = CASE dong WHEN '대치동' THEN '역삼동' ELSE '대치동' END WHERE id = $1",
+      ),
+    ),
+  );
+
+  expect((await searchAcademies({ ...GANGNAM, dong: "역삼동" })).totalCount).toBe(3);
+});
