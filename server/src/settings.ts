@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import dotenv from "dotenv";
 import { z } from "zod";
 import { OperatorError } from "./errors/OperatorError.ts";
+import { neisSettingsSchema } from "./integrations/neis/settings.ts";
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
@@ -15,6 +16,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  ...neisSettingsSchema.shape,
 });
 
 export type ServerSettings = z.output<typeof serverSettingsSchema>;

@@ -1,9 +1,11 @@
 import { Command } from "commander";
 import { exitWithError } from "../errors/OperatorError.ts";
+import { addImportCommands } from "./importCommands.ts";
 import { addMigrateCommand } from "./migrateCommand.ts";
 
 const program = new Command("cli").description("Hakwongil operator commands");
 
 addMigrateCommand(program);
+addImportCommands(program);
 
 program.parseAsync().catch(exitWithError);

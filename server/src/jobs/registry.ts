@@ -4,6 +4,7 @@ import {
   deliverUrgentPushesJob,
 } from "../features/notifications/deliveryJobs.ts";
 import { purgeExpiredRowsJob } from "../features/retention/purgeJob.ts";
+import { syncDirectoryJob } from "../importer/directory/syncDirectoryJob.ts";
 import type { Job } from "./defineJob.ts";
 
 const jobsByName: Record<string, Job> = {
@@ -12,6 +13,7 @@ const jobsByName: Record<string, Job> = {
   deliverUrgentPushesJob,
   purgeExpiredRowsJob,
   purgeExpiredCodesJob,
+  syncDirectoryJob,
 };
 
 export const jobs = Object.values(jobsByName);

@@ -1,0 +1,57 @@
+const PROGRESS_INTERVAL_ROW_COUNT = 20_000;
+
+export interface WriteCounts {
+  addedCount: number;
+  changedCount: number;
+}
+
+function formatCount(count: number): string {
+  return count.toLocaleString("en-US");
+}
+
+/** Collects the counts of one import. */
+export class ImportReport {
+  rowCount = 0;
+  /** The source's own entities: directory records, tuition schedules, buildings or regions. */
+  readonly records = { addedCount: 0, changedCount: 0 };
+  readonly academies = { addedCount: 0, changedCount: 0, closedCount: 0 };
+  readonly skippedRowsByReason = new Map<string, { count: number; firstLocation: string }>();
+  readonly warnings: string[] = [];
+
+  constructor(readonly showProgress: (message: string) => void) {}
+
+  countRow(sourceLabel: string): void {
+    this.rowCount += 1;
+    if (this.rowCount % PROGRESS_INTERVAL_ROW_COUNT === 0) {
+      this.showProgress(`Reading ${sourceLabel}: ${formatCount(this.rowCount)} rows`);
+    }
+  }
+
+  countSkippedRow(reason: string, location: string): void {
+    const skippedRows = this.skippedRowsByReason.get(reason);
+    if (skippedRows) skippedRows.count += 1;
+    else this.skippedRowsByReason.set(reason, { count: 1, firstLocation: location });
+  }
+
+  countRecords({ addedCount, changedCount }: WriteCounts): void {
+    this.records.addedCount += addedCount;
+    this.records.changedCount += changedCount;
+  }
+
+  formatSummary(recordLabel: string): string {
+    const skippedRows = [...this.skippedRowsByReason];
+    const skippedCount = skippedRows.reduce((sum, [, { count }]) => sum + count, 0);
+    const formatWrites = ({ addedCount, changedCount }: WriteCounts) =>
+      `${formatCount(addedCount)} added, ${formatCount(changedCount)} changed`;
+    return [
+      `Rows: ${formatCount(this.rowCount)} read, ${formatCount(skippedCount)} skipped`,
+      ...skippedRows.map(
+        ([reason, { count, firstLocation }]) =>
+          `  ${formatCount(count)}: ${reason} (first at ${firstLocation})`,
+      ),
+      `${recordLabel}: ${formatWrites(this.records)}`,
+      `Academies: ${formatWrites(this.academies)}, ${formatCount(this.academies.closedCount)} closed`,
+      ...this.warnings.map((warning) => `Warning: ${warning}`),
+    ].join("\n");
+  }
+}

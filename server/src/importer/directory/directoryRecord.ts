@@ -1,0 +1,94 @@
+import type { Column, Row } from "../files/columns.ts";
+import { SkippedRow } from "../files/readRows.ts";
+import { parseAddress } from "../parsers/address.ts";
+import { findOfficeCode } from "../parsers/provinces.ts";
+import { parseDate } from "../parsers/values.ts";
+
+/** The columns that are stored. Any other column, such as a founder's name, is never read. */
+export const RECORD_FIELDS = [
+  "name",
+  "type",
+  "status",
+  "zone",
+  "address",
+  "addressDetail",
+  "phone",
+  "capacity",
+  "realm",
+  "category",
+  "courseList",
+  "tuitionText",
+  "tuitionDisclosure",
+] as const satisfies Column[];
+
+export type RecordField = (typeof RECORD_FIELDS)[number];
+
+export const REQUIRED_DIRECTORY_COLUMNS: Column[] = [
+  "registrationNumber",
+  "name",
+  "type",
+  "address",
+];
+
+// Some files have these columns and leave them blank in every row, so a blank says nothing.
+const FIELDS_IGNORED_WHEN_BLANK: RecordField[] = ["courseList", "tuitionDisclosure", "status"];
+
+/** What the NEIS directory says about one academy. Dates are YYYY-MM-DD. */
+export interface DirectoryRecord {
+  officeCode: string;
+  registrationNumber: string;
+  fields: Partial<Record<RecordField, string>>;
+  sourceDate: string;
+  olderFieldDates: Partial<Record<RecordField, string>>;
+  lastListedDate: string;
+  isClosed: boolean;
+}
+
+// Real names start with the word too: 테스트프렙어학원.
+const TEST_RECORD_PATTERN = /테스트(용|학원|(미술)?교습소)?\d*\)?$/;
+
+export function getSourceId(record: DirectoryRecord): string {
+  return `${record.officeCode}-${record.registrationNumber}`;
+}
+
+export function getFieldDate(record: DirectoryRecord, field: RecordField): string {
+  return record.olderFieldDates[field] ?? record.sourceDate;
+}
+
+export function parseDirectoryRow(row: Row, defaultDate: string): DirectoryRecord | SkippedRow {
+  const { registrationNumber = "", name = "" } = row;
+  if (!/^\d{1,20}$/.test(registrationNumber)) return new SkippedRow("학원지정번호 is not a number");
+  if (name === "") return new SkippedRow("학원명 is blank");
+  if (TEST_RECORD_PATTERN.test(name)) return new SkippedRow("test record");
+  if (row.type !== "학원" && row.type !== "교습소") {
+    return new SkippedRow("학원교습소명 is neither 학원 nor 교습소");
+  }
+
+  const address = parseAddress(row.address ?? "");
+  if (!address) return new SkippedRow("도로명주소 names no province or district");
+  const officeCode = row.officeCode
+    ? row.officeCode.toUpperCase()
+    : findOfficeCode(address.province, address.district);
+  if (!officeCode || !address.province.officeCodes.includes(officeCode)) {
+    return new SkippedRow("시도교육청코드 does not match the province in 도로명주소");
+  }
+
+  const sourceDate = row.updateDate ? parseDate(row.updateDate) : defaultDate;
+  if (!sourceDate) return new SkippedRow("수정일자 is not a year-month-day date");
+
+  const fields: DirectoryRecord["fields"] = {};
+  for (const field of RECORD_FIELDS) {
+    const text = row[field];
+    if (text === undefined || (text === "" && FIELDS_IGNORED_WHEN_BLANK.includes(field))) continue;
+    fields[field] = text;
+  }
+  return {
+    officeCode,
+    registrationNumber,
+    fields,
+    sourceDate,
+    olderFieldDates: {},
+    lastListedDate: sourceDate,
+    isClosed: false,
+  };
+}

@@ -1,0 +1,125 @@
+import { isDeepStrictEqual } from "node:util";
+import { OperatorError } from "../../errors/OperatorError.ts";
+import { splitIntoBatches } from "../collections.ts";
+import type { ImportReport } from "../ImportReport.ts";
+import { publishRecords } from "../listings/publishListings.ts";
+import { PROVINCES } from "../parsers/provinces.ts";
+import { runImportTransaction, type ImportContext, type ImportTransaction } from "../runImport.ts";
+import type { DirectoryInput } from "./DirectoryInput.ts";
+import type { DirectoryRecord } from "./directoryRecord.ts";
+import { getLaterDate, mergeRecord } from "./mergeRecord.ts";
+import {
+  advanceRefreshDate,
+  findRefreshDate,
+  listDirectoryRecords,
+  upsertDirectoryRecords,
+} from "./queries.ts";
+
+export interface RefreshOptions {
+  /** The input lists every open academy of each office that it mentions. */
+  isComplete?: boolean;
+  isMassClosureAllowed?: boolean;
+}
+
+interface OfficeRefresh extends RefreshOptions {
+  officeCode: string;
+  incomingRecords: DirectoryRecord[];
+  skippedNumbers: Set<string>;
+}
+
+const MAX_CLOSED_PERCENT = 10;
+
+/** Returns the open records that a complete refresh omits. Throws when there are too many. */
+function findRecordsToClose(
+  refresh: OfficeRefresh,
+  refreshDate: string,
+  storedRecords: DirectoryRecord[],
+  report: ImportReport,
+): DirectoryRecord[] {
+  const { officeCode, incomingRecords, skippedNumbers } = refresh;
+  const listedNumbers = new Set(incomingRecords.map((record) => record.registrationNumber));
+  const openRecords = storedRecords.filter((record) => !record.isClosed);
+  const absentRecords = openRecords.filter(
+    ({ registrationNumber }) =>
+      !listedNumbers.has(registrationNumber) && !skippedNumbers.has(registrationNumber),
+  );
+  const recordsToClose = absentRecords.filter((record) => record.lastListedDate <= refreshDate);
+
+  if (recordsToClose.length < absentRecords.length) {
+    report.warnings.push(
+      `${absentRecords.length - recordsToClose.length} absent academies of office ${officeCode} ` +
+        `stay open because a source newer than ${refreshDate} lists them.`,
+    );
+  }
+  const isMassClosure = recordsToClose.length * 100 > openRecords.length * MAX_CLOSED_PERCENT;
+  if (isMassClosure && !refresh.isMassClosureAllowed) {
+    throw new OperatorError(
+      `The refresh would close ${recordsToClose.length} of ${openRecords.length} academies of ` +
+        `office ${officeCode}, more than ${MAX_CLOSED_PERCENT}%. Nothing was imported. ` +
+        "If the source is complete, repeat the command with --allow-mass-closure.",
+    );
+  }
+  return recordsToClose;
+}
+
+/** Returns all of the office's records as they are after the refresh. */
+async function saveOfficeRecords({ db, report }: ImportTransaction, refresh: OfficeRefresh) {
+  const { officeCode, incomingRecords } = refresh;
+  const storedRecords = await listDirectoryRecords(db, [officeCode]);
+  if (incomingRecords.length === 0) return storedRecords;
+
+  const previousRefreshDate = await findRefreshDate(db, officeCode);
+  const storedByNumber = new Map(
+    storedRecords.map((record) => [record.registrationNumber, record]),
+  );
+  const mergedByNumber = new Map(storedByNumber);
+  for (const incoming of incomingRecords) {
+    const current = mergedByNumber.get(incoming.registrationNumber);
+    const merged = mergeRecord(current, incoming, previousRefreshDate);
+    mergedByNumber.set(incoming.registrationNumber, merged);
+  }
+
+  if (refresh.isComplete) {
+    const refreshDate = incomingRecords.map((record) => record.lastListedDate).reduce(getLaterDate);
+    for (const record of findRecordsToClose(refresh, refreshDate, storedRecords, report)) {
+      mergedByNumber.set(record.registrationNumber, { ...record, isClosed: true });
+    }
+    await advanceRefreshDate(db, officeCode, refreshDate);
+  }
+
+  const mergedRecords = [...mergedByNumber.values()];
+  const recordsToWrite = mergedRecords.filter(
+    (record) => !isDeepStrictEqual(record, storedByNumber.get(record.registrationNumber)),
+  );
+  for (const batch of splitIntoBatches(recordsToWrite)) await upsertDirectoryRecords(db, batch);
+
+  const addedCount = mergedRecords.length - storedRecords.length;
+  report.countRecords({ addedCount, changedCount: recordsToWrite.length - addedCount });
+  return mergedRecords;
+}
+
+/** Merges `input` into the stored records and updates the listings of the provinces it covers. */
+export async function saveDirectory(
+  context: ImportContext,
+  input: DirectoryInput,
+  options: RefreshOptions,
+  report: ImportReport,
+): Promise<void> {
+  await runImportTransaction(context, report, async (transaction) => {
+    for (const province of PROVINCES) {
+      if (!province.officeCodes.some((officeCode) => input.hasRecords(officeCode))) continue;
+
+      const recordsByOffice: DirectoryRecord[][] = [];
+      for (const officeCode of province.officeCodes) {
+        const refresh = {
+          ...options,
+          officeCode,
+          incomingRecords: input.takeRecords(officeCode),
+          skippedNumbers: input.getSkippedNumbers(officeCode),
+        };
+        recordsByOffice.push(await saveOfficeRecords(transaction, refresh));
+      }
+      await publishRecords(transaction, province, recordsByOffice.flat());
+    }
+  });
+}

@@ -1,0 +1,29 @@
+import { z } from "zod";
+import { OperatorError } from "../../errors/OperatorError.ts";
+import { NeisUnavailableError } from "../../integrations/neis/neisClient.ts";
+import { defineJob } from "../../jobs/defineJob.ts";
+import { syncDirectory } from "./syncDirectory.ts";
+
+export const syncDirectoryJob = defineJob({
+  name: "syncDirectory",
+  payload: z.object({}),
+  // Tuesday 03:00 in Seoul. NEIS refreshes the data on Sundays.
+  schedule: "0 18 * * 1",
+  async run(_payload, { settings, logger, pool, clock }) {
+    if (!settings.NEIS_API_KEY) return;
+
+    try {
+      const { rowCount, academies, warnings } = await syncDirectory(
+        { pool, clock, showProgress: (message) => logger.debug(message) },
+        { apiUrl: settings.NEIS_API_URL, apiKey: settings.NEIS_API_KEY },
+      );
+      logger.info({ rowCount, academies, warnings }, "directory synchronized");
+    } catch (error) {
+      // A retry cannot fix a refused key or a mass closure, and would use up the daily quota.
+      const isPermanent =
+        error instanceof OperatorError && !(error instanceof NeisUnavailableError);
+      if (!isPermanent) throw error;
+      logger.error({ err: error }, "directory synchronization stopped");
+    }
+  },
+});

@@ -1,0 +1,96 @@
+import { OperatorError } from "../../errors/OperatorError.ts";
+import type { ImportReport } from "../ImportReport.ts";
+import {
+  COLUMN_ALIASES,
+  convertCellToText,
+  createRow,
+  findColumnIndexes,
+  type Column,
+  type ColumnIndexes,
+  type Row,
+} from "./columns.ts";
+import { readSheets, type Sheet } from "./readSheets.ts";
+
+/** What a row parser returns for a row that cannot be imported. */
+export class SkippedRow {
+  constructor(readonly reason: string) {}
+}
+
+export interface RowReader<Value> {
+  requiredColumns: Column[];
+  parseRow: (row: Row) => Value | SkippedRow;
+  onValue: (value: Value) => void;
+}
+
+const MAX_HEADER_ROW_NUMBER = 30;
+
+function hasText(cell: unknown): boolean {
+  return convertCellToText(cell) !== "";
+}
+
+function createMissingColumnError(label: string, columns: Column[]): OperatorError {
+  const headers = columns.map((column) => COLUMN_ALIASES[column][0]).join(", ");
+  return new OperatorError(`${label}: missing column ${headers}. Nothing was imported.`);
+}
+
+/** Returns false for a sheet with none of the required columns, such as a cover sheet. */
+export async function readSheetRows<Value>(
+  sheet: Sheet,
+  reader: RowReader<Value>,
+  report: ImportReport,
+): Promise<boolean> {
+  let header: { indexes: ColumnIndexes; cellCount: number } | null = null;
+  let fewestMissingColumns = reader.requiredColumns;
+  let rowNumber = 0;
+
+  for await (const cells of sheet.rows) {
+    rowNumber += 1;
+    if (!cells.some(hasText)) continue;
+
+    if (!header) {
+      if (rowNumber > MAX_HEADER_ROW_NUMBER) break;
+      const indexes = findColumnIndexes(cells);
+      const missingColumns = reader.requiredColumns.filter((column) => !indexes.has(column));
+      if (missingColumns.length < fewestMissingColumns.length)
+        fewestMissingColumns = missingColumns;
+      if (missingColumns.length === 0) header = { indexes, cellCount: cells.length };
+      continue;
+    }
+
+    report.countRow(sheet.label);
+    const value = cells.slice(header.cellCount).some(hasText)
+      ? new SkippedRow("more cells than the header row")
+      : reader.parseRow(createRow(cells, header.indexes));
+    if (value instanceof SkippedRow) {
+      report.countSkippedRow(value.reason, `${sheet.label} row ${rowNumber}`);
+    } else {
+      reader.onValue(value);
+    }
+  }
+
+  if (header) return true;
+  if (fewestMissingColumns.length === reader.requiredColumns.length) return false;
+  throw createMissingColumnError(sheet.label, fewestMissingColumns);
+}
+
+/** Passes each data row of the file to `reader`. An unreadable file throws an OperatorError. */
+export async function readFileRows<Value>(
+  path: string,
+  reader: RowReader<Value>,
+  report: ImportReport,
+): Promise<void> {
+  report.showProgress(`Reading ${path}`);
+  let hasHeader = false;
+  try {
+    for (const sheet of await readSheets(path)) {
+      if (await readSheetRows(sheet, reader, report)) hasHeader = true;
+      else report.warnings.push(`${sheet.label} has no header row and was ignored.`);
+    }
+  } catch (error) {
+    if (error instanceof OperatorError || !(error instanceof Error)) throw error;
+    throw new OperatorError(`Cannot read ${path}: ${error.message}. Nothing was imported.`, {
+      cause: error,
+    });
+  }
+  if (!hasHeader) throw createMissingColumnError(path, reader.requiredColumns);
+}

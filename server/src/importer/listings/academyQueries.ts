@@ -1,0 +1,101 @@
+import sql, { join, raw, type Sql } from "sql-template-tag";
+import { executeStatement, queryRows, type Database } from "../../db/query.ts";
+import type { PublicAcademy } from "./listing.ts";
+
+export interface StoredAcademy {
+  id: string;
+  sourceId: string;
+  status: string;
+  courseSource: string | null;
+}
+
+export interface IncomingAcademy extends PublicAcademy {
+  id: string;
+  hasCourseChanges: boolean;
+}
+
+const STORED_ACADEMY_COLUMNS = sql`
+  stored.id, stored.source_id AS "sourceId", stored.status, stored.course_source AS "courseSource"`;
+
+function isOwnerEdited(...columnNames: string[]): Sql {
+  return sql`stored.owner_edited_fields && ${columnNames}::text[]`;
+}
+
+// The public building position belongs to the public address, not to one that the owner entered.
+const HAS_OWNER_POSITION = sql`stored.position_precision = 'entrance' OR ${isOwnerEdited("address")}`;
+const HAS_OWNER_COURSES = sql`stored.course_source = 'owner'`;
+
+/** Each column that a refresh updates, with the condition under which it keeps its stored value. */
+const REFRESHED_COLUMNS = Object.entries({
+  source_date: sql`false`,
+  status: sql`stored.status = 'unpublished'`,
+  name: isOwnerEdited("name"),
+  type: isOwnerEdited("type"),
+  sido: isOwnerEdited("address", "sido", "sigungu", "dong"),
+  sigungu: isOwnerEdited("address", "sido", "sigungu", "dong"),
+  dong: isOwnerEdited("address", "sido", "sigungu", "dong"),
+  address: isOwnerEdited("address"),
+  phone: isOwnerEdited("phone"),
+  subjects: isOwnerEdited("subjects"),
+  grades: isOwnerEdited("grades"),
+  capacity: isOwnerEdited("capacity"),
+  lat: HAS_OWNER_POSITION,
+  lng: HAS_OWNER_POSITION,
+  position_precision: HAS_OWNER_POSITION,
+  course_source: HAS_OWNER_COURSES,
+  course_source_date: HAS_OWNER_COURSES,
+}).map(([name, isKept]) => ({ name: raw(name), isKept }));
+
+const COLUMN_NAMES = join(REFRESHED_COLUMNS.map(({ name }) => name));
+const STORED_VALUES = join(REFRESHED_COLUMNS.map(({ name }) => sql`stored.${name}`));
+const REFRESHED_VALUES = join(
+  REFRESHED_COLUMNS.map(
+    ({ name, isKept }) => sql`CASE WHEN ${isKept} THEN stored.${name} ELSE incoming.${name} END`,
+  ),
+);
+
+function selectIncomingAcademies(academies: IncomingAcademy[]): Sql {
+  return sql`
+    SELECT *, "sourceDate" AS source_date, "positionPrecision" AS position_precision,
+           "courseSource" AS course_source, "courseSourceDate" AS course_source_date
+    FROM jsonb_to_recordset(${JSON.stringify(academies)}) AS academy (
+      id uuid, "sourceId" text, "registrationNumber" text, "sourceDate" date, status text,
+      name text, type text, sido text, sigungu text, dong text, address text, phone text,
+      subjects text[], grades text[], capacity integer, lat float8, lng float8,
+      "positionPrecision" text, "courseSource" text, "courseSourceDate" date,
+      "hasCourseChanges" boolean)`;
+}
+
+export function listStoredAcademies(db: Database, sourceIds: string[]) {
+  return queryRows<StoredAcademy>(
+    db,
+    sql`SELECT ${STORED_ACADEMY_COLUMNS} FROM academies AS stored
+        WHERE source_id = ANY(${sourceIds})`,
+  );
+}
+
+export async function insertAcademies(db: Database, academies: IncomingAcademy[], updatedAt: Date) {
+  await executeStatement(
+    db,
+    sql`INSERT INTO academies (id, source_id, registration_number, updated_at, ${COLUMN_NAMES})
+        SELECT id, "sourceId", "registrationNumber", ${updatedAt}, ${COLUMN_NAMES}
+        FROM (${selectIncomingAcademies(academies)}) AS incoming`,
+  );
+}
+
+/**
+ * Updates, locks and returns only the academies that change. The owner's edits are checked here,
+ * under the row lock, so an edit that commits during the import is kept too.
+ */
+export function updateAcademies(db: Database, academies: IncomingAcademy[], updatedAt: Date) {
+  return queryRows<StoredAcademy>(
+    db,
+    sql`UPDATE academies AS stored
+        SET (${COLUMN_NAMES}) = (${REFRESHED_VALUES}), updated_at = ${updatedAt}
+        FROM (${selectIncomingAcademies(academies)}) AS incoming
+        WHERE stored.id = incoming.id
+          AND ((${STORED_VALUES}) IS DISTINCT FROM (${REFRESHED_VALUES})
+               OR (incoming."hasCourseChanges" AND (${HAS_OWNER_COURSES}) IS NOT TRUE))
+        RETURNING ${STORED_ACADEMY_COLUMNS}`,
+  );
+}

@@ -1,0 +1,76 @@
+import { getFieldDate, getSourceId, type DirectoryRecord } from "../directory/directoryRecord.ts";
+import { findGradeBands, mergeGradeBands } from "../parsers/gradeBands.ts";
+import { findAcademySubjects, findSubjects, mergeSubjects } from "../parsers/subjects.ts";
+import { parseCapacity, parsePhone, type Position } from "../parsers/values.ts";
+import type { TuitionSchedule } from "../tuition/tuitionRow.ts";
+import { buildNeisCourses, buildOfficeCourses, type CourseDefaults } from "./buildCourses.ts";
+import type { Course, Listing, PublicAcademy } from "./listing.ts";
+import type { LocatedRecord } from "./locateRecords.ts";
+
+interface SourcedCourses extends Pick<PublicAcademy, "courseSource" | "courseSourceDate"> {
+  courses: Course[];
+}
+
+/** Courses come from one source and are never merged: the office's file, else NEIS. */
+function selectCourses(
+  record: DirectoryRecord,
+  schedule: TuitionSchedule | undefined,
+  defaults: CourseDefaults,
+): SourcedCourses {
+  if (schedule) {
+    const courses = buildOfficeCourses(schedule.courses, defaults);
+    return { courses, courseSource: "office", courseSourceDate: schedule.sourceDate };
+  }
+
+  const { tuitionText = "", tuitionDisclosure = "" } = record.fields;
+  const isDisclosed = tuitionDisclosure.toUpperCase() !== "N";
+  const courses = isDisclosed ? buildNeisCourses(tuitionText, defaults) : [];
+  if (courses.length === 0) return { courses, courseSource: null, courseSourceDate: null };
+  return { courses, courseSource: "neis", courseSourceDate: getFieldDate(record, "tuitionText") };
+}
+
+/** Combines what the public sources say about one academy. */
+export function buildListing(
+  { record, address, addressText, region }: LocatedRecord,
+  schedule: TuitionSchedule | undefined,
+  position: Position | undefined,
+): Listing {
+  const { fields } = record;
+  const { name = "", category = "", courseList = "", status = "" } = fields;
+  const defaults = {
+    subjects: findAcademySubjects(fields),
+    gradeBands: findGradeBands(`${name} ${category}`),
+  };
+  const { courses, courseSource, courseSourceDate } = selectCourses(record, schedule, defaults);
+
+  const academy: PublicAcademy = {
+    sourceId: getSourceId(record),
+    sourceDate: record.sourceDate,
+    registrationNumber: record.registrationNumber,
+    status: record.isClosed || /폐원|폐소|말소/.test(status) ? "closed" : "open",
+    name,
+    type: fields.type === "교습소" ? "tutoring" : "academy",
+    sido: address.province.sido,
+    sigungu: region?.sigungu ?? address.district,
+    dong: region?.dong ?? null,
+    address: addressText,
+    phone: parsePhone(fields.phone),
+    lat: position?.lat ?? null,
+    lng: position?.lng ?? null,
+    positionPrecision: position ? "building" : null,
+    subjects: mergeSubjects(
+      defaults.subjects,
+      findSubjects(courseList),
+      courses.flatMap((course) => course.subjects),
+    ),
+    grades: mergeGradeBands(
+      defaults.gradeBands,
+      findGradeBands(courseList),
+      courses.flatMap((course) => course.gradeBands),
+    ),
+    capacity: parseCapacity(fields.capacity),
+    courseSource,
+    courseSourceDate,
+  };
+  return { academy, courses };
+}

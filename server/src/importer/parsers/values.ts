@@ -1,0 +1,54 @@
+import { isExists } from "date-fns";
+import { phoneSchema } from "../../domain/fields.ts";
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+// Registrars enter 999, 1000 or 9999 for online academies, which have no room to fill.
+const MAX_CAPACITY = 998;
+const MIN_FEE_KRW = 1000;
+const MAX_FEE_KRW = 20_000_000;
+const KOREA_BOUNDS = { minLat: 33, maxLat: 39, minLng: 124, maxLng: 132 };
+
+/** Parses "150000", "150,000원", "₩150,000" or "782분". Returns null for any other text. */
+export function parseWholeNumber(text = ""): number | null {
+  const digits = /^[₩\\]? ?(\d{1,3}(?:[, ]\d{3})+|\d+)(?:\.\d{1,2})? ?[원분명]?$/.exec(text)?.[1];
+  return digits === undefined ? null : Number(digits.replaceAll(/\D/g, ""));
+}
+
+/** Parses a year-first date, such as 20261214 or "2026. 12. 14.", into YYYY-MM-DD. */
+export function parseDate(text = ""): string | null {
+  const match =
+    /^(20\d\d)(\d\d)(\d\d)/.exec(text) ?? /^(20\d\d)[-./년] ?(\d\d?)[-./월] ?(\d\d?)/.exec(text);
+  if (!match) return null;
+  const [, year = "", month = "", day = ""] = match;
+  if (!isExists(Number(year), Number(month) - 1, Number(day))) return null;
+  return `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
+}
+
+/** Returns the digits, or null for an invalid number or a placeholder such as 02-000-0000. */
+export function parsePhone(text = ""): string | null {
+  const digits = text.replaceAll(/\D/g, "");
+  if (digits === "" || /^00|0{7}$/.test(digits)) return null;
+  return phoneSchema.safeParse(digits).success ? digits : null;
+}
+
+export function parseCapacity(text = ""): number | null {
+  const capacity = parseWholeNumber(text);
+  return capacity && capacity <= MAX_CAPACITY ? capacity : null;
+}
+
+/** Returns null unless the texts are WGS84 degrees inside South Korea's bounding box. */
+export function parsePosition(latText = "", lngText = ""): Position | null {
+  const lat = Number(latText);
+  const lng = Number(lngText);
+  const { minLat, maxLat, minLng, maxLng } = KOREA_BOUNDS;
+  return lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng ? { lat, lng } : null;
+}
+
+/** False for zero, a negative amount, a placeholder such as 1, and an obvious typing error. */
+export function isPlausibleFee(amountKRW: number): boolean {
+  return amountKRW >= MIN_FEE_KRW && amountKRW <= MAX_FEE_KRW;
+}

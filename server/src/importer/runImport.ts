@@ -1,0 +1,53 @@
+import type { Database } from "../db/query.ts";
+import { runInTransaction } from "../db/transaction.ts";
+import type { Dependencies } from "../dependencies.ts";
+import { refreshSearchIndex } from "../features/academies/searchIndex.ts";
+import { refreshAreaPositions } from "../features/regions/queries.ts";
+import { formatSeoulDate } from "../time/seoulTime.ts";
+import type { ImportReport } from "./ImportReport.ts";
+import { analyzeListingTables, analyzeSearchTables, prepareImportTransaction } from "./queries.ts";
+
+export interface ImportContext extends Pick<Dependencies, "pool" | "clock"> {
+  showProgress: (message: string) => void;
+}
+
+export interface FileImportOptions {
+  /** YYYY-MM-DD. Dates the rows that have no update date of their own. */
+  sourceDate?: string;
+}
+
+export interface ImportTransaction {
+  db: Database;
+  startedAt: Date;
+  report: ImportReport;
+  /** The academies whose search entries are refreshed before the commit. */
+  writtenAcademyIds: string[];
+}
+
+const MIN_LARGE_IMPORT_ACADEMY_COUNT = 1000;
+
+export function getDefaultSourceDate(context: ImportContext, options: FileImportOptions): string {
+  return options.sourceDate ?? formatSeoulDate(context.clock.now());
+}
+
+/** Runs all writes of an import in one transaction, so readers see all of it or none of it. */
+export async function runImportTransaction(
+  context: ImportContext,
+  report: ImportReport,
+  writeChanges: (transaction: ImportTransaction) => Promise<void>,
+): Promise<void> {
+  const writtenAcademyIds: string[] = [];
+  const isLargeImport = () => writtenAcademyIds.length >= MIN_LARGE_IMPORT_ACADEMY_COUNT;
+
+  await runInTransaction(context.pool, async (db) => {
+    await prepareImportTransaction(db);
+    await writeChanges({ db, startedAt: context.clock.now(), report, writtenAcademyIds });
+
+    report.showProgress("Updating the search index");
+    if (isLargeImport()) await analyzeListingTables(db);
+    await refreshSearchIndex(db, writtenAcademyIds);
+    // A dong's point can change without a change to any academy.
+    if (report.records.addedCount + report.records.changedCount > 0) await refreshAreaPositions(db);
+    if (isLargeImport()) await analyzeSearchTables(db);
+  });
+}

@@ -1,0 +1,84 @@
+import { COLUMN_ALIASES, type Column, type Row } from "../files/columns.ts";
+import { SkippedRow } from "../files/readRows.ts";
+import { createAcademyMatchKey, parseAddress } from "../parsers/address.ts";
+import type { TuitionItem } from "../parsers/tuitionText.ts";
+import { isPlausibleFee, parseDate, parseWholeNumber } from "../parsers/values.ts";
+
+/** A course as an education office registers it. The fee and minutes cover the whole period. */
+export interface OfficeCourse {
+  name: string;
+  category: string;
+  feeKRW: number;
+  minutes: number | null;
+  periodMonths: number;
+  periodDays: number;
+  extras: TuitionItem[];
+}
+
+/** All of one academy's courses in an education office file. */
+export interface TuitionSchedule {
+  sido: string;
+  matchKey: string;
+  courses: OfficeCourse[];
+  sourceDate: string;
+}
+
+export const REQUIRED_TUITION_COLUMNS: Column[] = ["name", "address", "fee"];
+
+const EXTRA_COLUMNS: Column[] = [
+  "textbookFee",
+  "mockExamFee",
+  "materialFee",
+  "mealFee",
+  "snackFee",
+  "dormitoryFee",
+  "shuttleFee",
+  "uniformFee",
+];
+
+function parseExtras(row: Row): TuitionItem[] {
+  const itemizedExtras = EXTRA_COLUMNS.map((column) => ({
+    label: COLUMN_ALIASES[column][0],
+    amountKRW: parseWholeNumber(row[column]) ?? 0,
+  }));
+  const itemizedKRW = itemizedExtras.reduce((sum, extra) => sum + extra.amountKRW, 0);
+  // Some sheets have no column for a fee that their total includes.
+  const remainderKRW = (parseWholeNumber(row.extrasTotal) ?? 0) - itemizedKRW;
+  return [...itemizedExtras, { label: "기타 경비", amountKRW: remainderKRW }].filter((extra) =>
+    isPlausibleFee(extra.amountKRW),
+  );
+}
+
+/** Reads "2개월14일" from one column, or the two numbers from a column each. */
+function parsePeriod({ period = "", periodMonths, periodDays }: Row) {
+  return {
+    periodMonths: parseWholeNumber(periodMonths ?? /^(\d+) ?(?:개?월|$)/.exec(period)?.[1]) ?? 0,
+    periodDays: parseWholeNumber(periodDays ?? /(\d+) ?일/.exec(period)?.[1]) ?? 0,
+  };
+}
+
+/** Returns a schedule that holds the row's one course. */
+export function parseTuitionRow(row: Row, defaultDate: string): TuitionSchedule | SkippedRow {
+  if (!row.name) return new SkippedRow("학원명 is blank");
+  const address = parseAddress(row.address ?? "");
+  const matchKey = address && createAcademyMatchKey(row.name, address);
+  if (!matchKey)
+    return new SkippedRow("주소 lacks the province, district, road or building number");
+
+  const feeKRW = parseWholeNumber(row.fee);
+  if (feeKRW === null) return new SkippedRow("교습비 is not an amount");
+  if (!isPlausibleFee(feeKRW)) return new SkippedRow("교습비 is zero or a placeholder");
+
+  const sourceDate = row.updateDate ? parseDate(row.updateDate) : defaultDate;
+  if (!sourceDate) return new SkippedRow("수정일자 is not a year-month-day date");
+
+  const course = {
+    name: row.courseName ?? "",
+    category: row.category ?? "",
+    feeKRW,
+    minutes: parseWholeNumber(row.minutes),
+    ...parsePeriod(row),
+    extras: parseExtras(row),
+  };
+  return { sido: address.province.sido, matchKey, courses: [course], sourceDate };
+}
