@@ -1,4 +1,7 @@
 import { t } from "i18next";
+import type { Schemas } from "../api/types";
+
+const SIDO_WITHOUT_DISTRICTS = "세종특별자치시";
 
 /** Official Korean names. A missing level means the whole of the level above it. */
 export interface Region {
@@ -20,4 +23,16 @@ export function formatRegion(
 ): string {
   if (!sido) return t("regions.nationwide");
   return [formatSido(sido), sigungu, dong].filter(Boolean).join(separator);
+}
+
+export function getChildLevel({ sido, sigungu }: Region): keyof Region {
+  if (!sido) return "sido";
+  return sigungu || sido === SIDO_WITHOUT_DISTRICTS ? "dong" : "sigungu";
+}
+
+/** Whether `region` is `area` or lies inside it. */
+export function containsRegion(area: Schemas["Region"], region: Region): boolean {
+  return (["sido", "sigungu", "dong"] as const).every(
+    (level) => !area[level] || area[level] === region[level],
+  );
 }

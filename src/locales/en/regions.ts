@@ -6,7 +6,7 @@ export const regions: Translation<typeof ko.regions> = {
   nationwide: "Nationwide",
   wholeArea: "All of {{area}}",
   academyCount: "{{amount}}",
-  empty: "No areas are listed yet",
+  change: "Change {{area}}",
   level: {
     sido: "Province",
     sigungu: "District",

@@ -3,7 +3,7 @@ export const regions = {
   nationwide: "전국",
   wholeArea: "{{area}} 전체",
   academyCount: "{{amount}}곳",
-  empty: "아직 등록된 지역이 없어요",
+  change: "{{area}} 바꾸기",
   level: {
     sido: "시·도",
     sigungu: "시·군·구",

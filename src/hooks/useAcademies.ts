@@ -1,0 +1,36 @@
+import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import {
+  getAcademy,
+  searchAcademies,
+  type AcademySearchQuery,
+  type PriceSelection,
+} from "../api/academies";
+import { CURSOR_PAGING } from "../cache/cursorPaging";
+import { createDirectoryKey } from "../cache/queryKeys";
+
+export function useAcademySearch(
+  query: AcademySearchQuery,
+  { isEnabled = true, keepsPreviousResult = false } = {},
+) {
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: createDirectoryKey("search", query),
+    queryFn: ({ pageParam, signal }) =>
+      searchAcademies({ ...query, cursor: pageParam }, { signal }),
+    enabled: isEnabled,
+    placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function createAcademyQuery(academyId: string, priceSelection: PriceSelection = {}) {
+  return queryOptions({
+    queryKey: createDirectoryKey("academy", academyId, priceSelection),
+    queryFn: ({ signal }) => getAcademy(academyId, priceSelection, { signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useAcademy(academyId: string, priceSelection?: PriceSelection) {
+  return useQuery(createAcademyQuery(academyId, priceSelection));
+}
