@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import type { Schemas } from "../api/types";
 import type { Region } from "../utils/regions";
 import { EMPTY_FILTERS, type SearchFilters } from "../utils/searchCriteria";
 import { createPersistedStore } from "./createPersistedStore";
@@ -6,7 +7,7 @@ import { createPersistedStore } from "./createPersistedStore";
 export interface SearchState {
   region: Region;
   filters: SearchFilters;
-  sort: "name" | "tuition" | "rating";
+  sort: Schemas["AcademySort"];
 }
 
 /** Kept across restarts, so that the app opens on a search whose results are cached. */

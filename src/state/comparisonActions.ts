@@ -1,0 +1,64 @@
+import { t } from "i18next";
+import type { Schemas } from "../api/types";
+import type { ComparisonColumn } from "../utils/comparison/columns";
+import {
+  insertComparisonEntry,
+  MAX_COMPARED_ACADEMIES,
+  removeComparisonEntry,
+  updateComparisonEntry,
+  useComparisonStore,
+  type ComparisonEntry,
+} from "./comparison";
+import { saveComparisonSnapshot } from "./comparisonSnapshots";
+import { showErrorToast, showSuccessToast } from "./toast";
+
+export type ComparableAcademy = Pick<Schemas["AcademyCard"], "id" | "name" | "price">;
+
+export function showComparisonLimit(): void {
+  showErrorToast(t("compare.limit", { count: MAX_COMPARED_ACADEMIES }));
+}
+
+export function addToComparison(
+  academy: ComparableAcademy,
+  course = academy.price?.course ?? null,
+): void {
+  const isInserted = insertComparisonEntry({
+    academyId: academy.id,
+    courseId: course?.id ?? null,
+    hours: null,
+    coveredHours: null,
+    addedExtras: [],
+  });
+  if (isInserted)
+    saveComparisonSnapshot({ academyId: academy.id, academyName: academy.name, course });
+  else showComparisonLimit();
+}
+
+/** Offers undo, because the entry holds the hours and extras that the user entered. */
+export function removeFromComparisonWithUndo(entry: ComparisonEntry): void {
+  const index = useComparisonStore.getState().entries.indexOf(entry);
+  removeComparisonEntry(entry.academyId);
+  showSuccessToast(t("compare.removed"), {
+    label: t("common.undo"),
+    onPress() {
+      if (!insertComparisonEntry(entry, index)) showComparisonLimit();
+    },
+  });
+}
+
+/** Makes `course` the column's course, and the baseline for later changes. */
+export function setComparedCourse(
+  { entry, academyName }: ComparisonColumn,
+  course: Schemas["Course"] | null,
+): void {
+  saveComparisonSnapshot({ academyId: entry.academyId, academyName, course });
+  updateComparisonEntry(entry.academyId, { courseId: course?.id ?? null });
+}
+
+/** Entered hours describe one course, so choosing another discards them. */
+export function switchComparedCourse(column: ComparisonColumn, course: Schemas["Course"]): void {
+  if (course.id !== column.course?.id) {
+    updateComparisonEntry(column.entry.academyId, { hours: null, coveredHours: null });
+  }
+  setComparedCourse(column, course);
+}

@@ -1,0 +1,140 @@
+import { t } from "i18next";
+import { getLanguage } from "../../locales/i18n";
+import type { PdfDocument } from "../../services/pdf";
+import { formatInstant, getSeoulDate } from "../dates";
+import { escapeHtml } from "../escapeHtml";
+import { formatMoney } from "../money";
+import type { ComparisonColumn } from "./columns";
+import { PDF_COLORS, PDF_STYLES } from "./pdfStyles";
+import { MONTHS_PER_YEAR, rankColumns, type Ranking } from "./ranking";
+import {
+  formatAmountCell,
+  formatHoursCell,
+  formatTotalCell,
+  formatYearlyGap,
+  getTotalTag,
+  listExtraRows,
+  UNKNOWN_VALUE,
+} from "./tableText";
+
+/** More rows than this would not fit on one A4 page. */
+const MAX_EXTRA_ROWS = 6;
+
+function renderName(name: string): string {
+  return `<div class="clamped">${escapeHtml(name)}</div>`;
+}
+
+function renderRow(label: string, cellsHtml: string[]): string {
+  const cells = cellsHtml.map((cellHtml) => `<td>${cellHtml}</td>`);
+  return `<tr><th scope="row" class="line">${escapeHtml(label)}</th>${cells.join("")}</tr>`;
+}
+
+function hasEnteredHours({ entry, cost }: ComparisonColumn): boolean {
+  return cost.hours !== null && [entry.hours, entry.coveredHours].includes(cost.hours);
+}
+
+function renderTotal(column: ComparisonColumn, ranking: Ranking | null): string {
+  const total = `<b class="total">${formatTotalCell(column)}</b>`;
+  const tag = getTotalTag(column, ranking);
+  if (!tag) return total;
+
+  const style = `color: ${PDF_COLORS[`${tag.tone}Text`]}; background: ${PDF_COLORS[`${tag.tone}Soft`]}`;
+  return `${total}<b class="tag" style="${style}">${tag.label}</b>`;
+}
+
+function renderTable(columns: ComparisonColumn[], ranking: Ranking | null): string {
+  const headings = columns.map(
+    (column) => `<th scope="col">${renderName(column.academyName)}</th>`,
+  );
+  const rows = [
+    renderRow(
+      t("compare.rows.course"),
+      columns.map(({ course }) => renderName(course?.name ?? UNKNOWN_VALUE)),
+    ),
+    renderRow(
+      t("compare.rows.hourlyRate"),
+      columns.map(({ cost }) => formatAmountCell(cost.hourlyRateKRW)),
+    ),
+    renderRow(
+      t("compare.rows.hours"),
+      columns.map((column) => formatHoursCell(column) + (hasEnteredHours(column) ? "*" : "")),
+    ),
+    renderRow(
+      t("compare.rows.fee"),
+      columns.map(({ cost }) => formatAmountCell(cost.feeKRW)),
+    ),
+    ...listExtraRows(columns, MAX_EXTRA_ROWS).map((row) =>
+      renderRow(row.label, row.amountsKRW.map(formatAmountCell)),
+    ),
+    renderRow(
+      t("compare.rows.total"),
+      columns.map((column) => renderTotal(column, ranking)),
+    ),
+  ];
+  return `<table>
+    <thead><tr><td class="muted">${t("compare.currencyNote")}</td>${headings.join("")}</tr></thead>
+    <tbody>${rows.join("")}</tbody>
+  </table>`;
+}
+
+function renderYearlyCosts(ranking: Ranking): string {
+  const formatWidth = (amountKRW: number) => `width: ${(amountKRW / ranking.highestKRW) * 100}%`;
+  const bars = ranking.columns.map(
+    ({ academyName, cost }) => `
+      <p class="spread">
+        <span class="line">${escapeHtml(academyName)}</span>
+        <b>${formatMoney(cost.totalKRW * MONTHS_PER_YEAR)}</b>
+      </p>
+      <div class="bar">
+        <div class="fee" style="${formatWidth(cost.totalKRW - cost.extrasKRW)}"></div>
+        <div class="extras" style="${formatWidth(cost.extrasKRW)}"></div>
+      </div>`,
+  );
+  return `<section>
+    <div class="spread">
+      <h2>${formatYearlyGap(ranking)}</h2>
+      <span class="muted">
+        <span class="dot fee"></span>${t("compare.rows.fee")}
+        <span class="dot extras"></span>${t("compare.yearly.extras")}
+      </span>
+    </div>
+    ${bars.join("")}
+  </section>`;
+}
+
+/** The comparison as one A4 page. */
+export function createComparisonPdf(columns: ComparisonColumn[], now: Date): PdfDocument {
+  const ranking = rankColumns(columns);
+  const fileName = t("compare.pdf.fileName", { date: getSeoulDate(now) });
+  const notes = [
+    t("compare.pdf.formula"),
+    columns.some(hasEnteredHours) && t("compare.pdf.enteredNote"),
+    columns.some(({ cost }) => cost.isPartial) && t("compare.pdf.partialNote"),
+    t("search.accuracyNotice"),
+  ];
+  const html = `<!DOCTYPE html>
+<html lang="${getLanguage()}">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>${fileName}</title>
+    <style>${PDF_STYLES}</style>
+  </head>
+  <body>
+    <header>
+      <div class="spread">
+        <h1>${t("compare.title")}</h1>
+        <b class="brand">${t("compare.pdf.brand")}</b>
+      </div>
+      <div class="spread muted">
+        <span>${t("compare.subtitle")}</span>
+        <span>${formatInstant(now, "fullDate")}</span>
+      </div>
+    </header>
+    ${renderTable(columns, ranking)}
+    ${ranking ? renderYearlyCosts(ranking) : ""}
+    <footer>${notes.filter(Boolean).join("<br>")}</footer>
+  </body>
+</html>`;
+  return { html, fileName };
+}
