@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { PriceSelection } from "../../api/academies";
+import type { Schemas } from "../../api/types";
+import { SPACE } from "../../constants/theme";
+import { formatDistance } from "../../utils/distance";
+import { formatSido } from "../../utils/regions";
+import { Card } from "../ui/Card";
+import { Column, Row } from "../ui/Flex";
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+import { AcademyPrice } from "./AcademyPrice";
+import { AcademyTags } from "./AcademyTags";
+import { AcademyTile } from "./AcademyTile";
+import { CompareToggle } from "./CompareToggle";
+
+interface AcademyCardProps {
+  academy: Schemas["AcademyCard"];
+  /** The filters that chose `academy.price`, so that the detail screen shows the same course. */
+  priceSelection?: PriceSelection;
+  /** District names repeat across the country, so a nationwide list names the province too. */
+  showsProvince?: boolean;
+  /** Called before the detail screen opens, such as to close the sheet that holds the card. */
+  onOpen?: () => void;
+}
+
+export const AcademyCard = memo(function AcademyCard({
+  academy,
+  priceSelection,
+  showsProvince,
+  onOpen,
+}: AcademyCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sido, sigungu, dong, distanceM, rating, reviewCount } = academy;
+  const captionParts = [
+    t(`domain.academyType.${academy.type}`),
+    [(showsProvince || !sigungu) && formatSido(sido), sigungu, dong].filter(Boolean).join(" "),
+    distanceM !== null && formatDistance(distanceM, academy.isDistanceApproximate),
+    rating !== null && t("search.card.rating", { rating: rating.toFixed(1), count: reviewCount }),
+  ];
+
+  function openDetail() {
+    onOpen?.();
+    navigation.navigate("AcademyDetail", { academyId: academy.id, priceSelection });
+  }
+
+  return (
+    <Card role="article" gap="sm" style={styles.card}>
+      <Touchable onPress={openDetail}>
+        <Row gap="md" align="flex-start">
+          <AcademyTile academy={academy} />
+          <Column fill>
+            <Row gap="xs">
+              <Text variant="heading" numberOfLines={2}>
+                {academy.name}
+              </Text>
+              {academy.isVerified && (
+                <View role="img" aria-label={t("search.card.verified")}>
+                  <Icon name="shield-checkmark" size={16} color="primaryText" />
+                </View>
+              )}
+            </Row>
+            <Text variant="caption" color="textMuted" style={styles.caption}>
+              {captionParts.filter(Boolean).join(" · ")}
+            </Text>
+            <AcademyTags academy={academy} />
+          </Column>
+        </Row>
+      </Touchable>
+      <Row gap="sm">
+        <Touchable onPress={openDetail} style={styles.price}>
+          <AcademyPrice price={academy.price} />
+        </Touchable>
+        {academy.status === "open" && <CompareToggle academy={academy} />}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.md },
+  caption: { marginBottom: 6 },
+  price: { flex: 1 },
+});

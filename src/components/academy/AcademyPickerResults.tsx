@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import type { AcademySearchQuery } from "../../api/academies";
+import type { Schemas } from "../../api/types";
+import { useAcademySearch } from "../../hooks/useAcademies";
+import { formatRegion } from "../../utils/regions";
+import { QueryFallback } from "../layout/QueryFallback";
+import { ListCardShape } from "../skeletons/SkeletonShapes";
+import { Column } from "../ui/Flex";
+import { Footnote } from "../ui/Footnote";
+import { ListRow } from "../ui/ListRow";
+import { Tag } from "../ui/Tag";
+import { TextButton } from "../ui/TextButton";
+import { AcademyTile } from "./AcademyTile";
+
+interface AcademyPickerResultsProps {
+  searchQuery: AcademySearchQuery;
+  onSelect: (academy: Schemas["AcademyCard"]) => unknown;
+}
+
+export function AcademyPickerResults({ searchQuery, onSelect }: AcademyPickerResultsProps) {
+  const { t } = useTranslation();
+  const query = useAcademySearch(searchQuery);
+  const academies = query.data?.pages.flatMap((page) => page.items);
+  if (!academies) return <QueryFallback query={query} skeleton={<ListCardShape />} />;
+  if (academies.length === 0) return <Footnote>{t("search.picker.noMatch")}</Footnote>;
+
+  return (
+    <Column>
+      {academies.map((academy) => (
+        <ListRow
+          key={academy.id}
+          leading={<AcademyTile academy={academy} />}
+          title={academy.name}
+          caption={formatRegion(academy)}
+          tags={academy.isVerified && <Tag tone="primary" label={t("search.card.verified")} />}
+          onPress={() => onSelect(academy)}
+        />
+      ))}
+      {query.hasNextPage && (
+        <TextButton
+          label={t(query.isError ? "common.tryAgain" : "common.showMore")}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </Column>
+  );
+}

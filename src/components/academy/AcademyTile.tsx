@@ -1,0 +1,8 @@
+import type { Schemas } from "../../api/types";
+import { SUBJECT_TILES } from "../../constants/domain";
+import { IconTile } from "../ui/IconTile";
+
+/** The icon of the subject that the academy is priced for, or else of its first subject. */
+export function AcademyTile({ academy }: { academy: Schemas["AcademyCard"] }) {
+  return <IconTile {...SUBJECT_TILES[academy.price?.subject ?? academy.subjects[0] ?? "other"]} />;
+}

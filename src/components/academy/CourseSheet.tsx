@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import { filterCourses } from "../../utils/courses";
+import { SearchField } from "../forms/SearchField";
+import { Sheet, type SheetProps } from "../overlays/Sheet";
+import { Column } from "../ui/Flex";
+import { Footnote } from "../ui/Footnote";
+import { TextButton } from "../ui/TextButton";
+import { CourseRow } from "./CourseRow";
+
+// A large academy registers several hundred courses.
+const COURSES_PER_PAGE = 30;
+const MIN_SEARCHABLE_COURSE_COUNT = 10;
+
+interface CourseListProps {
+  courses: Schemas["Course"][];
+  selectedCourseId: string | undefined;
+  onSelect: (course: Schemas["Course"]) => void;
+}
+
+type CourseSheetProps = CourseListProps & Pick<SheetProps, "isOpen" | "onClose" | "title">;
+
+/** Lists an academy's courses, and closes when one is chosen. */
+export function CourseSheet({ isOpen, onClose, title, onSelect, ...listProps }: CourseSheetProps) {
+  function selectCourse(course: Schemas["Course"]) {
+    onClose();
+    onSelect(course);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+      <CourseList onSelect={selectCourse} {...listProps} />
+    </Sheet>
+  );
+}
+
+function CourseList({ courses, selectedCourseId, onSelect }: CourseListProps) {
+  const { t } = useTranslation();
+  const [nameQuery, setNameQuery] = useState("");
+  const [visibleCount, setVisibleCount] = useState(COURSES_PER_PAGE);
+  const matches = filterCourses(courses, nameQuery);
+
+  return (
+    <Column gap="sm">
+      {courses.length >= MIN_SEARCHABLE_COURSE_COUNT && (
+        <SearchField
+          label={t("academyDetail.courseSearch")}
+          value={nameQuery}
+          onChange={setNameQuery}
+        />
+      )}
+      <Column role="radiogroup" aria-label={t("compare.rows.course")}>
+        {matches.slice(0, visibleCount).map((course) => (
+          <CourseRow
+            key={course.id}
+            course={course}
+            isSelected={course.id === selectedCourseId}
+            onPress={() => onSelect(course)}
+          />
+        ))}
+      </Column>
+      {matches.length === 0 && <Footnote>{t("academyDetail.noMatchingCourse")}</Footnote>}
+      {matches.length > visibleCount && (
+        <TextButton
+          label={t("common.showMore")}
+          onPress={() => setVisibleCount(visibleCount + COURSES_PER_PAGE)}
+        />
+      )}
+    </Column>
+  );
+}

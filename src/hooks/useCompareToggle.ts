@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../api/types";
+import { removeComparisonEntry, useIsCompared } from "../state/comparison";
+import { addToComparison, type ComparableAcademy } from "../state/comparisonActions";
+
+/** The props of a chip or button that adds `academy` to the comparison, or removes it. */
+export function useCompareToggle(academy: ComparableAcademy, course?: Schemas["Course"] | null) {
+  const { t } = useTranslation();
+  const isCompared = useIsCompared(academy.id);
+  const props = {
+    role: "checkbox",
+    "aria-checked": isCompared,
+    "aria-label": t("compare.toggleLabel", { name: academy.name }),
+    label: t("compare.toggle"),
+    icon: isCompared ? "checkmark" : "add",
+    onPress() {
+      if (isCompared) removeComparisonEntry(academy.id);
+      else addToComparison(academy, course);
+    },
+  } as const;
+  return { isCompared, props };
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { Button } from "../../../components/ui/Button";
+import { Row } from "../../../components/ui/Flex";
+import { useCompareToggle } from "../../../hooks/useCompareToggle";
+import { useDeviceServices } from "../../../services/DeviceServices";
+
+interface AcademyFooterProps {
+  academy: Schemas["Academy"];
+  /** The course on screen, which is the one that joins the comparison. */
+  course: Schemas["Course"] | null;
+}
+
+export function AcademyFooter({ academy, course }: AcademyFooterProps) {
+  const { t } = useTranslation();
+  const { systemApps } = useDeviceServices();
+  const compareToggle = useCompareToggle(academy, course);
+  const { phone } = academy;
+
+  return (
+    <Row gap="sm" align="stretch">
+      <Button fill variant="dashed" {...compareToggle.props} />
+      {phone !== null && (
+        <Button
+          fill
+          icon="call"
+          label={t("academyDetail.call")}
+          onPress={() => systemApps.openDialer(phone)}
+        />
+      )}
+    </Row>
+  );
+}

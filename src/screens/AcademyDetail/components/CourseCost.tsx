@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { AverageTag } from "../../../components/academy/AverageTag";
+import { Figure } from "../../../components/ui/Figure";
+import { Column, Row } from "../../../components/ui/Flex";
+import { Tag } from "../../../components/ui/Tag";
+import { Text } from "../../../components/ui/Text";
+import { formatExtraLabel, formatHours, getListedHours } from "../../../utils/courses";
+import { formatMoney, formatNumber } from "../../../utils/money";
+import { AmountRow } from "./AmountRow";
+import { AverageComparison } from "./AverageComparison";
+
+interface CourseCostProps {
+  course: Schemas["Course"];
+  /** Given when `course` is the representative course. */
+  price: Schemas["AcademyPrice"] | null;
+}
+
+export function CourseCost({ course, price }: CourseCostProps) {
+  const { t } = useTranslation();
+  const hours = getListedHours(course);
+  const feeLabel =
+    hours === null
+      ? t("academyDetail.feeWithoutHours")
+      : t("academyDetail.feeWithRate", {
+          rate: formatMoney(course.monthlyFeeKRW / hours),
+          hours: formatHours(hours, course.areMinutesEstimated),
+        });
+
+  return (
+    <Column gap="sm">
+      <Row wrap gap="sm" justify="space-between">
+        <Text variant="heading">{course.name}</Text>
+        {price && <AverageTag price={price} />}
+        {!course.isRegular && <Tag tone="warning" label={t("academyDetail.irregularCourse")} />}
+      </Row>
+      {/* An irregular course's fee may cover one session or several months. */}
+      <Figure
+        value={formatNumber(course.monthlyTotalKRW)}
+        unit={t(course.isRegular ? "academyDetail.perMonthUnit" : "forms.currencyUnit")}
+      />
+      <Column gap="xs">
+        <AmountRow label={feeLabel} amountKRW={course.monthlyFeeKRW} />
+        {course.extras.map((extra, index) => (
+          <AmountRow
+            key={index}
+            label={formatExtraLabel(extra.label)}
+            amountKRW={extra.amountKRW}
+          />
+        ))}
+      </Column>
+      {price && <AverageComparison price={price} />}
+    </Column>
+  );
+}

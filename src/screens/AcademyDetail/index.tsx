@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { getUsableData } from "../../cache/getUsableData";
+import { QueryFallback } from "../../components/layout/QueryFallback";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
+import { useAcademy } from "../../hooks/useAcademies";
+import type { ScreenProps } from "../../navigation/types";
+import { AcademyFooter } from "./components/AcademyFooter";
+import { AcademyHeader } from "./components/AcademyHeader";
+import { DetailShape } from "./components/DetailShape";
+import { SectionScrollView } from "./components/SectionScrollView";
+import { ShareButton } from "./components/ShareButton";
+import { listSections } from "./listSections";
+
+export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
+  const query = useAcademy(route.params.academyId, route.params.priceSelection);
+  const [selectedCourseId, setSelectedCourseId] = useState(route.params.courseId);
+  const [isHeaderVisible, setIsHeaderVisible] = useState(true);
+  const academy = getUsableData(query);
+
+  if (!academy) {
+    return (
+      <StackScreen>
+        <ScrollContent>
+          <QueryFallback query={query} skeleton={<DetailShape />} />
+        </ScrollContent>
+      </StackScreen>
+    );
+  }
+
+  const selectedCourse = academy.courses.find(({ id }) => id === selectedCourseId);
+  const course = selectedCourse ?? academy.price?.course ?? null;
+
+  return (
+    <StackScreen
+      title={isHeaderVisible ? undefined : academy.name}
+      actions={<ShareButton academy={academy} course={course} />}
+      footer={academy.status === "open" && <AcademyFooter academy={academy} course={course} />}
+    >
+      <SectionScrollView
+        header={
+          <>
+            <StaleDataBanner query={query} />
+            <AcademyHeader academy={academy} />
+          </>
+        }
+        sections={listSections({ academy, course, onSelectCourse: setSelectedCourseId })}
+        onHeaderVisibilityChange={setIsHeaderVisible}
+        onRefresh={query.refetch}
+      />
+    </StackScreen>
+  );
+}

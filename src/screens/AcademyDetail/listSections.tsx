@@ -1,0 +1,32 @@
+import { t } from "i18next";
+import { FactsSection } from "./components/FactsSection";
+import { InstructorSection } from "./components/InstructorSection";
+import { IntroductionSection } from "./components/IntroductionSection";
+import { LocationSection } from "./components/LocationSection";
+import type { ScrollSection } from "./components/SectionScrollView";
+import { TimetableSection } from "./components/TimetableSection";
+import { TuitionSection, type TuitionSectionProps } from "./components/TuitionSection";
+
+/** The sections that the listing has content for, in the order shown. */
+export function listSections(props: TuitionSectionProps): ScrollSection[] {
+  const { academy } = props;
+  const { introduction, instructors, timetable } = academy;
+  const sections = [
+    { label: t("academyDetail.sections.tuition"), content: <TuitionSection {...props} /> },
+    {
+      label: t("academyDetail.sections.introduction"),
+      content: introduction && <IntroductionSection introduction={introduction} />,
+    },
+    {
+      label: t("academyDetail.sections.instructors"),
+      content: instructors.length > 0 && <InstructorSection instructors={instructors} />,
+    },
+    {
+      label: t("academyDetail.sections.timetable"),
+      content: timetable.length > 0 && <TimetableSection slots={timetable} />,
+    },
+    { label: t("academyDetail.sections.location"), content: <LocationSection academy={academy} /> },
+    { label: t("academyDetail.sections.facts"), content: <FactsSection academy={academy} /> },
+  ];
+  return sections.filter((section) => section.content);
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { Skeleton } from "../../../components/skeletons/Skeleton";
+import { HeroCardShape } from "../../../components/skeletons/SkeletonShapes";
+import { Button } from "../../../components/ui/Button";
+import { Footnote } from "../../../components/ui/Footnote";
+import { useComparisonColumns } from "../../../hooks/useComparisonColumns";
+import { useDeviceServices } from "../../../services/DeviceServices";
+import { createComparisonPdf } from "../../../utils/comparison/createComparisonPdf";
+import { rankColumns } from "../../../utils/comparison/ranking";
+import { ColumnNotice } from "./ColumnNotice";
+import { ComparisonTable } from "./ComparisonTable";
+import { ConnectionNotice } from "./ConnectionNotice";
+import { YearlyCostCard } from "./YearlyCostCard";
+
+export function ComparisonContent({ onAddAcademy }: { onAddAcademy: () => void }) {
+  const { t } = useTranslation();
+  const { pdf } = useDeviceServices();
+  const { columns, unresolvedQueries, hasRefreshFailed, refetch } = useComparisonColumns();
+  const ranking = rankColumns(columns);
+  const needsHours = columns.some(({ cost, course }) => cost.isPartial && course !== null);
+
+  if (unresolvedQueries.some((query) => query.isPending)) {
+    return (
+      <ScrollContent>
+        <Skeleton>
+          <HeroCardShape bodyHeight={260} />
+        </Skeleton>
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <ScrollContent onRefresh={refetch}>
+      <ConnectionNotice
+        columns={columns}
+        hasRefreshFailed={hasRefreshFailed}
+        missingCount={unresolvedQueries.length}
+        onRetry={refetch}
+      />
+      {columns.map((column) => (
+        <ColumnNotice key={column.entry.academyId} column={column} />
+      ))}
+      {columns.length > 0 && <ComparisonTable columns={columns} ranking={ranking} />}
+      {needsHours && <Footnote icon="create-outline">{t("compare.partialHint")}</Footnote>}
+      {ranking && (
+        <YearlyCostCard
+          ranking={ranking}
+          partialCount={columns.filter(({ cost }) => cost.isPartial).length}
+        />
+      )}
+      {columns.length === 1 && (
+        <Button
+          variant="dashed"
+          icon="add"
+          label={t("compare.addAnother")}
+          onPress={onAddAcademy}
+        />
+      )}
+      {columns.length > 0 && (
+        <Button
+          icon="document-text-outline"
+          label={t("compare.pdf.save")}
+          onPress={() => pdf.share(createComparisonPdf(columns, new Date()))}
+        />
+      )}
+      <Footnote>{t("search.accuracyNotice")}</Footnote>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ComponentType } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card } from "../../../components/ui/Card";
+import { SPACE } from "../../../constants/theme";
+import type { ComparisonColumn } from "../../../utils/comparison/columns";
+import type { Ranking } from "../../../utils/comparison/ranking";
+import { listExtraRows } from "../../../utils/comparison/tableText";
+import { TABLE_PADDING } from "../useTableLayout";
+import { AcademyCell } from "./AcademyCell";
+import { AmountRow } from "./AmountRow";
+import { CourseCell } from "./CourseCell";
+import { ExtrasCell } from "./ExtrasCell";
+import { HoursCell } from "./HoursCell";
+import { TableRow } from "./TableRow";
+import { TotalRow } from "./TotalRow";
+
+interface ComparisonTableProps {
+  columns: ComparisonColumn[];
+  ranking: Ranking | null;
+}
+
+export function ComparisonTable({ columns, ranking }: ComparisonTableProps) {
+  const { t } = useTranslation();
+  const renderCells = (Cell: ComponentType<{ column: ComparisonColumn }>) =>
+    columns.map((column) => <Cell key={column.entry.academyId} column={column} />);
+
+  return (
+    <Card role="table" aria-label={t("compare.title")} style={styles.table}>
+      <TableRow>{renderCells(AcademyCell)}</TableRow>
+      <TableRow label={t("compare.rows.course")}>{renderCells(CourseCell)}</TableRow>
+      <AmountRow
+        label={t("compare.rows.hourlyRate")}
+        amountsKRW={columns.map(({ cost }) => cost.hourlyRateKRW)}
+      />
+      <TableRow label={t("compare.rows.hours")}>{renderCells(HoursCell)}</TableRow>
+      <AmountRow
+        label={t("compare.rows.fee")}
+        amountsKRW={columns.map(({ cost }) => cost.feeKRW)}
+      />
+      {listExtraRows(columns).map((row) => (
+        <AmountRow key={row.label} {...row} />
+      ))}
+      <TableRow label={t("compare.rows.addedExtras")}>{renderCells(ExtrasCell)}</TableRow>
+      <TotalRow columns={columns} ranking={ranking} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { paddingHorizontal: TABLE_PADDING, paddingTop: 0, paddingBottom: SPACE.xs },
+});

@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Field } from "../../../components/forms/Field";
+import { ChipField } from "../../../components/forms/ChipField";
+import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
+import { Button } from "../../../components/ui/Button";
+import { ChipMultiSelect } from "../../../components/ui/ChipMultiSelect";
+import { GRADE_BANDS, SUBJECTS } from "../../../constants/domain";
+import { updateSearch, useSearchStore } from "../../../state/search";
+import { formatNumber } from "../../../utils/money";
+import { EMPTY_FILTERS, type SearchFilters } from "../../../utils/searchCriteria";
+import { useFilterPreview } from "../useFilterPreview";
+import { areFiltersValid, validateFilters } from "../validateFilters";
+import { CapacityFilter } from "./CapacityFilter";
+import { TuitionFilter } from "./TuitionFilter";
+import { UnknownValuesOffer } from "./UnknownValuesOffer";
+
+export function FilterSheet({ isOpen, onClose }: Pick<SheetProps, "isOpen" | "onClose">) {
+  const { t } = useTranslation();
+  const appliedFilters = useSearchStore((state) => state.filters);
+  const [draft, setDraft] = useState<SearchFilters | null>(null);
+  const filters = draft ?? appliedFilters;
+  const errors = validateFilters(filters);
+  const preview = useFilterPreview(filters, { isEnabled: isOpen });
+  const updateDraft = (changes: Partial<SearchFilters>) => setDraft({ ...filters, ...changes });
+
+  function closeSheet() {
+    setDraft(null);
+    onClose();
+  }
+
+  function applyFilters() {
+    updateSearch({ filters });
+    closeSheet();
+  }
+
+  const applyLabel = preview
+    ? t("search.filters.applyWithCount", {
+        count: preview.totalCount,
+        amount: formatNumber(preview.totalCount),
+      })
+    : t("search.filters.apply");
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={t("search.filters.title")}
+      action={{ label: t("search.filters.reset"), onPress: () => setDraft(EMPTY_FILTERS) }}
+      footer={
+        <>
+          {preview && (
+            <UnknownValuesOffer
+              filters={filters}
+              unknownCounts={preview.unknownCounts}
+              onChange={setDraft}
+            />
+          )}
+          <Button label={applyLabel} disabled={!areFiltersValid(filters)} onPress={applyFilters} />
+        </>
+      }
+    >
+      <Field label={t("search.filters.subject")}>
+        <ChipMultiSelect
+          label={t("search.filters.subject")}
+          options={SUBJECTS.map((value) => ({ value, label: t(`domain.subject.${value}`) }))}
+          values={filters.subjects}
+          onChange={(subjects) => updateDraft({ subjects })}
+        />
+      </Field>
+      <ChipField
+        label={t("search.filters.grade")}
+        options={[
+          { value: null, label: t("search.filters.any") },
+          ...GRADE_BANDS.map((value) => ({ value, label: t(`domain.gradeBand.${value}`) })),
+        ]}
+        value={filters.grade}
+        onChange={(grade) => updateDraft({ grade })}
+      />
+      <TuitionFilter filters={filters} errors={errors} onChange={updateDraft} />
+      <CapacityFilter
+        value={filters.minCapacity}
+        error={errors.minCapacity}
+        onChange={(minCapacity) => updateDraft({ minCapacity })}
+      />
+    </Sheet>
+  );
+}

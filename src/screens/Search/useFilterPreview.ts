@@ -1,0 +1,23 @@
+import { useAcademySearch } from "../../hooks/useAcademies";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useSearchCriteria } from "../../hooks/useSearchCriteria";
+import type { SearchFilters } from "../../utils/searchCriteria";
+import { useSearchQuery } from "./useSearchQuery";
+import { areFiltersValid } from "./validateFilters";
+
+/**
+ * The first page that `draftFilters` would return. It shares its cache entry with the result list,
+ * so applying the filters needs no further request.
+ */
+export function useFilterPreview(
+  draftFilters: SearchFilters,
+  { isEnabled }: { isEnabled: boolean },
+) {
+  const filters = useDebouncedValue(draftFilters);
+  const searchQuery = useSearchQuery({ ...useSearchCriteria(), filters });
+  const { data } = useAcademySearch(searchQuery, {
+    isEnabled: isEnabled && areFiltersValid(filters),
+    keepsPreviousResult: true,
+  });
+  return areFiltersValid(draftFilters) ? data?.pages[0] : undefined;
+}
