@@ -1,16 +1,62 @@
-import { createAcademy } from "../factories/academies.ts";
-import type { FactoryContext } from "../factories/insertRow.ts";
+import { refreshSearchIndex } from "../../src/features/academies/searchIndex.ts";
+import { formatSeoulDate } from "../../src/time/seoulTime.ts";
+import { insertRows, type FactoryContext } from "../factories/insertRow.ts";
+import { FEATURED_ACADEMIES, SAMPLE_CLASSES } from "./directoryFeatured.ts";
+import { generateSampleAcademies } from "./directoryGenerator.ts";
+import { SAMPLE_NEIGHBORHOODS } from "./directoryNeighborhoods.ts";
 
 /** The academy that the sample director owns. */
 export const SAMPLE_ACADEMY_ID = "00000000-0000-4000-8000-000000000001";
 
-export async function loadSampleDirectory(context: FactoryContext): Promise<void> {
-  await createAcademy(context, {
-    id: SAMPLE_ACADEMY_ID,
-    name: "한걸음수학학원",
-    lat: 37.4994,
-    lng: 127.0605,
-    positionPrecision: "entrance",
-    courses: [{ name: "중등 수학 정규반", monthlyFeeKRW: 288_000, monthlyMinutes: 960 }],
-  });
+/** Index 0 gives SAMPLE_ACADEMY_ID. */
+function createAcademyId(index: number): string {
+  return String(index).padStart(8, "0") + SAMPLE_ACADEMY_ID.slice(8);
+}
+
+export async function loadSampleDirectory({ db, clock }: FactoryContext): Promise<void> {
+  const sourceDate = formatSeoulDate(clock.now());
+  const academies = [...FEATURED_ACADEMIES, ...generateSampleAcademies()].map((academy, index) => ({
+    ...academy,
+    id: createAcademyId(index),
+    registrationNumber: String(10_001 + index),
+  }));
+
+  // No legal dong code starts with 99.
+  const regionRows = SAMPLE_NEIGHBORHOODS.map(({ region, center }, index) => ({
+    code: String(9_900_000_000 + index),
+    ...region,
+    ...center,
+  }));
+  const academyRows = academies.map(({ courses, instructors, ...academy }) => ({
+    ...academy,
+    sourceId: `SAMPLE-${academy.registrationNumber}`,
+    sourceDate,
+    ...(courses.length > 0 && { courseSource: "office", courseSourceDate: sourceDate }),
+    updatedAt: clock.now(),
+  }));
+  const courseRows = academies.flatMap(({ id, courses }) =>
+    courses.map((course, sortIndex) => ({ ...course, academyId: id, sortIndex })),
+  );
+  const instructorRows = academies.flatMap(({ id, instructors }) =>
+    instructors.map((instructor, sortIndex) => ({ ...instructor, academyId: id, sortIndex })),
+  );
+  const classRows = SAMPLE_CLASSES.map(({ id, name }) => ({
+    id,
+    name,
+    academyId: SAMPLE_ACADEMY_ID,
+  }));
+  const slotRows = SAMPLE_CLASSES.flatMap(({ id, weekdays, startTime, endTime }) =>
+    weekdays.map((weekday) => ({ classId: id, weekday, startTime, endTime })),
+  );
+
+  await insertRows(db, "regions", regionRows);
+  await insertRows(db, "academies", academyRows);
+  await insertRows(db, "courses", courseRows);
+  await insertRows(db, "instructors", instructorRows);
+  await insertRows(db, "classes", classRows);
+  await insertRows(db, "timetable_slots", slotRows);
+  await refreshSearchIndex(
+    db,
+    academies.map((academy) => academy.id),
+  );
 }
