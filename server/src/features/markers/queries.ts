@@ -9,9 +9,10 @@ import {
   selectMonthlyTotal,
 } from "../academies/searchFilters.ts";
 import { getArea, type AreaLevel } from "../regions/areaKeys.ts";
+import type { Bounds } from "../regions/schemas.ts";
 import { MAX_MARKER_COUNT, type ClusterMarker, type Marker, type MarkerQuery } from "./schemas.ts";
 
-function matchView(position: Sql, { south, west, north, east }: MarkerQuery): Sql {
+export function matchView(position: Sql, { south, west, north, east }: Bounds): Sql {
   return sql`${position} <@ box(project_position(${south}, ${west}), project_position(${north}, ${east}))`;
 }
 

@@ -1,6 +1,12 @@
 import { allowAnyone } from "../../http/access.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
-import { markerListSchema, markerQuerySchema } from "./schemas.ts";
+import { getEnclosingRegion } from "./enclosingRegionQueries.ts";
+import {
+  enclosingRegionSchema,
+  markerListSchema,
+  markerQuerySchema,
+  viewQuerySchema,
+} from "./schemas.ts";
 import { listMarkers } from "./service.ts";
 
 export const markerRoutes = [
@@ -16,5 +22,15 @@ export const markerRoutes = [
       const items = await listMarkers(db, query);
       return { items, totalCount: items.reduce((sum, marker) => sum + marker.academyCount, 0) };
     },
+  }),
+  defineRoute({
+    operationId: "getEnclosingRegion",
+    summary: "Get the smallest district or province that holds the academies inside a bounding box",
+    method: "get",
+    path: "/regions/enclosing",
+    access: allowAnyone,
+    query: viewQuerySchema,
+    response: enclosingRegionSchema,
+    handle: ({ query }, { db }) => getEnclosingRegion(db, query),
   }),
 ];

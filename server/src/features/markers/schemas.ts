@@ -8,13 +8,15 @@ import { boundsSchema } from "../regions/schemas.ts";
 
 export const MAX_MARKER_COUNT = 500;
 
+export const viewQuerySchema = z.object({
+  south: latitudeParameterSchema.nonoptional(),
+  west: longitudeParameterSchema.nonoptional(),
+  north: latitudeParameterSchema.nonoptional(),
+  east: longitudeParameterSchema.nonoptional(),
+});
+
 export const markerQuerySchema = searchFiltersSchema
-  .safeExtend({
-    south: latitudeParameterSchema.nonoptional(),
-    west: longitudeParameterSchema.nonoptional(),
-    north: latitudeParameterSchema.nonoptional(),
-    east: longitudeParameterSchema.nonoptional(),
-  })
+  .safeExtend(viewQuerySchema.shape)
   .refine(({ south, north }) => south < north, { path: ["north"], error: "must exceed south" })
   .refine(({ west, east }) => west < east, { path: ["east"], error: "must exceed west" });
 export type MarkerQuery = z.output<typeof markerQuerySchema>;
@@ -81,3 +83,9 @@ export const markerListSchema = z.object({
   items: z.array(markerSchema).max(MAX_MARKER_COUNT),
   totalCount: z.int().describe("The number of academies that the markers count."),
 });
+
+export const enclosingRegionSchema = z.object({
+  sido: z.string().nullable().describe("Null when the view spans several provinces."),
+  sigungu: z.string().nullable().describe("Null when the view spans several districts."),
+});
+export type EnclosingRegion = z.output<typeof enclosingRegionSchema>;

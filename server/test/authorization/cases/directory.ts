@@ -8,4 +8,8 @@ export default {
     allowed: EVERYONE,
     createRequest: () => ({ query: { south: 33, west: 124, north: 39, east: 132 } }),
   },
+  getEnclosingRegion: {
+    allowed: EVERYONE,
+    createRequest: () => ({ query: { south: 33, west: 124, north: 39, east: 132 } }),
+  },
 } satisfies AuthorizationCases;

@@ -4,7 +4,8 @@ import type { MapMarker } from "../messages";
 
 const CLUSTER_RADIUS_PX = 54;
 const TILE_SIZE_PX = 256;
-const SERVER_CLUSTER_ZOOM_STEP = 2;
+/** The zooms at which the server returns districts, dongs, and then ever smaller groups of buildings. */
+const SERVER_CLUSTER_ZOOMS = [10, 13, 15, 17, MAP_ZOOM.max];
 
 export interface MarkerGroup {
   /** What is drawn: the only member, or a cluster that counts the members. */
@@ -22,9 +23,12 @@ function isClusterable({ kind, isSelected }: MapMarker, zoom: number): boolean {
 }
 
 function createSingleGroup(marker: MapMarker, zoom: number): MarkerGroup {
-  const expansionZoom =
-    marker.kind === "cluster" ? Math.min(zoom + SERVER_CLUSTER_ZOOM_STEP, MAP_ZOOM.max) : null;
-  return { marker, memberIds: [marker.id], expansionZoom };
+  const nextZoom = SERVER_CLUSTER_ZOOMS.find((clusterZoom) => clusterZoom > zoom) ?? null;
+  return {
+    marker,
+    memberIds: [marker.id],
+    expansionZoom: marker.kind === "cluster" ? nextZoom : null,
+  };
 }
 
 /** Merges the search results that would overlap at `zoom`. */
