@@ -30,6 +30,12 @@ export type PositionUpdateMode = "background" | "foreground";
 /** The background task stays alive until a returned promise settles. */
 export type PositionListener = (position: Position) => unknown;
 
+/** The text of Android's foreground service notification. */
+export interface UpdateNotice {
+  title: string;
+  body: string;
+}
+
 export interface DeviceLocation {
   /** Never shows a system prompt; a permission that was not requested yet is `permissionDenied`. */
   getAccess: () => Promise<LocationAccess>;
@@ -39,9 +45,8 @@ export interface DeviceLocation {
   /**
    * Reports a position at once and then every POSITION_UPDATE_INTERVAL_MS. Requires granted access.
    * Background updates survive a restart of the app, until `stopUpdates`.
-   * @param notice The text of Android's foreground service notification.
    */
-  startUpdates: (notice: { title: string; body: string }) => Promise<PositionUpdateMode>;
+  startUpdates: (notice: UpdateNotice) => Promise<PositionUpdateMode>;
   stopUpdates: () => Promise<void>;
   /** Subscribe at startup, outside React: a background launch mounts no component. */
   subscribeToUpdates: (listener: PositionListener) => () => void;

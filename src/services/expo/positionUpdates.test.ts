@@ -77,6 +77,16 @@ describe("positionUpdates in a native build", () => {
     expect(await positionUpdates.startUpdates(NOTICE)).toBe("foreground");
   });
 
+  it("stays stopped when stopUpdates is called during a start", async () => {
+    Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error("app is in the background"));
+
+    await Promise.all([positionUpdates.startUpdates(NOTICE), positionUpdates.stopUpdates()]);
+    listener.mockClear();
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it("stops a task that an earlier process started", async () => {
     await positionUpdates.stopUpdates();
 

@@ -6,6 +6,8 @@ import {
   type DeviceLocation,
   type Position,
   type PositionListener,
+  type PositionUpdateMode,
+  type UpdateNotice,
 } from "../location";
 import { convertLocation, readPosition } from "./position";
 
@@ -15,6 +17,7 @@ const TASK_NAME = "positionUpdates";
 const MIN_REPORT_INTERVAL_MS = POSITION_UPDATE_INTERVAL_MS - 5_000;
 
 const listeners = new Set<PositionListener>();
+let lastStart: Promise<PositionUpdateMode> | undefined;
 let lastReportTime = -Infinity;
 let foregroundTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -48,33 +51,40 @@ function startForegroundUpdates(): "foreground" {
   return "foreground";
 }
 
+async function startBackgroundUpdates({ title, body }: UpdateNotice): Promise<PositionUpdateMode> {
+  stopForegroundUpdates();
+  lastReportTime = -Infinity;
+  try {
+    await Location.startLocationUpdatesAsync(TASK_NAME, {
+      accuracy: Location.Accuracy.High,
+      timeInterval: POSITION_UPDATE_INTERVAL_MS,
+      // The defaults of these two options stop the updates while the phone is stationary.
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: { notificationTitle: title, notificationBody: body },
+    });
+    return "background";
+  } catch {
+    // Android refuses to start a foreground service while the app is not visible.
+    return startForegroundUpdates();
+  }
+}
+
 export const positionUpdates: Pick<
   DeviceLocation,
   "startUpdates" | "stopUpdates" | "subscribeToUpdates"
 > = {
-  async startUpdates({ title, body }) {
-    if (isRunningInExpoGo()) return startForegroundUpdates();
-
-    stopForegroundUpdates();
-    lastReportTime = -Infinity;
-    try {
-      await Location.startLocationUpdatesAsync(TASK_NAME, {
-        accuracy: Location.Accuracy.High,
-        timeInterval: POSITION_UPDATE_INTERVAL_MS,
-        // The defaults of these two options stop the updates while the phone is stationary.
-        distanceInterval: 0,
-        pausesUpdatesAutomatically: false,
-        showsBackgroundLocationIndicator: true,
-        foregroundService: { notificationTitle: title, notificationBody: body },
-      });
-      return "background";
-    } catch {
-      // Android refuses to start a foreground service while the app is not visible.
-      return startForegroundUpdates();
-    }
+  startUpdates(notice) {
+    lastStart = isRunningInExpoGo()
+      ? Promise.resolve(startForegroundUpdates())
+      : startBackgroundUpdates(notice);
+    return lastStart;
   },
 
   async stopUpdates() {
+    // A start that completed after this call would leave the updates running.
+    await lastStart;
     stopForegroundUpdates();
     if (!isRunningInExpoGo() && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) {
       await Location.stopLocationUpdatesAsync(TASK_NAME);
