@@ -49,7 +49,9 @@ export default defineConfig({
       gracefulShutdown: { signal: "SIGTERM", timeout: 20_000 },
     },
     {
-      command: `npm run export:preview && npx sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      command: "npm run export:preview && npx sirv dev/dist --dev --quiet --host 127.0.0.1",
+      // sirv gives an inherited PORT precedence over its --port option.
+      env: { PORT: String(PREVIEW_PORT) },
       port: PREVIEW_PORT,
       timeout: SERVER_START_TIMEOUT_MS,
     },
