@@ -1,11 +1,14 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { loadAsync as loadFonts } from "expo-font";
 import { AppState } from "react-native";
+import { startAccountSync } from "./cache/accountSync";
 import { startEditQueue } from "./cache/editQueue";
 import { clearAccountCache } from "./cache/queryClient";
 import { FONT_FILES } from "./constants/fonts";
 import { initializeTranslations } from "./locales/i18n";
+import { closeAccountScreens } from "./navigation/closeAccountScreens";
 import type { DeviceServices } from "./services/DeviceServices";
+import { clearBrowsingHistory } from "./state/clearBrowsingHistory";
 import { restorePersistedStores } from "./state/createPersistedStore";
 import { restoreSession, useSessionStore } from "./state/session";
 
@@ -21,10 +24,13 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
     restoreSession(services.tokenStorage),
   ]).finally(initializeTranslations);
   startEditQueue();
+  startAccountSync();
 
-  useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+  useSessionStore.subscribe(({ session, hasExpired }, { session: previousSession }) => {
     if (previousSession && previousSession.userId !== session?.userId) {
       void clearAccountCache(previousSession.userId);
+      clearBrowsingHistory();
+      closeAccountScreens({ hasExpired });
     }
   });
 }

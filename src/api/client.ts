@@ -16,6 +16,8 @@ export interface RequestOptions {
   signal?: AbortSignal;
   /** A UUID. The server applies requests with the same key once. */
   idempotencyKey?: string;
+  /** Replaces the token of the current session. */
+  token?: string;
 }
 
 const httpClient = axios.create({
@@ -24,14 +26,12 @@ const httpClient = axios.create({
   paramsSerializer: { indexes: null },
 });
 
-function getAuthorizationHeader(): string | undefined {
-  const { session } = useSessionStore.getState();
-  return session ? `Bearer ${session.token}` : undefined;
+function getAuthorizationHeader(token = useSessionStore.getState().session?.token) {
+  return token && `Bearer ${token}`;
 }
 
 httpClient.interceptors.request.use((request) => {
   request.headers.set("Accept-Language", getLanguage());
-  request.headers.set("Authorization", getAuthorizationHeader());
   return request;
 });
 
@@ -53,7 +53,7 @@ export function configureApiClient(connection: ApiConnection): void {
 export async function callApi<Id extends OperationId>(
   operationId: Id,
   input: RequestInput<Id>,
-  { signal, idempotencyKey }: RequestOptions = {},
+  { signal, idempotencyKey, token }: RequestOptions = {},
 ): Promise<ResponseBody<Id>> {
   const { method, path } = endpoints[operationId];
   const response = await httpClient.request<ResponseBody<Id>>({
@@ -61,7 +61,7 @@ export async function callApi<Id extends OperationId>(
     url: fillPathTemplate(path, input.path),
     params: input.query,
     data: input.body,
-    headers: { "Idempotency-Key": idempotencyKey },
+    headers: { Authorization: getAuthorizationHeader(token), "Idempotency-Key": idempotencyKey },
     signal,
   });
   return response.data;

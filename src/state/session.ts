@@ -8,6 +8,11 @@ const sessionSchema = v.object({
   role: v.picklist(["parent", "student", "director"]),
 });
 const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
+const storedRevocationsSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ tokensToRevoke: v.array(v.string()) }),
+);
 
 export type Session = v.InferOutput<typeof sessionSchema>;
 
@@ -15,9 +20,15 @@ interface SessionState {
   session: Session | null;
   /** True after the server refused the token, until the next sign-in or sign-out. */
   hasExpired: boolean;
+  /** Tokens of sign-outs that have not reached the server, which still sends their pushes. */
+  tokensToRevoke: string[];
 }
 
-export const useSessionStore = create<SessionState>(() => ({ session: null, hasExpired: false }));
+export const useSessionStore = create<SessionState>(() => ({
+  session: null,
+  hasExpired: false,
+  tokensToRevoke: [],
+}));
 
 export function useSession(): Session | null {
   return useSessionStore((state) => state.session);
@@ -27,6 +38,27 @@ export function setSession(session: Session | null): void {
   useSessionStore.setState({ session, hasExpired: false });
 }
 
+/** Does nothing unless `userId` is still signed in. */
+export function setSessionRole(userId: string, role: Session["role"]): void {
+  const { session } = useSessionStore.getState();
+  if (session?.userId === userId && session.role !== role) setSession({ ...session, role });
+}
+
+/** Signs out at once. The account sync revokes the token when the server is reachable. */
+export function endSession(): void {
+  useSessionStore.setState(({ session, tokensToRevoke }) => ({
+    session: null,
+    hasExpired: false,
+    tokensToRevoke: session ? [...tokensToRevoke, session.token] : tokensToRevoke,
+  }));
+}
+
+export function forgetRevokedToken(revokedToken: string): void {
+  useSessionStore.setState(({ tokensToRevoke }) => ({
+    tokensToRevoke: tokensToRevoke.filter((token) => token !== revokedToken),
+  }));
+}
+
 export function expireSession(): void {
   if (useSessionStore.getState().session)
     useSessionStore.setState({ session: null, hasExpired: true });
@@ -34,10 +66,14 @@ export function expireSession(): void {
 
 /** Loads the stored session, and stores every later change. */
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
-  const stored = v.safeParse(storedSessionSchema, await tokenStorage.read());
-  setSession(stored.success ? stored.output : null);
+  const storedText = await tokenStorage.read();
+  const storedSession = v.safeParse(storedSessionSchema, storedText);
+  const storedRevocations = v.safeParse(storedRevocationsSchema, storedText);
+  setSession(storedSession.success ? storedSession.output : null);
+  if (storedRevocations.success) useSessionStore.setState(storedRevocations.output);
 
-  useSessionStore.subscribe(({ session }) => {
-    void (session ? tokenStorage.write(JSON.stringify(session)) : tokenStorage.clear());
+  useSessionStore.subscribe(({ session, tokensToRevoke }) => {
+    if (!session && tokensToRevoke.length === 0) void tokenStorage.clear();
+    else void tokenStorage.write(JSON.stringify({ ...session, tokensToRevoke }));
   });
 }

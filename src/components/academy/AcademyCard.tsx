@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { PriceSelection } from "../../api/academies";
@@ -25,6 +25,8 @@ interface AcademyCardProps {
   showsProvince?: boolean;
   /** Called before the detail screen opens, such as to close the sheet that holds the card. */
   onOpen?: () => void;
+  /** An IconButton beside the name. */
+  action?: ReactNode;
 }
 
 export const AcademyCard = memo(function AcademyCard({
@@ -32,6 +34,7 @@ export const AcademyCard = memo(function AcademyCard({
   priceSelection,
   showsProvince,
   onOpen,
+  action,
 }: AcademyCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,27 +53,30 @@ export const AcademyCard = memo(function AcademyCard({
 
   return (
     <Card role="article" gap="sm" style={styles.card}>
-      <Touchable onPress={openDetail}>
-        <Row gap="md" align="flex-start">
-          <AcademyTile academy={academy} />
-          <Column fill>
-            <Row gap="xs">
-              <Text variant="heading" numberOfLines={2}>
-                {academy.name}
+      <Row align="flex-start">
+        <Touchable onPress={openDetail} style={styles.summary}>
+          <Row gap="md" align="flex-start">
+            <AcademyTile academy={academy} />
+            <Column fill>
+              <Row gap="xs">
+                <Text variant="heading" numberOfLines={2}>
+                  {academy.name}
+                </Text>
+                {academy.isVerified && (
+                  <View role="img" aria-label={t("search.card.verified")}>
+                    <Icon name="shield-checkmark" size={16} color="primaryText" />
+                  </View>
+                )}
+              </Row>
+              <Text variant="caption" color="textMuted" style={styles.caption}>
+                {captionParts.filter(Boolean).join(" · ")}
               </Text>
-              {academy.isVerified && (
-                <View role="img" aria-label={t("search.card.verified")}>
-                  <Icon name="shield-checkmark" size={16} color="primaryText" />
-                </View>
-              )}
-            </Row>
-            <Text variant="caption" color="textMuted" style={styles.caption}>
-              {captionParts.filter(Boolean).join(" · ")}
-            </Text>
-            <AcademyTags academy={academy} />
-          </Column>
-        </Row>
-      </Touchable>
+              <AcademyTags academy={academy} />
+            </Column>
+          </Row>
+        </Touchable>
+        {action}
+      </Row>
       <Row gap="sm">
         <Touchable onPress={openDetail} style={styles.price}>
           <AcademyPrice price={academy.price} />
@@ -83,6 +89,7 @@ export const AcademyCard = memo(function AcademyCard({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACE.md },
+  summary: { flex: 1 },
   caption: { marginBottom: 6 },
   price: { flex: 1 },
 });

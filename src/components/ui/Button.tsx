@@ -14,6 +14,8 @@ export interface ButtonProps extends Omit<TouchableProps, "children"> {
   tone?: "primary" | "danger" | "neutral";
   /** Takes the remaining width of a Row. */
   fill?: boolean;
+  /** Shows progress for work that something else started, such as the keyboard's return key. */
+  isBusy?: boolean;
 }
 
 /** Shows progress while the promise that `onPress` returns is pending. */
@@ -23,12 +25,14 @@ export function Button({
   variant = "filled",
   tone = "primary",
   fill,
+  isBusy = false,
   onPress,
   style,
   ...props
 }: ButtonProps) {
   const colors = useColors();
   const { runAction, isRunning } = useAction(onPress);
+  const showsProgress = isRunning || isBusy;
   const toneColor = `${tone}Text` as const;
   const contentColor = variant === "filled" ? "onPrimary" : toneColor;
   const variantStyle =
@@ -38,13 +42,13 @@ export function Button({
 
   return (
     <Touchable
-      aria-busy={isRunning}
+      aria-busy={showsProgress}
       onPress={runAction}
       style={[styles.button, variantStyle, fill && styles.fill, style]}
       {...props}
     >
-      {isRunning && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {!isRunning && icon && <Icon name={icon} color={contentColor} />}
+      {showsProgress && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
+      {!showsProgress && icon && <Icon name={icon} color={contentColor} />}
       <Text variant="heading" color={contentColor} align="center">
         {label}
       </Text>

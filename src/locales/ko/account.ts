@@ -1,1 +1,72 @@
-export const account = {};
+export const account = {
+  title: "내 정보",
+  account: "계정",
+  editProfile: "프로필 수정",
+  name: "이름 또는 별명",
+  nameHint: "연결된 가족과 내가 쓴 글에 보이는 이름이에요.",
+  phone: "전화번호",
+  parentPhoneHint: "선택 사항이에요. 아이가 급할 때 이 번호로 전화해요.",
+  optional: "선택 사항이에요.",
+  notSet: "아직 입력하지 않았어요",
+  role: "역할",
+  roleCaption: {
+    parent: "학원비를 관리하고 등하원 알림을 받아요",
+    student: "QR로 출석하고 안심 도구를 써요",
+    director: "학원 정보와 원생을 관리해요",
+  },
+  neighborhood: "우리 동네",
+  neighborhoodHint: "동네를 고르면 평균 학원비와 비교해 드려요",
+  signedInByPairing: "연결 코드로 로그인했어요",
+  linkedChildren: "연결된 아이",
+  linkedGuardians: "연결된 보호자",
+  pairWithGuardian: "보호자와 연결하기",
+  unpairMessage: "QR 출석과 위치 공유를 쓸 수 없게 되고, 보호자께 알림이 가요.",
+  signOut: {
+    action: "로그아웃",
+    title: "로그아웃할까요?",
+    message: "이 휴대폰에 저장된 내 정보를 지워요. 다시 로그인하면 그대로 볼 수 있어요.",
+    pairingMessage: "다시 들어오려면 보호자께 새 연결 코드를 받아야 해요.",
+    unsavedEdits: "아직 보내지 못한 변경 {{count}}건이 있어요. 지금 로그아웃하면 사라져요.",
+  },
+  deletion: {
+    action: "회원 탈퇴",
+    warning: "탈퇴하면 바로 삭제되고, 되돌릴 수 없어요.",
+    deleted: "삭제되는 정보",
+    kept: "남는 정보",
+    profile: {
+      title: "프로필과 내 활동",
+      body: "이메일, 전화번호, 관심 학원, 비교표, 알림, 상담 문의에 남긴 연락처",
+    },
+    children: {
+      title: "나만 보호자인 아이",
+      body: "아이 정보, 수강과 교육비 기록, 아이 휴대폰 연결과 위치",
+    },
+    pairing: {
+      title: "보호자 연결",
+      body: "QR 출석과 위치 공유가 멈추고, 보호자께 알림이 가요",
+    },
+    academyRecords: {
+      title: "학원 인증과 운영 기록",
+      body: "원생 명단, 문의, 소개와 강사 정보가 지워지고 출입 QR도 쓸 수 없어요",
+    },
+    sharedChildren: {
+      title: "다른 보호자가 있는 아이",
+      body: "아이의 기록은 그 보호자가 이어서 관리해요",
+    },
+    rosterEntries: {
+      title: "학원이 가진 원생 기록",
+      body: "학원 명단에는 남고, 이 계정과의 연결만 끊어져요",
+    },
+    posts: {
+      title: "내가 쓴 글",
+      body: "작성자 이름 없이 남아요",
+    },
+    listing: {
+      title: "학원 기본 정보",
+      body: "인증되지 않은 학원으로 계속 검색돼요",
+    },
+    confirmation: "위 내용을 모두 확인했어요",
+    submit: "탈퇴하기",
+    done: "탈퇴했어요. 그동안 함께해 주셔서 고마워요.",
+  },
+};

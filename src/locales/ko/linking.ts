@@ -1,6 +1,8 @@
 export const linking = {
+  title: "휴대폰과 보호자",
   code: {
     incomplete: "영문과 숫자 10자리를 모두 입력해 주세요.",
+    instructions: "코드는 어디서 받나요?",
     copy: "코드 복사",
     copied: "코드를 복사했어요.",
     share: "초대 보내기",
@@ -10,5 +12,96 @@ export const linking = {
     daysLeft: "{{count}}일 남음",
     hoursLeft: "{{count}}시간 남음",
     minutesLeft: "{{minutes}}:{{seconds}} 남음",
+  },
+  pair: {
+    title: "보호자와 연결해요",
+    message: "보호자 휴대폰에 나온 코드를 입력하거나 QR을 찍어 주세요.",
+    label: "연결 코드",
+    scan: "QR 코드 찍기",
+    scanning: "보호자 휴대폰의 QR 코드를 비춰 주세요.",
+    otherCode: "연결 코드가 아니에요. 보호자 휴대폰의 QR 코드를 비춰 주세요.",
+    cameraFailed: "카메라를 켜지 못했어요. 코드를 직접 입력해 주세요.",
+    openFamily: "보호자 휴대폰에서 학원길의 '우리 가족'을 열어요.",
+    openChild: "'우리 아이'에서 내 이름을 눌러요.",
+    issueCode: "'휴대폰 연결하기'를 누르면 코드가 나와요.",
+    privacy:
+      "연결하면 학원에 오고 간 시간을 보호자가 볼 수 있어요. 내 위치는 내가 켰을 때만 보여요.",
+    submit: "연결하기",
+    done: "보호자와 연결됐어요!",
+  },
+  accept: {
+    entry: "보호자 초대 코드 입력",
+    title: "초대를 받으셨나요?",
+    message: "코드를 입력하면 아이의 교육비와 등하원 알림을 함께 볼 수 있어요.",
+    label: "초대 코드",
+    hint: "받은 메시지를 통째로 붙여 넣어도 돼요.",
+    openChild: "아이를 등록한 보호자가 '우리 가족'에서 아이를 눌러요.",
+    issueCode: "'보호자 초대하기'를 눌러 코드를 보내요.",
+    submit: "초대 수락하기",
+    done: "{{childName}} 학생의 보호자가 되었어요.",
+  },
+  phone: {
+    title: "아이 휴대폰",
+    pair: "휴대폰 연결하기",
+    pairCaption: "QR 출석과 안심 도구를 쓸 수 있어요",
+    pairedPhone: "연결된 휴대폰",
+    pairedByEmail: "아이의 이메일 계정과 연결됐어요",
+    instruction:
+      "아이 휴대폰에서 학원길을 열고, 로그인 화면의 '연결 코드로 시작하기'를 눌러 주세요.",
+    warning: "한 번만 쓸 수 있는 코드예요. 아이에게만 보여 주세요.",
+    doneTitle: "연결됐어요!",
+    doneMessage: "이제 {{childName}} 학생의 휴대폰에서 학원길을 쓸 수 있어요.",
+    revokeTitle: "이 휴대폰을 로그아웃할까요?",
+    revokeMessage: "아이의 기록은 그대로 남아요. 새 연결 코드로 다시 연결할 수 있어요.",
+    unpair: "연결 해제",
+    unpairTitle: "연결을 해제할까요?",
+    unpairMessage: "동의를 철회해요. 아이는 QR 출석과 위치 공유를 쓸 수 없게 돼요.",
+    unpairAndDeleteMessage:
+      "동의를 철회하고 아이의 학생 계정을 삭제해요. 연결된 휴대폰은 모두 로그아웃돼요.",
+  },
+  consent: {
+    personalData: {
+      title: "아이의 개인정보",
+      body: "이름, 등하원 기록, 알림용 기기 정보를 출석 확인과 알림에 써요. 보호자와 연결한 학원만 볼 수 있어요.",
+    },
+    location: {
+      title: "아이의 위치",
+      body: "출석 QR을 찍은 위치는 24시간 뒤 지워요. 위치 공유는 아이가 직접 켰을 때만, 최대 2시간 동안 돼요.",
+    },
+    withdrawal: {
+      title: "언제든 철회할 수 있어요",
+      body: "연결을 해제하면 동의도 철회돼요. 동의하지 않아도 교육비 관리는 쓸 수 있어요.",
+    },
+    statement: "{{childName}} 학생의 법정대리인으로서 개인정보와 위치정보 이용에 동의해요",
+    submit: "연결 코드 만들기",
+  },
+  guardians: {
+    title: "보호자",
+    primary: "대표 보호자",
+    invited: "함께하는 보호자",
+    me: "나",
+    remove: "내보내기",
+    removeTitle: "{{name}} 님을 내보낼까요?",
+    removeMessage:
+      "아이의 정보와 알림을 바로 볼 수 없게 돼요. 이분이 만든 코드와 연결한 아이 휴대폰도 해제돼요.",
+    leave: "나가기",
+    leaveTitle: "보호자에서 나갈까요?",
+    leaveMessage:
+      "아이의 정보와 알림을 볼 수 없게 돼요. 내가 만든 코드와 연결한 아이 휴대폰도 해제돼요.",
+  },
+  invite: {
+    title: "보호자 초대하기",
+    caption: "가족과 교육비, 알림을 함께 봐요",
+    replaceCaption: "새로 만들면 이전 코드는 쓸 수 없어요",
+    instruction: "함께 아이를 돌보는 분께 이 코드를 보내 주세요. 한 분만 쓸 수 있어요.",
+    warning:
+      "코드를 입력한 분은 {{childName}} 학생의 교육비, 등하원, 성적, 공유 위치를 볼 수 있어요.",
+    shareMessage:
+      "학원길에서 우리 아이 소식을 함께 받아요.\n초대 코드: {{code}}\n앱의 '우리 가족'에서 '보호자 초대 코드 입력'을 눌러 주세요. 24시간 동안 쓸 수 있어요.",
+    waiting: "수락을 기다리고 있어요",
+    validUntil: "{{time}}까지",
+    revoke: "초대 취소",
+    revokeTitle: "초대를 취소할까요?",
+    revokeMessage: "보낸 코드는 더 이상 쓸 수 없어요.",
   },
 };

@@ -1,1 +1,35 @@
-export const signIn = {};
+export const signIn = {
+  sessionExpired: "로그인이 만료됐어요. 다시 로그인해 주세요.",
+  editsKept: "같은 계정으로 로그인하면 전송 대기 중인 내용도 이어서 보내요.",
+  email: {
+    title: "반가워요!",
+    message: "비밀번호 없이, 메일로 받은 인증번호로 로그인해요.",
+    label: "이메일 주소",
+    hint: "처음이라면 이 주소로 가입돼요.",
+    invalid: "name@example.com 형식으로 입력해 주세요.",
+    submit: "인증번호 받기",
+    pairTitle: "연결 코드로 시작하기",
+    pairCaption: "학생은 이메일이 없어도 돼요",
+  },
+  code: {
+    title: "메일을 확인해 주세요",
+    message: "{{email}} 주소로 6자리 인증번호를 보냈어요.",
+    label: "인증번호",
+    incomplete: "숫자 6자리를 모두 입력해 주세요.",
+    submit: "확인",
+    changeEmail: "주소 바꾸기",
+    resend: "인증번호 다시 받기",
+    resendIn: "{{count}}초 뒤 다시 받기",
+    help: "인증번호는 10분 동안 쓸 수 있어요. 메일이 보이지 않으면 스팸함도 확인해 주세요.",
+  },
+  profile: {
+    title: "처음 오셨네요!",
+    message: "어떤 분인지 알려 주시면 꼭 맞는 화면을 준비할게요.",
+    isOldEnough: "만 14세 이상이에요",
+    acceptsTerms: "이용약관에 동의해요",
+    acceptsPrivacyPolicy: "개인정보 수집·이용에 동의해요",
+    agreementRequired: "가입하려면 이 항목에 체크해 주세요.",
+    underageHelp: "만 14세 미만이라면 보호자께 연결 코드를 받아 시작해 주세요.",
+    submit: "시작하기",
+  },
+};

@@ -1,7 +1,34 @@
+import type { LegalDocumentId } from "../../constants/account";
+import { AcceptGuardianInviteScreen } from "../../screens/AcceptGuardianInvite";
+import { CreditsScreen } from "../../screens/Credits";
+import { DeleteAccountScreen } from "../../screens/DeleteAccount";
+import { FavoritesScreen } from "../../screens/Favorites";
+import { LegalDocumentScreen } from "../../screens/LegalDocument";
+import { MyInfoScreen } from "../../screens/MyInfo";
+import { PairStudentScreen } from "../../screens/PairStudent";
+import { SignInScreen } from "../../screens/SignIn";
 import { Stack } from "../Stack";
 
 export type AccountParamList = {
+  AcceptGuardianInvite: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
+  Favorites: undefined;
+  LegalDocument: { documentId: LegalDocumentId };
+  MyInfo: undefined;
+  PairStudent: undefined;
   SignIn: undefined;
 };
 
-export const accountScreens = <Stack.Group>{null}</Stack.Group>;
+export const accountScreens = (
+  <Stack.Group>
+    <Stack.Screen name="AcceptGuardianInvite" component={AcceptGuardianInviteScreen} />
+    <Stack.Screen name="Credits" component={CreditsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="Favorites" component={FavoritesScreen} />
+    <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+    <Stack.Screen name="MyInfo" component={MyInfoScreen} />
+    <Stack.Screen name="PairStudent" component={PairStudentScreen} />
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+  </Stack.Group>
+);

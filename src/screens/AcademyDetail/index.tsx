@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { getUsableData } from "../../cache/getUsableData";
+import { FavoriteButton } from "../../components/favorites/FavoriteButton";
 import { QueryFallback } from "../../components/layout/QueryFallback";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
@@ -35,7 +36,12 @@ export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
   return (
     <StackScreen
       title={isHeaderVisible ? undefined : academy.name}
-      actions={<ShareButton academy={academy} course={course} />}
+      actions={
+        <>
+          <FavoriteButton academy={academy} />
+          <ShareButton academy={academy} course={course} />
+        </>
+      }
       footer={academy.status === "open" && <AcademyFooter academy={academy} course={course} />}
     >
       <SectionScrollView

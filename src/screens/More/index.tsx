@@ -1,9 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
+import { SettingsRow } from "../../components/account/SettingsRow";
+import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
-import { useNow } from "../../hooks/useNow";
-import { formatInstant } from "../../utils/dates";
+import { Card } from "../../components/ui/Card";
+import { Section } from "../../components/ui/Section";
+import { LEGAL_DOCUMENT_IDS } from "../../constants/account";
+import { useSession } from "../../state/session";
+import { GuestCard } from "./components/GuestCard";
+import { PreferenceRows } from "./components/PreferenceRows";
+import { ProfileCard } from "./components/ProfileCard";
+
+const LEGAL_ICONS = {
+  terms: "document-text",
+  privacy: "lock-closed",
+  location: "location",
+} as const;
 
 export function MoreScreen() {
   const { t } = useTranslation();
-  return <TabScreen title={t("tabs.More")} subtitle={formatInstant(useNow(), "monthDayWeekday")} />;
+  const navigation = useNavigation();
+  const session = useSession();
+
+  return (
+    <TabScreen title={t("tabs.More")} subtitle={t("more.subtitle")}>
+      <ScrollContent>
+        {session ? <ProfileCard userRole={session.role} /> : <GuestCard />}
+        {session && (
+          <Section title={t("more.activity")}>
+            <Card variant="list">
+              <SettingsRow
+                icon="heart"
+                tone="danger"
+                title={t("favorites.title")}
+                onPress={() => navigation.navigate("Favorites")}
+              />
+            </Card>
+          </Section>
+        )}
+        <Section title={t("more.settings")}>
+          <Card variant="list">
+            <PreferenceRows />
+          </Card>
+        </Section>
+        <Section title={t("more.about")}>
+          <Card variant="list">
+            <SettingsRow
+              icon="library"
+              title={t("more.credits.title")}
+              onPress={() => navigation.navigate("Credits")}
+            />
+            {LEGAL_DOCUMENT_IDS.map((documentId) => (
+              <SettingsRow
+                key={documentId}
+                icon={LEGAL_ICONS[documentId]}
+                title={t(`legal.${documentId}.title`)}
+                onPress={() => navigation.navigate("LegalDocument", { documentId })}
+              />
+            ))}
+            <SettingsRow
+              icon="information-circle"
+              title={t("more.version")}
+              value={Constants.expoConfig?.version}
+            />
+          </Card>
+        </Section>
+      </ScrollContent>
+    </TabScreen>
+  );
 }

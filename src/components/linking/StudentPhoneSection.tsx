@@ -1,0 +1,89 @@
+import { useTranslation } from "react-i18next";
+import { useRevokeStudentSession, useUnpairStudent } from "../../hooks/useLinking";
+import { useSheet } from "../../hooks/useSheet";
+import { showDialog } from "../../state/dialog";
+import { formatInstant } from "../../utils/dates";
+import { Sheet } from "../overlays/Sheet";
+import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
+import { ListRow } from "../ui/ListRow";
+import { Section } from "../ui/Section";
+import { TextButton } from "../ui/TextButton";
+import { PairingSteps } from "./PairingSteps";
+import type { ChildLinkProps } from "./types";
+
+export function StudentPhoneSection({ child, links }: ChildLinkProps) {
+  const { t } = useTranslation();
+  const pairingSheet = useSheet();
+  const sessionRevocation = useRevokeStudentSession();
+  const unpairing = useUnpairStudent();
+  const { student } = links;
+
+  async function confirmAndRevoke(sessionId: string) {
+    const isConfirmed = await showDialog({
+      title: t("linking.phone.revokeTitle"),
+      message: t("linking.phone.revokeMessage"),
+      confirmLabel: t("account.signOut.action"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await sessionRevocation.mutateAsync({ childId: child.id, sessionId });
+  }
+
+  async function confirmAndUnpair() {
+    const isConfirmed = await showDialog({
+      title: t("linking.phone.unpairTitle"),
+      message: t(
+        student?.hasEmail ? "linking.phone.unpairMessage" : "linking.phone.unpairAndDeleteMessage",
+      ),
+      confirmLabel: t("linking.phone.unpair"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await unpairing.mutateAsync(child.id);
+  }
+
+  return (
+    <Section
+      title={t("linking.phone.title")}
+      action={
+        student
+          ? { label: t("linking.phone.unpair"), color: "textMuted", onPress: confirmAndUnpair }
+          : undefined
+      }
+    >
+      <Card variant="list">
+        {student?.sessions.map((session) => (
+          <ListRow
+            key={session.id}
+            leading={<IconTile icon="phone-portrait" tone="success" />}
+            title={t("linking.phone.pairedPhone")}
+            caption={formatInstant(session.createdAt, "monthDayTime")}
+            trailing={
+              <TextButton
+                label={t("account.signOut.action")}
+                color="dangerText"
+                onPress={() => confirmAndRevoke(session.id)}
+              />
+            }
+          />
+        ))}
+        {student?.hasEmail ? (
+          <ListRow
+            leading={<IconTile icon="mail" tone="success" />}
+            title={student.displayName}
+            caption={t("linking.phone.pairedByEmail")}
+          />
+        ) : (
+          <ListRow
+            leading={<IconTile icon="qr-code" />}
+            title={t("linking.phone.pair")}
+            caption={t("linking.phone.pairCaption")}
+            onPress={pairingSheet.open}
+          />
+        )}
+      </Card>
+      <Sheet title={t("linking.phone.pair")} {...pairingSheet.props}>
+        <PairingSteps child={child} links={links} onDone={pairingSheet.close} />
+      </Sheet>
+    </Section>
+  );
+}

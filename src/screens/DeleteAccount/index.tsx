@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SettingsRow } from "../../components/account/SettingsRow";
+import { CheckboxField } from "../../components/forms/CheckboxField";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { Banner } from "../../components/ui/Banner";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { Section } from "../../components/ui/Section";
+import { useDeleteAccount } from "../../hooks/useAccount";
+import { useSession } from "../../state/session";
+import { showSuccessToast } from "../../state/toast";
+import { CONSEQUENCE_ICONS, CONSEQUENCES_BY_ROLE } from "./consequences";
+
+const OUTCOMES = ["deleted", "kept"] as const;
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const session = useSession();
+  const deletion = useDeleteAccount();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  async function deleteAccount() {
+    await deletion.mutateAsync();
+    showSuccessToast(t("account.deletion.done"));
+  }
+
+  return (
+    <StackScreen
+      title={t("account.deletion.action")}
+      footer={
+        <>
+          <CheckboxField
+            label={t("account.deletion.confirmation")}
+            value={isConfirmed}
+            onChange={setIsConfirmed}
+          />
+          <Button
+            tone="danger"
+            label={t("account.deletion.submit")}
+            disabled={!isConfirmed}
+            onPress={deleteAccount}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <Banner icon="warning" tone="danger" message={t("account.deletion.warning")} />
+        {session &&
+          OUTCOMES.map((outcome) => (
+            <Section key={outcome} title={t(`account.deletion.${outcome}`)}>
+              <Card variant="list">
+                {CONSEQUENCES_BY_ROLE[session.role][outcome].map((name) => (
+                  <SettingsRow
+                    key={name}
+                    icon={CONSEQUENCE_ICONS[name]}
+                    tone={outcome === "deleted" ? "danger" : "neutral"}
+                    title={t(`account.deletion.${name}.title`)}
+                    caption={t(`account.deletion.${name}.body`)}
+                  />
+                ))}
+              </Card>
+            </Section>
+          ))}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

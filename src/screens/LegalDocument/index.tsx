@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { Banner } from "../../components/ui/Banner";
+import { Card } from "../../components/ui/Card";
+import { Column } from "../../components/ui/Flex";
+import { Text } from "../../components/ui/Text";
+import { LEGAL_EFFECTIVE_DATE } from "../../constants/account";
+import type { ScreenProps } from "../../navigation/types";
+import { formatDate } from "../../utils/dates";
+
+export function LegalDocumentScreen({ route }: ScreenProps<"LegalDocument">) {
+  const { t } = useTranslation();
+  const { documentId } = route.params;
+  const sections: Record<string, { title: string; body: string }> = t(
+    `legal.${documentId}.sections`,
+    { returnObjects: true },
+  );
+
+  return (
+    <StackScreen title={t(`legal.${documentId}.title`)}>
+      <ScrollContent>
+        <Banner
+          icon="document-text-outline"
+          tone="primary"
+          message={t(`legal.${documentId}.summary`)}
+          caption={t("legal.effectiveDate", { date: formatDate(LEGAL_EFFECTIVE_DATE, "fullDate") })}
+        />
+        <Card gap="xl">
+          {Object.values(sections).map(({ title, body }, index) => (
+            <Column key={title} gap="xs">
+              <Text role="heading" variant="heading">{`${index + 1}. ${title}`}</Text>
+              <Text selectable color="textMuted">
+                {body}
+              </Text>
+            </Column>
+          ))}
+        </Card>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

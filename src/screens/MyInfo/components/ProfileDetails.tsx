@@ -1,0 +1,97 @@
+import { useTranslation } from "react-i18next";
+import type { RequestBody, Schemas } from "../../../api/types";
+import { SettingsRow } from "../../../components/account/SettingsRow";
+import { OptionSheet } from "../../../components/overlays/OptionSheet";
+import { RegionSheet } from "../../../components/regions/RegionSheet";
+import { Avatar } from "../../../components/ui/Avatar";
+import { Card } from "../../../components/ui/Card";
+import { Column, Row } from "../../../components/ui/Flex";
+import { Text } from "../../../components/ui/Text";
+import { TextButton } from "../../../components/ui/TextButton";
+import { ROLE_TILES, ROLES } from "../../../constants/account";
+import { useUpdateProfile } from "../../../hooks/useProfile";
+import { useSheet } from "../../../hooks/useSheet";
+import { showSuccessToast } from "../../../state/toast";
+import { formatPhone } from "../../../utils/phone";
+import { formatRegion, type Region } from "../../../utils/regions";
+import { ProfileSheet } from "./ProfileSheet";
+
+export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
+  const { t } = useTranslation();
+  const update = useUpdateProfile();
+  const profileSheet = useSheet();
+  const roleSheet = useSheet();
+  const regionSheet = useSheet();
+  const { displayName, email, phone, neighborhood } = profile;
+
+  async function saveChanges(changes: RequestBody<"updateProfile">) {
+    await update.mutateAsync(changes);
+    showSuccessToast(t("common.saved"));
+  }
+
+  async function saveNeighborhood({ sido, sigungu = "", dong }: Region) {
+    if (sido && dong) await saveChanges({ neighborhood: { sido, sigungu, dong } });
+  }
+
+  return (
+    <>
+      <Card variant="hero">
+        <Row gap="md">
+          <Avatar name={displayName} size={60} />
+          <Column fill>
+            <Text variant="title" numberOfLines={2}>
+              {displayName}
+            </Text>
+            <Text variant="secondary" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+              {email ?? t("account.signedInByPairing")}
+            </Text>
+          </Column>
+          <TextButton label={t("common.edit")} onPress={profileSheet.open} />
+        </Row>
+      </Card>
+      <Card variant="list">
+        <SettingsRow
+          {...ROLE_TILES[profile.role]}
+          title={t("account.role")}
+          caption={t(`domain.role.${profile.role}`)}
+          onPress={email === null ? undefined : roleSheet.open}
+        />
+        <SettingsRow
+          icon="call"
+          tone="success"
+          title={t("account.phone")}
+          caption={phone ? formatPhone(phone) : t("account.notSet")}
+          onPress={profileSheet.open}
+        />
+        {profile.role === "parent" && (
+          <SettingsRow
+            icon="home"
+            tone="accent"
+            title={t("account.neighborhood")}
+            caption={neighborhood ? formatRegion(neighborhood) : t("account.neighborhoodHint")}
+            onPress={regionSheet.open}
+          />
+        )}
+      </Card>
+      <ProfileSheet {...profileSheet.props} profile={profile} onSave={saveChanges} />
+      <OptionSheet
+        {...roleSheet.props}
+        title={t("account.role")}
+        options={ROLES.map((role) => ({
+          value: role,
+          label: t(`domain.role.${role}`),
+          caption: t(`account.roleCaption.${role}`),
+        }))}
+        value={profile.role}
+        onChange={(role) => saveChanges({ role })}
+      />
+      <RegionSheet
+        {...regionSheet.props}
+        isDongRequired
+        title={t("account.neighborhood")}
+        value={neighborhood ?? {}}
+        onChange={saveNeighborhood}
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { fieldLimits } from "../../../api/fieldLimits";
+import type { RequestBody, Schemas } from "../../../api/types";
+import { FormField } from "../../../components/forms/FormField";
+import { PhoneField } from "../../../components/forms/PhoneField";
+import { TextField } from "../../../components/forms/TextField";
+import { validatePhone } from "../../../components/forms/validators";
+import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
+import { Button } from "../../../components/ui/Button";
+
+interface ProfileSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
+  profile: Schemas["Profile"];
+  onSave: (changes: RequestBody<"updateProfile">) => Promise<void>;
+}
+
+export function ProfileSheet({ isOpen, onClose, profile, onSave }: ProfileSheetProps) {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit, reset } = useForm({
+    values: { displayName: profile.displayName, phone: profile.phone ?? "" },
+  });
+
+  const saveProfile = handleSubmit(async (values) => {
+    await onSave({ displayName: values.displayName, phone: values.phone || null });
+    reset(values);
+    onClose();
+  });
+
+  function discardChanges() {
+    reset();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t("account.editProfile")}
+      isOpen={isOpen}
+      isDirty={formState.isDirty}
+      onClose={discardChanges}
+      footer={<Button label={t("common.save")} onPress={saveProfile} />}
+    >
+      <FormField control={control} name="displayName" isRequired>
+        {(field) => (
+          <TextField
+            label={t("account.name")}
+            hint={t("account.nameHint")}
+            maxLength={fieldLimits.updateProfile.displayName}
+            {...field}
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="phone" validate={validatePhone}>
+        {(field) => (
+          <PhoneField
+            label={t("account.phone")}
+            hint={t(profile.role === "parent" ? "account.parentPhoneHint" : "account.optional")}
+            {...field}
+          />
+        )}
+      </FormField>
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { SettingsRow } from "../../components/account/SettingsRow";
+import { QueryContent } from "../../components/layout/QueryContent";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
+import { Card } from "../../components/ui/Card";
+import { Section } from "../../components/ui/Section";
+import { useConfirmSignOut } from "../../hooks/useAccount";
+import { useProfile } from "../../hooks/useProfile";
+import { LinkedChildren } from "./components/LinkedChildren";
+import { LinkedGuardians } from "./components/LinkedGuardians";
+import { ProfileDetails } from "./components/ProfileDetails";
+
+export function MyInfoScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useProfile();
+  const confirmSignOut = useConfirmSignOut();
+
+  return (
+    <StackScreen title={t("account.title")}>
+      <ScrollContent onRefresh={query.refetch}>
+        <QueryContent
+          query={query}
+          skeleton={
+            <>
+              <ListCardShape rowCount={1} />
+              <ListCardShape rowCount={3} />
+            </>
+          }
+        >
+          {(profile) => (
+            <>
+              <ProfileDetails profile={profile} />
+              {profile.role === "parent" && <LinkedChildren profile={profile} />}
+              {profile.role === "student" && <LinkedGuardians profile={profile} />}
+            </>
+          )}
+        </QueryContent>
+        <Section title={t("account.account")}>
+          <Card variant="list">
+            <SettingsRow
+              icon="log-out"
+              title={t("account.signOut.action")}
+              hasChevron={false}
+              onPress={confirmSignOut}
+            />
+            <SettingsRow
+              icon="trash"
+              tone="danger"
+              title={t("account.deletion.action")}
+              titleColor="dangerText"
+              onPress={() => navigation.navigate("DeleteAccount")}
+            />
+          </Card>
+        </Section>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { fieldLimits } from "../../../api/fieldLimits";
+import { StepHeading } from "../../../components/account/StepHeading";
+import { FormField } from "../../../components/forms/FormField";
+import { TextField } from "../../../components/forms/TextField";
+import { Banner } from "../../../components/ui/Banner";
+import { Card } from "../../../components/ui/Card";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListRow } from "../../../components/ui/ListRow";
+import { useSessionStore } from "../../../state/session";
+import { isValidEmail } from "../../../utils/signIn";
+import type { SignInFlow } from "../useSignInFlow";
+
+export function EmailStep({ flow }: { flow: SignInFlow }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasExpired = useSessionStore((state) => state.hasExpired);
+
+  return (
+    <>
+      {hasExpired && (
+        <Banner
+          icon="time-outline"
+          message={t("signIn.sessionExpired")}
+          caption={t("signIn.editsKept")}
+        />
+      )}
+      <StepHeading title={t("signIn.email.title")} message={t("signIn.email.message")} />
+      <Card>
+        <FormField
+          control={flow.control}
+          name="email"
+          isRequired
+          validate={(email) => (isValidEmail(email) ? undefined : t("signIn.email.invalid"))}
+        >
+          {(field) => (
+            <TextField
+              label={t("signIn.email.label")}
+              hint={t("signIn.email.hint")}
+              icon="mail-outline"
+              placeholder="name@example.com"
+              inputMode="email"
+              autoComplete="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              enterKeyHint="send"
+              maxLength={fieldLimits.requestSignInCode.email}
+              onSubmitEditing={flow.submitStep}
+              {...field}
+            />
+          )}
+        </FormField>
+      </Card>
+      <Card variant="list">
+        <ListRow
+          leading={<IconTile icon="qr-code" tone="success" />}
+          title={t("signIn.email.pairTitle")}
+          caption={t("signIn.email.pairCaption")}
+          onPress={() => navigation.navigate("PairStudent")}
+        />
+      </Card>
+    </>
+  );
+}

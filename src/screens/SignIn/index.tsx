@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { getErrorMessage, isTransientError } from "../../api/errors";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { Banner } from "../../components/ui/Banner";
+import { Button } from "../../components/ui/Button";
+import { CodeStep } from "./components/CodeStep";
+import { EmailStep } from "./components/EmailStep";
+import { ProfileStep } from "./components/ProfileStep";
+import { StepIndicator } from "./components/StepIndicator";
+import { useSignInFlow } from "./useSignInFlow";
+
+const STEP_COMPONENTS = { email: EmailStep, code: CodeStep, profile: ProfileStep };
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const flow = useSignInFlow(() => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  const { step, requestError } = flow;
+  const Step = STEP_COMPONENTS[step];
+
+  return (
+    <StackScreen
+      actions={<StepIndicator step={step} />}
+      footer={
+        <>
+          {requestError !== null && (
+            <Banner icon="alert-circle" tone="danger" message={getErrorMessage(requestError)} />
+          )}
+          <Button
+            label={
+              isTransientError(requestError) ? t("common.tryAgain") : t(`signIn.${step}.submit`)
+            }
+            isBusy={flow.isSubmitting}
+            onPress={flow.submitStep}
+          />
+        </>
+      }
+    >
+      <ScrollContent key={step}>
+        <Step flow={flow} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}

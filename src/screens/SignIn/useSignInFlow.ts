@@ -1,0 +1,90 @@
+import { addSeconds } from "date-fns/addSeconds";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { hasErrorCode } from "../../api/errors";
+import type { Schemas } from "../../api/types";
+import { useRequestSignInCode, useVerifySignInCode } from "../../hooks/useAccount";
+import { useAction } from "../../hooks/useAction";
+import { normalizeEmail } from "../../utils/signIn";
+
+export const SIGN_IN_STEPS = ["email", "code", "profile"] as const;
+export type SignInStep = (typeof SIGN_IN_STEPS)[number];
+
+const RESEND_DELAY_SECONDS = 60;
+
+interface SignInValues {
+  email: string;
+  code: string;
+  role: Schemas["Role"];
+  displayName: string;
+  isOldEnough: boolean;
+  acceptsTerms: boolean;
+  acceptsPrivacyPolicy: boolean;
+}
+
+const DEFAULT_VALUES: SignInValues = {
+  email: "",
+  code: "",
+  role: "parent",
+  displayName: "",
+  isOldEnough: false,
+  acceptsTerms: false,
+  acceptsPrivacyPolicy: false,
+};
+
+/** The steps share one form, so returning to an earlier step loses no input. */
+export function useSignInFlow(onSignedIn: () => void) {
+  const { control, getValues, handleSubmit, setValue } = useForm({ defaultValues: DEFAULT_VALUES });
+  const [step, setStep] = useState<SignInStep>("email");
+  const [requestError, setRequestError] = useState<unknown>(null);
+  const [resendAllowedAt, setResendAllowedAt] = useState(() => new Date());
+  const codeRequest = useRequestSignInCode();
+  const verification = useVerifySignInCode();
+
+  function showStep(nextStep: SignInStep, error: unknown = null) {
+    if (nextStep === "code") setValue("code", "");
+    setRequestError(error);
+    setStep(nextStep);
+  }
+
+  async function requestCode() {
+    try {
+      await codeRequest.mutateAsync(normalizeEmail(getValues("email")));
+      setResendAllowedAt(addSeconds(new Date(), RESEND_DELAY_SECONDS));
+      showStep("code");
+    } catch (error) {
+      setRequestError(error);
+    }
+  }
+
+  async function verifyCode({ email, code, role, displayName }: SignInValues) {
+    try {
+      await verification.mutateAsync({
+        email: normalizeEmail(email),
+        code,
+        profile: step === "profile" ? { role, displayName, hasAcceptedTerms: true } : undefined,
+      });
+      onSignedIn();
+    } catch (error) {
+      const isCodeRefused =
+        hasErrorCode(error, "invalidSignInCode") || hasErrorCode(error, "expiredSignInCode");
+      if (isCodeRefused) showStep("code", error);
+      else if (hasErrorCode(error, "profileRequired")) showStep("profile");
+      else setRequestError(error);
+    }
+  }
+
+  const submission = useAction(handleSubmit(step === "email" ? requestCode : verifyCode));
+  return {
+    control,
+    step,
+    requestError,
+    resendAllowedAt,
+    requestCode,
+    submitStep: submission.runAction,
+    isSubmitting: submission.isRunning,
+    changeEmail: () => showStep("email"),
+  };
+}
+
+export type SignInFlow = ReturnType<typeof useSignInFlow>;

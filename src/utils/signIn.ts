@@ -1,0 +1,16 @@
+export const SIGN_IN_CODE_LENGTH = 6;
+
+const EMAIL_PATTERN = /^[\w.'+-]+@([a-z\d-]+\.)+[a-z]{2,}$/;
+
+export function normalizeEmail(text: string): string {
+  return text.normalize("NFKC").trim().toLowerCase();
+}
+
+export function isValidEmail(text: string): boolean {
+  return EMAIL_PATTERN.test(normalizeEmail(text));
+}
+
+/** Returns the digits of a partly typed code, or the code inside a pasted mail. */
+export function extractSignInCode(text: string): string {
+  return /\b\d{6}\b/.exec(text)?.[0] ?? text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+}
