@@ -1,10 +1,13 @@
 import type { PriceSelection } from "../../api/academies";
 import { AcademyDetailScreen } from "../../screens/AcademyDetail";
+import { AcademyMapScreen } from "../../screens/AcademyMap";
+import type { AcademyLocation } from "../../utils/academyLocation";
 import { Stack } from "../Stack";
 
 export type DirectoryParamList = {
   /** Opens on `courseId`, or else on the representative course for `priceSelection`. */
   AcademyDetail: { academyId: string; priceSelection?: PriceSelection; courseId?: string | null };
+  AcademyMap: AcademyLocation;
 };
 
 export const directoryScreens = (
@@ -14,5 +17,6 @@ export const directoryScreens = (
       component={AcademyDetailScreen}
       getId={({ params }) => params.academyId}
     />
+    <Stack.Screen name="AcademyMap" component={AcademyMapScreen} />
   </Stack.Group>
 );

@@ -1,21 +1,38 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TabScreen } from "../../components/layout/TabScreen";
+import { IconButton } from "../../components/ui/IconButton";
 import { useComparisonStore } from "../../state/comparison";
 import { COMPARE_TRAY_HEIGHT, CompareTray } from "./components/CompareTray";
 import { ResultList } from "./components/ResultList";
 import { SearchControls } from "./components/SearchControls";
+import { SearchMap } from "./map/SearchMap";
 
 export function SearchScreen() {
   const { t } = useTranslation();
   const hasTray = useComparisonStore((state) => state.entries.length > 0);
+  const trayHeight = hasTray ? COMPARE_TRAY_HEIGHT : 0;
+  const [isMapShown, setIsMapShown] = useState(false);
   return (
     <TabScreen
       title={t("search.title")}
       subtitle={t("search.subtitle")}
-      floatingHeight={hasTray ? COMPARE_TRAY_HEIGHT : 0}
+      floatingHeight={trayHeight}
+      actions={
+        <IconButton
+          variant="round"
+          icon={isMapShown ? "list" : "map-outline"}
+          label={t(isMapShown ? "map.search.showList" : "map.search.showMap")}
+          onPress={() => setIsMapShown(!isMapShown)}
+        />
+      }
     >
       <SearchControls />
-      <ResultList />
+      {isMapShown ? (
+        <SearchMap trayHeight={trayHeight} onShowList={() => setIsMapShown(false)} />
+      ) : (
+        <ResultList />
+      )}
       {hasTray && <CompareTray />}
     </TabScreen>
   );

@@ -1,9 +1,9 @@
 import type { AcademySearchQuery } from "../../api/academies";
-import { useSearchStore } from "../../state/search";
 import { createFilterQuery, type SearchCriteria } from "../../utils/searchCriteria";
+import { useSortQuery } from "./useSearchSort";
 
 /** The request that lists `criteria` in the selected order. */
 export function useSearchQuery(criteria: SearchCriteria): AcademySearchQuery {
-  const sort = useSearchStore((state) => state.sort);
-  return { ...createFilterQuery(criteria), sort };
+  const sortQuery = useSortQuery();
+  return { ...createFilterQuery(criteria), ...sortQuery };
 }

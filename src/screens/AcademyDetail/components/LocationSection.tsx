@@ -6,12 +6,14 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { Section } from "../../../components/ui/Section";
 import { Text } from "../../../components/ui/Text";
 import { formatRegion } from "../../../utils/regions";
+import { LocationPreview } from "./LocationPreview";
 
 export function LocationSection({ academy }: { academy: Schemas["Academy"] }) {
   const { t } = useTranslation();
   return (
     <Section title={t("academyDetail.sections.location")}>
-      <Card>
+      <Card gap="md">
+        <LocationPreview academy={academy} />
         <Row gap="md">
           <IconTile icon="location" tone="accent" size={40} />
           <Text selectable variant="secondary">

@@ -3,15 +3,20 @@ import type { Schemas } from "../../../api/types";
 import { OptionSheet } from "../../../components/overlays/OptionSheet";
 import { TextButton } from "../../../components/ui/TextButton";
 import { useSheet } from "../../../hooks/useSheet";
-import { updateSearch, useSearchStore } from "../../../state/search";
+import { useSortQuery } from "../useSearchSort";
 
-const SORT_ORDERS: Schemas["AcademySort"][] = ["name", "tuition", "rating"];
+const SORT_ORDERS: Schemas["AcademySort"][] = ["name", "tuition", "rating", "distance"];
 
-export function SortButton() {
+interface SortButtonProps {
+  isLocating: boolean;
+  onSelect: (sort: Schemas["AcademySort"]) => Promise<void>;
+}
+
+export function SortButton({ isLocating, onSelect }: SortButtonProps) {
   const { t } = useTranslation();
-  const sort = useSearchStore((state) => state.sort);
+  const { sort } = useSortQuery();
   const sheet = useSheet();
-  const label = t(`search.sort.${sort}`);
+  const label = isLocating ? t("map.search.locating") : t(`search.sort.${sort}`);
   return (
     <>
       <TextButton
@@ -25,7 +30,7 @@ export function SortButton() {
         title={t("search.sortTitle")}
         options={SORT_ORDERS.map((value) => ({ value, label: t(`search.sort.${value}`) }))}
         value={sort}
-        onChange={(value) => updateSearch({ sort: value })}
+        onChange={onSelect}
       />
     </>
   );

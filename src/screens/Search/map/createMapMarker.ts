@@ -1,0 +1,61 @@
+import { t } from "i18next";
+import type { Schemas } from "../../../api/types";
+import type { MapMarker } from "../../../components/map/messages";
+import { formatCompactMoney, formatMoney, formatNumber } from "../../../utils/money";
+import { formatSido } from "../../../utils/regions";
+
+type MarkerContent = Pick<MapMarker, "text" | "caption" | "label" | "isMuted">;
+
+export function getMarkerId({ kind, lat, lng }: Schemas["Marker"]): string {
+  return `${kind}:${lat},${lng}`;
+}
+
+function formatMarkerContent(marker: Schemas["Marker"]): MarkerContent {
+  const amount = formatNumber(marker.academyCount);
+  switch (marker.kind) {
+    case "academy": {
+      const { name, monthlyTotalKRW } = marker;
+      if (monthlyTotalKRW === null)
+        return { text: t("map.marker.unknownPrice"), label: name, isMuted: true };
+      return {
+        text: formatCompactMoney(monthlyTotalKRW),
+        label: t("map.marker.academyLabel", { name, price: formatMoney(monthlyTotalKRW) }),
+      };
+    }
+    case "building": {
+      const label = t("map.search.buildingTitle", { amount });
+      if (marker.lowestMonthlyTotalKRW === null)
+        return { text: t("map.marker.count", { amount }), label };
+      const price = formatCompactMoney(marker.lowestMonthlyTotalKRW);
+      return { text: t("map.marker.building", { amount, price }), label };
+    }
+    case "dong": {
+      const text = t("map.marker.dong", { dong: marker.dong, amount });
+      const caption = t("map.marker.dongCaption");
+      return { text, caption, label: `${text}, ${caption}` };
+    }
+    case "cluster": {
+      // One name on a cluster of several regions would claim the others' academies.
+      const caption =
+        marker.areaNames.length === 1 ? marker.areaNames.map(formatSido)[0] : undefined;
+      return {
+        text: amount,
+        caption,
+        label: [...marker.areaNames, t("map.marker.count", { amount })].join(", "),
+      };
+    }
+  }
+}
+
+export function createMapMarker(marker: Schemas["Marker"], isSelected: boolean): MapMarker {
+  const { kind, lat, lng, academyCount } = marker;
+  return {
+    id: getMarkerId(marker),
+    kind,
+    lat,
+    lng,
+    count: academyCount,
+    isSelected,
+    ...formatMarkerContent(marker),
+  };
+}

@@ -1,0 +1,55 @@
+import { useEffect, useRef, useState } from "react";
+import { COUNTRY_CAMERA } from "../../../components/map/geography";
+import type { MapViewHandle } from "../../../components/map/MapView";
+import type { MapBounds, MapCamera, MapViewport } from "../../../components/map/messages";
+import { useFetchEnclosingRegion } from "../../../hooks/useMarkers";
+import { updateSearch } from "../../../state/search";
+import { reportError } from "../../../state/toast";
+import type { Region } from "../../../utils/regions";
+import { useRegionCamera } from "./useRegionCamera";
+
+/** Links the camera and the region: picking a region moves the map, and an area search sets the region. */
+export function useSearchArea(region: Region) {
+  const mapRef = useRef<MapViewHandle>(null);
+  const fetchEnclosingRegion = useFetchEnclosingRegion();
+  const regionCamera = useRegionCamera(region);
+  const [bounds, setBounds] = useState<MapBounds | null>(null);
+  const [regionAtLastDrag, setRegionAtLastDrag] = useState<Region | null>(null);
+  const areaSearchRegionRef = useRef<Region | null>(null);
+  const searchesNextViewportRef = useRef(false);
+
+  useEffect(() => {
+    if (regionCamera && region !== areaSearchRegionRef.current)
+      mapRef.current?.moveCamera(regionCamera);
+  }, [region, regionCamera]);
+
+  async function searchArea(areaBounds: MapBounds) {
+    const enclosingRegion = await fetchEnclosingRegion(areaBounds);
+    areaSearchRegionRef.current = enclosingRegion;
+    updateSearch({ region: enclosingRegion });
+  }
+
+  function moveAndSearch(camera: MapCamera) {
+    searchesNextViewportRef.current = true;
+    mapRef.current?.moveCamera(camera);
+  }
+
+  function handleViewportChange(viewport: MapViewport) {
+    setBounds(viewport.bounds);
+    if (searchesNextViewportRef.current) searchArea(viewport.bounds).catch(reportError);
+    searchesNextViewportRef.current = false;
+  }
+
+  return {
+    bounds,
+    hasMovedSinceSearch: regionAtLastDrag === region,
+    searchArea,
+    moveAndSearch,
+    mapProps: {
+      ref: mapRef,
+      initialCamera: regionCamera ?? COUNTRY_CAMERA,
+      onViewportChange: handleViewportChange,
+      onDrag: () => setRegionAtLastDrag(region),
+    },
+  };
+}
