@@ -6,6 +6,7 @@ import type { Dependencies } from "./dependencies.ts";
 import { exitWithError } from "./errors/OperatorError.ts";
 import { DevicePushSender } from "./features/notifications/DevicePushSender.ts";
 import { createSmtpMailer, smtpSettingsSchema } from "./integrations/mail/smtpMailer.ts";
+import { createPushClients } from "./integrations/push/createPushClients.ts";
 import { createLogger } from "./logger.ts";
 import { parseSettings, readEnvironment, serverSettingsSchema } from "./settings.ts";
 import { startServer } from "./startServer.ts";
@@ -16,14 +17,17 @@ const productionSettingsSchema = z.object({
 });
 
 async function main(): Promise<void> {
-  const settings = parseSettings(productionSettingsSchema, readEnvironment());
+  const environment = readEnvironment();
+  const settings = parseSettings(productionSettingsSchema, environment);
   await migrateDatabase(settings.DATABASE_URL);
 
   const core = createCoreDependencies(settings, createLogger(settings.LOG_LEVEL));
+  const pushClients = createPushClients(environment, core.clock);
+  core.logger.info({ services: Object.keys(pushClients) }, "configured push services");
   const dependencies: Dependencies = {
     ...core,
     mailer: createSmtpMailer(settings),
-    pushSender: new DevicePushSender(core, {}),
+    pushSender: new DevicePushSender(core, pushClients),
   };
   await startServer(createApp(dependencies), dependencies);
 }

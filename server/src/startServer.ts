@@ -9,7 +9,7 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 /** Serves `app` and runs jobs. On SIGINT or SIGTERM it finishes the work in progress and exits. */
 export async function startServer(app: RequestListener, dependencies: Dependencies): Promise<void> {
   const { settings, logger, pool } = dependencies;
-  const stopJobRunner = await startJobRunner(dependencies);
+  const stopJobRunner = startJobRunner(dependencies);
   const server = createServer(app).listen(settings.PORT);
   await once(server, "listening");
   logger.info({ address: server.address() }, "listening");

@@ -36,3 +36,29 @@ export async function deleteFailedJobs(db: Database, minAgeDays: number): Promis
         WHERE attempts >= max_attempts AND run_at < now() - ${minAgeDays} * interval '1 day'))`,
   );
 }
+
+/** Heartbeats use PostgreSQL's clock, so clock skew between server processes does not matter. */
+export async function recordHeartbeats(db: Database, workerPoolIds: string[]): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO worker_pool_heartbeats (worker_pool_id, recorded_at)
+      SELECT unnest(${workerPoolIds}::text[]), now()
+      ON CONFLICT (worker_pool_id) DO UPDATE SET recorded_at = excluded.recorded_at`,
+  );
+}
+
+/** Unlocks the jobs of every worker pool that has recorded no heartbeat for `timeoutMs`. */
+export async function releaseStaleLocks(db: Database, timeoutMs: number): Promise<void> {
+  const cutoff = sql`now() - ${timeoutMs} * interval '1 millisecond'`;
+  await executeStatement(db, sql`DELETE FROM worker_pool_heartbeats WHERE recorded_at < ${cutoff}`);
+  // The condition on locked_at exempts a new pool, which can lock a job before its first heartbeat.
+  await executeStatement(
+    db,
+    sql`
+      SELECT graphile_worker.force_unlock_workers(ARRAY(
+        SELECT locked_by FROM graphile_worker.jobs WHERE locked_at < ${cutoff}
+        EXCEPT
+        SELECT worker_pool_id FROM worker_pool_heartbeats))`,
+  );
+}

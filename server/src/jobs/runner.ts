@@ -1,13 +1,22 @@
-import { Logger, parseCronItems, run, type RunnerOptions, type Task } from "graphile-worker";
+import { Logger, parseCronItems, type RunnerOptions, type Task } from "graphile-worker";
 import pg from "pg";
 import { handleConnectionErrors } from "../db/pool.ts";
 import type { Dependencies } from "../dependencies.ts";
-import { jobs } from "./registry.ts";
+import type { Job, WorkerPoolName } from "./defineJob.ts";
+import { createHeartbeat, HEARTBEAT_INTERVAL_MS } from "./heartbeat.ts";
+import { jobs as allJobs } from "./registry.ts";
+import { superviseWorkerPool } from "./superviseWorkerPool.ts";
 
-const JOB_CONCURRENCY = 8;
-const QUEUE_POOL_SIZE = 4;
+const WORKER_COUNTS: Record<WorkerPoolName, number> = { urgent: 24, push: 2, background: 8 };
 
-export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
+/** Each worker pool holds one connection for LISTEN; the rest fetch and complete jobs. */
+const QUEUE_POOL_SIZE = 7;
+const QUEUE_TIMEOUT_MS = 8000;
+
+/** A scheduled run that falls in a restart or an outage of up to this length starts afterwards. */
+const SCHEDULE_BACKFILL_MS = 600_000;
+
+export function createRunnerOptions(dependencies: Dependencies, jobs = allJobs): RunnerOptions {
   const context = { ...dependencies, db: dependencies.pool };
   const tasks = jobs.map((job): [string, Task] => [
     job.name,
@@ -19,30 +28,58 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
     logger: new Logger(() => (level: string, message) => {
       if (level === "error") dependencies.logger.error(message);
     }),
+    // Without batching, a connection error while completing a job is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
-/** Runs queued and scheduled jobs until the returned function is called. */
-export async function startJobRunner(dependencies: Dependencies): Promise<() => Promise<void>> {
-  // graphile-worker needs the default type parsers, so it cannot share the API's pool.
-  const pgPool = new pg.Pool({
-    connectionString: dependencies.settings.DATABASE_URL,
+function createCronItems(jobs: Job[]) {
+  return parseCronItems(
+    jobs.flatMap(({ name, schedule, maxAttempts }) => {
+      const options = { maxAttempts, backfillPeriod: SCHEDULE_BACKFILL_MS };
+      return schedule ? [{ task: name, match: schedule, options }] : [];
+    }),
+  );
+}
+
+/** graphile-worker needs the default type parsers, so it cannot share the API's pool. */
+function createQueuePool({ settings, logger }: Dependencies): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: settings.DATABASE_URL,
     max: QUEUE_POOL_SIZE,
+    connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
+    query_timeout: QUEUE_TIMEOUT_MS,
   });
-  handleConnectionErrors(pgPool, (error) =>
-    dependencies.logger.warn({ err: error }, "job queue connection lost"),
-  );
-  const cronItems = jobs.flatMap((job) =>
-    job.schedule ? [{ task: job.name, match: job.schedule }] : [],
-  );
-  const runner = await run({
-    ...createRunnerOptions(dependencies),
-    pgPool,
-    concurrency: JOB_CONCURRENCY,
-    parsedCronItems: parseCronItems(cronItems),
+  handleConnectionErrors(pool, (error) => logger.warn({ err: error }, "job queue connection lost"));
+  return pool;
+}
+
+/** Runs queued and scheduled jobs until the returned function is called. */
+export function startJobRunner(dependencies: Dependencies): () => Promise<void> {
+  const { logger } = dependencies;
+  const pgPool = createQueuePool(dependencies);
+  const livePoolIds = new Set<string>();
+  const controller = new AbortController();
+
+  const supervisors = Object.entries(WORKER_COUNTS).map(([poolName, concurrency]) => {
+    const jobs = allJobs.filter((job) => job.workerPool === poolName);
+    return superviseWorkerPool(
+      {
+        ...createRunnerOptions(dependencies, jobs),
+        pgPool,
+        concurrency,
+        parsedCronItems: createCronItems(jobs),
+      },
+      { logger, livePoolIds, signal: controller.signal },
+    );
   });
+  const sendHeartbeat = createHeartbeat(pgPool, logger, livePoolIds);
+  const heartbeatTimer = setInterval(() => void sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
+
   return async () => {
-    await runner.stop();
+    controller.abort();
+    await Promise.all(supervisors);
+    clearInterval(heartbeatTimer);
     await pgPool.end();
   };
 }

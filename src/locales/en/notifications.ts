@@ -1,4 +1,53 @@
 import type * as ko from "../ko";
 import type { Translation } from "../Translation";
 
-export const notifications: Translation<typeof ko.notifications> = {};
+export const notifications: Translation<typeof ko.notifications> = {
+  title: "Notifications",
+  unreadBellLabel: "Notifications, some unread",
+  unread: "New",
+  markAllRead: "Mark all read",
+  today: "Today",
+  yesterday: "Yesterday",
+  emptyTitle: "No notifications yet",
+  emptyMessage: "When there is news, you'll find it here.",
+  settingsTitle: "Notification settings",
+  settingsFootnote: "Anything you turn off still appears in your notification list.",
+  alwaysOn: "Always on",
+  turnOn: "Turn on",
+  permissionOffTitle: "Notifications are off",
+  permissionOffMessage: "You'll only see news when you open the app.",
+  prompt: {
+    title: "Turn on notifications?",
+    notNow: "Not now",
+    reasons: {
+      family: "We'll tell you as soon as your child arrives at an academy or sounds the alarm.",
+      favorite: "We'll tell you when a favorite academy changes its tuition.",
+      academy: "We'll tell you about your verification result and new inquiries.",
+      student: "We'll tell you when your academy sends a notice or a guardian asks where you are.",
+    },
+  },
+  channels: { attendance: "Attendance", safety: "Safety", general: "Academy news" },
+  groups: {
+    safety: "Attendance and safety",
+    academy: "Academy news",
+    community: "Conversations",
+    account: "Account",
+  },
+  topics: {
+    attendance: { title: "In and Out", caption: "Your child arrives or leaves" },
+    notArrived: { title: "Not arrived", caption: "No arrival 15 minutes into a class" },
+    alarm: { title: "Alarm", caption: "Your child sounds the alarm" },
+    locationSharing: { title: "Location sharing", caption: "Requests, start and end" },
+    notice: { title: "Notices", caption: "An academy sends a notice" },
+    grade: { title: "Grades", caption: "A new grade is recorded" },
+    report: { title: "Learning reports", caption: "A new report arrives" },
+    paymentReminder: { title: "Payments", caption: "An academy sends a reminder" },
+    tuitionChange: { title: "Tuition changes", caption: "A favorite changes its fees" },
+    inquiry: { title: "Inquiries", caption: "A parent asks for a consultation" },
+    question: { title: "Questions", caption: "Someone asks about your academy" },
+    review: { title: "Reviews", caption: "A parent reviews your academy" },
+    reply: { title: "Replies", caption: "Someone replies to your post" },
+    verificationResult: { title: "Verification", caption: "Your academy's status changes" },
+    linkChange: { title: "Links and invites", caption: "A code is used or a link changes" },
+  },
+};

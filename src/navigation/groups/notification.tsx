@@ -1,3 +1,5 @@
+import { NotificationsScreen } from "../../screens/Notifications";
+import { NotificationSettingsScreen } from "../../screens/NotificationSettings";
 import { Stack } from "../Stack";
 
 export type NotificationParamList = {
@@ -5,4 +7,9 @@ export type NotificationParamList = {
   NotificationSettings: undefined;
 };
 
-export const notificationScreens = <Stack.Group>{null}</Stack.Group>;
+export const notificationScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+  </Stack.Group>
+);

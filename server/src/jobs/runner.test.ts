@@ -1,0 +1,82 @@
+import { once } from "node:events";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { getDatabaseName, replaceDatabaseName } from "../../dev/databases.ts";
+import { createNotification } from "../../dev/factories/notifications.ts";
+import { createUser } from "../../dev/factories/users.ts";
+import { setUpTestApi } from "../../test/testApi.ts";
+import { runWithConnection } from "../db/connect.ts";
+import { createLogger } from "../logger.ts";
+import { startJobRunner } from "./runner.ts";
+
+const api = setUpTestApi();
+const POLL_OPTIONS = { timeout: 15_000 };
+
+/** Starts the runner with a PushSender that blocks on each notice until `unblockNotices` is called. */
+function startRunner() {
+  const controller = new AbortController();
+  const unblocked = once(controller.signal, "abort");
+  const unblockNotices = () => controller.abort();
+  const sentKinds = [];
+  const logLines = [];
+  const stopRunner = startJobRunner({
+    ...api,
+    logger: createLogger("error", { write: (line) => logLines.push(line) }),
+    pushSender: {
+      async send(_userId, _title, _body, { kind }) {
+        sentKinds.push(kind);
+        if (kind === "notice") await unblocked;
+      },
+    },
+  });
+  onTestFinished(() => {
+    unblockNotices();
+    return stopRunner();
+  });
+  return { sentKinds, logLines, unblockNotices };
+}
+
+/** Ends and refuses connections to this file's database while `callback` runs. */
+async function runDuringOutage(callback) {
+  const { DATABASE_URL } = api.settings;
+  const name = getDatabaseName(DATABASE_URL);
+  await runWithConnection(replaceDatabaseName(DATABASE_URL, "postgres"), async (client) => {
+    await client.query(`ALTER DATABASE "${name}" ALLOW_CONNECTIONS false`);
+    try {
+      await client.query(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user",
+        [name],
+      );
+      await callback();
+    } finally {
+      await client.query(`ALTER DATABASE "${name}" ALLOW_CONNECTIONS true`);
+    }
+  });
+}
+
+describe("startJobRunner", { timeout: 40_000 }, () => {
+  it("sends an alarm while normal pushes are blocked", async () => {
+    const user = await createUser(api);
+    for (let index = 0; index < 40; index++) await createNotification(api, user.id, "notice");
+    const { sentKinds } = startRunner();
+    await vi.waitUntil(() => sentKinds.includes("notice"), POLL_OPTIONS);
+
+    await createNotification(api, user.id, "alarm");
+
+    await expect.poll(() => sentKinds, POLL_OPTIONS).toContain("alarm");
+  });
+
+  it("resumes after a database outage in which a job ended", async () => {
+    const user = await createUser(api);
+    await createNotification(api, user.id, "notice");
+    const { sentKinds, logLines, unblockNotices } = startRunner();
+    await vi.waitUntil(() => sentKinds.includes("notice"), POLL_OPTIONS);
+    await runDuringOutage(async () => {
+      unblockNotices();
+      await vi.waitUntil(() => logLines.join().includes("failed to start"), POLL_OPTIONS);
+    });
+
+    await createNotification(api, user.id, "grade");
+
+    await expect.poll(() => sentKinds, POLL_OPTIONS).toContain("grade");
+  });
+});

@@ -1,0 +1,14 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useNotificationPrompt } from "../../hooks/useNotificationPrompt";
+import type { NotificationPromptReason } from "../../state/notificationPrompts";
+
+/** Asks for the notification permission when its screen is in front. */
+export function NotificationPrompt({ reason }: { reason: NotificationPromptReason }) {
+  const promptForNotifications = useNotificationPrompt();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) void promptForNotifications(reason);
+  }, [isFocused, promptForNotifications, reason]);
+  return null;
+}

@@ -1,0 +1,33 @@
+import type { Schemas } from "../../api/types";
+import type { IconTileProps } from "../ui/IconTile";
+
+type KindOrTopic = Schemas["NotificationKind"] | Schemas["NotificationTopic"];
+
+const ICONS: Partial<Record<string, IconTileProps>> = {
+  attendance: { icon: "checkmark-circle", tone: "success" },
+  attendanceCorrection: { icon: "swap-horizontal", tone: "success" },
+  notArrived: { icon: "time", tone: "warning" },
+  alarm: { icon: "warning", tone: "danger" },
+  locationSharing: { icon: "navigate", tone: "primary" },
+  locationSharingStarted: { icon: "navigate", tone: "primary" },
+  locationSharingEnded: { icon: "navigate", tone: "neutral" },
+  locationSharingRequested: { icon: "navigate", tone: "primary" },
+  notice: { icon: "megaphone", tone: "primary" },
+  grade: { icon: "stats-chart", tone: "secondary" },
+  report: { icon: "document-text", tone: "secondary" },
+  paymentReminder: { icon: "card", tone: "accent" },
+  tuitionChange: { icon: "pricetag", tone: "accent" },
+  inquiry: { icon: "call", tone: "accent" },
+  question: { icon: "help-circle", tone: "primary" },
+  reply: { icon: "chatbubble-ellipses", tone: "primary" },
+  review: { icon: "star", tone: "warning" },
+  verificationResult: { icon: "shield-checkmark", tone: "primary" },
+  linkChange: { icon: "link", tone: "secondary" },
+  familyLinkChange: { icon: "people", tone: "secondary" },
+  rosterLinkChange: { icon: "link", tone: "secondary" },
+} satisfies Record<KindOrTopic, IconTileProps>;
+
+/** A kind that a newer server added gets the general icon. */
+export function getNotificationIcon(kindOrTopic: KindOrTopic): IconTileProps {
+  return ICONS[kindOrTopic] ?? { icon: "notifications", tone: "neutral" };
+}

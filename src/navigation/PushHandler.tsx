@@ -1,0 +1,50 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import * as v from "valibot";
+import { invalidateAccountQueries, invalidateDirectoryQueries } from "../cache/queryClient";
+import { useMarkNotificationsRead } from "../hooks/useNotifications";
+import { usePushRegistration } from "../hooks/usePushRegistration";
+import { useDeviceServices } from "../services/DeviceServices";
+import type { DeviceNotification } from "../services/notifications";
+import { useSession } from "../state/session";
+import { createNotificationAction } from "./notificationRoutes";
+
+const pushDataSchema = v.object({
+  notificationId: v.string(),
+  userId: v.string(),
+  kind: v.string(),
+  childId: v.optional(v.string()),
+  academyId: v.optional(v.string()),
+  recordId: v.optional(v.string()),
+});
+
+function refreshQueries({ data }: DeviceNotification): void {
+  void invalidateAccountQueries();
+  if (data.kind === "tuitionChange") void invalidateDirectoryQueries();
+}
+
+/** Mount this once navigation is ready: it handles the tap that launched the app immediately. */
+export function PushHandler() {
+  const { notifications } = useDeviceServices();
+  const navigation = useNavigation();
+  const userId = useSession()?.userId;
+  const markRead = useMarkNotificationsRead();
+  usePushRegistration();
+
+  const handleTap = useEffectEvent((notification: DeviceNotification) => {
+    const { success, output: data } = v.safeParse(pushDataSchema, notification.data);
+    // A local notification has other data, and a push can outlive its account's session.
+    if (!success || data.userId !== userId) return;
+
+    refreshQueries(notification);
+    markRead.mutate({ notificationId: data.notificationId });
+    navigation.dispatch(createNotificationAction(data) ?? CommonActions.navigate("Notifications"));
+  });
+
+  useEffect(() => notifications.subscribeToReceived(refreshQueries), [notifications]);
+  useEffect(
+    () => notifications.subscribeToTaps((notification) => handleTap(notification)),
+    [notifications],
+  );
+  return null;
+}

@@ -1,0 +1,34 @@
+import { CommonActions } from "@react-navigation/native";
+import type { Schemas } from "../api/types";
+import type { RootStackParamList } from "./types";
+
+/** A stored notification or a push's data. A newer server can send a kind that this build lacks. */
+interface NotificationTarget {
+  kind: string;
+  childId?: string | null;
+  academyId?: string | null;
+  recordId?: string | null;
+}
+
+type ScreenRoute = {
+  [Name in keyof RootStackParamList]: undefined extends RootStackParamList[Name]
+    ? { name: Name; params?: RootStackParamList[Name] }
+    : { name: Name; params: RootStackParamList[Name] };
+}[keyof RootStackParamList];
+
+type RouteResolver = (target: NotificationTarget) => ScreenRoute | null;
+
+const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
+  familyLinkChange: ({ childId }) =>
+    childId ? { name: "ChildDetail", params: { childId } } : null,
+  tuitionChange: ({ academyId }) =>
+    academyId ? { name: "AcademyDetail", params: { academyId } } : null,
+  verificationResult: () => ({ name: "Tabs", params: { screen: "Home" } }),
+} satisfies Partial<Record<Schemas["NotificationKind"], RouteResolver>>;
+
+/** Returns the action that opens the notification's screen, or null if it has none. */
+export function createNotificationAction(target: NotificationTarget) {
+  const route = ROUTES_BY_KIND[target.kind]?.(target);
+  if (!route) return null;
+  return CommonActions.navigate(route.name, route.params, { pop: route.name === "Tabs" });
+}
