@@ -4,6 +4,7 @@ import { runInTransaction } from "../../src/db/transaction.ts";
 import type { Dependencies } from "../../src/dependencies.ts";
 import { loadSampleAccounts } from "./accounts.ts";
 import { loadSampleDirectory } from "./directory.ts";
+import { loadSampleEnrollments } from "./enrollments.ts";
 
 /** Loads the fictional data, unless the database already has an academy. */
 export async function loadSampleData(dependencies: Dependencies): Promise<void> {
@@ -13,5 +14,6 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     const context = { ...dependencies, db };
     await loadSampleDirectory(context);
     await loadSampleAccounts(context);
+    await loadSampleEnrollments(context);
   });
 }

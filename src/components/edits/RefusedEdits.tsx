@@ -14,7 +14,7 @@ import { TextButton } from "../ui/TextButton";
 interface RefusedEditsProps<Id extends OperationId> {
   operationIds: readonly Id[];
   /** Returns the action that opens the edit's form with its input, if the edit has a form. */
-  getReopenAction?: (edit: RefusedEdit<Id>) => Action | undefined;
+  getReopenAction?: (edit: NoInfer<RefusedEdit<Id>>) => Action | undefined;
 }
 
 /** A card for each edit that the server refused, with the server's message. */

@@ -1,11 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
-import { useNow } from "../../hooks/useNow";
-import { formatInstant } from "../../utils/dates";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { Column } from "../../components/ui/Flex";
+import { Mascot } from "../../components/ui/Mascot";
+import { Text } from "../../components/ui/Text";
+import { RoleFeatures } from "./components/RoleFeatures";
 
 export function GuestHomeScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
   return (
-    <TabScreen title={t("tabs.MyFamily")} subtitle={formatInstant(useNow(), "monthDayWeekday")} />
+    <TabScreen title={t("tabs.MyFamily")} subtitle={t("family.guest.subtitle")}>
+      <ScrollContent>
+        <Card variant="hero" gap="lg">
+          <Column gap="xs" align="center">
+            <Mascot size={104} />
+            <Text role="heading" variant="title" align="center">
+              {t("family.guest.title")}
+            </Text>
+            <Text variant="secondary" color="textMuted" align="center">
+              {t("family.guest.message")}
+            </Text>
+          </Column>
+          <Column gap="sm">
+            <Button label={t("common.signIn")} onPress={() => navigation.navigate("SignIn")} />
+            <Button
+              variant="dashed"
+              label={t("family.guest.pairStudent")}
+              onPress={() => navigation.navigate("PairStudent")}
+            />
+          </Column>
+        </Card>
+        <RoleFeatures />
+      </ScrollContent>
+    </TabScreen>
   );
 }

@@ -1,11 +1,43 @@
 import { useTranslation } from "react-i18next";
+import { invalidateAccountQueries } from "../../cache/queryClient";
+import { ChildFormSheet } from "../../components/family/ChildFormSheet";
+import { RefusedHouseholdEdits } from "../../components/family/RefusedHouseholdEdits";
+import { QueryContent } from "../../components/layout/QueryContent";
+import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
+import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
+import { useHousehold } from "../../hooks/useHousehold";
 import { useNow } from "../../hooks/useNow";
+import { useSheet } from "../../hooks/useSheet";
 import { formatInstant } from "../../utils/dates";
+import { HouseholdOverview } from "./components/HouseholdOverview";
+
+const SKELETON = (
+  <>
+    <HeroCardShape bodyHeight={160} />
+    <ListCardShape rowCount={2} />
+  </>
+);
 
 export function MyFamilyScreen() {
   const { t } = useTranslation();
+  const { query, household } = useHousehold();
+  const childSheet = useSheet();
+
   return (
-    <TabScreen title={t("tabs.MyFamily")} subtitle={formatInstant(useNow(), "monthDayWeekday")} />
+    <TabScreen
+      title={household ? t("family.greeting", { name: household.displayName }) : t("tabs.MyFamily")}
+      subtitle={formatInstant(useNow(), "monthDayWeekday")}
+    >
+      <ScrollContent onRefresh={invalidateAccountQueries}>
+        <RefusedHouseholdEdits />
+        <QueryContent query={query} skeleton={SKELETON}>
+          {() =>
+            household && <HouseholdOverview household={household} onAddChild={childSheet.open} />
+          }
+        </QueryContent>
+      </ScrollContent>
+      <ChildFormSheet {...childSheet.props} />
+    </TabScreen>
   );
 }

@@ -1,1 +1,42 @@
-export const familyErrors = {};
+export const familyErrors = {
+  primaryGuardianRequired: {
+    status: 403,
+    ko: "아이 삭제는 주 보호자만 할 수 있어요.",
+    en: "Only the primary guardian can delete a child.",
+  },
+  familyRecordExists: {
+    status: 409,
+    ko: "이미 등록된 내용이에요.",
+    en: "This has already been added.",
+  },
+  tooManyChildren: {
+    status: 422,
+    ko: "아이를 더 등록할 수 없어요.",
+    en: "You can't add any more children.",
+  },
+  tooManyEnrollments: {
+    status: 422,
+    ko: "학원을 더 등록할 수 없어요. 그만둔 학원을 먼저 삭제해 주세요.",
+    en: "You can't add any more academies. Delete one that has ended first.",
+  },
+  endMonthBeforeStart: {
+    status: 422,
+    ko: "마지막 달은 시작한 달보다 빠를 수 없어요.",
+    en: "The last month can't be before the first month.",
+  },
+  startMonthAfterFeeChange: {
+    status: 422,
+    ko: "시작한 달은 학원비가 바뀐 달보다 빨라야 해요. 학원비 변경 기록을 먼저 지워 주세요.",
+    en: "The first month must be before any fee change. Remove that fee change first.",
+  },
+  monthOutsideEnrollment: {
+    status: 422,
+    ko: "학원에 다니는 기간 안의 달을 골라 주세요.",
+    en: "Choose a month within the enrollment.",
+  },
+  discountExceedsFees: {
+    status: 422,
+    ko: "할인이 학원비보다 클 수 없어요.",
+    en: "Discounts can't be larger than the fees.",
+  },
+};

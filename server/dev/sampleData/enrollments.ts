@@ -1,0 +1,47 @@
+import { formatSeoulMonth, shiftMonth } from "../../src/time/seoulTime.ts";
+import { buildFeeItem, createEnrollment } from "../factories/enrollments.ts";
+import type { FactoryContext } from "../factories/insertRow.ts";
+import { SAMPLE_CHILD_ID, SAMPLE_SIBLING_ID } from "./accounts.ts";
+import { SAMPLE_ACADEMY_ID } from "./directory.ts";
+
+/** The household's monthly totals rise from 620,000 to 900,000 KRW over six months. */
+export async function loadSampleEnrollments(context: FactoryContext): Promise<void> {
+  const currentMonth = formatSeoulMonth(context.clock.now());
+  const getPastMonth = (monthCount: number) => shiftMonth(currentMonth, -monthCount);
+  const textbookItem = buildFeeItem(32_000, { label: "교재비" });
+  const discountItem = buildFeeItem(20_000, { label: "형제 할인", isDiscount: true });
+
+  await createEnrollment(context, SAMPLE_CHILD_ID, {
+    academyId: SAMPLE_ACADEMY_ID,
+    label: "한걸음수학학원",
+    subject: "math",
+    startMonth: getPastMonth(10),
+    items: [buildFeeItem(248_000), textbookItem],
+    feeChanges: [{ month: getPastMonth(1), items: [buildFeeItem(288_000), textbookItem] }],
+  });
+  await createEnrollment(context, SAMPLE_CHILD_ID, {
+    label: "푸른숲영어학원",
+    subject: "english",
+    startMonth: getPastMonth(8),
+    items: [buildFeeItem(210_000)],
+    feeChanges: [
+      {
+        month: getPastMonth(3),
+        items: [buildFeeItem(270_000), buildFeeItem(30_000, { label: "차량비" })],
+      },
+    ],
+  });
+  await createEnrollment(context, SAMPLE_SIBLING_ID, {
+    label: "소리샘피아노",
+    subject: "music",
+    startMonth: getPastMonth(7),
+    endMonth: getPastMonth(1),
+    items: [buildFeeItem(130_000)],
+  });
+  await createEnrollment(context, SAMPLE_SIBLING_ID, {
+    label: "푸른숲영어학원 초등부",
+    subject: "english",
+    startMonth: currentMonth,
+    items: [buildFeeItem(300_000), discountItem],
+  });
+}

@@ -1,0 +1,39 @@
+import sql from "sql-template-tag";
+import { executeStatement, queryOptionalRow, type Database } from "../../db/query.ts";
+import type { ChildDetails, NewChild } from "./schemas.ts";
+
+/** Also makes `parentId` a guardian. Returns false when the child's id is taken. */
+export async function insertChild(db: Database, parentId: string, child: NewChild, now: Date) {
+  const rowCount = await executeStatement(
+    db,
+    sql`
+      WITH child AS (
+        INSERT INTO children (id, parent_id, name, grade, created_at)
+        VALUES (${child.id}, ${parentId}, ${child.name}, ${child.grade}, ${now})
+        ON CONFLICT (id) DO NOTHING
+        RETURNING id, parent_id, created_at
+      )
+      INSERT INTO guardians (child_id, user_id, created_at)
+      SELECT id, parent_id, created_at FROM child`,
+  );
+  return rowCount === 1;
+}
+
+/** Locks the child's row until the transaction ends. */
+export function findChildForUpdate(db: Database, childId: string) {
+  return queryOptionalRow<{ parentId: string }>(
+    db,
+    sql`SELECT parent_id AS "parentId" FROM children WHERE id = ${childId} FOR NO KEY UPDATE`,
+  );
+}
+
+export async function updateChild(db: Database, childId: string, { name, grade }: ChildDetails) {
+  await executeStatement(
+    db,
+    sql`UPDATE children SET name = ${name}, grade = ${grade} WHERE id = ${childId}`,
+  );
+}
+
+export async function deleteChild(db: Database, childId: string) {
+  await executeStatement(db, sql`DELETE FROM children WHERE id = ${childId}`);
+}

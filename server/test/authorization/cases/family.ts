@@ -1,0 +1,36 @@
+import { randomUUID } from "node:crypto";
+import {
+  buildEnrollment,
+  buildFeeItem,
+  createEnrollment,
+} from "../../../dev/factories/enrollments.ts";
+import { PARENTS, type AuthorizationCases } from "../scenario.ts";
+
+const CHILD_DETAILS = { name: "서준", grade: "elementary4" };
+
+function createEnrollmentCase(body?: object): AuthorizationCases[string] {
+  return {
+    allowed: ["parent"],
+    async createRequest({ child }, api) {
+      const month = "2027-01";
+      const feeChanges = [{ month, items: [buildFeeItem(280_000)] }];
+      const enrollment = await createEnrollment(api, child.id, { feeChanges });
+      return { params: { enrollmentId: enrollment.id, month }, body };
+    },
+  };
+}
+
+export default {
+  getHousehold: { allowed: PARENTS },
+  createChild: {
+    allowed: PARENTS,
+    createRequest: () => ({ body: { id: randomUUID(), ...CHILD_DETAILS } }),
+  },
+  updateChild: { allowed: ["parent"], createRequest: () => ({ body: CHILD_DETAILS }) },
+  deleteChild: { allowed: ["parent"] },
+  createEnrollment: { allowed: ["parent"], createRequest: () => ({ body: buildEnrollment() }) },
+  updateEnrollment: createEnrollmentCase(buildEnrollment({ label: "푸른숲영어학원" })),
+  deleteEnrollment: createEnrollmentCase(),
+  saveFeeChange: createEnrollmentCase({ items: [buildFeeItem(300_000)] }),
+  deleteFeeChange: createEnrollmentCase(),
+} satisfies AuthorizationCases;

@@ -1,0 +1,25 @@
+import { formatMoney } from "../../utils/money";
+import { Column, Row } from "../ui/Flex";
+import { Text } from "../ui/Text";
+
+interface AmountRowProps {
+  label: string;
+  amountKRW: number;
+  isTotal?: boolean;
+}
+
+export function AmountRow({ label, amountKRW, isTotal }: AmountRowProps) {
+  const variant = isTotal ? "heading" : "secondary";
+  return (
+    <Row accessible gap="md" align="flex-start">
+      <Column fill>
+        <Text variant={variant} color={isTotal ? "text" : "textMuted"}>
+          {label}
+        </Text>
+      </Column>
+      <Text variant={variant} isTabular>
+        {formatMoney(amountKRW)}
+      </Text>
+    </Row>
+  );
+}

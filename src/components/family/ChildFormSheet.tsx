@@ -1,0 +1,83 @@
+import { randomUUID } from "expo-crypto";
+import { useEffect } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { fieldLimits } from "../../api/fieldLimits";
+import type { RequestBody, Schemas } from "../../api/types";
+import { enqueueEdit } from "../../cache/editQueue";
+import { ChildGradeField } from "../forms/ChildGradeField";
+import { FormField } from "../forms/FormField";
+import { TextField } from "../forms/TextField";
+import { Sheet, type SheetProps } from "../overlays/Sheet";
+import { Button } from "../ui/Button";
+
+interface ChildValues {
+  name: string;
+  grade: Schemas["ChildGrade"] | null;
+}
+
+export interface ChildFormTarget {
+  /** Omit this to add a child. */
+  childId?: string;
+  initialValues?: RequestBody<"updateChild">;
+  refusedEditId?: string;
+}
+
+type ChildFormSheetProps = ChildFormTarget & Pick<SheetProps, "isOpen" | "onClose">;
+
+export function ChildFormSheet({
+  childId,
+  initialValues,
+  refusedEditId,
+  isOpen,
+  onClose,
+}: ChildFormSheetProps) {
+  const { t } = useTranslation();
+  const { name: initialName = "", grade: initialGrade = null } = initialValues ?? {};
+  const { control, formState, handleSubmit, reset } = useForm<ChildValues>({
+    defaultValues: { name: initialName, grade: initialGrade },
+  });
+
+  useEffect(() => {
+    if (isOpen) reset({ name: initialName, grade: initialGrade });
+  }, [isOpen, initialName, initialGrade, reset]);
+
+  function saveChild({ name, grade }: ChildValues) {
+    // The button can be pressed again while the sheet slides out.
+    if (!isOpen || grade === null) return;
+    const body = { name: name.trim(), grade };
+    const label = body.name;
+    enqueueEdit(
+      childId
+        ? { operationId: "updateChild", input: { path: { childId }, body }, label }
+        : { operationId: "createChild", input: { body: { ...body, id: randomUUID() } }, label },
+      refusedEditId,
+    );
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(childId ? "family.child.edit" : "family.child.add")}
+      isOpen={isOpen}
+      onClose={onClose}
+      isDirty={formState.isDirty}
+      footer={<Button label={t("common.save")} onPress={handleSubmit(saveChild)} />}
+    >
+      <FormField control={control} name="name" isRequired>
+        {(field) => (
+          <TextField
+            label={t("family.child.name")}
+            placeholder={t("family.child.namePlaceholder")}
+            maxLength={fieldLimits.updateChild.name}
+            autoCorrect={false}
+            {...field}
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="grade" isRequired>
+        {(field) => <ChildGradeField label={t("family.child.grade")} {...field} />}
+      </FormField>
+    </Sheet>
+  );
+}

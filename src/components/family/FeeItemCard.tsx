@@ -1,0 +1,96 @@
+import { useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { MAX_FEE_LABEL_LENGTH, type FeeItemValues } from "../../utils/enrollmentForms";
+import { FormField } from "../forms/FormField";
+import { MoneyField } from "../forms/MoneyField";
+import { TextField } from "../forms/TextField";
+import { validateAmount } from "../forms/validators";
+import { Card } from "../ui/Card";
+import { Chip } from "../ui/Chip";
+import { ChipSelect } from "../ui/ChipSelect";
+import { Row } from "../ui/Flex";
+import { IconButton } from "../ui/IconButton";
+
+const RECURRENCES: FeeItemValues["recurrence"][] = ["monthly", "oneTime"];
+
+interface FeeItemCardProps {
+  index: number;
+  onRemove?: () => void;
+}
+
+export function FeeItemCard({ index, onRemove }: FeeItemCardProps) {
+  const { t } = useTranslation();
+  const { control } = useFormContext<{ items: FeeItemValues[] }>();
+  const recurrenceOptions = RECURRENCES.map((value) => ({
+    value,
+    label: t(`family.fees.${value}`),
+  }));
+
+  return (
+    <Card gap="sm">
+      <Row wrap gap="sm" align="flex-start">
+        <View style={styles.field}>
+          <FormField control={control} name={`items.${index}.label`} isRequired>
+            {(field) => (
+              <TextField
+                label={t("family.fees.itemLabel")}
+                placeholder={t("family.fees.itemPlaceholder")}
+                maxLength={MAX_FEE_LABEL_LENGTH}
+                {...field}
+              />
+            )}
+          </FormField>
+        </View>
+        <View style={styles.field}>
+          <FormField
+            control={control}
+            name={`items.${index}.amountKRW`}
+            isRequired
+            validate={validateAmount}
+          >
+            {(field) => <MoneyField label={t("family.fees.amount")} {...field} />}
+          </FormField>
+        </View>
+      </Row>
+      <Row wrap gap="sm">
+        <FormField control={control} name={`items.${index}.recurrence`}>
+          {({ value, onChange }) => (
+            <ChipSelect
+              label={t("family.fees.recurrence")}
+              options={recurrenceOptions}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        </FormField>
+        <FormField control={control} name={`items.${index}.isDiscount`}>
+          {({ value, onChange }) => (
+            <Chip
+              role="checkbox"
+              icon={value ? "checkbox" : "square-outline"}
+              label={t("family.fees.discount")}
+              isSelected={value}
+              onPress={() => onChange(!value)}
+            />
+          )}
+        </FormField>
+        {onRemove && (
+          <IconButton
+            icon="trash-outline"
+            color="textMuted"
+            label={t("family.fees.removeItem", { number: index + 1 })}
+            onPress={onRemove}
+            style={styles.removeButton}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The two fields stack on a phone that is too narrow for an eight-digit amount beside its label.
+  field: { flexGrow: 1, flexBasis: 140 },
+  removeButton: { marginLeft: "auto" },
+});

@@ -1,0 +1,32 @@
+import { useFormContext, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { parseFeeItems, validateDiscounts, type FeeItemValues } from "../../utils/enrollmentForms";
+import { filterMonthlyItems, sumFeeItems } from "../../utils/fees";
+import { Banner } from "../ui/Banner";
+import { Column } from "../ui/Flex";
+import { AmountRow } from "./AmountRow";
+
+/** The running totals of the `items` of the surrounding FormProvider. */
+export function FeeTotals() {
+  const { t } = useTranslation();
+  const { control } = useFormContext<{ items: FeeItemValues[] }>();
+  const values = useWatch({ control, name: "items" });
+
+  const error = validateDiscounts(values);
+  if (error) return <Banner icon="alert-circle" tone="danger" message={error} />;
+
+  const items = parseFeeItems(values);
+  const monthlyItems = filterMonthlyItems(items);
+  return (
+    <Column>
+      {monthlyItems.length < items.length && (
+        <AmountRow label={t("family.fees.firstMonthTotal")} amountKRW={sumFeeItems(items)} />
+      )}
+      <AmountRow
+        isTotal
+        label={t("family.fees.monthlyTotal")}
+        amountKRW={sumFeeItems(monthlyItems)}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import type { Action } from "../../hooks/useAction";
+import { useSheet } from "../../hooks/useSheet";
+import { HOUSEHOLD_OPERATION_IDS, type HouseholdEdit } from "../../utils/householdEdits";
+import { RefusedEdits } from "../edits/RefusedEdits";
+import { ChildFormSheet, type ChildFormTarget } from "./ChildFormSheet";
+
+/** The refused edits of children and enrollments. Each reopens in the form that made it. */
+export function RefusedHouseholdEdits() {
+  const navigation = useNavigation();
+  const childSheet = useSheet();
+  const [childTarget, setChildTarget] = useState<ChildFormTarget>({});
+
+  function getReopenAction(edit: HouseholdEdit): Action | undefined {
+    const { operationId, input, id: refusedEditId } = edit;
+    switch (operationId) {
+      case "createChild":
+      case "updateChild":
+        return () => {
+          setChildTarget({ ...input.path, initialValues: input.body, refusedEditId });
+          childSheet.open();
+        };
+      case "createEnrollment":
+      case "updateEnrollment":
+        return () =>
+          navigation.navigate("EnrollmentForm", {
+            ...input.path,
+            initialValues: input.body,
+            refusedEditId,
+          });
+      case "saveFeeChange":
+        return () =>
+          navigation.navigate("FeeChange", { ...input.path, ...input.body, refusedEditId });
+      case "deleteChild":
+      case "deleteEnrollment":
+      case "deleteFeeChange":
+        return undefined;
+    }
+  }
+
+  return (
+    <>
+      <RefusedEdits operationIds={HOUSEHOLD_OPERATION_IDS} getReopenAction={getReopenAction} />
+      <ChildFormSheet {...childTarget} {...childSheet.props} />
+    </>
+  );
+}

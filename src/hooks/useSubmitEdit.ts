@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { enqueueEdit } from "../cache/editQueue";
+import { useDeviceServices } from "../services/DeviceServices";
+import type { EditRequest } from "../state/queuedEdits";
+import { useDiscardGuard } from "./useDiscardGuard";
+
+/** Guards a form screen's unsaved input. The returned function queues its edit and closes it. */
+export function useSubmitEdit(isDirty: boolean, refusedEditId?: string) {
+  const navigation = useNavigation();
+  const { haptics } = useDeviceServices();
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  return function submitEdit(request: EditRequest): void {
+    // The button can be pressed again while the screen slides out.
+    if (!navigation.isFocused()) return;
+    enqueueEdit(request, refusedEditId);
+    haptics.play("success");
+    allowLeaving();
+    navigation.goBack();
+  };
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { PendingTag } from "../../../components/edits/PendingTag";
+import { ChildFormSheet } from "../../../components/family/ChildFormSheet";
+import { SpendingHeadline } from "../../../components/family/SpendingHeadline";
+import { Avatar } from "../../../components/ui/Avatar";
+import { Card } from "../../../components/ui/Card";
+import { Column, Row } from "../../../components/ui/Flex";
+import { IconButton } from "../../../components/ui/IconButton";
+import { Text } from "../../../components/ui/Text";
+import { useCurrentMonth } from "../../../hooks/useCurrentMonth";
+import { useSheet } from "../../../hooks/useSheet";
+import type { Child } from "../../../types/household";
+
+export function ChildSummaryCard({ child }: { child: Child }) {
+  const { t } = useTranslation();
+  const month = useCurrentMonth();
+  const editSheet = useSheet();
+
+  return (
+    <Card variant="hero" gap="xl">
+      <Row gap="md">
+        <Avatar name={child.name} size={52} />
+        <Column fill>
+          <Text variant="title">{child.name}</Text>
+          <Row wrap gap="xs">
+            <Text variant="secondary" color="textMuted">
+              {t(`domain.childGrade.${child.grade}`)}
+            </Text>
+            {child.hasPendingEdit && <PendingTag />}
+          </Row>
+        </Column>
+        <IconButton
+          icon="create-outline"
+          color="primaryText"
+          label={t("family.child.edit")}
+          onPress={editSheet.open}
+        />
+      </Row>
+      {child.enrollments.length > 0 && (
+        <SpendingHeadline enrollments={child.enrollments} month={month} />
+      )}
+      <ChildFormSheet childId={child.id} initialValues={child} {...editSheet.props} />
+    </Card>
+  );
+}

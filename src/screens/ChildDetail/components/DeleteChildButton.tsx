@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { enqueueEdit } from "../../../cache/editQueue";
+import { Footnote } from "../../../components/ui/Footnote";
+import { TextButton } from "../../../components/ui/TextButton";
+import { showDialog } from "../../../state/dialog";
+import type { Child } from "../../../types/household";
+
+export function DeleteChildButton({ child }: { child: Child }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!child.isPrimaryGuardian) return <Footnote>{t("family.child.primaryGuardianOnly")}</Footnote>;
+
+  async function deleteChild() {
+    const isConfirmed = await showDialog({
+      title: t("family.child.deleteTitle", { name: child.name }),
+      message: t("family.child.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.goBack();
+    enqueueEdit({
+      operationId: "deleteChild",
+      input: { path: { childId: child.id } },
+      label: child.name,
+    });
+  }
+
+  return (
+    <TextButton
+      icon="trash-outline"
+      color="dangerText"
+      label={t("family.child.delete")}
+      onPress={deleteChild}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { PendingTag } from "../../../components/edits/PendingTag";
+import { AmountListRow } from "../../../components/family/AmountListRow";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListRow } from "../../../components/ui/ListRow";
+import { SUBJECT_TILES } from "../../../constants/domain";
+import type { Enrollment } from "../../../types/household";
+import { formatEnrollmentPeriod } from "../../../utils/enrollmentText";
+import { isActiveInMonth } from "../../../utils/fees";
+import { calculateSpending } from "../../../utils/spending";
+
+interface EnrollmentRowProps {
+  childId: string;
+  enrollment: Enrollment;
+  month: string;
+}
+
+/** Shows the fees of `month`, or the period of an enrollment that is not active in it. */
+export function EnrollmentRow({ childId, enrollment, month }: EnrollmentRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rowProps = {
+    leading: <IconTile {...SUBJECT_TILES[enrollment.subject]} />,
+    title: enrollment.label,
+    tags: enrollment.hasPendingEdit && <PendingTag />,
+    onPress: () =>
+      navigation.navigate("EnrollmentDetail", { childId, enrollmentId: enrollment.id }),
+  };
+
+  if (!isActiveInMonth(enrollment, month)) {
+    return <ListRow caption={formatEnrollmentPeriod(enrollment)} {...rowProps} />;
+  }
+  return (
+    <AmountListRow
+      caption={t(`domain.subject.${enrollment.subject}`)}
+      amountKRW={calculateSpending([enrollment], month)}
+      {...rowProps}
+    />
+  );
+}

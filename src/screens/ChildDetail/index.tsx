@@ -1,0 +1,25 @@
+import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { useChild } from "../../hooks/useHousehold";
+import type { ScreenProps } from "../../navigation/types";
+import { ChildSummaryCard } from "./components/ChildSummaryCard";
+import { DeleteChildButton } from "./components/DeleteChildButton";
+import { EnrollmentSections } from "./components/EnrollmentSections";
+
+export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">) {
+  const { query, child } = useChild(route.params.childId);
+
+  return (
+    <StackScreen title={child?.name}>
+      <HouseholdRecordContent query={query}>
+        {child && (
+          <>
+            <ChildSummaryCard child={child} />
+            <EnrollmentSections child={child} />
+            <DeleteChildButton child={child} />
+          </>
+        )}
+      </HouseholdRecordContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { PendingTag } from "../../../components/edits/PendingTag";
+import { AmountRow } from "../../../components/family/AmountRow";
+import { MoneyFigure } from "../../../components/family/MoneyFigure";
+import { Card } from "../../../components/ui/Card";
+import { Column, Row } from "../../../components/ui/Flex";
+import { Footnote } from "../../../components/ui/Footnote";
+import { LinkRow } from "../../../components/ui/LinkRow";
+import { Tag } from "../../../components/ui/Tag";
+import { Text } from "../../../components/ui/Text";
+import { SUBJECT_TILES } from "../../../constants/domain";
+import { useCurrentMonth } from "../../../hooks/useCurrentMonth";
+import type { Enrollment } from "../../../types/household";
+import { formatDate } from "../../../utils/dates";
+import { formatEnrollmentAverage } from "../../../utils/enrollmentText";
+import { clampMonth, getItemsInMonth, getSignedAmount, sumFeeItems } from "../../../utils/fees";
+
+/** The fees of this month, or of the nearest month in which the enrollment is active. */
+export function CurrentFeesCard({ enrollment }: { enrollment: Enrollment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { academyId, subject } = enrollment;
+  const month = clampMonth(enrollment, useCurrentMonth());
+  const items = getItemsInMonth(enrollment, month);
+
+  return (
+    <Card variant="hero" gap="md">
+      <Column gap="xs">
+        <Row wrap gap="xs" justify="space-between">
+          <Text role="heading" variant="heading">
+            {t("family.fees.monthTitle", { month: formatDate(month, "yearMonth") })}
+          </Text>
+          <Row gap="xs">
+            {enrollment.hasPendingEdit && <PendingTag />}
+            <Tag label={t(`domain.subject.${subject}`)} {...SUBJECT_TILES[subject]} />
+          </Row>
+        </Row>
+        <MoneyFigure amountKRW={sumFeeItems(items)} />
+      </Column>
+      <Column gap="xs">
+        {items.map((item, index) => (
+          <AmountRow
+            key={index}
+            label={`${item.label} · ${t(`family.fees.${item.recurrence}`)}`}
+            amountKRW={getSignedAmount(item)}
+          />
+        ))}
+      </Column>
+      <Footnote icon="analytics-outline">{formatEnrollmentAverage(enrollment)}</Footnote>
+      {academyId !== null && (
+        <LinkRow
+          icon="school-outline"
+          label={t("family.enrollment.viewAcademy")}
+          onPress={() => navigation.navigate("AcademyDetail", { academyId })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { enqueueEdit } from "../../../cache/editQueue";
+import { Card } from "../../../components/ui/Card";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListRow } from "../../../components/ui/ListRow";
+import { TextButton } from "../../../components/ui/TextButton";
+import { useSheet } from "../../../hooks/useSheet";
+import { showDialog } from "../../../state/dialog";
+import type { Enrollment } from "../../../types/household";
+import { formatEnrollmentPeriod } from "../../../utils/enrollmentText";
+import { getEnrollmentDetails } from "../../../utils/fees";
+import { EndEnrollmentSheet } from "./EndEnrollmentSheet";
+
+interface EnrollmentActionsProps {
+  childId: string;
+  enrollment: Enrollment;
+}
+
+export function EnrollmentActions({ childId, enrollment }: EnrollmentActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const endSheet = useSheet();
+  const { label } = enrollment;
+  const path = { childId, enrollmentId: enrollment.id };
+  const details = getEnrollmentDetails(enrollment);
+
+  function endEnrollment(endMonth: string) {
+    const body = { ...details, endMonth };
+    enqueueEdit({ operationId: "updateEnrollment", input: { path, body }, label });
+    endSheet.close();
+  }
+
+  async function deleteEnrollment() {
+    const isConfirmed = await showDialog({
+      title: t("family.enrollment.deleteTitle", { label }),
+      message: t("family.enrollment.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.goBack();
+    enqueueEdit({ operationId: "deleteEnrollment", input: { path }, label });
+  }
+
+  return (
+    <>
+      <Card variant="list">
+        <ListRow
+          leading={<IconTile icon="create" />}
+          title={t("family.enrollment.edit")}
+          caption={formatEnrollmentPeriod(enrollment)}
+          onPress={() => navigation.navigate("EnrollmentForm", { ...path, initialValues: details })}
+        />
+        {enrollment.endMonth === null && (
+          <ListRow
+            leading={<IconTile icon="flag" tone="warning" />}
+            title={t("family.enrollment.end")}
+            onPress={endSheet.open}
+          />
+        )}
+      </Card>
+      <TextButton
+        icon="trash-outline"
+        color="dangerText"
+        label={t("family.enrollment.delete")}
+        onPress={deleteEnrollment}
+      />
+      <EndEnrollmentSheet enrollment={enrollment} onConfirm={endEnrollment} {...endSheet.props} />
+    </>
+  );
+}

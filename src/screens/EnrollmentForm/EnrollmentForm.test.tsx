@@ -1,0 +1,49 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { buildChild } from "../../../test/factories/household";
+import { renderScreen } from "../../../test/renderScreen";
+import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { EnrollmentFormScreen } from ".";
+
+async function renderForm(amountText, overrides = {}) {
+  signInAs("parent");
+  const child = buildChild();
+  testEnvironment.api.family.household.children.push(child);
+  const initialValues = { label: "Piano", subject: "music", ...overrides };
+  await renderScreen(EnrollmentFormScreen, { childId: child.id, initialValues });
+  fireEvent.changeText(screen.getByLabelText("Amount"), amountText);
+  return child;
+}
+
+const pressSave = () => fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+describe("EnrollmentFormScreen", () => {
+  it.each(["300,000", "300000원", "30만"])("saves %s as 300000", async (amountText) => {
+    const child = await renderForm(amountText);
+
+    pressSave();
+
+    await waitFor(() =>
+      expect(child.enrollments).toMatchObject([{ items: [{ amountKRW: 300_000 }] }]),
+    );
+  });
+
+  it("does not save a discount that exceeds the fees", async () => {
+    const child = await renderForm("10000");
+    fireEvent.press(screen.getByRole("checkbox", { name: "Discount" }));
+
+    pressSave();
+    await screen.findByText("Please check the marked fields.");
+
+    expect(child.enrollments).toEqual([]);
+  });
+
+  it("shows an error when endMonth is before startMonth", async () => {
+    await renderForm("10000", { startMonth: "2027-01", endMonth: "2026-12" });
+
+    pressSave();
+
+    expect(
+      await screen.findByText("The last month can't be before the first month."),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,54 @@
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { FeeItemsSection } from "../../components/family/FeeItemsSection";
+import { FeeTotals } from "../../components/family/FeeTotals";
+import { ChipField } from "../../components/forms/ChipField";
+import { FormField } from "../../components/forms/FormField";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { SUBJECTS } from "../../constants/domain";
+import type { ScreenProps } from "../../navigation/types";
+import { AcademyField } from "./components/AcademyField";
+import { PeriodSection } from "./components/PeriodSection";
+import { useEnrollmentForm } from "./useEnrollmentForm";
+
+/** Only a new enrollment has fee fields here. FeeChange edits later fees, from a chosen month. */
+export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
+  const { t } = useTranslation();
+  const { form, saveEnrollment } = useEnrollmentForm(route.params);
+  const isNew = route.params.enrollmentId === undefined;
+  const subjectOptions = SUBJECTS.map((value) => ({ value, label: t(`domain.subject.${value}`) }));
+
+  return (
+    <FormProvider {...form}>
+      <StackScreen
+        title={t(isNew ? "family.enrollment.add" : "family.enrollment.edit")}
+        footer={
+          <>
+            {isNew && <FeeTotals />}
+            <Button label={t("common.save")} onPress={saveEnrollment} />
+          </>
+        }
+      >
+        <ScrollContent>
+          <Card gap="lg">
+            <AcademyField canPrefillFees={isNew} />
+            <FormField control={form.control} name="subject" isRequired>
+              {(field) => (
+                <ChipField
+                  label={t("family.enrollment.subject")}
+                  options={subjectOptions}
+                  {...field}
+                />
+              )}
+            </FormField>
+          </Card>
+          {isNew && <FeeItemsSection />}
+          <PeriodSection />
+        </ScrollContent>
+      </StackScreen>
+    </FormProvider>
+  );
+}

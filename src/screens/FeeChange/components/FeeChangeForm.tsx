@@ -1,0 +1,83 @@
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { FeeItemsSection } from "../../../components/family/FeeItemsSection";
+import { FeeTotals } from "../../../components/family/FeeTotals";
+import { FormField } from "../../../components/forms/FormField";
+import { MonthField } from "../../../components/forms/MonthField";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { Button } from "../../../components/ui/Button";
+import { Card } from "../../../components/ui/Card";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListRow } from "../../../components/ui/ListRow";
+import { TextButton } from "../../../components/ui/TextButton";
+import { SUBJECT_TILES } from "../../../constants/domain";
+import type { FamilyParamList } from "../../../navigation/groups/family";
+import type { Enrollment } from "../../../types/household";
+import { formatDate } from "../../../utils/dates";
+import { formatEnrollmentPeriod } from "../../../utils/enrollmentText";
+import { getFeePeriods, isActiveInMonth } from "../../../utils/fees";
+import { useFeeChangeForm } from "../useFeeChangeForm";
+
+interface FeeChangeFormProps {
+  enrollment: Enrollment;
+  params: FamilyParamList["FeeChange"];
+}
+
+export function FeeChangeForm({ enrollment, params }: FeeChangeFormProps) {
+  const { t } = useTranslation();
+  const { form, month, selectMonth, saveChange, removeChange } = useFeeChangeForm(
+    enrollment,
+    params,
+  );
+  const nextPeriod = getFeePeriods(enrollment).find((period) => period.month > month);
+  const hint = nextPeriod
+    ? t("family.fees.changeUntilHint", { month: formatDate(nextPeriod.month, "yearMonth") })
+    : t("family.fees.changeHint");
+  const validateMonth = (value: string) =>
+    isActiveInMonth(enrollment, value) ? undefined : t("family.fees.monthOutside");
+
+  return (
+    <FormProvider {...form}>
+      <StackScreen
+        title={t("family.fees.change")}
+        footer={
+          <>
+            <FeeTotals />
+            <Button label={t("common.save")} onPress={saveChange} />
+          </>
+        }
+      >
+        <ScrollContent>
+          <Card gap="sm">
+            <ListRow
+              leading={<IconTile {...SUBJECT_TILES[enrollment.subject]} />}
+              title={enrollment.label}
+              caption={formatEnrollmentPeriod(enrollment)}
+            />
+            <FormField control={form.control} name="month" validate={validateMonth}>
+              {({ error }) => (
+                <MonthField
+                  label={t("family.fees.changeMonth")}
+                  hint={hint}
+                  error={error}
+                  value={month}
+                  onChange={selectMonth}
+                />
+              )}
+            </FormField>
+          </Card>
+          <FeeItemsSection />
+          {enrollment.feeChanges.some((change) => change.month === month) && (
+            <TextButton
+              icon="trash-outline"
+              color="dangerText"
+              label={t("family.fees.removeChange")}
+              onPress={removeChange}
+            />
+          )}
+        </ScrollContent>
+      </StackScreen>
+    </FormProvider>
+  );
+}

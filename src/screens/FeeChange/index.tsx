@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { useEnrollment } from "../../hooks/useHousehold";
+import type { ScreenProps } from "../../navigation/types";
+import { FeeChangeForm } from "./components/FeeChangeForm";
+
+export function FeeChangeScreen({ route: { params } }: ScreenProps<"FeeChange">) {
+  const { t } = useTranslation();
+  const { query, enrollment } = useEnrollment(params.childId, params.enrollmentId);
+  if (enrollment) return <FeeChangeForm enrollment={enrollment} params={params} />;
+
+  return (
+    <StackScreen title={t("family.fees.change")}>
+      <HouseholdRecordContent query={query} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createRefusal } from "../../../dev/fakeApi/errors";
+import { buildAverage, buildChild, buildEnrollment } from "../../../test/factories/household";
+import { renderScreen } from "../../../test/renderScreen";
+import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { formatDate, getSeoulMonth, shiftMonth } from "../../utils/dates";
+import { MyFamilyScreen } from ".";
+
+async function renderFamily(enrollments = []) {
+  signInAs("parent");
+  testEnvironment.api.family.household.children.push(buildChild({ enrollments }));
+  await renderScreen(MyFamilyScreen);
+  await screen.findByText("Hello, Haneul");
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function addChild(name) {
+  await pressButton("Add child");
+  fireEvent.changeText(await screen.findByLabelText("Name"), name);
+  fireEvent.press(screen.getAllByRole("radio")[0]);
+  await pressButton("Save");
+}
+
+function refuseNewChildren() {
+  testEnvironment.api.handlers.createChild = () =>
+    Promise.reject(createRefusal(422, "tooManyChildren", "No more children."));
+}
+
+describe("MyFamilyScreen", () => {
+  it("lists the enrollments of a tapped month", async () => {
+    const lastMonth = shiftMonth(getSeoulMonth(), -1);
+    await renderFamily([buildEnrollment({ label: "Piano", endMonth: lastMonth })]);
+
+    await pressButton(`${formatDate(lastMonth, "yearMonth")}: ₩250,000`);
+
+    expect(await screen.findByText("Piano")).toBeOnTheScreen();
+  });
+
+  it("names the enrollments that have no average", async () => {
+    await renderFamily([
+      buildEnrollment({ average: buildAverage(300_000) }),
+      buildEnrollment({ label: "Piano" }),
+    ]);
+
+    expect(screen.getByText("Not compared, as there is no average: Piano")).toBeOnTheScreen();
+  });
+
+  it("says when an average is the district's", async () => {
+    const average = { ...buildAverage(300_000), level: "sigungu", areaName: "강남구" };
+    await renderFamily([buildEnrollment({ average })]);
+
+    await pressButton("₩50,000 below average");
+
+    expect(await screen.findByText(/강남구 average ₩300,000.*the district/)).toBeOnTheScreen();
+  });
+
+  it("keeps a saved child on screen while the refetch is pending", async () => {
+    await renderFamily();
+    const getHousehold = jest.fn(() => new Promise(jest.fn()));
+    testEnvironment.api.handlers.getHousehold = getHousehold;
+
+    await addChild("Seojun");
+    await waitFor(() => expect(getHousehold).toHaveBeenCalled());
+
+    expect(screen.getByText(/^Seojun · /)).toBeOnTheScreen();
+  });
+
+  it("shows the server's message for a refused edit", async () => {
+    refuseNewChildren();
+    await renderFamily();
+
+    await addChild("Seojun");
+
+    expect(await screen.findAllByText("No more children.")).not.toHaveLength(0);
+  });
+
+  it("reopens a refused edit with its input", async () => {
+    refuseNewChildren();
+    await renderFamily();
+    await addChild("Seojun");
+    await waitFor(() => expect(screen.queryAllByLabelText("Name").length).toBe(0));
+
+    await pressButton("Fix");
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Seojun");
+  });
+});

@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { PendingTag } from "../../../components/edits/PendingTag";
+import { AmountListRow } from "../../../components/family/AmountListRow";
+import { Avatar } from "../../../components/ui/Avatar";
+import type { Child } from "../../../types/household";
+import { isActiveInMonth } from "../../../utils/fees";
+import { calculateSpending } from "../../../utils/spending";
+
+export function ChildRow({ child, month }: { child: Child; month: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = child.enrollments.filter((enrollment) => isActiveInMonth(enrollment, month)).length;
+
+  return (
+    <AmountListRow
+      leading={<Avatar name={child.name} />}
+      title={`${child.name} · ${t(`domain.childGrade.${child.grade}`)}`}
+      caption={count > 0 ? t("family.child.academyCount", { count }) : t("family.child.noAcademy")}
+      tags={child.hasPendingEdit && <PendingTag />}
+      amountKRW={calculateSpending(child.enrollments, month)}
+      onPress={() => navigation.navigate("ChildDetail", { childId: child.id })}
+    />
+  );
+}

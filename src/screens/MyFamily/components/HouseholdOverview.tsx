@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Card } from "../../../components/ui/Card";
+import { EmptyState } from "../../../components/ui/EmptyState";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListRow } from "../../../components/ui/ListRow";
+import { Section } from "../../../components/ui/Section";
+import { useCurrentMonth } from "../../../hooks/useCurrentMonth";
+import type { Household } from "../../../types/household";
+import { getAllEnrollments } from "../../../utils/spending";
+import { ChildRow } from "./ChildRow";
+import { SpendingCard } from "./SpendingCard";
+
+interface HouseholdOverviewProps {
+  household: Household;
+  onAddChild: () => void;
+}
+
+export function HouseholdOverview({ household, onAddChild }: HouseholdOverviewProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const month = useCurrentMonth();
+  const addChildAction = {
+    icon: "add",
+    label: t("family.child.add"),
+    onPress: onAddChild,
+  } as const;
+
+  const [firstChild] = household.children;
+  if (!firstChild) {
+    return (
+      <EmptyState
+        title={t("family.child.emptyTitle")}
+        message={t("family.child.emptyMessage")}
+        action={{ ...addChildAction, variant: "filled" }}
+      />
+    );
+  }
+
+  return (
+    <>
+      {getAllEnrollments(household).length > 0 ? (
+        <SpendingCard household={household} month={month} />
+      ) : (
+        <Card variant="list">
+          <ListRow
+            leading={<IconTile icon="bar-chart" />}
+            title={t("family.spending.emptyTitle")}
+            caption={t("family.spending.emptyMessage")}
+            onPress={() => navigation.navigate("ChildDetail", { childId: firstChild.id })}
+          />
+        </Card>
+      )}
+      <Section title={t("family.child.sectionTitle")} action={addChildAction}>
+        <Card variant="list">
+          {household.children.map((child) => (
+            <ChildRow key={child.id} child={child} month={month} />
+          ))}
+        </Card>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { Footnote } from "../../../components/ui/Footnote";
+import { LinkRow } from "../../../components/ui/LinkRow";
+import { useSheet } from "../../../hooks/useSheet";
+import { formatMoney } from "../../../utils/money";
+import type { NeighborhoodComparison } from "../../../utils/spending";
+import { NeighborhoodSheet } from "./NeighborhoodSheet";
+
+interface NeighborhoodSummaryProps {
+  comparison: NeighborhoodComparison;
+  month: string;
+  hasNeighborhood: boolean;
+}
+
+/** States the difference from the average, and which enrollments it leaves out. */
+export function NeighborhoodSummary({
+  comparison,
+  month,
+  hasNeighborhood,
+}: NeighborhoodSummaryProps) {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const { comparedEnrollments, excludedEnrollments, comparedKRW, averageKRW } = comparison;
+  const excludedLabels = excludedEnrollments.map(({ label }) => label).join(", ");
+  const needsNeighborhood =
+    !hasNeighborhood && excludedEnrollments.some(({ academyId }) => academyId === null);
+
+  function describeDifference(): string {
+    if (comparedKRW === averageKRW) return t("family.average.equal");
+    const amount = formatMoney(Math.abs(comparedKRW - averageKRW));
+    return t(comparedKRW < averageKRW ? "family.average.lower" : "family.average.higher", {
+      amount,
+    });
+  }
+
+  return (
+    <>
+      {comparedEnrollments.length > 0 && (
+        <LinkRow icon="analytics-outline" label={describeDifference()} onPress={sheet.open} />
+      )}
+      {excludedEnrollments.length > 0 && (
+        <Footnote>{t("family.average.excluded", { labels: excludedLabels })}</Footnote>
+      )}
+      {needsNeighborhood && (
+        <Footnote icon="home-outline">{t("family.average.needsNeighborhood")}</Footnote>
+      )}
+      <NeighborhoodSheet comparison={comparison} month={month} {...sheet.props} />
+    </>
+  );
+}

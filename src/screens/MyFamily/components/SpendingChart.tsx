@@ -1,0 +1,69 @@
+import { useTranslation } from "react-i18next";
+import { BarChart, type Bar } from "../../../components/charts/BarChart";
+import { Column } from "../../../components/ui/Flex";
+import { Text } from "../../../components/ui/Text";
+import type { Enrollment } from "../../../types/household";
+import { formatDate } from "../../../utils/dates";
+import { formatCompactMoney, formatMoney } from "../../../utils/money";
+import {
+  calculateSpending,
+  getTrendMonths,
+  type NeighborhoodComparison,
+} from "../../../utils/spending";
+
+interface SpendingChartProps {
+  enrollments: Enrollment[];
+  currentMonth: string;
+  comparison: NeighborhoodComparison;
+  onPressMonth: (month: string) => void;
+}
+
+export function SpendingChart({
+  enrollments,
+  currentMonth,
+  comparison,
+  onPressMonth,
+}: SpendingChartProps) {
+  const { t } = useTranslation();
+  const { comparedEnrollments, comparedKRW, averageKRW } = comparison;
+  const hasAverage = comparedEnrollments.length > 0;
+  const [areaName, ...otherAreaNames] = new Set(
+    comparedEnrollments.map(({ average }) => average?.areaName),
+  );
+
+  function createBar(month: string): Bar {
+    const totalKRW = calculateSpending(enrollments, month);
+    // The strong color marks the part of this month's total that the average line covers.
+    const comparableKRW = hasAverage ? Math.min(comparedKRW, totalKRW) : totalKRW;
+    return {
+      key: month,
+      value: totalKRW,
+      label: formatDate(month, "month"),
+      valueLabel: formatCompactMoney(totalKRW),
+      description: t("family.spending.barLabel", {
+        month: formatDate(month, "yearMonth"),
+        amount: formatMoney(totalKRW),
+      }),
+      highlightedValue: month === currentMonth ? comparableKRW : undefined,
+    };
+  }
+
+  return (
+    <Column>
+      {hasAverage && (
+        <Text variant="tag" color="accentText">
+          {t("family.average.line", {
+            area: otherAreaNames.length > 0 ? t("family.average.mixedArea") : areaName,
+            amount: formatMoney(averageKRW),
+          })}
+        </Text>
+      )}
+      <BarChart
+        label={t("family.spending.chart")}
+        bars={getTrendMonths(currentMonth).map(createBar)}
+        referenceValue={hasAverage ? averageKRW : undefined}
+        onPressBar={onPressMonth}
+      />
+    </Column>
+  );
+}

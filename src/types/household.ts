@@ -1,0 +1,17 @@
+import type { Schemas } from "../api/types";
+
+/** The records below are the server's, with the queued edits applied. */
+interface EditableRecord {
+  /** True while an edit of this record, or of one inside it, has not reached the server. */
+  hasPendingEdit?: boolean;
+}
+
+export type Enrollment = Schemas["Enrollment"] & EditableRecord;
+
+export interface Child extends Omit<Schemas["HouseholdChild"], "enrollments">, EditableRecord {
+  enrollments: Enrollment[];
+}
+
+export interface Household extends Omit<Schemas["Household"], "children">, EditableRecord {
+  children: Child[];
+}
