@@ -1,8 +1,8 @@
 import { SESSION_STORAGE_KEY } from "../../dev/storageKeys";
 import { expect, test } from "../support/fixtures";
+import { API_PORT } from "../support/ports";
 
-test("recovery screen", async ({ app, page, t, captureScreen }) => {
-  await app.launch();
+test("recovery screen", async ({ page, t, captureScreen }) => {
   await page.addInitScript((failingKey) => {
     const { getItem } = Storage.prototype;
     Storage.prototype.getItem = function (key) {
@@ -11,7 +11,7 @@ test("recovery screen", async ({ app, page, t, captureScreen }) => {
     };
   }, SESSION_STORAGE_KEY);
 
-  await page.reload();
+  await page.goto(`/?apiPort=${API_PORT}`);
 
   await expect(page.getByText(t("common.recoveryTitle"))).toBeVisible();
   await captureScreen("app-recovery");
