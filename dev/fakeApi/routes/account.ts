@@ -1,6 +1,30 @@
+import type { ResponseBody, Schemas } from "../../../src/api/types";
 import type { FakeHandlers } from "../types";
 
 export function createAccountRoutes() {
-  const handlers: FakeHandlers = {};
-  return { handlers };
+  const profile: Schemas["Profile"] = {
+    id: "00000000-0000-4000-8000-000000000101",
+    role: "parent",
+    displayName: "Haneul",
+    email: "mom@example.com",
+    phone: null,
+    language: "en",
+    neighborhood: null,
+    children: [],
+    guardians: [],
+  };
+  const childLinks: Schemas["ChildLinks"] = { guardians: [], student: null, inviteExpiresAt: null };
+  const comparison: ResponseBody<"getComparison"> = { entries: [] };
+
+  const handlers: FakeHandlers = {
+    requestSignInCode: () => undefined,
+    verifySignInCode: () => ({ token: "token", userId: profile.id, role: profile.role }),
+    signOut: () => undefined,
+    getProfile: () => profile,
+    updateProfile: ({ body }) => Object.assign(profile, body),
+    getChildLinks: () => childLinks,
+    getComparison: () => comparison,
+    saveComparison: ({ body }) => Object.assign(comparison, body),
+  };
+  return { profile, childLinks, comparison, handlers };
 }

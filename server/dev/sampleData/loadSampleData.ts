@@ -5,6 +5,7 @@ import type { Dependencies } from "../../src/dependencies.ts";
 import { loadSampleAccounts } from "./accounts.ts";
 import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
+import { loadSampleFavorites } from "./favorites.ts";
 
 /** Loads the fictional data, unless the database already has an academy. */
 export async function loadSampleData(dependencies: Dependencies): Promise<void> {
@@ -14,6 +15,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     const context = { ...dependencies, db };
     await loadSampleDirectory(context);
     await loadSampleAccounts(context);
+    await loadSampleFavorites(context);
     await loadSampleEnrollments(context);
   });
 }

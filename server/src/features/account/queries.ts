@@ -61,7 +61,9 @@ export function getProfile(db: Database, userId: string) {
 export async function isKnownNeighborhood(db: Database, { sido, sigungu, dong }: Neighborhood) {
   const row = await queryOptionalRow(
     db,
-    sql`SELECT 1 FROM regions WHERE sido = ${sido} AND sigungu = ${sigungu} AND dong = ${dong}`,
+    sql`
+      SELECT 1 FROM areas
+      WHERE level = 'dong' AND sido = ${sido} AND sigungu = ${sigungu} AND name = ${dong}`,
   );
   return row !== null;
 }

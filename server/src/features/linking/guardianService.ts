@@ -1,6 +1,7 @@
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { getProfile } from "../account/queries.ts";
+import { MAX_CHILD_COUNT } from "../children/service.ts";
 import { enqueueNotification } from "../notifications/enqueueNotification.ts";
 import type { Session } from "../sessions/queries.ts";
 import {
@@ -12,7 +13,14 @@ import {
 import { withdrawConsents } from "./consentQueries.ts";
 import { lockChildLink, redeemLinkCode } from "./linkCodeService.ts";
 
-export function acceptGuardianInvite(context: Context, code: string, { userId }: Session) {
+export function acceptGuardianInvite(
+  context: Context,
+  code: string,
+  { userId, childIds }: Session,
+) {
+  if (childIds.length >= MAX_CHILD_COUNT) {
+    throw new ApiError("tooManyChildren", `a guardian can have ${MAX_CHILD_COUNT} children`);
+  }
   const entry = { kind: "guardianInvite", code, throttleSubject: userId } as const;
   return redeemLinkCode(context, entry, async (transactionContext, { child }) => {
     // Before the insert, so that only the existing guardians are recipients.

@@ -1,0 +1,81 @@
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { createRefusal } from "../../../dev/fakeApi/errors";
+import { renderScreen } from "../../../test/renderScreen";
+import { testEnvironment } from "../../../test/testEnvironment";
+import { SignInScreen } from ".";
+
+const listRequestBodies = (operationId) =>
+  testEnvironment.api.requests
+    .filter((request) => request.operationId === operationId)
+    .map((request) => request.body);
+const typeText = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+const pressButton = (name) => fireEventAsync.press(screen.getByRole("button", { name }));
+
+function refuseOperation(operationId, ...refusal) {
+  testEnvironment.api.handlers[operationId] = () => {
+    throw createRefusal(...refusal);
+  };
+}
+
+async function submitEmail(email = "mom@example.com") {
+  await renderScreen(SignInScreen);
+  await typeText("Email address", email);
+  await pressButton("Send code");
+}
+
+it("explains the format of a mistyped address", async () => {
+  await submitEmail("mom@example,com");
+
+  expect(await screen.findByText("Enter an address such as name@example.com.")).toBeOnTheScreen();
+});
+
+it("offers Try again with the address kept when the server is unavailable", async () => {
+  refuseOperation("requestSignInCode", 503, "mailNotSent");
+
+  await submitEmail();
+
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Email address")).toHaveDisplayValue("mom@example.com");
+});
+
+it("disables resending during the countdown", async () => {
+  await submitEmail();
+
+  expect(await screen.findByRole("button", { name: /^Resend in \d+ s$/ })).toBeDisabled();
+});
+
+it.each(["012 345", "It works for 10 minutes. 012345"])(
+  "submits the pasted text %j as its code",
+  async (text) => {
+    await submitEmail(" Mom@Example.com ");
+
+    await typeText("Sign-in code", text);
+
+    await waitFor(() =>
+      expect(listRequestBodies("verifySignInCode")).toEqual([
+        { email: "mom@example.com", code: "012345" },
+      ]),
+    );
+  },
+);
+
+it("shows the server's message for a wrong code", async () => {
+  refuseOperation("verifySignInCode", 401, "invalidSignInCode", "That code isn't right.");
+  await submitEmail();
+
+  await typeText("Sign-in code", "000000");
+
+  expect(await screen.findByText("That code isn't right.")).toBeOnTheScreen();
+});
+
+it("requires each agreement from a new user", async () => {
+  refuseOperation("verifySignInCode", 422, "profileRequired");
+  await submitEmail();
+  await typeText("Sign-in code", "012345");
+  await typeText("Name or nickname", "Haneul");
+
+  await pressButton("Create account");
+
+  expect(await screen.findAllByText("Check this to create your account.")).toHaveLength(3);
+});
