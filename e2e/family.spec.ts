@@ -88,7 +88,7 @@ test("a course from the directory fills in an enrollment", async ({ app, page, s
   await family.openEnrollmentForm(child.name);
 
   await family.selectAcademy("한걸음수학학원");
-  await family.pressRow("중등 수학 정규반");
+  await family.getCourseOption("중등 수학 정규반").click();
   await family.pressSave();
 
   await expect(page.getByRole("button", { name: /^한걸음수학학원 Math.*₩320,000/ })).toBeVisible();

@@ -59,9 +59,9 @@ test("first use", async ({ app, server, t, captureScreen }) => {
   await app.pressButton(t("family.enrollment.add"));
   await captureScreen("family-form-empty");
   await family.selectAcademy("한걸음수학학원");
-  await app.page.getByRole("button", { name: /^중등 수학 정규반/ }).waitFor();
+  await family.getCourseOption("중등 수학 정규반").waitFor();
   await captureScreen("family-form-courses");
-  await family.pressRow("중등 수학 정규반");
+  await family.getCourseOption("중등 수학 정규반").click();
   await captureScreen("family-form-prefilled");
   await app.pressButton(t("family.fees.addItem"));
   await family.pressSave();

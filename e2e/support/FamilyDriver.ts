@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Locator } from "@playwright/test";
 import type { TFunction } from "i18next";
 import type { AppDriver } from "./AppDriver";
 import type { TestUser } from "./ServerDriver";
@@ -35,6 +35,10 @@ export class FamilyDriver {
 
   selectOption(name: string): Promise<void> {
     return this.app.page.getByRole("radio", { name, exact: true }).click();
+  }
+
+  getCourseOption(name: string): Locator {
+    return this.app.page.getByRole("radio", { name });
   }
 
   async addChild(name: string): Promise<void> {

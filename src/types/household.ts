@@ -10,6 +10,8 @@ export type Enrollment = Schemas["Enrollment"] & EditableRecord;
 
 export interface Child extends Omit<Schemas["HouseholdChild"], "enrollments">, EditableRecord {
   enrollments: Enrollment[];
+  /** True until the server has stored the child, and can answer requests about them. */
+  isLocalOnly?: boolean;
 }
 
 export interface Household extends Omit<Schemas["Household"], "children">, EditableRecord {

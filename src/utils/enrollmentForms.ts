@@ -13,11 +13,15 @@ export function createFeeItemValues(label: string, amountKRW: number | null = nu
   return { label, amountKRW, recurrence: "monthly", isDiscount: false };
 }
 
-export function convertCourseToItems(course: Schemas["Course"]): FeeItemValues[] {
-  const extraItems = course.extras.map(({ label, amountKRW }) =>
-    createFeeItemValues(label.slice(0, MAX_FEE_LABEL_LENGTH), amountKRW),
-  );
-  return [createFeeItemValues(t("family.fees.tuition"), course.monthlyFeeKRW), ...extraItems];
+/** A course that is not regular is priced for its whole period, so it is charged once. */
+export function convertCourseToItems(course: Schemas["Course"]): FeeItem[] {
+  const tuition = { label: t("family.fees.tuition"), amountKRW: course.monthlyFeeKRW };
+  return [tuition, ...course.extras].map(({ label, amountKRW }) => ({
+    label: label.slice(0, MAX_FEE_LABEL_LENGTH),
+    amountKRW,
+    recurrence: course.isRegular ? "monthly" : "oneTime",
+    isDiscount: false,
+  }));
 }
 
 /** Omits items whose amount is still empty or unreadable. */

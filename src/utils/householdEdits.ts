@@ -31,7 +31,8 @@ function markEdited<Item extends object>(item: Item, edit: HouseholdEdit): Item 
 
 function editChildren(children: Child[], edit: HouseholdEdit): Child[] {
   if (edit.operationId === "createChild") {
-    const child = { ...edit.input.body, isPrimaryGuardian: true, enrollments: [] };
+    const isLocalOnly = edit.status === "pending";
+    const child = { ...edit.input.body, isLocalOnly, isPrimaryGuardian: true, enrollments: [] };
     return appendIfMissing(children, markEdited(child, edit));
   }
 

@@ -1,5 +1,6 @@
 import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
 import { StackScreen } from "../../components/layout/StackScreen";
+import { LinkingSections } from "../../components/linking/LinkingSections";
 import { useChild } from "../../hooks/useHousehold";
 import type { ScreenProps } from "../../navigation/types";
 import { ChildSummaryCard } from "./components/ChildSummaryCard";
@@ -16,6 +17,7 @@ export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">) {
           <>
             <ChildSummaryCard child={child} />
             <EnrollmentSections child={child} />
+            {!child.isLocalOnly && <LinkingSections child={child} />}
             <DeleteChildButton child={child} />
           </>
         )}

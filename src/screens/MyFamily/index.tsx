@@ -5,6 +5,7 @@ import { RefusedHouseholdEdits } from "../../components/family/RefusedHouseholdE
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
+import { AcceptInviteRow } from "../../components/linking/AcceptInviteRow";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow } from "../../hooks/useNow";
@@ -36,6 +37,7 @@ export function MyFamilyScreen() {
             household && <HouseholdOverview household={household} onAddChild={childSheet.open} />
           }
         </QueryContent>
+        {household && <AcceptInviteRow />}
       </ScrollContent>
       <ChildFormSheet {...childSheet.props} />
     </TabScreen>

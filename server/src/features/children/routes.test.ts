@@ -81,6 +81,14 @@ describe("DELETE /children/{childId}", () => {
     expect(JSON.stringify(await dumpTables(api.db))).not.toContain(child.id);
   });
 
+  it("deletes the paired student's account when it has no mail address", async () => {
+    const { parent, student, child } = await createFamily(api);
+
+    await api.as(parent).delete(`/children/${child.id}`);
+
+    expect(JSON.stringify(await dumpTables(api.db))).not.toContain(student.id);
+  });
+
   it("refuses a guardian who is not the primary one", async () => {
     const { child } = await createFamily(api);
     const guardian = await createUser(api);

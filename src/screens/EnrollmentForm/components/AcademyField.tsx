@@ -7,13 +7,12 @@ import { FormField } from "../../../components/forms/FormField";
 import { TextField } from "../../../components/forms/TextField";
 import { Button } from "../../../components/ui/Button";
 import { Column, Row } from "../../../components/ui/Flex";
-import { LinkRow } from "../../../components/ui/LinkRow";
 import { Tag } from "../../../components/ui/Tag";
 import { TextButton } from "../../../components/ui/TextButton";
 import { useSheet } from "../../../hooks/useSheet";
 import { convertCourseToItems } from "../../../utils/enrollmentForms";
 import type { EnrollmentValues } from "../useEnrollmentForm";
-import { CourseSheet } from "./CourseSheet";
+import { CoursePicker } from "./CoursePicker";
 
 const MAX_LABEL_LENGTH = fieldLimits.updateEnrollment.label;
 const USER_INPUT_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -41,7 +40,6 @@ export function AcademyField({ canPrefillFees }: { canPrefillFees: boolean }) {
   function selectCourse(course: Schemas["Course"]) {
     setValue("items", convertCourseToItems(course), USER_INPUT_OPTIONS);
     suggestSubject(course.subjects);
-    courseSheet.close();
   }
 
   return (
@@ -73,14 +71,7 @@ export function AcademyField({ canPrefillFees }: { canPrefillFees: boolean }) {
         )}
       </FormField>
       {canPrefillFees && academyId !== null && (
-        <>
-          <LinkRow
-            icon="pricetags-outline"
-            label={t("family.enrollment.chooseCourse")}
-            onPress={courseSheet.open}
-          />
-          <CourseSheet academyId={academyId} onSelect={selectCourse} {...courseSheet.props} />
-        </>
+        <CoursePicker academyId={academyId} sheet={courseSheet} onSelect={selectCourse} />
       )}
       <AcademyPickerSheet onSelect={selectAcademy} {...academySheet.props} />
     </Column>

@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { getErrorMessage } from "../../../api/errors";
+import type { Schemas } from "../../../api/types";
+import { CourseSheet } from "../../../components/academy/CourseSheet";
+import { Skeleton, SkeletonBlock } from "../../../components/skeletons/Skeleton";
+import { Footnote } from "../../../components/ui/Footnote";
+import { LinkRow } from "../../../components/ui/LinkRow";
+import { MIN_TOUCH_SIZE, RADIUS } from "../../../constants/theme";
+import { useAcademy } from "../../../hooks/useAcademies";
+import type { useSheet } from "../../../hooks/useSheet";
+
+interface CoursePickerProps {
+  academyId: string;
+  sheet: ReturnType<typeof useSheet>;
+  onSelect: (course: Schemas["Course"]) => void;
+}
+
+export function CoursePicker({ academyId, sheet, onSelect }: CoursePickerProps) {
+  const { t } = useTranslation();
+  const { data: academy, error, refetch } = useAcademy(academyId);
+  const [selectedCourse, setSelectedCourse] = useState<Schemas["Course"]>();
+  const title = t("family.enrollment.chooseCourse");
+
+  function selectCourse(course: Schemas["Course"]) {
+    setSelectedCourse(course);
+    onSelect(course);
+  }
+
+  if (!academy) {
+    if (error) return <LinkRow icon="refresh" label={getErrorMessage(error)} onPress={refetch} />;
+    return (
+      <Skeleton>
+        <SkeletonBlock height={MIN_TOUCH_SIZE} radius={RADIUS.input} />
+      </Skeleton>
+    );
+  }
+  if (academy.courses.length === 0) return <Footnote>{t("family.enrollment.noCourses")}</Footnote>;
+
+  return (
+    <>
+      <LinkRow
+        icon="pricetags-outline"
+        label={selectedCourse?.name ?? title}
+        onPress={sheet.open}
+      />
+      <CourseSheet
+        title={title}
+        courses={academy.courses}
+        selectedCourseId={selectedCourse?.id}
+        onSelect={selectCourse}
+        {...sheet.props}
+      />
+    </>
+  );
+}
