@@ -7,6 +7,7 @@ import { createStylesHook } from "../../src/hooks/createStylesHook";
 import { useDeviceSimulation } from "../deviceSimulation";
 import { AccountSection } from "./AccountSection";
 import { DeviceSection } from "./DeviceSection";
+import { PushSection } from "./PushSection";
 import { SensorSections } from "./SensorSections";
 
 const MIN_SIDE_BY_SIDE_WIDTH = 760;
@@ -17,6 +18,7 @@ function PanelSections() {
     <ScrollView style={styles.sections} contentContainerStyle={styles.sectionsContent}>
       <AccountSection />
       {Platform.OS === "web" && <SensorSections />}
+      <PushSection />
       <DeviceSection />
     </ScrollView>
   );

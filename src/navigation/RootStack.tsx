@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useState } from "react";
 import { COLORS_BY_SCHEME } from "../constants/theme";
 import { useThemeScheme } from "../hooks/useColors";
 import { accountScreens } from "./groups/account";
@@ -14,6 +15,7 @@ import { rosterScreens } from "./groups/roster";
 import { safetyScreens } from "./groups/safety";
 import { MainTabs } from "./MainTabs";
 import { navigationRef } from "./navigationRef";
+import { PushHandler } from "./PushHandler";
 import { Stack } from "./Stack";
 
 const NAVIGATION_THEMES = {
@@ -23,8 +25,15 @@ const NAVIGATION_THEMES = {
 
 export function RootStack({ onReady }: { onReady: () => void }) {
   const theme = NAVIGATION_THEMES[useThemeScheme()];
+  const [isReady, setIsReady] = useState(false);
+
+  function handleReady() {
+    setIsReady(true);
+    onReady();
+  }
+
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={onReady}>
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         {accountScreens}
@@ -39,6 +48,7 @@ export function RootStack({ onReady }: { onReady: () => void }) {
         {rosterScreens}
         {safetyScreens}
       </Stack.Navigator>
+      {isReady && <PushHandler />}
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useFavorites } from "../../hooks/useFavorites";
+import { useNotificationPrompt } from "../../hooks/useNotificationPrompt";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { showSuccessToast } from "../../state/toast";
@@ -11,6 +12,7 @@ export function FavoriteButton({ academy }: { academy: { id: string; name: strin
   const { t } = useTranslation();
   const { haptics } = useDeviceServices();
   const requireSignIn = useRequireSignIn();
+  const promptForNotifications = useNotificationPrompt();
   const { favorites, setFavorite } = useFavorites();
   const favorite = favorites.find(({ id }) => id === academy.id);
 
@@ -19,6 +21,7 @@ export function FavoriteButton({ academy }: { academy: { id: string; name: strin
     haptics.play("selection");
     setFavorite(academy, true);
     showSuccessToast(t("favorites.added"));
+    await promptForNotifications("favorite");
   }
 
   function removeFavorite() {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { SettingsRow } from "../../components/account/SettingsRow";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
+import { NotificationBell } from "../../components/notifications/NotificationBell";
 import { Card } from "../../components/ui/Card";
 import { Section } from "../../components/ui/Section";
 import { LEGAL_DOCUMENT_IDS } from "../../constants/account";
@@ -24,7 +25,11 @@ export function MoreScreen() {
   const session = useSession();
 
   return (
-    <TabScreen title={t("tabs.More")} subtitle={t("more.subtitle")}>
+    <TabScreen
+      title={t("tabs.More")}
+      subtitle={t("more.subtitle")}
+      actions={session && <NotificationBell />}
+    >
       <ScrollContent>
         {session ? <ProfileCard userRole={session.role} /> : <GuestCard />}
         {session && (
@@ -36,11 +41,24 @@ export function MoreScreen() {
                 title={t("favorites.title")}
                 onPress={() => navigation.navigate("Favorites")}
               />
+              <SettingsRow
+                icon="notifications"
+                tone="accent"
+                title={t("notifications.title")}
+                onPress={() => navigation.navigate("Notifications")}
+              />
             </Card>
           </Section>
         )}
         <Section title={t("more.settings")}>
           <Card variant="list">
+            {session && (
+              <SettingsRow
+                icon="options"
+                title={t("notifications.settingsTitle")}
+                onPress={() => navigation.navigate("NotificationSettings")}
+              />
+            )}
             <PreferenceRows />
           </Card>
         </Section>

@@ -88,7 +88,7 @@ export const TOPIC_ROLES: Record<NotificationTopic, Role[]> = {
   grade: ["parent"],
   report: ["parent"],
   paymentReminder: ["parent"],
-  tuitionChange: ["parent"],
+  tuitionChange: ["parent", "student", "director"],
   inquiry: ["director"],
   question: ["director"],
   review: ["director"],

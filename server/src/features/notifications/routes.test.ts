@@ -103,6 +103,7 @@ describe("notification settings", () => {
     expect(response.body.items).toEqual([
       { topic: "locationSharing", isEnabled: true, isEditable: true },
       { topic: "notice", isEnabled: false, isEditable: true },
+      { topic: "tuitionChange", isEnabled: true, isEditable: true },
     ]);
   });
 
