@@ -6,6 +6,7 @@ import { loadSampleAccounts } from "./accounts.ts";
 import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
+import { loadSampleNotifications } from "./notifications.ts";
 
 /** Loads the fictional data, unless the database already has an academy. */
 export async function loadSampleData(dependencies: Dependencies): Promise<void> {
@@ -15,6 +16,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     const context = { ...dependencies, db };
     await loadSampleDirectory(context);
     await loadSampleAccounts(context);
+    await loadSampleNotifications(context);
     await loadSampleFavorites(context);
     await loadSampleEnrollments(context);
   });

@@ -6,6 +6,8 @@ import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { AcceptInviteRow } from "../../components/linking/AcceptInviteRow";
+import { NotificationBell } from "../../components/notifications/NotificationBell";
+import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow } from "../../hooks/useNow";
@@ -29,6 +31,7 @@ export function MyFamilyScreen() {
     <TabScreen
       title={household ? t("family.greeting", { name: household.displayName }) : t("tabs.MyFamily")}
       subtitle={formatInstant(useNow(), "monthDayWeekday")}
+      actions={<NotificationBell />}
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <RefusedHouseholdEdits />
@@ -40,6 +43,7 @@ export function MyFamilyScreen() {
         {household && <AcceptInviteRow />}
       </ScrollContent>
       <ChildFormSheet {...childSheet.props} />
+      {household && household.children.length > 0 && <NotificationPrompt reason="family" />}
     </TabScreen>
   );
 }
