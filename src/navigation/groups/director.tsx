@@ -2,6 +2,7 @@ import { Stack } from "../Stack";
 
 export type DirectorParamList = {
   Verification: undefined;
+  Listing: undefined;
   CourseList: undefined;
   TimetableEditor: undefined;
 };

@@ -1,11 +1,16 @@
-import { useTranslation } from "react-i18next";
-import { TabScreen } from "../../components/layout/TabScreen";
-import { useNow } from "../../hooks/useNow";
-import { formatInstant } from "../../utils/dates";
+import { OwnedAcademyContext } from "../../hooks/useOwnedAcademy";
+import { useOwnership } from "../../hooks/useOwnership";
+import { OwnerHome } from "./components/OwnerHome";
+import { UnverifiedHome } from "./components/UnverifiedHome";
 
 export function MyAcademyScreen() {
-  const { t } = useTranslation();
+  const query = useOwnership();
+  const academy = query.data?.academy;
+  if (!academy) return <UnverifiedHome query={query} />;
+
   return (
-    <TabScreen title={t("tabs.MyAcademy")} subtitle={formatInstant(useNow(), "monthDayWeekday")} />
+    <OwnedAcademyContext value={academy}>
+      <OwnerHome />
+    </OwnedAcademyContext>
   );
 }

@@ -1,0 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { ActionTile } from "../../../components/ui/ActionTile";
+import { TileGrid } from "./TileGrid";
+
+export function ActionTiles() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <TileGrid>
+      <ActionTile
+        icon="create"
+        tone="secondary"
+        label={t("myAcademy.listing")}
+        onPress={() => navigation.navigate("Listing")}
+      />
+    </TileGrid>
+  );
+}

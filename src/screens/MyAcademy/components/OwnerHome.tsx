@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { invalidateAccountQueries } from "../../../cache/queryClient";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { TabScreen } from "../../../components/layout/TabScreen";
+import { NotificationPrompt } from "../../../components/notifications/NotificationPrompt";
+import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { ActionTiles } from "./ActionTiles";
+import { HeaderActions } from "./HeaderActions";
+import { TaskList } from "./TaskList";
+
+export function OwnerHome() {
+  const { t } = useTranslation();
+  const { name } = useOwnedAcademy();
+
+  return (
+    <TabScreen
+      title={t("myAcademy.greeting")}
+      subtitle={t("myAcademy.subtitle.verified", { name })}
+      actions={<HeaderActions />}
+    >
+      <ScrollContent onRefresh={invalidateAccountQueries}>
+        <TaskList />
+        <ActionTiles />
+        <NotificationPrompt reason="academy" />
+      </ScrollContent>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { DirectorTask } from "../../types/directorTask";
+
+export function useTasks(): DirectorTask[] {
+  const tasks: (DirectorTask | null)[] = [
+    // One hook for each task. It returns null while there is nothing to do.
+  ];
+  return tasks.filter((task) => task !== null);
+}
