@@ -12,6 +12,7 @@ function formatCount(count: number): string {
 /** Collects the counts of one import. */
 export class ImportReport {
   rowCount = 0;
+  skippedRowCount = 0;
   /** The source's own entities: directory records, tuition schedules, buildings or regions. */
   readonly records = { addedCount: 0, changedCount: 0 };
   readonly academies = { addedCount: 0, changedCount: 0, closedCount: 0 };
@@ -28,6 +29,7 @@ export class ImportReport {
   }
 
   countSkippedRow(reason: string, location: string): void {
+    this.skippedRowCount += 1;
     const skippedRows = this.skippedRowsByReason.get(reason);
     if (skippedRows) skippedRows.count += 1;
     else this.skippedRowsByReason.set(reason, { count: 1, firstLocation: location });
@@ -38,17 +40,22 @@ export class ImportReport {
     this.records.changedCount += changedCount;
   }
 
-  formatSummary(recordLabel: string): string {
-    const skippedRows = [...this.skippedRowsByReason];
-    const skippedCount = skippedRows.reduce((sum, [, { count }]) => sum + count, 0);
-    const formatWrites = ({ addedCount, changedCount }: WriteCounts) =>
-      `${formatCount(addedCount)} added, ${formatCount(changedCount)} changed`;
+  formatRowCounts(): string {
     return [
-      `Rows: ${formatCount(this.rowCount)} read, ${formatCount(skippedCount)} skipped`,
-      ...skippedRows.map(
+      `Rows: ${formatCount(this.rowCount)} read, ${formatCount(this.skippedRowCount)} skipped`,
+      ...Array.from(
+        this.skippedRowsByReason,
         ([reason, { count, firstLocation }]) =>
           `  ${formatCount(count)}: ${reason} (first at ${firstLocation})`,
       ),
+    ].join("\n");
+  }
+
+  formatSummary(recordLabel: string): string {
+    const formatWrites = ({ addedCount, changedCount }: WriteCounts) =>
+      `${formatCount(addedCount)} added, ${formatCount(changedCount)} changed`;
+    return [
+      this.formatRowCounts(),
       `${recordLabel}: ${formatWrites(this.records)}`,
       `Academies: ${formatWrites(this.academies)}, ${formatCount(this.academies.closedCount)} closed`,
       ...this.warnings.map((warning) => `Warning: ${warning}`),

@@ -1,19 +1,14 @@
 import type { Database } from "../db/query.ts";
 import { runInTransaction } from "../db/transaction.ts";
 import type { Dependencies } from "../dependencies.ts";
+import { OperatorError } from "../errors/OperatorError.ts";
 import { refreshSearchIndex } from "../features/academies/searchIndex.ts";
 import { refreshAreaPositions } from "../features/regions/queries.ts";
-import { formatSeoulDate } from "../time/seoulTime.ts";
 import type { ImportReport } from "./ImportReport.ts";
 import { analyzeListingTables, analyzeSearchTables, prepareImportTransaction } from "./queries.ts";
 
 export interface ImportContext extends Pick<Dependencies, "pool" | "clock"> {
   showProgress: (message: string) => void;
-}
-
-export interface FileImportOptions {
-  /** YYYY-MM-DD. Dates the rows that have no update date of their own. */
-  sourceDate?: string;
 }
 
 export interface ImportTransaction {
@@ -26,16 +21,16 @@ export interface ImportTransaction {
 
 const MIN_LARGE_IMPORT_ACADEMY_COUNT = 1000;
 
-export function getDefaultSourceDate(context: ImportContext, options: FileImportOptions): string {
-  return options.sourceDate ?? formatSeoulDate(context.clock.now());
-}
-
 /** Runs all writes of an import in one transaction, so readers see all of it or none of it. */
 export async function runImportTransaction(
   context: ImportContext,
   report: ImportReport,
   writeChanges: (transaction: ImportTransaction) => Promise<void>,
 ): Promise<void> {
+  if (report.rowCount === report.skippedRowCount) {
+    throw new OperatorError(`No row is valid. Nothing was imported.\n${report.formatRowCounts()}`);
+  }
+
   const writtenAcademyIds: string[] = [];
   const isLargeImport = () => writtenAcademyIds.length >= MIN_LARGE_IMPORT_ACADEMY_COUNT;
 

@@ -5,16 +5,17 @@ import { ImportReport } from "../ImportReport.ts";
 import { publishProvince } from "../listings/publishListings.ts";
 import { createBuildingKey, parseAddress } from "../parsers/address.ts";
 import { PROVINCES } from "../parsers/provinces.ts";
-import { parseDate, parsePosition } from "../parsers/values.ts";
+import { parsePosition } from "../parsers/values.ts";
+import { runImportTransaction, type ImportContext } from "../runImport.ts";
 import {
-  getDefaultSourceDate,
-  runImportTransaction,
+  getImportDates,
+  parseRowDate,
   type FileImportOptions,
-  type ImportContext,
-} from "../runImport.ts";
+  type ImportDates,
+} from "../sourceDate.ts";
 import { upsertBuildingPositions, type BuildingPosition } from "./queries.ts";
 
-function parseCoordinateRow(row: Row, defaultDate: string): BuildingPosition | SkippedRow {
+function parseCoordinateRow(row: Row, dates: ImportDates): BuildingPosition | SkippedRow {
   const address = parseAddress(row.address ?? "");
   const buildingKey = address && createBuildingKey(address);
   if (!buildingKey) {
@@ -22,8 +23,8 @@ function parseCoordinateRow(row: Row, defaultDate: string): BuildingPosition | S
   }
   const position = parsePosition(row.lat, row.lng);
   if (!position) return new SkippedRow("위도 and 경도 are not WGS84 degrees inside South Korea");
-  const sourceDate = row.updateDate ? parseDate(row.updateDate) : defaultDate;
-  if (!sourceDate) return new SkippedRow("수정일자 is not a year-month-day date");
+  const sourceDate = parseRowDate(row, dates);
+  if (sourceDate instanceof SkippedRow) return sourceDate;
   return { sido: address.province.sido, buildingKey, ...position, sourceDate };
 }
 
@@ -34,12 +35,12 @@ export async function importCoordinates(
   options: FileImportOptions = {},
 ): Promise<ImportReport> {
   const report = new ImportReport(context.showProgress);
-  const defaultDate = getDefaultSourceDate(context, options);
+  const dates = getImportDates(context.clock, options);
 
   const positionsByKey = new Map<string, BuildingPosition>();
   const reader: RowReader<BuildingPosition> = {
     requiredColumns: ["address", "lat", "lng"],
-    parseRow: (row) => parseCoordinateRow(row, defaultDate),
+    parseRow: (row) => parseCoordinateRow(row, dates),
     onValue(position) {
       const key = `${position.sido}|${position.buildingKey}`;
       const previous = positionsByKey.get(key);

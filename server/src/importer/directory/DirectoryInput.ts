@@ -1,52 +1,66 @@
 import { appendToGroup } from "../collections.ts";
 import type { Row } from "../files/columns.ts";
 import { SkippedRow, type RowReader } from "../files/readRows.ts";
+import { getLaterDate, type ImportDates } from "../sourceDate.ts";
+import { CompressedList } from "./CompressedList.ts";
 import {
   parseDirectoryRow,
   REQUIRED_DIRECTORY_COLUMNS,
   type DirectoryRecord,
 } from "./directoryRecord.ts";
 
+interface Source {
+  listedDate: string;
+  recordsByOffice: Map<string, CompressedList<DirectoryRecord>>;
+}
+
 /** Holds the rows of a directory import until every source has been read without an error. */
 export class DirectoryInput {
-  private readonly recordsByOffice = new Map<string, DirectoryRecord[]>();
-  private readonly skippedRows: Row[] = [];
+  private readonly sources: Source[] = [];
+  /** The key is "" for rows with no office code. */
+  private readonly skippedNumbersByOffice = new Map<string, string[]>();
 
-  /** Returns a reader that appends the valid rows to `records` and remembers the skipped ones. */
-  createReader(records: DirectoryRecord[], defaultDate: string): RowReader<DirectoryRecord> {
+  /**
+   * Returns the reader of one more source. A source is as recent as its most recently updated row,
+   * or as `downloadDate`.
+   */
+  addSource(dates: ImportDates, downloadDate = ""): RowReader<DirectoryRecord> {
+    const source: Source = { listedDate: downloadDate, recordsByOffice: new Map() };
+    this.sources.push(source);
     return {
       requiredColumns: REQUIRED_DIRECTORY_COLUMNS,
-      parseRow: (row) => {
-        const record = parseDirectoryRow(row, defaultDate);
-        if (record instanceof SkippedRow) this.skippedRows.push(row);
-        return record;
+      parseRow: (row) => this.parseRow(row, dates),
+      onValue(record) {
+        source.listedDate = getLaterDate(source.listedDate, record.sourceDate);
+        const records = source.recordsByOffice.get(record.officeCode) ?? new CompressedList();
+        records.append(record);
+        source.recordsByOffice.set(record.officeCode, records);
       },
-      onValue: (record) => records.push(record),
     };
   }
 
-  /** Adds the records of a source that listed them on `listedDate`. */
-  addRecords(records: DirectoryRecord[], listedDate: string): void {
-    for (const record of records) {
-      record.lastListedDate = listedDate;
-      appendToGroup(this.recordsByOffice, record.officeCode, record);
+  hasRecords(officeCode: string): boolean {
+    return this.sources.some((source) => source.recordsByOffice.has(officeCode));
+  }
+
+  *iterateRecords(officeCode: string): Generator<DirectoryRecord> {
+    for (const { listedDate, recordsByOffice } of this.sources) {
+      for (const record of recordsByOffice.get(officeCode) ?? []) {
+        yield { ...record, lastListedDate: listedDate };
+      }
     }
   }
 
-  hasRecords(officeCode: string): boolean {
-    return this.recordsByOffice.has(officeCode);
-  }
-
-  /** Removes and returns an office's records, which frees their memory once they are saved. */
-  takeRecords(officeCode: string): DirectoryRecord[] {
-    const records = this.recordsByOffice.get(officeCode) ?? [];
-    this.recordsByOffice.delete(officeCode);
-    return records;
-  }
-
   /** An invalid row still shows that its academy exists, so a refresh must not close it. */
-  getSkippedNumbers(officeCode: string): Set<string> {
-    const rows = this.skippedRows.filter((row) => !row.officeCode || row.officeCode === officeCode);
-    return new Set(rows.flatMap((row) => row.registrationNumber ?? []));
+  listSkippedNumbers(officeCode: string): string[] {
+    return [officeCode, ""].flatMap((key) => this.skippedNumbersByOffice.get(key) ?? []);
+  }
+
+  private parseRow(row: Row, dates: ImportDates): DirectoryRecord | SkippedRow {
+    const record = parseDirectoryRow(row, dates);
+    if (record instanceof SkippedRow && row.registrationNumber) {
+      appendToGroup(this.skippedNumbersByOffice, row.officeCode ?? "", row.registrationNumber);
+    }
+    return record;
   }
 }

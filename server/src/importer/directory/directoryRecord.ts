@@ -1,8 +1,8 @@
 import type { Column, Row } from "../files/columns.ts";
 import { SkippedRow } from "../files/readRows.ts";
 import { parseAddress } from "../parsers/address.ts";
-import { findOfficeCode } from "../parsers/provinces.ts";
-import { parseDate } from "../parsers/values.ts";
+import { findOfficeCode, OFFICE_CODES } from "../parsers/provinces.ts";
+import { parseRowDate, type ImportDates } from "../sourceDate.ts";
 
 /** The columns that are stored. Any other column, such as a founder's name, is never read. */
 export const RECORD_FIELDS = [
@@ -55,8 +55,10 @@ export function getFieldDate(record: DirectoryRecord, field: RecordField): strin
   return record.olderFieldDates[field] ?? record.sourceDate;
 }
 
-export function parseDirectoryRow(row: Row, defaultDate: string): DirectoryRecord | SkippedRow {
-  const { registrationNumber = "", name = "" } = row;
+export function parseDirectoryRow(row: Row, dates: ImportDates): DirectoryRecord | SkippedRow {
+  const { name = "" } = row;
+  // A spreadsheet may have formatted the identifier as a number: 3,000,012,345 or 1002.0.
+  const registrationNumber = (row.registrationNumber ?? "").replaceAll(/,|\.0+$/g, "");
   if (!/^\d{1,20}$/.test(registrationNumber)) return new SkippedRow("학원지정번호 is not a number");
   if (name === "") return new SkippedRow("학원명 is blank");
   if (TEST_RECORD_PATTERN.test(name)) return new SkippedRow("test record");
@@ -69,12 +71,12 @@ export function parseDirectoryRow(row: Row, defaultDate: string): DirectoryRecor
   const officeCode = row.officeCode
     ? row.officeCode.toUpperCase()
     : findOfficeCode(address.province, address.district);
-  if (!officeCode || !address.province.officeCodes.includes(officeCode)) {
-    return new SkippedRow("시도교육청코드 does not match the province in 도로명주소");
+  if (!officeCode || !OFFICE_CODES.includes(officeCode)) {
+    return new SkippedRow("시도교육청코드 is not a known office code");
   }
 
-  const sourceDate = row.updateDate ? parseDate(row.updateDate) : defaultDate;
-  if (!sourceDate) return new SkippedRow("수정일자 is not a year-month-day date");
+  const sourceDate = parseRowDate(row, dates);
+  if (sourceDate instanceof SkippedRow) return sourceDate;
 
   const fields: DirectoryRecord["fields"] = {};
   for (const field of RECORD_FIELDS) {

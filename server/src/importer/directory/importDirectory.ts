@@ -1,9 +1,8 @@
 import { readFileRows } from "../files/readRows.ts";
 import { ImportReport } from "../ImportReport.ts";
-import { getDefaultSourceDate, type FileImportOptions, type ImportContext } from "../runImport.ts";
+import { type ImportContext } from "../runImport.ts";
+import { getImportDates, type FileImportOptions } from "../sourceDate.ts";
 import { DirectoryInput } from "./DirectoryInput.ts";
-import type { DirectoryRecord } from "./directoryRecord.ts";
-import { getLaterDate } from "./mergeRecord.ts";
 import { saveDirectory, type RefreshOptions } from "./saveDirectory.ts";
 
 /** Imports NEIS directory files. */
@@ -13,16 +12,10 @@ export async function importDirectory(
   options: FileImportOptions & RefreshOptions = {},
 ): Promise<ImportReport> {
   const report = new ImportReport(context.showProgress);
-  const defaultDate = getDefaultSourceDate(context, options);
+  const dates = getImportDates(context.clock, options);
   const input = new DirectoryInput();
 
-  for (const path of paths) {
-    const records: DirectoryRecord[] = [];
-    await readFileRows(path, input.createReader(records, defaultDate), report);
-    // A file is as recent as its most recently updated row.
-    const fileDate = records.map((record) => record.sourceDate).reduce(getLaterDate, "");
-    input.addRecords(records, fileDate);
-  }
+  for (const path of paths) await readFileRows(path, input.addSource(dates), report);
 
   await saveDirectory(context, input, options, report);
   return report;

@@ -1,8 +1,5 @@
+import { getLaterDate } from "../sourceDate.ts";
 import { getFieldDate, RECORD_FIELDS, type DirectoryRecord } from "./directoryRecord.ts";
-
-export function getLaterDate(firstDate: string, secondDate: string): string {
-  return firstDate > secondDate ? firstDate : secondDate;
-}
 
 /**
  * Takes each field from the newer record that has it; `incoming` wins a tie. `refreshDate` is the

@@ -5,9 +5,10 @@ import type { ImportReport } from "../ImportReport.ts";
 import { publishRecords } from "../listings/publishListings.ts";
 import { PROVINCES } from "../parsers/provinces.ts";
 import { runImportTransaction, type ImportContext, type ImportTransaction } from "../runImport.ts";
+import { getLaterDate } from "../sourceDate.ts";
 import type { DirectoryInput } from "./DirectoryInput.ts";
 import type { DirectoryRecord } from "./directoryRecord.ts";
-import { getLaterDate, mergeRecord } from "./mergeRecord.ts";
+import { mergeRecord } from "./mergeRecord.ts";
 import {
   advanceRefreshDate,
   findRefreshDate,
@@ -23,8 +24,8 @@ export interface RefreshOptions {
 
 interface OfficeRefresh extends RefreshOptions {
   officeCode: string;
-  incomingRecords: DirectoryRecord[];
-  skippedNumbers: Set<string>;
+  refreshDate: string;
+  listedNumbers: Set<string>;
 }
 
 const MAX_CLOSED_PERCENT = 10;
@@ -32,16 +33,13 @@ const MAX_CLOSED_PERCENT = 10;
 /** Returns the open records that a complete refresh omits. Throws when there are too many. */
 function findRecordsToClose(
   refresh: OfficeRefresh,
-  refreshDate: string,
   storedRecords: DirectoryRecord[],
   report: ImportReport,
 ): DirectoryRecord[] {
-  const { officeCode, incomingRecords, skippedNumbers } = refresh;
-  const listedNumbers = new Set(incomingRecords.map((record) => record.registrationNumber));
+  const { officeCode, refreshDate, listedNumbers } = refresh;
   const openRecords = storedRecords.filter((record) => !record.isClosed);
   const absentRecords = openRecords.filter(
-    ({ registrationNumber }) =>
-      !listedNumbers.has(registrationNumber) && !skippedNumbers.has(registrationNumber),
+    (record) => !listedNumbers.has(record.registrationNumber),
   );
   const recordsToClose = absentRecords.filter((record) => record.lastListedDate <= refreshDate);
 
@@ -63,34 +61,40 @@ function findRecordsToClose(
 }
 
 /** Returns all of the office's records as they are after the refresh. */
-async function saveOfficeRecords({ db, report }: ImportTransaction, refresh: OfficeRefresh) {
-  const { officeCode, incomingRecords } = refresh;
+async function saveOfficeRecords(
+  { db, report }: ImportTransaction,
+  officeCode: string,
+  input: DirectoryInput,
+  options: RefreshOptions,
+): Promise<DirectoryRecord[]> {
   const storedRecords = await listDirectoryRecords(db, [officeCode]);
-  if (incomingRecords.length === 0) return storedRecords;
+  if (!input.hasRecords(officeCode)) return storedRecords;
 
   const previousRefreshDate = await findRefreshDate(db, officeCode);
-  const storedByNumber = new Map(
+  const recordsByNumber = new Map(
     storedRecords.map((record) => [record.registrationNumber, record]),
   );
-  const mergedByNumber = new Map(storedByNumber);
-  for (const incoming of incomingRecords) {
-    const current = mergedByNumber.get(incoming.registrationNumber);
+  const listedNumbers = new Set(input.listSkippedNumbers(officeCode));
+  let refreshDate = "";
+  for (const incoming of input.iterateRecords(officeCode)) {
+    const current = recordsByNumber.get(incoming.registrationNumber);
     const merged = mergeRecord(current, incoming, previousRefreshDate);
-    mergedByNumber.set(incoming.registrationNumber, merged);
+    if (!isDeepStrictEqual(merged, current)) recordsByNumber.set(merged.registrationNumber, merged);
+    listedNumbers.add(incoming.registrationNumber);
+    refreshDate = getLaterDate(refreshDate, incoming.lastListedDate);
   }
 
-  if (refresh.isComplete) {
-    const refreshDate = incomingRecords.map((record) => record.lastListedDate).reduce(getLaterDate);
-    for (const record of findRecordsToClose(refresh, refreshDate, storedRecords, report)) {
-      mergedByNumber.set(record.registrationNumber, { ...record, isClosed: true });
+  if (options.isComplete) {
+    const refresh = { ...options, officeCode, refreshDate, listedNumbers };
+    for (const record of findRecordsToClose(refresh, storedRecords, report)) {
+      recordsByNumber.set(record.registrationNumber, { ...record, isClosed: true });
     }
     await advanceRefreshDate(db, officeCode, refreshDate);
   }
 
-  const mergedRecords = [...mergedByNumber.values()];
-  const recordsToWrite = mergedRecords.filter(
-    (record) => !isDeepStrictEqual(record, storedByNumber.get(record.registrationNumber)),
-  );
+  const mergedRecords = [...recordsByNumber.values()];
+  const storedRecordSet = new Set(storedRecords);
+  const recordsToWrite = mergedRecords.filter((record) => !storedRecordSet.has(record));
   for (const batch of splitIntoBatches(recordsToWrite)) await upsertDirectoryRecords(db, batch);
 
   const addedCount = mergedRecords.length - storedRecords.length;
@@ -111,13 +115,7 @@ export async function saveDirectory(
 
       const recordsByOffice: DirectoryRecord[][] = [];
       for (const officeCode of province.officeCodes) {
-        const refresh = {
-          ...options,
-          officeCode,
-          incomingRecords: input.takeRecords(officeCode),
-          skippedNumbers: input.getSkippedNumbers(officeCode),
-        };
-        recordsByOffice.push(await saveOfficeRecords(transaction, refresh));
+        recordsByOffice.push(await saveOfficeRecords(transaction, officeCode, input, options));
       }
       await publishRecords(transaction, province, recordsByOffice.flat());
     }

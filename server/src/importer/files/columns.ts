@@ -78,13 +78,17 @@ export function findColumnIndexes(headerCells: unknown[]): ColumnIndexes {
   return indexes;
 }
 
-/** Returns NFC text in which each run of whitespace or control characters is one space. */
+/** Returns NFC text with ASCII for full-width forms and one space for each run of whitespace. */
 export function convertCellToText(cell: unknown): string {
   if (typeof cell === "number") return String(cell);
   if (cell instanceof Date) return cell.toISOString();
   if (typeof cell !== "string" || cell === "") return "";
+  // Nearly every cell is already clean, and a nationwide file has two million of them.
+  if (!/[^ -~가-힣]| {2}/.test(cell)) return cell.trim();
   return cell
+    .toWellFormed()
     .normalize("NFC")
+    .replaceAll(/[！-～]+/g, (fullWidthText) => fullWidthText.normalize("NFKC"))
     .replaceAll(/[\s\p{Cc}\p{Cf}]+/gu, " ")
     .trim();
 }
@@ -92,7 +96,7 @@ export function convertCellToText(cell: unknown): string {
 export function createRow(cells: unknown[], indexes: ColumnIndexes): Row {
   const row: Row = {};
   for (const [column, index] of indexes) {
-    if (index < cells.length) row[column] = convertCellToText(cells[index]);
+    row[column] = convertCellToText(cells[index]);
   }
   return row;
 }

@@ -22,10 +22,23 @@ export interface RowReader<Value> {
   onValue: (value: Value) => void;
 }
 
+interface Header {
+  indexes: ColumnIndexes;
+  minCellCount: number;
+  maxCellCount: number;
+}
+
 const MAX_HEADER_ROW_NUMBER = 30;
 
 function hasText(cell: unknown): boolean {
   return convertCellToText(cell) !== "";
+}
+
+/** A truncated download or an unquoted comma would otherwise be read as a wrong value. */
+function checkCellCount(cells: unknown[], header: Header): SkippedRow | null {
+  if (cells.length < header.minCellCount) return new SkippedRow("fewer cells than the header row");
+  const hasExcessText = cells.slice(header.maxCellCount).some(hasText);
+  return hasExcessText ? new SkippedRow("more cells than the header row") : null;
 }
 
 function createMissingColumnError(label: string, columns: Column[]): OperatorError {
@@ -39,7 +52,7 @@ export async function readSheetRows<Value>(
   reader: RowReader<Value>,
   report: ImportReport,
 ): Promise<boolean> {
-  let header: { indexes: ColumnIndexes; cellCount: number } | null = null;
+  let header: Header | null = null;
   let fewestMissingColumns = reader.requiredColumns;
   let rowNumber = 0;
 
@@ -53,14 +66,19 @@ export async function readSheetRows<Value>(
       const missingColumns = reader.requiredColumns.filter((column) => !indexes.has(column));
       if (missingColumns.length < fewestMissingColumns.length)
         fewestMissingColumns = missingColumns;
-      if (missingColumns.length === 0) header = { indexes, cellCount: cells.length };
+      if (missingColumns.length === 0) {
+        header = {
+          indexes,
+          minCellCount: Math.max(...indexes.values()) + 1,
+          maxCellCount: cells.length,
+        };
+      }
       continue;
     }
 
     report.countRow(sheet.label);
-    const value = cells.slice(header.cellCount).some(hasText)
-      ? new SkippedRow("more cells than the header row")
-      : reader.parseRow(createRow(cells, header.indexes));
+    const value =
+      checkCellCount(cells, header) ?? reader.parseRow(createRow(cells, header.indexes));
     if (value instanceof SkippedRow) {
       report.countSkippedRow(value.reason, `${sheet.label} row ${rowNumber}`);
     } else {

@@ -15,6 +15,8 @@ export interface LocatedRecord {
   address: Address;
   addressText: string;
   region: RegionName | null;
+  /** More than one when the address omits or predates the 구 that tells two dongs apart. */
+  candidateRegions: RegionName[];
   buildingKey: string | null;
   matchKey: string | null;
 }
@@ -31,11 +33,13 @@ function locateRecord(record: DirectoryRecord, regionIndex: RegionIndex): Locate
   if (!address) return null;
 
   const addressText = formatAddress(roadAddress, addressDetail);
+  const candidateRegions = regionIndex.findRegions(address, addressText);
   return {
     record,
     address,
     addressText,
-    region: regionIndex.findRegion(address, addressText),
+    region: candidateRegions.length === 1 ? (candidateRegions[0] ?? null) : null,
+    candidateRegions,
     buildingKey: createBuildingKey(address),
     matchKey: createAcademyMatchKey(name, address),
   };
@@ -49,13 +53,25 @@ function findNearestRegion(buildingNumber: string, neighbors: Neighbor[]): Regio
       : 1 + Math.abs(parseInt(neighbor.buildingNumber) - parseInt(buildingNumber));
   const getRegionKey = ({ region }: Neighbor) => `${region.sigungu} ${region.dong}`;
 
+  const minDistance = Math.min(...neighbors.map(getDistance));
   // The name breaks ties, so that the order of the records does not affect the result.
-  const [nearest] = neighbors.toSorted(
-    (first, second) =>
-      getDistance(first) - getDistance(second) ||
-      getRegionKey(first).localeCompare(getRegionKey(second)),
-  );
+  const [nearest] = neighbors
+    .filter((neighbor) => getDistance(neighbor) === minDistance)
+    .sort((first, second) => getRegionKey(first).localeCompare(getRegionKey(second)));
   return nearest?.region ?? null;
+}
+
+/** Prefers the district in which most addresses with the same written district turn out to be. */
+function findLikeliestCandidate(located: LocatedRecord, records: LocatedRecord[]) {
+  const countRecords = ({ sigungu }: RegionName) =>
+    records.filter(
+      ({ address, region }) =>
+        address.district === located.address.district && region?.sigungu === sigungu,
+    ).length;
+  const [likeliest] = located.candidateRegions.toSorted(
+    (first, second) => countRecords(second) - countRecords(first),
+  );
+  return likeliest ?? null;
 }
 
 /**
@@ -73,12 +89,18 @@ export function locateRecords(records: DirectoryRecord[], regions: RegionName[])
     appendToGroup(neighborsByRoad, name, { region, buildingNumber });
   }
 
-  return locatedRecords.map((located) => {
-    const { road, district } = located.address;
-    if (located.region || !road) return located;
-    const neighbors = (neighborsByRoad.get(road.name) ?? []).filter(({ region }) =>
-      regionIndex.isCompatible(region, district),
+  function findNeighborRegion(address: Address): RegionName | null {
+    if (!address.road) return null;
+    const neighbors = (neighborsByRoad.get(address.road.name) ?? []).filter(({ region }) =>
+      regionIndex.canContain(region, address),
     );
-    return { ...located, region: findNearestRegion(road.buildingNumber, neighbors) };
+    return findNearestRegion(address.road.buildingNumber, neighbors);
+  }
+
+  return locatedRecords.map((located) => {
+    if (located.region) return located;
+    const region =
+      findNeighborRegion(located.address) ?? findLikeliestCandidate(located, locatedRecords);
+    return { ...located, region };
   });
 }

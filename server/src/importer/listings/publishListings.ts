@@ -39,8 +39,8 @@ export async function publishRecords(
   const { db, report } = transaction;
   report.showProgress(`Updating the academies of ${sido}`);
 
-  const regions = await listRegionNames(db, sido);
-  if (regions.length === 0) {
+  const regions = await listRegionNames(db);
+  if (!regions.some((region) => region.sido === sido)) {
     report.warnings.push(`Academies in ${sido} have no dong until import-regions has run.`);
   }
 

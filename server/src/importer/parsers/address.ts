@@ -9,6 +9,10 @@ export interface Address {
   road: { name: string; buildingNumber: string } | null;
 }
 
+const TRANSFERRED_DISTRICTS: [RegExp, string][] = [
+  [/^(충청남도|충남) 연기군/, SEJONG],
+  [/^(경상북도|경북) 군위군/, "대구광역시 군위군"],
+];
 const PROVINCE_PATTERN = /^(\S+?(?:특별시|광역시|특별자치[시도])|\S+) ?(.*)$/;
 const AREA_PATTERN =
   /^(?:([가-힣]+시 [가-힣]+구|[가-힣]+[시군구])(?: |$))?(?:([가-힣\d]+[읍면])(?: |$))?(.*)$/;
@@ -18,7 +22,9 @@ const ROAD_PATTERN =
 
 /** Parses a road address. Returns null when it names no province or no district. */
 export function parseAddress(text: string): Address | null {
-  const [, provinceName = "", afterProvince = ""] = PROVINCE_PATTERN.exec(text) ?? [];
+  const transfer = TRANSFERRED_DISTRICTS.find(([pattern]) => pattern.test(text));
+  const currentText = transfer ? text.replace(...transfer) : text;
+  const [, provinceName = "", afterProvince = ""] = PROVINCE_PATTERN.exec(currentText) ?? [];
   const province = findProvinceByName(provinceName);
   if (!province) return null;
 
@@ -53,6 +59,7 @@ export function formatAddress(roadAddress: string, detail: string): string {
   return `${roadAddress}, ${detail}`
     .replaceAll(/\([ ,]*\)/g, "")
     .replaceAll(/ *,(?: *,)+ *| +, */g, ", ")
+    .replaceAll(/(?<=[동가읍면]),(?=\S)/g, ", ")
     .replaceAll(/[ ,]*\(/g, " (")
     .replace(/[ ,]+$/, "");
 }

@@ -4,14 +4,15 @@ import { gradeBandSchema, type GradeBand } from "../../domain/enums.ts";
 // The category suffix (유아/초·중·고) only says that the students are minors.
 const NON_GRADE_PATTERN = /(?:[초중][,.·/]?)?[초중고]급|(?<=초등 ?\(?)[중고](?!등)|유아\/초·중·고/g;
 // Runs such as 초중고, 중고등, 유초등 and 초,중등.
-const BAND_RUN_PATTERN = /(?:[유초중][,.·/~ ]?)+[초중고]/g;
+const BAND_RUN_PATTERN =
+  /(?:유[,.·/~]?(?=초)|초[,.·/~]?(?=중)|중[,.·/~]?(?=고))+(?:[초고]|중(?!국))/g;
 
 const GRADE_BAND_PATTERNS: [GradeBand, string, RegExp][] = [
-  ["preschool", "유", /유아(?!이)|유치|미취학|프리스쿨|킨더|(?<!\d)[3-7]세/],
-  ["elementary", "초", /초등|(?<![기서])초[1-6](?![\d회단])|[저고]학년|예비초|\(초\)/],
+  ["preschool", "유", /유아(?![이카트스])|유치|미취학|프리스쿨|킨더|(?<!\d)[3-7]세/],
+  ["elementary", "초", /초등|(?<![기서])초[1-6](?![\d회단])|[저고]학년|예비초/],
   ["middle", "중", /중등|(?<![집세])중학(?![원습년])|(?<![집주])중[1-3](?![\d회단])|예비중/],
   ["high", "고", /고등|고교|(?<![최사])고[1-3](?![\d회단])|예비고|수능|재수(?!학(?!원))|대입/],
-  ["adult", "성", /성인|직장인|일반인|대학생|공무원|공인중개사|간호조무사|편입/],
+  ["adult", "성", /성인|직장인|대학생|공무원|공인중개사|간호조무사|편입/],
 ];
 
 /** Removes duplicates and applies the enum's order, so equal sets are equal arrays. */

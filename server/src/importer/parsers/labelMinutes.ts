@@ -19,6 +19,12 @@ function findDurationMinutes(text: string): number | null {
   return hours === null ? null : hours * 60;
 }
 
+/** Reads "월1200분" or "월20시간". */
+function findStatedMonthlyMinutes(text: string): number | null {
+  const hours = findNumber(/(?<!\d개?)월 ?(\d+(?:\.\d+)?)시간/, text);
+  return hours === null ? findNumber(/(?<!\d개?)[월총] ?(\d{3,})분/, text) : hours * 60;
+}
+
 /** Sums terms such as "월12회,회90분+월2회,회120분". */
 function sumMonthlySessions(text: string): number {
   let totalMinutes = 0;
@@ -34,7 +40,7 @@ function sumWeeklySessions(text: string): number {
   let totalMinutes = 0;
   for (const term of text.split("+")) {
     const sessionCount =
-      findNumber(/주 ?([1-7]) ?[회일]/, term) ?? findNumber(/분 ?[*×xX] ?([1-7])[회일]/, term);
+      findNumber(/주 ?([1-7]) ?[회일,/)]/, term) ?? findNumber(/분 ?[*×xX]? ?([1-7])[회일]/, term);
     totalMinutes += (sessionCount ?? 0) * (findDurationMinutes(term) ?? 0);
   }
   return totalMinutes;
@@ -47,13 +53,15 @@ function createLabelMinutes(minutes: number, isEstimated = false): LabelMinutes 
 /** Returns the monthly class time that a course label states, or null when it is not clear. */
 export function parseLabelMinutes(label: string): LabelMinutes | null {
   const text = label.replace(/(?<!\d)(\d),(\d{3})분/, "$1$2분");
+  const statedTotal = findStatedMonthlyMinutes(text);
+  if (statedTotal) return createLabelMinutes(statedTotal);
+
   const minutes = findDurationMinutes(text);
   if (!minutes) return null;
 
   const monthlySessionMinutes = sumMonthlySessions(text);
   if (monthlySessionMinutes > 0) return createLabelMinutes(monthlySessionMinutes);
-  if (minutes > MAX_SESSION_MINUTES || /[월총] ?\d+분/.test(text))
-    return createLabelMinutes(minutes);
+  if (minutes > MAX_SESSION_MINUTES) return createLabelMinutes(minutes);
 
   const weeklyMinutes = sumWeeklySessions(text);
   if (weeklyMinutes === 0) {
@@ -61,7 +69,7 @@ export function parseLabelMinutes(label: string): LabelMinutes | null {
     return isTotal ? createLabelMinutes(minutes) : null;
   }
 
-  const weekCount = findNumber(/[*×xX(, ](\d+(?:\.\d+)?)주(?! ?\d ?[회일])/, text);
+  const weekCount = findNumber(/[*×xX(, 회](\d+(?:\.\d+)?)주(?! ?\d ?[회일])/, text);
   if (weekCount === null) return createLabelMinutes(weeklyMinutes * ASSUMED_WEEKS_PER_MONTH, true);
   return weekCount >= 4 && weekCount <= 5 ? createLabelMinutes(weeklyMinutes * weekCount) : null;
 }

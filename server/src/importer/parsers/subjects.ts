@@ -4,13 +4,16 @@ import { subjectSchema, type Subject } from "../../domain/enums.ts";
 const SUBJECT_PATTERNS: [Subject, RegExp][] = [
   [
     "korean",
-    /(?<![외중한태영미])국어(?!학원)|국어국문|(?<!수리|수학|과학|영어|역사|보습·|입시·)논술|(?<!영어 ?)독서(?!실)|문해력|글쓰기|글짓기|한글(?!서예)|(?<![전인천])문학(?!원)/,
+    /(?<![외중]|^태)국어|(?<!수리|수학|과학|영어|역사|보습·|입시·)논술|(?<!영어 ?)독서(?!실)|문해력|글쓰기|글짓기|한글(?!서예)|(?:^|비|고전|현대|[중고]등 ?)문학(?![가-힣])/,
   ],
-  ["english", /영어|잉글리[쉬시]|english|파닉스|토익|토플|텝스|아이엘츠|toeic|toefl|영문법/i],
-  ["math", /수학(?![원습당])|매[쓰스]|math|수리논술|미적분|확률과 ?통계|수과학(?!원)/i],
+  [
+    "english",
+    /영어|잉글리[쉬시]|잉글루|윤선생|english|파닉스|토익|토플|텝스|아이엘츠|toeic|toefl|영문법/i,
+  ],
+  ["math", /수학(?!원(?!격)|습(?!관))|매[쓰스]|math|수리논술|미적분|확률과 ?통계|수과학(?!원)/i],
   [
     "science",
-    /(?<![단교])과학(?![원습])|사이언스|science|물리(?!치)|(?<![문회만영])화학(?![원습])|과탐/i,
+    /(?<![단교])과학(?![원습])|사이언스|science|물리(?![치드])|(?<![문회만영])화학(?![원습])|과탐/i,
   ],
   [
     "socialStudies",
@@ -19,19 +22,19 @@ const SUBJECT_PATTERNS: [Subject, RegExp][] = [
   ["coding", /코딩|coding|프로그래밍|소프트웨어|로봇|파이썬|컴퓨터|정보교과/i],
   [
     "music",
-    /음악|뮤직|music|피아노|바이엘|체르니|바이올린|첼로|플루트|플룻|클라리넷|드럼|보컬|성악|작곡|국악|가야금|우[쿨쿠]렐?레|(통|클래식|일렉)기타/i,
+    /음악|뮤직|music|피아노|바이엘|체르니|바이올린|첼로|플루트|플룻|클라리넷|드럼|보컬|성악|작곡|국악|가야금|우[쿨쿠]렐?레|(통|클래식|일렉)기타|기타(학원|교습소)/i,
   ],
   ["art", /미술|드로잉|수채화|소묘|만화|웹툰|서예|도예|공예|캘리그[라래]피/],
   ["sports", /무용|발레|댄스|dance|체육|체대|태권도|스포츠|줄넘기/i],
   [
     "foreignLanguage",
-    /중국어|일본어|(?<![가-힣])[일중불독]어|프랑스어|독일어|스페인어|러시아어|베트남어|태국어|아랍어|차이홍|HSK|JLPT/i,
+    /중국어|일본어|(?<![가-힣])[일중불독]어|프랑스어|독일어|스페인어|러시아어|베트남어|^태국어|아랍어|차이홍|HSK|JLPT/i,
   ],
 ];
 
 // Runs such as 영수, 국영수 and 영,수,과. After a common surname, 영수 is a given name.
 const ABBREVIATION_PATTERN =
-  /(?<![김이박최정강조윤장임])(?:국[,.·/ ]?영|영[,.·/ ]?수|국[,.·/]수|수[,.·/][영과])(?:[,.·/ ]?(?:[영수]|국(?!제)|과(?![외정목])|사(?![고관랑])))*/;
+  /(?<![김박]|^[이최정강조윤장임])(?:국[,.·/ ]?영|영[,.·/ ]?수|국[,.·/]수|수[,.·/][영과])(?:[,.·/ ]?(?:[영수]|국(?!제)|과(?![외정목])|사(?![고관랑])))*/;
 const SUBJECTS_BY_INITIAL: [string, Subject][] = [
   ["국", "korean"],
   ["영", "english"],
@@ -72,14 +75,14 @@ export function findAcademySubjects(description: AcademyDescription): Subject[] 
   const { name = "", realm = "", category = "" } = description;
   if (realm === "독서실") return ["other"];
 
-  const subjects = mergeSubjects(findSubjects(name), findSubjects(category));
+  // The category is one registered course among several, so a name that states a subject wins.
+  const namedSubjects = findSubjects(name);
+  if (namedSubjects.length > 0) return namedSubjects;
   // A language school that names no language teaches English.
-  const isLanguageSchool =
-    /외국어|(?<![국헤디니리])어학원/.test(name) || /외국어|어학/.test(category);
-  if (isLanguageSchool && !subjects.includes("foreignLanguage") && !name.includes("한국어")) {
-    return mergeSubjects(subjects, ["english"]);
-  }
-  if (subjects.length > 0) return subjects;
+  if (/외국어|(?<![헤디니리코])어학원/.test(name) || /외국어|어학/.test(category))
+    return ["english"];
+  const categorySubjects = findSubjects(category);
+  if (categorySubjects.length > 0) return categorySubjects;
 
   const classification = category || realm;
   const isUnspecified =

@@ -1,4 +1,3 @@
-import { groupItems } from "../collections.ts";
 import type { Row } from "../files/columns.ts";
 import { readFileRows, SkippedRow, type RowReader } from "../files/readRows.ts";
 import { ImportReport } from "../ImportReport.ts";
@@ -57,18 +56,13 @@ export async function importRegions(
     },
   };
   for (const path of paths) await readFileRows(path, reader, report);
-  const regionsBySido = groupItems(regionsByCode.values(), (region) => region.sido);
+  const regions = [...regionsByCode.values()];
+  const abolishedCodes = regions.filter((region) => region.isAbolished).map(({ code }) => code);
 
   await runImportTransaction(context, report, async (transaction) => {
-    for (const province of PROVINCES) {
-      const regions = regionsBySido.get(province.sido);
-      if (!regions) continue;
-
-      const abolishedCodes = regions.filter((region) => region.isAbolished).map(({ code }) => code);
-      report.records.changedCount += await abolishRegions(transaction.db, abolishedCodes);
-      report.countRecords(await upsertRegions(transaction.db, regions));
-      await publishProvince(transaction, province);
-    }
+    report.records.changedCount += await abolishRegions(transaction.db, abolishedCodes);
+    report.countRecords(await upsertRegions(transaction.db, regions));
+    for (const province of PROVINCES) await publishProvince(transaction, province);
   });
   return report;
 }

@@ -4,22 +4,19 @@ import type { WriteCounts } from "../ImportReport.ts";
 import { countUpsertedRows } from "../queries.ts";
 
 export interface RegionName {
+  sido: string;
   sigungu: string;
   dong: string;
 }
 
 export interface Region extends RegionName {
   code: string;
-  sido: string;
   lat?: number;
   lng?: number;
 }
 
-export function listRegionNames(db: Database, sido: string) {
-  return queryRows<RegionName>(
-    db,
-    sql`SELECT sigungu, dong FROM regions WHERE sido = ${sido} ORDER BY code`,
-  );
+export function listRegionNames(db: Database) {
+  return queryRows<RegionName>(db, sql`SELECT sido, sigungu, dong FROM regions ORDER BY code`);
 }
 
 /** Returns the number of current regions that were removed. */

@@ -1,20 +1,20 @@
 import { groupItems, splitIntoBatches } from "../collections.ts";
-import { getLaterDate } from "../directory/mergeRecord.ts";
 import type { Row } from "../files/columns.ts";
 import { readFileRows } from "../files/readRows.ts";
 import { ImportReport } from "../ImportReport.ts";
 import { publishProvince } from "../listings/publishListings.ts";
 import { PROVINCES } from "../parsers/provinces.ts";
+import { runImportTransaction, type ImportContext } from "../runImport.ts";
 import {
-  getDefaultSourceDate,
-  runImportTransaction,
+  getImportDates,
+  getLaterDate,
   type FileImportOptions,
-  type ImportContext,
-} from "../runImport.ts";
+  type ImportDates,
+} from "../sourceDate.ts";
 import { upsertTuitionSchedules } from "./queries.ts";
 import { parseTuitionRow, REQUIRED_TUITION_COLUMNS, type TuitionSchedule } from "./tuitionRow.ts";
 
-async function readSchedules(path: string, defaultDate: string, report: ImportReport) {
+async function readSchedules(path: string, dates: ImportDates, report: ImportReport) {
   const schedulesByKey = new Map<string, TuitionSchedule>();
   let academyCells: Pick<Row, "name" | "address"> = {};
 
@@ -22,7 +22,7 @@ async function readSchedules(path: string, defaultDate: string, report: ImportRe
     // Where an academy's cells are merged across its courses, only the first row has their text.
     const isContinuation = !row.name && !row.address && Boolean(row.courseName);
     if (!isContinuation) academyCells = { name: row.name, address: row.address };
-    return parseTuitionRow({ ...row, ...academyCells }, defaultDate);
+    return parseTuitionRow({ ...row, ...academyCells }, dates);
   }
 
   function addCourses(incoming: TuitionSchedule) {
@@ -45,11 +45,11 @@ export async function importTuition(
   options: FileImportOptions = {},
 ): Promise<ImportReport> {
   const report = new ImportReport(context.showProgress);
-  const defaultDate = getDefaultSourceDate(context, options);
+  const dates = getImportDates(context.clock, options);
 
   const schedulesByKey = new Map<string, TuitionSchedule>();
   for (const path of paths) {
-    for (const [key, schedule] of await readSchedules(path, defaultDate, report)) {
+    for (const [key, schedule] of await readSchedules(path, dates, report)) {
       const previous = schedulesByKey.get(key);
       if (!previous || previous.sourceDate <= schedule.sourceDate)
         schedulesByKey.set(key, schedule);

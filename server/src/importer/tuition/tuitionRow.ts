@@ -2,7 +2,8 @@ import { COLUMN_ALIASES, type Column, type Row } from "../files/columns.ts";
 import { SkippedRow } from "../files/readRows.ts";
 import { createAcademyMatchKey, parseAddress } from "../parsers/address.ts";
 import type { TuitionItem } from "../parsers/tuitionText.ts";
-import { isPlausibleFee, parseDate, parseWholeNumber } from "../parsers/values.ts";
+import { isPlausibleFee, parseWholeNumber } from "../parsers/values.ts";
+import { parseRowDate, type ImportDates } from "../sourceDate.ts";
 
 /** A course as an education office registers it. The fee and minutes cover the whole period. */
 export interface OfficeCourse {
@@ -58,7 +59,7 @@ function parsePeriod({ period = "", periodMonths, periodDays }: Row) {
 }
 
 /** Returns a schedule that holds the row's one course. */
-export function parseTuitionRow(row: Row, defaultDate: string): TuitionSchedule | SkippedRow {
+export function parseTuitionRow(row: Row, dates: ImportDates): TuitionSchedule | SkippedRow {
   if (!row.name) return new SkippedRow("학원명 is blank");
   const address = parseAddress(row.address ?? "");
   const matchKey = address && createAcademyMatchKey(row.name, address);
@@ -69,8 +70,8 @@ export function parseTuitionRow(row: Row, defaultDate: string): TuitionSchedule 
   if (feeKRW === null) return new SkippedRow("교습비 is not an amount");
   if (!isPlausibleFee(feeKRW)) return new SkippedRow("교습비 is zero or a placeholder");
 
-  const sourceDate = row.updateDate ? parseDate(row.updateDate) : defaultDate;
-  if (!sourceDate) return new SkippedRow("수정일자 is not a year-month-day date");
+  const sourceDate = parseRowDate(row, dates);
+  if (sourceDate instanceof SkippedRow) return sourceDate;
 
   const course = {
     name: row.courseName ?? "",

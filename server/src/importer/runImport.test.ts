@@ -1,0 +1,104 @@
+import { describe, expect, it, vi } from "vitest";
+import { dumpTables } from "../../test/dumpTables.ts";
+import {
+  createCoordinateRow,
+  createDirectoryRow,
+  createDirectoryRows,
+  createTuitionRow,
+  REGION_ROWS,
+  setUpImporter,
+} from "../../test/importer/fixtures.ts";
+import { setUpTestApi } from "../../test/testApi.ts";
+import { runInTransaction } from "../db/transaction.ts";
+
+const api = setUpTestApi();
+const importer = setUpImporter(api);
+
+const IMPORTS = {
+  regions: () => importer.importRegions(REGION_ROWS),
+  directory: () => importer.importDirectory([createDirectoryRow()]),
+  tuition: () => importer.importTuition([createTuitionRow()]),
+  coordinates: () => importer.importCoordinates([createCoordinateRow()]),
+};
+
+async function runImports(names = Object.keys(IMPORTS)) {
+  for (const name of names) await IMPORTS[name]();
+}
+
+/**
+ * Starts an import that adds one academy and then waits for a row lock on another, runs `callback`
+ * in the transaction that holds the lock, and returns the import's report or error.
+ */
+async function runDuringImport(callback) {
+  await importer.importDirectory([createDirectoryRow()]);
+  const changedRows = createDirectoryRows(2).map((row) => ({ ...row, 학원명: "새빛학원" }));
+  let outcome;
+  await runInTransaction(api.pool, async (db) => {
+    await db.query("SELECT FROM academies FOR UPDATE");
+    outcome = importer.importDirectory(changedRows).catch((error) => error);
+    const importProcessId = await vi.waitUntil(
+      async () => {
+        const { rows } = await api.db.query(
+          "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+        );
+        return rows[0]?.pid;
+      },
+      { timeout: 20_000 },
+    );
+    await callback({ db, importProcessId });
+  });
+  return outcome;
+}
+
+describe("imports", () => {
+  it.each([
+    "regions directory tuition coordinates",
+    "coordinates tuition directory regions",
+    "directory coordinates regions tuition",
+    "tuition regions coordinates directory",
+  ])("give the same listing in the order %s", async (order) => {
+    await runImports(order.split(" "));
+
+    expect(await importer.listAcademies()).toMatchObject([
+      { dong: "대치동", lat: 37.5, course_source: "office", subjects: ["math"], grades: ["high"] },
+    ]);
+  });
+
+  it("change no row when they are repeated", async () => {
+    await runImports();
+    const tablesBefore = await dumpTables(api.db);
+    api.clock.advanceTime({ hours: 1 });
+
+    await runImports();
+
+    expect(await dumpTables(api.db)).toEqual(tablesBefore);
+  });
+});
+
+describe("an import in progress", () => {
+  it("leaves search answering from the previous directory", async () => {
+    let response;
+
+    await runDuringImport(async () => {
+      response = await api.guest.get("/academies");
+    });
+
+    expect(response.body.items).toMatchObject([{ name: "바른수학학원" }]);
+  });
+
+  it("leaves the directory as it was when it is killed", async () => {
+    await runDuringImport(({ db, importProcessId }) =>
+      db.query("SELECT pg_terminate_backend($1)", [importProcessId]),
+    );
+
+    expect(await importer.listAcademies()).toMatchObject([{ name: "바른수학학원" }]);
+  });
+
+  it("keeps an edit that the owner commits meanwhile", async () => {
+    await runDuringImport(({ db }) =>
+      db.query("UPDATE academies SET name = '바른', owner_edited_fields = '{name}'"),
+    );
+
+    expect(await importer.listAcademies()).toMatchObject([{ name: "바른" }, { name: "새빛학원" }]);
+  });
+});
