@@ -60,16 +60,20 @@ CREATE TABLE search_entries (
   dong_key text COLLATE "C" NOT NULL,
   name_tokens text[] COLLATE "C" NOT NULL
 );
-CREATE INDEX search_entries_by_name ON search_entries (search_name, academy_id);
-CREATE INDEX search_entries_by_sido ON search_entries (sido_key, search_name, academy_id);
-CREATE INDEX search_entries_by_sigungu ON search_entries (sigungu_key, search_name, academy_id);
+-- The included columns let a search skip and count entries without reading the table.
+CREATE INDEX search_entries_by_name ON search_entries (search_name, academy_id)
+  INCLUDE (subject_mask, grade_mask, name_initials);
+CREATE INDEX search_entries_by_sido ON search_entries (sido_key, search_name, academy_id)
+  INCLUDE (subject_mask, grade_mask, capacity, monthly_totals);
+CREATE INDEX search_entries_by_sigungu ON search_entries (sigungu_key, search_name, academy_id)
+  INCLUDE (subject_mask, grade_mask, capacity, monthly_totals, rating_rank, position);
 CREATE INDEX search_entries_by_dong ON search_entries (dong_key, search_name, academy_id);
 CREATE INDEX search_entries_by_rating ON search_entries (rating_rank, search_name, academy_id)
   WHERE rating_rank IS NOT NULL;
 CREATE INDEX search_entries_by_sigungu_rating
   ON search_entries (sigungu_key, rating_rank, search_name, academy_id)
   WHERE rating_rank IS NOT NULL;
-CREATE INDEX search_entries_by_position ON search_entries USING gist (position)
+CREATE INDEX search_entries_by_position ON search_entries USING spgist (position)
   WHERE position IS NOT NULL;
 CREATE INDEX search_entries_by_name_token ON search_entries USING gin (name_tokens);
 
@@ -77,6 +81,7 @@ CREATE INDEX search_entries_by_name_token ON search_entries USING gin (name_toke
 CREATE TABLE areas (
   area_key text COLLATE "C" PRIMARY KEY,
   level text NOT NULL CHECK (level IN ('sido', 'sigungu', 'dong')),
+  parent_key text COLLATE "C" GENERATED ALWAYS AS (regexp_replace(area_key, '[^/]*/$', '')) STORED,
   sido text GENERATED ALWAYS AS (split_part(area_key, '/', 1)) STORED,
   sigungu text GENERATED ALWAYS AS (split_part(area_key, '/', 2)) STORED,
   name text GENERATED ALWAYS AS (split_part(area_key, '/', -2)) STORED,
@@ -91,6 +96,7 @@ CREATE TABLE areas (
   -- { south, west, north, east }
   bounds json
 );
+CREATE INDEX areas_by_parent ON areas (parent_key);
 CREATE INDEX areas_by_level ON areas (level, area_key);
 CREATE INDEX areas_by_dong_position ON areas USING gist (position) WHERE level = 'dong';
 

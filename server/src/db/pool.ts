@@ -34,6 +34,8 @@ export function createPool(options: PoolOptions): pg.Pool {
     max: options.size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: options.statementTimeoutMs ?? DEFAULT_STATEMENT_TIMEOUT_MS,
+    // JIT compilation takes longer than these statements run; the page cost is that of an SSD.
+    options: "-c jit=off -c random_page_cost=1.1",
     types: createTypeParsers(),
   });
   handleConnectionErrors(pool, options.onConnectionError);

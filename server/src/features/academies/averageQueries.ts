@@ -15,14 +15,18 @@ export interface PriceGroup {
   gradeBand: TextOperand;
 }
 
-/** The city is a metropolitan `sido`, or the 시 or 군 of a province (a name that ends in 도). */
+/** The 시 or 군 inside a province, or '' in a metropolitan city. 전남광주통합특별시 has both kinds. */
+export function selectCityWithinSido({ sido, sigungu }: Pick<PriceGroup, "sido" | "sigungu">): Sql {
+  return sql`CASE WHEN ${sido}::text ~ '(도|통합특별시)$'
+    THEN COALESCE(substring(${sigungu}::text FROM '^[^ ]+[시군](?= |$)'), '') ELSE '' END`;
+}
+
 function createKeyPrefixes({ sido, sigungu, dong }: PriceGroup) {
   const sigunguKey = sql`${sido}::text || '/' || ${sigungu}::text || '/'`;
   return {
     dong: sql`(${sigunguKey} || NULLIF(${dong}::text, '') || '/')`,
     sigungu: sql`(${sigunguKey})`,
-    city: sql`(${sido}::text || '/' ||
-      CASE WHEN ${sido}::text LIKE '%도' THEN split_part(${sigungu}::text, ' ', 1) ELSE '' END)`,
+    city: sql`(${sido}::text || '/' || ${selectCityWithinSido({ sido, sigungu })})`,
   };
 }
 

@@ -37,12 +37,10 @@ export function selectSearchName(name: Sql): Sql {
 /** Bigrams of the name. There are only 19 initial consonants, so they also get trigrams. */
 export function selectNameTokens(searchName: Sql, initials: Sql): Sql {
   return sql`ARRAY(
-    SELECT DISTINCT token
-    FROM generate_series(1, length(${searchName}) - 1) AS start,
-      LATERAL (VALUES
-        (substr(${searchName}, start, 2)), (substr(${initials}, start, 2)), (substr(${initials}, start, 3))
-      ) AS ngram (token)
-    ORDER BY token
+    SELECT DISTINCT unnest(ARRAY[
+      substr(${searchName}, start, 2), substr(${initials}, start, 2), substr(${initials}, start, 3)
+    ])
+    FROM generate_series(1, length(${searchName}) - 1) AS start
   )`;
 }
 

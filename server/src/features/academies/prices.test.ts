@@ -142,6 +142,7 @@ describe("average", () => {
 it.each([
   { sido: "경기도", sigungu: "성남시 분당구", expectedCount: 2 },
   { sido: "서울특별시", sigungu: "강남구", expectedCount: 1 },
+  { sido: "전남광주통합특별시", sigungu: "순천시", expectedCount: 0 },
 ])(
   "selects the prices of the city that contains $sigungu",
   async ({ expectedCount, ...region }) => {
@@ -149,6 +150,7 @@ it.each([
     await createPricedAcademy(100_000, { sido: "경기도", sigungu: "성남시 수정구" });
     await createPricedAcademy(100_000, { sido: "경기도", sigungu: "파주시" });
     await createPricedAcademy(100_000, { sigungu: "서초구" });
+    await createPricedAcademy(100_000, { sido: "전남광주통합특별시", sigungu: "남구" });
 
     const group = { ...region, dong: null, subject: "math", gradeBand: null };
 

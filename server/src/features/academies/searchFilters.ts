@@ -1,5 +1,6 @@
 // SQL conditions and expressions on the search_entries row `entry`, shared by the list and the map.
 import sql, { join, raw, type Sql } from "sql-template-tag";
+import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { gradeBandSchema, subjectSchema, type Subject } from "../../domain/enums.ts";
 import { getArea } from "../regions/areaKeys.ts";
 import { createBitMask } from "./bitMasks.ts";
@@ -34,7 +35,7 @@ export function matchSubjects(maskColumn: Sql, subjects: Subject[] = []): Sql {
 }
 
 export function matchTuitionRange(monthlyTotal: Sql, { min, max }: PriceSelection): Sql {
-  return sql`${monthlyTotal} BETWEEN ${min ?? 0} AND ${max ?? Number.MAX_SAFE_INTEGER}`;
+  return sql`${monthlyTotal} <@ ${`[${min ?? ""},${max ?? ""}]`}::int8range`;
 }
 
 function selectSubjectTotal(subjectKey: SubjectKey, { grade }: PriceSelection): Sql {
@@ -94,5 +95,5 @@ export function matchFilters(filters: SearchFilters): Sql {
 export function matchNameTokens(filters: SearchFilters): Sql {
   const tokens = parseNameQuery(filters.nameQuery)?.tokens ?? [];
   if (tokens.length === 0 || filters.sigungu || filters.dong) return sql`TRUE`;
-  return sql`entry.name_tokens @> ${tokens}`;
+  return sql`entry.name_tokens @> ${selectOpaqueValue(sql`${tokens}::text[]`)}`;
 }

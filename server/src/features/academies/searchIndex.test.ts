@@ -3,6 +3,7 @@ import { createAcademy } from "../../../dev/factories/academies.ts";
 import { dumpTables } from "../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { runInTransaction } from "../../db/transaction.ts";
+import { gradeBandSchema, subjectSchema } from "../../domain/enums.ts";
 import { refreshSearchIndex } from "./searchIndex.ts";
 
 const api = setUpTestApi();
@@ -79,4 +80,20 @@ it("keeps the counts exact when academies swap dongs concurrently", async () => 
   );
 
   expect((await searchAcademies({ ...GANGNAM, dong: "역삼동" })).totalCount).toBe(3);
+});
+
+it("indexes an academy that is priced for every subject and grade band", async () => {
+  const courses = subjectSchema.options.flatMap((subject, subjectIndex) =>
+    gradeBandSchema.options.map((gradeBand, bandIndex) => ({
+      subjects: [subject],
+      gradeBands: [gradeBand],
+      monthlyFeeKRW: 123_457 + subjectIndex * 71_311 + bandIndex * 13_337,
+    })),
+  );
+  const name = String.fromCodePoint(
+    ...Array.from({ length: 100 }, (_, index) => 0xac00 + index * 97),
+  );
+  await createAcademy(api, { name, courses });
+
+  expect((await searchAcademies({ subject: "other", grade: "adult", min: 1 })).totalCount).toBe(1);
 });

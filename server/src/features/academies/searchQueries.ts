@@ -12,6 +12,7 @@ import {
 } from "./searchFilters.ts";
 import type { SearchQuery } from "./searchSchemas.ts";
 import {
+  limitToPage,
   matchKeysAfter,
   selectIndexedSortKeys,
   selectSortValue,
@@ -30,14 +31,13 @@ export interface SearchRow {
 }
 
 function selectMatches(sortKeys: Sql, query: SearchQuery): Sql {
+  const orderedKeys = sql`
+    SELECT * FROM (${sortKeys}) AS sort_key ORDER BY sort_value, search_name, academy_id`;
   return sql`(
     SELECT COALESCE(json_agg(match), '[]') FROM (
       SELECT json_build_array(sort_value, search_name, academy_id) AS "sortKey",
         ${selectAcademyCard(sql`page.academy_id`, query)} AS card
-      FROM (
-        SELECT * FROM (${sortKeys}) AS sort_key
-        ORDER BY sort_value, search_name, academy_id LIMIT ${query.limit + 1}
-      ) AS page
+      FROM ${limitToPage(orderedKeys, query)} AS page
     ) AS match
   ) AS matches`;
 }

@@ -1,5 +1,6 @@
 // Every list is ordered by (sort_value, search_name, academy_id), which is also its cursor.
 import sql, { empty, type Sql } from "sql-template-tag";
+import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { getArea, matchKeyPrefix } from "../regions/areaKeys.ts";
 import { selectProjectedDistance } from "./distance.ts";
 import {
@@ -25,12 +26,17 @@ export function matchKeysAfter(sortValue: Sql, [value, name, academyId]: SortKey
   return sql`(${sortValue}, search_name, academy_id) > (${value}, ${name}, ${academyId})`;
 }
 
+/** One row more than the page shows whether another page exists. */
+function selectRowLimit({ limit }: SearchQuery): Sql {
+  return selectOpaqueValue(sql`${limit + 1}::integer`);
+}
+
 /**
- * Reads one row more than the page. PostgreSQL plans a bound LIMIT as a tenth of all rows, so the
- * constant one, the largest page, tells it that an index in the sort order pays.
+ * PostgreSQL estimates a bound LIMIT as a tenth of all rows. The constant LIMIT of the largest page
+ * makes it choose an index in the sort order.
  */
-export function limitToPage(orderedRows: Sql, { limit }: SearchQuery): Sql {
-  return sql`(SELECT * FROM (${orderedRows} LIMIT 101) AS largest_page LIMIT ${limit + 1})`;
+export function limitToPage(orderedRows: Sql, query: SearchQuery): Sql {
+  return sql`(SELECT * FROM (${orderedRows} LIMIT 101) AS largest_page LIMIT ${selectRowLimit(query)})`;
 }
 
 /** The sort value of the search_entries row `entry`; NULL when it has none. */
@@ -95,35 +101,32 @@ function selectKeysByTuition(query: SearchQuery, [value, name, academyId]: SortK
     ${subjectKeys.length > 1 ? cheapestSubjectFilter : empty}`;
   return sql`
     SELECT price.*
-    FROM unnest(${subjectKeys}::text[]) AS subject_key,
-      unnest(${getGradeBandKeys(query)}::text[]) AS grade_band_key,
+    FROM unnest(${selectOpaqueValue(sql`${subjectKeys}::text[]`)}) AS subject_key,
+      unnest(${selectOpaqueValue(sql`${getGradeBandKeys(query)}::text[]`)}) AS grade_band_key,
       LATERAL ${limitToPage(prices, query)} AS price`;
 }
 
 /** Reads a page of the academies with a position of their own, and a page from the nearest dongs. */
 function selectKeysByDistance(query: SearchQuery, cursor: SortKey): Sql {
   const entryDistance = selectProjectedDistance(sql`entry.position`, query);
-  const dongDistance = selectProjectedDistance(sql`areas.position`, query);
+  const dongDistance = selectProjectedDistance(sql`dong.position`, query);
   const dongEntries = sql`
     SELECT search_name, academy_id FROM search_entries AS entry
     WHERE entry.dong_key = dong.area_key AND entry.position IS NULL
-      AND ${matchFilters({ ...query, sido: undefined })} AND ${matchKeysAfter(sql`dong.distance`, cursor)}
+      AND ${matchFilters({ ...query, sido: undefined })} AND ${matchKeysAfter(dongDistance, cursor)}
     ORDER BY search_name, academy_id`;
   return sql`
     (
       SELECT ${entryDistance} AS sort_value, search_name, academy_id FROM search_entries AS entry
       WHERE ${matchFilters(query)} AND entry.position IS NOT NULL
         AND ${matchKeysAfter(entryDistance, cursor)}
-      ORDER BY sort_value FETCH FIRST ${query.limit + 1} ROWS WITH TIES
+      ORDER BY sort_value FETCH FIRST ${selectRowLimit(query)} ROWS WITH TIES
     ) UNION ALL (
-      SELECT dong.distance, entry.*
-      FROM (
-        SELECT area_key, ${dongDistance} AS distance FROM areas
-        WHERE level = 'dong' AND name <> '' AND ${dongDistance} >= ${cursor[0]}
-          AND ${query.sido ? matchKeyPrefix(sql`area_key`, getArea(query).key) : sql`TRUE`}
-        ORDER BY distance
-      ) AS dong, LATERAL ${limitToPage(dongEntries, query)} AS entry
-      ORDER BY dong.distance FETCH FIRST ${query.limit + 1} ROWS WITH TIES
+      SELECT ${dongDistance} AS sort_value, entry.*
+      FROM areas AS dong, LATERAL ${limitToPage(dongEntries, query)} AS entry
+      WHERE dong.level = 'dong' AND dong.name <> '' AND ${dongDistance} >= ${cursor[0]}
+        AND ${query.sido ? matchKeyPrefix(sql`dong.area_key`, getArea(query).key) : sql`TRUE`}
+      ORDER BY sort_value FETCH FIRST ${selectRowLimit(query)} ROWS WITH TIES
     )`;
 }
 

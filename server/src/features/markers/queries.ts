@@ -1,4 +1,5 @@
 import sql, { raw, type Sql } from "sql-template-tag";
+import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { queryRows, type Database } from "../../db/query.ts";
 import {
   getGradeBandKeys,
@@ -13,7 +14,8 @@ import type { Bounds } from "../regions/schemas.ts";
 import { MAX_MARKER_COUNT, type ClusterMarker, type Marker, type MarkerQuery } from "./schemas.ts";
 
 export function matchView(position: Sql, { south, west, north, east }: Bounds): Sql {
-  return sql`${position} <@ box(project_position(${south}, ${west}), project_position(${north}, ${east}))`;
+  const view = sql`box(project_position(${south}, ${west}), project_position(${north}, ${east}))`;
+  return sql`${position} <@ ${selectOpaqueValue(view)}`;
 }
 
 /** Selects the areas whose point is in view, with `match_count` and `match_position_count`. */
@@ -22,7 +24,7 @@ function selectVisibleAreas(level: AreaLevel, query: MarkerQuery): Sql {
   const areas = sql`
     SELECT * FROM areas
     WHERE level = ${raw(`'${level}'`)} AND ${matchView(sql`position`, query)}
-      AND starts_with(area_key, ${getArea(query).key})`;
+      AND starts_with(area_key, ${selectOpaqueValue(sql`${getArea(query).key}::text`)})`;
 
   if (hasStoredCounts(query)) {
     return sql`

@@ -158,6 +158,15 @@ describe("country view", () => {
   });
 });
 
+it("shows a dong when its district's center is outside the view", async () => {
+  await createLocatedAcademy({ dong: "대치동", lat: 37.2 });
+  await createLocatedAcademy({ dong: "역삼동", lat: 37.8 });
+
+  const markers = await listMarkers({ south: 37.1, west: 127, north: 37.3, east: 127.2 });
+
+  expect(markers).toMatchObject([{ areaNames: ["대치동"], academyCount: 1 }]);
+});
+
 describe.each([STREET_VIEW, COUNTRY_VIEW])(
   "filters between latitudes $south and $north",
   (view) => {

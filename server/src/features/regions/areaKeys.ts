@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 
 export const SIDO_WITHOUT_DISTRICTS = "세종특별자치시";
 
@@ -22,7 +23,8 @@ export function getArea(region: { sido?: string; sigungu?: string; dong?: string
 
 /** A range up to the last code point, which, unlike LIKE, uses an index in a prepared statement. */
 export function matchKeyPrefix(keyColumn: Sql, prefix: Sql | string): Sql {
-  return sql`${keyColumn} >= ${prefix} AND ${keyColumn} < ${prefix} || U&'\\+10FFFF'`;
+  const firstKey = selectOpaqueValue(sql`${prefix}::text`);
+  return sql`${keyColumn} >= ${firstKey} AND ${keyColumn} < ${firstKey} || U&'\\+10FFFF'`;
 }
 
 /** The key of the dong of the academies row `academy`. */

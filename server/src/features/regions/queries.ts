@@ -1,15 +1,10 @@
 import sql, { empty } from "sql-template-tag";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
-import { matchKeyPrefix, type Area, type AreaLevel } from "./areaKeys.ts";
+import { matchKeyPrefix, type Area } from "./areaKeys.ts";
 import type { Region } from "./schemas.ts";
 
 /** About half the width of an urban dong. */
 const BOUNDS_MARGIN_DEGREES = 0.008;
-
-function getChildLevel(parent: Area): AreaLevel {
-  if (parent.level === "country") return "sido";
-  return parent.level === "sido" ? "sigungu" : "dong";
-}
 
 export function listRegions(db: Database, parent: Area): Promise<Region[]> {
   return queryRows<Region>(
@@ -22,8 +17,7 @@ export function listRegions(db: Database, parent: Area): Promise<Region[]> {
         CASE WHEN lat IS NOT NULL THEN json_build_object('lat', lat, 'lng', lng) END AS center,
         bounds
       FROM areas
-      WHERE level = ${getChildLevel(parent)} AND ${matchKeyPrefix(sql`area_key`, parent.key)}
-        AND name <> '' AND academy_count > 0
+      WHERE parent_key = ${parent.key} AND name <> '' AND academy_count > 0
       ORDER BY name COLLATE "C"`,
   );
 }

@@ -1,0 +1,9 @@
+import sql, { type Sql } from "sql-template-tag";
+
+/**
+ * Hides `expression` from the planner. PostgreSQL plans a prepared statement again on every call
+ * when the bound values give a lower estimate, and planning can cost more than running it.
+ */
+export function selectOpaqueValue(expression: Sql): Sql {
+  return sql`(SELECT ${expression})`;
+}
