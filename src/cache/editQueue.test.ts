@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager, QueryObserver } from "@tanstack/react-query";
 import { renderHook } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 import { createRefusal } from "../../dev/fakeApi/errors";
@@ -9,6 +9,8 @@ import { restorePersistedStores } from "../state/createPersistedStore";
 import { clearQueuedEdits, useQueuedEditsStore } from "../state/queuedEdits";
 import { setSession } from "../state/session";
 import { enqueueEdit } from "./editQueue";
+import { queryClient } from "./queryClient";
+import { ACCOUNT_SCOPE } from "./queryKeys";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -137,6 +139,35 @@ describe("refusal", () => {
     await advanceTime(60_000);
 
     expect(getEdits()[0].status).toBe("refused");
+  });
+});
+
+describe("refetching", () => {
+  /** Observes a query whose first fetch gives `firstResult`, and every later one "fresh". */
+  async function observeAccountQuery(firstResult) {
+    const queryFn = jest.fn().mockReturnValueOnce(firstResult).mockReturnValue("fresh");
+    const observer = new QueryObserver(queryClient, { queryKey: [ACCOUNT_SCOPE], queryFn });
+    observer.subscribe(jest.fn());
+    await advanceTime();
+    return observer;
+  }
+
+  it("restarts a first fetch that began before the edit", async () => {
+    setUpQueue();
+    const observer = await observeAccountQuery(new Promise(jest.fn()));
+
+    await enqueueChild("first");
+
+    expect(observer.getCurrentResult().data).toBe("fresh");
+  });
+
+  it("refetches after a refusal", async () => {
+    setUpQueue().updateChild.mockRejectedValue(createRefusal(403, "forbidden"));
+    const observer = await observeAccountQuery("stale");
+
+    await enqueueChild("first");
+
+    expect(observer.getCurrentResult().data).toBe("fresh");
   });
 });
 

@@ -83,6 +83,8 @@ async function flushEdits(): Promise<void> {
       }
       setEditState(edit.id, { status: "refused", errorMessage: getErrorMessage(error) });
       reportError(error);
+      // A refusal often means that the record changed on the server.
+      void invalidateAccountQueries();
     }
     retryCount = 0;
   }

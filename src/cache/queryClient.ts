@@ -31,12 +31,23 @@ export const queryClient = new QueryClient({
   }),
 });
 
+async function invalidateScope(scope: string): Promise<void> {
+  const queryKey = [scope];
+  // invalidateQueries lets a query's first fetch finish, though its response may predate the write.
+  await queryClient.cancelQueries({
+    queryKey,
+    type: "active",
+    predicate: (query) => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 export function invalidateAccountQueries(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [ACCOUNT_SCOPE] });
+  return invalidateScope(ACCOUNT_SCOPE);
 }
 
 export function invalidateDirectoryQueries(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [DIRECTORY_SCOPE] });
+  return invalidateScope(DIRECTORY_SCOPE);
 }
 
 /** Removes the private data of `userId` from memory and from storage. */

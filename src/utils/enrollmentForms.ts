@@ -9,8 +9,8 @@ export const MAX_FEE_LABEL_LENGTH = fieldLimits.saveFeeChange["items.label"];
 /** A fee item in a form. `amountKRW` is the value of a MoneyField. */
 export type FeeItemValues = Omit<FeeItem, "amountKRW"> & { amountKRW: number | null };
 
-export function createFeeItemValues(label: string, amountKRW: number | null = null): FeeItemValues {
-  return { label, amountKRW, recurrence: "monthly", isDiscount: false };
+export function createFeeItemValues(label: string): FeeItemValues {
+  return { label, amountKRW: null, recurrence: "monthly", isDiscount: false };
 }
 
 /** A course that is not regular is priced for its whole period, so it is charged once. */

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { Line } from "react-native-svg";
+import Svg from "react-native-svg";
 import { RADIUS } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
 import { Row } from "../ui/Flex";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { AnimatedBar } from "./AnimatedBar";
+import { ReferenceLine } from "./ReferenceLine";
 
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
@@ -66,15 +67,7 @@ export function BarChart({ label, bars, referenceValue, onPressBar }: BarChartPr
               : renderBar(index, highlightedValue, colors.primary),
           )}
           {referenceValue !== undefined && (
-            <Line
-              x1="0"
-              x2="100%"
-              y1={PLOT_HEIGHT - getHeight(referenceValue)}
-              y2={PLOT_HEIGHT - getHeight(referenceValue)}
-              stroke={colors.accent}
-              strokeWidth={1.5}
-              strokeDasharray="5 4"
-            />
+            <ReferenceLine y={PLOT_HEIGHT - getHeight(referenceValue)} />
           )}
         </Svg>
       </View>

@@ -19,7 +19,8 @@ interface ChildValues {
 export interface ChildFormTarget {
   /** Omit this to add a child. */
   childId?: string;
-  initialValues?: RequestBody<"updateChild">;
+  /** A refused new child keeps its `id`, because later edits refer to it. */
+  initialValues?: Partial<RequestBody<"createChild">>;
   refusedEditId?: string;
 }
 
@@ -47,10 +48,11 @@ export function ChildFormSheet({
     if (!isOpen || grade === null) return;
     const body = { name: name.trim(), grade };
     const label = body.name;
+    const id = initialValues?.id ?? randomUUID();
     enqueueEdit(
       childId
         ? { operationId: "updateChild", input: { path: { childId }, body }, label }
-        : { operationId: "createChild", input: { body: { ...body, id: randomUUID() } }, label },
+        : { operationId: "createChild", input: { body: { ...body, id } }, label },
       refusedEditId,
     );
     onClose();

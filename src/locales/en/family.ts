@@ -3,6 +3,7 @@ import type { Translation } from "../Translation";
 
 export const family: Translation<typeof ko.family> = {
   greeting: "Hello, {{name}}",
+  greetingWithTitle: "Hello, {{name}}",
   missingTitle: "We can't find this record",
   missingMessage: "It was deleted, or you no longer have access.",
   spending: {
@@ -12,7 +13,7 @@ export const family: Translation<typeof ko.family> = {
     changeLabel: "Against last month: {{change}}",
     chart: "Spending in the last six months",
     barLabel: "{{month}}: {{amount}}",
-    includesPending: "These figures include changes that haven't been sent yet.",
+    includesPending: "These figures include unsent changes. Averages update once they are sent.",
     emptyMonth: "No academies in this month.",
     emptyTitle: "Add an academy",
     emptyMessage: "You'll see this month's total and the six-month trend.",
@@ -24,16 +25,16 @@ export const family: Translation<typeof ko.family> = {
     lower: "{{amount}} below average",
     higher: "{{amount}} above average",
     equal: "Same as the average",
-    dong: "{{area}} average {{amount}} · {{sampleSize}} academies",
+    dong: "{{area}} average {{amount}} · {{sampleSize}}\u00a0academies",
     sigungu:
-      "{{area}} average {{amount}} · {{sampleSize}} academies (the district, as the neighborhood has under 3)",
+      "{{area}} average {{amount}} · {{sampleSize}}\u00a0academies (the district, as the neighborhood has under 3)",
     none: "No average to compare with",
     excluded: "Not compared, as there is no average: {{labels}}",
     method:
       "Each academy is compared with others of the same subject and grade band. One-time fees are left out.",
     comparedTotal: "Your compared fees",
     averageTotal: "Sum of the averages",
-    needsNeighborhood: "Set your neighborhood in My Info to compare academies that you typed in.",
+    needsNeighborhood: "Set your neighborhood to compare",
   },
   child: {
     sectionTitle: "Children",

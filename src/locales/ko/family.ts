@@ -1,5 +1,6 @@
 export const family = {
-  greeting: "안녕하세요, {{name}}",
+  greeting: "안녕하세요, {{name}}님",
+  greetingWithTitle: "안녕하세요, {{name}}",
   missingTitle: "이 기록을 찾을 수 없어요",
   missingMessage: "삭제되었거나 연결이 해제되었어요.",
   spending: {
@@ -9,7 +10,7 @@ export const family = {
     changeLabel: "지난달 대비 {{change}}",
     chart: "최근 6개월 교육비",
     barLabel: "{{month}}: {{amount}}",
-    includesPending: "전송 대기 중인 변경까지 계산한 금액이에요.",
+    includesPending: "전송 대기 중인 변경까지 계산했어요. 평균은 전송한 뒤에 반영돼요.",
     emptyMonth: "이 달에는 다닌 학원이 없어요.",
     emptyTitle: "다니는 학원을 알려 주세요",
     emptyMessage: "이번 달 교육비와 6개월 흐름을 보여 드릴게요.",
@@ -28,7 +29,7 @@ export const family = {
     method: "같은 과목, 같은 학년대의 학원과 비교해요. 한 번만 내는 비용은 빼고 계산해요.",
     comparedTotal: "비교한 학원비",
     averageTotal: "평균 합계",
-    needsNeighborhood: "내 정보에서 우리 동네를 정하면 직접 입력한 학원도 비교할 수 있어요.",
+    needsNeighborhood: "우리 동네를 정하고 평균과 비교하기",
   },
   child: {
     sectionTitle: "우리 아이",
@@ -45,7 +46,7 @@ export const family = {
     deleteTitle: "{{name}} 정보를 삭제할까요?",
     deleteMessage:
       "학원비 기록이 모두 지워지고, 휴대폰·보호자·학원 연결도 끊어져요. 되돌릴 수 없어요.",
-    primaryGuardianOnly: "아이 삭제는 주 보호자만 할 수 있어요.",
+    primaryGuardianOnly: "아이 삭제는 대표 보호자만 할 수 있어요.",
   },
   enrollment: {
     sectionTitle: "다니는 학원",

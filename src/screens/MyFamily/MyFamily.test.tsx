@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
 import { buildAverage, buildChild, buildEnrollment } from "../../../test/factories/household";
 import { renderScreen } from "../../../test/renderScreen";
@@ -14,7 +14,7 @@ async function renderFamily(enrollments = []) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 async function addChild(name) {
@@ -25,8 +25,9 @@ async function addChild(name) {
 }
 
 function refuseNewChildren() {
-  testEnvironment.api.handlers.createChild = () =>
-    Promise.reject(createRefusal(422, "tooManyChildren", "No more children."));
+  testEnvironment.api.handlers.createChild = jest.fn(() =>
+    Promise.reject(createRefusal(422, "tooManyChildren", "No more children.")),
+  );
 }
 
 describe("MyFamilyScreen", () => {
@@ -86,5 +87,20 @@ describe("MyFamilyScreen", () => {
     await pressButton("Fix");
 
     expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Seojun");
+  });
+
+  it("keeps a refused child's id in the correction", async () => {
+    refuseNewChildren();
+    await renderFamily();
+    await addChild("Seojun");
+    await waitFor(() => expect(screen.queryAllByLabelText("Name").length).toBe(0));
+    const { createChild } = testEnvironment.api.handlers;
+
+    await pressButton("Fix");
+    await pressButton("Save");
+    await waitFor(() => expect(createChild).toHaveBeenCalledTimes(2));
+
+    const [refusedId, correctedId] = createChild.mock.calls.map(([{ body }]) => body.id);
+    expect(correctedId).toBe(refusedId);
   });
 });

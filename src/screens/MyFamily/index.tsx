@@ -14,6 +14,7 @@ import { useNow } from "../../hooks/useNow";
 import { useSheet } from "../../hooks/useSheet";
 import { formatInstant } from "../../utils/dates";
 import { HouseholdOverview } from "./components/HouseholdOverview";
+import { formatGreeting } from "./formatGreeting";
 
 const SKELETON = (
   <>
@@ -29,7 +30,7 @@ export function MyFamilyScreen() {
 
   return (
     <TabScreen
-      title={household ? t("family.greeting", { name: household.displayName }) : t("tabs.MyFamily")}
+      title={household ? formatGreeting(household.displayName) : t("tabs.MyFamily")}
       subtitle={formatInstant(useNow(), "monthDayWeekday")}
       actions={<NotificationBell />}
     >

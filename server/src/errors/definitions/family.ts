@@ -1,7 +1,7 @@
 export const familyErrors = {
   primaryGuardianRequired: {
     status: 403,
-    ko: "아이 삭제는 주 보호자만 할 수 있어요.",
+    ko: "아이 삭제는 대표 보호자만 할 수 있어요.",
     en: "Only the primary guardian can delete a child.",
   },
   familyRecordExists: {

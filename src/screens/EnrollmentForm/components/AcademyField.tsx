@@ -43,7 +43,7 @@ export function AcademyField({ canPrefillFees }: { canPrefillFees: boolean }) {
   }
 
   return (
-    <Column gap="sm">
+    <Column gap="md">
       {academyId === null ? (
         <Button
           variant="dashed"

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Footnote } from "../../../components/ui/Footnote";
 import { LinkRow } from "../../../components/ui/LinkRow";
@@ -19,6 +20,7 @@ export function NeighborhoodSummary({
   hasNeighborhood,
 }: NeighborhoodSummaryProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const sheet = useSheet();
   const { comparedEnrollments, excludedEnrollments, comparedKRW, averageKRW } = comparison;
   const excludedLabels = excludedEnrollments.map(({ label }) => label).join(", ");
@@ -42,7 +44,11 @@ export function NeighborhoodSummary({
         <Footnote>{t("family.average.excluded", { labels: excludedLabels })}</Footnote>
       )}
       {needsNeighborhood && (
-        <Footnote icon="home-outline">{t("family.average.needsNeighborhood")}</Footnote>
+        <LinkRow
+          icon="home-outline"
+          label={t("family.average.needsNeighborhood")}
+          onPress={() => navigation.navigate("MyInfo")}
+        />
       )}
       <NeighborhoodSheet comparison={comparison} month={month} {...sheet.props} />
     </>

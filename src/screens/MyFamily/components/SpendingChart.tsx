@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { BarChart, type Bar } from "../../../components/charts/BarChart";
+import { LineLegend } from "../../../components/charts/ReferenceLine";
 import { Column } from "../../../components/ui/Flex";
-import { Text } from "../../../components/ui/Text";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
 import { formatCompactMoney, formatMoney } from "../../../utils/money";
@@ -51,12 +51,12 @@ export function SpendingChart({
   return (
     <Column>
       {hasAverage && (
-        <Text variant="tag" color="accentText">
-          {t("family.average.line", {
+        <LineLegend
+          label={t("family.average.line", {
             area: otherAreaNames.length > 0 ? t("family.average.mixedArea") : areaName,
             amount: formatMoney(averageKRW),
           })}
-        </Text>
+        />
       )}
       <BarChart
         label={t("family.spending.chart")}
