@@ -1,3 +1,4 @@
+import { FixedBusinessRegistry } from "./standIns/FixedBusinessRegistry.ts";
 import { MemoryMailer } from "./standIns/MemoryMailer.ts";
 import { MemoryPushSender } from "./standIns/MemoryPushSender.ts";
 
@@ -6,6 +7,7 @@ export function createStandIns() {
   return {
     mailer: new MemoryMailer(),
     pushSender: new MemoryPushSender(),
+    businessRegistry: new FixedBusinessRegistry(),
   };
 }
 

@@ -1,6 +1,7 @@
 import express, { Router } from "express";
 import type { Context } from "../src/dependencies.ts";
 import type { StandIns } from "./createStandIns.ts";
+import { addBusinessRegistryRoutes } from "./routes/businessRegistry.ts";
 import { addPushRoutes } from "./routes/pushes.ts";
 import { addSignInCodeRoutes } from "./routes/signInCodes.ts";
 import { addTestLoginRoutes } from "./routes/testLogins.ts";
@@ -13,5 +14,6 @@ export function createDevRouter(context: DevContext): Router {
   addTestLoginRoutes(router, context);
   addPushRoutes(router, context);
   addSignInCodeRoutes(router, context);
+  addBusinessRegistryRoutes(router, context);
   return router;
 }

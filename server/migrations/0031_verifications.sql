@@ -22,7 +22,7 @@ CREATE TABLE verifications (
     (status = 'verified' AND academy_id IS NOT NULL)
     OR (status = 'pending' AND reason IN ('registryCheck', 'operatorReview'))
     OR (status = 'rejected' AND reason IN
-      ('closed', 'suspended', 'unregistered', 'mismatch', 'alreadyOwned', 'declined', 'revoked'))
+      ('closed', 'suspended', 'unregistered', 'mismatch', 'declined', 'revoked'))
   )
 );
 CREATE INDEX ON verifications (academy_id);

@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 import type { Database } from "./db/query.ts";
+import type { BusinessRegistry } from "./integrations/businessRegistry/BusinessRegistry.ts";
 import type { Mailer } from "./integrations/mail/Mailer.ts";
 import type { PushSender } from "./integrations/push/PushSender.ts";
 import type { ServerSettings } from "./settings.ts";
@@ -14,6 +15,7 @@ export interface Dependencies {
   clock: Clock;
   mailer: Mailer;
   pushSender: PushSender;
+  businessRegistry: BusinessRegistry;
 }
 
 /** What a route handler, job or service receives. `db` is the open transaction, if there is one. */

@@ -5,6 +5,10 @@ import { migrateDatabase } from "./db/migrate.ts";
 import type { Dependencies } from "./dependencies.ts";
 import { exitWithError } from "./errors/OperatorError.ts";
 import { DevicePushSender } from "./features/notifications/DevicePushSender.ts";
+import {
+  createTaxServiceClient,
+  taxServiceSettingsSchema,
+} from "./integrations/businessRegistry/taxServiceClient.ts";
 import { createSmtpMailer, smtpSettingsSchema } from "./integrations/mail/smtpMailer.ts";
 import { createPushClients } from "./integrations/push/createPushClients.ts";
 import { createLogger } from "./logger.ts";
@@ -14,6 +18,7 @@ import { startServer } from "./startServer.ts";
 const productionSettingsSchema = z.object({
   ...serverSettingsSchema.shape,
   ...smtpSettingsSchema.shape,
+  ...taxServiceSettingsSchema.shape,
 });
 
 async function main(): Promise<void> {
@@ -27,6 +32,7 @@ async function main(): Promise<void> {
   const dependencies: Dependencies = {
     ...core,
     mailer: createSmtpMailer(settings),
+    businessRegistry: createTaxServiceClient(settings),
     pushSender: new DevicePushSender(core, pushClients),
   };
   await startServer(createApp(dependencies), dependencies);

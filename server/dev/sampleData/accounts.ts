@@ -3,6 +3,7 @@ import { assignAcademyOwner } from "../factories/academyOwners.ts";
 import { createChild } from "../factories/families.ts";
 import type { FactoryContext } from "../factories/insertRow.ts";
 import { createUser, type UserFields } from "../factories/users.ts";
+import { createVerification } from "../factories/verifications.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
 
 export const SAMPLE_USERS = {
@@ -49,4 +50,10 @@ export async function loadSampleAccounts(context: FactoryContext): Promise<void>
     grade: "elementary4",
   });
   await assignAcademyOwner(context, SAMPLE_ACADEMY_ID, director.id);
+  await createVerification(context, {
+    userId: director.id,
+    academyId: SAMPLE_ACADEMY_ID,
+    businessNo: "9999100028",
+    representativeName: director.displayName,
+  });
 }

@@ -2,10 +2,12 @@ import { Command } from "commander";
 import { exitWithError } from "../errors/OperatorError.ts";
 import { addImportCommands } from "./importCommands.ts";
 import { addMigrateCommand } from "./migrateCommand.ts";
+import { addVerificationCommands } from "./verificationCommands.ts";
 
 const program = new Command("cli").description("Hakwongil operator commands");
 
 addMigrateCommand(program);
 addImportCommands(program);
+addVerificationCommands(program);
 
 program.parseAsync().catch(exitWithError);

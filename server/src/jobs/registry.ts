@@ -4,6 +4,8 @@ import {
   deliverUrgentPushesJob,
 } from "../features/notifications/deliveryJobs.ts";
 import { purgeExpiredRowsJob } from "../features/retention/purgeJob.ts";
+import { notifyTuitionChangeJob } from "../features/listing/notifyTuitionChangeJob.ts";
+import { retryRegistryChecksJob } from "../features/verification/registryCheck.ts";
 import { syncDirectoryJob } from "../importer/directory/syncDirectoryJob.ts";
 import type { Job } from "./defineJob.ts";
 
@@ -14,6 +16,8 @@ const jobsByName: Record<string, Job> = {
   purgeExpiredRowsJob,
   purgeExpiredCodesJob,
   syncDirectoryJob,
+  retryRegistryChecksJob,
+  notifyTuitionChangeJob,
 };
 
 export const jobs = Object.values(jobsByName);

@@ -12,7 +12,6 @@ const reasonSchema = z
     "suspended",
     "unregistered",
     "mismatch",
-    "alreadyOwned",
     "declined",
     "revoked",
   ])

@@ -20,6 +20,12 @@ const AREA_PATTERN =
 const ROAD_PATTERN =
   /([가-힣A-Za-z\d.·]+(?:로|길|거리)(?: \d+[가-힣]{0,2}길)?)[ ,]*(?:지하 ?)?(\d+(?:-\d+)?)(?!\d|[가-힣]{0,2}길)/;
 
+/** Finds the first road name and building number in `text`. */
+export function parseRoad(text: string): Address["road"] {
+  const [, roadName, buildingNumber] = ROAD_PATTERN.exec(text) ?? [];
+  return roadName && buildingNumber ? { name: roadName.replace(" ", ""), buildingNumber } : null;
+}
+
 /** Parses a road address. Returns null when it names no province or no district. */
 export function parseAddress(text: string): Address | null {
   const transfer = TRANSFERRED_DISTRICTS.find(([pattern]) => pattern.test(text));
@@ -32,10 +38,7 @@ export function parseAddress(text: string): Address | null {
   const hasDistricts = province.sido !== SEJONG;
   if (hasDistricts && district === "") return null;
 
-  const [, roadName, buildingNumber] = ROAD_PATTERN.exec(afterArea) ?? [];
-  const road =
-    roadName && buildingNumber ? { name: roadName.replace(" ", ""), buildingNumber } : null;
-  return { province, district: hasDistricts ? district : "", township, road };
+  return { province, district: hasDistricts ? district : "", township, road: parseRoad(afterArea) };
 }
 
 /** Returns 성남시 for "성남시 분당구". Sources disagree on whether they name a city's 구. */

@@ -1,0 +1,93 @@
+import type { Database } from "../../db/query.ts";
+import { runInTransaction } from "../../db/transaction.ts";
+import type { Dependencies } from "../../dependencies.ts";
+import { OperatorError } from "../../errors/OperatorError.ts";
+import { ImportReport } from "../../importer/ImportReport.ts";
+import { publishProvince } from "../../importer/listings/publishListings.ts";
+import { findProvinceByName } from "../../importer/parsers/provinces.ts";
+import { runImportTransaction, type ImportContext } from "../../importer/runImport.ts";
+import { refreshSearchIndex } from "../academies/searchIndex.ts";
+import { eraseOwnerEdits } from "../listing/queries.ts";
+import { grantOwnership, rejectVerification } from "./decisions.ts";
+import {
+  countPrivateRecords,
+  deleteOwner,
+  findClaimedAcademy,
+  insertStudyRoom,
+} from "./ownershipQueries.ts";
+import { findOwnerVerification, findPendingVerificationForUpdate } from "./queries.ts";
+
+type OperatorContext = Pick<Dependencies, "pool" | "clock">;
+
+async function requirePendingVerification(db: Database, claimId: string) {
+  const verification = await findPendingVerificationForUpdate(db, claimId);
+  if (!verification) throw new OperatorError(`No pending claim has the id ${claimId}.`);
+  return verification;
+}
+
+async function requireAcademy(db: Database, academyId: string) {
+  const academy = await findClaimedAcademy(db, academyId);
+  if (!academy) throw new OperatorError(`No academy has the id ${academyId}.`);
+  return academy;
+}
+
+/** Makes the claimant the owner, and publishes the listing if the claim adds a study room. */
+export function approveClaim({ pool, clock }: OperatorContext, claimId: string): Promise<void> {
+  return runInTransaction(pool, async (db) => {
+    const verification = await requirePendingVerification(db, claimId);
+    const academyId = verification.studyRoom
+      ? await insertStudyRoom(db, verification.studyRoom, clock.now())
+      : verification.academyId;
+    if (!academyId || !(await grantOwnership({ db, clock }, verification, academyId))) {
+      throw new OperatorError(`${verification.academyName} has an owner. Revoke that one first.`);
+    }
+    await refreshSearchIndex(db, [academyId]);
+  });
+}
+
+export function rejectClaim(
+  { pool, clock }: OperatorContext,
+  claimId: string,
+  operatorNote: string,
+): Promise<void> {
+  return runInTransaction(pool, async (db) => {
+    const verification = await requirePendingVerification(db, claimId);
+    await rejectVerification({ db, clock }, { ...verification, operatorNote }, "declined");
+  });
+}
+
+/** Describes what `revokeOwnership` would delete. */
+export async function describeRevocation(db: Database, academyId: string): Promise<string> {
+  const academy = await requireAcademy(db, academyId);
+  const counts = await countPrivateRecords(db, academyId);
+  return [
+    `Academy: ${academy.name}. Owner: ${academy.ownerEmail ?? "none"}.`,
+    "Revoking permanently deletes these rows and the rows that reference them:",
+    ...counts.map(({ tableName, rowCount }) => `  ${tableName}: ${rowCount}`),
+    "It also deletes the owner's profile edits, courses, instructors, timetable and entrance position.",
+    academy.sourceId ? "The listing returns to its public data." : "The listing is unpublished.",
+  ].join("\n");
+}
+
+/**
+ * Removes the owner and everything that an owner wrote in the listing. It also accepts an academy
+ * with no owner, because some edits remain after an owner deletes their account.
+ */
+export function revokeOwnership(context: ImportContext, academyId: string, operatorNote: string) {
+  const report = new ImportReport(context.showProgress);
+  return runImportTransaction(context, report, async (transaction) => {
+    const { db, startedAt, writtenAcademyIds } = transaction;
+    const academy = await requireAcademy(db, academyId);
+    await deleteOwner(db, academyId);
+    await eraseOwnerEdits(db, academyId, startedAt);
+
+    const verification = await findOwnerVerification(db, academyId);
+    if (verification) {
+      await rejectVerification({ ...context, db }, { ...verification, operatorNote }, "revoked");
+    }
+
+    const province = findProvinceByName(academy.sido);
+    if (academy.sourceId && province) await publishProvince(transaction, province);
+    if (!writtenAcademyIds.includes(academyId)) writtenAcademyIds.push(academyId);
+  });
+}

@@ -1,0 +1,64 @@
+import type { Database } from "../../db/query.ts";
+import type { Context } from "../../dependencies.ts";
+import { ApiError } from "../../errors/ApiError.ts";
+import { parseRoad } from "../../importer/parsers/address.ts";
+import { isKnownNeighborhood } from "../account/queries.ts";
+import type { Session } from "../sessions/queries.ts";
+import { consumeThrottle, type Throttle } from "../throttles/service.ts";
+import { isValidBusinessNumber } from "./businessNumber.ts";
+import { findClaimedAcademy } from "./ownershipQueries.ts";
+import { replaceVerification } from "./queries.ts";
+import { checkVerification } from "./registryCheck.ts";
+import type { Claim, StudyRoom } from "./schemas.ts";
+
+/** Three registry calls must end within the app's 10-second request timeout. */
+const REQUEST_CALL_TIMEOUT_MS = 2500;
+
+// These limit guesses at another business's representative and opening date.
+const USER_THROTTLE: Throttle = { name: "claimByUser", maxUseCount: 5, window: { days: 1 } };
+const CLIENT_THROTTLE: Throttle = { name: "claimByClient", maxUseCount: 60, window: { days: 1 } };
+
+/** A study room is usually a home, so everything after the building number is discarded. */
+async function normalizeStudyRoom(db: Database, studyRoom: StudyRoom): Promise<StudyRoom> {
+  if (!(await isKnownNeighborhood(db, studyRoom))) {
+    throw new ApiError("unknownNeighborhood", `studyRoom.dong ${studyRoom.dong} is not a region`);
+  }
+  const road = parseRoad(studyRoom.roadAddress);
+  if (!road) {
+    throw new ApiError(
+      "invalidRoadAddress",
+      "studyRoom.roadAddress has no road and building number",
+    );
+  }
+  return { ...studyRoom, roadAddress: `${road.name} ${road.buildingNumber}` };
+}
+
+async function requireOpenAcademy(db: Database, academyId: string): Promise<void> {
+  const academy = await findClaimedAcademy(db, academyId);
+  if (academy?.status !== "open") {
+    throw new ApiError("listingNotClaimable", `academyId ${academyId} is not an open academy`);
+  }
+}
+
+/** Stores the claim before the registry calls, so an outage or a crash leaves it pending. */
+export async function submitClaim(
+  context: Context,
+  { userId, ownedAcademyId }: Session,
+  claim: Claim,
+  clientAddress: string,
+): Promise<void> {
+  const { db, clock } = context;
+  if (ownedAcademyId) throw new ApiError("alreadyVerified", `user owns academy ${ownedAcademyId}`);
+  if (!isValidBusinessNumber(claim.businessNo)) {
+    throw new ApiError("invalidBusinessNumber", "businessNo has an invalid checksum");
+  }
+  if (claim.academyId) await requireOpenAcademy(db, claim.academyId);
+  const studyRoom = claim.studyRoom && (await normalizeStudyRoom(db, claim.studyRoom));
+
+  await consumeThrottle(context, USER_THROTTLE, userId);
+  await consumeThrottle(context, CLIENT_THROTTLE, clientAddress);
+
+  const verification = await replaceVerification(db, userId, { ...claim, studyRoom }, clock.now());
+  if (!verification) throw new ApiError("alreadyVerified", "user's earlier claim is verified");
+  await checkVerification(context, verification, REQUEST_CALL_TIMEOUT_MS);
+}
