@@ -15,6 +15,7 @@ export function useNotifications() {
   return useInfiniteQuery({
     queryKey: useAccountKey("notifications"),
     queryFn: ({ pageParam, signal }) => listNotifications(pageParam, signal),
+    staleTime: 0,
     meta: { isCachedOffline: true },
     ...CURSOR_PAGING,
   });
