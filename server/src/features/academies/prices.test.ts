@@ -104,6 +104,18 @@ describe("average", () => {
     });
   });
 
+  it("uses the course's own subject when none is selected", async () => {
+    const academy = await createPricedAcademy(100_000, { subjects: ["art"] });
+    await createPricedAcademy(120_000, { subjects: ["art"] });
+    await createPricedAcademy(140_000, { subjects: ["art"] });
+    await createPricedAcademy(900_000, { subjects: ["math"] });
+
+    expect(await getPrice(academy)).toMatchObject({
+      subject: "art",
+      average: { averageKRW: 120_000 },
+    });
+  });
+
   it("uses the district when the dong has fewer than 3", async () => {
     const academy = await createPricedAcademy(100_000);
     await createPricedAcademy(200_000);

@@ -21,30 +21,37 @@ const SUMMARY_COLUMNS = sql`
   round(academy.rating_sum::numeric / NULLIF(academy.review_count, 0), 1) AS rating,
   academy.review_count AS "reviewCount", to_json(price.*) AS price`;
 
+/** With no subject selected, an art course is still compared with art, not with every subject. */
+const PRICED_SUBJECT = sql`CASE
+  WHEN representative.subject <> 'any' THEN representative.subject
+  WHEN cardinality(course.subjects) = 1 THEN course.subjects[1]
+  WHEN course.subjects = '{}' AND cardinality(academy.subjects) = 1 THEN academy.subjects[1]
+END`;
+
+const PRICED_GRADE_BAND = sql`
+  CASE WHEN representative.grade_band NOT IN ('any', 'unknown') THEN representative.grade_band END`;
+
 /** Selects an AcademyPrice: of the selected subjects, the cheapest inside the tuition range. */
 function selectPrice(selection: PriceSelection): Sql {
   const average = selectAreaAverage({
     sido: sql`academy.sido`,
     sigungu: sql`academy.sigungu`,
     dong: sql`academy.dong`,
-    subject: sql`representative.subject`,
-    gradeBand: sql`representative."gradeBand"`,
+    subject: PRICED_SUBJECT,
+    gradeBand: PRICED_GRADE_BAND,
   });
   return sql`
-    SELECT representative.subject, representative."gradeBand",
-      (SELECT to_json(course.*) AS course FROM (
-        SELECT ${COURSE_COLUMNS} FROM courses AS course WHERE course.id = representative.course_id
-      ) AS course),
-      (SELECT to_json(average.*) AS average FROM (${average}) AS average)
+    SELECT ${PRICED_SUBJECT} AS subject, ${PRICED_GRADE_BAND} AS "gradeBand",
+      (SELECT to_json(fields.*) FROM (SELECT ${COURSE_COLUMNS}) AS fields) AS course,
+      (SELECT to_json(fields.*) FROM (${average}) AS fields) AS average
     FROM (
-      SELECT course_id, NULLIF(subject, 'any') AS subject,
-        CASE WHEN grade_band NOT IN ('any', 'unknown') THEN grade_band END AS "gradeBand"
-      FROM academy_prices
+      SELECT course_id, subject, grade_band FROM academy_prices
       WHERE academy_id = academy.id AND subject = ANY(${getSubjectKeys(selection)})
         AND grade_band = ANY(${getGradeBandKeys({ grade: selection.grade, includeUnknown: true })})
       ORDER BY ${matchTuitionRange(sql`monthly_total_krw`, selection)} DESC, monthly_total_krw, subject
       LIMIT 1
-    ) AS representative`;
+    ) AS representative
+    JOIN courses AS course ON course.id = representative.course_id`;
 }
 
 function joinSummaryTables(selection: PriceSelection): Sql {

@@ -33,7 +33,9 @@ export type AreaAverage = z.output<typeof areaAverageSchema>;
 
 const academyPriceSchema = z
   .object({
-    subject: subjectSchema.nullable().describe("The selected subject that the course prices."),
+    subject: subjectSchema
+      .nullable()
+      .describe("The selected subject that the course prices, else the course's only subject."),
     gradeBand: gradeBandSchema
       .nullable()
       .describe("Null when no band is selected or the academy states none."),
