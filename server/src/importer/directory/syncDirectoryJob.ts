@@ -9,6 +9,8 @@ export const syncDirectoryJob = defineJob({
   payload: z.object({}),
   // Tuesday 03:00 in Seoul. NEIS refreshes the data on Sundays.
   schedule: "0 18 * * 1",
+  // With exponential backoff, the retries span about three and a half hours.
+  maxAttempts: 10,
   async run(_payload, { settings, logger, pool, clock }) {
     if (!settings.NEIS_API_KEY) return;
 
