@@ -39,6 +39,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ["tabular-nums"] },
 });
