@@ -1,0 +1,83 @@
+import { DirectoryDriver } from "../support/DirectoryDriver";
+import { expect, test } from "../support/fixtures";
+import { createExtremeValues, getSampleAcademy, overrideAcademy } from "../support/sampleAcademies";
+
+const ACADEMY_NAMES = ["한걸음수학학원", "생각나무수학교습소", "새봄수학과학학원"];
+
+test("compare", async ({ app, context, page, t, captureScreen }, { project }) => {
+  const directory = new DirectoryDriver(page, t);
+  const pressCell = (label, index) => directory.getTableRow(label).getByRole("cell").nth(index).getByRole("button").click();
+  await app.launch();
+  await app.openTab("Compare");
+  await expect(page.getByText(t("compare.emptyTitle"))).toBeVisible();
+  await captureScreen("compare-empty");
+
+  await app.pressButton(t("compare.findAcademies"));
+  await directory.addToComparison(...ACADEMY_NAMES);
+  await app.openTab("Compare");
+  await pressCell(t("compare.rows.course"), 0);
+  await captureScreen("compare-course-sheet");
+  await directory.sheet.getByRole("radio", { checked: true }).click();
+  await expect(directory.sheet).toHaveCount(0);
+  await captureScreen("compare-three");
+
+  await app.pressButton(t("compare.add"));
+  await captureScreen("compare-picker-empty");
+  await directory.sheet.getByRole("textbox").fill("ㅅㅎ교습소");
+  const firstMatch = directory.sheet.getByRole("button", { name: "수학교습소" }).first();
+  await expect(firstMatch).toBeVisible();
+  await captureScreen("compare-picker");
+  await firstMatch.click();
+
+  await pressCell(t("compare.rows.hours"), 0);
+  await directory.sheet.getByRole("textbox").fill("12.5");
+  await captureScreen("compare-hours-sheet");
+  await directory.submitSheet();
+
+  await pressCell(t("compare.rows.addedExtras"), 1);
+  await directory.sheet.getByRole("radio").last().click();
+  await page.getByLabel(t("compare.extras.amount")).fill("30000");
+  await directory.submitSheet();
+  await pressCell(t("compare.rows.addedExtras"), 1);
+  await captureScreen("compare-extras-sheet");
+  await page.getByRole("button", { name: t("common.close"), exact: true }).click({ position: { x: 1, y: 1 } });
+  await expect(directory.sheet).toHaveCount(0);
+  await page.getByRole("columnheader").first().scrollIntoViewIfNeeded();
+  await captureScreen("compare-four");
+
+  await app.pressButton(t("compare.pdf.save"));
+  await captureScreen("compare-yearly");
+  const printPage = await context.newPage();
+  await printPage.setContent(await page.evaluate(() => window.preview.simulation.getState().lastSharedPdf.html));
+  const outputDirectory = project.name.replace("screenshots-", "screenshots/");
+  await printPage.pdf({ path: `${outputDirectory}/compare.pdf`, preferCSSPageSize: true });
+});
+
+test("compare with changed and closed academies", async ({ app, page, server, t, captureScreen }) => {
+  const directory = new DirectoryDriver(page, t);
+  const closedAcademy = await getSampleAcademy(server, ACADEMY_NAMES[0]);
+  const changedAcademy = await getSampleAcademy(server, ACADEMY_NAMES[1]);
+  await overrideAcademy(page, closedAcademy, { status: "closed" });
+  await overrideAcademy(page, changedAcademy, createExtremeValues(changedAcademy));
+  await app.launch();
+  await directory.cards.first().getByRole("checkbox").click();
+  await directory.addToComparison(...ACADEMY_NAMES);
+  await app.openTab("Compare");
+  await expect(page.getByRole("status")).toHaveCount(2);
+  await captureScreen("compare-changed");
+
+  await app.pressButton(t("common.confirm"));
+  await page.getByText(t("compare.partialHint")).click();
+  await captureScreen("compare-long-values");
+  await directory.getTableRow(t("compare.rows.hours")).getByRole("button", { name: t("compare.hours.enter") }).first().click();
+  await captureScreen("compare-covered-hours-sheet");
+});
+
+test("compare offline", async ({ app, page, t, captureScreen }) => {
+  await app.launch();
+  await new DirectoryDriver(page, t).addToComparison(ACADEMY_NAMES[0]);
+  await app.simulateDevice({ isOffline: true });
+  await app.openTab("Compare");
+  await expect(page.getByRole("table")).toBeVisible();
+  await captureScreen("compare-offline-one");
+});

@@ -1,0 +1,58 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { createAcademy, createCourse } from "../../../test/factories/academies";
+import { renderScreen } from "../../../test/renderScreen";
+import { testEnvironment } from "../../../test/testEnvironment";
+import { useComparisonStore } from "../../state/comparison";
+import { AcademyDetailScreen } from ".";
+
+async function renderDetail(overrides) {
+  const academy = createAcademy(overrides);
+  testEnvironment.api.directory.academies.push(academy);
+  await renderScreen(AcademyDetailScreen, { academyId: academy.id });
+  await screen.findByRole("heading", { name: academy.name });
+}
+
+describe("AcademyDetailScreen", () => {
+  it("adds the course on screen to the comparison", async () => {
+    const otherCourse = createCourse({ name: "고등 심화" });
+    await renderDetail({ courses: [createCourse(), otherCourse] });
+
+    fireEvent.press(screen.getByRole("button", { name: "See 1 other course" }));
+    fireEvent.press(await screen.findByText("고등 심화"));
+    fireEvent.press(screen.getByRole("checkbox", { name: /to compare/ }));
+
+    expect(useComparisonStore.getState().entries).toMatchObject([{ courseId: otherCourse.id }]);
+  });
+
+  it("finds the last of 150 courses by name", async () => {
+    await renderDetail({ courses: Array.from({ length: 150 }, (_, index) => createCourse({ name: `수학 ${index + 1}반` })) });
+    fireEvent.press(screen.getByRole("button", { name: "See 149 other courses" }));
+
+    fireEvent.changeText(await screen.findByLabelText("Course name"), "150");
+
+    expect(screen.getByText("수학 150반")).toBeOnTheScreen();
+  });
+
+  it("says when the average covers the district", async () => {
+    const course = createCourse();
+    const average = { level: "sigungu", areaName: "강남구", averageKRW: 400_000, sampleSize: 12 };
+    await renderDetail({ courses: [course], price: { subject: "math", gradeBand: null, course, average } });
+
+    expect(screen.getByText(/so this covers the district/)).toBeOnTheScreen();
+  });
+
+  it("dials the listed number", async () => {
+    await renderDetail({ phone: "025550100" });
+
+    fireEvent.press(screen.getByRole("button", { name: "Call" }));
+
+    expect(testEnvironment.services.systemApps.openDialer).toHaveBeenCalledWith("025550100");
+  });
+
+  it("offers no comparison for a closed academy", async () => {
+    await renderDetail({ status: "closed" });
+
+    expect(screen.getByText("This academy has closed.")).toBeOnTheScreen();
+    expect(screen.queryByRole("checkbox", { name: /to compare/ })).toBeNull();
+  });
+});

@@ -1,0 +1,115 @@
+import { onlineManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createAcademy } from "../../../test/factories/academies";
+import { renderScreen } from "../../../test/renderScreen";
+import { testEnvironment } from "../../../test/testEnvironment";
+import { AcademyTile } from "../../components/academy/AcademyTile";
+import { updateSearch, useSearchSessionStore, useSearchStore } from "../../state/search";
+import { EMPTY_FILTERS } from "../../utils/searchCriteria";
+import { SearchScreen } from ".";
+
+// Every render of a card renders its tile, so the calls count card renders.
+jest.mock("../../components/academy/AcademyTile", () => ({ AcademyTile: jest.fn(() => null) }));
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const getLastSearchQuery = () => testEnvironment.api.requests.findLast(({ operationId }) => operationId === "searchAcademies").query;
+
+async function renderSearch(academies = [createAcademy()]) {
+  testEnvironment.api.directory.academies.push(...academies);
+  const result = await renderScreen(SearchScreen);
+  await screen.findByText(/^\d+ academ/);
+  return result;
+}
+
+beforeEach(() => useSearchSessionStore.setState(useSearchSessionStore.getInitialState()));
+
+describe("SearchScreen", () => {
+  it("renders no card again when one is added to the comparison", async () => {
+    await renderSearch([createAcademy({ name: "가" }), createAcademy({ name: "나" })]);
+    AcademyTile.mockClear();
+
+    fireEvent.press(screen.getByRole("checkbox", { name: "Add 가 to compare" }));
+
+    expect(await screen.findByText("1 selected")).toBeOnTheScreen();
+    expect(AcademyTile).not.toHaveBeenCalled();
+  });
+
+  it("says that an unknown price is not listed", async () => {
+    await renderSearch([createAcademy({ courses: [] })]);
+
+    expect(screen.getByText("Tuition not listed")).toBeOnTheScreen();
+  });
+
+  it("searches by the trimmed name once typing pauses", async () => {
+    await renderSearch();
+
+    fireEvent.changeText(screen.getByLabelText("Academy name"), " ㅎㄱㅇ ");
+
+    await waitFor(() => expect(getLastSearchQuery().nameQuery).toBe("ㅎㄱㅇ"));
+  });
+
+  it("opens the detail screen with the filters that priced the card", async () => {
+    const academy = createAcademy();
+    updateSearch({ filters: { ...EMPTY_FILTERS, subjects: ["math"], grade: "middle" } });
+    const { navigationActions } = await renderSearch([academy]);
+
+    fireEvent.press(screen.getByText(academy.name));
+
+    expect(navigationActions[0].payload.params).toEqual({ academyId: academy.id, priceSelection: { subject: ["math"], grade: "middle" } });
+  });
+
+  it("offers the academies that are hidden only by an unknown tuition", async () => {
+    Object.assign(testEnvironment.api.directory.unknownCounts, { total: 96, tuition: 96 });
+    updateSearch({ filters: { ...EMPTY_FILTERS, maxTuitionKRW: 450_000 } });
+    await renderSearch();
+    expect(screen.getByText("96 with no listed tuition are hidden.")).toBeOnTheScreen();
+
+    await pressButton("Include");
+
+    await screen.findByText("Includes academies with no listed tuition.");
+    expect(getLastSearchQuery().includeUnknown).toBe(true);
+  });
+
+  it("refuses a maximum tuition below the minimum", async () => {
+    await renderSearch();
+    await pressButton("Filters");
+
+    fireEvent.changeText(await screen.findByLabelText("Minimum tuition"), "30만");
+    fireEvent.changeText(screen.getByLabelText("Maximum tuition"), "200000");
+
+    expect(screen.getByText("The maximum is below the minimum.")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Show academies" })).toBeDisabled();
+  });
+
+  it("leaves the filters unchanged when their sheet is dismissed", async () => {
+    await renderSearch();
+    await pressButton("Filters");
+    fireEvent.press(await screen.findByRole("checkbox", { name: "Math" }));
+
+    await pressButton("Close");
+
+    expect(useSearchStore.getState().filters).toEqual(EMPTY_FILTERS);
+  });
+
+  it("offers to clear the filters when nothing matches", async () => {
+    updateSearch({ filters: { ...EMPTY_FILTERS, subjects: ["art"] } });
+    await renderSearch([]);
+
+    await pressButton("Clear filters");
+
+    expect(await screen.findByRole("button", { name: "Subject" })).toBeOnTheScreen();
+  });
+
+  it("leads from an unsaved search back to a recent one while offline", async () => {
+    await renderSearch([createAcademy({ name: "저장된학원" })]);
+    act(() => {
+      onlineManager.setOnline(false);
+      updateSearch({ region: { sido: "부산광역시" } });
+    });
+
+    await pressButton("See recent searches");
+    await pressButton("Nationwide");
+
+    expect(await screen.findByText("저장된학원")).toBeOnTheScreen();
+  });
+});

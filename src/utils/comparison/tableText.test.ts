@@ -1,0 +1,93 @@
+import fc from "fast-check";
+import { createAcademy, createCourse } from "../../../test/factories/academies";
+import { createColumn } from "../../../test/factories/comparison";
+import { rankColumns } from "./ranking";
+import { formatTotalCell, formatYearlyGap, getTotalTag, listExtraRows } from "./tableText";
+
+const createCourseColumn = (course, entry) => createColumn(createAcademy({ courses: [createCourse(course)] }), entry);
+const createFeeColumns = (...feesKRW) => feesKRW.map((monthlyFeeKRW) => createCourseColumn({ monthlyFeeKRW }));
+const listTagLabels = (columns) => columns.map((column) => getTotalTag(column, rankColumns(columns))?.label);
+
+describe("getTotalTag", () => {
+  it("marks the lowest total and gives the others their difference", () => {
+    expect(listTagLabels(createFeeColumns(370_000, 320_000))).toEqual(["+50,000", "Lowest"]);
+  });
+
+  it("marks both columns of a tie", () => {
+    expect(listTagLabels(createFeeColumns(320_000, 320_000))).toEqual(["Lowest", "Lowest"]);
+  });
+
+  it("does not call the only complete total lowest", () => {
+    const columns = [...createFeeColumns(320_000), createCourseColumn({ monthlyMinutes: null })];
+
+    expect(listTagLabels(columns)).toEqual([undefined, "partial"]);
+  });
+
+  it("leaves a closed academy out of the ranking", () => {
+    const closedAcademy = createAcademy({ status: "closed", courses: [createCourse({ monthlyFeeKRW: 100_000 })] });
+    const columns = [createColumn(closedAcademy), ...createFeeColumns(200_000, 300_000)];
+
+    expect(listTagLabels(columns)).toEqual(["Closed", "Lowest", "+100,000"]);
+  });
+
+  it("leaves a course that is not a regular monthly class out of the ranking", () => {
+    const trialColumn = createCourseColumn({ monthlyFeeKRW: 25_000, isRegular: false });
+
+    expect(listTagLabels([trialColumn, ...createFeeColumns(200_000, 300_000)])).toEqual(["Not regular", "Lowest", "+100,000"]);
+  });
+
+  it("never ranks a partial total lowest, or lets it displace the lowest complete total", () => {
+    const courseArbitrary = fc.record({
+      monthlyFeeKRW: fc.integer({ min: 1, max: 1_000_000 }),
+      monthlyMinutes: fc.option(fc.integer({ min: 1, max: 6000 }), { freq: 3 }),
+    });
+
+    fc.assert(
+      fc.property(fc.array(courseArbitrary, { minLength: 1, maxLength: 4 }), (courses) => {
+        const columns = courses.map((course) => createCourseColumn(course));
+        const labels = listTagLabels(columns);
+        const hasHours = (_, index) => courses[index].monthlyMinutes !== null;
+ const lacksHours = (_, index) => courses[index].monthlyMinutes === null;
+
+        expect(labels.filter(lacksHours)).not.toContain("Lowest");
+        expect(labels.filter(hasHours)).toEqual(listTagLabels(columns.filter(hasHours)));
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
+
+describe("formatYearlyGap", () => {
+  it("covers twelve months between the lowest and the highest total", () => {
+    const ranking = rankColumns(createFeeColumns(320_000, 370_000, 350_000));
+
+    expect(formatYearlyGap(ranking)).toBe("₩600,000 apart in a year");
+  });
+});
+
+describe("formatTotalCell", () => {
+  it("shows an undisclosed price as unknown, not as 0", () => {
+    expect(formatTotalCell(createColumn(createAcademy({ courses: [] })))).toBe("—");
+  });
+});
+
+describe("listExtraRows", () => {
+  it("puts listed and added extras with the same name in one row", () => {
+    const columns = [
+      createCourseColumn({ extras: [{ label: "교재비", amountKRW: 50_000 }] }),
+      createCourseColumn({}, { addedExtras: [{ label: "Textbooks", amountKRW: 30_000 }] }),
+      createCourseColumn({}),
+    ];
+
+    expect(listExtraRows(columns)).toEqual([{ label: "Textbooks", amountsKRW: [50_000, 30_000, null] }]);
+  });
+
+  it("sums the extras that exceed maxRowCount in the last row", () => {
+    const extras = ["A", "B", "C"].map((label) => ({ label, amountKRW: 1000 }));
+
+    expect(listExtraRows([createCourseColumn({ extras })], 2)).toEqual([
+      { label: "A", amountsKRW: [1000] },
+      { label: "Other extras", amountsKRW: [2000] },
+    ]);
+  });
+});
