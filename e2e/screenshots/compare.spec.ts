@@ -6,7 +6,8 @@ const ACADEMY_NAMES = ["한걸음수학학원", "생각나무수학교습소", "
 
 test("compare", async ({ app, context, page, t, captureScreen }, { project }) => {
   const directory = new DirectoryDriver(page, t);
-  const pressCell = (label, index) => directory.getTableRow(label).getByRole("cell").nth(index).getByRole("button").click();
+  const pressCell = (label, index) =>
+    directory.getTableRow(label).getByRole("cell").nth(index).getByRole("button").click();
   await app.launch();
   await app.openTab("Compare");
   await expect(page.getByText(t("compare.emptyTitle"))).toBeVisible();
@@ -40,7 +41,9 @@ test("compare", async ({ app, context, page, t, captureScreen }, { project }) =>
   await directory.submitSheet();
   await pressCell(t("compare.rows.addedExtras"), 1);
   await captureScreen("compare-extras-sheet");
-  await page.getByRole("button", { name: t("common.close"), exact: true }).click({ position: { x: 1, y: 1 } });
+  await page
+    .getByRole("button", { name: t("common.close"), exact: true })
+    .click({ position: { x: 1, y: 1 } });
   await expect(directory.sheet).toHaveCount(0);
   await page.getByRole("columnheader").first().scrollIntoViewIfNeeded();
   await captureScreen("compare-four");
@@ -48,12 +51,20 @@ test("compare", async ({ app, context, page, t, captureScreen }, { project }) =>
   await app.pressButton(t("compare.pdf.save"));
   await captureScreen("compare-yearly");
   const printPage = await context.newPage();
-  await printPage.setContent(await page.evaluate(() => window.preview.simulation.getState().lastSharedPdf.html));
+  await printPage.setContent(
+    await page.evaluate(() => window.preview.simulation.getState().lastSharedPdf.html),
+  );
   const outputDirectory = project.name.replace("screenshots-", "screenshots/");
   await printPage.pdf({ path: `${outputDirectory}/compare.pdf`, preferCSSPageSize: true });
 });
 
-test("compare with changed and closed academies", async ({ app, page, server, t, captureScreen }) => {
+test("compare with changed and closed academies", async ({
+  app,
+  page,
+  server,
+  t,
+  captureScreen,
+}) => {
   const directory = new DirectoryDriver(page, t);
   const closedAcademy = await getSampleAcademy(server, ACADEMY_NAMES[0]);
   const changedAcademy = await getSampleAcademy(server, ACADEMY_NAMES[1]);
@@ -69,7 +80,11 @@ test("compare with changed and closed academies", async ({ app, page, server, t,
   await app.pressButton(t("common.confirm"));
   await page.getByText(t("compare.partialHint")).click();
   await captureScreen("compare-long-values");
-  await directory.getTableRow(t("compare.rows.hours")).getByRole("button", { name: t("compare.hours.enter") }).first().click();
+  await directory
+    .getTableRow(t("compare.rows.hours"))
+    .getByRole("button", { name: t("compare.hours.enter") })
+    .first()
+    .click();
   await captureScreen("compare-covered-hours-sheet");
 });
 

@@ -21,7 +21,9 @@ test("search", async ({ app, page, t, captureScreen }) => {
   await page.getByLabel(t("search.filters.maxTuition")).fill("45000");
   await captureScreen("search-filters-invalid");
   await page.getByLabel(t("search.filters.maxTuition")).fill("450000");
-  await expect(directory.sheet.getByRole("button", { name: t("search.unknown.show") })).toBeVisible();
+  await expect(
+    directory.sheet.getByRole("button", { name: t("search.unknown.show") }),
+  ).toBeVisible();
   await captureScreen("search-filters");
   await directory.submitSheet();
 

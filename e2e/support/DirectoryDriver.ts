@@ -7,13 +7,18 @@ export class DirectoryDriver {
   readonly cards: Locator;
   readonly sheet: Locator;
 
-  constructor(private readonly page: Page, private readonly t: TFunction) {
+  constructor(
+    private readonly page: Page,
+    private readonly t: TFunction,
+  ) {
     this.cards = page.getByRole("article");
     this.sheet = page.getByRole("dialog");
   }
 
   async openRegionSheet(): Promise<void> {
-    await this.page.getByRole("button", { name: this.t("search.regionLabel", { region: "" }) }).click();
+    await this.page
+      .getByRole("button", { name: this.t("search.regionLabel", { region: "" }) })
+      .click();
   }
 
   async pressRegion(name: string): Promise<void> {
@@ -28,12 +33,16 @@ export class DirectoryDriver {
   }
 
   async openFilterSheet(): Promise<void> {
-    await this.page.getByRole("button", { name: this.t("search.filters.title"), exact: true }).click();
+    await this.page
+      .getByRole("button", { name: this.t("search.filters.title"), exact: true })
+      .click();
   }
 
   async selectSubject(subject: Schemas["Subject"]): Promise<void> {
     await this.openFilterSheet();
-    await this.sheet.getByRole("checkbox", { name: this.t(`domain.subject.${subject}`), exact: true }).click();
+    await this.sheet
+      .getByRole("checkbox", { name: this.t(`domain.subject.${subject}`), exact: true })
+      .click();
     await this.submitSheet();
   }
 
@@ -48,7 +57,10 @@ export class DirectoryDriver {
   }
 
   getCompareToggle(name: string): Locator {
-    return this.page.getByRole("checkbox", { name: this.t("compare.toggleLabel", { name }), exact: true });
+    return this.page.getByRole("checkbox", {
+      name: this.t("compare.toggleLabel", { name }),
+      exact: true,
+    });
   }
 
   async addToComparison(...names: string[]): Promise<void> {
@@ -59,6 +71,8 @@ export class DirectoryDriver {
   }
 
   getTableRow(label: string): Locator {
-    return this.page.getByRole("row").filter({ has: this.page.getByRole("rowheader", { name: label, exact: true }) });
+    return this.page
+      .getByRole("row")
+      .filter({ has: this.page.getByRole("rowheader", { name: label, exact: true }) });
   }
 }

@@ -5,10 +5,15 @@ import type { ServerDriver } from "./ServerDriver";
 type Academy = Schemas["Academy"];
 
 /** Changes what this page receives from getAcademy, for states that the sample directory lacks. */
-export async function overrideAcademy(page: Page, academy: Academy, changes: Partial<Academy>): Promise<void> {
+export async function overrideAcademy(
+  page: Page,
+  academy: Academy,
+  changes: Partial<Academy>,
+): Promise<void> {
   await page.route(
     (url) => url.pathname === `/academies/${academy.id}`,
-    async (route) => route.fulfill({ response: await route.fetch(), json: { ...academy, ...changes } }),
+    async (route) =>
+      route.fulfill({ response: await route.fetch(), json: { ...academy, ...changes } }),
   );
 }
 

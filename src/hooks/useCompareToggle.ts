@@ -3,8 +3,17 @@ import type { Schemas } from "../api/types";
 import { removeComparisonEntry, useIsCompared } from "../state/comparison";
 import { addToComparison, type ComparableAcademy } from "../state/comparisonActions";
 
+interface CompareToggleOptions {
+  /** Defaults to the representative course. */
+  course?: Schemas["Course"] | null;
+  onAdded?: () => void;
+}
+
 /** The props of a chip or button that adds `academy` to the comparison, or removes it. */
-export function useCompareToggle(academy: ComparableAcademy, course?: Schemas["Course"] | null) {
+export function useCompareToggle(
+  academy: ComparableAcademy,
+  { course, onAdded }: CompareToggleOptions = {},
+) {
   const { t } = useTranslation();
   const isCompared = useIsCompared(academy.id);
   const props = {
@@ -15,7 +24,7 @@ export function useCompareToggle(academy: ComparableAcademy, course?: Schemas["C
     icon: isCompared ? "checkmark" : "add",
     onPress() {
       if (isCompared) removeComparisonEntry(academy.id);
-      else addToComparison(academy, course);
+      else if (addToComparison(academy, course)) onAdded?.();
     },
   } as const;
   return { isCompared, props };

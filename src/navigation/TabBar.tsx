@@ -15,19 +15,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { background } = useColors();
   const isDirector = useSession()?.role === "director";
   const comparisonCount = useComparisonCount();
+  const activeTab = state.routeNames[state.index];
+  // The fade would cover the tray's lower edge.
+  const isBelowCompareTray = activeTab === "Search" && comparisonCount > 0;
 
   const bindTab = (name: keyof TabParamList) => ({
-    isActive: state.routeNames[state.index] === name,
+    isActive: activeTab === name,
     onPress: () => navigation.navigate(name),
   });
 
   return (
-    <View style={[styles.container, { paddingBottom: insets.bottom }]}>
-      <LinearGradient
-        colors={[`${background}00`, background]}
-        locations={[0, 0.3]}
-        style={styles.fade}
-      />
+    <View style={[styles.container, { paddingBottom: insets.bottom, backgroundColor: background }]}>
+      {!isBelowCompareTray && (
+        <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
+      )}
       <Row role="tablist" justify="space-around" style={styles.tabs}>
         <TabButton icon="search" label={t("tabs.Search")} {...bindTab("Search")} />
         <TabButton
@@ -54,7 +55,7 @@ const styles = StyleSheet.create({
     top: -SPACE.xl,
     left: 0,
     right: 0,
-    bottom: 0,
+    height: SPACE.xl,
     pointerEvents: "none",
   },
   tabs: { height: TAB_BAR_HEIGHT, paddingHorizontal: SPACE.md },

@@ -18,10 +18,11 @@ export function showComparisonLimit(): void {
   showErrorToast(t("compare.limit", { count: MAX_COMPARED_ACADEMIES }));
 }
 
+/** Returns false, and tells the user, when the comparison is full. */
 export function addToComparison(
   academy: ComparableAcademy,
   course = academy.price?.course ?? null,
-): void {
+): boolean {
   const isInserted = insertComparisonEntry({
     academyId: academy.id,
     courseId: course?.id ?? null,
@@ -32,6 +33,7 @@ export function addToComparison(
   if (isInserted)
     saveComparisonSnapshot({ academyId: academy.id, academyName: academy.name, course });
   else showComparisonLimit();
+  return isInserted;
 }
 
 /** Offers undo, because the entry holds the hours and extras that the user entered. */

@@ -2,7 +2,8 @@ import { EMPTY_FILTERS } from "../utils/searchCriteria";
 import { recordSearch, useRecentSearchStore } from "./recentSearches";
 
 function recordNames(...nameQueries) {
-  for (const nameQuery of nameQueries) recordSearch({ region: {}, filters: EMPTY_FILTERS, sort: "name", nameQuery });
+  for (const nameQuery of nameQueries)
+    recordSearch({ region: {}, filters: EMPTY_FILTERS, sort: "name", nameQuery });
   return useRecentSearchStore.getState().searches.map((search) => search.nameQuery);
 }
 

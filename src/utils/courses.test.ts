@@ -2,12 +2,19 @@ import { createCourse } from "../../test/factories/academies";
 import { compareWithAverage, filterCourses, parseHours } from "./courses";
 
 describe("parseHours", () => {
-  it.each([["16", 16], [" 16.5 ", 16.5], ["16,5", 16.5], ["16.", 16], [".5", 0.5], ["１６", 16], ["16시간", 16], ["16시간 30분", 16.5], ["16 Hours", 16]])(
-    "reads %j as %d hours",
-    (text, expectedHours) => {
-      expect(parseHours(text)).toBe(expectedHours);
-    },
-  );
+  it.each([
+    ["16", 16],
+    [" 16.5 ", 16.5],
+    ["16,5", 16.5],
+    ["16.", 16],
+    [".5", 0.5],
+    ["１６", 16],
+    ["16시간", 16],
+    ["16시간 30분", 16.5],
+    ["16 Hours", 16],
+  ])("reads %j as %d hours", (text, expectedHours) => {
+    expect(parseHours(text)).toBe(expectedHours);
+  });
 
   it.each(["", "0", "-4", "745", "1,000", "1e2", "16.5.1", "주 2회"])("rejects %j", (text) => {
     expect(parseHours(text)).toBeNull();
@@ -15,12 +22,13 @@ describe("parseHours", () => {
 });
 
 describe("compareWithAverage", () => {
-  it.each([[86_000, "lower", 14], [96_000, "similar", 4], [105_000, "higher", 5]])(
-    "places %d against 100,000 as %s",
-    (amountKRW, position, percent) => {
-      expect(compareWithAverage(amountKRW, 100_000)).toEqual({ position, percent });
-    },
-  );
+  it.each([
+    [86_000, "lower", 14],
+    [96_000, "similar", 4],
+    [105_000, "higher", 5],
+  ])("places %d against 100,000 as %s", (amountKRW, position, percent) => {
+    expect(compareWithAverage(amountKRW, 100_000)).toEqual({ position, percent });
+  });
 });
 
 describe("filterCourses", () => {
@@ -33,12 +41,18 @@ describe("filterCourses", () => {
   it("lists the selected course first", () => {
     const [otherCourse, selectedCourse] = [createCourse(), createCourse()];
 
-    expect(filterCourses([otherCourse, selectedCourse], "", selectedCourse.id)).toEqual([selectedCourse, otherCourse]);
+    expect(filterCourses([otherCourse, selectedCourse], "", selectedCourse.id)).toEqual([
+      selectedCourse,
+      otherCourse,
+    ]);
   });
 
   it("lists regular courses first", () => {
     const [specialCourse, regularCourse] = [createCourse({ isRegular: false }), createCourse()];
 
-    expect(filterCourses([specialCourse, regularCourse], "")).toEqual([regularCourse, specialCourse]);
+    expect(filterCourses([specialCourse, regularCourse], "")).toEqual([
+      regularCourse,
+      specialCourse,
+    ]);
   });
 });

@@ -43,17 +43,20 @@ export function compareWithAverage(amountKRW: number, averageKRW: number) {
   return { position: amountKRW < averageKRW ? "lower" : "higher", percent } as const;
 }
 
-/** The courses whose name contains `nameQuery`, regular courses first. */
+/** The courses whose name contains `nameQuery`: the selected one, the regular ones, then the rest. */
 export function filterCourses(
   courses: Schemas["Course"][],
   nameQuery: string,
+  selectedCourseId?: string,
 ): Schemas["Course"][] {
   const normalizeName = (name: string) => name.toLowerCase().replace(/\s/g, "");
   const matches = courses.filter(({ name }) =>
     normalizeName(name).includes(normalizeName(nameQuery)),
   );
+  const unselectedMatches = matches.filter(({ id }) => id !== selectedCourseId);
   return [
-    ...matches.filter((course) => course.isRegular),
-    ...matches.filter((course) => !course.isRegular),
+    ...matches.filter(({ id }) => id === selectedCourseId),
+    ...unselectedMatches.filter((course) => course.isRegular),
+    ...unselectedMatches.filter((course) => !course.isRegular),
   ];
 }

@@ -2,11 +2,15 @@ import { formatRegion } from "./regions";
 
 describe("formatRegion", () => {
   it("translates the province and keeps the Korean district and neighborhood", () => {
-    expect(formatRegion({ sido: "서울특별시", sigungu: "강남구", dong: "대치동" })).toBe("Seoul 강남구 대치동");
+    expect(formatRegion({ sido: "서울특별시", sigungu: "강남구", dong: "대치동" })).toBe(
+      "Seoul 강남구 대치동",
+    );
   });
 
   it("skips the district that 세종특별자치시 lacks", () => {
-    expect(formatRegion({ sido: "세종특별자치시", sigungu: "", dong: "보람동" }, " · ")).toBe("Sejong · 보람동");
+    expect(formatRegion({ sido: "세종특별자치시", sigungu: "", dong: "보람동" }, " · ")).toBe(
+      "Sejong · 보람동",
+    );
   });
 
   it("keeps the official name of a province that has no short name", () => {

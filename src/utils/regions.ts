@@ -36,3 +36,11 @@ export function containsRegion(area: Schemas["Region"], region: Region): boolean
     (level) => !area[level] || area[level] === region[level],
   );
 }
+
+/** Puts provinces in the customary order of `regions.sido`. Lower levels keep their order. */
+export function sortByProvince(regions: Schemas["Region"][]): Schemas["Region"][] {
+  const provinces = Object.keys(t("regions.sido", { returnObjects: true }));
+  return [...regions].sort(
+    (first, second) => provinces.indexOf(first.sido) - provinces.indexOf(second.sido),
+  );
+}

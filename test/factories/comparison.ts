@@ -2,13 +2,29 @@ import type { Schemas } from "../../src/api/types";
 import type { ComparisonEntry } from "../../src/state/comparison";
 import { resolveColumn, type ComparisonColumn } from "../../src/utils/comparison/columns";
 
-export function createEntry(academy: Schemas["Academy"], overrides: Partial<ComparisonEntry> = {}): ComparisonEntry {
+export function createEntry(
+  academy: Schemas["Academy"],
+  overrides: Partial<ComparisonEntry> = {},
+): ComparisonEntry {
   const courseId = academy.price?.course.id ?? null;
-  return { academyId: academy.id, courseId, hours: null, coveredHours: null, addedExtras: [], ...overrides };
+  return {
+    academyId: academy.id,
+    courseId,
+    hours: null,
+    coveredHours: null,
+    addedExtras: [],
+    ...overrides,
+  };
 }
 
-export function createColumn(academy: Schemas["Academy"], overrides?: Partial<ComparisonEntry>): ComparisonColumn {
-  const column = resolveColumn({ entry: createEntry(academy, overrides), listing: { academy, fetchedAtMs: 0 } });
+export function createColumn(
+  academy: Schemas["Academy"],
+  overrides?: Partial<ComparisonEntry>,
+): ComparisonColumn {
+  const column = resolveColumn({
+    entry: createEntry(academy, overrides),
+    listing: { academy, fetchedAtMs: 0 },
+  });
   if (!column) throw new Error(`resolveColumn returned null for academy ${academy.id}`);
   return column;
 }

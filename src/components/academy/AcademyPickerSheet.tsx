@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { MAX_NAME_QUERY_LENGTH } from "../../api/academies";
 import type { Schemas } from "../../api/types";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
@@ -12,6 +12,9 @@ import { RegionChip } from "../regions/RegionChip";
 import { Column, Row } from "../ui/Flex";
 import { Footnote } from "../ui/Footnote";
 import { AcademyPickerResults } from "./AcademyPickerResults";
+
+/** Fills the sheet, so that the input stays still while the number of results changes. */
+const WINDOW_HEIGHT_SHARE = 0.85;
 
 interface AcademyPickerSheetProps extends Pick<SheetProps, "isOpen" | "onClose" | "footer"> {
   title?: string;
@@ -41,9 +44,10 @@ function AcademyPicker({ onSelect }: Pick<AcademyPickerSheetProps, "onSelect">) 
   const [region, setRegion] = useState<Region>({ sido, sigungu });
   const [typedName, setTypedName] = useState("");
   const nameQuery = useDebouncedValue(typedName.trim());
+  const minHeight = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
 
   return (
-    <Column gap="sm" style={styles.picker}>
+    <Column gap="sm" style={{ minHeight }}>
       <SearchField
         autoFocus
         label={t("search.nameLabel")}
@@ -62,6 +66,3 @@ function AcademyPicker({ onSelect }: Pick<AcademyPickerSheetProps, "onSelect">) 
     </Column>
   );
 }
-
-// Keeps the input still while the number of results changes.
-const styles = StyleSheet.create({ picker: { minHeight: 400 } });

@@ -4,5 +4,7 @@ import { IconTile } from "../ui/IconTile";
 
 /** The icon of the subject that the academy is priced for, or else of its first subject. */
 export function AcademyTile({ academy }: { academy: Schemas["AcademyCard"] }) {
-  return <IconTile {...SUBJECT_TILES[academy.price?.subject ?? academy.subjects[0] ?? "other"]} />;
+  const { price, subjects } = academy;
+  const subject = price?.subject ?? price?.course.subjects[0] ?? subjects[0] ?? "other";
+  return <IconTile {...SUBJECT_TILES[subject]} />;
 }

@@ -19,11 +19,12 @@ export function CourseRow({ course, isSelected, onPress }: CourseRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hours = getListedHours(course);
+  const hoursText = hours !== null && formatHours(hours, course.areMinutesEstimated);
   const extrasKRW = course.monthlyTotalKRW - course.monthlyFeeKRW;
   const details = [
     !course.isRegular && t("academyDetail.irregularCourse"),
-    hours !== null &&
-      t("academyDetail.monthlyHours", { hours: formatHours(hours, course.areMinutesEstimated) }),
+    hoursText &&
+      (course.isRegular ? t("academyDetail.monthlyHours", { hours: hoursText }) : hoursText),
     hours !== null &&
       t("academyDetail.hourlyRate", { rate: formatMoney(course.monthlyFeeKRW / hours) }),
     extrasKRW > 0 && t("academyDetail.extrasIncluded", { amount: formatMoney(extrasKRW) }),

@@ -39,7 +39,11 @@ function CourseList({ courses, selectedCourseId, onSelect }: CourseListProps) {
   const { t } = useTranslation();
   const [nameQuery, setNameQuery] = useState("");
   const [visibleCount, setVisibleCount] = useState(COURSES_PER_PAGE);
-  const matches = filterCourses(courses, nameQuery);
+  // A paged list starts with the course that was selected on opening, which it might otherwise omit.
+  const [pinnedCourseId] = useState(
+    courses.length > COURSES_PER_PAGE ? selectedCourseId : undefined,
+  );
+  const matches = filterCourses(courses, nameQuery, pinnedCourseId);
 
   return (
     <Column gap="sm">

@@ -5,7 +5,7 @@ import { DASHED_BORDER, RADIUS, SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { useRegions } from "../../hooks/useRegions";
 import { formatNumber } from "../../utils/money";
-import { containsRegion, formatSido, type Region } from "../../utils/regions";
+import { containsRegion, formatSido, sortByProvince, type Region } from "../../utils/regions";
 import { QueryFallback } from "../layout/QueryFallback";
 import { SkeletonBlock } from "../skeletons/Skeleton";
 import { Text } from "../ui/Text";
@@ -45,7 +45,7 @@ export function RegionGrid({ parent, value, onSelect }: RegionGridProps) {
     >
       {!query.data && <QueryFallback query={query} skeleton={skeleton} />}
       <View style={styles.grid}>
-        {query.data?.items.map((option) => (
+        {sortByProvince(query.data?.items ?? []).map((option) => (
           <View key={option.name} style={styles.cell}>
             <RegionTile
               option={option}
@@ -82,7 +82,8 @@ function RegionTile({ option, isSelected, onPress }: RegionTileProps) {
         color={isSelected ? "primaryText" : "text"}
         align="center"
       >
-        {name}
+        {/* "성남시 분당구" breaks at its space on every platform. */}
+        {name.replace(" ", "\n")}
       </Text>
       <Text variant="tag" weight="regular" color="textMuted" align="center" isTabular>
         {t("regions.academyCount", { amount })}

@@ -40,7 +40,6 @@ export const search: Translation<typeof ko.search> = {
     minCapacity: "Minimum capacity",
     capacityUnit: "or more",
     invalidCapacity: "Enter a number from 1 to {{max}}.",
-    includeUnknown: "Include missing details",
     apply: "Show academies",
     applyWithCount: "Show {{amount}} academies",
     applyWithCount_one: "Show 1 academy",
@@ -87,6 +86,8 @@ export const search: Translation<typeof ko.search> = {
     lower: "{{percent}}% below average",
     similar: "About average",
     higher: "{{percent}}% above average",
+    multiple: "{{ratio}}× the average",
+    allSubjects: "{{difference}} vs. all subjects",
   },
   picker: {
     title: "Choose an academy",

@@ -25,7 +25,11 @@ describe("AcademyDetailScreen", () => {
   });
 
   it("finds the last of 150 courses by name", async () => {
-    await renderDetail({ courses: Array.from({ length: 150 }, (_, index) => createCourse({ name: `수학 ${index + 1}반` })) });
+    await renderDetail({
+      courses: Array.from({ length: 150 }, (_, index) =>
+        createCourse({ name: `수학 ${index + 1}반` }),
+      ),
+    });
     fireEvent.press(screen.getByRole("button", { name: "See 149 other courses" }));
 
     fireEvent.changeText(await screen.findByLabelText("Course name"), "150");
@@ -36,7 +40,10 @@ describe("AcademyDetailScreen", () => {
   it("says when the average covers the district", async () => {
     const course = createCourse();
     const average = { level: "sigungu", areaName: "강남구", averageKRW: 400_000, sampleSize: 12 };
-    await renderDetail({ courses: [course], price: { subject: "math", gradeBand: null, course, average } });
+    await renderDetail({
+      courses: [course],
+      price: { subject: "math", gradeBand: null, course, average },
+    });
 
     expect(screen.getByText(/so this covers the district/)).toBeOnTheScreen();
   });

@@ -24,7 +24,11 @@ async function enterHours(fieldLabel, text) {
 
 describe("CompareScreen", () => {
   it("recalculates the total for fractional hours", async () => {
-    compareAcademy({ monthlyFeeKRW: 320_000, monthlyMinutes: 960, extras: [{ label: "교재비", amountKRW: 50_000 }] });
+    compareAcademy({
+      monthlyFeeKRW: 320_000,
+      monthlyMinutes: 960,
+      extras: [{ label: "교재비", amountKRW: 50_000 }],
+    });
     await renderScreen(CompareScreen);
 
     await enterHours("Hours a month to compare", "12.5");

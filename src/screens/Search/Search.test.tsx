@@ -12,7 +12,9 @@ import { SearchScreen } from ".";
 jest.mock("../../components/academy/AcademyTile", () => ({ AcademyTile: jest.fn(() => null) }));
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const getLastSearchQuery = () => testEnvironment.api.requests.findLast(({ operationId }) => operationId === "searchAcademies").query;
+const getLastSearchQuery = () =>
+  testEnvironment.api.requests.findLast(({ operationId }) => operationId === "searchAcademies")
+    .query;
 
 async function renderSearch(academies = [createAcademy()]) {
   testEnvironment.api.directory.academies.push(...academies);
@@ -55,7 +57,10 @@ describe("SearchScreen", () => {
 
     fireEvent.press(screen.getByText(academy.name));
 
-    expect(navigationActions[0].payload.params).toEqual({ academyId: academy.id, priceSelection: { subject: ["math"], grade: "middle" } });
+    expect(navigationActions[0].payload.params).toEqual({
+      academyId: academy.id,
+      priceSelection: { subject: ["math"], grade: "middle" },
+    });
   });
 
   it("offers the academies that are hidden only by an unknown tuition", async () => {

@@ -7,7 +7,12 @@ function createSources(chosenCourse, currentCourses) {
   const academy = createAcademy({ courses: currentCourses });
   return {
     entry: createEntry(academy, { courseId: chosenCourse.id }),
-    snapshot: { academyId: academy.id, academyName: academy.name, course: chosenCourse, savedAtMs: 1000 },
+    snapshot: {
+      academyId: academy.id,
+      academyName: academy.name,
+      course: chosenCourse,
+      savedAtMs: 1000,
+    },
     listing: { academy, fetchedAtMs: 2000 },
   };
 }
@@ -16,14 +21,19 @@ describe("resolveColumn", () => {
   it("uses the snapshot until the listing has loaded", () => {
     const course = createCourse();
 
-    expect(resolveColumn({ ...createSources(course, []), listing: undefined }).course).toEqual(course);
+    expect(resolveColumn({ ...createSources(course, []), listing: undefined }).course).toEqual(
+      course,
+    );
   });
 
   it("reports a fee that changed after the course was chosen", () => {
     const previousCourse = createCourse({ monthlyFeeKRW: 300_000 });
     const course = createCourse({ id: previousCourse.id, monthlyFeeKRW: 340_000 });
 
-    expect(resolveColumn(createSources(previousCourse, [course]))).toMatchObject({ course, change: { previousCourse } });
+    expect(resolveColumn(createSources(previousCourse, [course]))).toMatchObject({
+      course,
+      change: { previousCourse },
+    });
   });
 
   it("follows a course whose id changed, and reports no change", () => {
@@ -37,12 +47,17 @@ describe("resolveColumn", () => {
     const previousCourse = createCourse({ name: "폐강된 반" });
     const course = createCourse();
 
-    expect(resolveColumn(createSources(previousCourse, [course]))).toMatchObject({ course, change: { previousCourse } });
+    expect(resolveColumn(createSources(previousCourse, [course]))).toMatchObject({
+      course,
+      change: { previousCourse },
+    });
   });
 
   it("prefers the snapshot to a listing that was cached before it", () => {
     const course = createCourse({ monthlyFeeKRW: 340_000 });
-    const sources = createSources(course, [createCourse({ id: course.id, monthlyFeeKRW: 300_000 })]);
+    const sources = createSources(course, [
+      createCourse({ id: course.id, monthlyFeeKRW: 300_000 }),
+    ]);
     sources.listing.fetchedAtMs = sources.snapshot.savedAtMs - 1;
 
     expect(resolveColumn(sources)).toMatchObject({ course, change: null });

@@ -13,9 +13,18 @@ fc.configureGlobal({ seed: 1, numRuns: 1000 });
 
 describe("calculateMonthlyCost", () => {
   it("totals 370,000 for 20,000 an hour, 16 hours and a 50,000 book fee", () => {
-    const course = createCourse({ monthlyFeeKRW: 320_000, monthlyMinutes: 960, extras: [TEXTBOOK] });
+    const course = createCourse({
+      monthlyFeeKRW: 320_000,
+      monthlyMinutes: 960,
+      extras: [TEXTBOOK],
+    });
 
-    expect(calculateMonthlyCost(course, NO_ASSUMPTIONS)).toMatchObject({ hourlyRateKRW: 20_000, hours: 16, totalKRW: 370_000, isPartial: false });
+    expect(calculateMonthlyCost(course, NO_ASSUMPTIONS)).toMatchObject({
+      hourlyRateKRW: 20_000,
+      hours: 16,
+      totalKRW: 370_000,
+      isPartial: false,
+    });
   });
 
   it("reproduces any registered fee when the hours are unedited", () => {
@@ -31,11 +40,18 @@ describe("calculateMonthlyCost", () => {
   it("multiplies edited hours by the exact rate, not the displayed one", () => {
     const course = createCourse({ monthlyFeeKRW: 100_000, monthlyMinutes: 180 });
 
-    expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, hours: 7.5 })).toMatchObject({ hourlyRateKRW: 33_333, totalKRW: 250_000 });
+    expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, hours: 7.5 })).toMatchObject({
+      hourlyRateKRW: 33_333,
+      totalKRW: 250_000,
+    });
   });
 
   it("does not scale the extras with the hours", () => {
-    const course = createCourse({ monthlyFeeKRW: 320_000, monthlyMinutes: 960, extras: [TEXTBOOK] });
+    const course = createCourse({
+      monthlyFeeKRW: 320_000,
+      monthlyMinutes: 960,
+      extras: [TEXTBOOK],
+    });
 
     expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, hours: 8 }).totalKRW).toBe(210_000);
   });
@@ -43,19 +59,33 @@ describe("calculateMonthlyCost", () => {
   it("adds the user's extras", () => {
     const course = createCourse({ monthlyFeeKRW: 200_000 });
 
-    expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, addedExtras: [TEXTBOOK] }).totalKRW).toBe(250_000);
+    expect(
+      calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, addedExtras: [TEXTBOOK] }).totalKRW,
+    ).toBe(250_000);
   });
 
   it("gives a partial total of the known amounts when the course lists no hours", () => {
-    const course = createCourse({ monthlyFeeKRW: 200_000, monthlyMinutes: null, extras: [TEXTBOOK] });
+    const course = createCourse({
+      monthlyFeeKRW: 200_000,
+      monthlyMinutes: null,
+      extras: [TEXTBOOK],
+    });
 
-    expect(calculateMonthlyCost(course, NO_ASSUMPTIONS)).toMatchObject({ hourlyRateKRW: null, totalKRW: 250_000, isPartial: true });
+    expect(calculateMonthlyCost(course, NO_ASSUMPTIONS)).toMatchObject({
+      hourlyRateKRW: null,
+      totalKRW: 250_000,
+      isPartial: true,
+    });
   });
 
   it("derives a rate and a complete total from coveredHours", () => {
     const course = createCourse({ monthlyFeeKRW: 200_000, monthlyMinutes: null });
 
-    expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, coveredHours: 10 })).toMatchObject({ hourlyRateKRW: 20_000, totalKRW: 200_000, isPartial: false });
+    expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, coveredHours: 10 })).toMatchObject({
+      hourlyRateKRW: 20_000,
+      totalKRW: 200_000,
+      isPartial: false,
+    });
   });
 
   it("prefers listed hours to coveredHours", () => {
@@ -65,6 +95,9 @@ describe("calculateMonthlyCost", () => {
   });
 
   it("leaves the fee unknown without a course", () => {
-    expect(calculateMonthlyCost(null, NO_ASSUMPTIONS)).toMatchObject({ feeKRW: null, isPartial: true });
+    expect(calculateMonthlyCost(null, NO_ASSUMPTIONS)).toMatchObject({
+      feeKRW: null,
+      isPartial: true,
+    });
   });
 });

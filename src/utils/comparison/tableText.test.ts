@@ -4,9 +4,12 @@ import { createColumn } from "../../../test/factories/comparison";
 import { rankColumns } from "./ranking";
 import { formatTotalCell, formatYearlyGap, getTotalTag, listExtraRows } from "./tableText";
 
-const createCourseColumn = (course, entry) => createColumn(createAcademy({ courses: [createCourse(course)] }), entry);
-const createFeeColumns = (...feesKRW) => feesKRW.map((monthlyFeeKRW) => createCourseColumn({ monthlyFeeKRW }));
-const listTagLabels = (columns) => columns.map((column) => getTotalTag(column, rankColumns(columns))?.label);
+const createCourseColumn = (course, entry) =>
+  createColumn(createAcademy({ courses: [createCourse(course)] }), entry);
+const createFeeColumns = (...feesKRW) =>
+  feesKRW.map((monthlyFeeKRW) => createCourseColumn({ monthlyFeeKRW }));
+const listTagLabels = (columns) =>
+  columns.map((column) => getTotalTag(column, rankColumns(columns))?.label);
 
 describe("getTotalTag", () => {
   it("marks the lowest total and gives the others their difference", () => {
@@ -24,7 +27,10 @@ describe("getTotalTag", () => {
   });
 
   it("leaves a closed academy out of the ranking", () => {
-    const closedAcademy = createAcademy({ status: "closed", courses: [createCourse({ monthlyFeeKRW: 100_000 })] });
+    const closedAcademy = createAcademy({
+      status: "closed",
+      courses: [createCourse({ monthlyFeeKRW: 100_000 })],
+    });
     const columns = [createColumn(closedAcademy), ...createFeeColumns(200_000, 300_000)];
 
     expect(listTagLabels(columns)).toEqual(["Closed", "Lowest", "+100,000"]);
@@ -33,7 +39,11 @@ describe("getTotalTag", () => {
   it("leaves a course that is not a regular monthly class out of the ranking", () => {
     const trialColumn = createCourseColumn({ monthlyFeeKRW: 25_000, isRegular: false });
 
-    expect(listTagLabels([trialColumn, ...createFeeColumns(200_000, 300_000)])).toEqual(["Not regular", "Lowest", "+100,000"]);
+    expect(listTagLabels([trialColumn, ...createFeeColumns(200_000, 300_000)])).toEqual([
+      "Not regular",
+      "Lowest",
+      "+100,000",
+    ]);
   });
 
   it("never ranks a partial total lowest, or lets it displace the lowest complete total", () => {
@@ -47,7 +57,7 @@ describe("getTotalTag", () => {
         const columns = courses.map((course) => createCourseColumn(course));
         const labels = listTagLabels(columns);
         const hasHours = (_, index) => courses[index].monthlyMinutes !== null;
- const lacksHours = (_, index) => courses[index].monthlyMinutes === null;
+        const lacksHours = (_, index) => courses[index].monthlyMinutes === null;
 
         expect(labels.filter(lacksHours)).not.toContain("Lowest");
         expect(labels.filter(hasHours)).toEqual(listTagLabels(columns.filter(hasHours)));
@@ -79,7 +89,9 @@ describe("listExtraRows", () => {
       createCourseColumn({}),
     ];
 
-    expect(listExtraRows(columns)).toEqual([{ label: "Textbooks", amountsKRW: [50_000, 30_000, null] }]);
+    expect(listExtraRows(columns)).toEqual([
+      { label: "Textbooks", amountsKRW: [50_000, 30_000, null] },
+    ]);
   });
 
   it("sums the extras that exceed maxRowCount in the last row", () => {

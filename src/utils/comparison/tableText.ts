@@ -30,13 +30,15 @@ export function formatTotalCell({ cost }: ComparisonColumn): string {
   return formatAmountCell(cost.isPartial && cost.totalKRW === 0 ? null : cost.totalKRW);
 }
 
-/** The tag below a total: closed, partial, lowest, or the difference from the lowest. */
+/** The tag below a total: why it is not ranked, "lowest", or the difference from the lowest. */
 export function getTotalTag(
   column: ComparisonColumn,
   ranking: Ranking | null,
 ): { label: string; tone: Tone } | null {
   if (column.isClosed) return { label: t("search.card.closed"), tone: "danger" };
   if (column.cost.isPartial) return { label: t("compare.partial"), tone: "warning" };
+  if (!column.course?.isRegular)
+    return { label: t("academyDetail.irregularCourse"), tone: "warning" };
   if (!ranking) return null;
 
   const differenceKRW = column.cost.totalKRW - ranking.lowestKRW;

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
-import { useCompareToggle } from "../../../hooks/useCompareToggle";
 import { useDeviceServices } from "../../../services/DeviceServices";
+import { CompareButton } from "./CompareButton";
 
 interface AcademyFooterProps {
   academy: Schemas["Academy"];
@@ -14,12 +14,11 @@ interface AcademyFooterProps {
 export function AcademyFooter({ academy, course }: AcademyFooterProps) {
   const { t } = useTranslation();
   const { systemApps } = useDeviceServices();
-  const compareToggle = useCompareToggle(academy, course);
   const { phone } = academy;
 
   return (
     <Row gap="sm" align="stretch">
-      <Button fill variant="dashed" {...compareToggle.props} />
+      <CompareButton academy={academy} course={course} />
       {phone !== null && (
         <Button
           fill

@@ -8,6 +8,14 @@ import { SPACE } from "../../../constants/theme";
 import { removeFromComparisonWithUndo } from "../../../state/comparisonActions";
 import type { ComparisonColumn } from "../../../utils/comparison/columns";
 
+const NAME_SUFFIX_PATTERN =
+  /^(.{2,}?)\s*((?:[중외]?국어|영어|수학|과학|논술|미술|음악|피아노|코딩|어)?\s*(?:학원|교습소|공부방))$/;
+
+/** Korean names have no spaces, so a narrow column would otherwise break them inside a word. */
+function breakBeforeSuffix(academyName: string): string {
+  return academyName.replace(NAME_SUFFIX_PATTERN, "$1\n$2");
+}
+
 export function AcademyCell({ column: { entry, academyName } }: { column: ComparisonColumn }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -22,11 +30,12 @@ export function AcademyCell({ column: { entry, academyName } }: { column: Compar
         <Icon name="close-circle-outline" size={20} color="textMuted" />
       </Touchable>
       <Touchable
+        aria-label={academyName}
         onPress={() => navigation.navigate("AcademyDetail", { academyId, courseId })}
         style={styles.name}
       >
         <Text variant="caption" weight="bold" align="center" numberOfLines={3}>
-          {academyName}
+          {breakBeforeSuffix(academyName)}
         </Text>
       </Touchable>
     </>
@@ -38,7 +47,7 @@ const styles = StyleSheet.create({
   name: {
     flexGrow: 1,
     justifyContent: "flex-start",
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 2,
     paddingBottom: SPACE.sm,
   },
 });

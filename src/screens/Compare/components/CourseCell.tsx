@@ -4,7 +4,6 @@ import { CourseSheet } from "../../../components/academy/CourseSheet";
 import { Icon } from "../../../components/ui/Icon";
 import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
-import { SPACE } from "../../../constants/theme";
 import { useSheet } from "../../../hooks/useSheet";
 import { switchComparedCourse } from "../../../state/comparisonActions";
 import type { ComparisonColumn } from "../../../utils/comparison/columns";
@@ -24,7 +23,7 @@ export function CourseCell({ column }: { column: ComparisonColumn }) {
         color="textMuted"
         align="center"
         numberOfLines={3}
-        style={styles.padded}
+        style={styles.inset}
       >
         {courseName}
       </Text>
@@ -36,7 +35,7 @@ export function CourseCell({ column }: { column: ComparisonColumn }) {
       <Touchable
         aria-label={t("compare.course.label", { name: column.academyName, course: courseName })}
         onPress={sheet.open}
-        style={[styles.button, styles.padded]}
+        style={[styles.button, styles.inset]}
       >
         <Text variant="tag" color="primaryText" align="center" numberOfLines={3}>
           {courseName}
@@ -56,5 +55,5 @@ export function CourseCell({ column }: { column: ComparisonColumn }) {
 
 const styles = StyleSheet.create({
   button: { flexDirection: "row", alignItems: "center", gap: 2 },
-  padded: { paddingHorizontal: 2, paddingVertical: SPACE.xs },
+  inset: { margin: 2 },
 });

@@ -1,5 +1,6 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { fieldLimits } from "../../../api/fieldLimits";
 import { FormField } from "../../../components/forms/FormField";
 import { MoneyField } from "../../../components/forms/MoneyField";
 import { TextField } from "../../../components/forms/TextField";
@@ -14,8 +15,8 @@ import { updateComparisonEntry, type ComparisonEntry } from "../../../state/comp
 import { formatExtraLabel } from "../../../utils/courses";
 import { AddedExtraList } from "./AddedExtraList";
 
-const MAX_ADDED_EXTRAS = 10;
-const MAX_LABEL_LENGTH = 30;
+const MAX_ADDED_EXTRAS = fieldLimits.saveComparison["entries.addedExtras"];
+const MAX_LABEL_LENGTH = fieldLimits.saveComparison["entries.addedExtras.label"];
 const SUGGESTED_LABELS = ["교재비", "재료비", "차량비"];
 
 interface ExtrasSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
@@ -59,7 +60,9 @@ export function ExtrasSheet({ isOpen, onClose, academyName, entry }: ExtrasSheet
       onClose={closeSheet}
       isDirty={formState.isDirty}
       title={t("compare.extras.title")}
-      footer={canAdd && <Button label={t("compare.extras.add")} onPress={handleSubmit(addExtra)} />}
+      footer={
+        canAdd && <Button label={t("compare.extras.submit")} onPress={handleSubmit(addExtra)} />
+      }
     >
       <Text variant="secondary" color="textMuted">
         {academyName}
@@ -72,6 +75,7 @@ export function ExtrasSheet({ isOpen, onClose, academyName, entry }: ExtrasSheet
               <Column gap="xs">
                 <TextField
                   label={t("compare.extras.name")}
+                  placeholder={t("compare.extras.namePlaceholder")}
                   maxLength={MAX_LABEL_LENGTH}
                   {...field}
                 />

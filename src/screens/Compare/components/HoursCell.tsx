@@ -46,7 +46,7 @@ const useStyles = createStylesHook((colors) => ({
     ...DASHED_BORDER,
     alignSelf: "center",
     width: "96%",
-    maxWidth: 84,
+    maxWidth: 76,
     minHeight: 32,
     gap: 2,
     paddingVertical: SPACE.xs,

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "../../../components/ui/Text";
-import { SPACE } from "../../../constants/theme";
+import { RADIUS, SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
 import { useTableLayout } from "../useTableLayout";
 
@@ -20,9 +20,12 @@ export function TableRow({ label, children }: TableRowProps) {
   return (
     <View
       role="row"
-      style={[styles.row, isLabelBeside && styles.beside, !isHeading && styles.divided]}
+      style={[isLabelBeside && styles.beside, isLabelBeside && !isHeading && styles.divided]}
     >
-      <View role={isHeading ? "cell" : "rowheader"} style={isLabelBeside && { width: labelWidth }}>
+      <View
+        role={isHeading ? "cell" : "rowheader"}
+        style={isLabelBeside ? { width: labelWidth } : styles.labelBand}
+      >
         {!isHeading && (
           <Text
             variant={isLabelBeside ? "caption" : "tag"}
@@ -45,11 +48,11 @@ export function TableRow({ label, children }: TableRowProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { paddingVertical: 2 },
-  beside: { flexDirection: "row", alignItems: "center" },
+  beside: { flexDirection: "row", alignItems: "center", paddingVertical: 1 },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   label: { paddingLeft: SPACE.xs },
-  labelAbove: { paddingTop: SPACE.xs },
+  labelAbove: { paddingLeft: SPACE.sm, paddingVertical: 3 },
+  labelBand: { marginHorizontal: 2, borderRadius: RADIUS.tag, backgroundColor: colors.background },
   cells: { minHeight: 32, flexDirection: "row" },
   cellsBeside: { flex: 1, minHeight: 40 },
   cell: { flex: 1, justifyContent: "center", paddingHorizontal: 1 },

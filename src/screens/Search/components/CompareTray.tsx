@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import Animated, { FadeInDown, FadeOutDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../../../components/ui/Icon";
@@ -24,6 +25,7 @@ export function CompareTray() {
       exiting={FadeOutDown.duration(DURATION_MS.selection)}
       style={[styles.container, { bottom }]}
     >
+      <View style={styles.base} />
       <Touchable
         onPress={() => navigation.navigate("Tabs", { screen: "Compare" })}
         style={styles.tray}
@@ -45,7 +47,16 @@ export function CompareTray() {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { position: "absolute", left: SPACE.lg, right: SPACE.lg },
+  container: { position: "absolute", left: 0, right: 0, paddingHorizontal: SPACE.lg },
+  // Hides the list behind the lower corners.
+  base: {
+    position: "absolute",
+    top: "50%",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   tray: {
     height: COMPARE_TRAY_HEIGHT,
     flexDirection: "row",

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { Button } from "../../../components/ui/Button";
+import { useColors } from "../../../hooks/useColors";
+import { useCompareToggle } from "../../../hooks/useCompareToggle";
+import { showSuccessToast } from "../../../state/toast";
+
+interface CompareButtonProps {
+  academy: Schemas["Academy"];
+  course: Schemas["Course"] | null;
+}
+
+/** This screen has no tray, so a toast leads to the comparison. */
+export function CompareButton({ academy, course }: CompareButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { primarySoft } = useColors();
+  const { isCompared, props } = useCompareToggle(academy, {
+    course,
+    onAdded: () =>
+      showSuccessToast(t("compare.added"), {
+        label: t("compare.tray.open"),
+        onPress: () => navigation.navigate("Tabs", { screen: "Compare" }, { pop: true }),
+      }),
+  });
+
+  return (
+    <Button
+      fill
+      variant="dashed"
+      style={isCompared && { backgroundColor: primarySoft }}
+      {...props}
+    />
+  );
+}
