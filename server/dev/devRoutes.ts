@@ -3,6 +3,7 @@ import type { Context } from "../src/dependencies.ts";
 import type { StandIns } from "./createStandIns.ts";
 import { addBusinessRegistryRoutes } from "./routes/businessRegistry.ts";
 import { addPushRoutes } from "./routes/pushes.ts";
+import { addRosterRoutes } from "./routes/roster.ts";
 import { addSignInCodeRoutes } from "./routes/signInCodes.ts";
 import { addTestLoginRoutes } from "./routes/testLogins.ts";
 
@@ -15,5 +16,6 @@ export function createDevRouter(context: DevContext): Router {
   addPushRoutes(router, context);
   addSignInCodeRoutes(router, context);
   addBusinessRegistryRoutes(router, context);
+  addRosterRoutes(router, context);
   return router;
 }

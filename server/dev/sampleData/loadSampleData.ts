@@ -7,6 +7,7 @@ import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
 import { loadSampleNotifications } from "./notifications.ts";
+import { loadSampleRoster } from "./roster.ts";
 
 /** Loads the fictional data, unless the database already has an academy. */
 export async function loadSampleData(dependencies: Dependencies): Promise<void> {
@@ -19,5 +20,6 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleNotifications(context);
     await loadSampleFavorites(context);
     await loadSampleEnrollments(context);
+    await loadSampleRoster(context);
   });
 }

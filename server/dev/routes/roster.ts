@@ -1,0 +1,13 @@
+import type { Router } from "express";
+import { z } from "zod";
+import type { Context } from "../../src/dependencies.ts";
+import { createRosterFamily } from "../factories/roster.ts";
+
+const academyBodySchema = z.object({ name: z.string() });
+
+export function addRosterRoutes(router: Router, context: Context): void {
+  router.post("/roster-families", async (request, response) => {
+    const academy = academyBodySchema.parse(request.body);
+    response.json(await createRosterFamily(context, { academy }));
+  });
+}
