@@ -29,7 +29,7 @@ export const map: Translation<typeof ko.map> = {
     count: "{{amount}} here",
     unknownPrice: "No price",
     academyLabel: "{{name}}, {{price}} a month",
-    building: "{{amount}} · {{price}}+",
+    lowestPrice: "{{price}}+",
     dong: "{{amount}} in {{dong}}",
     dongCaption: "No exact location",
   },

@@ -2,7 +2,10 @@ import { divIcon, DomUtil, Marker, type Map as LeafletMap } from "leaflet";
 import type { MapMarker } from "../messages";
 import { clusterMarkers, type MarkerGroup } from "./clusterMarkers";
 
-const SELECTED_Z_INDEX_OFFSET = 10_000;
+function getZIndexOffset({ kind, isSelected }: MapMarker): number {
+  if (isSelected || kind === "device") return 2000;
+  return kind === "dong" ? 1000 : 0;
+}
 
 function createMarkerElement(marker: MapMarker): HTMLElement {
   const { kind, text = "", caption, label, count = 1, isSelected, isMuted } = marker;
@@ -15,6 +18,8 @@ function createMarkerElement(marker: MapMarker): HTMLElement {
   textElement.textContent = text;
   if (caption) DomUtil.create("span", "marker-caption", textElement).textContent = caption;
   DomUtil.create("span", "marker-symbol", element);
+  if (kind === "building")
+    DomUtil.create("span", "marker-badge", element).textContent = String(count);
   return element;
 }
 
@@ -48,9 +53,16 @@ export class MarkerLayer {
 
   private addMarker(group: MarkerGroup): Marker {
     const { marker } = group;
+    const element = createMarkerElement(marker);
+    // After a drag, Leaflet drops clicks until the next pointer press. A keyboard click has none.
+    element.addEventListener("click", (event) => {
+      if (event.detail > 0) return;
+      event.stopPropagation();
+      this.onPress(group);
+    });
     return new Marker([marker.lat, marker.lng], {
-      icon: divIcon({ html: createMarkerElement(marker), className: "", iconSize: [0, 0] }),
-      zIndexOffset: marker.isSelected ? SELECTED_Z_INDEX_OFFSET : 0,
+      icon: divIcon({ html: element, className: "", iconSize: [0, 0] }),
+      zIndexOffset: getZIndexOffset(marker),
       // The button inside the icon takes the focus.
       keyboard: false,
     })

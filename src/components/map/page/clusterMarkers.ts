@@ -2,7 +2,7 @@ import Supercluster from "supercluster";
 import { MAP_ZOOM } from "../geography";
 import type { MapMarker } from "../messages";
 
-const CLUSTER_RADIUS_PX = 54;
+const CLUSTER_RADIUS_PX = 58;
 const TILE_SIZE_PX = 256;
 /** The zooms at which the server returns districts, dongs, and then ever smaller groups of buildings. */
 const SERVER_CLUSTER_ZOOMS = [10, 13, 15, 17, MAP_ZOOM.max];

@@ -37,6 +37,11 @@
   font-size: 9px;
   text-shadow: none;
 }
+@media (max-width: 310px) {
+  .leaflet-control-scale {
+    display: none;
+  }
+}
 .outline-grid .leaflet-tile {
   box-shadow: inset 1px 1px var(--border);
 }
@@ -107,10 +112,22 @@
   border-width: 7px 5px 0;
   border-top-color: var(--tone);
 }
+.marker-badge {
+  position: absolute;
+  top: -3px;
+  right: -8px;
+  box-sizing: border-box;
+  min-width: 20px;
+  padding: 0 4px;
+  border: 1px solid var(--surface);
+  border-radius: 10px;
+  background: var(--tone);
+  color: var(--onPrimary);
+  font-size: 11px;
+}
 .marker.is-selected {
   --tone: var(--text);
 }
-.marker-building .marker-text,
 .marker-cluster .marker-text,
 .marker.is-selected .marker-text {
   background: var(--tone);
@@ -159,6 +176,7 @@
 }
 .marker-device {
   --tone: var(--accent);
+  pointer-events: none;
 }
 .marker-person .marker-symbol,
 .marker-device .marker-symbol {

@@ -64,7 +64,12 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "flex-start",
     pointerEvents: "box-none",
   },
-  button: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.pill, boxShadow: MAP_OVERLAY_SHADOW },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    backgroundColor: colors.text,
+    borderRadius: RADIUS.pill,
+    boxShadow: MAP_OVERLAY_SHADOW,
+  },
   count: {
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,

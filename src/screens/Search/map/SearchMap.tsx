@@ -85,13 +85,18 @@ export function SearchMap({ trayHeight, onShowList }: SearchMapProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, marginTop: SPACE.xs, borderRadius: RADIUS.hero },
+  map: {
+    flex: 1,
+    marginTop: SPACE.xs,
+    borderTopLeftRadius: RADIUS.hero,
+    borderTopRightRadius: RADIUS.hero,
+  },
   footer: {
     position: "absolute",
     left: SPACE.lg,
     right: SPACE.lg,
     gap: SPACE.sm,
-    paddingBottom: SPACE.sm,
+    paddingBottom: SPACE.md,
     pointerEvents: "box-none",
   },
 });

@@ -25,9 +25,9 @@ function formatMarkerContent(marker: Schemas["Marker"]): MarkerContent {
     case "building": {
       const label = t("map.search.buildingTitle", { amount });
       if (marker.lowestMonthlyTotalKRW === null)
-        return { text: t("map.marker.count", { amount }), label };
+        return { text: t("map.marker.unknownPrice"), label, isMuted: true };
       const price = formatCompactMoney(marker.lowestMonthlyTotalKRW);
-      return { text: t("map.marker.building", { amount, price }), label };
+      return { text: t("map.marker.lowestPrice", { price }), label };
     }
     case "dong": {
       const text = t("map.marker.dong", { dong: marker.dong, amount });

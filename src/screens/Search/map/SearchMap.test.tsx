@@ -1,0 +1,148 @@
+import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { SearchScreen } from "..";
+import { createAcademy } from "../../../../test/factories/academies";
+import { renderScreen } from "../../../../test/renderScreen";
+import { testEnvironment } from "../../../../test/testEnvironment";
+import { updateSearch, useSearchStore } from "../../../state/search";
+import { EMPTY_FILTERS } from "../../../utils/searchCriteria";
+
+const POINT = { lat: 37.5, lng: 127.06 };
+const BOUNDS = { south: 37.49, west: 127.05, north: 37.51, east: 127.07 };
+const SONGPA = { sido: "서울특별시", sigungu: "송파구" };
+
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole("button", { name }));
+const getLastQuery = (operationId) =>
+  testEnvironment.api.requests.findLast((request) => request.operationId === operationId)?.query;
+const listCameraMoves = () =>
+  testEnvironment.services.mapHost.sentMessages.filter(({ type }) => type === "moveCamera");
+
+function sendFromPage(message) {
+  fireEvent(screen.getByLabelText("Map of academies"), "message", JSON.stringify(message));
+}
+
+async function renderMap(markers = []) {
+  testEnvironment.api.markers.items.push(...markers);
+  testEnvironment.api.directory.regions.push({ ...SONGPA, dong: null, bounds: BOUNDS });
+  Object.assign(testEnvironment.api.markers.enclosingRegion, SONGPA);
+  await renderScreen(SearchScreen);
+  await pressButton("Show map");
+  sendFromPage({ type: "ready" });
+  sendFromPage({ type: "viewportChange", viewport: { center: POINT, zoom: 15, bounds: BOUNDS } });
+  await screen.findByText(/in view$/);
+}
+
+function pressFirstMarker() {
+  const [marker] = testEnvironment.services.mapHost.getScene().markers;
+  sendFromPage({ type: "markerPress", markerIds: [marker.id] });
+}
+
+async function searchThisArea() {
+  sendFromPage({ type: "drag" });
+  await pressButton("Search this area");
+  await waitFor(() => expect(getLastQuery("listMarkers")).toMatchObject(SONGPA));
+  await waitFor(() => expect(screen.queryByLabelText("Loading")).toBeNull());
+}
+
+async function selectDistanceSort() {
+  await renderScreen(SearchScreen);
+  await pressButton(/^Sort by/);
+  await fireEventAsync.press((await screen.findAllByRole("radio")).at(-1));
+}
+
+describe("the search map", () => {
+  it("requests the visible markers under the list's filters", async () => {
+    updateSearch({ region: SONGPA, filters: { ...EMPTY_FILTERS, subjects: ["math"] } });
+
+    await renderMap();
+
+    expect(getLastQuery("listMarkers")).toEqual({ ...SONGPA, ...BOUNDS, subject: ["math"] });
+  });
+
+  it("moves the camera to a picked region", async () => {
+    await renderMap();
+
+    act(() => updateSearch({ region: SONGPA }));
+
+    await waitFor(() => expect(listCameraMoves().at(-1).camera).toEqual({ bounds: BOUNDS }));
+  });
+
+  it("sets the region on Search this area", async () => {
+    await renderMap();
+
+    await searchThisArea();
+
+    expect(useSearchStore.getState().region).toEqual(SONGPA);
+  });
+
+  it("keeps the camera on Search this area", async () => {
+    await renderMap();
+
+    await searchThisArea();
+
+    expect(listCameraMoves()).toHaveLength(1);
+  });
+
+  it.each([
+    [
+      { kind: "building", lowestMonthlyTotalKRW: null },
+      { buildingLat: POINT.lat, buildingLng: POINT.lng },
+    ],
+    [
+      { kind: "dong", ...SONGPA, dong: "잠실동" },
+      { ...SONGPA, dong: "잠실동", precision: "dong" },
+    ],
+  ])("lists the academies of the marker %j", async (marker, expectedQuery) => {
+    testEnvironment.api.directory.academies.push(createAcademy({ name: "바른학원" }));
+    await renderMap([{ ...POINT, academyCount: 2, ...marker }]);
+
+    pressFirstMarker();
+
+    expect(await screen.findByText("바른학원")).toBeOnTheScreen();
+    expect(getLastQuery("searchAcademies")).toMatchObject(expectedQuery);
+  });
+
+  it("says so when the position is outside the map", async () => {
+    const position = { lat: 48.85, lng: 2.35, accuracyM: 10 };
+    testEnvironment.services.location.getCurrentPosition.mockResolvedValue({
+      status: "located",
+      position,
+    });
+    await renderMap();
+
+    await pressButton("My location");
+
+    expect(await screen.findByText("Your location is outside the map.")).toBeOnTheScreen();
+  });
+});
+
+describe("sort by distance", () => {
+  it("searches from the rounded position", async () => {
+    const position = { lat: 37.512345, lng: 127.061299, accuracyM: 10 };
+    testEnvironment.services.location.getCurrentPosition.mockResolvedValue({
+      status: "located",
+      position,
+    });
+
+    await selectDistanceSort();
+
+    await waitFor(() =>
+      expect(getLastQuery("searchAcademies")).toMatchObject({
+        sort: "distance",
+        lat: 37.5123,
+        lng: 127.0613,
+      }),
+    );
+  });
+
+  it("keeps the order and offers Settings when permission is denied", async () => {
+    testEnvironment.services.location.getCurrentPosition.mockResolvedValue({
+      status: "permissionDenied",
+    });
+
+    await selectDistanceSort();
+
+    expect(await screen.findByRole("button", { name: /open settings/i })).toBeOnTheScreen();
+    expect(useSearchStore.getState().sort).toBe("name");
+  });
+});
