@@ -5,13 +5,14 @@ import { API_PORT, PREVIEW_PORT } from "./e2e/support/ports";
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 const SERVER_START_TIMEOUT_MS = 600_000;
+const SCREENSHOT_SCALE = Number(process.env.SCREENSHOT_SCALE ?? 1);
 
 const screenshotProjects = (["light", "dark"] as const).flatMap((colorScheme) =>
   ["ko", "en"].flatMap((locale) =>
     [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT].map((viewport) => ({
       name: `screenshots-${colorScheme}-${locale}-${viewport.width}`,
       testDir: "e2e/screenshots",
-      use: { colorScheme, locale, viewport, deviceScaleFactor: 2 },
+      use: { colorScheme, locale, viewport, deviceScaleFactor: SCREENSHOT_SCALE },
     })),
   ),
 );
