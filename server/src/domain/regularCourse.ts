@@ -3,7 +3,7 @@ const MAX_REGULAR_FEE_KRW = 3_000_000;
 
 const IRREGULAR_NAME_PATTERNS = Object.values({
   special: /특강|방학|단기|(여름|겨울|썸머|윈터)\s?(캠프|스쿨)|\bspecial\b/i,
-  trial: /체험\s?(수업|반|$)|원데이|일일|1회성|총 ?1회|회권|쿠폰|\btrial\b/i,
+  trial: /체험\s?(수업|반|$)|트라이얼|맛보기|원데이|일일|1회성|총 ?1회|회권|쿠폰|\btrial\b/i,
   makeUp: /보강|보충|추가|\bmake-?up class\b/i,
   discount: /할인|감면|\bdiscount\b/i,
   extra:

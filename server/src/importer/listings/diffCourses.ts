@@ -1,5 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
+import { createOrderedId } from "./createOrderedId.ts";
 import type { Course, StoredCourse } from "./listing.ts";
 
 export interface CourseChanges {
@@ -45,7 +45,7 @@ export function diffCourses(
 
   const upsertedCourses = incomingCourses.flatMap((incoming, sortIndex) => {
     const stored = matches.get(incoming);
-    const course = { id: stored?.id ?? randomUUID(), academyId, sortIndex, ...incoming };
+    const course = { id: stored?.id ?? createOrderedId(), academyId, sortIndex, ...incoming };
     return isDeepStrictEqual(course, stored) ? [] : [course];
   });
   return { upsertedCourses, deletedCourseIds: unmatchedCourses.map((course) => course.id) };

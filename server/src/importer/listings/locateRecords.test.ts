@@ -42,6 +42,18 @@ describe("locateRecords", () => {
     expect(locateAddress("경기도 파주시 배움로 90", ...neighbors)).toBe("파주시 목동동");
   });
 
+  it("takes the dong of a side street from its main road", () => {
+    const neighbor = "경기도 파주시 배움로 98 (목동동)";
+
+    expect(locateAddress("경기도 파주시 배움로96번길 3", neighbor)).toBe("파주시 목동동");
+  });
+
+  it("keeps the dong that an address names when its neighbor is in another", () => {
+    const neighbor = "인천광역시 동구 배움로 5 (송림동)";
+
+    expect(locateAddress("인천광역시 동구 배움로 1 (금곡동)", neighbor)).toBe("제물포구 금곡동");
+  });
+
   it("ignores a road of the same name in another city", () => {
     expect(locateAddress("경기도 파주시 배움로 1", "경기도 부천시 배움로 1 (중동)")).toBeNull();
   });

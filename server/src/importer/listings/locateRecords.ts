@@ -61,6 +61,12 @@ function findNearestRegion(buildingNumber: string, neighbors: Neighbor[]): Regio
   return nearest?.region ?? null;
 }
 
+/** A side street is named after its junction: 배움로96번길 starts at 배움로 96. */
+function findJunction({ road }: Address): Address["road"] {
+  const [, name, buildingNumber] = /^(.+로)(\d+)번길$/.exec(road?.name ?? "") ?? [];
+  return name && buildingNumber ? { name, buildingNumber } : null;
+}
+
 /** Prefers the district in which most addresses with the same written district turn out to be. */
 function findLikeliestCandidate(located: LocatedRecord, records: LocatedRecord[]) {
   const countRecords = ({ sigungu }: RegionName) =>
@@ -89,18 +95,27 @@ export function locateRecords(records: DirectoryRecord[], regions: RegionName[])
     appendToGroup(neighborsByRoad, name, { region, buildingNumber });
   }
 
-  function findNeighborRegion(address: Address): RegionName | null {
-    if (!address.road) return null;
-    const neighbors = (neighborsByRoad.get(address.road.name) ?? []).filter(({ region }) =>
+  function findNeighborRegion(address: Address, road: Address["road"]): RegionName | null {
+    if (!road) return null;
+    const neighbors = (neighborsByRoad.get(road.name) ?? []).filter(({ region }) =>
       regionIndex.canContain(region, address),
     );
-    return findNearestRegion(address.road.buildingNumber, neighbors);
+    return findNearestRegion(road.buildingNumber, neighbors);
   }
 
-  return locatedRecords.map((located) => {
-    if (located.region) return located;
-    const region =
-      findNeighborRegion(located.address) ?? findLikeliestCandidate(located, locatedRecords);
-    return { ...located, region };
-  });
+  function inferRegion(located: LocatedRecord): RegionName | null {
+    const { address, candidateRegions } = located;
+    const neighborRegion =
+      findNeighborRegion(address, address.road) ??
+      findNeighborRegion(address, findJunction(address));
+    if (candidateRegions.length === 0) return neighborRegion;
+    return (
+      candidateRegions.find(({ sigungu }) => sigungu === neighborRegion?.sigungu) ??
+      findLikeliestCandidate(located, locatedRecords)
+    );
+  }
+
+  return locatedRecords.map((located) =>
+    located.region ? located : { ...located, region: inferRegion(located) },
+  );
 }

@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { groupItems } from "../collections.ts";
 import type { ImportTransaction } from "../runImport.ts";
 import { insertAcademies, listStoredAcademies, updateAcademies } from "./academyQueries.ts";
 import { deleteCourses, listStoredCourses, upsertCourses } from "./courseQueries.ts";
 import { diffCourses } from "./diffCourses.ts";
+import { createOrderedId } from "./createOrderedId.ts";
 import type { Listing, StoredCourse } from "./listing.ts";
 
 function planWrite({ academy, courses }: Listing, id: string, storedCourses: StoredCourse[]) {
@@ -27,7 +27,7 @@ export async function saveListings(
   );
 
   const writes = listings.map((listing) => {
-    const id = storedBySourceId.get(listing.academy.sourceId)?.id ?? randomUUID();
+    const id = storedBySourceId.get(listing.academy.sourceId)?.id ?? createOrderedId();
     return planWrite(listing, id, coursesByAcademyId.get(id) ?? []);
   });
   const academies = writes.map((write) => write.academy);
