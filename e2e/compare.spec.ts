@@ -36,7 +36,7 @@ test(
     await page.getByRole("button", { name: "1 selected" }).click();
 
     await expect(directory.getTableRow("Hourly rate")).toContainText("20,000");
-    await expect(directory.getTableRow("Hours a month")).toContainText("16 h");
+    await expect(directory.getTableRow("Hours a month")).toContainText("16h");
     await expect(directory.getTableRow("Textbooks")).toContainText("50,000");
     await expect(directory.getTableRow("Monthly total").getByRole("cell")).toHaveText("370,000");
   },

@@ -12,10 +12,14 @@ export function getListedHours({ monthlyMinutes }: Schemas["Course"]): number | 
   return monthlyMinutes === null ? null : monthlyMinutes / MINUTES_PER_HOUR;
 }
 
-/** Returns "16.5시간" or "16.5 h", rounded to one decimal place. */
+export function roundHours(hours: number): number {
+  return Number(hours.toFixed(1));
+}
+
+/** Returns "16.5시간" or "16.5h". */
 export function formatHours(hours: number, isEstimated = false): string {
   const key = isEstimated ? "academyDetail.estimatedHours" : "academyDetail.hours";
-  return t(key, { hours: Number(hours.toFixed(1)) });
+  return t(key, { hours: roundHours(hours) });
 }
 
 const HOURS_PATTERN = /^(\d+\.?\d*|\.\d+)(?:(?:시간|h|hours?)(?:([0-5]?\d)(?:분|m|min))?)?$/;

@@ -1,4 +1,4 @@
-import { formatRegion } from "./regions";
+import { formatRegion, sortByProvince } from "./regions";
 
 describe("formatRegion", () => {
   it("translates the province and keeps the Korean district and neighborhood", () => {
@@ -15,5 +15,17 @@ describe("formatRegion", () => {
 
   it("keeps the official name of a province that has no short name", () => {
     expect(formatRegion({ sido: "새이름특별시" })).toBe("새이름특별시");
+  });
+});
+
+describe("sortByProvince", () => {
+  it("puts 서울 and 경기 before provinces that precede them alphabetically", () => {
+    const regions = ["강원특별자치도", "경기도", "서울특별시"].map((sido) => ({ sido }));
+
+    expect(sortByProvince(regions).map(({ sido }) => sido)).toEqual([
+      "서울특별시",
+      "경기도",
+      "강원특별자치도",
+    ]);
   });
 });

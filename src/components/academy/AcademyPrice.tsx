@@ -40,7 +40,7 @@ export function AcademyPrice({ price }: { price: Schemas["AcademyPrice"] | null 
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: SPACE.sm },
+  row: { columnGap: SPACE.sm, marginBottom: 2 },
   line: { lineHeight: 26 },
   amount: { fontSize: 18, lineHeight: 26 },
 });

@@ -15,7 +15,7 @@ const TILE_HEIGHT = 58;
 const SKELETON_TILE_COUNT = 12;
 
 /** A fixed share of the window keeps the sheet's height the same at every level. */
-const WINDOW_HEIGHT_SHARE = 0.5;
+const WINDOW_HEIGHT_SHARE = 0.47;
 
 interface RegionGridProps {
   parent: Region;
@@ -40,6 +40,7 @@ export function RegionGrid({ parent, value, onSelect }: RegionGridProps) {
   return (
     <ScrollView
       nestedScrollEnabled
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       style={[styles.scrollView, { height }]}
     >

@@ -8,7 +8,7 @@ export const search: Translation<typeof ko.search> = {
   regionLabel: "Area: {{region}}",
   resultCount: "{{amount}} academies",
   resultCount_one: "1 academy",
-  accuracyNotice: "Details may differ. Confirm with the academy before enrolling.",
+  accuracyNotice: "Details may differ. Confirm with the academy.",
   dismissNotice: "Dismiss notice",
   sortTitle: "Sort by",
   sortLabel: "Sort by: {{sort}}",
@@ -66,8 +66,7 @@ export const search: Translation<typeof ko.search> = {
     banner: "You're offline. Only saved results are available.",
     title: "No saved results for this search",
     message: "We'll search as soon as you're back online.",
-    messageWithRecent:
-      "We'll search as soon as you're back online. Your recent searches are available now.",
+    messageWithRecent: "Your recent searches are still available.",
     showRecent: "See recent searches",
     recentTitle: "Recent searches",
   },

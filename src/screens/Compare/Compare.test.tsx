@@ -77,7 +77,7 @@ describe("CompareScreen", () => {
     await pressButton(/^Course at/);
     fireEvent.press(await screen.findByText("고등 심화"));
 
-    expect(await screen.findByText("20 h")).toBeOnTheScreen();
+    expect(await screen.findByText("20h")).toBeOnTheScreen();
   });
 
   it("restores a removed column at its index, with its hours", async () => {

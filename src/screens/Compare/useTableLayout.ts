@@ -1,13 +1,21 @@
 import { useWindowDimensions } from "react-native";
 import { MAX_FONT_SCALE, SPACE } from "../../constants/theme";
+import { sumBy } from "../../utils/collections";
 
 export const TABLE_PADDING = 6;
 
 const LABEL_WIDTH = 62;
 const MIN_CELL_WIDTH = 88;
 
-/** The mean advance of a bold amount's digits and separators, in em. */
-const AMOUNT_CHARACTER_WIDTH = 0.62;
+const MIN_AMOUNT_GAP = 10;
+const DIGIT_WIDTH_EM = 0.66;
+const SEPARATOR_WIDTH_EM = 0.28;
+
+function measureAmountEm(text: string): number {
+  return sumBy(Array.from(text), (character) =>
+    character === "," ? SEPARATOR_WIDTH_EM : DIGIT_WIDTH_EM,
+  );
+}
 
 /**
  * A row's label is beside its cells where they have room, and above them otherwise. Every column
@@ -19,15 +27,12 @@ export function useTableLayout(columnCount: number) {
   const tableWidth = window.width - 2 * (SPACE.lg + TABLE_PADDING);
   const isLabelBeside = (LABEL_WIDTH + columnCount * MIN_CELL_WIDTH) * fontScale <= tableWidth;
   const labelWidth = isLabelBeside ? LABEL_WIDTH * fontScale : 0;
-  const textWidth = (tableWidth - labelWidth) / columnCount - SPACE.xs;
+  const textWidth = (tableWidth - labelWidth) / columnCount - MIN_AMOUNT_GAP;
 
   /** One size for a whole row, at which its longest amount fits on one line. */
   function fitFontSize(amountTexts: string[], preferredSize: number): number {
-    const characterCount = Math.max(...amountTexts.map((text) => text.length));
-    return Math.min(
-      preferredSize,
-      textWidth / (characterCount * AMOUNT_CHARACTER_WIDTH * fontScale),
-    );
+    const widthEm = Math.max(...amountTexts.map(measureAmountEm));
+    return Math.min(preferredSize, textWidth / (widthEm * fontScale));
   }
 
   return { isLabelBeside, labelWidth, fitFontSize };

@@ -25,7 +25,7 @@ describe("createComparisonPdf", () => {
   it("marks hours that the user assumed", () => {
     const { html } = createComparisonPdf([createColumn(createAcademy(), { hours: 12.5 })], NOW);
 
-    expect(html).toContain("<td>12.5 h*</td>");
+    expect(html).toContain("<td>12.5h*</td>");
   });
 
   it("carries the accuracy notice", () => {

@@ -8,6 +8,8 @@ import { Text } from "../../../components/ui/Text";
 import { SPACE } from "../../../constants/theme";
 import { formatRegion } from "../../../utils/regions";
 
+const MAX_DISPLAY_NAME_LENGTH = 20;
+
 export function AcademyHeader({ academy }: { academy: Schemas["Academy"] }) {
   const { t } = useTranslation();
   const { rating, reviewCount } = academy;
@@ -33,7 +35,10 @@ export function AcademyHeader({ academy }: { academy: Schemas["Academy"] }) {
           )}
           <Tag label={t(`domain.academyType.${academy.type}`)} />
         </Row>
-        <Text role="heading" variant="display">
+        <Text
+          role="heading"
+          variant={academy.name.length > MAX_DISPLAY_NAME_LENGTH ? "title" : "display"}
+        >
           {academy.name}
         </Text>
         <Text variant="secondary" color="textMuted">

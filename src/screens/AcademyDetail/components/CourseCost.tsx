@@ -5,7 +5,7 @@ import { Figure } from "../../../components/ui/Figure";
 import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
-import { formatExtraLabel, formatHours, getListedHours } from "../../../utils/courses";
+import { formatExtraLabel, formatHours, getListedHours, roundHours } from "../../../utils/courses";
 import { formatMoney, formatNumber } from "../../../utils/money";
 import { AmountRow } from "./AmountRow";
 import { AverageComparison } from "./AverageComparison";
@@ -19,12 +19,13 @@ interface CourseCostProps {
 export function CourseCost({ course, price }: CourseCostProps) {
   const { t } = useTranslation();
   const hours = getListedHours(course);
+  // Rounded hours are marked approximate, because the product shown would not equal the fee.
   const feeLabel =
     hours === null
       ? t("academyDetail.feeWithoutHours")
       : t("academyDetail.feeWithRate", {
           rate: formatMoney(course.monthlyFeeKRW / hours),
-          hours: formatHours(hours, course.areMinutesEstimated),
+          hours: formatHours(hours, course.areMinutesEstimated || roundHours(hours) !== hours),
         });
 
   return (

@@ -9,7 +9,7 @@ import { removeFromComparisonWithUndo } from "../../../state/comparisonActions";
 import type { ComparisonColumn } from "../../../utils/comparison/columns";
 
 const NAME_SUFFIX_PATTERN =
-  /^(.{2,}?)\s*((?:[중외]?국어|영어|수학|과학|논술|미술|음악|피아노|코딩|어)?\s*(?:학원|교습소|공부방))$/;
+  /^(.{2,6}?)\s*((?:[중외]?국어|영어|수학|과학|논술|미술|음악|피아노|코딩|어)?\s*(?:학원|교습소|공부방))$/;
 
 /** Korean names have no spaces, so a narrow column would otherwise break them inside a word. */
 function breakBeforeSuffix(academyName: string): string {

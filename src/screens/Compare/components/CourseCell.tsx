@@ -54,6 +54,6 @@ export function CourseCell({ column }: { column: ComparisonColumn }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: "row", alignItems: "center", gap: 2 },
+  button: { flexDirection: "row", alignItems: "center", gap: 2, paddingHorizontal: 3 },
   inset: { margin: 2 },
 });

@@ -24,7 +24,7 @@ export function TotalRow({
   const { fitFontSize } = useTableLayout(columns.length);
   const totalFontSize = fitFontSize(columns.map(formatTotalCell), TOTAL_FONT_SIZE);
   // A difference can be as long as a total, and also needs room for its sign and padding.
-  const tagFontSize = Math.min(TYPOGRAPHY.tag.fontSize, totalFontSize * 0.85);
+  const differenceFontSize = Math.min(TYPOGRAPHY.tag.fontSize, totalFontSize * 0.85);
 
   return (
     <TableRow label={t("compare.rows.total")}>
@@ -52,7 +52,7 @@ export function TotalRow({
                   variant="tag"
                   color={`${tag.tone}Text`}
                   align="center"
-                  style={{ fontSize: tagFontSize }}
+                  style={tag.tone === "neutral" && { fontSize: differenceFontSize }}
                 >
                   {tag.label}
                 </Text>

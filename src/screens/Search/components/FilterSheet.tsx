@@ -1,11 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Field } from "../../../components/forms/Field";
 import { ChipField } from "../../../components/forms/ChipField";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
 import { ChipMultiSelect } from "../../../components/ui/ChipMultiSelect";
 import { GRADE_BANDS, SUBJECTS } from "../../../constants/domain";
+import { MIN_TOUCH_SIZE, SPACE } from "../../../constants/theme";
 import { updateSearch, useSearchStore } from "../../../state/search";
 import { formatNumber } from "../../../utils/money";
 import { EMPTY_FILTERS, type SearchFilters } from "../../../utils/searchCriteria";
@@ -48,16 +50,7 @@ export function FilterSheet({ isOpen, onClose }: Pick<SheetProps, "isOpen" | "on
       title={t("search.filters.title")}
       action={{ label: t("search.filters.reset"), onPress: () => setDraft(EMPTY_FILTERS) }}
       footer={
-        <>
-          {preview && (
-            <UnknownValuesOffer
-              filters={filters}
-              unknownCounts={preview.unknownCounts}
-              onChange={setDraft}
-            />
-          )}
-          <Button label={applyLabel} disabled={!areFiltersValid(filters)} onPress={applyFilters} />
-        </>
+        <Button label={applyLabel} disabled={!areFiltersValid(filters)} onPress={applyFilters} />
       }
     >
       <Field label={t("search.filters.subject")}>
@@ -83,6 +76,20 @@ export function FilterSheet({ isOpen, onClose }: Pick<SheetProps, "isOpen" | "on
         error={errors.minCapacity}
         onChange={(minCapacity) => updateDraft({ minCapacity })}
       />
+      <View style={styles.offer}>
+        {preview && (
+          <UnknownValuesOffer
+            filters={filters}
+            unknownCounts={preview.unknownCounts}
+            onChange={setDraft}
+          />
+        )}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reserved, so that the chips do not move under a finger when the offer appears.
+  offer: { minHeight: MIN_TOUCH_SIZE, marginBottom: -SPACE.lg },
+});
