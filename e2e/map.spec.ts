@@ -28,6 +28,17 @@ test("My location sets the region that the list shows", async ({ app, page }) =>
   await expect(page.getByRole("article").first()).toContainText("해운대구");
 });
 
+test("a province's cluster opens into its districts", async ({ app, page }) => {
+  const { frame } = new MapDriver(page);
+  await page.emulateMedia({ reducedMotion: "no-preference" });
+  await app.launch();
+  await app.pressButton("Show map");
+
+  await frame.getByRole("button", { name: "Jeju" }).click();
+
+  await expect(frame.getByRole("button", { name: "제주시" })).toBeVisible();
+});
+
 test("the map page draws without a network request", async ({ app, page }) => {
   const frameRequestUrls = [];
   page.on("request", (request) => {

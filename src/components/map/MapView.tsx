@@ -29,6 +29,7 @@ interface MapViewProps extends MapEventHandlers {
   bottomInset?: number;
   /** MapButtons, shown above the zoom buttons. */
   controls?: ReactNode;
+  areControlsHidden?: boolean;
   /** Offered when the map fails, such as a switch to the list. */
   fallbackAction?: ButtonProps;
   /** Must give the map a size. */
@@ -47,6 +48,7 @@ export function MapView({
   isStatic = false,
   bottomInset = 0,
   controls,
+  areControlsHidden = isStatic,
   fallbackAction,
   style,
   children,
@@ -102,7 +104,7 @@ export function MapView({
           <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />
         </View>
       )}
-      {isReady && !isStatic && (
+      {isReady && !areControlsHidden && (
         <View style={styles.controls}>
           {controls}
           <MapButton icon="add" label={t("map.zoomIn")} onPress={() => changeZoom(1)} />

@@ -32,6 +32,8 @@ const markerSchema = v.object({
   label: v.string(),
   /** The number of academies that a search result represents. */
   count: v.optional(nonNegativeIntegerSchema),
+  /** The regions that a search result counts, largest first. A cluster shows the first. */
+  areaNames: v.optional(v.array(v.string())),
   isSelected: v.optional(v.boolean()),
   /** Draws the marker in gray: a stale position, or an unknown price. */
   isMuted: v.optional(v.boolean()),

@@ -7,8 +7,15 @@ function getZIndexOffset({ kind, isSelected }: MapMarker): number {
   return kind === "dong" ? 1000 : 0;
 }
 
+/** Returns "서울" for a cluster of one region, and "서울 +2" for one of three. */
+function formatCaption({ caption, areaNames = [] }: MapMarker): string {
+  const [firstName = "", ...otherNames] = areaNames;
+  return caption ?? (otherNames.length > 0 ? `${firstName} +${otherNames.length}` : firstName);
+}
+
 function createMarkerElement(marker: MapMarker): HTMLElement {
-  const { kind, text = "", caption, label, count = 1, isSelected, isMuted } = marker;
+  const { kind, text = "", label, count = 1, isSelected, isMuted } = marker;
+  const caption = formatCaption(marker);
   const element = DomUtil.create("button", `marker marker-${kind}`);
   element.classList.toggle("is-selected", isSelected === true);
   element.classList.toggle("is-muted", isMuted === true);

@@ -58,11 +58,23 @@ export function clusterMarkers(markers: MapMarker[], zoom: number): MarkerGroup[
         .getLeaves(properties.cluster_id, Infinity)
         .map((leaf) => leaf.properties);
       const count = members.reduce((sum, member) => sum + (member.count ?? 1), 0);
+      const areaNames = members
+        .sort((first, second) => (second.count ?? 1) - (first.count ?? 1))
+        .flatMap((member) => member.areaNames ?? []);
       const text = count.toLocaleString("en-US");
       const [lng = 0, lat = 0] = geometry.coordinates;
       const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
       return {
-        marker: { id: `${lat},${lng}`, kind: "cluster", lat, lng, count, text, label: text },
+        marker: {
+          id: `${lat},${lng}`,
+          kind: "cluster",
+          lat,
+          lng,
+          count,
+          areaNames,
+          text,
+          label: [...areaNames, text].join(", "),
+        },
         memberIds: members.map((member) => member.id),
         expansionZoom: expansionZoom <= MAP_ZOOM.max ? expansionZoom : null,
       };

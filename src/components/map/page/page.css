@@ -146,6 +146,15 @@
   line-height: 15px;
 }
 
+.marker-cluster .marker-caption {
+  width: max-content;
+  max-width: 64px;
+  font-size: 10px;
+  line-height: 12px;
+  white-space: normal;
+  word-break: keep-all;
+}
+
 /* A dong's bubble is dashed and has no tip, because it points at no building. */
 .marker-dong {
   --tone: var(--secondaryText);

@@ -102,6 +102,28 @@ describe("the search map", () => {
     expect(getLastQuery("searchAcademies")).toMatchObject(expectedQuery);
   });
 
+  it("lists each academy of a cluster that the highest zoom does not split", async () => {
+    const members = [0, 0.00005].map((offset) => ({
+      kind: "academy",
+      lat: POINT.lat + offset,
+      lng: POINT.lng,
+      academyCount: 1,
+    }));
+    await renderMap([
+      { kind: "cluster", ...POINT, academyCount: 2, areaNames: [], bounds: BOUNDS },
+    ]);
+    const { handlers } = testEnvironment.api;
+    handlers.listMarkers = () => ({ items: members, totalCount: 2 });
+    handlers.searchAcademies = ({ query }) => ({
+      items: [createAcademy({ name: `Academy at ${query.buildingLat}` })],
+      nextCursor: null,
+    });
+
+    pressFirstMarker();
+
+    await waitFor(() => expect(screen.getAllByText(/^Academy at/)).toHaveLength(2));
+  });
+
   it("says so when the position is outside the map", async () => {
     const position = { lat: 48.85, lng: 2.35, accuracyM: 10 };
     testEnvironment.services.location.getCurrentPosition.mockResolvedValue({

@@ -59,6 +59,7 @@ export function SearchMap({ trayHeight, onShowList }: SearchMapProps) {
       controls={
         <MapButton icon="locate" label={t("map.myLocation")} onPress={device.locateDevice} />
       }
+      areControlsHidden={selection.academyId !== null}
       fallbackAction={{ icon: "list", label: t("map.search.showList"), onPress: onShowList }}
       onMarkerPress={selection.selectMarkers}
       onMapPress={dismissOverlays}

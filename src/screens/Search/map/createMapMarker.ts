@@ -4,7 +4,7 @@ import type { MapMarker } from "../../../components/map/messages";
 import { formatCompactMoney, formatMoney, formatNumber } from "../../../utils/money";
 import { formatSido } from "../../../utils/regions";
 
-type MarkerContent = Pick<MapMarker, "text" | "caption" | "label" | "isMuted">;
+type MarkerContent = Pick<MapMarker, "text" | "caption" | "areaNames" | "label" | "isMuted">;
 
 export function getMarkerId({ kind, lat, lng }: Schemas["Marker"]): string {
   return `${kind}:${lat},${lng}`;
@@ -32,16 +32,14 @@ function formatMarkerContent(marker: Schemas["Marker"]): MarkerContent {
     case "dong": {
       const text = t("map.marker.dong", { dong: marker.dong, amount });
       const caption = t("map.marker.dongCaption");
-      return { text, caption, label: `${text}, ${caption}` };
+      return { text, caption, areaNames: [marker.dong], label: `${text}, ${caption}` };
     }
     case "cluster": {
-      // One name on a cluster of several regions would claim the others' academies.
-      const caption =
-        marker.areaNames.length === 1 ? marker.areaNames.map(formatSido)[0] : undefined;
+      const areaNames = marker.areaNames.map(formatSido);
       return {
         text: amount,
-        caption,
-        label: [...marker.areaNames, t("map.marker.count", { amount })].join(", "),
+        areaNames,
+        label: [...areaNames, t("map.marker.count", { amount })].join(", "),
       };
     }
   }
