@@ -6,6 +6,7 @@ import { SPACE } from "../../src/constants/theme";
 import { createStylesHook } from "../../src/hooks/createStylesHook";
 import { useDeviceSimulation } from "../deviceSimulation";
 import { AccountSection } from "./AccountSection";
+import { BusinessRegistrySection } from "./BusinessRegistrySection";
 import { DeviceSection } from "./DeviceSection";
 import { PushSection } from "./PushSection";
 import { SensorSections } from "./SensorSections";
@@ -19,6 +20,7 @@ function PanelSections() {
       <AccountSection />
       {Platform.OS === "web" && <SensorSections />}
       <PushSection />
+      <BusinessRegistrySection />
       <DeviceSection />
     </ScrollView>
   );

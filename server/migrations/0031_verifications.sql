@@ -27,3 +27,9 @@ CREATE TABLE verifications (
 );
 CREATE INDEX ON verifications (academy_id);
 CREATE INDEX ON verifications (created_at) WHERE status = 'pending';
+
+-- A revoked owner knows details that pass the tax service's check, so only the operator can approve
+-- a later claim on these listings.
+CREATE TABLE revoked_listings (
+  academy_id uuid PRIMARY KEY REFERENCES academies ON DELETE CASCADE
+);

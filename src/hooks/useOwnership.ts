@@ -1,5 +1,6 @@
-import { useQuery } from "@tanstack/react-query";
-import { getOwnership } from "../api/verification";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { getOwnership, submitClaim, withdrawClaim } from "../api/verification";
+import { invalidateAccountQueries } from "../cache/queryClient";
 import { useAccountKey } from "../cache/queryKeys";
 
 const PENDING_POLL_INTERVAL_MS = 30_000;
@@ -13,4 +14,17 @@ export function useOwnership() {
       state.data?.verification?.status === "pending" && PENDING_POLL_INTERVAL_MS,
     meta: { isCachedOffline: true },
   });
+}
+
+/** Resolves after the ownership is fetched again, so My Academy never shows the earlier state. */
+export function useSubmitClaim() {
+  return useMutation({
+    mutationFn: submitClaim,
+    onSuccess: invalidateAccountQueries,
+    meta: { changesDirectory: true },
+  });
+}
+
+export function useWithdrawClaim() {
+  return useMutation({ mutationFn: withdrawClaim });
 }

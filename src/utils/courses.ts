@@ -48,11 +48,11 @@ export function compareWithAverage(amountKRW: number, averageKRW: number) {
 }
 
 /** The courses whose name contains `nameQuery`: the selected one, the regular ones, then the rest. */
-export function filterCourses(
-  courses: Schemas["Course"][],
+export function filterCourses<Course extends Pick<Schemas["Course"], "id" | "name" | "isRegular">>(
+  courses: Course[],
   nameQuery: string,
   selectedCourseId?: string,
-): Schemas["Course"][] {
+): Course[] {
   const normalizeName = (name: string) => name.toLowerCase().replace(/\s/g, "");
   const matches = courses.filter(({ name }) =>
     normalizeName(name).includes(normalizeName(nameQuery)),

@@ -18,6 +18,8 @@ const REFERENCE_SUNDAY = "2023-01-01";
 /** Sunday to Saturday. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
+export const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
+
 /** Returns the Seoul wall-clock time of `instant` as YYYY-MM-DDTHH:mm, whatever the phone's zone. */
 function getSeoulDateTime(instant: Date | string): string {
   return new Date(new Date(instant).getTime() + SEOUL_OFFSET_MS).toISOString().slice(0, 16);

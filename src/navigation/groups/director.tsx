@@ -1,10 +1,31 @@
+import type { RequestBody } from "../../api/types";
+import { AcademyProfileScreen } from "../../screens/AcademyProfile";
+import { CourseListScreen } from "../../screens/CourseList";
+import { InstructorListScreen } from "../../screens/InstructorList";
+import { ListingScreen } from "../../screens/Listing";
+import { TimetableEditorScreen } from "../../screens/TimetableEditor";
+import { VerificationScreen } from "../../screens/Verification";
+import { renderOwnerLayout } from "../OwnerLayout";
 import { Stack } from "../Stack";
 
 export type DirectorParamList = {
   Verification: undefined;
   Listing: undefined;
+  AcademyProfile: { changes: RequestBody<"updateAcademy">; refusedEditId: string } | undefined;
   CourseList: undefined;
+  InstructorList: undefined;
   TimetableEditor: undefined;
 };
 
-export const directorScreens = <Stack.Group>{null}</Stack.Group>;
+export const directorScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Verification" component={VerificationScreen} />
+    <Stack.Group screenLayout={renderOwnerLayout}>
+      <Stack.Screen name="Listing" component={ListingScreen} />
+      <Stack.Screen name="AcademyProfile" component={AcademyProfileScreen} />
+      <Stack.Screen name="CourseList" component={CourseListScreen} />
+      <Stack.Screen name="InstructorList" component={InstructorListScreen} />
+      <Stack.Screen name="TimetableEditor" component={TimetableEditorScreen} />
+    </Stack.Group>
+  </Stack.Group>
+);

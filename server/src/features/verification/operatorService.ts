@@ -5,7 +5,8 @@ import { OperatorError } from "../../errors/OperatorError.ts";
 import { ImportReport } from "../../importer/ImportReport.ts";
 import { publishProvince } from "../../importer/listings/publishListings.ts";
 import { findProvinceByName } from "../../importer/parsers/provinces.ts";
-import { runImportTransaction, type ImportContext } from "../../importer/runImport.ts";
+import { prepareImportTransaction } from "../../importer/queries.ts";
+import type { ImportContext } from "../../importer/runImport.ts";
 import { refreshSearchIndex } from "../academies/searchIndex.ts";
 import { eraseOwnerEdits } from "../listing/queries.ts";
 import { grantOwnership, rejectVerification } from "./decisions.ts";
@@ -13,6 +14,7 @@ import {
   countPrivateRecords,
   deleteOwner,
   findClaimedAcademy,
+  insertRevokedListing,
   insertStudyRoom,
 } from "./ownershipQueries.ts";
 import { findOwnerVerification, findPendingVerificationForUpdate } from "./queries.ts";
@@ -74,11 +76,12 @@ export async function describeRevocation(db: Database, academyId: string): Promi
  * with no owner, because some edits remain after an owner deletes their account.
  */
 export function revokeOwnership(context: ImportContext, academyId: string, operatorNote: string) {
-  const report = new ImportReport(context.showProgress);
-  return runImportTransaction(context, report, async (transaction) => {
-    const { db, startedAt, writtenAcademyIds } = transaction;
+  return runInTransaction(context.pool, async (db) => {
+    await prepareImportTransaction(db);
+    const startedAt = context.clock.now();
     const academy = await requireAcademy(db, academyId);
     await deleteOwner(db, academyId);
+    await insertRevokedListing(db, academyId);
     await eraseOwnerEdits(db, academyId, startedAt);
 
     const verification = await findOwnerVerification(db, academyId);
@@ -86,8 +89,12 @@ export function revokeOwnership(context: ImportContext, academyId: string, opera
       await rejectVerification({ ...context, db }, { ...verification, operatorNote }, "revoked");
     }
 
+    const writtenAcademyIds = [academyId];
     const province = findProvinceByName(academy.sido);
-    if (academy.sourceId && province) await publishProvince(transaction, province);
-    if (!writtenAcademyIds.includes(academyId)) writtenAcademyIds.push(academyId);
+    if (academy.sourceId && province) {
+      const report = new ImportReport(context.showProgress);
+      await publishProvince({ db, startedAt, report, writtenAcademyIds }, province);
+    }
+    await refreshSearchIndex(db, [...new Set(writtenAcademyIds)]);
   });
 }

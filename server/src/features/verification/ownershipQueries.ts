@@ -16,6 +16,7 @@ export interface ClaimedAcademy {
   sigungu: string;
   status: "open" | "closed" | "unpublished";
   ownerEmail: string | null;
+  hasRevokedOwner: boolean;
 }
 
 export function findAcademyName(db: Database, academyId: string) {
@@ -31,7 +32,8 @@ export function findClaimedAcademy(db: Database, academyId: string) {
     sql`
       SELECT id, source_id AS "sourceId", name, sido, sigungu, status,
         (SELECT email FROM academy_owners JOIN users ON users.id = user_id
-          WHERE academy_id = academies.id) AS "ownerEmail"
+          WHERE academy_id = academies.id) AS "ownerEmail",
+        EXISTS (SELECT FROM revoked_listings WHERE academy_id = academies.id) AS "hasRevokedOwner"
       FROM academies WHERE id = ${academyId}`,
   );
 }
@@ -76,6 +78,13 @@ export async function insertOwner(db: Database, academyId: string, userId: strin
 
 export async function deleteOwner(db: Database, academyId: string): Promise<void> {
   await executeStatement(db, sql`DELETE FROM academy_owners WHERE academy_id = ${academyId}`);
+}
+
+export async function insertRevokedListing(db: Database, academyId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`INSERT INTO revoked_listings VALUES (${academyId}) ON CONFLICT DO NOTHING`,
+  );
 }
 
 /** Counts the academy's rows in each table whose foreign key cascades from academy_owners. */

@@ -36,7 +36,11 @@ async function queryRegistry(
 
   // A valid business proves ownership only if its name and district identify this one listing.
   const academy = academyId === null ? null : await findClaimedAcademy(db, academyId);
-  if (academy?.status !== "open" || (await hasDuplicateName(db, academy))) {
+  if (
+    academy?.status !== "open" ||
+    academy.hasRevokedOwner ||
+    (await hasDuplicateName(db, academy))
+  ) {
     return { outcome: "operatorReview" };
   }
   const district = `${academy.sido} ${academy.sigungu}`.trim();

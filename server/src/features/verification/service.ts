@@ -15,7 +15,7 @@ import type { Claim, StudyRoom } from "./schemas.ts";
 const REQUEST_CALL_TIMEOUT_MS = 2500;
 
 // These limit guesses at another business's representative and opening date.
-const USER_THROTTLE: Throttle = { name: "claimByUser", maxUseCount: 5, window: { days: 1 } };
+const USER_THROTTLE: Throttle = { name: "claimByUser", maxUseCount: 10, window: { days: 1 } };
 const CLIENT_THROTTLE: Throttle = { name: "claimByClient", maxUseCount: 60, window: { days: 1 } };
 
 /** A study room is usually a home, so everything after the building number is discarded. */

@@ -6,9 +6,7 @@ import { Section } from "../../../components/ui/Section";
 import { Text } from "../../../components/ui/Text";
 import { RADIUS, SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
-import { formatWeekday } from "../../../utils/dates";
-
-const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
+import { formatWeekday, MONDAY_TO_SUNDAY } from "../../../utils/dates";
 
 export function TimetableSection({ slots }: { slots: Schemas["TimetableSlot"][] }) {
   const { t } = useTranslation();

@@ -2,10 +2,12 @@ import { useTranslation } from "react-i18next";
 import { invalidateAccountQueries } from "../../../cache/queryClient";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { TabScreen } from "../../../components/layout/TabScreen";
+import { RefusedProfileEdits } from "../../../components/listing/RefusedProfileEdits";
 import { NotificationPrompt } from "../../../components/notifications/NotificationPrompt";
 import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
 import { ActionTiles } from "./ActionTiles";
 import { HeaderActions } from "./HeaderActions";
+import { SetupCard } from "./SetupCard";
 import { TaskList } from "./TaskList";
 
 export function OwnerHome() {
@@ -15,10 +17,12 @@ export function OwnerHome() {
   return (
     <TabScreen
       title={t("myAcademy.greeting")}
-      subtitle={t("myAcademy.subtitle.verified", { name })}
+      subtitle={t("myAcademy.verifiedSubtitle", { name })}
       actions={<HeaderActions />}
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
+        <RefusedProfileEdits />
+        <SetupCard />
         <TaskList />
         <ActionTiles />
         <NotificationPrompt reason="academy" />

@@ -6,9 +6,10 @@ import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { TabScreen } from "../../../components/layout/TabScreen";
 import { NotificationBell } from "../../../components/notifications/NotificationBell";
 import { HeroCardShape, ListCardShape } from "../../../components/skeletons/SkeletonShapes";
-import { EmptyState } from "../../../components/ui/EmptyState";
 import { useNow } from "../../../hooks/useNow";
 import { formatInstant } from "../../../utils/dates";
+import { ClaimStatus } from "./ClaimStatus";
+import { VerificationIntro } from "./VerificationIntro";
 
 const SKELETON = (
   <>
@@ -28,7 +29,13 @@ export function UnverifiedHome({ query }: { query: UseQueryResult<Schemas["Owner
     >
       <ScrollContent onRefresh={query.refetch}>
         <QueryContent query={query} skeleton={SKELETON}>
-          {() => <EmptyState title={t("myAcademy.ownerOnly")} />}
+          {({ verification }) =>
+            verification?.reason ? (
+              <ClaimStatus claim={verification} reason={verification.reason} />
+            ) : (
+              <VerificationIntro />
+            )
+          }
         </QueryContent>
       </ScrollContent>
     </TabScreen>

@@ -1,0 +1,37 @@
+import { useFormContext, useFormState, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Row } from "../../../components/ui/Flex";
+import { Text } from "../../../components/ui/Text";
+import { sumBy } from "../../../utils/collections";
+import { calculateMonthlyFee, type CourseValues } from "../../../utils/courseForm";
+import { formatMoney } from "../../../utils/money";
+
+function formatTotal(values: CourseValues): string {
+  const feeKRW = calculateMonthlyFee(values);
+  const extrasKRW = sumBy(values.extras, ({ amountKRW }) => amountKRW ?? 0);
+  return feeKRW === null || Number.isNaN(extrasKRW) ? "—" : formatMoney(feeKRW + extrasKRW);
+}
+
+/** Also reports errors, because the field that has one can be scrolled out of view. */
+export function CourseTotal() {
+  const { t } = useTranslation();
+  const { control } = useFormContext<CourseValues>();
+  const totalText = useWatch({ control, compute: formatTotal });
+  const { errors } = useFormState({ control });
+
+  return (
+    <>
+      {Object.keys(errors).length > 0 && (
+        <Text variant="caption" color="dangerText">
+          {t("listing.courses.hasErrors")}
+        </Text>
+      )}
+      <Row accessible gap="md" justify="space-between">
+        <Text color="textMuted">{t("listing.courses.total")}</Text>
+        <Text variant="title" isTabular>
+          {totalText}
+        </Text>
+      </Row>
+    </>
+  );
+}

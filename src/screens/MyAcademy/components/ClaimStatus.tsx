@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { NotificationPrompt } from "../../../components/notifications/NotificationPrompt";
+import { Banner } from "../../../components/ui/Banner";
+import { Button } from "../../../components/ui/Button";
+import { Card } from "../../../components/ui/Card";
+import { Column } from "../../../components/ui/Flex";
+import { Section } from "../../../components/ui/Section";
+import { Tag } from "../../../components/ui/Tag";
+import { Text } from "../../../components/ui/Text";
+import { TextButton } from "../../../components/ui/TextButton";
+import { useWithdrawClaim } from "../../../hooks/useOwnership";
+import { showDialog } from "../../../state/dialog";
+import { ClaimDetails } from "./ClaimDetails";
+import { ClaimSteps } from "./ClaimSteps";
+
+interface ClaimStatusProps {
+  claim: Schemas["Verification"];
+  reason: Schemas["VerificationReason"];
+}
+
+/** A pending or rejected claim. */
+export function ClaimStatus({ claim, reason }: ClaimStatusProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const withdrawClaim = useWithdrawClaim();
+  const isPending = claim.status === "pending";
+  const openForm = () => navigation.navigate("Verification");
+
+  async function confirmWithdrawal() {
+    const isConfirmed = await showDialog({
+      title: t("verification.withdrawTitle"),
+      message: t("verification.withdrawMessage"),
+      confirmLabel: t("verification.withdrawConfirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await withdrawClaim.mutateAsync();
+  }
+
+  return (
+    <>
+      <Card variant="hero" gap="lg">
+        <Column gap="sm" align="flex-start">
+          <Tag
+            icon={isPending ? "time" : "alert-circle"}
+            tone={isPending ? "warning" : "danger"}
+            label={t(`verification.status.${claim.status}`)}
+          />
+          <Text role="heading" variant="title">
+            {t(`verification.reason.${reason}.title`)}
+          </Text>
+          <Text variant="secondary" color="textMuted">
+            {t(`verification.reason.${reason}.message`)}
+          </Text>
+        </Column>
+        {claim.operatorNote !== null && (
+          <Banner icon="chatbox-ellipses-outline" tone="neutral" message={claim.operatorNote} />
+        )}
+        {isPending ? (
+          <ClaimSteps currentIndex={reason === "registryCheck" ? 1 : 2} />
+        ) : (
+          <Button label={t("verification.retry")} onPress={openForm} />
+        )}
+      </Card>
+      {isPending && <NotificationPrompt reason="academy" />}
+      <Section
+        title={t("verification.details")}
+        action={isPending ? { label: t("common.edit"), onPress: openForm } : undefined}
+      >
+        <ClaimDetails claim={claim} />
+      </Section>
+      <TextButton
+        color="dangerText"
+        label={t("verification.withdraw")}
+        onPress={confirmWithdrawal}
+      />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { useFieldArray, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { fieldLimits } from "../../../api/fieldLimits";
+import type { Schemas } from "../../../api/types";
+import { FormField } from "../../../components/forms/FormField";
+import { TextField } from "../../../components/forms/TextField";
+import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
+import { Button } from "../../../components/ui/Button";
+import { useDeleteClass, useListing, useSaveClass } from "../../../hooks/useListing";
+import { showDialog } from "../../../state/dialog";
+import { expandSchedules, groupSlots, type ClassSchedule } from "../../../utils/classSchedules";
+import { WEEKDAYS } from "../../../utils/dates";
+import { ScheduleFields, type ClassValues } from "./ScheduleFields";
+
+const NEW_SCHEDULE: ClassSchedule = { weekdays: [], start: "16:00", end: "18:00" };
+const MAX_SCHEDULE_COUNT = fieldLimits.saveClass.slots / WEEKDAYS.length;
+
+interface ClassSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
+  /** A new class has an empty name. */
+  timetableClass: Schemas["TimetableClass"];
+}
+
+export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
+  const { t } = useTranslation();
+  const { id, name, slots } = timetableClass;
+  const { control, formState, handleSubmit } = useForm<ClassValues>({
+    defaultValues: { name, schedules: slots.length > 0 ? groupSlots(slots) : [NEW_SCHEDULE] },
+  });
+  const { fields, append, remove } = useFieldArray({ control, name: "schedules" });
+  const classes = useListing().data?.classes ?? [];
+  const saveClass = useSaveClass();
+  const deleteClass = useDeleteClass();
+  const isNew = name === "";
+
+  function validateName(text: string) {
+    const isDuplicate = classes.some((other) => other.id !== id && other.name === text.trim());
+    return isDuplicate ? t("listing.timetable.duplicateName") : undefined;
+  }
+
+  async function submitClass(values: ClassValues) {
+    await saveClass.mutateAsync({
+      id,
+      name: values.name,
+      slots: expandSchedules(values.schedules),
+    });
+    sheetProps.onClose();
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await showDialog({
+      title: t("listing.timetable.deleteTitle"),
+      message: t("listing.timetable.deleteMessage", { name }),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteClass.mutateAsync(id);
+    sheetProps.onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(isNew ? "listing.timetable.add" : "listing.timetable.edit")}
+      action={
+        isNew
+          ? undefined
+          : { label: t("common.delete"), color: "dangerText", onPress: confirmDeletion }
+      }
+      isDirty={formState.isDirty}
+      footer={<Button label={t("common.save")} onPress={handleSubmit(submitClass)} />}
+      {...sheetProps}
+    >
+      <FormField control={control} name="name" isRequired validate={validateName}>
+        {(field) => (
+          <TextField
+            label={t("listing.timetable.name")}
+            placeholder={t("listing.timetable.namePlaceholder")}
+            maxLength={fieldLimits.saveClass.name}
+            {...field}
+          />
+        )}
+      </FormField>
+      {fields.map((field, index) => (
+        <ScheduleFields
+          key={field.id}
+          control={control}
+          index={index}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
+      {fields.length < MAX_SCHEDULE_COUNT && (
+        <Button
+          variant="dashed"
+          icon="add"
+          label={t("listing.timetable.addSchedule")}
+          onPress={() => append(NEW_SCHEDULE, { shouldFocus: false })}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Field } from "../../../components/forms/Field";
+import { FormField } from "../../../components/forms/FormField";
+import { TimeField } from "../../../components/forms/TimeField";
+import { ChipMultiSelect } from "../../../components/ui/ChipMultiSelect";
+import { Column, Row } from "../../../components/ui/Flex";
+import { TextButton } from "../../../components/ui/TextButton";
+import { SPACE } from "../../../constants/theme";
+import { createStylesHook } from "../../../hooks/createStylesHook";
+import { hasOverlap, type ClassSchedule } from "../../../utils/classSchedules";
+import { formatWeekday, MONDAY_TO_SUNDAY } from "../../../utils/dates";
+
+export interface ClassValues {
+  name: string;
+  schedules: ClassSchedule[];
+}
+
+interface ScheduleFieldsProps {
+  control: Control<ClassValues>;
+  index: number;
+  onRemove?: () => void;
+}
+
+export function ScheduleFields({ control, index, onRemove }: ScheduleFieldsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const weekdaysLabel = t("listing.timetable.weekdays");
+  const weekdayOptions = MONDAY_TO_SUNDAY.map((value) => ({ value, label: formatWeekday(value) }));
+
+  function validateEnd(end: string, { schedules }: ClassValues) {
+    const schedule = schedules[index];
+    if (!schedule || end <= schedule.start) return t("listing.timetable.endBeforeStart");
+    const isOverlapping = schedules.slice(0, index).some((other) => hasOverlap(schedule, other));
+    return isOverlapping ? t("listing.timetable.overlap") : undefined;
+  }
+
+  return (
+    <Column gap="sm" style={styles.schedule}>
+      <FormField control={control} name={`schedules.${index}.weekdays`} isRequired>
+        {({ value, onChange, error }) => (
+          <Field label={weekdaysLabel} error={error}>
+            <ChipMultiSelect
+              label={weekdaysLabel}
+              options={weekdayOptions}
+              values={value}
+              onChange={onChange}
+            />
+          </Field>
+        )}
+      </FormField>
+      <Row gap="sm" align="flex-start">
+        <Column fill>
+          <FormField control={control} name={`schedules.${index}.start`}>
+            {(field) => <TimeField label={t("listing.timetable.start")} {...field} />}
+          </FormField>
+        </Column>
+        <Column fill>
+          <FormField control={control} name={`schedules.${index}.end`} validate={validateEnd}>
+            {(field) => <TimeField label={t("listing.timetable.end")} {...field} />}
+          </FormField>
+        </Column>
+      </Row>
+      {onRemove && (
+        <TextButton
+          icon="trash-outline"
+          color="textMuted"
+          label={t("listing.timetable.removeSchedule")}
+          onPress={onRemove}
+          style={styles.removeButton}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  schedule: { paddingTop: SPACE.lg, borderTopWidth: 1, borderTopColor: colors.neutralSoft },
+  removeButton: { alignSelf: "flex-end", marginVertical: -SPACE.sm },
+}));

@@ -1,0 +1,72 @@
+import { randomUUID } from "expo-crypto";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import { QueryContent } from "../../components/layout/QueryContent";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { HeroCardShape } from "../../components/skeletons/SkeletonShapes";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { Footnote } from "../../components/ui/Footnote";
+import { IconTile } from "../../components/ui/IconTile";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
+import { useListing } from "../../hooks/useListing";
+import { useRecordSheet } from "../../hooks/useRecordSheet";
+import { formatSlots, type ClassSlot } from "../../utils/classSchedules";
+import { ClassSheet } from "./components/ClassSheet";
+import { WeekGrid } from "./components/WeekGrid";
+import { getClassTone } from "./getClassTone";
+
+export function TimetableEditorScreen() {
+  const { t } = useTranslation();
+  const query = useListing();
+  const sheet = useRecordSheet<Schemas["TimetableClass"]>();
+  const addClass = (slots: ClassSlot[]) => sheet.open({ id: randomUUID(), name: "", slots });
+
+  return (
+    <StackScreen
+      title={t("listing.timetable.title")}
+      footer={
+        query.data && (
+          <Button icon="add" label={t("listing.timetable.add")} onPress={() => addClass([])} />
+        )
+      }
+    >
+      <ScrollContent onRefresh={query.refetch}>
+        <QueryContent query={query} skeleton={<HeroCardShape bodyHeight={320} />}>
+          {({ classes }) => (
+            <>
+              <Footnote>
+                {t(classes.length === 0 ? "listing.timetable.emptyHint" : "listing.timetable.hint")}
+              </Footnote>
+              <WeekGrid
+                classes={classes}
+                onClassPress={sheet.open}
+                onCellPress={(slot) => addClass([slot])}
+              />
+              {classes.length > 0 && (
+                <Section title={t("listing.timetable.count", { count: classes.length })}>
+                  <Card variant="list">
+                    {classes.map((timetableClass, index) => (
+                      <ListRow
+                        key={timetableClass.id}
+                        leading={<IconTile icon="time" tone={getClassTone(index)} />}
+                        title={timetableClass.name}
+                        caption={formatSlots(timetableClass.slots)}
+                        onPress={() => sheet.open(timetableClass)}
+                      />
+                    ))}
+                  </Card>
+                </Section>
+              )}
+            </>
+          )}
+        </QueryContent>
+      </ScrollContent>
+      {sheet.record && (
+        <ClassSheet key={sheet.key} timetableClass={sheet.record} {...sheet.props} />
+      )}
+    </StackScreen>
+  );
+}

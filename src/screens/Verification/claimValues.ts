@@ -1,0 +1,57 @@
+import { t } from "i18next";
+import type { RequestBody, Schemas } from "../../api/types";
+import { findBusinessNumberError } from "../../utils/businessNumber";
+import { getSeoulDate } from "../../utils/dates";
+import { parseTypedDate } from "../../utils/parseTypedDate";
+import type { Region } from "../../utils/regions";
+
+export interface ClaimValues {
+  isUnlisted: boolean;
+  academy: { id: string; name: string; isVerified?: boolean } | null;
+  studyRoom: {
+    name: string;
+    region: Region | null;
+    roadAddress: string;
+    registrationNumber: string;
+  };
+  businessNo: string;
+  representativeName: string;
+  openingDateText: string;
+}
+
+/** Starts from the earlier claim, if there is one, so a retry needs only the correction. */
+export function createClaimValues(earlierClaim?: Schemas["Verification"] | null): ClaimValues {
+  const { academyId, academyName = "", studyRoom } = earlierClaim ?? {};
+  const { name = "", roadAddress = "", registrationNumber = "", ...region } = studyRoom ?? {};
+  return {
+    isUnlisted: Boolean(studyRoom),
+    academy: academyId ? { id: academyId, name: academyName } : null,
+    studyRoom: { name, roadAddress, registrationNumber, region: studyRoom ? region : null },
+    businessNo: earlierClaim?.businessNo ?? "",
+    representativeName: earlierClaim?.representativeName ?? "",
+    openingDateText: earlierClaim?.openingDate ?? "",
+  };
+}
+
+/** `values` must have passed the form's validation. */
+export function convertToClaim(values: ClaimValues): RequestBody<"submitClaim"> {
+  const { businessNo, representativeName } = values;
+  const openingDate = parseTypedDate(values.openingDateText) ?? "";
+  const business = { businessNo, representativeName, openingDate };
+  if (!values.isUnlisted) return { ...business, academyId: values.academy?.id };
+
+  const { region, ...studyRoom } = values.studyRoom;
+  const { sido = "", sigungu = "", dong = "" } = region ?? {};
+  return { ...business, studyRoom: { ...studyRoom, sido, sigungu, dong } };
+}
+
+export function validateBusinessNumber(digits: string): string | undefined {
+  const error = findBusinessNumberError(digits);
+  return error ? t(`verification.form.businessNoError.${error}`) : undefined;
+}
+
+export function validateOpeningDate(text: string): string | undefined {
+  const date = parseTypedDate(text);
+  if (date === null) return t("verification.form.invalidDate");
+  return date > getSeoulDate() ? t("verification.form.futureDate") : undefined;
+}

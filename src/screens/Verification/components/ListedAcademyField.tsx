@@ -1,0 +1,51 @@
+import { useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { AcademyPickerSheet } from "../../../components/academy/AcademyPickerSheet";
+import { FormField } from "../../../components/forms/FormField";
+import { PickerField } from "../../../components/forms/PickerField";
+import { Banner } from "../../../components/ui/Banner";
+import { Button } from "../../../components/ui/Button";
+import { useSheet } from "../../../hooks/useSheet";
+import type { ClaimValues } from "../claimValues";
+
+export function ListedAcademyField() {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<ClaimValues>();
+  const sheet = useSheet();
+
+  return (
+    <FormField control={control} name="academy" isRequired>
+      {({ value, onChange, error }) => (
+        <>
+          <PickerField
+            icon="search"
+            label={t("verification.form.academy")}
+            placeholder={t("verification.form.academyPlaceholder")}
+            valueText={value?.name ?? null}
+            error={error}
+            onPress={sheet.open}
+          />
+          {value?.isVerified && (
+            <Banner
+              icon="alert-circle-outline"
+              message={t("verification.form.alreadyOwned")}
+              caption={t("verification.form.alreadyOwnedCaption")}
+            />
+          )}
+          <AcademyPickerSheet
+            onSelect={({ id, name, isVerified }) => onChange({ id, name, isVerified })}
+            footer={
+              <Button
+                variant="dashed"
+                icon="add"
+                label={t("verification.form.addUnlisted")}
+                onPress={() => setValue("isUnlisted", true)}
+              />
+            }
+            {...sheet.props}
+          />
+        </>
+      )}
+    </FormField>
+  );
+}

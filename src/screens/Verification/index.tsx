@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { getErrorMessage, hasErrorCode } from "../../api/errors";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { Banner } from "../../components/ui/Banner";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { ChipSelect } from "../../components/ui/ChipSelect";
+import { Footnote } from "../../components/ui/Footnote";
+import { Section } from "../../components/ui/Section";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useOwnership, useSubmitClaim } from "../../hooks/useOwnership";
+import { convertToClaim, createClaimValues, type ClaimValues } from "./claimValues";
+import { BusinessFields } from "./components/BusinessFields";
+import { ListedAcademyField } from "./components/ListedAcademyField";
+import { StudyRoomFields } from "./components/StudyRoomFields";
+
+export function VerificationScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const submitClaim = useSubmitClaim();
+  const form = useForm({ defaultValues: createClaimValues(useOwnership().data?.verification) });
+  const isUnlisted = useWatch({ control: form.control, name: "isUnlisted" });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  async function sendClaim(values: ClaimValues) {
+    try {
+      await submitClaim.mutateAsync(convertToClaim(values));
+      allowLeaving();
+      if (navigation.isFocused()) navigation.goBack();
+    } catch (error) {
+      if (hasErrorCode(error, "invalidRoadAddress")) {
+        const message = getErrorMessage(error);
+        form.setError("studyRoom.roadAddress", { message }, { shouldFocus: true });
+      } else if (!hasErrorCode(error, "rateLimited")) {
+        throw error;
+      }
+    }
+  }
+
+  const footer = (
+    <>
+      {!isOnline && (
+        <Banner icon="cloud-offline-outline" message={t("verification.form.offline")} />
+      )}
+      {hasErrorCode(submitClaim.error, "rateLimited") && (
+        <Banner icon="time-outline" message={t("verification.form.throttled")} />
+      )}
+      <Button
+        label={t("verification.form.submit")}
+        disabled={!isOnline}
+        onPress={form.handleSubmit(sendClaim)}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <StackScreen title={t("verification.form.title")} footer={footer}>
+        <ScrollContent>
+          <Section title={t("verification.form.academySection")}>
+            <Card gap="md">
+              <ChipSelect
+                layout="segments"
+                label={t("verification.form.academySection")}
+                options={[
+                  { value: false, label: t("verification.form.listed") },
+                  { value: true, label: t("verification.form.unlisted") },
+                ]}
+                value={isUnlisted}
+                onChange={(value) => form.setValue("isUnlisted", value)}
+              />
+              {isUnlisted ? <StudyRoomFields /> : <ListedAcademyField />}
+            </Card>
+          </Section>
+          <Section title={t("verification.form.businessSection")}>
+            <BusinessFields />
+          </Section>
+          <Footnote icon="lock-closed-outline">{t("verification.form.privacyNote")}</Footnote>
+        </ScrollContent>
+      </StackScreen>
+    </FormProvider>
+  );
+}
