@@ -1,6 +1,24 @@
+import type { Schemas } from "../../../src/api/types";
 import type { FakeHandlers } from "../types";
 
 export function createRosterRoutes() {
-  const handlers: FakeHandlers = {};
-  return { handlers };
+  const classes: Schemas["RosterClass"][] = [];
+  const entries: Schemas["RosterEntry"][] = [];
+  const links: Schemas["RosterLink"][] = [];
+
+  const handlers: FakeHandlers = {
+    getRoster: () => ({ classes, entries }),
+    getRosterEntry: ({ path }) => ({
+      family: null,
+      inviteExpiresAt: null,
+      invoices: entries.find(({ id }) => id === path.rosterEntryId)?.invoices ?? [],
+    }),
+    addRosterEntries({ body }) {
+      for (const entry of body.entries) {
+        entries.push({ ...entry, isLinked: false, lastReminderAt: null, invoices: [] });
+      }
+    },
+    listRosterLinks: () => ({ items: links }),
+  };
+  return { classes, entries, links, handlers };
 }

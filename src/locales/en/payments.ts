@@ -1,4 +1,70 @@
 import type * as ko from "../ko";
 import type { Translation } from "../Translation";
 
-export const payments: Translation<typeof ko.payments> = {};
+export const payments: Translation<typeof ko.payments> = {
+  title: "Payments",
+  paymentDay: "Payment day",
+  dayOfMonth: "Day {{day}}",
+  lastDay: "Month end",
+  lastDayOption: "Month end",
+  shortMonthHint: "In a month without that date, the fee is due on its last day.",
+  noAmount: "No amount set",
+  noInvoices: "Nothing has been billed yet.",
+  invoiceTitle: "{{month}} fee",
+  dueOn: "Due {{date}}",
+  settledOn: "Recorded {{date}}",
+  status: { unpaid: "Unpaid", paid: "Paid", waived: "Waived" },
+  statusCaption: {
+    unpaid: "Not received yet",
+    paid: "The fee was received",
+    waived: "No fee for this month",
+  },
+  statusChanged: {
+    unpaid: "{{count}} marked unpaid.",
+    paid: "{{count}} marked paid.",
+    waived: "{{count}} waived.",
+  },
+  tag: {
+    overdue: "{{count}} days late",
+    overdue_one: "{{count}} day late",
+    overdueMonths: "{{count}} months due",
+    dueToday: "Due today",
+    upcoming: "In {{count}} days",
+    upcoming_one: "In {{count}} day",
+    remindedToday: "Reminded",
+  },
+  markPaid: {
+    action: "Mark paid",
+    month: "Mark {{month}} paid",
+    title: "Mark {{count}} students paid?",
+    title_one: "Mark {{count}} student paid?",
+    message: "This settles each student's oldest unpaid month.",
+  },
+  task: {
+    title: "{{count}} students are overdue",
+    title_one: "{{count}} student is overdue",
+    total: "{{amount}} in total",
+  },
+  familyDue: "Fees due",
+  reminder: {
+    title: "Payment reminder",
+    open: "Remind {{count}}",
+    preview: "What parents receive",
+    recipients: "Sending to {{count}} students",
+    recipients_one: "Sending to {{count}} student",
+    rule: "Each message has that student's name and amount. A student gets at most one a day.",
+    send: "Send {{count}} reminders",
+    send_one: "Send {{count}} reminder",
+    sent: "Sent {{count}} reminders",
+    sent_one: "Sent {{count}} reminder",
+    nobody: "There is no one to remind right now",
+    skipped: "{{count}} skipped",
+    moreNames: "{{names}} and {{count}} more",
+    reason: {
+      nothingDue: "Nothing is due",
+      notLinked: "No parent is linked",
+      dueBeforeLink: "The fee predates this family's link",
+      remindedToday: "Already reminded today",
+    },
+  },
+};

@@ -1,0 +1,61 @@
+import type { Database } from "../../db/query.ts";
+import type { Context } from "../../dependencies.ts";
+import { ApiError } from "../../errors/ApiError.ts";
+import { formatSeoulMonth } from "../../time/seoulTime.ts";
+import { restartInvoices, storeInvoices } from "../payments/invoiceQueries.ts";
+import { MAX_ROSTER_SIZE } from "./limits.ts";
+import {
+  findRosterEntryDetail,
+  insertRosterEntries,
+  lockRosterEntries,
+  lockRosterSize,
+  replaceRosterClasses,
+  updateRosterEntry,
+} from "./queries.ts";
+import type { RosterEntryEdit, RosterEntryKey } from "./schemas.ts";
+
+function createNotFoundError({ academyId, rosterEntryId }: RosterEntryKey): ApiError {
+  return new ApiError("notFound", `academyId ${academyId} has no rosterEntryId ${rosterEntryId}`);
+}
+
+export async function lockRosterEntry(db: Database, key: RosterEntryKey) {
+  const [entry] = await lockRosterEntries(db, key.academyId, [key.rosterEntryId]);
+  if (!entry) throw createNotFoundError(key);
+  return entry;
+}
+
+export async function getRosterEntryDetail({ db, clock }: Context, key: RosterEntryKey) {
+  const detail = await findRosterEntryDetail(db, key, clock.now());
+  if (!detail) throw createNotFoundError(key);
+  return detail;
+}
+
+export async function addRosterEntries(
+  { db, clock }: Context,
+  academyId: string,
+  entries: RosterEntryEdit[],
+) {
+  if ((await lockRosterSize(db, academyId)) + entries.length > MAX_ROSTER_SIZE) {
+    throw new ApiError("rosterFull", `a roster can have ${MAX_ROSTER_SIZE} entries`);
+  }
+  const rowCount = await insertRosterEntries(db, academyId, entries, clock.now());
+  if (rowCount !== entries.length) {
+    throw new ApiError("rosterEntryExists", `${entries.length - rowCount} entry ids are taken`);
+  }
+  await replaceRosterClasses(db, academyId, entries);
+}
+
+/** A new amount or payment day applies from the current month, unless that invoice is settled. */
+export async function editRosterEntry(
+  { db, clock }: Context,
+  academyId: string,
+  entry: RosterEntryEdit,
+) {
+  await lockRosterEntry(db, { academyId, rosterEntryId: entry.id });
+  const currentMonth = formatSeoulMonth(clock.now());
+  await storeInvoices(db, [entry.id], currentMonth);
+
+  await updateRosterEntry(db, academyId, entry);
+  await replaceRosterClasses(db, academyId, [entry]);
+  if (entry.status === "active") await restartInvoices(db, entry.id, currentMonth);
+}

@@ -1,0 +1,16 @@
+import type { RequestBody, Schemas } from "../api/types";
+
+export type RosterEntryValues = RequestBody<"updateRosterEntry">;
+
+/** The server's entry, with the queued edits applied. */
+export type RosterEntry = Schemas["RosterEntry"] & {
+  hasPendingEdit?: boolean;
+  /** True until the server has stored the entry, and can answer requests about it. */
+  isLocalOnly?: boolean;
+};
+
+export interface Roster {
+  classes: Schemas["RosterClass"][];
+  /** Sorted by name. */
+  entries: RosterEntry[];
+}

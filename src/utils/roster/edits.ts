@@ -1,0 +1,48 @@
+import type { QueuedEdit } from "../../state/queuedEdits";
+import type { Roster, RosterEntry } from "../../types/roster";
+
+export const ROSTER_OPERATION_IDS = [
+  "addRosterEntries",
+  "updateRosterEntry",
+  "deleteRosterEntry",
+] as const;
+
+export type RosterEdit = QueuedEdit<(typeof ROSTER_OPERATION_IDS)[number]>;
+
+/** Code point order is dictionary order for Hangul, and matches the server's. */
+function compareNames(first: RosterEntry, second: RosterEntry): number {
+  if (first.name === second.name) return 0;
+  return first.name < second.name ? -1 : 1;
+}
+
+function applyEdit(entriesById: Map<string, RosterEntry>, edit: RosterEdit): void {
+  const hasPendingEdit = edit.status === "pending";
+  switch (edit.operationId) {
+    case "addRosterEntries":
+      for (const values of edit.input.body.entries.filter(({ id }) => !entriesById.has(id))) {
+        entriesById.set(values.id, {
+          ...values,
+          isLinked: false,
+          lastReminderAt: null,
+          invoices: [],
+          hasPendingEdit,
+          isLocalOnly: hasPendingEdit,
+        });
+      }
+      break;
+    case "updateRosterEntry": {
+      const entry = entriesById.get(edit.input.path.rosterEntryId);
+      if (entry) entriesById.set(entry.id, { ...entry, ...edit.input.body, hasPendingEdit });
+      break;
+    }
+    case "deleteRosterEntry":
+      entriesById.delete(edit.input.path.rosterEntryId);
+  }
+}
+
+export function applyRosterEdits(roster: Roster, edits: RosterEdit[]): Roster {
+  if (edits.length === 0) return roster;
+  const entriesById = new Map(roster.entries.map((entry) => [entry.id, entry]));
+  for (const edit of edits) applyEdit(entriesById, edit);
+  return { ...roster, entries: [...entriesById.values()].sort(compareNames) };
+}

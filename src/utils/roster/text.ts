@@ -1,0 +1,21 @@
+import { t } from "i18next";
+import type { Schemas } from "../../api/types";
+import type { RosterEntryValues } from "../../types/roster";
+
+/** Falls on the last day of every month. */
+export const LAST_PAYMENT_DAY = 31;
+
+/** Returns "매월 5일" or "매월 말일". */
+export function formatPaymentDay(day: number): string {
+  return day === LAST_PAYMENT_DAY ? t("payments.lastDay") : t("payments.dayOfMonth", { day });
+}
+
+/** Returns the names of the entry's classes, or else its grade. */
+export function describeClasses(
+  { classIds, grade }: Pick<RosterEntryValues, "classIds" | "grade">,
+  classes: Schemas["RosterClass"][],
+): string {
+  const names = classes.filter(({ id }) => classIds.includes(id)).map(({ name }) => name);
+  if (names.length > 0) return names.join(", ");
+  return grade ? t(`domain.childGrade.${grade}`) : t("roster.noClass");
+}

@@ -1,0 +1,33 @@
+import { randomUUID } from "expo-crypto";
+import type { Schemas } from "../../src/api/types";
+
+export function buildInvoice(overrides: Partial<Schemas["Invoice"]> = {}): Schemas["Invoice"] {
+  const { dueOn = "2026-01-05" } = overrides;
+  return {
+    month: dueOn.slice(0, 7),
+    dueOn,
+    amountKRW: 300_000,
+    status: "unpaid",
+    settledAt: null,
+    ...overrides,
+  };
+}
+
+export function buildRosterEntry(
+  overrides: Partial<Schemas["RosterEntry"]> = {},
+): Schemas["RosterEntry"] {
+  return {
+    id: randomUUID(),
+    name: "김지우",
+    grade: "middle1",
+    status: "active",
+    enrolledOn: "2026-01-01",
+    paymentDay: 5,
+    amountKRW: 300_000,
+    classIds: [],
+    isLinked: true,
+    lastReminderAt: null,
+    invoices: [],
+    ...overrides,
+  };
+}
