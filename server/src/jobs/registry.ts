@@ -1,3 +1,8 @@
+import {
+  alertNotArrivedJob,
+  purgeAttendanceDataJob,
+  recordWeeklySchedulesJob,
+} from "../features/attendance/jobs.ts";
 import { purgeExpiredCodesJob } from "../features/codes/purgeExpiredCodesJob.ts";
 import {
   deliverPushesJob,
@@ -16,6 +21,9 @@ const jobsByName: Record<string, Job> = {
   purgeExpiredRowsJob,
   purgeExpiredCodesJob,
   syncDirectoryJob,
+  alertNotArrivedJob,
+  purgeAttendanceDataJob,
+  recordWeeklySchedulesJob,
   retryRegistryChecksJob,
   notifyTuitionChangeJob,
 };

@@ -1,1 +1,42 @@
-export const attendanceErrors = {};
+export const attendanceErrors = {
+  invalidEntranceCode: {
+    status: 422,
+    ko: "쓸 수 없는 QR 코드예요. 선생님께 새 코드가 있는지 물어봐 주세요.",
+    en: "This QR code isn't valid. Ask your teacher if there's a new one.",
+  },
+  notOnRoster: {
+    status: 403,
+    ko: "이 학원의 학생 명단에 없어요. 선생님께 물어봐 주세요.",
+    en: "You aren't on this academy's student list. Ask your teacher.",
+  },
+  scanTooFar: {
+    status: 422,
+    ko: "학원에 조금 더 가까이 가 주세요.",
+    en: "Move closer to the academy.",
+  },
+  scanAccuracyPoor: {
+    status: 422,
+    ko: "위치가 정확하지 않아요. 다시 찍어 주세요.",
+    en: "Your location isn't accurate enough. Try again.",
+  },
+  scanPositionMocked: {
+    status: 422,
+    ko: "실제 위치가 아니에요. 위치를 바꾸는 앱을 꺼 주세요.",
+    en: "This isn't your real location. Turn off the app that changes it.",
+  },
+  scanNotCorrectable: {
+    status: 422,
+    ko: "이 기록은 이제 바꿀 수 없어요. 선생님께 부탁해 주세요.",
+    en: "You can't change this record any more. Ask your teacher.",
+  },
+  attendanceInFuture: {
+    status: 422,
+    ko: "아직 오지 않은 시각으로는 기록할 수 없어요.",
+    en: "That time hasn't come yet.",
+  },
+  entranceOutsideKorea: {
+    status: 422,
+    ko: "입구는 국내 위치로만 정할 수 있어요.",
+    en: "The entrance must be in Korea.",
+  },
+};

@@ -1,3 +1,4 @@
-import type { Route } from "../../http/defineRoute.ts";
+import { familyRoutes } from "./familyRoutes.ts";
+import { ownerRoutes } from "./ownerRoutes.ts";
 
-export const attendanceRoutes: Route[] = [];
+export const attendanceRoutes = [...familyRoutes, ...ownerRoutes];

@@ -8,6 +8,8 @@ const TIME_COLUMNS = {
   sessions: "expires_at",
   idempotency_keys: "created_at",
   notifications: "created_at",
+  scan_positions: "scanned_at",
+  not_arrived_alerts: "class_starts_at",
 };
 
 export async function deleteRowsBefore(

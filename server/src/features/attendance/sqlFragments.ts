@@ -1,0 +1,24 @@
+import sql from "sql-template-tag";
+
+/** An AttendanceEvent of the row aliased `event`. */
+export const EVENT_JSON = sql`
+  json_build_object('id', event.id, 'kind', event.kind,
+    'at', to_char(event.at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    'distanceM', event.distance_m, 'isCorrected', event.is_corrected)`;
+
+/** A ScheduledClass of the rows aliased `class` and `slot`. */
+export const CLASS_JSON = sql`
+  json_build_object('name', class.name,
+    'start', left(slot.start_time::text, 5), 'end', left(slot.end_time::text, 5))`;
+
+/** Each weekly `slot` of each `class`, with its `membership` rows. */
+export const CLASS_MEMBERSHIPS = sql`
+  roster_classes AS membership
+  JOIN classes AS class ON class.id = membership.class_id
+  JOIN timetable_slots AS slot ON slot.class_id = class.id`;
+
+/** The sorted weekdays on which the roster entry aliased `entry` has classes now. */
+export const CURRENT_WEEKDAYS = sql`
+  ARRAY(
+    SELECT DISTINCT weekday FROM roster_classes JOIN timetable_slots USING (class_id)
+    WHERE roster_entry_id = entry.id AND entry.status = 'active' ORDER BY weekday)`;

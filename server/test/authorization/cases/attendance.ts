@@ -1,0 +1,62 @@
+import {
+  createAttendanceEvent,
+  createEntranceCode,
+  ENTRANCE_POSITION,
+} from "../../../dev/factories/attendance.ts";
+import { createRosterEntry } from "../../../dev/factories/roster.ts";
+import type { TestApi } from "../../testApi.ts";
+import { PARENTS, STUDENTS, type AuthorizationCases, type Scenario } from "../scenario.ts";
+
+/** Returns a createRequest that creates a student with one scan and adds `input` to their ids. */
+function createRequestFactory(input: { query?: object; body?: object } = {}) {
+  return async ({ academy, child, student }: Scenario, api: TestApi) => {
+    const entry = await createRosterEntry(api, academy.id, { childId: child.id });
+    const entryKey = { academyId: academy.id, rosterEntryId: entry.id };
+    const event = await createAttendanceEvent(api, entryKey, { studentUserId: student.id });
+    return { ...input, params: { ...entryKey, eventId: event.id, date: "2027-01-08" } };
+  };
+}
+
+const MONTH_INPUT = { query: { month: "2027-01" } };
+const EVENT_INPUT = { body: { kind: "out", time: "15:00" } };
+
+export default {
+  getEntrance: { allowed: ["director"] },
+  setEntrance: { allowed: ["director"], createRequest: () => ({ body: ENTRANCE_POSITION }) },
+  reissueEntranceCode: {
+    allowed: ["director"],
+    async createRequest({ academy }, api) {
+      await createEntranceCode(api, academy.id);
+      return {};
+    },
+  },
+  recordScan: {
+    allowed: ["student"],
+    async createRequest({ academy, child }, api) {
+      await createRosterEntry(api, academy.id, { childId: child.id });
+      return { body: { ...(await createEntranceCode(api, academy.id)), ...ENTRANCE_POSITION } };
+    },
+  },
+  correctOwnScan: {
+    allowed: ["student"],
+    createRequest: createRequestFactory({ body: { kind: "out" } }),
+  },
+  getTodayAttendance: { allowed: [...PARENTS, ...STUDENTS] },
+  listChildAttendance: { allowed: ["parent"], createRequest: createRequestFactory(MONTH_INPUT) },
+  getAttendanceBook: { allowed: ["director"], createRequest: createRequestFactory() },
+  getStudentAttendance: { allowed: ["director"], createRequest: createRequestFactory(MONTH_INPUT) },
+  setClosureDay: {
+    allowed: ["director"],
+    createRequest: createRequestFactory({ body: { isClosed: true } }),
+  },
+  setExcusedAbsence: {
+    allowed: ["director"],
+    createRequest: createRequestFactory({ body: { isExcused: true } }),
+  },
+  addAttendanceEvent: { allowed: ["director"], createRequest: createRequestFactory(EVENT_INPUT) },
+  correctAttendanceEvent: {
+    allowed: ["director"],
+    createRequest: createRequestFactory(EVENT_INPUT),
+  },
+  deleteAttendanceEvent: { allowed: ["director"], createRequest: createRequestFactory() },
+} satisfies AuthorizationCases;
