@@ -20,6 +20,7 @@ export function createAccountRoutes() {
     requestSignInCode: () => undefined,
     verifySignInCode: () => ({ token: "token", userId: profile.id, role: profile.role }),
     signOut: () => undefined,
+    deleteAccount: () => undefined,
     getProfile: () => profile,
     updateProfile: ({ body }) => Object.assign(profile, body),
     getChildLinks: () => childLinks,

@@ -68,7 +68,7 @@ export const account: Translation<typeof ko.account> = {
     },
     listing: {
       title: "The public listing",
-      body: "It stays in search as unverified",
+      body: "It stays in search as unverified. A study room that you added is removed",
     },
     confirmation: "I understand what will be deleted",
     submit: "Delete my account",

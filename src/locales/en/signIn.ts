@@ -31,6 +31,7 @@ export const signIn: Translation<typeof ko.signIn> = {
     isOldEnough: "I'm 14 or older",
     acceptsTerms: "I accept the terms of service",
     acceptsPrivacyPolicy: "I accept the privacy policy",
+    incomplete: "Enter a name and check all three items.",
     agreementRequired: "Check this to create your account.",
     underageHelp: "Under 14? Ask your guardian for a pairing code instead.",
     submit: "Create account",

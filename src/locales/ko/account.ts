@@ -63,7 +63,7 @@ export const account = {
     },
     listing: {
       title: "학원 기본 정보",
-      body: "인증되지 않은 학원으로 계속 검색돼요",
+      body: "인증되지 않은 학원으로 계속 검색돼요. 직접 등록한 공부방은 검색에서 빠져요",
     },
     confirmation: "위 내용을 모두 확인했어요",
     submit: "탈퇴하기",

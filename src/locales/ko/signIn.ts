@@ -28,6 +28,7 @@ export const signIn = {
     isOldEnough: "만 14세 이상이에요",
     acceptsTerms: "이용약관에 동의해요",
     acceptsPrivacyPolicy: "개인정보 수집·이용에 동의해요",
+    incomplete: "이름을 쓰고 세 항목에 모두 체크해 주세요.",
     agreementRequired: "가입하려면 이 항목에 체크해 주세요.",
     underageHelp: "만 14세 미만이라면 보호자께 연결 코드를 받아 시작해 주세요.",
     submit: "시작하기",

@@ -30,6 +30,10 @@ export function SignInScreen() {
           {requestError !== null && (
             <Banner icon="alert-circle" tone="danger" message={getErrorMessage(requestError)} />
           )}
+          {/* On a small phone the agreements are below the visible area. */}
+          {step === "profile" && flow.hasFieldErrors && (
+            <Banner icon="alert-circle" message={t("signIn.profile.incomplete")} />
+          )}
           <Button
             label={
               isTransientError(requestError) ? t("common.tryAgain") : t(`signIn.${step}.submit`)

@@ -1,5 +1,5 @@
 import { addSeconds } from "date-fns/addSeconds";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { hasErrorCode } from "../../api/errors";
 import type { Schemas } from "../../api/types";
@@ -34,12 +34,19 @@ const DEFAULT_VALUES: SignInValues = {
 
 /** The steps share one form, so returning to an earlier step loses no input. */
 export function useSignInFlow(onSignedIn: () => void) {
-  const { control, getValues, handleSubmit, setValue } = useForm({ defaultValues: DEFAULT_VALUES });
+  const { control, formState, getValues, handleSubmit, reset, setValue } = useForm({
+    defaultValues: DEFAULT_VALUES,
+  });
   const [step, setStep] = useState<SignInStep>("email");
   const [requestError, setRequestError] = useState<unknown>(null);
   const [resendAllowedAt, setResendAllowedAt] = useState(() => new Date());
   const codeRequest = useRequestSignInCode();
   const verification = useVerifySignInCode();
+
+  // A submitted form validates each keystroke, which would flag the next step's unfinished input.
+  useEffect(() => {
+    if (formState.isSubmitSuccessful) reset(undefined, { keepValues: true });
+  }, [formState.isSubmitSuccessful, reset]);
 
   function showStep(nextStep: SignInStep, error: unknown = null) {
     if (nextStep === "code") setValue("code", "");
@@ -48,13 +55,13 @@ export function useSignInFlow(onSignedIn: () => void) {
   }
 
   async function requestCode() {
-    try {
-      await codeRequest.mutateAsync(normalizeEmail(getValues("email")));
-      setResendAllowedAt(addSeconds(new Date(), RESEND_DELAY_SECONDS));
-      showStep("code");
-    } catch (error) {
-      setRequestError(error);
-    }
+    await codeRequest.mutateAsync(normalizeEmail(getValues("email")));
+    setResendAllowedAt(addSeconds(new Date(), RESEND_DELAY_SECONDS));
+    showStep("code");
+  }
+
+  function submitEmail() {
+    return requestCode().catch(setRequestError);
   }
 
   async function verifyCode({ email, code, role, displayName }: SignInValues) {
@@ -74,11 +81,12 @@ export function useSignInFlow(onSignedIn: () => void) {
     }
   }
 
-  const submission = useAction(handleSubmit(step === "email" ? requestCode : verifyCode));
+  const submission = useAction(handleSubmit(step === "email" ? submitEmail : verifyCode));
   return {
     control,
     step,
     requestError,
+    hasFieldErrors: Object.keys(formState.errors).length > 0,
     resendAllowedAt,
     requestCode,
     submitStep: submission.runAction,

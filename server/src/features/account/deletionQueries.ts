@@ -30,6 +30,17 @@ export async function eraseOwnerDetails(db: Database, academyId: string) {
   );
 }
 
+/** A listing that a director added is a study room, whose address is usually their home. */
+export async function withdrawAddedListing(db: Database, academyId: string) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE academies
+      SET status = 'unpublished', address = '', lat = NULL, lng = NULL, position_precision = NULL
+      WHERE id = ${academyId} AND source_id IS NULL`,
+  );
+}
+
 export async function deleteUser(db: Database, userId: string) {
   await executeStatement(db, sql`DELETE FROM users WHERE id = ${userId}`);
 }

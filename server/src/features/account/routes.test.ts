@@ -127,6 +127,15 @@ describe("DELETE /me", () => {
     ]);
   });
 
+  it("withdraws a listing that the director added, with its address", async () => {
+    const { director } = await createAcademyOwner(api, { sourceId: null, type: "studyRoom" });
+
+    await deleteAccount(director);
+
+    const { rows } = await api.db.query("SELECT status, address FROM academies");
+    expect(rows).toEqual([{ status: "unpublished", address: "" }]);
+  });
+
   it("returns a director's academy to unverified", async () => {
     const { director, academy } = await createAcademyOwner(api);
 

@@ -1,10 +1,16 @@
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
+import { refreshSearchIndex } from "../academies/searchIndex.ts";
 import { findChildLinkForUpdate } from "../linking/childLinkQueries.ts";
 import { revokeGuardianAccess } from "../linking/guardianService.ts";
 import { endOwnPairing } from "../linking/pairingService.ts";
 import type { Session } from "../sessions/queries.ts";
-import { deleteUser, eraseOwnerDetails, transferPrimaryGuardian } from "./deletionQueries.ts";
+import {
+  deleteUser,
+  eraseOwnerDetails,
+  transferPrimaryGuardian,
+  withdrawAddedListing,
+} from "./deletionQueries.ts";
 import { isKnownNeighborhood, updateUser } from "./queries.ts";
 import type { ProfileChanges } from "./schemas.ts";
 
@@ -39,6 +45,11 @@ export async function deleteAccount(context: Context, user: Session) {
     await revokeGuardianAccess(context, childId, user.userId);
   }
   if (user.linkedChildId) await endOwnPairing(context, user.linkedChildId);
-  if (user.ownedAcademyId) await eraseOwnerDetails(db, user.ownedAcademyId);
   await deleteUser(db, user.userId);
+
+  if (user.ownedAcademyId) {
+    await eraseOwnerDetails(db, user.ownedAcademyId);
+    await withdrawAddedListing(db, user.ownedAcademyId);
+    await refreshSearchIndex(db, [user.ownedAcademyId]);
+  }
 }

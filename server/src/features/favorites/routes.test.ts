@@ -3,6 +3,8 @@ import { expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
+import { insertFavorite } from "./queries.ts";
+import { MAX_FAVORITE_COUNT } from "./service.ts";
 
 const api = setUpTestApi();
 
@@ -61,4 +63,14 @@ it("refuses an unpublished academy", async () => {
   const academy = await createAcademy(api, { status: "unpublished" });
 
   expect((await addFavorite(await createUser(api), academy)).status).toBe(404);
+});
+
+it("refuses a favorite past MAX_FAVORITE_COUNT", async () => {
+  const user = await createUser(api);
+  for (let index = 0; index < MAX_FAVORITE_COUNT; index += 1) {
+    const academy = await createAcademy(api, { status: "closed" });
+    await insertFavorite(api.db, user.id, academy.id, api.clock.now());
+  }
+
+  expect((await addFavorite(user, await createAcademy(api))).body.code).toBe("tooManyFavorites");
 });

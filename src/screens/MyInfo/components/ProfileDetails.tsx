@@ -42,14 +42,19 @@ export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
             <Text variant="title" numberOfLines={2}>
               {displayName}
             </Text>
-            <Text variant="secondary" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
-              {email ?? t("account.signedInByPairing")}
-            </Text>
+            {email === null && (
+              <Text variant="secondary" color="textMuted">
+                {t("account.signedInByPairing")}
+              </Text>
+            )}
           </Column>
           <TextButton label={t("common.edit")} onPress={profileSheet.open} />
         </Row>
       </Card>
       <Card variant="list">
+        {email !== null && (
+          <SettingsRow icon="mail" title={t("signIn.email.label")} caption={email} />
+        )}
         <SettingsRow
           {...ROLE_TILES[profile.role]}
           title={t("account.role")}

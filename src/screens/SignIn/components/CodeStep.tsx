@@ -6,6 +6,7 @@ import { FormField } from "../../../components/forms/FormField";
 import { Card } from "../../../components/ui/Card";
 import { Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
+import { Text } from "../../../components/ui/Text";
 import { TextButton } from "../../../components/ui/TextButton";
 import { useNow } from "../../../hooks/useNow";
 import { normalizeEmail, SIGN_IN_CODE_LENGTH } from "../../../utils/signIn";
@@ -18,7 +19,6 @@ export function CodeStep({ flow }: { flow: SignInFlow }) {
   const { t } = useTranslation();
   const email = normalizeEmail(useWatch({ control: flow.control, name: "email" }));
   const remainingSeconds = differenceInSeconds(flow.resendAllowedAt, useNow(1000));
-  const canResend = remainingSeconds <= 0;
 
   return (
     <>
@@ -42,20 +42,14 @@ export function CodeStep({ flow }: { flow: SignInFlow }) {
           )}
         </FormField>
         <Row wrap justify="space-between">
-          <TextButton
-            label={t("signIn.code.changeEmail")}
-            color="textMuted"
-            onPress={flow.changeEmail}
-          />
-          <TextButton
-            label={
-              canResend
-                ? t("signIn.code.resend")
-                : t("signIn.code.resendIn", { count: remainingSeconds })
-            }
-            disabled={!canResend}
-            onPress={flow.requestCode}
-          />
+          <TextButton label={t("signIn.code.changeEmail")} onPress={flow.changeEmail} />
+          {remainingSeconds > 0 ? (
+            <Text isTabular variant="secondary" color="textMuted">
+              {t("signIn.code.resendIn", { count: remainingSeconds })}
+            </Text>
+          ) : (
+            <TextButton label={t("signIn.code.resend")} onPress={flow.requestCode} />
+          )}
         </Row>
       </Card>
       <Footnote>{t("signIn.code.help")}</Footnote>

@@ -1,0 +1,31 @@
+import { onlineManager } from "@tanstack/react-query";
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { renderScreen } from "../../../test/renderScreen";
+import { signInAs } from "../../../test/testEnvironment";
+import { useSessionStore } from "../../state/session";
+import { DeleteAccountScreen } from ".";
+
+async function confirmDeletion() {
+  await renderScreen(DeleteAccountScreen);
+  await fireEventAsync.press(screen.getByRole("checkbox"));
+  await fireEventAsync.press(screen.getByRole("button", { name: "Delete my account" }));
+}
+
+it("signs out after the server deleted the account", async () => {
+  signInAs("parent");
+
+  await confirmDeletion();
+
+  await screen.findByText("Your account was deleted.");
+  expect(useSessionStore.getState().session).toBeNull();
+});
+
+it("stays signed in when the server is unreachable", async () => {
+  const session = signInAs("parent");
+  onlineManager.setOnline(false);
+
+  await confirmDeletion();
+
+  await screen.findByText("We couldn't reach the server. Try again.");
+  expect(useSessionStore.getState().session).toEqual(session);
+});

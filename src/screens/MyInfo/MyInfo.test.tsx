@@ -1,0 +1,47 @@
+import { onlineManager } from "@tanstack/react-query";
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { renderScreen } from "../../../test/renderScreen";
+import { signInAs } from "../../../test/testEnvironment";
+import { enqueueEdit } from "../../cache/editQueue";
+import { useSessionStore } from "../../state/session";
+import { MyInfoScreen } from ".";
+
+const pressControl = async (role, name) =>
+  fireEventAsync.press(await screen.findByRole(role, { name }));
+
+it("shows a name after it is saved", async () => {
+  signInAs("parent");
+  await renderScreen(MyInfoScreen);
+  await pressControl("button", "Edit");
+
+  await fireEventAsync.changeText(await screen.findByLabelText("Name or nickname"), "Bada");
+  await pressControl("button", "Save");
+
+  expect(await screen.findByText("Bada")).toBeOnTheScreen();
+});
+
+it("gives the session a role that was saved", async () => {
+  signInAs("parent");
+  await renderScreen(MyInfoScreen);
+
+  await pressControl("button", /Role/);
+  await pressControl("radio", /Director/);
+
+  await screen.findByText("Saved.");
+  expect(useSessionStore.getState().session.role).toBe("director");
+});
+
+it("warns about pending edits before an offline sign-out", async () => {
+  signInAs("parent");
+  onlineManager.setOnline(false);
+  enqueueEdit({
+    operationId: "addFavorite",
+    input: { path: { academyId: "a" } },
+    label: "Academy",
+  });
+  await renderScreen(MyInfoScreen);
+
+  await pressControl("button", "Sign out");
+
+  expect(await screen.findByText(/^1 change hasn't been sent yet/)).toBeOnTheScreen();
+});

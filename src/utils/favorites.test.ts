@@ -1,0 +1,31 @@
+import { applyFavoriteEdits } from "./favorites";
+
+const card = { id: "saved", name: "Saved academy" };
+
+function createEdit(operationId, academyId) {
+  return {
+    operationId,
+    input: { path: { academyId } },
+    label: "Edited academy",
+    status: "pending",
+  };
+}
+
+it("puts a pending favorite first, under the edit's label", () => {
+  expect(applyFavoriteEdits([card], [createEdit("addFavorite", "new")])).toMatchObject([
+    { id: "new", name: "Edited academy", card: null, isPending: true },
+    { id: "saved", isPending: false },
+  ]);
+});
+
+it("lists an academy once when the server already has it", () => {
+  expect(applyFavoriteEdits([card], [createEdit("addFavorite", "saved")])).toMatchObject([
+    { card },
+  ]);
+});
+
+it("applies the last edit of an academy", () => {
+  const edits = [createEdit("addFavorite", "saved"), createEdit("removeFavorite", "saved")];
+
+  expect(applyFavoriteEdits([card], edits)).toEqual([]);
+});
