@@ -35,6 +35,11 @@ export function getSeoulMonth(instant: Date | string = new Date()): string {
   return getSeoulDateTime(instant).slice(0, 7);
 }
 
+/** Returns HH:mm. */
+export function getSeoulTime(instant: Date | string = new Date()): string {
+  return getSeoulDateTime(instant).slice(11);
+}
+
 /** Adds `dayCount` days to `date` (YYYY-MM-DD). */
 export function shiftDate(date: string, dayCount: number): string {
   return format(addDays(parseISO(date), dayCount), "yyyy-MM-dd");

@@ -1,3 +1,4 @@
+import { AttendanceScanScreen } from "../../screens/AttendanceScan";
 import { Stack } from "../Stack";
 
 export type AttendanceParamList = {
@@ -7,4 +8,8 @@ export type AttendanceParamList = {
   EntranceCode: undefined;
 };
 
-export const attendanceScreens = <Stack.Group>{null}</Stack.Group>;
+export const attendanceScreens = (
+  <Stack.Group>
+    <Stack.Screen name="AttendanceScan" component={AttendanceScanScreen} />
+  </Stack.Group>
+);

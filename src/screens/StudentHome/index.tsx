@@ -1,11 +1,39 @@
 import { useTranslation } from "react-i18next";
+import { invalidateAccountQueries } from "../../cache/queryClient";
+import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
-import { useNow } from "../../hooks/useNow";
-import { formatInstant } from "../../utils/dates";
+import { NotificationBell } from "../../components/notifications/NotificationBell";
+import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
+import { Row } from "../../components/ui/Flex";
+import { useProfile } from "../../hooks/useProfile";
+import { appendParticle } from "../../utils/attendance/text";
+import { PairingCard } from "./components/PairingCard";
+import { ScanCard } from "./components/ScanCard";
+import { TodayClasses } from "./components/TodayClasses";
+import { useSubtitle } from "./useSubtitle";
 
 export function StudentHomeScreen() {
   const { t } = useTranslation();
+  const { data: profile } = useProfile();
+  // Without a profile the student counts as paired, so that scanning never waits for a request.
+  const isPaired = profile?.guardians.length !== 0;
+  const name = profile && appendParticle(profile.displayName, "아/야");
+
   return (
-    <TabScreen title={t("tabs.MyFamily")} subtitle={formatInstant(useNow(), "monthDayWeekday")} />
+    <TabScreen
+      title={name ? t("studentHome.greeting", { name }) : t("studentHome.unnamedGreeting")}
+      subtitle={useSubtitle()}
+      actions={
+        <Row gap="sm">
+          <NotificationBell />
+        </Row>
+      }
+    >
+      <ScrollContent onRefresh={invalidateAccountQueries}>
+        {isPaired ? <ScanCard /> : <PairingCard />}
+        {isPaired && <TodayClasses />}
+      </ScrollContent>
+      {profile && isPaired && <NotificationPrompt reason="student" />}
+    </TabScreen>
   );
 }

@@ -1,0 +1,31 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import * as attendanceApi from "../api/attendance";
+import { getUsableData } from "../cache/getUsableData";
+import { useAccountKey } from "../cache/queryKeys";
+import { useToday } from "./useToday";
+
+/** The date is part of the key, so that a cached earlier day is never shown as today. */
+export function useTodayAttendance() {
+  const query = useQuery({
+    queryKey: useAccountKey("todayAttendance", useToday()),
+    queryFn: ({ signal }) => attendanceApi.getTodayAttendance({ signal }),
+    meta: { isCachedOffline: true },
+  });
+  return { query, childDays: getUsableData(query)?.items };
+}
+
+export function useChildAttendance(childId: string, month: string) {
+  return useQuery({
+    queryKey: useAccountKey("childAttendance", childId, month),
+    queryFn: ({ signal }) => attendanceApi.listChildAttendance(childId, month, { signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useRecordScan() {
+  return useMutation({ mutationFn: attendanceApi.recordScan });
+}
+
+export function useCorrectOwnScan() {
+  return useMutation({ mutationFn: attendanceApi.correctOwnScan });
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { DisplayHeading } from "../../../components/ui/DisplayHeading";
+import { Column } from "../../../components/ui/Flex";
+import { IconTile, type IconTileProps } from "../../../components/ui/IconTile";
+import { SPACE } from "../../../constants/theme";
+
+interface OutcomeLayoutProps {
+  tile: IconTileProps;
+  title: string;
+  /** Centered below the title. */
+  details: ReactNode;
+  children: ReactNode;
+}
+
+export function OutcomeLayout({ tile, title, details, children }: OutcomeLayoutProps) {
+  return (
+    <Column gap="lg" style={styles.container}>
+      <Column gap="md" align="center">
+        <IconTile size={72} {...tile} />
+        <Column gap="xs" align="center">
+          <DisplayHeading align="center">{title}</DisplayHeading>
+          {details}
+        </Column>
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: SPACE.xl, paddingTop: SPACE.xxl + SPACE.xs },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Button, type ButtonProps } from "../../../components/ui/Button";
+import { Card } from "../../../components/ui/Card";
+import { Column } from "../../../components/ui/Flex";
+import { Mascot } from "../../../components/ui/Mascot";
+import { Text } from "../../../components/ui/Text";
+
+interface MascotCardProps {
+  title: string;
+  action: ButtonProps;
+  children?: ReactNode;
+}
+
+export function MascotCard({ title, action, children }: MascotCardProps) {
+  return (
+    <Card variant="hero" gap="md">
+      <Column gap="xs" align="center">
+        <Mascot size={116} />
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+      </Column>
+      {children}
+      <Button style={styles.button} {...action} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ button: { minHeight: 60 } });

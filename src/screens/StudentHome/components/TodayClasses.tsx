@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { Skeleton } from "../../../components/skeletons/Skeleton";
+import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
+import { Banner } from "../../../components/ui/Banner";
+import { Card } from "../../../components/ui/Card";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListRow } from "../../../components/ui/ListRow";
+import { Section } from "../../../components/ui/Section";
+import { TextButton } from "../../../components/ui/TextButton";
+import { useTodayAttendance } from "../../../hooks/useAttendance";
+import { ClassRow } from "./ClassRow";
+
+export function TodayClasses() {
+  const { t } = useTranslation();
+  const { query, childDays } = useTodayAttendance();
+
+  return (
+    <Section title={t("studentHome.todayClasses")}>
+      {childDays && <ClassList childDays={childDays} />}
+      {!childDays && query.isError && (
+        <Banner
+          icon="cloud-offline-outline"
+          tone="neutral"
+          message={t("common.loadFailed")}
+          action={<TextButton label={t("common.tryAgain")} onPress={query.refetch} />}
+        />
+      )}
+      {query.isPending && (
+        <Skeleton>
+          <ListCardShape rowCount={2} />
+        </Skeleton>
+      )}
+    </Section>
+  );
+}
+
+function ClassList({ childDays }: { childDays: Schemas["ChildAttendanceDay"][] }) {
+  const { t } = useTranslation();
+  const rows = childDays
+    .flatMap((day) => day.classes.map((scheduledClass) => ({ day, scheduledClass })))
+    .sort((a, b) => a.scheduledClass.start.localeCompare(b.scheduledClass.start));
+  const emptyReason = childDays.length > 0 ? "noClass" : "noAcademy";
+
+  return (
+    <Card variant="list">
+      {rows.map((row, index) => (
+        <ClassRow key={index} {...row} />
+      ))}
+      {rows.length === 0 && (
+        <ListRow
+          leading={<IconTile icon={emptyReason === "noClass" ? "sunny" : "school"} tone="accent" />}
+          title={t(`studentHome.${emptyReason}.title`)}
+          caption={t(`studentHome.${emptyReason}.message`)}
+        />
+      )}
+    </Card>
+  );
+}

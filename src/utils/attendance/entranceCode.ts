@@ -1,0 +1,18 @@
+export interface EntranceCode {
+  academyId: string;
+  signature: string;
+}
+
+const PAYLOAD_PATTERN =
+  /^hakwongil-entrance\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\/([\w-]{22})$/;
+
+/** Returns the text of the entrance's QR code. */
+export function formatEntranceCode({ academyId, signature }: EntranceCode): string {
+  return `hakwongil-entrance/${academyId}/${signature}`;
+}
+
+/** Checks the format only. The server verifies the signature. */
+export function parseEntranceCode(payload: string): EntranceCode | null {
+  const [, academyId, signature] = PAYLOAD_PATTERN.exec(payload) ?? [];
+  return academyId && signature ? { academyId, signature } : null;
+}
