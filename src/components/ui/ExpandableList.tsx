@@ -7,7 +7,7 @@ interface ExpandableListProps<Item> {
   items: Item[];
   pageSize: number;
   /** Returns an element with a key. */
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, index: number) => ReactElement;
 }
 
 /** Shows `pageSize` more items on each press, inside a scroll view that cannot virtualize them. */

@@ -1,5 +1,5 @@
 import type { QueuedEdit } from "../../state/queuedEdits";
-import type { Roster, RosterEntry } from "../../types/roster";
+import type { Roster, RosterEntry, RosterEntryValues } from "../../types/roster";
 
 export const ROSTER_OPERATION_IDS = [
   "addRosterEntries",
@@ -45,4 +45,22 @@ export function applyRosterEdits(roster: Roster, edits: RosterEdit[]): Roster {
   const entriesById = new Map(roster.entries.map((entry) => [entry.id, entry]));
   for (const edit of edits) applyEdit(entriesById, edit);
   return { ...roster, entries: [...entriesById.values()].sort(compareNames) };
+}
+
+export function getRosterEntryValues(entry: RosterEntryValues): RosterEntryValues {
+  const { name, grade, status, enrolledOn, paymentDay, amountKRW, classIds } = entry;
+  return { name, grade, status, enrolledOn, paymentDay, amountKRW, classIds };
+}
+
+/** A student who enrolls on `today` (YYYY-MM-DD) pays on that day of each month. */
+export function createRosterEntryValues(today: string): RosterEntryValues {
+  return {
+    name: "",
+    grade: null,
+    status: "active",
+    enrolledOn: today,
+    paymentDay: Number(today.slice(-2)),
+    amountKRW: null,
+    classIds: [],
+  };
 }

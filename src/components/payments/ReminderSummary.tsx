@@ -1,0 +1,121 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import { RADIUS, SPACE } from "../../constants/theme";
+import { createStylesHook } from "../../hooks/createStylesHook";
+import { useRoster } from "../../hooks/useRoster";
+import { Banner } from "../ui/Banner";
+import { Column, Row } from "../ui/Flex";
+import { Footnote } from "../ui/Footnote";
+import { Icon, type IconName } from "../ui/Icon";
+import { IconTile, type IconTileProps } from "../ui/IconTile";
+import { ListRow } from "../ui/ListRow";
+import { Text } from "../ui/Text";
+
+const MAX_LISTED_NAME_COUNT = 12;
+
+const SKIP_REASONS: [Schemas["SkippedReminder"]["reason"], IconName][] = [
+  ["notLinked", "unlink"],
+  ["dueBeforeLink", "time"],
+  ["remindedToday", "notifications"],
+  ["nothingDue", "checkmark-circle"],
+];
+
+interface StudentGroupRowProps extends Pick<IconTileProps, "icon" | "tone"> {
+  title: string;
+  students: { rosterEntryId: string }[];
+}
+
+function StudentGroupRow({ icon, tone, title, students }: StudentGroupRowProps) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const ids = new Set(students.map(({ rosterEntryId }) => rosterEntryId));
+  const entries = useRoster().roster?.entries.filter(({ id }) => ids.has(id)) ?? [];
+  if (entries.length === 0) return null;
+
+  const listedEntries = isExpanded ? entries : entries.slice(0, MAX_LISTED_NAME_COUNT);
+  const names = listedEntries.map(({ name }) => name).join(", ");
+  const count = entries.length - listedEntries.length;
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={title}
+      caption={count > 0 ? t("payments.reminder.moreNames", { names, count }) : names}
+      onPress={count > 0 ? () => setIsExpanded(true) : undefined}
+    />
+  );
+}
+
+function SkippedStudents({ skipped }: { skipped: Schemas["SkippedReminder"][] }) {
+  const { t } = useTranslation();
+  if (skipped.length === 0) return null;
+  return (
+    <Column>
+      <Text role="heading" variant="secondary" weight="semiBold" color="textMuted">
+        {t("payments.reminder.skipped", { count: skipped.length })}
+      </Text>
+      {SKIP_REASONS.map(([reason, icon]) => (
+        <StudentGroupRow
+          key={reason}
+          icon={icon}
+          tone="neutral"
+          title={t(`payments.reminder.reason.${reason}`)}
+          students={skipped.filter((student) => student.reason === reason)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function ReminderResult({ sentCount, skipped }: Schemas["ReminderResult"]) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {sentCount > 0 ? (
+        <Banner
+          icon="checkmark-circle"
+          tone="success"
+          message={t("payments.reminder.sent", { count: sentCount })}
+        />
+      ) : (
+        <Banner icon="information-circle" message={t("payments.reminder.nobody")} />
+      )}
+      <SkippedStudents skipped={skipped} />
+    </>
+  );
+}
+
+export function ReminderPreview({ reminders, skipped }: Schemas["ReminderPreview"]) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [firstReminder] = reminders;
+  if (!firstReminder) return <ReminderResult sentCount={0} skipped={skipped} />;
+
+  return (
+    <>
+      <Column gap="sm">
+        <Text role="heading" variant="secondary" weight="semiBold" color="textMuted">
+          {t("payments.reminder.preview")}
+        </Text>
+        <Column gap="sm" style={styles.message}>
+          <Row gap="sm">
+            <Icon name="notifications" size={18} color="primaryText" />
+            <Text variant="heading">{firstReminder.title}</Text>
+          </Row>
+          <Text variant="secondary">{firstReminder.body}</Text>
+        </Column>
+        <Footnote>{t("payments.reminder.rule")}</Footnote>
+        <StudentGroupRow
+          icon="people"
+          title={t("payments.reminder.recipients", { count: reminders.length })}
+          students={reminders}
+        />
+      </Column>
+      <SkippedStudents skipped={skipped} />
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  message: { padding: SPACE.lg, borderRadius: RADIUS.card, backgroundColor: colors.primarySoft },
+}));

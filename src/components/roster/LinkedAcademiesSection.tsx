@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import { useDeleteRosterLink, useRosterLinks } from "../../hooks/useRosterLinks";
+import { showDialog } from "../../state/dialog";
+import { describeInvoice, isUnpaid } from "../../utils/roster/invoices";
+import { formatPaymentDay } from "../../utils/roster/text";
+import { Skeleton } from "../skeletons/Skeleton";
+import { ListCardShape } from "../skeletons/SkeletonShapes";
+import { Banner } from "../ui/Banner";
+import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
+import { ListRow } from "../ui/ListRow";
+import { Section } from "../ui/Section";
+import { Tag } from "../ui/Tag";
+import { TextButton } from "../ui/TextButton";
+import { AcceptRosterInviteRow } from "./AcceptRosterInviteRow";
+
+function LinkedAcademyRow({ link }: { link: Schemas["RosterLink"] }) {
+  const { t } = useTranslation();
+  const deletion = useDeleteRosterLink();
+  const { childId, rosterEntryId, academyName, status } = link;
+  const settledInvoice = link.invoices.some(isUnpaid) ? undefined : link.invoices.at(-1);
+
+  async function confirmAndUnlink() {
+    const isConfirmed = await showDialog({
+      title: t("roster.links.unlinkTitle", { academyName }),
+      message: t("roster.links.unlinkMessage"),
+      confirmLabel: t("roster.family.unlink"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deletion.mutateAsync({ childId, rosterEntryId });
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon="school" />}
+      title={academyName}
+      caption={
+        status === "active" ? formatPaymentDay(link.paymentDay) : t(`roster.status.${status}`)
+      }
+      tags={settledInvoice && <Tag {...describeInvoice(settledInvoice)} />}
+      trailing={
+        <TextButton
+          label={t("roster.family.unlink")}
+          color="dangerText"
+          onPress={confirmAndUnlink}
+        />
+      }
+    />
+  );
+}
+
+export function LinkedAcademiesSection({ childId }: { childId: string }) {
+  const { t } = useTranslation();
+  const query = useRosterLinks();
+  const links = query.data?.items.filter((link) => link.childId === childId) ?? [];
+
+  return (
+    <Section title={t("roster.links.title")}>
+      {query.isPending && (
+        <Skeleton>
+          <ListCardShape rowCount={1} />
+        </Skeleton>
+      )}
+      {query.isLoadingError && (
+        <Banner
+          icon="alert-circle-outline"
+          message={t("common.loadFailed")}
+          action={<TextButton label={t("common.tryAgain")} onPress={query.refetch} />}
+        />
+      )}
+      {links.length > 0 && (
+        <Card variant="list">
+          {links.map((link) => (
+            <LinkedAcademyRow key={link.rosterEntryId} link={link} />
+          ))}
+        </Card>
+      )}
+      <AcceptRosterInviteRow childId={childId} />
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSheet } from "../../hooks/useSheet";
+import { formatPaymentDay, LAST_PAYMENT_DAY } from "../../utils/roster/text";
+import type { FieldProps } from "../forms/Field";
+import { PickerField } from "../forms/PickerField";
+import { Sheet } from "../overlays/Sheet";
+import { Chip } from "../ui/Chip";
+import { ChipRow } from "../ui/ChipRow";
+import { Footnote } from "../ui/Footnote";
+
+const DAYS = Array.from({ length: LAST_PAYMENT_DAY }, (_item, index) => index + 1);
+
+export function PaymentDayField({ label, hint, value, onChange }: FieldProps<number>) {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+
+  function selectDay(day: number) {
+    onChange(day);
+    sheet.close();
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        hint={hint}
+        valueText={formatPaymentDay(value)}
+        onPress={sheet.open}
+      />
+      <Sheet title={t("payments.paymentDay")} {...sheet.props}>
+        <ChipRow role="radiogroup" aria-label={label}>
+          {DAYS.map((day) => (
+            <Chip
+              key={day}
+              role="radio"
+              label={day === LAST_PAYMENT_DAY ? t("payments.lastDayOption") : String(day)}
+              isSelected={day === value}
+              onPress={() => selectDay(day)}
+              style={styles.day}
+            />
+          ))}
+        </ChipRow>
+        <Footnote>{t("payments.shortMonthHint")}</Footnote>
+      </Sheet>
+    </>
+  );
+}
+
+// Five columns, which leaves the last row to the last day.
+const styles = StyleSheet.create({ day: { flexGrow: 1, flexBasis: "17%" } });

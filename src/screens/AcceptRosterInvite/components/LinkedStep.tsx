@@ -1,0 +1,67 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
+import { StackScreen } from "../../../components/layout/StackScreen";
+import { Button } from "../../../components/ui/Button";
+import { Card } from "../../../components/ui/Card";
+import { EmptyState } from "../../../components/ui/EmptyState";
+import { Row } from "../../../components/ui/Flex";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListRow } from "../../../components/ui/ListRow";
+import { Section } from "../../../components/ui/Section";
+import { useChild } from "../../../hooks/useHousehold";
+import type { RootStackParamList } from "../../../navigation/types";
+import { getSeoulMonth } from "../../../utils/dates";
+import { createEnrollmentOffer } from "../../../utils/roster/invites";
+import { formatFee } from "../../../utils/roster/invoices";
+
+interface LinkedStepProps {
+  invite: Schemas["RosterInvite"];
+  childId: string;
+}
+
+export function LinkedStep({ invite, childId }: LinkedStepProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { child } = useChild(childId);
+  const offer = child && createEnrollmentOffer(child, invite, getSeoulMonth());
+  const closeScreen = () => navigation.goBack();
+  const openEnrollmentForm = (params: RootStackParamList["EnrollmentForm"]) =>
+    navigation.dispatch(StackActions.replace("EnrollmentForm", params));
+
+  const footer = offer ? (
+    <Row gap="sm">
+      <Button variant="dashed" label={t("roster.accept.later")} onPress={closeScreen} />
+      <Button
+        fill
+        label={t("roster.accept.addEnrollment")}
+        onPress={() => openEnrollmentForm({ childId, initialValues: offer })}
+      />
+    </Row>
+  ) : (
+    <Button label={t("common.confirm")} onPress={closeScreen} />
+  );
+
+  return (
+    <StackScreen footer={footer}>
+      <ScrollContent>
+        <EmptyState
+          title={t("roster.accept.doneTitle")}
+          message={t("roster.accept.doneMessage", { academyName: invite.academyName })}
+        />
+        {offer && (
+          <Section title={t("roster.accept.enrollmentOffer")}>
+            <Card variant="list">
+              <ListRow
+                leading={<IconTile icon="wallet" tone="warning" />}
+                title={invite.academyName}
+                caption={`${t("roster.form.amount")} · ${formatFee(invite.amountKRW)}`}
+              />
+            </Card>
+          </Section>
+        )}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { FlashList } from "@shopify/flash-list";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SearchField } from "../../../components/forms/SearchField";
+import { StaleDataBanner } from "../../../components/layout/StaleDataBanner";
+import { useScrollProps } from "../../../components/layout/useScrollProps";
+import { RefusedRosterEdits } from "../../../components/roster/RefusedRosterEdits";
+import { ChipSelect } from "../../../components/ui/ChipSelect";
+import { EmptyState } from "../../../components/ui/EmptyState";
+import { Column } from "../../../components/ui/Flex";
+import { useNow } from "../../../hooks/useNow";
+import type { Selection } from "../../../hooks/useSelection";
+import type { Roster } from "../../../types/roster";
+import { getSeoulDate } from "../../../utils/dates";
+import { DEFAULT_FILTER_ID, listRosterFilters } from "../../../utils/roster/filters";
+import { matchesName } from "../../../utils/roster/search";
+import { RosterRow } from "./RosterRow";
+import { SelectionHeader } from "./SelectionHeader";
+
+interface RosterListProps {
+  query: UseQueryResult;
+  roster: Roster;
+  selection: Selection;
+  initialFilterId?: string;
+}
+
+export function RosterList({
+  query,
+  roster,
+  selection,
+  initialFilterId = DEFAULT_FILTER_ID,
+}: RosterListProps) {
+  const { t } = useTranslation();
+  const scrollProps = useScrollProps(query.refetch);
+  const today = getSeoulDate(useNow());
+  const [searchText, setSearchText] = useState("");
+  const [filterId, setFilterId] = useState(initialFilterId);
+
+  const filters = listRosterFilters(roster, today);
+  const filterOptions = filters
+    .filter(({ id, entries }) => entries.length > 0 || id === filterId)
+    .map(({ id, label, entries }) => ({ value: id, label: `${label} ${entries.length}` }));
+  // A search without a filter also finds paused and withdrawn students.
+  const searchedEntries =
+    filterId === DEFAULT_FILTER_ID && searchText.trim() !== ""
+      ? roster.entries
+      : (filters.find(({ id }) => id === filterId)?.entries ?? []);
+  const listedEntries = searchedEntries.filter(({ name }) => matchesName(name, searchText));
+
+  function resetFilters() {
+    setSearchText("");
+    setFilterId(DEFAULT_FILTER_ID);
+  }
+
+  return (
+    <FlashList
+      data={listedEntries}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <RosterRow
+          entry={item}
+          classes={roster.classes}
+          today={today}
+          isFirst={index === 0}
+          isLast={index === listedEntries.length - 1}
+          isSelected={selection.selectedIds.has(item.id)}
+          onToggle={() => selection.toggleIds([item.id])}
+        />
+      )}
+      ListHeaderComponent={
+        <>
+          <Column gap="sm">
+            <StaleDataBanner query={query} />
+            <RefusedRosterEdits />
+            <SearchField label={t("roster.search")} value={searchText} onChange={setSearchText} />
+            <ChipSelect
+              layout="scroll"
+              label={t("roster.filter.label")}
+              options={filterOptions}
+              value={filterId}
+              onChange={setFilterId}
+            />
+          </Column>
+          <SelectionHeader listedIds={listedEntries.map(({ id }) => id)} selection={selection} />
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          title={t("roster.noMatch.title")}
+          action={{ label: t("roster.noMatch.reset"), onPress: resetFilters }}
+        />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      {...scrollProps}
+    />
+  );
+}

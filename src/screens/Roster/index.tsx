@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import { QueryFallback } from "../../components/layout/QueryFallback";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { ReminderSheet } from "../../components/payments/ReminderSheet";
+import { RefusedRosterEdits } from "../../components/roster/RefusedRosterEdits";
+import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { IconButton } from "../../components/ui/IconButton";
+import { useRoster } from "../../hooks/useRoster";
+import { useSelection } from "../../hooks/useSelection";
+import { useSheet } from "../../hooks/useSheet";
+import type { ScreenProps } from "../../navigation/types";
+import { RosterList } from "./components/RosterList";
+import { SelectionActions } from "./components/SelectionActions";
+
+export function RosterScreen({ navigation, route }: ScreenProps<"Roster">) {
+  const { t } = useTranslation();
+  const { query, roster } = useRoster();
+  const selection = useSelection();
+  const reminderSheet = useSheet();
+  const entries = roster?.entries ?? [];
+  const selectedEntries = entries.filter(({ id }) => selection.selectedIds.has(id));
+  const count = entries.filter(({ status }) => status === "active").length;
+  const openPaste = () => navigation.navigate("RosterPaste");
+
+  return (
+    <StackScreen
+      title={count > 0 ? t("roster.titleWithCount", { count }) : t("roster.title")}
+      actions={
+        <>
+          <IconButton
+            icon="clipboard-outline"
+            label={t("roster.paste.title")}
+            onPress={openPaste}
+          />
+          <IconButton
+            icon="person-add-outline"
+            label={t("roster.form.add")}
+            onPress={() => navigation.navigate("RosterEntryForm")}
+          />
+        </>
+      }
+      footer={
+        selectedEntries.length > 0 && (
+          <SelectionActions entries={selectedEntries} onRemind={reminderSheet.open} />
+        )
+      }
+    >
+      {roster && entries.length > 0 ? (
+        <RosterList
+          query={query}
+          roster={roster}
+          selection={selection}
+          initialFilterId={route.params?.filter}
+        />
+      ) : (
+        <ScrollContent onRefresh={query.refetch}>
+          <RefusedRosterEdits />
+          {roster ? (
+            <EmptyState
+              title={t("roster.empty.title")}
+              message={t("roster.empty.message")}
+              action={{
+                icon: "clipboard-outline",
+                label: t("roster.paste.entry"),
+                onPress: openPaste,
+              }}
+            />
+          ) : (
+            <QueryFallback query={query} skeleton={<ListCardShape rowCount={8} />} />
+          )}
+        </ScrollContent>
+      )}
+      <ReminderSheet
+        rosterEntryIds={selectedEntries.map(({ id }) => id)}
+        onSent={() => selection.replaceIds([])}
+        {...reminderSheet.props}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { TextButton } from "../../../components/ui/TextButton";
+import { enqueueEdit } from "../../../cache/editQueue";
+import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { showDialog } from "../../../state/dialog";
+import type { RosterEntry } from "../../../types/roster";
+
+export function DeleteEntryButton({ entry }: { entry: RosterEntry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const academy = useOwnedAcademy();
+
+  async function confirmAndDelete() {
+    const isConfirmed = await showDialog({
+      title: t("roster.entry.deleteTitle", { name: entry.name }),
+      message: t("roster.entry.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.goBack();
+    enqueueEdit({
+      operationId: "deleteRosterEntry",
+      input: { path: { academyId: academy.id, rosterEntryId: entry.id } },
+      label: entry.name,
+    });
+  }
+
+  return (
+    <TextButton
+      icon="trash-outline"
+      color="dangerText"
+      label={t("roster.entry.delete")}
+      onPress={confirmAndDelete}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { getUsableData } from "../../../cache/getUsableData";
+import { QueryFallback } from "../../../components/layout/QueryFallback";
+import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
+import { useRosterEntryDetail } from "../../../hooks/useRoster";
+import type { RosterEntry } from "../../../types/roster";
+import { FamilySection } from "./FamilySection";
+import { InvoiceSection } from "./InvoiceSection";
+
+export function DetailSections({ entry }: { entry: RosterEntry }) {
+  const query = useRosterEntryDetail(entry.id);
+  const detail = getUsableData(query);
+  if (!detail) return <QueryFallback query={query} skeleton={<ListCardShape rowCount={3} />} />;
+
+  return (
+    <>
+      <FamilySection entry={entry} detail={detail} />
+      <InvoiceSection entry={entry} invoices={detail.invoices} />
+    </>
+  );
+}

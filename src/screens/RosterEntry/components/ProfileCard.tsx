@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { PendingTag } from "../../../components/edits/PendingTag";
+import { Avatar } from "../../../components/ui/Avatar";
+import { Card } from "../../../components/ui/Card";
+import { Column, Row } from "../../../components/ui/Flex";
+import { StatisticRow } from "../../../components/ui/StatisticRow";
+import { Tag } from "../../../components/ui/Tag";
+import { Text } from "../../../components/ui/Text";
+import type { RosterEntry } from "../../../types/roster";
+import { formatDate } from "../../../utils/dates";
+import { formatMoney } from "../../../utils/money";
+import { formatPaymentDay } from "../../../utils/roster/text";
+
+const STATUS_TONES = { active: "success", paused: "warning", withdrawn: "neutral" } as const;
+
+interface ProfileCardProps {
+  entry: RosterEntry;
+  classes: Schemas["RosterClass"][];
+}
+
+export function ProfileCard({ entry, classes }: ProfileCardProps) {
+  const { t } = useTranslation();
+  const entryClasses = classes.filter(({ id }) => entry.classIds.includes(id));
+
+  return (
+    <Card variant="hero" gap="lg">
+      <Row gap="lg">
+        <Avatar name={entry.name} size={64} />
+        <Column fill gap="xs">
+          <Text role="heading" variant="title">
+            {entry.name}
+          </Text>
+          <Row wrap gap="xs">
+            <Tag label={t(`roster.status.${entry.status}`)} tone={STATUS_TONES[entry.status]} />
+            {entry.grade && <Tag label={t(`domain.childGrade.${entry.grade}`)} tone="primary" />}
+            {entryClasses.map(({ id, name }) => (
+              <Tag key={id} label={name} tone="secondary" />
+            ))}
+            {entry.hasPendingEdit && <PendingTag />}
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {t("roster.entry.enrolledOn", { date: formatDate(entry.enrolledOn, "fullDate") })}
+          </Text>
+        </Column>
+      </Row>
+      <StatisticRow
+        statistics={[
+          {
+            label: t("roster.form.amount"),
+            value: entry.amountKRW === null ? "–" : formatMoney(entry.amountKRW),
+          },
+          { label: t("payments.paymentDay"), value: formatPaymentDay(entry.paymentDay) },
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from "expo-crypto";
+import { useForm } from "react-hook-form";
+import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useSubmitEdit } from "../../hooks/useSubmitEdit";
+import type { RosterParamList } from "../../navigation/groups/roster";
+import type { RosterEntryValues } from "../../types/roster";
+import { getSeoulDate } from "../../utils/dates";
+import { createRosterEntryValues } from "../../utils/roster/edits";
+
+export function useRosterEntryForm({
+  rosterEntryId,
+  initialValues,
+  refusedEditId,
+}: RosterParamList["RosterEntryForm"] = {}) {
+  const { id: academyId } = useOwnedAcademy();
+  const { control, formState, handleSubmit } = useForm<RosterEntryValues>({
+    defaultValues: initialValues ?? createRosterEntryValues(getSeoulDate()),
+  });
+  const submitEdit = useSubmitEdit(formState.isDirty, refusedEditId);
+
+  function saveEntry(values: RosterEntryValues) {
+    const label = values.name.trim();
+    const body = { ...values, name: label };
+    if (rosterEntryId) {
+      submitEdit({
+        operationId: "updateRosterEntry",
+        input: { path: { academyId, rosterEntryId }, body },
+        label,
+      });
+    } else {
+      const entries = [{ ...body, id: initialValues?.id ?? randomUUID() }];
+      submitEdit({
+        operationId: "addRosterEntries",
+        input: { path: { academyId }, body: { entries } },
+        label,
+      });
+    }
+  }
+
+  return { control, submitForm: handleSubmit(saveEntry) };
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { fieldLimits } from "../../api/fieldLimits";
+import { enqueueEdit } from "../../cache/editQueue";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useDeviceServices } from "../../services/DeviceServices";
+import type { Roster } from "../../types/roster";
+import { getSeoulDate } from "../../utils/dates";
+import { createRosterEntryValues } from "../../utils/roster/edits";
+import { parseRosterPaste } from "../../utils/roster/paste";
+
+const BATCH_SIZE = fieldLimits.addRosterEntries.entries;
+
+export function useRosterPaste(roster: Roster) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { haptics } = useDeviceServices();
+  const { id: academyId } = useOwnedAcademy();
+  const parseText = (text: string) => ({ text, ...parseRosterPaste(text, roster) });
+  const [paste, setPaste] = useState(() => parseText(""));
+  const [defaults, setDefaults] = useState(() => createRosterEntryValues(getSeoulDate()));
+  const allowLeaving = useDiscardGuard(paste.text.trim() !== "");
+  const students = paste.students.map((student) => ({ ...defaults, ...student }));
+
+  function addStudents(): void {
+    // The button can be pressed again while the screen slides out.
+    if (!navigation.isFocused()) return;
+    for (let index = 0; index < students.length; index += BATCH_SIZE) {
+      const entries = students
+        .slice(index, index + BATCH_SIZE)
+        .map((student) => ({ ...student, id: randomUUID() }));
+      enqueueEdit({
+        operationId: "addRosterEntries",
+        input: { path: { academyId }, body: { entries } },
+        label: t("roster.titleWithCount", { count: entries.length }),
+      });
+    }
+    haptics.play("success");
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return {
+    text: paste.text,
+    setText: (text: string) => setPaste(parseText(text)),
+    students,
+    problems: paste.problems,
+    needsDefaultPaymentDay: paste.students.some(({ paymentDay }) => paymentDay === undefined),
+    defaultPaymentDay: defaults.paymentDay,
+    setDefaultPaymentDay: (paymentDay: number) => setDefaults({ ...defaults, paymentDay }),
+    addStudents,
+  };
+}

@@ -1,0 +1,84 @@
+import { fieldLimits } from "../../api/fieldLimits";
+import type { Roster } from "../../types/roster";
+import { parseHeader, splitPastedLines, type Column, type PastedLine } from "./pasteLines";
+import { parseColumnRow, parseFreeRows, type CellProblem, type PastedRow } from "./pasteRows";
+import type { PastedValues } from "./pasteValues";
+import { normalizeName } from "./search";
+
+const TITLE_WORDS =
+  /명단|명부|목록|현황|합계|소계|총계|학원$|^총( |\d|원?$)|\b(roster|list|total)\b/i;
+
+type SkipReason = "titleRow" | "missingName" | "nameTooLong" | "duplicateRow" | "alreadyOnRoster";
+
+export type PastedStudent = PastedValues & { name: string };
+
+export type PasteProblem = { line: PastedLine } & (
+  { isSkipped: true; kind: SkipReason } | ({ isSkipped: false } & CellProblem)
+);
+
+/** Namesakes in different grades are different students. */
+class StudentIndex {
+  private readonly studentsByName = new Map<string, PastedStudent[]>();
+
+  constructor(students: PastedStudent[] = []) {
+    for (const student of students) this.addStudent(student);
+  }
+
+  addStudent(student: PastedStudent): void {
+    this.studentsByName.set(normalizeName(student.name), [...this.listNamesakes(student), student]);
+  }
+
+  hasStudent(student: PastedStudent): boolean {
+    return this.listNamesakes(student).some(
+      ({ grade }) => !grade || !student.grade || grade === student.grade,
+    );
+  }
+
+  private listNamesakes({ name }: PastedStudent): PastedStudent[] {
+    return this.studentsByName.get(normalizeName(name)) ?? [];
+  }
+}
+
+/** Reads rows that were copied from a spreadsheet or a chat, and names each problem. */
+export function parseRosterPaste(text: string, { classes, entries }: Roster) {
+  const students: PastedStudent[] = [];
+  const problems: PasteProblem[] = [];
+  const rosterIndex = new StudentIndex(entries);
+  const pasteIndex = new StudentIndex();
+
+  function findSkipReason({ name, values }: PastedRow, line: PastedLine): SkipReason | null {
+    const hasValues = Object.keys(values).length > 0;
+    if (TITLE_WORDS.test(name) || ((!hasValues || name === "") && TITLE_WORDS.test(line.text)))
+      return "titleRow";
+    if (name === "") return "missingName";
+    if (name.length > fieldLimits.updateRosterEntry.name) return "nameTooLong";
+    if (rosterIndex.hasStudent({ name, ...values })) return "alreadyOnRoster";
+    return pasteIndex.hasStudent({ name, ...values }) ? "duplicateRow" : null;
+  }
+
+  function addRow(row: PastedRow, line: PastedLine): void {
+    const kind = findSkipReason(row, line);
+    if (kind) {
+      problems.push({ line, kind, isSkipped: true });
+      return;
+    }
+    const student = { name: row.name, ...row.values };
+    students.push(student);
+    pasteIndex.addStudent(student);
+    for (const problem of row.problems) problems.push({ ...problem, line, isSkipped: false });
+  }
+
+  const lines = splitPastedLines(text);
+  const firstHeaderIndex = lines.findIndex((line) => parseHeader(line) !== null);
+  let columns: Column[] | null = null;
+
+  for (const [index, line] of lines.entries()) {
+    const header = parseHeader(line);
+    if (header) columns = line.cells.length > 1 ? header : null;
+    else if (index < firstHeaderIndex) problems.push({ line, kind: "titleRow", isSkipped: true });
+    else if (columns && line.cells.length > 1)
+      addRow(parseColumnRow(line.cells, columns, classes), line);
+    else for (const row of parseFreeRows(line.cells, classes)) addRow(row, line);
+  }
+  return { students, problems };
+}
