@@ -65,11 +65,13 @@ test(
 );
 
 test("a director corrects a rejected claim and is verified", async ({ app, page, server, t }) => {
-  const { tradeName, representativeName, numbers } = await getTestRegistry(server);
+  const { representativeName, numbers } = await getTestRegistry(server);
+  const academyName = `인증확인학원 ${randomUUID().slice(0, 8)}`;
+  await server.postDevRoute("/claimable-academies", { name: academyName });
   await app.launch({ user: await server.createUser("director") });
   await app.openTab("Home");
   await fillClaimForm(app, t, {
-    academyName: tradeName,
+    academyName,
     businessNo: numbers.matching,
     representativeName,
     openingDate: "20190403",
@@ -81,7 +83,7 @@ test("a director corrects a rejected claim and is verified", async ({ app, page,
   await page.getByRole("textbox", { name: "Opening date" }).fill("2019년 3월 4일");
   await app.pressButton("Submit");
 
-  await expect(page.getByText(`${tradeName} · Verified`)).toBeVisible();
+  await expect(page.getByText(`${academyName} · Verified`)).toBeVisible();
 });
 
 test("an offline profile edit reaches Academy Detail", async ({ app, page, server }) => {

@@ -30,6 +30,8 @@ const STATUSES_BY_NUMBER: Partial<Record<string, BusinessStatus>> = {
 
 export class FixedBusinessRegistry implements BusinessRegistry {
   readonly requestedNumbers: string[] = [];
+  /** The names that the matching business has. An end-to-end test adds its own listing's. */
+  readonly tradeNames = new Set([TEST_TRADE_NAME]);
   isAvailable = true;
 
   async getStatus(businessNo: string): Promise<BusinessStatus> {
@@ -40,13 +42,12 @@ export class FixedBusinessRegistry implements BusinessRegistry {
   async matchRegistration(registration: BusinessRegistration): Promise<boolean> {
     const { businessNo, representativeName, openingDate, tradeName, district } = registration;
     await this.receiveRequest(businessNo);
-    const registeredName =
-      businessNo === TEST_BUSINESS_NUMBERS.matching ? TEST_TRADE_NAME : "예시분식";
+    const isAcademy = businessNo === TEST_BUSINESS_NUMBERS.matching;
     return (
       businessNo in STATUSES_BY_NUMBER &&
       representativeName === TEST_REPRESENTATIVE.representativeName &&
       openingDate === TEST_REPRESENTATIVE.openingDate &&
-      (tradeName === undefined || tradeName === registeredName) &&
+      (tradeName === undefined || (isAcademy && this.tradeNames.has(tradeName))) &&
       (district === undefined || district === TEST_DISTRICT)
     );
   }

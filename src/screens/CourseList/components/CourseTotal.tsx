@@ -1,7 +1,9 @@
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Row } from "../../../components/ui/Flex";
+import { Column, Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
+import { SPACE } from "../../../constants/theme";
+import { createStylesHook } from "../../../hooks/createStylesHook";
 import { sumBy } from "../../../utils/collections";
 import { calculateMonthlyFee, type CourseValues } from "../../../utils/courseForm";
 import { formatMoney } from "../../../utils/money";
@@ -15,12 +17,13 @@ function formatTotal(values: CourseValues): string {
 /** Also reports errors, because the field that has one can be scrolled out of view. */
 export function CourseTotal() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { control } = useFormContext<CourseValues>();
   const totalText = useWatch({ control, compute: formatTotal });
   const { errors } = useFormState({ control });
 
   return (
-    <>
+    <Column gap="xs" style={styles.summary}>
       {Object.keys(errors).length > 0 && (
         <Text variant="caption" color="dangerText">
           {t("listing.courses.hasErrors")}
@@ -32,6 +35,10 @@ export function CourseTotal() {
           {totalText}
         </Text>
       </Row>
-    </>
+    </Column>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  summary: { paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: colors.border },
+}));

@@ -55,7 +55,7 @@ export function DraftCourseList({ courses, isImported, onEdit, onRevert }: Draft
               caption={t("listing.courses.importedMessage")}
             />
           )}
-          <Footnote>{t("listing.courses.registrationNote")}</Footnote>
+          {courses.length > 0 && <Footnote>{t("listing.courses.registrationNote")}</Footnote>}
           {(courses.length >= MIN_SEARCHABLE_COURSE_COUNT || nameQuery !== "") && (
             <SearchField
               label={t("listing.courses.search")}

@@ -95,7 +95,7 @@ export function ExtraFields() {
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexBasis: 90 },
-  amount: { flexGrow: 1, flexBasis: 130 },
+  label: { flexGrow: 1, flexBasis: 100 },
+  amount: { flexGrow: 1, flexBasis: 160 },
   suggestions: { columnGap: SPACE.sm },
 });

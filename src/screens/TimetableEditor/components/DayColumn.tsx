@@ -1,27 +1,36 @@
 import { View } from "react-native";
 import type { Schemas } from "../../../api/types";
-import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
-import { RADIUS } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
-import { useColors } from "../../../hooks/useColors";
 import type { ClassSlot } from "../../../utils/classSchedules";
 import { assignColumns, convertToHours, createHourSlot } from "../../../utils/timetableLayout";
 import { getClassTone } from "../getClassTone";
+import { SlotBlock } from "./SlotBlock";
 
 export const HOUR_HEIGHT = 46;
+const MAX_LABELED_COLUMN_COUNT = 2;
 
 export interface DayColumnProps {
   weekday: number;
   hours: number[];
+  /** Whether this day fills the grid. */
+  isExpanded: boolean;
+  onExpand: () => void;
   classes: Schemas["TimetableClass"][];
   onClassPress: (timetableClass: Schemas["TimetableClass"]) => void;
   onCellPress: (slot: ClassSlot) => void;
 }
 
-export function DayColumn({ weekday, hours, classes, onClassPress, onCellPress }: DayColumnProps) {
+export function DayColumn({
+  weekday,
+  hours,
+  isExpanded,
+  onExpand,
+  classes,
+  onClassPress,
+  onCellPress,
+}: DayColumnProps) {
   const styles = useStyles();
-  const colors = useColors();
   const [firstHour = 0] = hours;
   const slots = classes.flatMap((timetableClass, classIndex) =>
     timetableClass.slots
@@ -38,26 +47,25 @@ export function DayColumn({ weekday, hours, classes, onClassPress, onCellPress }
           style={styles.cell}
         />
       ))}
-      {assignColumns(slots).map(({ slot, columnIndex, columnCount }) => (
-        <Touchable
-          key={`${slot.timetableClass.id} ${slot.start}`}
-          onPress={() => onClassPress(slot.timetableClass)}
-          style={[
-            styles.slot,
-            {
-              top: (convertToHours(slot.start) - firstHour) * HOUR_HEIGHT,
-              height: (convertToHours(slot.end) - convertToHours(slot.start)) * HOUR_HEIGHT,
+      {assignColumns(slots).map(({ slot, columnIndex, columnCount }) => {
+        const { timetableClass, start, end } = slot;
+        const label = isExpanded ? `${timetableClass.name}\n${start}–${end}` : timetableClass.name;
+        const isNarrow = !isExpanded && columnCount > MAX_LABELED_COLUMN_COUNT;
+        return (
+          <SlotBlock
+            key={`${timetableClass.id} ${start}`}
+            label={isNarrow ? null : label}
+            tone={slot.tone}
+            frame={{
+              top: (convertToHours(start) - firstHour) * HOUR_HEIGHT,
+              height: (convertToHours(end) - convertToHours(start)) * HOUR_HEIGHT,
               left: `${(100 * columnIndex) / columnCount}%`,
               width: `${100 / columnCount}%`,
-              backgroundColor: colors[`${slot.tone}Soft`],
-            },
-          ]}
-        >
-          <Text variant="tag" color={`${slot.tone}Text`}>
-            {slot.timetableClass.name}
-          </Text>
-        </Touchable>
-      ))}
+            }}
+            onPress={isNarrow ? onExpand : () => onClassPress(timetableClass)}
+          />
+        );
+      })}
     </View>
   );
 }
@@ -65,15 +73,4 @@ export function DayColumn({ weekday, hours, classes, onClassPress, onCellPress }
 const useStyles = createStylesHook((colors) => ({
   column: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.neutralSoft },
   cell: { height: HOUR_HEIGHT, minWidth: 0, borderTopWidth: 1, borderTopColor: colors.neutralSoft },
-  slot: {
-    position: "absolute",
-    minWidth: 0,
-    minHeight: 0,
-    justifyContent: "flex-start",
-    overflow: "hidden",
-    padding: 3,
-    borderRadius: RADIUS.tag,
-    borderWidth: 1,
-    borderColor: colors.surface,
-  },
 }));

@@ -1,15 +1,13 @@
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Field } from "../../../components/forms/Field";
 import { FormField } from "../../../components/forms/FormField";
 import { TimeField } from "../../../components/forms/TimeField";
-import { ChipMultiSelect } from "../../../components/ui/ChipMultiSelect";
 import { Column, Row } from "../../../components/ui/Flex";
 import { TextButton } from "../../../components/ui/TextButton";
 import { SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
 import { hasOverlap, type ClassSchedule } from "../../../utils/classSchedules";
-import { formatWeekday, MONDAY_TO_SUNDAY } from "../../../utils/dates";
+import { WeekdaysField } from "./WeekdaysField";
 
 export interface ClassValues {
   name: string;
@@ -25,8 +23,6 @@ interface ScheduleFieldsProps {
 export function ScheduleFields({ control, index, onRemove }: ScheduleFieldsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const weekdaysLabel = t("listing.timetable.weekdays");
-  const weekdayOptions = MONDAY_TO_SUNDAY.map((value) => ({ value, label: formatWeekday(value) }));
 
   function validateEnd(end: string, { schedules }: ClassValues) {
     const schedule = schedules[index];
@@ -38,16 +34,7 @@ export function ScheduleFields({ control, index, onRemove }: ScheduleFieldsProps
   return (
     <Column gap="sm" style={styles.schedule}>
       <FormField control={control} name={`schedules.${index}.weekdays`} isRequired>
-        {({ value, onChange, error }) => (
-          <Field label={weekdaysLabel} error={error}>
-            <ChipMultiSelect
-              label={weekdaysLabel}
-              options={weekdayOptions}
-              values={value}
-              onChange={onChange}
-            />
-          </Field>
-        )}
+        {(field) => <WeekdaysField label={t("listing.timetable.weekdays")} {...field} />}
       </FormField>
       <Row gap="sm" align="flex-start">
         <Column fill>

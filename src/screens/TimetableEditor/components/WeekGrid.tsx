@@ -14,7 +14,7 @@ import { DayColumn, HOUR_HEIGHT, type DayColumnProps } from "./DayColumn";
 const SUNDAY = 0;
 const HOUR_LABEL_WIDTH = 24;
 
-type WeekGridProps = Omit<DayColumnProps, "weekday" | "hours">;
+type WeekGridProps = Pick<DayColumnProps, "classes" | "onClassPress" | "onCellPress">;
 
 /** Pressing a weekday shows only that day, which makes simultaneous classes readable. */
 export function WeekGrid(props: WeekGridProps) {
@@ -71,7 +71,14 @@ export function WeekGrid(props: WeekGridProps) {
           ))}
         </Column>
         {weekdays.map((weekday) => (
-          <DayColumn key={weekday} weekday={weekday} hours={hours} {...props} />
+          <DayColumn
+            key={weekday}
+            weekday={weekday}
+            hours={hours}
+            isExpanded={selectedWeekday !== null}
+            onExpand={() => setSelectedWeekday(weekday)}
+            {...props}
+          />
         ))}
       </Row>
     </Card>

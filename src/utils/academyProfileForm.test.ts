@@ -1,0 +1,23 @@
+import { createProfileValues, findProfileChanges } from "./academyProfileForm";
+
+const PROFILE = {
+  name: "바른수학학원",
+  introduction: null,
+  phone: "025550101",
+  capacity: 40,
+  subjects: ["math", "science"],
+  grades: [],
+};
+
+it.each([
+  [{ name: " 바른수학학원 ", introduction: " ", subjects: ["science", "math"] }, {}],
+  [{ capacityText: "1,200명" }, { capacity: 1200 }],
+  [
+    { phone: "", capacityText: "" },
+    { phone: null, capacity: null },
+  ],
+])("converts the input %j to the changes %j", (input, expectedChanges) => {
+  const values = { ...createProfileValues(PROFILE), ...input };
+
+  expect(findProfileChanges(PROFILE, values)).toStrictEqual(expectedChanges);
+});
