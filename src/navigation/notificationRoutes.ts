@@ -21,6 +21,11 @@ type RouteResolver = (target: NotificationTarget) => ScreenRoute | null;
 const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
   familyLinkChange: ({ childId }) =>
     childId ? { name: "ChildDetail", params: { childId } } : null,
+  paymentReminder: ({ childId }) => (childId ? { name: "ChildDetail", params: { childId } } : null),
+  rosterLinkChange({ childId, recordId }) {
+    if (childId) return { name: "ChildDetail", params: { childId } };
+    return recordId ? { name: "RosterEntry", params: { rosterEntryId: recordId } } : null;
+  },
   tuitionChange: ({ academyId }) =>
     academyId ? { name: "AcademyDetail", params: { academyId } } : null,
   verificationResult: () => ({ name: "Tabs", params: { screen: "Home" } }),

@@ -7,8 +7,10 @@ import { createUser } from "../factories/users.ts";
 import { SAMPLE_CHILD_ID } from "./accounts.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
 import { SAMPLE_CLASSES } from "./directoryFeatured.ts";
+import { insertSampleInvoices } from "./invoices.ts";
 
 const PAYMENT_DAYS = [15, 1, 7, 3, 10, 25, 31, 20, 5];
+const OVERDUE_MONTH_COUNTS: Record<string, number> = { 강하린: 1, 오수아: 1, 노재원: 2 };
 const UNLINKED_NAMES = new Set(["문하준", "배지안", "류건우", "남궁윤"]);
 
 function listClassStudents(classId: string, grade: ChildGrade, amountKRW: number, names: string) {
@@ -81,10 +83,12 @@ export async function loadSampleRoster(context: FactoryContext): Promise<void> {
       const parent = await createUser(context, { displayName: `${name} 어머님` });
       await createChild(context, parent.id, { id: entry.childId, name, grade: entry.grade });
     }
-    await createRosterEntry(context, SAMPLE_ACADEMY_ID, {
+    const rosterEntry = await createRosterEntry(context, SAMPLE_ACADEMY_ID, {
       ...entry,
       enrolledOn,
+      nextInvoiceMonth: `${shiftMonth(currentMonth, 1)}-01`,
       classIds: [classId],
     });
+    await insertSampleInvoices(context, rosterEntry, OVERDUE_MONTH_COUNTS[entry.name] ?? 0);
   }
 }

@@ -1,6 +1,8 @@
 import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { LinkingSections } from "../../components/linking/LinkingSections";
+import { DueInvoicesSection } from "../../components/payments/DueInvoicesSection";
+import { LinkedAcademiesSection } from "../../components/roster/LinkedAcademiesSection";
 import { useChild } from "../../hooks/useHousehold";
 import type { ScreenProps } from "../../navigation/types";
 import { ChildSummaryCard } from "./components/ChildSummaryCard";
@@ -16,7 +18,9 @@ export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">) {
         {child && (
           <>
             <ChildSummaryCard child={child} />
+            <DueInvoicesSection childId={child.id} />
             <EnrollmentSections child={child} />
+            {!child.isLocalOnly && <LinkedAcademiesSection childId={child.id} />}
             {!child.isLocalOnly && <LinkingSections child={child} />}
             <DeleteChildButton child={child} />
           </>

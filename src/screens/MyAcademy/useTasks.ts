@@ -1,8 +1,10 @@
+import { useOverdueTask } from "../../hooks/useOverdueTask";
 import type { DirectorTask } from "../../types/directorTask";
 
 export function useTasks(): DirectorTask[] {
   const tasks: (DirectorTask | null)[] = [
     // One hook for each task. It returns null while there is nothing to do.
+    useOverdueTask(),
   ];
   return tasks.filter((task) => task !== null);
 }

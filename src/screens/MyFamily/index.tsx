@@ -8,6 +8,8 @@ import { TabScreen } from "../../components/layout/TabScreen";
 import { AcceptInviteRow } from "../../components/linking/AcceptInviteRow";
 import { NotificationBell } from "../../components/notifications/NotificationBell";
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
+import { DueInvoicesSection } from "../../components/payments/DueInvoicesSection";
+import { AcceptRosterInviteRow } from "../../components/roster/AcceptRosterInviteRow";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow } from "../../hooks/useNow";
@@ -41,6 +43,8 @@ export function MyFamilyScreen() {
             household && <HouseholdOverview household={household} onAddChild={childSheet.open} />
           }
         </QueryContent>
+        <DueInvoicesSection />
+        {household && <AcceptRosterInviteRow />}
         {household && <AcceptInviteRow />}
       </ScrollContent>
       <ChildFormSheet {...childSheet.props} />

@@ -10,6 +10,11 @@ export function ActionTiles() {
   return (
     <TileGrid>
       <ActionTile
+        icon="people"
+        label={t("roster.title")}
+        onPress={() => navigation.navigate("Roster")}
+      />
+      <ActionTile
         icon="create"
         tone="secondary"
         label={t("myAcademy.listing")}
