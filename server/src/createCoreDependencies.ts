@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 import { createPool } from "./db/pool.ts";
+import { createReportGenerator } from "./features/reports/model/reportGenerator.ts";
 import type { ServerSettings } from "./settings.ts";
 import { systemClock } from "./time/clock.ts";
 
@@ -10,5 +11,11 @@ export function createCoreDependencies(settings: ServerSettings, logger: Logger)
     size: settings.DATABASE_POOL_SIZE,
     onConnectionError: (error) => logger.warn({ err: error }, "database connection lost"),
   });
-  return { settings, logger, pool, clock: systemClock };
+  return {
+    settings,
+    logger,
+    pool,
+    clock: systemClock,
+    reportGenerator: createReportGenerator(settings),
+  };
 }

@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 import type { Database } from "./db/query.ts";
+import type { ReportGenerator } from "./features/reports/model/reportGenerator.ts";
 import type { BusinessRegistry } from "./integrations/businessRegistry/BusinessRegistry.ts";
 import type { Mailer } from "./integrations/mail/Mailer.ts";
 import type { PushSender } from "./integrations/push/PushSender.ts";
@@ -16,6 +17,8 @@ export interface Dependencies {
   mailer: Mailer;
   pushSender: PushSender;
   businessRegistry: BusinessRegistry;
+  /** The language model that rewrites built-in report drafts, if one is configured. */
+  reportGenerator: ReportGenerator | null;
 }
 
 /** What a route handler, job or service receives. `db` is the open transaction, if there is one. */

@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import dotenv from "dotenv";
 import { z } from "zod";
 import { OperatorError } from "./errors/OperatorError.ts";
+import { languageModelSettingsSchema } from "./integrations/languageModel/chatCompletionClient.ts";
 import { neisSettingsSchema } from "./integrations/neis/settings.ts";
 
 export const databaseSettingsSchema = z.object({
@@ -17,6 +18,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   ...neisSettingsSchema.shape,
+  ...languageModelSettingsSchema.shape,
 });
 
 export type ServerSettings = z.output<typeof serverSettingsSchema>;

@@ -8,6 +8,7 @@ import {
   deliverPushesJob,
   deliverUrgentPushesJob,
 } from "../features/notifications/deliveryJobs.ts";
+import { rewriteDraftsJob } from "../features/reports/model/rewriteDraftsJob.ts";
 import { purgeExpiredRowsJob } from "../features/retention/purgeJob.ts";
 import { notifyTuitionChangeJob } from "../features/listing/notifyTuitionChangeJob.ts";
 import { retryRegistryChecksJob } from "../features/verification/registryCheck.ts";
@@ -20,6 +21,7 @@ const jobsByName: Record<string, Job> = {
   deliverUrgentPushesJob,
   purgeExpiredRowsJob,
   purgeExpiredCodesJob,
+  rewriteDraftsJob,
   syncDirectoryJob,
   alertNotArrivedJob,
   purgeAttendanceDataJob,

@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { idSchema, instantSchema } from "../../domain/fields.ts";
+import { gradeSchema } from "../grades/schemas.ts";
+import { reportContentSchema } from "../reports/schemas.ts";
+
+export const inboxKindSchema = z.enum(["notice", "grade", "report"]).meta({ id: "InboxKind" });
+export type InboxKind = z.output<typeof inboxKindSchema>;
+
+export const inboxFilterSchema = z.object({
+  childId: idSchema.optional(),
+  kind: inboxKindSchema.optional(),
+});
+
+const itemHeaderSchema = z.object({
+  id: z.uuid(),
+  childId: z.uuid(),
+  childName: z.string(),
+  academyName: z.string(),
+  createdAt: instantSchema,
+  isRead: z.boolean().describe("Whether this user has opened the item."),
+});
+
+export const inboxItemSchema = z
+  .discriminatedUnion("kind", [
+    itemHeaderSchema.extend({
+      kind: z.literal("notice"),
+      content: z.object({ title: z.string(), body: z.string() }),
+    }),
+    itemHeaderSchema.extend({ kind: z.literal("grade"), content: gradeSchema }),
+    itemHeaderSchema.extend({ kind: z.literal("report"), content: reportContentSchema }),
+  ])
+  .meta({ id: "InboxItem" });
+export type InboxItem = z.output<typeof inboxItemSchema>;
+
+export const unreadCountSchema = z.object({ childId: z.uuid(), unreadCount: z.int() });
+export type UnreadCount = z.output<typeof unreadCountSchema>;

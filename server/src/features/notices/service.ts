@@ -1,0 +1,18 @@
+import type { Context } from "../../dependencies.ts";
+import { deliverToInboxes, requireRecipients } from "../inbox/delivery.ts";
+import { insertNotice } from "./queries.ts";
+import type { NoticeInput } from "./schemas.ts";
+
+export async function sendNotice(context: Context, academyId: string, input: NoticeInput) {
+  const recipients = await requireRecipients(context.db, academyId, input.rosterEntryIds);
+  const { id } = await insertNotice(context.db, academyId, input, context.clock.now());
+  await deliverToInboxes(context, {
+    kind: "notice",
+    records: recipients.map(({ rosterEntryId }) => ({ rosterEntryId, recordId: id })),
+    createPushText: ({ academyName }) => ({
+      title: { ko: `${academyName} 공지`, en: `Notice from ${academyName}` },
+      body: { ko: input.title, en: input.title },
+    }),
+  });
+  return { id, deliveredCount: recipients.filter(({ isLinked }) => isLinked).length };
+}

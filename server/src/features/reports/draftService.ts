@@ -1,0 +1,72 @@
+import type { Database } from "../../db/query.ts";
+import type { Context } from "../../dependencies.ts";
+import { ApiError } from "../../errors/ApiError.ts";
+import { deliverToInboxes } from "../inbox/delivery.ts";
+import type { DeliveredItem } from "../inbox/deliveryQueries.ts";
+import { deleteReport, markReportsSent, updateDraftBody } from "./draftQueries.ts";
+import { lockReports, type ReportKey } from "./readQueries.ts";
+import type { DraftEdit, ReportRevision } from "./schemas.ts";
+
+async function requireDraft(db: Database, { academyId, reportId }: ReportKey): Promise<void> {
+  const [report] = await lockReports(db, academyId, [reportId]);
+  if (!report) throw new ApiError("notFound", `reportId ${reportId} does not exist`);
+  if (report.status === "sent") {
+    throw new ApiError("reportAlreadySent", `reportId ${reportId} has status sent`);
+  }
+}
+
+export async function editDraft(db: Database, key: ReportKey, edit: DraftEdit) {
+  await requireDraft(db, key);
+  return updateDraftBody(db, key.reportId, edit);
+}
+
+export async function deleteDraft(db: Database, key: ReportKey): Promise<void> {
+  await requireDraft(db, key);
+  await deleteReport(db, key.reportId);
+}
+
+function createPushText({ academyName, childName }: DeliveredItem) {
+  return {
+    title: { ko: "학습 리포트 도착", en: "New learning report" },
+    body: {
+      ko: `${academyName}에서 ${childName} 학생의 학습 리포트를 보냈어요.`,
+      en: `${academyName} sent a learning report for ${childName}.`,
+    },
+  };
+}
+
+/**
+ * Skips reports that are already sent or have no linked family. The revision check keeps a text
+ * that the model wrote after the director's review from being sent unread.
+ */
+export async function sendReports(
+  context: Context,
+  academyId: string,
+  reviewedReports: ReportRevision[],
+) {
+  const revisionsById = new Map(reviewedReports.map(({ id, revision }) => [id, revision]));
+  const reports = await lockReports(context.db, academyId, [...revisionsById.keys()]);
+  if (reports.length < revisionsById.size) {
+    throw new ApiError(
+      "notFound",
+      `expected ${revisionsById.size} reports, found ${reports.length}`,
+    );
+  }
+
+  const drafts = reports.filter(({ status, isLinked }) => status === "draft" && isLinked);
+  const changedDraft = drafts.find(({ id, revision }) => revision !== revisionsById.get(id));
+  if (changedDraft) {
+    throw new ApiError(
+      "reportChanged",
+      `reportId ${changedDraft.id} has revision ${changedDraft.revision}`,
+    );
+  }
+
+  await markReportsSent(
+    context.db,
+    drafts.map(({ id }) => id),
+  );
+  const records = drafts.map(({ id, rosterEntryId }) => ({ recordId: id, rosterEntryId }));
+  await deliverToInboxes(context, { kind: "report", records, createPushText });
+  return { sentCount: drafts.length };
+}

@@ -1,0 +1,37 @@
+import { once } from "node:events";
+import { createServer, type IncomingHttpHeaders } from "node:http";
+import { text } from "node:stream/consumers";
+import { onTestFinished } from "vitest";
+import { z } from "zod";
+
+interface ModelReply {
+  status?: number;
+  body: object | string;
+}
+
+export function buildCompletion(message: object, finishReason: string | null = "stop"): ModelReply {
+  const choice = {
+    index: 0,
+    message: { role: "assistant", ...message },
+    finish_reason: finishReason,
+  };
+  return { body: { id: "chatcmpl-1", object: "chat.completion", choices: [choice] } };
+}
+
+/** Serves chat completions on a loopback port until the test ends. */
+export async function startModelServer(createReply: () => ModelReply | Promise<ModelReply>) {
+  const requests: { url?: string; headers: IncomingHttpHeaders; body: string }[] = [];
+  const server = createServer((request, response) => {
+    void text(request).then(async (requestBody) => {
+      requests.push({ url: request.url, headers: request.headers, body: requestBody });
+      const { status = 200, body } = await createReply();
+      response.writeHead(status).end(typeof body === "string" ? body : JSON.stringify(body));
+    });
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => {
+    server.close().closeAllConnections();
+  });
+  const { port } = z.object({ port: z.number() }).parse(server.address());
+  return { url: `http://127.0.0.1:${port}`, requests };
+}
