@@ -26,6 +26,7 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
     if (childId) return { name: "ChildDetail", params: { childId } };
     return recordId ? { name: "RosterEntry", params: { rosterEntryId: recordId } } : null;
   },
+  inquiry: () => ({ name: "InquiryBoard" }),
   tuitionChange: ({ academyId }) =>
     academyId ? { name: "AcademyDetail", params: { academyId } } : null,
   verificationResult: () => ({ name: "Tabs", params: { screen: "Home" } }),

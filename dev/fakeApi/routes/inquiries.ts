@@ -1,6 +1,23 @@
+import { randomUUID } from "expo-crypto";
+import type { RequestBody, Schemas } from "../../../src/api/types";
+import { findById } from "../errors";
 import type { FakeHandlers } from "../types";
 
 export function createInquiryRoutes() {
-  const handlers: FakeHandlers = {};
-  return { handlers };
+  const sentInquiries: RequestBody<"sendInquiry">[] = [];
+  const receivedInquiries: Schemas["Inquiry"][] = [];
+
+  const handlers: FakeHandlers = {
+    sendInquiry({ body }) {
+      sentInquiries.push(body);
+      return { id: randomUUID() };
+    },
+    getInquiryBoard: () => ({
+      items: receivedInquiries.filter(({ isArchived }) => !isArchived),
+      omittedCounts: { new: 0, contacted: 0, enrolled: 0 },
+    }),
+    updateInquiry: ({ path, body }) =>
+      Object.assign(findById(receivedInquiries, path.inquiryId), body),
+  };
+  return { sentInquiries, receivedInquiries, handlers };
 }

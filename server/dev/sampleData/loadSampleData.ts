@@ -6,6 +6,7 @@ import { loadSampleAccounts } from "./accounts.ts";
 import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
+import { loadSampleInquiries } from "./inquiries.ts";
 import { loadSampleNotifications } from "./notifications.ts";
 import { loadSampleRoster } from "./roster.ts";
 
@@ -19,6 +20,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleAccounts(context);
     await loadSampleNotifications(context);
     await loadSampleFavorites(context);
+    await loadSampleInquiries(context);
     await loadSampleEnrollments(context);
     await loadSampleRoster(context);
   });

@@ -4,6 +4,7 @@ import { attendanceErrors } from "./definitions/attendance.ts";
 import { commonErrors } from "./definitions/common.ts";
 import { communityErrors } from "./definitions/community.ts";
 import { familyErrors } from "./definitions/family.ts";
+import { inquiryErrors } from "./definitions/inquiry.ts";
 import { messageErrors } from "./definitions/message.ts";
 import { rosterErrors } from "./definitions/roster.ts";
 import { safetyErrors } from "./definitions/safety.ts";
@@ -16,6 +17,7 @@ export const errorCatalog = {
   ...commonErrors,
   ...communityErrors,
   ...familyErrors,
+  ...inquiryErrors,
   ...messageErrors,
   ...rosterErrors,
   ...safetyErrors,

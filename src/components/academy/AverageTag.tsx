@@ -4,7 +4,11 @@ import { compareWithAverage } from "../../utils/courses";
 import { formatSignedPercent } from "../../utils/money";
 import { Tag } from "../ui/Tag";
 
-const TONES_BY_POSITION = { lower: "success", similar: "primary", higher: "accent" } as const;
+export const TONES_BY_POSITION = {
+  lower: "success",
+  similar: "primary",
+  higher: "accent",
+} as const;
 
 /** From this ratio on, a multiple reads better than a percentage. */
 const MIN_MULTIPLE_RATIO = 2;

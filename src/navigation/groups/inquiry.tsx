@@ -1,8 +1,27 @@
+import { InquiryArchiveScreen } from "../../screens/InquiryArchive";
+import { InquiryBoardScreen } from "../../screens/InquiryBoard";
+import { InquiryFormScreen } from "../../screens/InquiryForm";
+import { PricePositionScreen } from "../../screens/PricePosition";
+import { SentInquiriesScreen } from "../../screens/SentInquiries";
+import { renderOwnerLayout } from "../OwnerLayout";
 import { Stack } from "../Stack";
 
 export type InquiryParamList = {
+  InquiryForm: { academyId: string; academyName: string };
+  SentInquiries: undefined;
   InquiryBoard: undefined;
+  InquiryArchive: undefined;
   PricePosition: undefined;
 };
 
-export const inquiryScreens = <Stack.Group>{null}</Stack.Group>;
+export const inquiryScreens = (
+  <Stack.Group>
+    <Stack.Screen name="InquiryForm" component={InquiryFormScreen} />
+    <Stack.Screen name="SentInquiries" component={SentInquiriesScreen} />
+    <Stack.Group screenLayout={renderOwnerLayout}>
+      <Stack.Screen name="InquiryBoard" component={InquiryBoardScreen} />
+      <Stack.Screen name="InquiryArchive" component={InquiryArchiveScreen} />
+      <Stack.Screen name="PricePosition" component={PricePositionScreen} />
+    </Stack.Group>
+  </Stack.Group>
+);

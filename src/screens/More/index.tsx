@@ -41,6 +41,14 @@ export function MoreScreen() {
                 title={t("favorites.title")}
                 onPress={() => navigation.navigate("Favorites")}
               />
+              {session.role === "parent" && (
+                <SettingsRow
+                  icon="chatbubbles"
+                  tone="primary"
+                  title={t("inquiries.sent.title")}
+                  onPress={() => navigation.navigate("SentInquiries")}
+                />
+              )}
               <SettingsRow
                 icon="notifications"
                 tone="accent"

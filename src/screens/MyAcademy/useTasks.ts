@@ -1,9 +1,11 @@
 import { useOverdueTask } from "../../hooks/useOverdueTask";
+import { useNewInquiriesTask } from "../../hooks/useNewInquiriesTask";
 import type { DirectorTask } from "../../types/directorTask";
 
 export function useTasks(): DirectorTask[] {
   const tasks: (DirectorTask | null)[] = [
     // One hook for each task. It returns null while there is nothing to do.
+    useNewInquiriesTask(),
     useOverdueTask(),
   ];
   return tasks.filter((task) => task !== null);

@@ -49,6 +49,23 @@ export function selectAreaAverage(group: PriceGroup): Sql {
     LIMIT 1`;
 }
 
+/**
+ * Selects the city's areaName, averageKRW and sampleSize, or no row when it has too few priced
+ * academies. It reads one row for each district, however many academies the city has.
+ */
+export function selectCityAverage(group: PriceGroup): Sql {
+  return sql`
+    SELECT COALESCE(NULLIF(${selectCityWithinSido(group)}, ''), ${group.sido}::text) AS "areaName",
+      round(sum(area_total.monthly_total_sum_krw) / sum(area_total.academy_count)) AS "averageKRW",
+      sum(area_total.academy_count) AS "sampleSize"
+    FROM area_averages AS area_total
+    WHERE area_total.subject = COALESCE(${group.subject}::text, 'any')
+      AND area_total.grade_band = COALESCE(${group.gradeBand}::text, 'any')
+      AND area_total.level = 'sigungu'
+      AND ${matchKeyPrefix(sql`area_total.area_key`, createKeyPrefixes(group).city)}
+    HAVING sum(area_total.academy_count) >= ${MIN_AVERAGE_SAMPLE_SIZE}`;
+}
+
 /** Selects `academy_id` and `monthly_total_krw` of each open, priced academy in the area. */
 export function selectAreaPrices(group: PriceGroup, level: "dong" | "sigungu" | "city"): Sql {
   return sql`

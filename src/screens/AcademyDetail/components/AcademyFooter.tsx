@@ -1,8 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
+import { Footnote } from "../../../components/ui/Footnote";
+import { IconButton } from "../../../components/ui/IconButton";
 import { useDeviceServices } from "../../../services/DeviceServices";
+import { useSession } from "../../../state/session";
 import { CompareButton } from "./CompareButton";
 
 interface AcademyFooterProps {
@@ -13,20 +17,51 @@ interface AcademyFooterProps {
 
 export function AcademyFooter({ academy, course }: AcademyFooterProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useSession();
   const { systemApps } = useDeviceServices();
-  const { phone } = academy;
+  const { id: academyId, name: academyName, phone, isVerified } = academy;
+  const canRoleInquire = session === null || session.role === "parent";
 
-  return (
-    <Row gap="sm" align="stretch">
-      <CompareButton academy={academy} course={course} />
-      {phone !== null && (
+  if (canRoleInquire && isVerified) {
+    return (
+      <Row gap="sm" align="stretch">
+        {phone !== null && (
+          <IconButton
+            variant="dashed"
+            icon="call-outline"
+            label={t("academyDetail.call")}
+            onPress={() => systemApps.openDialer(phone)}
+          />
+        )}
+        <CompareButton academy={academy} course={course} />
         <Button
           fill
-          icon="call"
-          label={t("academyDetail.call")}
-          onPress={() => systemApps.openDialer(phone)}
+          label={t("inquiries.open")}
+          onPress={() => navigation.navigate("InquiryForm", { academyId, academyName })}
         />
+      </Row>
+    );
+  }
+
+  return (
+    <>
+      {canRoleInquire && (
+        <Footnote>
+          {t(phone === null ? "inquiries.unverified" : "inquiries.unverifiedWithPhone")}
+        </Footnote>
       )}
-    </Row>
+      <Row gap="sm" align="stretch">
+        <CompareButton academy={academy} course={course} />
+        {phone !== null && (
+          <Button
+            fill
+            icon="call"
+            label={t("academyDetail.call")}
+            onPress={() => systemApps.openDialer(phone)}
+          />
+        )}
+      </Row>
+    </>
   );
 }

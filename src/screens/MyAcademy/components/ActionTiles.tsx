@@ -15,10 +15,22 @@ export function ActionTiles() {
         onPress={() => navigation.navigate("Roster")}
       />
       <ActionTile
+        icon="chatbubbles"
+        tone="accent"
+        label={t("inquiries.title")}
+        onPress={() => navigation.navigate("InquiryBoard")}
+      />
+      <ActionTile
         icon="create"
         tone="secondary"
         label={t("myAcademy.listing")}
         onPress={() => navigation.navigate("Listing")}
+      />
+      <ActionTile
+        icon="stats-chart"
+        tone="success"
+        label={t("pricePosition.tile")}
+        onPress={() => navigation.navigate("PricePosition")}
       />
     </TileGrid>
   );

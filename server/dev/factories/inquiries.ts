@@ -1,0 +1,26 @@
+import { randomUUID } from "node:crypto";
+import type { InquiryParties } from "../../src/features/inquiries/queries.ts";
+import type { InquiryChanges, NewInquiry } from "../../src/features/inquiries/schemas.ts";
+import { insertRow, type FactoryContext } from "./insertRow.ts";
+
+type InquiryOverrides = Partial<NewInquiry> & InquiryChanges & { createdAt?: Date };
+
+export function buildNewInquiry(overrides: Partial<NewInquiry> = {}): NewInquiry {
+  return {
+    name: "하린 어머님",
+    phone: "01000000351",
+    childGrade: "middle2",
+    message: "내신 대비반이 있는지 궁금합니다.",
+    ...overrides,
+  };
+}
+
+/** The academy must have an owner. */
+export async function createInquiry(
+  { db, clock }: FactoryContext,
+  { createdAt = clock.now(), ...fields }: InquiryParties & InquiryOverrides,
+) {
+  const inquiry = { id: randomUUID(), ...buildNewInquiry(), ...fields };
+  await insertRow(db, "inquiries", { ...inquiry, createdAt, updatedAt: createdAt });
+  return inquiry;
+}

@@ -1,0 +1,26 @@
+import { callApi, type RequestOptions } from "./client";
+import type { RequestBody } from "./types";
+
+export function sendInquiry(
+  academyId: string,
+  body: RequestBody<"sendInquiry">,
+  options: RequestOptions,
+) {
+  return callApi("sendInquiry", { path: { academyId }, body }, options);
+}
+
+export function listSentInquiries(cursor: string | undefined, signal: AbortSignal) {
+  return callApi("listSentInquiries", { query: { cursor } }, { signal });
+}
+
+export function getInquiryBoard(academyId: string, signal: AbortSignal) {
+  return callApi("getInquiryBoard", { path: { academyId } }, { signal });
+}
+
+export function listArchivedInquiries(
+  academyId: string,
+  cursor: string | undefined,
+  signal: AbortSignal,
+) {
+  return callApi("listArchivedInquiries", { path: { academyId }, query: { cursor } }, { signal });
+}

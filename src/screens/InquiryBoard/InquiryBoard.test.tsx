@@ -1,0 +1,60 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createRefusal } from "../../../dev/fakeApi/errors";
+import { buildInquiry } from "../../../test/factories/inquiries";
+import { renderScreen } from "../../../test/renderScreen";
+import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { renderOwnerLayout } from "../../navigation/OwnerLayout";
+import { InquiryBoardScreen } from ".";
+
+async function renderBoard() {
+  signInAs("director");
+  const inquiry = buildInquiry();
+  testEnvironment.api.inquiries.receivedInquiries.push(inquiry);
+  await renderScreen(() => renderOwnerLayout({ children: <InquiryBoardScreen /> }));
+  return inquiry;
+}
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
+describe("InquiryBoardScreen", () => {
+  it("opens the dialer with the sender's number", async () => {
+    const inquiry = await renderBoard();
+
+    await pressButton("Call Harin");
+
+    await waitFor(() =>
+      expect(testEnvironment.services.systemApps.openDialer).toHaveBeenCalledWith(inquiry.phone),
+    );
+  });
+
+  it("undoes a move", async () => {
+    const inquiry = await renderBoard();
+    await pressButton("Move Harin to Contacted");
+    await waitFor(() => expect(inquiry.stage).toBe("contacted"));
+
+    await pressButton("Undo");
+
+    await waitFor(() => expect(inquiry.stage).toBe("new"));
+  });
+
+  it("saves a typed note when the inquiry is archived", async () => {
+    const inquiry = await renderBoard();
+    await pressButton("Note and archive: Harin");
+    fireEvent.changeText(await screen.findByLabelText("Private note"), "Call in March");
+
+    await pressButton("Archive");
+
+    await waitFor(() => expect(inquiry).toMatchObject({ note: "Call in March", isArchived: true }));
+  });
+
+  it("reports a move that the server refused", async () => {
+    await renderBoard();
+    testEnvironment.api.handlers.updateInquiry = () => {
+      throw createRefusal(404, "notFound");
+    };
+
+    await pressButton("Move Harin to Contacted");
+
+    expect(await screen.findByText("Not saved: Harin")).toBeOnTheScreen();
+  });
+});

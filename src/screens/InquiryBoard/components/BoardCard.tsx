@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { InquiryCard } from "../../../components/inquiries/InquiryCard";
+import { Chip } from "../../../components/ui/Chip";
+import { IconButton } from "../../../components/ui/IconButton";
+import { useUpdateInquiry } from "../../../hooks/useInquiries";
+import { showSuccessToast } from "../../../state/toast";
+import { formatSenderName, getAdjacentStages, type EditedInquiry } from "../../../utils/inquiries";
+
+interface BoardCardProps {
+  inquiry: EditedInquiry;
+  onOpen: () => void;
+}
+
+export function BoardCard({ inquiry, onOpen }: BoardCardProps) {
+  const { t } = useTranslation();
+  const updateInquiry = useUpdateInquiry();
+  const { previousStage, nextStage } = getAdjacentStages(inquiry.stage);
+  const name = formatSenderName(inquiry);
+
+  function getMoveProps(stage: Schemas["InquiryStage"]) {
+    const label = t(`inquiries.stage.${stage}`);
+    return {
+      label,
+      "aria-label": t("inquiries.board.moveLabel", { name, stage: label }),
+      onPress: () => {
+        updateInquiry(inquiry, { stage });
+        showSuccessToast(t("inquiries.board.moved", { name, stage: label }), {
+          label: t("common.undo"),
+          onPress: () => updateInquiry(inquiry, { stage: inquiry.stage }),
+        });
+      },
+    };
+  }
+
+  return (
+    <InquiryCard
+      inquiry={inquiry}
+      headerAction={
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="textMuted"
+          label={t("inquiries.board.openLabel", { name })}
+          onPress={onOpen}
+        />
+      }
+    >
+      {previousStage && <Chip isCompact icon="arrow-back" {...getMoveProps(previousStage)} />}
+      {nextStage && (
+        <Chip isCompact isSelected trailingIcon="arrow-forward" {...getMoveProps(nextStage)} />
+      )}
+    </InquiryCard>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { RefusedEdits } from "../../components/edits/RefusedEdits";
+import { QueryFallback } from "../../components/layout/QueryFallback";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
+import { IconButton } from "../../components/ui/IconButton";
+import { INQUIRY_OPERATION_IDS, useInquiryBoard } from "../../hooks/useInquiries";
+import { useSheet } from "../../hooks/useSheet";
+import type { EditedInquiry } from "../../utils/inquiries";
+import { BoardShape } from "./components/BoardShape";
+import { InquirySheet } from "./components/InquirySheet";
+import { StageList } from "./components/StageList";
+import { StagePager } from "./components/StagePager";
+
+export function InquiryBoardScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { query, columns } = useInquiryBoard();
+  const sheet = useSheet();
+  const [selectedInquiry, setSelectedInquiry] = useState<EditedInquiry>();
+
+  function openInquiry(inquiry: EditedInquiry) {
+    setSelectedInquiry(inquiry);
+    sheet.open();
+  }
+
+  return (
+    <StackScreen
+      title={t("inquiries.title")}
+      actions={
+        <IconButton
+          icon="archive-outline"
+          label={t("inquiries.archive.title")}
+          onPress={() => navigation.navigate("InquiryArchive")}
+        />
+      }
+    >
+      {columns ? (
+        <StagePager columns={columns}>
+          {(column) => (
+            <StageList
+              column={column}
+              header={
+                <>
+                  <StaleDataBanner query={query} />
+                  <RefusedEdits operationIds={INQUIRY_OPERATION_IDS} />
+                </>
+              }
+              onOpen={openInquiry}
+              onRefresh={query.refetch}
+            />
+          )}
+        </StagePager>
+      ) : (
+        <ScrollContent>
+          <QueryFallback query={query} skeleton={<BoardShape />} />
+        </ScrollContent>
+      )}
+      {selectedInquiry && <InquirySheet inquiry={selectedInquiry} {...sheet.props} />}
+    </StackScreen>
+  );
+}
