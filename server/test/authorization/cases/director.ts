@@ -1,10 +1,24 @@
 import { randomUUID } from "node:crypto";
+import { insertRow } from "../../../dev/factories/insertRow.ts";
 import {
   TEST_BUSINESS_NUMBERS,
   TEST_REPRESENTATIVE,
 } from "../../../dev/standIns/FixedBusinessRegistry.ts";
 import { deleteOwner } from "../../../src/features/verification/ownershipQueries.ts";
-import { DIRECTORS, type AuthorizationCases } from "../scenario.ts";
+import type { TestApi } from "../../testApi.ts";
+import { DIRECTORS, type AuthorizationCases, type Scenario } from "../scenario.ts";
+
+async function createInstructorRequest({ academy }: Scenario, api: TestApi) {
+  const instructor = { id: randomUUID(), name: "김서연", subject: "수학", sortIndex: 0 };
+  await insertRow(api.db, "instructors", { ...instructor, academyId: academy.id });
+  return { params: { instructorId: instructor.id } };
+}
+
+async function createClassRequest({ academy }: Scenario, api: TestApi) {
+  const classId = randomUUID();
+  await insertRow(api.db, "classes", { id: classId, academyId: academy.id, name: "중1 A반" });
+  return { params: { classId } };
+}
 
 export default {
   getOwnership: { allowed: DIRECTORS },
@@ -26,24 +40,18 @@ export default {
   },
   saveInstructor: {
     allowed: ["director"],
-    createRequest: () => ({
-      params: { instructorId: randomUUID() },
-      body: { name: "김서연", subject: "수학" },
+    createRequest: async (scenario, api) => ({
+      ...(await createInstructorRequest(scenario, api)),
+      body: { name: "김서연", subject: "과학" },
     }),
   },
-  deleteInstructor: {
-    allowed: ["director"],
-    createRequest: () => ({ params: { instructorId: randomUUID() } }),
-  },
+  deleteInstructor: { allowed: ["director"], createRequest: createInstructorRequest },
   saveClass: {
     allowed: ["director"],
-    createRequest: () => ({
-      params: { classId: randomUUID() },
-      body: { name: "중1 A반", slots: [{ weekday: 1, start: "16:00", end: "18:00" }] },
+    createRequest: async (scenario, api) => ({
+      ...(await createClassRequest(scenario, api)),
+      body: { name: "중1 B반", slots: [{ weekday: 1, start: "16:00", end: "18:00" }] },
     }),
   },
-  deleteClass: {
-    allowed: ["director"],
-    createRequest: () => ({ params: { classId: randomUUID() } }),
-  },
+  deleteClass: { allowed: ["director"], createRequest: createClassRequest },
 } satisfies AuthorizationCases;
