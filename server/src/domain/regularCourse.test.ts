@@ -18,6 +18,9 @@ describe("isRegularCourse", () => {
     "원데이 클래스",
     "체험수업",
     "트라이얼",
+    "1주체험 중등수학",
+    "고등영어(체험판)",
+    "초중등레벨테스트",
     "중등 보강",
     "자매할인",
     "교재비",
@@ -29,8 +32,8 @@ describe("isRegularCourse", () => {
   });
 
   it.each([
-    [29_999, false],
-    [30_000, true],
+    [30_000, false],
+    [30_001, true],
     [3_000_000, true],
     [3_000_001, false],
   ])("for a fee of %i KRW returns %s", (monthlyFeeKRW, expected) => {

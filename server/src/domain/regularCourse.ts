@@ -1,9 +1,11 @@
-const MIN_REGULAR_FEE_KRW = 30_000;
+/** Registrations that were never updated, many with no teaching time, state exactly this amount. */
+const MAX_PLACEHOLDER_FEE_KRW = 30_000;
 const MAX_REGULAR_FEE_KRW = 3_000_000;
 
 const IRREGULAR_NAME_PATTERNS = Object.values({
   special: /특강|방학|단기|(여름|겨울|썸머|윈터)\s?(캠프|스쿨)|\bspecial\b/i,
-  trial: /체험\s?(수업|반|$)|트라이얼|맛보기|원데이|일일|1회성|총 ?1회|회권|쿠폰|\btrial\b/i,
+  trial: /체험\s?(수업|반|판|$)|1[일주]\s?체험|트라이얼|맛보기|레벨\s?테스트|\btrial\b/i,
+  singleSession: /원데이|일일|1회성|총 ?1회|회권|쿠폰/,
   makeUp: /보강|보충|추가|\bmake-?up class\b/i,
   discount: /할인|감면|\bdiscount\b/i,
   extra:
@@ -19,7 +21,7 @@ const IRREGULAR_NAME_PATTERNS = Object.values({
  */
 export function isRegularCourse(course: { name: string; monthlyFeeKRW: number }): boolean {
   return (
-    course.monthlyFeeKRW >= MIN_REGULAR_FEE_KRW &&
+    course.monthlyFeeKRW > MAX_PLACEHOLDER_FEE_KRW &&
     course.monthlyFeeKRW <= MAX_REGULAR_FEE_KRW &&
     !IRREGULAR_NAME_PATTERNS.some((pattern) => pattern.test(course.name))
   );

@@ -110,6 +110,28 @@ describe("importDirectory", () => {
     expect(await importer.listCourses()).toEqual([]);
   });
 
+  it.each([
+    { tuitionText: "바이엘:150000, 성인:180000", expectedGrades: [] },
+    { tuitionText: "성인 기초:150000, 성인 심화:180000", expectedGrades: ["adult"] },
+  ])(
+    "derives grades $expectedGrades from $tuitionText",
+    async ({ tuitionText, expectedGrades }) => {
+      await importer.importDirectory([createDirectoryRow({ 인당수강료: tuitionText })]);
+
+      expect(await importer.listAcademies()).toMatchObject([{ grades: expectedGrades }]);
+    },
+  );
+
+  it("offers a children's academy with one adult course in a search by grade", async () => {
+    await importer.importDirectory([
+      createDirectoryRow({ 인당수강료: "바이엘:150000, 성인:180000" }),
+    ]);
+
+    const response = await api.guest.get("/academies").query({ grade: "elementary" });
+
+    expect(response.body.unknownCounts.grade).toBe(1);
+  });
+
   it("creates no course from a placeholder amount", async () => {
     await importer.importDirectory([createDirectoryRow({ 인당수강료: "1:1, 수학:0, 할인:-5000" })]);
 

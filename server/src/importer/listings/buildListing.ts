@@ -1,3 +1,4 @@
+import type { GradeBand } from "../../domain/enums.ts";
 import { getFieldDate, getSourceId, type DirectoryRecord } from "../directory/directoryRecord.ts";
 import { findGradeBands, mergeGradeBands } from "../parsers/gradeBands.ts";
 import { findAcademySubjects, findSubjects, mergeSubjects } from "../parsers/subjects.ts";
@@ -27,6 +28,15 @@ function selectCourses(
   const courses = isDisclosed ? buildNeisCourses(tuitionText, defaults) : [];
   if (courses.length === 0) return { courses, courseSource: null, courseSourceDate: null };
   return { courses, courseSource: "neis", courseSourceDate: getFieldDate(record, "tuitionText") };
+}
+
+/**
+ * Whether "성인" is the only stated band, beside courses such as "바이엘" that state none. Keeping
+ * that band would exclude a children's academy from every search for a child's grade.
+ */
+function hasIncidentalAdultBand(grades: GradeBand[], courses: Course[]): boolean {
+  const isAdultOnly = grades.length === 1 && grades[0] === "adult";
+  return isAdultOnly && courses.some((course) => course.gradeBands.length === 0);
 }
 
 /** Combines what the public sources say about one academy. */
@@ -72,5 +82,9 @@ export function buildListing(
     courseSource,
     courseSourceDate,
   };
-  return { academy, courses };
+  if (!hasIncidentalAdultBand(academy.grades, courses)) return { academy, courses };
+  return {
+    academy: { ...academy, grades: [] },
+    courses: courses.map((course) => ({ ...course, gradeBands: [] })),
+  };
 }

@@ -19,6 +19,8 @@ const AREA_PATTERN =
 // The lookahead stops the 22 of "광장로 22번길" from being read as a building number.
 const ROAD_PATTERN =
   /([가-힣A-Za-z\d.·]+(?:로|길|거리)(?: \d+[가-힣]{0,2}길)?)[ ,]*(?:지하 ?)?(\d+(?:-\d+)?)(?!\d|[가-힣]{0,2}길)/;
+// Both address columns may end with the dong: "(고운동, 에이스프라자) (고운동)".
+const REPEATED_DONG_PATTERN = /\(([^(),]+)(,[^()]*)?\) \(\1\2?(,[^()]*)?\)/g;
 
 /** Finds the first road name and building number in `text`. */
 export function parseRoad(text: string): Address["road"] {
@@ -64,5 +66,6 @@ export function formatAddress(roadAddress: string, detail: string): string {
     .replaceAll(/ *,(?: *,)+ *| +, */g, ", ")
     .replaceAll(/(?<=[동가읍면]),(?=\S)/g, ", ")
     .replaceAll(/[ ,]*\(/g, " (")
+    .replaceAll(REPEATED_DONG_PATTERN, "($1$2$3)")
     .replace(/[ ,]+$/, "");
 }
