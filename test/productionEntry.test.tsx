@@ -4,6 +4,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { createApp } from "../App";
 import * as apiClient from "../src/api/client";
 import * as overlayHost from "../src/components/overlays/OverlayHost";
+import * as persistedStores from "../src/state/createPersistedStore";
 import { testEnvironment } from "./testEnvironment";
 
 jest.mock("expo", () => ({
@@ -45,7 +46,9 @@ async function renderApp() {
 }
 
 function renderFailedStart() {
-  testEnvironment.services.tokenStorage.read.mockRejectedValue(new Error("keychain is locked"));
+  jest
+    .spyOn(persistedStores, "restorePersistedStores")
+    .mockRejectedValueOnce(new Error("storage is unavailable"));
   return renderApp();
 }
 
@@ -58,6 +61,25 @@ describe("the production entry", () => {
     await renderAsync(<App />);
 
     expect(await screen.findByRole("tab", { name: "Search" })).toBeOnTheScreen();
+  });
+});
+
+describe("an unreadable token storage", () => {
+  beforeEach(() => {
+    testEnvironment.services.tokenStorage.read.mockRejectedValue(new Error("decryption failed"));
+  });
+
+  it("starts the app for a guest", async () => {
+    await renderApp();
+
+    expect(await screen.findByRole("tab", { name: "Search" })).toBeOnTheScreen();
+  });
+
+  it("keeps its value for the next launch", async () => {
+    await renderApp();
+    await screen.findByRole("tab", { name: "Search" });
+
+    expect(testEnvironment.services.tokenStorage.clear).not.toHaveBeenCalled();
   });
 });
 

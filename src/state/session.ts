@@ -66,7 +66,8 @@ export function expireSession(): void {
 
 /** Loads the stored session, and stores every later change. */
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
-  const storedText = await tokenStorage.read();
+  // An invalid keystore key fails every read until the next write, which needs a running app.
+  const storedText = await tokenStorage.read().catch(() => null);
   const storedSession = v.safeParse(storedSessionSchema, storedText);
   const storedRevocations = v.safeParse(storedRevocationsSchema, storedText);
   setSession(storedSession.success ? storedSession.output : null);
