@@ -3,7 +3,8 @@ import type { Translation } from "../Translation";
 
 export const academyDetail: Translation<typeof ko.academyDetail> = {
   share: "Share",
-  sharedPrice: "{{course}}: {{amount}} a month",
+  sharedPrice: "{{course}}: {{amount}}",
+  sharedMonthlyPrice: "{{course}}: {{amount}} a month",
   rating: "★ {{rating}} ({{count}} reviews)",
   rating_one: "★ {{rating}} (1 review)",
   closed: "This academy has closed.",

@@ -46,6 +46,12 @@ describe("getTotalTag", () => {
     ]);
   });
 
+  it("marks a course as not regular when its total is also partial", () => {
+    const column = createCourseColumn({ monthlyMinutes: null, isRegular: false });
+
+    expect(listTagLabels([column])).toEqual(["Not regular, partial"]);
+  });
+
   it("never ranks a partial total lowest, or lets it displace the lowest complete total", () => {
     const courseArbitrary = fc.record({
       monthlyFeeKRW: fc.integer({ min: 1, max: 1_000_000 }),

@@ -36,9 +36,11 @@ export function getTotalTag(
   ranking: Ranking | null,
 ): { label: string; tone: Tone } | null {
   if (column.isClosed) return { label: t("search.card.closed"), tone: "danger" };
-  if (column.cost.isPartial) return { label: t("compare.partial"), tone: "warning" };
-  if (!column.course?.isRegular)
-    return { label: t("academyDetail.irregularCourse"), tone: "warning" };
+  const warnings = [
+    column.course?.isRegular === false && t("academyDetail.irregularCourse"),
+    column.cost.isPartial && t("compare.partial"),
+  ].filter(Boolean);
+  if (warnings.length > 0) return { label: warnings.join(", "), tone: "warning" };
   if (!ranking) return null;
 
   const differenceKRW = column.cost.totalKRW - ranking.lowestKRW;

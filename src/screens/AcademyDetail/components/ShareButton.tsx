@@ -18,7 +18,7 @@ export function ShareButton({ academy, course }: ShareButtonProps) {
     const lines = [
       academy.name,
       course &&
-        t("academyDetail.sharedPrice", {
+        t(course.isRegular ? "academyDetail.sharedMonthlyPrice" : "academyDetail.sharedPrice", {
           course: course.name,
           amount: formatMoney(course.monthlyTotalKRW),
         }),
