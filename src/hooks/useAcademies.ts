@@ -31,6 +31,14 @@ export function createAcademyQuery(academyId: string, priceSelection: PriceSelec
   });
 }
 
+/**
+ * The academy, priced for `priceSelection`. The request without a selection runs in parallel and
+ * is the fallback, so that a viewed academy opens offline under any filters.
+ */
 export function useAcademy(academyId: string, priceSelection?: PriceSelection) {
-  return useQuery(createAcademyQuery(academyId, priceSelection));
+  const selectionQuery = useQuery(createAcademyQuery(academyId, priceSelection));
+  const fallbackQuery = useQuery(createAcademyQuery(academyId));
+  // Unlike isError, errorUpdateCount keeps its value during a retry.
+  const hasFailed = selectionQuery.data === undefined && selectionQuery.errorUpdateCount > 0;
+  return fallbackQuery.data !== undefined && hasFailed ? fallbackQuery : selectionQuery;
 }

@@ -19,7 +19,7 @@ import { CompareToggle } from "./CompareToggle";
 
 interface AcademyCardProps {
   academy: Schemas["AcademyCard"];
-  /** The filters that chose `academy.price`, so that the detail screen shows the same course. */
+  /** The filters that chose `academy.price`, so that the detail screen shows the same average. */
   priceSelection?: PriceSelection;
   /** District names repeat across the country, so a nationwide list names the province too. */
   showsProvince?: boolean;
@@ -48,7 +48,8 @@ export const AcademyCard = memo(function AcademyCard({
 
   function openDetail() {
     onOpen?.();
-    navigation.navigate("AcademyDetail", { academyId: academy.id, priceSelection });
+    const courseId = academy.price?.course.id;
+    navigation.navigate("AcademyDetail", { academyId: academy.id, courseId, priceSelection });
   }
 
   return (

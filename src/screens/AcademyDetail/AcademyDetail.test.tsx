@@ -1,15 +1,18 @@
+import { onlineManager } from "@tanstack/react-query";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createAcademy, createCourse } from "../../../test/factories/academies";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
+import { queryClient } from "../../cache/queryClient";
 import { useComparisonStore } from "../../state/comparison";
 import { AcademyDetailScreen } from ".";
 
-async function renderDetail(overrides) {
+async function renderDetail(overrides, params) {
   const academy = createAcademy(overrides);
   testEnvironment.api.directory.academies.push(academy);
-  await renderScreen(AcademyDetailScreen, { academyId: academy.id });
+  await renderScreen(AcademyDetailScreen, { academyId: academy.id, ...params });
   await screen.findByRole("heading", { name: academy.name });
+  return academy;
 }
 
 describe("AcademyDetailScreen", () => {
@@ -46,6 +49,33 @@ describe("AcademyDetailScreen", () => {
     });
 
     expect(screen.getByText(/so this covers the district/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    { filters: "other filters", priceSelection: { subject: ["english"], grade: "high" } },
+    { filters: "no filters", priceSelection: undefined },
+  ])("reopens a viewed academy offline under $filters", async ({ priceSelection }) => {
+    const academy = await renderDetail({}, { priceSelection: { subject: ["math"] } });
+    await screen.unmountAsync();
+    queryClient.clear();
+    onlineManager.setOnline(false);
+
+    await renderScreen(AcademyDetailScreen, { academyId: academy.id, priceSelection });
+
+    expect(await screen.findByRole("heading", { name: academy.name })).toBeOnTheScreen();
+  });
+
+  it.each([
+    { isRegular: true, expectedLine: "첼로: ₩600,000 a month" },
+    { isRegular: false, expectedLine: "첼로: ₩600,000" },
+  ])("shares $expectedLine when isRegular is $isRegular", async ({ isRegular, expectedLine }) => {
+    const course = createCourse({ name: "첼로", monthlyFeeKRW: 600_000, extras: [], isRegular });
+    await renderDetail({ courses: [course] }, { courseId: course.id });
+
+    fireEvent.press(screen.getByRole("button", { name: "Share" }));
+
+    const [sharedText] = testEnvironment.services.systemApps.shareText.mock.lastCall;
+    expect(sharedText.split("\n")).toContain(expectedLine);
   });
 
   it("dials the listed number", async () => {
