@@ -10,10 +10,13 @@ export interface SearchState {
   sort: Schemas["AcademySort"];
 }
 
+/** Three in four listings have no price, and this order puts them last. */
+export const DEFAULT_SORT = "tuition";
+
 /** Kept across restarts, so that the app opens on a search whose results are cached. */
 export const useSearchStore = createPersistedStore<SearchState>(
   { name: "search", version: 1 },
-  { region: {}, filters: EMPTY_FILTERS, sort: "name" },
+  { region: {}, filters: EMPTY_FILTERS, sort: DEFAULT_SORT },
 );
 
 /** Starts again with each launch. */

@@ -6,6 +6,7 @@ export const search: Translation<typeof ko.search> = {
   subtitle: "Local tuition at a glance",
   nameLabel: "Academy name",
   regionLabel: "Area: {{region}}",
+  regionPrompt: "Choose where you live",
   resultCount: "{{amount}} academies",
   resultCount_one: "1 academy",
   accuracyNotice: "Details may differ. Confirm with the academy.",

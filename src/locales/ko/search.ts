@@ -3,6 +3,7 @@ export const search = {
   subtitle: "우리 동네 학원비를 한눈에",
   nameLabel: "학원 이름 또는 초성",
   regionLabel: "지역: {{region}}",
+  regionPrompt: "우리 동네 학원만 보기",
   resultCount: "학원 {{amount}}곳",
   accuracyNotice: "정보가 실제와 다를 수 있어요. 등록 전 학원에 확인하세요.",
   dismissNotice: "안내 닫기",

@@ -36,6 +36,39 @@ describe("SearchScreen", () => {
     expect(AcademyTile).not.toHaveBeenCalled();
   });
 
+  it("starts in the tuition order, which puts unknown prices last", async () => {
+    await renderSearch();
+
+    expect(getLastSearchQuery().sort).toBe("tuition");
+  });
+
+  it("loads a search that failed offline when the connection returns", async () => {
+    testEnvironment.api.directory.academies.push(createAcademy({ name: "새봄학원" }));
+    onlineManager.setOnline(false);
+    await renderScreen(SearchScreen);
+    await screen.findByText(/You're offline/);
+
+    act(() => onlineManager.setOnline(true));
+
+    expect(await screen.findByText("새봄학원")).toBeOnTheScreen();
+  });
+
+  it("opens the region picker from the prompt above a nationwide list", async () => {
+    await renderSearch();
+
+    await pressButton("Choose where you live");
+
+    expect(await screen.findByText("Choose an area")).toBeOnTheScreen();
+  });
+
+  it("omits the region prompt once a region is selected", async () => {
+    updateSearch({ region: { sido: "서울특별시" } });
+
+    await renderSearch();
+
+    expect(screen.queryByText("Choose where you live")).toBeNull();
+  });
+
   it("says that an unknown price is not listed", async () => {
     await renderSearch([createAcademy({ courses: [] })]);
 
@@ -59,6 +92,7 @@ describe("SearchScreen", () => {
 
     expect(navigationActions[0].payload.params).toEqual({
       academyId: academy.id,
+      courseId: academy.price.course.id,
       priceSelection: { subject: ["math"], grade: "middle" },
     });
   });

@@ -3,7 +3,7 @@ import type { AcademySearchQuery } from "../../api/academies";
 import type { Schemas } from "../../api/types";
 import type { MapPoint } from "../../components/map/messages";
 import { useCurrentPosition } from "../../hooks/useCurrentPosition";
-import { updateSearch, useSearchStore } from "../../state/search";
+import { DEFAULT_SORT, updateSearch, useSearchStore } from "../../state/search";
 
 type SortQuery = { sort: Schemas["AcademySort"] } & Pick<AcademySearchQuery, "lat" | "lng">;
 
@@ -13,12 +13,12 @@ const ORIGIN_DECIMAL_PLACES = 4;
 // Not persisted, because the phone may be somewhere else at the next launch.
 const useOriginStore = create<{ origin: MapPoint | null }>(() => ({ origin: null }));
 
-/** The query parameters of the selected order. Distance falls back to name without an origin. */
+/** The query parameters of the selected order. Distance needs an origin. */
 export function useSortQuery(): SortQuery {
   const sort = useSearchStore((state) => state.sort);
   const origin = useOriginStore((state) => state.origin);
   if (sort !== "distance") return { sort };
-  return origin ? { sort, ...origin } : { sort: "name" };
+  return origin ? { sort, ...origin } : { sort: DEFAULT_SORT };
 }
 
 /** Selecting distance reads the position first, and leaves the order unchanged on a `fault`. */

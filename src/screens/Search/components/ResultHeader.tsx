@@ -10,6 +10,7 @@ import { updateSearch, useSearchStore } from "../../../state/search";
 import { formatNumber } from "../../../utils/money";
 import { useSortSelection } from "../useSearchSort";
 import { AccuracyNotice } from "./AccuracyNotice";
+import { RegionPrompt } from "./RegionPrompt";
 import { SortButton } from "./SortButton";
 import { UnknownValuesOffer } from "./UnknownValuesOffer";
 
@@ -20,7 +21,10 @@ export function ResultHeader({ result }: { result: Schemas["AcademySearchResult"
   const { selectSort, isLocating, fault } = useSortSelection();
   return (
     <Column style={styles.header}>
-      <AccuracyNotice />
+      <Column gap="sm">
+        <AccuracyNotice />
+        <RegionPrompt />
+      </Column>
       <Row gap="sm" justify="space-between" style={styles.summary}>
         {result ? (
           <Text role="heading" aria-live="polite" variant="heading">

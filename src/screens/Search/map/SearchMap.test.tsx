@@ -165,6 +165,6 @@ describe("sort by distance", () => {
     await selectDistanceSort();
 
     expect(await screen.findByRole("button", { name: /open settings/i })).toBeOnTheScreen();
-    expect(useSearchStore.getState().sort).toBe("name");
+    expect(useSearchStore.getState().sort).toBe("tuition");
   });
 });
