@@ -54,7 +54,7 @@ function continuesName(name: string, word: string): boolean {
 }
 
 function readCell(row: PastedRow, cell: string, classes: Classes): void {
-  const words = cell.split(/[\s():]+/).filter((word) => /[^-]/.test(word));
+  const words = cell.split(/[\s()[\]<>:]+/).filter((word) => /[^-]/.test(word));
   const unknownWords: string[] = [];
   let isReadingName = false;
 

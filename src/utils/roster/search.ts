@@ -7,8 +7,12 @@ export function normalizeName(name: string): string {
 
 function matchesInitials(name: string, searchText: string): boolean {
   const nameCharacters = Array.from(name);
+  // A keyboard joins the initials "ㅂㅅ" into "ㅄ".
+  const searchCharacters = Array.from(
+    searchText.replace(/[ㄱ-ㅎ]/g, (letter) => disassemble(letter)),
+  );
   return nameCharacters.some((_character, startIndex) =>
-    Array.from(searchText).every((searchCharacter, offset) => {
+    searchCharacters.every((searchCharacter, offset) => {
       const character = nameCharacters[startIndex + offset] ?? "";
       return character === searchCharacter || getChoseong(character) === searchCharacter;
     }),

@@ -1,0 +1,124 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "../support/fixtures";
+
+const PASTED_LIST = [
+  "2027년 1월 신입생 명단",
+  "이름\t학년\t반\t납부일\t학원비",
+  "도하람\t중1\t중1 정규반\t매월 5일\t32만",
+  "진서율\t초등 3학년\t영재반\t\t22만 5천",
+  "김지우\t중1\t\t말일\t",
+].join("\n");
+
+test("the roster and reminders", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.pressButton(t("roster.title"));
+  await expect(page.getByText("강하린")).toBeVisible();
+  await captureScreen("roster-list");
+  await app.pressButton(t("roster.selection.selectAll"));
+  await captureScreen("roster-list-selected");
+  await app.pressButton(t("payments.reminder.open", { count: 42 }));
+  await expect(page.getByText(t("payments.reminder.preview"))).toBeVisible();
+  await captureScreen("roster-reminder-preview");
+});
+
+test("a student", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.openScreen("Roster", { filter: "unpaid" });
+  await page.getByRole("button", { name: "노재원" }).click();
+  await expect(page.getByText(t("roster.family.unlink"))).toBeVisible();
+  await captureScreen("roster-entry");
+  await page
+    .getByRole("button", { name: /520,000/ })
+    .first()
+    .click();
+  await expect(page.getByText(t("payments.statusCaption.waived"))).toBeVisible();
+  await captureScreen("roster-entry-invoice");
+  await page.getByText(t("payments.statusCaption.unpaid")).click();
+  await app.pressButton(t("roster.form.edit"));
+  await captureScreen("roster-form");
+  await page.getByRole("button", { name: t("payments.paymentDay") }).click();
+  await captureScreen("roster-form-payment-day");
+});
+
+test("a pasted list", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.openScreen("RosterPaste");
+  await captureScreen("roster-paste-empty");
+  await page.getByLabel(t("roster.paste.label")).fill(PASTED_LIST);
+  await captureScreen("roster-paste-problems");
+  await page.getByText(t("roster.paste.columns")).scrollIntoViewIfNeeded();
+  await captureScreen("roster-paste-students");
+});
+
+test("roster states", async ({ app, page, server, t, captureScreen }) => {
+  const { director } = await server.createAcademyOwner("새싹수학학원");
+  await app.interruptOperation("getRoster", "hang");
+  await app.launch({ user: director });
+  await app.openScreen("Roster");
+  await captureScreen("roster-list-loading", { isLoading: true });
+  await app.interruptOperation("getRoster", "fail");
+  await app.restart();
+  await app.openScreen("Roster");
+  await captureScreen("roster-list-error");
+  await page.unrouteAll();
+  await app.pressButton(t("common.tryAgain"));
+  await expect(page.getByText(t("roster.empty.title"))).toBeVisible();
+  await captureScreen("roster-list-empty");
+
+  await app.simulateDevice({ isOffline: true });
+  await app.pressButton(t("roster.form.add"));
+  const name = "Alexandria Catherine Montgomery-Kim";
+  await page.getByLabel(t("roster.form.name"), { exact: true }).fill(name);
+  await app.pressButton(t("common.save"));
+  await captureScreen("roster-list-pending");
+  await page.getByRole("button", { name }).click();
+  await captureScreen("roster-entry-pending");
+  await app.simulateDevice({ isOffline: false });
+  await page.getByRole("button", { name: t("roster.family.invite") }).click();
+  await expect(page.getByText(t("roster.family.warning"))).toBeVisible();
+  await captureScreen("roster-entry-invite");
+});
+
+test("a parent's invite and fees", async ({ app, page, server, t, captureScreen }) => {
+  const { director, academy } = await server.createAcademyOwner("늘푸른수학학원");
+  const { parent, child } = await server.createFamily();
+  const path = { academyId: academy.id, rosterEntryId: randomUUID() };
+  await server.callApi(director, "addRosterEntries", {
+    path,
+    body: {
+      entries: [
+        {
+          id: path.rosterEntryId,
+          name: "김민준",
+          grade: "middle1",
+          status: "active",
+          enrolledOn: "2026-03-02",
+          paymentDay: 25,
+          amountKRW: 320_000,
+          classIds: [],
+        },
+      ],
+    },
+  });
+  const { code } = await server.callApi(director, "issueRosterInvite", { path });
+  await app.launch({ user: parent });
+  await app.openScreen("AcceptRosterInvite");
+  await captureScreen("roster-accept-code");
+  await page.getByLabel(t("linking.accept.label"), { exact: true }).fill(code);
+  await app.pressButton(t("roster.accept.next"));
+  await expect(page.getByText(academy.name)).toBeVisible();
+  await captureScreen("roster-accept-confirm");
+  await app.pressButton(t("roster.accept.submit"));
+  await expect(page.getByText(t("roster.accept.doneTitle"))).toBeVisible();
+  await captureScreen("roster-accept-linked");
+  await app.openScreen("ChildDetail", { childId: child.id });
+  await page.getByRole("button", { name: t("roster.accept.entry") }).scrollIntoViewIfNeeded();
+  await captureScreen("roster-child-sections");
+
+  await app.launch({ user: director });
+  await app.openScreen("RosterEntry", path);
+  await app.pressButton(t("payments.reminder.title"));
+  await app.pressButton(t("payments.reminder.send", { count: 1 }));
+  await expect(page.getByText(t("payments.reminder.sent", { count: 1 }))).toBeVisible();
+  await captureScreen("roster-reminder-result");
+});

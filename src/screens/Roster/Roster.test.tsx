@@ -1,0 +1,69 @@
+import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { buildInvoice, buildRosterEntry } from "../../../test/factories/roster";
+import { renderScreen } from "../../../test/renderScreen";
+import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { renderOwnerLayout } from "../../navigation/OwnerLayout";
+import { RosterScreen } from ".";
+
+const OwnedRosterScreen = (props) => renderOwnerLayout({ children: <RosterScreen {...props} /> });
+
+async function renderRoster(entries, params) {
+  signInAs("director");
+  testEnvironment.api.roster.entries.push(...entries.map(buildRosterEntry));
+  const result = await renderScreen(OwnedRosterScreen, params);
+  await screen.findByLabelText("Name or initials");
+  return result;
+}
+
+async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole("button", { name }));
+}
+
+describe("RosterScreen", () => {
+  it("finds a withdrawn student by initial consonants", async () => {
+    await renderRoster([{ name: "김지우" }, { name: "박도윤", status: "withdrawn" }]);
+
+    fireEvent.changeText(screen.getByLabelText("Name or initials"), "ㅂㄷㅇ");
+
+    expect(screen.getByRole("checkbox")).toHaveAccessibleName("Select 박도윤");
+  });
+
+  it("opens the notice composer with only the filtered students", async () => {
+    const { navigationActions } = await renderRoster(
+      [
+        { id: "overdue", invoices: [buildInvoice()] },
+        { id: "settled", invoices: [buildInvoice({ status: "paid" })] },
+      ],
+      { filter: "unpaid" },
+    );
+
+    await pressButton("Select all");
+    await pressButton("Notice");
+
+    expect(navigationActions).toMatchObject([
+      { payload: { name: "NoticeComposer", params: { rosterEntryIds: ["overdue"] } } },
+    ]);
+  });
+
+  it("undoes a bulk payment of the oldest unpaid month", async () => {
+    const setInvoiceStatus = jest.fn();
+    testEnvironment.api.handlers.setInvoiceStatus = setInvoiceStatus;
+    await renderRoster([
+      {
+        id: "jiwoo",
+        invoices: ["2025-12-05", "2026-01-05"].map((dueOn) => buildInvoice({ dueOn })),
+      },
+    ]);
+    await pressButton("Select all");
+    await pressButton("Mark paid");
+    await pressButton("Paid");
+
+    await pressButton("Undo");
+
+    const invoices = [{ rosterEntryId: "jiwoo", month: "2025-12" }];
+    expect(setInvoiceStatus.mock.calls.map(([{ body }]) => body)).toEqual([
+      { invoices, status: "paid" },
+      { invoices, status: "unpaid" },
+    ]);
+  });
+});
