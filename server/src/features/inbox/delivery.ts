@@ -45,6 +45,7 @@ export async function deliverToInboxes(
       childId: item.childId,
       academyId: item.academyId,
       recordId: item.id,
+      sourceUserId: item.ownerId,
     })),
   );
 }

@@ -22,6 +22,7 @@ export interface DeliveredItem {
   childName: string;
   academyId: string;
   academyName: string;
+  ownerId: string;
 }
 
 const RECORD_COLUMNS = { notice: sql`notice_id`, grade: sql`grade_id`, report: sql`report_id` };
@@ -60,10 +61,11 @@ export function insertInboxItems(
         RETURNING id, roster_entry_id
       )
       SELECT item.id, child.id AS "childId", child.name AS "childName",
-        academy.id AS "academyId", academy.name AS "academyName"
+        academy.id AS "academyId", academy.name AS "academyName", owner.user_id AS "ownerId"
       FROM item
       JOIN roster_entries AS entry ON entry.id = item.roster_entry_id
       JOIN children AS child ON child.id = entry.child_id
-      JOIN academies AS academy ON academy.id = entry.academy_id`,
+      JOIN academies AS academy ON academy.id = entry.academy_id
+      JOIN academy_owners AS owner ON owner.academy_id = academy.id`,
   );
 }
