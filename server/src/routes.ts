@@ -18,6 +18,7 @@ import { moderationRoutes } from "./features/moderation/routes.ts";
 import { noticeRoutes } from "./features/notices/routes.ts";
 import { notificationRoutes } from "./features/notifications/routes.ts";
 import { paymentRoutes } from "./features/payments/routes.ts";
+import { postRoutes } from "./features/posts/routes.ts";
 import { pricePositionRoutes } from "./features/pricePosition/routes.ts";
 import { questionRoutes } from "./features/questions/routes.ts";
 import { regionRoutes } from "./features/regions/routes.ts";
@@ -50,6 +51,7 @@ export const routes: Route[] = [
   ...noticeRoutes,
   ...notificationRoutes,
   ...paymentRoutes,
+  ...postRoutes,
   ...pricePositionRoutes,
   ...questionRoutes,
   ...regionRoutes,

@@ -1,5 +1,5 @@
 import { callApi, type RequestOptions } from "./client";
-import type { RequestBody } from "./types";
+import type { RequestBody, RequestQuery } from "./types";
 
 export function requestSignInCode(email: string) {
   return callApi("requestSignInCode", { body: { email } });
@@ -21,8 +21,8 @@ export function updateProfile(body: RequestBody<"updateProfile">) {
   return callApi("updateProfile", { body });
 }
 
-export function deleteAccount() {
-  return callApi("deleteAccount", {});
+export function deleteAccount(query: RequestQuery<"deleteAccount">) {
+  return callApi("deleteAccount", { query });
 }
 
 export function getComparison() {

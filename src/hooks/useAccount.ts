@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { deleteAccount, requestSignInCode, verifySignInCode } from "../api/account";
+import type { RequestQuery } from "../api/types";
 import { showDialog } from "../state/dialog";
 import { clearQueuedEdits } from "../state/queuedEdits";
 import { endSession, setSession, useSession, type Session } from "../state/session";
@@ -46,8 +47,8 @@ export function useConfirmSignOut(): () => Promise<void> {
 export function useDeleteAccount() {
   const session = useSession();
   return useMutation({
-    async mutationFn() {
-      await deleteAccount();
+    async mutationFn(query: RequestQuery<"deleteAccount">) {
+      await deleteAccount(query);
       signOut(session);
     },
     meta: { changesDirectory: true },

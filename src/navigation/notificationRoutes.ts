@@ -18,6 +18,9 @@ type ScreenRoute = {
 
 type RouteResolver = (target: NotificationTarget) => ScreenRoute | null;
 
+const resolveThreadRoute: RouteResolver = ({ recordId }) =>
+  recordId ? { name: "Thread", params: { postId: recordId } } : null;
+
 const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
   familyLinkChange: ({ childId }) =>
     childId ? { name: "ChildDetail", params: { childId } } : null,
@@ -27,6 +30,9 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
     return recordId ? { name: "RosterEntry", params: { rosterEntryId: recordId } } : null;
   },
   inquiry: () => ({ name: "InquiryBoard" }),
+  question: resolveThreadRoute,
+  reply: resolveThreadRoute,
+  review: resolveThreadRoute,
   tuitionChange: ({ academyId }) =>
     academyId ? { name: "AcademyDetail", params: { academyId } } : null,
   verificationResult: () => ({ name: "Tabs", params: { screen: "Home" } }),

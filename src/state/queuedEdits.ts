@@ -37,7 +37,8 @@ export function appendEdit(edit: QueuedEdit): void {
 
 export function setEditState(editId: string, state: EditState): void {
   useQueuedEditsStore.setState(({ edits }) => ({
-    edits: edits.map((edit) => (edit.id === editId ? { ...edit, ...state } : edit)),
+    // A spread would give a union of every operation and state, which exceeds the compiler's limit.
+    edits: edits.map((edit) => (edit.id === editId ? Object.assign({}, edit, state) : edit)),
   }));
 }
 

@@ -8,6 +8,7 @@ import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
 import { loadSampleInquiries } from "./inquiries.ts";
 import { loadSampleNotifications } from "./notifications.ts";
+import { loadSamplePosts } from "./posts.ts";
 import { loadSampleRoster } from "./roster.ts";
 
 /** Loads the fictional data, unless the database already has an academy. */
@@ -19,6 +20,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleDirectory(context);
     await loadSampleAccounts(context);
     await loadSampleNotifications(context);
+    await loadSamplePosts(context);
     await loadSampleFavorites(context);
     await loadSampleInquiries(context);
     await loadSampleEnrollments(context);

@@ -2,6 +2,7 @@ import { Command } from "commander";
 import { exitWithError } from "../errors/OperatorError.ts";
 import { addImportCommands } from "./importCommands.ts";
 import { addMigrateCommand } from "./migrateCommand.ts";
+import { addModerationCommands } from "./moderationCommands.ts";
 import { addVerificationCommands } from "./verificationCommands.ts";
 
 const program = new Command("cli").description("Hakwongil operator commands");
@@ -9,5 +10,6 @@ const program = new Command("cli").description("Hakwongil operator commands");
 addMigrateCommand(program);
 addImportCommands(program);
 addVerificationCommands(program);
+addModerationCommands(program);
 
 program.parseAsync().catch(exitWithError);

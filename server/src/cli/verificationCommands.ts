@@ -1,5 +1,4 @@
-import { InvalidArgumentError, Option, type Command } from "commander";
-import { idSchema } from "../domain/fields.ts";
+import { Option, type Command } from "commander";
 import { OperatorError } from "../errors/OperatorError.ts";
 import {
   approveClaim,
@@ -13,12 +12,7 @@ import {
   type VerificationStatus,
 } from "../features/verification/schemas.ts";
 import { runCommand } from "./commandContext.ts";
-
-function parseId(text: string): string {
-  const result = idSchema.safeParse(text);
-  if (!result.success) throw new InvalidArgumentError("Expected a UUID.");
-  return result.data;
-}
+import { parseId } from "./parseId.ts";
 
 /** Prints an object, because console.log then escapes control characters in the claimant's text. */
 function printClaim(claim: VerificationSummary): void {

@@ -21,6 +21,7 @@ const ICONS: Partial<Record<string, IconTileProps>> = {
   question: { icon: "help-circle", tone: "primary" },
   reply: { icon: "chatbubble-ellipses", tone: "primary" },
   review: { icon: "star", tone: "warning" },
+  moderation: { icon: "flag", tone: "neutral" },
   verificationResult: { icon: "shield-checkmark", tone: "primary" },
   linkChange: { icon: "link", tone: "secondary" },
   familyLinkChange: { icon: "people", tone: "secondary" },

@@ -63,8 +63,9 @@ export const account: Translation<typeof ko.account> = {
       body: "They stay on its roster, unlinked from this account",
     },
     posts: {
-      title: "Your posts",
-      body: "They stay without your name",
+      title: "Delete my posts too",
+      anonymize: "Your reviews, questions and replies will stay, without your name",
+      delete: "Your reviews, questions and replies will be deleted",
     },
     listing: {
       title: "The public listing",

@@ -58,8 +58,9 @@ export const account = {
       body: "학원 명단에는 남고, 이 계정과의 연결만 끊어져요",
     },
     posts: {
-      title: "내가 쓴 글",
-      body: "작성자 이름 없이 남아요",
+      title: "내가 쓴 글도 삭제",
+      anonymize: "지금은 후기, 질문, 답글이 작성자 이름 없이 남아요",
+      delete: "후기, 질문, 답글이 모두 지워져요",
     },
     listing: {
       title: "학원 기본 정보",

@@ -6,6 +6,7 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { useAcademy } from "../../hooks/useAcademies";
+import { useQuestions, useReviews } from "../../hooks/usePosts";
 import type { ScreenProps } from "../../navigation/types";
 import { AcademyFooter } from "./components/AcademyFooter";
 import { AcademyHeader } from "./components/AcademyHeader";
@@ -16,6 +17,9 @@ import { listSections } from "./listSections";
 
 export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
   const query = useAcademy(route.params.academyId, route.params.priceSelection);
+  // Started here so that they load in parallel with the academy. Their sections share the results.
+  const reviewQuery = useReviews(route.params.academyId);
+  const questionQuery = useQuestions(route.params.academyId);
   const [selectedCourseId, setSelectedCourseId] = useState(route.params.courseId);
   const [isHeaderVisible, setIsHeaderVisible] = useState(true);
   const academy = getUsableData(query);
@@ -53,7 +57,9 @@ export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
         }
         sections={listSections({ academy, course, onSelectCourse: setSelectedCourseId })}
         onHeaderVisibilityChange={setIsHeaderVisible}
-        onRefresh={query.refetch}
+        onRefresh={() =>
+          Promise.all([query.refetch(), reviewQuery.refetch(), questionQuery.refetch()])
+        }
       />
     </StackScreen>
   );

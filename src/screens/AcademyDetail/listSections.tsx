@@ -3,6 +3,8 @@ import { FactsSection } from "./components/FactsSection";
 import { InstructorSection } from "./components/InstructorSection";
 import { IntroductionSection } from "./components/IntroductionSection";
 import { LocationSection } from "./components/LocationSection";
+import { QuestionSection } from "./components/QuestionSection";
+import { ReviewSection } from "./components/ReviewSection";
 import type { ScrollSection } from "./components/SectionScrollView";
 import { TimetableSection } from "./components/TimetableSection";
 import { TuitionSection, type TuitionSectionProps } from "./components/TuitionSection";
@@ -26,6 +28,8 @@ export function listSections(props: TuitionSectionProps): ScrollSection[] {
       content: timetable.length > 0 && <TimetableSection slots={timetable} />,
     },
     { label: t("academyDetail.sections.location"), content: <LocationSection academy={academy} /> },
+    { label: t("community.reviews.title"), content: <ReviewSection academy={academy} /> },
+    { label: t("community.questions.title"), content: <QuestionSection academy={academy} /> },
     { label: t("academyDetail.sections.facts"), content: <FactsSection academy={academy} /> },
   ];
   return sections.filter((section) => section.content);

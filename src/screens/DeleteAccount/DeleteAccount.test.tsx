@@ -1,12 +1,13 @@
 import { onlineManager } from "@tanstack/react-query";
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { renderScreen } from "../../../test/renderScreen";
-import { signInAs } from "../../../test/testEnvironment";
+import { signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { useSessionStore } from "../../state/session";
 import { DeleteAccountScreen } from ".";
 
-async function confirmDeletion() {
+async function confirmDeletion({ deletesPosts = false } = {}) {
   await renderScreen(DeleteAccountScreen);
+  if (deletesPosts) await fireEventAsync.press(screen.getByRole("switch"));
   await fireEventAsync.press(screen.getByRole("checkbox"));
   await fireEventAsync.press(screen.getByRole("button", { name: "Delete my account" }));
 }
@@ -28,4 +29,18 @@ it("stays signed in when the server is unreachable", async () => {
 
   await screen.findByText("We couldn't reach the server. Try again.");
   expect(useSessionStore.getState().session).toEqual(session);
+});
+
+it.each([
+  ["anonymize", false],
+  ["delete", true],
+])("sends posts=%s when the switch is %s", async (expectedPosts, deletesPosts) => {
+  signInAs("parent");
+  const deleteAccount = jest.fn();
+  testEnvironment.api.handlers.deleteAccount = ({ query }) => deleteAccount(query);
+
+  await confirmDeletion({ deletesPosts });
+
+  await screen.findByText("Your account was deleted.");
+  expect(deleteAccount).toHaveBeenCalledWith({ posts: expectedPosts });
 });

@@ -7,7 +7,6 @@ export const CONSEQUENCE_ICONS = {
   academyRecords: "business",
   sharedChildren: "people",
   rosterEntries: "clipboard",
-  posts: "chatbubbles",
   listing: "search",
 } as const;
 
@@ -17,7 +16,7 @@ export const CONSEQUENCES_BY_ROLE: Record<
   Schemas["Role"],
   { deleted: Consequence[]; kept: Consequence[] }
 > = {
-  parent: { deleted: ["profile", "children"], kept: ["sharedChildren", "rosterEntries", "posts"] },
+  parent: { deleted: ["profile", "children"], kept: ["sharedChildren", "rosterEntries"] },
   student: { deleted: ["profile", "pairing"], kept: ["rosterEntries"] },
-  director: { deleted: ["profile", "academyRecords"], kept: ["listing", "posts"] },
+  director: { deleted: ["profile", "academyRecords"], kept: ["listing"] },
 };

@@ -8,6 +8,7 @@ import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { Section } from "../../components/ui/Section";
+import { SwitchRow } from "../../components/ui/SwitchRow";
 import { useDeleteAccount } from "../../hooks/useAccount";
 import { useSession } from "../../state/session";
 import { showSuccessToast } from "../../state/toast";
@@ -20,9 +21,11 @@ export function DeleteAccountScreen() {
   const session = useSession();
   const deletion = useDeleteAccount();
   const [isConfirmed, setIsConfirmed] = useState(false);
+  const [shouldDeletePosts, setShouldDeletePosts] = useState(false);
+  const posts = shouldDeletePosts ? "delete" : "anonymize";
 
   async function deleteAccount() {
-    await deletion.mutateAsync();
+    await deletion.mutateAsync({ posts });
     showSuccessToast(t("account.deletion.done"));
   }
 
@@ -47,6 +50,16 @@ export function DeleteAccountScreen() {
     >
       <ScrollContent>
         <Banner icon="warning" tone="danger" message={t("account.deletion.warning")} />
+        {session?.role !== "student" && (
+          <Card variant="list">
+            <SwitchRow
+              title={t("account.deletion.posts.title")}
+              caption={t(`account.deletion.posts.${posts}`)}
+              isOn={shouldDeletePosts}
+              onChange={setShouldDeletePosts}
+            />
+          </Card>
+        )}
         {session &&
           OUTCOMES.map((outcome) => (
             <Section key={outcome} title={t(`account.deletion.${outcome}`)}>

@@ -42,6 +42,11 @@ export function MyInfoScreen() {
         <Section title={t("account.account")}>
           <Card variant="list">
             <SettingsRow
+              icon="ban"
+              title={t("community.blocks.title")}
+              onPress={() => navigation.navigate("BlockedUsers")}
+            />
+            <SettingsRow
               icon="log-out"
               title={t("account.signOut.action")}
               hasChevron={false}

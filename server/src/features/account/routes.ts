@@ -1,7 +1,7 @@
 import { allowUser } from "../../http/access.ts";
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
 import { getProfile } from "./queries.ts";
-import { profileChangesSchema, profileSchema } from "./schemas.ts";
+import { deletionQuerySchema, profileChangesSchema, profileSchema } from "./schemas.ts";
 import { deleteAccount, updateProfile } from "./service.ts";
 
 export const accountRoutes: Route[] = [
@@ -29,6 +29,7 @@ export const accountRoutes: Route[] = [
     method: "delete",
     path: "/me",
     access: allowUser,
-    handle: ({ actor }, context) => deleteAccount(context, actor),
+    query: deletionQuerySchema,
+    handle: ({ actor, query }, context) => deleteAccount(context, actor, query),
   }),
 ];

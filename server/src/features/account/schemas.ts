@@ -38,3 +38,8 @@ export const profileChangesSchema = z
   })
   .partial();
 export type ProfileChanges = z.output<typeof profileChangesSchema>;
+
+export const deletionQuerySchema = z.object({
+  posts: z.enum(["anonymize", "delete"]).default("anonymize"),
+});
+export type DeletionQuery = z.output<typeof deletionQuerySchema>;

@@ -1,9 +1,10 @@
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import { refreshSearchIndex } from "../academies/searchIndex.ts";
 import { findChildLinkForUpdate } from "../linking/childLinkQueries.ts";
 import { revokeGuardianAccess } from "../linking/guardianService.ts";
 import { endOwnPairing } from "../linking/pairingService.ts";
+import { refreshPostCounts } from "../posts/countQueries.ts";
+import { deletePostsByAuthor, detachOwnerReplies } from "../posts/queries.ts";
 import type { Session } from "../sessions/queries.ts";
 import {
   deleteUser,
@@ -12,7 +13,7 @@ import {
   withdrawAddedListing,
 } from "./deletionQueries.ts";
 import { isKnownNeighborhood, updateUser } from "./queries.ts";
-import type { ProfileChanges } from "./schemas.ts";
+import type { DeletionQuery, ProfileChanges } from "./schemas.ts";
 
 function hasLinkedRecords({ childIds, linkedChildId, ownedAcademyId }: Session): boolean {
   return childIds.length > 0 || linkedChildId !== null || ownedAcademyId !== null;
@@ -36,7 +37,7 @@ export async function updateProfile({ db }: Context, user: Session, changes: Pro
  * Foreign keys delete or detach the user's records. Only a rule that a foreign key cannot express
  * needs a step here.
  */
-export async function deleteAccount(context: Context, user: Session) {
+export async function deleteAccount(context: Context, user: Session, { posts }: DeletionQuery) {
   const { db } = context;
   // A fixed lock order prevents a deadlock between two guardians who both delete their accounts.
   for (const childId of user.childIds.toSorted()) {
@@ -45,11 +46,16 @@ export async function deleteAccount(context: Context, user: Session) {
     await revokeGuardianAccess(context, childId, user.userId);
   }
   if (user.linkedChildId) await endOwnPairing(context, user.linkedChildId);
+
+  const changedAcademyIds = posts === "delete" ? await deletePostsByAuthor(db, user.userId) : [];
+  if (user.ownedAcademyId) await detachOwnerReplies(db, user.ownedAcademyId);
   await deleteUser(db, user.userId);
 
   if (user.ownedAcademyId) {
     await eraseOwnerDetails(db, user.ownedAcademyId);
     await withdrawAddedListing(db, user.ownedAcademyId);
-    await refreshSearchIndex(db, [user.ownedAcademyId]);
+    changedAcademyIds.push(user.ownedAcademyId);
   }
+  // This also refreshes the search index, which a withdrawn listing needs.
+  await refreshPostCounts(db, [...new Set(changedAcademyIds)]);
 }

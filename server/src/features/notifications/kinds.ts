@@ -22,6 +22,7 @@ export const notificationKindSchema = z
     "question",
     "reply",
     "review",
+    "moderation",
   ])
   .meta({ id: "NotificationKind" });
 export type NotificationKind = z.output<typeof notificationKindSchema>;
@@ -76,6 +77,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   question: { topic: "question", channelId: "general", priority: "normal" },
   reply: { topic: "reply", channelId: "general", priority: "normal" },
   review: { topic: "review", channelId: "general", priority: "normal" },
+  moderation: { topic: "reply", channelId: "general", priority: "normal" },
 };
 
 /** The roles whose settings show each topic. */

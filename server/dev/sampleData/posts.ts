@@ -1,0 +1,118 @@
+import { randomUUID } from "node:crypto";
+import { addHours, subDays } from "date-fns";
+import sql from "sql-template-tag";
+import { queryRows } from "../../src/db/query.ts";
+import { refreshPostCounts } from "../../src/features/posts/countQueries.ts";
+import { insertRows, type FactoryContext } from "../factories/insertRow.ts";
+import type { PostFields } from "../factories/posts.ts";
+import { SAMPLE_USERS } from "./accounts.ts";
+import { SAMPLE_ACADEMY_ID } from "./directory.ts";
+import {
+  AUTHOR_NAMES,
+  FEATURED_QUESTIONS,
+  FEATURED_REVIEWS,
+  GENERAL_QUESTIONS,
+  REVIEW_OPENINGS,
+  REVIEW_OPINIONS,
+} from "./postTexts.ts";
+import { SeededRandom } from "./SeededRandom.ts";
+
+const REVIEWED_ACADEMY_RATIO = 0.55;
+const OPINION_PROBABILITY = 0.25;
+const QUESTION_PROBABILITY = 0.2;
+const OWNER_FIELDS = { authorId: SAMPLE_USERS.director.id, ownedAcademyId: SAMPLE_ACADEMY_ID };
+
+/** `index` wraps around AUTHOR_NAMES, so consecutive indexes give distinct authors. */
+function getAuthorId(index: number): string {
+  return `00000000-0000-4000-8070-${String(index % AUTHOR_NAMES.length).padStart(12, "0")}`;
+}
+
+function buildPost(fields: Omit<PostFields, "id" | "academyId">, academyId = SAMPLE_ACADEMY_ID) {
+  return { id: randomUUID(), academyId, ...fields };
+}
+
+function buildReply(
+  parentPost: PostFields,
+  delayHours: number,
+  fields: Pick<PostFields, "text" | "authorId" | "ownedAcademyId">,
+) {
+  const createdAt = addHours(parentPost.createdAt, delayHours);
+  return buildPost({ kind: "reply", parentPostId: parentPost.id, createdAt, ...fields });
+}
+
+function buildFeaturedReviews(now: Date) {
+  return FEATURED_REVIEWS.flatMap(([rating, text, ownerReply], index) => {
+    const createdAt = subDays(now, 2 + index * 8);
+    const review = buildPost({
+      kind: "review",
+      authorId: getAuthorId(index),
+      rating,
+      text,
+      createdAt,
+    });
+    if (!ownerReply) return [review];
+    return [review, buildReply(review, 3, { text: ownerReply, ...OWNER_FIELDS })];
+  });
+}
+
+function buildFeaturedQuestions(now: Date) {
+  return FEATURED_QUESTIONS.flatMap(({ text, ownerReply, parentReply }, index) => {
+    const authorId = getAuthorId(FEATURED_REVIEWS.length + index);
+    const createdAt = subDays(now, 1 + index * 11);
+    const question = buildPost({ kind: "question", authorId, text, createdAt });
+    const posts = [question];
+    if (ownerReply) posts.push(buildReply(question, 2, { text: ownerReply, ...OWNER_FIELDS }));
+    if (parentReply) {
+      posts.push(buildReply(question, 5, { text: parentReply, authorId: getAuthorId(index) }));
+    }
+    return posts;
+  });
+}
+
+function generatePosts(random: SeededRandom, academyId: string, now: Date) {
+  const firstAuthorIndex = random.getInteger(0, AUTHOR_NAMES.length - 1);
+  const opinions = REVIEW_OPINIONS.filter(() => random.getBoolean(OPINION_PROBABILITY));
+  const contents: Pick<PostFields, "kind" | "rating" | "text">[] = opinions.map(
+    ([rating, opinion]) => ({
+      kind: "review",
+      rating,
+      text: `${random.pickItem(REVIEW_OPENINGS)} ${opinion}`,
+    }),
+  );
+  if (random.getBoolean(QUESTION_PROBABILITY)) {
+    contents.push({ kind: "question", text: random.pickItem(GENERAL_QUESTIONS) });
+  }
+  return contents.map((content, index) => {
+    const authorId = getAuthorId(firstAuthorIndex + index);
+    const createdAt = subDays(now, random.getInteger(1, 360));
+    return buildPost({ ...content, authorId, createdAt }, academyId);
+  });
+}
+
+export async function loadSamplePosts({ db, clock }: FactoryContext): Promise<void> {
+  const now = clock.now();
+  const random = new SeededRandom(70_707);
+  const academies = await queryRows<{ id: string }>(
+    db,
+    sql`SELECT id FROM academies WHERE id <> ${SAMPLE_ACADEMY_ID} ORDER BY id`,
+  );
+  const academyIds = academies
+    .filter(() => random.getBoolean(REVIEWED_ACADEMY_RATIO))
+    .map((academy) => academy.id);
+  const authors = AUTHOR_NAMES.map((displayName, index) => ({
+    id: getAuthorId(index),
+    email: `reviewer${index}@example.com`,
+    role: "parent",
+    displayName,
+    language: "ko",
+    createdAt: now,
+  }));
+
+  await insertRows(db, "users", authors);
+  await insertRows(db, "posts", [
+    ...buildFeaturedReviews(now),
+    ...buildFeaturedQuestions(now),
+    ...academyIds.flatMap((academyId) => generatePosts(random, academyId, now)),
+  ]);
+  await refreshPostCounts(db, [SAMPLE_ACADEMY_ID, ...academyIds]);
+}

@@ -1,0 +1,61 @@
+import sql, { empty, type Sql } from "sql-template-tag";
+import { decodeCursor, type PageQuery } from "../../http/pagination.ts";
+import { sortKeySchema } from "./schemas.ts";
+
+// Each fragment reads the innermost relation named `post`. A null `viewerId` is a guest.
+
+export function filterVisiblePosts(viewerId: string | null): Sql {
+  if (viewerId === null) return sql`post.hidden_at IS NULL`;
+  return sql`
+    post.hidden_at IS NULL AND NOT EXISTS (
+      SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = post.author_id)`;
+}
+
+export function selectPostColumns(viewerId: string | null): Sql {
+  return sql`
+    post.id, post.kind, post.rating, post.text,
+    (SELECT display_name FROM users WHERE id = post.author_id) AS "authorName",
+    (post.author_id = ${viewerId}) IS TRUE AS "isOwn",
+    post.owned_academy_id IS NOT NULL AS "isByOwner",
+    post.kind = 'review' AND EXISTS (
+      SELECT FROM guardians JOIN roster_entries USING (child_id)
+      WHERE guardians.user_id = post.author_id AND roster_entries.academy_id = post.academy_id
+    ) AS "hasChildOnRoster",
+    to_char(post.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
+    post.edited_at IS NOT NULL AS "isEdited"`;
+}
+
+/** A JSON array of up to `limit + 1` ThreadPreviewRows of the relation `academy`, newest first. */
+export function selectThreadPreviews(
+  kind: "review" | "question",
+  viewerId: string | null,
+  { cursor, limit }: PageQuery,
+): Sql {
+  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const replies = sql`
+    posts AS post WHERE post.parent_post_id = thread.id AND ${filterVisiblePosts(viewerId)}`;
+  return sql`(
+    SELECT coalesce(json_agg(preview ORDER BY "createdAt" DESC, id DESC), '[]') FROM (
+      SELECT thread.*,
+        (SELECT count(*) FROM ${replies}) AS "replyCount",
+        (SELECT to_json(reply) FROM (
+          SELECT ${selectPostColumns(viewerId)} FROM ${replies}
+          ORDER BY post.owned_academy_id NULLS LAST, post.created_at, post.id LIMIT 1
+        ) AS reply) AS "topReply"
+      FROM (
+        SELECT ${selectPostColumns(viewerId)} FROM posts AS post
+        WHERE post.academy_id = academy.id AND post.kind = ${kind}
+          AND ${filterVisiblePosts(viewerId)}
+          ${sortKey ? sql`AND (post.created_at, post.id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
+        ORDER BY post.created_at DESC, post.id DESC LIMIT ${limit + 1}
+      ) AS thread
+    ) AS preview)`;
+}
+
+/** Selects the posts of the relation `academy` that post_counts includes and the viewer blocked. */
+export function selectBlockedPosts(kind: "review" | "question", viewerId: string | null): Sql {
+  return sql`
+    SELECT post.rating FROM blocks JOIN posts AS post ON post.author_id = blocked_id
+    WHERE blocker_id = ${viewerId} AND post.academy_id = academy.id AND post.kind = ${kind}
+      AND post.hidden_at IS NULL`;
+}

@@ -1,0 +1,29 @@
+import { Card } from "../../../components/ui/Card";
+import { Column, Row } from "../../../components/ui/Flex";
+import { IconTile, type IconTileProps } from "../../../components/ui/IconTile";
+import { LinkRow } from "../../../components/ui/LinkRow";
+import { Text } from "../../../components/ui/Text";
+import type { PostingAction } from "../../../hooks/usePostingActions";
+
+interface PostPromptCardProps extends Pick<IconTileProps, "icon" | "tone"> {
+  title: string;
+  caption: string;
+  action: PostingAction | null;
+}
+
+export function PostPromptCard({ icon, tone, title, caption, action }: PostPromptCardProps) {
+  return (
+    <Card gap="md">
+      <Row gap="md">
+        <IconTile icon={icon} tone={tone} />
+        <Column fill>
+          <Text weight="semiBold">{title}</Text>
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        </Column>
+      </Row>
+      {action && <LinkRow {...action} />}
+    </Card>
+  );
+}
