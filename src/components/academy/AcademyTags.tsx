@@ -20,9 +20,9 @@ export function AcademyTags({ academy }: { academy: Schemas["AcademyCard"] }) {
         <Tag key={subject} label={t(`domain.subject.${subject}`)} />
       ))}
       {omittedCount > 0 && <Tag label={`+${omittedCount}`} />}
-      {grades.map((grade) => (
-        <Tag key={grade} label={t(`domain.gradeBand.${grade}`)} />
-      ))}
+      {grades.length > 0 && (
+        <Tag label={grades.map((grade) => t(`domain.gradeBand.${grade}`)).join("·")} />
+      )}
       {capacity !== null && <Tag label={t("search.card.capacity", { count: capacity })} />}
     </Row>
   );

@@ -27,7 +27,6 @@ export function CourseRow({ course, isSelected, onPress }: CourseRowProps) {
       (course.isRegular ? t("academyDetail.monthlyHours", { hours: hoursText }) : hoursText),
     hours !== null &&
       t("academyDetail.hourlyRate", { rate: formatMoney(course.monthlyFeeKRW / hours) }),
-    extrasKRW > 0 && t("academyDetail.extrasIncluded", { amount: formatMoney(extrasKRW) }),
   ].filter(Boolean);
 
   return (
@@ -43,6 +42,11 @@ export function CourseRow({ course, isSelected, onPress }: CourseRowProps) {
         {details.length > 0 && (
           <Text variant="caption" color="textMuted">
             {details.join(" · ")}
+          </Text>
+        )}
+        {extrasKRW > 0 && (
+          <Text variant="caption" color="textMuted">
+            {t("academyDetail.extrasIncluded", { amount: formatMoney(extrasKRW) })}
           </Text>
         )}
       </Column>

@@ -26,7 +26,7 @@ export const academyDetail: Translation<typeof ko.academyDetail> = {
   hours: "{{hours}}h",
   estimatedHours: "~{{hours}}h",
   extrasIncluded: "includes {{amount}} in extras",
-  average: "Average of {{sampleSize}} · {{scope}}",
+  average: "{{scope}} average (of {{sampleSize}})",
   allSubjects: "(all subjects)",
   districtFallback: "The neighborhood has fewer than 3 to compare, so this covers the district.",
   otherCourses: "See {{count}} other courses",

@@ -83,9 +83,9 @@ export const search: Translation<typeof ko.search> = {
     undisclosed: "Tuition not listed",
   },
   average: {
-    lower: "{{percent}}% below average",
+    lower: "{{percent}}% below avg",
     similar: "About average",
-    higher: "{{percent}}% above average",
+    higher: "{{percent}}% above avg",
     multiple: "{{ratio}}× the average",
     allSubjects: "{{difference}} vs. all subjects",
   },

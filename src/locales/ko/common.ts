@@ -23,7 +23,7 @@ export const common = {
   restartApp: "다시 시작",
   offlineTitle: "인터넷에 연결되어 있지 않아요",
   offlineMessage: "연결되면 바로 보여 드릴게요.",
-  offlineBanner: "오프라인이에요. 저장된 내용만 볼 수 있어요.",
+  offlineBanner: "오프라인이라 저장된 내용만 보여요.",
   refreshFailedBanner: "새로 불러오지 못해 저장된 내용을 보여 드려요.",
   savedAt: "마지막 업데이트: {{age}}",
 };

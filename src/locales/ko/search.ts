@@ -58,8 +58,8 @@ export const search = {
     clearName: "검색어 지우기",
   },
   offline: {
-    banner: "오프라인이에요. 저장된 결과만 볼 수 있어요.",
-    title: "이 조건은 저장된 결과가 없어요",
+    banner: "오프라인이라 저장된 결과만 보여요.",
+    title: "저장된 결과가 없어요",
     message: "연결되면 바로 찾아 드릴게요.",
     messageWithRecent: "연결되면 바로 찾아 드릴게요.\n최근에 찾아본 학원은 지금 볼 수 있어요.",
     showRecent: "최근 검색 보기",
