@@ -8,6 +8,7 @@ import { useDeviceSimulation } from "../deviceSimulation";
 import { AccountSection } from "./AccountSection";
 import { BusinessRegistrySection } from "./BusinessRegistrySection";
 import { DeviceSection } from "./DeviceSection";
+import { EntranceCodeSection } from "./EntranceCodeSection";
 import { PushSection } from "./PushSection";
 import { SensorSections } from "./SensorSections";
 
@@ -18,6 +19,7 @@ function PanelSections() {
   return (
     <ScrollView style={styles.sections} contentContainerStyle={styles.sectionsContent}>
       <AccountSection />
+      {Platform.OS === "web" && <EntranceCodeSection />}
       {Platform.OS === "web" && <SensorSections />}
       <PushSection />
       <BusinessRegistrySection />

@@ -1,6 +1,7 @@
 import express, { Router } from "express";
 import type { Context } from "../src/dependencies.ts";
 import type { StandIns } from "./createStandIns.ts";
+import { addAttendanceRoutes } from "./routes/attendance.ts";
 import { addBusinessRegistryRoutes } from "./routes/businessRegistry.ts";
 import { addPushRoutes } from "./routes/pushes.ts";
 import { addRosterRoutes } from "./routes/roster.ts";
@@ -17,5 +18,6 @@ export function createDevRouter(context: DevContext): Router {
   addSignInCodeRoutes(router, context);
   addBusinessRegistryRoutes(router, context);
   addRosterRoutes(router, context);
+  addAttendanceRoutes(router, context);
   return router;
 }

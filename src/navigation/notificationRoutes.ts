@@ -21,7 +21,15 @@ type RouteResolver = (target: NotificationTarget) => ScreenRoute | null;
 const resolveThreadRoute: RouteResolver = ({ recordId }) =>
   recordId ? { name: "Thread", params: { postId: recordId } } : null;
 
+const resolveAttendanceRoute: RouteResolver = ({ childId, academyId }) =>
+  childId
+    ? { name: "ChildAttendance", params: { childId, academyId: academyId ?? undefined } }
+    : null;
+
 const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
+  attendance: resolveAttendanceRoute,
+  attendanceCorrection: resolveAttendanceRoute,
+  notArrived: resolveAttendanceRoute,
   familyLinkChange: ({ childId }) =>
     childId ? { name: "ChildDetail", params: { childId } } : null,
   paymentReminder: ({ childId }) => (childId ? { name: "ChildDetail", params: { childId } } : null),

@@ -140,5 +140,6 @@ export const attendance: Translation<typeof ko.attendance> = {
     emptyTitle: "No students on this date",
     emptyMessage: "Add students and give them a class to start the attendance book.",
     openRoster: "Open student list",
+    openCalendar: "Calendar",
   },
 };

@@ -133,5 +133,6 @@ export const attendance = {
     emptyTitle: "이 날짜에 다니는 학생이 없어요",
     emptyMessage: "학생을 등록하고 반을 정하면 출석부가 만들어져요.",
     openRoster: "학생 명단 열기",
+    openCalendar: "달력",
   },
 };

@@ -1,15 +1,30 @@
+import { AttendanceBookScreen } from "../../screens/AttendanceBook";
 import { AttendanceScanScreen } from "../../screens/AttendanceScan";
+import { ChildAttendanceScreen } from "../../screens/ChildAttendance";
+import { EntranceCodeScreen } from "../../screens/EntranceCode";
+import { EntrancePositionScreen } from "../../screens/EntrancePosition";
+import { StudentAttendanceScreen } from "../../screens/StudentAttendance";
+import { renderOwnerLayout } from "../OwnerLayout";
 import { Stack } from "../Stack";
 
 export type AttendanceParamList = {
   AttendanceScan: undefined;
+  ChildAttendance: { childId: string; academyId?: string };
   AttendanceBook: undefined;
-  ChildAttendance: { childId: string };
+  StudentAttendance: { rosterEntryId: string; name: string };
   EntranceCode: undefined;
+  EntrancePosition: undefined;
 };
 
 export const attendanceScreens = (
   <Stack.Group>
     <Stack.Screen name="AttendanceScan" component={AttendanceScanScreen} />
+    <Stack.Screen name="ChildAttendance" component={ChildAttendanceScreen} />
+    <Stack.Group screenLayout={renderOwnerLayout}>
+      <Stack.Screen name="AttendanceBook" component={AttendanceBookScreen} />
+      <Stack.Screen name="StudentAttendance" component={StudentAttendanceScreen} />
+      <Stack.Screen name="EntranceCode" component={EntranceCodeScreen} />
+      <Stack.Screen name="EntrancePosition" component={EntrancePositionScreen} />
+    </Stack.Group>
   </Stack.Group>
 );

@@ -1,3 +1,4 @@
+import { CalendarLinkCard } from "../../components/attendance/CalendarLinkCard";
 import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { LinkingSections } from "../../components/linking/LinkingSections";
@@ -9,7 +10,7 @@ import { ChildSummaryCard } from "./components/ChildSummaryCard";
 import { DeleteChildButton } from "./components/DeleteChildButton";
 import { EnrollmentSections } from "./components/EnrollmentSections";
 
-export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">) {
+export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetail">) {
   const { query, child } = useChild(route.params.childId);
 
   return (
@@ -19,6 +20,11 @@ export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">) {
           <>
             <ChildSummaryCard child={child} />
             <DueInvoicesSection childId={child.id} />
+            {!child.isLocalOnly && (
+              <CalendarLinkCard
+                onPress={() => navigation.navigate("ChildAttendance", { childId: child.id })}
+              />
+            )}
             <EnrollmentSections child={child} />
             {!child.isLocalOnly && <LinkedAcademiesSection childId={child.id} />}
             {!child.isLocalOnly && <LinkingSections child={child} />}

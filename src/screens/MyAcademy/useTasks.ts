@@ -1,12 +1,14 @@
 import { useOverdueTask } from "../../hooks/useOverdueTask";
 import { useNewInquiriesTask } from "../../hooks/useNewInquiriesTask";
 import type { DirectorTask } from "../../types/directorTask";
+import { useEntranceTask } from "./useEntranceTask";
 
 export function useTasks(): DirectorTask[] {
   const tasks: (DirectorTask | null)[] = [
     // One hook for each task. It returns null while there is nothing to do.
     useNewInquiriesTask(),
     useOverdueTask(),
+    useEntranceTask(),
   ];
   return tasks.filter((task) => task !== null);
 }

@@ -16,6 +16,7 @@ import { useNow } from "../../hooks/useNow";
 import { useSheet } from "../../hooks/useSheet";
 import { formatInstant } from "../../utils/dates";
 import { HouseholdOverview } from "./components/HouseholdOverview";
+import { TodayAttendance } from "./components/TodayAttendance";
 import { formatGreeting } from "./formatGreeting";
 
 const SKELETON = (
@@ -38,6 +39,7 @@ export function MyFamilyScreen() {
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <RefusedHouseholdEdits />
+        <TodayAttendance />
         <QueryContent query={query} skeleton={SKELETON}>
           {() =>
             household && <HouseholdOverview household={household} onAddChild={childSheet.open} />

@@ -1,5 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { invalidateAccountQueries } from "../../cache/queryClient";
+import { CalendarLinkCard } from "../../components/attendance/CalendarLinkCard";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
@@ -25,7 +27,17 @@ const SKELETON = (
 
 /** The sections that need the entry to exist on the server. */
 function RecordSections({ entry }: { entry: RosterEntry }) {
-  return <DetailSections entry={entry} />;
+  const navigation = useNavigation();
+  return (
+    <>
+      <CalendarLinkCard
+        onPress={() =>
+          navigation.navigate("StudentAttendance", { rosterEntryId: entry.id, name: entry.name })
+        }
+      />
+      <DetailSections entry={entry} />
+    </>
+  );
 }
 
 export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntry">) {

@@ -1,3 +1,6 @@
+/** The server applies this limit. The app only shows it. */
+export const MAX_SCAN_DISTANCE_M = 150;
+
 export interface EntranceCode {
   academyId: string;
   signature: string;

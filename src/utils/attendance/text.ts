@@ -17,3 +17,16 @@ export function formatClassTime({ start, end }: Schemas["ScheduledClass"]): stri
 export function formatEvent({ kind, at }: Schemas["AttendanceEvent"]): string {
   return t(`attendance.eventTime.${kind}`, { time: formatInstant(at, "time") });
 }
+
+/** Returns the academy with the time of the day's latest event, or else of its first class. */
+export function describeChildDay({
+  academyName,
+  events,
+  classes,
+}: Schemas["ChildAttendanceDay"]): string {
+  const latestEvent = events.at(-1);
+  const [firstClass] = classes;
+  if (latestEvent) return `${academyName} · ${formatInstant(latestEvent.at, "time")}`;
+  if (!firstClass) return academyName;
+  return `${academyName} · ${t("attendance.today.classStart", { time: formatTimeOfDay(firstClass.start) })}`;
+}

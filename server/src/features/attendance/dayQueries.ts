@@ -47,7 +47,7 @@ export function getAttendanceBook(db: Database, { academyId, date }: BookKey, to
         WHERE academy_id = ${academyId} AND date = ${date} AND accepted
         GROUP BY roster_entry_id
       ), student AS MATERIALIZED (
-        SELECT id, name, child_id, classes, events,
+        SELECT id, name, classes, events,
           status = 'active' AND enrolled_on <= ${date} AS is_active,
           enrolled_on <= ${date} AND COALESCE(
             (SELECT extract(dow FROM ${date}::date)::smallint = ANY (weekdays) FROM weekly_schedules
@@ -61,7 +61,7 @@ export function getAttendanceBook(db: Database, { academyId, date }: BookKey, to
         EXISTS (SELECT FROM closure_days WHERE academy_id = ${academyId} AND date = ${date}) AS "isClosed",
         EXISTS (SELECT FROM entrance_codes WHERE academy_id = ${academyId}) AS "hasEntranceCode",
         to_json(ARRAY(
-          SELECT json_build_object('id', id, 'name', name, 'isLinked', child_id IS NOT NULL,
+          SELECT json_build_object('id', id, 'name', name,
             'isScheduled', is_scheduled,
             'classes', COALESCE(CASE WHEN is_scheduled THEN classes END, '[]'),
             'events', COALESCE(events, '[]'),

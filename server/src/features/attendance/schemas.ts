@@ -75,7 +75,6 @@ const bookEntrySchema = z
   .object({
     id: z.uuid(),
     name: z.string(),
-    isLinked: z.boolean(),
     isScheduled: z.boolean(),
     ...studentDayShape,
   })

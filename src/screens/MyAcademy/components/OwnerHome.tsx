@@ -6,6 +6,7 @@ import { RefusedProfileEdits } from "../../../components/listing/RefusedProfileE
 import { NotificationPrompt } from "../../../components/notifications/NotificationPrompt";
 import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
 import { ActionTiles } from "./ActionTiles";
+import { AttendanceCard } from "./AttendanceCard";
 import { HeaderActions } from "./HeaderActions";
 import { SetupCard } from "./SetupCard";
 import { TaskList } from "./TaskList";
@@ -22,6 +23,7 @@ export function OwnerHome() {
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <RefusedProfileEdits />
+        <AttendanceCard />
         <SetupCard />
         <TaskList />
         <ActionTiles />

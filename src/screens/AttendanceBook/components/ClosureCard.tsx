@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { Card } from "../../../components/ui/Card";
+import { SwitchRow } from "../../../components/ui/SwitchRow";
+import { useSetClosureDay } from "../../../hooks/useAttendanceBook";
+import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+
+export function ClosureCard({ book }: { book: Schemas["AttendanceBook"] }) {
+  const { t } = useTranslation();
+  const path = { academyId: useOwnedAcademy().id, date: book.date };
+  const setClosureDay = useSetClosureDay();
+  return (
+    <Card variant="list">
+      <SwitchRow
+        title={t("attendance.book.closure")}
+        caption={book.isClosed ? t("attendance.book.closureCaption") : undefined}
+        isOn={book.isClosed}
+        onChange={(isClosed) => setClosureDay.mutateAsync({ path, body: { isClosed } })}
+      />
+    </Card>
+  );
+}

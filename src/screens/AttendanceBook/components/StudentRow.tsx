@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import { PresenceTag } from "../../../components/attendance/PresenceTag";
+import { PRESENCE_TILES } from "../../../components/attendance/presenceTiles";
+import { Avatar } from "../../../components/ui/Avatar";
+import { Chip } from "../../../components/ui/Chip";
+import { Column, Row } from "../../../components/ui/Flex";
+import { ListRow } from "../../../components/ui/ListRow";
+import { Tag } from "../../../components/ui/Tag";
+import { useAddAttendanceEvent } from "../../../hooks/useAttendanceBook";
+import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { showSuccessToast } from "../../../state/toast";
+import { isMissing, type BookRow } from "../../../utils/attendance/book";
+import { getNextKind } from "../../../utils/attendance/presence";
+import { formatEvent } from "../../../utils/attendance/text";
+import { getSeoulDate, getSeoulTime } from "../../../utils/dates";
+
+interface StudentRowProps {
+  row: BookRow;
+  isToday: boolean;
+  onPress: () => void;
+}
+
+export function StudentRow({ row, isToday, onPress }: StudentRowProps) {
+  const { name, events, presence } = row;
+  const hasShortcut = isToday && (isMissing(presence) || presence === "in");
+  const eventTags = events.map((event) => (
+    <Tag key={event.id} tone={PRESENCE_TILES[event.kind].tone} label={formatEvent(event)} />
+  ));
+
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          tags={
+            events.length > 0 ? eventTags : row.isScheduled && <PresenceTag presence={presence} />
+          }
+          hasChevron={!hasShortcut}
+          onPress={onPress}
+        />
+      </Column>
+      {hasShortcut && <RecordNowChip row={row} />}
+    </Row>
+  );
+}
+
+function RecordNowChip({ row: { id, name, events } }: { row: BookRow }) {
+  const { t } = useTranslation();
+  const academyId = useOwnedAcademy().id;
+  const addEvent = useAddAttendanceEvent();
+  const kind = getNextKind(events);
+
+  async function recordEvent() {
+    await addEvent.mutateAsync({
+      path: { academyId, rosterEntryId: id, date: getSeoulDate() },
+      body: { kind, time: getSeoulTime() },
+    });
+    showSuccessToast(t(`attendance.book.recorded.${kind}`, { name }));
+  }
+
+  return (
+    <Chip
+      isCompact
+      icon="add"
+      label={t(`attendance.kind.${kind}`)}
+      aria-label={t(`attendance.book.recordNow.${kind}`, { name })}
+      onPress={recordEvent}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { AttendanceMonthView } from "../../../components/attendance/AttendanceMonthView";
+import { DayEventList } from "../../../components/attendance/DayEventList";
+import { Sheet } from "../../../components/overlays/Sheet";
+import { ChipSelect } from "../../../components/ui/ChipSelect";
+import { EmptyState } from "../../../components/ui/EmptyState";
+import { useRecordSheet } from "../../../hooks/useRecordSheet";
+import { getDayRecords } from "../../../utils/attendance/calendar";
+import { formatDate } from "../../../utils/dates";
+
+interface AcademyCalendarsProps {
+  childId: string;
+  month: string;
+  attendanceMonths: Schemas["AttendanceMonth"][];
+  /** Defaults to the first academy. */
+  academyId?: string;
+  onAcademyChange: (academyId: string) => void;
+}
+
+export function AcademyCalendars({
+  childId,
+  month,
+  attendanceMonths,
+  academyId,
+  onAcademyChange,
+}: AcademyCalendarsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const daySheet = useRecordSheet<string>();
+  const attendance =
+    attendanceMonths.find((item) => item.academyId === academyId) ?? attendanceMonths[0];
+
+  if (!attendance) {
+    return (
+      <EmptyState
+        title={t("attendance.calendar.emptyTitle")}
+        message={t("attendance.calendar.emptyMessage")}
+        action={{
+          label: t("attendance.calendar.enterInviteCode"),
+          onPress: () => navigation.navigate("AcceptRosterInvite", { childId }),
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ChipSelect
+        label={t("attendance.calendar.academy")}
+        options={attendanceMonths.map((item) => ({
+          value: item.academyId,
+          label: item.academyName,
+        }))}
+        value={attendance.academyId}
+        onChange={onAcademyChange}
+      />
+      <AttendanceMonthView month={month} attendance={attendance} onSelectDate={daySheet.open} />
+      {daySheet.record !== undefined && (
+        <Sheet title={formatDate(daySheet.record, "monthDayWeekday")} {...daySheet.props}>
+          <DayEventList day={getDayRecords(attendance, daySheet.record)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
