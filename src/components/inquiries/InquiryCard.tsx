@@ -31,13 +31,13 @@ export function InquiryCard({ inquiry, headerAction, children }: InquiryCardProp
 
   return (
     <Card role="article" gap="sm" style={styles.card}>
-      <Row gap="sm">
+      <Row gap="sm" align="flex-start">
         <Row fill wrap style={styles.title}>
           <Text variant="heading">{name}</Text>
           <Tag tone="primary" label={t(`domain.childGrade.${inquiry.childGrade}`)} />
           {inquiry.isPending && <PendingTag />}
         </Row>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.age}>
           {formatAge(inquiry.createdAt)}
         </Text>
         {headerAction !== undefined && <Row style={styles.headerAction}>{headerAction}</Row>}
@@ -72,7 +72,8 @@ export function InquiryCard({ inquiry, headerAction, children }: InquiryCardProp
 const useStyles = createStylesHook((colors) => ({
   card: { paddingBottom: SPACE.sm },
   title: { columnGap: 6, rowGap: 2 },
-  headerAction: { marginVertical: -SPACE.md, marginLeft: -SPACE.sm, marginRight: -SPACE.md },
+  age: { marginTop: 3 },
+  headerAction: { marginVertical: -10, marginLeft: -SPACE.sm, marginRight: -SPACE.md },
   note: { padding: SPACE.sm, borderRadius: RADIUS.tag, backgroundColor: colors.neutralSoft },
   actions: { flexGrow: 1, columnGap: 6 },
 }));

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import type { Schemas } from "../../../api/types";
 import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { IconButton } from "../../../components/ui/IconButton";
+import { SPACE } from "../../../constants/theme";
 import { useDeviceServices } from "../../../services/DeviceServices";
 import { useSession } from "../../../state/session";
 import { CompareButton } from "./CompareButton";
@@ -25,7 +27,7 @@ export function AcademyFooter({ academy, course }: AcademyFooterProps) {
 
   if (canRoleInquire && isVerified) {
     return (
-      <Row gap="sm" align="stretch">
+      <Row wrap gap="sm" align="stretch">
         {phone !== null && (
           <IconButton
             variant="dashed"
@@ -34,9 +36,9 @@ export function AcademyFooter({ academy, course }: AcademyFooterProps) {
             onPress={() => systemApps.openDialer(phone)}
           />
         )}
-        <CompareButton academy={academy} course={course} />
+        <CompareButton academy={academy} course={course} style={styles.narrowButton} />
         <Button
-          fill
+          style={styles.narrowButton}
           label={t("inquiries.open")}
           onPress={() => navigation.navigate("InquiryForm", { academyId, academyName })}
         />
@@ -52,7 +54,7 @@ export function AcademyFooter({ academy, course }: AcademyFooterProps) {
         </Footnote>
       )}
       <Row gap="sm" align="stretch">
-        <CompareButton academy={academy} course={course} />
+        <CompareButton fill academy={academy} course={course} />
         {phone !== null && (
           <Button
             fill
@@ -65,3 +67,5 @@ export function AcademyFooter({ academy, course }: AcademyFooterProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ narrowButton: { flexGrow: 1, paddingHorizontal: SPACE.sm } });

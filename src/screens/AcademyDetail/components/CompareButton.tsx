@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
-import { Button } from "../../../components/ui/Button";
+import { Button, type ButtonProps } from "../../../components/ui/Button";
 import { useColors } from "../../../hooks/useColors";
 import { useCompareToggle } from "../../../hooks/useCompareToggle";
 import { showSuccessToast } from "../../../state/toast";
 
-interface CompareButtonProps {
+interface CompareButtonProps extends Pick<ButtonProps, "fill" | "style"> {
   academy: Schemas["Academy"];
   course: Schemas["Course"] | null;
 }
 
 /** This screen has no tray, so a toast leads to the comparison. */
-export function CompareButton({ academy, course }: CompareButtonProps) {
+export function CompareButton({ academy, course, fill, style }: CompareButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { primarySoft } = useColors();
@@ -27,9 +27,9 @@ export function CompareButton({ academy, course }: CompareButtonProps) {
 
   return (
     <Button
-      fill
+      fill={fill}
       variant="dashed"
-      style={isCompared && { backgroundColor: primarySoft }}
+      style={[style, isCompared && { backgroundColor: primarySoft }]}
       {...props}
     />
   );

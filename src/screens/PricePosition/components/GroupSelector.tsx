@@ -14,11 +14,11 @@ export function GroupSelector({ groups, value, onChange }: GroupSelectorProps) {
   const { t } = useTranslation();
   const subjects = listPricedSubjects(groups);
   const gradeBands = listPricedGradeBands(groups, value.subject);
-  if (subjects.length === 0 && gradeBands.length === 0) return null;
+  if (subjects.length <= 1 && gradeBands.length === 0) return null;
 
   return (
     <Column>
-      {subjects.length > 0 && (
+      {subjects.length > 1 && (
         <ChipSelect
           layout="scroll"
           label={t("pricePosition.subject")}
