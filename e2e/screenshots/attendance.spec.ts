@@ -1,0 +1,124 @@
+import type { Page } from "@playwright/test";
+import { getSeoulDate } from "../../src/utils/dates";
+import {
+  buildAttendanceEvent,
+  buildBookEntry,
+  buildChildDay,
+} from "../../test/factories/attendance";
+import { expect, test } from "../support/fixtures";
+import { MapDriver } from "../support/MapDriver";
+import { openSharedPoster } from "../support/poster";
+
+const LONG_ACADEMY_NAME =
+  "대치동최상위권수학과학영재심화전문한걸음더프리미엄입시컨설팅출결관리학원";
+
+/** Today's records depend on the hour of the run, so these screens get those of an afternoon. */
+async function simulateAfternoon(page: Page) {
+  const date = getSeoulDate();
+  const arrival = buildAttendanceEvent("in", "15:58");
+  const earlyClass = { name: "초등 사고력반", start: "14:30", end: "16:00" };
+  const earlyVisit = [buildAttendanceEvent("in", "14:24"), buildAttendanceEvent("out", "16:01")];
+  const items = [
+    buildChildDay({ events: [arrival] }),
+    buildChildDay({
+      academyName: "푸른숲영어학원",
+      subject: "english",
+      classes: [{ name: "중등 문법", start: "19:00", end: "20:30" }],
+    }),
+  ];
+  const entries = [
+    buildBookEntry({ name: "김하윤", classes: [earlyClass], events: earlyVisit }),
+    buildBookEntry({ name: "이로운", classes: [earlyClass], isExcused: true }),
+    buildBookEntry({ name: "김지우", events: [arrival] }),
+    buildBookEntry({ name: "박도윤" }),
+    buildBookEntry({ name: "강하린", classes: [], isScheduled: false }),
+  ];
+  const book = { date, isClosed: false, hasEntranceCode: true, entries };
+  await page.clock.setFixedTime(`${date}T16:02+09:00`);
+  await page.route("**/me/attendance", (route) => route.fulfill({ json: { date, items } }));
+  await page.route(`**/attendance/${date}`, (route) => route.fulfill({ json: book }));
+}
+
+for (const role of ["student", "parent", "director"] as const) {
+  test(`home of a ${role}`, async ({ app, page, server, captureScreen }) => {
+    await simulateAfternoon(page);
+    await app.launch({ user: await server.getSampleUser(role) });
+    await app.openTab("Home");
+    await captureScreen(`attendance-${role}-home`);
+  });
+}
+
+test("attendance book", async ({ app, page, server, t, captureScreen }) => {
+  await simulateAfternoon(page);
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.openScreen("AttendanceBook");
+  await captureScreen("attendance-book-today");
+
+  await app.pressButton(t("attendance.book.previousDay"));
+  await captureScreen("attendance-book-past");
+
+  await app.interruptOperation("getAttendanceBook", "hang");
+  await app.pressButton(t("attendance.book.previousDay"));
+  await captureScreen("attendance-book-loading", { isLoading: true });
+
+  await app.interruptOperation("getAttendanceBook", "fail");
+  await app.pressButton(t("attendance.book.previousDay"));
+  await captureScreen("attendance-book-error");
+
+  await app.pressButton(t("attendance.book.today"));
+  await page.getByText("김하윤").click();
+  await captureScreen("attendance-book-student");
+
+  await page
+    .getByText(t("attendance.event.scanned", { distanceM: 12 }))
+    .first()
+    .click();
+  await captureScreen("attendance-book-correction");
+});
+
+test("calendar of a child", async ({ app, page, server, t, captureScreen }) => {
+  const parent = await server.getSampleUser("parent");
+  const { children } = await server.callApi(parent, "getProfile", {});
+  const getChildId = (name: string) => children.find((child) => child.name === name)?.id ?? "";
+  await app.launch({ user: parent });
+  await app.openScreen("ChildAttendance", { childId: getChildId("서준") });
+  await expect(page.getByText(t("attendance.calendar.emptyTitle"))).toBeVisible();
+  await captureScreen("attendance-calendar-empty");
+
+  await app.openScreen("ChildAttendance", { childId: getChildId("지우") });
+  await app.pressButton(t("forms.previousMonth"));
+  await captureScreen("attendance-calendar-loaded");
+
+  await page
+    .getByLabel(`, ${t("attendance.calendar.status.present")}`)
+    .first()
+    .click();
+  await captureScreen("attendance-calendar-day");
+});
+
+test("entrance code", async ({ app, page, server, t, captureScreen }, { project }) => {
+  const { director } = await server.createAcademyOwner(LONG_ACADEMY_NAME);
+  await app.launch({ user: director });
+  await app.openScreen("AttendanceBook");
+  await expect(page.getByText(t("attendance.book.emptyTitle"))).toBeVisible();
+  await captureScreen("attendance-book-empty");
+
+  await app.openScreen("EntranceCode");
+  await captureScreen("attendance-entrance-empty");
+
+  await app.pressButton(t("entrance.setPosition"));
+  await app.pressButton(t("entrance.position.useDevice"));
+  await expect(new MapDriver(page).getMarkers("pin")).toBeVisible();
+  await captureScreen("attendance-entrance-position");
+
+  await app.pressButton(t("common.save"));
+  await app.pressButton(t("entrance.print"));
+  await captureScreen("attendance-entrance-code");
+
+  const posterPage = await openSharedPoster(page);
+  const outputDirectory = project.name.replace("screenshots-", "screenshots/");
+  await posterPage.pdf({
+    path: `${outputDirectory}/attendance-poster.pdf`,
+    preferCSSPageSize: true,
+  });
+});
