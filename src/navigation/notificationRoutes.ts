@@ -26,7 +26,13 @@ const resolveAttendanceRoute: RouteResolver = ({ childId, academyId }) =>
     ? { name: "ChildAttendance", params: { childId, academyId: academyId ?? undefined } }
     : null;
 
+const resolveInboxRoute: RouteResolver = ({ recordId }) =>
+  recordId ? { name: "InboxItem", params: { itemId: recordId } } : { name: "Inbox" };
+
 const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
+  notice: resolveInboxRoute,
+  grade: resolveInboxRoute,
+  report: resolveInboxRoute,
   attendance: resolveAttendanceRoute,
   attendanceCorrection: resolveAttendanceRoute,
   notArrived: resolveAttendanceRoute,

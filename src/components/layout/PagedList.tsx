@@ -21,6 +21,8 @@ interface PagedListProps<Item> extends QueryFallbackProps {
   emptyState: ReactElement;
   /** Scrolls with the items. */
   header?: ReactNode;
+  /** Overlays queued edits on the loaded items. */
+  applyEdits?: (items: Item[]) => Item[];
 }
 
 /** An endless, virtualized list with every state of its query and pull to refresh. */
@@ -28,11 +30,13 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  applyEdits = (items) => items,
   ...fallbackProps
 }: PagedListProps<Item>) {
   const { query } = fallbackProps;
   const scrollProps = useScrollProps(query.refetch);
-  const items = getUsableData(query)?.pages.flatMap((page) => page.items);
+  const loadedItems = getUsableData(query)?.pages.flatMap((page) => page.items);
+  const items = loadedItems && applyEdits(loadedItems);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();

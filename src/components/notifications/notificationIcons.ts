@@ -1,4 +1,5 @@
 import type { Schemas } from "../../api/types";
+import { INBOX_KIND_TILES } from "../../constants/inbox";
 import type { IconTileProps } from "../ui/IconTile";
 
 type KindOrTopic = Schemas["NotificationKind"] | Schemas["NotificationTopic"];
@@ -12,9 +13,7 @@ const ICONS: Partial<Record<string, IconTileProps>> = {
   locationSharingStarted: { icon: "navigate", tone: "primary" },
   locationSharingEnded: { icon: "navigate", tone: "neutral" },
   locationSharingRequested: { icon: "navigate", tone: "primary" },
-  notice: { icon: "megaphone", tone: "primary" },
-  grade: { icon: "stats-chart", tone: "secondary" },
-  report: { icon: "document-text", tone: "secondary" },
+  ...INBOX_KIND_TILES,
   paymentReminder: { icon: "card", tone: "accent" },
   tuitionChange: { icon: "pricetag", tone: "accent" },
   inquiry: { icon: "call", tone: "accent" },

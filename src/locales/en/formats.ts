@@ -10,6 +10,7 @@ export const formats: Translation<typeof ko.formats> = {
   datePatterns: {
     time: "h:mm a",
     monthDay: "MMM d",
+    numericMonthDay: "M/d",
     monthDayWeekday: "EEEE, MMM d",
     monthDayTime: "MMM d, h:mm a",
     fullDate: "MMM d, yyyy",

@@ -1,4 +1,62 @@
 import type * as ko from "../ko";
 import type { Translation } from "../Translation";
 
-export const grades: Translation<typeof ko.grades> = {};
+export const grades: Translation<typeof ko.grades> = {
+  title: "Grades",
+  enter: "Enter grades",
+  emptyTitle: "No grades entered yet",
+  emptyMessage: "Enter a whole class's scores on one screen.",
+  studentCount: "{{count}} students",
+  studentCount_one: "1 student",
+  average: "Average",
+  highest: "Highest",
+  lowest: "Lowest",
+  max: "Out of",
+  outOf: "/ {{max}}",
+  points: "{{score}}",
+  comment: "Teacher's comment",
+  change: {
+    up: "Up {{points}}",
+    down: "Down {{points}}",
+    none: "No change",
+  },
+  trend: {
+    title: "{{subject}}: recent scores",
+    latestScore: "{{subject}}: latest score",
+    point: "{{date}}: {{percent}}",
+    scaled: "Scores are scaled to 100.",
+  },
+  student: {
+    title: "Grades: {{name}}",
+    linkCaption: "Results and trends",
+    history: "History",
+    manage: "Manage grades",
+    emptyMessage: "Enter grades to see the trend in each subject.",
+  },
+  form: {
+    editTitle: "Edit grades",
+    title: "Test or activity",
+    titlePlaceholder: "e.g. Unit 3 test",
+    subject: "Subject",
+    date: "Date",
+    students: "Students",
+    chooseStudents: "Choose students",
+    scoreLabel: "Score for {{name}}",
+    scorePlaceholder: "Score",
+    addComment: "Add a comment for {{name}}",
+    commentLabel: "Comment for {{name}}",
+    preschoolNote: "Preschool students get comments, not scores.",
+    footnote:
+      "Blank rows are left out. When you save, each guardian gets only their own child's result.",
+    progress: "{{filledCount}} of {{rowCount}} entered",
+    average: "Average {{average}}",
+    invalidMax: "Use a whole number, 1 to {{limit}}.",
+    invalidScore: "Use a number like 87.5.",
+    scoreAboveMax: "At most {{max}}",
+    noGrades: "Enter a score or comment for at least one student.",
+    tooManyGrades: "You can save up to {{limit}} students at a time.",
+    delete: "Delete grades",
+    deleteTitle: "Delete all of these grades?",
+    deleteMessage: "They also leave each family's inbox. Existing reports don't change.",
+  },
+};

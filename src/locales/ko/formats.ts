@@ -7,6 +7,7 @@ export const formats = {
   datePatterns: {
     time: "a h:mm",
     monthDay: "M월 d일",
+    numericMonthDay: "M/d",
     monthDayWeekday: "M월 d일 EEEE",
     monthDayTime: "M월 d일 a h:mm",
     fullDate: "yyyy년 M월 d일",

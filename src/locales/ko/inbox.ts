@@ -1,1 +1,30 @@
-export const inbox = {};
+export const inbox = {
+  title: "소식함",
+  unreadButtonLabel: "소식함, 읽지 않은 소식 있음",
+  unread: "새 소식",
+  markAllRead: "모두 읽음",
+  childFilter: "아이",
+  allChildren: "모든 아이",
+  childWithUnread: "{{name}} · 새 소식 {{unreadCount}}",
+  kindFilter: "종류",
+  kind: {
+    all: "전체",
+    notice: "공지",
+    grade: "성적",
+    report: "리포트",
+  },
+  itemTitle: {
+    notice: "공지",
+    grade: "학습 결과",
+    report: "학습 리포트",
+  },
+  empty: {
+    all: "아직 받은 소식이 없어요",
+    notice: "아직 받은 공지가 없어요",
+    grade: "아직 받은 성적이 없어요",
+    report: "아직 받은 리포트가 없어요",
+    parentMessage: "연결된 학원이 보낸 공지, 성적, 리포트가 여기에 모여요.",
+    studentMessage: "학원에서 공지를 보내면 여기서 볼 수 있어요.",
+    enterCode: "학원 초대 코드 입력",
+  },
+};

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { invalidateAccountQueries } from "../../cache/queryClient";
 import { CalendarLinkCard } from "../../components/attendance/CalendarLinkCard";
+import { StudentProgressLinks } from "../../components/grades/StudentProgressLinks";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
@@ -35,6 +36,7 @@ function RecordSections({ entry }: { entry: RosterEntry }) {
           navigation.navigate("StudentAttendance", { rosterEntryId: entry.id, name: entry.name })
         }
       />
+      <StudentProgressLinks entry={entry} />
       <DetailSections entry={entry} />
     </>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ActionTile } from "../../../components/ui/ActionTile";
+import { INBOX_KIND_TILES } from "../../../constants/inbox";
 import { TileGrid } from "./TileGrid";
 
 export function ActionTiles() {
@@ -13,6 +14,21 @@ export function ActionTiles() {
         icon="people"
         label={t("roster.title")}
         onPress={() => navigation.navigate("Roster")}
+      />
+      <ActionTile
+        {...INBOX_KIND_TILES.notice}
+        label={t("notices.title")}
+        onPress={() => navigation.navigate("NoticeList")}
+      />
+      <ActionTile
+        {...INBOX_KIND_TILES.grade}
+        label={t("grades.title")}
+        onPress={() => navigation.navigate("GradeList")}
+      />
+      <ActionTile
+        {...INBOX_KIND_TILES.report}
+        label={t("reports.tile")}
+        onPress={() => navigation.navigate("ReportList")}
       />
       <ActionTile
         icon="chatbubbles"

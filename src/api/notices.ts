@@ -1,0 +1,22 @@
+import { callApi, type RequestOptions } from "./client";
+import type { RequestBody } from "./types";
+
+export function listNotices(academyId: string, cursor: string | undefined, signal: AbortSignal) {
+  return callApi("listNotices", { path: { academyId }, query: { cursor } }, { signal });
+}
+
+export function getNotice(academyId: string, noticeId: string, signal: AbortSignal) {
+  return callApi("getNotice", { path: { academyId, noticeId } }, { signal });
+}
+
+export function sendNotice(
+  academyId: string,
+  body: RequestBody<"sendNotice">,
+  options: RequestOptions,
+) {
+  return callApi("sendNotice", { path: { academyId }, body }, options);
+}
+
+export function deleteNotice(academyId: string, noticeId: string) {
+  return callApi("deleteNotice", { path: { academyId, noticeId } });
+}

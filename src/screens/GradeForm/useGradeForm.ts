@@ -1,0 +1,81 @@
+import { randomUUID } from "expo-crypto";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useSubmitEdit } from "../../hooks/useSubmitEdit";
+import type { MessageParamList } from "../../navigation/groups/message";
+import { showDialog } from "../../state/dialog";
+import type { Roster } from "../../types/roster";
+import { getSeoulDate } from "../../utils/dates";
+import {
+  convertRowsToGrades,
+  createSavedRows,
+  selectRows,
+  type GradeFormValues,
+} from "../../utils/grades/form";
+import { parseScore } from "../../utils/grades/scores";
+
+type GradeFormParams = MessageParamList["GradeForm"];
+
+function getInitialValues(
+  { entries }: Roster,
+  { assessment, subject, rosterEntryIds = [] }: GradeFormParams,
+): GradeFormValues {
+  if (!assessment) {
+    return {
+      title: "",
+      subject: subject ?? null,
+      date: getSeoulDate(),
+      max: "100",
+      rows: selectRows([], entries, rosterEntryIds),
+    };
+  }
+  return {
+    title: assessment.title,
+    subject: assessment.subject,
+    date: assessment.date,
+    max: String(assessment.max),
+    rows: createSavedRows(entries, assessment.grades),
+  };
+}
+
+export function useGradeForm(roster: Roster, params: GradeFormParams) {
+  const { t } = useTranslation();
+  const { id: academyId } = useOwnedAcademy();
+  const form = useForm<GradeFormValues>({
+    defaultValues: getInitialValues(roster, params),
+    mode: "onChange",
+  });
+  const submitEdit = useSubmitEdit(form.formState.isDirty, params.refusedEditId);
+
+  const saveAssessment = form.handleSubmit(({ title, subject, date, rows, ...values }) => {
+    const max = parseScore(values.max);
+    if (subject === null || max === null) return;
+    submitEdit({
+      operationId: "saveAssessment",
+      label: title,
+      input: {
+        path: { academyId, assessmentId: params.assessment?.id ?? randomUUID() },
+        body: { title: title.trim(), subject, date, max, grades: convertRowsToGrades(rows) },
+      },
+    });
+  });
+
+  async function confirmAndDelete({ id, title }: Schemas["Assessment"]) {
+    const isConfirmed = await showDialog({
+      title: t("grades.form.deleteTitle"),
+      message: t("grades.form.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    submitEdit({
+      operationId: "deleteAssessment",
+      label: title,
+      input: { path: { academyId, assessmentId: id } },
+    });
+  }
+
+  return { form, saveAssessment, confirmAndDelete };
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import { RefusedGradeEdits } from "../../components/grades/RefusedGradeEdits";
+import { PagedList } from "../../components/layout/PagedList";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
+import { Button } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { useAssessments } from "../../hooks/useGrades";
+import { useQueuedEdits } from "../../hooks/useQueuedEdits";
+import { useRoster } from "../../hooks/useRoster";
+import type { ScreenProps } from "../../navigation/types";
+import { applyAssessmentEdits, ASSESSMENT_OPERATION_IDS } from "../../utils/grades/edits";
+import { AssessmentCard } from "./components/AssessmentCard";
+
+export function GradeListScreen({ navigation }: ScreenProps<"GradeList">) {
+  const { t } = useTranslation();
+  const query = useAssessments();
+  const edits = useQueuedEdits(ASSESSMENT_OPERATION_IDS, query.dataUpdatedAt);
+  // Loads the roster now, so that the form opens at once and after the connection is lost.
+  useRoster();
+
+  function openNewForm() {
+    navigation.navigate("GradeForm", { subject: query.data?.pages[0]?.items[0]?.subject });
+  }
+
+  return (
+    <StackScreen
+      title={t("grades.title")}
+      footer={<Button icon="add" label={t("grades.enter")} onPress={openNewForm} />}
+    >
+      <PagedList
+        query={query}
+        applyEdits={(assessments) => applyAssessmentEdits(assessments, edits)}
+        header={<RefusedGradeEdits />}
+        skeleton={<TextCardShapes cardCount={4} />}
+        emptyState={
+          <EmptyState title={t("grades.emptyTitle")} message={t("grades.emptyMessage")} />
+        }
+        renderItem={(assessment) => <AssessmentCard assessment={assessment} />}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import { invalidateAccountQueries } from "../../cache/queryClient";
+import { QueryContent } from "../../components/layout/QueryContent";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { NoticeTextCard } from "../../components/notices/NoticeTextCard";
+import { ReportFiguresCard } from "../../components/reports/ReportFiguresCard";
+import { ReportTextCard } from "../../components/reports/ReportTextCard";
+import { HeroCardShape } from "../../components/skeletons/SkeletonShapes";
+import { useInboxItem, useMarkInboxItemsRead } from "../../hooks/useInbox";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import type { ScreenProps } from "../../navigation/types";
+import { formatInstant } from "../../utils/dates";
+import { GradeContent } from "./components/GradeContent";
+
+function ItemContent({ item }: { item: Schemas["InboxItem"] }) {
+  const { academyName, childName, createdAt } = item;
+  switch (item.kind) {
+    case "notice":
+      return (
+        <NoticeTextCard
+          {...item.content}
+          academyName={academyName}
+          caption={`${childName} · ${formatInstant(createdAt, "monthDayTime")}`}
+        />
+      );
+    case "grade":
+      return <GradeContent grade={item.content} childId={item.childId} childName={childName} />;
+    case "report":
+      return (
+        <>
+          <ReportFiguresCard {...item.content} caption={`${childName} · ${academyName}`} />
+          <ReportTextCard {...item.content} />
+        </>
+      );
+  }
+}
+
+export function InboxItemScreen({ route }: ScreenProps<"InboxItem">) {
+  const { t } = useTranslation();
+  const { itemId } = route.params;
+  const query = useInboxItem(itemId);
+  const { mutate: markRead } = useMarkInboxItemsRead();
+  const shouldMarkRead = useIsOnline() && query.data?.isRead === false;
+
+  useEffect(() => {
+    if (shouldMarkRead) markRead({ itemId });
+  }, [shouldMarkRead, markRead, itemId]);
+
+  return (
+    <StackScreen title={query.data ? t(`inbox.itemTitle.${query.data.kind}`) : t("inbox.title")}>
+      <ScrollContent onRefresh={invalidateAccountQueries}>
+        <QueryContent query={query} skeleton={<HeroCardShape bodyHeight={200} />}>
+          {(item) => <ItemContent item={item} />}
+        </QueryContent>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

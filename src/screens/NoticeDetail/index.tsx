@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+import { QueryContent } from "../../components/layout/QueryContent";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { NoticeTextCard } from "../../components/notices/NoticeTextCard";
+import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
+import { IconButton } from "../../components/ui/IconButton";
+import { useDeleteNotice, useNotice } from "../../hooks/useNotices";
+import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import type { ScreenProps } from "../../navigation/types";
+import { showDialog } from "../../state/dialog";
+import { formatInstant } from "../../utils/dates";
+import { RecipientSection } from "./components/RecipientSection";
+
+const SKELETON = (
+  <>
+    <HeroCardShape />
+    <ListCardShape />
+  </>
+);
+
+export function NoticeDetailScreen({ navigation, route }: ScreenProps<"NoticeDetail">) {
+  const { t } = useTranslation();
+  const { noticeId } = route.params;
+  const academy = useOwnedAcademy();
+  const query = useNotice(noticeId);
+  const deleteNotice = useDeleteNotice();
+
+  async function confirmAndDelete() {
+    const isConfirmed = await showDialog({
+      title: t("notices.deleteTitle"),
+      message: t("notices.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteNotice.mutateAsync(noticeId);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <StackScreen
+      title={t("notices.sentTitle")}
+      actions={
+        query.data && (
+          <IconButton icon="trash-outline" label={t("notices.delete")} onPress={confirmAndDelete} />
+        )
+      }
+    >
+      <ScrollContent onRefresh={query.refetch}>
+        <QueryContent query={query} skeleton={SKELETON}>
+          {({ title, body, sentAt, recipients }) => (
+            <>
+              <NoticeTextCard
+                academyName={academy.name}
+                caption={formatInstant(sentAt, "monthDayTime")}
+                title={title}
+                body={body}
+              />
+              {recipients.length > 0 && <RecipientSection recipients={recipients} />}
+            </>
+          )}
+        </QueryContent>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { ReportDetailScreen } from ".";
+import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { testEnvironment } from "../../../test/testEnvironment";
+import { invalidateAccountQueries } from "../../cache/queryClient";
+
+async function renderDraft(overrides = {}) {
+  const report = Object.assign(testEnvironment.api.messages.report, overrides);
+  await renderOwnerScreen(ReportDetailScreen, { reportId: report.id });
+  return { report, input: await screen.findByLabelText("Report text") };
+}
+
+async function regenerateDraft(dialogAnswer: string) {
+  await userEvent.press(screen.getByText("Regenerate"));
+  await userEvent.press(await screen.findByText("Write in English"));
+  await userEvent.press(await screen.findByText(dialogAnswer));
+}
+
+describe("ReportDetailScreen", () => {
+  it("labels a model's draft as AI", async () => {
+    await renderDraft({ isAiDraft: true });
+
+    expect(screen.getByText("AI")).toBeOnTheScreen();
+  });
+
+  it("does not label a built-in draft as AI", async () => {
+    await renderDraft();
+
+    expect(screen.queryByText(/AI/)).not.toBeOnTheScreen();
+  });
+
+  it("keeps unsaved text when the director declines to overwrite it", async () => {
+    const { input } = await renderDraft();
+    fireEvent.changeText(input, "My text");
+
+    await regenerateDraft("Keep edits");
+
+    expect(input).toHaveDisplayValue("My text");
+  });
+
+  it("replaces a saved edit when the director agrees to overwrite it", async () => {
+    await renderDraft({ body: "My text", isEdited: true });
+
+    await regenerateDraft("Overwrite");
+
+    expect(await screen.findByDisplayValue("Generated text")).toBeOnTheScreen();
+  });
+
+  it("keeps unsaved text when the model's text arrives", async () => {
+    const { report, input } = await renderDraft({ isModelPending: true });
+    fireEvent.changeText(input, "My text");
+
+    Object.assign(report, { body: "Model text", isAiDraft: true, isModelPending: false });
+    await act(invalidateAccountQueries);
+
+    await waitFor(() => expect(screen.queryByText("Rewriting")).not.toBeOnTheScreen());
+    expect(input).toHaveDisplayValue("My text");
+  });
+
+  it("disables Send for a student without a linked family", async () => {
+    await renderDraft({ isLinked: false });
+
+    expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+  });
+});

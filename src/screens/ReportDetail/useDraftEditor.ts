@@ -1,0 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { RequestBody, Schemas } from "../../api/types";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import {
+  useDeleteReportDraft,
+  useGenerateReports,
+  useSendReports,
+  useUpdateReportDraft,
+} from "../../hooks/useReports";
+import { showDialog } from "../../state/dialog";
+import { showSuccessToast } from "../../state/toast";
+
+/** Shows the server's text until the director types. After that, a refetch does not replace it. */
+export function useDraftEditor(report: Schemas["Report"]) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const updateDraft = useUpdateReportDraft(report.id);
+  const deleteDraft = useDeleteReportDraft(report.id);
+  const generateReports = useGenerateReports();
+  const sendReports = useSendReports();
+  const [typedDraft, setTypedDraft] = useState<RequestBody<"updateReportDraft"> | null>(null);
+  const { body, isAiDraft } = typedDraft ?? report;
+  const isDirty = body.trim().normalize("NFC") !== report.body;
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  function closeEditor() {
+    allowLeaving();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function saveDraft() {
+    await updateDraft.mutateAsync({ body, isAiDraft });
+    showSuccessToast(t("common.saved"));
+  }
+
+  async function confirmAndSend() {
+    const isConfirmed = await showDialog({
+      title: t("reports.send.confirmTitle", { count: 1 }),
+      message: t("reports.send.confirmMessage"),
+      confirmLabel: t("reports.send.confirm"),
+    });
+    if (!isConfirmed) return;
+    const { id, revision } = isDirty ? await updateDraft.mutateAsync({ body, isAiDraft }) : report;
+    const { sentCount } = await sendReports.mutateAsync({ reports: [{ id, revision }] });
+    // The refetch then shows the cause: the report was already sent, or the family has unlinked.
+    if (sentCount === 0) return;
+    showSuccessToast(t("reports.send.done", { count: sentCount }));
+    closeEditor();
+  }
+
+  function confirmOverwrite() {
+    return showDialog({
+      title: t("reports.overwrite.title"),
+      message: t("reports.overwrite.message"),
+      confirmLabel: t("reports.overwrite.confirm"),
+      cancelLabel: t("reports.overwrite.keep"),
+      isDestructive: true,
+    });
+  }
+
+  async function regenerateDraft(language: Schemas["Language"]) {
+    const overwritesEdits = isDirty || report.isEdited;
+    if (overwritesEdits && !(await confirmOverwrite())) return;
+    const { reportIds } = await generateReports.mutateAsync({
+      period: report.period,
+      rosterEntryIds: [report.rosterEntryId],
+      language,
+      overwritesEdits,
+    });
+    setTypedDraft(null);
+    if (reportIds.length > 0) showSuccessToast(t("reports.generated", { count: 1 }));
+  }
+
+  async function confirmAndDelete() {
+    const isConfirmed = await showDialog({
+      title: t("reports.editor.deleteTitle"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteDraft.mutateAsync();
+    closeEditor();
+  }
+
+  return {
+    body,
+    isAiDraft,
+    isDirty,
+    setBody: (text: string) => setTypedDraft({ body: text, isAiDraft }),
+    saveDraft,
+    confirmAndSend,
+    regenerateDraft,
+    confirmAndDelete,
+  };
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { Schemas } from "../../../api/types";
+import { ReportTags } from "../../../components/reports/ReportTags";
+import { Avatar } from "../../../components/ui/Avatar";
+import { CheckMark } from "../../../components/ui/CheckMark";
+import { Column, Row } from "../../../components/ui/Flex";
+import { ListRow } from "../../../components/ui/ListRow";
+import { Touchable } from "../../../components/ui/Touchable";
+import { MIN_TOUCH_SIZE } from "../../../constants/theme";
+import type { Selection } from "../../../hooks/useSelection";
+
+interface StudentReportRowProps {
+  report: Schemas["ReportSummary"];
+  selection: Selection;
+}
+
+export function StudentReportRow({ report, selection }: StudentReportRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isChecked = selection.selectedIds.has(report.id);
+  return (
+    <Row>
+      {report.status === "draft" && (
+        <Column style={styles.checkbox}>
+          {report.isLinked && (
+            <Touchable
+              role="checkbox"
+              aria-checked={isChecked}
+              aria-label={t("reports.selectDraft", { name: report.studentName })}
+              onPress={() => selection.toggleIds([report.id])}
+              style={styles.checkbox}
+            >
+              <CheckMark isChecked={isChecked} />
+            </Touchable>
+          )}
+        </Column>
+      )}
+      <Column fill>
+        <ListRow
+          leading={<Avatar name={report.studentName} />}
+          title={report.studentName}
+          tags={<ReportTags report={report} />}
+          onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
+        />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, justifyContent: "center" },
+});

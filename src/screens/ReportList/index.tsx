@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryContent } from "../../components/layout/QueryContent";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { StudentPickerSheet } from "../../components/roster/StudentPickerSheet";
+import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
+import { Button } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { PeriodStepper } from "../../components/ui/PeriodStepper";
+import { useCurrentMonth } from "../../hooks/useCurrentMonth";
+import { useReports } from "../../hooks/useReports";
+import { useSelection } from "../../hooks/useSelection";
+import { useSheet } from "../../hooks/useSheet";
+import type { ScreenProps } from "../../navigation/types";
+import { getSeoulDate } from "../../utils/dates";
+import { getDefaultReportPeriod, isSendable } from "../../utils/reports";
+import { ReportSections } from "./components/ReportSections";
+import { useReportBatch } from "./useReportBatch";
+
+const SKELETON = (
+  <>
+    <ListCardShape rowCount={1} />
+    <ListCardShape rowCount={5} />
+  </>
+);
+
+export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
+  const { t } = useTranslation();
+  const currentMonth = useCurrentMonth();
+  const [period, setPeriod] = useState(
+    () => route.params?.period ?? getDefaultReportPeriod(getSeoulDate()),
+  );
+  const query = useReports(period);
+  const { generateDrafts, confirmAndSend } = useReportBatch(period);
+  const pickerSheet = useSheet();
+  const selection = useSelection();
+  const selectedDrafts = (query.data?.items ?? []).filter(
+    (report) => isSendable(report) && selection.selectedIds.has(report.id),
+  );
+
+  const footer =
+    selectedDrafts.length > 0 ? (
+      <Button
+        label={t("reports.send.selected", { count: selectedDrafts.length })}
+        onPress={() => confirmAndSend(selectedDrafts)}
+      />
+    ) : (
+      <Button label={t("reports.generate")} onPress={pickerSheet.open} />
+    );
+
+  return (
+    <StackScreen title={t("reports.title")} footer={footer}>
+      <ScrollContent onRefresh={query.refetch}>
+        <PeriodStepper month={period} onChange={setPeriod} maxMonth={currentMonth} />
+        <QueryContent query={query} skeleton={SKELETON}>
+          {({ items }) =>
+            items.length > 0 ? (
+              <ReportSections reports={items} selection={selection} />
+            ) : (
+              <EmptyState title={t("reports.emptyTitle")} message={t("reports.emptyMessage")} />
+            )
+          }
+        </QueryContent>
+      </ScrollContent>
+      <StudentPickerSheet {...pickerSheet.props} selectedIds={[]} onConfirm={generateDrafts} />
+    </StackScreen>
+  );
+}

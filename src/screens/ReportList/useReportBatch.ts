@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import { useGenerateReports, useSendReports } from "../../hooks/useReports";
+import { getLanguage } from "../../locales/i18n";
+import { showDialog } from "../../state/dialog";
+import { showErrorToast, showSuccessToast } from "../../state/toast";
+
+/** Generates and sends the reports of `period` for many students. */
+export function useReportBatch(period: string) {
+  const { t } = useTranslation();
+  const generateReports = useGenerateReports();
+  const sendReports = useSendReports();
+  const request = { period, language: getLanguage() };
+
+  /** Resolves to the number of replaced drafts. */
+  async function confirmAndOverwrite(rosterEntryIds: string[]): Promise<number> {
+    const isConfirmed = await showDialog({
+      title: t("reports.overwrite.batchTitle", { count: rosterEntryIds.length }),
+      message: t("reports.overwrite.message"),
+      confirmLabel: t("reports.overwrite.confirm"),
+      cancelLabel: t("reports.overwrite.keep"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return 0;
+    const { reportIds } = await generateReports.mutateAsync({
+      ...request,
+      rosterEntryIds,
+      overwritesEdits: true,
+    });
+    return reportIds.length;
+  }
+
+  async function generateDrafts(rosterEntryIds: string[]) {
+    const { reportIds, editedRosterEntryIds } = await generateReports.mutateAsync({
+      ...request,
+      rosterEntryIds,
+    });
+    const hasEditedDrafts = editedRosterEntryIds.length > 0;
+    const count =
+      reportIds.length + (hasEditedDrafts ? await confirmAndOverwrite(editedRosterEntryIds) : 0);
+    if (count > 0) showSuccessToast(t("reports.generated", { count }));
+    else if (!hasEditedDrafts) showErrorToast(t("reports.alreadySent"));
+  }
+
+  async function confirmAndSend(drafts: Schemas["ReportSummary"][]) {
+    const isConfirmed = await showDialog({
+      title: t("reports.send.confirmTitle", { count: drafts.length }),
+      message: t("reports.send.confirmMessage"),
+      confirmLabel: t("reports.send.confirm"),
+    });
+    if (!isConfirmed) return;
+    const { sentCount } = await sendReports.mutateAsync({
+      reports: drafts.map(({ id, revision }) => ({ id, revision })),
+    });
+    showSuccessToast(t("reports.send.done", { count: sentCount }));
+  }
+
+  return { generateDrafts, confirmAndSend };
+}

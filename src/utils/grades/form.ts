@@ -1,0 +1,95 @@
+import { t } from "i18next";
+import { fieldLimits } from "../../api/fieldLimits";
+import type { Schemas } from "../../api/types";
+import type { RosterEntry } from "../../types/roster";
+import { parseScore } from "./scores";
+
+type SavedGrade = Schemas["Assessment"]["grades"][number];
+
+/** One student's inputs, as typed. */
+export interface GradeRow {
+  rosterEntryId: string;
+  name: string;
+  isPreschool: boolean;
+  score: string;
+  comment: string;
+}
+
+export interface GradeFormValues {
+  title: string;
+  subject: Schemas["Subject"] | null;
+  date: string;
+  max: string;
+  rows: GradeRow[];
+}
+
+export function createGradeRow(
+  { id, name, grade }: RosterEntry,
+  savedGrade?: SavedGrade,
+): GradeRow {
+  const isPreschool = grade === "preschool";
+  return {
+    rosterEntryId: id,
+    name,
+    isPreschool,
+    score: isPreschool ? "" : String(savedGrade?.score ?? ""),
+    comment: savedGrade?.comment ?? "",
+  };
+}
+
+/** Omits the grades of students who are no longer in `entries`. */
+export function createSavedRows(entries: RosterEntry[], grades: SavedGrade[]): GradeRow[] {
+  return entries.flatMap((entry) => {
+    const grade = grades.find(({ rosterEntryId }) => rosterEntryId === entry.id);
+    return grade ? [createGradeRow(entry, grade)] : [];
+  });
+}
+
+export function hasInput({ score, comment }: GradeRow): boolean {
+  return score.trim() !== "" || comment.trim() !== "";
+}
+
+/** Returns a row for each of `selectedIds`. A row with input stays, even if it is not selected. */
+export function selectRows(
+  rows: GradeRow[],
+  entries: RosterEntry[],
+  selectedIds: string[],
+): GradeRow[] {
+  return entries.flatMap((entry) => {
+    const row = rows.find(({ rosterEntryId }) => rosterEntryId === entry.id);
+    if (row && hasInput(row)) return [row];
+    return selectedIds.includes(entry.id) ? [createGradeRow(entry)] : [];
+  });
+}
+
+export function convertRowsToGrades(rows: GradeRow[]): SavedGrade[] {
+  return rows.filter(hasInput).map(({ rosterEntryId, score, comment }) => ({
+    rosterEntryId,
+    score: parseScore(score),
+    comment: comment.trim(),
+  }));
+}
+
+export function validateMax(text: string): string | undefined {
+  const max = parseScore(text);
+  const limit = fieldLimits.saveAssessment.max;
+  const isValid = max !== null && Number.isInteger(max) && max >= 1 && max <= limit;
+  return isValid ? undefined : t("grades.form.invalidMax", { limit });
+}
+
+export function validateScore(
+  text: string,
+  values: Pick<GradeFormValues, "max">,
+): string | undefined {
+  const score = parseScore(text);
+  const max = parseScore(values.max);
+  if (score === null) return t("grades.form.invalidScore");
+  return max !== null && score > max ? t("grades.form.scoreAboveMax", { max }) : undefined;
+}
+
+export function validateRows(rows: GradeRow[]): string | undefined {
+  const gradeCount = rows.filter(hasInput).length;
+  const limit = fieldLimits.saveAssessment.grades;
+  if (gradeCount === 0) return t("grades.form.noGrades");
+  return gradeCount > limit ? t("grades.form.tooManyGrades", { limit }) : undefined;
+}
