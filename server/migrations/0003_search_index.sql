@@ -63,6 +63,9 @@ CREATE TABLE search_entries (
 -- The included columns let a search skip and count entries without reading the table.
 CREATE INDEX search_entries_by_name ON search_entries (search_name, academy_id)
   INCLUDE (subject_mask, grade_mask, name_initials);
+-- Five of six academies state no grade band.
+CREATE INDEX search_entries_with_grade_by_name ON search_entries (search_name, academy_id)
+  INCLUDE (subject_mask, grade_mask) WHERE grade_mask IS NOT NULL;
 CREATE INDEX search_entries_by_sido ON search_entries (sido_key, search_name, academy_id)
   INCLUDE (subject_mask, grade_mask, capacity, monthly_totals);
 CREATE INDEX search_entries_by_sigungu ON search_entries (sigungu_key, search_name, academy_id)

@@ -4,11 +4,15 @@ import { createReportGenerator } from "./features/reports/model/reportGenerator.
 import type { ServerSettings } from "./settings.ts";
 import { systemClock } from "./time/clock.ts";
 
+/** An import locks the academies that it changes until it commits, which can take a minute. */
+const LOCK_TIMEOUT_MS = 3000;
+
 /** The dependencies that every entry point shares. Each adds its own integrations. */
 export function createCoreDependencies(settings: ServerSettings, logger: Logger) {
   const pool = createPool({
     databaseUrl: settings.DATABASE_URL,
     size: settings.DATABASE_POOL_SIZE,
+    lockTimeoutMs: LOCK_TIMEOUT_MS,
     onConnectionError: (error) => logger.warn({ err: error }, "database connection lost"),
   });
   return {

@@ -8,6 +8,8 @@ interface PoolOptions {
   size?: number;
   /** 0 disables the timeout. */
   statementTimeoutMs?: number;
+  /** Without it, a statement waits for a lock until its statement timeout. */
+  lockTimeoutMs?: number;
   /** Receives connection errors. The pool replaces the failed connection. */
   onConnectionError: (error: Error) => void;
 }
@@ -34,6 +36,7 @@ export function createPool(options: PoolOptions): pg.Pool {
     max: options.size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: options.statementTimeoutMs ?? DEFAULT_STATEMENT_TIMEOUT_MS,
+    lock_timeout: options.lockTimeoutMs,
     // JIT compilation takes longer than these statements run; the page cost is that of an SSD.
     options: "-c jit=off -c random_page_cost=1.1",
     types: createTypeParsers(),

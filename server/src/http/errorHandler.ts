@@ -1,9 +1,12 @@
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { z } from "zod";
+import { isTransientDatabaseError } from "../db/transientError.ts";
 import { ApiError } from "../errors/ApiError.ts";
 import { errorCatalog } from "../errors/catalog.ts";
 import { getRequestLanguage } from "./language.ts";
+
+const TRANSIENT_ERROR_RETRY_AFTER_S = 5;
 
 export const errorResponseSchema = z
   .object({
@@ -19,6 +22,11 @@ const clientErrorSchema = z.object({ status: z.number().min(400).max(499), messa
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isTransientDatabaseError(error)) {
+    return new ApiError("serviceUnavailable", "PostgreSQL is busy or restarting", {
+      retryAfterSeconds: TRANSIENT_ERROR_RETRY_AFTER_S,
+    });
+  }
 
   const clientError = clientErrorSchema.safeParse(error).data;
   if (!clientError) return new ApiError("internalError", "unexpected server error");

@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
+import { createAcademyOwner } from "../../dev/factories/academyOwners.ts";
 import { dumpTables } from "../../test/dumpTables.ts";
 import {
   createCoordinateRow,
@@ -10,6 +11,7 @@ import {
 } from "../../test/importer/fixtures.ts";
 import { setUpTestApi } from "../../test/testApi.ts";
 import { runInTransaction } from "../db/transaction.ts";
+import { refreshSearchIndex } from "../features/academies/searchIndex.ts";
 
 const api = setUpTestApi();
 const importer = setUpImporter(api);
@@ -34,7 +36,9 @@ async function runDuringImport(callback) {
   const changedRows = createDirectoryRows(2).map((row) => ({ ...row, 학원명: "새빛학원" }));
   let outcome;
   await runInTransaction(api.pool, async (db) => {
-    await db.query("SELECT FROM academies FOR UPDATE");
+    await db.query(
+      "SELECT FROM academies WHERE id NOT IN (SELECT academy_id FROM academy_owners) FOR UPDATE",
+    );
     outcome = importer.importDirectory(changedRows).catch((error) => error);
     const importProcessId = await vi.waitUntil(
       async () => {
@@ -48,6 +52,10 @@ async function runDuringImport(callback) {
     await callback({ db, importProcessId });
   });
   return outcome;
+}
+
+function saveCapacity({ director, academy }) {
+  return api.as(director).patch(`/academies/${academy.id}`).send({ capacity: 30 });
 }
 
 describe("imports", () => {
@@ -84,6 +92,28 @@ describe("an import in progress", () => {
     });
 
     expect(response.body.items).toMatchObject([{ name: "바른수학학원" }]);
+  });
+
+  it("lets a director save an academy that it does not change", async () => {
+    const owner = await createAcademyOwner(api);
+    let response;
+
+    await runDuringImport(async () => {
+      response = await saveCapacity(owner);
+    });
+
+    expect(response.status).toBe(204);
+  });
+
+  it("makes a save of an academy that it has locked fail with a retryable 503", async () => {
+    const owner = await createAcademyOwner(api);
+
+    const response = await runInTransaction(api.pool, async (db) => {
+      await refreshSearchIndex(db, [owner.academy.id]);
+      return saveCapacity(owner);
+    });
+
+    expect(response).toMatchObject({ status: 503, headers: { "retry-after": "5" } });
   });
 
   it("leaves the directory as it was when it is killed", async () => {

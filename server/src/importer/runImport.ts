@@ -43,6 +43,12 @@ export async function runImportTransaction(
     await refreshSearchIndex(db, writtenAcademyIds);
     // A dong's point can change without a change to any academy.
     if (report.records.addedCount + report.records.changedCount > 0) await refreshAreaPositions(db);
-    if (isLargeImport()) await analyzeSearchTables(db);
+  });
+  if (!isLargeImport()) return;
+
+  // After the commit, because a director's save waits for the locks on the area totals.
+  await runInTransaction(context.pool, async (db) => {
+    await prepareImportTransaction(db);
+    await analyzeSearchTables(db);
   });
 }

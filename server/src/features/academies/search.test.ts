@@ -126,6 +126,31 @@ describe.each([
   });
 });
 
+// A name filter makes the search scan its matches; without one it counts from the indexes.
+it.each([
+  { method: "the indexes", filters: GANGNAM },
+  { method: "a scan", filters: { nameQuery: "학원" } },
+])("counts unknown grades and prices together from $method", async ({ filters }) => {
+  for (const grades of [["middle"], ["high"], []]) {
+    for (const fees of [[300_000], [300_001], []]) {
+      const courses = fees.map((monthlyFeeKRW) => ({ gradeBands: [], monthlyFeeKRW }));
+      await createAcademy(api, { name: "가학원", subjects: ["math"], grades, courses });
+    }
+  }
+
+  const result = await searchAcademies({
+    ...filters,
+    subject: "math",
+    grade: "middle",
+    max: 300_000,
+  });
+
+  expect(result).toMatchObject({
+    totalCount: 1,
+    unknownCounts: { total: 3, grade: 2, tuition: 2 },
+  });
+});
+
 it("does not count an unknown price when another filter excludes the academy", async () => {
   await createAcademy(api, { capacity: 5 });
 

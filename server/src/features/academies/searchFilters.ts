@@ -20,7 +20,7 @@ export function getGradeBandKeys(
   return filters.includeUnknown ? [filters.grade, "unknown"] : [filters.grade];
 }
 
-function hasTuitionFilter({ min = 0, max }: PriceSelection): boolean {
+export function hasTuitionFilter({ min = 0, max }: PriceSelection): boolean {
   return min > 0 || max !== undefined;
 }
 
@@ -86,9 +86,11 @@ export function matchRequiredFilters(filters: SearchFilters): Sql {
   return sql`${isInArea} AND ${matchSubjects(sql`entry.subject_mask`, filters.subject)} AND ${hasName}`;
 }
 
+/** includeUnknown is not a bound value, so that the planner can use an index of known values. */
 export function matchFilters(filters: SearchFilters): Sql {
-  return sql`${matchRequiredFilters(filters)}
-    AND COALESCE(${createNullableConditions(filters).all}, ${filters.includeUnknown ?? false})`;
+  const { all } = createNullableConditions(filters);
+  const isMatch = filters.includeUnknown ? sql`${all} IS NOT FALSE` : all;
+  return sql`${matchRequiredFilters(filters)} AND ${isMatch}`;
 }
 
 /** Lets a name search in a province or the country use the token index. It excludes no match. */

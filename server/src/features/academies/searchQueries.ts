@@ -1,14 +1,12 @@
 import sql, { type Sql } from "sql-template-tag";
 import { queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
-import { getArea } from "../regions/areaKeys.ts";
+import { COUNT_COLUMNS, selectIndexedCountGroups, type SearchCounts } from "./countQueries.ts";
 import { selectAcademyCard } from "./queries.ts";
 import type { AcademyCard } from "./schemas.ts";
 import {
   createNullableConditions,
-  getGradeBandKeys,
   matchNameTokens,
   matchRequiredFilters,
-  matchSubjects,
 } from "./searchFilters.ts";
 import type { SearchQuery } from "./searchSchemas.ts";
 import {
@@ -20,14 +18,9 @@ import {
   type SortKey,
 } from "./sortQueries.ts";
 
-export interface SearchRow {
+export interface SearchRow extends SearchCounts {
   /** Up to `limit + 1` matches. */
   matches: { sortKey: SortKey; card: AcademyCard }[];
-  knownCount: number;
-  unknownCount: number;
-  unknownGradeCount: number;
-  unknownTuitionCount: number;
-  unknownCapacityCount: number;
 }
 
 function selectMatches(sortKeys: Sql, query: SearchQuery): Sql {
@@ -42,19 +35,13 @@ function selectMatches(sortKeys: Sql, query: SearchQuery): Sql {
   ) AS matches`;
 }
 
-/** Reads only the page. `query` must satisfy `hasStoredCounts`. */
-export function searchWithAreaCounts(db: Database, query: SearchQuery, cursor: SortKey) {
+/** Reads only the page. `query` must satisfy `hasIndexedCounts`. */
+export function searchWithIndexedCounts(db: Database, query: SearchQuery, cursor: SortKey) {
   return queryRow<SearchRow>(
     db,
     sql`
-      SELECT ${selectMatches(selectIndexedSortKeys(query, cursor), query)},
-        COALESCE(sum(academy_count) FILTER (WHERE grade_band <> 'unknown'), 0) AS "knownCount",
-        COALESCE(sum(academy_count) FILTER (WHERE grade_band = 'unknown'), 0) AS "unknownCount",
-        COALESCE(sum(academy_count) FILTER (WHERE grade_band = 'unknown'), 0) AS "unknownGradeCount",
-        0 AS "unknownTuitionCount", 0 AS "unknownCapacityCount"
-      FROM area_counts
-      WHERE area_key = ${getArea(query).key} AND ${matchSubjects(sql`subject_mask`, query.subject)}
-        AND grade_band = ANY(${getGradeBandKeys({ grade: query.grade, includeUnknown: true })})`,
+      SELECT ${selectMatches(selectIndexedSortKeys(query, cursor), query)}, ${COUNT_COLUMNS}
+      FROM (${selectIndexedCountGroups(query)}) AS count_group`,
   );
 }
 
@@ -95,18 +82,12 @@ export function searchWithScan(db: Database, query: SearchQuery, cursor: SortKey
       WITH candidate AS (
         SELECT COALESCE(${selectSortValue(query)}, ${UNKNOWN_SORT_VALUE}) AS sort_value,
           search_name, academy_id, ${conditions.grade} AS has_grade,
-          ${conditions.tuition} AS has_tuition, ${conditions.capacity} AS has_capacity
+          ${conditions.tuition} AS has_tuition, ${conditions.capacity} AS has_capacity, 1 AS academy_count
         FROM search_entries AS entry
         WHERE ${matchRequiredFilters(query)} AND ${matchNameTokens(query)} AND ${matchMarker(query)}
           AND ${conditions.all} IS NOT FALSE
       )
-      SELECT ${selectMatches(sortKeys, query)},
-        count(*) FILTER (WHERE has_grade AND has_tuition AND has_capacity) AS "knownCount",
-        count(*) FILTER (WHERE (has_grade AND has_tuition AND has_capacity) IS NULL) AS "unknownCount",
-        count(*) FILTER (WHERE has_grade IS NULL) AS "unknownGradeCount",
-        count(*) FILTER (WHERE has_tuition IS NULL) AS "unknownTuitionCount",
-        count(*) FILTER (WHERE has_capacity IS NULL) AS "unknownCapacityCount"
-      FROM candidate`,
+      SELECT ${selectMatches(sortKeys, query)}, ${COUNT_COLUMNS} FROM candidate`,
   );
 }
 

@@ -3,13 +3,14 @@ import type { Database } from "../../db/query.ts";
 import { createTextSchema, idSchema } from "../../domain/fields.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { createPage, decodeCursor } from "../../http/pagination.ts";
+import { hasIndexedCounts } from "./countQueries.ts";
 import { parseNameQuery } from "./nameSearch.ts";
 import { findPublishedAcademy } from "./queries.ts";
 import type { Academy } from "./schemas.ts";
 import { hasStoredCounts } from "./searchFilters.ts";
 import {
   countNameToken,
-  searchWithAreaCounts,
+  searchWithIndexedCounts,
   searchWithKnownCount,
   searchWithScan,
   type SearchRow,
@@ -34,7 +35,7 @@ function hasOnlyNameFilter({ nameQuery, ...filters }: SearchQuery): boolean {
 async function runSearch(db: Database, query: SearchQuery, cursor: SortKey): Promise<SearchRow> {
   const isMarkerList = query.buildingLat !== undefined || query.precision !== undefined;
   if (isMarkerList) return searchWithScan(db, query, cursor);
-  if (hasStoredCounts(query)) return searchWithAreaCounts(db, query, cursor);
+  if (hasIndexedCounts(query)) return searchWithIndexedCounts(db, query, cursor);
 
   const token = parseNameQuery(query.nameQuery)?.exactToken;
   if (token && hasOnlyNameFilter(query)) {

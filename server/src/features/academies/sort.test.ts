@@ -64,6 +64,22 @@ describe.each([
     expect(await listNamesPageByPage(query)).toEqual(["나학원", "가학원"]);
   });
 
+  it.each([
+    { includeUnknown: false, expectedNames: ["다학원"] },
+    { includeUnknown: true, expectedNames: ["다학원", "가학원"] },
+  ])(
+    "keeps the tuition order inside the range with includeUnknown $includeUnknown",
+    async ({ includeUnknown, expectedNames }) => {
+      await createAcademy(api, { name: "가학원" });
+      await createAcademy(api, { name: "나학원", courses: [{ monthlyFeeKRW: 100_000 }] });
+      await createAcademy(api, { name: "다학원", courses: [{ monthlyFeeKRW: 200_000 }] });
+
+      const query = { ...filters, sort: "tuition", min: 200_000, includeUnknown };
+
+      expect(await listNamesPageByPage(query)).toEqual(expectedNames);
+    },
+  );
+
   it("leaves a closed academy out of the tuition order", async () => {
     await createAcademy(api, { status: "closed", courses: [{}] });
 

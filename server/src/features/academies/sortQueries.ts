@@ -1,12 +1,14 @@
 // Every list is ordered by (sort_value, search_name, academy_id), which is also its cursor.
 import sql, { empty, type Sql } from "sql-template-tag";
 import { selectOpaqueValue } from "../../db/opaqueValue.ts";
-import { getArea, matchKeyPrefix } from "../regions/areaKeys.ts";
+import { getArea, matchDongKey, matchKeyPrefix } from "../regions/areaKeys.ts";
 import { selectProjectedDistance } from "./distance.ts";
 import {
   getGradeBandKeys,
   getSubjectKeys,
+  hasTuitionFilter,
   matchFilters,
+  matchTuitionRange,
   selectMonthlyTotal,
 } from "./searchFilters.ts";
 import type { SearchQuery } from "./searchSchemas.ts";
@@ -82,9 +84,6 @@ function selectKeysByRating(query: SearchQuery, cursor: SortKey): Sql {
 /** Reads a page for each selected subject; an academy appears under its cheapest one. */
 function selectKeysByTuition(query: SearchQuery, [value, name, academyId]: SortKey): Sql {
   const subjectKeys = getSubjectKeys(query);
-  const area = getArea(query);
-  const isInArea =
-    area.level === "country" ? sql`dong_key IS NOT NULL` : matchKeyPrefix(sql`dong_key`, area.key);
   const cheapestSubjectFilter = sql`
     WHERE subject_key = (
       SELECT subject FROM academy_prices
@@ -94,7 +93,8 @@ function selectKeysByTuition(query: SearchQuery, [value, name, academyId]: SortK
   const prices = sql`
     SELECT * FROM (
       SELECT monthly_total_krw AS sort_value, search_name, academy_id FROM academy_prices
-      WHERE subject = subject_key AND grade_band = grade_band_key AND ${isInArea}
+      WHERE subject = subject_key AND grade_band = grade_band_key AND ${matchDongKey(getArea(query))}
+        AND ${hasTuitionFilter(query) ? matchTuitionRange(sql`monthly_total_krw`, query) : sql`TRUE`}
         AND ${matchKeysAfter(sql`monthly_total_krw`, [Math.floor(value), name, academyId])}
       ORDER BY monthly_total_krw, search_name, academy_id
     ) AS price
@@ -143,8 +143,12 @@ const KEY_SELECTORS = {
 export function selectIndexedSortKeys(query: SearchQuery, cursor: SortKey): Sql {
   const keysWithoutValue = selectKeysByName(query, cursor);
   if (query.sort === "name" || cursor[0] === UNKNOWN_SORT_VALUE) return keysWithoutValue;
+
+  const keysWithValue = KEY_SELECTORS[query.sort](query, cursor);
+  const isEveryMatchPriced = hasTuitionFilter(query) && !query.includeUnknown;
+  if (query.sort === "tuition" && isEveryMatchPriced) return keysWithValue;
   return sql`
-    WITH key_with_value AS (${KEY_SELECTORS[query.sort](query, cursor)})
+    WITH key_with_value AS (${keysWithValue})
     SELECT * FROM key_with_value
     UNION ALL
     SELECT * FROM ${keysWithoutValue} AS key_without_value

@@ -27,6 +27,13 @@ export function matchKeyPrefix(keyColumn: Sql, prefix: Sql | string): Sql {
   return sql`${keyColumn} >= ${firstKey} AND ${keyColumn} < ${firstKey} || U&'\\+10FFFF'`;
 }
 
+/** Matches the rows whose `dong_key` is inside `area`. */
+export function matchDongKey(area: Area): Sql {
+  return area.level === "country"
+    ? sql`dong_key IS NOT NULL`
+    : matchKeyPrefix(sql`dong_key`, area.key);
+}
+
 /** The key of the dong of the academies row `academy`. */
 export const ACADEMY_DONG_KEY = sql`
   academy.sido || '/' || academy.sigungu || '/' || COALESCE(academy.dong, '') || '/'`;
