@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import { getSeoulDate } from "../../src/utils/dates";
 import {
   buildAttendanceEvent,
   buildBookEntry,
@@ -14,7 +13,7 @@ const LONG_ACADEMY_NAME =
 
 /** Today's records depend on the hour of the run, so these screens get those of an afternoon. */
 async function simulateAfternoon(page: Page) {
-  const date = getSeoulDate();
+  const date = new Date().toLocaleDateString("en-CA", { timeZone: "Asia/Seoul" });
   const arrival = buildAttendanceEvent("in", "15:58");
   const earlyClass = { name: "초등 사고력반", start: "14:30", end: "16:00" };
   const earlyVisit = [buildAttendanceEvent("in", "14:24"), buildAttendanceEvent("out", "16:01")];

@@ -1,14 +1,13 @@
 import type { Schemas } from "../../src/api/types";
-import { getSeoulDate } from "../../src/utils/dates";
 
 const AFTERNOON_CLASS = { name: "중1 정규반", start: "16:00", end: "18:00" };
 
-/** Builds a scan at `time` (HH:mm) today. */
+/** Builds a scan at `time` (HH:mm) in Seoul. */
 export function buildAttendanceEvent(
   kind: Schemas["AttendanceKind"],
   time: string,
 ): Schemas["AttendanceEvent"] {
-  const at = new Date(`${getSeoulDate()}T${time}+09:00`).toISOString();
+  const at = new Date(`2027-01-08T${time}+09:00`).toISOString();
   return { id: `${kind}-${time}`, kind, at, distanceM: 12, isCorrected: false };
 }
 
