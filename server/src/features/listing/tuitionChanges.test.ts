@@ -63,6 +63,14 @@ it("pushes once, in the recipient's language, for a save with many changes", asy
   ]);
 });
 
+it("pushes the old amount of a deleted course", async () => {
+  const { owner, parent, course } = await createFavoriteScenario();
+
+  await owner.saveCourses([], [course.id]).expect(204);
+
+  expect(await listPushBodies(parent)).toEqual(["중등 수학: 300,000원 → 없음"]);
+});
+
 it("compares a new course with the deleted one of the same name", async () => {
   const { owner, parent, course } = await createFavoriteScenario();
 

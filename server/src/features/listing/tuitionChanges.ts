@@ -7,7 +7,7 @@ interface AmountChange {
   label: string;
   /** Null for a new course or extra. */
   oldKRW: number | null;
-  /** Null for a removed extra. */
+  /** Null for a deleted course or extra. */
   newKRW: number | null;
 }
 
@@ -35,25 +35,35 @@ function findExtraChanges(oldCourse: CourseEdit, newCourse: CourseEdit): AmountC
   }));
 }
 
+function findCourseChanges(oldCourse: CourseEdit | undefined, course: CourseEdit): AmountChange[] {
+  const feeChange = {
+    label: course.name,
+    oldKRW: oldCourse?.monthlyFeeKRW ?? null,
+    newKRW: course.monthlyFeeKRW,
+  };
+  return oldCourse ? [feeChange, ...findExtraChanges(oldCourse, course)] : [feeChange];
+}
+
 /** A course that replaces a deleted one of the same name is compared with that one. */
 export function findAmountChanges(
   storedCourses: CourseEdit[],
   { courses, deletedCourseIds }: CourseChanges,
 ): AmountChange[] {
-  const deletedCourses = storedCourses.filter(({ id }) => deletedCourseIds.includes(id));
-  return courses
-    .flatMap((course) => {
-      const oldCourse =
-        storedCourses.find(({ id }) => id === course.id) ??
-        deletedCourses.find(({ name }) => name === course.name);
-      const feeChange = {
-        label: course.name,
-        oldKRW: oldCourse?.monthlyFeeKRW ?? null,
-        newKRW: course.monthlyFeeKRW,
-      };
-      return oldCourse ? [feeChange, ...findExtraChanges(oldCourse, course)] : [feeChange];
-    })
-    .filter(({ oldKRW, newKRW }) => oldKRW !== newKRW);
+  const unreplacedCourses = new Set(
+    storedCourses.filter(({ id }) => deletedCourseIds.includes(id)),
+  );
+  const changes: AmountChange[] = [];
+  for (const course of courses) {
+    const oldCourse =
+      storedCourses.find(({ id }) => id === course.id) ??
+      [...unreplacedCourses].find(({ name }) => name === course.name);
+    if (oldCourse) unreplacedCourses.delete(oldCourse);
+    changes.push(...findCourseChanges(oldCourse, course));
+  }
+  for (const { name, monthlyFeeKRW } of unreplacedCourses) {
+    changes.push({ label: name, oldKRW: monthlyFeeKRW, newKRW: null });
+  }
+  return changes.filter(({ oldKRW, newKRW }) => oldKRW !== newKRW);
 }
 
 function formatAmount(amountKRW: number | null): LocalizedText {
