@@ -3,6 +3,7 @@ import { loadAsync as loadFonts } from "expo-font";
 import { AppState } from "react-native";
 import { startAccountSync } from "./cache/accountSync";
 import { startEditQueue } from "./cache/editQueue";
+import { startLocationShareSync } from "./cache/locationShareSync";
 import { clearAccountCache } from "./cache/queryClient";
 import { FONT_FILES } from "./constants/fonts";
 import { initializeTranslations } from "./locales/i18n";
@@ -18,11 +19,13 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
   AppState.addEventListener("change", (status) => focusManager.setFocused(status === "active"));
 
   // The recovery screen needs the translations when one of these steps fails.
-  await Promise.all([
+  const restoration = Promise.all([
     loadFonts(FONT_FILES),
     restorePersistedStores(),
     restoreSession(services.tokenStorage),
   ]).finally(initializeTranslations);
+  startLocationShareSync(services.location, restoration);
+  await restoration;
   startEditQueue();
   startAccountSync();
 

@@ -57,6 +57,20 @@ const DARK_COLORS: Colors = {
 
 export const COLORS_BY_SCHEME = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
+/** The alarm and the fake call look the same in both themes. */
+export const FULL_SCREEN_COLORS = {
+  text: "#ffffff",
+  textMuted: "#d5d9e3",
+  control: "#ffffff26",
+  panel: "#00000040",
+  onSelected: "#14171f",
+  alarm: "#b3161c",
+  alarmGradient: ["#d92027", "#8f1015"],
+  callGradient: ["#35496b", "#2d2f4f", "#14171f"],
+  acceptCall: "#24a849",
+  endCall: "#f03b30",
+} as const;
+
 /** A pair of colors with 4.5:1 contrast: `${tone}Text` on `${tone}Soft`. */
 export type Tone =
   "neutral" | "primary" | "secondary" | "accent" | "success" | "warning" | "danger";

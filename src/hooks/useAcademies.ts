@@ -19,7 +19,8 @@ export function useAcademySearch(
       searchAcademies({ ...query, cursor: pageParam }, { signal }),
     enabled: isEnabled,
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
-    meta: { isCachedOffline: true },
+    // The key of a search by distance holds the phone's position, which must not be stored.
+    meta: { isCachedOffline: query.lat === undefined },
   });
 }
 

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { useState } from "react";
 import { COLORS_BY_SCHEME } from "../constants/theme";
 import { useThemeScheme } from "../hooks/useColors";
+import { FakeCallHandler } from "./FakeCallHandler";
 import { accountScreens } from "./groups/account";
 import { attendanceScreens } from "./groups/attendance";
 import { communityScreens } from "./groups/community";
@@ -49,6 +50,7 @@ export function RootStack({ onReady }: { onReady: () => void }) {
         {safetyScreens}
       </Stack.Navigator>
       {isReady && <PushHandler />}
+      {isReady && <FakeCallHandler />}
     </NavigationContainer>
   );
 }

@@ -11,5 +11,7 @@ export function closeAccountScreens({ hasExpired }: { hasExpired: boolean }): vo
     return;
   }
   navigationRef.dispatch(StackActions.popTo("Tabs"));
-  if (hasExpired) navigationRef.navigate("SignIn");
+  // The alarm screen refuses the pop, and sign-in must not cover its call buttons.
+  const isAlarmOpen = navigationRef.getCurrentRoute()?.name === "Alarm";
+  if (hasExpired && !isAlarmOpen) navigationRef.navigate("SignIn");
 }

@@ -29,7 +29,14 @@ const resolveAttendanceRoute: RouteResolver = ({ childId, academyId }) =>
 const resolveInboxRoute: RouteResolver = ({ recordId }) =>
   recordId ? { name: "InboxItem", params: { itemId: recordId } } : { name: "Inbox" };
 
+const resolveLiveMapRoute: RouteResolver = ({ childId }) =>
+  childId ? { name: "LiveMap", params: { childId } } : null;
+
 const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
+  alarm: resolveLiveMapRoute,
+  locationSharingStarted: resolveLiveMapRoute,
+  locationSharingEnded: resolveLiveMapRoute,
+  locationSharingRequested: () => ({ name: "LocationSharing" }),
   notice: resolveInboxRoute,
   grade: resolveInboxRoute,
   report: resolveInboxRoute,

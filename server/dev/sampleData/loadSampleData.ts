@@ -7,6 +7,7 @@ import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
 import { loadSampleInquiries } from "./inquiries.ts";
+import { loadSampleLocationShares } from "./locationShares.ts";
 import { loadSampleNotifications } from "./notifications.ts";
 import { loadSamplePosts } from "./posts.ts";
 import { loadSampleRoster } from "./roster.ts";
@@ -21,6 +22,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleAccounts(context);
     await loadSampleNotifications(context);
     await loadSamplePosts(context);
+    await loadSampleLocationShares(context);
     await loadSampleFavorites(context);
     await loadSampleInquiries(context);
     await loadSampleEnrollments(context);

@@ -11,6 +11,7 @@ import {
 import { rewriteDraftsJob } from "../features/reports/model/rewriteDraftsJob.ts";
 import { purgeExpiredRowsJob } from "../features/retention/purgeJob.ts";
 import { notifyTuitionChangeJob } from "../features/listing/notifyTuitionChangeJob.ts";
+import { endLocationSharesJob, purgeLocationAuditJob } from "../features/safety/jobs.ts";
 import { retryRegistryChecksJob } from "../features/verification/registryCheck.ts";
 import { syncDirectoryJob } from "../importer/directory/syncDirectoryJob.ts";
 import type { Job } from "./defineJob.ts";
@@ -23,6 +24,8 @@ const jobsByName: Record<string, Job> = {
   purgeExpiredCodesJob,
   rewriteDraftsJob,
   syncDirectoryJob,
+  endLocationSharesJob,
+  purgeLocationAuditJob,
   alertNotArrivedJob,
   purgeAttendanceDataJob,
   recordWeeklySchedulesJob,

@@ -1,5 +1,7 @@
 import { tz } from "@date-fns/tz";
 import { addDays, addMonths, format } from "date-fns";
+import { ko } from "date-fns/locale/ko";
+import type { LocalizedText } from "../domain/enums.ts";
 
 /** The date-fns option that makes a function compute in Asia/Seoul. */
 export const IN_SEOUL = { in: tz("Asia/Seoul") };
@@ -17,6 +19,17 @@ export function formatSeoulMonth(instant: Date): string {
 /** Returns HH:mm. */
 export function formatSeoulTime(instant: Date): string {
   return format(instant, "HH:mm", IN_SEOUL);
+}
+
+/** Formats `instant` for a notification, by default as "오후 4:00" and "4:00 PM". */
+export function formatLocalizedTime(
+  instant: Date | string,
+  patterns: LocalizedText = { ko: "a h:mm", en: "h:mm a" },
+): LocalizedText {
+  return {
+    ko: format(instant, patterns.ko, { ...IN_SEOUL, locale: ko }),
+    en: format(instant, patterns.en, IN_SEOUL),
+  };
 }
 
 /** Returns the instant of `time` (HH:mm) on `date` (YYYY-MM-DD) in Asia/Seoul. */

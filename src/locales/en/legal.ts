@@ -77,15 +77,15 @@ export const legal: Translation<typeof ko.legal> = {
   location: {
     title: "Location terms",
     summary:
-      "Only the student can turn sharing on, only linked guardians see it, and it lasts 2 hours at most.",
+      "Only the student can turn sharing on, with the switch or the alarm. Only linked guardians see it, and it ends 2 hours later.",
     sections: {
       purposes: {
         title: "How location is used",
-        body: "• Nearby search: the distance to each academy\n• Check-in: whether a scan is within 150 m of the entrance\n• Sharing: a student's position, sent to guardians every 60 seconds\n• Entrance setup: a director marks the academy's entrance\nThese services are free. Your carrier's data charges apply.",
+        body: "• Nearby search: the distance to each academy (the position is not stored)\n• Check-in: whether a scan is within 150 m of the entrance\n• Sharing: a student's position, sent to guardians every 60 seconds\n• Entrance setup: a director marks the academy's entrance\nThese services are free. Your carrier's data charges apply.",
       },
       consent: {
         title: "Consent",
-        body: "We use the location of a child under 14 only after a legal guardian consents. Sharing also needs the student's own consent. A guardian can ask for it but can never turn it on.",
+        body: "We use the location of a child under 14 only after a legal guardian consents. Sharing also needs the student's own consent. After that consent, sounding the alarm also turns sharing on, or restarts its 2 hours. A guardian can ask for it but can never turn it on.",
       },
       disclosure: {
         title: "Recipients and notice",
@@ -93,11 +93,11 @@ export const legal: Translation<typeof ko.legal> = {
       },
       retention: {
         title: "Retention",
-        body: "While sharing is on we keep only the last position, and erase it when sharing is turned off or after 2 hours. A scan's coordinates are erased after 24 hours; only the distance remains. Records of use and disclosure under Article 16 of the Location Information Act hold no coordinates, are kept for at least 6 months, and are erased with the account.",
+        body: "While sharing is on we keep only the last position, and erase it when sharing is turned off or after 2 hours. A scan's coordinates are erased after 24 hours; only the distance remains. Records of sharing and its viewers under Article 16 of the Location Information Act hold no coordinates and are kept for 6 months. Withdrawing consent, unpairing or deleting the account erases them at once.",
       },
       rights: {
         title: "Rights of users and guardians",
-        body: "You and your legal guardian can withdraw consent, pause the service, or ask to inspect and correct its records at any time. You can turn sharing off or unpair in the app, or remove the location permission in your phone's settings.",
+        body: "You and your legal guardian can withdraw consent, pause the service, or ask to inspect and correct its records at any time. You can turn sharing off, withdraw consent or unpair in the app, or remove the location permission in your phone's settings.",
       },
       disputes: {
         title: "Damages and disputes",

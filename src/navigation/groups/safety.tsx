@@ -1,7 +1,30 @@
+import { AlarmScreen } from "../../screens/Alarm";
+import { FakeCallScreen } from "../../screens/FakeCall";
+import { IncomingCallScreen } from "../../screens/IncomingCall";
+import { LiveMapScreen } from "../../screens/LiveMap";
+import { LocationSharingScreen } from "../../screens/LocationSharing";
 import { Stack } from "../Stack";
 
 export type SafetyParamList = {
+  LocationSharing: undefined;
   LiveMap: { childId: string };
+  Alarm: undefined;
+  FakeCall: undefined;
+  IncomingCall: { callerName: string };
 };
 
-export const safetyScreens = <Stack.Group>{null}</Stack.Group>;
+const FULL_SCREEN_OPTIONS = { animation: "fade", gestureEnabled: false } as const;
+
+export const safetyScreens = (
+  <Stack.Group>
+    <Stack.Screen name="LocationSharing" component={LocationSharingScreen} />
+    <Stack.Screen name="LiveMap" component={LiveMapScreen} />
+    <Stack.Screen name="Alarm" component={AlarmScreen} options={FULL_SCREEN_OPTIONS} />
+    <Stack.Screen name="FakeCall" component={FakeCallScreen} />
+    <Stack.Screen
+      name="IncomingCall"
+      component={IncomingCallScreen}
+      options={FULL_SCREEN_OPTIONS}
+    />
+  </Stack.Group>
+);

@@ -4,6 +4,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { LinkingSections } from "../../components/linking/LinkingSections";
 import { DueInvoicesSection } from "../../components/payments/DueInvoicesSection";
 import { LinkedAcademiesSection } from "../../components/roster/LinkedAcademiesSection";
+import { ChildLocationRow } from "../../components/safety/ChildLocationRow";
 import { useChild } from "../../hooks/useHousehold";
 import type { ScreenProps } from "../../navigation/types";
 import { ChildSummaryCard } from "./components/ChildSummaryCard";
@@ -19,6 +20,7 @@ export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetai
         {child && (
           <>
             <ChildSummaryCard child={child} />
+            {!child.isLocalOnly && <ChildLocationRow childId={child.id} />}
             <DueInvoicesSection childId={child.id} />
             {!child.isLocalOnly && (
               <CalendarLinkCard

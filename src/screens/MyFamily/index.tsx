@@ -10,6 +10,8 @@ import { NotificationBell } from "../../components/notifications/NotificationBel
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
 import { DueInvoicesSection } from "../../components/payments/DueInvoicesSection";
 import { AcceptRosterInviteRow } from "../../components/roster/AcceptRosterInviteRow";
+import { ChildSafetyCard } from "../../components/safety/ChildSafetyCard";
+import { SafetyTools } from "../../components/safety/SafetyTools";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow } from "../../hooks/useNow";
@@ -38,6 +40,7 @@ export function MyFamilyScreen() {
       actions={<NotificationBell />}
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
+        <ChildSafetyCard />
         <RefusedHouseholdEdits />
         <TodayAttendance />
         <QueryContent query={query} skeleton={SKELETON}>
@@ -46,6 +49,7 @@ export function MyFamilyScreen() {
           }
         </QueryContent>
         <DueInvoicesSection />
+        <SafetyTools />
         {household && <AcceptRosterInviteRow />}
         {household && <AcceptInviteRow />}
       </ScrollContent>

@@ -4,6 +4,7 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { NotificationBell } from "../../components/notifications/NotificationBell";
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
+import { SafetyTools } from "../../components/safety/SafetyTools";
 import { Row } from "../../components/ui/Flex";
 import { useProfile } from "../../hooks/useProfile";
 import { appendParticle } from "../../utils/attendance/text";
@@ -31,6 +32,7 @@ export function StudentHomeScreen() {
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
         {isPaired ? <ScanCard /> : <PairingCard />}
+        <SafetyTools />
         {isPaired && <TodayClasses />}
       </ScrollContent>
       {profile && isPaired && <NotificationPrompt reason="student" />}

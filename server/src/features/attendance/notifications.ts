@@ -1,8 +1,5 @@
-import { format } from "date-fns";
-import { ko } from "date-fns/locale/ko";
 import type { Context } from "../../dependencies.ts";
-import type { LocalizedText } from "../../domain/enums.ts";
-import { IN_SEOUL } from "../../time/seoulTime.ts";
+import { formatLocalizedTime } from "../../time/seoulTime.ts";
 import { enqueueNotification, enqueueNotifications } from "../notifications/enqueueNotification.ts";
 import type { AttendanceKind } from "./schemas.ts";
 
@@ -25,16 +22,8 @@ interface EventSummary {
 }
 
 const KIND_LABELS = { in: { ko: "등원", en: "In" }, out: { ko: "하원", en: "Out" } };
-const TIME_PATTERNS = { ko: "a h:mm", en: "h:mm a" };
 const DATE_TIME_PATTERNS = { ko: "M월 d일 a h:mm", en: "h:mm a 'on' MMM d" };
 const CORRECTION_TITLE = { ko: "출결 정정", en: "Attendance corrected" };
-
-function formatInstant(instant: Date | string, patterns: LocalizedText): LocalizedText {
-  return {
-    ko: format(instant, patterns.ko, { ...IN_SEOUL, locale: ko }),
-    en: format(instant, patterns.en, IN_SEOUL),
-  };
-}
 
 function addressGuardians({ childId, academyId }: LinkedStudent) {
   return { recipients: "guardians", childId, academyId } as const;
@@ -43,7 +32,7 @@ function addressGuardians({ childId, academyId }: LinkedStudent) {
 export function notifyEventRecorded(context: Context, student: LinkedStudent, event: EventSummary) {
   const { childName, academyName } = student;
   const label = KIND_LABELS[event.kind];
-  const time = formatInstant(event.at, TIME_PATTERNS);
+  const time = formatLocalizedTime(event.at);
   const bodiesByKind = {
     in: {
       ko: `${childName} 학생이 ${time.ko}에 ${academyName}에 도착했어요.`,
@@ -69,7 +58,7 @@ export function notifyEventCorrected(
 ) {
   const { childName, academyName } = student;
   const label = KIND_LABELS[event.kind];
-  const time = formatInstant(event.at, DATE_TIME_PATTERNS);
+  const time = formatLocalizedTime(event.at, DATE_TIME_PATTERNS);
   return enqueueNotification(context, {
     ...addressGuardians(student),
     kind: "attendanceCorrection",
@@ -84,7 +73,7 @@ export function notifyEventCorrected(
 export function notifyEventDeleted(context: Context, student: LinkedStudent, event: EventSummary) {
   const { childName, academyName } = student;
   const label = KIND_LABELS[event.kind];
-  const time = formatInstant(event.at, DATE_TIME_PATTERNS);
+  const time = formatLocalizedTime(event.at, DATE_TIME_PATTERNS);
   return enqueueNotification(context, {
     ...addressGuardians(student),
     kind: "attendanceCorrection",
@@ -98,7 +87,7 @@ export function notifyEventDeleted(context: Context, student: LinkedStudent, eve
 
 export function notifyNotArrived(context: Context, students: LateStudent[]) {
   const contents = students.map(({ childId, childName, academyId, academyName, ...alert }) => {
-    const time = formatInstant(alert.classStartsAt, TIME_PATTERNS);
+    const time = formatLocalizedTime(alert.classStartsAt);
     return {
       recipients: alert.guardianIds,
       childId,

@@ -1,3 +1,4 @@
-import type { Route } from "../../http/defineRoute.ts";
+import { guardianRoutes } from "./guardianRoutes.ts";
+import { studentRoutes } from "./studentRoutes.ts";
 
-export const safetyRoutes: Route[] = [];
+export const safetyRoutes = [...studentRoutes, ...guardianRoutes];

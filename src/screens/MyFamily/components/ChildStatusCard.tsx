@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { PRESENCE_TILES } from "../../../components/attendance/presenceTiles";
+import { LocationChip } from "../../../components/safety/LocationChip";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
 import { IconTile } from "../../../components/ui/IconTile";
@@ -28,6 +29,7 @@ export function ChildStatusCard({ day, presence }: ChildStatus) {
             onPress={() => navigation.navigate("ChildAttendance", { childId, academyId })}
           />
         </Column>
+        <LocationChip childId={childId} childName={childName} />
       </Row>
     </Card>
   );

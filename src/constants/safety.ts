@@ -1,0 +1,1 @@
+export const POLICE_PHONE_NUMBER = "112";

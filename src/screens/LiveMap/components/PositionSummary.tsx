@@ -1,0 +1,52 @@
+import { addSeconds } from "date-fns/addSeconds";
+import { useTranslation } from "react-i18next";
+import { Row } from "../../../components/ui/Flex";
+import { Footnote } from "../../../components/ui/Footnote";
+import { IconTile } from "../../../components/ui/IconTile";
+import { ListRow } from "../../../components/ui/ListRow";
+import { Tag } from "../../../components/ui/Tag";
+import type { LocatedState } from "../../../utils/childLocation";
+import { formatAge, formatInstant } from "../../../utils/dates";
+import { formatDistance } from "../../../utils/distance";
+import { formatDuration } from "../../../utils/durations";
+
+const APPEARANCES = {
+  live: { icon: "radio", tone: "success" },
+  stale: { icon: "warning", tone: "warning" },
+} as const;
+
+export function PositionSummary({ state }: { state: LocatedState }) {
+  const { t } = useTranslation();
+  const { status, position, remainingSeconds } = state;
+  const { at, ageSeconds, accuracyM } = position;
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile {...APPEARANCES[status]} />}
+        title={t(`safety.liveMap.${status}`)}
+        caption={t("safety.liveMap.receivedAt", {
+          time: formatInstant(at, "time"),
+          age: formatAge(at, addSeconds(at, ageSeconds)),
+        })}
+      />
+      <Row wrap gap="sm">
+        <Tag
+          icon="locate"
+          label={
+            accuracyM === null
+              ? t("safety.liveMap.unknownAccuracy")
+              : t("safety.liveMap.accuracy", { distance: formatDistance(accuracyM) })
+          }
+        />
+        <Tag
+          icon="time-outline"
+          label={t("safety.liveMap.remaining", { duration: formatDuration(remainingSeconds) })}
+        />
+      </Row>
+      <Footnote>
+        {t(status === "stale" ? "safety.liveMap.staleNote" : "safety.liveMap.auditNote")}
+      </Footnote>
+    </>
+  );
+}

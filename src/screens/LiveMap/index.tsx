@@ -1,0 +1,80 @@
+import { useTranslation } from "react-i18next";
+import { getUsableData } from "../../cache/getUsableData";
+import { QueryFallback } from "../../components/layout/QueryFallback";
+import { ScrollContent } from "../../components/layout/ScrollContent";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
+import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
+import { useChildLocation } from "../../hooks/useChildLocation";
+import { useNow } from "../../hooks/useNow";
+import type { ScreenProps } from "../../navigation/types";
+import { getLiveMapState } from "../../utils/childLocation";
+import { countSeconds } from "../../utils/durations";
+import { AlarmBanner } from "./components/AlarmBanner";
+import { AskToShareButton } from "./components/AskToShareButton";
+import { PositionMap } from "./components/PositionMap";
+import { PositionSummary } from "./components/PositionSummary";
+import { UnlocatedContent } from "./components/UnlocatedContent";
+
+const SKELETON = (
+  <>
+    <HeroCardShape bodyHeight={320} />
+    <ListCardShape rowCount={1} />
+  </>
+);
+
+export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
+  const { t } = useTranslation();
+  const { childId } = route.params;
+  const query = useChildLocation(childId);
+  const now = useNow(1000);
+  const location = getUsableData(query);
+
+  if (!location) {
+    return (
+      <StackScreen title={t("safety.liveMap.title")}>
+        <ScrollContent>
+          <QueryFallback query={query} skeleton={SKELETON} />
+        </ScrollContent>
+      </StackScreen>
+    );
+  }
+
+  const state = getLiveMapState(location, countSeconds(query.dataUpdatedAt, now.getTime()));
+  const title = t("safety.liveMap.titleWithName", { name: location.childName });
+  const banners = (
+    <>
+      {location.alarmAt !== null && <AlarmBanner alarmAt={location.alarmAt} />}
+      <StaleDataBanner query={query} />
+    </>
+  );
+
+  if ("position" in state) {
+    return (
+      <StackScreen
+        title={title}
+        footer={
+          <>
+            {banners}
+            <PositionSummary state={state} />
+          </>
+        }
+      >
+        <PositionMap key={childId} label={title} childName={location.childName} state={state} />
+      </StackScreen>
+    );
+  }
+
+  const canAsk = state.status === "notSharing" || state.status === "ended";
+  return (
+    <StackScreen
+      title={title}
+      footer={canAsk && <AskToShareButton key={childId} childId={childId} />}
+    >
+      <ScrollContent onRefresh={query.refetch}>
+        {banners}
+        <UnlocatedContent childId={childId} status={state.status} endedAt={location.endedAt} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
