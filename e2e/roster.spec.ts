@@ -9,6 +9,7 @@ test("a list that is pasted offline reaches the server after reconnecting", asyn
 }) => {
   const { director, academy } = await server.createAcademyOwner("붙여넣기수학학원");
   await app.launch({ user: director });
+  await app.openTab("Home");
   await app.pressButton("Students");
   await app.pressButton("Paste many students at once");
   await app.simulateDevice({ isOffline: true });
@@ -35,6 +36,7 @@ test("a parent links a child by code and adds the offered enrollment", async ({
   const { director, academy } = await server.createAcademyOwner("초대수학학원");
   const { parent } = await server.createFamily();
   await app.launch({ user: director });
+  await app.openTab("Home");
   await app.pressButton("Students");
   await app.pressButton("Add student");
   await page.getByLabel("Name", { exact: true }).fill("김민준");
@@ -45,6 +47,7 @@ test("a parent links a child by code and adds the offered enrollment", async ({
   const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
 
   await app.launch({ user: parent });
+  await app.openTab("Home");
   await app.pressButton("Enter an academy code");
   await page.getByLabel("Invite code", { exact: true }).fill(code);
   await app.pressButton("Next");
@@ -61,6 +64,7 @@ test("a parent links a child by code and adds the offered enrollment", async ({
 test("a director's reminder reaches the parent once a day", async ({ app, page, server }) => {
   const { director, parent } = await createRosterFamily(server, "납부수학학원");
   await app.launch({ user: director });
+  await app.openTab("Home");
   await app.pressButton("Students");
   await app.pressButton("Select all");
   await app.pressButton("Remind 1");

@@ -10,7 +10,7 @@ import { SAMPLE_CLASSES } from "./directoryFeatured.ts";
 import { insertSampleInvoices } from "./invoices.ts";
 
 const PAYMENT_DAYS = [15, 1, 7, 3, 10, 25, 31, 20, 5];
-const OVERDUE_MONTH_COUNTS: Record<string, number> = { 강하린: 1, 오수아: 1, 노재원: 2 };
+const OVERDUE_MONTH_COUNTS: Record<string, number> = { 강하린: 1, 오수아: 1, 노시현: 2 };
 const UNLINKED_NAMES = new Set(["문하준", "배지안", "류건우", "남궁윤"]);
 
 function listClassStudents(classId: string, grade: ChildGrade, amountKRW: number, names: string) {
@@ -40,7 +40,7 @@ const STUDENTS = [
     SAMPLE_CLASSES[3].id,
     "high1",
     520_000,
-    "백승민 허유나 노재원 심소율 하도현 곽예서 성민재 차수빈",
+    "백승민 허유나 노시현 심소율 하도현 곽예서 성민재 차수빈",
   ),
   listClassStudents(
     SAMPLE_CLASSES[4].id,

@@ -12,7 +12,7 @@ import { IconTile, type IconTileProps } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { Text } from "../ui/Text";
 
-const MAX_LISTED_NAME_COUNT = 12;
+const MAX_LISTED_NAME_COUNT = 10;
 
 const SKIP_REASONS: [Schemas["SkippedReminder"]["reason"], IconName][] = [
   ["notLinked", "unlink"],

@@ -66,7 +66,7 @@ export const roster: Translation<typeof ko.roster> = {
     title: "Paste a list",
     entry: "Paste many students at once",
     label: "Student list",
-    placeholder: "Kim Jiwoo, 중1, 5, 320000\nPark Doyun, 초6, 31, 250000",
+    placeholder: "Kim Jiwoo, Grade 7, 5th, 320000\nPark Doyun, Grade 6, 31st, 250000",
     hint: "Copy from a spreadsheet or a chat, one student on each line. A name alone is enough.",
     fromClipboard: "Paste from clipboard",
     emptyClipboard: "The clipboard is empty. Copy your list first.",
@@ -111,7 +111,7 @@ export const roster: Translation<typeof ko.roster> = {
   },
   accept: {
     entry: "Enter an academy code",
-    title: "Enter the code from your academy",
+    title: "Got an academy code?",
     message: "Once linked, you get arrival alerts, notices, grades and payment reminders.",
     askAcademy: "Ask your child's academy for a Hakwongil invite code.",
     receiveCode: "The director sends it to you by text or chat.",

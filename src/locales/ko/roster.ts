@@ -102,7 +102,7 @@ export const roster = {
   },
   accept: {
     entry: "학원 초대 코드 입력",
-    title: "학원에서 받은\n코드를 입력해 주세요",
+    title: "학원 코드가 있나요?",
     message: "연결하면 등하원 알림과 공지, 성적, 납부 안내를 받아요.",
     askAcademy: "다니는 학원에 학원길 초대 코드를 요청해 주세요.",
     receiveCode: "원장님이 문자나 메신저로 코드를 보내 드려요.",

@@ -36,6 +36,7 @@ describe("a row without a header", () => {
     ["초등 3학년", { grade: "elementary3" }],
     ["5학년", { grade: "elementary5" }],
     ["고 2", { grade: "high2" }],
+    ["Grade 7", { grade: "middle1" }],
     ["7세", { grade: "preschool" }],
     ["말일", { paymentDay: 31 }],
     ["32만 5천", { amountKRW: 325_000 }],
@@ -49,6 +50,10 @@ describe("a row without a header", () => {
 
   it.each(["Kim Jiwoo", "김 솔", "김지우 B", "남궁민수"])("keeps the name %j whole", (name) => {
     expect(listNames([`${name} 중1`])).toEqual([name]);
+  });
+
+  it("is not taken for a header because of the cell 학생", () => {
+    expect(listNames(["김지우\t학생\t중1"])).toEqual(["김지우"]);
   });
 
   it("reads several names on one line", () => {

@@ -71,7 +71,10 @@ export function parseHeader({ cells }: PastedLine): Column[] | null {
     const key = normalizeName(heading.replace(/\(.*\)/, ""));
     return HEADING_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0];
   });
-  // A title such as "학생 명단" contains a heading too, but it is one cell with no second heading.
-  const isTitle = cells.length === 1 && headings.length > 1 && columns.filter(Boolean).length === 1;
-  return columns.includes("name") && !isTitle ? columns : null;
+  // "학생" also occurs in titles and in data, so it needs a second known heading.
+  const isCertain =
+    columns.filter(Boolean).length > 1 ||
+    headings.length === 1 ||
+    !headings.some((heading) => /^(학생|원생|수강생|student)$/i.test(heading));
+  return columns.includes("name") && isCertain ? columns : null;
 }

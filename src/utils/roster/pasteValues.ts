@@ -28,6 +28,8 @@ export type PastedValues = Partial<Pick<RosterEntryValues, ValueField>>;
 function parseGrade(text: string): Schemas["ChildGrade"] | undefined {
   if (/^(유아|유치[원부]?|미취학|만?[3-7][세살])$/.test(text)) return "preschool";
   if (/^(성인|[재n]수생?)$/.test(text)) return "adult";
+  const schoolYear = /^grade([1-9]|1[0-2])$/.exec(text)?.[1];
+  if (schoolYear) return CHILD_GRADES[Number(schoolYear)];
 
   const gradeName = text
     .replace(/^([4-6])학년$/, "초$1")

@@ -76,7 +76,12 @@ export function RosterRow({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { paddingRight: SPACE.lg, backgroundColor: colors.surface },
+  row: {
+    paddingRight: SPACE.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.background,
+    backgroundColor: colors.surface,
+  },
   first: {
     paddingTop: SPACE.xs,
     borderTopLeftRadius: RADIUS.card,

@@ -49,6 +49,14 @@ export function InvoiceSection({ entry, invoices }: InvoiceSectionProps) {
           : undefined
       }
     >
+      {oldestUnpaid && (
+        <Button
+          variant="dashed"
+          icon="checkmark"
+          label={t("payments.markPaid.month", { month: formatInvoiceMonth(oldestUnpaid) })}
+          onPress={() => markPaid(oldestUnpaid)}
+        />
+      )}
       {invoices.length === 0 ? (
         <Footnote>{t("payments.noInvoices")}</Footnote>
       ) : (
@@ -60,14 +68,6 @@ export function InvoiceSection({ entry, invoices }: InvoiceSectionProps) {
             renderItem={renderInvoice}
           />
         </Card>
-      )}
-      {oldestUnpaid && (
-        <Button
-          variant="dashed"
-          icon="checkmark"
-          label={t("payments.markPaid.month", { month: formatInvoiceMonth(oldestUnpaid) })}
-          onPress={() => markPaid(oldestUnpaid)}
-        />
       )}
       <ReminderSheet rosterEntryIds={[entry.id]} {...reminderSheet.props} />
     </Section>
