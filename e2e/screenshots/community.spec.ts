@@ -17,7 +17,7 @@ test("sample reviews and questions", async ({ app, page, server, t, captureScree
 
   await app.pressButton(t("community.reviews.showAll", { count: 23 }));
   await captureScreen("community-reviews-loaded");
-  await app.pressButton(t("community.menu.label", { name: "하준맘" }));
+  await app.pressButton(t("community.menu.label", { name: "서윤아빠" }));
   await captureScreen("community-menu-other");
   await page.getByText(t("community.menu.report")).click();
   await expect(page.getByText(t("community.report.title"))).toBeVisible();

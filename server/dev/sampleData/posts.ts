@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { addHours, subDays } from "date-fns";
 import sql from "sql-template-tag";
-import { queryRows } from "../../src/db/query.ts";
+import { queryRows, type Database } from "../../src/db/query.ts";
 import { refreshPostCounts } from "../../src/features/posts/countQueries.ts";
 import { insertRows, type FactoryContext } from "../factories/insertRow.ts";
 import type { PostFields } from "../factories/posts.ts";
@@ -40,12 +40,14 @@ function buildReply(
   return buildPost({ kind: "reply", parentPostId: parentPost.id, createdAt, ...fields });
 }
 
-function buildFeaturedReviews(now: Date) {
+/** Two of every three authors have a child on the roster. */
+function buildFeaturedReviews(now: Date, guardianIds: string[]) {
   return FEATURED_REVIEWS.flatMap(([rating, text, ownerReply], index) => {
     const createdAt = subDays(now, 2 + index * 8);
+    const guardianId = index % 3 === 1 ? undefined : guardianIds[index];
     const review = buildPost({
       kind: "review",
-      authorId: getAuthorId(index),
+      authorId: guardianId ?? getAuthorId(index),
       rating,
       text,
       createdAt,
@@ -89,6 +91,18 @@ function generatePosts(random: SeededRandom, academyId: string, now: Date) {
   });
 }
 
+/** Excludes the sample parent, so that they can still write a first review. */
+async function listRosterGuardianIds(db: Database): Promise<string[]> {
+  const guardians = await queryRows<{ userId: string }>(
+    db,
+    sql`
+      SELECT user_id AS "userId" FROM guardians JOIN roster_entries USING (child_id)
+      WHERE academy_id = ${SAMPLE_ACADEMY_ID} AND user_id <> ${SAMPLE_USERS.parent.id}
+      ORDER BY roster_entries.name`,
+  );
+  return guardians.map((guardian) => guardian.userId);
+}
+
 export async function loadSamplePosts({ db, clock }: FactoryContext): Promise<void> {
   const now = clock.now();
   const random = new SeededRandom(70_707);
@@ -110,7 +124,7 @@ export async function loadSamplePosts({ db, clock }: FactoryContext): Promise<vo
 
   await insertRows(db, "users", authors);
   await insertRows(db, "posts", [
-    ...buildFeaturedReviews(now),
+    ...buildFeaturedReviews(now, await listRosterGuardianIds(db)),
     ...buildFeaturedQuestions(now),
     ...academyIds.flatMap((academyId) => generatePosts(random, academyId, now)),
   ]);

@@ -6,8 +6,7 @@ export const community = {
     onRoster: "수강 인증",
     edited: "{{age}} · 수정됨",
     length: "{{length}} / {{limit}}자",
-    terms:
-      "글은 내 이름이나 별명과 함께 공개돼요. 욕설, 허위 사실, 광고, 개인정보는 이용약관에 따라 가려질 수 있어요.",
+    terms: "내 이름(별명)과 함께 공개돼요. 욕설, 거짓, 광고, 개인정보는 약관에 따라 가려져요.",
   },
   reviews: {
     title: "후기",

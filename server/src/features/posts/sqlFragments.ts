@@ -52,10 +52,15 @@ export function selectThreadPreviews(
     ) AS preview)`;
 }
 
-/** Selects the posts of the relation `academy` that post_counts includes and the viewer blocked. */
+/**
+ * Selects the posts of the relation `academy` that post_counts includes and the viewer blocked.
+ * OFFSET 0 forces one index lookup for each block. A plain join can scan every post of the academy.
+ */
 export function selectBlockedPosts(kind: "review" | "question", viewerId: string | null): Sql {
   return sql`
-    SELECT post.rating FROM blocks JOIN posts AS post ON post.author_id = blocked_id
-    WHERE blocker_id = ${viewerId} AND post.academy_id = academy.id AND post.kind = ${kind}
-      AND post.hidden_at IS NULL`;
+    SELECT post.rating FROM blocks, LATERAL (
+      SELECT kind, rating, hidden_at FROM posts
+      WHERE author_id = blocked_id AND academy_id = academy.id OFFSET 0
+    ) AS post
+    WHERE blocker_id = ${viewerId} AND post.kind = ${kind} AND post.hidden_at IS NULL`;
 }
