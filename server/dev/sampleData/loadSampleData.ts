@@ -8,6 +8,7 @@ import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
 import { loadSampleInquiries } from "./inquiries.ts";
 import { loadSampleLocationShares } from "./locationShares.ts";
+import { loadSampleMessages } from "./messages.ts";
 import { loadSampleNotifications } from "./notifications.ts";
 import { loadSamplePosts } from "./posts.ts";
 import { loadSampleRoster } from "./roster.ts";
@@ -27,5 +28,6 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleInquiries(context);
     await loadSampleEnrollments(context);
     await loadSampleRoster(context);
+    await loadSampleMessages({ ...context, reportGenerator: null });
   });
 }

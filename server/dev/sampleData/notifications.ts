@@ -38,16 +38,12 @@ export async function loadSampleNotifications(context: FactoryContext): Promise<
   const childId = SAMPLE_CHILD_ID;
 
   await insertNotifications(context, { userId: parent.id, guardianUserId: parent.id, childId }, [
-    [200, "report", "학습 리포트 도착", "지우 학생의 학습 리포트가 도착했어요."],
     [75, "paymentReminder", "납부 안내", `${name}에서 지우 학생의 납부 안내를 보냈어요.`],
     [25, "locationSharingStarted", "위치 공유 시작", "지우 학생이 위치 공유를 켰어요."],
     [24, "locationSharingEnded", "위치 공유 종료", "지우 학생이 위치 공유를 껐어요."],
-    [3, "grade", "새 성적", "지우 학생의 수학 성적이 등록됐어요."],
-    [1, "notice", "새 공지", `${name}에서 공지를 보냈어요.`],
   ]);
   await insertNotifications(context, { userId: student.id, childId }, [
     [25, "locationSharingRequested", "지금 어디예요?", "보호자가 위치를 알고 싶어 해요."],
-    [1, "notice", "새 공지", `${name}에서 공지를 보냈어요.`],
   ]);
   await insertNotifications(context, { userId: director.id, ownedAcademyId: SAMPLE_ACADEMY_ID }, [
     [52, "review", "새 후기", `${name}에 후기가 올라왔어요.`],

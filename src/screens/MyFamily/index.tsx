@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { invalidateAccountQueries } from "../../cache/queryClient";
 import { ChildFormSheet } from "../../components/family/ChildFormSheet";
 import { RefusedHouseholdEdits } from "../../components/family/RefusedHouseholdEdits";
+import { InboxButton } from "../../components/inbox/InboxButton";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
@@ -37,7 +38,12 @@ export function MyFamilyScreen() {
     <TabScreen
       title={household ? formatGreeting(household.displayName) : t("tabs.MyFamily")}
       subtitle={formatInstant(useNow(), "monthDayWeekday")}
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <InboxButton />
+          <NotificationBell />
+        </>
+      }
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <ChildSafetyCard />

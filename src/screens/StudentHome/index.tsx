@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { invalidateAccountQueries } from "../../cache/queryClient";
+import { InboxButton } from "../../components/inbox/InboxButton";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { NotificationBell } from "../../components/notifications/NotificationBell";
@@ -26,6 +27,7 @@ export function StudentHomeScreen() {
       subtitle={useSubtitle()}
       actions={
         <Row gap="sm">
+          <InboxButton />
           <NotificationBell />
         </Row>
       }
