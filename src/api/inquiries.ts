@@ -1,6 +1,8 @@
 import { callApi, type RequestOptions } from "./client";
 import type { RequestBody } from "./types";
 
+const STAGE_PAGE_SIZE = 50;
+
 export function sendInquiry(
   academyId: string,
   body: RequestBody<"sendInquiry">,
@@ -13,8 +15,13 @@ export function listSentInquiries(cursor: string | undefined, signal: AbortSigna
   return callApi("listSentInquiries", { query: { cursor } }, { signal });
 }
 
-export function getInquiryBoard(academyId: string, signal: AbortSignal) {
-  return callApi("getInquiryBoard", { path: { academyId } }, { signal });
+export function getInquiryBoard(
+  academyId: string,
+  cursor: string | undefined,
+  signal: AbortSignal,
+) {
+  const query = { cursor, limit: STAGE_PAGE_SIZE };
+  return callApi("getInquiryBoard", { path: { academyId }, query }, { signal });
 }
 
 export function listArchivedInquiries(

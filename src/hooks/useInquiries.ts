@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import {
   getInquiryBoard,
   listArchivedInquiries,
@@ -34,16 +34,17 @@ export function useSentInquiries() {
 
 export function useInquiryBoard() {
   const { id: academyId } = useOwnedAcademy();
-  const query = useQuery({
+  const query = useInfiniteQuery({
     queryKey: useAccountKey("inquiryBoard", academyId),
-    queryFn: ({ signal }) => getInquiryBoard(academyId, signal),
+    queryFn: ({ pageParam, signal }) => getInquiryBoard(academyId, pageParam, signal),
     // A parent can send an inquiry at any time.
     staleTime: 0,
     meta: { isCachedOffline: true },
+    ...CURSOR_PAGING,
   });
   const edits = useQueuedEdits(INQUIRY_OPERATION_IDS, query.dataUpdatedAt);
-  const board = getUsableData(query);
-  return { query, columns: board && createStageColumns(board, edits) };
+  const pages = getUsableData(query)?.pages;
+  return { query, columns: pages && createStageColumns(pages, edits) };
 }
 
 export function useArchivedInquiries() {

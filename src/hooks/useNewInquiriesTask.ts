@@ -12,7 +12,7 @@ export function useNewInquiriesTask(): DirectorTask | null {
   const column = useInquiryBoard().columns?.find(({ stage }) => stage === "new");
   if (!column || column.totalCount === 0) return null;
 
-  const oldestInquiry = column.omittedCount === 0 ? column.inquiries.at(-1) : undefined;
+  const oldestInquiry = column.remainingCount === 0 ? column.inquiries.at(-1) : undefined;
   return {
     icon: "chatbubbles",
     tone: "accent",

@@ -5,9 +5,9 @@ const buildEdit = (inquiry, body, status = "pending") => ({
   input: { path: { inquiryId: inquiry.id }, body },
   status,
 });
-const buildBoard = (items, omittedCounts = {}) => ({
+const buildPage = (items, remainingCounts = {}) => ({
   items,
-  omittedCounts: { new: 0, contacted: 0, enrolled: 0, ...omittedCounts },
+  remainingCounts: { new: 0, contacted: 0, enrolled: 0, ...remainingCounts },
 });
 const getCounts = (columns) => columns.map((column) => column.totalCount);
 
@@ -36,7 +36,7 @@ describe("createStageColumns", () => {
     const inquiry = buildInquiry();
     const edits = [buildEdit(inquiry, { stage: "contacted" })];
 
-    expect(getCounts(createStageColumns(buildBoard([inquiry, buildInquiry()]), edits))).toEqual([
+    expect(getCounts(createStageColumns([buildPage([inquiry, buildInquiry()])], edits))).toEqual([
       1, 1, 0,
     ]);
   });
@@ -45,19 +45,29 @@ describe("createStageColumns", () => {
     const inquiry = buildInquiry();
     const edits = [buildEdit(inquiry, { isArchived: true })];
 
-    expect(getCounts(createStageColumns(buildBoard([inquiry]), edits))).toEqual([0, 0, 0]);
+    expect(getCounts(createStageColumns([buildPage([inquiry])], edits))).toEqual([0, 0, 0]);
   });
 
-  it("includes omitted inquiries in totalCount", () => {
-    expect(getCounts(createStageColumns(buildBoard([buildInquiry()], { new: 7 }), []))).toEqual([
-      8, 0, 0,
-    ]);
+  it("adds the last page's remainingCounts to totalCount", () => {
+    const pages = [
+      buildPage([buildInquiry()], { new: 7 }),
+      buildPage([buildInquiry()], { new: 6 }),
+    ];
+
+    expect(getCounts(createStageColumns(pages, []))).toEqual([8, 0, 0]);
+  });
+
+  it("keeps the later copy of an inquiry that is on two pages", () => {
+    const inquiry = buildInquiry();
+    const pages = [buildPage([inquiry]), buildPage([{ ...inquiry, stage: "enrolled" }])];
+
+    expect(getCounts(createStageColumns(pages, []))).toEqual([0, 0, 1]);
   });
 
   it("sorts a stage from the newest inquiry", () => {
     const newer = buildInquiry({ createdAt: "2027-01-06T07:00:00.000Z" });
 
-    const [column] = createStageColumns(buildBoard([buildInquiry(), newer]), []);
+    const [column] = createStageColumns([buildPage([buildInquiry(), newer])], []);
 
     expect(column.inquiries[0].id).toBe(newer.id);
   });

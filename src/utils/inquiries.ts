@@ -13,8 +13,8 @@ export interface StageColumn {
   stage: Schemas["InquiryStage"];
   /** Newest first. */
   inquiries: EditedInquiry[];
-  /** Inquiries of the stage that the server left out of the board. */
-  omittedCount: number;
+  /** Inquiries of the stage on pages that are not loaded. */
+  remainingCount: number;
   totalCount: number;
 }
 
@@ -35,18 +35,20 @@ export function applyInquiryEdits(
 }
 
 export function createStageColumns(
-  board: Schemas["InquiryBoard"],
+  pages: Schemas["InquiryBoardPage"][],
   edits: InquiryEdit[],
 ): StageColumn[] {
-  const activeInquiries = board.items
+  // An inquiry that changed its stage between two requests can be on both pages.
+  const inquiriesById = new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item]));
+  const activeInquiries = [...inquiriesById.values()]
     .map((inquiry) => applyInquiryEdits(inquiry, edits))
     .filter((inquiry) => !inquiry.isArchived)
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 
   return INQUIRY_STAGES.map((stage) => {
     const inquiries = activeInquiries.filter((inquiry) => inquiry.stage === stage);
-    const omittedCount = board.omittedCounts[stage];
-    return { stage, inquiries, omittedCount, totalCount: inquiries.length + omittedCount };
+    const remainingCount = pages.at(-1)?.remainingCounts[stage] ?? 0;
+    return { stage, inquiries, remainingCount, totalCount: inquiries.length + remainingCount };
   });
 }
 

@@ -14,7 +14,8 @@ export function createInquiryRoutes() {
     },
     getInquiryBoard: () => ({
       items: receivedInquiries.filter(({ isArchived }) => !isArchived),
-      omittedCounts: { new: 0, contacted: 0, enrolled: 0 },
+      remainingCounts: { new: 0, contacted: 0, enrolled: 0 },
+      nextCursor: null,
     }),
     updateInquiry: ({ path, body }) =>
       Object.assign(findById(receivedInquiries, path.inquiryId), body),

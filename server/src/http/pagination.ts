@@ -26,13 +26,14 @@ export function createPage<Row>(
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   if (rows.length <= limit || lastItem === undefined) return { items, nextCursor: null };
-  return {
-    items,
-    nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString("base64url"),
-  };
+  return { items, nextCursor: encodeCursor(getSortKey(lastItem)) };
 }
 
-/** Returns the sort key that `createPage` encoded, or null for the first page. */
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString("base64url");
+}
+
+/** Returns the sort key that `encodeCursor` encoded, or null for the first page. */
 export function decodeCursor<SortKey>(
   cursor: string | undefined,
   sortKeySchema: z.ZodType<SortKey>,

@@ -66,7 +66,7 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
+export function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
   const colors = useColors();
   if (query.isFetching) {

@@ -47,8 +47,6 @@ export const inquiries: Translation<typeof ko.inquiries> = {
     moved: "Moved {{name}} to {{stage}}.",
     openLabel: "Note and archive: {{name}}",
     receivedAt: "Received {{time}}",
-    omitted: "{{count}} earlier inquiries appear as you move or archive these.",
-    omitted_one: "1 earlier inquiry appears when you move or archive one of these.",
     empty: {
       new: { title: "No new inquiries", message: "We'll tell you as soon as a parent sends one." },
       contacted: {

@@ -43,7 +43,6 @@ export const inquiries = {
     moved: "{{name}} 문의를 {{stage}} 단계로 옮겼어요.",
     openLabel: "{{name}} 문의 메모와 보관",
     receivedAt: "{{time}} 접수",
-    omitted: "이전 문의가 {{count}}건 더 있어요. 위의 문의를 옮기거나 보관하면 이어서 보여요.",
     empty: {
       new: { title: "새 문의가 없어요", message: "학부모님이 문의를 보내면 바로 알려 드릴게요." },
       contacted: {

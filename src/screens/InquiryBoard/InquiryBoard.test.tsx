@@ -27,6 +27,19 @@ describe("InquiryBoardScreen", () => {
     );
   });
 
+  it("loads a stage's older inquiries", async () => {
+    testEnvironment.api.handlers.getInquiryBoard = ({ query }) => ({
+      items: [buildInquiry({ name: query.cursor ? "Older sender" : "Newer sender" })],
+      remainingCounts: { new: query.cursor ? 0 : 1, contacted: 0, enrolled: 0 },
+      nextCursor: query.cursor ? null : "secondPage",
+    });
+    await renderBoard();
+
+    await pressButton("Show more");
+
+    expect(await screen.findByText("Older sender")).toBeOnTheScreen();
+  });
+
   it("undoes a move", async () => {
     const inquiry = await renderBoard();
     await pressButton("Move Harin to Contacted");

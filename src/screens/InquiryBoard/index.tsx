@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefusedEdits } from "../../components/edits/RefusedEdits";
+import { NextPageStatus } from "../../components/layout/PagedList";
 import { QueryFallback } from "../../components/layout/QueryFallback";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
@@ -49,6 +50,7 @@ export function InquiryBoardScreen() {
                   <RefusedEdits operationIds={INQUIRY_OPERATION_IDS} />
                 </>
               }
+              footer={column.remainingCount > 0 ? <NextPageStatus query={query} /> : null}
               onOpen={openInquiry}
               onRefresh={query.refetch}
             />

@@ -1,4 +1,4 @@
-import sql, { empty } from "sql-template-tag";
+import sql, { empty, join } from "sql-template-tag";
 import { z } from "zod";
 import {
   executeStatement,
@@ -8,11 +8,11 @@ import {
   type Database,
 } from "../../db/query.ts";
 import { idSchema, instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, type PageQuery } from "../../http/pagination.ts";
+import { createPage, decodeCursor, encodeCursor, type PageQuery } from "../../http/pagination.ts";
 import {
-  MAX_STAGE_ITEM_COUNT,
+  inquiryStageSchema,
   type Inquiry,
-  type InquiryBoard,
+  type InquiryBoardPage,
   type InquiryChanges,
   type NewInquiry,
   type SentInquiry,
@@ -29,6 +29,9 @@ interface InquiryKey {
 }
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+/** The last sort key of each stage that has another page. */
+const stageKeysSchema = z.array(z.tuple([inquiryStageSchema, instantSchema, idSchema])).min(1);
 
 const INQUIRY_COLUMNS = sql`
   id, name, phone, child_grade AS "childGrade", message, stage, note, is_archived AS "isArchived",
@@ -92,24 +95,43 @@ export async function updateInquiry(
   return rowCount > 0;
 }
 
-export async function getInquiryBoard(db: Database, academyId: string): Promise<InquiryBoard> {
+/** A page covers every stage, so that the app can move an inquiry between stages offline. */
+export async function getInquiryBoard(
+  db: Database,
+  academyId: string,
+  { cursor, limit }: PageQuery,
+): Promise<InquiryBoardPage> {
+  const stageConditions = decodeCursor(cursor, stageKeysSchema)?.map(
+    ([stage, createdAt, id]) =>
+      sql`(stage = ${stage} AND (created_at, id) < (${new Date(createdAt)}, ${id}))`,
+  );
   const rows = await queryRows<Inquiry & { stageCount: number }>(
     db,
     sql`
       SELECT ${INQUIRY_COLUMNS}, stage_count AS "stageCount"
       FROM (
         SELECT *, count(*) OVER (PARTITION BY stage) AS stage_count,
-          row_number() OVER (PARTITION BY stage ORDER BY updated_at DESC, id) AS stage_rank
-        FROM inquiries WHERE academy_id = ${academyId} AND NOT is_archived
+          row_number() OVER (PARTITION BY stage ORDER BY created_at DESC, id DESC) AS stage_rank
+        FROM inquiries
+        WHERE academy_id = ${academyId} AND NOT is_archived
+          ${stageConditions ? sql`AND (${join(stageConditions, " OR ")})` : empty}
       ) AS inquiry
-      WHERE stage_rank <= ${MAX_STAGE_ITEM_COUNT}`,
+      WHERE stage_rank <= ${limit}
+      ORDER BY created_at DESC, id DESC`,
   );
-  const board: InquiryBoard = { items: [], omittedCounts: { new: 0, contacted: 0, enrolled: 0 } };
+
+  const items: Inquiry[] = [];
+  const remainingCounts = { new: 0, contacted: 0, enrolled: 0 };
+  const lastKeysByStage = new Map<Inquiry["stage"], string[]>();
   for (const { stageCount, ...inquiry } of rows) {
-    board.items.push(inquiry);
-    board.omittedCounts[inquiry.stage] = Math.max(0, stageCount - MAX_STAGE_ITEM_COUNT);
+    items.push(inquiry);
+    if (stageCount <= limit) continue;
+    const { stage, createdAt, id } = inquiry;
+    remainingCounts[stage] = stageCount - limit;
+    lastKeysByStage.set(stage, [stage, createdAt, id]);
   }
-  return board;
+  const nextCursor = lastKeysByStage.size > 0 ? encodeCursor([...lastKeysByStage.values()]) : null;
+  return { items, remainingCounts, nextCursor };
 }
 
 export async function listArchivedInquiries(

@@ -19,8 +19,8 @@ const sendInquiry = ({ parent, academy }, overrides = {}) =>
   api.as(parent).post(`/academies/${academy.id}/inquiries`).send(buildNewInquiry(overrides));
 const updateInquiry = ({ director, academy }, { id }, changes) =>
   api.as(director).patch(`/academies/${academy.id}/inquiries/${id}`).send(changes);
-const getBoard = async ({ director, academy }) =>
-  (await api.as(director).get(`/academies/${academy.id}/inquiries`)).body;
+const getBoard = async ({ director, academy }, query = {}) =>
+  (await api.as(director).get(`/academies/${academy.id}/inquiries`).query(query)).body;
 const listArchived = async ({ director, academy }, query = {}) =>
   (await api.as(director).get(`/academies/${academy.id}/archived-inquiries`).query(query)).body;
 const listSent = async ({ parent }, query = {}) =>
@@ -168,16 +168,36 @@ describe("updateInquiry", () => {
 });
 
 describe("the director's lists", () => {
-  it("omits and counts the least recently updated inquiry past 100 in a stage", async () => {
+  it("counts each stage's inquiries on later pages", async () => {
     const parties = await createParties();
-    const oldest = await addInquiry(parties);
-    api.clock.advanceTime({ minutes: 1 });
-    for (let index = 0; index < 100; index++) await addInquiry(parties);
+    for (const stage of ["new", "new", "new", "enrolled"]) await addInquiry(parties, { stage });
 
-    const board = await getBoard(parties);
+    const { remainingCounts } = await getBoard(parties, { limit: 1 });
 
-    expect(board.omittedCounts).toEqual({ new: 1, contacted: 0, enrolled: 0 });
-    expect(board.items.map(({ id }) => id)).not.toContain(oldest.id);
+    expect(remainingCounts).toEqual({ new: 2, contacted: 0, enrolled: 0 });
+  });
+
+  it("pages every stage from its newest inquiry", async () => {
+    const parties = await createParties();
+    const stages = ["new", "new", "new", "contacted", "enrolled", "enrolled"];
+    for (const [index, stage] of stages.entries()) {
+      await addInquiry(parties, { stage, name: `${stage} ${index}` });
+      api.clock.advanceTime({ minutes: 1 });
+    }
+
+    const namesByPage = [];
+    let cursor;
+    do {
+      const page = await getBoard(parties, { limit: 1, cursor });
+      namesByPage.push(page.items.map(({ name }) => name));
+      cursor = page.nextCursor;
+    } while (cursor);
+
+    expect(namesByPage).toEqual([
+      ["enrolled 5", "contacted 3", "new 2"],
+      ["enrolled 4", "new 1"],
+      ["new 0"],
+    ]);
   });
 
   it("pages the archive from the most recently updated", async () => {

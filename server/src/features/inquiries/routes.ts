@@ -11,7 +11,7 @@ import {
   updateInquiry,
 } from "./queries.ts";
 import {
-  inquiryBoardSchema,
+  inquiryBoardPageSchema,
   inquiryChangesSchema,
   inquirySchema,
   newInquirySchema,
@@ -46,13 +46,14 @@ export const inquiryRoutes: Route[] = [
 
   defineRoute({
     operationId: "getInquiryBoard",
-    summary: "Get the academy's inquiries that are not archived",
+    summary: "List up to `limit` unarchived inquiries of each stage, newest first",
     method: "get",
     path: "/academies/{academyId}/inquiries",
     access: allowAcademyOwner,
     params: academyParamsSchema,
-    response: inquiryBoardSchema,
-    handle: ({ params }, { db }) => getInquiryBoard(db, params.academyId),
+    query: pageQuerySchema,
+    response: inquiryBoardPageSchema,
+    handle: ({ params, query }, { db }) => getInquiryBoard(db, params.academyId, query),
   }),
 
   defineRoute({

@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { childGradeSchema } from "../../domain/enums.ts";
 import { createTextSchema, instantSchema, phoneSchema } from "../../domain/fields.ts";
+import { createPageSchema } from "../../http/pagination.ts";
 import { displayNameSchema } from "../account/schemas.ts";
 
-/** The app loads the whole board, so that it can move an inquiry between stages offline. */
-export const MAX_STAGE_ITEM_COUNT = 100;
-
-const inquiryStageSchema = z.enum(["new", "contacted", "enrolled"]).meta({ id: "InquiryStage" });
+export const inquiryStageSchema = z
+  .enum(["new", "contacted", "enrolled"])
+  .meta({ id: "InquiryStage" });
 
 export const newInquirySchema = z.object({
   name: displayNameSchema,
@@ -42,17 +42,14 @@ export const inquirySchema = z
   .meta({ id: "Inquiry" });
 export type Inquiry = z.output<typeof inquirySchema>;
 
-export const inquiryBoardSchema = z
-  .object({
-    items: z
-      .array(inquirySchema)
-      .describe(`The ${MAX_STAGE_ITEM_COUNT} most recently updated inquiries of each stage.`),
-    omittedCounts: z
+export const inquiryBoardPageSchema = createPageSchema(inquirySchema)
+  .extend({
+    remainingCounts: z
       .object({ new: z.int(), contacted: z.int(), enrolled: z.int() })
-      .describe("The number of further inquiries in each stage."),
+      .describe("The number of inquiries of each stage on later pages."),
   })
-  .meta({ id: "InquiryBoard" });
-export type InquiryBoard = z.output<typeof inquiryBoardSchema>;
+  .meta({ id: "InquiryBoardPage" });
+export type InquiryBoardPage = z.output<typeof inquiryBoardPageSchema>;
 
 export const sentInquirySchema = inquirySchema
   .pick({ id: true, childGrade: true, stage: true, createdAt: true })

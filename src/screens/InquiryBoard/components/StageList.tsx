@@ -1,11 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useScrollProps } from "../../../components/layout/useScrollProps";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Column } from "../../../components/ui/Flex";
-import { Footnote } from "../../../components/ui/Footnote";
 import { SPACE } from "../../../constants/theme";
 import type { Action } from "../../../hooks/useAction";
 import type { EditedInquiry, StageColumn } from "../../../utils/inquiries";
@@ -14,14 +13,15 @@ import { BoardCard } from "./BoardCard";
 interface StageListProps {
   column: StageColumn;
   header: ReactNode;
+  footer: ReactElement | null;
   onOpen: (inquiry: EditedInquiry) => void;
   onRefresh: Action;
 }
 
-export function StageList({ column, header, onOpen, onRefresh }: StageListProps) {
+export function StageList({ column, header, footer, onOpen, onRefresh }: StageListProps) {
   const { t } = useTranslation();
   const scrollProps = useScrollProps(onRefresh);
-  const { stage, inquiries, omittedCount } = column;
+  const { stage, inquiries } = column;
 
   return (
     <FlashList
@@ -45,11 +45,7 @@ export function StageList({ column, header, onOpen, onRefresh }: StageListProps)
           message={t(`inquiries.board.empty.${stage}.message`)}
         />
       }
-      ListFooterComponent={
-        omittedCount > 0 ? (
-          <Footnote>{t("inquiries.board.omitted", { count: omittedCount })}</Footnote>
-        ) : null
-      }
+      ListFooterComponent={footer}
       maintainVisibleContentPosition={{ disabled: true }}
       {...scrollProps}
     />
