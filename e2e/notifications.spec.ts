@@ -28,6 +28,16 @@ test("a received push appears in the open list", async ({ app, page, server }) =
   await expect(page.getByText(VERIFICATION_RESULT.body)).toBeVisible();
 });
 
+test("an ended session clears the notification center", async ({ app, server }) => {
+  const user = await server.createUser("director");
+  await app.launch({ user });
+
+  await server.callApi(user, "signOut", {});
+  await app.openScreen("Notifications");
+
+  await expect.poll(() => app.getSystemCalls()).toContainEqual({ name: "dismissNotifications" });
+});
+
 test("a switch is saved on the server", async ({ app, page, server }) => {
   const user = await server.createUser("parent");
   await app.launch({ user });

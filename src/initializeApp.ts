@@ -32,6 +32,7 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
   useSessionStore.subscribe(({ session, hasExpired }, { session: previousSession }) => {
     if (previousSession && previousSession.userId !== session?.userId) {
       void clearAccountCache(previousSession.userId);
+      void services.notifications.dismissAll();
       clearBrowsingHistory();
       closeAccountScreens({ hasExpired });
     }

@@ -30,6 +30,7 @@ export function createMockNotifications() {
     subscribeToPushToken: mockSubscribe(),
     subscribeToReceived: mockSubscribe(),
     subscribeToTaps: mockSubscribe(),
+    dismissAll: mockResolved(),
     scheduleLocal: mockResolved(),
     cancelLocal: mockResolved(),
   };

@@ -22,6 +22,7 @@ export const simulatedNotifications: DeviceNotifications = {
 
   subscribeToReceived: (listener) => subscribeToSimulatedEvent("receivedNotification", listener),
   subscribeToTaps: (listener) => subscribeToSimulatedEvent("tappedNotification", listener),
+  dismissAll: () => recordSystemCall("dismissNotifications"),
   scheduleLocal: ({ id }) => recordSystemCall("scheduleNotification", id),
   cancelLocal: (id) => recordSystemCall("cancelNotification", id),
 };

@@ -33,6 +33,8 @@ export interface DeviceNotifications extends DevicePermission {
   subscribeToReceived: Subscribe<DeviceNotification>;
   /** Reports each tap once, including the one that launched the app. */
   subscribeToTaps: Subscribe<DeviceNotification>;
+  /** Removes the app's notifications from the notification center and the lock screen. */
+  dismissAll: () => Promise<void>;
   scheduleLocal: (notification: LocalNotification) => Promise<void>;
   /** Also removes the notification if it is already shown. */
   cancelLocal: (id: string) => Promise<void>;

@@ -98,6 +98,8 @@ export const expoNotifications: DeviceNotifications = {
     return () => subscription.remove();
   },
 
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
   async scheduleLocal({ id, channel, date, ...content }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
