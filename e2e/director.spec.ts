@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "./support/fixtures";
 import { listPushes } from "./support/pushes";
-import { fillClaimForm, getTestRegistry } from "./support/verification";
+import { fillClaimForm, fillStudyRoomForm, getTestRegistry } from "./support/verification";
 
 test(
   "a tuition change is pushed to a parent who saved the academy",
@@ -84,6 +84,30 @@ test("a director corrects a rejected claim and is verified", async ({ app, page,
   await app.pressButton("Submit");
 
   await expect(page.getByText(`${academyName} · Verified`)).toBeVisible();
+});
+
+test("an approved study room is published without its unit number", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const registry = await getTestRegistry(server);
+  const user = await server.createUser("director");
+  await app.launch({ user });
+  await app.openTab("Home");
+  const businessNo = registry.numbers.matching;
+  await fillStudyRoomForm(app, t, { ...registry, academyName: "도담공부방", businessNo });
+  await app.pressButton("Submit");
+  await expect(page.getByText(t("verification.reason.operatorReview.title"))).toBeVisible();
+
+  await server.postDevRoute("/claim-decisions", { userId: user.id, decision: "approve" });
+
+  const { academy } = await server.callApi(user, "getOwnership", {});
+  await app.openScreen("AcademyDetail", { academyId: academy.id });
+  await expect(
+    page.getByText("서울특별시 강남구 삼성로 212", { exact: true }).first(),
+  ).toBeVisible();
 });
 
 test("an offline profile edit reaches Academy Detail", async ({ app, page, server }) => {

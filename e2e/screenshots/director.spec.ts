@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "../support/fixtures";
-import { fillClaimForm, getTestRegistry } from "../support/verification";
+import { listPushes } from "../support/pushes";
+import { fillClaimForm, fillStudyRoomForm, getTestRegistry } from "../support/verification";
 
 const LONG_ACADEMY_NAME = "대치프리미엄영재사고력수학과학논술입시전문학원 제2캠퍼스 중등심화관";
 
@@ -40,6 +41,67 @@ test("claim states", async ({ app, page, server, t, captureScreen }) => {
   }
   await app.pressButton(t("verification.withdraw"));
   await captureScreen("director-status-withdraw");
+});
+
+test("operator decisions", async ({ app, page, server, t, captureScreen }) => {
+  const registry = await getTestRegistry(server);
+  const user = await server.createUser("director");
+
+  async function decideAndTapPush(decision: string, reason?: string) {
+    const previousCount = (await listPushes(server, user)).length;
+    await server.postDevRoute("/claim-decisions", { userId: user.id, decision, reason });
+    await expect.poll(() => listPushes(server, user)).toHaveLength(previousCount + 1);
+    await app.simulateDevice({ tappedNotification: (await listPushes(server, user)).at(-1) });
+  }
+
+  await app.launch({ user, simulation: { notificationPermission: "undetermined" } });
+  await app.openTab("Home");
+  const businessNo = registry.numbers.matching;
+  await fillStudyRoomForm(app, t, { ...registry, academyName: "도담공부방", businessNo });
+  await page.getByText(t("verification.studyRoom.note")).scrollIntoViewIfNeeded();
+  await captureScreen("director-claim-study-room");
+  await app.pressButton(t("verification.form.submit"));
+  await page.getByText(t("notifications.prompt.title")).hover();
+  await captureScreen("notifications-prompt");
+  await app.pressButton(t("notifications.turnOn"));
+
+  await decideAndTapPush("reject", "신고번호가 교육청 자료와 달라요. 신고증명서를 확인해 주세요.");
+  await expect(page.getByText(t("verification.reason.declined.title"))).toBeVisible();
+  await captureScreen("director-status-declined");
+  await app.pressButton(t("verification.retry"));
+  await app.pressButton(t("verification.form.submit"));
+  await expect(page.getByText(t("verification.reason.operatorReview.title"))).toBeVisible();
+
+  await decideAndTapPush("approve");
+  await expect(page.getByText(t("myAcademy.setup.title"))).toBeVisible();
+  await app.openScreen("Listing");
+  await app.pressButton(t("listing.preview"));
+  await captureScreen("director-study-room-detail");
+
+  await decideAndTapPush("revoke", "교육청에 교습 중지 신고가 접수되었어요.");
+  await expect(page.getByText(t("verification.reason.revoked.title"))).toBeVisible();
+  await captureScreen("director-status-revoked");
+});
+
+test("refused profile edit", async ({ app, page, server, t, captureScreen }) => {
+  const { director, academy } = await server.createAcademyOwner("소개거절학원");
+  // The form allows no invalid input, so the request's body is replaced.
+  await page.route(`**/academies/${academy.id}`, (route, request) =>
+    route.fallback(request.method() === "PATCH" ? { postData: { name: "" } } : {}),
+  );
+  await app.launch({ user: director });
+  await app.openScreen("Listing");
+  await page.getByRole("button", { name: t("listing.profile.title") }).click();
+  const introductionField = page.getByRole("textbox", { name: t("listing.profile.introduction") });
+  await introductionField.fill("소수 정예로 가르쳐요.");
+  await app.pressButton(t("common.save"));
+  await expect(
+    page.getByRole("button", { name: t("editQueue.reopen"), exact: true }),
+  ).toBeVisible();
+  await captureScreen("director-listing-refused");
+  await app.pressButton(t("editQueue.reopen"));
+  await expect(introductionField).toHaveValue("소수 정예로 가르쳐요.");
+  await captureScreen("director-profile-reopened");
 });
 
 test("new academy", async ({ app, page, server, t, captureScreen }) => {

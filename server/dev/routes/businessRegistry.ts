@@ -1,5 +1,11 @@
 import type { Router } from "express";
 import { z } from "zod";
+import {
+  approveClaim,
+  rejectClaim,
+  revokeOwnership,
+} from "../../src/features/verification/operatorService.ts";
+import { listVerifications } from "../../src/features/verification/queries.ts";
 import type { DevContext } from "../devRoutes.ts";
 import { createAcademy } from "../factories/academies.ts";
 import {
@@ -9,6 +15,26 @@ import {
 } from "../standIns/FixedBusinessRegistry.ts";
 
 const academyBodySchema = z.object({ name: z.string() });
+const decisionBodySchema = z.object({
+  userId: z.uuid(),
+  decision: z.enum(["approve", "reject", "revoke"]),
+  reason: z.string().default(""),
+});
+
+/** Runs the operator's command on the claim of `userId`. */
+async function decideClaim(
+  context: DevContext,
+  { userId, decision, reason }: z.output<typeof decisionBodySchema>,
+) {
+  const status = decision === "revoke" ? "verified" : "pending";
+  const claim = (await listVerifications(context.db, status)).find((row) => row.userId === userId);
+  if (!claim) throw new Error(`userId ${userId} has no ${status} claim`);
+
+  if (decision === "approve") return approveClaim(context, claim.id);
+  if (decision === "reject") return rejectClaim(context, claim.id, reason);
+  const showProgress = (message: string) => context.logger.info(message);
+  return revokeOwnership({ ...context, showProgress }, z.uuid().parse(claim.academyId), reason);
+}
 
 export function addBusinessRegistryRoutes(router: Router, context: DevContext): void {
   router.get("/business-registry", (_request, response) => {
@@ -24,5 +50,10 @@ export function addBusinessRegistryRoutes(router: Router, context: DevContext): 
     const academy = await createAcademy(context, academyBodySchema.parse(request.body));
     context.businessRegistry.tradeNames.add(academy.name);
     response.json(academy);
+  });
+
+  router.post("/claim-decisions", async (request, response) => {
+    await decideClaim(context, decisionBodySchema.parse(request.body));
+    response.sendStatus(204);
   });
 }
