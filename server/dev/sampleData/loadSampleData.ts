@@ -22,12 +22,12 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleDirectory(context);
     await loadSampleAccounts(context);
     await loadSampleNotifications(context);
-    await loadSamplePosts(context);
     await loadSampleLocationShares(context);
     await loadSampleFavorites(context);
     await loadSampleInquiries(context);
     await loadSampleEnrollments(context);
     await loadSampleRoster(context);
+    await loadSamplePosts(context);
     await loadSampleMessages({ ...context, reportGenerator: null });
   });
 }
