@@ -5,7 +5,12 @@ import { OperatorError } from "../errors/OperatorError.ts";
 import { refreshSearchIndex } from "../features/academies/searchIndex.ts";
 import { refreshAreaPositions } from "../features/regions/queries.ts";
 import type { ImportReport } from "./ImportReport.ts";
-import { analyzeListingTables, analyzeSearchTables, prepareImportTransaction } from "./queries.ts";
+import {
+  analyzeListingTables,
+  analyzeSearchTables,
+  flushNameTokenIndex,
+  prepareImportTransaction,
+} from "./queries.ts";
 
 export interface ImportContext extends Pick<Dependencies, "pool" | "clock"> {
   showProgress: (message: string) => void;
@@ -41,6 +46,7 @@ export async function runImportTransaction(
     report.showProgress("Updating the search index");
     if (isLargeImport()) await analyzeListingTables(db);
     await refreshSearchIndex(db, writtenAcademyIds);
+    await flushNameTokenIndex(db);
     // A dong's point can change without a change to any academy.
     if (report.records.addedCount + report.records.changedCount > 0) await refreshAreaPositions(db);
   });
