@@ -33,7 +33,7 @@ async function simulateAfternoon(page: Page) {
     buildBookEntry({ name: "강하린", classes: [], isScheduled: false }),
   ];
   const book = { date, isClosed: false, hasEntranceCode: true, entries };
-  await page.clock.setFixedTime(`${date}T16:02+09:00`);
+  await page.clock.setSystemTime(`${date}T16:02+09:00`);
   await page.route("**/me/attendance", (route) => route.fulfill({ json: { date, items } }));
   await page.route(`**/attendance/${date}`, (route) => route.fulfill({ json: book }));
 }
@@ -66,6 +66,7 @@ test("attendance book", async ({ app, page, server, t, captureScreen }) => {
 
   await app.pressButton(t("attendance.book.today"));
   await page.getByText("김하윤").click();
+  await expect(page.getByText(t("attendance.event.add.in"))).toBeInViewport();
   await captureScreen("attendance-book-student");
 
   await page
@@ -92,7 +93,23 @@ test("calendar of a child", async ({ app, page, server, t, captureScreen }) => {
     .getByLabel(`, ${t("attendance.calendar.status.present")}`)
     .first()
     .click();
+  await expect(page.getByRole("dialog").getByRole("heading")).toBeInViewport();
   await captureScreen("attendance-calendar-day");
+});
+
+test("calendar of a student", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.openScreen("AttendanceBook");
+  await page.getByPlaceholder(t("attendance.book.searchLabel")).fill("ㅁㅎㅈ");
+  await page.getByText("문하준").click();
+  await app.pressButton(t("attendance.book.openCalendar"));
+  await app.pressButton(t("forms.nextMonth"));
+  await page
+    .getByLabel(`, ${t("attendance.calendar.status.upcoming")}`)
+    .first()
+    .click();
+  await expect(page.getByText(t("attendance.event.excuseCaption"))).toBeInViewport();
+  await captureScreen("attendance-calendar-excuse");
 });
 
 test("entrance code", async ({ app, page, server, t, captureScreen }, { project }) => {
@@ -107,7 +124,9 @@ test("entrance code", async ({ app, page, server, t, captureScreen }, { project 
 
   await app.pressButton(t("entrance.setPosition"));
   await app.pressButton(t("entrance.position.useDevice"));
-  await expect(new MapDriver(page).getMarkers("pin")).toBeVisible();
+  const map = new MapDriver(page);
+  await expect(map.getMarkers("pin")).toBeVisible();
+  await map.waitForTiles();
   await captureScreen("attendance-entrance-position");
 
   await app.pressButton(t("common.save"));

@@ -78,7 +78,7 @@ export const attendance: Translation<typeof ko.attendance> = {
       present: "Present",
       absent: "Absent",
       excused: "Excused",
-      extraVisit: "Extra visit",
+      extraVisit: "Extra",
       closed: "Closed",
       upcoming: "Upcoming",
     },

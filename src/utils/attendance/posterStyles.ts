@@ -21,7 +21,7 @@ h2 {
   display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden;
   margin-top: 1vw; color: ${POSTER_COLORS.primaryText}; font-size: 3.8vw;
 }
-.code { width: 60vw; padding: 1.5vw; border: 0.6vw dashed ${POSTER_COLORS.primary}; border-radius: 5vw; }
+.code { width: 56vw; padding: 1.5vw; border: 0.6vw dashed ${POSTER_COLORS.primary}; border-radius: 5vw; }
 ol { display: flex; gap: 2vw; width: 100%; padding: 0; list-style: none; }
 li { flex: 1; padding: 2.2vw 2vw; border-radius: 2.5vw; background: ${POSTER_COLORS.primarySoft}; font-size: 2.6vw; font-weight: 600; }
 li b { display: block; margin-bottom: 0.5vw; color: ${POSTER_COLORS.primaryText}; font-size: 3.6vw; }

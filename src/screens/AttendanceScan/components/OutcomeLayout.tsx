@@ -18,7 +18,7 @@ export function OutcomeLayout({ tile, title, details, children }: OutcomeLayoutP
     <Column gap="lg" style={styles.container}>
       <Column gap="md" align="center">
         <IconTile size={72} {...tile} />
-        <Column gap="xs" align="center">
+        <Column gap="xs" style={styles.text}>
           <DisplayHeading align="center">{title}</DisplayHeading>
           {details}
         </Column>
@@ -29,5 +29,6 @@ export function OutcomeLayout({ tile, title, details, children }: OutcomeLayoutP
 }
 
 const styles = StyleSheet.create({
+  text: { alignSelf: "stretch" },
   container: { padding: SPACE.xl, paddingTop: SPACE.xxl + SPACE.xs },
 });

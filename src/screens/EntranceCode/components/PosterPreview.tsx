@@ -16,8 +16,8 @@ export function PosterPreview({ poster }: { poster: Poster }) {
   const styles = useStyles();
   return (
     <Card variant="hero" gap="md" align="center">
-      <Column align="center">
-        <Mascot size={80} />
+      <Mascot size={80} />
+      <Column style={styles.header}>
         <DisplayHeading align="center">{t("entrance.poster.headline")}</DisplayHeading>
         <Text variant="heading" color="primaryText" align="center">
           {poster.academyName}
@@ -36,6 +36,7 @@ export function PosterPreview({ poster }: { poster: Poster }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  header: { alignSelf: "stretch" },
   frame: {
     ...DASHED_BORDER,
     padding: SPACE.sm,
