@@ -1,10 +1,11 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FullScreen, FullScreenText } from "../../components/safety/FullScreen";
 import { Column } from "../../components/ui/Flex";
 import { POLICE_PHONE_NUMBER } from "../../constants/safety";
 import { FULL_SCREEN_COLORS } from "../../constants/theme";
+import { useFakeCall } from "../../hooks/useFakeCall";
 import { useProfile } from "../../hooks/useProfile";
 import { useSoundLoop } from "../../hooks/useSoundLoop";
 import type { ScreenProps } from "../../navigation/types";
@@ -24,6 +25,10 @@ export function AlarmScreen({ navigation }: ScreenProps<"Alarm">) {
   const [isSounding, setIsSounding] = useState(true);
   const isStoppedRef = useRef(false);
   useSoundLoop("siren", t("safety.alarm.title"), isSounding);
+
+  // A scheduled fake call would replace the siren and cover this screen.
+  const handleMount = useEffectEvent(useFakeCall().clearCall);
+  useEffect(() => handleMount(), []);
 
   // Android's back button must not stop the alarm.
   usePreventRemove(true, ({ data }) => {

@@ -1,0 +1,118 @@
+import { createPositionAtDistance } from "../../dev/samplePosition";
+import { expect, test } from "../support/fixtures";
+import { MapDriver } from "../support/MapDriver";
+
+const LONG_NAME = "세상에서 민준이를 제일 사랑하는 우리 외할머니 Grandma Kim";
+
+test("location sharing", async ({ app, page, server, t, captureScreen }) => {
+  const { parent, student, child } = await server.createFamily();
+  await app.launch({ user: student, simulation: { locationAccess: "permissionDenied" } });
+  await app.openTab("Home");
+  await captureScreen("safety-student-home");
+  await app.pressButton(t("safety.sharing.title"));
+  await expect(page.getByText(t("safety.audit.emptyTitle"))).toBeVisible();
+  await page.getByRole("switch").click();
+  await page.getByRole("button", { name: t("safety.consent.agree") }).hover();
+  await captureScreen("safety-sharing-consent");
+  await app.pressButton(t("safety.consent.agree"));
+  await expect(page.getByText(t("safety.consent.title"))).toBeHidden();
+  await captureScreen("safety-sharing-denied");
+
+  await app.simulateDevice({ locationAccess: "granted" });
+  await page.getByRole("switch").click();
+  await expect(page.getByText(t("formats.justNow"))).toBeVisible();
+  await captureScreen("safety-sharing-background");
+  await server.callApi(parent, "updateProfile", { body: { displayName: LONG_NAME } });
+  await server.callApi(parent, "getChildLocation", { path: { childId: child.id } });
+  await app.simulateDevice({ positionUpdateMode: "foreground" });
+  await app.restart();
+  await app.openScreen("LocationSharing");
+  await captureScreen("safety-sharing-foreground");
+  await app.simulateDevice({ isOffline: true });
+  await page.getByRole("switch").click();
+  await expect(page.getByText(t("safety.sharing.stopPending"))).toBeVisible();
+  await captureScreen("safety-sharing-offline");
+
+  await app.launch({ user: await server.getSampleUser("student") });
+  await app.openScreen("LocationSharing");
+  await captureScreen("safety-sharing-audit");
+  await app.launch({ user: await server.createUser("student") });
+  await app.openScreen("LocationSharing");
+  await captureScreen("safety-sharing-unpaired");
+});
+
+test("live map", async ({ app, page, server, t, captureScreen }) => {
+  const { parent, student, child } = await server.createFamily();
+  const receivePush = () =>
+    app.simulateDevice({ receivedNotification: { title: "", body: "", data: {} } });
+  await app.launch({ user: parent });
+  await app.openScreen("LiveMap", { childId: child.id });
+  await app.pressButton(t("safety.liveMap.ask"));
+  await expect(page.getByText(t("safety.liveMap.asked"))).toBeVisible();
+  await captureScreen("safety-map-asked");
+
+  await server.callApi(student, "giveLocationConsent", {});
+  const path = { shareId: (await server.callApi(student, "startLocationShare", {})).id };
+  await receivePush();
+  await expect(page.getByText(t("safety.liveMap.waiting.title"))).toBeVisible();
+  await captureScreen("safety-map-waiting");
+  const body = { ...createPositionAtDistance(80), accuracyM: 45 };
+  await server.callApi(student, "updateSharedPosition", { path, body });
+  await receivePush();
+  await expect(new MapDriver(page).getMarkers("person")).toBeVisible();
+  await captureScreen("safety-map-live");
+
+  await server.callApi(student, "sendAlarmAlert", { body: { hasLocationAccess: true } });
+  await app.openTab("Home");
+  const locationLabel = t("safety.liveMap.titleWithName", { name: child.name });
+  await expect(page.getByRole("button", { name: locationLabel })).toBeVisible();
+  await captureScreen("safety-family-alarm");
+  await app.pressButton(locationLabel);
+  await expect(new MapDriver(page).getMarkers("person")).toBeVisible();
+  await app.simulateDevice({ isOffline: true });
+  await page.clock.setSystemTime(Date.now() + 7 * 60_000);
+  await expect(page.getByText(t("safety.liveMap.stale"))).toBeVisible();
+  await captureScreen("safety-map-stale-offline");
+
+  await server.callApi(student, "endLocationShare", { path });
+  await app.simulateDevice({ isOffline: false });
+  await expect(page.getByText(t("safety.liveMap.ended.message"))).toBeVisible();
+  await captureScreen("safety-map-ended");
+  await server.callApi(student, "signOut", {});
+  await receivePush();
+  await expect(page.getByText(t("safety.liveMap.unpaired.title"))).toBeVisible();
+  await captureScreen("safety-map-unpaired");
+});
+
+test("alarm", async ({ app, page, server, t, captureScreen }) => {
+  const { parent, student } = await server.createFamily();
+  await server.callApi(parent, "updateProfile", {
+    body: { displayName: "엄마", phone: "01012345678" },
+  });
+  await server.callApi(student, "giveLocationConsent", {});
+  await app.launch({ user: student });
+  await app.openScreen("Alarm");
+  await expect(page.getByText(t("safety.alarm.callGuardian", { name: "엄마" }))).toBeVisible();
+  await app.simulateDevice({ isOffline: true });
+  await captureScreen("safety-alarm-countdown");
+  await app.pressButton(t("safety.callPolice"));
+  await expect(page.getByText(t("safety.alarm.status.retrying"))).toBeVisible();
+  await captureScreen("safety-alarm-offline");
+  await app.pressButton(t("safety.alarm.resume"));
+  await app.simulateDevice({ isOffline: false });
+  await expect(page.getByText(t("safety.alarm.status.sentWithLocation"))).toBeVisible();
+  await captureScreen("safety-alarm-sent");
+});
+
+test("fake call", async ({ app, page, t, captureScreen }) => {
+  await app.launch();
+  await app.openScreen("FakeCall");
+  await captureScreen("safety-call-setup");
+  await app.pressButton(t("safety.fakeCall.start", { seconds: 5 }));
+  await captureScreen("safety-call-countdown");
+  await page.getByRole("button", { name: t("safety.call.accept") }).waitFor();
+  await captureScreen("safety-call-ringing");
+  await app.pressButton(t("safety.call.accept"));
+  await page.getByRole("switch", { name: t("safety.call.controls.speaker") }).click();
+  await captureScreen("safety-call-accepted");
+});

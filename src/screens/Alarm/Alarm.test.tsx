@@ -1,0 +1,98 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { createRefusal } from "../../../dev/fakeApi/errors";
+import { renderScreen } from "../../../test/renderScreen";
+import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { useFakeCallStore } from "../../state/fakeCall";
+import { AlarmScreen } from ".";
+
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const listAlerts = () =>
+  testEnvironment.api.requests.filter(({ operationId }) => operationId === "sendAlarmAlert");
+
+async function renderAlarm(role = "student") {
+  signInAs(role);
+  testEnvironment.api.account.profile.guardians = [
+    { id: "1", displayName: "Mom", phone: "01012345678" },
+  ];
+  await renderScreen(AlarmScreen);
+  await advanceTime(10);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it("sends no alert during the first five seconds", async () => {
+  await renderAlarm();
+
+  await advanceTime(4900);
+
+  expect(listAlerts()).toEqual([]);
+});
+
+it("sends no alert when it closes within five seconds", async () => {
+  await renderAlarm();
+
+  await screen.unmountAsync();
+  await advanceTime(6000);
+
+  expect(listAlerts()).toEqual([]);
+});
+
+it("sends no alert for a parent", async () => {
+  await renderAlarm("parent");
+
+  await advanceTime(6000);
+
+  expect(listAlerts()).toEqual([]);
+});
+
+it("sends the alert at once when the phone is locked", async () => {
+  await renderAlarm();
+
+  await act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener("background");
+  });
+  await advanceTime(10);
+
+  expect(listAlerts()).toHaveLength(1);
+});
+
+it("starts position updates when the alert starts a share", async () => {
+  testEnvironment.api.safety.status.activeShare = testEnvironment.api.safety.share;
+  await renderAlarm();
+
+  await advanceTime(5100);
+
+  expect(testEnvironment.services.location.startUpdates).toHaveBeenCalled();
+});
+
+it("repeats a failed alert with the same idempotency key", async () => {
+  testEnvironment.api.handlers.sendAlarmAlert = () => {
+    throw createRefusal(500, "internalError");
+  };
+  await renderAlarm();
+
+  await advanceTime(5100);
+  await advanceTime(3100);
+
+  const [firstKey, ...laterKeys] = listAlerts().map(({ headers }) => headers["Idempotency-Key"]);
+  expect(laterKeys).toEqual([expect.stringMatching(firstKey)]);
+});
+
+it("pauses the siren for a call to a guardian", async () => {
+  await renderAlarm();
+
+  fireEvent.press(screen.getByRole("button", { name: "Call Mom" }));
+  await advanceTime(10);
+
+  expect(testEnvironment.services.audio.stopLoop).toHaveBeenCalledWith("siren");
+});
+
+it("cancels a scheduled fake call", async () => {
+  useFakeCallStore.setState({ scheduledCall: { callerName: "Mom", ringsAtMs: Date.now() + 5000 } });
+
+  await renderAlarm();
+
+  expect(useFakeCallStore.getState().scheduledCall).toBeNull();
+});
