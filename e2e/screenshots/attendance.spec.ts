@@ -100,7 +100,7 @@ test("calendar of a child", async ({ app, page, server, t, captureScreen }) => {
 test("calendar of a student", async ({ app, page, server, t, captureScreen }) => {
   await app.launch({ user: await server.getSampleUser("director") });
   await app.openScreen("AttendanceBook");
-  await page.getByPlaceholder(t("attendance.book.searchLabel")).fill("ㅁㅎㅈ");
+  await page.getByPlaceholder(t("attendance.book.searchLabel"), { exact: true }).fill("ㅁㅎㅈ");
   await page.getByText("문하준").click();
   await app.pressButton(t("attendance.book.openCalendar"));
   await app.pressButton(t("forms.nextMonth"));

@@ -3,6 +3,7 @@ import { queryOptionalRow } from "../../src/db/query.ts";
 import { runInTransaction } from "../../src/db/transaction.ts";
 import type { Dependencies } from "../../src/dependencies.ts";
 import { loadSampleAccounts } from "./accounts.ts";
+import { loadSampleAttendance } from "./attendance.ts";
 import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
@@ -27,6 +28,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleInquiries(context);
     await loadSampleEnrollments(context);
     await loadSampleRoster(context);
+    await loadSampleAttendance(context);
     await loadSamplePosts(context);
     await loadSampleMessages({ ...context, reportGenerator: null });
   });
