@@ -79,7 +79,7 @@ export function addVerificationCommands(program: Command): void {
         console.log(await describeRevocation(context.pool, academyId));
         if (!options.confirm) throw new OperatorError("Nothing changed. Add --confirm to revoke.");
 
-        await revokeOwnership({ ...context, showProgress: console.log }, academyId, options.reason);
+        await revokeOwnership(context, academyId, options.reason);
         console.log("The ownership is revoked.");
       }),
     );

@@ -12,6 +12,7 @@ import { rewriteDraftsJob } from "../features/reports/model/rewriteDraftsJob.ts"
 import { purgeExpiredRowsJob } from "../features/retention/purgeJob.ts";
 import { notifyTuitionChangeJob } from "../features/listing/notifyTuitionChangeJob.ts";
 import { endLocationSharesJob, purgeLocationAuditJob } from "../features/safety/jobs.ts";
+import { restorePublicDataJob } from "../features/listing/resetListing.ts";
 import { retryRegistryChecksJob } from "../features/verification/registryCheck.ts";
 import { syncDirectoryJob } from "../importer/directory/syncDirectoryJob.ts";
 import type { Job } from "./defineJob.ts";
@@ -26,6 +27,7 @@ const jobsByName: Record<string, Job> = {
   syncDirectoryJob,
   endLocationSharesJob,
   purgeLocationAuditJob,
+  restorePublicDataJob,
   alertNotArrivedJob,
   purgeAttendanceDataJob,
   recordWeeklySchedulesJob,

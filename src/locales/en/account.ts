@@ -52,7 +52,7 @@ export const account: Translation<typeof ko.account> = {
     },
     academyRecords: {
       title: "Verification and academy records",
-      body: "Roster, inquiries, introduction and instructors. The entrance code stops working",
+      body: "Roster, inquiries, and the profile, tuition and timetable you entered. The entrance code stops working",
     },
     sharedChildren: {
       title: "Children with another guardian",
@@ -69,7 +69,7 @@ export const account: Translation<typeof ko.account> = {
     },
     listing: {
       title: "The public listing",
-      body: "It stays in search as unverified. A study room that you added is removed",
+      body: "It stays in search with its public data. A study room that you added is removed",
     },
     confirmation: "I understand what will be deleted",
     submit: "Delete my account",

@@ -47,7 +47,7 @@ export const account = {
     },
     academyRecords: {
       title: "학원 인증과 운영 기록",
-      body: "원생 명단, 문의, 소개와 강사 정보가 지워지고 출입 QR도 쓸 수 없어요",
+      body: "원생 명단, 문의, 직접 입력한 소개·학원비·시간표가 지워지고 출입 QR도 쓸 수 없어요",
     },
     sharedChildren: {
       title: "다른 보호자가 있는 아이",
@@ -64,7 +64,7 @@ export const account = {
     },
     listing: {
       title: "학원 기본 정보",
-      body: "인증되지 않은 학원으로 계속 검색돼요. 직접 등록한 공부방은 검색에서 빠져요",
+      body: "공공 데이터의 내용으로 돌아가 계속 검색돼요. 직접 등록한 공부방은 검색에서 빠져요",
     },
     confirmation: "위 내용을 모두 확인했어요",
     submit: "탈퇴하기",

@@ -15,32 +15,6 @@ export async function transferPrimaryGuardian(db: Database, childId: string, use
   );
 }
 
-/** Erases the parts of a public listing in which an owner names people or gives their own number. */
-export async function eraseOwnerDetails(db: Database, academyId: string) {
-  await executeStatement(db, sql`DELETE FROM instructors WHERE academy_id = ${academyId}`);
-  await executeStatement(
-    db,
-    sql`
-      UPDATE academies SET
-        introduction = NULL,
-        phone = CASE WHEN source_id IS NULL OR 'phone' = ANY(owner_edited_fields)
-          THEN NULL ELSE phone END,
-        owner_edited_fields = array_remove(array_remove(owner_edited_fields, 'phone'), 'introduction')
-      WHERE id = ${academyId}`,
-  );
-}
-
-/** A listing that a director added is a study room, whose address is usually their home. */
-export async function withdrawAddedListing(db: Database, academyId: string) {
-  await executeStatement(
-    db,
-    sql`
-      UPDATE academies
-      SET status = 'unpublished', address = '', lat = NULL, lng = NULL, position_precision = NULL
-      WHERE id = ${academyId} AND source_id IS NULL`,
-  );
-}
-
 export async function deleteUser(db: Database, userId: string) {
   await executeStatement(db, sql`DELETE FROM users WHERE id = ${userId}`);
 }

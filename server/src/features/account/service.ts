@@ -3,15 +3,11 @@ import { ApiError } from "../../errors/ApiError.ts";
 import { findChildLinkForUpdate } from "../linking/childLinkQueries.ts";
 import { revokeGuardianAccess } from "../linking/guardianService.ts";
 import { endOwnPairing } from "../linking/pairingService.ts";
+import { resetListing } from "../listing/resetListing.ts";
 import { refreshPostCounts } from "../posts/countQueries.ts";
 import { deletePostsByAuthor, detachOwnerReplies } from "../posts/queries.ts";
 import type { Session } from "../sessions/queries.ts";
-import {
-  deleteUser,
-  eraseOwnerDetails,
-  transferPrimaryGuardian,
-  withdrawAddedListing,
-} from "./deletionQueries.ts";
+import { deleteUser, transferPrimaryGuardian } from "./deletionQueries.ts";
 import { isKnownNeighborhood, updateUser } from "./queries.ts";
 import type { DeletionQuery, ProfileChanges } from "./schemas.ts";
 
@@ -52,10 +48,9 @@ export async function deleteAccount(context: Context, user: Session, { posts }: 
   await deleteUser(db, user.userId);
 
   if (user.ownedAcademyId) {
-    await eraseOwnerDetails(db, user.ownedAcademyId);
-    await withdrawAddedListing(db, user.ownedAcademyId);
+    await resetListing(context, user.ownedAcademyId);
     changedAcademyIds.push(user.ownedAcademyId);
   }
-  // This also refreshes the search index, which a withdrawn listing needs.
+  // This also refreshes the search index, which a reset listing needs.
   await refreshPostCounts(db, [...new Set(changedAcademyIds)]);
 }

@@ -69,17 +69,25 @@ export async function setUpdatedAt(db: Database, academyId: string, now: Date): 
   await executeStatement(db, sql`UPDATE academies SET updated_at = ${now} WHERE id = ${academyId}`);
 }
 
-/**
- * Removes what owners wrote. The caller must then republish the public data, which restores the
- * name and the other imported columns. A listing without public data is unpublished.
- */
+export function findImportedListing(db: Database, academyId: string) {
+  return queryOptionalRow<{ sido: string; registrationNumber: string }>(
+    db,
+    sql`
+      SELECT sido, registration_number AS "registrationNumber" FROM academies
+      WHERE id = ${academyId} AND source_id IS NOT NULL AND registration_number IS NOT NULL`,
+  );
+}
+
 export async function eraseOwnerEdits(db: Database, academyId: string, now: Date): Promise<void> {
   const statements = [
     sql`
       UPDATE academies SET introduction = NULL, owner_edited_fields = '{}', updated_at = ${now},
-        phone = CASE WHEN 'phone' = ANY(owner_edited_fields) THEN NULL ELSE phone END,
-        status = CASE WHEN source_id IS NULL THEN 'unpublished' ELSE status END
+        phone = CASE WHEN 'phone' = ANY(owner_edited_fields) THEN NULL ELSE phone END
       WHERE id = ${academyId}`,
+    // A listing without public data is a study room, whose address is usually the owner's home.
+    sql`
+      UPDATE academies SET status = 'unpublished', address = '', registration_number = NULL
+      WHERE id = ${academyId} AND source_id IS NULL`,
     sql`
       UPDATE academies SET lat = NULL, lng = NULL, position_precision = NULL
       WHERE id = ${academyId} AND position_precision = 'entrance'`,

@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 import { assignAcademyOwner } from "../../../dev/factories/academyOwners.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import {
@@ -18,7 +18,10 @@ async function createImportedOwner() {
   const [academy] = await importer.listAcademies();
   const director = await createUser(api, { role: "director" });
   await assignAcademyOwner(api, academy.id, director.id);
-  return createListingClient(api, director, academy.id);
+  return {
+    ...createListingClient(api, director, academy.id),
+    deleteAccount: () => api.as(director).delete("/me").expect(204),
+  };
 }
 
 async function importNewerFiles() {
@@ -70,5 +73,40 @@ it("keeps the owner's courses and updates the profile", async () => {
     courses,
     courseSource: "owner",
     phone: "025550202",
+  });
+});
+
+describe("after the owner deletes their account", () => {
+  async function deleteOwnerWithEdits() {
+    const owner = await createImportedOwner();
+    const publicDetail = await owner.getDetail();
+    await owner.saveProfile({ name: "바른수학 대치본원", capacity: 7 }).expect(204);
+    await owner.saveCourses([{ ...publicDetail.courses[0], monthlyFeeKRW: 420_000 }]).expect(204);
+    await owner.deleteAccount();
+    return { getDetail: owner.getDetail, publicDetail };
+  }
+
+  it("restores the public data without an import", async () => {
+    const { getDetail, publicDetail } = await deleteOwnerWithEdits();
+    const { name, capacity, courses } = publicDetail;
+
+    await api.runJobs();
+
+    expect(await getDetail()).toMatchObject({
+      name,
+      capacity,
+      courses: [{ monthlyFeeKRW: courses[0].monthlyFeeKRW }],
+    });
+  });
+
+  it("updates the fields and the courses that the owner had edited", async () => {
+    const { getDetail } = await deleteOwnerWithEdits();
+
+    await importNewerFiles();
+
+    expect(await getDetail()).toMatchObject({
+      capacity: 55,
+      courses: [{ monthlyFeeKRW: 480_000 }],
+    });
   });
 });

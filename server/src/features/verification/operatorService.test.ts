@@ -40,7 +40,7 @@ async function createImportedOwner() {
 }
 
 function revokeOwner(academyId) {
-  return revokeOwnership(importer.createContext(), academyId, "명의 도용");
+  return revokeOwnership(api, academyId, "명의 도용");
 }
 
 it("lists a disputed claim with its claimant and the current owner", async () => {
@@ -137,6 +137,7 @@ describe("revokeOwnership", () => {
     await client.put(`${path}/classes/${randomUUID()}`).send({ name, slots }).expect(204);
 
     await revokeOwner(academyId);
+    await api.runJobs();
 
     const { body } = await api.guest.get(path).expect(200);
     expect(body).toMatchObject({

@@ -2,13 +2,8 @@ import type { Database } from "../../db/query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { OperatorError } from "../../errors/OperatorError.ts";
-import { ImportReport } from "../../importer/ImportReport.ts";
-import { publishProvince } from "../../importer/listings/publishListings.ts";
-import { findProvinceByName } from "../../importer/parsers/provinces.ts";
-import { prepareImportTransaction } from "../../importer/queries.ts";
-import type { ImportContext } from "../../importer/runImport.ts";
 import { refreshSearchIndex } from "../academies/searchIndex.ts";
-import { eraseOwnerEdits } from "../listing/queries.ts";
+import { resetListing } from "../listing/resetListing.ts";
 import { grantOwnership, rejectVerification } from "./decisions.ts";
 import {
   countPrivateRecords,
@@ -67,34 +62,26 @@ export async function describeRevocation(db: Database, academyId: string): Promi
     "Revoking permanently deletes these rows and the rows that reference them:",
     ...counts.map(({ tableName, rowCount }) => `  ${tableName}: ${rowCount}`),
     "It also deletes the owner's profile edits, courses, instructors, timetable and entrance position.",
-    academy.sourceId ? "The listing returns to its public data." : "The listing is unpublished.",
+    academy.sourceId ? "The server then restores the public data." : "The listing is unpublished.",
   ].join("\n");
 }
 
-/**
- * Removes the owner and everything that an owner wrote in the listing. It also accepts an academy
- * with no owner, because some edits remain after an owner deletes their account.
- */
-export function revokeOwnership(context: ImportContext, academyId: string, operatorNote: string) {
-  return runInTransaction(context.pool, async (db) => {
-    await prepareImportTransaction(db);
-    const startedAt = context.clock.now();
-    const academy = await requireAcademy(db, academyId);
+/** Removes the owner and their edits, and sends every later claim to the operator. */
+export function revokeOwnership(
+  { pool, clock }: OperatorContext,
+  academyId: string,
+  operatorNote: string,
+): Promise<void> {
+  return runInTransaction(pool, async (db) => {
+    await requireAcademy(db, academyId);
     await deleteOwner(db, academyId);
     await insertRevokedListing(db, academyId);
-    await eraseOwnerEdits(db, academyId, startedAt);
+    await resetListing({ db, clock }, academyId);
 
     const verification = await findOwnerVerification(db, academyId);
     if (verification) {
-      await rejectVerification({ ...context, db }, { ...verification, operatorNote }, "revoked");
+      await rejectVerification({ db, clock }, { ...verification, operatorNote }, "revoked");
     }
-
-    const writtenAcademyIds = [academyId];
-    const province = findProvinceByName(academy.sido);
-    if (academy.sourceId && province) {
-      const report = new ImportReport(context.showProgress);
-      await publishProvince({ db, startedAt, report, writtenAcademyIds }, province);
-    }
-    await refreshSearchIndex(db, [...new Set(writtenAcademyIds)]);
+    await refreshSearchIndex(db, [academyId]);
   });
 }

@@ -56,3 +56,17 @@ export async function publishProvince(transaction: ImportTransaction, province: 
   const records = await listDirectoryRecords(transaction.db, province.officeCodes);
   return publishRecords(transaction, province, records);
 }
+
+/** Brings one academy up to date. Its dong can depend on any other record of its province. */
+export async function publishListing(
+  transaction: ImportTransaction,
+  { sido, officeCodes }: Province,
+  registrationNumber: string,
+): Promise<void> {
+  const { db } = transaction;
+  const provinceRecords = await listDirectoryRecords(db, officeCodes);
+  const matchingRecords = locateRecords(provinceRecords, await listRegionNames(db)).filter(
+    ({ record }) => record.registrationNumber === registrationNumber,
+  );
+  await saveListings(transaction, await buildListings(db, sido, matchingRecords));
+}
