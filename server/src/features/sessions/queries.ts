@@ -16,10 +16,11 @@ export interface Session {
 }
 
 export function findSessionByTokenHash(db: Database, tokenHash: Buffer, now: Date) {
-  return queryOptionalRow<Session>(
+  return queryOptionalRow<Session & { expiresAt: string }>(
     db,
     sql`
       SELECT sessions.id AS "sessionId", users.id AS "userId", users.role,
+        sessions.expires_at AS "expiresAt",
         to_json(ARRAY(SELECT child_id FROM guardians WHERE user_id = users.id)) AS "childIds",
         (SELECT id FROM children WHERE linked_student_user_id = users.id) AS "linkedChildId",
         (SELECT academy_id FROM academy_owners WHERE user_id = users.id) AS "ownedAcademyId"
@@ -45,6 +46,10 @@ export async function insertSession(db: Database, session: NewSession): Promise<
       VALUES (${session.userId}, ${session.issuedByUserId}, ${session.tokenHash},
         ${session.createdAt}, ${session.expiresAt})`,
   );
+}
+
+export async function setSessionExpiry(db: Database, sessionId: string, expiresAt: Date) {
+  await executeStatement(db, sql`UPDATE sessions SET expires_at = ${expiresAt} WHERE id = ${sessionId}`);
 }
 
 export async function deleteSession(db: Database, sessionId: string): Promise<void> {

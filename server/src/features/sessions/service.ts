@@ -1,9 +1,10 @@
 import { createHash, randomBytes } from "node:crypto";
 import { addDays } from "date-fns";
 import type { Context } from "../../dependencies.ts";
-import { findSessionByTokenHash, insertSession, type Session } from "./queries.ts";
+import { findSessionByTokenHash, insertSession, setSessionExpiry, type Session } from "./queries.ts";
 
 export const SESSION_LIFETIME_DAYS = 180;
+const MIN_REMAINING_DAYS = 150;
 const TOKEN_BYTE_COUNT = 32;
 
 type SessionContext = Pick<Context, "db" | "clock">;
@@ -30,6 +31,12 @@ export async function createSession(
   return token;
 }
 
-export function findSession({ db, clock }: SessionContext, token: string): Promise<Session | null> {
-  return findSessionByTokenHash(db, hashToken(token), clock.now());
+/** Extends a session that is in use, so that an active phone never stops receiving pushes. */
+export async function findSession({ db, clock }: SessionContext, token: string): Promise<Session | null> {
+  const now = clock.now();
+  const session = await findSessionByTokenHash(db, hashToken(token), now);
+  if (session && new Date(session.expiresAt) < addDays(now, MIN_REMAINING_DAYS)) {
+    await setSessionExpiry(db, session.sessionId, addDays(now, SESSION_LIFETIME_DAYS));
+  }
+  return session;
 }
