@@ -2,6 +2,8 @@ import sql, { type Sql } from "sql-template-tag";
 import { matchKeyPrefix } from "../regions/areaKeys.ts";
 
 export const MIN_AVERAGE_SAMPLE_SIZE = 3;
+/** Rounds to 1,000 won. More digits would suggest a precision that a small sample lacks. */
+const AVERAGE_SCALE = sql`-3`;
 
 /** A bound value, or an expression such as a column of the enclosing query. */
 type TextOperand = Sql | string | null;
@@ -38,7 +40,8 @@ export function selectAreaAverage(group: PriceGroup): Sql {
   const keys = createKeyPrefixes(group);
   return sql`
     SELECT area_total.level, area_total.area_name AS "areaName",
-      round(area_total.monthly_total_sum_krw::numeric / area_total.academy_count) AS "averageKRW",
+      round(area_total.monthly_total_sum_krw::numeric / area_total.academy_count, ${AVERAGE_SCALE})
+        AS "averageKRW",
       area_total.academy_count AS "sampleSize"
     FROM area_averages AS area_total
     WHERE area_total.subject = COALESCE(${group.subject}::text, 'any')
@@ -56,7 +59,8 @@ export function selectAreaAverage(group: PriceGroup): Sql {
 export function selectCityAverage(group: PriceGroup): Sql {
   return sql`
     SELECT COALESCE(NULLIF(${selectCityWithinSido(group)}, ''), ${group.sido}::text) AS "areaName",
-      round(sum(area_total.monthly_total_sum_krw) / sum(area_total.academy_count)) AS "averageKRW",
+      round(sum(area_total.monthly_total_sum_krw) / sum(area_total.academy_count), ${AVERAGE_SCALE})
+        AS "averageKRW",
       sum(area_total.academy_count) AS "sampleSize"
     FROM area_averages AS area_total
     WHERE area_total.subject = COALESCE(${group.subject}::text, 'any')
