@@ -8,6 +8,7 @@ import {
 const DEV_DEFAULTS = {
   DATABASE_URL: "postgres://postgres:postgres@localhost:5432/hakwongil_dev",
   SECRET_KEY: "development-only-secret-key-0123456789",
+  SUPPORT_EMAIL: "support@example.com",
 };
 
 export function readDevSettings(): ServerSettings {

@@ -2,6 +2,7 @@ import express, { type Express } from "express";
 import helmet from "helmet";
 import type { Dependencies } from "./dependencies.ts";
 import { ApiError } from "./errors/ApiError.ts";
+import { renderAccountDeletionPage } from "./features/support/accountDeletionPage.ts";
 import { createRouter } from "./http/createRouter.ts";
 import { createErrorHandler } from "./http/errorHandler.ts";
 import { createRateLimit } from "./http/rateLimit.ts";
@@ -22,6 +23,9 @@ export function createApp(dependencies: Dependencies, routes = allRoutes): Expre
   app.use(createRateLimit(settings.RATE_LIMIT_PER_MINUTE));
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));
+  app.get("/account-deletion", (_request, response) => {
+    response.send(renderAccountDeletionPage(settings.SUPPORT_EMAIL));
+  });
   app.use((request) => {
     throw new ApiError("notFound", `no route matches ${request.method} ${request.path}`);
   });

@@ -27,6 +27,7 @@ import { reviewRoutes } from "./features/reviews/routes.ts";
 import { rosterRoutes } from "./features/roster/routes.ts";
 import { safetyRoutes } from "./features/safety/routes.ts";
 import { spendingRoutes } from "./features/spending/routes.ts";
+import { supportRoutes } from "./features/support/routes.ts";
 import { verificationRoutes } from "./features/verification/routes.ts";
 import type { Route } from "./http/defineRoute.ts";
 
@@ -60,5 +61,6 @@ export const routes: Route[] = [
   ...rosterRoutes,
   ...safetyRoutes,
   ...spendingRoutes,
+  ...supportRoutes,
   ...verificationRoutes,
 ];

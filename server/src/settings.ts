@@ -13,6 +13,7 @@ export const databaseSettingsSchema = z.object({
 export const serverSettingsSchema = databaseSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   SECRET_KEY: z.string().min(32),
+  SUPPORT_EMAIL: z.email(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),

@@ -44,6 +44,7 @@ export function setUpTestApi(routes?: Route[]) {
   const settings = parseSettings(serverSettingsSchema, {
     DATABASE_URL: databaseUrl,
     SECRET_KEY: randomBytes(32).toString("hex"),
+    SUPPORT_EMAIL: "support@example.com",
     LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
   });
   const core = createCoreDependencies(settings, createLogger(settings.LOG_LEVEL));

@@ -25,6 +25,10 @@ export function deleteAccount(query: RequestQuery<"deleteAccount">) {
   return callApi("deleteAccount", { query });
 }
 
+export function getSupportContact(options?: RequestOptions) {
+  return callApi("getSupportContact", {}, options);
+}
+
 export function getComparison() {
   return callApi("getComparison", {});
 }

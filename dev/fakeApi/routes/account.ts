@@ -23,6 +23,7 @@ export function createAccountRoutes() {
     deleteAccount: () => undefined,
     getProfile: () => profile,
     updateProfile: ({ body }) => Object.assign(profile, body),
+    getSupportContact: () => ({ email: "support@example.com" }),
     getChildLinks: () => childLinks,
     getComparison: () => comparison,
     saveComparison: ({ body }) => Object.assign(comparison, body),

@@ -4,6 +4,11 @@ import type { Translation } from "../Translation";
 export const legal: Translation<typeof ko.legal> = {
   read: "Read",
   effectiveDate: "Effective {{date}}",
+  contact: {
+    title: "Contact",
+    email: "The operator, privacy officer and location information officer:\n{{email}}",
+    storeListing: "Our name and contact details are in the app's store listing.",
+  },
   terms: {
     title: "Terms of service",
     summary:
@@ -35,7 +40,7 @@ export const legal: Translation<typeof ko.legal> = {
       },
       termination: {
         title: "Leaving, changes and disputes",
-        body: "You can delete your account at any time in More, under My Info. We announce a change to these terms 7 days ahead, or 30 days ahead if it is to your disadvantage. The law of the Republic of Korea applies, and its Civil Procedure Act determines the court. Our name and contact details are in the developer information of the app's store listing.",
+        body: "You can delete your account at any time in More, under My Info. We announce a change to these terms 7 days ahead, or 30 days ahead if it is to your disadvantage. The law of the Republic of Korea applies, and its Civil Procedure Act determines the court.",
       },
     },
   },
@@ -70,7 +75,7 @@ export const legal: Translation<typeof ko.legal> = {
       },
       rights: {
         title: "Your rights and contact",
-        body: "You can view and correct your data, or delete your account, in My Info. For other requests, such as suspending processing, write to our privacy officer at the developer contact in the app's store listing. You can also call the Personal Information Infringement Report Center (118) or the Dispute Mediation Committee (1833-6972).",
+        body: "You can view and correct your data, or delete your account, in My Info. For other requests, such as suspending processing, write to our privacy officer at the contact below. You can also call the Personal Information Infringement Report Center (118) or the Dispute Mediation Committee (1833-6972).",
       },
     },
   },
@@ -101,7 +106,7 @@ export const legal: Translation<typeof ko.legal> = {
       },
       disputes: {
         title: "Damages and disputes",
-        body: "You can claim damages if we breach the Location Information Act. If we cannot agree, you can apply to the Personal Information Dispute Mediation Committee. Contact details for us and our location information officer are in the developer information of the app's store listing.",
+        body: "You can claim damages if we breach the Location Information Act. If we cannot agree, you can apply to the Personal Information Dispute Mediation Committee.",
       },
     },
   },

@@ -6,16 +6,24 @@ import { Card } from "../../components/ui/Card";
 import { Column } from "../../components/ui/Flex";
 import { Text } from "../../components/ui/Text";
 import { LEGAL_EFFECTIVE_DATE } from "../../constants/account";
+import { useSupportContact } from "../../hooks/useSupportContact";
 import type { ScreenProps } from "../../navigation/types";
 import { formatDate } from "../../utils/dates";
 
 export function LegalDocumentScreen({ route }: ScreenProps<"LegalDocument">) {
   const { t } = useTranslation();
   const { documentId } = route.params;
+  const supportEmail = useSupportContact().data?.email;
   const sections: Record<string, { title: string; body: string }> = t(
     `legal.${documentId}.sections`,
     { returnObjects: true },
   );
+  const contactSection = {
+    title: t("legal.contact.title"),
+    body: supportEmail
+      ? t("legal.contact.email", { email: supportEmail })
+      : t("legal.contact.storeListing"),
+  };
 
   return (
     <StackScreen title={t(`legal.${documentId}.title`)}>
@@ -27,7 +35,7 @@ export function LegalDocumentScreen({ route }: ScreenProps<"LegalDocument">) {
           caption={t("legal.effectiveDate", { date: formatDate(LEGAL_EFFECTIVE_DATE, "fullDate") })}
         />
         <Card gap="xl">
-          {Object.values(sections).map(({ title, body }, index) => (
+          {[...Object.values(sections), contactSection].map(({ title, body }, index) => (
             <Column key={title} gap="xs">
               <Text role="heading" variant="heading">{`${index + 1}. ${title}`}</Text>
               <Text selectable color="textMuted">

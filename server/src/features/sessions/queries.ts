@@ -49,7 +49,10 @@ export async function insertSession(db: Database, session: NewSession): Promise<
 }
 
 export async function setSessionExpiry(db: Database, sessionId: string, expiresAt: Date) {
-  await executeStatement(db, sql`UPDATE sessions SET expires_at = ${expiresAt} WHERE id = ${sessionId}`);
+  await executeStatement(
+    db,
+    sql`UPDATE sessions SET expires_at = ${expiresAt} WHERE id = ${sessionId}`,
+  );
 }
 
 export async function deleteSession(db: Database, sessionId: string): Promise<void> {

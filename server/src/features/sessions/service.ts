@@ -1,7 +1,12 @@
 import { createHash, randomBytes } from "node:crypto";
 import { addDays } from "date-fns";
 import type { Context } from "../../dependencies.ts";
-import { findSessionByTokenHash, insertSession, setSessionExpiry, type Session } from "./queries.ts";
+import {
+  findSessionByTokenHash,
+  insertSession,
+  setSessionExpiry,
+  type Session,
+} from "./queries.ts";
 
 export const SESSION_LIFETIME_DAYS = 180;
 const MIN_REMAINING_DAYS = 150;
@@ -32,7 +37,10 @@ export async function createSession(
 }
 
 /** Extends a session that is in use, so that an active phone never stops receiving pushes. */
-export async function findSession({ db, clock }: SessionContext, token: string): Promise<Session | null> {
+export async function findSession(
+  { db, clock }: SessionContext,
+  token: string,
+): Promise<Session | null> {
   const now = clock.now();
   const session = await findSessionByTokenHash(db, hashToken(token), now);
   if (session && new Date(session.expiresAt) < addDays(now, MIN_REMAINING_DAYS)) {

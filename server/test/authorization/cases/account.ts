@@ -20,6 +20,7 @@ export default {
   getProfile: { allowed: USERS },
   updateProfile: { allowed: USERS, createRequest: () => ({ body: { displayName: "이바다" } }) },
   deleteAccount: { allowed: USERS },
+  getSupportContact: { allowed: EVERYONE },
   listFavorites: { allowed: USERS },
   addFavorite: { allowed: USERS },
   removeFavorite: { allowed: USERS },
