@@ -11,6 +11,7 @@ import { ReferenceLine } from "./ReferenceLine";
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
 const VALUE_LABEL_HEIGHT = 22;
+const MIN_LINE_CLEARANCE = 17;
 const PLOT_HEIGHT = MAX_BAR_HEIGHT + VALUE_LABEL_HEIGHT;
 /** The share of its column that a bar fills. */
 const BAR_WIDTH_RATIO = 0.62;
@@ -41,6 +42,14 @@ export function BarChart({ label, bars, referenceValue, onPressBar }: BarChartPr
   const maxValue = Math.max(1, referenceValue ?? 0, ...bars.map((bar) => bar.value));
   const getHeight = (value: number) =>
     Math.max(MIN_BAR_HEIGHT, (value / maxValue) * MAX_BAR_HEIGHT);
+
+  /** A label sits on its bar, or on the reference line if that would cross it. */
+  function getLabelOffset(value: number): number {
+    const barHeight = getHeight(value);
+    const lineDistance = getHeight(referenceValue ?? 0) - barHeight;
+    const isCrossed = lineDistance > 0 && lineDistance < MIN_LINE_CLEARANCE;
+    return isCrossed ? barHeight + lineDistance : barHeight;
+  }
 
   function renderBar(index: number, value: number, color: string) {
     const columnPercent = 100 / bars.length;
@@ -81,7 +90,7 @@ export function BarChart({ label, bars, referenceValue, onPressBar }: BarChartPr
               onPress={() => onPressBar(bar.key)}
               style={styles.column}
             >
-              <View style={[styles.plot, { paddingBottom: getHeight(bar.value) }]}>
+              <View style={[styles.plot, { paddingBottom: getLabelOffset(bar.value) }]}>
                 <Text
                   variant="tag"
                   color={isHighlighted ? "text" : "primaryText"}

@@ -12,9 +12,16 @@ function getInitial(name: string): string {
   return Array.from(name)[initialIndex]?.toUpperCase() ?? "";
 }
 
-export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
+interface AvatarProps {
+  name: string;
+  size?: number;
+  /** Consecutive values give different colors. Defaults to a hash of `name`. */
+  toneIndex?: number;
+}
+
+export function Avatar({ name, size = 44, toneIndex }: AvatarProps) {
   const nameHash = sumBy(Array.from(name), (character) => character.charCodeAt(0));
-  const tone = TONES[nameHash % TONES.length] ?? "primary";
+  const tone = TONES[(toneIndex ?? nameHash) % TONES.length] ?? "primary";
   const backgroundColor = useColors()[`${tone}Soft`];
   return (
     <Column

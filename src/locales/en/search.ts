@@ -74,7 +74,7 @@ export const search: Translation<typeof ko.search> = {
   card: {
     verified: "Verified",
     closed: "Closed",
-    rating: "★ {{rating}} ({{count}})",
+    rating: "★\u00a0{{rating}}\u00a0({{count}})",
     capacity: "{{count}} seats",
     capacity_one: "1 seat",
     approximateDistance: "about {{distance}}",

@@ -68,7 +68,7 @@ export const search = {
   card: {
     verified: "원장님 인증",
     closed: "폐원",
-    rating: "★ {{rating}} ({{count}})",
+    rating: "★\u00a0{{rating}}\u00a0({{count}})",
     capacity: "정원 {{count}}명",
     approximateDistance: "약 {{distance}}",
     monthlyPrefix: "월 ",

@@ -1,13 +1,16 @@
 import { onlineManager } from "@tanstack/react-query";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs } from "../../../test/testEnvironment";
 import { enqueueEdit } from "../../cache/editQueue";
 import { useSessionStore } from "../../state/session";
+import { useSheetStore } from "../../state/sheets";
 import { MyInfoScreen } from ".";
 
 const pressControl = async (role, name) =>
   fireEventAsync.press(await screen.findByRole(role, { name }));
+const waitForClosedSheet = () =>
+  waitFor(() => expect(useSheetStore.getState().sheetIds).toEqual([]));
 
 it("shows a name after it is saved", async () => {
   signInAs("parent");
@@ -16,6 +19,7 @@ it("shows a name after it is saved", async () => {
 
   await fireEventAsync.changeText(await screen.findByLabelText("Name or nickname"), "Bada");
   await pressControl("button", "Save");
+  await waitForClosedSheet();
 
   expect(await screen.findByText("Bada")).toBeOnTheScreen();
 });
@@ -26,6 +30,7 @@ it("gives the session a role that was saved", async () => {
 
   await pressControl("button", /Role/);
   await pressControl("radio", /Director/);
+  await waitForClosedSheet();
 
   await screen.findByText("Saved.");
   expect(useSessionStore.getState().session.role).toBe("director");

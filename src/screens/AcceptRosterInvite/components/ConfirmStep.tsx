@@ -7,7 +7,7 @@ import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { StackScreen } from "../../../components/layout/StackScreen";
 import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
 import { PendingTag } from "../../../components/edits/PendingTag";
-import { Avatar } from "../../../components/ui/Avatar";
+import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
 import { CheckMark } from "../../../components/ui/CheckMark";
@@ -82,7 +82,7 @@ export function ConfirmStep({ invite, initialChildId, onLinked, onCancel }: Conf
                     key={id}
                     role="radio"
                     aria-checked={id === childId}
-                    leading={<Avatar name={name} />}
+                    leading={<ChildAvatar child={{ id, name }} />}
                     title={name}
                     caption={t(`domain.childGrade.${grade}`)}
                     tags={isLocalOnly && <PendingTag />}

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { PendingTag } from "../../../components/edits/PendingTag";
 import { ChildFormSheet } from "../../../components/family/ChildFormSheet";
 import { SpendingHeadline } from "../../../components/family/SpendingHeadline";
-import { Avatar } from "../../../components/ui/Avatar";
+import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
 import { IconButton } from "../../../components/ui/IconButton";
@@ -19,7 +19,7 @@ export function ChildSummaryCard({ child }: { child: Child }) {
   return (
     <Card variant="hero" gap="xl">
       <Row gap="md">
-        <Avatar name={child.name} size={52} />
+        <ChildAvatar child={child} size={52} />
         <Column fill>
           <Text variant="title">{child.name}</Text>
           <Row wrap gap="xs">

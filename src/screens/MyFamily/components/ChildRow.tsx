@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { PendingTag } from "../../../components/edits/PendingTag";
 import { AmountListRow } from "../../../components/family/AmountListRow";
-import { Avatar } from "../../../components/ui/Avatar";
+import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import type { Child } from "../../../types/household";
 import { isActiveInMonth } from "../../../utils/fees";
 import { calculateSpending } from "../../../utils/spending";
@@ -14,7 +14,7 @@ export function ChildRow({ child, month }: { child: Child; month: string }) {
 
   return (
     <AmountListRow
-      leading={<Avatar name={child.name} />}
+      leading={<ChildAvatar child={child} />}
       title={`${child.name} · ${t(`domain.childGrade.${child.grade}`)}`}
       caption={count > 0 ? t("family.child.academyCount", { count }) : t("family.child.noAcademy")}
       tags={child.hasPendingEdit && <PendingTag />}

@@ -3,7 +3,7 @@ import { AmountListRow } from "../../../components/family/AmountListRow";
 import { AmountRow } from "../../../components/family/AmountRow";
 import { SpendingHeadline } from "../../../components/family/SpendingHeadline";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
-import { Avatar } from "../../../components/ui/Avatar";
+import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { Column } from "../../../components/ui/Flex";
 import type { Child, Household } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
@@ -32,7 +32,7 @@ function ChildBreakdown({ child, month }: { child: Child; month: string }) {
   return (
     <Column gap="xs">
       <AmountListRow
-        leading={<Avatar name={child.name} size={36} />}
+        leading={<ChildAvatar child={child} size={36} />}
         title={child.name}
         caption={enrollments.length === 0 ? t("family.spending.emptyMonth") : undefined}
         amountKRW={calculateSpending(enrollments, month)}

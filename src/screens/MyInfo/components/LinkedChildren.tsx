@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { SettingsRow } from "../../../components/account/SettingsRow";
-import { Avatar } from "../../../components/ui/Avatar";
+import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { Card } from "../../../components/ui/Card";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
@@ -16,7 +16,7 @@ export function LinkedChildren({ profile }: { profile: Schemas["Profile"] }) {
         {profile.children.map((child) => (
           <ListRow
             key={child.id}
-            leading={<Avatar name={child.name} size={36} />}
+            leading={<ChildAvatar child={child} size={36} />}
             title={child.name}
             caption={t(`domain.childGrade.${child.grade}`)}
             onPress={() => navigation.navigate("ChildDetail", { childId: child.id })}
