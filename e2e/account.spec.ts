@@ -1,4 +1,5 @@
 import { AppDriver } from "./support/AppDriver";
+import { FamilyDriver } from "./support/FamilyDriver";
 import { expect, test } from "./support/fixtures";
 import { signIn, signUp } from "./support/signIn";
 
@@ -33,6 +34,41 @@ test("a pending edit survives an expired session", async ({ app, page, server, t
 
   await app.openScreen("Favorites");
   await expect(page.getByRole("article").filter({ hasText: academy.name })).toBeVisible();
+});
+
+test.describe("a form that is open when the session expires", () => {
+  async function expireSession({ app, server }, user) {
+    await app.simulateDevice({ isOffline: true });
+    await server.callApi(user, "signOut", {});
+    await app.simulateDevice({ isOffline: false });
+  }
+
+  test("keeps its input for the same account", async ({ app, page, server, t }) => {
+    const { parent } = await server.createFamily();
+    const { email } = await server.callApi(parent, "getProfile", {});
+    const family = new FamilyDriver(app, t);
+    await family.openDashboard(parent);
+    await app.pressButton("Add child");
+    await family.fillField("Name", "Seojun");
+
+    await expireSession({ app, server }, parent);
+    await signIn({ app, server, t }, email);
+
+    await expect(page.getByRole("textbox", { name: "Name", exact: true })).toHaveValue("Seojun");
+  });
+
+  test("closes for another account", async ({ app, page, server, t }) => {
+    const { parent, child } = await server.createFamily();
+    await app.launch({ user: parent });
+    await app.openScreen("EnrollmentForm", { childId: child.id });
+    await new FamilyDriver(app, t).fillEnrollment("Bareun Math", "250,000");
+
+    await expireSession({ app, server }, parent);
+    await signUp({ app, server, t });
+
+    await expect(page.getByRole("tab", { name: "Search" })).toBeVisible();
+    await expect(page.getByLabel(t("family.fees.amount"), { exact: true })).toHaveCount(0);
+  });
 });
 
 test("a second account sees nothing of the first", async ({ app, page, server, t }) => {

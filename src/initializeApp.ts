@@ -4,10 +4,10 @@ import { AppState } from "react-native";
 import { startAccountSync } from "./cache/accountSync";
 import { startEditQueue } from "./cache/editQueue";
 import { startLocationShareSync } from "./cache/locationShareSync";
-import { clearAccountCache } from "./cache/queryClient";
+import { clearAccountCache, invalidateAccountQueries } from "./cache/queryClient";
 import { FONT_FILES } from "./constants/fonts";
 import { initializeTranslations } from "./locales/i18n";
-import { closeAccountScreens } from "./navigation/closeAccountScreens";
+import { closeAccountScreens, openSignIn } from "./navigation/sessionNavigation";
 import type { DeviceServices } from "./services/DeviceServices";
 import { clearBrowsingHistory } from "./state/clearBrowsingHistory";
 import { restorePersistedStores } from "./state/createPersistedStore";
@@ -29,12 +29,17 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
   startEditQueue();
   startAccountSync();
 
-  useSessionStore.subscribe(({ session, hasExpired }, { session: previousSession }) => {
-    if (previousSession && previousSession.userId !== session?.userId) {
-      void clearAccountCache(previousSession.userId);
+  useSessionStore.subscribe(({ session, hasExpired }, previousState) => {
+    const previousUserId = previousState.session?.userId;
+    if (previousUserId && previousUserId !== session?.userId) {
+      void clearAccountCache(previousUserId);
       void services.notifications.dismissAll();
       clearBrowsingHistory();
-      closeAccountScreens({ hasExpired });
+      closeAccountScreens();
+    } else if (hasExpired && !previousState.hasExpired) {
+      openSignIn();
+    } else if (!hasExpired && previousState.hasExpired) {
+      void invalidateAccountQueries();
     }
   });
 }

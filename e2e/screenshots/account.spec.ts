@@ -7,7 +7,9 @@ test("sign-in", async ({ app, page, server, t, captureScreen }) => {
   await expect(page.getByText(t("signIn.sessionExpired"))).toBeVisible();
   await captureScreen("account-sign-in-expired");
 
-  await app.restart();
+  await app.pressButton(t("common.back"));
+  await captureScreen("account-sign-in-leave");
+  await app.pressButton(t("signIn.leave.action"));
   await app.openTab("More");
   await captureScreen("account-more-guest");
   await app.pressButton(t("common.signIn"));

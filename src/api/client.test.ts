@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { createRefusal } from "../../dev/fakeApi/errors";
 import { signInAs, testEnvironment } from "../../test/testEnvironment";
 import { updatePreferences } from "../state/preferences";
-import { useSessionStore } from "../state/session";
+import { expireSession, useSessionStore } from "../state/session";
 import { callApi } from "./client";
 import { NetworkError } from "./errors";
 
@@ -43,7 +43,16 @@ describe("callApi", () => {
 
     await expect(callApi("getHealth", {})).rejects.toThrow();
 
-    expect(useSessionStore.getState()).toMatchObject({ session: null, hasExpired: true });
+    expect(useSessionStore.getState().hasExpired).toBe(true);
+  });
+
+  it("omits the token of an expired session", async () => {
+    signInAs("parent");
+    expireSession();
+
+    await callApi("getHealth", {});
+
+    expect(testEnvironment.api.requests[0].headers.Authorization).toBeUndefined();
   });
 
   it("keeps a new session when the refused token belongs to the previous one", async () => {

@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter } from "axios";
 import { REQUEST_TIMEOUT_MS } from "../constants/config";
 import { getLanguage } from "../locales/i18n";
-import { expireSession, useSessionStore } from "../state/session";
+import { expireSession, getValidSession } from "../state/session";
 import { endpoints } from "./endpoints";
 import { ApiError, NetworkError } from "./errors";
 import { fillPathTemplate } from "./pathTemplate";
@@ -26,7 +26,7 @@ const httpClient = axios.create({
   paramsSerializer: { indexes: null },
 });
 
-function getAuthorizationHeader(token = useSessionStore.getState().session?.token) {
+function getAuthorizationHeader(token = getValidSession()?.token) {
   return token && `Bearer ${token}`;
 }
 

@@ -31,6 +31,11 @@ export function isTransientError(error: unknown): boolean {
   return error instanceof NetworkError;
 }
 
+/** Whether the same request can succeed later, or after the user signs in again. */
+export function isRetryableError(error: unknown): boolean {
+  return isTransientError(error) || hasErrorCode(error, "unauthenticated");
+}
+
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.message;
   return t(error instanceof NetworkError ? "common.networkError" : "common.unexpectedError");

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { callApi } from "../api/client";
-import { getErrorMessage, hasErrorCode, isTransientError } from "../api/errors";
+import { getErrorMessage, hasErrorCode, isRetryableError } from "../api/errors";
 import type { OperationId } from "../api/types";
 import {
   appendEdit,
@@ -12,7 +12,7 @@ import {
   type EditRequest,
   type QueuedEdit,
 } from "../state/queuedEdits";
-import { useSessionStore } from "../state/session";
+import { getValidSession, useSessionStore } from "../state/session";
 import { reportError } from "../state/toast";
 import { invalidateAccountQueries, invalidateDirectoryQueries } from "./queryClient";
 
@@ -62,7 +62,7 @@ export function startEditQueue(): () => void {
 
 function findSendableEdit(): QueuedEdit | undefined {
   if (!onlineManager.isOnline()) return undefined;
-  const userId = useSessionStore.getState().session?.userId;
+  const userId = getValidSession()?.userId;
   const { edits } = useQueuedEditsStore.getState();
   return edits.find((edit) => edit.userId === userId && edit.status === "pending");
 }
@@ -107,7 +107,7 @@ function markEditApplied({ id, changesDirectory }: QueuedEdit): void {
 
 function shouldRetry(error: unknown): boolean {
   if (hasErrorCode(error, "internalError")) return retryCount < MAX_INTERNAL_ERROR_RETRY_COUNT;
-  return isTransientError(error) || hasErrorCode(error, "unauthenticated");
+  return isRetryableError(error);
 }
 
 function scheduleRetry(): void {

@@ -8,7 +8,9 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
-    const decision = isSavedRef.current ? Promise.resolve(true) : confirmDiscard();
+    // A reset follows a change of account, and the next account must not see the input.
+    const canLeave = isSavedRef.current || data.action.type === "RESET";
+    const decision = canLeave ? Promise.resolve(true) : confirmDiscard();
     void decision.then((shouldLeave) => {
       if (shouldLeave) navigation.dispatch(data.action);
     });

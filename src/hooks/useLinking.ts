@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import * as linkingApi from "../api/linking";
 import { useAccountKey } from "../cache/queryKeys";
-import { setSession, useSession } from "../state/session";
+import { getValidSession, setSession } from "../state/session";
 
 const POLLING_INTERVAL_MS = 3000;
 
@@ -16,10 +16,9 @@ export function useChildLinks(childId: string, { isPolling = false } = {}) {
 
 /** Signs a guest in as the child, or pairs a student who has signed in by mail. */
 export function useRedeemPairingCode() {
-  const session = useSession();
   return useMutation({
     async mutationFn(code: string) {
-      if (session) await linkingApi.pairStudent(code);
+      if (getValidSession()) await linkingApi.pairStudent(code);
       else setSession(await linkingApi.signInWithPairingCode(code));
     },
   });

@@ -18,7 +18,10 @@ export type Session = v.InferOutput<typeof sessionSchema>;
 
 interface SessionState {
   session: Session | null;
-  /** True after the server refused the token, until the next sign-in or sign-out. */
+  /**
+   * True after the server refused the token. `session` stays, and with it the account's open forms,
+   * until the user signs in again or leaves the sign-in screen.
+   */
   hasExpired: boolean;
   /** Tokens of sign-outs that have not reached the server, which still sends their pushes. */
   tokensToRevoke: string[];
@@ -32,6 +35,12 @@ export const useSessionStore = create<SessionState>(() => ({
 
 export function useSession(): Session | null {
   return useSessionStore((state) => state.session);
+}
+
+/** Returns null for a guest, and after the session has expired. */
+export function getValidSession(): Session | null {
+  const { session, hasExpired } = useSessionStore.getState();
+  return hasExpired ? null : session;
 }
 
 export function setSession(session: Session | null): void {
@@ -60,8 +69,8 @@ export function forgetRevokedToken(revokedToken: string): void {
 }
 
 export function expireSession(): void {
-  if (useSessionStore.getState().session)
-    useSessionStore.setState({ session: null, hasExpired: true });
+  const { session, hasExpired } = useSessionStore.getState();
+  if (session && !hasExpired) useSessionStore.setState({ hasExpired: true });
 }
 
 /** Loads the stored session, and stores every later change. */

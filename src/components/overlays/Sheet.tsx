@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { closeDialog, confirmDiscard, useDialogStore } from "../../state/dialog";
@@ -12,8 +13,10 @@ export interface SheetProps extends SheetPanelProps {
 }
 
 /** A bottom sheet. Its children are mounted only while it is on screen. */
-export function Sheet({ isDirty, onClose, ...panelProps }: SheetProps) {
-  const { sheetId, isPresented } = useSheetPresence(panelProps.isOpen);
+export function Sheet({ isOpen, isDirty, onClose, ...panelProps }: SheetProps) {
+  // A native modal would cover a screen that opens meanwhile, such as sign-in or a push's target.
+  const isVisible = useIsFocused() && isOpen;
+  const { sheetId, isPresented } = useSheetPresence(isVisible);
   if (!isPresented) return null;
 
   async function requestClose() {
@@ -31,7 +34,7 @@ export function Sheet({ isDirty, onClose, ...panelProps }: SheetProps) {
     >
       <GestureHandlerRootView>
         <SheetIdContext value={sheetId}>
-          <SheetPanel onClose={() => void requestClose()} {...panelProps} />
+          <SheetPanel isOpen={isVisible} onClose={() => void requestClose()} {...panelProps} />
           <OverlayHost />
         </SheetIdContext>
       </GestureHandlerRootView>

@@ -4,6 +4,11 @@ import type { Translation } from "../Translation";
 export const signIn: Translation<typeof ko.signIn> = {
   sessionExpired: "Your session ended. Please sign in again.",
   editsKept: "Pending changes are sent when you return to the same account.",
+  leave: {
+    title: "Leave without signing in?",
+    message: "Anything you were typing will be lost. Pending changes are kept.",
+    action: "Leave",
+  },
   email: {
     title: "Welcome!",
     message: "No password needed. We'll email you a sign-in code.",

@@ -1,6 +1,11 @@
 export const signIn = {
   sessionExpired: "로그인이 만료됐어요. 다시 로그인해 주세요.",
   editsKept: "같은 계정으로 로그인하면 전송 대기 중인 내용도 이어서 보내요.",
+  leave: {
+    title: "로그인하지 않고 나갈까요?",
+    message: "작성하던 내용이 있다면 사라져요. 전송 대기 중인 내용은 그대로 남아요.",
+    action: "나가기",
+  },
   email: {
     title: "반가워요!",
     message: "비밀번호 없이, 메일로 받은 인증번호로 로그인해요.",

@@ -12,8 +12,7 @@ export type AlertStatus =
 
 /** Alerts a student's guardians after ALERT_DELAY_SECONDS. `status` is null for other users. */
 export function useAlarmAlert() {
-  // Read once, so that the refusal is still shown when it has ended the session.
-  const [isStudent] = useState(useSession()?.role === "student");
+  const isStudent = useSession()?.role === "student";
   const [lastError, setLastError] = useState<Error | null>(null);
   const alert = useSendAlarmAlert();
   const canRetry = isTransientError(alert.error);

@@ -9,6 +9,7 @@ import { CodeStep } from "./components/CodeStep";
 import { EmailStep } from "./components/EmailStep";
 import { ProfileStep } from "./components/ProfileStep";
 import { StepIndicator } from "./components/StepIndicator";
+import { useExpiredSessionGuard } from "./useExpiredSessionGuard";
 import { useSignInFlow } from "./useSignInFlow";
 
 const STEP_COMPONENTS = { email: EmailStep, code: CodeStep, profile: ProfileStep };
@@ -19,6 +20,7 @@ export function SignInScreen() {
   const flow = useSignInFlow(() => {
     if (navigation.isFocused()) navigation.goBack();
   });
+  useExpiredSessionGuard();
   const { step, requestError } = flow;
   const Step = STEP_COMPONENTS[step];
 
