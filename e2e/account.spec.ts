@@ -85,7 +85,7 @@ test("a second account sees nothing of the first", async ({ app, page, server, t
   await server.callApi(parent, "saveComparison", { body: { entries: [entry] } });
   await app.launch({ user: parent });
   await app.openTab("Compare");
-  await expect(page.getByText(academy.name).first()).toBeVisible();
+  await expect(page.getByLabel(academy.name).first()).toBeVisible();
   await app.openScreen("MyInfo");
   await expect(page.getByText(child.name)).toBeVisible();
 
@@ -96,7 +96,7 @@ test("a second account sees nothing of the first", async ({ app, page, server, t
   await app.openScreen("Favorites");
 
   await expect(page.getByText("No favorites yet")).toBeVisible();
-  await expect(page.getByText(academy.name)).toHaveCount(0);
+  await expect(page.getByLabel(academy.name)).toHaveCount(0);
   const storedText = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   expect(storedText).not.toMatch(new RegExp([parent.id, parent.token, child.id].join("|")));
 });

@@ -31,6 +31,8 @@ test("sign-in", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("account-sign-in-profile-errors");
   await app.pressButton(`${t("legal.read")}: ${t("legal.privacy.title")}`);
   await captureScreen("account-privacy");
+  await page.getByText("support@example.com").scrollIntoViewIfNeeded();
+  await captureScreen("account-privacy-contact");
 });
 
 test("More and My Info", async ({ app, page, server, t, captureScreen }) => {

@@ -16,7 +16,7 @@ export function openSignIn(): void {
 
 /** Closes every screen above the tabs. useDiscardGuard does not block a reset. */
 export function closeAccountScreens(): void {
-  if (!navigationRef.isReady()) return;
-  const state = navigationRef.getRootState();
+  const state = navigationRef.current?.getRootState();
+  if (!state) return;
   navigationRef.resetRoot({ ...state, index: 0, routes: state.routes.slice(0, 1) });
 }

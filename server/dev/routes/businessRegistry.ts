@@ -32,8 +32,7 @@ async function decideClaim(
 
   if (decision === "approve") return approveClaim(context, claim.id);
   if (decision === "reject") return rejectClaim(context, claim.id, reason);
-  const showProgress = (message: string) => context.logger.info(message);
-  return revokeOwnership({ ...context, showProgress }, z.uuid().parse(claim.academyId), reason);
+  return revokeOwnership(context, z.uuid().parse(claim.academyId), reason);
 }
 
 export function addBusinessRegistryRoutes(router: Router, context: DevContext): void {

@@ -17,7 +17,7 @@ export const signIn = {
     pairCaption: "학생은 이메일이 없어도 돼요",
   },
   code: {
-    title: "메일을 확인해 주세요",
+    title: "메일을 보냈어요",
     message: "{{email}} 주소로 6자리 인증번호를 보냈어요.",
     label: "인증번호",
     incomplete: "숫자 6자리를 모두 입력해 주세요.",
