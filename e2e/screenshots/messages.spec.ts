@@ -5,6 +5,8 @@ import { createRosterFamily } from "../support/roster";
 const LONG_NAME = "알렉산드라 엘리자베스 크리스티나 몽고메리 윌리엄스 김하늘별님구름햇님";
 
 test("a parent's inbox", async ({ app, page, server, t, captureScreen }) => {
+  // Every test shares the sample parent, so its items must stay unread.
+  await app.interruptOperation("markInboxItemsRead", "fail");
   await app.launch({ user: await server.getSampleUser("parent") });
   await app.openTab("Home");
   await expect(page.getByLabel(t("inbox.unreadButtonLabel"))).toBeVisible();

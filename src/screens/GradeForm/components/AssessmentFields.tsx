@@ -54,9 +54,7 @@ export function AssessmentFields() {
         </FormField>
         <Column style={styles.max}>
           <FormField control={control} name="max" isRequired validate={validateMax}>
-            {(field) => (
-              <TextField {...field} label={t("grades.max")} inputMode="numeric" selectTextOnFocus />
-            )}
+            {(field) => <TextField {...field} label={t("grades.max")} inputMode="numeric" />}
           </FormField>
         </Column>
       </Row>

@@ -2,13 +2,18 @@ import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
-import { hasInput, validateRows, type GradeFormValues } from "../../../utils/grades/form";
+import {
+  hasInput,
+  validateRows,
+  validateScore,
+  type GradeFormValues,
+} from "../../../utils/grades/form";
 import { parseScore, summarizeScores } from "../../../utils/grades/scores";
 
 /** The number of filled rows and their average, or the reason why the rows cannot be saved. */
 export function EntryProgress() {
   const { t } = useTranslation();
-  const rows = useWatch<GradeFormValues, "rows">({ name: "rows" });
+  const [rows, max] = useWatch<GradeFormValues, ["rows", "max"]>({ name: ["rows", "max"] });
   const { isSubmitted } = useFormState();
   const errorMessage = isSubmitted ? validateRows(rows) : undefined;
   if (errorMessage !== undefined) {
@@ -20,7 +25,8 @@ export function EntryProgress() {
   }
   if (rows.length === 0) return null;
 
-  const summary = summarizeScores(rows.map(({ score }) => parseScore(score)));
+  const validRows = rows.filter(({ score }) => validateScore(score, { max }) === undefined);
+  const summary = summarizeScores(validRows.map(({ score }) => parseScore(score)));
   return (
     <Row gap="sm" justify="space-between">
       <Text variant="secondary" color="textMuted">

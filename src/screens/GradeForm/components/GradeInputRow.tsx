@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 import { fieldLimits } from "../../../api/fieldLimits";
 import { FormField } from "../../../components/forms/FormField";
 import { TextField } from "../../../components/forms/TextField";
@@ -15,6 +15,7 @@ import { validateScore, type GradeFormValues, type GradeRow } from "../../../uti
 interface GradeInputRowProps {
   row: GradeRow;
   index: number;
+  scoreInputRef: (input: TextInput | null) => void;
   /** Called by the keyboard's return key, which keeps the keyboard open. */
   onFocusNext?: () => void;
 }
@@ -22,6 +23,7 @@ interface GradeInputRowProps {
 export function GradeInputRow({
   row: { name, isPreschool, comment },
   index,
+  scoreInputRef,
   onFocusNext,
 }: GradeInputRowProps) {
   const { t } = useTranslation();
@@ -52,11 +54,14 @@ export function GradeInputRow({
               {(field) => (
                 <TextField
                   {...field}
+                  ref={(input) => {
+                    field.ref(input);
+                    scoreInputRef(input);
+                  }}
                   isLabelHidden
                   label={t("grades.form.scoreLabel", { name })}
                   placeholder={t("grades.form.scorePlaceholder")}
                   inputMode="decimal"
-                  selectTextOnFocus
                   returnKeyType={onFocusNext ? "next" : "done"}
                   submitBehavior={onFocusNext ? "submit" : "blurAndSubmit"}
                   onSubmitEditing={onFocusNext}

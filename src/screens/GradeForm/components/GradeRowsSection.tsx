@@ -1,5 +1,7 @@
+import { useRef } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import type { Schemas } from "../../../api/types";
 import { StudentPickerSheet } from "../../../components/roster/StudentPickerSheet";
 import { Card } from "../../../components/ui/Card";
@@ -16,7 +18,9 @@ import { GradeInputRow } from "./GradeInputRow";
 export function GradeRowsSection({ roster }: { roster: Roster }) {
   const { t } = useTranslation();
   const pickerSheet = useSheet();
-  const { control, getValues, setFocus } = useFormContext<GradeFormValues>();
+  // The form's setFocus runs in a timeout, so a fast next keystroke would reach the previous row.
+  const scoreInputsRef = useRef<(TextInput | null)[]>([]);
+  const { control, getValues } = useFormContext<GradeFormValues>();
   const { fields: rows, replace } = useFieldArray({
     control,
     name: "rows",
@@ -47,7 +51,7 @@ export function GradeRowsSection({ roster }: { roster: Roster }) {
   /** Returns undefined for the last row that takes a score. */
   function createFocusAction(rowIndex: number) {
     const nextIndex = rows.findIndex((row, index) => index > rowIndex && !row.isPreschool);
-    return nextIndex === -1 ? undefined : () => setFocus(`rows.${nextIndex}.score`);
+    return nextIndex === -1 ? undefined : () => scoreInputsRef.current[nextIndex]?.focus();
   }
 
   return (
@@ -61,6 +65,9 @@ export function GradeRowsSection({ roster }: { roster: Roster }) {
             key={row.id}
             row={row}
             index={index}
+            scoreInputRef={(input) => {
+              scoreInputsRef.current[index] = input;
+            }}
             onFocusNext={createFocusAction(index)}
           />
         ))}

@@ -33,7 +33,9 @@ function getScoreTrend(subjects: SubjectFigures[]): ScoreTrend {
 function writeBuiltInSummary({ figures: { attendance, subjects }, language }: ReportInput): string {
   const phrases = PHRASES[language];
   const attendanceSentences = [phrases.describeAttendance(attendance)];
-  if (attendance.ratePercent !== null && attendance.ratePercent < LOW_ATTENDANCE_PERCENT) {
+  // A rate of 0 can mean that the academy does not record attendance, so it gets no remark.
+  const ratePercent = attendance.ratePercent ?? 0;
+  if (ratePercent > 0 && ratePercent < LOW_ATTENDANCE_PERCENT) {
     attendanceSentences.push(phrases.lowAttendanceRemark);
   }
   const paragraphs = [attendanceSentences.join(" ")];
