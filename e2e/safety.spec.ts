@@ -37,7 +37,7 @@ test("a guardian's map follows a student until they turn sharing off", async ({
   await expect.poll(getMarkerY, { timeout: 20_000 }).toBeLessThan(initialY - 50);
 
   await page.getByRole("switch").click();
-  await expect(guardianApp.page.getByText(/^Sharing ended at/)).toBeVisible({ timeout: 20_000 });
+  await expect(guardianApp.page.getByText(/^Sharing ended/)).toBeVisible({ timeout: 20_000 });
   await guardianApp.page.close();
 });
 

@@ -74,9 +74,9 @@ export const safety: Translation<typeof ko.safety> = {
     viewCount_one: "1 view",
   },
   family: {
-    chip: "Location",
+    chip: "Map",
     sharing: "Sharing location now",
-    alarm: "Sounded the alarm at {{time}}",
+    alarm: "Alarm at {{time}}",
     rowCaption: "See the map or ask to share",
   },
   liveMap: {
@@ -86,6 +86,8 @@ export const safety: Translation<typeof ko.safety> = {
     stale: "No recent update",
     staleNote:
       "Your child may have moved. Updates stop when the signal is weak, or the phone or app is off.",
+    disconnected: "Can't refresh right now",
+    disconnectedNote: "Check your connection. Your child may have moved.",
     receivedAt: "As of {{time}} · {{age}}",
     accuracy: "Within about {{distance}}",
     unknownAccuracy: "Accuracy unknown",
@@ -105,7 +107,7 @@ export const safety: Translation<typeof ko.safety> = {
       title: "Sharing has ended",
       message: "The location is erased when sharing ends. Ask again to see more.",
     },
-    endedAt: "Sharing ended at {{time}}",
+    endedAt: "Sharing ended\nat {{time}}",
     unpaired: {
       title: "No phone is paired",
       message: "Pair your child's phone to get their shared location and alarm alerts.",
@@ -126,7 +128,7 @@ export const safety: Translation<typeof ko.safety> = {
     holdToStop: "Press and hold to stop",
     cancelled: "Alarm stopped. Your guardians weren't alerted.",
     status: {
-      countdown: "Alerting your guardians in {{seconds}} s",
+      countdown: "Alerting guardians in {{seconds}}\u00a0s",
       sending: "Alerting your guardians",
       sent: "Guardians alerted, without your location.",
       sentWithLocation: "Guardians alerted. Location sharing is on.",

@@ -80,6 +80,8 @@ export const safety = {
     stale: "새 위치가 오지 않고 있어요",
     staleNote:
       "지금은 다른 곳에 있을 수 있어요. 신호가 약하거나 휴대폰이나 앱이 꺼지면 위치가 오지 않아요.",
+    disconnected: "위치를 새로 불러오지 못했어요",
+    disconnectedNote: "인터넷 연결을 확인해 주세요. 지금은 다른 곳에 있을 수 있어요.",
     receivedAt: "{{time}} 기준 · {{age}}",
     accuracy: "오차 약 {{distance}}",
     unknownAccuracy: "오차 알 수 없음",

@@ -6,6 +6,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useChildLocation } from "../../hooks/useChildLocation";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import type { ScreenProps } from "../../navigation/types";
 import { getLiveMapState } from "../../utils/childLocation";
@@ -27,6 +28,7 @@ export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
   const { t } = useTranslation();
   const { childId } = route.params;
   const query = useChildLocation(childId);
+  const isOnline = useIsOnline();
   const now = useNow(1000);
   const location = getUsableData(query);
 
@@ -42,12 +44,7 @@ export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
 
   const state = getLiveMapState(location, countSeconds(query.dataUpdatedAt, now.getTime()));
   const title = t("safety.liveMap.titleWithName", { name: location.childName });
-  const banners = (
-    <>
-      {location.alarmAt !== null && <AlarmBanner alarmAt={location.alarmAt} />}
-      <StaleDataBanner query={query} />
-    </>
-  );
+  const alarmBanner = location.alarmAt !== null && <AlarmBanner alarmAt={location.alarmAt} />;
 
   if ("position" in state) {
     return (
@@ -55,8 +52,8 @@ export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
         title={title}
         footer={
           <>
-            {banners}
-            <PositionSummary state={state} />
+            {alarmBanner}
+            <PositionSummary state={state} isDisconnected={!isOnline || query.isRefetchError} />
           </>
         }
       >
@@ -72,7 +69,8 @@ export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
       footer={canAsk && <AskToShareButton key={childId} childId={childId} />}
     >
       <ScrollContent onRefresh={query.refetch}>
-        {banners}
+        {alarmBanner}
+        <StaleDataBanner query={query} />
         <UnlocatedContent childId={childId} status={state.status} endedAt={location.endedAt} />
       </ScrollContent>
     </StackScreen>

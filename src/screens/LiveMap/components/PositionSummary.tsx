@@ -11,19 +11,28 @@ import { formatDistance } from "../../../utils/distance";
 import { formatDuration } from "../../../utils/durations";
 
 const APPEARANCES = {
-  live: { icon: "radio", tone: "success" },
-  stale: { icon: "warning", tone: "warning" },
+  live: { icon: "radio", tone: "success", noteKey: "auditNote" },
+  stale: { icon: "warning", tone: "warning", noteKey: "staleNote" },
+  disconnected: { icon: "cloud-offline", tone: "warning", noteKey: "disconnectedNote" },
 } as const;
 
-export function PositionSummary({ state }: { state: LocatedState }) {
+interface PositionSummaryProps {
+  state: LocatedState;
+  /** The guardian's own phone cannot reach the server. */
+  isDisconnected: boolean;
+}
+
+export function PositionSummary({ state, isDisconnected }: PositionSummaryProps) {
   const { t } = useTranslation();
-  const { status, position, remainingSeconds } = state;
+  const status = isDisconnected ? "disconnected" : state.status;
+  const { noteKey, ...tile } = APPEARANCES[status];
+  const { position, remainingSeconds } = state;
   const { at, ageSeconds, accuracyM } = position;
 
   return (
     <>
       <ListRow
-        leading={<IconTile {...APPEARANCES[status]} />}
+        leading={<IconTile {...tile} />}
         title={t(`safety.liveMap.${status}`)}
         caption={t("safety.liveMap.receivedAt", {
           time: formatInstant(at, "time"),
@@ -44,9 +53,7 @@ export function PositionSummary({ state }: { state: LocatedState }) {
           label={t("safety.liveMap.remaining", { duration: formatDuration(remainingSeconds) })}
         />
       </Row>
-      <Footnote>
-        {t(status === "stale" ? "safety.liveMap.staleNote" : "safety.liveMap.auditNote")}
-      </Footnote>
+      <Footnote>{t(`safety.liveMap.${noteKey}`)}</Footnote>
     </>
   );
 }
