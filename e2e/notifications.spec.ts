@@ -28,12 +28,13 @@ test("a received push appears in the open list", async ({ app, page, server }) =
   await expect(page.getByText(VERIFICATION_RESULT.body)).toBeVisible();
 });
 
-test("an ended session clears the notification center", async ({ app, server }) => {
+test("signing out clears the notification center", async ({ app, page, server }) => {
   const user = await server.createUser("director");
   await app.launch({ user });
+  await app.openScreen("MyInfo");
 
-  await server.callApi(user, "signOut", {});
-  await app.openScreen("Notifications");
+  await app.pressButton("Sign out");
+  await page.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).click();
 
   await expect.poll(() => app.getSystemCalls()).toContainEqual({ name: "dismissNotifications" });
 });

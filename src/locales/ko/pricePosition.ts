@@ -29,8 +29,8 @@ export const pricePosition = {
   noAverage: { neighborhood: "동네 평균이 아직 없어요", city: "도시 평균이 아직 없어요" },
   smallSample: "학원비를 공개한 곳이 3곳보다 적어요",
   editTuition: "학원비 수정하기",
-  favorites: "수정하면 즐겨찾기한 {{count}}명에게 알림이 가요.",
-  noFavorites: "아직 우리 학원을 즐겨찾기한 사람이 없어요.",
+  favorites: "수정하면 관심 학원에 담은 {{count}}명에게 알림이 가요.",
+  noFavorites: "아직 관심 학원에 담은 사람이 없어요.",
   method:
     "학원마다 정규 수업의 중간 가격(기타 비용 포함)으로 비교해요. 우리 학원은 ‘{{course}}’ 기준이에요. 백분위가 낮을수록 저렴하고, 같은 가격은 절반으로 세요.",
   emptyTitle: "비교할 학원비가 없어요",

@@ -16,8 +16,8 @@ export const verificationErrors = {
   },
   listingNotClaimable: {
     status: 422,
-    ko: "운영 중인 학원만 인증할 수 있어요. 학원을 다시 선택해 주세요.",
-    en: "Only an open academy can be verified. Choose the academy again.",
+    ko: "운영 중인 학원만 인증할 수 있어요. 학원을 다시 선택하거나 공부방을 새로 등록해 주세요.",
+    en: "Only an open academy can be verified. Choose the academy again, or add a new study room.",
   },
   duplicateClassName: {
     status: 409,

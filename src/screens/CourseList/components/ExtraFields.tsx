@@ -31,7 +31,7 @@ export function ExtraFields() {
   return (
     <Field label={t("listing.extras.title")} hint={t("listing.extras.hint")}>
       {fields.map(({ id }, index) => (
-        <Row key={id} align="flex-start">
+        <Row key={id} align="flex-start" style={styles.extra}>
           <Row fill wrap gap="sm" align="flex-start">
             <View style={styles.label}>
               <FormField control={control} name={`extras.${index}.label`} isRequired>
@@ -95,6 +95,8 @@ export function ExtraFields() {
 }
 
 const styles = StyleSheet.create({
+  // When a row wraps, its two fields stay closer to each other than to the next extra.
+  extra: { marginBottom: SPACE.md },
   label: { flexGrow: 1, flexBasis: 100 },
   amount: { flexGrow: 1, flexBasis: 160 },
   suggestions: { columnGap: SPACE.sm },

@@ -15,7 +15,8 @@ export function WeekdaysField({ label, error, value, onChange }: FieldProps<numb
           <Chip
             key={weekday}
             role="checkbox"
-            label={formatWeekday(weekday)}
+            label={formatWeekday(weekday).charAt(0)}
+            aria-label={formatWeekday(weekday)}
             isSelected={value.includes(weekday)}
             onPress={() => onChange(toggleItem(value, weekday))}
             style={styles.chip}
