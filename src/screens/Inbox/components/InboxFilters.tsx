@@ -36,7 +36,7 @@ export function InboxFilters({ householdChildren, filter, onChange }: InboxFilte
       )}
       <ChipSelect
         label={t("inbox.kindFilter")}
-        layout="segments"
+        layout="scroll"
         options={[{ value: undefined, label: t("inbox.kind.all") }, ...kindOptions]}
         value={filter.kind}
         onChange={(kind) => onChange({ ...filter, kind })}
