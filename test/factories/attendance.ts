@@ -24,6 +24,7 @@ export function buildChildDay(
     events: [],
     isClosed: false,
     isExcused: false,
+    isTracked: true,
     ...overrides,
   };
 }
@@ -39,6 +40,7 @@ export function buildBookEntry(
     classes: [AFTERNOON_CLASS],
     events: [],
     isExcused: false,
+    isTracked: true,
     ...overrides,
   };
 }

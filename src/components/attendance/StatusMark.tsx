@@ -17,9 +17,18 @@ const MARKS_BY_STATUS: Record<Status, { name: IconName; color: ColorName; size?:
   extraVisit: { name: "add-circle", color: "primaryText" },
   closed: { name: "moon", color: "textMuted", size: 14 },
   upcoming: { name: "ellipse-outline", color: "textMuted", size: 14 },
+  untracked: { name: "remove", color: "textMuted", size: 14 },
 };
 
-const LEGEND_ORDER: Status[] = ["present", "absent", "excused", "extraVisit", "closed", "upcoming"];
+const LEGEND_ORDER: Status[] = [
+  "present",
+  "absent",
+  "excused",
+  "extraVisit",
+  "closed",
+  "upcoming",
+  "untracked",
+];
 
 /** Keeps its size without a status, so that the numbers of a week stay aligned. */
 export function StatusMark({ status }: { status?: Status }) {

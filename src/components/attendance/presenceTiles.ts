@@ -10,5 +10,6 @@ export const PRESENCE_TILES: Record<Presence, { icon: IconName; tone: Tone }> = 
   upcoming: { icon: "time", tone: "neutral" },
   late: { icon: "alert-circle", tone: "warning" },
   absent: { icon: "close-circle", tone: "danger" },
+  untracked: { icon: "school", tone: "neutral" },
   noClass: { icon: "calendar-clear", tone: "neutral" },
 };

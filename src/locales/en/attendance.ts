@@ -12,6 +12,7 @@ export const attendance: Translation<typeof ko.attendance> = {
     upcoming: "Expected",
     late: "Not in yet",
     absent: "Absent",
+    untracked: "Not recorded",
     noClass: "No class",
   },
   scan: {
@@ -58,6 +59,7 @@ export const attendance: Translation<typeof ko.attendance> = {
       upcoming: "{{name}} has class today",
       late: "{{name}} hasn't checked in yet",
       absent: "{{name}} didn't check in today",
+      untracked: "Today is a class day for {{name}}",
       noClass: "{{name}} has no class today",
     },
     classStart: "class at {{time}}",
@@ -81,6 +83,7 @@ export const attendance: Translation<typeof ko.attendance> = {
       extraVisit: "Extra",
       closed: "Closed",
       upcoming: "Upcoming",
+      untracked: "Not recorded",
     },
     emptyDay: {
       absent: "There was a class, but no check-in.",
@@ -88,6 +91,7 @@ export const attendance: Translation<typeof ko.attendance> = {
       closed: "The academy is closed on this day.",
       upcoming: "A class is scheduled for this day.",
       late: "Class has started, with no check-in yet.",
+      untracked: "Attendance wasn't being taken, so this isn't an absence.",
       noClass: "There's no class on this day.",
     },
     emptyTitle: "No academy is linked",

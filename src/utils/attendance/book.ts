@@ -7,6 +7,8 @@ type BookEntry = Schemas["AttendanceBookEntry"];
 
 export type BookRow = BookEntry & { presence: Presence };
 
+const MISSING_PRESENCES: Presence[] = ["upcoming", "late", "absent", "untracked"];
+
 export const BOOK_FILTERS = ["all", "missing", "in", "out"] as const;
 export type BookFilter = (typeof BOOK_FILTERS)[number];
 
@@ -26,7 +28,8 @@ function getEntryPresence({ date, isClosed }: Book, entry: BookEntry, now: Date)
   if (!entry.isScheduled) return "noClass";
   if (isClosed) return "closed";
   if (entry.isExcused) return "excused";
-  return date < today ? "absent" : "upcoming";
+  if (date > today) return "upcoming";
+  return entry.isTracked ? "absent" : "untracked";
 }
 
 export function listBookRows(book: Book, now: Date): BookRow[] {
@@ -34,7 +37,7 @@ export function listBookRows(book: Book, now: Date): BookRow[] {
 }
 
 export function isMissing(presence: Presence): boolean {
-  return presence === "upcoming" || presence === "late" || presence === "absent";
+  return MISSING_PRESENCES.includes(presence);
 }
 
 export function filterBookRows(rows: BookRow[], filter: BookFilter): BookRow[] {

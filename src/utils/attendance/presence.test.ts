@@ -9,6 +9,7 @@ describe("getPresence", () => {
     ["15:59", {}, "upcoming"],
     ["16:00", {}, "late"],
     ["18:00", {}, "absent"],
+    ["18:00", { isTracked: false }, "untracked"],
     ["17:00", { isClosed: true }, "closed"],
     ["17:00", { isExcused: true }, "excused"],
     ["17:00", { classes: [] }, "noClass"],

@@ -1,11 +1,11 @@
 import type { Schemas } from "../../api/types";
 
 type ChildDay = Schemas["ChildAttendanceDay"];
-type StudentDay = Pick<ChildDay, "classes" | "events" | "isExcused" | "isClosed">;
+type StudentDay = Pick<ChildDay, "classes" | "events" | "isExcused" | "isClosed" | "isTracked">;
 
 /** A student's state at one academy on one day. */
 export type Presence =
-  "in" | "out" | "closed" | "excused" | "upcoming" | "late" | "absent" | "noClass";
+  "in" | "out" | "closed" | "excused" | "upcoming" | "late" | "absent" | "untracked" | "noClass";
 
 export function getOppositeKind(kind: Schemas["AttendanceKind"]): Schemas["AttendanceKind"] {
   return kind === "in" ? "out" : "in";
@@ -24,6 +24,7 @@ export function getPresence(day: StudentDay, time: string): Presence {
   if (day.isClosed) return "closed";
   if (day.isExcused) return "excused";
   if (time < firstClass.start) return "upcoming";
+  if (!day.isTracked) return "untracked";
   return day.classes.some(({ end }) => time < end) ? "late" : "absent";
 }
 
@@ -34,6 +35,7 @@ const PRESENCE_PRIORITY: Presence[] = [
   "out",
   "upcoming",
   "absent",
+  "untracked",
   "excused",
   "closed",
   "noClass",

@@ -3,6 +3,7 @@ import {
   createAttendanceEvent,
   createPointAtDistance,
   createScanningFamily,
+  createVisits,
   scheduleClass,
 } from "../../../dev/factories/attendance.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
@@ -79,6 +80,25 @@ describe("the attendance book", () => {
         isCorrected: false,
       },
     ]);
+  });
+});
+
+describe.each([
+  [[], false],
+  [["2027-01-04"], true],
+])("after visits on %j, isTracked is %s", (visitDates, isTracked) => {
+  it("in the attendance book", async () => {
+    const book = await createBook();
+    await createVisits(api, book.entryKey, visitDates);
+
+    expect(await book.listEntries()).toMatchObject([{ isTracked }]);
+  });
+
+  it("in the parent's status", async () => {
+    const { parent, entryKey } = await createBook();
+    await createVisits(api, entryKey, visitDates);
+
+    expect((await api.as(parent).get("/me/attendance")).body.items).toMatchObject([{ isTracked }]);
   });
 });
 

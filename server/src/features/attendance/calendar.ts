@@ -5,6 +5,9 @@ import type { AttendanceEvent, AttendanceSummary, CalendarDay } from "./schemas.
 export interface MonthRecords {
   /** No class is expected before this date. */
   firstDate: string;
+  /** Absences are known only between these dates. Null when there is no event. */
+  firstTrackedDate: string | null;
+  lastTrackedDate: string | null;
   currentSlots: { weekday: number; end: string }[];
   /** Oldest first. */
   weeklySchedules: { fromDate: string; weekdays: number[] }[];
@@ -37,6 +40,11 @@ function haveClassesEnded(records: MonthRecords, date: string, now: LocalTime): 
   return !records.currentSlots.some((slot) => slot.weekday === weekday && slot.end > now.time);
 }
 
+function isTracked({ firstTrackedDate, lastTrackedDate }: MonthRecords, date: string): boolean {
+  if (firstTrackedDate === null || lastTrackedDate === null) return false;
+  return firstTrackedDate <= date && date <= lastTrackedDate;
+}
+
 function getDayStatus(
   records: MonthRecords,
   date: string,
@@ -48,7 +56,8 @@ function getDayStatus(
   if (!isScheduled) return null;
   if (isClosed) return "closed";
   if (records.excusedDates.includes(date)) return "excused";
-  return haveClassesEnded(records, date, now) ? "absent" : "upcoming";
+  if (!haveClassesEnded(records, date, now)) return "upcoming";
+  return isTracked(records, date) ? "absent" : "untracked";
 }
 
 /** Returns the days of `month` (YYYY-MM) that have a class or a visit. */

@@ -2,7 +2,7 @@ import sql from "sql-template-tag";
 import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { executeStatement, queryRow, queryRows, type Database } from "../../db/query.ts";
 import type { AttendanceBook, BookEntryKey, BookKey, ChildDay } from "./schemas.ts";
-import { CLASS_JSON, CLASS_MEMBERSHIPS, EVENT_JSON } from "./sqlFragments.ts";
+import { CLASS_JSON, CLASS_MEMBERSHIPS, EVENT_JSON, selectIsTracked } from "./sqlFragments.ts";
 
 export function listChildDays(db: Database, childIds: string[], date: string) {
   return queryRows<ChildDay>(
@@ -13,6 +13,7 @@ export function listChildDays(db: Database, childIds: string[], date: string) {
         EXISTS (SELECT FROM closure_days WHERE academy_id = academy.id AND date = ${date}) AS "isClosed",
         EXISTS (SELECT FROM excused_absences WHERE roster_entry_id = entry.id AND date = ${date})
           AS "isExcused",
+        ${selectIsTracked(sql`academy.id`, date)} AS "isTracked",
         to_json(ARRAY(
           SELECT ${CLASS_JSON} FROM ${CLASS_MEMBERSHIPS}
           WHERE roster_entry_id = entry.id AND weekday = extract(dow FROM ${date}::date)::smallint
@@ -49,6 +50,7 @@ export function getAttendanceBook(db: Database, { academyId, date }: BookKey, to
       ), student AS MATERIALIZED (
         SELECT id, name, classes, events,
           status = 'active' AND enrolled_on <= ${date} AS is_active,
+          events IS NOT NULL OR ${selectIsTracked(academyId, date)} AS is_tracked,
           enrolled_on <= ${date} AND COALESCE(
             (SELECT extract(dow FROM ${date}::date)::smallint = ANY (weekdays) FROM weekly_schedules
               WHERE ${date < today} AND roster_entry_id = entry.id AND from_date <= ${date}
@@ -62,7 +64,7 @@ export function getAttendanceBook(db: Database, { academyId, date }: BookKey, to
         EXISTS (SELECT FROM entrance_codes WHERE academy_id = ${academyId}) AS "hasEntranceCode",
         to_json(ARRAY(
           SELECT json_build_object('id', id, 'name', name,
-            'isScheduled', is_scheduled,
+            'isScheduled', is_scheduled, 'isTracked', is_tracked,
             'classes', COALESCE(CASE WHEN is_scheduled THEN classes END, '[]'),
             'events', COALESCE(events, '[]'),
             'isExcused', EXISTS (

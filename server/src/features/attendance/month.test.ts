@@ -4,6 +4,7 @@ import {
   createVisits,
   scheduleClass,
 } from "../../../dev/factories/attendance.ts";
+import { createRosterEntry } from "../../../dev/factories/roster.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { recordWeeklySchedulesJob } from "./jobs.ts";
 
@@ -12,10 +13,10 @@ const api = setUpTestApi();
 // December 2026 has eight Mondays and Fridays: 4, 7, 11, 14, 18, 21, 25 and 28.
 const SIX_CLASS_DATES = ["04", "07", "11", "14", "18", "21"].map((day) => `2026-12-${day}`);
 
-async function createStudent(rosterEntry = {}) {
+async function createStudent(rosterEntry = {}, visitDates = SIX_CLASS_DATES) {
   const family = await createScanningFamily(api, { rosterEntry });
   const { classId } = await scheduleClass(api, family.entryKey, { weekdays: [1, 5] });
-  await createVisits(api, family.entryKey, SIX_CLASS_DATES);
+  await createVisits(api, family.entryKey, visitDates);
   const academyPath = `/academies/${family.academy.id}`;
   const studentPath = `${academyPath}/roster/${family.rosterEntry.id}/attendance`;
   const asDirector = api.as(family.director);
@@ -75,7 +76,7 @@ describe("a student's month", () => {
     ["17:59", "upcoming"],
     ["18:00", "absent"],
   ])("at %s reports today's class that ends at 18:00 as %s", async (time, status) => {
-    const { getMonth } = await createStudent();
+    const { getMonth } = await createStudent({}, ["2027-01-04"]);
 
     api.clock.setTime(`2027-01-08T${time}+09:00`);
 
@@ -107,6 +108,44 @@ describe("a student's month", () => {
     api.clock.advanceTime({ days: 10 });
 
     expect((await getMonth("2027-01")).days.at(-1).date).toBe("2027-01-08");
+  });
+});
+
+describe("a class day without a visit", () => {
+  async function createClassmateVisits({ academy }, dates) {
+    const { id } = await createRosterEntry(api, academy.id);
+    await createVisits(api, { academyId: academy.id, rosterEntryId: id }, dates);
+  }
+
+  async function listAbsenceDates({ getMonth }) {
+    const { days } = await getMonth();
+    return days.filter(({ status }) => status === "absent").map(({ date }) => date);
+  }
+
+  it("gives no rate at an academy that takes no attendance", async () => {
+    const { getMonth } = await createStudent({}, []);
+
+    expect((await getMonth()).summary).toMatchObject({ absentCount: 0, ratePercent: null });
+  });
+
+  it("is no absence before the student's first event", async () => {
+    const student = await createStudent({}, ["2026-12-21", "2026-12-28"]);
+    await createClassmateVisits(student, SIX_CLASS_DATES);
+
+    expect(await listAbsenceDates(student)).toEqual(["2026-12-25"]);
+  });
+
+  it("is no absence over a week after the academy's latest event", async () => {
+    const student = await createStudent({}, ["2026-12-04"]);
+
+    expect(await listAbsenceDates(student)).toEqual(["2026-12-07", "2026-12-11"]);
+  });
+
+  it("is an absence while the academy records other students", async () => {
+    const student = await createStudent({}, ["2026-11-30"]);
+    await createClassmateVisits(student, SIX_CLASS_DATES);
+
+    expect(await listAbsenceDates(student)).toHaveLength(8);
   });
 });
 

@@ -3,7 +3,7 @@ import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { queryRows, type Database } from "../../db/query.ts";
 import type { MonthRecords } from "./calendar.ts";
 import type { AttendanceMonth } from "./schemas.ts";
-import { EVENT_JSON } from "./sqlFragments.ts";
+import { EVENT_JSON, FIRST_TRACKED_DATE, selectLastTrackedDate } from "./sqlFragments.ts";
 
 /** An academy's entries, or what a child's family may read of its entries. */
 export type MonthScope = { academyId: string; rosterEntryIds: string[] } | { childId: string };
@@ -34,6 +34,8 @@ export function listMonthRows(db: Database, scope: MonthScope, month: string) {
         academy.id AS "academyId", academy.name AS "academyName",
         json_build_object(
           'firstDate', greatest(entry.enrolled_on, (${visibleFrom} AT TIME ZONE 'Asia/Seoul')::date),
+          'firstTrackedDate', ${FIRST_TRACKED_DATE},
+          'lastTrackedDate', ${selectLastTrackedDate(sql`academy.id`)},
           'currentSlots', ARRAY(
             SELECT json_build_object('weekday', weekday, 'end', left(end_time::text, 5))
             FROM roster_classes JOIN timetable_slots USING (class_id)

@@ -49,6 +49,7 @@ const studentDayShape = {
   classes: z.array(scheduledClassSchema).describe("By start time."),
   events: z.array(attendanceEventSchema).describe("Accepted events, oldest first."),
   isExcused: z.boolean(),
+  isTracked: z.boolean().describe("Whether a class without an event counts as an absence."),
 };
 
 const childDaySchema = z
@@ -94,7 +95,7 @@ const calendarDaySchema = z
   .object({
     date: dateSchema,
     status: z
-      .enum(["present", "extraVisit", "absent", "excused", "closed", "upcoming"])
+      .enum(["present", "extraVisit", "absent", "excused", "closed", "upcoming", "untracked"])
       .meta({ id: "AttendanceStatus" }),
     events: z.array(attendanceEventSchema),
   })
@@ -102,7 +103,9 @@ const calendarDaySchema = z
 export type CalendarDay = z.output<typeof calendarDaySchema>;
 
 const attendanceSummarySchema = z.object({
-  scheduledCount: z.int().describe("Class days so far, without closures and excused absences."),
+  scheduledCount: z
+    .int()
+    .describe("Tracked class days so far, without closures and excused absences."),
   attendedCount: z.int(),
   absentCount: z.int(),
   excusedCount: z.int(),

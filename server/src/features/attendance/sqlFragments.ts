@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 
 /** An AttendanceEvent of the row aliased `event`. */
 export const EVENT_JSON = sql`
@@ -22,3 +22,20 @@ export const CURRENT_WEEKDAYS = sql`
   ARRAY(
     SELECT DISTINCT weekday FROM roster_classes JOIN timetable_slots USING (class_id)
     WHERE roster_entry_id = entry.id AND entry.status = 'active' ORDER BY weekday)`;
+
+// A class without an event is an absence only while the student's attendance is tracked. An academy
+// may take no attendance, start with a few students, or stop.
+
+/** The date of the first event of the roster entry aliased `entry`, or NULL. */
+export const FIRST_TRACKED_DATE = sql`
+  (SELECT min(date) FROM attendance_events WHERE roster_entry_id = entry.id AND accepted)`;
+
+/** A week after the academy's latest event, because its only student can be absent. */
+export function selectLastTrackedDate(academyId: Sql | string): Sql {
+  return sql`(SELECT max(date) + 7 FROM attendance_events WHERE academy_id = ${academyId} AND accepted)`;
+}
+
+export function selectIsTracked(academyId: Sql | string, date: string): Sql {
+  return sql`
+    (${date}::date BETWEEN ${FIRST_TRACKED_DATE} AND ${selectLastTrackedDate(academyId)}) IS TRUE`;
+}

@@ -13,7 +13,7 @@ function selectComputedInvoices(currentMonth: string): Sql {
       entry.amount_krw, 'unpaid' AS status, NULL::timestamptz AS settled_at
     FROM generate_series(
       entry.next_invoice_month, ${`${currentMonth}-01`}::timestamp, interval '1 month') AS month
-    WHERE entry.status = 'active'`;
+    WHERE entry.status = 'active' AND entry.amount_krw IS DISTINCT FROM 0`;
 }
 
 /** A JSON array of the entry's invoices that meet `condition` on `invoice`, oldest first. */

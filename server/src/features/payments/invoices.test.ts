@@ -62,6 +62,12 @@ describe("monthly invoices", () => {
     expect(await listMonths(student)).toEqual(["2027-01", "2027-02"]);
   });
 
+  it("do not exist for a fee of 0", async () => {
+    const student = await createStudent({ amountKRW: 0 });
+
+    expect(await listInvoices(student)).toEqual([]);
+  });
+
   it("skip the months of a pause", async () => {
     const student = await createStudent();
     await editEntry(student, { status: "paused" });

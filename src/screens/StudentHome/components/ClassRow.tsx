@@ -39,6 +39,7 @@ function ClassTag({ day, scheduledClass }: ClassRowProps) {
     { ...day, classes: [scheduledClass], events: hasLeftBeforeClass ? [] : day.events },
     getSeoulTime(now),
   );
+  if (presence === "untracked") return null;
   if (presence !== "upcoming") return <PresenceTag presence={presence} />;
 
   const isStartingSoon =
