@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createRefusal } from "../../dev/fakeApi/errors";
 import { signInAs, testEnvironment } from "../../test/testEnvironment";
 import { useLocationShareStore } from "../state/locationShare";
-import { setSession } from "../state/session";
+import { expireSession, setSession } from "../state/session";
 import { startLocationShareSync, startSharing, stopSharing } from "./locationShareSync";
 
 const POSITION = { lat: 37.498765, lng: 127.061234, accuracyM: 12 };
@@ -116,6 +116,15 @@ describe("position updates", () => {
     await launchAndShare();
 
     setSession(null);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(location.stopUpdates).toHaveBeenCalled();
+  });
+
+  it("stop when the session is revoked", async () => {
+    await launchAndShare();
+
+    expireSession();
     await jest.advanceTimersByTimeAsync(0);
 
     expect(location.stopUpdates).toHaveBeenCalled();

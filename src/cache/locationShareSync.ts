@@ -5,13 +5,13 @@ import { endLocationShare, updateSharedPosition } from "../api/safety";
 import type { Schemas } from "../api/types";
 import { findAccessFault, type DeviceLocation, type Position } from "../services/location";
 import { isOwnShare, useLocationShareStore, usePositionUpdateStore } from "../state/locationShare";
-import { useSessionStore } from "../state/session";
+import { getValidSession, useSessionStore } from "../state/session";
 import { invalidateAccountQueries } from "./queryClient";
 
 const CHECK_INTERVAL_MS = 15_000;
 
 function getUserId(): string | undefined {
-  return useSessionStore.getState().session?.userId;
+  return getValidSession()?.userId;
 }
 
 /** An approximate position is accepted here, since the guardian's map shows its accuracy. */
