@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 
 const EARTH_RADIUS_M = 6_371_000;
 
@@ -9,7 +10,9 @@ export interface Origin {
 
 /** The distance in the projection, which a GiST index can order by. NULL without an origin. */
 export function selectProjectedDistance(position: Sql, { lat, lng }: Origin): Sql {
-  return sql`(${position} <-> project_position(${lat ?? null}, ${lng ?? null}))`;
+  // As a subquery, the origin is also projected once, not once for each row.
+  const origin = selectOpaqueValue(sql`project_position(${lat ?? null}, ${lng ?? null})`);
+  return sql`(${position} <-> ${origin})`;
 }
 
 /** Uses the projection's scale at the origin, so the error is under 0.1% for each 15 km. */

@@ -35,7 +35,7 @@ export function matchSubjects(maskColumn: Sql, subjects: Subject[] = []): Sql {
 }
 
 export function matchTuitionRange(monthlyTotal: Sql, { min, max }: PriceSelection): Sql {
-  return sql`${monthlyTotal} <@ ${`[${min ?? ""},${max ?? ""}]`}::int8range`;
+  return sql`(${monthlyTotal} BETWEEN ${min ?? 0} AND ${max ?? Number.MAX_SAFE_INTEGER})`;
 }
 
 function selectSubjectTotal(subjectKey: SubjectKey, { grade }: PriceSelection): Sql {
