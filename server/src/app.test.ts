@@ -57,6 +57,14 @@ describe("rate limit", () => {
   );
 });
 
+describe("HTTP caching", () => {
+  it("forbids storing a guest's search by distance", async () => {
+    const response = await api.guest.get("/academies?sort=distance&lat=37.5&lng=127.06");
+
+    expect(response.headers["cache-control"]).toBe("no-store");
+  });
+});
+
 describe("request log", () => {
   it("names the operation without the query string or the token", async () => {
     const lines = [];

@@ -23,7 +23,8 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");
     router[route.method](expressPath, async (request, response) => {
       response.locals.operationId = route.operationId;
-      if (route.token !== "ignored") response.setHeader("Cache-Control", "no-store");
+      // Public routes too: a phone's HTTP cache writes the URL to disk, and it can hold a position.
+      response.setHeader("Cache-Control", "no-store");
       const responseBody = await route.execute(request, context);
       if (route.schemas.response) response.json(responseBody);
       else response.status(204).end();
