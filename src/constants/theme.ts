@@ -111,6 +111,10 @@ export const FONT_FAMILY = {
   display: "Jua-Regular",
 } as const;
 
+/** The Korean system fonts, for the map page and PDFs, which cannot load the app's font files. */
+export const HTML_FONT_FAMILY =
+  '-apple-system, "Apple SD Gothic Neo", "Noto Sans CJK KR", sans-serif';
+
 export const TYPOGRAPHY = {
   figure: { fontFamily: FONT_FAMILY.bold, fontSize: 38, lineHeight: 46, letterSpacing: -1 },
   display: { fontFamily: FONT_FAMILY.bold, fontSize: 26, lineHeight: 34 },

@@ -1,4 +1,4 @@
-import { COLORS_BY_SCHEME } from "../../constants/theme";
+import { COLORS_BY_SCHEME, HTML_FONT_FAMILY } from "../../constants/theme";
 
 export const POSTER_COLORS = COLORS_BY_SCHEME.light;
 
@@ -11,7 +11,7 @@ body {
   display: flex; flex-direction: column; align-items: center; justify-content: space-between;
   height: 135vw; padding: 7vw 8vw 0; overflow: hidden;
   color: ${POSTER_COLORS.text}; background: ${POSTER_COLORS.surface}; text-align: center; line-height: 1.3;
-  font-family: -apple-system, "Apple SD Gothic Neo", "Noto Sans CJK KR", sans-serif;
+  font-family: ${HTML_FONT_FAMILY};
   word-break: keep-all; overflow-wrap: anywhere;
 }
 svg { display: block; }

@@ -1,4 +1,4 @@
-import { COLORS_BY_SCHEME } from "../../constants/theme";
+import { COLORS_BY_SCHEME, HTML_FONT_FAMILY } from "../../constants/theme";
 
 export const PDF_COLORS = COLORS_BY_SCHEME.light;
 
@@ -10,7 +10,7 @@ export const PDF_STYLES = `
 html { font-size: 12px; -webkit-text-size-adjust: none; }
 body {
   padding: 3.6rem 3.6rem 0; color: ${PDF_COLORS.text}; line-height: 1.4;
-  font-family: -apple-system, "Apple SD Gothic Neo", "Noto Sans CJK KR", sans-serif;
+  font-family: ${HTML_FONT_FAMILY};
   font-variant-numeric: tabular-nums; word-break: keep-all; overflow-wrap: anywhere;
 }
 header { padding-bottom: 1.2rem; border-bottom: 0.15rem dashed ${PDF_COLORS.primary}; }

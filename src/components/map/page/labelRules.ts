@@ -8,6 +8,7 @@ import {
   TextPlacements,
   type LabelRule,
 } from "protomaps-leaflet";
+import { HTML_FONT_FAMILY } from "../../../constants/theme";
 import { createClassFilter } from "./featureFilters";
 import type { Palette } from "./palette";
 import { ShortNameSymbolizer } from "./ShortNameSymbolizer";
@@ -20,7 +21,7 @@ export function createLabelRules(palette: Palette): LabelRule[] {
     fill,
     fontSize,
     fontWeight,
-    fontFamily: "system-ui, sans-serif",
+    fontFamily: HTML_FONT_FAMILY,
     stroke: palette.labelHalo,
     width: 1.5,
   });

@@ -4,7 +4,7 @@
   position: fixed;
   inset: 0;
   background: var(--land);
-  font-family: system-ui, sans-serif;
+  font-family: var(--fontFamily);
   outline: none;
   -webkit-user-select: none;
   user-select: none;
@@ -66,9 +66,7 @@
   padding: 0;
   border: 0;
   background: none;
-  font:
-    700 13px/18px system-ui,
-    sans-serif;
+  font: 700 13px/18px var(--fontFamily);
   white-space: nowrap;
   transform: translate(-50%, -50%);
 }

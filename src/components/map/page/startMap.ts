@@ -1,5 +1,5 @@
 import { circle, control, latLngBounds, layerGroup, Map as LeafletMap } from "leaflet";
-import { COLORS_BY_SCHEME } from "../../../constants/theme";
+import { COLORS_BY_SCHEME, HTML_FONT_FAMILY } from "../../../constants/theme";
 import { MAP_BOUNDS, MAP_ZOOM } from "../geography";
 import type { MapCircle, MapScene } from "../messages";
 import { Basemap } from "./Basemap";
@@ -31,6 +31,7 @@ function applyDocumentStyle({ scheme, language, bottomInset }: MapScene): void {
   const variables = {
     ...COLORS_BY_SCHEME[scheme],
     land: PALETTE_BY_SCHEME[scheme].land,
+    fontFamily: HTML_FONT_FAMILY,
     bottomInset: `${bottomInset}px`,
   };
   for (const [name, value] of Object.entries(variables))
