@@ -1,7 +1,11 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../api/types";
-import { removeComparisonEntry, useIsCompared } from "../state/comparison";
-import { addToComparison, type ComparableAcademy } from "../state/comparisonActions";
+import { useIsCompared } from "../state/comparison";
+import {
+  addToComparison,
+  deselectComparedAcademy,
+  type ComparableAcademy,
+} from "../state/comparisonActions";
 
 interface CompareToggleOptions {
   /** Defaults to the representative course. */
@@ -23,7 +27,7 @@ export function useCompareToggle(
     label: t("compare.toggle"),
     icon: isCompared ? "checkmark" : "add",
     onPress() {
-      if (isCompared) removeComparisonEntry(academy.id);
+      if (isCompared) deselectComparedAcademy(academy.id);
       else if (addToComparison(academy, course)) onAdded?.();
     },
   } as const;

@@ -48,6 +48,18 @@ export function removeFromComparisonWithUndo(entry: ComparisonEntry): void {
   });
 }
 
+function hasEnteredValues({ hours, coveredHours, addedExtras }: ComparisonEntry): boolean {
+  return hours !== null || coveredHours !== null || addedExtras.length > 0;
+}
+
+/** A second press restores an unedited entry, so only one with entered values needs undo. */
+export function deselectComparedAcademy(academyId: string): void {
+  const { entries } = useComparisonStore.getState();
+  const entry = entries.find((candidate) => candidate.academyId === academyId);
+  if (entry && hasEnteredValues(entry)) removeFromComparisonWithUndo(entry);
+  else removeComparisonEntry(academyId);
+}
+
 /** Makes `course` the column's course, and the baseline for later changes. */
 export function setComparedCourse(
   { entry, academyName }: ComparisonColumn,

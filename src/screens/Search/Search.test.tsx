@@ -3,7 +3,10 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createAcademy } from "../../../test/factories/academies";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
+import { queryClient } from "../../cache/queryClient";
 import { AcademyTile } from "../../components/academy/AcademyTile";
+import { updateComparisonEntry, useComparisonStore } from "../../state/comparison";
+import { addToComparison } from "../../state/comparisonActions";
 import { updateSearch, useSearchSessionStore, useSearchStore } from "../../state/search";
 import { EMPTY_FILTERS } from "../../utils/searchCriteria";
 import { SearchScreen } from ".";
@@ -34,6 +37,29 @@ describe("SearchScreen", () => {
 
     expect(await screen.findByText("1 selected")).toBeOnTheScreen();
     expect(AcademyTile).not.toHaveBeenCalled();
+  });
+
+  it("offers undo when a deselected academy has entered hours", async () => {
+    const academy = createAcademy({ name: "가" });
+    addToComparison(academy);
+    updateComparisonEntry(academy.id, { hours: 4 });
+    await renderSearch([academy]);
+
+    fireEvent.press(screen.getByRole("checkbox", { name: "Add 가 to compare" }));
+    await pressButton("Undo");
+
+    expect(useComparisonStore.getState().entries).toMatchObject([{ hours: 4 }]);
+  });
+
+  it("shows stored results after a restart, before any response", async () => {
+    await renderSearch([createAcademy({ name: "저장된학원" })]);
+    await screen.unmountAsync();
+    queryClient.clear();
+    testEnvironment.api.handlers.searchAcademies = () => new Promise(jest.fn());
+
+    await renderScreen(SearchScreen);
+
+    expect(await screen.findByText("저장된학원")).toBeOnTheScreen();
   });
 
   it("starts in the tuition order, which puts unknown prices last", async () => {
