@@ -4,10 +4,11 @@ import { sumBy } from "../../utils/collections";
 
 export const TABLE_PADDING = 6;
 
-const LABEL_WIDTH = 62;
-const MIN_CELL_WIDTH = 88;
+const LABEL_WIDTH = 72;
+const MIN_CELL_WIDTH = 86;
 
 const MIN_AMOUNT_GAP = 10;
+const TYPICAL_AMOUNT_TEXT = "000,000";
 const DIGIT_WIDTH_EM = 0.66;
 const SEPARATOR_WIDTH_EM = 0.28;
 
@@ -29,9 +30,9 @@ export function useTableLayout(columnCount: number) {
   const labelWidth = isLabelBeside ? LABEL_WIDTH * fontScale : 0;
   const textWidth = (tableWidth - labelWidth) / columnCount - MIN_AMOUNT_GAP;
 
-  /** One size for a whole row, at which its longest amount fits on one line. */
-  function fitFontSize(amountTexts: string[], preferredSize: number): number {
-    const widthEm = Math.max(...amountTexts.map(measureAmountEm));
+  /** Amounts of up to six digits share one size. A longer one shrinks to fit on one line. */
+  function fitFontSize(amountText: string, preferredSize: number): number {
+    const widthEm = Math.max(measureAmountEm(amountText), measureAmountEm(TYPICAL_AMOUNT_TEXT));
     return Math.min(preferredSize, textWidth / (widthEm * fontScale));
   }
 

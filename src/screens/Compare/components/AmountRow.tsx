@@ -7,11 +7,16 @@ import { TableRow } from "./TableRow";
 export function AmountRow({ label, amountsKRW }: { label: string; amountsKRW: (number | null)[] }) {
   const amountTexts = amountsKRW.map(formatAmountCell);
   const { fitFontSize } = useTableLayout(amountTexts.length);
-  const fontSize = fitFontSize(amountTexts, TYPOGRAPHY.secondary.fontSize);
   return (
     <TableRow label={label}>
       {amountTexts.map((text, index) => (
-        <Text key={index} variant="secondary" align="center" isTabular style={{ fontSize }}>
+        <Text
+          key={index}
+          variant="secondary"
+          align="center"
+          isTabular
+          style={{ fontSize: fitFontSize(text, TYPOGRAPHY.secondary.fontSize) }}
+        >
           {text}
         </Text>
       ))}

@@ -22,14 +22,15 @@ export function TotalRow({
   const { t } = useTranslation();
   const colors = useColors();
   const { fitFontSize } = useTableLayout(columns.length);
-  const totalFontSize = fitFontSize(columns.map(formatTotalCell), TOTAL_FONT_SIZE);
-  // A difference can be as long as a total, and also needs room for its sign and padding.
-  const differenceFontSize = Math.min(TYPOGRAPHY.tag.fontSize, totalFontSize * 0.85);
 
   return (
     <TableRow label={t("compare.rows.total")}>
       {columns.map((column) => {
         const tag = getTotalTag(column, ranking);
+        const totalText = formatTotalCell(column);
+        const totalFontSize = fitFontSize(totalText, TOTAL_FONT_SIZE);
+        // A difference can be as long as a total, and also needs room for its sign and padding.
+        const differenceFontSize = Math.min(TYPOGRAPHY.tag.fontSize, totalFontSize * 0.85);
         return (
           <Column
             key={column.entry.academyId}
@@ -44,7 +45,7 @@ export function TotalRow({
               isTabular
               style={{ fontSize: totalFontSize }}
             >
-              {formatTotalCell(column)}
+              {totalText}
             </Text>
             {tag && (
               <Column style={[styles.tag, { backgroundColor: colors[`${tag.tone}Soft`] }]}>
