@@ -1,9 +1,18 @@
 // Checks the bundles that `npm run export` wrote to dist/.
 import assert from "node:assert/strict";
 import { readdir, readFile, stat } from "node:fs/promises";
+import path from "node:path";
 import * as v from "valibot";
 
 const MAX_BYTECODE_BYTES = 6_500_000;
+// One import from the root of @expo/vector-icons would add every icon font.
+const EXPECTED_FONT_FILES = [
+  "Ionicons.ttf",
+  "Jua-Regular.ttf",
+  "Pretendard-Bold.otf",
+  "Pretendard-Regular.otf",
+  "Pretendard-SemiBold.otf",
+];
 const sourceMapSchema = v.pipe(
   v.string(),
   v.parseJson(),
@@ -20,6 +29,16 @@ for (const platform of ["ios", "android"]) {
   assert(sources.includes("/App.tsx"), `the ${platform} source map must list /App.tsx`);
   const devSources = sources.filter((source) => /^\/(dev|test|e2e)\//.test(source));
   assert.deepEqual(devSources, [], `the ${platform} bundle includes ${devSources.join(", ")}`);
+
+  const fontFiles = sources
+    .filter((source) => /\.(otf|ttf)$/.test(source))
+    .map((source) => path.basename(source))
+    .sort();
+  assert.deepEqual(
+    fontFiles,
+    EXPECTED_FONT_FILES,
+    `the ${platform} bundle's fonts must equal EXPECTED_FONT_FILES, received ${fontFiles.join(", ")}`,
+  );
 
   const { size } = await stat(bundlePath);
   assert(
