@@ -5,22 +5,28 @@ import type { PermissionStatus } from "../services/permission";
 
 const PERMISSION_SCOPE = "permission";
 
-/** `status` is undefined until the first read, and is read again whenever the app resumes. */
-export function useDevicePermission(serviceName: "notifications" | "qrScanner") {
+type ServiceName = "notifications" | "qrScanner";
+
+/** Returns a function that shows the system prompt and updates every `useDevicePermission`. */
+export function useRequestDevicePermission(serviceName: ServiceName) {
   const service = useDeviceServices()[serviceName];
   const queryClient = useQueryClient();
+  return useCallback(async (): Promise<PermissionStatus> => {
+    const newStatus = await service.requestPermission();
+    queryClient.setQueryData([PERMISSION_SCOPE, serviceName], newStatus);
+    return newStatus;
+  }, [service, serviceName, queryClient]);
+}
+
+/** `status` is undefined until the first read, and is read again whenever the app resumes. */
+export function useDevicePermission(serviceName: ServiceName) {
+  const service = useDeviceServices()[serviceName];
+  const requestPermission = useRequestDevicePermission(serviceName);
   const { data: status } = useQuery({
     queryKey: [PERMISSION_SCOPE, serviceName],
     queryFn: () => service.getPermission(),
     staleTime: 0,
     networkMode: "always",
   });
-
-  const requestPermission = useCallback(async (): Promise<PermissionStatus> => {
-    const newStatus = await service.requestPermission();
-    queryClient.setQueryData([PERMISSION_SCOPE, serviceName], newStatus);
-    return newStatus;
-  }, [service, serviceName, queryClient]);
-
   return { status, requestPermission };
 }

@@ -6,7 +6,7 @@ import {
   useNotificationPromptsStore,
   type NotificationPromptReason,
 } from "../state/notificationPrompts";
-import { useDevicePermission } from "./useDevicePermission";
+import { useRequestDevicePermission } from "./useDevicePermission";
 
 /**
  * Returns the function to call when notifications first matter. It explains their use, once for
@@ -14,7 +14,7 @@ import { useDevicePermission } from "./useDevicePermission";
  */
 export function useNotificationPrompt() {
   const { notifications } = useDeviceServices();
-  const { requestPermission } = useDevicePermission("notifications");
+  const requestPermission = useRequestDevicePermission("notifications");
 
   return useCallback(
     async (reason: NotificationPromptReason): Promise<void> => {

@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createAcademy, createCourse } from "../../../test/factories/academies";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
@@ -22,6 +22,7 @@ describe("AcademyDetailScreen", () => {
 
     fireEvent.press(screen.getByRole("button", { name: "See 1 other course" }));
     fireEvent.press(await screen.findByText("고등 심화"));
+    await waitFor(() => expect(screen.queryByLabelText("Course")).not.toBeOnTheScreen());
     fireEvent.press(screen.getByRole("checkbox", { name: /to compare/ }));
 
     expect(useComparisonStore.getState().entries).toMatchObject([{ courseId: otherCourse.id }]);

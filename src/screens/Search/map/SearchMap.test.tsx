@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { SearchScreen } from "..";
 import { createAcademy } from "../../../../test/factories/academies";
@@ -47,7 +48,8 @@ async function searchThisArea() {
 async function selectDistanceSort() {
   await renderScreen(SearchScreen);
   await pressButton(/^Sort by/);
-  await fireEventAsync.press((await screen.findAllByRole("radio")).at(-1));
+  await fireEventAsync.press(await screen.findByRole("radio", { name: "Nearest" }));
+  await waitFor(() => expect(screen.queryByText("Highest rated")).not.toBeOnTheScreen());
 }
 
 describe("the search map", () => {
@@ -155,6 +157,21 @@ describe("sort by distance", () => {
         lng: 127.0613,
       }),
     );
+  });
+
+  it("does not write the position to storage", async () => {
+    testEnvironment.api.directory.academies.push(createAcademy({ name: "바른학원" }));
+    testEnvironment.services.location.getCurrentPosition.mockResolvedValue({
+      status: "located",
+      position: { lat: 37.5123, lng: 127.0613, accuracyM: 10 },
+    });
+
+    await selectDistanceSort();
+    await screen.findByRole("button", { name: "Sort by: Nearest" });
+    await screen.findByText("바른학원");
+
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(storedEntries.join()).not.toContain("37.5123");
   });
 
   it("keeps the order and offers Settings when permission is denied", async () => {
