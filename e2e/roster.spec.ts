@@ -28,6 +28,31 @@ test("a list that is pasted offline reaches the server after reconnecting", asyn
   ]);
 });
 
+test("a class that is created from a pasted list gets its students", async ({
+  app,
+  page,
+  server,
+}) => {
+  const { director, academy } = await server.createAcademyOwner("첫명단수학학원");
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await app.launch({ user: director });
+  await app.openScreen("RosterPaste");
+  await page.evaluate(() => navigator.clipboard.writeText("이름\t반\n김지우\t영재반"));
+  await app.pressButton("Paste from clipboard");
+
+  await app.pressButton("Create 영재반");
+  await page.getByRole("checkbox", { name: "Mon" }).click();
+  await app.pressButton("Save");
+  await app.pressButton("Add 1 student");
+
+  await expect
+    .poll(() => server.callApi(director, "getRoster", { path: { academyId: academy.id } }))
+    .toMatchObject({
+      classes: [{ name: "영재반" }],
+      entries: [{ classIds: [expect.any(String)] }],
+    });
+});
+
 test("a parent links a child by code and adds the offered enrollment", async ({
   app,
   page,

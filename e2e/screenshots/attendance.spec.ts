@@ -4,6 +4,7 @@ import {
   buildBookEntry,
   buildChildDay,
 } from "../../test/factories/attendance";
+import { createScanningFamily } from "../support/attendance";
 import { expect, test } from "../support/fixtures";
 import { MapDriver } from "../support/MapDriver";
 import { openSharedPoster } from "../support/poster";
@@ -95,6 +96,14 @@ test("calendar of a child", async ({ app, page, server, t, captureScreen }) => {
     .click();
   await expect(page.getByRole("dialog").getByRole("heading")).toBeInViewport();
   await captureScreen("attendance-calendar-day");
+});
+
+test("calendar without records", async ({ app, server, t, captureScreen }) => {
+  const { parent, child } = await createScanningFamily(server, "기록없는학원");
+  await app.launch({ user: parent });
+  await app.openScreen("ChildAttendance", { childId: child.id });
+  await app.pressButton(t("forms.previousMonth"));
+  await captureScreen("attendance-calendar-untracked");
 });
 
 test("calendar of a student", async ({ app, page, server, t, captureScreen }) => {

@@ -51,6 +51,9 @@ test("a pasted list", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("roster-paste-problems");
   await page.getByText(t("roster.paste.columns")).scrollIntoViewIfNeeded();
   await captureScreen("roster-paste-students");
+  await app.pressButton(t("roster.paste.missingClass.createNamed", { name: "영재반" }));
+  await expect(page.getByText(t("listing.timetable.add"))).toBeInViewport();
+  await captureScreen("roster-paste-class");
 });
 
 test("roster states", async ({ app, page, server, t, captureScreen }) => {

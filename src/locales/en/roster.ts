@@ -80,6 +80,13 @@ export const roster: Translation<typeof ko.roster> = {
     line: "Line {{lineNumber}} · {{text}}",
     submit: "Add {{count}} students",
     submit_one: "Add {{count}} student",
+    missingClass: {
+      title: "{{count}} classes not in your timetable",
+      title_one: "{{count}} class not in your timetable",
+      create: "Create",
+      createNamed: "Create {{name}}",
+      note: "Set a class's days and times, and its students join it. Otherwise they are added without a class.",
+    },
     problem: {
       titleRow: "Skipped: it looks like a title or a total.",
       missingName: "Skipped: no name found.",
@@ -88,7 +95,6 @@ export const roster: Translation<typeof ko.roster> = {
         "Skipped: the same student is listed above. For a namesake, add A or B to the name.",
       alreadyOnRoster: "Skipped: already on the roster. For a namesake, add A or B to the name.",
       grade: "“{{text}}” isn't a grade we know. Added without a grade.",
-      classIds: "“{{text}}” isn't in your timetable. Added without a class.",
       paymentDay: "“{{text}}” isn't a payment day. Use 1 to 31.",
       amountKRW: "“{{text}}” isn't an amount like 300000. Added without a fee.",
       status: "“{{text}}” isn't a status we know. Added as active.",

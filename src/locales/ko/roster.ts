@@ -71,6 +71,12 @@ export const roster = {
     ready: "등록할 학생 {{count}}명",
     line: "{{lineNumber}}번째 줄 · {{text}}",
     submit: "{{count}}명 등록",
+    missingClass: {
+      title: "시간표에 없는 반 {{count}}개",
+      create: "만들기",
+      createNamed: "{{name}} 만들기",
+      note: "요일과 시간만 정하면 학생들이 바로 배정돼요. 만들지 않으면 반 없이 등록해요.",
+    },
     problem: {
       titleRow: "제목이나 합계로 보여서 건너뛰어요.",
       missingName: "이름을 찾지 못해서 건너뛰어요.",
@@ -79,7 +85,6 @@ export const roster = {
         "위에 같은 학생이 있어서 건너뛰어요. 동명이인이면 이름 뒤에 A, B를 붙여 주세요.",
       alreadyOnRoster: "이미 명단에 있어서 건너뛰어요. 동명이인이면 이름 뒤에 A, B를 붙여 주세요.",
       grade: "‘{{text}}’ 학년을 읽지 못해서 학년 없이 등록해요.",
-      classIds: "‘{{text}}’ 반이 시간표에 없어서 반 없이 등록해요.",
       paymentDay: "‘{{text}}’ 납부일을 읽지 못했어요. 1~31일이나 말일로 적어 주세요.",
       amountKRW:
         "‘{{text}}’ 금액을 읽지 못해서 학원비 없이 등록해요. 300000이나 30만처럼 적어 주세요.",

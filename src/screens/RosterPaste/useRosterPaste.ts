@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../api/fieldLimits";
 import { enqueueEdit } from "../../cache/editQueue";
@@ -19,10 +19,10 @@ export function useRosterPaste(roster: Roster) {
   const navigation = useNavigation();
   const { haptics } = useDeviceServices();
   const { id: academyId } = useOwnedAcademy();
-  const parseText = (text: string) => ({ text, ...parseRosterPaste(text, roster) });
-  const [paste, setPaste] = useState(() => parseText(""));
+  const [text, setText] = useState("");
+  const paste = useMemo(() => parseRosterPaste(text, roster), [text, roster]);
   const [defaults, setDefaults] = useState(() => createRosterEntryValues(getSeoulDate()));
-  const allowLeaving = useDiscardGuard(paste.text.trim() !== "");
+  const allowLeaving = useDiscardGuard(text.trim() !== "");
   const students = paste.students.map((student) => ({ ...defaults, ...student }));
 
   function addStudents(): void {
@@ -44,10 +44,11 @@ export function useRosterPaste(roster: Roster) {
   }
 
   return {
-    text: paste.text,
-    setText: (text: string) => setPaste(parseText(text)),
+    text,
+    setText,
     students,
     problems: paste.problems,
+    missingClasses: paste.missingClasses,
     needsDefaultPaymentDay: paste.students.some(({ paymentDay }) => paymentDay === undefined),
     defaultPaymentDay: defaults.paymentDay,
     setDefaultPaymentDay: (paymentDay: number) => setDefaults({ ...defaults, paymentDay }),

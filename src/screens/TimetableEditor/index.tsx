@@ -4,6 +4,7 @@ import type { Schemas } from "../../api/types";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
+import { ClassSheet } from "../../components/listing/ClassSheet";
 import { HeroCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
@@ -14,7 +15,6 @@ import { Section } from "../../components/ui/Section";
 import { useListing } from "../../hooks/useListing";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
 import { formatSlots, type ClassSlot } from "../../utils/classSchedules";
-import { ClassSheet } from "./components/ClassSheet";
 import { WeekGrid } from "./components/WeekGrid";
 import { getClassTone } from "./getClassTone";
 

@@ -29,6 +29,7 @@ describe("a row without a header", () => {
     expect(parseLines([line])).toEqual({
       students: [{ name: "김지우", grade: "middle1", paymentDay: 5, amountKRW: 300_000 }],
       problems: [],
+      missingClasses: [],
     });
   });
 
@@ -80,6 +81,7 @@ describe("rows under a header", () => {
         { name: "박도윤", amountKRW: 250_000, classIds: ["regular", "advanced"], paymentDay: 31 },
       ],
       problems: [],
+      missingClasses: [],
     });
   });
 
@@ -93,7 +95,6 @@ describe("rows under a header", () => {
   it.each([
     ["학년", "3학년", "grade"],
     ["학년", "중4", "grade"],
-    ["반", "영재반", "classIds"],
     ["납부일", "32", "paymentDay"],
     ["학원비", "30", "amountKRW"],
     ["상태", "대기", "status"],
@@ -105,11 +106,36 @@ describe("rows under a header", () => {
   });
 });
 
+describe("missing classes", () => {
+  it("counts the students of a class across its spellings", () => {
+    const result = parseLines(["이름\t반", "김지우\t영재 A반", "박도윤\t영재a"]);
+
+    expect(result.missingClasses).toEqual([{ name: "영재 A반", studentCount: 2 }]);
+  });
+
+  it.each([
+    ["심화반, 영재반", ["영재반"]],
+    ["문법/독해", ["문법", "독해"]],
+    ["중2 월/수반", ["중2 월/수반"]],
+  ])("in the cell %j are %j", (text, expectedNames) => {
+    const { missingClasses } = parseLines(["이름\t반", `김지우\t${text}`]);
+
+    expect(missingClasses.map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  it("are recognized by the suffix 반 without a header", () => {
+    expect(parseLines(["김지우 중1 영재반 5일"]).missingClasses).toMatchObject([
+      { name: "영재반" },
+    ]);
+  });
+});
+
 describe("skipped rows", () => {
   it("ignores empty rows without a problem", () => {
     expect(parseLines(["", "\t\t", "김지우", ",,", "-----"])).toEqual({
       students: [{ name: "김지우" }],
       problems: [],
+      missingClasses: [],
     });
   });
 

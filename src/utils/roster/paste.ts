@@ -1,5 +1,6 @@
 import { fieldLimits } from "../../api/fieldLimits";
 import type { Roster } from "../../types/roster";
+import { getClassKey } from "./pasteClasses";
 import { parseHeader, splitPastedLines, type Column, type PastedLine } from "./pasteLines";
 import { parseColumnRow, parseFreeRows, type CellProblem, type PastedRow } from "./pasteRows";
 import type { PastedValues } from "./pasteValues";
@@ -15,6 +16,12 @@ export type PastedStudent = PastedValues & { name: string };
 export type PasteProblem = { line: PastedLine } & (
   { isSkipped: true; kind: SkipReason } | ({ isSkipped: false } & CellProblem)
 );
+
+/** A class that the pasted rows name and the timetable lacks. */
+export interface MissingClass {
+  name: string;
+  studentCount: number;
+}
 
 /** Namesakes in different grades are different students. */
 class StudentIndex {
@@ -39,10 +46,21 @@ class StudentIndex {
   }
 }
 
+function countStudentsByClass(classNames: string[]): MissingClass[] {
+  const classesByKey = new Map<string, MissingClass>();
+  for (const name of classNames) {
+    const missingClass = classesByKey.get(getClassKey(name)) ?? { name, studentCount: 0 };
+    missingClass.studentCount += 1;
+    classesByKey.set(getClassKey(name), missingClass);
+  }
+  return [...classesByKey.values()];
+}
+
 /** Reads rows that were copied from a spreadsheet or a chat, and names each problem. */
 export function parseRosterPaste(text: string, { classes, entries }: Roster) {
   const students: PastedStudent[] = [];
   const problems: PasteProblem[] = [];
+  const missingClassNames: string[] = [];
   const rosterIndex = new StudentIndex(entries);
   const pasteIndex = new StudentIndex();
 
@@ -65,6 +83,7 @@ export function parseRosterPaste(text: string, { classes, entries }: Roster) {
     const student = { name: row.name, ...row.values };
     students.push(student);
     pasteIndex.addStudent(student);
+    missingClassNames.push(...row.missingClassNames);
     for (const problem of row.problems) problems.push({ ...problem, line, isSkipped: false });
   }
 
@@ -80,5 +99,5 @@ export function parseRosterPaste(text: string, { classes, entries }: Roster) {
       addRow(parseColumnRow(line.cells, columns, classes), line);
     else for (const row of parseFreeRows(line.cells, classes)) addRow(row, line);
   }
-  return { students, problems };
+  return { students, problems, missingClasses: countStudentsByClass(missingClassNames) };
 }

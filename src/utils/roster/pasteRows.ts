@@ -1,11 +1,12 @@
 import type { Schemas } from "../../api/types";
+import { listMissingClassNames } from "./pasteClasses";
 import type { Column } from "./pasteLines";
 import { parseValue, VALUE_FIELDS, type PastedValues, type ValueField } from "./pasteValues";
 
 type Classes = Schemas["RosterClass"][];
 
 export interface CellProblem {
-  kind: ValueField | "unknownValue";
+  kind: Exclude<ValueField, "classIds"> | "unknownValue";
   text: string;
 }
 
@@ -13,6 +14,7 @@ export interface PastedRow {
   name: string;
   values: PastedValues;
   problems: CellProblem[];
+  missingClassNames: string[];
 }
 
 const PHONE_NUMBER = /\b0\d{1,2}[-. ]?\d{3,4}[-. ]?\d{4}\b/g;
@@ -20,14 +22,19 @@ const PHONE_NUMBER = /\b0\d{1,2}[-. ]?\d{3,4}[-. ]?\d{4}\b/g;
 const TYPICAL_NAME = /^[가-힣]{2}(?![초중고반])[가-힣][A-Z]?$/;
 const MAX_VALUE_WORD_COUNT = 4;
 
+function createRow(name = ""): PastedRow {
+  return { name, values: {}, problems: [], missingClassNames: [] };
+}
+
 /** Reads a row under a header. Columns with other headings are ignored. */
 export function parseColumnRow(cells: string[], columns: Column[], classes: Classes): PastedRow {
-  const row: PastedRow = { name: cells[columns.indexOf("name")] ?? "", values: {}, problems: [] };
+  const row = createRow(cells[columns.indexOf("name")]);
   for (const field of VALUE_FIELDS) {
     const cell = cells[columns.indexOf(field)];
     if (!cell) continue;
     const value = parseValue(field, cell, classes);
     if (value) Object.assign(row.values, value);
+    else if (field === "classIds") row.missingClassNames = listMissingClassNames(cell, classes);
     else row.problems.push({ kind: field, text: cell });
   }
   return row;
@@ -78,17 +85,19 @@ function readCell(row: PastedRow, cell: string, classes: Classes): void {
     }
   }
   const text = unknownWords.join(" ");
-  if (text !== "") row.problems.push({ kind: "unknownValue", text });
+  const classNames = text.endsWith("반") ? listMissingClassNames(text, classes) : [];
+  if (classNames.length > 0) row.missingClassNames.push(...classNames);
+  else if (text !== "") row.problems.push({ kind: "unknownValue", text });
 }
 
 /** Reads a line without a header by the form of its values. A line of names gives one row each. */
 export function parseFreeRows(rawCells: string[], classes: Classes): PastedRow[] {
   const cells = rawCells.map((cell) => cell.replace(PHONE_NUMBER, ""));
-  const row: PastedRow = { name: "", values: {}, problems: [] };
+  const row = createRow();
   for (const cell of cells) readCell(row, cell, classes);
 
   const words = cells.join(" ").trim().split(/\s+/);
   const isNameList =
     Object.keys(row.values).length === 0 && words.every((word) => TYPICAL_NAME.test(word));
-  return isNameList ? words.map((name) => ({ name, values: {}, problems: [] })) : [row];
+  return isNameList ? words.map((name) => createRow(name)) : [row];
 }

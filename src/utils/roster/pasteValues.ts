@@ -2,6 +2,7 @@ import type { Schemas } from "../../api/types";
 import { CHILD_GRADES } from "../../constants/domain";
 import type { RosterEntryValues } from "../../types/roster";
 import { parseMoney } from "../money";
+import { parseClassIds } from "./pasteClasses";
 import { normalizeName } from "./search";
 import { LAST_PAYMENT_DAY } from "./text";
 
@@ -53,15 +54,6 @@ function parseFee(text: string): number | undefined {
   return amountKRW === 0 || (amountKRW >= MIN_FEE_KRW && amountKRW <= MAX_FEE_KRW)
     ? amountKRW
     : undefined;
-}
-
-/** Reads one class name or a list of them, with or without the suffix "반". */
-function parseClassIds(text: string, classes: Schemas["RosterClass"][]): string[] | undefined {
-  const getKey = (name: string) => normalizeName(name).replace(/반$/, "");
-  const findId = (className: string) =>
-    classes.find(({ name }) => getKey(name) === getKey(className))?.id;
-  const ids = (findId(text) ? [text] : text.split(/[,/+]/)).map(findId);
-  return ids.every((id) => id !== undefined) ? ids : undefined;
 }
 
 /** Returns `{ [field]: value }`, or null when `cell` is not a value of that field. */

@@ -1,21 +1,27 @@
 import { getStringAsync as readClipboard } from "expo-clipboard";
+import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import type { Schemas } from "../../../api/types";
 import { TextField } from "../../../components/forms/TextField";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { StackScreen } from "../../../components/layout/StackScreen";
+import { ClassSheet } from "../../../components/listing/ClassSheet";
 import { PaymentDayField } from "../../../components/roster/PaymentDayField";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
 import { Footnote } from "../../../components/ui/Footnote";
+import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import { showErrorToast } from "../../../state/toast";
 import type { Roster } from "../../../types/roster";
 import { useRosterPaste } from "../useRosterPaste";
+import { MissingClassSection } from "./MissingClassSection";
 import { ProblemSection, StudentSection } from "./PreviewSections";
 
 export function PasteForm({ roster }: { roster: Roster }) {
   const { t } = useTranslation();
   const paste = useRosterPaste(roster);
+  const classSheet = useRecordSheet<Schemas["TimetableClass"]>();
   const count = paste.students.length;
 
   async function pasteClipboard() {
@@ -61,10 +67,19 @@ export function PasteForm({ roster }: { roster: Roster }) {
             />
           )}
         </Card>
+        {paste.missingClasses.length > 0 && (
+          <MissingClassSection
+            missingClasses={paste.missingClasses}
+            onCreate={(name) => classSheet.open({ id: randomUUID(), name, slots: [] })}
+          />
+        )}
         {paste.problems.length > 0 && <ProblemSection problems={paste.problems} />}
         {count > 0 && <StudentSection students={paste.students} classes={roster.classes} />}
         <Footnote>{t("roster.paste.columns")}</Footnote>
       </ScrollContent>
+      {classSheet.record && (
+        <ClassSheet key={classSheet.key} timetableClass={classSheet.record} {...classSheet.props} />
+      )}
     </StackScreen>
   );
 }

@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
-import { Field, type FieldProps } from "../../../components/forms/Field";
-import { Chip } from "../../../components/ui/Chip";
-import { Row } from "../../../components/ui/Flex";
-import { SPACE } from "../../../constants/theme";
-import { toggleItem } from "../../../utils/collections";
-import { formatWeekday, MONDAY_TO_SUNDAY } from "../../../utils/dates";
+import { Field, type FieldProps } from "../forms/Field";
+import { Chip } from "../ui/Chip";
+import { Row } from "../ui/Flex";
+import { SPACE } from "../../constants/theme";
+import { toggleItem } from "../../utils/collections";
+import { formatWeekday, MONDAY_TO_SUNDAY } from "../../utils/dates";
 
 /** Denser than ChipMultiSelect, so that the week fits on one line on most phones. */
 export function WeekdaysField({ label, error, value, onChange }: FieldProps<number[]>) {

@@ -1,22 +1,22 @@
 import { useFieldArray, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { fieldLimits } from "../../../api/fieldLimits";
-import type { Schemas } from "../../../api/types";
-import { FormField } from "../../../components/forms/FormField";
-import { TextField } from "../../../components/forms/TextField";
-import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
-import { Button } from "../../../components/ui/Button";
-import { useDeleteClass, useListing, useSaveClass } from "../../../hooks/useListing";
-import { showDialog } from "../../../state/dialog";
-import { expandSchedules, groupSlots, type ClassSchedule } from "../../../utils/classSchedules";
-import { WEEKDAYS } from "../../../utils/dates";
+import { fieldLimits } from "../../api/fieldLimits";
+import type { Schemas } from "../../api/types";
+import { FormField } from "../forms/FormField";
+import { TextField } from "../forms/TextField";
+import { Sheet, type SheetProps } from "../overlays/Sheet";
+import { Button } from "../ui/Button";
+import { useDeleteClass, useListing, useSaveClass } from "../../hooks/useListing";
+import { showDialog } from "../../state/dialog";
+import { expandSchedules, groupSlots, type ClassSchedule } from "../../utils/classSchedules";
+import { WEEKDAYS } from "../../utils/dates";
 import { ScheduleFields, type ClassValues } from "./ScheduleFields";
 
 const NEW_SCHEDULE: ClassSchedule = { weekdays: [], start: "16:00", end: "18:00" };
 const MAX_SCHEDULE_COUNT = fieldLimits.saveClass.slots / WEEKDAYS.length;
 
 interface ClassSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
-  /** A new class has an empty name. */
+  /** A new class lacks a name or slots. */
   timetableClass: Schemas["TimetableClass"];
 }
 
@@ -30,7 +30,7 @@ export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
   const classes = useListing().data?.classes ?? [];
   const saveClass = useSaveClass();
   const deleteClass = useDeleteClass();
-  const isNew = name === "";
+  const isNew = name === "" || slots.length === 0;
 
   function validateName(text: string) {
     const isDuplicate = classes.some((other) => other.id !== id && other.name === text.trim());
