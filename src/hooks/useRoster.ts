@@ -19,11 +19,12 @@ export function useRoster() {
   return { query, roster: data && applyRosterEdits(data, edits) };
 }
 
-export function useRosterEntryDetail(rosterEntryId: string) {
+export function useRosterEntryDetail(rosterEntryId: string, { isEnabled = true } = {}) {
   const { id: academyId } = useOwnedAcademy();
   return useQuery({
     queryKey: useAccountKey("rosterEntry", academyId, rosterEntryId),
     queryFn: ({ signal }) => getRosterEntry({ academyId, rosterEntryId }, { signal }),
+    enabled: isEnabled,
     meta: { isCachedOffline: true },
   });
 }

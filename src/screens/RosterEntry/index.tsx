@@ -11,7 +11,7 @@ import { HeroCardShape, ListCardShape } from "../../components/skeletons/Skeleto
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Footnote } from "../../components/ui/Footnote";
 import { IconButton } from "../../components/ui/IconButton";
-import { useRoster } from "../../hooks/useRoster";
+import { useRoster, useRosterEntryDetail } from "../../hooks/useRoster";
 import type { ScreenProps } from "../../navigation/types";
 import type { RosterEntry } from "../../types/roster";
 import { getRosterEntryValues } from "../../utils/roster/edits";
@@ -47,6 +47,8 @@ export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntr
   const { rosterEntryId } = route.params;
   const { query, roster } = useRoster();
   const entry = roster?.entries.find(({ id }) => id === rosterEntryId);
+  // Started here so that it loads in parallel with the roster. DetailSections shares the result.
+  useRosterEntryDetail(rosterEntryId, { isEnabled: !entry?.isLocalOnly });
 
   const editButton = entry && (
     <IconButton
