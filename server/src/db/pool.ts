@@ -3,6 +3,12 @@ import pg from "pg";
 const CONNECTION_TIMEOUT_MS = 5000;
 const DEFAULT_STATEMENT_TIMEOUT_MS = 8000;
 
+/** PostgreSQL cannot report its timeout over a dead link, so the client's expires this much later. */
+const CLIENT_TIMEOUT_MARGIN_MS = 1000;
+
+/** Releases the locks of a process that froze or lost its network inside a transaction. */
+const MIN_IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
 interface PoolOptions {
   databaseUrl: string;
   size?: number;
@@ -31,11 +37,19 @@ export function handleConnectionErrors(pool: pg.Pool, listener: (error: Error) =
 }
 
 export function createPool(options: PoolOptions): pg.Pool {
+  const { statementTimeoutMs = DEFAULT_STATEMENT_TIMEOUT_MS } = options;
   const pool = new pg.Pool({
     connectionString: options.databaseUrl,
     max: options.size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: options.statementTimeoutMs ?? DEFAULT_STATEMENT_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    ...(statementTimeoutMs > 0 && {
+      query_timeout: statementTimeoutMs + CLIENT_TIMEOUT_MARGIN_MS,
+      idle_in_transaction_session_timeout: Math.max(
+        statementTimeoutMs,
+        MIN_IDLE_TRANSACTION_TIMEOUT_MS,
+      ),
+    }),
     lock_timeout: options.lockTimeoutMs,
     // JIT compilation takes longer than these statements run; the page cost is that of an SSD.
     options: "-c jit=off -c random_page_cost=1.1",

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { runWithMaintenancePool } from "../../db/maintenancePool.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import { ImportReport } from "../../importer/ImportReport.ts";
@@ -15,19 +16,21 @@ export const restorePublicDataJob = defineJob({
   name: "restorePublicData",
   maxAttempts: 10,
   payload: z.object({ academyId: z.uuid() }),
-  async run({ academyId }, { pool, clock, logger }) {
+  async run({ academyId }, { settings, pool, clock, logger }) {
     const listing = await findImportedListing(pool, academyId);
     const province = listing && findProvinceByName(listing.sido);
     if (!listing || !province) return;
 
-    await runInTransaction(pool, async (db) => {
-      await prepareImportTransaction(db);
-      const report = new ImportReport((message) => logger.debug(message));
-      const writtenAcademyIds: string[] = [];
-      const transaction = { db, startedAt: clock.now(), report, writtenAcademyIds };
-      await publishListing(transaction, province, listing.registrationNumber);
-      await refreshSearchIndex(db, writtenAcademyIds);
-    });
+    await runWithMaintenancePool(settings.DATABASE_URL, (maintenancePool) =>
+      runInTransaction(maintenancePool, async (db) => {
+        await prepareImportTransaction(db);
+        const report = new ImportReport((message) => logger.debug(message));
+        const writtenAcademyIds: string[] = [];
+        const transaction = { db, startedAt: clock.now(), report, writtenAcademyIds };
+        await publishListing(transaction, province, listing.registrationNumber);
+        await refreshSearchIndex(db, writtenAcademyIds);
+      }),
+    );
   },
 });
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { runWithMaintenancePool } from "../../db/maintenancePool.ts";
 import { OperatorError } from "../../errors/OperatorError.ts";
 import { NeisUnavailableError } from "../../integrations/neis/neisClient.ts";
 import { defineJob } from "../../jobs/defineJob.ts";
@@ -11,13 +12,15 @@ export const syncDirectoryJob = defineJob({
   schedule: "0 18 * * 1",
   // With exponential backoff, the retries span about three and a half hours.
   maxAttempts: 10,
-  async run(_payload, { settings, logger, pool, clock }) {
+  async run(_payload, { settings, logger, clock }) {
     if (!settings.NEIS_API_KEY) return;
 
+    const neis = { apiUrl: settings.NEIS_API_URL, apiKey: settings.NEIS_API_KEY };
+    const showProgress = (message: string) => logger.debug(message);
     try {
-      const { rowCount, academies, warnings } = await syncDirectory(
-        { pool, clock, showProgress: (message) => logger.debug(message) },
-        { apiUrl: settings.NEIS_API_URL, apiKey: settings.NEIS_API_KEY },
+      const { rowCount, academies, warnings } = await runWithMaintenancePool(
+        settings.DATABASE_URL,
+        (pool) => syncDirectory({ pool, clock, showProgress }, neis),
       );
       logger.info({ rowCount, academies, warnings }, "directory synchronized");
     } catch (error) {
