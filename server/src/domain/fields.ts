@@ -2,6 +2,8 @@ import { z } from "zod";
 
 export const MAX_AMOUNT_KRW = 99_999_999;
 
+const MAX_INSTANT_LENGTH = "YYYY-MM-DDTHH:MM:SS.123456789Z".length;
+
 /** PostgreSQL returns UUIDs in lower case, and access policies compare them as strings. */
 export const idSchema = z.uuid().toLowerCase();
 
@@ -9,11 +11,16 @@ export const amountSchema = z.int().min(0).max(MAX_AMOUNT_KRW);
 
 export const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 
-export const dateSchema = z.iso.date().refine((date) => date >= "1900" && date < "2100");
+const isSupportedYear = (isoText: string) => isoText >= "1900" && isoText < "2100";
+
+export const dateSchema = z.iso.date().refine(isSupportedYear);
 
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
-export const instantSchema = z.iso.datetime();
+/** PostgreSQL refuses the year 0000 and a very long fraction of a second, which ISO 8601 allows. */
+export const instantSchema = z.iso
+  .datetime()
+  .refine((instant) => isSupportedYear(instant) && instant.length <= MAX_INSTANT_LENGTH);
 
 /** A Korean phone number as digits only. */
 export const phoneSchema = z.string().regex(/^(0\d{8,11}|1\d{7})$/);

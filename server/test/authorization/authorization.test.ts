@@ -1,38 +1,21 @@
 import { describe, expect, it } from "vitest";
-import openApiDocument from "../../openapi.json";
 import { dumpTables } from "../dumpTables.ts";
 import { setUpTestApi } from "../testApi.ts";
-import { createScenario, EVERYONE } from "./scenario.ts";
+import { casesByOperationId, createValidRequest, operations } from "./operations.ts";
+import { EVERYONE } from "./scenario.ts";
 
 const api = setUpTestApi();
 
-const caseFiles = import.meta.glob("./cases/*.ts", { eager: true, import: "default" });
-const casesByOperationId = Object.assign({}, ...Object.values(caseFiles));
-
-const operations = Object.entries(openApiDocument.paths).flatMap(([path, operationsByMethod]) =>
-  Object.entries(operationsByMethod).map(([method, { operationId }]) => ({
-    operationId,
-    method,
-    path,
-    ...casesByOperationId[operationId],
-  })),
-);
 const coveredOperations = operations.filter((operation) => operation.allowed);
 
-async function prepareRequest({ method, path, createRequest }) {
-  const scenario = await createScenario(api);
-  const { params, query = {}, body } = (await createRequest?.(scenario, api)) ?? {};
+async function prepareRequest(operation) {
+  const { scenario, request } = await createValidRequest(api, operation);
 
   function sendAs(actorName, paramOverrides = {}) {
-    const values = {
-      academyId: scenario.academy.id,
-      childId: scenario.child.id,
-      ...params,
-      ...paramOverrides,
-    };
+    const values = { ...request.params, ...paramOverrides };
     const client = actorName === "guest" ? api.guest : api.as(scenario[actorName]);
-    const url = path.replaceAll(/\{(\w+)\}/g, (_match, name) => values[name]);
-    return client[method](url).query(query).send(body);
+    const url = operation.path.replaceAll(/\{(\w+)\}/g, (_match, name) => values[name]);
+    return client[operation.method](url).query(request.query).send(request.body);
   }
   return { scenario, sendAs };
 }

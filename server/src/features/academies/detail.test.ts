@@ -91,3 +91,11 @@ it("answers 404 for an unpublished academy", async () => {
 
   expect((await api.guest.get(`/academies/${academy.id}`)).status).toBe(404);
 });
+
+it("refuses a tuition range whose max is below its min", async () => {
+  const academy = await createAcademy(api);
+
+  const response = await api.guest.get(`/academies/${academy.id}`).query({ min: 2, max: 1 });
+
+  expect(response.status).toBe(422);
+});

@@ -33,17 +33,27 @@ const subjectsParameterSchema = z
   .optional()
   .describe("May repeat; any of the subjects matches.");
 
+function checkTuitionRange(
+  { min = 0, max = Infinity }: { min?: number; max?: number },
+  context: z.RefinementCtx,
+): void {
+  if (min <= max) return;
+  context.addIssue({ code: "custom", path: ["max"], message: "must not be less than min" });
+}
+
 /** The parameters that choose an academy's representative course. */
-export const priceSelectionSchema = z.object({
-  subject: subjectsParameterSchema,
-  grade: gradeBandSchema.optional(),
-  min: createNumberParameter(amountSchema.optional())
-    .optional()
-    .describe("Lowest monthly total in KRW."),
-  max: createNumberParameter(amountSchema.optional())
-    .optional()
-    .describe("Highest monthly total in KRW."),
-});
+export const priceSelectionSchema = z
+  .object({
+    subject: subjectsParameterSchema,
+    grade: gradeBandSchema.optional(),
+    min: createNumberParameter(amountSchema.optional())
+      .optional()
+      .describe("Lowest monthly total in KRW."),
+    max: createNumberParameter(amountSchema.optional())
+      .optional()
+      .describe("Highest monthly total in KRW."),
+  })
+  .superRefine(checkTuitionRange);
 export type PriceSelection = z.output<typeof priceSelectionSchema>;
 
 export const searchFiltersSchema = z
@@ -62,10 +72,7 @@ export const searchFiltersSchema = z
       .describe("Also match academies whose filtered grade, tuition or capacity is unknown."),
   })
   .superRefine(checkRegionFilter)
-  .refine(({ min = 0, max = Infinity }) => min <= max, {
-    path: ["max"],
-    error: "must not be less than min",
-  });
+  .superRefine(checkTuitionRange);
 export type SearchFilters = z.output<typeof searchFiltersSchema>;
 
 export const searchQuerySchema = searchFiltersSchema

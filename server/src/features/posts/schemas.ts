@@ -49,7 +49,7 @@ export const threadPageSchema = createPageSchema(postSchema)
 export type ThreadPage = z.output<typeof threadPageSchema>;
 
 /** PostgreSQL refuses the year 0000, which ISO 8601 allows. */
-export const sortKeySchema = z.tuple([instantSchema.refine((time) => time >= "1900"), idSchema]);
+export const sortKeySchema = z.tuple([instantSchema, idSchema]);
 export type SortKey = z.output<typeof sortKeySchema>;
 
 export function getSortKey({ createdAt, id }: { createdAt: string; id: string }): SortKey {
