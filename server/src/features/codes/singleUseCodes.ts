@@ -10,9 +10,10 @@ import { createKeyedHash, type KeyContext } from "./keyedHash.ts";
 const ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 const GROUP_LENGTH = 5;
 
+/** Guests share the limit of their address: it gives a class of 40 on one Wi-Fi three attempts each. */
 export const CODE_ENTRY_THROTTLE: Throttle = {
   name: "codeEntry",
-  maxUseCount: 30,
+  maxUseCount: 120,
   window: { minutes: 10 },
 };
 
