@@ -12,6 +12,8 @@ export const databaseSettingsSchema = z.object({
 /** Settings that the API needs with any set of integrations, real or stand-in. */
 export const serverSettingsSchema = databaseSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  /** Without it, the server listens on every interface. */
+  LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], "must be an IP address").optional(),
   SECRET_KEY: z.string().min(32),
   SUPPORT_EMAIL: z.email(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),

@@ -10,12 +10,16 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 export async function startServer(app: RequestListener, dependencies: Dependencies): Promise<void> {
   const { settings, logger, pool } = dependencies;
   const stopJobRunner = startJobRunner(dependencies);
-  const server = createServer(app).listen(settings.PORT);
+  const server = createServer(app).listen(settings.PORT, settings.LISTEN_ADDRESS);
   await once(server, "listening");
   logger.info({ address: server.address() }, "listening");
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
     if (err) logger.error({ err }, "shutting down after an uncaught error");
+    // `close` ends only idle connections, and a proxy would keep sending on the others.
+    server.prependListener("request", (_request, response) =>
+      response.setHeader("Connection", "close"),
+    );
     await Promise.all([once(server.close(), "close"), stopJobRunner()]);
     await pool.end();
   });
