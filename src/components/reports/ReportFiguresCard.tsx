@@ -21,6 +21,7 @@ function AttendanceRow({ attendance }: Pick<Figures, "attendance">) {
   const { t } = useTranslation();
   const { ratePercent, attendedCount, scheduledCount, extraVisitCount } = attendance;
   const hasRate = ratePercent !== null;
+  if (!hasRate && extraVisitCount === 0) return null;
   return (
     <ListRow
       leading={<IconTile icon="checkmark-circle" tone="success" />}

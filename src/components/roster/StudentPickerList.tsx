@@ -13,17 +13,15 @@ import { EmptyState } from "../ui/EmptyState";
 import { ExpandableList } from "../ui/ExpandableList";
 import { Column } from "../ui/Flex";
 import { ListRow } from "../ui/ListRow";
-import { Tag } from "../ui/Tag";
 
 const PAGE_SIZE = 50;
 
 interface StudentPickerListProps {
   roster: Roster;
   selection: Selection;
-  isLinkRequired: boolean;
 }
 
-export function StudentPickerList({ roster, selection, isLinkRequired }: StudentPickerListProps) {
+export function StudentPickerList({ roster, selection }: StudentPickerListProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const activeEntries = roster.entries.filter(({ status }) => status === "active");
@@ -31,8 +29,7 @@ export function StudentPickerList({ roster, selection, isLinkRequired }: Student
     return <EmptyState title={t("roster.empty.title")} message={t("roster.picker.empty")} />;
   }
 
-  const isSelectable = (entry: RosterEntry) => entry.isLinked || !isLinkRequired;
-  const listIds = (entries: RosterEntry[]) => entries.filter(isSelectable).map(({ id }) => id);
+  const listIds = (entries: RosterEntry[]) => entries.map(({ id }) => id);
   const groups = [
     { id: "all", name: t("roster.filter.all"), entryIds: listIds(activeEntries) },
     ...roster.classes.map(({ id, name }) => ({
@@ -44,26 +41,13 @@ export function StudentPickerList({ roster, selection, isLinkRequired }: Student
   const matchingEntries = activeEntries.filter(({ name }) => matchesName(name, searchText));
 
   function renderEntry(entry: RosterEntry) {
-    const rowProps = {
-      leading: <Avatar name={entry.name} size={40} />,
-      title: entry.name,
-      caption: describeClasses(entry, roster.classes),
-    };
-    if (!isSelectable(entry)) {
-      return (
-        <ListRow
-          key={entry.id}
-          {...rowProps}
-          titleColor="textMuted"
-          trailing={<Tag label={t("roster.filter.unlinked")} />}
-        />
-      );
-    }
     const isChecked = selection.selectedIds.has(entry.id);
     return (
       <ListRow
         key={entry.id}
-        {...rowProps}
+        leading={<Avatar name={entry.name} size={40} />}
+        title={entry.name}
+        caption={describeClasses(entry, roster.classes)}
         role="checkbox"
         aria-checked={isChecked}
         hasChevron={false}

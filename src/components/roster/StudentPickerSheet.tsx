@@ -11,15 +11,12 @@ import { StudentPickerList } from "./StudentPickerList";
 interface StudentPickerSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   selectedIds: string[];
   onConfirm: (rosterEntryIds: string[]) => unknown;
-  /** Students without a linked family cannot be selected. */
-  isLinkRequired?: boolean;
 }
 
 /** Selects active students one by one, by class, or all at once. */
 export function StudentPickerSheet({
   selectedIds,
   onConfirm,
-  isLinkRequired = false,
   isOpen,
   onClose,
 }: StudentPickerSheetProps) {
@@ -52,15 +49,7 @@ export function StudentPickerSheet({
       }
     >
       <QueryContent query={query} skeleton={<ListCardShape />}>
-        {() =>
-          roster && (
-            <StudentPickerList
-              roster={roster}
-              selection={selection}
-              isLinkRequired={isLinkRequired}
-            />
-          )
-        }
+        {() => roster && <StudentPickerList roster={roster} selection={selection} />}
       </QueryContent>
     </Sheet>
   );

@@ -21,12 +21,12 @@ export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetai
           <>
             <ChildSummaryCard child={child} />
             {!child.isLocalOnly && <ChildLocationRow childId={child.id} />}
-            <DueInvoicesSection childId={child.id} />
             {!child.isLocalOnly && (
               <CalendarLinkCard
                 onPress={() => navigation.navigate("ChildAttendance", { childId: child.id })}
               />
             )}
+            <DueInvoicesSection childId={child.id} />
             <EnrollmentSections child={child} />
             {!child.isLocalOnly && <LinkedAcademiesSection childId={child.id} />}
             {!child.isLocalOnly && <LinkingSections child={child} />}

@@ -5,8 +5,9 @@ import type { MonthRecords } from "./calendar.ts";
 import type { AttendanceMonth } from "./schemas.ts";
 import { EVENT_JSON, FIRST_TRACKED_DATE, selectLastTrackedDate } from "./sqlFragments.ts";
 
-/** An academy's entries, or what a child's family may read of its entries. */
-export type MonthScope = { academyId: string; rosterEntryIds: string[] } | { childId: string };
+/** An academy's entries, or a child's. A child's are always limited to what its family may read. */
+export type MonthScope =
+  { academyId: string; rosterEntryIds: string[]; isFamilyView?: boolean } | { childId: string };
 
 type MonthRow = Omit<AttendanceMonth, "summary" | "days"> & { records: MonthRecords };
 
@@ -20,7 +21,9 @@ function getScopeFragments(scope: MonthScope) {
   const entryIds = selectOpaqueValue(sql`${scope.rosterEntryIds}::uuid[]`);
   return {
     entryCondition: sql`entry.academy_id = ${scope.academyId} AND entry.id = ANY (${entryIds}::uuid[])`,
-    visibleFrom: sql`'-infinity'::timestamptz`,
+    visibleFrom: scope.isFamilyView
+      ? sql`entry.family_visible_from`
+      : sql`'-infinity'::timestamptz`,
   };
 }
 

@@ -2,6 +2,7 @@ import sql from "sql-template-tag";
 import { executeStatement, queryRow, queryRows, type Database } from "../../db/query.ts";
 import { shiftMonth } from "../../time/seoulTime.ts";
 import type { Grade } from "../grades/schemas.ts";
+import { IS_FAMILY_ITEM } from "../inbox/sqlFragments.ts";
 import type { DraftEdit, ReportRevision } from "./schemas.ts";
 import type { ReportInput } from "./text/reportText.ts";
 
@@ -12,19 +13,22 @@ export interface NewDraft extends ReportInput {
   body: string;
 }
 
-/** Returns the grades of `period` and of the month before it, oldest first. */
+/** Returns the grades that the family may read, of `period` and the month before, oldest first. */
 export async function getGradesByEntryId(db: Database, rosterEntryIds: string[], period: string) {
   const startDate = `${shiftMonth(period, -1)}-01`;
   const endDate = `${shiftMonth(period, 1)}-01`;
   const rows = await queryRows<{ rosterEntryId: string; grades: ReportGrade[] }>(
     db,
     sql`
-      SELECT roster_entry_id AS "rosterEntryId", json_agg(
+      SELECT entry.id AS "rosterEntryId", json_agg(
         json_build_object('subject', subject, 'date', date, 'score', score, 'max', grades.max_score, 'comment', comment)
         ORDER BY date, assessments.id) AS grades
-      FROM grades JOIN assessments ON assessments.id = assessment_id
-      WHERE roster_entry_id = ANY (${rosterEntryIds}) AND date >= ${startDate} AND date < ${endDate}
-      GROUP BY roster_entry_id`,
+      FROM roster_entries AS entry
+      JOIN inbox_items AS item ON ${IS_FAMILY_ITEM}
+      JOIN grades ON grades.id = item.grade_id
+      JOIN assessments ON assessments.id = assessment_id
+      WHERE entry.id = ANY (${rosterEntryIds}) AND date >= ${startDate} AND date < ${endDate}
+      GROUP BY entry.id`,
   );
   return new Map(rows.map((row) => [row.rosterEntryId, row.grades]));
 }
@@ -74,4 +78,11 @@ export async function markReportsSent(db: Database, reportIds: string[]): Promis
 
 export async function deleteReport(db: Database, reportId: string): Promise<void> {
   await executeStatement(db, sql`DELETE FROM reports WHERE id = ${reportId}`);
+}
+
+export async function deleteUneditedDrafts(db: Database, rosterEntryId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM reports WHERE roster_entry_id = ${rosterEntryId} AND status = 'draft' AND NOT is_edited`,
+  );
 }

@@ -36,7 +36,8 @@ async function writeDrafts(
   { rosterEntryIds, period, language }: GenerationRequest,
 ): Promise<NewDraft[]> {
   const recipients = await requireRecipients(context.db, academyId, rosterEntryIds);
-  const months = await listAttendanceMonths(context, { academyId, rosterEntryIds }, period);
+  const scope = { academyId, rosterEntryIds, isFamilyView: true };
+  const months = await listAttendanceMonths(context, scope, period);
   const attendanceByEntryId = new Map(months.map((month) => [month.rosterEntryId, month.summary]));
   const gradesByEntryId = await getGradesByEntryId(context.db, rosterEntryIds, period);
 

@@ -1,3 +1,4 @@
+import { addHours } from "date-fns";
 import { describe, expect, it } from "vitest";
 import { createVisits, scheduleClass } from "../../../dev/factories/attendance.ts";
 import { createAssessment, createReportDraft } from "../../../dev/factories/messages.ts";
@@ -9,8 +10,8 @@ const api = setUpTestApi();
 
 const EDIT = { body: "직접 쓴 리포트", isAiDraft: false };
 
-async function createFamilyWithDraft() {
-  const family = await createRosterFamily(api);
+async function createFamilyWithDraft(rosterEntry = {}) {
+  const family = await createRosterFamily(api, { rosterEntry });
   const draft = await createReportDraft(api, family);
   const asDirector = api.as(family.director);
   const path = `/academies/${family.academy.id}/reports`;
@@ -58,6 +59,26 @@ describe("generateReports", () => {
     expect((await family.getReport()).figures.subjects).toMatchObject([
       { average: 90, change: 20 },
     ]);
+  });
+
+  it("omits a grade from before familyVisibleFrom", async () => {
+    const family = await createFamilyWithDraft({ familyVisibleFrom: addHours(api.clock.now(), 1) });
+    await createAssessment(api, family);
+    api.clock.advanceTime({ hours: 2 });
+
+    await family.generateReport().expect(200);
+
+    expect((await family.getReport()).figures.subjects).toEqual([]);
+  });
+
+  it("omits a visit from before familyVisibleFrom", async () => {
+    const family = await createFamilyWithDraft({ familyVisibleFrom: new Date("2026-12-10") });
+    const entryKey = { academyId: family.academy.id, rosterEntryId: family.rosterEntry.id };
+    await createVisits(api, entryKey, ["2026-12-07", "2026-12-14"]);
+
+    await family.generateReport().expect(200);
+
+    expect((await family.getReport()).figures.attendance.extraVisitCount).toBe(1);
   });
 
   it("does not label a built-in draft as AI", async () => {

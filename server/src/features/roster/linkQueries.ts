@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
+import { queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
 import { formatSeoulMonth } from "../../time/seoulTime.ts";
 import type { NotificationKind } from "../notifications/kinds.ts";
 import {
@@ -49,13 +49,13 @@ export function listRosterLinks(db: Database, childIds: string[], now: Date) {
   );
 }
 
-/** Returns false when the child is linked to another entry of the same academy. */
-export async function insertRosterLink(
+/** Returns null when the child is linked to another entry of the same academy. */
+export function insertRosterLink(
   db: Database,
   { rosterEntryId, childId }: RosterLinkKey,
   now: Date,
-): Promise<boolean> {
-  const rowCount = await executeStatement(
+) {
+  return queryOptionalRow<{ hasFamilyChanged: boolean }>(
     db,
     sql`
       UPDATE roster_entries AS entry
@@ -64,9 +64,9 @@ export async function insertRosterLink(
           WHEN last_linked_at IS NULL OR last_linked_child_id = ${childId} THEN family_visible_from
           ELSE ${now} END
       WHERE id = ${rosterEntryId} AND NOT EXISTS (
-        SELECT FROM roster_entries WHERE child_id = ${childId} AND academy_id = entry.academy_id)`,
+        SELECT FROM roster_entries WHERE child_id = ${childId} AND academy_id = entry.academy_id)
+      RETURNING family_visible_from = last_linked_at AS "hasFamilyChanged"`,
   );
-  return rowCount === 1;
 }
 
 /** Also deletes the family's notifications about the entry. Returns null if there is no such link. */

@@ -4,6 +4,7 @@ import { ApiError } from "../../errors/ApiError.ts";
 import { lockChild } from "../children/service.ts";
 import { generateCode, hashCode, throttleCodeEntry } from "../codes/singleUseCodes.ts";
 import { enqueueNotification } from "../notifications/enqueueNotification.ts";
+import { deleteUneditedDrafts } from "../reports/draftQueries.ts";
 import { deleteInviteCode, findInvite, replaceInviteCode } from "./inviteQueries.ts";
 import { deleteRosterLink, insertRosterLink, type RosterLinkKey } from "./linkQueries.ts";
 import type { RosterEntryKey, RosterInvite } from "./schemas.ts";
@@ -66,9 +67,12 @@ async function linkChild(context: Context, childId: string, code: string): Promi
   // Read again under the lock: a concurrent request may have used or replaced the code.
   const { academyId, rosterEntryId, studentName, ownerId } = await getInvite(context, code);
 
-  if (!(await insertRosterLink(db, { rosterEntryId, childId }, clock.now()))) {
+  const link = await insertRosterLink(db, { rosterEntryId, childId }, clock.now());
+  if (!link) {
     throw new ApiError("childAlreadyOnRoster", `childId ${childId} is linked to ${academyId}`);
   }
+  // These drafts summarize the earlier family's records, and a bulk send delivers them unread.
+  if (link.hasFamilyChanged) await deleteUneditedDrafts(db, rosterEntryId);
   await deleteInviteCode(db, rosterEntryId);
   await enqueueNotification(context, {
     kind: "rosterLinkChange",

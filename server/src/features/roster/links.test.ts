@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createAcademyOwner } from "../../../dev/factories/academyOwners.ts";
 import { createFamily } from "../../../dev/factories/families.ts";
+import { createReportDraft } from "../../../dev/factories/messages.ts";
 import { createRosterEntry, createRosterFamily } from "../../../dev/factories/roster.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { CODE_ENTRY_THROTTLE } from "../codes/singleUseCodes.ts";
@@ -175,6 +176,8 @@ describe("a later link", () => {
   }
   const createFamilyInArrears = () =>
     createRosterFamily(api, { rosterEntry: { nextInvoiceMonth: "2026-12-01" } });
+  const getReport = ({ director, academy }, { id }) =>
+    api.as(director).get(`/academies/${academy.id}/reports/${id}`);
   const payJanuary = ({ director, academy, rosterEntry }) =>
     api
       .as(director)
@@ -213,6 +216,26 @@ describe("a later link", () => {
     const { body } = await sendReminder(firstFamily);
 
     expect(body).toMatchObject({ sentCount: 0, skipped: [{ reason: "dueBeforeLink" }] });
+  });
+
+  it("deletes an unedited report draft of the earlier family", async () => {
+    const firstFamily = await createRosterFamily(api);
+    const draft = await createReportDraft(api, firstFamily);
+    await unlinkAsDirector(firstFamily);
+
+    await linkNewFamily(firstFamily);
+
+    expect((await getReport(firstFamily, draft)).status).toBe(404);
+  });
+
+  it("keeps a report draft when the child is the same", async () => {
+    const family = await createRosterFamily(api);
+    const draft = await createReportDraft(api, family);
+    await unlinkAsParent(family);
+
+    await acceptInvite(family, await issueInvite(family)).expect(204);
+
+    expect((await getReport(family, draft)).status).toBe(200);
   });
 
   it("restores the history when the child is the same", async () => {
