@@ -77,3 +77,16 @@ test("an author deletes their review", async ({ app, page, server }) => {
 
   await expect(page.getByText("No reviews yet")).toBeVisible();
 });
+
+test("a guest's report is sent after they sign up", async ({ app, page, server, t }) => {
+  const { academy } = await createAcademyWithPosts(server, "Mina");
+  await app.launch();
+  await app.openScreen("AcademyDetail", { academyId: academy.id });
+
+  await page.getByRole("button", { name: "Options for the post by Mina" }).first().click();
+  await page.getByRole("button", { name: "Report post" }).click();
+  await page.getByRole("radio", { name: "Advertising or spam" }).click();
+  await signUp({ app, server, t });
+
+  await expect(page.getByText("Reported. Our team will review it.")).toBeVisible();
+});

@@ -100,3 +100,29 @@ test("a fake call rings offline and shows a timer when accepted", async ({ app, 
   await expect(page.getByText(/^00:0[1-9]$/)).toBeVisible();
   expect(await getPlayingSound(app)).toBeNull();
 });
+
+test("a declined fake call does not return to its setup screen", async ({ app, page }) => {
+  await app.launch();
+  await app.openTab("Home");
+  await app.pressButton("Fake call");
+  await app.pressButton("Ring in 5 seconds");
+
+  await app.pressButton("Decline");
+
+  await expect(page.getByRole("button", { name: "Fake call" })).toBeVisible();
+});
+
+test("a student whose session has ended still reaches the alarm in one tap", async ({
+  app,
+  page,
+  server,
+}) => {
+  const { student } = await server.createFamily();
+  await server.callApi(student, "signOut", {});
+  await app.launch({ user: student });
+  await expect(page.getByText("Your session ended.")).toBeVisible();
+
+  await app.pressButton("Alarm");
+
+  await expect.poll(() => getPlayingSound(app)).toBe("siren");
+});

@@ -1,4 +1,5 @@
 import { createPositionAtDistance } from "../../dev/samplePosition";
+import { buildAttendanceEvent, buildChildDay } from "../../test/factories/attendance";
 import { expect, test } from "../support/fixtures";
 import { MapDriver } from "../support/MapDriver";
 
@@ -61,6 +62,8 @@ test("live map", async ({ app, page, server, t, captureScreen }) => {
   await receivePush();
   await new MapDriver(page).waitForTiles();
   await captureScreen("safety-map-live");
+  await new MapDriver(page).frameElement.dispatchEvent("error", { bubbles: false });
+  await captureScreen("safety-map-failed");
 
   await server.callApi(student, "sendAlarmAlert", { body: { hasLocationAccess: true } });
   await app.openTab("Home");
@@ -97,6 +100,61 @@ test("live map", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("safety-child-detail");
 });
 
+test("live map without street tiles", async ({ app, page, server, t, captureScreen }) => {
+  const { parent, student, child } = await server.createFamily();
+  await server.callApi(student, "giveLocationConsent", {});
+  const path = { shareId: (await server.callApi(student, "startLocationShare", {})).id };
+  await server.callApi(student, "updateSharedPosition", {
+    path,
+    body: createPositionAtDistance(80),
+  });
+  await page.route(/\.pmtiles/, (route) => route.abort());
+  await app.launch({ user: parent });
+  await app.openScreen("LiveMap", { childId: child.id });
+  await expect(new MapDriver(page).frame.getByText(t("map.outlineNotice"))).toBeVisible();
+  await captureScreen("safety-map-outline");
+});
+
+test("location chip in today's status card", async ({ app, page, server, t, captureScreen }) => {
+  const { parent, child } = await server.createFamily();
+  const date = new Date().toLocaleDateString("en-CA", { timeZone: "Asia/Seoul" });
+  const events = [buildAttendanceEvent("in", "15:58")];
+  const items = [buildChildDay({ childId: child.id, childName: child.name, events })];
+  await page.route("**/me/attendance", (route) => route.fulfill({ json: { date, items } }));
+  await app.launch({ user: parent });
+  await app.openTab("Home");
+  await expect(page.getByText(t("safety.family.chip"), { exact: true }).last()).toBeVisible();
+  await captureScreen("safety-family-today");
+});
+
+for (const [mode, state] of [
+  ["hang", "loading"],
+  ["fail", "error"],
+] as const) {
+  test(`sharing and live map ${state}`, async ({ app, server, captureScreen }) => {
+    const { parent, student, child } = await server.createFamily();
+    const options = { isLoading: mode === "hang" };
+    await app.interruptOperation("listLocationShares", mode);
+    await app.interruptOperation("getChildLocation", mode);
+    await app.launch({ user: student });
+    await app.openScreen("LocationSharing");
+    await captureScreen(`safety-sharing-${state}`, options);
+    await app.launch({ user: parent });
+    await app.openScreen("LiveMap", { childId: child.id });
+    await captureScreen(`safety-map-${state}`, options);
+  });
+}
+
+test("expired session", async ({ app, page, server, t, captureScreen }) => {
+  const { student } = await server.createFamily();
+  await server.callApi(student, "signOut", {});
+  await app.launch({ user: student });
+  await expect(page.getByText(t("signIn.sessionExpired"))).toBeVisible();
+  await captureScreen("safety-sign-in-expired");
+  await app.pressButton(t("safety.alarm.title"));
+  await captureScreen("safety-alarm-expired");
+});
+
 test("alarm", async ({ app, page, server, t, captureScreen }) => {
   const { parent, student } = await server.createFamily();
   await server.callApi(parent, "updateProfile", {
@@ -119,8 +177,13 @@ test("alarm", async ({ app, page, server, t, captureScreen }) => {
 
 test("fake call", async ({ app, page, t, captureScreen }) => {
   await app.launch();
-  await app.openScreen("FakeCall");
+  await app.openTab("Home");
+  await captureScreen("safety-guest-home");
+  await app.pressButton(t("safety.fakeCall.title"));
   await captureScreen("safety-call-setup");
+  await page.getByRole("radio", { name: t("safety.fakeCall.callers.custom") }).click();
+  await page.getByLabel(t("safety.fakeCall.customName")).fill(LONG_NAME);
+  await captureScreen("safety-call-custom");
   await app.pressButton(t("safety.fakeCall.start", { seconds: 5 }));
   await captureScreen("safety-call-countdown");
   await page.getByRole("button", { name: t("safety.call.accept") }).waitFor();

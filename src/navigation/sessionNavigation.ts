@@ -1,5 +1,8 @@
 import { navigationRef } from "./navigationRef";
 
+/** Sign-in would hide the alarm's call buttons, or show a bystander that a call is fake. */
+const UNINTERRUPTIBLE_SCREENS = new Set<string | undefined>(["Alarm", "IncomingCall"]);
+
 function retryAfterEvent(eventName: "ready" | "state"): void {
   const removeListener = navigationRef.addListener(eventName, () => {
     removeListener();
@@ -7,10 +10,11 @@ function retryAfterEvent(eventName: "ready" | "state"): void {
   });
 }
 
-/** Opens sign-in over the current screen. It never covers the alarm's call buttons. */
+/** Opens sign-in over the current screen, or after an uninterruptible screen has closed. */
 export function openSignIn(): void {
   if (!navigationRef.isReady()) retryAfterEvent("ready");
-  else if (navigationRef.getCurrentRoute()?.name === "Alarm") retryAfterEvent("state");
+  else if (UNINTERRUPTIBLE_SCREENS.has(navigationRef.getCurrentRoute()?.name))
+    retryAfterEvent("state");
   else navigationRef.navigate("SignIn");
 }
 

@@ -35,3 +35,8 @@ export function getLiveMapState(
     remainingSeconds,
   };
 }
+
+/** Five decimal places are about one meter. */
+export function formatCoordinates({ lat, lng }: { lat: number; lng: number }): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

@@ -2,16 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "../../hooks/useProfile";
 import { useOwnShare } from "../../state/locationShare";
-import { useSession } from "../../state/session";
+import { useSessionStore } from "../../state/session";
 import { ActionTile } from "../ui/ActionTile";
 import { Row } from "../ui/Flex";
 import { Section } from "../ui/Section";
 
-/** Waits for no request, so that it works offline and while its screen is loading. */
+/** The alarm and the fake call need neither a response nor a session. */
 export function SafetyTools() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isStudent = useSession()?.role === "student";
+  const canShare = useSessionStore(
+    (state) => state.session?.role === "student" && !state.hasExpired,
+  );
   const isSharing = useOwnShare() !== null;
   // Caches the guardians' phone numbers for an alarm without a connection.
   useProfile();
@@ -19,7 +21,7 @@ export function SafetyTools() {
   return (
     <Section title={t("safety.title")}>
       <Row gap="md" align="stretch">
-        {isStudent && (
+        {canShare && (
           <ActionTile
             icon={isSharing ? "radio" : "navigate"}
             tone={isSharing ? "accent" : "primary"}

@@ -93,6 +93,8 @@ export const safety: Translation<typeof ko.safety> = {
     unknownAccuracy: "Accuracy unknown",
     remaining: "{{duration}} left",
     recenter: "Center on your child",
+    copyCoordinates: "Copy coordinates",
+    coordinatesCopied: "Coordinates copied.",
     outsideMap: "Outside the map's area",
     auditNote: "Your child can see who looked and when.",
     notSharing: {

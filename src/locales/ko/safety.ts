@@ -87,6 +87,8 @@ export const safety = {
     unknownAccuracy: "오차 알 수 없음",
     remaining: "{{duration}} 남음",
     recenter: "아이 위치로 이동",
+    copyCoordinates: "좌표 복사",
+    coordinatesCopied: "좌표를 복사했어요.",
     outsideMap: "지도 범위 밖에 있어요",
     auditNote: "누가 언제 위치를 봤는지 아이도 알 수 있어요.",
     notSharing: {

@@ -4,6 +4,7 @@ import { createRefusal } from "../../../dev/fakeApi/errors";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { useFakeCallStore } from "../../state/fakeCall";
+import { expireSession } from "../../state/session";
 import { AlarmScreen } from ".";
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -78,6 +79,14 @@ it("repeats a failed alert with the same idempotency key", async () => {
 
   const [firstKey, ...laterKeys] = listAlerts().map(({ headers }) => headers["Idempotency-Key"]);
   expect(laterKeys).toEqual([expect.stringMatching(firstKey)]);
+});
+
+it("does not count down to an alert that an expired session cannot send", async () => {
+  await renderAlarm();
+
+  await act(async () => expireSession());
+
+  expect(screen.getByText("Your guardians weren't alerted. Call them.")).toBeOnTheScreen();
 });
 
 it("pauses the siren for a call to a guardian", async () => {

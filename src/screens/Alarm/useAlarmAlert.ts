@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
 import { hasErrorCode, isTransientError } from "../../api/errors";
 import { useSendAlarmAlert } from "../../hooks/useLocationSharing";
-import { useSession } from "../../state/session";
+import { useSessionStore } from "../../state/session";
 
 export const ALERT_DELAY_SECONDS = 5;
 const RETRY_DELAY_MS = 3000;
@@ -12,7 +12,8 @@ export type AlertStatus =
 
 /** Alerts a student's guardians after ALERT_DELAY_SECONDS. `status` is null for other users. */
 export function useAlarmAlert() {
-  const isStudent = useSession()?.role === "student";
+  const { session, hasExpired } = useSessionStore();
+  const isStudent = session?.role === "student";
   const [lastError, setLastError] = useState<Error | null>(null);
   const alert = useSendAlarmAlert();
   const canRetry = isTransientError(alert.error);
@@ -42,6 +43,7 @@ export function useAlarmAlert() {
 
   function getStatus(): AlertStatus {
     if (alert.isSuccess) return alert.data.isSharing ? "sentWithLocation" : "sent";
+    if (hasExpired) return "refused";
     if (!lastError) return alert.isIdle ? "countdown" : "sending";
     if (isTransientError(lastError)) return "retrying";
     return hasErrorCode(lastError, "forbidden") ? "unpaired" : "refused";

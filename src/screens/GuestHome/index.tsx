@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
+import { SafetyTools } from "../../components/safety/SafetyTools";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { Column } from "../../components/ui/Flex";
@@ -35,6 +36,7 @@ export function GuestHomeScreen() {
             />
           </Column>
         </Card>
+        <SafetyTools />
         <RoleFeatures />
       </ScrollContent>
     </TabScreen>

@@ -19,9 +19,6 @@ export function IncomingCallScreen({ navigation, route }: ScreenProps<"IncomingC
   useSoundLoop("ringtone", callerName, isRinging);
   useEffect(() => haptics.play(isRinging ? "success" : "selection"), [haptics, isRinging]);
 
-  // Going back to the setup screen would show a bystander that the call was fake.
-  const endCall = () => navigation.popTo("Tabs");
-
   return (
     <FullScreen
       gradient={FULL_SCREEN_COLORS.callGradient}
@@ -31,7 +28,7 @@ export function IncomingCallScreen({ navigation, route }: ScreenProps<"IncomingC
             variant="end"
             icon="call"
             label={t(isRinging ? "safety.call.decline" : "safety.call.end")}
-            onPress={endCall}
+            onPress={() => navigation.goBack()}
           />
           {isRinging && (
             <CallButton

@@ -1,6 +1,7 @@
 import { isRunningInExpoGo } from "expo";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
 import { positionUpdates } from "./positionUpdates";
 
 jest.mock("expo", () => ({ isRunningInExpoGo: jest.fn() }));
@@ -18,8 +19,11 @@ const [taskName, runTask] = defineTask.mock.lastCall;
 const listener = jest.fn();
 positionUpdates.subscribeToUpdates(listener);
 
-function deliverLatitudes(...latitudes) {
-  const locations = latitudes.map((latitude) => ({ coords: { latitude, longitude: 127 } }));
+function createLocation(latitude, timestamp = Date.now()) {
+  return { coords: { latitude, longitude: 127 }, timestamp };
+}
+
+function deliverLocations(...locations) {
   return runTask({ data: { locations }, error: null });
 }
 
@@ -50,7 +54,7 @@ describe("positionUpdates in a native build", () => {
   it("reports the newest position of a batch", async () => {
     await positionUpdates.startUpdates(NOTICE);
 
-    await deliverLatitudes(37.1, 37.2);
+    await deliverLocations(createLocation(37.1), createLocation(37.2));
 
     expect(listener.mock.calls).toEqual([[expect.objectContaining({ lat: 37.2 })]]);
   });
@@ -63,13 +67,21 @@ describe("positionUpdates in a native build", () => {
     async ({ elapsedMs, expectedCount }) => {
       await positionUpdates.startUpdates(NOTICE);
 
-      await deliverLatitudes(37.1);
+      await deliverLocations(createLocation(37.1));
       jest.advanceTimersByTime(elapsedMs);
-      await deliverLatitudes(37.2);
+      await deliverLocations(createLocation(37.2));
 
       expect(listener).toHaveBeenCalledTimes(expectedCount);
     },
   );
+
+  it("discards a fix with an old timestamp only on iOS", async () => {
+    await positionUpdates.startUpdates(NOTICE);
+
+    await deliverLocations(createLocation(37.1, Date.now() - 3600_000));
+
+    expect(listener).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
+  });
 
   it("falls back to foreground mode when the task cannot start", async () => {
     Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error("app is in the background"));

@@ -1,6 +1,7 @@
 import { isRunningInExpoGo } from "expo";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
 import {
   POSITION_UPDATE_INTERVAL_MS,
   type DeviceLocation,
@@ -25,11 +26,20 @@ async function reportPosition(position: Position): Promise<void> {
   await Promise.allSettled(Array.from(listeners, (listener) => listener(position)));
 }
 
+/**
+ * iOS starts with its cached fix, which the server would date as current. Android is not checked:
+ * its timestamp can come from GPS, so a wrong device clock would discard every fix.
+ */
+function isCachedFix({ timestamp }: Location.LocationObject): boolean {
+  return Platform.OS === "ios" && Date.now() - timestamp > POSITION_UPDATE_INTERVAL_MS;
+}
+
 // A background launch evaluates the bundle and runs the task without rendering.
 defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
   const location = error ? undefined : data.locations.at(-1);
+  if (!location || isCachedFix(location)) return;
   // The absolute value keeps updates running after the user sets the clock back.
-  if (!location || Math.abs(Date.now() - lastReportTime) < MIN_REPORT_INTERVAL_MS) return;
+  if (Math.abs(Date.now() - lastReportTime) < MIN_REPORT_INTERVAL_MS) return;
   lastReportTime = Date.now();
   await reportPosition(convertLocation(location));
 });

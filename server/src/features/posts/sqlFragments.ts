@@ -1,4 +1,5 @@
 import sql, { empty, type Sql } from "sql-template-tag";
+import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
 import { decodeCursor, type PageQuery } from "../../http/pagination.ts";
 import { sortKeySchema } from "./schemas.ts";
 
@@ -21,7 +22,7 @@ export function selectPostColumns(viewerId: string | null): Sql {
       SELECT FROM guardians JOIN roster_entries USING (child_id)
       WHERE guardians.user_id = post.author_id AND roster_entries.academy_id = post.academy_id
     ) AS "hasChildOnRoster",
-    to_char(post.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
+    ${formatInstantColumn(sql`post.created_at`)} AS "createdAt",
     post.edited_at IS NOT NULL AS "isEdited"`;
 }
 

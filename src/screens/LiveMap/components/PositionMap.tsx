@@ -5,7 +5,7 @@ import { containsPoint, MAP_BOUNDS, MAP_ZOOM } from "../../../components/map/geo
 import { MapButton } from "../../../components/map/MapButton";
 import { MapView, type MapViewHandle } from "../../../components/map/MapView";
 import { EmptyState } from "../../../components/ui/EmptyState";
-import type { LocatedState } from "../../../utils/childLocation";
+import { formatCoordinates, type LocatedState } from "../../../utils/childLocation";
 
 interface PositionMapProps {
   label: string;
@@ -38,7 +38,7 @@ export function PositionMap({ label, childName, state }: PositionMapProps) {
     return (
       <EmptyState
         title={t("safety.liveMap.outsideMap")}
-        message={`${lat.toFixed(5)}, ${lng.toFixed(5)}`}
+        message={formatCoordinates(state.position)}
       />
     );
   }

@@ -4,6 +4,7 @@ import { fieldLimits } from "../../../api/fieldLimits";
 import { StepHeading } from "../../../components/account/StepHeading";
 import { FormField } from "../../../components/forms/FormField";
 import { TextField } from "../../../components/forms/TextField";
+import { SafetyTools } from "../../../components/safety/SafetyTools";
 import { Banner } from "../../../components/ui/Banner";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
@@ -15,7 +16,7 @@ import type { SignInFlow } from "../useSignInFlow";
 export function EmailStep({ flow }: { flow: SignInFlow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasExpired = useSessionStore((state) => state.hasExpired);
+  const { session, hasExpired } = useSessionStore();
 
   return (
     <>
@@ -26,6 +27,8 @@ export function EmailStep({ flow }: { flow: SignInFlow }) {
           caption={t("signIn.editsKept")}
         />
       )}
+      {/* This screen covers the student's home, and with it the alarm. */}
+      {hasExpired && session?.role === "student" && <SafetyTools />}
       <StepHeading title={t("signIn.email.title")} message={t("signIn.email.message")} />
       <Card>
         <FormField
