@@ -90,9 +90,13 @@ export const RADIUS = {
 export const MIN_TOUCH_SIZE = 44;
 
 export const TAB_BAR_HEIGHT = 64;
+/** The space that stays visible below a focused input, for its hint or error. */
+export const FOCUSED_INPUT_MARGIN = 44;
 
 /** Text follows the system's text size up to this factor. */
 export const MAX_FONT_SCALE = 1.6;
+/** The limit for text that cannot wrap: large figures, and labels in charts, grids and tabs. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
 
 export const DURATION_MS = {
   selection: 200,

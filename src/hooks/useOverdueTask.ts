@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { DirectorTask } from "../types/directorTask";
-import { getSeoulDate } from "../utils/dates";
 import { formatMoney } from "../utils/money";
 import { isOverdue, sumInvoices } from "../utils/roster/invoices";
 import { useRoster } from "./useRoster";
+import { useToday } from "./useToday";
 
 export function useOverdueTask(): DirectorTask | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = getSeoulDate();
+  const today = useToday();
   const overdueInvoicesByStudent = (useRoster().roster?.entries ?? [])
     .map(({ invoices }) => invoices.filter((invoice) => isOverdue(invoice, today)))
     .filter((invoices) => invoices.length > 0);

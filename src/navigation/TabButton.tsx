@@ -3,7 +3,13 @@ import Animated, { FadeIn, LinearTransition } from "react-native-reanimated";
 import { Icon } from "../components/ui/Icon";
 import { Text } from "../components/ui/Text";
 import { Touchable } from "../components/ui/Touchable";
-import { DASHED_BORDER, DURATION_MS, RADIUS, SPACE } from "../constants/theme";
+import {
+  DASHED_BORDER,
+  DURATION_MS,
+  MAX_COMPACT_FONT_SCALE,
+  RADIUS,
+  SPACE,
+} from "../constants/theme";
 import { createStylesHook } from "../hooks/createStylesHook";
 import { useDeviceServices } from "../services/DeviceServices";
 
@@ -54,7 +60,7 @@ export function TabButton({ icon, label, badgeCount = 0, isActive, onPress }: Ta
               variant="secondary"
               weight="semiBold"
               color="primaryText"
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               numberOfLines={1}
             >
               {label}

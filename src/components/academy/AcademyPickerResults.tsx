@@ -3,13 +3,13 @@ import type { AcademySearchQuery } from "../../api/academies";
 import type { Schemas } from "../../api/types";
 import { useAcademySearch } from "../../hooks/useAcademies";
 import { formatRegion } from "../../utils/regions";
+import { NextPageStatus } from "../layout/NextPageStatus";
 import { QueryFallback } from "../layout/QueryFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";
 import { Column } from "../ui/Flex";
 import { Footnote } from "../ui/Footnote";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";
-import { TextButton } from "../ui/TextButton";
 import { AcademyTile } from "./AcademyTile";
 
 interface AcademyPickerResultsProps {
@@ -36,12 +36,7 @@ export function AcademyPickerResults({ searchQuery, onSelect }: AcademyPickerRes
           onPress={() => onSelect(academy)}
         />
       ))}
-      {query.hasNextPage && (
-        <TextButton
-          label={t(query.isError ? "common.tryAgain" : "common.showMore")}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {query.hasNextPage && <NextPageStatus query={query} />}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
-import { RADIUS } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, RADIUS } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
 import { Row } from "../ui/Flex";
 import { Text } from "../ui/Text";
@@ -15,8 +15,6 @@ const MIN_LINE_CLEARANCE = 17;
 const PLOT_HEIGHT = MAX_BAR_HEIGHT + VALUE_LABEL_HEIGHT;
 /** The share of its column that a bar fills. */
 const BAR_WIDTH_RATIO = 0.62;
-/** Larger labels would not fit their columns. */
-const MAX_LABEL_SCALE = 1.15;
 
 export interface Bar {
   key: string;
@@ -94,7 +92,7 @@ export function BarChart({ label, bars, referenceValue, onPressBar }: BarChartPr
                 <Text
                   variant="tag"
                   color={isHighlighted ? "text" : "primaryText"}
-                  maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                   numberOfLines={1}
                   adjustsFontSizeToFit
                   style={[styles.value, { backgroundColor: colors.surface }]}
@@ -107,7 +105,7 @@ export function BarChart({ label, bars, referenceValue, onPressBar }: BarChartPr
                 align="center"
                 weight={isHighlighted ? "bold" : "regular"}
                 color={isHighlighted ? "text" : "textMuted"}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {bar.label}
               </Text>

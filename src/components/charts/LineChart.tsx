@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
-import { SPACE } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, SPACE } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
 import { Column, Row } from "../ui/Flex";
 import { Text } from "../ui/Text";
@@ -11,8 +11,6 @@ const TOP_Y = 30;
 const BOTTOM_Y = 104;
 /** Keeps a change of a few units from filling the whole height. */
 const MIN_VALUE_RANGE = 20;
-/** Larger labels would not fit their columns. */
-const MAX_LABEL_SCALE = 1.15;
 
 interface LinePoint {
   key: string;
@@ -78,7 +76,7 @@ export function LineChart({ description, points, highlightedKey }: LineChartProp
               <Text
                 variant="tag"
                 color={isHighlighted ? "text" : "primaryText"}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {value}
               </Text>
@@ -87,7 +85,7 @@ export function LineChart({ description, points, highlightedKey }: LineChartProp
               variant="tag"
               weight={isHighlighted ? "bold" : "regular"}
               color={isHighlighted ? "text" : "textMuted"}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {label}
             </Text>

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { Column } from "../ui/Flex";
 import { Icon, type IconName } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -29,14 +28,9 @@ export function PickerField({
   const boxStyle = useInputBoxStyle({ hasError: labelProps.error !== undefined });
   const text = valueText ?? placeholder ?? t("forms.select");
 
-  function openPicker() {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <Field {...labelProps}>
-      <Touchable aria-label={`${labelProps.label}: ${text}`} onPress={openPicker} style={boxStyle}>
+      <Touchable aria-label={`${labelProps.label}: ${text}`} onPress={onPress} style={boxStyle}>
         <Column fill>
           <Text color={valueText === null ? "textMuted" : "text"}>{text}</Text>
         </Column>

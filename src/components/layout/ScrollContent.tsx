@@ -1,24 +1,23 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { SPACE } from "../../constants/theme";
+import { FOCUSED_INPUT_MARGIN, SPACE } from "../../constants/theme";
 import type { Action } from "../../hooks/useAction";
+import { FooterHeightContext } from "./FooterHeightContext";
 import { useScrollProps } from "./useScrollProps";
-
-/** Room between the keyboard and the focused field for its error and the screen's footer. */
-const KEYBOARD_OFFSET = 120;
 
 interface ScrollContentProps {
   onRefresh?: Action;
   children: ReactNode;
 }
 
-/** A screen's scrolling column. It keeps the focused field above the keyboard. */
+/** A screen's scrolling column. It keeps the focused field above the keyboard and the footer. */
 export function ScrollContent({ onRefresh, children }: ScrollContentProps) {
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
+  const footerHeight = use(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_OFFSET}
+      bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...scrollProps}
     >

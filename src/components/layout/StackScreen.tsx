@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +10,7 @@ import { IconButton } from "../ui/IconButton";
 import { SurfaceContext } from "../ui/SurfaceContext";
 import { Text } from "../ui/Text";
 import { ContentInsetContext } from "./ContentInsetContext";
+import { FooterHeightContext } from "./FooterHeightContext";
 
 interface StackScreenProps {
   title?: string;
@@ -26,6 +27,7 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <Column fill style={{ paddingTop: insets.top }}>
@@ -45,11 +47,19 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
         {actions}
       </Row>
       <ContentInsetContext value={SPACE.xxl + (footer ? 0 : insets.bottom)}>
-        <Column fill>{children}</Column>
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          <Column fill>{children}</Column>
+        </FooterHeightContext>
       </ContentInsetContext>
       {Boolean(footer) && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <Column gap="sm" style={[styles.footer, { paddingBottom: insets.bottom + SPACE.md }]}>
+          <Column
+            gap="sm"
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height - insets.bottom)
+            }
+            style={[styles.footer, { paddingBottom: insets.bottom + SPACE.md }]}
+          >
             <SurfaceContext value>{footer}</SurfaceContext>
           </Column>
         </KeyboardStickyView>

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -12,6 +12,7 @@ import { Column, Row } from "../ui/Flex";
 import { SurfaceContext } from "../ui/SurfaceContext";
 import { Text } from "../ui/Text";
 import { TextButton, type TextButtonProps } from "../ui/TextButton";
+import { SheetScrollView } from "./SheetScrollView";
 
 const CLOSE_DRAG_DISTANCE = 100;
 const CLOSE_DRAG_VELOCITY = 900;
@@ -88,9 +89,9 @@ export function SheetPanel({ isOpen, onClose, title, action, footer, children }:
           </View>
         </GestureDetector>
         <SurfaceContext value>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <SheetScrollView contentStyle={styles.content}>
             <Column gap="lg">{children}</Column>
-          </ScrollView>
+          </SheetScrollView>
           {Boolean(footer) && (
             <Column gap="sm" style={styles.content}>
               {footer}

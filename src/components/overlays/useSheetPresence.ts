@@ -1,4 +1,5 @@
 import { use, useEffect, useId } from "react";
+import { Keyboard } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { DURATION_MS } from "../../constants/theme";
 import { presentSheet, removeSheet, useSheetStore } from "../../state/sheets";
@@ -13,7 +14,10 @@ export function useSheetPresence(isOpen: boolean) {
   const closingDurationMs = useReducedMotion() ? 0 : DURATION_MS.sheet;
 
   useEffect(() => {
-    if (isLayerFree) presentSheet(sheetId, parentId);
+    if (!isLayerFree) return;
+    // An input below the sheet would keep the focus, and its keyboard would take the sheet's space.
+    Keyboard.dismiss();
+    presentSheet(sheetId, parentId);
   }, [isLayerFree, sheetId, parentId]);
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/theme";
 import { Row } from "./Flex";
 import { Text } from "./Text";
 
@@ -11,7 +12,7 @@ interface FigureProps {
 export function Figure({ value, unit, isCentered }: FigureProps) {
   return (
     <Row accessible wrap gap="xs" align="baseline" justify={isCentered ? "center" : "flex-start"}>
-      <Text variant="figure" isTabular maxFontSizeMultiplier={1.15}>
+      <Text variant="figure" isTabular maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {value}
       </Text>
       {unit !== undefined && (

@@ -3,7 +3,7 @@ import { getWeeksInMonth } from "date-fns/getWeeksInMonth";
 import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { DASHED_BORDER, RADIUS } from "../../constants/theme";
+import { DASHED_BORDER, MAX_COMPACT_FONT_SCALE, RADIUS } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { formatDate, formatWeekday, shiftDate, WEEKDAYS } from "../../utils/dates";
 import { Column, Row } from "./Flex";
@@ -63,7 +63,11 @@ export function MonthCalendar({
       <Row aria-hidden>
         {WEEKDAYS.map((weekday) => (
           <View key={weekday} style={styles.cell}>
-            <Text variant="tag" color={weekday === 0 ? "dangerText" : "textMuted"}>
+            <Text
+              variant="tag"
+              color={weekday === 0 ? "dangerText" : "textMuted"}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {formatWeekday(weekday)}
             </Text>
           </View>

@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefusedEdits } from "../../components/edits/RefusedEdits";
-import { NextPageStatus } from "../../components/layout/PagedList";
+import { NextPageStatus } from "../../components/layout/NextPageStatus";
 import { QueryFallback } from "../../components/layout/QueryFallback";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { IconButton } from "../../components/ui/IconButton";
 import { INQUIRY_OPERATION_IDS, useInquiryBoard } from "../../hooks/useInquiries";
-import { useSheet } from "../../hooks/useSheet";
+import { useRecordSheet } from "../../hooks/useRecordSheet";
 import type { EditedInquiry } from "../../utils/inquiries";
 import { BoardShape } from "./components/BoardShape";
 import { InquirySheet } from "./components/InquirySheet";
@@ -20,13 +19,7 @@ export function InquiryBoardScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, columns } = useInquiryBoard();
-  const sheet = useSheet();
-  const [selectedInquiry, setSelectedInquiry] = useState<EditedInquiry>();
-
-  function openInquiry(inquiry: EditedInquiry) {
-    setSelectedInquiry(inquiry);
-    sheet.open();
-  }
+  const sheet = useRecordSheet<EditedInquiry>();
 
   return (
     <StackScreen
@@ -51,7 +44,7 @@ export function InquiryBoardScreen() {
                 </>
               }
               footer={column.remainingCount > 0 ? <NextPageStatus query={query} /> : null}
-              onOpen={openInquiry}
+              onOpen={sheet.open}
               onRefresh={query.refetch}
             />
           )}
@@ -61,7 +54,7 @@ export function InquiryBoardScreen() {
           <QueryFallback query={query} skeleton={<BoardShape />} />
         </ScrollContent>
       )}
-      {selectedInquiry && <InquirySheet inquiry={selectedInquiry} {...sheet.props} />}
+      {sheet.record && <InquirySheet inquiry={sheet.record} {...sheet.props} />}
     </StackScreen>
   );
 }

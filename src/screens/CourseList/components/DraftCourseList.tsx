@@ -1,14 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
 import { SearchField } from "../../../components/forms/SearchField";
 import { StaleDataBanner } from "../../../components/layout/StaleDataBanner";
-import { useScrollProps } from "../../../components/layout/useScrollProps";
+import { VirtualList } from "../../../components/layout/VirtualList";
 import { Banner } from "../../../components/ui/Banner";
 import { EmptyState } from "../../../components/ui/EmptyState";
-import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
-import { SPACE } from "../../../constants/theme";
 import { useListing } from "../../../hooks/useListing";
 import type { DraftCourse } from "../../../utils/courseDraft";
 import { filterCourses } from "../../../utils/courses";
@@ -27,25 +24,21 @@ interface DraftCourseListProps {
 export function DraftCourseList({ courses, isImported, onEdit, onRevert }: DraftCourseListProps) {
   const { t } = useTranslation();
   const query = useListing();
-  const scrollProps = useScrollProps(query.refetch);
   const [nameQuery, setNameQuery] = useState("");
 
   return (
-    <FlatList
-      {...scrollProps}
-      data={filterCourses(courses, nameQuery)}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          <DraftCourseCard
-            course={item}
-            onEdit={() => onEdit(item)}
-            onRevert={() => onRevert(item)}
-          />
-        </View>
+    <VirtualList
+      items={filterCourses(courses, nameQuery)}
+      onRefresh={query.refetch}
+      renderItem={(course) => (
+        <DraftCourseCard
+          course={course}
+          onEdit={() => onEdit(course)}
+          onRevert={() => onRevert(course)}
+        />
       )}
-      ListHeaderComponent={
-        <Column gap="md" style={styles.item}>
+      header={
+        <>
           <StaleDataBanner query={query} />
           {isImported && (
             <Banner
@@ -63,9 +56,9 @@ export function DraftCourseList({ courses, isImported, onEdit, onRevert }: Draft
               onChange={setNameQuery}
             />
           )}
-        </Column>
+        </>
       }
-      ListEmptyComponent={
+      emptyState={
         courses.length === 0 ? (
           <EmptyState
             title={t("listing.courses.emptyTitle")}
@@ -78,5 +71,3 @@ export function DraftCourseList({ courses, isImported, onEdit, onRevert }: Draft
     />
   );
 }
-
-const styles = StyleSheet.create({ item: { paddingBottom: SPACE.md } });

@@ -1,11 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { useScrollProps } from "../../../components/layout/useScrollProps";
+import { VirtualList } from "../../../components/layout/VirtualList";
 import { EmptyState } from "../../../components/ui/EmptyState";
-import { Column } from "../../../components/ui/Flex";
-import { SPACE } from "../../../constants/theme";
 import type { Action } from "../../../hooks/useAction";
 import type { EditedInquiry, StageColumn } from "../../../utils/inquiries";
 import { BoardCard } from "./BoardCard";
@@ -20,36 +16,21 @@ interface StageListProps {
 
 export function StageList({ column, header, footer, onOpen, onRefresh }: StageListProps) {
   const { t } = useTranslation();
-  const scrollProps = useScrollProps(onRefresh);
   const { stage, inquiries } = column;
 
   return (
-    <FlashList
-      data={inquiries}
-      keyExtractor={(inquiry) => inquiry.id}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          <BoardCard inquiry={item} onOpen={() => onOpen(item)} />
-        </View>
-      )}
-      ListHeaderComponent={
-        <Column gap="md">
-          {header}
-          {/* Ends a non-empty header with the column's gap. */}
-          <View />
-        </Column>
-      }
-      ListEmptyComponent={
+    <VirtualList
+      items={inquiries}
+      renderItem={(inquiry) => <BoardCard inquiry={inquiry} onOpen={() => onOpen(inquiry)} />}
+      header={header}
+      emptyState={
         <EmptyState
           title={t(`inquiries.board.empty.${stage}.title`)}
           message={t(`inquiries.board.empty.${stage}.message`)}
         />
       }
-      ListFooterComponent={footer}
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...scrollProps}
+      footer={footer}
+      onRefresh={onRefresh}
     />
   );
 }
-
-const styles = StyleSheet.create({ item: { paddingBottom: SPACE.md } });

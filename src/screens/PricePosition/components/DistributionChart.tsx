@@ -5,6 +5,7 @@ import type { Schemas } from "../../../api/types";
 import { AnimatedBar } from "../../../components/charts/AnimatedBar";
 import { Column, Row } from "../../../components/ui/Flex";
 import { Text, type TextProps } from "../../../components/ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../../constants/theme";
 import { useColors } from "../../../hooks/useColors";
 import { formatCompactMoney } from "../../../utils/money";
 import { describeHistogram, formatBinRange } from "../../../utils/pricePosition";
@@ -15,8 +16,6 @@ const BAR_LABELS_HEIGHT = 40;
 const PLOT_HEIGHT = MAX_BAR_HEIGHT + BAR_LABELS_HEIGHT;
 /** The share of its column that a bar fills. */
 const BAR_WIDTH_RATIO = 0.86;
-/** Larger labels would not fit their columns. */
-const MAX_LABEL_SCALE = 1.15;
 
 /** Opaque, so that it stays legible over the average line. */
 function ChartLabel(props: Pick<TextProps, "color" | "children">) {
@@ -25,7 +24,7 @@ function ChartLabel(props: Pick<TextProps, "color" | "children">) {
     <Text
       variant="tag"
       color="textMuted"
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={{ backgroundColor: surface }}
       {...props}
     />

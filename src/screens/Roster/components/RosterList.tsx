@@ -1,18 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SearchField } from "../../../components/forms/SearchField";
 import { StaleDataBanner } from "../../../components/layout/StaleDataBanner";
-import { useScrollProps } from "../../../components/layout/useScrollProps";
+import { VirtualList } from "../../../components/layout/VirtualList";
 import { RefusedRosterEdits } from "../../../components/roster/RefusedRosterEdits";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Column } from "../../../components/ui/Flex";
-import { useNow } from "../../../hooks/useNow";
 import type { Selection } from "../../../hooks/useSelection";
+import { useToday } from "../../../hooks/useToday";
 import type { Roster } from "../../../types/roster";
-import { getSeoulDate } from "../../../utils/dates";
 import { DEFAULT_FILTER_ID, listRosterFilters } from "../../../utils/roster/filters";
 import { matchesName } from "../../../utils/roster/search";
 import { RosterRow } from "./RosterRow";
@@ -32,8 +30,7 @@ export function RosterList({
   initialFilterId = DEFAULT_FILTER_ID,
 }: RosterListProps) {
   const { t } = useTranslation();
-  const scrollProps = useScrollProps(query.refetch);
-  const today = getSeoulDate(useNow());
+  const today = useToday();
   const [searchText, setSearchText] = useState("");
   const [filterId, setFilterId] = useState(initialFilterId);
 
@@ -54,21 +51,21 @@ export function RosterList({
   }
 
   return (
-    <FlashList
-      data={listedEntries}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
+    <VirtualList
+      isContiguous
+      items={listedEntries}
+      renderItem={(entry, index) => (
         <RosterRow
-          entry={item}
+          entry={entry}
           classes={roster.classes}
           today={today}
           isFirst={index === 0}
           isLast={index === listedEntries.length - 1}
-          isSelected={selection.selectedIds.has(item.id)}
-          onToggle={() => selection.toggleIds([item.id])}
+          isSelected={selection.selectedIds.has(entry.id)}
+          onToggle={() => selection.toggleIds([entry.id])}
         />
       )}
-      ListHeaderComponent={
+      header={
         <>
           <Column gap="sm">
             <StaleDataBanner query={query} />
@@ -85,15 +82,13 @@ export function RosterList({
           <SelectionHeader listedIds={listedEntries.map(({ id }) => id)} selection={selection} />
         </>
       }
-      ListEmptyComponent={
+      emptyState={
         <EmptyState
           title={t("roster.noMatch.title")}
           action={{ label: t("roster.noMatch.reset"), onPress: resetFilters }}
         />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      {...scrollProps}
+      onRefresh={query.refetch}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { MAX_NAME_QUERY_LENGTH } from "../../../api/academies";
 import { SearchField } from "../../../components/forms/SearchField";
 import { RegionChip } from "../../../components/regions/RegionChip";
@@ -28,11 +28,6 @@ export function SearchControls() {
   const filterSheet = useSheet();
   const filterValues = formatFilterValues(filters);
 
-  function openFilters() {
-    Keyboard.dismiss();
-    filterSheet.open();
-  }
-
   return (
     <Column gap="xs" style={styles.controls}>
       <SearchField
@@ -45,7 +40,7 @@ export function SearchControls() {
             icon="options-outline"
             color="primaryText"
             label={t("search.filters.title")}
-            onPress={openFilters}
+            onPress={filterSheet.open}
           />
         }
       />
@@ -56,7 +51,7 @@ export function SearchControls() {
             key={name}
             label={filterValues[name] ?? t(`search.filters.${name}`)}
             isSelected={filterValues[name] !== null}
-            onPress={openFilters}
+            onPress={filterSheet.open}
           />
         ))}
       </ChipRow>

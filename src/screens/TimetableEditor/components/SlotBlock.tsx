@@ -1,7 +1,7 @@
 import { StyleSheet, type ViewStyle } from "react-native";
 import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
-import { RADIUS, type Tone } from "../../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, RADIUS, type Tone } from "../../../constants/theme";
 import { useColors } from "../../../hooks/useColors";
 
 interface SlotBlockProps {
@@ -21,7 +21,7 @@ export function SlotBlock({ label, tone, frame, onPress }: SlotBlockProps) {
       onPress={onPress}
       style={[styles.block, frame, { backgroundColor, borderColor: colors.surface }]}
     >
-      <Text variant="tag" color={`${tone}Text`}>
+      <Text variant="tag" color={`${tone}Text`} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

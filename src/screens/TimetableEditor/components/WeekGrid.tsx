@@ -6,7 +6,7 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
 import { TextButton } from "../../../components/ui/TextButton";
 import { Touchable } from "../../../components/ui/Touchable";
-import { SPACE } from "../../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, SPACE } from "../../../constants/theme";
 import { formatWeekday, MONDAY_TO_SUNDAY } from "../../../utils/dates";
 import { listGridHours } from "../../../utils/timetableLayout";
 import { DayColumn, HOUR_HEIGHT, type DayColumnProps } from "./DayColumn";
@@ -37,7 +37,12 @@ export function WeekGrid(props: WeekGridProps) {
               onPress={() => setSelectedWeekday(weekday)}
               style={styles.weekday}
             >
-              <Text variant="caption" weight="semiBold" align="center">
+              <Text
+                variant="caption"
+                weight="semiBold"
+                align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {formatWeekday(weekday)}
               </Text>
             </Touchable>
@@ -63,7 +68,7 @@ export function WeekGrid(props: WeekGridProps) {
               variant="tag"
               color="textMuted"
               isTabular
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={styles.hour}
             >
               {hour}
