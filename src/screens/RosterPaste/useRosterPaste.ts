@@ -19,8 +19,13 @@ export function useRosterPaste(roster: Roster) {
   const navigation = useNavigation();
   const { haptics } = useDeviceServices();
   const { id: academyId } = useOwnedAcademy();
-  const [text, setText] = useState("");
-  const paste = useMemo(() => parseRosterPaste(text, roster), [text, roster]);
+  // `entries` is a snapshot, or the added students would show as duplicates while the screen closes.
+  const [{ text, entries }, setInput] = useState({ text: "", entries: roster.entries });
+  const { classes } = roster;
+  const paste = useMemo(
+    () => parseRosterPaste(text, { classes, entries }),
+    [text, classes, entries],
+  );
   const [defaults, setDefaults] = useState(() => createRosterEntryValues(getSeoulDate()));
   const allowLeaving = useDiscardGuard(text.trim() !== "");
   const students = paste.students.map((student) => ({ ...defaults, ...student }));
@@ -45,7 +50,7 @@ export function useRosterPaste(roster: Roster) {
 
   return {
     text,
-    setText,
+    setText: (nextText: string) => setInput({ text: nextText, entries: roster.entries }),
     students,
     problems: paste.problems,
     missingClasses: paste.missingClasses,
