@@ -1,12 +1,16 @@
 import { once } from "node:events";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { z } from "zod";
 import { getDatabaseName, replaceDatabaseName } from "../../dev/databases.ts";
 import { createNotification } from "../../dev/factories/notifications.ts";
 import { createUser } from "../../dev/factories/users.ts";
 import { setUpTestApi } from "../../test/testApi.ts";
 import { runWithConnection } from "../db/connect.ts";
 import { createLogger } from "../logger.ts";
-import { startJobRunner } from "./runner.ts";
+import { defineJob } from "./defineJob.ts";
+import { enqueueJob } from "./queries.ts";
+import { createRunnerOptions, startJobRunner } from "./runner.ts";
+import { superviseWorkerPool } from "./superviseWorkerPool.ts";
 
 const api = setUpTestApi();
 const POLL_OPTIONS = { timeout: 15_000 };
@@ -78,5 +82,53 @@ describe("startJobRunner", { timeout: 40_000 }, () => {
     await createNotification(api, user.id, "grade");
 
     await expect.poll(() => sentKinds, POLL_OPTIONS).toContain("grade");
+  });
+});
+
+describe("superviseWorkerPool", { timeout: 40_000 }, () => {
+  /** Returns once `jobCount` jobs are running. Each ends when its entry in `jobFinishers` is called. */
+  async function startBlockedJobs(jobCount) {
+    const jobFinishers = [];
+    const job = defineJob({
+      name: "block",
+      payload: z.object({}),
+      run: () => new Promise((resolve) => jobFinishers.push(resolve)),
+    });
+    for (let index = 0; index < jobCount; index++) await enqueueJob(api.db, job, {});
+
+    const logLines = [];
+    const logger = createLogger("error", { write: (line) => logLines.push(line) });
+    const livePoolIds = new Set();
+    const controller = new AbortController();
+    const supervisor = superviseWorkerPool(
+      {
+        ...createRunnerOptions({ ...api, logger }, [job]),
+        connectionString: api.settings.DATABASE_URL,
+        concurrency: jobCount,
+        parsedCronItems: [],
+      },
+      { logger, livePoolIds, signal: controller.signal },
+    );
+    onTestFinished(() => {
+      controller.abort();
+      return supervisor;
+    });
+    await vi.waitUntil(() => jobFinishers.length === jobCount, POLL_OPTIONS);
+    return { jobFinishers, livePoolIds, logLines };
+  }
+
+  it("stops reporting a pool whose jobs ended one by one during an outage", async () => {
+    const { jobFinishers, livePoolIds, logLines } = await startBlockedJobs(5);
+    const [poolId] = livePoolIds;
+
+    await runDuringOutage(async () => {
+      for (const finishJob of jobFinishers) {
+        logLines.length = 0;
+        finishJob();
+        await vi.waitUntil(() => logLines.join().includes("Failed to complete"), POLL_OPTIONS);
+      }
+    });
+
+    await expect.poll(() => livePoolIds.has(poolId), POLL_OPTIONS).toBe(false);
   });
 });

@@ -5,6 +5,9 @@ import type { Logger } from "pino";
 
 const RESTART_DELAY_MS = 1000;
 
+/** The time that a pool gets to record its results after its last worker stops. */
+const RESULT_FLUSH_TIMEOUT_MS = 3000;
+
 interface Supervision {
   logger: Logger;
   signal: AbortSignal;
@@ -25,9 +28,33 @@ function waitForFailureOrAbort(events: WorkerEvents, signal: AbortSignal): Promi
   });
 }
 
+/**
+ * Keeps the pool's id in `livePoolIds` until its last worker stops, and resolves then. The pool's
+ * own promise cannot tell: in graphile-worker 0.17 it never settles after several results could not
+ * be recorded, and the jobs of a pool that stays in `livePoolIds` are never unlocked.
+ */
+function trackWorkers(events: WorkerEvents, livePoolIds: Set<string>): Promise<void> {
+  return new Promise((resolve) => {
+    events.once("pool:create", ({ workerPool }) => {
+      let workerCount = 0;
+      livePoolIds.add(workerPool.id);
+      events.on("worker:create", () => (workerCount += 1));
+      events.on("worker:stop", () => {
+        workerCount -= 1;
+        if (workerCount > 0) return;
+        livePoolIds.delete(workerPool.id);
+        resolve();
+      });
+    });
+  });
+}
+
 /** `stop` rejects when the runner has already stopped itself. */
-async function drainRunner(runner: Runner): Promise<void> {
-  await Promise.allSettled([runner.stop(), runner.promise]);
+async function drainRunner(runner: Runner, workersStopped: Promise<void>): Promise<void> {
+  await Promise.race([
+    Promise.allSettled([runner.stop(), runner.promise]),
+    workersStopped.then(() => setTimeout(RESULT_FLUSH_TIMEOUT_MS)),
+  ]);
 }
 
 /**
@@ -43,14 +70,11 @@ export async function superviseWorkerPool(
   const drainingRunners: Promise<void>[] = [];
   while (!signal.aborted) {
     const events: WorkerEvents = new EventEmitter();
-    events.once("pool:create", ({ workerPool }) => {
-      livePoolIds.add(workerPool.id);
-      void Promise.allSettled([workerPool.promise]).then(() => livePoolIds.delete(workerPool.id));
-    });
+    const workersStopped = trackWorkers(events, livePoolIds);
     try {
       const runner = await run({ ...options, events });
       await waitForFailureOrAbort(events, signal);
-      drainingRunners.push(drainRunner(runner));
+      drainingRunners.push(drainRunner(runner, workersStopped));
     } catch (error) {
       logger.error({ err: error }, "worker pool failed to start");
     }
