@@ -25,7 +25,7 @@ export function deleteAccount(query: RequestQuery<"deleteAccount">) {
   return callApi("deleteAccount", { query });
 }
 
-export function getSupportContact(options?: RequestOptions) {
+export function getSupportContact(options: RequestOptions) {
   return callApi("getSupportContact", {}, options);
 }
 

@@ -5,8 +5,12 @@ type ReviewInput = RequestBody<"createReview"> & { academyId: string };
 type QuestionInput = RequestBody<"createQuestion"> & { academyId: string };
 type ReplyInput = RequestBody<"createReply"> & { postId: string };
 
-export function listReviews(academyId: string, cursor: string | undefined, signal: AbortSignal) {
-  return callApi("listReviews", { path: { academyId }, query: { cursor } }, { signal });
+export function listReviews(
+  academyId: string,
+  cursor: string | undefined,
+  options: RequestOptions,
+) {
+  return callApi("listReviews", { path: { academyId }, query: { cursor } }, options);
 }
 
 export function createReview({ academyId, ...body }: ReviewInput, options: RequestOptions) {
@@ -17,16 +21,20 @@ export function updateReview({ academyId, ...body }: ReviewInput) {
   return callApi("updateReview", { path: { academyId }, body });
 }
 
-export function listQuestions(academyId: string, cursor: string | undefined, signal: AbortSignal) {
-  return callApi("listQuestions", { path: { academyId }, query: { cursor } }, { signal });
+export function listQuestions(
+  academyId: string,
+  cursor: string | undefined,
+  options: RequestOptions,
+) {
+  return callApi("listQuestions", { path: { academyId }, query: { cursor } }, options);
 }
 
 export function createQuestion({ academyId, ...body }: QuestionInput, options: RequestOptions) {
   return callApi("createQuestion", { path: { academyId }, body }, options);
 }
 
-export function getThread(postId: string, cursor: string | undefined, signal: AbortSignal) {
-  return callApi("getThread", { path: { postId }, query: { cursor } }, { signal });
+export function getThread(postId: string, cursor: string | undefined, options: RequestOptions) {
+  return callApi("getThread", { path: { postId }, query: { cursor } }, options);
 }
 
 export function createReply({ postId, ...body }: ReplyInput, options: RequestOptions) {
@@ -47,8 +55,8 @@ export function reportPost({
   return callApi("reportPost", { path: { postId }, body: { reason } });
 }
 
-export function listBlocks(cursor: string | undefined, signal: AbortSignal) {
-  return callApi("listBlocks", { query: { cursor } }, { signal });
+export function listBlocks(cursor: string | undefined, options: RequestOptions) {
+  return callApi("listBlocks", { query: { cursor } }, options);
 }
 
 export function blockAuthor(postId: string) {

@@ -1,17 +1,21 @@
-import { callApi } from "./client";
+import { callApi, type RequestOptions } from "./client";
 
 export function listAssessments(
   academyId: string,
   cursor: string | undefined,
-  signal: AbortSignal,
+  options: RequestOptions,
 ) {
-  return callApi("listAssessments", { path: { academyId }, query: { cursor } }, { signal });
+  return callApi("listAssessments", { path: { academyId }, query: { cursor } }, options);
 }
 
-export function listStudentGrades(academyId: string, rosterEntryId: string, signal: AbortSignal) {
-  return callApi("listStudentGrades", { path: { academyId, rosterEntryId } }, { signal });
+export function listStudentGrades(
+  academyId: string,
+  rosterEntryId: string,
+  options: RequestOptions,
+) {
+  return callApi("listStudentGrades", { path: { academyId, rosterEntryId } }, options);
 }
 
-export function listRecentScores(childId: string, signal: AbortSignal) {
-  return callApi("listRecentScores", { path: { childId } }, { signal });
+export function listRecentScores(childId: string, options: RequestOptions) {
+  return callApi("listRecentScores", { path: { childId } }, options);
 }

@@ -1,5 +1,5 @@
 import { callApi, type RequestOptions } from "./client";
 
-export function fetchHousehold(options: RequestOptions) {
+export function getHousehold(options: RequestOptions) {
   return callApi("getHousehold", {}, options);
 }

@@ -1,16 +1,16 @@
-import { callApi } from "./client";
+import { callApi, type RequestOptions } from "./client";
 import type { RequestBody, RequestQuery } from "./types";
 
-export function listInboxItems(query: RequestQuery<"listInboxItems">, signal: AbortSignal) {
-  return callApi("listInboxItems", { query }, { signal });
+export function listInboxItems(query: RequestQuery<"listInboxItems">, options: RequestOptions) {
+  return callApi("listInboxItems", { query }, options);
 }
 
-export function getInboxItem(itemId: string, signal: AbortSignal) {
-  return callApi("getInboxItem", { path: { itemId } }, { signal });
+export function getInboxItem(itemId: string, options: RequestOptions) {
+  return callApi("getInboxItem", { path: { itemId } }, options);
 }
 
-export function countUnreadInboxItems(signal: AbortSignal) {
-  return callApi("countUnreadInboxItems", {}, { signal });
+export function countUnreadInboxItems(options: RequestOptions) {
+  return callApi("countUnreadInboxItems", {}, options);
 }
 
 export function markInboxItemsRead(body: RequestBody<"markInboxItemsRead">) {

@@ -11,23 +11,23 @@ export function sendInquiry(
   return callApi("sendInquiry", { path: { academyId }, body }, options);
 }
 
-export function listSentInquiries(cursor: string | undefined, signal: AbortSignal) {
-  return callApi("listSentInquiries", { query: { cursor } }, { signal });
+export function listSentInquiries(cursor: string | undefined, options: RequestOptions) {
+  return callApi("listSentInquiries", { query: { cursor } }, options);
 }
 
 export function getInquiryBoard(
   academyId: string,
   cursor: string | undefined,
-  signal: AbortSignal,
+  options: RequestOptions,
 ) {
   const query = { cursor, limit: STAGE_PAGE_SIZE };
-  return callApi("getInquiryBoard", { path: { academyId }, query }, { signal });
+  return callApi("getInquiryBoard", { path: { academyId }, query }, options);
 }
 
 export function listArchivedInquiries(
   academyId: string,
   cursor: string | undefined,
-  signal: AbortSignal,
+  options: RequestOptions,
 ) {
-  return callApi("listArchivedInquiries", { path: { academyId }, query: { cursor } }, { signal });
+  return callApi("listArchivedInquiries", { path: { academyId }, query: { cursor } }, options);
 }

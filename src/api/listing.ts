@@ -1,7 +1,7 @@
 import { callApi, type RequestOptions } from "./client";
 import type { RequestBody, Schemas } from "./types";
 
-export function getListing(academyId: string, options?: RequestOptions) {
+export function getListing(academyId: string, options: RequestOptions) {
   return callApi("getListing", { path: { academyId } }, options);
 }
 

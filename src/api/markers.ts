@@ -3,7 +3,7 @@ import type { RequestQuery, Schemas } from "./types";
 
 export type MarkerFilters = Omit<RequestQuery<"listMarkers">, keyof Schemas["Bounds"]>;
 
-export function listMarkers(query: RequestQuery<"listMarkers">, options?: RequestOptions) {
+export function listMarkers(query: RequestQuery<"listMarkers">, options: RequestOptions) {
   return callApi("listMarkers", { query }, options);
 }
 

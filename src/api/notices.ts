@@ -1,12 +1,16 @@
 import { callApi, type RequestOptions } from "./client";
 import type { RequestBody } from "./types";
 
-export function listNotices(academyId: string, cursor: string | undefined, signal: AbortSignal) {
-  return callApi("listNotices", { path: { academyId }, query: { cursor } }, { signal });
+export function listNotices(
+  academyId: string,
+  cursor: string | undefined,
+  options: RequestOptions,
+) {
+  return callApi("listNotices", { path: { academyId }, query: { cursor } }, options);
 }
 
-export function getNotice(academyId: string, noticeId: string, signal: AbortSignal) {
-  return callApi("getNotice", { path: { academyId, noticeId } }, { signal });
+export function getNotice(academyId: string, noticeId: string, options: RequestOptions) {
+  return callApi("getNotice", { path: { academyId, noticeId } }, options);
 }
 
 export function sendNotice(

@@ -1,20 +1,20 @@
-import { callApi } from "./client";
+import { callApi, type RequestOptions } from "./client";
 import type { RequestBody, Schemas } from "./types";
 
-export function listNotifications(cursor: string | undefined, signal: AbortSignal) {
-  return callApi("listNotifications", { query: { cursor } }, { signal });
+export function listNotifications(cursor: string | undefined, options: RequestOptions) {
+  return callApi("listNotifications", { query: { cursor } }, options);
 }
 
-export function countUnreadNotifications(signal: AbortSignal) {
-  return callApi("countUnreadNotifications", {}, { signal });
+export function countUnreadNotifications(options: RequestOptions) {
+  return callApi("countUnreadNotifications", {}, options);
 }
 
 export function markNotificationsRead(body: RequestBody<"markNotificationsRead">) {
   return callApi("markNotificationsRead", { body });
 }
 
-export function listNotificationSettings(signal: AbortSignal) {
-  return callApi("listNotificationSettings", {}, { signal });
+export function listNotificationSettings(options: RequestOptions) {
+  return callApi("listNotificationSettings", {}, options);
 }
 
 export function updateNotificationSetting(topic: Schemas["NotificationTopic"], isEnabled: boolean) {

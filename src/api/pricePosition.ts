@@ -1,11 +1,11 @@
-import { callApi } from "./client";
+import { callApi, type RequestOptions } from "./client";
 import type { Schemas } from "./types";
 
 export function getPricePosition(
   academyId: string,
   { subject, gradeBand }: Schemas["PriceGroup"],
-  signal: AbortSignal,
+  options: RequestOptions,
 ) {
   const query = { subject: subject ?? undefined, grade: gradeBand ?? undefined };
-  return callApi("getPricePosition", { path: { academyId }, query }, { signal });
+  return callApi("getPricePosition", { path: { academyId }, query }, options);
 }

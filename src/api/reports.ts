@@ -1,20 +1,24 @@
 import { callApi, type RequestOptions } from "./client";
 import type { RequestBody } from "./types";
 
-export function listReports(academyId: string, period: string, signal: AbortSignal) {
-  return callApi("listReports", { path: { academyId }, query: { period } }, { signal });
+export function listReports(academyId: string, period: string, options: RequestOptions) {
+  return callApi("listReports", { path: { academyId }, query: { period } }, options);
 }
 
-export function listStudentReports(academyId: string, rosterEntryId: string, signal: AbortSignal) {
-  return callApi("listStudentReports", { path: { academyId, rosterEntryId } }, { signal });
+export function listStudentReports(
+  academyId: string,
+  rosterEntryId: string,
+  options: RequestOptions,
+) {
+  return callApi("listStudentReports", { path: { academyId, rosterEntryId } }, options);
 }
 
-export function countReportDrafts(academyId: string, signal: AbortSignal) {
-  return callApi("countReportDrafts", { path: { academyId } }, { signal });
+export function countReportDrafts(academyId: string, options: RequestOptions) {
+  return callApi("countReportDrafts", { path: { academyId } }, options);
 }
 
-export function getReport(academyId: string, reportId: string, signal: AbortSignal) {
-  return callApi("getReport", { path: { academyId, reportId } }, { signal });
+export function getReport(academyId: string, reportId: string, options: RequestOptions) {
+  return callApi("getReport", { path: { academyId, reportId } }, options);
 }
 
 export function generateReports(academyId: string, body: RequestBody<"generateReports">) {

@@ -1,7 +1,7 @@
 import { callApi, type RequestOptions } from "./client";
 import type { RequestBody } from "./types";
 
-export function getOwnership(options?: RequestOptions) {
+export function getOwnership(options: RequestOptions) {
   return callApi("getOwnership", {}, options);
 }
 

@@ -8,7 +8,7 @@ export function useAssessments() {
   const { id: academyId } = useOwnedAcademy();
   return useInfiniteQuery({
     queryKey: useAccountKey("assessments", academyId),
-    queryFn: ({ pageParam, signal }) => listAssessments(academyId, pageParam, signal),
+    queryFn: ({ pageParam, signal }) => listAssessments(academyId, pageParam, { signal }),
     meta: { isCachedOffline: true },
     ...CURSOR_PAGING,
   });
@@ -18,7 +18,7 @@ export function useStudentGrades(rosterEntryId: string) {
   const { id: academyId } = useOwnedAcademy();
   return useQuery({
     queryKey: useAccountKey("studentGrades", academyId, rosterEntryId),
-    queryFn: ({ signal }) => listStudentGrades(academyId, rosterEntryId, signal),
+    queryFn: ({ signal }) => listStudentGrades(academyId, rosterEntryId, { signal }),
     meta: { isCachedOffline: true },
   });
 }
@@ -26,7 +26,7 @@ export function useStudentGrades(rosterEntryId: string) {
 export function useRecentScores(childId: string) {
   return useQuery({
     queryKey: useAccountKey("recentScores", childId),
-    queryFn: ({ signal }) => listRecentScores(childId, signal),
+    queryFn: ({ signal }) => listRecentScores(childId, { signal }),
     staleTime: 0,
     meta: { isCachedOffline: true },
   });

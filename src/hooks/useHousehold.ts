@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { fetchHousehold } from "../api/household";
+import { getHousehold } from "../api/household";
 import { getUsableData } from "../cache/getUsableData";
 import { useAccountKey } from "../cache/queryKeys";
 import { useSession } from "../state/session";
@@ -10,7 +10,7 @@ import { useQueuedEdits } from "./useQueuedEdits";
 export function useHousehold() {
   const query = useQuery({
     queryKey: useAccountKey("household"),
-    queryFn: ({ signal }) => fetchHousehold({ signal }),
+    queryFn: ({ signal }) => getHousehold({ signal }),
     enabled: useSession()?.role === "parent",
     meta: { isCachedOffline: true },
   });

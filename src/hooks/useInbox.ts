@@ -25,7 +25,8 @@ export interface InboxFilter {
 export function useInboxItems(filter: InboxFilter) {
   return useInfiniteQuery({
     queryKey: useAccountKey("inbox", filter),
-    queryFn: ({ pageParam, signal }) => listInboxItems({ ...filter, cursor: pageParam }, signal),
+    queryFn: ({ pageParam, signal }) =>
+      listInboxItems({ ...filter, cursor: pageParam }, { signal }),
     staleTime: 0,
     meta: { isCachedOffline: true },
     ...CURSOR_PAGING,
@@ -49,7 +50,7 @@ export function useInboxItem(itemId: string) {
   const listedItem = findListedItem(useQueryClient(), useAccountKey("inbox"), itemId);
   return useQuery({
     queryKey: useAccountKey("inboxItem", itemId),
-    queryFn: ({ signal }) => getInboxItem(itemId, signal),
+    queryFn: ({ signal }) => getInboxItem(itemId, { signal }),
     initialData: listedItem?.item,
     initialDataUpdatedAt: listedItem?.updatedAt,
     meta: { isCachedOffline: true },
@@ -60,7 +61,7 @@ export function useInboxItem(itemId: string) {
 export function useUnreadInboxCounts() {
   const { data } = useQuery({
     queryKey: useAccountKey("unreadInboxCounts"),
-    queryFn: ({ signal }) => countUnreadInboxItems(signal),
+    queryFn: ({ signal }) => countUnreadInboxItems({ signal }),
     // A push that arrives in the background reaches no listener.
     refetchOnWindowFocus: "always",
     meta: { isCachedOffline: true },

@@ -26,7 +26,7 @@ export function useSendInquiry(academyId: string) {
 export function useSentInquiries() {
   return useInfiniteQuery({
     queryKey: useAccountKey("sentInquiries"),
-    queryFn: ({ pageParam, signal }) => listSentInquiries(pageParam, signal),
+    queryFn: ({ pageParam, signal }) => listSentInquiries(pageParam, { signal }),
     meta: { isCachedOffline: true },
     ...CURSOR_PAGING,
   });
@@ -36,7 +36,7 @@ export function useInquiryBoard() {
   const { id: academyId } = useOwnedAcademy();
   const query = useInfiniteQuery({
     queryKey: useAccountKey("inquiryBoard", academyId),
-    queryFn: ({ pageParam, signal }) => getInquiryBoard(academyId, pageParam, signal),
+    queryFn: ({ pageParam, signal }) => getInquiryBoard(academyId, pageParam, { signal }),
     // A parent can send an inquiry at any time.
     staleTime: 0,
     meta: { isCachedOffline: true },
@@ -51,7 +51,7 @@ export function useArchivedInquiries() {
   const { id: academyId } = useOwnedAcademy();
   const query = useInfiniteQuery({
     queryKey: useAccountKey("archivedInquiries", academyId),
-    queryFn: ({ pageParam, signal }) => listArchivedInquiries(academyId, pageParam, signal),
+    queryFn: ({ pageParam, signal }) => listArchivedInquiries(academyId, pageParam, { signal }),
     meta: { isCachedOffline: true },
     ...CURSOR_PAGING,
   });

@@ -7,7 +7,7 @@ export function useBlocks() {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: useAccountKey("blocks"),
-    queryFn: ({ pageParam, signal }) => listBlocks(pageParam, signal),
+    queryFn: ({ pageParam, signal }) => listBlocks(pageParam, { signal }),
     meta: { isCachedOffline: true },
   });
 }

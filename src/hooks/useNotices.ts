@@ -10,7 +10,7 @@ export function useNotices() {
   const { id: academyId } = useOwnedAcademy();
   return useInfiniteQuery({
     queryKey: useAccountKey("notices", academyId),
-    queryFn: ({ pageParam, signal }) => listNotices(academyId, pageParam, signal),
+    queryFn: ({ pageParam, signal }) => listNotices(academyId, pageParam, { signal }),
     staleTime: 0,
     meta: { isCachedOffline: true },
     ...CURSOR_PAGING,
@@ -21,7 +21,7 @@ export function useNotice(noticeId: string) {
   const { id: academyId } = useOwnedAcademy();
   return useQuery({
     queryKey: useAccountKey("notice", academyId, noticeId),
-    queryFn: ({ signal }) => getNotice(academyId, noticeId, signal),
+    queryFn: ({ signal }) => getNotice(academyId, noticeId, { signal }),
     staleTime: 0,
     meta: { isCachedOffline: true },
   });

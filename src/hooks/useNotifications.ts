@@ -14,7 +14,7 @@ import { useSession } from "../state/session";
 export function useNotifications() {
   return useInfiniteQuery({
     queryKey: useAccountKey("notifications"),
-    queryFn: ({ pageParam, signal }) => listNotifications(pageParam, signal),
+    queryFn: ({ pageParam, signal }) => listNotifications(pageParam, { signal }),
     staleTime: 0,
     meta: { isCachedOffline: true },
     ...CURSOR_PAGING,
@@ -24,7 +24,7 @@ export function useNotifications() {
 export function useUnreadNotificationCount(): number {
   const { data } = useQuery({
     queryKey: useAccountKey("unreadNotificationCount"),
-    queryFn: ({ signal }) => countUnreadNotifications(signal),
+    queryFn: ({ signal }) => countUnreadNotifications({ signal }),
     enabled: useSession() !== null,
     // A push that arrives in the background reaches no listener.
     refetchOnWindowFocus: "always",
@@ -44,7 +44,7 @@ function useSettingsKey() {
 export function useNotificationSettings() {
   return useQuery({
     queryKey: useSettingsKey(),
-    queryFn: ({ signal }) => listNotificationSettings(signal),
+    queryFn: ({ signal }) => listNotificationSettings({ signal }),
     meta: { isCachedOffline: true },
   });
 }

@@ -3,7 +3,7 @@ import { getOwnership, submitClaim, withdrawClaim } from "../api/verification";
 import { invalidateAccountQueries } from "../cache/queryClient";
 import { useAccountKey } from "../cache/queryKeys";
 
-const PENDING_POLL_INTERVAL_MS = 30_000;
+const PENDING_POLLING_INTERVAL_MS = 30_000;
 
 /** The director's verified academy, or else the state of their claim. */
 export function useOwnership() {
@@ -11,7 +11,7 @@ export function useOwnership() {
     queryKey: useAccountKey("ownership"),
     queryFn: ({ signal }) => getOwnership({ signal }),
     refetchInterval: ({ state }) =>
-      state.data?.verification?.status === "pending" && PENDING_POLL_INTERVAL_MS,
+      state.data?.verification?.status === "pending" && PENDING_POLLING_INTERVAL_MS,
     meta: { isCachedOffline: true },
   });
 }

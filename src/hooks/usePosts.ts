@@ -19,7 +19,7 @@ export function useReviews(academyId: string) {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: useAccountKey("reviews", academyId),
-    queryFn: ({ pageParam, signal }) => listReviews(academyId, pageParam, signal),
+    queryFn: ({ pageParam, signal }) => listReviews(academyId, pageParam, { signal }),
     meta: { isCachedOffline: true },
   });
 }
@@ -28,7 +28,7 @@ export function useQuestions(academyId: string) {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: useAccountKey("questions", academyId),
-    queryFn: ({ pageParam, signal }) => listQuestions(academyId, pageParam, signal),
+    queryFn: ({ pageParam, signal }) => listQuestions(academyId, pageParam, { signal }),
     meta: { isCachedOffline: true },
   });
 }
@@ -37,7 +37,7 @@ export function useThread(postId: string) {
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: useAccountKey("thread", postId),
-    queryFn: ({ pageParam, signal }) => getThread(postId, pageParam, signal),
+    queryFn: ({ pageParam, signal }) => getThread(postId, pageParam, { signal }),
     staleTime: 0,
   });
 }

@@ -9,7 +9,7 @@ export function usePricePosition(group: Schemas["PriceGroup"]) {
   const { id: academyId } = useOwnedAcademy();
   return useQuery({
     queryKey: useAccountKey("pricePosition", academyId, group),
-    queryFn: ({ signal }) => getPricePosition(academyId, group, signal),
+    queryFn: ({ signal }) => getPricePosition(academyId, group, { signal }),
     placeholderData: keepPreviousData,
     meta: { isCachedOffline: true },
   });

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSheet } from "./useSheet";
 
-/** The state of a sheet that edits one record. Give the sheet `key`, which resets its form. */
+/** The state of a sheet about one record. Give a sheet with a form `key`, which resets it. */
 export function useRecordSheet<Value>() {
   const sheet = useSheet();
   const [{ record, key }, setTarget] = useState<{ record?: Value; key: number }>({ key: 0 });
@@ -11,5 +11,5 @@ export function useRecordSheet<Value>() {
     sheet.open();
   }
 
-  return { record, key, open, props: sheet.props };
+  return { record, key, open, close: sheet.close, props: sheet.props };
 }

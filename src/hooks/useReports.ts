@@ -14,15 +14,15 @@ import { useAccountKey } from "../cache/queryKeys";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 import { useOwnedAcademy } from "./useOwnedAcademy";
 
-const MODEL_POLL_INTERVAL_MS = 3000;
+const MODEL_POLLING_INTERVAL_MS = 3000;
 
 export function useReports(period: string) {
   const { id: academyId } = useOwnedAcademy();
   return useQuery({
     queryKey: useAccountKey("reports", academyId, period),
-    queryFn: ({ signal }) => listReports(academyId, period, signal),
+    queryFn: ({ signal }) => listReports(academyId, period, { signal }),
     refetchInterval: ({ state }) =>
-      state.data?.items.some((report) => report.isModelPending) ? MODEL_POLL_INTERVAL_MS : false,
+      state.data?.items.some((report) => report.isModelPending) ? MODEL_POLLING_INTERVAL_MS : false,
     meta: { isCachedOffline: true },
   });
 }
@@ -31,9 +31,10 @@ export function useReport(reportId: string) {
   const { id: academyId } = useOwnedAcademy();
   return useQuery({
     queryKey: useAccountKey("report", academyId, reportId),
-    queryFn: ({ signal }) => getReport(academyId, reportId, signal),
+    queryFn: ({ signal }) => getReport(academyId, reportId, { signal }),
     staleTime: 0,
-    refetchInterval: ({ state }) => (state.data?.isModelPending ? MODEL_POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) =>
+      state.data?.isModelPending ? MODEL_POLLING_INTERVAL_MS : false,
   });
 }
 
@@ -41,7 +42,7 @@ export function useStudentReports(rosterEntryId: string) {
   const { id: academyId } = useOwnedAcademy();
   return useQuery({
     queryKey: useAccountKey("studentReports", academyId, rosterEntryId),
-    queryFn: ({ signal }) => listStudentReports(academyId, rosterEntryId, signal),
+    queryFn: ({ signal }) => listStudentReports(academyId, rosterEntryId, { signal }),
     meta: { isCachedOffline: true },
   });
 }
@@ -50,7 +51,7 @@ export function useReportDraftCounts() {
   const { id: academyId } = useOwnedAcademy();
   return useQuery({
     queryKey: useAccountKey("reportDraftCounts", academyId),
-    queryFn: ({ signal }) => countReportDrafts(academyId, signal),
+    queryFn: ({ signal }) => countReportDrafts(academyId, { signal }),
     meta: { isCachedOffline: true },
   });
 }

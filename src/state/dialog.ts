@@ -27,6 +27,10 @@ export function showDialog(options: DialogOptions): Promise<boolean> {
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...options, resolve } }));
 }
 
+export function confirmDeletion(text: Pick<DialogOptions, "title" | "message">): Promise<boolean> {
+  return showDialog({ ...text, confirmLabel: t("common.delete"), isDestructive: true });
+}
+
 export function confirmDiscard(): Promise<boolean> {
   return showDialog({
     title: t("forms.discardTitle"),

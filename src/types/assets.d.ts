@@ -7,3 +7,8 @@ declare module "*.ttf" {
   const assetId: number;
   export default assetId;
 }
+
+declare module "*.wav" {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import type { Schemas } from "../api/types";
+import { normalizeName } from "./roster/search";
 
 export const MINUTES_PER_HOUR = 60;
 export const MIN_MONTHLY_HOURS = 0.5;
@@ -53,7 +54,6 @@ export function filterCourses<Course extends Pick<Schemas["Course"], "id" | "nam
   nameQuery: string,
   selectedCourseId?: string,
 ): Course[] {
-  const normalizeName = (name: string) => name.toLowerCase().replace(/\s/g, "");
   const matches = courses.filter(({ name }) =>
     normalizeName(name).includes(normalizeName(nameQuery)),
   );

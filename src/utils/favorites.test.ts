@@ -13,8 +13,8 @@ function createEdit(operationId, academyId) {
 
 it("puts a pending favorite first, under the edit's label", () => {
   expect(applyFavoriteEdits([card], [createEdit("addFavorite", "new")])).toMatchObject([
-    { id: "new", name: "Edited academy", card: null, isPending: true },
-    { id: "saved", isPending: false },
+    { id: "new", name: "Edited academy", card: null, hasPendingEdit: true },
+    { id: "saved", hasPendingEdit: false },
   ]);
 });
 

@@ -8,7 +8,7 @@ export interface Favorite {
   name: string;
   /** Null until the server's list includes the academy. */
   card: Schemas["AcademyCard"] | null;
-  isPending: boolean;
+  hasPendingEdit: boolean;
 }
 
 /** Returns the favorites as they are after `edits`, newest first. */
@@ -20,14 +20,14 @@ export function applyFavoriteEdits(
     id: card.id,
     name: card.name,
     card,
-    isPending: false,
+    hasPendingEdit: false,
   }));
   for (const { operationId, input, label, status } of edits) {
     const id = input.path.academyId;
     favorites = favorites.filter((favorite) => favorite.id !== id);
     if (operationId === "addFavorite") {
       const card = cards.find((candidate) => candidate.id === id) ?? null;
-      favorites.unshift({ id, name: label, card, isPending: status === "pending" });
+      favorites.unshift({ id, name: label, card, hasPendingEdit: status === "pending" });
     }
   }
   return favorites;

@@ -24,10 +24,12 @@ describe("applyInquiryEdits", () => {
   it.each([
     ["pending", true],
     ["applied", false],
-  ])("sets isPending for status %s to %s", (status, expected) => {
+  ])("sets hasPendingEdit for status %s to %s", (status, expected) => {
     const inquiry = buildInquiry();
 
-    expect(applyInquiryEdits(inquiry, [buildEdit(inquiry, {}, status)]).isPending).toBe(expected);
+    expect(applyInquiryEdits(inquiry, [buildEdit(inquiry, {}, status)]).hasPendingEdit).toBe(
+      expected,
+    );
   });
 });
 

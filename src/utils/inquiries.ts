@@ -7,7 +7,7 @@ type InquiryEdit = QueuedEdit<"updateInquiry">;
 export const INQUIRY_STAGES: Schemas["InquiryStage"][] = ["new", "contacted", "enrolled"];
 
 /** An inquiry with its queued edits applied. */
-export type EditedInquiry = Schemas["Inquiry"] & { isPending: boolean };
+export type EditedInquiry = Schemas["Inquiry"] & { hasPendingEdit: boolean };
 
 export interface StageColumn {
   stage: Schemas["InquiryStage"];
@@ -28,9 +28,9 @@ export function applyInquiryEdits(
       (edited, edit) => ({
         ...edited,
         ...edit.input.body,
-        isPending: edited.isPending || edit.status === "pending",
+        hasPendingEdit: edited.hasPendingEdit || edit.status === "pending",
       }),
-      { ...inquiry, isPending: false },
+      { ...inquiry, hasPendingEdit: false },
     );
 }
 

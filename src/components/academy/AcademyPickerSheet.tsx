@@ -14,7 +14,7 @@ import { Footnote } from "../ui/Footnote";
 import { AcademyPickerResults } from "./AcademyPickerResults";
 
 /** Fills the sheet, so that the input stays still while the number of results changes. */
-const WINDOW_HEIGHT_SHARE = 0.85;
+const WINDOW_HEIGHT_RATIO = 0.85;
 
 interface AcademyPickerSheetProps extends Pick<SheetProps, "isOpen" | "onClose" | "footer"> {
   title?: string;
@@ -44,7 +44,7 @@ function AcademyPicker({ onSelect }: Pick<AcademyPickerSheetProps, "onSelect">) 
   const [region, setRegion] = useState<Region>({ sido, sigungu });
   const [typedName, setTypedName] = useState("");
   const nameQuery = useDebouncedValue(typedName.trim());
-  const minHeight = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const minHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
 
   return (
     <Column gap="sm" style={{ minHeight }}>

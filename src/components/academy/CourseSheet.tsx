@@ -4,9 +4,9 @@ import type { Schemas } from "../../api/types";
 import { filterCourses } from "../../utils/courses";
 import { SearchField } from "../forms/SearchField";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
+import { ExpandableList } from "../ui/ExpandableList";
 import { Column } from "../ui/Flex";
 import { Footnote } from "../ui/Footnote";
-import { TextButton } from "../ui/TextButton";
 import { CourseRow } from "./CourseRow";
 
 // A large academy registers several hundred courses.
@@ -38,7 +38,6 @@ export function CourseSheet({ isOpen, onClose, title, onSelect, ...listProps }: 
 function CourseList({ courses, selectedCourseId, onSelect }: CourseListProps) {
   const { t } = useTranslation();
   const [nameQuery, setNameQuery] = useState("");
-  const [visibleCount, setVisibleCount] = useState(COURSES_PER_PAGE);
   // A paged list starts with the course that was selected on opening, which it might otherwise omit.
   const [pinnedCourseId] = useState(
     courses.length > COURSES_PER_PAGE ? selectedCourseId : undefined,
@@ -55,22 +54,20 @@ function CourseList({ courses, selectedCourseId, onSelect }: CourseListProps) {
         />
       )}
       <Column role="radiogroup" aria-label={t("compare.rows.course")}>
-        {matches.slice(0, visibleCount).map((course) => (
-          <CourseRow
-            key={course.id}
-            course={course}
-            isSelected={course.id === selectedCourseId}
-            onPress={() => onSelect(course)}
-          />
-        ))}
+        <ExpandableList
+          items={matches}
+          pageSize={COURSES_PER_PAGE}
+          renderItem={(course) => (
+            <CourseRow
+              key={course.id}
+              course={course}
+              isSelected={course.id === selectedCourseId}
+              onPress={() => onSelect(course)}
+            />
+          )}
+        />
       </Column>
       {matches.length === 0 && <Footnote>{t("academyDetail.noMatchingCourse")}</Footnote>}
-      {matches.length > visibleCount && (
-        <TextButton
-          label={t("common.showMore")}
-          onPress={() => setVisibleCount(visibleCount + COURSES_PER_PAGE)}
-        />
-      )}
     </Column>
   );
 }

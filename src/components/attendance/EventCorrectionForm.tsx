@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { useCorrectAttendanceEvent, useDeleteAttendanceEvent } from "../../hooks/useAttendanceBook";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
-import { showDialog } from "../../state/dialog";
+import { confirmDeletion } from "../../state/dialog";
 import { formatEvent } from "../../utils/attendance/text";
 import { getSeoulTime } from "../../utils/dates";
 import { EventForm, type EventValues } from "./EventForm";
@@ -23,11 +23,9 @@ export function EventCorrectionForm({ event, onDone }: EventCorrectionFormProps)
     onDone();
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await showDialog({
+  async function confirmAndDelete() {
+    const isConfirmed = await confirmDeletion({
       title: t("attendance.event.deleteTitle", { event: formatEvent(event) }),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteEvent.mutateAsync({ path });
@@ -39,7 +37,7 @@ export function EventCorrectionForm({ event, onDone }: EventCorrectionFormProps)
       initialValues={{ kind: event.kind, time: getSeoulTime(event.at) }}
       note={t("attendance.event.correctionNote")}
       onSave={saveCorrection}
-      onDelete={confirmDeletion}
+      onDelete={confirmAndDelete}
     />
   );
 }

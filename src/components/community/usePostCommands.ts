@@ -3,7 +3,7 @@ import type { Schemas } from "../../api/types";
 import { useBlockAuthor, useReportPost } from "../../hooks/useModeration";
 import { useDeletePost } from "../../hooks/usePosts";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
-import { showDialog } from "../../state/dialog";
+import { confirmDeletion, showDialog } from "../../state/dialog";
 import { showSuccessToast } from "../../state/toast";
 import type { Post } from "../../types/community";
 import { formatAuthorName } from "./postText";
@@ -17,11 +17,9 @@ export function usePostCommands(post: Post, onRemove?: () => void) {
   const report = useReportPost();
 
   async function deletePost() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmDeletion({
       title: t("community.deletion.title"),
       message: t(`community.deletion.${post.kind === "reply" ? "replyMessage" : "threadMessage"}`),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletion.mutateAsync(post.id);

@@ -5,10 +5,12 @@ import { Text } from "../ui/Text";
 interface AmountRowProps {
   label: string;
   amountKRW: number;
+  /** Sets the whole row as a heading. */
   isTotal?: boolean;
+  isAmountBold?: boolean;
 }
 
-export function AmountRow({ label, amountKRW, isTotal }: AmountRowProps) {
+export function AmountRow({ label, amountKRW, isTotal, isAmountBold }: AmountRowProps) {
   const variant = isTotal ? "heading" : "secondary";
   return (
     <Row accessible gap="md" align="flex-start">
@@ -17,7 +19,7 @@ export function AmountRow({ label, amountKRW, isTotal }: AmountRowProps) {
           {label}
         </Text>
       </Column>
-      <Text variant={variant} isTabular>
+      <Text variant={variant} weight={isAmountBold ? "bold" : undefined} isTabular>
         {formatMoney(amountKRW)}
       </Text>
     </Row>

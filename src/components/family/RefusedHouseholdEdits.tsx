@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import type { Action } from "../../hooks/useAction";
-import { useSheet } from "../../hooks/useSheet";
+import { useRecordSheet } from "../../hooks/useRecordSheet";
 import { HOUSEHOLD_OPERATION_IDS, type HouseholdEdit } from "../../utils/householdEdits";
 import { RefusedEdits } from "../edits/RefusedEdits";
 import { ChildFormSheet, type ChildFormTarget } from "./ChildFormSheet";
@@ -9,18 +8,14 @@ import { ChildFormSheet, type ChildFormTarget } from "./ChildFormSheet";
 /** The refused edits of children and enrollments. Each reopens in the form that made it. */
 export function RefusedHouseholdEdits() {
   const navigation = useNavigation();
-  const childSheet = useSheet();
-  const [childTarget, setChildTarget] = useState<ChildFormTarget>({});
+  const childSheet = useRecordSheet<ChildFormTarget>();
 
   function getReopenAction(edit: HouseholdEdit): Action | undefined {
     const { operationId, input, id: refusedEditId } = edit;
     switch (operationId) {
       case "createChild":
       case "updateChild":
-        return () => {
-          setChildTarget({ ...input.path, initialValues: input.body, refusedEditId });
-          childSheet.open();
-        };
+        return () => childSheet.open({ ...input.path, initialValues: input.body, refusedEditId });
       case "createEnrollment":
       case "updateEnrollment":
         return () =>
@@ -42,7 +37,7 @@ export function RefusedHouseholdEdits() {
   return (
     <>
       <RefusedEdits operationIds={HOUSEHOLD_OPERATION_IDS} getReopenAction={getReopenAction} />
-      <ChildFormSheet {...childTarget} {...childSheet.props} />
+      <ChildFormSheet {...childSheet.record} {...childSheet.props} />
     </>
   );
 }

@@ -36,7 +36,7 @@ export function FavoriteButton({ academy }: { academy: { id: string; name: strin
     return <IconButton icon="heart-outline" label={t("favorites.add")} onPress={addFavorite} />;
   return (
     <Row>
-      {favorite.isPending && <PendingTag />}
+      {favorite.hasPendingEdit && <PendingTag />}
       <IconButton
         icon="heart"
         color="dangerText"

@@ -1,4 +1,5 @@
 import { t } from "i18next";
+import { MAX_MONTHLY_HOURS, MIN_MONTHLY_HOURS, parseHours } from "../../utils/courses";
 import { formatMoney, MAX_AMOUNT_KRW } from "../../utils/money";
 import { isValidPhone } from "../../utils/phone";
 
@@ -12,4 +13,10 @@ export function validateAmount(amountKRW: number): string | undefined {
 /** The `validate` function of a PhoneField. */
 export function validatePhone(digits: string): string | undefined {
   return isValidPhone(digits) ? undefined : t("forms.invalidPhone");
+}
+
+/** The `validate` function of a field for a course's hours a month. */
+export function validateHours(text: string): string | undefined {
+  if (parseHours(text) !== null) return undefined;
+  return t("forms.invalidHours", { min: MIN_MONTHLY_HOURS, max: MAX_MONTHLY_HOURS });
 }

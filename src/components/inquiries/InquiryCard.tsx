@@ -35,7 +35,7 @@ export function InquiryCard({ inquiry, headerAction, children }: InquiryCardProp
         <Row fill wrap style={styles.title}>
           <Text variant="heading">{name}</Text>
           <Tag tone="primary" label={t(`domain.childGrade.${inquiry.childGrade}`)} />
-          {inquiry.isPending && <PendingTag />}
+          {inquiry.hasPendingEdit && <PendingTag />}
         </Row>
         <Text variant="caption" color="textMuted" style={styles.age}>
           {formatAge(inquiry.createdAt)}

@@ -1,11 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { getUsableData } from "../../cache/getUsableData";
 import { useChildLinks } from "../../hooks/useLinking";
-import { Skeleton } from "../skeletons/Skeleton";
+import { SectionFallback } from "../layout/SectionFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";
-import { Banner } from "../ui/Banner";
 import { Section } from "../ui/Section";
-import { TextButton } from "../ui/TextButton";
 import { GuardianSection } from "./GuardianSection";
 import { StudentPhoneSection } from "./StudentPhoneSection";
 import type { ChildLinkProps } from "./types";
@@ -26,17 +24,7 @@ export function LinkingSections({ child }: Pick<ChildLinkProps, "child">) {
   }
   return (
     <Section title={t("linking.title")}>
-      {query.error ? (
-        <Banner
-          icon="cloud-offline-outline"
-          message={t("common.loadFailed")}
-          action={<TextButton label={t("common.tryAgain")} onPress={query.refetch} />}
-        />
-      ) : (
-        <Skeleton>
-          <ListCardShape rowCount={2} />
-        </Skeleton>
-      )}
+      <SectionFallback query={query} skeleton={<ListCardShape rowCount={2} />} />
     </Section>
   );
 }

@@ -7,7 +7,7 @@ import { TextField } from "../forms/TextField";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { Button } from "../ui/Button";
 import { useDeleteClass, useListing, useSaveClass } from "../../hooks/useListing";
-import { showDialog } from "../../state/dialog";
+import { confirmDeletion } from "../../state/dialog";
 import { expandSchedules, groupSlots, type ClassSchedule } from "../../utils/classSchedules";
 import { WEEKDAYS } from "../../utils/dates";
 import { ScheduleFields, type ClassValues } from "./ScheduleFields";
@@ -46,12 +46,10 @@ export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
     sheetProps.onClose();
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await showDialog({
+  async function confirmAndDelete() {
+    const isConfirmed = await confirmDeletion({
       title: t("listing.timetable.deleteTitle"),
       message: t("listing.timetable.deleteMessage", { name }),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteClass.mutateAsync(id);
@@ -64,7 +62,7 @@ export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
       action={
         isNew
           ? undefined
-          : { label: t("common.delete"), color: "dangerText", onPress: confirmDeletion }
+          : { label: t("common.delete"), color: "dangerText", onPress: confirmAndDelete }
       }
       isDirty={formState.isDirty}
       footer={<Button label={t("common.save")} onPress={handleSubmit(submitClass)} />}

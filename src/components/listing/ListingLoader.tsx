@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import type { Schemas } from "../../api/types";
 import { useEditedListing } from "../../hooks/useListing";
-import { QueryFallback } from "../layout/QueryFallback";
-import { ScrollContent } from "../layout/ScrollContent";
-import { StackScreen } from "../layout/StackScreen";
+import { ScreenFallback } from "../layout/ScreenFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";
 
 interface ListingLoaderProps {
@@ -21,11 +19,5 @@ export function ListingLoader({
   const { query, listing } = useEditedListing();
   if (listing) return children(listing);
 
-  return (
-    <StackScreen title={title}>
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={skeleton} />
-      </ScrollContent>
-    </StackScreen>
-  );
+  return <ScreenFallback title={title} query={query} skeleton={skeleton} />;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { GRADE_BANDS, SUBJECTS } from "../../constants/domain";
+import { listGradeBandOptions, listSubjectOptions } from "../forms/domainOptions";
 import { Field, type FieldProps } from "../forms/Field";
 import { ChipMultiSelect } from "../ui/ChipMultiSelect";
 
@@ -9,13 +9,14 @@ type ListFieldProps<Value> = Omit<FieldProps<Value[]>, "label">;
 export function SubjectsField({ value, onChange, error }: ListFieldProps<Schemas["Subject"]>) {
   const { t } = useTranslation();
   const label = t("listing.subjects");
-  const options = SUBJECTS.map((subject) => ({
-    value: subject,
-    label: t(`domain.subject.${subject}`),
-  }));
   return (
     <Field label={label} error={error}>
-      <ChipMultiSelect label={label} options={options} values={value} onChange={onChange} />
+      <ChipMultiSelect
+        label={label}
+        options={listSubjectOptions()}
+        values={value}
+        onChange={onChange}
+      />
     </Field>
   );
 }
@@ -23,13 +24,14 @@ export function SubjectsField({ value, onChange, error }: ListFieldProps<Schemas
 export function GradeBandsField({ value, onChange, error }: ListFieldProps<Schemas["GradeBand"]>) {
   const { t } = useTranslation();
   const label = t("listing.gradeBands");
-  const options = GRADE_BANDS.map((band) => ({
-    value: band,
-    label: t(`domain.gradeBand.${band}`),
-  }));
   return (
     <Field label={label} error={error}>
-      <ChipMultiSelect label={label} options={options} values={value} onChange={onChange} />
+      <ChipMultiSelect
+        label={label}
+        options={listGradeBandOptions()}
+        values={value}
+        onChange={onChange}
+      />
     </Field>
   );
 }

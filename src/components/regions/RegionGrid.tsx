@@ -15,7 +15,7 @@ const TILE_HEIGHT = 58;
 const SKELETON_TILE_COUNT = 12;
 
 /** A fixed share of the window keeps the sheet's height the same at every level. */
-const WINDOW_HEIGHT_SHARE = 0.47;
+const WINDOW_HEIGHT_RATIO = 0.47;
 
 interface RegionGridProps {
   parent: Region;
@@ -26,7 +26,7 @@ interface RegionGridProps {
 export function RegionGrid({ parent, value, onSelect }: RegionGridProps) {
   const styles = useStyles();
   const query = useRegions(parent);
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
   const skeleton = (
     <View style={styles.grid}>
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (

@@ -4,9 +4,8 @@ import { useDeleteRosterLink, useRosterLinks } from "../../hooks/useRosterLinks"
 import { showDialog } from "../../state/dialog";
 import { describeInvoice, isUnpaid } from "../../utils/roster/invoices";
 import { formatPaymentDay } from "../../utils/roster/text";
-import { Skeleton } from "../skeletons/Skeleton";
+import { SectionFallback } from "../layout/SectionFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";
-import { Banner } from "../ui/Banner";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
@@ -57,18 +56,7 @@ export function LinkedAcademiesSection({ childId }: { childId: string }) {
 
   return (
     <Section title={t("roster.links.title")}>
-      {query.isPending && (
-        <Skeleton>
-          <ListCardShape rowCount={1} />
-        </Skeleton>
-      )}
-      {query.isLoadingError && (
-        <Banner
-          icon="alert-circle-outline"
-          message={t("common.loadFailed")}
-          action={<TextButton label={t("common.tryAgain")} onPress={query.refetch} />}
-        />
-      )}
+      {!query.data && <SectionFallback query={query} skeleton={<ListCardShape rowCount={1} />} />}
       {links.length > 0 && (
         <Card variant="list">
           {links.map((link) => (

@@ -47,7 +47,6 @@ export const compare: Translation<typeof ko.compare> = {
     assumedHint: "Leave this empty to use the same hours.",
     listedHint: "Leave this empty to use the listed {{hours}}.",
     unit: "hours",
-    invalid: "Enter {{min}} to {{max}} hours, such as 16 or 16.5.",
     reset: "Reset",
   },
   extras: {

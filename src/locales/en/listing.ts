@@ -69,7 +69,6 @@ export const listing: Translation<typeof ko.listing> = {
     specialHint: "Left out of your headline price and area averages.",
     zeroAmount: "Enter an amount above zero.",
     feeTooLarge: "The monthly fee can be at most {{amount}}.",
-    invalidHours: "Enter {{minimum}} to {{maximum}} hours.",
     hasErrors: "Some fields need your attention.",
   },
   extras: {

@@ -44,7 +44,6 @@ export const compare = {
     assumedHint: "비워 두면 위와 같은 시간으로 계산해요.",
     listedHint: "비워 두면 등록된 {{hours}}으로 계산해요.",
     unit: "시간",
-    invalid: "16 또는 16.5처럼 입력해 주세요. ({{min}}~{{max}}시간)",
     reset: "처음 값으로",
   },
   extras: {

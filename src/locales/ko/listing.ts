@@ -61,7 +61,6 @@ export const listing = {
     specialHint: "대표 학원비와 동네 평균에서 빠져요.",
     zeroAmount: "0원보다 큰 금액을 입력해 주세요.",
     feeTooLarge: "월 수강료는 {{amount}}까지 입력할 수 있어요.",
-    invalidHours: "{{minimum}}부터 {{maximum}}까지의 시간을 입력해 주세요.",
     hasErrors: "확인이 필요한 항목이 있어요.",
   },
   extras: {

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { getUsableData } from "../../cache/getUsableData";
 import { FavoriteButton } from "../../components/favorites/FavoriteButton";
-import { QueryFallback } from "../../components/layout/QueryFallback";
-import { ScrollContent } from "../../components/layout/ScrollContent";
+import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { useAcademy } from "../../hooks/useAcademies";
@@ -25,13 +24,7 @@ export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
   const academy = getUsableData(query);
 
   if (!academy) {
-    return (
-      <StackScreen>
-        <ScrollContent>
-          <QueryFallback query={query} skeleton={<DetailShape />} />
-        </ScrollContent>
-      </StackScreen>
-    );
+    return <ScreenFallback query={query} skeleton={<DetailShape />} />;
   }
 
   const selectedCourse = academy.courses.find(({ id }) => id === selectedCourseId);

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { FeeItemsSection } from "../../components/family/FeeItemsSection";
 import { FeeTotals } from "../../components/family/FeeTotals";
 import { ChipField } from "../../components/forms/ChipField";
+import { listSubjectOptions } from "../../components/forms/domainOptions";
 import { FormField } from "../../components/forms/FormField";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
-import { SUBJECTS } from "../../constants/domain";
 import type { ScreenProps } from "../../navigation/types";
 import { AcademyField } from "./components/AcademyField";
 import { PeriodSection } from "./components/PeriodSection";
@@ -19,7 +19,6 @@ export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
   const { t } = useTranslation();
   const { form, saveEnrollment } = useEnrollmentForm(route.params);
   const isNew = route.params.enrollmentId === undefined;
-  const subjectOptions = SUBJECTS.map((value) => ({ value, label: t(`domain.subject.${value}`) }));
 
   return (
     <FormProvider {...form}>
@@ -39,7 +38,7 @@ export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
               {(field) => (
                 <ChipField
                   label={t("family.enrollment.subject")}
-                  options={subjectOptions}
+                  options={listSubjectOptions()}
                   {...field}
                 />
               )}

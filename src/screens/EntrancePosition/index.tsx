@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Schemas } from "../../api/types";
 import { getUsableData } from "../../cache/getUsableData";
-import { QueryFallback } from "../../components/layout/QueryFallback";
-import { ScrollContent } from "../../components/layout/ScrollContent";
+import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { COUNTRY_CAMERA, MAP_ZOOM } from "../../components/map/geography";
 import { MapView } from "../../components/map/MapView";
@@ -46,11 +45,7 @@ export function EntrancePositionScreen() {
 
   if (!entrance) {
     return (
-      <StackScreen title={title}>
-        <ScrollContent>
-          <QueryFallback query={query} skeleton={<HeroCardShape bodyHeight={320} />} />
-        </ScrollContent>
-      </StackScreen>
+      <ScreenFallback title={title} query={query} skeleton={<HeroCardShape bodyHeight={320} />} />
     );
   }
   return (

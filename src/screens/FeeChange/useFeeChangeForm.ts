@@ -2,7 +2,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
 import type { FamilyParamList } from "../../navigation/groups/family";
-import { showDialog } from "../../state/dialog";
+import { confirmDeletion } from "../../state/dialog";
 import type { Enrollment } from "../../types/household";
 import { formatDate, getSeoulMonth } from "../../utils/dates";
 import {
@@ -47,11 +47,9 @@ export function useFeeChangeForm(enrollment: Enrollment, params: FamilyParamList
   }
 
   async function removeChange() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmDeletion({
       title: t("family.fees.removeChangeTitle", { month: formatDate(month, "yearMonth") }),
       message: t("family.fees.removeChangeMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (isConfirmed) submitEdit({ operationId: "deleteFeeChange", input: { path }, label });
   }

@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { QueryFallback } from "../../components/layout/QueryFallback";
-import { ScrollContent } from "../../components/layout/ScrollContent";
-import { StackScreen } from "../../components/layout/StackScreen";
+import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useRoster } from "../../hooks/useRoster";
 import type { ScreenProps } from "../../navigation/types";
@@ -12,10 +10,10 @@ export function GradeFormScreen({ route }: ScreenProps<"GradeForm">) {
   const { query, roster } = useRoster();
   if (roster) return <AssessmentForm roster={roster} params={route.params} />;
   return (
-    <StackScreen title={t("grades.enter")}>
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={<ListCardShape rowCount={6} />} />
-      </ScrollContent>
-    </StackScreen>
+    <ScreenFallback
+      title={t("grades.enter")}
+      query={query}
+      skeleton={<ListCardShape rowCount={6} />}
+    />
   );
 }

@@ -5,7 +5,7 @@ import type { Schemas } from "../../api/types";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
 import type { MessageParamList } from "../../navigation/groups/message";
-import { showDialog } from "../../state/dialog";
+import { confirmDeletion } from "../../state/dialog";
 import type { Roster } from "../../types/roster";
 import { getSeoulDate } from "../../utils/dates";
 import {
@@ -63,11 +63,9 @@ export function useGradeForm(roster: Roster, params: GradeFormParams) {
   });
 
   async function confirmAndDelete({ id, title }: Schemas["Assessment"]) {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmDeletion({
       title: t("grades.form.deleteTitle"),
       message: t("grades.form.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     submitEdit({

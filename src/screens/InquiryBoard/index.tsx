@@ -54,7 +54,7 @@ export function InquiryBoardScreen() {
           <QueryFallback query={query} skeleton={<BoardShape />} />
         </ScrollContent>
       )}
-      {sheet.record && <InquirySheet inquiry={sheet.record} {...sheet.props} />}
+      {sheet.record && <InquirySheet key={sheet.key} inquiry={sheet.record} {...sheet.props} />}
     </StackScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { getUsableData } from "../../cache/getUsableData";
-import { QueryFallback } from "../../components/layout/QueryFallback";
+import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
@@ -33,13 +33,7 @@ export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
   const location = getUsableData(query);
 
   if (!location) {
-    return (
-      <StackScreen title={t("safety.liveMap.title")}>
-        <ScrollContent>
-          <QueryFallback query={query} skeleton={SKELETON} />
-        </ScrollContent>
-      </StackScreen>
-    );
+    return <ScreenFallback title={t("safety.liveMap.title")} query={query} skeleton={SKELETON} />;
   }
 
   const state = getLiveMapState(location, countSeconds(query.dataUpdatedAt, now.getTime()));

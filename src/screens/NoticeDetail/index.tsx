@@ -8,7 +8,7 @@ import { IconButton } from "../../components/ui/IconButton";
 import { useDeleteNotice, useNotice } from "../../hooks/useNotices";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import type { ScreenProps } from "../../navigation/types";
-import { showDialog } from "../../state/dialog";
+import { confirmDeletion } from "../../state/dialog";
 import { formatInstant } from "../../utils/dates";
 import { RecipientSection } from "./components/RecipientSection";
 
@@ -27,11 +27,9 @@ export function NoticeDetailScreen({ navigation, route }: ScreenProps<"NoticeDet
   const deleteNotice = useDeleteNotice();
 
   async function confirmAndDelete() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmDeletion({
       title: t("notices.deleteTitle"),
       message: t("notices.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteNotice.mutateAsync(noticeId);

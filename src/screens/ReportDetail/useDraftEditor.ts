@@ -9,7 +9,7 @@ import {
   useSendReports,
   useUpdateReportDraft,
 } from "../../hooks/useReports";
-import { showDialog } from "../../state/dialog";
+import { confirmDeletion, showDialog } from "../../state/dialog";
 import { showSuccessToast } from "../../state/toast";
 
 /** Shows the server's text until the director types. After that, a refetch does not replace it. */
@@ -74,10 +74,8 @@ export function useDraftEditor(report: Schemas["Report"]) {
   }
 
   async function confirmAndDelete() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmDeletion({
       title: t("reports.editor.deleteTitle"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteDraft.mutateAsync();

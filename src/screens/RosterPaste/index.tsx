@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { QueryFallback } from "../../components/layout/QueryFallback";
-import { ScrollContent } from "../../components/layout/ScrollContent";
-import { StackScreen } from "../../components/layout/StackScreen";
+import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { HeroCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useRoster } from "../../hooks/useRoster";
 import { PasteForm } from "./components/PasteForm";
@@ -12,10 +10,6 @@ export function RosterPasteScreen() {
   if (roster) return <PasteForm roster={roster} />;
 
   return (
-    <StackScreen title={t("roster.paste.title")}>
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={<HeroCardShape />} />
-      </ScrollContent>
-    </StackScreen>
+    <ScreenFallback title={t("roster.paste.title")} query={query} skeleton={<HeroCardShape />} />
   );
 }

@@ -9,7 +9,7 @@ export function useExpiredSessionGuard(): void {
   const navigation = useNavigation();
   const hasExpired = useSessionStore((state) => state.hasExpired);
 
-  async function confirmLeaving() {
+  async function confirmAndLeave() {
     const isConfirmed = await showDialog({
       title: t("signIn.leave.title"),
       message: t("signIn.leave.message"),
@@ -21,7 +21,7 @@ export function useExpiredSessionGuard(): void {
 
   usePreventRemove(hasExpired, ({ data }) => {
     // A change of session closes this screen before the next render updates `hasExpired`.
-    if (useSessionStore.getState().hasExpired) void confirmLeaving();
+    if (useSessionStore.getState().hasExpired) void confirmAndLeave();
     else navigation.dispatch(data.action);
   });
 }

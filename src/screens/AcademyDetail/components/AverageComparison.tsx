@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { AmountRow } from "../../../components/family/AmountRow";
 import { Column } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
 import { SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
 import { formatNumber } from "../../../utils/money";
 import { formatSido } from "../../../utils/regions";
-import { AmountRow } from "./AmountRow";
 
 /** The area's average with what it covers. Renders nothing for an area with no average. */
 export function AverageComparison({ price }: { price: Schemas["AcademyPrice"] }) {
@@ -26,6 +26,7 @@ export function AverageComparison({ price }: { price: Schemas["AcademyPrice"] })
   return (
     <Column gap="xs" style={styles.average}>
       <AmountRow
+        isAmountBold
         label={t("academyDetail.average", { scope, sampleSize: formatNumber(average.sampleSize) })}
         amountKRW={average.averageKRW}
       />

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { AverageTag } from "../../../components/academy/AverageTag";
+import { AmountRow } from "../../../components/family/AmountRow";
 import { Figure } from "../../../components/ui/Figure";
 import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { formatExtraLabel, formatHours, getListedHours, roundHours } from "../../../utils/courses";
 import { formatMoney, formatNumber } from "../../../utils/money";
-import { AmountRow } from "./AmountRow";
 import { AverageComparison } from "./AverageComparison";
 
 interface CourseCostProps {
@@ -41,9 +41,10 @@ export function CourseCost({ course, price }: CourseCostProps) {
         unit={t(course.isRegular ? "academyDetail.perMonthUnit" : "forms.currencyUnit")}
       />
       <Column gap="xs">
-        <AmountRow label={feeLabel} amountKRW={course.monthlyFeeKRW} />
+        <AmountRow isAmountBold label={feeLabel} amountKRW={course.monthlyFeeKRW} />
         {course.extras.map((extra, index) => (
           <AmountRow
+            isAmountBold
             key={index}
             label={formatExtraLabel(extra.label)}
             amountKRW={extra.amountKRW}

@@ -1,10 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import type { Schemas } from "../../../api/types";
-import { Card } from "../../../components/ui/Card";
-import { Row } from "../../../components/ui/Flex";
+import { FactCard } from "../../../components/ui/FactCard";
 import { Section } from "../../../components/ui/Section";
-import { Text } from "../../../components/ui/Text";
 import { formatPhone } from "../../../utils/phone";
 import { SourceNote } from "./SourceNote";
 
@@ -23,29 +20,16 @@ export function FactsSection({ academy }: { academy: Schemas["Academy"] }) {
     },
     {
       label: t("academyDetail.capacity"),
-      value: capacity && t("academyDetail.capacityValue", { count: capacity }),
+      value: capacity ? t("academyDetail.capacityValue", { count: capacity }) : null,
     },
     { label: t("academyDetail.phone"), value: phone && formatPhone(phone) },
     { label: t("academyDetail.registrationNumber"), value: academy.registrationNumber },
-  ].filter((fact) => fact.value);
+  ];
 
   return (
     <Section title={t("academyDetail.sections.facts")}>
-      <Card gap="md">
-        {facts.map(({ label, value }) => (
-          <Row key={label} accessible gap="lg" align="flex-start" justify="space-between">
-            <Text variant="secondary" color="textMuted" style={styles.label}>
-              {label}
-            </Text>
-            <Text selectable variant="secondary" weight="semiBold" align="right">
-              {value}
-            </Text>
-          </Row>
-        ))}
-      </Card>
+      <FactCard facts={facts} />
       {academy.sourceId !== null && <SourceNote source="neis" date={academy.sourceDate} />}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ label: { flexShrink: 0 } });

@@ -4,13 +4,14 @@ import { getUsableData } from "../../../cache/getUsableData";
 import { PostMenu } from "../../../components/community/PostMenu";
 import { describeAnswerers } from "../../../components/community/postText";
 import { ThreadCard } from "../../../components/community/ThreadCard";
+import { SectionFallback } from "../../../components/layout/SectionFallback";
+import { TextCardShapes } from "../../../components/skeletons/SkeletonShapes";
 import { Section } from "../../../components/ui/Section";
 import { useQuestionAction } from "../../../hooks/usePostingActions";
 import { useQuestions } from "../../../hooks/usePosts";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import type { Post, PostedAcademy } from "../../../types/community";
 import { PostPromptCard } from "./PostPromptCard";
-import { PostsFallback } from "./PostsFallback";
 
 const PREVIEW_COUNT = 2;
 
@@ -48,7 +49,7 @@ export function QuestionSection({ academy }: { academy: PostedAcademy }) {
           )}
         </>
       ) : (
-        <PostsFallback query={query} />
+        <SectionFallback query={query} skeleton={<TextCardShapes cardCount={1} />} />
       )}
       {menu.record && <PostMenu {...menu.props} post={menu.record} academy={academy} />}
     </Section>

@@ -5,6 +5,8 @@ import { HiddenReviewNotes } from "../../../components/community/HiddenReviewNot
 import { PostMenu } from "../../../components/community/PostMenu";
 import { RatingSummaryCard } from "../../../components/community/RatingSummaryCard";
 import { ThreadCard } from "../../../components/community/ThreadCard";
+import { SectionFallback } from "../../../components/layout/SectionFallback";
+import { TextCardShapes } from "../../../components/skeletons/SkeletonShapes";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { Section } from "../../../components/ui/Section";
 import { useReviewAction } from "../../../hooks/usePostingActions";
@@ -12,7 +14,6 @@ import { useReviews } from "../../../hooks/usePosts";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import type { Post, PostedAcademy } from "../../../types/community";
 import { PostPromptCard } from "./PostPromptCard";
-import { PostsFallback } from "./PostsFallback";
 
 const PREVIEW_COUNT = 2;
 
@@ -54,7 +55,7 @@ export function ReviewSection({ academy }: { academy: PostedAcademy }) {
           ))}
         </>
       ) : (
-        <PostsFallback query={query} />
+        <SectionFallback query={query} skeleton={<TextCardShapes cardCount={1} />} />
       )}
       {menu.record && <PostMenu {...menu.props} post={menu.record} academy={academy} />}
     </Section>

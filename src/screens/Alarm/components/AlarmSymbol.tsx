@@ -10,10 +10,10 @@ import Animated, {
 import { FULL_SCREEN_COLORS, RADIUS, SPACE } from "../../../constants/theme";
 
 const PULSE_DURATION_MS = 700;
-const WINDOW_HEIGHT_FRACTION = 0.22;
+const WINDOW_HEIGHT_RATIO = 0.22;
 
 export function AlarmSymbol({ isSounding }: { isSounding: boolean }) {
-  const size = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const size = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 

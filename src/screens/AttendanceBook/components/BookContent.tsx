@@ -33,7 +33,7 @@ export function BookContent({ book }: { book: Schemas["AttendanceBook"] }) {
   const selectedRow = rows.find(({ id }) => id === studentSheet.record);
 
   function openCalendar({ id, name }: BookRow) {
-    studentSheet.props.onClose();
+    studentSheet.close();
     navigation.navigate("StudentAttendance", { rosterEntryId: id, name });
   }
 

@@ -32,7 +32,7 @@ export function ScanResult({ result, onClose }: ScanResultProps) {
     isCorrected ? "attendance.scan.correctedNote" : "attendance.scan.recordedNote",
   );
 
-  async function confirmCorrection() {
+  async function confirmAndCorrect() {
     const isConfirmed = await showDialog({
       title: t(`attendance.scan.correctionTitle.${oppositeKind}`),
       message: t("attendance.scan.correctionMessage"),
@@ -71,7 +71,7 @@ export function ScanResult({ result, onClose }: ScanResultProps) {
           <TextButton
             icon="swap-horizontal"
             label={t(`attendance.scan.correction.${oppositeKind}`)}
-            onPress={confirmCorrection}
+            onPress={confirmAndCorrect}
           />
         )}
       </Column>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { enqueueEdit } from "../../../cache/editQueue";
 import { Footnote } from "../../../components/ui/Footnote";
 import { TextButton } from "../../../components/ui/TextButton";
-import { showDialog } from "../../../state/dialog";
+import { confirmDeletion } from "../../../state/dialog";
 import type { Child } from "../../../types/household";
 
 export function DeleteChildButton({ child }: { child: Child }) {
@@ -12,11 +12,9 @@ export function DeleteChildButton({ child }: { child: Child }) {
   if (!child.isPrimaryGuardian) return <Footnote>{t("family.child.primaryGuardianOnly")}</Footnote>;
 
   async function deleteChild() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmDeletion({
       title: t("family.child.deleteTitle", { name: child.name }),
       message: t("family.child.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     navigation.goBack();

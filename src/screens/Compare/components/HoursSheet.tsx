@@ -3,17 +3,12 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { FormField } from "../../../components/forms/FormField";
 import { TextField } from "../../../components/forms/TextField";
+import { validateHours } from "../../../components/forms/validators";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
 import { Text } from "../../../components/ui/Text";
 import { updateComparisonEntry, type ComparisonEntry } from "../../../state/comparison";
-import {
-  formatHours,
-  getListedHours,
-  MAX_MONTHLY_HOURS,
-  MIN_MONTHLY_HOURS,
-  parseHours,
-} from "../../../utils/courses";
+import { formatHours, getListedHours, parseHours } from "../../../utils/courses";
 import { formatMoney } from "../../../utils/money";
 
 interface HoursSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
@@ -37,11 +32,6 @@ export function HoursSheet({ isOpen, onClose, academyName, course, entry }: Hour
     maxLength: 12,
     selectTextOnFocus: true,
   } as const;
-
-  function validateHours(text: string) {
-    if (parseHours(text) !== null) return undefined;
-    return t("compare.hours.invalid", { min: MIN_MONTHLY_HOURS, max: MAX_MONTHLY_HOURS });
-  }
 
   function closeSheet() {
     reset();

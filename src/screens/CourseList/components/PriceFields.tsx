@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { FormField } from "../../../components/forms/FormField";
 import { MoneyField } from "../../../components/forms/MoneyField";
 import { TextField } from "../../../components/forms/TextField";
+import { validateHours } from "../../../components/forms/validators";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { Column, Row } from "../../../components/ui/Flex";
 import {
@@ -11,7 +12,7 @@ import {
   calculateMonthlyFee,
   type CourseValues,
 } from "../../../utils/courseForm";
-import { validateHourlyRate, validateHours, validatePositiveAmount } from "../validators";
+import { validateHourlyRate, validatePositiveAmount } from "../validators";
 
 const PRICINGS: CourseValues["pricing"][] = ["monthly", "hourly"];
 

@@ -6,7 +6,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { TextButton } from "../../../components/ui/TextButton";
 import { useSheet } from "../../../hooks/useSheet";
-import { showDialog } from "../../../state/dialog";
+import { confirmDeletion } from "../../../state/dialog";
 import type { Enrollment } from "../../../types/household";
 import { formatEnrollmentPeriod } from "../../../utils/enrollmentText";
 import { getEnrollmentDetails } from "../../../utils/fees";
@@ -32,11 +32,9 @@ export function EnrollmentActions({ childId, enrollment }: EnrollmentActionsProp
   }
 
   async function deleteEnrollment() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmDeletion({
       title: t("family.enrollment.deleteTitle", { label }),
       message: t("family.enrollment.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     navigation.goBack();

@@ -15,7 +15,7 @@ export function EntranceSettings() {
   const academy = useOwnedAcademy();
   const reissueCode = useReissueEntranceCode();
 
-  async function confirmReissue() {
+  async function confirmAndReissue() {
     const isConfirmed = await showDialog({
       title: t("entrance.reissue.confirmTitle"),
       message: t("entrance.reissue.confirmMessage"),
@@ -39,7 +39,7 @@ export function EntranceSettings() {
         leading={<IconTile icon="refresh" tone="accent" />}
         title={t("entrance.reissue.title")}
         caption={t("entrance.reissue.caption")}
-        onPress={confirmReissue}
+        onPress={confirmAndReissue}
       />
     </Card>
   );

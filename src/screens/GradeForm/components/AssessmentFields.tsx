@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { fieldLimits } from "../../../api/fieldLimits";
 import { DateField } from "../../../components/forms/DateField";
+import { listSubjectOptions } from "../../../components/forms/domainOptions";
 import { FormField } from "../../../components/forms/FormField";
 import { PickerField } from "../../../components/forms/PickerField";
 import { TextField } from "../../../components/forms/TextField";
 import { OptionSheet } from "../../../components/overlays/OptionSheet";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
-import { SUBJECTS } from "../../../constants/domain";
 import { useSheet } from "../../../hooks/useSheet";
 import { getSeoulDate } from "../../../utils/dates";
 import { validateMax, type GradeFormValues } from "../../../utils/grades/form";
@@ -18,7 +18,6 @@ export function AssessmentFields() {
   const { t } = useTranslation();
   const { control } = useFormContext<GradeFormValues>();
   const subjectSheet = useSheet();
-  const subjectOptions = SUBJECTS.map((value) => ({ value, label: t(`domain.subject.${value}`) }));
 
   return (
     <Card gap="md">
@@ -45,7 +44,7 @@ export function AssessmentFields() {
               <OptionSheet
                 {...subjectSheet.props}
                 title={t("grades.form.subject")}
-                options={subjectOptions}
+                options={listSubjectOptions()}
                 value={value}
                 onChange={onChange}
               />

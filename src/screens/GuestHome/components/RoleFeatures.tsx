@@ -6,8 +6,7 @@ import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { Column } from "../../../components/ui/Flex";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
-
-const ROLES: Schemas["Role"][] = ["parent", "student", "director"];
+import { ROLES } from "../../../constants/account";
 
 const FEATURES_BY_ROLE = {
   parent: [

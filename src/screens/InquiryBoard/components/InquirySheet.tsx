@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../../api/fieldLimits";
@@ -26,11 +25,7 @@ export function InquirySheet({ inquiry, isOpen, onClose }: InquirySheetProps) {
   const { systemApps } = useDeviceServices();
   const updateInquiry = useUpdateInquiry();
   const { phone, note } = inquiry;
-  const { control, formState, getValues, reset } = useForm({ defaultValues: { note } });
-
-  useEffect(() => {
-    if (isOpen) reset({ note });
-  }, [isOpen, note, reset]);
+  const { control, formState, getValues } = useForm({ defaultValues: { note } });
 
   function saveAndClose() {
     const editedNote = getValues("note").trim();

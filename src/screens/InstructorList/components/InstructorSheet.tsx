@@ -7,7 +7,7 @@ import { TextField } from "../../../components/forms/TextField";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
 import { useDeleteInstructor, useSaveInstructor } from "../../../hooks/useListing";
-import { showDialog } from "../../../state/dialog";
+import { confirmDeletion } from "../../../state/dialog";
 
 interface InstructorSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   /** A new instructor has an empty name. */
@@ -26,11 +26,9 @@ export function InstructorSheet({ instructor, ...sheetProps }: InstructorSheetPr
     sheetProps.onClose();
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await showDialog({
+  async function confirmAndDelete() {
+    const isConfirmed = await confirmDeletion({
       title: t("listing.instructors.deleteTitle", { name: instructor.name }),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteInstructor.mutateAsync(instructor.id);
@@ -43,7 +41,7 @@ export function InstructorSheet({ instructor, ...sheetProps }: InstructorSheetPr
       action={
         isNew
           ? undefined
-          : { label: t("common.delete"), color: "dangerText", onPress: confirmDeletion }
+          : { label: t("common.delete"), color: "dangerText", onPress: confirmAndDelete }
       }
       isDirty={formState.isDirty}
       footer={<Button label={t("common.save")} onPress={handleSubmit(submitInstructor)} />}

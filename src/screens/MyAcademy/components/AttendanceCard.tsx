@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { getUsableData } from "../../../cache/getUsableData";
 import { PRESENCE_TILES } from "../../../components/attendance/presenceTiles";
+import { LoadFailureBanner } from "../../../components/layout/LoadFailureBanner";
 import { Skeleton } from "../../../components/skeletons/Skeleton";
 import { HeroCardShape } from "../../../components/skeletons/SkeletonShapes";
-import { Banner } from "../../../components/ui/Banner";
 import { Card } from "../../../components/ui/Card";
 import { Figure } from "../../../components/ui/Figure";
 import { Column, Row } from "../../../components/ui/Flex";
@@ -14,7 +14,6 @@ import { LinkRow } from "../../../components/ui/LinkRow";
 import { ListRow } from "../../../components/ui/ListRow";
 import { StatisticRow } from "../../../components/ui/StatisticRow";
 import { Text } from "../../../components/ui/Text";
-import { TextButton } from "../../../components/ui/TextButton";
 import { useAttendanceBook } from "../../../hooks/useAttendanceBook";
 import { useNow } from "../../../hooks/useNow";
 import { useToday } from "../../../hooks/useToday";
@@ -48,16 +47,7 @@ export function AttendanceCard() {
           </Text>
         )}
       </Row>
-      {book ? (
-        <AttendanceCounts book={book} />
-      ) : (
-        <Banner
-          icon="cloud-offline-outline"
-          tone="neutral"
-          message={t("common.loadFailed")}
-          action={<TextButton label={t("common.tryAgain")} onPress={query.refetch} />}
-        />
-      )}
+      {book ? <AttendanceCounts book={book} /> : <LoadFailureBanner onRetry={query.refetch} />}
       <LinkRow
         icon="people-outline"
         label={t("attendance.book.open")}

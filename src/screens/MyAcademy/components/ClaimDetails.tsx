@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
-import { Card } from "../../../components/ui/Card";
-import { Column, Row } from "../../../components/ui/Flex";
-import { Text } from "../../../components/ui/Text";
+import { FactCard } from "../../../components/ui/FactCard";
 import { formatBusinessNumber } from "../../../utils/businessNumber";
 import { formatDate, formatInstant } from "../../../utils/dates";
 
@@ -16,20 +14,5 @@ export function ClaimDetails({ claim }: { claim: Schemas["Verification"] }) {
     { label: t("verification.submittedAt"), value: formatInstant(claim.createdAt, "monthDayTime") },
   ];
 
-  return (
-    <Card gap="md">
-      {details.map(({ label, value }) => (
-        <Row key={label} accessible gap="md" align="flex-start">
-          <Text variant="secondary" color="textMuted">
-            {label}
-          </Text>
-          <Column fill>
-            <Text variant="secondary" weight="semiBold" align="right">
-              {value}
-            </Text>
-          </Column>
-        </Row>
-      ))}
-    </Card>
-  );
+  return <FactCard facts={details} />;
 }

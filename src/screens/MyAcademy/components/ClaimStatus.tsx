@@ -28,7 +28,7 @@ export function ClaimStatus({ claim, reason }: ClaimStatusProps) {
   const isPending = claim.status === "pending";
   const openForm = () => navigation.navigate("Verification");
 
-  async function confirmWithdrawal() {
+  async function confirmAndWithdraw() {
     const isConfirmed = await showDialog({
       title: t("verification.withdrawTitle"),
       message: t("verification.withdrawMessage"),
@@ -73,7 +73,7 @@ export function ClaimStatus({ claim, reason }: ClaimStatusProps) {
       <TextButton
         color="dangerText"
         label={t("verification.withdraw")}
-        onPress={confirmWithdrawal}
+        onPress={confirmAndWithdraw}
       />
     </>
   );

@@ -1,9 +1,8 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SpendingHeadline } from "../../../components/family/SpendingHeadline";
 import { Card } from "../../../components/ui/Card";
 import { Footnote } from "../../../components/ui/Footnote";
-import { useSheet } from "../../../hooks/useSheet";
+import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import type { Household } from "../../../types/household";
 import { compareWithNeighborhood, getAllEnrollments } from "../../../utils/spending";
 import { MonthBreakdownSheet } from "./MonthBreakdownSheet";
@@ -12,15 +11,9 @@ import { SpendingChart } from "./SpendingChart";
 
 export function SpendingCard({ household, month }: { household: Household; month: string }) {
   const { t } = useTranslation();
-  const breakdownSheet = useSheet();
-  const [breakdownMonth, setBreakdownMonth] = useState(month);
+  const breakdownSheet = useRecordSheet<string>();
   const enrollments = getAllEnrollments(household);
   const comparison = compareWithNeighborhood(enrollments, month);
-
-  function openBreakdown(selectedMonth: string) {
-    setBreakdownMonth(selectedMonth);
-    breakdownSheet.open();
-  }
 
   return (
     <Card variant="hero" gap="md">
@@ -29,7 +22,7 @@ export function SpendingCard({ household, month }: { household: Household; month
         enrollments={enrollments}
         currentMonth={month}
         comparison={comparison}
-        onPressMonth={openBreakdown}
+        onPressMonth={breakdownSheet.open}
       />
       <NeighborhoodSummary
         comparison={comparison}
@@ -39,7 +32,13 @@ export function SpendingCard({ household, month }: { household: Household; month
       {household.hasPendingEdit && (
         <Footnote icon="cloud-upload-outline">{t("family.spending.includesPending")}</Footnote>
       )}
-      <MonthBreakdownSheet household={household} month={breakdownMonth} {...breakdownSheet.props} />
+      {breakdownSheet.record !== undefined && (
+        <MonthBreakdownSheet
+          household={household}
+          month={breakdownSheet.record}
+          {...breakdownSheet.props}
+        />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { listGradeBandOptions, listSubjectOptions } from "../../../components/forms/domainOptions";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { Column } from "../../../components/ui/Flex";
 import { listPricedGradeBands, listPricedSubjects } from "../../../utils/pricePosition";
@@ -22,10 +23,7 @@ export function GroupSelector({ groups, value, onChange }: GroupSelectorProps) {
         <ChipSelect
           layout="scroll"
           label={t("pricePosition.subject")}
-          options={subjects.map((subject) => ({
-            value: subject,
-            label: t(`domain.subject.${subject}`),
-          }))}
+          options={listSubjectOptions(subjects)}
           value={value.subject}
           onChange={(subject) => onChange({ subject, gradeBand: value.gradeBand })}
         />
@@ -36,7 +34,7 @@ export function GroupSelector({ groups, value, onChange }: GroupSelectorProps) {
           label={t("pricePosition.gradeBand")}
           options={[
             { value: null, label: t("pricePosition.allGrades") },
-            ...gradeBands.map((band) => ({ value: band, label: t(`domain.gradeBand.${band}`) })),
+            ...listGradeBandOptions(gradeBands),
           ]}
           value={value.gradeBand}
           onChange={(gradeBand) => onChange({ subject: value.subject, gradeBand })}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextButton } from "../../../components/ui/TextButton";
 import { enqueueEdit } from "../../../cache/editQueue";
 import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
-import { showDialog } from "../../../state/dialog";
+import { confirmDeletion } from "../../../state/dialog";
 import type { RosterEntry } from "../../../types/roster";
 
 export function DeleteEntryButton({ entry }: { entry: RosterEntry }) {
@@ -12,11 +12,9 @@ export function DeleteEntryButton({ entry }: { entry: RosterEntry }) {
   const academy = useOwnedAcademy();
 
   async function confirmAndDelete() {
-    const isConfirmed = await showDialog({
+    const isConfirmed = await confirmDeletion({
       title: t("roster.entry.deleteTitle", { name: entry.name }),
       message: t("roster.entry.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     navigation.goBack();

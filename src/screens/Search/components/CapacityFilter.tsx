@@ -7,7 +7,7 @@ import { Column } from "../../../components/ui/Flex";
 
 const PRESET_CAPACITIES = [10, 30];
 
-function parseCapacity(text: string): number | null {
+function extractFirstNumber(text: string): number | null {
   const digits = /\d+/.exec(text.normalize("NFKC").replace(/,/g, ""));
   return digits && Number(digits[0]);
 }
@@ -50,7 +50,7 @@ export function CapacityFilter({
           maxLength={6}
           value={value === null ? "" : String(value)}
           error={error}
-          onChange={(text) => onChange(parseCapacity(text))}
+          onChange={(text) => onChange(extractFirstNumber(text))}
         />
       )}
     </Column>

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { listGradeBandOptions, listSubjectOptions } from "../../../components/forms/domainOptions";
 import { Field } from "../../../components/forms/Field";
 import { ChipField } from "../../../components/forms/ChipField";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
 import { ChipMultiSelect } from "../../../components/ui/ChipMultiSelect";
-import { GRADE_BANDS, SUBJECTS } from "../../../constants/domain";
 import { MIN_TOUCH_SIZE, SPACE } from "../../../constants/theme";
 import { updateSearch, useSearchStore } from "../../../state/search";
 import { formatNumber } from "../../../utils/money";
@@ -56,17 +56,14 @@ export function FilterSheet({ isOpen, onClose }: Pick<SheetProps, "isOpen" | "on
       <Field label={t("search.filters.subject")}>
         <ChipMultiSelect
           label={t("search.filters.subject")}
-          options={SUBJECTS.map((value) => ({ value, label: t(`domain.subject.${value}`) }))}
+          options={listSubjectOptions()}
           values={filters.subjects}
           onChange={(subjects) => updateDraft({ subjects })}
         />
       </Field>
       <ChipField
         label={t("search.filters.grade")}
-        options={[
-          { value: null, label: t("search.filters.any") },
-          ...GRADE_BANDS.map((value) => ({ value, label: t(`domain.gradeBand.${value}`) })),
-        ]}
+        options={[{ value: null, label: t("search.filters.any") }, ...listGradeBandOptions()]}
         value={filters.grade}
         onChange={(grade) => updateDraft({ grade })}
       />

@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
-import { Skeleton } from "../../../components/skeletons/Skeleton";
+import { SectionFallback } from "../../../components/layout/SectionFallback";
 import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
-import { Banner } from "../../../components/ui/Banner";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
-import { TextButton } from "../../../components/ui/TextButton";
 import { useTodayAttendance } from "../../../hooks/useAttendance";
 import { ClassRow } from "./ClassRow";
 
@@ -17,19 +15,10 @@ export function TodayClasses() {
 
   return (
     <Section title={t("studentHome.todayClasses")}>
-      {childDays && <ClassList childDays={childDays} />}
-      {!childDays && query.isError && (
-        <Banner
-          icon="cloud-offline-outline"
-          tone="neutral"
-          message={t("common.loadFailed")}
-          action={<TextButton label={t("common.tryAgain")} onPress={query.refetch} />}
-        />
-      )}
-      {query.isPending && (
-        <Skeleton>
-          <ListCardShape rowCount={2} />
-        </Skeleton>
+      {childDays ? (
+        <ClassList childDays={childDays} />
+      ) : (
+        <SectionFallback query={query} skeleton={<ListCardShape rowCount={2} />} />
       )}
     </Section>
   );

@@ -1,4 +1,0 @@
-declare module "*.wav" {
-  const assetId: number;
-  export default assetId;
-}
