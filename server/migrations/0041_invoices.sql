@@ -12,3 +12,5 @@ CREATE TABLE invoices (
   PRIMARY KEY (roster_entry_id, month),
   CHECK ((status = 'unpaid') = (settled_at IS NULL))
 );
+-- The roster reads each student's unpaid invoices without the settled history.
+CREATE INDEX ON invoices (roster_entry_id) WHERE status = 'unpaid';

@@ -7,3 +7,8 @@ import sql, { type Sql } from "sql-template-tag";
 export function selectOpaqueValue(expression: Sql): Sql {
   return sql`(SELECT ${expression})`;
 }
+
+/** `column = ANY (ids)`, with one plan for any number of ids. */
+export function matchAnyId(column: Sql, ids: string[]): Sql {
+  return sql`${column} = ANY (${selectOpaqueValue(sql`${ids}::uuid[]`)}::uuid[])`;
+}

@@ -1,6 +1,7 @@
 // Every list is ordered by (sort_value, search_name, academy_id), which is also its cursor.
 import sql, { empty, type Sql } from "sql-template-tag";
 import { selectOpaqueValue } from "../../db/opaqueValue.ts";
+import { selectRowLimit } from "../../http/pagination.ts";
 import { getArea, matchDongKey, matchKeyPrefix } from "../regions/areaKeys.ts";
 import { selectProjectedDistance } from "./distance.ts";
 import {
@@ -28,17 +29,12 @@ export function matchKeysAfter(sortValue: Sql, [value, name, academyId]: SortKey
   return sql`(${sortValue}, search_name, academy_id) > (${value}, ${name}, ${academyId})`;
 }
 
-/** One row more than the page shows whether another page exists. */
-function selectRowLimit({ limit }: SearchQuery): Sql {
-  return selectOpaqueValue(sql`${limit + 1}::integer`);
-}
-
 /**
  * PostgreSQL estimates a bound LIMIT as a tenth of all rows. The constant LIMIT of the largest page
  * makes it choose an index in the sort order.
  */
 export function limitToPage(orderedRows: Sql, query: SearchQuery): Sql {
-  return sql`(SELECT * FROM (${orderedRows} LIMIT 101) AS largest_page LIMIT ${selectRowLimit(query)})`;
+  return sql`(SELECT * FROM (${orderedRows} LIMIT 101) AS largest_page LIMIT ${selectRowLimit(query.limit)})`;
 }
 
 /** The sort value of the search_entries row `entry`; NULL when it has none. */
@@ -120,13 +116,13 @@ function selectKeysByDistance(query: SearchQuery, cursor: SortKey): Sql {
       SELECT ${entryDistance} AS sort_value, search_name, academy_id FROM search_entries AS entry
       WHERE ${matchFilters(query)} AND entry.position IS NOT NULL
         AND ${matchKeysAfter(entryDistance, cursor)}
-      ORDER BY sort_value FETCH FIRST ${selectRowLimit(query)} ROWS WITH TIES
+      ORDER BY sort_value FETCH FIRST ${selectRowLimit(query.limit)} ROWS WITH TIES
     ) UNION ALL (
       SELECT ${dongDistance} AS sort_value, entry.*
       FROM areas AS dong, LATERAL ${limitToPage(dongEntries, query)} AS entry
       WHERE dong.level = 'dong' AND dong.name <> '' AND ${dongDistance} >= ${cursor[0]}
         AND ${query.sido ? matchKeyPrefix(sql`dong.area_key`, getArea(query).key) : sql`TRUE`}
-      ORDER BY sort_value FETCH FIRST ${selectRowLimit(query)} ROWS WITH TIES
+      ORDER BY sort_value FETCH FIRST ${selectRowLimit(query.limit)} ROWS WITH TIES
     )`;
 }
 

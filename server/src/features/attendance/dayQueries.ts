@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { selectOpaqueValue } from "../../db/opaqueValue.ts";
+import { matchAnyId } from "../../db/opaqueValue.ts";
 import { executeStatement, queryRow, queryRows, type Database } from "../../db/query.ts";
 import type { AttendanceBook, BookEntryKey, BookKey, ChildDay } from "./schemas.ts";
 import { CLASS_JSON, CLASS_MEMBERSHIPS, EVENT_JSON, selectIsTracked } from "./sqlFragments.ts";
@@ -27,7 +27,7 @@ export function listChildDays(db: Database, childIds: string[], date: string) {
       FROM children AS child
       JOIN roster_entries AS entry ON entry.child_id = child.id AND entry.status <> 'withdrawn'
       JOIN academies AS academy ON academy.id = entry.academy_id
-      WHERE child.id = ANY (${selectOpaqueValue(sql`${childIds}::uuid[]`)}::uuid[])
+      WHERE ${matchAnyId(sql`child.id`, childIds)}
       ORDER BY child.created_at, child.id, academy.name`,
   );
 }

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { selectOpaqueValue } from "../../db/opaqueValue.ts";
+import { matchAnyId } from "../../db/opaqueValue.ts";
 import { queryRows, type Database } from "../../db/query.ts";
 import type { MonthRecords } from "./calendar.ts";
 import type { AttendanceMonth } from "./schemas.ts";
@@ -18,9 +18,8 @@ function getScopeFragments(scope: MonthScope) {
       visibleFrom: sql`entry.family_visible_from`,
     };
   }
-  const entryIds = selectOpaqueValue(sql`${scope.rosterEntryIds}::uuid[]`);
   return {
-    entryCondition: sql`entry.academy_id = ${scope.academyId} AND entry.id = ANY (${entryIds}::uuid[])`,
+    entryCondition: sql`entry.academy_id = ${scope.academyId} AND ${matchAnyId(sql`entry.id`, scope.rosterEntryIds)}`,
     visibleFrom: scope.isFamilyView
       ? sql`entry.family_visible_from`
       : sql`'-infinity'::timestamptz`,

@@ -2,7 +2,7 @@ import sql, { empty } from "sql-template-tag";
 import { z } from "zod";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import { dateSchema, idSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, type PageQuery } from "../../http/pagination.ts";
+import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
 import type { AddressedRecord } from "../inbox/deliveryQueries.ts";
 import type { Assessment, AssessmentInput } from "./schemas.ts";
 
@@ -30,7 +30,7 @@ export async function listAssessments(
       WHERE academy_id = ${academyId}
         ${sortKey ? sql`AND (date, id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
       ORDER BY date DESC, id DESC
-      LIMIT ${limit + 1}`,
+      LIMIT ${selectRowLimit(limit)}`,
   );
   return createPage(rows, limit, (row) => [row.date, row.id]);
 }

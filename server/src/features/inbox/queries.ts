@@ -1,8 +1,9 @@
 import sql, { empty, type Sql } from "sql-template-tag";
 import { z } from "zod";
+import { matchAnyId } from "../../db/opaqueValue.ts";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import { idSchema, instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, type PageQuery } from "../../http/pagination.ts";
+import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
 import { GRADE_OBJECT } from "../grades/gradeQueries.ts";
 import type { InboxItem, InboxKind, UnreadCount } from "./schemas.ts";
 import { IS_FAMILY_ITEM } from "./sqlFragments.ts";
@@ -59,11 +60,11 @@ export async function listInboxItems(
         WHERE ${matchItems(scope)}
           ${sortKey ? sql`AND (item.created_at, item.id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
         ORDER BY item.created_at DESC, item.id DESC
-        LIMIT ${limit + 1}
+        LIMIT ${selectRowLimit(limit)}
       ) AS item
-      WHERE entry.child_id = ANY (${scope.childIds})
+      WHERE ${matchAnyId(sql`entry.child_id`, scope.childIds)}
       ORDER BY item.created_at DESC, item.id DESC
-      LIMIT ${limit + 1}`,
+      LIMIT ${selectRowLimit(limit)}`,
   );
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
@@ -75,7 +76,7 @@ export function countUnreadItems(db: Database, scope: InboxScope) {
       SELECT entry.child_id AS "childId", count(*) AS "unreadCount"
       FROM roster_entries AS entry
       JOIN inbox_items AS item ON ${matchItems(scope)}
-      WHERE entry.child_id = ANY (${scope.childIds}) AND NOT ${matchReadItems(scope.userId)}
+      WHERE ${matchAnyId(sql`entry.child_id`, scope.childIds)} AND NOT ${matchReadItems(scope.userId)}
       GROUP BY entry.child_id`,
   );
 }
@@ -90,7 +91,7 @@ export async function markItemsRead(db: Database, scope: InboxScope): Promise<vo
         SELECT ${scope.userId}, item.id
         FROM roster_entries AS entry
         JOIN inbox_items AS item ON ${matchItems(scope)}
-        WHERE entry.child_id = ANY (${scope.childIds})
+        WHERE ${matchAnyId(sql`entry.child_id`, scope.childIds)}
         ORDER BY item.id
         FOR KEY SHARE OF item
         ON CONFLICT DO NOTHING

@@ -8,7 +8,13 @@ import {
   type Database,
 } from "../../db/query.ts";
 import { idSchema, instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, encodeCursor, type PageQuery } from "../../http/pagination.ts";
+import {
+  createPage,
+  decodeCursor,
+  encodeCursor,
+  selectRowLimit,
+  type PageQuery,
+} from "../../http/pagination.ts";
 import {
   inquiryStageSchema,
   type Inquiry,
@@ -147,7 +153,7 @@ export async function listArchivedInquiries(
       WHERE academy_id = ${academyId} AND is_archived
         ${sortKey ? sql`AND (updated_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
       ORDER BY updated_at DESC, id DESC
-      LIMIT ${limit + 1}`,
+      LIMIT ${selectRowLimit(limit)}`,
   );
   return createPage(rows, limit, (row) => [row.updatedAt, row.id]);
 }
@@ -168,7 +174,7 @@ export async function listSentInquiries(
       WHERE from_user_id = ${userId}
         ${sortKey ? sql`AND (created_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
       ORDER BY created_at DESC, id DESC
-      LIMIT ${limit + 1}`,
+      LIMIT ${selectRowLimit(limit)}`,
   );
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }

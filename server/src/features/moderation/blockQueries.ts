@@ -1,6 +1,6 @@
 import sql, { empty } from "sql-template-tag";
 import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
-import { createPage, decodeCursor, type PageQuery } from "../../http/pagination.ts";
+import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
 import { getSortKey, sortKeySchema } from "../posts/schemas.ts";
 import type { Block } from "./schemas.ts";
 
@@ -13,7 +13,7 @@ export async function listBlocks(db: Database, blockerId: string, { cursor, limi
       FROM blocks JOIN users ON users.id = blocked_id
       WHERE blocker_id = ${blockerId}
         ${sortKey ? sql`AND (blocks.created_at, blocks.id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
-      ORDER BY blocks.created_at DESC, blocks.id DESC LIMIT ${limit + 1}`,
+      ORDER BY blocks.created_at DESC, blocks.id DESC LIMIT ${selectRowLimit(limit)}`,
   );
   return createPage(rows, limit, getSortKey);
 }

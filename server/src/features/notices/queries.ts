@@ -8,7 +8,7 @@ import {
   type Database,
 } from "../../db/query.ts";
 import { idSchema, instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, type PageQuery } from "../../http/pagination.ts";
+import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
 import { IS_READ_BY_FAMILY } from "../inbox/sqlFragments.ts";
 import type { Notice, NoticeInput, NoticeSummary } from "./schemas.ts";
 
@@ -45,7 +45,7 @@ export async function listNotices(db: Database, academyId: string, { cursor, lim
         WHERE academy_id = ${academyId}
           ${sortKey ? sql`AND (sent_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
         ORDER BY sent_at DESC, id DESC
-        LIMIT ${limit + 1}
+        LIMIT ${selectRowLimit(limit)}
       ) AS notice
       CROSS JOIN LATERAL (
         SELECT count(*) AS "recipientCount", count(*) FILTER (WHERE ${IS_READ_BY_FAMILY}) AS "readCount"

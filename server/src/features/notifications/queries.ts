@@ -2,7 +2,7 @@ import sql, { empty, type Sql } from "sql-template-tag";
 import { z } from "zod";
 import { executeStatement, queryRow, queryRows, type Database } from "../../db/query.ts";
 import { instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, type PageQuery } from "../../http/pagination.ts";
+import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
 import type { NotificationTopic, StoredSettings } from "./kinds.ts";
 import { notificationIdSchema, type Notification } from "./schemas.ts";
 
@@ -25,7 +25,7 @@ export async function listNotifications(
       WHERE user_id = ${userId}
         ${sortKey ? sql`AND (created_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
       ORDER BY created_at DESC, notifications.id DESC
-      LIMIT ${limit + 1}`,
+      LIMIT ${selectRowLimit(limit)}`,
   );
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }

@@ -1,9 +1,14 @@
 import sql, { empty, type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
-import { decodeCursor, type PageQuery } from "../../http/pagination.ts";
+import { decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
 import { sortKeySchema } from "./schemas.ts";
 
 // Each fragment reads the innermost relation named `post`. A null `viewerId` is a guest.
+
+/** With EXISTS, PostgreSQL ignores the page's LIMIT and may hash every guardian. */
+const HAS_CHILD_ON_ROSTER = sql`(
+  SELECT count(*) > 0 FROM guardians JOIN roster_entries USING (child_id)
+  WHERE guardians.user_id = post.author_id AND roster_entries.academy_id = post.academy_id)`;
 
 export function filterVisiblePosts(viewerId: string | null): Sql {
   if (viewerId === null) return sql`post.hidden_at IS NULL`;
@@ -18,10 +23,7 @@ export function selectPostColumns(viewerId: string | null): Sql {
     (SELECT display_name FROM users WHERE id = post.author_id) AS "authorName",
     (post.author_id = ${viewerId}) IS TRUE AS "isOwn",
     post.owned_academy_id IS NOT NULL AS "isByOwner",
-    post.kind = 'review' AND EXISTS (
-      SELECT FROM guardians JOIN roster_entries USING (child_id)
-      WHERE guardians.user_id = post.author_id AND roster_entries.academy_id = post.academy_id
-    ) AS "hasChildOnRoster",
+    post.kind = 'review' AND ${HAS_CHILD_ON_ROSTER} AS "hasChildOnRoster",
     ${formatInstantColumn(sql`post.created_at`)} AS "createdAt",
     post.edited_at IS NOT NULL AS "isEdited"`;
 }
@@ -48,7 +50,7 @@ export function selectThreadPreviews(
         WHERE post.academy_id = academy.id AND post.kind = ${kind}
           AND ${filterVisiblePosts(viewerId)}
           ${sortKey ? sql`AND (post.created_at, post.id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
-        ORDER BY post.created_at DESC, post.id DESC LIMIT ${limit + 1}
+        ORDER BY post.created_at DESC, post.id DESC LIMIT ${selectRowLimit(limit)}
       ) AS thread
     ) AS preview)`;
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
 import { queryRows, type Database } from "../../db/query.ts";
 import { idSchema, instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, type PageQuery } from "../../http/pagination.ts";
+import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
 import type { ShareRecord } from "./schemas.ts";
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
@@ -33,7 +33,7 @@ export async function listShareRecords(
       WHERE child_id = ${childId}
         ${sortKey ? sql`AND (started_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
       ORDER BY started_at DESC, id DESC
-      LIMIT ${limit + 1}`,
+      LIMIT ${selectRowLimit(limit)}`,
   );
   return createPage(rows, limit, (row) => [row.startedAt, row.id]);
 }
