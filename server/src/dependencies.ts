@@ -25,3 +25,9 @@ export interface Dependencies {
 export interface Context extends Dependencies {
   db: Database;
 }
+
+/** The part of a Context that reading and writing records needs. */
+export type DatabaseContext = Pick<Context, "db" | "clock">;
+
+/** What an operator's command receives. It opens its own transaction. */
+export type OperatorContext = Pick<Dependencies, "pool" | "clock">;

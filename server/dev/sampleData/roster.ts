@@ -59,9 +59,6 @@ function getChildId(name: string, index: number): string | null {
   return UNLINKED_NAMES.has(name) ? null : createSampleId(4101 + index);
 }
 
-/** The entry that is linked to the sample child, in SAMPLE_CLASSES[0]. */
-export const SAMPLE_ROSTER_ENTRY_ID = createSampleId(4001);
-
 /** The 42 active students of the sample academy. The first is the sample child. */
 export const SAMPLE_ROSTER = STUDENTS.map((student, index) => ({
   ...student,

@@ -1,16 +1,14 @@
 import { runWithConnection } from "../db/connect.ts";
 import { runWithMaintenancePool } from "../db/maintenancePool.ts";
-import type { Dependencies } from "../dependencies.ts";
+import type { OperatorContext } from "../dependencies.ts";
 import { databaseSettingsSchema, parseSettings, readEnvironment } from "../settings.ts";
 import { systemClock } from "../time/clock.ts";
-
-export type CommandContext = Pick<Dependencies, "pool" | "clock">;
 
 export function readDatabaseUrl(): string {
   return parseSettings(databaseSettingsSchema, readEnvironment()).DATABASE_URL;
 }
 
-export async function runCommand(command: (context: CommandContext) => Promise<void>) {
+export async function runCommand(command: (context: OperatorContext) => Promise<void>) {
   const databaseUrl = readDatabaseUrl();
   // Reports an unreachable server before the command reads any file.
   await runWithConnection(databaseUrl, () => Promise.resolve());

@@ -47,6 +47,16 @@ export async function queryRow<Row extends QueryResultRow>(
   return row;
 }
 
+export async function hasRows(db: Database, statement: Sql): Promise<boolean> {
+  return (await queryOptionalRow(db, statement)) !== null;
+}
+
+/** `statement` must select one column named `count`. */
+export async function queryCount(db: Database, statement: Sql): Promise<number> {
+  const { count } = await queryRow<{ count: number }>(db, statement);
+  return count;
+}
+
 /** Returns the number of affected rows. */
 export async function executeStatement(db: Database, statement: Sql): Promise<number> {
   const { rowCount } = await runStatement(db, statement);

@@ -22,3 +22,11 @@ export async function runInTransaction<Result>(
     client.release(isConnectionBroken);
   }
 }
+
+/** `runInTransaction`, with a copy of `context` whose `db` is the transaction. */
+export function runWithTransactionContext<Context extends { pool: Pool }, Result>(
+  context: Context,
+  callback: (transactionContext: Context & { db: Database }) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(context.pool, (db) => callback({ ...context, db }));
+}

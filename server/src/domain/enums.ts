@@ -54,7 +54,3 @@ export const childGradeSchema = z
   ])
   .meta({ id: "ChildGrade" });
 export type ChildGrade = z.output<typeof childGradeSchema>;
-
-export function getGradeBand(childGrade: ChildGrade): GradeBand {
-  return gradeBandSchema.parse(childGrade.replace(/\d$/, ""));
-}

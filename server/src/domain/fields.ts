@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const MAX_AMOUNT_KRW = 99_999_999;
+const MAX_AMOUNT_KRW = 99_999_999;
 
 const MAX_INSTANT_LENGTH = "YYYY-MM-DDTHH:MM:SS.123456789Z".length;
 
@@ -38,6 +38,10 @@ export function createTextSchema(maxLength: number, minLength = 1) {
     .min(minLength)
     .max(maxLength)
     .refine((text) => !text.includes("\0") && text.isWellFormed());
+}
+
+export function hasUniqueItems(items: unknown[]): boolean {
+  return new Set(items).size === items.length;
 }
 
 export const academyParamsSchema = z.object({ academyId: idSchema });

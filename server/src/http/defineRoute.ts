@@ -1,6 +1,6 @@
 import type { Request } from "express";
 import { z } from "zod";
-import { runInTransaction } from "../db/transaction.ts";
+import { runWithTransactionContext } from "../db/transaction.ts";
 import type { Context } from "../dependencies.ts";
 import type { Language } from "../domain/enums.ts";
 import { runIdempotentWrite } from "../features/idempotency/service.ts";
@@ -89,8 +89,7 @@ export function defineRoute<
     if (!isTransactional) return handle(input, context);
 
     const key = parseInput(writeHeadersSchema, request.headers, language)["idempotency-key"];
-    return runInTransaction(context.pool, (db) => {
-      const transactionContext = { ...context, db };
+    return runWithTransactionContext(context, (transactionContext) => {
       const write = () => handle(input, transactionContext);
       if (!key || !session) return write();
       const scope = { userId: session.userId, key, operationId };

@@ -3,7 +3,7 @@ import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from "rat
 import { ApiError } from "../errors/ApiError.ts";
 
 /** Counts one use of `key`, and throws `rateLimited` past the limiter's allowance. */
-export async function consumeRateLimit(limiter: RateLimiterAbstract, key: string): Promise<void> {
+async function consumeRateLimit(limiter: RateLimiterAbstract, key: string): Promise<void> {
   try {
     await limiter.consume(key);
   } catch (error) {

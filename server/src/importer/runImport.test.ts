@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from "vitest";
+import { describe, expect, it } from "vitest";
 import { createAcademyOwner } from "../../dev/factories/academyOwners.ts";
 import { dumpTables } from "../../test/dumpTables.ts";
 import {
@@ -10,6 +10,7 @@ import {
   setUpImporter,
 } from "../../test/importer/fixtures.ts";
 import { setUpTestApi } from "../../test/testApi.ts";
+import { waitForBlockedProcess } from "../../test/waitForBlockedProcess.ts";
 import { runInTransaction } from "../db/transaction.ts";
 import { refreshSearchIndex } from "../features/academies/searchIndex.ts";
 
@@ -40,15 +41,7 @@ async function runDuringImport(callback) {
       "SELECT FROM academies WHERE id NOT IN (SELECT academy_id FROM academy_owners) FOR UPDATE",
     );
     outcome = importer.importDirectory(changedRows).catch((error) => error);
-    const importProcessId = await vi.waitUntil(
-      async () => {
-        const { rows } = await api.db.query(
-          "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-        );
-        return rows[0]?.pid;
-      },
-      { timeout: 20_000 },
-    );
+    const importProcessId = await waitForBlockedProcess(api.db);
     await callback({ db, importProcessId });
   });
   return outcome;

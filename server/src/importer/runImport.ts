@@ -1,6 +1,6 @@
 import type { Database } from "../db/query.ts";
 import { runInTransaction } from "../db/transaction.ts";
-import type { Dependencies } from "../dependencies.ts";
+import type { OperatorContext } from "../dependencies.ts";
 import { OperatorError } from "../errors/OperatorError.ts";
 import { refreshSearchIndex } from "../features/academies/searchIndex.ts";
 import { refreshAreaPositions } from "../features/regions/queries.ts";
@@ -12,7 +12,7 @@ import {
   prepareImportTransaction,
 } from "./queries.ts";
 
-export interface ImportContext extends Pick<Dependencies, "pool" | "clock"> {
+export interface ImportContext extends OperatorContext {
   showProgress: (message: string) => void;
 }
 

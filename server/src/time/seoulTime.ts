@@ -4,7 +4,7 @@ import { ko } from "date-fns/locale/ko";
 import type { LocalizedText } from "../domain/enums.ts";
 
 /** The date-fns option that makes a function compute in Asia/Seoul. */
-export const IN_SEOUL = { in: tz("Asia/Seoul") };
+const IN_SEOUL = { in: tz("Asia/Seoul") };
 
 /** Returns YYYY-MM-DD. */
 export function formatSeoulDate(instant: Date): string {

@@ -8,7 +8,7 @@ export const DIRECTORS = ["director", "otherDirector"] as const;
 export const USERS = [...PARENTS, ...STUDENTS, ...DIRECTORS] as const;
 export const EVERYONE = ["guest", ...USERS] as const;
 
-export type ActorName = (typeof EVERYONE)[number];
+type ActorName = (typeof EVERYONE)[number];
 
 /** A household and an academy whose records a request targets, and an unrelated one of each. */
 export async function createScenario(api: TestApi) {

@@ -65,7 +65,7 @@ export function createCoordinateRow(overrides: FileRow = {}): FileRow {
   };
 }
 
-export function formatCsv(rows: FileRow[]): string {
+function formatCsv(rows: FileRow[]): string {
   const headers = Object.entries(rows[0] ?? {})
     .filter(([, text]) => text !== undefined)
     .map(([header]) => header);

@@ -1,7 +1,7 @@
 import sql, { type Sql } from "sql-template-tag";
 import { matchKeyPrefix } from "../regions/areaKeys.ts";
 
-export const MIN_AVERAGE_SAMPLE_SIZE = 3;
+const MIN_AVERAGE_SAMPLE_SIZE = 3;
 /** Rounds to 1,000 won. More digits would suggest a precision that a small sample lacks. */
 const AVERAGE_SCALE = sql`-3`;
 
@@ -18,7 +18,7 @@ export interface PriceGroup {
 }
 
 /** The 시 or 군 inside a province, or '' in a metropolitan city. 전남광주통합특별시 has both kinds. */
-export function selectCityWithinSido({ sido, sigungu }: Pick<PriceGroup, "sido" | "sigungu">): Sql {
+function selectCityWithinSido({ sido, sigungu }: Pick<PriceGroup, "sido" | "sigungu">): Sql {
   return sql`CASE WHEN ${sido}::text ~ '(도|통합특별시)$'
     THEN COALESCE(substring(${sigungu}::text FROM '^[^ ]+[시군](?= |$)'), '') ELSE '' END`;
 }

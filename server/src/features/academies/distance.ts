@@ -1,7 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import { selectOpaqueValue } from "../../db/opaqueValue.ts";
-
-const EARTH_RADIUS_M = 6_371_000;
+import { EARTH_RADIUS_M } from "../../domain/geography.ts";
 
 export interface Origin {
   lat?: number;

@@ -3,7 +3,7 @@ import { academyTypeSchema, gradeBandSchema, subjectSchema } from "../../domain/
 
 const extraSchema = z.object({ label: z.string(), amountKRW: z.int() }).meta({ id: "CourseExtra" });
 
-export const courseSchema = z
+const courseSchema = z
   .object({
     id: z.uuid(),
     name: z.string(),
@@ -73,11 +73,11 @@ export const academyCardSchema = z
   .meta({ id: "AcademyCard" });
 export type AcademyCard = z.output<typeof academyCardSchema>;
 
-export const instructorSchema = z
+const instructorSchema = z
   .object({ id: z.uuid(), name: z.string(), subject: z.string() })
   .meta({ id: "Instructor" });
 
-export const timetableSlotSchema = z
+const timetableSlotSchema = z
   .object({
     id: z.uuid(),
     classId: z.uuid(),

@@ -1,5 +1,11 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
+import {
+  type Database,
+  executeStatement,
+  hasRows,
+  queryOptionalRow,
+  queryRow,
+} from "../../db/query.ts";
 import type { Language, Role } from "../../domain/enums.ts";
 import type { Neighborhood, Profile, ProfileChanges } from "./schemas.ts";
 
@@ -31,6 +37,11 @@ export function insertUser(db: Database, user: NewUser, now: Date) {
   );
 }
 
+/** Serializes a user's writes, so that concurrent requests cannot all pass a limit on their records. */
+export async function lockUser(db: Database, userId: string): Promise<void> {
+  await executeStatement(db, sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+}
+
 export function getProfile(db: Database, userId: string) {
   return queryRow<Profile>(
     db,
@@ -58,14 +69,13 @@ export function getProfile(db: Database, userId: string) {
   );
 }
 
-export async function isKnownNeighborhood(db: Database, { sido, sigungu, dong }: Neighborhood) {
-  const row = await queryOptionalRow(
+export function isKnownNeighborhood(db: Database, { sido, sigungu, dong }: Neighborhood) {
+  return hasRows(
     db,
     sql`
       SELECT 1 FROM areas
       WHERE level = 'dong' AND sido = ${sido} AND sigungu = ${sigungu} AND name = ${dong}`,
   );
-  return row !== null;
 }
 
 export async function updateUser(db: Database, userId: string, changes: ProfileChanges) {

@@ -1,6 +1,6 @@
 import { randomInt, timingSafeEqual } from "node:crypto";
 import { addMinutes } from "date-fns";
-import { runInTransaction } from "../../db/transaction.ts";
+import { runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import type { Language } from "../../domain/enums.ts";
 import { ApiError } from "../../errors/ApiError.ts";
@@ -62,8 +62,7 @@ export async function verifySignInCode(
   await consumeThrottle(context, AUTH_THROTTLES.attemptsByClient, client.clientAddress);
 
   // A wrong code is refused after the commit, which keeps its attempt counted.
-  const session = await runInTransaction(context.pool, async (db) => {
-    const transactionContext = { ...context, db };
+  const session = await runWithTransactionContext(context, async (transactionContext) => {
     if (!(await consumeSignInCode(transactionContext, verification))) return null;
     const user = await findOrCreateUser(transactionContext, verification, client.language);
     return {

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, type Database } from "../../db/query.ts";
+import { type Database, executeStatement, queryCount, queryOptionalRow } from "../../db/query.ts";
 import type { ChildDetails, NewChild } from "./schemas.ts";
 
 /** Also makes `parentId` a guardian. Returns false when the child's id is taken. */
@@ -17,6 +17,10 @@ export async function insertChild(db: Database, parentId: string, child: NewChil
       SELECT id, parent_id, created_at FROM child`,
   );
   return rowCount === 1;
+}
+
+export function countChildren(db: Database, guardianId: string) {
+  return queryCount(db, sql`SELECT count(*) FROM guardians WHERE user_id = ${guardianId}`);
 }
 
 /** Locks the child's row until the transaction ends. */

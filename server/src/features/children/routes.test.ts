@@ -57,6 +57,14 @@ describe("POST /children", () => {
 
     expect(response.body.code).toBe("tooManyChildren");
   });
+
+  it("keeps to MAX_CHILD_COUNT for concurrent requests", async () => {
+    const parent = await createUser(api);
+
+    await Promise.all(Array.from({ length: MAX_CHILD_COUNT + 4 }, () => postChild(parent)));
+
+    expect(await getChildren(parent)).toHaveLength(MAX_CHILD_COUNT);
+  });
 });
 
 describe("PUT /children/{childId}", () => {

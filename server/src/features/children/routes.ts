@@ -13,7 +13,7 @@ export const childRoutes = [
     path: "/children",
     access: allowRoles("parent"),
     body: newChildSchema,
-    handle: ({ actor, body }, context) => addChild(context, actor, body),
+    handle: ({ actor, body }, context) => addChild(context, actor.userId, body),
   }),
 
   defineRoute({

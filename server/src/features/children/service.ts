@@ -1,17 +1,24 @@
+import type { Database } from "../../db/query.ts";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import type { Session } from "../sessions/queries.ts";
-import { deleteChild, findChildForUpdate, insertChild } from "./queries.ts";
+import { lockUser } from "../account/queries.ts";
+import { countChildren, deleteChild, findChildForUpdate, insertChild } from "./queries.ts";
 import type { NewChild } from "./schemas.ts";
 
 export const MAX_CHILD_COUNT = 12;
 
-export async function addChild({ db, clock }: Context, parent: Session, child: NewChild) {
-  if (parent.childIds.length >= MAX_CHILD_COUNT) {
+/** Call it after the insert, in the same transaction. */
+export async function enforceChildLimit(db: Database, guardianId: string): Promise<void> {
+  await lockUser(db, guardianId);
+  if ((await countChildren(db, guardianId)) > MAX_CHILD_COUNT) {
     throw new ApiError("tooManyChildren", `a guardian can have ${MAX_CHILD_COUNT} children`);
   }
-  const isInserted = await insertChild(db, parent.userId, child, clock.now());
+}
+
+export async function addChild({ db, clock }: Context, parentId: string, child: NewChild) {
+  const isInserted = await insertChild(db, parentId, child, clock.now());
   if (!isInserted) throw new ApiError("familyRecordExists", `child id ${child.id} is taken`);
+  await enforceChildLimit(db, parentId);
 }
 
 export async function lockChild({ db }: Context, childId: string) {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { amountSchema, createTextSchema, idSchema } from "../../domain/fields.ts";
+import { amountSchema, createTextSchema, hasUniqueItems, idSchema } from "../../domain/fields.ts";
 
 const MAX_COMPARED_ACADEMIES = 4;
 const MAX_MONTHLY_HOURS = 31 * 24;
@@ -19,7 +19,7 @@ export const comparisonSchema = z.object({
     .array(comparisonEntrySchema)
     .max(MAX_COMPARED_ACADEMIES)
     .refine(
-      (entries) => new Set(entries.map((entry) => entry.academyId)).size === entries.length,
+      (entries) => hasUniqueItems(entries.map((entry) => entry.academyId)),
       "academyId must not repeat",
     ),
 });

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
+import { type Database, executeStatement, queryCount, queryOptionalRow } from "../../db/query.ts";
 import type {
   EnrollmentDetails,
   EnrollmentKey,
@@ -12,20 +12,8 @@ function matchEnrollment({ childId, enrollmentId }: EnrollmentKey) {
   return sql`enrollments.id = ${enrollmentId} AND enrollments.child_id = ${childId}`;
 }
 
-export async function isAcademyListed(db: Database, academyId: string): Promise<boolean> {
-  const row = await queryOptionalRow(
-    db,
-    sql`SELECT 1 FROM academies WHERE id = ${academyId} AND status <> 'unpublished'`,
-  );
-  return row !== null;
-}
-
-export async function countEnrollments(db: Database, childId: string): Promise<number> {
-  const row = await queryRow<{ count: number }>(
-    db,
-    sql`SELECT count(*) FROM enrollments WHERE child_id = ${childId}`,
-  );
-  return row.count;
+export function countEnrollments(db: Database, childId: string): Promise<number> {
+  return queryCount(db, sql`SELECT count(*) FROM enrollments WHERE child_id = ${childId}`);
 }
 
 /** Returns false when the enrollment's id is taken. */

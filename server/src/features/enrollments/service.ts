@@ -1,12 +1,12 @@
 import type { Database } from "../../db/query.ts";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
+import { isAcademyPublished } from "../academies/statusQueries.ts";
 import { lockChild } from "../children/service.ts";
 import {
   countEnrollments,
   findEnrollmentForUpdate,
   insertEnrollment,
-  isAcademyListed,
   updateEnrollment,
   updateInitialItems,
   upsertFeeChange,
@@ -25,7 +25,7 @@ export async function addEnrollment(context: Context, childId: string, enrollmen
   const { db, clock } = context;
   assertMonthOrder(enrollment);
   assertFeesCoverDiscounts(enrollment.items);
-  await assertAcademyListed(db, enrollment.academyId);
+  await assertAcademyPublished(db, enrollment.academyId);
 
   await lockChild(context, childId);
   if ((await countEnrollments(db, childId)) >= MAX_ENROLLMENT_COUNT) {
@@ -46,7 +46,7 @@ export async function editEnrollment(db: Database, key: EnrollmentKey, details: 
   if (firstChangeMonth !== null && details.startMonth >= firstChangeMonth) {
     throw new ApiError("startMonthAfterFeeChange", `startMonth must be before ${firstChangeMonth}`);
   }
-  if (details.academyId !== academyId) await assertAcademyListed(db, details.academyId);
+  if (details.academyId !== academyId) await assertAcademyPublished(db, details.academyId);
   await updateEnrollment(db, key, details);
 }
 
@@ -69,8 +69,8 @@ async function lockEnrollment(db: Database, key: EnrollmentKey) {
   throw new ApiError("notFound", `childId ${key.childId} has no enrollmentId ${key.enrollmentId}`);
 }
 
-async function assertAcademyListed(db: Database, academyId: string | null): Promise<void> {
-  if (academyId === null || (await isAcademyListed(db, academyId))) return;
+async function assertAcademyPublished(db: Database, academyId: string | null): Promise<void> {
+  if (academyId === null || (await isAcademyPublished(db, academyId))) return;
   throw new ApiError("notFound", `academyId ${academyId} is not in the directory`);
 }
 

@@ -1,11 +1,10 @@
 import type { Context } from "../../dependencies.ts";
+import { isInsideKorea } from "../../domain/geography.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { refreshSearchIndex } from "../academies/searchIndex.ts";
 import { getEntranceRow, replaceNonce, saveEntrancePosition } from "./queries.ts";
 import type { Entrance, Point } from "./schemas.ts";
 import { signEntranceCode } from "./signature.ts";
-
-const KOREA_BOUNDS = { south: 33, west: 124.5, north: 38.7, east: 132 };
 
 export async function getEntrance(
   context: Pick<Context, "db" | "settings">,
@@ -22,8 +21,7 @@ export async function setEntrance(
   academyId: string,
   { lat, lng }: Point,
 ): Promise<void> {
-  const { south, west, north, east } = KOREA_BOUNDS;
-  if (lat < south || lat > north || lng < west || lng > east) {
+  if (!isInsideKorea({ lat, lng })) {
     throw new ApiError("entranceOutsideKorea", `lat ${lat}, lng ${lng} is outside Korea`);
   }
   await saveEntrancePosition(db, academyId, { lat, lng }, clock.now());

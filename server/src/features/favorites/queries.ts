@@ -1,11 +1,5 @@
 import sql from "sql-template-tag";
-import {
-  executeStatement,
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-  type Database,
-} from "../../db/query.ts";
+import { type Database, executeStatement, queryCount, queryRows } from "../../db/query.ts";
 import { selectAcademyCard } from "../academies/queries.ts";
 import type { AcademyCard } from "../academies/schemas.ts";
 
@@ -21,20 +15,8 @@ export async function listFavorites(db: Database, userId: string) {
   return rows.map((row) => row.card);
 }
 
-export async function isPublishedAcademy(db: Database, academyId: string) {
-  const row = await queryOptionalRow(
-    db,
-    sql`SELECT 1 FROM academies WHERE id = ${academyId} AND status <> 'unpublished'`,
-  );
-  return row !== null;
-}
-
-export async function countFavorites(db: Database, userId: string) {
-  const row = await queryRow<{ count: number }>(
-    db,
-    sql`SELECT count(*) FROM favorites WHERE user_id = ${userId}`,
-  );
-  return row.count;
+export function countFavorites(db: Database, userId: string) {
+  return queryCount(db, sql`SELECT count(*) FROM favorites WHERE user_id = ${userId}`);
 }
 
 export async function insertFavorite(db: Database, userId: string, academyId: string, now: Date) {

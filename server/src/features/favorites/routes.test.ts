@@ -18,6 +18,15 @@ async function createFavorite(academyFields = {}) {
   return { user, academy };
 }
 
+async function createUserWithFavorites(favoriteCount) {
+  const user = await createUser(api);
+  for (let index = 0; index < favoriteCount; index += 1) {
+    const academy = await createAcademy(api, { status: "closed" });
+    await insertFavorite(api.db, user.id, academy.id, api.clock.now());
+  }
+  return user;
+}
+
 it("lists the newest favorite first", async () => {
   const { user, academy } = await createFavorite();
   const laterAcademy = await createAcademy(api);
@@ -66,11 +75,16 @@ it("refuses an unpublished academy", async () => {
 });
 
 it("refuses a favorite past MAX_FAVORITE_COUNT", async () => {
-  const user = await createUser(api);
-  for (let index = 0; index < MAX_FAVORITE_COUNT; index += 1) {
-    const academy = await createAcademy(api, { status: "closed" });
-    await insertFavorite(api.db, user.id, academy.id, api.clock.now());
-  }
+  const user = await createUserWithFavorites(MAX_FAVORITE_COUNT);
 
   expect((await addFavorite(user, await createAcademy(api))).body.code).toBe("tooManyFavorites");
+});
+
+it("keeps to MAX_FAVORITE_COUNT for concurrent requests", async () => {
+  const user = await createUserWithFavorites(MAX_FAVORITE_COUNT - 1);
+  const academies = await Promise.all(Array.from({ length: 6 }, () => createAcademy(api)));
+
+  await Promise.all(academies.map((academy) => addFavorite(user, academy)));
+
+  expect(await listFavorites(user)).toHaveLength(MAX_FAVORITE_COUNT);
 });

@@ -36,7 +36,7 @@ describe("sendInquiry", () => {
   });
 
   it.each([
-    ["김하늘", "김하늘님이 상담을 신청했어요."],
+    ["김하늘", "김하늘 님이 상담을 신청했어요."],
     ["하린 어머님", "하린 어머님이 상담을 신청했어요."],
   ])("notifies the director of an inquiry from %s", async (name, expectedBody) => {
     const parties = await createParties();

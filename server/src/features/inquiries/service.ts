@@ -1,13 +1,14 @@
 import { subHours } from "date-fns";
 import type { Context } from "../../dependencies.ts";
+import { appendHonorific } from "../../domain/localizedText.ts";
 import { ApiError } from "../../errors/ApiError.ts";
+import { lockUser } from "../account/queries.ts";
 import { enqueueNotification } from "../notifications/enqueueNotification.ts";
 import {
   countSentInquiries,
   findRecipient,
-  insertInquiry,
-  lockSender,
   type InquiryParties,
+  insertInquiry,
 } from "./queries.ts";
 import type { NewInquiry } from "./schemas.ts";
 
@@ -16,8 +17,7 @@ const MAX_DAILY_COUNT = 10;
 const MAX_DAILY_COUNT_PER_ACADEMY = 2;
 
 async function enforceDailyLimits({ db, clock }: Context, parties: InquiryParties): Promise<void> {
-  // Without the lock, concurrent requests would all read the same counts.
-  await lockSender(db, parties.fromUserId);
+  await lockUser(db, parties.fromUserId);
   const counts = await countSentInquiries(db, parties, subHours(clock.now(), 24));
   if (counts.sameAcademyCount >= MAX_DAILY_COUNT_PER_ACADEMY) {
     throw new ApiError(
@@ -54,7 +54,7 @@ export async function sendInquiry(context: Context, inquiry: InquiryParties & Ne
     sourceUserId: fromUserId,
     title: { ko: "새 상담 문의", en: "New inquiry" },
     body: {
-      ko: `${name.replace(/\s*님$/, "")}님이 상담을 신청했어요.`,
+      ko: `${appendHonorific(name)}이 상담을 신청했어요.`,
       en: `${name} asked for a consultation.`,
     },
   });

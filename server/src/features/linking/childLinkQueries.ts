@@ -1,5 +1,12 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
+import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
+import {
+  type Database,
+  executeStatement,
+  hasRows,
+  queryOptionalRow,
+  queryRow,
+} from "../../db/query.ts";
 import type { ChildLinks } from "./schemas.ts";
 
 export interface ChildLink {
@@ -19,12 +26,11 @@ export function findChildLinkForUpdate(db: Database, childId: string) {
   );
 }
 
-export async function isPairedByEmail(db: Database, child: ChildLink) {
-  const row = await queryOptionalRow(
+export function isPairedByEmail(db: Database, child: ChildLink) {
+  return hasRows(
     db,
     sql`SELECT 1 FROM users WHERE id = ${child.studentUserId} AND email IS NOT NULL`,
   );
-  return row !== null;
 }
 
 export function getChildLinks(db: Database, childId: string, userId: string, now: Date) {
@@ -45,7 +51,7 @@ export function getChildLinks(db: Database, childId: string, userId: string, now
             'hasEmail', email IS NOT NULL,
             'sessions', ARRAY(
               SELECT json_build_object('id', sessions.id, 'createdAt',
-                to_char(sessions.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+                ${formatInstantColumn(sql`sessions.created_at`)})
               FROM sessions
               WHERE sessions.user_id = users.id AND email IS NULL AND expires_at > ${now}
               ORDER BY sessions.created_at, sessions.id

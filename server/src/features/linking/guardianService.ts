@@ -1,9 +1,9 @@
 import type { Context } from "../../dependencies.ts";
+import { appendHonorific } from "../../domain/localizedText.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { getProfile } from "../account/queries.ts";
-import { MAX_CHILD_COUNT } from "../children/service.ts";
+import { enforceChildLimit } from "../children/service.ts";
 import { enqueueNotification } from "../notifications/enqueueNotification.ts";
-import type { Session } from "../sessions/queries.ts";
 import {
   deleteGuardian,
   insertGuardian,
@@ -13,14 +13,7 @@ import {
 import { withdrawConsents } from "./consentQueries.ts";
 import { lockChildLink, redeemLinkCode } from "./linkCodeService.ts";
 
-export function acceptGuardianInvite(
-  context: Context,
-  code: string,
-  { userId, childIds }: Session,
-) {
-  if (childIds.length >= MAX_CHILD_COUNT) {
-    throw new ApiError("tooManyChildren", `a guardian can have ${MAX_CHILD_COUNT} children`);
-  }
+export function acceptGuardianInvite(context: Context, code: string, userId: string) {
   const entry = { kind: "guardianInvite", code, throttleSubject: userId } as const;
   return redeemLinkCode(context, entry, async (transactionContext, { child }) => {
     // Before the insert, so that only the existing guardians are recipients.
@@ -28,6 +21,7 @@ export function acceptGuardianInvite(
     if (!(await insertGuardian(transactionContext.db, child.id, userId, context.clock.now()))) {
       throw new ApiError("alreadyGuardian", `user is already a guardian of childId ${child.id}`);
     }
+    await enforceChildLimit(transactionContext.db, userId);
     return { childId: child.id, childName: child.name };
   });
 }
@@ -68,7 +62,7 @@ async function notifyNewGuardian(context: Context, child: ChildLink, userId: str
     sourceUserId: userId,
     title: { ko: "새 보호자가 연결됐어요", en: "Guardian added" },
     body: {
-      ko: `${displayName} 님이 ${child.name} 학생의 보호자가 되었어요.`,
+      ko: `${appendHonorific(displayName)}이 ${child.name} 학생의 보호자가 되었어요.`,
       en: `${displayName} is now a guardian of ${child.name}.`,
     },
   });

@@ -34,16 +34,23 @@ export function findLinkCode(db: Database, kind: LinkCodeKind, codeHash: Buffer,
   );
 }
 
-/** Returns false when the code no longer exists. */
-export async function deleteLinkCode(db: Database, key: LinkCodeKey) {
+/** Returns false when a concurrent request has used, revoked or replaced the code. */
+export async function consumeLinkCode(db: Database, codeHash: Buffer) {
   const rowCount = await executeStatement(
+    db,
+    sql`DELETE FROM link_codes WHERE code_hash = ${codeHash}`,
+  );
+  return rowCount === 1;
+}
+
+export async function deleteLinkCode(db: Database, key: LinkCodeKey) {
+  await executeStatement(
     db,
     sql`
       DELETE FROM link_codes
       WHERE child_id = ${key.childId} AND issued_by_user_id = ${key.issuedByUserId}
         AND kind = ${key.kind}`,
   );
-  return rowCount === 1;
 }
 
 export async function deletePairingCodes(db: Database, childId: string) {

@@ -1,14 +1,14 @@
-import { runInTransaction } from "../../db/transaction.ts";
+import { runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { generateCode, hashCode, throttleCodeEntry } from "../codes/singleUseCodes.ts";
 import { findChildLinkForUpdate, type ChildLink } from "./childLinkQueries.ts";
 import {
-  deleteLinkCode,
+  consumeLinkCode,
   findLinkCode,
-  replaceLinkCode,
   type LinkCodeKey,
   type LinkCodeKind,
+  replaceLinkCode,
 } from "./linkCodeQueries.ts";
 
 const LINK_CODE_KINDS = {
@@ -47,12 +47,14 @@ export async function redeemLinkCode<Result>(
 ): Promise<Result> {
   await throttleCodeEntry(context, throttleSubject);
 
-  return runInTransaction(context.pool, async (db) => {
-    const key = await findLinkCode(db, kind, hashCode(context, code), context.clock.now());
+  const codeHash = hashCode(context, code);
+  return runWithTransactionContext(context, async (transactionContext) => {
+    const { db, clock } = transactionContext;
+    const key = await findLinkCode(db, kind, codeHash, clock.now());
     const child = key && (await findChildLinkForUpdate(db, key.childId));
-    if (!child || !(await deleteLinkCode(db, key))) {
+    if (!child || !(await consumeLinkCode(db, codeHash))) {
       throw new ApiError(LINK_CODE_KINDS[kind].errorCode, "code is unknown, expired or used");
     }
-    return createLink({ ...context, db }, { child, issuedByUserId: key.issuedByUserId });
+    return createLink(transactionContext, { child, issuedByUserId: key.issuedByUserId });
   });
 }

@@ -3,7 +3,10 @@ import { createChild, createFamily } from "../../../dev/factories/families.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { dumpTables } from "../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
+import { waitForBlockedProcess } from "../../../test/waitForBlockedProcess.ts";
+import { runInTransaction } from "../../db/transaction.ts";
 import { CODE_ENTRY_THROTTLE } from "../codes/singleUseCodes.ts";
+import { issueLinkCode } from "./linkCodeService.ts";
 
 const api = setUpTestApi();
 
@@ -97,6 +100,22 @@ describe("a pairing code", () => {
     await issueCode(family);
 
     expect((await redeemCode(firstCode)).body.code).toBe("invalidPairingCode");
+  });
+
+  it("is refused when the next code is issued during its use", async () => {
+    const family = await createUnpairedFamily();
+    const firstCode = await issueCode(family);
+    const key = { kind: "pairing", childId: family.child.id, issuedByUserId: family.parent.id };
+    let errorCode;
+
+    await runInTransaction(api.pool, async (db) => {
+      await db.query("SELECT FROM children FOR NO KEY UPDATE");
+      errorCode = redeemCode(firstCode).then(({ body }) => body.code);
+      await waitForBlockedProcess(api.db);
+      await issueLinkCode({ ...api, db }, key);
+    });
+
+    expect(await errorCode).toBe("invalidPairingCode");
   });
 
   it("is refused after too many wrong entries", async () => {

@@ -1,4 +1,4 @@
-import { runInTransaction } from "../../db/transaction.ts";
+import { runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import type { Language } from "../../domain/enums.ts";
 import { ApiError } from "../../errors/ApiError.ts";
@@ -27,13 +27,14 @@ async function assertNotPairedByEmail({ db }: Context, child: ChildLink) {
 }
 
 export function issuePairingCode(context: Context, childId: string, userId: string) {
-  return runInTransaction(context.pool, async (db) => {
-    const transactionContext = { ...context, db };
-    await assertNotPairedByEmail(
-      transactionContext,
-      await lockChildLink(transactionContext, childId),
+  return runWithTransactionContext(context, async (transactionContext) => {
+    const child = await lockChildLink(transactionContext, childId);
+    await assertNotPairedByEmail(transactionContext, child);
+    await insertConsent(
+      transactionContext.db,
+      { ...PAIRING_CONSENT, childId, userId },
+      context.clock.now(),
     );
-    await insertConsent(db, { ...PAIRING_CONSENT, childId, userId }, context.clock.now());
     return issueLinkCode(transactionContext, { kind: "pairing", childId, issuedByUserId: userId });
   });
 }

@@ -109,9 +109,8 @@ export const linkingRoutes: Route[] = [
     path: "/children/{childId}/guardian-invite",
     access: allowGuardian,
     params: childParamsSchema,
-    async handle({ params, actor }, { db }) {
-      await deleteLinkCode(db, { ...params, kind: "guardianInvite", issuedByUserId: actor.userId });
-    },
+    handle: ({ params, actor }, { db }) =>
+      deleteLinkCode(db, { ...params, kind: "guardianInvite", issuedByUserId: actor.userId }),
   }),
   defineRoute({
     operationId: "acceptGuardianInvite",
@@ -122,7 +121,7 @@ export const linkingRoutes: Route[] = [
     isTransactional: false,
     body: codeBodySchema,
     response: z.object({ childId: z.uuid(), childName: z.string() }),
-    handle: ({ body, actor }, context) => acceptGuardianInvite(context, body.code, actor),
+    handle: ({ body, actor }, context) => acceptGuardianInvite(context, body.code, actor.userId),
   }),
   defineRoute({
     operationId: "removeGuardian",

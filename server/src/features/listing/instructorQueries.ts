@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryRow, type Database } from "../../db/query.ts";
+import { type Database, executeStatement, queryCount } from "../../db/query.ts";
 import type { InstructorEdit } from "./schemas.ts";
 
 /** Returns false when `id` belongs to another academy. */
@@ -20,12 +20,8 @@ export async function upsertInstructor(
   return rowCount === 1;
 }
 
-export async function countInstructors(db: Database, academyId: string): Promise<number> {
-  const { count } = await queryRow<{ count: number }>(
-    db,
-    sql`SELECT count(*) FROM instructors WHERE academy_id = ${academyId}`,
-  );
-  return count;
+export function countInstructors(db: Database, academyId: string): Promise<number> {
+  return queryCount(db, sql`SELECT count(*) FROM instructors WHERE academy_id = ${academyId}`);
 }
 
 export async function deleteInstructor(db: Database, academyId: string, instructorId: string) {

@@ -1,5 +1,11 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
+import {
+  type Database,
+  executeStatement,
+  hasRows,
+  queryOptionalRow,
+  queryRow,
+} from "../../db/query.ts";
 import { COURSE_COLUMNS } from "../academies/queries.ts";
 import type { AcademyProfile, Listing } from "./schemas.ts";
 
@@ -32,22 +38,21 @@ export function getListing(db: Database, academyId: string) {
 }
 
 /** Blocks a revocation until the transaction ends. Returns false if one has already committed. */
-export async function lockOwnership(db: Database, academyId: string): Promise<boolean> {
-  const row = await queryOptionalRow(
+export function lockOwnership(db: Database, academyId: string): Promise<boolean> {
+  return hasRows(
     db,
     sql`SELECT 1 FROM academy_owners WHERE academy_id = ${academyId} FOR KEY SHARE`,
   );
-  return row !== null;
 }
 
-export function getProfileForUpdate(db: Database, academyId: string) {
+export function getAcademyProfileForUpdate(db: Database, academyId: string) {
   return queryRow<AcademyProfile>(
     db,
     sql`SELECT ${PROFILE_COLUMNS} FROM academies WHERE id = ${academyId} FOR NO KEY UPDATE`,
   );
 }
 
-export async function updateProfile(
+export async function updateAcademyProfile(
   db: Database,
   academyId: string,
   profile: AcademyProfile,

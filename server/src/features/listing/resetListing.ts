@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { runWithMaintenancePool } from "../../db/maintenancePool.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Context } from "../../dependencies.ts";
+import type { DatabaseContext } from "../../dependencies.ts";
 import { ImportReport } from "../../importer/ImportReport.ts";
 import { publishListing } from "../../importer/listings/publishListings.ts";
 import { findProvinceByName } from "../../importer/parsers/provinces.ts";
@@ -39,7 +39,7 @@ export const restorePublicDataJob = defineJob({
  * The caller refreshes the search index.
  */
 export async function resetListing(
-  { db, clock }: Pick<Context, "db" | "clock">,
+  { db, clock }: DatabaseContext,
   academyId: string,
 ): Promise<void> {
   await eraseOwnerEdits(db, academyId, clock.now());

@@ -11,7 +11,7 @@ import {
   instructorBodySchema,
   instructorParamsSchema,
   listingSchema,
-  profileChangesSchema,
+  academyProfileChangesSchema,
 } from "./schemas.ts";
 import { saveClass, saveCourses, saveInstructor, saveProfile } from "./service.ts";
 
@@ -34,7 +34,7 @@ export const listingRoutes: Route[] = [
     path: "/academies/{academyId}",
     access: allowAcademyOwner,
     params: academyParamsSchema,
-    body: profileChangesSchema,
+    body: academyProfileChangesSchema,
     handle: ({ params, body }, context) => saveProfile(context, params.academyId, body),
   }),
 

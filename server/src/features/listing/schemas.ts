@@ -4,6 +4,7 @@ import {
   academyParamsSchema,
   amountSchema,
   createTextSchema,
+  hasUniqueItems,
   idSchema,
   phoneSchema,
   timeSchema,
@@ -13,14 +14,10 @@ import { academySchema } from "../academies/schemas.ts";
 export const MAX_COURSE_COUNT = 1000;
 const MAX_MONTHLY_MINUTES = 31 * 24 * 60;
 
-function hasUniqueItems(items: unknown[]): boolean {
-  return new Set(items).size === items.length;
-}
-
 const subjectsSchema = z.array(subjectSchema).max(20).refine(hasUniqueItems);
 const gradeBandsSchema = z.array(gradeBandSchema).max(10).refine(hasUniqueItems);
 
-export const profileChangesSchema = z
+export const academyProfileChangesSchema = z
   .object({
     name: createTextSchema(100),
     introduction: createTextSchema(2000).nullable(),
@@ -30,7 +27,7 @@ export const profileChangesSchema = z
     capacity: z.int().min(1).max(9999).nullable(),
   })
   .partial();
-export type AcademyProfileChanges = z.output<typeof profileChangesSchema>;
+export type AcademyProfileChanges = z.output<typeof academyProfileChangesSchema>;
 export type AcademyProfile = Required<AcademyProfileChanges>;
 
 const courseEditSchema = z

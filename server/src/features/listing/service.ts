@@ -16,10 +16,15 @@ import {
 } from "./courseQueries.ts";
 import { countInstructors, upsertInstructor } from "./instructorQueries.ts";
 import { notifyTuitionChangeJob } from "./notifyTuitionChangeJob.ts";
-import { getProfileForUpdate, lockOwnership, setUpdatedAt, updateProfile } from "./queries.ts";
+import {
+  getAcademyProfileForUpdate,
+  lockOwnership,
+  setUpdatedAt,
+  updateAcademyProfile,
+} from "./queries.ts";
 import {
   MAX_COURSE_COUNT,
-  profileChangesSchema,
+  academyProfileChangesSchema,
   type AcademyProfile,
   type AcademyProfileChanges,
   type ClassEdit,
@@ -36,7 +41,7 @@ async function beginListingEdit({ db, clock }: Context, academyId: string) {
   if (!(await lockOwnership(db, academyId))) {
     throw new ApiError("forbidden", `academyId ${academyId} no longer has an owner`);
   }
-  const profile = await getProfileForUpdate(db, academyId);
+  const profile = await getAcademyProfileForUpdate(db, academyId);
   await setUpdatedAt(db, academyId, clock.now());
   return profile;
 }
@@ -64,10 +69,10 @@ async function applyProfileChanges(
   changes: AcademyProfileChanges,
 ): Promise<void> {
   const profile = { ...storedProfile, ...changes };
-  const editedFields = profileChangesSchema
+  const editedFields = academyProfileChangesSchema
     .keyof()
     .options.filter((field) => !isSameValue(storedProfile[field], profile[field]));
-  if (editedFields.length > 0) await updateProfile(db, academyId, profile, editedFields);
+  if (editedFields.length > 0) await updateAcademyProfile(db, academyId, profile, editedFields);
 }
 
 export async function saveProfile(

@@ -1,4 +1,5 @@
 import type { LocalizedText } from "../../domain/enums.ts";
+import { formatLocalizedAmount, joinLocalizedLines } from "../../domain/localizedText.ts";
 import type { CourseChanges, CourseEdit } from "./schemas.ts";
 
 const MAX_LISTED_CHANGE_COUNT = 3;
@@ -67,9 +68,7 @@ export function findAmountChanges(
 }
 
 function formatAmount(amountKRW: number | null): LocalizedText {
-  if (amountKRW === null) return { ko: "없음", en: "none" };
-  const digits = amountKRW.toLocaleString("en-US");
-  return { ko: `${digits}원`, en: `₩${digits}` };
+  return amountKRW === null ? { ko: "없음", en: "none" } : formatLocalizedAmount(amountKRW);
 }
 
 /** One line for each of the first changes, such as "중등 수학: 300,000원 → 320,000원". */
@@ -80,5 +79,5 @@ export function describeAmountChanges(changes: AmountChange[]): LocalizedText {
   }));
   const omittedCount = changes.length - lines.length;
   if (omittedCount > 0) lines.push({ ko: `외 ${omittedCount}건`, en: `and ${omittedCount} more` });
-  return { ko: lines.map(({ ko }) => ko).join("\n"), en: lines.map(({ en }) => en).join("\n") };
+  return joinLocalizedLines(lines);
 }

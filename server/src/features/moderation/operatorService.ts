@@ -1,12 +1,10 @@
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Dependencies } from "../../dependencies.ts";
+import type { OperatorContext } from "../../dependencies.ts";
 import type { LocalizedText } from "../../domain/enums.ts";
 import { OperatorError } from "../../errors/OperatorError.ts";
 import { enqueueNotifications } from "../notifications/enqueueNotification.ts";
 import { refreshPostCounts } from "../posts/countQueries.ts";
 import { resolvePostReports, updateHiddenAt } from "./reportQueries.ts";
-
-type OperatorContext = Pick<Dependencies, "pool" | "clock">;
 
 function buildNotification(
   { academyId, academyName }: { academyId: string; academyName: string },

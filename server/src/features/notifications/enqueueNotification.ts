@@ -1,9 +1,7 @@
-import type { Context } from "../../dependencies.ts";
+import type { DatabaseContext } from "../../dependencies.ts";
 import { deliverPushesJob, deliverUrgentPushesJob } from "./deliveryJobs.ts";
 import { insertNotificationsWithJobs, type NotificationContent } from "./enqueueQueries.ts";
 import { NOTIFICATION_KINDS, type NotificationKind } from "./kinds.ts";
-
-type EnqueueContext = Pick<Context, "db" | "clock">;
 
 /**
  * Stores each of `contents` for its recipients, in their language, and enqueues the pushes. It is
@@ -11,7 +9,7 @@ type EnqueueContext = Pick<Context, "db" | "clock">;
  * the recipient count: call it from a job when that count is unbounded.
  */
 export async function enqueueNotifications(
-  { db, clock }: EnqueueContext,
+  { db, clock }: DatabaseContext,
   kind: NotificationKind,
   contents: NotificationContent[],
 ): Promise<void> {
@@ -22,7 +20,7 @@ export async function enqueueNotifications(
 
 /** `enqueueNotifications` for one text. */
 export function enqueueNotification(
-  context: EnqueueContext,
+  context: DatabaseContext,
   { kind, ...content }: NotificationContent & { kind: NotificationKind },
 ): Promise<void> {
   return enqueueNotifications(context, kind, [content]);

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import { addDays } from "date-fns";
-import type { Context } from "../../dependencies.ts";
+import type { DatabaseContext } from "../../dependencies.ts";
 import {
   findSessionByTokenHash,
   insertSession,
@@ -12,15 +12,13 @@ export const SESSION_LIFETIME_DAYS = 180;
 const MIN_REMAINING_DAYS = 150;
 const TOKEN_BYTE_COUNT = 32;
 
-type SessionContext = Pick<Context, "db" | "clock">;
-
 function hashToken(token: string): Buffer {
   return createHash("sha256").update(token).digest();
 }
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
-  { db, clock }: SessionContext,
+  { db, clock }: DatabaseContext,
   userId: string,
   issuedByUserId: string | null = null,
 ): Promise<string> {
@@ -38,7 +36,7 @@ export async function createSession(
 
 /** Extends a session that is in use, so that an active phone never stops receiving pushes. */
 export async function findSession(
-  { db, clock }: SessionContext,
+  { db, clock }: DatabaseContext,
   token: string,
 ): Promise<Session | null> {
   const now = clock.now();

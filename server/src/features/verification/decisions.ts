@@ -1,14 +1,12 @@
-import type { Context } from "../../dependencies.ts";
+import type { DatabaseContext } from "../../dependencies.ts";
 import { enqueueNotification } from "../notifications/enqueueNotification.ts";
 import { insertOwner } from "./ownershipQueries.ts";
 import { updateVerification, type StoredVerification } from "./queries.ts";
 import type { RejectionReason } from "./schemas.ts";
 
-type DecisionContext = Pick<Context, "db" | "clock">;
-
 /** Makes the claimant the owner. Returns false, and changes nothing, if the academy has one. */
 export async function grantOwnership(
-  { db, clock }: DecisionContext,
+  { db, clock }: DatabaseContext,
   verification: StoredVerification,
   academyId: string,
 ): Promise<boolean> {
@@ -39,7 +37,7 @@ export async function grantOwnership(
 }
 
 export async function rejectVerification(
-  context: DecisionContext,
+  context: DatabaseContext,
   verification: StoredVerification,
   reason: RejectionReason,
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Database } from "../../db/query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
-import type { Dependencies } from "../../dependencies.ts";
+import type { OperatorContext } from "../../dependencies.ts";
 import { OperatorError } from "../../errors/OperatorError.ts";
 import { refreshSearchIndex } from "../academies/searchIndex.ts";
 import { resetListing } from "../listing/resetListing.ts";
@@ -13,8 +13,6 @@ import {
   insertStudyRoom,
 } from "./ownershipQueries.ts";
 import { findOwnerVerification, findPendingVerificationForUpdate } from "./queries.ts";
-
-type OperatorContext = Pick<Dependencies, "pool" | "clock">;
 
 async function requirePendingVerification(db: Database, claimId: string) {
   const verification = await findPendingVerificationForUpdate(db, claimId);

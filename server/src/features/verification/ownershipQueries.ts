@@ -1,10 +1,11 @@
 import sql, { raw } from "sql-template-tag";
 import {
+  type Database,
   executeStatement,
+  hasRows,
   queryOptionalRow,
   queryRow,
   queryRows,
-  type Database,
 } from "../../db/query.ts";
 import type { StudyRoom } from "./schemas.ts";
 
@@ -39,8 +40,8 @@ export function findClaimedAcademy(db: Database, academyId: string) {
 }
 
 /** Whether another listing of the district has the same name, ignoring spaces and case. */
-export async function hasDuplicateName(db: Database, academy: ClaimedAcademy): Promise<boolean> {
-  const row = await queryOptionalRow(
+export function hasDuplicateName(db: Database, academy: ClaimedAcademy): Promise<boolean> {
+  return hasRows(
     db,
     sql`
       SELECT 1 FROM academies
@@ -49,7 +50,6 @@ export async function hasDuplicateName(db: Database, academy: ClaimedAcademy): P
         AND lower(replace(name, ' ', '')) = lower(replace(${academy.name}, ' ', ''))
       LIMIT 1`,
   );
-  return row !== null;
 }
 
 export async function insertStudyRoom(db: Database, studyRoom: StudyRoom, now: Date) {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { runInTransaction } from "../../db/transaction.ts";
+import { runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import { BusinessRegistryError } from "../../integrations/businessRegistry/BusinessRegistry.ts";
 import { defineJob } from "../../jobs/defineJob.ts";
@@ -83,8 +83,8 @@ export async function checkVerification(
   const verificationId = verification.id;
   try {
     const result = await queryRegistry(context, verification, timeoutMs);
-    await runInTransaction(context.pool, (db) =>
-      saveResult({ ...context, db }, verificationId, result),
+    await runWithTransactionContext(context, (transactionContext) =>
+      saveResult(transactionContext, verificationId, result),
     );
     return true;
   } catch (error) {

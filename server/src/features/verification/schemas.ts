@@ -16,7 +16,7 @@ const reasonSchema = z
     "revoked",
   ])
   .meta({ id: "VerificationReason", description: "Why a claim is pending or rejected." });
-export type VerificationReason = z.output<typeof reasonSchema>;
+type VerificationReason = z.output<typeof reasonSchema>;
 export type RejectionReason = Exclude<VerificationReason, "registryCheck" | "operatorReview">;
 
 const studyRoomSchema = z.object({

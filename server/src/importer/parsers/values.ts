@@ -1,5 +1,6 @@
 import { isExists } from "date-fns";
 import { phoneSchema } from "../../domain/fields.ts";
+import { isInsideKorea } from "../../domain/geography.ts";
 
 export interface Position {
   lat: number;
@@ -10,7 +11,6 @@ export interface Position {
 const MAX_CAPACITY = 998;
 const MIN_FEE_KRW = 1000;
 const MAX_FEE_KRW = 20_000_000;
-const KOREA_BOUNDS = { minLat: 33, maxLat: 39, minLng: 124, maxLng: 132 };
 
 /** Parses "150000", "150,000원", "₩150,000" or "782분". Returns null for any other text. */
 export function parseWholeNumber(text = ""): number | null {
@@ -42,10 +42,8 @@ export function parseCapacity(text = ""): number | null {
 
 /** Returns null unless the texts are WGS84 degrees inside South Korea's bounding box. */
 export function parsePosition(latText = "", lngText = ""): Position | null {
-  const lat = Number(latText);
-  const lng = Number(lngText);
-  const { minLat, maxLat, minLng, maxLng } = KOREA_BOUNDS;
-  return lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng ? { lat, lng } : null;
+  const position = { lat: Number(latText), lng: Number(lngText) };
+  return isInsideKorea(position) ? position : null;
 }
 
 /** False for zero, a negative amount, a placeholder such as 1, and an obvious typing error. */
