@@ -1,9 +1,9 @@
 import { createPositionAtDistance } from "../dev/samplePosition";
 import { createScanningFamily } from "./support/attendance";
 import { expect, test } from "./support/fixtures";
-import { openSharedPoster, readQrCode } from "./support/poster";
 import { listPushes, sendNotification } from "./support/pushes";
 import { createRosterFamily } from "./support/roster";
+import { openSharedPdf, readQrCode } from "./support/sharedPdf";
 
 test(
   "a scan 80 m from the academy sends the parent an In push",
@@ -65,7 +65,7 @@ test("a student scans the poster that a director printed", async ({ app, page, s
     await app.pressButton(label);
   }
   await app.pressButton("Print A4 poster");
-  const qrPayload = await readQrCode(await openSharedPoster(page));
+  const qrPayload = await readQrCode(await openSharedPdf(page));
 
   await app.launch({ user: student, simulation: { qrPayload } });
   await app.openTab("Home");

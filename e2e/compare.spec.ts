@@ -1,5 +1,6 @@
 import { DirectoryDriver } from "./support/DirectoryDriver";
 import { expect, test } from "./support/fixtures";
+import { openSharedPdf } from "./support/sharedPdf";
 
 test(
   "the fourth academy is accepted and the fifth is refused",
@@ -45,7 +46,7 @@ test(
 test(
   "Save PDF shares the table as one A4 page",
   { tag: "@acceptance-04" },
-  async ({ app, context, page, t }) => {
+  async ({ app, page, t }) => {
     const directory = new DirectoryDriver(page, t);
     await app.launch();
     await directory.addToComparison("한걸음수학학원", "생각나무수학교습소");
@@ -59,10 +60,7 @@ test(
         name: "sharePdf",
         argument: expect.stringMatching(/^Tuition comparison \d{4}-\d\d-\d\d$/),
       });
-    const printPage = await context.newPage();
-    await printPage.setContent(
-      await page.evaluate(() => window.preview.simulation.getState().lastSharedPdf.html),
-    );
+    const printPage = await openSharedPdf(page);
     await expect(printPage.getByRole("columnheader")).toContainText([
       "한걸음수학학원",
       "생각나무수학교습소",

@@ -1,6 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { createFakeApi } from "../dev/fakeApi/createFakeApi";
+import { createRefusal } from "../dev/fakeApi/errors";
 import { configureApiClient } from "../src/api/client";
+import type { OperationId } from "../src/api/types";
 import { setSession, type Session } from "../src/state/session";
 import { createTestServices } from "./createTestServices";
 
@@ -17,4 +19,19 @@ export function signInAs(role: Session["role"]): Session {
   const session = { token: randomUUID(), userId: randomUUID(), role };
   setSession(session);
   return session;
+}
+
+/** Makes the fake API answer every request for `operationId` with an error response. */
+export function refuseOperation(
+  operationId: OperationId,
+  ...refusal: Parameters<typeof createRefusal>
+): void {
+  testEnvironment.api.handlers[operationId] = () => {
+    throw createRefusal(...refusal);
+  };
+}
+
+/** Returns the requests for `operationId` that reached the fake API, oldest first. */
+export function listRequests(operationId: OperationId) {
+  return testEnvironment.api.requests.filter((request) => request.operationId === operationId);
 }

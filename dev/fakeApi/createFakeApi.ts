@@ -42,5 +42,3 @@ export function createFakeApi() {
   const requests: RecordedRequest[] = [];
   return { ...features, handlers, requests, adapter: createFakeAdapter(handlers, requests) };
 }
-
-export type FakeApi = ReturnType<typeof createFakeApi>;

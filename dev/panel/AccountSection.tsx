@@ -1,8 +1,7 @@
+import { ROLES } from "../../src/constants/account";
 import { setSession, useSession, type Session } from "../../src/state/session";
 import { devServer } from "../apiConnection";
 import { PanelSection } from "./PanelSection";
-
-const ROLES: Session["role"][] = ["parent", "student", "director"];
 
 async function signInAsSampleUser(role: Session["role"]): Promise<void> {
   const { data } = await devServer.post<{ id: string; token: string }>("/sample-sessions", {

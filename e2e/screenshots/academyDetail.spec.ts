@@ -39,17 +39,10 @@ for (const [state, createChanges] of Object.entries(CHANGES_BY_STATE)) {
   });
 }
 
-test("academy detail loading and failed", async ({ app, page, server, t, captureScreen }) => {
+test("academy detail loading and failed", async ({ app, server, captureLoadingAndError }) => {
   const { id: academyId } = await getSampleAcademy(server, "한걸음수학학원");
-  await app.interruptOperation("getAcademy", "hang");
-  await app.launch();
-  await app.openScreen("AcademyDetail", { academyId });
-  await expect(page.getByRole("button", { name: t("common.back") })).toBeVisible();
-  await captureScreen("detail-loading", { isLoading: true });
-
-  await app.interruptOperation("getAcademy", "fail");
-  await app.restart();
-  await app.openScreen("AcademyDetail", { academyId });
-  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
-  await captureScreen("detail-error");
+  await captureLoadingAndError("detail", "getAcademy", async () => {
+    await app.launch();
+    await app.openScreen("AcademyDetail", { academyId });
+  });
 });

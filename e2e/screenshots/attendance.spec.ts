@@ -7,7 +7,7 @@ import {
 import { createScanningFamily } from "../support/attendance";
 import { expect, test } from "../support/fixtures";
 import { MapDriver } from "../support/MapDriver";
-import { openSharedPoster } from "../support/poster";
+import { openSharedPdf } from "../support/sharedPdf";
 
 const LONG_ACADEMY_NAME =
   "대치동최상위권수학과학영재심화전문한걸음더프리미엄입시컨설팅출결관리학원";
@@ -121,7 +121,7 @@ test("calendar of a student", async ({ app, page, server, t, captureScreen }) =>
   await captureScreen("attendance-calendar-excuse");
 });
 
-test("entrance code", async ({ app, page, server, t, captureScreen }, { project }) => {
+test("entrance code", async ({ app, page, server, t, captureScreen, screenshotDirectory }) => {
   const { director } = await server.createAcademyOwner(LONG_ACADEMY_NAME);
   await app.launch({ user: director });
   await app.openScreen("AttendanceBook");
@@ -142,10 +142,9 @@ test("entrance code", async ({ app, page, server, t, captureScreen }, { project 
   await app.pressButton(t("entrance.print"));
   await captureScreen("attendance-entrance-code");
 
-  const posterPage = await openSharedPoster(page);
-  const outputDirectory = project.name.replace("screenshots-", "screenshots/");
+  const posterPage = await openSharedPdf(page);
   await posterPage.pdf({
-    path: `${outputDirectory}/attendance-poster.pdf`,
+    path: `${screenshotDirectory}/attendance-poster.pdf`,
     preferCSSPageSize: true,
   });
 });

@@ -1,10 +1,11 @@
 import { DirectoryDriver } from "../support/DirectoryDriver";
 import { expect, test } from "../support/fixtures";
 import { createExtremeValues, getSampleAcademy, overrideAcademy } from "../support/sampleAcademies";
+import { openSharedPdf } from "../support/sharedPdf";
 
 const ACADEMY_NAMES = ["한걸음수학학원", "생각나무수학교습소", "새봄수학과학학원"];
 
-test("compare", async ({ app, context, page, t, captureScreen }, { project }) => {
+test("compare", async ({ app, page, t, captureScreen, screenshotDirectory }) => {
   const directory = new DirectoryDriver(page, t);
   const pressCell = (label, index) =>
     directory.getTableRow(label).getByRole("cell").nth(index).getByRole("button").click();
@@ -50,12 +51,8 @@ test("compare", async ({ app, context, page, t, captureScreen }, { project }) =>
 
   await app.pressButton(t("compare.pdf.save"));
   await captureScreen("compare-yearly");
-  const printPage = await context.newPage();
-  await printPage.setContent(
-    await page.evaluate(() => window.preview.simulation.getState().lastSharedPdf.html),
-  );
-  const outputDirectory = project.name.replace("screenshots-", "screenshots/");
-  await printPage.pdf({ path: `${outputDirectory}/compare.pdf`, preferCSSPageSize: true });
+  const printPage = await openSharedPdf(page);
+  await printPage.pdf({ path: `${screenshotDirectory}/compare.pdf`, preferCSSPageSize: true });
 });
 
 test("compare with changed and closed academies", async ({

@@ -192,19 +192,14 @@ test("offline profile edit", async ({ app, page, server, t, captureScreen }) => 
   await captureScreen("director-listing-pending");
 });
 
-test("loading and failure", async ({ app, page, server, t, captureScreen }) => {
-  await app.interruptOperation("getListing", "hang");
-  await app.launch({ user: await server.getSampleUser("director") });
-  await app.openScreen("Listing");
-  await expect(page.getByRole("heading", { name: t("listing.title") })).toBeVisible();
-  await captureScreen("director-listing-loading", { isLoading: true });
+test("loading and failure", async ({ app, server, captureLoadingAndError }) => {
+  await captureLoadingAndError("director-listing", "getListing", async () => {
+    await app.launch({ user: await server.getSampleUser("director") });
+    await app.openScreen("Listing");
+  });
+});
 
-  await app.interruptOperation("getListing", "fail");
-  await app.restart();
-  await app.openScreen("Listing");
-  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
-  await captureScreen("director-listing-error");
-
+test("an unverified director", async ({ app, server, captureScreen }) => {
   await app.launch({ user: await server.createUser("director") });
   await app.openScreen("Listing");
   await captureScreen("director-listing-unverified");

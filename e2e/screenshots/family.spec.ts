@@ -99,14 +99,9 @@ test("pending and refused edits with long names", async ({
   await captureScreen("family-child-missing");
 });
 
-for (const [mode, stateName] of [
-  ["hang", "loading"],
-  ["fail", "error"],
-] as const) {
-  test(stateName, async ({ app, server, captureScreen }) => {
-    await app.interruptOperation("getHousehold", mode);
+test("loading and failure", async ({ app, server, captureLoadingAndError }) => {
+  await captureLoadingAndError("family-dashboard", "getHousehold", async () => {
     await app.launch({ user: await server.createUser("parent") });
     await app.openTab("Home");
-    await captureScreen(`family-dashboard-${stateName}`, { isLoading: mode === "hang" });
   });
-}
+});

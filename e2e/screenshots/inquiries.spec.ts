@@ -81,19 +81,19 @@ for (const [name, screen, operationId, emptyTitleKey] of [
       ? server.createUser("parent")
       : (await server.createAcademyOwner("새싹상담학원")).director;
 
-  test(`${screen} loading`, async ({ app, server, captureScreen }) => {
-    await app.interruptOperation(operationId, "hang");
-    await app.launch({ user: await createUser(server) });
-    await app.openScreen(screen);
-    await captureScreen(`${name}-loading`, { isLoading: true });
-  });
-
-  test(`${screen} error and empty`, async ({ app, page, server, t, captureScreen }) => {
-    await app.interruptOperation(operationId, "fail");
-    await app.launch({ user: await createUser(server) });
-    await app.openScreen(screen);
-    await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
-    await captureScreen(`${name}-error`);
+  test(`${screen} without data`, async ({
+    app,
+    page,
+    server,
+    t,
+    captureScreen,
+    captureLoadingAndError,
+  }) => {
+    const user = await createUser(server);
+    await captureLoadingAndError(name, operationId, async () => {
+      await app.launch({ user });
+      await app.openScreen(screen);
+    });
 
     await page.unrouteAll();
     await app.pressButton(t("common.tryAgain"));

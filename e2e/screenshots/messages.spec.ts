@@ -132,18 +132,19 @@ for (const [area, screen, operationId, role] of [
   ["grades", "GradeList", "listAssessments", "director"],
   ["reports", "ReportList", "listReports", "director"],
 ] as const) {
-  test(`${area} without data`, async ({ app, page, server, t, captureScreen }) => {
+  test(`${area} without data`, async ({
+    app,
+    page,
+    server,
+    t,
+    captureScreen,
+    captureLoadingAndError,
+  }) => {
     const family = await createRosterFamily(server, "새로연학원");
-    await app.interruptOperation(operationId, "hang");
-    await app.launch({ user: family[role] });
-    await app.openScreen(screen);
-    await expect(page.getByRole("heading", { name: t(`${area}.title`) })).toBeVisible();
-    await captureScreen(`${area}-list-loading`, { isLoading: true });
-
-    await app.interruptOperation(operationId, "fail");
-    await app.restart();
-    await app.openScreen(screen);
-    await captureScreen(`${area}-list-error`);
+    await captureLoadingAndError(`${area}-list`, operationId, async () => {
+      await app.launch({ user: family[role] });
+      await app.openScreen(screen);
+    });
 
     await page.unrouteAll();
     await app.pressButton(t("common.tryAgain"));

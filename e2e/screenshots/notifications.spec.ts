@@ -30,17 +30,12 @@ test("empty list and long text", async ({ app, page, server, t, captureScreen })
   await captureScreen("notifications-list-long");
 });
 
-for (const [mode, state] of [
-  ["hang", "loading"],
-  ["fail", "error"],
-] as const) {
-  test(`notification list ${state}`, async ({ app, server, captureScreen }) => {
+test("loading and failure", async ({ app, server, captureLoadingAndError }) => {
+  await captureLoadingAndError("notifications-list", "listNotifications", async () => {
     await app.launch({ user: await server.getSampleUser("parent") });
-    await app.interruptOperation("listNotifications", mode);
     await app.openScreen("Notifications");
-    await captureScreen(`notifications-list-${state}`, { isLoading: mode === "hang" });
   });
-}
+});
 
 for (const [role, notificationPermission] of [
   ["parent", "granted"],

@@ -56,16 +56,12 @@ test("a pasted list", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("roster-paste-class");
 });
 
-test("roster states", async ({ app, page, server, t, captureScreen }) => {
+test("roster states", async ({ app, page, server, t, captureScreen, captureLoadingAndError }) => {
   const { director } = await server.createAcademyOwner("새싹수학학원");
-  await app.interruptOperation("getRoster", "hang");
-  await app.launch({ user: director });
-  await app.openScreen("Roster");
-  await captureScreen("roster-list-loading", { isLoading: true });
-  await app.interruptOperation("getRoster", "fail");
-  await app.restart();
-  await app.openScreen("Roster");
-  await captureScreen("roster-list-error");
+  await captureLoadingAndError("roster-list", "getRoster", async () => {
+    await app.launch({ user: director });
+    await app.openScreen("Roster");
+  });
   await page.unrouteAll();
   await app.pressButton(t("common.tryAgain"));
   await expect(page.getByText(t("roster.empty.title"))).toBeVisible();

@@ -53,12 +53,6 @@ test("search offline", async ({ app, page, t, captureScreen }) => {
   await captureScreen("search-offline-recent");
 });
 
-test("search loading and failed", async ({ app, captureScreen }) => {
-  await app.interruptOperation("searchAcademies", "hang");
-  await app.launch();
-  await captureScreen("search-loading", { isLoading: true });
-
-  await app.interruptOperation("searchAcademies", "fail");
-  await app.restart();
-  await captureScreen("search-error");
+test("search loading and failed", async ({ app, captureLoadingAndError }) => {
+  await captureLoadingAndError("search", "searchAcademies", () => app.launch());
 });

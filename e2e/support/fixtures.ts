@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from "@playwright/test";
 import { createInstance, type TFunction } from "i18next";
+import type { OperationId } from "../../src/api/types";
 import * as en from "../../src/locales/en";
 import * as ko from "../../src/locales/ko";
 import { AppDriver } from "./AppDriver";
@@ -10,8 +11,16 @@ interface Fixtures {
   server: ServerDriver;
   /** The app's text in the project's language, for tests that run in both languages. */
   t: TFunction;
-  /** Writes screenshots/<variant>/<name>.png, after loading has ended unless `isLoading` is set. */
+  /** screenshots/<variant>. */
+  screenshotDirectory: string;
+  /** Writes <screenshotDirectory>/<name>.png, after loading has ended unless `isLoading` is set. */
   captureScreen: (name: string, options?: { isLoading?: boolean }) => Promise<void>;
+  /** Captures <name>-loading and <name>-error. `launchScreen` starts the app on the screen. */
+  captureLoadingAndError: (
+    name: string,
+    operationId: OperationId,
+    launchScreen: () => Promise<void>,
+  ) => Promise<void>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -33,11 +42,29 @@ export const test = baseTest.extend<Fixtures>({
     await provide(translate);
   },
 
-  async captureScreen({ page }, provide, { project }) {
-    const outputDirectory = project.name.replace("screenshots-", "screenshots/");
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  async screenshotDirectory({}, provide, { project }) {
+    await provide(project.name.replace("screenshots-", "screenshots/"));
+  },
+
+  async captureScreen({ page, screenshotDirectory }, provide) {
     await provide(async (name, { isLoading } = {}) => {
       if (!isLoading) await expect(page.getByRole("progressbar")).toHaveCount(0);
-      await page.screenshot({ path: `${outputDirectory}/${name}.png`, animations: "disabled" });
+      await page.screenshot({ path: `${screenshotDirectory}/${name}.png`, animations: "disabled" });
+    });
+  },
+
+  async captureLoadingAndError({ app, page, t, captureScreen }, provide) {
+    await provide(async (name, operationId, launchScreen) => {
+      await app.interruptOperation(operationId, "hang");
+      await launchScreen();
+      await expect(page.getByRole("progressbar").last()).toBeVisible();
+      await captureScreen(`${name}-loading`, { isLoading: true });
+
+      await app.interruptOperation(operationId, "fail");
+      await launchScreen();
+      await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+      await captureScreen(`${name}-error`);
     });
   },
 });

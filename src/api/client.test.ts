@@ -1,6 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { createRefusal } from "../../dev/fakeApi/errors";
-import { signInAs, testEnvironment } from "../../test/testEnvironment";
+import { refuseOperation, signInAs, testEnvironment } from "../../test/testEnvironment";
 import { updatePreferences } from "../state/preferences";
 import { expireSession, useSessionStore } from "../state/session";
 import { callApi } from "./client";
@@ -24,8 +24,7 @@ describe("callApi", () => {
   });
 
   it("rejects with the server's message", async () => {
-    testEnvironment.api.handlers.getHealth = () =>
-      Promise.reject(createRefusal(403, "forbidden", "Not yours."));
+    refuseOperation("getHealth", 403, "forbidden", "Not yours.");
 
     await expect(callApi("getHealth", {})).rejects.toThrow("Not yours.");
   });
@@ -38,8 +37,7 @@ describe("callApi", () => {
 
   it("expires the session when the server refuses its token", async () => {
     signInAs("parent");
-    testEnvironment.api.handlers.getHealth = () =>
-      Promise.reject(createRefusal(401, "unauthenticated"));
+    refuseOperation("getHealth", 401, "unauthenticated");
 
     await expect(callApi("getHealth", {})).rejects.toThrow();
 

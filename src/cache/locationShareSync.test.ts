@@ -1,6 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createRefusal } from "../../dev/fakeApi/errors";
-import { signInAs, testEnvironment } from "../../test/testEnvironment";
+import {
+  listRequests,
+  refuseOperation,
+  signInAs,
+  testEnvironment,
+} from "../../test/testEnvironment";
 import { useLocationShareStore } from "../state/locationShare";
 import { expireSession, setSession } from "../state/session";
 import { startLocationShareSync, startSharing, stopSharing } from "./locationShareSync";
@@ -14,14 +18,6 @@ const reportPosition = () =>
   location.subscribeToUpdates.mock.lastCall[0]({ ...POSITION, isMocked: false });
 const startShare = (id = "share") =>
   startSharing(location, async () => ({ id, remainingSeconds: 7200 }));
-const listRequests = (operationId) =>
-  testEnvironment.api.requests.filter((request) => request.operationId === operationId);
-
-function refuseOperation(operationId, status, code) {
-  testEnvironment.api.handlers[operationId] = () => {
-    throw createRefusal(status, code);
-  };
-}
 
 function storeShare({ userId }) {
   useLocationShareStore.setState({

@@ -1,4 +1,4 @@
-import { createAcademy } from "../../test/factories/academies";
+import { buildAcademy } from "../../test/factories/academies";
 import { createAcademyLocation } from "./academyLocation";
 
 describe("createAcademyLocation", () => {
@@ -7,12 +7,12 @@ describe("createAcademyLocation", () => {
     ["building", "pin"],
     ["dong", "dong"],
   ])("gives positionPrecision %s a marker of kind %s", (positionPrecision, expectedKind) => {
-    const academy = createAcademy({ lat: 37.5, lng: 127, positionPrecision });
+    const academy = buildAcademy({ lat: 37.5, lng: 127, positionPrecision });
 
     expect(createAcademyLocation(academy).marker.kind).toBe(expectedKind);
   });
 
   it("returns null without a position", () => {
-    expect(createAcademyLocation(createAcademy({ lat: null, lng: null }))).toBeNull();
+    expect(createAcademyLocation(buildAcademy({ lat: null, lng: null }))).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { createCourse } from "../../test/factories/academies";
+import { buildCourse } from "../../test/factories/academies";
 import { calculateHourlyRate, convertToCourseEdit, createCourseValues } from "./courseForm";
 
 it("keeps the stored minutes when the hours are not edited", () => {
@@ -6,7 +6,7 @@ it("keeps the stored minutes when the hours are not edited", () => {
 
   const savedCounts = minuteCounts.map(
     (monthlyMinutes) =>
-      convertToCourseEdit(createCourseValues(createCourse({ monthlyMinutes }))).monthlyMinutes,
+      convertToCourseEdit(createCourseValues(buildCourse({ monthlyMinutes }))).monthlyMinutes,
   );
 
   expect(savedCounts).toEqual(minuteCounts);
@@ -26,7 +26,7 @@ it("multiplies an hourly rate by fractional hours", () => {
 });
 
 it("keeps the stored fee when its rounded hourly rate is not edited", () => {
-  const values = createCourseValues(createCourse({ monthlyFeeKRW: 300_000, monthlyMinutes: 1512 }));
+  const values = createCourseValues(buildCourse({ monthlyFeeKRW: 300_000, monthlyMinutes: 1512 }));
   const hourlyRateKRW = calculateHourlyRate(values.monthlyFeeKRW, values.hoursText);
 
   const course = convertToCourseEdit({ ...values, pricing: "hourly", hourlyRateKRW });

@@ -1,4 +1,4 @@
-import { createCourse } from "../../test/factories/academies";
+import { buildCourse } from "../../test/factories/academies";
 import { compareWithAverage, filterCourses, parseHours } from "./courses";
 
 describe("parseHours", () => {
@@ -33,13 +33,13 @@ describe("compareWithAverage", () => {
 
 describe("filterCourses", () => {
   it("ignores spaces and letter case", () => {
-    const course = createCourse({ name: "중등 수학 A" });
+    const course = buildCourse({ name: "중등 수학 A" });
 
-    expect(filterCourses([createCourse({ name: "영어" }), course], "수학a")).toEqual([course]);
+    expect(filterCourses([buildCourse({ name: "영어" }), course], "수학a")).toEqual([course]);
   });
 
   it("lists the selected course first", () => {
-    const [otherCourse, selectedCourse] = [createCourse(), createCourse()];
+    const [otherCourse, selectedCourse] = [buildCourse(), buildCourse()];
 
     expect(filterCourses([otherCourse, selectedCourse], "", selectedCourse.id)).toEqual([
       selectedCourse,
@@ -48,7 +48,7 @@ describe("filterCourses", () => {
   });
 
   it("lists regular courses first", () => {
-    const [specialCourse, regularCourse] = [createCourse({ isRegular: false }), createCourse()];
+    const [specialCourse, regularCourse] = [buildCourse({ isRegular: false }), buildCourse()];
 
     expect(filterCourses([specialCourse, regularCourse], "")).toEqual([
       regularCourse,

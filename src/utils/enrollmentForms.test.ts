@@ -1,9 +1,9 @@
-import { createCourse } from "../../test/factories/academies";
+import { buildCourse } from "../../test/factories/academies";
 import { convertCourseToItems } from "./enrollmentForms";
 
 describe("convertCourseToItems", () => {
   it("gives a monthly item for the fee and for each extra", () => {
-    const course = createCourse({
+    const course = buildCourse({
       monthlyFeeKRW: 288_000,
       extras: [{ label: "Books", amountKRW: 32_000 }],
     });
@@ -15,7 +15,7 @@ describe("convertCourseToItems", () => {
   });
 
   it("gives a one-time item for a course that is not regular", () => {
-    const [item] = convertCourseToItems(createCourse({ isRegular: false }));
+    const [item] = convertCourseToItems(buildCourse({ isRegular: false }));
 
     expect(item.recurrence).toBe("oneTime");
   });

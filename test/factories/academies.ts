@@ -5,7 +5,7 @@ import { sumBy } from "../../src/utils/collections";
 type TestAcademy = Schemas["Academy"] & Schemas["AcademyCard"];
 
 /** By default 16 hours at 20,000 KRW an hour, with no extras. */
-export function createCourse(overrides: Partial<Schemas["Course"]> = {}): Schemas["Course"] {
+export function buildCourse(overrides: Partial<Schemas["Course"]> = {}): Schemas["Course"] {
   const { monthlyFeeKRW = 320_000, extras = [] } = overrides;
   return {
     id: randomUUID(),
@@ -23,8 +23,8 @@ export function createCourse(overrides: Partial<Schemas["Course"]> = {}): Schema
 }
 
 /** Serves as both a card and a detail. The first of `courses` is the representative course. */
-export function createAcademy(overrides: Partial<TestAcademy> = {}): TestAcademy {
-  const { courses = [createCourse()] } = overrides;
+export function buildAcademy(overrides: Partial<TestAcademy> = {}): TestAcademy {
+  const { courses = [buildCourse()] } = overrides;
   const [course] = courses;
   return {
     id: randomUUID(),

@@ -2,7 +2,7 @@ import type { Schemas } from "../../src/api/types";
 import type { ComparisonEntry } from "../../src/state/comparison";
 import { resolveColumn, type ComparisonColumn } from "../../src/utils/comparison/columns";
 
-export function createEntry(
+export function buildComparisonEntry(
   academy: Schemas["Academy"],
   overrides: Partial<ComparisonEntry> = {},
 ): ComparisonEntry {
@@ -17,12 +17,12 @@ export function createEntry(
   };
 }
 
-export function createColumn(
+export function buildComparisonColumn(
   academy: Schemas["Academy"],
   overrides?: Partial<ComparisonEntry>,
 ): ComparisonColumn {
   const column = resolveColumn({
-    entry: createEntry(academy, overrides),
+    entry: buildComparisonEntry(academy, overrides),
     listing: { academy, fetchedAtMs: 0 },
   });
   if (!column) throw new Error(`resolveColumn returned null for academy ${academy.id}`);

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useState } from "react";
+import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { Text } from "../ui/Text";
 import { Sheet } from "./Sheet";
@@ -30,12 +31,17 @@ describe("Sheet", () => {
   });
 
   it("stays open with unsaved input when the user keeps editing", async () => {
-    await renderScreen(() => <SheetSequence isDirty />);
+    const onClose = jest.fn();
+    await renderScreen(() => (
+      <Sheet isOpen isDirty title="Form" onClose={onClose}>
+        <Text>Content</Text>
+      </Sheet>
+    ));
 
-    fireEvent.press(screen.getByLabelText("Close"));
-    fireEvent.press(await screen.findByText("Keep editing"));
+    await pressButton("Close");
+    await pressButton("Keep editing");
 
-    expect(screen.getByText("First")).toBeOnTheScreen();
+    expect(onClose).not.toHaveBeenCalled();
   });
 
   it("closes with unsaved input when the user discards it", async () => {

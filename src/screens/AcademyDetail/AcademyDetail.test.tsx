@@ -1,6 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { createAcademy, createCourse } from "../../../test/factories/academies";
+import { buildAcademy, buildCourse } from "../../../test/factories/academies";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { queryClient } from "../../cache/queryClient";
@@ -8,7 +8,7 @@ import { useComparisonStore } from "../../state/comparison";
 import { AcademyDetailScreen } from ".";
 
 async function renderDetail(overrides, params) {
-  const academy = createAcademy(overrides);
+  const academy = buildAcademy(overrides);
   testEnvironment.api.directory.academies.push(academy);
   await renderScreen(AcademyDetailScreen, { academyId: academy.id, ...params });
   await screen.findByRole("heading", { name: academy.name });
@@ -17,8 +17,8 @@ async function renderDetail(overrides, params) {
 
 describe("AcademyDetailScreen", () => {
   it("adds the course on screen to the comparison", async () => {
-    const otherCourse = createCourse({ name: "고등 심화" });
-    await renderDetail({ courses: [createCourse(), otherCourse] });
+    const otherCourse = buildCourse({ name: "고등 심화" });
+    await renderDetail({ courses: [buildCourse(), otherCourse] });
 
     fireEvent.press(screen.getByRole("button", { name: "See 1 other course" }));
     fireEvent.press(await screen.findByText("고등 심화"));
@@ -31,7 +31,7 @@ describe("AcademyDetailScreen", () => {
   it("finds the last of 150 courses by name", async () => {
     await renderDetail({
       courses: Array.from({ length: 150 }, (_, index) =>
-        createCourse({ name: `수학 ${index + 1}반` }),
+        buildCourse({ name: `수학 ${index + 1}반` }),
       ),
     });
     fireEvent.press(screen.getByRole("button", { name: "See 149 other courses" }));
@@ -42,7 +42,7 @@ describe("AcademyDetailScreen", () => {
   });
 
   it("says when the average covers the district", async () => {
-    const course = createCourse();
+    const course = buildCourse();
     const average = { level: "sigungu", areaName: "강남구", averageKRW: 400_000, sampleSize: 12 };
     await renderDetail({
       courses: [course],
@@ -70,7 +70,7 @@ describe("AcademyDetailScreen", () => {
     { isRegular: true, expectedLine: "첼로: ₩600,000 a month" },
     { isRegular: false, expectedLine: "첼로: ₩600,000" },
   ])("shares $expectedLine when isRegular is $isRegular", async ({ isRegular, expectedLine }) => {
-    const course = createCourse({ name: "첼로", monthlyFeeKRW: 600_000, extras: [], isRegular });
+    const course = buildCourse({ name: "첼로", monthlyFeeKRW: 600_000, extras: [], isRegular });
     await renderDetail({ courses: [course] }, { courseId: course.id });
 
     fireEvent.press(screen.getByRole("button", { name: "Share" }));

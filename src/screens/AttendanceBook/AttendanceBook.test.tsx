@@ -1,14 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
 import { AttendanceBookScreen } from ".";
 import { buildAttendanceEvent, buildBookEntry } from "../../../test/factories/attendance";
-import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
-import { renderOwnerLayout } from "../../navigation/OwnerLayout";
+import { testEnvironment } from "../../../test/testEnvironment";
 
 function renderBook(...entries) {
-  signInAs("director");
   testEnvironment.api.attendance.book.entries.push(...entries.map(buildBookEntry));
-  return renderScreen(() => renderOwnerLayout({ children: <AttendanceBookScreen /> }));
+  return renderOwnerScreen(AttendanceBookScreen);
 }
 
 describe("AttendanceBookScreen", () => {

@@ -1,9 +1,8 @@
 import { fireEventAsync, screen, userEvent } from "@testing-library/react-native";
 import { AttendanceScanScreen } from ".";
-import { createRefusal } from "../../../dev/fakeApi/errors";
 import { OWNED_ACADEMY } from "../../../dev/fakeApi/routes/director";
 import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { formatEntranceCode } from "../../utils/attendance/entranceCode";
 
 const ENTRANCE_PAYLOAD = formatEntranceCode({
@@ -81,9 +80,7 @@ describe("AttendanceScanScreen", () => {
     ["invalidEntranceCode", "That code didn't work"],
     ["notOnRoster", "Is this your academy?"],
   ])("explains the refusal %s", async (code, title) => {
-    testEnvironment.api.handlers.recordScan = () => {
-      throw createRefusal(422, code);
-    };
+    refuseOperation("recordScan", 422, code);
 
     await scanPayload();
 

@@ -1,16 +1,15 @@
 import { onlineManager } from "@tanstack/react-query";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { createAcademy, createCourse } from "../../../test/factories/academies";
+import { buildAcademy, buildCourse } from "../../../test/factories/academies";
+import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { updateComparisonEntry, useComparisonStore } from "../../state/comparison";
 import { addToComparison } from "../../state/comparisonActions";
 import { CompareScreen } from ".";
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-
 function compareAcademy(course = {}, name = "한걸음") {
-  const academy = createAcademy({ name, courses: [createCourse(course)] });
+  const academy = buildAcademy({ name, courses: [buildCourse(course)] });
   testEnvironment.api.directory.academies.push(academy);
   addToComparison(academy);
   return academy;
@@ -70,7 +69,7 @@ describe("CompareScreen", () => {
 
   it("discards the entered hours when another course is chosen", async () => {
     const academy = compareAcademy();
-    academy.courses.push(createCourse({ name: "고등 심화", monthlyMinutes: 1200 }));
+    academy.courses.push(buildCourse({ name: "고등 심화", monthlyMinutes: 1200 }));
     updateComparisonEntry(academy.id, { hours: 4 });
     await renderScreen(CompareScreen);
 
@@ -94,7 +93,7 @@ describe("CompareScreen", () => {
 
   it("shows the old and the new price of a changed course", async () => {
     const academy = compareAcademy({ monthlyFeeKRW: 320_000 });
-    academy.courses = [createCourse({ monthlyFeeKRW: 340_000 })];
+    academy.courses = [buildCourse({ monthlyFeeKRW: 340_000 })];
 
     await renderScreen(CompareScreen);
 

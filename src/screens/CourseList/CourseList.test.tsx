@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
-import { createCourse } from "../../../test/factories/academies";
+import { buildCourse } from "../../../test/factories/academies";
 import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { CourseListScreen } from ".";
 
 async function renderCourses(...names) {
   const { director, handlers } = testEnvironment.api;
-  director.listing.courses = names.map((name) => createCourse({ id: name, name }));
+  director.listing.courses = names.map((name) => buildCourse({ id: name, name }));
   await renderOwnerScreen(CourseListScreen);
   return jest.spyOn(handlers, "saveCourses");
 }

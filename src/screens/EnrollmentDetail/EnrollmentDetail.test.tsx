@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { buildChild, buildEnrollment, buildFeeItem } from "../../../test/factories/household";
+import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { getSeoulMonth } from "../../utils/dates";
@@ -16,10 +17,6 @@ async function renderEnrollment(Screen, params = {}) {
   testEnvironment.api.family.household.children.push(child);
   await renderScreen(Screen, { childId: child.id, enrollmentId: enrollment.id, ...params });
   return { child, enrollment };
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 describe("EnrollmentDetailScreen", () => {

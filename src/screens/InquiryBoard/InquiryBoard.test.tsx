@@ -1,20 +1,16 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { createRefusal } from "../../../dev/fakeApi/errors";
 import { buildInquiry } from "../../../test/factories/inquiries";
-import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
-import { renderOwnerLayout } from "../../navigation/OwnerLayout";
+import { pressButton } from "../../../test/pressButton";
+import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { refuseOperation, testEnvironment } from "../../../test/testEnvironment";
 import { InquiryBoardScreen } from ".";
 
 async function renderBoard() {
-  signInAs("director");
   const inquiry = buildInquiry();
   testEnvironment.api.inquiries.receivedInquiries.push(inquiry);
-  await renderScreen(() => renderOwnerLayout({ children: <InquiryBoardScreen /> }));
+  await renderOwnerScreen(InquiryBoardScreen);
   return inquiry;
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 describe("InquiryBoardScreen", () => {
   it("opens the dialer with the sender's number", async () => {
@@ -62,9 +58,7 @@ describe("InquiryBoardScreen", () => {
 
   it("reports a move that the server refused", async () => {
     await renderBoard();
-    testEnvironment.api.handlers.updateInquiry = () => {
-      throw createRefusal(404, "notFound");
-    };
+    refuseOperation("updateInquiry", 404, "notFound");
 
     await pressButton("Move Harin to Contacted");
 

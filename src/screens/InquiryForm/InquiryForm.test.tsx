@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { createRefusal } from "../../../dev/fakeApi/errors";
 import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { InquiryFormScreen } from ".";
 
 const MESSAGE = "Is there an evening class?";
@@ -37,9 +36,7 @@ describe("InquiryFormScreen", () => {
   });
 
   it("keeps the message when the server refuses it", async () => {
-    testEnvironment.api.handlers.sendInquiry = () => {
-      throw createRefusal(422, "tooManyInquiries", "Try again tomorrow.");
-    };
+    refuseOperation("sendInquiry", 422, "tooManyInquiries", "Try again tomorrow.");
 
     await submitForm();
     await screen.findByText("Try again tomorrow.");

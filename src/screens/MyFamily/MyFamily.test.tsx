@@ -1,6 +1,7 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
 import { buildAverage, buildChild, buildEnrollment } from "../../../test/factories/household";
+import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { formatDate, getSeoulMonth, shiftMonth } from "../../utils/dates";
@@ -11,10 +12,6 @@ async function renderFamily(enrollments = []) {
   testEnvironment.api.family.household.children.push(buildChild({ enrollments }));
   await renderScreen(MyFamilyScreen);
   await screen.findByText("Hello, Haneul");
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 async function addChild(name) {

@@ -1,8 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { fireEventAsync, screen } from "@testing-library/react-native";
-import { createRefusal } from "../../../dev/fakeApi/errors";
 import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { ReviewFormScreen } from ".";
 
 async function submitReview({ hasRating = true } = {}) {
@@ -29,9 +28,7 @@ it("keeps the text when the server is unreachable", async () => {
 });
 
 it("replaces an earlier review after the parent confirms", async () => {
-  testEnvironment.api.handlers.createReview = () => {
-    throw createRefusal(409, "reviewExists");
-  };
+  refuseOperation("createReview", 409, "reviewExists");
   await submitReview();
 
   await fireEventAsync.press(await screen.findByRole("button", { name: "Replace" }));

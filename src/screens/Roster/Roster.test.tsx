@@ -1,22 +1,15 @@
-import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { buildInvoice, buildRosterEntry } from "../../../test/factories/roster";
-import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
-import { renderOwnerLayout } from "../../navigation/OwnerLayout";
+import { pressButton } from "../../../test/pressButton";
+import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { testEnvironment } from "../../../test/testEnvironment";
 import { RosterScreen } from ".";
 
-const OwnedRosterScreen = (props) => renderOwnerLayout({ children: <RosterScreen {...props} /> });
-
 async function renderRoster(entries, params) {
-  signInAs("director");
   testEnvironment.api.roster.entries.push(...entries.map(buildRosterEntry));
-  const result = await renderScreen(OwnedRosterScreen, params);
+  const result = await renderOwnerScreen(RosterScreen, params);
   await screen.findByLabelText("Name or initials");
   return result;
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 describe("RosterScreen", () => {

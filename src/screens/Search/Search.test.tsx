@@ -1,8 +1,9 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { createAcademy } from "../../../test/factories/academies";
+import { buildAcademy } from "../../../test/factories/academies";
+import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { testEnvironment } from "../../../test/testEnvironment";
+import { listRequests, testEnvironment } from "../../../test/testEnvironment";
 import { queryClient } from "../../cache/queryClient";
 import { AcademyTile } from "../../components/academy/AcademyTile";
 import { updateComparisonEntry, useComparisonStore } from "../../state/comparison";
@@ -14,12 +15,9 @@ import { SearchScreen } from ".";
 // Every render of a card renders its tile, so the calls count card renders.
 jest.mock("../../components/academy/AcademyTile", () => ({ AcademyTile: jest.fn(() => null) }));
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const getLastSearchQuery = () =>
-  testEnvironment.api.requests.findLast(({ operationId }) => operationId === "searchAcademies")
-    .query;
+const getLastSearchQuery = () => listRequests("searchAcademies").at(-1).query;
 
-async function renderSearch(academies = [createAcademy()]) {
+async function renderSearch(academies = [buildAcademy()]) {
   testEnvironment.api.directory.academies.push(...academies);
   const result = await renderScreen(SearchScreen);
   await screen.findByText(/^\d+ academ/);
@@ -30,7 +28,7 @@ beforeEach(() => useSearchSessionStore.setState(useSearchSessionStore.getInitial
 
 describe("SearchScreen", () => {
   it("renders no card again when one is added to the comparison", async () => {
-    await renderSearch([createAcademy({ name: "가" }), createAcademy({ name: "나" })]);
+    await renderSearch([buildAcademy({ name: "가" }), buildAcademy({ name: "나" })]);
     AcademyTile.mockClear();
 
     fireEvent.press(screen.getByRole("checkbox", { name: "Add 가 to compare" }));
@@ -40,7 +38,7 @@ describe("SearchScreen", () => {
   });
 
   it("offers undo when a deselected academy has entered hours", async () => {
-    const academy = createAcademy({ name: "가" });
+    const academy = buildAcademy({ name: "가" });
     addToComparison(academy);
     updateComparisonEntry(academy.id, { hours: 4 });
     await renderSearch([academy]);
@@ -52,7 +50,7 @@ describe("SearchScreen", () => {
   });
 
   it("shows stored results after a restart, before any response", async () => {
-    await renderSearch([createAcademy({ name: "저장된학원" })]);
+    await renderSearch([buildAcademy({ name: "저장된학원" })]);
     await screen.unmountAsync();
     queryClient.clear();
     testEnvironment.api.handlers.searchAcademies = () => new Promise(jest.fn());
@@ -69,7 +67,7 @@ describe("SearchScreen", () => {
   });
 
   it("loads a search that failed offline when the connection returns", async () => {
-    testEnvironment.api.directory.academies.push(createAcademy({ name: "새봄학원" }));
+    testEnvironment.api.directory.academies.push(buildAcademy({ name: "새봄학원" }));
     onlineManager.setOnline(false);
     await renderScreen(SearchScreen);
     await screen.findByText(/You're offline/);
@@ -96,7 +94,7 @@ describe("SearchScreen", () => {
   });
 
   it("says that an unknown price is not listed", async () => {
-    await renderSearch([createAcademy({ courses: [] })]);
+    await renderSearch([buildAcademy({ courses: [] })]);
 
     expect(screen.getByText("Tuition not listed")).toBeOnTheScreen();
   });
@@ -110,7 +108,7 @@ describe("SearchScreen", () => {
   });
 
   it("opens the detail screen with the filters that priced the card", async () => {
-    const academy = createAcademy();
+    const academy = buildAcademy();
     updateSearch({ filters: { ...EMPTY_FILTERS, subjects: ["math"], grade: "middle" } });
     const { navigationActions } = await renderSearch([academy]);
 
@@ -127,7 +125,14 @@ describe("SearchScreen", () => {
     Object.assign(testEnvironment.api.directory.unknownCounts, { total: 96, tuition: 96 });
     updateSearch({ filters: { ...EMPTY_FILTERS, maxTuitionKRW: 450_000 } });
     await renderSearch();
+
     expect(screen.getByText("96 with no listed tuition are hidden.")).toBeOnTheScreen();
+  });
+
+  it("requests the academies with an unknown tuition on Include", async () => {
+    Object.assign(testEnvironment.api.directory.unknownCounts, { total: 96, tuition: 96 });
+    updateSearch({ filters: { ...EMPTY_FILTERS, maxTuitionKRW: 450_000 } });
+    await renderSearch();
 
     await pressButton("Include");
 
@@ -166,7 +171,7 @@ describe("SearchScreen", () => {
   });
 
   it("leads from an unsaved search back to a recent one while offline", async () => {
-    await renderSearch([createAcademy({ name: "저장된학원" })]);
+    await renderSearch([buildAcademy({ name: "저장된학원" })]);
     act(() => {
       onlineManager.setOnline(false);
       updateSearch({ region: { sido: "부산광역시" } });

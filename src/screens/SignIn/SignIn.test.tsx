@@ -1,22 +1,12 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { createRefusal } from "../../../dev/fakeApi/errors";
+import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { testEnvironment } from "../../../test/testEnvironment";
+import { listRequests, refuseOperation } from "../../../test/testEnvironment";
 import { SignInScreen } from ".";
 
-const listRequestBodies = (operationId) =>
-  testEnvironment.api.requests
-    .filter((request) => request.operationId === operationId)
-    .map((request) => request.body);
+const listRequestBodies = (operationId) => listRequests(operationId).map((request) => request.body);
 const typeText = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
-const pressButton = (name) => fireEventAsync.press(screen.getByRole("button", { name }));
-
-function refuseOperation(operationId, ...refusal) {
-  testEnvironment.api.handlers[operationId] = () => {
-    throw createRefusal(...refusal);
-  };
-}
 
 async function submitEmail(email = "mom@example.com") {
   await renderScreen(SignInScreen);

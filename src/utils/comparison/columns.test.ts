@@ -1,12 +1,12 @@
-import { createAcademy, createCourse } from "../../../test/factories/academies";
-import { createEntry } from "../../../test/factories/comparison";
+import { buildAcademy, buildCourse } from "../../../test/factories/academies";
+import { buildComparisonEntry } from "../../../test/factories/comparison";
 import { resolveColumn } from "./columns";
 
 /** The user chose `chosenCourse`, and the listing has since been fetched with `currentCourses`. */
 function createSources(chosenCourse, currentCourses) {
-  const academy = createAcademy({ courses: currentCourses });
+  const academy = buildAcademy({ courses: currentCourses });
   return {
-    entry: createEntry(academy, { courseId: chosenCourse.id }),
+    entry: buildComparisonEntry(academy, { courseId: chosenCourse.id }),
     snapshot: {
       academyId: academy.id,
       academyName: academy.name,
@@ -19,7 +19,7 @@ function createSources(chosenCourse, currentCourses) {
 
 describe("resolveColumn", () => {
   it("uses the snapshot until the listing has loaded", () => {
-    const course = createCourse();
+    const course = buildCourse();
 
     expect(resolveColumn({ ...createSources(course, []), listing: undefined }).course).toEqual(
       course,
@@ -27,8 +27,8 @@ describe("resolveColumn", () => {
   });
 
   it("reports a fee that changed after the course was chosen", () => {
-    const previousCourse = createCourse({ monthlyFeeKRW: 300_000 });
-    const course = createCourse({ id: previousCourse.id, monthlyFeeKRW: 340_000 });
+    const previousCourse = buildCourse({ monthlyFeeKRW: 300_000 });
+    const course = buildCourse({ id: previousCourse.id, monthlyFeeKRW: 340_000 });
 
     expect(resolveColumn(createSources(previousCourse, [course]))).toMatchObject({
       course,
@@ -37,15 +37,15 @@ describe("resolveColumn", () => {
   });
 
   it("follows a course whose id changed, and reports no change", () => {
-    const course = createCourse({ name: "고등 수학" });
-    const sources = createSources(createCourse({ name: "고등 수학" }), [createCourse(), course]);
+    const course = buildCourse({ name: "고등 수학" });
+    const sources = createSources(buildCourse({ name: "고등 수학" }), [buildCourse(), course]);
 
     expect(resolveColumn(sources)).toMatchObject({ course, change: null });
   });
 
   it("replaces a withdrawn course with the representative one, and reports it", () => {
-    const previousCourse = createCourse({ name: "폐강된 반" });
-    const course = createCourse();
+    const previousCourse = buildCourse({ name: "폐강된 반" });
+    const course = buildCourse();
 
     expect(resolveColumn(createSources(previousCourse, [course]))).toMatchObject({
       course,
@@ -54,17 +54,15 @@ describe("resolveColumn", () => {
   });
 
   it("prefers the snapshot to a listing that was cached before it", () => {
-    const course = createCourse({ monthlyFeeKRW: 340_000 });
-    const sources = createSources(course, [
-      createCourse({ id: course.id, monthlyFeeKRW: 300_000 }),
-    ]);
+    const course = buildCourse({ monthlyFeeKRW: 340_000 });
+    const sources = createSources(course, [buildCourse({ id: course.id, monthlyFeeKRW: 300_000 })]);
     sources.listing.fetchedAtMs = sources.snapshot.savedAtMs - 1;
 
     expect(resolveColumn(sources)).toMatchObject({ course, change: null });
   });
 
   it("ignores the snapshot after another phone chose a different course", () => {
-    const [firstCourse, course] = [createCourse(), createCourse({ name: "고등 수학" })];
+    const [firstCourse, course] = [buildCourse(), buildCourse({ name: "고등 수학" })];
     const sources = createSources(firstCourse, [firstCourse, course]);
     sources.entry.courseId = course.id;
 
@@ -72,7 +70,7 @@ describe("resolveColumn", () => {
   });
 
   it("keeps a column for a deleted listing, so that the user can remove it", () => {
-    const column = resolveColumn({ entry: createEntry(createAcademy()), isDeleted: true });
+    const column = resolveColumn({ entry: buildComparisonEntry(buildAcademy()), isDeleted: true });
 
     expect(column).toMatchObject({ academyName: "Removed listing", isClosed: true });
   });

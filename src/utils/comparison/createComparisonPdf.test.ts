@@ -1,5 +1,5 @@
-import { createAcademy, createCourse } from "../../../test/factories/academies";
-import { createColumn } from "../../../test/factories/comparison";
+import { buildAcademy, buildCourse } from "../../../test/factories/academies";
+import { buildComparisonColumn } from "../../../test/factories/comparison";
 import { createComparisonPdf } from "./createComparisonPdf";
 
 const NOW = new Date("2027-01-08T15:30:00Z");
@@ -7,8 +7,8 @@ const NOW = new Date("2027-01-08T15:30:00Z");
 describe("createComparisonPdf", () => {
   it("escapes academy, course and extra names", () => {
     const name = "<img src=x>";
-    const course = createCourse({ name, extras: [{ label: name, amountKRW: 1000 }] });
-    const column = createColumn(createAcademy({ name, courses: [course] }));
+    const course = buildCourse({ name, extras: [{ label: name, amountKRW: 1000 }] });
+    const column = buildComparisonColumn(buildAcademy({ name, courses: [course] }));
 
     const { html } = createComparisonPdf([column, column], NOW);
 
@@ -17,19 +17,22 @@ describe("createComparisonPdf", () => {
   });
 
   it("names the file with the date in Seoul", () => {
-    const { fileName } = createComparisonPdf([createColumn(createAcademy())], NOW);
+    const { fileName } = createComparisonPdf([buildComparisonColumn(buildAcademy())], NOW);
 
     expect(fileName).toBe("Tuition comparison 2027-01-09");
   });
 
   it("marks hours that the user assumed", () => {
-    const { html } = createComparisonPdf([createColumn(createAcademy(), { hours: 12.5 })], NOW);
+    const { html } = createComparisonPdf(
+      [buildComparisonColumn(buildAcademy(), { hours: 12.5 })],
+      NOW,
+    );
 
     expect(html).toContain("<td>12.5h*</td>");
   });
 
   it("carries the accuracy notice", () => {
-    const { html } = createComparisonPdf([createColumn(createAcademy())], NOW);
+    const { html } = createComparisonPdf([buildComparisonColumn(buildAcademy())], NOW);
 
     expect(html).toContain("Confirm with the academy");
   });

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { createCourse } from "../../../test/factories/academies";
+import { buildCourse } from "../../../test/factories/academies";
 import { MAX_AMOUNT_KRW } from "../money";
 import { calculateMonthlyCost } from "./monthlyCost";
 
@@ -13,7 +13,7 @@ fc.configureGlobal({ seed: 1, numRuns: 1000 });
 
 describe("calculateMonthlyCost", () => {
   it("totals 370,000 for 20,000 an hour, 16 hours and a 50,000 book fee", () => {
-    const course = createCourse({
+    const course = buildCourse({
       monthlyFeeKRW: 320_000,
       monthlyMinutes: 960,
       extras: [TEXTBOOK],
@@ -30,7 +30,7 @@ describe("calculateMonthlyCost", () => {
   it("reproduces any registered fee when the hours are unedited", () => {
     fc.assert(
       fc.property(feeArbitrary, minutesArbitrary, (monthlyFeeKRW, monthlyMinutes) => {
-        const course = createCourse({ monthlyFeeKRW, monthlyMinutes });
+        const course = buildCourse({ monthlyFeeKRW, monthlyMinutes });
 
         expect(calculateMonthlyCost(course, NO_ASSUMPTIONS).totalKRW).toBe(monthlyFeeKRW);
       }),
@@ -38,7 +38,7 @@ describe("calculateMonthlyCost", () => {
   });
 
   it("multiplies edited hours by the exact rate, not the displayed one", () => {
-    const course = createCourse({ monthlyFeeKRW: 100_000, monthlyMinutes: 180 });
+    const course = buildCourse({ monthlyFeeKRW: 100_000, monthlyMinutes: 180 });
 
     expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, hours: 7.5 })).toMatchObject({
       hourlyRateKRW: 33_333,
@@ -47,7 +47,7 @@ describe("calculateMonthlyCost", () => {
   });
 
   it("does not scale the extras with the hours", () => {
-    const course = createCourse({
+    const course = buildCourse({
       monthlyFeeKRW: 320_000,
       monthlyMinutes: 960,
       extras: [TEXTBOOK],
@@ -57,7 +57,7 @@ describe("calculateMonthlyCost", () => {
   });
 
   it("adds the user's extras", () => {
-    const course = createCourse({ monthlyFeeKRW: 200_000 });
+    const course = buildCourse({ monthlyFeeKRW: 200_000 });
 
     expect(
       calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, addedExtras: [TEXTBOOK] }).totalKRW,
@@ -65,7 +65,7 @@ describe("calculateMonthlyCost", () => {
   });
 
   it("gives a partial total of the known amounts when the course lists no hours", () => {
-    const course = createCourse({
+    const course = buildCourse({
       monthlyFeeKRW: 200_000,
       monthlyMinutes: null,
       extras: [TEXTBOOK],
@@ -79,7 +79,7 @@ describe("calculateMonthlyCost", () => {
   });
 
   it("derives a rate and a complete total from coveredHours", () => {
-    const course = createCourse({ monthlyFeeKRW: 200_000, monthlyMinutes: null });
+    const course = buildCourse({ monthlyFeeKRW: 200_000, monthlyMinutes: null });
 
     expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, coveredHours: 10 })).toMatchObject({
       hourlyRateKRW: 20_000,
@@ -89,7 +89,7 @@ describe("calculateMonthlyCost", () => {
   });
 
   it("prefers listed hours to coveredHours", () => {
-    const course = createCourse({ monthlyMinutes: 960 });
+    const course = buildCourse({ monthlyMinutes: 960 });
 
     expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, coveredHours: 10 }).hours).toBe(16);
   });

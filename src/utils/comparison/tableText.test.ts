@@ -1,11 +1,11 @@
 import fc from "fast-check";
-import { createAcademy, createCourse } from "../../../test/factories/academies";
-import { createColumn } from "../../../test/factories/comparison";
+import { buildAcademy, buildCourse } from "../../../test/factories/academies";
+import { buildComparisonColumn } from "../../../test/factories/comparison";
 import { rankColumns } from "./ranking";
 import { formatTotalCell, formatYearlyGap, getTotalTag, listExtraRows } from "./tableText";
 
 const createCourseColumn = (course, entry) =>
-  createColumn(createAcademy({ courses: [createCourse(course)] }), entry);
+  buildComparisonColumn(buildAcademy({ courses: [buildCourse(course)] }), entry);
 const createFeeColumns = (...feesKRW) =>
   feesKRW.map((monthlyFeeKRW) => createCourseColumn({ monthlyFeeKRW }));
 const listTagLabels = (columns) =>
@@ -27,11 +27,11 @@ describe("getTotalTag", () => {
   });
 
   it("leaves a closed academy out of the ranking", () => {
-    const closedAcademy = createAcademy({
+    const closedAcademy = buildAcademy({
       status: "closed",
-      courses: [createCourse({ monthlyFeeKRW: 100_000 })],
+      courses: [buildCourse({ monthlyFeeKRW: 100_000 })],
     });
-    const columns = [createColumn(closedAcademy), ...createFeeColumns(200_000, 300_000)];
+    const columns = [buildComparisonColumn(closedAcademy), ...createFeeColumns(200_000, 300_000)];
 
     expect(listTagLabels(columns)).toEqual(["Closed", "Lowest", "+100,000"]);
   });
@@ -83,7 +83,7 @@ describe("formatYearlyGap", () => {
 
 describe("formatTotalCell", () => {
   it("shows an undisclosed price as unknown, not as 0", () => {
-    expect(formatTotalCell(createColumn(createAcademy({ courses: [] })))).toBe("—");
+    expect(formatTotalCell(buildComparisonColumn(buildAcademy({ courses: [] })))).toBe("—");
   });
 });
 

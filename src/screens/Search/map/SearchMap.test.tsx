@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { pressButton } from "../../../../test/pressButton";
 import { SearchScreen } from "..";
-import { createAcademy } from "../../../../test/factories/academies";
+import { buildAcademy } from "../../../../test/factories/academies";
 import { renderScreen } from "../../../../test/renderScreen";
-import { testEnvironment } from "../../../../test/testEnvironment";
+import { listRequests, testEnvironment } from "../../../../test/testEnvironment";
 import { updateSearch, useSearchStore } from "../../../state/search";
 import { EMPTY_FILTERS } from "../../../utils/searchCriteria";
 
@@ -11,10 +12,7 @@ const POINT = { lat: 37.5, lng: 127.06 };
 const BOUNDS = { south: 37.49, west: 127.05, north: 37.51, east: 127.07 };
 const SONGPA = { sido: "서울특별시", sigungu: "송파구" };
 
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole("button", { name }));
-const getLastQuery = (operationId) =>
-  testEnvironment.api.requests.findLast((request) => request.operationId === operationId)?.query;
+const getLastQuery = (operationId) => listRequests(operationId).at(-1)?.query;
 const listCameraMoves = () =>
   testEnvironment.services.mapHost.sentMessages.filter(({ type }) => type === "moveCamera");
 
@@ -95,7 +93,7 @@ describe("the search map", () => {
       { ...SONGPA, dong: "잠실동", precision: "dong" },
     ],
   ])("lists the academies of the marker %j", async (marker, expectedQuery) => {
-    testEnvironment.api.directory.academies.push(createAcademy({ name: "바른학원" }));
+    testEnvironment.api.directory.academies.push(buildAcademy({ name: "바른학원" }));
     await renderMap([{ ...POINT, academyCount: 2, ...marker }]);
 
     pressFirstMarker();
@@ -117,7 +115,7 @@ describe("the search map", () => {
     const { handlers } = testEnvironment.api;
     handlers.listMarkers = () => ({ items: members, totalCount: 2 });
     handlers.searchAcademies = ({ query }) => ({
-      items: [createAcademy({ name: `Academy at ${query.buildingLat}` })],
+      items: [buildAcademy({ name: `Academy at ${query.buildingLat}` })],
       nextCursor: null,
     });
 
@@ -160,7 +158,7 @@ describe("sort by distance", () => {
   });
 
   it("does not write the position to storage", async () => {
-    testEnvironment.api.directory.academies.push(createAcademy({ name: "바른학원" }));
+    testEnvironment.api.directory.academies.push(buildAcademy({ name: "바른학원" }));
     testEnvironment.services.location.getCurrentPosition.mockResolvedValue({
       status: "located",
       position: { lat: 37.5123, lng: 127.0613, accuracyM: 10 },

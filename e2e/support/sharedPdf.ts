@@ -5,7 +5,7 @@ import { PNG } from "pngjs";
 const A4_VIEWPORT = { width: 794, height: 1123 };
 
 /** Opens the document that the app in `appPage` shared, at the size of an A4 page. */
-export async function openSharedPoster(appPage: Page): Promise<Page> {
+export async function openSharedPdf(appPage: Page): Promise<Page> {
   const htmlHandle = await appPage.waitForFunction(
     () => window.preview.simulation.getState().lastSharedPdf?.html ?? "",
   );
