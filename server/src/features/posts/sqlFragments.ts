@@ -1,5 +1,6 @@
 import sql, { empty, type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
+import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
 import { sortKeySchema } from "./schemas.ts";
 
@@ -47,7 +48,7 @@ export function selectThreadPreviews(
         ) AS reply) AS "topReply"
       FROM (
         SELECT ${selectPostColumns(viewerId)} FROM posts AS post
-        WHERE post.academy_id = academy.id AND post.kind = ${kind}
+        WHERE post.academy_id = academy.id AND post.kind = ${selectOpaqueValue(sql`${kind}::text`)}
           AND ${filterVisiblePosts(viewerId)}
           ${sortKey ? sql`AND (post.created_at, post.id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
         ORDER BY post.created_at DESC, post.id DESC LIMIT ${selectRowLimit(limit)}
