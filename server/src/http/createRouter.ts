@@ -1,6 +1,7 @@
 import { Router } from "express";
 import type { Dependencies } from "../dependencies.ts";
 import type { Route } from "./defineRoute.ts";
+import { serializeResponseBody } from "./JsonText.ts";
 
 function countPathParameters(route: Route): number {
   return route.path.split("{").length - 1;
@@ -26,7 +27,7 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
       // Public routes too: a phone's HTTP cache writes the URL to disk, and it can hold a position.
       response.setHeader("Cache-Control", "no-store");
       const responseBody = await route.execute(request, context);
-      if (route.schemas.response) response.json(responseBody);
+      if (route.schemas.response) response.type("json").send(serializeResponseBody(responseBody));
       else response.status(204).end();
     });
   }

@@ -6,6 +6,7 @@ import type { Language } from "../domain/enums.ts";
 import { runIdempotentWrite } from "../features/idempotency/service.ts";
 import type { AccessPolicy } from "./access.ts";
 import { authenticateRequest } from "./authenticate.ts";
+import type { WithJsonText } from "./JsonText.ts";
 import { getRequestLanguage } from "./language.ts";
 import { parseInput } from "./parseInput.ts";
 
@@ -45,7 +46,7 @@ interface RouteDefinition<Params, Query, Body, Actor, Response> extends RouteMet
   handle: (
     input: RouteInput<Params, Query, Body, Actor>,
     context: Context,
-  ) => Promise<NoInfer<Response>>;
+  ) => Promise<NoInfer<WithJsonText<Response>>>;
 }
 
 export interface Route extends Required<RouteMetadata> {

@@ -1,4 +1,4 @@
-import sql, { type Sql } from "sql-template-tag";
+import sql, { empty, type Sql } from "sql-template-tag";
 import { queryOptionalRow, type Database } from "../../db/query.ts";
 import { ACADEMY_DONG_KEY } from "../regions/areaKeys.ts";
 import { selectAreaAverage } from "./averageQueries.ts";
@@ -40,15 +40,18 @@ function selectPrice(selection: PriceSelection): Sql {
     subject: PRICED_SUBJECT,
     gradeBand: PRICED_GRADE_BAND,
   });
+  const subjectKeys = getSubjectKeys(selection);
+  const cheapestFirst = sql`
+    ORDER BY ${matchTuitionRange(sql`monthly_total_krw`, selection)} DESC, monthly_total_krw, subject`;
   return sql`
     SELECT ${PRICED_SUBJECT} AS subject, ${PRICED_GRADE_BAND} AS "gradeBand",
       (SELECT to_json(fields.*) FROM (SELECT ${COURSE_COLUMNS}) AS fields) AS course,
       (SELECT to_json(fields.*) FROM (${average}) AS fields) AS average
     FROM (
       SELECT course_id, subject, grade_band FROM academy_prices
-      WHERE academy_id = academy.id AND subject = ANY(${getSubjectKeys(selection)})
+      WHERE academy_id = academy.id AND subject = ANY(${subjectKeys})
         AND grade_band = ANY(${getGradeBandKeys({ grade: selection.grade, includeUnknown: true })})
-      ORDER BY ${matchTuitionRange(sql`monthly_total_krw`, selection)} DESC, monthly_total_krw, subject
+      ${subjectKeys.length > 1 ? cheapestFirst : empty}
       LIMIT 1
     ) AS representative
     JOIN courses AS course ON course.id = representative.course_id`;

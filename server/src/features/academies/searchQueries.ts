@@ -2,7 +2,6 @@ import sql, { type Sql } from "sql-template-tag";
 import { queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
 import { COUNT_COLUMNS, selectIndexedCountGroups, type SearchCounts } from "./countQueries.ts";
 import { selectAcademyCard } from "./queries.ts";
-import type { AcademyCard } from "./schemas.ts";
 import {
   createNullableConditions,
   matchNameTokens,
@@ -19,20 +18,26 @@ import {
 } from "./sortQueries.ts";
 
 export interface SearchRow extends SearchCounts {
-  /** Up to `limit + 1` matches. */
-  matches: { sortKey: SortKey; card: AcademyCard }[];
+  /** The page as a JSON array of AcademyCard. */
+  cardsJson: string;
+  /** The key of the page's last card; null when no page follows. */
+  nextSortKey: SortKey | null;
 }
 
-function selectMatches(sortKeys: Sql, query: SearchQuery): Sql {
+/** Selects one row: cardsJson and nextSortKey. */
+function selectPage(sortKeys: Sql, query: SearchQuery): Sql {
   const orderedKeys = sql`
     SELECT * FROM (${sortKeys}) AS sort_key ORDER BY sort_value, search_name, academy_id`;
-  return sql`(
-    SELECT COALESCE(json_agg(match), '[]') FROM (
-      SELECT json_build_array(sort_value, search_name, academy_id) AS "sortKey",
-        ${selectAcademyCard(sql`page.academy_id`, query)} AS card
-      FROM ${limitToPage(orderedKeys, query)} AS page
-    ) AS match
-  ) AS matches`;
+  const card = selectAcademyCard(sql`match.academy_id`, query);
+  return sql`
+    SELECT
+      COALESCE(json_agg(${card}) FILTER (WHERE row_number <= ${query.limit}), '[]')::text
+        AS "cardsJson",
+      CASE WHEN count(*) > ${query.limit} THEN
+        json_agg(json_build_array(sort_value, search_name, academy_id))
+          FILTER (WHERE row_number = ${query.limit}) -> 0
+      END AS "nextSortKey"
+    FROM (SELECT *, row_number() OVER () FROM ${limitToPage(orderedKeys, query)} AS page_key) AS match`;
 }
 
 /** Reads only the page. `query` must satisfy `hasIndexedCounts`. */
@@ -40,8 +45,8 @@ export function searchWithIndexedCounts(db: Database, query: SearchQuery, cursor
   return queryRow<SearchRow>(
     db,
     sql`
-      SELECT ${selectMatches(selectIndexedSortKeys(query, cursor), query)}, ${COUNT_COLUMNS}
-      FROM (${selectIndexedCountGroups(query)}) AS count_group`,
+      SELECT * FROM (${selectPage(selectIndexedSortKeys(query, cursor), query)}) AS page,
+        (SELECT ${COUNT_COLUMNS} FROM (${selectIndexedCountGroups(query)}) AS count_group) AS counts`,
   );
 }
 
@@ -55,9 +60,10 @@ export function searchWithKnownCount(
   return queryRow<SearchRow>(
     db,
     sql`
-      SELECT ${selectMatches(selectIndexedSortKeys(query, cursor), query)},
+      SELECT page.*,
         ${matchCount}::integer AS "knownCount", 0 AS "unknownCount", 0 AS "unknownGradeCount",
-        0 AS "unknownTuitionCount", 0 AS "unknownCapacityCount"`,
+        0 AS "unknownTuitionCount", 0 AS "unknownCapacityCount"
+      FROM (${selectPage(selectIndexedSortKeys(query, cursor), query)}) AS page`,
   );
 }
 
@@ -87,7 +93,8 @@ export function searchWithScan(db: Database, query: SearchQuery, cursor: SortKey
         WHERE ${matchRequiredFilters(query)} AND ${matchNameTokens(query)} AND ${matchMarker(query)}
           AND ${conditions.all} IS NOT FALSE
       )
-      SELECT ${selectMatches(sortKeys, query)}, ${COUNT_COLUMNS} FROM candidate`,
+      SELECT * FROM (${selectPage(sortKeys, query)}) AS page,
+        (SELECT ${COUNT_COLUMNS} FROM candidate) AS counts`,
   );
 }
 

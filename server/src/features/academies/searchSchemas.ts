@@ -117,4 +117,3 @@ export const searchResultSchema = createPageSchema(academyCardSchema)
       ),
   })
   .meta({ id: "AcademySearchResult" });
-export type SearchResult = z.output<typeof searchResultSchema>;

@@ -2,11 +2,12 @@ import { z } from "zod";
 import type { Database } from "../../db/query.ts";
 import { createTextSchema, idSchema } from "../../domain/fields.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import { createPage, decodeCursor } from "../../http/pagination.ts";
+import { JsonText } from "../../http/JsonText.ts";
+import { decodeCursor, encodeCursor } from "../../http/pagination.ts";
 import { hasIndexedCounts } from "./countQueries.ts";
 import { parseNameQuery } from "./nameSearch.ts";
 import { findPublishedAcademy } from "./queries.ts";
-import type { Academy } from "./schemas.ts";
+import type { Academy, AcademyCard } from "./schemas.ts";
 import { hasStoredCounts } from "./searchFilters.ts";
 import {
   countNameToken,
@@ -15,7 +16,7 @@ import {
   searchWithScan,
   type SearchRow,
 } from "./searchQueries.ts";
-import type { PriceSelection, SearchQuery, SearchResult } from "./searchSchemas.ts";
+import type { PriceSelection, SearchQuery } from "./searchSchemas.ts";
 import { FIRST_SORT_KEY, UNKNOWN_SORT_VALUE, type SortKey } from "./sortQueries.ts";
 
 /** From this many matches, finding a page in the name index costs less than sorting them all. */
@@ -46,13 +47,12 @@ async function runSearch(db: Database, query: SearchQuery, cursor: SortKey): Pro
   return searchWithScan(db, query, cursor);
 }
 
-export async function searchAcademies(db: Database, query: SearchQuery): Promise<SearchResult> {
+export async function searchAcademies(db: Database, query: SearchQuery) {
   const cursor = decodeCursor(query.cursor, sortKeySchema) ?? FIRST_SORT_KEY;
   const row = await runSearch(db, query, cursor);
-  const page = createPage(row.matches, query.limit, (match) => match.sortKey);
   return {
-    items: page.items.map((match) => match.card),
-    nextCursor: page.nextCursor,
+    items: new JsonText<AcademyCard[]>(row.cardsJson),
+    nextCursor: row.nextSortKey && encodeCursor(row.nextSortKey),
     totalCount: row.knownCount + (query.includeUnknown ? row.unknownCount : 0),
     unknownCounts: {
       total: row.unknownCount,
