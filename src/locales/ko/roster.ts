@@ -69,7 +69,7 @@ export const roster = {
     defaultPaymentDay: "납부일이 없는 학생의 납부일",
     problems: "확인할 줄 {{count}}개",
     ready: "등록할 학생 {{count}}명",
-    line: "{{lineNumber}}번째 줄 · {{text}}",
+    line: "{{lineNumber}}행 · {{text}}",
     submit: "{{count}}명 등록",
     missingClass: {
       title: "시간표에 없는 반 {{count}}개",

@@ -26,7 +26,10 @@ export function describeChildDay({
 }: Schemas["ChildAttendanceDay"]): string {
   const latestEvent = events.at(-1);
   const [firstClass] = classes;
-  if (latestEvent) return `${academyName} · ${formatInstant(latestEvent.at, "time")}`;
+  if (latestEvent) {
+    const nonBreakingTime = formatInstant(latestEvent.at, "time").replace(" ", "\u00a0");
+    return `${academyName} · ${nonBreakingTime}`;
+  }
   if (!firstClass) return academyName;
   return `${academyName} · ${t("attendance.today.classStart", { time: formatTimeOfDay(firstClass.start) })}`;
 }
