@@ -28,7 +28,7 @@ export function PostCard({ post, onOpenMenu, children }: PostProps & { children?
           <Text variant="secondary" weight="bold" numberOfLines={1}>
             {formatAuthorName(post)}
           </Text>
-          <Row gap="sm">
+          <Row wrap gap="xs">
             {post.rating !== null && <Stars rating={post.rating} />}
             <Text variant="caption" color="textMuted">
               {formatPostAge(post)}

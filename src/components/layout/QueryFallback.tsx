@@ -12,14 +12,17 @@ export interface QueryFallbackProps {
   skeleton: ReactNode;
   /** Replaces the general offline message. */
   offlineState?: ReactNode;
+  /** Replaces the general error message. */
+  errorState?: ReactNode;
 }
 
 /** What a query shows while it has no data: loading, offline, or an error with "Try again". */
-export function QueryFallback({ query, skeleton, offlineState }: QueryFallbackProps) {
+export function QueryFallback({ query, skeleton, offlineState, errorState }: QueryFallbackProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!query.error) return <Skeleton>{skeleton}</Skeleton>;
   if (!isOnline && offlineState) return offlineState;
+  if (errorState) return errorState;
 
   return (
     <EmptyState

@@ -133,10 +133,10 @@ export const safety: Translation<typeof ko.safety> = {
       countdown: "Alerting guardians in {{seconds}}\u00a0s",
       sending: "Alerting your guardians",
       sent: "Guardians alerted, without your location.",
-      sentWithLocation: "Guardians alerted. Location sharing is on.",
-      retrying: "Guardians not alerted yet. Still trying. Call them.",
+      sentWithLocation: "Guardians alerted.\nLocation sharing is on.",
+      retrying: "Guardians not alerted yet.\nStill trying. Call them.",
       unpaired: "You have no linked guardian to alert.",
-      refused: "Your guardians weren't alerted. Call them.",
+      refused: "Your guardians weren't alerted.\nCall them.",
     },
   },
   fakeCall: {

@@ -34,7 +34,7 @@ export const community = {
     },
     text: "후기 내용",
     placeholder: "수업, 선생님, 숙제와 관리, 비용은 어땠는지 직접 겪은 일을 알려 주세요.",
-    rosterNote: "아이가 이 학원 명단에 연결되어 있으면 ‘수강 인증’이 붙어요.",
+    rosterNote: "아이가 이 학원 명단에 연결되어 있으면 ‘수강 인증’ 표시가 붙어요.",
     submit: "후기 올리기",
     done: "후기를 올렸어요.",
     replaceTitle: "이미 남긴 후기가 있어요",

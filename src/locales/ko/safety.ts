@@ -80,7 +80,7 @@ export const safety = {
     stale: "새 위치가 오지 않고 있어요",
     staleNote:
       "지금은 다른 곳에 있을 수 있어요. 신호가 약하거나 휴대폰이나 앱이 꺼지면 위치가 오지 않아요.",
-    disconnected: "위치를 새로 불러오지 못했어요",
+    disconnected: "새 위치를 받지 못했어요",
     disconnectedNote: "인터넷 연결을 확인해 주세요. 지금은 다른 곳에 있을 수 있어요.",
     receivedAt: "{{time}} 기준 · {{age}}",
     accuracy: "오차 약 {{distance}}",
@@ -130,7 +130,7 @@ export const safety = {
       sentWithLocation: "보호자에게 알렸어요.\n위치 공유도 켰어요.",
       retrying: "아직 보호자에게 알리지 못했어요. 계속 시도할게요. 직접 전화해 주세요.",
       unpaired: "연결된 보호자가 없어서 알릴 수 없어요.",
-      refused: "보호자에게 알리지 못했어요. 직접 전화해 주세요.",
+      refused: "보호자에게 알리지 못했어요.\n직접 전화해 주세요.",
     },
   },
   fakeCall: {

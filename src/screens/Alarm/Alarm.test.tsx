@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
@@ -79,6 +80,17 @@ it("repeats a failed alert with the same idempotency key", async () => {
 
   const [firstKey, ...laterKeys] = listAlerts().map(({ headers }) => headers["Idempotency-Key"]);
   expect(laterKeys).toEqual([expect.stringMatching(firstKey)]);
+});
+
+it("repeats a failed alert as soon as the phone reconnects", async () => {
+  await renderAlarm();
+  await act(async () => onlineManager.setOnline(false));
+  await advanceTime(5100);
+
+  await act(async () => onlineManager.setOnline(true));
+  await advanceTime(10);
+
+  expect(screen.getByText(/^Guardians alerted/)).toBeOnTheScreen();
 });
 
 it("does not count down to an alert that an expired session cannot send", async () => {

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
 import { hasErrorCode, isTransientError } from "../../api/errors";
@@ -38,7 +39,14 @@ export function useAlarmAlert() {
   useEffect(() => {
     if (!isTransientError(lastError)) return undefined;
     const timer = setTimeout(() => handleTrigger(), RETRY_DELAY_MS);
-    return () => clearTimeout(timer);
+    // Android stops the timer while the phone is locked or in a call, but still delivers events.
+    const unsubscribe = onlineManager.subscribe((isOnline) => {
+      if (isOnline) handleTrigger();
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
   }, [lastError]);
 
   function getStatus(): AlertStatus {

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { hasErrorCode } from "../../api/errors";
+import { LoadFailureBanner } from "../../components/layout/LoadFailureBanner";
 import { PagedList } from "../../components/layout/PagedList";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
@@ -47,6 +48,7 @@ export function LocationSharingScreen({ navigation }: ScreenProps<"LocationShari
         }
         renderItem={(record) => <ShareRecordCard record={record} />}
         skeleton={<ListCardShape rowCount={2} />}
+        errorState={<LoadFailureBanner onRetry={recordsQuery.refetch} />}
         emptyState={
           <Card variant="list">
             <ListRow
