@@ -1,6 +1,7 @@
 import type { AcademyFields } from "../dev/factories/academies.ts";
 import { createAcademyOwner } from "../dev/factories/academyOwners.ts";
 import type { AcademyProfileChanges, CourseEdit } from "../src/features/listing/schemas.ts";
+import { getAcademy } from "./directory.ts";
 import type { TestApi } from "./testApi.ts";
 
 type Collection = "instructors" | "classes";
@@ -11,7 +12,7 @@ export function createListingClient(api: TestApi, director: { token: string }, a
   const path = `/academies/${academyId}`;
   return {
     academyId,
-    getDetail: async (): Promise<unknown> => (await api.guest.get(path).expect(200)).body,
+    getDetail: () => getAcademy(api, { id: academyId }),
     getListing: async (): Promise<unknown> =>
       (await client.get(`${path}/listing`).expect(200)).body,
     saveProfile: (changes: AcademyProfileChanges) => client.patch(path).send(changes),

@@ -1,8 +1,8 @@
-import { once } from "node:events";
 import { createServer, type IncomingHttpHeaders } from "node:http";
 import { text } from "node:stream/consumers";
 import { onTestFinished } from "vitest";
-import { z } from "zod";
+
+import { listenOnLoopback } from "./listenOnLoopback.ts";
 
 interface ModelReply {
   status?: number;
@@ -28,10 +28,9 @@ export async function startModelServer(createReply: () => ModelReply | Promise<M
       response.writeHead(status).end(typeof body === "string" ? body : JSON.stringify(body));
     });
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
+  const host = await listenOnLoopback(server);
   onTestFinished(() => {
     server.close().closeAllConnections();
   });
-  const { port } = z.object({ port: z.number() }).parse(server.address());
-  return { url: `http://127.0.0.1:${port}`, requests };
+  return { url: `http://${host}`, requests };
 }

@@ -1,10 +1,10 @@
-import { once } from "node:events";
 import type { IncomingHttpHeaders } from "node:http";
 import type { Server, Socket } from "node:net";
 import type { Readable, Writable } from "node:stream";
 import { text as readText } from "node:stream/consumers";
 import { onTestFinished } from "vitest";
-import { z } from "zod";
+
+import { listenOnLoopback } from "./listenOnLoopback.ts";
 
 export const PUSH_MESSAGE = {
   title: "등원 알림",
@@ -41,13 +41,12 @@ export async function startPushServer(
     response.end(typeof reply.body === "object" ? JSON.stringify(reply.body) : reply.body);
   });
   server.on("connection", (socket) => sockets.push(socket));
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  const { port } = z.object({ port: z.int() }).parse(server.address());
+  const host = await listenOnLoopback(server);
 
   function stopServer() {
     server.close();
     disconnectClients();
   }
   onTestFinished(stopServer);
-  return { origin: `http://127.0.0.1:${port}`, requests, sockets, stopServer };
+  return { origin: `http://${host}`, requests, sockets, stopServer };
 }

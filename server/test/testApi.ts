@@ -1,5 +1,4 @@
 import { randomBytes } from "node:crypto";
-import { once } from "node:events";
 import { createServer } from "node:http";
 import { runOnce } from "graphile-worker";
 import supertest from "supertest";
@@ -17,6 +16,7 @@ import type { Route } from "../src/http/defineRoute.ts";
 import { createRunnerOptions } from "../src/jobs/runner.ts";
 import { createLogger } from "../src/logger.ts";
 import { parseSettings, serverSettingsSchema } from "../src/settings.ts";
+import { listenOnLoopback } from "./listenOnLoopback.ts";
 import { TestClock } from "./TestClock.ts";
 
 // DELETE is several times faster than TRUNCATE on nearly empty tables.
@@ -66,12 +66,12 @@ export function setUpTestApi(routes?: Route[]) {
 
   beforeAll(async () => {
     await createDatabaseIfMissing(databaseUrl, templateName);
-    await once(server.listen(0, "127.0.0.1"), "listening");
+    await listenOnLoopback(server);
   });
 
   beforeEach(async () => {
     await api.pool.query(DELETE_ALL_ROWS);
-    Object.assign(api, createStandIns(), { clock: new TestClock() });
+    Object.assign(api, createStandIns(), { clock: new TestClock(), reportGenerator: null });
     server.removeAllListeners("request").on("request", createApp(api, routes));
   });
 

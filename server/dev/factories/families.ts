@@ -32,3 +32,11 @@ export async function createFamily(context: FactoryContext) {
   const child = await createChild(context, parent.id, { linkedStudentUserId: student.id });
   return { parent, student, child };
 }
+
+/** `createFamily`, with a second guardian who is not the primary one. */
+export async function createTwoGuardianFamily(context: FactoryContext) {
+  const family = await createFamily(context);
+  const guardian = await createUser(context);
+  await addGuardian(context, family.child.id, guardian.id);
+  return { ...family, guardian };
+}

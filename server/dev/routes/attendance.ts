@@ -1,10 +1,8 @@
 import type { Router } from "express";
-import { z } from "zod";
 import type { Context } from "../../src/dependencies.ts";
 import { createScanningFamily, getEntranceCode, scheduleClass } from "../factories/attendance.ts";
 import { SAMPLE_ACADEMY_ID } from "../sampleData/directory.ts";
-
-const academyBodySchema = z.object({ name: z.string() });
+import { academyBodySchema } from "./schemas.ts";
 
 export function addAttendanceRoutes(router: Router, context: Context): void {
   router.get("/sample-entrance-code", async (_request, response) => {

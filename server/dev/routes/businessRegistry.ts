@@ -13,8 +13,8 @@ import {
   TEST_REPRESENTATIVE,
   TEST_TRADE_NAME,
 } from "../standIns/FixedBusinessRegistry.ts";
+import { academyBodySchema } from "./schemas.ts";
 
-const academyBodySchema = z.object({ name: z.string() });
 const decisionBodySchema = z.object({
   userId: z.uuid(),
   decision: z.enum(["approve", "reject", "revoke"]),

@@ -1,9 +1,7 @@
 import type { Router } from "express";
-import { z } from "zod";
 import type { Context } from "../../src/dependencies.ts";
 import { createRosterFamily } from "../factories/roster.ts";
-
-const academyBodySchema = z.object({ name: z.string() });
+import { academyBodySchema } from "./schemas.ts";
 
 export function addRosterRoutes(router: Router, context: Context): void {
   router.post("/roster-families", async (request, response) => {

@@ -7,10 +7,10 @@ import { createAcademyOwner } from "../factories/academyOwners.ts";
 import { createFamily } from "../factories/families.ts";
 import { createUser } from "../factories/users.ts";
 import { SAMPLE_USERS } from "../sampleData/accounts.ts";
+import { academyBodySchema } from "./schemas.ts";
 
 const roleBodySchema = z.object({ role: roleSchema });
 const userBodySchema = roleBodySchema.extend({ displayName: z.string().optional() });
-const academyBodySchema = z.object({ name: z.string() });
 
 export function addTestLoginRoutes(router: Router, context: Context): void {
   router.post("/sample-sessions", async (request, response) => {

@@ -1,8 +1,8 @@
-import { once } from "node:events";
 import { connect, createServer, type Socket } from "node:net";
 import pg from "pg";
 import { onTestFinished } from "vitest";
-import { z } from "zod";
+
+import { listenOnLoopback } from "../listenOnLoopback.ts";
 
 /** Forwards a loopback port to the test's database, so that the test can cut the link. */
 export async function startDatabaseProxy(databaseUrl: string) {
@@ -15,9 +15,9 @@ export async function startDatabaseProxy(databaseUrl: string) {
     socket.pipe(upstream).pipe(socket);
     sockets.push(socket);
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
+
   const proxyUrl = new URL(databaseUrl);
-  proxyUrl.host = `127.0.0.1:${z.object({ port: z.int() }).parse(server.address()).port}`;
+  proxyUrl.host = await listenOnLoopback(server);
 
   function stopForwarding() {
     for (const socket of sockets) socket.unpipe();

@@ -1,6 +1,7 @@
-import { once } from "node:events";
 import { createServer } from "node:http";
 import { afterAll, beforeAll, beforeEach } from "vitest";
+
+import { listenOnLoopback } from "../listenOnLoopback.ts";
 
 type NeisRow = Record<string, string | number | null>;
 
@@ -59,10 +60,8 @@ export function setUpNeisServer() {
   });
 
   beforeAll(async () => {
-    await once(server.listen(0, "127.0.0.1"), "listening");
-    const address = server.address();
-    if (typeof address !== "object" || !address) throw new Error("Expected a TCP address");
-    neis.options.apiUrl = `http://127.0.0.1:${address.port}/hub/acaInsTiInfo`;
+    const host = await listenOnLoopback(server);
+    neis.options.apiUrl = `http://${host}/hub/acaInsTiInfo`;
   });
   beforeEach(() => {
     Object.assign(neis, createState());

@@ -2,14 +2,11 @@ import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
 import { insertRow } from "../../../dev/factories/insertRow.ts";
+import { getAcademy } from "../../../test/directory.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { academySchema } from "./schemas.ts";
 
 const api = setUpTestApi();
-
-async function getAcademy({ id }) {
-  return (await api.guest.get(`/academies/${id}`).expect(200)).body;
-}
 
 it("returns exactly the fields of the response schema", async () => {
   const academy = await createAcademy(api, { courses: [{}] });
@@ -20,7 +17,7 @@ it("returns exactly the fields of the response schema", async () => {
     subject: "수학",
   });
 
-  const body = await getAcademy(academy);
+  const body = await getAcademy(api, academy);
 
   expect(academySchema.parse(body)).toEqual(body);
 });
@@ -31,7 +28,7 @@ it("derives the hourly rate, hours and extras from the representative course", a
     courses: [{ monthlyFeeKRW: 320_000, monthlyMinutes: 960, extras }],
   });
 
-  expect(await getAcademy(academy)).toMatchObject({
+  expect(await getAcademy(api, academy)).toMatchObject({
     hourlyRateKRW: 20_000,
     monthlyHours: 16,
     extras,
@@ -41,7 +38,7 @@ it("derives the hourly rate, hours and extras from the representative course", a
 it("has no hourly rate when the course states no minutes", async () => {
   const academy = await createAcademy(api, { courses: [{ monthlyMinutes: null }] });
 
-  expect(await getAcademy(academy)).toMatchObject({ hourlyRateKRW: null, monthlyHours: null });
+  expect(await getAcademy(api, academy)).toMatchObject({ hourlyRateKRW: null, monthlyHours: null });
 });
 
 it("lists the timetable by weekday with HH:mm times", async () => {
@@ -57,7 +54,7 @@ it("lists the timetable by weekday with HH:mm times", async () => {
     });
   }
 
-  const { timetable } = await getAcademy(academy);
+  const { timetable } = await getAcademy(api, academy);
 
   expect(timetable).toMatchObject([
     { weekday: 1, start: "09:00", end: "13:30", className: "중1 A반" },
@@ -70,7 +67,7 @@ it("locates an academy without a position at its dong's point", async () => {
   await createAcademy(api, { lat: 37.51, lng: 127.07, positionPrecision: "building" });
   const academy = await createAcademy(api);
 
-  expect(await getAcademy(academy)).toMatchObject({
+  expect(await getAcademy(api, academy)).toMatchObject({
     lat: 37.5,
     lng: 127.06,
     positionPrecision: "dong",
@@ -80,7 +77,7 @@ it("locates an academy without a position at its dong's point", async () => {
 it("returns a closed academy with its last price", async () => {
   const academy = await createAcademy(api, { status: "closed", courses: [{ name: "정규반" }] });
 
-  expect(await getAcademy(academy)).toMatchObject({
+  expect(await getAcademy(api, academy)).toMatchObject({
     status: "closed",
     price: { course: { name: "정규반" } },
   });

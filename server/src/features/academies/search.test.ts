@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
 import { createAcademyOwner } from "../../../dev/factories/academyOwners.ts";
+import { searchAcademies } from "../../../test/directory.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { refreshSearchIndex } from "./searchIndex.ts";
 import { searchResultSchema } from "./searchSchemas.ts";
@@ -9,19 +10,15 @@ import { FREQUENT_TOKEN_COUNT } from "./service.ts";
 const api = setUpTestApi();
 const GANGNAM = { sido: "서울특별시", sigungu: "강남구" };
 
-async function searchAcademies(query = {}) {
-  return (await api.guest.get("/academies").query(query).expect(200)).body;
-}
-
 async function searchNames(query) {
-  const { items, totalCount } = await searchAcademies(query);
+  const { items, totalCount } = await searchAcademies(api, query);
   return { names: items.map((card) => card.name), totalCount };
 }
 
 it("returns exactly the fields of the response schema", async () => {
   for (let index = 0; index < 3; index++) await createAcademy(api, { courses: [{}] });
 
-  const result = await searchAcademies();
+  const result = await searchAcademies(api);
 
   expect(searchResultSchema.parse(result)).toEqual(result);
 });
@@ -29,7 +26,7 @@ it("returns exactly the fields of the response schema", async () => {
 it("shows the verified badge and the rating on the card", async () => {
   await createAcademyOwner(api, { reviewCount: 3, ratingSum: 14 });
 
-  const { items } = await searchAcademies();
+  const { items } = await searchAcademies(api);
 
   expect(items[0]).toMatchObject({ isVerified: true, rating: 4.7, reviewCount: 3 });
 });
@@ -112,7 +109,7 @@ describe.each([
   it("counts the academies that it hides for an unknown value", async () => {
     await createAcademies();
 
-    const { unknownCounts } = await searchAcademies(filter);
+    const { unknownCounts } = await searchAcademies(api, filter);
 
     expect(unknownCounts).toEqual({ total: 1, grade: 0, tuition: 0, capacity: 0, [field]: 1 });
   });
@@ -138,7 +135,7 @@ it.each([
     }
   }
 
-  const result = await searchAcademies({
+  const result = await searchAcademies(api, {
     ...filters,
     subject: "math",
     grade: "middle",
@@ -154,7 +151,7 @@ it.each([
 it("does not count an unknown price when another filter excludes the academy", async () => {
   await createAcademy(api, { capacity: 5 });
 
-  const { unknownCounts } = await searchAcademies({ max: 300_000, cap: 10 });
+  const { unknownCounts } = await searchAcademies(api, { max: 300_000, cap: 10 });
 
   expect(unknownCounts.total).toBe(0);
 });

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
+import { searchAcademies } from "../../../test/directory.ts";
 import { dumpTables } from "../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { runInTransaction } from "../../db/transaction.ts";
@@ -14,10 +15,6 @@ function updateAndRefresh(academy, statement) {
     await db.query(statement, [academy.id]);
     await refreshSearchIndex(db, [academy.id]);
   });
-}
-
-async function searchAcademies(query = {}) {
-  return (await api.guest.get("/academies").query(query)).body;
 }
 
 it("changes no row when the academy is unchanged", async () => {
@@ -39,7 +36,7 @@ it("removes an academy that closes from the list and its count", async () => {
 
   await updateAndRefresh(academy, "UPDATE academies SET status = 'closed' WHERE id = $1");
 
-  expect(await searchAcademies()).toMatchObject({ items: [], totalCount: 0 });
+  expect(await searchAcademies(api)).toMatchObject({ items: [], totalCount: 0 });
 });
 
 it("keeps the average exact when tuition edits run concurrently", async () => {
@@ -62,7 +59,7 @@ it("keeps the average exact when tuition edits run concurrently", async () => {
     ]),
   );
 
-  const { items } = await searchAcademies();
+  const { items } = await searchAcademies(api);
   expect(items[0].price.average).toMatchObject({ averageKRW: 100_000, sampleSize: 4 });
 });
 
@@ -79,7 +76,7 @@ it("keeps the counts exact when academies swap dongs concurrently", async () => 
     ),
   );
 
-  expect((await searchAcademies({ ...GANGNAM, dong: "역삼동" })).totalCount).toBe(3);
+  expect((await searchAcademies(api, { ...GANGNAM, dong: "역삼동" })).totalCount).toBe(3);
 });
 
 it("indexes an academy that is priced for every subject and grade band", async () => {
@@ -95,5 +92,7 @@ it("indexes an academy that is priced for every subject and grade band", async (
   );
   await createAcademy(api, { name, courses });
 
-  expect((await searchAcademies({ subject: "other", grade: "adult", min: 1 })).totalCount).toBe(1);
+  expect(
+    (await searchAcademies(api, { subject: "other", grade: "adult", min: 1 })).totalCount,
+  ).toBe(1);
 });

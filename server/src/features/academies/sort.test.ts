@@ -1,20 +1,17 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
 import { insertRow } from "../../../dev/factories/insertRow.ts";
+import { searchAcademies } from "../../../test/directory.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 
 const api = setUpTestApi();
 const ORIGIN = { lat: 37.5, lng: 127.06 };
 
-async function searchAcademies(query) {
-  return (await api.guest.get("/academies").query(query).expect(200)).body;
-}
-
 async function listNamesPageByPage(query) {
   const names = [];
   let cursor;
   do {
-    const page = await searchAcademies({ ...query, limit: 1, cursor });
+    const page = await searchAcademies(api, { ...query, limit: 1, cursor });
     names.push(...page.items.map((card) => card.name));
     cursor = page.nextCursor;
   } while (cursor);
@@ -119,7 +116,7 @@ it.each([
 ])("reports the distance in meters to the $direction", async ({ position, expectedDistanceM }) => {
   await createAcademy(api, position);
 
-  const { items } = await searchAcademies(ORIGIN);
+  const { items } = await searchAcademies(api, ORIGIN);
 
   expect(items[0].distanceM).toBe(expectedDistanceM);
 });

@@ -1,13 +1,7 @@
 import sql from "sql-template-tag";
-import {
-  type Database,
-  executeStatement,
-  hasRows,
-  queryOptionalRow,
-  queryRow,
-} from "../../db/query.ts";
+import { executeStatement, queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
 import type { Language, Role } from "../../domain/enums.ts";
-import type { Neighborhood, Profile, ProfileChanges } from "./schemas.ts";
+import type { Profile, ProfileChanges } from "./schemas.ts";
 
 interface UserIdentity {
   id: string;
@@ -66,15 +60,6 @@ export function getProfile(db: Database, userId: string) {
           ORDER BY guardians.created_at, guardian.id
         )) AS guardians
       FROM users WHERE id = ${userId}`,
-  );
-}
-
-export function isKnownNeighborhood(db: Database, { sido, sigungu, dong }: Neighborhood) {
-  return hasRows(
-    db,
-    sql`
-      SELECT 1 FROM areas
-      WHERE level = 'dong' AND sido = ${sido} AND sigungu = ${sigungu} AND name = ${dong}`,
   );
 }
 

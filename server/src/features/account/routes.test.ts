@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
 import { createAcademyOwner } from "../../../dev/factories/academyOwners.ts";
-import { addGuardian, createFamily } from "../../../dev/factories/families.ts";
+import { createFamily, createTwoGuardianFamily } from "../../../dev/factories/families.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { dumpTables } from "../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
@@ -13,13 +13,6 @@ const NEIGHBORHOOD = { sido: "세종특별자치시", sigungu: "", dong: "새롬
 const getProfile = async (user) => (await api.as(user).get("/me")).body;
 const updateProfile = (user, changes) => api.as(user).patch("/me").send(changes);
 const deleteAccount = (user) => api.as(user).delete("/me").expect(204);
-
-async function createTwoGuardianFamily() {
-  const family = await createFamily(api);
-  const guardian = await createUser(api);
-  await addGuardian(api, family.child.id, guardian.id);
-  return { ...family, guardian };
-}
 
 describe("GET /me", () => {
   it("lists a parent's children", async () => {
@@ -92,7 +85,7 @@ describe("PATCH /me", () => {
 
 describe("DELETE /me", () => {
   it("makes the other guardian the primary guardian", async () => {
-    const { parent, guardian, child } = await createTwoGuardianFamily();
+    const { parent, guardian, child } = await createTwoGuardianFamily(api);
 
     await deleteAccount(parent);
 
@@ -101,7 +94,7 @@ describe("DELETE /me", () => {
   });
 
   it("keeps the child when an invited guardian leaves", async () => {
-    const { parent, guardian } = await createTwoGuardianFamily();
+    const { parent, guardian } = await createTwoGuardianFamily(api);
 
     await deleteAccount(guardian);
 
@@ -109,7 +102,7 @@ describe("DELETE /me", () => {
   });
 
   it("deletes the child and the student when both guardians leave concurrently", async () => {
-    const { parent, guardian } = await createTwoGuardianFamily();
+    const { parent, guardian } = await createTwoGuardianFamily(api);
 
     await Promise.all([deleteAccount(parent), deleteAccount(guardian)]);
 

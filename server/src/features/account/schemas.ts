@@ -1,15 +1,9 @@
 import { z } from "zod";
 import { childGradeSchema, languageSchema, roleSchema } from "../../domain/enums.ts";
 import { createTextSchema, phoneSchema } from "../../domain/fields.ts";
+import { neighborhoodSchema } from "../regions/schemas.ts";
 
 export const displayNameSchema = createTextSchema(40);
-
-const neighborhoodSchema = z.object({
-  sido: createTextSchema(40),
-  sigungu: createTextSchema(40, 0).describe("Empty for 세종특별자치시."),
-  dong: createTextSchema(40),
-});
-export type Neighborhood = z.output<typeof neighborhoodSchema>;
 
 export const profileSchema = z
   .object({

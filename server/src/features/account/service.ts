@@ -6,9 +6,10 @@ import { endOwnPairing } from "../linking/pairingService.ts";
 import { resetListing } from "../listing/resetListing.ts";
 import { refreshPostCounts } from "../posts/countQueries.ts";
 import { deletePostsByAuthor, detachOwnerReplies } from "../posts/queries.ts";
+import { assertKnownNeighborhood } from "../regions/service.ts";
 import type { Session } from "../sessions/queries.ts";
 import { deleteUser, transferPrimaryGuardian } from "./deletionQueries.ts";
-import { isKnownNeighborhood, updateUser } from "./queries.ts";
+import { updateUser } from "./queries.ts";
 import type { DeletionQuery, ProfileChanges } from "./schemas.ts";
 
 function hasLinkedRecords({ childIds, linkedChildId, ownedAcademyId }: Session): boolean {
@@ -20,12 +21,7 @@ export async function updateProfile({ db }: Context, user: Session, changes: Pro
   if (role !== user.role && hasLinkedRecords(user)) {
     throw new ApiError("roleInUse", `role ${user.role} has linked records`);
   }
-  if (neighborhood && !(await isKnownNeighborhood(db, neighborhood))) {
-    throw new ApiError(
-      "unknownNeighborhood",
-      `neighborhood.dong ${neighborhood.dong} is not a region`,
-    );
-  }
+  if (neighborhood) await assertKnownNeighborhood(db, neighborhood);
   await updateUser(db, user.userId, changes);
 }
 

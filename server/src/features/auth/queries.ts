@@ -39,7 +39,3 @@ export async function recordFailedAttempt(db: Database, emailHash: Buffer) {
 export async function deleteSignInCode(db: Database, emailHash: Buffer) {
   await executeStatement(db, sql`DELETE FROM sign_in_codes WHERE email_hash = ${emailHash}`);
 }
-
-export async function deleteExpiredSignInCodes(db: Database, now: Date) {
-  await executeStatement(db, sql`DELETE FROM sign_in_codes WHERE expires_at <= ${now}`);
-}

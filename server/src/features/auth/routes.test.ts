@@ -190,7 +190,7 @@ describe("POST /auth/signout", () => {
 
 it("purges expired codes and throttles", async () => {
   await requestCode();
-  api.clock.advanceTime({ days: 1 });
+  api.clock.advanceTime({ days: 1, seconds: 1 });
 
   await purgeExpiredCodesJob.execute({}, api);
 

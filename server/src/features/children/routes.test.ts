@@ -1,7 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createEnrollment } from "../../../dev/factories/enrollments.ts";
-import { addGuardian, createChild, createFamily } from "../../../dev/factories/families.ts";
+import {
+  createChild,
+  createFamily,
+  createTwoGuardianFamily,
+} from "../../../dev/factories/families.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { dumpTables } from "../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
@@ -69,9 +73,7 @@ describe("POST /children", () => {
 
 describe("PUT /children/{childId}", () => {
   it("lets a second guardian change the name and grade", async () => {
-    const { parent, child } = await createFamily(api);
-    const guardian = await createUser(api);
-    await addGuardian(api, child.id, guardian.id);
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
 
     await api.as(guardian).put(`/children/${child.id}`).send({ name: "서준", grade: "high1" });
 
@@ -98,9 +100,7 @@ describe("DELETE /children/{childId}", () => {
   });
 
   it("refuses a guardian who is not the primary one", async () => {
-    const { child } = await createFamily(api);
-    const guardian = await createUser(api);
-    await addGuardian(api, child.id, guardian.id);
+    const { child, guardian } = await createTwoGuardianFamily(api);
 
     const response = await api.as(guardian).delete(`/children/${child.id}`);
 

@@ -1,18 +1,16 @@
 import { z } from "zod";
 import { defineJob } from "../../jobs/defineJob.ts";
-import { deleteExpiredSignInCodes } from "../auth/queries.ts";
-import { deleteExpiredLinkCodes } from "../linking/linkCodeQueries.ts";
-import { deleteExpiredInviteCodes } from "../roster/inviteQueries.ts";
-import { deleteExpiredThrottles } from "../throttles/queries.ts";
+import { deleteRowsBefore } from "../retention/queries.ts";
 
 export const purgeExpiredCodesJob = defineJob({
   name: "purgeExpiredCodes",
   payload: z.object({}),
   schedule: "17 * * * *",
   async run(_payload, { db, clock }) {
-    await deleteExpiredSignInCodes(db, clock.now());
-    await deleteExpiredLinkCodes(db, clock.now());
-    await deleteExpiredInviteCodes(db, clock.now());
-    await deleteExpiredThrottles(db, clock.now());
+    const now = clock.now();
+    await deleteRowsBefore(db, "sign_in_codes", now);
+    await deleteRowsBefore(db, "link_codes", now);
+    await deleteRowsBefore(db, "roster_invite_codes", now);
+    await deleteRowsBefore(db, "throttles", now);
   },
 });

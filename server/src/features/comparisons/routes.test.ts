@@ -26,7 +26,7 @@ it("returns the entries that were saved last", async () => {
 });
 
 it("returns no entries of another user", async () => {
-  await saveEntries(await createUser(api), [createEntry()]);
+  await saveEntries(await createUser(api), [createEntry()]).expect(204);
 
   expect(await getEntries(await createUser(api))).toEqual([]);
 });

@@ -1,5 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { addGuardian, createChild, createFamily } from "../../../dev/factories/families.ts";
+import {
+  createChild,
+  createFamily,
+  createTwoGuardianFamily,
+} from "../../../dev/factories/families.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { dumpTables } from "../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
@@ -18,13 +22,6 @@ async function createInvitation() {
   const family = await createFamily(api);
   const invitee = await createUser(api, { displayName: "이바다" });
   return { ...family, invitee, code: await issueInvite(family.parent, family.child) };
-}
-
-async function createTwoGuardianFamily() {
-  const family = await createFamily(api);
-  const guardian = await createUser(api);
-  await addGuardian(api, family.child.id, guardian.id);
-  return { ...family, guardian };
 }
 
 async function pairPhone(issuer, child) {
@@ -105,7 +102,7 @@ describe("a guardian invite", () => {
 
 describe("removing a guardian", () => {
   it.each(["parent", "guardian"])("ends their reads when the %s asks", async (actorName) => {
-    const family = await createTwoGuardianFamily();
+    const family = await createTwoGuardianFamily(api);
     const { child, guardian } = family;
 
     await removeGuardian(family[actorName], child, guardian);
@@ -114,13 +111,13 @@ describe("removing a guardian", () => {
   });
 
   it("is refused when an invited guardian names someone else", async () => {
-    const { parent, child, guardian } = await createTwoGuardianFamily();
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
 
     expect((await removeGuardian(guardian, child, parent)).status).toBe(403);
   });
 
   it("is refused for the primary guardian", async () => {
-    const { parent, child } = await createTwoGuardianFamily();
+    const { parent, child } = await createTwoGuardianFamily(api);
 
     expect((await removeGuardian(parent, child, parent)).body.code).toBe(
       "primaryGuardianNotRemovable",
@@ -128,7 +125,7 @@ describe("removing a guardian", () => {
   });
 
   it("revokes their codes", async () => {
-    const { parent, child, guardian } = await createTwoGuardianFamily();
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
     const code = await issueInvite(guardian, child);
 
     await removeGuardian(parent, child, guardian);
@@ -140,7 +137,7 @@ describe("removing a guardian", () => {
     ["guardian", 401],
     ["parent", 200],
   ])("answers a session that the %s issued with %i", async (issuerName, expectedStatus) => {
-    const family = await createTwoGuardianFamily();
+    const family = await createTwoGuardianFamily(api);
     const session = await pairPhone(family[issuerName], family.child);
 
     await removeGuardian(family.parent, family.child, family.guardian);
@@ -149,7 +146,7 @@ describe("removing a guardian", () => {
   });
 
   it("unpairs a mail account that they paired", async () => {
-    const { parent, child, guardian } = await createTwoGuardianFamily();
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
     const student = await createUser(api, { role: "student" });
     const { code } = await issuePairingCode(api, child.id, guardian.id);
     await api.as(student).post("/me/pairing").send({ code }).expect(204);
@@ -160,7 +157,7 @@ describe("removing a guardian", () => {
   });
 
   it("deletes their notifications about the child", async () => {
-    const { parent, child, guardian } = await createTwoGuardianFamily();
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
     await pairPhone(parent, child);
 
     await removeGuardian(parent, child, guardian);

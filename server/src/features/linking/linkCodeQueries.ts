@@ -59,7 +59,3 @@ export async function deletePairingCodes(db: Database, childId: string) {
     sql`DELETE FROM link_codes WHERE child_id = ${childId} AND kind = 'pairing'`,
   );
 }
-
-export async function deleteExpiredLinkCodes(db: Database, now: Date) {
-  await executeStatement(db, sql`DELETE FROM link_codes WHERE expires_at <= ${now}`);
-}

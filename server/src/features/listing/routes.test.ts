@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createCourseEdit } from "../../../test/courseEdits.ts";
+import { searchAcademyNames } from "../../../test/directory.ts";
 import { createListingOwner } from "../../../test/listingOwner.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 
@@ -8,11 +9,6 @@ const api = setUpTestApi();
 
 const MONDAY_SLOT = { weekday: 1, start: "16:00", end: "18:00" };
 const FRIDAY_SLOT = { weekday: 5, start: "17:00", end: "19:00" };
-
-async function searchNames(query) {
-  const { body } = await api.guest.get("/academies").query(query).expect(200);
-  return body.items.map(({ name }) => name);
-}
 
 describe("updateAcademy", () => {
   it("shows the changes in the public detail", async () => {
@@ -38,7 +34,7 @@ describe("updateAcademy", () => {
 
     await owner.saveProfile({ name: "으뜸수학학원" });
 
-    expect(await searchNames({ nameQuery: "으뜸" })).toEqual(["으뜸수학학원"]);
+    expect(await searchAcademyNames(api, { nameQuery: "으뜸" })).toEqual(["으뜸수학학원"]);
   });
 });
 
@@ -72,7 +68,9 @@ describe("saveCourses", () => {
 
     await owner.saveCourses([createCourseEdit({ subjects: ["science"], monthlyFeeKRW: 450_000 })]);
 
-    expect(await searchNames({ subject: "science", min: 400_000 })).toEqual(["바른수학학원"]);
+    expect(await searchAcademyNames(api, { subject: "science", min: 400_000 })).toEqual([
+      "바른수학학원",
+    ]);
   });
 
   it("does not price the academy by a placeholder amount", async () => {

@@ -4,6 +4,7 @@ import { insertRows } from "../../../dev/factories/insertRow.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { createCourseEdit } from "../../../test/courseEdits.ts";
 import { createListingOwner } from "../../../test/listingOwner.ts";
+import { listPushBodies } from "../../../test/pushes.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { notifyTuitionChangeJob } from "./notifyTuitionChangeJob.ts";
 
@@ -16,11 +17,6 @@ async function createFavoriteScenario(language = "ko") {
   await api.as(parent).put(`/me/favorites/${owner.academyId}`).expect(204);
   const [course] = (await owner.getDetail()).courses;
   return { owner, parent, course };
-}
-
-async function listPushBodies(user) {
-  await api.runJobs();
-  return api.pushSender.listPushes(user.id).map(({ body }) => body);
 }
 
 it.each([
@@ -36,7 +32,7 @@ it.each([
 
   await owner.saveCourses([{ ...course, ...changes }]).expect(204);
 
-  expect(await listPushBodies(parent)).toEqual([expectedBody]);
+  expect(await listPushBodies(api, parent)).toEqual([expectedBody]);
 });
 
 it.each([
@@ -49,7 +45,7 @@ it.each([
 
   await owner.saveCourses([{ ...course, ...changes }]).expect(204);
 
-  expect(await listPushBodies(parent)).toEqual([]);
+  expect(await listPushBodies(api, parent)).toEqual([]);
 });
 
 it("pushes once, in the recipient's language, for a save with many changes", async () => {
@@ -58,7 +54,7 @@ it("pushes once, in the recipient's language, for a save with many changes", asy
 
   await owner.saveCourses([{ ...course, monthlyFeeKRW: 280_000 }, ...newCourses]);
 
-  expect(await listPushBodies(parent)).toEqual([
+  expect(await listPushBodies(api, parent)).toEqual([
     "중등 수학: ₩300,000 → ₩280,000\nA: none → ₩450,000\nB: none → ₩450,000\nand 2 more",
   ]);
 });
@@ -68,7 +64,7 @@ it("pushes the old amount of a deleted course", async () => {
 
   await owner.saveCourses([], [course.id]).expect(204);
 
-  expect(await listPushBodies(parent)).toEqual(["중등 수학: 300,000원 → 없음"]);
+  expect(await listPushBodies(api, parent)).toEqual(["중등 수학: 300,000원 → 없음"]);
 });
 
 it("compares a new course with the deleted one of the same name", async () => {
@@ -76,7 +72,7 @@ it("compares a new course with the deleted one of the same name", async () => {
 
   await owner.saveCourses([{ ...course, id: randomUUID(), monthlyFeeKRW: 350_000 }], [course.id]);
 
-  expect(await listPushBodies(parent)).toEqual(["중등 수학: 300,000원 → 350,000원"]);
+  expect(await listPushBodies(api, parent)).toEqual(["중등 수학: 300,000원 → 350,000원"]);
 });
 
 it("pushes once when the same save arrives twice concurrently", async () => {
@@ -88,16 +84,16 @@ it("pushes once when the same save arrives twice concurrently", async () => {
     owner.saveCourses(courses).expect(204),
   ]);
 
-  expect(await listPushBodies(parent)).toHaveLength(1);
+  expect(await listPushBodies(api, parent)).toHaveLength(1);
 });
 
 it("does not notify a holder of another academy's favorite", async () => {
   const { owner, course } = await createFavoriteScenario();
   const { parent: otherParent } = await createFavoriteScenario();
 
-  await owner.saveCourses([{ ...course, monthlyFeeKRW: 320_000 }]);
+  await owner.saveCourses([{ ...course, monthlyFeeKRW: 320_000 }]).expect(204);
 
-  expect(await listPushBodies(otherParent)).toEqual([]);
+  expect(await listPushBodies(api, otherParent)).toEqual([]);
 });
 
 it("leaves the fan-out to the job", async () => {

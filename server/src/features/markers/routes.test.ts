@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
+import { searchAcademyNames } from "../../../test/directory.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { refreshSearchIndex } from "../academies/searchIndex.ts";
 import { MAX_MARKER_COUNT } from "./schemas.ts";
@@ -16,11 +17,6 @@ function createLocatedAcademy(overrides = {}) {
 
 async function listMarkers(query) {
   return (await api.guest.get("/academies/markers").query(query).expect(200)).body.items;
-}
-
-async function searchNames(query) {
-  const { body } = await api.guest.get("/academies").query(query).expect(200);
-  return body.items.map((card) => card.name);
 }
 
 describe("street view", () => {
@@ -64,7 +60,10 @@ describe("street view", () => {
     await createLocatedAcademy({ name: "나학원" });
     await createLocatedAcademy({ name: "다학원", lat: POSITION.lat + 0.00001 });
 
-    const names = await searchNames({ buildingLat: POSITION.lat, buildingLng: POSITION.lng });
+    const names = await searchAcademyNames(api, {
+      buildingLat: POSITION.lat,
+      buildingLng: POSITION.lng,
+    });
 
     expect(names).toEqual(["가학원", "나학원"]);
   });
@@ -96,7 +95,7 @@ describe("street view", () => {
     await createLocatedAcademy({ name: "가학원" });
     await createAcademy(api, { name: "나학원" });
 
-    expect(await searchNames({ ...DAECHI, precision: "dong" })).toEqual(["나학원"]);
+    expect(await searchAcademyNames(api, { ...DAECHI, precision: "dong" })).toEqual(["나학원"]);
   });
 
   it("counts 900 buildings in at most 500 markers", async () => {

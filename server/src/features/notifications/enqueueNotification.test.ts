@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
 import { createAcademyOwner } from "../../../dev/factories/academyOwners.ts";
-import { addGuardian, createFamily } from "../../../dev/factories/families.ts";
+import { createFamily, createTwoGuardianFamily } from "../../../dev/factories/families.ts";
 import { ARRIVAL_NOTIFICATION, createNotification } from "../../../dev/factories/notifications.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
@@ -126,9 +126,7 @@ describe("enqueueNotifications", () => {
 
 describe("cascading deletion", () => {
   it("removes the notification and pending push of a removed guardian", async () => {
-    const { parent, child } = await createFamily(api);
-    const guardian = await createUser(api);
-    await addGuardian(api, child.id, guardian.id);
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
     await enqueueArrival({ recipients: "guardians", childId: child.id });
 
     await api.pool.query("DELETE FROM guardians WHERE user_id = $1", [guardian.id]);

@@ -1,7 +1,7 @@
 import sql, { empty } from "sql-template-tag";
-import { executeStatement, queryRows, type Database } from "../../db/query.ts";
+import { executeStatement, hasRows, queryRows, type Database } from "../../db/query.ts";
 import { matchKeyPrefix, type Area } from "./areaKeys.ts";
-import type { Region } from "./schemas.ts";
+import type { Neighborhood, Region } from "./schemas.ts";
 
 /** About half the width of an urban dong. */
 const BOUNDS_MARGIN_DEGREES = 0.008;
@@ -19,6 +19,15 @@ export function listRegions(db: Database, parent: Area): Promise<Region[]> {
       FROM areas
       WHERE parent_key = ${parent.key} AND name <> '' AND academy_count > 0
       ORDER BY name COLLATE "C"`,
+  );
+}
+
+export function isKnownNeighborhood(db: Database, { sido, sigungu, dong }: Neighborhood) {
+  return hasRows(
+    db,
+    sql`
+      SELECT 1 FROM areas
+      WHERE level = 'dong' AND sido = ${sido} AND sigungu = ${sigungu} AND name = ${dong}`,
   );
 }
 

@@ -26,6 +26,13 @@ export const regionQuerySchema = z
   .object({ sido: regionFilterShape.sido, sigungu: regionFilterShape.sigungu })
   .superRefine(checkRegionFilter);
 
+export const neighborhoodSchema = z.object({
+  sido: createTextSchema(40),
+  sigungu: createTextSchema(40, 0).describe("Empty for 세종특별자치시."),
+  dong: createTextSchema(40),
+});
+export type Neighborhood = z.output<typeof neighborhoodSchema>;
+
 export const boundsSchema = z
   .object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
   .meta({ id: "Bounds" });

@@ -6,6 +6,10 @@ const BATCH_ROW_COUNT = 5000;
 
 const TIME_COLUMNS = {
   sessions: "expires_at",
+  sign_in_codes: "expires_at",
+  link_codes: "expires_at",
+  roster_invite_codes: "expires_at",
+  throttles: "expires_at",
   idempotency_keys: "created_at",
   notifications: "created_at",
   location_shares: "ended_at",

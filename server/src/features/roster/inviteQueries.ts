@@ -39,7 +39,3 @@ export async function deleteInviteCode(db: Database, rosterEntryId: string): Pro
     sql`DELETE FROM roster_invite_codes WHERE roster_entry_id = ${rosterEntryId}`,
   );
 }
-
-export async function deleteExpiredInviteCodes(db: Database, now: Date): Promise<void> {
-  await executeStatement(db, sql`DELETE FROM roster_invite_codes WHERE expires_at <= ${now}`);
-}

@@ -1,7 +1,11 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
 import { buildFeeItem, createEnrollment } from "../../../dev/factories/enrollments.ts";
-import { addGuardian, createChild, createFamily } from "../../../dev/factories/families.ts";
+import {
+  createChild,
+  createFamily,
+  createTwoGuardianFamily,
+} from "../../../dev/factories/families.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { householdSchema } from "./schemas.ts";
@@ -48,10 +52,8 @@ describe("GET /me/household", () => {
   });
 
   it("shows a second guardian the child's enrollments", async () => {
-    const { child } = await createFamily(api);
+    const { child, guardian } = await createTwoGuardianFamily(api);
     const { id } = await createEnrollment(api, child.id);
-    const guardian = await createUser(api);
-    await addGuardian(api, child.id, guardian.id);
 
     const { children } = await getHousehold(guardian);
 

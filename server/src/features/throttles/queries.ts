@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryRow, type Database } from "../../db/query.ts";
+import { queryRow, type Database } from "../../db/query.ts";
 
 /** Counts one use in the current window, or starts a window that ends at `nextExpiresAt`. */
 export function incrementUseCount(db: Database, keyHash: Buffer, now: Date, nextExpiresAt: Date) {
@@ -14,8 +14,4 @@ export function incrementUseCount(db: Database, keyHash: Buffer, now: Date, next
           THEN throttles.expires_at ELSE excluded.expires_at END
       RETURNING use_count AS "useCount", expires_at AS "expiresAt"`,
   );
-}
-
-export async function deleteExpiredThrottles(db: Database, now: Date): Promise<void> {
-  await executeStatement(db, sql`DELETE FROM throttles WHERE expires_at <= ${now}`);
 }

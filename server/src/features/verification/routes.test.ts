@@ -227,6 +227,7 @@ describe("an unlisted study room", () => {
 it("returns the academy to unverified when its owner deletes their account", async () => {
   const { academyId, director } = await createClaimScenario();
   await director.submitClaim({ academyId });
+  await api.as(director).get(`/academies/${academyId}/listing`).expect(200);
 
   await api.as(director).delete("/me").expect(204);
 

@@ -2,7 +2,7 @@ import type { Database } from "../../db/query.ts";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { parseRoad } from "../../importer/parsers/address.ts";
-import { isKnownNeighborhood } from "../account/queries.ts";
+import { assertKnownNeighborhood } from "../regions/service.ts";
 import type { Session } from "../sessions/queries.ts";
 import { consumeThrottle, type Throttle } from "../throttles/service.ts";
 import { isValidBusinessNumber } from "./businessNumber.ts";
@@ -20,9 +20,7 @@ const CLIENT_THROTTLE: Throttle = { name: "claimByClient", maxUseCount: 60, wind
 
 /** A study room is usually a home, so everything after the building number is discarded. */
 async function normalizeStudyRoom(db: Database, studyRoom: StudyRoom): Promise<StudyRoom> {
-  if (!(await isKnownNeighborhood(db, studyRoom))) {
-    throw new ApiError("unknownNeighborhood", `studyRoom.dong ${studyRoom.dong} is not a region`);
-  }
+  await assertKnownNeighborhood(db, studyRoom);
   const road = parseRoad(studyRoom.roadAddress);
   if (!road) {
     throw new ApiError(
@@ -33,7 +31,7 @@ async function normalizeStudyRoom(db: Database, studyRoom: StudyRoom): Promise<S
   return { ...studyRoom, roadAddress: `${road.name} ${road.buildingNumber}` };
 }
 
-async function requireOpenAcademy(db: Database, academyId: string): Promise<void> {
+async function assertAcademyOpen(db: Database, academyId: string): Promise<void> {
   const academy = await findClaimedAcademy(db, academyId);
   if (academy?.status !== "open") {
     throw new ApiError("listingNotClaimable", `academyId ${academyId} is not an open academy`);
@@ -52,7 +50,7 @@ export async function submitClaim(
   if (!isValidBusinessNumber(claim.businessNo)) {
     throw new ApiError("invalidBusinessNumber", "businessNo has an invalid checksum");
   }
-  if (claim.academyId) await requireOpenAcademy(db, claim.academyId);
+  if (claim.academyId) await assertAcademyOpen(db, claim.academyId);
   const studyRoom = claim.studyRoom && (await normalizeStudyRoom(db, claim.studyRoom));
 
   await consumeThrottle(context, USER_THROTTLE, userId);

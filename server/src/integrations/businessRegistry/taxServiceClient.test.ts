@@ -1,8 +1,8 @@
-import { once } from "node:events";
 import { createServer } from "node:http";
 import { json } from "node:stream/consumers";
 import { inspect } from "node:util";
 import { describe, expect, it, onTestFinished } from "vitest";
+import { listenOnLoopback } from "../../../test/listenOnLoopback.ts";
 import { BusinessRegistryError } from "./BusinessRegistry.ts";
 import { createTaxServiceClient } from "./taxServiceClient.ts";
 
@@ -23,11 +23,11 @@ async function startTaxService(sendReply, settings = {}) {
       sendReply(response, request);
     });
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
+  const host = await listenOnLoopback(server);
   onTestFinished(() => server.close().closeAllConnections());
 
   const client = createTaxServiceClient({
-    TAX_SERVICE_API_URL: `http://127.0.0.1:${server.address().port}/v1`,
+    TAX_SERVICE_API_URL: `http://${host}/v1`,
     TAX_SERVICE_API_KEY: API_KEY,
     ...settings,
   });

@@ -1,7 +1,7 @@
-import { once } from "node:events";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 import { expect, it, onTestFinished } from "vitest";
+import { listenOnLoopback } from "../../../test/listenOnLoopback.ts";
 import { createSignInMail } from "../../features/auth/signInMail.ts";
 import { createSmtpMailer } from "./smtpMailer.ts";
 
@@ -17,12 +17,11 @@ async function startLoopbackServer(options = {}) {
     },
     ...options,
   });
-  const listener = server.listen(0, "127.0.0.1");
-  await once(listener, "listening");
+  const host = await listenOnLoopback(server);
   onTestFinished(() => server.close());
 
   const settings = {
-    SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
+    SMTP_URL: `smtp://${host}`,
     MAIL_FROM: "학원길 <no-reply@example.com>",
   };
   return { settings, receivedMails };
