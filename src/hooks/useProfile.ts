@@ -1,7 +1,10 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 import { getProfile, updateProfile } from "../api/account";
+import type { RequestBody } from "../api/types";
 import { useAccountKey } from "../cache/queryKeys";
 import { setSessionRole, useSession } from "../state/session";
+import { showSuccessToast } from "../state/toast";
 
 /** Disabled for a guest. */
 export function useProfile() {
@@ -13,12 +16,19 @@ export function useProfile() {
   });
 }
 
-export function useUpdateProfile() {
+/** Returns the function that saves `changes` and confirms them with a toast. */
+export function useSaveProfile() {
+  const { t } = useTranslation();
   const session = useSession();
-  return useMutation({
+  const { mutateAsync } = useMutation({
     mutationFn: updateProfile,
     onSuccess(_result, { role }) {
       if (session && role) setSessionRole(session.userId, role);
     },
   });
+
+  return async (changes: RequestBody<"updateProfile">) => {
+    await mutateAsync(changes);
+    showSuccessToast(t("common.saved"));
+  };
 }

@@ -26,8 +26,14 @@ function HomeScreen() {
 }
 
 export function MainTabs() {
+  const role = useSession()?.role;
+  // A student opens the app to scan or sound the alarm, and a director to run the academy.
+  const initialRouteName = role === "student" || role === "director" ? "Home" : "Search";
+
   return (
     <Tabs.Navigator
+      initialRouteName={initialRouteName}
+      backBehavior="initialRoute"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >

@@ -4,6 +4,7 @@ import { useSheet } from "../../hooks/useSheet";
 import { showDialog } from "../../state/dialog";
 import { formatInstant } from "../../utils/dates";
 import { Sheet } from "../overlays/Sheet";
+import { GuardianPhoneCard } from "../safety/GuardianPhoneCard";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
@@ -81,6 +82,7 @@ export function StudentPhoneSection({ child, links }: ChildLinkProps) {
           />
         )}
       </Card>
+      {student && <GuardianPhoneCard />}
       <Sheet title={t("linking.phone.pair")} {...pairingSheet.props}>
         <PairingSteps child={child} links={links} onDone={pairingSheet.close} />
       </Sheet>

@@ -4,6 +4,7 @@ import type { Translation } from "../Translation";
 export const family: Translation<typeof ko.family> = {
   greeting: "Hello, {{name}}",
   greetingWithTitle: "Hello, {{name}}",
+  invitesTitle: "Have an invite?",
   missingTitle: "We can't find this record",
   missingMessage: "It was deleted, or you no longer have access.",
   spending: {

@@ -1,6 +1,7 @@
 export const family = {
   greeting: "안녕하세요, {{name}}님",
   greetingWithTitle: "안녕하세요, {{name}}",
+  invitesTitle: "초대를 받으셨나요?",
   missingTitle: "이 기록을 찾을 수 없어요",
   missingMessage: "삭제되었거나 연결이 해제되었어요.",
   spending: {

@@ -46,6 +46,22 @@ describe("InquiryBoardScreen", () => {
     await waitFor(() => expect(inquiry.stage).toBe("new"));
   });
 
+  it("opens the student form with an enrolled inquiry's grade", async () => {
+    signInAs("director");
+    const inquiry = buildInquiry({ stage: "enrolled", childGrade: "high2" });
+    testEnvironment.api.inquiries.receivedInquiries.push(inquiry);
+    const { navigationActions } = await renderScreen(() =>
+      renderOwnerLayout({ children: <InquiryBoardScreen /> }),
+    );
+
+    // The mocked ScrollView does not scroll, so the Enrolled page stays hidden.
+    fireEvent.press(await screen.findByText("Add student", { includeHiddenElements: true }));
+
+    expect(navigationActions).toMatchObject([
+      { payload: { name: "RosterEntryForm", params: { initialValues: { grade: "high2" } } } },
+    ]);
+  });
+
   it("saves a typed note when the inquiry is archived", async () => {
     const inquiry = await renderBoard();
     await pressButton("Note and archive: Harin");

@@ -3,6 +3,7 @@ import { useNewInquiriesTask } from "../../hooks/useNewInquiriesTask";
 import { useReportDraftTask } from "../../hooks/useReportDraftTask";
 import type { DirectorTask } from "../../types/directorTask";
 import { useEntranceTask } from "./useEntranceTask";
+import { useRosterSetupTask } from "./useRosterSetupTask";
 
 export function useTasks(): DirectorTask[] {
   const tasks: (DirectorTask | null)[] = [
@@ -10,6 +11,7 @@ export function useTasks(): DirectorTask[] {
     useNewInquiriesTask(),
     useOverdueTask(),
     useReportDraftTask(),
+    useRosterSetupTask(),
     useEntranceTask(),
   ];
   return tasks.filter((task) => task !== null);

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
+import { buildChildDay } from "../../../test/factories/attendance";
 import { buildAverage, buildChild, buildEnrollment } from "../../../test/factories/household";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
@@ -54,6 +55,26 @@ describe("MyFamilyScreen", () => {
 
     expect(await screen.findByText(/강남구 average ₩300,000.*the district/)).toBeOnTheScreen();
   });
+
+  it.each([
+    { isPaired: false, isSharing: false, chipCount: 0 },
+    { isPaired: true, isSharing: false, chipCount: 1 },
+    { isPaired: true, isSharing: true, chipCount: 1 },
+  ])(
+    "shows $chipCount location chips when isPaired is $isPaired and isSharing is $isSharing",
+    async ({ chipCount, ...status }) => {
+      const day = buildChildDay();
+      testEnvironment.api.attendance.childDays.push(day);
+      testEnvironment.api.handlers.listChildSafetyStatuses = () => ({
+        items: [{ childId: day.childId, childName: day.childName, alarmAt: null, ...status }],
+      });
+
+      await renderFamily();
+
+      await screen.findByText(new RegExp(day.academyName));
+      expect(screen.queryAllByText("Map")).toHaveLength(chipCount);
+    },
+  );
 
   it("keeps a saved child on screen while the refetch is pending", async () => {
     await renderFamily();

@@ -14,6 +14,7 @@ import { AcceptRosterInviteRow } from "../../components/roster/AcceptRosterInvit
 import { ChildSafetyCard } from "../../components/safety/ChildSafetyCard";
 import { SafetyTools } from "../../components/safety/SafetyTools";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
+import { Section } from "../../components/ui/Section";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useNow } from "../../hooks/useNow";
 import { useSheet } from "../../hooks/useSheet";
@@ -55,9 +56,13 @@ export function MyFamilyScreen() {
           }
         </QueryContent>
         <DueInvoicesSection />
+        {household && (
+          <Section title={t("family.invitesTitle")}>
+            <AcceptRosterInviteRow />
+            <AcceptInviteRow />
+          </Section>
+        )}
         <SafetyTools />
-        {household && <AcceptRosterInviteRow />}
-        {household && <AcceptInviteRow />}
       </ScrollContent>
       <ChildFormSheet {...childSheet.props} />
       {household && household.children.length > 0 && <NotificationPrompt reason="family" />}

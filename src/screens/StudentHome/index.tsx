@@ -8,7 +8,7 @@ import { NotificationPrompt } from "../../components/notifications/NotificationP
 import { SafetyTools } from "../../components/safety/SafetyTools";
 import { Row } from "../../components/ui/Flex";
 import { useProfile } from "../../hooks/useProfile";
-import { appendParticle } from "../../utils/attendance/text";
+import { formatVocativeName } from "../../utils/childNames";
 import { PairingCard } from "./components/PairingCard";
 import { ScanCard } from "./components/ScanCard";
 import { TodayClasses } from "./components/TodayClasses";
@@ -19,7 +19,7 @@ export function StudentHomeScreen() {
   const { data: profile } = useProfile();
   // Without a profile the student counts as paired, so that scanning never waits for a request.
   const isPaired = profile?.guardians.length !== 0;
-  const name = profile && appendParticle(profile.displayName, "아/야");
+  const name = profile && formatVocativeName(profile.displayName);
 
   return (
     <TabScreen

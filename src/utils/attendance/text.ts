@@ -1,13 +1,6 @@
-import { josa } from "es-hangul";
 import { t } from "i18next";
 import type { Schemas } from "../../api/types";
-import { getLanguage } from "../../locales/i18n";
 import { formatInstant, formatTimeOfDay } from "../dates";
-
-/** In Korean, adds the particle to a name that ends in Hangul. Other names stay as they are. */
-export function appendParticle(name: string, particle: "이/가" | "아/야"): string {
-  return getLanguage() === "ko" && /[가-힣]$/.test(name) ? josa(name, particle) : name;
-}
 
 export function formatClassTime({ start, end }: Schemas["ScheduledClass"]): string {
   return `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`;

@@ -62,6 +62,7 @@ export function listChildSafetyStatuses(db: Database, guardianId: string, now: D
     db,
     sql`
       SELECT children.id AS "childId", children.name AS "childName",
+        ${selectIsPaired(now)} AS "isPaired",
         EXISTS (${selectActiveShare(sql`children.id`, now)}) AS "isSharing",
         ${selectRecentAlarmTime(guardianId, now)} AS "alarmAt"
       FROM guardians JOIN children ON children.id = guardians.child_id

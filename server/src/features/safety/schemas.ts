@@ -60,6 +60,7 @@ export const childSafetyStatusSchema = z
   .object({
     childId: z.uuid(),
     childName: z.string(),
+    isPaired: z.boolean(),
     isSharing: z.boolean(),
     alarmAt: alarmAtSchema,
   })

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { InquiryCard } from "../../../components/inquiries/InquiryCard";
@@ -5,7 +6,9 @@ import { Chip } from "../../../components/ui/Chip";
 import { IconButton } from "../../../components/ui/IconButton";
 import { useUpdateInquiry } from "../../../hooks/useInquiries";
 import { showSuccessToast } from "../../../state/toast";
+import { getSeoulDate } from "../../../utils/dates";
 import { formatSenderName, getAdjacentStages, type EditedInquiry } from "../../../utils/inquiries";
+import { createRosterEntryValues } from "../../../utils/roster/edits";
 
 interface BoardCardProps {
   inquiry: EditedInquiry;
@@ -14,6 +17,7 @@ interface BoardCardProps {
 
 export function BoardCard({ inquiry, onOpen }: BoardCardProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const updateInquiry = useUpdateInquiry();
   const { previousStage, nextStage } = getAdjacentStages(inquiry.stage);
   const name = formatSenderName(inquiry);
@@ -33,6 +37,11 @@ export function BoardCard({ inquiry, onOpen }: BoardCardProps) {
     };
   }
 
+  function openRosterEntryForm() {
+    const initialValues = { ...createRosterEntryValues(getSeoulDate()), grade: inquiry.childGrade };
+    navigation.navigate("RosterEntryForm", { initialValues });
+  }
+
   return (
     <InquiryCard
       inquiry={inquiry}
@@ -46,8 +55,10 @@ export function BoardCard({ inquiry, onOpen }: BoardCardProps) {
       }
     >
       {previousStage && <Chip isCompact icon="arrow-back" {...getMoveProps(previousStage)} />}
-      {nextStage && (
+      {nextStage ? (
         <Chip isCompact isSelected trailingIcon="arrow-forward" {...getMoveProps(nextStage)} />
+      ) : (
+        <Chip isCompact isSelected label={t("roster.form.add")} onPress={openRosterEntryForm} />
       )}
     </InquiryCard>
   );

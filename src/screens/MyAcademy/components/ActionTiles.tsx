@@ -2,11 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ActionTile } from "../../../components/ui/ActionTile";
 import { INBOX_KIND_TILES } from "../../../constants/inbox";
+import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
 import { TileGrid } from "./TileGrid";
 
 export function ActionTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // `status` only hides the buttons that start a post, and an owner comes to reply.
+  const academy = { ...useOwnedAcademy(), isVerified: true, status: "open" } as const;
 
   return (
     <TileGrid>
@@ -47,6 +50,17 @@ export function ActionTiles() {
         tone="success"
         label={t("pricePosition.tile")}
         onPress={() => navigation.navigate("PricePosition")}
+      />
+      <ActionTile
+        icon="star"
+        tone="warning"
+        label={t("community.reviews.title")}
+        onPress={() => navigation.navigate("Reviews", { academy })}
+      />
+      <ActionTile
+        icon="help-circle"
+        label={t("community.questions.title")}
+        onPress={() => navigation.navigate("Questions", { academy })}
       />
     </TileGrid>
   );

@@ -5,6 +5,7 @@ import { TabScreen } from "../../../components/layout/TabScreen";
 import { RefusedProfileEdits } from "../../../components/listing/RefusedProfileEdits";
 import { NotificationPrompt } from "../../../components/notifications/NotificationPrompt";
 import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { useRoster } from "../../../hooks/useRoster";
 import { ActionTiles } from "./ActionTiles";
 import { AttendanceCard } from "./AttendanceCard";
 import { HeaderActions } from "./HeaderActions";
@@ -14,6 +15,7 @@ import { TaskList } from "./TaskList";
 export function OwnerHome() {
   const { t } = useTranslation();
   const { name } = useOwnedAcademy();
+  const isRosterEmpty = useRoster().roster?.entries.length === 0;
 
   return (
     <TabScreen
@@ -23,10 +25,10 @@ export function OwnerHome() {
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <RefusedProfileEdits />
-        <AttendanceCard />
-        <SetupCard />
+        {!isRosterEmpty && <AttendanceCard />}
         <TaskList />
         <ActionTiles />
+        <SetupCard />
         <NotificationPrompt reason="academy" />
       </ScrollContent>
     </TabScreen>

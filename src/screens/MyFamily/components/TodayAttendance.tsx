@@ -1,14 +1,29 @@
+import { Card } from "../../../components/ui/Card";
 import { useTodayAttendance } from "../../../hooks/useAttendance";
+import { useChildSafetyStatuses } from "../../../hooks/useChildLocation";
 import { listChildStatuses } from "../../../utils/attendance/presence";
 import { getSeoulTime } from "../../../utils/dates";
-import { ChildStatusCard } from "./ChildStatusCard";
+import { ChildStatusRow } from "./ChildStatusRow";
 
 export function TodayAttendance() {
   const { query, childDays = [] } = useTodayAttendance();
+  // ChildSafetyCard already has the chip of a child who is sharing or has sounded the alarm.
+  const chipChildIds = useChildSafetyStatuses()
+    .filter(({ isPaired, isSharing, alarmAt }) => isPaired && !isSharing && alarmAt === null)
+    .map(({ childId }) => childId);
   // With the current time, cached data would report a child as late who has arrived since.
-  const fetchTime = getSeoulTime(new Date(query.dataUpdatedAt));
+  const statuses = listChildStatuses(childDays, getSeoulTime(new Date(query.dataUpdatedAt)));
+  if (statuses.length === 0) return null;
 
-  return listChildStatuses(childDays, fetchTime).map((status) => (
-    <ChildStatusCard key={status.day.childId} {...status} />
-  ));
+  return (
+    <Card variant="list">
+      {statuses.map((status) => (
+        <ChildStatusRow
+          key={status.day.childId}
+          hasLocationChip={chipChildIds.includes(status.day.childId)}
+          {...status}
+        />
+      ))}
+    </Card>
+  );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import type { RequestBody, Schemas } from "../../../api/types";
+import type { Schemas } from "../../../api/types";
+import { ProfileSheet } from "../../../components/account/ProfileSheet";
 import { SettingsRow } from "../../../components/account/SettingsRow";
 import { OptionSheet } from "../../../components/overlays/OptionSheet";
 import { RegionSheet } from "../../../components/regions/RegionSheet";
@@ -9,25 +10,18 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
 import { TextButton } from "../../../components/ui/TextButton";
 import { ROLE_TILES, ROLES } from "../../../constants/account";
-import { useUpdateProfile } from "../../../hooks/useProfile";
+import { useSaveProfile } from "../../../hooks/useProfile";
 import { useSheet } from "../../../hooks/useSheet";
-import { showSuccessToast } from "../../../state/toast";
 import { formatPhone } from "../../../utils/phone";
 import { formatRegion, type Region } from "../../../utils/regions";
-import { ProfileSheet } from "./ProfileSheet";
 
 export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
   const { t } = useTranslation();
-  const update = useUpdateProfile();
+  const saveChanges = useSaveProfile();
   const profileSheet = useSheet();
   const roleSheet = useSheet();
   const regionSheet = useSheet();
   const { displayName, email, phone, neighborhood } = profile;
-
-  async function saveChanges(changes: RequestBody<"updateProfile">) {
-    await update.mutateAsync(changes);
-    showSuccessToast(t("common.saved"));
-  }
 
   async function saveNeighborhood({ sido, sigungu = "", dong }: Region) {
     if (sido && dong) await saveChanges({ neighborhood: { sido, sigungu, dong } });

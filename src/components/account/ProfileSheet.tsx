@@ -1,13 +1,13 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { fieldLimits } from "../../../api/fieldLimits";
-import type { RequestBody, Schemas } from "../../../api/types";
-import { FormField } from "../../../components/forms/FormField";
-import { PhoneField } from "../../../components/forms/PhoneField";
-import { TextField } from "../../../components/forms/TextField";
-import { validatePhone } from "../../../components/forms/validators";
-import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
-import { Button } from "../../../components/ui/Button";
+import { fieldLimits } from "../../api/fieldLimits";
+import type { RequestBody, Schemas } from "../../api/types";
+import { FormField } from "../forms/FormField";
+import { PhoneField } from "../forms/PhoneField";
+import { TextField } from "../forms/TextField";
+import { validatePhone } from "../forms/validators";
+import { Sheet, type SheetProps } from "../overlays/Sheet";
+import { Button } from "../ui/Button";
 
 interface ProfileSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   profile: Schemas["Profile"];
