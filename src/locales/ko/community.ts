@@ -70,7 +70,7 @@ export const community = {
     unavailableMessage: "삭제되었거나 가려진 글, 또는 차단한 사용자의 글이에요.",
   },
   menu: {
-    label: "{{name}} 님의 글 메뉴",
+    label: "{{name}}의 글 메뉴",
     delete: "글 삭제",
     report: "신고하기",
     reportCaption: "운영팀이 확인해요",
@@ -96,12 +96,12 @@ export const community = {
   },
   blocks: {
     title: "차단한 사용자",
-    confirmTitle: "{{name}} 님을 차단할까요?",
+    confirmTitle: "‘{{name}}’ 사용자를 차단할까요?",
     confirmMessage: "이 사람의 후기, 질문, 답글이 나에게 보이지 않아요. 상대에게는 알리지 않아요.",
     confirm: "차단",
     blocked: "차단했어요. 내 정보에서 해제할 수 있어요.",
     unblock: "차단 해제",
-    unblockLabel: "{{name}} 님 차단 해제",
+    unblockLabel: "{{name}} 차단 해제",
     unblocked: "차단을 해제했어요.",
     note: "차단한 사람의 후기, 질문, 답글은 보이지 않아요. 학원 공지는 계속 받아요.",
     emptyTitle: "차단한 사용자가 없어요",
