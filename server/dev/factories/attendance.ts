@@ -2,16 +2,12 @@ import { randomUUID } from "node:crypto";
 import type { Context } from "../../src/dependencies.ts";
 import type { AttendanceKind } from "../../src/features/attendance/schemas.ts";
 import { getEntrance, setEntrance } from "../../src/features/entrance/service.ts";
+import type { RosterEntryKey } from "../../src/features/roster/schemas.ts";
 import { parseSeoulDateTime } from "../../src/time/seoulTime.ts";
 import { insertRow, insertRows, type FactoryContext } from "./insertRow.ts";
 import { createRosterFamily } from "./roster.ts";
 
 type SigningContext = Pick<Context, "db" | "clock" | "settings">;
-
-interface EntryKey {
-  academyId: string;
-  rosterEntryId: string;
-}
 
 /** Also the sample academy's entrance. */
 export const ENTRANCE_POSITION = { lat: 37.4994, lng: 127.0605 };
@@ -50,7 +46,7 @@ export async function createScanningFamily(
 /** Creates a weekly class whose only student is the roster entry. Weekday 0 is Sunday. */
 export async function scheduleClass(
   { db }: FactoryContext,
-  { academyId, rosterEntryId }: EntryKey,
+  { academyId, rosterEntryId }: RosterEntryKey,
   schedule: { weekdays: number[]; name?: string; startTime?: string; endTime?: string },
 ) {
   const { weekdays, name = "중1 정규반", startTime = "16:00", endTime = "18:00" } = schedule;
@@ -68,7 +64,7 @@ export async function scheduleClass(
 /** Creates an accepted event without a notification. */
 export async function createAttendanceEvent(
   { db, clock }: FactoryContext,
-  entryKey: EntryKey,
+  entryKey: RosterEntryKey,
   overrides: { kind?: AttendanceKind; at?: Date; studentUserId?: string } = {},
 ) {
   const event = { id: randomUUID(), kind: "in", at: clock.now(), ...overrides };
@@ -77,7 +73,11 @@ export async function createAttendanceEvent(
 }
 
 /** Creates an arrival at 15:55 on each of `dates` (YYYY-MM-DD). */
-export async function createVisits(context: FactoryContext, entryKey: EntryKey, dates: string[]) {
+export async function createVisits(
+  context: FactoryContext,
+  entryKey: RosterEntryKey,
+  dates: string[],
+) {
   for (const date of dates) {
     await createAttendanceEvent(context, entryKey, { at: parseSeoulDateTime(date, "15:55") });
   }

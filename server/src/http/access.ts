@@ -1,6 +1,6 @@
 import type { Role } from "../domain/enums.ts";
 import { ApiError } from "../errors/ApiError.ts";
-import type { Session } from "../features/sessions/queries.ts";
+import type { PairedStudent, Session } from "../features/sessions/queries.ts";
 
 /** Decides who may call a route, and produces the `actor` that its handler receives. */
 export interface AccessPolicy<Actor, Params = unknown> {
@@ -58,7 +58,7 @@ export const allowAcademyOwner: AccessPolicy<Session, { academyId: string }> = {
   },
 };
 
-export const allowPairedStudent: AccessPolicy<Session & { linkedChildId: string }> = {
+export const allowPairedStudent: AccessPolicy<PairedStudent> = {
   token: "required",
   authorize(optionalSession) {
     const { linkedChildId, ...session } = requireRole(optionalSession, ["student"]);

@@ -1,6 +1,7 @@
 import sql, { type Sql } from "sql-template-tag";
 import { z } from "zod";
 import { selectOpaqueValue } from "../db/opaqueValue.ts";
+import { idSchema, instantSchema } from "../domain/fields.ts";
 import { ApiError } from "../errors/ApiError.ts";
 
 export const pageQuerySchema = z.object({
@@ -9,6 +10,13 @@ export const pageQuerySchema = z.object({
 });
 
 export type PageQuery = z.output<typeof pageQuerySchema>;
+
+/** The sort key of a list that is ordered by an instant, then by id. */
+export const instantSortKeySchema = z.tuple([instantSchema, idSchema]);
+
+export function getCreationSortKey(row: { createdAt: string; id: string }) {
+  return [row.createdAt, row.id];
+}
 
 export interface Page<Item> {
   items: Item[];

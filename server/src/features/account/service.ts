@@ -1,6 +1,6 @@
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import { findChildLinkForUpdate } from "../linking/childLinkQueries.ts";
+import { findChildForUpdate } from "../children/queries.ts";
 import { revokeGuardianAccess } from "../linking/guardianService.ts";
 import { endOwnPairing } from "../linking/pairingService.ts";
 import { resetListing } from "../listing/resetListing.ts";
@@ -33,7 +33,7 @@ export async function deleteAccount(context: Context, user: Session, { posts }: 
   const { db } = context;
   // A fixed lock order prevents a deadlock between two guardians who both delete their accounts.
   for (const childId of user.childIds.toSorted()) {
-    await findChildLinkForUpdate(db, childId);
+    await findChildForUpdate(db, childId);
     await transferPrimaryGuardian(db, childId, user.userId);
     await revokeGuardianAccess(context, childId, user.userId);
   }

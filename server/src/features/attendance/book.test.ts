@@ -6,6 +6,7 @@ import {
   createVisits,
   scheduleClass,
 } from "../../../dev/factories/attendance.ts";
+import { listPushBodies } from "../../../test/pushes.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 
 const api = setUpTestApi();
@@ -31,10 +32,6 @@ async function createBook(rosterEntry = {}) {
         .as(family.student)
         .post("/attendance")
         .send({ ...family.code, ...createPointAtDistance(distanceM) }),
-    async listPushBodies() {
-      await api.runJobs();
-      return api.pushSender.listPushes(family.parent.id).map(({ body }) => body);
-    },
   };
 }
 
@@ -116,7 +113,7 @@ describe("a manual event", () => {
 
     await Promise.all([1, 2].map(() => book.addEvent({ kind: "in", time: "15:50" }).expect(204)));
 
-    expect(await book.listPushBodies()).toEqual([expect.stringContaining("오후 3:50")]);
+    expect(await listPushBodies(api, book.parent)).toEqual([expect.stringContaining("오후 3:50")]);
   });
 
   it("is not pushed for an earlier day", async () => {
@@ -124,7 +121,7 @@ describe("a manual event", () => {
 
     await book.addEvent({ kind: "in", time: "15:50" }, "2027-01-07").expect(204);
 
-    expect(await book.listPushBodies()).toEqual([]);
+    expect(await listPushBodies(api, book.parent)).toEqual([]);
   });
 
   it("is refused for a time in the future", async () => {
@@ -164,7 +161,7 @@ describe("a director's correction", () => {
       time: "15:30",
     });
 
-    expect(await book.listPushBodies()).toEqual([
+    expect(await listPushBodies(api, book.parent)).toEqual([
       expect.stringContaining("1월 8일 오후 3:30 하원"),
     ]);
   });
@@ -176,7 +173,7 @@ describe("a director's correction", () => {
       .correctEvent(await createAttendanceEvent(api, book.entryKey), { kind: "in", time: "16:00" })
       .expect(204);
 
-    expect(await book.listPushBodies()).toEqual([]);
+    expect(await listPushBodies(api, book.parent)).toEqual([]);
   });
 
   it("is not pushed for an event before familyVisibleFrom", async () => {
@@ -185,7 +182,7 @@ describe("a director's correction", () => {
 
     await book.correctEvent(event, { kind: "out", time: "15:30" }).expect(204);
 
-    expect(await book.listPushBodies()).toEqual([]);
+    expect(await listPushBodies(api, book.parent)).toEqual([]);
   });
 
   it("is pushed for a deleted event", async () => {
@@ -193,7 +190,7 @@ describe("a director's correction", () => {
 
     await book.deleteEvent(await createAttendanceEvent(api, book.entryKey)).expect(204);
 
-    expect(await book.listPushBodies()).toEqual([
+    expect(await listPushBodies(api, book.parent)).toEqual([
       expect.stringContaining("등원 기록을 취소했어요"),
     ]);
   });

@@ -3,6 +3,8 @@ import type { Database } from "../../db/query.ts";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { formatSeoulDate, parseSeoulDateTime } from "../../time/seoulTime.ts";
+import { createRosterEntryNotFoundError } from "../roster/errors.ts";
+import type { PairedStudent } from "../sessions/queries.ts";
 import { deleteExcusedAbsence, insertExcusedAbsence } from "./dayQueries.ts";
 import {
   deleteEvent,
@@ -16,7 +18,6 @@ import {
 } from "./eventQueries.ts";
 import { notifyEventCorrected, notifyEventDeleted, notifyEventRecorded } from "./notifications.ts";
 import { isScanCorrectable } from "./scanRules.ts";
-import type { PairedStudent } from "./scanService.ts";
 import type { AttendanceKind, BookEntryKey, EventInput, EventKey } from "./schemas.ts";
 
 /** A phone's clock can be this far ahead of the server's. */
@@ -88,10 +89,7 @@ function resolveEventTime(date: string, time: string, now: Date): Date {
 async function lockEntry(db: Database, key: BookEntryKey, instant: Date) {
   const entry = await findEntryForUpdate(db, key, instant);
   if (entry) return entry;
-  throw new ApiError(
-    "notFound",
-    `academyId ${key.academyId} has no rosterEntryId ${key.rosterEntryId}`,
-  );
+  throw createRosterEntryNotFoundError(key);
 }
 
 async function lockEvent(db: Database, key: EventKey) {

@@ -1,7 +1,7 @@
 import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, queryOptionalRow, type Database } from "../../db/query.ts";
+import type { PairedStudent } from "../sessions/queries.ts";
 import type { LinkedStudent } from "./notifications.ts";
-import type { PairedStudent } from "./scanService.ts";
 import type { AttendanceKind, BookEntryKey, EventKey } from "./schemas.ts";
 
 export interface StoredEvent {

@@ -3,6 +3,7 @@ import { childParamsSchema, idSchema, monthSchema } from "../../domain/fields.ts
 import { allowGuardian, allowPairedStudent, allowRoles } from "../../http/access.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { formatSeoulDate } from "../../time/seoulTime.ts";
+import { getFamilyChildIds } from "../sessions/service.ts";
 import { listChildDays } from "./dayQueries.ts";
 import { correctOwnScan } from "./editService.ts";
 import { listAttendanceMonths } from "./monthService.ts";
@@ -49,7 +50,7 @@ export const familyRoutes = [
     response: todayAttendanceSchema,
     async handle({ actor }, { db, clock }) {
       const date = formatSeoulDate(clock.now());
-      const childIds = actor.linkedChildId ? [actor.linkedChildId] : actor.childIds;
+      const childIds = getFamilyChildIds(actor);
       return { date, items: await listChildDays(db, childIds, date) };
     },
   }),

@@ -1,6 +1,6 @@
 import { subHours } from "date-fns";
 import { z } from "zod";
-import { runInTransaction } from "../../db/transaction.ts";
+import { runWithTransactionContext } from "../../db/transaction.ts";
 import { defineJob } from "../../jobs/defineJob.ts";
 import { formatSeoulDate, formatSeoulTime } from "../../time/seoulTime.ts";
 import { deleteRowsBefore } from "../retention/queries.ts";
@@ -21,10 +21,11 @@ export const alertNotArrivedJob = defineJob({
   maxAttempts: 1,
   payload: z.object({}),
   run: (_payload, context) =>
-    runInTransaction(context.pool, async (db) => {
-      const now = context.clock.now();
+    runWithTransactionContext(context, async (transactionContext) => {
+      const { db, clock } = transactionContext;
+      const now = clock.now();
       const students = await insertNotArrivedAlerts(db, formatSeoulDate(now), formatSeoulTime(now));
-      await notifyNotArrived({ ...context, db }, students);
+      await notifyNotArrived(transactionContext, students);
     }),
 });
 

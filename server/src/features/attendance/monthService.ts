@@ -1,4 +1,4 @@
-import type { Context } from "../../dependencies.ts";
+import type { DatabaseContext } from "../../dependencies.ts";
 import { formatSeoulDate, formatSeoulTime } from "../../time/seoulTime.ts";
 import { listCalendarDays, summarizeDays } from "./calendar.ts";
 import { listMonthRows, type MonthScope } from "./monthQueries.ts";
@@ -6,7 +6,7 @@ import type { AttendanceMonth } from "./schemas.ts";
 
 /** Returns each roster entry's visits against its scheduled classes in `month` (YYYY-MM). */
 export async function listAttendanceMonths(
-  { db, clock }: Pick<Context, "db" | "clock">,
+  { db, clock }: DatabaseContext,
   scope: MonthScope,
   month: string,
 ): Promise<AttendanceMonth[]> {

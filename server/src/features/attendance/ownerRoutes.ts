@@ -1,9 +1,10 @@
 import { z } from "zod";
-import { academyParamsSchema, idSchema, monthSchema } from "../../domain/fields.ts";
-import { ApiError } from "../../errors/ApiError.ts";
+import { monthSchema } from "../../domain/fields.ts";
 import { allowAcademyOwner } from "../../http/access.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { formatSeoulDate } from "../../time/seoulTime.ts";
+import { createRosterEntryNotFoundError } from "../roster/errors.ts";
+import { rosterEntryParamsSchema } from "../roster/schemas.ts";
 import { deleteClosureDay, getAttendanceBook, insertClosureDay } from "./dayQueries.ts";
 import { addManualEvent, correctEvent, removeEvent, setExcusedAbsence } from "./editService.ts";
 import { listAttendanceMonths } from "./monthService.ts";
@@ -47,17 +48,14 @@ export const ownerRoutes = [
     method: "get",
     path: "/academies/{academyId}/roster/{rosterEntryId}/attendance",
     access: allowAcademyOwner,
-    params: academyParamsSchema.extend({ rosterEntryId: idSchema }),
+    params: rosterEntryParamsSchema,
     query: z.object({ month: monthSchema }),
     response: attendanceMonthSchema,
-    async handle({ params: { academyId, rosterEntryId }, query }, context) {
-      const scope = { academyId, rosterEntryIds: [rosterEntryId] };
+    async handle({ params, query }, context) {
+      const scope = { academyId: params.academyId, rosterEntryIds: [params.rosterEntryId] };
       const [attendance] = await listAttendanceMonths(context, scope, query.month);
       if (attendance) return attendance;
-      throw new ApiError(
-        "notFound",
-        `academyId ${academyId} has no rosterEntryId ${rosterEntryId}`,
-      );
+      throw createRosterEntryNotFoundError(params);
     },
   }),
 

@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { createPointAtDistance, createScanningFamily } from "../../../dev/factories/attendance.ts";
 import { addGuardian } from "../../../dev/factories/families.ts";
 import { createUser } from "../../../dev/factories/users.ts";
+import { listPushes } from "../../../test/pushes.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { purgeAttendanceDataJob } from "./jobs.ts";
 
@@ -22,11 +23,6 @@ async function listStoredEvents() {
     SELECT kind, accepted, distance_m AS "distanceM", lat
     FROM attendance_events LEFT JOIN scan_positions ON event_id = id ORDER BY at`;
   return (await api.db.query(statement)).rows;
-}
-
-async function listPushes(user) {
-  await api.runJobs();
-  return api.pushSender.listPushes(user.id);
 }
 
 describe("position", () => {
@@ -170,7 +166,7 @@ describe("push", () => {
 
     api.clock.advanceTime({ minutes: 30 });
 
-    expect(await listPushes(family.parent)).toMatchObject([
+    expect(await listPushes(api, family.parent)).toMatchObject([
       { title: "등원 알림", body: "민준 학생이 오후 4:00에 바른수학학원에 도착했어요." },
     ]);
   });
@@ -182,8 +178,8 @@ describe("push", () => {
 
     await Promise.all(Array.from({ length: 10 }, () => sendScan(family)));
 
-    expect(await listPushes(family.parent)).toHaveLength(1);
-    expect(await listPushes(secondGuardian)).toHaveLength(1);
+    expect(await listPushes(api, family.parent)).toHaveLength(1);
+    expect(await listPushes(api, secondGuardian)).toHaveLength(1);
   });
 
   it("is not sent for a rejected scan", async () => {
@@ -191,7 +187,7 @@ describe("push", () => {
 
     await sendScan(family, { distanceM: 400 });
 
-    expect(await listPushes(family.parent)).toEqual([]);
+    expect(await listPushes(api, family.parent)).toEqual([]);
   });
 });
 
@@ -212,7 +208,7 @@ describe("a student's correction", () => {
     await sendCorrection(family, event.id, "out").expect(204);
     await sendCorrection(family, event.id, "out").expect(204);
 
-    const titles = (await listPushes(family.parent)).map(({ title }) => title);
+    const titles = (await listPushes(api, family.parent)).map(({ title }) => title);
     expect(titles.toSorted()).toEqual(["등원 알림", "출결 정정"]);
   });
 

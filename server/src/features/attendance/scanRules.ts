@@ -1,3 +1,4 @@
+import { EARTH_RADIUS_M } from "../../domain/geography.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import type { Point } from "../entrance/schemas.ts";
 import type { Scan } from "./schemas.ts";
@@ -5,7 +6,6 @@ import type { Scan } from "./schemas.ts";
 export const DUPLICATE_SCAN_WINDOW_MS = 120_000;
 const CORRECTION_WINDOW_MS = 600_000;
 const MAX_SCAN_DISTANCE_M = 150;
-const EARTH_RADIUS_M = 6_371_000;
 
 const convertToRadians = (degrees: number) => (degrees * Math.PI) / 180;
 

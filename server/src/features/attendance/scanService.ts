@@ -1,16 +1,12 @@
-import { runInTransaction } from "../../db/transaction.ts";
+import { runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { isSignatureValid } from "../entrance/signature.ts";
+import type { PairedStudent } from "../sessions/queries.ts";
 import { notifyEventRecorded } from "./notifications.ts";
 import { findScanTargetForUpdate, insertScanUnlessDuplicate } from "./scanQueries.ts";
 import { calculateDistanceM, findPositionRefusal, isScanCorrectable } from "./scanRules.ts";
 import type { Scan, ScanResult } from "./schemas.ts";
-
-export interface PairedStudent {
-  userId: string;
-  linkedChildId: string;
-}
 
 /** Commits a rejected scan before it throws the refusal. */
 export async function recordScan(
@@ -18,8 +14,8 @@ export async function recordScan(
   student: PairedStudent,
   scan: Scan,
 ): Promise<ScanResult> {
-  const outcome = await runInTransaction(context.pool, (db) =>
-    saveScan({ ...context, db }, student, scan),
+  const outcome = await runWithTransactionContext(context, (transactionContext) =>
+    saveScan(transactionContext, student, scan),
   );
   if (outcome instanceof ApiError) throw outcome;
   return outcome;

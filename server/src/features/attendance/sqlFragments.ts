@@ -1,9 +1,11 @@
+import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
+
 import sql, { type Sql } from "sql-template-tag";
 
 /** An AttendanceEvent of the row aliased `event`. */
 export const EVENT_JSON = sql`
   json_build_object('id', event.id, 'kind', event.kind,
-    'at', to_char(event.at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    'at', ${formatInstantColumn(sql`event.at`)},
     'distanceM', event.distance_m, 'isCorrected', event.is_corrected)`;
 
 /** A ScheduledClass of the rows aliased `class` and `slot`. */

@@ -23,11 +23,20 @@ export function countChildren(db: Database, guardianId: string) {
   return queryCount(db, sql`SELECT count(*) FROM guardians WHERE user_id = ${guardianId}`);
 }
 
-/** Locks the child's row until the transaction ends. */
+export interface LockedChild {
+  id: string;
+  name: string;
+  parentId: string;
+  studentUserId: string | null;
+}
+
+/** Every change to a child's links takes this lock first. */
 export function findChildForUpdate(db: Database, childId: string) {
-  return queryOptionalRow<{ parentId: string }>(
+  return queryOptionalRow<LockedChild>(
     db,
-    sql`SELECT parent_id AS "parentId" FROM children WHERE id = ${childId} FOR NO KEY UPDATE`,
+    sql`
+      SELECT id, name, parent_id AS "parentId", linked_student_user_id AS "studentUserId"
+      FROM children WHERE id = ${childId} FOR NO KEY UPDATE`,
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Context } from "../../dependencies.ts";
+import type { Context, DatabaseContext } from "../../dependencies.ts";
 import { isInsideKorea } from "../../domain/geography.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { refreshSearchIndex } from "../academies/searchIndex.ts";
@@ -17,7 +17,7 @@ export async function getEntrance(
 }
 
 export async function setEntrance(
-  { db, clock }: Pick<Context, "db" | "clock">,
+  { db, clock }: DatabaseContext,
   academyId: string,
   { lat, lng }: Point,
 ): Promise<void> {

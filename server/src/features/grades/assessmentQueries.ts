@@ -1,5 +1,6 @@
-import sql, { empty } from "sql-template-tag";
+import sql from "sql-template-tag";
 import { z } from "zod";
+import { matchKeysBefore } from "../../db/keyset.ts";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import { dateSchema, idSchema } from "../../domain/fields.ts";
 import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
@@ -28,7 +29,7 @@ export async function listAssessments(
       )) AS grades
       FROM assessments
       WHERE academy_id = ${academyId}
-        ${sortKey ? sql`AND (date, id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
+        AND ${matchKeysBefore(sql`date, id`, sortKey)}
       ORDER BY date DESC, id DESC
       LIMIT ${selectRowLimit(limit)}`,
   );

@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
 import { queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
 import { IS_FAMILY_ITEM } from "../inbox/sqlFragments.ts";
+import type { RosterEntryKey } from "../roster/schemas.ts";
 import type { Grade } from "./schemas.ts";
 
 export const TREND_SCORE_COUNT = 6;
@@ -33,10 +34,7 @@ export function listRecentScores(db: Database, childId: string) {
 }
 
 /** Returns null when the entry is not on the roster. */
-export function findStudentGrades(
-  db: Database,
-  { academyId, rosterEntryId }: { academyId: string; rosterEntryId: string },
-) {
+export function findStudentGrades(db: Database, { academyId, rosterEntryId }: RosterEntryKey) {
   return queryOptionalRow<{ items: Grade[] }>(
     db,
     sql`

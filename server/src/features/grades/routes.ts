@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { academyParamsSchema, childParamsSchema, idSchema } from "../../domain/fields.ts";
-import { ApiError } from "../../errors/ApiError.ts";
 import { allowAcademyOwner, allowGuardian } from "../../http/access.ts";
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
+import { createRosterEntryNotFoundError } from "../roster/errors.ts";
+import { rosterEntryParamsSchema } from "../roster/schemas.ts";
 import { deleteAssessment, listAssessments } from "./assessmentQueries.ts";
 import {
   findStudentGrades,
@@ -57,12 +58,12 @@ export const gradeRoutes: Route[] = [
     method: "get",
     path: "/academies/{academyId}/roster/{rosterEntryId}/grades",
     access: allowAcademyOwner,
-    params: academyParamsSchema.extend({ rosterEntryId: idSchema }),
+    params: rosterEntryParamsSchema,
     response: gradeListSchema,
     async handle({ params }, { db }) {
       const grades = await findStudentGrades(db, params);
       if (grades) return grades;
-      throw new ApiError("notFound", `rosterEntryId ${params.rosterEntryId} does not exist`);
+      throw createRosterEntryNotFoundError(params);
     },
   }),
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { subjectSchema } from "../../domain/enums.ts";
-import { createTextSchema, dateSchema, idSchema } from "../../domain/fields.ts";
+import { createTextSchema, dateSchema, hasUniqueItems, idSchema } from "../../domain/fields.ts";
 
 const MAX_SCORE = 1000;
 const MAX_GRADES_PER_ASSESSMENT = 200;
@@ -22,7 +22,7 @@ export const assessmentInputSchema = z.object({
     .array(gradeEntrySchema)
     .min(1)
     .max(MAX_GRADES_PER_ASSESSMENT)
-    .refine((grades) => new Set(grades.map((grade) => grade.rosterEntryId)).size === grades.length),
+    .refine((grades) => hasUniqueItems(grades.map((grade) => grade.rosterEntryId))),
 });
 export type AssessmentInput = z.output<typeof assessmentInputSchema>;
 

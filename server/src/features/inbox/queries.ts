@@ -1,9 +1,15 @@
 import sql, { empty, type Sql } from "sql-template-tag";
-import { z } from "zod";
+import { matchKeysBefore } from "../../db/keyset.ts";
 import { matchAnyId } from "../../db/opaqueValue.ts";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
-import { idSchema, instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
+import {
+  createPage,
+  decodeCursor,
+  getCreationSortKey,
+  instantSortKeySchema,
+  selectRowLimit,
+  type PageQuery,
+} from "../../http/pagination.ts";
 import { GRADE_OBJECT } from "../grades/gradeQueries.ts";
 import type { InboxItem, InboxKind, UnreadCount } from "./schemas.ts";
 import { IS_FAMILY_ITEM } from "./sqlFragments.ts";
@@ -15,8 +21,6 @@ export interface InboxScope {
   kinds: InboxKind[];
   itemId?: string;
 }
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 const ITEM_CONTENT = sql`
   CASE item.kind
@@ -45,7 +49,7 @@ export async function listInboxItems(
   scope: InboxScope,
   { cursor, limit }: PageQuery,
 ) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
   const rows = await queryRows<InboxItem>(
     db,
     sql`
@@ -58,7 +62,7 @@ export async function listInboxItems(
       CROSS JOIN LATERAL (
         SELECT * FROM inbox_items AS item
         WHERE ${matchItems(scope)}
-          ${sortKey ? sql`AND (item.created_at, item.id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
+          AND ${matchKeysBefore(sql`item.created_at, item.id`, sortKey)}
         ORDER BY item.created_at DESC, item.id DESC
         LIMIT ${selectRowLimit(limit)}
       ) AS item
@@ -66,7 +70,7 @@ export async function listInboxItems(
       ORDER BY item.created_at DESC, item.id DESC
       LIMIT ${selectRowLimit(limit)}`,
   );
-  return createPage(rows, limit, (row) => [row.createdAt, row.id]);
+  return createPage(rows, limit, getCreationSortKey);
 }
 
 export function countUnreadItems(db: Database, scope: InboxScope) {

@@ -5,6 +5,7 @@ import { allowRoles } from "../../http/access.ts";
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
 import type { Session } from "../sessions/queries.ts";
+import { getFamilyChildIds } from "../sessions/service.ts";
 import { countUnreadItems, listInboxItems, markItemsRead, type InboxScope } from "./queries.ts";
 import {
   inboxFilterSchema,
@@ -20,7 +21,7 @@ const itemFilterSchema = inboxFilterSchema.extend({ itemId: idSchema.optional() 
 
 /** A guardian reads every kind for each child. A student reads only their own notices. */
 function createScope(session: Session, filter: z.output<typeof itemFilterSchema> = {}): InboxScope {
-  const childIds = session.linkedChildId ? [session.linkedChildId] : session.childIds;
+  const childIds = getFamilyChildIds(session);
   const kinds: InboxKind[] = session.role === "student" ? ["notice"] : inboxKindSchema.options;
   return {
     userId: session.userId,

@@ -1,5 +1,6 @@
 import sql, { empty, join } from "sql-template-tag";
 import { z } from "zod";
+import { matchKeysBefore } from "../../db/keyset.ts";
 import {
   executeStatement,
   queryOptionalRow,
@@ -12,6 +13,8 @@ import {
   createPage,
   decodeCursor,
   encodeCursor,
+  getCreationSortKey,
+  instantSortKeySchema,
   selectRowLimit,
   type PageQuery,
 } from "../../http/pagination.ts";
@@ -34,8 +37,6 @@ interface InquiryKey {
   inquiryId: string;
 }
 
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
-
 /** The last sort key of each stage that has another page. */
 const stageKeysSchema = z.array(z.tuple([inquiryStageSchema, instantSchema, idSchema])).min(1);
 
@@ -53,10 +54,6 @@ export function findRecipient(db: Database, academyId: string) {
       WHERE owner.academy_id = ${academyId} AND academy.status = 'open'
       FOR KEY SHARE OF owner`,
   );
-}
-
-export async function lockSender(db: Database, userId: string): Promise<void> {
-  await executeStatement(db, sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
 }
 
 export function countSentInquiries(db: Database, parties: InquiryParties, since: Date) {
@@ -109,7 +106,7 @@ export async function getInquiryBoard(
 ): Promise<InquiryBoardPage> {
   const stageConditions = decodeCursor(cursor, stageKeysSchema)?.map(
     ([stage, createdAt, id]) =>
-      sql`(stage = ${stage} AND (created_at, id) < (${new Date(createdAt)}, ${id}))`,
+      sql`(stage = ${stage} AND ${matchKeysBefore(sql`created_at, id`, [createdAt, id])})`,
   );
   const rows = await queryRows<Inquiry & { stageCount: number }>(
     db,
@@ -145,13 +142,13 @@ export async function listArchivedInquiries(
   academyId: string,
   { cursor, limit }: PageQuery,
 ) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
   const rows = await queryRows<Inquiry>(
     db,
     sql`
       SELECT ${INQUIRY_COLUMNS} FROM inquiries
       WHERE academy_id = ${academyId} AND is_archived
-        ${sortKey ? sql`AND (updated_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
+        AND ${matchKeysBefore(sql`updated_at, id`, sortKey)}
       ORDER BY updated_at DESC, id DESC
       LIMIT ${selectRowLimit(limit)}`,
   );
@@ -163,7 +160,7 @@ export async function listSentInquiries(
   userId: string,
   { cursor, limit }: PageQuery,
 ) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
   const rows = await queryRows<SentInquiry>(
     db,
     sql`
@@ -172,9 +169,9 @@ export async function listSentInquiries(
         phone, child_grade AS "childGrade", message, stage, created_at AS "createdAt"
       FROM inquiries AS inquiry
       WHERE from_user_id = ${userId}
-        ${sortKey ? sql`AND (created_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
+        AND ${matchKeysBefore(sql`created_at, id`, sortKey)}
       ORDER BY created_at DESC, id DESC
       LIMIT ${selectRowLimit(limit)}`,
   );
-  return createPage(rows, limit, (row) => [row.createdAt, row.id]);
+  return createPage(rows, limit, getCreationSortKey);
 }

@@ -1,32 +1,10 @@
 import sql from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
-import {
-  type Database,
-  executeStatement,
-  hasRows,
-  queryOptionalRow,
-  queryRow,
-} from "../../db/query.ts";
+import { executeStatement, hasRows, queryRow, type Database } from "../../db/query.ts";
+import type { LockedChild } from "../children/queries.ts";
 import type { ChildLinks } from "./schemas.ts";
 
-export interface ChildLink {
-  id: string;
-  name: string;
-  parentId: string;
-  studentUserId: string | null;
-}
-
-/** Every change to a child's links takes this lock first. */
-export function findChildLinkForUpdate(db: Database, childId: string) {
-  return queryOptionalRow<ChildLink>(
-    db,
-    sql`
-      SELECT id, name, parent_id AS "parentId", linked_student_user_id AS "studentUserId"
-      FROM children WHERE id = ${childId} FOR NO KEY UPDATE`,
-  );
-}
-
-export function isPairedByEmail(db: Database, child: ChildLink) {
+export function isPairedByEmail(db: Database, child: LockedChild) {
   return hasRows(
     db,
     sql`SELECT 1 FROM users WHERE id = ${child.studentUserId} AND email IS NOT NULL`,

@@ -2,16 +2,12 @@ import type { Context } from "../../dependencies.ts";
 import { appendHonorific } from "../../domain/localizedText.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { getProfile } from "../account/queries.ts";
-import { enforceChildLimit } from "../children/service.ts";
+import type { LockedChild } from "../children/queries.ts";
+import { enforceChildLimit, lockChild } from "../children/service.ts";
 import { enqueueNotification } from "../notifications/enqueueNotification.ts";
-import {
-  deleteGuardian,
-  insertGuardian,
-  revokeIssuedStudentAccess,
-  type ChildLink,
-} from "./childLinkQueries.ts";
+import { deleteGuardian, insertGuardian, revokeIssuedStudentAccess } from "./childLinkQueries.ts";
 import { withdrawConsents } from "./consentQueries.ts";
-import { lockChildLink, redeemLinkCode } from "./linkCodeService.ts";
+import { redeemLinkCode } from "./linkCodeService.ts";
 
 export function acceptGuardianInvite(context: Context, code: string, userId: string) {
   const entry = { kind: "guardianInvite", code, throttleSubject: userId } as const;
@@ -32,7 +28,7 @@ export async function removeGuardian(
   actorId: string,
   { childId, guardianId }: { childId: string; guardianId: string },
 ) {
-  const { parentId } = await lockChildLink(context, childId);
+  const { parentId } = await lockChild(context, childId);
   if (actorId !== parentId && actorId !== guardianId) {
     throw new ApiError("forbidden", `user is not parentId of childId ${childId}`);
   }
@@ -53,7 +49,7 @@ export async function revokeGuardianAccess(
   await deleteGuardian(db, childId, userId);
 }
 
-async function notifyNewGuardian(context: Context, child: ChildLink, userId: string) {
+async function notifyNewGuardian(context: Context, child: LockedChild, userId: string) {
   const { displayName } = await getProfile(context.db, userId);
   await enqueueNotification(context, {
     kind: "familyLinkChange",

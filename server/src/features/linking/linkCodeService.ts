@@ -1,8 +1,8 @@
 import { runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
+import { findChildForUpdate, type LockedChild } from "../children/queries.ts";
 import { generateCode, hashCode, throttleCodeEntry } from "../codes/singleUseCodes.ts";
-import { findChildLinkForUpdate, type ChildLink } from "./childLinkQueries.ts";
 import {
   consumeLinkCode,
   findLinkCode,
@@ -23,14 +23,8 @@ interface CodeEntry {
 }
 
 export interface RedeemedCode {
-  child: ChildLink;
+  child: LockedChild;
   issuedByUserId: string;
-}
-
-export async function lockChildLink({ db }: Context, childId: string): Promise<ChildLink> {
-  const child = await findChildLinkForUpdate(db, childId);
-  if (!child) throw new ApiError("notFound", `childId ${childId} does not exist`);
-  return child;
 }
 
 export async function issueLinkCode(context: Context, key: LinkCodeKey) {
@@ -51,7 +45,7 @@ export async function redeemLinkCode<Result>(
   return runWithTransactionContext(context, async (transactionContext) => {
     const { db, clock } = transactionContext;
     const key = await findLinkCode(db, kind, codeHash, clock.now());
-    const child = key && (await findChildLinkForUpdate(db, key.childId));
+    const child = key && (await findChildForUpdate(db, key.childId));
     if (!child || !(await consumeLinkCode(db, codeHash))) {
       throw new ApiError(LINK_CODE_KINDS[kind].errorCode, "code is unknown, expired or used");
     }

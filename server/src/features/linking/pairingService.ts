@@ -5,13 +5,15 @@ import { ApiError } from "../../errors/ApiError.ts";
 import { insertUser } from "../account/queries.ts";
 import type { IssuedSession } from "../auth/schemas.ts";
 import { TERMS_VERSION, type Client } from "../auth/service.ts";
+import type { LockedChild } from "../children/queries.ts";
+import { lockChild } from "../children/service.ts";
 import { enqueueNotification } from "../notifications/enqueueNotification.ts";
 import type { Session } from "../sessions/queries.ts";
 import { createSession } from "../sessions/service.ts";
-import { isPairedByEmail, setLinkedStudent, type ChildLink } from "./childLinkQueries.ts";
+import { isPairedByEmail, setLinkedStudent } from "./childLinkQueries.ts";
 import { insertConsent, withdrawConsents } from "./consentQueries.ts";
 import { deletePairingCodes } from "./linkCodeQueries.ts";
-import { issueLinkCode, lockChildLink, redeemLinkCode } from "./linkCodeService.ts";
+import { issueLinkCode, redeemLinkCode } from "./linkCodeService.ts";
 
 const PAIRING_CONSENT = {
   scopes: ["personalData", "location"],
@@ -20,7 +22,7 @@ const PAIRING_CONSENT = {
 };
 
 /** A pairing code must never open a session of an account that signs in by mail. */
-async function assertNotPairedByEmail({ db }: Context, child: ChildLink) {
+async function assertNotPairedByEmail({ db }: Context, child: LockedChild) {
   if (await isPairedByEmail(db, child)) {
     throw new ApiError("childAlreadyPaired", `childId ${child.id} is paired with a mail account`);
   }
@@ -28,7 +30,7 @@ async function assertNotPairedByEmail({ db }: Context, child: ChildLink) {
 
 export function issuePairingCode(context: Context, childId: string, userId: string) {
   return runWithTransactionContext(context, async (transactionContext) => {
-    const child = await lockChildLink(transactionContext, childId);
+    const child = await lockChild(transactionContext, childId);
     await assertNotPairedByEmail(transactionContext, child);
     await insertConsent(
       transactionContext.db,
@@ -80,7 +82,7 @@ export async function unpairStudent({ db, clock }: Context, childId: string) {
 
 /** Guardians who expect attendance pushes must learn that the student ended the pairing. */
 export async function endOwnPairing(context: Context, childId: string) {
-  const { name } = await lockChildLink(context, childId);
+  const { name } = await lockChild(context, childId);
   await unpairStudent(context, childId);
   await enqueueNotification(context, {
     kind: "familyLinkChange",
@@ -94,7 +96,7 @@ export async function endOwnPairing(context: Context, childId: string) {
   });
 }
 
-async function createLinkedStudent({ db, clock }: Context, child: ChildLink, language: Language) {
+async function createLinkedStudent({ db, clock }: Context, child: LockedChild, language: Language) {
   const student = await insertUser(
     db,
     { email: null, role: "student", displayName: child.name, language, termsVersion: null },
@@ -104,7 +106,7 @@ async function createLinkedStudent({ db, clock }: Context, child: ChildLink, lan
   return student.id;
 }
 
-function notifyPairing(context: Context, child: ChildLink) {
+function notifyPairing(context: Context, child: LockedChild) {
   return enqueueNotification(context, {
     kind: "familyLinkChange",
     recipients: "guardians",

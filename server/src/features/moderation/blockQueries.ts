@@ -1,29 +1,35 @@
-import sql, { empty } from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
-import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
-import { getSortKey, sortKeySchema } from "../posts/schemas.ts";
+import sql from "sql-template-tag";
+import { matchKeysBefore } from "../../db/keyset.ts";
+import { executeStatement, hasRows, queryRows, type Database } from "../../db/query.ts";
+import {
+  createPage,
+  decodeCursor,
+  getCreationSortKey,
+  instantSortKeySchema,
+  selectRowLimit,
+  type PageQuery,
+} from "../../http/pagination.ts";
 import type { Block } from "./schemas.ts";
 
 export async function listBlocks(db: Database, blockerId: string, { cursor, limit }: PageQuery) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
   const rows = await queryRows<Block>(
     db,
     sql`
       SELECT blocks.id, display_name AS "displayName", blocks.created_at AS "createdAt"
       FROM blocks JOIN users ON users.id = blocked_id
       WHERE blocker_id = ${blockerId}
-        ${sortKey ? sql`AND (blocks.created_at, blocks.id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
+        AND ${matchKeysBefore(sql`blocks.created_at, blocks.id`, sortKey)}
       ORDER BY blocks.created_at DESC, blocks.id DESC LIMIT ${selectRowLimit(limit)}`,
   );
-  return createPage(rows, limit, getSortKey);
+  return createPage(rows, limit, getCreationSortKey);
 }
 
-export async function hasBlocked(db: Database, blockerId: string, blockedId: string) {
-  const row = await queryOptionalRow(
+export function hasBlocked(db: Database, blockerId: string, blockedId: string) {
+  return hasRows(
     db,
     sql`SELECT 1 FROM blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${blockedId}`,
   );
-  return row !== null;
 }
 
 export async function insertBlock(db: Database, blockerId: string, blockedId: string, now: Date) {

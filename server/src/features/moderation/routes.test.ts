@@ -128,15 +128,37 @@ describe("a hidden review", () => {
     expect(await getBody(reader, `/academies/${academy.id}`)).toMatchObject({ rating: 3 });
   });
 
-  it("cannot be published again by its author", async () => {
-    const { academy, author, review, reviewsPath } = await createReviewedAcademy();
-    const body = { rating: 1, text: "다시 올려요." };
-
+  it("cannot be edited by its author", async () => {
+    const { academy, author, review } = await createReviewedAcademy();
     await hidePost(api, review.id, "광고");
 
-    expect((await api.as(author).put(`/me/reviews/${academy.id}`).send(body)).status).toBe(422);
-    expect((await api.as(author).delete(`/posts/${review.id}`)).status).toBe(404);
-    expect((await api.as(author).post(reviewsPath).send(body)).status).toBe(409);
+    const response = await api
+      .as(author)
+      .put(`/me/reviews/${academy.id}`)
+      .send({ rating: 1, text: "다시 올려요." });
+
+    expect(response.status).toBe(422);
+  });
+
+  it("cannot be deleted by its author", async () => {
+    const { author, review } = await createReviewedAcademy();
+    await hidePost(api, review.id, "광고");
+
+    const response = await api.as(author).delete(`/posts/${review.id}`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it("cannot be written again by its author", async () => {
+    const { author, review, reviewsPath } = await createReviewedAcademy();
+    await hidePost(api, review.id, "광고");
+
+    const response = await api
+      .as(author)
+      .post(reviewsPath)
+      .send({ rating: 1, text: "다시 올려요." });
+
+    expect(response.status).toBe(409);
   });
 
   it("is announced to its author and its reporter", async () => {

@@ -1,5 +1,5 @@
-import sql, { empty } from "sql-template-tag";
-import { z } from "zod";
+import sql from "sql-template-tag";
+import { matchKeysBefore } from "../../db/keyset.ts";
 import {
   executeStatement,
   queryOptionalRow,
@@ -7,8 +7,13 @@ import {
   queryRows,
   type Database,
 } from "../../db/query.ts";
-import { idSchema, instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
+import {
+  createPage,
+  decodeCursor,
+  instantSortKeySchema,
+  selectRowLimit,
+  type PageQuery,
+} from "../../http/pagination.ts";
 import { IS_READ_BY_FAMILY } from "../inbox/sqlFragments.ts";
 import type { Notice, NoticeInput, NoticeSummary } from "./schemas.ts";
 
@@ -16,8 +21,6 @@ interface NoticeKey {
   academyId: string;
   noticeId: string;
 }
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 export function insertNotice(
   db: Database,
@@ -35,7 +38,7 @@ export function insertNotice(
 }
 
 export async function listNotices(db: Database, academyId: string, { cursor, limit }: PageQuery) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
   const rows = await queryRows<NoticeSummary>(
     db,
     sql`
@@ -43,7 +46,7 @@ export async function listNotices(db: Database, academyId: string, { cursor, lim
       FROM (
         SELECT id, title, body, sent_at AS "sentAt" FROM notices
         WHERE academy_id = ${academyId}
-          ${sortKey ? sql`AND (sent_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
+          AND ${matchKeysBefore(sql`sent_at, id`, sortKey)}
         ORDER BY sent_at DESC, id DESC
         LIMIT ${selectRowLimit(limit)}
       ) AS notice

@@ -1,8 +1,15 @@
-import sql, { empty, type Sql } from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { z } from "zod";
+import { matchKeysBefore } from "../../db/keyset.ts";
 import { executeStatement, queryRow, queryRows, type Database } from "../../db/query.ts";
 import { instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
+import {
+  createPage,
+  decodeCursor,
+  getCreationSortKey,
+  selectRowLimit,
+  type PageQuery,
+} from "../../http/pagination.ts";
 import type { NotificationTopic, StoredSettings } from "./kinds.ts";
 import { notificationIdSchema, type Notification } from "./schemas.ts";
 
@@ -23,11 +30,11 @@ export async function listNotifications(
         record_id AS "recordId", is_read AS "isRead", created_at AS "createdAt"
       FROM notifications
       WHERE user_id = ${userId}
-        ${sortKey ? sql`AND (created_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
+        AND ${matchKeysBefore(sql`created_at, id`, sortKey)}
       ORDER BY created_at DESC, notifications.id DESC
       LIMIT ${selectRowLimit(limit)}`,
   );
-  return createPage(rows, limit, (row) => [row.createdAt, row.id]);
+  return createPage(rows, limit, getCreationSortKey);
 }
 
 export function countUnreadNotifications(db: Database, userId: string) {

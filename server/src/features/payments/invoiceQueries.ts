@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
 import { executeStatement, type Database } from "../../db/query.ts";
 import type { InvoiceStatusChange } from "./schemas.ts";
 
@@ -24,7 +25,7 @@ export function selectInvoices(currentMonth: string, condition = sql`true`): Sql
       'dueOn', invoice.due_on,
       'amountKRW', invoice.amount_krw,
       'status', invoice.status,
-      'settledAt', to_char(invoice.settled_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      'settledAt', ${formatInstantColumn(sql`invoice.settled_at`)}
     ) ORDER BY invoice.month), '[]')
     FROM (
       SELECT month, due_on, amount_krw, status, settled_at

@@ -1,5 +1,6 @@
 import { format, parseISO } from "date-fns";
 import type { LocalizedText } from "../../domain/enums.ts";
+import { formatLocalizedAmount, joinLocalizedLines } from "../../domain/localizedText.ts";
 import type { ReminderCandidate } from "./reminderQueries.ts";
 import type { Invoice } from "./schemas.ts";
 
@@ -8,11 +9,13 @@ const MAX_LISTED_INVOICE_COUNT = 3;
 
 function describeInvoice({ dueOn, amountKRW }: Invoice): LocalizedText {
   const formatDueDate = (pattern: string) => format(parseISO(dueOn), pattern);
-  const digits = amountKRW?.toLocaleString("en-US");
-  const amount = digits ? { ko: ` ${digits}원`, en: ` ₩${digits}` } : { ko: "", en: "" };
+  const amount = amountKRW === null ? null : formatLocalizedAmount(amountKRW);
+  const tuition = amount
+    ? { ko: `학원비 ${amount.ko}`, en: `tuition ${amount.en}` }
+    : { ko: "학원비", en: "tuition" };
   return {
-    ko: `${formatDueDate("M월")} 학원비${amount.ko} (납부일 ${formatDueDate("M월 d일")})`,
-    en: `${formatDueDate("MMMM")} tuition${amount.en} (due ${formatDueDate("MMM d")})`,
+    ko: `${formatDueDate("M월")} ${tuition.ko} (납부일 ${formatDueDate("M월 d일")})`,
+    en: `${formatDueDate("MMMM")} ${tuition.en} (due ${formatDueDate("MMM d")})`,
   };
 }
 
@@ -35,6 +38,6 @@ export function createReminderText({ academyName, studentName, invoices }: Remin
   ];
   return {
     title: { ko: `${academyName} 납부 안내`, en: `Payment reminder from ${academyName}` },
-    body: { ko: lines.map(({ ko }) => ko).join("\n"), en: lines.map(({ en }) => en).join("\n") },
+    body: joinLocalizedLines(lines),
   };
 }

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { createRosterFamily } from "../../../dev/factories/roster.ts";
+import { listPushes } from "../../../test/pushes.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 
 const api = setUpTestApi();
@@ -17,18 +18,13 @@ async function postSelection({ director, academy, rosterEntry }, path) {
 const previewReminder = (family) => postSelection(family, "/payment-reminders/preview");
 const sendReminder = (family) => postSelection(family, "/payment-reminders");
 
-async function listPushes(user) {
-  await api.runJobs();
-  return api.pushSender.listPushes(user.id);
-}
-
 it("pushes the previewed text to the guardian", async () => {
   const family = await createStudent();
   const [{ title, body }] = (await previewReminder(family)).reminders;
 
   await sendReminder(family);
 
-  expect(await listPushes(family.parent)).toMatchObject([{ title, body }]);
+  expect(await listPushes(api, family.parent)).toMatchObject([{ title, body }]);
 });
 
 it("pushes nothing to the student", async () => {
@@ -36,7 +32,7 @@ it("pushes nothing to the student", async () => {
 
   await sendReminder(family);
 
-  expect(await listPushes(family.student)).toEqual([]);
+  expect(await listPushes(api, family.student)).toEqual([]);
 });
 
 it("names each unpaid month with its amount and due date", async () => {
@@ -62,7 +58,7 @@ it("gives one reminder for concurrent sends", async () => {
 
   await Promise.all(Array.from({ length: 8 }, () => sendReminder(family)));
 
-  expect(await listPushes(family.parent)).toHaveLength(1);
+  expect(await listPushes(api, family.parent)).toHaveLength(1);
 });
 
 it("skips a second reminder on the same Seoul day, across UTC midnight", async () => {

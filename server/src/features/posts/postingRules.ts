@@ -3,7 +3,7 @@ import { ApiError } from "../../errors/ApiError.ts";
 import type { Session } from "../sessions/queries.ts";
 import { consumeThrottle, type Throttle } from "../throttles/service.ts";
 import { containsAbusiveWord } from "./abusiveWords.ts";
-import { findPublishedAcademy, type PostedAcademy } from "./queries.ts";
+import { findPostedAcademy, type PostedAcademy } from "./queries.ts";
 import type { Post } from "./schemas.ts";
 
 export const POST_THROTTLE: Throttle = { name: "post", maxUseCount: 15, window: { hours: 1 } };
@@ -18,7 +18,7 @@ export async function validatePost(
   academyId: string,
   text: string,
 ): Promise<PostedAcademy> {
-  const academy = await findPublishedAcademy(context.db, academyId);
+  const academy = await findPostedAcademy(context.db, academyId);
   if (!academy) throw new ApiError("notFound", `academyId ${academyId} does not exist`);
   if (!academy.isOpen) throw new ApiError("postingClosed", `academyId ${academyId} is closed`);
   if (containsAbusiveWord(text)) throw new ApiError("abusiveText", "text has an abusive word");

@@ -6,8 +6,13 @@ import {
   queryRows,
   type Database,
 } from "../../db/query.ts";
-import { decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
-import { sortKeySchema, type Post } from "./schemas.ts";
+import {
+  decodeCursor,
+  instantSortKeySchema,
+  selectRowLimit,
+  type PageQuery,
+} from "../../http/pagination.ts";
+import type { Post } from "./schemas.ts";
 import { filterVisiblePosts, selectPostColumns } from "./sqlFragments.ts";
 
 export interface PostedAcademy {
@@ -26,7 +31,7 @@ interface NewPost {
   isByOwner?: boolean;
 }
 
-export function findPublishedAcademy(db: Database, academyId: string) {
+export function findPostedAcademy(db: Database, academyId: string) {
   return queryOptionalRow<PostedAcademy>(
     db,
     sql`
@@ -42,7 +47,7 @@ export function findThread(
   viewerId: string | null,
   { cursor, limit }: PageQuery,
 ) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
   return queryOptionalRow<
     Post & { academy: { id: string; name: string }; isAcademyOpen: boolean; replies: Post[] }
   >(

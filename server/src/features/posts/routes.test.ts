@@ -8,6 +8,7 @@ import {
   createReview,
 } from "../../../dev/factories/posts.ts";
 import { createUser } from "../../../dev/factories/users.ts";
+import { listPushes } from "../../../test/pushes.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { deleteOwner } from "../verification/ownershipQueries.ts";
 import { POST_THROTTLE } from "./postingRules.ts";
@@ -24,11 +25,6 @@ function postReply(user, post) {
 
 async function getThread(post, query = {}) {
   return (await api.guest.get(`/posts/${post.id}`).query(query).expect(200)).body;
-}
-
-async function countPushes(user) {
-  await api.runJobs();
-  return api.pushSender.listPushes(user.id).length;
 }
 
 async function createThread() {
@@ -58,13 +54,16 @@ describe("replies", () => {
     expect((await getThread(question)).items).toMatchObject([{ isByOwner: false }]);
   });
 
-  it("lets only the owner reply to a review", async () => {
+  it.each([
+    ["director", 200],
+    ["otherDirector", 403],
+    ["parent", 403],
+  ])("answers the %s's reply to a review with %i", async (userName, expectedStatus) => {
     const { academy, director, parent } = await createThread();
+    const users = { director, parent, otherDirector: (await createAcademyOwner(api)).director };
     const review = await createReview(api, academy.id);
 
-    expect((await postReply(parent, review)).status).toBe(403);
-    expect((await postReply((await createAcademyOwner(api)).director, review)).status).toBe(403);
-    await postReply(director, review).expect(200);
+    expect((await postReply(users[userName], review)).status).toBe(expectedStatus);
   });
 
   it("refuses a reply to a reply", async () => {
@@ -110,7 +109,7 @@ describe("pushes", () => {
 
     await postQuestion(parent, academy);
 
-    expect(await countPushes(director)).toBe(1);
+    expect(await listPushes(api, director)).toHaveLength(1);
   });
 
   it("tells the question's author of a reply", async () => {
@@ -118,7 +117,7 @@ describe("pushes", () => {
 
     await postReply(director, question);
 
-    expect(await countPushes(parent)).toBe(1);
+    expect(await listPushes(api, parent)).toHaveLength(1);
   });
 
   it("sends none for the recipient's own reply", async () => {
@@ -126,7 +125,7 @@ describe("pushes", () => {
 
     await postReply(parent, question).expect(200);
 
-    expect(await countPushes(parent)).toBe(0);
+    expect(await listPushes(api, parent)).toHaveLength(0);
   });
 
   it("sends none from an author whom the recipient blocked", async () => {
@@ -135,20 +134,31 @@ describe("pushes", () => {
 
     await postReply(director, question).expect(200);
 
-    expect(await countPushes(parent)).toBe(0);
+    expect(await listPushes(api, parent)).toHaveLength(0);
   });
 });
 
 describe("posting rules", () => {
-  it("refuses posts past the limit until the window ends", async () => {
+  async function createParentAtPostLimit() {
     const [academy, parent] = [await createAcademy(api), await createUser(api)];
     for (let index = 0; index < POST_THROTTLE.maxUseCount; index++) {
       await postQuestion(parent, academy).expect(200);
     }
+    return { academy, parent };
+  }
+
+  it("refuses a post past the limit", async () => {
+    const { academy, parent } = await createParentAtPostLimit();
 
     expect((await postQuestion(parent, academy)).status).toBe(429);
+  });
+
+  it("accepts a post again when the limit's window ends", async () => {
+    const { academy, parent } = await createParentAtPostLimit();
+
     api.clock.advanceTime(POST_THROTTLE.window);
-    await postQuestion(parent, academy).expect(200);
+
+    expect((await postQuestion(parent, academy)).status).toBe(200);
   });
 
   it.each([

@@ -12,7 +12,7 @@ export const postBodySchema = z.object({ text: createTextSchema(1000) });
 
 export const createdPostSchema = z.object({ id: idSchema });
 
-export const postSchema = z
+const postSchema = z
   .object({
     id: idSchema,
     kind: z.enum(["review", "question", "reply"]),
@@ -47,11 +47,3 @@ export const threadPageSchema = createPageSchema(postSchema)
   })
   .meta({ id: "ThreadPage" });
 export type ThreadPage = z.output<typeof threadPageSchema>;
-
-/** PostgreSQL refuses the year 0000, which ISO 8601 allows. */
-export const sortKeySchema = z.tuple([instantSchema, idSchema]);
-export type SortKey = z.output<typeof sortKeySchema>;
-
-export function getSortKey({ createdAt, id }: { createdAt: string; id: string }): SortKey {
-  return [createdAt, id];
-}

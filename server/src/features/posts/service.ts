@@ -1,12 +1,12 @@
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import { createPage, type PageQuery } from "../../http/pagination.ts";
+import { createPage, getCreationSortKey, type PageQuery } from "../../http/pagination.ts";
 import type { Session } from "../sessions/queries.ts";
 import { refreshPostCounts } from "./countQueries.ts";
 import { notifyOfPost } from "./notifications.ts";
 import { canReplyTo, validatePost } from "./postingRules.ts";
 import { deleteVisiblePost, findThread, insertPost, lockVisiblePost } from "./queries.ts";
-import { getSortKey, type ThreadPage } from "./schemas.ts";
+import type { ThreadPage } from "./schemas.ts";
 
 export async function getThread(
   { db }: Context,
@@ -19,7 +19,7 @@ export async function getThread(
 
   const { academy, isAcademyOpen, replies, ...post } = thread;
   const canReply = isAcademyOpen && canReplyTo(viewer, post.kind, academy.id);
-  return { post, academy, canReply, ...createPage(replies, pageQuery.limit, getSortKey) };
+  return { post, academy, canReply, ...createPage(replies, pageQuery.limit, getCreationSortKey) };
 }
 
 export async function createReply(context: Context, author: Session, postId: string, text: string) {

@@ -1,8 +1,13 @@
-import sql, { empty, type Sql } from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
+import { matchKeysBefore } from "../../db/keyset.ts";
 import { selectOpaqueValue } from "../../db/opaqueValue.ts";
-import { decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
-import { sortKeySchema } from "./schemas.ts";
+import {
+  decodeCursor,
+  instantSortKeySchema,
+  selectRowLimit,
+  type PageQuery,
+} from "../../http/pagination.ts";
 
 // Each fragment reads the innermost relation named `post`. A null `viewerId` is a guest.
 
@@ -35,7 +40,7 @@ export function selectThreadPreviews(
   viewerId: string | null,
   { cursor, limit }: PageQuery,
 ): Sql {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
   const replies = sql`
     posts AS post WHERE post.parent_post_id = thread.id AND ${filterVisiblePosts(viewerId)}`;
   return sql`(
@@ -50,7 +55,7 @@ export function selectThreadPreviews(
         SELECT ${selectPostColumns(viewerId)} FROM posts AS post
         WHERE post.academy_id = academy.id AND post.kind = ${selectOpaqueValue(sql`${kind}::text`)}
           AND ${filterVisiblePosts(viewerId)}
-          ${sortKey ? sql`AND (post.created_at, post.id) < (${sortKey[0]}, ${sortKey[1]})` : empty}
+          AND ${matchKeysBefore(sql`post.created_at, post.id`, sortKey)}
         ORDER BY post.created_at DESC, post.id DESC LIMIT ${selectRowLimit(limit)}
       ) AS thread
     ) AS preview)`;

@@ -1,11 +1,10 @@
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import { createPage, type PageQuery } from "../../http/pagination.ts";
+import { createPage, getCreationSortKey, type PageQuery } from "../../http/pagination.ts";
 import { refreshPostCounts } from "../posts/countQueries.ts";
 import { notifyOfPost } from "../posts/notifications.ts";
 import { canReplyTo, validatePost } from "../posts/postingRules.ts";
 import { insertPost } from "../posts/queries.ts";
-import { getSortKey } from "../posts/schemas.ts";
 import type { Session } from "../sessions/queries.ts";
 import { findQuestionPage } from "./queries.ts";
 import type { QuestionPage } from "./schemas.ts";
@@ -22,7 +21,7 @@ export async function listQuestions(
   const canReply = row.isAcademyOpen && canReplyTo(viewer, "question", academyId);
   const questions = row.questions.map((question) => ({ ...question, canReply }));
   return {
-    ...createPage(questions, pageQuery.limit, getSortKey),
+    ...createPage(questions, pageQuery.limit, getCreationSortKey),
     questionCount: row.questionCount,
   };
 }

@@ -1,6 +1,7 @@
 import sql, { type Sql } from "sql-template-tag";
 import { queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
 import { IS_READ_BY_FAMILY } from "../inbox/sqlFragments.ts";
+import type { RosterEntryKey } from "../roster/schemas.ts";
 import type { Report, ReportSummary } from "./schemas.ts";
 
 export interface ReportKey {
@@ -30,10 +31,7 @@ export function listPeriodReports(db: Database, academyId: string, period: strin
 }
 
 /** Returns null when the entry is not on the roster. */
-export function findStudentReports(
-  db: Database,
-  { academyId, rosterEntryId }: { academyId: string; rosterEntryId: string },
-) {
+export function findStudentReports(db: Database, { academyId, rosterEntryId }: RosterEntryKey) {
   const summaries = selectSummaries(academyId, sql`entry.id = ${rosterEntryId}`);
   return queryOptionalRow<{ items: ReportSummary[] }>(
     db,

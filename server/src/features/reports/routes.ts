@@ -3,7 +3,9 @@ import { academyParamsSchema, idSchema, monthSchema } from "../../domain/fields.
 import { ApiError } from "../../errors/ApiError.ts";
 import { allowAcademyOwner } from "../../http/access.ts";
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
+import { createRosterEntryNotFoundError } from "../roster/errors.ts";
 import { MAX_ROSTER_SIZE } from "../roster/limits.ts";
+import { rosterEntryParamsSchema } from "../roster/schemas.ts";
 import { deleteDraft, editDraft, sendReports } from "./draftService.ts";
 import { generateReports } from "./generationService.ts";
 import {
@@ -44,12 +46,12 @@ export const reportRoutes: Route[] = [
     method: "get",
     path: "/academies/{academyId}/roster/{rosterEntryId}/reports",
     access: allowAcademyOwner,
-    params: academyParamsSchema.extend({ rosterEntryId: idSchema }),
+    params: rosterEntryParamsSchema,
     response: reportListSchema,
     async handle({ params }, { db }) {
       const reports = await findStudentReports(db, params);
       if (reports) return reports;
-      throw new ApiError("notFound", `rosterEntryId ${params.rosterEntryId} does not exist`);
+      throw createRosterEntryNotFoundError(params);
     },
   }),
 

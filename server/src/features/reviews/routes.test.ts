@@ -4,6 +4,7 @@ import { createAcademyOwner } from "../../../dev/factories/academyOwners.ts";
 import { createReview } from "../../../dev/factories/posts.ts";
 import { createRosterFamily } from "../../../dev/factories/roster.ts";
 import { createUser } from "../../../dev/factories/users.ts";
+import { getAcademy } from "../../../test/directory.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 
 const api = setUpTestApi();
@@ -14,10 +15,6 @@ function postReview(user, academy, rating = 5) {
 
 async function listReviews(academy, query = {}) {
   return (await api.guest.get(`/academies/${academy.id}/reviews`).query(query).expect(200)).body;
-}
-
-async function getAcademy({ id }) {
-  return (await api.guest.get(`/academies/${id}`).expect(200)).body;
 }
 
 async function createOwnReview() {
@@ -96,7 +93,7 @@ describe("the academy's rating", () => {
 
     await Promise.all(parents.map((parent) => postReview(parent, academy, 4).expect(200)));
 
-    expect(await getAcademy(academy)).toMatchObject({ rating: 4, reviewCount: 8 });
+    expect(await getAcademy(api, academy)).toMatchObject({ rating: 4, reviewCount: 8 });
   });
 
   it("orders a search by rating", async () => {
@@ -114,7 +111,7 @@ describe("the academy's rating", () => {
 
     await api.as(parent).put(`/me/reviews/${academy.id}`).send({ rating: 2, text: "아쉬워요." });
 
-    expect(await getAcademy(academy)).toMatchObject({ rating: 2, reviewCount: 1 });
+    expect(await getAcademy(api, academy)).toMatchObject({ rating: 2, reviewCount: 1 });
   });
 
   it("drops a deleted review", async () => {
@@ -122,7 +119,7 @@ describe("the academy's rating", () => {
 
     await api.as(parent).delete(`/posts/${review.id}`).expect(204);
 
-    expect(await getAcademy(academy)).toMatchObject({ rating: null, reviewCount: 0 });
+    expect(await getAcademy(api, academy)).toMatchObject({ rating: null, reviewCount: 0 });
   });
 });
 
@@ -144,6 +141,6 @@ describe("account deletion", () => {
     await api.as(parent).delete("/me").query({ posts: "delete" }).expect(204);
 
     expect((await listReviews(academy)).items).toEqual([]);
-    expect(await getAcademy(academy)).toMatchObject({ rating: null, reviewCount: 0 });
+    expect(await getAcademy(api, academy)).toMatchObject({ rating: null, reviewCount: 0 });
   });
 });

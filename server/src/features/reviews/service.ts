@@ -1,10 +1,9 @@
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import { createPage, type PageQuery } from "../../http/pagination.ts";
+import { createPage, getCreationSortKey, type PageQuery } from "../../http/pagination.ts";
 import { refreshPostCounts } from "../posts/countQueries.ts";
 import { notifyOfPost } from "../posts/notifications.ts";
 import { canReplyTo, validatePost } from "../posts/postingRules.ts";
-import { getSortKey } from "../posts/schemas.ts";
 import type { Session } from "../sessions/queries.ts";
 import { findReviewPage, insertReview, updateReviewContent } from "./queries.ts";
 import type { ReviewBody, ReviewPage } from "./schemas.ts";
@@ -22,7 +21,7 @@ export async function listReviews(
   const canReply = row.isAcademyOpen && canReplyTo(viewer, "review", academyId);
   const reviews = row.reviews.map((review) => ({ ...review, canReply }));
   return {
-    ...createPage(reviews, pageQuery.limit, getSortKey),
+    ...createPage(reviews, pageQuery.limit, getCreationSortKey),
     summary: summarizeRatings(row.ratingCounts, row.blockedRatings),
     ownReview: row.ownReview,
   };

@@ -1,4 +1,4 @@
-import { runInTransaction } from "../../db/transaction.ts";
+import { runInTransaction, runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { lockChild } from "../children/service.ts";
@@ -57,7 +57,9 @@ export async function acceptRosterInvite(
   { code, userId }: CodeEntry,
 ) {
   await throttleCodeEntry(context, userId);
-  await runInTransaction(context.pool, (db) => linkChild({ ...context, db }, childId, code));
+  await runWithTransactionContext(context, (transactionContext) =>
+    linkChild(transactionContext, childId, code),
+  );
 }
 
 async function linkChild(context: Context, childId: string, code: string): Promise<void> {

@@ -1,6 +1,8 @@
 import sql from "sql-template-tag";
+import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
 import {
   executeStatement,
+  queryCount,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -22,7 +24,7 @@ export function getRoster(db: Database, academyId: string, now: Date): Promise<R
       FROM (
         SELECT id, name, grade, status, enrolled_on AS "enrolledOn", payment_day AS "paymentDay",
           amount_krw AS "amountKRW", child_id IS NOT NULL AS "isLinked",
-          to_char(last_reminder_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+          ${formatInstantColumn(sql`last_reminder_at`)}
             AS "lastReminderAt",
           ARRAY(SELECT class_id FROM roster_classes WHERE roster_entry_id = entry.id) AS "classIds",
           ${selectInvoices(currentMonth, matchUnpaidOrCurrent(currentMonth))} AS invoices
@@ -64,11 +66,7 @@ export async function lockRosterSize(db: Database, academyId: string): Promise<n
     db,
     sql`SELECT FROM academy_owners WHERE academy_id = ${academyId} FOR NO KEY UPDATE`,
   );
-  const { count } = await queryRow<{ count: number }>(
-    db,
-    sql`SELECT count(*) FROM roster_entries WHERE academy_id = ${academyId}`,
-  );
-  return count;
+  return queryCount(db, sql`SELECT count(*) FROM roster_entries WHERE academy_id = ${academyId}`);
 }
 
 /** Returns the number of new rows. Months before the current one get no invoice. */

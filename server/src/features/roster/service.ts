@@ -3,6 +3,7 @@ import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { formatSeoulMonth } from "../../time/seoulTime.ts";
 import { restartInvoices, storeInvoices } from "../payments/invoiceQueries.ts";
+import { createRosterEntryNotFoundError } from "./errors.ts";
 import { MAX_ROSTER_SIZE } from "./limits.ts";
 import {
   findRosterEntryDetail,
@@ -14,19 +15,15 @@ import {
 } from "./queries.ts";
 import type { RosterEntryEdit, RosterEntryKey } from "./schemas.ts";
 
-function createNotFoundError({ academyId, rosterEntryId }: RosterEntryKey): ApiError {
-  return new ApiError("notFound", `academyId ${academyId} has no rosterEntryId ${rosterEntryId}`);
-}
-
 export async function lockRosterEntry(db: Database, key: RosterEntryKey) {
   const [entry] = await lockRosterEntries(db, key.academyId, [key.rosterEntryId]);
-  if (!entry) throw createNotFoundError(key);
+  if (!entry) throw createRosterEntryNotFoundError(key);
   return entry;
 }
 
 export async function getRosterEntryDetail({ db, clock }: Context, key: RosterEntryKey) {
   const detail = await findRosterEntryDetail(db, key, clock.now());
-  if (!detail) throw createNotFoundError(key);
+  if (!detail) throw createRosterEntryNotFoundError(key);
   return detail;
 }
 

@@ -1,19 +1,22 @@
-import sql, { empty } from "sql-template-tag";
-import { z } from "zod";
+import sql from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
+import { matchKeysBefore } from "../../db/keyset.ts";
 import { queryRows, type Database } from "../../db/query.ts";
-import { idSchema, instantSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
+import {
+  createPage,
+  decodeCursor,
+  instantSortKeySchema,
+  selectRowLimit,
+  type PageQuery,
+} from "../../http/pagination.ts";
 import type { ShareRecord } from "./schemas.ts";
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 export async function listShareRecords(
   db: Database,
   childId: string,
   { cursor, limit }: PageQuery,
 ) {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
   const rows = await queryRows<ShareRecord>(
     db,
     sql`
@@ -31,7 +34,7 @@ export async function listShareRecords(
         )) AS viewers
       FROM location_shares AS share
       WHERE child_id = ${childId}
-        ${sortKey ? sql`AND (started_at, id) < (${new Date(sortKey[0])}, ${sortKey[1]})` : empty}
+        AND ${matchKeysBefore(sql`started_at, id`, sortKey)}
       ORDER BY started_at DESC, id DESC
       LIMIT ${selectRowLimit(limit)}`,
   );

@@ -1,6 +1,6 @@
 import { subDays } from "date-fns";
 import { z } from "zod";
-import { runInTransaction } from "../../db/transaction.ts";
+import { runWithTransactionContext } from "../../db/transaction.ts";
 import { defineJob } from "../../jobs/defineJob.ts";
 import { deleteRowsBefore } from "../retention/queries.ts";
 import { notifySharesEnded } from "./notifications.ts";
@@ -17,9 +17,9 @@ export const endLocationSharesJob = defineJob({
   maxAttempts: 1,
   payload: z.object({}),
   run: (_payload, context) =>
-    runInTransaction(context.pool, async (db) => {
-      const shares = await endInactiveShares(db, context.clock.now());
-      await notifySharesEnded({ ...context, db }, shares);
+    runWithTransactionContext(context, async (transactionContext) => {
+      const shares = await endInactiveShares(transactionContext.db, context.clock.now());
+      await notifySharesEnded(transactionContext, shares);
     }),
 });
 

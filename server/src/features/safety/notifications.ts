@@ -1,10 +1,11 @@
 import type { Context } from "../../dependencies.ts";
+import { appendHonorific } from "../../domain/localizedText.ts";
 import { formatLocalizedTime } from "../../time/seoulTime.ts";
-import type { ChildLink } from "../linking/childLinkQueries.ts";
+import type { LockedChild } from "../children/queries.ts";
 import { enqueueNotification, enqueueNotifications } from "../notifications/enqueueNotification.ts";
 import type { EndedShare } from "./shareQueries.ts";
 
-export function notifyShareStarted(context: Context, { id, name }: ChildLink) {
+export function notifyShareStarted(context: Context, { id, name }: LockedChild) {
   const time = formatLocalizedTime(context.clock.now());
   return enqueueNotification(context, {
     kind: "locationSharingStarted",
@@ -53,13 +54,13 @@ export function notifyShareRequested(
     sourceUserId: guardian.id,
     title: { ko: "지금 어디예요?", en: "Where are you?" },
     body: {
-      ko: `${guardian.displayName} 님이 ${time.ko}에 위치 공유를 부탁했어요.`,
+      ko: `${appendHonorific(guardian.displayName)}이 ${time.ko}에 위치 공유를 부탁했어요.`,
       en: `${guardian.displayName} asked you to share your location at ${time.en}.`,
     },
   });
 }
 
-export function notifyAlarm(context: Context, { id, name }: ChildLink, isSharing: boolean) {
+export function notifyAlarm(context: Context, { id, name }: LockedChild, isSharing: boolean) {
   const time = formatLocalizedTime(context.clock.now());
   const advice = isSharing
     ? { ko: "바로 연락하고 위치를 확인해 주세요.", en: "Call now and check the map." }

@@ -2,8 +2,8 @@ import { addSeconds, hoursToSeconds } from "date-fns";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { TERMS_VERSION } from "../auth/service.ts";
-import { lockChildLink } from "../linking/linkCodeService.ts";
-import type { Session } from "../sessions/queries.ts";
+import { lockChild } from "../children/service.ts";
+import type { PairedStudent } from "../sessions/queries.ts";
 import {
   findLocationConsent,
   insertLocationConsent,
@@ -23,11 +23,9 @@ import {
 export const SHARE_DURATION_SECONDS = hoursToSeconds(2);
 export const LOCATION_CONSENT = { textVersion: TERMS_VERSION, method: "inAppButton" };
 
-type Student = Session & { linkedChildId: string };
-
 /** Serializes the student's writes with each other and with an unpairing. */
-async function lockPairing(context: Context, { userId, linkedChildId }: Student) {
-  const child = await lockChildLink(context, linkedChildId);
+async function lockPairing(context: Context, { userId, linkedChildId }: PairedStudent) {
+  const child = await lockChild(context, linkedChildId);
   if (child.studentUserId !== userId) {
     throw new ApiError("forbidden", `student is no longer paired with childId ${linkedChildId}`);
   }
@@ -37,7 +35,7 @@ async function lockPairing(context: Context, { userId, linkedChildId }: Student)
 /** Renews the session's active share, or replaces any other share. Null without consent. */
 async function activateShare(
   { db, clock }: Context,
-  { linkedChildId: childId, sessionId }: Student,
+  { linkedChildId: childId, sessionId }: PairedStudent,
 ): Promise<ActiveShare | null> {
   const consent = await findLocationConsent(db, childId);
   if (!consent) return null;
@@ -53,14 +51,14 @@ async function activateShare(
   return { id: share.id, remainingSeconds: SHARE_DURATION_SECONDS };
 }
 
-export async function giveLocationConsent(context: Context, student: Student) {
+export async function giveLocationConsent(context: Context, student: PairedStudent) {
   const child = await lockPairing(context, student);
   const consent = { ...LOCATION_CONSENT, childId: child.id, studentUserId: student.userId };
   await insertLocationConsent(context.db, consent, context.clock.now());
 }
 
 /** Article 24 of the Location Information Act: a withdrawal also destroys the audit records. */
-export async function withdrawLocationConsent(context: Context, student: Student) {
+export async function withdrawLocationConsent(context: Context, student: PairedStudent) {
   const { db, clock } = context;
   const child = await lockPairing(context, student);
   await notifySharesEnded(context, await endChildShares(db, child.id, clock.now()));
@@ -68,7 +66,7 @@ export async function withdrawLocationConsent(context: Context, student: Student
   await markLocationConsentWithdrawn(db, child.id, clock.now());
 }
 
-export async function startShare(context: Context, student: Student) {
+export async function startShare(context: Context, student: PairedStudent) {
   const child = await lockPairing(context, student);
   const share = await activateShare(context, student);
   if (!share) {
@@ -91,14 +89,14 @@ export async function savePosition(
   }
 }
 
-export async function endShare(context: Context, student: Student, shareId: string) {
+export async function endShare(context: Context, student: PairedStudent, shareId: string) {
   const child = await lockPairing(context, student);
   const shares = await endShareById(context.db, child.id, shareId, context.clock.now());
   await notifySharesEnded(context, shares);
 }
 
 /** Not throttled: a repeated alarm must never be refused. */
-export async function sendAlarmAlert(context: Context, student: Student, canShare: boolean) {
+export async function sendAlarmAlert(context: Context, student: PairedStudent, canShare: boolean) {
   const child = await lockPairing(context, student);
   const share = canShare ? await activateShare(context, student) : null;
   await notifyAlarm(context, child, share !== null);

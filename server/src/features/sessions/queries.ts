@@ -15,6 +15,8 @@ export interface Session {
   ownedAcademyId: string | null;
 }
 
+export type PairedStudent = Session & { linkedChildId: string };
+
 export function findSessionByTokenHash(db: Database, tokenHash: Buffer, now: Date) {
   return queryOptionalRow<Session & { expiresAt: string }>(
     db,

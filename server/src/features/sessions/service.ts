@@ -46,3 +46,8 @@ export async function findSession(
   }
   return session;
 }
+
+/** A guardian's children, or the child record of a paired student. */
+export function getFamilyChildIds({ linkedChildId, childIds }: Session): string[] {
+  return linkedChildId ? [linkedChildId] : childIds;
+}
