@@ -1,9 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { loadAsync as loadFonts } from "expo-font";
 import { AppState } from "react-native";
-import { startAccountSync } from "./cache/accountSync";
-import { startEditQueue } from "./cache/editQueue";
-import { startLocationShareSync } from "./cache/locationShareSync";
 import { clearAccountCache, invalidateAccountQueries } from "./cache/queryClient";
 import { FONT_FILES } from "./constants/fonts";
 import { initializeTranslations } from "./locales/i18n";
@@ -12,6 +9,9 @@ import type { DeviceServices } from "./services/DeviceServices";
 import { clearBrowsingHistory } from "./state/clearBrowsingHistory";
 import { restorePersistedStores } from "./state/createPersistedStore";
 import { restoreSession, useSessionStore } from "./state/session";
+import { startAccountSync } from "./sync/accountSync";
+import { startEditQueue } from "./sync/editQueue";
+import { startLocationShareSync } from "./sync/locationShareSync";
 
 /** Loads what the first screen needs, and connects the stores to the device services. */
 export async function initializeApp(services: DeviceServices): Promise<void> {

@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
-import { startEditQueue } from "../src/cache/editQueue";
 import { queryClient } from "../src/cache/queryClient";
 import { initializeTranslations } from "../src/locales/i18n";
 import { restorePersistedStores } from "../src/state/createPersistedStore";
 import { closeDialog } from "../src/state/dialog";
 import { setSession } from "../src/state/session";
 import { hideToast } from "../src/state/toast";
+import { startEditQueue } from "../src/sync/editQueue";
 import { resetTestEnvironment } from "./testEnvironment";
 
 let stopEditQueue: () => void;

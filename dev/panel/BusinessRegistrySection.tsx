@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { queryClient } from "../../src/cache/queryClient";
 import { setSession } from "../../src/state/session";
-import { formatBusinessNumber } from "../../src/utils/businessNumber";
+import { formatBusinessNumber } from "../../src/utils/verification/businessNumber";
 import { devServer } from "../apiConnection";
 import { PanelSection } from "./PanelSection";
 

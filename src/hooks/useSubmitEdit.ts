@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { enqueueEdit } from "../cache/editQueue";
 import { useDeviceServices } from "../services/DeviceServices";
 import type { EditRequest } from "../state/queuedEdits";
+import { enqueueEdit } from "../sync/editQueue";
 import { useDiscardGuard } from "./useDiscardGuard";
 
 /** Guards a form screen's unsaved input. The returned function queues its edit and closes it. */

@@ -6,8 +6,8 @@ import { ScrollContent } from "../components/layout/ScrollContent";
 import { StackScreen } from "../components/layout/StackScreen";
 import { ListCardShape } from "../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../components/ui/EmptyState";
+import { useOwnership } from "../hooks/api/useOwnership";
 import { OwnedAcademyContext } from "../hooks/useOwnedAcademy";
-import { useOwnership } from "../hooks/useOwnership";
 
 function OwnerLayout({ children }: PropsWithChildren) {
   const { t } = useTranslation();

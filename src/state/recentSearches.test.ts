@@ -1,4 +1,4 @@
-import { EMPTY_FILTERS } from "../utils/searchCriteria";
+import { EMPTY_FILTERS } from "../utils/directory/searchCriteria";
 import { recordSearch, useRecentSearchStore } from "./recentSearches";
 
 function recordNames(...nameQueries) {

@@ -1,6 +1,6 @@
 import { hashKey } from "@tanstack/react-query";
 import { disassemble } from "es-hangul";
-import { createFilterQuery, type SearchCriteria } from "../utils/searchCriteria";
+import { createFilterQuery, type SearchCriteria } from "../utils/directory/searchCriteria";
 import { createPersistedStore } from "./createPersistedStore";
 import type { SearchState } from "./search";
 

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import type { Schemas } from "../api/types";
-import type { Region } from "../utils/regions";
-import { EMPTY_FILTERS, type SearchFilters } from "../utils/searchCriteria";
+import type { Region } from "../utils/directory/regions";
+import { EMPTY_FILTERS, type SearchFilters } from "../utils/directory/searchCriteria";
 import { createPersistedStore } from "./createPersistedStore";
 
 export interface SearchState {

@@ -1,5 +1,5 @@
 import type { Schemas } from "../../../src/api/types";
-import { calculateCourseTotal } from "../../../src/utils/courseDraft";
+import { calculateCourseTotal } from "../../../src/utils/listing/courseDraft";
 import type { FakeHandlers } from "../types";
 
 export const OWNED_ACADEMY = { id: "00000000-0000-4000-8000-000000000001", name: "한걸음수학학원" };

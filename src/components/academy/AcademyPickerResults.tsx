@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import type { AcademySearchQuery } from "../../api/academies";
 import type { Schemas } from "../../api/types";
-import { useAcademySearch } from "../../hooks/useAcademies";
-import { formatRegion } from "../../utils/regions";
+import { useAcademySearch } from "../../hooks/api/useAcademies";
+import { formatRegion } from "../../utils/directory/regions";
 import { NextPageStatus } from "../layout/NextPageStatus";
 import { QueryFallback } from "../layout/QueryFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";

@@ -5,7 +5,7 @@ import { MAX_NAME_QUERY_LENGTH } from "../../api/academies";
 import type { Schemas } from "../../api/types";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useSearchStore } from "../../state/search";
-import type { Region } from "../../utils/regions";
+import type { Region } from "../../utils/directory/regions";
 import { SearchField } from "../forms/SearchField";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { RegionChip } from "../regions/RegionChip";

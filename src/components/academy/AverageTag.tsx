@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { compareWithAverage } from "../../utils/courses";
+import { compareWithAverage } from "../../utils/directory/courses";
 import { formatSignedPercent } from "../../utils/money";
 import { Tag } from "../ui/Tag";
 

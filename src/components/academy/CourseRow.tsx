@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
-import { formatHours, getListedHours } from "../../utils/courses";
+import { formatHours, getListedHours } from "../../utils/directory/courses";
 import { formatMoney } from "../../utils/money";
 import { CheckMark } from "../ui/CheckMark";
 import { Column, Row } from "../ui/Flex";

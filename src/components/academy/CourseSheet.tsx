@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { filterCourses } from "../../utils/courses";
+import { filterCourses } from "../../utils/directory/courses";
 import { SearchField } from "../forms/SearchField";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { ExpandableList } from "../ui/ExpandableList";

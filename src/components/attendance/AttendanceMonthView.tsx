@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Schemas } from "../../api/types";
 import { SPACE } from "../../constants/theme";
-import { useToday } from "../../hooks/useToday";
+import { useToday } from "../../hooks/time/useToday";
 import { HeroCardShape } from "../skeletons/SkeletonShapes";
 import { Card } from "../ui/Card";
 import { Footnote } from "../ui/Footnote";

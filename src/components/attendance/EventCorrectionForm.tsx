@@ -1,6 +1,9 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useCorrectAttendanceEvent, useDeleteAttendanceEvent } from "../../hooks/useAttendanceBook";
+import {
+  useCorrectAttendanceEvent,
+  useDeleteAttendanceEvent,
+} from "../../hooks/api/useAttendanceBook";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import { confirmDeletion } from "../../state/dialog";
 import { formatEvent } from "../../utils/attendance/text";

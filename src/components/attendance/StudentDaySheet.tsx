@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useAddAttendanceEvent, useSetExcusedAbsence } from "../../hooks/useAttendanceBook";
-import { useToday } from "../../hooks/useToday";
+import { useAddAttendanceEvent, useSetExcusedAbsence } from "../../hooks/api/useAttendanceBook";
+import { useToday } from "../../hooks/time/useToday";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import { isMissing } from "../../utils/attendance/book";
 import type { DayRecords } from "../../utils/attendance/calendar";

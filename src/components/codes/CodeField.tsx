@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import { StyleSheet } from "react-native";
 import { FONT_FAMILY, TYPOGRAPHY } from "../../constants/theme";
-import { formatCodeInput, isCompleteCode } from "../../utils/singleUseCodes";
+import { formatCodeInput, isCompleteCode } from "../../utils/account/singleUseCodes";
 import { TextField, type TextFieldProps } from "../forms/TextField";
 
 /** The `validate` function of a CodeField. */

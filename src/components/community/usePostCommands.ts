@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useBlockAuthor, useReportPost } from "../../hooks/useModeration";
-import { useDeletePost } from "../../hooks/usePosts";
+import { useBlockAuthor, useReportPost } from "../../hooks/api/useModeration";
+import { useDeletePost } from "../../hooks/api/usePosts";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { confirmDeletion, showDialog } from "../../state/dialog";
 import { showSuccessToast } from "../../state/toast";

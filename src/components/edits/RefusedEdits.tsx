@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import type { OperationId } from "../../api/types";
-import { retryEdit } from "../../cache/editQueue";
+import { useRefusedEdits, type RefusedEdit } from "../../hooks/api/useQueuedEdits";
 import type { Action } from "../../hooks/useAction";
-import { useRefusedEdits, type RefusedEdit } from "../../hooks/useQueuedEdits";
 import { showDialog } from "../../state/dialog";
 import { discardEdit } from "../../state/queuedEdits";
+import { retryEdit } from "../../sync/editQueue";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Flex";
 import { IconTile } from "../ui/IconTile";

@@ -1,4 +1,4 @@
-import { useHousehold } from "../../hooks/useHousehold";
+import { useHousehold } from "../../hooks/api/useHousehold";
 import { Avatar } from "../ui/Avatar";
 
 interface ChildAvatarProps {

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../api/fieldLimits";
 import type { RequestBody, Schemas } from "../../api/types";
-import { enqueueEdit } from "../../cache/editQueue";
+import { enqueueEdit } from "../../sync/editQueue";
 import { ChildGradeField } from "../forms/ChildGradeField";
 import { FormField } from "../forms/FormField";
 import { TextField } from "../forms/TextField";

@@ -1,7 +1,7 @@
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { MAX_FEE_LABEL_LENGTH, type FeeItemValues } from "../../utils/enrollmentForms";
+import { MAX_FEE_LABEL_LENGTH, type FeeItemValues } from "../../utils/family/enrollmentForms";
 import { FormField } from "../forms/FormField";
 import { MoneyField } from "../forms/MoneyField";
 import { TextField } from "../forms/TextField";

@@ -5,7 +5,7 @@ import {
   MAX_FEE_ITEM_COUNT,
   validateDiscounts,
   type FeeItemValues,
-} from "../../utils/enrollmentForms";
+} from "../../utils/family/enrollmentForms";
 import { Button } from "../ui/Button";
 import { Section } from "../ui/Section";
 import { FeeItemCard } from "./FeeItemCard";

@@ -1,10 +1,14 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { parseFeeItems, validateDiscounts, type FeeItemValues } from "../../utils/enrollmentForms";
-import { filterMonthlyItems, sumFeeItems } from "../../utils/fees";
+import {
+  parseFeeItems,
+  validateDiscounts,
+  type FeeItemValues,
+} from "../../utils/family/enrollmentForms";
+import { filterMonthlyItems, sumFeeItems } from "../../utils/family/fees";
+import { AmountRow } from "../money/AmountRow";
 import { Banner } from "../ui/Banner";
 import { Column } from "../ui/Flex";
-import { AmountRow } from "./AmountRow";
 
 /** The running totals of the `items` of the surrounding FormProvider. */
 export function FeeTotals() {

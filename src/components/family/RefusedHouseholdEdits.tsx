@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Action } from "../../hooks/useAction";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
-import { HOUSEHOLD_OPERATION_IDS, type HouseholdEdit } from "../../utils/householdEdits";
+import { HOUSEHOLD_OPERATION_IDS, type HouseholdEdit } from "../../utils/family/householdEdits";
 import { RefusedEdits } from "../edits/RefusedEdits";
 import { ChildFormSheet, type ChildFormTarget } from "./ChildFormSheet";
 

@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Enrollment } from "../../types/household";
 import { formatDate } from "../../utils/dates";
+import { calculateSpending, calculateSpendingChange } from "../../utils/family/spending";
 import { formatSignedMoney, formatSignedPercent } from "../../utils/money";
-import { calculateSpending, calculateSpendingChange } from "../../utils/spending";
+import { MoneyFigure } from "../money/MoneyFigure";
 import { Column, Row } from "../ui/Flex";
 import { Tag, type TagProps } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { MoneyFigure } from "./MoneyFigure";
 
 interface SpendingHeadlineProps {
   enrollments: Enrollment[];

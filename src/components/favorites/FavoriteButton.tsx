@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useFavorites } from "../../hooks/useFavorites";
-import { useNotificationPrompt } from "../../hooks/useNotificationPrompt";
+import { useFavorites } from "../../hooks/api/useFavorites";
+import { useNotificationPrompt } from "../../hooks/device/useNotificationPrompt";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { showSuccessToast } from "../../state/toast";

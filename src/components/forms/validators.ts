@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { MAX_MONTHLY_HOURS, MIN_MONTHLY_HOURS, parseHours } from "../../utils/courses";
+import { MAX_MONTHLY_HOURS, MIN_MONTHLY_HOURS, parseHours } from "../../utils/directory/courses";
 import { formatMoney, MAX_AMOUNT_KRW } from "../../utils/money";
 import { isValidPhone } from "../../utils/phone";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useUnreadInboxCounts } from "../../hooks/useInbox";
+import { useUnreadInboxCounts } from "../../hooks/api/useInbox";
 import { IconButton } from "../ui/IconButton";
 
 /** For the `actions` of a parent's or a student's TabScreen. */

@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../api/errors";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useIsOnline } from "../../hooks/device/useIsOnline";
 import { Skeleton } from "../skeletons/Skeleton";
 import { EmptyState } from "../ui/EmptyState";
 

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useIsOnline } from "../../hooks/device/useIsOnline";
 import { formatAge } from "../../utils/dates";
 import { Banner } from "../ui/Banner";
 import { IconButton } from "../ui/IconButton";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useIssueGuardianInvite, useRevokeGuardianInvite } from "../../hooks/useLinking";
+import { useIssueGuardianInvite, useRevokeGuardianInvite } from "../../hooks/api/useLinking";
 import { InviteRows } from "../codes/InviteRows";
 import type { ChildLinkProps } from "./types";
 

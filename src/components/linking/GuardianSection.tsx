@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useRemoveGuardian } from "../../hooks/useLinking";
+import { useRemoveGuardian } from "../../hooks/api/useLinking";
 import { showDialog } from "../../state/dialog";
 import { useSession } from "../../state/session";
 import { Avatar } from "../ui/Avatar";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { getUsableData } from "../../cache/getUsableData";
-import { useChildLinks } from "../../hooks/useLinking";
+import { useChildLinks } from "../../hooks/api/useLinking";
 import { SectionFallback } from "../layout/SectionFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";
 import { Section } from "../ui/Section";

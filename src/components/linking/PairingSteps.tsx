@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useChildLinks, useIssuePairingCode } from "../../hooks/useLinking";
+import { useChildLinks, useIssuePairingCode } from "../../hooks/api/useLinking";
 import { IssuedCodePanel } from "../codes/IssuedCodePanel";
 import { EmptyState } from "../ui/EmptyState";
 import { Footnote } from "../ui/Footnote";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useRevokeStudentSession, useUnpairStudent } from "../../hooks/useLinking";
+import { useRevokeStudentSession, useUnpairStudent } from "../../hooks/api/useLinking";
 import { useSheet } from "../../hooks/useSheet";
 import { showDialog } from "../../state/dialog";
 import { formatInstant } from "../../utils/dates";

@@ -2,14 +2,18 @@ import { useFieldArray, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../api/fieldLimits";
 import type { Schemas } from "../../api/types";
+import { useDeleteClass, useListing, useSaveClass } from "../../hooks/api/useListing";
+import { confirmDeletion } from "../../state/dialog";
+import { WEEKDAYS } from "../../utils/dates";
+import {
+  expandSchedules,
+  groupSlots,
+  type ClassSchedule,
+} from "../../utils/listing/classSchedules";
 import { FormField } from "../forms/FormField";
 import { TextField } from "../forms/TextField";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { Button } from "../ui/Button";
-import { useDeleteClass, useListing, useSaveClass } from "../../hooks/useListing";
-import { confirmDeletion } from "../../state/dialog";
-import { expandSchedules, groupSlots, type ClassSchedule } from "../../utils/classSchedules";
-import { WEEKDAYS } from "../../utils/dates";
 import { ScheduleFields, type ClassValues } from "./ScheduleFields";
 
 const NEW_SCHEDULE: ClassSchedule = { weekdays: [], start: "16:00", end: "18:00" };

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { Schemas } from "../../api/types";
-import { useEditedListing } from "../../hooks/useListing";
+import { useEditedListing } from "../../hooks/api/useListing";
 import { ScreenFallback } from "../layout/ScreenFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";
 

@@ -1,12 +1,12 @@
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { SPACE } from "../../constants/theme";
+import { createStylesHook } from "../../hooks/createStylesHook";
+import { hasOverlap, type ClassSchedule } from "../../utils/listing/classSchedules";
 import { FormField } from "../forms/FormField";
 import { TimeField } from "../forms/TimeField";
 import { Column, Row } from "../ui/Flex";
 import { TextButton } from "../ui/TextButton";
-import { SPACE } from "../../constants/theme";
-import { createStylesHook } from "../../hooks/createStylesHook";
-import { hasOverlap, type ClassSchedule } from "../../utils/classSchedules";
 import { WeekdaysField } from "./WeekdaysField";
 
 export interface ClassValues {

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useUnreadNotificationCount } from "../../hooks/useNotifications";
+import { useUnreadNotificationCount } from "../../hooks/api/useNotifications";
 import { IconButton } from "../ui/IconButton";
 
 /** For the `actions` of a signed-in user's TabScreen. */

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useDevicePermission } from "../../hooks/useDevicePermission";
+import { useDevicePermission } from "../../hooks/device/useDevicePermission";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { Banner } from "../ui/Banner";
 import { TextButton } from "../ui/TextButton";

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useNotificationPrompt } from "../../hooks/useNotificationPrompt";
+import { useNotificationPrompt } from "../../hooks/device/useNotificationPrompt";
 import type { NotificationPromptReason } from "../../state/notificationPrompts";
 
 /** Asks for the notification permission when its screen is in front. */

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { useRosterLinks } from "../../hooks/useRosterLinks";
+import { useRosterLinks } from "../../hooks/api/useRosterLinks";
 import { formatDate } from "../../utils/dates";
 import { describeInvoice, isUnpaid } from "../../utils/roster/invoices";
-import { AmountListRow } from "../family/AmountListRow";
+import { AmountListRow } from "../money/AmountListRow";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";

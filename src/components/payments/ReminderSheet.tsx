@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useReminderPreview, useSendReminders } from "../../hooks/usePayments";
+import { useReminderPreview, useSendReminders } from "../../hooks/api/usePayments";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { QueryContent } from "../layout/QueryContent";
 import { Sheet, type SheetProps } from "../overlays/Sheet";

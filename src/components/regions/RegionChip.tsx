@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSheet } from "../../hooks/useSheet";
-import { formatRegion, type Region } from "../../utils/regions";
+import { formatRegion, type Region } from "../../utils/directory/regions";
 import { Chip } from "../ui/Chip";
 import { RegionSheet } from "./RegionSheet";
 

@@ -2,10 +2,15 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import type { Schemas } from "../../api/types";
 import { DASHED_BORDER, RADIUS, SPACE } from "../../constants/theme";
+import { useRegions } from "../../hooks/api/useRegions";
 import { createStylesHook } from "../../hooks/createStylesHook";
-import { useRegions } from "../../hooks/useRegions";
+import {
+  containsRegion,
+  formatSido,
+  sortByProvince,
+  type Region,
+} from "../../utils/directory/regions";
 import { formatNumber } from "../../utils/money";
-import { containsRegion, formatSido, sortByProvince, type Region } from "../../utils/regions";
 import { QueryFallback } from "../layout/QueryFallback";
 import { SkeletonBlock } from "../skeletons/Skeleton";
 import { Text } from "../ui/Text";

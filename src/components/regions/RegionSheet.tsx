@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { formatSido, type Region } from "../../utils/regions";
+import { formatSido, type Region } from "../../utils/directory/regions";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { Button } from "../ui/Button";
 import { Column } from "../ui/Flex";

@@ -2,7 +2,7 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../constants/theme";
-import { formatSido, getChildLevel, type Region } from "../../utils/regions";
+import { formatSido, getChildLevel, type Region } from "../../utils/directory/regions";
 import { Chip } from "../ui/Chip";
 import { Row } from "../ui/Flex";
 import { Icon } from "../ui/Icon";

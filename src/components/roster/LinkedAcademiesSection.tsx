@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useDeleteRosterLink, useRosterLinks } from "../../hooks/useRosterLinks";
+import { useDeleteRosterLink, useRosterLinks } from "../../hooks/api/useRosterLinks";
 import { showDialog } from "../../state/dialog";
 import { describeInvoice, isUnpaid } from "../../utils/roster/invoices";
 import { formatPaymentDay } from "../../utils/roster/text";

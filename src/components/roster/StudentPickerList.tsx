@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Selection } from "../../hooks/useSelection";
 import type { Roster, RosterEntry } from "../../types/roster";
-import { matchesName } from "../../utils/roster/search";
+import { matchesName } from "../../utils/names";
 import { describeClasses } from "../../utils/roster/text";
 import { SearchField } from "../forms/SearchField";
 import { Avatar } from "../ui/Avatar";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useRoster } from "../../hooks/useRoster";
+import { useRoster } from "../../hooks/api/useRoster";
 import { useSelection } from "../../hooks/useSelection";
 import { QueryContent } from "../layout/QueryContent";
 import { Sheet, type SheetProps } from "../overlays/Sheet";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useChildSafetyStatuses } from "../../hooks/useChildLocation";
+import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useChildSafetyStatuses } from "../../hooks/useChildLocation";
+import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
 import { formatInstant } from "../../utils/dates";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";

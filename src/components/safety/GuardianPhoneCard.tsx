@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useProfile, useSaveProfile } from "../../hooks/useProfile";
+import { useProfile, useSaveProfile } from "../../hooks/api/useProfile";
 import { useSheet } from "../../hooks/useSheet";
 import { ProfileSheet } from "../account/ProfileSheet";
 import { Card } from "../ui/Card";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useProfile } from "../../hooks/useProfile";
+import { useProfile } from "../../hooks/api/useProfile";
 import { useOwnShare } from "../../state/locationShare";
 import { useSessionStore } from "../../state/session";
 import { ActionTile } from "../ui/ActionTile";

@@ -1,7 +1,7 @@
 import type { PriceSelection } from "../../api/academies";
 import { AcademyDetailScreen } from "../../screens/AcademyDetail";
 import { AcademyMapScreen } from "../../screens/AcademyMap";
-import type { AcademyLocation } from "../../utils/academyLocation";
+import type { AcademyLocation } from "../../utils/directory/academyLocation";
 import { Stack } from "../Stack";
 
 export type DirectoryParamList = {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { InviteCodeForm } from "../../components/codes/InviteCodeForm";
-import { useAcceptGuardianInvite } from "../../hooks/useLinking";
+import { useAcceptGuardianInvite } from "../../hooks/api/useLinking";
 import type { ScreenProps } from "../../navigation/types";
 import { showSuccessToast } from "../../state/toast";
 

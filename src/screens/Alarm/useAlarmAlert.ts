@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
 import { hasErrorCode, isTransientError } from "../../api/errors";
-import { useSendAlarmAlert } from "../../hooks/useLocationSharing";
+import { useSendAlarmAlert } from "../../hooks/api/useLocationSharing";
 import { useSessionStore } from "../../state/session";
 
 export const ALERT_DELAY_SECONDS = 5;

@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
 import { hasErrorCode } from "../../api/errors";
 import type { Schemas } from "../../api/types";
-import { useRecordScan } from "../../hooks/useAttendance";
-import { useCurrentPosition } from "../../hooks/useCurrentPosition";
-import { useDevicePermission } from "../../hooks/useDevicePermission";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useRecordScan } from "../../hooks/api/useAttendance";
+import { useCurrentPosition } from "../../hooks/device/useCurrentPosition";
+import { useDevicePermission } from "../../hooks/device/useDevicePermission";
+import { useIsOnline } from "../../hooks/device/useIsOnline";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { findAccessFault, type LocationFault } from "../../services/location";
 import { reportError } from "../../state/toast";

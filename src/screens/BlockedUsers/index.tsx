@@ -4,7 +4,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Footnote } from "../../components/ui/Footnote";
-import { useBlocks } from "../../hooks/useModeration";
+import { useBlocks } from "../../hooks/api/useModeration";
 import { BlockRow } from "./components/BlockRow";
 
 export function BlockedUsersScreen() {

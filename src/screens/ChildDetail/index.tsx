@@ -5,7 +5,7 @@ import { LinkingSections } from "../../components/linking/LinkingSections";
 import { DueInvoicesSection } from "../../components/payments/DueInvoicesSection";
 import { LinkedAcademiesSection } from "../../components/roster/LinkedAcademiesSection";
 import { ChildLocationRow } from "../../components/safety/ChildLocationRow";
-import { useChild } from "../../hooks/useHousehold";
+import { useChild } from "../../hooks/api/useHousehold";
 import type { ScreenProps } from "../../navigation/types";
 import { ChildSummaryCard } from "./components/ChildSummaryCard";
 import { DeleteChildButton } from "./components/DeleteChildButton";

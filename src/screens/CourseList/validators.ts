@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import { validateAmount } from "../../components/forms/validators";
-import { calculateMonthlyFee, type CourseValues } from "../../utils/courseForm";
+import { calculateMonthlyFee, type CourseValues } from "../../utils/listing/courseForm";
 import { formatMoney, MAX_AMOUNT_KRW } from "../../utils/money";
 
 export function validatePositiveAmount(amountKRW: number): string | undefined {

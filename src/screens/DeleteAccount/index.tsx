@@ -9,7 +9,7 @@ import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { Section } from "../../components/ui/Section";
 import { SwitchRow } from "../../components/ui/SwitchRow";
-import { useDeleteAccount } from "../../hooks/useAccount";
+import { useDeleteAccount } from "../../hooks/api/useAccount";
 import { useSession } from "../../state/session";
 import { showSuccessToast } from "../../state/toast";
 import { CONSEQUENCE_ICONS, CONSEQUENCES_BY_ROLE } from "./consequences";

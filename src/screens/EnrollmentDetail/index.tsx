@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { Button } from "../../components/ui/Button";
-import { useEnrollment } from "../../hooks/useHousehold";
+import { useEnrollment } from "../../hooks/api/useHousehold";
 import type { ScreenProps } from "../../navigation/types";
 import { CurrentFeesCard } from "./components/CurrentFeesCard";
 import { EnrollmentActions } from "./components/EnrollmentActions";

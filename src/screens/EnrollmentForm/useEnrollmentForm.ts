@@ -10,7 +10,7 @@ import {
   createFeeItemValues,
   parseFeeItems,
   type FeeItemValues,
-} from "../../utils/enrollmentForms";
+} from "../../utils/family/enrollmentForms";
 
 export interface EnrollmentValues extends Omit<RequestBody<"updateEnrollment">, "subject"> {
   subject: Schemas["Subject"] | null;

@@ -7,7 +7,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { useEntrance } from "../../hooks/useEntrance";
+import { useEntrance } from "../../hooks/api/useEntrance";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { createPosterPdf } from "../../utils/attendance/createPosterPdf";

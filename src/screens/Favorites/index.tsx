@@ -7,9 +7,9 @@ import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { VirtualList } from "../../components/layout/VirtualList";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Footnote } from "../../components/ui/Footnote";
-import { useFavorites } from "../../hooks/useFavorites";
+import { useFavorites } from "../../hooks/api/useFavorites";
 import type { ScreenProps } from "../../navigation/types";
-import { FAVORITE_OPERATION_IDS } from "../../utils/favorites";
+import { FAVORITE_OPERATION_IDS } from "../../utils/directory/favorites";
 import { FavoriteItem } from "./components/FavoriteItem";
 
 export function FavoritesScreen({ navigation }: ScreenProps<"Favorites">) {

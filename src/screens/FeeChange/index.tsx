@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
 import { StackScreen } from "../../components/layout/StackScreen";
-import { useEnrollment } from "../../hooks/useHousehold";
+import { useEnrollment } from "../../hooks/api/useHousehold";
 import type { ScreenProps } from "../../navigation/types";
 import { FeeChangeForm } from "./components/FeeChangeForm";
 

@@ -9,8 +9,8 @@ import {
   createFeeItemValues,
   parseFeeItems,
   type FeeItemValues,
-} from "../../utils/enrollmentForms";
-import { clampMonth, getItemsInMonth } from "../../utils/fees";
+} from "../../utils/family/enrollmentForms";
+import { clampMonth, getItemsInMonth } from "../../utils/family/fees";
 
 interface FeeChangeValues {
   month: string;

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
-import { useRoster } from "../../hooks/useRoster";
+import { useRoster } from "../../hooks/api/useRoster";
 import type { ScreenProps } from "../../navigation/types";
 import { AssessmentForm } from "./components/AssessmentForm";
 

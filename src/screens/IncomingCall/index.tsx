@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from "react-native";
 import { FullScreen } from "../../components/safety/FullScreen";
 import { Row } from "../../components/ui/Flex";
 import { FULL_SCREEN_COLORS, SPACE } from "../../constants/theme";
-import { useSoundLoop } from "../../hooks/useSoundLoop";
+import { useSoundLoop } from "../../hooks/device/useSoundLoop";
 import type { ScreenProps } from "../../navigation/types";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { CallButton } from "./components/CallButton";

@@ -11,7 +11,7 @@ import {
   INQUIRY_OPERATION_IDS,
   useArchivedInquiries,
   useUpdateInquiry,
-} from "../../hooks/useInquiries";
+} from "../../hooks/api/useInquiries";
 import { showSuccessToast } from "../../state/toast";
 import { applyInquiryEdits } from "../../utils/inquiries";
 

@@ -7,7 +7,7 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { IconButton } from "../../components/ui/IconButton";
-import { INQUIRY_OPERATION_IDS, useInquiryBoard } from "../../hooks/useInquiries";
+import { INQUIRY_OPERATION_IDS, useInquiryBoard } from "../../hooks/api/useInquiries";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
 import type { EditedInquiry } from "../../utils/inquiries";
 import { BoardShape } from "./components/BoardShape";

@@ -13,7 +13,7 @@ import { Card } from "../../components/ui/Card";
 import { Footnote } from "../../components/ui/Footnote";
 import { IconTile } from "../../components/ui/IconTile";
 import { ListRow } from "../../components/ui/ListRow";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useIsOnline } from "../../hooks/device/useIsOnline";
 import type { ScreenProps } from "../../navigation/types";
 import { useSession } from "../../state/session";
 import { useInquiryForm } from "./useInquiryForm";

@@ -3,9 +3,9 @@ import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
+import { useSendInquiry } from "../../hooks/api/useInquiries";
+import { useProfile } from "../../hooks/api/useProfile";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useSendInquiry } from "../../hooks/useInquiries";
-import { useProfile } from "../../hooks/useProfile";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { showErrorToast, showSuccessToast } from "../../state/toast";
 

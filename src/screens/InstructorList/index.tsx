@@ -10,7 +10,7 @@ import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { ListRow } from "../../components/ui/ListRow";
-import { useListing } from "../../hooks/useListing";
+import { useListing } from "../../hooks/api/useListing";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
 import { InstructorSheet } from "./components/InstructorSheet";
 

@@ -6,7 +6,7 @@ import { Card } from "../../components/ui/Card";
 import { Column } from "../../components/ui/Flex";
 import { Text } from "../../components/ui/Text";
 import { LEGAL_EFFECTIVE_DATE } from "../../constants/account";
-import { useSupportContact } from "../../hooks/useSupportContact";
+import { useSupportContact } from "../../hooks/api/useSupportContact";
 import type { ScreenProps } from "../../navigation/types";
 import { formatDate } from "../../utils/dates";
 

@@ -15,7 +15,7 @@ import { Footnote } from "../../components/ui/Footnote";
 import { LinkRow } from "../../components/ui/LinkRow";
 import { Tag } from "../../components/ui/Tag";
 import { Text } from "../../components/ui/Text";
-import { useEditedListing } from "../../hooks/useListing";
+import { useEditedListing } from "../../hooks/api/useListing";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 
 const SKELETON = (

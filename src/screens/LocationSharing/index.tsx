@@ -9,7 +9,7 @@ import { Card } from "../../components/ui/Card";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { IconTile } from "../../components/ui/IconTile";
 import { ListRow } from "../../components/ui/ListRow";
-import { useLocationShareRecords } from "../../hooks/useLocationSharing";
+import { useLocationShareRecords } from "../../hooks/api/useLocationSharing";
 import type { ScreenProps } from "../../navigation/types";
 import { AuditHeading } from "./components/AuditHeading";
 import { ShareRecordCard } from "./components/ShareRecordCard";

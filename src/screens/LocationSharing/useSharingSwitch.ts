@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { hasErrorCode } from "../../api/errors";
-import { useAppResume } from "../../hooks/useAppResume";
 import {
   useGiveLocationConsent,
   useLocationSharingStatus,
   useStartSharing,
   useStopSharing,
-} from "../../hooks/useLocationSharing";
+} from "../../hooks/api/useLocationSharing";
+import { useAppResume } from "../../hooks/device/useAppResume";
 import { useSheet } from "../../hooks/useSheet";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { findAccessFault, type LocationAccessFault } from "../../services/location";

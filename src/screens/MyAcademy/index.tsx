@@ -1,5 +1,5 @@
+import { useOwnership } from "../../hooks/api/useOwnership";
 import { OwnedAcademyContext } from "../../hooks/useOwnedAcademy";
-import { useOwnership } from "../../hooks/useOwnership";
 import { OwnerHome } from "./components/OwnerHome";
 import { UnverifiedHome } from "./components/UnverifiedHome";
 

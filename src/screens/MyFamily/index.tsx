@@ -6,7 +6,7 @@ import { InboxButton } from "../../components/inbox/InboxButton";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
-import { AcceptInviteRow } from "../../components/linking/AcceptInviteRow";
+import { AcceptGuardianInviteRow } from "../../components/linking/AcceptGuardianInviteRow";
 import { NotificationBell } from "../../components/notifications/NotificationBell";
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
 import { DueInvoicesSection } from "../../components/payments/DueInvoicesSection";
@@ -15,8 +15,8 @@ import { ChildSafetyCard } from "../../components/safety/ChildSafetyCard";
 import { SafetyTools } from "../../components/safety/SafetyTools";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Section } from "../../components/ui/Section";
-import { useHousehold } from "../../hooks/useHousehold";
-import { useNow } from "../../hooks/useNow";
+import { useHousehold } from "../../hooks/api/useHousehold";
+import { useNow } from "../../hooks/time/useNow";
 import { useSheet } from "../../hooks/useSheet";
 import { formatInstant } from "../../utils/dates";
 import { HouseholdOverview } from "./components/HouseholdOverview";
@@ -59,7 +59,7 @@ export function MyFamilyScreen() {
         {household && (
           <Section title={t("family.invitesTitle")}>
             <AcceptRosterInviteRow />
-            <AcceptInviteRow />
+            <AcceptGuardianInviteRow />
           </Section>
         )}
         <SafetyTools />

@@ -2,9 +2,9 @@ import { onlineManager } from "@tanstack/react-query";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs } from "../../../test/testEnvironment";
-import { enqueueEdit } from "../../cache/editQueue";
 import { useSessionStore } from "../../state/session";
 import { useSheetStore } from "../../state/sheets";
+import { enqueueEdit } from "../../sync/editQueue";
 import { MyInfoScreen } from ".";
 
 const pressControl = async (role, name) =>

@@ -5,7 +5,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { NoticeTextCard } from "../../components/notices/NoticeTextCard";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { IconButton } from "../../components/ui/IconButton";
-import { useDeleteNotice, useNotice } from "../../hooks/useNotices";
+import { useDeleteNotice, useNotice } from "../../hooks/api/useNotices";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import type { ScreenProps } from "../../navigation/types";
 import { confirmDeletion } from "../../state/dialog";

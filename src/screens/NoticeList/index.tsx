@@ -4,7 +4,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { useNotices } from "../../hooks/useNotices";
+import { useNotices } from "../../hooks/api/useNotices";
 import type { ScreenProps } from "../../navigation/types";
 import { SentNoticeCard } from "./components/SentNoticeCard";
 

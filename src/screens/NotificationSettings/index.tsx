@@ -8,8 +8,8 @@ import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Card } from "../../components/ui/Card";
 import { Footnote } from "../../components/ui/Footnote";
 import { Section } from "../../components/ui/Section";
-import { useNotificationSettings } from "../../hooks/useNotifications";
-import { SettingRow } from "./components/SettingRow";
+import { useNotificationSettings } from "../../hooks/api/useNotifications";
+import { TopicRow } from "./components/TopicRow";
 
 const GROUPS = ["safety", "academy", "community", "account"] as const;
 
@@ -40,7 +40,7 @@ function SettingGroups({ settings }: { settings: Schemas["NotificationSetting"][
       <Section key={group} title={t(`notifications.groups.${group}`)}>
         <Card variant="list">
           {groupSettings.map((setting) => (
-            <SettingRow key={setting.topic} setting={setting} />
+            <TopicRow key={setting.topic} setting={setting} />
           ))}
         </Card>
       </Section>

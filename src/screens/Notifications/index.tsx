@@ -7,8 +7,8 @@ import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { IconButton } from "../../components/ui/IconButton";
 import { Section } from "../../components/ui/Section";
-import { useMarkNotificationsRead, useNotifications } from "../../hooks/useNotifications";
-import { useNow } from "../../hooks/useNow";
+import { useMarkNotificationsRead, useNotifications } from "../../hooks/api/useNotifications";
+import { useNow } from "../../hooks/time/useNow";
 import { getDayHeadings } from "../../utils/dayHeadings";
 import { NotificationCard } from "./components/NotificationCard";
 

@@ -5,7 +5,7 @@ import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
-import { usePricePosition } from "../../hooks/usePricePosition";
+import { usePricePosition } from "../../hooks/api/usePricePosition";
 import { GroupSelector } from "./components/GroupSelector";
 import { PositionReport } from "./components/PositionReport";
 

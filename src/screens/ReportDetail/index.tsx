@@ -7,7 +7,7 @@ import { ReportFiguresCard } from "../../components/reports/ReportFiguresCard";
 import { ReportTextCard } from "../../components/reports/ReportTextCard";
 import { ListCardShape, TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { Banner } from "../../components/ui/Banner";
-import { useReport } from "../../hooks/useReports";
+import { useReport } from "../../hooks/api/useReports";
 import type { ScreenProps } from "../../navigation/types";
 import { DraftEditor } from "./components/DraftEditor";
 

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { RequestBody, Schemas } from "../../api/types";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import {
   useDeleteReportDraft,
   useGenerateReports,
   useSendReports,
   useUpdateReportDraft,
-} from "../../hooks/useReports";
+} from "../../hooks/api/useReports";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { confirmDeletion, showDialog } from "../../state/dialog";
 import { showSuccessToast } from "../../state/toast";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useGenerateReports, useSendReports } from "../../hooks/useReports";
+import { useGenerateReports, useSendReports } from "../../hooks/api/useReports";
 import { getLanguage } from "../../locales/i18n";
 import { showDialog } from "../../state/dialog";
 import { showErrorToast, showSuccessToast } from "../../state/toast";

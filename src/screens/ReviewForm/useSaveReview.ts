@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { hasErrorCode } from "../../api/errors";
 import type { RequestBody } from "../../api/types";
-import { useCreateReview, useUpdateReview } from "../../hooks/usePosts";
+import { useCreateReview, useUpdateReview } from "../../hooks/api/usePosts";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { showDialog } from "../../state/dialog";
 

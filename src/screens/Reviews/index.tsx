@@ -4,13 +4,13 @@ import { HiddenReviewNotes } from "../../components/community/HiddenReviewNotes"
 import { PostMenu } from "../../components/community/PostMenu";
 import { RatingSummaryCard } from "../../components/community/RatingSummaryCard";
 import { ThreadCard } from "../../components/community/ThreadCard";
+import { useReviewAction } from "../../components/community/usePostingActions";
 import { PagedList } from "../../components/layout/PagedList";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { useReviewAction } from "../../hooks/usePostingActions";
-import { useReviews } from "../../hooks/usePosts";
+import { useReviews } from "../../hooks/api/usePosts";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
 import type { ScreenProps } from "../../navigation/types";
 import type { Post } from "../../types/community";

@@ -7,7 +7,7 @@ import { RefusedRosterEdits } from "../../components/roster/RefusedRosterEdits";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { IconButton } from "../../components/ui/IconButton";
-import { useRoster } from "../../hooks/useRoster";
+import { useRoster } from "../../hooks/api/useRoster";
 import { useSelection } from "../../hooks/useSelection";
 import { useSheet } from "../../hooks/useSheet";
 import type { ScreenProps } from "../../navigation/types";

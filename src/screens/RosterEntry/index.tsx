@@ -11,7 +11,7 @@ import { HeroCardShape, ListCardShape } from "../../components/skeletons/Skeleto
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Footnote } from "../../components/ui/Footnote";
 import { IconButton } from "../../components/ui/IconButton";
-import { useRoster, useRosterEntryDetail } from "../../hooks/useRoster";
+import { useRoster, useRosterEntryDetail } from "../../hooks/api/useRoster";
 import type { ScreenProps } from "../../navigation/types";
 import type { RosterEntry } from "../../types/roster";
 import { getRosterEntryValues } from "../../utils/roster/edits";

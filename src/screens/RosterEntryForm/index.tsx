@@ -15,7 +15,7 @@ import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { ChipMultiSelect } from "../../components/ui/ChipMultiSelect";
 import { LinkRow } from "../../components/ui/LinkRow";
-import { useRoster } from "../../hooks/useRoster";
+import { useRoster } from "../../hooks/api/useRoster";
 import type { ScreenProps } from "../../navigation/types";
 import { useRosterEntryForm } from "./useRosterEntryForm";
 

@@ -9,7 +9,7 @@ import { AcademyTile } from "../../components/academy/AcademyTile";
 import { updateComparisonEntry, useComparisonStore } from "../../state/comparison";
 import { addToComparison } from "../../state/comparisonActions";
 import { updateSearch, useSearchSessionStore, useSearchStore } from "../../state/search";
-import { EMPTY_FILTERS } from "../../utils/searchCriteria";
+import { EMPTY_FILTERS } from "../../utils/directory/searchCriteria";
 import { SearchScreen } from ".";
 
 // Every render of a card renders its tile, so the calls count card renders.

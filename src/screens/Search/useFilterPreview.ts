@@ -1,7 +1,7 @@
-import { useAcademySearch } from "../../hooks/useAcademies";
+import { useAcademySearch } from "../../hooks/api/useAcademies";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
-import { useSearchCriteria } from "../../hooks/useSearchCriteria";
-import type { SearchFilters } from "../../utils/searchCriteria";
+import type { SearchFilters } from "../../utils/directory/searchCriteria";
+import { useSearchCriteria } from "./useSearchCriteria";
 import { useSearchQuery } from "./useSearchQuery";
 import { areFiltersValid } from "./validateFilters";
 

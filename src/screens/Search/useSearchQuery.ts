@@ -1,5 +1,5 @@
 import type { AcademySearchQuery } from "../../api/academies";
-import { createFilterQuery, type SearchCriteria } from "../../utils/searchCriteria";
+import { createFilterQuery, type SearchCriteria } from "../../utils/directory/searchCriteria";
 import { useSortQuery } from "./useSearchSort";
 
 /** The request that lists `criteria` in the selected order. */

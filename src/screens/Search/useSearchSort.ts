@@ -2,7 +2,7 @@ import { create } from "zustand";
 import type { AcademySearchQuery } from "../../api/academies";
 import type { Schemas } from "../../api/types";
 import type { MapPoint } from "../../components/map/messages";
-import { useCurrentPosition } from "../../hooks/useCurrentPosition";
+import { useCurrentPosition } from "../../hooks/device/useCurrentPosition";
 import { DEFAULT_SORT, updateSearch, useSearchStore } from "../../state/search";
 
 type SortQuery = { sort: Schemas["AcademySort"] } & Pick<AcademySearchQuery, "lat" | "lng">;

@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import { validateAmount } from "../../components/forms/validators";
-import type { SearchFilters } from "../../utils/searchCriteria";
+import type { SearchFilters } from "../../utils/directory/searchCriteria";
 
 const MAX_CAPACITY = 9999;
 

@@ -4,7 +4,7 @@ import { PagedList } from "../../components/layout/PagedList";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { useSentInquiries } from "../../hooks/useInquiries";
+import { useSentInquiries } from "../../hooks/api/useInquiries";
 import { SentInquiryCard } from "./components/SentInquiryCard";
 
 export function SentInquiriesScreen() {

@@ -3,9 +3,9 @@ import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { hasErrorCode } from "../../api/errors";
 import type { Schemas } from "../../api/types";
-import { useRequestSignInCode, useVerifySignInCode } from "../../hooks/useAccount";
+import { useRequestSignInCode, useVerifySignInCode } from "../../hooks/api/useAccount";
 import { useAction } from "../../hooks/useAction";
-import { normalizeEmail } from "../../utils/signIn";
+import { normalizeEmail } from "../../utils/account/signIn";
 
 export const SIGN_IN_STEPS = ["email", "code", "profile"] as const;
 export type SignInStep = (typeof SIGN_IN_STEPS)[number];

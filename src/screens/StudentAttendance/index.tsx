@@ -9,7 +9,7 @@ import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { PeriodStepper } from "../../components/ui/PeriodStepper";
-import { useStudentAttendance } from "../../hooks/useAttendanceBook";
+import { useStudentAttendance } from "../../hooks/api/useAttendanceBook";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
 import type { ScreenProps } from "../../navigation/types";
 import { getDayRecords } from "../../utils/attendance/calendar";

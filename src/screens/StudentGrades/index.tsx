@@ -6,7 +6,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { useStudentGrades } from "../../hooks/useGrades";
+import { useStudentGrades } from "../../hooks/api/useGrades";
 import type { ScreenProps } from "../../navigation/types";
 import { GradeHistory } from "./components/GradeHistory";
 import { PendingGrades } from "./components/PendingGrades";

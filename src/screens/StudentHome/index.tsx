@@ -7,8 +7,8 @@ import { NotificationBell } from "../../components/notifications/NotificationBel
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
 import { SafetyTools } from "../../components/safety/SafetyTools";
 import { Row } from "../../components/ui/Flex";
-import { useProfile } from "../../hooks/useProfile";
-import { formatVocativeName } from "../../utils/childNames";
+import { useProfile } from "../../hooks/api/useProfile";
+import { formatVocativeName } from "../../utils/family/childNames";
 import { PairingCard } from "./components/PairingCard";
 import { ScanCard } from "./components/ScanCard";
 import { TodayClasses } from "./components/TodayClasses";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useTodayAttendance } from "../../hooks/useAttendance";
-import { useToday } from "../../hooks/useToday";
+import { useTodayAttendance } from "../../hooks/api/useAttendance";
+import { useToday } from "../../hooks/time/useToday";
 import { sumBy } from "../../utils/collections";
 import { formatDate } from "../../utils/dates";
 

@@ -8,7 +8,7 @@ import { PagedList } from "../../components/layout/PagedList";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { useThread } from "../../hooks/usePosts";
+import { useThread } from "../../hooks/api/usePosts";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
 import type { ScreenProps } from "../../navigation/types";
 import type { Post } from "../../types/community";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { useCreateReply } from "../../hooks/api/usePosts";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useCreateReply } from "../../hooks/usePosts";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { showSuccessToast } from "../../state/toast";
 

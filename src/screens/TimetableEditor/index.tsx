@@ -12,9 +12,9 @@ import { Footnote } from "../../components/ui/Footnote";
 import { IconTile } from "../../components/ui/IconTile";
 import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
-import { useListing } from "../../hooks/useListing";
+import { useListing } from "../../hooks/api/useListing";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
-import { formatSlots, type ClassSlot } from "../../utils/classSchedules";
+import { formatSlots, type ClassSlot } from "../../utils/listing/classSchedules";
 import { WeekGrid } from "./components/WeekGrid";
 import { getClassTone } from "./getClassTone";
 

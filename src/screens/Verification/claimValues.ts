@@ -1,9 +1,9 @@
 import { t } from "i18next";
 import type { RequestBody, Schemas } from "../../api/types";
-import { findBusinessNumberError } from "../../utils/businessNumber";
 import { getSeoulDate } from "../../utils/dates";
-import { parseTypedDate } from "../../utils/parseTypedDate";
-import type { Region } from "../../utils/regions";
+import type { Region } from "../../utils/directory/regions";
+import { findBusinessNumberError } from "../../utils/verification/businessNumber";
+import { parseTypedDate } from "../../utils/verification/parseTypedDate";
 
 export interface ClaimValues {
   isUnlisted: boolean;

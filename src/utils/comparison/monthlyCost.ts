@@ -1,7 +1,7 @@
 import type { Schemas } from "../../api/types";
 import type { ComparisonEntry } from "../../state/comparison";
 import { sumBy } from "../collections";
-import { getListedHours } from "../courses";
+import { getListedHours } from "../directory/courses";
 
 export type CostAssumptions = Pick<ComparisonEntry, "hours" | "coveredHours" | "addedExtras">;
 

@@ -3,7 +3,7 @@ import { t } from "i18next";
 import type { Schemas } from "../../api/types";
 import type { Tone } from "../../constants/theme";
 import { sumBy } from "../collections";
-import { formatExtraLabel, formatHours } from "../courses";
+import { formatExtraLabel, formatHours } from "../directory/courses";
 import { formatMoney, formatNumber } from "../money";
 import type { ComparisonColumn } from "./columns";
 import type { Ranking } from "./ranking";

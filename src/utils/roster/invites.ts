@@ -1,8 +1,8 @@
 import { t } from "i18next";
 import type { RequestBody, Schemas } from "../../api/types";
 import type { Child } from "../../types/household";
-import { hasEndedBefore } from "../fees";
-import { normalizeName } from "./search";
+import { hasEndedBefore } from "../family/fees";
+import { normalizeName } from "../names";
 
 type RosterInvite = Schemas["RosterInvite"];
 

@@ -1,10 +1,10 @@
 import { fieldLimits } from "../../api/fieldLimits";
 import type { Roster } from "../../types/roster";
+import { normalizeName } from "../names";
 import { getClassKey } from "./pasteClasses";
 import { parseHeader, splitPastedLines, type Column, type PastedLine } from "./pasteLines";
 import { parseColumnRow, parseFreeRows, type CellProblem, type PastedRow } from "./pasteRows";
 import type { PastedValues } from "./pasteValues";
-import { normalizeName } from "./search";
 
 const TITLE_WORDS =
   /명단|명부|목록|현황|합계|소계|총계|학원$|^총( |\d|원?$)|\b(roster|list|total)\b/i;

@@ -1,5 +1,5 @@
 import type { Schemas } from "../../api/types";
-import { normalizeName } from "./search";
+import { normalizeName } from "../names";
 
 type Classes = Schemas["RosterClass"][];
 

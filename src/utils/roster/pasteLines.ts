@@ -1,4 +1,4 @@
-import { normalizeName } from "./search";
+import { normalizeName } from "../names";
 import type { ValueField } from "./pasteValues";
 
 export interface PastedLine {

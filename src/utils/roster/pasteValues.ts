@@ -2,8 +2,8 @@ import type { Schemas } from "../../api/types";
 import { CHILD_GRADES } from "../../constants/domain";
 import type { RosterEntryValues } from "../../types/roster";
 import { parseMoney } from "../money";
+import { normalizeName } from "../names";
 import { parseClassIds } from "./pasteClasses";
-import { normalizeName } from "./search";
 import { LAST_PAYMENT_DAY } from "./text";
 
 /** An amount outside this range is more likely in another unit, or two numbers run together. */

@@ -6,7 +6,7 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { SPACE } from "../../../constants/theme";
-import { formatRegion } from "../../../utils/regions";
+import { formatRegion } from "../../../utils/directory/regions";
 
 const MAX_DISPLAY_NAME_LENGTH = 20;
 

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
-import { AmountRow } from "../../../components/family/AmountRow";
+import { AmountRow } from "../../../components/money/AmountRow";
 import { Column } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
 import { SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
+import { formatSido } from "../../../utils/directory/regions";
 import { formatNumber } from "../../../utils/money";
-import { formatSido } from "../../../utils/regions";
 
 /** The area's average with what it covers. Renders nothing for an area with no average. */
 export function AverageComparison({ price }: { price: Schemas["AcademyPrice"] }) {

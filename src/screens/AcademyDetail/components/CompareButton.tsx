@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { useCompareToggle } from "../../../components/academy/useCompareToggle";
 import { Button, type ButtonProps } from "../../../components/ui/Button";
 import { useColors } from "../../../hooks/useColors";
-import { useCompareToggle } from "../../../hooks/useCompareToggle";
 import { showSuccessToast } from "../../../state/toast";
 
 interface CompareButtonProps extends Pick<ButtonProps, "fill" | "style"> {

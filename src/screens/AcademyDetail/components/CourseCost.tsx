@@ -1,12 +1,17 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { AverageTag } from "../../../components/academy/AverageTag";
-import { AmountRow } from "../../../components/family/AmountRow";
+import { AmountRow } from "../../../components/money/AmountRow";
 import { Figure } from "../../../components/ui/Figure";
 import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
-import { formatExtraLabel, formatHours, getListedHours, roundHours } from "../../../utils/courses";
+import {
+  formatExtraLabel,
+  formatHours,
+  getListedHours,
+  roundHours,
+} from "../../../utils/directory/courses";
 import { formatMoney, formatNumber } from "../../../utils/money";
 import { AverageComparison } from "./AverageComparison";
 

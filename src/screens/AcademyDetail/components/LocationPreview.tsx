@@ -9,7 +9,7 @@ import { Icon } from "../../../components/ui/Icon";
 import { Touchable } from "../../../components/ui/Touchable";
 import { RADIUS, SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
-import { createAcademyLocation } from "../../../utils/academyLocation";
+import { createAcademyLocation } from "../../../utils/directory/academyLocation";
 
 /** A small map that opens the full one, with a note when the position is not exact. */
 export function LocationPreview({ academy }: { academy: Schemas["Academy"] }) {

@@ -5,7 +5,7 @@ import { Row } from "../../../components/ui/Flex";
 import { IconTile } from "../../../components/ui/IconTile";
 import { Section } from "../../../components/ui/Section";
 import { Text } from "../../../components/ui/Text";
-import { formatRegion } from "../../../utils/regions";
+import { formatRegion } from "../../../utils/directory/regions";
 import { LocationPreview } from "./LocationPreview";
 
 export function LocationSection({ academy }: { academy: Schemas["Academy"] }) {

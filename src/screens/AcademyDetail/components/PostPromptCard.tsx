@@ -1,9 +1,9 @@
+import type { PostingAction } from "../../../components/community/usePostingActions";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
 import { IconTile, type IconTileProps } from "../../../components/ui/IconTile";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { Text } from "../../../components/ui/Text";
-import type { PostingAction } from "../../../hooks/usePostingActions";
 
 interface PostPromptCardProps extends Pick<IconTileProps, "icon" | "tone"> {
   title: string;

@@ -5,12 +5,12 @@ import { HiddenReviewNotes } from "../../../components/community/HiddenReviewNot
 import { PostMenu } from "../../../components/community/PostMenu";
 import { RatingSummaryCard } from "../../../components/community/RatingSummaryCard";
 import { ThreadCard } from "../../../components/community/ThreadCard";
+import { useReviewAction } from "../../../components/community/usePostingActions";
 import { SectionFallback } from "../../../components/layout/SectionFallback";
 import { TextCardShapes } from "../../../components/skeletons/SkeletonShapes";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { Section } from "../../../components/ui/Section";
-import { useReviewAction } from "../../../hooks/usePostingActions";
-import { useReviews } from "../../../hooks/usePosts";
+import { useReviews } from "../../../hooks/api/usePosts";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import type { Post, PostedAcademy } from "../../../types/community";
 import { PostPromptCard } from "./PostPromptCard";

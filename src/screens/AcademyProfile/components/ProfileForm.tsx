@@ -19,7 +19,7 @@ import {
   findProfileChanges,
   parseCapacity,
   type ProfileValues,
-} from "../../../utils/academyProfileForm";
+} from "../../../utils/listing/academyProfileForm";
 import { formatNumber } from "../../../utils/money";
 
 const LIMITS = fieldLimits.updateAcademy;

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { InviteCodeForm } from "../../../components/codes/InviteCodeForm";
-import { usePreviewRosterInvite } from "../../../hooks/useRosterLinks";
+import { usePreviewRosterInvite } from "../../../hooks/api/useRosterLinks";
 
 export type EnteredInvite = Schemas["RosterInvite"] & { code: string };
 

@@ -10,7 +10,7 @@ import { Row } from "../../../components/ui/Flex";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
-import { useChild } from "../../../hooks/useHousehold";
+import { useChild } from "../../../hooks/api/useHousehold";
 import type { RootStackParamList } from "../../../navigation/types";
 import { getSeoulMonth } from "../../../utils/dates";
 import { createEnrollmentOffer } from "../../../utils/roster/invites";

@@ -5,7 +5,7 @@ import { FullScreenText } from "../../../components/safety/FullScreen";
 import { Row } from "../../../components/ui/Flex";
 import type { IconName } from "../../../components/ui/Icon";
 import { FULL_SCREEN_COLORS, RADIUS, SPACE } from "../../../constants/theme";
-import { useElapsedSeconds } from "../../../hooks/useElapsedSeconds";
+import { useElapsedSeconds } from "../../../hooks/time/useElapsedSeconds";
 import { ALERT_DELAY_SECONDS, type AlertStatus } from "../useAlarmAlert";
 
 const ICONS: Record<AlertStatus, IconName> = {

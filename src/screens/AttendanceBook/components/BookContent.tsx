@@ -7,7 +7,7 @@ import { SearchField } from "../../../components/forms/SearchField";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Column } from "../../../components/ui/Flex";
-import { useNow } from "../../../hooks/useNow";
+import { useNow } from "../../../hooks/time/useNow";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import {
   BOOK_FILTERS,
@@ -17,7 +17,7 @@ import {
   type BookFilter,
   type BookRow,
 } from "../../../utils/attendance/book";
-import { matchesName } from "../../../utils/roster/search";
+import { matchesName } from "../../../utils/names";
 import { ClassSection } from "./ClassSection";
 
 export function BookContent({ book }: { book: Schemas["AttendanceBook"] }) {

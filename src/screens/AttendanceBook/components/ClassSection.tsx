@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/ui/Card";
 import { ExpandableList } from "../../../components/ui/ExpandableList";
 import { Section } from "../../../components/ui/Section";
-import { useToday } from "../../../hooks/useToday";
+import { useToday } from "../../../hooks/time/useToday";
 import type { BookSection } from "../../../utils/attendance/book";
 import { formatTimeOfDay } from "../../../utils/dates";
 import { StudentRow } from "./StudentRow";

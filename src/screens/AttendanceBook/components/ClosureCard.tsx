@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { Card } from "../../../components/ui/Card";
 import { SwitchRow } from "../../../components/ui/SwitchRow";
-import { useSetClosureDay } from "../../../hooks/useAttendanceBook";
+import { useSetClosureDay } from "../../../hooks/api/useAttendanceBook";
 import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
 
 export function ClosureCard({ book }: { book: Schemas["AttendanceBook"] }) {

@@ -6,7 +6,7 @@ import { Chip } from "../../../components/ui/Chip";
 import { Column, Row } from "../../../components/ui/Flex";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
-import { useAddAttendanceEvent } from "../../../hooks/useAttendanceBook";
+import { useAddAttendanceEvent } from "../../../hooks/api/useAttendanceBook";
 import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
 import { showSuccessToast } from "../../../state/toast";
 import { isMissing, type BookRow } from "../../../utils/attendance/book";

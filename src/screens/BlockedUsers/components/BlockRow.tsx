@@ -4,7 +4,7 @@ import { Avatar } from "../../../components/ui/Avatar";
 import { Card } from "../../../components/ui/Card";
 import { ListRow } from "../../../components/ui/ListRow";
 import { TextButton } from "../../../components/ui/TextButton";
-import { useDeleteBlock } from "../../../hooks/useModeration";
+import { useDeleteBlock } from "../../../hooks/api/useModeration";
 import { showSuccessToast } from "../../../state/toast";
 import { formatInstant } from "../../../utils/dates";
 

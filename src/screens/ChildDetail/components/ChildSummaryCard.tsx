@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { PendingTag } from "../../../components/edits/PendingTag";
+import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { ChildFormSheet } from "../../../components/family/ChildFormSheet";
 import { SpendingHeadline } from "../../../components/family/SpendingHeadline";
-import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
 import { IconButton } from "../../../components/ui/IconButton";
 import { Text } from "../../../components/ui/Text";
-import { useCurrentMonth } from "../../../hooks/useCurrentMonth";
+import { useCurrentMonth } from "../../../hooks/time/useCurrentMonth";
 import { useSheet } from "../../../hooks/useSheet";
 import type { Child } from "../../../types/household";
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { enqueueEdit } from "../../../cache/editQueue";
 import { Footnote } from "../../../components/ui/Footnote";
 import { TextButton } from "../../../components/ui/TextButton";
 import { confirmDeletion } from "../../../state/dialog";
+import { enqueueEdit } from "../../../sync/editQueue";
 import type { Child } from "../../../types/household";
 
 export function DeleteChildButton({ child }: { child: Child }) {

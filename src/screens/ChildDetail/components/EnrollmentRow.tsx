@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { PendingTag } from "../../../components/edits/PendingTag";
-import { AmountListRow } from "../../../components/family/AmountListRow";
+import { AmountListRow } from "../../../components/money/AmountListRow";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { SUBJECT_TILES } from "../../../constants/domain";
 import type { Enrollment } from "../../../types/household";
-import { formatEnrollmentPeriod } from "../../../utils/enrollmentText";
-import { isActiveInMonth } from "../../../utils/fees";
-import { calculateSpending } from "../../../utils/spending";
+import { formatEnrollmentPeriod } from "../../../utils/family/enrollmentText";
+import { isActiveInMonth } from "../../../utils/family/fees";
+import { calculateSpending } from "../../../utils/family/spending";
 
 interface EnrollmentRowProps {
   childId: string;

@@ -4,9 +4,9 @@ import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
-import { useCurrentMonth } from "../../../hooks/useCurrentMonth";
+import { useCurrentMonth } from "../../../hooks/time/useCurrentMonth";
 import type { Child, Enrollment } from "../../../types/household";
-import { hasEndedBefore } from "../../../utils/fees";
+import { hasEndedBefore } from "../../../utils/family/fees";
 import { EnrollmentRow } from "./EnrollmentRow";
 
 export function EnrollmentSections({ child }: { child: Child }) {

@@ -4,7 +4,7 @@ import { IconButton } from "../../../components/ui/IconButton";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { updateComparisonEntry, type ComparisonEntry } from "../../../state/comparison";
-import { formatExtraLabel } from "../../../utils/courses";
+import { formatExtraLabel } from "../../../utils/directory/courses";
 import { formatMoney } from "../../../utils/money";
 
 export function AddedExtraList({ entry: { academyId, addedExtras } }: { entry: ComparisonEntry }) {

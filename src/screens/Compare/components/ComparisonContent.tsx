@@ -4,7 +4,7 @@ import { Skeleton } from "../../../components/skeletons/Skeleton";
 import { HeroCardShape } from "../../../components/skeletons/SkeletonShapes";
 import { Button } from "../../../components/ui/Button";
 import { Footnote } from "../../../components/ui/Footnote";
-import { useComparisonColumns } from "../../../hooks/useComparisonColumns";
+import { useComparisonColumns } from "../../../hooks/api/useComparisonColumns";
 import { useDeviceServices } from "../../../services/DeviceServices";
 import { createComparisonPdf } from "../../../utils/comparison/createComparisonPdf";
 import { rankColumns } from "../../../utils/comparison/ranking";

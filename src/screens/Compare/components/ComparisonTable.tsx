@@ -8,7 +8,7 @@ import type { Ranking } from "../../../utils/comparison/ranking";
 import { listExtraRows } from "../../../utils/comparison/tableText";
 import { TABLE_PADDING } from "../useTableLayout";
 import { AcademyCell } from "./AcademyCell";
-import { AmountRow } from "./AmountRow";
+import { AmountTableRow } from "./AmountTableRow";
 import { CourseCell } from "./CourseCell";
 import { ExtrasCell } from "./ExtrasCell";
 import { HoursCell } from "./HoursCell";
@@ -29,17 +29,17 @@ export function ComparisonTable({ columns, ranking }: ComparisonTableProps) {
     <Card role="table" aria-label={t("compare.title")} style={styles.table}>
       <TableRow>{renderCells(AcademyCell)}</TableRow>
       <TableRow label={t("compare.rows.course")}>{renderCells(CourseCell)}</TableRow>
-      <AmountRow
+      <AmountTableRow
         label={t("compare.rows.hourlyRate")}
         amountsKRW={columns.map(({ cost }) => cost.hourlyRateKRW)}
       />
       <TableRow label={t("compare.rows.hours")}>{renderCells(HoursCell)}</TableRow>
-      <AmountRow
+      <AmountTableRow
         label={t("compare.rows.fee")}
         amountsKRW={columns.map(({ cost }) => cost.feeKRW)}
       />
       {listExtraRows(columns).map((row) => (
-        <AmountRow key={row.label} {...row} />
+        <AmountTableRow key={row.label} {...row} />
       ))}
       <TableRow label={t("compare.rows.addedExtras")}>{renderCells(ExtrasCell)}</TableRow>
       <TotalRow columns={columns} ranking={ranking} />

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/ui/Banner";
 import { IconButton } from "../../../components/ui/IconButton";
+import { useIsOnline } from "../../../hooks/device/useIsOnline";
 import type { Action } from "../../../hooks/useAction";
-import { useIsOnline } from "../../../hooks/useIsOnline";
 import type { ComparisonColumn } from "../../../utils/comparison/columns";
 import { formatAge } from "../../../utils/dates";
 

@@ -12,7 +12,7 @@ import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { Text } from "../../../components/ui/Text";
 import { updateComparisonEntry, type ComparisonEntry } from "../../../state/comparison";
-import { formatExtraLabel } from "../../../utils/courses";
+import { formatExtraLabel } from "../../../utils/directory/courses";
 import { AddedExtraList } from "./AddedExtraList";
 
 const MAX_ADDED_EXTRAS = fieldLimits.saveComparison["entries.addedExtras"];

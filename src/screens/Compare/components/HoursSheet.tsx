@@ -8,7 +8,7 @@ import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
 import { Text } from "../../../components/ui/Text";
 import { updateComparisonEntry, type ComparisonEntry } from "../../../state/comparison";
-import { formatHours, getListedHours, parseHours } from "../../../utils/courses";
+import { formatHours, getListedHours, parseHours } from "../../../utils/directory/courses";
 import { formatMoney } from "../../../utils/money";
 
 interface HoursSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {

@@ -6,8 +6,8 @@ import { StackScreen } from "../../../components/layout/StackScreen";
 import { Button } from "../../../components/ui/Button";
 import { Footnote } from "../../../components/ui/Footnote";
 import { IconButton } from "../../../components/ui/IconButton";
+import { useSaveCourses } from "../../../hooks/api/useListing";
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
-import { useSaveCourses } from "../../../hooks/useListing";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import { showSuccessToast } from "../../../state/toast";
 import {
@@ -16,8 +16,8 @@ import {
   listDraftCourses,
   putDraftCourse,
   revertDraftCourse,
-} from "../../../utils/courseDraft";
-import { createCourseValues, type CourseValues } from "../../../utils/courseForm";
+} from "../../../utils/listing/courseDraft";
+import { createCourseValues, type CourseValues } from "../../../utils/listing/courseForm";
 import { CourseFormSheet } from "./CourseFormSheet";
 import { DraftCourseList } from "./DraftCourseList";
 

@@ -8,7 +8,7 @@ import { GradeBandsField, SubjectsField } from "../../../components/listing/Subj
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
 import { SwitchRow } from "../../../components/ui/SwitchRow";
-import { convertToCourseEdit, type CourseValues } from "../../../utils/courseForm";
+import { convertToCourseEdit, type CourseValues } from "../../../utils/listing/courseForm";
 import { CourseTotal } from "./CourseTotal";
 import { ExtraFields } from "./ExtraFields";
 import { PriceFields } from "./PriceFields";

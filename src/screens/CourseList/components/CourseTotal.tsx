@@ -5,7 +5,7 @@ import { Text } from "../../../components/ui/Text";
 import { SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
 import { sumBy } from "../../../utils/collections";
-import { calculateMonthlyFee, type CourseValues } from "../../../utils/courseForm";
+import { calculateMonthlyFee, type CourseValues } from "../../../utils/listing/courseForm";
 import { formatMoney } from "../../../utils/money";
 
 function formatTotal(values: CourseValues): string {

@@ -10,8 +10,8 @@ import { Touchable } from "../../../components/ui/Touchable";
 import { SUBJECT_TILES } from "../../../constants/domain";
 import { SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
-import { calculateCourseTotal, type DraftCourse } from "../../../utils/courseDraft";
-import { formatHours, MINUTES_PER_HOUR } from "../../../utils/courses";
+import { formatHours, MINUTES_PER_HOUR } from "../../../utils/directory/courses";
+import { calculateCourseTotal, type DraftCourse } from "../../../utils/listing/courseDraft";
 import { formatMoney } from "../../../utils/money";
 
 const TONES_BY_CHANGE = { added: "success", edited: "warning", deleted: "danger" } as const;

@@ -6,9 +6,9 @@ import { VirtualList } from "../../../components/layout/VirtualList";
 import { Banner } from "../../../components/ui/Banner";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Footnote } from "../../../components/ui/Footnote";
-import { useListing } from "../../../hooks/useListing";
-import type { DraftCourse } from "../../../utils/courseDraft";
-import { filterCourses } from "../../../utils/courses";
+import { useListing } from "../../../hooks/api/useListing";
+import { filterCourses } from "../../../utils/directory/courses";
+import type { DraftCourse } from "../../../utils/listing/courseDraft";
 import { DraftCourseCard } from "./DraftCourseCard";
 
 const MIN_SEARCHABLE_COURSE_COUNT = 8;

@@ -10,8 +10,8 @@ import { Chip } from "../../../components/ui/Chip";
 import { Row } from "../../../components/ui/Flex";
 import { IconButton } from "../../../components/ui/IconButton";
 import { SPACE } from "../../../constants/theme";
-import type { CourseValues } from "../../../utils/courseForm";
-import { formatExtraLabel } from "../../../utils/courses";
+import { formatExtraLabel } from "../../../utils/directory/courses";
+import type { CourseValues } from "../../../utils/listing/courseForm";
 import { validatePositiveAmount } from "../validators";
 
 /** The six extras that 학원법 시행령 별표 1 permits. */

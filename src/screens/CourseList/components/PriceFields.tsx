@@ -11,7 +11,7 @@ import {
   calculateHourlyRate,
   calculateMonthlyFee,
   type CourseValues,
-} from "../../../utils/courseForm";
+} from "../../../utils/listing/courseForm";
 import { validateHourlyRate, validatePositiveAmount } from "../validators";
 
 const PRICINGS: CourseValues["pricing"][] = ["monthly", "hourly"];

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { PendingTag } from "../../../components/edits/PendingTag";
-import { AmountRow } from "../../../components/family/AmountRow";
-import { MoneyFigure } from "../../../components/family/MoneyFigure";
+import { AmountRow } from "../../../components/money/AmountRow";
+import { MoneyFigure } from "../../../components/money/MoneyFigure";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
@@ -10,11 +10,16 @@ import { LinkRow } from "../../../components/ui/LinkRow";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { SUBJECT_TILES } from "../../../constants/domain";
-import { useCurrentMonth } from "../../../hooks/useCurrentMonth";
+import { useCurrentMonth } from "../../../hooks/time/useCurrentMonth";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
-import { formatEnrollmentAverage } from "../../../utils/enrollmentText";
-import { clampMonth, getItemsInMonth, getSignedAmount, sumFeeItems } from "../../../utils/fees";
+import { formatEnrollmentAverage } from "../../../utils/family/enrollmentText";
+import {
+  clampMonth,
+  getItemsInMonth,
+  getSignedAmount,
+  sumFeeItems,
+} from "../../../utils/family/fees";
 
 /** The fees of this month, or of the nearest month in which the enrollment is active. */
 export function CurrentFeesCard({ enrollment }: { enrollment: Enrollment }) {

@@ -5,8 +5,8 @@ import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
 import type { Enrollment } from "../../../types/household";
 import { getSeoulMonth } from "../../../utils/dates";
-import { validateEndMonth } from "../../../utils/enrollmentForms";
-import { clampMonth } from "../../../utils/fees";
+import { validateEndMonth } from "../../../utils/family/enrollmentForms";
+import { clampMonth } from "../../../utils/family/fees";
 
 interface EndEnrollmentSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   enrollment: Enrollment;

@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { enqueueEdit } from "../../../cache/editQueue";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { TextButton } from "../../../components/ui/TextButton";
 import { useSheet } from "../../../hooks/useSheet";
 import { confirmDeletion } from "../../../state/dialog";
+import { enqueueEdit } from "../../../sync/editQueue";
 import type { Enrollment } from "../../../types/household";
-import { formatEnrollmentPeriod } from "../../../utils/enrollmentText";
-import { getEnrollmentDetails } from "../../../utils/fees";
+import { formatEnrollmentPeriod } from "../../../utils/family/enrollmentText";
+import { getEnrollmentDetails } from "../../../utils/family/fees";
 import { EndEnrollmentSheet } from "./EndEnrollmentSheet";
 
 interface EnrollmentActionsProps {

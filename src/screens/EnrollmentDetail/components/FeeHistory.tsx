@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { AmountListRow } from "../../../components/family/AmountListRow";
+import { AmountListRow } from "../../../components/money/AmountListRow";
 import { Card } from "../../../components/ui/Card";
 import { Section } from "../../../components/ui/Section";
 import { Tag } from "../../../components/ui/Tag";
@@ -10,7 +10,7 @@ import {
   getFeePeriods,
   sumFeeItems,
   type FeePeriod,
-} from "../../../utils/fees";
+} from "../../../utils/family/fees";
 import { formatSignedMoney } from "../../../utils/money";
 
 interface FeeHistoryProps {

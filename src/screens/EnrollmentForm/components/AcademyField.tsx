@@ -10,7 +10,7 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { TextButton } from "../../../components/ui/TextButton";
 import { useSheet } from "../../../hooks/useSheet";
-import { convertCourseToItems } from "../../../utils/enrollmentForms";
+import { convertCourseToItems } from "../../../utils/family/enrollmentForms";
 import type { EnrollmentValues } from "../useEnrollmentForm";
 import { CoursePicker } from "./CoursePicker";
 

@@ -7,7 +7,7 @@ import { Skeleton, SkeletonBlock } from "../../../components/skeletons/Skeleton"
 import { Footnote } from "../../../components/ui/Footnote";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { MIN_TOUCH_SIZE, RADIUS } from "../../../constants/theme";
-import { useAcademy } from "../../../hooks/useAcademies";
+import { useAcademy } from "../../../hooks/api/useAcademies";
 import type { useSheet } from "../../../hooks/useSheet";
 
 interface CoursePickerProps {

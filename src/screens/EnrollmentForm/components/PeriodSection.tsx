@@ -4,7 +4,7 @@ import { FormField } from "../../../components/forms/FormField";
 import { MonthField } from "../../../components/forms/MonthField";
 import { Card } from "../../../components/ui/Card";
 import { Section } from "../../../components/ui/Section";
-import { validateEndMonth } from "../../../utils/enrollmentForms";
+import { validateEndMonth } from "../../../utils/family/enrollmentForms";
 import type { EnrollmentValues } from "../useEnrollmentForm";
 
 export function PeriodSection() {

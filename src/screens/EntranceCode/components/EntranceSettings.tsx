@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
-import { useReissueEntranceCode } from "../../../hooks/useEntrance";
+import { useReissueEntranceCode } from "../../../hooks/api/useEntrance";
 import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
 import { showDialog } from "../../../state/dialog";
 import { showSuccessToast } from "../../../state/toast";

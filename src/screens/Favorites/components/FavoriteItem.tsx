@@ -5,7 +5,7 @@ import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
-import type { Favorite } from "../../../utils/favorites";
+import type { Favorite } from "../../../utils/directory/favorites";
 
 export function FavoriteItem({ favorite }: { favorite: Favorite }) {
   const navigation = useNavigation();

@@ -15,8 +15,8 @@ import { SUBJECT_TILES } from "../../../constants/domain";
 import type { FamilyParamList } from "../../../navigation/groups/family";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
-import { formatEnrollmentPeriod } from "../../../utils/enrollmentText";
-import { getFeePeriods, isActiveInMonth } from "../../../utils/fees";
+import { formatEnrollmentPeriod } from "../../../utils/family/enrollmentText";
+import { getFeePeriods, isActiveInMonth } from "../../../utils/family/fees";
 import { useFeeChangeForm } from "../useFeeChangeForm";
 
 interface FeeChangeFormProps {

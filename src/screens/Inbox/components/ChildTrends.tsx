@@ -1,6 +1,6 @@
 import { getUsableData } from "../../../cache/getUsableData";
 import { TrendCard } from "../../../components/grades/TrendCard";
-import { useRecentScores } from "../../../hooks/useGrades";
+import { useRecentScores } from "../../../hooks/api/useGrades";
 import { listScoreTrends } from "../../../utils/grades/scores";
 
 export function ChildTrends({ child }: { child: { id: string; name: string } }) {

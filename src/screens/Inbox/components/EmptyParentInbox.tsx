@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../components/ui/EmptyState";
-import type { InboxFilter } from "../../../hooks/useInbox";
+import type { InboxFilter } from "../../../hooks/api/useInbox";
 
 export function EmptyParentInbox({ filter }: { filter: InboxFilter }) {
   const { t } = useTranslation();

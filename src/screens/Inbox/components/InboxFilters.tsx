@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { Column } from "../../../components/ui/Flex";
-import { useUnreadInboxCounts, type InboxFilter } from "../../../hooks/useInbox";
+import { useUnreadInboxCounts, type InboxFilter } from "../../../hooks/api/useInbox";
 
 const KINDS = ["notice", "grade", "report"] as const;
 

@@ -9,7 +9,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { SUBJECT_TILES } from "../../../constants/domain";
-import { useRecentScores } from "../../../hooks/useGrades";
+import { useRecentScores } from "../../../hooks/api/useGrades";
 import { formatDate } from "../../../utils/dates";
 import { listScoreTrends } from "../../../utils/grades/scores";
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { FullScreenText } from "../../../components/safety/FullScreen";
 import { Column } from "../../../components/ui/Flex";
 import { FULL_SCREEN_COLORS, RADIUS, SPACE } from "../../../constants/theme";
-import { useElapsedSeconds } from "../../../hooks/useElapsedSeconds";
+import { useElapsedSeconds } from "../../../hooks/time/useElapsedSeconds";
 import { formatTimer } from "../../../utils/durations";
 
 function CallTimer() {

@@ -4,7 +4,7 @@ import type { Schemas } from "../../../api/types";
 import { InquiryCard } from "../../../components/inquiries/InquiryCard";
 import { Chip } from "../../../components/ui/Chip";
 import { IconButton } from "../../../components/ui/IconButton";
-import { useUpdateInquiry } from "../../../hooks/useInquiries";
+import { useUpdateInquiry } from "../../../hooks/api/useInquiries";
 import { showSuccessToast } from "../../../state/toast";
 import { getSeoulDate } from "../../../utils/dates";
 import { formatSenderName, getAdjacentStages, type EditedInquiry } from "../../../utils/inquiries";

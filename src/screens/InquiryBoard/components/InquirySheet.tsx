@@ -9,7 +9,7 @@ import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
-import { useUpdateInquiry } from "../../../hooks/useInquiries";
+import { useUpdateInquiry } from "../../../hooks/api/useInquiries";
 import { useDeviceServices } from "../../../services/DeviceServices";
 import { showSuccessToast } from "../../../state/toast";
 import { formatInstant } from "../../../utils/dates";

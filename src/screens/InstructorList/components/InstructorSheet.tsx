@@ -6,7 +6,7 @@ import { FormField } from "../../../components/forms/FormField";
 import { TextField } from "../../../components/forms/TextField";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
-import { useDeleteInstructor, useSaveInstructor } from "../../../hooks/useListing";
+import { useDeleteInstructor, useSaveInstructor } from "../../../hooks/api/useListing";
 import { confirmDeletion } from "../../../state/dialog";
 
 interface InstructorSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/ui/Banner";
 import { Button } from "../../../components/ui/Button";
-import { useRequestLocationShare } from "../../../hooks/useChildLocation";
+import { useRequestLocationShare } from "../../../hooks/api/useChildLocation";
 
 export function AskToShareButton({ childId }: { childId: string }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { Figure } from "../../../components/ui/Figure";
 import { Column } from "../../../components/ui/Flex";
 import { StatisticRow } from "../../../components/ui/StatisticRow";
 import { Tag } from "../../../components/ui/Tag";
-import { useNow } from "../../../hooks/useNow";
+import { useNow } from "../../../hooks/time/useNow";
 import { usePositionUpdateStore } from "../../../state/locationShare";
 import { formatAge, formatInstant } from "../../../utils/dates";
 import { countSeconds, formatTimer } from "../../../utils/durations";

@@ -6,7 +6,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { Mascot } from "../../../components/ui/Mascot";
 import { SwitchRow } from "../../../components/ui/SwitchRow";
 import { Text } from "../../../components/ui/Text";
-import { useProfile } from "../../../hooks/useProfile";
+import { useProfile } from "../../../hooks/api/useProfile";
 import { useOwnShare } from "../../../state/locationShare";
 import { useSharingSwitch } from "../useSharingSwitch";
 import { ConsentSheet } from "./ConsentSheet";

@@ -1,8 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/ui/Banner";
 import { TextButton } from "../../../components/ui/TextButton";
-import { useIsOnline } from "../../../hooks/useIsOnline";
-import { useEndLocationShare, useLocationSharingStatus } from "../../../hooks/useLocationSharing";
+import {
+  useEndLocationShare,
+  useLocationSharingStatus,
+} from "../../../hooks/api/useLocationSharing";
+import { useIsOnline } from "../../../hooks/device/useIsOnline";
 import { useLocationShareStore, usePositionUpdateStore } from "../../../state/locationShare";
 
 export function SharingNotices() {

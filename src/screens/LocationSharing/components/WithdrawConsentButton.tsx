@@ -3,7 +3,7 @@ import { TextButton } from "../../../components/ui/TextButton";
 import {
   useLocationSharingStatus,
   useWithdrawLocationConsent,
-} from "../../../hooks/useLocationSharing";
+} from "../../../hooks/api/useLocationSharing";
 import { showDialog } from "../../../state/dialog";
 import { showSuccessToast } from "../../../state/toast";
 import { formatInstant } from "../../../utils/dates";

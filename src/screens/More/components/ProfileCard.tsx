@@ -10,7 +10,7 @@ import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
 import { ROLE_TILES } from "../../../constants/account";
-import { useProfile } from "../../../hooks/useProfile";
+import { useProfile } from "../../../hooks/api/useProfile";
 
 const AVATAR_SIZE = 60;
 

@@ -14,9 +14,9 @@ import { LinkRow } from "../../../components/ui/LinkRow";
 import { ListRow } from "../../../components/ui/ListRow";
 import { StatisticRow } from "../../../components/ui/StatisticRow";
 import { Text } from "../../../components/ui/Text";
-import { useAttendanceBook } from "../../../hooks/useAttendanceBook";
-import { useNow } from "../../../hooks/useNow";
-import { useToday } from "../../../hooks/useToday";
+import { useAttendanceBook } from "../../../hooks/api/useAttendanceBook";
+import { useNow } from "../../../hooks/time/useNow";
+import { useToday } from "../../../hooks/time/useToday";
 import { filterBookRows, listBookRows } from "../../../utils/attendance/book";
 import { formatInstant } from "../../../utils/dates";
 

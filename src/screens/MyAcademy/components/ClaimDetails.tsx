@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { FactCard } from "../../../components/ui/FactCard";
-import { formatBusinessNumber } from "../../../utils/businessNumber";
 import { formatDate, formatInstant } from "../../../utils/dates";
+import { formatBusinessNumber } from "../../../utils/verification/businessNumber";
 
 export function ClaimDetails({ claim }: { claim: Schemas["Verification"] }) {
   const { t } = useTranslation();

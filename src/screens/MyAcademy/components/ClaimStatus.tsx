@@ -10,7 +10,7 @@ import { Section } from "../../../components/ui/Section";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { TextButton } from "../../../components/ui/TextButton";
-import { useWithdrawClaim } from "../../../hooks/useOwnership";
+import { useWithdrawClaim } from "../../../hooks/api/useOwnership";
 import { showDialog } from "../../../state/dialog";
 import { ClaimDetails } from "./ClaimDetails";
 import { ClaimSteps } from "./ClaimSteps";

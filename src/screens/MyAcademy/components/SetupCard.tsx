@@ -7,8 +7,8 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { RADIUS, SPACE } from "../../../constants/theme";
+import { useEditedListing } from "../../../hooks/api/useListing";
 import { createStylesHook } from "../../../hooks/createStylesHook";
-import { useEditedListing } from "../../../hooks/useListing";
 
 /** Lists the empty sections of the listing, and disappears when there are none. */
 export function SetupCard() {

@@ -3,7 +3,7 @@ import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
-import { useTasks } from "../useTasks";
+import { useTasks } from "../tasks/useTasks";
 
 export function TaskList() {
   const { t } = useTranslation();

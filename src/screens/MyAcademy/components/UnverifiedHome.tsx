@@ -6,7 +6,7 @@ import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { TabScreen } from "../../../components/layout/TabScreen";
 import { NotificationBell } from "../../../components/notifications/NotificationBell";
 import { HeroCardShape, ListCardShape } from "../../../components/skeletons/SkeletonShapes";
-import { useNow } from "../../../hooks/useNow";
+import { useNow } from "../../../hooks/time/useNow";
 import { formatInstant } from "../../../utils/dates";
 import { ClaimStatus } from "./ClaimStatus";
 import { VerificationIntro } from "./VerificationIntro";

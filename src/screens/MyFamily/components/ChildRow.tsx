@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { PendingTag } from "../../../components/edits/PendingTag";
-import { AmountListRow } from "../../../components/family/AmountListRow";
 import { ChildAvatar } from "../../../components/family/ChildAvatar";
+import { AmountListRow } from "../../../components/money/AmountListRow";
 import type { Child } from "../../../types/household";
-import { isActiveInMonth } from "../../../utils/fees";
-import { calculateSpending } from "../../../utils/spending";
+import { isActiveInMonth } from "../../../utils/family/fees";
+import { calculateSpending } from "../../../utils/family/spending";
 
 export function ChildRow({ child, month }: { child: Child; month: string }) {
   const { t } = useTranslation();

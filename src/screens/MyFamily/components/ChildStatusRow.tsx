@@ -7,7 +7,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import type { ChildStatus } from "../../../utils/attendance/presence";
 import { describeChildDay } from "../../../utils/attendance/text";
-import { formatSubjectName } from "../../../utils/childNames";
+import { formatSubjectName } from "../../../utils/family/childNames";
 
 interface ChildStatusRowProps extends ChildStatus {
   hasLocationChip: boolean;

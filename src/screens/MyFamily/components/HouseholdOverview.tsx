@@ -5,9 +5,9 @@ import { EmptyState } from "../../../components/ui/EmptyState";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
-import { useCurrentMonth } from "../../../hooks/useCurrentMonth";
+import { useCurrentMonth } from "../../../hooks/time/useCurrentMonth";
 import type { Household } from "../../../types/household";
-import { getAllEnrollments } from "../../../utils/spending";
+import { getAllEnrollments } from "../../../utils/family/spending";
 import { ChildRow } from "./ChildRow";
 import { SpendingCard } from "./SpendingCard";
 

@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { AmountListRow } from "../../../components/family/AmountListRow";
-import { AmountRow } from "../../../components/family/AmountRow";
-import { SpendingHeadline } from "../../../components/family/SpendingHeadline";
-import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { ChildAvatar } from "../../../components/family/ChildAvatar";
+import { SpendingHeadline } from "../../../components/family/SpendingHeadline";
+import { AmountListRow } from "../../../components/money/AmountListRow";
+import { AmountRow } from "../../../components/money/AmountRow";
+import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Column } from "../../../components/ui/Flex";
 import type { Child, Household } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
-import { isActiveInMonth } from "../../../utils/fees";
-import { calculateSpending, getAllEnrollments } from "../../../utils/spending";
+import { isActiveInMonth } from "../../../utils/family/fees";
+import { calculateSpending, getAllEnrollments } from "../../../utils/family/spending";
 
 interface MonthBreakdownSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   household: Household;

@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { AmountListRow } from "../../../components/family/AmountListRow";
-import { AmountRow } from "../../../components/family/AmountRow";
+import { AmountListRow } from "../../../components/money/AmountListRow";
+import { AmountRow } from "../../../components/money/AmountRow";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { IconTile } from "../../../components/ui/IconTile";
 import { SUBJECT_TILES } from "../../../constants/domain";
-import { formatEnrollmentAverage } from "../../../utils/enrollmentText";
-import { calculateRecurringSpending, type NeighborhoodComparison } from "../../../utils/spending";
+import { formatEnrollmentAverage } from "../../../utils/family/enrollmentText";
+import {
+  calculateRecurringSpending,
+  type NeighborhoodComparison,
+} from "../../../utils/family/spending";
 
 interface NeighborhoodSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   comparison: NeighborhoodComparison;

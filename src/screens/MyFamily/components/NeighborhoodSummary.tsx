@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Footnote } from "../../../components/ui/Footnote";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { useSheet } from "../../../hooks/useSheet";
+import type { NeighborhoodComparison } from "../../../utils/family/spending";
 import { formatMoney } from "../../../utils/money";
-import type { NeighborhoodComparison } from "../../../utils/spending";
 import { NeighborhoodSheet } from "./NeighborhoodSheet";
 
 interface NeighborhoodSummaryProps {

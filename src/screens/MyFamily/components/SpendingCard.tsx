@@ -4,7 +4,7 @@ import { Card } from "../../../components/ui/Card";
 import { Footnote } from "../../../components/ui/Footnote";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import type { Household } from "../../../types/household";
-import { compareWithNeighborhood, getAllEnrollments } from "../../../utils/spending";
+import { compareWithNeighborhood, getAllEnrollments } from "../../../utils/family/spending";
 import { MonthBreakdownSheet } from "./MonthBreakdownSheet";
 import { NeighborhoodSummary } from "./NeighborhoodSummary";
 import { SpendingChart } from "./SpendingChart";

@@ -4,12 +4,12 @@ import { LineLegend } from "../../../components/charts/ReferenceLine";
 import { Column } from "../../../components/ui/Flex";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
-import { formatCompactMoney, formatMoney } from "../../../utils/money";
 import {
   calculateSpending,
   getTrendMonths,
   type NeighborhoodComparison,
-} from "../../../utils/spending";
+} from "../../../utils/family/spending";
+import { formatCompactMoney, formatMoney } from "../../../utils/money";
 
 interface SpendingChartProps {
   enrollments: Enrollment[];

@@ -1,6 +1,6 @@
 import { Card } from "../../../components/ui/Card";
-import { useTodayAttendance } from "../../../hooks/useAttendance";
-import { useChildSafetyStatuses } from "../../../hooks/useChildLocation";
+import { useTodayAttendance } from "../../../hooks/api/useAttendance";
+import { useChildSafetyStatuses } from "../../../hooks/api/useChildLocation";
 import { listChildStatuses } from "../../../utils/attendance/presence";
 import { getSeoulTime } from "../../../utils/dates";
 import { ChildStatusRow } from "./ChildStatusRow";

@@ -6,7 +6,7 @@ import { Avatar } from "../../../components/ui/Avatar";
 import { Card } from "../../../components/ui/Card";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
-import { useEndOwnPairing } from "../../../hooks/useLinking";
+import { useEndOwnPairing } from "../../../hooks/api/useLinking";
 import { showDialog } from "../../../state/dialog";
 import { formatPhone } from "../../../utils/phone";
 

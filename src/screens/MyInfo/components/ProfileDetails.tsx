@@ -10,10 +10,10 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
 import { TextButton } from "../../../components/ui/TextButton";
 import { ROLE_TILES, ROLES } from "../../../constants/account";
-import { useSaveProfile } from "../../../hooks/useProfile";
+import { useSaveProfile } from "../../../hooks/api/useProfile";
 import { useSheet } from "../../../hooks/useSheet";
+import { formatRegion, type Region } from "../../../utils/directory/regions";
 import { formatPhone } from "../../../utils/phone";
-import { formatRegion, type Region } from "../../../utils/regions";
 
 export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { FieldProps } from "../../../components/forms/Field";
 import { PickerField } from "../../../components/forms/PickerField";
 import { StudentPickerSheet } from "../../../components/roster/StudentPickerSheet";
 import { Banner } from "../../../components/ui/Banner";
-import { useRoster } from "../../../hooks/useRoster";
+import { useRoster } from "../../../hooks/api/useRoster";
 import { useSheet } from "../../../hooks/useSheet";
 import type { RosterEntry } from "../../../types/roster";
 

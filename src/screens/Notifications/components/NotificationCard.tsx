@@ -8,7 +8,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
-import { useMarkNotificationsRead } from "../../../hooks/useNotifications";
+import { useMarkNotificationsRead } from "../../../hooks/api/useNotifications";
 import { createNotificationAction } from "../../../navigation/notificationRoutes";
 import { formatInstant } from "../../../utils/dates";
 

@@ -6,7 +6,7 @@ import { CameraDeniedState } from "../../../components/permissions/CameraDeniedS
 import { Banner } from "../../../components/ui/Banner";
 import { RADIUS } from "../../../constants/theme";
 import { useDeviceServices } from "../../../services/DeviceServices";
-import { isCompleteCode } from "../../../utils/singleUseCodes";
+import { isCompleteCode } from "../../../utils/account/singleUseCodes";
 
 interface ScannerSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   hasPermission: boolean;

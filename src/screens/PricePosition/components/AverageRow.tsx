@@ -4,9 +4,9 @@ import { TONES_BY_POSITION } from "../../../components/academy/AverageTag";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
-import { compareWithAverage } from "../../../utils/courses";
+import { compareWithAverage } from "../../../utils/directory/courses";
+import { formatSido } from "../../../utils/directory/regions";
 import { formatMoney, formatNumber, formatSignedPercent } from "../../../utils/money";
-import { formatSido } from "../../../utils/regions";
 
 const SCOPE_TILES = {
   neighborhood: { icon: "home", tone: "accent" },

@@ -7,8 +7,8 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Text, type TextProps } from "../../../components/ui/Text";
 import { MAX_COMPACT_FONT_SCALE } from "../../../constants/theme";
 import { useColors } from "../../../hooks/useColors";
+import { describeHistogram, formatBinRange } from "../../../utils/listing/pricePosition";
 import { formatCompactMoney } from "../../../utils/money";
-import { describeHistogram, formatBinRange } from "../../../utils/pricePosition";
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;

@@ -3,7 +3,7 @@ import type { Schemas } from "../../../api/types";
 import { listGradeBandOptions, listSubjectOptions } from "../../../components/forms/domainOptions";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { Column } from "../../../components/ui/Flex";
-import { listPricedGradeBands, listPricedSubjects } from "../../../utils/pricePosition";
+import { listPricedGradeBands, listPricedSubjects } from "../../../utils/listing/pricePosition";
 
 interface GroupSelectorProps {
   groups: Schemas["PriceGroup"][];

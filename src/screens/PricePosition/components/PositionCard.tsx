@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
-import { MoneyFigure } from "../../../components/family/MoneyFigure";
+import { MoneyFigure } from "../../../components/money/MoneyFigure";
 import { Banner } from "../../../components/ui/Banner";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
-import { formatRank } from "../../../utils/pricePosition";
-import { formatSido } from "../../../utils/regions";
+import { formatSido } from "../../../utils/directory/regions";
+import { formatRank } from "../../../utils/listing/pricePosition";
 import { DistributionChart } from "./DistributionChart";
 
 export function PositionCard({ position }: { position: Schemas["PricePosition"] }) {

@@ -8,11 +8,11 @@ import { RefusedRosterEdits } from "../../../components/roster/RefusedRosterEdit
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Column } from "../../../components/ui/Flex";
+import { useToday } from "../../../hooks/time/useToday";
 import type { Selection } from "../../../hooks/useSelection";
-import { useToday } from "../../../hooks/useToday";
 import type { Roster } from "../../../types/roster";
+import { matchesName } from "../../../utils/names";
 import { DEFAULT_FILTER_ID, listRosterFilters } from "../../../utils/roster/filters";
-import { matchesName } from "../../../utils/roster/search";
 import { RosterRow } from "./RosterRow";
 import { SelectionHeader } from "./SelectionHeader";
 

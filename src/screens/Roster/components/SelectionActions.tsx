@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
-import { useChangeInvoiceStatus } from "../../../hooks/usePayments";
+import { useChangeInvoiceStatus } from "../../../hooks/api/usePayments";
 import { showDialog } from "../../../state/dialog";
 import type { RosterEntry } from "../../../types/roster";
 import { listOldestUnpaidInvoices } from "../../../utils/roster/invoices";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { TextButton } from "../../../components/ui/TextButton";
-import { enqueueEdit } from "../../../cache/editQueue";
 import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
 import { confirmDeletion } from "../../../state/dialog";
+import { enqueueEdit } from "../../../sync/editQueue";
 import type { RosterEntry } from "../../../types/roster";
 
 export function DeleteEntryButton({ entry }: { entry: RosterEntry }) {

@@ -1,7 +1,7 @@
 import { getUsableData } from "../../../cache/getUsableData";
 import { QueryFallback } from "../../../components/layout/QueryFallback";
 import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
-import { useRosterEntryDetail } from "../../../hooks/useRoster";
+import { useRosterEntryDetail } from "../../../hooks/api/useRoster";
 import type { RosterEntry } from "../../../types/roster";
 import { FamilySection } from "./FamilySection";
 import { InvoiceSection } from "./InvoiceSection";

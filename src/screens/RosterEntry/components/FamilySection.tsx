@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { InviteRows } from "../../../components/codes/InviteRows";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
 import { TextButton } from "../../../components/ui/TextButton";
-import { InviteRows } from "../../../components/codes/InviteRows";
-import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
 import {
   useIssueRosterInvite,
   useRevokeRosterInvite,
   useUnlinkRosterEntry,
-} from "../../../hooks/useRosterLinks";
+} from "../../../hooks/api/useRosterLinks";
+import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
 import { showDialog } from "../../../state/dialog";
 import type { RosterEntry } from "../../../types/roster";
 

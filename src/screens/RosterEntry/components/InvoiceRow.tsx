@@ -3,7 +3,7 @@ import type { Schemas } from "../../../api/types";
 import { OptionSheet } from "../../../components/overlays/OptionSheet";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
-import { useChangeInvoiceStatus } from "../../../hooks/usePayments";
+import { useChangeInvoiceStatus } from "../../../hooks/api/usePayments";
 import { useSheet } from "../../../hooks/useSheet";
 import { formatDate, formatInstant } from "../../../utils/dates";
 import { describeInvoice, formatFee, formatInvoiceMonth } from "../../../utils/roster/invoices";

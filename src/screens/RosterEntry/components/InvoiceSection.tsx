@@ -6,7 +6,7 @@ import { Card } from "../../../components/ui/Card";
 import { ExpandableList } from "../../../components/ui/ExpandableList";
 import { Footnote } from "../../../components/ui/Footnote";
 import { Section } from "../../../components/ui/Section";
-import { useChangeInvoiceStatus } from "../../../hooks/usePayments";
+import { useChangeInvoiceStatus } from "../../../hooks/api/usePayments";
 import { useSheet } from "../../../hooks/useSheet";
 import type { RosterEntry } from "../../../types/roster";
 import { formatInvoiceMonth, isUnpaid } from "../../../utils/roster/invoices";

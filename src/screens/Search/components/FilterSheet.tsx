@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ChipField } from "../../../components/forms/ChipField";
 import { listGradeBandOptions, listSubjectOptions } from "../../../components/forms/domainOptions";
 import { Field } from "../../../components/forms/Field";
-import { ChipField } from "../../../components/forms/ChipField";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
 import { ChipMultiSelect } from "../../../components/ui/ChipMultiSelect";
 import { MIN_TOUCH_SIZE, SPACE } from "../../../constants/theme";
 import { updateSearch, useSearchStore } from "../../../state/search";
+import { EMPTY_FILTERS, type SearchFilters } from "../../../utils/directory/searchCriteria";
 import { formatNumber } from "../../../utils/money";
-import { EMPTY_FILTERS, type SearchFilters } from "../../../utils/searchCriteria";
 import { useFilterPreview } from "../useFilterPreview";
 import { areFiltersValid, validateFilters } from "../validateFilters";
 import { CapacityFilter } from "./CapacityFilter";

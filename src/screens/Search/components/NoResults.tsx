@@ -5,7 +5,7 @@ import {
   EMPTY_FILTERS,
   hasActiveFilters,
   type SearchCriteria,
-} from "../../../utils/searchCriteria";
+} from "../../../utils/directory/searchCriteria";
 
 /** Offers to widen the search by one step: the filters first, then the region, then the name. */
 export function NoResults({

@@ -8,8 +8,8 @@ import { ListRow } from "../../../components/ui/ListRow";
 import { useSheet } from "../../../hooks/useSheet";
 import { useRecentSearchStore, type RecentSearch } from "../../../state/recentSearches";
 import { setNameQuery, updateSearch } from "../../../state/search";
-import { formatRegion } from "../../../utils/regions";
-import { formatFilterValues } from "../../../utils/searchCriteria";
+import { formatRegion } from "../../../utils/directory/regions";
+import { formatFilterValues } from "../../../utils/directory/searchCriteria";
 
 function restoreSearch({ nameQuery, ...search }: RecentSearch): void {
   updateSearch(search);

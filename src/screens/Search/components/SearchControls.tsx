@@ -15,7 +15,7 @@ import {
   useSearchSessionStore,
   useSearchStore,
 } from "../../../state/search";
-import { formatFilterValues } from "../../../utils/searchCriteria";
+import { formatFilterValues } from "../../../utils/directory/searchCriteria";
 import { FilterSheet } from "./FilterSheet";
 
 const FILTER_NAMES = ["subject", "grade", "tuition", "capacity"] as const;

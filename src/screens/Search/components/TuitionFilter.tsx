@@ -3,7 +3,7 @@ import { Field } from "../../../components/forms/Field";
 import { MoneyField } from "../../../components/forms/MoneyField";
 import { Column, Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
-import type { SearchFilters } from "../../../utils/searchCriteria";
+import type { SearchFilters } from "../../../utils/directory/searchCriteria";
 import type { FilterErrors } from "../validateFilters";
 
 interface TuitionFilterProps {

@@ -5,8 +5,8 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { TextButton } from "../../../components/ui/TextButton";
 import { SPACE } from "../../../constants/theme";
+import { listOptionalFields, type SearchFilters } from "../../../utils/directory/searchCriteria";
 import { formatNumber } from "../../../utils/money";
-import { listOptionalFields, type SearchFilters } from "../../../utils/searchCriteria";
 
 interface UnknownValuesOfferProps {
   filters: SearchFilters;

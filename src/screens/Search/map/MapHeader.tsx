@@ -5,10 +5,10 @@ import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "../../../constants/theme";
+import type { useMarkers } from "../../../hooks/api/useMarkers";
 import { createStylesHook } from "../../../hooks/createStylesHook";
 import type { Action } from "../../../hooks/useAction";
 import { useColors } from "../../../hooks/useColors";
-import type { useMarkers } from "../../../hooks/useMarkers";
 import { formatNumber } from "../../../utils/money";
 
 interface MapHeaderProps {

@@ -6,14 +6,14 @@ import { AcademyCard } from "../../../components/academy/AcademyCard";
 import { expandBounds } from "../../../components/map/geography";
 import { TextButton } from "../../../components/ui/TextButton";
 import { RADIUS } from "../../../constants/theme";
+import { useAcademySearch } from "../../../hooks/api/useAcademies";
+import { useMarkers } from "../../../hooks/api/useMarkers";
 import { createStylesHook } from "../../../hooks/createStylesHook";
-import { useAcademySearch } from "../../../hooks/useAcademies";
-import { useMarkers } from "../../../hooks/useMarkers";
 import {
   createFilterQuery,
   createPriceSelection,
   type SearchCriteria,
-} from "../../../utils/searchCriteria";
+} from "../../../utils/directory/searchCriteria";
 import { CardFallback } from "./CardFallback";
 import { getMarkerId } from "./createMapMarker";
 

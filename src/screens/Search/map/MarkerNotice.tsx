@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/ui/Banner";
 import { TextButton } from "../../../components/ui/TextButton";
-import { useIsOnline } from "../../../hooks/useIsOnline";
-import type { useMarkers } from "../../../hooks/useMarkers";
+import type { useMarkers } from "../../../hooks/api/useMarkers";
+import { useIsOnline } from "../../../hooks/device/useIsOnline";
 import { RetryBanner } from "./RetryBanner";
 
 interface MarkerNoticeProps {

@@ -5,8 +5,8 @@ import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { sumBy } from "../../../utils/collections";
+import type { SearchCriteria } from "../../../utils/directory/searchCriteria";
 import { formatNumber } from "../../../utils/money";
-import type { SearchCriteria } from "../../../utils/searchCriteria";
 import { getMarkerId } from "./createMapMarker";
 import { MarkerAcademies } from "./MarkerAcademies";
 

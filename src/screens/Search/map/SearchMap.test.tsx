@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { pressButton } from "../../../../test/pressButton";
-import { SearchScreen } from "..";
 import { buildAcademy } from "../../../../test/factories/academies";
+import { pressButton } from "../../../../test/pressButton";
 import { renderScreen } from "../../../../test/renderScreen";
 import { listRequests, testEnvironment } from "../../../../test/testEnvironment";
 import { updateSearch, useSearchStore } from "../../../state/search";
-import { EMPTY_FILTERS } from "../../../utils/searchCriteria";
+import { EMPTY_FILTERS } from "../../../utils/directory/searchCriteria";
+import { SearchScreen } from "..";
 
 const POINT = { lat: 37.5, lng: 127.06 };
 const BOUNDS = { south: 37.49, west: 127.05, north: 37.51, east: 127.07 };

@@ -2,9 +2,9 @@ import { View } from "react-native";
 import { AcademyCard } from "../../../components/academy/AcademyCard";
 import { MAP_OVERLAY_SHADOW } from "../../../components/map/MapButton";
 import { RADIUS } from "../../../constants/theme";
+import { useAcademy } from "../../../hooks/api/useAcademies";
 import { createStylesHook } from "../../../hooks/createStylesHook";
-import { useAcademy } from "../../../hooks/useAcademies";
-import { createPriceSelection, type SearchFilters } from "../../../utils/searchCriteria";
+import { createPriceSelection, type SearchFilters } from "../../../utils/directory/searchCriteria";
 import { CardFallback } from "./CardFallback";
 
 interface SelectedAcademyCardProps {

@@ -1,8 +1,8 @@
 import { t } from "i18next";
 import type { Schemas } from "../../../api/types";
 import type { MapMarker } from "../../../components/map/messages";
+import { formatSido } from "../../../utils/directory/regions";
 import { formatCompactMoney, formatMoney, formatNumber } from "../../../utils/money";
-import { formatSido } from "../../../utils/regions";
 
 type MarkerContent = Pick<MapMarker, "text" | "caption" | "areaNames" | "label" | "isMuted">;
 

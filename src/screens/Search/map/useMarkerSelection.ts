@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { Schemas } from "../../../api/types";
 import { useDeviceServices } from "../../../services/DeviceServices";
-import type { SearchCriteria } from "../../../utils/searchCriteria";
+import type { SearchCriteria } from "../../../utils/directory/searchCriteria";
 import { getMarkerId } from "./createMapMarker";
 
 /** One academy opens a card, and anything else a sheet. Changing `criteria` ends the selection. */

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { COUNTRY_CAMERA } from "../../../components/map/geography";
 import type { MapCamera } from "../../../components/map/messages";
-import { useRegions } from "../../../hooks/useRegions";
-import { containsRegion, type Region } from "../../../utils/regions";
+import { useRegions } from "../../../hooks/api/useRegions";
+import { containsRegion, type Region } from "../../../utils/directory/regions";
 
 function getParentRegion({ sido, sigungu, dong }: Region): Region {
   if (dong) return { sido, sigungu };

@@ -2,10 +2,10 @@ import { useEffect, useRef, useState } from "react";
 import { COUNTRY_CAMERA } from "../../../components/map/geography";
 import type { MapViewHandle } from "../../../components/map/MapView";
 import type { MapBounds, MapCamera, MapViewport } from "../../../components/map/messages";
-import { useFetchEnclosingRegion } from "../../../hooks/useMarkers";
+import { useFetchEnclosingRegion } from "../../../hooks/api/useMarkers";
 import { updateSearch } from "../../../state/search";
 import { reportError } from "../../../state/toast";
-import type { Region } from "../../../utils/regions";
+import type { Region } from "../../../utils/directory/regions";
 import { useRegionCamera } from "./useRegionCamera";
 
 /** Links the camera and the region: picking a region moves the map, and an area search sets the region. */

@@ -8,8 +8,8 @@ import { Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { Text } from "../../../components/ui/Text";
 import { TextButton } from "../../../components/ui/TextButton";
-import { useNow } from "../../../hooks/useNow";
-import { normalizeEmail, SIGN_IN_CODE_LENGTH } from "../../../utils/signIn";
+import { useNow } from "../../../hooks/time/useNow";
+import { normalizeEmail, SIGN_IN_CODE_LENGTH } from "../../../utils/account/signIn";
 import type { SignInFlow } from "../useSignInFlow";
 import { DigitCodeField } from "./DigitCodeField";
 

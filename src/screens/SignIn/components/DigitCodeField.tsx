@@ -6,7 +6,7 @@ import { Text } from "../../../components/ui/Text";
 import { DASHED_BORDER, RADIUS } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
 import { useThemeScheme } from "../../../hooks/useColors";
-import { extractSignInCode, SIGN_IN_CODE_LENGTH } from "../../../utils/signIn";
+import { extractSignInCode, SIGN_IN_CODE_LENGTH } from "../../../utils/account/signIn";
 
 /** One invisible input covers the six boxes, so paste and autofill work as in any field. */
 export function DigitCodeField({

@@ -10,7 +10,7 @@ import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { useSessionStore } from "../../../state/session";
-import { isValidEmail } from "../../../utils/signIn";
+import { isValidEmail } from "../../../utils/account/signIn";
 import type { SignInFlow } from "../useSignInFlow";
 
 export function EmailStep({ flow }: { flow: SignInFlow }) {

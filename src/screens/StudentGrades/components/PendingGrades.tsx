@@ -2,7 +2,7 @@ import { PendingTag } from "../../../components/edits/PendingTag";
 import { ScoreBadge } from "../../../components/grades/ScoreBadge";
 import { Card } from "../../../components/ui/Card";
 import { ListRow } from "../../../components/ui/ListRow";
-import { useQueuedEdits } from "../../../hooks/useQueuedEdits";
+import { useQueuedEdits } from "../../../hooks/api/useQueuedEdits";
 import { formatDate } from "../../../utils/dates";
 import { applyAssessmentEdits, ASSESSMENT_OPERATION_IDS } from "../../../utils/grades/edits";
 

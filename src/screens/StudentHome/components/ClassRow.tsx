@@ -6,7 +6,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
 import { SUBJECT_TILES } from "../../../constants/domain";
-import { useNow } from "../../../hooks/useNow";
+import { useNow } from "../../../hooks/time/useNow";
 import { getPresence } from "../../../utils/attendance/presence";
 import { formatClassTime } from "../../../utils/attendance/text";
 import { getSeoulTime } from "../../../utils/dates";

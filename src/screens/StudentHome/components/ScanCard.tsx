@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/ui/Banner";
-import { useTodayAttendance } from "../../../hooks/useAttendance";
-import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useTodayAttendance } from "../../../hooks/api/useAttendance";
+import { useIsOnline } from "../../../hooks/device/useIsOnline";
 import { getNextKind } from "../../../utils/attendance/presence";
 import { MascotCard } from "./MascotCard";
 

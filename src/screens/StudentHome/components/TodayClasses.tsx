@@ -6,7 +6,7 @@ import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
-import { useTodayAttendance } from "../../../hooks/useAttendance";
+import { useTodayAttendance } from "../../../hooks/api/useAttendance";
 import { ClassRow } from "./ClassRow";
 
 export function TodayClasses() {

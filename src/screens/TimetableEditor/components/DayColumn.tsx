@@ -2,8 +2,12 @@ import { View } from "react-native";
 import type { Schemas } from "../../../api/types";
 import { Touchable } from "../../../components/ui/Touchable";
 import { createStylesHook } from "../../../hooks/createStylesHook";
-import type { ClassSlot } from "../../../utils/classSchedules";
-import { assignColumns, convertToHours, createHourSlot } from "../../../utils/timetableLayout";
+import type { ClassSlot } from "../../../utils/listing/classSchedules";
+import {
+  assignColumns,
+  convertToHours,
+  createHourSlot,
+} from "../../../utils/listing/timetableLayout";
 import { getClassTone } from "../getClassTone";
 import { SlotBlock } from "./SlotBlock";
 

@@ -8,7 +8,7 @@ import { TextButton } from "../../../components/ui/TextButton";
 import { Touchable } from "../../../components/ui/Touchable";
 import { MAX_COMPACT_FONT_SCALE, SPACE } from "../../../constants/theme";
 import { formatWeekday, MONDAY_TO_SUNDAY } from "../../../utils/dates";
-import { listGridHours } from "../../../utils/timetableLayout";
+import { listGridHours } from "../../../utils/listing/timetableLayout";
 import { DayColumn, HOUR_HEIGHT, type DayColumnProps } from "./DayColumn";
 
 const SUNDAY = 0;

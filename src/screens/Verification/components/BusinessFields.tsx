@@ -4,9 +4,12 @@ import { fieldLimits } from "../../../api/fieldLimits";
 import { FormField } from "../../../components/forms/FormField";
 import { TextField } from "../../../components/forms/TextField";
 import { Card } from "../../../components/ui/Card";
-import { formatBusinessNumber, normalizeBusinessNumber } from "../../../utils/businessNumber";
 import { formatDate } from "../../../utils/dates";
-import { parseTypedDate } from "../../../utils/parseTypedDate";
+import {
+  formatBusinessNumber,
+  normalizeBusinessNumber,
+} from "../../../utils/verification/businessNumber";
+import { parseTypedDate } from "../../../utils/verification/parseTypedDate";
 import { validateBusinessNumber, validateOpeningDate, type ClaimValues } from "../claimValues";
 
 export function BusinessFields() {

@@ -8,7 +8,7 @@ import { RegionSheet } from "../../../components/regions/RegionSheet";
 import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { useSheet } from "../../../hooks/useSheet";
-import { formatRegion } from "../../../utils/regions";
+import { formatRegion } from "../../../utils/directory/regions";
 import type { ClaimValues } from "../claimValues";
 
 const LIMITS = fieldLimits.submitClaim;

@@ -1,0 +1,56 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { deleteAccount, requestSignInCode, verifySignInCode } from "../../api/account";
+import type { RequestQuery } from "../../api/types";
+import { showDialog } from "../../state/dialog";
+import { clearQueuedEdits } from "../../state/queuedEdits";
+import { endSession, setSession, useSession, type Session } from "../../state/session";
+import { useProfile } from "./useProfile";
+import { useUnsavedEditCount } from "./useQueuedEdits";
+
+function signOut(session: Session | null): void {
+  if (session) clearQueuedEdits(session.userId);
+  endSession();
+}
+
+export function useRequestSignInCode() {
+  return useMutation({ mutationFn: requestSignInCode });
+}
+
+export function useVerifySignInCode() {
+  return useMutation({ mutationFn: verifySignInCode, onSuccess: (session) => setSession(session) });
+}
+
+/** Returns a function that asks first, and says what signing out would lose. */
+export function useConfirmSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const session = useSession();
+  const unsavedEditCount = useUnsavedEditCount();
+  const needsPairingCode = useProfile().data?.email === null;
+
+  function getMessage(): string {
+    if (unsavedEditCount > 0) return t("account.signOut.unsavedEdits", { count: unsavedEditCount });
+    return t(needsPairingCode ? "account.signOut.pairingMessage" : "account.signOut.message");
+  }
+
+  return async function confirmSignOut() {
+    const isConfirmed = await showDialog({
+      title: t("account.signOut.title"),
+      message: getMessage(),
+      confirmLabel: t("account.signOut.action"),
+      isDestructive: unsavedEditCount > 0,
+    });
+    if (isConfirmed) signOut(session);
+  };
+}
+
+export function useDeleteAccount() {
+  const session = useSession();
+  return useMutation({
+    async mutationFn(query: RequestQuery<"deleteAccount">) {
+      await deleteAccount(query);
+      signOut(session);
+    },
+    meta: { changesDirectory: true },
+  });
+}

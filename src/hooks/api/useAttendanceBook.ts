@@ -1,0 +1,51 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import * as attendanceApi from "../../api/attendance";
+import { useAccountKey } from "../../cache/queryKeys";
+import { useToday } from "../time/useToday";
+import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useIdempotentMutation } from "./useIdempotentMutation";
+
+/** A director receives no push for a scan, so today's book polls while it is on screen. */
+const POLLING_INTERVAL_MS = 30_000;
+
+export function useAttendanceBook(date: string) {
+  const { id } = useOwnedAcademy();
+  const isFocused = useIsFocused();
+  const isToday = date === useToday();
+  return useQuery({
+    queryKey: useAccountKey("attendanceBook", id, date),
+    queryFn: ({ signal }) => attendanceApi.getAttendanceBook(id, date, { signal }),
+    refetchInterval: isFocused && isToday && POLLING_INTERVAL_MS,
+    meta: { isCachedOffline: isToday },
+  });
+}
+
+export function useStudentAttendance(rosterEntryId: string, month: string) {
+  const path = { academyId: useOwnedAcademy().id, rosterEntryId };
+  return useQuery({
+    queryKey: useAccountKey("studentAttendance", path, month),
+    queryFn: ({ signal }) =>
+      attendanceApi.getStudentAttendance({ path, query: { month } }, { signal }),
+  });
+}
+
+export function useSetClosureDay() {
+  return useMutation({ mutationFn: attendanceApi.setClosureDay });
+}
+
+export function useSetExcusedAbsence() {
+  return useMutation({ mutationFn: attendanceApi.setExcusedAbsence });
+}
+
+export function useAddAttendanceEvent() {
+  return useIdempotentMutation(attendanceApi.addAttendanceEvent);
+}
+
+export function useCorrectAttendanceEvent() {
+  return useMutation({ mutationFn: attendanceApi.correctAttendanceEvent });
+}
+
+export function useDeleteAttendanceEvent() {
+  return useMutation({ mutationFn: attendanceApi.deleteAttendanceEvent });
+}

@@ -1,0 +1,27 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { getEntrance, reissueEntranceCode, setEntrance } from "../../api/entrance";
+import type { RequestBody } from "../../api/types";
+import { useAccountKey } from "../../cache/queryKeys";
+import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useIdempotentMutation } from "./useIdempotentMutation";
+
+export function useEntrance() {
+  const { id } = useOwnedAcademy();
+  return useQuery({
+    queryKey: useAccountKey("entrance", id),
+    queryFn: ({ signal }) => getEntrance(id, { signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useSetEntrance() {
+  const { id } = useOwnedAcademy();
+  return useMutation({
+    mutationFn: (point: RequestBody<"setEntrance">) => setEntrance(id, point),
+    meta: { changesDirectory: true },
+  });
+}
+
+export function useReissueEntranceCode() {
+  return useIdempotentMutation(reissueEntranceCode);
+}

@@ -1,0 +1,33 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { listAssessments, listRecentScores, listStudentGrades } from "../../api/grades";
+import { CURSOR_PAGING } from "../../cache/cursorPaging";
+import { useAccountKey } from "../../cache/queryKeys";
+import { useOwnedAcademy } from "../useOwnedAcademy";
+
+export function useAssessments() {
+  const { id: academyId } = useOwnedAcademy();
+  return useInfiniteQuery({
+    queryKey: useAccountKey("assessments", academyId),
+    queryFn: ({ pageParam, signal }) => listAssessments(academyId, pageParam, { signal }),
+    meta: { isCachedOffline: true },
+    ...CURSOR_PAGING,
+  });
+}
+
+export function useStudentGrades(rosterEntryId: string) {
+  const { id: academyId } = useOwnedAcademy();
+  return useQuery({
+    queryKey: useAccountKey("studentGrades", academyId, rosterEntryId),
+    queryFn: ({ signal }) => listStudentGrades(academyId, rosterEntryId, { signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useRecentScores(childId: string) {
+  return useQuery({
+    queryKey: useAccountKey("recentScores", childId),
+    queryFn: ({ signal }) => listRecentScores(childId, { signal }),
+    staleTime: 0,
+    meta: { isCachedOffline: true },
+  });
+}

@@ -1,0 +1,75 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import {
+  getInquiryBoard,
+  listArchivedInquiries,
+  listSentInquiries,
+  sendInquiry,
+} from "../../api/inquiries";
+import type { RequestBody, Schemas } from "../../api/types";
+import { CURSOR_PAGING } from "../../cache/cursorPaging";
+import { getUsableData } from "../../cache/getUsableData";
+import { useAccountKey } from "../../cache/queryKeys";
+import { enqueueEdit } from "../../sync/editQueue";
+import { createStageColumns, formatSenderName } from "../../utils/inquiries";
+import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useIdempotentMutation } from "./useIdempotentMutation";
+import { useQueuedEdits } from "./useQueuedEdits";
+
+export const INQUIRY_OPERATION_IDS = ["updateInquiry"] as const;
+
+export function useSendInquiry(academyId: string) {
+  return useIdempotentMutation((body: RequestBody<"sendInquiry">, options) =>
+    sendInquiry(academyId, body, options),
+  );
+}
+
+export function useSentInquiries() {
+  return useInfiniteQuery({
+    queryKey: useAccountKey("sentInquiries"),
+    queryFn: ({ pageParam, signal }) => listSentInquiries(pageParam, { signal }),
+    meta: { isCachedOffline: true },
+    ...CURSOR_PAGING,
+  });
+}
+
+export function useInquiryBoard() {
+  const { id: academyId } = useOwnedAcademy();
+  const query = useInfiniteQuery({
+    queryKey: useAccountKey("inquiryBoard", academyId),
+    queryFn: ({ pageParam, signal }) => getInquiryBoard(academyId, pageParam, { signal }),
+    // A parent can send an inquiry at any time.
+    staleTime: 0,
+    meta: { isCachedOffline: true },
+    ...CURSOR_PAGING,
+  });
+  const edits = useQueuedEdits(INQUIRY_OPERATION_IDS, query.dataUpdatedAt);
+  const pages = getUsableData(query)?.pages;
+  return { query, columns: pages && createStageColumns(pages, edits) };
+}
+
+export function useArchivedInquiries() {
+  const { id: academyId } = useOwnedAcademy();
+  const query = useInfiniteQuery({
+    queryKey: useAccountKey("archivedInquiries", academyId),
+    queryFn: ({ pageParam, signal }) => listArchivedInquiries(academyId, pageParam, { signal }),
+    meta: { isCachedOffline: true },
+    ...CURSOR_PAGING,
+  });
+  return { query, edits: useQueuedEdits(INQUIRY_OPERATION_IDS, query.dataUpdatedAt) };
+}
+
+/** The returned function adds the changes to the edit queue. */
+export function useUpdateInquiry() {
+  const { id: academyId } = useOwnedAcademy();
+
+  return function updateInquiry(
+    inquiry: Schemas["Inquiry"],
+    changes: RequestBody<"updateInquiry">,
+  ) {
+    enqueueEdit({
+      operationId: "updateInquiry",
+      input: { path: { academyId, inquiryId: inquiry.id }, body: changes },
+      label: formatSenderName(inquiry),
+    });
+  };
+}

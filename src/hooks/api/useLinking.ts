@@ -1,0 +1,57 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import * as linkingApi from "../../api/linking";
+import { useAccountKey } from "../../cache/queryKeys";
+import { getValidSession, setSession } from "../../state/session";
+
+const POLLING_INTERVAL_MS = 3000;
+
+export function useChildLinks(childId: string, { isPolling = false } = {}) {
+  return useQuery({
+    queryKey: useAccountKey("childLinks", childId),
+    queryFn: ({ signal }) => linkingApi.getChildLinks(childId, { signal }),
+    refetchInterval: isPolling && POLLING_INTERVAL_MS,
+    meta: { isCachedOffline: true },
+  });
+}
+
+/** Signs a guest in as the child, or pairs a student who has signed in by mail. */
+export function useRedeemPairingCode() {
+  return useMutation({
+    async mutationFn(code: string) {
+      if (getValidSession()) await linkingApi.pairStudent(code);
+      else setSession(await linkingApi.signInWithPairingCode(code));
+    },
+  });
+}
+
+export function useIssuePairingCode() {
+  return useMutation({ mutationFn: linkingApi.issuePairingCode });
+}
+
+export function useEndOwnPairing() {
+  return useMutation({ mutationFn: linkingApi.endOwnPairing });
+}
+
+export function useUnpairStudent() {
+  return useMutation({ mutationFn: linkingApi.unpairStudent });
+}
+
+export function useRevokeStudentSession() {
+  return useMutation({ mutationFn: linkingApi.revokeStudentSession });
+}
+
+export function useIssueGuardianInvite() {
+  return useMutation({ mutationFn: linkingApi.issueGuardianInvite });
+}
+
+export function useRevokeGuardianInvite() {
+  return useMutation({ mutationFn: linkingApi.revokeGuardianInvite });
+}
+
+export function useAcceptGuardianInvite() {
+  return useMutation({ mutationFn: linkingApi.acceptGuardianInvite });
+}
+
+export function useRemoveGuardian() {
+  return useMutation({ mutationFn: linkingApi.removeGuardian });
+}

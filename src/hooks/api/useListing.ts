@@ -1,0 +1,55 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import {
+  deleteClass,
+  deleteInstructor,
+  getListing,
+  saveClass,
+  saveCourses,
+  saveInstructor,
+} from "../../api/listing";
+import type { Schemas } from "../../api/types";
+import { getUsableData } from "../../cache/getUsableData";
+import { invalidateAccountQueries } from "../../cache/queryClient";
+import { useAccountKey } from "../../cache/queryKeys";
+import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useQueuedEdits } from "./useQueuedEdits";
+
+/** The owned academy's profile, courses, instructors and classes, as the server has them. */
+export function useListing() {
+  const { id } = useOwnedAcademy();
+  return useQuery({
+    queryKey: useAccountKey("listing", id),
+    queryFn: ({ signal }) => getListing(id, { signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+/** `useListing` with the queued profile edits applied. */
+export function useEditedListing() {
+  const query = useListing();
+  const edits = useQueuedEdits(["updateAcademy"], query.dataUpdatedAt);
+  const storedListing = getUsableData(query);
+  const listing =
+    storedListing &&
+    edits.reduce<Schemas["Listing"]>(
+      (result, edit) => ({ ...result, ...edit.input.body }),
+      storedListing,
+    );
+  return { query, listing, isProfilePending: edits.some((edit) => edit.status === "pending") };
+}
+
+/** Resolves after the listing is fetched again, so an editor never shows the earlier values. */
+function useListingMutation<Input>(send: (academyId: string, input: Input) => Promise<undefined>) {
+  const { id } = useOwnedAcademy();
+  return useMutation({
+    mutationFn: (input: Input) => send(id, input),
+    onSuccess: invalidateAccountQueries,
+    meta: { changesDirectory: true },
+  });
+}
+
+export const useSaveCourses = () => useListingMutation(saveCourses);
+export const useSaveInstructor = () => useListingMutation(saveInstructor);
+export const useDeleteInstructor = () => useListingMutation(deleteInstructor);
+export const useSaveClass = () => useListingMutation(saveClass);
+export const useDeleteClass = () => useListingMutation(deleteClass);

@@ -1,0 +1,66 @@
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import * as safetyApi from "../../api/safety";
+import { CURSOR_PAGING } from "../../cache/cursorPaging";
+import { useAccountKey } from "../../cache/queryKeys";
+import { useDeviceServices } from "../../services/DeviceServices";
+import { useOwnShare } from "../../state/locationShare";
+import { canReadPosition, startSharing, stopSharing } from "../../sync/locationShareSync";
+import { useIdempotentMutation } from "./useIdempotentMutation";
+
+const AUDIT_POLLING_INTERVAL_MS = 15_000;
+
+export function useLocationSharingStatus() {
+  return useQuery({
+    queryKey: useAccountKey("locationSharingStatus"),
+    queryFn: ({ signal }) => safetyApi.getLocationSharingStatus({ signal }),
+    staleTime: 0,
+  });
+}
+
+export function useLocationShareRecords() {
+  return useInfiniteQuery({
+    queryKey: useAccountKey("locationShares"),
+    queryFn: ({ pageParam, signal }) => safetyApi.listLocationShares(pageParam, { signal }),
+    staleTime: 0,
+    refetchInterval: useOwnShare() !== null && AUDIT_POLLING_INTERVAL_MS,
+    ...CURSOR_PAGING,
+  });
+}
+
+export function useGiveLocationConsent() {
+  return useMutation({ mutationFn: safetyApi.giveLocationConsent });
+}
+
+export function useWithdrawLocationConsent() {
+  const { location } = useDeviceServices();
+  return useMutation({
+    mutationFn: () => Promise.all([stopSharing(location), safetyApi.withdrawLocationConsent()]),
+  });
+}
+
+export function useStartSharing() {
+  const { location } = useDeviceServices();
+  return useMutation({ mutationFn: () => startSharing(location, safetyApi.startLocationShare) });
+}
+
+export function useStopSharing() {
+  const { location } = useDeviceServices();
+  return useMutation({ mutationFn: () => stopSharing(location) });
+}
+
+/** Ends a share that another of the student's phones started. */
+export function useEndLocationShare() {
+  return useMutation({ mutationFn: safetyApi.endLocationShare });
+}
+
+export function useSendAlarmAlert() {
+  const { location } = useDeviceServices();
+  return useIdempotentMutation(async (_variables: undefined, options) => {
+    const hasLocationAccess = await canReadPosition(location).catch(() => false);
+    const isSharing = await startSharing(location, async () => {
+      const { share } = await safetyApi.sendAlarmAlert({ hasLocationAccess }, options);
+      return share;
+    });
+    return { isSharing };
+  });
+}

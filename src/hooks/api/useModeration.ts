@@ -1,0 +1,25 @@
+import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import { blockAuthor, deleteBlock, listBlocks, reportPost } from "../../api/community";
+import { CURSOR_PAGING } from "../../cache/cursorPaging";
+import { useAccountKey } from "../../cache/queryKeys";
+
+export function useBlocks() {
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: useAccountKey("blocks"),
+    queryFn: ({ pageParam, signal }) => listBlocks(pageParam, { signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useBlockAuthor() {
+  return useMutation({ mutationFn: blockAuthor });
+}
+
+export function useDeleteBlock() {
+  return useMutation({ mutationFn: deleteBlock });
+}
+
+export function useReportPost() {
+  return useMutation({ mutationFn: reportPost });
+}

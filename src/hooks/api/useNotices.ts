@@ -1,0 +1,40 @@
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { deleteNotice, getNotice, listNotices, sendNotice } from "../../api/notices";
+import type { RequestBody } from "../../api/types";
+import { CURSOR_PAGING } from "../../cache/cursorPaging";
+import { useAccountKey } from "../../cache/queryKeys";
+import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useIdempotentMutation } from "./useIdempotentMutation";
+
+export function useNotices() {
+  const { id: academyId } = useOwnedAcademy();
+  return useInfiniteQuery({
+    queryKey: useAccountKey("notices", academyId),
+    queryFn: ({ pageParam, signal }) => listNotices(academyId, pageParam, { signal }),
+    staleTime: 0,
+    meta: { isCachedOffline: true },
+    ...CURSOR_PAGING,
+  });
+}
+
+export function useNotice(noticeId: string) {
+  const { id: academyId } = useOwnedAcademy();
+  return useQuery({
+    queryKey: useAccountKey("notice", academyId, noticeId),
+    queryFn: ({ signal }) => getNotice(academyId, noticeId, { signal }),
+    staleTime: 0,
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useSendNotice() {
+  const { id: academyId } = useOwnedAcademy();
+  return useIdempotentMutation((body: RequestBody<"sendNotice">, options) =>
+    sendNotice(academyId, body, options),
+  );
+}
+
+export function useDeleteNotice() {
+  const { id: academyId } = useOwnedAcademy();
+  return useMutation({ mutationFn: (noticeId: string) => deleteNotice(academyId, noticeId) });
+}

@@ -1,0 +1,60 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  countUnreadNotifications,
+  listNotifications,
+  listNotificationSettings,
+  markNotificationsRead,
+  updateNotificationSetting,
+} from "../../api/notifications";
+import type { Schemas } from "../../api/types";
+import { CURSOR_PAGING } from "../../cache/cursorPaging";
+import { useAccountKey } from "../../cache/queryKeys";
+import { useSession } from "../../state/session";
+
+export function useNotifications() {
+  return useInfiniteQuery({
+    queryKey: useAccountKey("notifications"),
+    queryFn: ({ pageParam, signal }) => listNotifications(pageParam, { signal }),
+    staleTime: 0,
+    meta: { isCachedOffline: true },
+    ...CURSOR_PAGING,
+  });
+}
+
+export function useUnreadNotificationCount(): number {
+  const { data } = useQuery({
+    queryKey: useAccountKey("unreadNotificationCount"),
+    queryFn: ({ signal }) => countUnreadNotifications({ signal }),
+    enabled: useSession() !== null,
+    // A push that arrives in the background reaches no listener.
+    refetchOnWindowFocus: "always",
+    meta: { isCachedOffline: true },
+  });
+  return data?.unreadCount ?? 0;
+}
+
+export function useMarkNotificationsRead() {
+  return useMutation({ mutationFn: markNotificationsRead });
+}
+
+function useSettingsKey() {
+  return useAccountKey("notificationSettings");
+}
+
+export function useNotificationSettings() {
+  return useQuery({
+    queryKey: useSettingsKey(),
+    queryFn: ({ signal }) => listNotificationSettings({ signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+/** Stays pending until the settings are fetched again, so the switch never shows the old state. */
+export function useUpdateNotificationSetting(topic: Schemas["NotificationTopic"]) {
+  const queryClient = useQueryClient();
+  const queryKey = useSettingsKey();
+  return useMutation({
+    mutationFn: (isEnabled: boolean) => updateNotificationSetting(topic, isEnabled),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }),
+  });
+}

@@ -1,0 +1,84 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import {
+  countReportDrafts,
+  deleteReportDraft,
+  generateReports,
+  getReport,
+  listReports,
+  listStudentReports,
+  sendReports,
+  updateReportDraft,
+} from "../../api/reports";
+import type { RequestBody } from "../../api/types";
+import { useAccountKey } from "../../cache/queryKeys";
+import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useIdempotentMutation } from "./useIdempotentMutation";
+
+const MODEL_POLLING_INTERVAL_MS = 3000;
+
+export function useReports(period: string) {
+  const { id: academyId } = useOwnedAcademy();
+  return useQuery({
+    queryKey: useAccountKey("reports", academyId, period),
+    queryFn: ({ signal }) => listReports(academyId, period, { signal }),
+    refetchInterval: ({ state }) =>
+      state.data?.items.some((report) => report.isModelPending) ? MODEL_POLLING_INTERVAL_MS : false,
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useReport(reportId: string) {
+  const { id: academyId } = useOwnedAcademy();
+  return useQuery({
+    queryKey: useAccountKey("report", academyId, reportId),
+    queryFn: ({ signal }) => getReport(academyId, reportId, { signal }),
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.isModelPending ? MODEL_POLLING_INTERVAL_MS : false,
+  });
+}
+
+export function useStudentReports(rosterEntryId: string) {
+  const { id: academyId } = useOwnedAcademy();
+  return useQuery({
+    queryKey: useAccountKey("studentReports", academyId, rosterEntryId),
+    queryFn: ({ signal }) => listStudentReports(academyId, rosterEntryId, { signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useReportDraftCounts() {
+  const { id: academyId } = useOwnedAcademy();
+  return useQuery({
+    queryKey: useAccountKey("reportDraftCounts", academyId),
+    queryFn: ({ signal }) => countReportDrafts(academyId, { signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useGenerateReports() {
+  const { id: academyId } = useOwnedAcademy();
+  return useMutation({
+    mutationFn: (body: RequestBody<"generateReports">) => generateReports(academyId, body),
+  });
+}
+
+export function useUpdateReportDraft(reportId: string) {
+  const { id: academyId } = useOwnedAcademy();
+  return useMutation({
+    mutationFn: (body: RequestBody<"updateReportDraft">) =>
+      updateReportDraft(academyId, reportId, body),
+  });
+}
+
+export function useDeleteReportDraft(reportId: string) {
+  const { id: academyId } = useOwnedAcademy();
+  return useMutation({ mutationFn: () => deleteReportDraft(academyId, reportId) });
+}
+
+export function useSendReports() {
+  const { id: academyId } = useOwnedAcademy();
+  return useIdempotentMutation((body: RequestBody<"sendReports">, options) =>
+    sendReports(academyId, body, options),
+  );
+}

@@ -1,0 +1,30 @@
+import { useQuery } from "@tanstack/react-query";
+import { getRoster, getRosterEntry } from "../../api/roster";
+import { getUsableData } from "../../cache/getUsableData";
+import { useAccountKey } from "../../cache/queryKeys";
+import { applyRosterEdits, ROSTER_OPERATION_IDS } from "../../utils/roster/edits";
+import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useQueuedEdits } from "./useQueuedEdits";
+
+/** The director's classes and students. Unlike `query.data`, `roster` includes queued edits. */
+export function useRoster() {
+  const { id: academyId } = useOwnedAcademy();
+  const query = useQuery({
+    queryKey: useAccountKey("roster", academyId),
+    queryFn: ({ signal }) => getRoster(academyId, { signal }),
+    meta: { isCachedOffline: true },
+  });
+  const edits = useQueuedEdits(ROSTER_OPERATION_IDS, query.dataUpdatedAt);
+  const data = getUsableData(query);
+  return { query, roster: data && applyRosterEdits(data, edits) };
+}
+
+export function useRosterEntryDetail(rosterEntryId: string, { isEnabled = true } = {}) {
+  const { id: academyId } = useOwnedAcademy();
+  return useQuery({
+    queryKey: useAccountKey("rosterEntry", academyId, rosterEntryId),
+    queryFn: ({ signal }) => getRosterEntry({ academyId, rosterEntryId }, { signal }),
+    enabled: isEnabled,
+    meta: { isCachedOffline: true },
+  });
+}

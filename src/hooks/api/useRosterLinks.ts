@@ -1,0 +1,36 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import * as rosterApi from "../../api/roster";
+import { useAccountKey } from "../../cache/queryKeys";
+
+/** The academies that a parent's children are linked to, with what is due at each. */
+export function useRosterLinks() {
+  return useQuery({
+    queryKey: useAccountKey("rosterLinks"),
+    queryFn: ({ signal }) => rosterApi.listRosterLinks({ signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function usePreviewRosterInvite() {
+  return useMutation({ mutationFn: rosterApi.previewRosterInvite });
+}
+
+export function useAcceptRosterInvite() {
+  return useMutation({ mutationFn: rosterApi.acceptRosterInvite });
+}
+
+export function useDeleteRosterLink() {
+  return useMutation({ mutationFn: rosterApi.deleteRosterLink });
+}
+
+export function useIssueRosterInvite() {
+  return useMutation({ mutationFn: rosterApi.issueRosterInvite });
+}
+
+export function useRevokeRosterInvite() {
+  return useMutation({ mutationFn: rosterApi.revokeRosterInvite });
+}
+
+export function useUnlinkRosterEntry() {
+  return useMutation({ mutationFn: rosterApi.unlinkRosterEntry });
+}

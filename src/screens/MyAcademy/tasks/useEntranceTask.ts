@@ -1,0 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useAttendanceBook } from "../../../hooks/api/useAttendanceBook";
+import { useToday } from "../../../hooks/time/useToday";
+import type { DirectorTask } from "./directorTask";
+
+export function useEntranceTask(): DirectorTask | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: book } = useAttendanceBook(useToday());
+  if (!book || book.hasEntranceCode) return null;
+
+  return {
+    icon: "qr-code",
+    tone: "success",
+    title: t("entrance.task.title"),
+    caption: t("entrance.task.caption"),
+    onPress: () => navigation.navigate("EntranceCode"),
+  };
+}

@@ -1,0 +1,18 @@
+import type { DirectorTask } from "./directorTask";
+import { useEntranceTask } from "./useEntranceTask";
+import { useNewInquiriesTask } from "./useNewInquiriesTask";
+import { useOverdueTask } from "./useOverdueTask";
+import { useReportDraftTask } from "./useReportDraftTask";
+import { useRosterSetupTask } from "./useRosterSetupTask";
+
+export function useTasks(): DirectorTask[] {
+  const tasks: (DirectorTask | null)[] = [
+    // One hook for each task. It returns null while there is nothing to do.
+    useNewInquiriesTask(),
+    useOverdueTask(),
+    useReportDraftTask(),
+    useRosterSetupTask(),
+    useEntranceTask(),
+  ];
+  return tasks.filter((task) => task !== null);
+}

@@ -1,0 +1,117 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { callApi } from "../api/client";
+import { getErrorMessage, hasErrorCode, isRetryableError } from "../api/errors";
+import type { OperationId } from "../api/types";
+import { invalidateAccountQueries, invalidateDirectoryQueries } from "../cache/queryClient";
+import {
+  appendEdit,
+  discardEdit,
+  removeEdits,
+  setEditState,
+  useQueuedEditsStore,
+  type EditRequest,
+  type QueuedEdit,
+} from "../state/queuedEdits";
+import { getValidSession, useSessionStore } from "../state/session";
+import { reportError } from "../state/toast";
+
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+/** After this many retries a 500 counts as a refusal, so that one edit cannot block the rest. */
+const MAX_INTERNAL_ERROR_RETRY_COUNT = 5;
+/** An applied edit stays this long, as an overlay for cached data that predates it. */
+const APPLIED_EDIT_RETENTION_MS = 24 * 60 * 60 * 1000;
+
+let isFlushing = false;
+let retryCount = 0;
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Stores an edit and sends it after the earlier ones. `replacedEditId` is a refused edit that it corrects. */
+export function enqueueEdit(request: EditRequest, replacedEditId?: string): void {
+  const { session } = useSessionStore.getState();
+  if (!session) throw new Error(`Cannot enqueue ${request.operationId} without a session`);
+
+  appendEdit({ ...request, id: randomUUID(), userId: session.userId, status: "pending" });
+  if (replacedEditId) discardEdit(replacedEditId);
+  void flushEdits();
+}
+
+/** Sends a refused edit again, unchanged. */
+export function retryEdit(editId: string): void {
+  setEditState(editId, { status: "pending" });
+  void flushEdits();
+}
+
+/** Sends pending edits now, and on each reconnect, resume and sign-in. Returns the stop function. */
+export function startEditQueue(): () => void {
+  const requestFlush = () => void flushEdits();
+  const unsubscribeCallbacks = [
+    onlineManager.subscribe(requestFlush),
+    focusManager.subscribe(requestFlush),
+    useSessionStore.subscribe(requestFlush),
+  ];
+  requestFlush();
+
+  return function stopEditQueue() {
+    for (const unsubscribe of unsubscribeCallbacks) unsubscribe();
+    clearTimeout(retryTimer);
+    retryCount = 0;
+  };
+}
+
+function findSendableEdit(): QueuedEdit | undefined {
+  if (!onlineManager.isOnline()) return undefined;
+  const userId = getValidSession()?.userId;
+  const { edits } = useQueuedEditsStore.getState();
+  return edits.find((edit) => edit.userId === userId && edit.status === "pending");
+}
+
+async function flushEdits(): Promise<void> {
+  if (isFlushing) return;
+  isFlushing = true;
+  clearTimeout(retryTimer);
+
+  for (let edit = findSendableEdit(); edit; edit = findSendableEdit()) {
+    try {
+      await sendEdit(edit, edit.id);
+      markEditApplied(edit);
+    } catch (error) {
+      if (shouldRetry(error)) {
+        scheduleRetry();
+        break;
+      }
+      setEditState(edit.id, { status: "refused", errorMessage: getErrorMessage(error) });
+      reportError(error);
+      // A refusal often means that the record changed on the server.
+      void invalidateAccountQueries();
+    }
+    retryCount = 0;
+  }
+  isFlushing = false;
+}
+
+async function sendEdit<Id extends OperationId>(request: EditRequest<Id>, idempotencyKey: string) {
+  await callApi(request.operationId, request.input, { idempotencyKey });
+}
+
+function markEditApplied({ id, changesDirectory }: QueuedEdit): void {
+  const now = Date.now();
+  setEditState(id, { status: "applied", appliedAt: now });
+  removeEdits(
+    (edit) => edit.status === "applied" && now - edit.appliedAt > APPLIED_EDIT_RETENTION_MS,
+  );
+  void invalidateAccountQueries();
+  if (changesDirectory) void invalidateDirectoryQueries();
+}
+
+function shouldRetry(error: unknown): boolean {
+  if (hasErrorCode(error, "internalError")) return retryCount < MAX_INTERNAL_ERROR_RETRY_COUNT;
+  return isRetryableError(error);
+}
+
+function scheduleRetry(): void {
+  const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
+  retryCount += 1;
+  retryTimer = setTimeout(() => void flushEdits(), delayMs);
+}

@@ -1,8 +1,0 @@
-import type { IconTileProps } from "../components/ui/IconTile";
-
-/** A row of the task list on My Academy. */
-export interface DirectorTask extends Pick<IconTileProps, "icon" | "tone"> {
-  title: string;
-  caption: string;
-  onPress: () => void;
-}

@@ -1,0 +1,87 @@
+import { t } from "i18next";
+import type { Schemas } from "../../api/types";
+import { SUBJECTS } from "../../constants/domain";
+import { formatMoney } from "../money";
+import type { Region } from "./regions";
+
+export interface SearchFilters {
+  subjects: Schemas["Subject"][];
+  grade: Schemas["GradeBand"] | null;
+  minTuitionKRW: number | null;
+  maxTuitionKRW: number | null;
+  minCapacity: number | null;
+  /** Also matches academies whose filtered grade, tuition or capacity is unknown. */
+  includeUnknown: boolean;
+}
+
+export interface SearchCriteria {
+  region: Region;
+  filters: SearchFilters;
+  nameQuery: string;
+}
+
+export const EMPTY_FILTERS: SearchFilters = {
+  subjects: [],
+  grade: null,
+  minTuitionKRW: null,
+  maxTuitionKRW: null,
+  minCapacity: null,
+  includeUnknown: false,
+};
+
+/** The active filters whose value a listing may lack. */
+export function listOptionalFields(filters: SearchFilters) {
+  const isActive = {
+    grade: filters.grade !== null,
+    tuition: filters.minTuitionKRW !== null || filters.maxTuitionKRW !== null,
+    capacity: filters.minCapacity !== null,
+  };
+  return (["grade", "tuition", "capacity"] as const).filter((field) => isActive[field]);
+}
+
+export function hasActiveFilters(filters: SearchFilters): boolean {
+  return filters.subjects.length > 0 || listOptionalFields(filters).length > 0;
+}
+
+/** The query parameters that choose an academy's representative course. */
+export function createPriceSelection(filters: SearchFilters) {
+  // A fixed order gives the same selection the same cache key.
+  const subjects = SUBJECTS.filter((subject) => filters.subjects.includes(subject));
+  return {
+    subject: subjects.length > 0 ? subjects : undefined,
+    grade: filters.grade ?? undefined,
+    min: filters.minTuitionKRW ?? undefined,
+    max: filters.maxTuitionKRW ?? undefined,
+  };
+}
+
+/** The query parameters that the list and the map share. */
+export function createFilterQuery({ region, filters, nameQuery }: SearchCriteria) {
+  return {
+    ...region,
+    ...createPriceSelection(filters),
+    cap: filters.minCapacity ?? undefined,
+    includeUnknown: filters.includeUnknown || undefined,
+    nameQuery: nameQuery.trim() || undefined,
+  };
+}
+
+function formatTuitionRange({ minTuitionKRW, maxTuitionKRW }: SearchFilters): string | null {
+  const min = minTuitionKRW === null ? null : formatMoney(minTuitionKRW);
+  const max = maxTuitionKRW === null ? null : formatMoney(maxTuitionKRW);
+  if (min && max) return t("search.filters.tuitionBetween", { min, max });
+  if (min) return t("search.filters.tuitionFrom", { min });
+  return max && t("search.filters.tuitionUpTo", { max });
+}
+
+/** The text of each filter's value, or null while the filter is off. */
+export function formatFilterValues(filters: SearchFilters) {
+  const { subjects, grade, minCapacity } = filters;
+  return {
+    subject: subjects.map((subject) => t(`domain.subject.${subject}`)).join(", ") || null,
+    grade: grade && t(`domain.gradeBand.${grade}`),
+    tuition: formatTuitionRange(filters),
+    capacity:
+      minCapacity === null ? null : t("search.filters.capacityFrom", { count: minCapacity }),
+  };
+}

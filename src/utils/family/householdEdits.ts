@@ -1,0 +1,96 @@
+import type { QueuedEdit } from "../../state/queuedEdits";
+import type { Child, Enrollment, Household } from "../../types/household";
+
+export const HOUSEHOLD_OPERATION_IDS = [
+  "createChild",
+  "updateChild",
+  "deleteChild",
+  "createEnrollment",
+  "updateEnrollment",
+  "deleteEnrollment",
+  "saveFeeChange",
+  "deleteFeeChange",
+] as const;
+
+export type HouseholdEdit = QueuedEdit<(typeof HOUSEHOLD_OPERATION_IDS)[number]>;
+type ChildEdit = Exclude<HouseholdEdit, QueuedEdit<"createChild" | "deleteChild">>;
+type EnrollmentEdit = QueuedEdit<"updateEnrollment" | "saveFeeChange" | "deleteFeeChange">;
+
+/** Returns `household` as it will be once the server has applied `edits`. */
+export function applyHouseholdEdits(household: Household, edits: HouseholdEdit[]): Household {
+  return edits.reduce(
+    (result, edit) =>
+      markEdited({ ...result, children: editChildren(result.children, edit) }, edit),
+    household,
+  );
+}
+
+function markEdited<Item extends object>(item: Item, edit: HouseholdEdit): Item {
+  return edit.status === "pending" ? { ...item, hasPendingEdit: true } : item;
+}
+
+function editChildren(children: Child[], edit: HouseholdEdit): Child[] {
+  if (edit.operationId === "createChild") {
+    const isLocalOnly = edit.status === "pending";
+    const child = { ...edit.input.body, isLocalOnly, isPrimaryGuardian: true, enrollments: [] };
+    return appendIfMissing(children, markEdited(child, edit));
+  }
+
+  const { childId } = edit.input.path;
+  if (edit.operationId === "deleteChild") return children.filter(({ id }) => id !== childId);
+  return children.map((child) =>
+    child.id === childId ? markEdited(editChild(child, edit), edit) : child,
+  );
+}
+
+function editChild(child: Child, edit: ChildEdit): Child {
+  if (edit.operationId === "updateChild") {
+    const { body } = edit.input;
+    const enrollments =
+      body.grade === child.grade ? child.enrollments : child.enrollments.map(removeAverage);
+    return { ...child, ...body, enrollments };
+  }
+  if (edit.operationId === "createEnrollment") {
+    const enrollment = markEdited({ ...edit.input.body, feeChanges: [], average: null }, edit);
+    return { ...child, enrollments: appendIfMissing(child.enrollments, enrollment) };
+  }
+
+  const { enrollmentId } = edit.input.path;
+  if (edit.operationId === "deleteEnrollment") {
+    return { ...child, enrollments: child.enrollments.filter(({ id }) => id !== enrollmentId) };
+  }
+  const enrollments = child.enrollments.map((enrollment) =>
+    enrollment.id === enrollmentId
+      ? markEdited(editEnrollment(enrollment, edit), edit)
+      : enrollment,
+  );
+  return { ...child, enrollments };
+}
+
+function editEnrollment(enrollment: Enrollment, edit: EnrollmentEdit): Enrollment {
+  if (edit.operationId === "updateEnrollment") {
+    const edited = { ...enrollment, ...edit.input.body };
+    const hasSameAverage =
+      edited.academyId === enrollment.academyId && edited.subject === enrollment.subject;
+    return hasSameAverage ? edited : removeAverage(edited);
+  }
+
+  const { month } = edit.input.path;
+  const otherChanges = enrollment.feeChanges.filter((change) => change.month !== month);
+  if (edit.operationId === "deleteFeeChange") return { ...enrollment, feeChanges: otherChanges };
+
+  const { items } = edit.input.body;
+  if (month === enrollment.startMonth) return { ...enrollment, items };
+  const feeChanges = [...otherChanges, { month, items }];
+  return { ...enrollment, feeChanges: feeChanges.sort((a, b) => a.month.localeCompare(b.month)) };
+}
+
+/** Only the server knows the average for another academy, subject or grade. */
+function removeAverage(enrollment: Enrollment): Enrollment {
+  return { ...enrollment, average: null };
+}
+
+/** After a lost response, the server's data already holds the item of a pending edit. */
+function appendIfMissing<Item extends { id: string }>(items: Item[], item: Item): Item[] {
+  return items.some(({ id }) => id === item.id) ? items : [...items, item];
+}
