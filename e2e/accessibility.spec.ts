@@ -1,0 +1,87 @@
+import AxeBuilder from "@axe-core/playwright";
+import type { AppDriver } from "./support/AppDriver";
+import { expect, test } from "./support/fixtures";
+import { getSampleAcademy } from "./support/sampleAcademies";
+
+const FAILING_IMPACTS = new Set<unknown>(["serious", "critical"]);
+
+/** Checks the open screen once `loadedText` is visible. A violation does not end the test. */
+async function expectAccessibleScreen({ page }: AppDriver, loadedText: string) {
+  await expect(page.getByText(loadedText).filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  // The only frame is the map's canvas. Legacy mode skips the extra page that frames would need.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ["violations"] })
+    .analyze();
+
+  const failures = violations
+    .filter(({ impact }) => FAILING_IMPACTS.has(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
+    );
+  expect.soft(failures, `violations on the screen with "${loadedText}"`).toEqual([]);
+}
+
+test.describe("in the light theme", () => {
+  test.use({ colorScheme: "light" });
+
+  test("a guest's screens have no serious violation", async ({ app, page, t }) => {
+    await app.launch();
+    await page.getByRole("checkbox").first().click();
+    await expectAccessibleScreen(app, t("compare.tray.open"));
+    await app.openTab("Compare");
+    await expectAccessibleScreen(app, t("compare.rows.total"));
+    await app.openScreen("SignIn");
+    await expectAccessibleScreen(app, t("signIn.email.title"));
+    await app.openTab("Search");
+    await app.pressButton(t("search.filters.title"));
+    await expectAccessibleScreen(app, t("search.filters.monthlyTuition"));
+  });
+
+  test("a director's screens have no serious violation", async ({ app, server, t }) => {
+    await app.launch({ user: await server.getSampleUser("director") });
+    await expectAccessibleScreen(app, t("myAcademy.tasks"));
+    await app.openScreen("Roster");
+    await expectAccessibleScreen(app, t("roster.selection.selectAll"));
+    await app.openScreen("AttendanceBook");
+    await expectAccessibleScreen(app, t("attendance.book.closure"));
+    await app.openScreen("InquiryBoard");
+    await expectAccessibleScreen(app, t("common.call"));
+    await app.openScreen("PricePosition");
+    await expectAccessibleScreen(app, t("pricePosition.chart.title"));
+  });
+});
+
+test.describe("in the dark theme", () => {
+  test.use({ colorScheme: "dark" });
+
+  test("a parent's screens have no serious violation", async ({ app, page, server, t }) => {
+    await app.launch({ user: await server.getSampleUser("parent") });
+    await app.openTab("Home");
+    await expectAccessibleScreen(app, t("family.child.sectionTitle"));
+    await page
+      .getByRole("button", { name: /^\S+ · .* academ/ })
+      .first()
+      .click();
+    await expectAccessibleScreen(app, t("linking.guardians.primary"));
+    await app.openScreen("Inbox");
+    await expectAccessibleScreen(app, t("inbox.allChildren"));
+    const academy = await getSampleAcademy(server, "한걸음수학학원");
+    await app.openScreen("AcademyDetail", { academyId: academy.id });
+    await expectAccessibleScreen(app, t("inquiries.open"));
+    await app.openTab("More");
+    await expectAccessibleScreen(app, t("more.activity"));
+  });
+
+  test("a student's screens have no serious violation", async ({ app, server, t }) => {
+    await app.launch({ user: await server.getSampleUser("student") });
+    await expectAccessibleScreen(app, t("studentHome.todayClasses"));
+    await app.openScreen("LocationSharing");
+    await expectAccessibleScreen(app, t("safety.audit.title"));
+    await app.openScreen("FakeCall");
+    await expectAccessibleScreen(app, t("safety.fakeCall.delay"));
+    await app.openScreen("AttendanceScan");
+    await expectAccessibleScreen(app, t("attendance.scan.scanning.title"));
+  });
+});
