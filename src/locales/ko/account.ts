@@ -10,7 +10,7 @@ export const account = {
   notSet: "아직 입력하지 않았어요",
   role: "역할",
   roleCaption: {
-    parent: "학원비를 관리하고 등하원 알림을 받아요",
+    parent: "학원비를 관리하고 등·하원 알림을 받아요",
     student: "QR로 출석하고 안심 도구를 써요",
     director: "학원 정보와 원생을 관리해요",
   },

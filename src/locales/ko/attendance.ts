@@ -87,8 +87,8 @@ export const attendance = {
       noClass: "수업이 없는 날이에요.",
     },
     emptyTitle: "연결된 학원이 없어요",
-    emptyMessage: "학원에서 받은 초대 코드를 넣으면 등·하원 알림과 출결 달력을 볼 수 있어요.",
-    enterInviteCode: "학원 초대 코드 넣기",
+    emptyMessage: "학원에서 받은 초대 코드를 입력하면 등·하원 알림과 출결 달력을 볼 수 있어요.",
+    enterInviteCode: "학원 초대 코드 입력",
   },
   event: {
     scanned: "QR 출석 · 입구에서 {{distanceM}}m",

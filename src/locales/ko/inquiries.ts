@@ -13,11 +13,11 @@ export const inquiries = {
     name: "보호자 이름",
     namePlaceholder: "예: 지우 엄마",
     phone: "연락받을 전화번호",
-    childGrade: "자녀 학년",
+    childGrade: "아이 학년",
     message: "문의 내용",
     messagePlaceholder: "궁금한 점과 통화하기 좋은 시간을 적어 주세요.",
     privacy:
-      "문의를 보내면 이름, 전화번호, 자녀 학년과 문의 내용이 이 학원 원장님에게만 전달돼요. 계정을 삭제하면 연락처와 문의 내용도 지워져요.",
+      "문의를 보내면 이름, 전화번호, 아이 학년과 문의 내용이 이 학원 원장님에게만 전달돼요. 탈퇴하면 연락처와 문의 내용도 지워져요.",
     offline: "인터넷에 연결되면 보낼 수 있어요.",
     parentsOnly: "상담 문의는 학부모 계정으로 보낼 수 있어요.",
     send: "문의 보내기",

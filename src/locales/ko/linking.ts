@@ -21,9 +21,9 @@ export const linking = {
     scanning: "보호자 휴대폰의 QR 코드를 비춰 주세요.",
     otherCode: "연결 코드가 아니에요. 보호자 휴대폰의 QR 코드를 비춰 주세요.",
     cameraFailed: "카메라를 켜지 못했어요. 코드를 직접 입력해 주세요.",
-    openFamily: "보호자 휴대폰에서 학원길의 '우리 가족'을 열어요.",
-    openChild: "'우리 아이'에서 내 이름을 눌러요.",
-    issueCode: "'휴대폰 연결하기'를 누르면 코드가 나와요.",
+    openFamily: "보호자 휴대폰에서 학원길의 ‘우리 가족’을 열어요.",
+    openChild: "‘우리 아이’에서 내 이름을 눌러요.",
+    issueCode: "‘휴대폰 연결하기’를 누르면 코드가 나와요.",
     privacy:
       "연결하면 학원에 오고 간 시간을 보호자가 볼 수 있어요. 내 위치는 내가 켰을 때만 보여요.",
     submit: "연결하기",
@@ -32,11 +32,11 @@ export const linking = {
   accept: {
     entry: "보호자 초대 코드 입력",
     title: "초대를 받으셨나요?",
-    message: "코드를 입력하면 아이의 교육비와 등하원 알림을 함께 볼 수 있어요.",
+    message: "코드를 입력하면 아이의 교육비와 등·하원 알림을 함께 볼 수 있어요.",
     label: "초대 코드",
     hint: "받은 메시지를 통째로 붙여 넣어도 돼요.",
-    openChild: "아이를 등록한 보호자가 '우리 가족'에서 아이를 눌러요.",
-    issueCode: "'보호자 초대하기'를 눌러 코드를 보내요.",
+    openChild: "아이를 등록한 보호자가 ‘우리 가족’에서 아이를 눌러요.",
+    issueCode: "‘보호자 초대하기’를 눌러 코드를 보내요.",
     submit: "초대 수락하기",
     done: "{{childName}} 학생의 보호자가 되었어요.",
   },
@@ -46,8 +46,7 @@ export const linking = {
     pairCaption: "QR 출석과 안심 도구를 쓸 수 있어요",
     pairedPhone: "연결된 휴대폰",
     pairedByEmail: "아이의 이메일 계정과 연결됐어요",
-    instruction:
-      "아이 휴대폰에서 학원길을 열고, 로그인 화면의 '연결 코드로 시작하기'를 눌러 주세요.",
+    instruction: "아이 휴대폰에서 학원길을 열고, ‘우리 가족’에서 ‘학생이에요’를 눌러 주세요.",
     warning: "한 번만 쓸 수 있는 코드예요. 아이에게만 보여 주세요.",
     doneTitle: "연결됐어요!",
     doneMessage: "이제 {{childName}} 학생의 휴대폰에서 학원길을 쓸 수 있어요.",
@@ -62,7 +61,7 @@ export const linking = {
   consent: {
     personalData: {
       title: "아이의 개인정보",
-      body: "이름, 등하원 기록, 알림용 기기 정보를 출석 확인과 알림에 써요. 보호자와 연결한 학원만 볼 수 있어요.",
+      body: "이름, 등·하원 기록, 알림용 기기 정보를 출석 확인과 알림에 써요. 보호자와 연결한 학원만 볼 수 있어요.",
     },
     location: {
       title: "아이의 위치",
@@ -81,7 +80,7 @@ export const linking = {
     invited: "함께하는 보호자",
     me: "나",
     remove: "내보내기",
-    removeTitle: "{{name}} 님을 내보낼까요?",
+    removeTitle: "‘{{name}}’ 보호자를 내보낼까요?",
     removeMessage:
       "아이의 정보와 알림을 바로 볼 수 없게 돼요. 이분이 만든 코드와 연결한 아이 휴대폰도 해제돼요.",
     leave: "나가기",
@@ -95,9 +94,9 @@ export const linking = {
     replaceCaption: "새로 만들면 이전 코드는 쓸 수 없어요",
     instruction: "함께 아이를 돌보는 분께 이 코드를 보내 주세요. 한 분만 쓸 수 있어요.",
     warning:
-      "코드를 입력한 분은 {{childName}} 학생의 교육비, 등하원, 성적, 공유 위치를 볼 수 있어요.",
+      "코드를 입력한 분은 {{childName}} 학생의 교육비, 등·하원, 성적, 공유 위치를 볼 수 있어요.",
     shareMessage:
-      "학원길에서 우리 아이 소식을 함께 받아요.\n초대 코드: {{code}}\n앱의 '우리 가족'에서 '보호자 초대 코드 입력'을 눌러 주세요. 24시간 동안 쓸 수 있어요.",
+      "학원길에서 우리 아이 소식을 함께 받아요.\n초대 코드: {{code}}\n학부모로 로그인한 뒤 ‘우리 가족’에서 ‘보호자 초대 코드 입력’을 눌러 주세요. 24시간 동안 쓸 수 있어요.",
     waiting: "수락을 기다리고 있어요",
     validUntil: "{{time}}까지",
     revoke: "초대 취소",

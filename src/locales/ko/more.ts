@@ -1,7 +1,7 @@
 export const more = {
   subtitle: "내 정보와 앱 설정",
   guestTitle: "로그인하면 더 편해요",
-  guestMessage: "관심 학원을 모아 두고, 교육비와 등하원 알림을 챙겨 보세요.",
+  guestMessage: "관심 학원을 모아 두고, 교육비와 등·하원 알림을 챙겨 보세요.",
   activity: "내 활동",
   settings: "설정",
   about: "학원길 정보",

@@ -29,7 +29,7 @@ export const safety = {
     noticeBody: "켠 지 2시간이 지나면 저절로 꺼져요.",
     unpairedTitle: "보호자와 먼저 연결해요",
     unpairedMessage: "위치는 연결된 보호자에게만 보낼 수 있어요.",
-    pair: "연결 코드 넣기",
+    pair: "연결 코드 입력",
   },
   consent: {
     title: "내 위치를 보내도 될까요?",

@@ -97,7 +97,7 @@ export const verification = {
       checksum: "올바른 사업자등록번호가 아니에요. 숫자를 다시 확인해 주세요.",
     },
     openingDatePlaceholder: "예: 20190304",
-    openingDateHint: "사업자등록증의 '개업 연월일'이에요.",
+    openingDateHint: "사업자등록증의 ‘개업 연월일’이에요.",
     invalidDate: "20190304 또는 2019.3.4처럼 실제 있는 날짜를 입력해 주세요.",
     futureDate: "오늘 이후의 날짜는 입력할 수 없어요.",
     privacyNote: "사업자 정보는 국세청 조회와 학원 인증에만 쓰고, 학부모에게 공개하지 않아요.",
@@ -106,7 +106,7 @@ export const verification = {
     submit: "인증 신청",
   },
   studyRoom: {
-    note: "공부방은 공공데이터에 없어요. 운영팀이 승인하면 검색에 공개돼요.",
+    note: "공부방은 공공 데이터에 없어요. 운영팀이 승인하면 검색에 공개돼요.",
     name: "공부방 이름",
     neighborhood: "동네",
     roadAddress: "도로명과 건물 번호",

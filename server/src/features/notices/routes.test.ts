@@ -36,6 +36,15 @@ describe("sendNotice", () => {
     expect(api.pushSender.listPushes(family[role].id)).toMatchObject([{ body: "휴원 안내" }]);
   });
 
+  it("names the child in the push title", async () => {
+    const family = await createRosterFamily(api);
+
+    await postNotice(family).expect(200);
+    await api.runJobs();
+
+    expect(api.pushSender.listPushes(family.parent.id)[0].title).toContain(family.child.name);
+  });
+
   it("sends once for two requests with the same idempotency key", async () => {
     const family = await createRosterFamily(api);
     const key = randomUUID();

@@ -9,8 +9,11 @@ export async function sendNotice(context: Context, academyId: string, input: Not
   await deliverToInboxes(context, {
     kind: "notice",
     records: recipients.map(({ rosterEntryId }) => ({ rosterEntryId, recordId: id })),
-    createPushText: ({ academyName }) => ({
-      title: { ko: `${academyName} 공지`, en: `Notice from ${academyName}` },
+    createPushText: ({ academyName, childName }) => ({
+      title: {
+        ko: `${academyName} 공지 · ${childName}`,
+        en: `Notice from ${academyName} · ${childName}`,
+      },
       body: { ko: input.title, en: input.title },
     }),
   });

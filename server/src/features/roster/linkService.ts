@@ -100,7 +100,7 @@ export async function unlinkAsDirector(context: Context, key: RosterEntryKey): P
     childId,
     title: { ko: "학원 연결이 해제됐어요", en: "Academy unlinked" },
     body: {
-      ko: `${link.academyName}에서 연결을 해제했어요. 이 학원의 등하원 알림과 소식은 더 오지 않아요.`,
+      ko: `${link.academyName}에서 연결을 해제했어요. 이 학원의 등·하원 알림과 소식은 더 오지 않아요.`,
       en: `${link.academyName} removed the link. You will no longer get its attendance alerts or news.`,
     },
   });
