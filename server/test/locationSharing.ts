@@ -17,8 +17,3 @@ export async function readLocation(api: TestApi, { parent, child }: Family) {
 export async function isPositionStored(api: TestApi) {
   return JSON.stringify(await dumpTables(api.db)).includes(String(SHARED_POSITION.lat));
 }
-
-export async function listPushBodies(api: TestApi, user: { id: string }) {
-  await api.runJobs();
-  return api.pushSender.listPushes(user.id).map((push) => push.body);
-}

@@ -5,7 +5,7 @@ import {
 } from "../features/attendance/jobs.ts";
 import { purgeExpiredCodesJob } from "../features/codes/purgeExpiredCodesJob.ts";
 import { notifyTuitionChangeJob } from "../features/listing/notifyTuitionChangeJob.ts";
-import { restorePublicDataJob } from "../features/listing/resetListing.ts";
+import { restorePublicDataJob } from "../features/listing/restorePublicDataJob.ts";
 import {
   deliverPushesJob,
   deliverUrgentPushesJob,
@@ -13,7 +13,7 @@ import {
 import { rewriteDraftsJob } from "../features/reports/model/rewriteDraftsJob.ts";
 import { purgeExpiredRowsJob } from "../features/retention/purgeJob.ts";
 import { endLocationSharesJob, purgeLocationAuditJob } from "../features/safety/jobs.ts";
-import { retryRegistryChecksJob } from "../features/verification/registryCheck.ts";
+import { retryRegistryChecksJob } from "../features/verification/retryRegistryChecksJob.ts";
 import { syncDirectoryJob } from "../importer/directory/syncDirectoryJob.ts";
 import type { Job } from "./defineJob.ts";
 

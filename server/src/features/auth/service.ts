@@ -3,6 +3,7 @@ import { addMinutes } from "date-fns";
 import { runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import type { Language } from "../../domain/enums.ts";
+import { TERMS_VERSION } from "../../domain/termsVersion.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { findUserByEmail, insertUser } from "../account/queries.ts";
 import { createKeyedHash } from "../codes/keyedHash.ts";
@@ -17,9 +18,6 @@ import {
 } from "./queries.ts";
 import type { CodeVerification, IssuedSession } from "./schemas.ts";
 import { createSignInMail } from "./signInMail.ts";
-
-/** The effective date of the texts in the app's `legal` locale files. */
-export const TERMS_VERSION = "2027-01-08";
 
 export interface Client {
   clientAddress: string;

@@ -1,10 +1,11 @@
 import { runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import type { Language } from "../../domain/enums.ts";
+import { TERMS_VERSION } from "../../domain/termsVersion.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { insertUser } from "../account/queries.ts";
 import type { IssuedSession } from "../auth/schemas.ts";
-import { TERMS_VERSION, type Client } from "../auth/service.ts";
+import type { Client } from "../auth/service.ts";
 import type { LockedChild } from "../children/queries.ts";
 import { lockChild } from "../children/service.ts";
 import { enqueueNotification } from "../notifications/enqueueNotification.ts";

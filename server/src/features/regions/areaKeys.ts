@@ -1,7 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import { selectOpaqueValue } from "../../db/opaqueValue.ts";
-
-export const SIDO_WITHOUT_DISTRICTS = "세종특별자치시";
+import { SEJONG } from "../../domain/geography.ts";
 
 export type AreaLevel = "sido" | "sigungu" | "dong";
 
@@ -15,7 +14,7 @@ export function getArea(region: { sido?: string; sigungu?: string; dong?: string
   const { sido, sigungu = "", dong } = region;
   if (!sido) return { level: "country", key: "" };
   if (dong) return { level: "dong", key: `${sido}/${sigungu}/${dong}/` };
-  if (sigungu || sido === SIDO_WITHOUT_DISTRICTS) {
+  if (sigungu || sido === SEJONG) {
     return { level: "sigungu", key: `${sido}/${sigungu}/` };
   }
   return { level: "sido", key: `${sido}/` };

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createTextSchema } from "../../domain/fields.ts";
-import { SIDO_WITHOUT_DISTRICTS } from "./areaKeys.ts";
+import { SEJONG } from "../../domain/geography.ts";
 
 const regionNameSchema = createTextSchema(40, 0).optional();
 
@@ -17,7 +17,7 @@ export function checkRegionFilter(filter: RegionFilter, context: z.RefinementCtx
   const { sido, sigungu, dong } = filter;
   if (!sido && (sigungu || dong)) {
     context.addIssue({ code: "custom", path: ["sido"], message: "required with sigungu or dong" });
-  } else if (dong && !sigungu && sido !== SIDO_WITHOUT_DISTRICTS) {
+  } else if (dong && !sigungu && sido !== SEJONG) {
     context.addIssue({ code: "custom", path: ["sigungu"], message: "required with dong" });
   }
 }

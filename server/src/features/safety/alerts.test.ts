@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createFamily } from "../../../dev/factories/families.ts";
 import { createSharingFamily, SHARED_POSITION } from "../../../dev/factories/locationShares.ts";
-import { listPushBodies, readLocation } from "../../../test/locationSharing.ts";
+import { readLocation } from "../../../test/locationSharing.ts";
+import { listPushBodies } from "../../../test/pushes.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { SHARE_REQUEST_THROTTLE } from "./guardianService.ts";
 

@@ -1,7 +1,7 @@
 import { subHours } from "date-fns";
 import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
-import { queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
+import { hasRows, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
 import type { ChildLocation, ChildSafetyStatus } from "./schemas.ts";
 import { selectActiveShare } from "./shareQueries.ts";
 
@@ -71,10 +71,6 @@ export function listChildSafetyStatuses(db: Database, guardianId: string, now: D
   );
 }
 
-export async function isChildPaired(db: Database, childId: string, now: Date) {
-  const row = await queryOptionalRow(
-    db,
-    sql`SELECT 1 FROM children WHERE id = ${childId} AND ${selectIsPaired(now)}`,
-  );
-  return row !== null;
+export function isChildPaired(db: Database, childId: string, now: Date) {
+  return hasRows(db, sql`SELECT 1 FROM children WHERE id = ${childId} AND ${selectIsPaired(now)}`);
 }

@@ -3,7 +3,8 @@ import { addGuardian, createChild, createFamily } from "../../../dev/factories/f
 import { createLocationShare, createSharingFamily } from "../../../dev/factories/locationShares.ts";
 import { createRosterFamily } from "../../../dev/factories/roster.ts";
 import { createUser } from "../../../dev/factories/users.ts";
-import { isPositionStored, listPushBodies, readLocation } from "../../../test/locationSharing.ts";
+import { isPositionStored, readLocation } from "../../../test/locationSharing.ts";
+import { listPushBodies } from "../../../test/pushes.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { findSession } from "../sessions/service.ts";
 import { endLocationSharesJob, purgeLocationAuditJob } from "./jobs.ts";

@@ -1,7 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { createFamily } from "../../../dev/factories/families.ts";
 import { createSharingFamily, SHARED_POSITION } from "../../../dev/factories/locationShares.ts";
-import { isPositionStored, listPushBodies, readLocation } from "../../../test/locationSharing.ts";
+import { isPositionStored, readLocation } from "../../../test/locationSharing.ts";
+import { listPushBodies } from "../../../test/pushes.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { createSession } from "../sessions/service.ts";
 import { endLocationSharesJob } from "./jobs.ts";

@@ -1,7 +1,7 @@
 import { addSeconds, hoursToSeconds } from "date-fns";
 import type { Context } from "../../dependencies.ts";
+import { TERMS_VERSION } from "../../domain/termsVersion.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import { TERMS_VERSION } from "../auth/service.ts";
 import { lockChild } from "../children/service.ts";
 import type { PairedStudent } from "../sessions/queries.ts";
 import {

@@ -1,20 +1,14 @@
-import { z } from "zod";
 import { runWithTransactionContext } from "../../db/transaction.ts";
 import type { Context } from "../../dependencies.ts";
 import { BusinessRegistryError } from "../../integrations/businessRegistry/BusinessRegistry.ts";
-import { defineJob } from "../../jobs/defineJob.ts";
 import { grantOwnership, rejectVerification } from "./decisions.ts";
 import { findClaimedAcademy, hasDuplicateName } from "./ownershipQueries.ts";
 import {
   findPendingVerificationForUpdate,
-  listUncheckedVerifications,
   updateVerification,
   type StoredVerification,
 } from "./queries.ts";
 import type { RejectionReason } from "./schemas.ts";
-
-const JOB_CALL_TIMEOUT_MS = 15_000;
-const MAX_FAILURES_PER_RUN = 3;
 
 type CheckResult =
   | { outcome: "verified"; academyId: string }
@@ -93,16 +87,3 @@ export async function checkVerification(
     return false;
   }
 }
-
-export const retryRegistryChecksJob = defineJob({
-  name: "retryRegistryChecks",
-  schedule: "*/5 * * * *",
-  payload: z.object({}),
-  async run(_payload, context) {
-    let failureCount = 0;
-    for (const verification of await listUncheckedVerifications(context.db)) {
-      if (!(await checkVerification(context, verification, JOB_CALL_TIMEOUT_MS))) failureCount += 1;
-      if (failureCount === MAX_FAILURES_PER_RUN) return;
-    }
-  },
-});

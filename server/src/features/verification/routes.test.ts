@@ -6,7 +6,7 @@ import {
 } from "../../../dev/standIns/FixedBusinessRegistry.ts";
 import { createClaimant, STUDY_ROOM } from "../../../test/claims.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
-import { retryRegistryChecksJob } from "./registryCheck.ts";
+import { retryRegistryChecksJob } from "./retryRegistryChecksJob.ts";
 
 const api = setUpTestApi();
 

@@ -1,4 +1,5 @@
-import { findProvinceByName, SEJONG, type Province } from "./provinces.ts";
+import { SEJONG } from "../../domain/geography.ts";
+import { findProvinceByName, type Province } from "./provinces.ts";
 
 export interface Address {
   province: Province;

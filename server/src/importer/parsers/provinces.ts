@@ -1,3 +1,5 @@
+import { SEJONG } from "../../domain/geography.ts";
+
 export interface Province {
   /** The current official name. */
   sido: string;
@@ -5,8 +7,6 @@ export interface Province {
   /** Former and abbreviated names that addresses still use. */
   aliases: string[];
 }
-
-export const SEJONG = "세종특별자치시";
 
 export const PROVINCES: Province[] = [
   { sido: "서울특별시", officeCodes: ["B10"], aliases: ["서울시", "서울"] },
