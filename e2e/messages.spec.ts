@@ -90,5 +90,6 @@ test("a parent reads the edited report offline after the director sends it", asy
   await app.openScreen("Inbox");
   await page.getByText("A strong month.").click();
 
-  await expect(page.getByText("No scheduled classes")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Learning report" })).toBeVisible();
+  await expect(page.getByText("A strong month.").filter({ visible: true })).toBeVisible();
 });

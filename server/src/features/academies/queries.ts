@@ -1,5 +1,5 @@
 import sql, { empty, type Sql } from "sql-template-tag";
-import { queryOptionalRow, type Database } from "../../db/query.ts";
+import { executeStatement, queryOptionalRow, type Database } from "../../db/query.ts";
 import { ACADEMY_DONG_KEY } from "../regions/areaKeys.ts";
 import { selectAreaAverage } from "./averageQueries.ts";
 import { selectDistanceM, type Origin } from "./distance.ts";
@@ -119,5 +119,15 @@ export function findPublishedAcademy(
       FROM ${joinSummaryTables(selection)}
       LEFT JOIN areas AS dong ON dong.area_key = ${ACADEMY_DONG_KEY} AND dong.name <> ''
       WHERE academy.id = ${academyId} AND academy.status <> 'unpublished'`,
+  );
+}
+
+/** Locks in a fixed order, which prevents deadlocks. */
+export async function lockAcademies(db: Database, academyIds: string[]): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      SELECT FROM academies WHERE id IN (SELECT unnest(${academyIds}::uuid[]))
+      ORDER BY id FOR NO KEY UPDATE`,
   );
 }

@@ -1,8 +1,9 @@
 import sql from "sql-template-tag";
-import { executeStatement, type Database } from "../../db/query.ts";
+import type { Database } from "../../db/query.ts";
 import { refreshAreaPositions } from "../regions/queries.ts";
 import { replaceSearchEntries } from "./entryIndexQueries.ts";
 import { replaceAcademyPrices } from "./priceIndexQueries.ts";
+import { lockAcademies } from "./queries.ts";
 
 /**
  * Recomputes every derived row of the academies. Call it in the transaction that changed their
@@ -15,10 +16,7 @@ export async function refreshSearchIndex(db: Database, academyIds: string[]): Pr
   if (academyIds.length === 0) return;
 
   const ids = sql`SELECT unnest(${academyIds}::uuid[])`;
-  await executeStatement(
-    db,
-    sql`SELECT FROM academies WHERE id IN (${ids}) ORDER BY id FOR NO KEY UPDATE`,
-  );
+  await lockAcademies(db, academyIds);
   await replaceAcademyPrices(db, ids);
   const changedAreaKeys = await replaceSearchEntries(db, ids);
   if (changedAreaKeys.length > 0) await refreshAreaPositions(db, changedAreaKeys);

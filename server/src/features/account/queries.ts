@@ -1,5 +1,11 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
+import {
+  executeStatement,
+  hasRows,
+  queryOptionalRow,
+  queryRow,
+  type Database,
+} from "../../db/query.ts";
 import type { Language, Role } from "../../domain/enums.ts";
 import type { Profile, ProfileChanges } from "./schemas.ts";
 
@@ -31,9 +37,26 @@ export function insertUser(db: Database, user: NewUser, now: Date) {
   );
 }
 
-/** Serializes a user's writes, so that concurrent requests cannot all pass a limit on their records. */
-export async function lockUser(db: Database, userId: string): Promise<void> {
-  await executeStatement(db, sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+/**
+ * Serializes a user's writes, so that concurrent requests cannot all pass a check of their records.
+ * Returns the current role, or null for a deleted user.
+ */
+export function lockUser(db: Database, userId: string) {
+  return queryOptionalRow<{ role: Role }>(
+    db,
+    sql`SELECT role FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
+}
+
+/** Whether the user is a guardian, a paired student or an owner. Call `lockUser` first. */
+export function hasLinkedRecords(db: Database, userId: string): Promise<boolean> {
+  return hasRows(
+    db,
+    sql`
+      SELECT 1 FROM guardians WHERE user_id = ${userId}
+      UNION ALL SELECT 1 FROM children WHERE linked_student_user_id = ${userId}
+      UNION ALL SELECT 1 FROM academy_owners WHERE user_id = ${userId}`,
+  );
 }
 
 export function getProfile(db: Database, userId: string) {

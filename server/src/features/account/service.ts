@@ -9,16 +9,13 @@ import { deletePostsByAuthor, detachOwnerReplies } from "../posts/queries.ts";
 import { assertKnownNeighborhood } from "../regions/service.ts";
 import type { Session } from "../sessions/queries.ts";
 import { deleteUser, transferPrimaryGuardian } from "./deletionQueries.ts";
-import { updateUser } from "./queries.ts";
+import { hasLinkedRecords, lockUser, updateUser } from "./queries.ts";
 import type { DeletionQuery, ProfileChanges } from "./schemas.ts";
-
-function hasLinkedRecords({ childIds, linkedChildId, ownedAcademyId }: Session): boolean {
-  return childIds.length > 0 || linkedChildId !== null || ownedAcademyId !== null;
-}
 
 export async function updateProfile({ db }: Context, user: Session, changes: ProfileChanges) {
   const { role = user.role, neighborhood } = changes;
-  if (role !== user.role && hasLinkedRecords(user)) {
+  await lockUser(db, user.userId);
+  if (role !== user.role && (await hasLinkedRecords(db, user.userId))) {
     throw new ApiError("roleInUse", `role ${user.role} has linked records`);
   }
   if (neighborhood) await assertKnownNeighborhood(db, neighborhood);

@@ -9,7 +9,10 @@ export const MAX_CHILD_COUNT = 12;
 
 /** Call it after the insert, in the same transaction. */
 export async function enforceChildLimit(db: Database, guardianId: string): Promise<void> {
-  await lockUser(db, guardianId);
+  const guardian = await lockUser(db, guardianId);
+  if (guardian?.role !== "parent") {
+    throw new ApiError("forbidden", "role changed from parent during the request");
+  }
   if ((await countChildren(db, guardianId)) > MAX_CHILD_COUNT) {
     throw new ApiError("tooManyChildren", `a guardian can have ${MAX_CHILD_COUNT} children`);
   }

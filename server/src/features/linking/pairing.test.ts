@@ -195,4 +195,18 @@ describe("a student who signs in by mail", () => {
       "studentAlreadyPaired",
     );
   });
+
+  it("refuses one of two codes that are redeemed concurrently", async () => {
+    const student = await createUser(api, { role: "student" });
+    const codes = [
+      await issueCode(await createUnpairedFamily()),
+      await issueCode(await createUnpairedFamily()),
+    ];
+
+    const responses = await Promise.all(
+      codes.map((code) => api.as(student).post("/me/pairing").send({ code })),
+    );
+
+    expect(responses.flatMap(({ body }) => body.code ?? [])).toEqual(["studentAlreadyPaired"]);
+  });
 });

@@ -3,7 +3,7 @@ import type { Context } from "../../dependencies.ts";
 import type { Language } from "../../domain/enums.ts";
 import { TERMS_VERSION } from "../../domain/termsVersion.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import { insertUser } from "../account/queries.ts";
+import { hasLinkedRecords, insertUser, lockUser } from "../account/queries.ts";
 import type { IssuedSession } from "../auth/schemas.ts";
 import type { Client } from "../auth/service.ts";
 import type { LockedChild } from "../children/queries.ts";
@@ -61,16 +61,15 @@ export function signInWithPairingCode(context: Context, code: string, client: Cl
 }
 
 export function pairSignedInStudent(context: Context, code: string, student: Session) {
-  if (student.linkedChildId) {
-    throw new ApiError(
-      "studentAlreadyPaired",
-      `student is paired with childId ${student.linkedChildId}`,
-    );
-  }
   const entry = { kind: "pairing", code, throttleSubject: student.userId } as const;
   return redeemLinkCode(context, entry, async (transactionContext, { child, issuedByUserId }) => {
+    const { db } = transactionContext;
+    await lockUser(db, student.userId);
+    if (await hasLinkedRecords(db, student.userId)) {
+      throw new ApiError("studentAlreadyPaired", `userId ${student.userId} is paired with a child`);
+    }
     await assertNotPairedByEmail(transactionContext, child);
-    await setLinkedStudent(transactionContext.db, child.id, student.userId, issuedByUserId);
+    await setLinkedStudent(db, child.id, student.userId, issuedByUserId);
     await notifyPairing(transactionContext, child);
   });
 }

@@ -1,5 +1,6 @@
 import sql, { join } from "sql-template-tag";
 import { executeStatement, type Database } from "../../db/query.ts";
+import { lockAcademies } from "../academies/queries.ts";
 import { refreshSearchIndex } from "../academies/searchIndex.ts";
 import { RATINGS } from "./schemas.ts";
 
@@ -16,10 +17,7 @@ export async function refreshPostCounts(db: Database, academyIds: string[]): Pro
 
   // The lock is a separate statement, so that the count's snapshot includes the posts of the
   // transaction that held the lock before.
-  await executeStatement(
-    db,
-    sql`SELECT FROM academies WHERE id = ANY(${academyIds}) ORDER BY id FOR NO KEY UPDATE`,
-  );
+  await lockAcademies(db, academyIds);
   await executeStatement(
     db,
     sql`
