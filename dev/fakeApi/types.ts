@@ -1,6 +1,6 @@
 import type { OperationId, RequestInput, ResponseBody } from "../../src/api/types";
 
-export type FakeHandler<Id extends OperationId> = (
+type FakeHandler<Id extends OperationId> = (
   input: RequestInput<Id>,
 ) => ResponseBody<Id> extends undefined ? unknown : ResponseBody<Id>;
 

@@ -8,7 +8,7 @@ import { devServer } from "../apiConnection";
 import { useDeviceSimulation } from "../deviceSimulation";
 import { PanelSection } from "./PanelSection";
 
-const POLL_INTERVAL_MS = 2000;
+const POLLING_INTERVAL_MS = 2000;
 
 async function listRecentPushes(): Promise<DeviceNotification[]> {
   return (await devServer.get<DeviceNotification[]>("/pushes")).data;
@@ -18,7 +18,7 @@ async function listRecentPushes(): Promise<DeviceNotification[]> {
 export function PushSection() {
   const userId = useSession()?.userId;
   const { data: pushes = [] } = useQuery(
-    { queryKey: ["devPushes"], queryFn: listRecentPushes, refetchInterval: POLL_INTERVAL_MS },
+    { queryKey: ["devPushes"], queryFn: listRecentPushes, refetchInterval: POLLING_INTERVAL_MS },
     queryClient,
   );
   const latestPush = pushes.find(({ data }) => data.userId === userId);

@@ -16,7 +16,7 @@ export type LocationAccess = "granted" | LocationAccessFault;
 /** `poorAccuracy` and `mocked` come from the rule that consumes a position, not from the service. */
 export type LocationFault = LocationAccessFault | "timeout" | "poorAccuracy" | "mocked";
 
-export type PositionResult =
+type PositionResult =
   { status: "located"; position: Position } | { status: LocationAccessFault | "timeout" };
 
 export interface PositionOptions {

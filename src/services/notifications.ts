@@ -14,7 +14,7 @@ export interface DeviceNotification {
   data: Record<string, unknown>;
 }
 
-export interface LocalNotification extends DeviceNotification {
+interface LocalNotification extends DeviceNotification {
   /** Scheduling an id again replaces the earlier notification. */
   id: string;
   channel: NotificationChannel;

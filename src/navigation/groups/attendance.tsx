@@ -11,7 +11,7 @@ export type AttendanceParamList = {
   AttendanceScan: undefined;
   ChildAttendance: { childId: string; academyId?: string };
   AttendanceBook: undefined;
-  StudentAttendance: { rosterEntryId: string; name: string };
+  StudentAttendance: { rosterEntryId: string; studentName: string };
   EntranceCode: undefined;
   EntrancePosition: undefined;
 };

@@ -1,16 +1,19 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
-import { createRefusal } from "../../../dev/fakeApi/errors";
 import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import {
+  listRequests,
+  refuseOperation,
+  signInAs,
+  testEnvironment,
+} from "../../../test/testEnvironment";
 import { useFakeCallStore } from "../../state/fakeCall";
 import { expireSession } from "../../state/session";
 import { AlarmScreen } from ".";
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const listAlerts = () =>
-  testEnvironment.api.requests.filter(({ operationId }) => operationId === "sendAlarmAlert");
+const listAlerts = () => listRequests("sendAlarmAlert");
 
 async function renderAlarm(role = "student") {
   signInAs(role);
@@ -70,9 +73,7 @@ it("starts position updates when the alert starts a share", async () => {
 });
 
 it("repeats a failed alert with the same idempotency key", async () => {
-  testEnvironment.api.handlers.sendAlarmAlert = () => {
-    throw createRefusal(500, "internalError");
-  };
+  refuseOperation("sendAlarmAlert", 500, "internalError");
   await renderAlarm();
 
   await advanceTime(5100);

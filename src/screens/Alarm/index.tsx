@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FullScreen, FullScreenText } from "../../components/safety/FullScreen";
 import { Column } from "../../components/ui/Flex";
 import { POLICE_PHONE_NUMBER } from "../../constants/safety";
-import { FULL_SCREEN_COLORS } from "../../constants/theme";
+import { FULL_SCREEN_COLORS, MAX_COMPACT_FONT_SCALE } from "../../constants/theme";
 import { useProfile } from "../../hooks/api/useProfile";
 import { useFakeCall } from "../../hooks/device/useFakeCall";
 import { useSoundLoop } from "../../hooks/device/useSoundLoop";
@@ -67,7 +67,11 @@ export function AlarmScreen({ navigation }: ScreenProps<"Alarm">) {
     >
       <Column align="center" justify="center" gap="xs" style={{ flexGrow: 1 }}>
         <AlarmSymbol isSounding={isSounding} />
-        <FullScreenText role="heading" variant="figure" maxFontSizeMultiplier={1.15}>
+        <FullScreenText
+          role="heading"
+          variant="figure"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t("safety.alarm.heading")}
         </FullScreenText>
         <FullScreenText variant="secondary">

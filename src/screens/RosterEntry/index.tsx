@@ -33,7 +33,10 @@ function RecordSections({ entry }: { entry: RosterEntry }) {
     <>
       <CalendarLinkCard
         onPress={() =>
-          navigation.navigate("StudentAttendance", { rosterEntryId: entry.id, name: entry.name })
+          navigation.navigate("StudentAttendance", {
+            rosterEntryId: entry.id,
+            studentName: entry.name,
+          })
         }
       />
       <StudentProgressLinks entry={entry} />

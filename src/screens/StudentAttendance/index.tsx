@@ -17,7 +17,7 @@ import { getSeoulMonth } from "../../utils/dates";
 
 export function StudentAttendanceScreen({ route }: ScreenProps<"StudentAttendance">) {
   const { t } = useTranslation();
-  const { rosterEntryId, name } = route.params;
+  const { rosterEntryId, studentName: name } = route.params;
   const [month, setMonth] = useState(getSeoulMonth);
   const query = useStudentAttendance(rosterEntryId, month);
   const daySheet = useRecordSheet<string>();

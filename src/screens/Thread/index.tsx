@@ -5,6 +5,7 @@ import { PostCard } from "../../components/community/PostCard";
 import { PostMenu } from "../../components/community/PostMenu";
 import { ReplyBubble } from "../../components/community/ReplyBubble";
 import { PagedList } from "../../components/layout/PagedList";
+import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -26,10 +27,12 @@ export function ThreadScreen({ navigation, route }: ScreenProps<"Thread">) {
   if (hasErrorCode(query.error, "notFound")) {
     return (
       <StackScreen>
-        <EmptyState
-          title={t("community.thread.unavailableTitle")}
-          message={t("community.thread.unavailableMessage")}
-        />
+        <ScrollContent>
+          <EmptyState
+            title={t("community.thread.unavailableTitle")}
+            message={t("community.thread.unavailableMessage")}
+          />
+        </ScrollContent>
       </StackScreen>
     );
   }

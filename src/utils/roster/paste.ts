@@ -11,7 +11,7 @@ const TITLE_WORDS =
 
 type SkipReason = "titleRow" | "missingName" | "nameTooLong" | "duplicateRow" | "alreadyOnRoster";
 
-export type PastedStudent = PastedValues & { name: string };
+type PastedStudent = PastedValues & { name: string };
 
 export type PasteProblem = { line: PastedLine } & (
   { isSkipped: true; kind: SkipReason } | ({ isSkipped: false } & CellProblem)

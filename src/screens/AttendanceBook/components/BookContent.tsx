@@ -34,7 +34,7 @@ export function BookContent({ book }: { book: Schemas["AttendanceBook"] }) {
 
   function openCalendar({ id, name }: BookRow) {
     studentSheet.close();
-    navigation.navigate("StudentAttendance", { rosterEntryId: id, name });
+    navigation.navigate("StudentAttendance", { rosterEntryId: id, studentName: name });
   }
 
   if (rows.length === 0) {

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { ConnectionBanner } from "../../../components/layout/ConnectionBanner";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { Skeleton } from "../../../components/skeletons/Skeleton";
 import { HeroCardShape } from "../../../components/skeletons/SkeletonShapes";
@@ -10,7 +11,6 @@ import { createComparisonPdf } from "../../../utils/comparison/createComparisonP
 import { rankColumns } from "../../../utils/comparison/ranking";
 import { ColumnNotice } from "./ColumnNotice";
 import { ComparisonTable } from "./ComparisonTable";
-import { ConnectionNotice } from "./ConnectionNotice";
 import { YearlyCostCard } from "./YearlyCostCard";
 
 export function ComparisonContent({ onAddAcademy }: { onAddAcademy: () => void }) {
@@ -32,10 +32,14 @@ export function ComparisonContent({ onAddAcademy }: { onAddAcademy: () => void }
 
   return (
     <ScrollContent onRefresh={refetch}>
-      <ConnectionNotice
-        columns={columns}
+      <ConnectionBanner
+        updatedAtMs={Math.min(...columns.map((column) => column.updatedAtMs))}
         hasRefreshFailed={hasRefreshFailed}
-        missingCount={unresolvedQueries.length}
+        caption={
+          unresolvedQueries.length > 0
+            ? t("compare.notices.unavailable", { count: unresolvedQueries.length })
+            : undefined
+        }
         onRetry={refetch}
       />
       {columns.map((column) => (

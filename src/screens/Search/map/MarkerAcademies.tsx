@@ -1,10 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { AcademySearchQuery } from "../../../api/academies";
 import type { Schemas } from "../../../api/types";
 import { AcademyCard } from "../../../components/academy/AcademyCard";
+import { NextPageStatus } from "../../../components/layout/NextPageStatus";
 import { expandBounds } from "../../../components/map/geography";
-import { TextButton } from "../../../components/ui/TextButton";
 import { RADIUS } from "../../../constants/theme";
 import { useAcademySearch } from "../../../hooks/api/useAcademies";
 import { useMarkers } from "../../../hooks/api/useMarkers";
@@ -56,7 +55,6 @@ function createLeafQuery(marker: LeafMarker): AcademySearchQuery {
 }
 
 function LeafAcademies({ marker, criteria }: MarkerProps<LeafMarker>) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const query = useAcademySearch({
     ...createFilterQuery(criteria),
@@ -74,12 +72,7 @@ function LeafAcademies({ marker, criteria }: MarkerProps<LeafMarker>) {
           <AcademyCard academy={academy} priceSelection={priceSelection} />
         </View>
       ))}
-      {query.hasNextPage && (
-        <TextButton
-          label={t(query.isError ? "common.tryAgain" : "common.showMore")}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {query.hasNextPage && <NextPageStatus query={query} />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
@@ -18,7 +17,6 @@ interface MarkerSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
 /** Lists the academies of `markers`. It hides behind a detail screen and returns afterwards. */
 export function MarkerSheet({ markers, criteria, isOpen, onClose }: MarkerSheetProps) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const amount = formatNumber(sumBy(markers, (marker) => marker.academyCount));
   const dong = markers.find((marker) => marker.kind === "dong")?.dong;
   const title = dong
@@ -26,7 +24,7 @@ export function MarkerSheet({ markers, criteria, isOpen, onClose }: MarkerSheetP
     : t("map.search.buildingTitle", { amount });
 
   return (
-    <Sheet isOpen={isOpen && isFocused} onClose={onClose} title={title}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       <Column gap="md">
         {dong !== undefined && <Footnote>{t("map.search.dongNote")}</Footnote>}
         {markers.map((marker) => (
