@@ -1,8 +1,12 @@
 import sql from "sql-template-tag";
-import { matchAnyId } from "../../db/opaqueValue.ts";
+import { selectJsonArray } from "../../db/jsonArray.ts";
+import { matchAnyId, selectOpaqueId, selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { executeStatement, queryRow, queryRows, type Database } from "../../db/query.ts";
+import { JsonText, type WithJsonText } from "../../http/JsonText.ts";
 import type { AttendanceBook, BookEntryKey, BookKey, ChildDay } from "./schemas.ts";
 import { CLASS_JSON, CLASS_MEMBERSHIPS, EVENT_JSON, selectIsTracked } from "./sqlFragments.ts";
+
+type BookRow = Omit<AttendanceBook, "entries"> & { entriesJson: string };
 
 export function listChildDays(db: Database, childIds: string[], date: string) {
   return queryRows<ChildDay>(
@@ -33,14 +37,24 @@ export function listChildDays(db: Database, childIds: string[], date: string) {
 }
 
 /** Lists the active students, and any other who had a class or a visit on `date`. */
-export function getAttendanceBook(db: Database, { academyId, date }: BookKey, today: string) {
-  return queryRow<AttendanceBook>(
+export async function getAttendanceBook(
+  db: Database,
+  key: BookKey,
+  today: string,
+): Promise<WithJsonText<AttendanceBook>> {
+  const academyId = selectOpaqueId(key.academyId);
+  const date = selectOpaqueValue(sql`${key.date}::date`);
+  const isPastDate = selectOpaqueValue(sql`${key.date < today}::boolean`);
+  const { entriesJson, ...book } = await queryRow<BookRow>(
     db,
     sql`
-      WITH timetable AS (
-        SELECT roster_entry_id AS id, json_agg(${CLASS_JSON} ORDER BY start_time) AS classes
-        FROM ${CLASS_MEMBERSHIPS}
-        WHERE class.academy_id = ${academyId} AND weekday = extract(dow FROM ${date}::date)::smallint
+      WITH day_slot AS MATERIALIZED (
+        SELECT class_id, start_time, ${CLASS_JSON} AS class_json
+        FROM classes AS class JOIN timetable_slots AS slot ON slot.class_id = class.id
+        WHERE class.academy_id = ${academyId} AND weekday = extract(dow FROM ${date})::smallint
+      ), timetable AS (
+        SELECT roster_entry_id AS id, json_agg(class_json ORDER BY start_time) AS classes
+        FROM day_slot JOIN roster_classes USING (class_id)
         GROUP BY roster_entry_id
       ), visit AS (
         SELECT roster_entry_id AS id, json_agg(${EVENT_JSON} ORDER BY at) AS events
@@ -52,27 +66,27 @@ export function getAttendanceBook(db: Database, { academyId, date }: BookKey, to
           status = 'active' AND enrolled_on <= ${date} AS is_active,
           events IS NOT NULL OR ${selectIsTracked(academyId, date)} AS is_tracked,
           enrolled_on <= ${date} AND COALESCE(
-            (SELECT extract(dow FROM ${date}::date)::smallint = ANY (weekdays) FROM weekly_schedules
-              WHERE ${date < today} AND roster_entry_id = entry.id AND from_date <= ${date}
+            (SELECT extract(dow FROM ${date})::smallint = ANY (weekdays) FROM weekly_schedules
+              WHERE ${isPastDate} AND roster_entry_id = entry.id AND from_date <= ${date}
               ORDER BY from_date DESC LIMIT 1),
             status = 'active' AND classes IS NOT NULL) AS is_scheduled
         FROM roster_entries AS entry LEFT JOIN timetable USING (id) LEFT JOIN visit USING (id)
         WHERE academy_id = ${academyId}
       )
-      SELECT ${date}::date AS date,
+      SELECT ${date} AS date,
         EXISTS (SELECT FROM closure_days WHERE academy_id = ${academyId} AND date = ${date}) AS "isClosed",
         EXISTS (SELECT FROM entrance_codes WHERE academy_id = ${academyId}) AS "hasEntranceCode",
-        to_json(ARRAY(
-          SELECT json_build_object('id', id, 'name', name,
-            'isScheduled', is_scheduled, 'isTracked', is_tracked,
-            'classes', COALESCE(CASE WHEN is_scheduled THEN classes END, '[]'),
-            'events', COALESCE(events, '[]'),
-            'isExcused', EXISTS (
-              SELECT FROM excused_absences WHERE roster_entry_id = student.id AND date = ${date}))
+        ${selectJsonArray(sql`
+          SELECT id, name, is_scheduled AS "isScheduled", is_tracked AS "isTracked",
+            COALESCE(CASE WHEN is_scheduled THEN classes END, '[]') AS classes,
+            COALESCE(events, '[]') AS events,
+            EXISTS (SELECT FROM excused_absences WHERE roster_entry_id = student.id AND date = ${date})
+              AS "isExcused"
           FROM student
           WHERE is_active OR is_scheduled OR events IS NOT NULL
-          ORDER BY name COLLATE "C", id)) AS entries`,
+          ORDER BY name COLLATE "C", id`)}::text AS "entriesJson"`,
   );
+  return { ...book, entries: new JsonText(entriesJson) };
 }
 
 export async function insertClosureDay(db: Database, { academyId, date }: BookKey): Promise<void> {

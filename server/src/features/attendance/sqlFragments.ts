@@ -4,9 +4,9 @@ import sql, { type Sql } from "sql-template-tag";
 
 /** An AttendanceEvent of the row aliased `event`. */
 export const EVENT_JSON = sql`
-  json_build_object('id', event.id, 'kind', event.kind,
-    'at', ${formatInstantColumn(sql`event.at`)},
-    'distanceM', event.distance_m, 'isCorrected', event.is_corrected)`;
+  (SELECT to_json(event_json) FROM (
+    SELECT event.id, event.kind, ${formatInstantColumn(sql`event.at`)} AS at,
+      event.distance_m AS "distanceM", event.is_corrected AS "isCorrected") AS event_json)`;
 
 /** A ScheduledClass of the rows aliased `class` and `slot`. */
 export const CLASS_JSON = sql`
@@ -37,7 +37,7 @@ export function selectLastTrackedDate(academyId: Sql | string): Sql {
   return sql`(SELECT max(date) + 7 FROM attendance_events WHERE academy_id = ${academyId} AND accepted)`;
 }
 
-export function selectIsTracked(academyId: Sql | string, date: string): Sql {
+export function selectIsTracked(academyId: Sql | string, date: Sql | string): Sql {
   return sql`
     (${date}::date BETWEEN ${FIRST_TRACKED_DATE} AND ${selectLastTrackedDate(academyId)}) IS TRUE`;
 }

@@ -1,6 +1,8 @@
 import sql from "sql-template-tag";
 import { z } from "zod";
+import { selectJsonArray } from "../../db/jsonArray.ts";
 import { matchKeysBefore } from "../../db/keyset.ts";
+import { selectOpaqueId } from "../../db/opaqueValue.ts";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import { dateSchema, idSchema } from "../../domain/fields.ts";
 import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
@@ -20,15 +22,15 @@ export async function listAssessments(
   { cursor, limit }: PageQuery,
 ) {
   const sortKey = decodeCursor(cursor, sortKeySchema);
+  const grades = sql`
+    SELECT roster_entry_id AS "rosterEntryId", score, comment
+    FROM grades WHERE assessment_id = assessments.id`;
   const rows = await queryRows<Assessment>(
     db,
     sql`
-      SELECT id, title, subject, date, max_score AS max, to_json(ARRAY(
-        SELECT json_build_object('rosterEntryId', roster_entry_id, 'score', score, 'comment', comment)
-        FROM grades WHERE assessment_id = assessments.id
-      )) AS grades
+      SELECT id, title, subject, date, max_score AS max, ${selectJsonArray(grades)} AS grades
       FROM assessments
-      WHERE academy_id = ${academyId}
+      WHERE academy_id = ${selectOpaqueId(academyId)}
         AND ${matchKeysBefore(sql`date, id`, sortKey)}
       ORDER BY date DESC, id DESC
       LIMIT ${selectRowLimit(limit)}`,

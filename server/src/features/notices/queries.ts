@@ -1,5 +1,7 @@
 import sql from "sql-template-tag";
+import { selectJsonArray } from "../../db/jsonArray.ts";
 import { matchKeysBefore } from "../../db/keyset.ts";
+import { selectOpaqueId } from "../../db/opaqueValue.ts";
 import {
   executeStatement,
   queryOptionalRow,
@@ -7,6 +9,7 @@ import {
   queryRows,
   type Database,
 } from "../../db/query.ts";
+import { JsonText, type WithJsonText } from "../../http/JsonText.ts";
 import {
   createPage,
   decodeCursor,
@@ -45,7 +48,7 @@ export async function listNotices(db: Database, academyId: string, { cursor, lim
       SELECT notice.*, counts.*
       FROM (
         SELECT id, title, body, sent_at AS "sentAt" FROM notices
-        WHERE academy_id = ${academyId}
+        WHERE academy_id = ${selectOpaqueId(academyId)}
           AND ${matchKeysBefore(sql`sent_at, id`, sortKey)}
         ORDER BY sent_at DESC, id DESC
         LIMIT ${selectRowLimit(limit)}
@@ -59,22 +62,24 @@ export async function listNotices(db: Database, academyId: string, { cursor, lim
   return createPage(rows, limit, (row) => [row.sentAt, row.id]);
 }
 
-export function findNotice(db: Database, { academyId, noticeId }: NoticeKey) {
-  return queryOptionalRow<Notice>(
+export async function findNotice(
+  db: Database,
+  { academyId, noticeId }: NoticeKey,
+): Promise<WithJsonText<Notice> | null> {
+  const recipients = sql`
+    SELECT entry.id AS "rosterEntryId", entry.name, entry.child_id IS NOT NULL AS "isLinked",
+      ${IS_READ_BY_FAMILY} AS "isRead"
+    FROM inbox_items AS item
+    JOIN roster_entries AS entry ON entry.id = item.roster_entry_id
+    WHERE item.notice_id = notices.id
+    ORDER BY "isRead", name COLLATE "C"`;
+  const row = await queryOptionalRow<Omit<Notice, "recipients"> & { recipients: string }>(
     db,
     sql`
-      SELECT id, title, body, sent_at AS "sentAt", (
-        SELECT coalesce(json_agg(recipient ORDER BY "isRead", name COLLATE "C"), '[]')
-        FROM (
-          SELECT entry.id AS "rosterEntryId", entry.name, entry.child_id IS NOT NULL AS "isLinked",
-            ${IS_READ_BY_FAMILY} AS "isRead"
-          FROM inbox_items AS item
-          JOIN roster_entries AS entry ON entry.id = item.roster_entry_id
-          WHERE item.notice_id = notices.id
-        ) AS recipient
-      ) AS recipients
+      SELECT id, title, body, sent_at AS "sentAt", ${selectJsonArray(recipients)}::text AS recipients
       FROM notices WHERE id = ${noticeId} AND academy_id = ${academyId}`,
   );
+  return row && { ...row, recipients: new JsonText(row.recipients) };
 }
 
 /** Also deletes its notifications, which quote the title. */

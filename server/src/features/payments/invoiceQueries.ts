@@ -1,5 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
+import { selectJsonArray } from "../../db/jsonArray.ts";
 import { executeStatement, type Database } from "../../db/query.ts";
 import type { InvoiceStatusChange } from "./schemas.ts";
 
@@ -19,20 +20,17 @@ function selectComputedInvoices(currentMonth: string): Sql {
 
 /** A JSON array of the entry's invoices that meet `condition` on `invoice`, oldest first. */
 export function selectInvoices(currentMonth: string, condition = sql`true`): Sql {
-  return sql`(
-    SELECT coalesce(json_agg(json_build_object(
-      'month', to_char(invoice.month, 'YYYY-MM'),
-      'dueOn', invoice.due_on,
-      'amountKRW', invoice.amount_krw,
-      'status', invoice.status,
-      'settledAt', ${formatInstantColumn(sql`invoice.settled_at`)}
-    ) ORDER BY invoice.month), '[]')
+  return selectJsonArray(sql`
+    SELECT left(invoice.month::text, 7) AS month, invoice.due_on AS "dueOn",
+      invoice.amount_krw AS "amountKRW", invoice.status,
+      ${formatInstantColumn(sql`invoice.settled_at`)} AS "settledAt"
     FROM (
       SELECT month, due_on, amount_krw, status, settled_at
       FROM invoices WHERE roster_entry_id = entry.id
       UNION ALL ${selectComputedInvoices(currentMonth)}
     ) AS invoice
-    WHERE ${condition})`;
+    WHERE ${condition}
+    ORDER BY invoice.month`);
 }
 
 export const IS_UNPAID = sql`invoice.status = 'unpaid'`;

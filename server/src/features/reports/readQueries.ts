@@ -1,5 +1,8 @@
 import sql, { type Sql } from "sql-template-tag";
-import { queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
+import { selectJsonArray } from "../../db/jsonArray.ts";
+import { selectOpaqueId, selectOpaqueValue } from "../../db/opaqueValue.ts";
+import { queryOptionalRow, queryRow, queryRows, type Database } from "../../db/query.ts";
+import { JsonText } from "../../http/JsonText.ts";
 import { IS_READ_BY_FAMILY } from "../inbox/sqlFragments.ts";
 import type { RosterEntryKey } from "../roster/schemas.ts";
 import type { Report, ReportSummary } from "./schemas.ts";
@@ -19,15 +22,26 @@ const REPORT_TABLES = sql`
   reports AS report JOIN roster_entries AS entry ON entry.id = report.roster_entry_id`;
 
 function selectSummaries(academyId: string, condition: Sql): Sql {
-  return sql`SELECT ${SUMMARY_COLUMNS} FROM ${REPORT_TABLES} WHERE report.academy_id = ${academyId} AND ${condition}`;
+  return sql`
+    SELECT ${SUMMARY_COLUMNS} FROM ${REPORT_TABLES}
+    WHERE report.academy_id = ${selectOpaqueId(academyId)} AND ${condition}`;
+}
+
+function selectPeriodSummaries(academyId: string, period: string): Sql {
+  const isInPeriod = sql`period = ${selectOpaqueValue(sql`${period}::text`)}`;
+  return sql`
+    ${selectSummaries(academyId, isInPeriod)}
+    ORDER BY report.status, entry.name COLLATE "C", entry.id`;
 }
 
 export function listPeriodReports(db: Database, academyId: string, period: string) {
-  const summaries = selectSummaries(academyId, sql`period = ${period}`);
-  return queryRows<ReportSummary>(
-    db,
-    sql`${summaries} ORDER BY report.status, entry.name COLLATE "C", entry.id`,
-  );
+  return queryRows<ReportSummary>(db, selectPeriodSummaries(academyId, period));
+}
+
+export async function listPeriodReportsAsJson(db: Database, academyId: string, period: string) {
+  const summaries = selectJsonArray(selectPeriodSummaries(academyId, period));
+  const { json } = await queryRow<{ json: string }>(db, sql`SELECT ${summaries}::text AS json`);
+  return new JsonText<ReportSummary[]>(json);
 }
 
 /** Returns null when the entry is not on the roster. */
@@ -36,7 +50,7 @@ export function findStudentReports(db: Database, { academyId, rosterEntryId }: R
   return queryOptionalRow<{ items: ReportSummary[] }>(
     db,
     sql`
-      SELECT to_json(ARRAY(SELECT to_json(summary) FROM (${summaries}) AS summary ORDER BY period DESC)) AS items
+      SELECT ${selectJsonArray(sql`${summaries} ORDER BY period DESC`)} AS items
       FROM roster_entries WHERE academy_id = ${academyId} AND id = ${rosterEntryId}`,
   );
 }

@@ -12,7 +12,7 @@ import {
   countSendableDrafts,
   findReport,
   findStudentReports,
-  listPeriodReports,
+  listPeriodReportsAsJson,
 } from "./readQueries.ts";
 import {
   draftEditSchema,
@@ -36,7 +36,7 @@ export const reportRoutes: Route[] = [
     query: z.object({ period: monthSchema }),
     response: reportListSchema,
     handle: async ({ params, query }, { db }) => ({
-      items: await listPeriodReports(db, params.academyId, query.period),
+      items: await listPeriodReportsAsJson(db, params.academyId, query.period),
     }),
   }),
 

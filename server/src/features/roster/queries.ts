@@ -1,5 +1,7 @@
 import sql from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
+import { selectJsonArray } from "../../db/jsonArray.ts";
+import { selectOpaqueId } from "../../db/opaqueValue.ts";
 import {
   executeStatement,
   queryCount,
@@ -8,29 +10,32 @@ import {
   queryRows,
   type Database,
 } from "../../db/query.ts";
+import { JsonText, type WithJsonText } from "../../http/JsonText.ts";
 import { formatSeoulMonth } from "../../time/seoulTime.ts";
 import { matchUnpaidOrCurrent, selectInvoices } from "../payments/invoiceQueries.ts";
 import type { Roster, RosterEntryDetail, RosterEntryEdit, RosterEntryKey } from "./schemas.ts";
 
-export function getRoster(db: Database, academyId: string, now: Date): Promise<Roster> {
+export async function getRoster(
+  db: Database,
+  academyId: string,
+  now: Date,
+): Promise<WithJsonText<Roster>> {
   const currentMonth = formatSeoulMonth(now);
-  return queryRow<Roster>(
+  const classes = sql`
+    SELECT id, name FROM classes WHERE academy_id = ${academyId} ORDER BY name COLLATE "C"`;
+  const entries = sql`
+    SELECT id, name, grade, status, enrolled_on AS "enrolledOn", payment_day AS "paymentDay",
+      amount_krw AS "amountKRW", child_id IS NOT NULL AS "isLinked",
+      ${formatInstantColumn(sql`last_reminder_at`)} AS "lastReminderAt",
+      ARRAY(SELECT class_id FROM roster_classes WHERE roster_entry_id = entry.id) AS "classIds",
+      ${selectInvoices(currentMonth, matchUnpaidOrCurrent(currentMonth))} AS invoices
+    FROM roster_entries AS entry WHERE academy_id = ${selectOpaqueId(academyId)}
+    ORDER BY name COLLATE "C", id`;
+  const row = await queryRow<{ classes: Roster["classes"]; entriesJson: string }>(
     db,
-    sql`
-      SELECT
-        (SELECT coalesce(json_agg(class ORDER BY name COLLATE "C"), '[]')
-          FROM (SELECT id, name FROM classes WHERE academy_id = ${academyId}) AS class) AS classes,
-        coalesce(json_agg(item ORDER BY name COLLATE "C", id), '[]') AS entries
-      FROM (
-        SELECT id, name, grade, status, enrolled_on AS "enrolledOn", payment_day AS "paymentDay",
-          amount_krw AS "amountKRW", child_id IS NOT NULL AS "isLinked",
-          ${formatInstantColumn(sql`last_reminder_at`)}
-            AS "lastReminderAt",
-          ARRAY(SELECT class_id FROM roster_classes WHERE roster_entry_id = entry.id) AS "classIds",
-          ${selectInvoices(currentMonth, matchUnpaidOrCurrent(currentMonth))} AS invoices
-        FROM roster_entries AS entry WHERE academy_id = ${academyId}
-      ) AS item`,
+    sql`SELECT ${selectJsonArray(classes)} AS classes, ${selectJsonArray(entries)}::text AS "entriesJson"`,
   );
+  return { classes: row.classes, entries: new JsonText(row.entriesJson) };
 }
 
 export function findRosterEntryDetail(db: Database, key: RosterEntryKey, now: Date) {
