@@ -39,7 +39,7 @@ export function useQuestionAction(academy: PostedAcademy): PostingAction | null 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const role = usePostingRole();
-  if (role === "student" || academy.status !== "open") return null;
+  if (role !== "parent" || academy.status !== "open") return null;
 
   return {
     icon: "help-circle-outline",

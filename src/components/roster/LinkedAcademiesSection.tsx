@@ -35,7 +35,9 @@ function LinkedAcademyRow({ link }: { link: Schemas["RosterLink"] }) {
       leading={<IconTile icon="school" />}
       title={academyName}
       caption={
-        status === "active" ? formatPaymentDay(link.paymentDay) : t(`roster.status.${status}`)
+        status === "active"
+          ? `${t("payments.paymentDay")} · ${formatPaymentDay(link.paymentDay)}`
+          : t(`roster.status.${status}`)
       }
       tags={settledInvoice && <Tag {...describeInvoice(settledInvoice)} />}
       trailing={

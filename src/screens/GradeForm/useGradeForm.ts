@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
+import { useListing } from "../../hooks/api/useListing";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
 import type { MessageParamList } from "../../navigation/groups/message";
@@ -43,8 +44,10 @@ function getInitialValues(
 export function useGradeForm(roster: Roster, params: GradeFormParams) {
   const { t } = useTranslation();
   const { id: academyId } = useOwnedAcademy();
+  const { subjects = [] } = useListing().data ?? {};
+  const onlySubject = subjects.length === 1 ? subjects[0] : undefined;
   const form = useForm<GradeFormValues>({
-    defaultValues: getInitialValues(roster, params),
+    defaultValues: getInitialValues(roster, { ...params, subject: params.subject ?? onlySubject }),
     mode: "onChange",
   });
   const submitEdit = useSubmitEdit(form.formState.isDirty, params.refusedEditId);

@@ -56,13 +56,13 @@ export function MyFamilyScreen() {
           }
         </QueryContent>
         <DueInvoicesSection />
+        <SafetyTools />
         {household && (
           <Section title={t("family.invitesTitle")}>
             <AcceptRosterInviteRow />
             <AcceptGuardianInviteRow />
           </Section>
         )}
-        <SafetyTools />
       </ScrollContent>
       <ChildFormSheet {...childSheet.props} />
       {household && household.children.length > 0 && <NotificationPrompt reason="family" />}

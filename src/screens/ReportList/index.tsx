@@ -9,6 +9,7 @@ import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { PeriodStepper } from "../../components/ui/PeriodStepper";
 import { useReports } from "../../hooks/api/useReports";
+import { useRoster } from "../../hooks/api/useRoster";
 import { useCurrentMonth } from "../../hooks/time/useCurrentMonth";
 import { useSelection } from "../../hooks/useSelection";
 import { useSheet } from "../../hooks/useSheet";
@@ -28,9 +29,9 @@ const SKELETON = (
 export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
   const { t } = useTranslation();
   const currentMonth = useCurrentMonth();
-  const [period, setPeriod] = useState(
-    () => route.params?.period ?? getDefaultReportPeriod(getSeoulDate()),
-  );
+  const { entries = [] } = useRoster().roster ?? {};
+  const [selectedPeriod, setSelectedPeriod] = useState(route.params?.period);
+  const period = selectedPeriod ?? getDefaultReportPeriod(getSeoulDate(), entries);
   const query = useReports(period);
   const { generateDrafts, confirmAndSend } = useReportBatch(period);
   const pickerSheet = useSheet();
@@ -52,7 +53,7 @@ export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
   return (
     <StackScreen title={t("reports.title")} footer={footer}>
       <ScrollContent onRefresh={query.refetch}>
-        <PeriodStepper month={period} onChange={setPeriod} maxMonth={currentMonth} />
+        <PeriodStepper month={period} onChange={setSelectedPeriod} maxMonth={currentMonth} />
         <QueryContent query={query} skeleton={SKELETON}>
           {({ items }) =>
             items.length > 0 ? (

@@ -4,8 +4,11 @@ import type { Schemas } from "../../../api/types";
 import { AttendanceMonthView } from "../../../components/attendance/AttendanceMonthView";
 import { DayEventList } from "../../../components/attendance/DayEventList";
 import { Sheet } from "../../../components/overlays/Sheet";
+import { Card } from "../../../components/ui/Card";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { EmptyState } from "../../../components/ui/EmptyState";
+import { Section } from "../../../components/ui/Section";
+import { useToday } from "../../../hooks/time/useToday";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import { getDayRecords } from "../../../utils/attendance/calendar";
 import { formatDate } from "../../../utils/dates";
@@ -28,6 +31,7 @@ export function AcademyCalendars({
 }: AcademyCalendarsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
   const daySheet = useRecordSheet<string>();
   const attendance =
     attendanceMonths.find((item) => item.academyId === academyId) ?? attendanceMonths[0];
@@ -45,6 +49,7 @@ export function AcademyCalendars({
     );
   }
 
+  const todayRecords = getDayRecords(attendance, today);
   return (
     <>
       <ChipSelect
@@ -56,6 +61,13 @@ export function AcademyCalendars({
         value={attendance.academyId}
         onChange={onAcademyChange}
       />
+      {todayRecords.events.length > 0 && (
+        <Section title={t("attendance.book.today")}>
+          <Card variant="list">
+            <DayEventList day={todayRecords} />
+          </Card>
+        </Section>
+      )}
       <AttendanceMonthView month={month} attendance={attendance} onSelectDate={daySheet.open} />
       {daySheet.record !== undefined && (
         <Sheet title={formatDate(daySheet.record, "monthDayWeekday")} {...daySheet.props}>

@@ -8,7 +8,7 @@ import { TileGrid } from "./TileGrid";
 export function ActionTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // `status` only hides the buttons that start a post, and an owner comes to reply.
+  // `status` decides only whether a parent can post, so it has no effect for the owner.
   const academy = { ...useOwnedAcademy(), isVerified: true, status: "open" } as const;
 
   return (

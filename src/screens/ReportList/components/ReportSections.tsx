@@ -31,7 +31,9 @@ function ReportRows({ reports, selection }: ReportSectionsProps) {
 
 export function ReportSections({ reports, selection }: ReportSectionsProps) {
   const { t } = useTranslation();
-  const drafts = reports.filter(({ status }) => status === "draft");
+  const drafts = reports
+    .filter(({ status }) => status === "draft")
+    .sort((first, second) => Number(second.isLinked) - Number(first.isLinked));
   const sentReports = reports.filter(({ status }) => status === "sent");
   const readCount = sentReports.filter(({ isRead }) => isRead).length;
   const sendableIds = reports.filter(isSendable).map(({ id }) => id);
