@@ -6,8 +6,9 @@ const DEBOUNCE_DELAY_MS = 250;
 export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
+    if (value === debouncedValue) return;
     const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, debouncedValue]);
   return debouncedValue;
 }

@@ -47,12 +47,9 @@ describe("InquiryBoardScreen", () => {
   });
 
   it("opens the student form with an enrolled inquiry's grade", async () => {
-    signInAs("director");
     const inquiry = buildInquiry({ stage: "enrolled", childGrade: "high2" });
     testEnvironment.api.inquiries.receivedInquiries.push(inquiry);
-    const { navigationActions } = await renderScreen(() =>
-      renderOwnerLayout({ children: <InquiryBoardScreen /> }),
-    );
+    const { navigationActions } = await renderOwnerScreen(InquiryBoardScreen);
 
     // The mocked ScrollView does not scroll, so the Enrolled page stays hidden.
     fireEvent.press(await screen.findByText("Add student", { includeHiddenElements: true }));
