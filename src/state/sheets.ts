@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { hideToast, useToastStore } from "./toast";
 
 /** The sheets on screen, from the bottom layer to the top. */
 export const useSheetStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
@@ -9,7 +10,11 @@ export const useSheetStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [
  */
 export function presentSheet(sheetId: string, parentId: string | undefined): void {
   const { sheetIds } = useSheetStore.getState();
-  if (sheetIds.at(-1) === parentId) useSheetStore.setState({ sheetIds: [...sheetIds, sheetId] });
+  if (sheetIds.at(-1) !== parentId) return;
+
+  // The confirmation of an earlier action would cover the sheet's controls.
+  if (useToastStore.getState().toast?.kind === "success") hideToast();
+  useSheetStore.setState({ sheetIds: [...sheetIds, sheetId] });
 }
 
 export function removeSheet(sheetId: string): void {
