@@ -34,7 +34,9 @@ export function TabScreen({
     <Column fill style={{ paddingTop: insets.top }}>
       <Row gap="sm" style={styles.header}>
         <Column fill>
-          <DisplayHeading numberOfLines={2} style={isNarrow && styles.narrowHeading}>{title}</DisplayHeading>
+          <DisplayHeading numberOfLines={2} style={isNarrow && styles.narrowHeading}>
+            {title}
+          </DisplayHeading>
           <Text variant="secondary" color="textMuted" numberOfLines={2}>
             {subtitle}
           </Text>
