@@ -1,5 +1,17 @@
 import sql from "sql-template-tag";
-import { executeStatement, type Database } from "../../db/query.ts";
+import { executeStatement, queryRow, type Database } from "../../db/query.ts";
+import type { Session } from "../sessions/queries.ts";
+
+/** Call `lockUser` first: a concurrent request can add a link that the session does not list. */
+export function getUserLinks(db: Database, userId: string) {
+  return queryRow<Pick<Session, "childIds" | "linkedChildId" | "ownedAcademyId">>(
+    db,
+    sql`
+      SELECT to_json(ARRAY(SELECT child_id FROM guardians WHERE user_id = ${userId})) AS "childIds",
+        (SELECT id FROM children WHERE linked_student_user_id = ${userId}) AS "linkedChildId",
+        (SELECT academy_id FROM academy_owners WHERE user_id = ${userId}) AS "ownedAcademyId"`,
+  );
+}
 
 /** If `userId` is the primary guardian, gives that position to the earliest other guardian. */
 export async function transferPrimaryGuardian(db: Database, childId: string, userId: string) {

@@ -21,7 +21,7 @@ export const accountRoutes: Route[] = [
     path: "/me",
     access: allowUser,
     body: profileChangesSchema,
-    handle: ({ actor, body }, context) => updateProfile(context, actor, body),
+    handle: ({ actor, body }, context) => updateProfile(context, actor.userId, body),
   }),
   defineRoute({
     operationId: "deleteAccount",
@@ -30,6 +30,6 @@ export const accountRoutes: Route[] = [
     path: "/me",
     access: allowUser,
     query: deletionQuerySchema,
-    handle: ({ actor, query }, context) => deleteAccount(context, actor, query),
+    handle: ({ actor, query }, context) => deleteAccount(context, actor.userId, query),
   }),
 ];

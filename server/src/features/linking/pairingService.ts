@@ -64,7 +64,10 @@ export function pairSignedInStudent(context: Context, code: string, student: Ses
   const entry = { kind: "pairing", code, throttleSubject: student.userId } as const;
   return redeemLinkCode(context, entry, async (transactionContext, { child, issuedByUserId }) => {
     const { db } = transactionContext;
-    await lockUser(db, student.userId);
+    const user = await lockUser(db, student.userId);
+    if (user?.role !== "student") {
+      throw new ApiError("forbidden", "role changed from student during the request");
+    }
     if (await hasLinkedRecords(db, student.userId)) {
       throw new ApiError("studentAlreadyPaired", `userId ${student.userId} is paired with a child`);
     }
@@ -81,8 +84,11 @@ export async function unpairStudent({ db, clock }: Context, childId: string) {
 }
 
 /** Guardians who expect attendance pushes must learn that the student ended the pairing. */
-export async function endOwnPairing(context: Context, childId: string) {
-  const { name } = await lockChild(context, childId);
+export async function endOwnPairing(context: Context, childId: string, userId: string) {
+  const { name, studentUserId } = await lockChild(context, childId);
+  // A concurrent request has ended or replaced the pairing.
+  if (studentUserId !== userId) return;
+
   await unpairStudent(context, childId);
   await enqueueNotification(context, {
     kind: "familyLinkChange",

@@ -70,7 +70,7 @@ export const linkingRoutes: Route[] = [
     method: "delete",
     path: "/me/pairing",
     access: allowPairedStudent,
-    handle: ({ actor }, context) => endOwnPairing(context, actor.linkedChildId),
+    handle: ({ actor }, context) => endOwnPairing(context, actor.linkedChildId, actor.userId),
   }),
   defineRoute({
     operationId: "unpairStudent",

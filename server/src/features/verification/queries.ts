@@ -57,7 +57,14 @@ export async function deleteUnverifiedClaim(db: Database, userId: string): Promi
   );
 }
 
-export function findPendingVerificationForUpdate(db: Database, verificationId: string) {
+/** Locks the claimant first, so that their role and account cannot change during the decision. */
+export async function findPendingVerificationForUpdate(db: Database, verificationId: string) {
+  await executeStatement(
+    db,
+    sql`
+      SELECT FROM users JOIN verifications ON user_id = users.id
+      WHERE verifications.id = ${verificationId} FOR SHARE OF users`,
+  );
   return queryOptionalRow<StoredVerification>(
     db,
     sql`
