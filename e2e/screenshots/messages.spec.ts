@@ -87,6 +87,39 @@ test("reports", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("reports-draft-overwrite");
 });
 
+test("a draft for an earlier family", async ({ app, page, server, t, captureScreen }) => {
+  const { director, academy, rosterEntry } = await createRosterFamily(server, "이음수학학원");
+  const path = { academyId: academy.id, rosterEntryId: rosterEntry.id };
+  const period = "2026-01";
+  const { reportIds } = await server.callApi(director, "generateReports", {
+    path,
+    body: { period, language: "ko", rosterEntryIds: [rosterEntry.id] },
+  });
+  await server.callApi(director, "updateReportDraft", {
+    path: { ...path, reportId: reportIds[0] ?? "" },
+    body: { body: "이번 달에는 오답 노트를 꾸준히 정리했습니다.", isAiDraft: false },
+  });
+  await server.callApi(director, "unlinkRosterEntry", { path });
+  const { code } = await server.callApi(director, "issueRosterInvite", { path });
+  const { parent, child } = await server.createFamily();
+  await server.callApi(parent, "acceptRosterInvite", {
+    path: { childId: child.id },
+    body: { code },
+  });
+
+  await app.launch({ user: director });
+  await app.openScreen("ReportList", { period });
+  await app.pressButton(t("reports.selectAll"));
+  await app.pressButton(t("reports.send.selected", { count: 1 }));
+  await app.pressButton(t("reports.send.confirm"));
+  await expect(page.getByText(t("reports.familyChanged.skippedTitle", { count: 1 }))).toBeVisible();
+  await captureScreen("reports-list-family-changed");
+  await app.pressButton(t("common.confirm"));
+  await page.getByRole("button", { name: rosterEntry.name }).click();
+  await expect(page.getByText(t("reports.familyChanged.banner"))).toBeVisible();
+  await captureScreen("reports-draft-family-changed");
+});
+
 test("one student's grades and reports", async ({ app, page, server, t, captureScreen }) => {
   await app.launch({ user: await server.getSampleUser("director") });
   await app.openScreen("Roster");

@@ -68,6 +68,15 @@ export const reports: Translation<typeof ko.reports> = {
     modelPending: "AI is rewriting this draft.",
     modelPendingCaption: "You can edit or send it without waiting.",
   },
+  familyChanged: {
+    banner: "Written before this family was linked.",
+    caption:
+      "It may hold the earlier family's records, so it can't be sent. Copy what you want to keep, then regenerate.",
+    skippedTitle: "{{count}} reports weren't sent",
+    skippedTitle_one: "1 report wasn't sent",
+    skippedMessage:
+      "The linked family changed for {{names}}. Open the draft, copy what you want to keep, then regenerate it.",
+  },
   overwrite: {
     title: "Overwrite your edits?",
     batchTitle: "Regenerate {{count}} drafts that you edited?",

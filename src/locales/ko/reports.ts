@@ -60,6 +60,14 @@ export const reports = {
     modelPending: "AI가 문장을 다듬고 있어요.",
     modelPendingCaption: "기다리지 않고 고치거나 보내도 돼요.",
   },
+  familyChanged: {
+    banner: "보호자가 바뀌기 전에 쓴 초안이에요.",
+    caption:
+      "이전 가족의 기록이 담겨 있을 수 있어 보낼 수 없어요. 필요한 문장을 복사해 두고 다시 만들어 주세요.",
+    skippedTitle: "리포트 {{count}}건은 보내지 않았어요",
+    skippedMessage:
+      "{{names}} 학생의 보호자가 바뀌었어요. 초안을 열어 필요한 문장을 복사해 두고 다시 만들어 주세요.",
+  },
   overwrite: {
     title: "고친 내용을 덮어쓸까요?",
     batchTitle: "직접 고친 초안 {{count}}건도 다시 만들까요?",

@@ -57,6 +57,12 @@ describe("ReportDetailScreen", () => {
     expect(input).toHaveDisplayValue("My text");
   });
 
+  it("disables Send for a draft that was written for an earlier family", async () => {
+    await renderDraft({ isEdited: true, hasFamilyChanged: true });
+
+    expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+  });
+
   it("disables Send for a student without a linked family", async () => {
     await renderDraft({ isLinked: false });
 

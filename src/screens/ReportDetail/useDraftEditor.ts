@@ -44,7 +44,7 @@ export function useDraftEditor(report: Schemas["Report"]) {
     if (!isConfirmed) return;
     const { id, revision } = isDirty ? await updateDraft.mutateAsync({ body, isAiDraft }) : report;
     const { sentCount } = await sendReports.mutateAsync({ reports: [{ id, revision }] });
-    // The refetch then shows the cause: the report was already sent, or the family has unlinked.
+    // The refetch then shows the cause: the report was already sent, or the link has changed.
     if (sentCount === 0) return;
     showSuccessToast(t("reports.send.done", { count: sentCount }));
     closeEditor();

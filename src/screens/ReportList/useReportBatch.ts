@@ -42,6 +42,16 @@ export function useReportBatch(period: string) {
     else if (!hasEditedDrafts) showErrorToast(t("reports.alreadySent"));
   }
 
+  function showSkippedDrafts(drafts: Schemas["ReportSummary"][]) {
+    const names = drafts.map(({ studentName }) => studentName).join(", ");
+    return showDialog({
+      title: t("reports.familyChanged.skippedTitle", { count: drafts.length }),
+      message: t("reports.familyChanged.skippedMessage", { names }),
+      confirmLabel: t("common.confirm"),
+      cancelLabel: null,
+    });
+  }
+
   async function confirmAndSend(drafts: Schemas["ReportSummary"][]) {
     const isConfirmed = await showDialog({
       title: t("reports.send.confirmTitle", { count: drafts.length }),
@@ -49,10 +59,12 @@ export function useReportBatch(period: string) {
       confirmLabel: t("reports.send.confirm"),
     });
     if (!isConfirmed) return;
-    const { sentCount } = await sendReports.mutateAsync({
+    const { sentCount, familyChangedReportIds } = await sendReports.mutateAsync({
       reports: drafts.map(({ id, revision }) => ({ id, revision })),
     });
-    showSuccessToast(t("reports.send.done", { count: sentCount }));
+    if (sentCount > 0) showSuccessToast(t("reports.send.done", { count: sentCount }));
+    const skippedDrafts = drafts.filter(({ id }) => familyChangedReportIds.includes(id));
+    if (skippedDrafts.length > 0) await showSkippedDrafts(skippedDrafts);
   }
 
   return { generateDrafts, confirmAndSend };

@@ -50,7 +50,7 @@ export function upsertDrafts(
       ON CONFLICT (roster_entry_id, period) DO UPDATE
       SET language = excluded.language, figures = excluded.figures, comments = excluded.comments,
         body = excluded.body, revision = reports.revision + 1, is_edited = false, is_ai_draft = false,
-        is_model_pending = excluded.is_model_pending
+        is_model_pending = excluded.is_model_pending, has_family_changed = false
       WHERE reports.status = 'draft' AND (${overwritesEdits} OR NOT reports.is_edited)
       RETURNING id, revision`,
   );
@@ -80,9 +80,25 @@ export async function deleteReport(db: Database, reportId: string): Promise<void
   await executeStatement(db, sql`DELETE FROM reports WHERE id = ${reportId}`);
 }
 
-export async function deleteUneditedDrafts(db: Database, rosterEntryId: string): Promise<void> {
+/**
+ * Call it when the entry is linked to a different child. An edited draft holds the director's own
+ * text, so it is kept and marked. The other drafts are deleted.
+ */
+export async function invalidateDrafts(db: Database, rosterEntryId: string): Promise<void> {
   await executeStatement(
     db,
     sql`DELETE FROM reports WHERE roster_entry_id = ${rosterEntryId} AND status = 'draft' AND NOT is_edited`,
   );
+  await executeStatement(
+    db,
+    sql`UPDATE reports SET has_family_changed = true WHERE roster_entry_id = ${rosterEntryId} AND status = 'draft'`,
+  );
+}
+
+export async function listFamilyChangedReportIds(db: Database, reportIds: string[]) {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    sql`SELECT id FROM reports WHERE id = ANY (${reportIds}) AND has_family_changed`,
+  );
+  return rows.map(({ id }) => id);
 }

@@ -3,9 +3,23 @@ import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { deliverToInboxes } from "../inbox/delivery.ts";
 import type { DeliveredItem } from "../inbox/deliveryQueries.ts";
-import { deleteReport, markReportsSent, updateDraftBody } from "./draftQueries.ts";
-import { lockReports, type ReportKey } from "./readQueries.ts";
+import {
+  deleteReport,
+  listFamilyChangedReportIds,
+  markReportsSent,
+  updateDraftBody,
+} from "./draftQueries.ts";
+import { findReport, lockReports, type ReportKey } from "./readQueries.ts";
 import type { DraftEdit, ReportRevision } from "./schemas.ts";
+
+export async function getReport(db: Database, key: ReportKey) {
+  const report = await findReport(db, key);
+  if (!report) throw new ApiError("notFound", `reportId ${key.reportId} does not exist`);
+  if (report.status === "sent" || !report.isEdited) return report;
+
+  const familyChangedIds = await listFamilyChangedReportIds(db, [report.id]);
+  return { ...report, hasFamilyChanged: familyChangedIds.length > 0 };
+}
 
 async function requireDraft(db: Database, { academyId, reportId }: ReportKey): Promise<void> {
   const [report] = await lockReports(db, academyId, [reportId]);
@@ -36,8 +50,8 @@ function createPushText({ academyName, childName }: DeliveredItem) {
 }
 
 /**
- * Skips reports that are already sent or have no linked family. The revision check keeps a text
- * that the model wrote after the director's review from being sent unread.
+ * Skips reports that are already sent, have no linked family or were written for an earlier one. The
+ * revision check keeps a text that the model wrote after the director's review from being sent unread.
  */
 export async function sendReports(
   context: Context,
@@ -45,7 +59,8 @@ export async function sendReports(
   reviewedReports: ReportRevision[],
 ) {
   const revisionsById = new Map(reviewedReports.map(({ id, revision }) => [id, revision]));
-  const reports = await lockReports(context.db, academyId, [...revisionsById.keys()]);
+  const reportIds = [...revisionsById.keys()];
+  const reports = await lockReports(context.db, academyId, reportIds);
   if (reports.length < revisionsById.size) {
     throw new ApiError(
       "notFound",
@@ -53,7 +68,11 @@ export async function sendReports(
     );
   }
 
-  const drafts = reports.filter(({ status, isLinked }) => status === "draft" && isLinked);
+  const familyChangedReportIds = await listFamilyChangedReportIds(context.db, reportIds);
+  const drafts = reports.filter(
+    ({ id, status, isLinked }) =>
+      status === "draft" && isLinked && !familyChangedReportIds.includes(id),
+  );
   const changedDraft = drafts.find(({ id, revision }) => revision !== revisionsById.get(id));
   if (changedDraft) {
     throw new ApiError(
@@ -68,5 +87,5 @@ export async function sendReports(
   );
   const records = drafts.map(({ id, rosterEntryId }) => ({ recordId: id, rosterEntryId }));
   await deliverToInboxes(context, { kind: "report", records, createPushText });
-  return { sentCount: drafts.length };
+  return { sentCount: drafts.length, familyChangedReportIds };
 }

@@ -1,10 +1,12 @@
 import { addHours } from "date-fns";
 import { describe, expect, it } from "vitest";
 import { createVisits, scheduleClass } from "../../../dev/factories/attendance.ts";
+import { createFamily } from "../../../dev/factories/families.ts";
 import { createAssessment, createReportDraft } from "../../../dev/factories/messages.ts";
 import { createRosterEntry, createRosterFamily } from "../../../dev/factories/roster.ts";
 import { listInbox } from "../../../test/inbox.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
+import { acceptRosterInvite, issueRosterInvite, unlinkAsDirector } from "../roster/linkService.ts";
 
 const api = setUpTestApi();
 
@@ -170,7 +172,7 @@ describe("sendReports", () => {
 
     const response = await sendReports([draft, unlinkedDraft]);
 
-    expect(response.body).toEqual({ sentCount: 1 });
+    expect(response.body.sentCount).toBe(1);
   });
 
   it("refuses another academy's draft", async () => {
@@ -190,5 +192,69 @@ describe("sendReports", () => {
     const response = await family[action]();
 
     expect(response.text).toContain("reportAlreadySent");
+  });
+});
+
+describe("an edited draft after a later link", () => {
+  async function createRelinkedDraft({ isSameChild = false } = {}) {
+    const family = await createFamilyWithDraft();
+    await family.editReport().expect(200);
+    const entryKey = { academyId: family.academy.id, rosterEntryId: family.rosterEntry.id };
+    await unlinkAsDirector(api, entryKey);
+    api.clock.advanceTime({ hours: 1 });
+    const { parent, child } = isSameChild ? family : await createFamily(api);
+    const { code } = await issueRosterInvite(api, entryKey);
+    await acceptRosterInvite(api, child.id, { code, userId: parent.id });
+
+    async function sendLatestRevision() {
+      const { id, revision } = await family.getReport();
+      return (await family.sendReports([{ id, revision }]).expect(200)).body;
+    }
+    return { ...family, parent, sendLatestRevision };
+  }
+
+  it("does not reach a different family", async () => {
+    const { parent, sendLatestRevision } = await createRelinkedDraft();
+
+    await sendLatestRevision();
+
+    expect(await listInbox(api, parent)).toEqual([]);
+  });
+
+  it("is listed in the response of the send that skips it", async () => {
+    const { draft, sendLatestRevision } = await createRelinkedDraft();
+
+    expect(await sendLatestRevision()).toEqual({
+      sentCount: 0,
+      familyChangedReportIds: [draft.id],
+    });
+  });
+
+  it("keeps its text for the director", async () => {
+    const { getReport } = await createRelinkedDraft();
+
+    expect(await getReport()).toMatchObject({ body: EDIT.body, hasFamilyChanged: true });
+  });
+
+  it("is not sent after another edit, which keeps the earlier family's figures", async () => {
+    const { editReport, sendLatestRevision } = await createRelinkedDraft();
+
+    await editReport().expect(200);
+
+    expect((await sendLatestRevision()).sentCount).toBe(0);
+  });
+
+  it("is sent once it is regenerated", async () => {
+    const { generateReport, sendLatestRevision } = await createRelinkedDraft();
+
+    await generateReport({ overwritesEdits: true }).expect(200);
+
+    expect((await sendLatestRevision()).sentCount).toBe(1);
+  });
+
+  it("is sent when the child is the same", async () => {
+    const { sendLatestRevision } = await createRelinkedDraft({ isSameChild: true });
+
+    expect((await sendLatestRevision()).sentCount).toBe(1);
   });
 });

@@ -1,19 +1,13 @@
 import { z } from "zod";
 import { academyParamsSchema, idSchema, monthSchema } from "../../domain/fields.ts";
-import { ApiError } from "../../errors/ApiError.ts";
 import { allowAcademyOwner } from "../../http/access.ts";
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
 import { createRosterEntryNotFoundError } from "../roster/errors.ts";
 import { MAX_ROSTER_SIZE } from "../roster/limits.ts";
 import { rosterEntryParamsSchema } from "../roster/schemas.ts";
-import { deleteDraft, editDraft, sendReports } from "./draftService.ts";
+import { deleteDraft, editDraft, getReport, sendReports } from "./draftService.ts";
 import { generateReports } from "./generationService.ts";
-import {
-  countSendableDrafts,
-  findReport,
-  findStudentReports,
-  listPeriodReportsAsJson,
-} from "./readQueries.ts";
+import { countSendableDrafts, findStudentReports, listPeriodReportsAsJson } from "./readQueries.ts";
 import {
   draftEditSchema,
   generationRequestSchema,
@@ -91,7 +85,12 @@ export const reportRoutes: Route[] = [
     access: allowAcademyOwner,
     params: academyParamsSchema,
     body: z.object({ reports: z.array(reportRevisionSchema).min(1).max(MAX_ROSTER_SIZE) }),
-    response: z.object({ sentCount: z.int() }),
+    response: z.object({
+      sentCount: z.int(),
+      familyChangedReportIds: z
+        .array(z.uuid())
+        .describe("The drafts that were skipped because hasFamilyChanged is true."),
+    }),
     handle: ({ params, body }, context) => sendReports(context, params.academyId, body.reports),
   }),
 
@@ -103,11 +102,7 @@ export const reportRoutes: Route[] = [
     access: allowAcademyOwner,
     params: reportParamsSchema,
     response: reportSchema,
-    async handle({ params }, { db }) {
-      const report = await findReport(db, params);
-      if (!report) throw new ApiError("notFound", `reportId ${params.reportId} does not exist`);
-      return report;
-    },
+    handle: ({ params }, { db }) => getReport(db, params),
   }),
 
   defineRoute({

@@ -50,7 +50,17 @@ export const reportSummarySchema = reportContentSchema
 export type ReportSummary = z.output<typeof reportSummarySchema>;
 
 export const reportSchema = z
-  .object({ ...reportSummarySchema.shape, ...reportContentSchema.shape, language: languageSchema })
+  .object({
+    ...reportSummarySchema.shape,
+    ...reportContentSchema.shape,
+    language: languageSchema,
+    hasFamilyChanged: z
+      .boolean()
+      .optional()
+      .describe(
+        "True for a draft from before the student was linked to a different child. It must be regenerated before it is sent.",
+      ),
+  })
   .meta({ id: "Report" });
 export type Report = z.output<typeof reportSchema>;
 

@@ -4,7 +4,7 @@ import { ApiError } from "../../errors/ApiError.ts";
 import { lockChild } from "../children/service.ts";
 import { generateCode, hashCode, throttleCodeEntry } from "../codes/singleUseCodes.ts";
 import { enqueueNotification } from "../notifications/enqueueNotification.ts";
-import { deleteUneditedDrafts } from "../reports/draftQueries.ts";
+import { invalidateDrafts } from "../reports/draftQueries.ts";
 import { deleteInviteCode, findInvite, replaceInviteCode } from "./inviteQueries.ts";
 import { deleteRosterLink, insertRosterLink, type RosterLinkKey } from "./linkQueries.ts";
 import type { RosterEntryKey, RosterInvite } from "./schemas.ts";
@@ -73,8 +73,8 @@ async function linkChild(context: Context, childId: string, code: string): Promi
   if (!link) {
     throw new ApiError("childAlreadyOnRoster", `childId ${childId} is linked to ${academyId}`);
   }
-  // These drafts summarize the earlier family's records, and a bulk send delivers them unread.
-  if (link.hasFamilyChanged) await deleteUneditedDrafts(db, rosterEntryId);
+  // The drafts summarize the earlier family's records.
+  if (link.hasFamilyChanged) await invalidateDrafts(db, rosterEntryId);
   await deleteInviteCode(db, rosterEntryId);
   await enqueueNotification(context, {
     kind: "rosterLinkChange",

@@ -37,7 +37,7 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
       <Button
         fill
         label={t("reports.editor.send")}
-        disabled={isEmpty || !report.isLinked}
+        disabled={isEmpty || !report.isLinked || report.hasFamilyChanged}
         onPress={editor.confirmAndSend}
       />
     </Row>
@@ -68,6 +68,13 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
                 }
               />
             }
+          />
+        )}
+        {report.hasFamilyChanged && (
+          <Banner
+            icon="alert-circle"
+            message={t("reports.familyChanged.banner")}
+            caption={t("reports.familyChanged.caption")}
           />
         )}
         {report.isModelPending && (
