@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { matchAnyId } from "../../db/opaqueValue.ts";
-import { queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
+import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
 import { formatSeoulMonth } from "../../time/seoulTime.ts";
 import type { NotificationKind } from "../notifications/kinds.ts";
 import {
@@ -71,18 +71,14 @@ export function insertRosterLink(
 }
 
 /** Also deletes the family's notifications about the entry. Returns null if there is no such link. */
-export function deleteRosterLink(db: Database, { rosterEntryId, childId }: RosterLinkKey) {
-  return queryOptionalRow<RemovedLink>(
+export async function deleteRosterLink(db: Database, { rosterEntryId, childId }: RosterLinkKey) {
+  const link = await queryOptionalRow<RemovedLink>(
     db,
     sql`
       WITH entry AS (
         UPDATE roster_entries SET child_id = NULL
         WHERE id = ${rosterEntryId} AND child_id = ${childId}
         RETURNING academy_id, name
-      ), deleted AS (
-        DELETE FROM notifications USING entry
-        WHERE child_id = ${childId} AND notifications.academy_id = entry.academy_id
-          AND kind = ANY (${ROSTER_NOTIFICATION_KINDS})
       )
       SELECT academy.id AS "academyId", academy.name AS "academyName", entry.name AS "studentName",
         owner.user_id AS "ownerId"
@@ -90,4 +86,15 @@ export function deleteRosterLink(db: Database, { rosterEntryId, childId }: Roste
       JOIN academies AS academy ON academy.id = entry.academy_id
       JOIN academy_owners AS owner ON owner.academy_id = academy.id`,
   );
+  if (!link) return null;
+
+  // A separate statement also sees the notifications of a send that the update waited for.
+  await executeStatement(
+    db,
+    sql`
+      DELETE FROM notifications
+      WHERE child_id = ${childId} AND academy_id = ${link.academyId}
+        AND kind = ANY (${ROSTER_NOTIFICATION_KINDS})`,
+  );
+  return link;
 }

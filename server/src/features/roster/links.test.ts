@@ -1,8 +1,9 @@
 import { describe, expect, it } from "vitest";
 import { createAcademyOwner } from "../../../dev/factories/academyOwners.ts";
 import { createFamily } from "../../../dev/factories/families.ts";
-import { createReportDraft } from "../../../dev/factories/messages.ts";
+import { createNotice, createReportDraft } from "../../../dev/factories/messages.ts";
 import { createRosterEntry, createRosterFamily } from "../../../dev/factories/roster.ts";
+import { runDuringTransaction } from "../../../test/runDuringTransaction.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { CODE_ENTRY_THROTTLE } from "../codes/singleUseCodes.ts";
 
@@ -156,6 +157,18 @@ describe.each([
     await unlinkFamily(family);
 
     expect(await listNotificationKinds(family.parent)).not.toContain("paymentReminder");
+  });
+
+  it("deletes the notification of a notice that is sent concurrently", async () => {
+    const family = await createRosterFamily(api);
+
+    await runDuringTransaction(
+      api,
+      (context) => createNotice(context, family),
+      () => unlinkFamily(family),
+    );
+
+    expect(await listNotificationKinds(family.parent)).not.toContain("notice");
   });
 
   it("notifies the other side", async () => {
