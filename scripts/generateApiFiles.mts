@@ -1,4 +1,4 @@
-// Writes the app's API types, endpoint table and field limits from server/openapi.json.
+// Writes the app's API types, endpoint table, field limits and enum values from server/openapi.json.
 import { readFile, writeFile } from "node:fs/promises";
 import openapiTypescript, { astToString } from "openapi-typescript";
 
@@ -8,6 +8,7 @@ interface JsonSchema {
   oneOf?: JsonSchema[];
   properties?: Record<string, JsonSchema>;
   items?: JsonSchema;
+  enum?: string[];
   maxLength?: number;
   maxItems?: number;
   maximum?: number;
@@ -63,7 +64,13 @@ for (const [path, operationsByMethod] of Object.entries(document.paths)) {
   }
 }
 
+const enumValues: [string, object][] = [];
+for (const [name, schema] of Object.entries(document.components.schemas)) {
+  if (schema.enum) enumValues.push([name, schema.enum]);
+}
+
 const typeDeclarations = await openapiTypescript(documentText, { defaultNonNullable: false });
 await writeApiFile("schema.ts", astToString(typeDeclarations));
 await writeApiFile("endpoints.ts", formatConstant("endpoints", endpoints));
 await writeApiFile("fieldLimits.ts", formatConstant("fieldLimits", fieldLimits));
+await writeApiFile("enumValues.ts", formatConstant("enumValues", enumValues));

@@ -1,45 +1,13 @@
+import { enumValues } from "../api/enumValues";
 import type { Schemas } from "../api/types";
 import type { IconName } from "../components/ui/Icon";
 import type { Tone } from "./theme";
 
-export const SUBJECTS: Schemas["Subject"][] = [
-  "korean",
-  "english",
-  "math",
-  "science",
-  "socialStudies",
-  "coding",
-  "music",
-  "art",
-  "sports",
-  "foreignLanguage",
-  "other",
-];
+export const SUBJECTS: readonly Schemas["Subject"][] = enumValues.Subject;
 
-export const GRADE_BANDS: Schemas["GradeBand"][] = [
-  "preschool",
-  "elementary",
-  "middle",
-  "high",
-  "adult",
-];
+export const GRADE_BANDS: readonly Schemas["GradeBand"][] = enumValues.GradeBand;
 
-export const CHILD_GRADES: Schemas["ChildGrade"][] = [
-  "preschool",
-  "elementary1",
-  "elementary2",
-  "elementary3",
-  "elementary4",
-  "elementary5",
-  "elementary6",
-  "middle1",
-  "middle2",
-  "middle3",
-  "high1",
-  "high2",
-  "high3",
-  "adult",
-];
+export const CHILD_GRADES: readonly Schemas["ChildGrade"][] = enumValues.ChildGrade;
 
 /** The IconTile props of each subject. */
 export const SUBJECT_TILES: Record<Schemas["Subject"], { icon: IconName; tone: Tone }> = {

@@ -1,0 +1,22 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const enumValues = {
+  AcademySort: ["name","tuition","rating","distance"],
+  AttendanceKind: ["in","out"],
+  InquiryStage: ["new","contacted","enrolled"],
+  InvoiceStatus: ["unpaid","paid","waived"],
+  RosterStatus: ["active","paused","withdrawn"],
+  InboxKind: ["notice","grade","report"],
+  NotificationTopic: ["attendance","notArrived","alarm","locationSharing","notice","grade","report","paymentReminder","tuitionChange","inquiry","question","review","reply","verificationResult","linkChange"],
+  PostReportReason: ["abuse","falseClaim","advertising","personalData","other"],
+  ChildGrade: ["preschool","elementary1","elementary2","elementary3","elementary4","elementary5","elementary6","middle1","middle2","middle3","high1","high2","high3","adult"],
+  GradeBand: ["preschool","elementary","middle","high","adult"],
+  Language: ["ko","en"],
+  Role: ["parent","student","director"],
+  Subject: ["korean","english","math","science","socialStudies","coding","music","art","sports","foreignLanguage","other"],
+  ErrorCode: ["abusiveText","alreadyGuardian","alreadyVerified","attendanceInFuture","bodyTooLarge","childAlreadyOnRoster","childAlreadyPaired","childPhoneNotPaired","discountExceedsFees","duplicateClassName","endMonthBeforeStart","entranceOutsideKorea","expiredSignInCode","familyRecordExists","forbidden","inquiriesUnavailable","internalError","invalidBusinessNumber","invalidEntranceCode","invalidGuardianInviteCode","invalidInput","invalidPairingCode","invalidRoadAddress","invalidRosterInviteCode","invalidSignInCode","listingLimitReached","listingNotClaimable","locationConsentRequired","locationShareEnded","mailNotSent","malformedRequest","monthOutsideEnrollment","notFound","notOnRoster","postingClosed","preschoolScoreNotAllowed","primaryGuardianNotRemovable","primaryGuardianRequired","profileRequired","rateLimited","recipientNotOnRoster","reportAlreadySent","reportChanged","reviewExists","reviewHidden","roleInUse","rosterEntryAlreadyLinked","rosterEntryExists","rosterFull","scanAccuracyPoor","scanNotCorrectable","scanPositionMocked","scanTooFar","scoreAboveMax","serviceUnavailable","startMonthAfterFeeChange","studentAlreadyPaired","tooManyChildren","tooManyEnrollments","tooManyFavorites","tooManyInquiries","tooManyInquiriesToAcademy","unauthenticated","unknownNeighborhood"],
+  AttendanceStatus: ["present","extraVisit","absent","excused","closed","upcoming","untracked"],
+  NotificationKind: ["attendance","attendanceCorrection","notArrived","alarm","locationSharingStarted","locationSharingEnded","locationSharingRequested","tuitionChange","inquiry","verificationResult","notice","grade","report","paymentReminder","familyLinkChange","rosterLinkChange","question","reply","review","moderation"],
+  VerificationReason: ["registryCheck","operatorReview","closed","suspended","unregistered","mismatch","declined","revoked"],
+  AcademyType: ["academy","tutoring","studyRoom"],
+} as const;
