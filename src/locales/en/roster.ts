@@ -80,6 +80,13 @@ export const roster: Translation<typeof ko.roster> = {
     line: "Line {{lineNumber}} · {{text}}",
     submit: "Add {{count}} students",
     submit_one: "Add {{count}} student",
+    pastFees: {
+      title: "Already paid for {{month}}",
+      paid: "{{count}} students whose payment day has passed are marked paid. You can change each one later.",
+      paid_one: "1 student whose payment day has passed is marked paid. You can change this later.",
+      unpaid: "{{count}} students whose payment day has passed are added as due today.",
+      unpaid_one: "1 student whose payment day has passed is added as due today.",
+    },
     missingClass: {
       title: "{{count}} classes not in your timetable",
       title_one: "{{count}} class not in your timetable",

@@ -71,6 +71,11 @@ export const roster = {
     ready: "등록할 학생 {{count}}명",
     line: "{{lineNumber}}행 · {{text}}",
     submit: "{{count}}명 등록",
+    pastFees: {
+      title: "{{month}} 학원비를 이미 받았어요",
+      paid: "납부일이 지난 {{count}}명을 납부 완료로 등록해요. 나중에 학생마다 바꿀 수 있어요.",
+      unpaid: "납부일이 지난 {{count}}명을 오늘 납부할 학생으로 등록해요.",
+    },
     missingClass: {
       title: "시간표에 없는 반 {{count}}개",
       create: "만들기",

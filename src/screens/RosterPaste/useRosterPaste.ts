@@ -7,9 +7,10 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { enqueueEdit } from "../../sync/editQueue";
-import type { Roster } from "../../types/roster";
+import type { Roster, RosterEntryValues } from "../../types/roster";
 import { getSeoulDate } from "../../utils/dates";
 import { createRosterEntryValues } from "../../utils/roster/edits";
+import { hasPaymentDayPassed } from "../../utils/roster/invoices";
 import { parseRosterPaste } from "../../utils/roster/paste";
 
 const BATCH_SIZE = fieldLimits.addRosterEntries.entries;
@@ -26,17 +27,24 @@ export function useRosterPaste(roster: Roster) {
     () => parseRosterPaste(text, { classes, entries }),
     [text, classes, entries],
   );
-  const [defaults, setDefaults] = useState(() => createRosterEntryValues(getSeoulDate()));
+  const [today] = useState(() => getSeoulDate());
+  const month = today.slice(0, 7);
+  const [defaults, setDefaults] = useState(() => createRosterEntryValues(today));
+  // A pasted list usually holds existing students, who paid before the academy used the app.
+  const [arePastFeesPaid, setArePastFeesPaid] = useState(true);
   const allowLeaving = useDiscardGuard(text.trim() !== "");
   const students = paste.students.map((student) => ({ ...defaults, ...student }));
+
+  function createEntry(student: RosterEntryValues) {
+    const isPaid = arePastFeesPaid && hasPaymentDayPassed(student, today);
+    return { ...student, id: randomUUID(), paidMonth: isPaid ? month : undefined };
+  }
 
   function addStudents(): void {
     // The button can be pressed again while the screen slides out.
     if (!navigation.isFocused()) return;
     for (let index = 0; index < students.length; index += BATCH_SIZE) {
-      const entries = students
-        .slice(index, index + BATCH_SIZE)
-        .map((student) => ({ ...student, id: randomUUID() }));
+      const entries = students.slice(index, index + BATCH_SIZE).map(createEntry);
       enqueueEdit({
         operationId: "addRosterEntries",
         input: { path: { academyId }, body: { entries } },
@@ -57,6 +65,10 @@ export function useRosterPaste(roster: Roster) {
     needsDefaultPaymentDay: paste.students.some(({ paymentDay }) => paymentDay === undefined),
     defaultPaymentDay: defaults.paymentDay,
     setDefaultPaymentDay: (paymentDay: number) => setDefaults({ ...defaults, paymentDay }),
+    month,
+    pastFeeCount: students.filter((student) => hasPaymentDayPassed(student, today)).length,
+    arePastFeesPaid,
+    setArePastFeesPaid,
     addStudents,
   };
 }

@@ -3,7 +3,7 @@ import { parseISO } from "date-fns/parseISO";
 import { t } from "i18next";
 import type { Schemas } from "../../api/types";
 import type { Tone } from "../../constants/theme";
-import type { RosterEntry } from "../../types/roster";
+import type { RosterEntry, RosterEntryValues } from "../../types/roster";
 import { sumBy } from "../collections";
 import { formatDate, getSeoulDate } from "../dates";
 import { formatMoney } from "../money";
@@ -21,6 +21,14 @@ export function isUnpaid(invoice: Invoice): boolean {
 
 export function isOverdue(invoice: Invoice, today: string): boolean {
   return isUnpaid(invoice) && invoice.dueOn < today;
+}
+
+/** False for a student who gets no invoice. `today` is YYYY-MM-DD. */
+export function hasPaymentDayPassed(
+  { status, amountKRW, paymentDay }: RosterEntryValues,
+  today: string,
+): boolean {
+  return status === "active" && amountKRW !== 0 && paymentDay < Number(today.slice(-2));
 }
 
 export function sumInvoices(invoices: Invoice[]): number {

@@ -41,6 +41,30 @@ describe("adding students", () => {
     expect(await listEntries(owner)).toMatchObject([{ ...entry, isLinked: false }]);
   });
 
+  it("marks only the invoice of a student with a paidMonth as paid", async () => {
+    const owner = await createAcademyOwner(api);
+
+    await addEntries(owner, [
+      buildEntry({ name: "강하린", paidMonth: "2027-01" }),
+      buildEntry({ name: "박도윤" }),
+    ]).expect(204);
+
+    expect(await listEntries(owner)).toMatchObject([
+      { invoices: [{ month: "2027-01", status: "paid" }] },
+      { invoices: [{ month: "2027-01", status: "unpaid" }] },
+    ]);
+  });
+
+  it("leaves this month unpaid when a queued paidMonth arrives a month late", async () => {
+    const owner = await createAcademyOwner(api);
+
+    await addEntries(owner, [buildEntry({ paidMonth: "2026-12" })]).expect(204);
+
+    expect(await listEntries(owner)).toMatchObject([
+      { invoices: [{ month: "2027-01", status: "unpaid" }] },
+    ]);
+  });
+
   it("lists them in name order", async () => {
     const owner = await createAcademyOwner(api);
 

@@ -7,6 +7,7 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
+  monthSchema,
 } from "../../domain/fields.ts";
 import { invoiceSchema } from "../payments/schemas.ts";
 import { MAX_ENTRIES_PER_REQUEST } from "./limits.ts";
@@ -29,8 +30,15 @@ export const rosterEntryBodySchema = z.object({
 const rosterEntryEditSchema = rosterEntryBodySchema.extend({ id: idSchema });
 export type RosterEntryEdit = z.output<typeof rosterEntryEditSchema>;
 
+const newRosterEntrySchema = rosterEntryEditSchema.extend({
+  paidMonth: monthSchema
+    .optional()
+    .describe("A month that is already paid. Ignored when the entry gets no invoice for it."),
+});
+export type NewRosterEntry = z.output<typeof newRosterEntrySchema>;
+
 export const newRosterEntriesSchema = z.object({
-  entries: z.array(rosterEntryEditSchema).min(1).max(MAX_ENTRIES_PER_REQUEST),
+  entries: z.array(newRosterEntrySchema).min(1).max(MAX_ENTRIES_PER_REQUEST),
 });
 
 const rosterEntrySchema = rosterEntryEditSchema

@@ -2,7 +2,7 @@ import type { Database } from "../../db/query.ts";
 import type { Context } from "../../dependencies.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { formatSeoulMonth } from "../../time/seoulTime.ts";
-import { restartInvoices, storeInvoices } from "../payments/invoiceQueries.ts";
+import { restartInvoices, storeInvoices, updateInvoiceStatus } from "../payments/invoiceQueries.ts";
 import { createRosterEntryNotFoundError } from "./errors.ts";
 import { MAX_ROSTER_SIZE } from "./limits.ts";
 import {
@@ -13,7 +13,7 @@ import {
   replaceRosterClasses,
   updateRosterEntry,
 } from "./queries.ts";
-import type { RosterEntryEdit, RosterEntryKey } from "./schemas.ts";
+import type { NewRosterEntry, RosterEntryEdit, RosterEntryKey } from "./schemas.ts";
 
 export async function lockRosterEntry(db: Database, key: RosterEntryKey) {
   const [entry] = await lockRosterEntries(db, key.academyId, [key.rosterEntryId]);
@@ -27,10 +27,26 @@ export async function getRosterEntryDetail({ db, clock }: Context, key: RosterEn
   return detail;
 }
 
+async function recordPaidMonths(
+  db: Database,
+  academyId: string,
+  entries: NewRosterEntry[],
+  now: Date,
+) {
+  const invoices = entries.flatMap(({ id, paidMonth }) =>
+    paidMonth ? [{ rosterEntryId: id, month: paidMonth }] : [],
+  );
+  if (invoices.length === 0) return;
+
+  const rosterEntryIds = invoices.map(({ rosterEntryId }) => rosterEntryId);
+  await storeInvoices(db, rosterEntryIds, formatSeoulMonth(now));
+  await updateInvoiceStatus(db, academyId, { invoices, status: "paid" }, now);
+}
+
 export async function addRosterEntries(
   { db, clock }: Context,
   academyId: string,
-  entries: RosterEntryEdit[],
+  entries: NewRosterEntry[],
 ) {
   if ((await lockRosterSize(db, academyId)) + entries.length > MAX_ROSTER_SIZE) {
     throw new ApiError("rosterFull", `a roster can have ${MAX_ROSTER_SIZE} entries`);
@@ -40,6 +56,7 @@ export async function addRosterEntries(
     throw new ApiError("rosterEntryExists", `${entries.length - rowCount} entry ids are taken`);
   }
   await replaceRosterClasses(db, academyId, entries);
+  await recordPaidMonths(db, academyId, entries, clock.now());
 }
 
 /** A new amount or payment day applies from the current month, unless that invoice is settled. */

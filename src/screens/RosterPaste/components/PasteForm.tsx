@@ -11,9 +11,11 @@ import { PaymentDayField } from "../../../components/roster/PaymentDayField";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
 import { Footnote } from "../../../components/ui/Footnote";
+import { SwitchRow } from "../../../components/ui/SwitchRow";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import { showErrorToast } from "../../../state/toast";
 import type { Roster } from "../../../types/roster";
+import { formatDate } from "../../../utils/dates";
 import { useRosterPaste } from "../useRosterPaste";
 import { MissingClassSection } from "./MissingClassSection";
 import { ProblemSection, StudentSection } from "./PreviewSections";
@@ -67,6 +69,18 @@ export function PasteForm({ roster }: { roster: Roster }) {
             />
           )}
         </Card>
+        {paste.pastFeeCount > 0 && (
+          <Card variant="list">
+            <SwitchRow
+              title={t("roster.paste.pastFees.title", { month: formatDate(paste.month, "month") })}
+              caption={t(`roster.paste.pastFees.${paste.arePastFeesPaid ? "paid" : "unpaid"}`, {
+                count: paste.pastFeeCount,
+              })}
+              isOn={paste.arePastFeesPaid}
+              onChange={paste.setArePastFeesPaid}
+            />
+          </Card>
+        )}
         {paste.missingClasses.length > 0 && (
           <MissingClassSection
             missingClasses={paste.missingClasses}
