@@ -1,4 +1,5 @@
 import type { Context } from "../../dependencies.ts";
+import type { LocalizedText } from "../../domain/enums.ts";
 import { formatLocalizedTime } from "../../time/seoulTime.ts";
 import { enqueueNotification, enqueueNotifications } from "../notifications/enqueueNotification.ts";
 import type { AttendanceKind } from "./schemas.ts";
@@ -23,7 +24,6 @@ interface EventSummary {
 
 const KIND_LABELS = { in: { ko: "등원", en: "In" }, out: { ko: "하원", en: "Out" } };
 const DATE_TIME_PATTERNS = { ko: "M월 d일 a h:mm", en: "h:mm a 'on' MMM d" };
-const CORRECTION_TITLE = { ko: "출결 정정", en: "Attendance corrected" };
 
 function addressGuardians({ childId, academyId }: LinkedStudent) {
   return { recipients: "guardians", childId, academyId } as const;
@@ -51,6 +51,15 @@ export function notifyEventRecorded(context: Context, student: LinkedStudent, ev
   });
 }
 
+function notifyCorrection(context: Context, student: LinkedStudent, body: LocalizedText) {
+  return enqueueNotification(context, {
+    ...addressGuardians(student),
+    kind: "attendanceCorrection",
+    title: { ko: "출결 정정", en: "Attendance corrected" },
+    body,
+  });
+}
+
 export function notifyEventCorrected(
   context: Context,
   student: LinkedStudent,
@@ -59,14 +68,9 @@ export function notifyEventCorrected(
   const { childName, academyName } = student;
   const label = KIND_LABELS[event.kind];
   const time = formatLocalizedTime(event.at, DATE_TIME_PATTERNS);
-  return enqueueNotification(context, {
-    ...addressGuardians(student),
-    kind: "attendanceCorrection",
-    title: CORRECTION_TITLE,
-    body: {
-      ko: `${childName} 학생의 ${academyName} 기록을 ${time.ko} ${label.ko}으로 바로잡았어요.`,
-      en: `${childName}'s record at ${academyName} is now ${label.en} at ${time.en}.`,
-    },
+  return notifyCorrection(context, student, {
+    ko: `${childName} 학생의 ${academyName} 기록을 ${time.ko} ${label.ko}으로 바로잡았어요.`,
+    en: `${childName}'s record at ${academyName} is now ${label.en} at ${time.en}.`,
   });
 }
 
@@ -74,14 +78,9 @@ export function notifyEventDeleted(context: Context, student: LinkedStudent, eve
   const { childName, academyName } = student;
   const label = KIND_LABELS[event.kind];
   const time = formatLocalizedTime(event.at, DATE_TIME_PATTERNS);
-  return enqueueNotification(context, {
-    ...addressGuardians(student),
-    kind: "attendanceCorrection",
-    title: CORRECTION_TITLE,
-    body: {
-      ko: `${academyName}에서 ${childName} 학생의 ${time.ko} ${label.ko} 기록을 취소했어요.`,
-      en: `${academyName} removed ${childName}'s ${label.en} record of ${time.en}.`,
-    },
+  return notifyCorrection(context, student, {
+    ko: `${academyName}에서 ${childName} 학생의 ${time.ko} ${label.ko} 기록을 취소했어요.`,
+    en: `${academyName} removed ${childName}'s ${label.en} record of ${time.en}.`,
   });
 }
 
