@@ -6,8 +6,10 @@ import {
 } from "../../../dev/factories/families.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { dumpTables } from "../../../test/dumpTables.ts";
+import { runDuringTransaction } from "../../../test/runDuringTransaction.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { MAX_CHILD_COUNT } from "../children/service.ts";
+import { revokeGuardianAccess } from "./guardianService.ts";
 import { issuePairingCode } from "./pairingService.ts";
 
 const api = setUpTestApi();
@@ -132,6 +134,25 @@ describe("removing a guardian", () => {
 
     expect((await acceptInvite(guardian, code)).body.code).toBe("invalidGuardianInviteCode");
   });
+
+  it.each(["pairing-code", "guardian-invite"])(
+    "refuses their concurrent request for a %s",
+    async (resourceName) => {
+      const { child, guardian } = await createTwoGuardianFamily(api);
+
+      const response = await runDuringTransaction(
+        api,
+        (context) => revokeGuardianAccess(context, child.id, guardian.id),
+        () =>
+          api
+            .as(guardian)
+            .post(`/children/${child.id}/${resourceName}`)
+            .send({ hasConsented: true }),
+      );
+
+      expect(response.status).toBe(403);
+    },
+  );
 
   it.each([
     ["guardian", 401],

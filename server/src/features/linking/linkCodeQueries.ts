@@ -9,20 +9,23 @@ export interface LinkCodeKey {
   kind: LinkCodeKind;
 }
 
+/** Returns false when a concurrent request has removed the issuing guardian. */
 export async function replaceLinkCode(
   db: Database,
   key: LinkCodeKey,
   codeHash: Buffer,
   expiresAt: string,
 ) {
-  await executeStatement(
+  const rowCount = await executeStatement(
     db,
     sql`
       INSERT INTO link_codes (child_id, issued_by_user_id, kind, code_hash, expires_at)
-      VALUES (${key.childId}, ${key.issuedByUserId}, ${key.kind}, ${codeHash}, ${expiresAt})
+      SELECT child_id, user_id, ${key.kind}, ${codeHash}, ${expiresAt} FROM guardians
+      WHERE child_id = ${key.childId} AND user_id = ${key.issuedByUserId} FOR KEY SHARE
       ON CONFLICT (child_id, issued_by_user_id, kind) DO UPDATE
       SET code_hash = excluded.code_hash, expires_at = excluded.expires_at`,
   );
+  return rowCount === 1;
 }
 
 export function findLinkCode(db: Database, kind: LinkCodeKind, codeHash: Buffer, now: Date) {

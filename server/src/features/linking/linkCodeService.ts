@@ -29,7 +29,9 @@ export interface RedeemedCode {
 
 export async function issueLinkCode(context: Context, key: LinkCodeKey) {
   const { code, codeHash, expiresAt } = generateCode(context, LINK_CODE_KINDS[key.kind].lifetime);
-  await replaceLinkCode(context.db, key, codeHash, expiresAt);
+  if (!(await replaceLinkCode(context.db, key, codeHash, expiresAt))) {
+    throw new ApiError("forbidden", `user is no longer a guardian of childId ${key.childId}`);
+  }
   return { code, expiresAt };
 }
 
