@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { createFakeApi } from "../dev/fakeApi/createFakeApi";
 import { createRefusal } from "../dev/fakeApi/errors";
 import { configureApiClient } from "../src/api/client";
+import { endpoints } from "../src/api/endpoints";
 import type { OperationId } from "../src/api/types";
 import { setSession, type Session } from "../src/state/session";
 import { createTestServices } from "./createTestServices";
@@ -29,6 +30,18 @@ export function refuseOperation(
   testEnvironment.api.handlers[operationId] = () => {
     throw createRefusal(...refusal);
   };
+}
+
+/** Makes the fake API record every later request and never answer it. */
+export function holdResponses(): void {
+  for (const operationId of Object.keys(endpoints)) {
+    Object.assign(testEnvironment.api.handlers, { [operationId]: () => new Promise(jest.fn()) });
+  }
+}
+
+/** Returns each operation that reached the fake API once, in alphabetical order. */
+export function listRequestedOperations(): string[] {
+  return [...new Set(testEnvironment.api.requests.map(({ operationId }) => operationId))].sort();
 }
 
 /** Returns the requests for `operationId` that reached the fake API, oldest first. */

@@ -9,6 +9,11 @@ export function createDirectoryKey(...parts: unknown[]): unknown[] {
 }
 
 /** The query key of data that depends on the account. Every successful mutation invalidates it. */
+export function createAccountKey(userId: string | null, ...parts: unknown[]): unknown[] {
+  return [ACCOUNT_SCOPE, userId, ...parts];
+}
+
+/** `createAccountKey` for the current session. */
 export function useAccountKey(...parts: unknown[]): unknown[] {
-  return [ACCOUNT_SCOPE, useSession()?.userId ?? null, ...parts];
+  return createAccountKey(useSession()?.userId ?? null, ...parts);
 }

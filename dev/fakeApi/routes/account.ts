@@ -18,7 +18,12 @@ export function createAccountRoutes() {
 
   const handlers: FakeHandlers = {
     requestSignInCode: () => undefined,
-    verifySignInCode: () => ({ token: "token", userId: profile.id, role: profile.role }),
+    verifySignInCode: () => ({
+      token: "token",
+      userId: profile.id,
+      role: profile.role,
+      ownedAcademy: null,
+    }),
     signOut: () => undefined,
     deleteAccount: () => undefined,
     getProfile: () => profile,

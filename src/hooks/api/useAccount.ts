@@ -5,6 +5,7 @@ import type { RequestQuery } from "../../api/types";
 import { showDialog } from "../../state/dialog";
 import { clearQueuedEdits } from "../../state/queuedEdits";
 import { endSession, setSession, useSession, type Session } from "../../state/session";
+import { cacheOwnedAcademy } from "./useOwnership";
 import { useProfile } from "./useProfile";
 import { useUnsavedEditCount } from "./useQueuedEdits";
 
@@ -18,7 +19,13 @@ export function useRequestSignInCode() {
 }
 
 export function useVerifySignInCode() {
-  return useMutation({ mutationFn: verifySignInCode, onSuccess: (session) => setSession(session) });
+  return useMutation({
+    mutationFn: verifySignInCode,
+    onSuccess({ ownedAcademy, ...session }) {
+      if (ownedAcademy) cacheOwnedAcademy(session.userId, ownedAcademy);
+      setSession(session);
+    },
+  });
 }
 
 /** Returns a function that asks first, and says what signing out would lose. */

@@ -1,19 +1,29 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import type { Schemas } from "../../api/types";
 import { getOwnership, submitClaim, withdrawClaim } from "../../api/verification";
-import { invalidateAccountQueries } from "../../cache/queryClient";
-import { useAccountKey } from "../../cache/queryKeys";
+import { persistQueryByKey } from "../../cache/offlineCache";
+import { invalidateAccountQueries, queryClient } from "../../cache/queryClient";
+import { createAccountKey, useAccountKey } from "../../cache/queryKeys";
 
+const QUERY_NAME = "ownership";
 const PENDING_POLLING_INTERVAL_MS = 30_000;
 
 /** The director's verified academy, or else the state of their claim. */
 export function useOwnership() {
   return useQuery({
-    queryKey: useAccountKey("ownership"),
+    queryKey: useAccountKey(QUERY_NAME),
     queryFn: ({ signal }) => getOwnership({ signal }),
     refetchInterval: ({ state }) =>
       state.data?.verification?.status === "pending" && PENDING_POLLING_INTERVAL_MS,
     meta: { isCachedOffline: true },
   });
+}
+
+/** Caches the academy of a sign-in response, because an owner's requests all need its id. */
+export function cacheOwnedAcademy(userId: string, academy: Schemas["OwnedAcademy"]): void {
+  const queryKey = createAccountKey(userId, QUERY_NAME);
+  queryClient.setQueryData<Schemas["Ownership"]>(queryKey, { academy, verification: null });
+  void persistQueryByKey(queryKey, queryClient);
 }
 
 /** Resolves after the ownership is fetched again, so My Academy never shows the earlier state. */

@@ -1,7 +1,16 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { OWNED_ACADEMY } from "../../../dev/fakeApi/routes/director";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { listRequests, refuseOperation } from "../../../test/testEnvironment";
+import {
+  holdResponses,
+  listRequests,
+  refuseOperation,
+  testEnvironment,
+} from "../../../test/testEnvironment";
+import { queryClient } from "../../cache/queryClient";
+import { getValidSession } from "../../state/session";
+import { MyAcademyScreen } from "../MyAcademy";
 import { SignInScreen } from ".";
 
 const listRequestBodies = (operationId) => listRequests(operationId).map((request) => request.body);
@@ -83,4 +92,43 @@ it("requires each agreement from a new user", async () => {
   await pressButton("Create account");
 
   expect(await screen.findAllByText("Check this to create your account.")).toHaveLength(3);
+});
+
+describe("an owner's sign-in", () => {
+  const session = { token: "token", userId: "owner", role: "director" };
+
+  async function signInAsOwner() {
+    testEnvironment.api.handlers.verifySignInCode = () => ({
+      ...session,
+      ownedAcademy: OWNED_ACADEMY,
+    });
+    await submitEmail();
+    await typeText("Sign-in code", "012345");
+    await waitFor(() => expect(getValidSession()).not.toBeNull());
+    await screen.unmountAsync();
+    holdResponses();
+  }
+
+  it("keeps the academy out of the stored session", async () => {
+    await signInAsOwner();
+
+    expect(getValidSession()).toEqual(session);
+  });
+
+  it("lets My Academy request the roster before any response", async () => {
+    await signInAsOwner();
+
+    await renderScreen(MyAcademyScreen);
+
+    await waitFor(() => expect(listRequests("getRoster")).toHaveLength(1));
+  });
+
+  it("stores the academy for the next launch", async () => {
+    await signInAsOwner();
+    queryClient.clear();
+
+    await renderScreen(MyAcademyScreen);
+
+    await waitFor(() => expect(listRequests("getRoster")).toHaveLength(1));
+  });
 });

@@ -39,3 +39,12 @@ export async function recordFailedAttempt(db: Database, emailHash: Buffer) {
 export async function deleteSignInCode(db: Database, emailHash: Buffer) {
   await executeStatement(db, sql`DELETE FROM sign_in_codes WHERE email_hash = ${emailHash}`);
 }
+
+export function findOwnedAcademy(db: Database, userId: string) {
+  return queryOptionalRow<{ id: string; name: string }>(
+    db,
+    sql`
+      SELECT academies.id, name FROM academy_owners JOIN academies ON academies.id = academy_id
+      WHERE user_id = ${userId}`,
+  );
+}

@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
+import { createAcademyOwner } from "../../../dev/factories/academyOwners.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { dumpTables } from "../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
@@ -106,6 +107,21 @@ describe("POST /auth/verify", () => {
     await createUser(api, { email: EMAIL, role: "director" });
 
     expect((await verifyCode(await requestCode())).body.role).toBe("director");
+  });
+
+  it("returns the academy that the account owns", async () => {
+    const { director, academy } = await createAcademyOwner(api, { name: "한걸음수학학원" });
+
+    const response = await verifyCode(await requestCode(director.email), { email: director.email });
+
+    expect(response.body.ownedAcademy).toEqual({ id: academy.id, name: "한걸음수학학원" });
+  });
+
+  it("returns no academy for an unverified director", async () => {
+    await createAcademyOwner(api);
+    await createUser(api, { email: EMAIL, role: "director" });
+
+    expect((await verifyCode(await requestCode())).body.ownedAcademy).toBeNull();
   });
 
   it("keeps the code valid while it asks a new user for a profile", async () => {

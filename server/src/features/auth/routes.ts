@@ -1,7 +1,7 @@
 import { allowAnyone, allowUser } from "../../http/access.ts";
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
 import { deleteSession } from "../sessions/queries.ts";
-import { issuedSessionSchema, requestCodeSchema, verifyCodeSchema } from "./schemas.ts";
+import { requestCodeSchema, signInResultSchema, verifyCodeSchema } from "./schemas.ts";
 import { sendSignInCode, verifySignInCode } from "./service.ts";
 
 export const authRoutes: Route[] = [
@@ -23,7 +23,7 @@ export const authRoutes: Route[] = [
     access: allowAnyone,
     isTransactional: false,
     body: verifyCodeSchema,
-    response: issuedSessionSchema,
+    response: signInResultSchema,
     handle: (input, context) => verifySignInCode(context, input.body, input),
   }),
   defineRoute({

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { roleSchema } from "../../domain/enums.ts";
 import { displayNameSchema } from "../account/schemas.ts";
+import { ownershipSchema } from "../verification/schemas.ts";
 
 export const requestCodeSchema = z.object({
   email: z.string().trim().toLowerCase().max(254).check(z.email()),
@@ -25,3 +26,8 @@ export const issuedSessionSchema = z
   .object({ token: z.string(), userId: z.uuid(), role: roleSchema })
   .meta({ id: "IssuedSession" });
 export type IssuedSession = z.output<typeof issuedSessionSchema>;
+
+export const signInResultSchema = issuedSessionSchema
+  .extend({ ownedAcademy: ownershipSchema.shape.academy })
+  .meta({ id: "SignInResult" });
+export type SignInResult = z.output<typeof signInResultSchema>;

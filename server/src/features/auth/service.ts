@@ -12,11 +12,12 @@ import { consumeThrottle } from "../throttles/service.ts";
 import { AUTH_THROTTLES, CODE_LIFETIME_MINUTES, MAX_ATTEMPT_COUNT } from "./limits.ts";
 import {
   deleteSignInCode,
+  findOwnedAcademy,
   findSignInCodeForUpdate,
   recordFailedAttempt,
   replaceSignInCode,
 } from "./queries.ts";
-import type { CodeVerification, IssuedSession } from "./schemas.ts";
+import type { CodeVerification, SignInResult } from "./schemas.ts";
 import { createSignInMail } from "./signInMail.ts";
 
 export interface Client {
@@ -56,7 +57,7 @@ export async function verifySignInCode(
   context: Context,
   verification: CodeVerification,
   client: Client,
-): Promise<IssuedSession> {
+): Promise<SignInResult> {
   await consumeThrottle(context, AUTH_THROTTLES.attemptsByClient, client.clientAddress);
 
   // A wrong code is refused after the commit, which keeps its attempt counted.
@@ -67,6 +68,7 @@ export async function verifySignInCode(
       token: await createSession(transactionContext, user.id),
       userId: user.id,
       role: user.role,
+      ownedAcademy: await findOwnedAcademy(transactionContext.db, user.id),
     };
   });
   if (!session) throw new ApiError("invalidSignInCode", "code does not match");
