@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
+import { useRegionBounds } from "../../hooks/api/useRegions";
 import { formatSido, type Region } from "../../utils/directory/regions";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { Button } from "../ui/Button";
@@ -30,6 +31,8 @@ export function RegionSheet({
   const [browsedParent, setBrowsedParent] = useState<Region | null>(null);
   const parent = browsedParent ?? { sido: value.sido, sigungu: value.sigungu || undefined };
   const parentName = parent.sigungu ?? (parent.sido && formatSido(parent.sido));
+  // The map needs the bounds of the choice. The grid loads its own; this loads the whole area's.
+  useRegionBounds(isOpen && !isDongRequired ? parent : {});
 
   function closeSheet() {
     setBrowsedParent(null);

@@ -2,7 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { IconButton } from "../../components/ui/IconButton";
+import { useRegionBounds } from "../../hooks/api/useRegions";
 import { useComparisonStore } from "../../state/comparison";
+import { useSearchStore } from "../../state/search";
 import { COMPARE_TRAY_HEIGHT, CompareTray } from "./components/CompareTray";
 import { ResultList } from "./components/ResultList";
 import { SearchControls } from "./components/SearchControls";
@@ -13,6 +15,8 @@ export function SearchScreen() {
   const hasTray = useComparisonStore((state) => state.entries.length > 0);
   const trayHeight = hasTray ? COMPARE_TRAY_HEIGHT : 0;
   const [isMapShown, setIsMapShown] = useState(false);
+  // Started here so that the bounds load in parallel with the list, before the map needs them.
+  useRegionBounds(useSearchStore((state) => state.region));
   return (
     <TabScreen
       title={t("search.title")}

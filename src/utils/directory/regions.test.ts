@@ -1,4 +1,4 @@
-import { formatRegion, sortByProvince } from "./regions";
+import { formatRegion, getParentRegion, sortByProvince } from "./regions";
 
 describe("formatRegion", () => {
   it("translates the province and keeps the Korean district and neighborhood", () => {
@@ -27,5 +27,19 @@ describe("sortByProvince", () => {
       "경기도",
       "강원특별자치도",
     ]);
+  });
+});
+
+describe("getParentRegion", () => {
+  it.each([
+    [{ sido: "서울특별시" }, {}],
+    [{ sido: "서울특별시", sigungu: "강남구" }, { sido: "서울특별시" }],
+    [
+      { sido: "서울특별시", sigungu: "강남구", dong: "대치동" },
+      { sido: "서울특별시", sigungu: "강남구" },
+    ],
+    [{ sido: "세종특별자치시", sigungu: "", dong: "아름동" }, { sido: "세종특별자치시" }],
+  ])("returns the region that lists %j", (region, expected) => {
+    expect(getParentRegion(region)).toEqual(expected);
   });
 });

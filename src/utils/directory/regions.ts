@@ -30,6 +30,12 @@ export function getChildLevel({ sido, sigungu }: Region): keyof Region {
   return sigungu || sido === SIDO_WITHOUT_DISTRICTS ? "dong" : "sigungu";
 }
 
+/** The region whose list of children includes `region`. */
+export function getParentRegion({ sido, sigungu, dong }: Region): Region {
+  if (dong && sigungu) return { sido, sigungu };
+  return dong || sigungu ? { sido } : {};
+}
+
 /** Whether `region` is `area` or lies inside it. */
 export function containsRegion(area: Schemas["Region"], region: Region): boolean {
   return (["sido", "sigungu", "dong"] as const).every(

@@ -29,10 +29,9 @@ export function SearchMap({ trayHeight, onShowList }: SearchMapProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const criteria = useSearchCriteria();
-  const { bounds, hasMovedSinceSearch, searchArea, moveAndSearch, mapProps } = useSearchArea(
-    criteria.region,
-  );
-  const markerQuery = useMarkers(createFilterQuery(criteria), bounds);
+  const { bounds, markerRegion, hasMovedSinceSearch, searchArea, moveAndSearch, mapProps } =
+    useSearchArea(criteria.region);
+  const markerQuery = useMarkers(createFilterQuery({ ...criteria, region: markerRegion }), bounds);
   const results = markerQuery.data?.items ?? [];
   const selection = useMarkerSelection(results, criteria);
   const device = useDeviceMarker((center) =>

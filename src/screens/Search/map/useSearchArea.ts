@@ -8,6 +8,12 @@ import { reportError } from "../../../state/toast";
 import type { Region } from "../../../utils/directory/regions";
 import { useRegionCamera } from "./useRegionCamera";
 
+interface AreaSearch {
+  bounds: MapBounds;
+  /** The selected region: the earlier one until the enclosing region has loaded. */
+  region: Region;
+}
+
 /** Links the camera and the region: picking a region moves the map, and an area search sets the region. */
 export function useSearchArea(region: Region) {
   const mapRef = useRef<MapViewHandle>(null);
@@ -15,6 +21,7 @@ export function useSearchArea(region: Region) {
   const regionCamera = useRegionCamera(region);
   const [bounds, setBounds] = useState<MapBounds | null>(null);
   const [regionAtLastDrag, setRegionAtLastDrag] = useState<Region | null>(null);
+  const [areaSearch, setAreaSearch] = useState<AreaSearch | null>(null);
   const areaSearchRegionRef = useRef<Region | null>(null);
   const searchesNextViewportRef = useRef(false);
 
@@ -24,9 +31,16 @@ export function useSearchArea(region: Region) {
   }, [region, regionCamera]);
 
   async function searchArea(areaBounds: MapBounds) {
-    const enclosingRegion = await fetchEnclosingRegion(areaBounds);
-    areaSearchRegionRef.current = enclosingRegion;
-    updateSearch({ region: enclosingRegion });
+    setAreaSearch({ bounds: areaBounds, region });
+    try {
+      const enclosingRegion = await fetchEnclosingRegion(areaBounds);
+      areaSearchRegionRef.current = enclosingRegion;
+      setAreaSearch({ bounds: areaBounds, region: enclosingRegion });
+      updateSearch({ region: enclosingRegion });
+    } catch (error) {
+      setAreaSearch(null);
+      throw error;
+    }
   }
 
   function moveAndSearch(camera: MapCamera) {
@@ -40,8 +54,11 @@ export function useSearchArea(region: Region) {
     searchesNextViewportRef.current = false;
   }
 
+  const isSearchedView = areaSearch?.bounds === bounds && areaSearch.region === region;
   return {
     bounds,
+    // The enclosing region excludes no academy in the searched view, so its markers need not wait.
+    markerRegion: isSearchedView ? {} : region,
     hasMovedSinceSearch: regionAtLastDrag === region,
     searchArea,
     moveAndSearch,
