@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
+import { cleanupAsync } from "@testing-library/react-native/pure";
 import { queryClient } from "../src/cache/queryClient";
 import { initializeTranslations } from "../src/locales/i18n";
 import { restorePersistedStores } from "../src/state/createPersistedStore";
@@ -31,4 +32,8 @@ beforeEach(async () => {
   stopEditQueue = startEditQueue();
 });
 
-afterEach(() => stopEditQueue());
+afterEach(async () => {
+  stopEditQueue();
+  // The library's own cleanup yields to timers first, which would update the tree outside act().
+  await cleanupAsync();
+});
