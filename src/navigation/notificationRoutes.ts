@@ -26,8 +26,11 @@ const resolveAttendanceRoute: RouteResolver = ({ childId, academyId }) =>
     ? { name: "ChildAttendance", params: { childId, academyId: academyId ?? undefined } }
     : null;
 
-const resolveInboxRoute: RouteResolver = ({ recordId }) =>
-  recordId ? { name: "InboxItem", params: { itemId: recordId } } : { name: "Inbox" };
+const resolveInboxRoute: RouteResolver = ({ kind, childId, recordId }) => {
+  if (!recordId) return { name: "Inbox" };
+  const gradeChildId = kind === "grade" && childId ? childId : undefined;
+  return { name: "InboxItem", params: { itemId: recordId, gradeChildId } };
+};
 
 const resolveLiveMapRoute: RouteResolver = ({ childId }) =>
   childId ? { name: "LiveMap", params: { childId } } : null;

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { listAssessments, listRecentScores, listStudentGrades } from "../../api/grades";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { useAccountKey } from "../../cache/queryKeys";
@@ -23,10 +23,10 @@ export function useStudentGrades(rosterEntryId: string) {
   });
 }
 
-export function useRecentScores(childId: string) {
+export function useRecentScores(childId: string | undefined) {
   return useQuery({
     queryKey: useAccountKey("recentScores", childId),
-    queryFn: ({ signal }) => listRecentScores(childId, { signal }),
+    queryFn: childId ? ({ signal }) => listRecentScores(childId, { signal }) : skipToken,
     staleTime: 0,
     meta: { isCachedOffline: true },
   });

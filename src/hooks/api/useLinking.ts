@@ -5,10 +5,11 @@ import { getValidSession, setSession } from "../../state/session";
 
 const POLLING_INTERVAL_MS = 3000;
 
-export function useChildLinks(childId: string, { isPolling = false } = {}) {
+export function useChildLinks(childId: string, { isEnabled = true, isPolling = false } = {}) {
   return useQuery({
     queryKey: useAccountKey("childLinks", childId),
     queryFn: ({ signal }) => linkingApi.getChildLinks(childId, { signal }),
+    enabled: isEnabled,
     refetchInterval: isPolling && POLLING_INTERVAL_MS,
     meta: { isCachedOffline: true },
   });

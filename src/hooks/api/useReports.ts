@@ -16,11 +16,12 @@ import { useIdempotentMutation } from "./useIdempotentMutation";
 
 const MODEL_POLLING_INTERVAL_MS = 3000;
 
-export function useReports(period: string) {
+export function useReports(period: string, { isEnabled = true } = {}) {
   const { id: academyId } = useOwnedAcademy();
   return useQuery({
     queryKey: useAccountKey("reports", academyId, period),
     queryFn: ({ signal }) => listReports(academyId, period, { signal }),
+    enabled: isEnabled,
     refetchInterval: ({ state }) =>
       state.data?.items.some((report) => report.isModelPending) ? MODEL_POLLING_INTERVAL_MS : false,
     meta: { isCachedOffline: true },

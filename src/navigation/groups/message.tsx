@@ -17,7 +17,8 @@ type StudentParams = { rosterEntryId: string; studentName: string };
 
 export type MessageParamList = {
   Inbox: undefined;
-  InboxItem: { itemId: string };
+  /** `gradeChildId` lets a grade's trend load in parallel with the item. */
+  InboxItem: { itemId: string; gradeChildId?: string };
   NoticeList: undefined;
   NoticeDetail: { noticeId: string };
   NoticeComposer: { rosterEntryIds: string[] } | undefined;

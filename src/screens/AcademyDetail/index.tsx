@@ -5,6 +5,7 @@ import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { useAcademy } from "../../hooks/api/useAcademies";
+import { useFavorites } from "../../hooks/api/useFavorites";
 import { useQuestions, useReviews } from "../../hooks/api/usePosts";
 import type { ScreenProps } from "../../navigation/types";
 import { AcademyFooter } from "./components/AcademyFooter";
@@ -19,6 +20,7 @@ export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
   // Started here so that they load in parallel with the academy. Their sections share the results.
   const reviewQuery = useReviews(route.params.academyId);
   const questionQuery = useQuestions(route.params.academyId);
+  useFavorites();
   const [selectedCourseId, setSelectedCourseId] = useState(route.params.courseId);
   const [isHeaderVisible, setIsHeaderVisible] = useState(true);
   const academy = getUsableData(query);

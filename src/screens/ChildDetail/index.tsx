@@ -5,7 +5,11 @@ import { LinkingSections } from "../../components/linking/LinkingSections";
 import { DueInvoicesSection } from "../../components/payments/DueInvoicesSection";
 import { LinkedAcademiesSection } from "../../components/roster/LinkedAcademiesSection";
 import { ChildLocationRow } from "../../components/safety/ChildLocationRow";
+import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
 import { useChild } from "../../hooks/api/useHousehold";
+import { useChildLinks } from "../../hooks/api/useLinking";
+import { useProfile } from "../../hooks/api/useProfile";
+import { useRosterLinks } from "../../hooks/api/useRosterLinks";
 import type { ScreenProps } from "../../navigation/types";
 import { ChildSummaryCard } from "./components/ChildSummaryCard";
 import { DeleteChildButton } from "./components/DeleteChildButton";
@@ -13,6 +17,11 @@ import { EnrollmentSections } from "./components/EnrollmentSections";
 
 export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetail">) {
   const { query, child } = useChild(route.params.childId);
+  // Started here so that they load in parallel with the household. The sections share the results.
+  useChildLinks(route.params.childId, { isEnabled: !child?.isLocalOnly });
+  useChildSafetyStatuses();
+  useRosterLinks();
+  useProfile();
 
   return (
     <StackScreen title={child?.name}>

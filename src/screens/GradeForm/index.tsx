@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
+import { useListing } from "../../hooks/api/useListing";
 import { useRoster } from "../../hooks/api/useRoster";
 import type { ScreenProps } from "../../navigation/types";
 import { AssessmentForm } from "./components/AssessmentForm";
@@ -8,6 +9,8 @@ import { AssessmentForm } from "./components/AssessmentForm";
 export function GradeFormScreen({ route }: ScreenProps<"GradeForm">) {
   const { t } = useTranslation();
   const { query, roster } = useRoster();
+  // Started here so that it loads in parallel with the roster. The form shares the result.
+  useListing();
   if (roster) return <AssessmentForm roster={roster} params={route.params} />;
   return (
     <ScreenFallback

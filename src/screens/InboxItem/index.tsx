@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import type { Schemas } from "../../api/types";
+import type { ResponseBody, Schemas } from "../../api/types";
+import { getUsableData } from "../../cache/getUsableData";
 import { invalidateAccountQueries } from "../../cache/queryClient";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
@@ -9,13 +10,19 @@ import { NoticeTextCard } from "../../components/notices/NoticeTextCard";
 import { ReportFiguresCard } from "../../components/reports/ReportFiguresCard";
 import { ReportTextCard } from "../../components/reports/ReportTextCard";
 import { HeroCardShape } from "../../components/skeletons/SkeletonShapes";
+import { useRecentScores } from "../../hooks/api/useGrades";
 import { useInboxItem, useMarkInboxItemsRead } from "../../hooks/api/useInbox";
 import { useIsOnline } from "../../hooks/device/useIsOnline";
 import type { ScreenProps } from "../../navigation/types";
 import { formatInstant } from "../../utils/dates";
 import { GradeContent } from "./components/GradeContent";
 
-function ItemContent({ item }: { item: Schemas["InboxItem"] }) {
+interface ItemContentProps {
+  item: Schemas["InboxItem"];
+  recentScores: ResponseBody<"listRecentScores">["items"];
+}
+
+function ItemContent({ item, recentScores }: ItemContentProps) {
   const { academyName, childName, createdAt } = item;
   switch (item.kind) {
     case "notice":
@@ -27,7 +34,9 @@ function ItemContent({ item }: { item: Schemas["InboxItem"] }) {
         />
       );
     case "grade":
-      return <GradeContent grade={item.content} childId={item.childId} childName={childName} />;
+      return (
+        <GradeContent grade={item.content} childName={childName} recentScores={recentScores} />
+      );
     case "report":
       return (
         <>
@@ -40,8 +49,12 @@ function ItemContent({ item }: { item: Schemas["InboxItem"] }) {
 
 export function InboxItemScreen({ route }: ScreenProps<"InboxItem">) {
   const { t } = useTranslation();
-  const { itemId } = route.params;
+  const { itemId, gradeChildId } = route.params;
   const query = useInboxItem(itemId);
+  const scoreQuery = useRecentScores(
+    query.data?.kind === "grade" ? query.data.childId : gradeChildId,
+  );
+  const recentScores = getUsableData(scoreQuery)?.items ?? [];
   const { mutate: markRead } = useMarkInboxItemsRead();
   const shouldMarkRead = useIsOnline() && query.data?.isRead === false;
 
@@ -53,7 +66,7 @@ export function InboxItemScreen({ route }: ScreenProps<"InboxItem">) {
     <StackScreen title={query.data ? t(`inbox.itemTitle.${query.data.kind}`) : t("inbox.title")}>
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <QueryContent query={query} skeleton={<HeroCardShape bodyHeight={200} />}>
-          {(item) => <ItemContent item={item} />}
+          {(item) => <ItemContent item={item} recentScores={recentScores} />}
         </QueryContent>
       </ScrollContent>
     </StackScreen>

@@ -6,6 +6,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useChildLocation } from "../../hooks/api/useChildLocation";
+import { useProfile } from "../../hooks/api/useProfile";
 import { useIsOnline } from "../../hooks/device/useIsOnline";
 import { useNow } from "../../hooks/time/useNow";
 import type { ScreenProps } from "../../navigation/types";
@@ -28,6 +29,8 @@ export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
   const { t } = useTranslation();
   const { childId } = route.params;
   const query = useChildLocation(childId);
+  // Started here so that it loads in parallel with the location. GuardianPhoneCard shares it.
+  useProfile();
   const isOnline = useIsOnline();
   const now = useNow(1000);
   const location = getUsableData(query);

@@ -8,6 +8,7 @@ import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Card } from "../../components/ui/Card";
 import { Section } from "../../components/ui/Section";
 import { useConfirmSignOut } from "../../hooks/api/useAccount";
+import { useHousehold } from "../../hooks/api/useHousehold";
 import { useProfile } from "../../hooks/api/useProfile";
 import { LinkedChildren } from "./components/LinkedChildren";
 import { LinkedGuardians } from "./components/LinkedGuardians";
@@ -17,6 +18,8 @@ export function MyInfoScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useProfile();
+  // Started here so that it loads in parallel with the profile. ChildAvatar shares the result.
+  useHousehold();
   const confirmSignOut = useConfirmSignOut();
 
   return (

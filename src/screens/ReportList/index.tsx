@@ -14,7 +14,7 @@ import { useCurrentMonth } from "../../hooks/time/useCurrentMonth";
 import { useSelection } from "../../hooks/useSelection";
 import { useSheet } from "../../hooks/useSheet";
 import type { ScreenProps } from "../../navigation/types";
-import { getSeoulDate } from "../../utils/dates";
+import { getSeoulDate, shiftMonth } from "../../utils/dates";
 import { getDefaultReportPeriod, isSendable } from "../../utils/reports";
 import { ReportSections } from "./components/ReportSections";
 import { useReportBatch } from "./useReportBatch";
@@ -29,10 +29,12 @@ const SKELETON = (
 export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
   const { t } = useTranslation();
   const currentMonth = useCurrentMonth();
-  const { entries = [] } = useRoster().roster ?? {};
+  const { roster } = useRoster();
   const [selectedPeriod, setSelectedPeriod] = useState(route.params?.period);
-  const period = selectedPeriod ?? getDefaultReportPeriod(getSeoulDate(), entries);
+  const period = selectedPeriod ?? getDefaultReportPeriod(getSeoulDate(), roster?.entries ?? []);
   const query = useReports(period);
+  // The roster decides between two default periods, so both load in parallel with it.
+  useReports(shiftMonth(currentMonth, -1), { isEnabled: !roster && !selectedPeriod });
   const { generateDrafts, confirmAndSend } = useReportBatch(period);
   const pickerSheet = useSheet();
   const selection = useSelection();

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { Schemas } from "../../../api/types";
-import { getUsableData } from "../../../cache/getUsableData";
+import type { ResponseBody, Schemas } from "../../../api/types";
 import { TrendChart } from "../../../components/grades/TrendChart";
 import { Card } from "../../../components/ui/Card";
 import { Figure } from "../../../components/ui/Figure";
@@ -9,19 +8,17 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { SUBJECT_TILES } from "../../../constants/domain";
-import { useRecentScores } from "../../../hooks/api/useGrades";
 import { formatDate } from "../../../utils/dates";
 import { listScoreTrends } from "../../../utils/grades/scores";
 
 interface GradeContentProps {
   grade: Schemas["Grade"];
-  childId: string;
   childName: string;
+  recentScores: ResponseBody<"listRecentScores">["items"];
 }
 
-export function GradeContent({ grade, childId, childName }: GradeContentProps) {
+export function GradeContent({ grade, childName, recentScores }: GradeContentProps) {
   const { t } = useTranslation();
-  const recentScores = getUsableData(useRecentScores(childId))?.items ?? [];
   const trend = listScoreTrends(recentScores).find(
     ({ latest }) => latest.academyId === grade.academyId && latest.subject === grade.subject,
   );

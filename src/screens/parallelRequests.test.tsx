@@ -1,0 +1,140 @@
+import { waitFor } from "@testing-library/react-native";
+import { renderOwnerScreen } from "../../test/renderOwnerScreen";
+import { renderScreen } from "../../test/renderScreen";
+import {
+  holdResponses,
+  listRequestedOperations,
+  listRequests,
+  signInAs,
+} from "../../test/testEnvironment";
+import { createNotificationAction } from "../navigation/notificationRoutes";
+import { getSeoulMonth, shiftMonth } from "../utils/dates";
+import { AcademyDetailScreen } from "./AcademyDetail";
+import { AcceptRosterInviteScreen } from "./AcceptRosterInvite";
+import { ChildAttendanceScreen } from "./ChildAttendance";
+import { ChildDetailScreen } from "./ChildDetail";
+import { GradeFormScreen } from "./GradeForm";
+import { GradeListScreen } from "./GradeList";
+import { InboxScreen } from "./Inbox";
+import { InboxItemScreen } from "./InboxItem";
+import { LiveMapScreen } from "./LiveMap";
+import { LocationSharingScreen } from "./LocationSharing";
+import { MyAcademyScreen } from "./MyAcademy";
+import { MyFamilyScreen } from "./MyFamily";
+import { MyInfoScreen } from "./MyInfo";
+import { ReportListScreen } from "./ReportList";
+import { RosterEntryScreen } from "./RosterEntry";
+import { StudentHomeScreen } from "./StudentHome";
+
+const PARAMS = { academyId: "academy", childId: "child", rosterEntryId: "entry" };
+
+beforeEach(() => holdResponses());
+
+describe("before any response", () => {
+  it.each([
+    {
+      Screen: AcademyDetailScreen,
+      expected: ["getAcademy", "listFavorites", "listQuestions", "listReviews"],
+    },
+    { Screen: AcceptRosterInviteScreen, expected: ["getHousehold"] },
+    { Screen: ChildAttendanceScreen, expected: ["getHousehold", "listChildAttendance"] },
+    {
+      Screen: ChildDetailScreen,
+      expected: [
+        "getChildLinks",
+        "getHousehold",
+        "getProfile",
+        "listChildSafetyStatuses",
+        "listRosterLinks",
+      ],
+    },
+    { Screen: InboxScreen, expected: ["countUnreadInboxItems", "getHousehold", "listInboxItems"] },
+    { Screen: LiveMapScreen, expected: ["getChildLocation", "getProfile"] },
+    {
+      Screen: MyFamilyScreen,
+      expected: [
+        "countUnreadInboxItems",
+        "countUnreadNotifications",
+        "getHousehold",
+        "getProfile",
+        "getTodayAttendance",
+        "listChildSafetyStatuses",
+        "listRosterLinks",
+      ],
+    },
+    { Screen: MyInfoScreen, expected: ["getHousehold", "getProfile"] },
+  ])("a parent's $Screen.name sends all of its requests", async ({ Screen, expected }) => {
+    signInAs("parent");
+
+    await renderScreen(Screen, PARAMS);
+
+    await waitFor(() => expect(listRequestedOperations()).toEqual(expected));
+  });
+
+  it.each([
+    {
+      Screen: LocationSharingScreen,
+      expected: ["getLocationSharingStatus", "getProfile", "listLocationShares"],
+    },
+    {
+      Screen: StudentHomeScreen,
+      expected: [
+        "countUnreadInboxItems",
+        "countUnreadNotifications",
+        "getProfile",
+        "getTodayAttendance",
+      ],
+    },
+  ])("a student's $Screen.name sends all of its requests", async ({ Screen, expected }) => {
+    signInAs("student");
+
+    await renderScreen(Screen, PARAMS);
+
+    await waitFor(() => expect(listRequestedOperations()).toEqual(expected));
+  });
+
+  it.each([
+    { Screen: GradeFormScreen, expected: ["getListing", "getRoster"] },
+    { Screen: GradeListScreen, expected: ["getRoster", "listAssessments"] },
+    {
+      Screen: MyAcademyScreen,
+      expected: [
+        "countReportDrafts",
+        "countUnreadNotifications",
+        "getAttendanceBook",
+        "getInquiryBoard",
+        "getListing",
+        "getRoster",
+      ],
+    },
+    { Screen: RosterEntryScreen, expected: ["getRoster", "getRosterEntry"] },
+  ])("an owner's $Screen.name sends all of its requests", async ({ Screen, expected }) => {
+    await renderOwnerScreen(Screen, PARAMS);
+
+    await waitFor(() => expect(listRequestedOperations()).toEqual(expected));
+  });
+
+  it("the report list requests both possible default periods", async () => {
+    const month = getSeoulMonth();
+
+    await renderOwnerScreen(ReportListScreen);
+
+    await waitFor(() =>
+      expect(listRequests("listReports").map(({ query }) => query.period)).toEqual([
+        month,
+        shiftMonth(month, -1),
+      ]),
+    );
+  });
+
+  it("a grade opened from its notification requests the item and the trend", async () => {
+    signInAs("parent");
+    const action = createNotificationAction({ kind: "grade", childId: "child", recordId: "item" });
+
+    await renderScreen(InboxItemScreen, action.payload.params);
+
+    await waitFor(() =>
+      expect(listRequestedOperations()).toEqual(["getInboxItem", "listRecentScores"]),
+    );
+  });
+});
