@@ -1,14 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, TAB_BAR_HEIGHT } from "../../constants/theme";
-import { DisplayHeading } from "../ui/DisplayHeading";
 import { Column, Row } from "../ui/Flex";
 import { Text } from "../ui/Text";
 import { ContentInsetContext } from "./ContentInsetContext";
-
-/** Below this window width, a full-size greeting wraps beside two buttons. */
-const MIN_FULL_HEADING_WIDTH = 380;
+import { TabHeading } from "./TabHeading";
 
 interface TabScreenProps {
   title: string;
@@ -29,14 +26,11 @@ export function TabScreen({
   children,
 }: TabScreenProps) {
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADING_WIDTH;
   return (
     <Column fill style={{ paddingTop: insets.top }}>
       <Row gap="sm" style={styles.header}>
         <Column fill>
-          <DisplayHeading numberOfLines={2} style={isNarrow && styles.narrowHeading}>
-            {title}
-          </DisplayHeading>
+          <TabHeading title={title} />
           <Text variant="secondary" color="textMuted" numberOfLines={2}>
             {subtitle}
           </Text>
@@ -52,5 +46,4 @@ export function TabScreen({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
-  narrowHeading: { fontSize: 22, lineHeight: 28 },
 });

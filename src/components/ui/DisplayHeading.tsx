@@ -1,13 +1,17 @@
 import displayFontCharacters from "../../../assets/fonts/Jua-characters.json";
 import { Text, type TextProps } from "./Text";
 
-/** A heading in the display font, or in the body font when the display font lacks a character. */
-export function DisplayHeading({ children, ...props }: TextProps & { children: string }) {
-  const isSupported = Array.from(children).every((character) =>
+/** The display font, or the bold body font when the display font lacks a character of `text`. */
+export function getHeadingWeight(text: string): TextProps["weight"] {
+  const isSupported = Array.from(text).every((character) =>
     displayFontCharacters.includes(character),
   );
+  return isSupported ? "display" : "bold";
+}
+
+export function DisplayHeading({ children, ...props }: TextProps & { children: string }) {
   return (
-    <Text role="heading" variant="display" weight={isSupported ? "display" : "bold"} {...props}>
+    <Text role="heading" variant="display" weight={getHeadingWeight(children)} {...props}>
       {children}
     </Text>
   );

@@ -12,7 +12,7 @@ async function renderFamily(enrollments = []) {
   signInAs("parent");
   testEnvironment.api.family.household.children.push(buildChild({ enrollments }));
   await renderScreen(MyFamilyScreen);
-  await screen.findByText("Hello, Haneul");
+  await screen.findByRole("heading", { name: "Hello, Haneul" });
 }
 
 async function addChild(name) {
