@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 /** The open state of one sheet. Spread `props` on the Sheet. */
 export function useSheet() {
   const [isOpen, setIsOpen] = useState(false);
+  const open = useCallback(() => setIsOpen(true), []);
   const close = () => setIsOpen(false);
-  return { open: () => setIsOpen(true), close, props: { isOpen, onClose: close } };
+  return { open, close, props: { isOpen, onClose: close } };
 }

@@ -9,20 +9,23 @@ import { useScrollProps } from "./useScrollProps";
 export interface VirtualListProps<Item> {
   items: Item[] | undefined;
   renderItem: (item: Item, index: number) => ReactElement;
+  /** A view is recycled only for an item of the same type. */
+  getItemType?: (item: Item) => string;
   emptyState: ReactElement;
   /** Scrolls with the items. */
   header?: ReactNode;
   footer?: ReactElement | null;
   /** Removes the space after the header and each item, for rows that join into one card. */
   isContiguous?: boolean;
-  onRefresh: Action;
+  onRefresh?: Action;
   onEndReached?: () => void;
 }
 
-/** A screen's virtualized list, with pull to refresh. */
+/** The virtualized list of a screen or a sheet. `onRefresh` enables pull to refresh. */
 export function VirtualList<Item extends { id: string }>({
   items,
   renderItem,
+  getItemType,
   emptyState,
   header,
   footer,
@@ -35,6 +38,7 @@ export function VirtualList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
+      getItemType={getItemType}
       renderItem={({ item, index }) => (
         <View style={!isContiguous && styles.spacedItem}>{renderItem(item, index)}</View>
       )}

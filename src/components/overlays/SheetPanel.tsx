@@ -25,10 +25,20 @@ export interface SheetPanelProps {
   action?: TextButtonProps;
   /** Buttons that stay visible below the scrolling content. */
   footer?: ReactNode;
+  /** Set when `children` is a VirtualList, which scrolls itself and needs the full height. */
+  hasVirtualList?: boolean;
   children: ReactNode;
 }
 
-export function SheetPanel({ isOpen, onClose, title, action, footer, children }: SheetPanelProps) {
+export function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  action,
+  footer,
+  hasVirtualList,
+  children,
+}: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -72,6 +82,7 @@ export function SheetPanel({ isOpen, onClose, title, action, footer, children }:
       <Animated.View
         style={[
           styles.panel,
+          hasVirtualList && styles.fullHeight,
           !isOpen && styles.closing,
           { paddingBottom: insets.bottom },
           slideStyle,
@@ -89,9 +100,13 @@ export function SheetPanel({ isOpen, onClose, title, action, footer, children }:
           </View>
         </GestureDetector>
         <SurfaceContext value>
-          <SheetScrollView contentStyle={styles.content}>
-            <Column gap="lg">{children}</Column>
-          </SheetScrollView>
+          {hasVirtualList ? (
+            <View style={styles.list}>{children}</View>
+          ) : (
+            <SheetScrollView contentStyle={styles.content}>
+              <Column gap="lg">{children}</Column>
+            </SheetScrollView>
+          )}
           {Boolean(footer) && (
             <Column gap="sm" style={styles.content}>
               {footer}
@@ -112,6 +127,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  fullHeight: { flex: 1 },
   closing: { pointerEvents: "none" },
   handle: {
     alignSelf: "center",
@@ -123,4 +139,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   header: { minHeight: 44, paddingHorizontal: SPACE.xl },
   content: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
+  // A VirtualList has a screen's margin of its own.
+  list: { flex: 1, paddingHorizontal: SPACE.xl - SPACE.lg },
 }));

@@ -2,9 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useRoster } from "../../hooks/api/useRoster";
 import { useSelection } from "../../hooks/useSelection";
-import { QueryContent } from "../layout/QueryContent";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
-import { ListCardShape } from "../skeletons/SkeletonShapes";
 import { Button } from "../ui/Button";
 import { StudentPickerList } from "./StudentPickerList";
 
@@ -37,6 +35,7 @@ export function StudentPickerSheet({
   const count = selection.selectedIds.size;
   return (
     <Sheet
+      hasVirtualList
       title={t("roster.picker.title")}
       isOpen={isOpen}
       onClose={onClose}
@@ -48,9 +47,7 @@ export function StudentPickerSheet({
         />
       }
     >
-      <QueryContent query={query} skeleton={<ListCardShape />}>
-        {() => roster && <StudentPickerList roster={roster} selection={selection} />}
-      </QueryContent>
+      <StudentPickerList query={query} roster={roster} selection={selection} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { Column, Row } from "./Flex";
 import { Text } from "./Text";
 import { TextButton, type TextButtonProps } from "./TextButton";
 
-interface SectionProps {
+export interface SectionProps {
   title: string;
   action?: TextButtonProps;
   children?: ReactNode;

@@ -24,17 +24,19 @@ function filterByOperation<Id extends OperationId>(
 /**
  * The edits to overlay on a query's data, oldest first: the pending ones, and those that the server
  * applied after `dataUpdatedAt`. After a lost response the data already holds a pending edit, so an
- * overlay must replace records by id.
+ * overlay must replace records by id. The array keeps its identity until its edits change.
  */
 export function useQueuedEdits<Id extends OperationId>(
   operationIds: readonly Id[],
   dataUpdatedAt: number,
 ): QueuedEdit<Id>[] {
-  const edits = useAccountEdits().filter(
-    (edit) =>
-      edit.status === "pending" || (edit.status === "applied" && edit.appliedAt >= dataUpdatedAt),
+  const userId = useSession()?.userId;
+  const isOverlaid = (edit: QueuedEdit) =>
+    edit.userId === userId &&
+    (edit.status === "pending" || (edit.status === "applied" && edit.appliedAt >= dataUpdatedAt));
+  return useQueuedEditsStore(
+    useShallow(({ edits }) => filterByOperation(edits.filter(isOverlaid), operationIds)),
   );
-  return filterByOperation(edits, operationIds);
 }
 
 export function useRefusedEdits<Id extends OperationId>(

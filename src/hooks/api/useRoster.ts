@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { getRoster, getRosterEntry } from "../../api/roster";
 import { getUsableData } from "../../cache/getUsableData";
 import { useAccountKey } from "../../cache/queryKeys";
@@ -16,7 +17,9 @@ export function useRoster() {
   });
   const edits = useQueuedEdits(ROSTER_OPERATION_IDS, query.dataUpdatedAt);
   const data = getUsableData(query);
-  return { query, roster: data && applyRosterEdits(data, edits) };
+  // Applying an edit creates a new entry object, which would render its memoized row again.
+  const roster = useMemo(() => data && applyRosterEdits(data, edits), [data, edits]);
+  return { query, roster };
 }
 
 export function useRosterEntryDetail(rosterEntryId: string, { isEnabled = true } = {}) {

@@ -1,12 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryContent } from "../../components/layout/QueryContent";
-import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StudentPickerSheet } from "../../components/roster/StudentPickerSheet";
-import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
-import { EmptyState } from "../../components/ui/EmptyState";
 import { PeriodStepper } from "../../components/ui/PeriodStepper";
 import { useReports } from "../../hooks/api/useReports";
 import { useRoster } from "../../hooks/api/useRoster";
@@ -18,13 +14,6 @@ import { getSeoulDate, shiftMonth } from "../../utils/dates";
 import { getDefaultReportPeriod, isSendable } from "../../utils/reports";
 import { ReportSections } from "./components/ReportSections";
 import { useReportBatch } from "./useReportBatch";
-
-const SKELETON = (
-  <>
-    <ListCardShape rowCount={1} />
-    <ListCardShape rowCount={5} />
-  </>
-);
 
 export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
   const { t } = useTranslation();
@@ -54,18 +43,13 @@ export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
 
   return (
     <StackScreen title={t("reports.title")} footer={footer}>
-      <ScrollContent onRefresh={query.refetch}>
-        <PeriodStepper month={period} onChange={setSelectedPeriod} maxMonth={currentMonth} />
-        <QueryContent query={query} skeleton={SKELETON}>
-          {({ items }) =>
-            items.length > 0 ? (
-              <ReportSections reports={items} selection={selection} />
-            ) : (
-              <EmptyState title={t("reports.emptyTitle")} message={t("reports.emptyMessage")} />
-            )
-          }
-        </QueryContent>
-      </ScrollContent>
+      <ReportSections
+        query={query}
+        selection={selection}
+        header={
+          <PeriodStepper month={period} onChange={setSelectedPeriod} maxMonth={currentMonth} />
+        }
+      />
       <StudentPickerSheet {...pickerSheet.props} selectedIds={[]} onConfirm={generateDrafts} />
     </StackScreen>
   );

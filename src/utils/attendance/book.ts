@@ -1,5 +1,6 @@
+import { t } from "i18next";
 import type { Schemas } from "../../api/types";
-import { getSeoulDate, getSeoulTime } from "../dates";
+import { formatTimeOfDay, getSeoulDate, getSeoulTime } from "../dates";
 import { getPresence, type Presence } from "./presence";
 
 type Book = Schemas["AttendanceBook"];
@@ -12,7 +13,7 @@ const MISSING_PRESENCES: Presence[] = ["upcoming", "late", "absent", "untracked"
 export const BOOK_FILTERS = ["all", "missing", "in", "out"] as const;
 export type BookFilter = (typeof BOOK_FILTERS)[number];
 
-export interface BookSection {
+interface BookSection {
   key: string;
   /** The students' first class of the day. A past day may have none in the current timetable. */
   scheduledClass?: Schemas["ScheduledClass"];
@@ -67,4 +68,9 @@ export function groupRowsByClass(rows: BookRow[]): BookSection[] {
     sectionsByKey.set(key, section);
   }
   return [...sectionsByKey.values()].sort((a, b) => a.key.localeCompare(b.key));
+}
+
+export function formatSectionTitle({ scheduledClass, isScheduled }: BookSection): string {
+  if (scheduledClass) return `${scheduledClass.name} · ${formatTimeOfDay(scheduledClass.start)}`;
+  return t(isScheduled ? "attendance.book.scheduledSection" : "attendance.book.unscheduledSection");
 }

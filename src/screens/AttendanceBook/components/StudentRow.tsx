@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { PresenceTag } from "../../../components/attendance/PresenceTag";
 import { PRESENCE_TILES } from "../../../components/attendance/presenceTiles";
@@ -14,13 +15,13 @@ import { getNextKind } from "../../../utils/attendance/presence";
 import { formatEvent } from "../../../utils/attendance/text";
 import { getSeoulDate, getSeoulTime } from "../../../utils/dates";
 
-interface StudentRowProps {
-  row: BookRow;
+interface StudentRowProps extends BookRow {
   isToday: boolean;
-  onPress: () => void;
+  onPress: (rosterEntryId: string) => void;
 }
 
-export function StudentRow({ row, isToday, onPress }: StudentRowProps) {
+/** Takes the row's fields as props, because they keep their identity when the book is refreshed. */
+export const StudentRow = memo(function StudentRow({ isToday, onPress, ...row }: StudentRowProps) {
   const { name, events, presence } = row;
   const hasShortcut = isToday && (isMissing(presence) || presence === "in");
   const eventTags = events.map((event) => (
@@ -37,13 +38,14 @@ export function StudentRow({ row, isToday, onPress }: StudentRowProps) {
             events.length > 0 ? eventTags : row.isScheduled && <PresenceTag presence={presence} />
           }
           hasChevron={!hasShortcut}
-          onPress={onPress}
+          onPress={() => onPress(row.id)}
         />
       </Column>
-      {hasShortcut && <RecordNowChip row={row} />}
+      {/* The key keeps a running request from passing to another student when the row is recycled. */}
+      {hasShortcut && <RecordNowChip key={row.id} row={row} />}
     </Row>
   );
-}
+});
 
 function RecordNowChip({ row: { id, name, events } }: { row: BookRow }) {
   const { t } = useTranslation();

@@ -1,41 +1,39 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { Schemas } from "../../../api/types";
-import { Card } from "../../../components/ui/Card";
-import { ExpandableList } from "../../../components/ui/ExpandableList";
-import { Section } from "../../../components/ui/Section";
-import { StatisticRow } from "../../../components/ui/StatisticRow";
+import type { ResponseBody } from "../../../api/types";
+import { getUsableData } from "../../../cache/getUsableData";
+import { QueryFallback } from "../../../components/layout/QueryFallback";
+import { StaleDataBanner } from "../../../components/layout/StaleDataBanner";
+import { VirtualSectionList } from "../../../components/layout/VirtualSectionList";
+import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
+import { EmptyState } from "../../../components/ui/EmptyState";
 import type { Selection } from "../../../hooks/useSelection";
 import { isSendable } from "../../../utils/reports";
+import { ReportCounts } from "./ReportCounts";
 import { StudentReportRow } from "./StudentReportRow";
 
-const PAGE_SIZE = 30;
+const SKELETON = (
+  <>
+    <ListCardShape rowCount={1} />
+    <ListCardShape rowCount={5} />
+  </>
+);
 
 interface ReportSectionsProps {
-  reports: Schemas["ReportSummary"][];
+  query: UseQueryResult<ResponseBody<"listReports">>;
   selection: Selection;
+  header: ReactNode;
 }
 
-function ReportRows({ reports, selection }: ReportSectionsProps) {
-  return (
-    <Card variant="list">
-      <ExpandableList
-        items={reports}
-        pageSize={PAGE_SIZE}
-        renderItem={(report) => (
-          <StudentReportRow key={report.id} report={report} selection={selection} />
-        )}
-      />
-    </Card>
-  );
-}
-
-export function ReportSections({ reports, selection }: ReportSectionsProps) {
+export function ReportSections({ query, selection, header }: ReportSectionsProps) {
   const { t } = useTranslation();
+  const data = getUsableData(query);
+  const reports = data?.items ?? [];
   const drafts = reports
     .filter(({ status }) => status === "draft")
     .sort((first, second) => Number(second.isLinked) - Number(first.isLinked));
   const sentReports = reports.filter(({ status }) => status === "sent");
-  const readCount = sentReports.filter(({ isRead }) => isRead).length;
   const sendableIds = reports.filter(isSendable).map(({ id }) => id);
   const selectAllAction = {
     label: t(selection.areAllSelected(sendableIds) ? "reports.deselectAll" : "reports.selectAll"),
@@ -43,37 +41,38 @@ export function ReportSections({ reports, selection }: ReportSectionsProps) {
   };
 
   return (
-    <>
-      <Card>
-        <StatisticRow
-          statistics={[
-            {
-              label: t("reports.status.draft"),
-              value: String(drafts.length),
-              color: "warningText",
-            },
-            {
-              label: t("reports.status.sent"),
-              value: String(sentReports.length),
-              color: "primaryText",
-            },
-            { label: t("reports.status.read"), value: String(readCount), color: "successText" },
-          ]}
+    <VirtualSectionList
+      sections={[
+        {
+          id: "draft",
+          title: t("reports.draftSection"),
+          action: sendableIds.length > 0 ? selectAllAction : undefined,
+          items: drafts,
+        },
+        { id: "sent", title: t("reports.sentSection"), items: sentReports },
+      ]}
+      renderItem={(report) => (
+        <StudentReportRow
+          report={report}
+          isChecked={selection.selectedIds.has(report.id)}
+          onToggle={selection.toggleIds}
         />
-      </Card>
-      {drafts.length > 0 && (
-        <Section
-          title={t("reports.draftSection")}
-          action={sendableIds.length > 0 ? selectAllAction : undefined}
-        >
-          <ReportRows reports={drafts} selection={selection} />
-        </Section>
       )}
-      {sentReports.length > 0 && (
-        <Section title={t("reports.sentSection")}>
-          <ReportRows reports={sentReports} selection={selection} />
-        </Section>
-      )}
-    </>
+      header={
+        <>
+          {header}
+          {data && <StaleDataBanner query={query} />}
+          {reports.length > 0 && <ReportCounts reports={reports} />}
+        </>
+      }
+      emptyState={
+        data ? (
+          <EmptyState title={t("reports.emptyTitle")} message={t("reports.emptyMessage")} />
+        ) : (
+          <QueryFallback query={query} skeleton={SKELETON} />
+        )
+      }
+      onRefresh={query.refetch}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Schemas } from "../../../api/types";
@@ -9,17 +10,20 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Touchable } from "../../../components/ui/Touchable";
 import { MIN_TOUCH_SIZE } from "../../../constants/theme";
-import type { Selection } from "../../../hooks/useSelection";
 
 interface StudentReportRowProps {
   report: Schemas["ReportSummary"];
-  selection: Selection;
+  isChecked: boolean;
+  onToggle: (reportIds: string[]) => void;
 }
 
-export function StudentReportRow({ report, selection }: StudentReportRowProps) {
+export const StudentReportRow = memo(function StudentReportRow({
+  report,
+  isChecked,
+  onToggle,
+}: StudentReportRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isChecked = selection.selectedIds.has(report.id);
   return (
     <Row>
       {report.status === "draft" && (
@@ -29,7 +33,7 @@ export function StudentReportRow({ report, selection }: StudentReportRowProps) {
               role="checkbox"
               aria-checked={isChecked}
               aria-label={t("reports.selectDraft", { name: report.studentName })}
-              onPress={() => selection.toggleIds([report.id])}
+              onPress={() => onToggle([report.id])}
               style={styles.checkbox}
             >
               <CheckMark isChecked={isChecked} />
@@ -47,7 +51,7 @@ export function StudentReportRow({ report, selection }: StudentReportRowProps) {
       </Column>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   checkbox: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, justifyContent: "center" },

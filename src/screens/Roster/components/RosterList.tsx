@@ -1,10 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SearchField } from "../../../components/forms/SearchField";
 import { StaleDataBanner } from "../../../components/layout/StaleDataBanner";
 import { VirtualList } from "../../../components/layout/VirtualList";
 import { RefusedRosterEdits } from "../../../components/roster/RefusedRosterEdits";
+import { CardSegment } from "../../../components/ui/CardSegment";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Column } from "../../../components/ui/Flex";
@@ -34,16 +35,18 @@ export function RosterList({
   const [searchText, setSearchText] = useState("");
   const [filterId, setFilterId] = useState(initialFilterId);
 
-  const filters = listRosterFilters(roster, today);
+  const filters = useMemo(() => listRosterFilters(roster, today), [roster, today]);
   const filterOptions = filters
     .filter(({ id, entries }) => entries.length > 0 || id === filterId)
     .map(({ id, label, entries }) => ({ value: id, label: `${label} ${entries.length}` }));
-  // A search without a filter also finds paused and withdrawn students.
-  const searchedEntries =
-    filterId === DEFAULT_FILTER_ID && searchText.trim() !== ""
-      ? roster.entries
-      : (filters.find(({ id }) => id === filterId)?.entries ?? []);
-  const listedEntries = searchedEntries.filter(({ name }) => matchesName(name, searchText));
+  const listedEntries = useMemo(() => {
+    // A search without a filter also finds paused and withdrawn students.
+    const searchedEntries =
+      filterId === DEFAULT_FILTER_ID && searchText.trim() !== ""
+        ? roster.entries
+        : (filters.find(({ id }) => id === filterId)?.entries ?? []);
+    return searchedEntries.filter(({ name }) => matchesName(name, searchText));
+  }, [roster, filters, filterId, searchText]);
 
   function resetFilters() {
     setSearchText("");
@@ -55,15 +58,15 @@ export function RosterList({
       isContiguous
       items={listedEntries}
       renderItem={(entry, index) => (
-        <RosterRow
-          entry={entry}
-          classes={roster.classes}
-          today={today}
-          isFirst={index === 0}
-          isLast={index === listedEntries.length - 1}
-          isSelected={selection.selectedIds.has(entry.id)}
-          onToggle={() => selection.toggleIds([entry.id])}
-        />
+        <CardSegment isFirst={index === 0} isLast={index === listedEntries.length - 1}>
+          <RosterRow
+            entry={entry}
+            classes={roster.classes}
+            today={today}
+            isSelected={selection.selectedIds.has(entry.id)}
+            onToggle={selection.toggleIds}
+          />
+        </CardSegment>
       )}
       header={
         <>

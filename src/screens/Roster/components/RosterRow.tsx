@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Schemas } from "../../../api/types";
 import { PendingTag } from "../../../components/edits/PendingTag";
 import { Avatar } from "../../../components/ui/Avatar";
@@ -9,8 +10,7 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
 import { Touchable } from "../../../components/ui/Touchable";
-import { RADIUS, SPACE } from "../../../constants/theme";
-import { createStylesHook } from "../../../hooks/createStylesHook";
+import { SPACE } from "../../../constants/theme";
 import type { RosterEntry } from "../../../types/roster";
 import { describePayments } from "../../../utils/roster/invoices";
 import { describeClasses, formatPaymentDay } from "../../../utils/roster/text";
@@ -22,24 +22,18 @@ interface RosterRowProps {
   entry: RosterEntry;
   classes: Schemas["RosterClass"][];
   today: string;
-  isFirst: boolean;
-  isLast: boolean;
   isSelected: boolean;
-  onToggle: () => void;
+  onToggle: (rosterEntryIds: string[]) => void;
 }
 
-/** The rows of the virtualized list join into one card. */
-export function RosterRow({
+export const RosterRow = memo(function RosterRow({
   entry,
   classes,
   today,
-  isFirst,
-  isLast,
   isSelected,
   onToggle,
 }: RosterRowProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const paymentState = describePayments(entry, today);
@@ -49,12 +43,12 @@ export function RosterRow({
       : t(`roster.status.${entry.status}`);
 
   return (
-    <Row align="stretch" style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <Row align="stretch" style={styles.row}>
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
         aria-label={t("roster.selection.selectStudent", { name: entry.name })}
-        onPress={onToggle}
+        onPress={() => onToggle([entry.id])}
         style={styles.checkbox}
       >
         <CheckMark isChecked={isSelected} />
@@ -73,24 +67,10 @@ export function RosterRow({
       </Column>
     </Row>
   );
-}
+});
 
-const useStyles = createStylesHook((colors) => ({
-  row: {
-    paddingRight: SPACE.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.background,
-    backgroundColor: colors.surface,
-  },
-  first: {
-    paddingTop: SPACE.xs,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  last: {
-    paddingBottom: SPACE.xs,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
+const styles = StyleSheet.create({
+  // Extends the checkbox's touch area to the card's edge.
+  row: { marginLeft: -SPACE.lg },
   checkbox: { paddingLeft: SPACE.lg, paddingRight: SPACE.md },
-}));
+});

@@ -1,0 +1,33 @@
+import { memo } from "react";
+import type { Roster, RosterEntry } from "../../types/roster";
+import { describeClasses } from "../../utils/roster/text";
+import { Avatar } from "../ui/Avatar";
+import { CheckMark } from "../ui/CheckMark";
+import { ListRow } from "../ui/ListRow";
+
+interface StudentPickerRowProps {
+  entry: RosterEntry;
+  classes: Roster["classes"];
+  isChecked: boolean;
+  onToggle: (rosterEntryIds: string[]) => void;
+}
+
+export const StudentPickerRow = memo(function StudentPickerRow({
+  entry,
+  classes,
+  isChecked,
+  onToggle,
+}: StudentPickerRowProps) {
+  return (
+    <ListRow
+      leading={<Avatar name={entry.name} size={40} />}
+      title={entry.name}
+      caption={describeClasses(entry, classes)}
+      role="checkbox"
+      aria-checked={isChecked}
+      hasChevron={false}
+      trailing={<CheckMark isChecked={isChecked} />}
+      onPress={() => onToggle([entry.id])}
+    />
+  );
+});
