@@ -48,6 +48,7 @@ test("notices", async ({ app, page, server, t, captureScreen }) => {
   await app.pressButton(t("notices.form.send"));
   await captureScreen("notices-composer-invalid");
   await page.getByText(t("notices.form.recipientsPlaceholder")).click();
+  await captureScreen("notices-student-picker");
   await selectAllStudents(app, t, 42);
   await page.getByLabel(t("notices.form.title")).fill("설 연휴 휴원 안내");
   await page.getByLabel(t("notices.form.body")).fill("연휴 사흘 동안 수업을 쉬어요.");
