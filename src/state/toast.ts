@@ -7,7 +7,19 @@ export interface ToastContent {
   action?: { label: string; onPress: () => unknown };
 }
 
-export const useToastStore = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: ToastContent | null;
+  /** The height of the focused screen's footer, which a toast must not cover. */
+  footerHeight: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, footerHeight: 0 }));
+
+/** Keeps toasts above a footer until the returned function is called. */
+export function reserveFooterHeight(footerHeight: number): () => void {
+  useToastStore.setState({ footerHeight });
+  return () => useToastStore.setState({ footerHeight: 0 });
+}
 
 export function showSuccessToast(message: string, action?: ToastContent["action"]): void {
   useToastStore.setState({ toast: { kind: "success", message, action } });

@@ -1,10 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
+import { reserveFooterHeight } from "../../state/toast";
 import { Column, Row } from "../ui/Flex";
 import { IconButton } from "../ui/IconButton";
 import { SurfaceContext } from "../ui/SurfaceContext";
@@ -27,7 +28,9 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useFocusEffect(useCallback(() => reserveFooterHeight(footerHeight), [footerHeight]));
 
   return (
     <Column fill style={{ paddingTop: insets.top }}>
@@ -47,7 +50,7 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
         {actions}
       </Row>
       <ContentInsetContext value={SPACE.xxl + (footer ? 0 : insets.bottom)}>
-        <FooterHeightContext value={footer ? footerHeight : 0}>
+        <FooterHeightContext value={footerHeight}>
           <Column fill>{children}</Column>
         </FooterHeightContext>
       </ContentInsetContext>
@@ -56,7 +59,7 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
           <Column
             gap="sm"
             onLayout={({ nativeEvent }) =>
-              setFooterHeight(nativeEvent.layout.height - insets.bottom)
+              setMeasuredFooterHeight(nativeEvent.layout.height - insets.bottom)
             }
             style={[styles.footer, { paddingBottom: insets.bottom + SPACE.md }]}
           >

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TAB_BAR_HEIGHT } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { useDeviceServices } from "../../services/DeviceServices";
-import { hideToast, type ToastContent } from "../../state/toast";
+import { hideToast, useToastStore, type ToastContent } from "../../state/toast";
 import { Row } from "../ui/Flex";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -18,6 +18,8 @@ export function Toast({ toast }: { toast: ToastContent }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { haptics } = useDeviceServices();
+  const footerHeight = useToastStore((state) => state.footerHeight);
+  const bottomOffset = Math.max(TAB_BAR_HEIGHT + SPACE.xxl, footerHeight + SPACE.sm);
   const { kind, message, action } = toast;
 
   useEffect(() => {
@@ -33,7 +35,7 @@ export function Toast({ toast }: { toast: ToastContent }) {
       style={[
         styles.position,
         !action && styles.passThrough,
-        { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACE.xxl },
+        { bottom: insets.bottom + bottomOffset },
       ]}
     >
       <Row role="alert" gap="sm" style={[styles.toast, kind === "error" && styles.error]}>
