@@ -1,24 +1,32 @@
 import { tz } from "@date-fns/tz";
-import { addDays, addMonths, format } from "date-fns";
+import { addHours, addMonths, format } from "date-fns";
 import { ko } from "date-fns/locale/ko";
 import type { LocalizedText } from "../domain/enums.ts";
 
 /** The date-fns option that makes a function compute in Asia/Seoul. */
 const IN_SEOUL = { in: tz("Asia/Seoul") };
 
+/** Seoul has had no daylight saving time since 1988. */
+const SEOUL_OFFSET_MS = 9 * 60 * 60 * 1000;
+
+/** Returns YYYY-MM-DDTHH:mm. A time zone lookup would take a tenth of a small request's time. */
+function formatSeoulDateTime(instant: Date): string {
+  return new Date(instant.getTime() + SEOUL_OFFSET_MS).toISOString().slice(0, 16);
+}
+
 /** Returns YYYY-MM-DD. */
 export function formatSeoulDate(instant: Date): string {
-  return format(instant, "yyyy-MM-dd", IN_SEOUL);
+  return formatSeoulDateTime(instant).slice(0, 10);
 }
 
 /** Returns YYYY-MM. */
 export function formatSeoulMonth(instant: Date): string {
-  return format(instant, "yyyy-MM", IN_SEOUL);
+  return formatSeoulDateTime(instant).slice(0, 7);
 }
 
 /** Returns HH:mm. */
 export function formatSeoulTime(instant: Date): string {
-  return format(instant, "HH:mm", IN_SEOUL);
+  return formatSeoulDateTime(instant).slice(11);
 }
 
 /** Formats `instant` for a notification, by default as "오후 4:00" and "4:00 PM". */
@@ -39,7 +47,7 @@ export function parseSeoulDateTime(date: string, time = "00:00"): Date {
 
 /** Adds `dayCount` days to `date` (YYYY-MM-DD). */
 export function shiftDate(date: string, dayCount: number): string {
-  return formatSeoulDate(addDays(parseSeoulDateTime(date), dayCount, IN_SEOUL));
+  return formatSeoulDate(addHours(parseSeoulDateTime(date), dayCount * 24));
 }
 
 /** Adds `monthCount` months to `month` (YYYY-MM). */
