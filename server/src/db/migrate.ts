@@ -7,13 +7,14 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.me
 
 const discardLogMessage = () => undefined;
 
-/** Applies the pending migrations and returns their names. Concurrent callers wait for the lock. */
-export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
+/** Applies up to `count` pending migrations and returns their names. Concurrent callers wait. */
+export async function migrateDatabase(databaseUrl: string, count = Infinity): Promise<string[]> {
   const migrations = await runWithConnection(databaseUrl, (dbClient) =>
     runner({
       dbClient,
       dir: MIGRATIONS_DIRECTORY,
       direction: "up",
+      count,
       migrationsTable: "migrations",
       singleTransaction: true,
       advisoryLockMode: "wait",

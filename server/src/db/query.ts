@@ -1,19 +1,9 @@
 import type { ClientBase, QueryResult, QueryResultRow } from "pg";
 import type { Sql } from "sql-template-tag";
+import { getStatementName } from "./statementName.ts";
 
 /** A pool, or a client inside a transaction. */
 export type Database = Pick<ClientBase, "query">;
-
-const MAX_PREPARED_STATEMENT_COUNT = 1000;
-const statementNamesByText = new Map<string, string>();
-
-/** A named statement is parsed once for each connection. Past the limit, statements are unnamed. */
-function getStatementName(text: string): string | undefined {
-  if (!statementNamesByText.has(text) && statementNamesByText.size < MAX_PREPARED_STATEMENT_COUNT) {
-    statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
-  }
-  return statementNamesByText.get(text);
-}
 
 function runStatement<Row extends QueryResultRow>(
   db: Database,

@@ -1,6 +1,4 @@
-import sql, { type Sql } from "sql-template-tag";
 import { z } from "zod";
-import { selectOpaqueValue } from "../db/opaqueValue.ts";
 import { idSchema, instantSchema } from "../domain/fields.ts";
 import { ApiError } from "../errors/ApiError.ts";
 
@@ -25,11 +23,6 @@ export interface Page<Item> {
 
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
-}
-
-/** The LIMIT of the statement whose rows go to `createPage`. */
-export function selectRowLimit(limit: number): Sql {
-  return selectOpaqueValue(sql`${limit + 1}::integer`);
 }
 
 /** Builds a page from up to `limit + 1` rows; the extra row shows that another page exists. */

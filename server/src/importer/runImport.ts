@@ -2,12 +2,11 @@ import type { Database } from "../db/query.ts";
 import { runInTransaction } from "../db/transaction.ts";
 import type { OperatorContext } from "../dependencies.ts";
 import { OperatorError } from "../errors/OperatorError.ts";
-import { refreshSearchIndex } from "../features/academies/searchIndex.ts";
 import { refreshAreaPositions } from "../features/regions/queries.ts";
+import { TotalChanges } from "../features/searchIndex/TotalChanges.ts";
 import type { ImportReport } from "./ImportReport.ts";
 import {
-  analyzeListingTables,
-  analyzeSearchTables,
+  analyzeDirectoryTables,
   flushNameTokenIndex,
   prepareImportTransaction,
 } from "./queries.ts";
@@ -20,8 +19,8 @@ export interface ImportTransaction {
   db: Database;
   startedAt: Date;
   report: ImportReport;
-  /** The academies whose search entries are refreshed before the commit. */
-  writtenAcademyIds: string[];
+  /** Saved last, because a director's save waits for the locks on the totals. */
+  totalChanges: TotalChanges;
 }
 
 const MIN_LARGE_IMPORT_ACADEMY_COUNT = 1000;
@@ -36,25 +35,22 @@ export async function runImportTransaction(
     throw new OperatorError(`No row is valid. Nothing was imported.\n${report.formatRowCounts()}`);
   }
 
-  const writtenAcademyIds: string[] = [];
-  const isLargeImport = () => writtenAcademyIds.length >= MIN_LARGE_IMPORT_ACADEMY_COUNT;
-
   await runInTransaction(context.pool, async (db) => {
+    const totalChanges = new TotalChanges();
     await prepareImportTransaction(db);
-    await writeChanges({ db, startedAt: context.clock.now(), report, writtenAcademyIds });
+    await writeChanges({ db, startedAt: context.clock.now(), report, totalChanges });
 
     report.showProgress("Updating the search index");
-    if (isLargeImport()) await analyzeListingTables(db);
-    await refreshSearchIndex(db, writtenAcademyIds);
     await flushNameTokenIndex(db);
+    await totalChanges.save(db);
     // A dong's point can change without a change to any academy.
     if (report.records.addedCount + report.records.changedCount > 0) await refreshAreaPositions(db);
   });
-  if (!isLargeImport()) return;
 
-  // After the commit, because a director's save waits for the locks on the area totals.
+  const { addedCount, changedCount, closedCount } = report.academies;
+  if (addedCount + changedCount + closedCount < MIN_LARGE_IMPORT_ACADEMY_COUNT) return;
   await runInTransaction(context.pool, async (db) => {
     await prepareImportTransaction(db);
-    await analyzeSearchTables(db);
+    await analyzeDirectoryTables(db);
   });
 }

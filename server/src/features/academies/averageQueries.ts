@@ -38,17 +38,17 @@ function createKeyPrefixes({ sido, sigungu, dong }: PriceGroup) {
  */
 export function selectAreaAverage(group: PriceGroup): Sql {
   const keys = createKeyPrefixes(group);
+  const selectTotal = (areaKey: Sql) => sql`
+    SELECT * FROM area_averages AS area_total
+    WHERE area_total.subject = COALESCE(${group.subject}::text, 'any')
+      AND area_total.grade_band = COALESCE(${group.gradeBand}::text, 'any')
+      AND area_total.area_key = ${areaKey} AND area_total.academy_count >= ${MIN_AVERAGE_SAMPLE_SIZE}`;
   return sql`
     SELECT area_total.level, area_total.area_name AS "areaName",
       round(area_total.monthly_total_sum_krw::numeric / area_total.academy_count, ${AVERAGE_SCALE})
         AS "averageKRW",
       area_total.academy_count AS "sampleSize"
-    FROM area_averages AS area_total
-    WHERE area_total.subject = COALESCE(${group.subject}::text, 'any')
-      AND area_total.grade_band = COALESCE(${group.gradeBand}::text, 'any')
-      AND area_total.area_key = ANY(ARRAY[${keys.dong}, ${keys.sigungu}])
-      AND area_total.academy_count >= ${MIN_AVERAGE_SAMPLE_SIZE}
-    ORDER BY area_total.level = 'dong' DESC
+    FROM (${selectTotal(keys.dong)} UNION ALL ${selectTotal(keys.sigungu)}) AS area_total
     LIMIT 1`;
 }
 
@@ -71,7 +71,7 @@ export function selectCityAverage(group: PriceGroup): Sql {
 }
 
 /** Selects `academy_id` and `monthly_total_krw` of each open, priced academy in the area. */
-export function selectAreaPrices(group: PriceGroup, level: "dong" | "sigungu" | "city"): Sql {
+export function selectAreaPrices(group: PriceGroup, level: "dong" | "sigungu"): Sql {
   return sql`
     SELECT area_price.academy_id, area_price.monthly_total_krw
     FROM academy_prices AS area_price

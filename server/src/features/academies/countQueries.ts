@@ -1,12 +1,14 @@
-// A count group is a row (has_grade, has_tuition, has_capacity, academy_count). Each condition is
-// TRUE or, for an unknown value, NULL; academies that fail a condition are in no group.
-import sql, { type Sql } from "sql-template-tag";
-import { getArea, matchDongKey } from "../regions/areaKeys.ts";
+// A count group is a row (has_grade, has_tuition, has_capacity, academy_count). A condition is
+// NULL for an unknown value. Academies that fail a condition may be in no group.
+import sql, { join, type Sql } from "sql-template-tag";
+import { getArea, matchKeyPrefix } from "../regions/areaKeys.ts";
 import {
-  getGradeBandKeys,
+  createNullableConditions,
   getSubjectKeys,
-  hasStoredCounts,
+  hasAreaCounts,
   hasTuitionFilter,
+  matchGradeBandOrUnknown,
+  matchRequiredFilters,
   matchSubjects,
   matchTuitionRange,
 } from "./searchFilters.ts";
@@ -24,43 +26,123 @@ function sumGroups(condition: Sql): Sql {
   return sql`COALESCE(sum(academy_count) FILTER (WHERE ${condition}), 0)`;
 }
 
+const IS_MATCH = sql`(has_grade AND has_tuition AND has_capacity)`;
+
 /** The fields of SearchCounts, aggregated from count groups. */
 export const COUNT_COLUMNS = sql`
-  ${sumGroups(sql`has_grade AND has_tuition AND has_capacity`)} AS "knownCount",
-  ${sumGroups(sql`(has_grade AND has_tuition AND has_capacity) IS NULL`)} AS "unknownCount",
-  ${sumGroups(sql`has_grade IS NULL`)} AS "unknownGradeCount",
-  ${sumGroups(sql`has_tuition IS NULL`)} AS "unknownTuitionCount",
-  ${sumGroups(sql`has_capacity IS NULL`)} AS "unknownCapacityCount"`;
+  ${sumGroups(IS_MATCH)} AS "knownCount",
+  ${sumGroups(sql`${IS_MATCH} IS NULL`)} AS "unknownCount",
+  ${sumGroups(sql`has_grade IS NULL AND ${IS_MATCH} IS NULL`)} AS "unknownGradeCount",
+  ${sumGroups(sql`has_tuition IS NULL AND ${IS_MATCH} IS NULL`)} AS "unknownTuitionCount",
+  ${sumGroups(sql`has_capacity IS NULL AND ${IS_MATCH} IS NULL`)} AS "unknownCapacityCount"`;
 
-/** With several subjects, academy_prices would count an academy once for each. */
-export function hasIndexedCounts(filters: SearchFilters): boolean {
-  if (getSubjectKeys(filters).length > 1) return hasStoredCounts(filters);
-  return hasStoredCounts({ ...filters, min: undefined, max: undefined });
+/** The number of academies that the search lists, aggregated from count groups. */
+export function sumMatches({ includeUnknown = false }: SearchFilters): Sql {
+  return sumGroups(sql`COALESCE(${IS_MATCH}, ${includeUnknown})`);
 }
 
-/** Selects count groups without reading search_entries. `filters` must satisfy `hasIndexedCounts`. */
-export function selectIndexedCountGroups(filters: SearchFilters): Sql {
-  const area = getArea(filters);
-  const gradeBands = sql`
-    SELECT grade_band, NULLIF(grade_band <> 'unknown', FALSE) AS has_grade, TRUE AS has_capacity,
-      sum(academy_count) AS band_count
-    FROM area_counts
-    WHERE area_key = ${area.key} AND ${matchSubjects(sql`subject_mask`, filters.subject)}
-      AND grade_band = ANY(${getGradeBandKeys({ grade: filters.grade, includeUnknown: true })})
-    GROUP BY grade_band`;
-  if (!hasTuitionFilter(filters)) {
-    return sql`SELECT *, TRUE AS has_tuition, band_count AS academy_count FROM (${gradeBands}) AS band`;
-  }
+const HAS_GRADE_BAND = sql`NULLIF(grade_band <> 'unknown', FALSE)`;
+
+/** A bound value, or a column of the enclosing query. */
+type AreaKey = Sql | string;
+
+/** Applies the subject and grade filters. */
+function selectAreaGroups(filters: SearchFilters, areaKey: AreaKey): Sql {
   return sql`
-    SELECT * FROM (${gradeBands}) AS band,
-      LATERAL (
-        SELECT count(*) AS priced_count,
-          count(*) FILTER (WHERE ${matchTuitionRange(sql`monthly_total_krw`, filters)}) AS in_range_count
-        FROM academy_prices
-        WHERE subject = ${getSubjectKeys(filters)[0]} AND grade_band = band.grade_band
-          AND ${matchDongKey(area)}
-      ) AS price,
-      LATERAL (
-        VALUES (TRUE, in_range_count), (NULL, band_count - priced_count)
-      ) AS tuition (has_tuition, academy_count)`;
+    SELECT ${HAS_GRADE_BAND} AS has_grade, TRUE AS has_tuition, TRUE AS has_capacity, academy_count
+    FROM area_counts
+    WHERE area_key = ${areaKey} AND ${matchGradeBandOrUnknown(filters)}
+      AND ${matchSubjects(sql`subject_mask`, filters.subject)}`;
+}
+
+/** Applies the subject, grade and capacity filters. */
+function selectCapacityGroups(filters: SearchFilters, areaKey: AreaKey): Sql {
+  const { grade, capacity } = createNullableConditions(filters);
+  return sql`
+    SELECT ${grade} AS has_grade, TRUE AS has_tuition, ${capacity} AS has_capacity,
+      sum(academy_count)::integer AS academy_count
+    FROM (
+      SELECT NULLIF(grade_mask, 0) AS grade_mask, NULLIF(capacity, 0) AS capacity, academy_count
+      FROM capacity_counts
+      WHERE area_key = ${areaKey} AND ${matchSubjects(sql`subject_mask`, filters.subject)}
+    ) AS entry
+    WHERE (${grade} AND ${capacity}) IS NOT FALSE
+    GROUP BY has_grade, has_capacity`;
+}
+
+/** Applies the grade, tuition and capacity filters to each entry that meets `condition`. */
+function selectEntryGroups(filters: SearchFilters, condition: Sql): Sql {
+  const { grade, tuition, capacity } = createNullableConditions(filters);
+  return sql`
+    SELECT ${grade} AS has_grade, ${tuition} AS has_tuition, ${capacity} AS has_capacity,
+      count(*)::integer AS academy_count
+    FROM search_entries AS entry
+    WHERE ${condition} AND (${grade} AND ${capacity}) IS NOT FALSE
+    GROUP BY has_grade, has_tuition, has_capacity`;
+}
+
+/** Applies every filter but the name, to the academies that have a price. */
+function selectPricedGroups(filters: SearchFilters, areaKey: AreaKey): Sql {
+  const selectPricedEntries = (hasSeveralSubjects: Sql) =>
+    selectEntryGroups(
+      filters,
+      sql`
+        monthly_totals IS NOT NULL AND has_several_subjects(subject_mask) IN (${hasSeveralSubjects})
+        AND ${matchKeyPrefix(sql`dong_key`, areaKey)}
+        AND ${matchSubjects(sql`subject_mask`, filters.subject)}`,
+    );
+  // No table counts prices and capacities together: it would have a row for almost every academy.
+  if (filters.cap) return selectPricedEntries(sql`TRUE, FALSE`);
+
+  const subjectGroups = getSubjectKeys(filters).map(
+    (subjectKey) => sql`
+      SELECT ${HAS_GRADE_BAND} AS has_grade,
+        ${matchTuitionRange(sql`monthly_total_krw`, filters)} AS has_tuition, TRUE AS has_capacity,
+        academy_count
+      FROM price_counts
+      WHERE area_key = ${areaKey} AND subject = ${subjectKey} AND ${matchGradeBandOrUnknown(filters)}`,
+  );
+  if (subjectGroups.length === 1) return join(subjectGroups);
+
+  // price_counts would count an academy with several subjects once for each.
+  const groups = [
+    ...subjectGroups.map((subjectGroup) => sql`${subjectGroup} AND NOT has_several_subjects`),
+    selectPricedEntries(sql`TRUE`),
+  ];
+  return join(groups, " UNION ALL ");
+}
+
+/** Selects the count groups of the country, a province or a district, for a search without a name. */
+export function selectStoredGroups(filters: SearchFilters, areaKey: AreaKey): Sql {
+  const groupsAtAnyPrice = filters.cap
+    ? selectCapacityGroups(filters, areaKey)
+    : selectAreaGroups(filters, areaKey);
+  if (!hasTuitionFilter(filters)) return groupsAtAnyPrice;
+
+  // The academies with an unknown price are all academies minus those with a known one.
+  return sql`
+    WITH known_price AS (
+      SELECT has_grade, has_tuition, has_capacity, sum(academy_count)::integer AS academy_count
+      FROM (${selectPricedGroups(filters, areaKey)}) AS priced
+      WHERE has_tuition IS NOT NULL
+      GROUP BY has_grade, has_tuition, has_capacity
+    )
+    SELECT * FROM known_price
+    UNION ALL SELECT has_grade, NULL, has_capacity, academy_count FROM (${groupsAtAnyPrice}) AS any_price
+    UNION ALL SELECT has_grade, NULL, has_capacity, -academy_count FROM known_price`;
+}
+
+/** Selects the count groups of a search without a name. */
+export function selectCountGroups(filters: SearchFilters): Sql {
+  const area = getArea(filters);
+  if (hasAreaCounts(filters)) return selectAreaGroups(filters, area.key);
+  if (area.level === "dong") return selectEntryGroups(filters, matchRequiredFilters(filters));
+  return selectStoredGroups(filters, area.key);
+}
+
+/** Selects the count group of a search for exactly one name token, with no other filter. */
+export function selectNameTokenGroup(token: string): Sql {
+  return sql`
+    SELECT TRUE AS has_grade, TRUE AS has_tuition, TRUE AS has_capacity, academy_count
+    FROM name_token_counts WHERE token = ${token}`;
 }

@@ -1,5 +1,4 @@
 import sql, { type Sql } from "sql-template-tag";
-import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { EARTH_RADIUS_M } from "../../domain/geography.ts";
 
 export interface Origin {
@@ -9,9 +8,8 @@ export interface Origin {
 
 /** The distance in the projection, which a GiST index can order by. NULL without an origin. */
 export function selectProjectedDistance(position: Sql, { lat, lng }: Origin): Sql {
-  // As a subquery, the origin is also projected once, not once for each row.
-  const origin = selectOpaqueValue(sql`project_position(${lat ?? null}, ${lng ?? null})`);
-  return sql`(${position} <-> ${origin})`;
+  // As a subquery, the origin is projected once, not once for each row.
+  return sql`(${position} <-> (SELECT project_position(${lat ?? null}, ${lng ?? null})))`;
 }
 
 /** Uses the projection's scale at the origin, so the error is under 0.1% for each 15 km. */

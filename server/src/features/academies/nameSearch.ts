@@ -1,10 +1,13 @@
-import { combineCharacter, getChoseong } from "es-hangul";
+import { combineCharacter } from "es-hangul";
 import sql, { type Sql } from "sql-template-tag";
+import {
+  extractInitials,
+  listBigrams,
+  listTrigrams,
+  normalizeName,
+} from "../searchIndex/nameTokens.ts";
 
-/** Valid as a JavaScript and as a PostgreSQL regular expression. */
-const IGNORED_CHARACTERS = "[\\s\u00a0\u3000.,·'()-]";
 const INITIAL_CONSONANT = /[ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ]/;
-const SYLLABLE = /[가-힣]/g;
 
 /** A Korean keyboard joins two initial consonants typed in a row, such as ㅂ and ㅅ, into one. */
 const CONSONANTS_BY_CLUSTER: Record<string, string> = {
@@ -26,35 +29,12 @@ export interface NameSearch {
   condition: Sql;
   /** Tokens that every matching entry has. Empty for a single character. */
   tokens: string[];
-  /** Set when the whole query is one token, so that the entries with it are exactly the matches. */
+  /** Set when the whole query is one token or one letter, so that name_token_counts counts it. */
   exactToken?: string;
 }
 
-export function selectSearchName(name: Sql): Sql {
-  return sql`lower(regexp_replace(${name} COLLATE "C", ${IGNORED_CHARACTERS}, '', 'g'))`;
-}
-
-/** Bigrams of the name. There are only 19 initial consonants, so they also get trigrams. */
-export function selectNameTokens(searchName: Sql, initials: Sql): Sql {
-  return sql`ARRAY(
-    SELECT DISTINCT unnest(ARRAY[
-      substr(${searchName}, start, 2), substr(${initials}, start, 2), substr(${initials}, start, 3)
-    ])
-    FROM generate_series(1, length(${searchName}) - 1) AS start
-  )`;
-}
-
-/** Mirrors `selectSearchName`, whose C collation changes the case of ASCII letters only. */
-function normalizeNameQuery(nameQuery: string): string {
-  return nameQuery
-    .replaceAll(new RegExp(IGNORED_CHARACTERS, "g"), "")
-    .replaceAll(/[A-Z]/g, (letter) => letter.toLowerCase())
-    .replaceAll(/[ㄱ-ㅎ]/g, (letter) => CONSONANTS_BY_CLUSTER[letter] ?? letter);
-}
-
-function createNgrams(text: string, size: number): string[] {
-  const letters = Array.from(text);
-  return letters.slice(size - 1).map((_, start) => letters.slice(start, start + size).join(""));
+function splitConsonantClusters(text: string): string {
+  return text.replaceAll(/[ㄱ-ㅎ]/g, (letter) => CONSONANTS_BY_CLUSTER[letter] ?? letter);
 }
 
 function createLetterPattern(letter: string): string {
@@ -65,21 +45,21 @@ function createLetterPattern(letter: string): string {
 }
 
 export function parseNameQuery(nameQuery = ""): NameSearch | null {
-  const text = normalizeNameQuery(nameQuery);
+  const text = splitConsonantClusters(normalizeName(nameQuery));
   if (text === "") return null;
 
   if (!INITIAL_CONSONANT.test(text)) {
-    const tokens = createNgrams(text, 2);
+    const tokens = listBigrams(text);
     const condition = sql`strpos(entry.search_name, ${text}) > 0`;
-    return { condition, tokens, exactToken: tokens.find((token) => token === text) };
+    return { condition, tokens, exactToken: tokens.length <= 1 ? text : undefined };
   }
 
   const letters = Array.from(text);
-  const initials = text.replaceAll(SYLLABLE, (syllable) => getChoseong(syllable));
-  const tokens = createNgrams(initials, letters.length > 2 ? 3 : 2);
+  const initials = extractInitials(text);
+  const tokens = letters.length > 2 ? listTrigrams(initials) : listBigrams(initials);
   const hasInitials = sql`strpos(entry.name_initials, ${initials}) > 0`;
   if (initials === text)
-    return { condition: hasInitials, tokens, exactToken: tokens.find((token) => token === text) };
+    return { condition: hasInitials, tokens, exactToken: tokens.length <= 1 ? text : undefined };
 
   const pattern = letters.map(createLetterPattern).join("");
   return {

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { queryRows } from "../../db/query.ts";
-import { selectAreaPrices } from "./averageQueries.ts";
+import { selectCityAverage } from "./averageQueries.ts";
 
 const api = setUpTestApi();
 
@@ -152,20 +152,15 @@ describe("average", () => {
 });
 
 it.each([
-  { sido: "경기도", sigungu: "성남시 분당구", expectedCount: 2 },
-  { sido: "서울특별시", sigungu: "강남구", expectedCount: 1 },
-  { sido: "전남광주통합특별시", sigungu: "순천시", expectedCount: 0 },
-])(
-  "selects the prices of the city that contains $sigungu",
-  async ({ expectedCount, ...region }) => {
-    await createPricedAcademy(100_000, { sido: "경기도", sigungu: "성남시 분당구" });
-    await createPricedAcademy(100_000, { sido: "경기도", sigungu: "성남시 수정구" });
-    await createPricedAcademy(100_000, { sido: "경기도", sigungu: "파주시" });
-    await createPricedAcademy(100_000, { sigungu: "서초구" });
-    await createPricedAcademy(100_000, { sido: "전남광주통합특별시", sigungu: "남구" });
+  { sigungu: "순천시", areaName: "순천시", sampleSize: 3 },
+  { sigungu: "남구", areaName: "전남광주통합특별시", sampleSize: 4 },
+])("averages $sigungu of 전남광주통합특별시 over $areaName", async ({ sigungu, ...expected }) => {
+  const sido = "전남광주통합특별시";
+  for (const district of ["순천시", "순천시", "순천시", "남구"]) {
+    await createPricedAcademy(100_000, { sido, sigungu: district });
+  }
 
-    const group = { ...region, dong: null, subject: "math", gradeBand: null };
+  const group = { sido, sigungu, dong: null, subject: "math", gradeBand: null };
 
-    expect(await queryRows(api.db, selectAreaPrices(group, "city"))).toHaveLength(expectedCount);
-  },
-);
+  expect(await queryRows(api.db, selectCityAverage(group))).toMatchObject([expected]);
+});

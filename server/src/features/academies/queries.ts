@@ -1,10 +1,10 @@
-import sql, { empty, type Sql } from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, queryOptionalRow, type Database } from "../../db/query.ts";
 import { ACADEMY_DONG_KEY } from "../regions/areaKeys.ts";
 import { selectAreaAverage } from "./averageQueries.ts";
 import { selectDistanceM, type Origin } from "./distance.ts";
 import type { Academy } from "./schemas.ts";
-import { getGradeBandKeys, getSubjectKeys, matchTuitionRange } from "./searchFilters.ts";
+import { getSubjectKeys, matchGradeBandOrUnknown, matchTuitionRange } from "./searchFilters.ts";
 import type { PriceSelection } from "./searchSchemas.ts";
 
 /** The fields of a Course, from the courses row `course`. */
@@ -31,30 +31,38 @@ END`;
 const PRICED_GRADE_BAND = sql`
   CASE WHEN representative.grade_band NOT IN ('any', 'unknown') THEN representative.grade_band END`;
 
-/** Selects an AcademyPrice: of the selected subjects, the cheapest inside the tuition range. */
-function selectPrice(selection: PriceSelection): Sql {
-  const average = selectAreaAverage({
-    sido: sql`academy.sido`,
-    sigungu: sql`academy.sigungu`,
-    dong: sql`academy.dong`,
-    subject: PRICED_SUBJECT,
-    gradeBand: PRICED_GRADE_BAND,
-  });
+/** Of the selected subjects, selects the cheapest academy_prices row inside the tuition range. */
+function selectRepresentative(selection: PriceSelection): Sql {
   const subjectKeys = getSubjectKeys(selection);
-  const cheapestFirst = sql`
-    ORDER BY ${matchTuitionRange(sql`monthly_total_krw`, selection)} DESC, monthly_total_krw, subject`;
+  const prices = sql`
+    SELECT course_id, subject, grade_band FROM academy_prices
+    WHERE academy_id = academy.id AND ${matchGradeBandOrUnknown(selection)}`;
+  if (subjectKeys.length === 1) return sql`${prices} AND subject = ${subjectKeys[0]} LIMIT 1`;
   return sql`
-    SELECT ${PRICED_SUBJECT} AS subject, ${PRICED_GRADE_BAND} AS "gradeBand",
-      (SELECT to_json(fields.*) FROM (SELECT ${COURSE_COLUMNS}) AS fields) AS course,
-      (SELECT to_json(fields.*) FROM (${average}) AS fields) AS average
+    ${prices} AND subject = ANY(${subjectKeys})
+    ORDER BY ${matchTuitionRange(sql`monthly_total_krw`, selection)} DESC, monthly_total_krw, subject
+    LIMIT 1`;
+}
+
+const COURSE_AVERAGE = selectAreaAverage({
+  sido: sql`academy.sido`,
+  sigungu: sql`academy.sigungu`,
+  dong: sql`academy.dong`,
+  subject: sql`priced.subject`,
+  gradeBand: sql`priced."gradeBand"`,
+});
+
+/** Selects an AcademyPrice. */
+function selectPrice(selection: PriceSelection): Sql {
+  return sql`
+    SELECT priced.*, (SELECT fields FROM (${COURSE_AVERAGE}) AS fields) AS average
     FROM (
-      SELECT course_id, subject, grade_band FROM academy_prices
-      WHERE academy_id = academy.id AND subject = ANY(${subjectKeys})
-        AND grade_band = ANY(${getGradeBandKeys({ grade: selection.grade, includeUnknown: true })})
-      ${subjectKeys.length > 1 ? cheapestFirst : empty}
+      SELECT ${PRICED_SUBJECT} AS subject, ${PRICED_GRADE_BAND} AS "gradeBand",
+        (SELECT fields FROM (SELECT ${COURSE_COLUMNS}) AS fields) AS course
+      FROM (${selectRepresentative(selection)}) AS representative
+      JOIN courses AS course ON course.id = representative.course_id
       LIMIT 1
-    ) AS representative
-    JOIN courses AS course ON course.id = representative.course_id`;
+    ) AS priced`;
 }
 
 function joinSummaryTables(selection: PriceSelection): Sql {

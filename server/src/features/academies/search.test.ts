@@ -3,9 +3,8 @@ import { createAcademy } from "../../../dev/factories/academies.ts";
 import { createAcademyOwner } from "../../../dev/factories/academyOwners.ts";
 import { searchAcademies } from "../../../test/directory.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
-import { refreshSearchIndex } from "./searchIndex.ts";
+import { refreshSearchIndex } from "../searchIndex/refreshSearchIndex.ts";
 import { searchResultSchema } from "./searchSchemas.ts";
-import { FREQUENT_TOKEN_COUNT } from "./service.ts";
 
 const api = setUpTestApi();
 const GANGNAM = { sido: "서울특별시", sigungu: "강남구" };
@@ -187,7 +186,7 @@ describe("name search", () => {
       `INSERT INTO academies (name, type, sido, sigungu, address, updated_at)
        SELECT '수학왕수학', 'academy', '서울특별시', '강남구', '', $2 FROM generate_series(1, $1)
        RETURNING id`,
-      [FREQUENT_TOKEN_COUNT, api.clock.now()],
+      [30, api.clock.now()],
     );
     await refreshSearchIndex(
       api.db,
@@ -197,7 +196,7 @@ describe("name search", () => {
 
     const result = await searchNames({ nameQuery: "수학", limit: 1 });
 
-    expect(result).toEqual({ names: ["수학왕수학"], totalCount: FREQUENT_TOKEN_COUNT });
+    expect(result).toEqual({ names: ["수학왕수학"], totalCount: 30 });
   });
 });
 

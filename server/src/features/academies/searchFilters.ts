@@ -1,9 +1,9 @@
 // SQL conditions and expressions on the search_entries row `entry`, shared by the list and the map.
 import sql, { join, raw, type Sql } from "sql-template-tag";
-import { selectOpaqueValue } from "../../db/opaqueValue.ts";
-import { gradeBandSchema, subjectSchema, type Subject } from "../../domain/enums.ts";
+import type { Subject } from "../../domain/enums.ts";
 import { getArea } from "../regions/areaKeys.ts";
-import { createBitMask } from "./bitMasks.ts";
+import { createGradeMask, createSubjectMask } from "../searchIndex/bitMasks.ts";
+import { getPriceKey, type CoursePrice } from "../searchIndex/representativePrices.ts";
 import { parseNameQuery } from "./nameSearch.ts";
 import type { PriceSelection, SearchFilters } from "./searchSchemas.ts";
 
@@ -20,29 +20,42 @@ export function getGradeBandKeys(
   return filters.includeUnknown ? [filters.grade, "unknown"] : [filters.grade];
 }
 
+/** A condition on the grade_band column of a derived table. */
+export function matchGradeBandOrUnknown({ grade }: PriceSelection): Sql {
+  if (!grade) return sql`grade_band = 'any'`;
+  return sql`grade_band IN (${grade}, 'unknown')`;
+}
+
 export function hasTuitionFilter({ min = 0, max }: PriceSelection): boolean {
   return min > 0 || max !== undefined;
 }
 
 /** The area_counts table covers the region, subject and grade filters. */
-export function hasStoredCounts(filters: SearchFilters): boolean {
+export function hasAreaCounts(filters: SearchFilters): boolean {
   return !hasTuitionFilter(filters) && !filters.cap && !parseNameQuery(filters.nameQuery);
 }
 
 export function matchSubjects(maskColumn: Sql, subjects: Subject[] = []): Sql {
   if (subjects.length === 0) return sql`TRUE`;
-  return sql`${maskColumn} & ${createBitMask(subjects, subjectSchema.options)} <> 0`;
+  return sql`${maskColumn} & ${createSubjectMask(subjects)} <> 0`;
 }
 
-export function matchTuitionRange(monthlyTotal: Sql, { min, max }: PriceSelection): Sql {
-  return sql`(${monthlyTotal} BETWEEN ${min ?? 0} AND ${max ?? Number.MAX_SAFE_INTEGER})`;
+export function getTuitionRange({ min = 0, max = Number.MAX_SAFE_INTEGER }: PriceSelection) {
+  return { min, max };
+}
+
+/** Unlike BETWEEN, evaluates `monthlyTotal` once. */
+export function matchTuitionRange(monthlyTotal: Sql, selection: PriceSelection): Sql {
+  const { min, max } = getTuitionRange(selection);
+  return sql`(${monthlyTotal} <@ ${`[${min},${max}]`}::int8range)`;
 }
 
 function selectSubjectTotal(subjectKey: SubjectKey, { grade }: PriceSelection): Sql {
-  return sql`COALESCE(
-    entry.monthly_totals -> ${`${subjectKey}/${grade ?? "any"}`},
-    entry.monthly_totals -> ${`${subjectKey}/unknown`}
-  )::bigint`;
+  const selectTotal = (gradeBand: CoursePrice["gradeBand"]) =>
+    sql`(entry.monthly_totals -> ${getPriceKey({ subject: subjectKey, gradeBand })})::bigint`;
+  return grade
+    ? sql`COALESCE(${selectTotal(grade)}, ${selectTotal("unknown")})`
+    : selectTotal("any");
 }
 
 /** The lowest monthly total of the selected subjects that is inside the tuition range. */
@@ -70,7 +83,7 @@ function matchTuition(selection: PriceSelection): Sql {
  */
 export function createNullableConditions(filters: SearchFilters) {
   const grade = filters.grade
-    ? sql`(entry.grade_mask & ${createBitMask([filters.grade], gradeBandSchema.options)} <> 0)`
+    ? sql`(entry.grade_mask & ${createGradeMask([filters.grade])} <> 0)`
     : sql`TRUE`;
   const tuition = hasTuitionFilter(filters) ? matchTuition(filters) : sql`TRUE`;
   const capacity = filters.cap ? sql`(entry.capacity >= ${filters.cap})` : sql`TRUE`;
@@ -86,16 +99,21 @@ export function matchRequiredFilters(filters: SearchFilters): Sql {
   return sql`${isInArea} AND ${matchSubjects(sql`entry.subject_mask`, filters.subject)} AND ${hasName}`;
 }
 
-/** includeUnknown is not a bound value, so that the planner can use an index of known values. */
 export function matchFilters(filters: SearchFilters): Sql {
   const { all } = createNullableConditions(filters);
-  const isMatch = filters.includeUnknown ? sql`${all} IS NOT FALSE` : all;
-  return sql`${matchRequiredFilters(filters)} AND ${isMatch}`;
+  return sql`${matchRequiredFilters(filters)} AND COALESCE(${all}, ${filters.includeUnknown ?? false})`;
+}
+
+/** Lets a list in name order use an index of the few entries with a value. It excludes no match. */
+export function matchKnownValue(filters: SearchFilters): Sql {
+  if (filters.includeUnknown || filters.sigungu) return sql`TRUE`;
+  if (hasTuitionFilter(filters)) return sql`entry.monthly_totals IS NOT NULL`;
+  return filters.grade && !filters.sido ? sql`entry.grade_mask IS NOT NULL` : sql`TRUE`;
 }
 
 /** Lets a name search in a province or the country use the token index. It excludes no match. */
 export function matchNameTokens(filters: SearchFilters): Sql {
   const tokens = parseNameQuery(filters.nameQuery)?.tokens ?? [];
   if (tokens.length === 0 || filters.sigungu || filters.dong) return sql`TRUE`;
-  return sql`entry.name_tokens @> ${selectOpaqueValue(sql`${tokens}::text[]`)}`;
+  return sql`entry.name_tokens @> ${tokens}::text[]`;
 }

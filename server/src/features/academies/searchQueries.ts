@@ -1,6 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
-import { queryOptionalRow, queryRow, type Database } from "../../db/query.ts";
-import { COUNT_COLUMNS, selectIndexedCountGroups, type SearchCounts } from "./countQueries.ts";
+import { hasRows, queryRow, type Database } from "../../db/query.ts";
+import { COUNT_COLUMNS, type SearchCounts } from "./countQueries.ts";
 import { selectAcademyCard } from "./queries.ts";
 import {
   createNullableConditions,
@@ -40,30 +40,18 @@ function selectPage(sortKeys: Sql, query: SearchQuery): Sql {
     FROM (SELECT *, row_number() OVER () FROM ${limitToPage(orderedKeys, query)} AS page_key) AS match`;
 }
 
-/** Reads only the page. `query` must satisfy `hasIndexedCounts`. */
-export function searchWithIndexedCounts(db: Database, query: SearchQuery, cursor: SortKey) {
-  return queryRow<SearchRow>(
-    db,
-    sql`
-      SELECT * FROM (${selectPage(selectIndexedSortKeys(query, cursor), query)}) AS page,
-        (SELECT ${COUNT_COLUMNS} FROM (${selectIndexedCountGroups(query)}) AS count_group) AS counts`,
-  );
-}
-
-/** Reads only the page of a search whose `matchCount` the caller has. */
-export function searchWithKnownCount(
+/** Reads only the page from search_entries, and sums `countGroups`. */
+export function searchWithIndexes(
   db: Database,
   query: SearchQuery,
   cursor: SortKey,
-  matchCount: number,
+  countGroups: Sql,
 ) {
   return queryRow<SearchRow>(
     db,
     sql`
-      SELECT page.*,
-        ${matchCount}::integer AS "knownCount", 0 AS "unknownCount", 0 AS "unknownGradeCount",
-        0 AS "unknownTuitionCount", 0 AS "unknownCapacityCount"
-      FROM (${selectPage(selectIndexedSortKeys(query, cursor), query)}) AS page`,
+      SELECT * FROM (${selectPage(selectIndexedSortKeys(query, cursor), query)}) AS page,
+        (SELECT ${COUNT_COLUMNS} FROM (${countGroups}) AS count_group) AS counts`,
   );
 }
 
@@ -98,10 +86,16 @@ export function searchWithScan(db: Database, query: SearchQuery, cursor: SortKey
   );
 }
 
-export async function countNameToken(db: Database, token: string): Promise<number> {
-  const row = await queryOptionalRow<{ academyCount: number }>(
+/**
+ * Whether finding a page in the name index, at (all entries / matches) rows for each card, costs
+ * less than sorting all matches. The two costs are equal at about 4 times the root of all entries.
+ */
+export function isNameTokenFrequent(db: Database, token: string): Promise<boolean> {
+  return hasRows(
     db,
-    sql`SELECT academy_count AS "academyCount" FROM name_token_counts WHERE token = ${token}`,
+    sql`
+      SELECT FROM name_token_counts
+      WHERE token = ${token}
+        AND academy_count >= 4 * sqrt((SELECT sum(academy_count) FROM areas WHERE level = 'sido'))`,
   );
-  return row?.academyCount ?? 0;
 }

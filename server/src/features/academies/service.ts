@@ -4,23 +4,19 @@ import { createTextSchema, idSchema } from "../../domain/fields.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { JsonText } from "../../http/JsonText.ts";
 import { decodeCursor, encodeCursor } from "../../http/pagination.ts";
-import { hasIndexedCounts } from "./countQueries.ts";
+import { selectCountGroups, selectNameTokenGroup } from "./countQueries.ts";
 import { parseNameQuery } from "./nameSearch.ts";
 import { findPublishedAcademy } from "./queries.ts";
 import type { Academy, AcademyCard } from "./schemas.ts";
-import { hasStoredCounts } from "./searchFilters.ts";
+import { hasAreaCounts } from "./searchFilters.ts";
 import {
-  countNameToken,
-  searchWithIndexedCounts,
-  searchWithKnownCount,
+  isNameTokenFrequent,
+  searchWithIndexes,
   searchWithScan,
   type SearchRow,
 } from "./searchQueries.ts";
 import type { PriceSelection, SearchQuery } from "./searchSchemas.ts";
 import { FIRST_SORT_KEY, UNKNOWN_SORT_VALUE, type SortKey } from "./sortQueries.ts";
-
-/** From this many matches, finding a page in the name index costs less than sorting them all. */
-export const FREQUENT_TOKEN_COUNT = 1500;
 
 const sortKeySchema = z.tuple([
   z.number().min(-UNKNOWN_SORT_VALUE).max(UNKNOWN_SORT_VALUE),
@@ -29,20 +25,23 @@ const sortKeySchema = z.tuple([
 ]);
 
 function hasOnlyNameFilter({ nameQuery, ...filters }: SearchQuery): boolean {
-  return !filters.sido && !filters.subject && !filters.grade && hasStoredCounts(filters);
+  return !filters.sido && !filters.subject && !filters.grade && hasAreaCounts(filters);
 }
 
 /** Uses a stored count where one exists, because counting the matches costs more than the page. */
 async function runSearch(db: Database, query: SearchQuery, cursor: SortKey): Promise<SearchRow> {
   const isMarkerList = query.buildingLat !== undefined || query.precision !== undefined;
   if (isMarkerList) return searchWithScan(db, query, cursor);
-  if (hasIndexedCounts(query)) return searchWithIndexedCounts(db, query, cursor);
 
-  const token = parseNameQuery(query.nameQuery)?.exactToken;
-  if (token && hasOnlyNameFilter(query)) {
-    const matchCount = await countNameToken(db, token);
-    if (matchCount >= FREQUENT_TOKEN_COUNT)
-      return searchWithKnownCount(db, query, cursor, matchCount);
+  const nameSearch = parseNameQuery(query.nameQuery);
+  if (!nameSearch) return searchWithIndexes(db, query, cursor, selectCountGroups(query));
+
+  const { exactToken, tokens } = nameSearch;
+  if (!exactToken || !hasOnlyNameFilter(query)) return searchWithScan(db, query, cursor);
+
+  // The token index has no single letters, so a scan for one would read every entry.
+  if (tokens.length === 0 || (await isNameTokenFrequent(db, exactToken))) {
+    return searchWithIndexes(db, query, cursor, selectNameTokenGroup(exactToken));
   }
   return searchWithScan(db, query, cursor);
 }

@@ -1,15 +1,14 @@
 // Every list is ordered by (sort_value, search_name, academy_id), which is also its cursor.
 import sql, { empty, type Sql } from "sql-template-tag";
-import { selectOpaqueValue } from "../../db/opaqueValue.ts";
-import { selectRowLimit } from "../../http/pagination.ts";
-import { getArea, matchDongKey, matchKeyPrefix } from "../regions/areaKeys.ts";
+import { getArea, matchDongKeyRange, matchKeyPrefix, type Area } from "../regions/areaKeys.ts";
 import { selectProjectedDistance } from "./distance.ts";
 import {
   getGradeBandKeys,
   getSubjectKeys,
+  getTuitionRange,
   hasTuitionFilter,
   matchFilters,
-  matchTuitionRange,
+  matchKnownValue,
   selectMonthlyTotal,
 } from "./searchFilters.ts";
 import type { SearchQuery } from "./searchSchemas.ts";
@@ -34,7 +33,7 @@ export function matchKeysAfter(sortValue: Sql, [value, name, academyId]: SortKey
  * makes it choose an index in the sort order.
  */
 export function limitToPage(orderedRows: Sql, query: SearchQuery): Sql {
-  return sql`(SELECT * FROM (${orderedRows} LIMIT 101) AS largest_page LIMIT ${selectRowLimit(query.limit)})`;
+  return sql`(SELECT * FROM (${orderedRows} LIMIT 101) AS largest_page LIMIT ${query.limit + 1})`;
 }
 
 /** The sort value of the search_entries row `entry`; NULL when it has none. */
@@ -59,7 +58,8 @@ function selectKeysByName(query: SearchQuery, cursor: SortKey): Sql {
     sql`
       SELECT ${UNKNOWN_SORT_VALUE}::float8 AS sort_value, search_name, academy_id
       FROM search_entries AS entry
-      WHERE ${matchFilters(query)} AND num_nulls(${selectSortValue(query)}) <> 0
+      WHERE ${matchFilters(query)} AND ${matchKnownValue(query)}
+        AND num_nulls(${selectSortValue(query)}) <> 0
         AND (search_name, academy_id) > (${name}, ${academyId})
       ORDER BY search_name, academy_id`,
     query,
@@ -77,28 +77,41 @@ function selectKeysByRating(query: SearchQuery, cursor: SortKey): Sql {
   );
 }
 
-/** Reads a page for each selected subject; an academy appears under its cheapest one. */
+/** A district's prices are few enough to sort. A wider area's come from the country's index order. */
+function selectPriceKeys({ level, key }: Area): Sql {
+  const prices = sql`
+    SELECT monthly_total_krw AS sort_value, search_name, academy_id FROM academy_prices
+    WHERE subject = subject_key AND grade_band = grade_band_key`;
+  return level === "country" || level === "sido"
+    ? sql`${prices} AND starts_with(dong_key, ${key})`
+    : sql`${prices} AND ${matchKeyPrefix(sql`dong_key`, key)} OFFSET 0`;
+}
+
+/** Reads a page for each selected subject; an academy appears under its cheapest one in the range. */
 function selectKeysByTuition(query: SearchQuery, [value, name, academyId]: SortKey): Sql {
   const subjectKeys = getSubjectKeys(query);
-  const cheapestSubjectFilter = sql`
-    WHERE subject_key = (
+  const { min, max } = getTuitionRange(query);
+  const isCheapestSubject = sql`
+    subject_key = (
       SELECT subject FROM academy_prices
       WHERE academy_id = price.academy_id AND subject = ANY(${subjectKeys}) AND grade_band = grade_band_key
-      ORDER BY monthly_total_krw, subject LIMIT 1
+      ORDER BY monthly_total_krw < ${min}, monthly_total_krw, subject LIMIT 1
     )`;
+  const hasCapacityAndName = sql`
+    (SELECT ${matchFilters(query)} FROM search_entries AS entry WHERE academy_id = price.academy_id)`;
   const prices = sql`
     SELECT * FROM (
-      SELECT monthly_total_krw AS sort_value, search_name, academy_id FROM academy_prices
-      WHERE subject = subject_key AND grade_band = grade_band_key AND ${matchDongKey(getArea(query))}
-        AND ${hasTuitionFilter(query) ? matchTuitionRange(sql`monthly_total_krw`, query) : sql`TRUE`}
-        AND ${matchKeysAfter(sql`monthly_total_krw`, [Math.floor(value), name, academyId])}
-      ORDER BY monthly_total_krw, search_name, academy_id
+      SELECT * FROM (${selectPriceKeys(getArea(query))}) AS area_price
+      WHERE sort_value BETWEEN ${min} AND ${max}
+        AND ${matchKeysAfter(sql`sort_value`, [Math.floor(value), name, academyId])}
+      ORDER BY sort_value, search_name, academy_id
     ) AS price
-    ${subjectKeys.length > 1 ? cheapestSubjectFilter : empty}`;
+    WHERE ${subjectKeys.length > 1 ? isCheapestSubject : sql`TRUE`}
+      AND ${query.cap || query.nameQuery ? hasCapacityAndName : sql`TRUE`}`;
   return sql`
     SELECT price.*
-    FROM unnest(${selectOpaqueValue(sql`${subjectKeys}::text[]`)}) AS subject_key,
-      unnest(${selectOpaqueValue(sql`${getGradeBandKeys(query)}::text[]`)}) AS grade_band_key,
+    FROM unnest(${subjectKeys}::text[]) AS subject_key,
+      unnest(${getGradeBandKeys(query)}::text[]) AS grade_band_key,
       LATERAL ${limitToPage(prices, query)} AS price`;
 }
 
@@ -106,23 +119,30 @@ function selectKeysByTuition(query: SearchQuery, [value, name, academyId]: SortK
 function selectKeysByDistance(query: SearchQuery, cursor: SortKey): Sql {
   const entryDistance = selectProjectedDistance(sql`entry.position`, query);
   const dongDistance = selectProjectedDistance(sql`dong.position`, query);
+  const isMatchInAnyArea = matchFilters({ ...query, sido: undefined });
+  // The country's dongs come in order from their index. An area's are sorted before the join.
+  const areaDongsInOrder = sql`AND ${matchKeyPrefix(sql`area_key`, getArea(query).key)} ORDER BY distance`;
+  const nearestDongs = sql`
+    SELECT area_key, ${dongDistance} AS distance FROM areas AS dong
+    WHERE level = 'dong' AND name <> '' AND ${dongDistance} >= ${cursor[0]}
+      ${query.sido ? areaDongsInOrder : empty}`;
   const dongEntries = sql`
     SELECT search_name, academy_id FROM search_entries AS entry
     WHERE entry.dong_key = dong.area_key AND entry.position IS NULL
-      AND ${matchFilters({ ...query, sido: undefined })} AND ${matchKeysAfter(dongDistance, cursor)}
+      AND ${isMatchInAnyArea}
+      AND ${matchKeysAfter(sql`dong.distance`, cursor)}
     ORDER BY search_name, academy_id`;
   return sql`
     (
       SELECT ${entryDistance} AS sort_value, search_name, academy_id FROM search_entries AS entry
-      WHERE ${matchFilters(query)} AND entry.position IS NOT NULL
+      WHERE ${isMatchInAnyArea} AND entry.position IS NOT NULL
+        AND ${query.sido ? matchDongKeyRange(getArea(query).key) : sql`TRUE`}
         AND ${matchKeysAfter(entryDistance, cursor)}
-      ORDER BY sort_value FETCH FIRST ${selectRowLimit(query.limit)} ROWS WITH TIES
+      ORDER BY sort_value FETCH FIRST ${query.limit + 1} ROWS WITH TIES
     ) UNION ALL (
-      SELECT ${dongDistance} AS sort_value, entry.*
-      FROM areas AS dong, LATERAL ${limitToPage(dongEntries, query)} AS entry
-      WHERE dong.level = 'dong' AND dong.name <> '' AND ${dongDistance} >= ${cursor[0]}
-        AND ${query.sido ? matchKeyPrefix(sql`dong.area_key`, getArea(query).key) : sql`TRUE`}
-      ORDER BY sort_value FETCH FIRST ${selectRowLimit(query.limit)} ROWS WITH TIES
+      SELECT dong.distance AS sort_value, entry.*
+      FROM (${nearestDongs}) AS dong, LATERAL ${limitToPage(dongEntries, query)} AS entry
+      ORDER BY sort_value FETCH FIRST ${query.limit + 1} ROWS WITH TIES
     )`;
 }
 

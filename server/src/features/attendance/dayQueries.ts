@@ -1,6 +1,5 @@
 import sql from "sql-template-tag";
 import { selectJsonArray } from "../../db/jsonArray.ts";
-import { matchAnyId, selectOpaqueId, selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { executeStatement, queryRow, queryRows, type Database } from "../../db/query.ts";
 import { JsonText, type WithJsonText } from "../../http/JsonText.ts";
 import type { AttendanceBook, BookEntryKey, BookKey, ChildDay } from "./schemas.ts";
@@ -31,7 +30,7 @@ export function listChildDays(db: Database, childIds: string[], date: string) {
       FROM children AS child
       JOIN roster_entries AS entry ON entry.child_id = child.id AND entry.status <> 'withdrawn'
       JOIN academies AS academy ON academy.id = entry.academy_id
-      WHERE ${matchAnyId(sql`child.id`, childIds)}
+      WHERE child.id = ANY (${childIds})
       ORDER BY child.created_at, child.id, academy.name`,
   );
 }
@@ -42,9 +41,9 @@ export async function getAttendanceBook(
   key: BookKey,
   today: string,
 ): Promise<WithJsonText<AttendanceBook>> {
-  const academyId = selectOpaqueId(key.academyId);
-  const date = selectOpaqueValue(sql`${key.date}::date`);
-  const isPastDate = selectOpaqueValue(sql`${key.date < today}::boolean`);
+  const academyId = key.academyId;
+  const date = sql`${key.date}::date`;
+  const isPastDate = sql`${key.date < today}::boolean`;
   const { entriesJson, ...book } = await queryRow<BookRow>(
     db,
     sql`

@@ -1,5 +1,4 @@
 import sql from "sql-template-tag";
-import { matchAnyId } from "../../db/opaqueValue.ts";
 import { queryRows, type Database } from "../../db/query.ts";
 import type { MonthRecords } from "./calendar.ts";
 import type { AttendanceMonth } from "./schemas.ts";
@@ -19,7 +18,7 @@ function getScopeFragments(scope: MonthScope) {
     };
   }
   return {
-    entryCondition: sql`entry.academy_id = ${scope.academyId} AND ${matchAnyId(sql`entry.id`, scope.rosterEntryIds)}`,
+    entryCondition: sql`entry.academy_id = ${scope.academyId} AND entry.id = ANY (${scope.rosterEntryIds})`,
     visibleFrom: scope.isFamilyView
       ? sql`entry.family_visible_from`
       : sql`'-infinity'::timestamptz`,

@@ -1,7 +1,7 @@
 import type { Context, DatabaseContext } from "../../dependencies.ts";
 import { isInsideKorea } from "../../domain/geography.ts";
 import { ApiError } from "../../errors/ApiError.ts";
-import { refreshSearchIndex } from "../academies/searchIndex.ts";
+import { refreshSearchIndex } from "../searchIndex/refreshSearchIndex.ts";
 import { getEntranceRow, replaceNonce, saveEntrancePosition } from "./queries.ts";
 import type { Entrance, Point } from "./schemas.ts";
 import { signEntranceCode } from "./signature.ts";

@@ -1,11 +1,11 @@
 import sql from "sql-template-tag";
 import { z } from "zod";
-import { selectJsonArray } from "../../db/jsonArray.ts";
+import { selectRowArray } from "../../db/jsonArray.ts";
 import { matchKeysBefore } from "../../db/keyset.ts";
-import { selectOpaqueId } from "../../db/opaqueValue.ts";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import { dateSchema, idSchema } from "../../domain/fields.ts";
-import { createPage, decodeCursor, selectRowLimit, type PageQuery } from "../../http/pagination.ts";
+import { JsonText } from "../../http/JsonText.ts";
+import { createPage, decodeCursor, type PageQuery } from "../../http/pagination.ts";
 import type { AddressedRecord } from "../inbox/deliveryQueries.ts";
 import type { Assessment, AssessmentInput } from "./schemas.ts";
 
@@ -25,17 +25,21 @@ export async function listAssessments(
   const grades = sql`
     SELECT roster_entry_id AS "rosterEntryId", score, comment
     FROM grades WHERE assessment_id = assessments.id`;
-  const rows = await queryRows<Assessment>(
+  const fields = sql`SELECT id, title, subject, date, max_score AS max, ${selectRowArray(grades)} AS grades`;
+  const rows = await queryRows<{ id: string; date: string; json: string }>(
     db,
     sql`
-      SELECT id, title, subject, date, max_score AS max, ${selectJsonArray(grades)} AS grades
+      SELECT id, date, (SELECT to_json(fields)::text FROM (${fields}) AS fields) AS json
       FROM assessments
-      WHERE academy_id = ${selectOpaqueId(academyId)}
-        AND ${matchKeysBefore(sql`date, id`, sortKey)}
+      WHERE academy_id = ${academyId} AND ${matchKeysBefore(sql`date, id`, sortKey)}
       ORDER BY date DESC, id DESC
-      LIMIT ${selectRowLimit(limit)}`,
+      LIMIT ${limit + 1}`,
   );
-  return createPage(rows, limit, (row) => [row.date, row.id]);
+  const { items, nextCursor } = createPage(rows, limit, (row) => [row.date, row.id]);
+  return {
+    items: new JsonText<Assessment[]>(`[${items.map((item) => item.json).join()}]`),
+    nextCursor,
+  };
 }
 
 /** Returns false when `assessmentId` belongs to another academy. */

@@ -1,13 +1,11 @@
 import sql, { empty, type Sql } from "sql-template-tag";
 import { matchKeysBefore } from "../../db/keyset.ts";
-import { matchAnyId } from "../../db/opaqueValue.ts";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import {
   createPage,
   decodeCursor,
   getCreationSortKey,
   instantSortKeySchema,
-  selectRowLimit,
   type PageQuery,
 } from "../../http/pagination.ts";
 import { GRADE_OBJECT } from "../grades/gradeQueries.ts";
@@ -64,11 +62,11 @@ export async function listInboxItems(
         WHERE ${matchItems(scope)}
           AND ${matchKeysBefore(sql`item.created_at, item.id`, sortKey)}
         ORDER BY item.created_at DESC, item.id DESC
-        LIMIT ${selectRowLimit(limit)}
+        LIMIT ${limit + 1}
       ) AS item
-      WHERE ${matchAnyId(sql`entry.child_id`, scope.childIds)}
+      WHERE entry.child_id = ANY (${scope.childIds})
       ORDER BY item.created_at DESC, item.id DESC
-      LIMIT ${selectRowLimit(limit)}`,
+      LIMIT ${limit + 1}`,
   );
   return createPage(rows, limit, getCreationSortKey);
 }
@@ -80,7 +78,7 @@ export function countUnreadItems(db: Database, scope: InboxScope) {
       SELECT entry.child_id AS "childId", count(*) AS "unreadCount"
       FROM roster_entries AS entry
       JOIN inbox_items AS item ON ${matchItems(scope)}
-      WHERE ${matchAnyId(sql`entry.child_id`, scope.childIds)} AND NOT ${matchReadItems(scope.userId)}
+      WHERE entry.child_id = ANY (${scope.childIds}) AND NOT ${matchReadItems(scope.userId)}
       GROUP BY entry.child_id`,
   );
 }
@@ -95,7 +93,7 @@ export async function markItemsRead(db: Database, scope: InboxScope): Promise<vo
         SELECT ${scope.userId}, item.id
         FROM roster_entries AS entry
         JOIN inbox_items AS item ON ${matchItems(scope)}
-        WHERE ${matchAnyId(sql`entry.child_id`, scope.childIds)}
+        WHERE entry.child_id = ANY (${scope.childIds})
         ORDER BY item.id
         FOR KEY SHARE OF item
         ON CONFLICT DO NOTHING

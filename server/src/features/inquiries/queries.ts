@@ -15,7 +15,6 @@ import {
   encodeCursor,
   getCreationSortKey,
   instantSortKeySchema,
-  selectRowLimit,
   type PageQuery,
 } from "../../http/pagination.ts";
 import {
@@ -150,7 +149,7 @@ export async function listArchivedInquiries(
       WHERE academy_id = ${academyId} AND is_archived
         AND ${matchKeysBefore(sql`updated_at, id`, sortKey)}
       ORDER BY updated_at DESC, id DESC
-      LIMIT ${selectRowLimit(limit)}`,
+      LIMIT ${limit + 1}`,
   );
   return createPage(rows, limit, (row) => [row.updatedAt, row.id]);
 }
@@ -171,7 +170,7 @@ export async function listSentInquiries(
       WHERE from_user_id = ${userId}
         AND ${matchKeysBefore(sql`created_at, id`, sortKey)}
       ORDER BY created_at DESC, id DESC
-      LIMIT ${selectRowLimit(limit)}`,
+      LIMIT ${limit + 1}`,
   );
   return createPage(rows, limit, getCreationSortKey);
 }

@@ -6,7 +6,7 @@ import { isRegularCourse } from "../../domain/regularCourse.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { enqueueJob } from "../../jobs/queries.ts";
 import { formatSeoulDate } from "../../time/seoulTime.ts";
-import { refreshSearchIndex } from "../academies/searchIndex.ts";
+import { refreshSearchIndex } from "../searchIndex/refreshSearchIndex.ts";
 import { listOtherClassNames, replaceSlots, upsertClass } from "./classQueries.ts";
 import {
   deleteCourses,

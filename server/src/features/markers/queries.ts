@@ -1,9 +1,9 @@
 import sql, { raw, type Sql } from "sql-template-tag";
-import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { queryRows, type Database } from "../../db/query.ts";
+import { selectStoredGroups, sumMatches } from "../academies/countQueries.ts";
 import {
   getGradeBandKeys,
-  hasStoredCounts,
+  hasAreaCounts,
   matchFilters,
   matchNameTokens,
   matchSubjects,
@@ -15,7 +15,7 @@ import { MAX_MARKER_COUNT, type ClusterMarker, type Marker, type MarkerQuery } f
 
 export function matchView(position: Sql, { south, west, north, east }: Bounds): Sql {
   const view = sql`box(project_position(${south}, ${west}), project_position(${north}, ${east}))`;
-  return sql`${position} <@ ${selectOpaqueValue(view)}`;
+  return sql`${position} <@ (SELECT ${view})`;
 }
 
 /** Selects the areas whose point is in view, with `match_count` and `match_position_count`. */
@@ -24,15 +24,24 @@ function selectVisibleAreas(level: AreaLevel, query: MarkerQuery): Sql {
   const areas = sql`
     SELECT * FROM areas
     WHERE level = ${raw(`'${level}'`)} AND ${matchView(sql`position`, query)}
-      AND starts_with(area_key, ${selectOpaqueValue(sql`${getArea(query).key}::text`)})`;
+      AND starts_with(area_key, ${getArea(query).key})`;
 
-  if (hasStoredCounts(query)) {
+  if (hasAreaCounts(query)) {
     return sql`
       SELECT area.*, total.* FROM (${areas}) AS area, LATERAL (
         SELECT sum(academy_count) AS match_count, sum(position_count) AS match_position_count
         FROM area_counts
         WHERE area_key = area.area_key AND grade_band = ANY(${getGradeBandKeys(query)})
           AND ${matchSubjects(sql`subject_mask`, query.subject)}
+      ) AS total`;
+  }
+
+  // Only a dong's marker needs match_position_count, which the stored groups lack.
+  if (level !== "dong" && !query.nameQuery) {
+    return sql`
+      SELECT area.*, total.* FROM (${areas}) AS area, LATERAL (
+        SELECT ${sumMatches(query)} AS match_count
+        FROM (${selectStoredGroups(query, sql`area.area_key`)}) AS count_group
       ) AS total`;
   }
 

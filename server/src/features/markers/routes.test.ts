@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../dev/factories/academies.ts";
 import { searchAcademyNames } from "../../../test/directory.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
-import { refreshSearchIndex } from "../academies/searchIndex.ts";
+import { refreshSearchIndex } from "../searchIndex/refreshSearchIndex.ts";
 import { MAX_MARKER_COUNT } from "./schemas.ts";
 
 const api = setUpTestApi();

@@ -6,7 +6,6 @@ import {
   decodeCursor,
   getCreationSortKey,
   instantSortKeySchema,
-  selectRowLimit,
   type PageQuery,
 } from "../../http/pagination.ts";
 import type { Block } from "./schemas.ts";
@@ -20,7 +19,7 @@ export async function listBlocks(db: Database, blockerId: string, { cursor, limi
       FROM blocks JOIN users ON users.id = blocked_id
       WHERE blocker_id = ${blockerId}
         AND ${matchKeysBefore(sql`blocks.created_at, blocks.id`, sortKey)}
-      ORDER BY blocks.created_at DESC, blocks.id DESC LIMIT ${selectRowLimit(limit)}`,
+      ORDER BY blocks.created_at DESC, blocks.id DESC LIMIT ${limit + 1}`,
   );
   return createPage(rows, limit, getCreationSortKey);
 }

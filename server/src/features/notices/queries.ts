@@ -1,7 +1,6 @@
 import sql from "sql-template-tag";
 import { selectJsonArray } from "../../db/jsonArray.ts";
 import { matchKeysBefore } from "../../db/keyset.ts";
-import { selectOpaqueId } from "../../db/opaqueValue.ts";
 import {
   executeStatement,
   queryOptionalRow,
@@ -14,7 +13,6 @@ import {
   createPage,
   decodeCursor,
   instantSortKeySchema,
-  selectRowLimit,
   type PageQuery,
 } from "../../http/pagination.ts";
 import { IS_READ_BY_FAMILY } from "../inbox/sqlFragments.ts";
@@ -48,10 +46,10 @@ export async function listNotices(db: Database, academyId: string, { cursor, lim
       SELECT notice.*, counts.*
       FROM (
         SELECT id, title, body, sent_at AS "sentAt" FROM notices
-        WHERE academy_id = ${selectOpaqueId(academyId)}
+        WHERE academy_id = ${academyId}
           AND ${matchKeysBefore(sql`sent_at, id`, sortKey)}
         ORDER BY sent_at DESC, id DESC
-        LIMIT ${selectRowLimit(limit)}
+        LIMIT ${limit + 1}
       ) AS notice
       CROSS JOIN LATERAL (
         SELECT count(*) AS "recipientCount", count(*) FILTER (WHERE ${IS_READ_BY_FAMILY}) AS "readCount"

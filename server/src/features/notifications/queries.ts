@@ -7,7 +7,6 @@ import {
   createPage,
   decodeCursor,
   getCreationSortKey,
-  selectRowLimit,
   type PageQuery,
 } from "../../http/pagination.ts";
 import type { NotificationTopic, StoredSettings } from "./kinds.ts";
@@ -32,7 +31,7 @@ export async function listNotifications(
       WHERE user_id = ${userId}
         AND ${matchKeysBefore(sql`created_at, id`, sortKey)}
       ORDER BY created_at DESC, notifications.id DESC
-      LIMIT ${selectRowLimit(limit)}`,
+      LIMIT ${limit + 1}`,
   );
   return createPage(rows, limit, getCreationSortKey);
 }

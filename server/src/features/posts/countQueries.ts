@@ -1,7 +1,7 @@
 import sql, { join } from "sql-template-tag";
 import { executeStatement, type Database } from "../../db/query.ts";
 import { lockAcademies } from "../academies/queries.ts";
-import { refreshSearchIndex } from "../academies/searchIndex.ts";
+import { refreshSearchIndex } from "../searchIndex/refreshSearchIndex.ts";
 import { RATINGS } from "./schemas.ts";
 
 const RATING_COUNTS = join(

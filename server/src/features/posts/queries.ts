@@ -6,12 +6,7 @@ import {
   queryRows,
   type Database,
 } from "../../db/query.ts";
-import {
-  decodeCursor,
-  instantSortKeySchema,
-  selectRowLimit,
-  type PageQuery,
-} from "../../http/pagination.ts";
+import { decodeCursor, instantSortKeySchema, type PageQuery } from "../../http/pagination.ts";
 import type { Post } from "./schemas.ts";
 import { filterVisiblePosts, selectPostColumns } from "./sqlFragments.ts";
 
@@ -60,7 +55,7 @@ export function findThread(
           SELECT ${selectPostColumns(viewerId)} FROM posts AS post
           WHERE post.parent_post_id = ${postId} AND ${filterVisiblePosts(viewerId)}
             ${sortKey ? sql`AND (post.created_at, post.id) > (${sortKey[0]}, ${sortKey[1]})` : empty}
-          ORDER BY post.created_at, post.id LIMIT ${selectRowLimit(limit)}
+          ORDER BY post.created_at, post.id LIMIT ${limit + 1}
         ) AS reply) AS replies
       FROM posts AS post JOIN academies AS academy ON academy.id = post.academy_id
       WHERE post.id = ${postId} AND post.kind <> 'reply' AND academy.status <> 'unpublished'

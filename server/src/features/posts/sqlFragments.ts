@@ -1,13 +1,7 @@
 import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
 import { matchKeysBefore } from "../../db/keyset.ts";
-import { selectOpaqueValue } from "../../db/opaqueValue.ts";
-import {
-  decodeCursor,
-  instantSortKeySchema,
-  selectRowLimit,
-  type PageQuery,
-} from "../../http/pagination.ts";
+import { decodeCursor, instantSortKeySchema, type PageQuery } from "../../http/pagination.ts";
 
 // Each fragment reads the innermost relation named `post`. A null `viewerId` is a guest.
 
@@ -53,10 +47,10 @@ export function selectThreadPreviews(
         ) AS reply) AS "topReply"
       FROM (
         SELECT ${selectPostColumns(viewerId)} FROM posts AS post
-        WHERE post.academy_id = academy.id AND post.kind = ${selectOpaqueValue(sql`${kind}::text`)}
+        WHERE post.academy_id = academy.id AND post.kind = ${kind}
           AND ${filterVisiblePosts(viewerId)}
           AND ${matchKeysBefore(sql`post.created_at, post.id`, sortKey)}
-        ORDER BY post.created_at DESC, post.id DESC LIMIT ${selectRowLimit(limit)}
+        ORDER BY post.created_at DESC, post.id DESC LIMIT ${limit + 1}
       ) AS thread
     ) AS preview)`;
 }

@@ -1,5 +1,4 @@
 import sql, { type Sql } from "sql-template-tag";
-import { selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { SEJONG } from "../../domain/geography.ts";
 
 export type AreaLevel = "sido" | "sigungu" | "dong";
@@ -20,17 +19,19 @@ export function getArea(region: { sido?: string; sigungu?: string; dong?: string
   return { level: "sido", key: `${sido}/` };
 }
 
-/** A range up to the last code point, which, unlike LIKE, uses an index in a prepared statement. */
-export function matchKeyPrefix(keyColumn: Sql, prefix: Sql | string): Sql {
-  const firstKey = selectOpaqueValue(sql`${prefix}::text`);
-  return sql`${keyColumn} >= ${firstKey} AND ${keyColumn} < ${firstKey} || U&'\\+10FFFF'`;
+/** Sorts after every key that starts with `prefix`. */
+function selectKeyLimit(prefix: Sql | string): Sql {
+  return sql`${prefix} || U&'\\+10FFFF'`;
 }
 
-/** Matches the rows whose `dong_key` is inside `area`. */
-export function matchDongKey(area: Area): Sql {
-  return area.level === "country"
-    ? sql`dong_key IS NOT NULL`
-    : matchKeyPrefix(sql`dong_key`, area.key);
+/** A range, which, unlike LIKE, uses a B-tree index in a prepared statement. */
+export function matchKeyPrefix(keyColumn: Sql, prefix: Sql | string): Sql {
+  return sql`${keyColumn} >= ${prefix} AND ${keyColumn} < ${selectKeyLimit(prefix)}`;
+}
+
+/** `matchKeyPrefix` on dong_key, in the form that search_entries_by_area_and_position indexes. */
+export function matchDongKeyRange(prefix: string): Sql {
+  return sql`area_key_range(dong_key, dong_key, '[]') && area_key_range(${prefix}, ${selectKeyLimit(prefix)})`;
 }
 
 /** The key of the dong of the academies row `academy`. */

@@ -1,6 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
 import { selectJsonArray } from "../../db/jsonArray.ts";
-import { selectOpaqueId, selectOpaqueValue } from "../../db/opaqueValue.ts";
 import { queryOptionalRow, queryRow, queryRows, type Database } from "../../db/query.ts";
 import { JsonText } from "../../http/JsonText.ts";
 import { IS_READ_BY_FAMILY } from "../inbox/sqlFragments.ts";
@@ -24,11 +23,11 @@ const REPORT_TABLES = sql`
 function selectSummaries(academyId: string, condition: Sql): Sql {
   return sql`
     SELECT ${SUMMARY_COLUMNS} FROM ${REPORT_TABLES}
-    WHERE report.academy_id = ${selectOpaqueId(academyId)} AND ${condition}`;
+    WHERE report.academy_id = ${academyId} AND ${condition}`;
 }
 
 function selectPeriodSummaries(academyId: string, period: string): Sql {
-  const isInPeriod = sql`period = ${selectOpaqueValue(sql`${period}::text`)}`;
+  const isInPeriod = sql`period = ${period}`;
   return sql`
     ${selectSummaries(academyId, isInPeriod)}
     ORDER BY report.status, entry.name COLLATE "C", entry.id`;
@@ -78,6 +77,7 @@ export function countSendableDrafts(db: Database, academyId: string) {
     sql`
       SELECT period, count(*) AS "draftCount" FROM ${REPORT_TABLES}
       WHERE report.academy_id = ${academyId} AND report.status = 'draft' AND entry.child_id IS NOT NULL
+        AND NOT report.has_family_changed
       GROUP BY period
       ORDER BY period DESC`,
   );

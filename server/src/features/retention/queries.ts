@@ -23,12 +23,14 @@ export async function deleteRowsBefore(
   cutoff: Date,
 ): Promise<void> {
   const table = raw(tableName);
+  const timeColumn = raw(TIME_COLUMNS[tableName]);
+  // Without ORDER BY, a plan that does not know the cutoff would read the whole table.
   const statement = sql`
     DELETE FROM ${table}
     WHERE ctid = ANY (ARRAY(
       SELECT ctid FROM ${table}
-      WHERE ${raw(TIME_COLUMNS[tableName])} < ${cutoff}
-      LIMIT ${BATCH_ROW_COUNT}))`;
+      WHERE ${timeColumn} < ${cutoff}
+      ORDER BY ${timeColumn} LIMIT ${BATCH_ROW_COUNT}))`;
   let rowCount;
   do {
     rowCount = await executeStatement(db, statement);

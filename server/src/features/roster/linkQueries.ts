@@ -1,5 +1,4 @@
 import sql from "sql-template-tag";
-import { matchAnyId } from "../../db/opaqueValue.ts";
 import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
 import { formatSeoulMonth } from "../../time/seoulTime.ts";
 import type { NotificationKind } from "../notifications/kinds.ts";
@@ -45,7 +44,7 @@ export function listRosterLinks(db: Database, childIds: string[], now: Date) {
       FROM roster_entries AS entry
       JOIN children AS child ON child.id = entry.child_id
       JOIN academies AS academy ON academy.id = entry.academy_id
-      WHERE ${matchAnyId(sql`entry.child_id`, childIds)}
+      WHERE entry.child_id = ANY (${childIds})
       ORDER BY entry.last_linked_at, entry.id`,
   );
 }

@@ -1,7 +1,6 @@
 import sql from "sql-template-tag";
 import { formatInstantColumn } from "../../db/formatInstantColumn.ts";
 import { selectJsonArray } from "../../db/jsonArray.ts";
-import { selectOpaqueId } from "../../db/opaqueValue.ts";
 import {
   executeStatement,
   queryCount,
@@ -29,7 +28,7 @@ export async function getRoster(
       ${formatInstantColumn(sql`last_reminder_at`)} AS "lastReminderAt",
       ARRAY(SELECT class_id FROM roster_classes WHERE roster_entry_id = entry.id) AS "classIds",
       ${selectInvoices(currentMonth, matchUnpaidOrCurrent(currentMonth))} AS invoices
-    FROM roster_entries AS entry WHERE academy_id = ${selectOpaqueId(academyId)}
+    FROM roster_entries AS entry WHERE academy_id = ${academyId}
     ORDER BY name COLLATE "C", id`;
   const row = await queryRow<{ classes: Roster["classes"]; entriesJson: string }>(
     db,

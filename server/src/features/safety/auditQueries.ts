@@ -6,7 +6,6 @@ import {
   createPage,
   decodeCursor,
   instantSortKeySchema,
-  selectRowLimit,
   type PageQuery,
 } from "../../http/pagination.ts";
 import type { ShareRecord } from "./schemas.ts";
@@ -36,7 +35,7 @@ export async function listShareRecords(
       WHERE child_id = ${childId}
         AND ${matchKeysBefore(sql`started_at, id`, sortKey)}
       ORDER BY started_at DESC, id DESC
-      LIMIT ${selectRowLimit(limit)}`,
+      LIMIT ${limit + 1}`,
   );
   return createPage(rows, limit, (row) => [row.startedAt, row.id]);
 }

@@ -2,7 +2,7 @@ import type { Database } from "../../db/query.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import type { OperatorContext } from "../../dependencies.ts";
 import { OperatorError } from "../../errors/OperatorError.ts";
-import { refreshSearchIndex } from "../academies/searchIndex.ts";
+import { refreshSearchIndex } from "../searchIndex/refreshSearchIndex.ts";
 import { resetListing } from "../listing/resetListing.ts";
 import { grantOwnership, rejectVerification } from "./decisions.ts";
 import {

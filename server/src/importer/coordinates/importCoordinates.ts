@@ -1,4 +1,4 @@
-import { groupItems, splitIntoBatches } from "../collections.ts";
+import { groupItems, splitIntoBatches } from "../../collections.ts";
 import type { Row } from "../files/columns.ts";
 import { readFileRows, SkippedRow, type RowReader } from "../files/readRows.ts";
 import { ImportReport } from "../ImportReport.ts";

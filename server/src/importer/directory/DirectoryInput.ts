@@ -1,8 +1,7 @@
-import { appendToGroup } from "../collections.ts";
+import { appendToGroup } from "../../collections.ts";
 import type { Row } from "../files/columns.ts";
 import { SkippedRow, type RowReader } from "../files/readRows.ts";
 import { getLaterDate, type ImportDates } from "../sourceDate.ts";
-import { CompressedList } from "./CompressedList.ts";
 import {
   parseDirectoryRow,
   REQUIRED_DIRECTORY_COLUMNS,
@@ -11,7 +10,7 @@ import {
 
 interface Source {
   listedDate: string;
-  recordsByOffice: Map<string, CompressedList<DirectoryRecord>>;
+  recordsByOffice: Map<string, DirectoryRecord[]>;
 }
 
 /** Holds the rows of a directory import until every source has been read without an error. */
@@ -32,9 +31,7 @@ export class DirectoryInput {
       parseRow: (row) => this.parseRow(row, dates),
       onValue(record) {
         source.listedDate = getLaterDate(source.listedDate, record.sourceDate);
-        const records = source.recordsByOffice.get(record.officeCode) ?? new CompressedList();
-        records.append(record);
-        source.recordsByOffice.set(record.officeCode, records);
+        appendToGroup(source.recordsByOffice, record.officeCode, record);
       },
     };
   }
@@ -43,12 +40,13 @@ export class DirectoryInput {
     return this.sources.some((source) => source.recordsByOffice.has(officeCode));
   }
 
-  *iterateRecords(officeCode: string): Generator<DirectoryRecord> {
-    for (const { listedDate, recordsByOffice } of this.sources) {
-      for (const record of recordsByOffice.get(officeCode) ?? []) {
-        yield { ...record, lastListedDate: listedDate };
-      }
-    }
+  /** Returns the office's records and releases them: the nationwide rows take over 100 MB. */
+  takeRecords(officeCode: string): DirectoryRecord[] {
+    return this.sources.flatMap(({ listedDate, recordsByOffice }) => {
+      const records = recordsByOffice.get(officeCode) ?? [];
+      recordsByOffice.delete(officeCode);
+      return records.map((record) => ({ ...record, lastListedDate: listedDate }));
+    });
   }
 
   /** An invalid row still shows that its academy exists, so a refresh must not close it. */

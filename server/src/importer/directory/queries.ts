@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { executeInBatches } from "../../db/executeInBatches.ts";
 import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
 import type { DirectoryRecord } from "./directoryRecord.ts";
 
@@ -14,11 +15,14 @@ export function listDirectoryRecords(db: Database, officeCodes: string[]) {
 }
 
 export async function upsertDirectoryRecords(db: Database, records: DirectoryRecord[]) {
-  await executeStatement(
+  await executeInBatches(
     db,
-    sql`INSERT INTO directory_records (office_code, registration_number, fields, source_date,
+    records,
+    (
+      batch,
+    ) => sql`INSERT INTO directory_records (office_code, registration_number, fields, source_date,
                                        older_field_dates, last_listed_date, is_closed)
-        SELECT * FROM jsonb_to_recordset(${JSON.stringify(records)}) AS incoming (
+        SELECT * FROM jsonb_to_recordset(${JSON.stringify(batch)}) AS incoming (
           "officeCode" text, "registrationNumber" text, fields jsonb, "sourceDate" date,
           "olderFieldDates" jsonb, "lastListedDate" date, "isClosed" boolean)
         ON CONFLICT (office_code, registration_number) DO UPDATE

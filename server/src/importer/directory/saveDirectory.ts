@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
 import { OperatorError } from "../../errors/OperatorError.ts";
-import { splitIntoBatches } from "../collections.ts";
 import type { ImportReport } from "../ImportReport.ts";
 import { publishRecords } from "../listings/publishListings.ts";
 import { PROVINCES } from "../parsers/provinces.ts";
@@ -76,7 +75,7 @@ async function saveOfficeRecords(
   );
   const listedNumbers = new Set(input.listSkippedNumbers(officeCode));
   let refreshDate = "";
-  for (const incoming of input.iterateRecords(officeCode)) {
+  for (const incoming of input.takeRecords(officeCode)) {
     const current = recordsByNumber.get(incoming.registrationNumber);
     const merged = mergeRecord(current, incoming, previousRefreshDate);
     if (!isDeepStrictEqual(merged, current)) recordsByNumber.set(merged.registrationNumber, merged);
@@ -95,7 +94,7 @@ async function saveOfficeRecords(
   const mergedRecords = [...recordsByNumber.values()];
   const storedRecordSet = new Set(storedRecords);
   const recordsToWrite = mergedRecords.filter((record) => !storedRecordSet.has(record));
-  for (const batch of splitIntoBatches(recordsToWrite)) await upsertDirectoryRecords(db, batch);
+  await upsertDirectoryRecords(db, recordsToWrite);
 
   const addedCount = mergedRecords.length - storedRecords.length;
   report.countRecords({ addedCount, changedCount: recordsToWrite.length - addedCount });

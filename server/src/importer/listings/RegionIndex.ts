@@ -1,4 +1,4 @@
-import { groupItems } from "../collections.ts";
+import { groupItems } from "../../collections.ts";
 import { getMunicipality, type Address } from "../parsers/address.ts";
 import type { RegionName } from "../regions/queries.ts";
 

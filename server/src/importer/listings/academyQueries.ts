@@ -1,5 +1,5 @@
 import sql, { join, raw, type Sql } from "sql-template-tag";
-import { executeStatement, queryRows, type Database } from "../../db/query.ts";
+import { queryRows, type Database } from "../../db/query.ts";
 import type { PublicAcademy } from "./listing.ts";
 
 export interface StoredAcademy {
@@ -11,7 +11,7 @@ export interface StoredAcademy {
 
 export interface IncomingAcademy extends PublicAcademy {
   id: string;
-  hasCourseChanges: boolean;
+  hasCourseChanges?: boolean;
 }
 
 const STORED_ACADEMY_COLUMNS = sql`
@@ -74,13 +74,11 @@ export function listStoredAcademies(db: Database, sourceIds: string[]) {
   );
 }
 
-export async function insertAcademies(db: Database, academies: IncomingAcademy[], updatedAt: Date) {
-  await executeStatement(
-    db,
-    sql`INSERT INTO academies (id, source_id, registration_number, updated_at, ${COLUMN_NAMES})
-        SELECT id, "sourceId", "registrationNumber", ${updatedAt}, ${COLUMN_NAMES}
-        FROM (${selectIncomingAcademies(academies)}) AS incoming`,
-  );
+export function createAcademyInsert(academies: IncomingAcademy[], updatedAt: Date): Sql {
+  return sql`
+    INSERT INTO academies (id, source_id, registration_number, updated_at, ${COLUMN_NAMES})
+    SELECT id, "sourceId", "registrationNumber", ${updatedAt}, ${COLUMN_NAMES}
+    FROM (${selectIncomingAcademies(academies)}) AS incoming`;
 }
 
 /**

@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import type { StoredCourse } from "./listing.ts";
 
@@ -19,16 +19,20 @@ export async function deleteCourses(db: Database, courseIds: string[]): Promise<
   await executeStatement(db, sql`DELETE FROM courses WHERE id = ANY(${courseIds})`);
 }
 
+export function createCourseInsert(courses: StoredCourse[]): Sql {
+  return sql`
+    INSERT INTO courses (id, academy_id, sort_index, name, subjects, grade_bands, monthly_fee_krw,
+                         monthly_minutes, are_minutes_estimated, extras, is_regular)
+    SELECT * FROM jsonb_to_recordset(${JSON.stringify(courses)}) AS incoming (
+      id uuid, "academyId" uuid, "sortIndex" integer, name text, subjects text[],
+      "gradeBands" text[], "monthlyFeeKRW" integer, "monthlyMinutes" integer,
+      "areMinutesEstimated" boolean, extras jsonb, "isRegular" boolean)`;
+}
+
 export async function upsertCourses(db: Database, courses: StoredCourse[]): Promise<void> {
   await executeStatement(
     db,
-    sql`INSERT INTO courses (id, academy_id, sort_index, name, subjects, grade_bands,
-                             monthly_fee_krw, monthly_minutes, are_minutes_estimated, extras,
-                             is_regular)
-        SELECT * FROM jsonb_to_recordset(${JSON.stringify(courses)}) AS incoming (
-          id uuid, "academyId" uuid, "sortIndex" integer, name text, subjects text[],
-          "gradeBands" text[], "monthlyFeeKRW" integer, "monthlyMinutes" integer,
-          "areMinutesEstimated" boolean, extras jsonb, "isRegular" boolean)
+    sql`${createCourseInsert(courses)}
         ON CONFLICT (id) DO UPDATE
         SET sort_index = excluded.sort_index, subjects = excluded.subjects,
             grade_bands = excluded.grade_bands, monthly_fee_krw = excluded.monthly_fee_krw,

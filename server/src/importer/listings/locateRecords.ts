@@ -1,4 +1,4 @@
-import { appendToGroup } from "../collections.ts";
+import { appendToGroup } from "../../collections.ts";
 import type { DirectoryRecord } from "../directory/directoryRecord.ts";
 import {
   createAcademyMatchKey,

@@ -1,17 +1,21 @@
+import { splitIntoBatches } from "../../collections.ts";
+import { executeInBatches } from "../../db/executeInBatches.ts";
 import type { Database } from "../../db/query.ts";
-import { splitIntoBatches } from "../collections.ts";
 import { listBuildingPositions } from "../coordinates/queries.ts";
-import type { DirectoryRecord } from "../directory/directoryRecord.ts";
+import { getSourceId, type DirectoryRecord } from "../directory/directoryRecord.ts";
 import { listDirectoryRecords } from "../directory/queries.ts";
 import type { Province } from "../parsers/provinces.ts";
 import { listRegionNames } from "../regions/queries.ts";
 import type { ImportTransaction } from "../runImport.ts";
 import { listTuitionSchedules } from "../tuition/queries.ts";
+import { listStoredAcademies } from "./academyQueries.ts";
 import { buildListing } from "./buildListing.ts";
+import { createListingInsert } from "./createListingInsert.ts";
 import { locateRecords, type LocatedRecord } from "./locateRecords.ts";
-import { saveListings } from "./saveListings.ts";
+import { updateListings } from "./updateListings.ts";
 
-async function buildListings(db: Database, sido: string, records: LocatedRecord[]) {
+/** Reads the tuition and positions of `records`, and returns a function that builds their listings. */
+async function loadListingBuilder(db: Database, sido: string, records: LocatedRecord[]) {
   const matchKeys = records.flatMap((record) => record.matchKey ?? []);
   const schedules = await listTuitionSchedules(db, sido, matchKeys);
   const schedulesByKey = new Map(schedules.map((schedule) => [schedule.matchKey, schedule]));
@@ -20,13 +24,39 @@ async function buildListings(db: Database, sido: string, records: LocatedRecord[
   const positions = await listBuildingPositions(db, sido, buildingKeys);
   const positionsByKey = new Map(positions.map((position) => [position.buildingKey, position]));
 
-  return records.map((record) =>
+  return (record: LocatedRecord) =>
     buildListing(
       record,
       schedulesByKey.get(record.matchKey ?? ""),
       positionsByKey.get(record.buildingKey ?? ""),
-    ),
+    );
+}
+
+async function saveListings(
+  transaction: ImportTransaction,
+  sido: string,
+  records: LocatedRecord[],
+) {
+  const { db } = transaction;
+  const buildRecordListing = await loadListingBuilder(db, sido, records);
+  const sourceIds = records.map(({ record }) => getSourceId(record));
+  const storedAcademies = await listStoredAcademies(db, sourceIds);
+  const storedBySourceId = new Map(storedAcademies.map((academy) => [academy.sourceId, academy]));
+  const findStoredAcademy = ({ record }: LocatedRecord) =>
+    storedBySourceId.get(getSourceId(record));
+
+  const newRecords = records.filter((record) => !findStoredAcademy(record));
+  await executeInBatches(db, newRecords, (batch) =>
+    createListingInsert(transaction, batch.map(buildRecordListing)),
   );
+
+  for (const batch of splitIntoBatches(records)) {
+    const updates = batch.flatMap((record) => {
+      const stored = findStoredAcademy(record);
+      return stored ? [{ stored, ...buildRecordListing(record) }] : [];
+    });
+    if (updates.length > 0) await updateListings(transaction, updates);
+  }
 }
 
 /** Brings a province's academies up to date. `records` must be all of its directory records. */
@@ -45,9 +75,7 @@ export async function publishRecords(
   }
 
   const locatedRecords = locateRecords(records, regions);
-  for (const batch of splitIntoBatches(locatedRecords)) {
-    await saveListings(transaction, await buildListings(db, sido, batch));
-  }
+  await saveListings(transaction, sido, locatedRecords);
   return locatedRecords;
 }
 
@@ -68,5 +96,5 @@ export async function publishListing(
   const matchingRecords = locateRecords(provinceRecords, await listRegionNames(db)).filter(
     ({ record }) => record.registrationNumber === registrationNumber,
   );
-  await saveListings(transaction, await buildListings(db, sido, matchingRecords));
+  await saveListings(transaction, sido, matchingRecords);
 }

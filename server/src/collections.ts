@@ -1,4 +1,4 @@
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 500;
 
 /** Splits `items` into batches that are small enough for one SQL statement. */
 export function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {

@@ -5,7 +5,7 @@ import { dumpTables } from "../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { runInTransaction } from "../../db/transaction.ts";
 import { gradeBandSchema, subjectSchema } from "../../domain/enums.ts";
-import { refreshSearchIndex } from "./searchIndex.ts";
+import { refreshSearchIndex } from "./refreshSearchIndex.ts";
 
 const api = setUpTestApi();
 const GANGNAM = { sido: "서울특별시", sigungu: "강남구" };

@@ -1,0 +1,56 @@
+import { groupItems } from "../../collections.ts";
+import { refreshIndexRows } from "../../features/searchIndex/refreshSearchIndex.ts";
+import type { ImportTransaction } from "../runImport.ts";
+import { updateAcademies, type StoredAcademy } from "./academyQueries.ts";
+import { deleteCourses, listStoredCourses, upsertCourses } from "./courseQueries.ts";
+import { diffCourses } from "./diffCourses.ts";
+import type { Listing, StoredCourse } from "./listing.ts";
+
+export interface ListingUpdate extends Listing {
+  stored: StoredAcademy;
+}
+
+function planWrite(
+  { stored: { id }, academy, courses }: ListingUpdate,
+  storedCourses: StoredCourse[],
+) {
+  const { upsertedCourses, deletedCourseIds } = diffCourses(id, storedCourses, courses);
+  const hasCourseChanges = upsertedCourses.length + deletedCourseIds.length > 0;
+  return { academy: { id, hasCourseChanges, ...academy }, upsertedCourses, deletedCourseIds };
+}
+
+/** Writes the listings that differ from their stored academies, and leaves the others untouched. */
+export async function updateListings(
+  { db, startedAt, report, totalChanges }: ImportTransaction,
+  updates: ListingUpdate[],
+): Promise<void> {
+  const storedById = new Map(updates.map(({ stored }) => [stored.id, stored]));
+  const storedCourses = await listStoredCourses(db, [...storedById.keys()]);
+  const coursesByAcademyId = groupItems(storedCourses, (course) => course.academyId);
+  const writes = updates.map((update) =>
+    planWrite(update, coursesByAcademyId.get(update.stored.id) ?? []),
+  );
+
+  const academies = writes.map((write) => write.academy);
+  const updatedAcademies = await updateAcademies(db, academies, startedAt);
+  const idsWithPublicCourses = new Set(
+    updatedAcademies.filter(({ courseSource }) => courseSource !== "owner").map(({ id }) => id),
+  );
+  const courseWrites = writes.filter(({ academy }) => idsWithPublicCourses.has(academy.id));
+  await deleteCourses(
+    db,
+    courseWrites.flatMap((write) => write.deletedCourseIds),
+  );
+  await upsertCourses(
+    db,
+    courseWrites.flatMap((write) => write.upsertedCourses),
+  );
+  const updatedIds = updatedAcademies.map(({ id }) => id);
+  await refreshIndexRows(db, updatedIds, totalChanges);
+
+  const closedCount = updatedAcademies.filter(
+    ({ id, status }) => status === "closed" && storedById.get(id)?.status !== "closed",
+  ).length;
+  report.academies.changedCount += updatedAcademies.length - closedCount;
+  report.academies.closedCount += closedCount;
+}

@@ -1,0 +1,100 @@
+import { randomBytes } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import { describe, expect, it, onTestFinished } from "vitest";
+import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from "../../dev/databases.ts";
+import { readDevSettings } from "../../dev/settings.ts";
+import { migrateDatabase } from "../../src/db/migrate.ts";
+import { createPool } from "../../src/db/pool.ts";
+import { searchQuerySchema } from "../../src/features/academies/searchSchemas.ts";
+import { searchAcademies } from "../../src/features/academies/service.ts";
+import { refreshSearchIndex } from "../../src/features/searchIndex/refreshSearchIndex.ts";
+import { dumpTables } from "../dumpTables.ts";
+
+/** Loads the rows that `version` wrote into its own schema, and applies the later migrations. */
+async function upgradeDatabase(version, migrationCount) {
+  const databaseName = `hakwongil_test_upgrade_${randomBytes(6).toString("hex")}`;
+  const databaseUrl = replaceDatabaseName(readDevSettings().DATABASE_URL, databaseName);
+  await createDatabaseIfMissing(databaseUrl);
+  const db = createPool({ databaseUrl, onConnectionError() {} });
+  onTestFinished(async () => {
+    await db.end();
+    await dropDatabase(databaseUrl);
+  });
+  await migrateDatabase(databaseUrl, migrationCount);
+  await db.query(await readFile(new URL(`${version}.sql`, import.meta.url), "utf8"));
+  const tablesBefore = await dumpTables(db);
+  await migrateDatabase(databaseUrl);
+  return { db, tablesBefore };
+}
+
+async function refreshAllAcademies(db) {
+  const { rows } = await db.query("SELECT id FROM academies");
+  await refreshSearchIndex(
+    db,
+    rows.map((row) => row.id),
+  );
+}
+
+describe("a database of version 1.0.0", () => {
+  const upgrade = () => upgradeDatabase("1.0.0", 22);
+
+  it("keeps every row", async () => {
+    const { db, tablesBefore } = await upgrade();
+
+    const tablesAfter = await dumpTables(db);
+
+    for (const [tableName, rowsBefore] of Object.entries(tablesBefore)) {
+      const expectedRows = rowsBefore.map((row) => expect.objectContaining(JSON.parse(row)));
+      expect(tablesAfter[tableName].map((row) => JSON.parse(row))).toEqual(
+        expect.arrayContaining(expectedRows),
+      );
+    }
+  });
+
+  it.each([{ max: 150_000 }, { cap: 40 }, { nameQuery: "람" }])(
+    "counts its academies in a search for %o",
+    async (query) => {
+      const { db } = await upgrade();
+
+      const { totalCount } = await searchAcademies(db, searchQuerySchema.parse(query));
+
+      expect(totalCount).toBe(1);
+    },
+  );
+
+  it("has the search entries and prices that a refresh computes", async () => {
+    const { db } = await upgrade();
+    const dumpIndex = async () => {
+      await db.query(
+        "UPDATE search_entries SET name_tokens = ARRAY(SELECT unnest(name_tokens) ORDER BY 1)",
+      );
+      return dumpTables(db);
+    };
+    const tablesBefore = await dumpIndex();
+
+    await refreshAllAcademies(db);
+
+    expect(await dumpIndex()).toEqual(tablesBefore);
+  });
+
+  it("has totals that return to zero when its academies close", async () => {
+    const { db } = await upgrade();
+
+    await db.query("UPDATE academies SET status = 'closed'");
+    await refreshAllAcademies(db);
+
+    const { rows } = await db.query(
+      `SELECT academy_count FROM price_counts UNION SELECT academy_count FROM capacity_counts
+       UNION SELECT academy_count FROM name_token_counts`,
+    );
+    expect(rows).toEqual([{ academy_count: 0 }]);
+  });
+
+  it("marks an edited draft that predates the entry's family", async () => {
+    const { db } = await upgrade();
+
+    const { rows } = await db.query("SELECT body FROM reports WHERE has_family_changed");
+
+    expect(rows).toEqual([{ body: "이전 가족에게 쓴 리포트" }]);
+  });
+});
