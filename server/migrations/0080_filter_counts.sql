@@ -1,7 +1,11 @@
 -- Up Migration
 
--- Like area_counts, these tables are derived from search_entries by refreshSearchIndex. They cover
--- the country, its provinces and their districts; a dong is small enough to count its entries.
+-- A running server's save or import must commit before the entries are counted. The order is that
+-- in which they write these tables.
+LOCK TABLE academies, academy_prices, search_entries;
+
+-- Like area_counts, the tables below are totals of search_entries, which TotalChanges updates. They
+-- cover the country, its provinces and their districts; a dong is small enough to count its entries.
 
 CREATE FUNCTION has_several_subjects(subject_mask integer) RETURNS boolean
 LANGUAGE sql IMMUTABLE PARALLEL SAFE

@@ -9,9 +9,10 @@ import { searchQuerySchema } from "../../src/features/academies/searchSchemas.ts
 import { searchAcademies } from "../../src/features/academies/service.ts";
 import { refreshSearchIndex } from "../../src/features/searchIndex/refreshSearchIndex.ts";
 import { dumpTables } from "../dumpTables.ts";
+import { runDuringTransaction } from "../runDuringTransaction.ts";
 
-/** Loads the rows that `version` wrote into its own schema, and applies the later migrations. */
-async function upgradeDatabase(version, migrationCount) {
+/** Loads the rows that `version` wrote into its own schema. */
+async function createReleaseDatabase(version, migrationCount) {
   const databaseName = `hakwongil_test_upgrade_${randomBytes(6).toString("hex")}`;
   const databaseUrl = replaceDatabaseName(readDevSettings().DATABASE_URL, databaseName);
   await createDatabaseIfMissing(databaseUrl);
@@ -22,6 +23,10 @@ async function upgradeDatabase(version, migrationCount) {
   });
   await migrateDatabase(databaseUrl, migrationCount);
   await db.query(await readFile(new URL(`${version}.sql`, import.meta.url), "utf8"));
+  return { db, databaseUrl };
+}
+
+async function upgradeDatabase({ db, databaseUrl }) {
   const tablesBefore = await dumpTables(db);
   await migrateDatabase(databaseUrl);
   return { db, tablesBefore };
@@ -36,7 +41,8 @@ async function refreshAllAcademies(db) {
 }
 
 describe("a database of version 1.0.0", () => {
-  const upgrade = () => upgradeDatabase("1.0.0", 22);
+  const createDatabase = () => createReleaseDatabase("1.0.0", 22);
+  const upgrade = async () => upgradeDatabase(await createDatabase());
 
   it("keeps every row", async () => {
     const { db, tablesBefore } = await upgrade();
@@ -88,6 +94,19 @@ describe("a database of version 1.0.0", () => {
        UNION SELECT academy_count FROM name_token_counts`,
     );
     expect(rows).toEqual([{ academy_count: 0 }]);
+  });
+
+  it("counts a save that its server commits during the migration", async () => {
+    const { db, databaseUrl } = await createDatabase();
+
+    await runDuringTransaction(
+      { db, pool: db },
+      (context) => context.db.query("UPDATE search_entries SET capacity = 900"),
+      () => migrateDatabase(databaseUrl),
+    );
+
+    const { rows } = await db.query("SELECT DISTINCT capacity FROM capacity_counts");
+    expect(rows).toEqual([{ capacity: 900 }]);
   });
 
   it("marks an edited draft that predates the entry's family", async () => {
