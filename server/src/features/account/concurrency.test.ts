@@ -5,8 +5,11 @@ import { createUser } from "../../../dev/factories/users.ts";
 import { createClaimant } from "../../../test/claims.ts";
 import { runDuringTransaction } from "../../../test/runDuringTransaction.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
+import { waitForBlockedProcess } from "../../../test/waitForBlockedProcess.ts";
+import { runWithTransactionContext } from "../../db/transaction.ts";
+import { lockChild } from "../children/service.ts";
 import { setLinkedStudent } from "../linking/childLinkQueries.ts";
-import { issuePairingCode } from "../linking/pairingService.ts";
+import { issuePairingCode, unpairStudent } from "../linking/pairingService.ts";
 import { grantOwnership } from "../verification/decisions.ts";
 import { approveClaim } from "../verification/operatorService.ts";
 import { insertOwner } from "../verification/ownershipQueries.ts";
@@ -104,4 +107,20 @@ describe("while a child is paired with another student", () => {
       expect(profile.guardians).toMatchObject([{ id: parent.id }]);
     },
   );
+});
+
+it("deletes a student's account without a deadlock while a guardian unpairs them", async () => {
+  const parent = await createUser(api);
+  const student = await createUser(api, { role: "student", email: null });
+  const child = await createChild(api, parent.id, { linkedStudentUserId: student.id });
+  let deletion;
+
+  await runWithTransactionContext(api, async (context) => {
+    await lockChild(context, child.id);
+    deletion = Promise.resolve(api.as(student).delete("/me"));
+    await waitForBlockedProcess(api.db);
+    await unpairStudent(context, child.id);
+  });
+
+  expect((await deletion).status).toBe(204);
 });

@@ -2,6 +2,14 @@ import sql from "sql-template-tag";
 import { executeStatement, queryRow, type Database } from "../../db/query.ts";
 import type { Session } from "../sessions/queries.ts";
 
+/** Call it before `lockUser`: pairing and unpairing lock the child before its student. */
+export async function lockLinkedChild(db: Database, studentUserId: string) {
+  await executeStatement(
+    db,
+    sql`SELECT FROM children WHERE linked_student_user_id = ${studentUserId} FOR NO KEY UPDATE`,
+  );
+}
+
 /** Call `lockUser` first: a concurrent request can add a link that the session does not list. */
 export function getUserLinks(db: Database, userId: string) {
   return queryRow<Pick<Session, "childIds" | "linkedChildId" | "ownedAcademyId">>(

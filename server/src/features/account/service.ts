@@ -7,7 +7,12 @@ import { resetListing } from "../listing/resetListing.ts";
 import { refreshPostCounts } from "../posts/countQueries.ts";
 import { deletePostsByAuthor, detachOwnerReplies } from "../posts/queries.ts";
 import { assertKnownNeighborhood } from "../regions/service.ts";
-import { deleteUser, getUserLinks, transferPrimaryGuardian } from "./deletionQueries.ts";
+import {
+  deleteUser,
+  getUserLinks,
+  lockLinkedChild,
+  transferPrimaryGuardian,
+} from "./deletionQueries.ts";
 import { hasLinkedRecords, lockUser, updateUser } from "./queries.ts";
 import type { DeletionQuery, ProfileChanges } from "./schemas.ts";
 
@@ -28,6 +33,7 @@ export async function updateProfile({ db }: Context, userId: string, changes: Pr
  */
 export async function deleteAccount(context: Context, userId: string, { posts }: DeletionQuery) {
   const { db } = context;
+  await lockLinkedChild(db, userId);
   await lockUser(db, userId);
   const { childIds, linkedChildId, ownedAcademyId } = await getUserLinks(db, userId);
 
