@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 import { setUpTestApi } from "../../test/testApi.ts";
 import { executeInBatches } from "./executeInBatches.ts";
 
@@ -22,4 +22,16 @@ it("runs no batch after one that fails", async () => {
   );
 
   expect((await api.db.query("TABLE abolished_regions")).rowCount).toBe(0);
+});
+
+it("awaits the running statement when createStatement throws", async () => {
+  const createStatement = vi
+    .fn(() => {
+      throw new Error("invalid item");
+    })
+    .mockImplementationOnce((codes) => sql`${createInsert(codes)} FROM pg_sleep(0.2)`);
+
+  await expect(executeInBatches(api.db, CODES, createStatement)).rejects.toThrow("invalid item");
+
+  expect((await api.db.query("TABLE abolished_regions")).rowCount).toBeGreaterThan(0);
 });

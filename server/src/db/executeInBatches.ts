@@ -9,10 +9,14 @@ export async function executeInBatches<Item>(
   createStatement: (batch: Item[]) => Sql,
 ): Promise<void> {
   let runningStatement: Promise<unknown> | undefined;
-  for (const batch of splitIntoBatches(items)) {
-    const statement = createStatement(batch);
+  try {
+    for (const batch of splitIntoBatches(items)) {
+      const statement = createStatement(batch);
+      await runningStatement;
+      runningStatement = executeStatement(db, statement);
+    }
+  } finally {
+    // Also when createStatement throws: an unhandled rejection would end the process.
     await runningStatement;
-    runningStatement = executeStatement(db, statement);
   }
-  await runningStatement;
 }
