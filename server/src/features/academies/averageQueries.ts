@@ -43,6 +43,7 @@ export function selectAreaAverage(group: PriceGroup): Sql {
     WHERE area_total.subject = COALESCE(${group.subject}::text, 'any')
       AND area_total.grade_band = COALESCE(${group.gradeBand}::text, 'any')
       AND area_total.area_key = ${areaKey} AND area_total.academy_count >= ${MIN_AVERAGE_SAMPLE_SIZE}`;
+  // UNION ALL runs these two key lookups in order, so LIMIT skips the district's when it can.
   return sql`
     SELECT area_total.level, area_total.area_name AS "areaName",
       round(area_total.monthly_total_sum_krw::numeric / area_total.academy_count, ${AVERAGE_SCALE})

@@ -182,11 +182,12 @@ describe("name search", () => {
   });
 
   it("counts a name once when a frequent token repeats in it", async () => {
+    const frequentTokenCount = 30;
     const { rows } = await api.pool.query(
       `INSERT INTO academies (name, type, sido, sigungu, address, updated_at)
        SELECT '수학왕수학', 'academy', '서울특별시', '강남구', '', $2 FROM generate_series(1, $1)
        RETURNING id`,
-      [30, api.clock.now()],
+      [frequentTokenCount, api.clock.now()],
     );
     await refreshSearchIndex(
       api.db,
@@ -196,7 +197,7 @@ describe("name search", () => {
 
     const result = await searchNames({ nameQuery: "수학", limit: 1 });
 
-    expect(result).toEqual({ names: ["수학왕수학"], totalCount: 30 });
+    expect(result).toEqual({ names: ["수학왕수학"], totalCount: frequentTokenCount });
   });
 });
 

@@ -77,7 +77,10 @@ function selectKeysByRating(query: SearchQuery, cursor: SortKey): Sql {
   );
 }
 
-/** A district's prices are few enough to sort. A wider area's come from the country's index order. */
+/**
+ * A district's prices are few enough to sort, and OFFSET 0 makes the planner select them first. A
+ * wider area's come from the country's index order. A closed academy's NULL dong_key matches neither.
+ */
 function selectPriceKeys({ level, key }: Area): Sql {
   const prices = sql`
     SELECT monthly_total_krw AS sort_value, search_name, academy_id FROM academy_prices
@@ -97,7 +100,8 @@ function selectKeysByTuition(query: SearchQuery, [value, name, academyId]: SortK
       WHERE academy_id = price.academy_id AND subject = ANY(${subjectKeys}) AND grade_band = grade_band_key
       ORDER BY monthly_total_krw < ${min}, monthly_total_krw, subject LIMIT 1
     )`;
-  const hasCapacityAndName = sql`
+  // academy_prices lacks the columns of the capacity and name filters.
+  const hasMatchingEntry = sql`
     (SELECT ${matchFilters(query)} FROM search_entries AS entry WHERE academy_id = price.academy_id)`;
   const prices = sql`
     SELECT * FROM (
@@ -107,7 +111,7 @@ function selectKeysByTuition(query: SearchQuery, [value, name, academyId]: SortK
       ORDER BY sort_value, search_name, academy_id
     ) AS price
     WHERE ${subjectKeys.length > 1 ? isCheapestSubject : sql`TRUE`}
-      AND ${query.cap || query.nameQuery ? hasCapacityAndName : sql`TRUE`}`;
+      AND ${query.cap || query.nameQuery ? hasMatchingEntry : sql`TRUE`}`;
   return sql`
     SELECT price.*
     FROM unnest(${subjectKeys}::text[]) AS subject_key,

@@ -26,7 +26,7 @@ export function listTrigrams(text: string): string[] {
     .map((lastLetter, start) => `${letters[start]}${letters[start + 1]}${lastLetter}`);
 }
 
-/** Bigrams of the name. There are only 19 initial consonants, so they also get trigrams. */
+/** Bigrams of the name and of its initials. Only 19 initials exist, so they also get trigrams. */
 export function listNameTokens(searchName: string, initials: string): string[] {
   return [
     ...new Set(listBigrams(searchName).concat(listBigrams(initials), listTrigrams(initials))),

@@ -96,3 +96,23 @@ it("indexes an academy that is priced for every subject and grade band", async (
     (await searchAcademies(api, { subject: "other", grade: "adult", min: 1 })).totalCount,
   ).toBe(1);
 });
+
+it.each([
+  ["😀😀수학", "😀"],
+  ["가\\나\\", "\\"],
+  ['{"NULL"}', '"'],
+  ["가", "ㄱ"],
+])("lists and counts the name %s once in a search for %s", async (name, nameQuery) => {
+  await createAcademy(api, { name });
+
+  expect(await searchAcademies(api, { nameQuery })).toMatchObject({
+    items: [{ name }],
+    totalCount: 1,
+  });
+});
+
+it("lists an academy whose name has only punctuation", async () => {
+  await createAcademy(api, { name: "(...)" });
+
+  expect(await searchAcademies(api)).toMatchObject({ items: [{ name: "(...)" }], totalCount: 1 });
+});

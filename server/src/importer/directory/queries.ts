@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { executeInBatches } from "../../db/executeInBatches.ts";
 import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
 import type { DirectoryRecord } from "./directoryRecord.ts";
@@ -14,22 +14,21 @@ export function listDirectoryRecords(db: Database, officeCodes: string[]) {
   );
 }
 
+function createRecordUpsert(records: DirectoryRecord[]): Sql {
+  return sql`
+    INSERT INTO directory_records (office_code, registration_number, fields, source_date,
+                                   older_field_dates, last_listed_date, is_closed)
+    SELECT * FROM jsonb_to_recordset(${JSON.stringify(records)}) AS incoming (
+      "officeCode" text, "registrationNumber" text, fields jsonb, "sourceDate" date,
+      "olderFieldDates" jsonb, "lastListedDate" date, "isClosed" boolean)
+    ON CONFLICT (office_code, registration_number) DO UPDATE
+    SET fields = excluded.fields, source_date = excluded.source_date,
+        older_field_dates = excluded.older_field_dates,
+        last_listed_date = excluded.last_listed_date, is_closed = excluded.is_closed`;
+}
+
 export async function upsertDirectoryRecords(db: Database, records: DirectoryRecord[]) {
-  await executeInBatches(
-    db,
-    records,
-    (
-      batch,
-    ) => sql`INSERT INTO directory_records (office_code, registration_number, fields, source_date,
-                                       older_field_dates, last_listed_date, is_closed)
-        SELECT * FROM jsonb_to_recordset(${JSON.stringify(batch)}) AS incoming (
-          "officeCode" text, "registrationNumber" text, fields jsonb, "sourceDate" date,
-          "olderFieldDates" jsonb, "lastListedDate" date, "isClosed" boolean)
-        ON CONFLICT (office_code, registration_number) DO UPDATE
-        SET fields = excluded.fields, source_date = excluded.source_date,
-            older_field_dates = excluded.older_field_dates,
-            last_listed_date = excluded.last_listed_date, is_closed = excluded.is_closed`,
-  );
+  await executeInBatches(db, records, createRecordUpsert);
 }
 
 export async function findRefreshDate(db: Database, officeCode: string): Promise<string | null> {
