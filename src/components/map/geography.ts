@@ -12,15 +12,3 @@ export const COUNTRY_CAMERA: MapCamera = {
 export function containsPoint({ south, west, north, east }: MapBounds, { lat, lng }: MapPoint) {
   return lat >= south && lat <= north && lng >= west && lng <= east;
 }
-
-export function expandBounds(
-  { south, west, north, east }: MapBounds,
-  marginDegrees: number,
-): MapBounds {
-  return {
-    south: south - marginDegrees,
-    west: west - marginDegrees,
-    north: north + marginDegrees,
-    east: east + marginDegrees,
-  };
-}

@@ -55,12 +55,23 @@ export function searchWithIndexes(
   );
 }
 
-function matchMarker({ buildingLat, buildingLng, precision }: SearchQuery): Sql {
-  if (precision === "dong") return sql`entry.position IS NULL`;
-  if (buildingLat === undefined) return sql`TRUE`;
+function matchBuilding({ buildingLat, buildingLng }: SearchQuery): Sql {
   // The indexed operator ~= has a tolerance of several meters.
   return sql`entry.position ~= project_position(${buildingLat}, ${buildingLng})
     AND entry.lat = ${buildingLat} AND entry.lng = ${buildingLng}`;
+}
+
+/** Includes the edges, on which a cluster's outermost academies lie. */
+function matchCluster({ clusterSouth, clusterWest, clusterNorth, clusterEast }: SearchQuery): Sql {
+  return sql`entry.position <@ box(
+    project_position(${clusterSouth}, ${clusterWest}), project_position(${clusterNorth}, ${clusterEast}))`;
+}
+
+function matchMarker(query: SearchQuery): Sql {
+  if (query.precision === "dong") return sql`entry.position IS NULL`;
+  if (query.buildingLat !== undefined) return matchBuilding(query);
+  if (query.clusterSouth !== undefined) return matchCluster(query);
+  return sql`TRUE`;
 }
 
 /** Answers any search by counting and sorting every entry of the region or the name's tokens. */

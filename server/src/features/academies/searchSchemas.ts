@@ -88,6 +88,12 @@ export const searchQuerySchema = searchFiltersSchema
       .optional()
       .describe("With buildingLng, lists the academies of a building marker."),
     buildingLng: longitudeParameterSchema.optional(),
+    clusterSouth: latitudeParameterSchema
+      .optional()
+      .describe("With the other three bounds, lists the academies of a cluster of buildings."),
+    clusterWest: longitudeParameterSchema.optional(),
+    clusterNorth: latitudeParameterSchema.optional(),
+    clusterEast: longitudeParameterSchema.optional(),
     precision: z
       .literal("dong")
       .optional()
@@ -104,7 +110,17 @@ export const searchQuerySchema = searchFiltersSchema
   .refine((query) => (query.buildingLat === undefined) === (query.buildingLng === undefined), {
     path: ["buildingLng"],
     error: "buildingLat and buildingLng must be given together",
-  });
+  })
+  .refine(
+    ({ clusterSouth, clusterWest, clusterNorth, clusterEast }) => {
+      const bounds = [clusterSouth, clusterWest, clusterNorth, clusterEast];
+      return !bounds.includes(undefined) || bounds.every((bound) => bound === undefined);
+    },
+    {
+      path: ["clusterSouth"],
+      error: "clusterSouth, clusterWest, clusterNorth and clusterEast must be given together",
+    },
+  );
 export type SearchQuery = z.output<typeof searchQuerySchema>;
 
 export const searchResultSchema = createPageSchema(academyCardSchema)

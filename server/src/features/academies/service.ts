@@ -30,7 +30,10 @@ function hasOnlyNameFilter({ nameQuery, ...filters }: SearchQuery): boolean {
 
 /** Uses a stored count where one exists, because counting the matches costs more than the page. */
 async function runSearch(db: Database, query: SearchQuery, cursor: SortKey): Promise<SearchRow> {
-  const isMarkerList = query.buildingLat !== undefined || query.precision !== undefined;
+  const isMarkerList =
+    query.buildingLat !== undefined ||
+    query.clusterSouth !== undefined ||
+    query.precision !== undefined;
   if (isMarkerList) return searchWithScan(db, query, cursor);
 
   const nameSearch = parseNameQuery(query.nameQuery);

@@ -77,6 +77,29 @@ describe("street view", () => {
     ]);
   });
 
+  it("lists exactly the academies in a cluster's bounds", async () => {
+    await createLocatedAcademy({ name: "가학원", lat: 37.5010123, lng: 127.0600456 });
+    await createLocatedAcademy({ name: "나학원", lat: 37.5010789, lng: 127.0600123 });
+    const [{ bounds }] = await listMarkers(STREET_VIEW);
+    await createLocatedAcademy({ name: "다학원", lat: bounds.north + 0.000001, lng: bounds.west });
+    await createAcademy(api, { name: "라학원" });
+
+    const names = await searchAcademyNames(api, {
+      clusterSouth: bounds.south,
+      clusterWest: bounds.west,
+      clusterNorth: bounds.north,
+      clusterEast: bounds.east,
+    });
+
+    expect(names).toEqual(["가학원", "나학원"]);
+  });
+
+  it("refuses incomplete cluster bounds", async () => {
+    const response = await api.guest.get("/academies").query({ clusterNorth: 37.5 });
+
+    expect(response.body.code).toBe("invalidInput");
+  });
+
   it.each([{}, { cap: 5 }])(
     "counts academies with only a dong in one marker under %j",
     async (filters) => {

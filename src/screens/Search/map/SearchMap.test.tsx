@@ -176,26 +176,35 @@ describe("the search map", () => {
     expect(getLastQuery("searchAcademies")).toMatchObject(expectedQuery);
   });
 
-  it("lists each academy of a cluster that the highest zoom does not split", async () => {
-    const members = [0, 0.00005].map((offset) => ({
-      kind: "academy",
-      lat: POINT.lat + offset,
-      lng: POINT.lng,
-      academyCount: 1,
-    }));
+  it("requests a cluster's academies before any response", async () => {
     await renderMap([
       { kind: "cluster", ...POINT, academyCount: 2, areaNames: [], bounds: BOUNDS },
     ]);
-    const { handlers } = testEnvironment.api;
-    handlers.listMarkers = () => ({ items: members, totalCount: 2 });
-    handlers.searchAcademies = ({ query }) => ({
-      items: [buildAcademy({ name: `Academy at ${query.buildingLat}` })],
-      nextCursor: null,
-    });
+    holdResponses();
 
     pressFirstMarker();
 
-    await waitFor(() => expect(screen.getAllByText(/^Academy at/)).toHaveLength(2));
+    await waitFor(() =>
+      expect(getLastQuery("searchAcademies")).toMatchObject({
+        clusterSouth: BOUNDS.south,
+        clusterWest: BOUNDS.west,
+        clusterNorth: BOUNDS.north,
+        clusterEast: BOUNDS.east,
+      }),
+    );
+  });
+
+  it("does not filter a searched area's building by the earlier region", async () => {
+    updateSearch({ region: BUSAN });
+    await renderMap([{ kind: "building", ...POINT, academyCount: 2, lowestMonthlyTotalKRW: null }]);
+    holdResponses();
+    sendFromPage({ type: "drag" });
+    await pressButton("Search this area");
+
+    pressFirstMarker();
+
+    await waitFor(() => expect(getLastQuery("searchAcademies")).toHaveProperty("buildingLat"));
+    expect(getLastQuery("searchAcademies").sido).toBeUndefined();
   });
 
   it("says so when the position is outside the map", async () => {

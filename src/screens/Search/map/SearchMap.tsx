@@ -31,7 +31,8 @@ export function SearchMap({ trayHeight, onShowList }: SearchMapProps) {
   const criteria = useSearchCriteria();
   const { bounds, markerRegion, hasMovedSinceSearch, searchArea, moveAndSearch, mapProps } =
     useSearchArea(criteria.region);
-  const markerQuery = useMarkers(createFilterQuery({ ...criteria, region: markerRegion }), bounds);
+  const markerCriteria = { ...criteria, region: markerRegion };
+  const markerQuery = useMarkers(createFilterQuery(markerCriteria), bounds);
   const results = markerQuery.data?.items ?? [];
   const selection = useMarkerSelection(results, criteria);
   const device = useDeviceMarker((center) =>
@@ -79,7 +80,7 @@ export function SearchMap({ trayHeight, onShowList }: SearchMapProps) {
           <MarkerNotice query={markerQuery} onShowList={onShowList} />
         )}
       </View>
-      <MarkerSheet {...selection.sheetProps} criteria={criteria} />
+      <MarkerSheet {...selection.sheetProps} criteria={markerCriteria} />
     </MapView>
   );
 }
