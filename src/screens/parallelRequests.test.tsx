@@ -1,4 +1,5 @@
-import { waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { buildAcademy } from "../../test/factories/academies";
 import { renderOwnerScreen } from "../../test/renderOwnerScreen";
 import { renderScreen } from "../../test/renderScreen";
 import {
@@ -6,13 +7,16 @@ import {
   listRequestedOperations,
   listRequests,
   signInAs,
+  testEnvironment,
 } from "../../test/testEnvironment";
 import { createNotificationAction } from "../navigation/notificationRoutes";
+import { loadComparison } from "../sync/comparisonSync";
 import { getSeoulMonth, shiftMonth } from "../utils/dates";
 import { AcademyDetailScreen } from "./AcademyDetail";
 import { AcceptRosterInviteScreen } from "./AcceptRosterInvite";
 import { ChildAttendanceScreen } from "./ChildAttendance";
 import { ChildDetailScreen } from "./ChildDetail";
+import { CompareScreen } from "./Compare";
 import { GradeFormScreen } from "./GradeForm";
 import { GradeListScreen } from "./GradeList";
 import { InboxScreen } from "./Inbox";
@@ -125,6 +129,23 @@ describe("before any response", () => {
         shiftMonth(month, -1),
       ]),
     );
+  });
+
+  it("Compare shows an academy that was synced from another phone", async () => {
+    const academy = buildAcademy({ name: "바른학원" });
+    const { handlers } = testEnvironment.api;
+    handlers.getAcademy = () => academy;
+    handlers.getComparison = () => ({
+      entries: [
+        { academyId: academy.id, courseId: null, hours: null, coveredHours: null, addedExtras: [] },
+      ],
+    });
+    await loadComparison(signInAs("parent").userId);
+    holdResponses();
+
+    await renderScreen(CompareScreen);
+
+    expect(screen.getByLabelText("Your extras for 바른학원")).toBeOnTheScreen();
   });
 
   it("a grade opened from its notification requests the item and the trend", async () => {

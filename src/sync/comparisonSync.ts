@@ -1,6 +1,8 @@
 import { hashKey } from "@tanstack/react-query";
 import { t } from "i18next";
 import { getComparison } from "../api/account";
+import { queryClient } from "../cache/queryClient";
+import { createAcademyQuery } from "../hooks/api/useAcademies";
 import {
   MAX_COMPARED_ACADEMIES,
   replaceComparisonEntries,
@@ -37,6 +39,14 @@ function mergeEntries(guestEntries: ComparisonEntry[], savedEntries: ComparisonE
   return [...guestEntries, ...otherEntries].slice(0, MAX_COMPARED_ACADEMIES);
 }
 
+/** Loads the academies that were added on another phone, before the Compare tab needs them. */
+async function prefetchAddedAcademies(previousEntries: ComparisonEntry[]): Promise<void> {
+  const previousIds = previousEntries.map((entry) => entry.academyId);
+  const currentIds = useComparisonStore.getState().entries.map((entry) => entry.academyId);
+  const addedIds = currentIds.filter((academyId) => !previousIds.includes(academyId));
+  await Promise.all(addedIds.map((academyId) => queryClient.query(createAcademyQuery(academyId))));
+}
+
 /** Queues each change to an account's comparison. Returns the stop function. */
 export function startSavingComparison(): () => void {
   return useComparisonStore.subscribe(({ entries }) => {
@@ -67,6 +77,7 @@ export async function loadComparison(userId: string): Promise<void> {
   } else if (entries === entriesBeforeRequest && hashKey(entries) !== hashKey(savedEntries)) {
     replaceComparisonEntries(savedEntries);
   }
+  await prefetchAddedAcademies(entries);
 }
 
 /** Removes the comparison from this phone if it belongs to an account that is not signed in. */
