@@ -16,12 +16,11 @@ export const cacheStorage = createBoundedStorage({
 });
 
 /** Keeps the data of queries with `meta.isCachedOffline` across restarts, one key for each query. */
-export const { persisterFn: offlinePersister, persistQueryByKey } =
-  experimental_createQueryPersister({
-    storage: cacheStorage,
-    prefix: KEY_PREFIX,
-    buster: CACHE_FORMAT_VERSION,
-    maxAge: MAX_AGE_MS,
-    refetchOnRestore: "always",
-    filters: { predicate: (query) => query.meta?.isCachedOffline === true },
-  });
+export const { persisterFn: offlinePersister } = experimental_createQueryPersister({
+  storage: cacheStorage,
+  prefix: KEY_PREFIX,
+  buster: CACHE_FORMAT_VERSION,
+  maxAge: MAX_AGE_MS,
+  refetchOnRestore: "always",
+  filters: { predicate: (query) => query.meta?.isCachedOffline === true },
+});

@@ -1,4 +1,5 @@
 import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { clearStoredAcademy } from "../state/ownedAcademy";
 import { cacheStorage, offlinePersister } from "./offlineCache";
 import { ACCOUNT_SCOPE, DIRECTORY_SCOPE } from "./queryKeys";
 
@@ -53,5 +54,6 @@ export function invalidateDirectoryQueries(): Promise<void> {
 /** Removes the private data of `userId` from memory and from storage. */
 export async function clearAccountCache(userId: string): Promise<void> {
   queryClient.removeQueries({ queryKey: [ACCOUNT_SCOPE, userId] });
+  clearStoredAcademy(userId);
   await cacheStorage.removeItems((key) => key.includes(userId));
 }

@@ -1,18 +1,30 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import type { Schemas } from "../../api/types";
 import { getOwnership, submitClaim, withdrawClaim } from "../../api/verification";
-import { persistQueryByKey } from "../../cache/offlineCache";
 import { invalidateAccountQueries, queryClient } from "../../cache/queryClient";
 import { createAccountKey, useAccountKey } from "../../cache/queryKeys";
+import { getStoredAcademy, setStoredAcademy } from "../../state/ownedAcademy";
+import { useSession } from "../../state/session";
 
 const QUERY_NAME = "ownership";
 const PENDING_POLLING_INTERVAL_MS = 30_000;
 
 /** The director's verified academy, or else the state of their claim. */
 export function useOwnership() {
+  const userId = useSession()?.userId ?? null;
   return useQuery({
     queryKey: useAccountKey(QUERY_NAME),
-    queryFn: ({ signal }) => getOwnership({ signal }),
+    async queryFn({ signal }) {
+      const ownership = await getOwnership({ signal });
+      setStoredAcademy(userId, ownership.academy);
+      return ownership;
+    },
+    initialData(): Schemas["Ownership"] | undefined {
+      const academy = getStoredAcademy(userId);
+      return academy ? { academy, verification: null } : undefined;
+    },
+    // Marks the stored academy as stale, so it is checked in parallel with the screen's requests.
+    initialDataUpdatedAt: 0,
     refetchInterval: ({ state }) =>
       state.data?.verification?.status === "pending" && PENDING_POLLING_INTERVAL_MS,
     meta: { isCachedOffline: true },
@@ -23,7 +35,7 @@ export function useOwnership() {
 export function cacheOwnedAcademy(userId: string, academy: Schemas["OwnedAcademy"]): void {
   const queryKey = createAccountKey(userId, QUERY_NAME);
   queryClient.setQueryData<Schemas["Ownership"]>(queryKey, { academy, verification: null });
-  void persistQueryByKey(queryKey, queryClient);
+  setStoredAcademy(userId, academy);
 }
 
 /** Resolves after the ownership is fetched again, so My Academy never shows the earlier state. */
