@@ -64,7 +64,7 @@ test("grades", async ({ app, page, server, t, captureScreen }) => {
   await page.getByLabel(t("grades.form.title")).fill("일차방정식 단원 평가");
   await app.pressButton("중1 정규반");
   await page.getByLabel(t("grades.form.scoreLabel", { name: "김지우" })).click();
-  await page.keyboard.type("92\n85\n77.5\n880");
+  await page.keyboard.type("92\n77.5\n880");
   await captureScreen("grades-form-invalid");
   await page.keyboard.press("Backspace");
   await app.simulateDevice({ isOffline: true });

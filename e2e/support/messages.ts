@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
 import type { TFunction } from "i18next";
+import { fieldLimits } from "../../src/api/fieldLimits";
 import type { RosterEntryValues } from "../../src/types/roster";
 import type { AppDriver } from "./AppDriver";
 import type { ServerDriver, TestUser } from "./ServerDriver";
@@ -27,6 +28,27 @@ export async function addStudent(
     body: { entries: [entry] },
   });
   return entry.id;
+}
+
+/** Adds students named "Student 0000", "Student 0001" and so on, and returns their ids. */
+export async function addNumberedStudents(
+  server: ServerDriver,
+  { director, academy }: { director: TestUser; academy: { id: string } },
+  studentCount: number,
+): Promise<string[]> {
+  const entries = Array.from({ length: studentCount }, (_, index) => ({
+    ...ENTRY_VALUES,
+    id: randomUUID(),
+    name: `Student ${String(index).padStart(4, "0")}`,
+  }));
+  const batchSize = fieldLimits.addRosterEntries.entries;
+  for (let index = 0; index < studentCount; index += batchSize) {
+    await server.callApi(director, "addRosterEntries", {
+      path: { academyId: academy.id },
+      body: { entries: entries.slice(index, index + batchSize) },
+    });
+  }
+  return entries.map(({ id }) => id);
 }
 
 /** Selects everyone in the open student picker and confirms. */

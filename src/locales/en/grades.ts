@@ -53,6 +53,7 @@ export const grades: Translation<typeof ko.grades> = {
     invalidMax: "Use a whole number, 1 to {{limit}}.",
     invalidScore: "Use a number like 87.5.",
     scoreAboveMax: "At most {{max}}",
+    checkScore: "Check the score for {{name}}.",
     noGrades: "Enter a score or comment for at least one student.",
     tooManyGrades: "You can save up to {{limit}} students at a time.",
     delete: "Delete grades",

@@ -48,6 +48,7 @@ export const grades = {
     invalidMax: "1~{{limit}} 사이 정수로 적어 주세요.",
     invalidScore: "87.5처럼 적어 주세요.",
     scoreAboveMax: "최대 {{max}}점",
+    checkScore: "{{name}} 학생의 점수를 확인해 주세요.",
     noGrades: "한 명 이상의 점수나 한마디를 입력해 주세요.",
     tooManyGrades: "한 번에 {{limit}}명까지 저장할 수 있어요.",
     delete: "성적 삭제",

@@ -50,6 +50,6 @@ describe("validation", () => {
   });
 
   it("refuses rows that are all blank", () => {
-    expect(validateRows([buildRow()])).toMatch(/at least one student/);
+    expect(validateRows({ rows: [buildRow()], max: "100" })).toMatch(/at least one student/);
   });
 });

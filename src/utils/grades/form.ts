@@ -55,11 +55,19 @@ export function selectRows(
   entries: RosterEntry[],
   selectedIds: string[],
 ): GradeRow[] {
+  const rowsByEntryId = new Map(rows.map((row) => [row.rosterEntryId, row]));
+  const selectedIdSet = new Set(selectedIds);
   return entries.flatMap((entry) => {
-    const row = rows.find(({ rosterEntryId }) => rosterEntryId === entry.id);
+    const row = rowsByEntryId.get(entry.id);
     if (row && hasInput(row)) return [row];
-    return selectedIds.includes(entry.id) ? [createGradeRow(entry)] : [];
+    return selectedIdSet.has(entry.id) ? [createGradeRow(entry)] : [];
   });
+}
+
+/** Returns null when no row after `rowIndex` takes a score. */
+export function findNextScoreIndex(rows: GradeRow[], rowIndex: number): number | null {
+  const nextIndex = rows.findIndex((row, index) => index > rowIndex && !row.isPreschool);
+  return nextIndex === -1 ? null : nextIndex;
 }
 
 export function convertRowsToGrades(rows: GradeRow[]): SavedGrade[] {
@@ -87,7 +95,19 @@ export function validateScore(
   return max !== null && score > max ? t("grades.form.scoreAboveMax", { max }) : undefined;
 }
 
-export function validateRows(rows: GradeRow[]): string | undefined {
+/** `validateScore` for a score that may be empty. */
+export function getScoreError(text: string, max: string): string | undefined {
+  return text.trim() === "" ? undefined : validateScore(text, { max });
+}
+
+/** Also checks each score, because the form does not validate the field of an unmounted row. */
+export function validateRows({
+  rows,
+  max,
+}: Pick<GradeFormValues, "rows" | "max">): string | undefined {
+  const invalidRow = rows.find(({ score }) => getScoreError(score, max) !== undefined);
+  if (invalidRow) return t("grades.form.checkScore", { name: invalidRow.name });
+
   const gradeCount = rows.filter(hasInput).length;
   const limit = fieldLimits.saveAssessment.grades;
   if (gradeCount === 0) return t("grades.form.noGrades");

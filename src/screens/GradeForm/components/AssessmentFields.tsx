@@ -1,4 +1,4 @@
-import { useFormContext } from "react-hook-form";
+import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { fieldLimits } from "../../../api/fieldLimits";
@@ -14,9 +14,8 @@ import { useSheet } from "../../../hooks/useSheet";
 import { getSeoulDate } from "../../../utils/dates";
 import { validateMax, type GradeFormValues } from "../../../utils/grades/form";
 
-export function AssessmentFields() {
+export function AssessmentFields({ control }: { control: Control<GradeFormValues> }) {
   const { t } = useTranslation();
-  const { control } = useFormContext<GradeFormValues>();
   const subjectSheet = useSheet();
 
   return (

@@ -1,4 +1,4 @@
-import { useFormState, useWatch } from "react-hook-form";
+import { useFormState, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
@@ -11,11 +11,11 @@ import {
 import { parseScore, summarizeScores } from "../../../utils/grades/scores";
 
 /** The number of filled rows and their average, or the reason why the rows cannot be saved. */
-export function EntryProgress() {
+export function EntryProgress({ control }: { control: Control<GradeFormValues> }) {
   const { t } = useTranslation();
-  const [rows, max] = useWatch<GradeFormValues, ["rows", "max"]>({ name: ["rows", "max"] });
-  const { isSubmitted } = useFormState();
-  const errorMessage = isSubmitted ? validateRows(rows) : undefined;
+  const [rows, max] = useWatch({ control, name: ["rows", "max"] });
+  const { isSubmitted } = useFormState({ control });
+  const errorMessage = isSubmitted ? validateRows({ rows, max }) : undefined;
   if (errorMessage !== undefined) {
     return (
       <Text role="alert" variant="secondary" color="dangerText">

@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { useFormContext } from "react-hook-form";
+import { memo, useState } from "react";
+import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
 import { fieldLimits } from "../../../api/fieldLimits";
@@ -10,29 +10,39 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { IconButton } from "../../../components/ui/IconButton";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
-import { validateScore, type GradeFormValues, type GradeRow } from "../../../utils/grades/form";
+import { SPACE } from "../../../constants/theme";
+import { getScoreError, validateScore, type GradeFormValues } from "../../../utils/grades/form";
 
 interface GradeInputRowProps {
-  row: GradeRow;
+  control: Control<GradeFormValues>;
+  name: string;
+  isPreschool: boolean;
   index: number;
-  scoreInputRef: (input: TextInput | null) => void;
-  /** Called by the keyboard's return key, which keeps the keyboard open. */
-  onFocusNext?: () => void;
+  /** The row that the keyboard's return key focuses. Null for the last row that takes a score. */
+  nextScoreIndex: number | null;
+  setScoreInput: (index: number, input: TextInput | null) => void;
+  focusScore: (index: number) => void;
 }
 
-export function GradeInputRow({
-  row: { name, isPreschool, comment },
+/** A row unmounts when it is scrolled far away, so its comment and error come from the form's values. */
+export const GradeInputRow = memo(function GradeInputRow({
+  control,
+  name,
+  isPreschool,
   index,
-  scoreInputRef,
-  onFocusNext,
+  nextScoreIndex,
+  setScoreInput,
+  focusScore,
 }: GradeInputRowProps) {
   const { t } = useTranslation();
-  const { control } = useFormContext<GradeFormValues>();
+  const [max, comment] = useWatch({ control, name: ["max", `rows.${index}.comment`] });
+  const [hadCommentAtMount] = useState(comment !== "");
   const [isCommentAdded, setIsCommentAdded] = useState(false);
-  const hasCommentField = isCommentAdded || isPreschool || comment !== "";
+  const hasCommentField = isCommentAdded || isPreschool || hadCommentAtMount;
+  const hasNextScore = nextScoreIndex !== null;
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.row}>
       <Row gap="sm">
         <Avatar name={name} size={36} />
         <Column fill>
@@ -56,15 +66,16 @@ export function GradeInputRow({
                   {...field}
                   ref={(input) => {
                     field.ref(input);
-                    scoreInputRef(input);
+                    setScoreInput(index, input);
                   }}
+                  error={getScoreError(field.value, max)}
                   isLabelHidden
                   label={t("grades.form.scoreLabel", { name })}
                   placeholder={t("grades.form.scorePlaceholder")}
                   inputMode="decimal"
-                  returnKeyType={onFocusNext ? "next" : "done"}
-                  submitBehavior={onFocusNext ? "submit" : "blurAndSubmit"}
-                  onSubmitEditing={onFocusNext}
+                  returnKeyType={hasNextScore ? "next" : "done"}
+                  submitBehavior={hasNextScore ? "submit" : "blurAndSubmit"}
+                  onSubmitEditing={hasNextScore ? () => focusScore(nextScoreIndex) : undefined}
                   style={styles.scoreText}
                 />
               )}
@@ -90,9 +101,10 @@ export function GradeInputRow({
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.sm },
   scoreField: { width: 84 },
   scoreText: { textAlign: "center" },
   commentText: { minHeight: 48 },
