@@ -7,6 +7,7 @@ import { renderOwnerScreen } from "../../test/renderOwnerScreen";
 import { testEnvironment } from "../../test/testEnvironment";
 import { StudentPickerSheet } from "../components/roster/StudentPickerSheet";
 import * as listRow from "../components/ui/ListRow";
+import { updatePreferences } from "../state/preferences";
 import { enqueueEdit } from "../sync/editQueue";
 import { AttendanceBookScreen } from "./AttendanceBook";
 import { ReportListScreen } from "./ReportList";
@@ -120,4 +121,34 @@ it("the attendance book renders no other row again when a student is checked in"
   await screen.findByLabelText("Check Student 0001 out now");
 
   expect(listRepeatedRenders()).toEqual(["Student 0001"]);
+});
+
+describe("after the language changes", () => {
+  const changeToKorean = () => act(async () => updatePreferences({ language: "ko" }));
+
+  it("the roster translates its filters", async () => {
+    await renderList(RosterScreen);
+
+    await changeToKorean();
+
+    expect(screen.getByText(`전체 ${STUDENT_COUNT}`)).toBeOnTheScreen();
+  });
+
+  it("the student picker translates a rendered row", async () => {
+    await renderList(StudentPicker);
+
+    await changeToKorean();
+
+    expect(screen.getByRole("checkbox", { name: /Student 0001/ })).toHaveTextContent(/[가-힣]/);
+  });
+
+  it("the attendance book translates a rendered row", async () => {
+    await renderList(AttendanceBookScreen);
+    await fireEventAsync.press(screen.getByLabelText("Check Student 0001 in now"));
+    await screen.findByLabelText("Check Student 0001 out now");
+
+    await changeToKorean();
+
+    expect(screen.getByText(/\d 등원$/)).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import type { Roster, RosterEntry } from "../../types/roster";
 import { describeClasses } from "../../utils/roster/text";
 import { Avatar } from "../ui/Avatar";
@@ -18,6 +19,8 @@ export const StudentPickerRow = memo(function StudentPickerRow({
   isChecked,
   onToggle,
 }: StudentPickerRowProps) {
+  // Renders the memoized row again when the language changes.
+  useTranslation();
   return (
     <ListRow
       leading={<Avatar name={entry.name} size={40} />}

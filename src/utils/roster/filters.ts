@@ -1,4 +1,4 @@
-import { t } from "i18next";
+import type { TFunction } from "i18next";
 import type { Roster, RosterEntry } from "../../types/roster";
 import { shiftDate } from "../dates";
 import { isOverdue, isUnpaid } from "./invoices";
@@ -14,7 +14,11 @@ export interface RosterFilter {
 }
 
 /** The payment filters include paused and withdrawn students, who can still owe a fee. */
-export function listRosterFilters({ classes, entries }: Roster, today: string): RosterFilter[] {
+export function listRosterFilters(
+  { classes, entries }: Roster,
+  today: string,
+  t: TFunction,
+): RosterFilter[] {
   const filterByStatus = (status: RosterEntry["status"]) =>
     entries.filter((entry) => entry.status === status);
   const activeEntries = filterByStatus("active");

@@ -22,6 +22,8 @@ interface StudentRowProps extends BookRow {
 
 /** Takes the row's fields as props, because they keep their identity when the book is refreshed. */
 export const StudentRow = memo(function StudentRow({ isToday, onPress, ...row }: StudentRowProps) {
+  // Renders the memoized row again when the language changes.
+  useTranslation();
   const { name, events, presence } = row;
   const hasShortcut = isToday && (isMissing(presence) || presence === "in");
   const eventTags = events.map((event) => (

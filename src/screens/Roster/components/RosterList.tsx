@@ -35,7 +35,7 @@ export function RosterList({
   const [searchText, setSearchText] = useState("");
   const [filterId, setFilterId] = useState(initialFilterId);
 
-  const filters = useMemo(() => listRosterFilters(roster, today), [roster, today]);
+  const filters = useMemo(() => listRosterFilters(roster, today, t), [roster, today, t]);
   const filterOptions = filters
     .filter(({ id, entries }) => entries.length > 0 || id === filterId)
     .map(({ id, label, entries }) => ({ value: id, label: `${label} ${entries.length}` }));
