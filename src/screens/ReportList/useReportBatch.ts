@@ -64,7 +64,7 @@ export function useReportBatch(period: string) {
     });
     if (sentCount > 0) showSuccessToast(t("reports.send.done", { count: sentCount }));
     const skippedDrafts = drafts.filter(({ id }) => familyChangedReportIds.includes(id));
-    if (skippedDrafts.length > 0) await showSkippedDrafts(skippedDrafts);
+    if (skippedDrafts.length > 0) void showSkippedDrafts(skippedDrafts);
   }
 
   return { generateDrafts, confirmAndSend };
