@@ -44,6 +44,7 @@ describe("RosterPasteScreen on January 20", () => {
   it("has no switch for a paused student, who gets no invoice", async () => {
     await pasteList("김지우, 5일, 30만, 휴원");
 
+    expect(screen.getByRole("button", { name: "Add 1 student" })).toBeEnabled();
     expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
   });
 });
