@@ -7,22 +7,35 @@ const ALERT_DELAY = sql`interval '15 minutes'`;
 /** An event this long before a class is its arrival, even when a missed scan labelled it "out". */
 const EARLY_ARRIVAL_WINDOW = sql`interval '1 hour'`;
 
-/**
- * Stores one alert for each student who has not arrived for a running class, and returns those that
- * are new. An academy that takes no attendance gets none, because all its students would match.
- */
-export function insertNotArrivedAlerts(db: Database, date: string, time: string) {
+interface RunningClass {
+  classId: string;
+  startsAt: string;
+}
+
+/** Omits an academy that takes no attendance, because all its students would count as late. */
+export function listRunningClasses(db: Database, date: string, time: string) {
+  return queryRows<RunningClass>(
+    db,
+    sql`
+      SELECT class_id AS "classId", (${date}::date + start_time) AT TIME ZONE 'Asia/Seoul' AS "startsAt"
+      FROM timetable_slots JOIN classes AS class ON class.id = class_id
+      WHERE weekday = extract(dow FROM ${date}::date)::smallint
+        AND start_time < ${time} AND ${time}::time - start_time >= ${ALERT_DELAY} AND end_time > ${time}
+        AND NOT EXISTS (SELECT FROM closure_days WHERE academy_id = class.academy_id AND date = ${date})
+        AND (EXISTS (SELECT FROM entrance_codes WHERE academy_id = class.academy_id)
+          OR EXISTS (SELECT FROM attendance_events WHERE academy_id = class.academy_id AND accepted))
+      ORDER BY class_id, start_time`,
+  );
+}
+
+/** Stores one alert for each student who has not arrived, and returns those that are new. */
+export function insertNotArrivedAlerts(db: Database, date: string, classes: RunningClass[]) {
   return queryRows<LateStudent>(
     db,
     sql`
-      WITH running_class AS (
-        SELECT class_id, (${date}::date + start_time) AT TIME ZONE 'Asia/Seoul' AS starts_at
-        FROM timetable_slots JOIN classes AS class ON class.id = class_id
-        WHERE weekday = extract(dow FROM ${date}::date)::smallint
-          AND start_time < ${time} AND ${time}::time - start_time >= ${ALERT_DELAY} AND end_time > ${time}
-          AND NOT EXISTS (SELECT FROM closure_days WHERE academy_id = class.academy_id AND date = ${date})
-          AND (EXISTS (SELECT FROM entrance_codes WHERE academy_id = class.academy_id)
-            OR EXISTS (SELECT FROM attendance_events WHERE academy_id = class.academy_id AND accepted))
+      WITH running_class (class_id, starts_at) AS (
+        SELECT * FROM jsonb_to_recordset(${JSON.stringify(classes)})
+          AS class ("classId" uuid, "startsAt" timestamptz)
       ), subscriber AS NOT MATERIALIZED (
         SELECT child_id, user_id FROM guardians JOIN notification_settings USING (user_id)
         WHERE topic = 'notArrived' AND is_enabled

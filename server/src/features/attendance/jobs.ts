@@ -1,5 +1,6 @@
 import { subHours } from "date-fns";
 import { z } from "zod";
+import { splitIntoBatches } from "../../collections.ts";
 import { runWithTransactionContext } from "../../db/transaction.ts";
 import { defineJob } from "../../jobs/defineJob.ts";
 import { formatSeoulDate, formatSeoulTime } from "../../time/seoulTime.ts";
@@ -8,6 +9,7 @@ import {
   insertChangedSchedules,
   insertNotArrivedAlerts,
   listOwnedAcademies,
+  listRunningClasses,
 } from "./jobQueries.ts";
 import { notifyNotArrived } from "./notifications.ts";
 
@@ -20,13 +22,18 @@ export const alertNotArrivedJob = defineJob({
   // The next minute's run is the retry.
   maxAttempts: 1,
   payload: z.object({}),
-  run: (_payload, context) =>
-    runWithTransactionContext(context, async (transactionContext) => {
-      const { db, clock } = transactionContext;
-      const now = clock.now();
-      const students = await insertNotArrivedAlerts(db, formatSeoulDate(now), formatSeoulTime(now));
-      await notifyNotArrived(transactionContext, students);
-    }),
+  async run(_payload, context) {
+    const now = context.clock.now();
+    const today = formatSeoulDate(now);
+    const classes = await listRunningClasses(context.db, today, formatSeoulTime(now));
+    // One statement for every class could exceed its timeout on each run, and alert nobody.
+    for (const batch of splitIntoBatches(classes)) {
+      await runWithTransactionContext(context, async (transactionContext) => {
+        const students = await insertNotArrivedAlerts(transactionContext.db, today, batch);
+        await notifyNotArrived(transactionContext, students);
+      });
+    }
+  },
 });
 
 export const purgeAttendanceDataJob = defineJob({
