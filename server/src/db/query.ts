@@ -1,15 +1,18 @@
 import type { ClientBase, QueryResult, QueryResultRow } from "pg";
 import type { Sql } from "sql-template-tag";
-import { getStatementName } from "./statementName.ts";
+import { createStatementNamer } from "./statementName.ts";
 
 /** A pool, or a client inside a transaction. */
 export type Database = Pick<ClientBase, "query">;
 
+const getStatementName = createStatementNamer("statement", 1000);
+
 function runStatement<Row extends QueryResultRow>(
   db: Database,
   { text, values }: Sql,
+  getName = getStatementName,
 ): Promise<QueryResult<Row>> {
-  return db.query<Row>({ name: getStatementName(text), text, values });
+  return db.query<Row>({ name: getName(text), text, values });
 }
 
 export async function queryRows<Row extends QueryResultRow>(
@@ -31,8 +34,9 @@ export async function queryOptionalRow<Row extends QueryResultRow>(
 export async function queryRow<Row extends QueryResultRow>(
   db: Database,
   statement: Sql,
+  getName = getStatementName,
 ): Promise<Row> {
-  const row = await queryOptionalRow<Row>(db, statement);
+  const [row] = (await runStatement<Row>(db, statement, getName)).rows;
   if (!row) throw new Error(`Expected 1 row, received 0: ${statement.text}`);
   return row;
 }

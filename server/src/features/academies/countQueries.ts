@@ -2,12 +2,14 @@
 // NULL for an unknown value. Academies that fail a condition may be in no group.
 import sql, { join, type Sql } from "sql-template-tag";
 import { getArea, matchKeyPrefix } from "../regions/areaKeys.ts";
+import { parseNameQuery } from "./nameSearch.ts";
 import {
   createNullableConditions,
   getSubjectKeys,
   hasAreaCounts,
   hasTuitionFilter,
   matchGradeBandOrUnknown,
+  matchNameTokens,
   matchRequiredFilters,
   matchSubjects,
   matchTuitionRange,
@@ -132,17 +134,28 @@ export function selectStoredGroups(filters: SearchFilters, areaKey: AreaKey): Sq
     UNION ALL SELECT has_grade, NULL, has_capacity, -academy_count FROM known_price`;
 }
 
-/** Selects the count groups of a search without a name. */
-export function selectCountGroups(filters: SearchFilters): Sql {
-  const area = getArea(filters);
-  if (hasAreaCounts(filters)) return selectAreaGroups(filters, area.key);
-  if (area.level === "dong") return selectEntryGroups(filters, matchRequiredFilters(filters));
-  return selectStoredGroups(filters, area.key);
+function hasOnlyNameFilter({ nameQuery, ...filters }: SearchFilters): boolean {
+  return !filters.sido && !filters.subject && !filters.grade && hasAreaCounts(filters);
 }
 
-/** Selects the count group of a search for exactly one name token, with no other filter. */
-export function selectNameTokenGroup(token: string): Sql {
+function selectNameTokenGroup(token: string): Sql {
   return sql`
     SELECT TRUE AS has_grade, TRUE AS has_tuition, TRUE AS has_capacity, academy_count
     FROM name_token_counts WHERE token = ${token}`;
+}
+
+/** Uses a stored count where one exists, because counting the matches costs more than the page. */
+export function selectCountGroups(filters: SearchFilters): Sql {
+  const area = getArea(filters);
+  if (hasAreaCounts(filters)) return selectAreaGroups(filters, area.key);
+
+  const nameSearch = parseNameQuery(filters.nameQuery);
+  if (!nameSearch && area.level !== "dong") return selectStoredGroups(filters, area.key);
+  if (nameSearch?.exactToken && hasOnlyNameFilter(filters)) {
+    return selectNameTokenGroup(nameSearch.exactToken);
+  }
+  return selectEntryGroups(
+    filters,
+    sql`${matchRequiredFilters(filters)} AND ${matchNameTokens(filters)}`,
+  );
 }

@@ -1,6 +1,7 @@
 import sql, { type Sql } from "sql-template-tag";
 import { hasRows, queryRow, type Database } from "../../db/query.ts";
-import { COUNT_COLUMNS, type SearchCounts } from "./countQueries.ts";
+import { createStatementNamer } from "../../db/statementName.ts";
+import { COUNT_COLUMNS, selectCountGroups, type SearchCounts } from "./countQueries.ts";
 import { selectAcademyCard } from "./queries.ts";
 import {
   createNullableConditions,
@@ -17,7 +18,13 @@ import {
   type SortKey,
 } from "./sortQueries.ts";
 
-export interface SearchRow extends SearchCounts {
+/**
+ * Each combination of filters is a statement whose plan takes about 0.6 MB on every connection.
+ * Searches have a limit of their own, so they cannot use up the names of other statements.
+ */
+const getSearchStatementName = createStatementNamer("search", 300);
+
+interface SearchRow extends SearchCounts {
   /** The page as a JSON array of AcademyCard. */
   cardsJson: string;
   /** The key of the page's last card; null when no page follows. */
@@ -40,18 +47,14 @@ function selectPage(sortKeys: Sql, query: SearchQuery): Sql {
     FROM (SELECT *, row_number() OVER () FROM ${limitToPage(orderedKeys, query)} AS page_key) AS match`;
 }
 
-/** Reads only the page from search_entries, and sums `countGroups`. */
-export function searchWithIndexes(
-  db: Database,
-  query: SearchQuery,
-  cursor: SortKey,
-  countGroups: Sql,
-) {
+/** Reads only the page, from an index in its order, and counts the matches separately. */
+export function searchWithIndexes(db: Database, query: SearchQuery, cursor: SortKey) {
   return queryRow<SearchRow>(
     db,
     sql`
       SELECT * FROM (${selectPage(selectIndexedSortKeys(query, cursor), query)}) AS page,
-        (SELECT ${COUNT_COLUMNS} FROM (${countGroups}) AS count_group) AS counts`,
+        (SELECT ${COUNT_COLUMNS} FROM (${selectCountGroups(query)}) AS count_group) AS counts`,
+    getSearchStatementName,
   );
 }
 
@@ -94,6 +97,7 @@ export function searchWithScan(db: Database, query: SearchQuery, cursor: SortKey
       )
       SELECT * FROM (${selectPage(sortKeys, query)}) AS page,
         (SELECT ${COUNT_COLUMNS} FROM candidate) AS counts`,
+    getSearchStatementName,
   );
 }
 
@@ -101,12 +105,16 @@ export function searchWithScan(db: Database, query: SearchQuery, cursor: SortKey
  * Whether finding a page in the name index, at (all entries / matches) rows for each card, costs
  * less than sorting all matches. The two costs are equal at about 4 times the root of all entries.
  */
-export function isNameTokenFrequent(db: Database, token: string): Promise<boolean> {
+export async function areNameTokensFrequent(db: Database, tokens: string[]): Promise<boolean> {
+  // A single letter has no token, so a scan for it would read every entry.
+  if (tokens.length === 0) return true;
+
   return hasRows(
     db,
     sql`
       SELECT FROM name_token_counts
-      WHERE token = ${token}
-        AND academy_count >= 4 * sqrt((SELECT sum(academy_count) FROM areas WHERE level = 'sido'))`,
+      WHERE token = ANY(${tokens})
+        AND academy_count >= 4 * sqrt((SELECT sum(academy_count) FROM areas WHERE level = 'sido'))
+      HAVING count(*) = ${new Set(tokens).size}`,
   );
 }

@@ -4,19 +4,12 @@ import { createTextSchema, idSchema } from "../../domain/fields.ts";
 import { ApiError } from "../../errors/ApiError.ts";
 import { JsonText } from "../../http/JsonText.ts";
 import { decodeCursor, encodeCursor } from "../../http/pagination.ts";
-import { selectCountGroups, selectNameTokenGroup } from "./countQueries.ts";
 import { parseNameQuery } from "./nameSearch.ts";
 import { findPublishedAcademy } from "./queries.ts";
 import type { Academy, AcademyCard } from "./schemas.ts";
-import { hasAreaCounts } from "./searchFilters.ts";
-import {
-  isNameTokenFrequent,
-  searchWithIndexes,
-  searchWithScan,
-  type SearchRow,
-} from "./searchQueries.ts";
+import { areNameTokensFrequent, searchWithIndexes, searchWithScan } from "./searchQueries.ts";
 import type { PriceSelection, SearchQuery } from "./searchSchemas.ts";
-import { FIRST_SORT_KEY, UNKNOWN_SORT_VALUE, type SortKey } from "./sortQueries.ts";
+import { FIRST_SORT_KEY, UNKNOWN_SORT_VALUE } from "./sortQueries.ts";
 
 const sortKeySchema = z.tuple([
   z.number().min(-UNKNOWN_SORT_VALUE).max(UNKNOWN_SORT_VALUE),
@@ -24,33 +17,22 @@ const sortKeySchema = z.tuple([
   idSchema,
 ]);
 
-function hasOnlyNameFilter({ nameQuery, ...filters }: SearchQuery): boolean {
-  return !filters.sido && !filters.subject && !filters.grade && hasAreaCounts(filters);
-}
-
-/** Uses a stored count where one exists, because counting the matches costs more than the page. */
-async function runSearch(db: Database, query: SearchQuery, cursor: SortKey): Promise<SearchRow> {
+/** Whether a marker, a rare name or a name in one district leaves few entries to count and sort. */
+async function hasFewCandidates(db: Database, query: SearchQuery): Promise<boolean> {
   const isMarkerList =
     query.buildingLat !== undefined ||
     query.clusterSouth !== undefined ||
     query.precision !== undefined;
-  if (isMarkerList) return searchWithScan(db, query, cursor);
+  if (isMarkerList) return true;
 
   const nameSearch = parseNameQuery(query.nameQuery);
-  if (!nameSearch) return searchWithIndexes(db, query, cursor, selectCountGroups(query));
-
-  const { exactToken, tokens } = nameSearch;
-  if (!exactToken || !hasOnlyNameFilter(query)) return searchWithScan(db, query, cursor);
-
-  // The token index has no single letters, so a scan for one would read every entry.
-  if (tokens.length === 0 || (await isNameTokenFrequent(db, exactToken))) {
-    return searchWithIndexes(db, query, cursor, selectNameTokenGroup(exactToken));
-  }
-  return searchWithScan(db, query, cursor);
+  if (!nameSearch) return false;
+  return Boolean(query.sigungu) || !(await areNameTokensFrequent(db, nameSearch.tokens));
 }
 
 export async function searchAcademies(db: Database, query: SearchQuery) {
   const cursor = decodeCursor(query.cursor, sortKeySchema) ?? FIRST_SORT_KEY;
+  const runSearch = (await hasFewCandidates(db, query)) ? searchWithScan : searchWithIndexes;
   const row = await runSearch(db, query, cursor);
   return {
     items: new JsonText<AcademyCard[]>(row.cardsJson),
