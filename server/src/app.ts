@@ -15,15 +15,17 @@ export function createApp(dependencies: Dependencies, routes = allRoutes): Expre
   const { settings, logger } = dependencies;
   const app = express();
   app.set("trust proxy", settings.TRUSTED_PROXY_COUNT);
+  app.disable("x-powered-by");
   // The app keeps its own cache and sends no conditional requests.
   app.set("etag", false);
 
   app.use(createRequestLog(logger));
-  app.use(helmet());
+  // Helmet's other headers apply only to documents.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), helmet.xFrameOptions());
   app.use(createRateLimit(settings.RATE_LIMIT_PER_MINUTE));
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));
-  app.get("/account-deletion", (_request, response) => {
+  app.get("/account-deletion", helmet(), (_request, response) => {
     response.send(renderAccountDeletionPage(settings.SUPPORT_EMAIL));
   });
   app.use((request) => {
