@@ -1,3 +1,4 @@
+import type { Pool } from "pg";
 import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, type Database } from "../db/query.ts";
 
@@ -17,12 +18,16 @@ export async function flushNameTokenIndex(db: Database): Promise<void> {
   await executeStatement(db, sql`SELECT gin_clean_pending_list('search_entries_by_name_token')`);
 }
 
-export async function analyzeDirectoryTables(db: Database): Promise<void> {
-  await executeStatement(
-    db,
-    sql`ANALYZE academies, courses, regions, search_entries, academy_prices, areas, area_counts,
-                area_averages, price_counts, capacity_counts`,
-  );
+/** Uses three connections, with about a third of the work each. */
+export async function analyzeDirectoryTables(pool: Pool): Promise<void> {
+  await Promise.all([
+    executeStatement(pool, sql`ANALYZE academies, regions, areas`),
+    executeStatement(pool, sql`ANALYZE search_entries, academy_prices`),
+    executeStatement(
+      pool,
+      sql`ANALYZE courses, area_counts, area_averages, price_counts, capacity_counts`,
+    ),
+  ]);
 }
 
 /** Wraps an INSERT ... ON CONFLICT so that it returns WriteCounts. xmax is 0 in an inserted row. */

@@ -48,9 +48,7 @@ export async function runImportTransaction(
   });
 
   const { addedCount, changedCount, closedCount } = report.academies;
-  if (addedCount + changedCount + closedCount < MIN_LARGE_IMPORT_ACADEMY_COUNT) return;
-  await runInTransaction(context.pool, async (db) => {
-    await prepareImportTransaction(db);
-    await analyzeDirectoryTables(db);
-  });
+  if (addedCount + changedCount + closedCount >= MIN_LARGE_IMPORT_ACADEMY_COUNT) {
+    await analyzeDirectoryTables(context.pool);
+  }
 }

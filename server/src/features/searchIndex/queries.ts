@@ -1,4 +1,5 @@
 import sql, { raw, type Sql } from "sql-template-tag";
+import { bindJson } from "../../db/bindJson.ts";
 import { selectJsonArray } from "../../db/jsonArray.ts";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import type { IndexedAcademy } from "./indexedAcademy.ts";
@@ -55,19 +56,23 @@ export function createPriceInsert(prices: PriceRow[]): Sql {
   return sql`
     INSERT INTO academy_prices
       (academy_id, subject, grade_band, course_id, monthly_total_krw, search_name, dong_key)
-    SELECT * FROM jsonb_to_recordset(${JSON.stringify(prices)}) AS price (
+    SELECT * FROM jsonb_to_recordset(${bindJson(prices)}) AS price (
       "academyId" uuid, subject text, "gradeBand" text, "courseId" uuid, "monthlyTotalKRW" bigint,
       "searchName" text, "dongKey" text)`;
 }
 
 /** An unchanged entry is not written, because a write updates each of the table's many indexes. */
 export function createEntryUpsert(entries: SearchEntry[]): Sql {
+  // No token has a space, and PostgreSQL splits a text faster than it converts a JSON array.
+  const rows = entries.map((entry) => ({ ...entry, nameTokens: entry.nameTokens.join(" ") }));
   return sql`
     INSERT INTO search_entries AS entry (${listEntryColumns()})
-    SELECT * FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS incoming (
+    SELECT "academyId", "subjectMask", "gradeMask", capacity, "ratingRank", lat, lng, "monthlyTotals",
+      "searchName", "nameInitials", string_to_array("nameTokens", ' '), "sidoKey", "sigunguKey", "dongKey"
+    FROM jsonb_to_recordset(${bindJson(rows)}) AS incoming (
       "academyId" uuid, "subjectMask" integer, "gradeMask" integer, capacity integer,
       "ratingRank" float8, lat float8, lng float8, "monthlyTotals" jsonb, "searchName" text,
-      "nameInitials" text, "nameTokens" text[], "sidoKey" text, "sigunguKey" text, "dongKey" text)
+      "nameInitials" text, "nameTokens" text, "sidoKey" text, "sigunguKey" text, "dongKey" text)
     ON CONFLICT (academy_id) DO UPDATE SET (${listEntryColumns()}) = (${listEntryColumns("excluded.")})
     WHERE (${listEntryColumns("entry.")}) IS DISTINCT FROM (${listEntryColumns("excluded.")})`;
 }

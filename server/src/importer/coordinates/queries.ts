@@ -10,12 +10,12 @@ export interface BuildingPosition extends Position {
   sourceDate: string;
 }
 
-export function listBuildingPositions(db: Database, sido: string, buildingKeys: string[]) {
+export function listBuildingPositions(db: Database, sido: string) {
   return queryRows<Position & { buildingKey: string }>(
     db,
     sql`SELECT building_key AS "buildingKey", lat, lng
         FROM building_positions
-        WHERE sido = ${sido} AND building_key = ANY(${buildingKeys})`,
+        WHERE sido = ${sido}`,
   );
 }
 

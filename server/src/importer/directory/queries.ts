@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { bindJson } from "../../db/bindJson.ts";
 import { executeInBatches } from "../../db/executeInBatches.ts";
 import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
 import type { DirectoryRecord } from "./directoryRecord.ts";
@@ -18,7 +19,7 @@ function createRecordUpsert(records: DirectoryRecord[]): Sql {
   return sql`
     INSERT INTO directory_records (office_code, registration_number, fields, source_date,
                                    older_field_dates, last_listed_date, is_closed)
-    SELECT * FROM jsonb_to_recordset(${JSON.stringify(records)}) AS incoming (
+    SELECT * FROM jsonb_to_recordset(${bindJson(records)}) AS incoming (
       "officeCode" text, "registrationNumber" text, fields jsonb, "sourceDate" date,
       "olderFieldDates" jsonb, "lastListedDate" date, "isClosed" boolean)
     ON CONFLICT (office_code, registration_number) DO UPDATE

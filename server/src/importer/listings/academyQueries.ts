@@ -1,4 +1,5 @@
 import sql, { join, raw, type Sql } from "sql-template-tag";
+import { bindJson } from "../../db/bindJson.ts";
 import { queryRows, type Database } from "../../db/query.ts";
 import type { PublicAcademy } from "./listing.ts";
 
@@ -58,7 +59,7 @@ function selectIncomingAcademies(academies: IncomingAcademy[]): Sql {
   return sql`
     SELECT *, "sourceDate" AS source_date, "positionPrecision" AS position_precision,
            "courseSource" AS course_source, "courseSourceDate" AS course_source_date
-    FROM jsonb_to_recordset(${JSON.stringify(academies)}) AS academy (
+    FROM jsonb_to_recordset(${bindJson(academies)}) AS academy (
       id uuid, "sourceId" text, "registrationNumber" text, "sourceDate" date, status text,
       name text, type text, sido text, sigungu text, dong text, address text, phone text,
       subjects text[], grades text[], capacity integer, lat float8, lng float8,

@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { bindJson } from "../../db/bindJson.ts";
 import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import type { StoredCourse } from "./listing.ts";
 
@@ -23,7 +24,7 @@ export function createCourseInsert(courses: StoredCourse[]): Sql {
   return sql`
     INSERT INTO courses (id, academy_id, sort_index, name, subjects, grade_bands, monthly_fee_krw,
                          monthly_minutes, are_minutes_estimated, extras, is_regular)
-    SELECT * FROM jsonb_to_recordset(${JSON.stringify(courses)}) AS incoming (
+    SELECT * FROM jsonb_to_recordset(${bindJson(courses)}) AS incoming (
       id uuid, "academyId" uuid, "sortIndex" integer, name text, subjects text[],
       "gradeBands" text[], "monthlyFeeKRW" integer, "monthlyMinutes" integer,
       "areMinutesEstimated" boolean, extras jsonb, "isRegular" boolean)`;

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from "../../collections.ts";
+import { groupItems, splitIntoBatches } from "../../collections.ts";
 import { executeInBatches } from "../../db/executeInBatches.ts";
 import type { Database } from "../../db/query.ts";
 import { listBuildingPositions } from "../coordinates/queries.ts";
@@ -14,14 +14,12 @@ import { createListingInsert } from "./createListingInsert.ts";
 import { locateRecords, type LocatedRecord } from "./locateRecords.ts";
 import { updateListings } from "./updateListings.ts";
 
-/** Reads the tuition and positions of `records`, and returns a function that builds their listings. */
-async function loadListingBuilder(db: Database, sido: string, records: LocatedRecord[]) {
-  const matchKeys = records.flatMap((record) => record.matchKey ?? []);
-  const schedules = await listTuitionSchedules(db, sido, matchKeys);
+/** Reads the tuition and positions of `sido`, and returns a function that builds its listings. */
+async function loadListingBuilder(db: Database, sido: string) {
+  const schedules = await listTuitionSchedules(db, sido);
   const schedulesByKey = new Map(schedules.map((schedule) => [schedule.matchKey, schedule]));
 
-  const buildingKeys = records.flatMap((record) => record.buildingKey ?? []);
-  const positions = await listBuildingPositions(db, sido, buildingKeys);
+  const positions = await listBuildingPositions(db, sido);
   const positionsByKey = new Map(positions.map((position) => [position.buildingKey, position]));
 
   return (record: LocatedRecord) =>
@@ -38,7 +36,7 @@ async function saveListings(
   records: LocatedRecord[],
 ) {
   const { db } = transaction;
-  const buildRecordListing = await loadListingBuilder(db, sido, records);
+  const buildRecordListing = await loadListingBuilder(db, sido);
   const sourceIds = records.map(({ record }) => getSourceId(record));
   const storedAcademies = await listStoredAcademies(db, sourceIds);
   const storedBySourceId = new Map(storedAcademies.map((academy) => [academy.sourceId, academy]));
@@ -46,7 +44,12 @@ async function saveListings(
     storedBySourceId.get(getSourceId(record));
 
   const newRecords = records.filter((record) => !findStoredAcademy(record));
-  await executeInBatches(db, newRecords, (batch) =>
+  // Inserting a dong's academies together keeps their rows and index entries on few pages.
+  const newRecordsByDong = groupItems(
+    newRecords,
+    ({ region }) => `${region?.sigungu}/${region?.dong}`,
+  );
+  await executeInBatches(db, [...newRecordsByDong.values()].flat(), (batch) =>
     createListingInsert(transaction, batch.map(buildRecordListing)),
   );
 

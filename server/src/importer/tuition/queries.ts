@@ -4,12 +4,12 @@ import type { WriteCounts } from "../ImportReport.ts";
 import { countUpsertedRows } from "../queries.ts";
 import type { TuitionSchedule } from "./tuitionRow.ts";
 
-export function listTuitionSchedules(db: Database, sido: string, matchKeys: string[]) {
+export function listTuitionSchedules(db: Database, sido: string) {
   return queryRows<TuitionSchedule>(
     db,
     sql`SELECT sido, match_key AS "matchKey", courses, source_date AS "sourceDate"
         FROM tuition_schedules
-        WHERE sido = ${sido} AND match_key = ANY(${matchKeys})`,
+        WHERE sido = ${sido}`,
   );
 }
 
