@@ -61,8 +61,7 @@ export function createPriceInsert(prices: PriceRow[]): Sql {
       "searchName" text, "dongKey" text)`;
 }
 
-/** An unchanged entry is not written, because a write updates each of the table's many indexes. */
-export function createEntryUpsert(entries: SearchEntry[]): Sql {
+export function createEntryInsert(entries: SearchEntry[]): Sql {
   // No token has a space, and PostgreSQL splits a text faster than it converts a JSON array.
   const rows = entries.map((entry) => ({ ...entry, nameTokens: entry.nameTokens.join(" ") }));
   return sql`
@@ -72,11 +71,10 @@ export function createEntryUpsert(entries: SearchEntry[]): Sql {
     FROM jsonb_to_recordset(${bindJson(rows)}) AS incoming (
       "academyId" uuid, "subjectMask" integer, "gradeMask" integer, capacity integer,
       "ratingRank" float8, lat float8, lng float8, "monthlyTotals" jsonb, "searchName" text,
-      "nameInitials" text, "nameTokens" text, "sidoKey" text, "sigunguKey" text, "dongKey" text)
-    ON CONFLICT (academy_id) DO UPDATE SET (${listEntryColumns()}) = (${listEntryColumns("excluded.")})
-    WHERE (${listEntryColumns("entry.")}) IS DISTINCT FROM (${listEntryColumns("excluded.")})`;
+      "nameInitials" text, "nameTokens" text, "sidoKey" text, "sigunguKey" text, "dongKey" text)`;
 }
 
+/** An unchanged entry is not written, because a write updates each of the table's many indexes. */
 export async function replaceIndexRows(
   db: Database,
   academyIds: string[],
@@ -92,6 +90,10 @@ export async function replaceIndexRows(
   );
   await executeStatement(
     db,
-    sql`WITH price AS (${createPriceInsert(prices)}) ${createEntryUpsert(entries)}`,
+    sql`
+      WITH price AS (${createPriceInsert(prices)})
+      ${createEntryInsert(entries)}
+      ON CONFLICT (academy_id) DO UPDATE SET (${listEntryColumns()}) = (${listEntryColumns("excluded.")})
+      WHERE (${listEntryColumns("entry.")}) IS DISTINCT FROM (${listEntryColumns("excluded.")})`,
   );
 }

@@ -1,6 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import { createIndexRows } from "../../features/searchIndex/indexRows.ts";
-import { createEntryUpsert, createPriceInsert } from "../../features/searchIndex/queries.ts";
+import { createEntryInsert, createPriceInsert } from "../../features/searchIndex/queries.ts";
 import type { ImportTransaction } from "../runImport.ts";
 import { createAcademyInsert } from "./academyQueries.ts";
 import { createCourseInsert } from "./courseQueries.ts";
@@ -46,5 +46,5 @@ export function createListingInsert(
     WITH new_academy AS (${createAcademyInsert(academies, startedAt)}),
       new_course AS (${createCourseInsert(courses)}),
       new_price AS (${createPriceInsert(prices)})
-    ${createEntryUpsert(entries)}`;
+    ${createEntryInsert(entries)}`;
 }
