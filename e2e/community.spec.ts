@@ -62,7 +62,7 @@ test("the owner answers a question from its notification", async ({ app, page, s
   await page.getByLabel("Your reply").fill("Yes, on weekdays.");
   await app.pressButton("Send");
 
-  await expect(page.getByText("Director", { exact: true })).toBeVisible();
+  await expect(page.getByText("Director", { exact: true }).filter({ visible: true })).toBeVisible();
   await expect(page.getByText("Yes, on weekdays.")).toBeVisible();
 });
 

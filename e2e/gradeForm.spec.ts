@@ -25,7 +25,10 @@ test.describe("after 60 scores are typed in a form of 1,200 students", () => {
   test("a row that was unmounted shows its input again", async ({ page }) => {
     await expect(page.getByLabel("Score for Student 0012")).toHaveCount(0);
 
-    await page.mouse.wheel(0, -100_000);
+    await expect(async () => {
+      await page.mouse.wheel(0, -400);
+      await expect(page.getByLabel("Score for Student 0012")).toBeAttached({ timeout: 100 });
+    }).toPass({ intervals: [0] });
 
     await expect(page.getByLabel("Score for Student 0012")).toHaveValue("75");
     await expect(page.getByLabel("Comment for Student 0012")).toHaveValue("Well done");

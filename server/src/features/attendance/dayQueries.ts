@@ -41,7 +41,7 @@ export async function getAttendanceBook(
   key: BookKey,
   today: string,
 ): Promise<WithJsonText<AttendanceBook>> {
-  const academyId = key.academyId;
+  const { academyId } = key;
   const date = sql`${key.date}::date`;
   const isPastDate = sql`${key.date < today}::boolean`;
   const { entriesJson, ...book } = await queryRow<BookRow>(
