@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { executeStatement, queryRow, type Database } from "../../db/query.ts";
-import type { Session } from "../sessions/queries.ts";
+import { selectLinkColumns, type Session } from "../sessions/queries.ts";
 
 /** Call it before `lockUser`: pairing and unpairing lock the child before its student. */
 export async function lockLinkedChild(db: Database, studentUserId: string) {
@@ -14,10 +14,7 @@ export async function lockLinkedChild(db: Database, studentUserId: string) {
 export function getUserLinks(db: Database, userId: string) {
   return queryRow<Pick<Session, "childIds" | "linkedChildId" | "ownedAcademyId">>(
     db,
-    sql`
-      SELECT to_json(ARRAY(SELECT child_id FROM guardians WHERE user_id = ${userId})) AS "childIds",
-        (SELECT id FROM children WHERE linked_student_user_id = ${userId}) AS "linkedChildId",
-        (SELECT academy_id FROM academy_owners WHERE user_id = ${userId}) AS "ownedAcademyId"`,
+    sql`SELECT ${selectLinkColumns(userId)}`,
   );
 }
 

@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, queryOptionalRow, type Database } from "../../db/query.ts";
 import type { Role } from "../../domain/enums.ts";
 
@@ -17,15 +17,21 @@ export interface Session {
 
 export type PairedStudent = Session & { linkedChildId: string };
 
+/** The childIds, linkedChildId and ownedAcademyId columns of a Session. */
+export function selectLinkColumns(userId: Sql | string): Sql {
+  return sql`
+    to_json(ARRAY(SELECT child_id FROM guardians WHERE user_id = ${userId})) AS "childIds",
+    (SELECT id FROM children WHERE linked_student_user_id = ${userId}) AS "linkedChildId",
+    (SELECT academy_id FROM academy_owners WHERE user_id = ${userId}) AS "ownedAcademyId"`;
+}
+
 export function findSessionByTokenHash(db: Database, tokenHash: Buffer, now: Date) {
   return queryOptionalRow<Session & { expiresAt: string }>(
     db,
     sql`
       SELECT sessions.id AS "sessionId", users.id AS "userId", users.role,
         sessions.expires_at AS "expiresAt",
-        to_json(ARRAY(SELECT child_id FROM guardians WHERE user_id = users.id)) AS "childIds",
-        (SELECT id FROM children WHERE linked_student_user_id = users.id) AS "linkedChildId",
-        (SELECT academy_id FROM academy_owners WHERE user_id = users.id) AS "ownedAcademyId"
+        ${selectLinkColumns(sql`users.id`)}
       FROM sessions
       JOIN users ON users.id = sessions.user_id
       WHERE sessions.token_hash = ${tokenHash} AND sessions.expires_at > ${now}`,
