@@ -3,15 +3,15 @@ import { setUpTestApi } from "../test/testApi.ts";
 
 const api = setUpTestApi();
 
-it("marks an API response as JSON that must not be sniffed, stored or sent without TLS", async () => {
+it.each([
+  ["content-type", "application/json; charset=utf-8"],
+  ["x-content-type-options", "nosniff"],
+  ["cache-control", "no-store"],
+  ["strict-transport-security", expect.stringContaining("max-age")],
+])("sets the %s header of an API response", async (headerName, expectedValue) => {
   const { headers } = await api.guest.get("/regions");
 
-  expect(headers).toMatchObject({
-    "content-type": "application/json; charset=utf-8",
-    "x-content-type-options": "nosniff",
-    "cache-control": "no-store",
-    "strict-transport-security": expect.stringContaining("max-age"),
-  });
+  expect(headers[headerName]).toEqual(expectedValue);
 });
 
 it("gives the account deletion page a content security policy", async () => {
