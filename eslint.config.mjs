@@ -31,6 +31,23 @@ const HERMES_MISSING_OPTIONS = [
   "Property[key.name='signDisplay']",
 ];
 
+// From the top down. A directory of src/ imports only from its own layer and from those below it.
+const LAYERS = [
+  ["navigation"],
+  ["screens"],
+  ["components"],
+  ["hooks"],
+  ["sync"],
+  ["cache"],
+  ["api", "constants", "locales", "services", "state", "types", "utils"],
+].map((directoryNames) => directoryNames.map((name) => `src/${name}`));
+
+const LAYER_ZONES = LAYERS.slice(0, -1).map((layer, index) => ({
+  from: layer,
+  target: LAYERS.slice(index + 1).flat(),
+  message: "Imports point down the LAYERS of eslint.config.mjs.",
+}));
+
 export default defineConfig(
   { ignores: ["server", "**/dist", "**/.expo", ".cache", "assets", "src/api/schema.ts"] },
   expoConfig,
@@ -66,6 +83,10 @@ export default defineConfig(
     files: ["index.ts", "App.tsx", "src/**"],
     ignores: TEST_FILES,
     rules: {
+      "import/no-restricted-paths": [
+        "error",
+        { basePath: import.meta.dirname, zones: LAYER_ZONES },
+      ],
       "no-restricted-globals": ["error", { name: "__DEV__", message: "Pass stand-ins from dev/." }],
       "no-restricted-properties": [
         "error",

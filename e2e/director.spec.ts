@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "./support/fixtures";
 import { listPushes } from "./support/pushes";
-import { fillClaimForm, fillStudyRoomForm, getTestRegistry } from "./support/verification";
+import { fillVerificationForm, fillStudyRoomForm, getTestRegistry } from "./support/verification";
 
 test(
   "a tuition change is pushed to a parent who saved the academy",
@@ -56,7 +56,11 @@ test(
     await app.launch({ user: await server.createUser("director") });
     await app.openTab("Home");
 
-    await fillClaimForm(app, t, { ...registry, academyName: registry.tradeName, businessNo });
+    await fillVerificationForm(app, t, {
+      ...registry,
+      academyName: registry.tradeName,
+      businessNo,
+    });
     await app.pressButton("Submit");
 
     await expect(page.getByText("That isn't a valid business number.")).toBeVisible();
@@ -64,13 +68,18 @@ test(
   },
 );
 
-test("a director corrects a rejected claim and is verified", async ({ app, page, server, t }) => {
+test("a director corrects a rejected verification and is verified", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
   const { representativeName, numbers } = await getTestRegistry(server);
   const academyName = `인증확인학원 ${randomUUID().slice(0, 8)}`;
-  await server.postDevRoute("/claimable-academies", { name: academyName });
+  await server.postDevRoute("/verifiable-academies", { name: academyName });
   await app.launch({ user: await server.createUser("director") });
   await app.openTab("Home");
-  await fillClaimForm(app, t, {
+  await fillVerificationForm(app, t, {
     academyName,
     businessNo: numbers.matching,
     representativeName,
@@ -101,7 +110,7 @@ test("an approved study room is published without its unit number", async ({
   await app.pressButton("Submit");
   await expect(page.getByText(t("verification.reason.operatorReview.title"))).toBeVisible();
 
-  await server.postDevRoute("/claim-decisions", { userId: user.id, decision: "approve" });
+  await server.postDevRoute("/verification-decisions", { userId: user.id, decision: "approve" });
 
   const { academy } = await server.callApi(user, "getOwnership", {});
   await app.openScreen("AcademyDetail", { academyId: academy.id });

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { addNumberedStudents } from "./support/messages";
+import { addNumberedStudents } from "./support/inbox";
 import { createRosterFamily } from "./support/roster";
 
 const TYPED_SCORE_COUNT = 60;

@@ -1,7 +1,9 @@
 import eslint from "@eslint/js";
 import vitest from "@vitest/eslint-plugin";
+import importPlugin from "eslint-plugin-import";
 import { defineConfig } from "eslint/config";
 import tseslint from "typescript-eslint";
+import { importZones } from "./eslint.importZones.js";
 
 export default defineConfig(
   { ignores: ["dist"] },
@@ -23,7 +25,12 @@ export default defineConfig(
   {
     files: ["src/**"],
     ignores: ["**/*.test.ts"],
+    plugins: { import: importPlugin },
     rules: {
+      "import/no-restricted-paths": [
+        "error",
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
       "no-restricted-imports": [
         "error",
         { patterns: [{ group: ["**/dev/**"], message: "src/ must not import from dev/." }] },

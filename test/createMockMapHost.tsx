@@ -1,6 +1,6 @@
 import { useImperativeHandle } from "react";
 import { View } from "react-native";
-import { parseAppMessage, type AppMessage } from "../src/components/map/messages";
+import { parseAppMessage, type AppMessage } from "../src/utils/map/messages";
 import type { MapWebViewProps } from "../src/services/mapHost";
 
 /**

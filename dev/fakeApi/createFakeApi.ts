@@ -9,7 +9,7 @@ import { createFavoriteRoutes } from "./routes/favorites";
 import { createHealthRoutes } from "./routes/health";
 import { createInquiryRoutes } from "./routes/inquiries";
 import { createMarkerRoutes } from "./routes/markers";
-import { createMessageRoutes } from "./routes/messages";
+import { createInboxRoutes } from "./routes/inbox";
 import { createNotificationRoutes } from "./routes/notifications";
 import { createRosterRoutes } from "./routes/roster";
 import { createSafetyRoutes } from "./routes/safety";
@@ -31,7 +31,7 @@ export function createFakeApi() {
     health: createHealthRoutes(),
     inquiries: createInquiryRoutes(),
     markers: createMarkerRoutes(),
-    messages: createMessageRoutes(),
+    messages: createInboxRoutes(),
     notifications: createNotificationRoutes(),
     roster: createRosterRoutes(),
     safety: createSafetyRoutes(),

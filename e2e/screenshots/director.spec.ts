@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "../support/fixtures";
 import { listPushes } from "../support/pushes";
-import { fillClaimForm, fillStudyRoomForm, getTestRegistry } from "../support/verification";
+import { fillVerificationForm, fillStudyRoomForm, getTestRegistry } from "../support/verification";
 
 const LONG_ACADEMY_NAME = "대치프리미엄영재사고력수학과학논술입시전문학원 제2캠퍼스 중등심화관";
 
@@ -9,20 +9,20 @@ test("verification form", async ({ app, page, server, t, captureScreen }) => {
   await app.launch({ user: await server.createUser("director") });
   await app.openTab("Home");
   await captureScreen("director-home-unverified");
-  await fillClaimForm(app, t, {
+  await fillVerificationForm(app, t, {
     academyName: "한걸음수학학원",
     businessNo: "1234567890",
     representativeName: "김예시",
     openingDate: "19.3.4",
   });
   await app.pressButton(t("verification.form.submit"));
-  await captureScreen("director-claim-checksum");
+  await captureScreen("director-verification-checksum");
   await page.getByRole("radio", { name: t("verification.form.unlisted") }).click();
   await app.simulateDevice({ isOffline: true });
-  await captureScreen("director-claim-study-room-offline");
+  await captureScreen("director-verification-study-room-offline");
 });
 
-test("claim states", async ({ app, page, server, t, captureScreen }) => {
+test("verification states", async ({ app, page, server, t, captureScreen }) => {
   const { numbers, representativeName, openingDate } = await getTestRegistry(server);
   const { academy } = await server.createAcademyOwner(LONG_ACADEMY_NAME);
   const user = await server.createUser("director");
@@ -33,7 +33,7 @@ test("claim states", async ({ app, page, server, t, captureScreen }) => {
       representativeName,
       openingDate,
     };
-    await server.callApi(user, "submitClaim", { body });
+    await server.callApi(user, "submitVerification", { body });
     await app.launch({ user });
     await app.openTab("Home");
     await expect(page.getByText(numbers[state].slice(5))).toBeVisible();
@@ -49,7 +49,7 @@ test("operator decisions", async ({ app, page, server, t, captureScreen }) => {
 
   async function decideAndTapPush(decision: string, reason?: string) {
     const previousCount = (await listPushes(server, user)).length;
-    await server.postDevRoute("/claim-decisions", { userId: user.id, decision, reason });
+    await server.postDevRoute("/verification-decisions", { userId: user.id, decision, reason });
     await expect.poll(() => listPushes(server, user)).toHaveLength(previousCount + 1);
     await app.simulateDevice({ tappedNotification: (await listPushes(server, user)).at(-1) });
   }
@@ -59,7 +59,7 @@ test("operator decisions", async ({ app, page, server, t, captureScreen }) => {
   const businessNo = registry.numbers.matching;
   await fillStudyRoomForm(app, t, { ...registry, academyName: "도담공부방", businessNo });
   await page.getByText(t("verification.studyRoom.note")).scrollIntoViewIfNeeded();
-  await captureScreen("director-claim-study-room");
+  await captureScreen("director-verification-study-room");
   await app.pressButton(t("verification.form.submit"));
   await page.getByText(t("notifications.prompt.title")).hover();
   await captureScreen("notifications-prompt");

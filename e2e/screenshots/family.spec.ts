@@ -18,7 +18,7 @@ test("sample household", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("family-dashboard-loaded");
 
   await page
-    .getByRole("group", { name: t("family.spending.chart") })
+    .getByRole("group", { name: t("family.household.chart") })
     .getByRole("button")
     .nth(4)
     .click();

@@ -3,7 +3,7 @@ import type { DeviceSimulation } from "../../dev/deviceSimulation";
 import { SESSION_STORAGE_KEY, SIMULATION_STORAGE_KEY } from "../../dev/storageKeys";
 import { endpoints } from "../../src/api/endpoints";
 import type { OperationId } from "../../src/api/types";
-import type { RootStackParamList, TabParamList } from "../../src/navigation/types";
+import type { RootStackParamList, TabParamList } from "../../src/types/navigation";
 import { API_PORT } from "./ports";
 import type { TestUser } from "./ServerDriver";
 

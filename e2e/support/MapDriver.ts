@@ -1,5 +1,5 @@
 import { expect, type FrameLocator, type Locator, type Page } from "@playwright/test";
-import type { MapMarker } from "../../src/components/map/messages";
+import type { MapMarker } from "../../src/utils/map/messages";
 
 /** The map that is on screen. */
 export class MapDriver {

@@ -22,7 +22,7 @@ interface BusinessInput {
   openingDate: string;
 }
 
-type ClaimInput = BusinessInput & { academyName: string };
+type VerificationInput = BusinessInput & { academyName: string };
 
 async function fillBusinessFields({ page }: AppDriver, t: TFunction, input: BusinessInput) {
   for (const field of ["businessNo", "representativeName", "openingDate"] as const) {
@@ -31,7 +31,7 @@ async function fillBusinessFields({ page }: AppDriver, t: TFunction, input: Busi
 }
 
 /** Opens the verification form from My Academy and fills it. */
-export async function fillClaimForm(app: AppDriver, t: TFunction, input: ClaimInput) {
+export async function fillVerificationForm(app: AppDriver, t: TFunction, input: VerificationInput) {
   const { page } = app;
   await app.pressButton(t("verification.intro.start"));
   await page.getByText(t("verification.form.academyPlaceholder")).click();
@@ -43,7 +43,7 @@ export async function fillClaimForm(app: AppDriver, t: TFunction, input: ClaimIn
 }
 
 /** Opens the verification form from My Academy and fills it for a study room in 대치동. */
-export async function fillStudyRoomForm(app: AppDriver, t: TFunction, input: ClaimInput) {
+export async function fillStudyRoomForm(app: AppDriver, t: TFunction, input: VerificationInput) {
   const { page } = app;
   const directory = new DirectoryDriver(page, t);
   await app.pressButton(t("verification.intro.start"));

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import { feature } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
-import { containsPoint } from "../../src/components/map/geography";
-import type { MapBounds, MapPoint } from "../../src/components/map/messages";
+import { containsPoint } from "../../src/utils/map/geography";
+import type { MapBounds, MapPoint } from "../../src/utils/map/messages";
 
 type LandTopology = Topology<{ land: GeometryCollection }>;
 

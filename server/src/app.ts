@@ -2,7 +2,7 @@ import express, { type Express } from "express";
 import helmet from "helmet";
 import type { Dependencies } from "./dependencies.ts";
 import { ApiError } from "./errors/ApiError.ts";
-import { renderAccountDeletionPage } from "./features/support/accountDeletionPage.ts";
+import { renderAccountDeletionPage } from "./features/workflows/support/accountDeletionPage.ts";
 import { createRouter } from "./http/createRouter.ts";
 import { createErrorHandler } from "./http/errorHandler.ts";
 import { createRateLimit } from "./http/rateLimit.ts";

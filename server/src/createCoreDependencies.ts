@@ -1,6 +1,6 @@
 import type { Logger } from "pino";
 import { createPool } from "./db/pool.ts";
-import { createReportGenerator } from "./features/reports/model/reportGenerator.ts";
+import { createReportGenerator } from "./features/academy/reports/model/reportGenerator.ts";
 import type { ServerSettings } from "./settings.ts";
 import { systemClock } from "./time/clock.ts";
 

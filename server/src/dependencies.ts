@@ -1,7 +1,7 @@
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 import type { Database } from "./db/query.ts";
-import type { ReportGenerator } from "./features/reports/model/reportGenerator.ts";
+import type { ReportGenerator } from "./features/academy/reports/model/reportGenerator.ts";
 import type { BusinessRegistry } from "./integrations/businessRegistry/BusinessRegistry.ts";
 import type { Mailer } from "./integrations/mail/Mailer.ts";
 import type { PushSender } from "./integrations/push/PushSender.ts";

@@ -1,41 +1,41 @@
-import { academyRoutes } from "./features/academies/routes.ts";
-import { accountRoutes } from "./features/account/routes.ts";
-import { attendanceRoutes } from "./features/attendance/routes.ts";
-import { authRoutes } from "./features/auth/routes.ts";
-import { childRoutes } from "./features/children/routes.ts";
-import { comparisonRoutes } from "./features/comparisons/routes.ts";
-import { enrollmentRoutes } from "./features/enrollments/routes.ts";
-import { entranceRoutes } from "./features/entrance/routes.ts";
-import { favoriteRoutes } from "./features/favorites/routes.ts";
-import { gradeRoutes } from "./features/grades/routes.ts";
-import { healthRoutes } from "./features/health/routes.ts";
-import { inboxRoutes } from "./features/inbox/routes.ts";
-import { inquiryRoutes } from "./features/inquiries/routes.ts";
-import { linkingRoutes } from "./features/linking/routes.ts";
-import { listingRoutes } from "./features/listing/routes.ts";
-import { markerRoutes } from "./features/markers/routes.ts";
-import { moderationRoutes } from "./features/moderation/routes.ts";
-import { noticeRoutes } from "./features/notices/routes.ts";
+import { academyRoutes } from "./features/directory/academies/routes.ts";
+import { accountRoutes } from "./features/workflows/account/routes.ts";
+import { attendanceRoutes } from "./features/academy/attendance/routes.ts";
+import { signInRoutes } from "./features/workflows/account/signInRoutes.ts";
+import { childRoutes } from "./features/family/children/routes.ts";
+import { comparisonRoutes } from "./features/directory/comparisons/routes.ts";
+import { enrollmentRoutes } from "./features/family/enrollments/routes.ts";
+import { entranceRoutes } from "./features/academy/entrance/routes.ts";
+import { favoriteRoutes } from "./features/directory/favorites/routes.ts";
+import { gradeRoutes } from "./features/academy/grades/routes.ts";
+import { healthRoutes } from "./features/workflows/health/routes.ts";
+import { inboxRoutes } from "./features/academy/inbox/routes.ts";
+import { inquiryRoutes } from "./features/academy/inquiries/routes.ts";
+import { linkingRoutes } from "./features/family/linking/routes.ts";
+import { listingRoutes } from "./features/academy/listing/routes.ts";
+import { markerRoutes } from "./features/directory/markers/routes.ts";
+import { moderationRoutes } from "./features/community/moderation/routes.ts";
+import { noticeRoutes } from "./features/academy/notices/routes.ts";
 import { notificationRoutes } from "./features/notifications/routes.ts";
-import { paymentRoutes } from "./features/payments/routes.ts";
-import { postRoutes } from "./features/posts/routes.ts";
-import { pricePositionRoutes } from "./features/pricePosition/routes.ts";
-import { questionRoutes } from "./features/questions/routes.ts";
-import { regionRoutes } from "./features/regions/routes.ts";
-import { reportRoutes } from "./features/reports/routes.ts";
-import { reviewRoutes } from "./features/reviews/routes.ts";
-import { rosterRoutes } from "./features/roster/routes.ts";
-import { safetyRoutes } from "./features/safety/routes.ts";
-import { spendingRoutes } from "./features/spending/routes.ts";
-import { supportRoutes } from "./features/support/routes.ts";
-import { verificationRoutes } from "./features/verification/routes.ts";
+import { paymentRoutes } from "./features/academy/payments/routes.ts";
+import { postRoutes } from "./features/community/posts/routes.ts";
+import { pricePositionRoutes } from "./features/academy/pricePosition/routes.ts";
+import { questionRoutes } from "./features/community/questions/routes.ts";
+import { regionRoutes } from "./features/directory/regions/routes.ts";
+import { reportRoutes } from "./features/academy/reports/routes.ts";
+import { reviewRoutes } from "./features/community/reviews/routes.ts";
+import { rosterRoutes } from "./features/academy/roster/routes.ts";
+import { rosterLinkRoutes } from "./features/academy/rosterLinks/routes.ts";
+import { safetyRoutes } from "./features/family/safety/routes.ts";
+import { householdRoutes } from "./features/family/household/routes.ts";
+import { supportRoutes } from "./features/workflows/support/routes.ts";
+import { verificationRoutes } from "./features/academy/verification/routes.ts";
 import type { Route } from "./http/defineRoute.ts";
 
 export const routes: Route[] = [
   ...academyRoutes,
   ...accountRoutes,
   ...attendanceRoutes,
-  ...authRoutes,
   ...childRoutes,
   ...comparisonRoutes,
   ...enrollmentRoutes,
@@ -43,6 +43,7 @@ export const routes: Route[] = [
   ...favoriteRoutes,
   ...gradeRoutes,
   ...healthRoutes,
+  ...householdRoutes,
   ...inboxRoutes,
   ...inquiryRoutes,
   ...linkingRoutes,
@@ -58,9 +59,10 @@ export const routes: Route[] = [
   ...regionRoutes,
   ...reportRoutes,
   ...reviewRoutes,
+  ...rosterLinkRoutes,
   ...rosterRoutes,
   ...safetyRoutes,
-  ...spendingRoutes,
+  ...signInRoutes,
   ...supportRoutes,
   ...verificationRoutes,
 ];

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { CourseEdit } from "../src/features/listing/schemas.ts";
+import type { CourseEdit } from "../src/features/academy/listing/schemas.ts";
 
 export function createCourseEdit(overrides: Partial<CourseEdit> = {}): CourseEdit {
   return {

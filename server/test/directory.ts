@@ -1,4 +1,4 @@
-import { searchResultSchema } from "../src/features/academies/searchSchemas.ts";
+import { searchResultSchema } from "../src/features/directory/academies/searchSchemas.ts";
 import type { TestApi } from "./testApi.ts";
 
 export async function getAcademy(api: TestApi, { id }: { id: string }): Promise<unknown> {

@@ -1,4 +1,4 @@
-import { inboxItemSchema } from "../src/features/inbox/schemas.ts";
+import { inboxItemSchema } from "../src/features/academy/inbox/schemas.ts";
 import { createPageSchema } from "../src/http/pagination.ts";
 import type { TestApi } from "./testApi.ts";
 

@@ -1,6 +1,6 @@
 import type { AcademyFields } from "../dev/factories/academies.ts";
 import { createAcademyOwner } from "../dev/factories/academyOwners.ts";
-import type { AcademyProfileChanges, CourseEdit } from "../src/features/listing/schemas.ts";
+import type { AcademyProfileChanges, CourseEdit } from "../src/features/academy/listing/schemas.ts";
 import { getAcademy } from "./directory.ts";
 import type { TestApi } from "./testApi.ts";
 

@@ -1,5 +1,5 @@
 import { SHARED_POSITION } from "../dev/factories/locationShares.ts";
-import { childLocationSchema } from "../src/features/safety/schemas.ts";
+import { childLocationSchema } from "../src/features/family/safety/schemas.ts";
 import { dumpTables } from "./dumpTables.ts";
 import type { TestApi } from "./testApi.ts";
 

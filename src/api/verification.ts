@@ -5,10 +5,10 @@ export function getOwnership(options: RequestOptions) {
   return callApi("getOwnership", {}, options);
 }
 
-export function submitClaim(body: RequestBody<"submitClaim">) {
-  return callApi("submitClaim", { body });
+export function submitVerification(body: RequestBody<"submitVerification">) {
+  return callApi("submitVerification", { body });
 }
 
-export function withdrawClaim() {
-  return callApi("withdrawClaim", {});
+export function withdrawVerification() {
+  return callApi("withdrawVerification", {});
 }

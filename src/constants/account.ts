@@ -1,5 +1,5 @@
 import type { Schemas } from "../api/types";
-import type { IconTileProps } from "../components/ui/IconTile";
+import type { IconTileProps } from "../types/icons";
 
 export const ROLES: Schemas["Role"][] = ["parent", "student", "director"];
 

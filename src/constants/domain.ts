@@ -1,6 +1,6 @@
 import { enumValues } from "../api/enumValues";
 import type { Schemas } from "../api/types";
-import type { IconName } from "../components/ui/Icon";
+import type { IconName } from "../types/icons";
 import type { Tone } from "./theme";
 
 export const SUBJECTS: readonly Schemas["Subject"][] = enumValues.Subject;

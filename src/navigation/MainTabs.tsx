@@ -8,7 +8,7 @@ import { SearchScreen } from "../screens/Search";
 import { StudentHomeScreen } from "../screens/StudentHome";
 import { useSession } from "../state/session";
 import { TabBar } from "./TabBar";
-import type { TabParamList } from "./types";
+import type { TabParamList } from "../types/navigation";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

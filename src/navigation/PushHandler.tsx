@@ -7,7 +7,7 @@ import { usePushRegistration } from "../hooks/device/usePushRegistration";
 import { useDeviceServices } from "../services/DeviceServices";
 import type { DeviceNotification } from "../services/notifications";
 import { useSession } from "../state/session";
-import { createNotificationAction } from "./notificationRoutes";
+import { createNotificationAction } from "../utils/notificationRoutes";
 
 const pushDataSchema = v.object({
   notificationId: v.string(),

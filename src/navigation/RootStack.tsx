@@ -10,7 +10,7 @@ import { directorScreens } from "./groups/director";
 import { directoryScreens } from "./groups/directory";
 import { familyScreens } from "./groups/family";
 import { inquiryScreens } from "./groups/inquiry";
-import { messageScreens } from "./groups/message";
+import { inboxScreens } from "./groups/inbox";
 import { notificationScreens } from "./groups/notification";
 import { rosterScreens } from "./groups/roster";
 import { safetyScreens } from "./groups/safety";
@@ -44,7 +44,7 @@ export function RootStack({ onReady }: { onReady: () => void }) {
         {directoryScreens}
         {familyScreens}
         {inquiryScreens}
-        {messageScreens}
+        {inboxScreens}
         {notificationScreens}
         {rosterScreens}
         {safetyScreens}

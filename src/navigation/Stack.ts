@@ -1,4 +1,4 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { RootStackParamList } from "./types";
+import type { RootStackParamList } from "../types/navigation";
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();

@@ -8,7 +8,7 @@ import { useColors } from "../hooks/useColors";
 import { useComparisonCount } from "../state/comparison";
 import { useSession } from "../state/session";
 import { TabButton } from "./TabButton";
-import type { TabParamList } from "./types";
+import type { TabParamList } from "../types/navigation";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
-import type { RootStackParamList } from "./types";
+import type { RootStackParamList } from "../types/navigation";
 
 /** Navigates from code outside a screen. */
 export const navigationRef = createNavigationContainerRef<RootStackParamList>();

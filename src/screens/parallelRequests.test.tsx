@@ -9,7 +9,7 @@ import {
   signInAs,
   testEnvironment,
 } from "../../test/testEnvironment";
-import { createNotificationAction } from "../navigation/notificationRoutes";
+import { createNotificationAction } from "../utils/notificationRoutes";
 import { loadComparison } from "../sync/comparisonSync";
 import { getSeoulMonth, shiftMonth } from "../utils/dates";
 import { AcademyDetailScreen } from "./AcademyDetail";

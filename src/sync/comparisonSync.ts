@@ -2,7 +2,7 @@ import { hashKey } from "@tanstack/react-query";
 import { t } from "i18next";
 import { getComparison } from "../api/account";
 import { queryClient } from "../cache/queryClient";
-import { createAcademyQuery } from "../hooks/api/useAcademies";
+import { createAcademyQuery } from "../cache/academyQuery";
 import {
   MAX_COMPARED_ACADEMIES,
   replaceComparisonEntries,

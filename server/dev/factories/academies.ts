@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { AcademyType, GradeBand, Subject } from "../../src/domain/enums.ts";
-import { refreshSearchIndex } from "../../src/features/searchIndex/refreshSearchIndex.ts";
+import { refreshSearchIndex } from "../../src/features/directory/searchIndex/refreshSearchIndex.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 
 export interface CourseFields {

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Context } from "../../src/dependencies.ts";
-import type { AttendanceKind } from "../../src/features/attendance/schemas.ts";
-import { getEntrance, setEntrance } from "../../src/features/entrance/service.ts";
-import type { RosterEntryKey } from "../../src/features/roster/schemas.ts";
+import type { AttendanceKind } from "../../src/features/academy/attendance/schemas.ts";
+import { getEntrance, setEntrance } from "../../src/features/academy/entrance/service.ts";
+import type { RosterEntryKey } from "../../src/features/academy/rosterEntries/schemas.ts";
 import { parseSeoulDateTime } from "../../src/time/seoulTime.ts";
 import { insertRow, insertRows, type FactoryContext } from "./insertRow.ts";
 import { createRosterFamily } from "./roster.ts";

@@ -1,6 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { insertEnrollment, upsertFeeChange } from "../../src/features/enrollments/queries.ts";
-import type { FeeChange, FeeItem, NewEnrollment } from "../../src/features/enrollments/schemas.ts";
+import {
+  insertEnrollment,
+  upsertFeeChange,
+} from "../../src/features/family/enrollments/queries.ts";
+import type {
+  FeeChange,
+  FeeItem,
+  NewEnrollment,
+} from "../../src/features/family/enrollments/schemas.ts";
 import type { FactoryContext } from "./insertRow.ts";
 
 export function buildFeeItem(amountKRW: number, overrides: Partial<FeeItem> = {}): FeeItem {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import type { InquiryParties } from "../../src/features/inquiries/queries.ts";
-import type { InquiryChanges, NewInquiry } from "../../src/features/inquiries/schemas.ts";
+import type { InquiryParties } from "../../src/features/academy/inquiries/queries.ts";
+import type { InquiryChanges, NewInquiry } from "../../src/features/academy/inquiries/schemas.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 
 type InquiryOverrides = Partial<NewInquiry> & InquiryChanges & { createdAt?: Date };

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { addSeconds } from "date-fns";
-import { insertShare, updatePosition } from "../../src/features/safety/shareQueries.ts";
+import { insertShare, updatePosition } from "../../src/features/family/safety/shareQueries.ts";
 import {
   LOCATION_CONSENT,
   SHARE_DURATION_SECONDS,
-} from "../../src/features/safety/studentService.ts";
-import { findSession } from "../../src/features/sessions/service.ts";
+} from "../../src/features/family/safety/studentService.ts";
+import { findSession } from "../../src/features/identity/sessions/service.ts";
 import { createFamily } from "./families.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { refreshPostCounts } from "../../src/features/posts/countQueries.ts";
-import type { Post } from "../../src/features/posts/schemas.ts";
+import { refreshPostCounts } from "../../src/features/community/posts/countQueries.ts";
+import type { Post } from "../../src/features/community/posts/schemas.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 import { createUser } from "./users.ts";
 

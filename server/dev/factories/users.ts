@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Language, Role } from "../../src/domain/enums.ts";
-import { createSession } from "../../src/features/sessions/service.ts";
+import { createSession } from "../../src/features/identity/sessions/service.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 
 export interface UserFields {

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-import type { StoredVerification } from "../../src/features/verification/queries.ts";
+import type { StoredVerification } from "../../src/features/academy/verification/queries.ts";
 import { TEST_BUSINESS_NUMBERS, TEST_REPRESENTATIVE } from "../standIns/FixedBusinessRegistry.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 
 type VerificationFields = Pick<StoredVerification, "userId" | "academyId"> &
   Partial<Omit<StoredVerification, "academyName">>;
 
-/** Creates a verified claim by default. It does not create the academy_owners row. */
+/** Creates a verified verification by default. It does not create the academy_owners row. */
 export async function createVerification(context: FactoryContext, fields: VerificationFields) {
   const verification = {
     id: randomUUID(),

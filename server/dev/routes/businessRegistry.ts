@@ -1,11 +1,11 @@
 import type { Router } from "express";
 import { z } from "zod";
 import {
-  approveClaim,
-  rejectClaim,
+  approveVerification,
+  declineVerification,
   revokeOwnership,
-} from "../../src/features/verification/operatorService.ts";
-import { listVerifications } from "../../src/features/verification/queries.ts";
+} from "../../src/features/academy/verification/operatorService.ts";
+import { listVerifications } from "../../src/features/academy/verification/queries.ts";
 import type { DevContext } from "../devRoutes.ts";
 import { createAcademy } from "../factories/academies.ts";
 import {
@@ -21,18 +21,20 @@ const decisionBodySchema = z.object({
   reason: z.string().default(""),
 });
 
-/** Runs the operator's command on the claim of `userId`. */
-async function decideClaim(
+/** Runs the operator's command on the verification of `userId`. */
+async function decideVerification(
   context: DevContext,
   { userId, decision, reason }: z.output<typeof decisionBodySchema>,
 ) {
   const status = decision === "revoke" ? "verified" : "pending";
-  const claim = (await listVerifications(context.db, status)).find((row) => row.userId === userId);
-  if (!claim) throw new Error(`userId ${userId} has no ${status} claim`);
+  const verification = (await listVerifications(context.db, status)).find(
+    (row) => row.userId === userId,
+  );
+  if (!verification) throw new Error(`userId ${userId} has no ${status} verification`);
 
-  if (decision === "approve") return approveClaim(context, claim.id);
-  if (decision === "reject") return rejectClaim(context, claim.id, reason);
-  return revokeOwnership(context, z.uuid().parse(claim.academyId), reason);
+  if (decision === "approve") return approveVerification(context, verification.id);
+  if (decision === "reject") return declineVerification(context, verification.id, reason);
+  return revokeOwnership(context, z.uuid().parse(verification.academyId), reason);
 }
 
 export function addBusinessRegistryRoutes(router: Router, context: DevContext): void {
@@ -45,14 +47,14 @@ export function addBusinessRegistryRoutes(router: Router, context: DevContext): 
     });
   });
 
-  router.post("/claimable-academies", async (request, response) => {
+  router.post("/verifiable-academies", async (request, response) => {
     const academy = await createAcademy(context, academyBodySchema.parse(request.body));
     context.businessRegistry.tradeNames.add(academy.name);
     response.json(academy);
   });
 
-  router.post("/claim-decisions", async (request, response) => {
-    await decideClaim(context, decisionBodySchema.parse(request.body));
+  router.post("/verification-decisions", async (request, response) => {
+    await decideVerification(context, decisionBodySchema.parse(request.body));
     response.sendStatus(204);
   });
 }

@@ -1,5 +1,5 @@
 import type { Router } from "express";
-import { requestCodeSchema } from "../../src/features/auth/schemas.ts";
+import { requestCodeSchema } from "../../src/features/identity/signIn/schemas.ts";
 import type { StandIns } from "../createStandIns.ts";
 
 export function addSignInCodeRoutes(router: Router, { mailer }: StandIns): void {

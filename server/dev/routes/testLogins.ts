@@ -2,7 +2,7 @@ import type { Router } from "express";
 import { z } from "zod";
 import type { Context } from "../../src/dependencies.ts";
 import { roleSchema } from "../../src/domain/enums.ts";
-import { createSession } from "../../src/features/sessions/service.ts";
+import { createSession } from "../../src/features/identity/sessions/service.ts";
 import { createAcademyOwner } from "../factories/academyOwners.ts";
 import { createFamily } from "../factories/families.ts";
 import { createUser } from "../factories/users.ts";

@@ -1,4 +1,4 @@
-import { refreshSearchIndex } from "../../src/features/searchIndex/refreshSearchIndex.ts";
+import { refreshSearchIndex } from "../../src/features/directory/searchIndex/refreshSearchIndex.ts";
 import { formatSeoulDate } from "../../src/time/seoulTime.ts";
 import { insertRows, type FactoryContext } from "../factories/insertRow.ts";
 import { FEATURED_ACADEMIES, SAMPLE_CLASSES } from "./directoryFeatured.ts";

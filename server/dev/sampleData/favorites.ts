@@ -1,7 +1,7 @@
 import { subDays } from "date-fns";
 import sql from "sql-template-tag";
 import { queryRows } from "../../src/db/query.ts";
-import { insertFavorite } from "../../src/features/favorites/queries.ts";
+import { insertFavorite } from "../../src/features/directory/favorites/queries.ts";
 import type { FactoryContext } from "../factories/insertRow.ts";
 import { SAMPLE_USERS } from "./accounts.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";

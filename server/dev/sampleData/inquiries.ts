@@ -1,6 +1,6 @@
 import { subDays, subHours } from "date-fns";
 import type { ChildGrade } from "../../src/domain/enums.ts";
-import type { InquiryChanges } from "../../src/features/inquiries/schemas.ts";
+import type { InquiryChanges } from "../../src/features/academy/inquiries/schemas.ts";
 import { createInquiry } from "../factories/inquiries.ts";
 import type { FactoryContext } from "../factories/insertRow.ts";
 import { createUser } from "../factories/users.ts";

@@ -9,7 +9,7 @@ import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
 import { loadSampleInquiries } from "./inquiries.ts";
 import { loadSampleLocationShares } from "./locationShares.ts";
-import { loadSampleMessages } from "./messages.ts";
+import { loadSampleInbox } from "./inbox.ts";
 import { loadSampleNotifications } from "./notifications.ts";
 import { loadSamplePosts } from "./posts.ts";
 import { loadSampleRoster } from "./roster.ts";
@@ -30,6 +30,6 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleRoster(context);
     await loadSampleAttendance(context);
     await loadSamplePosts(context);
-    await loadSampleMessages({ ...context, reportGenerator: null });
+    await loadSampleInbox({ ...context, reportGenerator: null });
   });
 }

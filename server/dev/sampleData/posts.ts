@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { addHours, subDays } from "date-fns";
 import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../src/db/query.ts";
-import { refreshPostCounts } from "../../src/features/posts/countQueries.ts";
+import { refreshPostCounts } from "../../src/features/community/posts/countQueries.ts";
 import { insertRows, type FactoryContext } from "../factories/insertRow.ts";
 import type { PostFields } from "../factories/posts.ts";
 import { SAMPLE_USERS } from "./accounts.ts";

@@ -3,8 +3,8 @@ import {
   dismissPostReports,
   hidePost,
   restorePost,
-} from "../features/moderation/operatorService.ts";
-import { listModeratedPosts } from "../features/moderation/reportQueries.ts";
+} from "../features/community/moderation/operatorService.ts";
+import { listModeratedPosts } from "../features/community/moderation/reportQueries.ts";
 import { runCommand } from "./commandContext.ts";
 import { parseId } from "./parseId.ts";
 

@@ -1,32 +1,39 @@
 import { Option, type Command } from "commander";
 import { OperatorError } from "../errors/OperatorError.ts";
 import {
-  approveClaim,
+  approveVerification,
   describeRevocation,
-  rejectClaim,
+  declineVerification,
   revokeOwnership,
-} from "../features/verification/operatorService.ts";
-import { listVerifications, type VerificationSummary } from "../features/verification/queries.ts";
+} from "../features/academy/verification/operatorService.ts";
+import {
+  listVerifications,
+  type VerificationSummary,
+} from "../features/academy/verification/queries.ts";
 import {
   verificationStatusSchema,
   type VerificationStatus,
-} from "../features/verification/schemas.ts";
+} from "../features/academy/verification/schemas.ts";
 import { runCommand } from "./commandContext.ts";
 import { parseId } from "./parseId.ts";
 
-/** Prints an object, because console.log then escapes control characters in the claimant's text. */
-function printClaim(claim: VerificationSummary): void {
+/** Prints an object, because console.log then escapes control characters in the applicant's text. */
+function printVerification(verification: VerificationSummary): void {
   console.log({
-    claimId: claim.id,
-    state: claim.reason ?? claim.status,
-    submittedAt: claim.createdAt,
-    taxServiceCheckedAt: claim.checkedAt,
-    director: claim.email,
-    business: [claim.businessNo, claim.representativeName, claim.openingDate].join(", "),
-    academy: `${claim.academyName}, ${claim.address}`,
-    ...(claim.studyRoom
-      ? { newStudyRoomRegistration: claim.studyRoom.registrationNumber }
-      : { academyId: claim.academyId, currentOwner: claim.ownerEmail }),
+    claimId: verification.id,
+    state: verification.reason ?? verification.status,
+    submittedAt: verification.createdAt,
+    taxServiceCheckedAt: verification.checkedAt,
+    director: verification.email,
+    business: [
+      verification.businessNo,
+      verification.representativeName,
+      verification.openingDate,
+    ].join(", "),
+    academy: `${verification.academyName}, ${verification.address}`,
+    ...(verification.studyRoom
+      ? { newStudyRoomRegistration: verification.studyRoom.registrationNumber }
+      : { academyId: verification.academyId, currentOwner: verification.ownerEmail }),
   });
 }
 
@@ -39,9 +46,9 @@ export function addVerificationCommands(program: Command): void {
     )
     .action(({ status }: { status: VerificationStatus }) =>
       runCommand(async ({ pool }) => {
-        const claims = await listVerifications(pool, status);
-        claims.forEach(printClaim);
-        console.log(`Claims with the status ${status}: ${claims.length}`);
+        const verifications = await listVerifications(pool, status);
+        verifications.forEach(printVerification);
+        console.log(`Claims with the status ${status}: ${verifications.length}`);
       }),
     );
 
@@ -51,7 +58,7 @@ export function addVerificationCommands(program: Command): void {
     .argument("<claimId>", "from list-claims", parseId)
     .action((claimId: string) =>
       runCommand(async (context) => {
-        await approveClaim(context, claimId);
+        await approveVerification(context, claimId);
         console.log("The claim is approved.");
       }),
     );
@@ -63,7 +70,7 @@ export function addVerificationCommands(program: Command): void {
     .requiredOption("--reason <text>", "shown to the director")
     .action((claimId: string, { reason }: { reason: string }) =>
       runCommand(async (context) => {
-        await rejectClaim(context, claimId, reason);
+        await declineVerification(context, claimId, reason);
         console.log("The claim is rejected.");
       }),
     );

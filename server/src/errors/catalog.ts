@@ -5,7 +5,7 @@ import { commonErrors } from "./definitions/common.ts";
 import { communityErrors } from "./definitions/community.ts";
 import { familyErrors } from "./definitions/family.ts";
 import { inquiryErrors } from "./definitions/inquiry.ts";
-import { messageErrors } from "./definitions/message.ts";
+import { inboxErrors } from "./definitions/inbox.ts";
 import { rosterErrors } from "./definitions/roster.ts";
 import { safetyErrors } from "./definitions/safety.ts";
 import { verificationErrors } from "./definitions/verification.ts";
@@ -18,7 +18,7 @@ export const errorCatalog = {
   ...communityErrors,
   ...familyErrors,
   ...inquiryErrors,
-  ...messageErrors,
+  ...inboxErrors,
   ...rosterErrors,
   ...safetyErrors,
   ...verificationErrors,

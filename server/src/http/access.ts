@@ -1,6 +1,6 @@
 import type { Role } from "../domain/enums.ts";
 import { ApiError } from "../errors/ApiError.ts";
-import type { PairedStudent, Session } from "../features/sessions/queries.ts";
+import type { PairedStudent, Session } from "../features/identity/sessions/queries.ts";
 
 /** Decides who may call a route, and produces the `actor` that its handler receives. */
 export interface AccessPolicy<Actor, Params = unknown> {

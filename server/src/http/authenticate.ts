@@ -1,8 +1,8 @@
 import type { Request } from "express";
 import type { Context } from "../dependencies.ts";
 import { ApiError } from "../errors/ApiError.ts";
-import type { Session } from "../features/sessions/queries.ts";
-import { findSession } from "../features/sessions/service.ts";
+import type { Session } from "../features/identity/sessions/queries.ts";
+import { findSession } from "../features/identity/sessions/service.ts";
 
 /** Returns null for a guest. An unknown or expired token is refused, not treated as a guest. */
 export async function authenticateRequest(

@@ -6,7 +6,7 @@ import { createUser } from "../../dev/factories/users.ts";
 import { setUpTestApi } from "../../test/testApi.ts";
 import { createTextSchema } from "../domain/fields.ts";
 import { ApiError } from "../errors/ApiError.ts";
-import { SESSION_LIFETIME_DAYS } from "../features/sessions/service.ts";
+import { SESSION_LIFETIME_DAYS } from "../features/identity/sessions/service.ts";
 import { allowRoles } from "./access.ts";
 import { defineRoute } from "./defineRoute.ts";
 

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { runWithTransactionContext } from "../db/transaction.ts";
 import type { Context } from "../dependencies.ts";
 import type { Language } from "../domain/enums.ts";
-import { runIdempotentWrite } from "../features/idempotency/service.ts";
+import { runIdempotentWrite } from "../features/identity/idempotency/service.ts";
 import type { AccessPolicy } from "./access.ts";
 import { authenticateRequest } from "./authenticate.ts";
 import type { WithJsonText } from "./JsonText.ts";

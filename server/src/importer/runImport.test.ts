@@ -12,7 +12,7 @@ import {
 import { setUpTestApi } from "../../test/testApi.ts";
 import { waitForBlockedProcess } from "../../test/waitForBlockedProcess.ts";
 import { runInTransaction } from "../db/transaction.ts";
-import { refreshSearchIndex } from "../features/searchIndex/refreshSearchIndex.ts";
+import { refreshSearchIndex } from "../features/directory/searchIndex/refreshSearchIndex.ts";
 
 const api = setUpTestApi();
 const importer = setUpImporter(api);

@@ -2,8 +2,8 @@ import type { Database } from "../db/query.ts";
 import { runInTransaction } from "../db/transaction.ts";
 import type { OperatorContext } from "../dependencies.ts";
 import { OperatorError } from "../errors/OperatorError.ts";
-import { refreshAreaPositions } from "../features/regions/queries.ts";
-import { TotalChanges } from "../features/searchIndex/TotalChanges.ts";
+import { refreshAreaPositions } from "../features/directory/regions/queries.ts";
+import { TotalChanges } from "../features/directory/searchIndex/TotalChanges.ts";
 import type { ImportReport } from "./ImportReport.ts";
 import {
   analyzeDirectoryTables,

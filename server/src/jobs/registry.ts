@@ -2,18 +2,18 @@ import {
   alertNotArrivedJob,
   purgeAttendanceDataJob,
   recordWeeklySchedulesJob,
-} from "../features/attendance/jobs.ts";
-import { purgeExpiredCodesJob } from "../features/codes/purgeExpiredCodesJob.ts";
-import { notifyTuitionChangeJob } from "../features/listing/notifyTuitionChangeJob.ts";
-import { restorePublicDataJob } from "../features/listing/restorePublicDataJob.ts";
+} from "../features/academy/attendance/jobs.ts";
+import { purgeExpiredCodesJob } from "../features/workflows/retention/purgeExpiredCodesJob.ts";
+import { notifyTuitionChangeJob } from "../features/academy/listing/notifyTuitionChangeJob.ts";
+import { restorePublicDataJob } from "../features/academy/listing/restorePublicDataJob.ts";
 import {
   deliverPushesJob,
   deliverUrgentPushesJob,
 } from "../features/notifications/deliveryJobs.ts";
-import { rewriteDraftsJob } from "../features/reports/model/rewriteDraftsJob.ts";
-import { purgeExpiredRowsJob } from "../features/retention/purgeJob.ts";
-import { endLocationSharesJob, purgeLocationAuditJob } from "../features/safety/jobs.ts";
-import { retryRegistryChecksJob } from "../features/verification/retryRegistryChecksJob.ts";
+import { rewriteDraftsJob } from "../features/academy/reports/model/rewriteDraftsJob.ts";
+import { purgeExpiredRowsJob } from "../features/workflows/retention/purgeJob.ts";
+import { endLocationSharesJob, purgeLocationAuditJob } from "../features/family/safety/jobs.ts";
+import { retryRegistryChecksJob } from "../features/academy/verification/retryRegistryChecksJob.ts";
 import { syncDirectoryJob } from "../importer/directory/syncDirectoryJob.ts";
 import type { Job } from "./defineJob.ts";
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createScanningClass } from "../../dev/factories/scanningClass.ts";
-import { issuePairingCode } from "../../src/features/linking/pairingService.ts";
+import { issuePairingCode } from "../../src/features/family/linking/pairingService.ts";
 import { setUpTestApi } from "../testApi.ts";
 
 const api = setUpTestApi();

@@ -1,12 +1,12 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../dev/factories/academies.ts";
 import { createScanningFamily, ENTRANCE_POSITION } from "../../dev/factories/attendance.ts";
-import { createAssessment, createReportDraft } from "../../dev/factories/messages.ts";
+import { createAssessment, createReportDraft } from "../../dev/factories/inbox.ts";
 import { createNotification } from "../../dev/factories/notifications.ts";
 import { createRosterFamily } from "../../dev/factories/roster.ts";
 import { createUser } from "../../dev/factories/users.ts";
 import { DevicePushSender } from "../../src/features/notifications/DevicePushSender.ts";
-import { createClaimant } from "../claims.ts";
+import { createApplicant } from "../verifications.ts";
 import { setUpTestApi } from "../testApi.ts";
 
 const api = setUpTestApi();
@@ -19,8 +19,8 @@ const WORK_BY_SERVICE = {
   },
   async tax(callService) {
     api.businessRegistry.getStatus = callService;
-    const claimant = await createClaimant(api);
-    await claimant.submitClaim({ academyId: (await createAcademy(api)).id });
+    const applicant = await createApplicant(api);
+    await applicant.submitVerification({ academyId: (await createAcademy(api)).id });
   },
   async push(callService) {
     api.pushSender = new DevicePushSender(api, { fcm: { send: callService } });

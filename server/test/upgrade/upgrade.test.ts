@@ -5,9 +5,9 @@ import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from "../.
 import { readDevSettings } from "../../dev/settings.ts";
 import { migrateDatabase } from "../../src/db/migrate.ts";
 import { createPool } from "../../src/db/pool.ts";
-import { searchQuerySchema } from "../../src/features/academies/searchSchemas.ts";
-import { searchAcademies } from "../../src/features/academies/service.ts";
-import { refreshSearchIndex } from "../../src/features/searchIndex/refreshSearchIndex.ts";
+import { searchQuerySchema } from "../../src/features/directory/academies/searchSchemas.ts";
+import { searchAcademies } from "../../src/features/directory/academies/service.ts";
+import { refreshSearchIndex } from "../../src/features/directory/searchIndex/refreshSearchIndex.ts";
 import { dumpTables } from "../dumpTables.ts";
 import { runDuringTransaction } from "../runDuringTransaction.ts";
 

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
-import { IconTile, type IconTileProps } from "../ui/IconTile";
+import type { IconTileProps } from "../../types/icons";
+import { IconTile } from "../ui/IconTile";
 import { ListRow, type ListRowProps } from "../ui/ListRow";
 import { Text } from "../ui/Text";
 

@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import type { Schemas } from "../../api/types";
 import { SPACE, type ColorName } from "../../constants/theme";
 import { Row } from "../ui/Flex";
-import { Icon, type IconName } from "../ui/Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 
 type Status = Schemas["AttendanceStatus"];

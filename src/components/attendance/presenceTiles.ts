@@ -1,6 +1,6 @@
 import type { Tone } from "../../constants/theme";
 import type { Presence } from "../../utils/attendance/presence";
-import type { IconName } from "../ui/Icon";
+import type { IconName } from "../../types/icons";
 
 export const PRESENCE_TILES: Record<Presence, { icon: IconName; tone: Tone }> = {
   in: { icon: "checkmark-circle", tone: "success" },

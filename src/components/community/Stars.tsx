@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Row } from "../ui/Flex";
-import { Icon, type IconName } from "../ui/Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "../ui/Icon";
 
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 

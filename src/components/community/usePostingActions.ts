@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { useSession } from "../../state/session";
 import type { PostedAcademy } from "../../types/community";
-import type { IconName } from "../ui/Icon";
+import type { IconName } from "../../types/icons";
 
 export interface PostingAction {
   icon: IconName;

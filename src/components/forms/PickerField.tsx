@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Column } from "../ui/Flex";
-import { Icon, type IconName } from "../ui/Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { Field, type FieldLabelProps } from "./Field";

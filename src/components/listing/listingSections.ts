@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import type { Schemas } from "../../api/types";
-import type { IconTileProps } from "../ui/IconTile";
+import type { IconTileProps } from "../../types/icons";
 
 export interface ListingSection extends Pick<IconTileProps, "icon" | "tone"> {
   name: "profile" | "courses" | "timetable" | "instructors";

@@ -3,7 +3,8 @@ import { RADIUS } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { useAction, type Action } from "../../hooks/useAction";
 import { useColors } from "../../hooks/useColors";
-import { Icon, type IconName } from "../ui/Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 
 export const MAP_OVERLAY_SHADOW = "0 1px 6px #00000033";

@@ -8,7 +8,7 @@ import { useDeviceServices } from "../../services/DeviceServices";
 import type { ButtonProps } from "../ui/Button";
 import { MapButton } from "./MapButton";
 import { MapFailure } from "./MapFailure";
-import type { MapCamera, MapCircle, MapMarker } from "./messages";
+import type { MapCamera, MapCircle, MapMarker } from "../../utils/map/messages";
 import { useMapBridge, type MapEventHandlers } from "./useMapBridge";
 
 export interface MapViewHandle {

@@ -10,7 +10,7 @@ import {
   type MapPoint,
   type MapScene,
   type MapViewport,
-} from "./messages";
+} from "../../utils/map/messages";
 import { usePageLifecycle } from "./usePageLifecycle";
 
 export interface MapEventHandlers {

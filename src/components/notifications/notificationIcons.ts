@@ -1,6 +1,6 @@
 import type { Schemas } from "../../api/types";
 import { INBOX_KIND_TILES } from "../../constants/inbox";
-import type { IconTileProps } from "../ui/IconTile";
+import type { IconTileProps } from "../../types/icons";
 
 type KindOrTopic = Schemas["NotificationKind"] | Schemas["NotificationTopic"];
 

@@ -7,8 +7,10 @@ import { createStylesHook } from "../../hooks/createStylesHook";
 import { Banner } from "../ui/Banner";
 import { Column, Row } from "../ui/Flex";
 import { Footnote } from "../ui/Footnote";
-import { Icon, type IconName } from "../ui/Icon";
-import { IconTile, type IconTileProps } from "../ui/IconTile";
+import type { IconName } from "../../types/icons";
+import { Icon } from "../ui/Icon";
+import type { IconTileProps } from "../../types/icons";
+import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { Text } from "../ui/Text";
 

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import type { RosterParamList } from "../../navigation/groups/roster";
+import type { RootStackParamList } from "../../types/navigation";
 import { ROSTER_OPERATION_IDS, type RosterEdit } from "../../utils/roster/edits";
 import { RefusedEdits } from "../edits/RefusedEdits";
 
 /** A deletion and a pasted list have no form to reopen. */
-function getFormParams(edit: RosterEdit): RosterParamList["RosterEntryForm"] {
+function getFormParams(edit: RosterEdit): RootStackParamList["RosterEntryForm"] {
   const refusedEditId = edit.id;
   if (edit.operationId === "updateRosterEntry") {
     return {

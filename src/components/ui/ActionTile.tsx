@@ -2,7 +2,8 @@ import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/theme";
 import type { Action } from "../../hooks/useAction";
 import { Card } from "./Card";
-import { IconTile, type IconTileProps } from "./IconTile";
+import type { IconTileProps } from "../../types/icons";
+import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 

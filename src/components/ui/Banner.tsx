@@ -3,7 +3,8 @@ import { StyleSheet } from "react-native";
 import { RADIUS, SPACE, type Tone } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
 import { Column, Row } from "./Flex";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 interface BannerProps {

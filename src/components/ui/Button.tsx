@@ -2,7 +2,8 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { DASHED_BORDER, RADIUS, SPACE } from "../../constants/theme";
 import { useAction } from "../../hooks/useAction";
 import { useColors } from "../../hooks/useColors";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 

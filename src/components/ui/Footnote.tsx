@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { Row } from "./Flex";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 interface FootnoteProps {

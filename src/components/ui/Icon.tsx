@@ -1,8 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ColorName } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
-
-export type IconName = keyof typeof Ionicons.glyphMap;
+import type { IconName } from "../../types/icons";
 
 interface IconProps {
   name: IconName;

@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { DASHED_BORDER, RADIUS, type ColorName } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface IconButtonProps extends Omit<TouchableProps, "children"> {

@@ -1,13 +1,7 @@
-import type { Tone } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
+import type { IconTileProps } from "../../types/icons";
 import { Column } from "./Flex";
-import { Icon, type IconName } from "./Icon";
-
-export interface IconTileProps {
-  icon: IconName;
-  tone?: Tone;
-  size?: number;
-}
+import { Icon } from "./Icon";
 
 export function IconTile({ icon, tone = "primary", size = 44 }: IconTileProps) {
   const backgroundColor = useColors()[`${tone}Soft`];

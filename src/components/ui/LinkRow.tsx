@@ -1,7 +1,8 @@
 import { DASHED_BORDER, RADIUS, SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import type { Action } from "../../hooks/useAction";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 

@@ -2,7 +2,8 @@ import { StyleSheet } from "react-native";
 import { RADIUS, SPACE, type Tone } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
 import { Row } from "./Flex";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 export interface TagProps {

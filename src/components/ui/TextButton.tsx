@@ -1,6 +1,7 @@
 import type { ColorName } from "../../constants/theme";
 import { Row } from "./Flex";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "../../types/icons";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 

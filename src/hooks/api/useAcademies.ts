@@ -1,10 +1,6 @@
-import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import {
-  getAcademy,
-  searchAcademies,
-  type AcademySearchQuery,
-  type PriceSelection,
-} from "../../api/academies";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { searchAcademies, type AcademySearchQuery, type PriceSelection } from "../../api/academies";
+import { createAcademyQuery } from "../../cache/academyQuery";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { createDirectoryKey } from "../../cache/queryKeys";
 
@@ -21,14 +17,6 @@ export function useAcademySearch(
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
     // The key of a search by distance holds the phone's position, which must not be stored.
     meta: { isCachedOffline: query.lat === undefined },
-  });
-}
-
-export function createAcademyQuery(academyId: string, priceSelection: PriceSelection = {}) {
-  return queryOptions({
-    queryKey: createDirectoryKey("academy", academyId, priceSelection),
-    queryFn: ({ signal }) => getAcademy(academyId, priceSelection, { signal }),
-    meta: { isCachedOffline: true },
   });
 }
 

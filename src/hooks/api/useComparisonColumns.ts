@@ -4,7 +4,7 @@ import { hasErrorCode, isTransientError } from "../../api/errors";
 import { useComparisonStore } from "../../state/comparison";
 import { useComparisonSnapshotStore } from "../../state/comparisonSnapshots";
 import { resolveColumn } from "../../utils/comparison/columns";
-import { createAcademyQuery } from "./useAcademies";
+import { createAcademyQuery } from "../../cache/academyQuery";
 
 /** The comparison's columns: at once from the snapshots, then from the current listings. */
 export function useComparisonColumns() {

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import type { Schemas } from "../../api/types";
-import { getOwnership, submitClaim, withdrawClaim } from "../../api/verification";
+import { getOwnership, submitVerification, withdrawVerification } from "../../api/verification";
 import { invalidateAccountQueries, queryClient } from "../../cache/queryClient";
 import { createAccountKey, useAccountKey } from "../../cache/queryKeys";
 import { getStoredAcademy, setStoredAcademy } from "../../state/ownedAcademy";
@@ -9,7 +9,7 @@ import { useSession } from "../../state/session";
 const QUERY_NAME = "ownership";
 const PENDING_POLLING_INTERVAL_MS = 30_000;
 
-/** The director's verified academy, or else the state of their claim. */
+/** The director's verified academy, or else the state of their verification. */
 export function useOwnership() {
   const userId = useSession()?.userId ?? null;
   return useQuery({
@@ -39,14 +39,14 @@ export function cacheOwnedAcademy(userId: string, academy: Schemas["OwnedAcademy
 }
 
 /** Resolves after the ownership is fetched again, so My Academy never shows the earlier state. */
-export function useSubmitClaim() {
+export function useSubmitVerification() {
   return useMutation({
-    mutationFn: submitClaim,
+    mutationFn: submitVerification,
     onSuccess: invalidateAccountQueries,
     meta: { changesDirectory: true },
   });
 }
 
-export function useWithdrawClaim() {
-  return useMutation({ mutationFn: withdrawClaim });
+export function useWithdrawVerification() {
+  return useMutation({ mutationFn: withdrawVerification });
 }

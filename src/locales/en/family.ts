@@ -7,7 +7,7 @@ export const family: Translation<typeof ko.family> = {
   invitesTitle: "Have an invite?",
   missingTitle: "We can't find this record",
   missingMessage: "It was deleted, or you no longer have access.",
-  spending: {
+  household: {
     title: "{{month}} spending",
     new: "new",
     unchanged: "Same as last month",
@@ -119,7 +119,7 @@ export const family: Translation<typeof ko.family> = {
     pairStudent: "I have a student code",
     audience: "Show features for",
     features: {
-      spending: {
+      household: {
         title: "Tuition at a glance",
         caption: "Six months of spending, against the local average.",
       },

@@ -4,7 +4,7 @@ export const family = {
   invitesTitle: "초대를 받으셨나요?",
   missingTitle: "이 기록을 찾을 수 없어요",
   missingMessage: "삭제되었거나 연결이 해제되었어요.",
-  spending: {
+  household: {
     title: "{{month}} 교육비",
     new: "신규",
     unchanged: "지난달과 같아요",
@@ -112,7 +112,7 @@ export const family = {
     pairStudent: "학생이에요 · 연결 코드 입력",
     audience: "누구를 위한 기능인가요?",
     features: {
-      spending: { title: "교육비 한눈에", caption: "6개월 흐름을 동네 평균과 비교해요." },
+      household: { title: "교육비 한눈에", caption: "6개월 흐름을 동네 평균과 비교해요." },
       arrivals: { title: "등·하원 알림", caption: "아이가 학원에 도착하면 바로 알려 드려요." },
       inbox: { title: "공지·성적·리포트", caption: "학원 소식을 아이별로 모아 봐요." },
       scan: { title: "QR로 출석", caption: "학원 입구에서 찍으면 끝이에요." },

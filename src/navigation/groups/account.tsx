@@ -1,4 +1,3 @@
-import type { LegalDocumentId } from "../../constants/account";
 import { AcceptGuardianInviteScreen } from "../../screens/AcceptGuardianInvite";
 import { CreditsScreen } from "../../screens/Credits";
 import { DeleteAccountScreen } from "../../screens/DeleteAccount";
@@ -8,17 +7,6 @@ import { MyInfoScreen } from "../../screens/MyInfo";
 import { PairStudentScreen } from "../../screens/PairStudent";
 import { SignInScreen } from "../../screens/SignIn";
 import { Stack } from "../Stack";
-
-export type AccountParamList = {
-  AcceptGuardianInvite: undefined;
-  Credits: undefined;
-  DeleteAccount: undefined;
-  Favorites: undefined;
-  LegalDocument: { documentId: LegalDocumentId };
-  MyInfo: undefined;
-  PairStudent: undefined;
-  SignIn: undefined;
-};
 
 export const accountScreens = (
   <Stack.Group>

@@ -7,15 +7,6 @@ import { StudentAttendanceScreen } from "../../screens/StudentAttendance";
 import { renderOwnerLayout } from "../OwnerLayout";
 import { Stack } from "../Stack";
 
-export type AttendanceParamList = {
-  AttendanceScan: undefined;
-  ChildAttendance: { childId: string; academyId?: string };
-  AttendanceBook: undefined;
-  StudentAttendance: { rosterEntryId: string; studentName: string };
-  EntranceCode: undefined;
-  EntrancePosition: undefined;
-};
-
 export const attendanceScreens = (
   <Stack.Group>
     <Stack.Screen name="AttendanceScan" component={AttendanceScanScreen} />

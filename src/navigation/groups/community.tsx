@@ -1,22 +1,10 @@
-import type { RequestBody } from "../../api/types";
 import { BlockedUsersScreen } from "../../screens/BlockedUsers";
 import { QuestionFormScreen } from "../../screens/QuestionForm";
 import { QuestionsScreen } from "../../screens/Questions";
 import { ReviewFormScreen } from "../../screens/ReviewForm";
 import { ReviewsScreen } from "../../screens/Reviews";
 import { ThreadScreen } from "../../screens/Thread";
-import type { AcademyIdentity, PostedAcademy } from "../../types/community";
 import { Stack } from "../Stack";
-
-export type CommunityParamList = {
-  Reviews: { academy: PostedAcademy };
-  /** With `review`, the form edits the user's existing review. */
-  ReviewForm: { academy: AcademyIdentity; review?: RequestBody<"updateReview"> };
-  Questions: { academy: PostedAcademy };
-  QuestionForm: { academy: PostedAcademy };
-  Thread: { postId: string };
-  BlockedUsers: undefined;
-};
 
 export const communityScreens = (
   <Stack.Group>

@@ -1,4 +1,3 @@
-import type { RequestBody } from "../../api/types";
 import { AcademyProfileScreen } from "../../screens/AcademyProfile";
 import { CourseListScreen } from "../../screens/CourseList";
 import { InstructorListScreen } from "../../screens/InstructorList";
@@ -7,15 +6,6 @@ import { TimetableEditorScreen } from "../../screens/TimetableEditor";
 import { VerificationScreen } from "../../screens/Verification";
 import { renderOwnerLayout } from "../OwnerLayout";
 import { Stack } from "../Stack";
-
-export type DirectorParamList = {
-  Verification: undefined;
-  Listing: undefined;
-  AcademyProfile: { changes: RequestBody<"updateAcademy">; refusedEditId: string } | undefined;
-  CourseList: undefined;
-  InstructorList: undefined;
-  TimetableEditor: undefined;
-};
 
 export const directorScreens = (
   <Stack.Group>

@@ -6,14 +6,6 @@ import { SentInquiriesScreen } from "../../screens/SentInquiries";
 import { renderOwnerLayout } from "../OwnerLayout";
 import { Stack } from "../Stack";
 
-export type InquiryParamList = {
-  InquiryForm: { academyId: string; academyName: string };
-  SentInquiries: undefined;
-  InquiryBoard: undefined;
-  InquiryArchive: undefined;
-  PricePosition: undefined;
-};
-
 export const inquiryScreens = (
   <Stack.Group>
     <Stack.Screen name="InquiryForm" component={InquiryFormScreen} />

@@ -2,11 +2,6 @@ import { NotificationsScreen } from "../../screens/Notifications";
 import { NotificationSettingsScreen } from "../../screens/NotificationSettings";
 import { Stack } from "../Stack";
 
-export type NotificationParamList = {
-  Notifications: undefined;
-  NotificationSettings: undefined;
-};
-
 export const notificationScreens = (
   <Stack.Group>
     <Stack.Screen name="Notifications" component={NotificationsScreen} />

@@ -5,14 +5,6 @@ import { LiveMapScreen } from "../../screens/LiveMap";
 import { LocationSharingScreen } from "../../screens/LocationSharing";
 import { Stack } from "../Stack";
 
-export type SafetyParamList = {
-  LocationSharing: undefined;
-  LiveMap: { childId: string };
-  Alarm: undefined;
-  FakeCall: undefined;
-  IncomingCall: { callerName: string };
-};
-
 const FULL_SCREEN_OPTIONS = { animation: "fade", gestureEnabled: false } as const;
 
 export const safetyScreens = (

@@ -7,7 +7,7 @@ import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { useAcademy } from "../../hooks/api/useAcademies";
 import { useFavorites } from "../../hooks/api/useFavorites";
 import { useQuestions, useReviews } from "../../hooks/api/usePosts";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { AcademyFooter } from "./components/AcademyFooter";
 import { AcademyHeader } from "./components/AcademyHeader";
 import { DetailShape } from "./components/DetailShape";

@@ -8,7 +8,7 @@ import { Row } from "../../components/ui/Flex";
 import { Footnote } from "../../components/ui/Footnote";
 import { IconTile } from "../../components/ui/IconTile";
 import { Text } from "../../components/ui/Text";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 
 export function AcademyMapScreen({ route }: ScreenProps<"AcademyMap">) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ListingLoader } from "../../components/listing/ListingLoader";
 import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { ProfileForm } from "./components/ProfileForm";
 
 export function AcademyProfileScreen({ route }: ScreenProps<"AcademyProfile">) {

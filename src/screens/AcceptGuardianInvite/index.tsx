@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { InviteCodeForm } from "../../components/codes/InviteCodeForm";
 import { useAcceptGuardianInvite } from "../../hooks/api/useLinking";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { showSuccessToast } from "../../state/toast";
 
 export function AcceptGuardianInviteScreen({ navigation }: ScreenProps<"AcceptGuardianInvite">) {

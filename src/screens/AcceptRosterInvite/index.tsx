@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useHousehold } from "../../hooks/api/useHousehold";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { CodeStep, type EnteredInvite } from "./components/CodeStep";
 import { ConfirmStep } from "./components/ConfirmStep";
 import { LinkedStep } from "./components/LinkedStep";

@@ -8,7 +8,7 @@ import { FULL_SCREEN_COLORS, MAX_COMPACT_FONT_SCALE } from "../../constants/them
 import { useProfile } from "../../hooks/api/useProfile";
 import { useFakeCall } from "../../hooks/device/useFakeCall";
 import { useSoundLoop } from "../../hooks/device/useSoundLoop";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { showErrorToast, showSuccessToast } from "../../state/toast";
 import { AlarmButton } from "./components/AlarmButton";

@@ -7,7 +7,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { PeriodStepper } from "../../components/ui/PeriodStepper";
 import { useChildAttendance } from "../../hooks/api/useAttendance";
 import { useChild } from "../../hooks/api/useHousehold";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { getSeoulMonth } from "../../utils/dates";
 import { AcademyCalendars } from "./components/AcademyCalendars";
 

@@ -10,7 +10,7 @@ import { useChild } from "../../hooks/api/useHousehold";
 import { useChildLinks } from "../../hooks/api/useLinking";
 import { useProfile } from "../../hooks/api/useProfile";
 import { useRosterLinks } from "../../hooks/api/useRosterLinks";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { ChildSummaryCard } from "./components/ChildSummaryCard";
 import { DeleteChildButton } from "./components/DeleteChildButton";
 import { EnrollmentSections } from "./components/EnrollmentSections";

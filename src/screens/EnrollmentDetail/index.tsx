@@ -3,7 +3,7 @@ import { HouseholdRecordContent } from "../../components/family/HouseholdRecordC
 import { StackScreen } from "../../components/layout/StackScreen";
 import { Button } from "../../components/ui/Button";
 import { useEnrollment } from "../../hooks/api/useHousehold";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { CurrentFeesCard } from "./components/CurrentFeesCard";
 import { EnrollmentActions } from "./components/EnrollmentActions";
 import { FeeHistory } from "./components/FeeHistory";

@@ -9,7 +9,7 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { AcademyField } from "./components/AcademyField";
 import { PeriodSection } from "./components/PeriodSection";
 import { useEnrollmentForm } from "./useEnrollmentForm";

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { RequestBody, Schemas } from "../../api/types";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
-import type { FamilyParamList } from "../../navigation/groups/family";
+import type { RootStackParamList } from "../../types/navigation";
 import { showErrorToast } from "../../state/toast";
 import { getSeoulMonth } from "../../utils/dates";
 import {
@@ -17,7 +17,7 @@ export interface EnrollmentValues extends Omit<RequestBody<"updateEnrollment">, 
   items: FeeItemValues[];
 }
 
-export function useEnrollmentForm(params: FamilyParamList["EnrollmentForm"]) {
+export function useEnrollmentForm(params: RootStackParamList["EnrollmentForm"]) {
   const { t } = useTranslation();
   const { childId, enrollmentId, initialValues, refusedEditId } = params;
   const form = useForm<EnrollmentValues>({

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
-import { MAP_ZOOM } from "../../components/map/geography";
+import { MAP_ZOOM } from "../../utils/map/geography";
 import type { MapViewHandle } from "../../components/map/MapView";
-import type { MapPoint } from "../../components/map/messages";
+import type { MapPoint } from "../../utils/map/messages";
 import { useCurrentPosition } from "../../hooks/device/useCurrentPosition";
 
 /** An error in the entrance position affects every later scan, so this is stricter than for a scan. */

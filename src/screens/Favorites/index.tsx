@@ -8,7 +8,7 @@ import { VirtualList } from "../../components/layout/VirtualList";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Footnote } from "../../components/ui/Footnote";
 import { useFavorites } from "../../hooks/api/useFavorites";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { FAVORITE_OPERATION_IDS } from "../../utils/directory/favorites";
 import { FavoriteItem } from "./components/FavoriteItem";
 

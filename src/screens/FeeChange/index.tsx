@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { useEnrollment } from "../../hooks/api/useHousehold";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { FeeChangeForm } from "./components/FeeChangeForm";
 
 export function FeeChangeScreen({ route: { params } }: ScreenProps<"FeeChange">) {

@@ -1,7 +1,7 @@
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
-import type { FamilyParamList } from "../../navigation/groups/family";
+import type { RootStackParamList } from "../../types/navigation";
 import { confirmDeletion } from "../../state/dialog";
 import type { Enrollment } from "../../types/household";
 import { formatDate, getSeoulMonth } from "../../utils/dates";
@@ -17,7 +17,7 @@ interface FeeChangeValues {
   items: FeeItemValues[];
 }
 
-export function useFeeChangeForm(enrollment: Enrollment, params: FamilyParamList["FeeChange"]) {
+export function useFeeChangeForm(enrollment: Enrollment, params: RootStackParamList["FeeChange"]) {
   const { t } = useTranslation();
 
   function getStoredItems(month: string): FeeItemValues[] {

@@ -3,7 +3,7 @@ import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useListing } from "../../hooks/api/useListing";
 import { useRoster } from "../../hooks/api/useRoster";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { AssessmentForm } from "./components/AssessmentForm";
 
 export function GradeFormScreen({ route }: ScreenProps<"GradeForm">) {

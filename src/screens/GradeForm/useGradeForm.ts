@@ -5,7 +5,7 @@ import type { Schemas } from "../../api/types";
 import { useListing } from "../../hooks/api/useListing";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
-import type { MessageParamList } from "../../navigation/groups/message";
+import type { RootStackParamList } from "../../types/navigation";
 import { confirmDeletion } from "../../state/dialog";
 import type { Roster } from "../../types/roster";
 import { getSeoulDate } from "../../utils/dates";
@@ -17,7 +17,7 @@ import {
 } from "../../utils/grades/form";
 import { parseScore } from "../../utils/grades/scores";
 
-type GradeFormParams = MessageParamList["GradeForm"];
+type GradeFormParams = RootStackParamList["GradeForm"];
 
 function getInitialValues(
   { entries }: Roster,

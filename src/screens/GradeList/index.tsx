@@ -8,7 +8,7 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { useAssessments } from "../../hooks/api/useGrades";
 import { useQueuedEdits } from "../../hooks/api/useQueuedEdits";
 import { useRoster } from "../../hooks/api/useRoster";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { applyAssessmentEdits, ASSESSMENT_OPERATION_IDS } from "../../utils/grades/edits";
 import { AssessmentCard } from "./components/AssessmentCard";
 

@@ -13,7 +13,7 @@ import { HeroCardShape } from "../../components/skeletons/SkeletonShapes";
 import { useRecentScores } from "../../hooks/api/useGrades";
 import { useInboxItem, useMarkInboxItemsRead } from "../../hooks/api/useInbox";
 import { useIsOnline } from "../../hooks/device/useIsOnline";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { formatInstant } from "../../utils/dates";
 import { GradeContent } from "./components/GradeContent";
 

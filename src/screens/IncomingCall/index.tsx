@@ -5,7 +5,7 @@ import { FullScreen } from "../../components/safety/FullScreen";
 import { Row } from "../../components/ui/Flex";
 import { FULL_SCREEN_COLORS, SPACE } from "../../constants/theme";
 import { useSoundLoop } from "../../hooks/device/useSoundLoop";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { CallButton } from "./components/CallButton";
 import { CallControls } from "./components/CallControls";

@@ -14,7 +14,7 @@ import { Footnote } from "../../components/ui/Footnote";
 import { IconTile } from "../../components/ui/IconTile";
 import { ListRow } from "../../components/ui/ListRow";
 import { useIsOnline } from "../../hooks/device/useIsOnline";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { useSession } from "../../state/session";
 import { useInquiryForm } from "./useInquiryForm";
 

@@ -7,7 +7,7 @@ import { Column } from "../../components/ui/Flex";
 import { Text } from "../../components/ui/Text";
 import { LEGAL_EFFECTIVE_DATE } from "../../constants/account";
 import { useSupportContact } from "../../hooks/api/useSupportContact";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { formatDate } from "../../utils/dates";
 
 export function LegalDocumentScreen({ route }: ScreenProps<"LegalDocument">) {

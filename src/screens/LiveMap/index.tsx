@@ -9,7 +9,7 @@ import { useChildLocation } from "../../hooks/api/useChildLocation";
 import { useProfile } from "../../hooks/api/useProfile";
 import { useIsOnline } from "../../hooks/device/useIsOnline";
 import { useNow } from "../../hooks/time/useNow";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { getLiveMapState } from "../../utils/childLocation";
 import { countSeconds } from "../../utils/durations";
 import { AlarmBanner } from "./components/AlarmBanner";

@@ -10,7 +10,7 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { IconTile } from "../../components/ui/IconTile";
 import { ListRow } from "../../components/ui/ListRow";
 import { useLocationShareRecords } from "../../hooks/api/useLocationSharing";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { AuditHeading } from "./components/AuditHeading";
 import { ShareRecordCard } from "./components/ShareRecordCard";
 import { SharingControls } from "./components/SharingControls";

@@ -12,7 +12,7 @@ import { Card } from "../../components/ui/Card";
 import { Footnote } from "../../components/ui/Footnote";
 import { useSendNotice } from "../../hooks/api/useNotices";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { showDialog } from "../../state/dialog";
 import { showSuccessToast } from "../../state/toast";
 import { RecipientField } from "./components/RecipientField";

@@ -7,7 +7,7 @@ import { HeroCardShape, ListCardShape } from "../../components/skeletons/Skeleto
 import { IconButton } from "../../components/ui/IconButton";
 import { useDeleteNotice, useNotice } from "../../hooks/api/useNotices";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { confirmDeletion } from "../../state/dialog";
 import { formatInstant } from "../../utils/dates";
 import { RecipientSection } from "./components/RecipientSection";

@@ -5,7 +5,7 @@ import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useNotices } from "../../hooks/api/useNotices";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { SentNoticeCard } from "./components/SentNoticeCard";
 
 export function NoticeListScreen({ navigation }: ScreenProps<"NoticeList">) {

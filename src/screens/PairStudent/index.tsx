@@ -13,7 +13,7 @@ import { Footnote } from "../../components/ui/Footnote";
 import { useRedeemPairingCode } from "../../hooks/api/useLinking";
 import { useDevicePermission } from "../../hooks/device/useDevicePermission";
 import { useSheet } from "../../hooks/useSheet";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { showSuccessToast } from "../../state/toast";
 import { ScannerSheet } from "./components/ScannerSheet";
 

@@ -12,7 +12,7 @@ import { Button } from "../../components/ui/Button";
 import { useCreateQuestion } from "../../hooks/api/usePosts";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { showSuccessToast } from "../../state/toast";
 
 export function QuestionFormScreen({ navigation, route }: ScreenProps<"QuestionForm">) {

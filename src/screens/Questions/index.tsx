@@ -10,7 +10,7 @@ import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useQuestions } from "../../hooks/api/usePosts";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import type { Post } from "../../types/community";
 
 export function QuestionsScreen({ route }: ScreenProps<"Questions">) {

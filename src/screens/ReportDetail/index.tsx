@@ -8,7 +8,7 @@ import { ReportTextCard } from "../../components/reports/ReportTextCard";
 import { ListCardShape, TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { Banner } from "../../components/ui/Banner";
 import { useReport } from "../../hooks/api/useReports";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { DraftEditor } from "./components/DraftEditor";
 
 const SKELETON = (

@@ -9,7 +9,7 @@ import { useRoster } from "../../hooks/api/useRoster";
 import { useCurrentMonth } from "../../hooks/time/useCurrentMonth";
 import { useSelection } from "../../hooks/useSelection";
 import { useSheet } from "../../hooks/useSheet";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { getSeoulDate, shiftMonth } from "../../utils/dates";
 import { getDefaultReportPeriod, isSendable } from "../../utils/reports";
 import { ReportSections } from "./components/ReportSections";

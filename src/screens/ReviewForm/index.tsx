@@ -11,7 +11,7 @@ import { Card } from "../../components/ui/Card";
 import { Footnote } from "../../components/ui/Footnote";
 import { Text } from "../../components/ui/Text";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { showSuccessToast } from "../../state/toast";
 import { RatingField } from "./components/RatingField";
 import { useSaveReview } from "./useSaveReview";

@@ -12,7 +12,7 @@ import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useReviews } from "../../hooks/api/usePosts";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import type { Post } from "../../types/community";
 
 export function ReviewsScreen({ route }: ScreenProps<"Reviews">) {

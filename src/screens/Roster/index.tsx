@@ -10,7 +10,7 @@ import { IconButton } from "../../components/ui/IconButton";
 import { useRoster } from "../../hooks/api/useRoster";
 import { useSelection } from "../../hooks/useSelection";
 import { useSheet } from "../../hooks/useSheet";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { RosterList } from "./components/RosterList";
 import { SelectionActions } from "./components/SelectionActions";
 

@@ -12,7 +12,7 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { Footnote } from "../../components/ui/Footnote";
 import { IconButton } from "../../components/ui/IconButton";
 import { useRoster, useRosterEntryDetail } from "../../hooks/api/useRoster";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import type { RosterEntry } from "../../types/roster";
 import { getRosterEntryValues } from "../../utils/roster/edits";
 import { DeleteEntryButton } from "./components/DeleteEntryButton";

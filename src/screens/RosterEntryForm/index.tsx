@@ -16,7 +16,7 @@ import { Card } from "../../components/ui/Card";
 import { ChipMultiSelect } from "../../components/ui/ChipMultiSelect";
 import { LinkRow } from "../../components/ui/LinkRow";
 import { useRoster } from "../../hooks/api/useRoster";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { useRosterEntryForm } from "./useRosterEntryForm";
 
 const STATUSES = ["active", "paused", "withdrawn"] as const;

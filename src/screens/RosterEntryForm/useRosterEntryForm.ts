@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useForm } from "react-hook-form";
 import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
-import type { RosterParamList } from "../../navigation/groups/roster";
+import type { RootStackParamList } from "../../types/navigation";
 import type { RosterEntryValues } from "../../types/roster";
 import { getSeoulDate } from "../../utils/dates";
 import { createRosterEntryValues } from "../../utils/roster/edits";
@@ -11,7 +11,7 @@ export function useRosterEntryForm({
   rosterEntryId,
   initialValues,
   refusedEditId,
-}: RosterParamList["RosterEntryForm"] = {}) {
+}: RootStackParamList["RosterEntryForm"] = {}) {
   const { id: academyId } = useOwnedAcademy();
   const { control, formState, handleSubmit } = useForm<RosterEntryValues>({
     defaultValues: initialValues ?? createRosterEntryValues(getSeoulDate()),

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import type { AcademySearchQuery } from "../../api/academies";
 import type { Schemas } from "../../api/types";
-import type { MapPoint } from "../../components/map/messages";
+import type { MapPoint } from "../../utils/map/messages";
 import { useCurrentPosition } from "../../hooks/device/useCurrentPosition";
 import { DEFAULT_SORT, updateSearch, useSearchStore } from "../../state/search";
 

@@ -11,7 +11,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { PeriodStepper } from "../../components/ui/PeriodStepper";
 import { useStudentAttendance } from "../../hooks/api/useAttendanceBook";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { getDayRecords } from "../../utils/attendance/calendar";
 import { getSeoulMonth } from "../../utils/dates";
 

@@ -7,7 +7,7 @@ import { HeroCardShape, ListCardShape } from "../../components/skeletons/Skeleto
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useStudentGrades } from "../../hooks/api/useGrades";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { GradeHistory } from "./components/GradeHistory";
 import { PendingGrades } from "./components/PendingGrades";
 

@@ -15,7 +15,7 @@ import { useGenerateReports, useStudentReports } from "../../hooks/api/useReport
 import { useCurrentMonth } from "../../hooks/time/useCurrentMonth";
 import { useSheet } from "../../hooks/useSheet";
 import { getLanguage } from "../../locales/i18n";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import { formatDate, shiftMonth } from "../../utils/dates";
 
 const SELECTABLE_MONTH_COUNT = 3;

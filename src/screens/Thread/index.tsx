@@ -11,7 +11,7 @@ import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useThread } from "../../hooks/api/usePosts";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
-import type { ScreenProps } from "../../navigation/types";
+import type { ScreenProps } from "../../types/navigation";
 import type { Post } from "../../types/community";
 import { ReplyComposer } from "./components/ReplyComposer";
 import { useReplyDraft } from "./useReplyDraft";

@@ -10,10 +10,14 @@ import { Card } from "../../components/ui/Card";
 import { ChipSelect } from "../../components/ui/ChipSelect";
 import { Footnote } from "../../components/ui/Footnote";
 import { Section } from "../../components/ui/Section";
-import { useOwnership, useSubmitClaim } from "../../hooks/api/useOwnership";
+import { useOwnership, useSubmitVerification } from "../../hooks/api/useOwnership";
 import { useIsOnline } from "../../hooks/device/useIsOnline";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { convertToClaim, createClaimValues, type ClaimValues } from "./claimValues";
+import {
+  createVerificationRequest,
+  createVerificationValues,
+  type VerificationValues,
+} from "./verificationValues";
 import { BusinessFields } from "./components/BusinessFields";
 import { ListedAcademyField } from "./components/ListedAcademyField";
 import { StudyRoomFields } from "./components/StudyRoomFields";
@@ -22,14 +26,16 @@ export function VerificationScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const submitClaim = useSubmitClaim();
-  const form = useForm({ defaultValues: createClaimValues(useOwnership().data?.verification) });
+  const submitVerification = useSubmitVerification();
+  const form = useForm({
+    defaultValues: createVerificationValues(useOwnership().data?.verification),
+  });
   const isUnlisted = useWatch({ control: form.control, name: "isUnlisted" });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  async function sendClaim(values: ClaimValues) {
+  async function sendVerification(values: VerificationValues) {
     try {
-      await submitClaim.mutateAsync(convertToClaim(values));
+      await submitVerification.mutateAsync(createVerificationRequest(values));
       allowLeaving();
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
@@ -47,13 +53,13 @@ export function VerificationScreen() {
       {!isOnline && (
         <Banner icon="cloud-offline-outline" message={t("verification.form.offline")} />
       )}
-      {hasErrorCode(submitClaim.error, "rateLimited") && (
+      {hasErrorCode(submitVerification.error, "rateLimited") && (
         <Banner icon="time-outline" message={t("verification.form.throttled")} />
       )}
       <Button
         label={t("verification.form.submit")}
         disabled={!isOnline}
-        onPress={form.handleSubmit(sendClaim)}
+        onPress={form.handleSubmit(sendVerification)}
       />
     </>
   );

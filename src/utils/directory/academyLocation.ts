@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import type { Schemas } from "../../api/types";
-import { MAP_ZOOM } from "../../components/map/geography";
-import type { MapCamera, MapMarker } from "../../components/map/messages";
+import { MAP_ZOOM } from "../map/geography";
+import type { MapCamera, MapMarker } from "../map/messages";
 import { formatRegion } from "./regions";
 
 export interface AcademyLocation {

@@ -14,7 +14,7 @@ export const verificationErrors = {
     ko: "이미 인증한 학원이 있어요.",
     en: "You already have a verified academy.",
   },
-  listingNotClaimable: {
+  listingNotVerifiable: {
     status: 422,
     ko: "운영 중인 학원만 인증할 수 있어요. 학원을 다시 선택하거나 공부방을 새로 등록해 주세요.",
     en: "Only an open academy can be verified. Choose the academy again, or add a new study room.",

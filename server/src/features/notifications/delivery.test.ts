@@ -3,7 +3,7 @@ import { createNotification } from "../../../dev/factories/notifications.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { PushError } from "../../integrations/push/PushError.ts";
-import { createSession, SESSION_LIFETIME_DAYS } from "../sessions/service.ts";
+import { createSession, SESSION_LIFETIME_DAYS } from "../identity/sessions/service.ts";
 import { DevicePushSender } from "./DevicePushSender.ts";
 import { enqueueNotification } from "./enqueueNotification.ts";
 

@@ -1,6 +1,9 @@
 import sql, { type Sql } from "sql-template-tag";
-import { createIndexRows } from "../../features/searchIndex/indexRows.ts";
-import { createEntryInsert, createPriceInsert } from "../../features/searchIndex/queries.ts";
+import { createIndexRows } from "../../features/directory/searchIndex/indexRows.ts";
+import {
+  createEntryInsert,
+  createPriceInsert,
+} from "../../features/directory/searchIndex/queries.ts";
 import type { ImportTransaction } from "../runImport.ts";
 import { createAcademyInsert } from "./academyQueries.ts";
 import { createCourseInsert } from "./courseQueries.ts";

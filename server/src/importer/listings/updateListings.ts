@@ -1,5 +1,5 @@
 import { groupItems } from "../../collections.ts";
-import { refreshIndexRows } from "../../features/searchIndex/refreshSearchIndex.ts";
+import { refreshIndexRows } from "../../features/directory/searchIndex/refreshSearchIndex.ts";
 import type { ImportTransaction } from "../runImport.ts";
 import { updateAcademies, type StoredAcademy } from "./academyQueries.ts";
 import { deleteCourses, listStoredCourses, upsertCourses } from "./courseQueries.ts";

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { BusinessRegistryError, type BusinessRegistry } from "./BusinessRegistry.ts";
 
 export const taxServiceSettingsSchema = z.object({
-  /** The Encoding or Decoding form of the data.go.kr key. Without it, claims stay pending. */
+  /** The Encoding or Decoding form of the data.go.kr key. Without it, verifications stay pending. */
   TAX_SERVICE_API_KEY: z.string().trim().min(1).optional(),
   TAX_SERVICE_API_URL: z.url().default("https://api.odcloud.kr/api/nts-businessman/v1"),
 });

@@ -2,7 +2,7 @@ import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 import { expect, it, onTestFinished } from "vitest";
 import { listenOnLoopback } from "../../../test/listenOnLoopback.ts";
-import { createSignInMail } from "../../features/auth/signInMail.ts";
+import { createSignInMail } from "../../features/identity/signIn/signInMail.ts";
 import { createSmtpMailer } from "./smtpMailer.ts";
 
 async function startLoopbackServer(options = {}) {

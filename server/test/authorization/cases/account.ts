@@ -1,5 +1,5 @@
 import { createUser } from "../../../dev/factories/users.ts";
-import { sendSignInCode } from "../../../src/features/auth/service.ts";
+import { sendSignInCode } from "../../../src/features/identity/signIn/service.ts";
 import { EVERYONE, USERS, type AuthorizationCases } from "../scenario.ts";
 
 export default {

@@ -4,7 +4,7 @@ import {
   TEST_BUSINESS_NUMBERS,
   TEST_REPRESENTATIVE,
 } from "../../../dev/standIns/FixedBusinessRegistry.ts";
-import { deleteOwner } from "../../../src/features/verification/ownershipQueries.ts";
+import { deleteOwner } from "../../../src/features/academy/verification/ownershipQueries.ts";
 import type { TestApi } from "../../testApi.ts";
 import { DIRECTORS, type AuthorizationCases, type Scenario } from "../scenario.ts";
 
@@ -22,16 +22,16 @@ async function createClassRequest({ academy }: Scenario, api: TestApi) {
 
 export default {
   getOwnership: { allowed: DIRECTORS },
-  submitClaim: {
+  submitVerification: {
     allowed: DIRECTORS,
     async createRequest({ academy, otherAcademy }, api) {
-      // An owner cannot submit a claim.
+      // An owner cannot submit a verification.
       for (const { id } of [academy, otherAcademy]) await deleteOwner(api.db, id);
       const businessNo = TEST_BUSINESS_NUMBERS.unrelated;
       return { body: { academyId: academy.id, businessNo, ...TEST_REPRESENTATIVE } };
     },
   },
-  withdrawClaim: { allowed: DIRECTORS },
+  withdrawVerification: { allowed: DIRECTORS },
   getListing: { allowed: ["director"] },
   updateAcademy: { allowed: ["director"], createRequest: () => ({ body: { capacity: 30 } }) },
   saveCourses: {

@@ -1,8 +1,8 @@
 import { addGuardian, createChild } from "../../../dev/factories/families.ts";
 import { createUser } from "../../../dev/factories/users.ts";
-import type { LinkCodeKind } from "../../../src/features/linking/linkCodeQueries.ts";
-import { issueLinkCode } from "../../../src/features/linking/linkCodeService.ts";
-import { findSession } from "../../../src/features/sessions/service.ts";
+import type { LinkCodeKind } from "../../../src/features/family/linking/linkCodeQueries.ts";
+import { issueLinkCode } from "../../../src/features/family/linking/linkCodeService.ts";
+import { findSession } from "../../../src/features/identity/sessions/service.ts";
 import { EVERYONE, STUDENTS, PARENTS, type AuthorizationCases } from "../scenario.ts";
 import type { TestApi } from "../../testApi.ts";
 

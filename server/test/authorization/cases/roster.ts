@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createRosterEntry } from "../../../dev/factories/roster.ts";
-import { issueRosterInvite } from "../../../src/features/roster/linkService.ts";
+import { issueRosterInvite } from "../../../src/features/academy/rosterLinks/service.ts";
 import type { TestApi } from "../../testApi.ts";
 import { PARENTS, type AuthorizationCases, type Scenario } from "../scenario.ts";
 

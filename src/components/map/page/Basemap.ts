@@ -1,6 +1,6 @@
 import { layerGroup, type LayerGroup, type Map as LeafletMap } from "leaflet";
 import { PMTiles, type Source } from "pmtiles";
-import type { MapScene } from "../messages";
+import type { MapScene } from "../../../utils/map/messages";
 import { createOutlineLayer, createStreetLayer } from "./baseLayers";
 import { PALETTE_BY_SCHEME } from "./palette";
 

@@ -1,6 +1,6 @@
 import { latLngBounds, point, type Map as LeafletMap } from "leaflet";
-import { MAP_ZOOM } from "../geography";
-import type { MapCamera, MapPoint, MapViewport } from "../messages";
+import { MAP_ZOOM } from "../../../utils/map/geography";
+import type { MapCamera, MapPoint, MapViewport } from "../../../utils/map/messages";
 
 const FIT_PADDING = 16;
 const MARKER_CLEARANCE = 56;

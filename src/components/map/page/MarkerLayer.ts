@@ -1,5 +1,5 @@
 import { divIcon, DomUtil, Marker, type Map as LeafletMap } from "leaflet";
-import type { MapMarker } from "../messages";
+import type { MapMarker } from "../../../utils/map/messages";
 import { clusterMarkers, type MarkerGroup } from "./clusterMarkers";
 
 function getZIndexOffset({ kind, isSelected }: MapMarker): number {

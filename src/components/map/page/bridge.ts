@@ -1,4 +1,9 @@
-import { parseAppMessage, serializeMessage, type AppMessage, type PageMessage } from "../messages";
+import {
+  parseAppMessage,
+  serializeMessage,
+  type AppMessage,
+  type PageMessage,
+} from "../../../utils/map/messages";
 
 declare global {
   interface Window {

@@ -1,6 +1,6 @@
 import Supercluster from "supercluster";
-import { MAP_ZOOM } from "../geography";
-import type { MapMarker } from "../messages";
+import { MAP_ZOOM } from "../../../utils/map/geography";
+import type { MapMarker } from "../../../utils/map/messages";
 
 const CLUSTER_RADIUS_PX = 58;
 const TILE_SIZE_PX = 256;

@@ -1,7 +1,7 @@
 import { circle, control, latLngBounds, layerGroup, Map as LeafletMap } from "leaflet";
 import { COLORS_BY_SCHEME, HTML_FONT_FAMILY } from "../../../constants/theme";
-import { MAP_BOUNDS, MAP_ZOOM } from "../geography";
-import type { MapCircle, MapScene } from "../messages";
+import { MAP_BOUNDS, MAP_ZOOM } from "../../../utils/map/geography";
+import type { MapCircle, MapScene } from "../../../utils/map/messages";
 import { Basemap } from "./Basemap";
 import { sendToApp, subscribeToApp } from "./bridge";
 import { BridgeSource } from "./BridgeSource";

@@ -1,7 +1,8 @@
 import type { PostingAction } from "../../../components/community/usePostingActions";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
-import { IconTile, type IconTileProps } from "../../../components/ui/IconTile";
+import type { IconTileProps } from "../../../types/icons";
+import { IconTile } from "../../../components/ui/IconTile";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { Text } from "../../../components/ui/Text";
 

@@ -11,7 +11,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
 import { useChild } from "../../../hooks/api/useHousehold";
-import type { RootStackParamList } from "../../../navigation/types";
+import type { RootStackParamList } from "../../../types/navigation";
 import { getSeoulMonth } from "../../../utils/dates";
 import { createEnrollmentOffer } from "../../../utils/roster/invites";
 import { formatFee } from "../../../utils/roster/invoices";

@@ -1,6 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { StyleSheet } from "react-native";
-import type { IconName } from "../../../components/ui/Icon";
+import type { IconName } from "../../../types/icons";
 import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
 import { FULL_SCREEN_COLORS, RADIUS, SPACE } from "../../../constants/theme";

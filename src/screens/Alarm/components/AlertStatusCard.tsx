@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { FullScreenText } from "../../../components/safety/FullScreen";
 import { Row } from "../../../components/ui/Flex";
-import type { IconName } from "../../../components/ui/Icon";
+import type { IconName } from "../../../types/icons";
 import { FULL_SCREEN_COLORS, RADIUS, SPACE } from "../../../constants/theme";
 import { useElapsedSeconds } from "../../../hooks/time/useElapsedSeconds";
 import { ALERT_DELAY_SECONDS, type AlertStatus } from "../useAlarmAlert";

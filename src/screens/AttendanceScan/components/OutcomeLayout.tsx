@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { DisplayHeading } from "../../../components/ui/DisplayHeading";
 import { Column } from "../../../components/ui/Flex";
-import { IconTile, type IconTileProps } from "../../../components/ui/IconTile";
+import type { IconTileProps } from "../../../types/icons";
+import { IconTile } from "../../../components/ui/IconTile";
 import { SPACE } from "../../../constants/theme";
 
 interface OutcomeLayoutProps {

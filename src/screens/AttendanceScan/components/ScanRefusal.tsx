@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Button, type ButtonProps } from "../../../components/ui/Button";
-import type { IconTileProps } from "../../../components/ui/IconTile";
+import type { IconTileProps } from "../../../types/icons";
 import { Text } from "../../../components/ui/Text";
 import { OutcomeLayout } from "./OutcomeLayout";
 

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { PendingTag } from "../../../components/edits/PendingTag";
 import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { ChildFormSheet } from "../../../components/family/ChildFormSheet";
-import { SpendingHeadline } from "../../../components/family/SpendingHeadline";
+import { MonthTotalHeadline } from "../../../components/family/MonthTotalHeadline";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
 import { IconButton } from "../../../components/ui/IconButton";
@@ -37,7 +37,7 @@ export function ChildSummaryCard({ child }: { child: Child }) {
         />
       </Row>
       {child.enrollments.length > 0 && (
-        <SpendingHeadline enrollments={child.enrollments} month={month} />
+        <MonthTotalHeadline enrollments={child.enrollments} month={month} />
       )}
       <ChildFormSheet childId={child.id} initialValues={child} {...editSheet.props} />
     </Card>

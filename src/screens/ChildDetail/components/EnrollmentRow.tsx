@@ -8,7 +8,7 @@ import { SUBJECT_TILES } from "../../../constants/domain";
 import type { Enrollment } from "../../../types/household";
 import { formatEnrollmentPeriod } from "../../../utils/family/enrollmentText";
 import { isActiveInMonth } from "../../../utils/family/fees";
-import { calculateSpending } from "../../../utils/family/spending";
+import { calculateHouseholdTotal } from "../../../utils/family/householdTotals";
 
 interface EnrollmentRowProps {
   childId: string;
@@ -34,7 +34,7 @@ export function EnrollmentRow({ childId, enrollment, month }: EnrollmentRowProps
   return (
     <AmountListRow
       caption={t(`domain.subject.${enrollment.subject}`)}
-      amountKRW={calculateSpending([enrollment], month)}
+      amountKRW={calculateHouseholdTotal([enrollment], month)}
       {...rowProps}
     />
   );

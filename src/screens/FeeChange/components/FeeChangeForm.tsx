@@ -12,7 +12,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { TextButton } from "../../../components/ui/TextButton";
 import { SUBJECT_TILES } from "../../../constants/domain";
-import type { FamilyParamList } from "../../../navigation/groups/family";
+import type { RootStackParamList } from "../../../types/navigation";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
 import { formatEnrollmentPeriod } from "../../../utils/family/enrollmentText";
@@ -21,7 +21,7 @@ import { useFeeChangeForm } from "../useFeeChangeForm";
 
 interface FeeChangeFormProps {
   enrollment: Enrollment;
-  params: FamilyParamList["FeeChange"];
+  params: RootStackParamList["FeeChange"];
 }
 
 export function FeeChangeForm({ enrollment, params }: FeeChangeFormProps) {

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StackScreen } from "../../../components/layout/StackScreen";
 import { Button } from "../../../components/ui/Button";
 import { IconButton } from "../../../components/ui/IconButton";
-import type { MessageParamList } from "../../../navigation/groups/message";
+import type { RootStackParamList } from "../../../types/navigation";
 import type { Roster } from "../../../types/roster";
 import { useGradeForm } from "../useGradeForm";
 import { AssessmentFields } from "./AssessmentFields";
@@ -11,7 +11,7 @@ import { GradeRowList } from "./GradeRowList";
 
 interface AssessmentFormProps {
   roster: Roster;
-  params: MessageParamList["GradeForm"];
+  params: RootStackParamList["GradeForm"];
 }
 
 export function AssessmentForm({ roster, params }: AssessmentFormProps) {

@@ -10,7 +10,7 @@ import { ROLES } from "../../../constants/account";
 
 const FEATURES_BY_ROLE = {
   parent: [
-    { name: "spending", icon: "bar-chart", tone: "primary" },
+    { name: "household", icon: "bar-chart", tone: "primary" },
     { name: "arrivals", icon: "checkmark-circle", tone: "success" },
     { name: "inbox", icon: "mail", tone: "accent" },
   ],

@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { StyleSheet, View } from "react-native";
 import { FullScreenText } from "../../../components/safety/FullScreen";
-import type { IconName } from "../../../components/ui/Icon";
+import type { IconName } from "../../../types/icons";
 import { Touchable, type TouchableProps } from "../../../components/ui/Touchable";
 import { FULL_SCREEN_COLORS, RADIUS, SPACE } from "../../../constants/theme";
 

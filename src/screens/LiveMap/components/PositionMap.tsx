@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { containsPoint, MAP_BOUNDS, MAP_ZOOM } from "../../../components/map/geography";
+import { containsPoint, MAP_BOUNDS, MAP_ZOOM } from "../../../utils/map/geography";
 import { MapButton } from "../../../components/map/MapButton";
 import { MapView, type MapViewHandle } from "../../../components/map/MapView";
 import { EmptyState } from "../../../components/ui/EmptyState";

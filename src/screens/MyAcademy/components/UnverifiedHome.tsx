@@ -8,7 +8,7 @@ import { NotificationBell } from "../../../components/notifications/Notification
 import { HeroCardShape, ListCardShape } from "../../../components/skeletons/SkeletonShapes";
 import { useNow } from "../../../hooks/time/useNow";
 import { formatInstant } from "../../../utils/dates";
-import { ClaimStatus } from "./ClaimStatus";
+import { VerificationStatus } from "./VerificationStatus";
 import { VerificationIntro } from "./VerificationIntro";
 
 const SKELETON = (
@@ -31,7 +31,7 @@ export function UnverifiedHome({ query }: { query: UseQueryResult<Schemas["Owner
         <QueryContent query={query} skeleton={SKELETON}>
           {({ verification }) =>
             verification?.reason ? (
-              <ClaimStatus claim={verification} reason={verification.reason} />
+              <VerificationStatus verification={verification} reason={verification.reason} />
             ) : (
               <VerificationIntro />
             )

@@ -1,4 +1,4 @@
-import type { IconTileProps } from "../../../components/ui/IconTile";
+import type { IconTileProps } from "../../../types/icons";
 
 /** A row of the task list on My Academy. */
 export interface DirectorTask extends Pick<IconTileProps, "icon" | "tone"> {

@@ -5,7 +5,7 @@ import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { AmountListRow } from "../../../components/money/AmountListRow";
 import type { Child } from "../../../types/household";
 import { isActiveInMonth } from "../../../utils/family/fees";
-import { calculateSpending } from "../../../utils/family/spending";
+import { calculateHouseholdTotal } from "../../../utils/family/householdTotals";
 
 export function ChildRow({ child, month }: { child: Child; month: string }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function ChildRow({ child, month }: { child: Child; month: string }) {
       title={`${child.name} · ${t(`domain.childGrade.${child.grade}`)}`}
       caption={count > 0 ? t("family.child.academyCount", { count }) : t("family.child.noAcademy")}
       tags={child.hasPendingEdit && <PendingTag />}
-      amountKRW={calculateSpending(child.enrollments, month)}
+      amountKRW={calculateHouseholdTotal(child.enrollments, month)}
       onPress={() => navigation.navigate("ChildDetail", { childId: child.id })}
     />
   );

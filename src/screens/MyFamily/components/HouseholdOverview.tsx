@@ -7,9 +7,9 @@ import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
 import { useCurrentMonth } from "../../../hooks/time/useCurrentMonth";
 import type { Household } from "../../../types/household";
-import { getAllEnrollments } from "../../../utils/family/spending";
+import { getAllEnrollments } from "../../../utils/family/householdTotals";
 import { ChildRow } from "./ChildRow";
-import { SpendingCard } from "./SpendingCard";
+import { HouseholdCard } from "./HouseholdCard";
 
 interface HouseholdOverviewProps {
   household: Household;
@@ -40,13 +40,13 @@ export function HouseholdOverview({ household, onAddChild }: HouseholdOverviewPr
   return (
     <>
       {getAllEnrollments(household).length > 0 ? (
-        <SpendingCard household={household} month={month} />
+        <HouseholdCard household={household} month={month} />
       ) : (
         <Card variant="list">
           <ListRow
             leading={<IconTile icon="bar-chart" />}
-            title={t("family.spending.emptyTitle")}
-            caption={t("family.spending.emptyMessage")}
+            title={t("family.household.emptyTitle")}
+            caption={t("family.household.emptyMessage")}
             onPress={() => navigation.navigate("ChildDetail", { childId: firstChild.id })}
           />
         </Card>

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ChildAvatar } from "../../../components/family/ChildAvatar";
-import { SpendingHeadline } from "../../../components/family/SpendingHeadline";
+import { MonthTotalHeadline } from "../../../components/family/MonthTotalHeadline";
 import { AmountListRow } from "../../../components/money/AmountListRow";
 import { AmountRow } from "../../../components/money/AmountRow";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
@@ -8,7 +8,7 @@ import { Column } from "../../../components/ui/Flex";
 import type { Child, Household } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
 import { isActiveInMonth } from "../../../utils/family/fees";
-import { calculateSpending, getAllEnrollments } from "../../../utils/family/spending";
+import { calculateHouseholdTotal, getAllEnrollments } from "../../../utils/family/householdTotals";
 
 interface MonthBreakdownSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   household: Household;
@@ -18,7 +18,7 @@ interface MonthBreakdownSheetProps extends Pick<SheetProps, "isOpen" | "onClose"
 export function MonthBreakdownSheet({ household, month, ...sheetProps }: MonthBreakdownSheetProps) {
   return (
     <Sheet title={formatDate(month, "yearMonth")} {...sheetProps}>
-      <SpendingHeadline enrollments={getAllEnrollments(household)} month={month} />
+      <MonthTotalHeadline enrollments={getAllEnrollments(household)} month={month} />
       {household.children.map((child) => (
         <ChildBreakdown key={child.id} child={child} month={month} />
       ))}
@@ -34,14 +34,14 @@ function ChildBreakdown({ child, month }: { child: Child; month: string }) {
       <AmountListRow
         leading={<ChildAvatar child={child} size={36} />}
         title={child.name}
-        caption={enrollments.length === 0 ? t("family.spending.emptyMonth") : undefined}
-        amountKRW={calculateSpending(enrollments, month)}
+        caption={enrollments.length === 0 ? t("family.household.emptyMonth") : undefined}
+        amountKRW={calculateHouseholdTotal(enrollments, month)}
       />
       {enrollments.map((enrollment) => (
         <AmountRow
           key={enrollment.id}
           label={enrollment.label}
-          amountKRW={calculateSpending([enrollment], month)}
+          amountKRW={calculateHouseholdTotal([enrollment], month)}
         />
       ))}
     </Column>

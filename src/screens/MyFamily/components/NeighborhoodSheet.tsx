@@ -8,9 +8,9 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { SUBJECT_TILES } from "../../../constants/domain";
 import { formatEnrollmentAverage } from "../../../utils/family/enrollmentText";
 import {
-  calculateRecurringSpending,
+  calculateRecurringTotal,
   type NeighborhoodComparison,
-} from "../../../utils/family/spending";
+} from "../../../utils/family/householdTotals";
 
 interface NeighborhoodSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   comparison: NeighborhoodComparison;
@@ -28,7 +28,7 @@ export function NeighborhoodSheet({ comparison, month, ...sheetProps }: Neighbor
             leading={<IconTile {...SUBJECT_TILES[enrollment.subject]} />}
             title={enrollment.label}
             caption={formatEnrollmentAverage(enrollment)}
-            amountKRW={calculateRecurringSpending([enrollment], month)}
+            amountKRW={calculateRecurringTotal([enrollment], month)}
           />
         ))}
       </Column>

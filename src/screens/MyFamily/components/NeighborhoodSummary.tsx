@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Footnote } from "../../../components/ui/Footnote";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { useSheet } from "../../../hooks/useSheet";
-import type { NeighborhoodComparison } from "../../../utils/family/spending";
+import type { NeighborhoodComparison } from "../../../utils/family/householdTotals";
 import { formatMoney } from "../../../utils/money";
 import { NeighborhoodSheet } from "./NeighborhoodSheet";
 

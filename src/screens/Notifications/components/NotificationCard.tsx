@@ -9,7 +9,7 @@ import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
 import { useMarkNotificationsRead } from "../../../hooks/api/useNotifications";
-import { createNotificationAction } from "../../../navigation/notificationRoutes";
+import { createNotificationAction } from "../../../utils/notificationRoutes";
 import { formatInstant } from "../../../utils/dates";
 
 export function NotificationCard({ notification }: { notification: Schemas["Notification"] }) {

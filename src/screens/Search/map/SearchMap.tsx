@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MAP_ZOOM } from "../../../components/map/geography";
+import { MAP_ZOOM } from "../../../utils/map/geography";
 import { MapButton } from "../../../components/map/MapButton";
 import { MapView } from "../../../components/map/MapView";
 import { LocationFaultBanner } from "../../../components/permissions/LocationFaultBanner";

@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import type { Schemas } from "../../../api/types";
-import type { MapMarker } from "../../../components/map/messages";
+import type { MapMarker } from "../../../utils/map/messages";
 import { formatSido } from "../../../utils/directory/regions";
 import { formatCompactMoney, formatMoney, formatNumber } from "../../../utils/money";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { containsPoint, MAP_BOUNDS } from "../../../components/map/geography";
-import type { MapCircle, MapMarker, MapPoint } from "../../../components/map/messages";
+import { containsPoint, MAP_BOUNDS } from "../../../utils/map/geography";
+import type { MapCircle, MapMarker, MapPoint } from "../../../utils/map/messages";
 import { useCurrentPosition } from "../../../hooks/device/useCurrentPosition";
 import type { Position } from "../../../services/location";
 import { showErrorToast } from "../../../state/toast";

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { COUNTRY_CAMERA } from "../../../components/map/geography";
-import type { MapCamera } from "../../../components/map/messages";
+import { COUNTRY_CAMERA } from "../../../utils/map/geography";
+import type { MapCamera } from "../../../utils/map/messages";
 import { useRegionBounds } from "../../../hooks/api/useRegions";
 import type { Region } from "../../../utils/directory/regions";
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
-import { COUNTRY_CAMERA } from "../../../components/map/geography";
+import { COUNTRY_CAMERA } from "../../../utils/map/geography";
 import type { MapViewHandle } from "../../../components/map/MapView";
-import type { MapBounds, MapCamera, MapViewport } from "../../../components/map/messages";
+import type { MapBounds, MapCamera, MapViewport } from "../../../utils/map/messages";
 import { useFetchEnclosingRegion } from "../../../hooks/api/useMarkers";
 import { updateSearch } from "../../../state/search";
 import { reportError } from "../../../state/toast";

@@ -10,11 +10,15 @@ import {
   normalizeBusinessNumber,
 } from "../../../utils/verification/businessNumber";
 import { parseTypedDate } from "../../../utils/verification/parseTypedDate";
-import { validateBusinessNumber, validateOpeningDate, type ClaimValues } from "../claimValues";
+import {
+  validateBusinessNumber,
+  validateOpeningDate,
+  type VerificationValues,
+} from "../verificationValues";
 
 export function BusinessFields() {
   const { t } = useTranslation();
-  const { control, setFocus } = useFormContext<ClaimValues>();
+  const { control, setFocus } = useFormContext<VerificationValues>();
 
   function getDateHint(text: string): string {
     const date = parseTypedDate(text);
@@ -40,7 +44,7 @@ export function BusinessFields() {
         {(field) => (
           <TextField
             label={t("verification.representativeName")}
-            maxLength={fieldLimits.submitClaim.representativeName}
+            maxLength={fieldLimits.submitVerification.representativeName}
             autoCorrect={false}
             enterKeyHint="next"
             onSubmitEditing={() => setFocus("openingDateText")}

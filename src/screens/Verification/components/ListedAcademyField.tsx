@@ -6,11 +6,11 @@ import { PickerField } from "../../../components/forms/PickerField";
 import { Banner } from "../../../components/ui/Banner";
 import { Button } from "../../../components/ui/Button";
 import { useSheet } from "../../../hooks/useSheet";
-import type { ClaimValues } from "../claimValues";
+import type { VerificationValues } from "../verificationValues";
 
 export function ListedAcademyField() {
   const { t } = useTranslation();
-  const { control, setValue } = useFormContext<ClaimValues>();
+  const { control, setValue } = useFormContext<VerificationValues>();
   const sheet = useSheet();
 
   return (

@@ -9,13 +9,13 @@ import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { useSheet } from "../../../hooks/useSheet";
 import { formatRegion } from "../../../utils/directory/regions";
-import type { ClaimValues } from "../claimValues";
+import type { VerificationValues } from "../verificationValues";
 
-const LIMITS = fieldLimits.submitClaim;
+const LIMITS = fieldLimits.submitVerification;
 
 export function StudyRoomFields() {
   const { t } = useTranslation();
-  const { control } = useFormContext<ClaimValues>();
+  const { control } = useFormContext<VerificationValues>();
   const regionSheet = useSheet();
 
   return (

@@ -1,0 +1,95 @@
+import { expect, test } from "./support/fixtures";
+import { addStudent, selectAllStudents } from "./support/inbox";
+import { listPushes } from "./support/pushes";
+import { createRosterFamily } from "./support/roster";
+
+test("a student opens a notice from its push, and the director sees it read", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const { director, student } = await createRosterFamily(server, "공지시험학원");
+  await app.launch({ user: director });
+  await app.openTab("Home");
+  await app.pressButton("Notices");
+  await app.pressButton("Write a notice");
+  await page.getByText("All, a class or students").click();
+  await selectAllStudents(app, t, 1);
+  await page.getByLabel("Title").fill("Closed on Monday");
+  await page.getByLabel("Message").fill("Classes resume on Tuesday.");
+  await app.pressButton("Send");
+  await app.pressButton("Send now");
+  await expect.poll(() => listPushes(server, student)).toHaveLength(1);
+
+  await app.launch({ user: student });
+  const [tappedNotification] = await listPushes(server, student);
+  const readResponse = page.waitForResponse("**/me/inbox/read");
+  await app.simulateDevice({ tappedNotification });
+  await expect(page.getByText("Classes resume on Tuesday.")).toBeVisible();
+  await readResponse;
+
+  await app.launch({ user: director });
+  await app.openScreen("NoticeList");
+  await expect(page.getByText("Read by 1 of 1")).toBeVisible();
+});
+
+test("grades typed offline are pending, then reach the parent", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const family = await createRosterFamily(server, "성적시험학원");
+  await addStudent(server, family, { name: "강하린" });
+  await app.launch({ user: family.director });
+  await app.openScreen("GradeList");
+  await app.pressButton("Enter grades");
+  await page.getByLabel("Test or activity").fill("Unit 3 test");
+  await app.simulateDevice({ isOffline: true });
+  await page.getByRole("button", { name: /^Subject/ }).click();
+  await page.getByText("Math", { exact: true }).last().click();
+  await app.pressButton("Choose students");
+  await selectAllStudents(app, t, 2);
+  await page.getByLabel("Score for 강하린").click();
+  await page.keyboard.type("70\n87.5");
+  await app.pressButton("Save");
+  await expect(page.getByText("pending")).toBeVisible();
+
+  await app.simulateDevice({ isOffline: false });
+  await expect(page.getByText("pending")).toBeHidden();
+
+  await app.launch({ user: family.parent });
+  await app.openScreen("Inbox");
+  await expect(page.getByRole("button", { name: /Unit 3 test/ })).toContainText("87.5");
+});
+
+test("a parent reads the edited report offline after the director sends it", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const { director, parent, rosterEntry } = await createRosterFamily(server, "리포트시험학원");
+  await app.launch({ user: director });
+  await app.openScreen("ReportList");
+  await app.pressButton("Generate report");
+  await selectAllStudents(app, t, 1);
+  await page.getByRole("button", { name: rosterEntry.name }).click();
+  await page.getByLabel("Report text").fill("A strong month.");
+  await app.pressButton("Send");
+  await app.pressButton("Send now");
+  await expect(page.getByText("Sent reports")).toBeVisible();
+
+  await app.launch({ user: parent });
+  await app.openTab("Home");
+  await app.pressButton("Inbox, unread items");
+  await expect(page.getByText("A strong month.")).toBeVisible();
+  await app.simulateDevice({ isOffline: true });
+  await app.restart();
+  await app.openScreen("Inbox");
+  await page.getByText("A strong month.").click();
+
+  await expect(page.getByRole("heading", { name: "Learning report" })).toBeVisible();
+  await expect(page.getByText("A strong month.").filter({ visible: true })).toBeVisible();
+});

@@ -1,0 +1,55 @@
+/**
+ * Domains, and the features of each domain, from the top down. Code imports only from what is listed
+ * after it, so there is no cycle. A feature that is not listed cannot be imported inside its domain.
+ */
+const FEATURES_BY_DOMAIN = {
+  workflows: ["account", "health", "retention", "support"],
+  community: ["moderation", "questions", "reviews", "posts", "blocks"],
+  academy: [
+    "verification",
+    "pricePosition",
+    "listing",
+    "inquiries",
+    "roster",
+    "rosterLinks",
+    "inbox",
+    "reports",
+    "grades",
+    "notices",
+    "inboxDelivery",
+    "payments",
+    "attendance",
+    "entrance",
+    "rosterEntries",
+  ],
+  family: ["safety", "household", "enrollments", "linking", "children"],
+  directory: ["comparisons", "favorites", "markers", "academies", "searchIndex", "regions"],
+  notifications: [],
+  identity: ["signIn", "idempotency", "codes", "throttles", "sessions", "users"],
+};
+
+function createZones(parentDirectory, directoryNames) {
+  return directoryNames.map((directoryName, index) => ({
+    target: `${parentDirectory}/${directoryName}`,
+    from: parentDirectory,
+    except: directoryNames.slice(index),
+    message: `${directoryName} may import only what follows it in eslint.importZones.js.`,
+  }));
+}
+
+export const importZones = [
+  ...createZones("src/features", Object.keys(FEATURES_BY_DOMAIN)),
+  ...Object.entries(FEATURES_BY_DOMAIN).flatMap(([domain, features]) =>
+    createZones(`src/features/${domain}`, features),
+  ),
+  {
+    target: "src/**/*[qQ]ueries.ts",
+    from: "src/**/*{[sS]ervice,[rR]outes}.ts",
+    message: "A query module must not import a service or a route.",
+  },
+  {
+    target: "src/**/*[sS]ervice.ts",
+    from: "src/**/*[rR]outes.ts",
+    message: "A service must not import a route.",
+  },
+];

@@ -1,0 +1,27 @@
+export const inboxErrors = {
+  recipientNotOnRoster: {
+    status: 404,
+    ko: "학생 명단에 없는 학생이 있어요. 학생을 다시 골라 주세요.",
+    en: "A student is no longer on the roster. Choose the students again.",
+  },
+  preschoolScoreNotAllowed: {
+    status: 422,
+    ko: "유아에게는 점수를 매길 수 없어요. 점수 대신 한마디를 남겨 주세요.",
+    en: "Preschool students can't be given scores. Write a comment instead.",
+  },
+  scoreAboveMax: {
+    status: 422,
+    ko: "점수는 만점보다 높을 수 없어요.",
+    en: "A score can't be higher than the maximum.",
+  },
+  reportAlreadySent: {
+    status: 409,
+    ko: "이미 보낸 리포트는 바꿀 수 없어요.",
+    en: "A report can't be changed after it is sent.",
+  },
+  reportChanged: {
+    status: 409,
+    ko: "그사이 초안이 바뀌었어요. 내용을 확인하고 다시 보내 주세요.",
+    en: "A draft has changed. Review it, then send again.",
+  },
+};

@@ -1,0 +1,66 @@
+import { runWithTransactionContext } from "../../../db/transaction.ts";
+import type { Context } from "../../../dependencies.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import { isSignatureValid } from "../entrance/signature.ts";
+import type { PairedStudent } from "../../identity/sessions/queries.ts";
+import { notifyEventRecorded } from "./notifications.ts";
+import { findScanTargetForUpdate, insertScanUnlessDuplicate } from "./scanQueries.ts";
+import { calculateDistanceM, findPositionRefusal, isScanCorrectable } from "./scanRules.ts";
+import type { Scan, ScanResult } from "./schemas.ts";
+
+/** Commits a rejected scan before it throws the refusal. */
+export async function recordScan(
+  context: Context,
+  student: PairedStudent,
+  scan: Scan,
+): Promise<ScanResult> {
+  const outcome = await runWithTransactionContext(context, (transactionContext) =>
+    saveScan(transactionContext, student, scan),
+  );
+  if (outcome instanceof ApiError) throw outcome;
+  return outcome;
+}
+
+async function saveScan(
+  context: Context,
+  student: PairedStudent,
+  scan: Scan,
+): Promise<ScanResult | ApiError> {
+  const target = await lockScanTarget(context, student, scan);
+  const distanceM = calculateDistanceM(target, scan);
+  const refusal = findPositionRefusal(scan, distanceM);
+  const now = context.clock.now();
+
+  const { event, isDuplicate, studentUserId } = await insertScanUnlessDuplicate(context.db, {
+    ...scan,
+    rosterEntryId: target.rosterEntryId,
+    childId: target.childId,
+    studentUserId: student.userId,
+    at: now,
+    distanceM,
+    accepted: refusal === null,
+  });
+  if (!isDuplicate) {
+    if (refusal) return refusal;
+    await notifyEventRecorded(context, target, { kind: event.kind, at: now });
+  }
+
+  const isCorrectable = studentUserId === student.userId && isScanCorrectable(event, now);
+  return { event, academyName: target.academyName, isDuplicate, isCorrectable };
+}
+
+async function lockScanTarget(context: Context, student: PairedStudent, scan: Scan) {
+  const { academyId, signature } = scan;
+  const target = await findScanTargetForUpdate(context.db, academyId, student.linkedChildId);
+  if (!target || !isSignatureValid(context, target, signature)) {
+    throw new ApiError("invalidEntranceCode", `signature is not valid for academyId ${academyId}`);
+  }
+  const { rosterEntryId } = target;
+  if (rosterEntryId === null) {
+    throw new ApiError(
+      "notOnRoster",
+      `student has no active roster entry at academyId ${academyId}`,
+    );
+  }
+  return { ...target, rosterEntryId };
+}

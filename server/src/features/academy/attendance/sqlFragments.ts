@@ -1,0 +1,43 @@
+import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
+
+import sql, { type Sql } from "sql-template-tag";
+
+/** An AttendanceEvent of the row aliased `event`. */
+export const EVENT_JSON = sql`
+  (SELECT to_json(event_json) FROM (
+    SELECT event.id, event.kind, ${formatInstantColumn(sql`event.at`)} AS at,
+      event.distance_m AS "distanceM", event.is_corrected AS "isCorrected") AS event_json)`;
+
+/** A ScheduledClass of the rows aliased `class` and `slot`. */
+export const CLASS_JSON = sql`
+  json_build_object('name', class.name,
+    'start', left(slot.start_time::text, 5), 'end', left(slot.end_time::text, 5))`;
+
+/** Each weekly `slot` of each `class`, with its `membership` rows. */
+export const CLASS_MEMBERSHIPS = sql`
+  roster_classes AS membership
+  JOIN classes AS class ON class.id = membership.class_id
+  JOIN timetable_slots AS slot ON slot.class_id = class.id`;
+
+/** The sorted weekdays on which the roster entry aliased `entry` has classes now. */
+export const CURRENT_WEEKDAYS = sql`
+  ARRAY(
+    SELECT DISTINCT weekday FROM roster_classes JOIN timetable_slots USING (class_id)
+    WHERE roster_entry_id = entry.id AND entry.status = 'active' ORDER BY weekday)`;
+
+// A class without an event is an absence only while the student's attendance is tracked. An academy
+// may take no attendance, start with a few students, or stop.
+
+/** The date of the first event of the roster entry aliased `entry`, or NULL. */
+export const FIRST_TRACKED_DATE = sql`
+  (SELECT min(date) FROM attendance_events WHERE roster_entry_id = entry.id AND accepted)`;
+
+/** A week after the academy's latest event, because its only student can be absent. */
+export function selectLastTrackedDate(academyId: Sql | string): Sql {
+  return sql`(SELECT max(date) + 7 FROM attendance_events WHERE academy_id = ${academyId} AND accepted)`;
+}
+
+export function selectIsTracked(academyId: Sql | string, date: Sql | string): Sql {
+  return sql`
+    (${date}::date BETWEEN ${FIRST_TRACKED_DATE} AND ${selectLastTrackedDate(academyId)}) IS TRUE`;
+}

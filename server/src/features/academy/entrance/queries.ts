@@ -1,0 +1,55 @@
+import sql from "sql-template-tag";
+import { executeStatement, queryRow, type Database } from "../../../db/query.ts";
+import { ACADEMY_DONG_KEY } from "../../directory/regions/areaKeys.ts";
+import type { Entrance, Point } from "./schemas.ts";
+
+interface EntranceRow extends Omit<Entrance, "code"> {
+  nonce: string | null;
+  issuedAt: string | null;
+}
+
+export function getEntranceRow(db: Database, academyId: string) {
+  return queryRow<EntranceRow>(
+    db,
+    sql`
+      SELECT code.nonce, code.issued_at AS "issuedAt",
+        CASE WHEN academy.lat IS NOT NULL
+          THEN json_build_object('lat', academy.lat, 'lng', academy.lng) END AS position,
+        CASE WHEN dong.lat IS NOT NULL
+          THEN json_build_object('lat', dong.lat, 'lng', dong.lng) END AS "dongPosition"
+      FROM academies AS academy
+      LEFT JOIN entrance_codes AS code
+        ON code.academy_id = academy.id AND academy.position_precision = 'entrance'
+      LEFT JOIN areas AS dong ON dong.area_key = ${ACADEMY_DONG_KEY}
+      WHERE academy.id = ${academyId}`,
+  );
+}
+
+/** Issues the first code. An existing code stays valid. */
+export async function saveEntrancePosition(
+  db: Database,
+  academyId: string,
+  point: Point,
+  now: Date,
+) {
+  await executeStatement(
+    db,
+    sql`
+      WITH code AS (
+        INSERT INTO entrance_codes (academy_id, issued_at) VALUES (${academyId}, ${now})
+        ON CONFLICT DO NOTHING
+      )
+      UPDATE academies
+      SET lat = ${point.lat}, lng = ${point.lng}, position_precision = 'entrance', updated_at = ${now}
+      WHERE id = ${academyId}`,
+  );
+}
+
+/** Returns false when the academy has no code. */
+export async function replaceNonce(db: Database, academyId: string, now: Date): Promise<boolean> {
+  const rowCount = await executeStatement(
+    db,
+    sql`UPDATE entrance_codes SET nonce = DEFAULT, issued_at = ${now} WHERE academy_id = ${academyId}`,
+  );
+  return rowCount === 1;
+}

@@ -1,0 +1,80 @@
+import { z } from "zod";
+import { academyParamsSchema, childParamsSchema, idSchema } from "../../../domain/fields.ts";
+import { allowAcademyOwner, allowGuardian } from "../../../http/access.ts";
+import { defineRoute, type Route } from "../../../http/defineRoute.ts";
+import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
+import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
+import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
+import { deleteAssessment, listAssessments } from "./assessmentQueries.ts";
+import {
+  findStudentGrades,
+  listRecentScores,
+  MAX_STUDENT_GRADE_COUNT,
+  TREND_SCORE_COUNT,
+} from "./gradeQueries.ts";
+import { assessmentInputSchema, assessmentSchema, gradeSchema } from "./schemas.ts";
+import { saveAssessment } from "./service.ts";
+
+const assessmentParamsSchema = academyParamsSchema.extend({ assessmentId: idSchema });
+const gradeListSchema = z.object({ items: z.array(gradeSchema).describe("Newest first.") });
+
+export const gradeRoutes: Route[] = [
+  defineRoute({
+    operationId: "listAssessments",
+    summary: "List the academy's assessments with their grades, newest first",
+    method: "get",
+    path: "/academies/{academyId}/assessments",
+    access: allowAcademyOwner,
+    params: academyParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(assessmentSchema),
+    handle: ({ params, query }, { db }) => listAssessments(db, params.academyId, query),
+  }),
+
+  defineRoute({
+    operationId: "saveAssessment",
+    summary: "Create or replace an assessment and all of its grades",
+    method: "put",
+    path: "/academies/{academyId}/assessments/{assessmentId}",
+    access: allowAcademyOwner,
+    params: assessmentParamsSchema,
+    body: assessmentInputSchema,
+    handle: ({ params, body }, context) => saveAssessment(context, params, body),
+  }),
+
+  defineRoute({
+    operationId: "deleteAssessment",
+    summary: "Delete an assessment and its grades",
+    method: "delete",
+    path: "/academies/{academyId}/assessments/{assessmentId}",
+    access: allowAcademyOwner,
+    params: assessmentParamsSchema,
+    handle: ({ params }, { db }) => deleteAssessment(db, params),
+  }),
+
+  defineRoute({
+    operationId: "listStudentGrades",
+    summary: `List a student's last ${MAX_STUDENT_GRADE_COUNT} grades`,
+    method: "get",
+    path: "/academies/{academyId}/roster/{rosterEntryId}/grades",
+    access: allowAcademyOwner,
+    params: rosterEntryParamsSchema,
+    response: gradeListSchema,
+    async handle({ params }, { db }) {
+      const grades = await findStudentGrades(db, params);
+      if (grades) return grades;
+      throw createRosterEntryNotFoundError(params);
+    },
+  }),
+
+  defineRoute({
+    operationId: "listRecentScores",
+    summary: `List a child's last ${TREND_SCORE_COUNT} scores for each academy and subject`,
+    method: "get",
+    path: "/children/{childId}/recent-scores",
+    access: allowGuardian,
+    params: childParamsSchema,
+    response: gradeListSchema,
+    handle: ({ params }, { db }) => listRecentScores(db, params.childId),
+  }),
+];

@@ -1,0 +1,47 @@
+import { z } from "zod";
+import { subjectSchema } from "../../../domain/enums.ts";
+import { createTextSchema, dateSchema, hasUniqueItems, idSchema } from "../../../domain/fields.ts";
+
+const MAX_SCORE = 1000;
+const MAX_GRADES_PER_ASSESSMENT = 200;
+
+const gradeEntrySchema = z
+  .object({
+    rosterEntryId: idSchema,
+    score: z.number().min(0).max(MAX_SCORE).nullable(),
+    comment: createTextSchema(200, 0),
+  })
+  .refine(({ score, comment }) => score !== null || comment !== "");
+
+export const assessmentInputSchema = z.object({
+  title: createTextSchema(40),
+  subject: subjectSchema,
+  date: dateSchema,
+  max: z.int().min(1).max(MAX_SCORE),
+  grades: z
+    .array(gradeEntrySchema)
+    .min(1)
+    .max(MAX_GRADES_PER_ASSESSMENT)
+    .refine((grades) => hasUniqueItems(grades.map((grade) => grade.rosterEntryId))),
+});
+export type AssessmentInput = z.output<typeof assessmentInputSchema>;
+
+export const assessmentSchema = assessmentInputSchema
+  .extend({ id: z.uuid(), grades: z.array(gradeEntrySchema) })
+  .meta({ id: "Assessment" });
+export type Assessment = z.output<typeof assessmentSchema>;
+
+export const gradeSchema = z
+  .object({
+    id: z.uuid(),
+    academyId: z.uuid(),
+    academyName: z.string(),
+    title: z.string(),
+    subject: subjectSchema,
+    date: dateSchema,
+    score: z.number().nullable().describe("Null when the grade is only a comment."),
+    max: z.int(),
+    comment: z.string(),
+  })
+  .meta({ id: "Grade" });
+export type Grade = z.output<typeof gradeSchema>;

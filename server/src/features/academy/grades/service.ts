@@ -1,0 +1,52 @@
+import type { Context } from "../../../dependencies.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import { deliverToInboxes, requireRecipients } from "../inboxDelivery/service.ts";
+import type { DeliveredItem, Recipient } from "../inboxDelivery/queries.ts";
+import { replaceGrades, upsertAssessment, type AssessmentKey } from "./assessmentQueries.ts";
+import type { AssessmentInput } from "./schemas.ts";
+
+/** The Academy Act's decree, article 11, allows only narrative results for preschool children. */
+function validateScores({ grades, max }: AssessmentInput, recipients: Recipient[]): void {
+  const preschoolIds = recipients
+    .filter(({ isPreschool }) => isPreschool)
+    .map(({ rosterEntryId }) => rosterEntryId);
+  for (const { rosterEntryId, score } of grades) {
+    if (score === null) continue;
+    if (preschoolIds.includes(rosterEntryId)) {
+      throw new ApiError(
+        "preschoolScoreNotAllowed",
+        `score must be null for rosterEntryId ${rosterEntryId}`,
+      );
+    }
+    if (score > max) {
+      throw new ApiError("scoreAboveMax", `score must be at most ${max}, received ${score}`);
+    }
+  }
+}
+
+/** A lock screen shows this text, so it contains nothing that the director entered. */
+function createPushText({ academyName, childName }: DeliveredItem) {
+  return {
+    title: { ko: "새 학습 결과", en: "New result" },
+    body: {
+      ko: `${academyName}에서 ${childName} 학생의 학습 결과를 보냈어요.`,
+      en: `${academyName} added a result for ${childName}.`,
+    },
+  };
+}
+
+/** Notifies the families of added grades only, so a correction or a retry sends no push. */
+export async function saveAssessment(
+  context: Context,
+  key: AssessmentKey,
+  input: AssessmentInput,
+): Promise<void> {
+  const { db } = context;
+  const rosterEntryIds = input.grades.map((grade) => grade.rosterEntryId);
+  validateScores(input, await requireRecipients(db, key.academyId, rosterEntryIds));
+  if (!(await upsertAssessment(db, key, input))) {
+    throw new ApiError("notFound", `assessmentId ${key.assessmentId} is not in this academy`);
+  }
+  const records = await replaceGrades(db, key, input);
+  await deliverToInboxes(context, { kind: "grade", records, createPushText });
+}

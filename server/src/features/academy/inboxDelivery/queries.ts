@@ -1,0 +1,71 @@
+import sql from "sql-template-tag";
+import { queryRows, type Database } from "../../../db/query.ts";
+import type { InboxKind } from "./schemas.ts";
+
+export interface Recipient {
+  rosterEntryId: string;
+  studentName: string;
+  academyName: string;
+  isLinked: boolean;
+  isPreschool: boolean;
+}
+
+export interface AddressedRecord {
+  /** The id of a notice, a grade or a report. */
+  recordId: string;
+  rosterEntryId: string;
+}
+
+export interface DeliveredItem {
+  id: string;
+  childId: string;
+  childName: string;
+  academyId: string;
+  academyName: string;
+  ownerId: string;
+}
+
+const RECORD_COLUMNS = { notice: sql`notice_id`, grade: sql`grade_id`, report: sql`report_id` };
+
+/** The lock delays a concurrent deletion or unlink until the transaction ends. */
+export function lockRecipients(db: Database, academyId: string, rosterEntryIds: string[]) {
+  return queryRows<Recipient>(
+    db,
+    sql`
+      SELECT entry.id AS "rosterEntryId", entry.name AS "studentName", academy.name AS "academyName",
+        entry.child_id IS NOT NULL AS "isLinked",
+        coalesce(entry.grade, child.grade, '') = 'preschool' AS "isPreschool"
+      FROM roster_entries AS entry
+      JOIN academies AS academy ON academy.id = entry.academy_id
+      LEFT JOIN children AS child ON child.id = entry.child_id
+      WHERE entry.academy_id = ${academyId} AND entry.id = ANY (${rosterEntryIds})
+      ORDER BY entry.id
+      FOR KEY SHARE OF entry`,
+  );
+}
+
+/** Inserts an item for each of `records`, and returns those whose entry has a linked family. */
+export function insertInboxItems(
+  db: Database,
+  kind: InboxKind,
+  records: AddressedRecord[],
+  createdAt: Date,
+) {
+  return queryRows<DeliveredItem>(
+    db,
+    sql`
+      WITH item AS (
+        INSERT INTO inbox_items (roster_entry_id, ${RECORD_COLUMNS[kind]}, created_at)
+        SELECT "rosterEntryId", "recordId", ${createdAt}
+        FROM json_to_recordset(${JSON.stringify(records)}) AS record ("rosterEntryId" uuid, "recordId" uuid)
+        RETURNING id, roster_entry_id
+      )
+      SELECT item.id, child.id AS "childId", child.name AS "childName",
+        academy.id AS "academyId", academy.name AS "academyName", owner.user_id AS "ownerId"
+      FROM item
+      JOIN roster_entries AS entry ON entry.id = item.roster_entry_id
+      JOIN children AS child ON child.id = entry.child_id
+      JOIN academies AS academy ON academy.id = entry.academy_id
+      JOIN academy_owners AS owner ON owner.academy_id = academy.id`,
+  );
+}

@@ -1,0 +1,85 @@
+import { z } from "zod";
+import { academyParamsSchema, idSchema } from "../../../domain/fields.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import { allowAcademyOwner, allowRoles } from "../../../http/access.ts";
+import { defineRoute, type Route } from "../../../http/defineRoute.ts";
+import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
+import {
+  getInquiryBoard,
+  listArchivedInquiries,
+  listSentInquiries,
+  updateInquiry,
+} from "./queries.ts";
+import {
+  inquiryBoardPageSchema,
+  inquiryChangesSchema,
+  inquirySchema,
+  newInquirySchema,
+  sentInquirySchema,
+} from "./schemas.ts";
+import { sendInquiry } from "./service.ts";
+
+export const inquiryRoutes: Route[] = [
+  defineRoute({
+    operationId: "sendInquiry",
+    summary: "Send a consultation inquiry to an academy's verified owner",
+    method: "post",
+    path: "/academies/{academyId}/inquiries",
+    access: allowRoles("parent"),
+    params: academyParamsSchema,
+    body: newInquirySchema,
+    response: z.object({ id: z.uuid() }),
+    handle: ({ actor, params, body }, context) =>
+      sendInquiry(context, { ...params, ...body, fromUserId: actor.userId }),
+  }),
+
+  defineRoute({
+    operationId: "listSentInquiries",
+    summary: "List the parent's inquiries, newest first",
+    method: "get",
+    path: "/me/inquiries",
+    access: allowRoles("parent"),
+    query: pageQuerySchema,
+    response: createPageSchema(sentInquirySchema),
+    handle: ({ actor, query }, { db }) => listSentInquiries(db, actor.userId, query),
+  }),
+
+  defineRoute({
+    operationId: "getInquiryBoard",
+    summary: "List up to `limit` unarchived inquiries of each stage, newest first",
+    method: "get",
+    path: "/academies/{academyId}/inquiries",
+    access: allowAcademyOwner,
+    params: academyParamsSchema,
+    query: pageQuerySchema,
+    response: inquiryBoardPageSchema,
+    handle: ({ params, query }, { db }) => getInquiryBoard(db, params.academyId, query),
+  }),
+
+  defineRoute({
+    operationId: "listArchivedInquiries",
+    summary: "List the academy's archived inquiries, most recently updated first",
+    method: "get",
+    path: "/academies/{academyId}/archived-inquiries",
+    access: allowAcademyOwner,
+    params: academyParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(inquirySchema),
+    handle: ({ params, query }, { db }) => listArchivedInquiries(db, params.academyId, query),
+  }),
+
+  defineRoute({
+    operationId: "updateInquiry",
+    summary: "Change an inquiry's stage, private note or archive flag",
+    method: "patch",
+    path: "/academies/{academyId}/inquiries/{inquiryId}",
+    access: allowAcademyOwner,
+    params: academyParamsSchema.extend({ inquiryId: idSchema }),
+    body: inquiryChangesSchema,
+    async handle({ params, body }, { db, clock }) {
+      const isUpdated = await updateInquiry(db, params, body, clock.now());
+      if (!isUpdated)
+        throw new ApiError("notFound", `inquiryId ${params.inquiryId} does not exist`);
+    },
+  }),
+];

@@ -1,0 +1,109 @@
+import sql from "sql-template-tag";
+import {
+  type Database,
+  executeStatement,
+  hasRows,
+  queryOptionalRow,
+  queryRow,
+} from "../../../db/query.ts";
+import { COURSE_COLUMNS } from "../../directory/academies/queries.ts";
+import type { AcademyProfile, Listing } from "./schemas.ts";
+
+const PROFILE_COLUMNS = sql`name, introduction, phone, subjects, grades, capacity`;
+
+export function getListing(db: Database, academyId: string) {
+  return queryRow<Listing>(
+    db,
+    sql`
+      SELECT ${PROFILE_COLUMNS}, address, course_source AS "courseSource",
+        (SELECT count(*) FROM favorites WHERE academy_id = academy.id) AS "favoriteCount",
+        (SELECT COALESCE(json_agg(course.*), '[]') FROM (
+          SELECT ${COURSE_COLUMNS} FROM courses AS course
+          WHERE academy_id = academy.id ORDER BY sort_index
+        ) AS course) AS courses,
+        (SELECT COALESCE(json_agg(instructor.*), '[]') FROM (
+          SELECT id, name, subject FROM instructors WHERE academy_id = academy.id ORDER BY sort_index
+        ) AS instructor) AS instructors,
+        (SELECT COALESCE(json_agg(class.*), '[]') FROM (
+          SELECT id, name,
+            (SELECT COALESCE(json_agg(slot.*), '[]') FROM (
+              SELECT weekday, to_char(start_time, 'HH24:MI') AS start,
+                to_char(end_time, 'HH24:MI') AS "end"
+              FROM timetable_slots WHERE class_id = classes.id ORDER BY weekday, start_time
+            ) AS slot) AS slots
+          FROM classes WHERE academy_id = academy.id ORDER BY name COLLATE "C"
+        ) AS class) AS classes
+      FROM academies AS academy WHERE id = ${academyId}`,
+  );
+}
+
+/** Blocks a revocation until the transaction ends. Returns false if one has already committed. */
+export function lockOwnership(db: Database, academyId: string): Promise<boolean> {
+  return hasRows(
+    db,
+    sql`SELECT 1 FROM academy_owners WHERE academy_id = ${academyId} FOR KEY SHARE`,
+  );
+}
+
+export function getAcademyProfileForUpdate(db: Database, academyId: string) {
+  return queryRow<AcademyProfile>(
+    db,
+    sql`SELECT ${PROFILE_COLUMNS} FROM academies WHERE id = ${academyId} FOR NO KEY UPDATE`,
+  );
+}
+
+export async function updateAcademyProfile(
+  db: Database,
+  academyId: string,
+  profile: AcademyProfile,
+  editedFields: string[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE academies SET name = ${profile.name}, introduction = ${profile.introduction},
+        phone = ${profile.phone}, subjects = ${profile.subjects}, grades = ${profile.grades},
+        capacity = ${profile.capacity},
+        owner_edited_fields = ARRAY(
+          SELECT DISTINCT unnest(owner_edited_fields || ${editedFields}::text[]) ORDER BY 1)
+      WHERE id = ${academyId}`,
+  );
+}
+
+export async function setUpdatedAt(db: Database, academyId: string, now: Date): Promise<void> {
+  await executeStatement(db, sql`UPDATE academies SET updated_at = ${now} WHERE id = ${academyId}`);
+}
+
+export function findImportedListing(db: Database, academyId: string) {
+  return queryOptionalRow<{ sido: string; registrationNumber: string }>(
+    db,
+    sql`
+      SELECT sido, registration_number AS "registrationNumber" FROM academies
+      WHERE id = ${academyId} AND source_id IS NOT NULL AND registration_number IS NOT NULL`,
+  );
+}
+
+export async function eraseOwnerEdits(db: Database, academyId: string, now: Date): Promise<void> {
+  const statements = [
+    sql`
+      UPDATE academies SET introduction = NULL, owner_edited_fields = '{}', updated_at = ${now},
+        phone = CASE WHEN 'phone' = ANY(owner_edited_fields) THEN NULL ELSE phone END
+      WHERE id = ${academyId}`,
+    // A listing without public data is a study room, whose address is usually the owner's home.
+    sql`
+      UPDATE academies SET status = 'unpublished', address = '', registration_number = NULL
+      WHERE id = ${academyId} AND source_id IS NULL`,
+    sql`
+      UPDATE academies SET lat = NULL, lng = NULL, position_precision = NULL
+      WHERE id = ${academyId} AND position_precision = 'entrance'`,
+    sql`
+      WITH academy AS (
+        UPDATE academies SET course_source = NULL, course_source_date = NULL
+        WHERE id = ${academyId} AND course_source = 'owner' RETURNING id
+      )
+      DELETE FROM courses USING academy WHERE academy_id = academy.id`,
+    sql`DELETE FROM instructors WHERE academy_id = ${academyId}`,
+    sql`DELETE FROM classes WHERE academy_id = ${academyId}`,
+  ];
+  for (const statement of statements) await executeStatement(db, statement);
+}

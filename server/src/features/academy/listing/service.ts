@@ -1,0 +1,151 @@
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+import type { Database } from "../../../db/query.ts";
+import type { Context } from "../../../dependencies.ts";
+import { isRegularCourse } from "../../../domain/regularCourse.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import { enqueueJob } from "../../../jobs/queries.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
+import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
+import { listOtherClassNames, replaceSlots, upsertClass } from "./classQueries.ts";
+import {
+  deleteCourses,
+  listCourses,
+  setOwnerCourseSource,
+  upsertCourses,
+} from "./courseQueries.ts";
+import { countInstructors, upsertInstructor } from "./instructorQueries.ts";
+import { notifyTuitionChangeJob } from "./notifyTuitionChangeJob.ts";
+import {
+  getAcademyProfileForUpdate,
+  lockOwnership,
+  setUpdatedAt,
+  updateAcademyProfile,
+} from "./queries.ts";
+import {
+  MAX_COURSE_COUNT,
+  academyProfileChangesSchema,
+  type AcademyProfile,
+  type AcademyProfileChanges,
+  type ClassEdit,
+  type CourseChanges,
+  type InstructorEdit,
+} from "./schemas.ts";
+import { describeAmountChanges, findAmountChanges } from "./tuitionChanges.ts";
+
+const MAX_INSTRUCTOR_COUNT = 200;
+const MAX_CLASS_COUNT = 200;
+
+/** Serializes the edit with other edits, imports and revocation, and returns the stored profile. */
+async function beginListingEdit({ db, clock }: Context, academyId: string) {
+  if (!(await lockOwnership(db, academyId))) {
+    throw new ApiError("forbidden", `academyId ${academyId} no longer has an owner`);
+  }
+  const profile = await getAcademyProfileForUpdate(db, academyId);
+  await setUpdatedAt(db, academyId, clock.now());
+  return profile;
+}
+
+function checkRecordLimit(countName: string, count: number, maxCount: number): void {
+  if (count <= maxCount) return;
+  throw new ApiError(
+    "listingLimitReached",
+    `${countName} must be at most ${maxCount}, received ${count}`,
+  );
+}
+
+/** Subjects and grades are sets, so their order is not a change. */
+function isSameValue(first: unknown, second: unknown): boolean {
+  return Array.isArray(first) && Array.isArray(second)
+    ? isDeepStrictEqual(new Set(first), new Set(second))
+    : first === second;
+}
+
+/** Only a field whose value changes is protected from later imports. */
+async function applyProfileChanges(
+  db: Database,
+  academyId: string,
+  storedProfile: AcademyProfile,
+  changes: AcademyProfileChanges,
+): Promise<void> {
+  const profile = { ...storedProfile, ...changes };
+  const editedFields = academyProfileChangesSchema
+    .keyof()
+    .options.filter((field) => !isSameValue(storedProfile[field], profile[field]));
+  if (editedFields.length > 0) await updateAcademyProfile(db, academyId, profile, editedFields);
+}
+
+export async function saveProfile(
+  context: Context,
+  academyId: string,
+  changes: AcademyProfileChanges,
+) {
+  const storedProfile = await beginListingEdit(context, academyId);
+  await applyProfileChanges(context.db, academyId, storedProfile, changes);
+  await refreshSearchIndex(context.db, [academyId]);
+}
+
+/** Makes the owner the source of all the academy's courses, including the unchanged ones. */
+export async function saveCourses(context: Context, academyId: string, changes: CourseChanges) {
+  const { db, clock } = context;
+  const profile = await beginListingEdit(context, academyId);
+  const storedCourses = await listCourses(db, academyId);
+  const courses = changes.courses.map((course) => ({
+    ...course,
+    isRegular: course.isRegular && isRegularCourse(course),
+  }));
+
+  const courseIds = new Set([...storedCourses, ...courses].map(({ id }) => id));
+  for (const courseId of changes.deletedCourseIds) courseIds.delete(courseId);
+  checkRecordLimit("courseCount", courseIds.size, MAX_COURSE_COUNT);
+
+  await deleteCourses(db, academyId, changes.deletedCourseIds);
+  if ((await upsertCourses(db, academyId, courses)) < courses.length) {
+    throw new ApiError("notFound", `a course id does not belong to academyId ${academyId}`);
+  }
+  await setOwnerCourseSource(db, academyId, formatSeoulDate(clock.now()));
+
+  // Search filters use the academy's subjects and grades, so they must cover its courses.
+  await applyProfileChanges(db, academyId, profile, {
+    subjects: [...new Set([...profile.subjects, ...courses.flatMap((course) => course.subjects)])],
+    grades: [...new Set([...profile.grades, ...courses.flatMap((course) => course.gradeBands)])],
+  });
+
+  const amountChanges = findAmountChanges(storedCourses, changes);
+  if (amountChanges.length > 0) {
+    await enqueueJob(db, notifyTuitionChangeJob, {
+      changeId: randomUUID(),
+      academyId,
+      academyName: profile.name,
+      body: describeAmountChanges(amountChanges),
+    });
+  }
+  await refreshSearchIndex(db, [academyId]);
+}
+
+export async function saveInstructor(
+  context: Context,
+  academyId: string,
+  instructor: InstructorEdit,
+) {
+  const { db } = context;
+  await beginListingEdit(context, academyId);
+  if (!(await upsertInstructor(db, academyId, instructor))) {
+    throw new ApiError("notFound", `instructorId ${instructor.id} belongs to another academy`);
+  }
+  checkRecordLimit("instructorCount", await countInstructors(db, academyId), MAX_INSTRUCTOR_COUNT);
+}
+
+export async function saveClass(context: Context, academyId: string, classEdit: ClassEdit) {
+  const { db } = context;
+  await beginListingEdit(context, academyId);
+  const otherNames = await listOtherClassNames(db, academyId, classEdit.id);
+  checkRecordLimit("classCount", otherNames.length + 1, MAX_CLASS_COUNT);
+  if (otherNames.includes(classEdit.name)) {
+    throw new ApiError("duplicateClassName", `another class has the name ${classEdit.name}`);
+  }
+  if (!(await upsertClass(db, academyId, classEdit))) {
+    throw new ApiError("notFound", `classId ${classEdit.id} belongs to another academy`);
+  }
+  await replaceSlots(db, classEdit);
+}

@@ -1,0 +1,77 @@
+import sql, { type Sql } from "sql-template-tag";
+import { queryRow, type Database } from "../../../db/query.ts";
+import {
+  selectAreaAverage,
+  selectAreaPrices,
+  selectCityAverage,
+  type PriceGroup,
+} from "../../directory/academies/averageQueries.ts";
+import type { AreaAverage } from "../../directory/academies/schemas.ts";
+import type { PricePosition, PricePositionQuery, PricePositionReport } from "./schemas.ts";
+
+export interface PriceSample extends AreaAverage {
+  sortedPrices: number[];
+}
+
+interface PricePositionRow extends Omit<PricePositionReport, "position"> {
+  position: (Omit<PricePosition, "neighborhood"> & { neighborhood: PriceSample | null }) | null;
+}
+
+const OWN_PRICE_GROUP: PriceGroup = {
+  sido: sql`academy.sido`,
+  sigungu: sql`academy.sigungu`,
+  dong: sql`academy.dong`,
+  subject: sql`own_price.subject`,
+  gradeBand: sql`own_price.grade_band`,
+};
+
+const GROUP_COLUMNS = sql`
+  NULLIF(subject, 'any') AS subject, NULLIF(grade_band, 'any') AS "gradeBand"`;
+
+const OWN_PRICES = sql`
+  SELECT subject, grade_band, course_id, monthly_total_krw
+  FROM academy_prices WHERE academy_id = academy.id AND grade_band <> 'unknown'`;
+
+function selectSortedPrices(level: AreaAverage["level"]): Sql {
+  return sql`
+    SELECT json_agg(monthly_total_krw ORDER BY monthly_total_krw)
+    FROM (${selectAreaPrices(OWN_PRICE_GROUP, level)}) AS price`;
+}
+
+const NEIGHBORHOOD_SAMPLE = sql`
+  SELECT average.*,
+    CASE average.level
+      WHEN 'dong' THEN (${selectSortedPrices("dong")})
+      ELSE (${selectSortedPrices("sigungu")})
+    END AS "sortedPrices"
+  FROM (${selectAreaAverage(OWN_PRICE_GROUP)}) AS average`;
+
+/** A course edit can remove the requested group, so this orders by the request and does not filter. */
+function selectClosestPrice({ subject, grade }: PricePositionQuery): Sql {
+  return sql`
+    ${OWN_PRICES}
+    ORDER BY subject = ${subject ?? ""} DESC, subject = 'any',
+      array_position(academy.subjects, subject), subject,
+      grade_band = ${grade ?? ""} DESC, grade_band = 'any' DESC
+    LIMIT 1`;
+}
+
+export function getPricePositionRow(db: Database, academyId: string, query: PricePositionQuery) {
+  return queryRow<PricePositionRow>(
+    db,
+    sql`
+      SELECT
+        (SELECT count(*) FROM favorites WHERE academy_id = academy.id) AS "favoriteCount",
+        (SELECT COALESCE(json_agg(price_group.*), '[]') FROM (
+          SELECT ${GROUP_COLUMNS} FROM (${OWN_PRICES}) AS own_price
+        ) AS price_group) AS groups,
+        (SELECT to_json(price_position.*) FROM (
+          SELECT ${GROUP_COLUMNS}, monthly_total_krw AS "monthlyTotalKRW",
+            (SELECT name FROM courses WHERE id = own_price.course_id) AS "courseName",
+            (SELECT to_json(sample.*) FROM (${NEIGHBORHOOD_SAMPLE}) AS sample) AS neighborhood,
+            (SELECT to_json(city.*) FROM (${selectCityAverage(OWN_PRICE_GROUP)}) AS city) AS city
+          FROM (${selectClosestPrice(query)}) AS own_price
+        ) AS price_position) AS position
+      FROM academies AS academy WHERE id = ${academyId}`,
+  );
+}

@@ -1,0 +1,19 @@
+import { academyParamsSchema } from "../../../domain/fields.ts";
+import { allowAcademyOwner } from "../../../http/access.ts";
+import { defineRoute, type Route } from "../../../http/defineRoute.ts";
+import { pricePositionQuerySchema, pricePositionReportSchema } from "./schemas.ts";
+import { getPricePosition } from "./service.ts";
+
+export const pricePositionRoutes: Route[] = [
+  defineRoute({
+    operationId: "getPricePosition",
+    summary: "Compare the academy's monthly tuition with its neighborhood and city",
+    method: "get",
+    path: "/academies/{academyId}/price-position",
+    access: allowAcademyOwner,
+    params: academyParamsSchema,
+    query: pricePositionQuerySchema,
+    response: pricePositionReportSchema,
+    handle: ({ params, query }, { db }) => getPricePosition(db, params.academyId, query),
+  }),
+];

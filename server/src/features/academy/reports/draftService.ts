@@ -1,0 +1,91 @@
+import type { Database } from "../../../db/query.ts";
+import type { Context } from "../../../dependencies.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import { deliverToInboxes } from "../inboxDelivery/service.ts";
+import type { DeliveredItem } from "../inboxDelivery/queries.ts";
+import {
+  deleteReport,
+  listFamilyChangedReportIds,
+  markReportsSent,
+  updateDraftBody,
+} from "./draftQueries.ts";
+import { findReport, lockReports, type ReportKey } from "./readQueries.ts";
+import type { DraftEdit, ReportRevision } from "./schemas.ts";
+
+export async function getReport(db: Database, key: ReportKey) {
+  const report = await findReport(db, key);
+  if (!report) throw new ApiError("notFound", `reportId ${key.reportId} does not exist`);
+  if (report.status === "sent" || !report.isEdited) return report;
+
+  const familyChangedIds = await listFamilyChangedReportIds(db, [report.id]);
+  return { ...report, hasFamilyChanged: familyChangedIds.length > 0 };
+}
+
+async function requireDraft(db: Database, { academyId, reportId }: ReportKey): Promise<void> {
+  const [report] = await lockReports(db, academyId, [reportId]);
+  if (!report) throw new ApiError("notFound", `reportId ${reportId} does not exist`);
+  if (report.status === "sent") {
+    throw new ApiError("reportAlreadySent", `reportId ${reportId} has status sent`);
+  }
+}
+
+export async function editDraft(db: Database, key: ReportKey, edit: DraftEdit) {
+  await requireDraft(db, key);
+  return updateDraftBody(db, key.reportId, edit);
+}
+
+export async function deleteDraft(db: Database, key: ReportKey): Promise<void> {
+  await requireDraft(db, key);
+  await deleteReport(db, key.reportId);
+}
+
+function createPushText({ academyName, childName }: DeliveredItem) {
+  return {
+    title: { ko: "학습 리포트 도착", en: "New learning report" },
+    body: {
+      ko: `${academyName}에서 ${childName} 학생의 학습 리포트를 보냈어요.`,
+      en: `${academyName} sent a learning report for ${childName}.`,
+    },
+  };
+}
+
+/**
+ * Skips reports that are already sent, have no linked family or were written for an earlier one. The
+ * revision check keeps a text that the model wrote after the director's review from being sent unread.
+ */
+export async function sendReports(
+  context: Context,
+  academyId: string,
+  reviewedReports: ReportRevision[],
+) {
+  const revisionsById = new Map(reviewedReports.map(({ id, revision }) => [id, revision]));
+  const reportIds = [...revisionsById.keys()];
+  const reports = await lockReports(context.db, academyId, reportIds);
+  if (reports.length < revisionsById.size) {
+    throw new ApiError(
+      "notFound",
+      `expected ${revisionsById.size} reports, found ${reports.length}`,
+    );
+  }
+
+  const familyChangedReportIds = await listFamilyChangedReportIds(context.db, reportIds);
+  const drafts = reports.filter(
+    ({ id, status, isLinked }) =>
+      status === "draft" && isLinked && !familyChangedReportIds.includes(id),
+  );
+  const changedDraft = drafts.find(({ id, revision }) => revision !== revisionsById.get(id));
+  if (changedDraft) {
+    throw new ApiError(
+      "reportChanged",
+      `reportId ${changedDraft.id} has revision ${changedDraft.revision}`,
+    );
+  }
+
+  await markReportsSent(
+    context.db,
+    drafts.map(({ id }) => id),
+  );
+  const records = drafts.map(({ id, rosterEntryId }) => ({ recordId: id, rosterEntryId }));
+  await deliverToInboxes(context, { kind: "report", records, createPushText });
+  return { sentCount: drafts.length, familyChangedReportIds };
+}

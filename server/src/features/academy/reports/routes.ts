@@ -1,0 +1,129 @@
+import { z } from "zod";
+import { academyParamsSchema, idSchema, monthSchema } from "../../../domain/fields.ts";
+import { allowAcademyOwner } from "../../../http/access.ts";
+import { defineRoute, type Route } from "../../../http/defineRoute.ts";
+import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
+import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
+import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
+import { deleteDraft, editDraft, getReport, sendReports } from "./draftService.ts";
+import { generateReports } from "./generationService.ts";
+import { countSendableDrafts, findStudentReports, listPeriodReportsAsJson } from "./readQueries.ts";
+import {
+  draftEditSchema,
+  generationRequestSchema,
+  reportRevisionSchema,
+  reportSchema,
+  reportSummarySchema,
+} from "./schemas.ts";
+
+const reportParamsSchema = academyParamsSchema.extend({ reportId: idSchema });
+const reportListSchema = z.object({ items: z.array(reportSummarySchema) });
+
+export const reportRoutes: Route[] = [
+  defineRoute({
+    operationId: "listReports",
+    summary: "List a month's reports, drafts first",
+    method: "get",
+    path: "/academies/{academyId}/reports",
+    access: allowAcademyOwner,
+    params: academyParamsSchema,
+    query: z.object({ period: monthSchema }),
+    response: reportListSchema,
+    handle: async ({ params, query }, { db }) => ({
+      items: await listPeriodReportsAsJson(db, params.academyId, query.period),
+    }),
+  }),
+
+  defineRoute({
+    operationId: "listStudentReports",
+    summary: "List a student's reports, newest first",
+    method: "get",
+    path: "/academies/{academyId}/roster/{rosterEntryId}/reports",
+    access: allowAcademyOwner,
+    params: rosterEntryParamsSchema,
+    response: reportListSchema,
+    async handle({ params }, { db }) {
+      const reports = await findStudentReports(db, params);
+      if (reports) return reports;
+      throw createRosterEntryNotFoundError(params);
+    },
+  }),
+
+  defineRoute({
+    operationId: "countReportDrafts",
+    summary: "Count the drafts that can be sent, for each month that has any, newest first",
+    method: "get",
+    path: "/academies/{academyId}/report-draft-counts",
+    access: allowAcademyOwner,
+    params: academyParamsSchema,
+    response: z.object({ items: z.array(z.object({ period: monthSchema, draftCount: z.int() })) }),
+    handle: async ({ params }, { db }) => ({
+      items: await countSendableDrafts(db, params.academyId),
+    }),
+  }),
+
+  defineRoute({
+    operationId: "generateReports",
+    summary: "Generate a draft for each student whose report of that month is not sent",
+    method: "post",
+    path: "/academies/{academyId}/reports",
+    access: allowAcademyOwner,
+    params: academyParamsSchema,
+    body: generationRequestSchema,
+    response: z.object({
+      reportIds: z.array(z.uuid()).describe("The generated drafts."),
+      editedRosterEntryIds: z.array(z.uuid()).describe("The students whose edited draft was kept."),
+    }),
+    handle: ({ params, body }, context) => generateReports(context, params.academyId, body),
+  }),
+
+  defineRoute({
+    operationId: "sendReports",
+    summary: "Send drafts to their families",
+    method: "post",
+    path: "/academies/{academyId}/reports/send",
+    access: allowAcademyOwner,
+    params: academyParamsSchema,
+    body: z.object({ reports: z.array(reportRevisionSchema).min(1).max(MAX_ROSTER_SIZE) }),
+    response: z.object({
+      sentCount: z.int(),
+      familyChangedReportIds: z
+        .array(z.uuid())
+        .describe("The drafts that were skipped because hasFamilyChanged is true."),
+    }),
+    handle: ({ params, body }, context) => sendReports(context, params.academyId, body.reports),
+  }),
+
+  defineRoute({
+    operationId: "getReport",
+    summary: "Get a report with its text and figures",
+    method: "get",
+    path: "/academies/{academyId}/reports/{reportId}",
+    access: allowAcademyOwner,
+    params: reportParamsSchema,
+    response: reportSchema,
+    handle: ({ params }, { db }) => getReport(db, params),
+  }),
+
+  defineRoute({
+    operationId: "updateReportDraft",
+    summary: "Replace the text of a draft",
+    method: "patch",
+    path: "/academies/{academyId}/reports/{reportId}",
+    access: allowAcademyOwner,
+    params: reportParamsSchema,
+    body: draftEditSchema,
+    response: reportRevisionSchema,
+    handle: ({ params, body }, { db }) => editDraft(db, params, body),
+  }),
+
+  defineRoute({
+    operationId: "deleteReportDraft",
+    summary: "Delete a draft",
+    method: "delete",
+    path: "/academies/{academyId}/reports/{reportId}",
+    access: allowAcademyOwner,
+    params: reportParamsSchema,
+    handle: ({ params }, { db }) => deleteDraft(db, params),
+  }),
+];

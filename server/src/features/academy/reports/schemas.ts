@@ -1,0 +1,82 @@
+import { z } from "zod";
+import { languageSchema, subjectSchema } from "../../../domain/enums.ts";
+import { createTextSchema, idSchema, monthSchema } from "../../../domain/fields.ts";
+import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
+
+const attendanceFiguresSchema = z.object({
+  scheduledCount: z.int(),
+  attendedCount: z.int(),
+  absentCount: z.int(),
+  extraVisitCount: z.int().describe("Visits on days without a class."),
+  ratePercent: z.int().nullable().describe("Null when scheduledCount is 0."),
+});
+export type AttendanceFigures = z.output<typeof attendanceFiguresSchema>;
+
+const subjectFiguresSchema = z.object({
+  subject: subjectSchema,
+  scoreCount: z.int(),
+  average: z.number().describe("Scaled to a maximum of 100, with one decimal."),
+  change: z.number().nullable().describe("From the previous month's average, if it has one."),
+});
+export type SubjectFigures = z.output<typeof subjectFiguresSchema>;
+
+const reportFiguresSchema = z
+  .object({ attendance: attendanceFiguresSchema, subjects: z.array(subjectFiguresSchema) })
+  .meta({ id: "ReportFigures" });
+export type ReportFigures = z.output<typeof reportFiguresSchema>;
+
+/** What a family sees. */
+export const reportContentSchema = z.object({
+  period: monthSchema,
+  body: z.string(),
+  figures: reportFiguresSchema,
+  isAiDraft: z.boolean().describe("Whether a language model wrote the draft."),
+});
+
+export const reportSummarySchema = reportContentSchema
+  .pick({ period: true, isAiDraft: true })
+  .extend({
+    id: z.uuid(),
+    rosterEntryId: z.uuid(),
+    studentName: z.string(),
+    status: z.enum(["draft", "sent"]),
+    revision: z.int(),
+    isEdited: z.boolean(),
+    isModelPending: z.boolean().describe("Whether a language model may still replace the body."),
+    isLinked: z.boolean(),
+    isRead: z.boolean(),
+  })
+  .meta({ id: "ReportSummary" });
+export type ReportSummary = z.output<typeof reportSummarySchema>;
+
+export const reportSchema = z
+  .object({
+    ...reportSummarySchema.shape,
+    ...reportContentSchema.shape,
+    language: languageSchema,
+    hasFamilyChanged: z
+      .boolean()
+      .optional()
+      .describe(
+        "True for a draft from before the student was linked to a different child. It must be regenerated before it is sent.",
+      ),
+  })
+  .meta({ id: "Report" });
+export type Report = z.output<typeof reportSchema>;
+
+export const generationRequestSchema = z.object({
+  period: monthSchema,
+  language: languageSchema,
+  rosterEntryIds: z.array(idSchema).min(1).max(MAX_ROSTER_SIZE),
+  overwritesEdits: z.boolean().optional(),
+});
+export type GenerationRequest = z.output<typeof generationRequestSchema>;
+
+export const draftEditSchema = z.object({
+  body: createTextSchema(4000),
+  isAiDraft: z.boolean().describe("The isAiDraft of the text that the director started from."),
+});
+export type DraftEdit = z.output<typeof draftEditSchema>;
+
+export const reportRevisionSchema = z.object({ id: idSchema, revision: z.int32() });
+export type ReportRevision = z.output<typeof reportRevisionSchema>;

@@ -1,0 +1,94 @@
+import { z } from "zod";
+import { childParamsSchema, idSchema } from "../../../domain/fields.ts";
+import { allowAcademyOwner, allowGuardian, allowRoles } from "../../../http/access.ts";
+import { defineRoute, type Route } from "../../../http/defineRoute.ts";
+import { codeBodySchema, issuedCodeSchema } from "../../identity/codes/singleUseCodes.ts";
+import { listRosterLinks } from "./queries.ts";
+import {
+  acceptRosterInvite,
+  issueRosterInvite,
+  previewRosterInvite,
+  revokeRosterInvite,
+  unlinkAsDirector,
+  unlinkAsGuardian,
+} from "./service.ts";
+import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
+import { rosterInviteSchema, rosterLinkSchema } from "./schemas.ts";
+
+// Routes that issue or read a code are not transactional: a code must not be stored as an
+// idempotent response, and a refused attempt must stay counted by its throttle.
+export const rosterLinkRoutes: Route[] = [
+  defineRoute({
+    operationId: "issueRosterInvite",
+    summary: "Issue a code that links a roster entry to a child",
+    method: "post",
+    path: "/academies/{academyId}/roster/{rosterEntryId}/invite",
+    access: allowAcademyOwner,
+    isTransactional: false,
+    params: rosterEntryParamsSchema,
+    response: issuedCodeSchema,
+    handle: ({ params }, context) => issueRosterInvite(context, params),
+  }),
+  defineRoute({
+    operationId: "revokeRosterInvite",
+    summary: "Revoke a roster entry's unused invite code",
+    method: "delete",
+    path: "/academies/{academyId}/roster/{rosterEntryId}/invite",
+    access: allowAcademyOwner,
+    params: rosterEntryParamsSchema,
+    handle: ({ params }, context) => revokeRosterInvite(context, params),
+  }),
+  defineRoute({
+    operationId: "unlinkRosterEntry",
+    summary: "Unlink a roster entry from its family",
+    method: "delete",
+    path: "/academies/{academyId}/roster/{rosterEntryId}/link",
+    access: allowAcademyOwner,
+    params: rosterEntryParamsSchema,
+    handle: ({ params }, context) => unlinkAsDirector(context, params),
+  }),
+  defineRoute({
+    operationId: "previewRosterInvite",
+    summary: "Read the academy and student of an invite code, without using it",
+    method: "post",
+    path: "/me/roster-invite-preview",
+    access: allowRoles("parent"),
+    isTransactional: false,
+    body: codeBodySchema,
+    response: rosterInviteSchema,
+    handle: ({ body, actor }, context) =>
+      previewRosterInvite(context, { code: body.code, userId: actor.userId }),
+  }),
+  defineRoute({
+    operationId: "acceptRosterInvite",
+    summary: "Link a child to the roster entry of an invite code",
+    method: "post",
+    path: "/children/{childId}/roster-links",
+    access: allowGuardian,
+    isTransactional: false,
+    params: childParamsSchema,
+    body: codeBodySchema,
+    handle: ({ params, body, actor }, context) =>
+      acceptRosterInvite(context, params.childId, { code: body.code, userId: actor.userId }),
+  }),
+  defineRoute({
+    operationId: "listRosterLinks",
+    summary: "List the academies that the caller's children are linked to, with what is due",
+    method: "get",
+    path: "/me/roster-links",
+    access: allowRoles("parent"),
+    response: z.object({ items: z.array(rosterLinkSchema) }),
+    handle: async ({ actor }, { db, clock }) => ({
+      items: await listRosterLinks(db, actor.childIds, clock.now()),
+    }),
+  }),
+  defineRoute({
+    operationId: "deleteRosterLink",
+    summary: "Unlink a child from an academy's roster entry",
+    method: "delete",
+    path: "/children/{childId}/roster-links/{rosterEntryId}",
+    access: allowGuardian,
+    params: childParamsSchema.extend({ rosterEntryId: idSchema }),
+    handle: ({ params }, context) => unlinkAsGuardian(context, params),
+  }),
+];

@@ -1,0 +1,133 @@
+import sql from "sql-template-tag";
+import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import type { VerificationRequest, Verification, VerificationStatus } from "./schemas.ts";
+
+export interface StoredVerification extends Verification {
+  id: string;
+  userId: string;
+}
+
+const VERIFICATION_COLUMNS = sql`
+  academy_id AS "academyId", study_room AS "studyRoom",
+  COALESCE((SELECT name FROM academies WHERE academies.id = academy_id), study_room ->> 'name')
+    AS "academyName",
+  business_no AS "businessNo", representative_name AS "representativeName",
+  opening_date AS "openingDate", status, reason, operator_note AS "operatorNote",
+  checked_at AS "checkedAt", created_at AS "createdAt"`;
+
+const STORED_COLUMNS = sql`id, user_id AS "userId", ${VERIFICATION_COLUMNS}`;
+
+/** A verification is not decided while its user has changed to another role. */
+const IS_DECIDABLE = sql`
+  status = 'pending' AND EXISTS (SELECT FROM users WHERE users.id = user_id AND role = 'director')`;
+
+export function findUserVerification(db: Database, userId: string) {
+  return queryOptionalRow<Verification>(
+    db,
+    sql`SELECT ${VERIFICATION_COLUMNS} FROM verifications WHERE user_id = ${userId}`,
+  );
+}
+
+/**
+ * Replaces the user's earlier verification, or returns null if that one is verified. The id changes, so a
+ * decision about the earlier verification cannot apply to this one.
+ */
+export function replaceVerification(
+  db: Database,
+  userId: string,
+  request: VerificationRequest,
+  createdAt: Date,
+) {
+  return queryOptionalRow<StoredVerification>(
+    db,
+    sql`
+      INSERT INTO verifications (user_id, academy_id, study_room, business_no, representative_name,
+        opening_date, status, reason, created_at)
+      VALUES (${userId}, ${request.academyId ?? null}, ${request.studyRoom ?? null}, ${request.businessNo},
+        ${request.representativeName}, ${request.openingDate}, 'pending', 'registryCheck', ${createdAt})
+      ON CONFLICT (user_id) DO UPDATE SET
+        id = excluded.id, academy_id = excluded.academy_id, study_room = excluded.study_room,
+        business_no = excluded.business_no, representative_name = excluded.representative_name,
+        opening_date = excluded.opening_date, status = excluded.status, reason = excluded.reason,
+        operator_note = NULL, checked_at = NULL, created_at = excluded.created_at
+      WHERE verifications.status <> 'verified'
+      RETURNING ${STORED_COLUMNS}`,
+  );
+}
+
+export async function deleteUnapprovedVerification(db: Database, userId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM verifications WHERE user_id = ${userId} AND status <> 'verified'`,
+  );
+}
+
+/** Locks the applicant first, so that their role and account cannot change during the decision. */
+export async function findPendingVerificationForUpdate(db: Database, verificationId: string) {
+  await executeStatement(
+    db,
+    sql`
+      SELECT FROM users JOIN verifications ON user_id = users.id
+      WHERE verifications.id = ${verificationId} FOR SHARE OF users`,
+  );
+  return queryOptionalRow<StoredVerification>(
+    db,
+    sql`
+      SELECT ${STORED_COLUMNS} FROM verifications
+      WHERE id = ${verificationId} AND ${IS_DECIDABLE} FOR UPDATE`,
+  );
+}
+
+export function findOwnerVerification(db: Database, academyId: string) {
+  return queryOptionalRow<StoredVerification>(
+    db,
+    sql`
+      SELECT ${STORED_COLUMNS} FROM verifications
+      WHERE academy_id = ${academyId} AND status = 'verified'`,
+  );
+}
+
+/** In random order, so that a verification whose check always fails does not block the others. */
+export function listUncheckedVerifications(db: Database) {
+  return queryRows<StoredVerification>(
+    db,
+    sql`
+      SELECT ${STORED_COLUMNS} FROM verifications
+      WHERE ${IS_DECIDABLE} AND reason = 'registryCheck' ORDER BY random()`,
+  );
+}
+
+export interface VerificationSummary extends StoredVerification {
+  email: string;
+  address: string;
+  ownerEmail: string | null;
+}
+
+export function listVerifications(db: Database, status: VerificationStatus) {
+  return queryRows<VerificationSummary>(
+    db,
+    sql`
+      SELECT ${STORED_COLUMNS},
+        (SELECT email FROM users WHERE users.id = user_id) AS email,
+        COALESCE((SELECT address FROM academies WHERE academies.id = academy_id),
+          concat_ws(' ', study_room ->> 'sido', study_room ->> 'sigungu', study_room ->> 'roadAddress'))
+          AS address,
+        (SELECT email FROM academy_owners AS owner JOIN users ON users.id = owner.user_id
+          WHERE owner.academy_id = verifications.academy_id) AS "ownerEmail"
+      FROM verifications
+      WHERE ${status === "pending" ? IS_DECIDABLE : sql`status = ${status}`}
+      ORDER BY created_at`,
+  );
+}
+
+export async function updateVerification(db: Database, verification: StoredVerification) {
+  const { id, academyId, studyRoom, status, reason, operatorNote, checkedAt } = verification;
+  await executeStatement(
+    db,
+    sql`
+      UPDATE verifications SET academy_id = ${academyId}, study_room = ${studyRoom},
+        status = ${status}, reason = ${reason}, operator_note = ${operatorNote},
+        checked_at = ${checkedAt}
+      WHERE id = ${id}`,
+  );
+}

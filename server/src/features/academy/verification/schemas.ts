@@ -1,0 +1,70 @@
+import { z } from "zod";
+import { createTextSchema, dateSchema, idSchema } from "../../../domain/fields.ts";
+
+export const verificationStatusSchema = z.enum(["pending", "verified", "rejected"]);
+export type VerificationStatus = z.output<typeof verificationStatusSchema>;
+
+const reasonSchema = z
+  .enum([
+    "registryCheck",
+    "operatorReview",
+    "closed",
+    "suspended",
+    "unregistered",
+    "mismatch",
+    "declined",
+    "revoked",
+  ])
+  .meta({ id: "VerificationReason", description: "Why a verification is pending or rejected." });
+type VerificationReason = z.output<typeof reasonSchema>;
+export type RejectionReason = Exclude<VerificationReason, "registryCheck" | "operatorReview">;
+
+const studyRoomSchema = z.object({
+  name: createTextSchema(100),
+  sido: createTextSchema(40),
+  sigungu: createTextSchema(40, 0),
+  dong: createTextSchema(40),
+  roadAddress: createTextSchema(100).describe("Only the road name and building number are kept."),
+  registrationNumber: createTextSchema(40).describe("Issued by the education office."),
+});
+export type StudyRoom = z.output<typeof studyRoomSchema>;
+
+const businessShape = {
+  businessNo: z.string().regex(/^\d{10}$/),
+  representativeName: createTextSchema(60),
+  openingDate: dateSchema,
+};
+
+export const verificationRequestSchema = z
+  .object({
+    academyId: idSchema.optional(),
+    studyRoom: studyRoomSchema.optional(),
+    ...businessShape,
+  })
+  .refine(({ academyId, studyRoom }) => (academyId === undefined) !== (studyRoom === undefined), {
+    path: ["academyId"],
+  })
+  .describe("Has either academyId or studyRoom.");
+export type VerificationRequest = z.output<typeof verificationRequestSchema>;
+
+const verificationSchema = z
+  .object({
+    academyId: z.uuid().nullable(),
+    academyName: z.string(),
+    studyRoom: studyRoomSchema.nullable(),
+    ...businessShape,
+    status: verificationStatusSchema,
+    reason: reasonSchema.nullable(),
+    operatorNote: z.string().nullable(),
+    checkedAt: z.iso.datetime().nullable(),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({ id: "Verification" });
+export type Verification = z.output<typeof verificationSchema>;
+
+export const ownershipSchema = z
+  .object({
+    academy: z.object({ id: z.uuid(), name: z.string() }).meta({ id: "OwnedAcademy" }).nullable(),
+    verification: verificationSchema.nullable().describe("Null while the user owns an academy."),
+  })
+  .meta({ id: "Ownership" });

@@ -1,0 +1,76 @@
+import type { Database } from "../../../db/query.ts";
+import type { Context } from "../../../dependencies.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import { parseRoad } from "../../../importer/parsers/address.ts";
+import { assertKnownNeighborhood } from "../../directory/regions/service.ts";
+import type { Session } from "../../identity/sessions/queries.ts";
+import { consumeThrottle, type Throttle } from "../../identity/throttles/service.ts";
+import { isValidBusinessNumber } from "./businessNumber.ts";
+import { findRequestedAcademy } from "./ownershipQueries.ts";
+import { replaceVerification } from "./queries.ts";
+import { checkVerification } from "./registryCheck.ts";
+import type { VerificationRequest, StudyRoom } from "./schemas.ts";
+
+/** Three registry calls must end within the app's 10-second request timeout. */
+const REQUEST_CALL_TIMEOUT_MS = 2500;
+
+// These limit guesses at another business's representative and opening date.
+const USER_THROTTLE: Throttle = {
+  name: "verificationByUser",
+  maxUseCount: 10,
+  window: { days: 1 },
+};
+const CLIENT_THROTTLE: Throttle = {
+  name: "verificationByClient",
+  maxUseCount: 60,
+  window: { days: 1 },
+};
+
+/** A study room is usually a home, so everything after the building number is discarded. */
+async function normalizeStudyRoom(db: Database, studyRoom: StudyRoom): Promise<StudyRoom> {
+  await assertKnownNeighborhood(db, studyRoom);
+  const road = parseRoad(studyRoom.roadAddress);
+  if (!road) {
+    throw new ApiError(
+      "invalidRoadAddress",
+      "studyRoom.roadAddress has no road and building number",
+    );
+  }
+  return { ...studyRoom, roadAddress: `${road.name} ${road.buildingNumber}` };
+}
+
+async function assertAcademyOpen(db: Database, academyId: string): Promise<void> {
+  const academy = await findRequestedAcademy(db, academyId);
+  if (academy?.status !== "open") {
+    throw new ApiError("listingNotVerifiable", `academyId ${academyId} is not an open academy`);
+  }
+}
+
+/** Stores the verification before the registry calls, so an outage or a crash leaves it pending. */
+export async function submitVerification(
+  context: Context,
+  { userId, ownedAcademyId }: Session,
+  request: VerificationRequest,
+  clientAddress: string,
+): Promise<void> {
+  const { db, clock } = context;
+  if (ownedAcademyId) throw new ApiError("alreadyVerified", `user owns academy ${ownedAcademyId}`);
+  if (!isValidBusinessNumber(request.businessNo)) {
+    throw new ApiError("invalidBusinessNumber", "businessNo has an invalid checksum");
+  }
+  if (request.academyId) await assertAcademyOpen(db, request.academyId);
+  const studyRoom = request.studyRoom && (await normalizeStudyRoom(db, request.studyRoom));
+
+  await consumeThrottle(context, USER_THROTTLE, userId);
+  await consumeThrottle(context, CLIENT_THROTTLE, clientAddress);
+
+  const verification = await replaceVerification(
+    db,
+    userId,
+    { ...request, studyRoom },
+    clock.now(),
+  );
+  if (!verification)
+    throw new ApiError("alreadyVerified", "user's earlier verification is verified");
+  await checkVerification(context, verification, REQUEST_CALL_TIMEOUT_MS);
+}

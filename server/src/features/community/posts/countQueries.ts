@@ -1,0 +1,43 @@
+import sql, { join } from "sql-template-tag";
+import { executeStatement, type Database } from "../../../db/query.ts";
+import { lockAcademies } from "../../directory/searchIndex/queries.ts";
+import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
+import { RATINGS } from "./schemas.ts";
+
+const RATING_COUNTS = join(
+  RATINGS.map((rating) => sql`count(*) FILTER (WHERE rating = ${rating})`),
+);
+
+/**
+ * Recomputes post_counts, each academy's rating and its search index. Like refreshSearchIndex, call
+ * it once and last in the transaction.
+ */
+export async function refreshPostCounts(db: Database, academyIds: string[]): Promise<void> {
+  if (academyIds.length === 0) return;
+
+  // The lock is a separate statement, so that the count's snapshot includes the posts of the
+  // transaction that held the lock before.
+  await lockAcademies(db, academyIds);
+  await executeStatement(
+    db,
+    sql`
+      WITH counted AS (
+        SELECT academy.id AS academy_id, totals.*
+        FROM academies AS academy, LATERAL (
+          SELECT count(rating) AS review_count, coalesce(sum(rating), 0) AS rating_sum,
+            ARRAY[${RATING_COUNTS}] AS rating_counts,
+            count(*) FILTER (WHERE kind = 'question') AS question_count
+          FROM posts WHERE academy_id = academy.id AND hidden_at IS NULL
+        ) AS totals
+        WHERE academy.id = ANY(${academyIds})
+      ), stored AS (
+        INSERT INTO post_counts (academy_id, rating_counts, question_count)
+        SELECT academy_id, rating_counts, question_count FROM counted
+        ON CONFLICT (academy_id) DO UPDATE
+        SET rating_counts = excluded.rating_counts, question_count = excluded.question_count
+      )
+      UPDATE academies SET review_count = counted.review_count, rating_sum = counted.rating_sum
+      FROM counted WHERE id = academy_id`,
+  );
+  await refreshSearchIndex(db, academyIds);
+}

@@ -1,0 +1,36 @@
+import type { Context } from "../../../dependencies.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import type { Session } from "../../identity/sessions/queries.ts";
+import { consumeThrottle, type Throttle } from "../../identity/throttles/service.ts";
+import { containsAbusiveWord } from "./abusiveWords.ts";
+import { findPostedAcademy, type PostedAcademy } from "./queries.ts";
+import type { Post } from "./schemas.ts";
+
+export const POST_THROTTLE: Throttle = { name: "post", maxUseCount: 15, window: { hours: 1 } };
+
+/** An owner may answer a backlog of reviews and questions at once. */
+const OWNER_POST_THROTTLE: Throttle = { name: "ownerPost", maxUseCount: 200, window: { hours: 1 } };
+
+/** Applies the rules that every new or edited post shares, and returns its academy. */
+export async function validatePost(
+  context: Context,
+  author: Session,
+  academyId: string,
+  text: string,
+): Promise<PostedAcademy> {
+  const academy = await findPostedAcademy(context.db, academyId);
+  if (!academy) throw new ApiError("notFound", `academyId ${academyId} does not exist`);
+  if (!academy.isOpen) throw new ApiError("postingClosed", `academyId ${academyId} is closed`);
+  if (containsAbusiveWord(text)) throw new ApiError("abusiveText", "text has an abusive word");
+
+  // Inside the transaction on purpose: only a stored post counts towards the limit.
+  const throttle = academy.ownerId === author.userId ? OWNER_POST_THROTTLE : POST_THROTTLE;
+  await consumeThrottle(context, throttle, author.userId);
+  return academy;
+}
+
+/** Only the owner replies to a review. A guest may start a reply to a question, and then signs in. */
+export function canReplyTo(viewer: Session | null, kind: Post["kind"], academyId: string): boolean {
+  if (kind === "review") return viewer?.ownedAcademyId === academyId;
+  return kind === "question" && viewer?.role !== "student";
+}

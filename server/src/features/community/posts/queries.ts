@@ -1,0 +1,116 @@
+import sql, { empty } from "sql-template-tag";
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from "../../../db/query.ts";
+import { decodeCursor, instantSortKeySchema, type PageQuery } from "../../../http/pagination.ts";
+import type { Post } from "./schemas.ts";
+import { filterVisiblePosts, selectPostColumns } from "./sqlFragments.ts";
+
+export interface PostedAcademy {
+  id: string;
+  name: string;
+  isOpen: boolean;
+  ownerId: string | null;
+}
+
+interface NewPost {
+  academyId: string;
+  kind: "question" | "reply";
+  authorId: string;
+  text: string;
+  parentPostId?: string;
+  isByOwner?: boolean;
+}
+
+export function findPostedAcademy(db: Database, academyId: string) {
+  return queryOptionalRow<PostedAcademy>(
+    db,
+    sql`
+      SELECT id, name, status = 'open' AS "isOpen", user_id AS "ownerId"
+      FROM academies LEFT JOIN academy_owners ON academy_id = id
+      WHERE id = ${academyId} AND status <> 'unpublished'`,
+  );
+}
+
+export function findThread(
+  db: Database,
+  postId: string,
+  viewerId: string | null,
+  { cursor, limit }: PageQuery,
+) {
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
+  return queryOptionalRow<
+    Post & { academy: { id: string; name: string }; isAcademyOpen: boolean; replies: Post[] }
+  >(
+    db,
+    sql`
+      SELECT ${selectPostColumns(viewerId)},
+        json_build_object('id', academy.id, 'name', academy.name) AS academy,
+        academy.status = 'open' AS "isAcademyOpen",
+        (SELECT coalesce(json_agg(reply ORDER BY "createdAt", id), '[]') FROM (
+          SELECT ${selectPostColumns(viewerId)} FROM posts AS post
+          WHERE post.parent_post_id = ${postId} AND ${filterVisiblePosts(viewerId)}
+            ${sortKey ? sql`AND (post.created_at, post.id) > (${sortKey[0]}, ${sortKey[1]})` : empty}
+          ORDER BY post.created_at, post.id LIMIT ${limit + 1}
+        ) AS reply) AS replies
+      FROM posts AS post JOIN academies AS academy ON academy.id = post.academy_id
+      WHERE post.id = ${postId} AND post.kind <> 'reply' AND academy.status <> 'unpublished'
+        AND ${filterVisiblePosts(viewerId)}`,
+  );
+}
+
+/** The lock prevents the post's deletion until the transaction ends. */
+export function lockVisiblePost(db: Database, postId: string, viewerId: string | null) {
+  return queryOptionalRow<{ academyId: string; kind: Post["kind"]; authorId: string | null }>(
+    db,
+    sql`
+      SELECT academy_id AS "academyId", kind, author_id AS "authorId" FROM posts AS post
+      WHERE id = ${postId} AND ${filterVisiblePosts(viewerId)} FOR KEY SHARE`,
+  );
+}
+
+export function insertPost(db: Database, post: NewPost, now: Date) {
+  const { academyId, kind, authorId, text, parentPostId = null, isByOwner } = post;
+  return queryRow<{ id: string }>(
+    db,
+    sql`
+      INSERT INTO posts
+        (academy_id, kind, author_id, text, parent_post_id, owned_academy_id, created_at)
+      VALUES (${academyId}, ${kind}, ${authorId}, ${text}, ${parentPostId},
+        ${isByOwner ? academyId : null}, ${now})
+      RETURNING id`,
+  );
+}
+
+/** Skips a hidden post: deleting a hidden review would let its author publish it again. */
+export function deleteVisiblePost(db: Database, postId: string, authorId: string) {
+  return queryOptionalRow<{ academyId: string }>(
+    db,
+    sql`
+      DELETE FROM posts WHERE id = ${postId} AND author_id = ${authorId} AND hidden_at IS NULL
+      RETURNING academy_id AS "academyId"`,
+  );
+}
+
+/** Returns the academyId of each deleted post. */
+export async function deletePostsByAuthor(db: Database, authorId: string): Promise<string[]> {
+  // Waits for the author's uncommitted posts, which the DELETE would not see.
+  await executeStatement(db, sql`SELECT FROM users WHERE id = ${authorId} FOR UPDATE`);
+  const rows = await queryRows<{ academyId: string }>(
+    db,
+    sql`DELETE FROM posts WHERE author_id = ${authorId} RETURNING academy_id AS "academyId"`,
+  );
+  return rows.map((row) => row.academyId);
+}
+
+/** Keeps the owner's replies, without the badge, when the ownership is deleted. */
+export async function detachOwnerReplies(db: Database, academyId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE posts SET owned_academy_id = NULL WHERE owned_academy_id = ${academyId}`,
+  );
+}

@@ -1,0 +1,174 @@
+import { describe, expect, it } from "vitest";
+import { createAcademy } from "../../../../dev/factories/academies.ts";
+import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
+import {
+  createBlock,
+  createQuestion,
+  createReply,
+  createReview,
+} from "../../../../dev/factories/posts.ts";
+import { createUser } from "../../../../dev/factories/users.ts";
+import { listPushes } from "../../../../test/pushes.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+import { deleteOwner } from "../../academy/verification/ownershipQueries.ts";
+import { POST_THROTTLE } from "./postingRules.ts";
+
+const api = setUpTestApi();
+
+function postQuestion(user, academy, text = "셔틀이 있나요?") {
+  return api.as(user).post(`/academies/${academy.id}/questions`).send({ text });
+}
+
+function postReply(user, post) {
+  return api.as(user).post(`/posts/${post.id}/replies`).send({ text: "네." });
+}
+
+async function getThread(post, query = {}) {
+  return (await api.guest.get(`/posts/${post.id}`).query(query).expect(200)).body;
+}
+
+async function createThread() {
+  const { academy, director } = await createAcademyOwner(api);
+  const parent = await createUser(api);
+  const question = await createQuestion(api, academy.id, { authorId: parent.id });
+  return { academy, director, parent, question };
+}
+
+describe("replies", () => {
+  it("previews the owner's reply before an earlier one", async () => {
+    const { academy, director, question } = await createThread();
+    await createReply(api, question);
+    api.clock.advanceTime({ minutes: 1 });
+    await postReply(director, question);
+
+    const { body } = await api.guest.get(`/academies/${academy.id}/questions`);
+
+    expect(body.items).toMatchObject([{ replyCount: 2, topReply: { isByOwner: true } }]);
+  });
+
+  it("gives no badge to the owner of another academy", async () => {
+    const { question } = await createThread();
+
+    await postReply((await createAcademyOwner(api)).director, question);
+
+    expect((await getThread(question)).items).toMatchObject([{ isByOwner: false }]);
+  });
+
+  it.each([
+    ["director", 200],
+    ["otherDirector", 403],
+    ["parent", 403],
+  ])("answers the %s's reply to a review with %i", async (userName, expectedStatus) => {
+    const { academy, director, parent } = await createThread();
+    const users = { director, parent, otherDirector: (await createAcademyOwner(api)).director };
+    const review = await createReview(api, academy.id);
+
+    expect((await postReply(users[userName], review)).status).toBe(expectedStatus);
+  });
+
+  it("refuses a reply to a reply", async () => {
+    const { parent, question } = await createThread();
+
+    expect((await postReply(parent, await createReply(api, question))).status).toBe(403);
+  });
+
+  it("pages from the oldest reply", async () => {
+    const { question } = await createThread();
+    await createReply(api, question);
+    api.clock.advanceTime({ minutes: 1 });
+    const { id } = await createReply(api, question);
+
+    const { nextCursor } = await getThread(question, { limit: 1 });
+
+    expect((await getThread(question, { cursor: nextCursor })).items).toMatchObject([{ id }]);
+  });
+
+  it("anonymizes the reply of an owner who deletes their account", async () => {
+    const { director, question } = await createThread();
+    await postReply(director, question);
+
+    await api.as(director).delete("/me").expect(204);
+
+    const { items } = await getThread(question);
+    expect(items).toMatchObject([{ authorName: null, isByOwner: false }]);
+  });
+
+  it("deletes the reply of a revoked owner", async () => {
+    const { academy, director, question } = await createThread();
+    await postReply(director, question).expect(200);
+
+    await deleteOwner(api.db, academy.id);
+
+    expect((await getThread(question)).items).toEqual([]);
+  });
+});
+
+describe("pushes", () => {
+  it("tells the owner of a question", async () => {
+    const { academy, director, parent } = await createThread();
+
+    await postQuestion(parent, academy);
+
+    expect(await listPushes(api, director)).toHaveLength(1);
+  });
+
+  it("tells the question's author of a reply", async () => {
+    const { director, parent, question } = await createThread();
+
+    await postReply(director, question);
+
+    expect(await listPushes(api, parent)).toHaveLength(1);
+  });
+
+  it("sends none for the recipient's own reply", async () => {
+    const { parent, question } = await createThread();
+
+    await postReply(parent, question).expect(200);
+
+    expect(await listPushes(api, parent)).toHaveLength(0);
+  });
+
+  it("sends none from an author whom the recipient blocked", async () => {
+    const { director, parent, question } = await createThread();
+    await createBlock(api, parent.id, director.id);
+
+    await postReply(director, question).expect(200);
+
+    expect(await listPushes(api, parent)).toHaveLength(0);
+  });
+});
+
+describe("posting rules", () => {
+  async function createParentAtPostLimit() {
+    const [academy, parent] = [await createAcademy(api), await createUser(api)];
+    for (let index = 0; index < POST_THROTTLE.maxUseCount; index++) {
+      await postQuestion(parent, academy).expect(200);
+    }
+    return { academy, parent };
+  }
+
+  it("refuses a post past the limit", async () => {
+    const { academy, parent } = await createParentAtPostLimit();
+
+    expect((await postQuestion(parent, academy)).status).toBe(429);
+  });
+
+  it("accepts a post again when the limit's window ends", async () => {
+    const { academy, parent } = await createParentAtPostLimit();
+
+    api.clock.advanceTime(POST_THROTTLE.window);
+
+    expect((await postQuestion(parent, academy)).status).toBe(200);
+  });
+
+  it.each([
+    ["아 씨1발 별로", 422],
+    ["What the FUCK", 422],
+    ["시발점 교재를 쓰나요?", 200],
+    ["수시발표 뒤에도 3시발 셔틀이 있나요?", 200],
+  ])("answers the text %j with status %i", async (text, expectedStatus) => {
+    const [academy, parent] = [await createAcademy(api), await createUser(api)];
+
+    expect((await postQuestion(parent, academy, text)).status).toBe(expectedStatus);
+  });
+});

@@ -1,0 +1,69 @@
+import sql, { type Sql } from "sql-template-tag";
+import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
+import { matchKeysBefore } from "../../../db/keyset.ts";
+import { decodeCursor, instantSortKeySchema, type PageQuery } from "../../../http/pagination.ts";
+
+// Each fragment reads the innermost relation named `post`. A null `viewerId` is a guest.
+
+/** With EXISTS, PostgreSQL ignores the page's LIMIT and may hash every guardian. */
+const HAS_CHILD_ON_ROSTER = sql`(
+  SELECT count(*) > 0 FROM guardians JOIN roster_entries USING (child_id)
+  WHERE guardians.user_id = post.author_id AND roster_entries.academy_id = post.academy_id)`;
+
+export function filterVisiblePosts(viewerId: string | null): Sql {
+  if (viewerId === null) return sql`post.hidden_at IS NULL`;
+  return sql`
+    post.hidden_at IS NULL AND NOT EXISTS (
+      SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = post.author_id)`;
+}
+
+export function selectPostColumns(viewerId: string | null): Sql {
+  return sql`
+    post.id, post.kind, post.rating, post.text,
+    (SELECT display_name FROM users WHERE id = post.author_id) AS "authorName",
+    (post.author_id = ${viewerId}) IS TRUE AS "isOwn",
+    post.owned_academy_id IS NOT NULL AS "isByOwner",
+    post.kind = 'review' AND ${HAS_CHILD_ON_ROSTER} AS "hasChildOnRoster",
+    ${formatInstantColumn(sql`post.created_at`)} AS "createdAt",
+    post.edited_at IS NOT NULL AS "isEdited"`;
+}
+
+/** A JSON array of up to `limit + 1` ThreadPreviewRows of the relation `academy`, newest first. */
+export function selectThreadPreviews(
+  kind: "review" | "question",
+  viewerId: string | null,
+  { cursor, limit }: PageQuery,
+): Sql {
+  const sortKey = decodeCursor(cursor, instantSortKeySchema);
+  const replies = sql`
+    posts AS post WHERE post.parent_post_id = thread.id AND ${filterVisiblePosts(viewerId)}`;
+  return sql`(
+    SELECT coalesce(json_agg(preview ORDER BY "createdAt" DESC, id DESC), '[]') FROM (
+      SELECT thread.*,
+        (SELECT count(*) FROM ${replies}) AS "replyCount",
+        (SELECT to_json(reply) FROM (
+          SELECT ${selectPostColumns(viewerId)} FROM ${replies}
+          ORDER BY post.owned_academy_id NULLS LAST, post.created_at, post.id LIMIT 1
+        ) AS reply) AS "topReply"
+      FROM (
+        SELECT ${selectPostColumns(viewerId)} FROM posts AS post
+        WHERE post.academy_id = academy.id AND post.kind = ${kind}
+          AND ${filterVisiblePosts(viewerId)}
+          AND ${matchKeysBefore(sql`post.created_at, post.id`, sortKey)}
+        ORDER BY post.created_at DESC, post.id DESC LIMIT ${limit + 1}
+      ) AS thread
+    ) AS preview)`;
+}
+
+/**
+ * Selects the posts of the relation `academy` that post_counts includes and the viewer blocked.
+ * OFFSET 0 forces one index lookup for each block. A plain join can scan every post of the academy.
+ */
+export function selectBlockedPosts(kind: "review" | "question", viewerId: string | null): Sql {
+  return sql`
+    SELECT post.rating FROM blocks, LATERAL (
+      SELECT kind, rating, hidden_at FROM posts
+      WHERE author_id = blocked_id AND academy_id = academy.id OFFSET 0
+    ) AS post
+    WHERE blocker_id = ${viewerId} AND post.kind = ${kind} AND post.hidden_at IS NULL`;
+}

@@ -1,0 +1,217 @@
+import { describe, expect, it } from "vitest";
+import { createAcademy } from "../../../../dev/factories/academies.ts";
+import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
+import { searchAcademies } from "../../../../test/directory.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+import { refreshSearchIndex } from "../searchIndex/refreshSearchIndex.ts";
+import { searchResultSchema } from "./searchSchemas.ts";
+
+const api = setUpTestApi();
+const GANGNAM = { sido: "서울특별시", sigungu: "강남구" };
+
+async function searchNames(query) {
+  const { items, totalCount } = await searchAcademies(api, query);
+  return { names: items.map((card) => card.name), totalCount };
+}
+
+it("returns exactly the fields of the response schema", async () => {
+  for (let index = 0; index < 3; index++) await createAcademy(api, { courses: [{}] });
+
+  const result = await searchAcademies(api);
+
+  expect(searchResultSchema.parse(result)).toEqual(result);
+});
+
+it("shows the verified badge and the rating on the card", async () => {
+  await createAcademyOwner(api, { reviewCount: 3, ratingSum: 14 });
+
+  const { items } = await searchAcademies(api);
+
+  expect(items[0]).toMatchObject({ isVerified: true, rating: 4.7, reviewCount: 3 });
+});
+
+it.each(["closed", "unpublished"])("omits an academy that is %s", async (status) => {
+  await createAcademy(api, { status });
+
+  expect(await searchNames()).toEqual({ names: [], totalCount: 0 });
+});
+
+describe("region and subject", () => {
+  it("lists only the subject's academies in the district", async () => {
+    await createAcademy(api, { name: "강남수학" });
+    await createAcademy(api, { name: "강남영어", subjects: ["english"] });
+    await createAcademy(api, { name: "서초수학", sigungu: "서초구", dong: "반포동" });
+
+    const result = await searchNames({ ...GANGNAM, subject: "math" });
+
+    expect(result).toEqual({ names: ["강남수학"], totalCount: 1 });
+  });
+
+  it("separates districts that share a name", async () => {
+    await createAcademy(api, { name: "서울수학", sigungu: "중구" });
+    await createAcademy(api, { name: "부산수학", sido: "부산광역시", sigungu: "중구" });
+
+    const result = await searchNames({ sido: "부산광역시", sigungu: "중구" });
+
+    expect(result).toEqual({ names: ["부산수학"], totalCount: 1 });
+  });
+
+  it("finds a dong of 세종 without a district", async () => {
+    const sejong = { sido: "세종특별자치시", sigungu: "" };
+    await createAcademy(api, { ...sejong, name: "새롬수학", dong: "새롬동" });
+    await createAcademy(api, { ...sejong, name: "아름수학", dong: "아름동" });
+
+    const result = await searchNames({ sido: sejong.sido, dong: "새롬동" });
+
+    expect(result).toEqual({ names: ["새롬수학"], totalCount: 1 });
+  });
+
+  it("counts an academy once when it teaches several selected subjects", async () => {
+    await createAcademy(api, { name: "영수", subjects: ["english", "math"] });
+    await createAcademy(api, { name: "영어", subjects: ["english"] });
+
+    const result = await searchNames({ subject: ["english", "math"] });
+
+    expect(result).toEqual({ names: ["영수", "영어"], totalCount: 2 });
+  });
+});
+
+describe.each([
+  {
+    field: "grade",
+    filter: { grade: "middle" },
+    matching: { grades: ["middle"] },
+    excluded: { grades: ["high"] },
+  },
+  {
+    field: "tuition",
+    filter: { max: 300_000 },
+    matching: { courses: [{ monthlyFeeKRW: 300_000 }] },
+    excluded: {
+      courses: [{ monthlyFeeKRW: 300_000, extras: [{ label: "교재비", amountKRW: 1 }] }],
+    },
+  },
+  { field: "capacity", filter: { cap: 10 }, matching: { capacity: 10 }, excluded: { capacity: 9 } },
+])("the $field filter", ({ field, filter, matching, excluded }) => {
+  async function createAcademies() {
+    await createAcademy(api, { name: "matching", ...matching });
+    await createAcademy(api, { name: "excluded", ...excluded });
+    await createAcademy(api, { name: "unknown" });
+  }
+
+  it("lists only academies with a matching value", async () => {
+    await createAcademies();
+
+    expect(await searchNames(filter)).toEqual({ names: ["matching"], totalCount: 1 });
+  });
+
+  it("counts the academies that it hides for an unknown value", async () => {
+    await createAcademies();
+
+    const { unknownCounts } = await searchAcademies(api, filter);
+
+    expect(unknownCounts).toEqual({ total: 1, grade: 0, tuition: 0, capacity: 0, [field]: 1 });
+  });
+
+  it("adds those academies with includeUnknown", async () => {
+    await createAcademies();
+
+    const result = await searchNames({ ...filter, includeUnknown: true });
+
+    expect(result).toEqual({ names: ["matching", "unknown"], totalCount: 2 });
+  });
+});
+
+// A name filter makes the search scan its matches; without one it counts from the indexes.
+it.each([
+  { method: "the indexes", filters: GANGNAM },
+  { method: "a scan", filters: { nameQuery: "학원" } },
+])("counts unknown grades and prices together from $method", async ({ filters }) => {
+  for (const grades of [["middle"], ["high"], []]) {
+    for (const fees of [[300_000], [300_001], []]) {
+      const courses = fees.map((monthlyFeeKRW) => ({ gradeBands: [], monthlyFeeKRW }));
+      await createAcademy(api, { name: "가학원", subjects: ["math"], grades, courses });
+    }
+  }
+
+  const result = await searchAcademies(api, {
+    ...filters,
+    subject: "math",
+    grade: "middle",
+    max: 300_000,
+  });
+
+  expect(result).toMatchObject({
+    totalCount: 1,
+    unknownCounts: { total: 3, grade: 2, tuition: 2 },
+  });
+});
+
+it("does not count an unknown price when another filter excludes the academy", async () => {
+  await createAcademy(api, { capacity: 5 });
+
+  const { unknownCounts } = await searchAcademies(api, { max: 300_000, cap: 10 });
+
+  expect(unknownCounts.total).toBe(0);
+});
+
+describe("name search", () => {
+  it.each([
+    ["한걸음 수학학원", "걸음수학"],
+    ["한걸음수학학원", " 한걸음 수학 "],
+    ["한걸음수학학원", "걸"],
+    ["한걸음수학학원", "한걸음".normalize("NFD")],
+    ["한걸음수학학원", "ㅎㄱ"],
+    ["한걸음수학학원", "ㅎㄱㅇㅅㅎ"],
+    ["한걸음수학학원", "한걸ㅇ"],
+    ["별솔영어", "ㅄ"],
+    ["E.M.S 어학원", "ems"],
+    ["100%수학", "%"],
+    ["A+수학", "a+ㅅ"],
+  ])("finds %s by %j", async (name, nameQuery) => {
+    await createAcademy(api, { name });
+    await createAcademy(api, { name: "다른음악교실" });
+
+    expect(await searchNames({ nameQuery })).toEqual({ names: [name], totalCount: 1 });
+  });
+
+  it("requires the whole syllables of a query that also has initial consonants", async () => {
+    await createAcademy(api, { name: "한결영어" });
+
+    expect(await searchNames({ nameQuery: "한걸ㅇ" })).toEqual({ names: [], totalCount: 0 });
+  });
+
+  it("counts a name once when a frequent token repeats in it", async () => {
+    const frequentTokenCount = 30;
+    const { rows } = await api.pool.query(
+      `INSERT INTO academies (name, type, sido, sigungu, address, updated_at)
+       SELECT '수학왕수학', 'academy', '서울특별시', '강남구', '', $2 FROM generate_series(1, $1)
+       RETURNING id`,
+      [frequentTokenCount, api.clock.now()],
+    );
+    await refreshSearchIndex(
+      api.db,
+      rows.map((row) => row.id),
+    );
+    await createAcademy(api, { name: "가람영어" });
+
+    const result = await searchNames({ nameQuery: "수학", limit: 1 });
+
+    expect(result).toEqual({ names: ["수학왕수학"], totalCount: frequentTokenCount });
+  });
+});
+
+it.each([
+  [{ sigungu: "중구" }, "sido"],
+  [{ sido: "서울특별시", dong: "신사동" }, "sigungu"],
+  [{ min: 2, max: 1 }, "max"],
+  [{ cap: "many" }, "cap"],
+  [{ includeUnknown: "maybe" }, "includeUnknown"],
+  [{ sort: "distance" }, "lat"],
+  [{ buildingLat: 37.5 }, "buildingLng"],
+  [{ cursor: "invalid" }, "cursor"],
+])("refuses %j and names %s", async (query, parameterName) => {
+  const response = await api.guest.get("/academies").query(query).expect(422);
+
+  expect(response.body.detail).toContain(parameterName);
+});

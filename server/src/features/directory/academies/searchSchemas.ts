@@ -1,0 +1,135 @@
+import { z } from "zod";
+import { gradeBandSchema, subjectSchema } from "../../../domain/enums.ts";
+import {
+  amountSchema,
+  createTextSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from "../../../domain/fields.ts";
+import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
+import { checkRegionFilter, regionFilterShape } from "../regions/schemas.ts";
+import { academyCardSchema } from "./schemas.ts";
+
+/** Unlike z.coerce, reads an empty parameter as absent, not as 0. */
+function createNumberParameter<Schema extends z.ZodType>(schema: Schema) {
+  return z.preprocess(
+    (text) => (text === undefined || text === "" ? undefined : Number(text)),
+    schema,
+  );
+}
+
+/** PostgreSQL raises an underflow error when it projects a coordinate such as 5e-324. */
+function isProjectable(degrees: number): boolean {
+  return degrees === 0 || Math.abs(degrees) > 1e-30;
+}
+
+export const latitudeParameterSchema = createNumberParameter(latitudeSchema.refine(isProjectable));
+export const longitudeParameterSchema = createNumberParameter(
+  longitudeSchema.refine(isProjectable),
+);
+
+const subjectsParameterSchema = z
+  .preprocess((value) => [...new Set([value].flat())], z.array(subjectSchema))
+  .optional()
+  .describe("May repeat; any of the subjects matches.");
+
+function checkTuitionRange(
+  { min = 0, max = Infinity }: { min?: number; max?: number },
+  context: z.RefinementCtx,
+): void {
+  if (min <= max) return;
+  context.addIssue({ code: "custom", path: ["max"], message: "must not be less than min" });
+}
+
+/** The parameters that choose an academy's representative course. */
+export const priceSelectionSchema = z
+  .object({
+    subject: subjectsParameterSchema,
+    grade: gradeBandSchema.optional(),
+    min: createNumberParameter(amountSchema.optional())
+      .optional()
+      .describe("Lowest monthly total in KRW."),
+    max: createNumberParameter(amountSchema.optional())
+      .optional()
+      .describe("Highest monthly total in KRW."),
+  })
+  .superRefine(checkTuitionRange);
+export type PriceSelection = z.output<typeof priceSelectionSchema>;
+
+export const searchFiltersSchema = z
+  .object({
+    ...regionFilterShape,
+    ...priceSelectionSchema.shape,
+    cap: createNumberParameter(z.int().min(0).max(100_000).optional())
+      .optional()
+      .describe("Lowest capacity."),
+    nameQuery: createTextSchema(50, 0)
+      .optional()
+      .describe("Part of a name. An initial consonant matches any syllable that starts with it."),
+    includeUnknown: z
+      .preprocess((text) => z.stringbool().safeParse(text).data, z.boolean())
+      .optional()
+      .describe("Also match academies whose filtered grade, tuition or capacity is unknown."),
+  })
+  .superRefine(checkRegionFilter)
+  .superRefine(checkTuitionRange);
+export type SearchFilters = z.output<typeof searchFiltersSchema>;
+
+export const searchQuerySchema = searchFiltersSchema
+  .safeExtend({
+    ...pageQuerySchema.shape,
+    sort: z
+      .enum(["name", "tuition", "rating", "distance"])
+      .meta({ id: "AcademySort" })
+      .default("name"),
+    lat: latitudeParameterSchema.optional().describe("Origin of distanceM."),
+    lng: longitudeParameterSchema.optional(),
+    buildingLat: latitudeParameterSchema
+      .optional()
+      .describe("With buildingLng, lists the academies of a building marker."),
+    buildingLng: longitudeParameterSchema.optional(),
+    clusterSouth: latitudeParameterSchema
+      .optional()
+      .describe("With the other three bounds, lists the academies of a cluster of buildings."),
+    clusterWest: longitudeParameterSchema.optional(),
+    clusterNorth: latitudeParameterSchema.optional(),
+    clusterEast: longitudeParameterSchema.optional(),
+    precision: z
+      .literal("dong")
+      .optional()
+      .describe("With sido, sigungu and dong, lists the academies of a dong marker."),
+  })
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+    path: ["lng"],
+    error: "lat and lng must be given together",
+  })
+  .refine(({ sort, lat }) => sort !== "distance" || lat !== undefined, {
+    path: ["lat"],
+    error: "required when sort is distance",
+  })
+  .refine((query) => (query.buildingLat === undefined) === (query.buildingLng === undefined), {
+    path: ["buildingLng"],
+    error: "buildingLat and buildingLng must be given together",
+  })
+  .refine(
+    ({ clusterSouth, clusterWest, clusterNorth, clusterEast }) => {
+      const bounds = [clusterSouth, clusterWest, clusterNorth, clusterEast];
+      return !bounds.includes(undefined) || bounds.every((bound) => bound === undefined);
+    },
+    {
+      path: ["clusterSouth"],
+      error: "clusterSouth, clusterWest, clusterNorth and clusterEast must be given together",
+    },
+  );
+export type SearchQuery = z.output<typeof searchQuerySchema>;
+
+export const searchResultSchema = createPageSchema(academyCardSchema)
+  .extend({
+    totalCount: z.int(),
+    unknownCounts: z
+      .object({ total: z.int(), grade: z.int(), tuition: z.int(), capacity: z.int() })
+      .describe(
+        "Academies that match only with includeUnknown. One academy can have several unknown values.",
+      ),
+  })
+  .meta({ id: "AcademySearchResult" });

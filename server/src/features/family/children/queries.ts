@@ -1,0 +1,57 @@
+import sql from "sql-template-tag";
+import {
+  type Database,
+  executeStatement,
+  queryCount,
+  queryOptionalRow,
+} from "../../../db/query.ts";
+import type { ChildDetails, NewChild } from "./schemas.ts";
+
+/** Also makes `parentId` a guardian. Returns false when the child's id is taken. */
+export async function insertChild(db: Database, parentId: string, child: NewChild, now: Date) {
+  const rowCount = await executeStatement(
+    db,
+    sql`
+      WITH child AS (
+        INSERT INTO children (id, parent_id, name, grade, created_at)
+        VALUES (${child.id}, ${parentId}, ${child.name}, ${child.grade}, ${now})
+        ON CONFLICT (id) DO NOTHING
+        RETURNING id, parent_id, created_at
+      )
+      INSERT INTO guardians (child_id, user_id, created_at)
+      SELECT id, parent_id, created_at FROM child`,
+  );
+  return rowCount === 1;
+}
+
+export function countChildren(db: Database, guardianId: string) {
+  return queryCount(db, sql`SELECT count(*) FROM guardians WHERE user_id = ${guardianId}`);
+}
+
+export interface LockedChild {
+  id: string;
+  name: string;
+  parentId: string;
+  studentUserId: string | null;
+}
+
+/** Every change to a child's links takes this lock first. */
+export function findChildForUpdate(db: Database, childId: string) {
+  return queryOptionalRow<LockedChild>(
+    db,
+    sql`
+      SELECT id, name, parent_id AS "parentId", linked_student_user_id AS "studentUserId"
+      FROM children WHERE id = ${childId} FOR NO KEY UPDATE`,
+  );
+}
+
+export async function updateChild(db: Database, childId: string, { name, grade }: ChildDetails) {
+  await executeStatement(
+    db,
+    sql`UPDATE children SET name = ${name}, grade = ${grade} WHERE id = ${childId}`,
+  );
+}
+
+export async function deleteChild(db: Database, childId: string) {
+  await executeStatement(db, sql`DELETE FROM children WHERE id = ${childId}`);
+}

@@ -1,0 +1,10 @@
+import { z } from "zod";
+import { childGradeSchema } from "../../../domain/enums.ts";
+import { createTextSchema, idSchema } from "../../../domain/fields.ts";
+
+export const childDetailsSchema = z.object({ name: createTextSchema(40), grade: childGradeSchema });
+export type ChildDetails = z.output<typeof childDetailsSchema>;
+
+/** The app generates `id`, so that offline edits can refer to a child that is not stored yet. */
+export const newChildSchema = childDetailsSchema.extend({ id: idSchema });
+export type NewChild = z.output<typeof newChildSchema>;

@@ -1,0 +1,39 @@
+import type { Database } from "../../../db/query.ts";
+import type { Context } from "../../../dependencies.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import { lockUser } from "../../identity/users/queries.ts";
+import { countChildren, deleteChild, findChildForUpdate, insertChild } from "./queries.ts";
+import type { NewChild } from "./schemas.ts";
+
+export const MAX_CHILD_COUNT = 12;
+
+/** Call it after the insert, in the same transaction. */
+export async function enforceChildLimit(db: Database, guardianId: string): Promise<void> {
+  const guardian = await lockUser(db, guardianId);
+  if (guardian?.role !== "parent") {
+    throw new ApiError("forbidden", "role changed from parent during the request");
+  }
+  if ((await countChildren(db, guardianId)) > MAX_CHILD_COUNT) {
+    throw new ApiError("tooManyChildren", `a guardian can have ${MAX_CHILD_COUNT} children`);
+  }
+}
+
+export async function addChild({ db, clock }: Context, parentId: string, child: NewChild) {
+  const isInserted = await insertChild(db, parentId, child, clock.now());
+  if (!isInserted) throw new ApiError("familyRecordExists", `child id ${child.id} is taken`);
+  await enforceChildLimit(db, parentId);
+}
+
+export async function lockChild({ db }: Context, childId: string) {
+  const child = await findChildForUpdate(db, childId);
+  if (!child) throw new ApiError("notFound", `childId ${childId} does not exist`);
+  return child;
+}
+
+export async function removeChild(context: Context, userId: string, childId: string) {
+  const { parentId } = await lockChild(context, childId);
+  if (parentId !== userId) {
+    throw new ApiError("primaryGuardianRequired", `user is not parentId of childId ${childId}`);
+  }
+  await deleteChild(context.db, childId);
+}

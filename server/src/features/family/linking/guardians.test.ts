@@ -1,0 +1,188 @@
+import { describe, expect, it } from "vitest";
+import {
+  createChild,
+  createFamily,
+  createTwoGuardianFamily,
+} from "../../../../dev/factories/families.ts";
+import { createUser } from "../../../../dev/factories/users.ts";
+import { dumpTables } from "../../../../test/dumpTables.ts";
+import { runDuringTransaction } from "../../../../test/runDuringTransaction.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+import { MAX_CHILD_COUNT } from "../children/service.ts";
+import { revokeGuardianAccess } from "./guardianService.ts";
+import { issuePairingCode } from "./pairingService.ts";
+
+const api = setUpTestApi();
+
+const issueInvite = async (user, child) =>
+  (await api.as(user).post(`/children/${child.id}/guardian-invite`).expect(200)).body.code;
+const acceptInvite = (user, code) => api.as(user).post("/me/guardianships").send({ code });
+const removeGuardian = (actor, child, guardian) =>
+  api.as(actor).delete(`/children/${child.id}/guardians/${guardian.id}`);
+
+async function createInvitation() {
+  const family = await createFamily(api);
+  const invitee = await createUser(api, { displayName: "이바다" });
+  return { ...family, invitee, code: await issueInvite(family.parent, family.child) };
+}
+
+async function pairPhone(issuer, child) {
+  const { code } = await issuePairingCode(api, child.id, issuer.id);
+  return (await api.guest.post("/auth/pair").send({ code }).expect(200)).body;
+}
+
+describe("a guardian invite", () => {
+  it("adds a guardian who is not primary", async () => {
+    const { parent, child, invitee, code } = await createInvitation();
+
+    await acceptInvite(invitee, code);
+
+    const { body: links } = await api.as(invitee).get(`/children/${child.id}/links`);
+    expect(links.guardians).toMatchObject([
+      { id: parent.id, isPrimary: true },
+      { id: invitee.id, isPrimary: false },
+    ]);
+  });
+
+  it("notifies its issuer when it is used", async () => {
+    const { parent, invitee, code } = await createInvitation();
+
+    await acceptInvite(invitee, code);
+    await api.runJobs();
+
+    expect(api.pushSender.sentPushes).toMatchObject([
+      { userId: parent.id, body: "이바다 님이 민준 학생의 보호자가 되었어요." },
+    ]);
+  });
+
+  it("works once", async () => {
+    const { invitee, code } = await createInvitation();
+    await acceptInvite(invitee, code);
+
+    expect((await acceptInvite(await createUser(api), code)).body.code).toBe(
+      "invalidGuardianInviteCode",
+    );
+  });
+
+  it("expires after 24 hours", async () => {
+    const { invitee, code } = await createInvitation();
+    api.clock.advanceTime({ hours: 24 });
+
+    expect((await acceptInvite(invitee, code)).body.code).toBe("invalidGuardianInviteCode");
+  });
+
+  it("can be revoked", async () => {
+    const { parent, child, invitee, code } = await createInvitation();
+
+    await api.as(parent).delete(`/children/${child.id}/guardian-invite`);
+
+    expect((await acceptInvite(invitee, code)).body.code).toBe("invalidGuardianInviteCode");
+  });
+
+  it("stays valid after its issuer enters it", async () => {
+    const { parent, invitee, code } = await createInvitation();
+    await acceptInvite(parent, code).expect(422);
+
+    expect((await acceptInvite(invitee, code)).status).toBe(200);
+  });
+
+  it("does not work as a pairing code", async () => {
+    const { code } = await createInvitation();
+
+    expect((await api.guest.post("/auth/pair").send({ code })).body.code).toBe(
+      "invalidPairingCode",
+    );
+  });
+
+  it("is refused for a guardian of MAX_CHILD_COUNT children", async () => {
+    const { invitee, code } = await createInvitation();
+    await Promise.all(Array.from({ length: MAX_CHILD_COUNT }, () => createChild(api, invitee.id)));
+
+    expect((await acceptInvite(invitee, code)).body.code).toBe("tooManyChildren");
+  });
+});
+
+describe("removing a guardian", () => {
+  it.each(["parent", "guardian"])("ends their reads when the %s asks", async (actorName) => {
+    const family = await createTwoGuardianFamily(api);
+    const { child, guardian } = family;
+
+    await removeGuardian(family[actorName], child, guardian);
+
+    expect((await api.as(guardian).get(`/children/${child.id}/links`)).status).toBe(403);
+  });
+
+  it("is refused when an invited guardian names someone else", async () => {
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
+
+    expect((await removeGuardian(guardian, child, parent)).status).toBe(403);
+  });
+
+  it("is refused for the primary guardian", async () => {
+    const { parent, child } = await createTwoGuardianFamily(api);
+
+    expect((await removeGuardian(parent, child, parent)).body.code).toBe(
+      "primaryGuardianNotRemovable",
+    );
+  });
+
+  it("revokes their codes", async () => {
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
+    const code = await issueInvite(guardian, child);
+
+    await removeGuardian(parent, child, guardian);
+
+    expect((await acceptInvite(guardian, code)).body.code).toBe("invalidGuardianInviteCode");
+  });
+
+  it.each(["pairing-code", "guardian-invite"])(
+    "refuses their concurrent request for a %s",
+    async (resourceName) => {
+      const { child, guardian } = await createTwoGuardianFamily(api);
+
+      const response = await runDuringTransaction(
+        api,
+        (context) => revokeGuardianAccess(context, child.id, guardian.id),
+        () =>
+          api
+            .as(guardian)
+            .post(`/children/${child.id}/${resourceName}`)
+            .send({ hasConsented: true }),
+      );
+
+      expect(response.status).toBe(403);
+    },
+  );
+
+  it.each([
+    ["guardian", 401],
+    ["parent", 200],
+  ])("answers a session that the %s issued with %i", async (issuerName, expectedStatus) => {
+    const family = await createTwoGuardianFamily(api);
+    const session = await pairPhone(family[issuerName], family.child);
+
+    await removeGuardian(family.parent, family.child, family.guardian);
+
+    expect((await api.as(session).get("/me")).status).toBe(expectedStatus);
+  });
+
+  it("unpairs a mail account that they paired", async () => {
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
+    const student = await createUser(api, { role: "student" });
+    const { code } = await issuePairingCode(api, child.id, guardian.id);
+    await api.as(student).post("/me/pairing").send({ code }).expect(204);
+
+    await removeGuardian(parent, child, guardian);
+
+    expect((await api.as(student).get("/me")).body.guardians).toEqual([]);
+  });
+
+  it("deletes their notifications about the child", async () => {
+    const { parent, child, guardian } = await createTwoGuardianFamily(api);
+    await pairPhone(parent, child);
+
+    await removeGuardian(parent, child, guardian);
+
+    expect((await dumpTables(api.db)).notifications).toEqual([expect.stringContaining(parent.id)]);
+  });
+});

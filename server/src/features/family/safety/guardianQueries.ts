@@ -1,0 +1,76 @@
+import { subHours } from "date-fns";
+import sql, { type Sql } from "sql-template-tag";
+import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
+import { hasRows, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import type { ChildLocation, ChildSafetyStatus } from "./schemas.ts";
+import { selectActiveShare } from "./shareQueries.ts";
+
+/** How long a guardian's screens show an alarm or the end of a share. */
+const RECENT_EVENT_HOURS = 2;
+
+function selectRecentAlarmTime(guardianId: string, now: Date): Sql {
+  return sql`(
+    SELECT max(notifications.created_at) FROM notifications
+    WHERE notifications.user_id = ${guardianId} AND notifications.child_id = children.id
+      AND kind = 'alarm' AND notifications.created_at > ${subHours(now, RECENT_EVENT_HOURS)})`;
+}
+
+function selectIsPaired(now: Date): Sql {
+  return sql`EXISTS (
+    SELECT FROM sessions
+    WHERE sessions.user_id = children.linked_student_user_id AND sessions.expires_at > ${now})`;
+}
+
+/** The only query that returns a shared position. The same statement writes its audit record. */
+export function discloseChildLocation(
+  db: Database,
+  { childId, guardianId }: { childId: string; guardianId: string },
+  now: Date,
+) {
+  return queryOptionalRow<ChildLocation>(
+    db,
+    sql`
+      WITH active_share AS (${selectActiveShare(childId, now)}), audit AS (
+        INSERT INTO location_views (share_id, viewer_user_id, position_received_at, viewed_at)
+        SELECT id, ${guardianId}, received_at, ${now} FROM active_share WHERE received_at IS NOT NULL
+        ON CONFLICT DO NOTHING
+      )
+      SELECT children.name AS "childName", ${selectIsPaired(now)} AS "isPaired",
+        ${selectRecentAlarmTime(guardianId, now)} AS "alarmAt",
+        remaining_seconds AS "remainingSeconds",
+        CASE WHEN active_share.id IS NULL
+          AND last_share.ended_at > ${subHours(now, RECENT_EVENT_HOURS)}
+          THEN last_share.ended_at
+        END AS "endedAt",
+        CASE WHEN received_at IS NOT NULL THEN json_build_object(
+          'lat', lat, 'lng', lng, 'accuracyM', accuracy_m,
+          'at', ${formatInstantColumn(sql`received_at`)},
+          'ageSeconds', greatest(0, floor(extract(epoch FROM ${now} - received_at))))
+        END AS position
+      FROM children
+      LEFT JOIN active_share ON true
+      LEFT JOIN LATERAL (
+        SELECT least(ended_at, expires_at, ${now}) AS ended_at FROM location_shares
+        WHERE child_id = children.id ORDER BY started_at DESC LIMIT 1
+      ) AS last_share ON true
+      WHERE children.id = ${childId}`,
+  );
+}
+
+export function listChildSafetyStatuses(db: Database, guardianId: string, now: Date) {
+  return queryRows<ChildSafetyStatus>(
+    db,
+    sql`
+      SELECT children.id AS "childId", children.name AS "childName",
+        ${selectIsPaired(now)} AS "isPaired",
+        EXISTS (${selectActiveShare(sql`children.id`, now)}) AS "isSharing",
+        ${selectRecentAlarmTime(guardianId, now)} AS "alarmAt"
+      FROM guardians JOIN children ON children.id = guardians.child_id
+      WHERE guardians.user_id = ${guardianId}
+      ORDER BY children.created_at, children.id`,
+  );
+}
+
+export function isChildPaired(db: Database, childId: string, now: Date) {
+  return hasRows(db, sql`SELECT 1 FROM children WHERE id = ${childId} AND ${selectIsPaired(now)}`);
+}

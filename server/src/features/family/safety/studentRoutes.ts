@@ -1,0 +1,106 @@
+import { z } from "zod";
+import { allowPairedStudent } from "../../../http/access.ts";
+import { defineRoute } from "../../../http/defineRoute.ts";
+import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
+import { listShareRecords } from "./auditQueries.ts";
+import {
+  activeShareSchema,
+  positionUpdateSchema,
+  shareParamsSchema,
+  shareRecordSchema,
+  sharingStatusSchema,
+} from "./schemas.ts";
+import { getSharingStatus } from "./shareQueries.ts";
+import {
+  endShare,
+  giveLocationConsent,
+  savePosition,
+  sendAlarmAlert,
+  startShare,
+  withdrawLocationConsent,
+} from "./studentService.ts";
+
+export const studentRoutes = [
+  defineRoute({
+    operationId: "getLocationSharingStatus",
+    summary: "Read the student's location consent and active share",
+    method: "get",
+    path: "/me/location-sharing",
+    access: allowPairedStudent,
+    response: sharingStatusSchema,
+    handle: ({ actor }, { db, clock }) => getSharingStatus(db, actor.linkedChildId, clock.now()),
+  }),
+
+  defineRoute({
+    operationId: "giveLocationConsent",
+    summary: "Record the student's own consent to location sharing",
+    method: "put",
+    path: "/me/location-consent",
+    access: allowPairedStudent,
+    handle: ({ actor }, context) => giveLocationConsent(context, actor),
+  }),
+
+  defineRoute({
+    operationId: "withdrawLocationConsent",
+    summary: "Withdraw the consent, and erase the position and the audit records",
+    method: "delete",
+    path: "/me/location-consent",
+    access: allowPairedStudent,
+    handle: ({ actor }, context) => withdrawLocationConsent(context, actor),
+  }),
+
+  defineRoute({
+    operationId: "listLocationShares",
+    summary: "List the student's shares and their viewers, newest first",
+    method: "get",
+    path: "/me/location-shares",
+    access: allowPairedStudent,
+    query: pageQuerySchema,
+    response: createPageSchema(shareRecordSchema),
+    handle: ({ actor, query }, { db }) => listShareRecords(db, actor.linkedChildId, query),
+  }),
+
+  defineRoute({
+    operationId: "startLocationShare",
+    summary: "Share this phone's location with the guardians for two hours",
+    method: "post",
+    path: "/me/location-shares",
+    access: allowPairedStudent,
+    response: activeShareSchema,
+    handle: ({ actor }, context) => startShare(context, actor),
+  }),
+
+  defineRoute({
+    operationId: "updateSharedPosition",
+    summary: "Replace the position of an active share",
+    method: "put",
+    path: "/me/location-shares/{shareId}/position",
+    access: allowPairedStudent,
+    isTransactional: false,
+    params: shareParamsSchema,
+    body: positionUpdateSchema,
+    handle: ({ actor, params, body }, context) =>
+      savePosition(context, { ...params, sessionId: actor.sessionId }, body),
+  }),
+
+  defineRoute({
+    operationId: "endLocationShare",
+    summary: "End a share and erase its position",
+    method: "delete",
+    path: "/me/location-shares/{shareId}",
+    access: allowPairedStudent,
+    params: shareParamsSchema,
+    handle: ({ actor, params }, context) => endShare(context, actor, params.shareId),
+  }),
+
+  defineRoute({
+    operationId: "sendAlarmAlert",
+    summary: "Alert the guardians, and start a share if the student has consented",
+    method: "post",
+    path: "/me/alarm-alerts",
+    access: allowPairedStudent,
+    body: z.object({ hasLocationAccess: z.boolean() }),
+    response: z.object({ share: activeShareSchema.nullable() }),
+    handle: ({ actor, body }, context) => sendAlarmAlert(context, actor, body.hasLocationAccess),
+  }),
+];

@@ -1,0 +1,53 @@
+import { createHash, randomBytes } from "node:crypto";
+import { addDays } from "date-fns";
+import type { DatabaseContext } from "../../../dependencies.ts";
+import {
+  findSessionByTokenHash,
+  insertSession,
+  setSessionExpiry,
+  type Session,
+} from "./queries.ts";
+
+export const SESSION_LIFETIME_DAYS = 180;
+const MIN_REMAINING_DAYS = 150;
+const TOKEN_BYTE_COUNT = 32;
+
+function hashToken(token: string): Buffer {
+  return createHash("sha256").update(token).digest();
+}
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(
+  { db, clock }: DatabaseContext,
+  userId: string,
+  issuedByUserId: string | null = null,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString("base64url");
+  const createdAt = clock.now();
+  await insertSession(db, {
+    userId,
+    issuedByUserId,
+    tokenHash: hashToken(token),
+    createdAt,
+    expiresAt: addDays(createdAt, SESSION_LIFETIME_DAYS),
+  });
+  return token;
+}
+
+/** Extends a session that is in use, so that an active phone never stops receiving pushes. */
+export async function findSession(
+  { db, clock }: DatabaseContext,
+  token: string,
+): Promise<Session | null> {
+  const now = clock.now();
+  const session = await findSessionByTokenHash(db, hashToken(token), now);
+  if (session && new Date(session.expiresAt) < addDays(now, MIN_REMAINING_DAYS)) {
+    await setSessionExpiry(db, session.sessionId, addDays(now, SESSION_LIFETIME_DAYS));
+  }
+  return session;
+}
+
+/** A guardian's children, or the child record of a paired student. */
+export function getFamilyChildIds({ linkedChildId, childIds }: Session): string[] {
+  return linkedChildId ? [linkedChildId] : childIds;
+}

@@ -1,0 +1,3 @@
+import { createTextSchema } from "../../../domain/fields.ts";
+
+export const displayNameSchema = createTextSchema(40);

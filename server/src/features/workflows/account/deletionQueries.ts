@@ -1,0 +1,37 @@
+import sql from "sql-template-tag";
+import { executeStatement, queryRow, type Database } from "../../../db/query.ts";
+import { selectLinkColumns, type Session } from "../../identity/sessions/queries.ts";
+
+/** Call it before `lockUser`: pairing and unpairing lock the child before its student. */
+export async function lockLinkedChild(db: Database, studentUserId: string) {
+  await executeStatement(
+    db,
+    sql`SELECT FROM children WHERE linked_student_user_id = ${studentUserId} FOR NO KEY UPDATE`,
+  );
+}
+
+/** Call `lockUser` first: a concurrent request can add a link that the session does not list. */
+export function getUserLinks(db: Database, userId: string) {
+  return queryRow<Pick<Session, "childIds" | "linkedChildId" | "ownedAcademyId">>(
+    db,
+    sql`SELECT ${selectLinkColumns(userId)}`,
+  );
+}
+
+/** If `userId` is the primary guardian, gives that position to the earliest other guardian. */
+export async function transferPrimaryGuardian(db: Database, childId: string, userId: string) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE children SET parent_id = successor.user_id
+      FROM (
+        SELECT user_id FROM guardians WHERE child_id = ${childId} AND user_id <> ${userId}
+        ORDER BY created_at, user_id LIMIT 1
+      ) AS successor
+      WHERE id = ${childId} AND parent_id = ${userId}`,
+  );
+}
+
+export async function deleteUser(db: Database, userId: string) {
+  await executeStatement(db, sql`DELETE FROM users WHERE id = ${userId}`);
+}

@@ -1,0 +1,167 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { PriceSelection } from "../api/academies";
+import type { RequestBody, Schemas } from "../api/types";
+import type { LegalDocumentId } from "../constants/account";
+import type { AcademyLocation } from "../utils/directory/academyLocation";
+import type { AcademyIdentity, PostedAcademy } from "./community";
+import type { RosterEntryValues } from "./roster";
+
+export type TabParamList = {
+  Search: undefined;
+  Compare: undefined;
+  /** My Family, or My Academy for a director. */
+  Home: undefined;
+  More: undefined;
+};
+
+type AccountParamList = {
+  AcceptGuardianInvite: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
+  Favorites: undefined;
+  LegalDocument: { documentId: LegalDocumentId };
+  MyInfo: undefined;
+  PairStudent: undefined;
+  SignIn: undefined;
+};
+
+type AttendanceParamList = {
+  AttendanceScan: undefined;
+  ChildAttendance: { childId: string; academyId?: string };
+  AttendanceBook: undefined;
+  StudentAttendance: { rosterEntryId: string; studentName: string };
+  EntranceCode: undefined;
+  EntrancePosition: undefined;
+};
+
+type CommunityParamList = {
+  Reviews: { academy: PostedAcademy };
+  /** With `review`, the form edits the user's existing review. */
+  ReviewForm: { academy: AcademyIdentity; review?: RequestBody<"updateReview"> };
+  Questions: { academy: PostedAcademy };
+  QuestionForm: { academy: PostedAcademy };
+  Thread: { postId: string };
+  BlockedUsers: undefined;
+};
+
+type DirectorParamList = {
+  Verification: undefined;
+  Listing: undefined;
+  AcademyProfile: { changes: RequestBody<"updateAcademy">; refusedEditId: string } | undefined;
+  CourseList: undefined;
+  InstructorList: undefined;
+  TimetableEditor: undefined;
+};
+
+type DirectoryParamList = {
+  /** Opens on `courseId`, or else on the representative course for `priceSelection`. */
+  AcademyDetail: { academyId: string; priceSelection?: PriceSelection; courseId?: string | null };
+  AcademyMap: AcademyLocation;
+};
+
+type FamilyParamList = {
+  ChildDetail: { childId: string };
+  EnrollmentDetail: { childId: string; enrollmentId: string };
+  /** Adds an enrollment unless `enrollmentId` is given. */
+  EnrollmentForm: {
+    childId: string;
+    enrollmentId?: string;
+    initialValues?: Partial<RequestBody<"createEnrollment">>;
+    refusedEditId?: string;
+  };
+  FeeChange: {
+    childId: string;
+    enrollmentId: string;
+    month?: string;
+    items?: Schemas["FeeItem"][];
+    refusedEditId?: string;
+  };
+};
+
+type InquiryParamList = {
+  InquiryForm: { academyId: string; academyName: string };
+  SentInquiries: undefined;
+  InquiryBoard: undefined;
+  InquiryArchive: undefined;
+  PricePosition: undefined;
+};
+
+type StudentParams = { rosterEntryId: string; studentName: string };
+
+type InboxParamList = {
+  Inbox: undefined;
+  /** `gradeChildId` lets a grade's trend load in parallel with the item. */
+  InboxItem: { itemId: string; gradeChildId?: string };
+  NoticeList: undefined;
+  NoticeDetail: { noticeId: string };
+  NoticeComposer: { rosterEntryIds: string[] } | undefined;
+  GradeList: undefined;
+  /** Edits `assessment`, or starts a new one from `subject` and `rosterEntryIds`. */
+  GradeForm: {
+    assessment?: Schemas["Assessment"];
+    refusedEditId?: string;
+    subject?: Schemas["Subject"];
+    rosterEntryIds?: string[];
+  };
+  StudentGrades: StudentParams;
+  ReportList: { period: string } | undefined;
+  ReportDetail: { reportId: string };
+  StudentReports: StudentParams;
+};
+
+type NotificationParamList = {
+  Notifications: undefined;
+  NotificationSettings: undefined;
+};
+
+type RosterParamList = {
+  Roster: { filter: "unpaid" } | undefined;
+  RosterEntry: { rosterEntryId: string };
+  RosterEntryForm:
+    | {
+        /** Omit this to add a student. */
+        rosterEntryId?: string;
+        /** A refused new student keeps its `id`, because later edits refer to it. */
+        initialValues?: RosterEntryValues & { id?: string };
+        refusedEditId?: string;
+      }
+    | undefined;
+  RosterPaste: undefined;
+  AcceptRosterInvite: { childId?: string } | undefined;
+};
+
+type SafetyParamList = {
+  LocationSharing: undefined;
+  LiveMap: { childId: string };
+  Alarm: undefined;
+  FakeCall: undefined;
+  IncomingCall: { callerName: string };
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & AccountParamList &
+  AttendanceParamList &
+  CommunityParamList &
+  DirectorParamList &
+  DirectoryParamList &
+  FamilyParamList &
+  InquiryParamList &
+  InboxParamList &
+  NotificationParamList &
+  RosterParamList &
+  SafetyParamList;
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
