@@ -1,9 +1,8 @@
-const BATCH_SIZE = 500;
+const ROWS_PER_STATEMENT = 500;
 
-/** Splits `items` into batches that are small enough for one SQL statement. */
-export function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {
-  for (let index = 0; index < items.length; index += BATCH_SIZE) {
-    yield items.slice(index, index + BATCH_SIZE);
+export function* splitIntoBatches<Item>(items: Item[], batchSize = ROWS_PER_STATEMENT): Generator<Item[]> {
+  for (let index = 0; index < items.length; index += batchSize) {
+    yield items.slice(index, index + batchSize);
   }
 }
 

@@ -1,7 +1,6 @@
 import { Router } from "express";
 import type { Dependencies } from "../dependencies.ts";
 import type { Route } from "./defineRoute.ts";
-import { serializeResponseBody } from "./JsonText.ts";
 
 function countPathParameters(route: Route): number {
   return route.path.split("{").length - 1;
@@ -27,12 +26,8 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
       // Public routes too: a phone's HTTP cache writes the URL to disk, and it can hold a position.
       response.setHeader("Cache-Control", "no-store");
       const responseBody = await route.execute(request, context);
-      if (route.schemas.response) {
-        response.setHeader("Content-Type", "application/json; charset=utf-8");
-        response.end(serializeResponseBody(responseBody));
-      } else {
-        response.status(204).end();
-      }
+      if (route.schemas.response) response.json(responseBody);
+ else response.status(204).end();
     });
   }
   return router;

@@ -6,7 +6,6 @@ import type { Language } from "../domain/enums.ts";
 import { runIdempotentWrite } from "../features/identity/idempotency/service.ts";
 import type { AccessPolicy } from "./access.ts";
 import { authenticateRequest } from "./authenticate.ts";
-import type { WithJsonText } from "./JsonText.ts";
 import { getRequestLanguage } from "./language.ts";
 import { parseInput } from "./parseInput.ts";
 
@@ -46,7 +45,7 @@ interface RouteDefinition<Params, Query, Body, Actor, Response> extends RouteMet
   handle: (
     input: RouteInput<Params, Query, Body, Actor>,
     context: Context,
-  ) => Promise<NoInfer<WithJsonText<Response>>>;
+  ) => Promise<NoInfer<Response>>;
 }
 
 export interface Route extends Required<RouteMetadata> {

@@ -1,11 +1,8 @@
 import sql from "sql-template-tag";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { executeStatement, queryRow, queryRows, type Database } from "../../../db/query.ts";
-import { JsonText, type WithJsonText } from "../../../http/JsonText.ts";
 import type { AttendanceBook, BookEntryKey, BookKey, ChildDay } from "./schemas.ts";
 import { CLASS_JSON, CLASS_MEMBERSHIPS, EVENT_JSON, selectIsTracked } from "./sqlFragments.ts";
-
-type BookRow = Omit<AttendanceBook, "entries"> & { entriesJson: string };
 
 export function listChildDays(db: Database, childIds: string[], date: string) {
   return queryRows<ChildDay>(
@@ -36,15 +33,15 @@ export function listChildDays(db: Database, childIds: string[], date: string) {
 }
 
 /** Lists the active students, and any other who had a class or a visit on `date`. */
-export async function getAttendanceBook(
+export function getAttendanceBook(
   db: Database,
   key: BookKey,
   today: string,
-): Promise<WithJsonText<AttendanceBook>> {
+): Promise<AttendanceBook> {
   const { academyId } = key;
   const date = sql`${key.date}::date`;
   const isPastDate = sql`${key.date < today}::boolean`;
-  const { entriesJson, ...book } = await queryRow<BookRow>(
+  return queryRow<AttendanceBook>(
     db,
     sql`
       WITH day_slot AS MATERIALIZED (
@@ -83,9 +80,8 @@ export async function getAttendanceBook(
               AS "isExcused"
           FROM student
           WHERE is_active OR is_scheduled OR events IS NOT NULL
-          ORDER BY name COLLATE "C", id`)}::text AS "entriesJson"`,
+          ORDER BY name COLLATE "C", id`)} AS entries`,
   );
-  return { ...book, entries: new JsonText(entriesJson) };
 }
 
 export async function insertClosureDay(db: Database, { academyId, date }: BookKey): Promise<void> {

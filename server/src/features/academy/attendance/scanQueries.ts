@@ -1,8 +1,7 @@
 import sql from "sql-template-tag";
 import { queryOptionalRow, queryRow, type Database } from "../../../db/query.ts";
 import type { Point } from "../entrance/schemas.ts";
-import { DUPLICATE_SCAN_WINDOW_MS } from "./scanRules.ts";
-import type { AttendanceEvent } from "./schemas.ts";
+import type { AttendanceEvent, AttendanceKind } from "./schemas.ts";
 import { EVENT_JSON } from "./sqlFragments.ts";
 
 interface ScanTarget extends Point {
@@ -38,50 +37,41 @@ interface NewScan extends Point {
   rosterEntryId: string;
   childId: string;
   studentUserId: string;
+  kind: AttendanceKind;
   at: Date;
   distanceM: number;
   accepted: boolean;
 }
 
-interface SavedScan {
-  event: AttendanceEvent;
-  studentUserId: string | null;
-  isDuplicate: boolean;
-}
-
-/**
- * Inserts the scan with the kind that follows the day's latest accepted event. Inside the duplicate
- * window it inserts nothing and returns that event. The roster entry must be locked by an earlier
- * statement, so that this statement's snapshot includes a concurrent scan.
- */
-export function insertScanUnlessDuplicate(db: Database, scan: NewScan) {
-  const windowStart = new Date(scan.at.getTime() - DUPLICATE_SCAN_WINDOW_MS);
-  const scanDate = sql`(${scan.at}::timestamptz AT TIME ZONE 'Asia/Seoul')::date`;
-  return queryRow<SavedScan>(
+/** The latest accepted event within a day of `date`. Lock the roster entry first. */
+export function findLatestEvent(db: Database, rosterEntryId: string, date: string) {
+  return queryOptionalRow<{ event: AttendanceEvent; studentUserId: string | null }>(
     db,
     sql`
-      WITH latest AS (
-        SELECT * FROM attendance_events
-        WHERE roster_entry_id = ${scan.rosterEntryId} AND accepted
-          AND date BETWEEN ${scanDate} - 1 AND ${scanDate} + 1
-        ORDER BY at DESC LIMIT 1
-      ), duplicated AS (
-        SELECT * FROM latest WHERE at >= ${windowStart}
-      ), inserted AS (
+      SELECT ${EVENT_JSON} AS event, student_user_id AS "studentUserId"
+      FROM attendance_events AS event
+      WHERE roster_entry_id = ${rosterEntryId} AND accepted
+        AND date BETWEEN ${date}::date - 1 AND ${date}::date + 1
+      ORDER BY at DESC LIMIT 1`,
+  );
+}
+
+/** Inserts the event and its position, and returns the event. */
+export async function insertScan(db: Database, scan: NewScan): Promise<AttendanceEvent> {
+  const { event } = await queryRow<{ event: AttendanceEvent }>(
+    db,
+    sql`
+      WITH event AS (
         INSERT INTO attendance_events
-          (academy_id, roster_entry_id, student_user_id, at, distance_m, accepted, kind)
-        SELECT ${scan.academyId}, ${scan.rosterEntryId}, ${scan.studentUserId}, ${scan.at},
-          ${scan.distanceM}, ${scan.accepted},
-          CASE WHEN EXISTS (SELECT FROM latest WHERE date = ${scanDate} AND kind = 'in')
-            THEN 'out' ELSE 'in' END
-        WHERE NOT EXISTS (SELECT FROM duplicated)
+          (academy_id, roster_entry_id, student_user_id, kind, at, distance_m, accepted)
+        VALUES (${scan.academyId}, ${scan.rosterEntryId}, ${scan.studentUserId}, ${scan.kind},
+          ${scan.at}, ${scan.distanceM}, ${scan.accepted})
         RETURNING *
       ), scan_position AS (
         INSERT INTO scan_positions (event_id, student_user_id, child_id, lat, lng, scanned_at)
-        SELECT id, student_user_id, ${scan.childId}, ${scan.lat}, ${scan.lng}, at FROM inserted
+        SELECT id, student_user_id, ${scan.childId}, ${scan.lat}, ${scan.lng}, at FROM event
       )
-      SELECT ${EVENT_JSON} AS event, student_user_id AS "studentUserId",
-        EXISTS (SELECT FROM duplicated) AS "isDuplicate"
-      FROM (TABLE inserted UNION ALL TABLE duplicated) AS event`,
+      SELECT ${EVENT_JSON} AS event FROM event`,
   );
+  return event;
 }

@@ -1,9 +1,10 @@
 import { EARTH_RADIUS_M } from "../../../domain/geography.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import type { Point } from "../entrance/schemas.ts";
-import type { Scan } from "./schemas.ts";
+import type { AttendanceEvent, AttendanceKind, Scan } from "./schemas.ts";
 
-export const DUPLICATE_SCAN_WINDOW_MS = 120_000;
+const DUPLICATE_SCAN_WINDOW_MS = 120_000;
 const CORRECTION_WINDOW_MS = 600_000;
 const MAX_SCAN_DISTANCE_M = 150;
 
@@ -34,6 +35,16 @@ export function findPositionRefusal(scan: Scan, distanceM: number): ApiError | n
     return new ApiError("scanTooFar", detail);
   }
   return null;
+}
+
+export function isDuplicateScan(latestEvent: Pick<AttendanceEvent, "at">, now: Date): boolean {
+  return now.getTime() - Date.parse(latestEvent.at) <= DUPLICATE_SCAN_WINDOW_MS;
+}
+
+/** Kinds alternate, and each day starts with "in". */
+export function getNextScanKind(latestEvent: Pick<AttendanceEvent, "at" | "kind"> | undefined, now: Date): AttendanceKind {
+  if (latestEvent?.kind !== "in") return "in";
+  return formatSeoulDate(new Date(latestEvent.at)) === formatSeoulDate(now) ? "out" : "in";
 }
 
 /** A student corrects a scan once, from its result card. Later corrections are the director's. */

@@ -1,11 +1,12 @@
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { isSignatureValid } from "../entrance/signature.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
 import { notifyEventRecorded } from "./notifications.ts";
-import { findScanTargetForUpdate, insertScanUnlessDuplicate } from "./scanQueries.ts";
-import { calculateDistanceM, findPositionRefusal, isScanCorrectable } from "./scanRules.ts";
+import { findLatestEvent, findScanTargetForUpdate, insertScan } from "./scanQueries.ts";
+import { calculateDistanceM, findPositionRefusal, getNextScanKind, isDuplicateScan, isScanCorrectable } from "./scanRules.ts";
 import type { Scan, ScanResult } from "./schemas.ts";
 
 /** Commits a rejected scan before it throws the refusal. */
@@ -27,26 +28,33 @@ async function saveScan(
   scan: Scan,
 ): Promise<ScanResult | ApiError> {
   const target = await lockScanTarget(context, student, scan);
-  const distanceM = calculateDistanceM(target, scan);
-  const refusal = findPositionRefusal(scan, distanceM);
+  const { rosterEntryId, childId, academyName } = target;
   const now = context.clock.now();
 
-  const { event, isDuplicate, studentUserId } = await insertScanUnlessDuplicate(context.db, {
+  const latest = await findLatestEvent(context.db, rosterEntryId, formatSeoulDate(now));
+  if (latest && isDuplicateScan(latest.event, now)) {
+    const { event, studentUserId } = latest;
+    const isCorrectable = studentUserId === student.userId && isScanCorrectable(event, now);
+    return { event, academyName, isDuplicate: true, isCorrectable };
+  }
+
+  const distanceM = calculateDistanceM(target, scan);
+  const refusal = findPositionRefusal(scan, distanceM);
+  const kind = getNextScanKind(latest?.event, now);
+  const event = await insertScan(context.db, {
     ...scan,
-    rosterEntryId: target.rosterEntryId,
-    childId: target.childId,
+    rosterEntryId,
+    childId,
     studentUserId: student.userId,
+    kind,
     at: now,
     distanceM,
     accepted: refusal === null,
   });
-  if (!isDuplicate) {
-    if (refusal) return refusal;
-    await notifyEventRecorded(context, target, { kind: event.kind, at: now });
-  }
+  if (refusal) return refusal;
 
-  const isCorrectable = studentUserId === student.userId && isScanCorrectable(event, now);
-  return { event, academyName: target.academyName, isDuplicate, isCorrectable };
+  await notifyEventRecorded(context, target, { kind, at: now });
+  return { event, academyName, isDuplicate: false, isCorrectable: true };
 }
 
 async function lockScanTarget(context: Context, student: PairedStudent, scan: Scan) {

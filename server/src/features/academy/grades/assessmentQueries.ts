@@ -1,10 +1,9 @@
 import sql from "sql-template-tag";
 import { z } from "zod";
-import { selectRowArray } from "../../../db/jsonArray.ts";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { matchKeysBefore } from "../../../db/keyset.ts";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
 import { dateSchema, idSchema } from "../../../domain/fields.ts";
-import { JsonText } from "../../../http/JsonText.ts";
 import { createPage, decodeCursor, type PageQuery } from "../../../http/pagination.ts";
 import type { AddressedRecord } from "../inboxDelivery/queries.ts";
 import type { Assessment, AssessmentInput } from "./schemas.ts";
@@ -25,21 +24,16 @@ export async function listAssessments(
   const grades = sql`
     SELECT roster_entry_id AS "rosterEntryId", score, comment
     FROM grades WHERE assessment_id = assessments.id`;
-  const fields = sql`SELECT id, title, subject, date, max_score AS max, ${selectRowArray(grades)} AS grades`;
-  const rows = await queryRows<{ id: string; date: string; json: string }>(
+  const rows = await queryRows<Assessment>(
     db,
     sql`
-      SELECT id, date, (SELECT to_json(fields)::text FROM (${fields}) AS fields) AS json
+      SELECT id, title, subject, date, max_score AS max, ${selectJsonArray(grades)} AS grades
       FROM assessments
       WHERE academy_id = ${academyId} AND ${matchKeysBefore(sql`date, id`, sortKey)}
       ORDER BY date DESC, id DESC
       LIMIT ${limit + 1}`,
   );
-  const { items, nextCursor } = createPage(rows, limit, (row) => [row.date, row.id]);
-  return {
-    items: new JsonText<Assessment[]>(`[${items.map((item) => item.json).join()}]`),
-    nextCursor,
-  };
+  return createPage(rows, limit, (row) => [row.date, row.id]);
 }
 
 /** Returns false when `assessmentId` belongs to another academy. */

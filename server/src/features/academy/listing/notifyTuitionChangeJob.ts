@@ -1,9 +1,9 @@
 import { z } from "zod";
+import { splitIntoBatches } from "../../../collections.ts";
+import { runWithTransactionContext } from "../../../db/transaction.ts";
 import { defineJob } from "../../../jobs/defineJob.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { listUnnotifiedUserIds } from "./courseQueries.ts";
-
-const RECIPIENTS_PER_STATEMENT = 1000;
 
 /** Each notification stores `changeId`, so a retry skips the users whom an earlier attempt notified. */
 export const notifyTuitionChangeJob = defineJob({
@@ -18,10 +18,10 @@ export const notifyTuitionChangeJob = defineJob({
   }),
   async run({ changeId, academyId, academyName, body }, context) {
     const userIds = await listUnnotifiedUserIds(context.db, academyId, changeId);
-    for (let offset = 0; offset < userIds.length; offset += RECIPIENTS_PER_STATEMENT) {
-      await enqueueNotification(context, {
+    for (const recipients of splitIntoBatches(userIds)) {
+ await runWithTransactionContext(context, (transactionContext) => enqueueNotification(transactionContext, {
         kind: "tuitionChange",
-        recipients: userIds.slice(offset, offset + RECIPIENTS_PER_STATEMENT),
+        recipients,
         academyId,
         recordId: changeId,
         title: {
@@ -29,7 +29,7 @@ export const notifyTuitionChangeJob = defineJob({
           en: `Tuition changed at ${academyName}`,
         },
         body,
-      });
+      }));
     }
   },
 });

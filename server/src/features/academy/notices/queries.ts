@@ -8,7 +8,6 @@ import {
   queryRows,
   type Database,
 } from "../../../db/query.ts";
-import { JsonText, type WithJsonText } from "../../../http/JsonText.ts";
 import {
   createPage,
   decodeCursor,
@@ -60,10 +59,10 @@ export async function listNotices(db: Database, academyId: string, { cursor, lim
   return createPage(rows, limit, (row) => [row.sentAt, row.id]);
 }
 
-export async function findNotice(
+export function findNotice(
   db: Database,
   { academyId, noticeId }: NoticeKey,
-): Promise<WithJsonText<Notice> | null> {
+): Promise<Notice | null> {
   const recipients = sql`
     SELECT entry.id AS "rosterEntryId", entry.name, entry.child_id IS NOT NULL AS "isLinked",
       ${IS_READ_BY_FAMILY} AS "isRead"
@@ -71,13 +70,12 @@ export async function findNotice(
     JOIN roster_entries AS entry ON entry.id = item.roster_entry_id
     WHERE item.notice_id = notices.id
     ORDER BY "isRead", name COLLATE "C"`;
-  const row = await queryOptionalRow<Omit<Notice, "recipients"> & { recipients: string }>(
+  return queryOptionalRow<Notice>(
     db,
     sql`
-      SELECT id, title, body, sent_at AS "sentAt", ${selectJsonArray(recipients)}::text AS recipients
+      SELECT id, title, body, sent_at AS "sentAt", ${selectJsonArray(recipients)} AS recipients
       FROM notices WHERE id = ${noticeId} AND academy_id = ${academyId}`,
   );
-  return row && { ...row, recipients: new JsonText(row.recipients) };
 }
 
 /** Also deletes its notifications, which quote the title. */

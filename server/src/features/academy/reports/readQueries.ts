@@ -1,7 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
-import { queryOptionalRow, queryRow, queryRows, type Database } from "../../../db/query.ts";
-import { JsonText } from "../../../http/JsonText.ts";
+import { queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import { IS_READ_BY_FAMILY } from "../inboxDelivery/sqlFragments.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import type { Report, ReportSummary } from "./schemas.ts";
@@ -26,21 +25,9 @@ function selectSummaries(academyId: string, condition: Sql): Sql {
     WHERE report.academy_id = ${academyId} AND ${condition}`;
 }
 
-function selectPeriodSummaries(academyId: string, period: string): Sql {
-  const isInPeriod = sql`period = ${period}`;
-  return sql`
-    ${selectSummaries(academyId, isInPeriod)}
-    ORDER BY report.status, entry.name COLLATE "C", entry.id`;
-}
-
 export function listPeriodReports(db: Database, academyId: string, period: string) {
-  return queryRows<ReportSummary>(db, selectPeriodSummaries(academyId, period));
-}
-
-export async function listPeriodReportsAsJson(db: Database, academyId: string, period: string) {
-  const summaries = selectJsonArray(selectPeriodSummaries(academyId, period));
-  const { json } = await queryRow<{ json: string }>(db, sql`SELECT ${summaries}::text AS json`);
-  return new JsonText<ReportSummary[]>(json);
+  const summaries = selectSummaries(academyId, sql`period = ${period}`);
+  return queryRows<ReportSummary>(db, sql`${summaries} ORDER BY report.status, entry.name COLLATE "C", entry.id`);
 }
 
 /** Returns null when the entry is not on the roster. */

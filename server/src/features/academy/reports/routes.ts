@@ -7,7 +7,7 @@ import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
 import { deleteDraft, editDraft, getReport, sendReports } from "./draftService.ts";
 import { generateReports } from "./generationService.ts";
-import { countSendableDrafts, findStudentReports, listPeriodReportsAsJson } from "./readQueries.ts";
+import { countSendableDrafts, findStudentReports, listPeriodReports } from "./readQueries.ts";
 import {
   draftEditSchema,
   generationRequestSchema,
@@ -30,7 +30,7 @@ export const reportRoutes: Route[] = [
     query: z.object({ period: monthSchema }),
     response: reportListSchema,
     handle: async ({ params, query }, { db }) => ({
-      items: await listPeriodReportsAsJson(db, params.academyId, query.period),
+      items: await listPeriodReports(db, params.academyId, query.period),
     }),
   }),
 

@@ -8,17 +8,16 @@ import {
   queryRow,
   type Database,
 } from "../../../db/query.ts";
-import { JsonText, type WithJsonText } from "../../../http/JsonText.ts";
 import { formatSeoulMonth } from "../../../time/seoulTime.ts";
 import { matchUnpaidOrCurrent, selectInvoices } from "../payments/invoiceQueries.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import type { Roster, RosterEntryDetail, RosterEntryEdit } from "./schemas.ts";
 
-export async function getRoster(
+export function getRoster(
   db: Database,
   academyId: string,
   now: Date,
-): Promise<WithJsonText<Roster>> {
+): Promise<Roster> {
   const currentMonth = formatSeoulMonth(now);
   const classes = sql`
     SELECT id, name FROM classes WHERE academy_id = ${academyId} ORDER BY name COLLATE "C"`;
@@ -30,11 +29,10 @@ export async function getRoster(
       ${selectInvoices(currentMonth, matchUnpaidOrCurrent(currentMonth))} AS invoices
     FROM roster_entries AS entry WHERE academy_id = ${academyId}
     ORDER BY name COLLATE "C", id`;
-  const row = await queryRow<{ classes: Roster["classes"]; entriesJson: string }>(
+  return queryRow<Roster>(
     db,
-    sql`SELECT ${selectJsonArray(classes)} AS classes, ${selectJsonArray(entries)}::text AS "entriesJson"`,
+    sql`SELECT ${selectJsonArray(classes)} AS classes, ${selectJsonArray(entries)} AS entries`,
   );
-  return { classes: row.classes, entries: new JsonText(row.entriesJson) };
 }
 
 export function findRosterEntryDetail(db: Database, key: RosterEntryKey, now: Date) {

@@ -78,7 +78,7 @@ async function scanEntries(query) {
     searchQuerySchema.parse({ ...query, limit: 100 }),
     FIRST_SORT_KEY,
   );
-  const items = JSON.parse(row.cardsJson);
+  const items = row.cards;
   const unknownCounts = {
     total: row.unknownCount,
     grade: row.unknownGradeCount,

@@ -3,6 +3,7 @@ import { hasRows, queryRow, type Database } from "../../../db/query.ts";
 import { createStatementNamer } from "../../../db/statementName.ts";
 import { COUNT_COLUMNS, selectCountGroups, type SearchCounts } from "./countQueries.ts";
 import { selectAcademyCard } from "./queries.ts";
+import type { AcademyCard } from "./schemas.ts";
 import {
   createNullableConditions,
   matchNameTokens,
@@ -25,21 +26,19 @@ import {
 const getSearchStatementName = createStatementNamer("search", 300);
 
 interface SearchRow extends SearchCounts {
-  /** The page as a JSON array of AcademyCard. */
-  cardsJson: string;
+  cards: AcademyCard[];
   /** The key of the page's last card; null when no page follows. */
   nextSortKey: SortKey | null;
 }
 
-/** Selects one row: cardsJson and nextSortKey. */
+/** Selects one row: cards and nextSortKey. */
 function selectPage(sortKeys: Sql, query: SearchQuery): Sql {
   const orderedKeys = sql`
     SELECT * FROM (${sortKeys}) AS sort_key ORDER BY sort_value, search_name, academy_id`;
   const card = selectAcademyCard(sql`match.academy_id`, query);
   return sql`
     SELECT
-      COALESCE(json_agg(${card}) FILTER (WHERE row_number <= ${query.limit}), '[]')::text
-        AS "cardsJson",
+      COALESCE(json_agg(${card}) FILTER (WHERE row_number <= ${query.limit}), '[]') AS cards,
       CASE WHEN count(*) > ${query.limit} THEN
         json_agg(json_build_array(sort_value, search_name, academy_id))
           FILTER (WHERE row_number = ${query.limit}) -> 0

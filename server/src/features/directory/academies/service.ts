@@ -2,11 +2,10 @@ import { z } from "zod";
 import type { Database } from "../../../db/query.ts";
 import { createTextSchema, idSchema } from "../../../domain/fields.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { JsonText } from "../../../http/JsonText.ts";
 import { decodeCursor, encodeCursor } from "../../../http/pagination.ts";
 import { parseNameQuery } from "./nameSearch.ts";
 import { findPublishedAcademy } from "./queries.ts";
-import type { Academy, AcademyCard } from "./schemas.ts";
+import type { Academy } from "./schemas.ts";
 import { areNameTokensFrequent, searchWithIndexes, searchWithScan } from "./searchQueries.ts";
 import type { PriceSelection, SearchQuery } from "./searchSchemas.ts";
 import { FIRST_SORT_KEY, UNKNOWN_SORT_VALUE } from "./sortQueries.ts";
@@ -35,7 +34,7 @@ export async function searchAcademies(db: Database, query: SearchQuery) {
   const runSearch = (await hasFewCandidates(db, query)) ? searchWithScan : searchWithIndexes;
   const row = await runSearch(db, query, cursor);
   return {
-    items: new JsonText<AcademyCard[]>(row.cardsJson),
+    items: row.cards,
     nextCursor: row.nextSortKey && encodeCursor(row.nextSortKey),
     totalCount: row.knownCount + (query.includeUnknown ? row.unknownCount : 0),
     unknownCounts: {

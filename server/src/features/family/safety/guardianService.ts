@@ -1,3 +1,4 @@
+import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { getUser } from "../../identity/users/queries.ts";
@@ -27,5 +28,6 @@ export async function requestShare(context: Context, childId: string, guardianId
     throw new ApiError("childPhoneNotPaired", `childId ${childId} has no student session`);
   }
   await consumeThrottle(context, SHARE_REQUEST_THROTTLE, childId);
-  await notifyShareRequested(context, childId, await getUser(context.db, guardianId));
+  const guardian = await getUser(context.db, guardianId);
+ await runWithTransactionContext(context, (transactionContext) => notifyShareRequested(transactionContext, childId, guardian));
 }

@@ -25,20 +25,20 @@ async function createPendingVerification(academy) {
   const director = await createApplicant(api);
   await director.submitVerification({ academyId: academy.id }).expect(204);
   const [{ id }] = await listVerifications(api.db, "pending");
-  return { director, claimId: id };
+  return { director, verificationId: id };
 }
 
 describe("during a role change", () => {
-  it("the user's claim is not approved", async () => {
-    const { director, claimId } = await createPendingVerification(await createAcademy(api));
+  it("the user's verification is not approved", async () => {
+    const { director, verificationId } = await createPendingVerification(await createAcademy(api));
 
     const approval = runDuringTransaction(
       api,
       ({ db }) => updateUser(db, director.id, { role: "parent" }),
-      () => approveVerification(api, claimId),
+      () => approveVerification(api, verificationId),
     );
 
-    await expect(approval).rejects.toThrow("No pending claim");
+    await expect(approval).rejects.toThrow("No pending verification");
   });
 
   it("the user is not paired as a student", async () => {
@@ -75,13 +75,13 @@ describe("while a user becomes an owner", () => {
 
   it("the deletion of their account withdraws the study room and its address", async () => {
     const studyRoom = await createAcademy(api, { sourceId: null, type: "studyRoom" });
-    const { director, claimId } = await createPendingVerification(studyRoom);
+    const { director, verificationId } = await createPendingVerification(studyRoom);
 
     await runDuringTransaction(
       api,
       async (context) => {
-        const claim = await findPendingVerificationForUpdate(context.db, claimId);
-        await grantOwnership(context, claim, studyRoom.id);
+        const verification = await findPendingVerificationForUpdate(context.db, verificationId);
+        await grantOwnership(context, verification, studyRoom.id);
       },
       () => api.as(director).delete("/me").expect(204),
     );
