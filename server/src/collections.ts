@@ -1,6 +1,9 @@
 const ROWS_PER_STATEMENT = 500;
 
-export function* splitIntoBatches<Item>(items: Item[], batchSize = ROWS_PER_STATEMENT): Generator<Item[]> {
+export function* splitIntoBatches<Item>(
+  items: Item[],
+  batchSize = ROWS_PER_STATEMENT,
+): Generator<Item[]> {
   for (let index = 0; index < items.length; index += batchSize) {
     yield items.slice(index, index + batchSize);
   }

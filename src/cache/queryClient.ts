@@ -1,15 +1,16 @@
-import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryClient, type QueryKey } from "@tanstack/react-query";
 import { clearStoredAcademy } from "../state/ownedAcademy";
 import { cacheStorage, offlinePersister } from "./offlineCache";
-import { ACCOUNT_SCOPE, DIRECTORY_SCOPE } from "./queryKeys";
+import { ACCOUNT_SCOPE, hasQueryName } from "./queryKeys";
+import type { QueryName } from "./queryNames";
 
 const STALE_TIME_MS = 30_000;
 
 declare module "@tanstack/react-query" {
   interface Register {
     queryMeta: { isCachedOffline?: boolean };
-    /** Set `changesDirectory` on a mutation that changes what guests see. */
-    mutationMeta: { changesDirectory?: boolean };
+    /** `invalidates` names the queries whose data a successful mutation changes. */
+    mutationMeta: { invalidates: QueryName[] };
   }
 }
 
@@ -26,29 +27,28 @@ export const queryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onSuccess(_data, _variables, _result, mutation) {
-      void invalidateAccountQueries();
-      if (mutation.meta?.changesDirectory) void invalidateDirectoryQueries();
+      if (mutation.meta) void invalidateQueries(mutation.meta.invalidates);
     },
   }),
 });
 
-async function invalidateScope(scope: string): Promise<void> {
-  const queryKey = [scope];
+async function invalidateMatchingQueries(isMatch: (queryKey: QueryKey) => boolean): Promise<void> {
   // invalidateQueries lets a query's first fetch finish, though its response may predate the write.
   await queryClient.cancelQueries({
-    queryKey,
     type: "active",
-    predicate: (query) => query.state.data === undefined,
+    predicate: ({ queryKey, state }) => isMatch(queryKey) && state.data === undefined,
   });
-  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ predicate: ({ queryKey }) => isMatch(queryKey) });
 }
 
+/** Resolves after the active queries among `names` are fetched again. */
+export function invalidateQueries(names: QueryName[]): Promise<void> {
+  return invalidateMatchingQueries((queryKey) => hasQueryName(queryKey, names));
+}
+
+/** For a sign-in or a pull to refresh. A write or a push names its queries instead. */
 export function invalidateAccountQueries(): Promise<void> {
-  return invalidateScope(ACCOUNT_SCOPE);
-}
-
-export function invalidateDirectoryQueries(): Promise<void> {
-  return invalidateScope(DIRECTORY_SCOPE);
+  return invalidateMatchingQueries(([scope]) => scope === ACCOUNT_SCOPE);
 }
 
 /** Removes the private data of `userId` from memory and from storage. */

@@ -1,19 +1,28 @@
+import type { QueryKey } from "@tanstack/react-query";
 import { useSession } from "../state/session";
+import type { AccountQueryName, DirectoryQueryName, QueryName } from "./queryNames";
 
-export const DIRECTORY_SCOPE = "directory";
+const DIRECTORY_SCOPE = "directory";
 export const ACCOUNT_SCOPE = "account";
 
-/** The query key of data that is the same for everyone. */
-export function createDirectoryKey(...parts: unknown[]): unknown[] {
-  return [DIRECTORY_SCOPE, ...parts];
+export function createDirectoryKey(name: DirectoryQueryName, ...parts: unknown[]): unknown[] {
+  return [DIRECTORY_SCOPE, name, ...parts];
 }
 
-/** The query key of data that depends on the account. Every successful mutation invalidates it. */
-export function createAccountKey(userId: string | null, ...parts: unknown[]): unknown[] {
-  return [ACCOUNT_SCOPE, userId, ...parts];
+export function createAccountKey(
+  userId: string | null,
+  name: AccountQueryName,
+  ...parts: unknown[]
+): unknown[] {
+  return [ACCOUNT_SCOPE, userId, name, ...parts];
 }
 
 /** `createAccountKey` for the current session. */
-export function useAccountKey(...parts: unknown[]): unknown[] {
-  return createAccountKey(useSession()?.userId ?? null, ...parts);
+export function useAccountKey(name: AccountQueryName, ...parts: unknown[]): unknown[] {
+  return createAccountKey(useSession()?.userId ?? null, name, ...parts);
+}
+
+export function hasQueryName(queryKey: QueryKey, names: QueryName[]): boolean {
+  const nameIndex = queryKey[0] === ACCOUNT_SCOPE ? 2 : 1;
+  return names.some((name) => name === queryKey[nameIndex]);
 }

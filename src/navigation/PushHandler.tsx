@@ -1,7 +1,8 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import * as v from "valibot";
-import { invalidateAccountQueries, invalidateDirectoryQueries } from "../cache/queryClient";
+import { listChangedQueries } from "../cache/queriesByPush";
+import { invalidateQueries } from "../cache/queryClient";
 import { useMarkNotificationsRead } from "../hooks/api/useNotifications";
 import { usePushRegistration } from "../hooks/device/usePushRegistration";
 import { useDeviceServices } from "../services/DeviceServices";
@@ -19,8 +20,7 @@ const pushDataSchema = v.object({
 });
 
 function refreshQueries({ data }: DeviceNotification): void {
-  void invalidateAccountQueries();
-  if (data.kind === "tuitionChange") void invalidateDirectoryQueries();
+  void invalidateQueries(listChangedQueries(String(data.kind)));
 }
 
 /** Mount this once navigation is ready: it handles the tap that launched the app immediately. */

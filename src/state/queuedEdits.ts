@@ -1,15 +1,35 @@
-import type { OperationId, RequestInput } from "../api/types";
+import type { RequestInput } from "../api/types";
 import { createPersistedStore } from "./createPersistedStore";
 
+/** The writes that can wait for a connection. */
+export type QueuedOperationId =
+  | "addFavorite"
+  | "addRosterEntries"
+  | "createChild"
+  | "createEnrollment"
+  | "deleteAssessment"
+  | "deleteChild"
+  | "deleteEnrollment"
+  | "deleteFeeChange"
+  | "deleteRosterEntry"
+  | "removeFavorite"
+  | "saveAssessment"
+  | "saveComparison"
+  | "saveFeeChange"
+  | "signOut"
+  | "updateAcademy"
+  | "updateChild"
+  | "updateEnrollment"
+  | "updateInquiry"
+  | "updateRosterEntry";
+
 /** A write of the API. A check of `operationId` narrows `input`. */
-export type EditRequest<Id extends OperationId = OperationId> = {
+export type EditRequest<Id extends QueuedOperationId = QueuedOperationId> = {
   [Key in Id]: {
     operationId: Key;
     input: RequestInput<Key>;
     /** Names the record for the user if the server refuses the edit. */
     label: string;
-    /** Set this on an edit that changes what guests see. */
-    changesDirectory?: boolean;
   };
 }[Id];
 
@@ -18,7 +38,7 @@ export type EditState =
   | { status: "applied"; appliedAt: number }
   | { status: "refused"; errorMessage: string };
 
-export type QueuedEdit<Id extends OperationId = OperationId> = EditRequest<Id> &
+export type QueuedEdit<Id extends QueuedOperationId = QueuedOperationId> = EditRequest<Id> &
   EditState & {
     /** Also the request's idempotency key. */
     id: string;

@@ -5,7 +5,7 @@ import { AxiosError } from "axios";
 import { createRefusal } from "../../dev/fakeApi/errors";
 import { signInAs, testEnvironment } from "../../test/testEnvironment";
 import { queryClient } from "../cache/queryClient";
-import { ACCOUNT_SCOPE } from "../cache/queryKeys";
+import { createAccountKey } from "../cache/queryKeys";
 import { useQueuedEdits } from "../hooks/api/useQueuedEdits";
 import { restorePersistedStores } from "../state/createPersistedStore";
 import { clearQueuedEdits, useQueuedEditsStore } from "../state/queuedEdits";
@@ -146,7 +146,10 @@ describe("refetching", () => {
   /** Observes a query whose first fetch gives `firstResult`, and every later one "fresh". */
   async function observeAccountQuery(firstResult) {
     const queryFn = jest.fn().mockReturnValueOnce(firstResult).mockReturnValue("fresh");
-    const observer = new QueryObserver(queryClient, { queryKey: [ACCOUNT_SCOPE], queryFn });
+    const observer = new QueryObserver(queryClient, {
+      queryKey: createAccountKey(null, "household"),
+      queryFn,
+    });
     observer.subscribe(jest.fn());
     await advanceTime();
     return observer;

@@ -2,8 +2,8 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { callApi } from "../api/client";
 import { getErrorMessage, hasErrorCode, isRetryableError } from "../api/errors";
-import type { OperationId } from "../api/types";
-import { invalidateAccountQueries, invalidateDirectoryQueries } from "../cache/queryClient";
+import { QUERIES_BY_EDIT } from "../cache/queriesByEdit";
+import { invalidateQueries } from "../cache/queryClient";
 import {
   appendEdit,
   discardEdit,
@@ -12,6 +12,7 @@ import {
   useQueuedEditsStore,
   type EditRequest,
   type QueuedEdit,
+  type QueuedOperationId,
 } from "../state/queuedEdits";
 import { getValidSession, useSessionStore } from "../state/session";
 import { reportError } from "../state/toast";
@@ -84,25 +85,27 @@ async function flushEdits(): Promise<void> {
       setEditState(edit.id, { status: "refused", errorMessage: getErrorMessage(error) });
       reportError(error);
       // A refusal often means that the record changed on the server.
-      void invalidateAccountQueries();
+      void invalidateQueries(QUERIES_BY_EDIT[edit.operationId]);
     }
     retryCount = 0;
   }
   isFlushing = false;
 }
 
-async function sendEdit<Id extends OperationId>(request: EditRequest<Id>, idempotencyKey: string) {
+async function sendEdit<Id extends QueuedOperationId>(
+  request: EditRequest<Id>,
+  idempotencyKey: string,
+) {
   await callApi(request.operationId, request.input, { idempotencyKey });
 }
 
-function markEditApplied({ id, changesDirectory }: QueuedEdit): void {
+function markEditApplied({ id, operationId }: QueuedEdit): void {
   const now = Date.now();
   setEditState(id, { status: "applied", appliedAt: now });
   removeEdits(
     (edit) => edit.status === "applied" && now - edit.appliedAt > APPLIED_EDIT_RETENTION_MS,
   );
-  void invalidateAccountQueries();
-  if (changesDirectory) void invalidateDirectoryQueries();
+  void invalidateQueries(QUERIES_BY_EDIT[operationId]);
 }
 
 function shouldRetry(error: unknown): boolean {

@@ -3,7 +3,8 @@ import { t } from "i18next";
 import { hasErrorCode, isTransientError } from "../api/errors";
 import { endLocationShare, updateSharedPosition } from "../api/safety";
 import type { Schemas } from "../api/types";
-import { invalidateAccountQueries } from "../cache/queryClient";
+import { invalidateQueries } from "../cache/queryClient";
+import { OWN_LOCATION_QUERIES } from "../cache/queryNames";
 import { findAccessFault, type DeviceLocation, type Position } from "../services/location";
 import { isOwnShare, useLocationShareStore, usePositionUpdateStore } from "../state/locationShare";
 import { getValidSession, useSessionStore } from "../state/session";
@@ -69,7 +70,7 @@ async function confirmStoppedShare(): Promise<void> {
   }
   if (useLocationShareStore.getState().stoppedShare !== stoppedShare) return;
   useLocationShareStore.setState({ stoppedShare: { ...stoppedShare, isConfirmed: true } });
-  void invalidateAccountQueries();
+  void invalidateQueries(OWN_LOCATION_QUERIES);
 }
 
 /** Returns the stored share, unless it has expired or its account has signed out. */

@@ -27,7 +27,7 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
       response.setHeader("Cache-Control", "no-store");
       const responseBody = await route.execute(request, context);
       if (route.schemas.response) response.json(responseBody);
- else response.status(204).end();
+      else response.status(204).end();
     });
   }
   return router;

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
-import type { OperationId } from "../../api/types";
 import { useRefusedEdits, type RefusedEdit } from "../../hooks/api/useQueuedEdits";
 import type { Action } from "../../hooks/useAction";
 import { showDialog } from "../../state/dialog";
-import { discardEdit } from "../../state/queuedEdits";
+import { discardEdit, type QueuedOperationId } from "../../state/queuedEdits";
 import { retryEdit } from "../../sync/editQueue";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Flex";
@@ -11,14 +10,14 @@ import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { TextButton } from "../ui/TextButton";
 
-interface RefusedEditsProps<Id extends OperationId> {
+interface RefusedEditsProps<Id extends QueuedOperationId> {
   operationIds: readonly Id[];
   /** Returns the action that opens the edit's form with its input, if the edit has a form. */
   getReopenAction?: (edit: NoInfer<RefusedEdit<Id>>) => Action | undefined;
 }
 
 /** A card for each edit that the server refused, with the server's message. */
-export function RefusedEdits<Id extends OperationId>({
+export function RefusedEdits<Id extends QueuedOperationId>({
   operationIds,
   getReopenAction,
 }: RefusedEditsProps<Id>) {

@@ -8,6 +8,7 @@ import { endSession, setSession, useSession, type Session } from "../../state/se
 import { cacheOwnedAcademy } from "./useOwnership";
 import { useProfile } from "./useProfile";
 import { useUnsavedEditCount } from "./useQueuedEdits";
+import { POST_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
 
 function signOut(session: Session | null): void {
   if (session) clearQueuedEdits(session.userId);
@@ -58,6 +59,6 @@ export function useDeleteAccount() {
       await deleteAccount(query);
       signOut(session);
     },
-    meta: { changesDirectory: true },
+    meta: { invalidates: [...PUBLIC_LISTING_QUERIES, ...POST_QUERIES] },
   });
 }

@@ -3,6 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import * as attendanceApi from "../../api/attendance";
 import { getUsableData } from "../../cache/getUsableData";
 import { useAccountKey } from "../../cache/queryKeys";
+import { FAMILY_ATTENDANCE_QUERIES } from "../../cache/queryNames";
 import { useToday } from "../time/useToday";
 
 /** A push refreshes the status at once. Polling covers a phone that receives none. */
@@ -28,9 +29,15 @@ export function useChildAttendance(childId: string, month: string) {
 }
 
 export function useRecordScan() {
-  return useMutation({ mutationFn: attendanceApi.recordScan });
+  return useMutation({
+    mutationFn: attendanceApi.recordScan,
+    meta: { invalidates: FAMILY_ATTENDANCE_QUERIES },
+  });
 }
 
 export function useCorrectOwnScan() {
-  return useMutation({ mutationFn: attendanceApi.correctOwnScan });
+  return useMutation({
+    mutationFn: attendanceApi.correctOwnScan,
+    meta: { invalidates: FAMILY_ATTENDANCE_QUERIES },
+  });
 }

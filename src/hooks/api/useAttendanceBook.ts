@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import * as attendanceApi from "../../api/attendance";
 import { useAccountKey } from "../../cache/queryKeys";
+import { ACADEMY_ATTENDANCE_QUERIES } from "../../cache/queryNames";
 import { useToday } from "../time/useToday";
 import { useOwnedAcademy } from "../useOwnedAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
@@ -31,21 +32,35 @@ export function useStudentAttendance(rosterEntryId: string, month: string) {
 }
 
 export function useSetClosureDay() {
-  return useMutation({ mutationFn: attendanceApi.setClosureDay });
+  return useMutation({
+    mutationFn: attendanceApi.setClosureDay,
+    meta: { invalidates: ACADEMY_ATTENDANCE_QUERIES },
+  });
 }
 
 export function useSetExcusedAbsence() {
-  return useMutation({ mutationFn: attendanceApi.setExcusedAbsence });
+  return useMutation({
+    mutationFn: attendanceApi.setExcusedAbsence,
+    meta: { invalidates: ACADEMY_ATTENDANCE_QUERIES },
+  });
 }
 
 export function useAddAttendanceEvent() {
-  return useIdempotentMutation(attendanceApi.addAttendanceEvent);
+  return useIdempotentMutation(attendanceApi.addAttendanceEvent, {
+    invalidates: ACADEMY_ATTENDANCE_QUERIES,
+  });
 }
 
 export function useCorrectAttendanceEvent() {
-  return useMutation({ mutationFn: attendanceApi.correctAttendanceEvent });
+  return useMutation({
+    mutationFn: attendanceApi.correctAttendanceEvent,
+    meta: { invalidates: ACADEMY_ATTENDANCE_QUERIES },
+  });
 }
 
 export function useDeleteAttendanceEvent() {
-  return useMutation({ mutationFn: attendanceApi.deleteAttendanceEvent });
+  return useMutation({
+    mutationFn: attendanceApi.deleteAttendanceEvent,
+    meta: { invalidates: ACADEMY_ATTENDANCE_QUERIES },
+  });
 }

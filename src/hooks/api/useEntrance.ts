@@ -2,6 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { getEntrance, reissueEntranceCode, setEntrance } from "../../api/entrance";
 import type { RequestBody } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
+import { PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
 import { useOwnedAcademy } from "../useOwnedAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
@@ -18,10 +19,10 @@ export function useSetEntrance() {
   const { id } = useOwnedAcademy();
   return useMutation({
     mutationFn: (point: RequestBody<"setEntrance">) => setEntrance(id, point),
-    meta: { changesDirectory: true },
+    meta: { invalidates: ["entrance", "attendanceBook", ...PUBLIC_LISTING_QUERIES] },
   });
 }
 
 export function useReissueEntranceCode() {
-  return useIdempotentMutation(reissueEntranceCode);
+  return useIdempotentMutation(reissueEntranceCode, { invalidates: ["entrance"] });
 }

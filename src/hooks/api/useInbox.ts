@@ -16,6 +16,7 @@ import {
 import type { Page, Schemas } from "../../api/types";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { useAccountKey } from "../../cache/queryKeys";
+import { INBOX_QUERIES, NOTIFICATION_QUERIES } from "../../cache/queryNames";
 
 export interface InboxFilter {
   childId?: string;
@@ -70,5 +71,8 @@ export function useUnreadInboxCounts() {
 }
 
 export function useMarkInboxItemsRead() {
-  return useMutation({ mutationFn: markInboxItemsRead });
+  return useMutation({
+    mutationFn: markInboxItemsRead,
+    meta: { invalidates: [...INBOX_QUERIES, ...NOTIFICATION_QUERIES] },
+  });
 }

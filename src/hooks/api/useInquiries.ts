@@ -18,8 +18,9 @@ import { useQueuedEdits } from "./useQueuedEdits";
 export const INQUIRY_OPERATION_IDS = ["updateInquiry"] as const;
 
 export function useSendInquiry(academyId: string) {
-  return useIdempotentMutation((body: RequestBody<"sendInquiry">, options) =>
-    sendInquiry(academyId, body, options),
+  return useIdempotentMutation(
+    (body: RequestBody<"sendInquiry">, options) => sendInquiry(academyId, body, options),
+    { invalidates: ["sentInquiries"] },
   );
 }
 

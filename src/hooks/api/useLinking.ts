@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import * as linkingApi from "../../api/linking";
 import { useAccountKey } from "../../cache/queryKeys";
+import { CHILD_LOCATION_QUERIES, FAMILY_QUERIES } from "../../cache/queryNames";
 import { getValidSession, setSession } from "../../state/session";
 
 const POLLING_INTERVAL_MS = 3000;
@@ -22,37 +23,62 @@ export function useRedeemPairingCode() {
       if (getValidSession()) await linkingApi.pairStudent(code);
       else setSession(await linkingApi.signInWithPairingCode(code));
     },
+    meta: { invalidates: FAMILY_QUERIES },
   });
 }
 
 export function useIssuePairingCode() {
-  return useMutation({ mutationFn: linkingApi.issuePairingCode });
+  return useMutation({
+    mutationFn: linkingApi.issuePairingCode,
+    meta: { invalidates: ["childLinks"] },
+  });
 }
 
 export function useEndOwnPairing() {
-  return useMutation({ mutationFn: linkingApi.endOwnPairing });
+  return useMutation({
+    mutationFn: linkingApi.endOwnPairing,
+    meta: { invalidates: FAMILY_QUERIES },
+  });
 }
 
 export function useUnpairStudent() {
-  return useMutation({ mutationFn: linkingApi.unpairStudent });
+  return useMutation({
+    mutationFn: linkingApi.unpairStudent,
+    meta: { invalidates: ["childLinks", "household", ...CHILD_LOCATION_QUERIES] },
+  });
 }
 
 export function useRevokeStudentSession() {
-  return useMutation({ mutationFn: linkingApi.revokeStudentSession });
+  return useMutation({
+    mutationFn: linkingApi.revokeStudentSession,
+    meta: { invalidates: ["childLinks", "household", ...CHILD_LOCATION_QUERIES] },
+  });
 }
 
 export function useIssueGuardianInvite() {
-  return useMutation({ mutationFn: linkingApi.issueGuardianInvite });
+  return useMutation({
+    mutationFn: linkingApi.issueGuardianInvite,
+    meta: { invalidates: ["childLinks"] },
+  });
 }
 
 export function useRevokeGuardianInvite() {
-  return useMutation({ mutationFn: linkingApi.revokeGuardianInvite });
+  return useMutation({
+    mutationFn: linkingApi.revokeGuardianInvite,
+    meta: { invalidates: ["childLinks"] },
+  });
 }
 
 export function useAcceptGuardianInvite() {
-  return useMutation({ mutationFn: linkingApi.acceptGuardianInvite });
+  return useMutation({
+    mutationFn: linkingApi.acceptGuardianInvite,
+    meta: { invalidates: FAMILY_QUERIES },
+  });
 }
 
 export function useRemoveGuardian() {
-  return useMutation({ mutationFn: linkingApi.removeGuardian });
+  return useMutation({
+    mutationFn: linkingApi.removeGuardian,
+    meta: { invalidates: FAMILY_QUERIES },
+  });
 }

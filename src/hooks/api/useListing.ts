@@ -9,8 +9,9 @@ import {
 } from "../../api/listing";
 import type { Schemas } from "../../api/types";
 import { getUsableData } from "../../cache/getUsableData";
-import { invalidateAccountQueries } from "../../cache/queryClient";
+import { invalidateQueries } from "../../cache/queryClient";
 import { useAccountKey } from "../../cache/queryKeys";
+import { ACADEMY_ATTENDANCE_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
 import { useOwnedAcademy } from "../useOwnedAcademy";
 import { useQueuedEdits } from "./useQueuedEdits";
 
@@ -43,8 +44,15 @@ function useListingMutation<Input>(send: (academyId: string, input: Input) => Pr
   const { id } = useOwnedAcademy();
   return useMutation({
     mutationFn: (input: Input) => send(id, input),
-    onSuccess: invalidateAccountQueries,
-    meta: { changesDirectory: true },
+    onSuccess: () => invalidateQueries(["listing"]),
+    meta: {
+      invalidates: [
+        "pricePosition",
+        "roster",
+        ...ACADEMY_ATTENDANCE_QUERIES,
+        ...PUBLIC_LISTING_QUERIES,
+      ],
+    },
   });
 }
 

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import * as safetyApi from "../../api/safety";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { useAccountKey } from "../../cache/queryKeys";
+import { OWN_LOCATION_QUERIES } from "../../cache/queryNames";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { useOwnShare } from "../../state/locationShare";
 import { canReadPosition, startSharing, stopSharing } from "../../sync/locationShareSync";
@@ -28,39 +29,55 @@ export function useLocationShareRecords() {
 }
 
 export function useGiveLocationConsent() {
-  return useMutation({ mutationFn: safetyApi.giveLocationConsent });
+  return useMutation({
+    mutationFn: safetyApi.giveLocationConsent,
+    meta: { invalidates: OWN_LOCATION_QUERIES },
+  });
 }
 
 export function useWithdrawLocationConsent() {
   const { location } = useDeviceServices();
   return useMutation({
     mutationFn: () => Promise.all([stopSharing(location), safetyApi.withdrawLocationConsent()]),
+    meta: { invalidates: OWN_LOCATION_QUERIES },
   });
 }
 
 export function useStartSharing() {
   const { location } = useDeviceServices();
-  return useMutation({ mutationFn: () => startSharing(location, safetyApi.startLocationShare) });
+  return useMutation({
+    mutationFn: () => startSharing(location, safetyApi.startLocationShare),
+    meta: { invalidates: OWN_LOCATION_QUERIES },
+  });
 }
 
 export function useStopSharing() {
   const { location } = useDeviceServices();
-  return useMutation({ mutationFn: () => stopSharing(location) });
+  return useMutation({
+    mutationFn: () => stopSharing(location),
+    meta: { invalidates: OWN_LOCATION_QUERIES },
+  });
 }
 
 /** Ends a share that another of the student's phones started. */
 export function useEndLocationShare() {
-  return useMutation({ mutationFn: safetyApi.endLocationShare });
+  return useMutation({
+    mutationFn: safetyApi.endLocationShare,
+    meta: { invalidates: OWN_LOCATION_QUERIES },
+  });
 }
 
 export function useSendAlarmAlert() {
   const { location } = useDeviceServices();
-  return useIdempotentMutation(async (_variables: undefined, options) => {
-    const hasLocationAccess = await canReadPosition(location).catch(() => false);
-    const isSharing = await startSharing(location, async () => {
-      const { share } = await safetyApi.sendAlarmAlert({ hasLocationAccess }, options);
-      return share;
-    });
-    return { isSharing };
-  });
+  return useIdempotentMutation(
+    async (_variables: undefined, options) => {
+      const hasLocationAccess = await canReadPosition(location).catch(() => false);
+      const isSharing = await startSharing(location, async () => {
+        const { share } = await safetyApi.sendAlarmAlert({ hasLocationAccess }, options);
+        return share;
+      });
+      return { isSharing };
+    },
+    { invalidates: OWN_LOCATION_QUERIES },
+  );
 }

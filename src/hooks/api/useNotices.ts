@@ -29,12 +29,16 @@ export function useNotice(noticeId: string) {
 
 export function useSendNotice() {
   const { id: academyId } = useOwnedAcademy();
-  return useIdempotentMutation((body: RequestBody<"sendNotice">, options) =>
-    sendNotice(academyId, body, options),
+  return useIdempotentMutation(
+    (body: RequestBody<"sendNotice">, options) => sendNotice(academyId, body, options),
+    { invalidates: ["notices"] },
   );
 }
 
 export function useDeleteNotice() {
   const { id: academyId } = useOwnedAcademy();
-  return useMutation({ mutationFn: (noticeId: string) => deleteNotice(academyId, noticeId) });
+  return useMutation({
+    mutationFn: (noticeId: string) => deleteNotice(academyId, noticeId),
+    meta: { invalidates: ["notices"] },
+  });
 }

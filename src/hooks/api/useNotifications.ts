@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import {
   countUnreadNotifications,
   listNotifications,
@@ -8,7 +8,9 @@ import {
 } from "../../api/notifications";
 import type { Schemas } from "../../api/types";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
+import { invalidateQueries } from "../../cache/queryClient";
 import { useAccountKey } from "../../cache/queryKeys";
+import { NOTIFICATION_QUERIES } from "../../cache/queryNames";
 import { useSession } from "../../state/session";
 
 export function useNotifications() {
@@ -34,16 +36,15 @@ export function useUnreadNotificationCount(): number {
 }
 
 export function useMarkNotificationsRead() {
-  return useMutation({ mutationFn: markNotificationsRead });
-}
-
-function useSettingsKey() {
-  return useAccountKey("notificationSettings");
+  return useMutation({
+    mutationFn: markNotificationsRead,
+    meta: { invalidates: NOTIFICATION_QUERIES },
+  });
 }
 
 export function useNotificationSettings() {
   return useQuery({
-    queryKey: useSettingsKey(),
+    queryKey: useAccountKey("notificationSettings"),
     queryFn: ({ signal }) => listNotificationSettings({ signal }),
     meta: { isCachedOffline: true },
   });
@@ -51,10 +52,8 @@ export function useNotificationSettings() {
 
 /** Stays pending until the settings are fetched again, so the switch never shows the old state. */
 export function useUpdateNotificationSetting(topic: Schemas["NotificationTopic"]) {
-  const queryClient = useQueryClient();
-  const queryKey = useSettingsKey();
   return useMutation({
     mutationFn: (isEnabled: boolean) => updateNotificationSetting(topic, isEnabled),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }),
+    onSuccess: () => invalidateQueries(["notificationSettings"]),
   });
 }

@@ -1,19 +1,19 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import type { Schemas } from "../../api/types";
 import { getOwnership, submitVerification, withdrawVerification } from "../../api/verification";
-import { invalidateAccountQueries, queryClient } from "../../cache/queryClient";
+import { invalidateQueries, queryClient } from "../../cache/queryClient";
 import { createAccountKey, useAccountKey } from "../../cache/queryKeys";
+import { POST_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
 import { getStoredAcademy, setStoredAcademy } from "../../state/ownedAcademy";
 import { useSession } from "../../state/session";
 
-const QUERY_NAME = "ownership";
 const PENDING_POLLING_INTERVAL_MS = 30_000;
 
 /** The director's verified academy, or else the state of their verification. */
 export function useOwnership() {
   const userId = useSession()?.userId ?? null;
   return useQuery({
-    queryKey: useAccountKey(QUERY_NAME),
+    queryKey: useAccountKey("ownership"),
     async queryFn({ signal }) {
       const ownership = await getOwnership({ signal });
       setStoredAcademy(userId, ownership.academy);
@@ -33,7 +33,7 @@ export function useOwnership() {
 
 /** Caches the academy of a sign-in response, because an owner's requests all need its id. */
 export function cacheOwnedAcademy(userId: string, academy: Schemas["OwnedAcademy"]): void {
-  const queryKey = createAccountKey(userId, QUERY_NAME);
+  const queryKey = createAccountKey(userId, "ownership");
   queryClient.setQueryData<Schemas["Ownership"]>(queryKey, { academy, verification: null });
   setStoredAcademy(userId, academy);
 }
@@ -42,11 +42,11 @@ export function cacheOwnedAcademy(userId: string, academy: Schemas["OwnedAcademy
 export function useSubmitVerification() {
   return useMutation({
     mutationFn: submitVerification,
-    onSuccess: invalidateAccountQueries,
-    meta: { changesDirectory: true },
+    onSuccess: () => invalidateQueries(["ownership"]),
+    meta: { invalidates: [...PUBLIC_LISTING_QUERIES, ...POST_QUERIES] },
   });
 }
 
 export function useWithdrawVerification() {
-  return useMutation({ mutationFn: withdrawVerification });
+  return useMutation({ mutationFn: withdrawVerification, meta: { invalidates: ["ownership"] } });
 }

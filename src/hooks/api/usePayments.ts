@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import * as paymentsApi from "../../api/payments";
 import type { RequestBody, Schemas } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
+import { ROSTER_QUERIES } from "../../cache/queryNames";
 import { showSuccessToast } from "../../state/toast";
 import { useOwnedAcademy } from "../useOwnedAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
@@ -15,6 +16,7 @@ export function useChangeInvoiceStatus() {
   const academy = useOwnedAcademy();
   const { mutateAsync } = useMutation({
     mutationFn: (change: StatusChange) => paymentsApi.setInvoiceStatus(academy.id, change),
+    meta: { invalidates: ROSTER_QUERIES },
   });
 
   return async function changeInvoiceStatus(
@@ -47,7 +49,9 @@ export function useReminderPreview(
 
 export function useSendReminders() {
   const academy = useOwnedAcademy();
-  return useIdempotentMutation((rosterEntryIds: string[], options) =>
-    paymentsApi.sendPaymentReminders(academy.id, rosterEntryIds, options),
+  return useIdempotentMutation(
+    (rosterEntryIds: string[], options) =>
+      paymentsApi.sendPaymentReminders(academy.id, rosterEntryIds, options),
+    { invalidates: ROSTER_QUERIES },
   );
 }

@@ -11,6 +11,7 @@ import {
 } from "../../api/community";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { useAccountKey } from "../../cache/queryKeys";
+import { POST_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
 // Posts are public, but their queries have account keys because the user's blocks filter them.
@@ -43,21 +44,29 @@ export function useThread(postId: string) {
 }
 
 export function useCreateReview() {
-  return useIdempotentMutation(createReview, { changesDirectory: true });
+  return useIdempotentMutation(createReview, {
+    invalidates: [...POST_QUERIES, ...PUBLIC_LISTING_QUERIES],
+  });
 }
 
 export function useUpdateReview() {
-  return useMutation({ mutationFn: updateReview, meta: { changesDirectory: true } });
+  return useMutation({
+    mutationFn: updateReview,
+    meta: { invalidates: [...POST_QUERIES, ...PUBLIC_LISTING_QUERIES] },
+  });
 }
 
 export function useCreateQuestion() {
-  return useIdempotentMutation(createQuestion);
+  return useIdempotentMutation(createQuestion, { invalidates: ["questions"] });
 }
 
 export function useCreateReply() {
-  return useIdempotentMutation(createReply);
+  return useIdempotentMutation(createReply, { invalidates: POST_QUERIES });
 }
 
 export function useDeletePost() {
-  return useMutation({ mutationFn: deletePost, meta: { changesDirectory: true } });
+  return useMutation({
+    mutationFn: deletePost,
+    meta: { invalidates: [...POST_QUERIES, ...PUBLIC_LISTING_QUERIES] },
+  });
 }

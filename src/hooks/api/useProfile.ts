@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { getProfile, updateProfile } from "../../api/account";
 import type { RequestBody } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
+import { POST_QUERIES } from "../../cache/queryNames";
 import { setSessionRole, useSession } from "../../state/session";
 import { showSuccessToast } from "../../state/toast";
 
@@ -24,6 +25,9 @@ export function useSaveProfile() {
     mutationFn: updateProfile,
     onSuccess(_result, { role }) {
       if (session && role) setSessionRole(session.userId, role);
+    },
+    meta: {
+      invalidates: ["profile", "household", "childLinks", "notificationSettings", ...POST_QUERIES],
     },
   });
 

@@ -1,9 +1,12 @@
 import { useShallow } from "zustand/react/shallow";
-import type { OperationId } from "../../api/types";
-import { useQueuedEditsStore, type QueuedEdit } from "../../state/queuedEdits";
+import {
+  useQueuedEditsStore,
+  type QueuedEdit,
+  type QueuedOperationId,
+} from "../../state/queuedEdits";
 import { useSession } from "../../state/session";
 
-export type RefusedEdit<Id extends OperationId> = QueuedEdit<Id> & { errorMessage: string };
+export type RefusedEdit<Id extends QueuedOperationId> = QueuedEdit<Id> & { errorMessage: string };
 
 function useAccountEdits(): QueuedEdit[] {
   const userId = useSession()?.userId;
@@ -12,8 +15,8 @@ function useAccountEdits(): QueuedEdit[] {
   );
 }
 
-function filterByOperation<Id extends OperationId>(
-  edits: { operationId: OperationId }[],
+function filterByOperation<Id extends QueuedOperationId>(
+  edits: { operationId: QueuedOperationId }[],
   operationIds: readonly Id[],
 ): QueuedEdit<Id>[] {
   return edits.filter((edit): edit is QueuedEdit<Id> =>
@@ -26,7 +29,7 @@ function filterByOperation<Id extends OperationId>(
  * applied after `dataUpdatedAt`. After a lost response the data already holds a pending edit, so an
  * overlay must replace records by id. The array keeps its identity until its edits change.
  */
-export function useQueuedEdits<Id extends OperationId>(
+export function useQueuedEdits<Id extends QueuedOperationId>(
   operationIds: readonly Id[],
   dataUpdatedAt: number,
 ): QueuedEdit<Id>[] {
@@ -39,7 +42,7 @@ export function useQueuedEdits<Id extends OperationId>(
   );
 }
 
-export function useRefusedEdits<Id extends OperationId>(
+export function useRefusedEdits<Id extends QueuedOperationId>(
   operationIds: readonly Id[],
 ): RefusedEdit<Id>[] {
   return filterByOperation(useAccountEdits(), operationIds).filter(

@@ -11,6 +11,7 @@ import {
 } from "../../api/reports";
 import type { RequestBody } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
+import { REPORT_QUERIES } from "../../cache/queryNames";
 import { useOwnedAcademy } from "../useOwnedAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
@@ -61,6 +62,7 @@ export function useGenerateReports() {
   const { id: academyId } = useOwnedAcademy();
   return useMutation({
     mutationFn: (body: RequestBody<"generateReports">) => generateReports(academyId, body),
+    meta: { invalidates: REPORT_QUERIES },
   });
 }
 
@@ -69,17 +71,22 @@ export function useUpdateReportDraft(reportId: string) {
   return useMutation({
     mutationFn: (body: RequestBody<"updateReportDraft">) =>
       updateReportDraft(academyId, reportId, body),
+    meta: { invalidates: REPORT_QUERIES },
   });
 }
 
 export function useDeleteReportDraft(reportId: string) {
   const { id: academyId } = useOwnedAcademy();
-  return useMutation({ mutationFn: () => deleteReportDraft(academyId, reportId) });
+  return useMutation({
+    mutationFn: () => deleteReportDraft(academyId, reportId),
+    meta: { invalidates: REPORT_QUERIES },
+  });
 }
 
 export function useSendReports() {
   const { id: academyId } = useOwnedAcademy();
-  return useIdempotentMutation((body: RequestBody<"sendReports">, options) =>
-    sendReports(academyId, body, options),
+  return useIdempotentMutation(
+    (body: RequestBody<"sendReports">, options) => sendReports(academyId, body, options),
+    { invalidates: REPORT_QUERIES },
   );
 }

@@ -3,14 +3,22 @@ import type { Database } from "../../db/query.ts";
 import type { DatabaseContext } from "../../dependencies.ts";
 import { enqueueJob } from "../../jobs/queries.ts";
 import { deliverPushesJob, deliverUrgentPushesJob } from "./deliveryJobs.ts";
-import { insertNotifications, lockFamilyUsers, type NewNotification, type NotificationContent } from "./enqueueQueries.ts";
+import {
+  insertNotifications,
+  lockFamilyUsers,
+  type NewNotification,
+  type NotificationContent,
+} from "./enqueueQueries.ts";
 import { NOTIFICATION_KINDS, type NotificationKind } from "./kinds.ts";
 import { listRecipientIds } from "./recipients.ts";
 
 const NOTIFICATIONS_PER_JOB = 20;
 
 /** Returns one notification for each recipient of each of `contents`. */
-async function addressNotifications(db: Database, contents: NotificationContent[]): Promise<NewNotification[]> {
+async function addressNotifications(
+  db: Database,
+  contents: NotificationContent[],
+): Promise<NewNotification[]> {
   const childIds = contents.flatMap(({ childId }) => childId ?? []);
   const familiesByChildId = groupItems(await lockFamilyUsers(db, childIds), (user) => user.childId);
 
@@ -27,7 +35,12 @@ async function enqueuePushJobs(db: Database, kind: NotificationKind, ids: string
   const job = isUrgent ? deliverUrgentPushesJob : deliverPushesJob;
   const batches = [...splitIntoBatches(ids, NOTIFICATIONS_PER_JOB)];
   for (const [index, notificationIds] of batches.entries()) {
-    await enqueueJob(db, job, { notificationIds, retryCount: 0 }, { priority: index === 0 ? 0 : 1 });
+    await enqueueJob(
+      db,
+      job,
+      { notificationIds, retryCount: 0 },
+      { priority: index === 0 ? 0 : 1 },
+    );
   }
 }
 

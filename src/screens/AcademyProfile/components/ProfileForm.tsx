@@ -52,7 +52,6 @@ export function ProfileForm({ listing, changes, refusedEditId }: ProfileFormProp
       operationId: "updateAcademy",
       input: { path: { academyId }, body: findProfileChanges(initialProfile, values) },
       label: t("listing.profile.title"),
-      changesDirectory: true,
     });
   }
 

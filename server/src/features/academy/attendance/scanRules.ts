@@ -42,7 +42,10 @@ export function isDuplicateScan(latestEvent: Pick<AttendanceEvent, "at">, now: D
 }
 
 /** Kinds alternate, and each day starts with "in". */
-export function getNextScanKind(latestEvent: Pick<AttendanceEvent, "at" | "kind"> | undefined, now: Date): AttendanceKind {
+export function getNextScanKind(
+  latestEvent: Pick<AttendanceEvent, "at" | "kind"> | undefined,
+  now: Date,
+): AttendanceKind {
   if (latestEvent?.kind !== "in") return "in";
   return formatSeoulDate(new Date(latestEvent.at)) === formatSeoulDate(now) ? "out" : "in";
 }

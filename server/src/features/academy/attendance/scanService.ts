@@ -6,7 +6,13 @@ import { isSignatureValid } from "../entrance/signature.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
 import { notifyEventRecorded } from "./notifications.ts";
 import { findLatestEvent, findScanTargetForUpdate, insertScan } from "./scanQueries.ts";
-import { calculateDistanceM, findPositionRefusal, getNextScanKind, isDuplicateScan, isScanCorrectable } from "./scanRules.ts";
+import {
+  calculateDistanceM,
+  findPositionRefusal,
+  getNextScanKind,
+  isDuplicateScan,
+  isScanCorrectable,
+} from "./scanRules.ts";
 import type { Scan, ScanResult } from "./schemas.ts";
 
 /** Commits a rejected scan before it throws the refusal. */

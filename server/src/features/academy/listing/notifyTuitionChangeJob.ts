@@ -19,17 +19,19 @@ export const notifyTuitionChangeJob = defineJob({
   async run({ changeId, academyId, academyName, body }, context) {
     const userIds = await listUnnotifiedUserIds(context.db, academyId, changeId);
     for (const recipients of splitIntoBatches(userIds)) {
- await runWithTransactionContext(context, (transactionContext) => enqueueNotification(transactionContext, {
-        kind: "tuitionChange",
-        recipients,
-        academyId,
-        recordId: changeId,
-        title: {
-          ko: `${academyName} 학원비가 바뀌었어요`,
-          en: `Tuition changed at ${academyName}`,
-        },
-        body,
-      }));
+      await runWithTransactionContext(context, (transactionContext) =>
+        enqueueNotification(transactionContext, {
+          kind: "tuitionChange",
+          recipients,
+          academyId,
+          recordId: changeId,
+          title: {
+            ko: `${academyName} 학원비가 바뀌었어요`,
+            en: `Tuition changed at ${academyName}`,
+          },
+          body,
+        }),
+      );
     }
   },
 });

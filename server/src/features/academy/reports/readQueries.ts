@@ -27,7 +27,10 @@ function selectSummaries(academyId: string, condition: Sql): Sql {
 
 export function listPeriodReports(db: Database, academyId: string, period: string) {
   const summaries = selectSummaries(academyId, sql`period = ${period}`);
-  return queryRows<ReportSummary>(db, sql`${summaries} ORDER BY report.status, entry.name COLLATE "C", entry.id`);
+  return queryRows<ReportSummary>(
+    db,
+    sql`${summaries} ORDER BY report.status, entry.name COLLATE "C", entry.id`,
+  );
 }
 
 /** Returns null when the entry is not on the roster. */

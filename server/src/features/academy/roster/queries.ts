@@ -13,11 +13,7 @@ import { matchUnpaidOrCurrent, selectInvoices } from "../payments/invoiceQueries
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import type { Roster, RosterEntryDetail, RosterEntryEdit } from "./schemas.ts";
 
-export function getRoster(
-  db: Database,
-  academyId: string,
-  now: Date,
-): Promise<Roster> {
+export function getRoster(db: Database, academyId: string, now: Date): Promise<Roster> {
   const currentMonth = formatSeoulMonth(now);
   const classes = sql`
     SELECT id, name FROM classes WHERE academy_id = ${academyId} ORDER BY name COLLATE "C"`;

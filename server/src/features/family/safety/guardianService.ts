@@ -29,5 +29,7 @@ export async function requestShare(context: Context, childId: string, guardianId
   }
   await consumeThrottle(context, SHARE_REQUEST_THROTTLE, childId);
   const guardian = await getUser(context.db, guardianId);
- await runWithTransactionContext(context, (transactionContext) => notifyShareRequested(transactionContext, childId, guardian));
+  await runWithTransactionContext(context, (transactionContext) =>
+    notifyShareRequested(transactionContext, childId, guardian),
+  );
 }

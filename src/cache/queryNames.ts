@@ -1,0 +1,101 @@
+/** Queries whose data is the same for everyone. */
+export type DirectoryQueryName =
+  "academy" | "enclosingRegion" | "markers" | "regions" | "search" | "supportContact";
+
+/** Queries whose data depends on the account. */
+export type AccountQueryName =
+  | "archivedInquiries"
+  | "assessments"
+  | "attendanceBook"
+  | "blocks"
+  | "childAttendance"
+  | "childLinks"
+  | "childLocation"
+  | "childSafetyStatuses"
+  | "entrance"
+  | "favorites"
+  | "household"
+  | "inbox"
+  | "inboxItem"
+  | "inquiryBoard"
+  | "listing"
+  | "locationShares"
+  | "locationSharingStatus"
+  | "notice"
+  | "notices"
+  | "notificationSettings"
+  | "notifications"
+  | "ownership"
+  | "pricePosition"
+  | "profile"
+  | "questions"
+  | "recentScores"
+  | "reminderPreview"
+  | "report"
+  | "reportDraftCounts"
+  | "reports"
+  | "reviews"
+  | "roster"
+  | "rosterEntry"
+  | "rosterLinks"
+  | "sentInquiries"
+  | "studentAttendance"
+  | "studentGrades"
+  | "studentReports"
+  | "thread"
+  | "todayAttendance"
+  | "unreadInboxCounts"
+  | "unreadNotificationCount";
+
+export type QueryName = DirectoryQueryName | AccountQueryName;
+
+// Each group lists the queries that show one kind of record.
+
+export const PUBLIC_LISTING_QUERIES: QueryName[] = ["academy", "search", "markers", "favorites"];
+export const POST_QUERIES: QueryName[] = ["reviews", "questions", "thread"];
+export const NOTIFICATION_QUERIES: QueryName[] = ["notifications", "unreadNotificationCount"];
+
+export const INBOX_QUERIES: QueryName[] = ["inbox", "inboxItem", "unreadInboxCounts"];
+export const FAMILY_ATTENDANCE_QUERIES: QueryName[] = ["todayAttendance", "childAttendance"];
+export const CHILD_LOCATION_QUERIES: QueryName[] = ["childLocation", "childSafetyStatuses"];
+export const OWN_LOCATION_QUERIES: QueryName[] = ["locationSharingStatus", "locationShares"];
+
+/** What a family reads through its links to academies. */
+export const LINKED_ACADEMY_QUERIES: QueryName[] = [
+  "rosterLinks",
+  "recentScores",
+  "reviews",
+  ...FAMILY_ATTENDANCE_QUERIES,
+  ...INBOX_QUERIES,
+];
+
+/** What a guardian or a student reads through their link to a child. */
+export const FAMILY_QUERIES: QueryName[] = [
+  "profile",
+  "household",
+  "childLinks",
+  ...CHILD_LOCATION_QUERIES,
+  ...OWN_LOCATION_QUERIES,
+  ...LINKED_ACADEMY_QUERIES,
+  ...NOTIFICATION_QUERIES,
+];
+
+export const ROSTER_QUERIES: QueryName[] = ["roster", "rosterEntry", "reminderPreview"];
+export const ACADEMY_ATTENDANCE_QUERIES: QueryName[] = ["attendanceBook", "studentAttendance"];
+export const GRADE_QUERIES: QueryName[] = ["assessments", "studentGrades"];
+export const NOTICE_QUERIES: QueryName[] = ["notices", "notice"];
+export const REPORT_QUERIES: QueryName[] = [
+  "reports",
+  "report",
+  "studentReports",
+  "reportDraftCounts",
+];
+
+/** Every list of an academy that names its students. */
+export const STUDENT_QUERIES: QueryName[] = [
+  ...ROSTER_QUERIES,
+  ...ACADEMY_ATTENDANCE_QUERIES,
+  ...GRADE_QUERIES,
+  ...NOTICE_QUERIES,
+  ...REPORT_QUERIES,
+];
