@@ -1,36 +1,11 @@
-import { randomBytes } from "node:crypto";
-import { readFile } from "node:fs/promises";
-import { describe, expect, it, onTestFinished } from "vitest";
-import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from "../../dev/databases.ts";
-import { readDevSettings } from "../../dev/settings.ts";
+import { describe, expect, it } from "vitest";
 import { migrateDatabase } from "../../src/db/migrate.ts";
-import { createPool } from "../../src/db/pool.ts";
 import { searchQuerySchema } from "../../src/features/directory/academies/searchSchemas.ts";
 import { searchAcademies } from "../../src/features/directory/academies/service.ts";
 import { refreshSearchIndex } from "../../src/features/directory/searchIndex/refreshSearchIndex.ts";
 import { dumpTables } from "../dumpTables.ts";
 import { runDuringTransaction } from "../runDuringTransaction.ts";
-
-/** Loads the rows that `version` wrote into its own schema. */
-async function createReleaseDatabase(version, migrationCount) {
-  const databaseName = `hakwongil_test_upgrade_${randomBytes(6).toString("hex")}`;
-  const databaseUrl = replaceDatabaseName(readDevSettings().DATABASE_URL, databaseName);
-  await createDatabaseIfMissing(databaseUrl);
-  const db = createPool({ databaseUrl, onConnectionError() {} });
-  onTestFinished(async () => {
-    await db.end();
-    await dropDatabase(databaseUrl);
-  });
-  await migrateDatabase(databaseUrl, migrationCount);
-  await db.query(await readFile(new URL(`${version}.sql`, import.meta.url), "utf8"));
-  return { db, databaseUrl };
-}
-
-async function upgradeDatabase({ db, databaseUrl }) {
-  const tablesBefore = await dumpTables(db);
-  await migrateDatabase(databaseUrl);
-  return { db, tablesBefore };
-}
+import { createReleaseDatabase, upgradeDatabase } from "./releaseDatabase.ts";
 
 async function refreshAllAcademies(db) {
   const { rows } = await db.query("SELECT id FROM academies");
