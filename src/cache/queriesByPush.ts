@@ -18,6 +18,7 @@ const QUERIES_BY_KIND: Partial<Record<string, QueryName[]>> = {
   attendanceCorrection: FAMILY_ATTENDANCE_QUERIES,
   notArrived: FAMILY_ATTENDANCE_QUERIES,
   alarm: CHILD_LOCATION_QUERIES,
+  alarmStopped: CHILD_LOCATION_QUERIES,
   locationSharingStarted: CHILD_LOCATION_QUERIES,
   locationSharingEnded: CHILD_LOCATION_QUERIES,
   locationSharingRequested: OWN_LOCATION_QUERIES,

@@ -37,6 +37,7 @@ const resolveLiveMapRoute: RouteResolver = ({ childId }) =>
 
 const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
   alarm: resolveLiveMapRoute,
+  alarmStopped: resolveLiveMapRoute,
   locationSharingStarted: resolveLiveMapRoute,
   locationSharingEnded: resolveLiveMapRoute,
   locationSharingRequested: () => ({ name: "LocationSharing" }),

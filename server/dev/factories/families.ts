@@ -7,6 +7,7 @@ interface ChildFields {
   id: string;
   name: string;
   grade: ChildGrade;
+  phone?: string;
   linkedStudentUserId?: string;
 }
 

@@ -42,6 +42,7 @@ export async function loadSampleAccounts(context: FactoryContext): Promise<void>
     id: SAMPLE_CHILD_ID,
     name: "지우",
     grade: "middle1",
+    phone: "01000000003",
     linkedStudentUserId: student.id,
   });
   await createChild(context, parent.id, {

@@ -12,6 +12,7 @@ const TIME_COLUMNS = {
   throttles: "expires_at",
   idempotency_keys: "created_at",
   notifications: "created_at",
+  alarms: "received_at",
   location_shares: "ended_at",
   scan_positions: "scanned_at",
   not_arrived_alerts: "class_starts_at",

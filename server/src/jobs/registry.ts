@@ -12,7 +12,11 @@ import {
 } from "../features/notifications/deliveryJobs.ts";
 import { rewriteDraftsJob } from "../features/academy/reports/model/rewriteDraftsJob.ts";
 import { purgeExpiredRowsJob } from "../features/workflows/retention/purgeJob.ts";
-import { endLocationSharesJob, purgeLocationAuditJob } from "../features/family/safety/jobs.ts";
+import {
+  endLocationSharesJob,
+  purgeAlarmsJob,
+  purgeLocationAuditJob,
+} from "../features/family/safety/jobs.ts";
 import { retryRegistryChecksJob } from "../features/academy/verification/retryRegistryChecksJob.ts";
 import { syncDirectoryJob } from "../importer/directory/syncDirectoryJob.ts";
 import type { Job } from "./defineJob.ts";
@@ -26,6 +30,7 @@ export const jobs: Job[] = [
   purgeAttendanceDataJob,
   purgeExpiredCodesJob,
   purgeExpiredRowsJob,
+  purgeAlarmsJob,
   purgeLocationAuditJob,
   recordWeeklySchedulesJob,
   restorePublicDataJob,

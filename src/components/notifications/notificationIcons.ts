@@ -9,6 +9,7 @@ const ICONS: Partial<Record<string, IconTileProps>> = {
   attendanceCorrection: { icon: "swap-horizontal", tone: "success" },
   notArrived: { icon: "time", tone: "warning" },
   alarm: { icon: "warning", tone: "danger" },
+  alarmStopped: { icon: "volume-mute", tone: "neutral" },
   locationSharing: { icon: "navigate", tone: "primary" },
   locationSharingStarted: { icon: "navigate", tone: "primary" },
   locationSharingEnded: { icon: "navigate", tone: "neutral" },

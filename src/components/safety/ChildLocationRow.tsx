@@ -9,7 +9,7 @@ export function ChildLocationRow({ childId }: { childId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSharing = useChildSafetyStatuses().some(
-    (status) => status.childId === childId && status.isSharing,
+    (status) => status.childId === childId && status.share !== null,
   );
 
   return (

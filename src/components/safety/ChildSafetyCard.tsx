@@ -10,7 +10,7 @@ import { LocationChip } from "./LocationChip";
 export function ChildSafetyCard() {
   const { t } = useTranslation();
   const statuses = useChildSafetyStatuses().filter(
-    ({ isSharing, alarmAt }) => isSharing || alarmAt !== null,
+    ({ share, alarmAt }) => share !== null || alarmAt !== null,
   );
   if (statuses.length === 0) return null;
 

@@ -57,11 +57,15 @@ describe("MyFamilyScreen", () => {
   });
 
   it.each([
-    { isPaired: false, isSharing: false, chipCount: 0 },
-    { isPaired: true, isSharing: false, chipCount: 1 },
-    { isPaired: true, isSharing: true, chipCount: 1 },
+    { isPaired: false, share: null, chipCount: 0 },
+    { isPaired: true, share: null, chipCount: 1 },
+    {
+      isPaired: true,
+      share: { remainingSeconds: 60, isPaused: false, positionAgeSeconds: 0 },
+      chipCount: 1,
+    },
   ])(
-    "shows $chipCount location chips when isPaired is $isPaired and isSharing is $isSharing",
+    "shows $chipCount location chips when isPaired is $isPaired and share is $share",
     async ({ chipCount, ...status }) => {
       const day = buildChildDay();
       testEnvironment.api.attendance.childDays.push(day);

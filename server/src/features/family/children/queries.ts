@@ -13,8 +13,9 @@ export async function insertChild(db: Database, parentId: string, child: NewChil
     db,
     sql`
       WITH child AS (
-        INSERT INTO children (id, parent_id, name, grade, created_at)
-        VALUES (${child.id}, ${parentId}, ${child.name}, ${child.grade}, ${now})
+        INSERT INTO children (id, parent_id, name, grade, phone, created_at)
+        VALUES (${child.id}, ${parentId}, ${child.name}, ${child.grade}, ${child.phone ?? null},
+          ${now})
         ON CONFLICT (id) DO NOTHING
         RETURNING id, parent_id, created_at
       )
@@ -45,10 +46,14 @@ export function findChildForUpdate(db: Database, childId: string) {
   );
 }
 
-export async function updateChild(db: Database, childId: string, { name, grade }: ChildDetails) {
+export async function updateChild(db: Database, childId: string, details: ChildDetails) {
+  const { name, grade, phone } = details;
   await executeStatement(
     db,
-    sql`UPDATE children SET name = ${name}, grade = ${grade} WHERE id = ${childId}`,
+    sql`
+      UPDATE children
+      SET name = ${name}, grade = ${grade}, phone = ${phone === undefined ? sql`phone` : phone}
+      WHERE id = ${childId}`,
   );
 }
 

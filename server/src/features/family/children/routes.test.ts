@@ -30,7 +30,7 @@ describe("POST /children", () => {
     await postChild(parent, { id });
 
     expect(await getChildren(parent)).toEqual([
-      { id, name: "지우", grade: "middle1", isPrimaryGuardian: true, enrollments: [] },
+      { id, name: "지우", grade: "middle1", phone: null, isPrimaryGuardian: true, enrollments: [] },
     ]);
   });
 

@@ -18,7 +18,7 @@ export const childRoutes = [
 
   defineRoute({
     operationId: "updateChild",
-    summary: "Change a child's name and grade",
+    summary: "Change a child's name, grade and phone number",
     method: "put",
     path: "/children/{childId}",
     access: allowGuardian,

@@ -1,8 +1,12 @@
 import { z } from "zod";
 import { childGradeSchema } from "../../../domain/enums.ts";
-import { createTextSchema, idSchema } from "../../../domain/fields.ts";
+import { createTextSchema, idSchema, phoneSchema } from "../../../domain/fields.ts";
 
-export const childDetailsSchema = z.object({ name: createTextSchema(40), grade: childGradeSchema });
+export const childDetailsSchema = z.object({
+  name: createTextSchema(40),
+  grade: childGradeSchema,
+  phone: phoneSchema.nullable().optional().describe("An update that omits it keeps the number."),
+});
 export type ChildDetails = z.output<typeof childDetailsSchema>;
 
 /** The app generates `id`, so that offline edits can refer to a child that is not stored yet. */

@@ -40,6 +40,7 @@ export function getHousehold(db: Database, userId: string) {
             'id', children.id,
             'name', children.name,
             'grade', children.grade,
+            'phone', children.phone,
             'isPrimaryGuardian', children.parent_id = users.id,
             'enrollments', ARRAY(${CHILD_ENROLLMENTS}))
           FROM guardians

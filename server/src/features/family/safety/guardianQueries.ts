@@ -8,11 +8,13 @@ import { selectActiveShare } from "./shareQueries.ts";
 /** How long a guardian's screens show an alarm or the end of a share. */
 const RECENT_EVENT_HOURS = 2;
 
-function selectRecentAlarmTime(guardianId: string, now: Date): Sql {
+/** The start of the child's latest alarm, if it is recent and has not stopped. */
+function selectActiveAlarmTime(now: Date): Sql {
   return sql`(
-    SELECT max(notifications.created_at) FROM notifications
-    WHERE notifications.user_id = ${guardianId} AND notifications.child_id = children.id
-      AND kind = 'alarm' AND notifications.created_at > ${subHours(now, RECENT_EVENT_HOURS)})`;
+    SELECT CASE WHEN stopped_at IS NULL THEN alarms.started_at END FROM alarms
+    WHERE alarms.child_id = children.id
+      AND alarms.received_at > ${subHours(now, RECENT_EVENT_HOURS)}
+    ORDER BY alarms.received_at DESC LIMIT 1)`;
 }
 
 function selectIsPaired(now: Date): Sql {
@@ -36,8 +38,8 @@ export function discloseChildLocation(
         ON CONFLICT DO NOTHING
       )
       SELECT children.name AS "childName", ${selectIsPaired(now)} AS "isPaired",
-        ${selectRecentAlarmTime(guardianId, now)} AS "alarmAt",
-        remaining_seconds AS "remainingSeconds",
+        ${selectActiveAlarmTime(now)} AS "alarmAt",
+        remaining_seconds AS "remainingSeconds", is_paused IS TRUE AS "isPaused",
         CASE WHEN active_share.id IS NULL
           AND last_share.ended_at > ${subHours(now, RECENT_EVENT_HOURS)}
           THEN last_share.ended_at
@@ -45,7 +47,7 @@ export function discloseChildLocation(
         CASE WHEN received_at IS NOT NULL THEN json_build_object(
           'lat', lat, 'lng', lng, 'accuracyM', accuracy_m,
           'at', ${formatInstantColumn(sql`received_at`)},
-          'ageSeconds', greatest(0, floor(extract(epoch FROM ${now} - received_at))))
+          'ageSeconds', age_seconds)
         END AS position
       FROM children
       LEFT JOIN active_share ON true
@@ -63,8 +65,13 @@ export function listChildSafetyStatuses(db: Database, guardianId: string, now: D
     sql`
       SELECT children.id AS "childId", children.name AS "childName",
         ${selectIsPaired(now)} AS "isPaired",
-        EXISTS (${selectActiveShare(sql`children.id`, now)}) AS "isSharing",
-        ${selectRecentAlarmTime(guardianId, now)} AS "alarmAt"
+        (
+          SELECT json_build_object(
+            'remainingSeconds', remaining_seconds, 'isPaused', is_paused,
+            'positionAgeSeconds', CASE WHEN received_at IS NOT NULL THEN age_seconds END)
+          FROM (${selectActiveShare(sql`children.id`, now)}) AS active_share
+        ) AS share,
+        ${selectActiveAlarmTime(now)} AS "alarmAt"
       FROM guardians JOIN children ON children.id = guardians.child_id
       WHERE guardians.user_id = ${guardianId}
       ORDER BY children.created_at, children.id`,

@@ -8,6 +8,7 @@ import { endInactiveShares } from "./shareQueries.ts";
 
 /** The length of the longest six months. */
 const AUDIT_RETENTION_DAYS = 184;
+const ALARM_RETENTION_DAYS = 90;
 
 export const endLocationSharesJob = defineJob({
   name: "endLocationShares",
@@ -30,4 +31,13 @@ export const purgeLocationAuditJob = defineJob({
   payload: z.object({}),
   run: (_payload, { db, clock }) =>
     deleteRowsBefore(db, "location_shares", subDays(clock.now(), AUDIT_RETENTION_DAYS)),
+});
+
+export const purgeAlarmsJob = defineJob({
+  name: "purgeAlarms",
+  // 03:45 in Seoul.
+  schedule: "45 18 * * *",
+  payload: z.object({}),
+  run: (_payload, { db, clock }) =>
+    deleteRowsBefore(db, "alarms", subDays(clock.now(), ALARM_RETENTION_DAYS)),
 });

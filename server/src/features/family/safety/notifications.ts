@@ -62,20 +62,3 @@ export function notifyShareRequested(
     },
   });
 }
-
-export function notifyAlarm(context: Context, { id, name }: LockedChild, isSharing: boolean) {
-  const time = formatLocalizedTime(context.clock.now());
-  const advice = isSharing
-    ? { ko: "바로 연락하고 위치를 확인해 주세요.", en: "Call now and check the map." }
-    : { ko: "바로 연락해 주세요.", en: "Call now." };
-  return enqueueNotification(context, {
-    kind: "alarm",
-    recipients: "guardians",
-    childId: id,
-    title: { ko: `긴급: ${name} 학생의 경보음`, en: `Urgent: ${name}'s alarm` },
-    body: {
-      ko: `${name} 학생이 ${time.ko}에 경보음을 울렸어요. ${advice.ko}`,
-      en: `${name} sounded the alarm at ${time.en}. ${advice.en}`,
-    },
-  });
-}

@@ -111,7 +111,13 @@ it("lists the statuses of a guardian's own children without positions", async ()
   const response = await api.as(parent).get("/me/child-safety-statuses");
 
   expect(response.body.items).toEqual([
-    { childId: child.id, childName: "민준", isPaired: true, isSharing: true, alarmAt: null },
+    {
+      childId: child.id,
+      childName: "민준",
+      isPaired: true,
+      share: { remainingSeconds: 7200, isPaused: false, positionAgeSeconds: 0 },
+      alarmAt: null,
+    },
   ]);
 });
 

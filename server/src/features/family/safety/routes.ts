@@ -1,4 +1,5 @@
+import { alarmRoutes } from "./alarmRoutes.ts";
 import { guardianRoutes } from "./guardianRoutes.ts";
 import { studentRoutes } from "./studentRoutes.ts";
 
-export const safetyRoutes = [...studentRoutes, ...guardianRoutes];
+export const safetyRoutes = [...studentRoutes, ...guardianRoutes, ...alarmRoutes];

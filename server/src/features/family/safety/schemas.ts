@@ -47,7 +47,11 @@ export const shareRecordSchema = z
   .meta({ id: "LocationShareRecord" });
 export type ShareRecord = z.output<typeof shareRecordSchema>;
 
-const alarmAtSchema = instantSchema.nullable().describe("The child's last alarm, if it is recent.");
+const alarmAtSchema = instantSchema
+  .nullable()
+  .describe("The start of the child's latest alarm, if it is recent and has not stopped.");
+
+const isPausedSchema = z.boolean().describe("Whether the sharing phone has lost location access.");
 
 export const childLocationSchema = z
   .object({
@@ -55,18 +59,27 @@ export const childLocationSchema = z
     isPaired: z.boolean().describe("Whether the child is signed in on a phone."),
     alarmAt: alarmAtSchema,
     remainingSeconds: remainingSecondsSchema.nullable(),
+    isPaused: isPausedSchema,
     endedAt: instantSchema.nullable().describe("The end of the last share, if it is recent."),
     position: positionUpdateSchema.extend({ at: instantSchema, ageSeconds: z.int() }).nullable(),
   })
   .meta({ id: "ChildLocation" });
 export type ChildLocation = z.output<typeof childLocationSchema>;
 
+const shareSummarySchema = z
+  .object({
+    remainingSeconds: remainingSecondsSchema,
+    isPaused: isPausedSchema,
+    positionAgeSeconds: z.int().nullable().describe("Null before the first position."),
+  })
+  .meta({ id: "LocationShareSummary" });
+
 export const childSafetyStatusSchema = z
   .object({
     childId: z.uuid(),
     childName: z.string(),
     isPaired: z.boolean(),
-    isSharing: z.boolean(),
+    share: shareSummarySchema.nullable(),
     alarmAt: alarmAtSchema,
   })
   .meta({ id: "ChildSafetyStatus" });

@@ -25,7 +25,8 @@ interface NewShare {
 /** Every read of a position uses this subquery, so expiry does not depend on the job. */
 export function selectActiveShare(childId: Sql | string, now: Date): Sql {
   return sql`
-    SELECT share.id, lat, lng, accuracy_m, received_at,
+    SELECT share.id, lat, lng, accuracy_m, received_at, is_paused,
+      greatest(0, floor(extract(epoch FROM ${now} - received_at))) AS age_seconds,
       ceil(extract(epoch FROM share.expires_at - ${now}))::integer AS remaining_seconds
     FROM location_shares AS share JOIN shared_positions ON share_id = share.id
     WHERE share.child_id = ${childId} AND share.ended_at IS NULL AND share.expires_at > ${now}`;
@@ -84,12 +85,25 @@ export async function updatePosition(
     db,
     sql`
       UPDATE shared_positions
-      SET lat = ${lat}, lng = ${lng}, accuracy_m = ${accuracyM}, received_at = ${now}
+      SET lat = ${lat}, lng = ${lng}, accuracy_m = ${accuracyM}, received_at = ${now},
+        is_paused = false
       FROM location_shares AS share
       WHERE share_id = ${shareId} AND session_id = ${sessionId}
         AND share.id = share_id AND share.expires_at > ${now}`,
   );
   return rowCount === 1;
+}
+
+export async function markSharePaused(
+  db: Database,
+  { shareId, sessionId }: { shareId: string; sessionId: string },
+) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE shared_positions SET is_paused = true
+      WHERE share_id = ${shareId} AND session_id = ${sessionId}`,
+  );
 }
 
 /** Ends the shares that match `condition` and erases their positions. */

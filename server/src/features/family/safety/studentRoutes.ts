@@ -10,12 +10,11 @@ import {
   shareRecordSchema,
   sharingStatusSchema,
 } from "./schemas.ts";
-import { getSharingStatus } from "./shareQueries.ts";
+import { getSharingStatus, markSharePaused } from "./shareQueries.ts";
 import {
   endShare,
   giveLocationConsent,
   savePosition,
-  sendAlarmAlert,
   startShare,
   withdrawLocationConsent,
 } from "./studentService.ts";
@@ -84,6 +83,17 @@ export const studentRoutes = [
   }),
 
   defineRoute({
+    operationId: "pauseLocationShare",
+    summary: "Report that this phone has lost its location access, until its next position",
+    method: "put",
+    path: "/me/location-shares/{shareId}/pause",
+    access: allowPairedStudent,
+    params: shareParamsSchema,
+    handle: ({ actor, params }, { db }) =>
+      markSharePaused(db, { ...params, sessionId: actor.sessionId }),
+  }),
+
+  defineRoute({
     operationId: "endLocationShare",
     summary: "End a share and erase its position",
     method: "delete",
@@ -91,16 +101,5 @@ export const studentRoutes = [
     access: allowPairedStudent,
     params: shareParamsSchema,
     handle: ({ actor, params }, context) => endShare(context, actor, params.shareId),
-  }),
-
-  defineRoute({
-    operationId: "sendAlarmAlert",
-    summary: "Alert the guardians, and start a share if the student has consented",
-    method: "post",
-    path: "/me/alarm-alerts",
-    access: allowPairedStudent,
-    body: z.object({ hasLocationAccess: z.boolean() }),
-    response: z.object({ share: activeShareSchema.nullable() }),
-    handle: ({ actor, body }, context) => sendAlarmAlert(context, actor, body.hasLocationAccess),
   }),
 ];

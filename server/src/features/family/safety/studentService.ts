@@ -9,7 +9,7 @@ import {
   insertLocationConsent,
   markLocationConsentWithdrawn,
 } from "./consentQueries.ts";
-import { notifyAlarm, notifySharesEnded, notifyShareStarted } from "./notifications.ts";
+import { notifySharesEnded, notifyShareStarted } from "./notifications.ts";
 import type { ActiveShare, PositionUpdate } from "./schemas.ts";
 import {
   deleteChildShares,
@@ -24,7 +24,7 @@ export const SHARE_DURATION_SECONDS = hoursToSeconds(2);
 export const LOCATION_CONSENT = { textVersion: TERMS_VERSION, method: "inAppButton" };
 
 /** Serializes the student's writes with each other and with an unpairing. */
-async function lockPairing(context: Context, { userId, linkedChildId }: PairedStudent) {
+export async function lockPairing(context: Context, { userId, linkedChildId }: PairedStudent) {
   const child = await lockChild(context, linkedChildId);
   if (child.studentUserId !== userId) {
     throw new ApiError("forbidden", `student is no longer paired with childId ${linkedChildId}`);
@@ -33,7 +33,7 @@ async function lockPairing(context: Context, { userId, linkedChildId }: PairedSt
 }
 
 /** Renews the session's active share, or replaces any other share. Null without consent. */
-async function activateShare(
+export async function activateShare(
   { db, clock }: Context,
   { linkedChildId: childId, sessionId }: PairedStudent,
 ): Promise<ActiveShare | null> {
@@ -93,12 +93,4 @@ export async function endShare(context: Context, student: PairedStudent, shareId
   const child = await lockPairing(context, student);
   const shares = await endShareById(context.db, child.id, shareId, context.clock.now());
   await notifySharesEnded(context, shares);
-}
-
-/** Not throttled: a repeated alarm must never be refused. */
-export async function sendAlarmAlert(context: Context, student: PairedStudent, canShare: boolean) {
-  const child = await lockPairing(context, student);
-  const share = canShare ? await activateShare(context, student) : null;
-  await notifyAlarm(context, child, share !== null);
-  return { share };
 }

@@ -1,0 +1,3 @@
+-- Up Migration
+
+ALTER TABLE children ADD COLUMN phone text;
