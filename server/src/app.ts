@@ -5,7 +5,6 @@ import { ApiError } from "./errors/ApiError.ts";
 import { renderAccountDeletionPage } from "./features/workflows/support/accountDeletionPage.ts";
 import { createRouter } from "./http/createRouter.ts";
 import { createErrorHandler } from "./http/errorHandler.ts";
-import { createRateLimit } from "./http/rateLimit.ts";
 import { createRequestLog } from "./http/requestLog.ts";
 import { routes as allRoutes } from "./routes.ts";
 
@@ -22,7 +21,6 @@ export function createApp(dependencies: Dependencies, routes = allRoutes): Expre
   app.use(createRequestLog(logger));
   // Helmet's other headers apply only to documents.
   app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), helmet.xFrameOptions());
-  app.use(createRateLimit(settings.RATE_LIMIT_PER_MINUTE));
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));
   app.get("/account-deletion", helmet(), (_request, response) => {

@@ -7,20 +7,25 @@ import { systemClock } from "./time/clock.ts";
 /** An import locks the academies that it changes until it commits, which can take a minute. */
 const LOCK_TIMEOUT_MS = 3000;
 
+const ALARM_POOL_SIZE = 3;
+
 /** The dependencies that every entry point shares. Each adds its own integrations. */
 export function createCoreDependencies(settings: ServerSettings, logger: Logger) {
-  const pool = createPool({
-    databaseUrl: settings.DATABASE_URL,
-    size: settings.DATABASE_POOL_SIZE,
-    lockTimeoutMs: LOCK_TIMEOUT_MS,
-    // Planning a search or a page of a list takes longer than running it.
-    planCacheMode: "force_generic_plan",
-    onConnectionError: (error) => logger.warn({ err: error }, "database connection lost"),
-  });
+  const createSizedPool = (size: number) =>
+    createPool({
+      databaseUrl: settings.DATABASE_URL,
+      size,
+      lockTimeoutMs: LOCK_TIMEOUT_MS,
+      // Planning a search or a page of a list takes longer than running it.
+      planCacheMode: "force_generic_plan",
+      onConnectionError: (error) => logger.warn({ err: error }, "database connection lost"),
+    });
   return {
     settings,
     logger,
-    pool,
+    pool: createSizedPool(settings.DATABASE_POOL_SIZE),
+    alarmPool: createSizedPool(ALARM_POOL_SIZE),
+    publicReadPool: createSizedPool(settings.PUBLIC_READ_POOL_SIZE),
     clock: systemClock,
     reportGenerator: createReportGenerator(settings),
   };

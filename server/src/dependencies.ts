@@ -1,5 +1,5 @@
-import type { Pool } from "pg";
 import type { Logger } from "pino";
+import type { Pools } from "./db/pools.ts";
 import type { Database } from "./db/query.ts";
 import type { ReportGenerator } from "./features/academy/reports/model/reportGenerator.ts";
 import type { BusinessRegistry } from "./integrations/businessRegistry/BusinessRegistry.ts";
@@ -9,10 +9,9 @@ import type { ServerSettings } from "./settings.ts";
 import type { Clock } from "./time/clock.ts";
 
 /** What an entry point passes to the API and the job runner. */
-export interface Dependencies {
+export interface Dependencies extends Pools {
   settings: ServerSettings;
   logger: Logger;
-  pool: Pool;
   clock: Clock;
   mailer: Mailer;
   pushSender: PushSender;

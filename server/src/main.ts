@@ -1,25 +1,16 @@
-import { z } from "zod";
 import { createApp } from "./app.ts";
 import { createCoreDependencies } from "./createCoreDependencies.ts";
 import { migrateDatabase } from "./db/migrate.ts";
 import type { Dependencies } from "./dependencies.ts";
 import { exitWithError } from "./errors/OperatorError.ts";
 import { DevicePushSender } from "./features/notifications/DevicePushSender.ts";
-import {
-  createTaxServiceClient,
-  taxServiceSettingsSchema,
-} from "./integrations/businessRegistry/taxServiceClient.ts";
-import { createSmtpMailer, smtpSettingsSchema } from "./integrations/mail/smtpMailer.ts";
+import { createTaxServiceClient } from "./integrations/businessRegistry/taxServiceClient.ts";
+import { createSmtpMailer } from "./integrations/mail/smtpMailer.ts";
 import { createPushClients } from "./integrations/push/createPushClients.ts";
 import { createLogger } from "./logger.ts";
-import { parseSettings, readEnvironment, serverSettingsSchema } from "./settings.ts";
+import { productionSettingsSchema } from "./productionSettings.ts";
+import { parseSettings, readEnvironment } from "./settings.ts";
 import { startServer } from "./startServer.ts";
-
-const productionSettingsSchema = z.object({
-  ...serverSettingsSchema.shape,
-  ...smtpSettingsSchema.shape,
-  ...taxServiceSettingsSchema.shape,
-});
 
 async function main(): Promise<void> {
   const environment = readEnvironment();

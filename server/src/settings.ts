@@ -17,6 +17,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   SECRET_KEY: z.string().min(32),
   SUPPORT_EMAIL: z.email(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  PUBLIC_READ_POOL_SIZE: z.coerce.number().int().min(1).default(3),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),

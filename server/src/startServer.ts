@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import closeWithGrace from "close-with-grace";
+import { closePools } from "./db/pools.ts";
 import type { Dependencies } from "./dependencies.ts";
 import { startJobRunner } from "./jobs/runner.ts";
 
@@ -8,7 +9,7 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 /** Serves `app` and runs jobs. On SIGINT or SIGTERM it finishes the work in progress and exits. */
 export async function startServer(app: RequestListener, dependencies: Dependencies): Promise<void> {
-  const { settings, logger, pool } = dependencies;
+  const { settings, logger } = dependencies;
   const stopJobRunner = startJobRunner(dependencies);
   const server = createServer(app).listen(settings.PORT, settings.LISTEN_ADDRESS);
   await once(server, "listening");
@@ -21,6 +22,6 @@ export async function startServer(app: RequestListener, dependencies: Dependenci
       response.setHeader("Connection", "close"),
     );
     await Promise.all([once(server.close(), "close"), stopJobRunner()]);
-    await pool.end();
+    await closePools(dependencies);
   });
 }

@@ -10,6 +10,7 @@ export const PUSH_MESSAGE = {
   title: "등원 알림",
   body: "민준 학생이 16:02에 등원했어요.",
   channelId: "attendance",
+  isAlarm: false,
   data: { notificationId: "1", userId: "user", kind: "attendance" },
 } as const;
 

@@ -12,6 +12,7 @@ import {
 } from "../dev/databases.ts";
 import { createApp } from "../src/app.ts";
 import { createCoreDependencies } from "../src/createCoreDependencies.ts";
+import { closePools } from "../src/db/pools.ts";
 import type { Route } from "../src/http/defineRoute.ts";
 import { createRunnerOptions } from "../src/jobs/runner.ts";
 import { createLogger } from "../src/logger.ts";
@@ -45,6 +46,8 @@ export function setUpTestApi(routes?: Route[]) {
     DATABASE_URL: databaseUrl,
     SECRET_KEY: randomBytes(32).toString("hex"),
     SUPPORT_EMAIL: "support@example.com",
+    // A test chooses its client address with X-Forwarded-For.
+    TRUSTED_PROXY_COUNT: "1",
     LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
   });
   const core = createCoreDependencies(settings, createLogger(settings.LOG_LEVEL));
@@ -77,7 +80,7 @@ export function setUpTestApi(routes?: Route[]) {
 
   afterAll(async () => {
     server.close();
-    await api.pool.end();
+    await closePools(api);
     await dropDatabase(databaseUrl);
   });
 

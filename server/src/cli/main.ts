@@ -3,6 +3,7 @@ import { exitWithError } from "../errors/OperatorError.ts";
 import { addImportCommands } from "./importCommands.ts";
 import { addMigrateCommand } from "./migrateCommand.ts";
 import { addModerationCommands } from "./moderationCommands.ts";
+import { addNotificationCommands } from "./notificationCommands.ts";
 import { addVerificationCommands } from "./verificationCommands.ts";
 
 const program = new Command("cli").description("Hakwongil operator commands");
@@ -11,5 +12,6 @@ addMigrateCommand(program);
 addImportCommands(program);
 addVerificationCommands(program);
 addModerationCommands(program);
+addNotificationCommands(program);
 
 program.parseAsync().catch(exitWithError);

@@ -1,6 +1,16 @@
 import { Router } from "express";
+import { createPoolContext, type Pools } from "../db/pools.ts";
 import type { Dependencies } from "../dependencies.ts";
-import type { Route } from "./defineRoute.ts";
+import { authenticateRequest } from "./authenticate.ts";
+import type { Route, TrafficClass } from "./defineRoute.ts";
+import { createRateLimit } from "./rateLimit.ts";
+
+const TRAFFIC_CLASSES: Record<TrafficClass, { poolName: keyof Pools; isRateLimited: boolean }> = {
+  standard: { poolName: "pool", isRateLimited: true },
+  publicRead: { poolName: "publicReadPool", isRateLimited: true },
+  alarm: { poolName: "alarmPool", isRateLimited: false },
+  healthCheck: { poolName: "pool", isRateLimited: false },
+};
 
 function countPathParameters(route: Route): number {
   return route.path.split("{").length - 1;
@@ -17,15 +27,19 @@ function compareRoutes(a: Route, b: Route): number {
 
 export function createRouter(routes: Route[], dependencies: Dependencies): Router {
   const router = Router();
-  const context = { ...dependencies, db: dependencies.pool };
+  const consumeRateLimit = createRateLimit(dependencies.settings.RATE_LIMIT_PER_MINUTE);
 
   for (const route of routes.toSorted(compareRoutes)) {
+    const { poolName, isRateLimited } = TRAFFIC_CLASSES[route.trafficClass];
+    const context = createPoolContext(dependencies, poolName);
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");
     router[route.method](expressPath, async (request, response) => {
       response.locals.operationId = route.operationId;
       // Public routes too: a phone's HTTP cache writes the URL to disk, and it can hold a position.
       response.setHeader("Cache-Control", "no-store");
-      const responseBody = await route.execute(request, context);
+      const caller = await authenticateRequest(context, request);
+      if (isRateLimited) await consumeRateLimit(caller);
+      const responseBody = await route.execute(request, caller, context);
       if (route.schemas.response) response.json(responseBody);
       else response.status(204).end();
     });

@@ -3,13 +3,16 @@ import { z } from "zod";
 import { runWithTransactionContext } from "../db/transaction.ts";
 import type { Context } from "../dependencies.ts";
 import type { Language } from "../domain/enums.ts";
+import { ApiError } from "../errors/ApiError.ts";
 import { runIdempotentWrite } from "../features/identity/idempotency/service.ts";
 import type { AccessPolicy } from "./access.ts";
-import { authenticateRequest } from "./authenticate.ts";
+import type { Caller } from "./authenticate.ts";
 import { getRequestLanguage } from "./language.ts";
 import { parseInput } from "./parseInput.ts";
 
 export const writeHeadersSchema = z.object({ "idempotency-key": z.uuid().optional() });
+
+export type TrafficClass = "standard" | "publicRead" | "alarm" | "healthCheck";
 
 interface RouteMetadata {
   operationId: string;
@@ -22,6 +25,11 @@ interface RouteMetadata {
    * the handler calls an outside service or must commit before it refuses the request.
    */
   isTransactional?: boolean;
+  /**
+   * Selects the connection pool and the rate limit in createRouter.ts. Defaults to "publicRead" for
+   * a GET that a guest may send, and otherwise to "standard".
+   */
+  trafficClass?: TrafficClass;
 }
 
 interface RouteInput<Params, Query, Body, Actor> {
@@ -51,7 +59,7 @@ interface RouteDefinition<Params, Query, Body, Actor, Response> extends RouteMet
 export interface Route extends Required<RouteMetadata> {
   token: AccessPolicy<unknown>["token"];
   schemas: { params?: z.ZodObject; query?: z.ZodObject; body?: z.ZodType; response?: z.ZodType };
-  execute: (request: Request, context: Context) => Promise<unknown>;
+  execute: (request: Request, caller: Caller, context: Context) => Promise<unknown>;
 }
 
 function parseOptionalInput<Output>(
@@ -73,10 +81,14 @@ export function defineRoute<
 >(definition: RouteDefinition<Params, Query, Body, Actor, Response>): Route {
   const { operationId, summary, method, path, access, handle } = definition;
   const isTransactional = definition.isTransactional ?? method !== "get";
+  const isPublicRead = method === "get" && access.token !== "required";
 
-  async function execute(request: Request, context: Context): Promise<unknown> {
+  async function execute(request: Request, caller: Caller, context: Context): Promise<unknown> {
+    const { session, hasInvalidToken, clientAddress } = caller;
+    if (hasInvalidToken && access.token !== "ignored") {
+      throw new ApiError("unauthenticated", "bearer token is unknown or expired");
+    }
     const language = getRequestLanguage(request);
-    const session = access.token === "ignored" ? null : await authenticateRequest(context, request);
     const params = parseOptionalInput<Params>(definition.params, request.params, language);
     const input = {
       params,
@@ -84,7 +96,7 @@ export function defineRoute<
       query: parseOptionalInput<Query>(definition.query, request.query, language),
       body: parseOptionalInput(definition.body, request.body, language),
       language,
-      clientAddress: request.ip ?? "",
+      clientAddress,
     };
     if (!isTransactional) return handle(input, context);
 
@@ -103,6 +115,7 @@ export function defineRoute<
     method,
     path,
     isTransactional,
+    trafficClass: definition.trafficClass ?? (isPublicRead ? "publicRead" : "standard"),
     token: access.token,
     schemas: definition,
     execute,

@@ -1,25 +1,22 @@
-import type { RequestHandler } from "express";
-import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from "rate-limiter-flexible";
+import { RateLimiterMemory, RateLimiterRes } from "rate-limiter-flexible";
 import { ApiError } from "../errors/ApiError.ts";
+import type { Caller } from "./authenticate.ts";
 
-/** Counts one use of `key`, and throws `rateLimited` past the limiter's allowance. */
-async function consumeRateLimit(limiter: RateLimiterAbstract, key: string): Promise<void> {
-  try {
-    await limiter.consume(key);
-  } catch (error) {
-    if (!(error instanceof RateLimiterRes)) throw error;
-    const detail = `limit of ${limiter.points} requests in ${limiter.duration} s exceeded`;
-    throw new ApiError("rateLimited", detail, {
-      retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000),
-    });
-  }
-}
-
-/** The general limit for each client address, counted in this process's memory. */
-export function createRateLimit(requestsPerMinute: number): RequestHandler {
+/**
+ * The general limit, counted in this process's memory. A caller without a valid session shares the
+ * allowance of its address, whatever token it sends.
+ */
+export function createRateLimit(requestsPerMinute: number) {
   const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
-  return async (request, _response, next) => {
-    await consumeRateLimit(limiter, request.ip ?? "");
-    next();
+
+  return async function consumeRateLimit({ session, clientAddress }: Caller): Promise<void> {
+    try {
+      await limiter.consume(session ? `session:${session.sessionId}` : `guest:${clientAddress}`);
+    } catch (error) {
+      if (!(error instanceof RateLimiterRes)) throw error;
+      throw new ApiError("rateLimited", `limit of ${requestsPerMinute} requests in 60 s exceeded`, {
+        retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000),
+      });
+    }
   };
 }

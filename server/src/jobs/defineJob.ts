@@ -5,10 +5,11 @@ import type { Context } from "../dependencies.ts";
 const DEFAULT_MAX_ATTEMPTS = 4;
 
 /**
- * Each pool has its own workers, so the jobs of one never wait for those of another. "urgent" is
- * for short, time-critical jobs, and "push" for normal priority pushes.
+ * Each pool has its own workers, so the jobs of one never wait for those of another. "alarm" also
+ * has its own database connections. "urgent" is for other short, time-critical jobs, and "push" for
+ * normal priority pushes.
  */
-export type WorkerPoolName = "urgent" | "push" | "background";
+export type WorkerPoolName = "alarm" | "urgent" | "push" | "background";
 
 interface JobDefinition<Payload> {
   name: string;

@@ -7,9 +7,11 @@ import { purgeExpiredCodesJob } from "../features/workflows/retention/purgeExpir
 import { notifyTuitionChangeJob } from "../features/academy/listing/notifyTuitionChangeJob.ts";
 import { restorePublicDataJob } from "../features/academy/listing/restorePublicDataJob.ts";
 import {
+  deliverAlarmPushesJob,
   deliverPushesJob,
   deliverUrgentPushesJob,
 } from "../features/notifications/deliveryJobs.ts";
+import { mailAlarmJob } from "../features/notifications/mailAlarmJob.ts";
 import { rewriteDraftsJob } from "../features/academy/reports/model/rewriteDraftsJob.ts";
 import { purgeExpiredRowsJob } from "../features/workflows/retention/purgeJob.ts";
 import {
@@ -23,9 +25,11 @@ import type { Job } from "./defineJob.ts";
 
 export const jobs: Job[] = [
   alertNotArrivedJob,
+  deliverAlarmPushesJob,
   deliverPushesJob,
   deliverUrgentPushesJob,
   endLocationSharesJob,
+  mailAlarmJob,
   notifyTuitionChangeJob,
   purgeAttendanceDataJob,
   purgeExpiredCodesJob,

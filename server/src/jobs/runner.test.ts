@@ -15,11 +15,11 @@ import { superviseWorkerPool } from "./superviseWorkerPool.ts";
 const api = setUpTestApi();
 const POLL_OPTIONS = { timeout: 15_000 };
 
-/** Starts the runner with a PushSender that blocks on each notice until `unblockNotices` is called. */
-function startRunner() {
+/** Starts the runner with a PushSender that blocks on `blockedKind` until `unblockPushes` is called. */
+function startRunner(blockedKind = "notice") {
   const controller = new AbortController();
   const unblocked = once(controller.signal, "abort");
-  const unblockNotices = () => controller.abort();
+  const unblockPushes = () => controller.abort();
   const sentKinds = [];
   const logLines = [];
   const stopRunner = startJobRunner({
@@ -28,15 +28,15 @@ function startRunner() {
     pushSender: {
       async send(_userId, _title, _body, { kind }) {
         sentKinds.push(kind);
-        if (kind === "notice") await unblocked;
+        if (kind === blockedKind) await unblocked;
       },
     },
   });
   onTestFinished(() => {
-    unblockNotices();
+    unblockPushes();
     return stopRunner();
   });
-  return { sentKinds, logLines, unblockNotices };
+  return { sentKinds, logLines, unblockPushes };
 }
 
 /** Ends and refuses connections to this file's database while `callback` runs. */
@@ -58,11 +58,11 @@ async function runDuringOutage(callback) {
 }
 
 describe("startJobRunner", { timeout: 40_000 }, () => {
-  it("sends an alarm while normal pushes are blocked", async () => {
+  it.each(["notice", "attendance"])("sends an alarm while %s pushes are blocked", async (kind) => {
     const user = await createUser(api);
-    for (let index = 0; index < 40; index++) await createNotification(api, user.id, "notice");
-    const { sentKinds } = startRunner();
-    await vi.waitUntil(() => sentKinds.includes("notice"), POLL_OPTIONS);
+    for (let index = 0; index < 40; index++) await createNotification(api, user.id, kind);
+    const { sentKinds } = startRunner(kind);
+    await vi.waitUntil(() => sentKinds.includes(kind), POLL_OPTIONS);
 
     await createNotification(api, user.id, "alarm");
 
@@ -72,10 +72,10 @@ describe("startJobRunner", { timeout: 40_000 }, () => {
   it("resumes after a database outage in which a job ended", async () => {
     const user = await createUser(api);
     await createNotification(api, user.id, "notice");
-    const { sentKinds, logLines, unblockNotices } = startRunner();
+    const { sentKinds, logLines, unblockPushes } = startRunner();
     await vi.waitUntil(() => sentKinds.includes("notice"), POLL_OPTIONS);
     await runDuringOutage(async () => {
-      unblockNotices();
+      unblockPushes();
       await vi.waitUntil(() => logLines.join().includes("failed to start"), POLL_OPTIONS);
     });
 

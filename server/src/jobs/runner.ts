@@ -1,27 +1,34 @@
 import { Logger, parseCronItems, type RunnerOptions, type Task } from "graphile-worker";
 import pg from "pg";
 import { handleConnectionErrors } from "../db/pool.ts";
+import { createPoolContext } from "../db/pools.ts";
 import type { Dependencies } from "../dependencies.ts";
 import type { Job, WorkerPoolName } from "./defineJob.ts";
 import { createHeartbeat, HEARTBEAT_INTERVAL_MS } from "./heartbeat.ts";
 import { jobs as allJobs } from "./registry.ts";
 import { superviseWorkerPool } from "./superviseWorkerPool.ts";
 
-const WORKER_COUNTS: Record<WorkerPoolName, number> = { urgent: 24, push: 2, background: 8 };
+const WORKER_COUNTS: Record<WorkerPoolName, number> = {
+  alarm: 16,
+  urgent: 24,
+  push: 2,
+  background: 8,
+};
 
 /** Each worker pool holds one connection for LISTEN; the rest fetch and complete jobs. */
 const QUEUE_POOL_SIZE = 7;
+const ALARM_QUEUE_POOL_SIZE = 3;
 const QUEUE_TIMEOUT_MS = 8000;
 
 /** A scheduled run that falls in a restart or an outage of up to this length starts afterwards. */
 const SCHEDULE_BACKFILL_MS = 600_000;
 
 export function createRunnerOptions(dependencies: Dependencies, jobs = allJobs): RunnerOptions {
-  const context = { ...dependencies, db: dependencies.pool };
-  const tasks = jobs.map((job): [string, Task] => [
-    job.name,
-    (payload) => job.execute(payload, context),
-  ]);
+  const tasks = jobs.map((job): [string, Task] => {
+    const poolName = job.workerPool === "alarm" ? "alarmPool" : "pool";
+    const context = createPoolContext(dependencies, poolName);
+    return [job.name, (payload) => job.execute(payload, context)];
+  });
   return {
     taskList: Object.fromEntries(tasks),
     noHandleSignals: true,
@@ -43,10 +50,10 @@ function createCronItems(jobs: Job[]) {
 }
 
 /** graphile-worker needs the default type parsers, so it cannot share the API's pool. */
-function createQueuePool({ settings, logger }: Dependencies): pg.Pool {
+function createQueuePool({ settings, logger }: Dependencies, size: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: settings.DATABASE_URL,
-    max: QUEUE_POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
     query_timeout: QUEUE_TIMEOUT_MS,
   });
@@ -57,7 +64,8 @@ function createQueuePool({ settings, logger }: Dependencies): pg.Pool {
 /** Runs queued and scheduled jobs until the returned function is called. */
 export function startJobRunner(dependencies: Dependencies): () => Promise<void> {
   const { logger } = dependencies;
-  const pgPool = createQueuePool(dependencies);
+  const queuePool = createQueuePool(dependencies, QUEUE_POOL_SIZE);
+  const alarmQueuePool = createQueuePool(dependencies, ALARM_QUEUE_POOL_SIZE);
   const livePoolIds = new Set<string>();
   const controller = new AbortController();
 
@@ -66,20 +74,20 @@ export function startJobRunner(dependencies: Dependencies): () => Promise<void> 
     return superviseWorkerPool(
       {
         ...createRunnerOptions(dependencies, jobs),
-        pgPool,
+        pgPool: poolName === "alarm" ? alarmQueuePool : queuePool,
         concurrency,
         parsedCronItems: createCronItems(jobs),
       },
       { logger, livePoolIds, signal: controller.signal },
     );
   });
-  const sendHeartbeat = createHeartbeat(pgPool, logger, livePoolIds);
+  const sendHeartbeat = createHeartbeat(queuePool, logger, livePoolIds);
   const heartbeatTimer = setInterval(() => void sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
 
   return async () => {
     controller.abort();
     await Promise.all(supervisors);
     clearInterval(heartbeatTimer);
-    await pgPool.end();
+    await Promise.all([queuePool.end(), alarmQueuePool.end()]);
   };
 }

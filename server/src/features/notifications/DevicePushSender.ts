@@ -1,7 +1,8 @@
 import type { Dependencies } from "../../dependencies.ts";
 import type { PushClients, PushMessage } from "../../integrations/push/PushClient.ts";
 import type { PushData, PushSender } from "../../integrations/push/PushSender.ts";
-import { NOTIFICATION_KINDS } from "./kinds.ts";
+import { recordFailedPush } from "./failedPushQueries.ts";
+import { isAlarmKind, NOTIFICATION_KINDS } from "./kinds.ts";
 import {
   deleteInvalidPushToken,
   listUndeliveredDevices,
@@ -18,26 +19,30 @@ function truncateText(text: string, maxLength: number): string {
   return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join("")}…`;
 }
 
+type SenderDependencies = Pick<Dependencies, "pool" | "alarmPool" | "clock" | "logger">;
+
 /** Sends to each of the user's signed-in devices that has not yet accepted the notification. */
 export class DevicePushSender implements PushSender {
-  private readonly dependencies: Pick<Dependencies, "pool" | "clock" | "logger">;
+  private readonly dependencies: SenderDependencies;
   private readonly clients: PushClients;
 
-  constructor(dependencies: Pick<Dependencies, "pool" | "clock" | "logger">, clients: PushClients) {
+  constructor(dependencies: SenderDependencies, clients: PushClients) {
     this.dependencies = dependencies;
     this.clients = clients;
   }
 
   async send(userId: string, title: string, body: string, data: PushData): Promise<void> {
-    const { pool, clock } = this.dependencies;
+    const { clock } = this.dependencies;
     const { channelId } = NOTIFICATION_KINDS[data.kind];
     const message = {
       title: truncateText(title, MAX_TITLE_LENGTH),
       body: truncateText(body, MAX_BODY_LENGTH),
       channelId,
+      isAlarm: isAlarmKind(data.kind),
       data,
     };
     const { notificationId } = data;
+    const pool = this.getPool(message);
     const devices = await listUndeliveredDevices(pool, { userId, notificationId }, clock.now());
     // Every success must be recorded before a rejection schedules the retry.
     const results = await Promise.allSettled(
@@ -47,20 +52,27 @@ export class DevicePushSender implements PushSender {
     if (failure) throw failure.reason;
   }
 
+  private getPool({ isAlarm }: PushMessage) {
+    return isAlarm ? this.dependencies.alarmPool : this.dependencies.pool;
+  }
+
   private async sendToDevice({ sessionId, service, token }: Device, message: PushMessage) {
-    const { pool, clock, logger } = this.dependencies;
+    const { clock, logger } = this.dependencies;
+    const { notificationId } = message.data;
+    const pool = this.getPool(message);
     const client = this.clients[service];
     if (!client) return;
 
     const result = await client.send(token, message);
     switch (result.status) {
       case "accepted":
-        return recordDelivery(pool, message.data.notificationId, sessionId);
+        return recordDelivery(pool, notificationId, sessionId);
       case "invalidToken":
         logger.warn({ service, reason: result.reason }, "push token is invalid");
         return deleteInvalidPushToken(pool, token, result.invalidatedAt ?? clock.now());
       case "rejected":
         logger.error({ service, reason: result.reason }, "push was rejected and is not retried");
+        return recordFailedPush(pool, { notificationId, reason: result.reason }, clock.now());
     }
   }
 }

@@ -1,18 +1,15 @@
-import { groupItems, splitIntoBatches } from "../../collections.ts";
+import { groupItems } from "../../collections.ts";
 import type { Database } from "../../db/query.ts";
 import type { DatabaseContext } from "../../dependencies.ts";
-import { enqueueJob } from "../../jobs/queries.ts";
-import { deliverPushesJob, deliverUrgentPushesJob } from "./deliveryJobs.ts";
+import { enqueueDelivery } from "./enqueueDelivery.ts";
 import {
   insertNotifications,
   lockFamilyUsers,
   type NewNotification,
   type NotificationContent,
 } from "./enqueueQueries.ts";
-import { NOTIFICATION_KINDS, type NotificationKind } from "./kinds.ts";
+import type { NotificationKind } from "./kinds.ts";
 import { listRecipientIds } from "./recipients.ts";
-
-const NOTIFICATIONS_PER_JOB = 20;
 
 /** Returns one notification for each recipient of each of `contents`. */
 async function addressNotifications(
@@ -29,21 +26,6 @@ async function addressNotifications(
   });
 }
 
-/** Jobs after the first run later, so that a fan-out does not delay a push to a few users. */
-async function enqueuePushJobs(db: Database, kind: NotificationKind, ids: string[]) {
-  const isUrgent = NOTIFICATION_KINDS[kind].priority === "high";
-  const job = isUrgent ? deliverUrgentPushesJob : deliverPushesJob;
-  const batches = [...splitIntoBatches(ids, NOTIFICATIONS_PER_JOB)];
-  for (const [index, notificationIds] of batches.entries()) {
-    await enqueueJob(
-      db,
-      job,
-      { notificationIds, retryCount: 0 },
-      { priority: index === 0 ? 0 : 1 },
-    );
-  }
-}
-
 /**
  * Stores each of `contents` for its recipients, in their language, and enqueues the pushes. Call it
  * inside the transaction of the write that causes them. The time grows with the recipient count:
@@ -56,7 +38,7 @@ export async function enqueueNotifications(
 ): Promise<void> {
   const notifications = await addressNotifications(db, contents);
   const notificationIds = await insertNotifications(db, kind, notifications, clock.now());
-  await enqueuePushJobs(db, kind, notificationIds);
+  await enqueueDelivery(db, kind, notificationIds);
 }
 
 /** `enqueueNotifications` for one text. */

@@ -54,16 +54,16 @@ interface KindDefinition {
   topic: NotificationTopic;
   /** The Android notification channel. */
   channelId: "attendance" | "safety" | "general";
-  /** A high priority push is sent by the urgent worker pool. */
-  priority: "high" | "normal";
+  /** Selects the worker pool that sends the push. */
+  priority: "alarm" | "high" | "normal";
 }
 
 export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   attendance: { topic: "attendance", channelId: "attendance", priority: "high" },
   attendanceCorrection: { topic: "attendance", channelId: "attendance", priority: "high" },
   notArrived: { topic: "notArrived", channelId: "attendance", priority: "high" },
-  alarm: { topic: "alarm", channelId: "safety", priority: "high" },
-  alarmStopped: { topic: "alarm", channelId: "safety", priority: "high" },
+  alarm: { topic: "alarm", channelId: "safety", priority: "alarm" },
+  alarmStopped: { topic: "alarm", channelId: "safety", priority: "alarm" },
   locationSharingStarted: { topic: "locationSharing", channelId: "safety", priority: "high" },
   locationSharingEnded: { topic: "locationSharing", channelId: "safety", priority: "high" },
   locationSharingRequested: { topic: "locationSharing", channelId: "safety", priority: "high" },
@@ -81,6 +81,10 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   review: { topic: "review", channelId: "general", priority: "normal" },
   moderation: { topic: "reply", channelId: "general", priority: "normal" },
 };
+
+export function isAlarmKind(kind: NotificationKind): boolean {
+  return NOTIFICATION_KINDS[kind].priority === "alarm";
+}
 
 /** The roles whose settings show each topic. */
 export const TOPIC_ROLES: Record<NotificationTopic, Role[]> = {

@@ -6,6 +6,7 @@ export interface PushMessage {
   title: string;
   body: string;
   channelId: string;
+  isAlarm: boolean;
   data: PushData;
 }
 

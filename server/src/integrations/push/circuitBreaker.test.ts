@@ -6,8 +6,8 @@ import { PushError } from "./PushError.ts";
 async function setUpFailedClient(error, failureCount) {
   const send = vi.fn().mockRejectedValue(error);
   const client = addCircuitBreaker({ send });
-  const sendPushes = (length) =>
-    Promise.allSettled(Array.from({ length }, () => client.send("device", PUSH_MESSAGE)));
+  const sendPushes = (length, message = PUSH_MESSAGE) =>
+    Promise.allSettled(Array.from({ length }, () => client.send("device", message)));
   await sendPushes(failureCount);
   send.mockReset().mockResolvedValue({ status: "accepted" });
   return { send, sendPushes };
@@ -31,6 +31,14 @@ describe("addCircuitBreaker", () => {
     await sendPushes(3);
 
     expect(send).toHaveBeenCalledTimes(1);
+  });
+
+  it("sends every alarm while the circuit is open", async () => {
+    const { send, sendPushes } = await setUpFailedClient(new Error("timeout"), FAILURE_THRESHOLD);
+
+    await sendPushes(3, { ...PUSH_MESSAGE, isAlarm: true });
+
+    expect(send).toHaveBeenCalledTimes(3);
   });
 
   it("closes after a success", async () => {

@@ -6,14 +6,15 @@ export const FAILURE_THRESHOLD = 5;
 /**
  * After FAILURE_THRESHOLD consecutive requests without a response, allows one request at a time
  * and fails the others at once. Timeouts of one service then cannot occupy the workers that the
- * other services need.
+ * other services need. An alarm has its own workers, and is always sent.
  */
 export function addCircuitBreaker(client: PushClient): PushClient {
   let failureCount = 0;
   let activeRequestCount = 0;
   return {
     async send(token, message) {
-      if (failureCount >= FAILURE_THRESHOLD && activeRequestCount > 0) {
+      const isOpen = failureCount >= FAILURE_THRESHOLD && activeRequestCount > 0;
+      if (isOpen && !message.isAlarm) {
         throw new Error(`circuit is open after ${failureCount} requests without a response`);
       }
       activeRequestCount += 1;

@@ -13,6 +13,7 @@ export const healthRoutes = [
     summary: "Report that the process is running",
     method: "get",
     path: "/health",
+    trafficClass: "healthCheck",
     access: allowAnyone,
     response: statusSchema,
     handle: () => Promise.resolve(OK_STATUS),
@@ -23,6 +24,7 @@ export const healthRoutes = [
     summary: "Report whether the process can reach PostgreSQL",
     method: "get",
     path: "/ready",
+    trafficClass: "healthCheck",
     access: allowAnyone,
     response: statusSchema,
     async handle(_input, { db }) {

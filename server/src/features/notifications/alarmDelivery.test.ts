@@ -1,0 +1,181 @@
+import { beforeEach, describe, expect, it, vi } from "vitest";
+import {
+  createChild,
+  createFamily,
+  createTwoGuardianFamily,
+} from "../../../dev/factories/families.ts";
+import { setUpTestApi } from "../../../test/testApi.ts";
+import { PushError } from "../../integrations/push/PushError.ts";
+import { DevicePushSender } from "./DevicePushSender.ts";
+import { enqueueNotification } from "./enqueueNotification.ts";
+import { listFailedPushes } from "./failedPushQueries.ts";
+
+const api = setUpTestApi();
+let fcm;
+
+beforeEach(() => {
+  fcm = {
+    isAvailable: true,
+    acceptedKinds: [],
+    send(_token, { data }) {
+      if (!fcm.isAvailable) return Promise.reject(new PushError("HTTP 503"));
+      fcm.acceptedKinds.push(data.kind);
+      return Promise.resolve({ status: "accepted" });
+    },
+  };
+  api.pushSender = new DevicePushSender(api, { fcm });
+});
+
+async function registerParentDevice(family) {
+  const pushToken = { platform: "android", token: "phone" };
+  await api.as(family.parent).put("/me/push-token").send(pushToken).expect(204);
+  return family;
+}
+
+async function notifyGuardians({ child }, kind, text = kind) {
+  const title = { ko: text, en: text };
+  await enqueueNotification(api, {
+    kind,
+    recipients: "guardians",
+    childId: child.id,
+    title,
+    body: title,
+  });
+  await api.runJobs();
+}
+
+/** Returns a family whose push of `kind` has failed once. FCM stays unavailable. */
+async function createFailedPush(kind) {
+  const family = await registerParentDevice(await createFamily(api));
+  fcm.isAvailable = false;
+  await notifyGuardians(family, kind);
+  return family;
+}
+
+/** Advances the injected clock and the queue, which uses PostgreSQL's, then runs the due jobs. */
+async function runJobsAfter(seconds) {
+  api.clock.advanceTime({ seconds });
+  await api.db.query(
+    `SELECT graphile_worker.reschedule_jobs(ARRAY[id], run_at := run_at - $1 * interval '1 second')
+     FROM graphile_worker.jobs`,
+    [seconds],
+  );
+  await api.runJobs();
+}
+
+describe("an alarm's push", () => {
+  it("is sent within 15 s after an outage of more than three retries", async () => {
+    await createFailedPush("alarm");
+    for (let index = 0; index < 5; index++) await runJobsAfter(120);
+    fcm.isAvailable = true;
+
+    await runJobsAfter(15);
+
+    expect(fcm.acceptedKinds).toEqual(["alarm"]);
+  });
+
+  it("is recorded as failed after 30 minutes", async () => {
+    await createFailedPush("alarm");
+
+    await runJobsAfter(1800);
+
+    expect(await listFailedPushes(api.db, api.clock.now())).toMatchObject([{ kind: "alarm" }]);
+  });
+
+  it("is sent before a stop that was enqueued during its retry delay", async () => {
+    const family = await createFailedPush("alarm");
+    fcm.isAvailable = true;
+    await notifyGuardians(family, "alarmStopped");
+
+    await runJobsAfter(15);
+    await runJobsAfter(1);
+
+    expect(fcm.acceptedKinds).toEqual(["alarm", "alarmStopped"]);
+  });
+});
+
+describe("an alarm's mail", () => {
+  it.each([
+    [45, 0],
+    [60, 1],
+  ])("after an outage of %i s has a count of %i", async (seconds, expectedCount) => {
+    await createFailedPush("alarm");
+
+    await runJobsAfter(seconds);
+
+    expect(api.mailer.sentMails).toHaveLength(expectedCount);
+  });
+
+  it("goes only to the guardian for whom no device accepted the push", async () => {
+    const family = await registerParentDevice(await createTwoGuardianFamily(api));
+    await notifyGuardians(family, "alarm");
+
+    await runJobsAfter(60);
+
+    expect(api.mailer.sentMails.map((mail) => mail.to)).toEqual([family.guardian.email]);
+  });
+
+  it("is followed by the mail of the stop", async () => {
+    await notifyGuardians(await createFailedPush("alarm"), "alarmStopped");
+
+    await runJobsAfter(60);
+
+    expect(api.mailer.sentMails.map((mail) => mail.subject)).toEqual([
+      "[학원길] alarm",
+      "[학원길] alarmStopped",
+    ]);
+  });
+
+  it("is not sent for a stop that a later alarm supersedes", async () => {
+    const family = await createFailedPush("alarmStopped");
+    fcm.isAvailable = true;
+    await notifyGuardians(family, "alarm");
+
+    await runJobsAfter(60);
+
+    expect(api.mailer.sentMails).toEqual([]);
+  });
+
+  it("is retried after an SMTP failure", async () => {
+    await createFailedPush("alarm");
+    vi.spyOn(api.mailer, "send").mockRejectedValueOnce(new Error("connection refused"));
+    await runJobsAfter(60);
+
+    await runJobsAfter(15);
+
+    expect(api.mailer.sentMails).toHaveLength(1);
+  });
+
+  it("escapes HTML in the child's name", async () => {
+    await notifyGuardians(await createFamily(api), "alarm", "<b>민준</b>");
+
+    await runJobsAfter(60);
+
+    expect(api.mailer.sentMails[0].html).not.toContain("<b>");
+  });
+});
+
+describe("a superseded push", () => {
+  it.each(["locationSharingEnded", "alarmStopped"])(
+    "drops %s after a later alarm",
+    async (kind) => {
+      const family = await createFailedPush(kind);
+      fcm.isAvailable = true;
+      await notifyGuardians(family, "alarm");
+
+      await runJobsAfter(15);
+
+      expect(fcm.acceptedKinds).toEqual(["alarm"]);
+    },
+  );
+
+  it("keeps a push when the later alarm is a sibling's", async () => {
+    const { parent } = await createFailedPush("locationSharingEnded");
+    fcm.isAvailable = true;
+    await notifyGuardians({ child: await createChild(api, parent.id) }, "alarm");
+
+    await runJobsAfter(15);
+
+    expect(fcm.acceptedKinds).toEqual(["alarm", "locationSharingEnded"]);
+  });
+});

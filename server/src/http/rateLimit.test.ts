@@ -1,0 +1,69 @@
+import supertest from "supertest";
+import { beforeEach, describe, expect, it } from "vitest";
+import { createFamily } from "../../dev/factories/families.ts";
+import { createUser } from "../../dev/factories/users.ts";
+import { setUpTestApi } from "../../test/testApi.ts";
+import { createApp } from "../app.ts";
+
+const api = setUpTestApi();
+const BEARER = { type: "bearer" };
+let client;
+
+beforeEach(() => {
+  client = supertest(
+    createApp({ ...api, settings: { ...api.settings, RATE_LIMIT_PER_MINUTE: 1 } }),
+  );
+});
+
+describe("after guests have used an address's allowance", () => {
+  beforeEach(async () => {
+    await client.get("/regions").expect(200);
+  });
+
+  it("rejects a guest", async () => {
+    expect((await client.get("/regions")).status).toBe(429);
+  });
+
+  it.each(["/regions", "/me"])("rejects an unknown token on %s", async (path) => {
+    expect((await client.get(path).auth("unknown", BEARER)).status).toBe(429);
+  });
+
+  it("serves a guest at another address", async () => {
+    expect((await client.get("/regions").set("X-Forwarded-For", "203.0.113.7")).status).toBe(200);
+  });
+
+  it.each(["/regions", "/me"])("serves a session on %s", async (path) => {
+    const { token } = await createUser(api);
+
+    expect((await client.get(path).auth(token, BEARER)).status).toBe(200);
+  });
+
+  it.each(["/health", "/ready"])("serves %s", async (path) => {
+    expect((await client.get(path)).status).toBe(200);
+  });
+});
+
+describe("after a session has used its allowance", () => {
+  async function createLimitedToken() {
+    const { student } = await createFamily(api);
+    await client.get("/me").auth(student.token, BEARER).expect(200);
+    return student.token;
+  }
+
+  it("rejects its next request", async () => {
+    const token = await createLimitedToken();
+
+    expect((await client.get("/me").auth(token, BEARER)).status).toBe(429);
+  });
+
+  it("accepts its alarm", async () => {
+    const token = await createLimitedToken();
+
+    const response = await client
+      .post("/me/alarm-alerts")
+      .auth(token, BEARER)
+      .send({ hasLocationAccess: false });
+
+    expect(response.status).toBe(200);
+  });
+});
