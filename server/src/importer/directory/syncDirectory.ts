@@ -1,7 +1,7 @@
 import { fetchOfficePages, type NeisOptions } from "../../integrations/neis/neisClient.ts";
 import { OperatorError } from "../../errors/OperatorError.ts";
 import { readSheetRows } from "../files/readRows.ts";
-import { createObjectSheet } from "../files/readSheets.ts";
+import { createObjectSheet } from "../files/readFileSheets.ts";
 import { ImportReport } from "../ImportReport.ts";
 import { OFFICE_CODES } from "../parsers/provinces.ts";
 import type { ImportContext } from "../runImport.ts";

@@ -1,3 +1,5 @@
+import { convertCellToText } from "../../spreadsheets/cellText.ts";
+
 /** Every header that names a column, in files and in the NEIS API. An earlier alias takes priority. */
 export const COLUMN_ALIASES = {
   officeCode: ["시도교육청코드", "ATPT_OFCDC_SC_CODE"],
@@ -76,21 +78,6 @@ export function findColumnIndexes(headerCells: unknown[]): ColumnIndexes {
     if (alias) indexes.set(column, headers.indexOf(alias));
   }
   return indexes;
-}
-
-/** Returns NFC text with ASCII for full-width forms and one space for each run of whitespace. */
-export function convertCellToText(cell: unknown): string {
-  if (typeof cell === "number") return String(cell);
-  if (cell instanceof Date) return cell.toISOString();
-  if (typeof cell !== "string" || cell === "") return "";
-  // Nearly every cell is already clean, and a nationwide file has two million of them.
-  if (!/[^ -~가-힣]| {2}/.test(cell)) return cell.trim();
-  return cell
-    .toWellFormed()
-    .normalize("NFC")
-    .replaceAll(/[！-～]+/g, (fullWidthText) => fullWidthText.normalize("NFKC"))
-    .replaceAll(/[\s\p{Cc}\p{Cf}]+/gu, " ")
-    .trim();
 }
 
 export function createRow(cells: unknown[], indexes: ColumnIndexes): Row {

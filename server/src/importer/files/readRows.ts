@@ -1,15 +1,16 @@
 import { OperatorError } from "../../errors/OperatorError.ts";
+import { hasText } from "../../spreadsheets/cellText.ts";
+import type { Sheet } from "../../spreadsheets/readSheets.ts";
 import type { ImportReport } from "../ImportReport.ts";
 import {
   COLUMN_ALIASES,
-  convertCellToText,
   createRow,
   findColumnIndexes,
   type Column,
   type ColumnIndexes,
   type Row,
 } from "./columns.ts";
-import { readSheets, type Sheet } from "./readSheets.ts";
+import { readFileSheets } from "./readFileSheets.ts";
 
 /** What a row parser returns for a row that cannot be imported. */
 export class SkippedRow {
@@ -29,10 +30,6 @@ interface Header {
 }
 
 const MAX_HEADER_ROW_NUMBER = 30;
-
-function hasText(cell: unknown): boolean {
-  return convertCellToText(cell) !== "";
-}
 
 /** A truncated download or an unquoted comma would otherwise be read as a wrong value. */
 function checkCellCount(cells: unknown[], header: Header): SkippedRow | null {
@@ -100,7 +97,7 @@ export async function readFileRows<Value>(
   report.showProgress(`Reading ${path}`);
   let hasHeader = false;
   try {
-    for (const sheet of await readSheets(path)) {
+    for (const sheet of await readFileSheets(path)) {
       if (await readSheetRows(sheet, reader, report)) hasHeader = true;
       else report.warnings.push(`${sheet.label} has no header row and was ignored.`);
     }

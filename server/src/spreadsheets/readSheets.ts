@@ -1,12 +1,17 @@
-import { createReadStream } from "node:fs";
-import { readFile } from "node:fs/promises";
 import { PassThrough, pipeline, type Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
 import { createGunzip } from "node:zlib";
 import chardet from "chardet";
 import { parse } from "csv-parse";
 import iconv from "iconv-lite";
 import readWorkbook from "read-excel-file/node";
-import { z } from "zod";
+
+export interface SpreadsheetFile {
+  /** Names the file in messages. */
+  label: string;
+  /** Called more than once. For an upload, it is `() => Readable.from(buffer)`. */
+  openStream: () => Readable;
+}
 
 export interface Sheet {
   /** Names the file, and the sheet of a workbook, in messages. */
@@ -19,8 +24,6 @@ const GZIP_SIGNATURE = "1f8b";
 const XLSX_SIGNATURE = "504b0304";
 const XLS_SIGNATURE = "d0cf11e0";
 const DELIMITERS = [",", "\t", ";", "|"];
-
-const jsonRowsSchema = z.array(z.record(z.string(), z.unknown()));
 
 async function readSample(stream: AsyncIterable<Buffer>): Promise<Buffer> {
   let sample = Buffer.alloc(0);
@@ -35,9 +38,9 @@ function ignoreResult(): void {
   // pipeline() destroys its last stream with any error, so that stream's consumer receives it.
 }
 
-function openByteStream(path: string, isGzipped: boolean): Readable {
+function openByteStream(file: SpreadsheetFile, isGzipped: boolean): Readable {
   const decompressor = isGzipped ? createGunzip() : new PassThrough();
-  return pipeline(createReadStream(path), decompressor, ignoreResult);
+  return pipeline(file.openStream(), decompressor, ignoreResult);
 }
 
 function findMostFrequentDelimiter(text: string): string {
@@ -46,8 +49,8 @@ function findMostFrequentDelimiter(text: string): string {
   return DELIMITERS.reduce((best, next) => (countCells(next) > countCells(best) ? next : best));
 }
 
-async function readCsvSheet(path: string, isGzipped: boolean): Promise<Sheet> {
-  const sample = await readSample(openByteStream(path, isGzipped));
+async function readCsvSheet(file: SpreadsheetFile, isGzipped: boolean): Promise<Sheet> {
+  const sample = await readSample(openByteStream(file, isGzipped));
   const detectedEncoding = chardet.detect(sample);
   const encoding = detectedEncoding?.startsWith("UTF") ? detectedEncoding : "cp949";
   const parser = parse({
@@ -56,33 +59,22 @@ async function readCsvSheet(path: string, isGzipped: boolean): Promise<Sheet> {
     relax_column_count: true,
     relax_quotes: true,
   });
-  const bytes = openByteStream(path, isGzipped);
-  return { label: path, rows: pipeline(bytes, iconv.decodeStream(encoding), parser, ignoreResult) };
+  const bytes = openByteStream(file, isGzipped);
+  return { label: file.label, rows: pipeline(bytes, iconv.decodeStream(encoding), parser, ignoreResult) };
 }
 
-/** Presents JSON objects, such as NEIS API rows, as a header row followed by data rows. */
-export function createObjectSheet(label: string, objects: Record<string, unknown>[]): Sheet {
-  const headers = [...new Set(objects.flatMap((object) => Object.keys(object)))];
-  const dataRows = objects.map((object) => headers.map((header) => object[header]));
-  return { label, rows: [headers, ...dataRows] };
-}
-
-async function readJsonSheet(path: string): Promise<Sheet> {
-  const objects = jsonRowsSchema.safeParse(JSON.parse(iconv.decode(await readFile(path), "utf8")));
-  if (!objects.success) throw new Error("expected a JSON array of row objects");
-  return createObjectSheet(path, objects.data);
-}
-
-/** Opens a workbook, a JSON array of rows, or a CSV file, which may be gzipped. */
-export async function readSheets(path: string): Promise<Sheet[]> {
-  const signature = (await readSample(createReadStream(path))).toString("hex", 0, 4);
+/**
+ * Opens a workbook, or a CSV file, which may be gzipped. A workbook is read into memory. CSV rows
+ * are streamed, so iterating them can also throw.
+ */
+export async function readSheets(file: SpreadsheetFile): Promise<Sheet[]> {
+  const signature = (await readSample(file.openStream())).toString("hex", 0, 4);
   if (signature === XLS_SIGNATURE) {
     throw new Error("the .xls format is not supported; save the file as .xlsx or CSV");
   }
   if (signature === XLSX_SIGNATURE) {
-    const sheets = await readWorkbook(path);
-    return sheets.map(({ sheet, data }) => ({ label: `${path} [${sheet.trim()}]`, rows: data }));
+    const sheets = await readWorkbook(await buffer(file.openStream()));
+    return sheets.map(({ sheet, data }) => ({ label: `${file.label} [${sheet.trim()}]`, rows: data }));
   }
-  if (path.toLowerCase().endsWith(".json")) return [await readJsonSheet(path)];
-  return [await readCsvSheet(path, signature.startsWith(GZIP_SIGNATURE))];
+  return [await readCsvSheet(file, signature.startsWith(GZIP_SIGNATURE))];
 }
