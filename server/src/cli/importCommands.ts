@@ -44,7 +44,7 @@ function runImportCommand(
 export function addImportCommands(program: Command): void {
   const sourceDateOption = new Option(
     "--source-date <date>",
-    "date (YYYY-MM-DD) of rows that have no update date; defaults to today",
+    "date (YYYY-MM-DD) of rows that have no update date; needed to change stored records",
   ).argParser(parseSourceDate);
   const massClosureOption = new Option(
     "--allow-mass-closure",
@@ -91,7 +91,9 @@ export function addImportCommands(program: Command): void {
 
   program
     .command("import-tuition")
-    .description("import education office tuition files (workbook or CSV)")
+    .description(
+      "import education office tuition files or the national service's export (workbook or CSV)",
+    )
     .argument("<file...>")
     .addOption(sourceDateOption)
     .action((files: string[], flags: FileImportOptions) =>

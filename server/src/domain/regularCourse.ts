@@ -2,6 +2,9 @@
 const MAX_PLACEHOLDER_FEE_KRW = 30_000;
 const MAX_REGULAR_FEE_KRW = 3_000_000;
 
+// "정규반 (보강 포함)" is a regular course whose fee covers something more.
+const INCLUDED_SERVICE_PATTERN = /(보강|보충|특강) ?(수업)? ?(미?포함|무료|별도|없음)/g;
+
 const IRREGULAR_NAME_PATTERNS = Object.values({
   special: /특강|방학|단기|(여름|겨울|썸머|윈터)\s?(캠프|스쿨)|\bspecial\b/i,
   trial: /체험\s?(수업|반|판|$)|1[일주]\s?체험|트라이얼|맛보기|레벨\s?테스트|\btrial\b/i,
@@ -16,13 +19,14 @@ const IRREGULAR_NAME_PATTERNS = Object.values({
 });
 
 /**
- * Whether a course is a plausible monthly class. Only regular courses set an academy's
+ * Whether an imported course is a plausible monthly class. Only regular courses set an academy's
  * representative price and count toward averages.
  */
 export function isRegularCourse(course: { name: string; monthlyFeeKRW: number }): boolean {
+  const name = course.name.replaceAll(INCLUDED_SERVICE_PATTERN, "");
   return (
     course.monthlyFeeKRW > MAX_PLACEHOLDER_FEE_KRW &&
     course.monthlyFeeKRW <= MAX_REGULAR_FEE_KRW &&
-    !IRREGULAR_NAME_PATTERNS.some((pattern) => pattern.test(course.name))
+    !IRREGULAR_NAME_PATTERNS.some((pattern) => pattern.test(name))
   );
 }

@@ -1,3 +1,5 @@
+import { OperatorError } from "../errors/OperatorError.ts";
+
 const PROGRESS_INTERVAL_ROW_COUNT = 20_000;
 
 export interface WriteCounts {
@@ -38,6 +40,12 @@ export class ImportReport {
   countRecords({ addedCount, changedCount }: WriteCounts): void {
     this.records.addedCount += addedCount;
     this.records.changedCount += changedCount;
+  }
+
+  /** Throws when every row that was read was skipped. */
+  checkValidRowCount(): void {
+    if (this.rowCount > this.skippedRowCount) return;
+    throw new OperatorError(`No row is valid. Nothing was imported.\n${this.formatRowCounts()}`);
   }
 
   formatRowCounts(): string {

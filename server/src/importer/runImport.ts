@@ -1,7 +1,6 @@
 import type { Database } from "../db/query.ts";
 import { runInTransaction } from "../db/transaction.ts";
 import type { OperatorContext } from "../dependencies.ts";
-import { OperatorError } from "../errors/OperatorError.ts";
 import { refreshAreaPositions } from "../features/directory/regions/queries.ts";
 import { TotalChanges } from "../features/directory/searchIndex/TotalChanges.ts";
 import type { ImportReport } from "./ImportReport.ts";
@@ -31,10 +30,6 @@ export async function runImportTransaction(
   report: ImportReport,
   writeChanges: (transaction: ImportTransaction) => Promise<void>,
 ): Promise<void> {
-  if (report.rowCount === report.skippedRowCount) {
-    throw new OperatorError(`No row is valid. Nothing was imported.\n${report.formatRowCounts()}`);
-  }
-
   await runInTransaction(context.pool, async (db) => {
     const totalChanges = new TotalChanges();
     await prepareImportTransaction(db);

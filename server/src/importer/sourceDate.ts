@@ -1,8 +1,15 @@
+import { OperatorError } from "../errors/OperatorError.ts";
 import type { Clock } from "../time/clock.ts";
 import { formatSeoulDate } from "../time/seoulTime.ts";
 import type { Row } from "./files/columns.ts";
 import { SkippedRow } from "./files/readRows.ts";
 import { parseDate } from "./parsers/values.ts";
+
+/**
+ * The date of a file that states none. It is before every date, in PostgreSQL and as text, so any
+ * dated file replaces what an undated one added.
+ */
+export const UNKNOWN_DATE = "-infinity";
 
 export interface FileImportOptions {
   /** YYYY-MM-DD. Dates the rows that have no update date of their own. */
@@ -15,8 +22,7 @@ export interface ImportDates {
 }
 
 export function getImportDates(clock: Clock, options: FileImportOptions = {}): ImportDates {
-  const today = formatSeoulDate(clock.now());
-  return { today, defaultDate: options.sourceDate ?? today };
+  return { today: formatSeoulDate(clock.now()), defaultDate: options.sourceDate ?? UNKNOWN_DATE };
 }
 
 /** A future date would make every later source look older, so its row is skipped. */
@@ -29,4 +35,16 @@ export function parseRowDate(row: Row, { today, defaultDate }: ImportDates): str
 
 export function getLaterDate(firstDate: string, secondDate: string): string {
   return firstDate > secondDate ? firstDate : secondDate;
+}
+
+export function getKnownDate(date: string): string | null {
+  return date === UNKNOWN_DATE ? null : date;
+}
+
+/** An undated file may be older than the stored data, so it can only add records. */
+export function createUndatedFileError(change: string): OperatorError {
+  return new OperatorError(
+    `The file has no update date (수정일자) and would ${change}. Nothing was imported. ` +
+      "Repeat the command with the date of the data: --source-date YYYY-MM-DD.",
+  );
 }

@@ -60,7 +60,10 @@ async function readCsvSheet(file: SpreadsheetFile, isGzipped: boolean): Promise<
     relax_quotes: true,
   });
   const bytes = openByteStream(file, isGzipped);
-  return { label: file.label, rows: pipeline(bytes, iconv.decodeStream(encoding), parser, ignoreResult) };
+  return {
+    label: file.label,
+    rows: pipeline(bytes, iconv.decodeStream(encoding), parser, ignoreResult),
+  };
 }
 
 /**
@@ -74,7 +77,10 @@ export async function readSheets(file: SpreadsheetFile): Promise<Sheet[]> {
   }
   if (signature === XLSX_SIGNATURE) {
     const sheets = await readWorkbook(await buffer(file.openStream()));
-    return sheets.map(({ sheet, data }) => ({ label: `${file.label} [${sheet.trim()}]`, rows: data }));
+    return sheets.map(({ sheet, data }) => ({
+      label: `${file.label} [${sheet.trim()}]`,
+      rows: data,
+    }));
   }
   return [await readCsvSheet(file, signature.startsWith(GZIP_SIGNATURE))];
 }

@@ -10,10 +10,13 @@ import { importRegions } from "../../src/importer/regions/importRegions.ts";
 import type { ImportContext } from "../../src/importer/runImport.ts";
 import type { FileImportOptions } from "../../src/importer/sourceDate.ts";
 import { importTuition } from "../../src/importer/tuition/importTuition.ts";
+import { formatSeoulDate } from "../../src/time/seoulTime.ts";
 import type { TestApi } from "../testApi.ts";
 
 /** Cell text by header. An undefined value removes the column. */
 export type FileRow = Record<string, string | undefined>;
+
+export const UNDATED: FileImportOptions = { sourceDate: undefined };
 
 export const REGION_ROWS: FileRow[] = [
   ["1168010600", "서울특별시 강남구 대치동"],
@@ -40,7 +43,10 @@ export function createDirectoryRow(overrides: FileRow = {}): FileRow {
 
 export function createDirectoryRows(rowCount: number): FileRow[] {
   return Array.from({ length: rowCount }, (_, index) =>
-    createDirectoryRow({ 학원지정번호: String(1001 + index) }),
+    createDirectoryRow({
+      학원지정번호: String(1001 + index),
+      학원명: `바른${index + 1}관수학학원`,
+    }),
   );
 }
 
@@ -65,14 +71,18 @@ export function createCoordinateRow(overrides: FileRow = {}): FileRow {
   };
 }
 
+export function formatCsvCells(lines: string[][]): string {
+  return lines
+    .map((cells) => cells.map((text) => `"${text.replaceAll('"', '""')}"`).join())
+    .join("\n");
+}
+
 function formatCsv(rows: FileRow[]): string {
   const headers = Object.entries(rows[0] ?? {})
     .filter(([, text]) => text !== undefined)
     .map(([header]) => header);
   const lines = [headers, ...rows.map((row) => headers.map((header) => row[header] ?? ""))];
-  return lines
-    .map((cells) => cells.map((text) => `"${text.replaceAll('"', '""')}"`).join())
-    .join("\n");
+  return formatCsvCells(lines);
 }
 
 /** Returns a function that writes a file, which is removed after the test file, and gives its path. */
@@ -87,11 +97,18 @@ export function setUpTemporaryFiles() {
   };
 }
 
-/** Runs the importers on rows, which it writes to CSV files, and reads back the results. */
+/**
+ * Runs the importers on rows, which it writes to CSV files, and reads back the results. A file is
+ * dated today unless `options` has `sourceDate`.
+ */
 export function setUpImporter(api: TestApi) {
   const writeFile = setUpTemporaryFiles();
   const writeRows = (rows: FileRow[]) => [writeFile(formatCsv(rows))];
   const createContext = (): ImportContext => ({ ...api, showProgress: () => undefined });
+  const addDefaultDate = (options?: FileImportOptions) => ({
+    sourceDate: formatSeoulDate(api.clock.now()),
+    ...options,
+  });
   const selectRows = async (text: string) =>
     (await api.db.query<Record<string, unknown>>(text)).rows;
 
@@ -100,11 +117,11 @@ export function setUpImporter(api: TestApi) {
     writeRows,
     importRegions: (rows: FileRow[]) => importRegions(createContext(), writeRows(rows)),
     importDirectory: (rows: FileRow[], options?: FileImportOptions & RefreshOptions) =>
-      importDirectory(createContext(), writeRows(rows), options),
+      importDirectory(createContext(), writeRows(rows), addDefaultDate(options)),
     importTuition: (rows: FileRow[], options?: FileImportOptions) =>
-      importTuition(createContext(), writeRows(rows), options),
+      importTuition(createContext(), writeRows(rows), addDefaultDate(options)),
     importCoordinates: (rows: FileRow[], options?: FileImportOptions) =>
-      importCoordinates(createContext(), writeRows(rows), options),
+      importCoordinates(createContext(), writeRows(rows), addDefaultDate(options)),
     listAcademies: () => selectRows("SELECT * FROM academies ORDER BY source_id"),
     listCourses: () => selectRows("SELECT * FROM courses ORDER BY sort_index"),
     listRegions: () => selectRows("SELECT * FROM regions ORDER BY code"),

@@ -1,4 +1,3 @@
-import { groupItems, splitIntoBatches } from "../../collections.ts";
 import type { Row } from "../files/columns.ts";
 import { readFileRows, SkippedRow, type RowReader } from "../files/readRows.ts";
 import { ImportReport } from "../ImportReport.ts";
@@ -6,14 +5,24 @@ import { publishProvince } from "../listings/publishListings.ts";
 import { createBuildingKey, parseAddress } from "../parsers/address.ts";
 import { PROVINCES } from "../parsers/provinces.ts";
 import { parsePosition } from "../parsers/values.ts";
-import { runImportTransaction, type ImportContext } from "../runImport.ts";
+import { runImportTransaction, type ImportContext, type ImportTransaction } from "../runImport.ts";
 import {
+  createUndatedFileError,
   getImportDates,
   parseRowDate,
   type FileImportOptions,
   type ImportDates,
 } from "../sourceDate.ts";
-import { upsertBuildingPositions, type BuildingPosition } from "./queries.ts";
+import {
+  countUndatedChanges,
+  createStagingTable,
+  listStagedSidos,
+  stagePositions,
+  upsertStagedPositions,
+  type BuildingPosition,
+} from "./queries.ts";
+
+const STAGING_BATCH_SIZE = 5000;
 
 function parseCoordinateRow(row: Row, dates: ImportDates): BuildingPosition | SkippedRow {
   const address = parseAddress(row.address ?? "");
@@ -28,6 +37,24 @@ function parseCoordinateRow(row: Row, dates: ImportDates): BuildingPosition | Sk
   return { sido: address.province.sido, buildingKey, ...position, sourceDate };
 }
 
+/** The nationwide files have 2.8 million rows, so they go to PostgreSQL as they are read. */
+async function stageFiles({ db, report }: ImportTransaction, paths: string[], dates: ImportDates) {
+  const batch: BuildingPosition[] = [];
+  const reader: RowReader<BuildingPosition> = {
+    requiredColumns: ["address", "lat", "lng"],
+    parseRow: (row) => parseCoordinateRow(row, dates),
+    async onValue(position) {
+      batch.push(position);
+      if (batch.length === STAGING_BATCH_SIZE) await stagePositions(db, batch.splice(0));
+    },
+  };
+
+  await createStagingTable(db);
+  for (const path of paths) await readFileRows(path, reader, report);
+  report.checkValidRowCount();
+  await stagePositions(db, batch);
+}
+
 /** Imports files of road addresses with coordinates. Every academy in a building shares them. */
 export async function importCoordinates(
   context: ImportContext,
@@ -35,31 +62,19 @@ export async function importCoordinates(
   options: FileImportOptions = {},
 ): Promise<ImportReport> {
   const report = new ImportReport(context.showProgress);
-  const dates = getImportDates(context.clock, options);
-
-  const positionsByKey = new Map<string, BuildingPosition>();
-  const reader: RowReader<BuildingPosition> = {
-    requiredColumns: ["address", "lat", "lng"],
-    parseRow: (row) => parseCoordinateRow(row, dates),
-    onValue(position) {
-      const key = `${position.sido}|${position.buildingKey}`;
-      const previous = positionsByKey.get(key);
-      if (!previous || previous.sourceDate <= position.sourceDate)
-        positionsByKey.set(key, position);
-    },
-  };
-  for (const path of paths) await readFileRows(path, reader, report);
-  const positionsBySido = groupItems(positionsByKey.values(), (position) => position.sido);
 
   await runImportTransaction(context, report, async (transaction) => {
-    for (const province of PROVINCES) {
-      const positions = positionsBySido.get(province.sido);
-      if (!positions) continue;
+    const { db } = transaction;
+    await stageFiles(transaction, paths, getImportDates(context.clock, options));
 
-      for (const batch of splitIntoBatches(positions)) {
-        report.countRecords(await upsertBuildingPositions(transaction.db, batch));
-      }
-      await publishProvince(transaction, province);
+    report.showProgress("Saving the building positions");
+    const movedCount = options.sourceDate ? 0 : await countUndatedChanges(db);
+    if (movedCount > 0) throw createUndatedFileError(`change ${movedCount} stored positions`);
+    report.countRecords(await upsertStagedPositions(db));
+
+    const stagedSidos = await listStagedSidos(db);
+    for (const province of PROVINCES) {
+      if (stagedSidos.includes(province.sido)) await publishProvince(transaction, province);
     }
   });
   return report;

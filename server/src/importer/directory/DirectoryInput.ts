@@ -1,7 +1,7 @@
 import { appendToGroup } from "../../collections.ts";
 import type { Row } from "../files/columns.ts";
 import { SkippedRow, type RowReader } from "../files/readRows.ts";
-import { getLaterDate, type ImportDates } from "../sourceDate.ts";
+import { getLaterDate, UNKNOWN_DATE, type ImportDates } from "../sourceDate.ts";
 import {
   parseDirectoryRow,
   REQUIRED_DIRECTORY_COLUMNS,
@@ -23,7 +23,7 @@ export class DirectoryInput {
    * Returns the reader of one more source. A source is as recent as its most recently updated row,
    * or as `downloadDate`.
    */
-  addSource(dates: ImportDates, downloadDate = ""): RowReader<DirectoryRecord> {
+  addSource(dates: ImportDates, downloadDate = UNKNOWN_DATE): RowReader<DirectoryRecord> {
     const source: Source = { listedDate: downloadDate, recordsByOffice: new Map() };
     this.sources.push(source);
     return {
@@ -45,7 +45,11 @@ export class DirectoryInput {
     return this.sources.flatMap(({ listedDate, recordsByOffice }) => {
       const records = recordsByOffice.get(officeCode) ?? [];
       recordsByOffice.delete(officeCode);
-      return records.map((record) => ({ ...record, lastListedDate: listedDate }));
+      return records.map((record) => ({
+        ...record,
+        sourceDate: record.sourceDate === UNKNOWN_DATE ? listedDate : record.sourceDate,
+        lastListedDate: listedDate,
+      }));
     });
   }
 

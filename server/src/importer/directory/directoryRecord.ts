@@ -19,6 +19,7 @@ export const RECORD_FIELDS = [
   "courseList",
   "tuitionText",
   "tuitionDisclosure",
+  "openedOn",
 ] as const satisfies Column[];
 
 export type RecordField = (typeof RECORD_FIELDS)[number];
@@ -31,7 +32,12 @@ export const REQUIRED_DIRECTORY_COLUMNS: Column[] = [
 ];
 
 // Some files have these columns and leave them blank in every row, so a blank says nothing.
-const FIELDS_IGNORED_WHEN_BLANK: RecordField[] = ["courseList", "tuitionDisclosure", "status"];
+const FIELDS_IGNORED_WHEN_BLANK: RecordField[] = [
+  "courseList",
+  "tuitionDisclosure",
+  "status",
+  "openedOn",
+];
 
 /** What the NEIS directory says about one academy. Dates are YYYY-MM-DD. */
 export interface DirectoryRecord {
@@ -47,8 +53,15 @@ export interface DirectoryRecord {
 // Real names start with the word too: 테스트프렙어학원.
 const TEST_RECORD_PATTERN = /테스트(용|학원|(미술)?교습소)?\d*\)?$/;
 
-export function getSourceId(record: DirectoryRecord): string {
+export function getSourceId(
+  record: Pick<DirectoryRecord, "officeCode" | "registrationNumber">,
+): string {
   return `${record.officeCode}-${record.registrationNumber}`;
+}
+
+/** Names a record in a message to the operator. */
+export function formatRecordLabel(record: DirectoryRecord): string {
+  return `${record.fields.name ?? ""} (${getSourceId(record)})`;
 }
 
 export function getFieldDate(record: DirectoryRecord, field: RecordField): string {

@@ -1,4 +1,4 @@
-import { getLaterDate } from "../sourceDate.ts";
+import { getLaterDate, UNKNOWN_DATE } from "../sourceDate.ts";
 import { getFieldDate, RECORD_FIELDS, type DirectoryRecord } from "./directoryRecord.ts";
 
 /**
@@ -10,11 +10,16 @@ export function mergeRecord(
   incoming: DirectoryRecord,
   refreshDate: string | null,
 ): DirectoryRecord {
-  const isOutdated = refreshDate !== null && incoming.lastListedDate < refreshDate;
+  const isOutdated =
+    refreshDate !== null &&
+    incoming.lastListedDate !== UNKNOWN_DATE &&
+    incoming.lastListedDate < refreshDate;
   if (!stored) return isOutdated ? { ...incoming, isClosed: true } : incoming;
 
+  const lastListed = stored.lastListedDate > incoming.lastListedDate ? stored : incoming;
   const merged: DirectoryRecord = {
     ...stored,
+    registrationNumber: lastListed.registrationNumber,
     fields: {},
     sourceDate: getLaterDate(stored.sourceDate, incoming.sourceDate),
     olderFieldDates: {},

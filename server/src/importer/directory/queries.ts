@@ -2,7 +2,8 @@ import sql, { type Sql } from "sql-template-tag";
 import { bindJson } from "../../db/bindJson.ts";
 import { executeInBatches } from "../../db/executeInBatches.ts";
 import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
-import type { DirectoryRecord } from "./directoryRecord.ts";
+import { getSourceId, type DirectoryRecord } from "./directoryRecord.ts";
+import type { NumberChange } from "./mergeOfficeRecords.ts";
 
 export function listDirectoryRecords(db: Database, officeCodes: string[]) {
   return queryRows<DirectoryRecord>(
@@ -30,6 +31,26 @@ function createRecordUpsert(records: DirectoryRecord[]): Sql {
 
 export async function upsertDirectoryRecords(db: Database, records: DirectoryRecord[]) {
   await executeInBatches(db, records, createRecordUpsert);
+}
+
+/** Moves a record and its academy to a new registration number. The academy keeps its id. */
+export async function changeRegistrationNumber(
+  db: Database,
+  officeCode: string,
+  { formerNumber, newNumber }: NumberChange,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE directory_records SET registration_number = ${newNumber}
+        WHERE office_code = ${officeCode} AND registration_number = ${formerNumber}`,
+  );
+  const formerSourceId = getSourceId({ officeCode, registrationNumber: formerNumber });
+  const newSourceId = getSourceId({ officeCode, registrationNumber: newNumber });
+  await executeStatement(
+    db,
+    sql`UPDATE academies SET source_id = ${newSourceId}, registration_number = ${newNumber}
+        WHERE source_id = ${formerSourceId}`,
+  );
 }
 
 export async function findRefreshDate(db: Database, officeCode: string): Promise<string | null> {

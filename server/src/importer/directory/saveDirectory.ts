@@ -1,15 +1,15 @@
-import { isDeepStrictEqual } from "node:util";
 import { OperatorError } from "../../errors/OperatorError.ts";
 import type { ImportReport } from "../ImportReport.ts";
 import { publishRecords } from "../listings/publishListings.ts";
 import { PROVINCES } from "../parsers/provinces.ts";
 import { runImportTransaction, type ImportContext, type ImportTransaction } from "../runImport.ts";
-import { getLaterDate } from "../sourceDate.ts";
+import { createUndatedFileError, getLaterDate, UNKNOWN_DATE } from "../sourceDate.ts";
 import type { DirectoryInput } from "./DirectoryInput.ts";
-import type { DirectoryRecord } from "./directoryRecord.ts";
-import { mergeRecord } from "./mergeRecord.ts";
+import { formatRecordLabel, type DirectoryRecord } from "./directoryRecord.ts";
+import { mergeOfficeRecords } from "./mergeOfficeRecords.ts";
 import {
   advanceRefreshDate,
+  changeRegistrationNumber,
   findRefreshDate,
   listDirectoryRecords,
   upsertDirectoryRecords,
@@ -24,7 +24,7 @@ export interface RefreshOptions {
 interface OfficeRefresh extends RefreshOptions {
   officeCode: string;
   refreshDate: string;
-  listedNumbers: Set<string>;
+  omittedRecords: DirectoryRecord[];
 }
 
 const MAX_CLOSED_PERCENT = 10;
@@ -35,11 +35,12 @@ function findRecordsToClose(
   storedRecords: DirectoryRecord[],
   report: ImportReport,
 ): DirectoryRecord[] {
-  const { officeCode, refreshDate, listedNumbers } = refresh;
+  const { officeCode, refreshDate, omittedRecords } = refresh;
   const openRecords = storedRecords.filter((record) => !record.isClosed);
-  const absentRecords = openRecords.filter(
-    (record) => !listedNumbers.has(record.registrationNumber),
-  );
+  const absentRecords = omittedRecords.filter((record) => !record.isClosed);
+  if (absentRecords[0] && refreshDate === UNKNOWN_DATE) {
+    throw createUndatedFileError(`close ${formatRecordLabel(absentRecords[0])}`);
+  }
   const recordsToClose = absentRecords.filter((record) => record.lastListedDate <= refreshDate);
 
   if (recordsToClose.length < absentRecords.length) {
@@ -69,29 +70,25 @@ async function saveOfficeRecords(
   const storedRecords = await listDirectoryRecords(db, [officeCode]);
   if (!input.hasRecords(officeCode)) return storedRecords;
 
-  const previousRefreshDate = await findRefreshDate(db, officeCode);
-  const recordsByNumber = new Map(
-    storedRecords.map((record) => [record.registrationNumber, record]),
-  );
-  const listedNumbers = new Set(input.listSkippedNumbers(officeCode));
-  let refreshDate = "";
-  for (const incoming of input.takeRecords(officeCode)) {
-    const current = recordsByNumber.get(incoming.registrationNumber);
-    const merged = mergeRecord(current, incoming, previousRefreshDate);
-    if (!isDeepStrictEqual(merged, current)) recordsByNumber.set(merged.registrationNumber, merged);
-    listedNumbers.add(incoming.registrationNumber);
-    refreshDate = getLaterDate(refreshDate, incoming.lastListedDate);
-  }
+  const incomingRecords = input.takeRecords(officeCode);
+  const { records, omittedRecords, numberChanges } = mergeOfficeRecords(storedRecords, {
+    incomingRecords,
+    skippedNumbers: input.listSkippedNumbers(officeCode),
+    previousRefreshDate: await findRefreshDate(db, officeCode),
+  });
+  for (const change of numberChanges) await changeRegistrationNumber(db, officeCode, change);
 
+  let recordsToClose = new Set<DirectoryRecord>();
   if (options.isComplete) {
-    const refresh = { ...options, officeCode, refreshDate, listedNumbers };
-    for (const record of findRecordsToClose(refresh, storedRecords, report)) {
-      recordsByNumber.set(record.registrationNumber, { ...record, isClosed: true });
-    }
+    const refreshDate = incomingRecords.map((record) => record.lastListedDate).reduce(getLaterDate);
+    const refresh = { ...options, officeCode, refreshDate, omittedRecords };
+    recordsToClose = new Set(findRecordsToClose(refresh, storedRecords, report));
     await advanceRefreshDate(db, officeCode, refreshDate);
   }
 
-  const mergedRecords = [...recordsByNumber.values()];
+  const mergedRecords = records.map((record) =>
+    recordsToClose.has(record) ? { ...record, isClosed: true } : record,
+  );
   const storedRecordSet = new Set(storedRecords);
   const recordsToWrite = mergedRecords.filter((record) => !storedRecordSet.has(record));
   await upsertDirectoryRecords(db, recordsToWrite);
@@ -108,6 +105,7 @@ export async function saveDirectory(
   options: RefreshOptions,
   report: ImportReport,
 ): Promise<void> {
+  report.checkValidRowCount();
   await runImportTransaction(context, report, async (transaction) => {
     for (const province of PROVINCES) {
       if (!province.officeCodes.some((officeCode) => input.hasRecords(officeCode))) continue;

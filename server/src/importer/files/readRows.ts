@@ -19,8 +19,10 @@ export class SkippedRow {
 
 export interface RowReader<Value> {
   requiredColumns: Column[];
+  /** Converts a layout that spreads a record over several rows. */
+  flattenRows?: (rows: Sheet["rows"]) => AsyncIterable<unknown[] | SkippedRow>;
   parseRow: (row: Row) => Value | SkippedRow;
-  onValue: (value: Value) => void;
+  onValue: (value: Value) => void | Promise<void>;
 }
 
 interface Header {
@@ -53,8 +55,13 @@ export async function readSheetRows<Value>(
   let fewestMissingColumns = reader.requiredColumns;
   let rowNumber = 0;
 
-  for await (const cells of sheet.rows) {
+  for await (const cells of reader.flattenRows?.(sheet.rows) ?? sheet.rows) {
     rowNumber += 1;
+    if (cells instanceof SkippedRow) {
+      report.countRow(sheet.label);
+      report.countSkippedRow(cells.reason, `${sheet.label} row ${rowNumber}`);
+      continue;
+    }
     if (!cells.some(hasText)) continue;
 
     if (!header) {
@@ -79,7 +86,7 @@ export async function readSheetRows<Value>(
     if (value instanceof SkippedRow) {
       report.countSkippedRow(value.reason, `${sheet.label} row ${rowNumber}`);
     } else {
-      reader.onValue(value);
+      await reader.onValue(value);
     }
   }
 

@@ -40,6 +40,10 @@ const REFRESHED_COLUMNS = Object.entries({
   subjects: isOwnerEdited("subjects"),
   grades: isOwnerEdited("grades"),
   capacity: isOwnerEdited("capacity"),
+  opened_on: sql`false`,
+  instructor_count: sql`false`,
+  building_name: isOwnerEdited("address"),
+  category: sql`false`,
   lat: HAS_OWNER_POSITION,
   lng: HAS_OWNER_POSITION,
   position_precision: HAS_OWNER_POSITION,
@@ -58,12 +62,15 @@ const REFRESHED_VALUES = join(
 function selectIncomingAcademies(academies: IncomingAcademy[]): Sql {
   return sql`
     SELECT *, "sourceDate" AS source_date, "positionPrecision" AS position_precision,
-           "courseSource" AS course_source, "courseSourceDate" AS course_source_date
+           "courseSource" AS course_source, "courseSourceDate" AS course_source_date,
+           "openedOn" AS opened_on, "instructorCount" AS instructor_count,
+           "buildingName" AS building_name
     FROM jsonb_to_recordset(${bindJson(academies)}) AS academy (
       id uuid, "sourceId" text, "registrationNumber" text, "sourceDate" date, status text,
       name text, type text, sido text, sigungu text, dong text, address text, phone text,
       subjects text[], grades text[], capacity integer, lat float8, lng float8,
       "positionPrecision" text, "courseSource" text, "courseSourceDate" date,
+      "openedOn" date, "instructorCount" integer, "buildingName" text, category text,
       "hasCourseChanges" boolean)`;
 }
 

@@ -1,6 +1,6 @@
 import type { GradeBand, Subject } from "../../domain/enums.ts";
 import { isRegularCourse } from "../../domain/regularCourse.ts";
-import { findGradeBands } from "../parsers/gradeBands.ts";
+import { findCourseGradeBands, findGradeBands } from "../parsers/gradeBands.ts";
 import { parseLabelMinutes } from "../parsers/labelMinutes.ts";
 import { findSubjects } from "../parsers/subjects.ts";
 import { findLabelExtras, parseTuitionText } from "../parsers/tuitionText.ts";
@@ -52,10 +52,11 @@ export function buildNeisCourses(tuitionText: string, defaults: CourseDefaults):
   const courses = items.map(({ label, amountKRW }) => {
     const labelMinutes = parseLabelMinutes(label);
     const monthlyMinutes = keepPlausibleMinutes(labelMinutes?.monthlyMinutes, amountKRW);
+    const subjects = pickFirstNonEmpty(findSubjects(label), defaults.subjects);
     return {
       name: formatCourseName(label),
-      subjects: pickFirstNonEmpty(findSubjects(label), defaults.subjects),
-      gradeBands: pickFirstNonEmpty(findGradeBands(label), defaults.gradeBands),
+      subjects,
+      gradeBands: pickFirstNonEmpty(findCourseGradeBands(label, subjects), defaults.gradeBands),
       monthlyFeeKRW: amountKRW,
       monthlyMinutes,
       areMinutesEstimated: monthlyMinutes !== null && labelMinutes?.isEstimated === true,
@@ -87,11 +88,12 @@ export function buildOfficeCourses(
     // A category is a usable name when it is a subject (음악), not a legal class (보통교과).
     const name = formatCourseName(course.name || (categorySubjects.length > 0 ? category : ""));
     const period = formatIrregularPeriod(course);
+    const subjects = pickFirstNonEmpty(findSubjects(name), categorySubjects, defaults.subjects);
     return {
       name: period && !name.includes(period) ? `${name} (${period})` : name,
-      subjects: pickFirstNonEmpty(findSubjects(name), categorySubjects, defaults.subjects),
+      subjects,
       gradeBands: pickFirstNonEmpty(
-        findGradeBands(name),
+        findCourseGradeBands(name, subjects),
         findGradeBands(category),
         defaults.gradeBands,
       ),

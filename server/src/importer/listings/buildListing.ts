@@ -1,8 +1,12 @@
 import type { GradeBand } from "../../domain/enums.ts";
 import { getFieldDate, getSourceId, type DirectoryRecord } from "../directory/directoryRecord.ts";
+import { findAcademyCategory } from "../parsers/academyCategory.ts";
+import { findAcademySubjects } from "../parsers/academySubjects.ts";
+import { findBuildingName } from "../parsers/buildingName.ts";
 import { findGradeBands, mergeGradeBands } from "../parsers/gradeBands.ts";
-import { findAcademySubjects, findSubjects, mergeSubjects } from "../parsers/subjects.ts";
-import { parseCapacity, parsePhone, type Position } from "../parsers/values.ts";
+import { findSubjects, mergeSubjects } from "../parsers/subjects.ts";
+import { parseCapacity, parseOpeningDate, parsePhone, type Position } from "../parsers/values.ts";
+import { getKnownDate } from "../sourceDate.ts";
 import type { TuitionSchedule } from "../tuition/tuitionRow.ts";
 import { buildNeisCourses, buildOfficeCourses, type CourseDefaults } from "./buildCourses.ts";
 import type { Course, Listing, PublicAcademy } from "./listing.ts";
@@ -20,14 +24,18 @@ function selectCourses(
 ): SourcedCourses {
   if (schedule) {
     const courses = buildOfficeCourses(schedule.courses, defaults);
-    return { courses, courseSource: "office", courseSourceDate: schedule.sourceDate };
+    return { courses, courseSource: "office", courseSourceDate: getKnownDate(schedule.sourceDate) };
   }
 
   const { tuitionText = "", tuitionDisclosure = "" } = record.fields;
   const isDisclosed = tuitionDisclosure.toUpperCase() !== "N";
   const courses = isDisclosed ? buildNeisCourses(tuitionText, defaults) : [];
   if (courses.length === 0) return { courses, courseSource: null, courseSourceDate: null };
-  return { courses, courseSource: "neis", courseSourceDate: getFieldDate(record, "tuitionText") };
+  return {
+    courses,
+    courseSource: "neis",
+    courseSourceDate: getKnownDate(getFieldDate(record, "tuitionText")),
+  };
 }
 
 /**
@@ -44,6 +52,7 @@ export function buildListing(
   { record, address, addressText, region }: LocatedRecord,
   schedule: TuitionSchedule | undefined,
   position: Position | undefined,
+  today: string,
 ): Listing {
   const { fields } = record;
   const { name = "", category = "", courseList = "", status = "" } = fields;
@@ -55,7 +64,7 @@ export function buildListing(
 
   const academy: PublicAcademy = {
     sourceId: getSourceId(record),
-    sourceDate: record.sourceDate,
+    sourceDate: getKnownDate(record.sourceDate),
     registrationNumber: record.registrationNumber,
     status: record.isClosed || /폐원|폐소|말소/.test(status) ? "closed" : "open",
     name,
@@ -79,6 +88,10 @@ export function buildListing(
       courses.flatMap((course) => course.gradeBands),
     ),
     capacity: parseCapacity(fields.capacity),
+    openedOn: parseOpeningDate(fields.openedOn, today),
+    instructorCount: schedule?.instructorCount ?? null,
+    buildingName: findBuildingName(addressText),
+    category: findAcademyCategory(fields),
     courseSource,
     courseSourceDate,
   };

@@ -1,4 +1,5 @@
 import type { AcademyType, GradeBand, Subject } from "../../domain/enums.ts";
+import type { AcademyCategory } from "../parsers/academyCategory.ts";
 import type { TuitionItem } from "../parsers/tuitionText.ts";
 
 export interface Course {
@@ -21,7 +22,7 @@ export interface StoredCourse extends Course {
 /** The academies columns that public data provides. */
 export interface PublicAcademy {
   sourceId: string;
-  sourceDate: string;
+  sourceDate: string | null;
   registrationNumber: string;
   status: "open" | "closed";
   name: string;
@@ -37,6 +38,10 @@ export interface PublicAcademy {
   subjects: Subject[];
   grades: GradeBand[];
   capacity: number | null;
+  openedOn: string | null;
+  instructorCount: number | null;
+  buildingName: string | null;
+  category: AcademyCategory | null;
   courseSource: "office" | "neis" | null;
   courseSourceDate: string | null;
 }

@@ -1,6 +1,6 @@
 import { groupItems, splitIntoBatches } from "../../collections.ts";
 import { executeInBatches } from "../../db/executeInBatches.ts";
-import type { Database } from "../../db/query.ts";
+import { formatSeoulDate } from "../../time/seoulTime.ts";
 import { listBuildingPositions } from "../coordinates/queries.ts";
 import { getSourceId, type DirectoryRecord } from "../directory/directoryRecord.ts";
 import { listDirectoryRecords } from "../directory/queries.ts";
@@ -15,18 +15,25 @@ import { locateRecords, type LocatedRecord } from "./locateRecords.ts";
 import { updateListings } from "./updateListings.ts";
 
 /** Reads the tuition and positions of `sido`, and returns a function that builds its listings. */
-async function loadListingBuilder(db: Database, sido: string) {
+async function loadListingBuilder(
+  { db, startedAt }: ImportTransaction,
+  sido: string,
+  records: LocatedRecord[],
+) {
   const schedules = await listTuitionSchedules(db, sido);
   const schedulesByKey = new Map(schedules.map((schedule) => [schedule.matchKey, schedule]));
 
-  const positions = await listBuildingPositions(db, sido);
+  const buildingKeys = new Set(records.flatMap((record) => record.buildingKey ?? []));
+  const positions = await listBuildingPositions(db, sido, [...buildingKeys]);
   const positionsByKey = new Map(positions.map((position) => [position.buildingKey, position]));
 
+  const today = formatSeoulDate(startedAt);
   return (record: LocatedRecord) =>
     buildListing(
       record,
       schedulesByKey.get(record.matchKey ?? ""),
       positionsByKey.get(record.buildingKey ?? ""),
+      today,
     );
 }
 
@@ -36,7 +43,7 @@ async function saveListings(
   records: LocatedRecord[],
 ) {
   const { db } = transaction;
-  const buildRecordListing = await loadListingBuilder(db, sido);
+  const buildRecordListing = await loadListingBuilder(transaction, sido, records);
   const sourceIds = records.map(({ record }) => getSourceId(record));
   const storedAcademies = await listStoredAcademies(db, sourceIds);
   const storedBySourceId = new Map(storedAcademies.map((academy) => [academy.sourceId, academy]));

@@ -14,6 +14,15 @@ const TRANSFERRED_DISTRICTS: [RegExp, string][] = [
   [/^(충청남도|충남) 연기군/, SEJONG],
   [/^(경상북도|경북) 군위군/, "대구광역시 군위군"],
 ];
+// Incheon's districts were redrawn in July 2026, and sources use the names of either side.
+const BUILDING_KEY_DISTRICTS = new Map([
+  ["인천광역시 동구", "중구"],
+  ["인천광역시 제물포구", "중구"],
+  ["인천광역시 영종구", "중구"],
+  ["인천광역시 서해구", "서구"],
+  ["인천광역시 검단구", "서구"],
+  ["인천광역시 남구", "미추홀구"],
+]);
 const PROVINCE_PATTERN = /^(\S+?(?:특별시|광역시|특별자치[시도])|\S+) ?(.*)$/;
 const AREA_PATTERN =
   /^(?:([가-힣]+시 [가-힣]+구|[가-힣]+[시군구])(?: |$))?(?:([가-힣\d]+[읍면])(?: |$))?(.*)$/;
@@ -51,8 +60,10 @@ export function getMunicipality(district: string): string {
 }
 
 /** Identifies a building within its province. */
-export function createBuildingKey({ district, road }: Address): string | null {
-  return road && `${getMunicipality(district)}|${road.name}|${road.buildingNumber}`;
+export function createBuildingKey({ province, district, road }: Address): string | null {
+  const keyDistrict =
+    BUILDING_KEY_DISTRICTS.get(`${province.sido} ${district}`) ?? getMunicipality(district);
+  return road && `${keyDistrict}|${road.name}|${road.buildingNumber}`;
 }
 
 /** Identifies an academy within its province. It omits the district, which may be renamed. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { findGradeBands } from "./gradeBands.ts";
+import { findCourseGradeBands, findGradeBands } from "./gradeBands.ts";
 
 describe("findGradeBands", () => {
   it.each([
@@ -21,4 +21,24 @@ describe("findGradeBands", () => {
       expect(findGradeBands(text)).toEqual([]);
     },
   );
+});
+
+describe("findCourseGradeBands", () => {
+  it.each([
+    ["영어(초)1", ["elementary"]],
+    ["영어중A", ["middle"]],
+    ["고 영어", ["high"]],
+    ["영어(초, 중)", ["elementary", "middle"]],
+    ["영어(초고)", ["elementary"]],
+    ["초등영어(중)", ["elementary"]],
+    ["영어(기초)", []],
+    ["영어(초,중,고급)", []],
+    ["국영수 중 택1", []],
+  ])("reads %s as %j", (courseName, expected) => {
+    expect(findCourseGradeBands(courseName, ["english"])).toEqual(expected);
+  });
+
+  it("reads a lone initial of a music course as a level", () => {
+    expect(findCourseGradeBands("피아노(중)", ["music"])).toEqual([]);
+  });
 });

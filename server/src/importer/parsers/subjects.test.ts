@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { findAcademySubjects, findSubjects } from "./subjects.ts";
+import { findSubjects } from "./subjects.ts";
 
 describe("findSubjects", () => {
   it.each([
@@ -10,38 +10,28 @@ describe("findSubjects", () => {
     ["바른국영수학원", ["korean", "english", "math"]],
     ["중등 영,수,과", ["english", "math", "science"]],
     ["김영수음악학원", ["music"]],
+    ["박하영수학학원", ["math"]],
+    ["바른미국영어학원", ["english"]],
+    ["바른영&수전문학원", ["english", "math"]],
+    ["바른과학수학원", ["math", "science"]],
+    ["바른수학원당캠퍼스학원", ["math"]],
+    ["유치부 한글", ["korean"]],
+    ["초등한자", ["other"]],
     ["수리논술", ["math"]],
     ["여섯줄기타교습소", ["music"]],
   ])("reads %s as %j", (text, expected) => {
     expect(findSubjects(text)).toEqual(expected);
   });
 
-  it.each(["바른재수학원", "바른단과학원", "바른외국어학원", "바른독서실", "바른문화학원"])(
-    "finds no subject inside %s",
-    (text) => {
-      expect(findSubjects(text)).toEqual([]);
-    },
-  );
-});
-
-describe("findAcademySubjects", () => {
-  it("prefers the name to the category", () => {
-    expect(findAcademySubjects({ name: "바른수학학원", category: "미술" })).toEqual(["math"]);
-  });
-
-  it("uses the category when the name states no subject", () => {
-    expect(findAcademySubjects({ name: "도레미학원", category: "음악" })).toEqual(["music"]);
-  });
-
-  it("assumes English for a language school that names no language", () => {
-    expect(findAcademySubjects({ name: "바른어학원" })).toEqual(["english"]);
-  });
-
-  it("leaves a general cram school's subjects unknown", () => {
-    expect(findAcademySubjects({ name: "바른학원", category: "보습·논술" })).toEqual([]);
-  });
-
-  it("classifies an unlisted subject as other", () => {
-    expect(findAcademySubjects({ name: "바른학원", category: "바둑" })).toEqual(["other"]);
+  it.each([
+    "바른재수학원",
+    "바른단과학원",
+    "바른외국어학원",
+    "바른독서실",
+    "바른문화학원",
+    "한국영재학원",
+    "ITQ OA마스터(한글,파워포인트,엑셀)",
+  ])("finds no subject inside %s", (text) => {
+    expect(findSubjects(text)).toEqual([]);
   });
 });

@@ -1,19 +1,24 @@
 import { subjectSchema, type Subject } from "../../domain/enums.ts";
 
+export const SCHOOL_SUBJECTS: Subject[] = ["korean", "english", "math", "science", "socialStudies"];
+
 // The lookarounds exclude words that only contain a subject: 재수학원, 중국어, 단과학원, 독서실.
 const SUBJECT_PATTERNS: [Subject, RegExp][] = [
   [
     "korean",
-    /(?<![외중]|^태)국어|(?<!수리|수학|과학|영어|역사|보습·|입시·)논술|(?<!영어 ?)독서(?!실)|문해력|글쓰기|글짓기|한글(?!서예)|(?:^|비|고전|현대|[중고]등 ?)문학(?![가-힣])/,
+    /(?<![외중]|^태)국어|(?<!수리|수학|과학|영어|역사|보습·|입시·)논술|(?<!영어 ?)독서(?!실)|문해력|글쓰기|글짓기|한글(?!서예|로벌|리)|(?:^|비|고전|현대|[중고]등 ?)문학(?![가-힣])/,
   ],
   [
     "english",
-    /영어|잉글리[쉬시]|잉글루|윤선생|english|파닉스|토익|토플|텝스|아이엘츠|toeic|toefl|영문법/i,
+    /영어(?!린이)|잉글리[쉬시]|잉글루|english|파닉스|phonics|(?<!프로)그래머(?!시)|grammar|리스닝|스피킹|영단어|영작문|토익|토플|텝스|아이엘츠|toeic|toefl|영문법/i,
   ],
-  ["math", /수학(?!원(?!격)|습(?!관))|매[쓰스]|math|수리논술|미적분|확률과 ?통계|수과학(?!원)/i],
+  [
+    "math",
+    /수학(?!원(?!격)|습(?!관))|(?<=과학|한글|[영국]어)수학원|(?<!재)수학원(?=.*(?:학원|교습소))|매[쓰스]|math|수리논술|미적분|확통|확률과 ?통계|수과학(?!원)/i,
+  ],
   [
     "science",
-    /(?<![단교])과학(?![원습])|사이언스|science|물리(?![치드])|(?<![문회만영])화학(?![원습])|과탐/i,
+    /(?<![단교])과학(?![원습])|사이언스|science|물리(?![치드])|(?<![문회만영])화학(?![원습])|과탐|(?<=수학|영어)과학원/i,
   ],
   [
     "socialStudies",
@@ -22,19 +27,25 @@ const SUBJECT_PATTERNS: [Subject, RegExp][] = [
   ["coding", /코딩|coding|프로그래밍|소프트웨어|로봇|파이썬|컴퓨터|정보교과/i],
   [
     "music",
-    /음악|뮤직|music|피아노|바이엘|체르니|바이올린|첼로|플루트|플룻|클라리넷|드럼|보컬|성악|작곡|국악|가야금|우[쿨쿠]렐?레|(통|클래식|일렉)기타|기타(학원|교습소)/i,
+    /음악|뮤직|music|피아노|바이엘|체르니|바이올린|첼로|플루트|플룻|클라리넷|비올라|색소폰|오카리나|해금|piano|드럼|보컬|성악|작곡|국악|가야금|우[쿨쿠]렐?레|(통|클래식|일렉)기타|기타(학원|교습소)/i,
   ],
-  ["art", /미술|드로잉|수채화|소묘|만화|웹툰|서예|도예|공예|캘리그[라래]피/],
+  ["art", /미술|드로잉|수채화|소묘|만화|웹툰|애니메이션|서예|도예|공예|캘리그[라래]피/],
   ["sports", /무용|발레|댄스|dance|체육|체대|태권도|스포츠|줄넘기/i],
   [
     "foreignLanguage",
     /중국어|일본어|(?<![가-힣])[일중불독]어|프랑스어|독일어|스페인어|러시아어|베트남어|^태국어|아랍어|차이홍|HSK|JLPT/i,
   ],
+  ["other", /한자(?![기녀신유람])|한문(?![해화제법])|바둑/],
 ];
 
-// Runs such as 영수, 국영수 and 영,수,과. After a common surname, 영수 is a given name.
+// Beside these words, 한글 is a word processor or a script, and 한문 is a script.
+const NON_LANGUAGE_CONTEXT_PATTERN =
+  /엑셀|파워포인트|파포|컴퓨터|컴활|워드|문서|타자|ITQ|DIAT|\bOA|서예|경필/i;
+
+// Runs such as 영수, 국영수 and 영,수,과. After a common surname, 영수 is a given name, and
+// 김지영수학 and 미국영어 only contain such a run.
 const ABBREVIATION_PATTERN =
-  /(?<![김박]|^[이최정강조윤장임])(?:국[,.·/ ]?영|영[,.·/ ]?수|국[,.·/]수|수[,.·/][영과])(?:[,.·/ ]?(?:[영수]|국(?!제)|과(?![외정목])|사(?![고관랑])))*/;
+  /(?<![김박]|^[이최정강조윤장임])(?:(?<![미한영중전외])국[,.·/& ]?영|영[,.·/&앤엔 ]?수(?!학(?![원습]))|국[,.·/&]수|수[,.·/&앤][영과])(?:[,.·/& ]?(?:[영수]|국(?!제)|과(?![외정목])|사(?![고관랑])))*/;
 const SUBJECTS_BY_INITIAL: [string, Subject][] = [
   ["국", "korean"],
   ["영", "english"],
@@ -53,7 +64,10 @@ export function mergeSubjects(...subjectLists: Subject[][]): Subject[] {
 /** Returns the subjects that an academy name, a course name or a category mentions. */
 export function findSubjects(text: string): Subject[] {
   if (text === "") return [];
-  const named = SUBJECT_PATTERNS.filter(([, pattern]) => pattern.test(text));
+  const subjectText = NON_LANGUAGE_CONTEXT_PATTERN.test(text)
+    ? text.replaceAll(/한글|한문/g, " ")
+    : text;
+  const named = SUBJECT_PATTERNS.filter(([, pattern]) => pattern.test(subjectText));
   const abbreviation = ABBREVIATION_PATTERN.exec(text)?.[0];
   if (!abbreviation) return named.map(([subject]) => subject);
 
@@ -62,30 +76,4 @@ export function findSubjects(text: string): Subject[] {
     named.map(([subject]) => subject),
     abbreviated.map(([, subject]) => subject),
   );
-}
-
-interface AcademyDescription {
-  name?: string;
-  realm?: string;
-  category?: string;
-}
-
-/** Returns an empty array for a cram school whose name does not say what it teaches. */
-export function findAcademySubjects(description: AcademyDescription): Subject[] {
-  const { name = "", realm = "", category = "" } = description;
-  if (realm === "독서실") return ["other"];
-
-  // The category is one registered course among several, so a name that states a subject wins.
-  const namedSubjects = findSubjects(name);
-  if (namedSubjects.length > 0) return namedSubjects;
-  // A language school that names no language teaches English.
-  if (/외국어|(?<![헤디니리코])어학원/.test(name) || /외국어|어학/.test(category))
-    return ["english"];
-  const categorySubjects = findSubjects(category);
-  if (categorySubjects.length > 0) return categorySubjects;
-
-  const classification = category || realm;
-  const isUnspecified =
-    classification === "" || /보습|입시|교과|종합|예능|국제화/.test(classification);
-  return isUnspecified ? [] : ["other"];
 }

@@ -9,6 +9,7 @@ export interface Position {
 
 // Registrars enter 999, 1000 or 9999 for online academies, which have no room to fill.
 const MAX_CAPACITY = 998;
+const MIN_OPENING_DATE = "1945-01-01";
 const MIN_FEE_KRW = 1000;
 const MAX_FEE_KRW = 20_000_000;
 
@@ -21,11 +22,18 @@ export function parseWholeNumber(text = ""): number | null {
 /** Parses a year-first date, such as 20261214 or "2026. 12. 14.", into YYYY-MM-DD. */
 export function parseDate(text = ""): string | null {
   const match =
-    /^(20\d\d)(\d\d)(\d\d)/.exec(text) ?? /^(20\d\d)[-./년] ?(\d\d?)[-./월] ?(\d\d?)/.exec(text);
+    /^((?:19|20)\d\d)(\d\d)(\d\d)/.exec(text) ??
+    /^((?:19|20)\d\d)[-./년] ?(\d\d?)[-./월] ?(\d\d?)/.exec(text);
   if (!match) return null;
   const [, year = "", month = "", day = ""] = match;
   if (!isExists(Number(year), Number(month) - 1, Number(day))) return null;
   return `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
+}
+
+/** Returns null for a placeholder such as 19000101, and for a date after `today`. */
+export function parseOpeningDate(text: string | undefined, today: string): string | null {
+  const date = parseDate(text);
+  return date && date >= MIN_OPENING_DATE && date <= today ? date : null;
 }
 
 /** Returns the digits, or null for an invalid number or a placeholder such as 02-000-0000. */
@@ -35,9 +43,14 @@ export function parsePhone(text = ""): string | null {
   return phoneSchema.safeParse(digits).success ? digits : null;
 }
 
+/** Returns null for zero and for a count above `maxCount`, which are placeholders. */
+export function parseCount(text: string | undefined, maxCount: number): number | null {
+  const count = parseWholeNumber(text);
+  return count && count <= maxCount ? count : null;
+}
+
 export function parseCapacity(text = ""): number | null {
-  const capacity = parseWholeNumber(text);
-  return capacity && capacity <= MAX_CAPACITY ? capacity : null;
+  return parseCount(text, MAX_CAPACITY);
 }
 
 /** Returns null unless the texts are WGS84 degrees inside South Korea's bounding box. */

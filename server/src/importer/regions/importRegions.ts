@@ -56,6 +56,7 @@ export async function importRegions(
     },
   };
   for (const path of paths) await readFileRows(path, reader, report);
+  report.checkValidRowCount();
   const regions = [...regionsByCode.values()];
   const abolishedCodes = regions.filter((region) => region.isAbolished).map(({ code }) => code);
 

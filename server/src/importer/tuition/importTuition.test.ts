@@ -89,6 +89,20 @@ describe("importTuition", () => {
     expect(await importer.listCourses()).toMatchObject([{ monthly_fee_krw: 400_000 }]);
   });
 
+  it("publishes the instructor count", async () => {
+    await importer.importTuition([createTuitionRow({ 강사수: "7" })]);
+
+    expect(await importer.listAcademies()).toMatchObject([{ instructor_count: 7 }]);
+  });
+
+  it("keeps the instructor count when a newer file has no such column", async () => {
+    await importer.importTuition([createTuitionRow({ 강사수: "7" })], { sourceDate: "2026-08-01" });
+
+    await importer.importTuition([createTuitionRow()]);
+
+    expect(await importer.listAcademies()).toMatchObject([{ instructor_count: 7 }]);
+  });
+
   it("stores no founder's name", async () => {
     await importer.importTuition([createTuitionRow({ "설립자-성명": "홍길동" })]);
 

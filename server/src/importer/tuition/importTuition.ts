@@ -1,44 +1,47 @@
-import { groupItems, splitIntoBatches } from "../../collections.ts";
-import type { Row } from "../files/columns.ts";
-import { readFileRows } from "../files/readRows.ts";
+import { isDeepStrictEqual } from "node:util";
+import { appendToGroup } from "../../collections.ts";
 import { ImportReport } from "../ImportReport.ts";
 import { publishProvince } from "../listings/publishListings.ts";
 import { PROVINCES } from "../parsers/provinces.ts";
-import { runImportTransaction, type ImportContext } from "../runImport.ts";
+import { runImportTransaction, type ImportContext, type ImportTransaction } from "../runImport.ts";
 import {
+  createUndatedFileError,
   getImportDates,
-  getLaterDate,
+  UNKNOWN_DATE,
   type FileImportOptions,
-  type ImportDates,
 } from "../sourceDate.ts";
-import { upsertTuitionSchedules } from "./queries.ts";
-import { parseTuitionRow, REQUIRED_TUITION_COLUMNS, type TuitionSchedule } from "./tuitionRow.ts";
+import { mergeSchedule } from "./mergeSchedule.ts";
+import { listTuitionSchedules, upsertTuitionSchedules } from "./queries.ts";
+import { readSchedules } from "./readSchedules.ts";
+import type { TuitionSchedule } from "./tuitionRow.ts";
 
-async function readSchedules(path: string, dates: ImportDates, report: ImportReport) {
-  const schedulesByKey = new Map<string, TuitionSchedule>();
-  let academyCells: Pick<Row, "name" | "address"> = {};
+async function saveSchedules(
+  { db, report }: ImportTransaction,
+  sido: string,
+  incomingSchedules: TuitionSchedule[],
+): Promise<void> {
+  const storedSchedules = await listTuitionSchedules(db, sido);
+  const storedByKey = new Map(storedSchedules.map((schedule) => [schedule.matchKey, schedule]));
+  const mergedByKey = new Map<string, TuitionSchedule>();
 
-  function parseRow(row: Row) {
-    // Where an academy's cells are merged across its courses, only the first row has their text.
-    const isContinuation = !row.name && !row.address && Boolean(row.courseName);
-    if (!isContinuation) academyCells = { name: row.name, address: row.address };
-    return parseTuitionRow({ ...row, ...academyCells }, dates);
+  for (const incoming of incomingSchedules) {
+    const { matchKey, sourceDate, courses } = incoming;
+    const stored = storedByKey.get(matchKey);
+    if (stored && sourceDate === UNKNOWN_DATE && !isDeepStrictEqual(stored.courses, courses)) {
+      throw createUndatedFileError(`change the tuition of ${matchKey.replaceAll("|", " ")}`);
+    }
+    mergedByKey.set(matchKey, mergeSchedule(mergedByKey.get(matchKey) ?? stored, incoming));
   }
 
-  function addCourses(incoming: TuitionSchedule) {
-    const key = `${incoming.sido}|${incoming.matchKey}`;
-    const schedule = schedulesByKey.get(key) ?? { ...incoming, courses: [] };
-    schedule.courses.push(...incoming.courses);
-    schedule.sourceDate = getLaterDate(schedule.sourceDate, incoming.sourceDate);
-    schedulesByKey.set(key, schedule);
-  }
-
-  const reader = { requiredColumns: REQUIRED_TUITION_COLUMNS, parseRow, onValue: addCourses };
-  await readFileRows(path, reader, report);
-  return schedulesByKey;
+  const schedulesToWrite = [...mergedByKey.values()].filter(
+    (schedule) => !isDeepStrictEqual(schedule, storedByKey.get(schedule.matchKey)),
+  );
+  await upsertTuitionSchedules(db, schedulesToWrite);
+  const changedCount = schedulesToWrite.filter(({ matchKey }) => storedByKey.has(matchKey)).length;
+  report.countRecords({ addedCount: schedulesToWrite.length - changedCount, changedCount });
 }
 
-/** Imports education office tuition files, which have one row for each course. */
+/** Imports the course fees that an education office or the national service publishes. */
 export async function importTuition(
   context: ImportContext,
   paths: string[],
@@ -47,30 +50,27 @@ export async function importTuition(
   const report = new ImportReport(context.showProgress);
   const dates = getImportDates(context.clock, options);
 
-  const schedulesByKey = new Map<string, TuitionSchedule>();
+  const schedulesBySido = new Map<string, TuitionSchedule[]>();
   for (const path of paths) {
-    for (const [key, schedule] of await readSchedules(path, dates, report)) {
-      const previous = schedulesByKey.get(key);
-      if (!previous || previous.sourceDate <= schedule.sourceDate)
-        schedulesByKey.set(key, schedule);
+    for (const schedule of await readSchedules(path, dates, report)) {
+      appendToGroup(schedulesBySido, schedule.sido, schedule);
     }
   }
-  const schedulesBySido = groupItems(schedulesByKey.values(), (schedule) => schedule.sido);
+  report.checkValidRowCount();
 
   await runImportTransaction(context, report, async (transaction) => {
     for (const province of PROVINCES) {
       const schedules = schedulesBySido.get(province.sido);
       if (!schedules) continue;
 
-      for (const batch of splitIntoBatches(schedules)) {
-        report.countRecords(await upsertTuitionSchedules(transaction.db, batch));
-      }
+      await saveSchedules(transaction, province.sido, schedules);
       const records = await publishProvince(transaction, province);
-      const matchKeys = new Set(records.map((record) => record.matchKey));
-      const unmatchedCount = schedules.filter(({ matchKey }) => !matchKeys.has(matchKey)).length;
+      const listedKeys = new Set(records.map((record) => record.matchKey));
+      const importedKeys = [...new Set(schedules.map((schedule) => schedule.matchKey))];
+      const unmatchedCount = importedKeys.filter((matchKey) => !listedKeys.has(matchKey)).length;
       if (unmatchedCount > 0) {
         report.warnings.push(
-          `${unmatchedCount} of ${schedules.length} tuition schedules in ${province.sido} match ` +
+          `${unmatchedCount} of ${importedKeys.length} tuition schedules in ${province.sido} match ` +
             "no academy by name and address. They apply once the directory lists the academy.",
         );
       }

@@ -2,8 +2,15 @@ import { COLUMN_ALIASES, type Column, type Row } from "../files/columns.ts";
 import { SkippedRow } from "../files/readRows.ts";
 import { createAcademyMatchKey, parseAddress } from "../parsers/address.ts";
 import type { TuitionItem } from "../parsers/tuitionText.ts";
-import { isPlausibleFee, parseWholeNumber } from "../parsers/values.ts";
+import { isPlausibleFee, parseCount, parseWholeNumber } from "../parsers/values.ts";
 import { parseRowDate, type ImportDates } from "../sourceDate.ts";
+
+/** One file of the national service's export, which numbers a district's courses across files. */
+export interface ExportPart {
+  firstSerialNumber: number;
+  lastSerialNumber: number;
+  sourceDate: string;
+}
 
 /** A course as an education office registers it. The fee and minutes cover the whole period. */
 export interface OfficeCourse {
@@ -14,6 +21,8 @@ export interface OfficeCourse {
   periodMonths: number;
   periodDays: number;
   extras: TuitionItem[];
+  /** Set when the academy may have more courses in an adjacent part. */
+  part?: ExportPart;
 }
 
 /** All of one academy's courses in an education office file. */
@@ -21,10 +30,13 @@ export interface TuitionSchedule {
   sido: string;
   matchKey: string;
   courses: OfficeCourse[];
+  instructorCount: number | null;
   sourceDate: string;
 }
 
 export const REQUIRED_TUITION_COLUMNS: Column[] = ["name", "address", "fee"];
+
+const MAX_INSTRUCTOR_COUNT = 998;
 
 const EXTRA_COLUMNS: Column[] = [
   "textbookFee",
@@ -51,7 +63,13 @@ function parseExtras(row: Row): TuitionItem[] {
 }
 
 /** Reads "2개월14일" from one column, or the two numbers from a column each. */
-function parsePeriod({ period = "", periodMonths, periodDays }: Row) {
+function parsePeriod(row: Row) {
+  // The national service's export writes the whole period under the header for days.
+  const {
+    period = "",
+    periodMonths,
+    periodDays,
+  }: Row = row.periodDays?.includes("월") ? { period: row.periodDays } : row;
   return {
     periodMonths: parseWholeNumber(periodMonths ?? /^(\d+) ?(?:개?월|$)/.exec(period)?.[1]) ?? 0,
     periodDays: parseWholeNumber(periodDays ?? /(\d+) ?일/.exec(period)?.[1]) ?? 0,
@@ -81,5 +99,6 @@ export function parseTuitionRow(row: Row, dates: ImportDates): TuitionSchedule |
     ...parsePeriod(row),
     extras: parseExtras(row),
   };
-  return { sido: address.province.sido, matchKey, courses: [course], sourceDate };
+  const instructorCount = parseCount(row.instructorCount, MAX_INSTRUCTOR_COUNT);
+  return { sido: address.province.sido, matchKey, courses: [course], instructorCount, sourceDate };
 }

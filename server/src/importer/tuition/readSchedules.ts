@@ -1,0 +1,66 @@
+import type { Row } from "../files/columns.ts";
+import { readFileRows } from "../files/readRows.ts";
+import type { ImportReport } from "../ImportReport.ts";
+import { parseDate, parseWholeNumber } from "../parsers/values.ts";
+import { getLaterDate, UNKNOWN_DATE, type ImportDates } from "../sourceDate.ts";
+import { flattenExportRows } from "./flattenExportRows.ts";
+import { parseTuitionRow, REQUIRED_TUITION_COLUMNS, type TuitionSchedule } from "./tuitionRow.ts";
+
+/** Only the first and the last academy of an export can continue in another part. */
+function markExportPart(schedules: TuitionSchedule[], serialNumbers: number[]): void {
+  const firstSerialNumber = serialNumbers.at(0);
+  const lastSerialNumber = serialNumbers.at(-1);
+  if (!firstSerialNumber || !lastSerialNumber) return;
+
+  for (const { courses, sourceDate } of [...schedules.slice(0, 1), ...schedules.slice(-1)]) {
+    for (const course of courses) course.part = { firstSerialNumber, lastSerialNumber, sourceDate };
+  }
+}
+
+/** Returns one schedule for each academy of the file. */
+export async function readSchedules(path: string, dates: ImportDates, report: ImportReport) {
+  const schedulesByKey = new Map<string, TuitionSchedule>();
+  const exportSerialNumbers: number[] = [];
+  let academyCells: Pick<Row, "name" | "address"> = {};
+  let fileDate = UNKNOWN_DATE;
+
+  /** An export states no date of its own, but it is at least as recent as its latest fee change. */
+  function trackExportRow(row: Row) {
+    const feeDate = parseDate(row.feeDate);
+    if (feeDate && feeDate <= dates.today) fileDate = getLaterDate(fileDate, feeDate);
+    const serialNumber = parseWholeNumber(row.serialNumber);
+    if (serialNumber) exportSerialNumbers.push(serialNumber);
+  }
+
+  function parseRow(row: Row) {
+    if (row.feeDate !== undefined) trackExportRow(row);
+    // Where an academy's cells are merged across its courses, only the first row has their text.
+    const isContinuation = !row.name && !row.address && Boolean(row.courseName);
+    if (!isContinuation) academyCells = { name: row.name, address: row.address };
+    return parseTuitionRow({ ...row, ...academyCells }, dates);
+  }
+
+  function addCourses(incoming: TuitionSchedule) {
+    const key = `${incoming.sido}|${incoming.matchKey}`;
+    const schedule = schedulesByKey.get(key) ?? { ...incoming, courses: [] };
+    schedule.courses.push(...incoming.courses);
+    schedule.instructorCount ??= incoming.instructorCount;
+    schedule.sourceDate = getLaterDate(schedule.sourceDate, incoming.sourceDate);
+    schedulesByKey.set(key, schedule);
+    fileDate = getLaterDate(fileDate, incoming.sourceDate);
+  }
+
+  const reader = {
+    requiredColumns: REQUIRED_TUITION_COLUMNS,
+    flattenRows: flattenExportRows,
+    parseRow,
+    onValue: addCourses,
+  };
+  await readFileRows(path, reader, report);
+
+  const schedules = Array.from(schedulesByKey.values(), (schedule) =>
+    schedule.sourceDate === UNKNOWN_DATE ? { ...schedule, sourceDate: fileDate } : schedule,
+  );
+  markExportPart(schedules, exportSerialNumbers);
+  return schedules;
+}
