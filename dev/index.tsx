@@ -7,13 +7,18 @@ import { setUpBrowserPreview } from "./browserPreview";
 import { createBrowserServices } from "./createBrowserServices";
 import { DevPanel } from "./panel/DevPanel";
 import { addOfflineSwitch } from "./standIns/network";
+import { addSampleMap } from "./standIns/sampleMap";
 
 const isBrowser = Platform.OS === "web";
 if (isBrowser) setUpBrowserPreview();
 
 const services = isBrowser ? createBrowserServices() : createExpoServices();
 const App = createApp(
-  { ...services, network: addOfflineSwitch(services.network) },
+  {
+    ...services,
+    mapHost: addSampleMap(services.mapHost),
+    network: addOfflineSwitch(services.network),
+  },
   devApiConnection,
 );
 

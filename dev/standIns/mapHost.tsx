@@ -1,7 +1,8 @@
 import { Asset } from "expo-asset";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { mapPageHtml, tileArchiveAssetId } from "../../assets/map/generated";
-import type { MapHost, MapWebViewProps, TileArchive } from "../../src/services/mapHost";
+import { STREET_ATTRIBUTION, type MapHost, type MapWebViewProps } from "../../src/services/mapHost";
+import { createDownloadedArchive } from "./downloadedArchive";
 
 const BRIDGE_SCRIPT = `<script>window.ReactNativeWebView = { postMessage: (text) => parent.postMessage(text, "*") };</script>`;
 const FRAME_HTML = mapPageHtml.replace("<body>", `<body>${BRIDGE_SCRIPT}`);
@@ -35,19 +36,10 @@ function MapFrame({ ref, label, onMessage, onLoadError }: MapWebViewProps) {
   );
 }
 
-/** Downloads the whole archive once, because Metro's asset server ignores Range headers. */
-function createBlobArchive(assetId: number): TileArchive {
-  let blobPromise: Promise<Blob> | undefined;
-  return {
-    async readBytes(offset, length) {
-      blobPromise ??= fetch(Asset.fromModule(assetId).uri).then((response) => response.blob());
-      const blob = await blobPromise;
-      return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
-    },
-  };
-}
-
 export const browserMapHost: MapHost = {
   WebView: MapFrame,
-  tileArchive: tileArchiveAssetId === null ? null : createBlobArchive(tileArchiveAssetId),
+  tileArchive:
+    tileArchiveAssetId === null
+      ? null
+      : createDownloadedArchive(Asset.fromModule(tileArchiveAssetId).uri, STREET_ATTRIBUTION),
 };

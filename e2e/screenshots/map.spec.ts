@@ -25,6 +25,14 @@ test("search map", async ({ app, page, map, t, captureMap }) => {
   await expect(map.getMarkers("device")).toBeVisible();
   await captureMap("map-my-location");
 
+  await app.pressButton(t("map.zoomOut"));
+  await captureMap("map-neighborhood");
+
+  await app.pressButton(t("map.search.showList"));
+  await app.pressButton(t("map.search.showMap"));
+  await captureMap("map-restored");
+
+  await app.pressButton(t("map.zoomIn"));
   await app.pressButton(t("map.zoomIn"));
   await map.dragRight(40);
   await captureMap("map-search-this-area");

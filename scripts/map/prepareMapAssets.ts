@@ -29,7 +29,7 @@ export function prepareMapAssets(tilesPath: string | undefined): void {
   if (tilesPath) writeFileIfChanged(ARCHIVE_PATH, readTileArchive(tilesPath));
   else
     console.warn(
-      "The map shows only an outline. For streets, build a tile archive (docs/map.md) and set MAP_TILES_PATH.",
+      "The map shows sample towns in development and an outline in a release. For real streets, build a tile archive (docs/map.md) and set MAP_TILES_PATH.",
     );
 
   const moduleSource = `export const mapPageHtml = ${JSON.stringify(buildMapPage())};

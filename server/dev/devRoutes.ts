@@ -5,6 +5,7 @@ import { addAttendanceRoutes } from "./routes/attendance.ts";
 import { addBusinessRegistryRoutes } from "./routes/businessRegistry.ts";
 import { addPushRoutes } from "./routes/pushes.ts";
 import { addRosterRoutes } from "./routes/roster.ts";
+import { addSampleMapRoutes } from "./routes/sampleMap.ts";
 import { addSignInCodeRoutes } from "./routes/signInCodes.ts";
 import { addTestLoginRoutes } from "./routes/testLogins.ts";
 
@@ -15,6 +16,7 @@ export function createDevRouter(context: DevContext): Router {
   const router = Router().use(express.json());
   addTestLoginRoutes(router, context);
   addPushRoutes(router, context);
+  addSampleMapRoutes(router);
   addSignInCodeRoutes(router, context);
   addBusinessRegistryRoutes(router, context);
   addRosterRoutes(router, context);

@@ -13,7 +13,11 @@ export interface MapWebViewProps {
   onLoadError: () => void;
 }
 
+export const STREET_ATTRIBUTION = "© OpenMapTiles © OpenStreetMap contributors";
+
 export interface TileArchive {
+  /** Shown in the corner of the map. */
+  attribution: string;
   /** Returns fewer than `length` bytes at the end of the archive. */
   readBytes: (offset: number, length: number) => Promise<Uint8Array>;
 }

@@ -1,4 +1,5 @@
 import type { AcademyFields, CourseFields } from "../factories/academies.ts";
+import { createBuildingFinder } from "../sampleMap/buildings.ts";
 import { SAMPLE_NEIGHBORHOODS, type SampleNeighborhood } from "./directoryNeighborhoods.ts";
 import {
   ACADEMY_TEMPLATES,
@@ -24,17 +25,17 @@ const WEIGHTED_TEMPLATES = ACADEMY_TEMPLATES.flatMap((template) =>
 );
 
 function generateBuildings(random: SeededRandom, neighborhood: SampleNeighborhood) {
-  const { region, center, roadName, academyCount } = neighborhood;
+  const { center, academyCount } = neighborhood;
+  const findBuilding = createBuildingFinder(center);
   const addOffset = (degrees: number) =>
-    Number((degrees + random.getFloat(-1, 1) * NEIGHBORHOOD_RADIUS_DEGREES).toFixed(6));
-  return Array.from({ length: Math.ceil(academyCount / ACADEMIES_PER_BUILDING) }, (_, index) => ({
-    address: [region.sido, region.sigungu, roadName, 11 + index * 2].filter(Boolean).join(" "),
-    position: {
+    degrees + random.getFloat(-1, 1) * NEIGHBORHOOD_RADIUS_DEGREES;
+  return Array.from({ length: Math.ceil(academyCount / ACADEMIES_PER_BUILDING) }, () => {
+    const { address, lat, lng } = findBuilding({
       lat: addOffset(center.lat),
       lng: addOffset(center.lng),
-      positionPrecision: "building" as const,
-    },
-  }));
+    });
+    return { address, position: { lat, lng, positionPrecision: "building" as const } };
+  });
 }
 
 function generateCourses(

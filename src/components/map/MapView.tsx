@@ -61,7 +61,7 @@ export function MapView({
   const scene = {
     scheme: useThemeScheme(),
     language: i18n.language,
-    hasTileArchive: mapHost.tileArchive !== null,
+    tileAttribution: mapHost.tileArchive?.attribution ?? null,
     outlineNotice: t("map.outlineNotice"),
     bottomInset,
     markers,

@@ -1,9 +1,10 @@
 import { Asset } from "expo-asset";
 import { File, FileMode } from "expo-file-system";
-import type { TileArchive } from "../mapHost";
+import { STREET_ATTRIBUTION, type TileArchive } from "../mapHost";
 
 export function createTileArchive(assetId: number): TileArchive {
   return {
+    attribution: STREET_ATTRIBUTION,
     async readBytes(offset, length) {
       // Android copies the asset out of the APK on the first call; later calls resolve at once.
       const { localUri } = await Asset.fromModule(assetId).downloadAsync();

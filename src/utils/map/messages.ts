@@ -15,7 +15,12 @@ const boundsSchema = v.object({
   east: v.number(),
 });
 const cameraSchema = v.union([
-  v.object({ center: pointSchema, zoom: v.number() }),
+  v.object({
+    center: pointSchema,
+    zoom: v.number(),
+    /** The inset above which `center` is centered. Defaults to the scene's. */
+    bottomInset: v.optional(v.number()),
+  }),
   v.object({ bounds: boundsSchema }),
 ]);
 const viewportSchema = v.object({ center: pointSchema, zoom: v.number(), bounds: boundsSchema });
@@ -48,7 +53,8 @@ const circleSchema = v.object({
 const sceneSchema = v.object({
   scheme: v.picklist(["light", "dark"]),
   language: v.string(),
-  hasTileArchive: v.boolean(),
+  /** Null without a tile archive. */
+  tileAttribution: v.nullable(v.string()),
   /** Replaces the attribution when the page draws the outline map. */
   outlineNotice: v.string(),
   bottomInset: v.number(),

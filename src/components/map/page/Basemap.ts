@@ -15,15 +15,16 @@ export class Basemap {
     this.layers = layerGroup().addTo(map);
   }
 
-  async applyScene({ scheme, language, hasTileArchive, outlineNotice }: MapScene): Promise<void> {
+  async applyScene({ scheme, language, tileAttribution, outlineNotice }: MapScene): Promise<void> {
     const styleKey = `${scheme}/${language}`;
     if (styleKey === this.styleKey) return;
     this.styleKey = styleKey;
 
     const palette = PALETTE_BY_SCHEME[scheme];
-    const streetLayer = hasTileArchive
-      ? await createStreetLayer(this.archive, palette).catch(() => null)
-      : null;
+    const streetLayer =
+      tileAttribution !== null
+        ? await createStreetLayer(this.archive, palette, tileAttribution).catch(() => null)
+        : null;
     this.layers.clearLayers().addLayer(streetLayer ?? createOutlineLayer(palette, outlineNotice));
   }
 }

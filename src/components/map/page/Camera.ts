@@ -21,7 +21,8 @@ export class Camera {
       });
       return;
     }
-    const centerPixel = this.map.project(camera.center, camera.zoom).add([0, this.bottomInset / 2]);
+    const { bottomInset = this.bottomInset } = camera;
+    const centerPixel = this.map.project(camera.center, camera.zoom).add([0, bottomInset / 2]);
     this.map.setView(this.map.unproject(centerPixel, camera.zoom), camera.zoom);
   }
 

@@ -1,10 +1,12 @@
 import { divIcon, DomUtil, Marker, type Map as LeafletMap } from "leaflet";
-import type { MapMarker } from "../../../utils/map/messages";
+import type { MapMarker, MapScene } from "../../../utils/map/messages";
 import { clusterMarkers, type MarkerGroup } from "./clusterMarkers";
+import { positionDongBubbles } from "./positionDongBubbles";
 
 function getZIndexOffset({ kind, isSelected }: MapMarker): number {
-  if (isSelected || kind === "device") return 2000;
-  return kind === "dong" ? 1000 : 0;
+  // Where the view has no room for a dong's bubble, it stays under the other markers.
+  if (kind === "dong") return -2000;
+  return isSelected || kind === "device" ? 2000 : 0;
 }
 
 /** Returns "서울" for a cluster of one region, and "서울 +2" for one of three. */
@@ -32,6 +34,7 @@ function createMarkerElement(marker: MapMarker): HTMLElement {
 
 export class MarkerLayer {
   private markers: MapMarker[] = [];
+  private bottomInset = 0;
   /** Keyed by content, so that an update leaves unchanged markers in the document. */
   private drawnMarkers = new Map<string, Marker>();
 
@@ -42,7 +45,8 @@ export class MarkerLayer {
     map.on("zoomend", () => this.drawMarkers());
   }
 
-  setMarkers(markers: MapMarker[]): void {
+  applyScene({ markers, bottomInset }: MapScene): void {
+    this.bottomInset = bottomInset;
     this.markers = markers;
     this.map.whenReady(() => this.drawMarkers());
   }
@@ -56,6 +60,7 @@ export class MarkerLayer {
       previousMarkers.delete(key);
     }
     for (const marker of previousMarkers.values()) marker.remove();
+    positionDongBubbles(this.map.getContainer(), this.bottomInset);
   }
 
   private addMarker(group: MarkerGroup): Marker {

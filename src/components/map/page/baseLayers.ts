@@ -8,10 +8,12 @@ import type { Palette } from "./palette";
 /** Defined at build time by scripts/map/buildMapPage.ts. */
 declare const LAND_RINGS: LatLngTuple[][];
 
-const STREET_ATTRIBUTION = "© OpenMapTiles © OpenStreetMap contributors";
-
 /** Rejects when the archive's header cannot be read. */
-export async function createStreetLayer(archive: PMTiles, palette: Palette): Promise<Layer> {
+export async function createStreetLayer(
+  archive: PMTiles,
+  palette: Palette,
+  attribution: string,
+): Promise<Layer> {
   const header = await archive.getHeader();
   const layer = leafletLayer({
     url: archive,
@@ -19,7 +21,7 @@ export async function createStreetLayer(archive: PMTiles, palette: Palette): Pro
     backgroundColor: palette.land,
     paintRules: createPaintRules(palette),
     labelRules: createLabelRules(palette),
-    attribution: STREET_ATTRIBUTION,
+    attribution,
     lang: "ko",
   });
   // The declared return type of leafletLayer omits its base class.

@@ -61,7 +61,7 @@ export function startMap(container: HTMLElement): void {
   function applyScene(scene: MapScene) {
     applyDocumentStyle(scene);
     void basemap.applyScene(scene);
-    markerLayer.setMarkers(scene.markers);
+    markerLayer.applyScene(scene);
     circleLayer.clearLayers();
     for (const sceneCircle of scene.circles) circleLayer.addLayer(createCircle(sceneCircle));
 

@@ -66,6 +66,28 @@ describe("the search map", () => {
     expect(getLastQuery("listMarkers")).toEqual({ ...SONGPA, ...BOUNDS, subject: ["math"] });
   });
 
+  it("restores its camera after the list was shown", async () => {
+    updateSearch({ region: SONGPA });
+    await renderMap();
+
+    await pressButton("Show list");
+    await pressButton("Show map");
+    sendFromPage({ type: "ready" });
+
+    expect(listCameraMoves().at(-1).camera).toEqual({ center: POINT, zoom: 15, bottomInset: 0 });
+  });
+
+  it("opens on a region that was picked while the list was shown", async () => {
+    await renderMap();
+    await pressButton("Show list");
+
+    act(() => updateSearch({ region: SONGPA }));
+    await pressButton("Show map");
+    sendFromPage({ type: "ready" });
+
+    await waitFor(() => expect(listCameraMoves().at(-1).camera).toEqual({ bounds: BOUNDS }));
+  });
+
   it("moves the camera to a picked region", async () => {
     await renderMap();
 

@@ -29,8 +29,10 @@ export function SearchMap({ trayHeight, onShowList }: SearchMapProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const criteria = useSearchCriteria();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = trayHeight + footerHeight;
   const { bounds, markerRegion, hasMovedSinceSearch, searchArea, moveAndSearch, mapProps } =
-    useSearchArea(criteria.region);
+    useSearchArea(criteria.region, bottomInset);
   const markerCriteria = { ...criteria, region: markerRegion };
   const markerQuery = useMarkers(createFilterQuery(markerCriteria), bounds);
   const results = markerQuery.data?.items ?? [];
@@ -38,7 +40,6 @@ export function SearchMap({ trayHeight, onShowList }: SearchMapProps) {
   const device = useDeviceMarker((center) =>
     moveAndSearch({ center, zoom: MAP_ZOOM.neighborhood }),
   );
-  const [footerHeight, setFooterHeight] = useState(0);
 
   function dismissOverlays() {
     Keyboard.dismiss();
@@ -55,7 +56,7 @@ export function SearchMap({ trayHeight, onShowList }: SearchMapProps) {
         ...device.markers,
       ]}
       circles={device.circles}
-      bottomInset={trayHeight + footerHeight}
+      bottomInset={bottomInset}
       controls={
         <MapButton icon="locate" label={t("map.myLocation")} onPress={device.locateDevice} />
       }

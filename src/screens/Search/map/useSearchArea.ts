@@ -4,6 +4,7 @@ import type { MapViewHandle } from "../../../components/map/MapView";
 import type { MapBounds, MapCamera, MapViewport } from "../../../utils/map/messages";
 import { useFetchEnclosingRegion } from "../../../hooks/api/useMarkers";
 import { updateSearch } from "../../../state/search";
+import { findSearchMapView, setSearchMapView } from "../../../state/searchMapView";
 import { reportError } from "../../../state/toast";
 import type { Region } from "../../../utils/directory/regions";
 import { useRegionCamera } from "./useRegionCamera";
@@ -15,26 +16,37 @@ interface AreaSearch {
 }
 
 /** Links the camera and the region: picking a region moves the map, and an area search sets the region. */
-export function useSearchArea(region: Region) {
+export function useSearchArea(region: Region, bottomInset: number) {
+  const [restoredView] = useState(() => findSearchMapView(region));
   const mapRef = useRef<MapViewHandle>(null);
   const fetchEnclosingRegion = useFetchEnclosingRegion();
   const regionCamera = useRegionCamera(region);
   const [bounds, setBounds] = useState<MapBounds | null>(null);
-  const [regionAtLastDrag, setRegionAtLastDrag] = useState<Region | null>(null);
+  const [camera, setCamera] = useState<MapCamera | null>(null);
+  const [regionAtLastDrag, setRegionAtLastDrag] = useState(
+    restoredView?.hasMovedSinceSearch ? region : null,
+  );
   const [areaSearch, setAreaSearch] = useState<AreaSearch | null>(null);
-  const areaSearchRegionRef = useRef<Region | null>(null);
+  // The camera does not move to this region: an area search set it, or its view was restored.
+  const framedRegionRef = useRef(restoredView?.region);
   const searchesNextViewportRef = useRef(false);
 
   useEffect(() => {
-    if (regionCamera && region !== areaSearchRegionRef.current)
+    if (regionCamera && region !== framedRegionRef.current)
       mapRef.current?.moveCamera(regionCamera);
   }, [region, regionCamera]);
+
+  const hasMovedSinceSearch = regionAtLastDrag === region;
+  useEffect(() => {
+    const isRegionFramed = regionCamera !== null || region === framedRegionRef.current;
+    if (camera && isRegionFramed) setSearchMapView({ region, camera, hasMovedSinceSearch });
+  }, [region, regionCamera, camera, hasMovedSinceSearch]);
 
   async function searchArea(areaBounds: MapBounds) {
     setAreaSearch({ bounds: areaBounds, region });
     try {
       const enclosingRegion = await fetchEnclosingRegion(areaBounds);
-      areaSearchRegionRef.current = enclosingRegion;
+      framedRegionRef.current = enclosingRegion;
       setAreaSearch({ bounds: areaBounds, region: enclosingRegion });
       updateSearch({ region: enclosingRegion });
     } catch (error) {
@@ -50,6 +62,7 @@ export function useSearchArea(region: Region) {
 
   function handleViewportChange(viewport: MapViewport) {
     setBounds(viewport.bounds);
+    setCamera({ center: viewport.center, zoom: viewport.zoom, bottomInset });
     if (searchesNextViewportRef.current) searchArea(viewport.bounds).catch(reportError);
     searchesNextViewportRef.current = false;
   }
@@ -59,12 +72,12 @@ export function useSearchArea(region: Region) {
     bounds,
     // The enclosing region excludes no academy in the searched view, so its markers need not wait.
     markerRegion: isSearchedView ? {} : region,
-    hasMovedSinceSearch: regionAtLastDrag === region,
+    hasMovedSinceSearch,
     searchArea,
     moveAndSearch,
     mapProps: {
       ref: mapRef,
-      initialCamera: regionCamera ?? COUNTRY_CAMERA,
+      initialCamera: restoredView?.camera ?? regionCamera ?? COUNTRY_CAMERA,
       onViewportChange: handleViewportChange,
       onDrag: () => setRegionAtLastDrag(region),
     },
