@@ -79,6 +79,7 @@ test("a second account sees nothing of the first", async ({ app, page, server, t
     courseId: null,
     hours: null,
     coveredHours: null,
+    quotedFeeKRW: null,
     addedExtras: [],
   };
   await server.callApi(parent, "addFavorite", { path: { academyId: academy.id } });

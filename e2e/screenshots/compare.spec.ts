@@ -36,6 +36,12 @@ test("compare", async ({ app, page, t, captureScreen, screenshotDirectory }) => 
   await captureScreen("compare-hours-sheet");
   await directory.submitSheet();
 
+  await pressCell(t("compare.rows.fee"), 2);
+  await page.getByLabel(t("compare.quote.fee")).fill("280000");
+  await page.getByLabel(t("compare.quote.hours")).fill("17.25");
+  await captureScreen("compare-quote-sheet");
+  await directory.submitSheet();
+
   await pressCell(t("compare.rows.addedExtras"), 1);
   await directory.sheet.getByRole("radio").last().click();
   await page.getByLabel(t("compare.extras.amount")).fill("30000");
@@ -92,4 +98,38 @@ test("compare offline", async ({ app, page, t, captureScreen }) => {
   await app.openTab("Compare");
   await expect(page.getByRole("table")).toBeVisible();
   await captureScreen("compare-offline-one");
+});
+
+test("compare after signing in with another comparison", async ({
+  app,
+  page,
+  server,
+  t,
+  captureScreen,
+}) => {
+  const { parent } = await server.createFamily();
+  const academies = await Promise.all(ACADEMY_NAMES.map((name) => getSampleAcademy(server, name)));
+  const createEntries = (hours) =>
+    academies.map(({ id, price }) => ({
+      academyId: id,
+      courseId: price?.course.id ?? null,
+      hours,
+      coveredHours: null,
+      quotedFeeKRW: null,
+      addedExtras: [],
+    }));
+  await server.callApi(parent, "saveComparison", { body: { entries: createEntries(12) } });
+  await page.addInitScript(
+    (entries) =>
+      localStorage.setItem("comparison", JSON.stringify({ version: 2, state: { entries } })),
+    createEntries(20).slice(0, 2),
+  );
+  await app.launch({ user: parent });
+  await expect(page.getByRole("dialog").getByText(ACADEMY_NAMES[2])).toBeVisible();
+  await captureScreen("compare-conflict-sheet");
+
+  await app.pressButton(t("compare.conflict.later"));
+  await app.openTab("Compare");
+  await expect(page.getByText(t("compare.conflict.banner"), { exact: true })).toBeVisible();
+  await captureScreen("compare-conflict-postponed");
 });

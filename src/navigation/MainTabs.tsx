@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { ComparisonConflictSheet } from "../screens/Compare/conflict/ComparisonConflictSheet";
 import { CompareScreen } from "../screens/Compare";
 import { GuestHomeScreen } from "../screens/GuestHome";
 import { MoreScreen } from "../screens/More";
@@ -31,16 +32,19 @@ export function MainTabs() {
   const initialRouteName = role === "student" || role === "director" ? "Home" : "Search";
 
   return (
-    <Tabs.Navigator
-      initialRouteName={initialRouteName}
-      backBehavior="initialRoute"
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tabs.Screen name="Search" component={SearchScreen} />
-      <Tabs.Screen name="Compare" component={CompareScreen} />
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        initialRouteName={initialRouteName}
+        backBehavior="initialRoute"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tabs.Screen name="Search" component={SearchScreen} />
+        <Tabs.Screen name="Compare" component={CompareScreen} />
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="More" component={MoreScreen} />
+      </Tabs.Navigator>
+      <ComparisonConflictSheet />
+    </>
   );
 }

@@ -9,13 +9,27 @@ export interface ComparisonEntry {
   courseId: string | null;
   /** The assumed hours a month. Null uses the hours that the fee covers. */
   hours: number | null;
-  /** The hours that the fee covers, for a course that lists none. */
+  /** The hours that a quoted fee, or a listed fee without hours, covers. */
   coveredHours: number | null;
+  /** The monthly fee that the academy quoted to the user. It replaces the listed fee. */
+  quotedFeeKRW: number | null;
   addedExtras: { label: string; amountKRW: number }[];
 }
 
+type Version1Entry = Omit<ComparisonEntry, "quotedFeeKRW">;
+
+export function migrateComparisonEntry(entry: Version1Entry): ComparisonEntry {
+  return { quotedFeeKRW: null, ...entry };
+}
+
+function migrateComparison(storedState: unknown) {
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-type-assertion -- version 1 of this store wrote storedState.
+  const { entries } = storedState as { entries: Version1Entry[] };
+  return { entries: entries.map(migrateComparisonEntry) };
+}
+
 export const useComparisonStore = createPersistedStore<{ entries: ComparisonEntry[] }>(
-  { name: "comparison", version: 1 },
+  { name: "comparison", version: 2, migrate: migrateComparison },
   { entries: [] },
 );
 
@@ -27,6 +41,10 @@ export function useIsCompared(academyId: string): boolean {
   return useComparisonStore((state) =>
     state.entries.some((entry) => entry.academyId === academyId),
   );
+}
+
+export function findComparisonEntry(academyId: string): ComparisonEntry | undefined {
+  return useComparisonStore.getState().entries.find((entry) => entry.academyId === academyId);
 }
 
 export function replaceComparisonEntries(entries: ComparisonEntry[]): void {

@@ -1,7 +1,9 @@
 import { t } from "i18next";
 import type { Schemas } from "../api/types";
 import type { ComparisonColumn } from "../utils/comparison/columns";
+import { hasEnteredValues } from "../utils/comparison/entries";
 import {
+  findComparisonEntry,
   insertComparisonEntry,
   MAX_COMPARED_ACADEMIES,
   removeComparisonEntry,
@@ -13,6 +15,9 @@ import { saveComparisonSnapshot } from "./comparisonSnapshots";
 import { showErrorToast, showSuccessToast } from "./toast";
 
 export type ComparableAcademy = Pick<Schemas["AcademyCard"], "id" | "name" | "price">;
+
+/** Entered hours and a quoted fee describe one course, so choosing another resets them. */
+const EMPTY_COURSE_VALUES = { hours: null, coveredHours: null, quotedFeeKRW: null };
 
 export function showComparisonLimit(): void {
   showErrorToast(t("compare.limit", { count: MAX_COMPARED_ACADEMIES }));
@@ -26,8 +31,7 @@ export function addToComparison(
   const isInserted = insertComparisonEntry({
     academyId: academy.id,
     courseId: course?.id ?? null,
-    hours: null,
-    coveredHours: null,
+    ...EMPTY_COURSE_VALUES,
     addedExtras: [],
   });
   if (isInserted)
@@ -48,14 +52,9 @@ export function removeFromComparisonWithUndo(entry: ComparisonEntry): void {
   });
 }
 
-function hasEnteredValues({ hours, coveredHours, addedExtras }: ComparisonEntry): boolean {
-  return hours !== null || coveredHours !== null || addedExtras.length > 0;
-}
-
 /** A second press restores an unedited entry, so only one with entered values needs undo. */
 export function deselectComparedAcademy(academyId: string): void {
-  const { entries } = useComparisonStore.getState();
-  const entry = entries.find((candidate) => candidate.academyId === academyId);
+  const entry = findComparisonEntry(academyId);
   if (entry && hasEnteredValues(entry)) removeFromComparisonWithUndo(entry);
   else removeComparisonEntry(academyId);
 }
@@ -69,10 +68,27 @@ export function setComparedCourse(
   updateComparisonEntry(entry.academyId, { courseId: course?.id ?? null });
 }
 
-/** Entered hours describe one course, so choosing another discards them. */
 export function switchComparedCourse(column: ComparisonColumn, course: Schemas["Course"]): void {
   if (course.id !== column.course?.id) {
-    updateComparisonEntry(column.entry.academyId, { hours: null, coveredHours: null });
+    updateComparisonEntry(column.entry.academyId, EMPTY_COURSE_VALUES);
   }
   setComparedCourse(column, course);
+}
+
+/** Applies a course that was chosen outside the table to its academy's column, if there is one. */
+export function switchComparedCourseWithUndo(academy: Schemas["Academy"], courseId: string): void {
+  const entry = findComparisonEntry(academy.id);
+  if (!entry || entry.courseId === courseId) return;
+
+  function applyEntry(nextEntry: ComparisonEntry) {
+    const course = academy.courses.find(({ id }) => id === nextEntry.courseId) ?? null;
+    saveComparisonSnapshot({ academyId: academy.id, academyName: academy.name, course });
+    updateComparisonEntry(academy.id, nextEntry);
+  }
+
+  applyEntry({ ...entry, ...EMPTY_COURSE_VALUES, courseId });
+  showSuccessToast(t("compare.course.switched"), {
+    label: t("common.undo"),
+    onPress: () => applyEntry(entry),
+  });
 }

@@ -11,6 +11,7 @@ const createEntries = (...academyIds) =>
     courseId: null,
     hours: null,
     coveredHours: null,
+    quotedFeeKRW: null,
     addedExtras: [],
   }));
 const getLocalIds = () => useComparisonStore.getState().entries.map((entry) => entry.academyId);
@@ -34,7 +35,7 @@ describe("the comparison", () => {
   it("keeps a guest's selection first when it is merged at sign-in", async () => {
     replaceComparisonEntries(createEntries("a", "b"));
 
-    await signInWithSavedComparison("c", "b", "d", "e");
+    await signInWithSavedComparison("b", "c", "d");
 
     await waitFor(() => expect(getSavedIds()).toEqual(["a", "b", "c", "d"]));
   });

@@ -5,13 +5,16 @@ import { queryClient } from "../cache/queryClient";
 import { createAcademyQuery } from "../cache/academyQuery";
 import {
   MAX_COMPARED_ACADEMIES,
+  migrateComparisonEntry,
   replaceComparisonEntries,
   useComparisonStore,
   type ComparisonEntry,
 } from "../state/comparison";
+import { clearComparisonConflict, useComparisonConflictStore } from "../state/comparisonConflict";
 import { createPersistedStore } from "../state/createPersistedStore";
 import { removeEdits, useQueuedEditsStore, type QueuedEdit } from "../state/queuedEdits";
 import { useSessionStore } from "../state/session";
+import { mergeEntries } from "../utils/comparison/entries";
 import { enqueueEdit } from "./editQueue";
 
 /** `userId` is the account whose comparison is on this phone, or null while it is a guest's. */
@@ -30,13 +33,9 @@ function isComparisonEdit(edit: QueuedEdit, userId: string): edit is QueuedEdit<
 function findPendingEntries(userId: string): ComparisonEntry[] | undefined {
   const { edits } = useQueuedEditsStore.getState();
   const edit = edits.find((candidate) => isComparisonEdit(candidate, userId));
-  return edit?.status === "pending" ? edit.input.body.entries : undefined;
-}
-
-function mergeEntries(guestEntries: ComparisonEntry[], savedEntries: ComparisonEntry[]) {
-  const guestIds = guestEntries.map((entry) => entry.academyId);
-  const otherEntries = savedEntries.filter((entry) => !guestIds.includes(entry.academyId));
-  return [...guestEntries, ...otherEntries].slice(0, MAX_COMPARED_ACADEMIES);
+  return edit?.status === "pending"
+    ? edit.input.body.entries.map(migrateComparisonEntry)
+    : undefined;
 }
 
 /** Loads the academies that were added on another phone, before the Compare tab needs them. */
@@ -61,6 +60,24 @@ export function startSavingComparison(): () => void {
   });
 }
 
+/** Makes `entries` the comparison of the signed-in account, in place of the guest's. */
+export function adoptComparison(entries: ComparisonEntry[]): void {
+  clearComparisonConflict();
+  ownerStore.setState({ userId: useSessionStore.getState().session?.userId ?? null });
+  replaceComparisonEntries(entries);
+}
+
+/** Without a merge that loses nothing, neither comparison changes until the user chooses. */
+function mergeGuestComparison(userId: string, savedEntries: ComparisonEntry[]): void {
+  const guestEntries = useComparisonStore.getState().entries;
+  const entries =
+    guestEntries.length > 0
+      ? mergeEntries(guestEntries, savedEntries, MAX_COMPARED_ACADEMIES)
+      : savedEntries;
+  if (entries) adoptComparison(entries);
+  else useComparisonConflictStore.setState({ userId, savedEntries });
+}
+
 /** Shows the comparison of `userId`. The first load adds it to what they selected as a guest. */
 export async function loadComparison(userId: string): Promise<void> {
   const entriesBeforeRequest = useComparisonStore.getState().entries;
@@ -70,10 +87,7 @@ export async function loadComparison(userId: string): Promise<void> {
   const { entries } = useComparisonStore.getState();
   loadedEntries = savedEntries;
   if (ownerStore.getState().userId === null) {
-    ownerStore.setState({ userId });
-    replaceComparisonEntries(
-      entries.length > 0 ? mergeEntries(entries, savedEntries) : savedEntries,
-    );
+    mergeGuestComparison(userId, savedEntries);
   } else if (entries === entriesBeforeRequest && hashKey(entries) !== hashKey(savedEntries)) {
     replaceComparisonEntries(savedEntries);
   }
@@ -82,8 +96,11 @@ export async function loadComparison(userId: string): Promise<void> {
 
 /** Removes the comparison from this phone if it belongs to an account that is not signed in. */
 export function clearOtherAccountComparison(): void {
+  const { session } = useSessionStore.getState();
+  if (useComparisonConflictStore.getState().userId !== session?.userId) clearComparisonConflict();
+
   const { userId } = ownerStore.getState();
-  if (userId === null || userId === useSessionStore.getState().session?.userId) return;
+  if (userId === null || userId === session?.userId) return;
   ownerStore.setState({ userId: null });
   replaceComparisonEntries([]);
 }

@@ -12,6 +12,7 @@ export function buildComparisonEntry(
     courseId,
     hours: null,
     coveredHours: null,
+    quotedFeeKRW: null,
     addedExtras: [],
     ...overrides,
   };

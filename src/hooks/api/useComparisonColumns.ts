@@ -1,14 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQueries } from "@tanstack/react-query";
 import { hasErrorCode, isTransientError } from "../../api/errors";
-import { useComparisonStore } from "../../state/comparison";
+import type { ComparisonEntry } from "../../state/comparison";
 import { useComparisonSnapshotStore } from "../../state/comparisonSnapshots";
 import { resolveColumn } from "../../utils/comparison/columns";
 import { createAcademyQuery } from "../../cache/academyQuery";
 
-/** The comparison's columns: at once from the snapshots, then from the current listings. */
-export function useComparisonColumns() {
-  const entries = useComparisonStore((state) => state.entries);
+/** The columns of `entries`: at once from the snapshots, then from the current listings. */
+export function useComparisonColumns(entries: ComparisonEntry[]) {
   const snapshots = useComparisonSnapshotStore((state) => state.snapshots);
   // A tab stays mounted, so subscribing on focus is what refreshes stale listings on each visit.
   const queries = useQueries({

@@ -3,7 +3,7 @@ import type { Translation } from "../Translation";
 
 export const compare: Translation<typeof ko.compare> = {
   title: "Compare tuition",
-  subtitle: "Monthly cost, extras included",
+  subtitle: "Class fees plus known extras",
   toggle: "Compare",
   toggleLabel: "Add {{name}} to compare",
   limit: "You can compare up to {{count}}.",
@@ -31,11 +31,30 @@ export const compare: Translation<typeof ko.compare> = {
   },
   lowest: "Lowest",
   partial: "partial",
-  partialHint: "A total is partial when the class hours are unknown. Enter them to rank it too.",
+  partialHint:
+    "A total is partial when the fee or the hours are unknown. Enter them to rank it too.",
   currencyNote: "In KRW",
+  approximateAmount: "~{{amount}}",
+  reset: "Reset",
+  notes: {
+    entered: "* Entered by you, not from the listing.",
+    approximate: "~ Approximate, so rate × hours may differ a little from the fee.",
+    textbooks: "Textbooks aren't in a total unless the table shows them.",
+  },
   course: {
     label: "Course at {{name}}: {{course}}",
     title: "Course to compare",
+    switched: "Compare now uses this course.",
+  },
+  quote: {
+    label: "Class fee at {{name}}: {{fee}}",
+    enter: "Enter",
+    title: "Quoted fee",
+    fee: "Fee a month",
+    listedHint: "Compared in place of the listed {{fee}}.",
+    unlistedHint: "What the academy told you. It shows only in your comparison.",
+    hours: "Hours that this fee covers",
+    hoursHint: "Optional. With the hours, this academy is ranked too.",
   },
   hours: {
     label: "Hours a month at {{name}}: {{hours}}",
@@ -47,7 +66,6 @@ export const compare: Translation<typeof ko.compare> = {
     assumedHint: "Leave this empty to use the same hours.",
     listedHint: "Leave this empty to use the listed {{hours}}.",
     unit: "hours",
-    reset: "Reset",
   },
   extras: {
     label: "Your extras for {{name}}",
@@ -78,6 +96,20 @@ export const compare: Translation<typeof ko.compare> = {
     unavailable_one: "1 academy couldn't be loaded yet.",
     deletedAcademy: "Removed listing",
   },
+  conflict: {
+    title: "Which ones to keep?",
+    message:
+      "Your account has another comparison. Choose up to {{count}}. The rest are removed, with the values you entered for them.",
+    guest: "Added on this phone",
+    saved: "Saved in your account",
+    edited: "Your values",
+    unloadedAcademy: "Academy not loaded yet",
+    keep: "Keep {{count}}",
+    later: "Later",
+    banner: "Your account has another comparison.",
+    bannerCaption: "Until you choose, this one stays only on this phone.",
+    choose: "Choose",
+  },
   yearly: {
     gap: "{{amount}} apart in a year",
     noGap: "The same cost in a year",
@@ -90,7 +122,6 @@ export const compare: Translation<typeof ko.compare> = {
     brand: "Hakwongil",
     fileName: "Tuition comparison {{date}}",
     formula: "Monthly total = hourly rate × hours a month + extras",
-    enteredNote: "* Assumed hours, not from the listing.",
     partialNote: "A partial total has no hourly rate. It adds the known amounts and isn't ranked.",
   },
 };

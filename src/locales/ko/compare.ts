@@ -1,6 +1,6 @@
 export const compare = {
   title: "학원비 비교",
-  subtitle: "교재비까지 더한 한 달 비용이에요",
+  subtitle: "수업료와 추가 비용을 더한 금액이에요",
   toggle: "비교",
   toggleLabel: "{{name}} 비교에 담기",
   limit: "최대 {{count}}곳까지 비교할 수 있어요.",
@@ -28,11 +28,29 @@ export const compare = {
   },
   lowest: "최저",
   partial: "일부 금액",
-  partialHint: "수업 시간을 모르는 곳은 일부 금액만 보여요. 시간을 입력하면 함께 비교해 드려요.",
+  partialHint: "수업료나 시간을 모르는 곳은 일부 금액만 보여요. 입력하면 함께 비교해 드려요.",
   currencyNote: "단위: 원",
+  approximateAmount: "약 {{amount}}",
+  reset: "처음 값으로",
+  notes: {
+    entered: "* 표시는 직접 입력한 값이에요.",
+    approximate: "‘약’은 어림한 값이라 곱하면 수업료와 조금 다를 수 있어요.",
+    textbooks: "표에 없는 교재비는 합계에 들어 있지 않아요.",
+  },
   course: {
     label: "{{name}} 수업: {{course}}",
     title: "비교할 수업 고르기",
+    switched: "비교표도 이 수업으로 바꿨어요.",
+  },
+  quote: {
+    label: "{{name}} 수업료: {{fee}}",
+    enter: "입력",
+    title: "안내받은 수업료",
+    fee: "한 달 수업료",
+    listedHint: "등록된 {{fee}} 대신 이 금액으로 비교해요.",
+    unlistedHint: "학원에서 들은 금액을 적어 주세요. 내 비교표에만 보여요.",
+    hours: "이 수업료에 포함된 시간",
+    hoursHint: "몰라도 괜찮아요. 시간까지 적으면 순위에 넣어 드려요.",
   },
   hours: {
     label: "{{name}} 월 수업 시간: {{hours}}",
@@ -44,7 +62,6 @@ export const compare = {
     assumedHint: "비워 두면 위와 같은 시간으로 계산해요.",
     listedHint: "비워 두면 등록된 {{hours}}으로 계산해요.",
     unit: "시간",
-    reset: "처음 값으로",
   },
   extras: {
     label: "{{name}} 추가 비용 입력",
@@ -74,6 +91,20 @@ export const compare = {
     unavailable: "{{count}}곳은 아직 불러오지 못했어요.",
     deletedAcademy: "없어진 학원",
   },
+  conflict: {
+    title: "어느 학원을 남길까요?",
+    message:
+      "계정에 저장해 둔 비교가 따로 있어요. {{count}}곳까지 골라 주세요. 고르지 않은 곳은 입력한 값과 함께 비교에서 빠져요.",
+    guest: "이 휴대폰에서 담은 학원",
+    saved: "계정에 저장된 학원",
+    edited: "직접 입력",
+    unloadedAcademy: "아직 불러오지 못한 학원",
+    keep: "{{count}}곳 남기기",
+    later: "나중에",
+    banner: "계정에 저장된 비교가 따로 있어요.",
+    bannerCaption: "고르기 전까지 이 비교는 휴대폰에만 저장돼요.",
+    choose: "고르기",
+  },
   yearly: {
     gap: "1년이면 {{amount}} 차이",
     noGap: "1년 비용이 같아요",
@@ -85,7 +116,6 @@ export const compare = {
     brand: "학원길",
     fileName: "학원비 비교 {{date}}",
     formula: "월 합계 = 시간당 학원비 × 월 수업 시간 + 기타 비용",
-    enteredNote: "* 직접 입력한 시간이에요.",
     partialNote: "일부 금액: 시간당 학원비를 몰라 아는 금액만 더했고, 순위에서 뺐어요.",
   },
 };

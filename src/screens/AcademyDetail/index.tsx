@@ -7,6 +7,7 @@ import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { useAcademy } from "../../hooks/api/useAcademies";
 import { useFavorites } from "../../hooks/api/useFavorites";
 import { useQuestions, useReviews } from "../../hooks/api/usePosts";
+import { switchComparedCourseWithUndo } from "../../state/comparisonActions";
 import type { ScreenProps } from "../../types/navigation";
 import { AcademyFooter } from "./components/AcademyFooter";
 import { AcademyHeader } from "./components/AcademyHeader";
@@ -31,6 +32,10 @@ export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
 
   const selectedCourse = academy.courses.find(({ id }) => id === selectedCourseId);
   const course = selectedCourse ?? academy.price?.course ?? null;
+  const selectCourse = (courseId: string) => {
+    setSelectedCourseId(courseId);
+    switchComparedCourseWithUndo(academy, courseId);
+  };
 
   return (
     <StackScreen
@@ -50,7 +55,7 @@ export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
             <AcademyHeader academy={academy} />
           </>
         }
-        sections={listSections({ academy, course, onSelectCourse: setSelectedCourseId })}
+        sections={listSections({ academy, course, onSelectCourse: selectCourse })}
         onHeaderVisibilityChange={setIsHeaderVisible}
         onRefresh={() =>
           Promise.all([query.refetch(), reviewQuery.refetch(), questionQuery.refetch()])

@@ -55,6 +55,19 @@ describe("CompareScreen", () => {
     expect(screen.queryByText("partial")).toBeNull();
   });
 
+  it("takes a quoted fee for an unpriced column and marks it", async () => {
+    const academy = buildAcademy({ name: "새봄", courses: [] });
+    testEnvironment.api.directory.academies.push(academy);
+    addToComparison(academy);
+    await renderScreen(CompareScreen);
+
+    await pressButton("Class fee at 새봄: Enter");
+    fireEvent.changeText(await screen.findByLabelText("Fee a month"), "28만");
+    await pressButton("Save");
+
+    expect(await screen.findByText("280,000*")).toBeOnTheScreen();
+  });
+
   it("adds an extra that the listing lacks to the total", async () => {
     compareAcademy({ monthlyFeeKRW: 320_000 });
     await renderScreen(CompareScreen);

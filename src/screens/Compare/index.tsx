@@ -9,6 +9,7 @@ import { useSheet } from "../../hooks/useSheet";
 import { MAX_COMPARED_ACADEMIES, useComparisonCount } from "../../state/comparison";
 import { addToComparison, showComparisonLimit } from "../../state/comparisonActions";
 import { ComparisonContent } from "./components/ComparisonContent";
+import { ConflictBanner } from "./components/ConflictBanner";
 
 export function CompareScreen() {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function CompareScreen() {
         <ComparisonContent onAddAcademy={addAcademy} />
       ) : (
         <ScrollContent>
+          <ConflictBanner />
           <EmptyState
             title={t("compare.emptyTitle")}
             message={t("compare.emptyMessage", { count: MAX_COMPARED_ACADEMIES })}

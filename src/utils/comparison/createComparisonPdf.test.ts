@@ -31,6 +31,14 @@ describe("createComparisonPdf", () => {
     expect(html).toContain("<td>12.5h*</td>");
   });
 
+  it("marks a quoted fee as the user's", () => {
+    const column = buildComparisonColumn(buildAcademy({ courses: [] }), { quotedFeeKRW: 280_000 });
+
+    expect(createComparisonPdf([column], NOW).html).toMatch(
+      /<td>280,000\*<\/td>.*\* Entered by you/s,
+    );
+  });
+
   it("carries the accuracy notice", () => {
     const { html } = createComparisonPdf([buildComparisonColumn(buildAcademy())], NOW);
 

@@ -8,13 +8,14 @@ import type { ComparisonColumn } from "./columns";
 import { PDF_COLORS, PDF_STYLES } from "./pdfStyles";
 import { MONTHS_PER_YEAR, rankColumns, type Ranking } from "./ranking";
 import {
-  formatAmountCell,
+  formatFeeCell,
   formatHoursCell,
+  formatRateCell,
   formatTotalCell,
   formatYearlyGap,
   getTotalTag,
   listExtraRows,
-  UNKNOWN_VALUE,
+  listTableNotes,
 } from "./tableText";
 
 /** More rows than this would not fit on one A4 page. */
@@ -27,10 +28,6 @@ function renderName(name: string): string {
 function renderRow(label: string, cellsHtml: string[]): string {
   const cells = cellsHtml.map((cellHtml) => `<td>${cellHtml}</td>`);
   return `<tr><th scope="row" class="line">${escapeHtml(label)}</th>${cells.join("")}</tr>`;
-}
-
-function hasEnteredHours({ entry, cost }: ComparisonColumn): boolean {
-  return cost.hours !== null && [entry.hours, entry.coveredHours].includes(cost.hours);
 }
 
 function renderTotal(column: ComparisonColumn, ranking: Ranking | null): string {
@@ -49,23 +46,12 @@ function renderTable(columns: ComparisonColumn[], ranking: Ranking | null): stri
   const rows = [
     renderRow(
       t("compare.rows.course"),
-      columns.map(({ course }) => renderName(course?.name ?? UNKNOWN_VALUE)),
+      columns.map(({ course }) => renderName(course?.name ?? t("search.card.undisclosed"))),
     ),
-    renderRow(
-      t("compare.rows.hourlyRate"),
-      columns.map(({ cost }) => formatAmountCell(cost.hourlyRateKRW)),
-    ),
-    renderRow(
-      t("compare.rows.hours"),
-      columns.map((column) => formatHoursCell(column) + (hasEnteredHours(column) ? "*" : "")),
-    ),
-    renderRow(
-      t("compare.rows.fee"),
-      columns.map(({ cost }) => formatAmountCell(cost.feeKRW)),
-    ),
-    ...listExtraRows(columns, MAX_EXTRA_ROWS).map((row) =>
-      renderRow(row.label, row.amountsKRW.map(formatAmountCell)),
-    ),
+    renderRow(t("compare.rows.hourlyRate"), columns.map(formatRateCell)),
+    renderRow(t("compare.rows.hours"), columns.map(formatHoursCell)),
+    renderRow(t("compare.rows.fee"), columns.map(formatFeeCell)),
+    ...listExtraRows(columns, MAX_EXTRA_ROWS).map((row) => renderRow(row.label, row.amountTexts)),
     renderRow(
       t("compare.rows.total"),
       columns.map((column) => renderTotal(column, ranking)),
@@ -108,7 +94,7 @@ export function createComparisonPdf(columns: ComparisonColumn[], now: Date): Pdf
   const fileName = t("compare.pdf.fileName", { date: getSeoulDate(now) });
   const notes = [
     t("compare.pdf.formula"),
-    columns.some(hasEnteredHours) && t("compare.pdf.enteredNote"),
+    ...listTableNotes(columns),
     columns.some(({ cost }) => cost.isPartial) && t("compare.pdf.partialNote"),
     t("search.accuracyNotice"),
   ];

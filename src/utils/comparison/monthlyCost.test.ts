@@ -3,7 +3,7 @@ import { buildCourse } from "../../../test/factories/academies";
 import { MAX_AMOUNT_KRW } from "../money";
 import { calculateMonthlyCost } from "./monthlyCost";
 
-const NO_ASSUMPTIONS = { hours: null, coveredHours: null, addedExtras: [] };
+const NO_ASSUMPTIONS = { hours: null, coveredHours: null, quotedFeeKRW: null, addedExtras: [] };
 const TEXTBOOK = { label: "교재비", amountKRW: 50_000 };
 
 const feeArbitrary = fc.integer({ min: 1, max: MAX_AMOUNT_KRW });
@@ -41,7 +41,7 @@ describe("calculateMonthlyCost", () => {
     const course = buildCourse({ monthlyFeeKRW: 100_000, monthlyMinutes: 180 });
 
     expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, hours: 7.5 })).toMatchObject({
-      hourlyRateKRW: 33_333,
+      hourlyRateKRW: 100_000 / 3,
       totalKRW: 250_000,
     });
   });
@@ -92,6 +92,30 @@ describe("calculateMonthlyCost", () => {
     const course = buildCourse({ monthlyMinutes: 960 });
 
     expect(calculateMonthlyCost(course, { ...NO_ASSUMPTIONS, coveredHours: 10 }).hours).toBe(16);
+  });
+
+  it("completes the total of an unpriced column from a quoted fee and its hours", () => {
+    const quote = { ...NO_ASSUMPTIONS, quotedFeeKRW: 280_000, coveredHours: 14 };
+
+    expect(calculateMonthlyCost(null, quote)).toMatchObject({
+      hourlyRateKRW: 20_000,
+      totalKRW: 280_000,
+      isPartial: false,
+    });
+  });
+
+  it("gives a partial total for a quoted fee without hours", () => {
+    expect(calculateMonthlyCost(null, { ...NO_ASSUMPTIONS, quotedFeeKRW: 280_000 })).toMatchObject({
+      totalKRW: 280_000,
+      isPartial: true,
+    });
+  });
+
+  it("prefers a quoted fee and its hours to the listed ones", () => {
+    const course = buildCourse({ monthlyFeeKRW: 200_000, monthlyMinutes: 960 });
+    const quote = { ...NO_ASSUMPTIONS, quotedFeeKRW: 280_000, coveredHours: 14 };
+
+    expect(calculateMonthlyCost(course, quote)).toMatchObject({ hours: 14, feeKRW: 280_000 });
   });
 
   it("leaves the fee unknown without a course", () => {

@@ -3,10 +3,12 @@ import type { ComparisonEntry } from "../../state/comparison";
 import { sumBy } from "../collections";
 import { getListedHours } from "../directory/courses";
 
-export type CostAssumptions = Pick<ComparisonEntry, "hours" | "coveredHours" | "addedExtras">;
+type Course = Schemas["Course"];
+
+export type CostAssumptions = Omit<ComparisonEntry, "academyId" | "courseId">;
 
 export interface MonthlyCost {
-  /** Rounded for display. `feeKRW` comes from the exact rate. */
+  /** Not rounded, so that unedited hours give back the fee exactly. */
   hourlyRateKRW: number | null;
   hours: number | null;
   feeKRW: number | null;
@@ -16,32 +18,46 @@ export interface MonthlyCost {
   isPartial: boolean;
 }
 
+/** The fee and the hours that give the hourly rate. A quote overrides the listing. */
+export function getRateBasis(
+  course: Course | null,
+  { quotedFeeKRW, coveredHours }: CostAssumptions,
+) {
+  const hasQuotedHours = quotedFeeKRW !== null && coveredHours !== null;
+  const listedHours = course && !hasQuotedHours ? getListedHours(course) : null;
+  return {
+    feeKRW: quotedFeeKRW ?? course?.monthlyFeeKRW ?? null,
+    hours: listedHours ?? coveredHours,
+    areHoursListed: listedHours !== null,
+    areHoursEstimated: listedHours !== null && course?.areMinutesEstimated === true,
+  };
+}
+
 /** Monthly total = hourly rate × hours + extras. */
 export function calculateMonthlyCost(
-  course: Schemas["Course"] | null,
+  course: Course | null,
   assumptions: CostAssumptions,
 ): MonthlyCost {
   const extras = [...(course?.extras ?? []), ...assumptions.addedExtras];
   const extrasKRW = sumBy(extras, (extra) => extra.amountKRW);
-  const coveredHours = course && (getListedHours(course) ?? assumptions.coveredHours);
+  const basis = getRateBasis(course, assumptions);
 
-  if (!course || !coveredHours) {
-    const feeKRW = course?.monthlyFeeKRW ?? null;
+  if (basis.feeKRW === null || basis.hours === null) {
     return {
       hourlyRateKRW: null,
       hours: null,
-      feeKRW,
+      feeKRW: basis.feeKRW,
       extrasKRW,
-      totalKRW: (feeKRW ?? 0) + extrasKRW,
+      totalKRW: (basis.feeKRW ?? 0) + extrasKRW,
       isPartial: true,
     };
   }
 
-  const hours = assumptions.hours ?? coveredHours;
-  const exactRateKRW = course.monthlyFeeKRW / coveredHours;
-  const feeKRW = Math.round(exactRateKRW * hours);
+  const hours = assumptions.hours ?? basis.hours;
+  const hourlyRateKRW = basis.feeKRW / basis.hours;
+  const feeKRW = Math.round(hourlyRateKRW * hours);
   return {
-    hourlyRateKRW: Math.round(exactRateKRW),
+    hourlyRateKRW,
     hours,
     feeKRW,
     extrasKRW,

@@ -2,7 +2,15 @@ import fc from "fast-check";
 import { buildAcademy, buildCourse } from "../../../test/factories/academies";
 import { buildComparisonColumn } from "../../../test/factories/comparison";
 import { rankColumns } from "./ranking";
-import { formatTotalCell, formatYearlyGap, getTotalTag, listExtraRows } from "./tableText";
+import {
+  formatHoursCell,
+  formatRateCell,
+  formatTotalCell,
+  formatYearlyGap,
+  getTotalTag,
+  listExtraRows,
+  listTableNotes,
+} from "./tableText";
 
 const createCourseColumn = (course, entry) =>
   buildComparisonColumn(buildAcademy({ courses: [buildCourse(course)] }), entry);
@@ -14,6 +22,18 @@ const listTagLabels = (columns) =>
 describe("getTotalTag", () => {
   it("marks the lowest total and gives the others their difference", () => {
     expect(listTagLabels(createFeeColumns(370_000, 320_000))).toEqual(["+50,000", "Lowest"]);
+  });
+
+  it("ranks an unpriced column that has a quoted fee and hours", () => {
+    const quotedColumn = buildComparisonColumn(buildAcademy({ courses: [] }), {
+      quotedFeeKRW: 280_000,
+      coveredHours: 14,
+    });
+
+    expect(listTagLabels([quotedColumn, ...createFeeColumns(320_000)])).toEqual([
+      "Lowest",
+      "+40,000",
+    ]);
   });
 
   it("marks both columns of a tie", () => {
@@ -96,7 +116,7 @@ describe("listExtraRows", () => {
     ];
 
     expect(listExtraRows(columns)).toEqual([
-      { label: "Textbooks", amountsKRW: [50_000, 30_000, null] },
+      { label: "Textbooks", amountTexts: ["50,000", "30,000*", "—"] },
     ]);
   });
 
@@ -104,8 +124,37 @@ describe("listExtraRows", () => {
     const extras = ["A", "B", "C"].map((label) => ({ label, amountKRW: 1000 }));
 
     expect(listExtraRows([createCourseColumn({ extras })], 2)).toEqual([
-      { label: "A", amountsKRW: [1000] },
-      { label: "Other extras", amountsKRW: [2000] },
+      { label: "A", amountTexts: ["1,000"] },
+      { label: "Other extras", amountTexts: ["2,000"] },
     ]);
+  });
+});
+
+describe("formatRateCell and formatHoursCell", () => {
+  it.each([
+    [320_000, 960, "20,000", "16h"],
+    [252_000, 1512, "10,000", "25.2h"],
+    [260_000, 1300, "12,000", "~21.7h"],
+    [100_000, 180, "~33,333", "3h"],
+  ])("formats %i KRW for %i minutes as %s × %s", (monthlyFeeKRW, monthlyMinutes, rate, hours) => {
+    const column = createCourseColumn({ monthlyFeeKRW, monthlyMinutes });
+
+    expect([formatRateCell(column), formatHoursCell(column)]).toEqual([rate, hours]);
+  });
+});
+
+describe("listTableNotes", () => {
+  it("says that textbooks are excluded when a column has no textbook fee", () => {
+    expect(listTableNotes(createFeeColumns(320_000))).toContain(
+      "Textbooks aren't in a total unless the table shows them.",
+    );
+  });
+
+  it("returns no note for exact listed values that include textbooks", () => {
+    const extras = [{ label: "교재비", amountKRW: 50_000 }];
+
+    expect(
+      listTableNotes([createCourseColumn({ monthlyFeeKRW: 320_000, monthlyMinutes: 960, extras })]),
+    ).toEqual([]);
   });
 });

@@ -17,9 +17,10 @@ export function roundHours(hours: number): number {
   return Number(hours.toFixed(1));
 }
 
-/** Returns "16.5시간" or "16.5h". */
+/** Returns "16.5시간", or "약 21.7시간" for hours that are estimated or rounded. */
 export function formatHours(hours: number, isEstimated = false): string {
-  const key = isEstimated ? "academyDetail.estimatedHours" : "academyDetail.hours";
+  const isApproximate = isEstimated || roundHours(hours) !== hours;
+  const key = isApproximate ? "academyDetail.estimatedHours" : "academyDetail.hours";
   return t(key, { hours: roundHours(hours) });
 }
 

@@ -7,18 +7,23 @@ import { Button } from "../../../components/ui/Button";
 import { Footnote } from "../../../components/ui/Footnote";
 import { useComparisonColumns } from "../../../hooks/api/useComparisonColumns";
 import { useDeviceServices } from "../../../services/DeviceServices";
+import { useComparisonStore } from "../../../state/comparison";
 import { createComparisonPdf } from "../../../utils/comparison/createComparisonPdf";
 import { rankColumns } from "../../../utils/comparison/ranking";
+import { listTableNotes } from "../../../utils/comparison/tableText";
 import { ColumnNotice } from "./ColumnNotice";
 import { ComparisonTable } from "./ComparisonTable";
+import { ConflictBanner } from "./ConflictBanner";
 import { YearlyCostCard } from "./YearlyCostCard";
 
 export function ComparisonContent({ onAddAcademy }: { onAddAcademy: () => void }) {
   const { t } = useTranslation();
   const { pdf } = useDeviceServices();
-  const { columns, unresolvedQueries, hasRefreshFailed, refetch } = useComparisonColumns();
+  const entries = useComparisonStore((state) => state.entries);
+  const { columns, unresolvedQueries, hasRefreshFailed, refetch } = useComparisonColumns(entries);
   const ranking = rankColumns(columns);
-  const needsHours = columns.some(({ cost, course }) => cost.isPartial && course !== null);
+  const partialCount = columns.filter(({ cost }) => cost.isPartial).length;
+  const notes = listTableNotes(columns);
 
   if (unresolvedQueries.some((query) => query.isPending)) {
     return (
@@ -42,17 +47,14 @@ export function ComparisonContent({ onAddAcademy }: { onAddAcademy: () => void }
         }
         onRetry={refetch}
       />
+      <ConflictBanner />
       {columns.map((column) => (
         <ColumnNotice key={column.entry.academyId} column={column} />
       ))}
       {columns.length > 0 && <ComparisonTable columns={columns} ranking={ranking} />}
-      {needsHours && <Footnote icon="create-outline">{t("compare.partialHint")}</Footnote>}
-      {ranking && (
-        <YearlyCostCard
-          ranking={ranking}
-          partialCount={columns.filter(({ cost }) => cost.isPartial).length}
-        />
-      )}
+      {notes.length > 0 && <Footnote>{notes.join("\n")}</Footnote>}
+      {partialCount > 0 && <Footnote icon="create-outline">{t("compare.partialHint")}</Footnote>}
+      {ranking && <YearlyCostCard ranking={ranking} partialCount={partialCount} />}
       {columns.length === 1 && (
         <Button
           variant="dashed"

@@ -5,12 +5,13 @@ import { Card } from "../../../components/ui/Card";
 import { SPACE } from "../../../constants/theme";
 import type { ComparisonColumn } from "../../../utils/comparison/columns";
 import type { Ranking } from "../../../utils/comparison/ranking";
-import { listExtraRows } from "../../../utils/comparison/tableText";
+import { formatRateCell, listExtraRows } from "../../../utils/comparison/tableText";
 import { TABLE_PADDING } from "../useTableLayout";
 import { AcademyCell } from "./AcademyCell";
 import { AmountTableRow } from "./AmountTableRow";
 import { CourseCell } from "./CourseCell";
 import { ExtrasCell } from "./ExtrasCell";
+import { FeeCell } from "./FeeCell";
 import { HoursCell } from "./HoursCell";
 import { TableRow } from "./TableRow";
 import { TotalRow } from "./TotalRow";
@@ -31,13 +32,14 @@ export function ComparisonTable({ columns, ranking }: ComparisonTableProps) {
       <TableRow label={t("compare.rows.course")}>{renderCells(CourseCell)}</TableRow>
       <AmountTableRow
         label={t("compare.rows.hourlyRate")}
-        amountsKRW={columns.map(({ cost }) => cost.hourlyRateKRW)}
+        amountTexts={columns.map(formatRateCell)}
       />
       <TableRow label={t("compare.rows.hours")}>{renderCells(HoursCell)}</TableRow>
-      <AmountTableRow
-        label={t("compare.rows.fee")}
-        amountsKRW={columns.map(({ cost }) => cost.feeKRW)}
-      />
+      <TableRow label={t("compare.rows.fee")}>
+        {columns.map((column) => (
+          <FeeCell key={column.entry.academyId} column={column} columnCount={columns.length} />
+        ))}
+      </TableRow>
       {listExtraRows(columns).map((row) => (
         <AmountTableRow key={row.label} {...row} />
       ))}

@@ -1,21 +1,19 @@
 import { useTranslation } from "react-i18next";
-import { Row } from "../../../components/ui/Flex";
-import { Icon } from "../../../components/ui/Icon";
 import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
-import { DASHED_BORDER, RADIUS, SPACE } from "../../../constants/theme";
-import { createStylesHook } from "../../../hooks/createStylesHook";
 import { useSheet } from "../../../hooks/useSheet";
 import type { ComparisonColumn } from "../../../utils/comparison/columns";
+import { getRateBasis } from "../../../utils/comparison/monthlyCost";
 import { formatHoursCell, UNKNOWN_VALUE } from "../../../utils/comparison/tableText";
+import { EditPill } from "./EditPill";
 import { HoursSheet } from "./HoursSheet";
 
 export function HoursCell({ column }: { column: ComparisonColumn }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const sheet = useSheet();
   const { academyName, course, cost, entry } = column;
-  if (!course)
+  const { feeKRW } = getRateBasis(course, entry);
+  if (feeKRW === null)
     return (
       <Text variant="secondary" align="center">
         {UNKNOWN_VALUE}
@@ -29,29 +27,9 @@ export function HoursCell({ column }: { column: ComparisonColumn }) {
         aria-label={t("compare.hours.label", { name: academyName, hours: hoursText })}
         onPress={sheet.open}
       >
-        <Row justify="center" style={styles.pill}>
-          <Text variant="tag" color="primaryText" align="center">
-            {hoursText}
-          </Text>
-          <Icon name="pencil" size={11} color="primaryText" />
-        </Row>
+        <EditPill text={hoursText} />
       </Touchable>
-      <HoursSheet {...sheet.props} academyName={academyName} course={course} entry={entry} />
+      <HoursSheet {...sheet.props} column={column} feeKRW={feeKRW} />
     </>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  pill: {
-    ...DASHED_BORDER,
-    alignSelf: "center",
-    width: "96%",
-    maxWidth: 76,
-    minHeight: 32,
-    gap: 2,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.card,
-    borderColor: colors.primary,
-    backgroundColor: colors.primarySoft,
-  },
-}));

@@ -1,37 +1,30 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { Schemas } from "../../../api/types";
 import { FormField } from "../../../components/forms/FormField";
-import { TextField } from "../../../components/forms/TextField";
 import { validateHours } from "../../../components/forms/validators";
-import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
-import { Button } from "../../../components/ui/Button";
-import { Text } from "../../../components/ui/Text";
-import { updateComparisonEntry, type ComparisonEntry } from "../../../state/comparison";
-import { formatHours, getListedHours, parseHours } from "../../../utils/directory/courses";
+import { updateComparisonEntry } from "../../../state/comparison";
+import { getRateBasis } from "../../../utils/comparison/monthlyCost";
+import { parseHours } from "../../../utils/directory/courses";
 import { formatMoney } from "../../../utils/money";
-
-interface HoursSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
-  academyName: string;
-  course: Schemas["Course"];
-  entry: ComparisonEntry;
-}
+import { formatListedHoursHint } from "../formatListedHoursHint";
+import { ColumnSheet, type ColumnSheetProps } from "./ColumnSheet";
+import { HoursField } from "./HoursField";
 
 type HoursForm = Record<"hours" | "coveredHours", string>;
 
-export function HoursSheet({ isOpen, onClose, academyName, course, entry }: HoursSheetProps) {
+export function HoursSheet({
+  isOpen,
+  onClose,
+  column,
+  feeKRW,
+}: ColumnSheetProps & { feeKRW: number }) {
   const { t } = useTranslation();
-  const listedHours = getListedHours(course);
+  const { course, entry } = column;
+  const { areHoursListed } = getRateBasis(course, entry);
   const hasEnteredHours = entry.hours !== null || entry.coveredHours !== null;
   const { control, handleSubmit, reset, formState } = useForm<HoursForm>({
     values: { hours: String(entry.hours ?? ""), coveredHours: String(entry.coveredHours ?? "") },
   });
-  const inputProps = {
-    inputMode: "decimal",
-    unit: t("compare.hours.unit"),
-    maxLength: 12,
-    selectTextOnFocus: true,
-  } as const;
 
   function closeSheet() {
     reset();
@@ -46,31 +39,23 @@ export function HoursSheet({ isOpen, onClose, academyName, course, entry }: Hour
     });
   }
 
-  const resetAction = {
-    label: t("compare.hours.reset"),
-    onPress: () => saveHours({ hours: "", coveredHours: "" }),
-  };
-
   return (
-    <Sheet
+    <ColumnSheet
       isOpen={isOpen}
       onClose={closeSheet}
       isDirty={formState.isDirty}
       title={t("compare.hours.title")}
-      action={hasEnteredHours ? resetAction : undefined}
-      footer={<Button label={t("common.save")} onPress={handleSubmit(saveHours)} />}
+      column={column}
+      onSave={handleSubmit(saveHours)}
+      onReset={hasEnteredHours ? () => saveHours({ hours: "", coveredHours: "" }) : undefined}
     >
-      <Text variant="secondary" color="textMuted">
-        {academyName} · {course.name}
-      </Text>
-      {listedHours === null && (
+      {!areHoursListed && (
         <FormField control={control} name="coveredHours" isRequired validate={validateHours}>
           {(field) => (
-            <TextField
+            <HoursField
               autoFocus
-              label={t("compare.hours.covered", { fee: formatMoney(course.monthlyFeeKRW) })}
+              label={t("compare.hours.covered", { fee: formatMoney(feeKRW) })}
               hint={t("compare.hours.coveredHint")}
-              {...inputProps}
               {...field}
             />
           )}
@@ -78,21 +63,14 @@ export function HoursSheet({ isOpen, onClose, academyName, course, entry }: Hour
       )}
       <FormField control={control} name="hours" validate={validateHours}>
         {(field) => (
-          <TextField
-            autoFocus={listedHours !== null}
+          <HoursField
+            autoFocus={areHoursListed}
             label={t("compare.hours.assumed")}
-            hint={
-              listedHours === null
-                ? t("compare.hours.assumedHint")
-                : t("compare.hours.listedHint", {
-                    hours: formatHours(listedHours, course.areMinutesEstimated),
-                  })
-            }
-            {...inputProps}
+            hint={areHoursListed ? formatListedHoursHint(course) : t("compare.hours.assumedHint")}
             {...field}
           />
         )}
       </FormField>
-    </Sheet>
+    </ColumnSheet>
   );
 }

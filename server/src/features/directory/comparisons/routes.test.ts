@@ -10,6 +10,7 @@ const createEntry = () => ({
   courseId: null,
   hours: 25.2,
   coveredHours: null,
+  quotedFeeKRW: 280_000,
   addedExtras: [{ label: "교재비", amountKRW: 50_000 }],
 });
 const saveEntries = (user, entries) => api.as(user).put("/me/comparison").send({ entries });
@@ -23,6 +24,20 @@ it("returns the entries that were saved last", async () => {
   await saveEntries(user, entries);
 
   expect(await getEntries(user)).toEqual(entries);
+});
+
+it("defaults an omitted quotedFeeKRW to null", async () => {
+  const user = await createUser(api);
+
+  await saveEntries(user, [{ ...createEntry(), quotedFeeKRW: undefined }]);
+
+  expect(await getEntries(user)).toMatchObject([{ quotedFeeKRW: null }]);
+});
+
+it("rejects a quotedFeeKRW of 0", async () => {
+  const entry = { ...createEntry(), quotedFeeKRW: 0 };
+
+  expect((await saveEntries(await createUser(api), [entry])).status).toBe(422);
 });
 
 it("returns no entries of another user", async () => {

@@ -15,7 +15,14 @@ const comparisonEntrySchema = z.object({
   academyId: idSchema,
   courseId: idSchema.nullable().describe("Null selects the representative course."),
   hours: hoursSchema.describe("The assumed hours a month."),
-  coveredHours: hoursSchema.describe("The hours that the fee covers, if the course lists none."),
+  coveredHours: hoursSchema.describe(
+    "The hours that a quoted fee, or a listed fee without hours, covers.",
+  ),
+  quotedFeeKRW: amountSchema
+    .positive()
+    .nullable()
+    .default(null)
+    .describe("The monthly fee that the academy quoted to the user. It replaces the listed fee."),
   addedExtras: z.array(z.object({ label: createTextSchema(30), amountKRW: amountSchema })).max(10),
 });
 
