@@ -24,5 +24,10 @@ export function createMockMapHost() {
   const getScene = () =>
     sentMessages.filter((message) => message.type === "setScene").at(-1)?.scene;
 
-  return { WebView, tileArchive: { attribution: "Test map", readBytes: jest.fn() }, sentMessages, getScene };
+  return {
+    WebView,
+    tileArchive: { attribution: "Test map", readBytes: jest.fn() },
+    sentMessages,
+    getScene,
+  };
 }
