@@ -23,7 +23,15 @@ const FEATURES_BY_DOMAIN = {
     "rosterEntries",
   ],
   family: ["safety", "household", "enrollments", "linking", "children"],
-  directory: ["comparisons", "favorites", "markers", "academies", "searchIndex", "regions"],
+  directory: [
+    "comparisons",
+    "favorites",
+    "markers",
+    "suggestions",
+    "academies",
+    "searchIndex",
+    "regions",
+  ],
   notifications: [],
   identity: ["signIn", "idempotency", "codes", "throttles", "sessions", "users"],
 };

@@ -36,7 +36,7 @@ export function createExtremeValues({ price }: Academy): Partial<Academy> {
 }
 
 export async function getSampleAcademy(server: ServerDriver, name: string): Promise<Academy> {
-  const { items } = await server.callApi(null, "searchAcademies", { query: { nameQuery: name } });
+  const { items } = await server.callApi(null, "searchAcademies", { query: { searchText: name } });
   const card = items.find((academy) => academy.name === name);
   if (!card) throw new Error(`The sample directory has no academy named ${name}`);
   return server.callApi(null, "getAcademy", { path: { academyId: card.id } });

@@ -3,7 +3,7 @@ import express from "express";
 import pretty from "pino-pretty";
 import { createApp } from "../src/app.ts";
 import { createCoreDependencies } from "../src/createCoreDependencies.ts";
-import { migrateDatabase } from "../src/db/migrate.ts";
+import { migrateAndIndex } from "../src/migrateAndIndex.ts";
 import { exitWithError } from "../src/errors/OperatorError.ts";
 import { createLogger } from "../src/logger.ts";
 import { startServer } from "../src/startServer.ts";
@@ -16,7 +16,7 @@ import { readDevSettings } from "./settings.ts";
 async function main(): Promise<void> {
   const settings = readDevSettings();
   await createDatabaseIfMissing(settings.DATABASE_URL);
-  await migrateDatabase(settings.DATABASE_URL);
+  await migrateAndIndex(settings.DATABASE_URL);
 
   const logger = createLogger(
     settings.LOG_LEVEL,

@@ -16,8 +16,6 @@ export function createCoreDependencies(settings: ServerSettings, logger: Logger)
       databaseUrl: settings.DATABASE_URL,
       size,
       lockTimeoutMs: LOCK_TIMEOUT_MS,
-      // Planning a search or a page of a list takes longer than running it.
-      planCacheMode: "force_generic_plan",
       onConnectionError: (error) => logger.warn({ err: error }, "database connection lost"),
     });
   return {

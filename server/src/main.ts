@@ -1,6 +1,6 @@
 import { createApp } from "./app.ts";
 import { createCoreDependencies } from "./createCoreDependencies.ts";
-import { migrateDatabase } from "./db/migrate.ts";
+import { migrateAndIndex } from "./migrateAndIndex.ts";
 import type { Dependencies } from "./dependencies.ts";
 import { exitWithError } from "./errors/OperatorError.ts";
 import { DevicePushSender } from "./features/notifications/DevicePushSender.ts";
@@ -15,7 +15,7 @@ import { startServer } from "./startServer.ts";
 async function main(): Promise<void> {
   const environment = readEnvironment();
   const settings = parseSettings(productionSettingsSchema, environment);
-  await migrateDatabase(settings.DATABASE_URL);
+  await migrateAndIndex(settings.DATABASE_URL);
 
   const core = createCoreDependencies(settings, createLogger(settings.LOG_LEVEL));
   const pushClients = createPushClients(environment, core.clock);

@@ -14,6 +14,7 @@ import { inquiryRoutes } from "./features/academy/inquiries/routes.ts";
 import { linkingRoutes } from "./features/family/linking/routes.ts";
 import { listingRoutes } from "./features/academy/listing/routes.ts";
 import { markerRoutes } from "./features/directory/markers/routes.ts";
+import { suggestionRoutes } from "./features/directory/suggestions/routes.ts";
 import { moderationRoutes } from "./features/community/moderation/routes.ts";
 import { noticeRoutes } from "./features/academy/notices/routes.ts";
 import { notificationRoutes } from "./features/notifications/routes.ts";
@@ -63,6 +64,7 @@ export const routes: Route[] = [
   ...rosterRoutes,
   ...safetyRoutes,
   ...signInRoutes,
+  ...suggestionRoutes,
   ...supportRoutes,
   ...verificationRoutes,
 ];

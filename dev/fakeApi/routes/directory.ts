@@ -5,7 +5,9 @@ import type { FakeHandlers } from "../types";
 export function createDirectoryRoutes() {
   const academies: (Schemas["Academy"] & Schemas["AcademyCard"])[] = [];
   const regions: Schemas["Region"][] = [];
-  const unknownCounts = { total: 0, grade: 0, tuition: 0, capacity: 0 };
+  const unknownCounts = { total: 0, subject: 0, grade: 0, tuition: 0, capacity: 0 };
+  const filterSuggestions: Schemas["FilterSuggestion"][] = [];
+  const searchNotices = { isSportsSchoolSearch: false };
 
   const handlers: FakeHandlers = {
     listRegions: () => ({ items: regions }),
@@ -14,8 +16,10 @@ export function createDirectoryRoutes() {
       nextCursor: null,
       totalCount: academies.length,
       unknownCounts,
+      ...searchNotices,
     }),
+    listSearchSuggestions: () => ({ filters: filterSuggestions, academies, ...searchNotices }),
     getAcademy: ({ path }) => findById(academies, path.academyId),
   };
-  return { handlers, academies, regions, unknownCounts };
+  return { handlers, academies, regions, unknownCounts, filterSuggestions, searchNotices };
 }

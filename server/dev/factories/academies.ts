@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import pg from "pg";
+import { runInTransaction } from "../../src/db/transaction.ts";
 import type { AcademyType, GradeBand, Subject } from "../../src/domain/enums.ts";
 import { refreshSearchIndex } from "../../src/features/directory/searchIndex/refreshSearchIndex.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
@@ -45,6 +47,12 @@ const DEFAULT_COURSE: Omit<CourseFields, "subjects"> = {
   isRegular: true,
 };
 
+/** Tests create academies concurrently, and the index's locks work only inside a transaction. */
+function indexAcademy({ db }: FactoryContext, academyId: string): Promise<void> {
+  if (!(db instanceof pg.Pool)) return refreshSearchIndex(db, [academyId]);
+  return runInTransaction(db, (transaction) => refreshSearchIndex(transaction, [academyId]));
+}
+
 export async function createAcademy(
   context: FactoryContext,
   overrides: Partial<AcademyFields> = {},
@@ -76,6 +84,6 @@ export async function createAcademy(
     const extras = JSON.stringify(course.extras);
     await insertRow(context.db, "courses", { ...course, extras, academyId: academy.id, sortIndex });
   }
-  await refreshSearchIndex(context.db, [academy.id]);
+  await indexAcademy(context, academy.id);
   return academy;
 }

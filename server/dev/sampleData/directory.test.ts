@@ -12,7 +12,7 @@ it("generates the same academies on every run", () => {
 it("makes the sample director's academy searchable, with its neighborhood average", async () => {
   await loadSampleDirectory(api);
 
-  const { body } = await api.guest.get("/academies").query({ nameQuery: "한걸음" });
+  const { body } = await api.guest.get("/academies").query({ searchText: "한걸음" });
 
   expect(body.items).toMatchObject([
     {

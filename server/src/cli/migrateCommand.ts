@@ -1,5 +1,5 @@
 import type { Command } from "commander";
-import { migrateDatabase } from "../db/migrate.ts";
+import { migrateAndIndex } from "../migrateAndIndex.ts";
 import { readDatabaseUrl } from "./commandContext.ts";
 
 export function addMigrateCommand(program: Command): void {
@@ -7,7 +7,7 @@ export function addMigrateCommand(program: Command): void {
     .command("migrate")
     .description("apply pending database migrations")
     .action(async () => {
-      const migrationNames = await migrateDatabase(readDatabaseUrl());
+      const migrationNames = await migrateAndIndex(readDatabaseUrl());
       for (const name of migrationNames) console.log(`Applied ${name}`);
       console.log("The database is up to date.");
     });

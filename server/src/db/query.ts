@@ -5,14 +5,13 @@ import { createStatementNamer } from "./statementName.ts";
 /** A pool, or a client inside a transaction. */
 export type Database = Pick<ClientBase, "query">;
 
-const getStatementName = createStatementNamer("statement", 1000);
+const getStatementName = createStatementNamer(1000);
 
 function runStatement<Row extends QueryResultRow>(
   db: Database,
   { text, values }: Sql,
-  getName = getStatementName,
 ): Promise<QueryResult<Row>> {
-  return db.query<Row>({ name: getName(text), text, values });
+  return db.query<Row>({ name: getStatementName(text), text, values });
 }
 
 export async function queryRows<Row extends QueryResultRow>(
@@ -31,14 +30,35 @@ export async function queryOptionalRow<Row extends QueryResultRow>(
   return rows[0] ?? null;
 }
 
+function getFirstRow<Row>([row]: Row[], statement: Sql): Row {
+  if (!row) throw new Error(`Expected 1 row, received 0: ${statement.text}`);
+  return row;
+}
+
 export async function queryRow<Row extends QueryResultRow>(
   db: Database,
   statement: Sql,
-  getName = getStatementName,
 ): Promise<Row> {
-  const [row] = (await runStatement<Row>(db, statement, getName)).rows;
-  if (!row) throw new Error(`Expected 1 row, received 0: ${statement.text}`);
-  return row;
+  return getFirstRow(await queryRows<Row>(db, statement), statement);
+}
+
+/**
+ * Plans `statement` for its values and keeps no plan. Use it when the text varies with the request,
+ * as a search's does: each prepared text takes memory on every connection.
+ */
+export async function queryUnpreparedRows<Row extends QueryResultRow>(
+  db: Database,
+  { text, values }: Sql,
+): Promise<Row[]> {
+  const { rows } = await db.query<Row>({ text, values });
+  return rows;
+}
+
+export async function queryUnpreparedRow<Row extends QueryResultRow>(
+  db: Database,
+  statement: Sql,
+): Promise<Row> {
+  return getFirstRow(await queryUnpreparedRows<Row>(db, statement), statement);
 }
 
 export async function hasRows(db: Database, statement: Sql): Promise<boolean> {

@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, type Database } from "../db/query.ts";
+import { analyzeSearchIndex } from "../features/directory/searchIndex/queries.ts";
 
 /** Waits for any other import, then sets options that last until the transaction ends. */
 export async function prepareImportTransaction(db: Database): Promise<void> {
@@ -13,20 +14,11 @@ export async function prepareImportTransaction(db: Database): Promise<void> {
   await executeStatement(db, sql`SELECT pg_advisory_xact_lock(hashtext('public_data_import'))`);
 }
 
-/** Each name search reads the GIN index's whole pending list, until it is merged into the index. */
-export async function flushNameTokenIndex(db: Database): Promise<void> {
-  await executeStatement(db, sql`SELECT gin_clean_pending_list('search_entries_by_name_token')`);
-}
-
-/** Uses three connections, with about a third of the work each. */
+/** Uses two connections, with about half of the work each. */
 export async function analyzeDirectoryTables(pool: Pool): Promise<void> {
   await Promise.all([
-    executeStatement(pool, sql`ANALYZE academies, regions, areas`),
-    executeStatement(pool, sql`ANALYZE search_entries, academy_prices`),
-    executeStatement(
-      pool,
-      sql`ANALYZE courses, area_counts, area_averages, price_counts, capacity_counts`,
-    ),
+    executeStatement(pool, sql`ANALYZE academies, courses, regions`),
+    analyzeSearchIndex(pool),
   ]);
 }
 

@@ -1,14 +1,12 @@
 import type { Database } from "../db/query.ts";
 import { runInTransaction } from "../db/transaction.ts";
 import type { OperatorContext } from "../dependencies.ts";
-import { refreshAreaPositions } from "../features/directory/regions/queries.ts";
-import { TotalChanges } from "../features/directory/searchIndex/TotalChanges.ts";
-import type { ImportReport } from "./ImportReport.ts";
 import {
-  analyzeDirectoryTables,
-  flushNameTokenIndex,
-  prepareImportTransaction,
-} from "./queries.ts";
+  refreshAreaPositions,
+  refreshSearchIndex,
+} from "../features/directory/searchIndex/refreshSearchIndex.ts";
+import type { ImportReport } from "./ImportReport.ts";
+import { analyzeDirectoryTables, prepareImportTransaction } from "./queries.ts";
 
 export interface ImportContext extends OperatorContext {
   showProgress: (message: string) => void;
@@ -18,8 +16,8 @@ export interface ImportTransaction {
   db: Database;
   startedAt: Date;
   report: ImportReport;
-  /** Saved last, because a director's save waits for the locks on the totals. */
-  totalChanges: TotalChanges;
+  /** The academies that the import added or changed. Their search index is refreshed last. */
+  changedAcademyIds: string[];
 }
 
 const MIN_LARGE_IMPORT_ACADEMY_COUNT = 1000;
@@ -31,13 +29,12 @@ export async function runImportTransaction(
   writeChanges: (transaction: ImportTransaction) => Promise<void>,
 ): Promise<void> {
   await runInTransaction(context.pool, async (db) => {
-    const totalChanges = new TotalChanges();
+    const changedAcademyIds: string[] = [];
     await prepareImportTransaction(db);
-    await writeChanges({ db, startedAt: context.clock.now(), report, totalChanges });
+    await writeChanges({ db, startedAt: context.clock.now(), report, changedAcademyIds });
 
     report.showProgress("Updating the search index");
-    await flushNameTokenIndex(db);
-    await totalChanges.save(db);
+    await refreshSearchIndex(db, changedAcademyIds);
     // A dong's point can change without a change to any academy.
     if (report.records.addedCount + report.records.changedCount > 0) await refreshAreaPositions(db);
   });

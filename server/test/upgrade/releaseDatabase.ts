@@ -5,6 +5,7 @@ import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from "../.
 import { readDevSettings } from "../../dev/settings.ts";
 import { migrateDatabase } from "../../src/db/migrate.ts";
 import { createPool } from "../../src/db/pool.ts";
+import { migrateAndIndex } from "../../src/migrateAndIndex.ts";
 import { dumpTables } from "../dumpTables.ts";
 
 const MIGRATION_COUNTS = { "1.0.0": 22, "1.1.0": 27 };
@@ -36,6 +37,6 @@ export async function createReleaseDatabase(version: ReleaseVersion) {
 /** Runs the remaining migrations, and returns the rows of every table from before them. */
 export async function upgradeDatabase({ db, databaseUrl }: ReleaseDatabase) {
   const tablesBefore = await dumpTables(db);
-  await migrateDatabase(databaseUrl);
+  await migrateAndIndex(databaseUrl);
   return { db, tablesBefore };
 }

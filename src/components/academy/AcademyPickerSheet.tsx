@@ -61,7 +61,10 @@ function AcademyPicker({ onSelect }: Pick<AcademyPickerSheetProps, "onSelect">) 
       {nameQuery === "" ? (
         <Footnote>{t("search.picker.prompt")}</Footnote>
       ) : (
-        <AcademyPickerResults searchQuery={{ ...region, nameQuery }} onSelect={onSelect} />
+        <AcademyPickerResults
+          searchQuery={{ ...region, searchText: nameQuery }}
+          onSelect={onSelect}
+        />
       )}
     </Column>
   );

@@ -14,6 +14,7 @@ export const search: Translation<typeof ko.search> = {
   sortTitle: "Sort by",
   sortLabel: "Sort by: {{sort}}",
   sort: {
+    relevance: "Best match",
     name: "Name",
     tuition: "Lowest tuition",
     rating: "Highest rated",
@@ -51,7 +52,7 @@ export const search: Translation<typeof ko.search> = {
     included: "Includes academies with no listed {{fields}}.",
     show: "Include",
     hide: "Hide",
-    field: { grade: "grade", tuition: "tuition", capacity: "capacity" },
+    field: { subject: "subject", grade: "grade", tuition: "tuition", capacity: "capacity" },
     fieldSeparator: " or ",
   },
   empty: {

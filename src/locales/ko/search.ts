@@ -10,6 +10,7 @@ export const search = {
   sortTitle: "정렬",
   sortLabel: "정렬: {{sort}}",
   sort: {
+    relevance: "관련도순",
     name: "가나다순",
     tuition: "학원비 낮은 순",
     rating: "평점 높은 순",
@@ -45,7 +46,7 @@ export const search = {
     included: "{{fields}} 정보가 없는 곳도 함께 보여요.",
     show: "함께 보기",
     hide: "빼기",
-    field: { grade: "학년", tuition: "학원비", capacity: "정원" },
+    field: { subject: "과목", grade: "학년", tuition: "학원비", capacity: "정원" },
     fieldSeparator: "·",
   },
   empty: {

@@ -104,7 +104,7 @@ describe("SearchScreen", () => {
 
     fireEvent.changeText(screen.getByLabelText("Academy name"), " ㅎㄱㅇ ");
 
-    await waitFor(() => expect(getLastSearchQuery().nameQuery).toBe("ㅎㄱㅇ"));
+    await waitFor(() => expect(getLastSearchQuery().searchText).toBe("ㅎㄱㅇ"));
   });
 
   it("opens the detail screen with the filters that priced the card", async () => {

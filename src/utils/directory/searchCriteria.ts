@@ -10,7 +10,7 @@ export interface SearchFilters {
   minTuitionKRW: number | null;
   maxTuitionKRW: number | null;
   minCapacity: number | null;
-  /** Also matches academies whose filtered grade, tuition or capacity is unknown. */
+  /** Also matches academies whose filtered subject, grade, tuition or capacity is unknown. */
   includeUnknown: boolean;
 }
 
@@ -32,15 +32,16 @@ export const EMPTY_FILTERS: SearchFilters = {
 /** The active filters whose value a listing may lack. */
 export function listOptionalFields(filters: SearchFilters) {
   const isActive = {
+    subject: filters.subjects.length > 0,
     grade: filters.grade !== null,
     tuition: filters.minTuitionKRW !== null || filters.maxTuitionKRW !== null,
     capacity: filters.minCapacity !== null,
   };
-  return (["grade", "tuition", "capacity"] as const).filter((field) => isActive[field]);
+  return (["subject", "grade", "tuition", "capacity"] as const).filter((field) => isActive[field]);
 }
 
 export function hasActiveFilters(filters: SearchFilters): boolean {
-  return filters.subjects.length > 0 || listOptionalFields(filters).length > 0;
+  return listOptionalFields(filters).length > 0;
 }
 
 /** The query parameters that choose an academy's representative course. */
@@ -62,7 +63,7 @@ export function createFilterQuery({ region, filters, nameQuery }: SearchCriteria
     ...createPriceSelection(filters),
     cap: filters.minCapacity ?? undefined,
     includeUnknown: filters.includeUnknown || undefined,
-    nameQuery: nameQuery.trim() || undefined,
+    searchText: nameQuery.trim() || undefined,
   };
 }
 

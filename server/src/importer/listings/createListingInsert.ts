@@ -1,9 +1,4 @@
 import sql, { type Sql } from "sql-template-tag";
-import { createIndexRows } from "../../features/directory/searchIndex/indexRows.ts";
-import {
-  createEntryInsert,
-  createPriceInsert,
-} from "../../features/directory/searchIndex/queries.ts";
 import type { ImportTransaction } from "../runImport.ts";
 import { createAcademyInsert } from "./academyQueries.ts";
 import { createCourseInsert } from "./courseQueries.ts";
@@ -23,31 +18,18 @@ function assignIds({ academy, courses }: Listing) {
   };
 }
 
-/**
- * Returns one statement that inserts new academies with their courses and search index rows, and
- * adds them to the transaction's totals and report.
- */
+/** Returns one statement that inserts new academies with their courses, and records them as added. */
 export function createListingInsert(
-  { startedAt, report, totalChanges }: ImportTransaction,
+  { startedAt, report, changedAcademyIds }: ImportTransaction,
   listings: Listing[],
 ): Sql {
   const newListings = listings.map(assignIds);
-  const { prices, entries } = createIndexRows(
-    newListings.map(({ academy, courses }) => ({
-      courses,
-      reviewCount: 0,
-      ratingSum: 0,
-      ...academy,
-    })),
-  );
-  totalChanges.addEntries(entries);
+  changedAcademyIds.push(...newListings.map(({ academy }) => academy.id));
   report.academies.addedCount += listings.length;
 
   const academies = newListings.map((listing) => listing.academy);
   const courses = newListings.flatMap((listing) => listing.courses);
   return sql`
-    WITH new_academy AS (${createAcademyInsert(academies, startedAt)}),
-      new_course AS (${createCourseInsert(courses)}),
-      new_price AS (${createPriceInsert(prices)})
-    ${createEntryInsert(entries)}`;
+    WITH new_academy AS (${createAcademyInsert(academies, startedAt)})
+    ${createCourseInsert(courses)}`;
 }

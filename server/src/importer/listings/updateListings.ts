@@ -1,5 +1,4 @@
 import { groupItems } from "../../collections.ts";
-import { refreshIndexRows } from "../../features/directory/searchIndex/refreshSearchIndex.ts";
 import type { ImportTransaction } from "../runImport.ts";
 import { updateAcademies, type StoredAcademy } from "./academyQueries.ts";
 import { deleteCourses, listStoredCourses, upsertCourses } from "./courseQueries.ts";
@@ -21,7 +20,7 @@ function planWrite(
 
 /** Writes the listings that differ from their stored academies, and leaves the others untouched. */
 export async function updateListings(
-  { db, startedAt, report, totalChanges }: ImportTransaction,
+  { db, startedAt, report, changedAcademyIds }: ImportTransaction,
   updates: ListingUpdate[],
 ): Promise<void> {
   const storedById = new Map(updates.map(({ stored }) => [stored.id, stored]));
@@ -45,8 +44,7 @@ export async function updateListings(
     db,
     courseWrites.flatMap((write) => write.upsertedCourses),
   );
-  const updatedIds = updatedAcademies.map(({ id }) => id);
-  await refreshIndexRows(db, updatedIds, totalChanges);
+  changedAcademyIds.push(...updatedAcademies.map(({ id }) => id));
 
   const closedCount = updatedAcademies.filter(
     ({ id, status }) => status === "closed" && storedById.get(id)?.status !== "closed",

@@ -3,6 +3,10 @@ import { EVERYONE, type AuthorizationCases } from "../scenario.ts";
 export default {
   listRegions: { allowed: EVERYONE },
   searchAcademies: { allowed: EVERYONE },
+  listSearchSuggestions: {
+    allowed: EVERYONE,
+    createRequest: () => ({ query: { searchText: "수학" } }),
+  },
   getAcademy: { allowed: EVERYONE },
   listMarkers: {
     allowed: EVERYONE,

@@ -5,7 +5,13 @@ import { TextButton } from "../../../components/ui/TextButton";
 import { useSheet } from "../../../hooks/useSheet";
 import { useSortQuery } from "../useSearchSort";
 
-const SORT_ORDERS: Schemas["AcademySort"][] = ["tuition", "rating", "distance", "name"];
+const SORT_ORDERS: Schemas["AcademySort"][] = [
+  "relevance",
+  "tuition",
+  "rating",
+  "distance",
+  "name",
+];
 
 interface SortButtonProps {
   isLocating: boolean;

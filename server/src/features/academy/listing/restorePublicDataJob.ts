@@ -6,7 +6,7 @@ import { publishListing } from "../../../importer/listings/publishListings.ts";
 import { findProvinceByName } from "../../../importer/parsers/provinces.ts";
 import { prepareImportTransaction } from "../../../importer/queries.ts";
 import { defineJob } from "../../../jobs/defineJob.ts";
-import { TotalChanges } from "../../directory/searchIndex/TotalChanges.ts";
+import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
 import { findImportedListing } from "./queries.ts";
 
 /** A job, because it reads a whole province's records and waits for any running import. */
@@ -23,10 +23,10 @@ export const restorePublicDataJob = defineJob({
       runInTransaction(maintenancePool, async (db) => {
         await prepareImportTransaction(db);
         const report = new ImportReport((message) => logger.debug(message));
-        const totalChanges = new TotalChanges();
-        const transaction = { db, startedAt: clock.now(), report, totalChanges };
+        const changedAcademyIds: string[] = [];
+        const transaction = { db, startedAt: clock.now(), report, changedAcademyIds };
         await publishListing(transaction, province, listing.registrationNumber);
-        await totalChanges.save(db);
+        await refreshSearchIndex(db, changedAcademyIds);
       }),
     );
   },

@@ -34,7 +34,7 @@ describe("updateAcademy", () => {
 
     await owner.saveProfile({ name: "으뜸수학학원" });
 
-    expect(await searchAcademyNames(api, { nameQuery: "으뜸" })).toEqual(["으뜸수학학원"]);
+    expect(await searchAcademyNames(api, { searchText: "으뜸" })).toEqual(["으뜸수학학원"]);
   });
 });
 

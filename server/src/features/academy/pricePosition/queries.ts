@@ -28,9 +28,12 @@ const OWN_PRICE_GROUP: PriceGroup = {
 const GROUP_COLUMNS = sql`
   NULLIF(subject, 'any') AS subject, NULLIF(grade_band, 'any') AS "gradeBand"`;
 
+/** A course with no band prices every band, but a director sees only those that the listing names. */
 const OWN_PRICES = sql`
   SELECT subject, grade_band, course_id, monthly_total_krw
-  FROM academy_prices WHERE academy_id = academy.id AND grade_band <> 'unknown'`;
+  FROM academy_prices
+  WHERE academy_id = academy.id AND (grade_band = 'any'
+    OR grade_band = ANY(academy.grades || (SELECT grade_bands FROM courses WHERE id = course_id)))`;
 
 function selectSortedPrices(level: AreaAverage["level"]): Sql {
   return sql`

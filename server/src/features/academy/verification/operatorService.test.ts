@@ -64,7 +64,7 @@ describe("approveVerification", () => {
   it("publishes a study room in search", async () => {
     await createApprovedVerification({ studyRoom: STUDY_ROOM });
 
-    const { body } = await api.guest.get("/academies").query({ nameQuery: "햇살" });
+    const { body } = await api.guest.get("/academies").query({ searchText: "햇살" });
     expect(body.items).toMatchObject([{ name: "햇살공부방", type: "studyRoom", isVerified: true }]);
   });
 
@@ -159,7 +159,9 @@ describe("revokeOwnership", () => {
     await revokeOwner(academyId);
 
     await api.guest.get(`/academies/${academyId}`).expect(404);
-    expect((await api.guest.get("/academies").query({ nameQuery: "햇살" })).body.items).toEqual([]);
+    expect((await api.guest.get("/academies").query({ searchText: "햇살" })).body.items).toEqual(
+      [],
+    );
   });
 
   it("sends every later verification on the listing to the operator", async () => {

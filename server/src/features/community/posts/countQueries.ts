@@ -1,7 +1,7 @@
 import sql, { join } from "sql-template-tag";
 import { executeStatement, type Database } from "../../../db/query.ts";
 import { lockAcademies } from "../../directory/searchIndex/queries.ts";
-import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
+import { refreshAcademyRows } from "../../directory/searchIndex/refreshSearchIndex.ts";
 import { RATINGS } from "./schemas.ts";
 
 const RATING_COUNTS = join(
@@ -39,5 +39,5 @@ export async function refreshPostCounts(db: Database, academyIds: string[]): Pro
       UPDATE academies SET review_count = counted.review_count, rating_sum = counted.rating_sum
       FROM counted WHERE id = academy_id`,
   );
-  await refreshSearchIndex(db, academyIds);
+  await refreshAcademyRows(db, academyIds);
 }

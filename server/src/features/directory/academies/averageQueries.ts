@@ -1,9 +1,11 @@
 import sql, { type Sql } from "sql-template-tag";
 import { matchKeyPrefix } from "../regions/areaKeys.ts";
+import type { PriceComparison } from "./schemas.ts";
 
 const MIN_AVERAGE_SAMPLE_SIZE = 3;
-/** Rounds to 1,000 won. More digits would suggest a precision that a small sample lacks. */
-const AVERAGE_SCALE = sql`-3`;
+
+/** Rounds to 1,000 and to 100 won. More digits would suggest a precision that a small sample lacks. */
+const AVERAGE_SCALES = { monthly: sql`-3`, hourly: sql`-2` };
 
 /** A bound value, or an expression such as a column of the enclosing query. */
 type TextOperand = Sql | string | null;
@@ -32,51 +34,67 @@ function createKeyPrefixes({ sido, sigungu, dong }: PriceGroup) {
   };
 }
 
-/**
- * Selects one AreaAverage row, for a LATERAL join: the dong's, else the district's. Selects no row
- * when both have too few priced academies.
- */
-export function selectAreaAverage(group: PriceGroup): Sql {
-  const keys = createKeyPrefixes(group);
-  const selectTotal = (areaKey: Sql) => sql`
-    SELECT * FROM area_averages AS area_total
-    WHERE area_total.subject = COALESCE(${group.subject}::text, 'any')
-      AND area_total.grade_band = COALESCE(${group.gradeBand}::text, 'any')
-      AND area_total.area_key = ${areaKey} AND area_total.academy_count >= ${MIN_AVERAGE_SAMPLE_SIZE}`;
-  // UNION ALL runs these two key lookups in order, so LIMIT skips the district's when it can.
+function matchSubjectAndGradeBand({ subject, gradeBand }: PriceGroup): Sql {
+  return sql`area.subject = COALESCE(${subject}::text, 'any')
+    AND area.grade_band = COALESCE(${gradeBand}::text, 'any')`;
+}
+
+/** Matches the rows of the group's dong and district that have enough priced academies. */
+function matchNeighborhood(group: PriceGroup): Sql {
+  const { dong, sigungu } = createKeyPrefixes(group);
+  return sql`area.area_key = ANY(ARRAY[${dong}, ${sigungu}]) AND ${matchSubjectAndGradeBand(group)}
+    AND area.academy_count >= ${MIN_AVERAGE_SAMPLE_SIZE}`;
+}
+
+/** Selects one AreaStatistics row: the dong's, else the district's, else none. */
+export function selectAreaStatistics(group: PriceGroup, basis: PriceComparison["basis"]): Sql {
   return sql`
-    SELECT area_total.level, area_total.area_name AS "areaName",
-      round(area_total.monthly_total_sum_krw::numeric / area_total.academy_count, ${AVERAGE_SCALE})
-        AS "averageKRW",
-      area_total.academy_count AS "sampleSize"
-    FROM (${selectTotal(keys.dong)} UNION ALL ${selectTotal(keys.sigungu)}) AS area_total
+    SELECT area.level, area.area_name AS "areaName", area.academy_count AS "sampleSize",
+      round(area.average_krw, ${AVERAGE_SCALES[basis]}) AS "averageKRW",
+      area.percentiles_krw[1] AS "lowKRW", area.percentiles_krw[2] AS "usualLowKRW",
+      area.percentiles_krw[3] AS "usualHighKRW", area.percentiles_krw[4] AS "highKRW"
+    FROM area_averages AS area
+    WHERE ${matchNeighborhood(group)} AND area.basis = ${basis}
+    ORDER BY area.level = 'dong' DESC LIMIT 1`;
+}
+
+/** Selects one AreaAverage row of monthly totals: the dong's, else the district's, else none. */
+export function selectAreaAverage(group: PriceGroup): Sql {
+  return sql`
+    SELECT level, "areaName", "averageKRW", "sampleSize"
+    FROM (${selectAreaStatistics(group, "monthly")}) AS area_statistics`;
+}
+
+/** Selects one UsualRange row, or none. It prefers academies of `academyType`, then the dong. */
+export function selectUsualRange(group: PriceGroup, academyType: Sql): Sql {
+  return sql`
+    SELECT area.level, area.area_name AS "areaName", area.academy_count AS "sampleSize",
+      NULLIF(area.subject, 'any') AS subject, area.academy_type AS "academyType",
+      area.low_krw AS "usualLowKRW", area.high_krw AS "usualHighKRW"
+    FROM area_price_ranges AS area
+    WHERE ${matchNeighborhood(group)}
+    ORDER BY area.academy_type = ${academyType} DESC, area.level = 'dong' DESC, area.academy_count DESC
     LIMIT 1`;
 }
 
-/**
- * Selects the city's areaName, averageKRW and sampleSize, or no row when it has too few priced
- * academies. It reads one row for each district, however many academies the city has.
- */
+/** Selects the city's areaName, averageKRW and sampleSize, or no row for too few priced academies. */
 export function selectCityAverage(group: PriceGroup): Sql {
   return sql`
     SELECT COALESCE(NULLIF(${selectCityWithinSido(group)}, ''), ${group.sido}::text) AS "areaName",
-      round(sum(area_total.monthly_total_sum_krw) / sum(area_total.academy_count), ${AVERAGE_SCALE})
+      round(sum(area.average_krw * area.academy_count) / sum(area.academy_count), ${AVERAGE_SCALES.monthly})
         AS "averageKRW",
-      sum(area_total.academy_count) AS "sampleSize"
-    FROM area_averages AS area_total
-    WHERE area_total.subject = COALESCE(${group.subject}::text, 'any')
-      AND area_total.grade_band = COALESCE(${group.gradeBand}::text, 'any')
-      AND area_total.level = 'sigungu'
-      AND ${matchKeyPrefix(sql`area_total.area_key`, createKeyPrefixes(group).city)}
-    HAVING sum(area_total.academy_count) >= ${MIN_AVERAGE_SAMPLE_SIZE}`;
+      sum(area.academy_count) AS "sampleSize"
+    FROM area_averages AS area
+    WHERE ${matchSubjectAndGradeBand(group)} AND area.basis = 'monthly' AND area.level = 'sigungu'
+      AND ${matchKeyPrefix(sql`area.area_key`, createKeyPrefixes(group).city)}
+    HAVING sum(area.academy_count) >= ${MIN_AVERAGE_SAMPLE_SIZE}`;
 }
 
 /** Selects `academy_id` and `monthly_total_krw` of each open, priced academy in the area. */
 export function selectAreaPrices(group: PriceGroup, level: "dong" | "sigungu"): Sql {
+  const { dong, sigungu } = createKeyPrefixes(group);
   return sql`
-    SELECT area_price.academy_id, area_price.monthly_total_krw
-    FROM academy_prices AS area_price
-    WHERE area_price.subject = COALESCE(${group.subject}::text, 'any')
-      AND area_price.grade_band = COALESCE(${group.gradeBand}::text, 'any')
-      AND ${matchKeyPrefix(sql`area_price.dong_key`, createKeyPrefixes(group)[level])}`;
+    SELECT area.academy_id, area.monthly_total_krw FROM academy_prices AS area
+    WHERE ${matchSubjectAndGradeBand(group)} AND area.sigungu_key = ${sigungu}
+      AND ${level === "dong" ? sql`area.dong_key = ${dong}` : sql`TRUE`}`;
 }

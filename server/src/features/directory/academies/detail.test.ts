@@ -96,3 +96,15 @@ it("refuses a tuition range whose max is below its min", async () => {
 
   expect(response.status).toBe(422);
 });
+
+it.each([
+  ["서울특별시 서초구 방배로28길 53, 3층 (방배동)", "방배로28길 53"],
+  ["서울특별시 종로구 화랑로 210-6", "화랑로 210-6"],
+  ["서울특별시 강남구 대치동", null],
+])("returns the road of %s", async (address, expectedRoad) => {
+  const { id } = await createAcademy(api, { address });
+
+  const { body } = await api.guest.get(`/academies/${id}`).expect(200);
+
+  expect(body.road).toBe(expectedRoad);
+});

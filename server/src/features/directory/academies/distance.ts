@@ -1,19 +1,31 @@
 import sql, { type Sql } from "sql-template-tag";
 import { EARTH_RADIUS_M } from "../../../domain/geography.ts";
+import type { Bounds } from "../regions/schemas.ts";
 
 export interface Origin {
   lat?: number;
   lng?: number;
 }
 
-/** The distance in the projection, which a GiST index can order by. NULL without an origin. */
-export function selectProjectedDistance(position: Sql, { lat, lng }: Origin): Sql {
-  // As a subquery, the origin is projected once, not once for each row.
-  return sql`(${position} <-> (SELECT project_position(${lat ?? null}, ${lng ?? null})))`;
+/** The projection's scale at the origin. The error is under 0.1% for each 15 km from there. */
+function getMetersPerUnit({ lat = 0 }: Origin): number {
+  return EARTH_RADIUS_M * Math.cos((lat * Math.PI) / 180);
 }
 
-/** Uses the projection's scale at the origin, so the error is under 0.1% for each 15 km. */
+function projectOrigin({ lat, lng }: Origin): Sql {
+  return sql`project_position(${lat ?? null}, ${lng ?? null})`;
+}
+
+/** NULL without an origin. */
 export function selectDistanceM(position: Sql, origin: Origin): Sql {
-  const metersPerUnit = EARTH_RADIUS_M * Math.cos(((origin.lat ?? 0) * Math.PI) / 180);
-  return sql`round(${selectProjectedDistance(position, origin)} * ${metersPerUnit})`;
+  return sql`round((${position} <-> ${projectOrigin(origin)}) * ${getMetersPerUnit(origin)})`;
+}
+
+export function matchRadius(position: Sql, origin: Origin, radiusM: number): Sql {
+  return sql`${position} <@ circle(${projectOrigin(origin)}, ${radiusM / getMetersPerUnit(origin)})`;
+}
+
+/** Includes the edges, on which a cluster's outermost academies lie. */
+export function matchBounds(position: Sql, { south, west, north, east }: Partial<Bounds>): Sql {
+  return sql`${position} <@ box(project_position(${south}, ${west}), project_position(${north}, ${east}))`;
 }

@@ -69,6 +69,23 @@ describe("representative course", () => {
     expect(price).toMatchObject({ gradeBand: null, course: { name: "심화" } });
   });
 
+  it.each([
+    { grade: "middle", expectedName: "중등 피아노" },
+    { grade: "elementary", expectedName: "바이엘" },
+  ])(
+    "is $expectedName for $grade beside a course with no band",
+    async ({ grade, expectedName }) => {
+      const academy = await createAcademy(api, {
+        courses: [
+          { name: "중등 피아노", gradeBands: ["middle"] },
+          { name: "바이엘", gradeBands: [], monthlyFeeKRW: 150_000 },
+        ],
+      });
+
+      expect((await getPrice(academy, { grade })).course.name).toBe(expectedName);
+    },
+  );
+
   it("prices a card with the selected subject that is inside the tuition range", async () => {
     await createAcademy(api, {
       courses: [
@@ -102,6 +119,16 @@ describe("average", () => {
       averageKRW: 300_000,
       sampleSize: 3,
     });
+  });
+
+  it("includes courses with no band in the average of a band", async () => {
+    const academy = await createAcademy(api, { courses: [{ gradeBands: ["elementary"] }] });
+    await createAcademy(api, { courses: [{ gradeBands: [] }] });
+    await createAcademy(api, { courses: [{ gradeBands: [] }] });
+
+    const { average } = await getPrice(academy, { grade: "elementary" });
+
+    expect(average).toMatchObject({ level: "dong", sampleSize: 3 });
   });
 
   it("uses the course's own subject when none is selected", async () => {

@@ -1,11 +1,27 @@
 import sql, { type Sql } from "sql-template-tag";
-import { queryOptionalRow, type Database } from "../../../db/query.ts";
+import { queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import type { Subject } from "../../../domain/enums.ts";
 import { ACADEMY_DONG_KEY } from "../regions/areaKeys.ts";
-import { selectAreaAverage } from "./averageQueries.ts";
+import { VERIFIED_OWNER_ID } from "../searchIndex/queries.ts";
+import { selectAreaStatistics, selectUsualRange } from "./averageQueries.ts";
 import { selectDistanceM, type Origin } from "./distance.ts";
-import type { Academy } from "./schemas.ts";
-import { getSubjectKeys, matchGradeBandOrUnknown, matchTuitionRange } from "./searchFilters.ts";
+import type { Academy, AcademyCard, AreaStatistics, Course } from "./schemas.ts";
+import { getSubjectKeys, matchTuitionRange } from "./searchFilters.ts";
 import type { PriceSelection } from "./searchSchemas.ts";
+
+export interface PriceRow {
+  subject: Subject | null;
+  course: Course;
+  monthlyStatistics: AreaStatistics | null;
+  hourlyStatistics: AreaStatistics | null;
+}
+
+/** `Fields` as the database returns them: the service derives the road and the price. */
+type SummaryRow<Fields> = Omit<Fields, "road" | "price"> & {
+  address: string;
+  price: PriceRow | null;
+};
+type AcademyRow = SummaryRow<Omit<Academy, "hourlyRateKRW" | "monthlyHours" | "extras">>;
 
 /** The fields of a Course, from the courses row `course`. */
 export const COURSE_COLUMNS = sql`
@@ -14,85 +30,82 @@ export const COURSE_COLUMNS = sql`
   course.are_minutes_estimated AS "areMinutesEstimated", course.extras,
   course.monthly_total_krw AS "monthlyTotalKRW", course.is_regular AS "isRegular"`;
 
-const SUMMARY_COLUMNS = sql`
-  academy.id, academy.name, academy.type, academy.status, academy.sido, academy.sigungu,
-  academy.dong, academy.subjects, academy.grades, academy.capacity,
-  owner.user_id IS NOT NULL AS "isVerified",
-  round(academy.rating_sum::numeric / NULLIF(academy.review_count, 0), 1) AS rating,
-  academy.review_count AS "reviewCount", to_json(price.*) AS price`;
+const ACADEMY_REGION = {
+  sido: sql`academy.sido`,
+  sigungu: sql`academy.sigungu`,
+  dong: sql`academy.dong`,
+};
 
-/** With no subject selected, an art course is still compared with art, not with every subject. */
-const PRICED_SUBJECT = sql`CASE
-  WHEN representative.subject <> 'any' THEN representative.subject
-  WHEN cardinality(course.subjects) = 1 THEN course.subjects[1]
-  WHEN course.subjects = '{}' AND cardinality(academy.subjects) = 1 THEN academy.subjects[1]
-END`;
+/** The only row of `statement` as a JSON object, or NULL when it has none. */
+function selectJsonRow(statement: Sql): Sql {
+  return sql`(SELECT to_json(fields.*) FROM (${statement}) AS fields)`;
+}
 
-const PRICED_GRADE_BAND = sql`
-  CASE WHEN representative.grade_band NOT IN ('any', 'unknown') THEN representative.grade_band END`;
-
-/** Of the selected subjects, selects the cheapest academy_prices row inside the tuition range. */
-function selectRepresentative(selection: PriceSelection): Sql {
-  const subjectKeys = getSubjectKeys(selection);
-  const prices = sql`
-    SELECT course_id, subject, grade_band FROM academy_prices
-    WHERE academy_id = academy.id AND ${matchGradeBandOrUnknown(selection)}`;
-  if (subjectKeys.length === 1) return sql`${prices} AND subject = ${subjectKeys[0]} LIMIT 1`;
+/** Selects the cheapest academy_prices row of the selected subjects, preferring the tuition range. */
+function selectPrice(selection: PriceSelection): Sql {
   return sql`
-    ${prices} AND subject = ANY(${subjectKeys})
+    SELECT course_id, compared_subject, grade_band FROM academy_prices
+    WHERE academy_id = academy.id AND subject = ANY(${getSubjectKeys(selection)})
+      AND grade_band = ${selection.grade ?? "any"}
     ORDER BY ${matchTuitionRange(sql`monthly_total_krw`, selection)} DESC, monthly_total_krw, subject
     LIMIT 1`;
 }
 
-const COURSE_AVERAGE = selectAreaAverage({
-  sido: sql`academy.sido`,
-  sigungu: sql`academy.sigungu`,
-  dong: sql`academy.dong`,
-  subject: sql`priced.subject`,
-  gradeBand: sql`priced."gradeBand"`,
-});
+const PRICE_GROUP = {
+  ...ACADEMY_REGION,
+  subject: sql`price.compared_subject`,
+  gradeBand: sql`price.grade_band`,
+};
 
-/** Selects an AcademyPrice. */
-function selectPrice(selection: PriceSelection): Sql {
-  return sql`
-    SELECT priced.*, (SELECT fields FROM (${COURSE_AVERAGE}) AS fields) AS average
-    FROM (
-      SELECT ${PRICED_SUBJECT} AS subject, ${PRICED_GRADE_BAND} AS "gradeBand",
-        (SELECT fields FROM (SELECT ${COURSE_COLUMNS}) AS fields) AS course
-      FROM (${selectRepresentative(selection)}) AS representative
-      JOIN courses AS course ON course.id = representative.course_id
-      LIMIT 1
-    ) AS priced`;
+/** The PriceRow of the academy_prices row `price`. */
+const PRICE_ROW = selectJsonRow(sql`
+  SELECT NULLIF(price.compared_subject, 'any') AS subject,
+    ${selectJsonRow(sql`SELECT ${COURSE_COLUMNS}`)} AS course,
+    ${selectJsonRow(selectAreaStatistics(PRICE_GROUP, "monthly"))} AS "monthlyStatistics",
+    ${selectJsonRow(selectAreaStatistics(PRICE_GROUP, "hourly"))} AS "hourlyStatistics"
+  FROM courses AS course WHERE course.id = price.course_id`);
+
+/** The range is for a selected subject, preferably one of the academy's, else for its only subject. */
+function selectAcademyUsualRange({ subject = [], grade }: PriceSelection): Sql {
+  const rangeSubject = sql`COALESCE(
+    (SELECT selected FROM unnest(${subject}::text[]) AS selected
+      ORDER BY selected = ANY(academy.subjects) DESC LIMIT 1),
+    CASE WHEN cardinality(academy.subjects) = 1 THEN academy.subjects[1] END
+  )`;
+  const group = { ...ACADEMY_REGION, subject: rangeSubject, gradeBand: grade ?? null };
+  return selectUsualRange(group, sql`academy.type`);
 }
 
-function joinSummaryTables(selection: PriceSelection): Sql {
+/** The columns that a card and the detail share, from `academy` and its `price`. */
+function listSummaryColumns(selection: PriceSelection): Sql {
   return sql`
-    academies AS academy
-    LEFT JOIN academy_owners AS owner ON owner.academy_id = academy.id
-    LEFT JOIN LATERAL (${selectPrice(selection)}) AS price ON TRUE`;
+    academy.id, academy.name, academy.type, academy.category, academy.status, academy.sido,
+    academy.sigungu, academy.dong, academy.address, academy.opened_on AS "openedOn",
+    academy.subjects, academy.grades, academy.capacity, ${VERIFIED_OWNER_ID} IS NOT NULL AS "isVerified",
+    round(academy.rating_sum::numeric / NULLIF(academy.review_count, 0), 1) AS rating,
+    academy.review_count AS "reviewCount", ${PRICE_ROW} AS price,
+    CASE WHEN price.course_id IS NULL AND academy.category IS NULL
+      THEN ${selectJsonRow(selectAcademyUsualRange(selection))} END AS "usualRange"`;
 }
 
-/**
- * A JSON expression for the AcademyCard of `academyId`, a column of the enclosing query. It is NULL
- * for an unpublished academy. That column's table must not have the alias academy, owner or price.
- */
-export function selectAcademyCard(academyId: Sql, options: PriceSelection & Origin = {}): Sql {
+/** Returns the published academies among `academyIds`, in that order. */
+export function listCardRows(db: Database, academyIds: string[], options: PriceSelection & Origin) {
   const position = sql`COALESCE(
     project_position(academy.lat, academy.lng),
     (SELECT position FROM areas WHERE area_key = ${ACADEMY_DONG_KEY} AND name <> '')
   )`;
-  return sql`(
-    SELECT to_json(card.*) FROM (
-      SELECT ${SUMMARY_COLUMNS},
-        ${options.lat === undefined ? sql`NULL` : selectDistanceM(position, options)} AS "distanceM",
+  return queryRows<SummaryRow<AcademyCard>>(
+    db,
+    sql`
+      SELECT ${listSummaryColumns(options)}, ${selectDistanceM(position, options)} AS "distanceM",
         academy.lat IS NULL AS "isDistanceApproximate"
-      FROM ${joinSummaryTables(options)}
-      WHERE academy.id = ${academyId} AND academy.status <> 'unpublished'
-    ) AS card
-  )`;
+      FROM unnest(${academyIds}::uuid[]) WITH ORDINALITY AS requested (id, sort_index)
+      JOIN academies AS academy USING (id)
+      LEFT JOIN LATERAL (${selectPrice(options)}) AS price ON TRUE
+      WHERE academy.status <> 'unpublished'
+      ORDER BY requested.sort_index`,
+  );
 }
-
-export type AcademyRow = Omit<Academy, "hourlyRateKRW" | "monthlyHours" | "extras">;
 
 export function findPublishedAcademy(
   db: Database,
@@ -102,15 +115,15 @@ export function findPublishedAcademy(
   return queryOptionalRow<AcademyRow>(
     db,
     sql`
-      SELECT ${SUMMARY_COLUMNS},
+      SELECT ${listSummaryColumns(selection)},
         academy.source_id AS "sourceId", academy.source_date AS "sourceDate",
-        academy.registration_number AS "registrationNumber", academy.address, academy.phone,
+        academy.registration_number AS "registrationNumber", academy.phone,
         academy.introduction,
         COALESCE(academy.lat, dong.lat) AS lat, COALESCE(academy.lng, dong.lng) AS lng,
         COALESCE(academy.position_precision, CASE WHEN dong.lat IS NOT NULL THEN 'dong' END)
           AS "positionPrecision",
         academy.course_source AS "courseSource", academy.course_source_date AS "courseSourceDate",
-        owner.user_id AS "verifiedOwnerId", academy.updated_at AS "updatedAt",
+        ${VERIFIED_OWNER_ID} AS "verifiedOwnerId", academy.updated_at AS "updatedAt",
         (SELECT COALESCE(json_agg(course.*), '[]') FROM (
           SELECT ${COURSE_COLUMNS} FROM courses AS course
           WHERE course.academy_id = academy.id ORDER BY course.sort_index
@@ -124,7 +137,8 @@ export function findPublishedAcademy(
           FROM classes AS class JOIN timetable_slots AS slot ON slot.class_id = class.id
           WHERE class.academy_id = academy.id ORDER BY slot.weekday, slot.start_time, class.name
         ) AS slot) AS timetable
-      FROM ${joinSummaryTables(selection)}
+      FROM academies AS academy
+      LEFT JOIN LATERAL (${selectPrice(selection)}) AS price ON TRUE
       LEFT JOIN areas AS dong ON dong.area_key = ${ACADEMY_DONG_KEY} AND dong.name <> ''
       WHERE academy.id = ${academyId} AND academy.status <> 'unpublished'`,
   );

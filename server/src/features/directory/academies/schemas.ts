@@ -31,6 +31,45 @@ export const areaAverageSchema = z
   .meta({ id: "AreaAverage" });
 export type AreaAverage = z.output<typeof areaAverageSchema>;
 
+const usualRangeShape = {
+  usualLowKRW: z.int().describe("The 25th percentile."),
+  usualHighKRW: z.int().describe("The 75th percentile."),
+};
+
+const areaStatisticsSchema = z
+  .object({
+    ...areaAverageSchema.shape,
+    ...usualRangeShape,
+    lowKRW: z.int().describe("The 5th percentile."),
+    highKRW: z.int().describe("The 95th percentile."),
+  })
+  .meta({ id: "AreaStatistics" });
+export type AreaStatistics = z.output<typeof areaStatisticsSchema>;
+
+const priceComparisonSchema = z
+  .object({
+    basis: z
+      .enum(["hourly", "monthly"])
+      .describe("The unit of amountKRW and of every amount in area."),
+    amountKRW: z.int().describe("The course's hourly rate or monthly total."),
+    differencePercent: z
+      .int()
+      .nullable()
+      .describe("Negative below the average. Null when the parent should check the hours instead."),
+    area: areaStatisticsSchema,
+  })
+  .meta({ id: "PriceComparison" });
+export type PriceComparison = z.output<typeof priceComparisonSchema>;
+
+const usualRangeSchema = z
+  .object({
+    ...areaAverageSchema.omit({ averageKRW: true }).shape,
+    ...usualRangeShape,
+    subject: subjectSchema.nullable(),
+    academyType: academyTypeSchema.describe("The type of the academies that the prices come from."),
+  })
+  .meta({ id: "UsualRange", description: "The middle half of the neighborhood's monthly totals." });
+
 const academyPriceSchema = z
   .object({
     subject: subjectSchema
@@ -38,9 +77,10 @@ const academyPriceSchema = z
       .describe("The selected subject that the course prices, else the course's only subject."),
     gradeBand: gradeBandSchema
       .nullable()
-      .describe("Null when no band is selected or the academy states none."),
+      .describe("Null when no band is selected or the course names none."),
     course: courseSchema,
-    average: areaAverageSchema.nullable(),
+    average: areaAverageSchema.nullable().describe("Of monthly totals."),
+    comparison: priceComparisonSchema.nullable(),
   })
   .meta({
     id: "AcademyPrice",
@@ -55,6 +95,9 @@ const academySummaryShape = {
   sido: z.string(),
   sigungu: z.string(),
   dong: z.string().nullable(),
+  road: z.string().nullable().describe("The road and building number, which tell branches apart."),
+  openedOn: z.iso.date().nullable(),
+  category: z.enum(["studyHall", "adultVocational"]).nullable(),
   subjects: z.array(subjectSchema),
   grades: z.array(gradeBandSchema),
   capacity: z.int().nullable(),
@@ -62,6 +105,7 @@ const academySummaryShape = {
   rating: z.number().nullable().describe("The mean rating, to one decimal place."),
   reviewCount: z.int(),
   price: academyPriceSchema.nullable(),
+  usualRange: usualRangeSchema.nullable().describe("Only when price is null."),
 };
 
 export const academyCardSchema = z

@@ -3,7 +3,6 @@ import { createAcademy } from "../../../../dev/factories/academies.ts";
 import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { searchAcademies } from "../../../../test/directory.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
-import { refreshSearchIndex } from "../searchIndex/refreshSearchIndex.ts";
 import { searchResultSchema } from "./searchSchemas.ts";
 
 const api = setUpTestApi();
@@ -77,6 +76,7 @@ describe("region and subject", () => {
 });
 
 describe.each([
+  { field: "subject", filter: { subject: "math" }, matching: {}, excluded: { subjects: ["art"] } },
   {
     field: "grade",
     filter: { grade: "middle" },
@@ -96,7 +96,7 @@ describe.each([
   async function createAcademies() {
     await createAcademy(api, { name: "matching", ...matching });
     await createAcademy(api, { name: "excluded", ...excluded });
-    await createAcademy(api, { name: "unknown" });
+    await createAcademy(api, { name: "unknown", subjects: [] });
   }
 
   it("lists only academies with a matching value", async () => {
@@ -110,7 +110,14 @@ describe.each([
 
     const { unknownCounts } = await searchAcademies(api, filter);
 
-    expect(unknownCounts).toEqual({ total: 1, grade: 0, tuition: 0, capacity: 0, [field]: 1 });
+    expect(unknownCounts).toEqual({
+      total: 1,
+      subject: 0,
+      grade: 0,
+      tuition: 0,
+      capacity: 0,
+      [field]: 1,
+    });
   });
 
   it("adds those academies with includeUnknown", async () => {
@@ -122,20 +129,15 @@ describe.each([
   });
 });
 
-// A name filter makes the search scan its matches; without one it counts from the indexes.
-it.each([
-  { method: "the indexes", filters: GANGNAM },
-  { method: "a scan", filters: { nameQuery: "학원" } },
-])("counts unknown grades and prices together from $method", async ({ filters }) => {
+it("counts unknown grades and prices together", async () => {
   for (const grades of [["middle"], ["high"], []]) {
     for (const fees of [[300_000], [300_001], []]) {
-      const courses = fees.map((monthlyFeeKRW) => ({ gradeBands: [], monthlyFeeKRW }));
+      const courses = fees.map((monthlyFeeKRW) => ({ gradeBands: grades, monthlyFeeKRW }));
       await createAcademy(api, { name: "가학원", subjects: ["math"], grades, courses });
     }
   }
 
   const result = await searchAcademies(api, {
-    ...filters,
     subject: "math",
     grade: "middle",
     max: 300_000,
@@ -155,50 +157,31 @@ it("does not count an unknown price when another filter excludes the academy", a
   expect(unknownCounts.total).toBe(0);
 });
 
-describe("name search", () => {
-  it.each([
-    ["한걸음 수학학원", "걸음수학"],
-    ["한걸음수학학원", " 한걸음 수학 "],
-    ["한걸음수학학원", "걸"],
-    ["한걸음수학학원", "한걸음".normalize("NFD")],
-    ["한걸음수학학원", "ㅎㄱ"],
-    ["한걸음수학학원", "ㅎㄱㅇㅅㅎ"],
-    ["한걸음수학학원", "한걸ㅇ"],
-    ["별솔영어", "ㅄ"],
-    ["E.M.S 어학원", "ems"],
-    ["100%수학", "%"],
-    ["A+수학", "a+ㅅ"],
-  ])("finds %s by %j", async (name, nameQuery) => {
-    await createAcademy(api, { name });
-    await createAcademy(api, { name: "다른음악교실" });
+describe("an academy with a regular course that names no band", () => {
+  const createMixedAcademy = () =>
+    createAcademy(api, { courses: [{ gradeBands: ["middle"] }, { gradeBands: [] }] });
 
-    expect(await searchNames({ nameQuery })).toEqual({ names: [name], totalCount: 1 });
+  it("matches the band that another course names", async () => {
+    await createMixedAcademy();
+
+    expect((await searchAcademies(api, { grade: "middle" })).totalCount).toBe(1);
   });
 
-  it("requires the whole syllables of a query that also has initial consonants", async () => {
-    await createAcademy(api, { name: "한결영어" });
+  it("counts as unknown for the other bands", async () => {
+    await createMixedAcademy();
 
-    expect(await searchNames({ nameQuery: "한걸ㅇ" })).toEqual({ names: [], totalCount: 0 });
+    const result = await searchAcademies(api, { grade: "elementary" });
+
+    expect(result).toMatchObject({ totalCount: 0, unknownCounts: { total: 1, grade: 1 } });
   });
+});
 
-  it("counts a name once when a frequent token repeats in it", async () => {
-    const frequentTokenCount = 30;
-    const { rows } = await api.pool.query(
-      `INSERT INTO academies (name, type, sido, sigungu, address, updated_at)
-       SELECT '수학왕수학', 'academy', '서울특별시', '강남구', '', $2 FROM generate_series(1, $1)
-       RETURNING id`,
-      [frequentTokenCount, api.clock.now()],
-    );
-    await refreshSearchIndex(
-      api.db,
-      rows.map((row) => row.id),
-    );
-    await createAcademy(api, { name: "가람영어" });
+it("counts a typed name that an unknown subject hides", async () => {
+  await createAcademy(api, { name: "생각하는황소학원", subjects: [] });
 
-    const result = await searchNames({ nameQuery: "수학", limit: 1 });
+  const result = await searchAcademies(api, { subject: "math", searchText: "생각하는황소" });
 
-    expect(result).toEqual({ names: ["수학왕수학"], totalCount: frequentTokenCount });
-  });
+  expect(result).toMatchObject({ totalCount: 0, unknownCounts: { total: 1, subject: 1 } });
 });
 
 it.each([
@@ -208,6 +191,7 @@ it.each([
   [{ cap: "many" }, "cap"],
   [{ includeUnknown: "maybe" }, "includeUnknown"],
   [{ sort: "distance" }, "lat"],
+  [{ radiusM: 1000 }, "lat"],
   [{ buildingLat: 37.5 }, "buildingLng"],
   [{ cursor: "invalid" }, "cursor"],
 ])("refuses %j and names %s", async (query, parameterName) => {

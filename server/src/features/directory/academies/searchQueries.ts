@@ -1,119 +1,117 @@
-import sql, { type Sql } from "sql-template-tag";
-import { hasRows, queryRow, type Database } from "../../../db/query.ts";
-import { createStatementNamer } from "../../../db/statementName.ts";
-import { COUNT_COLUMNS, selectCountGroups, type SearchCounts } from "./countQueries.ts";
-import { selectAcademyCard } from "./queries.ts";
-import type { AcademyCard } from "./schemas.ts";
+import sql, { join, type Sql } from "sql-template-tag";
+import { queryUnpreparedRow, type Database } from "../../../db/query.ts";
+import { matchBounds, matchRadius, selectDistanceM } from "./distance.ts";
 import {
   createNullableConditions,
-  matchNameTokens,
+  matchFilters,
   matchRequiredFilters,
+  selectMonthlyTotal,
 } from "./searchFilters.ts";
-import type { SearchQuery } from "./searchSchemas.ts";
-import {
-  limitToPage,
-  matchKeysAfter,
-  selectIndexedSortKeys,
-  selectSortValue,
-  UNKNOWN_SORT_VALUE,
-  type SortKey,
-} from "./sortQueries.ts";
+import type { SearchFilters, SearchQuery, SearchResult } from "./searchSchemas.ts";
+import { parseSearchText } from "./searchText.ts";
+import { selectTextScore } from "./textMatch.ts";
 
-/**
- * Each combination of filters is a statement whose plan takes about 0.6 MB on every connection.
- * Searches have a limit of their own, so they cannot use up the names of other statements.
- */
-const getSearchStatementName = createStatementNamer("search", 300);
+/** Every list is in ascending order of this key, which is also its cursor. */
+export type SortKey = [sortGroup: number, sortValue: number, plainName: string, academyId: string];
 
-interface SearchRow extends SearchCounts {
-  cards: AcademyCard[];
-  /** The key of the page's last card; null when no page follows. */
-  nextSortKey: SortKey | null;
+/** Exceeds every price and distance, so that academies without one sort last. */
+const UNKNOWN_SORT_VALUE = 1e15;
+
+/** By relevance, the best text match comes first. Among equal matches, study halls come last. */
+function selectSortGroup({ sort, searchText }: SearchQuery): Sql {
+  if (sort !== "relevance") return sql`0`;
+  return sql`entry.is_ranked_last::integer - 2 * ${selectTextScore(parseSearchText(searchText))}`;
 }
 
-/** Selects one row: cards and nextSortKey. */
-function selectPage(sortKeys: Sql, query: SearchQuery): Sql {
-  const orderedKeys = sql`
-    SELECT * FROM (${sortKeys}) AS sort_key ORDER BY sort_value, search_name, academy_id`;
-  const card = selectAcademyCard(sql`match.academy_id`, query);
-  return sql`
-    SELECT
-      COALESCE(json_agg(${card}) FILTER (WHERE row_number <= ${query.limit}), '[]') AS cards,
-      CASE WHEN count(*) > ${query.limit} THEN
-        json_agg(json_build_array(sort_value, search_name, academy_id))
-          FILTER (WHERE row_number = ${query.limit}) -> 0
-      END AS "nextSortKey"
-    FROM (SELECT *, row_number() OVER () FROM ${limitToPage(orderedKeys, query)} AS page_key) AS match`;
+/** NULL when the entry has no value. */
+function selectSortValue(query: SearchQuery): Sql {
+  const distanceM = selectDistanceM(sql`COALESCE(entry.position, dong.position)`, query);
+  switch (query.sort) {
+    case "relevance":
+      return query.lat === undefined ? sql`-entry.listing_score` : distanceM;
+    case "distance":
+      return distanceM;
+    case "tuition":
+      return selectMonthlyTotal(query);
+    case "rating":
+      return sql`-entry.rating_score`;
+    case "name":
+      return sql`0`;
+  }
 }
 
-/** Reads only the page, from an index in its order, and counts the matches separately. */
-export function searchWithIndexes(db: Database, query: SearchQuery, cursor: SortKey) {
-  return queryRow<SearchRow>(
-    db,
-    sql`
-      SELECT * FROM (${selectPage(selectIndexedSortKeys(query, cursor), query)}) AS page,
-        (SELECT ${COUNT_COLUMNS} FROM (${selectCountGroups(query)}) AS count_group) AS counts`,
-    getSearchStatementName,
-  );
-}
-
-function matchBuilding({ buildingLat, buildingLng }: SearchQuery): Sql {
-  // The indexed operator ~= has a tolerance of several meters.
-  return sql`entry.position ~= project_position(${buildingLat}, ${buildingLng})
-    AND entry.lat = ${buildingLat} AND entry.lng = ${buildingLng}`;
-}
-
-/** Includes the edges, on which a cluster's outermost academies lie. */
-function matchCluster({ clusterSouth, clusterWest, clusterNorth, clusterEast }: SearchQuery): Sql {
-  return sql`entry.position <@ box(
-    project_position(${clusterSouth}, ${clusterWest}), project_position(${clusterNorth}, ${clusterEast}))`;
-}
-
+/** Limits the list to the academies of one map marker. */
 function matchMarker(query: SearchQuery): Sql {
+  const { buildingLat: lat, buildingLng: lng } = query;
+  const { clusterSouth: south, clusterWest: west, clusterNorth: north, clusterEast: east } = query;
   if (query.precision === "dong") return sql`entry.position IS NULL`;
-  if (query.buildingLat !== undefined) return matchBuilding(query);
-  if (query.clusterSouth !== undefined) return matchCluster(query);
+  if (lat !== undefined) {
+    return matchBounds(sql`entry.position`, { south: lat, west: lng, north: lat, east: lng });
+  }
+  if (south !== undefined) return matchBounds(sql`entry.position`, { south, west, north, east });
   return sql`TRUE`;
 }
 
-/** Answers any search by counting and sorting every entry of the region or the name's tokens. */
-export function searchWithScan(db: Database, query: SearchQuery, cursor: SortKey) {
+/** An academy with no position of its own is as near as its dong's point. */
+function matchNearby({ radiusM, lat, lng }: SearchQuery): Sql {
+  if (radiusM === undefined) return sql`TRUE`;
+  const nearbyDongKeys = sql`SELECT area_key FROM areas WHERE ${matchRadius(sql`position`, { lat, lng }, radiusM)}`;
+  return sql`(${matchRadius(sql`entry.position`, { lat, lng }, radiusM)}
+    OR entry.position IS NULL AND entry.dong_key = ANY(ARRAY(${nearbyDongKeys})))`;
+}
+
+function matchKeysAfter(cursor: SortKey | null): Sql {
+  if (!cursor) return sql`TRUE`;
+  return sql`(sort_group, sort_value, plain_name, academy_id) > (${join(cursor)})`;
+}
+
+interface Matches extends Pick<SearchResult, "totalCount" | "unknownCounts"> {
+  /** Up to `limit + 1` keys after the cursor; the extra key shows that another page exists. */
+  sortKeys: SortKey[];
+}
+
+/** A candidate matches every filter, or fails only those for which its value is unknown. */
+export function findMatches(db: Database, query: SearchQuery, cursor: SortKey | null) {
   const conditions = createNullableConditions(query);
-  const sortKeys = sql`
-    SELECT sort_value, search_name, academy_id FROM candidate
-    WHERE COALESCE(has_grade AND has_tuition AND has_capacity, ${query.includeUnknown ?? false})
-      AND ${matchKeysAfter(sql`sort_value`, cursor)}`;
-  return queryRow<SearchRow>(
+  const isMatch = sql`(has_subject AND has_grade AND has_tuition AND has_capacity)`;
+  const isListed = query.includeUnknown ? sql`TRUE` : isMatch;
+  return queryUnpreparedRow<Matches>(
     db,
     sql`
       WITH candidate AS (
-        SELECT COALESCE(${selectSortValue(query)}, ${UNKNOWN_SORT_VALUE}) AS sort_value,
-          search_name, academy_id, ${conditions.grade} AS has_grade,
-          ${conditions.tuition} AS has_tuition, ${conditions.capacity} AS has_capacity, 1 AS academy_count
+        SELECT ${selectSortGroup(query)} AS sort_group,
+          COALESCE(${selectSortValue(query)}, ${UNKNOWN_SORT_VALUE}::float8) AS sort_value,
+          entry.plain_name, entry.academy_id,
+          ${conditions.subject} AS has_subject, ${conditions.grade} AS has_grade,
+          ${conditions.tuition} AS has_tuition, ${conditions.capacity} AS has_capacity
         FROM search_entries AS entry
-        WHERE ${matchRequiredFilters(query)} AND ${matchNameTokens(query)} AND ${matchMarker(query)}
+        LEFT JOIN areas AS dong ON dong.area_key = entry.dong_key AND dong.name <> ''
+        WHERE ${matchRequiredFilters(query)} AND ${matchMarker(query)} AND ${matchNearby(query)}
           AND ${conditions.all} IS NOT FALSE
+      ), page AS (
+        SELECT sort_group, sort_value, plain_name, academy_id FROM candidate
+        WHERE ${isListed} AND ${matchKeysAfter(cursor)}
+        ORDER BY sort_group, sort_value, plain_name, academy_id LIMIT ${query.limit + 1}
       )
-      SELECT * FROM (${selectPage(sortKeys, query)}) AS page,
-        (SELECT ${COUNT_COLUMNS} FROM candidate) AS counts`,
-    getSearchStatementName,
+      SELECT
+        to_json(ARRAY(SELECT json_build_array(sort_group, sort_value, plain_name, academy_id) FROM page))
+          AS "sortKeys",
+        count(*) FILTER (WHERE ${isListed}) AS "totalCount",
+        json_build_object(
+          'total', count(*) FILTER (WHERE ${isMatch} IS NULL),
+          'subject', count(*) FILTER (WHERE has_subject IS NULL),
+          'grade', count(*) FILTER (WHERE has_grade IS NULL),
+          'tuition', count(*) FILTER (WHERE has_tuition IS NULL),
+          'capacity', count(*) FILTER (WHERE has_capacity IS NULL)
+        ) AS "unknownCounts"
+      FROM candidate`,
   );
 }
 
-/**
- * Whether finding a page in the name index, at (all entries / matches) rows for each card, costs
- * less than sorting all matches. The two costs are equal at about 4 times the root of all entries.
- */
-export async function areNameTokensFrequent(db: Database, tokens: string[]): Promise<boolean> {
-  // A single letter has no token, so a scan for it would read every entry.
-  if (tokens.length === 0) return true;
-
-  return hasRows(
+export async function countMatches(db: Database, filters: SearchFilters): Promise<number> {
+  const { count } = await queryUnpreparedRow<{ count: number }>(
     db,
-    sql`
-      SELECT FROM name_token_counts
-      WHERE token = ANY(${tokens})
-        AND academy_count >= 4 * sqrt((SELECT sum(academy_count) FROM areas WHERE level = 'sido'))
-      HAVING count(*) = ${new Set(tokens).size}`,
+    sql`SELECT count(*) FROM search_entries AS entry WHERE ${matchFilters(filters)}`,
   );
+  return count;
 }

@@ -56,6 +56,10 @@ export const priceSelectionSchema = z
   .superRefine(checkTuitionRange);
 export type PriceSelection = z.output<typeof priceSelectionSchema>;
 
+export const searchTextSchema = createTextSchema(50, 0).describe(
+  "Words in any order. Each matches the name, its initial consonants, a region, subject, grade band, course or building.",
+);
+
 export const searchFiltersSchema = z
   .object({
     ...regionFilterShape,
@@ -63,13 +67,13 @@ export const searchFiltersSchema = z
     cap: createNumberParameter(z.int().min(0).max(100_000).optional())
       .optional()
       .describe("Lowest capacity."),
-    nameQuery: createTextSchema(50, 0)
-      .optional()
-      .describe("Part of a name. An initial consonant matches any syllable that starts with it."),
+    searchText: searchTextSchema.optional(),
     includeUnknown: z
       .preprocess((text) => z.stringbool().safeParse(text).data, z.boolean())
       .optional()
-      .describe("Also match academies whose filtered grade, tuition or capacity is unknown."),
+      .describe(
+        "Also match academies whose filtered subject, grade, tuition or capacity is unknown.",
+      ),
   })
   .superRefine(checkRegionFilter)
   .superRefine(checkTuitionRange);
@@ -79,11 +83,17 @@ export const searchQuerySchema = searchFiltersSchema
   .safeExtend({
     ...pageQuerySchema.shape,
     sort: z
-      .enum(["name", "tuition", "rating", "distance"])
+      .enum(["relevance", "name", "tuition", "rating", "distance"])
       .meta({ id: "AcademySort" })
-      .default("name"),
+      .default("relevance")
+      .describe(
+        "relevance is the best text match, then the nearest with lat and lng, else the most informative listing.",
+      ),
     lat: latitudeParameterSchema.optional().describe("Origin of distanceM."),
     lng: longitudeParameterSchema.optional(),
+    radiusM: createNumberParameter(z.int().min(1).max(50_000).optional())
+      .optional()
+      .describe("Lists the academies this near to lat and lng, in any district."),
     buildingLat: latitudeParameterSchema
       .optional()
       .describe("With buildingLng, lists the academies of a building marker."),
@@ -107,6 +117,10 @@ export const searchQuerySchema = searchFiltersSchema
     path: ["lat"],
     error: "required when sort is distance",
   })
+  .refine(({ radiusM, lat }) => radiusM === undefined || lat !== undefined, {
+    path: ["lat"],
+    error: "required with radiusM",
+  })
   .refine((query) => (query.buildingLat === undefined) === (query.buildingLng === undefined), {
     path: ["buildingLng"],
     error: "buildingLat and buildingLng must be given together",
@@ -127,9 +141,19 @@ export const searchResultSchema = createPageSchema(academyCardSchema)
   .extend({
     totalCount: z.int(),
     unknownCounts: z
-      .object({ total: z.int(), grade: z.int(), tuition: z.int(), capacity: z.int() })
+      .object({
+        total: z.int(),
+        subject: z.int(),
+        grade: z.int(),
+        tuition: z.int(),
+        capacity: z.int(),
+      })
       .describe(
         "Academies that match only with includeUnknown. One academy can have several unknown values.",
       ),
+    isSportsSchoolSearch: z
+      .boolean()
+      .describe("searchText names a sport whose schools are not in the education offices' data."),
   })
   .meta({ id: "AcademySearchResult" });
+export type SearchResult = z.output<typeof searchResultSchema>;

@@ -2,47 +2,59 @@ import { z } from "zod";
 import type { Database } from "../../../db/query.ts";
 import { createTextSchema, idSchema } from "../../../domain/fields.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { decodeCursor, encodeCursor } from "../../../http/pagination.ts";
-import { parseNameQuery } from "./nameSearch.ts";
-import { findPublishedAcademy } from "./queries.ts";
-import type { Academy } from "./schemas.ts";
-import { areNameTokensFrequent, searchWithIndexes, searchWithScan } from "./searchQueries.ts";
-import type { PriceSelection, SearchQuery } from "./searchSchemas.ts";
-import { FIRST_SORT_KEY, UNKNOWN_SORT_VALUE } from "./sortQueries.ts";
+import { createPage, decodeCursor } from "../../../http/pagination.ts";
+import { calculateHourlyRate } from "../searchIndex/representativePrices.ts";
+import type { Origin } from "./distance.ts";
+import { comparePrice } from "./priceComparison.ts";
+import { findPublishedAcademy, listCardRows, type PriceRow } from "./queries.ts";
+import { areaAverageSchema, type Academy, type AcademyCard } from "./schemas.ts";
+import { findMatches } from "./searchQueries.ts";
+import type { PriceSelection, SearchQuery, SearchResult } from "./searchSchemas.ts";
+import { isSportsSchoolSearch } from "./searchText.ts";
 
-const sortKeySchema = z.tuple([
-  z.number().min(-UNKNOWN_SORT_VALUE).max(UNKNOWN_SORT_VALUE),
-  createTextSchema(500, 0),
-  idSchema,
-]);
+const sortKeySchema = z.tuple([z.int32(), z.number(), createTextSchema(500, 0), idSchema]);
 
-/** Whether a marker, a rare name or a name in one district leaves few entries to count and sort. */
-async function hasFewCandidates(db: Database, query: SearchQuery): Promise<boolean> {
-  const isMarkerList =
-    query.buildingLat !== undefined ||
-    query.clusterSouth !== undefined ||
-    query.precision !== undefined;
-  if (isMarkerList) return true;
-
-  const nameSearch = parseNameQuery(query.nameQuery);
-  if (!nameSearch) return false;
-  return Boolean(query.sigungu) || !(await areNameTokensFrequent(db, nameSearch.tokens));
+/** "서울특별시 서초구 방배로28길 53, 3층" gives "방배로28길 53". */
+function extractRoad(address: string): string | null {
+  return /(?<=^|\s)\S+[로길] (지하 ?)?\d+(-\d+)?/.exec(address)?.[0] ?? null;
 }
 
-export async function searchAcademies(db: Database, query: SearchQuery) {
-  const cursor = decodeCursor(query.cursor, sortKeySchema) ?? FIRST_SORT_KEY;
-  const runSearch = (await hasFewCandidates(db, query)) ? searchWithScan : searchWithIndexes;
-  const row = await runSearch(db, query, cursor);
+function createPrice(row: PriceRow | null, { grade }: PriceSelection): Academy["price"] {
+  if (!row) return null;
   return {
-    items: row.cards,
-    nextCursor: row.nextSortKey && encodeCursor(row.nextSortKey),
-    totalCount: row.knownCount + (query.includeUnknown ? row.unknownCount : 0),
-    unknownCounts: {
-      total: row.unknownCount,
-      grade: row.unknownGradeCount,
-      tuition: row.unknownTuitionCount,
-      capacity: row.unknownCapacityCount,
-    },
+    subject: row.subject,
+    gradeBand: grade && row.course.gradeBands.includes(grade) ? grade : null,
+    course: row.course,
+    average: row.monthlyStatistics && areaAverageSchema.parse(row.monthlyStatistics),
+    comparison: comparePrice(row),
+  };
+}
+
+/** Returns the cards of the published academies among `academyIds`, in that order. */
+export async function listAcademyCards(
+  db: Database,
+  academyIds: string[],
+  options: PriceSelection & Origin = {},
+): Promise<AcademyCard[]> {
+  if (academyIds.length === 0) return [];
+  const rows = await listCardRows(db, academyIds, options);
+  return rows.map(({ address, ...row }) => ({
+    ...row,
+    road: extractRoad(address),
+    price: createPrice(row.price, options),
+  }));
+}
+
+export async function searchAcademies(db: Database, query: SearchQuery): Promise<SearchResult> {
+  const cursor = decodeCursor(query.cursor, sortKeySchema);
+  const { sortKeys, ...counts } = await findMatches(db, query, cursor);
+  const page = createPage(sortKeys, query.limit, (sortKey) => sortKey);
+  const academyIds = page.items.map(([, , , academyId]) => academyId);
+  return {
+    items: await listAcademyCards(db, academyIds, query),
+    nextCursor: page.nextCursor,
+    ...counts,
+    isSportsSchoolSearch: isSportsSchoolSearch(query.searchText),
   };
 }
 
@@ -57,9 +69,9 @@ export async function getAcademy(
   const course = academy.price?.course;
   return {
     ...academy,
-    hourlyRateKRW: course?.monthlyMinutes
-      ? Math.round((course.monthlyFeeKRW * 60) / course.monthlyMinutes)
-      : null,
+    road: extractRoad(academy.address),
+    price: createPrice(academy.price, selection),
+    hourlyRateKRW: course ? calculateHourlyRate(course) : null,
     monthlyHours: course?.monthlyMinutes ? course.monthlyMinutes / 60 : null,
     extras: course?.extras ?? [],
   };

@@ -1,8 +1,10 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
+import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { insertRow } from "../../../../dev/factories/insertRow.ts";
 import { searchAcademies } from "../../../../test/directory.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { refreshAcademyRows } from "../searchIndex/refreshSearchIndex.ts";
 
 const api = setUpTestApi();
 const ORIGIN = { lat: 37.5, lng: 127.06 };
@@ -22,16 +24,16 @@ function createPosition(lat, lng = ORIGIN.lng) {
   return { lat, lng, positionPrecision: "building" };
 }
 
-// A name filter makes the search scan its matches; without one it reads the sort indexes.
-describe.each([
-  { scope: "the country", filters: {} },
-  { scope: "a district", filters: { sido: "서울특별시", sigungu: "강남구" } },
-  { scope: "a name search", filters: { nameQuery: "학원" } },
-])("sorting $scope", ({ filters }) => {
+describe("sort", () => {
   it("lists academies that share a name once each, in name order", async () => {
     for (const name of ["다학원", "가학원", "나학원", "나학원"]) await createAcademy(api, { name });
 
-    expect(await listNamesPageByPage(filters)).toEqual(["가학원", "나학원", "나학원", "다학원"]);
+    expect(await listNamesPageByPage({ sort: "name" })).toEqual([
+      "가학원",
+      "나학원",
+      "나학원",
+      "다학원",
+    ]);
   });
 
   it("sorts by tuition with unknown prices last", async () => {
@@ -41,7 +43,7 @@ describe.each([
     await createAcademy(api, { name: "라학원", courses: [{ monthlyFeeKRW: 200_000 }] });
     await createAcademy(api, { name: "마학원", courses: [{ monthlyFeeKRW: 200_000 }] });
 
-    const names = await listNamesPageByPage({ ...filters, sort: "tuition" });
+    const names = await listNamesPageByPage({ sort: "tuition" });
 
     expect(names).toEqual(["라학원", "마학원", "다학원", "가학원", "나학원"]);
   });
@@ -56,7 +58,7 @@ describe.each([
       ],
     });
 
-    const query = { ...filters, sort: "tuition", subject: ["math", "english"] };
+    const query = { sort: "tuition", subject: ["math", "english"] };
 
     expect(await listNamesPageByPage(query)).toEqual(["나학원", "가학원"]);
   });
@@ -71,7 +73,7 @@ describe.each([
       await createAcademy(api, { name: "나학원", courses: [{ monthlyFeeKRW: 100_000 }] });
       await createAcademy(api, { name: "다학원", courses: [{ monthlyFeeKRW: 200_000 }] });
 
-      const query = { ...filters, sort: "tuition", min: 200_000, includeUnknown };
+      const query = { sort: "tuition", min: 200_000, includeUnknown };
 
       expect(await listNamesPageByPage(query)).toEqual(expectedNames);
     },
@@ -80,7 +82,7 @@ describe.each([
   it("leaves a closed academy out of the tuition order", async () => {
     await createAcademy(api, { status: "closed", courses: [{}] });
 
-    expect(await listNamesPageByPage({ ...filters, sort: "tuition" })).toEqual([]);
+    expect(await listNamesPageByPage({ sort: "tuition" })).toEqual([]);
   });
 
   it("sorts by rating, then by review count, with unrated academies last", async () => {
@@ -89,7 +91,7 @@ describe.each([
     await createAcademy(api, { name: "다학원", reviewCount: 1, ratingSum: 5 });
     await createAcademy(api, { name: "라학원", reviewCount: 2, ratingSum: 10 });
 
-    const names = await listNamesPageByPage({ ...filters, sort: "rating" });
+    const names = await listNamesPageByPage({ sort: "rating" });
 
     expect(names).toEqual(["라학원", "다학원", "나학원", "가학원"]);
   });
@@ -104,9 +106,63 @@ describe.each([
     await createAcademy(api, { name: "마학원", ...createPosition(37.501) });
     await createAcademy(api, { name: "라학원", ...createPosition(37.501) });
 
-    const names = await listNamesPageByPage({ ...filters, ...ORIGIN, sort: "distance" });
+    const names = await listNamesPageByPage({ ...ORIGIN, sort: "distance" });
 
     expect(names).toEqual(["라학원", "마학원", "바학원", "다학원", "나학원", "가학원"]);
+  });
+});
+
+describe("the default order", () => {
+  it("lists verified, priced, with hours and reviewed listings first, in that priority", async () => {
+    await createAcademy(api, { name: "bare" });
+    await createAcademy(api, { name: "reviewed", reviewCount: 1, ratingSum: 5 });
+    await createAcademy(api, { name: "priced", courses: [{ monthlyFeeKRW: 50_000 }] });
+    await createAcademy(api, { name: "with hours", courses: [{ monthlyMinutes: 960 }] });
+    const { academy } = await createAcademyOwner(api, { name: "verified" });
+    await refreshAcademyRows(api.db, [academy.id]);
+
+    expect(await listNamesPageByPage({})).toEqual([
+      "verified",
+      "with hours",
+      "priced",
+      "reviewed",
+      "bare",
+    ]);
+  });
+
+  it("lists a study hall last", async () => {
+    await createAcademy(api, { name: "가독서실", category: "studyHall", courses: [{}] });
+    await createAcademy(api, { name: "나학원" });
+
+    expect(await listNamesPageByPage({})).toEqual(["나학원", "가독서실"]);
+  });
+
+  it("lists the nearest first when lat and lng are given", async () => {
+    await createAcademy(api, { name: "far", ...createPosition(37.51), courses: [{}] });
+    await createAcademy(api, { name: "near", ...createPosition(37.501) });
+
+    expect(await listNamesPageByPage(ORIGIN)).toEqual(["near", "far"]);
+  });
+});
+
+describe("radiusM", () => {
+  it("lists the academies inside the radius in every district", async () => {
+    await createAcademy(api, { name: "강남", ...createPosition(37.508) });
+    await createAcademy(api, { name: "송파", sigungu: "송파구", ...createPosition(37.501) });
+    await createAcademy(api, { name: "outside", ...createPosition(37.51) });
+
+    expect(await listNamesPageByPage({ ...ORIGIN, radiusM: 1000 })).toEqual(["송파", "강남"]);
+  });
+
+  it("includes an academy with no position when its dong's point is inside", async () => {
+    await createAcademy(api, { name: "located", ...createPosition(37.501) });
+    await createAcademy(api, { name: "same dong" });
+    await createAcademy(api, { name: "other dong", dong: "역삼동" });
+
+    expect(await listNamesPageByPage({ ...ORIGIN, radiusM: 1000 })).toEqual([
+      "located",
+      "same dong",
+    ]);
   });
 });
 

@@ -1,18 +1,14 @@
 import sql from "sql-template-tag";
 import { type Database, executeStatement, queryCount, queryRows } from "../../../db/query.ts";
-import { selectAcademyCard } from "../academies/queries.ts";
-import type { AcademyCard } from "../academies/schemas.ts";
 
-export async function listFavorites(db: Database, userId: string) {
-  const rows = await queryRows<{ card: AcademyCard }>(
+export async function listFavoriteIds(db: Database, userId: string) {
+  const rows = await queryRows<{ id: string }>(
     db,
     sql`
-      SELECT ${selectAcademyCard(sql`favorite.academy_id`)} AS card
-      FROM favorites AS favorite JOIN academies ON academies.id = favorite.academy_id
-      WHERE favorite.user_id = ${userId} AND academies.status <> 'unpublished'
-      ORDER BY favorite.created_at DESC, favorite.academy_id`,
+      SELECT academy_id AS id FROM favorites WHERE user_id = ${userId}
+      ORDER BY created_at DESC, academy_id`,
   );
-  return rows.map((row) => row.card);
+  return rows.map((row) => row.id);
 }
 
 export function countFavorites(db: Database, userId: string) {

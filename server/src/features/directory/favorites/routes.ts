@@ -3,8 +3,8 @@ import { academyParamsSchema } from "../../../domain/fields.ts";
 import { allowUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { academyCardSchema } from "../academies/schemas.ts";
-import { deleteFavorite, listFavorites } from "./queries.ts";
-import { addFavorite } from "./service.ts";
+import { deleteFavorite } from "./queries.ts";
+import { addFavorite, listFavorites } from "./service.ts";
 
 export const favoriteRoutes: Route[] = [
   defineRoute({

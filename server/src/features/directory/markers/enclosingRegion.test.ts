@@ -43,6 +43,14 @@ describe("getEnclosingRegion", () => {
     expect(await getEnclosingRegion()).toEqual({ sido: null, sigungu: null });
   });
 
+  it("returns the nearest academy's district when another dong's point is nearer", async () => {
+    await createLocatedAcademy({ lat: 37.53 });
+    await createLocatedAcademy({ lat: 37.63 });
+    await createLocatedAcademy({ sigungu: "송파구", lat: 37.45 });
+
+    expect(await getEnclosingRegion()).toEqual(GANGNAM);
+  });
+
   it("returns the nearest district when the view has no academy", async () => {
     await createLocatedAcademy({ lat: 37.6 });
     await createLocatedAcademy(HAEUNDAE_ACADEMY);

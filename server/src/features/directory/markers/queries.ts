@@ -1,82 +1,49 @@
 import sql, { raw, type Sql } from "sql-template-tag";
-import { queryRows, type Database } from "../../../db/query.ts";
-import { selectStoredGroups, sumMatches } from "../academies/countQueries.ts";
-import {
-  getGradeBandKeys,
-  hasAreaCounts,
-  matchFilters,
-  matchNameTokens,
-  matchSubjects,
-  selectMonthlyTotal,
-} from "../academies/searchFilters.ts";
-import { getArea, type AreaLevel } from "../regions/areaKeys.ts";
-import type { Bounds } from "../regions/schemas.ts";
-import { MAX_MARKER_COUNT, type ClusterMarker, type Marker, type MarkerQuery } from "./schemas.ts";
+import { queryUnpreparedRows, type Database } from "../../../db/query.ts";
+import { matchBounds } from "../academies/distance.ts";
+import { matchFilters, selectMonthlyTotal } from "../academies/searchFilters.ts";
+import type { AreaLevel } from "../regions/areaKeys.ts";
+import type { ClusterMarker, Marker, MarkerQuery } from "./schemas.ts";
 
-export function matchView(position: Sql, { south, west, north, east }: Bounds): Sql {
-  const view = sql`box(project_position(${south}, ${west}), project_position(${north}, ${east}))`;
-  return sql`${position} <@ (SELECT ${view})`;
-}
+/** Old city centers have a dong for every few blocks, and more bubbles than this do not fit. */
+const MAX_DONG_MARKER_COUNT = 100;
 
-/** Selects the areas whose point is in view, with `match_count` and `match_position_count`. */
-function selectVisibleAreas(level: AreaLevel, query: MarkerQuery): Sql {
-  // A literal level lets a prepared statement use the partial index on dong positions.
-  const areas = sql`
-    SELECT * FROM areas
-    WHERE level = ${raw(`'${level}'`)} AND ${matchView(sql`position`, query)}
-      AND starts_with(area_key, ${getArea(query).key})`;
-
-  if (hasAreaCounts(query)) {
-    return sql`
-      SELECT area.*, total.* FROM (${areas}) AS area, LATERAL (
-        SELECT sum(academy_count) AS match_count, sum(position_count) AS match_position_count
-        FROM area_counts
-        WHERE area_key = area.area_key AND grade_band = ANY(${getGradeBandKeys(query)})
-          AND ${matchSubjects(sql`subject_mask`, query.subject)}
-      ) AS total`;
-  }
-
-  // Only a dong's marker needs match_position_count, which the stored groups lack.
-  if (level !== "dong" && !query.nameQuery) {
-    return sql`
-      SELECT area.*, total.* FROM (${areas}) AS area, LATERAL (
-        SELECT ${sumMatches(query)} AS match_count
-        FROM (${selectStoredGroups(query, sql`area.area_key`)}) AS count_group
-      ) AS total`;
-  }
-
+/** Selects each area whose point is in view and that has a match, with its `match_count`. */
+function selectVisibleAreas(level: AreaLevel, view: MarkerQuery, isMatch: Sql): Sql {
   const keyColumn = raw(`entry.${level}_key`);
+  const visibleKeys = sql`
+    SELECT area_key FROM areas WHERE level = ${level} AND ${matchBounds(sql`position`, view)}`;
   return sql`
-    WITH area AS (${areas})
-    SELECT * FROM area JOIN (
-      SELECT ${keyColumn} AS area_key, count(*) AS match_count, count(entry.lat) AS match_position_count
-      FROM search_entries AS entry
-      WHERE ${keyColumn} IN (SELECT area_key FROM area) AND ${matchFilters(query)} AND ${matchNameTokens(query)}
+    SELECT * FROM areas JOIN (
+      SELECT ${keyColumn} AS area_key, count(*) AS match_count FROM search_entries AS entry
+      WHERE ${keyColumn} = ANY(ARRAY(${visibleKeys})) AND ${isMatch}
       GROUP BY ${keyColumn}
-    ) AS total USING (area_key)`;
+    ) AS matches USING (area_key)`;
 }
 
 /** Returns one cluster for each area, largest first. */
 export function listAreaClusters(db: Database, level: AreaLevel, query: MarkerQuery) {
-  return queryRows<ClusterMarker>(
+  return queryUnpreparedRows<ClusterMarker>(
     db,
     sql`
       SELECT 'cluster' AS kind, lat, lng, match_count AS "academyCount",
         json_build_array(COALESCE(NULLIF(name, ''), NULLIF(sigungu, ''), sido)) AS "areaNames", bounds
-      FROM (${selectVisibleAreas(level, query)}) AS area
-      WHERE match_count > 0
+      FROM (${selectVisibleAreas(level, query, matchFilters(query))}) AS area
       ORDER BY match_count DESC, area_key`,
   );
 }
 
-function selectDongMarkers(query: MarkerQuery): Sql {
-  return sql`
-    SELECT json_build_object(
-      'kind', 'dong', 'lat', lat, 'lng', lng, 'academyCount', match_count - match_position_count,
-      'sido', sido, 'sigungu', sigungu, 'dong', name
-    ) AS marker
-    FROM (${selectVisibleAreas("dong", query)}) AS area
-    WHERE match_count > match_position_count AND name <> ''`;
+/** Returns one marker for each dong's academies that have no position, largest first. */
+export function listDongMarkers(db: Database, query: MarkerQuery) {
+  const isMatch = sql`entry.position IS NULL AND ${matchFilters(query)}`;
+  return queryUnpreparedRows<Marker>(
+    db,
+    sql`
+      SELECT 'dong' AS kind, lat, lng, match_count AS "academyCount", sido, sigungu, name AS dong
+      FROM (${selectVisibleAreas("dong", query, isMatch)}) AS area
+      WHERE name <> ''
+      ORDER BY match_count DESC, area_key LIMIT ${MAX_DONG_MARKER_COUNT}`,
+  );
 }
 
 /** One marker for each grid cell: its only academy, its only building, or a cluster. */
@@ -99,21 +66,19 @@ function selectCellMarkers(query: MarkerQuery, cellSizeDegrees: number): Sql {
     FROM (
       SELECT academy_id, lat, lng, ${selectMonthlyTotal(query)} AS monthly_total_krw
       FROM search_entries AS entry
-      WHERE ${matchView(sql`entry.position`, query)} AND ${matchFilters(query)}
+      WHERE ${matchBounds(sql`entry.position`, query)} AND ${matchFilters(query)}
     ) AS entry
     GROUP BY floor(lat / ${cellSizeDegrees}), floor(lng / ${cellSizeDegrees})`;
 }
 
-export async function listStreetMarkers(
+export async function listCellMarkers(
   db: Database,
   query: MarkerQuery,
   cellSizeDegrees: number,
 ): Promise<Marker[]> {
-  const rows = await queryRows<{ marker: Marker }>(
+  const rows = await queryUnpreparedRows<{ marker: Marker }>(
     db,
-    sql`
-      ${selectCellMarkers(query, cellSizeDegrees)} UNION ALL ${selectDongMarkers(query)}
-      LIMIT ${MAX_MARKER_COUNT}`,
+    selectCellMarkers(query, cellSizeDegrees),
   );
   return rows.map((row) => row.marker);
 }

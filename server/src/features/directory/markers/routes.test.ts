@@ -197,7 +197,7 @@ describe.each([STREET_VIEW, COUNTRY_VIEW])(
       { grade: "high" },
       { max: 100_000 },
       { cap: 30 },
-      { nameQuery: "ㅂㅂ" },
+      { searchText: "ㅂㅂ" },
     ])("counts only the academy that matches %j", async (filters) => {
       await createLocatedAcademy({ courses: [{}] });
       await createLocatedAcademy({

@@ -1,7 +1,8 @@
 import type { Database } from "../../../db/query.ts";
 import { getArea, type AreaLevel } from "../regions/areaKeys.ts";
 import { mergeClusters } from "./mergeClusters.ts";
-import { listAreaClusters, listStreetMarkers } from "./queries.ts";
+import { placeDongMarkers } from "./placeDongMarkers.ts";
+import { listAreaClusters, listCellMarkers, listDongMarkers } from "./queries.ts";
 import type { ClusterMarker, Marker, MarkerQuery } from "./schemas.ts";
 
 /** The widest view that shows each kind of marker. One degree is about 100 km. */
@@ -48,7 +49,8 @@ export async function listMarkers(db: Database, query: MarkerQuery): Promise<Mar
   if (spanDegrees <= MAX_SPAN_DEGREES.street) {
     // A power of two keeps the grid, and so the clusters, fixed while the map pans.
     const exponent = Math.max(Math.ceil(Math.log2(spacingDegrees)), MIN_CELL_SIZE_EXPONENT);
-    return listStreetMarkers(db, query, 2 ** exponent);
+    const pins = await listCellMarkers(db, query, 2 ** exponent);
+    return placeDongMarkers(pins, await listDongMarkers(db, query), query, spacingDegrees);
   }
   const clusters = await listVisibleClusters(db, chooseAreaLevel(query, spanDegrees), query);
   return mergeClusters(clusters, spacingDegrees);

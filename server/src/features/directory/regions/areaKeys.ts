@@ -5,7 +5,7 @@ export type AreaLevel = "sido" | "sigungu" | "dong";
 
 export interface Area {
   level: AreaLevel | "country";
-  /** The path of names that migrations/0003_search_index.sql describes. */
+  /** The path of names that migrations/0123_plain_search_index.sql describes. */
   key: string;
 }
 
@@ -19,19 +19,19 @@ export function getArea(region: { sido?: string; sigungu?: string; dong?: string
   return { level: "sido", key: `${sido}/` };
 }
 
-/** Sorts after every key that starts with `prefix`. */
-function selectKeyLimit(prefix: Sql | string): Sql {
-  return sql`${prefix} || U&'\\+10FFFF'`;
+/** The province, district and dong of `dongKey`. */
+export function listEnclosingAreas(dongKey: string): Area[] {
+  const [sido, sigungu] = dongKey.split("/");
+  return [
+    { level: "sido", key: `${sido}/` },
+    { level: "sigungu", key: `${sido}/${sigungu}/` },
+    { level: "dong", key: dongKey },
+  ];
 }
 
-/** A range, which, unlike LIKE, uses a B-tree index in a prepared statement. */
+/** A range, which, unlike LIKE, uses a B-tree index when `prefix` is a column or a parameter. */
 export function matchKeyPrefix(keyColumn: Sql, prefix: Sql | string): Sql {
-  return sql`${keyColumn} >= ${prefix} AND ${keyColumn} < ${selectKeyLimit(prefix)}`;
-}
-
-/** `matchKeyPrefix` on dong_key, in the form that search_entries_by_area_and_position indexes. */
-export function matchDongKeyRange(prefix: string): Sql {
-  return sql`area_key_range(dong_key, dong_key, '[]') && area_key_range(${prefix}, ${selectKeyLimit(prefix)})`;
+  return sql`${keyColumn} >= ${prefix} AND ${keyColumn} < ${prefix} || U&'\\+10FFFF'`;
 }
 
 /** The key of the dong of the academies row `academy`. */

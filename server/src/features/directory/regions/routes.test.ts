@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
 import { insertRow } from "../../../../dev/factories/insertRow.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
-import { refreshAreaPositions } from "./queries.ts";
+import { refreshAreaPositions } from "../searchIndex/refreshSearchIndex.ts";
 
 const api = setUpTestApi();
 const GANGNAM = { sido: "서울특별시", sigungu: "강남구" };

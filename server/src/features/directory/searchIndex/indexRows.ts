@@ -1,77 +1,105 @@
-// The rows of academy_prices and search_entries, which migrations/0003_search_index.sql describes.
-import { createGradeMask, createSubjectMask } from "./bitMasks.ts";
+// Rows by column name. migrations/0123_plain_search_index.sql describes the columns.
+import type { Area } from "../regions/areaKeys.ts";
 import type { IndexedAcademy } from "./indexedAcademy.ts";
-import { extractInitials, listNameTokens, normalizeName } from "./nameTokens.ts";
-import { getPriceKey, listRepresentativePrices, type CoursePrice } from "./representativePrices.ts";
+import {
+  calculateHourlyRate,
+  getPriceKey,
+  listRepresentativePrices,
+} from "./representativePrices.ts";
+import { GRADE_BAND_WORDS, listRegionWords, SUBJECT_WORDS } from "./tagWords.ts";
+import { createPlainText, extractInitials, joinTextKeys, listNameVariants } from "./textKeys.ts";
 
-export interface PriceRow extends CoursePrice {
-  academyId: string;
-  searchName: string;
-  dongKey: string | null;
-}
+export type SearchEntryRow = ReturnType<typeof createSearchEntryRow>;
+export type PriceRow = ReturnType<typeof createPriceRows>[number];
+export type AreaRow = ReturnType<typeof createAreaRow>;
 
-export interface SearchEntry {
-  academyId: string;
-  subjectMask: number;
-  gradeMask: number | null;
-  capacity: number | null;
-  ratingRank: number | null;
-  lat: number | null;
-  lng: number | null;
-  monthlyTotals: Record<string, number> | null;
-  searchName: string;
-  nameInitials: string;
-  nameTokens: string[];
-  sidoKey: string;
-  sigunguKey: string;
-  dongKey: string;
-}
-
-export interface IndexRows {
-  prices: PriceRow[];
-  entries: SearchEntry[];
-}
-
-/** Among equal ratings, the academy with more reviews comes first. */
-function calculateRatingRank({ ratingSum, reviewCount }: IndexedAcademy): number | null {
-  return reviewCount > 0 ? -(ratingSum / reviewCount + reviewCount * 1e-12) : null;
-}
-
-function createSearchEntry(academy: IndexedAcademy, prices: CoursePrice[]): SearchEntry {
-  const searchName = normalizeName(academy.name);
-  const nameInitials = extractInitials(searchName);
-  const sigunguKey = `${academy.sido}/${academy.sigungu}/`;
-  const monthlyTotals = prices.map((price) => [getPriceKey(price), price.monthlyTotalKRW] as const);
+function createAreaKeys({ sido, sigungu, dong }: IndexedAcademy) {
   return {
-    academyId: academy.id,
-    subjectMask: createSubjectMask([...academy.subjects, ...prices.map((price) => price.subject)]),
-    gradeMask:
-      createGradeMask([...academy.grades, ...prices.map((price) => price.gradeBand)]) || null,
-    capacity: academy.capacity,
-    ratingRank: calculateRatingRank(academy),
-    lat: academy.lat,
-    lng: academy.lng,
-    monthlyTotals: prices.length > 0 ? Object.fromEntries(monthlyTotals) : null,
-    searchName,
-    nameInitials,
-    nameTokens: listNameTokens(searchName, nameInitials),
-    sidoKey: `${academy.sido}/`,
-    sigunguKey,
-    dongKey: `${sigunguKey}${academy.dong ?? ""}/`,
+    sido_key: `${sido}/`,
+    sigungu_key: `${sido}/${sigungu}/`,
+    dong_key: `${sido}/${sigungu}/${dong ?? ""}/`,
   };
 }
 
-/** A closed academy keeps its prices for its own page, but no search or average includes it. */
-export function createIndexRows(academies: IndexedAcademy[]): IndexRows {
-  const rows: IndexRows = { prices: [], entries: [] };
-  for (const academy of academies) {
-    const prices = listRepresentativePrices(academy);
-    const entry = createSearchEntry(academy, prices);
-    const isOpen = academy.status === "open";
-    const { academyId, searchName } = entry;
-    const dongKey = isOpen ? entry.dongKey : null;
-    rows.prices.push(...prices.map((price) => ({ academyId, searchName, dongKey, ...price })));
-    if (isOpen) rows.entries.push(entry);
-  }
-  return rows;
+/** How informative a listing is. Each fact outweighs all those after it. */
+function calculateListingScore({ isVerified, courses, reviewCount }: IndexedAcademy): number {
+  const isPriced = courses.some((course) => course.isRegular);
+  const hasHours = courses.some((course) => course.isRegular && course.monthlyMinutes !== null);
+  return (isVerified ? 8 : 0) + (isPriced ? 4 : 0) + (hasHours ? 2 : 0) + (reviewCount > 0 ? 1 : 0);
+}
+
+/** The mean rating. Among equal means, the academy with more reviews scores higher. */
+function calculateRatingScore({ ratingSum, reviewCount }: IndexedAcademy): number | null {
+  return reviewCount > 0 ? ratingSum / reviewCount + reviewCount * 1e-12 : null;
+}
+
+function createTextColumns(academy: IndexedAcademy, subjectAndGradeWords: string[]) {
+  const names = listNameVariants(academy.name);
+  const regionWords = [academy.sido, academy.sigungu, academy.dong].flatMap(listRegionWords);
+  const courseNames = academy.courses.map((course) => course.name);
+  const nameKeys = joinTextKeys(names);
+  const tagKeys = joinTextKeys([...subjectAndGradeWords, ...regionWords]);
+  return {
+    plain_name: createPlainText(academy.name),
+    name_keys: nameKeys,
+    initial_keys: joinTextKeys(names.map(extractInitials)),
+    tag_keys: tagKeys,
+    all_keys: nameKeys + tagKeys + joinTextKeys([...courseNames, academy.buildingName ?? ""]),
+  };
+}
+
+export function createSearchEntryRow(academy: IndexedAcademy) {
+  const courses = academy.courses.filter((course) => course.isRegular);
+  const subjects = [...new Set([academy, ...courses].flatMap((source) => source.subjects))];
+  const gradeBands = [
+    ...new Set([...academy.grades, ...courses.flatMap((course) => course.gradeBands)]),
+  ];
+  const monthlyTotals = listRepresentativePrices(academy).map(
+    ({ subject, gradeBand, course }) =>
+      [getPriceKey(subject, gradeBand), course.monthlyTotalKRW] as const,
+  );
+  return {
+    academy_id: academy.id,
+    is_ranked_last: academy.category !== null,
+    listing_score: calculateListingScore(academy),
+    rating_score: calculateRatingScore(academy),
+    lat: academy.lat,
+    lng: academy.lng,
+    capacity: academy.capacity,
+    subjects: subjects.length > 0 ? subjects : null,
+    grade_bands: gradeBands,
+    has_unknown_grade_bands:
+      gradeBands.length === 0 || courses.some((course) => course.gradeBands.length === 0),
+    monthly_totals: Object.fromEntries(monthlyTotals),
+    ...createAreaKeys(academy),
+    ...createTextColumns(academy, [
+      ...subjects.flatMap((subject) => SUBJECT_WORDS[subject]),
+      ...gradeBands.flatMap((gradeBand) => GRADE_BAND_WORDS[gradeBand]),
+    ]),
+  };
+}
+
+/** A closed academy keeps its prices for its own page, but no average includes them. */
+export function createPriceRows(academy: IndexedAcademy) {
+  const areaKeys = createAreaKeys(academy);
+  const isOpen = academy.status === "open";
+  return listRepresentativePrices(academy).map(
+    ({ subject, gradeBand, comparedSubject, course }) => ({
+      academy_id: academy.id,
+      subject,
+      grade_band: gradeBand,
+      course_id: course.id,
+      compared_subject: comparedSubject,
+      monthly_total_krw: course.monthlyTotalKRW,
+      hourly_rate_krw: calculateHourlyRate(course),
+      academy_type: academy.type,
+      sigungu_key: isOpen ? areaKeys.sigungu_key : null,
+      dong_key: isOpen && academy.dong ? areaKeys.dong_key : null,
+    }),
+  );
+}
+
+export function createAreaRow({ key, level }: Area) {
+  const name = key.split("/").at(-2) ?? null;
+  return { area_key: key, level, name_keys: joinTextKeys(listRegionWords(name)) };
 }

@@ -1,11 +1,13 @@
-import type { GradeBand, Subject } from "../../../domain/enums.ts";
+import type { AcademyType, GradeBand, Subject } from "../../../domain/enums.ts";
 
 export interface IndexedCourse {
   id: string;
+  name: string;
   subjects: Subject[];
   gradeBands: GradeBand[];
   monthlyFeeKRW: number;
-  extras: { amountKRW: number }[];
+  monthlyTotalKRW: number;
+  monthlyMinutes: number | null;
   isRegular: boolean;
 }
 
@@ -14,6 +16,10 @@ export interface IndexedAcademy {
   id: string;
   status: "open" | "closed";
   name: string;
+  type: AcademyType;
+  category: string | null;
+  buildingName: string | null;
+  isVerified: boolean;
   sido: string;
   sigungu: string;
   dong: string | null;

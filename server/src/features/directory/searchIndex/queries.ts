@@ -1,100 +1,39 @@
-import sql, { raw, type Sql } from "sql-template-tag";
+// A rebuild fills empty tables, so its statements are unprepared: a plan that was cached for an empty
+// table would scan the whole table for each batch.
+import sql from "sql-template-tag";
 import { bindJson } from "../../../db/bindJson.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
-import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
+import {
+  executeStatement,
+  hasRows,
+  queryRows,
+  queryUnpreparedRows,
+  type Database,
+} from "../../../db/query.ts";
 import type { IndexedAcademy } from "./indexedAcademy.ts";
-import type { IndexRows, PriceRow, SearchEntry } from "./indexRows.ts";
+import type { PriceRow, SearchEntryRow } from "./indexRows.ts";
 
-const ENTRY_COLUMN_NAMES = [
-  "academy_id",
-  "subject_mask",
-  "grade_mask",
-  "capacity",
-  "rating_rank",
-  "lat",
-  "lng",
-  "monthly_totals",
-  "search_name",
-  "name_initials",
-  "name_tokens",
-  "sido_key",
-  "sigungu_key",
-  "dong_key",
-];
+/** The user who owns the academies row `academy`, or NULL while it is not verified. */
+export const VERIFIED_OWNER_ID = sql`(SELECT user_id FROM academy_owners WHERE academy_id = academy.id)`;
 
-function listEntryColumns(prefix = ""): Sql {
-  return raw(ENTRY_COLUMN_NAMES.map((name) => prefix + name).join(", "));
-}
+const ENTRY_COLUMNS = sql`
+  academy_id, is_ranked_last, listing_score, rating_score, lat, lng, capacity, subjects, grade_bands,
+  has_unknown_grade_bands, monthly_totals, sido_key, sigungu_key, dong_key, plain_name, name_keys,
+  initial_keys, tag_keys, all_keys`;
 
-export function listPublishedAcademies(db: Database, academyIds: string[]) {
-  const courses = sql`
-    SELECT id, subjects, grade_bands AS "gradeBands", monthly_fee_krw AS "monthlyFeeKRW", extras,
-      is_regular AS "isRegular"
-    FROM courses WHERE academy_id = academy.id ORDER BY sort_index`;
-  return queryRows<IndexedAcademy>(
+/** In region order, which keeps the index rows of a district on few pages. */
+export async function listAcademyIds(db: Database): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
     db,
-    sql`
-      SELECT id, status, name, sido, sigungu, dong, lat, lng, subjects, grades, capacity,
-        review_count AS "reviewCount", rating_sum AS "ratingSum", ${selectJsonArray(courses)} AS courses
-      FROM academies AS academy WHERE id = ANY(${academyIds}) AND status <> 'unpublished'`,
+    sql`SELECT id FROM academies ORDER BY sido, sigungu, dong`,
   );
+  return rows.map((row) => row.id);
 }
 
-export function listSearchEntries(db: Database, academyIds: string[]) {
-  return queryRows<SearchEntry>(
+export function isSearchIndexMissing(db: Database): Promise<boolean> {
+  return hasRows(
     db,
-    sql`
-      SELECT academy_id AS "academyId", subject_mask AS "subjectMask", grade_mask AS "gradeMask",
-        capacity, rating_rank AS "ratingRank", lat, lng, monthly_totals AS "monthlyTotals",
-        search_name AS "searchName", name_initials AS "nameInitials", name_tokens AS "nameTokens",
-        sido_key AS "sidoKey", sigungu_key AS "sigunguKey", dong_key AS "dongKey"
-      FROM search_entries WHERE academy_id = ANY(${academyIds})`,
-  );
-}
-
-export function createPriceInsert(prices: PriceRow[]): Sql {
-  return sql`
-    INSERT INTO academy_prices
-      (academy_id, subject, grade_band, course_id, monthly_total_krw, search_name, dong_key)
-    SELECT * FROM jsonb_to_recordset(${bindJson(prices)}) AS price (
-      "academyId" uuid, subject text, "gradeBand" text, "courseId" uuid, "monthlyTotalKRW" bigint,
-      "searchName" text, "dongKey" text)`;
-}
-
-export function createEntryInsert(entries: SearchEntry[]): Sql {
-  // No token has a space, and PostgreSQL splits a text faster than it converts a JSON array.
-  const rows = entries.map((entry) => ({ ...entry, nameTokens: entry.nameTokens.join(" ") }));
-  return sql`
-    INSERT INTO search_entries AS entry (${listEntryColumns()})
-    SELECT "academyId", "subjectMask", "gradeMask", capacity, "ratingRank", lat, lng, "monthlyTotals",
-      "searchName", "nameInitials", string_to_array("nameTokens", ' '), "sidoKey", "sigunguKey", "dongKey"
-    FROM jsonb_to_recordset(${bindJson(rows)}) AS incoming (
-      "academyId" uuid, "subjectMask" integer, "gradeMask" integer, capacity integer,
-      "ratingRank" float8, lat float8, lng float8, "monthlyTotals" jsonb, "searchName" text,
-      "nameInitials" text, "nameTokens" text, "sidoKey" text, "sigunguKey" text, "dongKey" text)`;
-}
-
-/** An unchanged entry is not written, because a write updates each of the table's many indexes. */
-export async function replaceIndexRows(
-  db: Database,
-  academyIds: string[],
-  { prices, entries }: IndexRows,
-) {
-  const openIds = new Set(entries.map((entry) => entry.academyId));
-  const otherIds = academyIds.filter((academyId) => !openIds.has(academyId));
-  await executeStatement(
-    db,
-    sql`
-      WITH price AS (DELETE FROM academy_prices WHERE academy_id = ANY(${academyIds}))
-      DELETE FROM search_entries WHERE academy_id = ANY(${otherIds})`,
-  );
-  await executeStatement(
-    db,
-    sql`
-      WITH price AS (${createPriceInsert(prices)})
-      ${createEntryInsert(entries)}
-      ON CONFLICT (academy_id) DO UPDATE SET (${listEntryColumns()}) = (${listEntryColumns("excluded.")})
-      WHERE (${listEntryColumns("entry.")}) IS DISTINCT FROM (${listEntryColumns("excluded.")})`,
+    sql`SELECT FROM academies WHERE status = 'open' AND NOT EXISTS (SELECT FROM search_entries) LIMIT 1`,
   );
 }
 
@@ -105,5 +44,68 @@ export async function lockAcademies(db: Database, academyIds: string[]): Promise
     sql`
       SELECT FROM academies WHERE id IN (SELECT unnest(${academyIds}::uuid[]))
       ORDER BY id FOR NO KEY UPDATE`,
+  );
+}
+
+export function listPublishedAcademies(db: Database, academyIds: string[]) {
+  const courses = sql`
+    SELECT id, name, subjects, grade_bands AS "gradeBands", monthly_fee_krw AS "monthlyFeeKRW",
+      monthly_total_krw AS "monthlyTotalKRW", monthly_minutes AS "monthlyMinutes",
+      is_regular AS "isRegular"
+    FROM courses WHERE academy_id = academy.id ORDER BY sort_index`;
+  return queryUnpreparedRows<IndexedAcademy>(
+    db,
+    sql`
+      SELECT id, status, name, type, category, building_name AS "buildingName", sido, sigungu, dong,
+        lat, lng, subjects, grades, capacity, review_count AS "reviewCount", rating_sum AS "ratingSum",
+        ${VERIFIED_OWNER_ID} IS NOT NULL AS "isVerified", ${selectJsonArray(courses)} AS courses
+      FROM academies AS academy WHERE id = ANY(${academyIds}) AND status <> 'unpublished'
+      ORDER BY sido, sigungu, dong`,
+  );
+}
+
+/** Returns the dong keys of the deleted and the inserted rows. */
+export async function replaceSearchEntries(
+  db: Database,
+  academyIds: string[],
+  rows: SearchEntryRow[],
+) {
+  const deletedRows = await queryUnpreparedRows<Pick<SearchEntryRow, "dong_key">>(
+    db,
+    sql`DELETE FROM search_entries WHERE academy_id = ANY(${academyIds}) RETURNING dong_key`,
+  );
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO search_entries (${ENTRY_COLUMNS})
+      SELECT ${ENTRY_COLUMNS} FROM jsonb_populate_recordset(NULL::search_entries, ${bindJson(rows)})`,
+  );
+  return [...deletedRows, ...rows].map((row) => row.dong_key);
+}
+
+/** Returns the subjects of the deleted and the inserted rows. */
+export async function replacePrices(db: Database, academyIds: string[], rows: PriceRow[]) {
+  const deletedRows = await queryUnpreparedRows<Pick<PriceRow, "subject">>(
+    db,
+    sql`DELETE FROM academy_prices WHERE academy_id = ANY(${academyIds}) RETURNING subject`,
+  );
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO academy_prices
+      SELECT * FROM jsonb_populate_recordset(NULL::academy_prices, ${bindJson(rows)})`,
+  );
+  return [...deletedRows, ...rows].map((row) => row.subject);
+}
+
+/** Each text search reads the GIN index's whole pending list, until it is merged into the index. */
+export async function flushTextIndex(db: Database): Promise<void> {
+  await executeStatement(db, sql`SELECT gin_clean_pending_list('search_entries_by_text')`);
+}
+
+export async function analyzeSearchIndex(db: Database): Promise<void> {
+  await executeStatement(
+    db,
+    sql`ANALYZE search_entries, academy_prices, areas, area_averages, area_price_ranges`,
   );
 }

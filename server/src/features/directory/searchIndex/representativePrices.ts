@@ -1,63 +1,73 @@
-import { groupItems } from "../../../collections.ts";
-import type { GradeBand, Subject } from "../../../domain/enums.ts";
+import { gradeBandSchema, type GradeBand, type Subject } from "../../../domain/enums.ts";
 import type { IndexedAcademy, IndexedCourse } from "./indexedAcademy.ts";
 
-/** "any" means that none is selected, and "unknown" that the academy states no grade band. */
-export interface CoursePrice {
-  subject: Subject | "any";
-  gradeBand: GradeBand | "any" | "unknown";
-  courseId: string;
-  monthlyTotalKRW: number;
+/** "any" means that none is selected. */
+export type SubjectKey = Subject | "any";
+export type GradeBandKey = GradeBand | "any";
+
+export interface RepresentativePrice {
+  subject: SubjectKey;
+  gradeBand: GradeBandKey;
+  /** With no subject selected, an art course is still compared with art, not with every subject. */
+  comparedSubject: SubjectKey;
+  course: IndexedCourse;
 }
 
+const GRADE_BAND_KEYS: GradeBandKey[] = ["any", ...gradeBandSchema.options];
+
 /** The key of a price in search_entries.monthly_totals. */
-export function getPriceKey({ subject, gradeBand }: Pick<CoursePrice, "subject" | "gradeBand">) {
+export function getPriceKey(subject: SubjectKey, gradeBand: GradeBandKey): string {
   return `${subject}/${gradeBand}`;
 }
 
-/** A course without a subject takes the academy's only subject. */
-function getCourseSubjects(academy: IndexedAcademy, course: IndexedCourse): Subject[] {
-  return course.subjects.length === 0 && academy.subjects.length === 1
-    ? academy.subjects
-    : course.subjects;
+function findOnlyItem<Item>(items: Item[]): Item | undefined {
+  return items.length === 1 ? items[0] : undefined;
 }
 
-/**
- * Courses take the academy's grade bands only when none of them states one: beside "초등반", an
- * unlabelled course has no known band.
- */
-function getDefaultGradeBands(
-  academy: IndexedAcademy,
-  courses: IndexedCourse[],
-): CoursePrice["gradeBand"][] {
-  if (courses.some((course) => course.gradeBands.length > 0)) return [];
-  return academy.grades.length > 0 ? academy.grades : ["unknown"];
+/** Cheapest first. A course without a subject takes the academy's only subject. */
+function listRegularCourses(academy: IndexedAcademy): IndexedCourse[] {
+  const defaultSubjects = academy.subjects.length === 1 ? academy.subjects : [];
+  return academy.courses
+    .filter((course) => course.isRegular)
+    .map((course) =>
+      course.subjects.length > 0 ? course : { ...course, subjects: defaultSubjects },
+    )
+    .sort((a, b) => a.monthlyTotalKRW - b.monthlyTotalKRW);
 }
 
-/** Lists each regular course once for every subject and grade band that it can represent. */
-function listCoursePrices(academy: IndexedAcademy): CoursePrice[] {
-  const courses = academy.courses.filter((course) => course.isRegular);
-  const defaultGradeBands = getDefaultGradeBands(academy, courses);
-  const prices: CoursePrice[] = [];
-  for (const course of courses) {
-    const monthlyTotalKRW = course.extras.reduce(
-      (total, extra) => total + extra.amountKRW,
-      course.monthlyFeeKRW,
-    );
-    for (const subject of [...getCourseSubjects(academy, course), "any" as const]) {
-      for (const gradeBand of [...course.gradeBands, ...defaultGradeBands, "any" as const]) {
-        prices.push({ subject, gradeBand, courseId: course.id, monthlyTotalKRW });
-      }
+function filterBySubject(courses: IndexedCourse[], subject: SubjectKey): IndexedCourse[] {
+  return courses.filter((course) => subject === "any" || course.subjects.includes(subject));
+}
+
+/** The courses of `gradeBand`, or else those that name no band. */
+function filterByGradeBand(courses: IndexedCourse[], gradeBand: GradeBandKey): IndexedCourse[] {
+  if (gradeBand === "any") return courses;
+  const bandCourses = courses.filter((course) => course.gradeBands.includes(gradeBand));
+  if (bandCourses.length > 0) return bandCourses;
+  return courses.filter((course) => course.gradeBands.length === 0);
+}
+
+/** The representative course is the median by monthly total, and the lower of two medians. */
+export function listRepresentativePrices(academy: IndexedAcademy): RepresentativePrice[] {
+  const regularCourses = listRegularCourses(academy);
+  const subjects = new Set<SubjectKey>(regularCourses.flatMap((course) => course.subjects));
+  const prices: RepresentativePrice[] = [];
+  for (const subject of subjects.add("any")) {
+    for (const gradeBand of GRADE_BAND_KEYS) {
+      const courses = filterByGradeBand(filterBySubject(regularCourses, subject), gradeBand);
+      const course = courses[Math.ceil(courses.length / 2) - 1];
+      if (!course) continue;
+      const comparedSubject = findOnlyItem(course.subjects) ?? subject;
+      prices.push({ subject, gradeBand, comparedSubject, course });
     }
   }
   return prices;
 }
 
-/** The representative course is the median by monthly total, and the lower of two medians. */
-export function listRepresentativePrices(academy: IndexedAcademy): CoursePrice[] {
-  const sortedPrices = listCoursePrices(academy).sort(
-    (a, b) => a.monthlyTotalKRW - b.monthlyTotalKRW,
-  );
-  const priceGroups = [...groupItems(sortedPrices, getPriceKey).values()];
-  return priceGroups.flatMap((prices) => prices[Math.ceil(prices.length / 2) - 1] ?? []);
+/** Rounded to a won. Extras are not part of the rate. */
+export function calculateHourlyRate(
+  course: Pick<IndexedCourse, "monthlyFeeKRW" | "monthlyMinutes">,
+): number | null {
+  const { monthlyFeeKRW, monthlyMinutes } = course;
+  return monthlyMinutes === null ? null : Math.round((monthlyFeeKRW * 60) / monthlyMinutes);
 }

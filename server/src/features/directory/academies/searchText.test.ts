@@ -1,0 +1,95 @@
+import { describe, expect, it } from "vitest";
+import { createAcademy } from "../../../../dev/factories/academies.ts";
+import { searchAcademies, searchAcademyNames } from "../../../../test/directory.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+
+const api = setUpTestApi();
+const JEONGJA = { sido: "경기도", sigungu: "성남시 분당구", dong: "정자동" };
+
+const searchNames = (searchText) => searchAcademyNames(api, { searchText });
+const createUnrelatedAcademy = () =>
+  createAcademy(api, { name: "도레미피아노", subjects: ["music"] });
+
+it.each([
+  ["part of a name", "한걸음 수학학원", "걸음수학"],
+  ["added spaces", "한걸음수학학원", " 한걸음 수학 학원 "],
+  ["reversed words", "한걸음수학학원", "수학 한걸음"],
+  ["decomposed Hangul", "한걸음수학학원", "한걸음".normalize("NFD")],
+  ["a first syllable", "수학의신", "수"],
+  ["two initial consonants", "한걸음수학학원", "ㅎㄱ"],
+  ["initial consonants", "한걸음수학학원", "ㄱㅇㅅㅎ"],
+  ["joined initial consonants", "별솔영어", "ㅄ"],
+  ["initial consonants beside syllables", "한걸음수학학원", "ㅎㄱㅇ수학"],
+  ["an unfinished syllable", "한걸음수학학원", "한걸ㅇ"],
+  ["a final consonant that starts the next syllable", "하나수학", "한"],
+  ["the Latin keyboard", "한걸음수학학원", "gksrjfdma"],
+  ["ㅐ for ㅔ", "메가수학", "매가"],
+  ["학원 for 교습소", "한걸음수학교습소", "한걸음수학학원"],
+  ["no bracketed part", "챔플레인(CHAMPLAIN)캐나다학원", "챔플레인캐나다"],
+  ["no punctuation", "E.M.S 어학원", "ems"],
+  ["a LIKE wildcard", "100%수학", "100%"],
+])("finds a name typed with %s", async (_kind, name, searchText) => {
+  await createAcademy(api, { name });
+  await createUnrelatedAcademy();
+
+  expect(await searchNames(searchText)).toEqual([name]);
+});
+
+it.each([
+  ["정자동 수학", JEONGJA],
+  ["분당", JEONGJA],
+  ["분당수학학원", JEONGJA],
+  ["경북", { sido: "경상북도" }],
+  ["중학생", { grades: ["middle"] }],
+  ["파닉스", { courses: [{ name: "초등파닉스1회" }] }],
+  ["해오름타워", { buildingName: "해오름타워" }],
+])("finds %s outside the name", async (searchText, fields) => {
+  await createAcademy(api, { name: "새봄학원", ...fields });
+  await createUnrelatedAcademy();
+
+  expect(await searchNames(searchText)).toEqual(["새봄학원"]);
+});
+
+it("requires every word", async () => {
+  await createAcademy(api, { name: "새봄학원" });
+
+  expect(await searchNames("새봄 분당")).toEqual([]);
+});
+
+describe("relevance", () => {
+  it("orders by whole name, start of the name, part of the name, then course", async () => {
+    await createAcademy(api, { name: "가람학원", courses: [{ name: "새봄반" }] });
+    for (const name of ["늘새봄학원", "새봄빛학원", "새봄학원"]) await createAcademy(api, { name });
+
+    expect(await searchNames("새봄")).toEqual(["새봄학원", "새봄빛학원", "늘새봄학원", "가람학원"]);
+  });
+
+  it("ranks a region above a name that mentions it", async () => {
+    await createAcademy(api, { ...JEONGJA, name: "대치수학학원" });
+    await createAcademy(api, { name: "새봄학원" });
+
+    expect(await searchNames("대치 수학")).toEqual(["새봄학원", "대치수학학원"]);
+  });
+
+  it("ranks a Latin name above Hangul on the same keys", async () => {
+    await createAcademy(api, { name: "든학원" });
+    await createAcademy(api, { name: "하이EMS학원" });
+
+    expect(await searchNames("ems")).toEqual(["하이EMS학원", "든학원"]);
+  });
+
+  it("ranks a study hall first when its name is the best match", async () => {
+    await createAcademy(api, { name: "늘새봄학원" });
+    await createAcademy(api, { name: "새봄독서실", category: "studyHall" });
+
+    expect(await searchNames("새봄")).toEqual(["새봄독서실", "늘새봄학원"]);
+  });
+});
+
+it.each([
+  ["태권도", true],
+  ["송도 수영장", true],
+  ["수영구 수학", false],
+])("returns for %s that isSportsSchoolSearch is %s", async (searchText, isSportsSchoolSearch) => {
+  expect(await searchAcademies(api, { searchText })).toMatchObject({ isSportsSchoolSearch });
+});

@@ -1,0 +1,46 @@
+import { createPlainText, createTextKey } from "../searchIndex/textKeys.ts";
+
+export interface SearchWord {
+  /** The typed letters and digits, in lower case. */
+  text: string;
+  /** The text key, without a final 학원 or 교습소. */
+  key: string;
+  /** The keys that a match must contain: two for "분당수학", and otherwise only `key`. */
+  requiredKeys: string[];
+  isInitials: boolean;
+}
+
+const TYPE_SUFFIX = /(학원|교습소)$/;
+/** Two or more consonants. The keyboard joins some pairs into one letter, as in ㅄ. */
+const INITIALS = /([ㄱ-ㅎ]{2,}|[ㄳㄵㄶㄺ-ㅀㅄ])/;
+const JOINED_SUBJECT =
+  /(?<=..)(?<![중외한])(?=(?:국어|영어|수학|과학|코딩|음악|미술|피아노|논술)$)/;
+
+const SPORTS_SCHOOL_WORD = /태권|합기도|검도|주짓수|복싱|줄넘기|축구|농구/;
+/** 수영 and 유도 are also parts of names, such as 수영구. */
+const FINAL_SPORTS_SCHOOL_WORD = /(^|\s)(수영|유도)\s?(장|관|교실|학원)?$/;
+
+/** Separates a final subject that was typed without a space: "분당수학학원" gives 분당 and 수학. */
+export function splitJoinedSubject(text: string): string[] {
+  return text.replace(TYPE_SUFFIX, "").split(JOINED_SUBJECT);
+}
+
+function createSearchWord(text: string): SearchWord {
+  return {
+    text,
+    key: createTextKey(text.replace(TYPE_SUFFIX, "")),
+    requiredKeys: splitJoinedSubject(text).map(createTextKey),
+    isInitials: INITIALS.test(text),
+  };
+}
+
+/** Ignores punctuation, a repeated word, and 학원 or 교습소 as a word of its own. */
+export function parseSearchText(searchText = ""): SearchWord[] {
+  const texts = searchText.split(/\s+/).flatMap((text) => createPlainText(text).split(INITIALS));
+  return [...new Set(texts)].map(createSearchWord).filter((word) => word.key !== "");
+}
+
+/** Sports schools register with the local government, so the education offices' data lacks them. */
+export function isSportsSchoolSearch(searchText = ""): boolean {
+  return SPORTS_SCHOOL_WORD.test(searchText) || FINAL_SPORTS_SCHOOL_WORD.test(searchText);
+}

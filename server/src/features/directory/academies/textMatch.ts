@@ -1,0 +1,66 @@
+// SQL for typed words, on the search_entries row `entry`.
+import sql, { join, type Sql } from "sql-template-tag";
+import { createTextKey } from "../searchIndex/textKeys.ts";
+import type { SearchWord } from "./searchText.ts";
+
+/** A shorter key has no trigram, and is part of almost every entry. */
+export const MIN_SELECTIVE_KEY_LENGTH = 3;
+
+/** Bounds the work for each entry. Later words still have to match. */
+const MAX_SCORED_WORD_COUNT = 4;
+
+const ACADEMY_SUFFIX_KEY = createTextKey("학원");
+
+const matchAnywhere = (keys: Sql, key: string) => sql`${keys} LIKE ${`%${key}%`}`;
+const matchStart = (keys: Sql, key: string) => sql`${keys} LIKE ${`% ${key}%`}`;
+
+function getSearchedKeys({ isInitials }: SearchWord): Sql {
+  return isInitials ? sql`entry.initial_keys` : sql`entry.all_keys`;
+}
+
+/** Every word must match. When all are short, such as "수" or "ㅎㄱ", the first must start the name. */
+export function matchWords(words: SearchWord[]): Sql {
+  const [firstWord] = words;
+  if (!firstWord) return sql`TRUE`;
+
+  const conditions = words.flatMap((word) =>
+    word.requiredKeys.map((key) => matchAnywhere(getSearchedKeys(word), key)),
+  );
+  if (words.every(({ key }) => key.length < MIN_SELECTIVE_KEY_LENGTH)) {
+    conditions.unshift(sql`${getSearchedKeys(firstWord)} LIKE ${` ${firstWord.key}%`}`);
+  }
+  return join(conditions, " AND ");
+}
+
+/** A word that matches only a course or the building scores 0. */
+function selectWordScore({ text, key, isInitials }: SearchWord): Sql {
+  if (isInitials) {
+    return sql`CASE
+      WHEN entry.initial_keys || ' ' LIKE ${`% ${key} %`} THEN 8
+      WHEN ${matchStart(sql`entry.initial_keys`, key)} THEN 6
+      ELSE 4 END`;
+  }
+  // "ems" is also the key of 든, so a name with those Latin letters has to score higher.
+  const isLiteralName = /[a-z]/.test(text)
+    ? matchAnywhere(sql`entry.plain_name`, text)
+    : sql`entry.plain_name = ${text}`;
+  return sql`CASE
+    WHEN ${isLiteralName} THEN 12
+    WHEN ${matchStart(sql`entry.tag_keys`, key)} THEN 10
+    WHEN ${matchStart(sql`entry.name_keys`, key + ACADEMY_SUFFIX_KEY)} THEN 8
+    WHEN ${matchStart(sql`entry.name_keys`, key)} THEN 6
+    WHEN ${matchAnywhere(sql`entry.name_keys`, key)} THEN 4
+    ELSE 0 END`;
+}
+
+/** How well an entry matches: the sum of its words' scores, plus 3 when the name has them in a row. */
+export function selectTextScore(words: SearchWord[]): Sql {
+  if (words.length === 0) return sql`0`;
+
+  const scores = words.slice(0, MAX_SCORED_WORD_COUNT).map(selectWordScore);
+  if (words.length > 1) {
+    const phraseKey = words.map((word) => word.key).join("");
+    scores.push(sql`CASE WHEN ${matchAnywhere(sql`entry.name_keys`, phraseKey)} THEN 3 ELSE 0 END`);
+  }
+  return sql`(${join(scores, " + ")})`;
+}

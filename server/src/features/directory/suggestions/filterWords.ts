@@ -1,0 +1,40 @@
+import { gradeBandSchema, subjectSchema } from "../../../domain/enums.ts";
+import { MIN_SELECTIVE_KEY_LENGTH } from "../academies/textMatch.ts";
+import type { Region } from "../regions/schemas.ts";
+import { GRADE_BAND_WORDS, listRegionWords, SUBJECT_WORDS } from "../searchIndex/tagWords.ts";
+import { createTextKey } from "../searchIndex/textKeys.ts";
+
+/** One syllable starts too many names to stand for a filter. */
+export function canNameFilter(word: string): boolean {
+  return word.length > 1 && createTextKey(word).length >= MIN_SELECTIVE_KEY_LENGTH;
+}
+
+function startsTagWord(word: string, tagWords: string[]): boolean {
+  const key = createTextKey(word);
+  return canNameFilter(word) && tagWords.some((tagWord) => createTextKey(tagWord).startsWith(key));
+}
+
+/** Finds the subjects and the first grade band that `words` name. */
+export function extractSubjectsAndGrade(words: string[]) {
+  const isNamed = (tagWords: string[]) => words.some((word) => startsTagWord(word, tagWords));
+  const subjects = subjectSchema.options.filter((subject) => isNamed(SUBJECT_WORDS[subject]));
+  const grade = gradeBandSchema.options.find((band) => isNamed(GRADE_BAND_WORDS[band])) ?? null;
+  const tagWords = [
+    ...subjects.flatMap((subject) => SUBJECT_WORDS[subject]),
+    ...(grade ? GRADE_BAND_WORDS[grade] : []),
+  ];
+  return { subjects, grade, otherWords: words.filter((word) => !startsTagWord(word, tagWords)) };
+}
+
+/** Keeps the regions that account for the most words: "분당 정자" is the 정자동 in 분당구 only. */
+export function chooseRegions(regions: Region[], words: string[]) {
+  const choices = regions.map(({ sido, sigungu, dong }) => {
+    const regionWords = [sido, sigungu, dong].flatMap(listRegionWords);
+    return {
+      region: { sido, sigungu: sigungu ?? undefined, dong: dong ?? undefined },
+      otherWords: words.filter((word) => !startsTagWord(word, regionWords)),
+    };
+  });
+  const minOtherWordCount = Math.min(...choices.map(({ otherWords }) => otherWords.length));
+  return choices.filter(({ otherWords }) => otherWords.length === minOtherWordCount);
+}

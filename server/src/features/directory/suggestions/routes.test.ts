@@ -1,0 +1,79 @@
+import { describe, expect, it } from "vitest";
+import { createAcademy } from "../../../../dev/factories/academies.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+import { suggestionsSchema } from "./schemas.ts";
+
+const api = setUpTestApi();
+const INCHEON_SONGDO = { sido: "인천광역시", sigungu: "연수구", dong: "송도동" };
+const POHANG_SONGDO = { sido: "경상북도", sigungu: "포항시 남구", dong: "송도동" };
+
+async function getSuggestions(searchText, region = {}) {
+  await createAcademy(api, { ...INCHEON_SONGDO, name: "한걸음학원", grades: ["elementary"] });
+  await createAcademy(api, { ...INCHEON_SONGDO, name: "새봄학원" });
+  await createAcademy(api, { ...POHANG_SONGDO, name: "새봄빛학원" });
+  return (
+    await api.guest
+      .get("/academies/suggestions")
+      .query({ searchText, ...region })
+      .expect(200)
+  ).body;
+}
+
+it("returns exactly the fields of the response schema", async () => {
+  const suggestions = await getSuggestions("송도");
+
+  expect(suggestionsSchema.parse(suggestions)).toEqual(suggestions);
+});
+
+it("returns nothing for text without a word", async () => {
+  expect(await getSuggestions("%")).toMatchObject({ filters: [], academies: [] });
+});
+
+describe("filters", () => {
+  it("lists each region of a name with an unfinished subject, largest first", async () => {
+    expect((await getSuggestions("송도 수하")).filters).toEqual([
+      { region: INCHEON_SONGDO, subjects: ["math"], grade: null, searchText: "", academyCount: 2 },
+      { region: POHANG_SONGDO, subjects: ["math"], grade: null, searchText: "", academyCount: 1 },
+    ]);
+  });
+
+  it("narrows a dong by its city", async () => {
+    expect((await getSuggestions("포항 송도")).filters).toMatchObject([{ region: POHANG_SONGDO }]);
+  });
+
+  it("reads a grade band joined to a subject", async () => {
+    expect((await getSuggestions("초등수학")).filters).toMatchObject([
+      { region: null, subjects: ["math"], grade: "elementary", academyCount: 1 },
+    ]);
+  });
+
+  it("keeps the other words as searchText", async () => {
+    expect((await getSuggestions("한걸음 송도")).filters).toMatchObject([
+      { region: INCHEON_SONGDO, searchText: "한걸음" },
+    ]);
+  });
+
+  it("counts in the request's region when no word names one", async () => {
+    expect((await getSuggestions("수학", POHANG_SONGDO)).filters).toMatchObject([
+      { academyCount: 1 },
+    ]);
+  });
+
+  it("is empty when no word names a filter", async () => {
+    expect((await getSuggestions("새봄")).filters).toEqual([]);
+  });
+});
+
+describe("academies", () => {
+  it("lists the matches in the request's region", async () => {
+    expect((await getSuggestions("새봄", POHANG_SONGDO)).academies).toMatchObject([
+      { name: "새봄빛학원" },
+    ]);
+  });
+
+  it("lists the country's matches when that region has none", async () => {
+    expect((await getSuggestions("한걸음", POHANG_SONGDO)).academies).toMatchObject([
+      { name: "한걸음학원" },
+    ]);
+  });
+});

@@ -1,0 +1,72 @@
+import type { Database } from "../../../db/query.ts";
+import { countMatches } from "../academies/searchQueries.ts";
+import {
+  isSportsSchoolSearch,
+  parseSearchText,
+  splitJoinedSubject,
+} from "../academies/searchText.ts";
+import { searchAcademies } from "../academies/service.ts";
+import { listRegionsByTextKeys } from "../regions/queries.ts";
+import { createTextKey } from "../searchIndex/textKeys.ts";
+import { canNameFilter, chooseRegions, extractSubjectsAndGrade } from "./filterWords.ts";
+import type { FilterSuggestion, SuggestionQuery, Suggestions } from "./schemas.ts";
+
+const MAX_FILTER_SUGGESTION_COUNT = 3;
+const MAX_ACADEMY_SUGGESTION_COUNT = 5;
+
+/** The ways to read the words as filters: one for each region that they can name. */
+async function interpretWords(
+  db: Database,
+  searchText: string,
+): Promise<Omit<FilterSuggestion, "academyCount">[]> {
+  const words = parseSearchText(searchText).flatMap((word) => splitJoinedSubject(word.text));
+  const { subjects, grade, otherWords } = extractSubjectsAndGrade(words);
+  const regions = await listRegionsByTextKeys(
+    db,
+    otherWords.filter(canNameFilter).map(createTextKey),
+  );
+  if (regions.length > 0) {
+    return chooseRegions(regions, otherWords)
+      .slice(0, MAX_FILTER_SUGGESTION_COUNT)
+      .map((choice) => ({
+        region: choice.region,
+        subjects,
+        grade,
+        searchText: choice.otherWords.join(" "),
+      }));
+  }
+  const hasFilterWords = otherWords.length < words.length;
+  return hasFilterWords
+    ? [{ region: null, subjects, grade, searchText: otherWords.join(" ") }]
+    : [];
+}
+
+async function suggestFilters(db: Database, { searchText, ...selectedRegion }: SuggestionQuery) {
+  const suggestions: FilterSuggestion[] = [];
+  for (const filters of await interpretWords(db, searchText)) {
+    const academyCount = await countMatches(db, {
+      ...(filters.region ?? selectedRegion),
+      subject: filters.subjects,
+      grade: filters.grade ?? undefined,
+      searchText: filters.searchText,
+    });
+    if (academyCount > 0) suggestions.push({ ...filters, academyCount });
+  }
+  return suggestions;
+}
+
+async function suggestAcademies(db: Database, { searchText, ...selectedRegion }: SuggestionQuery) {
+  const search = { searchText, sort: "relevance", limit: MAX_ACADEMY_SUGGESTION_COUNT } as const;
+  const { items } = await searchAcademies(db, { ...search, ...selectedRegion });
+  if (items.length > 0 || !selectedRegion.sido) return items;
+  return (await searchAcademies(db, search)).items;
+}
+
+export async function listSuggestions(db: Database, query: SuggestionQuery): Promise<Suggestions> {
+  const hasWords = parseSearchText(query.searchText).length > 0;
+  return {
+    filters: hasWords ? await suggestFilters(db, query) : [],
+    academies: hasWords ? await suggestAcademies(db, query) : [],
+    isSportsSchoolSearch: isSportsSchoolSearch(query.searchText),
+  };
+}
