@@ -10,8 +10,10 @@ import { clearBrowsingHistory } from "./state/clearBrowsingHistory";
 import { restorePersistedStores } from "./state/createPersistedStore";
 import { restoreSession, useSessionStore } from "./state/session";
 import { startAccountSync } from "./sync/accountSync";
+import { startAlarmSync } from "./sync/alarmSync";
 import { startEditQueue } from "./sync/editQueue";
 import { startLocationShareSync } from "./sync/locationShareSync";
+import { startSignOutSync } from "./sync/signOutSync";
 
 /** Loads what the first screen needs, and connects the stores to the device services. */
 export async function initializeApp(services: DeviceServices): Promise<void> {
@@ -26,6 +28,8 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
   ]).finally(initializeTranslations);
   startLocationShareSync(services.location, restoration);
   await restoration;
+  startAlarmSync(services.location);
+  startSignOutSync();
   startEditQueue();
   startAccountSync();
 

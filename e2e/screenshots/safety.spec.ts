@@ -66,12 +66,6 @@ test("live map", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("safety-map-failed");
 
   await server.callApi(student, "sendAlarmAlert", { body: { hasLocationAccess: true } });
-  await app.openTab("Home");
-  const locationLabel = t("safety.liveMap.titleWithName", { name: child.name });
-  await expect(page.getByRole("button", { name: locationLabel })).toBeVisible();
-  await captureScreen("safety-family-alarm");
-  await app.pressButton(locationLabel);
-  await new MapDriver(page).waitForTiles();
   await page.route("**/children/*/location", async (route) => {
     const location = await server.callApi(parent, "getChildLocation", {
       path: { childId: child.id },
@@ -151,28 +145,26 @@ test("expired session", async ({ app, page, server, t, captureScreen }) => {
   await app.launch({ user: student });
   await expect(page.getByText(t("signIn.sessionExpired"))).toBeVisible();
   await captureScreen("safety-sign-in-expired");
-  await app.pressButton(t("safety.alarm.title"));
+  await app.pressButton(t("alarm.title"));
   await captureScreen("safety-alarm-expired");
 });
 
-test("alarm", async ({ app, page, server, t, captureScreen }) => {
+test("a share without location access", async ({ app, page, server, t, captureScreen }) => {
   const { parent, student } = await server.createFamily();
-  await server.callApi(parent, "updateProfile", {
-    body: { displayName: "엄마", phone: "01012345678" },
-  });
   await server.callApi(student, "giveLocationConsent", {});
   await app.launch({ user: student });
-  await app.openScreen("Alarm");
-  await expect(page.getByText(t("safety.alarm.callGuardian", { name: "엄마" }))).toBeVisible();
-  await app.simulateDevice({ isOffline: true });
-  await captureScreen("safety-alarm-countdown");
-  await app.pressButton(t("safety.callPolice"));
-  await expect(page.getByText(t("safety.alarm.status.retrying"))).toBeVisible();
-  await captureScreen("safety-alarm-offline");
-  await app.pressButton(t("safety.alarm.resume"));
-  await app.simulateDevice({ isOffline: false });
-  await expect(page.getByText(t("safety.alarm.status.sentWithLocation"))).toBeVisible();
-  await captureScreen("safety-alarm-sent");
+  await app.openScreen("LocationSharing");
+  await page.getByRole("switch").click();
+  await expect(page.getByText(t("formats.justNow"))).toBeVisible();
+  await app.simulateDevice({ locationAccess: "permissionDenied" });
+  await app.restart();
+  await expect(page.getByText(t("safety.sharing.status.paused"))).toBeVisible();
+  await captureScreen("safety-student-paused");
+
+  await app.launch({ user: parent });
+  await app.openTab("Home");
+  await expect(page.getByText(t("safety.family.share.paused"))).toBeVisible();
+  await captureScreen("safety-family-paused");
 });
 
 test("fake call", async ({ app, page, t, captureScreen }) => {

@@ -25,12 +25,32 @@ export function updateSharedPosition(shareId: string, body: RequestBody<"updateS
   return callApi("updateSharedPosition", { path: { shareId }, body });
 }
 
+export function pauseLocationShare(shareId: string) {
+  return callApi("pauseLocationShare", { path: { shareId } });
+}
+
 export function endLocationShare(shareId: string) {
   return callApi("endLocationShare", { path: { shareId } });
 }
 
 export function sendAlarmAlert(body: RequestBody<"sendAlarmAlert">, options: RequestOptions) {
   return callApi("sendAlarmAlert", { body }, options);
+}
+
+export function getAlarmReceipt(alarmId: string, options: RequestOptions) {
+  return callApi("getAlarmReceipt", { path: { alarmId } }, options);
+}
+
+export function stopAlarm(alarmId: string, body: RequestBody<"stopAlarm">) {
+  return callApi("stopAlarm", { path: { alarmId }, body });
+}
+
+export function getChildAlarm(childId: string, options: RequestOptions) {
+  return callApi("getChildAlarm", { path: { childId } }, options);
+}
+
+export function markAlarmOpened(path: { childId: string; alarmId: string }) {
+  return callApi("markAlarmOpened", { path });
 }
 
 export function listChildSafetyStatuses(options: RequestOptions) {

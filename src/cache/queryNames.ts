@@ -10,6 +10,8 @@ export type AccountQueryName =
   | "blocks"
   | "childAttendance"
   | "childLinks"
+  | "childAlarm"
+  | "alarmReceipt"
   | "childLocation"
   | "childSafetyStatuses"
   | "entrance"
@@ -57,7 +59,11 @@ export const NOTIFICATION_QUERIES: QueryName[] = ["notifications", "unreadNotifi
 
 export const INBOX_QUERIES: QueryName[] = ["inbox", "inboxItem", "unreadInboxCounts"];
 export const FAMILY_ATTENDANCE_QUERIES: QueryName[] = ["todayAttendance", "childAttendance"];
-export const CHILD_LOCATION_QUERIES: QueryName[] = ["childLocation", "childSafetyStatuses"];
+export const CHILD_LOCATION_QUERIES: QueryName[] = [
+  "childAlarm",
+  "childLocation",
+  "childSafetyStatuses",
+];
 export const OWN_LOCATION_QUERIES: QueryName[] = ["locationSharingStatus", "locationShares"];
 
 /** What a family reads through its links to academies. */

@@ -65,6 +65,8 @@ export const FULL_SCREEN_COLORS = {
   panel: "#00000040",
   onSelected: "#14171f",
   alarm: "#b3161c",
+  alarmStopped: "#3f4466",
+  alarmSafe: "#0b7a55",
   alarmGradient: ["#d92027", "#8f1015"],
   callGradient: ["#35496b", "#2d2f4f", "#14171f"],
   acceptCall: "#24a849",

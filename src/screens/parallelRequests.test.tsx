@@ -85,6 +85,7 @@ describe("before any response", () => {
       expected: [
         "countUnreadInboxItems",
         "countUnreadNotifications",
+        "getLocationSharingStatus",
         "getProfile",
         "getTodayAttendance",
       ],

@@ -1,9 +1,8 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import i18next from "i18next";
-import { getProfile, revokeToken, updateProfile } from "../api/account";
-import { hasErrorCode } from "../api/errors";
+import { getProfile, updateProfile } from "../api/account";
 import { getLanguage } from "../locales/i18n";
-import { forgetRevokedToken, setSessionRole, useSessionStore } from "../state/session";
+import { setSessionRole, useSessionStore } from "../state/session";
 import {
   clearOtherAccountComparison,
   loadComparison,
@@ -33,20 +32,9 @@ function syncAccount(): void {
   clearOtherAccountComparison();
   if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
 
-  const { session, tokensToRevoke } = useSessionStore.getState();
-  const requests = tokensToRevoke.map(finishSignOut);
-  if (session) requests.push(syncProfile(), loadComparison(session.userId));
+  const { session } = useSessionStore.getState();
   // The next call repeats whatever fails here.
-  void Promise.allSettled(requests);
-}
-
-async function finishSignOut(token: string): Promise<void> {
-  try {
-    await revokeToken(token);
-  } catch (error) {
-    if (!hasErrorCode(error, "unauthenticated")) throw error;
-  }
-  forgetRevokedToken(token);
+  if (session) void Promise.allSettled([syncProfile(), loadComparison(session.userId)]);
 }
 
 /** Takes a role that was changed on another phone, and gives the server the language for pushes. */

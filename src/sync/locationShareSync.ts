@@ -1,13 +1,30 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { t } from "i18next";
 import { hasErrorCode, isTransientError } from "../api/errors";
 import { endLocationShare, updateSharedPosition } from "../api/safety";
 import type { Schemas } from "../api/types";
 import { invalidateQueries } from "../cache/queryClient";
 import { OWN_LOCATION_QUERIES } from "../cache/queryNames";
-import { findAccessFault, type DeviceLocation, type Position } from "../services/location";
-import { isOwnShare, useLocationShareStore, usePositionUpdateStore } from "../state/locationShare";
+import {
+  POSITION_UPDATE_INTERVAL_MS,
+  type DeviceLocation,
+  type Position,
+} from "../services/location";
+import { useAlarmStore } from "../state/alarm";
+import {
+  findValidShare,
+  isOwnShare,
+  useLocationShareStore,
+  usePositionUpdateStore,
+} from "../state/locationShare";
 import { getValidSession, useSessionStore } from "../state/session";
+import {
+  areUpdatesNeeded,
+  ensurePositionUpdates,
+  followAccessChange,
+  isAlarmAwaitingShare,
+  startPositionUpdates,
+  stopUnneededUpdates,
+} from "./positionUpdates";
 
 const CHECK_INTERVAL_MS = 15_000;
 
@@ -15,24 +32,36 @@ function getUserId(): string | undefined {
   return getValidSession()?.userId;
 }
 
-/** An approximate position is accepted here, since the guardian's map shows its accuracy. */
-export async function canReadPosition(location: DeviceLocation): Promise<boolean> {
-  return findAccessFault(await location.getAccess(), { allowsApproximate: true }) === null;
-}
-
-/** Sends positions to the share that `requestShare` returns. Resolves to whether it returned one. */
-export async function startSharing(
-  location: DeviceLocation,
-  requestShare: () => Promise<Schemas["ActiveLocationShare"] | null>,
-): Promise<boolean> {
-  const userId = getUserId();
-  const share = await requestShare();
-  if (!share || userId === undefined || userId !== getUserId()) return false;
-
+/** Does nothing when `userId` signed out during the request that returned the share. */
+export function storeShare(userId: string, share: Schemas["ActiveLocationShare"]): void {
+  if (userId !== getUserId()) return;
   const endsAtMs = Date.now() + share.remainingSeconds * 1000;
   useLocationShareStore.setState({ share: { id: share.id, userId, endsAtMs }, stoppedShare: null });
-  await startPositionUpdates(location);
-  return true;
+}
+
+/** The server dates a position at its arrival, so a held position is sent only while it is recent. */
+async function sendHeldPosition(location: DeviceLocation): Promise<void> {
+  const { heldPosition } = usePositionUpdateStore.getState();
+  usePositionUpdateStore.setState({ heldPosition: null });
+  if (heldPosition && Date.now() - heldPosition.readAtMs <= POSITION_UPDATE_INTERVAL_MS) {
+    await sendPosition(location, heldPosition.position);
+  }
+}
+
+export async function startSendingPositions(location: DeviceLocation): Promise<void> {
+  if (!findValidShare()) return;
+  await Promise.all([ensurePositionUpdates(location), sendHeldPosition(location)]);
+}
+
+/** Sends positions to the share that `requestShare` returns. */
+export async function startSharing(
+  location: DeviceLocation,
+  requestShare: () => Promise<Schemas["ActiveLocationShare"]>,
+): Promise<void> {
+  const userId = getUserId();
+  const share = await requestShare();
+  if (userId !== undefined) storeShare(userId, share);
+  await startSendingPositions(location);
 }
 
 /** Stops the updates at once, also offline. The server is told as soon as it is reachable. */
@@ -44,19 +73,7 @@ export async function stopSharing(location: DeviceLocation): Promise<void> {
       stoppedShare: { id: share.id, isConfirmed: false },
     });
   }
-  usePositionUpdateStore.setState(usePositionUpdateStore.getInitialState());
-  await Promise.all([location.stopUpdates(), confirmStoppedShare()]);
-}
-
-async function startPositionUpdates(location: DeviceLocation): Promise<void> {
-  const { share } = useLocationShareStore.getState();
-  if (!share || !(await canReadPosition(location)) || !isOwnShare(share.id)) return;
-
-  const mode = await location.startUpdates({
-    title: t("safety.sharing.noticeTitle"),
-    body: t("safety.sharing.noticeBody"),
-  });
-  if (isOwnShare(share.id)) usePositionUpdateStore.setState({ mode });
+  await Promise.all([stopUnneededUpdates(location), confirmStoppedShare()]);
 }
 
 async function confirmStoppedShare(): Promise<void> {
@@ -73,15 +90,13 @@ async function confirmStoppedShare(): Promise<void> {
   void invalidateQueries(OWN_LOCATION_QUERIES);
 }
 
-/** Returns the stored share, unless it has expired or its account has signed out. */
-function findValidShare() {
-  const { share } = useLocationShareStore.getState();
-  return share && share.userId === getUserId() && share.endsAtMs > Date.now() ? share : null;
-}
-
 /** A position that cannot be sent is discarded, never stored or retried. */
-async function sendPosition(location: DeviceLocation, { lat, lng, accuracyM }: Position) {
+async function sendPosition(location: DeviceLocation, position: Position) {
+  const { lat, lng, accuracyM } = position;
   const share = findValidShare();
+  if (isAlarmAwaitingShare()) {
+    usePositionUpdateStore.setState({ heldPosition: { position, readAtMs: Date.now() } });
+  }
   // The background task survives a restart, so it can outlive its share.
   if (!share) return stopSharing(location);
   try {
@@ -105,13 +120,19 @@ export function startLocationShareSync(location: DeviceLocation, restoration: Pr
 
   async function checkShare(): Promise<void> {
     await stateRestored;
-    if (useLocationShareStore.getState().share && !findValidShare()) await stopSharing(location);
+    if (findValidShare()) await followAccessChange(location);
+    else if (useLocationShareStore.getState().share) await stopSharing(location);
     else await confirmStoppedShare();
   }
 
   async function resumeShare(): Promise<void> {
     await stateRestored;
-    await (findValidShare() ? startPositionUpdates(location) : stopSharing(location));
+    await (areUpdatesNeeded() ? startPositionUpdates(location) : stopSharing(location));
+  }
+
+  async function followAlarm(hasAlarmStarted: boolean): Promise<void> {
+    await stateRestored;
+    await (hasAlarmStarted ? startPositionUpdates(location) : stopUnneededUpdates(location));
   }
 
   let checkTimer: ReturnType<typeof setInterval> | undefined;
@@ -125,6 +146,11 @@ export function startLocationShareSync(location: DeviceLocation, restoration: Pr
     location.subscribeToUpdates(async (position) => {
       await stateRestored;
       await sendPosition(location, position);
+    }),
+    useAlarmStore.subscribe(({ countdownStartedAtMs }, previousState) => {
+      void followAlarm(
+        countdownStartedAtMs !== null && previousState.countdownStartedAtMs === null,
+      );
     }),
     useSessionStore.subscribe(() => void checkShare()),
     onlineManager.subscribe(() => void checkShare()),

@@ -135,6 +135,7 @@ type SafetyParamList = {
   LocationSharing: undefined;
   LiveMap: { childId: string };
   Alarm: undefined;
+  ChildAlarm: { childId: string };
   FakeCall: undefined;
   IncomingCall: { callerName: string };
 };

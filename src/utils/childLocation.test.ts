@@ -17,6 +17,8 @@ it.each([
     { remainingSeconds: null, endedAt: "2027-01-08T07:00:00Z" },
     0,
   ],
+  ["paused", "the phone lost location access", { isPaused: true }, 0],
+  ["noAccess", "a paused share has no position", { isPaused: true, position: null }, 0],
   ["waiting", "a share has no position", { position: null }, 0],
   ["notSharing", "there is no recent share", { remainingSeconds: null, position: null }, 0],
   ["unpaired", "the child has no phone", { isPaired: false }, 0],

@@ -35,9 +35,12 @@ const resolveInboxRoute: RouteResolver = ({ kind, childId, recordId }) => {
 const resolveLiveMapRoute: RouteResolver = ({ childId }) =>
   childId ? { name: "LiveMap", params: { childId } } : null;
 
+const resolveAlarmRoute: RouteResolver = ({ childId }) =>
+  childId ? { name: "ChildAlarm", params: { childId } } : null;
+
 const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
-  alarm: resolveLiveMapRoute,
-  alarmStopped: resolveLiveMapRoute,
+  alarm: resolveAlarmRoute,
+  alarmStopped: resolveAlarmRoute,
   locationSharingStarted: resolveLiveMapRoute,
   locationSharingEnded: resolveLiveMapRoute,
   locationSharingRequested: () => ({ name: "LocationSharing" }),

@@ -7,13 +7,16 @@ import type { RequestBody, Schemas } from "../../api/types";
 import { enqueueEdit } from "../../sync/editQueue";
 import { ChildGradeField } from "../forms/ChildGradeField";
 import { FormField } from "../forms/FormField";
+import { PhoneField } from "../forms/PhoneField";
 import { TextField } from "../forms/TextField";
+import { validatePhone } from "../forms/validators";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { Button } from "../ui/Button";
 
 interface ChildValues {
   name: string;
   grade: Schemas["ChildGrade"] | null;
+  phone: string;
 }
 
 export interface ChildFormTarget {
@@ -35,18 +38,21 @@ export function ChildFormSheet({
 }: ChildFormSheetProps) {
   const { t } = useTranslation();
   const { name: initialName = "", grade: initialGrade = null } = initialValues ?? {};
+  const initialPhone = initialValues?.phone ?? "";
   const { control, formState, handleSubmit, reset } = useForm<ChildValues>({
-    defaultValues: { name: initialName, grade: initialGrade },
+    defaultValues: { name: initialName, grade: initialGrade, phone: initialPhone },
   });
 
   useEffect(() => {
-    if (isOpen) reset({ name: initialName, grade: initialGrade });
-  }, [isOpen, initialName, initialGrade, reset]);
+    if (isOpen) reset({ name: initialName, grade: initialGrade, phone: initialPhone });
+  }, [isOpen, initialName, initialGrade, initialPhone, reset]);
 
-  function saveChild({ name, grade }: ChildValues) {
+  function saveChild({ name, grade, phone }: ChildValues) {
     // The button can be pressed again while the sheet slides out.
     if (!isOpen || grade === null) return;
-    const body = { name: name.trim(), grade };
+    // An untouched number is omitted, so that it cannot replace one that another guardian saved.
+    const isPhoneEdited = phone !== initialPhone || (refusedEditId !== undefined && phone !== "");
+    const body = { name: name.trim(), grade, ...(isPhoneEdited && { phone: phone || null }) };
     const label = body.name;
     const id = initialValues?.id ?? randomUUID();
     enqueueEdit(
@@ -79,6 +85,16 @@ export function ChildFormSheet({
       </FormField>
       <FormField control={control} name="grade" isRequired>
         {(field) => <ChildGradeField label={t("family.child.grade")} {...field} />}
+      </FormField>
+      <FormField control={control} name="phone" validate={validatePhone}>
+        {(field) => (
+          <PhoneField
+            label={t("alarm.childPhone.label")}
+            hint={t("alarm.childPhone.hint")}
+            autoComplete="off"
+            {...field}
+          />
+        )}
       </FormField>
     </Sheet>
   );

@@ -4,20 +4,23 @@ import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
+import { SHARE_TILES } from "./shareTiles";
 
 export function ChildLocationRow({ childId }: { childId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSharing = useChildSafetyStatuses().some(
-    (status) => status.childId === childId && status.share !== null,
-  );
+  const shareStatus = useChildSafetyStatuses().find(
+    (status) => status.childId === childId,
+  )?.shareStatus;
 
   return (
     <Card variant="list">
       <ListRow
-        leading={isSharing ? <IconTile icon="radio" tone="accent" /> : <IconTile icon="navigate" />}
+        leading={
+          shareStatus ? <IconTile {...SHARE_TILES[shareStatus]} /> : <IconTile icon="navigate" />
+        }
         title={t("safety.liveMap.title")}
-        caption={t(isSharing ? "safety.family.sharing" : "safety.family.rowCaption")}
+        caption={t(shareStatus ? `safety.family.share.${shareStatus}` : "safety.family.rowCaption")}
         onPress={() => navigation.navigate("LiveMap", { childId })}
       />
     </Card>

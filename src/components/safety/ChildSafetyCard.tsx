@@ -1,42 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
+import { useColors } from "../../hooks/useColors";
 import { formatInstant } from "../../utils/dates";
+import { formatSubjectName } from "../../utils/family/childNames";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { LocationChip } from "./LocationChip";
+import { SHARE_TILES } from "./shareTiles";
 
-/** Lists the children who are sharing their location or recently sounded the alarm. */
+/** A card for each child who has an active alarm or is sharing their location. */
 export function ChildSafetyCard() {
   const { t } = useTranslation();
-  const statuses = useChildSafetyStatuses().filter(
-    ({ share, alarmAt }) => share !== null || alarmAt !== null,
-  );
-  if (statuses.length === 0) return null;
+  const navigation = useNavigation();
+  const colors = useColors();
 
-  return (
-    <Card variant="list">
-      {statuses.map(({ childId, childName: name, alarmAt }) => {
-        const chip = <LocationChip childId={childId} childName={name} />;
-        return alarmAt === null ? (
+  return useChildSafetyStatuses().map(({ childId, childName, alarmAt, shareStatus }) => {
+    if (alarmAt !== null) {
+      return (
+        <Card key={childId} variant="list" style={{ backgroundColor: colors.dangerSoft }}>
           <ListRow
-            key={childId}
-            leading={<IconTile icon="radio" tone="accent" />}
-            title={name}
-            caption={t("safety.family.sharing")}
-            trailing={chip}
-          />
-        ) : (
-          <ListRow
-            key={childId}
             leading={<IconTile icon="megaphone" tone="danger" />}
-            title={name}
+            title={t("alarm.guardian.active", { name: formatSubjectName(childName) })}
             titleColor="dangerText"
-            caption={t("safety.family.alarm", { time: formatInstant(alarmAt, "time") })}
-            trailing={chip}
+            caption={t("alarm.guardian.checkNow", { time: formatInstant(alarmAt, "time") })}
+            onPress={() => navigation.navigate("ChildAlarm", { childId })}
           />
-        );
-      })}
-    </Card>
-  );
+        </Card>
+      );
+    }
+    return (
+      shareStatus && (
+        <Card key={childId} variant="list">
+          <ListRow
+            leading={<IconTile {...SHARE_TILES[shareStatus]} />}
+            title={childName}
+            caption={t(`safety.family.share.${shareStatus}`)}
+            trailing={<LocationChip childId={childId} childName={childName} />}
+          />
+        </Card>
+      )
+    );
+  });
 }

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useLocationSharingStatus } from "../../hooks/api/useLocationSharing";
 import { useProfile } from "../../hooks/api/useProfile";
-import { useOwnShare } from "../../state/locationShare";
+import { useOwnShareStatus } from "../../hooks/useOwnShareStatus";
 import { useSessionStore } from "../../state/session";
 import { ActionTile } from "../ui/ActionTile";
 import { Row } from "../ui/Flex";
 import { Section } from "../ui/Section";
+import { SHARE_TILES } from "./shareTiles";
+import { StoppedAlarmBanner } from "./StoppedAlarmBanner";
 
 /** The alarm and the fake call need neither a response nor a session. */
 export function SafetyTools() {
@@ -14,25 +17,26 @@ export function SafetyTools() {
   const canShare = useSessionStore(
     (state) => state.session?.role === "student" && !state.hasExpired,
   );
-  const isSharing = useOwnShare() !== null;
-  // Caches the guardians' phone numbers for an alarm without a connection.
-  useProfile();
+  const shareStatus = useOwnShareStatus();
+  // An alarm needs the guardians' phone numbers and the consent without waiting for a request.
+  const hasNoGuardian = useProfile().data?.guardians.length === 0;
+  useLocationSharingStatus({ isEnabled: canShare && !hasNoGuardian });
 
   return (
     <Section title={t("safety.title")}>
+      <StoppedAlarmBanner />
       <Row gap="md" align="stretch">
         {canShare && (
           <ActionTile
-            icon={isSharing ? "radio" : "navigate"}
-            tone={isSharing ? "accent" : "primary"}
-            label={t(isSharing ? "safety.sharing.active" : "safety.sharing.title")}
+            {...(shareStatus ? SHARE_TILES[shareStatus] : { icon: "navigate" })}
+            label={t(shareStatus ? `safety.sharing.status.${shareStatus}` : "safety.sharing.title")}
             onPress={() => navigation.navigate("LocationSharing")}
           />
         )}
         <ActionTile
           icon="megaphone"
           tone="danger"
-          label={t("safety.alarm.title")}
+          label={t("alarm.title")}
           onPress={() => navigation.navigate("Alarm")}
         />
         <ActionTile

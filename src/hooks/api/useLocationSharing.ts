@@ -4,16 +4,20 @@ import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { useAccountKey } from "../../cache/queryKeys";
 import { OWN_LOCATION_QUERIES } from "../../cache/queryNames";
 import { useDeviceServices } from "../../services/DeviceServices";
-import { useOwnShare } from "../../state/locationShare";
-import { canReadPosition, startSharing, stopSharing } from "../../sync/locationShareSync";
-import { useIdempotentMutation } from "./useIdempotentMutation";
+import { storeConsent, useOwnShare } from "../../state/locationShare";
+import { startSharing, stopSharing } from "../../sync/locationShareSync";
 
 const AUDIT_POLLING_INTERVAL_MS = 15_000;
 
-export function useLocationSharingStatus() {
+export function useLocationSharingStatus({ isEnabled = true } = {}) {
   return useQuery({
     queryKey: useAccountKey("locationSharingStatus"),
-    queryFn: ({ signal }) => safetyApi.getLocationSharingStatus({ signal }),
+    async queryFn({ signal }) {
+      const status = await safetyApi.getLocationSharingStatus({ signal });
+      storeConsent(status.consentedAt !== null);
+      return status;
+    },
+    enabled: isEnabled,
     staleTime: 0,
   });
 }
@@ -38,7 +42,10 @@ export function useGiveLocationConsent() {
 export function useWithdrawLocationConsent() {
   const { location } = useDeviceServices();
   return useMutation({
-    mutationFn: () => Promise.all([stopSharing(location), safetyApi.withdrawLocationConsent()]),
+    mutationFn() {
+      storeConsent(false);
+      return Promise.all([stopSharing(location), safetyApi.withdrawLocationConsent()]);
+    },
     meta: { invalidates: OWN_LOCATION_QUERIES },
   });
 }
@@ -65,19 +72,4 @@ export function useEndLocationShare() {
     mutationFn: safetyApi.endLocationShare,
     meta: { invalidates: OWN_LOCATION_QUERIES },
   });
-}
-
-export function useSendAlarmAlert() {
-  const { location } = useDeviceServices();
-  return useIdempotentMutation(
-    async (_variables: undefined, options) => {
-      const hasLocationAccess = await canReadPosition(location).catch(() => false);
-      const isSharing = await startSharing(location, async () => {
-        const { share } = await safetyApi.sendAlarmAlert({ hasLocationAccess }, options);
-        return share;
-      });
-      return { isSharing };
-    },
-    { invalidates: OWN_LOCATION_QUERIES },
-  );
 }

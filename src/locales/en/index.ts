@@ -1,5 +1,6 @@
 export { academyDetail } from "./academyDetail";
 export { account } from "./account";
+export { alarm } from "./alarm";
 export { attendance } from "./attendance";
 export { common } from "./common";
 export { community } from "./community";

@@ -51,11 +51,11 @@ export const legal: Translation<typeof ko.legal> = {
     sections: {
       collection: {
         title: "What we collect and why",
-        body: "• Sign-in: email, name or nickname, role and language\n• Optional: phone number and neighborhood\n• Family: children's names and grades, enrollments, fees and consent records\n• Academies: inquiries, rosters, attendance, payments, scores and reports\n• Director verification: business number, representative and opening date\n• Use of the app: favorites, comparison, posts, push token and access logs\nYou may refuse, and can then still search and compare.",
+        body: "• Sign-in: email, name or nickname, role and language\n• Optional: your and your child's phone numbers, and neighborhood\n• Family: children's names and grades, enrollments, fees, alarms and consent records\n• Academies: inquiries, rosters, attendance, payments, scores and reports\n• Director verification: business number, representative and opening date\n• Use of the app: favorites, comparison, posts, push token and access logs\nYou may refuse, and can then still search and compare.",
       },
       retention: {
         title: "Retention and erasure",
-        body: "We keep account data until you delete the account, and then erase it from our database at once. Notifications are erased after 90 days, a scan's coordinates after 24 hours, and a shared position when sharing ends. After deletion, a child with another guardian and an academy's own records remain, unlinked from you, and posts remain without an author unless you choose to delete them.",
+        body: "We keep account data until you delete the account, and then erase it from our database at once. Notifications and alarms are erased after 90 days, a scan's coordinates after 24 hours, and a shared position when sharing ends. After deletion, a child with another guardian and an academy's own records remain, unlinked from you, and posts remain without an author unless you choose to delete them.",
       },
       recipients: {
         title: "Who can see it",

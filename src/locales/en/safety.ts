@@ -11,7 +11,12 @@ export const safety: Translation<typeof ko.safety> = {
   },
   sharing: {
     title: "Share location",
-    active: "Sharing now",
+    status: {
+      live: "Sharing now",
+      waiting: "Locating you",
+      stale: "Location not sent",
+      paused: "Location is off",
+    },
     switch: "Share my location",
     recipients: "Sent to: {{names}}",
     guardians: "your linked guardians",
@@ -75,7 +80,12 @@ export const safety: Translation<typeof ko.safety> = {
   },
   family: {
     chip: "Map",
-    sharing: "Sharing location now",
+    share: {
+      live: "Sharing location now",
+      waiting: "Waiting for a location",
+      stale: "No new location for over 3 minutes",
+      paused: "Location is off on their phone",
+    },
     alarm: "Alarm at {{time}}",
     rowCaption: "See the map or ask to share",
   },
@@ -86,6 +96,9 @@ export const safety: Translation<typeof ko.safety> = {
     stale: "No recent update",
     staleNote:
       "Your child may have moved. Updates stop when the signal is weak, or the phone or app is off.",
+    paused: "Location is off on their phone",
+    pausedNote:
+      "This is the last location received. Updates resume when your child allows location again.",
     disconnected: "Can't refresh right now",
     disconnectedNote: "Check your connection. Your child may have moved.",
     receivedAt: "As of {{time}} · {{age}}",
@@ -105,6 +118,10 @@ export const safety: Translation<typeof ko.safety> = {
       title: "Waiting for a location",
       message: "Your child turned sharing on. The map opens as soon as a location arrives.",
     },
+    noAccess: {
+      title: "Location is off on their phone",
+      message: "The map opens as soon as your child allows location again.",
+    },
     ended: {
       title: "Sharing has ended",
       message: "The location is erased when sharing ends. Ask again to see more.",
@@ -119,25 +136,6 @@ export const safety: Translation<typeof ko.safety> = {
     asked: "Request sent. The map opens when your child turns sharing on.",
     addPhoneTitle: "Add your phone number",
     addPhoneMessage: "Your child can then call you from the alarm screen.",
-  },
-  alarm: {
-    title: "Alarm",
-    heading: "Help!",
-    volumeHint: "Too quiet? Press the volume up button.",
-    paused: "The siren is paused so you can talk.",
-    resume: "Sound again",
-    callGuardian: "Call {{name}}",
-    holdToStop: "Press and hold to stop",
-    cancelled: "Alarm stopped. Your guardians weren't alerted.",
-    status: {
-      countdown: "Alerting guardians in {{seconds}}\u00a0s",
-      sending: "Alerting your guardians",
-      sent: "Guardians alerted, without your location.",
-      sentWithLocation: "Guardians alerted.\nLocation sharing is on.",
-      retrying: "Guardians not alerted yet.\nStill trying. Call them.",
-      unpaired: "You have no linked guardian to alert.",
-      refused: "Your guardians weren't alerted.\nCall them.",
-    },
   },
   fakeCall: {
     title: "Fake call",

@@ -8,7 +8,12 @@ export const safety = {
   },
   sharing: {
     title: "위치 공유",
-    active: "위치 공유 중",
+    status: {
+      live: "위치 공유 중",
+      waiting: "위치 찾는 중",
+      stale: "위치 전송 안 됨",
+      paused: "위치 꺼져 있음",
+    },
     switch: "내 위치 보내기",
     recipients: "받는 사람: {{names}}",
     guardians: "연결된 보호자",
@@ -69,7 +74,12 @@ export const safety = {
   },
   family: {
     chip: "위치",
-    sharing: "지금 위치를 공유하고 있어요",
+    share: {
+      live: "지금 위치를 공유하고 있어요",
+      waiting: "첫 위치를 기다리고 있어요",
+      stale: "3분 넘게 새 위치가 오지 않았어요",
+      paused: "아이 휴대폰의 위치가 꺼져 있어요",
+    },
     alarm: "{{time}}에 경보음을 울렸어요",
     rowCaption: "지도에서 보거나 공유를 요청해요",
   },
@@ -80,6 +90,8 @@ export const safety = {
     stale: "새 위치가 오지 않고 있어요",
     staleNote:
       "지금은 다른 곳에 있을 수 있어요. 신호가 약하거나 휴대폰이나 앱이 꺼지면 위치가 오지 않아요.",
+    paused: "아이 휴대폰의 위치가 꺼졌어요",
+    pausedNote: "마지막으로 받은 위치예요. 아이가 위치와 위치 권한을 켜면 다시 받아요.",
     disconnected: "새 위치를 받지 못했어요",
     disconnectedNote: "인터넷 연결을 확인해 주세요. 지금은 다른 곳에 있을 수 있어요.",
     receivedAt: "{{time}} 기준 · {{age}}",
@@ -99,6 +111,10 @@ export const safety = {
       title: "첫 위치를 기다리고 있어요",
       message: "아이가 위치 공유를 켰어요. 위치가 오면 지도가 바로 열려요.",
     },
+    noAccess: {
+      title: "아이 휴대폰의 위치가 꺼졌어요",
+      message: "아이가 위치와 위치 권한을 켜면 지도가 바로 열려요.",
+    },
     ended: {
       title: "위치 공유가 끝났어요",
       message: "공유가 끝나면 위치를 지워요. 더 확인하려면 다시 요청해 주세요.",
@@ -113,25 +129,6 @@ export const safety = {
     asked: "요청을 보냈어요. 아이가 켜면 지도가 열려요.",
     addPhoneTitle: "내 전화번호 등록하기",
     addPhoneMessage: "아이가 경보음 화면에서 바로 전화할 수 있어요.",
-  },
-  alarm: {
-    title: "경보음",
-    heading: "도와주세요!",
-    volumeHint: "소리가 작으면 음량 버튼으로 키워 주세요.",
-    paused: "통화할 수 있게 소리를 멈췄어요.",
-    resume: "다시 울리기",
-    callGuardian: "{{name}}에게 전화하기",
-    holdToStop: "꾹 눌러서 끄기",
-    cancelled: "경보음을 껐어요. 보호자에게는 알리지 않았어요.",
-    status: {
-      countdown: "{{seconds}}초 뒤에 보호자에게 알려요",
-      sending: "보호자에게 알리고 있어요",
-      sent: "보호자에게 알렸어요.\n위치는 함께 보내지 않았어요.",
-      sentWithLocation: "보호자에게 알렸어요.\n위치 공유도 켰어요.",
-      retrying: "아직 보호자에게 알리지 못했어요. 계속 시도할게요. 직접 전화해 주세요.",
-      unpaired: "연결된 보호자가 없어서 알릴 수 없어요.",
-      refused: "보호자에게 알리지 못했어요.\n직접 전화해 주세요.",
-    },
   },
   fakeCall: {
     title: "가짜 전화",

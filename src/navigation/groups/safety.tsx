@@ -1,4 +1,5 @@
 import { AlarmScreen } from "../../screens/Alarm";
+import { ChildAlarmScreen } from "../../screens/ChildAlarm";
 import { FakeCallScreen } from "../../screens/FakeCall";
 import { IncomingCallScreen } from "../../screens/IncomingCall";
 import { LiveMapScreen } from "../../screens/LiveMap";
@@ -12,6 +13,7 @@ export const safetyScreens = (
     <Stack.Screen name="LocationSharing" component={LocationSharingScreen} />
     <Stack.Screen name="LiveMap" component={LiveMapScreen} />
     <Stack.Screen name="Alarm" component={AlarmScreen} options={FULL_SCREEN_OPTIONS} />
+    <Stack.Screen name="ChildAlarm" component={ChildAlarmScreen} />
     <Stack.Screen name="FakeCall" component={FakeCallScreen} />
     <Stack.Screen
       name="IncomingCall"

@@ -1,30 +1,32 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { AlarmButton } from "../../components/safety/AlarmButton";
 import { FullScreen, FullScreenText } from "../../components/safety/FullScreen";
 import { Column } from "../../components/ui/Flex";
 import { POLICE_PHONE_NUMBER } from "../../constants/safety";
 import { FULL_SCREEN_COLORS, MAX_COMPACT_FONT_SCALE } from "../../constants/theme";
-import { useProfile } from "../../hooks/api/useProfile";
 import { useFakeCall } from "../../hooks/device/useFakeCall";
 import { useSoundLoop } from "../../hooks/device/useSoundLoop";
 import type { ScreenProps } from "../../types/navigation";
 import { useDeviceServices } from "../../services/DeviceServices";
-import { showErrorToast, showSuccessToast } from "../../state/toast";
-import { AlarmButton } from "./components/AlarmButton";
+import { endAlarm, raiseAlert } from "../../state/alarm";
+import { useSession } from "../../state/session";
+import { announceStop } from "./announceStop";
 import { AlarmSymbol } from "./components/AlarmSymbol";
 import { AlertStatusCard } from "./components/AlertStatusCard";
+import { GuardianCallButtons } from "./components/GuardianCallButtons";
 import { HoldToStopButton } from "./components/HoldToStopButton";
-import { useAlarmAlert } from "./useAlarmAlert";
+import { useAlarmCountdown } from "./useAlarmCountdown";
 
 export function AlarmScreen({ navigation }: ScreenProps<"Alarm">) {
   const { t } = useTranslation();
   const { systemApps } = useDeviceServices();
-  const guardians = useProfile().data?.guardians;
-  const { status, sendAlert } = useAlarmAlert();
-  const [isSounding, setIsSounding] = useState(true);
+  const isStudent = useSession()?.role === "student";
+  const [isSirenOn, setIsSirenOn] = useState(true);
   const isStoppedRef = useRef(false);
-  useSoundLoop("siren", t("safety.alarm.title"), isSounding);
+  const { isInterrupted } = useSoundLoop("siren", t("alarm.title"), isSirenOn);
+  useAlarmCountdown();
 
   // A scheduled fake call would replace the siren and cover this screen.
   const handleMount = useEffectEvent(useFakeCall().clearCall);
@@ -37,69 +39,57 @@ export function AlarmScreen({ navigation }: ScreenProps<"Alarm">) {
 
   function stopAlarm() {
     isStoppedRef.current = true;
-    setIsSounding(false);
-    if (status === "countdown") showSuccessToast(t("safety.alarm.cancelled"));
-    if (status === "retrying") showErrorToast(t("safety.alarm.status.refused"));
+    setIsSirenOn(false);
+    void announceStop();
+    endAlarm();
     navigation.goBack();
   }
 
   async function callNumber(phoneNumber: string) {
-    sendAlert();
+    raiseAlert();
     await systemApps.openDialer(phoneNumber);
     // The other party could hear nothing over the siren.
-    setIsSounding(false);
+    setIsSirenOn(false);
   }
 
+  const sirenHint = t(isInterrupted ? "alarm.interrupted" : "alarm.volumeHint");
   return (
     <FullScreen
       gradient={FULL_SCREEN_COLORS.alarmGradient}
       footer={
-        <>
+        <Column gap="sm">
+          <GuardianCallButtons onCall={callNumber} />
           <AlarmButton
-            isPrimary
-            icon="call"
+            isLarge
+            variant="filled"
             label={t("safety.callPolice")}
             onPress={() => callNumber(POLICE_PHONE_NUMBER)}
           />
           <HoldToStopButton onStop={stopAlarm} />
-        </>
+        </Column>
       }
     >
       <Column align="center" justify="center" gap="xs" style={{ flexGrow: 1 }}>
-        <AlarmSymbol isSounding={isSounding} />
+        <AlarmSymbol isSounding={isSirenOn && !isInterrupted} />
         <FullScreenText
           role="heading"
           variant="figure"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
-          {t("safety.alarm.heading")}
+          {t("alarm.heading")}
         </FullScreenText>
         <FullScreenText variant="secondary">
-          {t(isSounding ? "safety.alarm.volumeHint" : "safety.alarm.paused")}
+          {isSirenOn ? sirenHint : t("alarm.paused")}
         </FullScreenText>
       </Column>
-      {status && (
-        <AlertStatusCard
-          status={status === "countdown" && guardians?.length === 0 ? "unpaired" : status}
-        />
-      )}
-      {!isSounding && (
+      {isStudent && <AlertStatusCard />}
+      {!isSirenOn && (
         <AlarmButton
           icon="volume-high"
-          label={t("safety.alarm.resume")}
-          onPress={() => setIsSounding(true)}
+          variant="outlined"
+          label={t("alarm.resume")}
+          onPress={() => setIsSirenOn(true)}
         />
-      )}
-      {guardians?.map(
-        ({ id, displayName, phone }) =>
-          phone !== null && (
-            <AlarmButton
-              key={id}
-              icon="call"
-              label={t("safety.alarm.callGuardian", { name: displayName })}
-              onPress={() => callNumber(phone)}
-            />
-          ),
       )}
     </FullScreen>
   );

@@ -1,17 +1,13 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { getUsableData } from "../../cache/getUsableData";
 import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
-import { useChildLocation } from "../../hooks/api/useChildLocation";
+import { useLiveMapState } from "../../hooks/api/useChildLocation";
 import { useProfile } from "../../hooks/api/useProfile";
-import { useIsOnline } from "../../hooks/device/useIsOnline";
-import { useNow } from "../../hooks/time/useNow";
 import type { ScreenProps } from "../../types/navigation";
-import { getLiveMapState } from "../../utils/childLocation";
-import { countSeconds } from "../../utils/durations";
 import { AlarmBanner } from "./components/AlarmBanner";
 import { AskToShareButton } from "./components/AskToShareButton";
 import { PositionMap } from "./components/PositionMap";
@@ -25,23 +21,30 @@ const SKELETON = (
   </>
 );
 
-export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
+export function LiveMapScreen({ navigation, route }: ScreenProps<"LiveMap">) {
   const { t } = useTranslation();
   const { childId } = route.params;
-  const query = useChildLocation(childId);
+  const { query, location, state, isDisconnected } = useLiveMapState(childId);
   // Started here so that it loads in parallel with the location. GuardianPhoneCard shares it.
   useProfile();
-  const isOnline = useIsOnline();
-  const now = useNow(1000);
-  const location = getUsableData(query);
+
+  // Without a position, only the alarm screen helps the guardian.
+  const isAlarmUnlocated = Boolean(location?.alarmAt) && !location?.position;
+  useEffect(() => {
+    if (isAlarmUnlocated && navigation.isFocused()) navigation.popTo("ChildAlarm", { childId });
+  }, [isAlarmUnlocated, navigation, childId]);
 
   if (!location) {
     return <ScreenFallback title={t("safety.liveMap.title")} query={query} skeleton={SKELETON} />;
   }
 
-  const state = getLiveMapState(location, countSeconds(query.dataUpdatedAt, now.getTime()));
   const title = t("safety.liveMap.titleWithName", { name: location.childName });
-  const alarmBanner = location.alarmAt !== null && <AlarmBanner alarmAt={location.alarmAt} />;
+  const alarmBanner = location.alarmAt !== null && (
+    <AlarmBanner
+      alarmAt={location.alarmAt}
+      onOpen={() => navigation.popTo("ChildAlarm", { childId })}
+    />
+  );
 
   if ("position" in state) {
     return (
@@ -50,7 +53,7 @@ export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
         footer={
           <>
             {alarmBanner}
-            <PositionSummary state={state} isDisconnected={!isOnline || query.isRefetchError} />
+            <PositionSummary state={state} isDisconnected={isDisconnected} />
           </>
         }
       >

@@ -10,13 +10,14 @@ import { useAppResume } from "../../hooks/device/useAppResume";
 import { useSheet } from "../../hooks/useSheet";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { findAccessFault, type LocationAccessFault } from "../../services/location";
-import { useOwnShare } from "../../state/locationShare";
+import { useOwnShare, usePositionUpdateStore } from "../../state/locationShare";
 
 /** Turning sharing on takes the student's consent, then the permission, then a share. */
 export function useSharingSwitch() {
   const { location } = useDeviceServices();
   const status = useLocationSharingStatus().data;
   const isSharing = useOwnShare() !== null;
+  const isPaused = usePositionUpdateStore((state) => state.isPaused);
   const consentSheet = useSheet();
   const consent = useGiveLocationConsent();
   const start = useStartSharing();
@@ -27,8 +28,8 @@ export function useSharingSwitch() {
     if (fault || isSharing)
       void location.getAccess().then((access) => setFault(findAccessFault(access)));
   }
-  const handleMount = useEffectEvent(refreshFault);
-  useEffect(() => handleMount(), []);
+  const handleAccessChange = useEffectEvent(refreshFault);
+  useEffect(() => handleAccessChange(), [isPaused]);
   useAppResume(refreshFault);
 
   async function requestAccessAndStart(): Promise<void> {

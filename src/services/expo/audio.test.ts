@@ -1,25 +1,25 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
-import { Vibration } from "react-native";
+import { Platform, Vibration } from "react-native";
+import { audioDevice } from "../../../test/expoMocks/audio";
 import { expoAudio } from "./audio";
 
-jest.mock("expo-audio", () => ({
-  setAudioModeAsync: jest.fn(),
-  createAudioPlayer: jest.fn(() => ({
-    play: jest.fn(),
-    pause: jest.fn(),
-    remove: jest.fn(),
-    release: jest.fn(),
-    setActiveForLockScreen: jest.fn(),
-    clearLockScreenControls: jest.fn(),
-  })),
-}));
+jest.mock("expo-audio", () => jest.requireActual("../../../test/expoMocks/audio"));
 jest.spyOn(Vibration, "vibrate").mockImplementation();
 jest.spyOn(Vibration, "cancel").mockImplementation();
 
 const getLastPlayer = () => createAudioPlayer.mock.results.at(-1).value;
-const startSiren = () => expoAudio.startLoop("siren", "Alarm");
+const onInterruption = jest.fn();
+const startSiren = () => expoAudio.startLoop("siren", "Alarm", onInterruption);
 
-afterEach(() => expoAudio.stopLoop("siren"));
+beforeEach(() => {
+  jest.useFakeTimers();
+  audioDevice.isInCall = false;
+});
+
+afterEach(() => {
+  expoAudio.stopLoop("siren");
+  jest.useRealTimers();
+});
 
 describe("expoAudio", () => {
   it("plays in silent mode and in the background", async () => {
@@ -56,7 +56,7 @@ describe("expoAudio", () => {
 
     expoAudio.stopLoop("siren");
 
-    expect(getLastPlayer().pause).toHaveBeenCalled();
+    expect(getLastPlayer().playing).toBe(false);
     expect(Vibration.cancel).toHaveBeenCalled();
   });
 
@@ -75,5 +75,57 @@ describe("expoAudio", () => {
     expoAudio.stopLoop("ringtone");
 
     expect(getLastPlayer().pause).not.toHaveBeenCalled();
+  });
+});
+
+describe("a pause by the system", () => {
+  function receiveCall() {
+    audioDevice.isInCall = true;
+    getLastPlayer().pause();
+  }
+
+  it("resumes the siren without a timer", async () => {
+    await startSiren();
+
+    getLastPlayer().pause();
+
+    expect(getLastPlayer().playing).toBe(true);
+  });
+
+  it("leaves the ringtone paused", async () => {
+    await expoAudio.startLoop("ringtone", "Mom", onInterruption);
+
+    getLastPlayer().pause();
+
+    expect(getLastPlayer().playing).toBe(false);
+  });
+
+  it("is reported as an interruption only on iOS, where a call blocks playback", async () => {
+    await startSiren();
+
+    receiveCall();
+
+    expect(onInterruption).toHaveBeenLastCalledWith(Platform.OS === "ios");
+  });
+
+  it("resumes the siren after the call", async () => {
+    await startSiren();
+    receiveCall();
+
+    audioDevice.isInCall = false;
+    jest.advanceTimersByTime(1000);
+
+    expect(getLastPlayer().playing).toBe(true);
+  });
+
+  it("does not resume a siren that was stopped during the call", async () => {
+    await startSiren();
+    receiveCall();
+
+    expoAudio.stopLoop("siren");
+    audioDevice.isInCall = false;
+    jest.advanceTimersByTime(1000);
+
+    expect(getLastPlayer().playing).toBe(false);
   });
 });

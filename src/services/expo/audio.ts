@@ -2,6 +2,7 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from "expo-aud
 import { Platform, Vibration } from "react-native";
 import { SOUND_FILES } from "../../constants/sounds";
 import type { DeviceAudio, Sound } from "../audio";
+import { playContinuously } from "./continuousPlayback";
 
 // Android alternates pause and pulse durations. An iOS pulse is fixed, so it takes intervals only.
 const VIBRATION_PATTERNS_MS: Record<Sound, number[]> =
@@ -9,12 +10,13 @@ const VIBRATION_PATTERNS_MS: Record<Sound, number[]> =
     ? { siren: [0, 700, 200], ringtone: [0, 1000, 2000] }
     : { siren: [0, 600], ringtone: [0, 600, 2400] };
 
-let activeLoop: { sound: Sound; player: AudioPlayer } | null = null;
+let activeLoop: { sound: Sound; player: AudioPlayer; stopResuming?: () => void } | null = null;
 
 function stopActiveLoop(): void {
   if (!activeLoop) return;
-  const { player } = activeLoop;
+  const { player, stopResuming } = activeLoop;
   activeLoop = null;
+  stopResuming?.();
   Vibration.cancel();
   player.pause();
   player.clearLockScreenControls();
@@ -27,7 +29,7 @@ function isActivePlayer(player: AudioPlayer): boolean {
 }
 
 export const expoAudio: DeviceAudio = {
-  async startLoop(sound, title) {
+  async startLoop(sound, title, onInterruption) {
     stopActiveLoop();
     const player = createAudioPlayer(SOUND_FILES[sound]);
     activeLoop = { sound, player };
@@ -43,7 +45,9 @@ export const expoAudio: DeviceAudio = {
 
     player.loop = true;
     player.volume = 1;
-    player.play();
+    // A fake call's ringtone gives way to a real call.
+    if (sound === "ringtone") player.play();
+    else activeLoop.stopResuming = playContinuously(player, onInterruption);
     // Android ends background playback after about three minutes without lock screen controls.
     player.setActiveForLockScreen(true, { title });
   },

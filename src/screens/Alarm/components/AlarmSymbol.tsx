@@ -1,6 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { useEffect } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,10 +10,12 @@ import Animated, {
 import { FULL_SCREEN_COLORS, RADIUS, SPACE } from "../../../constants/theme";
 
 const PULSE_DURATION_MS = 700;
-const WINDOW_HEIGHT_RATIO = 0.22;
+const MIN_SIZE = 64;
+const MAX_SIZE = 200;
 
+/** Takes the height that the text and the call buttons leave, and hides when that is too little. */
 export function AlarmSymbol({ isSounding }: { isSounding: boolean }) {
-  const size = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const [size, setSize] = useState(0);
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -24,21 +26,30 @@ export function AlarmSymbol({ isSounding }: { isSounding: boolean }) {
   }, [isSounding, scale]);
 
   return (
-    <View aria-hidden style={{ width: size, height: size, marginBottom: SPACE.sm }}>
-      <Animated.View style={[styles.circle, styles.outerRing, pulseStyle]} />
-      <View style={[styles.circle, styles.innerRing]} />
-      <View style={[styles.circle, styles.center]}>
-        <Ionicons
-          name={isSounding ? "megaphone" : "volume-mute"}
-          size={size * 0.28}
-          color={FULL_SCREEN_COLORS.alarm}
-        />
-      </View>
+    <View
+      aria-hidden
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.height)}
+      style={[styles.frame, { width: size }]}
+    >
+      {size >= MIN_SIZE && (
+        <>
+          <Animated.View style={[styles.circle, styles.outerRing, pulseStyle]} />
+          <View style={[styles.circle, styles.innerRing]} />
+          <View style={[styles.circle, styles.center]}>
+            <Ionicons
+              name={isSounding ? "megaphone" : "volume-mute"}
+              size={size * 0.28}
+              color={FULL_SCREEN_COLORS.alarm}
+            />
+          </View>
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 1, maxHeight: MAX_SIZE, marginBottom: SPACE.sm },
   circle: {
     position: "absolute",
     borderRadius: RADIUS.pill,

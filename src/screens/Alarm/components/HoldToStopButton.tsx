@@ -37,7 +37,7 @@ export function HoldToStopButton({ onStop }: { onStop: () => void }) {
       style={styles.button}
     >
       <Animated.View style={[styles.fill, fillStyle]} />
-      <FullScreenText variant="heading">{t("safety.alarm.holdToStop")}</FullScreenText>
+      <FullScreenText variant="heading">{t("alarm.holdToStop")}</FullScreenText>
     </Pressable>
   );
 }

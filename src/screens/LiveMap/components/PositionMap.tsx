@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { containsPoint, MAP_BOUNDS, MAP_ZOOM } from "../../../utils/map/geography";
 import { MapButton } from "../../../components/map/MapButton";
 import { MapView, type MapViewHandle } from "../../../components/map/MapView";
+import { createPositionScene } from "../../../components/safety/createPositionScene";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { formatCoordinates, type LocatedState } from "../../../utils/childLocation";
 
@@ -19,9 +20,8 @@ export function PositionMap({ label, childName, state }: PositionMapProps) {
   const mapRef = useRef<MapViewHandle>(null);
   const zoomRef = useRef<number>(MAP_ZOOM.street);
   const isFollowingRef = useRef(true);
-  const { lat, lng, accuracyM } = state.position;
-  const isMuted = state.status === "stale";
-  const camera = { center: { lat, lng }, zoom: MAP_ZOOM.street };
+  const { lat, lng } = state.position;
+  const scene = createPositionScene(state, childName, label);
 
   useEffect(() => {
     if (isFollowingRef.current) {
@@ -31,7 +31,7 @@ export function PositionMap({ label, childName, state }: PositionMapProps) {
 
   function followMarker() {
     isFollowingRef.current = true;
-    mapRef.current?.moveCamera(camera);
+    mapRef.current?.moveCamera(scene.initialCamera);
   }
 
   if (!containsPoint(MAP_BOUNDS, { lat, lng })) {
@@ -45,10 +45,7 @@ export function PositionMap({ label, childName, state }: PositionMapProps) {
   return (
     <MapView
       ref={mapRef}
-      label={label}
-      initialCamera={camera}
-      markers={[{ id: "child", kind: "person", lat, lng, text: childName, label, isMuted }]}
-      circles={accuracyM === null ? [] : [{ lat, lng, radiusM: accuracyM, isMuted }]}
+      {...scene}
       onViewportChange={({ zoom }) => {
         zoomRef.current = zoom;
       }}

@@ -1,4 +1,3 @@
-import { addSeconds } from "date-fns/addSeconds";
 import { setStringAsync as copyToClipboard } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components/ui/Flex";
@@ -8,14 +7,18 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
 import { showSuccessToast } from "../../../state/toast";
-import { formatCoordinates, type LocatedState } from "../../../utils/childLocation";
-import { formatAge, formatInstant } from "../../../utils/dates";
-import { formatDistance } from "../../../utils/distance";
+import {
+  formatAccuracy,
+  formatCoordinates,
+  formatPositionTime,
+  type LocatedState,
+} from "../../../utils/childLocation";
 import { formatDuration } from "../../../utils/durations";
 
 const APPEARANCES = {
   live: { icon: "radio", tone: "success", noteKey: "auditNote" },
   stale: { icon: "warning", tone: "warning", noteKey: "staleNote" },
+  paused: { icon: "warning", tone: "warning", noteKey: "pausedNote" },
   disconnected: { icon: "cloud-offline", tone: "warning", noteKey: "disconnectedNote" },
 } as const;
 
@@ -31,12 +34,7 @@ export function PositionSummary({ state, isDisconnected }: PositionSummaryProps)
   const status = isDisconnected ? "disconnected" : state.status;
   const { noteKey, ...tile } = APPEARANCES[status];
   const { position, remainingSeconds } = state;
-  const { at, ageSeconds, accuracyM } = position;
   const coordinates = formatCoordinates(position);
-  const receivedAt = t("safety.liveMap.receivedAt", {
-    time: formatInstant(at, "time"),
-    age: formatAge(at, addSeconds(at, ageSeconds)),
-  });
 
   async function copyCoordinates() {
     await copyToClipboard(coordinates);
@@ -48,7 +46,7 @@ export function PositionSummary({ state, isDisconnected }: PositionSummaryProps)
       <ListRow
         leading={<IconTile {...tile} />}
         title={t(`safety.liveMap.${status}`)}
-        caption={`${receivedAt}\n${coordinates}`}
+        caption={`${formatPositionTime(position)}\n${coordinates}`}
         trailing={
           <IconButton
             icon="copy-outline"
@@ -59,14 +57,7 @@ export function PositionSummary({ state, isDisconnected }: PositionSummaryProps)
         }
       />
       <Row wrap gap="sm">
-        <Tag
-          icon="locate"
-          label={
-            accuracyM === null
-              ? t("safety.liveMap.unknownAccuracy")
-              : t("safety.liveMap.accuracy", { distance: formatDistance(accuracyM) })
-          }
-        />
+        <Tag icon="locate" label={formatAccuracy(position)} />
         <Tag
           icon="time-outline"
           label={t("safety.liveMap.remaining", { duration: formatDuration(remainingSeconds) })}

@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { SHARE_TILES } from "../../../components/safety/shareTiles";
 import { Figure } from "../../../components/ui/Figure";
 import { Column } from "../../../components/ui/Flex";
 import { StatisticRow } from "../../../components/ui/StatisticRow";
 import { Tag } from "../../../components/ui/Tag";
 import { useNow } from "../../../hooks/time/useNow";
+import { useOwnShareStatus } from "../../../hooks/useOwnShareStatus";
 import { usePositionUpdateStore } from "../../../state/locationShare";
 import { formatAge, formatInstant } from "../../../utils/dates";
 import { countSeconds, formatTimer } from "../../../utils/durations";
@@ -11,12 +13,13 @@ import { countSeconds, formatTimer } from "../../../utils/durations";
 export function ShareCountdown({ endsAtMs }: { endsAtMs: number }) {
   const { t } = useTranslation();
   const now = useNow(1000);
+  const status = useOwnShareStatus();
   const lastSentAtMs = usePositionUpdateStore((state) => state.lastSentAtMs);
 
   return (
     <Column gap="xl">
       <Column gap="sm" align="center">
-        <Tag icon="radio" tone="accent" label={t("safety.sharing.active")} />
+        {status && <Tag {...SHARE_TILES[status]} label={t(`safety.sharing.status.${status}`)} />}
         <Figure
           isCentered
           value={formatTimer(countSeconds(now.getTime(), endsAtMs))}

@@ -9,7 +9,7 @@ export function TodayAttendance() {
   const { query, childDays = [] } = useTodayAttendance();
   // ChildSafetyCard already has the chip of a child who is sharing or has sounded the alarm.
   const chipChildIds = useChildSafetyStatuses()
-    .filter(({ isPaired, share, alarmAt }) => isPaired && !share && alarmAt === null)
+    .filter(({ isPaired, shareStatus, alarmAt }) => isPaired && !shareStatus && alarmAt === null)
     .map(({ childId }) => childId);
   // With the current time, cached data would report a child as late who has arrived since.
   const statuses = listChildStatuses(childDays, getSeoulTime(new Date(query.dataUpdatedAt)));

@@ -1,0 +1,9 @@
+import type { IconTileProps } from "../../types/icons";
+import type { ShareStatus } from "../../utils/childLocation";
+
+export const SHARE_TILES = {
+  live: { icon: "radio", tone: "accent" },
+  waiting: { icon: "locate", tone: "warning" },
+  stale: { icon: "warning", tone: "warning" },
+  paused: { icon: "warning", tone: "warning" },
+} as const satisfies Record<ShareStatus, IconTileProps>;
