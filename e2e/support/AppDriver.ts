@@ -4,6 +4,7 @@ import { SESSION_STORAGE_KEY, SIMULATION_STORAGE_KEY } from "../../dev/storageKe
 import { endpoints } from "../../src/api/endpoints";
 import type { OperationId } from "../../src/api/types";
 import type { RootStackParamList, TabParamList } from "../../src/types/navigation";
+import { separateClicks } from "./doubleTap";
 import { API_PORT } from "./ports";
 import type { TestUser } from "./ServerDriver";
 
@@ -21,6 +22,7 @@ export class AppDriver {
       [SIMULATION_STORAGE_KEY]: { isPanelHidden: true, ...simulation },
       [SESSION_STORAGE_KEY]: user ? { token: user.token, userId: user.id, role: user.role } : null,
     };
+    await separateClicks(this.page);
     // A static file of the same origin gives access to sessionStorage before the app starts.
     await this.page.goto("/metadata.json");
     await this.page.evaluate((items) => {

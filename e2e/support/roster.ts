@@ -7,3 +7,8 @@ type RosterFamily = Record<"director" | "parent" | "student", TestUser> &
 export function createRosterFamily(server: ServerDriver, academyName: string) {
   return server.postDevRoute<RosterFamily>("/roster-families", { name: academyName });
 }
+
+/** Like createRosterFamily, with several unpaid months. */
+export function createOverdueFamily(server: ServerDriver, academyName: string) {
+  return server.postDevRoute<RosterFamily>("/overdue-families", { name: academyName });
+}

@@ -1,6 +1,7 @@
 import axios, { type AxiosAdapter } from "axios";
 import { REQUEST_TIMEOUT_MS } from "../constants/config";
 import { getLanguage } from "../locales/i18n";
+import { guardCurrentTap } from "../state/doubleTapGuard";
 import { expireSession, getValidSession } from "../state/session";
 import { endpoints } from "./endpoints";
 import { ApiError, NetworkError } from "./errors";
@@ -56,6 +57,7 @@ export async function callApi<Id extends OperationId>(
   { signal, idempotencyKey, token }: RequestOptions = {},
 ): Promise<ResponseBody<Id>> {
   const { method, path } = endpoints[operationId];
+  if (method !== "get") guardCurrentTap();
   const response = await httpClient.request<ResponseBody<Id>>({
     method,
     url: fillPathTemplate(path, input.path),

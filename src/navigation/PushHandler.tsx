@@ -7,6 +7,7 @@ import { useMarkNotificationsRead } from "../hooks/api/useNotifications";
 import { usePushRegistration } from "../hooks/device/usePushRegistration";
 import { useDeviceServices } from "../services/DeviceServices";
 import type { DeviceNotification } from "../services/notifications";
+import { closeDialog } from "../state/dialog";
 import { useSession } from "../state/session";
 import { createNotificationAction } from "../utils/notificationRoutes";
 
@@ -38,6 +39,8 @@ export function PushHandler() {
 
     refreshQueries(notification);
     markRead.mutate({ notificationId: data.notificationId });
+    // A dialog would cover the screen that opens, which may be a child's alarm.
+    closeDialog(false);
     navigation.dispatch(createNotificationAction(data) ?? CommonActions.navigate("Notifications"));
   });
 

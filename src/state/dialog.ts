@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import { create } from "zustand";
+import { guardCurrentTap } from "./doubleTapGuard";
 
 interface DialogOptions {
   title: string;
@@ -17,6 +18,8 @@ export interface OpenDialog extends DialogOptions {
 export const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({ dialog: null }));
 
 export function closeDialog(isConfirmed: boolean): void {
+  // Opening and closing a dialog both put another control at the position of the tap.
+  guardCurrentTap();
   useDialogStore.getState().dialog?.resolve(isConfirmed);
   useDialogStore.setState({ dialog: null });
 }

@@ -4,6 +4,7 @@ import { callApi } from "../api/client";
 import { getErrorMessage, hasErrorCode, isRetryableError } from "../api/errors";
 import { QUERIES_BY_EDIT } from "../cache/queriesByEdit";
 import { invalidateQueries } from "../cache/queryClient";
+import { guardCurrentTap } from "../state/doubleTapGuard";
 import {
   appendEdit,
   discardEdit,
@@ -33,6 +34,7 @@ export function enqueueEdit(request: EditRequest, replacedEditId?: string): void
   const { session } = useSessionStore.getState();
   if (!session) throw new Error(`Cannot enqueue ${request.operationId} without a session`);
 
+  guardCurrentTap();
   appendEdit({ ...request, id: randomUUID(), userId: session.userId, status: "pending" });
   if (replacedEditId) discardEdit(replacedEditId);
   void flushEdits();
@@ -40,6 +42,7 @@ export function enqueueEdit(request: EditRequest, replacedEditId?: string): void
 
 /** Sends a refused edit again, unchanged. */
 export function retryEdit(editId: string): void {
+  guardCurrentTap();
   setEditState(editId, { status: "pending" });
   void flushEdits();
 }

@@ -8,4 +8,10 @@ export function addRosterRoutes(router: Router, context: Context): void {
     const academy = academyBodySchema.parse(request.body);
     response.json(await createRosterFamily(context, { academy }));
   });
+
+  router.post("/overdue-families", async (request, response) => {
+    const academy = academyBodySchema.parse(request.body);
+    const rosterEntry = { enrolledOn: "2026-01-01", nextInvoiceMonth: "2026-01-01" };
+    response.json(await createRosterFamily(context, { academy, rosterEntry }));
+  });
 }

@@ -21,7 +21,8 @@ export function Sheet({ isOpen, isDirty, onClose, ...panelProps }: SheetProps) {
 
   async function requestClose() {
     if (useDialogStore.getState().dialog) closeDialog(false);
-    else if (!isDirty || (await confirmDiscard())) onClose();
+    // A sheet that is sliding out after a save is still dirty.
+    else if (isVisible && (!isDirty || (await confirmDiscard()))) onClose();
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -9,6 +9,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { DURATION_MS, RADIUS, SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { Column, Row } from "../ui/Flex";
+import { GuardedPressable } from "../ui/GuardedPressable";
 import { SurfaceContext } from "../ui/SurfaceContext";
 import { Text } from "../ui/Text";
 import { TextButton, type TextButtonProps } from "../ui/TextButton";
@@ -72,8 +73,7 @@ export function SheetPanel({
       style={[styles.container, { paddingTop: insets.top + SPACE.xxl * 2 }]}
     >
       <Animated.View style={[styles.backdrop, fadeStyle]}>
-        <Pressable
-          role="button"
+        <GuardedPressable
           aria-label={t("common.close")}
           onPress={onClose}
           style={styles.container}

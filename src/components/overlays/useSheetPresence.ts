@@ -2,6 +2,7 @@ import { use, useEffect, useId } from "react";
 import { Keyboard } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { DURATION_MS } from "../../constants/theme";
+import { guardCurrentTap } from "../../state/doubleTapGuard";
 import { presentSheet, removeSheet, useSheetStore } from "../../state/sheets";
 import { SheetIdContext } from "./SheetIdContext";
 
@@ -17,11 +18,13 @@ export function useSheetPresence(isOpen: boolean) {
     if (!isLayerFree) return;
     // An input below the sheet would keep the focus, and its keyboard would take the sheet's space.
     Keyboard.dismiss();
+    guardCurrentTap();
     presentSheet(sheetId, parentId);
   }, [isLayerFree, sheetId, parentId]);
 
   useEffect(() => {
     if (isOpen || !isPresented) return;
+    guardCurrentTap();
     const timer = setTimeout(() => removeSheet(sheetId), closingDurationMs);
     return () => clearTimeout(timer);
   }, [isOpen, isPresented, sheetId, closingDurationMs]);

@@ -1,12 +1,7 @@
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../constants/theme";
 import { useAction, type Action } from "../../hooks/useAction";
+import { GuardedPressable } from "./GuardedPressable";
 
 export interface TouchableProps extends Omit<PressableProps, "onPress" | "style"> {
   onPress: Action;
@@ -17,8 +12,7 @@ export interface TouchableProps extends Omit<PressableProps, "onPress" | "style"
 export function Touchable({ onPress, style, ...props }: TouchableProps) {
   const { runAction } = useAction(onPress);
   return (
-    <Pressable
-      role="button"
+    <GuardedPressable
       onPress={runAction}
       style={({ pressed }) => [
         styles.target,

@@ -4,6 +4,7 @@ import { FakeCallScreen } from "../../screens/FakeCall";
 import { IncomingCallScreen } from "../../screens/IncomingCall";
 import { LiveMapScreen } from "../../screens/LiveMap";
 import { LocationSharingScreen } from "../../screens/LocationSharing";
+import { fullScreenListeners } from "../fullScreenListeners";
 import { Stack } from "../Stack";
 
 const FULL_SCREEN_OPTIONS = { animation: "fade", gestureEnabled: false } as const;
@@ -12,13 +13,14 @@ export const safetyScreens = (
   <Stack.Group>
     <Stack.Screen name="LocationSharing" component={LocationSharingScreen} />
     <Stack.Screen name="LiveMap" component={LiveMapScreen} />
-    <Stack.Screen name="Alarm" component={AlarmScreen} options={FULL_SCREEN_OPTIONS} />
-    <Stack.Screen name="ChildAlarm" component={ChildAlarmScreen} />
+    <Stack.Screen name="Alarm" component={AlarmScreen} options={FULL_SCREEN_OPTIONS} listeners={fullScreenListeners} />
+    <Stack.Screen name="ChildAlarm" component={ChildAlarmScreen} listeners={fullScreenListeners} />
     <Stack.Screen name="FakeCall" component={FakeCallScreen} />
     <Stack.Screen
       name="IncomingCall"
       component={IncomingCallScreen}
       options={FULL_SCREEN_OPTIONS}
+      listeners={fullScreenListeners}
     />
   </Stack.Group>
 );
