@@ -19,8 +19,12 @@ module.exports = {
       ...sharedOptions,
       displayName: "android",
       preset: "jest-expo/android",
-      // Only the device services and the entry point run different code on each platform.
-      testMatch: ["<rootDir>/src/services/**/*.test.ts?(x)", "<rootDir>/test/*.test.ts?(x)"],
+      // Only these run different code on each platform.
+      testMatch: [
+        "<rootDir>/src/services/**/*.test.ts?(x)",
+        "<rootDir>/src/components/{forms,overlays}/*.test.tsx",
+        "<rootDir>/test/*.test.ts?(x)",
+      ],
     },
   ],
 };

@@ -8,6 +8,7 @@ import { restorePersistedStores } from "../src/state/createPersistedStore";
 import { closeDialog } from "../src/state/dialog";
 import { setSearchMapView } from "../src/state/searchMapView";
 import { setSession } from "../src/state/session";
+import { useSheetStore } from "../src/state/sheets";
 import { hideToast } from "../src/state/toast";
 import { startEditQueue } from "../src/sync/editQueue";
 import { resetTestEnvironment } from "./testEnvironment";
@@ -28,6 +29,7 @@ beforeEach(async () => {
   queryClient.clear();
   setSession(null);
   closeDialog(false);
+  useSheetStore.setState(useSheetStore.getInitialState());
   hideToast();
   clearComparisonConflict();
   setSearchMapView(null);

@@ -1,23 +1,20 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Modal } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { closeDialog, confirmDiscard, useDialogStore } from "../../state/dialog";
-import { OverlayHost } from "./OverlayHost";
-import { SheetIdContext } from "./SheetIdContext";
+import { SheetLayer } from "./SheetLayer";
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
-import { useSheetPresence } from "./useSheetPresence";
 
 export interface SheetProps extends SheetPanelProps {
   /** Asks before the sheet closes by drag, backdrop or Android back. */
   isDirty?: boolean;
 }
 
-/** A bottom sheet. Its children are mounted only while it is on screen. */
+/**
+ * A bottom sheet. Its children are mounted only while it is on screen. On iOS a sheet inside
+ * another covers the system's share sheet and pickers, so open those from the outer one.
+ */
 export function Sheet({ isOpen, isDirty, onClose, ...panelProps }: SheetProps) {
   // A native modal would cover a screen that opens meanwhile, such as sign-in or a push's target.
   const isVisible = useIsFocused() && isOpen;
-  const { sheetId, isPresented } = useSheetPresence(isVisible);
-  if (!isPresented) return null;
 
   async function requestClose() {
     if (useDialogStore.getState().dialog) closeDialog(false);
@@ -26,19 +23,12 @@ export function Sheet({ isOpen, isDirty, onClose, ...panelProps }: SheetProps) {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panelProps.title}
+    <SheetLayer
+      isOpen={isVisible}
+      label={panelProps.title}
       onRequestClose={() => void requestClose()}
     >
-      <GestureHandlerRootView>
-        <SheetIdContext value={sheetId}>
-          <SheetPanel isOpen={isVisible} onClose={() => void requestClose()} {...panelProps} />
-          <OverlayHost />
-        </SheetIdContext>
-      </GestureHandlerRootView>
-    </Modal>
+      <SheetPanel isOpen={isVisible} onClose={() => void requestClose()} {...panelProps} />
+    </SheetLayer>
   );
 }

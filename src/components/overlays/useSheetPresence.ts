@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { DURATION_MS } from "../../constants/theme";
 import { guardCurrentTap } from "../../state/doubleTapGuard";
-import { presentSheet, removeSheet, useSheetStore } from "../../state/sheets";
+import { canPresentSheet, presentSheet, removeSheet, useSheetStore } from "../../state/sheets";
 import { SheetIdContext } from "./SheetIdContext";
 
 /** A sheet is presented once its layer is free, and until its closing animation has ended. */
@@ -11,7 +11,8 @@ export function useSheetPresence(isOpen: boolean) {
   const sheetId = useId();
   const parentId = use(SheetIdContext);
   const isPresented = useSheetStore((state) => state.sheetIds.includes(sheetId));
-  const isLayerFree = useSheetStore((state) => isOpen && state.sheetIds.at(-1) === parentId);
+  const isLayerFree = useSheetStore((state) => isOpen && canPresentSheet(state, parentId));
+  const isDismissing = useSheetStore((state) => state.dismissingId === sheetId);
   const closingDurationMs = useReducedMotion() ? 0 : DURATION_MS.sheet;
 
   useEffect(() => {
@@ -31,5 +32,5 @@ export function useSheetPresence(isOpen: boolean) {
 
   useEffect(() => () => removeSheet(sheetId), [sheetId]);
 
-  return { sheetId, isPresented };
+  return { sheetId, isPresented, isDismissing };
 }
