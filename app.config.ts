@@ -94,7 +94,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       ],
       [
         "expo-notifications",
-        { icon: notificationIcon, color: PRIMARY_COLOR, defaultChannel: "general" },
+        { icon: notificationIcon, color: PRIMARY_COLOR, defaultChannel: "general-v2" },
       ],
       ["expo-secure-store", { faceIDPermission: false }],
       [

@@ -18,15 +18,7 @@ jest.mock("expo-network", () => ({
   addNetworkStateListener: () => ({ remove: jest.fn() }),
 }));
 // These packages read native modules at import that jest-expo does not mock.
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: {},
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: async () => ({ granted: false, status: "undetermined" }),
-  getLastNotificationResponse: () => null,
-  addNotificationReceivedListener: () => ({ remove: jest.fn() }),
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-}));
+jest.mock("expo-notifications", () => jest.requireActual("./mockExpoNotifications"));
 jest.mock("expo-audio", () => ({}));
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
 

@@ -2,24 +2,14 @@ import { isRunningInExpoGo } from "expo";
 import { getIosPushNotificationServiceEnvironmentAsync } from "expo-application";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { phone, receivePush, resetPhone } from "../../../test/mockExpoNotifications";
 import { expoNotifications } from "./notifications";
 
 jest.mock("expo", () => ({ isRunningInExpoGo: jest.fn() }));
 jest.mock("expo-application", () => ({ getIosPushNotificationServiceEnvironmentAsync: jest.fn() }));
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: { DEFAULT: "default", HIGH: "high", MAX: "max" },
-  SchedulableTriggerInputTypes: { DATE: "date" },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getDevicePushTokenAsync: async () => ({ data: "token" }),
-  addPushTokenListener: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-}));
+jest.mock("expo-notifications", () => jest.requireActual("../../../test/mockExpoNotifications"));
 
-const [foregroundHandler] = Notifications.setNotificationHandler.mock.lastCall;
+const CHANNEL_NAMES = { attendance: "등하원", safety: "안전", general: "일반" };
 const CONTENT = {
   title: "등원 알림",
   body: "민준 학생이 등원했어요.",
@@ -34,26 +24,61 @@ function launchWithTap() {
   return listener;
 }
 
-describe("expoNotifications", () => {
-  it("shows a notification while the app is visible", async () => {
-    expect(await foregroundHandler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+async function receiveAlarm() {
+  await receivePush(CONTENT, "safety-v2");
+  await new Promise((resolve) => setTimeout(resolve));
+}
+
+beforeEach(() => void resetPhone());
+
+describe("a push that arrives while the app is visible", () => {
+  it("is shown once, with its data", async () => {
+    await receiveAlarm();
+
+    expect(phone.shownRequests).toMatchObject([{ content: CONTENT }]);
   });
 
-  it("creates the named channels on Android only", async () => {
-    await expoNotifications.configureChannels({
-      attendance: "등하원",
-      safety: "안전",
-      general: "일반",
-    });
+  it("keeps its channel on Android", async () => {
+    await receiveAlarm();
 
-    const androidChannels = [
-      ["attendance", { name: "등하원", importance: "high" }],
-      ["safety", { name: "안전", importance: "max" }],
-      ["general", { name: "일반", importance: "default" }],
-    ];
-    expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
-      Platform.select({ android: androidChannels, ios: [] }),
+    expect(phone.shownRequests[0].trigger.channelId).toBe(
+      Platform.select({ android: "safety-v2" }),
     );
+  });
+
+  it("is reported once", async () => {
+    const listener = jest.fn();
+    const unsubscribe = expoNotifications.subscribeToReceived(listener);
+
+    await receiveAlarm();
+    unsubscribe();
+
+    expect(listener.mock.calls).toEqual([[CONTENT]]);
+  });
+});
+
+describe("expoNotifications", () => {
+  it.each([
+    ["unasked", "undetermined"],
+    ["granted", "granted"],
+    ["blocked", "denied"],
+  ])("reports the %s permission as %s", async (permission, expectedStatus) => {
+    phone.permission = permission;
+
+    expect(await expoNotifications.getPermission()).toBe(expectedStatus);
+  });
+
+  it("replaces the first release's channels with vibrating ones, on Android only", async () => {
+    if (Platform.OS === "android") phone.channels.set("safety", { name: "안전", importance: 7 });
+
+    await expoNotifications.configureChannels(CHANNEL_NAMES);
+
+    const android = {
+      "attendance-v2": { name: "등하원", importance: 6, enableVibrate: true },
+      "safety-v2": { name: "안전", importance: 7, enableVibrate: true },
+      "general-v2": { name: "일반", importance: 5, enableVibrate: true },
+    };
+    expect(Object.fromEntries(phone.channels)).toEqual(Platform.select({ android, ios: {} }));
   });
 
   it.each([
@@ -124,7 +149,7 @@ describe("expoNotifications", () => {
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: "fakeCall",
       content: { ...CONTENT, sound: true },
-      trigger: { type: "date", date, channelId: "safety" },
+      trigger: { type: "date", date, channelId: "safety-v2" },
     });
   });
 });

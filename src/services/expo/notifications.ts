@@ -2,32 +2,20 @@ import { isRunningInExpoGo } from "expo";
 import { getIosPushNotificationServiceEnvironmentAsync } from "expo-application";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import {
-  NOTIFICATION_CHANNELS,
-  type DeviceNotification,
-  type DeviceNotifications,
-  type NotificationChannel,
-  type PushToken,
-} from "../notifications";
-import { getPermissionStatus } from "./permission";
+import type { DeviceNotification, DeviceNotifications, PushToken } from "../notifications";
+import type { PermissionStatus } from "../permission";
+import { enableForegroundNotifications, isLocalCopy } from "./foregroundNotifications";
+import { configureChannels, getChannelId } from "./notificationChannels";
 
-// Android does not let an app raise a channel's importance after creating it.
-const CHANNEL_IMPORTANCE: Record<NotificationChannel, Notifications.AndroidImportance> = {
-  attendance: Notifications.AndroidImportance.HIGH,
-  safety: Notifications.AndroidImportance.MAX,
-  general: Notifications.AndroidImportance.DEFAULT,
-};
+enableForegroundNotifications();
 
-// Without a handler, a notification that arrives while the app is visible is not shown.
-Notifications.setNotificationHandler({
-  handleNotification: () =>
-    Promise.resolve({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-});
+/** Android 13 and later report "denied" before the first prompt, so `canAskAgain` decides. */
+function convertPermission(
+  response: Notifications.NotificationPermissionsStatus,
+): PermissionStatus {
+  if (response.status === Notifications.PermissionStatus.GRANTED) return "granted";
+  return !response.granted && response.canAskAgain ? "undetermined" : "denied";
+}
 
 async function convertPushToken(deviceToken: Notifications.DevicePushToken): Promise<PushToken> {
   const token = String(deviceToken.data);
@@ -44,18 +32,10 @@ function convertNotification({ request }: Notifications.Notification): DeviceNot
 }
 
 export const expoNotifications: DeviceNotifications = {
-  async configureChannels(names) {
-    if (Platform.OS !== "android") return;
-    for (const channel of NOTIFICATION_CHANNELS) {
-      await Notifications.setNotificationChannelAsync(channel, {
-        name: names[channel],
-        importance: CHANNEL_IMPORTANCE[channel],
-      });
-    }
-  },
+  configureChannels,
 
-  getPermission: () => Notifications.getPermissionsAsync().then(getPermissionStatus),
-  requestPermission: () => Notifications.requestPermissionsAsync().then(getPermissionStatus),
+  getPermission: () => Notifications.getPermissionsAsync().then(convertPermission),
+  requestPermission: () => Notifications.requestPermissionsAsync().then(convertPermission),
 
   async getPushToken() {
     if (isRunningInExpoGo()) return null;
@@ -75,9 +55,9 @@ export const expoNotifications: DeviceNotifications = {
   },
 
   subscribeToReceived(listener) {
-    const subscription = Notifications.addNotificationReceivedListener((notification) =>
-      listener(convertNotification(notification)),
-    );
+    const subscription = Notifications.addNotificationReceivedListener((notification) => {
+      if (!isLocalCopy(notification)) listener(convertNotification(notification));
+    });
     return () => subscription.remove();
   },
 
@@ -104,7 +84,11 @@ export const expoNotifications: DeviceNotifications = {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { ...content, sound: true },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: channel },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date,
+        channelId: getChannelId(channel),
+      },
     });
   },
 

@@ -1,5 +1,6 @@
 import { render } from "@testing-library/react-native";
 import { Camera, CameraView } from "expo-camera";
+import { Platform } from "react-native";
 import { expoQrScanner } from "./qrScanner";
 
 jest.mock("expo-camera", () => ({
@@ -14,10 +15,15 @@ function renderScanner() {
 }
 
 describe("expoQrScanner", () => {
-  it.each(["granted", "denied", "undetermined"])("reports the %s permission", async (status) => {
-    Camera.getCameraPermissionsAsync.mockResolvedValue({ status, granted: status === "granted" });
+  it.each([
+    { status: "granted", granted: true, canAskAgain: true },
+    { status: "undetermined", granted: false, canAskAgain: true },
+    // Android allows a second prompt after the first refusal, and iOS does not.
+    { status: "denied", granted: false, canAskAgain: Platform.OS === "android" },
+  ])("reports the $status permission", async (response) => {
+    Camera.getCameraPermissionsAsync.mockResolvedValue(response);
 
-    expect(await expoQrScanner.getPermission()).toBe(status);
+    expect(await expoQrScanner.getPermission()).toBe(response.status);
   });
 
   it("detects QR codes only", () => {

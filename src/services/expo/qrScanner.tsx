@@ -1,7 +1,6 @@
 import { Camera, CameraView, type BarcodeSettings } from "expo-camera";
 import { useRef } from "react";
 import type { QrScanner, QrScannerViewProps } from "../qrScanner";
-import { getPermissionStatus } from "./permission";
 
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ["qr"] };
 
@@ -32,7 +31,7 @@ function QrScannerView({ onScan, onError, isTorchOn, style }: QrScannerViewProps
 }
 
 export const expoQrScanner: QrScanner = {
-  getPermission: () => Camera.getCameraPermissionsAsync().then(getPermissionStatus),
-  requestPermission: () => Camera.requestCameraPermissionsAsync().then(getPermissionStatus),
+  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
   View: QrScannerView,
 };

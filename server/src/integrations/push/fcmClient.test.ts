@@ -59,7 +59,7 @@ describe("FCM request", () => {
       data: {
         title: PUSH_MESSAGE.title,
         message: PUSH_MESSAGE.body,
-        channelId: "attendance",
+        channelId: "attendance-v2",
         body: JSON.stringify(PUSH_MESSAGE.data),
       },
     });

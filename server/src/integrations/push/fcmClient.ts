@@ -74,7 +74,8 @@ function serializeMessage(token: string, { title, body, channelId, data }: PushM
     message: {
       token,
       android: { priority: "HIGH" },
-      data: { title, message: body, channelId, body: JSON.stringify(data) },
+      // The suffix is the version of the channels that the app creates.
+      data: { title, message: body, channelId: `${channelId}-v2`, body: JSON.stringify(data) },
     },
   });
 }
