@@ -10,6 +10,11 @@ const ENGLISH_TEXT = {
     "The camera scans the QR code at the academy entrance to record attendance.",
   NSLocationWhenInUseUsageDescription:
     "Your location finds nearby academies, sets an academy entrance and confirms attendance. Your guardians see it only while you share it.",
+  // App Store Connect requires these two because expo-location and expo-audio link their APIs.
+  NSMotionUsageDescription:
+    "The location feature includes motion detection. Hakwongil does not read or store your motion activity.",
+  NSMicrophoneUsageDescription:
+    "The feature that plays the alarm includes microphone support. Hakwongil does not record audio.",
 };
 
 const KOREAN_TEXT: typeof ENGLISH_TEXT = {
@@ -17,6 +22,46 @@ const KOREAN_TEXT: typeof ENGLISH_TEXT = {
   NSCameraUsageDescription: "학원 입구의 QR 코드를 찍어 등하원을 기록할 때 카메라를 사용해요.",
   NSLocationWhenInUseUsageDescription:
     "주변 학원 찾기, 학원 입구 설정, 등하원 확인에 위치를 사용해요. 위치 공유를 켠 동안에만 보호자가 위치를 볼 수 있어요.",
+  NSMotionUsageDescription:
+    "위치 기능에 동작 감지가 포함되어 있어요. 학원길은 동작 정보를 읽거나 저장하지 않아요.",
+  NSMicrophoneUsageDescription:
+    "경보음을 재생하는 기능에 마이크 지원이 포함되어 있어요. 학원길은 소리를 녹음하지 않아요.",
+};
+
+/** Apple does not read the privacy manifests of static libraries reliably, so the app repeats them. */
+const REASONS_BY_API_CATEGORY = {
+  DiskSpace: ["85F4.1", "E174.1"],
+  FileTimestamp: ["0A2A.1", "3B52.1", "C617.1"],
+  SystemBootTime: ["35F9.1"],
+  UserDefaults: ["CA92.1"],
+};
+
+/** What the privacy policy lists, in Apple's terms. */
+const COLLECTED_DATA_TYPES = [
+  "CoarseLocation",
+  "DeviceID",
+  "EmailAddress",
+  "Name",
+  "OtherDataTypes",
+  "OtherFinancialInfo",
+  "OtherUserContent",
+  "PhoneNumber",
+  "PreciseLocation",
+  "UserID",
+];
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+  })),
 };
 
 function createLocale(text: typeof ENGLISH_TEXT) {
@@ -40,7 +85,10 @@ function withoutBackgroundFetch(config: ExpoConfig): ExpoConfig {
 export function createAppConfig(rootDirectory: string): ExpoConfig {
   const imageDirectory = `${rootDirectory}/assets/images`;
   const notificationIcon = `${imageDirectory}/notification-icon.png`;
-  const withoutMicrophone = { microphonePermission: false, recordAudioAndroid: false };
+  const microphoneOptions = {
+    microphonePermission: ENGLISH_TEXT.NSMicrophoneUsageDescription,
+    recordAudioAndroid: false,
+  };
   return withoutBackgroundFetch({
     name: ENGLISH_TEXT.CFBundleDisplayName,
     slug: "hakwongil",
@@ -51,7 +99,11 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
     userInterfaceStyle: "automatic",
     icon: `${imageDirectory}/icon.png`,
     locales: { ko: createLocale(KOREAN_TEXT), en: createLocale(ENGLISH_TEXT) },
-    ios: { bundleIdentifier: "kr.hakwongil.app", config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: "kr.hakwongil.app",
+      config: { usesNonExemptEncryption: false },
+      privacyManifests: PRIVACY_MANIFEST,
+    },
     android: {
       package: "kr.hakwongil.app",
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
@@ -72,10 +124,12 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       },
     },
     plugins: [
-      ["expo-audio", { ...withoutMicrophone, enableBackgroundPlayback: true }],
+      ["expo-audio", { ...microphoneOptions, enableBackgroundPlayback: true }],
+      // Without the scene life cycle, an Xcode 27 build crashes at launch on iOS 27.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       [
         "expo-camera",
-        { ...withoutMicrophone, cameraPermission: ENGLISH_TEXT.NSCameraUsageDescription },
+        { ...microphoneOptions, cameraPermission: ENGLISH_TEXT.NSCameraUsageDescription },
       ],
       "expo-font",
       ["expo-localization", { supportedLocales: ["ko", "en"] }],
@@ -86,7 +140,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
           locationWhenInUsePermission: ENGLISH_TEXT.NSLocationWhenInUseUsageDescription,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: ENGLISH_TEXT.NSMotionUsageDescription,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
           androidForegroundServiceIcon: notificationIcon,

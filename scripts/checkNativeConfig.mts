@@ -13,7 +13,12 @@ import {
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-const EXPECTED_PURPOSE_KEYS = ["NSCameraUsageDescription", "NSLocationWhenInUseUsageDescription"];
+const EXPECTED_PURPOSE_KEYS = [
+  "NSCameraUsageDescription",
+  "NSLocationWhenInUseUsageDescription",
+  "NSMicrophoneUsageDescription",
+  "NSMotionUsageDescription",
+];
 const EXPECTED_BACKGROUND_MODES = ["audio", "location"];
 const EXPECTED_LOCALES = [
   { language: "ko", appName: "학원길", purposePattern: /[가-힣]{2}/ },
@@ -71,6 +76,30 @@ function checkIosProject(appDirectory: string): void {
   }
 }
 
+function checkSceneLifeCycle(appDirectory: string): void {
+  assert.match(readText(`${appDirectory}/Info.plist`), /UISceneDelegateClassName/);
+  assert.doesNotMatch(readText(`${appDirectory}/AppDelegate.swift`), /UIWindow\(frame:/);
+}
+
+function checkPrivacyManifest(appDirectory: string): void {
+  const appManifest = readText(`${appDirectory}/PrivacyInfo.xcprivacy`);
+  const libraryManifests = [
+    ...listPackageDirectories("node_modules").map((directory) => `${directory}/ios`),
+    "node_modules/react-native/React/Resources",
+    "node_modules/react-native/ReactCommon/react/timing",
+  ]
+    .map((directory) => `${directory}/PrivacyInfo.xcprivacy`)
+    .filter(existsSync)
+    .map(readText);
+  for (const value of findMatches(libraryManifests.join(""), /<string>(.+?)</g)) {
+    assert(
+      appManifest.includes(value),
+      `ios.privacyManifests lacks ${value}, which a library uses`,
+    );
+  }
+  assert.match(appManifest, /NSPrivacyCollectedDataTypePreciseLocation/);
+}
+
 function checkAndroidProject(mainDirectory: string): void {
   const appManifest = readText(`${mainDirectory}/AndroidManifest.xml`);
   // Gradle merges each library's manifest into the app's.
@@ -91,6 +120,8 @@ function checkAndroidProject(mainDirectory: string): void {
     EXPECTED_ANDROID_PERMISSIONS,
   );
   assert(appManifest.includes('android:allowBackup="false"'), "android:allowBackup must be false");
+  // react-native-screens does not support the predictive back gesture.
+  assert.match(appManifest, /android:enableOnBackInvokedCallback="false"/);
 
   for (const { language, appName } of EXPECTED_LOCALES) {
     const strings = readText(`${mainDirectory}/res/values-b+${language}/strings.xml`);
@@ -109,8 +140,15 @@ const temporaryDirectory = mkdtempSync(path.join(tmpdir(), "hakwongil-prebuild-"
 try {
   generateProjects(temporaryDirectory);
   checkIosProject(`${temporaryDirectory}/ios/Hakwongil`);
+  checkSceneLifeCycle(`${temporaryDirectory}/ios/Hakwongil`);
+  checkPrivacyManifest(`${temporaryDirectory}/ios/Hakwongil`);
   checkAndroidProject(`${temporaryDirectory}/android/app/src/main`);
-  console.log("Info.plist and AndroidManifest.xml hold the expected permissions and text.");
+  // The screens and react-native-keyboard-controller add the system bars' insets themselves.
+  assert.match(
+    readText(`${temporaryDirectory}/android/gradle.properties`),
+    /^edgeToEdgeEnabled=true/m,
+  );
+  console.log("The iOS and Android projects hold the expected permissions, text and settings.");
 } finally {
   rmSync(temporaryDirectory, { recursive: true });
 }
