@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { FONT_FAMILY, TYPOGRAPHY } from "../../constants/theme";
 import { formatCodeInput, isCompleteCode } from "../../utils/account/singleUseCodes";
 import { TextField, type TextFieldProps } from "../forms/TextField";
@@ -13,8 +13,8 @@ export function validateCode(code: string): string | undefined {
 export function CodeField({ onChange, ...props }: TextFieldProps) {
   return (
     <TextField
-      // Unlike ascii-capable, this type opens a Latin layout on Android too.
-      keyboardType="email-address"
+      // These keyboards are Latin only, and compose no text that formatting would interrupt.
+      keyboardType={Platform.OS === "android" ? "visible-password" : "ascii-capable"}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

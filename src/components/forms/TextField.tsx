@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 import { MAX_FONT_SCALE, SPACE, TYPOGRAPHY } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { useColors, useThemeScheme } from "../../hooks/useColors";
@@ -32,6 +32,7 @@ export function TextField({
   icon,
   unit,
   trailing,
+  maxLength,
   style,
   ...inputProps
 }: TextFieldProps) {
@@ -40,6 +41,13 @@ export function TextField({
   const scheme = useThemeScheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, hasError: error !== undefined });
+  // iOS counts each jamo as an added character, so a full input could not complete its last syllable.
+  const hasExtraCharacter = Platform.OS === "ios" && inputProps.value.length === maxLength;
+
+  function handleChangeText(text: string) {
+    if (hasExtraCharacter && text.length > maxLength) return;
+    onChange(text);
+  }
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
@@ -50,7 +58,8 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          onChangeText={onChange}
+          maxLength={hasExtraCharacter ? maxLength + 1 : maxLength}
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
