@@ -39,6 +39,12 @@ function sendFromPage(message) {
 
 afterEach(() => jest.useRealTimers());
 
+it("ignores the system font size", () => {
+  renderMap();
+
+  expect(getWebViewProps().textZoom).toBe(100);
+});
+
 describe("the map bridge", () => {
   it("sends nothing before the page is ready", () => {
     expect(renderMap().receivedMessages).toEqual([]);

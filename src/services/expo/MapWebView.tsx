@@ -36,6 +36,8 @@ export function MapWebView({
       onContentProcessDidTerminate={onProcessTerminated}
       onRenderProcessGone={onProcessTerminated}
       onError={onLoadError}
+      // Android would scale the markers' text, and not their boxes, by the system font size.
+      textZoom={100}
       scrollEnabled={false}
       nestedScrollEnabled
       overScrollMode="never"

@@ -5,7 +5,10 @@ import { expoPdf } from "./pdf";
 const mockMove = jest.fn();
 
 jest.mock("expo-print", () => ({
-  printToFileAsync: jest.fn(async () => ({ uri: "file:///cache/uuid.pdf" })),
+  printToFileAsync: jest.fn(async () => ({
+    uri: "file:///cache/Print/uuid.pdf",
+    numberOfPages: 1,
+  })),
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
@@ -19,7 +22,15 @@ describe("expoPdf", () => {
   it("prints on A4", async () => {
     await sharePdf();
 
-    expect(printToFileAsync).toHaveBeenCalledWith({ html: "<p>본문</p>", width: 595, height: 842 });
+    expect(printToFileAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ html: "<p>본문</p>", width: 595, height: 842 }),
+    );
+  });
+
+  it("ignores the system font size", async () => {
+    await sharePdf();
+
+    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
   });
 
   it("overwrites an earlier file of the same name", async () => {

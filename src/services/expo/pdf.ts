@@ -15,7 +15,8 @@ function sanitizeFileName(fileName: string): string {
 
 export const expoPdf: Pdf = {
   async share({ html, fileName }) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    // Without textZoom, Android scales the text by the system font size.
+    const { uri } = await printToFileAsync({ html, textZoom: 100, ...A4_SIZE_POINTS });
     // expo-print names the file with a UUID, which the recipient would see.
     const namedFile = new File(Paths.cache, `${sanitizeFileName(fileName)}.pdf`);
     await new File(uri).move(namedFile, { overwrite: true });
