@@ -1,5 +1,8 @@
 import { TurboModuleRegistry } from "react-native";
 
+// Jest has no XMLHttpRequest for the adapter.
+jest.mock("axios");
+
 it("sends a development build's requests to the host of its bundle", () => {
   jest
     .spyOn(TurboModuleRegistry.getEnforcing("SourceCode"), "getConstants")
