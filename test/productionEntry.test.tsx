@@ -18,7 +18,7 @@ jest.mock("expo-network", () => ({
   addNetworkStateListener: () => ({ remove: jest.fn() }),
 }));
 // These packages read native modules at import that jest-expo does not mock.
-jest.mock("expo-notifications", () => jest.requireActual("./mockExpoNotifications"));
+jest.mock("expo-notifications", () => jest.requireActual("./expoMocks/notifications"));
 jest.mock("expo-audio", () => ({}));
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
 

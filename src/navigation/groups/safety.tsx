@@ -13,7 +13,12 @@ export const safetyScreens = (
   <Stack.Group>
     <Stack.Screen name="LocationSharing" component={LocationSharingScreen} />
     <Stack.Screen name="LiveMap" component={LiveMapScreen} />
-    <Stack.Screen name="Alarm" component={AlarmScreen} options={FULL_SCREEN_OPTIONS} listeners={fullScreenListeners} />
+    <Stack.Screen
+      name="Alarm"
+      component={AlarmScreen}
+      options={FULL_SCREEN_OPTIONS}
+      listeners={fullScreenListeners}
+    />
     <Stack.Screen name="ChildAlarm" component={ChildAlarmScreen} listeners={fullScreenListeners} />
     <Stack.Screen name="FakeCall" component={FakeCallScreen} />
     <Stack.Screen

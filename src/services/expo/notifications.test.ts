@@ -2,12 +2,12 @@ import { isRunningInExpoGo } from "expo";
 import { getIosPushNotificationServiceEnvironmentAsync } from "expo-application";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { phone, receivePush, resetPhone } from "../../../test/mockExpoNotifications";
+import { phone, receivePush, resetPhone } from "../../../test/expoMocks/notifications";
 import { expoNotifications } from "./notifications";
 
 jest.mock("expo", () => ({ isRunningInExpoGo: jest.fn() }));
 jest.mock("expo-application", () => ({ getIosPushNotificationServiceEnvironmentAsync: jest.fn() }));
-jest.mock("expo-notifications", () => jest.requireActual("../../../test/mockExpoNotifications"));
+jest.mock("expo-notifications", () => jest.requireActual("../../../test/expoMocks/notifications"));
 
 const CHANNEL_NAMES = { attendance: "등하원", safety: "안전", general: "일반" };
 const CONTENT = {
