@@ -12,6 +12,7 @@ import { browserTokenStorage } from "./standIns/tokenStorage";
 export function createBrowserServices(): DeviceServices {
   return {
     audio: browserAudio,
+    deviceName: "Galaxy S25",
     haptics: { play: () => undefined },
     keepAwake: { activate: () => () => undefined },
     location: simulatedLocation,

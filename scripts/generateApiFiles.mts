@@ -11,7 +11,9 @@ interface JsonSchema {
   enum?: string[];
   maxLength?: number;
   maxItems?: number;
+  minimum?: number;
   maximum?: number;
+  pattern?: string;
 }
 
 interface Operation {
@@ -65,12 +67,18 @@ for (const [path, operationsByMethod] of Object.entries(document.paths)) {
 }
 
 const enumValues: [string, object][] = [];
+const valueRules: [string, object][] = [];
 for (const [name, schema] of Object.entries(document.components.schemas)) {
   if (schema.enum) enumValues.push([name, schema.enum]);
+  const { minimum, pattern } = schema;
+  if (minimum !== undefined || pattern) valueRules.push([name, { minimum, pattern }]);
 }
 
 const typeDeclarations = await openapiTypescript(documentText, { defaultNonNullable: false });
 await writeApiFile("schema.ts", astToString(typeDeclarations));
 await writeApiFile("endpoints.ts", formatConstant("endpoints", endpoints));
-await writeApiFile("fieldLimits.ts", formatConstant("fieldLimits", fieldLimits));
+await writeApiFile(
+  "fieldLimits.ts",
+  `${formatConstant("fieldLimits", fieldLimits)}\n${formatConstant("valueRules", valueRules)}`,
+);
 await writeApiFile("enumValues.ts", formatConstant("enumValues", enumValues));

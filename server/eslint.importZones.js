@@ -22,7 +22,7 @@ const FEATURES_BY_DOMAIN = {
     "entrance",
     "rosterEntries",
   ],
-  family: ["safety", "household", "enrollments", "linking", "children"],
+  family: ["safety", "household", "enrollments", "linking", "children", "accessChanges"],
   directory: [
     "comparisons",
     "favorites",

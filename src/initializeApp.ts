@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { loadAsync as loadFonts } from "expo-font";
 import { AppState } from "react-native";
-import { clearAccountCache, invalidateAccountQueries } from "./cache/queryClient";
+import { invalidateAccountQueries } from "./cache/queryClient";
 import { FONT_FILES } from "./constants/fonts";
 import { initializeTranslations } from "./locales/i18n";
 import { closeAccountScreens, openSignIn } from "./navigation/sessionNavigation";
@@ -9,8 +9,10 @@ import type { DeviceServices } from "./services/DeviceServices";
 import { clearBrowsingHistory } from "./state/clearBrowsingHistory";
 import { restorePersistedStores } from "./state/createPersistedStore";
 import { restoreSession, useSessionStore } from "./state/session";
+import { startAccessSync } from "./sync/accessSync";
 import { startAccountSync } from "./sync/accountSync";
 import { startAlarmSync } from "./sync/alarmSync";
+import { startDeviceNameSync } from "./sync/deviceNameSync";
 import { startEditQueue } from "./sync/editQueue";
 import { startLocationShareSync } from "./sync/locationShareSync";
 import { startSignOutSync } from "./sync/signOutSync";
@@ -30,17 +32,20 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
   await restoration;
   startAlarmSync(services.location);
   startSignOutSync();
+  startAccessSync();
   startEditQueue();
   startAccountSync();
+  if (services.deviceName) startDeviceNameSync(services.deviceName);
+  if (useSessionStore.getState().hasExpired) openSignIn();
 
   useSessionStore.subscribe(({ session, hasExpired }, previousState) => {
     const previousUserId = previousState.session?.userId;
     if (previousUserId && previousUserId !== session?.userId) {
-      void clearAccountCache(previousUserId);
       void services.notifications.dismissAll();
       clearBrowsingHistory();
       closeAccountScreens();
     } else if (hasExpired && !previousState.hasExpired) {
+      void services.notifications.dismissAll();
       openSignIn();
     } else if (!hasExpired && previousState.hasExpired) {
       void invalidateAccountQueries();

@@ -5,6 +5,7 @@ import { createMockLocation, createMockNotifications, createMockQrScanner } from
 export function createTestServices() {
   return {
     audio: { startLoop: jest.fn().mockResolvedValue(undefined), stopLoop: jest.fn() },
+    deviceName: "Galaxy S25",
     haptics: { play: jest.fn() },
     keepAwake: { activate: jest.fn(() => jest.fn()) },
     location: createMockLocation(),

@@ -46,17 +46,19 @@ function parseRequest({
 function createResponse(
   config: InternalAxiosRequestConfig,
   status: number,
+  headers: Record<string, string>,
   body: unknown,
 ): AxiosResponse {
   // The JSON round trip keeps the app from sharing objects with the stored records.
   const data: unknown = JSON.parse(JSON.stringify(body ?? null));
-  return { config, status, statusText: "", headers: {}, data };
+  return { config, status, statusText: "", headers, data };
 }
 
 /** An axios adapter that answers from `handlers` and appends each request to `requests`. */
 export function createFakeAdapter(
   handlers: Partial<Record<string, (input: never) => unknown>>,
   requests: RecordedRequest[],
+  responseHeaders: Record<string, string>,
 ): AxiosAdapter {
   return async (config) => {
     if (!onlineManager.isOnline()) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
@@ -67,11 +69,13 @@ export function createFakeAdapter(
     if (!handler) throw new Error(`The fake API has no handler for ${request.operationId}`);
 
     try {
-      return createResponse(config, 200, await Reflect.apply(handler, undefined, [request]));
+      const body: unknown = await Reflect.apply(handler, undefined, [request]);
+      return createResponse(config, 200, responseHeaders, body);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const { status, code, message, fields } = error;
-      const response = createResponse(config, status, { code, detail: code, message, fields });
+      const body = { code, detail: code, message, fields };
+      const response = createResponse(config, status, responseHeaders, body);
       throw new AxiosError(message, AxiosError.ERR_BAD_REQUEST, config, undefined, response);
     }
   };

@@ -13,6 +13,7 @@ import { createInboxRoutes } from "./routes/inbox";
 import { createNotificationRoutes } from "./routes/notifications";
 import { createRosterRoutes } from "./routes/roster";
 import { createSafetyRoutes } from "./routes/safety";
+import { createSessionRoutes } from "./routes/sessions";
 import type { FakeHandlers } from "./types";
 
 /**
@@ -35,10 +36,13 @@ export function createFakeApi() {
     notifications: createNotificationRoutes(),
     roster: createRosterRoutes(),
     safety: createSafetyRoutes(),
+    sessions: createSessionRoutes(),
   };
   const handlers: FakeHandlers = {};
   for (const feature of Object.values(features)) Object.assign(handlers, feature.handlers);
 
   const requests: RecordedRequest[] = [];
-  return { ...features, handlers, requests, adapter: createFakeAdapter(handlers, requests) };
+  const responseHeaders: Record<string, string> = {};
+  const adapter = createFakeAdapter(handlers, requests, responseHeaders);
+  return { ...features, handlers, requests, responseHeaders, adapter };
 }

@@ -7,6 +7,7 @@ import { migrateAndIndex } from "../src/migrateAndIndex.ts";
 import { exitWithError } from "../src/errors/OperatorError.ts";
 import { createLogger } from "../src/logger.ts";
 import { startServer } from "../src/startServer.ts";
+import { ACCESS_VERSION_HEADER } from "../src/http/authenticate.ts";
 import { createStandIns } from "./createStandIns.ts";
 import { createDatabaseIfMissing } from "./databases.ts";
 import { createDevRouter } from "./devRoutes.ts";
@@ -28,7 +29,7 @@ async function main(): Promise<void> {
 
   const app = express()
     // The browser preview is served from another origin; phones need no CORS headers.
-    .use(cors({ maxAge: 600 }))
+    .use(cors({ exposedHeaders: [ACCESS_VERSION_HEADER], maxAge: 600 }))
     .use("/dev", createDevRouter({ ...dependencies, db: dependencies.pool }))
     .use(createApp(dependencies));
   await startServer(app, dependencies);

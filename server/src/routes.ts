@@ -1,6 +1,7 @@
 import { academyRoutes } from "./features/directory/academies/routes.ts";
 import { accountRoutes } from "./features/workflows/account/routes.ts";
 import { attendanceRoutes } from "./features/academy/attendance/routes.ts";
+import { sessionRoutes } from "./features/workflows/account/sessionRoutes.ts";
 import { signInRoutes } from "./features/workflows/account/signInRoutes.ts";
 import { childRoutes } from "./features/family/children/routes.ts";
 import { comparisonRoutes } from "./features/directory/comparisons/routes.ts";
@@ -63,6 +64,7 @@ export const routes: Route[] = [
   ...rosterLinkRoutes,
   ...rosterRoutes,
   ...safetyRoutes,
+  ...sessionRoutes,
   ...signInRoutes,
   ...suggestionRoutes,
   ...supportRoutes,

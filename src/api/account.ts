@@ -13,6 +13,18 @@ export function revokeToken(token: string) {
   return callApi("signOut", {}, { token });
 }
 
+export function listSessions(options: RequestOptions) {
+  return callApi("listSessions", {}, options);
+}
+
+export function revokeSession(sessionId: string) {
+  return callApi("revokeSession", { path: { sessionId } });
+}
+
+export function setDeviceName(deviceName: string) {
+  return callApi("setDeviceName", { body: { deviceName } });
+}
+
 export function getProfile(options?: RequestOptions) {
   return callApi("getProfile", {}, options);
 }

@@ -1,8 +1,9 @@
-import axios, { type AxiosAdapter } from "axios";
+import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
 import { REQUEST_TIMEOUT_MS } from "../constants/config";
 import { getLanguage } from "../locales/i18n";
 import { guardCurrentTap } from "../state/doubleTapGuard";
-import { expireSession, getValidSession } from "../state/session";
+import { forgetDeletedAccount } from "../state/forgetDeletedAccount";
+import { expireSession, getValidSession, recordAccessVersion } from "../state/session";
 import { endpoints } from "./endpoints";
 import { ApiError, NetworkError } from "./errors";
 import { fillPathTemplate } from "./pathTemplate";
@@ -36,15 +37,28 @@ httpClient.interceptors.request.use((request) => {
   return request;
 });
 
-httpClient.interceptors.response.use(null, (error: unknown) => {
-  if (!axios.isAxiosError<Schemas["ErrorResponse"] | null>(error)) throw error;
-  const { response, config } = error;
-  if (!response?.data?.code) throw new NetworkError(error.message);
+/** Applies what `response` says about the session, unless the session has changed since. */
+function updateSession({ config, headers }: AxiosResponse, errorCode?: Schemas["ErrorCode"]) {
+  if (config.headers.Authorization !== getAuthorizationHeader()) return;
+  if (errorCode === "unauthenticated") expireSession();
+  else if (errorCode === "accountDeleted") forgetDeletedAccount();
+  else if (headers["access-version"]) recordAccessVersion(Number(headers["access-version"]));
+}
 
-  const isCurrentSession = config?.headers.Authorization === getAuthorizationHeader();
-  if (response.data.code === "unauthenticated" && isCurrentSession) expireSession();
-  throw new ApiError(response.status, response.data);
-});
+httpClient.interceptors.response.use(
+  (response) => {
+    updateSession(response);
+    return response;
+  },
+  (error: unknown) => {
+    if (!axios.isAxiosError<Schemas["ErrorResponse"] | null>(error)) throw error;
+    const { response } = error;
+    if (!response?.data?.code) throw new NetworkError(error.message);
+
+    updateSession(response, response.data.code);
+    throw new ApiError(response.status, response.data);
+  },
+);
 
 export function configureApiClient(connection: ApiConnection): void {
   Object.assign(httpClient.defaults, connection);

@@ -10,10 +10,13 @@ interface StorageLimits {
 export function createBoundedStorage({ keyPrefix, maxEntryLength, maxTotalLength }: StorageLimits) {
   let loadedLengths: Promise<Map<string, number>> | undefined;
 
-  async function readLengths(): Promise<Map<string, number>> {
+  async function readEntries(): Promise<[key: string, value: string][]> {
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-    const entries = await AsyncStorage.multiGet(keys);
-    return new Map(entries.map(([key, value]) => [key, value?.length ?? 0]));
+    return (await AsyncStorage.multiGet(keys)).map(([key, value]) => [key, value ?? ""]);
+  }
+
+  async function readLengths(): Promise<Map<string, number>> {
+    return new Map((await readEntries()).map(([key, value]) => [key, value.length]));
   }
 
   /** The map's insertion order is the eviction order. */
@@ -52,5 +55,10 @@ export function createBoundedStorage({ keyPrefix, maxEntryLength, maxTotalLength
     ]);
   }
 
-  return { getItem: (key: string) => AsyncStorage.getItem(key), setItem, removeItem, removeItems };
+  return {
+    getItem: (key: string) => AsyncStorage.getItem(key),
+    setItem,
+    removeItem,
+    entries: readEntries,
+  };
 }

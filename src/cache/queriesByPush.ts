@@ -30,6 +30,7 @@ const QUERIES_BY_KIND: Partial<Record<string, QueryName[]>> = {
   report: INBOX_QUERIES,
   paymentReminder: ["rosterLinks"],
   familyLinkChange: FAMILY_QUERIES,
+  ownLinkChange: FAMILY_QUERIES,
   rosterLinkChange: [...LINKED_ACADEMY_QUERIES, ...STUDENT_QUERIES],
   question: POST_QUERIES,
   reply: POST_QUERIES,

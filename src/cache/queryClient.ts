@@ -1,6 +1,6 @@
-import { MutationCache, QueryClient, type QueryKey } from "@tanstack/react-query";
-import { clearStoredAcademy } from "../state/ownedAcademy";
-import { cacheStorage, offlinePersister } from "./offlineCache";
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
+import { hasErrorCode } from "../api/errors";
+import { offlinePersister, removeStoredQueries } from "./offlineCache";
 import { ACCOUNT_SCOPE, hasQueryName } from "./queryKeys";
 import type { QueryName } from "./queryNames";
 
@@ -25,6 +25,12 @@ export const queryClient = new QueryClient({
     // A mutation fails at once when offline. Edits that wait for a connection use the edit queue.
     mutations: { networkMode: "always" },
   },
+  queryCache: new QueryCache({
+    onError(error, { queryKey, meta }) {
+      const isRefused = hasErrorCode(error, "forbidden") || hasErrorCode(error, "notFound");
+      if (isRefused && meta?.isCachedOffline) void removeStoredQueries({ queryKey, exact: true });
+    },
+  }),
   mutationCache: new MutationCache({
     onSuccess(_data, _variables, _result, mutation) {
       if (mutation.meta) void invalidateQueries(mutation.meta.invalidates);
@@ -49,11 +55,4 @@ export function invalidateQueries(names: QueryName[]): Promise<void> {
 /** For a sign-in or a pull to refresh. A write or a push names its queries instead. */
 export function invalidateAccountQueries(): Promise<void> {
   return invalidateMatchingQueries(([scope]) => scope === ACCOUNT_SCOPE);
-}
-
-/** Removes the private data of `userId` from memory and from storage. */
-export async function clearAccountCache(userId: string): Promise<void> {
-  queryClient.removeQueries({ queryKey: [ACCOUNT_SCOPE, userId] });
-  clearStoredAcademy(userId);
-  await cacheStorage.removeItems((key) => key.includes(userId));
 }

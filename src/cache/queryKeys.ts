@@ -2,7 +2,7 @@ import type { QueryKey } from "@tanstack/react-query";
 import { useSession } from "../state/session";
 import type { AccountQueryName, DirectoryQueryName, QueryName } from "./queryNames";
 
-const DIRECTORY_SCOPE = "directory";
+export const DIRECTORY_SCOPE = "directory";
 export const ACCOUNT_SCOPE = "account";
 
 export function createDirectoryKey(name: DirectoryQueryName, ...parts: unknown[]): unknown[] {

@@ -41,6 +41,7 @@ export type AccountQueryName =
   | "rosterEntry"
   | "rosterLinks"
   | "sentInquiries"
+  | "sessions"
   | "studentAttendance"
   | "studentGrades"
   | "studentReports"
@@ -54,7 +55,7 @@ export type QueryName = DirectoryQueryName | AccountQueryName;
 // Each group lists the queries that show one kind of record.
 
 export const PUBLIC_LISTING_QUERIES: QueryName[] = ["academy", "search", "markers", "favorites"];
-export const POST_QUERIES: QueryName[] = ["reviews", "questions", "thread"];
+export const POST_QUERIES: AccountQueryName[] = ["reviews", "questions", "thread"];
 export const NOTIFICATION_QUERIES: QueryName[] = ["notifications", "unreadNotificationCount"];
 
 export const INBOX_QUERIES: QueryName[] = ["inbox", "inboxItem", "unreadInboxCounts"];

@@ -9,6 +9,7 @@ import { SearchScreen } from "../screens/Search";
 import { StudentHomeScreen } from "../screens/StudentHome";
 import { useSession } from "../state/session";
 import { TabBar } from "./TabBar";
+import { ACCOUNT_TAB_LISTENERS, DIRECTORY_TAB_LISTENERS } from "./tabListeners";
 import type { TabParamList } from "../types/navigation";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -39,10 +40,10 @@ export function MainTabs() {
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
       >
-        <Tabs.Screen name="Search" component={SearchScreen} />
-        <Tabs.Screen name="Compare" component={CompareScreen} />
-        <Tabs.Screen name="Home" component={HomeScreen} />
-        <Tabs.Screen name="More" component={MoreScreen} />
+        <Tabs.Screen name="Search" component={SearchScreen} listeners={DIRECTORY_TAB_LISTENERS} />
+        <Tabs.Screen name="Compare" component={CompareScreen} listeners={DIRECTORY_TAB_LISTENERS} />
+        <Tabs.Screen name="Home" component={HomeScreen} listeners={ACCOUNT_TAB_LISTENERS} />
+        <Tabs.Screen name="More" component={MoreScreen} listeners={ACCOUNT_TAB_LISTENERS} />
       </Tabs.Navigator>
       <ComparisonConflictSheet />
     </>

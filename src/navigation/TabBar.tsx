@@ -19,9 +19,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   // The fade would cover the tray's lower edge.
   const isBelowCompareTray = activeTab === "Search" && comparisonCount > 0;
 
+  function openTab(name: keyof TabParamList) {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   const bindTab = (name: keyof TabParamList) => ({
     isActive: activeTab === name,
-    onPress: () => navigation.navigate(name),
+    onPress: () => openTab(name),
   });
 
   return (

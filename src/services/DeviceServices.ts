@@ -14,6 +14,8 @@ import type { TokenStorage } from "./tokenStorage";
 /** Everything that the app needs from the device. The entry point passes the implementations. */
 export interface DeviceServices {
   audio: DeviceAudio;
+  /** Such as "Galaxy S25". Null when the system does not provide it. */
+  deviceName: string | null;
   haptics: Haptics;
   keepAwake: KeepAwake;
   location: DeviceLocation;

@@ -1,5 +1,6 @@
 import type { DeviceServices } from "./DeviceServices";
 import { expoAudio } from "./expo/audio";
+import { expoDeviceName } from "./expo/deviceName";
 import { expoHaptics } from "./expo/haptics";
 import { expoKeepAwake } from "./expo/keepAwake";
 import { expoLocation } from "./expo/location";
@@ -14,6 +15,7 @@ import { expoTokenStorage } from "./expo/tokenStorage";
 export function createExpoServices(): DeviceServices {
   return {
     audio: expoAudio,
+    deviceName: expoDeviceName,
     haptics: expoHaptics,
     keepAwake: expoKeepAwake,
     location: expoLocation,

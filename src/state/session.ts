@@ -8,10 +8,10 @@ const sessionSchema = v.object({
   role: v.picklist(["parent", "student", "director"]),
 });
 const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
-const storedRevocationsSchema = v.pipe(
+const storedStatusSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ tokensToRevoke: v.array(v.string()) }),
+  v.object({ tokensToRevoke: v.array(v.string()), hasExpired: v.optional(v.boolean(), false) }),
 );
 
 export type Session = v.InferOutput<typeof sessionSchema>;
@@ -23,6 +23,8 @@ interface SessionState {
    * until the user signs in again or leaves the sign-in screen.
    */
   hasExpired: boolean;
+  /** Increases each time that the user loses an access. Null until a response reports it. */
+  accessVersion: number | null;
   /** Tokens of sign-outs that have not reached the server, which still sends their pushes. */
   tokensToRevoke: string[];
 }
@@ -30,6 +32,7 @@ interface SessionState {
 export const useSessionStore = create<SessionState>(() => ({
   session: null,
   hasExpired: false,
+  accessVersion: null,
   tokensToRevoke: [],
 }));
 
@@ -44,7 +47,7 @@ export function getValidSession(): Session | null {
 }
 
 export function setSession(session: Session | null): void {
-  useSessionStore.setState({ session, hasExpired: false });
+  useSessionStore.setState({ session, hasExpired: false, accessVersion: null });
 }
 
 /** Does nothing unless `userId` is still signed in. */
@@ -73,17 +76,25 @@ export function expireSession(): void {
   if (session && !hasExpired) useSessionStore.setState({ hasExpired: true });
 }
 
+/** Keeps the highest value, because responses can arrive out of order. */
+export function recordAccessVersion(reportedVersion: number): void {
+  const { accessVersion } = useSessionStore.getState();
+  if (accessVersion === null || reportedVersion > accessVersion) {
+    useSessionStore.setState({ accessVersion: reportedVersion });
+  }
+}
+
 /** Loads the stored session, and stores every later change. */
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
   // An invalid keystore key fails every read until the next write, which needs a running app.
   const storedText = await tokenStorage.read().catch(() => null);
   const storedSession = v.safeParse(storedSessionSchema, storedText);
-  const storedRevocations = v.safeParse(storedRevocationsSchema, storedText);
+  const storedStatus = v.safeParse(storedStatusSchema, storedText);
   setSession(storedSession.success ? storedSession.output : null);
-  if (storedRevocations.success) useSessionStore.setState(storedRevocations.output);
+  if (storedStatus.success) useSessionStore.setState(storedStatus.output);
 
-  useSessionStore.subscribe(({ session, tokensToRevoke }) => {
+  useSessionStore.subscribe(({ session, hasExpired, tokensToRevoke }) => {
     if (!session && tokensToRevoke.length === 0) void tokenStorage.clear();
-    else void tokenStorage.write(JSON.stringify({ ...session, tokensToRevoke }));
+    else void tokenStorage.write(JSON.stringify({ ...session, hasExpired, tokensToRevoke }));
   });
 }

@@ -9,7 +9,7 @@ async function finishSignOut(token: string): Promise<void> {
   try {
     await revokeToken(token);
   } catch (error) {
-    if (!hasErrorCode(error, "unauthenticated")) return;
+    if (!hasErrorCode(error, "unauthenticated") && !hasErrorCode(error, "accountDeleted")) return;
   }
   forgetRevokedToken(token);
 }

@@ -23,6 +23,7 @@ type AccountParamList = {
   LegalDocument: { documentId: LegalDocumentId };
   MyInfo: undefined;
   PairStudent: undefined;
+  SignedInPhones: undefined;
   SignIn: undefined;
 };
 
@@ -67,6 +68,8 @@ type FamilyParamList = {
   EnrollmentForm: {
     childId: string;
     enrollmentId?: string;
+    /** The stored fields of `enrollmentId`. The edit holds what differs from them. */
+    savedValues?: RequestBody<"updateEnrollment">;
     initialValues?: Partial<RequestBody<"createEnrollment">>;
     refusedEditId?: string;
   };

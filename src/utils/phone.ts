@@ -1,3 +1,7 @@
+import { valueRules } from "../api/fieldLimits";
+
+const PHONE_PATTERN = new RegExp(valueRules.Phone.pattern);
+
 /** Returns the digits of a Korean number, with +82 replaced by the leading 0. */
 export function normalizePhone(text: string): string {
   return text
@@ -8,7 +12,7 @@ export function normalizePhone(text: string): string {
 }
 
 export function isValidPhone(digits: string): boolean {
-  return /^(0\d{8,11}|1\d{7})$/.test(digits);
+  return PHONE_PATTERN.test(digits);
 }
 
 /** Adds hyphens to a complete or partly typed number. */

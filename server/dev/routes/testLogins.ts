@@ -10,12 +10,18 @@ import { SAMPLE_USERS } from "../sampleData/accounts.ts";
 import { academyBodySchema } from "./schemas.ts";
 
 const roleBodySchema = z.object({ role: roleSchema });
+const sessionBodySchema = z.object({ userId: z.uuid() });
 const userBodySchema = roleBodySchema.extend({ displayName: z.string().optional() });
 
 export function addTestLoginRoutes(router: Router, context: Context): void {
   router.post("/sample-sessions", async (request, response) => {
     const user = SAMPLE_USERS[roleBodySchema.parse(request.body).role];
     response.json({ ...user, token: await createSession(context, user.id) });
+  });
+
+  router.post("/sessions", async (request, response) => {
+    const { userId } = sessionBodySchema.parse(request.body);
+    response.json({ token: await createSession(context, userId) });
   });
 
   router.post("/users", async (request, response) => {

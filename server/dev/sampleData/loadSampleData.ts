@@ -4,6 +4,7 @@ import { runInTransaction } from "../../src/db/transaction.ts";
 import type { Dependencies } from "../../src/dependencies.ts";
 import { loadSampleAccounts } from "./accounts.ts";
 import { loadSampleAttendance } from "./attendance.ts";
+import { loadSampleDevices } from "./devices.ts";
 import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
@@ -22,6 +23,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     const context = { ...dependencies, db };
     await loadSampleDirectory(context);
     await loadSampleAccounts(context);
+    await loadSampleDevices(context);
     await loadSampleNotifications(context);
     await loadSampleLocationShares(context);
     await loadSampleFavorites(context);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { instantSchema } from "./fields.ts";
+import { instantSchema, phoneSchema } from "./fields.ts";
 
 describe("instantSchema", () => {
   it("accepts microseconds", () => {
@@ -12,4 +12,25 @@ describe("instantSchema", () => {
   ])("refuses %s", (_name, instant) => {
     expect(instantSchema.safeParse(instant).success).toBe(false);
   });
+});
+
+describe("phoneSchema", () => {
+  it.each([
+    "01012345678",
+    "0111234567",
+    "021234567",
+    "03112345678",
+    "07012345678",
+    "050712345678",
+    "15881234",
+  ])("accepts %s", (phone) => {
+    expect(phoneSchema.safeParse(phone).success).toBe(true);
+  });
+
+  it.each(["010123456", "0101234567", "010123456789", "031123456", "0991234567", "10123456"])(
+    "rejects %s",
+    (phone) => {
+      expect(phoneSchema.safeParse(phone).success).toBe(false);
+    },
+  );
 });

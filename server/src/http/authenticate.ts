@@ -1,13 +1,17 @@
 import type { Request } from "express";
 import type { Context } from "../dependencies.ts";
+import { ApiError } from "../errors/ApiError.ts";
 import type { Session } from "../features/identity/sessions/queries.ts";
-import { findSession } from "../features/identity/sessions/service.ts";
+import { findSession, isAccountDeleted } from "../features/identity/sessions/service.ts";
 import { normalizeClientAddress } from "./clientAddress.ts";
+
+/** Holds `Session.accessVersion`. The app erases its cached data when the value changes. */
+export const ACCESS_VERSION_HEADER = "Access-Version";
 
 export interface Caller {
   /** Null for a guest, and for an unknown or expired token. */
   session: Session | null;
-  hasInvalidToken: boolean;
+  invalidToken: string | undefined;
   clientAddress: string;
 }
 
@@ -16,7 +20,13 @@ export async function authenticateRequest(context: Context, request: Request): P
   const session = token === undefined ? null : await findSession(context, token);
   return {
     session,
-    hasInvalidToken: token !== undefined && session === null,
+    invalidToken: session ? undefined : token,
     clientAddress: normalizeClientAddress(request.ip),
   };
+}
+
+export async function createInvalidTokenError(context: Context, token: string): Promise<ApiError> {
+  return (await isAccountDeleted(context, token))
+    ? new ApiError("accountDeleted", "bearer token belongs to a deleted account")
+    : new ApiError("unauthenticated", "bearer token is unknown or expired");
 }

@@ -1,7 +1,7 @@
 import { Router } from "express";
 import { createPoolContext, type Pools } from "../db/pools.ts";
 import type { Dependencies } from "../dependencies.ts";
-import { authenticateRequest } from "./authenticate.ts";
+import { ACCESS_VERSION_HEADER, authenticateRequest } from "./authenticate.ts";
 import type { Route, TrafficClass } from "./defineRoute.ts";
 import { createRateLimit } from "./rateLimit.ts";
 
@@ -38,6 +38,7 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
       // Public routes too: a phone's HTTP cache writes the URL to disk, and it can hold a position.
       response.setHeader("Cache-Control", "no-store");
       const caller = await authenticateRequest(context, request);
+      if (caller.session) response.setHeader(ACCESS_VERSION_HEADER, caller.session.accessVersion);
       if (isRateLimited) await consumeRateLimit(caller);
       const responseBody = await route.execute(request, caller, context);
       if (route.schemas.response) response.json(responseBody);

@@ -102,6 +102,27 @@ describe("writes", () => {
     expect(second.body).toEqual({ id: first.body.id });
   });
 
+  it("rejects an Idempotency-Key that is reused with another body", async () => {
+    const user = await createUser(api);
+    const key = randomUUID();
+    await postRecord(user, { name: "a" }, key);
+
+    const response = await postRecord(user, { name: "b" }, key);
+
+    expect(response.body.code).toBe("idempotencyKeyReused");
+  });
+
+  it("returns the first response for a key that was stored without input_hash", async () => {
+    const user = await createUser(api);
+    const key = randomUUID();
+    const first = await postRecord(user, { name: "a" }, key);
+    await api.db.query("UPDATE idempotency_keys SET input_hash = NULL");
+
+    const second = await postRecord(user, { name: "a" }, key);
+
+    expect(second.body).toEqual({ id: first.body.id });
+  });
+
   it("releases the Idempotency-Key of a refused request", async () => {
     const user = await createUser(api);
     const key = randomUUID();

@@ -3,10 +3,9 @@ import { z } from "zod";
 import { runWithTransactionContext } from "../db/transaction.ts";
 import type { Context } from "../dependencies.ts";
 import type { Language } from "../domain/enums.ts";
-import { ApiError } from "../errors/ApiError.ts";
 import { runIdempotentWrite } from "../features/identity/idempotency/service.ts";
 import type { AccessPolicy } from "./access.ts";
-import type { Caller } from "./authenticate.ts";
+import { createInvalidTokenError, type Caller } from "./authenticate.ts";
 import { getRequestLanguage } from "./language.ts";
 import { parseInput } from "./parseInput.ts";
 
@@ -48,6 +47,8 @@ interface RouteDefinition<Params, Query, Body, Actor, Response> extends RouteMet
   params?: ObjectSchema<Params>;
   query?: ObjectSchema<Query>;
   body?: z.ZodType<Body>;
+  /** Returns the fields that a retry with the same Idempotency-Key must repeat. The default is all. */
+  selectStableFields?: (body: Body) => object;
   /** Without a response schema the route answers 204. */
   response?: z.ZodType<Response>;
   handle: (
@@ -84,9 +85,9 @@ export function defineRoute<
   const isPublicRead = method === "get" && access.token !== "required";
 
   async function execute(request: Request, caller: Caller, context: Context): Promise<unknown> {
-    const { session, hasInvalidToken, clientAddress } = caller;
-    if (hasInvalidToken && access.token !== "ignored") {
-      throw new ApiError("unauthenticated", "bearer token is unknown or expired");
+    const { session, invalidToken, clientAddress } = caller;
+    if (invalidToken !== undefined && access.token !== "ignored") {
+      throw await createInvalidTokenError(context, invalidToken);
     }
     const language = getRequestLanguage(request);
     const params = parseOptionalInput<Params>(definition.params, request.params, language);
@@ -105,7 +106,9 @@ export function defineRoute<
       const write = () => handle(input, transactionContext);
       if (!key || !session) return write();
       const scope = { userId: session.userId, key, operationId };
-      return runIdempotentWrite(transactionContext, scope, write);
+      const body = definition.selectStableFields?.(input.body) ?? input.body;
+      const stableInput = { params, query: input.query, body };
+      return runIdempotentWrite(transactionContext, { ...scope, input: stableInput }, write);
     });
   }
 

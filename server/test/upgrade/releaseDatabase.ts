@@ -31,6 +31,8 @@ export async function createEmptyReleaseDatabase(version: ReleaseVersion) {
 export async function createReleaseDatabase(version: ReleaseVersion) {
   const database = await createEmptyReleaseDatabase(version);
   await database.db.query(await readFile(new URL(`${version}.sql`, import.meta.url), "utf8"));
+  // The student's second phone. The upgrade keeps one session, which familyAccess.test.ts covers.
+  await database.db.query("DELETE FROM sessions WHERE issued_by_user_id IS NOT NULL");
   return database;
 }
 

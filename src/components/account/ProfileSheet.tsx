@@ -2,6 +2,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../api/fieldLimits";
 import type { RequestBody, Schemas } from "../../api/types";
+import { pickChangedFields } from "../../utils/pickChangedFields";
 import { FormField } from "../forms/FormField";
 import { PhoneField } from "../forms/PhoneField";
 import { TextField } from "../forms/TextField";
@@ -21,7 +22,7 @@ export function ProfileSheet({ isOpen, onClose, profile, onSave }: ProfileSheetP
   });
 
   const saveProfile = handleSubmit(async (values) => {
-    await onSave({ displayName: values.displayName, phone: values.phone || null });
+    await onSave(pickChangedFields(profile, { ...values, phone: values.phone || null }));
     reset(values);
     onClose();
   });

@@ -7,7 +7,7 @@ import { ChildFormSheet } from "./ChildFormSheet";
 const CHILD = { name: "Jiwoo", grade: "middle1", phone: "01012345678" };
 
 function EditSheet() {
-  return <ChildFormSheet isOpen childId="child" initialValues={CHILD} onClose={jest.fn()} />;
+  return <ChildFormSheet isOpen child={{ ...CHILD, id: "child" }} onClose={jest.fn()} />;
 }
 
 it.each([

@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../api/fieldLimits";
 import type { RequestBody, Schemas } from "../../api/types";
 import { enqueueEdit } from "../../sync/editQueue";
+import type { Child } from "../../types/household";
+import { pickChangedFields } from "../../utils/pickChangedFields";
 import { ChildGradeField } from "../forms/ChildGradeField";
 import { FormField } from "../forms/FormField";
 import { PhoneField } from "../forms/PhoneField";
@@ -21,7 +23,7 @@ interface ChildValues {
 
 export interface ChildFormTarget {
   /** Omit this to add a child. */
-  childId?: string;
+  child?: Child;
   /** A refused new child keeps its `id`, because later edits refer to it. */
   initialValues?: Partial<RequestBody<"createChild">>;
   refusedEditId?: string;
@@ -30,15 +32,16 @@ export interface ChildFormTarget {
 type ChildFormSheetProps = ChildFormTarget & Pick<SheetProps, "isOpen" | "onClose">;
 
 export function ChildFormSheet({
-  childId,
+  child,
   initialValues,
   refusedEditId,
   isOpen,
   onClose,
 }: ChildFormSheetProps) {
   const { t } = useTranslation();
-  const { name: initialName = "", grade: initialGrade = null } = initialValues ?? {};
-  const initialPhone = initialValues?.phone ?? "";
+  const shownValues = { ...child, ...initialValues };
+  const { name: initialName = "", grade: initialGrade = null } = shownValues;
+  const initialPhone = shownValues.phone ?? "";
   const { control, formState, handleSubmit, reset } = useForm<ChildValues>({
     defaultValues: { name: initialName, grade: initialGrade, phone: initialPhone },
   });
@@ -50,14 +53,16 @@ export function ChildFormSheet({
   function saveChild({ name, grade, phone }: ChildValues) {
     // The button can be pressed again while the sheet slides out.
     if (!isOpen || grade === null) return;
-    // An untouched number is omitted, so that it cannot replace one that another guardian saved.
-    const isPhoneEdited = phone !== initialPhone || (refusedEditId !== undefined && phone !== "");
-    const body = { name: name.trim(), grade, ...(isPhoneEdited && { phone: phone || null }) };
+    const body = { name: name.trim(), grade, phone: phone || null };
     const label = body.name;
     const id = initialValues?.id ?? randomUUID();
     enqueueEdit(
-      childId
-        ? { operationId: "updateChild", input: { path: { childId }, body }, label }
+      child
+        ? {
+            operationId: "updateChild",
+            input: { path: { childId: child.id }, body: pickChangedFields(child, body) },
+            label,
+          }
         : { operationId: "createChild", input: { body: { ...body, id } }, label },
       refusedEditId,
     );
@@ -66,7 +71,7 @@ export function ChildFormSheet({
 
   return (
     <Sheet
-      title={t(childId ? "family.child.edit" : "family.child.add")}
+      title={t(child ? "family.child.edit" : "family.child.add")}
       isOpen={isOpen}
       onClose={onClose}
       isDirty={formState.isDirty}

@@ -5,7 +5,7 @@ import { MAX_FEE_LABEL_LENGTH, type FeeItemValues } from "../../utils/family/enr
 import { FormField } from "../forms/FormField";
 import { MoneyField } from "../forms/MoneyField";
 import { TextField } from "../forms/TextField";
-import { validateAmount } from "../forms/validators";
+import { validateAmount, validateFee } from "../forms/validators";
 import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { ChipSelect } from "../ui/ChipSelect";
@@ -47,7 +47,9 @@ export function FeeItemCard({ index, onRemove }: FeeItemCardProps) {
             control={control}
             name={`items.${index}.amountKRW`}
             isRequired
-            validate={validateAmount}
+            validate={(amountKRW, { items }) =>
+              items[index]?.isDiscount ? validateAmount(amountKRW) : validateFee(amountKRW)
+            }
           >
             {(field) => <MoneyField label={t("family.fees.amount")} {...field} />}
           </FormField>

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { useHousehold } from "../../hooks/api/useHousehold";
 import type { Action } from "../../hooks/useAction";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
+import { getEnrollmentDetails } from "../../utils/family/fees";
 import { HOUSEHOLD_OPERATION_IDS, type HouseholdEdit } from "../../utils/family/householdEdits";
 import { RefusedEdits } from "../edits/RefusedEdits";
 import { ChildFormSheet, type ChildFormTarget } from "./ChildFormSheet";
@@ -9,21 +11,38 @@ import { ChildFormSheet, type ChildFormTarget } from "./ChildFormSheet";
 export function RefusedHouseholdEdits() {
   const navigation = useNavigation();
   const childSheet = useRecordSheet<ChildFormTarget>();
+  const { household } = useHousehold();
+  const findChild = (childId: string) => household?.children.find(({ id }) => id === childId);
 
   function getReopenAction(edit: HouseholdEdit): Action | undefined {
     const { operationId, input, id: refusedEditId } = edit;
     switch (operationId) {
       case "createChild":
-      case "updateChild":
-        return () => childSheet.open({ ...input.path, initialValues: input.body, refusedEditId });
+        return () => childSheet.open({ initialValues: input.body, refusedEditId });
+      case "updateChild": {
+        const child = findChild(input.path.childId);
+        if (!child) return undefined;
+        return () => childSheet.open({ child, initialValues: input.body, refusedEditId });
+      }
       case "createEnrollment":
-      case "updateEnrollment":
         return () =>
           navigation.navigate("EnrollmentForm", {
             ...input.path,
             initialValues: input.body,
             refusedEditId,
           });
+      case "updateEnrollment": {
+        const { childId, enrollmentId } = input.path;
+        const enrollment = findChild(childId)?.enrollments.find(({ id }) => id === enrollmentId);
+        if (!enrollment) return undefined;
+        return () =>
+          navigation.navigate("EnrollmentForm", {
+            ...input.path,
+            savedValues: getEnrollmentDetails(enrollment),
+            initialValues: input.body,
+            refusedEditId,
+          });
+      }
       case "saveFeeChange":
         return () =>
           navigation.navigate("FeeChange", { ...input.path, ...input.body, refusedEditId });

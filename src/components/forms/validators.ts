@@ -1,4 +1,5 @@
 import { t } from "i18next";
+import { valueRules } from "../../api/fieldLimits";
 import { MAX_MONTHLY_HOURS, MIN_MONTHLY_HOURS, parseHours } from "../../utils/directory/courses";
 import { formatMoney, MAX_AMOUNT_KRW } from "../../utils/money";
 import { isValidPhone } from "../../utils/phone";
@@ -8,6 +9,13 @@ export function validateAmount(amountKRW: number): string | undefined {
   if (Number.isNaN(amountKRW)) return t("forms.invalidAmount");
   if (amountKRW <= MAX_AMOUNT_KRW) return undefined;
   return t("forms.amountTooLarge", { amount: formatMoney(MAX_AMOUNT_KRW) });
+}
+
+/** The `validate` function of a MoneyField for a fee. Zero means that nothing is charged. */
+export function validateFee(amountKRW: number): string | undefined {
+  return amountKRW > 0 && amountKRW < valueRules.Fee.minimum
+    ? t("forms.feeTooSmall", { amount: formatMoney(amountKRW) })
+    : validateAmount(amountKRW);
 }
 
 /** The `validate` function of a PhoneField. */

@@ -5,6 +5,7 @@ import { showDialog } from "../../state/dialog";
 import { useSession } from "../../state/session";
 import { Avatar } from "../ui/Avatar";
 import { Card } from "../ui/Card";
+import { Footnote } from "../ui/Footnote";
 import { ListRow } from "../ui/ListRow";
 import { Section } from "../ui/Section";
 import { Tag } from "../ui/Tag";
@@ -62,8 +63,9 @@ export function GuardianSection({ child, links }: ChildLinkProps) {
             }
           />
         ))}
-        <GuardianInviteRows child={child} links={links} />
+        {isUserPrimary && <GuardianInviteRows child={child} links={links} />}
       </Card>
+      {!isUserPrimary && <Footnote>{t("linking.guardians.primaryOnly")}</Footnote>}
     </Section>
   );
 }

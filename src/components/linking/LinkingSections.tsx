@@ -8,7 +8,7 @@ import { GuardianSection } from "./GuardianSection";
 import { StudentPhoneSection } from "./StudentPhoneSection";
 import type { ChildLinkProps } from "./types";
 
-/** A child's paired phones and guardians. */
+/** A child's paired phone and guardians. */
 export function LinkingSections({ child }: Pick<ChildLinkProps, "child">) {
   const { t } = useTranslation();
   const query = useChildLinks(child.id);

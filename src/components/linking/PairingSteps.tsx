@@ -14,10 +14,9 @@ export function PairingSteps({ child, links, onDone }: ChildLinkProps & { onDone
   const { t } = useTranslation();
   const codeRequest = useIssuePairingCode();
   const [issuedCode, setIssuedCode] = useState<Schemas["IssuedCode"] | null>(null);
-  const sessionIds = links.student?.sessions.map((session) => session.id) ?? [];
-  const [initialSessionIds] = useState(sessionIds);
-  const isPaired =
-    links.student?.hasEmail === true || sessionIds.some((id) => !initialSessionIds.includes(id));
+  const sessionId = links.student?.session?.id;
+  const [initialSessionId] = useState(sessionId);
+  const isPaired = sessionId !== undefined && sessionId !== initialSessionId;
   useChildLinks(child.id, { isPolling: issuedCode !== null && !isPaired });
 
   async function issueCode() {

@@ -19,6 +19,7 @@ export function StudentPhoneSection({ child, links }: ChildLinkProps) {
   const sessionRevocation = useRevokeStudentSession();
   const unpairing = useUnpairStudent();
   const { student } = links;
+  const session = student?.session;
 
   async function confirmAndRevoke(sessionId: string) {
     const isConfirmed = await showDialog({
@@ -52,21 +53,31 @@ export function StudentPhoneSection({ child, links }: ChildLinkProps) {
       }
     >
       <Card variant="list">
-        {student?.sessions.map((session) => (
+        {session && (
           <ListRow
-            key={session.id}
             leading={<IconTile icon="phone-portrait" tone="success" />}
-            title={t("linking.phone.pairedPhone")}
-            caption={formatInstant(session.createdAt, "monthDayTime")}
+            title={session.deviceName ?? t("linking.phone.pairedPhone")}
+            caption={t("linking.phone.pairedOn", {
+              date: formatInstant(session.createdAt, "monthDay"),
+            })}
             trailing={
-              <TextButton
-                label={t("account.signOut.action")}
-                color="dangerText"
-                onPress={() => confirmAndRevoke(session.id)}
-              />
+              !student.hasEmail && (
+                <TextButton
+                  label={t("account.signOut.action")}
+                  color="dangerText"
+                  onPress={() => confirmAndRevoke(session.id)}
+                />
+              )
             }
           />
-        ))}
+        )}
+        {session === null && (
+          <ListRow
+            leading={<IconTile icon="notifications-off" tone="warning" />}
+            title={t("linking.phone.signedOut")}
+            caption={t("linking.phone.signedOutCaption")}
+          />
+        )}
         {student?.hasEmail ? (
           <ListRow
             leading={<IconTile icon="mail" tone="success" />}
@@ -77,7 +88,7 @@ export function StudentPhoneSection({ child, links }: ChildLinkProps) {
           <ListRow
             leading={<IconTile icon="qr-code" />}
             title={t("linking.phone.pair")}
-            caption={t("linking.phone.pairCaption")}
+            caption={t(session ? "linking.phone.replaceCaption" : "linking.phone.pairCaption")}
             onPress={pairingSheet.open}
           />
         )}

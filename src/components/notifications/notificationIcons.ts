@@ -25,6 +25,7 @@ const ICONS: Partial<Record<string, IconTileProps>> = {
   verificationResult: { icon: "shield-checkmark", tone: "primary" },
   linkChange: { icon: "link", tone: "secondary" },
   familyLinkChange: { icon: "people", tone: "secondary" },
+  ownLinkChange: { icon: "link", tone: "secondary" },
   rosterLinkChange: { icon: "link", tone: "secondary" },
 } satisfies Record<KindOrTopic, IconTileProps>;
 

@@ -1,8 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { deleteAccount, requestSignInCode, verifySignInCode } from "../../api/account";
+import { hasErrorCode } from "../../api/errors";
 import type { RequestQuery } from "../../api/types";
 import { showDialog } from "../../state/dialog";
+import { forgetDeletedAccount } from "../../state/forgetDeletedAccount";
 import { clearQueuedEdits } from "../../state/queuedEdits";
 import { endSession, setSession, useSession, type Session } from "../../state/session";
 import { cacheOwnedAcademy } from "./useOwnership";
@@ -53,11 +55,15 @@ export function useConfirmSignOut(): () => Promise<void> {
 }
 
 export function useDeleteAccount() {
-  const session = useSession();
   return useMutation({
     async mutationFn(query: RequestQuery<"deleteAccount">) {
-      await deleteAccount(query);
-      signOut(session);
+      try {
+        await deleteAccount(query);
+      } catch (error) {
+        // An earlier attempt succeeded, and its response was lost.
+        if (!hasErrorCode(error, "accountDeleted")) throw error;
+      }
+      forgetDeletedAccount();
     },
     meta: { invalidates: [...PUBLIC_LISTING_QUERIES, ...POST_QUERIES] },
   });

@@ -1,22 +1,34 @@
-import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import { infiniteQueryOptions, useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { blockAuthor, deleteBlock, listBlocks, reportPost } from "../../api/community";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
-import { useAccountKey } from "../../cache/queryKeys";
+import { eraseQueries } from "../../cache/eraseQueries";
+import { queryClient } from "../../cache/queryClient";
+import { createAccountKey } from "../../cache/queryKeys";
 import { POST_QUERIES } from "../../cache/queryNames";
+import { useSession } from "../../state/session";
 
-export function useBlocks() {
-  return useInfiniteQuery({
+function createBlocksQuery(userId: string | null) {
+  return infiniteQueryOptions({
     ...CURSOR_PAGING,
-    queryKey: useAccountKey("blocks"),
+    queryKey: createAccountKey(userId, "blocks"),
     queryFn: ({ pageParam, signal }) => listBlocks(pageParam, { signal }),
     meta: { isCachedOffline: true },
   });
 }
 
+export function useBlocks() {
+  return useInfiniteQuery(createBlocksQuery(useSession()?.userId ?? null));
+}
+
+/** A post does not identify its author, so a block erases every cached post. */
 export function useBlockAuthor() {
+  const userId = useSession()?.userId ?? null;
   return useMutation({
     mutationFn: blockAuthor,
-    meta: { invalidates: ["blocks", ...POST_QUERIES] },
+    onSuccess() {
+      for (const name of POST_QUERIES) void eraseQueries(createAccountKey(userId, name));
+      void queryClient.prefetchInfiniteQuery({ ...createBlocksQuery(userId), staleTime: 0 });
+    },
   });
 }
 

@@ -7,6 +7,7 @@ export const forms: Translation<typeof ko.forms> = {
   clear: "Clear",
   invalidAmount: "Enter an amount such as 300,000.",
   amountTooLarge: "The maximum is {{amount}}.",
+  feeTooSmall: "{{amount}} is too low. Enter the full amount, such as 300,000.",
   invalidHours: "Enter {{min}} to {{max}} hours, such as 16 or 16.5.",
   invalidPhone: "Check the phone number.",
   currencyUnit: "KRW",

@@ -49,6 +49,10 @@ export const linking: Translation<typeof ko.linking> = {
     pair: "Pair a phone",
     pairCaption: "For QR check-in and safety tools",
     pairedPhone: "Paired phone",
+    pairedOn: "Paired {{date}}",
+    replaceCaption: "A new phone signs the current one out",
+    signedOut: "The phone is signed out",
+    signedOutCaption: "Alarm alerts and QR check-in have stopped",
     pairedByEmail: "Paired with their own email account",
     instruction:
       "On your child's phone, open Hakwongil's sign-in screen and tap \"Use a pairing code\".",
@@ -62,7 +66,7 @@ export const linking: Translation<typeof ko.linking> = {
     unpairMessage:
       "This withdraws your consent. Your child can no longer check in or share their location.",
     unpairAndDeleteMessage:
-      "This withdraws your consent, deletes your child's student account and signs out every paired phone.",
+      "This withdraws your consent, deletes your child's student account and signs out their phone.",
   },
   consent: {
     personalData: {
@@ -85,6 +89,7 @@ export const linking: Translation<typeof ko.linking> = {
     title: "Guardians",
     primary: "Primary guardian",
     invited: "Guardian",
+    primaryOnly: "Only the primary guardian can invite or remove guardians.",
     me: "You",
     remove: "Remove",
     removeTitle: "Remove {{name}}?",

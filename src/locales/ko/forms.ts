@@ -4,6 +4,7 @@ export const forms = {
   clear: "지우기",
   invalidAmount: "300,000 또는 30만처럼 입력해 주세요.",
   amountTooLarge: "{{amount}}까지 입력할 수 있어요.",
+  feeTooSmall: "{{amount}}은 너무 적어요. 300,000 또는 30만처럼 입력해 주세요.",
   invalidHours: "16 또는 16.5처럼 입력해 주세요. ({{min}}~{{max}}시간)",
   invalidPhone: "전화번호를 확인해 주세요.",
   currencyUnit: "원",

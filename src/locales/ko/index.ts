@@ -31,6 +31,7 @@ export { reports } from "./reports";
 export { roster } from "./roster";
 export { safety } from "./safety";
 export { search } from "./search";
+export { signedInPhones } from "./signedInPhones";
 export { signIn } from "./signIn";
 export { studentHome } from "./studentHome";
 export { tabs } from "./tabs";

@@ -35,7 +35,7 @@ export const linking = {
     message: "코드를 입력하면 아이의 교육비와 등·하원 알림을 함께 볼 수 있어요.",
     label: "초대 코드",
     hint: "받은 메시지를 통째로 붙여 넣어도 돼요.",
-    openChild: "아이를 등록한 보호자가 ‘우리 가족’에서 아이를 눌러요.",
+    openChild: "대표 보호자가 ‘우리 가족’에서 아이를 눌러요.",
     issueCode: "‘보호자 초대하기’를 눌러 코드를 보내요.",
     submit: "초대 수락하기",
     done: "{{childName}} 학생의 보호자가 되었어요.",
@@ -45,6 +45,10 @@ export const linking = {
     pair: "휴대폰 연결하기",
     pairCaption: "QR 출석과 안심 도구를 쓸 수 있어요",
     pairedPhone: "연결된 휴대폰",
+    pairedOn: "{{date}}에 연결",
+    replaceCaption: "새로 연결하면 지금 휴대폰은 로그아웃돼요",
+    signedOut: "휴대폰이 로그아웃됐어요",
+    signedOutCaption: "경보음 알림과 QR 출석이 멈춰 있어요",
     pairedByEmail: "아이의 이메일 계정과 연결됐어요",
     instruction: "아이 휴대폰에서 학원길을 열고, ‘우리 가족’에서 ‘학생이에요’를 눌러 주세요.",
     warning: "한 번만 쓸 수 있는 코드예요. 아이에게만 보여 주세요.",
@@ -56,7 +60,7 @@ export const linking = {
     unpairTitle: "연결을 해제할까요?",
     unpairMessage: "동의를 철회해요. 아이는 QR 출석과 위치 공유를 쓸 수 없게 돼요.",
     unpairAndDeleteMessage:
-      "동의를 철회하고 아이의 학생 계정을 삭제해요. 연결된 휴대폰은 모두 로그아웃돼요.",
+      "동의를 철회하고 아이의 학생 계정을 삭제해요. 연결된 휴대폰은 로그아웃돼요.",
   },
   consent: {
     personalData: {
@@ -78,6 +82,7 @@ export const linking = {
     title: "보호자",
     primary: "대표 보호자",
     invited: "함께하는 보호자",
+    primaryOnly: "보호자 초대와 내보내기는 대표 보호자만 할 수 있어요.",
     me: "나",
     remove: "내보내기",
     removeTitle: "‘{{name}}’ 보호자를 내보낼까요?",

@@ -5,6 +5,7 @@ import { FavoritesScreen } from "../../screens/Favorites";
 import { LegalDocumentScreen } from "../../screens/LegalDocument";
 import { MyInfoScreen } from "../../screens/MyInfo";
 import { PairStudentScreen } from "../../screens/PairStudent";
+import { SignedInPhonesScreen } from "../../screens/SignedInPhones";
 import { SignInScreen } from "../../screens/SignIn";
 import { Stack } from "../Stack";
 
@@ -17,6 +18,7 @@ export const accountScreens = (
     <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
     <Stack.Screen name="MyInfo" component={MyInfoScreen} />
     <Stack.Screen name="PairStudent" component={PairStudentScreen} />
+    <Stack.Screen name="SignedInPhones" component={SignedInPhonesScreen} />
     <Stack.Screen name="SignIn" component={SignInScreen} />
   </Stack.Group>
 );

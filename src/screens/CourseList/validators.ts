@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { validateAmount } from "../../components/forms/validators";
+import { validateAmount, validateFee } from "../../components/forms/validators";
 import { calculateMonthlyFee, type CourseValues } from "../../utils/listing/courseForm";
 import { formatMoney, MAX_AMOUNT_KRW } from "../../utils/money";
 
@@ -7,8 +7,13 @@ export function validatePositiveAmount(amountKRW: number): string | undefined {
   return amountKRW === 0 ? t("listing.courses.zeroAmount") : validateAmount(amountKRW);
 }
 
+export function validateMonthlyFee(feeKRW: number): string | undefined {
+  return validatePositiveAmount(feeKRW) ?? validateFee(feeKRW);
+}
+
 export function validateHourlyRate(rateKRW: number, values: CourseValues): string | undefined {
-  return (calculateMonthlyFee(values) ?? 0) > MAX_AMOUNT_KRW
+  const feeKRW = calculateMonthlyFee(values) ?? 0;
+  return feeKRW > MAX_AMOUNT_KRW
     ? t("listing.courses.feeTooLarge", { amount: formatMoney(MAX_AMOUNT_KRW) })
-    : validatePositiveAmount(rateKRW);
+    : (validatePositiveAmount(rateKRW) ?? validateFee(feeKRW));
 }

@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { useSessionStore } from "../../state/session";
 import { DeleteAccountScreen } from ".";
 
@@ -19,6 +19,16 @@ it("signs out after the server deleted the account", async () => {
 
   await screen.findByText("Your account was deleted.");
   expect(useSessionStore.getState().session).toBeNull();
+});
+
+it("reports the deletion when an earlier attempt's response was lost", async () => {
+  signInAs("parent");
+  refuseOperation("deleteAccount", 401, "accountDeleted");
+
+  await confirmDeletion();
+
+  await screen.findByText("Your account was deleted.");
+  expect(useSessionStore.getState()).toMatchObject({ session: null, hasExpired: false });
 });
 
 it("stays signed in when the server is unreachable", async () => {

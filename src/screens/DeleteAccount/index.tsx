@@ -11,7 +11,6 @@ import { Section } from "../../components/ui/Section";
 import { SwitchRow } from "../../components/ui/SwitchRow";
 import { useDeleteAccount } from "../../hooks/api/useAccount";
 import { useSession } from "../../state/session";
-import { showSuccessToast } from "../../state/toast";
 import { CONSEQUENCE_ICONS, CONSEQUENCES_BY_ROLE } from "./consequences";
 
 const OUTCOMES = ["deleted", "kept"] as const;
@@ -23,11 +22,6 @@ export function DeleteAccountScreen() {
   const [isConfirmed, setIsConfirmed] = useState(false);
   const [shouldDeletePosts, setShouldDeletePosts] = useState(false);
   const posts = shouldDeletePosts ? "delete" : "anonymize";
-
-  async function deleteAccount() {
-    await deletion.mutateAsync({ posts });
-    showSuccessToast(t("account.deletion.done"));
-  }
 
   return (
     <StackScreen
@@ -43,7 +37,7 @@ export function DeleteAccountScreen() {
             tone="danger"
             label={t("account.deletion.submit")}
             disabled={!isConfirmed}
-            onPress={deleteAccount}
+            onPress={() => deletion.mutateAsync({ posts })}
           />
         </>
       }

@@ -2,7 +2,7 @@ import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { buildChild, buildEnrollment, buildFeeItem } from "../../../test/factories/household";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { getSeoulMonth } from "../../utils/dates";
 import { FeeChangeScreen } from "../FeeChange";
 import { EnrollmentDetailScreen } from ".";
@@ -27,6 +27,17 @@ describe("EnrollmentDetailScreen", () => {
     await pressButton("Save");
 
     await waitFor(() => expect(enrollment.endMonth).toBe(getSeoulMonth()));
+  });
+
+  it("sends only endMonth to end an enrollment", async () => {
+    await renderEnrollment(EnrollmentDetailScreen);
+
+    await pressButton("End enrollment");
+    await pressButton("Save");
+
+    await waitFor(() =>
+      expect(listRequests("updateEnrollment")[0]?.body).toEqual({ endMonth: getSeoulMonth() }),
+    );
   });
 
   it("deletes an enrollment after confirmation", async () => {

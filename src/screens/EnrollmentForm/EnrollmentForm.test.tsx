@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { buildChild } from "../../../test/factories/household";
+import { buildChild, buildEnrollment } from "../../../test/factories/household";
 import { renderScreen } from "../../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { getEnrollmentDetails } from "../../utils/family/fees";
 import { EnrollmentFormScreen } from ".";
 
 async function renderForm(amountText, overrides = {}) {
@@ -24,6 +25,33 @@ describe("EnrollmentFormScreen", () => {
 
     await waitFor(() =>
       expect(child.enrollments).toMatchObject([{ items: [{ amountKRW: 300_000 }] }]),
+    );
+  });
+
+  it("shows an error for a monthly fee of 30", async () => {
+    await renderForm("30");
+
+    pressSave();
+
+    expect(await screen.findByText(/^₩30 is too low/)).toBeOnTheScreen();
+  });
+
+  it("sends only the fields that differ from savedValues", async () => {
+    signInAs("parent");
+    const enrollment = buildEnrollment();
+    const child = buildChild({ enrollments: [enrollment] });
+    testEnvironment.api.family.household.children.push(child);
+    await renderScreen(EnrollmentFormScreen, {
+      childId: child.id,
+      enrollmentId: enrollment.id,
+      savedValues: getEnrollmentDetails(enrollment),
+      initialValues: { label: "Violin" },
+    });
+
+    pressSave();
+
+    await waitFor(() =>
+      expect(listRequests("updateEnrollment")[0]?.body).toEqual({ label: "Violin" }),
     );
   });
 

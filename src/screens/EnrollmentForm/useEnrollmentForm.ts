@@ -11,15 +11,19 @@ import {
   parseFeeItems,
   type FeeItemValues,
 } from "../../utils/family/enrollmentForms";
+import { pickChangedFields } from "../../utils/pickChangedFields";
 
-export interface EnrollmentValues extends Omit<RequestBody<"updateEnrollment">, "subject"> {
+export interface EnrollmentValues extends Omit<
+  Required<RequestBody<"updateEnrollment">>,
+  "subject"
+> {
   subject: Schemas["Subject"] | null;
   items: FeeItemValues[];
 }
 
 export function useEnrollmentForm(params: RootStackParamList["EnrollmentForm"]) {
   const { t } = useTranslation();
-  const { childId, enrollmentId, initialValues, refusedEditId } = params;
+  const { childId, enrollmentId, savedValues = {}, initialValues, refusedEditId } = params;
   const form = useForm<EnrollmentValues>({
     defaultValues: {
       academyId: null,
@@ -28,6 +32,7 @@ export function useEnrollmentForm(params: RootStackParamList["EnrollmentForm"]) 
       startMonth: getSeoulMonth(),
       endMonth: null,
       items: [createFeeItemValues(t("family.fees.tuition"))],
+      ...savedValues,
       ...initialValues,
     },
   });
@@ -41,7 +46,8 @@ export function useEnrollmentForm(params: RootStackParamList["EnrollmentForm"]) 
 
     if (enrollmentId) {
       const path = { childId, enrollmentId };
-      submitEdit({ operationId: "updateEnrollment", input: { path, body: details }, label });
+      const body = pickChangedFields(savedValues, details);
+      submitEdit({ operationId: "updateEnrollment", input: { path, body }, label });
     } else {
       const body = {
         ...details,

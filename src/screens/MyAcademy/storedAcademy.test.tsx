@@ -8,8 +8,9 @@ import {
   signInAs,
   testEnvironment,
 } from "../../../test/testEnvironment";
-import { cacheStorage } from "../../cache/offlineCache";
-import { clearAccountCache, queryClient } from "../../cache/queryClient";
+import { removeStoredQueries } from "../../cache/offlineCache";
+import { queryClient } from "../../cache/queryClient";
+import { clearStoredAcademy } from "../../state/ownedAcademy";
 
 async function loadOwnership() {
   await renderScreen(MyAcademyScreen);
@@ -20,7 +21,7 @@ async function loadOwnership() {
 /** Returns the operations that My Academy requests with an empty cache, before any response. */
 async function listInitialOperations() {
   queryClient.clear();
-  await cacheStorage.removeItems(() => true);
+  await removeStoredQueries();
   testEnvironment.api.requests.length = 0;
   holdResponses();
   await renderScreen(MyAcademyScreen);
@@ -51,7 +52,7 @@ describe("My Academy with an empty cache", () => {
   });
 
   it("does not use the academy after the account's data is cleared", async () => {
-    await clearAccountCache(userId);
+    clearStoredAcademy(userId);
 
     expect(await listInitialOperations()).not.toContain("getRoster");
   });

@@ -10,6 +10,7 @@ import { Section } from "../../components/ui/Section";
 import { useConfirmSignOut } from "../../hooks/api/useAccount";
 import { useHousehold } from "../../hooks/api/useHousehold";
 import { useProfile } from "../../hooks/api/useProfile";
+import { useSession } from "../../state/session";
 import { LinkedChildren } from "./components/LinkedChildren";
 import { LinkedGuardians } from "./components/LinkedGuardians";
 import { ProfileDetails } from "./components/ProfileDetails";
@@ -17,6 +18,7 @@ import { ProfileDetails } from "./components/ProfileDetails";
 export function MyInfoScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isStudent = useSession()?.role === "student";
   const query = useProfile();
   // Started here so that it loads in parallel with the profile. ChildAvatar shares the result.
   useHousehold();
@@ -44,6 +46,13 @@ export function MyInfoScreen() {
         </QueryContent>
         <Section title={t("account.account")}>
           <Card variant="list">
+            {!isStudent && (
+              <SettingsRow
+                icon="phone-portrait"
+                title={t("signedInPhones.title")}
+                onPress={() => navigation.navigate("SignedInPhones")}
+              />
+            )}
             <SettingsRow
               icon="ban"
               title={t("community.blocks.title")}

@@ -2,14 +2,14 @@ import { reloadAppAsync } from "expo";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { cacheStorage } from "../../cache/offlineCache";
+import { removeStoredQueries } from "../../cache/offlineCache";
 import { ThemeSurface } from "../../components/layout/ThemeSurface";
 import { EmptyState } from "../../components/ui/EmptyState";
 
 async function restartApp(): Promise<void> {
   try {
     // A cached response that caused the error would cause it again. Queued edits are stored apart.
-    await cacheStorage.removeItems(() => true);
+    await removeStoredQueries();
   } finally {
     await reloadAppAsync();
   }

@@ -7,7 +7,7 @@ import { Field } from "../../components/forms/Field";
 import { FormField } from "../../components/forms/FormField";
 import { MoneyField } from "../../components/forms/MoneyField";
 import { TextField } from "../../components/forms/TextField";
-import { validateAmount } from "../../components/forms/validators";
+import { validateFee } from "../../components/forms/validators";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { PaymentDayField } from "../../components/roster/PaymentDayField";
@@ -83,7 +83,7 @@ export function RosterEntryFormScreen({ navigation, route }: ScreenProps<"Roster
           </FormField>
         </Card>
         <Card gap="lg">
-          <FormField control={control} name="amountKRW" validate={validateAmount}>
+          <FormField control={control} name="amountKRW" validate={validateFee}>
             {(field) => <MoneyField label={t("roster.form.amount")} {...field} />}
           </FormField>
           <FormField control={control} name="paymentDay">

@@ -7,7 +7,9 @@ export type FeeItem = Schemas["FeeItem"];
 /** The fees from `month` until the next period. One-time items are charged in `month` only. */
 export type FeePeriod = Schemas["FeeChange"];
 
-export function getEnrollmentDetails(enrollment: Enrollment): RequestBody<"updateEnrollment"> {
+export function getEnrollmentDetails(
+  enrollment: Enrollment,
+): Required<RequestBody<"updateEnrollment">> {
   const { academyId, label, subject, startMonth, endMonth } = enrollment;
   return { academyId, label, subject, startMonth, endMonth };
 }

@@ -45,10 +45,9 @@ function editChildren(children: Child[], edit: HouseholdEdit): Child[] {
 
 function editChild(child: Child, edit: ChildEdit): Child {
   if (edit.operationId === "updateChild") {
-    const { body } = edit.input;
-    const enrollments =
-      body.grade === child.grade ? child.enrollments : child.enrollments.map(removeAverage);
-    return { ...child, ...body, enrollments };
+    const edited = { ...child, ...edit.input.body };
+    if (edited.grade === child.grade) return edited;
+    return { ...edited, enrollments: child.enrollments.map(removeAverage) };
   }
   if (edit.operationId === "createEnrollment") {
     const enrollment = markEdited({ ...edit.input.body, feeChanges: [], average: null }, edit);

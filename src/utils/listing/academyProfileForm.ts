@@ -1,4 +1,5 @@
 import type { RequestBody } from "../../api/types";
+import { pickChangedFields } from "../pickChangedFields";
 
 type ProfileChanges = RequestBody<"updateAcademy">;
 type Profile = Required<ProfileChanges>;
@@ -27,23 +28,13 @@ export function createProfileValues(profile: Profile): ProfileValues {
   };
 }
 
-function hasSameItems<Item>(first: Item[], second: Item[]): boolean {
-  return first.length === second.length && first.every((item) => second.includes(item));
-}
-
-/** Omits unchanged fields, so a queued edit cannot overwrite a value that changes before it is sent. */
 export function findProfileChanges(profile: Profile, values: ProfileValues): ProfileChanges {
-  const { subjects, grades } = values;
-  const name = values.name.trim();
-  const introduction = values.introduction.trim() || null;
-  const phone = values.phone || null;
-  const capacity = parseCapacity(values.capacityText);
-  return {
-    ...(name !== profile.name && { name }),
-    ...(introduction !== profile.introduction && { introduction }),
-    ...(phone !== profile.phone && { phone }),
-    ...(capacity !== profile.capacity && { capacity }),
-    ...(!hasSameItems(subjects, profile.subjects) && { subjects }),
-    ...(!hasSameItems(grades, profile.grades) && { grades }),
-  };
+  return pickChangedFields(profile, {
+    name: values.name.trim(),
+    introduction: values.introduction.trim() || null,
+    phone: values.phone || null,
+    capacity: parseCapacity(values.capacityText),
+    subjects: values.subjects,
+    grades: values.grades,
+  });
 }

@@ -9,6 +9,11 @@ export const commonErrors = {
     ko: "로그인이 필요해요.",
     en: "Please sign in.",
   },
+  accountDeleted: {
+    status: 401,
+    ko: "탈퇴한 계정이에요.",
+    en: "Your account was deleted.",
+  },
   forbidden: {
     status: 403,
     ko: "이 계정으로는 이용할 수 없어요.",
@@ -23,6 +28,11 @@ export const commonErrors = {
     status: 413,
     ko: "내용이 너무 길어요. 줄여서 다시 보내 주세요.",
     en: "That's too much to send at once. Shorten it and try again.",
+  },
+  idempotencyKeyReused: {
+    status: 422,
+    ko: "앞서 보낸 내용이 이미 저장됐어요. 확인한 뒤 다시 수정해 주세요.",
+    en: "An earlier version of this was already saved. Check it, then edit it again.",
   },
   invalidInput: {
     status: 422,

@@ -1,8 +1,8 @@
 export const familyErrors = {
   primaryGuardianRequired: {
     status: 403,
-    ko: "아이 삭제는 대표 보호자만 할 수 있어요.",
-    en: "Only the primary guardian can delete a child.",
+    ko: "대표 보호자만 할 수 있어요.",
+    en: "Only the primary guardian can do that.",
   },
   familyRecordExists: {
     status: 409,

@@ -20,6 +20,7 @@ export const notificationKindSchema = z
     "paymentReminder",
     "familyLinkChange",
     "rosterLinkChange",
+    "ownLinkChange",
     "question",
     "reply",
     "review",
@@ -76,6 +77,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   paymentReminder: { topic: "paymentReminder", channelId: "general", priority: "normal" },
   familyLinkChange: { topic: "linkChange", channelId: "general", priority: "normal" },
   rosterLinkChange: { topic: "linkChange", channelId: "general", priority: "normal" },
+  ownLinkChange: { topic: "linkChange", channelId: "general", priority: "normal" },
   question: { topic: "question", channelId: "general", priority: "normal" },
   reply: { topic: "reply", channelId: "general", priority: "normal" },
   review: { topic: "review", channelId: "general", priority: "normal" },
@@ -102,16 +104,17 @@ export const TOPIC_ROLES: Record<NotificationTopic, Role[]> = {
   review: ["director"],
   reply: ["parent", "director"],
   verificationResult: ["director"],
-  linkChange: ["parent", "director"],
+  linkChange: ["parent", "student", "director"],
 };
 
 export type StoredSettings = Partial<Record<NotificationTopic, boolean>>;
 
 /** Every topic but notArrived is enabled by default. */
 export function isTopicEnabled(topic: NotificationTopic, storedSettings: StoredSettings): boolean {
+  if (!isTopicEditable(topic)) return true;
   return storedSettings[topic] ?? topic !== "notArrived";
 }
 
 export function isTopicEditable(topic: NotificationTopic): boolean {
-  return topic !== "alarm";
+  return topic !== "alarm" && topic !== "linkChange";
 }

@@ -104,6 +104,7 @@ describe("notification settings", () => {
       { topic: "locationSharing", isEnabled: true, isEditable: true },
       { topic: "notice", isEnabled: false, isEditable: true },
       { topic: "tuitionChange", isEnabled: true, isEditable: true },
+      { topic: "linkChange", isEnabled: true, isEditable: false },
     ]);
   });
 

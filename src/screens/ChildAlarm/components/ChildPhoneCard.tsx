@@ -17,7 +17,7 @@ export function ChildPhoneCard({ child, hasPhone }: { child: Child; hasPhone: bo
           onPress={sheet.open}
         />
       )}
-      <ChildFormSheet childId={child.id} initialValues={child} {...sheet.props} />
+      <ChildFormSheet child={child} {...sheet.props} />
     </>
   );
 }

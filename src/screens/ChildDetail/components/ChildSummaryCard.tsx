@@ -39,7 +39,7 @@ export function ChildSummaryCard({ child }: { child: Child }) {
       {child.enrollments.length > 0 && (
         <MonthTotalHeadline enrollments={child.enrollments} month={month} />
       )}
-      <ChildFormSheet childId={child.id} initialValues={child} {...editSheet.props} />
+      <ChildFormSheet child={child} {...editSheet.props} />
     </Card>
   );
 }

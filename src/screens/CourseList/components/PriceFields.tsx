@@ -12,7 +12,7 @@ import {
   calculateMonthlyFee,
   type CourseValues,
 } from "../../../utils/listing/courseForm";
-import { validateHourlyRate, validatePositiveAmount } from "../validators";
+import { validateHourlyRate, validateMonthlyFee } from "../validators";
 
 const PRICINGS: CourseValues["pricing"][] = ["monthly", "hourly"];
 
@@ -50,7 +50,7 @@ export function PriceFields() {
             control={control}
             name={isHourly ? "hourlyRateKRW" : "monthlyFeeKRW"}
             isRequired
-            validate={isHourly ? validateHourlyRate : validatePositiveAmount}
+            validate={isHourly ? validateHourlyRate : validateMonthlyFee}
           >
             {(field) => (
               <MoneyField

@@ -23,11 +23,10 @@ export function EnrollmentActions({ childId, enrollment }: EnrollmentActionsProp
   const endSheet = useSheet();
   const { label } = enrollment;
   const path = { childId, enrollmentId: enrollment.id };
-  const details = getEnrollmentDetails(enrollment);
+  const savedValues = getEnrollmentDetails(enrollment);
 
   function endEnrollment(endMonth: string) {
-    const body = { ...details, endMonth };
-    enqueueEdit({ operationId: "updateEnrollment", input: { path, body }, label });
+    enqueueEdit({ operationId: "updateEnrollment", input: { path, body: { endMonth } }, label });
     endSheet.close();
   }
 
@@ -48,7 +47,7 @@ export function EnrollmentActions({ childId, enrollment }: EnrollmentActionsProp
           leading={<IconTile icon="create" />}
           title={t("family.enrollment.edit")}
           caption={formatEnrollmentPeriod(enrollment)}
-          onPress={() => navigation.navigate("EnrollmentForm", { ...path, initialValues: details })}
+          onPress={() => navigation.navigate("EnrollmentForm", { ...path, savedValues })}
         />
         {enrollment.endMonth === null && (
           <ListRow

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { listChangedQueries } from "../../../cache/queriesByPush";
+import { invalidateQueries } from "../../../cache/queryClient";
 import { getNotificationIcon } from "../../../components/notifications/notificationIcons";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
@@ -19,6 +21,8 @@ export function NotificationCard({ notification }: { notification: Schemas["Noti
   const { id, kind, title, body, isRead, createdAt } = notification;
 
   function openNotification() {
+    // Its push may never have reached this phone.
+    void invalidateQueries(listChangedQueries(kind));
     if (!isRead) markRead.mutate({ notificationId: id });
     const action = createNotificationAction(notification);
     if (action) navigation.dispatch(action);

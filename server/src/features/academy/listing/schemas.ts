@@ -4,6 +4,7 @@ import {
   academyParamsSchema,
   amountSchema,
   createTextSchema,
+  feeSchema,
   hasUniqueItems,
   idSchema,
   phoneSchema,
@@ -36,7 +37,7 @@ const courseEditSchema = z
     name: createTextSchema(100),
     subjects: subjectsSchema,
     gradeBands: gradeBandsSchema,
-    monthlyFeeKRW: amountSchema.min(1),
+    monthlyFeeKRW: feeSchema,
     monthlyMinutes: z.int().min(1).max(MAX_MONTHLY_MINUTES).nullable(),
     extras: z
       .array(z.object({ label: createTextSchema(30), amountKRW: amountSchema.min(1) }))

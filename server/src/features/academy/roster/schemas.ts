@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { childGradeSchema } from "../../../domain/enums.ts";
 import {
-  amountSchema,
   createTextSchema,
   dateSchema,
+  feeOrZeroSchema,
   idSchema,
   instantSchema,
   monthSchema,
@@ -18,7 +18,7 @@ export const rosterEntryBodySchema = z.object({
   status: rosterStatusSchema,
   enrolledOn: dateSchema,
   paymentDay: z.int().min(1).max(31).describe("A shorter month uses its last day."),
-  amountKRW: amountSchema.nullable(),
+  amountKRW: feeOrZeroSchema.nullable(),
   classIds: z.array(idSchema).max(20).describe("An id that the academy does not have is ignored."),
 });
 

@@ -29,7 +29,7 @@ describe("a child's phone number", () => {
 
     await api
       .as(parent)
-      .put(path)
+      .patch(path)
       .send({ ...DETAILS, phone })
       .expect(204);
 
@@ -47,7 +47,7 @@ describe("a child's phone number", () => {
 
     const response = await api
       .as(parent)
-      .put(path)
+      .patch(path)
       .send({ ...DETAILS, phone: "0101234" });
 
     expect(response.body.code).toBe("invalidInput");

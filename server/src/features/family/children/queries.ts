@@ -4,8 +4,9 @@ import {
   executeStatement,
   queryCount,
   queryOptionalRow,
+  queryRows,
 } from "../../../db/query.ts";
-import type { ChildDetails, NewChild } from "./schemas.ts";
+import type { ChildChanges, NewChild } from "./schemas.ts";
 
 /** Also makes `parentId` a guardian. Returns false when the child's id is taken. */
 export async function insertChild(db: Database, parentId: string, child: NewChild, now: Date) {
@@ -46,14 +47,34 @@ export function findChildForUpdate(db: Database, childId: string) {
   );
 }
 
-export async function updateChild(db: Database, childId: string, details: ChildDetails) {
-  const { name, grade, phone } = details;
+/** Lists the earliest guardian first. */
+export function listOtherGuardians(db: Database, childId: string, excludedUserId: string) {
+  return queryRows<{ id: string; displayName: string }>(
+    db,
+    sql`
+      SELECT users.id, display_name AS "displayName"
+      FROM guardians JOIN users ON users.id = guardians.user_id
+      WHERE child_id = ${childId} AND user_id <> ${excludedUserId}
+      ORDER BY guardians.created_at, user_id`,
+  );
+}
+
+export async function updateChild(db: Database, childId: string, changes: ChildChanges) {
+  const { name, grade, phone } = changes;
   await executeStatement(
     db,
     sql`
-      UPDATE children
-      SET name = ${name}, grade = ${grade}, phone = ${phone === undefined ? sql`phone` : phone}
+      UPDATE children SET name = coalesce(${name}, name), grade = coalesce(${grade}, grade),
+        phone = ${phone === undefined ? sql`phone` : phone}
       WHERE id = ${childId}`,
+  );
+}
+
+/** A student who signs in by mail chose their own name, and keeps it. */
+export async function renamePairedStudent(db: Database, studentUserId: string, name: string) {
+  await executeStatement(
+    db,
+    sql`UPDATE users SET display_name = ${name} WHERE id = ${studentUserId} AND email IS NULL`,
   );
 }
 

@@ -71,11 +71,28 @@ describe("POST /children", () => {
   });
 });
 
-describe("PUT /children/{childId}", () => {
+describe("PATCH /children/{childId}", () => {
+  it("keeps a field that the body omits", async () => {
+    const { parent, child } = await createTwoGuardianFamily(api);
+
+    await api.as(parent).patch(`/children/${child.id}`).send({ grade: "high1" });
+
+    const { body: profile } = await api.as(parent).get("/me");
+    expect(profile.children).toMatchObject([{ name: child.name, grade: "high1" }]);
+  });
+
+  it("renames the student who signed in with a pairing code", async () => {
+    const { parent, student, child } = await createTwoGuardianFamily(api);
+
+    await api.as(parent).patch(`/children/${child.id}`).send({ name: "서준" });
+
+    expect((await api.as(student).get("/me")).body.displayName).toBe("서준");
+  });
+
   it("lets a second guardian change the name and grade", async () => {
     const { parent, child, guardian } = await createTwoGuardianFamily(api);
 
-    await api.as(guardian).put(`/children/${child.id}`).send({ name: "서준", grade: "high1" });
+    await api.as(guardian).patch(`/children/${child.id}`).send({ name: "서준", grade: "high1" });
 
     expect(await getChildren(parent)).toMatchObject([{ name: "서준", grade: "high1" }]);
   });

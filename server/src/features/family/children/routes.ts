@@ -1,9 +1,8 @@
 import { childParamsSchema } from "../../../domain/fields.ts";
 import { allowGuardian, allowRoles } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
-import { updateChild } from "./queries.ts";
-import { childDetailsSchema, newChildSchema } from "./schemas.ts";
-import { addChild, removeChild } from "./service.ts";
+import { childChangesSchema, newChildSchema } from "./schemas.ts";
+import { addChild, editChild, removeChild } from "./service.ts";
 
 export const childRoutes = [
   defineRoute({
@@ -18,13 +17,13 @@ export const childRoutes = [
 
   defineRoute({
     operationId: "updateChild",
-    summary: "Change a child's name, grade and phone number",
-    method: "put",
+    summary: "Change fields of a child",
+    method: "patch",
     path: "/children/{childId}",
     access: allowGuardian,
     params: childParamsSchema,
-    body: childDetailsSchema,
-    handle: ({ params, body }, { db }) => updateChild(db, params.childId, body),
+    body: childChangesSchema,
+    handle: ({ params, body }, context) => editChild(context, params.childId, body),
   }),
 
   defineRoute({

@@ -2,12 +2,14 @@ import { z } from "zod";
 import { childGradeSchema } from "../../../domain/enums.ts";
 import { createTextSchema, idSchema, phoneSchema } from "../../../domain/fields.ts";
 
-export const childDetailsSchema = z.object({
+const childDetailsSchema = z.object({
   name: createTextSchema(40),
   grade: childGradeSchema,
-  phone: phoneSchema.nullable().optional().describe("An update that omits it keeps the number."),
+  phone: phoneSchema.nullable().optional(),
 });
-export type ChildDetails = z.output<typeof childDetailsSchema>;
+
+export const childChangesSchema = childDetailsSchema.partial();
+export type ChildChanges = z.output<typeof childChangesSchema>;
 
 /** The app generates `id`, so that offline edits can refer to a child that is not stored yet. */
 export const newChildSchema = childDetailsSchema.extend({ id: idSchema });

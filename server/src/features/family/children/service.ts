@@ -2,8 +2,18 @@ import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { lockUser } from "../../identity/users/queries.ts";
-import { countChildren, deleteChild, findChildForUpdate, insertChild } from "./queries.ts";
-import type { NewChild } from "./schemas.ts";
+import { describeChildDeletion } from "../accessChanges/guardianChanges.ts";
+import { notifyAccessChanges } from "../accessChanges/notifyAccessChanges.ts";
+import {
+  countChildren,
+  deleteChild,
+  findChildForUpdate,
+  insertChild,
+  listOtherGuardians,
+  renamePairedStudent,
+  updateChild,
+} from "./queries.ts";
+import type { ChildChanges, NewChild } from "./schemas.ts";
 
 export const MAX_CHILD_COUNT = 12;
 
@@ -30,10 +40,29 @@ export async function lockChild({ db }: Context, childId: string) {
   return child;
 }
 
-export async function removeChild(context: Context, userId: string, childId: string) {
-  const { parentId } = await lockChild(context, childId);
-  if (parentId !== userId) {
+export async function lockChildAsPrimaryGuardian(
+  context: Context,
+  childId: string,
+  userId: string,
+) {
+  const child = await lockChild(context, childId);
+  if (child.parentId !== userId) {
     throw new ApiError("primaryGuardianRequired", `user is not parentId of childId ${childId}`);
   }
+  return child;
+}
+
+export async function editChild(context: Context, childId: string, changes: ChildChanges) {
+  const { name, studentUserId } = await lockChild(context, childId);
+  await updateChild(context.db, childId, changes);
+  if (studentUserId && changes.name && changes.name !== name) {
+    await renamePairedStudent(context.db, studentUserId, changes.name);
+  }
+}
+
+export async function removeChild(context: Context, userId: string, childId: string) {
+  const child = await lockChildAsPrimaryGuardian(context, childId, userId);
+  const otherGuardians = await listOtherGuardians(context.db, childId, userId);
   await deleteChild(context.db, childId);
+  await notifyAccessChanges(context, [describeChildDeletion(child, otherGuardians)]);
 }

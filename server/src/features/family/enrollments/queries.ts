@@ -41,10 +41,7 @@ export async function insertEnrollment(
   return rowCount === 1;
 }
 
-interface LockedEnrollment extends Pick<
-  EnrollmentDetails,
-  "academyId" | "startMonth" | "endMonth"
-> {
+interface LockedEnrollment extends EnrollmentDetails {
   firstChangeMonth: string | null;
 }
 
@@ -53,7 +50,8 @@ export function findEnrollmentForUpdate(db: Database, key: EnrollmentKey) {
   return queryOptionalRow<LockedEnrollment>(
     db,
     sql`
-      SELECT academy_id AS "academyId", start_month AS "startMonth", end_month AS "endMonth",
+      SELECT academy_id AS "academyId", label, subject, start_month AS "startMonth",
+        end_month AS "endMonth",
         (SELECT min(month) FROM fee_changes WHERE enrollment_id = enrollments.id) AS "firstChangeMonth"
       FROM enrollments WHERE ${matchEnrollment(key)} FOR UPDATE`,
   );

@@ -37,15 +37,34 @@ describe("createEnrollment", () => {
     expect(await getEnrollments()).toEqual([{ ...enrollment, feeChanges: [], average: null }]);
   });
 
-  const discount = buildFeeItem(200, { isDiscount: true });
+  it.each([
+    [0, 204],
+    [30, 422],
+    [999, 422],
+    [1000, 204],
+  ])("answers a monthly fee of %i with %i", async (amountKRW, expectedStatus) => {
+    const { client, url } = await setUpFamily();
+
+    const response = await client
+      .post(url)
+      .send(buildEnrollment({ items: [buildFeeItem(amountKRW)] }));
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  const discount = buildFeeItem(200_000, { isDiscount: true });
   it.each([
     ["an endMonth before startMonth", { endMonth: "2026-11" }, "endMonthBeforeStart"],
     ["an unknown academyId", { academyId: randomUUID() }, "notFound"],
     ["an empty item list", { items: [] }, "invalidInput"],
-    ["a discount above the fees", { items: [buildFeeItem(100), discount] }, "discountExceedsFees"],
+    [
+      "a discount above the fees",
+      { items: [buildFeeItem(100_000), discount] },
+      "discountExceedsFees",
+    ],
     [
       "a monthly discount on a one-time fee",
-      { items: [buildFeeItem(500, { recurrence: "oneTime" }), discount] },
+      { items: [buildFeeItem(500_000, { recurrence: "oneTime" }), discount] },
       "discountExceedsFees",
     ],
   ])("refuses %s", async (_description, overrides, expectedCode) => {
@@ -78,10 +97,28 @@ describe("createEnrollment", () => {
 });
 
 describe("updateEnrollment", () => {
+  it("keeps the fields of an earlier edit that the body omits", async () => {
+    const { client, url, getEnrollments } = await setUpEnrollment();
+    const earlierChanges = { label: "푸른숲영어학원", startMonth: "2026-03" };
+    await client.patch(url).send(earlierChanges);
+
+    await client.patch(url).send({ endMonth: "2027-02" });
+
+    expect(await getEnrollments()).toMatchObject([{ ...earlierChanges, endMonth: "2027-02" }]);
+  });
+
+  it("rejects an endMonth before the stored startMonth", async () => {
+    const { client, url } = await setUpEnrollment({ startMonth: "2026-09" });
+
+    const response = await client.patch(url).send({ endMonth: "2026-08" });
+
+    expect(response.body.code).toBe("endMonthBeforeStart");
+  });
+
   it("ends an enrollment in its first month", async () => {
     const { client, url, enrollment, getEnrollments } = await setUpEnrollment();
 
-    await client.put(url).send({ ...enrollment, endMonth: enrollment.startMonth });
+    await client.patch(url).send({ ...enrollment, endMonth: enrollment.startMonth });
 
     expect(await getEnrollments()).toMatchObject([{ endMonth: enrollment.startMonth }]);
   });
@@ -90,7 +127,7 @@ describe("updateEnrollment", () => {
     const feeChanges = [buildFeeChange("2027-01", 300_000)];
     const { client, url, enrollment } = await setUpEnrollment({ feeChanges });
 
-    const response = await client.put(url).send({ ...enrollment, startMonth: "2027-01" });
+    const response = await client.patch(url).send({ ...enrollment, startMonth: "2027-01" });
 
     expect(response.body.code).toBe("startMonthAfterFeeChange");
   });
@@ -99,7 +136,7 @@ describe("updateEnrollment", () => {
     const { client, url, enrollment, getEnrollments } = await setUpEnrollment();
 
     await client
-      .put(url)
+      .patch(url)
       .send({ ...enrollment, items: [buildFeeItem(1)] })
       .expect(204);
 
@@ -158,7 +195,7 @@ describe("saveFeeChange", () => {
 
       const response = await client
         .put(`${url}/fee-changes/${month}`)
-        .send(buildFeeChange(month, 1));
+        .send(buildFeeChange(month, 1000));
 
       expect(response.body.code).toBe("monthOutsideEnrollment");
     },

@@ -4,7 +4,7 @@ import { allowGuardian } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
 import { deleteEnrollment, deleteFeeChange } from "./queries.ts";
 import {
-  enrollmentDetailsSchema,
+  enrollmentChangesSchema,
   enrollmentParamsSchema,
   feeChangeParamsSchema,
   feeItemsSchema,
@@ -27,11 +27,11 @@ export const enrollmentRoutes = [
   defineRoute({
     operationId: "updateEnrollment",
     summary: "Change an enrollment's academy, subject, or first and last month",
-    method: "put",
+    method: "patch",
     path: "/children/{childId}/enrollments/{enrollmentId}",
     access: allowGuardian,
     params: enrollmentParamsSchema,
-    body: enrollmentDetailsSchema,
+    body: enrollmentChangesSchema,
     handle: ({ params, body }, { db }) => editEnrollment(db, params, body),
   }),
 

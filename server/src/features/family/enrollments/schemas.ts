@@ -4,6 +4,7 @@ import {
   amountSchema,
   childParamsSchema,
   createTextSchema,
+  feeOrZeroSchema,
   idSchema,
   monthSchema,
 } from "../../../domain/fields.ts";
@@ -16,6 +17,12 @@ const feeItemSchema = z
     isDiscount: z.boolean(),
   })
   .strict()
+  .refine(
+    ({ amountKRW, isDiscount }) => isDiscount || feeOrZeroSchema.safeParse(amountKRW).success,
+    {
+      path: ["amountKRW"],
+    },
+  )
   .meta({ id: "FeeItem" });
 export type FeeItem = z.output<typeof feeItemSchema>;
 
@@ -26,7 +33,7 @@ export const feeChangeSchema = z
   .meta({ id: "FeeChange" });
 export type FeeChange = z.output<typeof feeChangeSchema>;
 
-export const enrollmentDetailsSchema = z.object({
+const enrollmentDetailsSchema = z.object({
   academyId: idSchema.nullable(),
   label: createTextSchema(100),
   subject: subjectSchema,
@@ -34,6 +41,9 @@ export const enrollmentDetailsSchema = z.object({
   endMonth: monthSchema.nullable(),
 });
 export type EnrollmentDetails = z.output<typeof enrollmentDetailsSchema>;
+
+export const enrollmentChangesSchema = enrollmentDetailsSchema.partial();
+export type EnrollmentChanges = z.output<typeof enrollmentChangesSchema>;
 
 export const newEnrollmentSchema = enrollmentDetailsSchema.extend({
   id: idSchema,

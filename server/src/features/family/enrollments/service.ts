@@ -12,6 +12,7 @@ import {
   upsertFeeChange,
 } from "./queries.ts";
 import type {
+  EnrollmentChanges,
   EnrollmentDetails,
   EnrollmentKey,
   FeeChange,
@@ -40,13 +41,16 @@ export async function addEnrollment(context: Context, childId: string, enrollmen
   }
 }
 
-export async function editEnrollment(db: Database, key: EnrollmentKey, details: EnrollmentDetails) {
+export async function editEnrollment(db: Database, key: EnrollmentKey, changes: EnrollmentChanges) {
+  const { firstChangeMonth, ...storedDetails } = await lockEnrollment(db, key);
+  const details = { ...storedDetails, ...changes };
   assertMonthOrder(details);
-  const { academyId, firstChangeMonth } = await lockEnrollment(db, key);
   if (firstChangeMonth !== null && details.startMonth >= firstChangeMonth) {
     throw new ApiError("startMonthAfterFeeChange", `startMonth must be before ${firstChangeMonth}`);
   }
-  if (details.academyId !== academyId) await assertAcademyPublished(db, details.academyId);
+  if (details.academyId !== storedDetails.academyId) {
+    await assertAcademyPublished(db, details.academyId);
+  }
   await updateEnrollment(db, key, details);
 }
 

@@ -1,6 +1,12 @@
 import sql from "sql-template-tag";
 import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
-import { executeStatement, hasRows, queryRow, type Database } from "../../../db/query.ts";
+import {
+  executeStatement,
+  hasRows,
+  queryRow,
+  queryRows,
+  type Database,
+} from "../../../db/query.ts";
 import type { LockedChild } from "../children/queries.ts";
 import type { ChildLinks } from "./schemas.ts";
 
@@ -27,12 +33,11 @@ export function getChildLinks(db: Database, childId: string, userId: string, now
           SELECT json_build_object(
             'displayName', display_name,
             'hasEmail', email IS NOT NULL,
-            'sessions', ARRAY(
-              SELECT json_build_object('id', sessions.id, 'createdAt',
-                ${formatInstantColumn(sql`sessions.created_at`)})
-              FROM sessions
-              WHERE sessions.user_id = users.id AND email IS NULL AND expires_at > ${now}
-              ORDER BY sessions.created_at, sessions.id
+            'session', (
+              SELECT json_build_object('id', sessions.id, 'deviceName', device_name,
+                'createdAt', ${formatInstantColumn(sql`sessions.created_at`)})
+              FROM sessions WHERE sessions.user_id = users.id AND expires_at > ${now}
+              ORDER BY sessions.created_at DESC LIMIT 1
             ))
           FROM users WHERE users.id = children.linked_student_user_id
         ) AS student,
@@ -61,31 +66,38 @@ export async function setLinkedStudent(
   );
 }
 
-export async function deleteStudentSession(db: Database, childId: string, sessionId: string) {
-  await executeStatement(
+/** Returns false unless a code of `guardianId` opened the session of the child's student. */
+export async function deleteIssuedSession(db: Database, child: LockedChild, guardianId: string) {
+  const rowCount = await executeStatement(
     db,
     sql`
-      DELETE FROM sessions USING children JOIN users ON users.id = children.linked_student_user_id
-      WHERE children.id = ${childId} AND users.email IS NULL
-        AND sessions.user_id = users.id AND sessions.id = ${sessionId}`,
+      DELETE FROM sessions
+      WHERE user_id = ${child.studentUserId} AND issued_by_user_id = ${guardianId}`,
+  );
+  return rowCount > 0;
+}
+
+/** Whether a code of `guardianId` paired a student who signs in by mail. */
+export function isPairedByGuardian(db: Database, childId: string, guardianId: string) {
+  return hasRows(
+    db,
+    sql`SELECT 1 FROM children WHERE id = ${childId} AND paired_by_user_id = ${guardianId}`,
   );
 }
 
-/** Ends the sessions, or the pairing by mail, that the codes of `guardianId` gave a student. */
-export async function revokeIssuedStudentAccess(db: Database, childId: string, guardianId: string) {
-  await executeStatement(
+/** Returns the children whose sessions it deleted. */
+export function deleteExpiredStudentSessions(db: Database, now: Date) {
+  return queryRows<{ id: string; name: string }>(
     db,
     sql`
       DELETE FROM sessions USING children
-      WHERE children.id = ${childId} AND sessions.user_id = children.linked_student_user_id
-        AND sessions.issued_by_user_id = ${guardianId}`,
+      WHERE children.linked_student_user_id = sessions.user_id AND sessions.expires_at < ${now}
+      RETURNING children.id, children.name`,
   );
-  await executeStatement(
-    db,
-    sql`
-      UPDATE children SET linked_student_user_id = NULL, paired_by_user_id = NULL
-      WHERE id = ${childId} AND paired_by_user_id = ${guardianId}`,
-  );
+}
+
+export async function setPrimaryGuardian(db: Database, childId: string, userId: string) {
+  await executeStatement(db, sql`UPDATE children SET parent_id = ${userId} WHERE id = ${childId}`);
 }
 
 /** Returns false when `userId` is already a guardian of the child. */

@@ -1,23 +1,47 @@
+import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
-import { appendHonorific } from "../../../domain/localizedText.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { getUser } from "../../identity/users/queries.ts";
-import type { LockedChild } from "../children/queries.ts";
-import { enforceChildLimit, lockChild } from "../children/service.ts";
-import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
-import { deleteGuardian, insertGuardian, revokeIssuedStudentAccess } from "./childLinkQueries.ts";
+import {
+  describeGuardianDeletion,
+  describeGuardianRemoval,
+  describeNewGuardian,
+  describeNewPrimaryGuardian,
+} from "../accessChanges/guardianChanges.ts";
+import { notifyAccessChanges } from "../accessChanges/notifyAccessChanges.ts";
+import { findChildForUpdate, listOtherGuardians, type LockedChild } from "../children/queries.ts";
+import {
+  enforceChildLimit,
+  lockChild,
+  lockChildAsPrimaryGuardian,
+  removeChild,
+} from "../children/service.ts";
+import { deleteGuardian, insertGuardian, setPrimaryGuardian } from "./childLinkQueries.ts";
 import { withdrawConsents } from "./consentQueries.ts";
-import { redeemLinkCode } from "./linkCodeService.ts";
+import { issueLinkCode, redeemLinkCode } from "./linkCodeService.ts";
+import { revokeIssuedPairing } from "./unpairingService.ts";
+
+export function issueGuardianInvite(context: Context, childId: string, userId: string) {
+  return runWithTransactionContext(context, async (transactionContext) => {
+    await lockChildAsPrimaryGuardian(transactionContext, childId, userId);
+    return issueLinkCode(transactionContext, {
+      kind: "guardianInvite",
+      childId,
+      issuedByUserId: userId,
+    });
+  });
+}
 
 export function acceptGuardianInvite(context: Context, code: string, userId: string) {
   const entry = { kind: "guardianInvite", code, throttleSubject: userId } as const;
   return redeemLinkCode(context, entry, async (transactionContext, { child }) => {
-    // Before the insert, so that only the existing guardians are recipients.
-    await notifyNewGuardian(transactionContext, child, userId);
-    if (!(await insertGuardian(transactionContext.db, child.id, userId, context.clock.now()))) {
+    const { db, clock } = transactionContext;
+    if (!(await insertGuardian(db, child.id, userId, clock.now()))) {
       throw new ApiError("alreadyGuardian", `user is already a guardian of childId ${child.id}`);
     }
-    await enforceChildLimit(transactionContext.db, userId);
+    await enforceChildLimit(db, userId);
+    const guardian = await getUser(db, userId);
+    await notifyAccessChanges(transactionContext, [describeNewGuardian(child, guardian)]);
     return { childId: child.id, childName: child.name };
   });
 }
@@ -28,38 +52,39 @@ export async function removeGuardian(
   actorId: string,
   { childId, guardianId }: { childId: string; guardianId: string },
 ) {
-  const { parentId } = await lockChild(context, childId);
-  if (actorId !== parentId && actorId !== guardianId) {
-    throw new ApiError("forbidden", `user is not parentId of childId ${childId}`);
+  const child = await lockChild(context, childId);
+  if (actorId !== child.parentId && actorId !== guardianId) {
+    throw new ApiError("primaryGuardianRequired", `user is not parentId of childId ${childId}`);
   }
-  if (guardianId === parentId) {
+  if (guardianId === child.parentId) {
     throw new ApiError("primaryGuardianNotRemovable", `guardianId ${guardianId} is the parentId`);
   }
-  await revokeGuardianAccess(context, childId, guardianId);
+  const invitedGuardians = await listOtherGuardians(context.db, childId, child.parentId);
+  const guardian = invitedGuardians.find(({ id }) => id === guardianId);
+  if (!guardian) return;
+
+  await revokeGuardianAccess(context, child, guardianId);
+  await notifyAccessChanges(context, [describeGuardianRemoval(child, guardian)]);
+}
+
+/** For the deletion of `userId`'s account: the child passes to another guardian, or is deleted. */
+export async function removeDeletedGuardian(context: Context, childId: string, userId: string) {
+  const child = await findChildForUpdate(context.db, childId);
+  if (!child) return;
+  const [successor] = await listOtherGuardians(context.db, childId, userId);
+  if (!successor) return removeChild(context, userId, childId);
+
+  await revokeGuardianAccess(context, child, userId);
+  await notifyAccessChanges(context, [describeGuardianDeletion(child)]);
+  if (child.parentId === userId) {
+    await setPrimaryGuardian(context.db, childId, successor.id);
+    await notifyAccessChanges(context, [describeNewPrimaryGuardian(child, successor)]);
+  }
 }
 
 /** The guardian's codes and notifications for the child are deleted by their foreign keys. */
-export async function revokeGuardianAccess(
-  { db, clock }: Context,
-  childId: string,
-  userId: string,
-) {
-  await revokeIssuedStudentAccess(db, childId, userId);
-  await withdrawConsents(db, { childId, userId }, clock.now());
-  await deleteGuardian(db, childId, userId);
-}
-
-async function notifyNewGuardian(context: Context, child: LockedChild, userId: string) {
-  const { displayName } = await getUser(context.db, userId);
-  await enqueueNotification(context, {
-    kind: "familyLinkChange",
-    recipients: "guardians",
-    childId: child.id,
-    sourceUserId: userId,
-    title: { ko: "새 보호자가 연결됐어요", en: "Guardian added" },
-    body: {
-      ko: `${appendHonorific(displayName)}이 ${child.name} 학생의 보호자가 되었어요.`,
-      en: `${displayName} is now a guardian of ${child.name}.`,
-    },
-  });
+async function revokeGuardianAccess(context: Context, child: LockedChild, userId: string) {
+  await withdrawConsents(context.db, { childId: child.id, userId }, context.clock.now());
+  await deleteGuardian(context.db, child.id, userId);
+  await revokeIssuedPairing(context, child, userId);
 }

@@ -5,11 +5,10 @@ import {
   createTwoGuardianFamily,
 } from "../../../../dev/factories/families.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
-import { dumpTables } from "../../../../test/dumpTables.ts";
 import { runDuringTransaction } from "../../../../test/runDuringTransaction.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { MAX_CHILD_COUNT } from "../children/service.ts";
-import { revokeGuardianAccess } from "./guardianService.ts";
+import { removeDeletedGuardian } from "./guardianService.ts";
 import { issuePairingCode } from "./pairingService.ts";
 
 const api = setUpTestApi();
@@ -50,9 +49,17 @@ describe("a guardian invite", () => {
     await acceptInvite(invitee, code);
     await api.runJobs();
 
-    expect(api.pushSender.sentPushes).toMatchObject([
-      { userId: parent.id, body: "이바다 님이 민준 학생의 보호자가 되었어요." },
+    expect(api.pushSender.listPushes(parent.id)).toMatchObject([
+      { body: "이바다 님이 민준 학생의 보호자가 되었어요." },
     ]);
+  });
+
+  it("is refused to a guardian who is not primary", async () => {
+    const { child, guardian } = await createTwoGuardianFamily(api);
+
+    const response = await api.as(guardian).post(`/children/${child.id}/guardian-invite`);
+
+    expect(response.body.code).toBe("primaryGuardianRequired");
   });
 
   it("works once", async () => {
@@ -128,11 +135,13 @@ describe("removing a guardian", () => {
 
   it("revokes their codes", async () => {
     const { parent, child, guardian } = await createTwoGuardianFamily(api);
-    const code = await issueInvite(guardian, child);
+    const { code } = await issuePairingCode(api, child.id, guardian.id);
 
     await removeGuardian(parent, child, guardian);
 
-    expect((await acceptInvite(guardian, code)).body.code).toBe("invalidGuardianInviteCode");
+    expect((await api.guest.post("/auth/pair").send({ code })).body.code).toBe(
+      "invalidPairingCode",
+    );
   });
 
   it.each(["pairing-code", "guardian-invite"])(
@@ -142,7 +151,7 @@ describe("removing a guardian", () => {
 
       const response = await runDuringTransaction(
         api,
-        (context) => revokeGuardianAccess(context, child.id, guardian.id),
+        (context) => removeDeletedGuardian(context, child.id, guardian.id),
         () =>
           api
             .as(guardian)
@@ -183,6 +192,7 @@ describe("removing a guardian", () => {
 
     await removeGuardian(parent, child, guardian);
 
-    expect((await dumpTables(api.db)).notifications).toEqual([expect.stringContaining(parent.id)]);
+    const { body } = await api.as(guardian).get("/me/notifications");
+    expect(body.items).toMatchObject([{ kind: "ownLinkChange", childId: null }]);
   });
 });

@@ -144,7 +144,7 @@ describe("a student without a mail address", () => {
 
     await api
       .as(parent)
-      .delete(`/children/${child.id}/student/sessions/${links.student.sessions[0].id}`);
+      .delete(`/children/${child.id}/student/sessions/${links.student.session.id}`);
 
     expect((await api.as(student).get("/me")).status).toBe(401);
   });

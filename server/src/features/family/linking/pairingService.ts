@@ -8,12 +8,16 @@ import type { IssuedSession } from "../../identity/signIn/schemas.ts";
 import type { Client } from "../../identity/signIn/service.ts";
 import type { LockedChild } from "../children/queries.ts";
 import { lockChild } from "../children/service.ts";
-import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
-import type { Session } from "../../identity/sessions/queries.ts";
-import { createSession } from "../../identity/sessions/service.ts";
+import { notifyAccessChanges } from "../accessChanges/notifyAccessChanges.ts";
+import { describePairing } from "../accessChanges/phoneChanges.ts";
+import {
+  deleteOtherSessions,
+  deleteUserSessions,
+  type Session,
+} from "../../identity/sessions/queries.ts";
+import { createSession, findSession } from "../../identity/sessions/service.ts";
 import { isPairedByEmail, setLinkedStudent } from "./childLinkQueries.ts";
-import { insertConsent, withdrawConsents } from "./consentQueries.ts";
-import { deletePairingCodes } from "./linkCodeQueries.ts";
+import { insertConsent } from "./consentQueries.ts";
 import { issueLinkCode, redeemLinkCode } from "./linkCodeService.ts";
 
 const PAIRING_CONSENT = {
@@ -42,7 +46,10 @@ export function issuePairingCode(context: Context, childId: string, userId: stri
   });
 }
 
-/** A child's next phone gets the same user, which keeps the child's history. */
+/**
+ * A child's next phone gets the same user, which keeps the child's history. The earlier phone loses
+ * its session, and with it its location share.
+ */
 export function signInWithPairingCode(context: Context, code: string, client: Client) {
   const entry = { kind: "pairing", code, throttleSubject: client.clientAddress } as const;
   return redeemLinkCode<IssuedSession>(
@@ -53,7 +60,8 @@ export function signInWithPairingCode(context: Context, code: string, client: Cl
       const userId =
         child.studentUserId ??
         (await createLinkedStudent(transactionContext, child, client.language));
-      await notifyPairing(transactionContext, child);
+      await deleteUserSessions(transactionContext.db, userId);
+      await notifyAccessChanges(transactionContext, [describePairing(child)]);
       const token = await createSession(transactionContext, userId, issuedByUserId);
       return { token, userId, role: "student" };
     },
@@ -73,32 +81,23 @@ export function pairSignedInStudent(context: Context, code: string, student: Ses
     }
     await assertNotPairedByEmail(transactionContext, child);
     await setLinkedStudent(db, child.id, student.userId, issuedByUserId);
-    await notifyPairing(transactionContext, child);
+    await deleteOtherSessions(db, student);
+    await notifyAccessChanges(transactionContext, [describePairing(child)]);
   });
 }
 
-export async function unpairStudent({ db, clock }: Context, childId: string) {
-  await setLinkedStudent(db, childId, null);
-  await deletePairingCodes(db, childId);
-  await withdrawConsents(db, { childId }, clock.now());
-}
+/** After a paired student signs in by mail, makes the session of `token` the child's only one. */
+export function replacePairedPhone(context: Context, token: string) {
+  return runWithTransactionContext(context, async (transactionContext) => {
+    const childId = (await findSession(transactionContext, token))?.linkedChildId;
+    if (!childId) return;
+    const child = await lockChild(transactionContext, childId);
+    // Read again under the lock: a concurrent sign-in may have ended this session.
+    const session = await findSession(transactionContext, token);
+    if (session?.linkedChildId !== childId) return;
 
-/** Guardians who expect attendance pushes must learn that the student ended the pairing. */
-export async function endOwnPairing(context: Context, childId: string, userId: string) {
-  const { name, studentUserId } = await lockChild(context, childId);
-  // A concurrent request has ended or replaced the pairing.
-  if (studentUserId !== userId) return;
-
-  await unpairStudent(context, childId);
-  await enqueueNotification(context, {
-    kind: "familyLinkChange",
-    recipients: "guardians",
-    childId,
-    title: { ko: "아이 휴대폰 연결이 해제됐어요", en: "Phone unpaired" },
-    body: {
-      ko: `${name} 학생이 연결을 해제했어요. 다시 연결할 때까지 QR 출석과 위치 공유를 쓸 수 없어요.`,
-      en: `${name} ended the pairing. QR attendance and location sharing stop until you pair again.`,
-    },
+    await deleteOtherSessions(transactionContext.db, session);
+    await notifyAccessChanges(transactionContext, [describePairing(child)]);
   });
 }
 
@@ -110,17 +109,4 @@ async function createLinkedStudent({ db, clock }: Context, child: LockedChild, l
   );
   await setLinkedStudent(db, child.id, student.id);
   return student.id;
-}
-
-function notifyPairing(context: Context, child: LockedChild) {
-  return enqueueNotification(context, {
-    kind: "familyLinkChange",
-    recipients: "guardians",
-    childId: child.id,
-    title: { ko: "아이 휴대폰이 연결됐어요", en: "Phone paired" },
-    body: {
-      ko: `${child.name} 학생의 연결 코드가 사용됐어요. 모르는 연결이라면 바로 해제해 주세요.`,
-      en: `${child.name}'s pairing code was used. If you didn't expect this, unpair the phone.`,
-    },
-  });
 }

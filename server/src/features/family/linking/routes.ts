@@ -9,25 +9,19 @@ import {
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { issuedSessionSchema } from "../../identity/signIn/schemas.ts";
 import { codeBodySchema, issuedCodeSchema } from "../../identity/codes/singleUseCodes.ts";
-import { deleteStudentSession, getChildLinks } from "./childLinkQueries.ts";
-import { acceptGuardianInvite, removeGuardian } from "./guardianService.ts";
+import { getChildLinks } from "./childLinkQueries.ts";
+import { acceptGuardianInvite, issueGuardianInvite, removeGuardian } from "./guardianService.ts";
 import { deleteLinkCode } from "./linkCodeQueries.ts";
-import { issueLinkCode } from "./linkCodeService.ts";
-import {
-  endOwnPairing,
-  issuePairingCode,
-  pairSignedInStudent,
-  signInWithPairingCode,
-  unpairStudent,
-} from "./pairingService.ts";
+import { issuePairingCode, pairSignedInStudent, signInWithPairingCode } from "./pairingService.ts";
 import { childLinksSchema } from "./schemas.ts";
+import { endOwnPairing, revokeStudentSession, unpairStudent } from "./unpairingService.ts";
 
 // Routes that issue or redeem a code are not transactional: a code must not be stored as an
 // idempotent response, and a refused attempt must stay counted by its throttle.
 export const linkingRoutes: Route[] = [
   defineRoute({
     operationId: "getChildLinks",
-    summary: "List a child's guardians and paired phones",
+    summary: "List a child's guardians and paired phone",
     method: "get",
     path: "/children/{childId}/links",
     access: allowGuardian,
@@ -88,16 +82,17 @@ export const linkingRoutes: Route[] = [
   }),
   defineRoute({
     operationId: "revokeStudentSession",
-    summary: "Sign one of the child's phones out",
+    summary: "Sign the child's phone out",
     method: "delete",
     path: "/children/{childId}/student/sessions/{sessionId}",
     access: allowGuardian,
     params: childParamsSchema.extend({ sessionId: idSchema }),
-    handle: ({ params }, { db }) => deleteStudentSession(db, params.childId, params.sessionId),
+    handle: ({ params }, context) =>
+      revokeStudentSession(context, params.childId, params.sessionId),
   }),
   defineRoute({
     operationId: "issueGuardianInvite",
-    summary: "Issue a code that adds a guardian",
+    summary: "Issue a code that adds a guardian, as the primary guardian",
     method: "post",
     path: "/children/{childId}/guardian-invite",
     access: allowGuardian,
@@ -105,7 +100,7 @@ export const linkingRoutes: Route[] = [
     params: childParamsSchema,
     response: issuedCodeSchema,
     handle: ({ params, actor }, context) =>
-      issueLinkCode(context, { ...params, kind: "guardianInvite", issuedByUserId: actor.userId }),
+      issueGuardianInvite(context, params.childId, actor.userId),
   }),
   defineRoute({
     operationId: "revokeGuardianInvite",

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { instantSchema } from "../../../domain/fields.ts";
+import { signedInDeviceSchema } from "../../identity/sessions/schemas.ts";
 
 export const childLinksSchema = z
   .object({
@@ -8,9 +9,10 @@ export const childLinksSchema = z
       .object({
         displayName: z.string(),
         hasEmail: z.boolean(),
-        sessions: z
-          .array(z.object({ id: z.uuid(), createdAt: instantSchema }))
-          .describe("Empty for a student who signs in by mail."),
+        session: signedInDeviceSchema
+          .pick({ id: true, deviceName: true, createdAt: true })
+          .nullable()
+          .describe("Null while the student is signed out."),
       })
       .nullable(),
     inviteExpiresAt: instantSchema.nullable().describe("Of the caller's unused guardian invite."),

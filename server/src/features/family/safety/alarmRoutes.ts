@@ -22,6 +22,7 @@ export const alarmRoutes = [
     trafficClass: "alarm",
     access: allowPairedStudent,
     body: alarmAlertSchema,
+    selectStableFields: ({ id }) => ({ id }),
     response: z.object({ share: activeShareSchema.nullable() }),
     handle: ({ actor, body }, context) => sendAlarmAlert(context, actor, body),
   }),

@@ -12,12 +12,17 @@ function matchScope({ userId, key, operationId }: IdempotencyScope) {
 }
 
 /** Returns false when the key is taken. Waits for a concurrent transaction that holds the key. */
-export async function claimIdempotencyKey(db: Database, scope: IdempotencyScope, now: Date) {
+export async function claimIdempotencyKey(
+  db: Database,
+  scope: IdempotencyScope,
+  inputHash: Buffer,
+  now: Date,
+) {
   const rowCount = await executeStatement(
     db,
     sql`
-      INSERT INTO idempotency_keys (user_id, key, operation_id, created_at)
-      VALUES (${scope.userId}, ${scope.key}, ${scope.operationId}, ${now})
+      INSERT INTO idempotency_keys (user_id, key, operation_id, input_hash, created_at)
+      VALUES (${scope.userId}, ${scope.key}, ${scope.operationId}, ${inputHash}, ${now})
       ON CONFLICT DO NOTHING`,
   );
   return rowCount === 1;
@@ -30,10 +35,9 @@ export async function storeResponse(db: Database, scope: IdempotencyScope, respo
   );
 }
 
-export async function getStoredResponse(db: Database, scope: IdempotencyScope): Promise<unknown> {
-  const row = await queryRow<{ response: unknown }>(
+export function getFirstAttempt(db: Database, scope: IdempotencyScope) {
+  return queryRow<{ inputHash: Buffer | null; response: unknown }>(
     db,
-    sql`SELECT response FROM idempotency_keys WHERE ${matchScope(scope)}`,
+    sql`SELECT input_hash AS "inputHash", response FROM idempotency_keys WHERE ${matchScope(scope)}`,
   );
-  return row.response;
 }

@@ -1,12 +1,21 @@
 import sql, { type Sql } from "sql-template-tag";
-import { executeStatement, queryOptionalRow, type Database } from "../../../db/query.ts";
+import {
+  executeStatement,
+  hasRows,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+} from "../../../db/query.ts";
 import type { Role } from "../../../domain/enums.ts";
+import type { SignedInDevice } from "./schemas.ts";
 
 /** The signed-in user, with every link that access policies need, read in one query. */
 export interface Session {
   sessionId: string;
   userId: string;
   role: Role;
+  /** Increases each time that the user loses an access. */
+  accessVersion: number;
   /** The children of whom the user is a guardian. */
   childIds: string[];
   /** The child record of a paired student. */
@@ -26,11 +35,12 @@ export function selectLinkColumns(userId: Sql | string): Sql {
 }
 
 export function findSessionByTokenHash(db: Database, tokenHash: Buffer, now: Date) {
-  return queryOptionalRow<Session & { expiresAt: string }>(
+  return queryOptionalRow<Session & { lastUsedAt: string }>(
     db,
     sql`
       SELECT sessions.id AS "sessionId", users.id AS "userId", users.role,
-        sessions.expires_at AS "expiresAt",
+        sessions.last_used_at AS "lastUsedAt",
+        (SELECT count(*) FROM access_revocations WHERE user_id = users.id) AS "accessVersion",
         ${selectLinkColumns(sql`users.id`)}
       FROM sessions
       JOIN users ON users.id = sessions.user_id
@@ -50,19 +60,76 @@ export async function insertSession(db: Database, session: NewSession): Promise<
   await executeStatement(
     db,
     sql`
-      INSERT INTO sessions (user_id, issued_by_user_id, token_hash, created_at, expires_at)
+      INSERT INTO sessions
+        (user_id, issued_by_user_id, token_hash, created_at, last_used_at, expires_at)
       VALUES (${session.userId}, ${session.issuedByUserId}, ${session.tokenHash},
-        ${session.createdAt}, ${session.expiresAt})`,
+        ${session.createdAt}, ${session.createdAt}, ${session.expiresAt})`,
   );
 }
 
-export async function setSessionExpiry(db: Database, sessionId: string, expiresAt: Date) {
+export async function recordSessionUse(
+  db: Database,
+  sessionId: string,
+  { lastUsedAt, expiresAt }: { lastUsedAt: Date; expiresAt: Date },
+) {
   await executeStatement(
     db,
-    sql`UPDATE sessions SET expires_at = ${expiresAt} WHERE id = ${sessionId}`,
+    sql`
+      UPDATE sessions SET last_used_at = ${lastUsedAt}, expires_at = ${expiresAt}
+      WHERE id = ${sessionId}`,
   );
 }
 
-export async function deleteSession(db: Database, sessionId: string): Promise<void> {
-  await executeStatement(db, sql`DELETE FROM sessions WHERE id = ${sessionId}`);
+export async function setDeviceName(db: Database, sessionId: string, deviceName: string) {
+  await executeStatement(
+    db,
+    sql`UPDATE sessions SET device_name = ${deviceName} WHERE id = ${sessionId}`,
+  );
+}
+
+type SessionKey = Pick<Session, "userId" | "sessionId">;
+
+/** Lists `sessionId` first, then the most recently used. */
+export function listSessions(db: Database, { userId, sessionId }: SessionKey, now: Date) {
+  return queryRows<SignedInDevice>(
+    db,
+    sql`
+      SELECT id, device_name AS "deviceName", created_at AS "createdAt",
+        last_used_at AS "lastUsedAt", id = ${sessionId} AS "isCurrent"
+      FROM sessions WHERE user_id = ${userId} AND expires_at > ${now}
+      ORDER BY "isCurrent" DESC, last_used_at DESC, id`,
+  );
+}
+
+/** Returns false when `userId` has no such session. */
+export async function deleteSession(db: Database, { userId, sessionId }: SessionKey) {
+  const rowCount = await executeStatement(
+    db,
+    sql`DELETE FROM sessions WHERE id = ${sessionId} AND user_id = ${userId}`,
+  );
+  return rowCount === 1;
+}
+
+export async function deleteOtherSessions(db: Database, { userId, sessionId }: SessionKey) {
+  await executeStatement(
+    db,
+    sql`DELETE FROM sessions WHERE user_id = ${userId} AND id <> ${sessionId}`,
+  );
+}
+
+export async function deleteUserSessions(db: Database, userId: string) {
+  await executeStatement(db, sql`DELETE FROM sessions WHERE user_id = ${userId}`);
+}
+
+export async function insertDeletedAccountTokens(db: Database, userId: string) {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO deleted_account_tokens (token_hash, expires_at)
+      SELECT token_hash, expires_at FROM sessions WHERE user_id = ${userId}`,
+  );
+}
+
+export function hasDeletedAccountToken(db: Database, tokenHash: Buffer) {
+  return hasRows(db, sql`SELECT 1 FROM deleted_account_tokens WHERE token_hash = ${tokenHash}`);
 }

@@ -1,15 +1,17 @@
 import { createHash, randomBytes } from "node:crypto";
-import { addDays } from "date-fns";
+import { addDays, differenceInMinutes } from "date-fns";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import {
   findSessionByTokenHash,
+  hasDeletedAccountToken,
   insertSession,
-  setSessionExpiry,
+  recordSessionUse,
   type Session,
 } from "./queries.ts";
 
 export const SESSION_LIFETIME_DAYS = 180;
-const MIN_REMAINING_DAYS = 150;
+/** Keeps most requests from writing to their session. */
+const LAST_USE_PRECISION_MINUTES = 10;
 const TOKEN_BYTE_COUNT = 32;
 
 function hashToken(token: string): Buffer {
@@ -41,10 +43,15 @@ export async function findSession(
 ): Promise<Session | null> {
   const now = clock.now();
   const session = await findSessionByTokenHash(db, hashToken(token), now);
-  if (session && new Date(session.expiresAt) < addDays(now, MIN_REMAINING_DAYS)) {
-    await setSessionExpiry(db, session.sessionId, addDays(now, SESSION_LIFETIME_DAYS));
+  if (session && differenceInMinutes(now, session.lastUsedAt) >= LAST_USE_PRECISION_MINUTES) {
+    const expiresAt = addDays(now, SESSION_LIFETIME_DAYS);
+    await recordSessionUse(db, session.sessionId, { lastUsedAt: now, expiresAt });
   }
   return session;
+}
+
+export function isAccountDeleted({ db }: DatabaseContext, token: string): Promise<boolean> {
+  return hasDeletedAccountToken(db, hashToken(token));
 }
 
 /** A guardian's children, or the child record of a paired student. */

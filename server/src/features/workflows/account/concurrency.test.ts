@@ -9,7 +9,8 @@ import { waitForBlockedProcess } from "../../../../test/waitForBlockedProcess.ts
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import { lockChild } from "../../family/children/service.ts";
 import { setLinkedStudent } from "../../family/linking/childLinkQueries.ts";
-import { issuePairingCode, unpairStudent } from "../../family/linking/pairingService.ts";
+import { issuePairingCode } from "../../family/linking/pairingService.ts";
+import { unpairStudent } from "../../family/linking/unpairingService.ts";
 import { grantOwnership } from "../../academy/verification/decisions.ts";
 import { approveVerification } from "../../academy/verification/operatorService.ts";
 import { insertOwner } from "../../academy/verification/ownershipQueries.ts";

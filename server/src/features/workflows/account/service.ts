@@ -1,18 +1,13 @@
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { findChildForUpdate } from "../../family/children/queries.ts";
-import { revokeGuardianAccess } from "../../family/linking/guardianService.ts";
-import { endOwnPairing } from "../../family/linking/pairingService.ts";
+import { removeDeletedGuardian } from "../../family/linking/guardianService.ts";
+import { endOwnPairing } from "../../family/linking/unpairingService.ts";
+import { insertDeletedAccountTokens } from "../../identity/sessions/queries.ts";
 import { resetListing } from "../../academy/listing/resetListing.ts";
 import { refreshPostCounts } from "../../community/posts/countQueries.ts";
 import { deletePostsByAuthor, detachOwnerReplies } from "../../community/posts/queries.ts";
 import { assertKnownNeighborhood } from "../../directory/regions/service.ts";
-import {
-  deleteUser,
-  getUserLinks,
-  lockLinkedChild,
-  transferPrimaryGuardian,
-} from "./deletionQueries.ts";
+import { deleteUser, getUserLinks, lockLinkedChild } from "./deletionQueries.ts";
 import { hasLinkedRecords, lockUser } from "../../identity/users/queries.ts";
 import { updateUser } from "./queries.ts";
 import type { DeletionQuery, ProfileChanges } from "./schemas.ts";
@@ -36,13 +31,12 @@ export async function deleteAccount(context: Context, userId: string, { posts }:
   const { db } = context;
   await lockLinkedChild(db, userId);
   await lockUser(db, userId);
+  await insertDeletedAccountTokens(db, userId);
   const { childIds, linkedChildId, ownedAcademyId } = await getUserLinks(db, userId);
 
   // A fixed lock order prevents a deadlock between two guardians who both delete their accounts.
   for (const childId of childIds.toSorted()) {
-    await findChildForUpdate(db, childId);
-    await transferPrimaryGuardian(db, childId, userId);
-    await revokeGuardianAccess(context, childId, userId);
+    await removeDeletedGuardian(context, childId, userId);
   }
   if (linkedChildId) await endOwnPairing(context, linkedChildId, userId);
 

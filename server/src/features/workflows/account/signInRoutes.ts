@@ -1,6 +1,6 @@
-import { allowAnyone, allowUser } from "../../../http/access.ts";
+import { allowAnyone } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
-import { deleteSession } from "../../identity/sessions/queries.ts";
+import { replacePairedPhone } from "../../family/linking/pairingService.ts";
 import { findOwnedAcademy } from "../../academy/verification/ownershipQueries.ts";
 import { signInResultSchema } from "./schemas.ts";
 import { requestCodeSchema, verifyCodeSchema } from "../../identity/signIn/schemas.ts";
@@ -28,15 +28,8 @@ export const signInRoutes: Route[] = [
     response: signInResultSchema,
     async handle(input, context) {
       const session = await verifySignInCode(context, input.body, input);
+      if (session.role === "student") await replacePairedPhone(context, session.token);
       return { ...session, ownedAcademy: await findOwnedAcademy(context.db, session.userId) };
     },
-  }),
-  defineRoute({
-    operationId: "signOut",
-    summary: "End the session and remove its push token",
-    method: "post",
-    path: "/auth/signout",
-    access: allowUser,
-    handle: ({ actor }, { db }) => deleteSession(db, actor.sessionId),
   }),
 ];

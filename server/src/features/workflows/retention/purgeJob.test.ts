@@ -24,6 +24,7 @@ describe("purgeExpiredRows", () => {
       await claimIdempotencyKey(
         api.db,
         { userId, key: randomUUID(), operationId: "createChild" },
+        Buffer.from("input hash"),
         api.clock.now(),
       );
       api.clock.advanceTime({ days: ageDays });

@@ -1,0 +1,57 @@
+import { eraseQueries, eraseUnusedQueries } from "../cache/eraseQueries";
+import { queryClient } from "../cache/queryClient";
+import { ACCOUNT_SCOPE } from "../cache/queryKeys";
+import { createPersistedStore } from "../state/createPersistedStore";
+import { clearStoredAcademy } from "../state/ownedAcademy";
+import { removeEdits } from "../state/queuedEdits";
+import { useSessionStore, type Session } from "../state/session";
+
+/** The access version under which the signed-in account's data was cached. */
+const cachedAccessStore = createPersistedStore(
+  { name: "cachedAccess", version: 1 },
+  { accessVersion: 0 },
+);
+
+/** Erases what the phone holds of an account whenever one of its accesses or its session ends. */
+export function startAccessSync(): () => void {
+  return useSessionStore.subscribe(({ session, hasExpired, accessVersion }, previousState) => {
+    const previousUserId = previousState.session?.userId;
+    if (previousUserId && previousUserId !== session?.userId) {
+      void handleSignOut(previousUserId);
+    } else if (session && hasExpired && !previousState.hasExpired) {
+      void handleExpiry(session);
+    } else if (session && accessVersion !== null && accessVersion !== previousState.accessVersion) {
+      void handleAccessVersion(session, accessVersion);
+    }
+  });
+}
+
+function handleSignOut(userId: string): Promise<void> {
+  queryClient.removeQueries({ queryKey: [ACCOUNT_SCOPE, userId] });
+  cachedAccessStore.setState({ accessVersion: 0 });
+  return eraseAccountData(userId, eraseUnusedQueries);
+}
+
+/** An adult's open forms keep their data under the sign-in screen, and leaving it signs out. */
+function handleExpiry({ userId, role }: Session): Promise<void> {
+  return eraseAccountData(userId, role === "student" ? eraseQueries : eraseUnusedQueries);
+}
+
+async function handleAccessVersion({ userId }: Session, accessVersion: number): Promise<void> {
+  if (accessVersion === cachedAccessStore.getState().accessVersion) return;
+  await eraseAccountData(userId, eraseQueries);
+  // Stored last, so that the next launch repeats an interrupted erasure.
+  if (useSessionStore.getState().session?.userId === userId) {
+    cachedAccessStore.setState({ accessVersion });
+  }
+}
+
+/** Pending and refused edits stay, because they are the user's own input. */
+async function eraseAccountData(userId: string, eraseCache: typeof eraseQueries): Promise<void> {
+  const startTime = Date.now();
+  clearStoredAcademy(userId);
+  await eraseCache([ACCOUNT_SCOPE, userId]);
+  removeEdits(
+    (edit) => edit.userId === userId && edit.status === "applied" && edit.appliedAt <= startTime,
+  );
+}
