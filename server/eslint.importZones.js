@@ -33,7 +33,7 @@ const FEATURES_BY_DOMAIN = {
     "regions",
   ],
   notifications: [],
-  identity: ["signIn", "idempotency", "codes", "throttles", "sessions", "users"],
+  identity: ["emailChange", "signIn", "idempotency", "codes", "throttles", "sessions", "users"],
 };
 
 function createZones(parentDirectory, directoryNames) {

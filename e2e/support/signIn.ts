@@ -3,7 +3,7 @@ import type { AppDriver } from "./AppDriver";
 import { expect } from "./fixtures";
 import type { ServerDriver } from "./ServerDriver";
 
-interface SignInFixtures {
+export interface SignInFixtures {
   app: AppDriver;
   server: ServerDriver;
   t: TFunction;

@@ -5,6 +5,7 @@ import { sessionRoutes } from "./features/workflows/account/sessionRoutes.ts";
 import { signInRoutes } from "./features/workflows/account/signInRoutes.ts";
 import { childRoutes } from "./features/family/children/routes.ts";
 import { comparisonRoutes } from "./features/directory/comparisons/routes.ts";
+import { emailChangeRoutes } from "./features/identity/emailChange/routes.ts";
 import { enrollmentRoutes } from "./features/family/enrollments/routes.ts";
 import { entranceRoutes } from "./features/academy/entrance/routes.ts";
 import { favoriteRoutes } from "./features/directory/favorites/routes.ts";
@@ -40,6 +41,7 @@ export const routes: Route[] = [
   ...attendanceRoutes,
   ...childRoutes,
   ...comparisonRoutes,
+  ...emailChangeRoutes,
   ...enrollmentRoutes,
   ...entranceRoutes,
   ...favoriteRoutes,

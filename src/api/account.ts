@@ -1,12 +1,13 @@
+import { getInstallationId } from "../state/installation";
 import { callApi, type RequestOptions } from "./client";
 import type { RequestBody, RequestQuery } from "./types";
 
 export function requestSignInCode(email: string) {
-  return callApi("requestSignInCode", { body: { email } });
+  return callApi("requestSignInCode", { body: { email, installationId: getInstallationId() } });
 }
 
 export function verifySignInCode(body: RequestBody<"verifySignInCode">) {
-  return callApi("verifySignInCode", { body });
+  return callApi("verifySignInCode", { body: { ...body, installationId: getInstallationId() } });
 }
 
 export function revokeToken(token: string) {

@@ -17,6 +17,7 @@ export type TabParamList = {
 
 type AccountParamList = {
   AcceptGuardianInvite: undefined;
+  ChangeEmail: undefined;
   Credits: undefined;
   DeleteAccount: undefined;
   Favorites: undefined;

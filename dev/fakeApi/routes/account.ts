@@ -24,6 +24,10 @@ export function createAccountRoutes() {
       role: profile.role,
       ownedAcademy: null,
     }),
+    requestEmailChangeCodes: () => undefined,
+    changeEmail({ body }) {
+      profile.email = body.newEmail;
+    },
     signOut: () => undefined,
     deleteAccount: () => undefined,
     getProfile: () => profile,

@@ -4,6 +4,7 @@ import { z } from "zod";
 import { isTransientDatabaseError } from "../db/transientError.ts";
 import { ApiError } from "../errors/ApiError.ts";
 import { errorCatalog } from "../errors/catalog.ts";
+import { formatErrorMessage } from "../errors/formatErrorMessage.ts";
 import { getRequestLanguage } from "./language.ts";
 
 const TRANSIENT_ERROR_RETRY_AFTER_S = 5;
@@ -40,12 +41,13 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       next(error);
       return;
     }
-    const { code, message: detail, options } = convertToApiError(error);
+    const apiError = convertToApiError(error);
+    const { code, message: detail, options } = apiError;
     const definition = errorCatalog[code];
     if (definition.status >= 500) logger.error({ err: error }, "request failed");
     if (options.retryAfterSeconds) response.setHeader("Retry-After", options.retryAfterSeconds);
 
-    const message = definition[getRequestLanguage(request)];
+    const message = formatErrorMessage(apiError, getRequestLanguage(request));
     response.status(definition.status).json({ code, detail, message, fields: options.fields });
   };
 }

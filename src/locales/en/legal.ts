@@ -51,7 +51,7 @@ export const legal: Translation<typeof ko.legal> = {
     sections: {
       collection: {
         title: "What we collect and why",
-        body: "• Sign-in: email, name or nickname, role and language\n• Optional: your and your child's phone numbers, and neighborhood\n• Family: children's names and grades, enrollments, fees, alarms and consent records\n• Academies: inquiries, rosters, attendance, payments, scores and reports\n• Director verification: business number, representative and opening date\n• Use of the app: favorites, comparison, posts, push token, device name and access logs\nYou may refuse, and can then still search and compare.",
+        body: "• Sign-in: email, name or nickname, role and language\n• Optional: your and your child's phone numbers, and neighborhood\n• Family: children's names and grades, enrollments, fees, alarms and consent records\n• Academies: inquiries, rosters, attendance, payments, scores and reports\n• Director verification: business number, representative and opening date\n• Use of the app: favorites, comparison, posts, push token, device name, a random installation ID and access logs\nYou may refuse, and can then still search and compare.",
       },
       retention: {
         title: "Retention and erasure",
@@ -63,7 +63,7 @@ export const legal: Translation<typeof ko.legal> = {
       },
       processors: {
         title: "Outside services and transfers abroad",
-        body: "Our mail server receives your address to deliver sign-in codes, and the National Tax Service receives a director's business details for verification. If you turn pushes on, Apple or Google in the United States receives the push token and the text of each push. Notifications also appear in the app without pushes.",
+        body: "Our mail server receives your address to deliver codes and any alarm that we could not push, and the National Tax Service receives a director's business details for verification. If you turn pushes on, Apple or Google in the United States receives the push token and the text of each push. Notifications also appear in the app without pushes.",
       },
       children: {
         title: "Children under 14",

@@ -28,7 +28,7 @@ export const signIn: Translation<typeof ko.signIn> = {
     changeEmail: "Change address",
     resend: "Resend code",
     resendIn: "Resend in {{count}} s",
-    help: "The code works for 10 minutes. If you don't see the email, check your spam folder.",
+    help: "A code works for 10 minutes, even after a resend. If you don't see the email, check your spam folder.",
   },
   profile: {
     title: "Nice to meet you",

@@ -7,6 +7,7 @@ export { community } from "./community";
 export { compare } from "./compare";
 export { domain } from "./domain";
 export { editQueue } from "./editQueue";
+export { emailChange } from "./emailChange";
 export { entrance } from "./entrance";
 export { family } from "./family";
 export { favorites } from "./favorites";

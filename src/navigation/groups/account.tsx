@@ -1,4 +1,5 @@
 import { AcceptGuardianInviteScreen } from "../../screens/AcceptGuardianInvite";
+import { ChangeEmailScreen } from "../../screens/ChangeEmail";
 import { CreditsScreen } from "../../screens/Credits";
 import { DeleteAccountScreen } from "../../screens/DeleteAccount";
 import { FavoritesScreen } from "../../screens/Favorites";
@@ -12,6 +13,7 @@ import { Stack } from "../Stack";
 export const accountScreens = (
   <Stack.Group>
     <Stack.Screen name="AcceptGuardianInvite" component={AcceptGuardianInviteScreen} />
+    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="Favorites" component={FavoritesScreen} />

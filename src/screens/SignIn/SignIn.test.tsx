@@ -9,6 +9,7 @@ import {
   testEnvironment,
 } from "../../../test/testEnvironment";
 import { queryClient } from "../../cache/queryClient";
+import { getInstallationId } from "../../state/installation";
 import { getValidSession } from "../../state/session";
 import { MyAcademyScreen } from "../MyAcademy";
 import { SignInScreen } from ".";
@@ -38,6 +39,24 @@ it("offers Try again with the address kept when the server is unavailable", asyn
   expect(screen.getByLabelText("Email address")).toHaveDisplayValue("mom@example.com");
 });
 
+it("shows the wait of a rate limit", async () => {
+  refuseOperation("requestSignInCode", 429, "rateLimited", "Try again in 15 minutes.");
+
+  await submitEmail();
+
+  expect(await screen.findByText("Try again in 15 minutes.")).toBeOnTheScreen();
+});
+
+it("requests the code for this installation", async () => {
+  await submitEmail();
+
+  await waitFor(() =>
+    expect(listRequestBodies("requestSignInCode")).toMatchObject([
+      { installationId: getInstallationId() },
+    ]),
+  );
+});
+
 it("shows a countdown in place of the resend button", async () => {
   await submitEmail();
 
@@ -54,7 +73,7 @@ it.each(["012 345", "It works for 10 minutes. 012345"])(
 
     await waitFor(() =>
       expect(listRequestBodies("verifySignInCode")).toEqual([
-        { email: "mom@example.com", code: "012345" },
+        { email: "mom@example.com", code: "012345", installationId: getInstallationId() },
       ]),
     );
   },

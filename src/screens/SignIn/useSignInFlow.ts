@@ -1,4 +1,3 @@
-import { addSeconds } from "date-fns/addSeconds";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { hasErrorCode } from "../../api/errors";
@@ -9,8 +8,6 @@ import { normalizeEmail } from "../../utils/account/signIn";
 
 export const SIGN_IN_STEPS = ["email", "code", "profile"] as const;
 export type SignInStep = (typeof SIGN_IN_STEPS)[number];
-
-const RESEND_DELAY_SECONDS = 60;
 
 interface SignInValues {
   email: string;
@@ -39,7 +36,7 @@ export function useSignInFlow(onSignedIn: () => void) {
   });
   const [step, setStep] = useState<SignInStep>("email");
   const [requestError, setRequestError] = useState<unknown>(null);
-  const [resendAllowedAt, setResendAllowedAt] = useState(() => new Date());
+  const [codeSentAt, setCodeSentAt] = useState(() => new Date());
   const codeRequest = useRequestSignInCode();
   const verification = useVerifySignInCode();
 
@@ -55,13 +52,13 @@ export function useSignInFlow(onSignedIn: () => void) {
   }
 
   async function requestCode() {
-    await codeRequest.mutateAsync(normalizeEmail(getValues("email")));
-    setResendAllowedAt(addSeconds(new Date(), RESEND_DELAY_SECONDS));
-    showStep("code");
-  }
-
-  function submitEmail() {
-    return requestCode().catch(setRequestError);
+    try {
+      await codeRequest.mutateAsync(normalizeEmail(getValues("email")));
+      setCodeSentAt(new Date());
+      showStep("code");
+    } catch (error) {
+      setRequestError(error);
+    }
   }
 
   async function verifyCode({ email, code, role, displayName }: SignInValues) {
@@ -81,13 +78,13 @@ export function useSignInFlow(onSignedIn: () => void) {
     }
   }
 
-  const submission = useAction(handleSubmit(step === "email" ? submitEmail : verifyCode));
+  const submission = useAction(handleSubmit(step === "email" ? requestCode : verifyCode));
   return {
     control,
     step,
     requestError,
     hasFieldErrors: Object.keys(formState.errors).length > 0,
-    resendAllowedAt,
+    codeSentAt,
     requestCode,
     submitStep: submission.runAction,
     isSubmitting: submission.isRunning,

@@ -10,6 +10,10 @@ export function isValidEmail(text: string): boolean {
   return EMAIL_PATTERN.test(normalizeEmail(text));
 }
 
+export function isCompleteCode(code: string): boolean {
+  return code.length === SIGN_IN_CODE_LENGTH;
+}
+
 /** Returns the digits of a partly typed code, or the code inside a pasted mail. */
 export function extractSignInCode(text: string): string {
   return /\b\d{6}\b/.exec(text)?.[0] ?? text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);

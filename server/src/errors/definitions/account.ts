@@ -1,8 +1,8 @@
 export const accountErrors = {
   invalidSignInCode: {
     status: 401,
-    ko: "인증번호가 맞지 않아요. 가장 최근에 받은 메일을 확인해 주세요.",
-    en: "That code isn't right. Check the most recent email.",
+    ko: "인증번호가 맞지 않아요. 메일에 적힌 번호를 다시 확인해 주세요.",
+    en: "That code isn't right. Check the email and try again.",
   },
   expiredSignInCode: {
     status: 401,
@@ -18,6 +18,11 @@ export const accountErrors = {
     status: 503,
     ko: "메일을 보내지 못했어요. 주소를 확인하고 다시 시도해 주세요.",
     en: "We couldn't send the email. Check the address and try again.",
+  },
+  emailInUse: {
+    status: 422,
+    ko: "이미 가입된 주소예요. 다른 주소를 입력해 주세요.",
+    en: "An account already uses that address. Enter another one.",
   },
   roleInUse: {
     status: 422,

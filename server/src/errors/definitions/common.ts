@@ -41,8 +41,8 @@ export const commonErrors = {
   },
   rateLimited: {
     status: 429,
-    ko: "요청이 너무 많아요. 잠시 후 다시 시도해 주세요.",
-    en: "Too many requests. Try again in a moment.",
+    ko: "요청이 너무 많아요. {wait} 뒤에 다시 시도해 주세요.",
+    en: "Too many requests. Try again in {wait}.",
   },
   internalError: {
     status: 500,

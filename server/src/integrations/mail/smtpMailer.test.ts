@@ -3,7 +3,7 @@ import { SMTPServer } from "smtp-server";
 import { expect, it, onTestFinished } from "vitest";
 import { listenOnLoopback } from "../../../test/listenOnLoopback.ts";
 import { createSignInMail } from "../../features/identity/signIn/signInMail.ts";
-import { createSmtpMailer } from "./smtpMailer.ts";
+import { createSmtpMailer, createTransportUrl } from "./smtpMailer.ts";
 
 async function startLoopbackServer(options = {}) {
   const receivedMails = [];
@@ -51,6 +51,15 @@ it("rejects when the server refuses the recipient", async () => {
   });
 
   await expect(createSmtpMailer(settings).send(mail)).rejects.toThrow("Unknown mailbox");
+});
+
+it("rejects a server without STARTTLS under the options of a remote host", async () => {
+  const { settings } = await startLoopbackServer();
+  const remoteOptions = new URL(createTransportUrl("smtp://smtp.example.com", 1000)).search;
+
+  const mailer = createSmtpMailer({ ...settings, SMTP_URL: settings.SMTP_URL + remoteOptions });
+
+  await expect(mailer.send(mail)).rejects.toMatchObject({ code: "ETLS" });
 });
 
 it("times out when the server sends no greeting", async () => {

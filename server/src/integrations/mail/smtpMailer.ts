@@ -5,21 +5,28 @@ import type { Mailer } from "./Mailer.ts";
 /** Applies to each step of a delivery, so a stalled server fails before the app's 10 s timeout. */
 const DEFAULT_TIMEOUT_MS = 6000;
 
+const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
+
 export const smtpSettingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes("@"),
 });
 
+/** nodemailer reads the options of a connection URL from its query. */
+export function createTransportUrl(smtpUrl: string, timeoutMs: number): string {
+  const url = new URL(smtpUrl);
+  for (const option of ["dnsTimeout", "connectionTimeout", "greetingTimeout", "socketTimeout"]) {
+    url.searchParams.set(option, String(timeoutMs));
+  }
+  if (!LOOPBACK_HOSTNAMES.includes(url.hostname)) url.searchParams.set("requireTLS", "true");
+  return url.href;
+}
+
 export function createSmtpMailer(
   settings: z.output<typeof smtpSettingsSchema>,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): Mailer {
-  // nodemailer reads the options of a connection URL from its query.
-  const url = new URL(settings.SMTP_URL);
-  for (const option of ["dnsTimeout", "connectionTimeout", "greetingTimeout", "socketTimeout"]) {
-    url.searchParams.set(option, String(timeoutMs));
-  }
-  const transport = nodemailer.createTransport(url.href);
+  const transport = nodemailer.createTransport(createTransportUrl(settings.SMTP_URL, timeoutMs));
 
   return {
     async send(mail) {

@@ -12,7 +12,7 @@ export default {
     async createRequest(_scenario, api) {
       const email = "mom@example.com";
       await createUser(api, { email });
-      await sendSignInCode(api, email, { clientAddress: "127.0.0.1", language: "ko" });
+      await sendSignInCode(api, { email }, { clientAddress: "127.0.0.1", language: "ko" });
       return { body: { email, code: api.mailer.findLastSignInCode(email) } };
     },
   },

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { ProfileSheet } from "../../../components/account/ProfileSheet";
@@ -17,6 +18,7 @@ import { formatPhone } from "../../../utils/phone";
 
 export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const saveChanges = useSaveProfile();
   const profileSheet = useSheet();
   const roleSheet = useSheet();
@@ -47,7 +49,12 @@ export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
       </Card>
       <Card variant="list">
         {email !== null && (
-          <SettingsRow icon="mail" title={t("signIn.email.label")} caption={email} />
+          <SettingsRow
+            icon="mail"
+            title={t("signIn.email.label")}
+            caption={email}
+            onPress={() => navigation.navigate("ChangeEmail")}
+          />
         )}
         <SettingsRow
           {...ROLE_TILES[profile.role]}

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { fieldLimits } from "../../../api/fieldLimits";
+import { EmailField } from "../../../components/account/EmailField";
 import { StepHeading } from "../../../components/account/StepHeading";
 import { FormField } from "../../../components/forms/FormField";
-import { TextField } from "../../../components/forms/TextField";
 import { SafetyTools } from "../../../components/safety/SafetyTools";
 import { Banner } from "../../../components/ui/Banner";
 import { Card } from "../../../components/ui/Card";
@@ -38,17 +37,9 @@ export function EmailStep({ flow }: { flow: SignInFlow }) {
           validate={(email) => (isValidEmail(email) ? undefined : t("signIn.email.invalid"))}
         >
           {(field) => (
-            <TextField
+            <EmailField
               label={t("signIn.email.label")}
               hint={t("signIn.email.hint")}
-              icon="mail-outline"
-              placeholder="name@example.com"
-              inputMode="email"
-              autoComplete="email"
-              autoCapitalize="none"
-              autoCorrect={false}
-              enterKeyHint="send"
-              maxLength={fieldLimits.requestSignInCode.email}
               onSubmitEditing={flow.submitStep}
               {...field}
             />

@@ -2,19 +2,28 @@ import { z } from "zod";
 import { roleSchema } from "../../../domain/enums.ts";
 import { displayNameSchema } from "../users/schemas.ts";
 
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+
+export const mailCodeSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/);
+
 export const requestCodeSchema = z.object({
-  email: z.string().trim().toLowerCase().max(254).check(z.email()),
+  email: emailSchema,
+  installationId: z
+    .uuid()
+    .optional()
+    .describe("A secret that the app keeps. A code works only with the value that requested it."),
 });
+export type CodeRequest = z.output<typeof requestCodeSchema>;
 
 const newProfileSchema = z
   .object({ role: roleSchema, displayName: displayNameSchema, hasAcceptedTerms: z.literal(true) })
   .meta({ id: "NewProfile" });
 
 export const verifyCodeSchema = requestCodeSchema.extend({
-  code: z
-    .string()
-    .trim()
-    .regex(/^\d{6}$/),
+  code: mailCodeSchema,
   profile: newProfileSchema
     .optional()
     .describe("Send the same code again with this field after a profileRequired error."),

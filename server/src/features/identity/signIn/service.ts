@@ -1,5 +1,3 @@
-import { randomInt, timingSafeEqual } from "node:crypto";
-import { addMinutes } from "date-fns";
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import type { Language } from "../../../domain/enums.ts";
@@ -8,15 +6,15 @@ import { ApiError } from "../../../errors/ApiError.ts";
 import { findUserByEmail, insertUser } from "../users/queries.ts";
 import { createKeyedHash } from "../../../keyedHash.ts";
 import { createSession } from "../sessions/service.ts";
-import { consumeThrottle } from "../throttles/service.ts";
-import { SIGN_IN_THROTTLES, CODE_LIFETIME_MINUTES, MAX_ATTEMPT_COUNT } from "./limits.ts";
 import {
-  deleteSignInCode,
-  findSignInCodeForUpdate,
-  recordFailedAttempt,
-  replaceSignInCode,
-} from "./queries.ts";
-import type { CodeVerification, IssuedSession } from "./schemas.ts";
+  listGuessAllowances,
+  listMailAllowances,
+  MAX_ATTEMPT_COUNT,
+  type Requester,
+} from "./limits.ts";
+import { checkMailCode, revokeMailCodes, sendMailCode } from "./mailCodes.ts";
+import { insertKnownInstallation, isKnownInstallation } from "./queries.ts";
+import type { CodeRequest, CodeVerification, IssuedSession } from "./schemas.ts";
 import { createSignInMail } from "./signInMail.ts";
 
 export interface Client {
@@ -24,32 +22,41 @@ export interface Client {
   language: Language;
 }
 
-function hashEmail(context: Context, email: string): Buffer {
-  return createKeyedHash(context, "signInEmail", email);
+/** Codes are kept for each installation, so a stranger's requests and guesses affect no others. */
+function getCodeScope({ email, installationId }: CodeRequest): string {
+  return installationId ? `${email} ${installationId}` : email;
 }
 
-function hashSignInCode(context: Context, email: string, code: string): Buffer {
-  return createKeyedHash(context, "signInCode", `${email}:${code}`);
+function hashInstallationId(context: Context, installationId: string): Buffer {
+  return createKeyedHash(context, "installationId", installationId);
 }
 
-/** Never reads the users table, so neither the reply nor its timing reveals an account. */
-export async function sendSignInCode(context: Context, email: string, client: Client) {
-  await consumeThrottle(context, SIGN_IN_THROTTLES.requestsByClient, client.clientAddress);
-  await consumeThrottle(context, SIGN_IN_THROTTLES.requestsByEmail, email);
-  await consumeThrottle(context, SIGN_IN_THROTTLES.dailyRequestsByEmail, email);
+async function identifyRequester(
+  context: Context,
+  { email, installationId }: CodeRequest,
+  { clientAddress }: Client,
+): Promise<Requester> {
+  const isKnown =
+    installationId !== undefined &&
+    (await isKnownInstallation(context.db, email, hashInstallationId(context, installationId)));
+  return { email, clientAddress, knownInstallationId: isKnown ? installationId : null };
+}
 
-  const code = String(randomInt(1_000_000)).padStart(6, "0");
-  const codeHash = hashSignInCode(context, email, code);
-  const expiresAt = addMinutes(context.clock.now(), CODE_LIFETIME_MINUTES);
-  await replaceSignInCode(context.db, hashEmail(context, email), codeHash, expiresAt);
+async function recordInstallation(
+  context: Context,
+  userId: string,
+  { installationId }: CodeRequest,
+) {
+  if (!installationId) return;
+  await insertKnownInstallation(context.db, userId, hashInstallationId(context, installationId));
+}
 
-  try {
-    await context.mailer.send(createSignInMail(email, code, client.language));
-  } catch (error) {
-    const reason = String(error).replaceAll(email, "[email]");
-    context.logger.error({ reason }, "sign-in mail was not sent");
-    throw new ApiError("mailNotSent", "the SMTP server did not accept the mail");
-  }
+/** Does the same work for an address with and without an account, so the reply reveals neither. */
+export async function sendSignInCode(context: Context, request: CodeRequest, client: Client) {
+  const allowances = listMailAllowances(await identifyRequester(context, request, client));
+  await sendMailCode(context, { scope: getCodeScope(request), allowances }, (code) =>
+    createSignInMail(request.email, code, client.language),
+  );
 }
 
 export async function verifySignInCode(
@@ -57,12 +64,11 @@ export async function verifySignInCode(
   verification: CodeVerification,
   client: Client,
 ): Promise<IssuedSession> {
-  await consumeThrottle(context, SIGN_IN_THROTTLES.attemptsByClient, client.clientAddress);
-
   // A wrong code is refused after the commit, which keeps its attempt counted.
   const session = await runWithTransactionContext(context, async (transactionContext) => {
-    if (!(await consumeSignInCode(transactionContext, verification))) return null;
+    if (!(await consumeSignInCode(transactionContext, verification, client))) return null;
     const user = await findOrCreateUser(transactionContext, verification, client.language);
+    await recordInstallation(transactionContext, user.id, verification);
     return {
       token: await createSession(transactionContext, user.id),
       userId: user.id,
@@ -73,21 +79,20 @@ export async function verifySignInCode(
   return session;
 }
 
-/** Returns whether `code` matched. The row lock makes concurrent attempts count one by one. */
-async function consumeSignInCode(context: Context, { email, code }: CodeVerification) {
-  const emailHash = hashEmail(context, email);
-  const storedCode = await findSignInCodeForUpdate(context.db, emailHash, context.clock.now());
-  if (!storedCode || storedCode.failedAttemptCount >= MAX_ATTEMPT_COUNT) {
+/** Returns whether `code` matched. */
+async function consumeSignInCode(context: Context, verification: CodeVerification, client: Client) {
+  const scope = getCodeScope(verification);
+  const allowances = listGuessAllowances(await identifyRequester(context, verification, client));
+  const result = await checkMailCode(context, { scope, code: verification.code, allowances });
+  if (result === "expired") {
     throw new ApiError(
       "expiredSignInCode",
       `code is expired, used, or past ${MAX_ATTEMPT_COUNT} attempts`,
     );
   }
 
-  const isMatch = timingSafeEqual(storedCode.codeHash, hashSignInCode(context, email, code));
-  if (isMatch) await deleteSignInCode(context.db, emailHash);
-  else await recordFailedAttempt(context.db, emailHash);
-  return isMatch;
+  if (result === "matched") await revokeMailCodes(context, scope);
+  return result === "matched";
 }
 
 async function findOrCreateUser(

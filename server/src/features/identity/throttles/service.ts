@@ -1,8 +1,8 @@
-import { add, differenceInSeconds, type Duration } from "date-fns";
+import { add, differenceInSeconds, max, type Duration } from "date-fns";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { createKeyedHash } from "../../../keyedHash.ts";
-import { incrementUseCount } from "./queries.ts";
+import { decrementUseCount, incrementUseCount } from "./queries.ts";
 
 /** A limit that all server processes share, measured with the injected clock. */
 export interface Throttle {
@@ -11,21 +11,49 @@ export interface Throttle {
   window: Duration;
 }
 
+/** One subject's count under a throttle. */
+export interface Allowance {
+  throttle: Throttle;
+  subject: string;
+}
+
+function hashAllowance(context: Context, { throttle, subject }: Allowance): Buffer {
+  return createKeyedHash(context, `throttle.${throttle.name}`, subject);
+}
+
+/**
+ * Adds `useCount` to each allowance, and throws `rateLimited` with the longest wait among those
+ * that it exceeds. Inside a transaction, the rollback leaves a refused request uncounted.
+ */
+export async function consumeAllowances(context: Context, allowances: Allowance[], useCount = 1) {
+  const now = context.clock.now();
+  const exceededWindows = [];
+  for (const allowance of allowances) {
+    const { name, maxUseCount, window } = allowance.throttle;
+    const times = { now, nextExpiresAt: add(now, window) };
+    const keyHash = hashAllowance(context, allowance);
+    const usage = await incrementUseCount(context.db, keyHash, useCount, times);
+    if (usage.useCount > maxUseCount) exceededWindows.push({ name, expiresAt: usage.expiresAt });
+  }
+  if (exceededWindows.length === 0) return;
+
+  const names = exceededWindows.map(({ name }) => name).join(", ");
+  const retryAt = max(exceededWindows.map(({ expiresAt }) => expiresAt));
+  throw new ApiError("rateLimited", `maxUseCount exceeded for throttle ${names}`, {
+    retryAfterSeconds: differenceInSeconds(retryAt, now, { roundingMethod: "ceil" }),
+  });
+}
+
+export async function refundAllowances(context: Context, allowances: Allowance[], useCount = 1) {
+  for (const allowance of allowances) {
+    await decrementUseCount(context.db, hashAllowance(context, allowance), useCount);
+  }
+}
+
 /**
  * Counts one use by `subject`, and throws `rateLimited` past `maxUseCount`. A rollback would undo
  * the count, so call this outside a transaction.
  */
-export async function consumeThrottle(
-  context: Context,
-  { name, maxUseCount, window }: Throttle,
-  subject: string,
-): Promise<void> {
-  const now = context.clock.now();
-  const keyHash = createKeyedHash(context, `throttle.${name}`, subject);
-  const usage = await incrementUseCount(context.db, keyHash, now, add(now, window));
-  if (usage.useCount <= maxUseCount) return;
-
-  throw new ApiError("rateLimited", `throttle ${name} allows ${maxUseCount} uses in its window`, {
-    retryAfterSeconds: differenceInSeconds(usage.expiresAt, now, { roundingMethod: "ceil" }),
-  });
+export function consumeThrottle(context: Context, throttle: Throttle, subject: string) {
+  return consumeAllowances(context, [{ throttle, subject }]);
 }

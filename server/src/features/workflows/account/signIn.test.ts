@@ -68,10 +68,10 @@ describe("POST /auth/request-code", () => {
     expect((await postCodeRequest()).status).toBe(204);
   });
 
-  it("throttles a client that uses many addresses", async () => {
-    await sendConcurrently(SIGN_IN_THROTTLES.requestsByClient.maxUseCount, (index) =>
-      postCodeRequest(`${index}@example.com`),
-    );
+  it("throttles a client that uses many addresses", { timeout: 60_000 }, async () => {
+    for (let index = 0; index < SIGN_IN_THROTTLES.mailsByClient.maxUseCount; index++) {
+      await requestCode(`${index}@example.com`);
+    }
 
     const response = await postCodeRequest();
 

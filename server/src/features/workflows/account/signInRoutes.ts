@@ -15,7 +15,7 @@ export const signInRoutes: Route[] = [
     access: allowAnyone,
     isTransactional: false,
     body: requestCodeSchema,
-    handle: (input, context) => sendSignInCode(context, input.body.email, input),
+    handle: (input, context) => sendSignInCode(context, input.body, input),
   }),
   defineRoute({
     operationId: "verifySignInCode",

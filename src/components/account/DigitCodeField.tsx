@@ -1,27 +1,29 @@
 import { useState, type Ref } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-import { Field, type FieldProps } from "../../../components/forms/Field";
-import { Row } from "../../../components/ui/Flex";
-import { Text } from "../../../components/ui/Text";
-import { DASHED_BORDER, RADIUS } from "../../../constants/theme";
-import { createStylesHook } from "../../../hooks/createStylesHook";
-import { useThemeScheme } from "../../../hooks/useColors";
-import { extractSignInCode, SIGN_IN_CODE_LENGTH } from "../../../utils/account/signIn";
+import { Field, type FieldProps } from "../forms/Field";
+import { Row } from "../ui/Flex";
+import { Text } from "../ui/Text";
+import { DASHED_BORDER, RADIUS } from "../../constants/theme";
+import { createStylesHook } from "../../hooks/createStylesHook";
+import { useThemeScheme } from "../../hooks/useColors";
+import { extractSignInCode, SIGN_IN_CODE_LENGTH } from "../../utils/account/signIn";
 
 /** One invisible input covers the six boxes, so paste and autofill work as in any field. */
 export function DigitCodeField({
   label,
+  hint,
   error,
   value,
   onChange,
+  autoFocus = true,
   ref,
-}: FieldProps<string> & { ref: Ref<TextInput> }) {
+}: FieldProps<string> & { autoFocus?: boolean; ref: Ref<TextInput> }) {
   const styles = useStyles();
   const scheme = useThemeScheme();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Field label={label} error={error}>
+    <Field label={label} hint={hint} error={error}>
       <View>
         <Row aria-hidden gap="sm">
           {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
@@ -36,7 +38,7 @@ export function DigitCodeField({
         <TextInput
           ref={ref}
           aria-label={label}
-          autoFocus
+          autoFocus={autoFocus}
           caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
