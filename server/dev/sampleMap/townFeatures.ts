@@ -7,7 +7,6 @@ import {
   createPolygon,
   listCorners,
   listLinePoints,
-  listRadialPoints,
   TILE_ZOOM,
   type MapFeature,
 } from "./features.ts";

@@ -4,6 +4,9 @@ import { Text } from "../../../components/ui/Text";
 import { DASHED_BORDER, RADIUS, SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
 
+/** Longer text, such as "약 21.7시간", needs the whole width of a narrow column. */
+const MAX_TEXT_LENGTH_WITH_ICON = 5;
+
 export function EditPill({ text }: { text: string }) {
   const styles = useStyles();
   return (
@@ -11,7 +14,9 @@ export function EditPill({ text }: { text: string }) {
       <Text variant="tag" color="primaryText" align="center" style={styles.text}>
         {text}
       </Text>
-      <Icon name="pencil" size={11} color="primaryText" />
+      {text.length <= MAX_TEXT_LENGTH_WITH_ICON && (
+        <Icon name="pencil" size={11} color="primaryText" />
+      )}
     </Row>
   );
 }
@@ -25,7 +30,7 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: 88,
     minHeight: 32,
     gap: 2,
-    paddingHorizontal: 3,
+    paddingHorizontal: 2,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.card,
     borderColor: colors.primary,
