@@ -2,7 +2,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormField } from "../../../components/forms/FormField";
 import { MoneyField } from "../../../components/forms/MoneyField";
-import { validateAmount, validateHours } from "../../../components/forms/validators";
+import { validateFee, validateHours } from "../../../components/forms/validators";
 import { updateComparisonEntry } from "../../../state/comparison";
 import { parseHours } from "../../../utils/directory/courses";
 import { formatMoney } from "../../../utils/money";
@@ -36,7 +36,7 @@ export function QuotedFeeSheet({ isOpen, onClose, column }: ColumnSheetProps) {
   }
 
   const validateQuotedFee = (feeKRW: number) =>
-    feeKRW === 0 ? t("forms.invalidAmount") : validateAmount(feeKRW);
+    feeKRW === 0 ? t("forms.invalidAmount") : validateFee(feeKRW);
   const removeQuote = () => saveQuote({ quotedFeeKRW: null, coveredHours: "" });
 
   return (
