@@ -1,6 +1,12 @@
 import which from "which";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell is first because it opens a page with half the CPU time. */
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 export function findChromiumPath(): string {
   const candidates = EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true }));
