@@ -112,8 +112,8 @@ test("an approved study room is published without its unit number", async ({
 
   await server.postDevRoute("/verification-decisions", { userId: user.id, decision: "approve" });
 
-  const { academy } = await server.callApi(user, "getOwnership", {});
-  await app.openScreen("AcademyDetail", { academyId: academy.id });
+  const { memberships } = await server.callApi(user, "listMemberships", {});
+  await app.openScreen("AcademyDetail", { academyId: memberships[0].academy.id });
   await expect(
     page.getByText("서울특별시 강남구 삼성로 212", { exact: true }).first(),
   ).toBeVisible();

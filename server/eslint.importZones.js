@@ -3,10 +3,11 @@
  * after it, so there is no cycle. A feature that is not listed cannot be imported inside its domain.
  */
 const FEATURES_BY_DOMAIN = {
-  workflows: ["account", "health", "retention", "support"],
+  workflows: ["account", "childDeletion", "health", "retention", "revocation", "support"],
   community: ["moderation", "questions", "reviews", "posts", "blocks"],
   academy: [
     "verification",
+    "closing",
     "pricePosition",
     "listing",
     "inquiries",
@@ -21,6 +22,9 @@ const FEATURES_BY_DOMAIN = {
     "attendance",
     "entrance",
     "rosterEntries",
+    "members",
+    "accounts",
+    "postCounts",
   ],
   family: ["safety", "household", "enrollments", "linking", "children", "accessChanges"],
   directory: [

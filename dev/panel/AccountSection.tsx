@@ -3,11 +3,14 @@ import { setSession, useSession, type Session } from "../../src/state/session";
 import { devServer } from "../apiConnection";
 import { PanelSection } from "./PanelSection";
 
-async function signInAsSampleUser(role: Session["role"]): Promise<void> {
-  const { data } = await devServer.post<{ id: string; token: string }>("/sample-sessions", {
-    role,
-  });
-  setSession({ token: data.token, userId: data.id, role });
+const STAFF_ROLES = ["manager", "instructor"];
+
+async function signInAsSampleUser(role: string): Promise<void> {
+  const { data } = await devServer.post<{ id: string; token: string; role: Session["role"] }>(
+    "/sample-sessions",
+    { role },
+  );
+  setSession({ token: data.token, userId: data.id, role: data.role });
 }
 
 export function AccountSection() {
@@ -17,6 +20,12 @@ export function AccountSection() {
     isActive: session?.role === role,
     onPress: () => signInAsSampleUser(role),
   }));
+  const staffButtons = STAFF_ROLES.map((role) => ({
+    label: role,
+    onPress: () => signInAsSampleUser(role),
+  }));
   const guestButton = { label: "guest", isActive: !session, onPress: () => setSession(null) };
-  return <PanelSection title="Sample account" buttons={[guestButton, ...roleButtons]} />;
+  return (
+    <PanelSection title="Sample account" buttons={[guestButton, ...roleButtons, ...staffButtons]} />
+  );
 }

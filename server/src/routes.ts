@@ -3,6 +3,7 @@ import { accountRoutes } from "./features/workflows/account/routes.ts";
 import { attendanceRoutes } from "./features/academy/attendance/routes.ts";
 import { sessionRoutes } from "./features/workflows/account/sessionRoutes.ts";
 import { signInRoutes } from "./features/workflows/account/signInRoutes.ts";
+import { childDeletionRoutes } from "./features/workflows/childDeletion/routes.ts";
 import { childRoutes } from "./features/family/children/routes.ts";
 import { comparisonRoutes } from "./features/directory/comparisons/routes.ts";
 import { emailChangeRoutes } from "./features/identity/emailChange/routes.ts";
@@ -40,6 +41,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...attendanceRoutes,
   ...childRoutes,
+  ...childDeletionRoutes,
   ...comparisonRoutes,
   ...emailChangeRoutes,
   ...enrollmentRoutes,

@@ -28,8 +28,8 @@ export async function createApplicant(api: TestApi) {
         .as(user)
         .put("/me/verification")
         .send({ businessNo: TEST_BUSINESS_NUMBERS.matching, ...TEST_REPRESENTATIVE, ...fields }),
-    async getOwnership(): Promise<unknown> {
-      const response = await api.as(user).get("/me/ownership").expect(200);
+    async listMemberships(): Promise<unknown> {
+      const response = await api.as(user).get("/me/memberships").expect(200);
       return response.body;
     },
   };

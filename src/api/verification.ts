@@ -1,8 +1,8 @@
 import { callApi, type RequestOptions } from "./client";
 import type { RequestBody } from "./types";
 
-export function getOwnership(options: RequestOptions) {
-  return callApi("getOwnership", {}, options);
+export function listMemberships(options: RequestOptions) {
+  return callApi("listMemberships", {}, options);
 }
 
 export function submitVerification(body: RequestBody<"submitVerification">) {

@@ -20,7 +20,7 @@ export const QUERIES_BY_EDIT: Record<QueuedOperationId, QueryName[]> = {
   deleteEnrollment: ["household"],
   saveFeeChange: ["household"],
   deleteFeeChange: ["household"],
-  updateAcademy: ["listing", "ownership", "pricePosition", ...PUBLIC_LISTING_QUERIES],
+  updateAcademy: ["listing", "memberships", "pricePosition", ...PUBLIC_LISTING_QUERIES],
   updateInquiry: ["inquiryBoard", "archivedInquiries"],
   addRosterEntries: STUDENT_QUERIES,
   updateRosterEntry: STUDENT_QUERIES,

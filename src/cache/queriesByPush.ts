@@ -24,7 +24,7 @@ const QUERIES_BY_KIND: Partial<Record<string, QueryName[]>> = {
   locationSharingRequested: OWN_LOCATION_QUERIES,
   tuitionChange: PUBLIC_LISTING_QUERIES,
   inquiry: ["inquiryBoard"],
-  verificationResult: ["ownership", ...PUBLIC_LISTING_QUERIES],
+  verificationResult: ["memberships", ...PUBLIC_LISTING_QUERIES],
   notice: INBOX_QUERIES,
   grade: ["recentScores", ...INBOX_QUERIES],
   report: INBOX_QUERIES,

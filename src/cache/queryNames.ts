@@ -27,7 +27,7 @@ export type AccountQueryName =
   | "notices"
   | "notificationSettings"
   | "notifications"
-  | "ownership"
+  | "memberships"
   | "pricePosition"
   | "profile"
   | "questions"

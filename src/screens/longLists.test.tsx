@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { OWNED_ACADEMY } from "../../dev/fakeApi/routes/director";
 import { buildBookEntry } from "../../test/factories/attendance";
 import { buildRosterEntry } from "../../test/factories/roster";
-import { renderOwnerScreen } from "../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../test/renderMemberScreen";
 import { testEnvironment } from "../../test/testEnvironment";
 import { StudentPickerSheet } from "../components/roster/StudentPickerSheet";
 import * as listRow from "../components/ui/ListRow";
@@ -54,7 +54,7 @@ async function renderList(Screen) {
     reports.push({ ...messages.report, id: `report-${index}`, studentName: name });
   }
   handlers.listReports = () => ({ items: reports });
-  await renderOwnerScreen(Screen, { period: "2026-12" });
+  await renderMemberScreen(Screen, { period: "2026-12" });
   await screen.findByText("Student 0008");
 }
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildAcademy } from "../../test/factories/academies";
-import { renderOwnerScreen } from "../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../test/renderMemberScreen";
 import { renderScreen } from "../../test/renderScreen";
 import {
   holdResponses,
@@ -114,7 +114,7 @@ describe("before any response", () => {
     },
     { Screen: RosterEntryScreen, expected: ["getRoster", "getRosterEntry"] },
   ])("an owner's $Screen.name sends all of its requests", async ({ Screen, expected }) => {
-    await renderOwnerScreen(Screen, PARAMS);
+    await renderMemberScreen(Screen, PARAMS);
 
     await waitFor(() => expect(listRequestedOperations()).toEqual(expected));
   });
@@ -122,7 +122,7 @@ describe("before any response", () => {
   it("the report list requests both possible default periods", async () => {
     const month = getSeoulMonth();
 
-    await renderOwnerScreen(ReportListScreen);
+    await renderMemberScreen(ReportListScreen);
 
     await waitFor(() =>
       expect(listRequests("listReports").map(({ query }) => query.period)).toEqual([

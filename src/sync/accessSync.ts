@@ -2,7 +2,7 @@ import { eraseQueries, eraseUnusedQueries } from "../cache/eraseQueries";
 import { queryClient } from "../cache/queryClient";
 import { ACCOUNT_SCOPE } from "../cache/queryKeys";
 import { createPersistedStore } from "../state/createPersistedStore";
-import { clearStoredAcademy } from "../state/ownedAcademy";
+import { clearStoredMemberships } from "../state/memberships";
 import { removeEdits } from "../state/queuedEdits";
 import { useSessionStore, type Session } from "../state/session";
 
@@ -49,7 +49,7 @@ async function handleAccessVersion({ userId }: Session, accessVersion: number): 
 /** Pending and refused edits stay, because they are the user's own input. */
 async function eraseAccountData(userId: string, eraseCache: typeof eraseQueries): Promise<void> {
   const startTime = Date.now();
-  clearStoredAcademy(userId);
+  clearStoredMemberships(userId);
   await eraseCache([ACCOUNT_SCOPE, userId]);
   removeEdits(
     (edit) => edit.userId === userId && edit.status === "applied" && edit.appliedAt <= startTime,

@@ -22,7 +22,7 @@ export function createAccountRoutes() {
       token: "token",
       userId: profile.id,
       role: profile.role,
-      ownedAcademy: null,
+      memberships: [],
     }),
     requestEmailChangeCodes: () => undefined,
     changeEmail({ body }) {

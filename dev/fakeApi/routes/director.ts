@@ -1,11 +1,22 @@
 import type { Schemas } from "../../../src/api/types";
+import { OWNER_PERMISSIONS } from "../../../src/constants/academyPermissions";
 import { calculateCourseTotal } from "../../../src/utils/listing/courseDraft";
 import type { FakeHandlers } from "../types";
 
 export const OWNED_ACADEMY = { id: "00000000-0000-4000-8000-000000000001", name: "한걸음수학학원" };
 
+export const OWNER_MEMBERSHIP: Schemas["Membership"] = {
+  academy: OWNED_ACADEMY,
+  role: "owner",
+  permissions: OWNER_PERMISSIONS,
+  classes: [],
+};
+
 export function createDirectorRoutes() {
-  const ownership: Schemas["Ownership"] = { academy: OWNED_ACADEMY, verification: null };
+  const membershipList: Schemas["MembershipList"] = {
+    memberships: [OWNER_MEMBERSHIP],
+    verification: null,
+  };
   const listing: Schemas["Listing"] = {
     name: OWNED_ACADEMY.name,
     address: "서울특별시 강남구 삼성로 100",
@@ -22,7 +33,7 @@ export function createDirectorRoutes() {
   };
 
   const handlers: FakeHandlers = {
-    getOwnership: () => ownership,
+    listMemberships: () => membershipList,
     getListing: () => listing,
     saveCourses({ body }) {
       const replacedIds = [...body.deletedCourseIds, ...body.courses.map(({ id }) => id)];
@@ -44,5 +55,5 @@ export function createDirectorRoutes() {
       listing.classes = listing.classes.filter(({ id }) => id !== path.classId);
     },
   };
-  return { ownership, listing, handlers };
+  return { membershipList, listing, handlers };
 }

@@ -2,10 +2,16 @@ import { randomUUID } from "node:crypto";
 import type { Context } from "../../src/dependencies.ts";
 import type { AttendanceKind } from "../../src/features/academy/attendance/schemas.ts";
 import { getEntrance, setEntrance } from "../../src/features/academy/entrance/service.ts";
-import type { RosterEntryKey } from "../../src/features/academy/rosterEntries/schemas.ts";
 import { parseSeoulDateTime } from "../../src/time/seoulTime.ts";
+import { createClass } from "./academyMembers.ts";
+import { getAcademyOwner } from "./academyOwners.ts";
 import { insertRow, insertRows, type FactoryContext } from "./insertRow.ts";
 import { createRosterFamily } from "./roster.ts";
+
+interface EntryKey {
+  academyId: string;
+  rosterEntryId: string;
+}
 
 type SigningContext = Pick<Context, "db" | "clock" | "settings">;
 
@@ -23,13 +29,14 @@ export function createPointAtDistance(distanceM: number) {
 
 /** Returns the fields of the academy's current QR code. */
 export async function getEntranceCode(context: SigningContext, academyId: string) {
-  const { code } = await getEntrance(context, academyId);
+  const { accountId } = await getAcademyOwner(context, academyId);
+  const { code } = await getEntrance(context, accountId);
   if (!code) throw new Error(`academyId ${academyId} has no entrance code`);
   return { academyId, signature: code.signature };
 }
 
 export async function createEntranceCode(context: SigningContext, academyId: string) {
-  await setEntrance(context, academyId, ENTRANCE_POSITION);
+  await setEntrance(context, await getAcademyOwner(context, academyId), ENTRANCE_POSITION);
   return getEntranceCode(context, academyId);
 }
 
@@ -45,13 +52,13 @@ export async function createScanningFamily(
 
 /** Creates a weekly class whose only student is the roster entry. Weekday 0 is Sunday. */
 export async function scheduleClass(
-  { db }: FactoryContext,
-  { academyId, rosterEntryId }: RosterEntryKey,
+  context: FactoryContext,
+  { academyId, rosterEntryId }: EntryKey,
   schedule: { weekdays: number[]; name?: string; startTime?: string; endTime?: string },
 ) {
   const { weekdays, name = "중1 정규반", startTime = "16:00", endTime = "18:00" } = schedule;
-  const classId = randomUUID();
-  await insertRow(db, "classes", { id: classId, academyId, name });
+  const { db } = context;
+  const { id: classId } = await createClass(context, academyId, name);
   await insertRows(
     db,
     "timetable_slots",
@@ -63,21 +70,23 @@ export async function scheduleClass(
 
 /** Creates an accepted event without a notification. */
 export async function createAttendanceEvent(
-  { db, clock }: FactoryContext,
-  entryKey: RosterEntryKey,
+  context: FactoryContext,
+  { academyId, rosterEntryId }: EntryKey,
   overrides: { kind?: AttendanceKind; at?: Date; studentUserId?: string } = {},
 ) {
-  const event = { id: randomUUID(), kind: "in", at: clock.now(), ...overrides };
-  await insertRow(db, "attendance_events", { ...entryKey, ...event, accepted: true });
+  const { accountId } = await getAcademyOwner(context, academyId);
+  const event = { id: randomUUID(), kind: "in", at: context.clock.now(), ...overrides };
+  await insertRow(context.db, "attendance_events", {
+    accountId,
+    rosterEntryId,
+    ...event,
+    accepted: true,
+  });
   return event;
 }
 
 /** Creates an arrival at 15:55 on each of `dates` (YYYY-MM-DD). */
-export async function createVisits(
-  context: FactoryContext,
-  entryKey: RosterEntryKey,
-  dates: string[],
-) {
+export async function createVisits(context: FactoryContext, entryKey: EntryKey, dates: string[]) {
   for (const date of dates) {
     await createAttendanceEvent(context, entryKey, { at: parseSeoulDateTime(date, "15:55") });
   }

@@ -5,6 +5,7 @@ import { saveAssessment } from "../../src/features/academy/grades/service.ts";
 import type { NoticeInput } from "../../src/features/academy/notices/schemas.ts";
 import { sendNotice } from "../../src/features/academy/notices/service.ts";
 import { generateReports } from "../../src/features/academy/reports/generationService.ts";
+import { getAcademyOwner } from "./academyOwners.ts";
 
 /** The result of `createRosterFamily` has this shape. */
 interface RosterStudent {
@@ -26,12 +27,13 @@ export function buildNoticeInput(
   };
 }
 
-export function createNotice(
+export async function createNotice(
   context: Context,
   student: RosterStudent,
   overrides?: Partial<NoticeInput>,
 ) {
-  return sendNotice(context, student.academy.id, buildNoticeInput(student, overrides));
+  const owner = await getAcademyOwner(context, student.academy.id);
+  return sendNotice(context, owner, buildNoticeInput(student, overrides));
 }
 
 /** An assessment with one grade. */
@@ -54,7 +56,8 @@ export async function createAssessment(
   student: RosterStudent,
   overrides?: GradeOverrides,
 ) {
-  const key = { academyId: student.academy.id, assessmentId: randomUUID() };
+  const owner = await getAcademyOwner(context, student.academy.id);
+  const key = { ...owner, assessmentId: randomUUID() };
   await saveAssessment(context, key, buildAssessmentInput(student, overrides));
   return { id: key.assessmentId };
 }
@@ -64,7 +67,8 @@ export async function createReportDraft(
   { academy, rosterEntry }: RosterStudent,
   period = "2026-12",
 ) {
-  const { reportIds } = await generateReports(context, academy.id, {
+  const owner = await getAcademyOwner(context, academy.id);
+  const { reportIds } = await generateReports(context, owner, {
     period,
     language: "ko",
     rosterEntryIds: [rosterEntry.id],

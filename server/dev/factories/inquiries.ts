@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import type { InquiryParties } from "../../src/features/academy/inquiries/queries.ts";
 import type { InquiryChanges, NewInquiry } from "../../src/features/academy/inquiries/schemas.ts";
+import { getAcademyOwner } from "./academyOwners.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 
 type InquiryOverrides = Partial<NewInquiry> & InquiryChanges & { createdAt?: Date };
@@ -18,9 +18,14 @@ export function buildNewInquiry(overrides: Partial<NewInquiry> = {}): NewInquiry
 /** The academy must have an owner. */
 export async function createInquiry(
   { db, clock }: FactoryContext,
-  { createdAt = clock.now(), ...fields }: InquiryParties & InquiryOverrides,
+  {
+    academyId,
+    createdAt = clock.now(),
+    ...fields
+  }: { academyId: string; fromUserId: string } & InquiryOverrides,
 ) {
+  const { accountId } = await getAcademyOwner({ db, clock }, academyId);
   const inquiry = { id: randomUUID(), ...buildNewInquiry(), ...fields };
-  await insertRow(db, "inquiries", { ...inquiry, createdAt, updatedAt: createdAt });
+  await insertRow(db, "inquiries", { ...inquiry, accountId, createdAt, updatedAt: createdAt });
   return inquiry;
 }

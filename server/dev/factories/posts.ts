@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { refreshPostCounts } from "../../src/features/community/posts/countQueries.ts";
+import { refreshPostCounts } from "../../src/features/academy/postCounts/queries.ts";
 import type { Post } from "../../src/features/community/posts/schemas.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 import { createUser } from "./users.ts";
@@ -13,7 +13,7 @@ export interface PostFields {
   createdAt: Date;
   rating?: number;
   parentPostId?: string;
-  ownedAcademyId?: string;
+  accountId?: string;
 }
 
 type Overrides = Partial<PostFields>;

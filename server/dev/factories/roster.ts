@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { ChildGrade } from "../../src/domain/enums.ts";
+import { insertRosterLink } from "../../src/features/academy/rosterLinks/queries.ts";
 import { formatSeoulMonth } from "../../src/time/seoulTime.ts";
 import type { AcademyFields } from "./academies.ts";
-import { createAcademyOwner } from "./academyOwners.ts";
+import { createAcademyOwner, getAcademyOwner } from "./academyOwners.ts";
 import { createFamily } from "./families.ts";
 import { insertRow, insertRows, type FactoryContext } from "./insertRow.ts";
 
@@ -17,7 +18,8 @@ export interface RosterEntryFields {
   nextInvoiceMonth: string;
   childId: string | null;
   classIds: string[];
-  familyVisibleFrom?: Date;
+  /** Set for a family that is not the entry's first. */
+  readableFrom?: Date;
 }
 
 /** Creates an active entry whose first invoice is the current month's. */
@@ -39,14 +41,13 @@ export async function createRosterEntry(
     classIds: [],
     ...overrides,
   };
-  const { classIds, ...columns } = entry;
-  await insertRow(db, "roster_entries", {
-    ...columns,
-    academyId,
-    lastLinkedChildId: entry.childId,
-    lastLinkedAt: entry.childId ? clock.now() : null,
-    createdAt: clock.now(),
-  });
+  const { classIds, childId, readableFrom, ...columns } = entry;
+  const { accountId } = await getAcademyOwner({ db, clock }, academyId);
+  await insertRow(db, "roster_entries", { ...columns, accountId, createdAt: clock.now() });
+  if (childId) {
+    const dates = { linkedAt: clock.now(), readableFrom: readableFrom?.toISOString() ?? null };
+    await insertRosterLink(db, { rosterEntryId: entry.id, childId }, dates);
+  }
   await insertRows(
     db,
     "roster_classes",
@@ -60,11 +61,11 @@ export async function createRosterFamily(
   context: FactoryContext,
   overrides: { academy?: Partial<AcademyFields>; rosterEntry?: Partial<RosterEntryFields> } = {},
 ) {
-  const { director, academy } = await createAcademyOwner(context, overrides.academy);
+  const { director, academy, owner } = await createAcademyOwner(context, overrides.academy);
   const family = await createFamily(context);
   const rosterEntry = await createRosterEntry(context, academy.id, {
     childId: family.child.id,
     ...overrides.rosterEntry,
   });
-  return { director, academy, ...family, rosterEntry };
+  return { director, academy, owner, ...family, rosterEntry };
 }

@@ -6,7 +6,7 @@ import { insertRow, type FactoryContext } from "./insertRow.ts";
 type VerificationFields = Pick<StoredVerification, "userId" | "academyId"> &
   Partial<Omit<StoredVerification, "academyName">>;
 
-/** Creates a verified verification by default. It does not create the academy_owners row. */
+/** Creates a verified verification by default. It does not open an academy account. */
 export async function createVerification(context: FactoryContext, fields: VerificationFields) {
   const verification = {
     id: randomUUID(),

@@ -3,9 +3,9 @@ import { z } from "zod";
 import {
   approveVerification,
   declineVerification,
-  revokeOwnership,
 } from "../../src/features/academy/verification/operatorService.ts";
 import { listVerifications } from "../../src/features/academy/verification/queries.ts";
+import { revokeOwnership } from "../../src/features/workflows/revocation/service.ts";
 import type { DevContext } from "../devRoutes.ts";
 import { createAcademy } from "../factories/academies.ts";
 import {

@@ -7,15 +7,20 @@ import { createAcademyOwner } from "../factories/academyOwners.ts";
 import { createFamily } from "../factories/families.ts";
 import { createUser } from "../factories/users.ts";
 import { SAMPLE_USERS } from "../sampleData/accounts.ts";
+import { SAMPLE_STAFF } from "../sampleData/members.ts";
 import { academyBodySchema } from "./schemas.ts";
 
-const roleBodySchema = z.object({ role: roleSchema });
+const SAMPLE_LOGINS = { ...SAMPLE_USERS, ...SAMPLE_STAFF };
+
+const loginBodySchema = z.object({
+  role: z.enum([...roleSchema.options, "manager", "instructor"]),
+});
 const sessionBodySchema = z.object({ userId: z.uuid() });
-const userBodySchema = roleBodySchema.extend({ displayName: z.string().optional() });
+const userBodySchema = z.object({ role: roleSchema, displayName: z.string().optional() });
 
 export function addTestLoginRoutes(router: Router, context: Context): void {
   router.post("/sample-sessions", async (request, response) => {
-    const user = SAMPLE_USERS[roleBodySchema.parse(request.body).role];
+    const user = SAMPLE_LOGINS[loginBodySchema.parse(request.body).role];
     response.json({ ...user, token: await createSession(context, user.id) });
   });
 

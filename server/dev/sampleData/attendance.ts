@@ -6,6 +6,7 @@ import {
   shiftDate,
   shiftMonth,
 } from "../../src/time/seoulTime.ts";
+import { getAcademyOwner } from "../factories/academyOwners.ts";
 import { insertRow, insertRows, type FactoryContext } from "../factories/insertRow.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
 import { SAMPLE_CLASSES } from "./directoryFeatured.ts";
@@ -59,7 +60,6 @@ function buildVisitEvents({ date, sampleClass, student }: Lesson, random: Seeded
     { kind: "out", at: leftAt },
   ].map((event) => ({
     ...event,
-    academyId: SAMPLE_ACADEMY_ID,
     rosterEntryId: student.id,
     distanceM: student.childId ? random.getInteger(3, 45) : null,
     accepted: true,
@@ -85,13 +85,17 @@ export async function loadSampleAttendance({ db, clock }: FactoryContext): Promi
     }
   }
 
-  const academyId = SAMPLE_ACADEMY_ID;
-  await insertRow(db, "entrance_codes", { academyId, issuedAt: parseSeoulDateTime(firstDate) });
+  const { accountId } = await getAcademyOwner({ db, clock }, SAMPLE_ACADEMY_ID);
+  await insertRow(db, "entrance_codes", { accountId, issuedAt: parseSeoulDateTime(firstDate) });
   await insertRows(
     db,
     "closure_days",
-    closedDates.map((date) => ({ academyId, date })),
+    closedDates.map((date) => ({ accountId, date })),
   );
   await insertRows(db, "excused_absences", excusedAbsences);
-  await insertRows(db, "attendance_events", events);
+  await insertRows(
+    db,
+    "attendance_events",
+    events.map((event) => ({ ...event, accountId })),
+  );
 }

@@ -1,7 +1,7 @@
 import { refreshSearchIndex } from "../../src/features/directory/searchIndex/refreshSearchIndex.ts";
 import { formatSeoulDate } from "../../src/time/seoulTime.ts";
 import { insertRows, type FactoryContext } from "../factories/insertRow.ts";
-import { FEATURED_ACADEMIES, SAMPLE_CLASSES } from "./directoryFeatured.ts";
+import { FEATURED_ACADEMIES } from "./directoryFeatured.ts";
 import { generateSampleAcademies } from "./directoryGenerator.ts";
 import { SAMPLE_NEIGHBORHOODS } from "./directoryNeighborhoods.ts";
 
@@ -40,21 +40,12 @@ export async function loadSampleDirectory({ db, clock }: FactoryContext): Promis
   const instructorRows = academies.flatMap(({ id, instructors }) =>
     instructors.map((instructor, sortIndex) => ({ ...instructor, academyId: id, sortIndex })),
   );
-  const classRows = SAMPLE_CLASSES.map(({ id, name }) => ({
-    id,
-    name,
-    academyId: SAMPLE_ACADEMY_ID,
-  }));
-  const slotRows = SAMPLE_CLASSES.flatMap(({ id, weekdays, startTime, endTime }) =>
-    weekdays.map((weekday) => ({ classId: id, weekday, startTime, endTime })),
-  );
 
   await insertRows(db, "regions", regionRows);
   await insertRows(db, "academies", academyRows);
   await insertRows(db, "courses", courseRows);
   await insertRows(db, "instructors", instructorRows);
-  await insertRows(db, "classes", classRows);
-  await insertRows(db, "timetable_slots", slotRows);
+
   await refreshSearchIndex(
     db,
     academies.map((academy) => academy.id),

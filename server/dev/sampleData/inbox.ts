@@ -3,6 +3,7 @@ import { subDays, subHours } from "date-fns";
 import sql from "sql-template-tag";
 import { executeStatement } from "../../src/db/query.ts";
 import type { Context } from "../../src/dependencies.ts";
+import type { AcademyMember } from "../../src/domain/academyRoles.ts";
 import { saveAssessment } from "../../src/features/academy/grades/service.ts";
 import { sendNotice } from "../../src/features/academy/notices/service.ts";
 import { sendReports } from "../../src/features/academy/reports/draftService.ts";
@@ -14,6 +15,7 @@ import {
   parseSeoulDateTime,
   shiftMonth,
 } from "../../src/time/seoulTime.ts";
+import { getAcademyOwner } from "../factories/academyOwners.ts";
 import { backdateContext, discardPushJobs } from "../factories/history.ts";
 import { SAMPLE_CHILD_ID } from "./accounts.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
@@ -32,15 +34,15 @@ function listClassStudents(classId: string | undefined) {
   return SAMPLE_ROSTER.filter((student) => classId === undefined || student.classId === classId);
 }
 
-async function loadNotices(context: Context): Promise<void> {
+async function loadNotices(context: Context, owner: AcademyMember): Promise<void> {
   for (const { ageHours, classId, ...text } of SAMPLE_NOTICES) {
     const pastContext = backdateContext(context, subHours(context.clock.now(), ageHours));
     const rosterEntryIds = listClassStudents(classId).map(({ id }) => id);
-    await sendNotice(pastContext, SAMPLE_ACADEMY_ID, { ...text, rosterEntryIds });
+    await sendNotice(pastContext, owner, { ...text, rosterEntryIds });
   }
 }
 
-async function loadAssessments(context: Context): Promise<void> {
+async function loadAssessments(context: Context, owner: AcademyMember): Promise<void> {
   const random = new SeededRandom(50);
   for (const [index, sampleChildScore] of SAMPLE_CHILD_SCORES.entries()) {
     const ageDays = (SAMPLE_CHILD_SCORES.length - 1 - index) * ASSESSMENT_INTERVAL_DAYS;
@@ -56,7 +58,7 @@ async function loadAssessments(context: Context): Promise<void> {
       }));
       await saveAssessment(
         backdateContext(context, gradedAt),
-        { academyId: SAMPLE_ACADEMY_ID, assessmentId: randomUUID() },
+        { ...owner, assessmentId: randomUUID() },
         {
           title: `${name} ${random.pickItem(SAMPLE_ASSESSMENT_TITLES)}`,
           subject: "math",
@@ -70,21 +72,21 @@ async function loadAssessments(context: Context): Promise<void> {
 }
 
 /** Last month's reports of one class stay drafts. */
-async function loadReports(context: Context): Promise<void> {
+async function loadReports(context: Context, owner: AcademyMember): Promise<void> {
   const rosterEntryIds = SAMPLE_ROSTER.filter(({ childId }) => childId).map(({ id }) => id);
   const unsentIds = listClassStudents(SAMPLE_CLASSES[3].id).map(({ id }) => id);
   for (let ageMonths = REPORT_MONTH_COUNT; ageMonths >= 1; ageMonths -= 1) {
     const period = shiftMonth(formatSeoulMonth(context.clock.now()), -ageMonths);
     const pastContext = backdateContext(context, parseSeoulDateTime(`${shiftMonth(period, 1)}-01`));
-    await generateReports(pastContext, SAMPLE_ACADEMY_ID, {
+    await generateReports(pastContext, owner, {
       period,
       language: "ko",
       rosterEntryIds,
     });
-    const drafts = await listPeriodReports(context.db, SAMPLE_ACADEMY_ID, period);
+    const drafts = await listPeriodReports(context.db, owner, period);
     await sendReports(
       pastContext,
-      SAMPLE_ACADEMY_ID,
+      owner,
       drafts.filter(({ rosterEntryId }) => ageMonths > 1 || !unsentIds.includes(rosterEntryId)),
     );
   }
@@ -110,9 +112,10 @@ async function loadReadStates({ db, clock }: Context): Promise<void> {
 
 /** Reports count attendance, so load this after it. */
 export async function loadSampleInbox(context: Context): Promise<void> {
-  await loadNotices(context);
-  await loadAssessments(context);
-  await loadReports(context);
+  const owner = await getAcademyOwner(context, SAMPLE_ACADEMY_ID);
+  await loadNotices(context, owner);
+  await loadAssessments(context, owner);
+  await loadReports(context, owner);
   await loadReadStates(context);
   await discardPushJobs(context.db);
 }

@@ -2,6 +2,7 @@ import { subHours } from "date-fns";
 import sql from "sql-template-tag";
 import { queryRow } from "../../src/db/query.ts";
 import type { NotificationKind } from "../../src/features/notifications/kinds.ts";
+import { getAcademyOwner } from "../factories/academyOwners.ts";
 import { insertRow, type FactoryContext } from "../factories/insertRow.ts";
 import { SAMPLE_CHILD_ID, SAMPLE_USERS } from "./accounts.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
@@ -45,7 +46,8 @@ export async function loadSampleNotifications(context: FactoryContext): Promise<
   await insertNotifications(context, { userId: student.id, childId }, [
     [25, "locationSharingRequested", "지금 어디예요?", "보호자가 위치를 알고 싶어 해요."],
   ]);
-  await insertNotifications(context, { userId: director.id, ownedAcademyId: SAMPLE_ACADEMY_ID }, [
+  const { memberId } = await getAcademyOwner(context, SAMPLE_ACADEMY_ID);
+  await insertNotifications(context, { userId: director.id, memberId }, [
     [52, "review", "새 후기", `${name}에 후기가 올라왔어요.`],
     [27, "question", "새 질문", `${name}에 질문이 올라왔어요.`],
     [2, "inquiry", "새 상담 문의", "학부모가 상담을 신청했어요."],

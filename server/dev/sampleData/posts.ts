@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { addHours, subDays } from "date-fns";
 import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../src/db/query.ts";
-import { refreshPostCounts } from "../../src/features/community/posts/countQueries.ts";
+import { refreshPostCounts } from "../../src/features/academy/postCounts/queries.ts";
+import { getAcademyOwner } from "../factories/academyOwners.ts";
 import { insertRows, type FactoryContext } from "../factories/insertRow.ts";
 import type { PostFields } from "../factories/posts.ts";
 import { SAMPLE_USERS } from "./accounts.ts";
@@ -20,7 +21,8 @@ import { SeededRandom } from "./SeededRandom.ts";
 const REVIEWED_ACADEMY_RATIO = 0.55;
 const OPINION_PROBABILITY = 0.25;
 const QUESTION_PROBABILITY = 0.2;
-const OWNER_FIELDS = { authorId: SAMPLE_USERS.director.id, ownedAcademyId: SAMPLE_ACADEMY_ID };
+
+type OwnerFields = Pick<PostFields, "authorId" | "accountId">;
 
 /** `index` wraps around AUTHOR_NAMES, so consecutive indexes give distinct authors. */
 function getAuthorId(index: number): string {
@@ -34,14 +36,14 @@ function buildPost(fields: Omit<PostFields, "id" | "academyId">, academyId = SAM
 function buildReply(
   parentPost: PostFields,
   delayHours: number,
-  fields: Pick<PostFields, "text" | "authorId" | "ownedAcademyId">,
+  fields: Pick<PostFields, "text" | "authorId" | "accountId">,
 ) {
   const createdAt = addHours(parentPost.createdAt, delayHours);
   return buildPost({ kind: "reply", parentPostId: parentPost.id, createdAt, ...fields });
 }
 
 /** Two of every three authors have a child on the roster. */
-function buildFeaturedReviews(now: Date, guardianIds: string[]) {
+function buildFeaturedReviews(now: Date, ownerFields: OwnerFields, guardianIds: string[]) {
   return FEATURED_REVIEWS.flatMap(([rating, text, ownerReply], index) => {
     const createdAt = subDays(now, 2 + index * 8);
     const guardianId = index % 3 === 1 ? undefined : guardianIds[index];
@@ -53,17 +55,17 @@ function buildFeaturedReviews(now: Date, guardianIds: string[]) {
       createdAt,
     });
     if (!ownerReply) return [review];
-    return [review, buildReply(review, 3, { text: ownerReply, ...OWNER_FIELDS })];
+    return [review, buildReply(review, 3, { text: ownerReply, ...ownerFields })];
   });
 }
 
-function buildFeaturedQuestions(now: Date) {
+function buildFeaturedQuestions(now: Date, ownerFields: OwnerFields) {
   return FEATURED_QUESTIONS.flatMap(({ text, ownerReply, parentReply }, index) => {
     const authorId = getAuthorId(FEATURED_REVIEWS.length + index);
     const createdAt = subDays(now, 1 + index * 11);
     const question = buildPost({ kind: "question", authorId, text, createdAt });
     const posts = [question];
-    if (ownerReply) posts.push(buildReply(question, 2, { text: ownerReply, ...OWNER_FIELDS }));
+    if (ownerReply) posts.push(buildReply(question, 2, { text: ownerReply, ...ownerFields }));
     if (parentReply) {
       posts.push(buildReply(question, 5, { text: parentReply, authorId: getAuthorId(index) }));
     }
@@ -92,12 +94,12 @@ function generatePosts(random: SeededRandom, academyId: string, now: Date) {
 }
 
 /** Excludes the sample parent, so that they can still write a first review. */
-async function listRosterGuardianIds(db: Database): Promise<string[]> {
+async function listRosterGuardianIds(db: Database, accountId: string): Promise<string[]> {
   const guardians = await queryRows<{ userId: string }>(
     db,
     sql`
       SELECT user_id AS "userId" FROM guardians JOIN roster_entries USING (child_id)
-      WHERE academy_id = ${SAMPLE_ACADEMY_ID} AND user_id <> ${SAMPLE_USERS.parent.id}
+      WHERE account_id = ${accountId} AND user_id <> ${SAMPLE_USERS.parent.id}
       ORDER BY roster_entries.name`,
   );
   return guardians.map((guardian) => guardian.userId);
@@ -122,10 +124,13 @@ export async function loadSamplePosts({ db, clock }: FactoryContext): Promise<vo
     createdAt: now,
   }));
 
+  const { userId, accountId } = await getAcademyOwner({ db, clock }, SAMPLE_ACADEMY_ID);
+  const ownerFields = { authorId: userId, accountId };
+
   await insertRows(db, "users", authors);
   await insertRows(db, "posts", [
-    ...buildFeaturedReviews(now, await listRosterGuardianIds(db)),
-    ...buildFeaturedQuestions(now),
+    ...buildFeaturedReviews(now, ownerFields, await listRosterGuardianIds(db, accountId)),
+    ...buildFeaturedQuestions(now, ownerFields),
     ...academyIds.flatMap((academyId) => generatePosts(random, academyId, now)),
   ]);
   await refreshPostCounts(db, [SAMPLE_ACADEMY_ID, ...academyIds]);

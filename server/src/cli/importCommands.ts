@@ -1,6 +1,7 @@
 import { resolve } from "node:path";
 import { InvalidArgumentError, Option, type Command } from "commander";
 import { dateSchema } from "../domain/fields.ts";
+import { recordAuditEvent } from "../features/identity/audit/queries.ts";
 import { importCoordinates } from "../importer/coordinates/importCoordinates.ts";
 import { importDirectory } from "../importer/directory/importDirectory.ts";
 import { syncDirectory } from "../importer/directory/syncDirectory.ts";
@@ -37,7 +38,12 @@ function runImportCommand(
 ): Promise<void> {
   return runCommand(async (context) => {
     const report = await runImport({ ...context, showProgress: (text) => console.error(text) });
-    console.log(report.formatSummary(recordLabel));
+    const summary = report.formatSummary(recordLabel);
+    await recordAuditEvent({ db: context.pool, clock: context.clock }, "operator", {
+      action: "publicDataImported",
+      details: { summary },
+    });
+    console.log(summary);
   });
 }
 

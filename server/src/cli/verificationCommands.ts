@@ -2,9 +2,7 @@ import { Option, type Command } from "commander";
 import { OperatorError } from "../errors/OperatorError.ts";
 import {
   approveVerification,
-  describeRevocation,
   declineVerification,
-  revokeOwnership,
 } from "../features/academy/verification/operatorService.ts";
 import {
   listVerifications,
@@ -14,6 +12,7 @@ import {
   verificationStatusSchema,
   type VerificationStatus,
 } from "../features/academy/verification/schemas.ts";
+import { describeRevocation, revokeOwnership } from "../features/workflows/revocation/service.ts";
 import { runCommand } from "./commandContext.ts";
 import { parseId } from "./parseId.ts";
 
@@ -77,10 +76,10 @@ export function addVerificationCommands(program: Command): void {
 
   program
     .command("revoke-owner")
-    .description("remove an academy's owner, private records and listing edits")
+    .description("close an academy's account and remove its listing edits")
     .argument("<academyId>", "from list-claims --status verified", parseId)
     .requiredOption("--reason <text>", "shown to the director")
-    .option("--confirm", "delete; without it, only print what would be deleted")
+    .option("--confirm", "revoke; without it, only print what would change")
     .action((academyId: string, options: { reason: string; confirm?: boolean }) =>
       runCommand(async (context) => {
         console.log(await describeRevocation(context.pool, academyId));

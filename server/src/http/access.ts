@@ -1,6 +1,11 @@
-import type { Role } from "../domain/enums.ts";
+import {
+  hasPermission,
+  type AcademyMember,
+  type AcademyPermission,
+} from "../domain/academyRoles.ts";
 import { ApiError } from "../errors/ApiError.ts";
 import type { PairedStudent, Session } from "../features/identity/sessions/queries.ts";
+import { findMembership } from "../features/identity/sessions/service.ts";
 
 /** Decides who may call a route, and produces the `actor` that its handler receives. */
 export interface AccessPolicy<Actor, Params = unknown> {
@@ -13,10 +18,17 @@ function requireSession(session: Session | null): Session {
   return session;
 }
 
-function requireRole(optionalSession: Session | null, roles: Role[]): Session {
+/** An adult's role is only the mode that the app shows, so no policy distinguishes the two. */
+function requireAdult(optionalSession: Session | null): Session {
   const session = requireSession(optionalSession);
-  if (!roles.includes(session.role)) {
-    throw new ApiError("forbidden", `role must be ${roles.join(" or ")}, received ${session.role}`);
+  if (session.role === "student") throw new ApiError("forbidden", "role must not be student");
+  return session;
+}
+
+function requireStudent(optionalSession: Session | null): Session {
+  const session = requireSession(optionalSession);
+  if (session.role !== "student") {
+    throw new ApiError("forbidden", `role must be student, received ${session.role}`);
   }
   return session;
 }
@@ -32,14 +44,14 @@ export const allowGuestOrUser: AccessPolicy<Session | null> = {
 
 export const allowUser: AccessPolicy<Session> = { token: "required", authorize: requireSession };
 
-export function allowRoles(...roles: Role[]): AccessPolicy<Session> {
-  return { token: "required", authorize: (session) => requireRole(session, roles) };
-}
+export const allowAdult: AccessPolicy<Session> = { token: "required", authorize: requireAdult };
+
+export const allowStudent: AccessPolicy<Session> = { token: "required", authorize: requireStudent };
 
 export const allowGuardian: AccessPolicy<Session, { childId: string }> = {
   token: "required",
   authorize(optionalSession, { childId }) {
-    const session = requireRole(optionalSession, ["parent"]);
+    const session = requireSession(optionalSession);
     if (!session.childIds.includes(childId)) {
       throw new ApiError("forbidden", `user is not a guardian of childId ${childId}`);
     }
@@ -47,21 +59,28 @@ export const allowGuardian: AccessPolicy<Session, { childId: string }> = {
   },
 };
 
-export const allowAcademyOwner: AccessPolicy<Session, { academyId: string }> = {
-  token: "required",
-  authorize(optionalSession, { academyId }) {
-    const session = requireRole(optionalSession, ["director"]);
-    if (session.ownedAcademyId !== academyId) {
-      throw new ApiError("forbidden", `user is not the verified owner of academyId ${academyId}`);
-    }
-    return session;
-  },
-};
+/** The actor is an AccountScope. Pass it to every query, which then limits an instructor's access. */
+export function allowAcademyMember(
+  permission: AcademyPermission,
+): AccessPolicy<AcademyMember, { academyId: string }> {
+  return {
+    token: "required",
+    authorize(session, { academyId }) {
+      const member = findMembership(requireSession(session), academyId);
+      if (!member)
+        throw new ApiError("forbidden", `user is not a member of academyId ${academyId}`);
+      if (!hasPermission(member.role, permission)) {
+        throw new ApiError("forbidden", `role ${member.role} lacks permission ${permission}`);
+      }
+      return member;
+    },
+  };
+}
 
 export const allowPairedStudent: AccessPolicy<PairedStudent> = {
   token: "required",
   authorize(optionalSession) {
-    const { linkedChildId, ...session } = requireRole(optionalSession, ["student"]);
+    const { linkedChildId, ...session } = requireStudent(optionalSession);
     if (!linkedChildId) throw new ApiError("forbidden", "student is not paired with a child");
     return { ...session, linkedChildId };
   },

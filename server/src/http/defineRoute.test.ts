@@ -7,7 +7,7 @@ import { setUpTestApi } from "../../test/testApi.ts";
 import { createTextSchema } from "../domain/fields.ts";
 import { ApiError } from "../errors/ApiError.ts";
 import { SESSION_LIFETIME_DAYS } from "../features/identity/sessions/service.ts";
-import { allowRoles } from "./access.ts";
+import { allowAdult } from "./access.ts";
 import { defineRoute } from "./defineRoute.ts";
 
 const api = setUpTestApi([
@@ -16,7 +16,7 @@ const api = setUpTestApi([
     summary: "Insert a row, then refuse the request if shouldFail is set",
     method: "post",
     path: "/records",
-    access: allowRoles("parent"),
+    access: allowAdult,
     body: z.object({ name: createTextSchema(5), shouldFail: z.boolean().optional() }),
     response: z.object({ id: z.string() }),
     async handle({ actor, body }, context) {

@@ -38,7 +38,7 @@ async function runDuringImport(callback) {
   let outcome;
   await runInTransaction(api.pool, async (db) => {
     await db.query(
-      "SELECT FROM academies WHERE id NOT IN (SELECT academy_id FROM academy_owners) FOR UPDATE",
+      "SELECT FROM academies WHERE id NOT IN (SELECT academy_id FROM academy_accounts) FOR UPDATE",
     );
     outcome = importer.importDirectory(changedRows).catch((error) => error);
     const importProcessId = await waitForBlockedProcess(api.db);

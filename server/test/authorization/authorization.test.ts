@@ -1,8 +1,10 @@
 import { describe, expect, it } from "vitest";
+import { assignAcademyOwner, closeAccount } from "../../dev/factories/academyOwners.ts";
 import { dumpTables } from "../dumpTables.ts";
 import { setUpTestApi } from "../testApi.ts";
+import { resolveActor } from "./actors.ts";
 import { casesByOperationId, createValidRequest, operations } from "./operations.ts";
-import { EVERYONE } from "./scenario.ts";
+import { EVERYONE, MEMBERS } from "./scenario.ts";
 
 const api = setUpTestApi();
 
@@ -11,13 +13,17 @@ const coveredOperations = operations.filter((operation) => operation.allowed);
 async function prepareRequest(operation) {
   const { scenario, request } = await createValidRequest(api, operation);
 
-  function sendAs(actorName, paramOverrides = {}) {
+  function send(client, paramOverrides = {}) {
     const values = { ...request.params, ...paramOverrides };
-    const client = actorName === "guest" ? api.guest : api.as(scenario[actorName]);
     const url = operation.path.replaceAll(/\{(\w+)\}/g, (_match, name) => values[name]);
     return client[operation.method](url).query(request.query).send(request.body);
   }
-  return { scenario, sendAs };
+
+  async function sendAs(actorName, paramOverrides) {
+    if (actorName === "guest") return send(api.guest, paramOverrides);
+    return send(api.as(await resolveActor(api, scenario, actorName)), paramOverrides);
+  }
+  return { scenario, send, sendAs };
 }
 
 it("has a case for each operation in the OpenAPI file", () => {
@@ -59,7 +65,8 @@ it.each(restrictedOperations)("$operationId refuses every other actor", async (o
 
 // A caller passes the access policy with their own academyId or childId, and names a record of ours.
 const nestedOperations = coveredOperations.filter(
-  ({ path, allowed }) => /\{(academyId|childId)\}.*\{\w+Id\}/.test(path) && allowed.length === 1,
+  ({ path, allowed }) =>
+    /\{(academyId|childId)\}.*\{\w+Id\}/.test(path) && !allowed.includes("otherParent"),
 );
 
 it.each(nestedOperations)(
@@ -68,12 +75,45 @@ it.each(nestedOperations)(
     const { scenario, sendAs } = await prepareRequest(operation);
     const tablesBefore = await dumpTables(api.db);
 
-    const response =
-      operation.allowed[0] === "director"
-        ? await sendAs("otherDirector", { academyId: scenario.otherAcademy.id })
-        : await sendAs("otherParent", { childId: scenario.otherChild.id });
+    const response = operation.allowed.includes("director")
+      ? await sendAs("otherDirector", { academyId: scenario.otherAcademy.id })
+      : await sendAs("otherParent", { childId: scenario.otherChild.id });
 
     expect(response.status).toBeOneOf([204, 403, 404]);
     expect(await dumpTables(api.db)).toEqual(tablesBefore);
   },
 );
+
+describe("a closed academy account", () => {
+  const memberOperations = coveredOperations.filter(({ allowed }) =>
+    allowed.every((actorName) => MEMBERS.includes(actorName)),
+  );
+
+  it.each(memberOperations)("$operationId refuses its former members", async (operation) => {
+    const { scenario, send } = await prepareRequest(operation);
+    const members = [];
+    for (const actorName of operation.allowed)
+      members.push(await resolveActor(api, scenario, actorName));
+
+    await closeAccount(api, scenario.owner);
+
+    for (const member of members) expect((await send(api.as(member))).status).toBe(403);
+  });
+
+  it.each(
+    memberOperations.filter(
+      (operation) =>
+        nestedOperations.includes(operation) && !operation.path.includes("/instructors/"),
+    ),
+  )("$operationId does not reach its records for the listing's next owner", async (operation) => {
+    const { scenario, sendAs } = await prepareRequest(operation);
+    await closeAccount(api, scenario.owner);
+    await assignAcademyOwner(api, scenario.academy.id, scenario.otherDirector.id);
+    const tablesBefore = await dumpTables(api.db);
+
+    const response = await sendAs("otherDirector");
+
+    expect(response.status).toBeOneOf([204, 404]);
+    expect(await dumpTables(api.db)).toEqual(tablesBefore);
+  });
+});

@@ -2,13 +2,23 @@ import { createAcademyOwner } from "../../dev/factories/academyOwners.ts";
 import { createFamily } from "../../dev/factories/families.ts";
 import type { TestApi } from "../testApi.ts";
 
-export const PARENTS = ["parent", "otherParent"] as const;
+/** The members of the scenario's academy who may act on every student. "director" is its owner. */
+export const MANAGERS = ["director", "manager"] as const;
+/** The members who may act on the scenario's students. */
+export const CLASS_MEMBERS = [...MANAGERS, "instructor"] as const;
+export const MEMBERS = [...CLASS_MEMBERS, "otherInstructor"] as const;
+export const ADULTS = [
+  "parent",
+  "otherParent",
+  ...MEMBERS,
+  "removedMember",
+  "otherDirector",
+] as const;
 export const STUDENTS = ["student", "otherStudent"] as const;
-export const DIRECTORS = ["director", "otherDirector"] as const;
-export const USERS = [...PARENTS, ...STUDENTS, ...DIRECTORS] as const;
+export const USERS = [...ADULTS, ...STUDENTS] as const;
 export const EVERYONE = ["guest", ...USERS] as const;
 
-type ActorName = (typeof EVERYONE)[number];
+export type ActorName = (typeof EVERYONE)[number];
 
 /** A household and an academy whose records a request targets, and an unrelated one of each. */
 export async function createScenario(api: TestApi) {

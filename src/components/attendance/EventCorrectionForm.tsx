@@ -4,7 +4,7 @@ import {
   useCorrectAttendanceEvent,
   useDeleteAttendanceEvent,
 } from "../../hooks/api/useAttendanceBook";
-import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import { confirmDeletion } from "../../state/dialog";
 import { formatEvent } from "../../utils/attendance/text";
 import { getSeoulTime } from "../../utils/dates";
@@ -17,7 +17,7 @@ interface EventCorrectionFormProps {
 
 export function EventCorrectionForm({ event, onDone }: EventCorrectionFormProps) {
   const { t } = useTranslation();
-  const path = { academyId: useOwnedAcademy().id, eventId: event.id };
+  const path = { academyId: useCurrentAcademy().id, eventId: event.id };
   const correctEvent = useCorrectAttendanceEvent();
   const deleteEvent = useDeleteAttendanceEvent();
 

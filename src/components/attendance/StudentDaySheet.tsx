@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { useAddAttendanceEvent, useSetExcusedAbsence } from "../../hooks/api/useAttendanceBook";
 import { useToday } from "../../hooks/time/useToday";
-import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import { isMissing } from "../../utils/attendance/book";
 import type { DayRecords } from "../../utils/attendance/calendar";
 import { getNextKind } from "../../utils/attendance/presence";
@@ -30,7 +30,7 @@ interface StudentDaySheetProps extends Pick<SheetProps, "isOpen" | "onClose" | "
 export function StudentDaySheet({ student, day, action, ...sheetProps }: StudentDaySheetProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const path = { academyId: useOwnedAcademy().id, rosterEntryId: student.id, date: day.date };
+  const path = { academyId: useCurrentAcademy().id, rosterEntryId: student.id, date: day.date };
   const addEvent = useAddAttendanceEvent();
   const setExcusedAbsence = useSetExcusedAbsence();
   const [step, setStep] = useState<SheetStep>({ name: "list" });

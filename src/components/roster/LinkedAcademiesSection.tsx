@@ -19,6 +19,10 @@ function LinkedAcademyRow({ link }: { link: Schemas["RosterLink"] }) {
   const deletion = useDeleteRosterLink();
   const { childId, rosterEntryId, academyName, status } = link;
   const settledInvoice = link.invoices.some(isUnpaid) ? undefined : link.invoices.at(-1);
+  const statusCaption =
+    status === "active"
+      ? `${t("payments.paymentDay")} · ${formatPaymentDay(link.paymentDay)}`
+      : t(`roster.status.${status}`);
 
   async function confirmAndUnlink() {
     const isConfirmed = await showDialog({
@@ -34,11 +38,7 @@ function LinkedAcademyRow({ link }: { link: Schemas["RosterLink"] }) {
     <ListRow
       leading={<IconTile icon="school" />}
       title={academyName}
-      caption={
-        status === "active"
-          ? `${t("payments.paymentDay")} · ${formatPaymentDay(link.paymentDay)}`
-          : t(`roster.status.${status}`)
-      }
+      caption={link.isAccountClosed ? t("roster.links.accountClosed") : statusCaption}
       tags={settledInvoice && <Tag {...describeInvoice(settledInvoice)} />}
       trailing={
         <TextButton

@@ -7,7 +7,7 @@ import { showDialog } from "../../state/dialog";
 import { forgetDeletedAccount } from "../../state/forgetDeletedAccount";
 import { clearQueuedEdits } from "../../state/queuedEdits";
 import { endSession, setSession, useSession, type Session } from "../../state/session";
-import { cacheOwnedAcademy } from "./useOwnership";
+import { cacheMemberships } from "./useMemberships";
 import { useProfile } from "./useProfile";
 import { useUnsavedEditCount } from "./useQueuedEdits";
 import { POST_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
@@ -24,8 +24,8 @@ export function useRequestSignInCode() {
 export function useVerifySignInCode() {
   return useMutation({
     mutationFn: verifySignInCode,
-    onSuccess({ ownedAcademy, ...session }) {
-      if (ownedAcademy) cacheOwnedAcademy(session.userId, ownedAcademy);
+    onSuccess({ memberships, ...session }) {
+      if (memberships.length > 0) cacheMemberships(session.userId, memberships);
       setSession(session);
     },
   });

@@ -4,14 +4,14 @@ import * as attendanceApi from "../../api/attendance";
 import { useAccountKey } from "../../cache/queryKeys";
 import { ACADEMY_ATTENDANCE_QUERIES } from "../../cache/queryNames";
 import { useToday } from "../time/useToday";
-import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
 /** A director receives no push for a scan, so today's book polls while it is on screen. */
 const POLLING_INTERVAL_MS = 30_000;
 
 export function useAttendanceBook(date: string) {
-  const { id } = useOwnedAcademy();
+  const { id } = useCurrentAcademy();
   const isFocused = useIsFocused();
   const isToday = date === useToday();
   return useQuery({
@@ -23,7 +23,7 @@ export function useAttendanceBook(date: string) {
 }
 
 export function useStudentAttendance(rosterEntryId: string, month: string) {
-  const path = { academyId: useOwnedAcademy().id, rosterEntryId };
+  const path = { academyId: useCurrentAcademy().id, rosterEntryId };
   return useQuery({
     queryKey: useAccountKey("studentAttendance", path, month),
     queryFn: ({ signal }) =>

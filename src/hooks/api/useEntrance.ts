@@ -3,11 +3,11 @@ import { getEntrance, reissueEntranceCode, setEntrance } from "../../api/entranc
 import type { RequestBody } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
 import { PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
-import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
 export function useEntrance() {
-  const { id } = useOwnedAcademy();
+  const { id } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("entrance", id),
     queryFn: ({ signal }) => getEntrance(id, { signal }),
@@ -16,7 +16,7 @@ export function useEntrance() {
 }
 
 export function useSetEntrance() {
-  const { id } = useOwnedAcademy();
+  const { id } = useCurrentAcademy();
   return useMutation({
     mutationFn: (point: RequestBody<"setEntrance">) => setEntrance(id, point),
     meta: { invalidates: ["entrance", "attendanceBook", ...PUBLIC_LISTING_QUERIES] },

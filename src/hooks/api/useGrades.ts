@@ -2,10 +2,10 @@ import { skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { listAssessments, listRecentScores, listStudentGrades } from "../../api/grades";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { useAccountKey } from "../../cache/queryKeys";
-import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useCurrentAcademy } from "../useCurrentAcademy";
 
 export function useAssessments() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useInfiniteQuery({
     queryKey: useAccountKey("assessments", academyId),
     queryFn: ({ pageParam, signal }) => listAssessments(academyId, pageParam, { signal }),
@@ -15,7 +15,7 @@ export function useAssessments() {
 }
 
 export function useStudentGrades(rosterEntryId: string) {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("studentGrades", academyId, rosterEntryId),
     queryFn: ({ signal }) => listStudentGrades(academyId, rosterEntryId, { signal }),

@@ -11,7 +11,7 @@ import { getUsableData } from "../../cache/getUsableData";
 import { useAccountKey } from "../../cache/queryKeys";
 import { enqueueEdit } from "../../sync/editQueue";
 import { createStageColumns, formatSenderName } from "../../utils/inquiries";
-import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 import { useQueuedEdits } from "./useQueuedEdits";
 
@@ -34,7 +34,7 @@ export function useSentInquiries() {
 }
 
 export function useInquiryBoard() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   const query = useInfiniteQuery({
     queryKey: useAccountKey("inquiryBoard", academyId),
     queryFn: ({ pageParam, signal }) => getInquiryBoard(academyId, pageParam, { signal }),
@@ -49,7 +49,7 @@ export function useInquiryBoard() {
 }
 
 export function useArchivedInquiries() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   const query = useInfiniteQuery({
     queryKey: useAccountKey("archivedInquiries", academyId),
     queryFn: ({ pageParam, signal }) => listArchivedInquiries(academyId, pageParam, { signal }),
@@ -61,7 +61,7 @@ export function useArchivedInquiries() {
 
 /** The returned function adds the changes to the edit queue. */
 export function useUpdateInquiry() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
 
   return function updateInquiry(
     inquiry: Schemas["Inquiry"],

@@ -12,12 +12,12 @@ import { getUsableData } from "../../cache/getUsableData";
 import { invalidateQueries } from "../../cache/queryClient";
 import { useAccountKey } from "../../cache/queryKeys";
 import { ACADEMY_ATTENDANCE_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
-import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useQueuedEdits } from "./useQueuedEdits";
 
 /** The owned academy's profile, courses, instructors and classes, as the server has them. */
 export function useListing() {
-  const { id } = useOwnedAcademy();
+  const { id } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("listing", id),
     queryFn: ({ signal }) => getListing(id, { signal }),
@@ -41,7 +41,7 @@ export function useEditedListing() {
 
 /** Resolves after the listing is fetched again, so an editor never shows the earlier values. */
 function useListingMutation<Input>(send: (academyId: string, input: Input) => Promise<undefined>) {
-  const { id } = useOwnedAcademy();
+  const { id } = useCurrentAcademy();
   return useMutation({
     mutationFn: (input: Input) => send(id, input),
     onSuccess: () => invalidateQueries(["listing"]),

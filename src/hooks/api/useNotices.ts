@@ -3,11 +3,11 @@ import { deleteNotice, getNotice, listNotices, sendNotice } from "../../api/noti
 import type { RequestBody } from "../../api/types";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { useAccountKey } from "../../cache/queryKeys";
-import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
 export function useNotices() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useInfiniteQuery({
     queryKey: useAccountKey("notices", academyId),
     queryFn: ({ pageParam, signal }) => listNotices(academyId, pageParam, { signal }),
@@ -18,7 +18,7 @@ export function useNotices() {
 }
 
 export function useNotice(noticeId: string) {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("notice", academyId, noticeId),
     queryFn: ({ signal }) => getNotice(academyId, noticeId, { signal }),
@@ -28,7 +28,7 @@ export function useNotice(noticeId: string) {
 }
 
 export function useSendNotice() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useIdempotentMutation(
     (body: RequestBody<"sendNotice">, options) => sendNotice(academyId, body, options),
     { invalidates: ["notices"] },
@@ -36,7 +36,7 @@ export function useSendNotice() {
 }
 
 export function useDeleteNotice() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useMutation({
     mutationFn: (noticeId: string) => deleteNotice(academyId, noticeId),
     meta: { invalidates: ["notices"] },

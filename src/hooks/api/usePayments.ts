@@ -5,7 +5,7 @@ import type { RequestBody, Schemas } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
 import { ROSTER_QUERIES } from "../../cache/queryNames";
 import { showSuccessToast } from "../../state/toast";
-import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
 type StatusChange = RequestBody<"setInvoiceStatus">;
@@ -13,7 +13,7 @@ type StatusChange = RequestBody<"setInvoiceStatus">;
 /** Returns a function that changes the status of invoices, and offers to undo that in a toast. */
 export function useChangeInvoiceStatus() {
   const { t } = useTranslation();
-  const academy = useOwnedAcademy();
+  const academy = useCurrentAcademy();
   const { mutateAsync } = useMutation({
     mutationFn: (change: StatusChange) => paymentsApi.setInvoiceStatus(academy.id, change),
     meta: { invalidates: ROSTER_QUERIES },
@@ -36,7 +36,7 @@ export function useReminderPreview(
   rosterEntryIds: string[],
   { isEnabled }: { isEnabled: boolean },
 ) {
-  const academy = useOwnedAcademy();
+  const academy = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("reminderPreview", academy.id, rosterEntryIds),
     queryFn: ({ signal }) =>
@@ -48,7 +48,7 @@ export function useReminderPreview(
 }
 
 export function useSendReminders() {
-  const academy = useOwnedAcademy();
+  const academy = useCurrentAcademy();
   return useIdempotentMutation(
     (rosterEntryIds: string[], options) =>
       paymentsApi.sendPaymentReminders(academy.id, rosterEntryIds, options),

@@ -12,13 +12,13 @@ import {
 import type { RequestBody } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
 import { REPORT_QUERIES } from "../../cache/queryNames";
-import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
 const MODEL_POLLING_INTERVAL_MS = 3000;
 
 export function useReports(period: string, { isEnabled = true } = {}) {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("reports", academyId, period),
     queryFn: ({ signal }) => listReports(academyId, period, { signal }),
@@ -30,7 +30,7 @@ export function useReports(period: string, { isEnabled = true } = {}) {
 }
 
 export function useReport(reportId: string) {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("report", academyId, reportId),
     queryFn: ({ signal }) => getReport(academyId, reportId, { signal }),
@@ -41,7 +41,7 @@ export function useReport(reportId: string) {
 }
 
 export function useStudentReports(rosterEntryId: string) {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("studentReports", academyId, rosterEntryId),
     queryFn: ({ signal }) => listStudentReports(academyId, rosterEntryId, { signal }),
@@ -50,7 +50,7 @@ export function useStudentReports(rosterEntryId: string) {
 }
 
 export function useReportDraftCounts() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("reportDraftCounts", academyId),
     queryFn: ({ signal }) => countReportDrafts(academyId, { signal }),
@@ -59,7 +59,7 @@ export function useReportDraftCounts() {
 }
 
 export function useGenerateReports() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useMutation({
     mutationFn: (body: RequestBody<"generateReports">) => generateReports(academyId, body),
     meta: { invalidates: REPORT_QUERIES },
@@ -67,7 +67,7 @@ export function useGenerateReports() {
 }
 
 export function useUpdateReportDraft(reportId: string) {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useMutation({
     mutationFn: (body: RequestBody<"updateReportDraft">) =>
       updateReportDraft(academyId, reportId, body),
@@ -76,7 +76,7 @@ export function useUpdateReportDraft(reportId: string) {
 }
 
 export function useDeleteReportDraft(reportId: string) {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useMutation({
     mutationFn: () => deleteReportDraft(academyId, reportId),
     meta: { invalidates: REPORT_QUERIES },
@@ -84,7 +84,7 @@ export function useDeleteReportDraft(reportId: string) {
 }
 
 export function useSendReports() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useIdempotentMutation(
     (body: RequestBody<"sendReports">, options) => sendReports(academyId, body, options),
     { invalidates: REPORT_QUERIES },

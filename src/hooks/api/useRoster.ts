@@ -4,12 +4,12 @@ import { getRoster, getRosterEntry } from "../../api/roster";
 import { getUsableData } from "../../cache/getUsableData";
 import { useAccountKey } from "../../cache/queryKeys";
 import { applyRosterEdits, ROSTER_OPERATION_IDS } from "../../utils/roster/edits";
-import { useOwnedAcademy } from "../useOwnedAcademy";
+import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useQueuedEdits } from "./useQueuedEdits";
 
 /** The director's classes and students. Unlike `query.data`, `roster` includes queued edits. */
 export function useRoster() {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   const query = useQuery({
     queryKey: useAccountKey("roster", academyId),
     queryFn: ({ signal }) => getRoster(academyId, { signal }),
@@ -23,7 +23,7 @@ export function useRoster() {
 }
 
 export function useRosterEntryDetail(rosterEntryId: string, { isEnabled = true } = {}) {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("rosterEntry", academyId, rosterEntryId),
     queryFn: ({ signal }) => getRosterEntry({ academyId, rosterEntryId }, { signal }),

@@ -51,8 +51,8 @@ export const account: Translation<typeof ko.account> = {
       body: "Check-in and location sharing stop, and your guardians are told",
     },
     academyRecords: {
-      title: "Verification and academy records",
-      body: "Roster, inquiries, and the profile, tuition and timetable you entered. The entrance code stops working",
+      title: "Verification and memberships",
+      body: "An academy account that you own closes. Your profile and tuition edits go, staff lose access and the entrance code stops working",
     },
     sharedChildren: {
       title: "Children with another guardian",

@@ -55,7 +55,7 @@ export const legal: Translation<typeof ko.legal> = {
       },
       retention: {
         title: "Retention and erasure",
-        body: "We keep account data until you delete the account, and then erase it from our database at once. Notifications and alarms are erased after 90 days, a scan's coordinates after 24 hours, and a shared position when sharing ends. After deletion, a child with another guardian and an academy's own records remain, unlinked from you, and posts remain without an author unless you choose to delete them.",
+        body: "We keep account data until you delete the account, and then erase it from our database at once. Notifications and alarms are erased after 90 days, a scan's coordinates after 24 hours, and a shared position when sharing ends. After deletion, a child with another guardian and an academy's own records remain, unlinked from you, and posts remain without an author unless you choose to delete them. An academy's record of changes to fees, staff and family links keeps your name and the time.",
       },
       recipients: {
         title: "Who can see it",

@@ -116,7 +116,7 @@ export const roster: Translation<typeof ko.roster> = {
     instruction: "Send this code to {{name}}'s parent. It works once.",
     warning: "Whoever enters the code can see this student's attendance, grades and fees.",
     shareMessage:
-      "Hello from {{academyName}}. Get {{name}}'s arrival alerts and our news in the Hakwongil app.\nOpen My Family, tap “Enter an academy code”, and enter this within 7 days.\n\nInvite code: {{code}}",
+      "Hello from {{academyName}}. Get {{name}}'s arrival alerts and our news in the Hakwongil app.\nOpen My Family, tap “Enter an academy code”, and enter this within 14 days.\n\nInvite code: {{code}}",
     unlink: "Unlink",
     unlinkTitle: "Unlink this family?",
     unlinkMessage:
@@ -146,6 +146,7 @@ export const roster: Translation<typeof ko.roster> = {
   },
   links: {
     title: "Linked academies",
+    accountClosed: "Account closed · read-only",
     unlinkTitle: "Unlink {{academyName}}?",
     unlinkMessage:
       "You will no longer see its attendance, notices, grades or payments, and QR check-in stops. Linking again takes a new code.",

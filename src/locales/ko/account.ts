@@ -46,8 +46,8 @@ export const account = {
       body: "QR 출석과 위치 공유가 멈추고, 보호자께 알림이 가요",
     },
     academyRecords: {
-      title: "학원 인증과 운영 기록",
-      body: "원생 명단, 문의, 직접 입력한 소개·학원비·시간표가 지워지고 출입 QR도 쓸 수 없어요",
+      title: "학원 인증과 소속",
+      body: "원장이라면 학원 계정이 닫혀요. 직접 입력한 소개·학원비가 지워지고, 직원도 원생 명단과 출입 QR을 쓸 수 없어요",
     },
     sharedChildren: {
       title: "다른 보호자가 있는 아이",

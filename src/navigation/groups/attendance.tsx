@@ -4,14 +4,14 @@ import { ChildAttendanceScreen } from "../../screens/ChildAttendance";
 import { EntranceCodeScreen } from "../../screens/EntranceCode";
 import { EntrancePositionScreen } from "../../screens/EntrancePosition";
 import { StudentAttendanceScreen } from "../../screens/StudentAttendance";
-import { renderOwnerLayout } from "../OwnerLayout";
+import { renderMemberLayout } from "../MemberLayout";
 import { Stack } from "../Stack";
 
 export const attendanceScreens = (
   <Stack.Group>
     <Stack.Screen name="AttendanceScan" component={AttendanceScanScreen} />
     <Stack.Screen name="ChildAttendance" component={ChildAttendanceScreen} />
-    <Stack.Group screenLayout={renderOwnerLayout}>
+    <Stack.Group screenLayout={renderMemberLayout}>
       <Stack.Screen name="AttendanceBook" component={AttendanceBookScreen} />
       <Stack.Screen name="StudentAttendance" component={StudentAttendanceScreen} />
       <Stack.Screen name="EntranceCode" component={EntranceCodeScreen} />

@@ -4,13 +4,13 @@ import { InstructorListScreen } from "../../screens/InstructorList";
 import { ListingScreen } from "../../screens/Listing";
 import { TimetableEditorScreen } from "../../screens/TimetableEditor";
 import { VerificationScreen } from "../../screens/Verification";
-import { renderOwnerLayout } from "../OwnerLayout";
+import { renderMemberLayout } from "../MemberLayout";
 import { Stack } from "../Stack";
 
 export const directorScreens = (
   <Stack.Group>
     <Stack.Screen name="Verification" component={VerificationScreen} />
-    <Stack.Group screenLayout={renderOwnerLayout}>
+    <Stack.Group screenLayout={renderMemberLayout}>
       <Stack.Screen name="Listing" component={ListingScreen} />
       <Stack.Screen name="AcademyProfile" component={AcademyProfileScreen} />
       <Stack.Screen name="CourseList" component={CourseListScreen} />

@@ -9,14 +9,14 @@ import { ReportDetailScreen } from "../../screens/ReportDetail";
 import { ReportListScreen } from "../../screens/ReportList";
 import { StudentGradesScreen } from "../../screens/StudentGrades";
 import { StudentReportsScreen } from "../../screens/StudentReports";
-import { renderOwnerLayout } from "../OwnerLayout";
+import { renderMemberLayout } from "../MemberLayout";
 import { Stack } from "../Stack";
 
 export const inboxScreens = (
   <>
     <Stack.Screen name="Inbox" component={InboxScreen} />
     <Stack.Screen name="InboxItem" component={InboxItemScreen} />
-    <Stack.Group screenLayout={renderOwnerLayout}>
+    <Stack.Group screenLayout={renderMemberLayout}>
       <Stack.Screen name="NoticeList" component={NoticeListScreen} />
       <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
       <Stack.Screen name="NoticeComposer" component={NoticeComposerScreen} />

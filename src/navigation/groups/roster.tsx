@@ -3,12 +3,12 @@ import { RosterScreen } from "../../screens/Roster";
 import { RosterEntryScreen } from "../../screens/RosterEntry";
 import { RosterEntryFormScreen } from "../../screens/RosterEntryForm";
 import { RosterPasteScreen } from "../../screens/RosterPaste";
-import { renderOwnerLayout } from "../OwnerLayout";
+import { renderMemberLayout } from "../MemberLayout";
 import { Stack } from "../Stack";
 
 export const rosterScreens = (
   <>
-    <Stack.Group screenLayout={renderOwnerLayout}>
+    <Stack.Group screenLayout={renderMemberLayout}>
       <Stack.Screen name="Roster" component={RosterScreen} />
       <Stack.Screen name="RosterEntry" component={RosterEntryScreen} />
       <Stack.Screen name="RosterEntryForm" component={RosterEntryFormScreen} />

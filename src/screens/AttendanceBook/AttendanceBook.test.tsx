@@ -1,12 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
-import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { AttendanceBookScreen } from ".";
 import { buildAttendanceEvent, buildBookEntry } from "../../../test/factories/attendance";
 import { testEnvironment } from "../../../test/testEnvironment";
 
 function renderBook(...entries) {
   testEnvironment.api.attendance.book.entries.push(...entries.map(buildBookEntry));
-  return renderOwnerScreen(AttendanceBookScreen);
+  return renderMemberScreen(AttendanceBookScreen);
 }
 
 describe("AttendanceBookScreen", () => {

@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
 import { buildCourse } from "../../../test/factories/academies";
-import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { CourseListScreen } from ".";
 
 async function renderCourses(...names) {
   const { director, handlers } = testEnvironment.api;
   director.listing.courses = names.map((name) => buildCourse({ id: name, name }));
-  await renderOwnerScreen(CourseListScreen);
+  await renderMemberScreen(CourseListScreen);
   return jest.spyOn(handlers, "saveCourses");
 }
 

@@ -12,7 +12,7 @@ export const CONSEQUENCE_ICONS = {
 
 type Consequence = keyof typeof CONSEQUENCE_ICONS;
 
-export const CONSEQUENCES_BY_ROLE: Record<
+const CONSEQUENCES_BY_ROLE: Record<
   Schemas["Role"],
   { deleted: Consequence[]; kept: Consequence[] }
 > = {
@@ -20,3 +20,7 @@ export const CONSEQUENCES_BY_ROLE: Record<
   student: { deleted: ["profile", "pairing"], kept: ["rosterEntries"] },
   director: { deleted: ["profile", "academyRecords"], kept: ["listing"] },
 };
+
+export function listConsequences(roles: Schemas["Role"][], outcome: "deleted" | "kept") {
+  return [...new Set(roles.flatMap((role) => CONSEQUENCES_BY_ROLE[role][outcome]))];
+}

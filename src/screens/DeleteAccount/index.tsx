@@ -11,13 +11,15 @@ import { Section } from "../../components/ui/Section";
 import { SwitchRow } from "../../components/ui/SwitchRow";
 import { useDeleteAccount } from "../../hooks/api/useAccount";
 import { useSession } from "../../state/session";
-import { CONSEQUENCE_ICONS, CONSEQUENCES_BY_ROLE } from "./consequences";
+import { CONSEQUENCE_ICONS, listConsequences } from "./consequences";
+import { useHeldRoles } from "./useHeldRoles";
 
 const OUTCOMES = ["deleted", "kept"] as const;
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const session = useSession();
+  const roles = useHeldRoles();
   const deletion = useDeleteAccount();
   const [isConfirmed, setIsConfirmed] = useState(false);
   const [shouldDeletePosts, setShouldDeletePosts] = useState(false);
@@ -58,7 +60,7 @@ export function DeleteAccountScreen() {
           OUTCOMES.map((outcome) => (
             <Section key={outcome} title={t(`account.deletion.${outcome}`)}>
               <Card variant="list">
-                {CONSEQUENCES_BY_ROLE[session.role][outcome].map((name) => (
+                {listConsequences(roles, outcome).map((name) => (
                   <SettingsRow
                     key={name}
                     icon={CONSEQUENCE_ICONS[name]}

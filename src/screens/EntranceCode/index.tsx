@@ -8,7 +8,7 @@ import { HeroCardShape, ListCardShape } from "../../components/skeletons/Skeleto
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useEntrance } from "../../hooks/api/useEntrance";
-import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { createPosterPdf } from "../../utils/attendance/createPosterPdf";
 import { formatEntranceCode, MAX_SCAN_DISTANCE_M } from "../../utils/attendance/entranceCode";
@@ -26,7 +26,7 @@ export function EntranceCodeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pdf } = useDeviceServices();
-  const academy = useOwnedAcademy();
+  const academy = useCurrentAcademy();
   const query = useEntrance();
   const code = getUsableData(query)?.code;
   const poster = code && {

@@ -2,7 +2,7 @@ import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { GradeFormScreen } from ".";
 import { buildRosterEntry } from "../../../test/factories/roster";
 import { pressButton } from "../../../test/pressButton";
-import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
 import * as textField from "../../components/forms/TextField";
 import { useQueuedEditsStore } from "../../state/queuedEdits";
@@ -30,7 +30,7 @@ function addStudents(studentCount: number) {
 }
 
 async function renderForm(params: object) {
-  await renderOwnerScreen(GradeFormScreen, params);
+  await renderMemberScreen(GradeFormScreen, params);
   await screen.findByText("Student 0001");
 }
 

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { useListing } from "../../hooks/api/useListing";
-import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
 import type { RootStackParamList } from "../../types/navigation";
 import { confirmDeletion } from "../../state/dialog";
@@ -43,7 +43,7 @@ function getInitialValues(
 
 export function useGradeForm(roster: Roster, params: GradeFormParams) {
   const { t } = useTranslation();
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   const { subjects = [] } = useListing().data ?? {};
   const onlySubject = subjects.length === 1 ? subjects[0] : undefined;
   const form = useForm<GradeFormValues>({

@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildInquiry } from "../../../test/factories/inquiries";
 import { pressButton } from "../../../test/pressButton";
-import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { refuseOperation, testEnvironment } from "../../../test/testEnvironment";
 import { InquiryBoardScreen } from ".";
 
 async function renderBoard() {
   const inquiry = buildInquiry();
   testEnvironment.api.inquiries.receivedInquiries.push(inquiry);
-  await renderOwnerScreen(InquiryBoardScreen);
+  await renderMemberScreen(InquiryBoardScreen);
   return inquiry;
 }
 
@@ -49,7 +49,7 @@ describe("InquiryBoardScreen", () => {
   it("opens the student form with an enrolled inquiry's grade", async () => {
     const inquiry = buildInquiry({ stage: "enrolled", childGrade: "high2" });
     testEnvironment.api.inquiries.receivedInquiries.push(inquiry);
-    const { navigationActions } = await renderOwnerScreen(InquiryBoardScreen);
+    const { navigationActions } = await renderMemberScreen(InquiryBoardScreen);
 
     // The mocked ScrollView does not scroll, so the Enrolled page stays hidden.
     fireEvent.press(await screen.findByText("Add student", { includeHiddenElements: true }));

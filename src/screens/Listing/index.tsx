@@ -16,7 +16,7 @@ import { LinkRow } from "../../components/ui/LinkRow";
 import { Tag } from "../../components/ui/Tag";
 import { Text } from "../../components/ui/Text";
 import { useEditedListing } from "../../hooks/api/useListing";
-import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 
 const SKELETON = (
   <>
@@ -28,7 +28,7 @@ const SKELETON = (
 export function ListingScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const academyId = useOwnedAcademy().id;
+  const academyId = useCurrentAcademy().id;
   const { query, isProfilePending } = useEditedListing();
 
   return (

@@ -1,16 +1,17 @@
-import { useOwnership } from "../../hooks/api/useOwnership";
-import { OwnedAcademyContext } from "../../hooks/useOwnedAcademy";
+import { useMemberships } from "../../hooks/api/useMemberships";
+import { MembershipContext } from "../../hooks/useCurrentAcademy";
+import { useSelectedMembership } from "../../state/memberships";
 import { OwnerHome } from "./components/OwnerHome";
 import { UnverifiedHome } from "./components/UnverifiedHome";
 
 export function MyAcademyScreen() {
-  const query = useOwnership();
-  const academy = query.data?.academy;
-  if (!academy) return <UnverifiedHome query={query} />;
+  const query = useMemberships();
+  const membership = useSelectedMembership(query.data?.memberships);
+  if (!membership) return <UnverifiedHome query={query} />;
 
   return (
-    <OwnedAcademyContext value={academy}>
+    <MembershipContext key={membership.academy.id} value={membership}>
       <OwnerHome />
-    </OwnedAcademyContext>
+    </MembershipContext>
   );
 }

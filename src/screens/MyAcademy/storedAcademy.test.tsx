@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { MyAcademyScreen } from ".";
-import { OWNED_ACADEMY } from "../../../dev/fakeApi/routes/director";
+import { OWNER_MEMBERSHIP } from "../../../dev/fakeApi/routes/director";
 import { renderScreen } from "../../../test/renderScreen";
 import {
   holdResponses,
@@ -10,9 +10,9 @@ import {
 } from "../../../test/testEnvironment";
 import { removeStoredQueries } from "../../cache/offlineCache";
 import { queryClient } from "../../cache/queryClient";
-import { clearStoredAcademy } from "../../state/ownedAcademy";
+import { clearStoredMemberships } from "../../state/memberships";
 
-async function loadOwnership() {
+async function loadMemberships() {
   await renderScreen(MyAcademyScreen);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   await screen.unmountAsync();
@@ -25,7 +25,7 @@ async function listInitialOperations() {
   testEnvironment.api.requests.length = 0;
   holdResponses();
   await renderScreen(MyAcademyScreen);
-  await waitFor(() => expect(listRequestedOperations()).toContain("getOwnership"));
+  await waitFor(() => expect(listRequestedOperations()).toContain("listMemberships"));
   return listRequestedOperations();
 }
 
@@ -33,15 +33,15 @@ describe("My Academy with an empty cache", () => {
   let userId: string;
 
   beforeEach(async () => {
-    testEnvironment.api.handlers.getOwnership = () => ({
-      academy: OWNED_ACADEMY,
+    testEnvironment.api.handlers.listMemberships = () => ({
+      memberships: [OWNER_MEMBERSHIP],
       verification: null,
     });
     userId = signInAs("director").userId;
-    await loadOwnership();
+    await loadMemberships();
   });
 
-  it("requests the roster together with the ownership", async () => {
+  it("requests the roster together with the memberships", async () => {
     expect(await listInitialOperations()).toContain("getRoster");
   });
 
@@ -52,15 +52,15 @@ describe("My Academy with an empty cache", () => {
   });
 
   it("does not use the academy after the account's data is cleared", async () => {
-    clearStoredAcademy(userId);
+    clearStoredMemberships(userId);
 
     expect(await listInitialOperations()).not.toContain("getRoster");
   });
 
-  it("does not use an academy whose ownership was revoked", async () => {
-    testEnvironment.api.handlers.getOwnership = () => ({ academy: null, verification: null });
+  it("does not use an academy whose membership ended", async () => {
+    testEnvironment.api.handlers.listMemberships = () => ({ memberships: [], verification: null });
     queryClient.clear();
-    await loadOwnership();
+    await loadMemberships();
 
     expect(await listInitialOperations()).not.toContain("getRoster");
   });

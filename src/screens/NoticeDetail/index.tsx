@@ -6,7 +6,7 @@ import { NoticeTextCard } from "../../components/notices/NoticeTextCard";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { IconButton } from "../../components/ui/IconButton";
 import { useDeleteNotice, useNotice } from "../../hooks/api/useNotices";
-import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import type { ScreenProps } from "../../types/navigation";
 import { confirmDeletion } from "../../state/dialog";
 import { formatInstant } from "../../utils/dates";
@@ -22,7 +22,7 @@ const SKELETON = (
 export function NoticeDetailScreen({ navigation, route }: ScreenProps<"NoticeDetail">) {
   const { t } = useTranslation();
   const { noticeId } = route.params;
-  const academy = useOwnedAcademy();
+  const academy = useCurrentAcademy();
   const query = useNotice(noticeId);
   const deleteNotice = useDeleteNotice();
 

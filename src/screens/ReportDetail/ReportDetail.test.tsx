@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ReportDetailScreen } from ".";
-import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { invalidateAccountQueries } from "../../cache/queryClient";
 
 async function renderDraft(overrides = {}) {
   const report = Object.assign(testEnvironment.api.messages.report, overrides);
-  await renderOwnerScreen(ReportDetailScreen, { reportId: report.id });
+  await renderMemberScreen(ReportDetailScreen, { reportId: report.id });
   return { report, input: await screen.findByLabelText("Report text") };
 }
 

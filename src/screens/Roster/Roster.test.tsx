@@ -1,13 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildInvoice, buildRosterEntry } from "../../../test/factories/roster";
 import { pressButton } from "../../../test/pressButton";
-import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { RosterScreen } from ".";
 
 async function renderRoster(entries, params) {
   testEnvironment.api.roster.entries.push(...entries.map(buildRosterEntry));
-  const result = await renderOwnerScreen(RosterScreen, params);
+  const result = await renderMemberScreen(RosterScreen, params);
   await screen.findByLabelText("Name or initials");
   return result;
 }

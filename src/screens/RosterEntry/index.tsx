@@ -53,14 +53,15 @@ export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntr
   // Started here so that it loads in parallel with the roster. DetailSections shares the result.
   useRosterEntryDetail(rosterEntryId, { isEnabled: !entry?.isLocalOnly });
 
-  const editButton = entry && (
+  const paymentDay = entry?.paymentDay ?? null;
+  const editButton = entry && paymentDay !== null && (
     <IconButton
       icon="create-outline"
       label={t("roster.form.edit")}
       onPress={() =>
         navigation.navigate("RosterEntryForm", {
           rosterEntryId,
-          initialValues: getRosterEntryValues(entry),
+          initialValues: getRosterEntryValues({ ...entry, paymentDay }),
         })
       }
     />

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { useForm } from "react-hook-form";
-import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
 import type { RootStackParamList } from "../../types/navigation";
 import type { RosterEntryValues } from "../../types/roster";
@@ -12,7 +12,7 @@ export function useRosterEntryForm({
   initialValues,
   refusedEditId,
 }: RootStackParamList["RosterEntryForm"] = {}) {
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   const { control, formState, handleSubmit } = useForm<RosterEntryValues>({
     defaultValues: initialValues ?? createRosterEntryValues(getSeoulDate()),
   });

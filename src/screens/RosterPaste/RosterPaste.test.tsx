@@ -1,14 +1,14 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { RosterPasteScreen } from ".";
 import { pressButton } from "../../../test/pressButton";
-import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-20T12:00:00+09:00") }));
 afterEach(() => jest.useRealTimers());
 
 async function pasteList(text: string) {
-  await renderOwnerScreen(RosterPasteScreen);
+  await renderMemberScreen(RosterPasteScreen);
   fireEvent.changeText(await screen.findByLabelText("Student list"), text);
 }
 

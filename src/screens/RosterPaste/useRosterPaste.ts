@@ -4,7 +4,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../api/fieldLimits";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
-import { useOwnedAcademy } from "../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import { useDeviceServices } from "../../services/DeviceServices";
 import { enqueueEdit } from "../../sync/editQueue";
 import type { Roster, RosterEntryValues } from "../../types/roster";
@@ -19,7 +19,7 @@ export function useRosterPaste(roster: Roster) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useDeviceServices();
-  const { id: academyId } = useOwnedAcademy();
+  const { id: academyId } = useCurrentAcademy();
   // `entries` is a snapshot, or the added students would show as duplicates while the screen closes.
   const [{ text, entries }, setInput] = useState({ text: "", entries: roster.entries });
   const { classes } = roster;

@@ -1,5 +1,5 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { OWNED_ACADEMY } from "../../../dev/fakeApi/routes/director";
+import { OWNER_MEMBERSHIP } from "../../../dev/fakeApi/routes/director";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import {
@@ -119,7 +119,7 @@ describe("an owner's sign-in", () => {
   async function signInAsOwner() {
     testEnvironment.api.handlers.verifySignInCode = () => ({
       ...session,
-      ownedAcademy: OWNED_ACADEMY,
+      memberships: [OWNER_MEMBERSHIP],
     });
     await submitEmail();
     await typeText("Sign-in code", "012345");

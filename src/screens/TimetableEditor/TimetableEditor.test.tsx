@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { renderOwnerScreen } from "../../../test/renderOwnerScreen";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { TimetableEditorScreen } from ".";
 
@@ -15,7 +15,7 @@ const STORED_CLASS = {
 async function openStoredClass() {
   const { listing } = testEnvironment.api.director;
   listing.classes = [STORED_CLASS];
-  await renderOwnerScreen(TimetableEditorScreen);
+  await renderMemberScreen(TimetableEditorScreen);
   fireEvent.press(await screen.findByText("Class A"));
   await screen.findByText("Edit class");
   return listing;

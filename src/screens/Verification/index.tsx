@@ -10,7 +10,7 @@ import { Card } from "../../components/ui/Card";
 import { ChipSelect } from "../../components/ui/ChipSelect";
 import { Footnote } from "../../components/ui/Footnote";
 import { Section } from "../../components/ui/Section";
-import { useOwnership, useSubmitVerification } from "../../hooks/api/useOwnership";
+import { useMemberships, useSubmitVerification } from "../../hooks/api/useMemberships";
 import { useIsOnline } from "../../hooks/device/useIsOnline";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import {
@@ -28,7 +28,7 @@ export function VerificationScreen() {
   const isOnline = useIsOnline();
   const submitVerification = useSubmitVerification();
   const form = useForm({
-    defaultValues: createVerificationValues(useOwnership().data?.verification),
+    defaultValues: createVerificationValues(useMemberships().data?.verification),
   });
   const isUnlisted = useWatch({ control: form.control, name: "isUnlisted" });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);

@@ -6,9 +6,14 @@ import { normalizeName } from "../names";
 
 type RosterInvite = Schemas["RosterInvite"];
 
-/** An academy writes "김지우" where the family writes "지우". */
+/** An academy writes "김지우" where the family writes "지우". The longest matching name wins. */
 export function findInvitedChild(children: Child[], { studentName }: RosterInvite) {
-  return children.find(({ name }) => normalizeName(studentName).includes(normalizeName(name)));
+  const matches = children.filter(({ name }) =>
+    normalizeName(studentName).includes(normalizeName(name)),
+  );
+  const maxLength = Math.max(...matches.map(({ name }) => normalizeName(name).length));
+  const longestMatches = matches.filter(({ name }) => normalizeName(name).length === maxLength);
+  return longestMatches.length === 1 ? longestMatches[0] : undefined;
 }
 
 /** Returns the enrollment to offer, or null when the child already has one at the academy. */

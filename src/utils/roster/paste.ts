@@ -23,25 +23,27 @@ export interface MissingClass {
   studentCount: number;
 }
 
+type IndexedStudent = Pick<PastedStudent, "name" | "grade">;
+
 /** Namesakes in different grades are different students. */
 class StudentIndex {
-  private readonly studentsByName = new Map<string, PastedStudent[]>();
+  private readonly studentsByName = new Map<string, IndexedStudent[]>();
 
-  constructor(students: PastedStudent[] = []) {
+  constructor(students: IndexedStudent[] = []) {
     for (const student of students) this.addStudent(student);
   }
 
-  addStudent(student: PastedStudent): void {
+  addStudent(student: IndexedStudent): void {
     this.studentsByName.set(normalizeName(student.name), [...this.listNamesakes(student), student]);
   }
 
-  hasStudent(student: PastedStudent): boolean {
+  hasStudent(student: IndexedStudent): boolean {
     return this.listNamesakes(student).some(
       ({ grade }) => !grade || !student.grade || grade === student.grade,
     );
   }
 
-  private listNamesakes({ name }: PastedStudent): PastedStudent[] {
+  private listNamesakes({ name }: IndexedStudent): IndexedStudent[] {
     return this.studentsByName.get(normalizeName(name)) ?? [];
   }
 }

@@ -26,8 +26,8 @@ export const accountErrors = {
   },
   roleInUse: {
     status: 422,
-    ko: "연결된 아이, 보호자 또는 학원이 있으면 역할을 바꿀 수 없어요.",
-    en: "You can't change your role while a child, guardian or academy is linked.",
+    ko: "연결된 아이, 보호자 또는 학원이 있으면 학생과 어른 사이에서는 역할을 바꿀 수 없어요.",
+    en: "You can't switch between student and adult while a child, guardian or academy is linked.",
   },
   unknownNeighborhood: {
     status: 422,

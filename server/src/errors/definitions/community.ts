@@ -4,6 +4,11 @@ export const communityErrors = {
     ko: "이 학원에 이미 후기를 남겼어요.",
     en: "You already reviewed this academy.",
   },
+  ownAcademyReview: {
+    status: 403,
+    ko: "내가 일하는 학원에는 후기를 남길 수 없어요.",
+    en: "You can't review an academy where you work.",
+  },
   reviewHidden: {
     status: 422,
     ko: "운영 정책에 따라 가려진 후기는 고칠 수 없어요.",

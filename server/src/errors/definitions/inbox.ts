@@ -4,6 +4,11 @@ export const inboxErrors = {
     ko: "학생 명단에 없는 학생이 있어요. 학생을 다시 골라 주세요.",
     en: "A student is no longer on the roster. Choose the students again.",
   },
+  sharedWithOtherClasses: {
+    status: 403,
+    ko: "다른 반 학생도 함께 들어 있어요. 원장님이나 실장님께 요청해 주세요.",
+    en: "This also covers students of other classes. Ask the owner or a manager.",
+  },
   preschoolScoreNotAllowed: {
     status: 422,
     ko: "유아에게는 점수를 매길 수 없어요. 점수 대신 한마디를 남겨 주세요.",

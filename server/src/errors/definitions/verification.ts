@@ -11,8 +11,8 @@ export const verificationErrors = {
   },
   alreadyVerified: {
     status: 409,
-    ko: "이미 인증한 학원이 있어요.",
-    en: "You already have a verified academy.",
+    ko: "이미 인증한 학원이에요.",
+    en: "You already verified this academy.",
   },
   listingNotVerifiable: {
     status: 422,

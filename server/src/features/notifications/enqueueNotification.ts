@@ -5,11 +5,12 @@ import { enqueueDelivery } from "./enqueueDelivery.ts";
 import {
   insertNotifications,
   lockFamilyUsers,
+  lockMemberUsers,
   type NewNotification,
   type NotificationContent,
 } from "./enqueueQueries.ts";
 import type { NotificationKind } from "./kinds.ts";
-import { listRecipientIds } from "./recipients.ts";
+import { isMemberRecipient, listRecipientIds } from "./recipients.ts";
 
 /** Returns one notification for each recipient of each of `contents`. */
 async function addressNotifications(
@@ -19,8 +20,18 @@ async function addressNotifications(
   const childIds = contents.flatMap(({ childId }) => childId ?? []);
   const familiesByChildId = groupItems(await lockFamilyUsers(db, childIds), (user) => user.childId);
 
+  const accountIds = contents.flatMap((content) =>
+    content.recipients === "members" ? content.accountId : [],
+  );
+  const members = accountIds.length > 0 ? await lockMemberUsers(db, accountIds) : [];
+
   return contents.flatMap((content) => {
     const { recipients, ...fields } = content;
+    if (content.recipients === "members") {
+      return members
+        .filter((member) => isMemberRecipient(member, content))
+        .map(({ userId, memberId }) => ({ ...fields, userId, memberId }));
+    }
     const family = familiesByChildId.get(content.childId ?? "") ?? [];
     return listRecipientIds(content, family).map((userId) => ({ ...fields, userId }));
   });

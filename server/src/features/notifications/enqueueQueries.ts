@@ -3,7 +3,7 @@ import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../db/query.ts";
 import type { LocalizedText } from "../../domain/enums.ts";
 import type { NotificationKind } from "./kinds.ts";
-import type { FamilyUser, Recipients } from "./recipients.ts";
+import type { FamilyUser, MemberUser, Recipients } from "./recipients.ts";
 
 interface NotificationFields {
   title: LocalizedText;
@@ -20,6 +20,8 @@ export type NotificationContent = Recipients & NotificationFields;
 
 export interface NewNotification extends NotificationFields {
   userId: string;
+  /** The notification is deleted with this membership. */
+  memberId?: string;
 }
 
 /** The lock skips a guardian that a concurrent transaction removes, and keeps the others. */
@@ -34,6 +36,18 @@ export function lockFamilyUsers(db: Database, childIds: string[]) {
       UNION ALL
       SELECT id, linked_student_user_id, false FROM children
       WHERE id = ANY (${childIds}) AND linked_student_user_id IS NOT NULL`,
+  );
+}
+
+/** The lock skips a member that a concurrent transaction removes, and keeps the others. */
+export function lockMemberUsers(db: Database, accountIds: string[]) {
+  return queryRows<MemberUser>(
+    db,
+    sql`
+      SELECT id AS "memberId", account_id AS "accountId", user_id AS "userId", role,
+        to_json(ARRAY(SELECT class_id FROM academy_member_classes WHERE member_id = member.id))
+          AS "taughtClassIds"
+      FROM academy_members AS member WHERE account_id = ANY (${accountIds}) FOR KEY SHARE`,
   );
 }
 
@@ -58,17 +72,16 @@ export async function insertNotifications(
     db,
     sql`
       INSERT INTO notifications (user_id, kind, title, body, child_id, academy_id, record_id,
-        source_user_id, created_at, guardian_user_id, owned_academy_id)
+        source_user_id, created_at, guardian_user_id, member_id)
       SELECT recipient.id, ${kind}, content.title ->> recipient.language,
         content.body ->> recipient.language, content."childId", content."academyId",
         content."recordId", content."sourceUserId", ${createdAt},
         (SELECT user_id FROM guardians
           WHERE child_id = content."childId" AND user_id = recipient.id),
-        (SELECT academy_id FROM academy_owners
-          WHERE academy_id = content."academyId" AND user_id = recipient.id)
+        content."memberId"
       FROM jsonb_to_recordset(${serializeNotifications(notifications)}) AS content (
         "userId" uuid, title jsonb, body jsonb, "childId" uuid, "academyId" uuid, "recordId" uuid,
-        "sourceUserId" uuid)
+        "sourceUserId" uuid, "memberId" uuid)
       JOIN users AS recipient ON recipient.id = content."userId"
       FOR KEY SHARE OF recipient
       RETURNING id::text`,

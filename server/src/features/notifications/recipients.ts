@@ -1,7 +1,32 @@
+import {
+  hasPermission,
+  type AcademyMember,
+  type AcademyPermission,
+} from "../../domain/academyRoles.ts";
+
 /** User ids, or the users of `childId`: its guardians, its paired student, or both ("family"). */
-export type Recipients =
+type UserRecipients =
   | { recipients: string[]; childId?: string }
   | { recipients: "guardians" | "student" | "family"; childId: string };
+
+/** The members of an academy account who can act on the notification. */
+interface MemberRecipients {
+  recipients: "members";
+  accountId: string;
+  permission: AcademyPermission;
+  /** The classes that the notification concerns. An instructor must teach one of them. */
+  classIds?: string[];
+  childId?: undefined;
+}
+
+export type Recipients = UserRecipients | MemberRecipients;
+
+export interface MemberUser extends Pick<
+  AcademyMember,
+  "memberId" | "accountId" | "userId" | "role"
+> {
+  taughtClassIds: string[];
+}
 
 export interface FamilyUser {
   childId: string;
@@ -10,7 +35,7 @@ export interface FamilyUser {
 }
 
 /** `family` holds the users of the notification's child. Each id is returned once. */
-export function listRecipientIds({ recipients }: Recipients, family: FamilyUser[]): string[] {
+export function listRecipientIds({ recipients }: UserRecipients, family: FamilyUser[]): string[] {
   if (Array.isArray(recipients)) return [...new Set(recipients)];
 
   const usersByRecipients = {
@@ -19,4 +44,12 @@ export function listRecipientIds({ recipients }: Recipients, family: FamilyUser[
     student: family.filter((user) => !user.isGuardian),
   };
   return usersByRecipients[recipients].map((user) => user.userId);
+}
+
+export function isMemberRecipient(
+  member: MemberUser,
+  { accountId, permission, classIds = [] }: MemberRecipients,
+): boolean {
+  if (member.accountId !== accountId || !hasPermission(member.role, permission)) return false;
+  return member.role !== "instructor" || member.taughtClassIds.some((id) => classIds.includes(id));
 }

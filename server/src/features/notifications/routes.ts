@@ -2,7 +2,8 @@ import { z } from "zod";
 import { allowUser } from "../../http/access.ts";
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
-import { isTopicEditable, isTopicEnabled, notificationTopicSchema, TOPIC_ROLES } from "./kinds.ts";
+import { isTopicEditable, isTopicEnabled, notificationTopicSchema } from "./kinds.ts";
+import { isTopicListed } from "./listedTopics.ts";
 import { upsertPushToken } from "./pushTokenQueries.ts";
 import {
   countUnreadNotifications,
@@ -64,7 +65,7 @@ export const notificationRoutes: Route[] = [
     async handle({ actor }, { db }) {
       const storedSettings = await getStoredSettings(db, actor.userId);
       const items = notificationTopicSchema.options
-        .filter((topic) => TOPIC_ROLES[topic].includes(actor.role))
+        .filter((topic) => isTopicListed(topic, actor))
         .map((topic) => ({
           topic,
           isEnabled: isTopicEnabled(topic, storedSettings),

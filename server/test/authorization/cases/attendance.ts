@@ -5,7 +5,14 @@ import {
 } from "../../../dev/factories/attendance.ts";
 import { createRosterEntry } from "../../../dev/factories/roster.ts";
 import type { TestApi } from "../../testApi.ts";
-import { PARENTS, STUDENTS, type AuthorizationCases, type Scenario } from "../scenario.ts";
+import {
+  CLASS_MEMBERS,
+  MANAGERS,
+  MEMBERS,
+  USERS,
+  type AuthorizationCases,
+  type Scenario,
+} from "../scenario.ts";
 
 /** Returns a createRequest that creates a student with one scan and adds `input` to their ids. */
 function createRequestFactory(input: { query?: object; body?: object } = {}) {
@@ -41,22 +48,25 @@ export default {
     allowed: ["student"],
     createRequest: createRequestFactory({ body: { kind: "out" } }),
   },
-  getTodayAttendance: { allowed: [...PARENTS, ...STUDENTS] },
+  getTodayAttendance: { allowed: USERS },
   listChildAttendance: { allowed: ["parent"], createRequest: createRequestFactory(MONTH_INPUT) },
-  getAttendanceBook: { allowed: ["director"], createRequest: createRequestFactory() },
-  getStudentAttendance: { allowed: ["director"], createRequest: createRequestFactory(MONTH_INPUT) },
+  getAttendanceBook: { allowed: MEMBERS, createRequest: createRequestFactory() },
+  getStudentAttendance: {
+    allowed: CLASS_MEMBERS,
+    createRequest: createRequestFactory(MONTH_INPUT),
+  },
   setClosureDay: {
-    allowed: ["director"],
+    allowed: MANAGERS,
     createRequest: createRequestFactory({ body: { isClosed: true } }),
   },
   setExcusedAbsence: {
-    allowed: ["director"],
+    allowed: CLASS_MEMBERS,
     createRequest: createRequestFactory({ body: { isExcused: true } }),
   },
-  addAttendanceEvent: { allowed: ["director"], createRequest: createRequestFactory(EVENT_INPUT) },
+  addAttendanceEvent: { allowed: CLASS_MEMBERS, createRequest: createRequestFactory(EVENT_INPUT) },
   correctAttendanceEvent: {
-    allowed: ["director"],
+    allowed: CLASS_MEMBERS,
     createRequest: createRequestFactory(EVENT_INPUT),
   },
-  deleteAttendanceEvent: { allowed: ["director"], createRequest: createRequestFactory() },
+  deleteAttendanceEvent: { allowed: CLASS_MEMBERS, createRequest: createRequestFactory() },
 } satisfies AuthorizationCases;

@@ -1,13 +1,6 @@
 import { createBlock, createQuestion, createReview } from "../../../dev/factories/posts.ts";
 import type { TestApi } from "../../testApi.ts";
-import {
-  DIRECTORS,
-  EVERYONE,
-  PARENTS,
-  USERS,
-  type AuthorizationCases,
-  type Scenario,
-} from "../scenario.ts";
+import { ADULTS, EVERYONE, USERS, type AuthorizationCases, type Scenario } from "../scenario.ts";
 
 const text = "궁금해요.";
 const USERS_EXCEPT_AUTHOR = USERS.filter((name) => name !== "parent");
@@ -19,7 +12,10 @@ async function createReviewParams({ academy, parent }: Scenario, api: TestApi) {
 
 export default {
   listReviews: { allowed: EVERYONE },
-  createReview: { allowed: PARENTS, createRequest: () => ({ body: { rating: 5, text } }) },
+  createReview: {
+    allowed: ["parent", "otherParent", "removedMember", "otherDirector"],
+    createRequest: () => ({ body: { rating: 5, text } }),
+  },
   updateReview: {
     allowed: ["parent"],
     async createRequest(scenario, api) {
@@ -29,7 +25,7 @@ export default {
   },
   listQuestions: { allowed: EVERYONE },
   createQuestion: {
-    allowed: [...PARENTS, ...DIRECTORS],
+    allowed: ADULTS,
     createRequest: () => ({ body: { text } }),
   },
   getThread: {
@@ -37,7 +33,7 @@ export default {
     createRequest: async (scenario, api) => ({ params: await createReviewParams(scenario, api) }),
   },
   createReply: {
-    allowed: [...PARENTS, ...DIRECTORS],
+    allowed: ADULTS,
     async createRequest({ academy }, api) {
       const question = await createQuestion(api, academy.id);
       return { params: { postId: question.id }, body: { text } };

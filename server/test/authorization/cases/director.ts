@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { createAcademy } from "../../../dev/factories/academies.ts";
+import { createClass } from "../../../dev/factories/academyMembers.ts";
 import { insertRow } from "../../../dev/factories/insertRow.ts";
 import {
   TEST_BUSINESS_NUMBERS,
   TEST_REPRESENTATIVE,
 } from "../../../dev/standIns/FixedBusinessRegistry.ts";
-import { deleteOwner } from "../../../src/features/academy/verification/ownershipQueries.ts";
 import type { TestApi } from "../../testApi.ts";
-import { DIRECTORS, type AuthorizationCases, type Scenario } from "../scenario.ts";
+import { ADULTS, MANAGERS, type AuthorizationCases, type Scenario } from "../scenario.ts";
 
 async function createInstructorRequest({ academy }: Scenario, api: TestApi) {
   const instructor = { id: randomUUID(), name: "김서연", subject: "수학", sortIndex: 0 };
@@ -15,23 +16,21 @@ async function createInstructorRequest({ academy }: Scenario, api: TestApi) {
 }
 
 async function createClassRequest({ academy }: Scenario, api: TestApi) {
-  const classId = randomUUID();
-  await insertRow(api.db, "classes", { id: classId, academyId: academy.id, name: "중1 A반" });
+  const { id: classId } = await createClass(api, academy.id);
   return { params: { classId } };
 }
 
 export default {
-  getOwnership: { allowed: DIRECTORS },
+  listMemberships: { allowed: ADULTS },
   submitVerification: {
-    allowed: DIRECTORS,
-    async createRequest({ academy, otherAcademy }, api) {
-      // An owner cannot submit a verification.
-      for (const { id } of [academy, otherAcademy]) await deleteOwner(api.db, id);
+    allowed: ADULTS,
+    async createRequest(_scenario, api) {
+      const academy = await createAcademy(api, { name: "새봄영어학원" });
       const businessNo = TEST_BUSINESS_NUMBERS.unrelated;
       return { body: { academyId: academy.id, businessNo, ...TEST_REPRESENTATIVE } };
     },
   },
-  withdrawVerification: { allowed: DIRECTORS },
+  withdrawVerification: { allowed: ADULTS },
   getListing: { allowed: ["director"] },
   updateAcademy: { allowed: ["director"], createRequest: () => ({ body: { capacity: 30 } }) },
   saveCourses: {
@@ -47,11 +46,11 @@ export default {
   },
   deleteInstructor: { allowed: ["director"], createRequest: createInstructorRequest },
   saveClass: {
-    allowed: ["director"],
+    allowed: MANAGERS,
     createRequest: async (scenario, api) => ({
       ...(await createClassRequest(scenario, api)),
       body: { name: "중1 B반", slots: [{ weekday: 1, start: "16:00", end: "18:00" }] },
     }),
   },
-  deleteClass: { allowed: ["director"], createRequest: createClassRequest },
+  deleteClass: { allowed: MANAGERS, createRequest: createClassRequest },
 } satisfies AuthorizationCases;

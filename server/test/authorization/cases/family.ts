@@ -4,7 +4,7 @@ import {
   buildFeeItem,
   createEnrollment,
 } from "../../../dev/factories/enrollments.ts";
-import { PARENTS, type AuthorizationCases } from "../scenario.ts";
+import { ADULTS, type AuthorizationCases } from "../scenario.ts";
 
 const CHILD_DETAILS = { name: "서준", grade: "elementary4" };
 
@@ -21,9 +21,9 @@ function createEnrollmentCase(body?: object): AuthorizationCases[string] {
 }
 
 export default {
-  getHousehold: { allowed: PARENTS },
+  getHousehold: { allowed: ADULTS },
   createChild: {
-    allowed: PARENTS,
+    allowed: ADULTS,
     createRequest: () => ({ body: { id: randomUUID(), ...CHILD_DETAILS } }),
   },
   updateChild: { allowed: ["parent"], createRequest: () => ({ body: CHILD_DETAILS }) },

@@ -9,9 +9,14 @@ import {
 import { createRosterEntry } from "../../../dev/factories/roster.ts";
 import { queryRow } from "../../../src/db/query.ts";
 import type { TestApi } from "../../testApi.ts";
-import { PARENTS, STUDENTS, type AuthorizationCases, type Scenario } from "../scenario.ts";
+import {
+  CLASS_MEMBERS,
+  MEMBERS,
+  USERS,
+  type AuthorizationCases,
+  type Scenario,
+} from "../scenario.ts";
 
-const FAMILIES = [...PARENTS, ...STUDENTS];
 const PERIOD = "2026-12";
 
 async function createRecords({ academy, child }: Scenario, api: TestApi) {
@@ -25,11 +30,11 @@ async function createRecords({ academy, child }: Scenario, api: TestApi) {
   };
 }
 
-function createOwnerCase(
+function createStudentCase(
   createBody?: (records: Awaited<ReturnType<typeof createRecords>>) => object,
 ): AuthorizationCases[string] {
   return {
-    allowed: ["director"],
+    allowed: CLASS_MEMBERS,
     async createRequest(scenario, api) {
       const records = await createRecords(scenario, api);
       const params = {
@@ -44,30 +49,33 @@ function createOwnerCase(
 }
 
 export default {
-  sendNotice: createOwnerCase(buildNoticeInput),
-  listNotices: { allowed: ["director"] },
-  getNotice: createOwnerCase(),
-  deleteNotice: createOwnerCase(),
-  listAssessments: { allowed: ["director"] },
-  saveAssessment: createOwnerCase(buildAssessmentInput),
-  deleteAssessment: createOwnerCase(),
-  listStudentGrades: createOwnerCase(),
+  sendNotice: createStudentCase(buildNoticeInput),
+  listNotices: { allowed: MEMBERS },
+  getNotice: createStudentCase(),
+  deleteNotice: createStudentCase(),
+  listAssessments: { allowed: MEMBERS },
+  saveAssessment: createStudentCase(buildAssessmentInput),
+  deleteAssessment: createStudentCase(),
+  listStudentGrades: createStudentCase(),
   listRecentScores: { allowed: ["parent"] },
-  listReports: { allowed: ["director"], createRequest: () => ({ query: { period: PERIOD } }) },
-  listStudentReports: createOwnerCase(),
-  countReportDrafts: { allowed: ["director"] },
-  generateReports: createOwnerCase(({ rosterEntry }) => ({
+  listReports: { allowed: MEMBERS, createRequest: () => ({ query: { period: PERIOD } }) },
+  listStudentReports: createStudentCase(),
+  countReportDrafts: { allowed: MEMBERS },
+  generateReports: createStudentCase(({ rosterEntry }) => ({
     period: PERIOD,
     language: "ko",
     rosterEntryIds: [rosterEntry.id],
   })),
-  sendReports: createOwnerCase(({ draft }) => ({ reports: [draft] })),
-  getReport: createOwnerCase(),
-  updateReportDraft: createOwnerCase(() => ({ body: "고친 내용", isAiDraft: false })),
-  deleteReportDraft: createOwnerCase(),
-  listInboxItems: { allowed: FAMILIES },
-  countUnreadInboxItems: { allowed: FAMILIES },
-  markInboxItemsRead: { allowed: FAMILIES, createRequest: () => ({ body: {} }) },
+  sendReports: {
+    ...createStudentCase(({ draft }) => ({ reports: [draft] })),
+    allowed: ["director"],
+  },
+  getReport: createStudentCase(),
+  updateReportDraft: createStudentCase(() => ({ body: "고친 내용", isAiDraft: false })),
+  deleteReportDraft: createStudentCase(),
+  listInboxItems: { allowed: USERS },
+  countUnreadInboxItems: { allowed: USERS },
+  markInboxItemsRead: { allowed: USERS, createRequest: () => ({ body: {} }) },
   getInboxItem: {
     allowed: ["parent", "student"],
     async createRequest(scenario, api) {

@@ -1,13 +1,13 @@
 import { buildNewInquiry, createInquiry } from "../../../dev/factories/inquiries.ts";
-import { PARENTS, type AuthorizationCases } from "../scenario.ts";
+import { ADULTS, MANAGERS, type AuthorizationCases } from "../scenario.ts";
 
 export default {
-  sendInquiry: { allowed: PARENTS, createRequest: () => ({ body: buildNewInquiry() }) },
-  listSentInquiries: { allowed: PARENTS },
-  getInquiryBoard: { allowed: ["director"] },
-  listArchivedInquiries: { allowed: ["director"] },
+  sendInquiry: { allowed: ADULTS, createRequest: () => ({ body: buildNewInquiry() }) },
+  listSentInquiries: { allowed: ADULTS },
+  getInquiryBoard: { allowed: MANAGERS },
+  listArchivedInquiries: { allowed: MANAGERS },
   updateInquiry: {
-    allowed: ["director"],
+    allowed: MANAGERS,
     async createRequest({ academy, parent }, api) {
       const inquiry = await createInquiry(api, { academyId: academy.id, fromUserId: parent.id });
       return { params: { inquiryId: inquiry.id }, body: { stage: "contacted" } };

@@ -3,8 +3,8 @@ import { createUser } from "../../../dev/factories/users.ts";
 import type { LinkCodeKind } from "../../../src/features/family/linking/linkCodeQueries.ts";
 import { issueLinkCode } from "../../../src/features/family/linking/linkCodeService.ts";
 import { findSession } from "../../../src/features/identity/sessions/service.ts";
-import { EVERYONE, STUDENTS, PARENTS, type AuthorizationCases } from "../scenario.ts";
 import type { TestApi } from "../../testApi.ts";
+import { ADULTS, EVERYONE, STUDENTS, type AuthorizationCases } from "../scenario.ts";
 
 /** A request with a code from a third household. */
 async function createCodeRequest(api: TestApi, kind: LinkCodeKind) {
@@ -44,7 +44,7 @@ export default {
   issueGuardianInvite: { allowed: ["parent"] },
   revokeGuardianInvite: { allowed: ["parent"] },
   acceptGuardianInvite: {
-    allowed: PARENTS,
+    allowed: ADULTS,
     createRequest: (_scenario, api) => createCodeRequest(api, "guardianInvite"),
   },
   removeGuardian: {

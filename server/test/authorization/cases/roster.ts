@@ -2,7 +2,14 @@ import { randomUUID } from "node:crypto";
 import { createRosterEntry } from "../../../dev/factories/roster.ts";
 import { issueRosterInvite } from "../../../src/features/academy/rosterLinks/service.ts";
 import type { TestApi } from "../../testApi.ts";
-import { PARENTS, type AuthorizationCases, type Scenario } from "../scenario.ts";
+import {
+  ADULTS,
+  CLASS_MEMBERS,
+  MANAGERS,
+  MEMBERS,
+  type AuthorizationCases,
+  type Scenario,
+} from "../scenario.ts";
 
 const ENTRY_BODY = {
   name: "이서연",
@@ -14,9 +21,9 @@ const ENTRY_BODY = {
   classIds: [],
 };
 
-async function createUnlinkedRequest({ academy }: Scenario, api: TestApi) {
+async function createUnlinkedRequest({ academy, owner }: Scenario, api: TestApi) {
   const { id: rosterEntryId } = await createRosterEntry(api, academy.id);
-  const { code } = await issueRosterInvite(api, { academyId: academy.id, rosterEntryId });
+  const { code } = await issueRosterInvite(api, { ...owner, rosterEntryId });
   return { params: { rosterEntryId }, body: { code } };
 }
 
@@ -30,31 +37,31 @@ function createLinkedRequest(createBody?: (rosterEntryId: string) => object) {
 const createReminderRequest = createLinkedRequest((id) => ({ rosterEntryIds: [id] }));
 
 export default {
-  getRoster: { allowed: ["director"] },
+  getRoster: { allowed: MEMBERS },
   addRosterEntries: {
-    allowed: ["director"],
+    allowed: MANAGERS,
     createRequest: () => ({ body: { entries: [{ ...ENTRY_BODY, id: randomUUID() }] } }),
   },
-  getRosterEntry: { allowed: ["director"], createRequest: createLinkedRequest() },
+  getRosterEntry: { allowed: CLASS_MEMBERS, createRequest: createLinkedRequest() },
   updateRosterEntry: {
-    allowed: ["director"],
+    allowed: MANAGERS,
     createRequest: createLinkedRequest(() => ENTRY_BODY),
   },
-  deleteRosterEntry: { allowed: ["director"], createRequest: createLinkedRequest() },
-  issueRosterInvite: { allowed: ["director"], createRequest: createUnlinkedRequest },
-  revokeRosterInvite: { allowed: ["director"], createRequest: createUnlinkedRequest },
-  unlinkRosterEntry: { allowed: ["director"], createRequest: createLinkedRequest() },
-  previewRosterInvite: { allowed: PARENTS, createRequest: createUnlinkedRequest },
+  deleteRosterEntry: { allowed: MANAGERS, createRequest: createLinkedRequest() },
+  issueRosterInvite: { allowed: MANAGERS, createRequest: createUnlinkedRequest },
+  revokeRosterInvite: { allowed: MANAGERS, createRequest: createUnlinkedRequest },
+  unlinkRosterEntry: { allowed: MANAGERS, createRequest: createLinkedRequest() },
+  previewRosterInvite: { allowed: ADULTS, createRequest: createUnlinkedRequest },
   acceptRosterInvite: { allowed: ["parent"], createRequest: createUnlinkedRequest },
-  listRosterLinks: { allowed: PARENTS },
+  listRosterLinks: { allowed: ADULTS },
   deleteRosterLink: { allowed: ["parent"], createRequest: createLinkedRequest() },
   setInvoiceStatus: {
-    allowed: ["director"],
+    allowed: MANAGERS,
     createRequest: createLinkedRequest((rosterEntryId) => ({
       invoices: [{ rosterEntryId, month: "2027-01" }],
       status: "paid",
     })),
   },
-  previewPaymentReminders: { allowed: ["director"], createRequest: createReminderRequest },
-  sendPaymentReminders: { allowed: ["director"], createRequest: createReminderRequest },
+  previewPaymentReminders: { allowed: MANAGERS, createRequest: createReminderRequest },
+  sendPaymentReminders: { allowed: MANAGERS, createRequest: createReminderRequest },
 } satisfies AuthorizationCases;

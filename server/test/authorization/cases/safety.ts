@@ -1,7 +1,7 @@
 import { createAlarm } from "../../../dev/factories/alarms.ts";
 import { createLocationShare, SHARED_POSITION } from "../../../dev/factories/locationShares.ts";
 import type { TestApi } from "../../testApi.ts";
-import { PARENTS, STUDENTS, type AuthorizationCases, type Scenario } from "../scenario.ts";
+import { ADULTS, STUDENTS, type AuthorizationCases, type Scenario } from "../scenario.ts";
 
 async function createShareRequest({ student, otherStudent }: Scenario, api: TestApi) {
   await createLocationShare(api, otherStudent);
@@ -43,7 +43,7 @@ export default {
   },
   getChildAlarm: { allowed: ["parent"], createRequest: createAlarmRequest },
   markAlarmOpened: { allowed: ["parent"], createRequest: createAlarmRequest },
-  listChildSafetyStatuses: { allowed: PARENTS },
+  listChildSafetyStatuses: { allowed: ADULTS },
   getChildLocation: { allowed: ["parent"], createRequest: createShareRequest },
   requestLocationShare: { allowed: ["parent"] },
 } satisfies AuthorizationCases;

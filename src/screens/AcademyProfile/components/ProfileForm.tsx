@@ -12,7 +12,7 @@ import { StackScreen } from "../../../components/layout/StackScreen";
 import { GradeBandsField, SubjectsField } from "../../../components/listing/SubjectFields";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
-import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { useSubmitEdit } from "../../../hooks/useSubmitEdit";
 import {
   createProfileValues,
@@ -33,7 +33,7 @@ interface ProfileFormProps {
 
 export function ProfileForm({ listing, changes, refusedEditId }: ProfileFormProps) {
   const { t } = useTranslation();
-  const academyId = useOwnedAcademy().id;
+  const academyId = useCurrentAcademy().id;
   // A refetch must not turn the fields that the director left alone into changes.
   const [initialProfile] = useState(listing);
   const { control, formState, handleSubmit } = useForm({

@@ -3,11 +3,11 @@ import type { Schemas } from "../../../api/types";
 import { Card } from "../../../components/ui/Card";
 import { SwitchRow } from "../../../components/ui/SwitchRow";
 import { useSetClosureDay } from "../../../hooks/api/useAttendanceBook";
-import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 
 export function ClosureCard({ book }: { book: Schemas["AttendanceBook"] }) {
   const { t } = useTranslation();
-  const path = { academyId: useOwnedAcademy().id, date: book.date };
+  const path = { academyId: useCurrentAcademy().id, date: book.date };
   const setClosureDay = useSetClosureDay();
   return (
     <Card variant="list">

@@ -8,7 +8,7 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
 import { useAddAttendanceEvent } from "../../../hooks/api/useAttendanceBook";
-import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { showSuccessToast } from "../../../state/toast";
 import { isMissing, type BookRow } from "../../../utils/attendance/book";
 import { getNextKind } from "../../../utils/attendance/presence";
@@ -51,7 +51,7 @@ export const StudentRow = memo(function StudentRow({ isToday, onPress, ...row }:
 
 function RecordNowChip({ row: { id, name, events } }: { row: BookRow }) {
   const { t } = useTranslation();
-  const academyId = useOwnedAcademy().id;
+  const academyId = useCurrentAcademy().id;
   const addEvent = useAddAttendanceEvent();
   const kind = getNextKind(events);
 

@@ -4,7 +4,7 @@ import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { useReissueEntranceCode } from "../../../hooks/api/useEntrance";
-import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { showDialog } from "../../../state/dialog";
 import { showSuccessToast } from "../../../state/toast";
 import { MAX_SCAN_DISTANCE_M } from "../../../utils/attendance/entranceCode";
@@ -12,7 +12,7 @@ import { MAX_SCAN_DISTANCE_M } from "../../../utils/attendance/entranceCode";
 export function EntranceSettings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const academy = useOwnedAcademy();
+  const academy = useCurrentAcademy();
   const reissueCode = useReissueEntranceCode();
 
   async function confirmAndReissue() {

@@ -2,14 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ActionTile } from "../../../components/ui/ActionTile";
 import { INBOX_KIND_TILES } from "../../../constants/inbox";
-import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { TileGrid } from "./TileGrid";
 
 export function ActionTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // `status` decides only whether a parent can post, so it has no effect for the owner.
-  const academy = { ...useOwnedAcademy(), isVerified: true, status: "open" } as const;
+  const { id, name } = useCurrentAcademy();
+  const academy = { id, name, isVerified: true, status: "open" } as const;
 
   return (
     <TileGrid>

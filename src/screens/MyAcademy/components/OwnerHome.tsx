@@ -5,7 +5,7 @@ import { TabScreen } from "../../../components/layout/TabScreen";
 import { RefusedProfileEdits } from "../../../components/listing/RefusedProfileEdits";
 import { NotificationPrompt } from "../../../components/notifications/NotificationPrompt";
 import { useRoster } from "../../../hooks/api/useRoster";
-import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { ActionTiles } from "./ActionTiles";
 import { AttendanceCard } from "./AttendanceCard";
 import { HeaderActions } from "./HeaderActions";
@@ -14,7 +14,7 @@ import { TaskList } from "./TaskList";
 
 export function OwnerHome() {
   const { t } = useTranslation();
-  const { name } = useOwnedAcademy();
+  const { name } = useCurrentAcademy();
   const isRosterEmpty = useRoster().roster?.entries.length === 0;
 
   return (

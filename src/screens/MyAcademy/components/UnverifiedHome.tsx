@@ -18,7 +18,7 @@ const SKELETON = (
   </>
 );
 
-export function UnverifiedHome({ query }: { query: UseQueryResult<Schemas["Ownership"]> }) {
+export function UnverifiedHome({ query }: { query: UseQueryResult<Schemas["MembershipList"]> }) {
   const { t } = useTranslation();
 
   return (

@@ -10,7 +10,7 @@ import { Section } from "../../../components/ui/Section";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { TextButton } from "../../../components/ui/TextButton";
-import { useWithdrawVerification } from "../../../hooks/api/useOwnership";
+import { useWithdrawVerification } from "../../../hooks/api/useMemberships";
 import { showDialog } from "../../../state/dialog";
 import { VerificationDetails } from "./VerificationDetails";
 import { VerificationSteps } from "./VerificationSteps";

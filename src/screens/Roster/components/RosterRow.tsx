@@ -37,10 +37,8 @@ export const RosterRow = memo(function RosterRow({
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const paymentState = describePayments(entry, today);
-  const detail =
-    entry.status === "active"
-      ? formatPaymentDay(entry.paymentDay)
-      : t(`roster.status.${entry.status}`);
+  const paymentDay = entry.paymentDay && formatPaymentDay(entry.paymentDay);
+  const detail = entry.status === "active" ? paymentDay : t(`roster.status.${entry.status}`);
 
   return (
     <Row align="stretch" style={styles.row}>
@@ -57,7 +55,7 @@ export const RosterRow = memo(function RosterRow({
         <ListRow
           leading={width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && <Avatar name={entry.name} />}
           title={entry.name}
-          caption={`${describeClasses(entry, classes)} · ${detail}`}
+          caption={[describeClasses(entry, classes), detail].filter(Boolean).join(" · ")}
           trailing={
             entry.hasPendingEdit ? <PendingTag /> : paymentState && <Tag {...paymentState} />
           }

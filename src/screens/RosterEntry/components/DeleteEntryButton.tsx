@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { TextButton } from "../../../components/ui/TextButton";
-import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { confirmDeletion } from "../../../state/dialog";
 import { enqueueEdit } from "../../../sync/editQueue";
 import type { RosterEntry } from "../../../types/roster";
@@ -9,7 +9,7 @@ import type { RosterEntry } from "../../../types/roster";
 export function DeleteEntryButton({ entry }: { entry: RosterEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const academy = useOwnedAcademy();
+  const academy = useCurrentAcademy();
 
   async function confirmAndDelete() {
     const isConfirmed = await confirmDeletion({

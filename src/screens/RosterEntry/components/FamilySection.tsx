@@ -11,7 +11,7 @@ import {
   useRevokeRosterInvite,
   useUnlinkRosterEntry,
 } from "../../../hooks/api/useRosterLinks";
-import { useOwnedAcademy } from "../../../hooks/useOwnedAcademy";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { showDialog } from "../../../state/dialog";
 import type { RosterEntry } from "../../../types/roster";
 
@@ -22,7 +22,7 @@ interface FamilySectionProps {
 
 export function FamilySection({ entry, detail: { family, inviteExpiresAt } }: FamilySectionProps) {
   const { t } = useTranslation();
-  const academy = useOwnedAcademy();
+  const academy = useCurrentAcademy();
   const codeRequest = useIssueRosterInvite();
   const revocation = useRevokeRosterInvite();
   const unlinking = useUnlinkRosterEntry();

@@ -44,15 +44,17 @@ export function ProfileCard({ entry, classes }: ProfileCardProps) {
           </Text>
         </Column>
       </Row>
-      <StatisticRow
-        statistics={[
-          {
-            label: t("roster.form.amount"),
-            value: entry.amountKRW === null ? "–" : formatMoney(entry.amountKRW),
-          },
-          { label: t("payments.paymentDay"), value: formatPaymentDay(entry.paymentDay) },
-        ]}
-      />
+      {entry.paymentDay !== null && (
+        <StatisticRow
+          statistics={[
+            {
+              label: t("roster.form.amount"),
+              value: entry.amountKRW === null ? "–" : formatMoney(entry.amountKRW),
+            },
+            { label: t("payments.paymentDay"), value: formatPaymentDay(entry.paymentDay) },
+          ]}
+        />
+      )}
     </Card>
   );
 }

@@ -176,8 +176,8 @@ describe("a director's correction", () => {
     expect(await listPushBodies(api, book.parent)).toEqual([]);
   });
 
-  it("is not pushed for an event before familyVisibleFrom", async () => {
-    const book = await createBook({ familyVisibleFrom: api.clock.now() });
+  it("is not pushed for an event before readableFrom", async () => {
+    const book = await createBook({ readableFrom: api.clock.now() });
     const event = await createAttendanceEvent(api, book.entryKey, { at: new Date("2027-01-05") });
 
     await book.correctEvent(event, { kind: "out", time: "15:30" }).expect(204);

@@ -5,6 +5,8 @@ import type { AttendanceEvent, AttendanceSummary, CalendarDay } from "./schemas.
 export interface MonthRecords {
   /** No class is expected before this date. */
   firstDate: string;
+  /** No class is expected from this date on. Null for an open account. */
+  accountClosedOn: string | null;
   /** Absences are known only between these dates. Null when there is no event. */
   firstTrackedDate: string | null;
   lastTrackedDate: string | null;
@@ -28,6 +30,7 @@ function getWeekday(date: string): number {
 
 function isClassDay(records: MonthRecords, date: string, today: string): boolean {
   if (date < records.firstDate) return false;
+  if (records.accountClosedOn && date >= records.accountClosedOn) return false;
   const weekday = getWeekday(date);
   const schedule = records.weeklySchedules.findLast(({ fromDate }) => fromDate <= date);
   if (schedule && date < today) return schedule.weekdays.includes(weekday);

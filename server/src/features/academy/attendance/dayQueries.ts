@@ -1,6 +1,11 @@
 import sql from "sql-template-tag";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { executeStatement, queryRow, queryRows, type Database } from "../../../db/query.ts";
+import {
+  JOIN_ENTRY_ACADEMY,
+  matchEntriesInScope,
+  matchFamilyReadable,
+} from "../rosterEntries/sqlFragments.ts";
 import type { AttendanceBook, BookEntryKey, BookKey, ChildDay } from "./schemas.ts";
 import { CLASS_JSON, CLASS_MEMBERSHIPS, EVENT_JSON, selectIsTracked } from "./sqlFragments.ts";
 
@@ -10,10 +15,10 @@ export function listChildDays(db: Database, childIds: string[], date: string) {
     sql`
       SELECT child.id AS "childId", child.name AS "childName", academy.id AS "academyId",
         academy.name AS "academyName", COALESCE(academy.subjects[1], 'other') AS subject,
-        EXISTS (SELECT FROM closure_days WHERE academy_id = academy.id AND date = ${date}) AS "isClosed",
+        EXISTS (SELECT FROM closure_days WHERE account_id = account.id AND date = ${date}) AS "isClosed",
         EXISTS (SELECT FROM excused_absences WHERE roster_entry_id = entry.id AND date = ${date})
           AS "isExcused",
-        ${selectIsTracked(sql`academy.id`, date)} AS "isTracked",
+        ${selectIsTracked(sql`account.id`, date)} AS "isTracked",
         to_json(ARRAY(
           SELECT ${CLASS_JSON} FROM ${CLASS_MEMBERSHIPS}
           WHERE roster_entry_id = entry.id AND weekday = extract(dow FROM ${date}::date)::smallint
@@ -22,12 +27,12 @@ export function listChildDays(db: Database, childIds: string[], date: string) {
         to_json(ARRAY(
           SELECT ${EVENT_JSON} FROM attendance_events AS event
           WHERE roster_entry_id = entry.id AND date = ${date} AND accepted
-            AND at >= entry.family_visible_from
+            AND ${matchFamilyReadable(sql`at`)}
           ORDER BY at)) AS events
       FROM children AS child
       JOIN roster_entries AS entry ON entry.child_id = child.id AND entry.status <> 'withdrawn'
-      JOIN academies AS academy ON academy.id = entry.academy_id
-      WHERE child.id = ANY (${childIds})
+      ${JOIN_ENTRY_ACADEMY}
+      WHERE child.id = ANY (${childIds}) AND account.closed_at IS NULL
       ORDER BY child.created_at, child.id, academy.name`,
   );
 }
@@ -38,7 +43,7 @@ export function getAttendanceBook(
   key: BookKey,
   today: string,
 ): Promise<AttendanceBook> {
-  const { academyId } = key;
+  const { accountId } = key;
   const date = sql`${key.date}::date`;
   const isPastDate = sql`${key.date < today}::boolean`;
   return queryRow<AttendanceBook>(
@@ -47,7 +52,7 @@ export function getAttendanceBook(
       WITH day_slot AS MATERIALIZED (
         SELECT class_id, start_time, ${CLASS_JSON} AS class_json
         FROM classes AS class JOIN timetable_slots AS slot ON slot.class_id = class.id
-        WHERE class.academy_id = ${academyId} AND weekday = extract(dow FROM ${date})::smallint
+        WHERE class.account_id = ${accountId} AND weekday = extract(dow FROM ${date})::smallint
       ), timetable AS (
         SELECT roster_entry_id AS id, json_agg(class_json ORDER BY start_time) AS classes
         FROM day_slot JOIN roster_classes USING (class_id)
@@ -55,23 +60,23 @@ export function getAttendanceBook(
       ), visit AS (
         SELECT roster_entry_id AS id, json_agg(${EVENT_JSON} ORDER BY at) AS events
         FROM attendance_events AS event
-        WHERE academy_id = ${academyId} AND date = ${date} AND accepted
+        WHERE account_id = ${accountId} AND date = ${date} AND accepted
         GROUP BY roster_entry_id
       ), student AS MATERIALIZED (
         SELECT id, name, classes, events,
           status = 'active' AND enrolled_on <= ${date} AS is_active,
-          events IS NOT NULL OR ${selectIsTracked(academyId, date)} AS is_tracked,
+          events IS NOT NULL OR ${selectIsTracked(accountId, date)} AS is_tracked,
           enrolled_on <= ${date} AND COALESCE(
             (SELECT extract(dow FROM ${date})::smallint = ANY (weekdays) FROM weekly_schedules
               WHERE ${isPastDate} AND roster_entry_id = entry.id AND from_date <= ${date}
               ORDER BY from_date DESC LIMIT 1),
             status = 'active' AND classes IS NOT NULL) AS is_scheduled
         FROM roster_entries AS entry LEFT JOIN timetable USING (id) LEFT JOIN visit USING (id)
-        WHERE academy_id = ${academyId}
+        WHERE ${matchEntriesInScope(key)}
       )
       SELECT ${date} AS date,
-        EXISTS (SELECT FROM closure_days WHERE academy_id = ${academyId} AND date = ${date}) AS "isClosed",
-        EXISTS (SELECT FROM entrance_codes WHERE academy_id = ${academyId}) AS "hasEntranceCode",
+        EXISTS (SELECT FROM closure_days WHERE account_id = ${accountId} AND date = ${date}) AS "isClosed",
+        EXISTS (SELECT FROM entrance_codes WHERE account_id = ${accountId}) AS "hasEntranceCode",
         ${selectJsonArray(sql`
           SELECT id, name, is_scheduled AS "isScheduled", is_tracked AS "isTracked",
             COALESCE(CASE WHEN is_scheduled THEN classes END, '[]') AS classes,
@@ -84,17 +89,17 @@ export function getAttendanceBook(
   );
 }
 
-export async function insertClosureDay(db: Database, { academyId, date }: BookKey): Promise<void> {
+export async function insertClosureDay(db: Database, { accountId, date }: BookKey): Promise<void> {
   await executeStatement(
     db,
-    sql`INSERT INTO closure_days (academy_id, date) VALUES (${academyId}, ${date}) ON CONFLICT DO NOTHING`,
+    sql`INSERT INTO closure_days (account_id, date) VALUES (${accountId}, ${date}) ON CONFLICT DO NOTHING`,
   );
 }
 
-export async function deleteClosureDay(db: Database, { academyId, date }: BookKey): Promise<void> {
+export async function deleteClosureDay(db: Database, { accountId, date }: BookKey): Promise<void> {
   await executeStatement(
     db,
-    sql`DELETE FROM closure_days WHERE academy_id = ${academyId} AND date = ${date}`,
+    sql`DELETE FROM closure_days WHERE account_id = ${accountId} AND date = ${date}`,
   );
 }
 

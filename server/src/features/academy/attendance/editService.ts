@@ -3,8 +3,8 @@ import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate, parseSeoulDateTime } from "../../../time/seoulTime.ts";
-import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
+import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { deleteExcusedAbsence, insertExcusedAbsence } from "./dayQueries.ts";
 import {
   deleteEvent,
@@ -95,5 +95,5 @@ async function lockEntry(db: Database, key: BookEntryKey, instant: Date) {
 async function lockEvent(db: Database, key: EventKey) {
   const event = await findAcademyEventForUpdate(db, key);
   if (event) return event;
-  throw new ApiError("notFound", `academyId ${key.academyId} has no eventId ${key.eventId}`);
+  throw new ApiError("notFound", `eventId ${key.eventId} is not in the member's scope`);
 }

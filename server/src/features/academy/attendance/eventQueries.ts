@@ -1,6 +1,7 @@
 import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, queryOptionalRow, type Database } from "../../../db/query.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
+import { matchEntriesInScope, matchFamilyReadable } from "../rosterEntries/sqlFragments.ts";
 import type { LinkedStudent } from "./notifications.ts";
 import type { AttendanceKind, BookEntryKey, EventKey } from "./schemas.ts";
 
@@ -23,9 +24,9 @@ function selectLinkedStudent(instant: Sql | Date): Sql {
   return sql`(
     SELECT json_build_object('childId', child.id, 'childName', child.name,
       'academyId', academy.id, 'academyName', academy.name)
-    FROM children AS child, academies AS academy
-    WHERE child.id = entry.child_id AND academy.id = entry.academy_id
-      AND entry.family_visible_from <= ${instant})`;
+    FROM children AS child, academy_accounts AS account, academies AS academy
+    WHERE child.id = entry.child_id AND account.id = entry.account_id
+      AND academy.id = account.academy_id AND ${matchFamilyReadable(instant)})`;
 }
 
 /** Takes the lock that serializes scans. */
@@ -34,7 +35,7 @@ export function findEntryForUpdate(db: Database, key: BookEntryKey, instant: Dat
     db,
     sql`
       SELECT ${selectLinkedStudent(instant)} AS "linkedStudent" FROM roster_entries AS entry
-      WHERE academy_id = ${key.academyId} AND id = ${key.rosterEntryId}
+      WHERE ${matchEntriesInScope(key)} AND id = ${key.rosterEntryId}
       FOR NO KEY UPDATE`,
   );
 }
@@ -52,13 +53,14 @@ function findEventForUpdate(db: Database, eventId: string, scopeCondition: Sql) 
   );
 }
 
-export function findAcademyEventForUpdate(db: Database, { academyId, eventId }: EventKey) {
-  return findEventForUpdate(db, eventId, sql`entry.academy_id = ${academyId}`);
+export function findAcademyEventForUpdate(db: Database, key: EventKey) {
+  return findEventForUpdate(db, key.eventId, matchEntriesInScope(key));
 }
 
 export function findOwnScanForUpdate(db: Database, student: PairedStudent, eventId: string) {
   const isOwnScan = sql`
-    event.student_user_id = ${student.userId} AND entry.child_id = ${student.linkedChildId}`;
+    event.student_user_id = ${student.userId} AND entry.child_id = ${student.linkedChildId}
+    AND EXISTS (SELECT FROM academy_accounts WHERE id = entry.account_id AND closed_at IS NULL)`;
   return findEventForUpdate(db, eventId, isOwnScan);
 }
 
@@ -71,8 +73,8 @@ export async function insertManualEvent(
   const rowCount = await executeStatement(
     db,
     sql`
-      INSERT INTO attendance_events (academy_id, roster_entry_id, kind, at, accepted)
-      SELECT ${key.academyId}, ${key.rosterEntryId}, ${kind}, ${at}, true
+      INSERT INTO attendance_events (account_id, roster_entry_id, kind, at, accepted)
+      SELECT ${key.accountId}, ${key.rosterEntryId}, ${kind}, ${at}, true
       WHERE NOT EXISTS (
         SELECT FROM attendance_events
         WHERE roster_entry_id = ${key.rosterEntryId} AND date = ${key.date} AND accepted

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { childParamsSchema, idSchema, monthSchema } from "../../../domain/fields.ts";
-import { allowGuardian, allowPairedStudent, allowRoles } from "../../../http/access.ts";
+import { allowGuardian, allowPairedStudent, allowUser } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { getFamilyChildIds } from "../../identity/sessions/service.ts";
@@ -46,7 +46,7 @@ export const familyRoutes = [
     summary: "Read today's classes and events of a student, or of a guardian's children",
     method: "get",
     path: "/me/attendance",
-    access: allowRoles("parent", "student"),
+    access: allowUser,
     response: todayAttendanceSchema,
     async handle({ actor }, { db, clock }) {
       const date = formatSeoulDate(clock.now());

@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
+import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
 import type { LateStudent } from "./notifications.ts";
 import { CURRENT_WEEKDAYS } from "./sqlFragments.ts";
 
@@ -19,11 +20,12 @@ export function listRunningClasses(db: Database, date: string, time: string) {
     sql`
       SELECT class_id AS "classId", (${date}::date + start_time) AT TIME ZONE 'Asia/Seoul' AS "startsAt"
       FROM timetable_slots JOIN classes AS class ON class.id = class_id
+      JOIN academy_accounts AS account ON account.id = class.account_id AND account.closed_at IS NULL
       WHERE weekday = extract(dow FROM ${date}::date)::smallint
         AND start_time < ${time} AND ${time}::time - start_time >= ${ALERT_DELAY} AND end_time > ${time}
-        AND NOT EXISTS (SELECT FROM closure_days WHERE academy_id = class.academy_id AND date = ${date})
-        AND (EXISTS (SELECT FROM entrance_codes WHERE academy_id = class.academy_id)
-          OR EXISTS (SELECT FROM attendance_events WHERE academy_id = class.academy_id AND accepted))
+        AND NOT EXISTS (SELECT FROM closure_days WHERE account_id = class.account_id AND date = ${date})
+        AND (EXISTS (SELECT FROM entrance_codes WHERE account_id = class.account_id)
+          OR EXISTS (SELECT FROM attendance_events WHERE account_id = class.account_id AND accepted))
       ORDER BY class_id, start_time`,
   );
 }
@@ -60,16 +62,19 @@ export function insertNotArrivedAlerts(db: Database, date: string, classes: Runn
       FROM alert
       JOIN roster_entries AS entry ON entry.id = alert.roster_entry_id
       JOIN children AS child ON child.id = entry.child_id
-      JOIN academies AS academy ON academy.id = entry.academy_id`,
+      ${JOIN_ENTRY_ACADEMY}`,
   );
 }
 
-export function listOwnedAcademies(db: Database) {
-  return queryRows<{ id: string }>(db, sql`SELECT academy_id AS id FROM academy_owners`);
+export function listOpenAccounts(db: Database) {
+  return queryRows<{ id: string }>(
+    db,
+    sql`SELECT id FROM academy_accounts WHERE closed_at IS NULL`,
+  );
 }
 
 /** Stores each schedule that differs from the entry's latest. The first one applies from enrollment. */
-export async function insertChangedSchedules(db: Database, academyId: string, today: string) {
+export async function insertChangedSchedules(db: Database, accountId: string, today: string) {
   await executeStatement(
     db,
     sql`
@@ -82,7 +87,7 @@ export async function insertChangedSchedules(db: Database, academyId: string, to
         SELECT weekdays FROM weekly_schedules WHERE roster_entry_id = entry.id
         ORDER BY from_date DESC LIMIT 1
       ) AS latest ON true
-      WHERE entry.academy_id = ${academyId} AND latest.weekdays IS DISTINCT FROM ${CURRENT_WEEKDAYS}
+      WHERE entry.account_id = ${accountId} AND latest.weekdays IS DISTINCT FROM ${CURRENT_WEEKDAYS}
       ON CONFLICT (roster_entry_id, from_date) DO UPDATE SET weekdays = excluded.weekdays`,
   );
 }

@@ -1,14 +1,14 @@
 import { subHours } from "date-fns";
 import { z } from "zod";
 import { splitIntoBatches } from "../../../collections.ts";
+import { deleteRowsBefore } from "../../../db/deleteRowsBefore.ts";
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import { defineJob } from "../../../jobs/defineJob.ts";
 import { formatSeoulDate, formatSeoulTime } from "../../../time/seoulTime.ts";
-import { deleteRowsBefore } from "../../../db/deleteRowsBefore.ts";
 import {
   insertChangedSchedules,
   insertNotArrivedAlerts,
-  listOwnedAcademies,
+  listOpenAccounts,
   listRunningClasses,
 } from "./jobQueries.ts";
 import { notifyNotArrived } from "./notifications.ts";
@@ -54,6 +54,6 @@ export const recordWeeklySchedulesJob = defineJob({
   payload: z.object({}),
   async run(_payload, { db, clock }) {
     const today = formatSeoulDate(clock.now());
-    for (const { id } of await listOwnedAcademies(db)) await insertChangedSchedules(db, id, today);
+    for (const { id } of await listOpenAccounts(db)) await insertChangedSchedules(db, id, today);
   },
 });

@@ -150,9 +150,9 @@ describe("a class day without a visit", () => {
 });
 
 describe("GET /children/{childId}/attendance", () => {
-  it("omits the days before familyVisibleFrom", async () => {
-    const familyVisibleFrom = new Date("2026-12-20T00:00+09:00");
-    const { parent, child } = await createStudent({ familyVisibleFrom });
+  it("omits the days before readableFrom", async () => {
+    const readableFrom = new Date("2026-12-20T00:00+09:00");
+    const { parent, child } = await createStudent({ readableFrom });
 
     const { body } = await api.as(parent).get(`/children/${child.id}/attendance?month=2026-12`);
 

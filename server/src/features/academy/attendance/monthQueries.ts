@@ -1,12 +1,18 @@
 import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../../db/query.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
+import {
+  FAMILY_READABLE_FROM,
+  JOIN_ENTRY_ACADEMY,
+  matchEntriesInScope,
+} from "../rosterEntries/sqlFragments.ts";
 import type { MonthRecords } from "./calendar.ts";
 import type { AttendanceMonth } from "./schemas.ts";
 import { EVENT_JSON, FIRST_TRACKED_DATE, selectLastTrackedDate } from "./sqlFragments.ts";
 
 /** An academy's entries, or a child's. A child's are always limited to what its family may read. */
 export type MonthScope =
-  { academyId: string; rosterEntryIds: string[]; isFamilyView?: boolean } | { childId: string };
+  (AccountScope & { rosterEntryIds: string[]; isFamilyView?: boolean }) | { childId: string };
 
 type MonthRow = Omit<AttendanceMonth, "summary" | "days"> & { records: MonthRecords };
 
@@ -14,14 +20,12 @@ function getScopeFragments(scope: MonthScope) {
   if ("childId" in scope) {
     return {
       entryCondition: sql`entry.child_id = ${scope.childId}`,
-      visibleFrom: sql`entry.family_visible_from`,
+      visibleFrom: FAMILY_READABLE_FROM,
     };
   }
   return {
-    entryCondition: sql`entry.academy_id = ${scope.academyId} AND entry.id = ANY (${scope.rosterEntryIds})`,
-    visibleFrom: scope.isFamilyView
-      ? sql`entry.family_visible_from`
-      : sql`'-infinity'::timestamptz`,
+    entryCondition: sql`${matchEntriesInScope(scope)} AND entry.id = ANY (${scope.rosterEntryIds})`,
+    visibleFrom: scope.isFamilyView ? FAMILY_READABLE_FROM : sql`'-infinity'::timestamptz`,
   };
 }
 
@@ -35,8 +39,9 @@ export function listMonthRows(db: Database, scope: MonthScope, month: string) {
         academy.id AS "academyId", academy.name AS "academyName",
         json_build_object(
           'firstDate', greatest(entry.enrolled_on, (${visibleFrom} AT TIME ZONE 'Asia/Seoul')::date),
+          'accountClosedOn', (account.closed_at AT TIME ZONE 'Asia/Seoul')::date,
           'firstTrackedDate', ${FIRST_TRACKED_DATE},
-          'lastTrackedDate', ${selectLastTrackedDate(sql`academy.id`)},
+          'lastTrackedDate', ${selectLastTrackedDate(sql`account.id`)},
           'currentSlots', ARRAY(
             SELECT json_build_object('weekday', weekday, 'end', left(end_time::text, 5))
             FROM roster_classes JOIN timetable_slots USING (class_id)
@@ -45,7 +50,7 @@ export function listMonthRows(db: Database, scope: MonthScope, month: string) {
             SELECT json_build_object('fromDate', from_date, 'weekdays', weekdays)
             FROM weekly_schedules WHERE roster_entry_id = entry.id ORDER BY from_date),
           'closedDates', ARRAY(
-            SELECT date FROM closure_days WHERE academy_id = academy.id AND ${isInMonth}),
+            SELECT date FROM closure_days WHERE account_id = account.id AND ${isInMonth}),
           'excusedDates', ARRAY(
             SELECT date FROM excused_absences WHERE roster_entry_id = entry.id AND ${isInMonth}),
           'eventsByDate', (
@@ -56,9 +61,9 @@ export function listMonthRows(db: Database, scope: MonthScope, month: string) {
               GROUP BY date) AS visit)
         ) AS records
       FROM roster_entries AS entry
-      JOIN academies AS academy ON academy.id = entry.academy_id
+      ${JOIN_ENTRY_ACADEMY}
       CROSS JOIN (VALUES (${`${month}-01`}::date)) AS month (first_date)
       WHERE ${entryCondition}
-      ORDER BY entry.status, academy.name`,
+      ORDER BY account.closed_at DESC, entry.status, academy.name`,
   );
 }

@@ -68,9 +68,9 @@ describe("the not-arrived alert", () => {
     ["a closure day", insertClosureDay],
     ["an excused absence", insertExcusedAbsence],
   ])("is suppressed by %s", async (_description, insertRecord) => {
-    const { entryKey } = await createExpectedStudent();
+    const { owner, entryKey } = await createExpectedStudent();
 
-    await insertRecord(api.db, { ...entryKey, date: TODAY });
+    await insertRecord(api.db, { ...owner, ...entryKey, date: TODAY });
 
     expect(await runAlertJob("16:15")).toEqual([]);
   });

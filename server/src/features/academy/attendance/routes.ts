@@ -1,4 +1,4 @@
 import { familyRoutes } from "./familyRoutes.ts";
-import { ownerRoutes } from "./ownerRoutes.ts";
+import { memberRoutes } from "./memberRoutes.ts";
 
-export const attendanceRoutes = [...familyRoutes, ...ownerRoutes];
+export const attendanceRoutes = [...familyRoutes, ...memberRoutes];

@@ -5,6 +5,7 @@ import type { AttendanceEvent, AttendanceKind } from "./schemas.ts";
 import { EVENT_JSON } from "./sqlFragments.ts";
 
 interface ScanTarget extends Point {
+  accountId: string;
   academyId: string;
   academyName: string;
   nonce: string;
@@ -20,20 +21,21 @@ export function findScanTargetForUpdate(db: Database, academyId: string, childId
     db,
     sql`
       SELECT academy.id AS "academyId", academy.name AS "academyName", academy.lat, academy.lng,
-        code.nonce, child.id AS "childId", child.name AS "childName",
+        account.id AS "accountId", code.nonce, child.id AS "childId", child.name AS "childName",
         (SELECT id FROM roster_entries
-          WHERE child_id = child.id AND academy_id = academy.id AND status = 'active'
+          WHERE child_id = child.id AND account_id = account.id AND status = 'active'
           FOR NO KEY UPDATE) AS "rosterEntryId"
       FROM entrance_codes AS code
+      JOIN academy_accounts AS account ON account.id = code.account_id AND account.closed_at IS NULL
       JOIN academies AS academy
-        ON academy.id = code.academy_id AND academy.position_precision = 'entrance'
+        ON academy.id = account.academy_id AND academy.position_precision = 'entrance'
       JOIN children AS child ON child.id = ${childId}
-      WHERE code.academy_id = ${academyId}`,
+      WHERE account.academy_id = ${academyId}`,
   );
 }
 
 interface NewScan extends Point {
-  academyId: string;
+  accountId: string;
   rosterEntryId: string;
   childId: string;
   studentUserId: string;
@@ -63,8 +65,8 @@ export async function insertScan(db: Database, scan: NewScan): Promise<Attendanc
     sql`
       WITH event AS (
         INSERT INTO attendance_events
-          (academy_id, roster_entry_id, student_user_id, kind, at, distance_m, accepted)
-        VALUES (${scan.academyId}, ${scan.rosterEntryId}, ${scan.studentUserId}, ${scan.kind},
+          (account_id, roster_entry_id, student_user_id, kind, at, distance_m, accepted)
+        VALUES (${scan.accountId}, ${scan.rosterEntryId}, ${scan.studentUserId}, ${scan.kind},
           ${scan.at}, ${scan.distanceM}, ${scan.accepted})
         RETURNING *
       ), scan_position AS (

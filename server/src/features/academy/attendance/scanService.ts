@@ -2,8 +2,8 @@ import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
-import { isSignatureValid } from "../entrance/signature.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
+import { isSignatureValid } from "../entrance/signature.ts";
 import { notifyEventRecorded } from "./notifications.ts";
 import { findLatestEvent, findScanTargetForUpdate, insertScan } from "./scanQueries.ts";
 import {
@@ -34,7 +34,7 @@ async function saveScan(
   scan: Scan,
 ): Promise<ScanResult | ApiError> {
   const target = await lockScanTarget(context, student, scan);
-  const { rosterEntryId, childId, academyName } = target;
+  const { accountId, rosterEntryId, childId, academyName } = target;
   const now = context.clock.now();
 
   const latest = await findLatestEvent(context.db, rosterEntryId, formatSeoulDate(now));
@@ -49,6 +49,7 @@ async function saveScan(
   const kind = getNextScanKind(latest?.event, now);
   const event = await insertScan(context.db, {
     ...scan,
+    accountId,
     rosterEntryId,
     childId,
     studentUserId: student.userId,

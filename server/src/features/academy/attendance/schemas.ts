@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { subjectSchema } from "../../../domain/enums.ts";
 import {
   academyParamsSchema,
@@ -130,10 +131,10 @@ export const eventInputSchema = z.object({ kind: attendanceKindSchema, time: tim
 export type EventInput = z.output<typeof eventInputSchema>;
 
 export const bookParamsSchema = academyParamsSchema.extend({ date: dateSchema });
-export type BookKey = z.output<typeof bookParamsSchema>;
+export type BookKey = AccountScope & { date: string };
 
 export const bookEntryParamsSchema = bookParamsSchema.extend({ rosterEntryId: idSchema });
-export type BookEntryKey = z.output<typeof bookEntryParamsSchema>;
+export type BookEntryKey = BookKey & { rosterEntryId: string };
 
 export const eventParamsSchema = academyParamsSchema.extend({ eventId: idSchema });
-export type EventKey = z.output<typeof eventParamsSchema>;
+export type EventKey = AccountScope & { eventId: string };

@@ -1,6 +1,5 @@
-import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
-
 import sql, { type Sql } from "sql-template-tag";
+import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
 
 /** An AttendanceEvent of the row aliased `event`. */
 export const EVENT_JSON = sql`
@@ -33,11 +32,11 @@ export const FIRST_TRACKED_DATE = sql`
   (SELECT min(date) FROM attendance_events WHERE roster_entry_id = entry.id AND accepted)`;
 
 /** A week after the academy's latest event, because its only student can be absent. */
-export function selectLastTrackedDate(academyId: Sql | string): Sql {
-  return sql`(SELECT max(date) + 7 FROM attendance_events WHERE academy_id = ${academyId} AND accepted)`;
+export function selectLastTrackedDate(accountId: Sql | string): Sql {
+  return sql`(SELECT max(date) + 7 FROM attendance_events WHERE account_id = ${accountId} AND accepted)`;
 }
 
-export function selectIsTracked(academyId: Sql | string, date: Sql | string): Sql {
+export function selectIsTracked(accountId: Sql | string, date: Sql | string): Sql {
   return sql`
-    (${date}::date BETWEEN ${FIRST_TRACKED_DATE} AND ${selectLastTrackedDate(academyId)}) IS TRUE`;
+    (${date}::date BETWEEN ${FIRST_TRACKED_DATE} AND ${selectLastTrackedDate(accountId)}) IS TRUE`;
 }

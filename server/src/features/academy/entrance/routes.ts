@@ -1,5 +1,5 @@
 import { academyParamsSchema } from "../../../domain/fields.ts";
-import { allowAcademyOwner } from "../../../http/access.ts";
+import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
 import { entranceSchema, pointSchema } from "./schemas.ts";
 import { getEntrance, reissueEntranceCode, setEntrance } from "./service.ts";
@@ -10,10 +10,10 @@ export const entranceRoutes = [
     summary: "Read the entrance position and the signature of its QR code",
     method: "get",
     path: "/academies/{academyId}/entrance",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("editListing"),
     params: academyParamsSchema,
     response: entranceSchema,
-    handle: ({ params }, context) => getEntrance(context, params.academyId),
+    handle: ({ actor }, context) => getEntrance(context, actor.accountId),
   }),
 
   defineRoute({
@@ -21,10 +21,10 @@ export const entranceRoutes = [
     summary: "Set the entrance position, which issues the first QR code",
     method: "put",
     path: "/academies/{academyId}/entrance",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("editListing"),
     params: academyParamsSchema,
     body: pointSchema,
-    handle: ({ params, body }, context) => setEntrance(context, params.academyId, body),
+    handle: ({ actor, body }, context) => setEntrance(context, actor, body),
   }),
 
   defineRoute({
@@ -32,8 +32,8 @@ export const entranceRoutes = [
     summary: "Issue a new entrance QR code and invalidate the previous one",
     method: "post",
     path: "/academies/{academyId}/entrance/code",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("editListing"),
     params: academyParamsSchema,
-    handle: ({ params }, context) => reissueEntranceCode(context, params.academyId),
+    handle: ({ actor }, context) => reissueEntranceCode(context, actor.accountId),
   }),
 ];

@@ -1,78 +1,94 @@
-import sql from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 import { z } from "zod";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { matchKeysBefore } from "../../../db/keyset.ts";
-import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
+import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { dateSchema, idSchema } from "../../../domain/fields.ts";
 import { createPage, decodeCursor, type PageQuery } from "../../../http/pagination.ts";
 import type { AddressedRecord } from "../inboxDelivery/queries.ts";
+import { matchEntriesInScope } from "../rosterEntries/sqlFragments.ts";
 import type { Assessment, AssessmentInput } from "./schemas.ts";
 
-export interface AssessmentKey {
-  academyId: string;
+export interface AssessmentKey extends AccountScope {
   assessmentId: string;
 }
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
 
+const GRADE_TABLES = sql`grades JOIN roster_entries AS entry ON entry.id = grades.roster_entry_id`;
+
+/** An instructor gets the assessments of their students, with only those students' grades. */
 export async function listAssessments(
   db: Database,
-  academyId: string,
+  scope: AccountScope,
   { cursor, limit }: PageQuery,
 ) {
   const sortKey = decodeCursor(cursor, sortKeySchema);
   const grades = sql`
     SELECT roster_entry_id AS "rosterEntryId", score, comment
-    FROM grades WHERE assessment_id = assessments.id`;
+    FROM ${GRADE_TABLES} WHERE assessment_id = assessments.id AND ${matchEntriesInScope(scope)}`;
   const rows = await queryRows<Assessment>(
     db,
     sql`
       SELECT id, title, subject, date, max_score AS max, ${selectJsonArray(grades)} AS grades
       FROM assessments
-      WHERE academy_id = ${academyId} AND ${matchKeysBefore(sql`date, id`, sortKey)}
+      WHERE account_id = ${scope.accountId} AND ${matchKeysBefore(sql`date, id`, sortKey)}
+        ${scope.classIds ? sql`AND EXISTS (${grades})` : empty}
       ORDER BY date DESC, id DESC
       LIMIT ${limit + 1}`,
   );
   return createPage(rows, limit, (row) => [row.date, row.id]);
 }
 
+/** Returns the assessment if it has a grade of a student outside the scope. */
+export function findSharedAssessment(db: Database, key: AssessmentKey) {
+  return queryOptionalRow<Omit<AssessmentInput, "grades">>(
+    db,
+    sql`
+      SELECT title, subject, date, max_score AS max FROM assessments
+      WHERE id = ${key.assessmentId} AND account_id = ${key.accountId} AND EXISTS (
+        SELECT FROM ${GRADE_TABLES}
+        WHERE assessment_id = assessments.id AND NOT ${matchEntriesInScope(key)})`,
+  );
+}
+
 /** Returns false when `assessmentId` belongs to another academy. */
 export async function upsertAssessment(
   db: Database,
-  { academyId, assessmentId }: AssessmentKey,
+  { accountId, assessmentId }: AssessmentKey,
   { title, subject, date, max }: AssessmentInput,
 ): Promise<boolean> {
   const rowCount = await executeStatement(
     db,
     sql`
-      INSERT INTO assessments (id, academy_id, title, subject, date, max_score)
-      VALUES (${assessmentId}, ${academyId}, ${title}, ${subject}, ${date}, ${max})
+      INSERT INTO assessments (id, account_id, title, subject, date, max_score)
+      VALUES (${assessmentId}, ${accountId}, ${title}, ${subject}, ${date}, ${max})
       ON CONFLICT (id) DO UPDATE SET title = excluded.title, subject = excluded.subject,
         date = excluded.date, max_score = excluded.max_score
-      WHERE assessments.academy_id = excluded.academy_id`,
+      WHERE assessments.account_id = excluded.account_id`,
   );
   return rowCount === 1;
 }
 
-/** Makes `grades` the assessment's only grades. Returns those that are in no inbox yet. */
-export function replaceGrades(
-  db: Database,
-  { academyId, assessmentId }: AssessmentKey,
-  { grades, max }: AssessmentInput,
-) {
+/** Makes `grades` the scope's only grades of the assessment. Returns those that are in no inbox. */
+export function replaceGrades(db: Database, key: AssessmentKey, { grades, max }: AssessmentInput) {
+  const { accountId, assessmentId } = key;
   return queryRows<AddressedRecord>(
     db,
     sql`
       WITH saved AS (
-        INSERT INTO grades (academy_id, assessment_id, roster_entry_id, score, max_score, comment)
-        SELECT ${academyId}, ${assessmentId}, "rosterEntryId", score, ${max}, comment
+        INSERT INTO grades (account_id, assessment_id, roster_entry_id, score, max_score, comment)
+        SELECT ${accountId}, ${assessmentId}, "rosterEntryId", score, ${max}, comment
         FROM json_to_recordset(${JSON.stringify(grades)})
           AS grade ("rosterEntryId" uuid, score numeric, comment text)
         ON CONFLICT (assessment_id, roster_entry_id) DO UPDATE
           SET score = excluded.score, max_score = excluded.max_score, comment = excluded.comment
         RETURNING id, roster_entry_id
       ), deleted AS (
-        DELETE FROM grades WHERE assessment_id = ${assessmentId} AND id NOT IN (SELECT id FROM saved)
+        DELETE FROM grades USING roster_entries AS entry
+        WHERE entry.id = grades.roster_entry_id AND ${matchEntriesInScope(key)}
+          AND assessment_id = ${assessmentId} AND grades.id NOT IN (SELECT id FROM saved)
       )
       SELECT id AS "recordId", roster_entry_id AS "rosterEntryId" FROM saved
       WHERE NOT EXISTS (SELECT FROM inbox_items WHERE grade_id = saved.id)`,
@@ -81,10 +97,10 @@ export function replaceGrades(
 
 export async function deleteAssessment(
   db: Database,
-  { academyId, assessmentId }: AssessmentKey,
+  { accountId, assessmentId }: AssessmentKey,
 ): Promise<void> {
   await executeStatement(
     db,
-    sql`DELETE FROM assessments WHERE id = ${assessmentId} AND academy_id = ${academyId}`,
+    sql`DELETE FROM assessments WHERE id = ${assessmentId} AND account_id = ${accountId}`,
   );
 }

@@ -2,6 +2,7 @@ import sql from "sql-template-tag";
 import { queryOptionalRow, queryRow, type Database } from "../../../db/query.ts";
 import { IS_FAMILY_ITEM } from "../inboxDelivery/sqlFragments.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
+import { JOIN_ENTRY_ACADEMY, matchEntriesInScope } from "../rosterEntries/sqlFragments.ts";
 import type { Grade } from "./schemas.ts";
 
 export const TREND_SCORE_COUNT = 6;
@@ -23,7 +24,7 @@ export function listRecentScores(db: Database, childId: string) {
           PARTITION BY entry.id, assessment.subject
           ORDER BY assessment.date DESC, item.created_at DESC) AS recency_rank
         FROM roster_entries AS entry
-        JOIN academies AS academy ON academy.id = entry.academy_id
+        ${JOIN_ENTRY_ACADEMY}
         JOIN inbox_items AS item ON ${IS_FAMILY_ITEM}
         JOIN grades AS grade ON grade.id = item.grade_id
         JOIN assessments AS assessment ON assessment.id = grade.assessment_id
@@ -34,7 +35,7 @@ export function listRecentScores(db: Database, childId: string) {
 }
 
 /** Returns null when the entry is not on the roster. */
-export function findStudentGrades(db: Database, { academyId, rosterEntryId }: RosterEntryKey) {
+export function findStudentGrades(db: Database, key: RosterEntryKey) {
   return queryOptionalRow<{ items: Grade[] }>(
     db,
     sql`
@@ -42,13 +43,13 @@ export function findStudentGrades(db: Database, { academyId, rosterEntryId }: Ro
         SELECT ${GRADE_OBJECT}
         FROM grades AS grade
         JOIN assessments AS assessment ON assessment.id = grade.assessment_id
-        JOIN academies AS academy ON academy.id = grade.academy_id
         JOIN inbox_items AS item ON item.grade_id = grade.id
         WHERE grade.roster_entry_id = entry.id
         ORDER BY assessment.date DESC, item.created_at DESC
         LIMIT ${MAX_STUDENT_GRADE_COUNT}
       )) AS items
       FROM roster_entries AS entry
-      WHERE entry.academy_id = ${academyId} AND entry.id = ${rosterEntryId}`,
+      ${JOIN_ENTRY_ACADEMY}
+      WHERE ${matchEntriesInScope(key)} AND entry.id = ${key.rosterEntryId}`,
   );
 }

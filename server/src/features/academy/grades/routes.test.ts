@@ -147,7 +147,7 @@ describe("listRecentScores", () => {
 
   it("omits scores from before the family's link", async () => {
     const family = await createRosterFamily(api, {
-      rosterEntry: { familyVisibleFrom: new Date("2027-02-01") },
+      rosterEntry: { readableFrom: new Date("2027-02-01") },
     });
     await createAssessment(api, family);
 

@@ -1,11 +1,11 @@
 import { z } from "zod";
 import { academyParamsSchema, childParamsSchema, idSchema } from "../../../domain/fields.ts";
-import { allowAcademyOwner, allowGuardian } from "../../../http/access.ts";
+import { allowAcademyMember, allowGuardian } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
 import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
-import { deleteAssessment, listAssessments } from "./assessmentQueries.ts";
+import { listAssessments } from "./assessmentQueries.ts";
 import {
   findStudentGrades,
   listRecentScores,
@@ -13,7 +13,7 @@ import {
   TREND_SCORE_COUNT,
 } from "./gradeQueries.ts";
 import { assessmentInputSchema, assessmentSchema, gradeSchema } from "./schemas.ts";
-import { saveAssessment } from "./service.ts";
+import { removeAssessment, saveAssessment } from "./service.ts";
 
 const assessmentParamsSchema = academyParamsSchema.extend({ assessmentId: idSchema });
 const gradeListSchema = z.object({ items: z.array(gradeSchema).describe("Newest first.") });
@@ -24,11 +24,11 @@ export const gradeRoutes: Route[] = [
     summary: "List the academy's assessments with their grades, newest first",
     method: "get",
     path: "/academies/{academyId}/assessments",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageGrades"),
     params: academyParamsSchema,
     query: pageQuerySchema,
     response: createPageSchema(assessmentSchema),
-    handle: ({ params, query }, { db }) => listAssessments(db, params.academyId, query),
+    handle: ({ actor, query }, { db }) => listAssessments(db, actor, query),
   }),
 
   defineRoute({
@@ -36,10 +36,11 @@ export const gradeRoutes: Route[] = [
     summary: "Create or replace an assessment and all of its grades",
     method: "put",
     path: "/academies/{academyId}/assessments/{assessmentId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageGrades"),
     params: assessmentParamsSchema,
     body: assessmentInputSchema,
-    handle: ({ params, body }, context) => saveAssessment(context, params, body),
+    handle: ({ actor, params, body }, context) =>
+      saveAssessment(context, { ...actor, ...params }, body),
   }),
 
   defineRoute({
@@ -47,9 +48,9 @@ export const gradeRoutes: Route[] = [
     summary: "Delete an assessment and its grades",
     method: "delete",
     path: "/academies/{academyId}/assessments/{assessmentId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageGrades"),
     params: assessmentParamsSchema,
-    handle: ({ params }, { db }) => deleteAssessment(db, params),
+    handle: ({ actor, params }, { db }) => removeAssessment(db, { ...actor, ...params }),
   }),
 
   defineRoute({
@@ -57,11 +58,11 @@ export const gradeRoutes: Route[] = [
     summary: `List a student's last ${MAX_STUDENT_GRADE_COUNT} grades`,
     method: "get",
     path: "/academies/{academyId}/roster/{rosterEntryId}/grades",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageGrades"),
     params: rosterEntryParamsSchema,
     response: gradeListSchema,
-    async handle({ params }, { db }) {
-      const grades = await findStudentGrades(db, params);
+    async handle({ actor, params }, { db }) {
+      const grades = await findStudentGrades(db, { ...actor, ...params });
       if (grades) return grades;
       throw createRosterEntryNotFoundError(params);
     },

@@ -1,8 +1,16 @@
+import { isDeepStrictEqual } from "node:util";
+import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { deliverToInboxes, requireRecipients } from "../inboxDelivery/service.ts";
 import type { DeliveredItem, Recipient } from "../inboxDelivery/queries.ts";
-import { replaceGrades, upsertAssessment, type AssessmentKey } from "./assessmentQueries.ts";
+import { deliverToInboxes, requireRecipients } from "../inboxDelivery/service.ts";
+import {
+  deleteAssessment,
+  findSharedAssessment,
+  replaceGrades,
+  upsertAssessment,
+  type AssessmentKey,
+} from "./assessmentQueries.ts";
 import type { AssessmentInput } from "./schemas.ts";
 
 /** The Academy Act's decree, article 11, allows only narrative results for preschool children. */
@@ -35,6 +43,13 @@ function createPushText({ academyName, childName }: DeliveredItem) {
   };
 }
 
+function createSharedAssessmentError({ assessmentId }: AssessmentKey) {
+  return new ApiError(
+    "sharedWithOtherClasses",
+    `assessmentId ${assessmentId} has grades outside the member's scope`,
+  );
+}
+
 /** Notifies the families of added grades only, so a correction or a retry sends no push. */
 export async function saveAssessment(
   context: Context,
@@ -43,10 +58,20 @@ export async function saveAssessment(
 ): Promise<void> {
   const { db } = context;
   const rosterEntryIds = input.grades.map((grade) => grade.rosterEntryId);
-  validateScores(input, await requireRecipients(db, key.academyId, rosterEntryIds));
+  validateScores(input, await requireRecipients(db, key, rosterEntryIds));
+  const { grades, ...sharedFields } = input;
+  const sharedAssessment = await findSharedAssessment(db, key);
+  if (sharedAssessment && !isDeepStrictEqual(sharedAssessment, sharedFields))
+    throw createSharedAssessmentError(key);
+
   if (!(await upsertAssessment(db, key, input))) {
     throw new ApiError("notFound", `assessmentId ${key.assessmentId} is not in this academy`);
   }
   const records = await replaceGrades(db, key, input);
   await deliverToInboxes(context, { kind: "grade", records, createPushText });
+}
+
+export async function removeAssessment(db: Database, key: AssessmentKey): Promise<void> {
+  if (await findSharedAssessment(db, key)) throw createSharedAssessmentError(key);
+  await deleteAssessment(db, key);
 }

@@ -10,8 +10,9 @@ import {
 } from "../../../http/pagination.ts";
 import { GRADE_OBJECT } from "../grades/gradeQueries.ts";
 import type { InboxKind } from "../inboxDelivery/schemas.ts";
-import type { InboxItem, UnreadCount } from "./schemas.ts";
 import { IS_FAMILY_ITEM } from "../inboxDelivery/sqlFragments.ts";
+import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
+import type { InboxItem, UnreadCount } from "./schemas.ts";
 
 /** A user, and the items that a request of that user covers. */
 export interface InboxScope {
@@ -57,7 +58,7 @@ export async function listInboxItems(
         ${matchReadItems(scope.userId)} AS "isRead", ${ITEM_CONTENT} AS content
       FROM roster_entries AS entry
       JOIN children AS child ON child.id = entry.child_id
-      JOIN academies AS academy ON academy.id = entry.academy_id
+      ${JOIN_ENTRY_ACADEMY}
       CROSS JOIN LATERAL (
         SELECT * FROM inbox_items AS item
         WHERE ${matchItems(scope)}

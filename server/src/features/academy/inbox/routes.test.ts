@@ -10,7 +10,7 @@ import { createUser } from "../../../../dev/factories/users.ts";
 import { listInbox } from "../../../../test/inbox.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { sendReports } from "../reports/draftService.ts";
-import { deleteRosterLink } from "../rosterLinks/queries.ts";
+import { endRosterLink } from "../rosterLinks/queries.ts";
 
 const api = setUpTestApi();
 
@@ -21,7 +21,7 @@ async function createFamilyWithItems(overrides = {}) {
   api.clock.advanceTime({ minutes: 1 });
   await createAssessment(api, family);
   api.clock.advanceTime({ minutes: 1 });
-  await sendReports(api, family.academy.id, [await createReportDraft(api, family)]);
+  await sendReports(api, family.owner, [await createReportDraft(api, family)]);
   return family;
 }
 
@@ -70,7 +70,7 @@ describe("listInboxItems", () => {
 
   it("hides what was sent before the family's link", async () => {
     const { parent } = await createFamilyWithItems({
-      rosterEntry: { familyVisibleFrom: new Date("2027-02-01") },
+      rosterEntry: { readableFrom: new Date("2027-02-01") },
     });
 
     expect(await listKinds(parent)).toEqual([]);
@@ -79,7 +79,11 @@ describe("listInboxItems", () => {
   it("is empty after an unlink", async () => {
     const { parent, child, rosterEntry } = await createFamilyWithItems();
 
-    await deleteRosterLink(api.db, { rosterEntryId: rosterEntry.id, childId: child.id });
+    await endRosterLink(
+      api.db,
+      { rosterEntryId: rosterEntry.id, childId: child.id },
+      api.clock.now(),
+    );
 
     expect(await listKinds(parent)).toEqual([]);
   });

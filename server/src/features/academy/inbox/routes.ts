@@ -1,16 +1,14 @@
 import { z } from "zod";
 import { idSchema } from "../../../domain/fields.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { allowRoles } from "../../../http/access.ts";
+import { allowUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
 import type { Session } from "../../identity/sessions/queries.ts";
 import { getFamilyChildIds } from "../../identity/sessions/service.ts";
-import { countUnreadItems, listInboxItems, markItemsRead, type InboxScope } from "./queries.ts";
 import { inboxKindSchema, type InboxKind } from "../inboxDelivery/schemas.ts";
+import { countUnreadItems, listInboxItems, markItemsRead, type InboxScope } from "./queries.ts";
 import { inboxFilterSchema, inboxItemSchema, unreadCountSchema } from "./schemas.ts";
-
-const allowFamily = allowRoles("parent", "student");
 
 const itemFilterSchema = inboxFilterSchema.extend({ itemId: idSchema.optional() });
 
@@ -32,7 +30,7 @@ export const inboxRoutes: Route[] = [
     summary: "List the notices, grades and reports addressed to the user's family, newest first",
     method: "get",
     path: "/me/inbox/items",
-    access: allowFamily,
+    access: allowUser,
     query: pageQuerySchema.extend(inboxFilterSchema.shape),
     response: createPageSchema(inboxItemSchema),
     handle: ({ actor, query }, { db }) => listInboxItems(db, createScope(actor, query), query),
@@ -43,7 +41,7 @@ export const inboxRoutes: Route[] = [
     summary: "Get one inbox item",
     method: "get",
     path: "/me/inbox/items/{itemId}",
-    access: allowFamily,
+    access: allowUser,
     params: z.object({ itemId: idSchema }),
     response: inboxItemSchema,
     async handle({ actor, params }, { db }) {
@@ -59,7 +57,7 @@ export const inboxRoutes: Route[] = [
     summary: "Count the user's unread inbox items for each child that has any",
     method: "get",
     path: "/me/inbox/unread-counts",
-    access: allowFamily,
+    access: allowUser,
     response: z.object({ items: z.array(unreadCountSchema) }),
     handle: async ({ actor }, { db }) => ({
       items: await countUnreadItems(db, createScope(actor)),
@@ -71,7 +69,7 @@ export const inboxRoutes: Route[] = [
     summary: "Mark the inbox items that match the filter as read by the user",
     method: "post",
     path: "/me/inbox/read",
-    access: allowFamily,
+    access: allowUser,
     body: itemFilterSchema,
     handle: ({ actor, body }, { db }) => markItemsRead(db, createScope(actor, body)),
   }),

@@ -1,5 +1,7 @@
 import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../../db/query.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
+import { JOIN_ENTRY_ACADEMY, matchEntriesInScope } from "../rosterEntries/sqlFragments.ts";
 import type { InboxKind } from "./schemas.ts";
 
 export interface Recipient {
@@ -22,13 +24,12 @@ export interface DeliveredItem {
   childName: string;
   academyId: string;
   academyName: string;
-  ownerId: string;
 }
 
 const RECORD_COLUMNS = { notice: sql`notice_id`, grade: sql`grade_id`, report: sql`report_id` };
 
 /** The lock delays a concurrent deletion or unlink until the transaction ends. */
-export function lockRecipients(db: Database, academyId: string, rosterEntryIds: string[]) {
+export function lockRecipients(db: Database, scope: AccountScope, rosterEntryIds: string[]) {
   return queryRows<Recipient>(
     db,
     sql`
@@ -36,9 +37,9 @@ export function lockRecipients(db: Database, academyId: string, rosterEntryIds: 
         entry.child_id IS NOT NULL AS "isLinked",
         coalesce(entry.grade, child.grade, '') = 'preschool' AS "isPreschool"
       FROM roster_entries AS entry
-      JOIN academies AS academy ON academy.id = entry.academy_id
+      ${JOIN_ENTRY_ACADEMY}
       LEFT JOIN children AS child ON child.id = entry.child_id
-      WHERE entry.academy_id = ${academyId} AND entry.id = ANY (${rosterEntryIds})
+      WHERE ${matchEntriesInScope(scope)} AND entry.id = ANY (${rosterEntryIds})
       ORDER BY entry.id
       FOR KEY SHARE OF entry`,
   );
@@ -61,11 +62,10 @@ export function insertInboxItems(
         RETURNING id, roster_entry_id
       )
       SELECT item.id, child.id AS "childId", child.name AS "childName",
-        academy.id AS "academyId", academy.name AS "academyName", owner.user_id AS "ownerId"
+        academy.id AS "academyId", academy.name AS "academyName"
       FROM item
       JOIN roster_entries AS entry ON entry.id = item.roster_entry_id
       JOIN children AS child ON child.id = entry.child_id
-      JOIN academies AS academy ON academy.id = entry.academy_id
-      JOIN academy_owners AS owner ON owner.academy_id = academy.id`,
+      ${JOIN_ENTRY_ACADEMY}`,
   );
 }

@@ -1,5 +1,6 @@
 import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { enqueueNotifications } from "../../notifications/enqueueNotification.ts";
@@ -17,14 +18,18 @@ interface Delivery {
   createPushText: (item: DeliveredItem) => { title: LocalizedText; body: LocalizedText };
 }
 
-/** Throws unless each of `rosterEntryIds` is on the roster of `academyId`. Repeated ids count once. */
-export async function requireRecipients(db: Database, academyId: string, rosterEntryIds: string[]) {
-  const recipients = await lockRecipients(db, academyId, rosterEntryIds);
+/** Throws unless each of `rosterEntryIds` is in `scope`. Repeated ids count once. */
+export async function requireRecipients(
+  db: Database,
+  scope: AccountScope,
+  rosterEntryIds: string[],
+) {
+  const recipients = await lockRecipients(db, scope, rosterEntryIds);
   const missingCount = new Set(rosterEntryIds).size - recipients.length;
   if (missingCount > 0) {
     throw new ApiError(
       "recipientNotOnRoster",
-      `${missingCount} of rosterEntryIds do not belong to academyId ${academyId}`,
+      `${missingCount} of rosterEntryIds are not in the member's scope`,
     );
   }
   return recipients;
@@ -45,7 +50,6 @@ export async function deliverToInboxes(
       childId: item.childId,
       academyId: item.academyId,
       recordId: item.id,
-      sourceUserId: item.ownerId,
     })),
   );
 }

@@ -27,12 +27,12 @@ import {
 } from "./schemas.ts";
 
 export interface InquiryParties {
-  academyId: string;
+  accountId: string;
   fromUserId: string;
 }
 
 interface InquiryKey {
-  academyId: string;
+  accountId: string;
   inquiryId: string;
 }
 
@@ -43,15 +43,15 @@ const INQUIRY_COLUMNS = sql`
   id, name, phone, child_grade AS "childGrade", message, stage, note, is_archived AS "isArchived",
   created_at AS "createdAt", updated_at AS "updatedAt"`;
 
-/** Returns the owner of an open academy, and blocks a revocation until the transaction ends. */
-export function findRecipient(db: Database, academyId: string) {
-  return queryOptionalRow<{ userId: string }>(
+/** Returns the account of an open academy, and blocks its closing until the transaction ends. */
+export function findRecipientAccount(db: Database, academyId: string) {
+  return queryOptionalRow<{ accountId: string }>(
     db,
     sql`
-      SELECT owner.user_id AS "userId"
-      FROM academy_owners AS owner JOIN academies AS academy ON academy.id = owner.academy_id
-      WHERE owner.academy_id = ${academyId} AND academy.status = 'open'
-      FOR KEY SHARE OF owner`,
+      SELECT account.id AS "accountId"
+      FROM academy_accounts AS account JOIN academies AS academy ON academy.id = account.academy_id
+      WHERE academy.id = ${academyId} AND academy.status = 'open' AND account.closed_at IS NULL
+      FOR SHARE OF account`,
   );
 }
 
@@ -60,7 +60,7 @@ export function countSentInquiries(db: Database, parties: InquiryParties, since:
     db,
     sql`
       SELECT count(*) AS "totalCount",
-        count(*) FILTER (WHERE academy_id = ${parties.academyId}) AS "sameAcademyCount"
+        count(*) FILTER (WHERE account_id = ${parties.accountId}) AS "sameAcademyCount"
       FROM inquiries WHERE from_user_id = ${parties.fromUserId} AND created_at > ${since}`,
   );
 }
@@ -70,8 +70,8 @@ export function insertInquiry(db: Database, inquiry: InquiryParties & NewInquiry
     db,
     sql`
       INSERT INTO inquiries
-        (academy_id, from_user_id, name, phone, child_grade, message, created_at, updated_at)
-      VALUES (${inquiry.academyId}, ${inquiry.fromUserId}, ${inquiry.name}, ${inquiry.phone},
+        (account_id, from_user_id, name, phone, child_grade, message, created_at, updated_at)
+      VALUES (${inquiry.accountId}, ${inquiry.fromUserId}, ${inquiry.name}, ${inquiry.phone},
         ${inquiry.childGrade}, ${inquiry.message}, ${now}, ${now})
       RETURNING id`,
   );
@@ -80,7 +80,7 @@ export function insertInquiry(db: Database, inquiry: InquiryParties & NewInquiry
 /** Returns false if the academy has no such inquiry. */
 export async function updateInquiry(
   db: Database,
-  { academyId, inquiryId }: InquiryKey,
+  { accountId, inquiryId }: InquiryKey,
   changes: InquiryChanges,
   now: Date,
 ): Promise<boolean> {
@@ -92,7 +92,7 @@ export async function updateInquiry(
         note = COALESCE(${changes.note ?? null}, note),
         is_archived = COALESCE(${changes.isArchived ?? null}, is_archived),
         updated_at = ${now}
-      WHERE id = ${inquiryId} AND academy_id = ${academyId}`,
+      WHERE id = ${inquiryId} AND account_id = ${accountId}`,
   );
   return rowCount > 0;
 }
@@ -100,7 +100,7 @@ export async function updateInquiry(
 /** A page covers every stage, so that the app can move an inquiry between stages offline. */
 export async function getInquiryBoard(
   db: Database,
-  academyId: string,
+  accountId: string,
   { cursor, limit }: PageQuery,
 ): Promise<InquiryBoardPage> {
   const stageConditions = decodeCursor(cursor, stageKeysSchema)?.map(
@@ -115,7 +115,7 @@ export async function getInquiryBoard(
         SELECT *, count(*) OVER (PARTITION BY stage) AS stage_count,
           row_number() OVER (PARTITION BY stage ORDER BY created_at DESC, id DESC) AS stage_rank
         FROM inquiries
-        WHERE academy_id = ${academyId} AND NOT is_archived
+        WHERE account_id = ${accountId} AND NOT is_archived
           ${stageConditions ? sql`AND (${join(stageConditions, " OR ")})` : empty}
       ) AS inquiry
       WHERE stage_rank <= ${limit}
@@ -138,7 +138,7 @@ export async function getInquiryBoard(
 
 export async function listArchivedInquiries(
   db: Database,
-  academyId: string,
+  accountId: string,
   { cursor, limit }: PageQuery,
 ) {
   const sortKey = decodeCursor(cursor, instantSortKeySchema);
@@ -146,7 +146,7 @@ export async function listArchivedInquiries(
     db,
     sql`
       SELECT ${INQUIRY_COLUMNS} FROM inquiries
-      WHERE academy_id = ${academyId} AND is_archived
+      WHERE account_id = ${accountId} AND is_archived
         AND ${matchKeysBefore(sql`updated_at, id`, sortKey)}
       ORDER BY updated_at DESC, id DESC
       LIMIT ${limit + 1}`,
@@ -163,13 +163,14 @@ export async function listSentInquiries(
   const rows = await queryRows<SentInquiry>(
     db,
     sql`
-      SELECT id, academy_id AS "academyId",
-        (SELECT name FROM academies WHERE id = inquiry.academy_id) AS "academyName",
-        phone, child_grade AS "childGrade", message, stage, created_at AS "createdAt"
+      SELECT inquiry.id, academy.id AS "academyId", academy.name AS "academyName", inquiry.phone,
+        child_grade AS "childGrade", message, stage, inquiry.created_at AS "createdAt"
       FROM inquiries AS inquiry
+      JOIN academy_accounts AS account ON account.id = inquiry.account_id
+      JOIN academies AS academy ON academy.id = account.academy_id
       WHERE from_user_id = ${userId}
-        AND ${matchKeysBefore(sql`created_at, id`, sortKey)}
-      ORDER BY created_at DESC, id DESC
+        AND ${matchKeysBefore(sql`inquiry.created_at, inquiry.id`, sortKey)}
+      ORDER BY inquiry.created_at DESC, inquiry.id DESC
       LIMIT ${limit + 1}`,
   );
   return createPage(rows, limit, getCreationSortKey);

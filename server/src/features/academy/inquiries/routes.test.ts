@@ -1,11 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
-import { assignAcademyOwner, createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
+import {
+  assignAcademyOwner,
+  closeAccount,
+  createAcademyOwner,
+} from "../../../../dev/factories/academyOwners.ts";
 import { buildNewInquiry, createInquiry } from "../../../../dev/factories/inquiries.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
-import { deleteOwner } from "../verification/ownershipQueries.ts";
 
 const api = setUpTestApi();
 
@@ -220,7 +223,7 @@ describe("the director's lists", () => {
     await addInquiry(parties, { isArchived: true });
     const director = await createUser(api, { role: "director" });
 
-    await deleteOwner(api.db, academy.id);
+    await closeAccount(api, parties.owner);
     await assignAcademyOwner(api, academy.id, director.id);
 
     expect((await getBoard({ director, academy })).items).toEqual([]);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { academyParamsSchema, idSchema } from "../../../domain/fields.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { allowAcademyOwner, allowRoles } from "../../../http/access.ts";
+import { allowAcademyMember, allowAdult } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
 import {
@@ -22,10 +22,10 @@ import { sendInquiry } from "./service.ts";
 export const inquiryRoutes: Route[] = [
   defineRoute({
     operationId: "sendInquiry",
-    summary: "Send a consultation inquiry to an academy's verified owner",
+    summary: "Send a consultation inquiry to a verified academy",
     method: "post",
     path: "/academies/{academyId}/inquiries",
-    access: allowRoles("parent"),
+    access: allowAdult,
     params: academyParamsSchema,
     body: newInquirySchema,
     response: z.object({ id: z.uuid() }),
@@ -38,7 +38,7 @@ export const inquiryRoutes: Route[] = [
     summary: "List the parent's inquiries, newest first",
     method: "get",
     path: "/me/inquiries",
-    access: allowRoles("parent"),
+    access: allowAdult,
     query: pageQuerySchema,
     response: createPageSchema(sentInquirySchema),
     handle: ({ actor, query }, { db }) => listSentInquiries(db, actor.userId, query),
@@ -49,11 +49,11 @@ export const inquiryRoutes: Route[] = [
     summary: "List up to `limit` unarchived inquiries of each stage, newest first",
     method: "get",
     path: "/academies/{academyId}/inquiries",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageInquiries"),
     params: academyParamsSchema,
     query: pageQuerySchema,
     response: inquiryBoardPageSchema,
-    handle: ({ params, query }, { db }) => getInquiryBoard(db, params.academyId, query),
+    handle: ({ actor, query }, { db }) => getInquiryBoard(db, actor.accountId, query),
   }),
 
   defineRoute({
@@ -61,11 +61,11 @@ export const inquiryRoutes: Route[] = [
     summary: "List the academy's archived inquiries, most recently updated first",
     method: "get",
     path: "/academies/{academyId}/archived-inquiries",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageInquiries"),
     params: academyParamsSchema,
     query: pageQuerySchema,
     response: createPageSchema(inquirySchema),
-    handle: ({ params, query }, { db }) => listArchivedInquiries(db, params.academyId, query),
+    handle: ({ actor, query }, { db }) => listArchivedInquiries(db, actor.accountId, query),
   }),
 
   defineRoute({
@@ -73,11 +73,11 @@ export const inquiryRoutes: Route[] = [
     summary: "Change an inquiry's stage, private note or archive flag",
     method: "patch",
     path: "/academies/{academyId}/inquiries/{inquiryId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageInquiries"),
     params: academyParamsSchema.extend({ inquiryId: idSchema }),
     body: inquiryChangesSchema,
-    async handle({ params, body }, { db, clock }) {
-      const isUpdated = await updateInquiry(db, params, body, clock.now());
+    async handle({ actor, params, body }, { db, clock }) {
+      const isUpdated = await updateInquiry(db, { ...actor, ...params }, body, clock.now());
       if (!isUpdated)
         throw new ApiError("notFound", `inquiryId ${params.inquiryId} does not exist`);
     },

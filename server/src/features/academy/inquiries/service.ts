@@ -6,9 +6,9 @@ import { lockUser } from "../../identity/users/queries.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import {
   countSentInquiries,
-  findRecipient,
-  type InquiryParties,
+  findRecipientAccount,
   insertInquiry,
+  type InquiryParties,
 } from "./queries.ts";
 import type { NewInquiry } from "./schemas.ts";
 
@@ -22,7 +22,7 @@ async function enforceDailyLimits({ db, clock }: Context, parties: InquiryPartie
   if (counts.sameAcademyCount >= MAX_DAILY_COUNT_PER_ACADEMY) {
     throw new ApiError(
       "tooManyInquiriesToAcademy",
-      `academyId ${parties.academyId} accepts ${MAX_DAILY_COUNT_PER_ACADEMY} inquiries from a user in 24 hours`,
+      `accountId ${parties.accountId} accepts ${MAX_DAILY_COUNT_PER_ACADEMY} inquiries from a user in 24 hours`,
     );
   }
   if (counts.totalCount >= MAX_DAILY_COUNT) {
@@ -33,22 +33,28 @@ async function enforceDailyLimits({ db, clock }: Context, parties: InquiryPartie
   }
 }
 
-export async function sendInquiry(context: Context, inquiry: InquiryParties & NewInquiry) {
+export async function sendInquiry(
+  context: Context,
+  inquiry: NewInquiry & { academyId: string; fromUserId: string },
+) {
   const { db, clock } = context;
   const { academyId, fromUserId, name } = inquiry;
-  const recipient = await findRecipient(db, academyId);
-  if (!recipient) {
+  const account = await findRecipientAccount(db, academyId);
+  if (!account) {
     throw new ApiError(
       "inquiriesUnavailable",
       `academyId ${academyId} is not an open academy with a verified owner`,
     );
   }
-  await enforceDailyLimits(context, inquiry);
+  const { accountId } = account;
+  await enforceDailyLimits(context, { accountId, fromUserId });
 
-  const { id } = await insertInquiry(db, inquiry, clock.now());
+  const { id } = await insertInquiry(db, { ...inquiry, accountId }, clock.now());
   await enqueueNotification(context, {
     kind: "inquiry",
-    recipients: [recipient.userId],
+    recipients: "members",
+    accountId,
+    permission: "manageInquiries",
     academyId,
     recordId: id,
     sourceUserId: fromUserId,

@@ -2,22 +2,22 @@ import sql from "sql-template-tag";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
 import type { ClassEdit } from "./schemas.ts";
 
-export async function listOtherClassNames(db: Database, academyId: string, classId: string) {
+export async function listOtherClassNames(db: Database, accountId: string, classId: string) {
   const rows = await queryRows<{ name: string }>(
     db,
-    sql`SELECT name FROM classes WHERE academy_id = ${academyId} AND id <> ${classId}`,
+    sql`SELECT name FROM classes WHERE account_id = ${accountId} AND id <> ${classId}`,
   );
   return rows.map(({ name }) => name);
 }
 
 /** Returns false when `id` belongs to another academy. */
-export async function upsertClass(db: Database, academyId: string, { id, name }: ClassEdit) {
+export async function upsertClass(db: Database, accountId: string, { id, name }: ClassEdit) {
   const rowCount = await executeStatement(
     db,
     sql`
-      INSERT INTO classes (id, academy_id, name) VALUES (${id}, ${academyId}, ${name})
+      INSERT INTO classes (id, account_id, name) VALUES (${id}, ${accountId}, ${name})
       ON CONFLICT (id) DO UPDATE SET name = excluded.name
-      WHERE classes.academy_id = excluded.academy_id`,
+      WHERE classes.account_id = excluded.account_id`,
   );
   return rowCount === 1;
 }
@@ -41,9 +41,9 @@ export async function replaceSlots(db: Database, { id, slots }: ClassEdit): Prom
   );
 }
 
-export async function deleteClass(db: Database, academyId: string, classId: string) {
+export async function deleteClass(db: Database, accountId: string, classId: string) {
   await executeStatement(
     db,
-    sql`DELETE FROM classes WHERE academy_id = ${academyId} AND id = ${classId}`,
+    sql`DELETE FROM classes WHERE account_id = ${accountId} AND id = ${classId}`,
   );
 }

@@ -1,17 +1,12 @@
 import sql from "sql-template-tag";
-import {
-  type Database,
-  executeStatement,
-  hasRows,
-  queryOptionalRow,
-  queryRow,
-} from "../../../db/query.ts";
+import { type Database, executeStatement, queryOptionalRow, queryRow } from "../../../db/query.ts";
+import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import { COURSE_COLUMNS } from "../../directory/academies/queries.ts";
 import type { AcademyProfile, Listing } from "./schemas.ts";
 
 const PROFILE_COLUMNS = sql`name, introduction, phone, subjects, grades, capacity`;
 
-export function getListing(db: Database, academyId: string) {
+export function getListing(db: Database, { academyId, accountId }: AcademyMember) {
   return queryRow<Listing>(
     db,
     sql`
@@ -31,17 +26,9 @@ export function getListing(db: Database, academyId: string) {
                 to_char(end_time, 'HH24:MI') AS "end"
               FROM timetable_slots WHERE class_id = classes.id ORDER BY weekday, start_time
             ) AS slot) AS slots
-          FROM classes WHERE academy_id = academy.id ORDER BY name COLLATE "C"
+          FROM classes WHERE account_id = ${accountId} ORDER BY name COLLATE "C"
         ) AS class) AS classes
       FROM academies AS academy WHERE id = ${academyId}`,
-  );
-}
-
-/** Blocks a revocation until the transaction ends. Returns false if one has already committed. */
-export function lockOwnership(db: Database, academyId: string): Promise<boolean> {
-  return hasRows(
-    db,
-    sql`SELECT 1 FROM academy_owners WHERE academy_id = ${academyId} FOR KEY SHARE`,
   );
 }
 
@@ -103,7 +90,6 @@ export async function eraseOwnerEdits(db: Database, academyId: string, now: Date
       )
       DELETE FROM courses USING academy WHERE academy_id = academy.id`,
     sql`DELETE FROM instructors WHERE academy_id = ${academyId}`,
-    sql`DELETE FROM classes WHERE academy_id = ${academyId}`,
   ];
   for (const statement of statements) await executeStatement(db, statement);
 }

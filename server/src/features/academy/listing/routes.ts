@@ -1,5 +1,5 @@
 import { academyParamsSchema } from "../../../domain/fields.ts";
-import { allowAcademyOwner } from "../../../http/access.ts";
+import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { deleteClass } from "./classQueries.ts";
 import { deleteInstructor } from "./instructorQueries.ts";
@@ -21,10 +21,10 @@ export const listingRoutes: Route[] = [
     summary: "Get the editable parts of the owner's listing",
     method: "get",
     path: "/academies/{academyId}/listing",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("editListing"),
     params: academyParamsSchema,
     response: listingSchema,
-    handle: ({ params }, { db }) => getListing(db, params.academyId),
+    handle: ({ actor }, { db }) => getListing(db, actor),
   }),
 
   defineRoute({
@@ -32,10 +32,10 @@ export const listingRoutes: Route[] = [
     summary: "Change fields of the academy's profile",
     method: "patch",
     path: "/academies/{academyId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("editListing"),
     params: academyParamsSchema,
     body: academyProfileChangesSchema,
-    handle: ({ params, body }, context) => saveProfile(context, params.academyId, body),
+    handle: ({ actor, body }, context) => saveProfile(context, actor, body),
   }),
 
   defineRoute({
@@ -43,10 +43,10 @@ export const listingRoutes: Route[] = [
     summary: "Add, change and delete courses, and notify favorite holders of changed amounts",
     method: "patch",
     path: "/academies/{academyId}/courses",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("editListing"),
     params: academyParamsSchema,
     body: courseChangesSchema,
-    handle: ({ params, body }, context) => saveCourses(context, params.academyId, body),
+    handle: ({ actor, body }, context) => saveCourses(context, actor, body),
   }),
 
   defineRoute({
@@ -54,11 +54,11 @@ export const listingRoutes: Route[] = [
     summary: "Add or change an instructor",
     method: "put",
     path: "/academies/{academyId}/instructors/{instructorId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("editListing"),
     params: instructorParamsSchema,
     body: instructorBodySchema,
-    handle: ({ params, body }, context) =>
-      saveInstructor(context, params.academyId, { id: params.instructorId, ...body }),
+    handle: ({ actor, params, body }, context) =>
+      saveInstructor(context, actor, { id: params.instructorId, ...body }),
   }),
 
   defineRoute({
@@ -66,7 +66,7 @@ export const listingRoutes: Route[] = [
     summary: "Delete an instructor",
     method: "delete",
     path: "/academies/{academyId}/instructors/{instructorId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("editListing"),
     params: instructorParamsSchema,
     handle: ({ params }, { db }) => deleteInstructor(db, params.academyId, params.instructorId),
   }),
@@ -76,11 +76,11 @@ export const listingRoutes: Route[] = [
     summary: "Add or change a class and its weekly slots",
     method: "put",
     path: "/academies/{academyId}/classes/{classId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageCalendar"),
     params: classParamsSchema,
     body: classBodySchema,
-    handle: ({ params, body }, context) =>
-      saveClass(context, params.academyId, { id: params.classId, ...body }),
+    handle: ({ actor, params, body }, context) =>
+      saveClass(context, actor, { id: params.classId, ...body }),
   }),
 
   defineRoute({
@@ -88,8 +88,8 @@ export const listingRoutes: Route[] = [
     summary: "Delete a class and its weekly slots",
     method: "delete",
     path: "/academies/{academyId}/classes/{classId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageCalendar"),
     params: classParamsSchema,
-    handle: ({ params }, { db }) => deleteClass(db, params.academyId, params.classId),
+    handle: ({ actor, params }, { db }) => deleteClass(db, actor.accountId, params.classId),
   }),
 ];

@@ -2,11 +2,14 @@ import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
+import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import { isRegularCourse } from "../../../domain/regularCourse.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { enqueueJob } from "../../../jobs/queries.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
+import { recordAuditEvent } from "../../identity/audit/queries.ts";
+import { lockOpenAccount } from "../accounts/service.ts";
 import { listOtherClassNames, replaceSlots, upsertClass } from "./classQueries.ts";
 import {
   deleteCourses,
@@ -16,12 +19,7 @@ import {
 } from "./courseQueries.ts";
 import { countInstructors, upsertInstructor } from "./instructorQueries.ts";
 import { notifyTuitionChangeJob } from "./notifyTuitionChangeJob.ts";
-import {
-  getAcademyProfileForUpdate,
-  lockOwnership,
-  setUpdatedAt,
-  updateAcademyProfile,
-} from "./queries.ts";
+import { getAcademyProfileForUpdate, setUpdatedAt, updateAcademyProfile } from "./queries.ts";
 import {
   MAX_COURSE_COUNT,
   academyProfileChangesSchema,
@@ -36,11 +34,9 @@ import { describeAmountChanges, findAmountChanges } from "./tuitionChanges.ts";
 const MAX_INSTRUCTOR_COUNT = 200;
 const MAX_CLASS_COUNT = 200;
 
-/** Serializes the edit with other edits, imports and revocation, and returns the stored profile. */
-async function beginListingEdit({ db, clock }: Context, academyId: string) {
-  if (!(await lockOwnership(db, academyId))) {
-    throw new ApiError("forbidden", `academyId ${academyId} no longer has an owner`);
-  }
+/** Serializes the edit with other edits, imports and closing, and returns the stored profile. */
+async function beginListingEdit({ db, clock }: Context, { accountId, academyId }: AcademyMember) {
+  await lockOpenAccount(db, accountId);
   const profile = await getAcademyProfileForUpdate(db, academyId);
   await setUpdatedAt(db, academyId, clock.now());
   return profile;
@@ -77,18 +73,19 @@ async function applyProfileChanges(
 
 export async function saveProfile(
   context: Context,
-  academyId: string,
+  member: AcademyMember,
   changes: AcademyProfileChanges,
 ) {
-  const storedProfile = await beginListingEdit(context, academyId);
-  await applyProfileChanges(context.db, academyId, storedProfile, changes);
-  await refreshSearchIndex(context.db, [academyId]);
+  const storedProfile = await beginListingEdit(context, member);
+  await applyProfileChanges(context.db, member.academyId, storedProfile, changes);
+  await refreshSearchIndex(context.db, [member.academyId]);
 }
 
 /** Makes the owner the source of all the academy's courses, including the unchanged ones. */
-export async function saveCourses(context: Context, academyId: string, changes: CourseChanges) {
+export async function saveCourses(context: Context, member: AcademyMember, changes: CourseChanges) {
   const { db, clock } = context;
-  const profile = await beginListingEdit(context, academyId);
+  const { accountId, academyId } = member;
+  const profile = await beginListingEdit(context, member);
   const storedCourses = await listCourses(db, academyId);
   const courses = changes.courses.map((course) => ({
     ...course,
@@ -113,6 +110,13 @@ export async function saveCourses(context: Context, academyId: string, changes: 
 
   const amountChanges = findAmountChanges(storedCourses, changes);
   if (amountChanges.length > 0) {
+    await recordAuditEvent(context, member, {
+      action: "tuitionChanged",
+      accountId,
+      subjectId: academyId,
+      subjectName: profile.name,
+      details: { amountChanges },
+    });
     await enqueueJob(db, notifyTuitionChangeJob, {
       changeId: randomUUID(),
       academyId,
@@ -125,26 +129,30 @@ export async function saveCourses(context: Context, academyId: string, changes: 
 
 export async function saveInstructor(
   context: Context,
-  academyId: string,
+  member: AcademyMember,
   instructor: InstructorEdit,
 ) {
   const { db } = context;
-  await beginListingEdit(context, academyId);
-  if (!(await upsertInstructor(db, academyId, instructor))) {
+  await beginListingEdit(context, member);
+  if (!(await upsertInstructor(db, member.academyId, instructor))) {
     throw new ApiError("notFound", `instructorId ${instructor.id} belongs to another academy`);
   }
-  checkRecordLimit("instructorCount", await countInstructors(db, academyId), MAX_INSTRUCTOR_COUNT);
+  checkRecordLimit(
+    "instructorCount",
+    await countInstructors(db, member.academyId),
+    MAX_INSTRUCTOR_COUNT,
+  );
 }
 
-export async function saveClass(context: Context, academyId: string, classEdit: ClassEdit) {
+export async function saveClass(context: Context, member: AcademyMember, classEdit: ClassEdit) {
   const { db } = context;
-  await beginListingEdit(context, academyId);
-  const otherNames = await listOtherClassNames(db, academyId, classEdit.id);
+  await beginListingEdit(context, member);
+  const otherNames = await listOtherClassNames(db, member.accountId, classEdit.id);
   checkRecordLimit("classCount", otherNames.length + 1, MAX_CLASS_COUNT);
   if (otherNames.includes(classEdit.name)) {
     throw new ApiError("duplicateClassName", `another class has the name ${classEdit.name}`);
   }
-  if (!(await upsertClass(db, academyId, classEdit))) {
+  if (!(await upsertClass(db, member.accountId, classEdit))) {
     throw new ApiError("notFound", `classId ${classEdit.id} belongs to another academy`);
   }
   await replaceSlots(db, classEdit);

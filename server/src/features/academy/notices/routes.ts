@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { academyParamsSchema, idSchema } from "../../../domain/fields.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { allowAcademyOwner } from "../../../http/access.ts";
+import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
-import { deleteNotice, findNotice, listNotices } from "./queries.ts";
+import { findNotice, listNotices } from "./queries.ts";
 import { noticeInputSchema, noticeSchema, noticeSummarySchema } from "./schemas.ts";
-import { sendNotice } from "./service.ts";
+import { removeNotice, sendNotice } from "./service.ts";
 
 const noticeParamsSchema = academyParamsSchema.extend({ noticeId: idSchema });
 
@@ -16,14 +16,14 @@ export const noticeRoutes: Route[] = [
     summary: "Send a notice to the families of the given students",
     method: "post",
     path: "/academies/{academyId}/notices",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageNotices"),
     params: academyParamsSchema,
     body: noticeInputSchema,
     response: z.object({
       id: z.uuid(),
       deliveredCount: z.int().describe("The recipients that have a linked family."),
     }),
-    handle: ({ params, body }, context) => sendNotice(context, params.academyId, body),
+    handle: ({ actor, body }, context) => sendNotice(context, actor, body),
   }),
 
   defineRoute({
@@ -31,11 +31,11 @@ export const noticeRoutes: Route[] = [
     summary: "List the sent notices with their read counts, newest first",
     method: "get",
     path: "/academies/{academyId}/notices",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageNotices"),
     params: academyParamsSchema,
     query: pageQuerySchema,
     response: createPageSchema(noticeSummarySchema),
-    handle: ({ params, query }, { db }) => listNotices(db, params.academyId, query),
+    handle: ({ actor, query }, { db }) => listNotices(db, actor, query),
   }),
 
   defineRoute({
@@ -43,11 +43,11 @@ export const noticeRoutes: Route[] = [
     summary: "Get a sent notice with its recipients",
     method: "get",
     path: "/academies/{academyId}/notices/{noticeId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageNotices"),
     params: noticeParamsSchema,
     response: noticeSchema,
-    async handle({ params }, { db }) {
-      const notice = await findNotice(db, params);
+    async handle({ actor, params }, { db }) {
+      const notice = await findNotice(db, { ...actor, ...params });
       if (!notice) throw new ApiError("notFound", `noticeId ${params.noticeId} does not exist`);
       return notice;
     },
@@ -58,8 +58,8 @@ export const noticeRoutes: Route[] = [
     summary: "Delete a notice from every inbox",
     method: "delete",
     path: "/academies/{academyId}/notices/{noticeId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageNotices"),
     params: noticeParamsSchema,
-    handle: ({ params }, { db }) => deleteNotice(db, params),
+    handle: ({ actor, params }, { db }) => removeNotice(db, { ...actor, ...params }),
   }),
 ];

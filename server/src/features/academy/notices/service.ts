@@ -1,11 +1,14 @@
+import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
 import { deliverToInboxes, requireRecipients } from "../inboxDelivery/service.ts";
-import { insertNotice } from "./queries.ts";
+import { deleteNotice, hasRecipientOutsideScope, insertNotice, type NoticeKey } from "./queries.ts";
 import type { NoticeInput } from "./schemas.ts";
 
-export async function sendNotice(context: Context, academyId: string, input: NoticeInput) {
-  const recipients = await requireRecipients(context.db, academyId, input.rosterEntryIds);
-  const { id } = await insertNotice(context.db, academyId, input, context.clock.now());
+export async function sendNotice(context: Context, scope: AccountScope, input: NoticeInput) {
+  const recipients = await requireRecipients(context.db, scope, input.rosterEntryIds);
+  const { id } = await insertNotice(context.db, scope.accountId, input, context.clock.now());
   await deliverToInboxes(context, {
     kind: "notice",
     records: recipients.map(({ rosterEntryId }) => ({ rosterEntryId, recordId: id })),
@@ -18,4 +21,14 @@ export async function sendNotice(context: Context, academyId: string, input: Not
     }),
   });
   return { id, deliveredCount: recipients.filter(({ isLinked }) => isLinked).length };
+}
+
+export async function removeNotice(db: Database, key: NoticeKey): Promise<void> {
+  if (await hasRecipientOutsideScope(db, key)) {
+    throw new ApiError(
+      "sharedWithOtherClasses",
+      `noticeId ${key.noticeId} has recipients outside the member's scope`,
+    );
+  }
+  await deleteNotice(db, key);
 }

@@ -1,8 +1,9 @@
 import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
-import { executeStatement, type Database } from "../../../db/query.ts";
-import type { InvoiceStatusChange } from "./schemas.ts";
+import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
+import { FAMILY_READABLE_FROM, matchFamilyReadable } from "../rosterEntries/sqlFragments.ts";
+import type { Invoice, InvoiceStatusChange } from "./schemas.ts";
 
 // The fragments below refer to a roster_entries row with the alias `entry`.
 
@@ -37,8 +38,8 @@ export const IS_UNPAID = sql`invoice.status = 'unpaid'`;
 
 /** Excludes the months and the payments of a family that was linked earlier. */
 export const IS_VISIBLE_TO_FAMILY = sql`(
-  invoice.month >= date_trunc('month', entry.family_visible_from AT TIME ZONE 'Asia/Seoul')
-  AND coalesce(invoice.settled_at >= entry.family_visible_from, true))`;
+  invoice.month >= date_trunc('month', ${FAMILY_READABLE_FROM} AT TIME ZONE 'Asia/Seoul')
+  AND coalesce(${matchFamilyReadable(sql`invoice.settled_at`)}, true))`;
 
 export function matchUnpaidOrCurrent(currentMonth: string): Sql {
   return sql`(${IS_UNPAID} OR invoice.month = ${`${currentMonth}-01`})`;
@@ -86,24 +87,33 @@ export async function restartInvoices(db: Database, rosterEntryId: string, curre
   );
 }
 
-/** Returns the number of invoices that exist. A repeated status keeps its settled_at. */
+interface UpdatedInvoice extends Pick<Invoice, "month" | "amountKRW"> {
+  rosterEntryId: string;
+  studentName: string;
+  previousStatus: Invoice["status"];
+}
+
+/** Returns the invoices that exist. A repeated status keeps its settled_at. */
 export function updateInvoiceStatus(
   db: Database,
-  academyId: string,
+  accountId: string,
   { invoices, status }: InvoiceStatusChange,
   now: Date,
-): Promise<number> {
+) {
   const settledAt = status === "unpaid" ? null : now;
-  return executeStatement(
+  return queryRows<UpdatedInvoice>(
     db,
     sql`
       UPDATE invoices
       SET status = ${status},
-        settled_at = CASE WHEN invoices.status = ${status} THEN settled_at ELSE ${settledAt} END
+        settled_at = CASE WHEN invoices.status = ${status} THEN invoices.settled_at ELSE ${settledAt} END
       FROM jsonb_to_recordset(${JSON.stringify(invoices)}) AS target ("rosterEntryId" uuid, month text)
       JOIN roster_entries AS entry ON entry.id = target."rosterEntryId"
-      WHERE entry.academy_id = ${academyId}
-        AND invoices.roster_entry_id = entry.id
-        AND invoices.month = to_date(target.month, 'YYYY-MM')`,
+      JOIN invoices AS previous
+        ON previous.roster_entry_id = entry.id AND previous.month = to_date(target.month, 'YYYY-MM')
+      WHERE entry.account_id = ${accountId}
+        AND invoices.roster_entry_id = entry.id AND invoices.month = previous.month
+      RETURNING entry.id AS "rosterEntryId", entry.name AS "studentName", target.month,
+        invoices.amount_krw AS "amountKRW", previous.status AS "previousStatus"`,
   );
 }

@@ -9,14 +9,13 @@ const api = setUpTestApi();
 // These helpers call the services, because a session would expire as the clock skips months.
 const createStudent = (rosterEntry = {}) => createRosterFamily(api, { rosterEntry });
 const setDate = (date) => api.clock.setTime(`${date}T12:00:00+09:00`);
-const listInvoices = async ({ academy, rosterEntry }) =>
-  (await getRosterEntryDetail(api, { academyId: academy.id, rosterEntryId: rosterEntry.id }))
-    .invoices;
+const listInvoices = async ({ owner, rosterEntry }) =>
+  (await getRosterEntryDetail(api, owner, rosterEntry.id)).invoices;
 const listMonths = async (student) => (await listInvoices(student)).map(({ month }) => month);
-const editEntry = ({ academy, rosterEntry }, changes) =>
-  editRosterEntry(api, academy.id, { ...rosterEntry, ...changes });
-const setStatus = ({ academy, rosterEntry }, month, status) =>
-  setInvoiceStatus(api, academy.id, {
+const editEntry = ({ owner, rosterEntry }, changes) =>
+  editRosterEntry(api, owner, { ...rosterEntry, ...changes });
+const setStatus = ({ owner, rosterEntry }, month, status) =>
+  setInvoiceStatus(api, owner, {
     invoices: [{ rosterEntryId: rosterEntry.id, month }],
     status,
   });
@@ -163,9 +162,9 @@ describe("a status change", () => {
   it("is refused for another academy's invoice", async () => {
     const student = await createStudent();
     await setStatus(student, "2027-01", "paid");
-    const { academy } = await createStudent();
+    const { owner } = await createStudent();
 
-    await expect(setStatus({ ...student, academy }, "2027-01", "unpaid")).rejects.toMatchObject({
+    await expect(setStatus({ ...student, owner }, "2027-01", "unpaid")).rejects.toMatchObject({
       code: "notFound",
     });
   });

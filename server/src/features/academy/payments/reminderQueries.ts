@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
+import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
 import { IS_UNPAID, IS_VISIBLE_TO_FAMILY, selectInvoices } from "./invoiceQueries.ts";
 import type { Invoice } from "./schemas.ts";
 
@@ -16,7 +17,7 @@ export interface ReminderCandidate {
 
 export function listReminderCandidates(
   db: Database,
-  academyId: string,
+  accountId: string,
   rosterEntryIds: string[],
   currentMonth: string,
 ) {
@@ -29,8 +30,8 @@ export function listReminderCandidates(
         json_array_length(${selectInvoices(currentMonth, IS_UNPAID)}) > 0 AS "hasUnpaidInvoice",
         ${selectInvoices(currentMonth, sql`${IS_UNPAID} AND ${IS_VISIBLE_TO_FAMILY}`)} AS invoices
       FROM roster_entries AS entry
-      JOIN academies AS academy ON academy.id = entry.academy_id
-      WHERE entry.academy_id = ${academyId} AND entry.id = ANY (${rosterEntryIds})
+      ${JOIN_ENTRY_ACADEMY}
+      WHERE entry.account_id = ${accountId} AND entry.id = ANY (${rosterEntryIds})
       ORDER BY entry.name COLLATE "C", entry.id`,
   );
 }

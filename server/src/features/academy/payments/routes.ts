@@ -1,5 +1,5 @@
 import { academyParamsSchema } from "../../../domain/fields.ts";
-import { allowAcademyOwner } from "../../../http/access.ts";
+import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import {
   invoiceStatusChangeSchema,
@@ -15,34 +15,33 @@ export const paymentRoutes: Route[] = [
     summary: "Mark invoices paid, waived or unpaid",
     method: "put",
     path: "/academies/{academyId}/invoices/status",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageBilling"),
     params: academyParamsSchema,
     body: invoiceStatusChangeSchema,
-    handle: ({ params, body }, context) => setInvoiceStatus(context, params.academyId, body),
+    handle: ({ actor, body }, context) => setInvoiceStatus(context, actor, body),
   }),
   defineRoute({
     operationId: "previewPaymentReminders",
     summary: "List the reminders that a send would deliver, and the students that it would skip",
     method: "post",
     path: "/academies/{academyId}/payment-reminders/preview",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageBilling"),
     isTransactional: false,
     params: academyParamsSchema,
     body: reminderSelectionSchema,
     response: reminderPreviewSchema,
-    handle: ({ params, body, language }, context) =>
-      previewReminders(context, params.academyId, body.rosterEntryIds, language),
+    handle: ({ actor, body, language }, context) =>
+      previewReminders(context, actor.accountId, body.rosterEntryIds, language),
   }),
   defineRoute({
     operationId: "sendPaymentReminders",
     summary: "Remind guardians of unpaid invoices, at most once for each student and Seoul day",
     method: "post",
     path: "/academies/{academyId}/payment-reminders",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageBilling"),
     params: academyParamsSchema,
     body: reminderSelectionSchema,
     response: reminderResultSchema,
-    handle: ({ params, body }, context) =>
-      sendReminders(context, params.academyId, body.rosterEntryIds),
+    handle: ({ actor, body }, context) => sendReminders(context, actor, body.rosterEntryIds),
   }),
 ];

@@ -1,7 +1,9 @@
 import type { Context } from "../../../dependencies.ts";
+import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import type { Language, LocalizedText } from "../../../domain/enums.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate, formatSeoulMonth } from "../../../time/seoulTime.ts";
+import { recordAuditEvents } from "../../identity/audit/queries.ts";
 import { enqueueNotifications } from "../../notifications/enqueueNotification.ts";
 import { lockRosterEntries } from "../rosterEntries/queries.ts";
 import { storeInvoices, updateInvoiceStatus } from "./invoiceQueries.ts";
@@ -16,17 +18,41 @@ interface Reminder {
   body: LocalizedText;
 }
 
+/** Records each status that changes, and returns the number of invoices that exist. */
+export async function applyInvoiceStatus(
+  context: Context,
+  member: AcademyMember,
+  change: InvoiceStatusChange,
+): Promise<number> {
+  const { accountId } = member;
+  const invoices = await updateInvoiceStatus(context.db, accountId, change, context.clock.now());
+  const changedInvoices = invoices.filter(({ previousStatus }) => previousStatus !== change.status);
+  await recordAuditEvents(
+    context,
+    member,
+    changedInvoices.map(({ rosterEntryId, studentName, ...invoice }) => ({
+      action: "invoiceStatusChanged",
+      accountId,
+      subjectId: rosterEntryId,
+      subjectName: studentName,
+      details: { ...invoice, status: change.status },
+    })),
+  );
+  return invoices.length;
+}
+
 export async function setInvoiceStatus(
-  { db, clock }: Context,
-  academyId: string,
+  context: Context,
+  member: AcademyMember,
   change: InvoiceStatusChange,
 ) {
+  const { db, clock } = context;
   const requestedIds = change.invoices.map(({ rosterEntryId }) => rosterEntryId);
-  const entries = await lockRosterEntries(db, academyId, requestedIds);
+  const entries = await lockRosterEntries(db, member, requestedIds);
   const ownedIds = entries.map(({ id }) => id);
   await storeInvoices(db, ownedIds, formatSeoulMonth(clock.now()));
 
-  const rowCount = await updateInvoiceStatus(db, academyId, change, clock.now());
+  const rowCount = await applyInvoiceStatus(context, member, change);
   if (rowCount !== change.invoices.length) {
     throw new ApiError(
       "notFound",
@@ -35,11 +61,11 @@ export async function setInvoiceStatus(
   }
 }
 
-async function planReminders({ db, clock }: Context, academyId: string, rosterEntryIds: string[]) {
+async function planReminders({ db, clock }: Context, accountId: string, rosterEntryIds: string[]) {
   const now = clock.now();
   const candidates = await listReminderCandidates(
     db,
-    academyId,
+    accountId,
     rosterEntryIds,
     formatSeoulMonth(now),
   );
@@ -61,11 +87,11 @@ async function planReminders({ db, clock }: Context, academyId: string, rosterEn
 
 export async function previewReminders(
   context: Context,
-  academyId: string,
+  accountId: string,
   rosterEntryIds: string[],
   language: Language,
 ) {
-  const { reminders, skipped } = await planReminders(context, academyId, rosterEntryIds);
+  const { reminders, skipped } = await planReminders(context, accountId, rosterEntryIds);
   return {
     reminders: reminders.map(({ rosterEntryId, title, body }) => ({
       rosterEntryId,
@@ -76,10 +102,14 @@ export async function previewReminders(
   };
 }
 
-export async function sendReminders(context: Context, academyId: string, rosterEntryIds: string[]) {
+export async function sendReminders(
+  context: Context,
+  member: AcademyMember,
+  rosterEntryIds: string[],
+) {
   // A concurrent send or payment holds these locks until it commits, so the plan sees its result.
-  await lockRosterEntries(context.db, academyId, rosterEntryIds);
-  const { reminders, skipped } = await planReminders(context, academyId, rosterEntryIds);
+  await lockRosterEntries(context.db, member, rosterEntryIds);
+  const { reminders, skipped } = await planReminders(context, member.accountId, rosterEntryIds);
 
   const remindedIds = reminders.map(({ rosterEntryId }) => rosterEntryId);
   await updateLastReminderAt(context.db, remindedIds, context.clock.now());
@@ -88,7 +118,7 @@ export async function sendReminders(context: Context, academyId: string, rosterE
     "paymentReminder",
     reminders.map(({ childId, title, body }) => ({
       recipients: "guardians",
-      academyId,
+      academyId: member.academyId,
       childId,
       title,
       body,

@@ -1,5 +1,5 @@
 import { academyParamsSchema } from "../../../domain/fields.ts";
-import { allowAcademyOwner } from "../../../http/access.ts";
+import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { pricePositionQuerySchema, pricePositionReportSchema } from "./schemas.ts";
 import { getPricePosition } from "./service.ts";
@@ -10,7 +10,7 @@ export const pricePositionRoutes: Route[] = [
     summary: "Compare the academy's monthly tuition with its neighborhood and city",
     method: "get",
     path: "/academies/{academyId}/price-position",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("editListing"),
     params: academyParamsSchema,
     query: pricePositionQuerySchema,
     response: pricePositionReportSchema,

@@ -36,15 +36,15 @@ export async function getGradesByEntryId(db: Database, rosterEntryIds: string[],
 /** Returns the drafts that were written. A sent report is never replaced. */
 export function upsertDrafts(
   db: Database,
-  academyId: string,
+  accountId: string,
   drafts: NewDraft[],
   { overwritesEdits, isModelPending }: { overwritesEdits: boolean; isModelPending: boolean },
 ) {
   return queryRows<ReportRevision>(
     db,
     sql`
-      INSERT INTO reports (academy_id, roster_entry_id, period, language, figures, comments, body, is_model_pending)
-      SELECT ${academyId}, "rosterEntryId", period, language, figures, comments, body, ${isModelPending}
+      INSERT INTO reports (account_id, roster_entry_id, period, language, figures, comments, body, is_model_pending)
+      SELECT ${accountId}, "rosterEntryId", period, language, figures, comments, body, ${isModelPending}
       FROM jsonb_to_recordset(${JSON.stringify(drafts)}) AS draft (
         "rosterEntryId" uuid, period text, language text, figures jsonb, comments text[], body text)
       ON CONFLICT (roster_entry_id, period) DO UPDATE
@@ -81,7 +81,7 @@ export async function deleteReport(db: Database, reportId: string): Promise<void
 }
 
 /**
- * Call it when the entry is linked to a different child. An edited draft holds the director's own
+ * Call it when the entry is linked to a different family. An edited draft holds the director's own
  * text, so it is kept and marked. The other drafts are deleted.
  */
 export async function invalidateDrafts(db: Database, rosterEntryId: string): Promise<void> {

@@ -1,8 +1,9 @@
 import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { deliverToInboxes } from "../inboxDelivery/service.ts";
 import type { DeliveredItem } from "../inboxDelivery/queries.ts";
+import { deliverToInboxes } from "../inboxDelivery/service.ts";
 import {
   deleteReport,
   listFamilyChangedReportIds,
@@ -21,8 +22,9 @@ export async function getReport(db: Database, key: ReportKey) {
   return { ...report, hasFamilyChanged: familyChangedIds.length > 0 };
 }
 
-async function requireDraft(db: Database, { academyId, reportId }: ReportKey): Promise<void> {
-  const [report] = await lockReports(db, academyId, [reportId]);
+async function requireDraft(db: Database, key: ReportKey): Promise<void> {
+  const { reportId } = key;
+  const [report] = await lockReports(db, key, [reportId]);
   if (!report) throw new ApiError("notFound", `reportId ${reportId} does not exist`);
   if (report.status === "sent") {
     throw new ApiError("reportAlreadySent", `reportId ${reportId} has status sent`);
@@ -55,12 +57,12 @@ function createPushText({ academyName, childName }: DeliveredItem) {
  */
 export async function sendReports(
   context: Context,
-  academyId: string,
+  scope: AccountScope,
   reviewedReports: ReportRevision[],
 ) {
   const revisionsById = new Map(reviewedReports.map(({ id, revision }) => [id, revision]));
   const reportIds = [...revisionsById.keys()];
-  const reports = await lockReports(context.db, academyId, reportIds);
+  const reports = await lockReports(context.db, scope, reportIds);
   if (reports.length < revisionsById.size) {
     throw new ApiError(
       "notFound",

@@ -1,4 +1,5 @@
 import type { Context } from "../../../dependencies.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { enqueueJob } from "../../../jobs/queries.ts";
 import { summarizeDays } from "../attendance/calendar.ts";
 import { listAttendanceMonths } from "../attendance/monthService.ts";
@@ -32,12 +33,12 @@ function getAttendanceFigures(summary: AttendanceSummary = summarizeDays([])): A
 
 async function writeDrafts(
   context: Context,
-  academyId: string,
+  scope: AccountScope,
   { rosterEntryIds, period, language }: GenerationRequest,
 ): Promise<NewDraft[]> {
-  const recipients = await requireRecipients(context.db, academyId, rosterEntryIds);
-  const scope = { academyId, rosterEntryIds, isFamilyView: true };
-  const months = await listAttendanceMonths(context, scope, period);
+  const recipients = await requireRecipients(context.db, scope, rosterEntryIds);
+  const monthScope = { ...scope, rosterEntryIds, isFamilyView: true };
+  const months = await listAttendanceMonths(context, monthScope, period);
   const attendanceByEntryId = new Map(months.map((month) => [month.rosterEntryId, month.summary]));
   const gradesByEntryId = await getGradesByEntryId(context.db, rosterEntryIds, period);
 
@@ -56,18 +57,23 @@ async function writeDrafts(
 /** Stores built-in drafts at once. A configured model rewrites them afterwards, in a job. */
 export async function generateReports(
   context: Context,
-  academyId: string,
+  scope: AccountScope,
   request: GenerationRequest,
 ) {
   const { db, reportGenerator } = context;
-  const drafts = await upsertDrafts(db, academyId, await writeDrafts(context, academyId, request), {
-    overwritesEdits: request.overwritesEdits ?? false,
-    isModelPending: reportGenerator !== null,
-  });
+  const drafts = await upsertDrafts(
+    db,
+    scope.accountId,
+    await writeDrafts(context, scope, request),
+    {
+      overwritesEdits: request.overwritesEdits ?? false,
+      isModelPending: reportGenerator !== null,
+    },
+  );
   if (reportGenerator) await enqueueJob(db, rewriteDraftsJob, { drafts });
 
   const requestedIds = new Set(request.rosterEntryIds);
-  const reports = await listPeriodReports(db, academyId, request.period);
+  const reports = await listPeriodReports(db, scope, request.period);
   return {
     reportIds: drafts.map(({ id }) => id),
     editedRosterEntryIds: reports

@@ -1,12 +1,13 @@
 import sql, { type Sql } from "sql-template-tag";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { IS_READ_BY_FAMILY } from "../inboxDelivery/sqlFragments.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
+import { matchEntriesInScope } from "../rosterEntries/sqlFragments.ts";
 import type { Report, ReportSummary } from "./schemas.ts";
 
-export interface ReportKey {
-  academyId: string;
+export interface ReportKey extends AccountScope {
   reportId: string;
 }
 
@@ -19,14 +20,18 @@ const SUMMARY_COLUMNS = sql`
 const REPORT_TABLES = sql`
   reports AS report JOIN roster_entries AS entry ON entry.id = report.roster_entry_id`;
 
-function selectSummaries(academyId: string, condition: Sql): Sql {
-  return sql`
-    SELECT ${SUMMARY_COLUMNS} FROM ${REPORT_TABLES}
-    WHERE report.academy_id = ${academyId} AND ${condition}`;
+function matchReportsInScope(scope: AccountScope): Sql {
+  return sql`report.account_id = ${scope.accountId} AND ${matchEntriesInScope(scope)}`;
 }
 
-export function listPeriodReports(db: Database, academyId: string, period: string) {
-  const summaries = selectSummaries(academyId, sql`period = ${period}`);
+function selectSummaries(scope: AccountScope, condition: Sql): Sql {
+  return sql`
+    SELECT ${SUMMARY_COLUMNS} FROM ${REPORT_TABLES}
+    WHERE ${matchReportsInScope(scope)} AND ${condition}`;
+}
+
+export function listPeriodReports(db: Database, scope: AccountScope, period: string) {
+  const summaries = selectSummaries(scope, sql`period = ${period}`);
   return queryRows<ReportSummary>(
     db,
     sql`${summaries} ORDER BY report.status, entry.name COLLATE "C", entry.id`,
@@ -34,39 +39,39 @@ export function listPeriodReports(db: Database, academyId: string, period: strin
 }
 
 /** Returns null when the entry is not on the roster. */
-export function findStudentReports(db: Database, { academyId, rosterEntryId }: RosterEntryKey) {
-  const summaries = selectSummaries(academyId, sql`entry.id = ${rosterEntryId}`);
+export function findStudentReports(db: Database, key: RosterEntryKey) {
+  const summaries = selectSummaries(key, sql`entry.id = ${key.rosterEntryId}`);
   return queryOptionalRow<{ items: ReportSummary[] }>(
     db,
     sql`
       SELECT ${selectJsonArray(sql`${summaries} ORDER BY period DESC`)} AS items
-      FROM roster_entries WHERE academy_id = ${academyId} AND id = ${rosterEntryId}`,
+      FROM roster_entries AS entry WHERE ${matchEntriesInScope(key)} AND id = ${key.rosterEntryId}`,
   );
 }
 
-export function lockReports(db: Database, academyId: string, reportIds: string[]) {
-  const summaries = selectSummaries(academyId, sql`report.id = ANY (${reportIds})`);
+export function lockReports(db: Database, scope: AccountScope, reportIds: string[]) {
+  const summaries = selectSummaries(scope, sql`report.id = ANY (${reportIds})`);
   return queryRows<ReportSummary>(
     db,
     sql`${summaries} ORDER BY entry.id, period FOR KEY SHARE OF entry FOR UPDATE OF report`,
   );
 }
 
-export function findReport(db: Database, { academyId, reportId }: ReportKey) {
+export function findReport(db: Database, key: ReportKey) {
   return queryOptionalRow<Report>(
     db,
     sql`
       SELECT ${SUMMARY_COLUMNS}, body, figures, language FROM ${REPORT_TABLES}
-      WHERE report.academy_id = ${academyId} AND report.id = ${reportId}`,
+      WHERE ${matchReportsInScope(key)} AND report.id = ${key.reportId}`,
   );
 }
 
-export function countSendableDrafts(db: Database, academyId: string) {
+export function countSendableDrafts(db: Database, scope: AccountScope) {
   return queryRows<{ period: string; draftCount: number }>(
     db,
     sql`
       SELECT period, count(*) AS "draftCount" FROM ${REPORT_TABLES}
-      WHERE report.academy_id = ${academyId} AND report.status = 'draft' AND entry.child_id IS NOT NULL
+      WHERE ${matchReportsInScope(scope)} AND report.status = 'draft' AND entry.child_id IS NOT NULL
         AND NOT report.has_family_changed
       GROUP BY period
       ORDER BY period DESC`,

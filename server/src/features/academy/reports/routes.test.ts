@@ -6,7 +6,8 @@ import { createAssessment, createReportDraft } from "../../../../dev/factories/i
 import { createRosterEntry, createRosterFamily } from "../../../../dev/factories/roster.ts";
 import { listInbox } from "../../../../test/inbox.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
-import { acceptRosterInvite, issueRosterInvite, unlinkAsDirector } from "../rosterLinks/service.ts";
+import { acceptRosterInvite, issueRosterInvite } from "../rosterLinks/service.ts";
+import { unlinkAsMember } from "../rosterLinks/unlinkService.ts";
 
 const api = setUpTestApi();
 
@@ -63,8 +64,8 @@ describe("generateReports", () => {
     ]);
   });
 
-  it("omits a grade from before familyVisibleFrom", async () => {
-    const family = await createFamilyWithDraft({ familyVisibleFrom: addHours(api.clock.now(), 1) });
+  it("omits a grade from before readableFrom", async () => {
+    const family = await createFamilyWithDraft({ readableFrom: addHours(api.clock.now(), 1) });
     await createAssessment(api, family);
     api.clock.advanceTime({ hours: 2 });
 
@@ -73,8 +74,8 @@ describe("generateReports", () => {
     expect((await family.getReport()).figures.subjects).toEqual([]);
   });
 
-  it("omits a visit from before familyVisibleFrom", async () => {
-    const family = await createFamilyWithDraft({ familyVisibleFrom: new Date("2026-12-10") });
+  it("omits a visit from before readableFrom", async () => {
+    const family = await createFamilyWithDraft({ readableFrom: new Date("2026-12-10") });
     const entryKey = { academyId: family.academy.id, rosterEntryId: family.rosterEntry.id };
     await createVisits(api, entryKey, ["2026-12-07", "2026-12-14"]);
 
@@ -199,8 +200,8 @@ describe("an edited draft after a later link", () => {
   async function createRelinkedDraft({ isSameChild = false } = {}) {
     const family = await createFamilyWithDraft();
     await family.editReport().expect(200);
-    const entryKey = { academyId: family.academy.id, rosterEntryId: family.rosterEntry.id };
-    await unlinkAsDirector(api, entryKey);
+    const entryKey = { ...family.owner, rosterEntryId: family.rosterEntry.id };
+    await unlinkAsMember(api, family.owner, family.rosterEntry.id);
     api.clock.advanceTime({ hours: 1 });
     const { parent, child } = isSameChild ? family : await createFamily(api);
     const { code } = await issueRosterInvite(api, entryKey);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { academyParamsSchema, idSchema, monthSchema } from "../../../domain/fields.ts";
-import { allowAcademyOwner } from "../../../http/access.ts";
+import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
@@ -25,12 +25,12 @@ export const reportRoutes: Route[] = [
     summary: "List a month's reports, drafts first",
     method: "get",
     path: "/academies/{academyId}/reports",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("draftReports"),
     params: academyParamsSchema,
     query: z.object({ period: monthSchema }),
     response: reportListSchema,
-    handle: async ({ params, query }, { db }) => ({
-      items: await listPeriodReports(db, params.academyId, query.period),
+    handle: async ({ actor, query }, { db }) => ({
+      items: await listPeriodReports(db, actor, query.period),
     }),
   }),
 
@@ -39,11 +39,11 @@ export const reportRoutes: Route[] = [
     summary: "List a student's reports, newest first",
     method: "get",
     path: "/academies/{academyId}/roster/{rosterEntryId}/reports",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("draftReports"),
     params: rosterEntryParamsSchema,
     response: reportListSchema,
-    async handle({ params }, { db }) {
-      const reports = await findStudentReports(db, params);
+    async handle({ actor, params }, { db }) {
+      const reports = await findStudentReports(db, { ...actor, ...params });
       if (reports) return reports;
       throw createRosterEntryNotFoundError(params);
     },
@@ -54,11 +54,11 @@ export const reportRoutes: Route[] = [
     summary: "Count the drafts that can be sent, for each month that has any, newest first",
     method: "get",
     path: "/academies/{academyId}/report-draft-counts",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("draftReports"),
     params: academyParamsSchema,
     response: z.object({ items: z.array(z.object({ period: monthSchema, draftCount: z.int() })) }),
-    handle: async ({ params }, { db }) => ({
-      items: await countSendableDrafts(db, params.academyId),
+    handle: async ({ actor }, { db }) => ({
+      items: await countSendableDrafts(db, actor),
     }),
   }),
 
@@ -67,14 +67,14 @@ export const reportRoutes: Route[] = [
     summary: "Generate a draft for each student whose report of that month is not sent",
     method: "post",
     path: "/academies/{academyId}/reports",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("draftReports"),
     params: academyParamsSchema,
     body: generationRequestSchema,
     response: z.object({
       reportIds: z.array(z.uuid()).describe("The generated drafts."),
       editedRosterEntryIds: z.array(z.uuid()).describe("The students whose edited draft was kept."),
     }),
-    handle: ({ params, body }, context) => generateReports(context, params.academyId, body),
+    handle: ({ actor, body }, context) => generateReports(context, actor, body),
   }),
 
   defineRoute({
@@ -82,7 +82,7 @@ export const reportRoutes: Route[] = [
     summary: "Send drafts to their families",
     method: "post",
     path: "/academies/{academyId}/reports/send",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("sendReports"),
     params: academyParamsSchema,
     body: z.object({ reports: z.array(reportRevisionSchema).min(1).max(MAX_ROSTER_SIZE) }),
     response: z.object({
@@ -91,7 +91,7 @@ export const reportRoutes: Route[] = [
         .array(z.uuid())
         .describe("The drafts that were skipped because hasFamilyChanged is true."),
     }),
-    handle: ({ params, body }, context) => sendReports(context, params.academyId, body.reports),
+    handle: ({ actor, body }, context) => sendReports(context, actor, body.reports),
   }),
 
   defineRoute({
@@ -99,10 +99,10 @@ export const reportRoutes: Route[] = [
     summary: "Get a report with its text and figures",
     method: "get",
     path: "/academies/{academyId}/reports/{reportId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("draftReports"),
     params: reportParamsSchema,
     response: reportSchema,
-    handle: ({ params }, { db }) => getReport(db, params),
+    handle: ({ actor, params }, { db }) => getReport(db, { ...actor, ...params }),
   }),
 
   defineRoute({
@@ -110,11 +110,11 @@ export const reportRoutes: Route[] = [
     summary: "Replace the text of a draft",
     method: "patch",
     path: "/academies/{academyId}/reports/{reportId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("draftReports"),
     params: reportParamsSchema,
     body: draftEditSchema,
     response: reportRevisionSchema,
-    handle: ({ params, body }, { db }) => editDraft(db, params, body),
+    handle: ({ actor, params, body }, { db }) => editDraft(db, { ...actor, ...params }, body),
   }),
 
   defineRoute({
@@ -122,8 +122,8 @@ export const reportRoutes: Route[] = [
     summary: "Delete a draft",
     method: "delete",
     path: "/academies/{academyId}/reports/{reportId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("draftReports"),
     params: reportParamsSchema,
-    handle: ({ params }, { db }) => deleteDraft(db, params),
+    handle: ({ actor, params }, { db }) => deleteDraft(db, { ...actor, ...params }),
   }),
 ];

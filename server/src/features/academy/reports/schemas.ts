@@ -58,7 +58,7 @@ export const reportSchema = z
       .boolean()
       .optional()
       .describe(
-        "True for a draft from before the student was linked to a different child. It must be regenerated before it is sent.",
+        "True for a draft from before the student was linked to a different family. It must be regenerated before it is sent.",
       ),
   })
   .meta({ id: "Report" });

@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import {
@@ -8,22 +8,26 @@ import {
   queryRow,
   type Database,
 } from "../../../db/query.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { formatSeoulMonth } from "../../../time/seoulTime.ts";
 import { matchUnpaidOrCurrent, selectInvoices } from "../payments/invoiceQueries.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
+import { matchEntriesInScope } from "../rosterEntries/sqlFragments.ts";
 import type { Roster, RosterEntryDetail, RosterEntryEdit } from "./schemas.ts";
 
-export function getRoster(db: Database, academyId: string, now: Date): Promise<Roster> {
+export function getRoster(db: Database, scope: AccountScope, now: Date): Promise<Roster> {
   const currentMonth = formatSeoulMonth(now);
   const classes = sql`
-    SELECT id, name FROM classes WHERE academy_id = ${academyId} ORDER BY name COLLATE "C"`;
+    SELECT id, name FROM classes WHERE account_id = ${scope.accountId}
+      ${scope.classIds ? sql`AND id = ANY (${scope.classIds})` : empty}
+    ORDER BY name COLLATE "C"`;
   const entries = sql`
     SELECT id, name, grade, status, enrolled_on AS "enrolledOn", payment_day AS "paymentDay",
       amount_krw AS "amountKRW", child_id IS NOT NULL AS "isLinked",
       ${formatInstantColumn(sql`last_reminder_at`)} AS "lastReminderAt",
       ARRAY(SELECT class_id FROM roster_classes WHERE roster_entry_id = entry.id) AS "classIds",
       ${selectInvoices(currentMonth, matchUnpaidOrCurrent(currentMonth))} AS invoices
-    FROM roster_entries AS entry WHERE academy_id = ${academyId}
+    FROM roster_entries AS entry WHERE ${matchEntriesInScope(scope)}
     ORDER BY name COLLATE "C", id`;
   return queryRow<Roster>(
     db,
@@ -43,23 +47,23 @@ export function findRosterEntryDetail(db: Database, key: RosterEntryKey, now: Da
           WHERE roster_entry_id = entry.id AND expires_at > ${now}) AS "inviteExpiresAt",
         ${selectInvoices(formatSeoulMonth(now))} AS invoices
       FROM roster_entries AS entry
-      WHERE academy_id = ${key.academyId} AND id = ${key.rosterEntryId}`,
+      WHERE ${matchEntriesInScope(key)} AND id = ${key.rosterEntryId}`,
   );
 }
 
 /** Serializes additions to the academy's roster, and returns its size. */
-export async function lockRosterSize(db: Database, academyId: string): Promise<number> {
+export async function lockRosterSize(db: Database, accountId: string): Promise<number> {
   await executeStatement(
     db,
-    sql`SELECT FROM academy_owners WHERE academy_id = ${academyId} FOR NO KEY UPDATE`,
+    sql`SELECT FROM academy_accounts WHERE id = ${accountId} FOR NO KEY UPDATE`,
   );
-  return queryCount(db, sql`SELECT count(*) FROM roster_entries WHERE academy_id = ${academyId}`);
+  return queryCount(db, sql`SELECT count(*) FROM roster_entries WHERE account_id = ${accountId}`);
 }
 
 /** Returns the number of new rows. Months before the current one get no invoice. */
 export function insertRosterEntries(
   db: Database,
-  academyId: string,
+  accountId: string,
   entries: RosterEntryEdit[],
   now: Date,
 ): Promise<number> {
@@ -67,9 +71,9 @@ export function insertRosterEntries(
   return executeStatement(
     db,
     sql`
-      INSERT INTO roster_entries (id, academy_id, name, grade, status, enrolled_on, payment_day,
+      INSERT INTO roster_entries (id, account_id, name, grade, status, enrolled_on, payment_day,
         amount_krw, next_invoice_month, created_at)
-      SELECT id, ${academyId}, name, grade, status, "enrolledOn", "paymentDay", "amountKRW",
+      SELECT id, ${accountId}, name, grade, status, "enrolledOn", "paymentDay", "amountKRW",
         greatest(${monthStart}::timestamp, date_trunc('month', "enrolledOn"::timestamp)), ${now}
       FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS entry (id uuid, name text, grade text,
         status text, "enrolledOn" date, "paymentDay" smallint, "amountKRW" integer)
@@ -77,7 +81,7 @@ export function insertRosterEntries(
   );
 }
 
-export async function updateRosterEntry(db: Database, academyId: string, entry: RosterEntryEdit) {
+export async function updateRosterEntry(db: Database, accountId: string, entry: RosterEntryEdit) {
   await executeStatement(
     db,
     sql`
@@ -85,13 +89,13 @@ export async function updateRosterEntry(db: Database, academyId: string, entry: 
       SET name = ${entry.name}, grade = ${entry.grade}, status = ${entry.status},
         enrolled_on = ${entry.enrolledOn}, payment_day = ${entry.paymentDay},
         amount_krw = ${entry.amountKRW}
-      WHERE academy_id = ${academyId} AND id = ${entry.id}`,
+      WHERE account_id = ${accountId} AND id = ${entry.id}`,
   );
 }
 
 export async function replaceRosterClasses(
   db: Database,
-  academyId: string,
+  accountId: string,
   entries: RosterEntryEdit[],
 ) {
   const rosterEntryIds = entries.map(({ id }) => id);
@@ -105,7 +109,7 @@ export async function replaceRosterClasses(
       INSERT INTO roster_classes (roster_entry_id, class_id)
       SELECT entry.id, class.id
       FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS entry (id uuid, "classIds" uuid[])
-      JOIN classes AS class ON class.academy_id = ${academyId} AND class.id = ANY (entry."classIds")
+      JOIN classes AS class ON class.account_id = ${accountId} AND class.id = ANY (entry."classIds")
       FOR KEY SHARE OF class`,
   );
 }
@@ -113,6 +117,6 @@ export async function replaceRosterClasses(
 export async function deleteRosterEntry(db: Database, key: RosterEntryKey): Promise<void> {
   await executeStatement(
     db,
-    sql`DELETE FROM roster_entries WHERE academy_id = ${key.academyId} AND id = ${key.rosterEntryId}`,
+    sql`DELETE FROM roster_entries WHERE account_id = ${key.accountId} AND id = ${key.rosterEntryId}`,
   );
 }

@@ -25,9 +25,9 @@ const addEntries = ({ director, academy }, entries) =>
 const listEntries = async ({ director, academy }) =>
   (await api.as(director).get(`/academies/${academy.id}/roster`).expect(200)).body.entries;
 
-async function createClass({ academy }, name) {
+async function createClass({ owner }, name) {
   const id = randomUUID();
-  await insertRow(api.db, "classes", { id, academyId: academy.id, name });
+  await insertRow(api.db, "classes", { id, accountId: owner.accountId, name });
   return id;
 }
 
@@ -105,11 +105,11 @@ describe("adding students", () => {
   });
 
   it("refuses an entry beyond MAX_ROSTER_SIZE", async () => {
-    const owner = await createAcademyOwner(api);
+    const { owner, academy, director } = await createAcademyOwner(api);
     const entries = Array.from({ length: MAX_ROSTER_SIZE }, () => buildEntry());
-    await insertRosterEntries(api.db, owner.academy.id, entries, api.clock.now());
+    await insertRosterEntries(api.db, owner.accountId, entries, api.clock.now());
 
-    const response = await addEntries(owner, [buildEntry()]);
+    const response = await addEntries({ academy, director }, [buildEntry()]);
 
     expect(response.body.code).toBe("rosterFull");
   });

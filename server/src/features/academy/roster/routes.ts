@@ -1,8 +1,6 @@
 import { academyParamsSchema } from "../../../domain/fields.ts";
-import { allowAcademyOwner } from "../../../http/access.ts";
+import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
-import { unlinkAsDirector } from "../rosterLinks/service.ts";
-import { deleteRosterEntry, getRoster } from "./queries.ts";
 import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
 import {
   newRosterEntriesSchema,
@@ -10,7 +8,13 @@ import {
   rosterEntryDetailSchema,
   rosterSchema,
 } from "./schemas.ts";
-import { addRosterEntries, editRosterEntry, getRosterEntryDetail } from "./service.ts";
+import {
+  addRosterEntries,
+  editRosterEntry,
+  getMemberRoster,
+  getRosterEntryDetail,
+  removeRosterEntry,
+} from "./service.ts";
 
 export const rosterRoutes: Route[] = [
   defineRoute({
@@ -18,53 +22,50 @@ export const rosterRoutes: Route[] = [
     summary: "List an academy's classes and students, with their payment status",
     method: "get",
     path: "/academies/{academyId}/roster",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("readRoster"),
     params: academyParamsSchema,
     response: rosterSchema,
-    handle: ({ params }, { db, clock }) => getRoster(db, params.academyId, clock.now()),
+    handle: ({ actor }, context) => getMemberRoster(context, actor),
   }),
   defineRoute({
     operationId: "addRosterEntries",
     summary: "Add students to the roster",
     method: "post",
     path: "/academies/{academyId}/roster",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageRoster"),
     params: academyParamsSchema,
     body: newRosterEntriesSchema,
-    handle: ({ params, body }, context) =>
-      addRosterEntries(context, params.academyId, body.entries),
+    handle: ({ actor, body }, context) => addRosterEntries(context, actor, body.entries),
   }),
   defineRoute({
     operationId: "getRosterEntry",
     summary: "Get a student's family link and invoices",
     method: "get",
     path: "/academies/{academyId}/roster/{rosterEntryId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("readRoster"),
     params: rosterEntryParamsSchema,
     response: rosterEntryDetailSchema,
-    handle: ({ params }, context) => getRosterEntryDetail(context, params),
+    handle: ({ actor, params }, context) =>
+      getRosterEntryDetail(context, actor, params.rosterEntryId),
   }),
   defineRoute({
     operationId: "updateRosterEntry",
     summary: "Edit a student's details, status, classes and fee",
     method: "put",
     path: "/academies/{academyId}/roster/{rosterEntryId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageRoster"),
     params: rosterEntryParamsSchema,
     body: rosterEntryBodySchema,
-    handle: ({ params, body }, context) =>
-      editRosterEntry(context, params.academyId, { ...body, id: params.rosterEntryId }),
+    handle: ({ actor, params, body }, context) =>
+      editRosterEntry(context, actor, { ...body, id: params.rosterEntryId }),
   }),
   defineRoute({
     operationId: "deleteRosterEntry",
     summary: "Delete a student with all of their records",
     method: "delete",
     path: "/academies/{academyId}/roster/{rosterEntryId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageRoster"),
     params: rosterEntryParamsSchema,
-    async handle({ params }, context) {
-      await unlinkAsDirector(context, params);
-      await deleteRosterEntry(context.db, params);
-    },
+    handle: ({ actor, params }, context) => removeRosterEntry(context, actor, params.rosterEntryId),
   }),
 ];

@@ -38,11 +38,16 @@ export const newRosterEntriesSchema = z.object({
 
 const rosterEntrySchema = rosterEntryEditSchema
   .extend({
+    paymentDay: rosterEntryBodySchema.shape.paymentDay.nullable(),
     isLinked: z.boolean(),
     lastReminderAt: instantSchema.nullable(),
     invoices: z.array(invoiceSchema).describe("The unpaid ones and this month's, oldest first."),
   })
-  .meta({ id: "RosterEntry" });
+  .meta({
+    id: "RosterEntry",
+    description:
+      "Without manageBilling, paymentDay, amountKRW and lastReminderAt are null and invoices is empty.",
+  });
 
 export const rosterSchema = z
   .object({

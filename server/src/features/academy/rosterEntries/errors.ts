@@ -1,6 +1,5 @@
 import { ApiError } from "../../../errors/ApiError.ts";
-import type { RosterEntryKey } from "./schemas.ts";
 
-export function createRosterEntryNotFoundError({ academyId, rosterEntryId }: RosterEntryKey) {
-  return new ApiError("notFound", `academyId ${academyId} has no rosterEntryId ${rosterEntryId}`);
+export function createRosterEntryNotFoundError({ rosterEntryId }: { rosterEntryId: string }) {
+  return new ApiError("notFound", `rosterEntryId ${rosterEntryId} is not in the member's scope`);
 }

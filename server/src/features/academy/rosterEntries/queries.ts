@@ -1,13 +1,28 @@
 import sql from "sql-template-tag";
+import { z } from "zod";
 import { queryRows, type Database } from "../../../db/query.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
+import { rosterStatusSchema } from "./schemas.ts";
+import { matchEntriesInScope } from "./sqlFragments.ts";
 
-/** Returns the academy's entries among `rosterEntryIds`. The id order prevents deadlocks. */
-export function lockRosterEntries(db: Database, academyId: string, rosterEntryIds: string[]) {
-  return queryRows<{ id: string; childId: string | null }>(
+export interface LockedEntry {
+  id: string;
+  name: string;
+  childId: string | null;
+  status: z.output<typeof rosterStatusSchema>;
+  paymentDay: number;
+  amountKRW: number | null;
+}
+
+/** Returns the scope's entries among `rosterEntryIds`. The id order prevents deadlocks. */
+export function lockRosterEntries(db: Database, scope: AccountScope, rosterEntryIds: string[]) {
+  return queryRows<LockedEntry>(
     db,
     sql`
-      SELECT id, child_id AS "childId" FROM roster_entries
-      WHERE academy_id = ${academyId} AND id = ANY (${rosterEntryIds})
+      SELECT id, name, child_id AS "childId", status, payment_day AS "paymentDay",
+        amount_krw AS "amountKRW"
+      FROM roster_entries AS entry
+      WHERE ${matchEntriesInScope(scope)} AND id = ANY (${rosterEntryIds})
       ORDER BY id FOR NO KEY UPDATE`,
   );
 }

@@ -4,7 +4,7 @@ import { lockRosterEntries } from "./queries.ts";
 import type { RosterEntryKey } from "./schemas.ts";
 
 export async function lockRosterEntry(db: Database, key: RosterEntryKey) {
-  const [entry] = await lockRosterEntries(db, key.academyId, [key.rosterEntryId]);
+  const [entry] = await lockRosterEntries(db, key, [key.rosterEntryId]);
   if (!entry) throw createRosterEntryNotFoundError(key);
   return entry;
 }

@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { executeStatement, queryOptionalRow, type Database } from "../../../db/query.ts";
+import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
 import type { RosterInvite } from "./schemas.ts";
 
 export async function replaceInviteCode(
@@ -19,17 +20,17 @@ export async function replaceInviteCode(
 }
 
 export function findInvite(db: Database, codeHash: Buffer, now: Date) {
-  return queryOptionalRow<RosterInvite & { rosterEntryId: string; ownerId: string }>(
+  return queryOptionalRow<RosterInvite & { rosterEntryId: string; accountId: string }>(
     db,
     sql`
       SELECT academy.id AS "academyId", academy.name AS "academyName", academy.subjects,
         entry.name AS "studentName", entry.grade, entry.amount_krw AS "amountKRW",
-        entry.id AS "rosterEntryId", owner.user_id AS "ownerId"
+        entry.id AS "rosterEntryId", account.id AS "accountId"
       FROM roster_invite_codes AS invite
       JOIN roster_entries AS entry ON entry.id = invite.roster_entry_id
-      JOIN academies AS academy ON academy.id = entry.academy_id
-      JOIN academy_owners AS owner ON owner.academy_id = academy.id
-      WHERE invite.code_hash = ${codeHash} AND invite.expires_at > ${now}`,
+      ${JOIN_ENTRY_ACADEMY}
+      WHERE invite.code_hash = ${codeHash} AND invite.expires_at > ${now}
+        AND account.closed_at IS NULL`,
   );
 }
 

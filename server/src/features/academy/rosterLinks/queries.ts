@@ -1,5 +1,12 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from "../../../db/query.ts";
 import { formatSeoulMonth } from "../../../time/seoulTime.ts";
 import type { NotificationKind } from "../../notifications/kinds.ts";
 import {
@@ -7,6 +14,8 @@ import {
   matchUnpaidOrCurrent,
   selectInvoices,
 } from "../payments/invoiceQueries.ts";
+import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
+import type { LinkHistory } from "./familyRules.ts";
 import type { RosterLink } from "./schemas.ts";
 
 /** The kinds whose text describes a roster entry's records. */
@@ -29,61 +38,93 @@ interface RemovedLink {
   academyId: string;
   academyName: string;
   studentName: string;
-  ownerId: string;
+  accountId: string;
 }
 
 export function listRosterLinks(db: Database, childIds: string[], now: Date) {
   const currentMonth = formatSeoulMonth(now);
-  const condition = sql`${matchUnpaidOrCurrent(currentMonth)} AND ${IS_VISIBLE_TO_FAMILY}`;
+  const condition = sql`${matchUnpaidOrCurrent(currentMonth)} AND ${IS_VISIBLE_TO_FAMILY}
+    AND invoice.month <= coalesce(account.closed_at AT TIME ZONE 'Asia/Seoul', 'infinity')`;
   return queryRows<RosterLink>(
     db,
     sql`
       SELECT entry.id AS "rosterEntryId", child.id AS "childId", child.name AS "childName",
         academy.id AS "academyId", academy.name AS "academyName", entry.status,
+        account.closed_at IS NOT NULL AS "isAccountClosed",
         entry.payment_day AS "paymentDay", ${selectInvoices(currentMonth, condition)} AS invoices
       FROM roster_entries AS entry
       JOIN children AS child ON child.id = entry.child_id
-      JOIN academies AS academy ON academy.id = entry.academy_id
+      ${JOIN_ENTRY_ACADEMY}
       WHERE entry.child_id = ANY (${childIds})
-      ORDER BY entry.last_linked_at, entry.id`,
+      ORDER BY (SELECT max(id) FROM roster_links WHERE roster_entry_id = entry.id)`,
   );
 }
 
-/** Returns null when the child is linked to another entry of the same academy. */
-export function insertRosterLink(
+export function listChildLinkKeys(db: Database, childId: string) {
+  return queryRows<RosterLinkKey>(
+    db,
+    sql`
+      SELECT id AS "rosterEntryId", child_id AS "childId" FROM roster_entries
+      WHERE child_id = ${childId} ORDER BY id`,
+  );
+}
+
+export function getLinkHistory(db: Database, { rosterEntryId, childId }: RosterLinkKey) {
+  const earlierLinks = sql`
+    SELECT coalesce(child.parent_id, link.parent_id) AS "parentId", readable_from AS "readableFrom"
+    FROM roster_links AS link LEFT JOIN children AS child ON child.id = link.child_id
+    WHERE roster_entry_id = ${rosterEntryId} ORDER BY link.id`;
+  return queryRow<LinkHistory>(
+    db,
+    sql`
+      SELECT ${selectJsonArray(earlierLinks)} AS "earlierLinks",
+        to_json(ARRAY(SELECT user_id FROM guardians WHERE child_id = ${childId})) AS "guardianIds"`,
+  );
+}
+
+/** Returns false when the child is linked to another entry of the same account. */
+export async function insertRosterLink(
+  db: Database,
+  { rosterEntryId, childId }: RosterLinkKey,
+  { linkedAt, readableFrom }: { linkedAt: Date; readableFrom: string | null },
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    db,
+    sql`
+      WITH linked_entry AS (
+        UPDATE roster_entries AS entry SET child_id = ${childId}
+        WHERE id = ${rosterEntryId} AND NOT EXISTS (
+          SELECT FROM roster_entries WHERE child_id = ${childId} AND account_id = entry.account_id)
+        RETURNING id, child_id
+      )
+      INSERT INTO roster_links (roster_entry_id, child_id, parent_id, linked_at, readable_from)
+      SELECT linked_entry.id, child.id, child.parent_id, ${linkedAt}, ${readableFrom}
+      FROM linked_entry JOIN children AS child ON child.id = linked_entry.child_id`,
+  );
+  return rowCount === 1;
+}
+
+/** Also deletes the family's notifications about the entry. Returns null if there is no such link. */
+export async function endRosterLink(
   db: Database,
   { rosterEntryId, childId }: RosterLinkKey,
   now: Date,
 ) {
-  return queryOptionalRow<{ hasFamilyChanged: boolean }>(
-    db,
-    sql`
-      UPDATE roster_entries AS entry
-      SET child_id = ${childId}, last_linked_child_id = ${childId}, last_linked_at = ${now},
-        family_visible_from = CASE
-          WHEN last_linked_at IS NULL OR last_linked_child_id = ${childId} THEN family_visible_from
-          ELSE ${now} END
-      WHERE id = ${rosterEntryId} AND NOT EXISTS (
-        SELECT FROM roster_entries WHERE child_id = ${childId} AND academy_id = entry.academy_id)
-      RETURNING family_visible_from = last_linked_at AS "hasFamilyChanged"`,
-  );
-}
-
-/** Also deletes the family's notifications about the entry. Returns null if there is no such link. */
-export async function deleteRosterLink(db: Database, { rosterEntryId, childId }: RosterLinkKey) {
   const link = await queryOptionalRow<RemovedLink>(
     db,
     sql`
       WITH entry AS (
         UPDATE roster_entries SET child_id = NULL
         WHERE id = ${rosterEntryId} AND child_id = ${childId}
-        RETURNING academy_id, name
+        RETURNING id, account_id, name
+      ), link AS (
+        UPDATE roster_links SET unlinked_at = ${now} FROM entry
+        WHERE roster_entry_id = entry.id AND child_id = ${childId} AND unlinked_at IS NULL
       )
       SELECT academy.id AS "academyId", academy.name AS "academyName", entry.name AS "studentName",
-        owner.user_id AS "ownerId"
+        account.id AS "accountId"
       FROM entry
-      JOIN academies AS academy ON academy.id = entry.academy_id
-      JOIN academy_owners AS owner ON owner.academy_id = academy.id`,
+      ${JOIN_ENTRY_ACADEMY}`,
   );
   if (!link) return null;
 

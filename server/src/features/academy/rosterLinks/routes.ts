@@ -1,19 +1,18 @@
 import { z } from "zod";
 import { childParamsSchema, idSchema } from "../../../domain/fields.ts";
-import { allowAcademyOwner, allowGuardian, allowRoles } from "../../../http/access.ts";
+import { allowAcademyMember, allowAdult, allowGuardian } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { codeBodySchema, issuedCodeSchema } from "../../identity/codes/singleUseCodes.ts";
+import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
 import { listRosterLinks } from "./queries.ts";
+import { rosterInviteSchema, rosterLinkSchema } from "./schemas.ts";
 import {
   acceptRosterInvite,
   issueRosterInvite,
   previewRosterInvite,
   revokeRosterInvite,
-  unlinkAsDirector,
-  unlinkAsGuardian,
 } from "./service.ts";
-import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
-import { rosterInviteSchema, rosterLinkSchema } from "./schemas.ts";
+import { unlinkAsGuardian, unlinkAsMember } from "./unlinkService.ts";
 
 // Routes that issue or read a code are not transactional: a code must not be stored as an
 // idempotent response, and a refused attempt must stay counted by its throttle.
@@ -23,36 +22,36 @@ export const rosterLinkRoutes: Route[] = [
     summary: "Issue a code that links a roster entry to a child",
     method: "post",
     path: "/academies/{academyId}/roster/{rosterEntryId}/invite",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageRoster"),
     isTransactional: false,
     params: rosterEntryParamsSchema,
     response: issuedCodeSchema,
-    handle: ({ params }, context) => issueRosterInvite(context, params),
+    handle: ({ actor, params }, context) => issueRosterInvite(context, { ...actor, ...params }),
   }),
   defineRoute({
     operationId: "revokeRosterInvite",
     summary: "Revoke a roster entry's unused invite code",
     method: "delete",
     path: "/academies/{academyId}/roster/{rosterEntryId}/invite",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageRoster"),
     params: rosterEntryParamsSchema,
-    handle: ({ params }, context) => revokeRosterInvite(context, params),
+    handle: ({ actor, params }, context) => revokeRosterInvite(context, { ...actor, ...params }),
   }),
   defineRoute({
     operationId: "unlinkRosterEntry",
     summary: "Unlink a roster entry from its family",
     method: "delete",
     path: "/academies/{academyId}/roster/{rosterEntryId}/link",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageRoster"),
     params: rosterEntryParamsSchema,
-    handle: ({ params }, context) => unlinkAsDirector(context, params),
+    handle: ({ actor, params }, context) => unlinkAsMember(context, actor, params.rosterEntryId),
   }),
   defineRoute({
     operationId: "previewRosterInvite",
     summary: "Read the academy and student of an invite code, without using it",
     method: "post",
     path: "/me/roster-invite-preview",
-    access: allowRoles("parent"),
+    access: allowAdult,
     isTransactional: false,
     body: codeBodySchema,
     response: rosterInviteSchema,
@@ -76,7 +75,7 @@ export const rosterLinkRoutes: Route[] = [
     summary: "List the academies that the caller's children are linked to, with what is due",
     method: "get",
     path: "/me/roster-links",
-    access: allowRoles("parent"),
+    access: allowAdult,
     response: z.object({ items: z.array(rosterLinkSchema) }),
     handle: async ({ actor }, { db, clock }) => ({
       items: await listRosterLinks(db, actor.childIds, clock.now()),
@@ -89,6 +88,6 @@ export const rosterLinkRoutes: Route[] = [
     path: "/children/{childId}/roster-links/{rosterEntryId}",
     access: allowGuardian,
     params: childParamsSchema.extend({ rosterEntryId: idSchema }),
-    handle: ({ params }, context) => unlinkAsGuardian(context, params),
+    handle: ({ actor, params }, context) => unlinkAsGuardian(context, actor, params),
   }),
 ];

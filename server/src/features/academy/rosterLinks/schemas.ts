@@ -23,6 +23,9 @@ export const rosterLinkSchema = z
     academyId: z.uuid(),
     academyName: z.string(),
     status: rosterStatusSchema,
+    isAccountClosed: z
+      .boolean()
+      .describe("The family keeps what it received, and gets nothing new."),
     paymentDay: z.int(),
     invoices: z.array(invoiceSchema).describe("The unpaid ones and this month's, oldest first."),
   })

@@ -2,16 +2,18 @@ import { runInTransaction, runWithTransactionContext } from "../../../db/transac
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { lockChild } from "../../family/children/service.ts";
+import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import { generateCode, hashCode, throttleCodeEntry } from "../../identity/codes/singleUseCodes.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { invalidateDrafts } from "../reports/draftQueries.ts";
-import { deleteInviteCode, findInvite, replaceInviteCode } from "./inviteQueries.ts";
-import { deleteRosterLink, insertRosterLink, type RosterLinkKey } from "./queries.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
-import type { RosterInvite } from "./schemas.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
+import { getReadableFrom, isFamilyChange } from "./familyRules.ts";
+import { deleteInviteCode, findInvite, replaceInviteCode } from "./inviteQueries.ts";
+import { getLinkHistory, insertRosterLink } from "./queries.ts";
+import type { RosterInvite } from "./schemas.ts";
 
-const INVITE_LIFETIME = { days: 7 };
+const INVITE_LIFETIME = { days: 14 };
 
 interface CodeEntry {
   code: string;
@@ -59,67 +61,47 @@ export async function acceptRosterInvite(
 ) {
   await throttleCodeEntry(context, userId);
   await runWithTransactionContext(context, (transactionContext) =>
-    linkChild(transactionContext, childId, code),
+    linkChild(transactionContext, childId, { code, userId }),
   );
 }
 
-async function linkChild(context: Context, childId: string, code: string): Promise<void> {
+async function linkChild(
+  context: Context,
+  childId: string,
+  { code, userId }: CodeEntry,
+): Promise<void> {
   const { db, clock } = context;
   await lockChild(context, childId);
-  await lockRosterEntry(db, await getInvite(context, code));
+  await lockRosterEntry(db, { ...(await getInvite(context, code)), classIds: null });
   // Read again under the lock: a concurrent request may have used or replaced the code.
-  const { academyId, rosterEntryId, studentName, ownerId } = await getInvite(context, code);
+  const { accountId, academyId, rosterEntryId, studentName } = await getInvite(context, code);
 
-  const link = await insertRosterLink(db, { rosterEntryId, childId }, clock.now());
-  if (!link) {
+  const key = { rosterEntryId, childId };
+  const history = await getLinkHistory(db, key);
+  const linkedAt = clock.now();
+  const readableFrom = getReadableFrom(history, linkedAt);
+  if (!(await insertRosterLink(db, key, { linkedAt, readableFrom }))) {
     throw new ApiError("childAlreadyOnRoster", `childId ${childId} is linked to ${academyId}`);
   }
   // The drafts summarize the earlier family's records.
-  if (link.hasFamilyChanged) await invalidateDrafts(db, rosterEntryId);
+  if (isFamilyChange(history)) await invalidateDrafts(db, rosterEntryId);
   await deleteInviteCode(db, rosterEntryId);
+  await recordAuditEvent(
+    context,
+    { userId },
+    { action: "familyLinked", accountId, subjectId: rosterEntryId, subjectName: studentName },
+  );
   await enqueueNotification(context, {
     kind: "rosterLinkChange",
-    recipients: [ownerId],
+    recipients: "members",
+    accountId,
+    permission: "manageRoster",
     academyId,
     recordId: rosterEntryId,
     title: { ko: "보호자가 연결됐어요", en: "Family linked" },
     body: {
       ko: `${studentName} 학생의 보호자가 초대를 수락했어요.`,
       en: `${studentName}'s guardian accepted your invite.`,
-    },
-  });
-}
-
-export async function unlinkAsDirector(context: Context, key: RosterEntryKey): Promise<void> {
-  const { id: rosterEntryId, childId } = await lockRosterEntry(context.db, key);
-  const link = childId && (await deleteRosterLink(context.db, { rosterEntryId, childId }));
-  if (!link) return;
-
-  await enqueueNotification(context, {
-    kind: "rosterLinkChange",
-    recipients: "guardians",
-    childId,
-    title: { ko: "학원 연결이 해제됐어요", en: "Academy unlinked" },
-    body: {
-      ko: `${link.academyName}에서 연결을 해제했어요. 이 학원의 등·하원 알림과 소식은 더 오지 않아요.`,
-      en: `${link.academyName} removed the link. You will no longer get its attendance alerts or news.`,
-    },
-  });
-}
-
-export async function unlinkAsGuardian(context: Context, key: RosterLinkKey): Promise<void> {
-  const link = await deleteRosterLink(context.db, key);
-  if (!link) return;
-
-  await enqueueNotification(context, {
-    kind: "rosterLinkChange",
-    recipients: [link.ownerId],
-    academyId: link.academyId,
-    recordId: key.rosterEntryId,
-    title: { ko: "보호자 연결이 해제됐어요", en: "Family unlinked" },
-    body: {
-      ko: `${link.studentName} 학생의 보호자가 연결을 해제했어요.`,
-      en: `${link.studentName}'s guardian removed the link.`,
     },
   });
 }

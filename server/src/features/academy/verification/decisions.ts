@@ -1,17 +1,20 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
+import type { AuditActor } from "../../identity/audit/events.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
-import { insertOwner } from "./ownershipQueries.ts";
+import { openAcademyAccount } from "../members/service.ts";
 import { updateVerification, type StoredVerification } from "./queries.ts";
 import type { RejectionReason } from "./schemas.ts";
 
-/** Makes the applicant the owner. Returns false, and changes nothing, if the academy has one. */
+/** Makes the applicant the owner. Returns null, and changes nothing, if the academy has one. */
 export async function grantOwnership(
   { db, clock }: DatabaseContext,
+  actor: AuditActor,
   verification: StoredVerification,
   academyId: string,
-): Promise<boolean> {
+) {
   const { userId, academyName } = verification;
-  if (!(await insertOwner(db, academyId, userId, clock.now()))) return false;
+  const owner = await openAcademyAccount({ db, clock }, actor, { academyId, userId });
+  if (!owner) return null;
 
   await updateVerification(db, {
     ...verification,
@@ -24,7 +27,9 @@ export async function grantOwnership(
     { db, clock },
     {
       kind: "verificationResult",
-      recipients: [userId],
+      recipients: "members",
+      accountId: owner.accountId,
+      permission: "manageAccount",
       academyId,
       title: { ko: "학원 인증이 끝났어요", en: "Your academy is verified" },
       body: {
@@ -33,7 +38,7 @@ export async function grantOwnership(
       },
     },
   );
-  return true;
+  return owner;
 }
 
 export async function rejectVerification(

@@ -1,5 +1,12 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from "../../../db/query.ts";
+import { selectOwnerEmail } from "./ownershipQueries.ts";
 import type { VerificationRequest, Verification, VerificationStatus } from "./schemas.ts";
 
 export interface StoredVerification extends Verification {
@@ -17,40 +24,34 @@ const VERIFICATION_COLUMNS = sql`
 
 const STORED_COLUMNS = sql`id, user_id AS "userId", ${VERIFICATION_COLUMNS}`;
 
-/** A verification is not decided while its user has changed to another role. */
+/** A verification is not decided while its user is a student. */
 const IS_DECIDABLE = sql`
-  status = 'pending' AND EXISTS (SELECT FROM users WHERE users.id = user_id AND role = 'director')`;
+  status = 'pending' AND EXISTS (SELECT FROM users WHERE users.id = user_id AND role <> 'student')`;
 
-export function findUserVerification(db: Database, userId: string) {
+/** The pending verification, or else the latest rejected one. */
+export function findUnapprovedVerification(db: Database, userId: string) {
   return queryOptionalRow<Verification>(
     db,
-    sql`SELECT ${VERIFICATION_COLUMNS} FROM verifications WHERE user_id = ${userId}`,
+    sql`
+      SELECT ${VERIFICATION_COLUMNS} FROM verifications
+      WHERE user_id = ${userId} AND status <> 'verified'
+      ORDER BY status = 'pending' DESC, created_at DESC LIMIT 1`,
   );
 }
 
-/**
- * Replaces the user's earlier verification, or returns null if that one is verified. The id changes, so a
- * decision about the earlier verification cannot apply to this one.
- */
-export function replaceVerification(
+export function insertVerification(
   db: Database,
   userId: string,
   request: VerificationRequest,
   createdAt: Date,
 ) {
-  return queryOptionalRow<StoredVerification>(
+  return queryRow<StoredVerification>(
     db,
     sql`
       INSERT INTO verifications (user_id, academy_id, study_room, business_no, representative_name,
         opening_date, status, reason, created_at)
       VALUES (${userId}, ${request.academyId ?? null}, ${request.studyRoom ?? null}, ${request.businessNo},
         ${request.representativeName}, ${request.openingDate}, 'pending', 'registryCheck', ${createdAt})
-      ON CONFLICT (user_id) DO UPDATE SET
-        id = excluded.id, academy_id = excluded.academy_id, study_room = excluded.study_room,
-        business_no = excluded.business_no, representative_name = excluded.representative_name,
-        opening_date = excluded.opening_date, status = excluded.status, reason = excluded.reason,
-        operator_note = NULL, checked_at = NULL, created_at = excluded.created_at
-      WHERE verifications.status <> 'verified'
       RETURNING ${STORED_COLUMNS}`,
   );
 }
@@ -112,8 +113,7 @@ export function listVerifications(db: Database, status: VerificationStatus) {
         COALESCE((SELECT address FROM academies WHERE academies.id = academy_id),
           concat_ws(' ', study_room ->> 'sido', study_room ->> 'sigungu', study_room ->> 'roadAddress'))
           AS address,
-        (SELECT email FROM academy_owners AS owner JOIN users ON users.id = owner.user_id
-          WHERE owner.academy_id = verifications.academy_id) AS "ownerEmail"
+        ${selectOwnerEmail(sql`verifications.academy_id`)} AS "ownerEmail"
       FROM verifications
       WHERE ${status === "pending" ? IS_DECIDABLE : sql`status = ${status}`}
       ORDER BY created_at`,

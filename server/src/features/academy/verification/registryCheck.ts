@@ -59,7 +59,12 @@ async function saveResult(context: Context, verificationId: string, result: Chec
   }
   const isGranted =
     result.outcome === "verified" &&
-    (await grantOwnership(context, verification, result.academyId));
+    (await grantOwnership(
+      context,
+      { userId: verification.userId },
+      verification,
+      result.academyId,
+    ));
   if (!isGranted) {
     await updateVerification(context.db, { ...verification, reason: "operatorReview" });
   }

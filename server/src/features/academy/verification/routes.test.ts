@@ -4,8 +4,8 @@ import {
   TEST_BUSINESS_NUMBERS,
   TEST_TRADE_NAME,
 } from "../../../../dev/standIns/FixedBusinessRegistry.ts";
-import { createApplicant, STUDY_ROOM } from "../../../../test/verifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { createApplicant, STUDY_ROOM } from "../../../../test/verifications.ts";
 import { retryRegistryChecksJob } from "./retryRegistryChecksJob.ts";
 
 const api = setUpTestApi();
@@ -16,7 +16,7 @@ async function createVerificationScenario(academyOverrides = {}) {
 }
 
 function createUnverifiedState(status, reason) {
-  return { academy: null, verification: { status, reason } };
+  return { memberships: [], verification: { status, reason } };
 }
 
 const IN_OPERATOR_REVIEW = createUnverifiedState("pending", "operatorReview");
@@ -51,7 +51,9 @@ describe("submitVerification", () => {
 
     await director.submitVerification({ academyId, ...fields }).expect(204);
 
-    expect(await director.getOwnership()).toMatchObject(createUnverifiedState("rejected", reason));
+    expect(await director.listMemberships()).toMatchObject(
+      createUnverifiedState("rejected", reason),
+    );
   });
 
   it("gives no listing to the valid number of an unrelated business", async () => {
@@ -59,7 +61,7 @@ describe("submitVerification", () => {
 
     await director.submitVerification({ academyId, businessNo: TEST_BUSINESS_NUMBERS.unrelated });
 
-    expect(await director.getOwnership()).toMatchObject(IN_OPERATOR_REVIEW);
+    expect(await director.listMemberships()).toMatchObject(IN_OPERATOR_REVIEW);
   });
 
   it("gives no listing of the same name in another district", async () => {
@@ -67,7 +69,7 @@ describe("submitVerification", () => {
 
     await director.submitVerification({ academyId });
 
-    expect(await director.getOwnership()).toMatchObject(IN_OPERATOR_REVIEW);
+    expect(await director.listMemberships()).toMatchObject(IN_OPERATOR_REVIEW);
   });
 
   it("gives no listing whose name another listing of the district shares", async () => {
@@ -76,7 +78,7 @@ describe("submitVerification", () => {
 
     await director.submitVerification({ academyId });
 
-    expect(await director.getOwnership()).toMatchObject(IN_OPERATOR_REVIEW);
+    expect(await director.listMemberships()).toMatchObject(IN_OPERATOR_REVIEW);
   });
 
   it("makes exactly one of two concurrent applicants the owner", async () => {
@@ -87,18 +89,18 @@ describe("submitVerification", () => {
       directors.map(({ submitVerification }) => submitVerification({ academyId }).expect(204)),
     );
 
-    const states = await Promise.all(directors.map(({ getOwnership }) => getOwnership()));
-    const outcomes = states.map(({ academy, verification }) => academy?.id ?? verification.reason);
+    const states = await Promise.all(directors.map(({ listMemberships }) => listMemberships()));
+    const outcomes = states.map(
+      ({ memberships, verification }) => memberships[0]?.academy.id ?? verification.reason,
+    );
     expect(new Set(outcomes)).toEqual(new Set([academyId, "operatorReview"]));
   });
 
-  it("refuses a second verification by a verified owner", async () => {
+  it("rejects an owner's second verification of their academy", async () => {
     const { academyId, director } = await createVerificationScenario();
     await director.submitVerification({ academyId });
 
-    const response = await director.submitVerification({
-      academyId: (await createAcademy(api)).id,
-    });
+    const response = await director.submitVerification({ academyId });
 
     expect(response.body.code).toBe("alreadyVerified");
   });
@@ -117,7 +119,9 @@ describe("submitVerification", () => {
 
     await director.submitVerification({ academyId });
 
-    expect(await director.getOwnership()).toMatchObject({ academy: { id: academyId } });
+    expect(await director.listMemberships()).toMatchObject({
+      memberships: [{ academy: { id: academyId } }],
+    });
   });
 
   it("throttles the eleventh verification of a day", async () => {
@@ -156,7 +160,7 @@ describe("a registry outage", () => {
   it("leaves the verification pending", async () => {
     const { director } = await submitDuringOutage();
 
-    expect(await director.getOwnership()).toMatchObject(
+    expect(await director.listMemberships()).toMatchObject(
       createUnverifiedState("pending", "registryCheck"),
     );
   });
@@ -166,7 +170,9 @@ describe("a registry outage", () => {
 
     await retryRegistryChecksJob.execute({}, api);
 
-    expect(await director.getOwnership()).toMatchObject({ academy: { id: academyId } });
+    expect(await director.listMemberships()).toMatchObject({
+      memberships: [{ academy: { id: academyId } }],
+    });
   });
 
   it("does not verify a verification that is withdrawn during the retry", async () => {
@@ -178,12 +184,12 @@ describe("a registry outage", () => {
 
     await retryRegistryChecksJob.execute({}, api);
 
-    expect(await director.getOwnership()).toEqual({ academy: null, verification: null });
+    expect(await director.listMemberships()).toEqual({ memberships: [], verification: null });
   });
 
-  it("does not verify a user who is no longer a director", async () => {
+  it("does not verify a user who became a student", async () => {
     const { academyId, director } = await submitDuringOutage();
-    await api.as(director).patch("/me").send({ role: "parent" }).expect(204);
+    await api.as(director).patch("/me").send({ role: "student" }).expect(204);
 
     await retryRegistryChecksJob.execute({}, api);
 
@@ -205,7 +211,7 @@ describe("an unlisted study room", () => {
   it("has no listing before approval, even when the business has its name", async () => {
     const { director } = await submitStudyRoom({ name: TEST_TRADE_NAME });
 
-    expect(await director.getOwnership()).toMatchObject(IN_OPERATOR_REVIEW);
+    expect(await director.listMemberships()).toMatchObject(IN_OPERATOR_REVIEW);
     expect((await api.db.query("SELECT FROM academies WHERE type = 'studyRoom'")).rowCount).toBe(0);
   });
 
@@ -216,7 +222,7 @@ describe("an unlisted study room", () => {
   ])("stores %s without the unit number", async (roadAddress, expectedAddress) => {
     const { director } = await submitStudyRoom({ roadAddress });
 
-    const { verification } = await director.getOwnership();
+    const { verification } = await director.listMemberships();
     expect(verification.studyRoom.roadAddress).toBe(expectedAddress);
   });
 

@@ -1,22 +1,22 @@
-import { allowRoles } from "../../../http/access.ts";
+import { allowAdult } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
-import { findAcademyName } from "./ownershipQueries.ts";
-import { deleteUnapprovedVerification, findUserVerification } from "./queries.ts";
-import { verificationRequestSchema, ownershipSchema } from "./schemas.ts";
+import { listMemberships } from "../members/service.ts";
+import { deleteUnapprovedVerification, findUnapprovedVerification } from "./queries.ts";
+import { membershipListSchema, verificationRequestSchema } from "./schemas.ts";
 import { submitVerification } from "./service.ts";
 
 export const verificationRoutes: Route[] = [
   defineRoute({
-    operationId: "getOwnership",
-    summary: "Get the director's verified academy, or else the state of their verification",
+    operationId: "listMemberships",
+    summary: "List the user's academies, and the state of their verification",
     method: "get",
-    path: "/me/ownership",
-    access: allowRoles("director"),
-    response: ownershipSchema,
-    handle: async ({ actor }, { db }) =>
-      actor.ownedAcademyId
-        ? { academy: await findAcademyName(db, actor.ownedAcademyId), verification: null }
-        : { academy: null, verification: await findUserVerification(db, actor.userId) },
+    path: "/me/memberships",
+    access: allowAdult,
+    response: membershipListSchema,
+    handle: async ({ actor }, { db }) => ({
+      memberships: await listMemberships(db, actor.userId),
+      verification: await findUnapprovedVerification(db, actor.userId),
+    }),
   }),
 
   defineRoute({
@@ -25,7 +25,7 @@ export const verificationRoutes: Route[] = [
       "Request verification for a listing or an unlisted study room, replacing an earlier request",
     method: "put",
     path: "/me/verification",
-    access: allowRoles("director"),
+    access: allowAdult,
     isTransactional: false,
     body: verificationRequestSchema,
     handle: ({ actor, body, clientAddress }, context) =>
@@ -37,7 +37,7 @@ export const verificationRoutes: Route[] = [
     summary: "Delete a pending or rejected verification",
     method: "delete",
     path: "/me/verification",
-    access: allowRoles("director"),
+    access: allowAdult,
     handle: ({ actor }, { db }) => deleteUnapprovedVerification(db, actor.userId),
   }),
 ];

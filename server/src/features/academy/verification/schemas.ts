@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { createTextSchema, dateSchema, idSchema } from "../../../domain/fields.ts";
+import { membershipSchema } from "../members/schemas.ts";
 
 export const verificationStatusSchema = z.enum(["pending", "verified", "rejected"]);
 export type VerificationStatus = z.output<typeof verificationStatusSchema>;
@@ -62,9 +63,9 @@ const verificationSchema = z
   .meta({ id: "Verification" });
 export type Verification = z.output<typeof verificationSchema>;
 
-export const ownershipSchema = z
+export const membershipListSchema = z
   .object({
-    academy: z.object({ id: z.uuid(), name: z.string() }).meta({ id: "OwnedAcademy" }).nullable(),
-    verification: verificationSchema.nullable().describe("Null while the user owns an academy."),
+    memberships: z.array(membershipSchema).describe("Oldest first."),
+    verification: verificationSchema.nullable().describe("The user's pending or rejected request."),
   })
-  .meta({ id: "Ownership" });
+  .meta({ id: "MembershipList" });

@@ -1,13 +1,16 @@
 import type { Database } from "../../../db/query.ts";
+import { runInTransaction } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { parseRoad } from "../../../importer/parsers/address.ts";
 import { assertKnownNeighborhood } from "../../directory/regions/service.ts";
 import type { Session } from "../../identity/sessions/queries.ts";
 import { consumeThrottle, type Throttle } from "../../identity/throttles/service.ts";
+import { lockUser } from "../../identity/users/queries.ts";
+import { listMembershipRows } from "../members/queries.ts";
 import { isValidBusinessNumber } from "./businessNumber.ts";
 import { findRequestedAcademy } from "./ownershipQueries.ts";
-import { replaceVerification } from "./queries.ts";
+import { deleteUnapprovedVerification, insertVerification } from "./queries.ts";
 import { checkVerification } from "./registryCheck.ts";
 import type { VerificationRequest, StudyRoom } from "./schemas.ts";
 
@@ -46,15 +49,34 @@ async function assertAcademyOpen(db: Database, academyId: string): Promise<void>
   }
 }
 
+/** The id changes, so a decision about the earlier verification cannot apply to this one. */
+function replaceVerification(
+  { pool, clock }: Context,
+  userId: string,
+  request: VerificationRequest,
+) {
+  return runInTransaction(pool, async (db) => {
+    await lockUser(db, userId);
+    const memberships = await listMembershipRows(db, userId);
+    if (
+      memberships.some(({ academy, role }) => role === "owner" && academy.id === request.academyId)
+    ) {
+      throw new ApiError("alreadyVerified", `user owns academyId ${request.academyId}`);
+    }
+    await deleteUnapprovedVerification(db, userId);
+    return insertVerification(db, userId, request, clock.now());
+  });
+}
+
 /** Stores the verification before the registry calls, so an outage or a crash leaves it pending. */
 export async function submitVerification(
   context: Context,
-  { userId, ownedAcademyId }: Session,
+  { userId }: Session,
   request: VerificationRequest,
   clientAddress: string,
 ): Promise<void> {
-  const { db, clock } = context;
-  if (ownedAcademyId) throw new ApiError("alreadyVerified", `user owns academy ${ownedAcademyId}`);
+  const { db } = context;
+
   if (!isValidBusinessNumber(request.businessNo)) {
     throw new ApiError("invalidBusinessNumber", "businessNo has an invalid checksum");
   }
@@ -64,13 +86,6 @@ export async function submitVerification(
   await consumeThrottle(context, USER_THROTTLE, userId);
   await consumeThrottle(context, CLIENT_THROTTLE, clientAddress);
 
-  const verification = await replaceVerification(
-    db,
-    userId,
-    { ...request, studyRoom },
-    clock.now(),
-  );
-  if (!verification)
-    throw new ApiError("alreadyVerified", "user's earlier verification is verified");
+  const verification = await replaceVerification(context, userId, { ...request, studyRoom });
   await checkVerification(context, verification, REQUEST_CALL_TIMEOUT_MS);
 }

@@ -2,8 +2,9 @@ import { runInTransaction } from "../../../db/transaction.ts";
 import type { OperatorContext } from "../../../dependencies.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
 import { OperatorError } from "../../../errors/OperatorError.ts";
+import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
+import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import { enqueueNotifications } from "../../notifications/enqueueNotification.ts";
-import { refreshPostCounts } from "../posts/countQueries.ts";
 import { resolvePostReports, updateHiddenAt } from "./reportQueries.ts";
 
 function buildNotification(
@@ -22,6 +23,11 @@ export function hidePost({ pool, clock }: OperatorContext, postId: string, reaso
     if (!post) throw new OperatorError(`postId ${postId} is not a visible post`);
 
     const reports = await resolvePostReports(db, postId, clock.now());
+    await recordAuditEvent({ db, clock }, "operator", {
+      action: "postHidden",
+      subjectId: postId,
+      details: { reason },
+    });
     const reporterIds = reports.map((report) => report.reporterId);
     await enqueueNotifications({ db, clock }, "moderation", [
       buildNotification(post, [post.authorId], {
@@ -41,6 +47,10 @@ export function restorePost({ pool, clock }: OperatorContext, postId: string) {
   return runInTransaction(pool, async (db) => {
     const post = await updateHiddenAt(db, postId, null);
     if (!post) throw new OperatorError(`postId ${postId} is not a hidden post`);
+    await recordAuditEvent({ db, clock }, "operator", {
+      action: "postRestored",
+      subjectId: postId,
+    });
 
     await enqueueNotifications({ db, clock }, "moderation", [
       buildNotification(post, [post.authorId], {
@@ -52,7 +62,13 @@ export function restorePost({ pool, clock }: OperatorContext, postId: string) {
   });
 }
 
-export async function dismissPostReports({ pool, clock }: OperatorContext, postId: string) {
-  const reports = await resolvePostReports(pool, postId, clock.now());
-  if (reports.length === 0) throw new OperatorError(`postId ${postId} has no unresolved report`);
+export function dismissPostReports({ pool, clock }: OperatorContext, postId: string) {
+  return runInTransaction(pool, async (db) => {
+    const reports = await resolvePostReports(db, postId, clock.now());
+    if (reports.length === 0) throw new OperatorError(`postId ${postId} has no unresolved report`);
+    await recordAuditEvent({ db, clock }, "operator", {
+      action: "postReportsDismissed",
+      subjectId: postId,
+    });
+  });
 }

@@ -1,7 +1,7 @@
 import type { Context } from "../../../dependencies.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
-import { hasBlocked } from "../blocks/queries.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
+import { hasBlocked } from "../blocks/queries.ts";
 import type { PostedAcademy } from "./queries.ts";
 import type { Post } from "./schemas.ts";
 
@@ -18,25 +18,37 @@ const BODIES_BY_KIND: Record<Post["kind"], LocalizedText> = {
   reply: { ko: "내 글에 답글이 달렸어요.", en: "Your post has a new reply." },
 };
 
-interface PostNotification {
-  kind: Post["kind"];
+interface AddedPost {
   academy: PostedAcademy;
   threadId: string;
   authorId: string;
-  recipientId: string | null;
 }
 
-export async function notifyOfPost(context: Context, notification: PostNotification) {
-  const { kind, academy, threadId, authorId, recipientId } = notification;
-  if (recipientId === null || recipientId === authorId) return;
-  if (await hasBlocked(context.db, recipientId, authorId)) return;
+function buildContent(kind: Post["kind"], { academy, threadId }: AddedPost) {
+  const title = { ko: academy.name, en: academy.name };
+  return { kind, academyId: academy.id, recordId: threadId, title, body: BODIES_BY_KIND[kind] };
+}
 
+async function shouldNotify({ db }: Context, recipientId: string, { authorId }: AddedPost) {
+  return recipientId !== authorId && !(await hasBlocked(db, recipientId, authorId));
+}
+
+export async function notifyOfThread(
+  context: Context,
+  kind: "review" | "question",
+  post: AddedPost,
+) {
+  const { owner } = post.academy;
+  if (!owner || !(await shouldNotify(context, owner.userId, post))) return;
   await enqueueNotification(context, {
-    kind,
-    recipients: [recipientId],
-    academyId: academy.id,
-    recordId: threadId,
-    title: { ko: academy.name, en: academy.name },
-    body: BODIES_BY_KIND[kind],
+    ...buildContent(kind, post),
+    recipients: "members",
+    accountId: owner.accountId,
+    permission: "answerPosts",
   });
+}
+
+export async function notifyOfReply(context: Context, post: AddedPost, recipientId: string | null) {
+  if (!recipientId || !(await shouldNotify(context, recipientId, post))) return;
+  await enqueueNotification(context, { ...buildContent("reply", post), recipients: [recipientId] });
 }

@@ -1,6 +1,8 @@
 import type { Context } from "../../../dependencies.ts";
+import { hasPermission } from "../../../domain/academyRoles.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import type { Session } from "../../identity/sessions/queries.ts";
+import { findMembership } from "../../identity/sessions/service.ts";
 import { consumeThrottle, type Throttle } from "../../identity/throttles/service.ts";
 import { containsAbusiveWord } from "./abusiveWords.ts";
 import { findPostedAcademy, type PostedAcademy } from "./queries.ts";
@@ -24,13 +26,16 @@ export async function validatePost(
   if (containsAbusiveWord(text)) throw new ApiError("abusiveText", "text has an abusive word");
 
   // Inside the transaction on purpose: only a stored post counts towards the limit.
-  const throttle = academy.ownerId === author.userId ? OWNER_POST_THROTTLE : POST_THROTTLE;
+  const throttle = academy.owner?.userId === author.userId ? OWNER_POST_THROTTLE : POST_THROTTLE;
   await consumeThrottle(context, throttle, author.userId);
   return academy;
 }
 
 /** Only the owner replies to a review. A guest may start a reply to a question, and then signs in. */
 export function canReplyTo(viewer: Session | null, kind: Post["kind"], academyId: string): boolean {
-  if (kind === "review") return viewer?.ownedAcademyId === academyId;
+  if (kind === "review") {
+    const member = viewer && findMembership(viewer, academyId);
+    return member ? hasPermission(member.role, "answerPosts") : false;
+  }
   return kind === "question" && viewer?.role !== "student";
 }

@@ -14,7 +14,8 @@ export interface PostedAcademy {
   id: string;
   name: string;
   isOpen: boolean;
-  ownerId: string | null;
+  /** Null for an unverified academy. */
+  owner: { userId: string; accountId: string } | null;
 }
 
 interface NewPost {
@@ -23,15 +24,19 @@ interface NewPost {
   authorId: string;
   text: string;
   parentPostId?: string;
-  isByOwner?: boolean;
+  /** Set on the owner's reply. */
+  accountId?: string;
 }
 
 export function findPostedAcademy(db: Database, academyId: string) {
   return queryOptionalRow<PostedAcademy>(
     db,
     sql`
-      SELECT id, name, status = 'open' AS "isOpen", user_id AS "ownerId"
-      FROM academies LEFT JOIN academy_owners ON academy_id = id
+      SELECT id, name, status = 'open' AS "isOpen",
+        (SELECT json_build_object('userId', user_id, 'accountId', account_id)
+          FROM academy_accounts AS account JOIN academy_members ON account_id = account.id
+          WHERE academy_id = academies.id AND role = 'owner') AS owner
+      FROM academies
       WHERE id = ${academyId} AND status <> 'unpublished'`,
   );
 }
@@ -74,14 +79,14 @@ export function lockVisiblePost(db: Database, postId: string, viewerId: string |
 }
 
 export function insertPost(db: Database, post: NewPost, now: Date) {
-  const { academyId, kind, authorId, text, parentPostId = null, isByOwner } = post;
+  const { academyId, kind, authorId, text, parentPostId = null, accountId = null } = post;
   return queryRow<{ id: string }>(
     db,
     sql`
       INSERT INTO posts
-        (academy_id, kind, author_id, text, parent_post_id, owned_academy_id, created_at)
+        (academy_id, kind, author_id, text, parent_post_id, account_id, created_at)
       VALUES (${academyId}, ${kind}, ${authorId}, ${text}, ${parentPostId},
-        ${isByOwner ? academyId : null}, ${now})
+        ${accountId}, ${now})
       RETURNING id`,
   );
 }
@@ -107,10 +112,9 @@ export async function deletePostsByAuthor(db: Database, authorId: string): Promi
   return rows.map((row) => row.academyId);
 }
 
-/** Keeps the owner's replies, without the badge, when the ownership is deleted. */
-export async function detachOwnerReplies(db: Database, academyId: string): Promise<void> {
+export async function hideOwnerReplies(db: Database, accountId: string, now: Date): Promise<void> {
   await executeStatement(
     db,
-    sql`UPDATE posts SET owned_academy_id = NULL WHERE owned_academy_id = ${academyId}`,
+    sql`UPDATE posts SET hidden_at = ${now} WHERE account_id = ${accountId} AND hidden_at IS NULL`,
   );
 }

@@ -1,4 +1,4 @@
-import { allowGuestOrUser, allowRoles, allowUser } from "../../../http/access.ts";
+import { allowAdult, allowGuestOrUser, allowUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { pageQuerySchema } from "../../../http/pagination.ts";
 import {
@@ -26,7 +26,7 @@ export const postRoutes: Route[] = [
     summary: "Reply to a question, or as the academy's owner to a review",
     method: "post",
     path: "/posts/{postId}/replies",
-    access: allowRoles("parent", "director"),
+    access: allowAdult,
     params: postParamsSchema,
     body: postBodySchema,
     response: createdPostSchema,

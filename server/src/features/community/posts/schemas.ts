@@ -2,8 +2,6 @@ import { z } from "zod";
 import { createTextSchema, idSchema, instantSchema } from "../../../domain/fields.ts";
 import { createPageSchema } from "../../../http/pagination.ts";
 
-export const RATINGS = [1, 2, 3, 4, 5];
-
 export const ratingSchema = z.int().min(1).max(5);
 
 export const postParamsSchema = z.object({ postId: idSchema });

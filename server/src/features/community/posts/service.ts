@@ -1,9 +1,9 @@
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { createPage, getCreationSortKey, type PageQuery } from "../../../http/pagination.ts";
+import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
 import type { Session } from "../../identity/sessions/queries.ts";
-import { refreshPostCounts } from "./countQueries.ts";
-import { notifyOfPost } from "./notifications.ts";
+import { notifyOfReply } from "./notifications.ts";
 import { canReplyTo, validatePost } from "./postingRules.ts";
 import { deleteVisiblePost, findThread, insertPost, lockVisiblePost } from "./queries.ts";
 import type { ThreadPage } from "./schemas.ts";
@@ -33,13 +33,13 @@ export async function createReply(context: Context, author: Session, postId: str
     throw new ApiError("forbidden", `user cannot reply to postId ${postId} of kind ${kind}`);
   }
   const academy = await validatePost(context, author, academyId, text);
-  const isByOwner = academy.ownerId === authorId;
+  const accountId = academy.owner?.userId === authorId ? academy.owner.accountId : undefined;
   const reply = await insertPost(
     db,
-    { academyId, kind: "reply", authorId, text, parentPostId: postId, isByOwner },
+    { academyId, kind: "reply", authorId, text, parentPostId: postId, accountId },
     clock.now(),
   );
-  await notifyOfPost(context, { kind: "reply", academy, threadId: postId, authorId, recipientId });
+  await notifyOfReply(context, { academy, threadId: postId, authorId }, recipientId);
   return reply;
 }
 

@@ -2,18 +2,20 @@ import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
 import { matchKeysBefore } from "../../../db/keyset.ts";
 import { decodeCursor, instantSortKeySchema, type PageQuery } from "../../../http/pagination.ts";
+import { IS_POST_PUBLIC } from "../../academy/postCounts/queries.ts";
 
 // Each fragment reads the innermost relation named `post`. A null `viewerId` is a guest.
 
 /** With EXISTS, PostgreSQL ignores the page's LIMIT and may hash every guardian. */
 const HAS_CHILD_ON_ROSTER = sql`(
   SELECT count(*) > 0 FROM guardians JOIN roster_entries USING (child_id)
-  WHERE guardians.user_id = post.author_id AND roster_entries.academy_id = post.academy_id)`;
+  JOIN academy_accounts AS account ON account.id = roster_entries.account_id
+  WHERE guardians.user_id = post.author_id AND account.academy_id = post.academy_id)`;
 
 export function filterVisiblePosts(viewerId: string | null): Sql {
-  if (viewerId === null) return sql`post.hidden_at IS NULL`;
+  if (viewerId === null) return IS_POST_PUBLIC;
   return sql`
-    post.hidden_at IS NULL AND NOT EXISTS (
+    ${IS_POST_PUBLIC} AND NOT EXISTS (
       SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = post.author_id)`;
 }
 
@@ -22,7 +24,8 @@ export function selectPostColumns(viewerId: string | null): Sql {
     post.id, post.kind, post.rating, post.text,
     (SELECT display_name FROM users WHERE id = post.author_id) AS "authorName",
     (post.author_id = ${viewerId}) IS TRUE AS "isOwn",
-    post.owned_academy_id IS NOT NULL AS "isByOwner",
+    EXISTS (SELECT FROM academy_accounts WHERE id = post.account_id AND closed_at IS NULL)
+      AS "isByOwner",
     post.kind = 'review' AND ${HAS_CHILD_ON_ROSTER} AS "hasChildOnRoster",
     ${formatInstantColumn(sql`post.created_at`)} AS "createdAt",
     post.edited_at IS NOT NULL AS "isEdited"`;
@@ -43,7 +46,7 @@ export function selectThreadPreviews(
         (SELECT count(*) FROM ${replies}) AS "replyCount",
         (SELECT to_json(reply) FROM (
           SELECT ${selectPostColumns(viewerId)} FROM ${replies}
-          ORDER BY post.owned_academy_id NULLS LAST, post.created_at, post.id LIMIT 1
+          ORDER BY "isByOwner" DESC, post.created_at, post.id LIMIT 1
         ) AS reply) AS "topReply"
       FROM (
         SELECT ${selectPostColumns(viewerId)} FROM posts AS post
@@ -62,8 +65,8 @@ export function selectThreadPreviews(
 export function selectBlockedPosts(kind: "review" | "question", viewerId: string | null): Sql {
   return sql`
     SELECT post.rating FROM blocks, LATERAL (
-      SELECT kind, rating, hidden_at FROM posts
+      SELECT * FROM posts
       WHERE author_id = blocked_id AND academy_id = academy.id OFFSET 0
     ) AS post
-    WHERE blocker_id = ${viewerId} AND post.kind = ${kind} AND post.hidden_at IS NULL`;
+    WHERE blocker_id = ${viewerId} AND post.kind = ${kind} AND ${IS_POST_PUBLIC}`;
 }

@@ -1,5 +1,5 @@
 import { academyParamsSchema } from "../../../domain/fields.ts";
-import { allowGuestOrUser, allowRoles } from "../../../http/access.ts";
+import { allowAdult, allowGuestOrUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { pageQuerySchema } from "../../../http/pagination.ts";
 import { createdPostSchema, postBodySchema } from "../posts/schemas.ts";
@@ -24,7 +24,7 @@ export const questionRoutes: Route[] = [
     summary: "Ask a public question about an academy",
     method: "post",
     path: "/academies/{academyId}/questions",
-    access: allowRoles("parent", "director"),
+    access: allowAdult,
     params: academyParamsSchema,
     body: postBodySchema,
     response: createdPostSchema,

@@ -1,11 +1,11 @@
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { createPage, getCreationSortKey, type PageQuery } from "../../../http/pagination.ts";
-import { refreshPostCounts } from "../posts/countQueries.ts";
-import { notifyOfPost } from "../posts/notifications.ts";
+import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
+import type { Session } from "../../identity/sessions/queries.ts";
+import { notifyOfThread } from "../posts/notifications.ts";
 import { canReplyTo, validatePost } from "../posts/postingRules.ts";
 import { insertPost } from "../posts/queries.ts";
-import type { Session } from "../../identity/sessions/queries.ts";
 import { findQuestionPage } from "./queries.ts";
 import type { QuestionPage } from "./schemas.ts";
 
@@ -40,13 +40,7 @@ export async function createQuestion(
     { academyId, kind: "question", authorId, text },
     clock.now(),
   );
-  await notifyOfPost(context, {
-    kind: "question",
-    academy,
-    threadId: question.id,
-    authorId,
-    recipientId: academy.ownerId,
-  });
+  await notifyOfThread(context, "question", { academy, threadId: question.id, authorId });
   await refreshPostCounts(db, [academyId]);
   return question;
 }

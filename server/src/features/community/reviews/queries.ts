@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
 import { queryOptionalRow, type Database } from "../../../db/query.ts";
 import type { PageQuery } from "../../../http/pagination.ts";
+import { IS_POST_PUBLIC } from "../../academy/postCounts/queries.ts";
 import type { ThreadPreviewRow } from "../posts/schemas.ts";
 import { selectBlockedPosts, selectThreadPreviews } from "../posts/sqlFragments.ts";
 import type { ReviewBody, ReviewPage } from "./schemas.ts";
@@ -31,8 +32,9 @@ export function findReviewPage(
         academy.status = 'open' AS "isAcademyOpen",
         coalesce(rating_counts, '{}') AS "ratingCounts",
         ARRAY(${selectBlockedPosts("review", viewerId)}) AS "blockedRatings",
-        (SELECT json_build_object('rating', rating, 'text', text, 'isHidden', hidden_at IS NOT NULL)
-          FROM posts WHERE author_id = ${viewerId} AND academy_id = academy.id AND kind = 'review'
+        (SELECT json_build_object('rating', rating, 'text', text, 'isHidden', NOT ${IS_POST_PUBLIC})
+          FROM posts AS post
+          WHERE author_id = ${viewerId} AND academy_id = academy.id AND kind = 'review'
         ) AS "ownReview"
       FROM academies AS academy LEFT JOIN post_counts ON academy_id = academy.id
       WHERE academy.id = ${academyId} AND academy.status <> 'unpublished'`,

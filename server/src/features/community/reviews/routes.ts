@@ -1,5 +1,5 @@
 import { academyParamsSchema } from "../../../domain/fields.ts";
-import { allowGuestOrUser, allowRoles } from "../../../http/access.ts";
+import { allowAdult, allowGuestOrUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { pageQuerySchema } from "../../../http/pagination.ts";
 import { createdPostSchema } from "../posts/schemas.ts";
@@ -24,7 +24,7 @@ export const reviewRoutes: Route[] = [
     summary: "Write the parent's one review of an academy",
     method: "post",
     path: "/academies/{academyId}/reviews",
-    access: allowRoles("parent"),
+    access: allowAdult,
     params: academyParamsSchema,
     body: reviewBodySchema,
     response: createdPostSchema,
@@ -36,7 +36,7 @@ export const reviewRoutes: Route[] = [
     summary: "Edit the parent's review of an academy",
     method: "put",
     path: "/me/reviews/{academyId}",
-    access: allowRoles("parent"),
+    access: allowAdult,
     params: academyParamsSchema,
     body: reviewBodySchema,
     handle: ({ actor, params, body }, context) =>

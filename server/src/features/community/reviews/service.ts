@@ -1,10 +1,11 @@
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { createPage, getCreationSortKey, type PageQuery } from "../../../http/pagination.ts";
-import { refreshPostCounts } from "../posts/countQueries.ts";
-import { notifyOfPost } from "../posts/notifications.ts";
-import { canReplyTo, validatePost } from "../posts/postingRules.ts";
+import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
 import type { Session } from "../../identity/sessions/queries.ts";
+import { findMembership } from "../../identity/sessions/service.ts";
+import { notifyOfThread } from "../posts/notifications.ts";
+import { canReplyTo, validatePost } from "../posts/postingRules.ts";
 import { findReviewPage, insertReview, updateReviewContent } from "./queries.ts";
 import type { ReviewBody, ReviewPage } from "./schemas.ts";
 import { summarizeRatings } from "./summarizeRatings.ts";
@@ -27,6 +28,12 @@ export async function listReviews(
   };
 }
 
+function assertNotMember(author: Session, academyId: string): void {
+  if (findMembership(author, academyId)) {
+    throw new ApiError("ownAcademyReview", `user is a member of academyId ${academyId}`);
+  }
+}
+
 export async function createReview(
   context: Context,
   author: Session,
@@ -35,17 +42,12 @@ export async function createReview(
 ) {
   const { db, clock } = context;
   const authorId = author.userId;
+  assertNotMember(author, academyId);
   const academy = await validatePost(context, author, academyId, body.text);
   const review = await insertReview(db, { ...body, academyId, authorId }, clock.now());
   if (!review) throw new ApiError("reviewExists", `user has a review of academyId ${academyId}`);
 
-  await notifyOfPost(context, {
-    kind: "review",
-    academy,
-    threadId: review.id,
-    authorId,
-    recipientId: academy.ownerId,
-  });
+  await notifyOfThread(context, "review", { academy, threadId: review.id, authorId });
   await refreshPostCounts(db, [academyId]);
   return review;
 }
@@ -58,6 +60,7 @@ export async function updateReview(
 ) {
   const { db, clock } = context;
   const authorId = author.userId;
+  assertNotMember(author, academyId);
   await validatePost(context, author, academyId, body.text);
   const review = await updateReviewContent(db, { ...body, academyId, authorId }, clock.now());
   if (!review) throw new ApiError("notFound", `user has no review of academyId ${academyId}`);

@@ -1,4 +1,4 @@
-import { RATINGS } from "../posts/schemas.ts";
+import { RATINGS } from "../../academy/postCounts/queries.ts";
 import type { RatingSummary } from "./schemas.ts";
 
 /**

@@ -1,6 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
+import { createClass } from "../../../../dev/factories/academyMembers.ts";
+import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { insertRow } from "../../../../dev/factories/insertRow.ts";
 import { getAcademy } from "../../../../test/directory.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
@@ -42,9 +43,8 @@ it("has no hourly rate when the course states no minutes", async () => {
 });
 
 it("lists the timetable by weekday with HH:mm times", async () => {
-  const academy = await createAcademy(api);
-  const classId = randomUUID();
-  await insertRow(api.db, "classes", { id: classId, academyId: academy.id, name: "중1 A반" });
+  const { academy } = await createAcademyOwner(api);
+  const { id: classId } = await createClass(api, academy.id);
   for (const weekday of [3, 1]) {
     await insertRow(api.db, "timetable_slots", {
       classId,

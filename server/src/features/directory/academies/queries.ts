@@ -135,7 +135,9 @@ export function findPublishedAcademy(
           SELECT slot.id, class.id AS "classId", class.name AS "className", slot.weekday,
             to_char(slot.start_time, 'HH24:MI') AS start, to_char(slot.end_time, 'HH24:MI') AS "end"
           FROM classes AS class JOIN timetable_slots AS slot ON slot.class_id = class.id
-          WHERE class.academy_id = academy.id ORDER BY slot.weekday, slot.start_time, class.name
+          JOIN academy_accounts AS account ON account.id = class.account_id
+          WHERE account.academy_id = academy.id AND account.closed_at IS NULL
+          ORDER BY slot.weekday, slot.start_time, class.name
         ) AS slot) AS timetable
       FROM academies AS academy
       LEFT JOIN LATERAL (${selectPrice(selection)}) AS price ON TRUE

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
 import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
+import { createReview } from "../../../../dev/factories/posts.ts";
 import { searchAcademies } from "../../../../test/directory.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { searchResultSchema } from "./searchSchemas.ts";
@@ -22,7 +23,8 @@ it("returns exactly the fields of the response schema", async () => {
 });
 
 it("shows the verified badge and the rating on the card", async () => {
-  await createAcademyOwner(api, { reviewCount: 3, ratingSum: 14 });
+  const { academy } = await createAcademyOwner(api);
+  for (const rating of [5, 5, 4]) await createReview(api, academy.id, { rating });
 
   const { items } = await searchAcademies(api);
 

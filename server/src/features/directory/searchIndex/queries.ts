@@ -14,7 +14,10 @@ import type { IndexedAcademy } from "./indexedAcademy.ts";
 import type { PriceRow, SearchEntryRow } from "./indexRows.ts";
 
 /** The user who owns the academies row `academy`, or NULL while it is not verified. */
-export const VERIFIED_OWNER_ID = sql`(SELECT user_id FROM academy_owners WHERE academy_id = academy.id)`;
+export const VERIFIED_OWNER_ID = sql`(
+  SELECT member.user_id FROM academy_accounts AS account
+  JOIN academy_members AS member ON member.account_id = account.id AND member.role = 'owner'
+  WHERE account.academy_id = academy.id)`;
 
 const ENTRY_COLUMNS = sql`
   academy_id, is_ranked_last, listing_score, rating_score, lat, lng, capacity, subjects, grade_bands,

@@ -1,8 +1,8 @@
 import { childParamsSchema } from "../../../domain/fields.ts";
-import { allowGuardian, allowRoles } from "../../../http/access.ts";
+import { allowAdult, allowGuardian } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
 import { childChangesSchema, newChildSchema } from "./schemas.ts";
-import { addChild, editChild, removeChild } from "./service.ts";
+import { addChild, editChild } from "./service.ts";
 
 export const childRoutes = [
   defineRoute({
@@ -10,7 +10,7 @@ export const childRoutes = [
     summary: "Add a child, with the caller as primary guardian",
     method: "post",
     path: "/children",
-    access: allowRoles("parent"),
+    access: allowAdult,
     body: newChildSchema,
     handle: ({ actor, body }, context) => addChild(context, actor.userId, body),
   }),
@@ -24,15 +24,5 @@ export const childRoutes = [
     params: childParamsSchema,
     body: childChangesSchema,
     handle: ({ params, body }, context) => editChild(context, params.childId, body),
-  }),
-
-  defineRoute({
-    operationId: "deleteChild",
-    summary: "Delete a child and their records, as the primary guardian",
-    method: "delete",
-    path: "/children/{childId}",
-    access: allowGuardian,
-    params: childParamsSchema,
-    handle: ({ actor, params }, context) => removeChild(context, actor.userId, params.childId),
   }),
 ];

@@ -20,8 +20,8 @@ export const MAX_CHILD_COUNT = 12;
 /** Call it after the insert, in the same transaction. */
 export async function enforceChildLimit(db: Database, guardianId: string): Promise<void> {
   const guardian = await lockUser(db, guardianId);
-  if (guardian?.role !== "parent") {
-    throw new ApiError("forbidden", "role changed from parent during the request");
+  if (!guardian || guardian.role === "student") {
+    throw new ApiError("forbidden", "user was deleted or became a student during the request");
   }
   if ((await countChildren(db, guardianId)) > MAX_CHILD_COUNT) {
     throw new ApiError("tooManyChildren", `a guardian can have ${MAX_CHILD_COUNT} children`);

@@ -1,4 +1,4 @@
-import { allowRoles } from "../../../http/access.ts";
+import { allowAdult } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
 import { getHousehold } from "./queries.ts";
 import { householdSchema } from "./schemas.ts";
@@ -10,7 +10,7 @@ export const householdRoutes = [
     summary: "Get the family dashboard: children, enrollments, fee history and averages",
     method: "get",
     path: "/me/household",
-    access: allowRoles("parent"),
+    access: allowAdult,
     response: householdSchema,
     handle: ({ actor }, { db }) => getHousehold(db, actor.userId),
   }),

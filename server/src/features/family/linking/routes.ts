@@ -1,14 +1,15 @@
 import { z } from "zod";
 import { childParamsSchema, idSchema } from "../../../domain/fields.ts";
 import {
+  allowAdult,
   allowAnyone,
   allowGuardian,
   allowPairedStudent,
-  allowRoles,
+  allowStudent,
 } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
-import { issuedSessionSchema } from "../../identity/signIn/schemas.ts";
 import { codeBodySchema, issuedCodeSchema } from "../../identity/codes/singleUseCodes.ts";
+import { issuedSessionSchema } from "../../identity/signIn/schemas.ts";
 import { getChildLinks } from "./childLinkQueries.ts";
 import { acceptGuardianInvite, issueGuardianInvite, removeGuardian } from "./guardianService.ts";
 import { deleteLinkCode } from "./linkCodeQueries.ts";
@@ -58,7 +59,7 @@ export const linkingRoutes: Route[] = [
     summary: "Pair a student who signed in by mail",
     method: "post",
     path: "/me/pairing",
-    access: allowRoles("student"),
+    access: allowStudent,
     isTransactional: false,
     body: codeBodySchema,
     handle: ({ body, actor }, context) => pairSignedInStudent(context, body.code, actor),
@@ -117,7 +118,7 @@ export const linkingRoutes: Route[] = [
     summary: "Become a guardian with an invite code",
     method: "post",
     path: "/me/guardianships",
-    access: allowRoles("parent"),
+    access: allowAdult,
     isTransactional: false,
     body: codeBodySchema,
     response: z.object({ childId: z.uuid(), childName: z.string() }),

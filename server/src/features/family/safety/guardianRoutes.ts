@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { childParamsSchema } from "../../../domain/fields.ts";
-import { allowGuardian, allowRoles } from "../../../http/access.ts";
+import { allowAdult, allowGuardian } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
 import { listChildSafetyStatuses } from "./guardianQueries.ts";
 import { getChildLocation, requestShare } from "./guardianService.ts";
@@ -12,7 +12,7 @@ export const guardianRoutes = [
     summary: "List each child's sharing status and recent alarm, without positions",
     method: "get",
     path: "/me/child-safety-statuses",
-    access: allowRoles("parent"),
+    access: allowAdult,
     response: z.object({ items: z.array(childSafetyStatusSchema) }),
     handle: async ({ actor }, { db, clock }) => ({
       items: await listChildSafetyStatuses(db, actor.userId, clock.now()),

@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
 import {
   executeStatement,
   hasRows,
@@ -6,6 +7,7 @@ import {
   queryRows,
   type Database,
 } from "../../../db/query.ts";
+import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import type { Role } from "../../../domain/enums.ts";
 import type { SignedInDevice } from "./schemas.ts";
 
@@ -20,18 +22,31 @@ export interface Session {
   childIds: string[];
   /** The child record of a paired student. */
   linkedChildId: string | null;
-  /** The academy of which the user is the verified owner. */
-  ownedAcademyId: string | null;
+  /** Oldest first. */
+  memberships: AcademyMember[];
 }
 
 export type PairedStudent = Session & { linkedChildId: string };
 
-/** The childIds, linkedChildId and ownedAcademyId columns of a Session. */
+function selectMemberships(userId: Sql | string): Sql {
+  return sql`
+    SELECT member.id AS "memberId", member.user_id AS "userId", member.role,
+      account.id AS "accountId", account.academy_id AS "academyId",
+      CASE WHEN member.role = 'instructor'
+        THEN ARRAY(SELECT class_id FROM academy_member_classes WHERE member_id = member.id)
+      END AS "classIds"
+    FROM academy_members AS member
+    JOIN academy_accounts AS account ON account.id = member.account_id AND account.closed_at IS NULL
+    WHERE member.user_id = ${userId}
+    ORDER BY member.joined_at, member.id`;
+}
+
+/** The childIds, linkedChildId and memberships columns of a Session. */
 export function selectLinkColumns(userId: Sql | string): Sql {
   return sql`
     to_json(ARRAY(SELECT child_id FROM guardians WHERE user_id = ${userId})) AS "childIds",
     (SELECT id FROM children WHERE linked_student_user_id = ${userId}) AS "linkedChildId",
-    (SELECT academy_id FROM academy_owners WHERE user_id = ${userId}) AS "ownedAcademyId"`;
+    ${selectJsonArray(selectMemberships(userId))} AS memberships`;
 }
 
 export function findSessionByTokenHash(db: Database, tokenHash: Buffer, now: Date) {

@@ -58,3 +58,7 @@ export function isAccountDeleted({ db }: DatabaseContext, token: string): Promis
 export function getFamilyChildIds({ linkedChildId, childIds }: Session): string[] {
   return linkedChildId ? [linkedChildId] : childIds;
 }
+
+export function findMembership({ memberships }: Session, academyId: string) {
+  return memberships.find((member) => member.academyId === academyId);
+}

@@ -41,14 +41,14 @@ export function lockUser(db: Database, userId: string) {
   );
 }
 
-/** Whether the user is a guardian, a paired student or an owner. Call `lockUser` first. */
+/** Whether the user is a guardian, a paired student or a member. Call `lockUser` first. */
 export function hasLinkedRecords(db: Database, userId: string): Promise<boolean> {
   return hasRows(
     db,
     sql`
       SELECT 1 FROM guardians WHERE user_id = ${userId}
       UNION ALL SELECT 1 FROM children WHERE linked_student_user_id = ${userId}
-      UNION ALL SELECT 1 FROM academy_owners WHERE user_id = ${userId}`,
+      UNION ALL SELECT 1 FROM academy_members WHERE user_id = ${userId}`,
   );
 }
 

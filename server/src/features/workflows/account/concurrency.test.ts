@@ -1,23 +1,23 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
+import { assignAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { createChild, createFamily } from "../../../../dev/factories/families.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
-import { createApplicant } from "../../../../test/verifications.ts";
 import { runDuringTransaction } from "../../../../test/runDuringTransaction.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { createApplicant } from "../../../../test/verifications.ts";
 import { waitForBlockedProcess } from "../../../../test/waitForBlockedProcess.ts";
 import { runWithTransactionContext } from "../../../db/transaction.ts";
-import { lockChild } from "../../family/children/service.ts";
-import { setLinkedStudent } from "../../family/linking/childLinkQueries.ts";
-import { issuePairingCode } from "../../family/linking/pairingService.ts";
-import { unpairStudent } from "../../family/linking/unpairingService.ts";
 import { grantOwnership } from "../../academy/verification/decisions.ts";
 import { approveVerification } from "../../academy/verification/operatorService.ts";
-import { insertOwner } from "../../academy/verification/ownershipQueries.ts";
 import {
   findPendingVerificationForUpdate,
   listVerifications,
 } from "../../academy/verification/queries.ts";
+import { lockChild } from "../../family/children/service.ts";
+import { setLinkedStudent } from "../../family/linking/childLinkQueries.ts";
+import { issuePairingCode } from "../../family/linking/pairingService.ts";
+import { unpairStudent } from "../../family/linking/unpairingService.ts";
 import { updateUser } from "./queries.ts";
 
 const api = setUpTestApi();
@@ -35,7 +35,7 @@ describe("during a role change", () => {
 
     const approval = runDuringTransaction(
       api,
-      ({ db }) => updateUser(db, director.id, { role: "parent" }),
+      ({ db }) => updateUser(db, director.id, { role: "student" }),
       () => approveVerification(api, verificationId),
     );
 
@@ -58,7 +58,7 @@ describe("during a role change", () => {
 });
 
 describe("while a user becomes an owner", () => {
-  it("a request for their previous role is refused", async () => {
+  it("a request for the student role is refused", async () => {
     const user = await createUser(api, { role: "parent" });
     const academy = await createAcademy(api);
 
@@ -66,9 +66,9 @@ describe("while a user becomes an owner", () => {
       api,
       async ({ db, clock }) => {
         await updateUser(db, user.id, { role: "director" });
-        await insertOwner(db, academy.id, user.id, clock.now());
+        await assignAcademyOwner({ db, clock }, academy.id, user.id);
       },
-      () => api.as(user).patch("/me").send({ role: "parent" }),
+      () => api.as(user).patch("/me").send({ role: "student" }),
     );
 
     expect(response.body.code).toBe("roleInUse");
@@ -82,7 +82,7 @@ describe("while a user becomes an owner", () => {
       api,
       async (context) => {
         const verification = await findPendingVerificationForUpdate(context.db, verificationId);
-        await grantOwnership(context, verification, studyRoom.id);
+        await grantOwnership(context, "operator", verification, studyRoom.id);
       },
       () => api.as(director).delete("/me").expect(204),
     );

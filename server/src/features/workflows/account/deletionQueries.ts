@@ -12,7 +12,7 @@ export async function lockLinkedChild(db: Database, studentUserId: string) {
 
 /** Call `lockUser` first: a concurrent request can add a link that the session does not list. */
 export function getUserLinks(db: Database, userId: string) {
-  return queryRow<Pick<Session, "childIds" | "linkedChildId" | "ownedAcademyId">>(
+  return queryRow<Pick<Session, "childIds" | "linkedChildId" | "memberships">>(
     db,
     sql`SELECT ${selectLinkColumns(userId)}`,
   );

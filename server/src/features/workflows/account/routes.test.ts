@@ -73,9 +73,9 @@ describe("PATCH /me", () => {
   });
 
   it.each([
-    ["parent", "director"],
+    ["parent", "student"],
     ["student", "parent"],
-    ["director", "parent"],
+    ["director", "student"],
   ])("refuses to make a linked %s a %s", async (currentRole, role) => {
     const users = { ...(await createFamily(api)), ...(await createAcademyOwner(api)) };
 

@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { childGradeSchema, languageSchema, roleSchema } from "../../../domain/enums.ts";
 import { phoneSchema } from "../../../domain/fields.ts";
+import { membershipSchema } from "../../academy/members/schemas.ts";
 import { neighborhoodSchema } from "../../directory/regions/schemas.ts";
-import { displayNameSchema } from "../../identity/users/schemas.ts";
 import { issuedSessionSchema } from "../../identity/signIn/schemas.ts";
-import { ownershipSchema } from "../../academy/verification/schemas.ts";
+import { displayNameSchema } from "../../identity/users/schemas.ts";
 
 export const profileSchema = z
   .object({
@@ -40,5 +40,5 @@ export const deletionQuerySchema = z.object({
 export type DeletionQuery = z.output<typeof deletionQuerySchema>;
 
 export const signInResultSchema = issuedSessionSchema
-  .extend({ ownedAcademy: ownershipSchema.shape.academy })
+  .extend({ memberships: z.array(membershipSchema) })
   .meta({ id: "SignInResult" });

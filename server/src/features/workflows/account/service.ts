@@ -3,9 +3,12 @@ import { ApiError } from "../../../errors/ApiError.ts";
 import { removeDeletedGuardian } from "../../family/linking/guardianService.ts";
 import { endOwnPairing } from "../../family/linking/unpairingService.ts";
 import { insertDeletedAccountTokens } from "../../identity/sessions/queries.ts";
-import { resetListing } from "../../academy/listing/resetListing.ts";
-import { refreshPostCounts } from "../../community/posts/countQueries.ts";
-import { deletePostsByAuthor, detachOwnerReplies } from "../../community/posts/queries.ts";
+import { closeAcademyAccount } from "../../academy/closing/service.ts";
+import { removeAcademyMember } from "../../academy/members/service.ts";
+import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
+import { unlinkFromAllRosters } from "../../academy/rosterLinks/unlinkService.ts";
+import { deletePostsByAuthor } from "../../community/posts/queries.ts";
+import { findChildForUpdate, listOtherGuardians } from "../../family/children/queries.ts";
 import { assertKnownNeighborhood } from "../../directory/regions/service.ts";
 import { deleteUser, getUserLinks, lockLinkedChild } from "./deletionQueries.ts";
 import { hasLinkedRecords, lockUser } from "../../identity/users/queries.ts";
@@ -16,7 +19,9 @@ export async function updateProfile({ db }: Context, userId: string, changes: Pr
   const { role, neighborhood } = changes;
   const user = await lockUser(db, userId);
   if (!user) throw new ApiError("unauthenticated", `userId ${userId} was deleted`);
-  if (role && role !== user.role && (await hasLinkedRecords(db, userId))) {
+  // An adult's two roles are modes, which switch freely.
+  const changesAgeGroup = role && role !== user.role && [role, user.role].includes("student");
+  if (changesAgeGroup && (await hasLinkedRecords(db, userId))) {
     throw new ApiError("roleInUse", `role ${user.role} has linked records`);
   }
   if (neighborhood) await assertKnownNeighborhood(db, neighborhood);
@@ -32,22 +37,23 @@ export async function deleteAccount(context: Context, userId: string, { posts }:
   await lockLinkedChild(db, userId);
   await lockUser(db, userId);
   await insertDeletedAccountTokens(db, userId);
-  const { childIds, linkedChildId, ownedAcademyId } = await getUserLinks(db, userId);
+  const { childIds, linkedChildId, memberships } = await getUserLinks(db, userId);
 
   // A fixed lock order prevents a deadlock between two guardians who both delete their accounts.
   for (const childId of childIds.toSorted()) {
+    await findChildForUpdate(db, childId);
+    const isLastGuardian = (await listOtherGuardians(db, childId, userId)).length === 0;
+    if (isLastGuardian) await unlinkFromAllRosters(context, { userId }, childId);
     await removeDeletedGuardian(context, childId, userId);
   }
   if (linkedChildId) await endOwnPairing(context, linkedChildId, userId);
 
-  const changedAcademyIds = posts === "delete" ? await deletePostsByAuthor(db, userId) : [];
-  if (ownedAcademyId) await detachOwnerReplies(db, ownedAcademyId);
-  await deleteUser(db, userId);
-
-  if (ownedAcademyId) {
-    await resetListing(context, ownedAcademyId);
-    changedAcademyIds.push(ownedAcademyId);
+  for (const member of memberships) {
+    if (member.role === "owner") await closeAcademyAccount(context, member, member.accountId);
+    else await removeAcademyMember(context, member, member);
   }
-  // This also refreshes the search index, which a reset listing needs.
-  await refreshPostCounts(db, [...new Set(changedAcademyIds)]);
+
+  const postedAcademyIds = posts === "delete" ? await deletePostsByAuthor(db, userId) : [];
+  await deleteUser(db, userId);
+  await refreshPostCounts(db, [...new Set(postedAcademyIds)]);
 }

@@ -3,8 +3,8 @@ import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
 import { dumpTables } from "../../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
-import { purgeExpiredCodesJob } from "../retention/purgeExpiredCodesJob.ts";
 import { SIGN_IN_THROTTLES } from "../../identity/signIn/limits.ts";
+import { purgeExpiredCodesJob } from "../retention/purgeExpiredCodesJob.ts";
 
 const api = setUpTestApi();
 
@@ -114,14 +114,16 @@ describe("POST /auth/verify", () => {
 
     const response = await verifyCode(await requestCode(director.email), { email: director.email });
 
-    expect(response.body.ownedAcademy).toEqual({ id: academy.id, name: "한걸음수학학원" });
+    expect(response.body.memberships).toMatchObject([
+      { academy: { id: academy.id, name: "한걸음수학학원" }, role: "owner" },
+    ]);
   });
 
   it("returns no academy for an unverified director", async () => {
     await createAcademyOwner(api);
     await createUser(api, { email: EMAIL, role: "director" });
 
-    expect((await verifyCode(await requestCode())).body.ownedAcademy).toBeNull();
+    expect((await verifyCode(await requestCode())).body.memberships).toEqual([]);
   });
 
   it("keeps the code valid while it asks a new user for a profile", async () => {

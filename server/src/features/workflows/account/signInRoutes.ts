@@ -1,10 +1,10 @@
 import { allowAnyone } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { replacePairedPhone } from "../../family/linking/pairingService.ts";
-import { findOwnedAcademy } from "../../academy/verification/ownershipQueries.ts";
-import { signInResultSchema } from "./schemas.ts";
+import { listMemberships } from "../../academy/members/service.ts";
 import { requestCodeSchema, verifyCodeSchema } from "../../identity/signIn/schemas.ts";
 import { sendSignInCode, verifySignInCode } from "../../identity/signIn/service.ts";
+import { signInResultSchema } from "./schemas.ts";
 
 export const signInRoutes: Route[] = [
   defineRoute({
@@ -29,7 +29,7 @@ export const signInRoutes: Route[] = [
     async handle(input, context) {
       const session = await verifySignInCode(context, input.body, input);
       if (session.role === "student") await replacePairedPhone(context, session.token);
-      return { ...session, ownedAcademy: await findOwnedAcademy(context.db, session.userId) };
+      return { ...session, memberships: await listMemberships(context.db, session.userId) };
     },
   }),
 ];

@@ -1,17 +1,17 @@
 import { describe, expect, it } from "vitest";
 import { createRosterEntry, createRosterFamily } from "../../../../dev/factories/roster.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
-import { issuePairingCode } from "../../family/linking/pairingService.ts";
 import { issueRosterInvite } from "../../academy/rosterLinks/service.ts";
+import { issuePairingCode } from "../../family/linking/pairingService.ts";
 import { purgeExpiredCodesJob } from "./purgeExpiredCodesJob.ts";
 
 const api = setUpTestApi();
 
 const CODE_ISSUERS_BY_TABLE = {
   link_codes: ({ child, parent }) => issuePairingCode(api, child.id, parent.id),
-  async roster_invite_codes({ academy }) {
+  async roster_invite_codes({ academy, owner }) {
     const entry = await createRosterEntry(api, academy.id);
-    return issueRosterInvite(api, { academyId: academy.id, rosterEntryId: entry.id });
+    return issueRosterInvite(api, { ...owner, rosterEntryId: entry.id });
   },
 };
 

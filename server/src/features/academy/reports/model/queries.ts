@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { executeStatement, queryOptionalRow, type Database } from "../../../../db/query.ts";
+import { JOIN_ENTRY_ACADEMY } from "../../rosterEntries/sqlFragments.ts";
 import type { ReportRevision } from "../schemas.ts";
 import type { ReportInput } from "../text/reportText.ts";
 
@@ -15,7 +16,7 @@ export function findPendingDraft(db: Database, draft: ReportRevision) {
       SELECT academy.name AS "academyName", entry.name AS "studentName", period, language, figures, comments
       FROM reports
       JOIN roster_entries AS entry ON entry.id = reports.roster_entry_id
-      JOIN academies AS academy ON academy.id = reports.academy_id
+      ${JOIN_ENTRY_ACADEMY}
       WHERE ${matchPendingDraft(draft)}`,
   );
 }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { closeAccount } from "../../../../../dev/factories/academyOwners.ts";
 import { createAssessment, createReportDraft } from "../../../../../dev/factories/inbox.ts";
 import { createRosterEntry, createRosterFamily } from "../../../../../dev/factories/roster.ts";
 import { buildCompletion, startModelServer } from "../../../../../test/modelServer.ts";
@@ -26,7 +27,7 @@ async function createPendingDraft(createReply, settings = {}) {
     comment: "민준이가 잘했어요.",
   });
   const draft = await createReportDraft(api, family);
-  return { ...family, draft, requests, key: { academyId: family.academy.id, reportId: draft.id } };
+  return { ...family, draft, requests, key: { ...family.owner, reportId: draft.id } };
 }
 
 describe("an accepted reply", () => {
@@ -76,11 +77,20 @@ describe("the request", () => {
     ]);
   });
 
+  it("is not sent for a closed account", async () => {
+    const { owner, requests } = await createPendingDraft(createValidReply);
+    await closeAccount(api, owner);
+
+    await api.runJobs();
+
+    expect(requests).toEqual([]);
+  });
+
   it("is sent for each draft of a batch", async () => {
-    const { academy, rosterEntry } = await createPendingDraft(createValidReply);
+    const { academy, owner, rosterEntry } = await createPendingDraft(createValidReply);
     const classmate = await createRosterEntry(api, academy.id);
     await createAssessment(api, { academy, rosterEntry: classmate }, { score: 87 });
-    await generateReports(api, academy.id, {
+    await generateReports(api, owner, {
       period: "2026-12",
       language: "ko",
       rosterEntryIds: [rosterEntry.id, classmate.id],
@@ -88,7 +98,7 @@ describe("the request", () => {
 
     await api.runJobs();
 
-    expect(await listPeriodReports(api.db, academy.id, "2026-12")).toMatchObject([
+    expect(await listPeriodReports(api.db, owner, "2026-12")).toMatchObject([
       { isAiDraft: true },
       { isAiDraft: true },
     ]);
@@ -136,7 +146,7 @@ describe("the built-in draft", () => {
 
   it("is kept when the director sends it during the request", async () => {
     const { key, draft } = await createPendingDraft(async () => {
-      await sendReports(api, key.academyId, [draft]);
+      await sendReports(api, key, [draft]);
       return createValidReply();
     });
 
@@ -150,7 +160,7 @@ describe("the built-in draft", () => {
 
     await api.runJobs();
 
-    await expect(sendReports(api, key.academyId, [draft])).rejects.toMatchObject({
+    await expect(sendReports(api, key, [draft])).rejects.toMatchObject({
       code: "reportChanged",
     });
   });

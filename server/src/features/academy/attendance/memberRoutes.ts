@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { monthSchema } from "../../../domain/fields.ts";
-import { allowAcademyOwner } from "../../../http/access.ts";
+import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
@@ -17,17 +17,17 @@ import {
   eventParamsSchema,
 } from "./schemas.ts";
 
-export const ownerRoutes = [
+export const memberRoutes = [
   defineRoute({
     operationId: "getAttendanceBook",
     summary: "Read every student's classes and events on one day",
     method: "get",
     path: "/academies/{academyId}/attendance/{date}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageAttendance"),
     params: bookParamsSchema,
     response: attendanceBookSchema,
-    handle: ({ params }, { db, clock }) =>
-      getAttendanceBook(db, params, formatSeoulDate(clock.now())),
+    handle: ({ actor, params }, { db, clock }) =>
+      getAttendanceBook(db, { ...actor, ...params }, formatSeoulDate(clock.now())),
   }),
 
   defineRoute({
@@ -35,11 +35,13 @@ export const ownerRoutes = [
     summary: "Mark a day as closed or open",
     method: "put",
     path: "/academies/{academyId}/attendance/{date}/closure",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageCalendar"),
     params: bookParamsSchema,
     body: z.object({ isClosed: z.boolean() }),
-    handle: ({ params, body }, { db }) =>
-      body.isClosed ? insertClosureDay(db, params) : deleteClosureDay(db, params),
+    handle: ({ actor, params, body }, { db }) =>
+      body.isClosed
+        ? insertClosureDay(db, { ...actor, ...params })
+        : deleteClosureDay(db, { ...actor, ...params }),
   }),
 
   defineRoute({
@@ -47,12 +49,12 @@ export const ownerRoutes = [
     summary: "Read a student's attendance in a month",
     method: "get",
     path: "/academies/{academyId}/roster/{rosterEntryId}/attendance",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageAttendance"),
     params: rosterEntryParamsSchema,
     query: z.object({ month: monthSchema }),
     response: attendanceMonthSchema,
-    async handle({ params, query }, context) {
-      const scope = { academyId: params.academyId, rosterEntryIds: [params.rosterEntryId] };
+    async handle({ actor, params, query }, context) {
+      const scope = { ...actor, rosterEntryIds: [params.rosterEntryId] };
       const [attendance] = await listAttendanceMonths(context, scope, query.month);
       if (attendance) return attendance;
       throw createRosterEntryNotFoundError(params);
@@ -64,10 +66,11 @@ export const ownerRoutes = [
     summary: "Excuse a student for a day, or withdraw the excuse",
     method: "put",
     path: "/academies/{academyId}/roster/{rosterEntryId}/attendance/{date}/excuse",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageAttendance"),
     params: bookEntryParamsSchema,
     body: z.object({ isExcused: z.boolean() }),
-    handle: ({ params, body }, context) => setExcusedAbsence(context, params, body.isExcused),
+    handle: ({ actor, params, body }, context) =>
+      setExcusedAbsence(context, { ...actor, ...params }, body.isExcused),
   }),
 
   defineRoute({
@@ -75,10 +78,11 @@ export const ownerRoutes = [
     summary: "Record an arrival or a departure for a student",
     method: "post",
     path: "/academies/{academyId}/roster/{rosterEntryId}/attendance/{date}/events",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageAttendance"),
     params: bookEntryParamsSchema,
     body: eventInputSchema,
-    handle: ({ params, body }, context) => addManualEvent(context, params, body),
+    handle: ({ actor, params, body }, context) =>
+      addManualEvent(context, { ...actor, ...params }, body),
   }),
 
   defineRoute({
@@ -86,10 +90,11 @@ export const ownerRoutes = [
     summary: "Change an event's kind or time and notify the guardians",
     method: "put",
     path: "/academies/{academyId}/attendance-events/{eventId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageAttendance"),
     params: eventParamsSchema,
     body: eventInputSchema,
-    handle: ({ params, body }, context) => correctEvent(context, params, body),
+    handle: ({ actor, params, body }, context) =>
+      correctEvent(context, { ...actor, ...params }, body),
   }),
 
   defineRoute({
@@ -97,8 +102,8 @@ export const ownerRoutes = [
     summary: "Delete an event and notify the guardians",
     method: "delete",
     path: "/academies/{academyId}/attendance-events/{eventId}",
-    access: allowAcademyOwner,
+    access: allowAcademyMember("manageAttendance"),
     params: eventParamsSchema,
-    handle: ({ params }, context) => removeEvent(context, params),
+    handle: ({ actor, params }, context) => removeEvent(context, { ...actor, ...params }),
   }),
 ];

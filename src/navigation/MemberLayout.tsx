@@ -6,15 +6,23 @@ import { ScrollContent } from "../components/layout/ScrollContent";
 import { StackScreen } from "../components/layout/StackScreen";
 import { ListCardShape } from "../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../components/ui/EmptyState";
-import { useOwnership } from "../hooks/api/useOwnership";
-import { OwnedAcademyContext } from "../hooks/useOwnedAcademy";
+import { useMemberships } from "../hooks/api/useMemberships";
+import { MembershipContext } from "../hooks/useCurrentAcademy";
+import { useSelectedMembership } from "../state/memberships";
 
-function OwnerLayout({ children }: PropsWithChildren) {
+function MemberLayout({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useOwnership();
-  const academy = query.data?.academy;
-  if (academy) return <OwnedAcademyContext value={academy}>{children}</OwnedAcademyContext>;
+  const query = useMemberships();
+  const membership = useSelectedMembership(query.data?.memberships);
+  if (membership) {
+    // The key discards a form's state, which must not be saved to another academy.
+    return (
+      <MembershipContext key={membership.academy.id} value={membership}>
+        {children}
+      </MembershipContext>
+    );
+  }
 
   return (
     <StackScreen title={t("tabs.MyAcademy")}>
@@ -35,7 +43,7 @@ function OwnerLayout({ children }: PropsWithChildren) {
   );
 }
 
-/** The `layout` of a screen, or the `screenLayout` of a group, that calls useOwnedAcademy. */
-export function renderOwnerLayout({ children }: PropsWithChildren) {
-  return <OwnerLayout>{children}</OwnerLayout>;
+/** The `layout` of a screen, or the `screenLayout` of a group, that calls useCurrentAcademy. */
+export function renderMemberLayout({ children }: PropsWithChildren) {
+  return <MemberLayout>{children}</MemberLayout>;
 }

@@ -1,8 +1,18 @@
+// The counts depend on memberships, so this module reads the posts of the domain above this one.
 import sql, { join } from "sql-template-tag";
 import { executeStatement, type Database } from "../../../db/query.ts";
 import { lockAcademies } from "../../directory/searchIndex/queries.ts";
 import { refreshAcademyRows } from "../../directory/searchIndex/refreshSearchIndex.ts";
-import { RATINGS } from "./schemas.ts";
+
+export const RATINGS = [1, 2, 3, 4, 5];
+
+/** Whether the row aliased `post` is shown and counted. A member's review of their academy is not. */
+export const IS_POST_PUBLIC = sql`(
+  post.hidden_at IS NULL AND NOT EXISTS (
+    SELECT FROM academy_members AS member
+    JOIN academy_accounts AS account ON account.id = member.account_id
+    WHERE post.kind = 'review' AND member.user_id = post.author_id
+      AND account.academy_id = post.academy_id))`;
 
 const RATING_COUNTS = join(
   RATINGS.map((rating) => sql`count(*) FILTER (WHERE rating = ${rating})`),
@@ -27,7 +37,7 @@ export async function refreshPostCounts(db: Database, academyIds: string[]): Pro
           SELECT count(rating) AS review_count, coalesce(sum(rating), 0) AS rating_sum,
             ARRAY[${RATING_COUNTS}] AS rating_counts,
             count(*) FILTER (WHERE kind = 'question') AS question_count
-          FROM posts WHERE academy_id = academy.id AND hidden_at IS NULL
+          FROM posts AS post WHERE academy_id = academy.id AND ${IS_POST_PUBLIC}
         ) AS totals
         WHERE academy.id = ANY(${academyIds})
       ), stored AS (

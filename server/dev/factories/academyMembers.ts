@@ -1,0 +1,35 @@
+import { randomUUID } from "node:crypto";
+import { addAcademyMember } from "../../src/features/academy/members/service.ts";
+import { getAcademyOwner } from "./academyOwners.ts";
+import { insertRow, type FactoryContext } from "./insertRow.ts";
+import { createUser, type UserFields } from "./users.ts";
+
+/** Creates a signed-in user who works at the academy. */
+export async function createAcademyMember(
+  context: FactoryContext,
+  academyId: string,
+  membership: { role: "manager" | "instructor"; classIds?: string[] },
+  userOverrides: Partial<UserFields> = {},
+) {
+  const owner = await getAcademyOwner(context, academyId);
+  const user = await createUser(context, {
+    role: "director",
+    displayName: "이선생",
+    ...userOverrides,
+  });
+  const member = await addAcademyMember(context, owner, {
+    ...membership,
+    accountId: owner.accountId,
+    userId: user.id,
+  });
+  if (!member) throw new Error(`userId ${user.id} is already a member of academyId ${academyId}`);
+  return { ...user, accountId: member.accountId, memberId: member.memberId };
+}
+
+/** Creates a class without students or timetable slots. */
+export async function createClass(context: FactoryContext, academyId: string, name = "중1 A반") {
+  const { accountId } = await getAcademyOwner(context, academyId);
+  const academyClass = { id: randomUUID(), name };
+  await insertRow(context.db, "classes", { ...academyClass, accountId });
+  return academyClass;
+}

@@ -1,0 +1,41 @@
+import { z } from "zod";
+
+export const auditActionSchema = z
+  .enum([
+    // The subject is the academy.
+    "accountClosed",
+    "ownerRevoked",
+    "tuitionChanged",
+    // The subject is the member.
+    "memberAdded",
+    "memberRemoved",
+    // The subject is the roster entry.
+    "rosterEntryAdded",
+    "rosterEntryDeleted",
+    "feeChanged",
+    "invoiceStatusChanged",
+    "familyLinked",
+    "familyUnlinked",
+    // The subject is the verification.
+    "verificationApproved",
+    "verificationDeclined",
+    // The subject is the post.
+    "postHidden",
+    "postRestored",
+    "postReportsDismissed",
+    // These have no subject.
+    "publicDataImported",
+  ])
+  .meta({ id: "AuditAction" });
+
+export type AuditActor = { userId: string } | "operator";
+
+export interface AuditEvent {
+  action: z.output<typeof auditActionSchema>;
+  /** The academy account whose change record lists the event. */
+  accountId?: string;
+  subjectId?: string;
+  subjectName?: string;
+  /** Values that describe the change. They outlive every user, so they hold no contact or userId. */
+  details?: object;
+}

@@ -1,0 +1,33 @@
+import sql from "sql-template-tag";
+import { executeStatement } from "../../../db/query.ts";
+import type { DatabaseContext } from "../../../dependencies.ts";
+import type { AuditActor, AuditEvent } from "./events.ts";
+
+/** Records who made each change and when. Call it in the transaction that makes the changes. */
+export async function recordAuditEvents(
+  { db, clock }: DatabaseContext,
+  actor: AuditActor,
+  events: AuditEvent[],
+): Promise<void> {
+  const userId = actor === "operator" ? null : actor.userId;
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO audit_events (account_id, action, actor_kind, actor_user_id, actor_name,
+        subject_id, subject_name, details, created_at)
+      SELECT "accountId", action, ${userId ? "user" : "operator"}, actor.id, actor.display_name,
+        "subjectId", "subjectName", coalesce(details, '{}'), ${clock.now()}
+      FROM jsonb_to_recordset(${JSON.stringify(events)}) AS event (
+        "accountId" uuid, action text, "subjectId" uuid, "subjectName" text, details jsonb)
+      LEFT JOIN users AS actor ON actor.id = ${userId}`,
+  );
+}
+
+/** `recordAuditEvents` for one change. */
+export function recordAuditEvent(
+  context: DatabaseContext,
+  actor: AuditActor,
+  event: AuditEvent,
+): Promise<void> {
+  return recordAuditEvents(context, actor, [event]);
+}
