@@ -14,12 +14,12 @@ export const emailChange: Translation<typeof ko.emailChange> = {
   },
   codes: {
     title: "Check both inboxes",
-    message: "Each address got its own 6-digit code.",
+    message: "Each address got its own code.",
     currentEmailCode: "Code sent to your current address",
     newEmailCode: "Code sent to your new address",
     editAddress: "Edit address",
     help: "The codes work for 10 minutes. If you don't see an email, check your spam folder.",
     submit: "Change address",
   },
-  done: "Your email address is changed.",
+  done: "Email address changed.",
 };
