@@ -1,9 +1,7 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
-import {
-  enqueueNotification,
-  enqueueNotifications,
-} from "../../notifications/enqueueNotification.ts";
+import { notifyAccessChanges } from "../../family/accessChanges/notifyAccessChanges.ts";
+import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import type { ChangedMember } from "../members/queries.ts";
 import { listLinkedChildren, type ClosedAccount } from "./queries.ts";
 
@@ -13,18 +11,16 @@ function createTitle({ academyName }: ClosedAccount): LocalizedText {
 
 export async function notifyFamiliesOfClosing(context: DatabaseContext, account: ClosedAccount) {
   const children = await listLinkedChildren(context.db, account.accountId);
-  await enqueueNotifications(
+  const message = {
+    title: createTitle(account),
+    body: {
+      ko: "이 학원의 등·하원 알림과 소식은 더 오지 않아요. 지금까지 받은 내용은 계속 볼 수 있어요.",
+      en: "You will no longer get its attendance alerts or news. You can still read what you received.",
+    },
+  };
+  await notifyAccessChanges(
     context,
-    "rosterLinkChange",
-    children.map(({ childId }) => ({
-      recipients: "family",
-      childId,
-      title: createTitle(account),
-      body: {
-        ko: "이 학원의 등·하원 알림과 소식은 더 오지 않아요. 지금까지 받은 내용은 계속 볼 수 있어요.",
-        en: "You will no longer get its attendance alerts or news. You can still read what you received.",
-      },
-    })),
+    children.map(({ childId }) => ({ childId, guardianMessage: message, studentMessage: message })),
   );
 }
 

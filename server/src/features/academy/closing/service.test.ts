@@ -41,12 +41,13 @@ async function createClosedAccount() {
 }
 
 describe("the family of a closed account", () => {
-  it("is notified", async () => {
-    const { parent, student } = await createClosedAccount();
+  it.each([
+    ["parent", "familyLinkChange"],
+    ["student", "ownLinkChange"],
+  ])("notifies its %s", async (role, kind) => {
+    const family = await createClosedAccount();
 
-    expect(await listNotifiedUserIds(api, "rosterLinkChange")).toEqual(
-      [parent.id, student.id].toSorted(),
-    );
+    expect(await listNotifiedUserIds(api, kind)).toEqual([family[role].id]);
   });
 
   it("keeps its inbox", async () => {
