@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { waitFor } from "@testing-library/react-native";
 import { signInAs, testEnvironment } from "../../test/testEnvironment";
 import { replaceComparisonEntries, useComparisonStore } from "../state/comparison";
-import { endSession, expireSession, setSession } from "../state/session";
+import { endSession, expireSession, setSession, useSessionStore } from "../state/session";
 import { startAccountSync } from "./accountSync";
 
 const createEntries = (...academyIds) =>

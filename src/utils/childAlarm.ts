@@ -15,17 +15,15 @@ export function getAlarmPhase(alarm: Alarm | null): "active" | "stopped" | "safe
   return alarm.isSafe ? "safe" : "stopped";
 }
 
-function formatSirenState({ stoppedAt, ageSeconds }: Alarm): string {
-  if (stoppedAt) return t("alarm.guardian.stoppedAt", { time: formatInstant(stoppedAt, "time") });
-  const isSounding = ageSeconds < SOUNDING_MAX_AGE_SECONDS;
-  return t(isSounding ? "alarm.guardian.sounding" : "alarm.guardian.noStopReported");
-}
-
-/** Returns "4:01 PM · 1 min ago · Still sounding". */
-export function formatAlarmSummary(alarm: Alarm): string {
-  const { startedAt, ageSeconds } = alarm;
+/** Returns "4:01 PM · 1 min ago · Still sounding" or "5 min ago · Stopped at 4:02 PM". */
+export function formatAlarmSummary({ startedAt, ageSeconds, stoppedAt }: Alarm): string {
   const age = formatAge(startedAt, addSeconds(startedAt, ageSeconds));
-  return [formatInstant(startedAt, "time"), age, formatSirenState(alarm)].join(" · ");
+  if (stoppedAt) {
+    return `${age} · ${t("alarm.guardian.stoppedAt", { time: formatInstant(stoppedAt, "time") })}`;
+  }
+  const isSounding = ageSeconds < SOUNDING_MAX_AGE_SECONDS;
+  const sirenState = t(isSounding ? "alarm.guardian.sounding" : "alarm.guardian.noStopReported");
+  return `${formatInstant(startedAt, "time")} · ${age} · ${sirenState}`;
 }
 
 /** Returns one child's latest arrival or departure, at any academy. */

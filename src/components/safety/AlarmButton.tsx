@@ -5,7 +5,10 @@ import type { IconName } from "../../types/icons";
 import { Text } from "../ui/Text";
 import { Touchable, type TouchableProps } from "../ui/Touchable";
 
-interface AlarmButtonProps extends Pick<TouchableProps, "aria-label" | "onPress" | "style"> {
+interface AlarmButtonProps extends Pick<
+  TouchableProps,
+  "aria-label" | "disabled" | "onPress" | "style"
+> {
   icon?: IconName;
   label: string;
   variant?: "filled" | "translucent" | "outlined";

@@ -24,7 +24,6 @@ export function SafetyTools() {
 
   return (
     <Section title={t("safety.title")}>
-      <StoppedAlarmBanner />
       <Row gap="md" align="stretch">
         {canShare && (
           <ActionTile
@@ -46,6 +45,7 @@ export function SafetyTools() {
           onPress={() => navigation.navigate("FakeCall")}
         />
       </Row>
+      <StoppedAlarmBanner />
     </Section>
   );
 }

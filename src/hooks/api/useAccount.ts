@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 import { deleteAccount, requestSignInCode, verifySignInCode } from "../../api/account";
 import { hasErrorCode } from "../../api/errors";
 import type { RequestQuery } from "../../api/types";
+import { useAlarmStore } from "../../state/alarm";
 import { showDialog } from "../../state/dialog";
 import { forgetDeletedAccount } from "../../state/forgetDeletedAccount";
 import { clearQueuedEdits } from "../../state/queuedEdits";
 import { endSession, setSession, useSession, type Session } from "../../state/session";
+import { isAlertPending } from "../../utils/alarmAlert";
 import { cacheMemberships } from "./useMemberships";
 import { useProfile } from "./useProfile";
 import { useUnsavedEditCount } from "./useQueuedEdits";
@@ -39,6 +41,8 @@ export function useConfirmSignOut(): () => Promise<void> {
   const needsPairingCode = useProfile().data?.email === null;
 
   function getMessage(): string {
+    const { alert } = useAlarmStore.getState();
+    if (alert && isAlertPending(alert)) return t("alarm.signOutWarning");
     if (unsavedEditCount > 0) return t("account.signOut.unsavedEdits", { count: unsavedEditCount });
     return t(needsPairingCode ? "account.signOut.pairingMessage" : "account.signOut.message");
   }

@@ -11,6 +11,7 @@ export const alarm: Translation<typeof ko.alarm> = {
   callGuardian: "Call {{name}}",
   holdToStop: "Press and hold to stop",
   cancelled: "Alarm stopped. Your guardians weren't alerted.",
+  signOutWarning: "Your alarm hasn't reached your guardians yet. If you sign out, it never will.",
   status: {
     countdown: "Alerting guardians in {{seconds}}\u00a0s",
     sending: "Alerting your guardians",
@@ -51,7 +52,7 @@ export const alarm: Translation<typeof ko.alarm> = {
   },
   childPhone: {
     label: "Child's phone (optional)",
-    add: "Add your child's number",
+    add: "Add their number",
     hint: "Lets you call at once if they sound the alarm.",
   },
   guardian: {

@@ -8,6 +8,7 @@ export const alarm = {
   callGuardian: "{{name}}에게 전화하기",
   holdToStop: "꾹 눌러서 끄기",
   cancelled: "경보음을 껐어요. 보호자에게는 알리지 않았어요.",
+  signOutWarning: "경보음을 아직 보호자에게 알리지 못했어요. 로그아웃하면 알릴 수 없어요.",
   status: {
     countdown: "{{seconds}}초 뒤에 보호자에게 알려요",
     sending: "보호자에게 알리고 있어요",
@@ -48,7 +49,7 @@ export const alarm = {
   },
   childPhone: {
     label: "아이 전화번호 (선택)",
-    add: "아이 전화번호 등록하기",
+    add: "아이 전화번호 등록",
     hint: "경보음이 울리면 바로 전화할 수 있어요.",
   },
   guardian: {

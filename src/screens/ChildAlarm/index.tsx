@@ -3,19 +3,20 @@ import { StatusBar } from "expo-status-bar";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { getUsableData } from "../../cache/getUsableData";
+import { ChildFormSheet } from "../../components/family/ChildFormSheet";
 import { Card } from "../../components/ui/Card";
 import { Column } from "../../components/ui/Flex";
 import { SPACE } from "../../constants/theme";
 import { useChildAlarm, useMarkAlarmOpened } from "../../hooks/api/useAlarm";
 import { useChild } from "../../hooks/api/useHousehold";
 import { useNow } from "../../hooks/time/useNow";
+import { useSheet } from "../../hooks/useSheet";
 import type { ScreenProps } from "../../types/navigation";
 import { getAlarmPhase } from "../../utils/childAlarm";
 import { countSeconds } from "../../utils/durations";
 import { AlarmFailureBanner } from "./components/AlarmFailureBanner";
 import { AlarmHeader, CARD_OVERLAP, HEADER_APPEARANCES } from "./components/AlarmHeader";
 import { CallButtons } from "./components/CallButtons";
-import { ChildPhoneCard } from "./components/ChildPhoneCard";
 import { PositionRow } from "./components/PositionRow";
 import { ScheduleRows } from "./components/ScheduleRows";
 
@@ -23,6 +24,7 @@ export function ChildAlarmScreen({ route }: ScreenProps<"ChildAlarm">) {
   const { childId } = route.params;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const childSheet = useSheet();
   const query = useChildAlarm(childId);
   const data = getUsableData(query);
   useMarkAlarmOpened(childId, data?.alarm?.id);
@@ -44,7 +46,13 @@ export function ChildAlarmScreen({ route }: ScreenProps<"ChildAlarm">) {
       <View style={{ height: insets.top, backgroundColor: color }} />
       <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>
         <AlarmHeader childName={childName} alarm={alarm}>
-          <CallButtons childName={childName} childPhone={childPhone} screenColor={color} />
+          <CallButtons
+            childName={childName}
+            childPhone={childPhone}
+            screenColor={color}
+            canAddPhone={child !== undefined}
+            onAddPhone={childSheet.open}
+          />
         </AlarmHeader>
         <Column gap="md" style={styles.content}>
           {query.error && <AlarmFailureBanner error={query.error} />}
@@ -52,9 +60,9 @@ export function ChildAlarmScreen({ route }: ScreenProps<"ChildAlarm">) {
             <PositionRow childId={childId} />
             <ScheduleRows childId={childId} />
           </Card>
-          {child && <ChildPhoneCard child={child} hasPhone={childPhone !== null} />}
         </Column>
       </ScrollView>
+      <ChildFormSheet child={child} {...childSheet.props} />
     </Column>
   );
 }

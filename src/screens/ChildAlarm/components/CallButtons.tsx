@@ -9,30 +9,47 @@ interface CallButtonsProps {
   childName: string;
   childPhone: string | null;
   screenColor: string;
+  /** False until the child's record has loaded. */
+  canAddPhone: boolean;
+  onAddPhone: () => void;
 }
 
-export function CallButtons({ childName, childPhone, screenColor }: CallButtonsProps) {
+/** Has two buttons in every state, so that a response never moves 112 under the finger. */
+export function CallButtons({
+  childName,
+  childPhone,
+  screenColor,
+  canAddPhone,
+  onAddPhone,
+}: CallButtonsProps) {
   const { t } = useTranslation();
   const { systemApps } = useDeviceServices();
-  const hasPhone = childPhone !== null;
 
   return (
     <Row gap="sm" align="stretch" style={styles.row}>
-      {hasPhone && (
+      {childPhone === null ? (
+        <AlarmButton
+          icon="add"
+          label={t("alarm.childPhone.add")}
+          disabled={!canAddPhone}
+          onPress={onAddPhone}
+          style={styles.childButton}
+        />
+      ) : (
         <AlarmButton
           variant="filled"
           screenColor={screenColor}
           label={t("alarm.guardian.callChild", { name: childName })}
           onPress={() => systemApps.openDialer(childPhone)}
-          style={styles.wideButton}
+          style={styles.childButton}
         />
       )}
       <AlarmButton
         variant="outlined"
-        label={hasPhone ? POLICE_PHONE_NUMBER : t("safety.callPolice")}
+        label={POLICE_PHONE_NUMBER}
         aria-label={t("safety.callPolice")}
         onPress={() => systemApps.openDialer(POLICE_PHONE_NUMBER)}
-        style={hasPhone ? styles.narrowButton : styles.wideButton}
+        style={styles.policeButton}
       />
     </Row>
   );
@@ -40,6 +57,6 @@ export function CallButtons({ childName, childPhone, screenColor }: CallButtonsP
 
 const styles = StyleSheet.create({
   row: { minHeight: 58 },
-  wideButton: { flex: 1 },
-  narrowButton: { width: "32%" },
+  childButton: { flex: 1 },
+  policeButton: { width: "32%" },
 });

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { allowPairedStudent } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
