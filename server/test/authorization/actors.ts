@@ -1,32 +1,40 @@
-import { createAcademyMember, createClass } from "../../dev/factories/academyMembers.ts";
+import { createClass } from "../../dev/factories/academyMembers.ts";
 import { createRosterEntry } from "../../dev/factories/roster.ts";
-import { removeAcademyMember } from "../../src/features/academy/members/service.ts";
+import {
+  addAcademyMember,
+  removeAcademyMember,
+} from "../../src/features/academy/members/service.ts";
 import type { TestApi } from "../testApi.ts";
 import type { ActorName, Scenario } from "./scenario.ts";
 
-async function createInstructor(api: TestApi, { academy, owner }: Scenario) {
+function addManager(api: TestApi, { owner }: Scenario, userId: string) {
+  return addAcademyMember(api, owner, { accountId: owner.accountId, userId, role: "manager" });
+}
+
+async function addInstructor(api: TestApi, { academy, owner }: Scenario, userId: string) {
+  const { accountId } = owner;
   const { id: classId } = await createClass(api, academy.id, "담당 반");
   await api.db.query(
     "INSERT INTO roster_classes (roster_entry_id, class_id) SELECT id, $1 FROM roster_entries WHERE account_id = $2",
-    [classId, owner.accountId],
+    [classId, accountId],
   );
-  return createAcademyMember(api, academy.id, { role: "instructor", classIds: [classId] });
+  await addAcademyMember(api, owner, {
+    accountId,
+    userId,
+    role: "instructor",
+    classIds: [classId],
+  });
 }
 
-async function createOtherInstructor(api: TestApi, { academy }: Scenario) {
+async function addOtherInstructor(api: TestApi, { academy, owner }: Scenario, userId: string) {
+  const { accountId } = owner;
   const classIds = [(await createClass(api, academy.id, "다른 반")).id];
   await createRosterEntry(api, academy.id, { name: "다른 반 학생", classIds });
-  return createAcademyMember(api, academy.id, { role: "instructor", classIds });
-}
-
-async function createRemovedMember(api: TestApi, { academy, owner }: Scenario) {
-  const member = await createAcademyMember(api, academy.id, { role: "manager" });
-  await removeAcademyMember(api, owner, member);
-  return member;
+  await addAcademyMember(api, owner, { accountId, userId, role: "instructor", classIds });
 }
 
 /**
- * Returns the user of `actorName`. Staff are created here, after a case's records, so that the
+ * Returns the user of `actorName`. Staff join here, after a case's records exist, so that the
  * instructor's class has every student of the case.
  */
 export async function resolveActor(
@@ -34,10 +42,13 @@ export async function resolveActor(
   scenario: Scenario,
   actorName: Exclude<ActorName, "guest">,
 ) {
-  if (actorName === "manager")
-    return createAcademyMember(api, scenario.academy.id, { role: "manager" });
-  if (actorName === "instructor") return createInstructor(api, scenario);
-  if (actorName === "otherInstructor") return createOtherInstructor(api, scenario);
-  if (actorName === "removedMember") return createRemovedMember(api, scenario);
-  return scenario[actorName];
+  const user = scenario[actorName];
+  if (actorName === "manager") await addManager(api, scenario, user.id);
+  if (actorName === "instructor") await addInstructor(api, scenario, user.id);
+  if (actorName === "otherInstructor") await addOtherInstructor(api, scenario, user.id);
+  if (actorName === "removedMember") {
+    const member = await addManager(api, scenario, user.id);
+    if (member) await removeAcademyMember(api, scenario.owner, member);
+  }
+  return user;
 }

@@ -1,5 +1,6 @@
 import { createAcademyOwner } from "../../dev/factories/academyOwners.ts";
 import { createFamily } from "../../dev/factories/families.ts";
+import { createUser } from "../../dev/factories/users.ts";
 import type { TestApi } from "../testApi.ts";
 
 /** The members of the scenario's academy who may act on every student. "director" is its owner. */
@@ -32,6 +33,11 @@ export async function createScenario(api: TestApi) {
     otherChild: otherFamily.child,
     otherDirector: otherOwner.director,
     otherAcademy: otherOwner.academy,
+    // resolveActor gives these users their memberships.
+    manager: await createUser(api, { role: "director" }),
+    instructor: await createUser(api, { role: "director" }),
+    otherInstructor: await createUser(api, { role: "director" }),
+    removedMember: await createUser(api, { role: "director" }),
   };
 }
 
