@@ -62,7 +62,8 @@ const PRICE_ROW = selectJsonRow(sql`
   SELECT NULLIF(price.compared_subject, 'any') AS subject,
     ${selectJsonRow(sql`SELECT ${COURSE_COLUMNS}`)} AS course,
     ${selectJsonRow(selectAreaStatistics(PRICE_GROUP, "monthly"))} AS "monthlyStatistics",
-    ${selectJsonRow(selectAreaStatistics(PRICE_GROUP, "hourly"))} AS "hourlyStatistics"
+    CASE WHEN course.monthly_minutes IS NOT NULL
+      THEN ${selectJsonRow(selectAreaStatistics(PRICE_GROUP, "hourly"))} END AS "hourlyStatistics"
   FROM courses AS course WHERE course.id = price.course_id`);
 
 /** The range is for a selected subject, preferably one of the academy's, else for its only subject. */

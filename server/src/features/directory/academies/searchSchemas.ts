@@ -57,7 +57,7 @@ export const priceSelectionSchema = z
 export type PriceSelection = z.output<typeof priceSelectionSchema>;
 
 export const searchTextSchema = createTextSchema(50, 0).describe(
-  "Words in any order. Each matches the name, its initial consonants, a region, subject, grade band, course or building.",
+  "Words in any order; the first six count. Each matches the name, its initial consonants, a region, subject, grade band, course or building.",
 );
 
 export const searchFiltersSchema = z

@@ -10,6 +10,9 @@ export interface SearchWord {
   isInitials: boolean;
 }
 
+/** Each word costs work for every match, and further words rarely narrow a search. */
+const MAX_WORD_COUNT = 6;
+
 const TYPE_SUFFIX = /(학원|교습소)$/;
 /** Two or more consonants. The keyboard joins some pairs into one letter, as in ㅄ. */
 const INITIALS = /([ㄱ-ㅎ]{2,}|[ㄳㄵㄶㄺ-ㅀㅄ])/;
@@ -37,7 +40,8 @@ function createSearchWord(text: string): SearchWord {
 /** Ignores punctuation, a repeated word, and 학원 or 교습소 as a word of its own. */
 export function parseSearchText(searchText = ""): SearchWord[] {
   const texts = searchText.split(/\s+/).flatMap((text) => createPlainText(text).split(INITIALS));
-  return [...new Set(texts)].map(createSearchWord).filter((word) => word.key !== "");
+  const words = [...new Set(texts)].map(createSearchWord).filter((word) => word.key !== "");
+  return words.slice(0, MAX_WORD_COUNT);
 }
 
 /** Sports schools register with the local government, so the education offices' data lacks them. */

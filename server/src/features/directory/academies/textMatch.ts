@@ -6,13 +6,14 @@ import type { SearchWord } from "./searchText.ts";
 /** A shorter key has no trigram, and is part of almost every entry. */
 export const MIN_SELECTIVE_KEY_LENGTH = 3;
 
-/** Bounds the work for each entry. Later words still have to match. */
-const MAX_SCORED_WORD_COUNT = 4;
-
 const ACADEMY_SUFFIX_KEY = createTextKey("학원");
 
 const matchAnywhere = (keys: Sql, key: string) => sql`${keys} LIKE ${`%${key}%`}`;
 const matchStart = (keys: Sql, key: string) => sql`${keys} LIKE ${`% ${key}%`}`;
+
+export function isSelective({ key }: SearchWord): boolean {
+  return key.length >= MIN_SELECTIVE_KEY_LENGTH;
+}
 
 function getSearchedKeys({ isInitials }: SearchWord): Sql {
   return isInitials ? sql`entry.initial_keys` : sql`entry.all_keys`;
@@ -26,7 +27,7 @@ export function matchWords(words: SearchWord[]): Sql {
   const conditions = words.flatMap((word) =>
     word.requiredKeys.map((key) => matchAnywhere(getSearchedKeys(word), key)),
   );
-  if (words.every(({ key }) => key.length < MIN_SELECTIVE_KEY_LENGTH)) {
+  if (!words.some(isSelective)) {
     conditions.unshift(sql`${getSearchedKeys(firstWord)} LIKE ${` ${firstWord.key}%`}`);
   }
   return join(conditions, " AND ");
@@ -36,7 +37,7 @@ export function matchWords(words: SearchWord[]): Sql {
 function selectWordScore({ text, key, isInitials }: SearchWord): Sql {
   if (isInitials) {
     return sql`CASE
-      WHEN entry.initial_keys || ' ' LIKE ${`% ${key} %`} THEN 8
+      WHEN entry.initial_keys || ' ' LIKE ${` ${key} %`} THEN 8
       WHEN ${matchStart(sql`entry.initial_keys`, key)} THEN 6
       ELSE 4 END`;
   }
@@ -53,14 +54,17 @@ function selectWordScore({ text, key, isInitials }: SearchWord): Sql {
     ELSE 0 END`;
 }
 
+function matchPhrase(words: SearchWord[]): Sql {
+  return matchAnywhere(sql`entry.name_keys`, words.map((word) => word.key).join(""));
+}
+
 /** How well an entry matches: the sum of its words' scores, plus 3 when the name has them in a row. */
 export function selectTextScore(words: SearchWord[]): Sql {
   if (words.length === 0) return sql`0`;
 
-  const scores = words.slice(0, MAX_SCORED_WORD_COUNT).map(selectWordScore);
+  const scores = words.map(selectWordScore);
   if (words.length > 1) {
-    const phraseKey = words.map((word) => word.key).join("");
-    scores.push(sql`CASE WHEN ${matchAnywhere(sql`entry.name_keys`, phraseKey)} THEN 3 ELSE 0 END`);
+    scores.push(sql`CASE WHEN ${matchPhrase(words)} OR ${matchPhrase(words.toReversed())} THEN 3 ELSE 0 END`);
   }
   return sql`(${join(scores, " + ")})`;
 }

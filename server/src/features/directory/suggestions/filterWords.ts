@@ -26,9 +26,15 @@ export function extractSubjectsAndGrade(words: string[]) {
   return { subjects, grade, otherWords: words.filter((word) => !startsTagWord(word, tagWords)) };
 }
 
+/** 송도 is also an unfinished 송동, which matters only when no region's name has 송도 itself. */
+function preferLiteralNames(regions: Region[], words: string[]): Region[] {
+  const literalMatches = regions.filter(({ name }) => words.some((word) => name.includes(word)));
+  return literalMatches.length > 0 ? literalMatches : regions;
+}
+
 /** Keeps the regions that account for the most words: "분당 정자" is the 정자동 in 분당구 only. */
 export function chooseRegions(regions: Region[], words: string[]) {
-  const choices = regions.map(({ sido, sigungu, dong }) => {
+  const choices = preferLiteralNames(regions, words).map(({ sido, sigungu, dong }) => {
     const regionWords = [sido, sigungu, dong].flatMap(listRegionWords);
     return {
       region: { sido, sigungu: sigungu ?? undefined, dong: dong ?? undefined },

@@ -25,8 +25,8 @@ it("returns exactly the fields of the response schema", async () => {
   expect(suggestionsSchema.parse(suggestions)).toEqual(suggestions);
 });
 
-it("returns nothing for text without a word", async () => {
-  expect(await getSuggestions("%")).toMatchObject({ filters: [], academies: [] });
+it.each(["%", "ㅅ", "새"])("returns nothing for the unspecific text %s", async (searchText) => {
+  expect(await getSuggestions(searchText)).toMatchObject({ filters: [], academies: [] });
 });
 
 describe("filters", () => {
@@ -35,6 +35,12 @@ describe("filters", () => {
       { region: INCHEON_SONGDO, subjects: ["math"], grade: null, searchText: "", academyCount: 2 },
       { region: POHANG_SONGDO, subjects: ["math"], grade: null, searchText: "", academyCount: 1 },
     ]);
+  });
+
+  it("omits a region that the word would only start as an unfinished syllable", async () => {
+    await createAcademy(api, { dong: "송동" });
+
+    expect((await getSuggestions("송도")).filters).toHaveLength(2);
   });
 
   it("narrows a dong by its city", async () => {

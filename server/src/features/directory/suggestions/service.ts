@@ -6,6 +6,7 @@ import {
   splitJoinedSubject,
 } from "../academies/searchText.ts";
 import { searchAcademies } from "../academies/service.ts";
+import { isSelective } from "../academies/textMatch.ts";
 import { listRegionsByTextKeys } from "../regions/queries.ts";
 import { createTextKey } from "../searchIndex/textKeys.ts";
 import { canNameFilter, chooseRegions, extractSubjectsAndGrade } from "./filterWords.ts";
@@ -63,10 +64,11 @@ async function suggestAcademies(db: Database, { searchText, ...selectedRegion }:
 }
 
 export async function listSuggestions(db: Database, query: SuggestionQuery): Promise<Suggestions> {
-  const hasWords = parseSearchText(query.searchText).length > 0;
+  // The first keystrokes match a large part of the directory, which suggests nothing.
+  const isSpecific = parseSearchText(query.searchText).some(isSelective);
   return {
-    filters: hasWords ? await suggestFilters(db, query) : [],
-    academies: hasWords ? await suggestAcademies(db, query) : [],
+    filters: isSpecific ? await suggestFilters(db, query) : [],
+    academies: isSpecific ? await suggestAcademies(db, query) : [],
     isSportsSchoolSearch: isSportsSchoolSearch(query.searchText),
   };
 }
