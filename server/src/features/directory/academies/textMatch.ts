@@ -64,7 +64,9 @@ export function selectTextScore(words: SearchWord[]): Sql {
 
   const scores = words.map(selectWordScore);
   if (words.length > 1) {
-    scores.push(sql`CASE WHEN ${matchPhrase(words)} OR ${matchPhrase(words.toReversed())} THEN 3 ELSE 0 END`);
+    scores.push(
+      sql`CASE WHEN ${matchPhrase(words)} OR ${matchPhrase(words.toReversed())} THEN 3 ELSE 0 END`,
+    );
   }
   return sql`(${join(scores, " + ")})`;
 }
