@@ -5,7 +5,7 @@ import { queryClient } from "../src/cache/queryClient";
 import { initializeTranslations } from "../src/locales/i18n";
 import { clearComparisonConflict } from "../src/state/comparisonConflict";
 import { restorePersistedStores } from "../src/state/createPersistedStore";
-import { closeDialog } from "../src/state/dialog";
+import { closeDialog, useDialogStore } from "../src/state/dialog";
 import { setSearchMapView } from "../src/state/searchMapView";
 import { setSession } from "../src/state/session";
 import { useSheetStore } from "../src/state/sheets";
@@ -29,6 +29,7 @@ beforeEach(async () => {
   queryClient.clear();
   setSession(null);
   closeDialog(false);
+  useDialogStore.setState(useDialogStore.getInitialState());
   useSheetStore.setState(useSheetStore.getInitialState());
   hideToast();
   clearComparisonConflict();

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { COLORS_BY_SCHEME } from "../constants/theme";
 import { useThemeScheme } from "../hooks/useColors";
 import { FakeCallHandler } from "./FakeCallHandler";
+import { updateDialogDeferral } from "./fullScreenListeners";
 import { accountScreens } from "./groups/account";
 import { attendanceScreens } from "./groups/attendance";
 import { communityScreens } from "./groups/community";
@@ -34,7 +35,12 @@ export function RootStack({ onReady }: { onReady: () => void }) {
   }
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={handleReady}
+      onStateChange={updateDialogDeferral}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         {accountScreens}

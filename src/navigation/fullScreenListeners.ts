@@ -1,7 +1,8 @@
 import { Keyboard } from "react-native";
-import { closeDialog } from "../state/dialog";
+import { closeDialog, useDialogStore } from "../state/dialog";
 import { guardCurrentTap } from "../state/doubleTapGuard";
 import { hideToast } from "../state/toast";
+import { navigationRef } from "./navigationRef";
 
 /** The navigation listeners of the alarm and the fake call, which nothing may cover. */
 export const fullScreenListeners = {
@@ -14,3 +15,9 @@ export const fullScreenListeners = {
   },
   beforeRemove: guardCurrentTap,
 };
+
+/** A dialog that opens during the alarm or a call, as after a slow request, waits until it ends. */
+export function updateDialogDeferral(): void {
+  const routeName = navigationRef.getCurrentRoute()?.name;
+  useDialogStore.setState({ isDeferred: routeName === "Alarm" || routeName === "IncomingCall" });
+}

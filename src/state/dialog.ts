@@ -15,7 +15,13 @@ export interface OpenDialog extends DialogOptions {
   resolve: (isConfirmed: boolean) => void;
 }
 
-export const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({ dialog: null }));
+interface DialogState {
+  dialog: OpenDialog | null;
+  /** While true, a dialog waits off screen. */
+  isDeferred: boolean;
+}
+
+export const useDialogStore = create<DialogState>(() => ({ dialog: null, isDeferred: false }));
 
 export function closeDialog(isConfirmed: boolean): void {
   // Opening and closing a dialog both put another control at the position of the tap.

@@ -10,7 +10,7 @@ import { Toast } from "./Toast";
 export function OverlayHost() {
   const sheetId = use(SheetIdContext);
   const isTopLayer = useSheetStore((state) => state.sheetIds.at(-1) === sheetId);
-  const dialog = useDialogStore((state) => state.dialog);
+  const dialog = useDialogStore((state) => (state.isDeferred ? null : state.dialog));
   const toast = useToastStore((state) => state.toast);
   if (!isTopLayer) return null;
 
