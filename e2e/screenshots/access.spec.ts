@@ -35,6 +35,6 @@ test("a signed-out child, for an invited guardian", async ({
   await server.callApi(student, "signOut", {});
   await app.launch({ user: guardian });
   await app.openScreen("ChildDetail", { childId: child.id });
-  await page.getByText(t("linking.guardians.primaryOnly")).scrollIntoViewIfNeeded();
+  await page.getByText(t("family.child.primaryGuardianOnly")).scrollIntoViewIfNeeded();
   await captureScreen("access-child-signed-out");
 });

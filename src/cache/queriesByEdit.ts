@@ -26,6 +26,7 @@ export const QUERIES_BY_EDIT: Record<QueuedOperationId, QueryName[]> = {
   updateRosterEntry: STUDENT_QUERIES,
   deleteRosterEntry: STUDENT_QUERIES,
   saveAssessment: GRADE_QUERIES,
+  updateAssessment: GRADE_QUERIES,
   deleteAssessment: GRADE_QUERIES,
   signOut: [],
 };

@@ -18,6 +18,7 @@ export type QueuedOperationId =
   | "saveFeeChange"
   | "signOut"
   | "updateAcademy"
+  | "updateAssessment"
   | "updateChild"
   | "updateEnrollment"
   | "updateInquiry"

@@ -1,16 +1,23 @@
 import { onlineManager } from "@tanstack/react-query";
-import { waitFor } from "@testing-library/react-native";
+import { renderHook, waitFor } from "@testing-library/react-native";
 import { cacheQuery, observeQuery, readStorageText } from "../../test/cachedQueries";
 import { refuseOperation, signInAs, testEnvironment } from "../../test/testEnvironment";
 import { getProfile } from "../api/account";
 import { NetworkError } from "../api/errors";
 import { queryClient } from "../cache/queryClient";
 import { createAccountKey, createDirectoryKey } from "../cache/queryKeys";
+import {
+  getStoredMemberships,
+  selectAcademy,
+  setStoredMemberships,
+  useSelectedMembership,
+} from "../state/memberships";
 import { appendEdit, useQueuedEditsStore } from "../state/queuedEdits";
 import { endSession, expireSession, setSession } from "../state/session";
 import { startAccessSync } from "./accessSync";
 
 const PRIVATE_TEXT = "Minjun scored 92";
+const MEMBERSHIPS = [{ academy: { id: "main" } }, { academy: { id: "branch" } }];
 
 async function signInWithCachedInbox(role = "parent") {
   const session = signInAs(role);
@@ -53,6 +60,15 @@ describe.each([
     await endAccess();
 
     await waitFor(() => expect(queryClient.getQueryData(queryKey)).toBeUndefined());
+  });
+
+  it("erases the stored memberships", async () => {
+    const { userId } = signInAs("director");
+    setStoredMemberships(userId, MEMBERSHIPS);
+
+    await endAccess();
+
+    expect(getStoredMemberships(userId)).toEqual([]);
   });
 
   it("keeps the directory's queries", async () => {
@@ -129,4 +145,14 @@ it("keeps only the edits that the server has not applied", async () => {
   await waitFor(() =>
     expect(useQueuedEditsStore.getState().edits).toMatchObject([{ id: "pending" }]),
   );
+});
+
+it("keeps the selected academy after a higher Access-Version", async () => {
+  setStoredMemberships(signInAs("director").userId, MEMBERSHIPS);
+  selectAcademy("branch");
+
+  await receiveAccessVersion(1);
+
+  const { result } = renderHook(() => useSelectedMembership(MEMBERSHIPS));
+  expect(result.current.academy.id).toBe("branch");
 });

@@ -2,7 +2,7 @@ import { eraseQueries, eraseUnusedQueries } from "../cache/eraseQueries";
 import { queryClient } from "../cache/queryClient";
 import { ACCOUNT_SCOPE } from "../cache/queryKeys";
 import { createPersistedStore } from "../state/createPersistedStore";
-import { clearStoredMemberships } from "../state/memberships";
+import { clearStoredMemberships, setStoredMemberships } from "../state/memberships";
 import { removeEdits } from "../state/queuedEdits";
 import { useSessionStore, type Session } from "../state/session";
 
@@ -29,16 +29,19 @@ export function startAccessSync(): () => void {
 function handleSignOut(userId: string): Promise<void> {
   queryClient.removeQueries({ queryKey: [ACCOUNT_SCOPE, userId] });
   cachedAccessStore.setState({ accessVersion: 0 });
+  clearStoredMemberships(userId);
   return eraseAccountData(userId, eraseUnusedQueries);
 }
 
 /** An adult's open forms keep their data under the sign-in screen, and leaving it signs out. */
 function handleExpiry({ userId, role }: Session): Promise<void> {
+  setStoredMemberships(userId, []);
   return eraseAccountData(userId, role === "student" ? eraseQueries : eraseUnusedQueries);
 }
 
 async function handleAccessVersion({ userId }: Session, accessVersion: number): Promise<void> {
   if (accessVersion === cachedAccessStore.getState().accessVersion) return;
+  setStoredMemberships(userId, []);
   await eraseAccountData(userId, eraseQueries);
   // Stored last, so that the next launch repeats an interrupted erasure.
   if (useSessionStore.getState().session?.userId === userId) {
@@ -49,7 +52,6 @@ async function handleAccessVersion({ userId }: Session, accessVersion: number): 
 /** Pending and refused edits stay, because they are the user's own input. */
 async function eraseAccountData(userId: string, eraseCache: typeof eraseQueries): Promise<void> {
   const startTime = Date.now();
-  clearStoredMemberships(userId);
   await eraseCache([ACCOUNT_SCOPE, userId]);
   removeEdits(
     (edit) => edit.userId === userId && edit.status === "applied" && edit.appliedAt <= startTime,

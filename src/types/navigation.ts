@@ -103,7 +103,10 @@ type InboxParamList = {
   GradeList: undefined;
   /** Edits `assessment`, or starts a new one from `subject` and `rosterEntryIds`. */
   GradeForm: {
+    /** The stored assessment. The edit holds what differs from it. */
     assessment?: Schemas["Assessment"];
+    /** The input of a refused edit. */
+    initialValues?: Schemas["Assessment"];
     refusedEditId?: string;
     subject?: Schemas["Subject"];
     rosterEntryIds?: string[];
@@ -126,8 +129,10 @@ type RosterParamList = {
     | {
         /** Omit this to add a student. */
         rosterEntryId?: string;
+        /** The stored fields of `rosterEntryId`. The edit holds what differs from them. */
+        savedValues?: RosterEntryValues;
         /** A refused new student keeps its `id`, because later edits refer to it. */
-        initialValues?: RosterEntryValues & { id?: string };
+        initialValues?: Partial<RosterEntryValues> & { id?: string };
         refusedEditId?: string;
       }
     | undefined;

@@ -1,6 +1,6 @@
 import type { RequestBody, Schemas } from "../api/types";
 
-export type RosterEntryValues = RequestBody<"updateRosterEntry">;
+export type RosterEntryValues = Required<RequestBody<"updateRosterEntry">>;
 
 /** The server's entry, with the queued edits applied. */
 export type RosterEntry = Schemas["RosterEntry"] & {

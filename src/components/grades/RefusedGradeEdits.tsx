@@ -1,17 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
-import { ASSESSMENT_OPERATION_IDS } from "../../utils/grades/edits";
+import type { Schemas } from "../../api/types";
+import { useStoredAssessments } from "../../hooks/api/useGrades";
+import { useRefusedEdits } from "../../hooks/api/useQueuedEdits";
+import { applyAssessmentChanges } from "../../utils/grades/changes";
+import { ASSESSMENT_OPERATION_IDS, type AssessmentEdit } from "../../utils/grades/edits";
 import { RefusedEdits } from "../edits/RefusedEdits";
+
+/** A deletion and an edit of a deleted assessment have no form to reopen. */
+function getFormParams(edit: AssessmentEdit, assessments: Schemas["Assessment"][]) {
+  const { assessmentId } = edit.input.path;
+  if (edit.operationId === "deleteAssessment") return undefined;
+  if (edit.operationId === "saveAssessment") {
+    return { initialValues: { ...edit.input.body, id: assessmentId } };
+  }
+  const assessment = assessments.find(({ id }) => id === assessmentId);
+  if (!assessment) return undefined;
+  return { assessment, initialValues: applyAssessmentChanges(assessment, edit.input.body) };
+}
 
 export function RefusedGradeEdits() {
   const navigation = useNavigation();
-  return (
-    <RefusedEdits
-      operationIds={ASSESSMENT_OPERATION_IDS}
-      getReopenAction={(edit) => {
-        if (edit.operationId !== "saveAssessment") return undefined;
-        const assessment = { ...edit.input.body, id: edit.input.path.assessmentId };
-        return () => navigation.navigate("GradeForm", { assessment, refusedEditId: edit.id });
-      }}
-    />
-  );
+  const assessments = useStoredAssessments(useRefusedEdits(ASSESSMENT_OPERATION_IDS));
+
+  function getReopenAction(edit: AssessmentEdit) {
+    const params = getFormParams(edit, assessments);
+    return (
+      params && (() => navigation.navigate("GradeForm", { ...params, refusedEditId: edit.id }))
+    );
+  }
+
+  return <RefusedEdits operationIds={ASSESSMENT_OPERATION_IDS} getReopenAction={getReopenAction} />;
 }

@@ -5,7 +5,6 @@ import { showDialog } from "../../state/dialog";
 import { useSession } from "../../state/session";
 import { Avatar } from "../ui/Avatar";
 import { Card } from "../ui/Card";
-import { Footnote } from "../ui/Footnote";
 import { ListRow } from "../ui/ListRow";
 import { Section } from "../ui/Section";
 import { Tag } from "../ui/Tag";
@@ -65,7 +64,6 @@ export function GuardianSection({ child, links }: ChildLinkProps) {
         ))}
         {isUserPrimary && <GuardianInviteRows child={child} links={links} />}
       </Card>
-      {!isUserPrimary && <Footnote>{t("linking.guardians.primaryOnly")}</Footnote>}
     </Section>
   );
 }

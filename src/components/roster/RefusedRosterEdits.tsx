@@ -1,17 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
+import { useRoster } from "../../hooks/api/useRoster";
 import type { RootStackParamList } from "../../types/navigation";
-import { ROSTER_OPERATION_IDS, type RosterEdit } from "../../utils/roster/edits";
+import type { RosterEntry } from "../../types/roster";
+import {
+  getRosterEntryValues,
+  ROSTER_OPERATION_IDS,
+  type RosterEdit,
+} from "../../utils/roster/edits";
 import { RefusedEdits } from "../edits/RefusedEdits";
 
-/** A deletion and a pasted list have no form to reopen. */
-function getFormParams(edit: RosterEdit): RootStackParamList["RosterEntryForm"] {
+/** A deletion, a pasted list and an edit of a deleted student have no form to reopen. */
+function getFormParams(
+  edit: RosterEdit,
+  entries: RosterEntry[],
+): RootStackParamList["RosterEntryForm"] {
   const refusedEditId = edit.id;
   if (edit.operationId === "updateRosterEntry") {
-    return {
-      rosterEntryId: edit.input.path.rosterEntryId,
-      initialValues: edit.input.body,
-      refusedEditId,
-    };
+    const { rosterEntryId } = edit.input.path;
+    const entry = entries.find(({ id }) => id === rosterEntryId);
+    if (!entry?.paymentDay) return undefined;
+    const savedValues = getRosterEntryValues({ ...entry, paymentDay: entry.paymentDay });
+    return { rosterEntryId, savedValues, initialValues: edit.input.body, refusedEditId };
   }
   if (edit.operationId === "addRosterEntries" && edit.input.body.entries.length === 1) {
     return { initialValues: edit.input.body.entries[0], refusedEditId };
@@ -21,9 +30,10 @@ function getFormParams(edit: RosterEdit): RootStackParamList["RosterEntryForm"] 
 
 export function RefusedRosterEdits() {
   const navigation = useNavigation();
+  const { roster } = useRoster();
 
   function getReopenAction(edit: RosterEdit) {
-    const params = getFormParams(edit);
+    const params = getFormParams(edit, roster?.entries ?? []);
     return params && (() => navigation.navigate("RosterEntryForm", params));
   }
 

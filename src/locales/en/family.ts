@@ -53,7 +53,8 @@ export const family: Translation<typeof ko.family> = {
     deleteTitle: "Delete {{name}}?",
     deleteMessage:
       "This deletes their fee history and unlinks their phone, guardians and academies. It can't be undone.",
-    primaryGuardianOnly: "Only the primary guardian can delete a child.",
+    primaryGuardianOnly:
+      "Only the primary guardian can invite or remove guardians, or delete a child.",
   },
   enrollment: {
     sectionTitle: "Academies",

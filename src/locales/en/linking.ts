@@ -89,7 +89,6 @@ export const linking: Translation<typeof ko.linking> = {
     title: "Guardians",
     primary: "Primary guardian",
     invited: "Guardian",
-    primaryOnly: "Only the primary guardian can invite or remove guardians.",
     me: "You",
     remove: "Remove",
     removeTitle: "Remove {{name}}?",

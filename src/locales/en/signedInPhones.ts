@@ -9,7 +9,7 @@ export const signedInPhones: Translation<typeof ko.signedInPhones> = {
   inUse: "In use",
   signedInOn: "Signed in {{date}}",
   lastUsed: "Last used {{age}}",
-  emptyTitle: "Only this phone is signed in",
+  emptyTitle: "No other phones",
   emptyMessage: "Any other phone you sign in on appears here.",
   note: "Sign out any phone that you lost or don't recognize.",
   signOutLabel: "Sign out {{name}}",

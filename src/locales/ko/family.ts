@@ -47,7 +47,7 @@ export const family = {
     deleteTitle: "{{name}} 정보를 삭제할까요?",
     deleteMessage:
       "학원비 기록이 모두 지워지고, 휴대폰·보호자·학원 연결도 끊어져요. 되돌릴 수 없어요.",
-    primaryGuardianOnly: "아이 삭제는 대표 보호자만 할 수 있어요.",
+    primaryGuardianOnly: "보호자 초대와 내보내기, 아이 삭제는 대표 보호자만 할 수 있어요.",
   },
   enrollment: {
     sectionTitle: "다니는 학원",

@@ -82,7 +82,6 @@ export const linking = {
     title: "보호자",
     primary: "대표 보호자",
     invited: "함께하는 보호자",
-    primaryOnly: "보호자 초대와 내보내기는 대표 보호자만 할 수 있어요.",
     me: "나",
     remove: "내보내기",
     removeTitle: "‘{{name}}’ 보호자를 내보낼까요?",

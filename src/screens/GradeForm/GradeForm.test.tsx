@@ -70,11 +70,15 @@ describe("an assessment whose highest score is in an unmounted row", () => {
     });
   });
 
-  it("saves the scores of unmounted rows", async () => {
+  it("sends only the score that was changed", async () => {
+    await typeText("Score for Student 0001", "90");
+
     await pressButton("Save");
 
-    await waitFor(() => expect(listRequests("saveAssessment")).toHaveLength(1));
-    expect(listRequests("saveAssessment")[0].body.grades).toHaveLength(100);
+    await waitFor(() => expect(listRequests("updateAssessment")).toHaveLength(1));
+    expect(listRequests("updateAssessment")[0].body).toEqual({
+      grades: [{ rosterEntryId: "entry-1", score: 90 }],
+    });
   });
 
   it("refuses a maximum below that score and names the student", async () => {
@@ -94,6 +98,6 @@ describe("an assessment whose highest score is in an unmounted row", () => {
 
     await pressButton("Save");
 
-    await waitFor(() => expect(listRequests("saveAssessment")).toHaveLength(1));
+    await waitFor(() => expect(listRequests("updateAssessment")).toHaveLength(1));
   });
 });

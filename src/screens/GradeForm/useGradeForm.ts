@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
@@ -9,6 +10,7 @@ import type { RootStackParamList } from "../../types/navigation";
 import { confirmDeletion } from "../../state/dialog";
 import type { Roster } from "../../types/roster";
 import { getSeoulDate } from "../../utils/dates";
+import { findAssessmentChanges } from "../../utils/grades/changes";
 import {
   convertRowsToGrades,
   createSavedRows,
@@ -21,8 +23,9 @@ type GradeFormParams = RootStackParamList["GradeForm"];
 
 function getInitialValues(
   { entries }: Roster,
-  { assessment, subject, rosterEntryIds = [] }: GradeFormParams,
+  { subject, rosterEntryIds = [], ...params }: GradeFormParams,
 ): GradeFormValues {
+  const assessment = params.initialValues ?? params.assessment;
   if (!assessment) {
     return {
       title: "",
@@ -50,19 +53,25 @@ export function useGradeForm(roster: Roster, params: GradeFormParams) {
     defaultValues: getInitialValues(roster, { ...params, subject: params.subject ?? onlySubject }),
     mode: "onChange",
   });
+  // A grade whose student the initial roster lacked has no row, and must not count as removed.
+  const [initialEntryIds] = useState(() => new Set(roster.entries.map(({ id }) => id)));
   const submitEdit = useSubmitEdit(form.formState.isDirty, params.refusedEditId);
 
   const saveAssessment = form.handleSubmit(({ title, subject, date, rows, ...values }) => {
     const max = parseScore(values.max);
     if (subject === null || max === null) return;
-    submitEdit({
-      operationId: "saveAssessment",
-      label: title,
-      input: {
-        path: { academyId, assessmentId: params.assessment?.id ?? randomUUID() },
-        body: { title: title.trim(), subject, date, max, grades: convertRowsToGrades(rows) },
-      },
-    });
+    const { assessment, initialValues } = params;
+    const path = { academyId, assessmentId: (assessment ?? initialValues)?.id ?? randomUUID() };
+    const body = { title: title.trim(), subject, date, max, grades: convertRowsToGrades(rows) };
+    if (assessment) {
+      const grades = assessment.grades.filter(({ rosterEntryId }) =>
+        initialEntryIds.has(rosterEntryId),
+      );
+      const changes = findAssessmentChanges({ ...assessment, grades }, body);
+      submitEdit({ operationId: "updateAssessment", label: title, input: { path, body: changes } });
+    } else {
+      submitEdit({ operationId: "saveAssessment", label: title, input: { path, body } });
+    }
   });
 
   async function confirmAndDelete({ id, title }: Schemas["Assessment"]) {

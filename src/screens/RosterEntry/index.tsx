@@ -61,7 +61,7 @@ export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntr
       onPress={() =>
         navigation.navigate("RosterEntryForm", {
           rosterEntryId,
-          initialValues: getRosterEntryValues({ ...entry, paymentDay }),
+          savedValues: getRosterEntryValues({ ...entry, paymentDay }),
         })
       }
     />

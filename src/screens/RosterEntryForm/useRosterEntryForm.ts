@@ -5,16 +5,18 @@ import { useSubmitEdit } from "../../hooks/useSubmitEdit";
 import type { RootStackParamList } from "../../types/navigation";
 import type { RosterEntryValues } from "../../types/roster";
 import { getSeoulDate } from "../../utils/dates";
+import { pickChangedFields } from "../../utils/pickChangedFields";
 import { createRosterEntryValues } from "../../utils/roster/edits";
 
 export function useRosterEntryForm({
   rosterEntryId,
+  savedValues,
   initialValues,
   refusedEditId,
 }: RootStackParamList["RosterEntryForm"] = {}) {
   const { id: academyId } = useCurrentAcademy();
   const { control, formState, handleSubmit } = useForm<RosterEntryValues>({
-    defaultValues: initialValues ?? createRosterEntryValues(getSeoulDate()),
+    defaultValues: { ...createRosterEntryValues(getSeoulDate()), ...savedValues, ...initialValues },
   });
   const submitEdit = useSubmitEdit(formState.isDirty, refusedEditId);
 
@@ -24,7 +26,10 @@ export function useRosterEntryForm({
     if (rosterEntryId) {
       submitEdit({
         operationId: "updateRosterEntry",
-        input: { path: { academyId, rosterEntryId }, body },
+        input: {
+          path: { academyId, rosterEntryId },
+          body: pickChangedFields(savedValues ?? {}, body),
+        },
         label,
       });
     } else {

@@ -29,5 +29,5 @@ it("removes another phone after its sign-out is confirmed", async () => {
   const dialog = within(await screen.findByLabelText("Sign out iPhone 16?"));
   await fireEventAsync.press(dialog.getByRole("button", { name: "Sign out" }));
 
-  expect(await screen.findByText("Only this phone is signed in")).toBeOnTheScreen();
+  expect(await screen.findByText("No other phones")).toBeOnTheScreen();
 });

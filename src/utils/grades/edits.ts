@@ -1,9 +1,14 @@
 import type { Schemas } from "../../api/types";
 import type { QueuedEdit } from "../../state/queuedEdits";
+import { applyAssessmentChanges } from "./changes";
 
-export const ASSESSMENT_OPERATION_IDS = ["saveAssessment", "deleteAssessment"] as const;
+export const ASSESSMENT_OPERATION_IDS = [
+  "saveAssessment",
+  "updateAssessment",
+  "deleteAssessment",
+] as const;
 
-type AssessmentEdit = QueuedEdit<(typeof ASSESSMENT_OPERATION_IDS)[number]>;
+export type AssessmentEdit = QueuedEdit<(typeof ASSESSMENT_OPERATION_IDS)[number]>;
 
 export type ListedAssessment = Schemas["Assessment"] & { hasPendingEdit?: boolean };
 
@@ -11,10 +16,16 @@ function applyEdit(assessments: ListedAssessment[], edit: AssessmentEdit): Liste
   const { assessmentId } = edit.input.path;
   const otherAssessments = assessments.filter(({ id }) => id !== assessmentId);
   if (edit.operationId === "deleteAssessment") return otherAssessments;
-  return [
-    { ...edit.input.body, id: assessmentId, hasPendingEdit: edit.status === "pending" },
-    ...otherAssessments,
-  ];
+
+  const hasPendingEdit = edit.status === "pending";
+  if (edit.operationId === "saveAssessment") {
+    return [{ ...edit.input.body, id: assessmentId, hasPendingEdit }, ...otherAssessments];
+  }
+  return assessments.map((assessment) =>
+    assessment.id === assessmentId
+      ? { ...applyAssessmentChanges(assessment, edit.input.body), hasPendingEdit }
+      : assessment,
+  );
 }
 
 /** Returns `assessments` with `edits` applied, newest first. */

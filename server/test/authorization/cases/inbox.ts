@@ -55,6 +55,7 @@ export default {
   deleteNotice: createStudentCase(),
   listAssessments: { allowed: MEMBERS },
   saveAssessment: createStudentCase(buildAssessmentInput),
+  updateAssessment: createStudentCase(() => ({ title: "기말 평가" })),
   deleteAssessment: createStudentCase(),
   listStudentGrades: createStudentCase(),
   listRecentScores: { allowed: ["parent"] },

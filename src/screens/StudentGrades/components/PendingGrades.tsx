@@ -2,6 +2,7 @@ import { PendingTag } from "../../../components/edits/PendingTag";
 import { ScoreBadge } from "../../../components/grades/ScoreBadge";
 import { Card } from "../../../components/ui/Card";
 import { ListRow } from "../../../components/ui/ListRow";
+import { useStoredAssessments } from "../../../hooks/api/useGrades";
 import { useQueuedEdits } from "../../../hooks/api/useQueuedEdits";
 import { formatDate } from "../../../utils/dates";
 import { applyAssessmentEdits, ASSESSMENT_OPERATION_IDS } from "../../../utils/grades/edits";
@@ -14,7 +15,8 @@ interface PendingGradesProps {
 /** The student's grades that wait in the edit queue. */
 export function PendingGrades({ rosterEntryId, dataUpdatedAt }: PendingGradesProps) {
   const edits = useQueuedEdits(ASSESSMENT_OPERATION_IDS, dataUpdatedAt);
-  return applyAssessmentEdits([], edits).map(({ id, title, date, max, grades, hasPendingEdit }) => {
+  const assessments = applyAssessmentEdits(useStoredAssessments(edits), edits);
+  return assessments.map(({ id, title, date, max, grades, hasPendingEdit }) => {
     const grade = grades.find((candidate) => candidate.rosterEntryId === rosterEntryId);
     if (!grade || !hasPendingEdit) return null;
     return (

@@ -1,4 +1,4 @@
-import sql, { empty } from "sql-template-tag";
+import sql, { empty, type Sql } from "sql-template-tag";
 import { z } from "zod";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { matchKeysBefore } from "../../../db/keyset.ts";
@@ -19,22 +19,39 @@ const sortKeySchema = z.tuple([dateSchema, idSchema]);
 const GRADE_TABLES = sql`grades JOIN roster_entries AS entry ON entry.id = grades.roster_entry_id`;
 
 /** An instructor gets the assessments of their students, with only those students' grades. */
+function selectAssessments(scope: AccountScope, condition: Sql): Sql {
+  const grades = sql`
+    SELECT roster_entry_id AS "rosterEntryId", score, comment
+    FROM ${GRADE_TABLES} WHERE assessment_id = assessments.id AND ${matchEntriesInScope(scope)}`;
+  return sql`
+    SELECT id, title, subject, date, max_score AS max, ${selectJsonArray(grades)} AS grades
+    FROM assessments
+    WHERE account_id = ${scope.accountId} AND ${condition}
+      ${scope.classIds ? sql`AND EXISTS (${grades})` : empty}`;
+}
+
+/** Serializes the writes of an assessment, including one that has no row yet. */
+export async function lockAssessment(db: Database, { assessmentId }: AssessmentKey) {
+  await executeStatement(
+    db,
+    sql`SELECT pg_advisory_xact_lock(hashtextextended(${assessmentId}, 0))`,
+  );
+}
+
+export function findAssessment(db: Database, key: AssessmentKey) {
+  return queryOptionalRow<Assessment>(db, selectAssessments(key, sql`id = ${key.assessmentId}`));
+}
+
 export async function listAssessments(
   db: Database,
   scope: AccountScope,
   { cursor, limit }: PageQuery,
 ) {
   const sortKey = decodeCursor(cursor, sortKeySchema);
-  const grades = sql`
-    SELECT roster_entry_id AS "rosterEntryId", score, comment
-    FROM ${GRADE_TABLES} WHERE assessment_id = assessments.id AND ${matchEntriesInScope(scope)}`;
   const rows = await queryRows<Assessment>(
     db,
     sql`
-      SELECT id, title, subject, date, max_score AS max, ${selectJsonArray(grades)} AS grades
-      FROM assessments
-      WHERE account_id = ${scope.accountId} AND ${matchKeysBefore(sql`date, id`, sortKey)}
-        ${scope.classIds ? sql`AND EXISTS (${grades})` : empty}
+      ${selectAssessments(scope, matchKeysBefore(sql`date, id`, sortKey))}
       ORDER BY date DESC, id DESC
       LIMIT ${limit + 1}`,
   );

@@ -12,8 +12,13 @@ import {
   MAX_STUDENT_GRADE_COUNT,
   TREND_SCORE_COUNT,
 } from "./gradeQueries.ts";
-import { assessmentInputSchema, assessmentSchema, gradeSchema } from "./schemas.ts";
-import { removeAssessment, saveAssessment } from "./service.ts";
+import {
+  assessmentChangesSchema,
+  assessmentInputSchema,
+  assessmentSchema,
+  gradeSchema,
+} from "./schemas.ts";
+import { editAssessment, removeAssessment, saveAssessment } from "./service.ts";
 
 const assessmentParamsSchema = academyParamsSchema.extend({ assessmentId: idSchema });
 const gradeListSchema = z.object({ items: z.array(gradeSchema).describe("Newest first.") });
@@ -41,6 +46,18 @@ export const gradeRoutes: Route[] = [
     body: assessmentInputSchema,
     handle: ({ actor, params, body }, context) =>
       saveAssessment(context, { ...actor, ...params }, body),
+  }),
+
+  defineRoute({
+    operationId: "updateAssessment",
+    summary: "Change fields of an assessment and of its grades",
+    method: "patch",
+    path: "/academies/{academyId}/assessments/{assessmentId}",
+    access: allowAcademyMember("manageGrades"),
+    params: assessmentParamsSchema,
+    body: assessmentChangesSchema,
+    handle: ({ actor, params, body }, context) =>
+      editAssessment(context, { ...actor, ...params }, body),
   }),
 
   defineRoute({

@@ -4,14 +4,21 @@ import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import type { DeliveredItem, Recipient } from "../inboxDelivery/queries.ts";
 import { deliverToInboxes, requireRecipients } from "../inboxDelivery/service.ts";
+import { applyAssessmentChanges } from "./applyAssessmentChanges.ts";
 import {
   deleteAssessment,
+  findAssessment,
   findSharedAssessment,
+  lockAssessment,
   replaceGrades,
   upsertAssessment,
   type AssessmentKey,
 } from "./assessmentQueries.ts";
-import type { AssessmentInput } from "./schemas.ts";
+import {
+  MAX_GRADES_PER_ASSESSMENT,
+  type AssessmentChanges,
+  type AssessmentInput,
+} from "./schemas.ts";
 
 /** The Academy Act's decree, article 11, allows only narrative results for preschool children. */
 function validateScores({ grades, max }: AssessmentInput, recipients: Recipient[]): void {
@@ -57,6 +64,7 @@ export async function saveAssessment(
   input: AssessmentInput,
 ): Promise<void> {
   const { db } = context;
+  await lockAssessment(db, key);
   const rosterEntryIds = input.grades.map((grade) => grade.rosterEntryId);
   validateScores(input, await requireRecipients(db, key, rosterEntryIds));
   const { grades, ...sharedFields } = input;
@@ -71,7 +79,30 @@ export async function saveAssessment(
   await deliverToInboxes(context, { kind: "grade", records, createPushText });
 }
 
+export async function editAssessment(
+  context: Context,
+  key: AssessmentKey,
+  changes: AssessmentChanges,
+): Promise<void> {
+  await lockAssessment(context.db, key);
+  const assessment = await findAssessment(context.db, key);
+  if (!assessment) {
+    throw new ApiError("notFound", `assessmentId ${key.assessmentId} is not in the member's scope`);
+  }
+  const { id, ...storedInput } = assessment;
+  const input = applyAssessmentChanges(storedInput, changes);
+  const gradeCount = input.grades.length;
+  if (gradeCount < 1 || gradeCount > MAX_GRADES_PER_ASSESSMENT) {
+    throw new ApiError(
+      "invalidInput",
+      `assessmentId ${id} must keep 1 to ${MAX_GRADES_PER_ASSESSMENT} grades, received ${gradeCount}`,
+    );
+  }
+  await saveAssessment(context, key, input);
+}
+
 export async function removeAssessment(db: Database, key: AssessmentKey): Promise<void> {
+  await lockAssessment(db, key);
   if (await findSharedAssessment(db, key)) throw createSharedAssessmentError(key);
   await deleteAssessment(db, key);
 }

@@ -54,7 +54,7 @@ it("records a fee change with the previous amount", async () => {
   const { client, entryPath, rosterEntry } = await createManagedStudent();
 
   await client
-    .put(entryPath)
+    .patch(entryPath)
     .send({ ...rosterEntry, amountKRW: 320_000 })
     .expect(204);
 
@@ -67,7 +67,7 @@ it("records no fee change for a new name", async () => {
   const { client, entryPath, rosterEntry } = await createManagedStudent();
 
   await client
-    .put(entryPath)
+    .patch(entryPath)
     .send({ ...rosterEntry, name: "김민서" })
     .expect(204);
 

@@ -81,7 +81,11 @@ export function insertRosterEntries(
   );
 }
 
-export async function updateRosterEntry(db: Database, accountId: string, entry: RosterEntryEdit) {
+export async function updateRosterEntry(
+  db: Database,
+  accountId: string,
+  entry: Omit<RosterEntryEdit, "classIds">,
+) {
   await executeStatement(
     db,
     sql`
@@ -96,7 +100,7 @@ export async function updateRosterEntry(db: Database, accountId: string, entry: 
 export async function replaceRosterClasses(
   db: Database,
   accountId: string,
-  entries: RosterEntryEdit[],
+  entries: Pick<RosterEntryEdit, "id" | "classIds">[],
 ) {
   const rosterEntryIds = entries.map(({ id }) => id);
   await executeStatement(

@@ -124,7 +124,7 @@ it("replaces a student's classes on an edit", async () => {
 
   await api
     .as(owner.director)
-    .put(`/academies/${owner.academy.id}/roster/${id}`)
+    .patch(`/academies/${owner.academy.id}/roster/${id}`)
     .send(buildEntry({ classIds }));
 
   expect(await listEntries(owner)).toMatchObject([{ id, classIds }]);

@@ -4,7 +4,7 @@ import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
 import {
   newRosterEntriesSchema,
-  rosterEntryBodySchema,
+  rosterEntryChangesSchema,
   rosterEntryDetailSchema,
   rosterSchema,
 } from "./schemas.ts";
@@ -51,11 +51,11 @@ export const rosterRoutes: Route[] = [
   defineRoute({
     operationId: "updateRosterEntry",
     summary: "Edit a student's details, status, classes and fee",
-    method: "put",
+    method: "patch",
     path: "/academies/{academyId}/roster/{rosterEntryId}",
     access: allowAcademyMember("manageRoster"),
     params: rosterEntryParamsSchema,
-    body: rosterEntryBodySchema,
+    body: rosterEntryChangesSchema,
     handle: ({ actor, params, body }, context) =>
       editRosterEntry(context, actor, { ...body, id: params.rosterEntryId }),
   }),

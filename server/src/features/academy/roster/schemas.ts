@@ -12,7 +12,7 @@ import { invoiceSchema } from "../payments/schemas.ts";
 import { MAX_ENTRIES_PER_REQUEST } from "../rosterEntries/limits.ts";
 import { rosterStatusSchema } from "../rosterEntries/schemas.ts";
 
-export const rosterEntryBodySchema = z.object({
+const rosterEntryBodySchema = z.object({
   name: createTextSchema(40),
   grade: childGradeSchema.nullable(),
   status: rosterStatusSchema,
@@ -21,6 +21,9 @@ export const rosterEntryBodySchema = z.object({
   amountKRW: feeOrZeroSchema.nullable(),
   classIds: z.array(idSchema).max(20).describe("An id that the academy does not have is ignored."),
 });
+
+export const rosterEntryChangesSchema = rosterEntryBodySchema.partial();
+export type RosterEntryChanges = z.output<typeof rosterEntryChangesSchema>;
 
 const rosterEntryEditSchema = rosterEntryBodySchema.extend({ id: idSchema });
 export type RosterEntryEdit = z.output<typeof rosterEntryEditSchema>;

@@ -11,6 +11,7 @@ import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 import type { LockedEntry } from "../rosterEntries/queries.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
+import { notifyLinkedFamily } from "../rosterLinks/notifyLinkedFamily.ts";
 import { unlinkAsMember } from "../rosterLinks/unlinkService.ts";
 import {
   deleteRosterEntry,
@@ -21,7 +22,7 @@ import {
   replaceRosterClasses,
   updateRosterEntry,
 } from "./queries.ts";
-import type { NewRosterEntry, Roster, RosterEntryEdit } from "./schemas.ts";
+import type { NewRosterEntry, Roster, RosterEntryChanges, RosterEntryEdit } from "./schemas.ts";
 
 const HIDDEN_BILLING_FIELDS = {
   paymentDay: null,
@@ -108,15 +109,21 @@ export async function addRosterEntries(
 export async function editRosterEntry(
   context: Context,
   member: AcademyMember,
-  entry: RosterEntryEdit,
+  { id, classIds, ...changes }: RosterEntryChanges & { id: string },
 ) {
   const { db, clock } = context;
-  const storedEntry = await lockRosterEntry(db, { ...member, rosterEntryId: entry.id });
+  const storedEntry = await lockRosterEntry(db, { ...member, rosterEntryId: id });
+  const entry = { ...storedEntry, ...changes };
   const currentMonth = formatSeoulMonth(clock.now());
-  await storeInvoices(db, [entry.id], currentMonth);
+  await storeInvoices(db, [id], currentMonth);
   await updateRosterEntry(db, member.accountId, entry);
-  await replaceRosterClasses(db, member.accountId, [entry]);
-  if (entry.status === "active") await restartInvoices(db, entry.id, currentMonth);
+  if (classIds) await replaceRosterClasses(db, member.accountId, [{ id, classIds }]);
+  if (entry.status === "active") await restartInvoices(db, id, currentMonth);
+
+  const { childId, status } = entry;
+  if (childId && status !== storedEntry.status) {
+    await notifyLinkedFamily(context, { childId, academyId: member.academyId }, status);
+  }
 
   const previous = getFeeFields(storedEntry);
   const event = buildFeeEvent("feeChanged", member, entry);

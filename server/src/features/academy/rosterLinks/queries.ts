@@ -8,6 +8,7 @@ import {
   type Database,
 } from "../../../db/query.ts";
 import { formatSeoulMonth } from "../../../time/seoulTime.ts";
+import type { AcademyLink } from "../../family/accessChanges/academyChanges.ts";
 import type { NotificationKind } from "../../notifications/kinds.ts";
 import {
   IS_VISIBLE_TO_FAMILY,
@@ -36,9 +37,18 @@ export interface RosterLinkKey {
 
 interface RemovedLink {
   academyId: string;
-  academyName: string;
   studentName: string;
   accountId: string;
+}
+
+export function getAcademyLink(db: Database, childId: string, academyId: string) {
+  return queryRow<AcademyLink>(
+    db,
+    sql`
+      SELECT id AS "childId", name AS "childName",
+        (SELECT name FROM academies WHERE id = ${academyId}) AS "academyName"
+      FROM children WHERE id = ${childId}`,
+  );
 }
 
 export function listRosterLinks(db: Database, childIds: string[], now: Date) {
@@ -121,8 +131,7 @@ export async function endRosterLink(
         UPDATE roster_links SET unlinked_at = ${now} FROM entry
         WHERE roster_entry_id = entry.id AND child_id = ${childId} AND unlinked_at IS NULL
       )
-      SELECT academy.id AS "academyId", academy.name AS "academyName", entry.name AS "studentName",
-        account.id AS "accountId"
+      SELECT academy.id AS "academyId", entry.name AS "studentName", account.id AS "accountId"
       FROM entry
       ${JOIN_ENTRY_ACADEMY}`,
   );

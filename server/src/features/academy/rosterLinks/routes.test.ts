@@ -139,9 +139,9 @@ describe("a roster invite", () => {
 });
 
 describe.each([
-  ["director", unlinkAsDirector, "parent"],
-  ["parent", unlinkAsParent, "director"],
-])("an unlink by the %s", (_role, unlinkFamily, otherRole) => {
+  ["director", unlinkAsDirector, "parent", "familyLinkChange"],
+  ["parent", unlinkAsParent, "director", "rosterLinkChange"],
+])("an unlink by the %s", (_role, unlinkFamily, otherRole, expectedKind) => {
   it("removes the entry from the family's list", async () => {
     const family = await createRosterFamily(api);
 
@@ -176,7 +176,7 @@ describe.each([
 
     await unlinkFamily(family);
 
-    expect(await listNotificationKinds(family[otherRole])).toEqual(["rosterLinkChange"]);
+    expect(await listNotificationKinds(family[otherRole])).toEqual([expectedKind]);
   });
 });
 

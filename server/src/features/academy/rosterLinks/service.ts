@@ -10,6 +10,7 @@ import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { getReadableFrom, isFamilyChange } from "./familyRules.ts";
 import { deleteInviteCode, findInvite, replaceInviteCode } from "./inviteQueries.ts";
+import { notifyLinkedFamily } from "./notifyLinkedFamily.ts";
 import { getLinkHistory, insertRosterLink } from "./queries.ts";
 import type { RosterInvite } from "./schemas.ts";
 
@@ -91,6 +92,7 @@ async function linkChild(
     { userId },
     { action: "familyLinked", accountId, subjectId: rosterEntryId, subjectName: studentName },
   );
+  await notifyLinkedFamily(context, { childId, academyId }, "linked");
   await enqueueNotification(context, {
     kind: "rosterLinkChange",
     recipients: "members",

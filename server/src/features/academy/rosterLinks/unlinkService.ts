@@ -4,6 +4,7 @@ import type { AuditActor } from "../../identity/audit/events.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
+import { notifyLinkedFamily } from "./notifyLinkedFamily.ts";
 import { endRosterLink, listChildLinkKeys, type RosterLinkKey } from "./queries.ts";
 
 async function unlinkChild(context: Context, actor: AuditActor, key: RosterLinkKey) {
@@ -15,6 +16,11 @@ async function unlinkChild(context: Context, actor: AuditActor, key: RosterLinkK
     subjectId: key.rosterEntryId,
     subjectName: link.studentName,
   });
+  await notifyLinkedFamily(
+    context,
+    { childId: key.childId, academyId: link.academyId },
+    "unlinked",
+  );
   return link;
 }
 
@@ -24,19 +30,7 @@ export async function unlinkAsMember(
   rosterEntryId: string,
 ): Promise<void> {
   const { childId } = await lockRosterEntry(context.db, { ...member, rosterEntryId });
-  const link = childId && (await unlinkChild(context, member, { rosterEntryId, childId }));
-  if (!link) return;
-
-  await enqueueNotification(context, {
-    kind: "rosterLinkChange",
-    recipients: "guardians",
-    childId,
-    title: { ko: "학원 연결이 해제됐어요", en: "Academy unlinked" },
-    body: {
-      ko: `${link.academyName}에서 연결을 해제했어요. 이 학원의 등·하원 알림과 소식은 더 오지 않아요.`,
-      en: `${link.academyName} removed the link. You will no longer get its attendance alerts or news.`,
-    },
-  });
+  if (childId) await unlinkChild(context, member, { rosterEntryId, childId });
 }
 
 export async function unlinkAsGuardian(
