@@ -43,6 +43,7 @@ test("a student's alarm", async ({ app, page, server, t, captureScreen }) => {
     .last()
     .click();
   await expect(page.getByText(t("alarm.safeDialog.title"))).toBeHidden();
+  await page.getByRole("button", { name: t("alarm.safe") }).hover();
   await captureScreen("alarm-stop-pending");
 });
 

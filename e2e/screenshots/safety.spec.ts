@@ -65,7 +65,12 @@ test("live map", async ({ app, page, server, t, captureScreen }) => {
   await new MapDriver(page).frameElement.dispatchEvent("error", { bubbles: false });
   await captureScreen("safety-map-failed");
 
-  await server.callApi(student, "sendAlarmAlert", { body: { hasLocationAccess: true } });
+  await app.pressButton(t("common.tryAgain"));
+  await new MapDriver(page).waitForTiles();
+  const alarmId = crypto.randomUUID();
+  await server.callApi(student, "sendAlarmAlert", {
+    body: { id: alarmId, hasLocationAccess: true },
+  });
   await page.route("**/children/*/location", async (route) => {
     const location = await server.callApi(parent, "getChildLocation", {
       path: { childId: child.id },
@@ -81,6 +86,7 @@ test("live map", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("safety-map-offline");
   await page.unrouteAll({ behavior: "wait" });
 
+  await server.callApi(student, "stopAlarm", { path: { alarmId }, body: { isSafe: true } });
   await server.callApi(student, "endLocationShare", { path });
   await app.simulateDevice({ isOffline: false });
   await expect(page.getByText(t("safety.liveMap.ended.message"))).toBeVisible();

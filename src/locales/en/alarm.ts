@@ -52,7 +52,7 @@ export const alarm: Translation<typeof ko.alarm> = {
   },
   childPhone: {
     label: "Child's phone (optional)",
-    add: "Add their number",
+    add: "Add number",
     hint: "Lets you call at once if they sound the alarm.",
   },
   guardian: {

@@ -64,7 +64,7 @@ it("calls 112 before any response has arrived", async () => {
 it("offers to add a missing phone number", async () => {
   await renderChildAlarm({ phone: null });
 
-  expect(await screen.findByText("Add their number")).toBeOnTheScreen();
+  expect(await screen.findByText("Add number")).toBeOnTheScreen();
 });
 
 it("marks the alarm as opened", async () => {
