@@ -1,6 +1,8 @@
 import { appendToGroup } from "../../collections.ts";
 import type { Row } from "../files/columns.ts";
 import { SkippedRow, type RowReader } from "../files/readRows.ts";
+import { OFFICE_CODES } from "../parsers/provinces.ts";
+import { removeNumberFormat } from "../parsers/values.ts";
 import { getLaterDate, UNKNOWN_DATE, type ImportDates } from "../sourceDate.ts";
 import {
   parseDirectoryRow,
@@ -16,7 +18,7 @@ interface Source {
 /** Holds the rows of a directory import until every source has been read without an error. */
 export class DirectoryInput {
   private readonly sources: Source[] = [];
-  /** The key is "" for rows with no office code. */
+  /** The key is "" for rows with no valid office code. */
   private readonly skippedNumbersByOffice = new Map<string, string[]>();
 
   /**
@@ -61,7 +63,8 @@ export class DirectoryInput {
   private parseRow(row: Row, dates: ImportDates): DirectoryRecord | SkippedRow {
     const record = parseDirectoryRow(row, dates);
     if (record instanceof SkippedRow && row.registrationNumber) {
-      appendToGroup(this.skippedNumbersByOffice, row.officeCode ?? "", row.registrationNumber);
+      const officeCode = OFFICE_CODES.find((code) => code === row.officeCode) ?? "";
+      appendToGroup(this.skippedNumbersByOffice, officeCode, removeNumberFormat(row.registrationNumber));
     }
     return record;
   }

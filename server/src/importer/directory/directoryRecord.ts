@@ -2,6 +2,7 @@ import type { Column, Row } from "../files/columns.ts";
 import { SkippedRow } from "../files/readRows.ts";
 import { parseAddress } from "../parsers/address.ts";
 import { findOfficeCode, OFFICE_CODES } from "../parsers/provinces.ts";
+import { removeNumberFormat } from "../parsers/values.ts";
 import { parseRowDate, type ImportDates } from "../sourceDate.ts";
 
 /** The columns that are stored. Any other column, such as a founder's name, is never read. */
@@ -70,8 +71,7 @@ export function getFieldDate(record: DirectoryRecord, field: RecordField): strin
 
 export function parseDirectoryRow(row: Row, dates: ImportDates): DirectoryRecord | SkippedRow {
   const { name = "" } = row;
-  // A spreadsheet may have formatted the identifier as a number: 3,000,012,345 or 1002.0.
-  const registrationNumber = (row.registrationNumber ?? "").replaceAll(/,|\.0+$/g, "");
+  const registrationNumber = removeNumberFormat(row.registrationNumber);
   if (!/^\d{1,20}$/.test(registrationNumber)) return new SkippedRow("학원지정번호 is not a number");
   if (name === "") return new SkippedRow("학원명 is blank");
   if (TEST_RECORD_PATTERN.test(name)) return new SkippedRow("test record");

@@ -29,6 +29,8 @@ describe("findAcademySubjects", () => {
   it.each([
     [{ name: "하오차이나어학원", category: "실용외국어(유아/초·중·고)" }, ["foreignLanguage"]],
     [{ name: "예일어학원" }, ["english"]],
+    [{ name: "바른수학캠브리지어학원" }, ["english", "math"]],
+    [{ name: "눈높이러닝센터배움논술학원" }, ["korean", "english", "math"]],
     [{ name: "작은숲학원", realm: "국제화" }, ["english"]],
     [{ name: "생각하는황소배움학원", category: "보습" }, ["math"]],
     [{ name: "윤선생수학교습소", category: "보습" }, ["math"]],

@@ -1,17 +1,23 @@
 import type { Subject } from "../../domain/enums.ts";
 import { findAcademyCategory, type AcademyDescription } from "./academyCategory.ts";
-import { findSubjects, SCHOOL_SUBJECTS } from "./subjects.ts";
+import { findSubjects, mergeSubjects, SCHOOL_SUBJECTS } from "./subjects.ts";
 
+const LANGUAGE_SUBJECTS: Subject[] = ["korean", "english", "foreignLanguage"];
 // The lookbehind excludes loanwords that end in 어: 스터디케어학원, 주니어학원, 헤어학원.
 const LANGUAGE_SCHOOL_NAME_PATTERN = /외국어|(?<![케헤웨퀘코디리니]|탑티|[론런]티|프리미|언)어학/;
 const LANGUAGE_SCHOOL_CLASS_PATTERN = /외국어|어학|국제/;
 const OTHER_LANGUAGE_PATTERN =
   /중국|차이[나니]|하오|일본|재팬|니혼|프랑스|독일|스페인|베트남|한중어학/;
 
+/** Chains that teach these subjects, whichever of them a branch's name states. */
+const MULTI_SUBJECT_CHAINS: [RegExp, Subject[]][] = [
+  [/엠베스트|스마트올|전과목/, SCHOOL_SUBJECTS],
+  [/눈높이러닝|대교하이캠퍼스|씽크빅|재능스스로/, ["korean", "english", "math"]],
+];
+
 /** Chains and words that imply a subject, in a name that states none. The first match applies. */
 const NAME_HINTS: [RegExp, Subject[]][] = [
-  [/엠베스트|스마트올|푸르넷|전과목/, SCHOOL_SUBJECTS],
-  [/눈높이러닝|대교하이캠퍼스|씽크빅|재능스스로/, ["korean", "english", "math"]],
+  [/푸르넷/, SCHOOL_SUBJECTS],
   [/아소비|기탄사고력/, ["korean", "math"]],
   [/와이즈만/, ["math", "science"]],
   [/기파랑|문해원|리드인|책나무|책통클럽|솔루니|지혜의숲|국풍2000|리딩오션|논술화랑/, ["korean"]],
@@ -33,11 +39,19 @@ function findHintedSubjects(name: string, hints: [RegExp, Subject[]][]): Subject
 }
 
 /** A language school that names no language teaches English. */
-function findLanguageSchoolSubjects(name: string, classification: string): Subject[] {
-  const isLanguageSchool =
-    LANGUAGE_SCHOOL_NAME_PATTERN.test(name) || LANGUAGE_SCHOOL_CLASS_PATTERN.test(classification);
-  if (!isLanguageSchool) return [];
+function inferLanguage(name: string): Subject[] {
   return OTHER_LANGUAGE_PATTERN.test(name) ? ["foreignLanguage"] : ["english"];
+}
+
+function findNameSubjects(name: string): Subject[] {
+  const subjects = findSubjects(name);
+  // 국어학원 and 중국어학원 also contain 어학원.
+  const hasLanguage = subjects.some((subject) => LANGUAGE_SUBJECTS.includes(subject));
+  return mergeSubjects(
+    subjects,
+    findHintedSubjects(name, MULTI_SUBJECT_CHAINS),
+    !hasLanguage && LANGUAGE_SCHOOL_NAME_PATTERN.test(name) ? inferLanguage(name) : [],
+  );
 }
 
 /** Returns an empty array for a cram school whose name does not say what it teaches. */
@@ -49,8 +63,8 @@ export function findAcademySubjects(description: AcademyDescription): Subject[] 
   const classification = category || realm;
   // The category is one registered course among several, so a name that states a subject wins.
   const subjects = [
-    findSubjects(name),
-    findLanguageSchoolSubjects(name, classification),
+    findNameSubjects(name),
+    LANGUAGE_SCHOOL_CLASS_PATTERN.test(classification) ? inferLanguage(name) : [],
     findSubjects(category),
     findHintedSubjects(name, classification.startsWith("예능") ? ARTS_NAME_HINTS : NAME_HINTS),
   ].find((candidates) => candidates.length > 0);

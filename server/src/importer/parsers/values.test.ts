@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { parseCapacity, parseDate, parsePhone, parsePosition, parseWholeNumber } from "./values.ts";
+import { parseCapacity, parseDate, parsePhone, parsePosition, parseWholeNumber, removeNumberFormat } from "./values.ts";
 
 describe("parseWholeNumber", () => {
   it("reads any amount that is formatted with separators and a unit", () => {
@@ -44,5 +44,11 @@ describe("parseCapacity", () => {
 describe("parsePosition", () => {
   it("rejects swapped coordinates", () => {
     expect(parsePosition("127.06", "37.5")).toBeNull();
+  });
+});
+
+describe("removeNumberFormat", () => {
+  it.each(["1,168,010,600", "1 168 010 600", "1168010600.0"])("reads %s as digits", (text) => {
+    expect(removeNumberFormat(text)).toBe("1168010600");
   });
 });

@@ -19,10 +19,15 @@ export function parseWholeNumber(text = ""): number | null {
   return digits === undefined ? null : Number(digits.replaceAll(/\D/g, ""));
 }
 
+/** Undoes a spreadsheet's number format on an identifier or a date: 3,000,012,345 or 1002.0. */
+export function removeNumberFormat(text = ""): string {
+  return text.replaceAll(/(?<=\d)[, ](?=\d{3}(?!\d))|\.0+$/g, "");
+}
+
 /** Parses a year-first date, such as 20261214 or "2026. 12. 14.", into YYYY-MM-DD. */
 export function parseDate(text = ""): string | null {
   const match =
-    /^((?:19|20)\d\d)(\d\d)(\d\d)/.exec(text) ??
+    /^((?:19|20)\d\d)(\d\d)(\d\d)/.exec(removeNumberFormat(text)) ??
     /^((?:19|20)\d\d)[-./년] ?(\d\d?)[-./월] ?(\d\d?)/.exec(text);
   if (!match) return null;
   const [, year = "", month = "", day = ""] = match;

@@ -3,7 +3,7 @@ import { readFileRows, SkippedRow, type RowReader } from "../files/readRows.ts";
 import { ImportReport } from "../ImportReport.ts";
 import { publishProvince } from "../listings/publishListings.ts";
 import { findProvinceByName, PROVINCES } from "../parsers/provinces.ts";
-import { parsePosition } from "../parsers/values.ts";
+import { parsePosition, removeNumberFormat } from "../parsers/values.ts";
 import { runImportTransaction, type ImportContext } from "../runImport.ts";
 import { abolishRegions, upsertRegions, type Region } from "./queries.ts";
 
@@ -12,7 +12,8 @@ interface RegionRow extends Region {
 }
 
 function parseRegionRow(row: Row): RegionRow | SkippedRow {
-  const { regionCode: code = "", regionName = "" } = row;
+  const { regionName = "" } = row;
+  const code = removeNumberFormat(row.regionCode);
   if (!/^\d{10}$/.test(code)) return new SkippedRow("법정동코드 is not 10 digits");
   // The digits are province (2), district (3), dong (3) and village (2).
   if (code.endsWith("00000") || !code.endsWith("00")) {

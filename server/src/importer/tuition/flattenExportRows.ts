@@ -1,5 +1,6 @@
 import { convertCellToText, hasText } from "../../spreadsheets/cellText.ts";
 import type { Sheet } from "../../spreadsheets/readSheets.ts";
+import { findColumnIndexes } from "../files/columns.ts";
 import { SkippedRow } from "../files/readRows.ts";
 
 const COURSE_ROW_COUNT = 3;
@@ -31,6 +32,7 @@ function joinRows(group: unknown[][], columnCount: number): unknown[] | SkippedR
  */
 export async function* flattenExportRows(rows: Sheet["rows"]) {
   let header: unknown[] | undefined;
+  let serialIndex = 0;
   let group: unknown[][] = [];
 
   function* flushGroup() {
@@ -44,13 +46,16 @@ export async function* flattenExportRows(rows: Sheet["rows"]) {
   }
 
   /** The serial number's cell is merged over its group, so the later rows omit or repeat it. */
-  function isGroupStart(cells: unknown[], serialIndex: number): boolean {
+  function isGroupStart(cells: unknown[]): boolean {
     return hasText(cells[serialIndex]) && cells[serialIndex] !== group[0]?.[serialIndex];
   }
 
   for await (const cells of rows) {
-    if (header && isGroupStart(cells, header.findIndex(hasText))) yield* flushGroup();
-    if (!header && isExportHeader(cells)) header = cells;
+    if (header && isGroupStart(cells)) yield* flushGroup();
+    if (!header && isExportHeader(cells)) {
+ header = cells;
+ serialIndex = findColumnIndexes(cells).get("serialNumber") ?? 0;
+}
 
     if (header) group.push(cells);
     else yield cells;
