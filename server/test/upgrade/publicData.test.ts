@@ -21,3 +21,26 @@ describe("public data of release 1.1.0", () => {
     ]);
   });
 });
+
+describe("an owner's irregular course of release 1.1.0", () => {
+  it.each([
+    ["초등 수학 정규반 (보강 포함)", true],
+    ["겨울 특강 (보강 포함)", false],
+    ["초등 수학", false],
+  ])("named %s has is_regular %s", async (courseName, expected) => {
+    const database = await createEmptyReleaseDatabase("1.1.0");
+    await database.db.query(
+      `WITH academy AS (
+         INSERT INTO academies (name, type, sido, sigungu, address, course_source, updated_at)
+         VALUES ('바른수학학원', 'academy', '서울특별시', '강남구', '', 'owner', now()) RETURNING id)
+       INSERT INTO courses (academy_id, sort_index, name, monthly_fee_krw, is_regular)
+       SELECT id, 0, $1, 200000, false FROM academy`,
+      [courseName],
+    );
+
+    const { db } = await upgradeDatabase(database);
+
+    const { rows } = await db.query("SELECT is_regular FROM courses");
+    expect(rows).toEqual([{ is_regular: expected }]);
+  });
+});

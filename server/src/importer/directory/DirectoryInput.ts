@@ -64,7 +64,11 @@ export class DirectoryInput {
     const record = parseDirectoryRow(row, dates);
     if (record instanceof SkippedRow && row.registrationNumber) {
       const officeCode = OFFICE_CODES.find((code) => code === row.officeCode) ?? "";
-      appendToGroup(this.skippedNumbersByOffice, officeCode, removeNumberFormat(row.registrationNumber));
+      appendToGroup(
+        this.skippedNumbersByOffice,
+        officeCode,
+        removeNumberFormat(row.registrationNumber),
+      );
     }
     return record;
   }

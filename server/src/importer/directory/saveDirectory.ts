@@ -14,6 +14,7 @@ import {
   listDirectoryRecords,
   upsertDirectoryRecords,
 } from "./queries.ts";
+import { reportOmittedAccounts } from "./reportOmittedAccounts.ts";
 
 export interface RefreshOptions {
   /** The input lists every open academy of each office that it mentions. */
@@ -62,11 +63,12 @@ function findRecordsToClose(
 
 /** Returns all of the office's records as they are after the refresh. */
 async function saveOfficeRecords(
-  { db, report }: ImportTransaction,
+  transaction: ImportTransaction,
   officeCode: string,
   input: DirectoryInput,
   options: RefreshOptions,
 ): Promise<DirectoryRecord[]> {
+  const { db, report } = transaction;
   const storedRecords = await listDirectoryRecords(db, [officeCode]);
   if (!input.hasRecords(officeCode)) return storedRecords;
 
@@ -83,6 +85,8 @@ async function saveOfficeRecords(
     const refreshDate = incomingRecords.map((record) => record.lastListedDate).reduce(getLaterDate);
     const refresh = { ...options, officeCode, refreshDate, omittedRecords };
     recordsToClose = new Set(findRecordsToClose(refresh, storedRecords, report));
+    const closedRecords = omittedRecords.filter((record) => record.isClosed);
+    await reportOmittedAccounts(transaction, [...recordsToClose], closedRecords);
     await advanceRefreshDate(db, officeCode, refreshDate);
   }
 

@@ -22,7 +22,8 @@ export const syncDirectoryJob = defineJob({
         settings.DATABASE_URL,
         (pool) => syncDirectory({ pool, clock, showProgress }, neis),
       );
-      logger.info({ rowCount, academies, warnings }, "directory synchronized");
+      logger.info({ rowCount, academies }, "directory synchronized");
+      for (const warning of warnings) logger.warn(warning);
     } catch (error) {
       // A retry cannot fix a refused key or a mass closure, and would use up the daily quota.
       const isPermanent =

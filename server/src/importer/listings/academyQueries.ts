@@ -82,6 +82,17 @@ export function listStoredAcademies(db: Database, sourceIds: string[]) {
   );
 }
 
+export function listOpenAccounts(db: Database, sourceIds: string[]) {
+  return queryRows<{ accountId: string; academyId: string; academyName: string; sourceId: string }>(
+    db,
+    sql`SELECT account.id AS "accountId", academy.id AS "academyId", academy.name AS "academyName",
+               academy.source_id AS "sourceId"
+        FROM academy_accounts AS account
+        JOIN academies AS academy ON academy.id = account.academy_id
+        WHERE account.closed_at IS NULL AND academy.source_id = ANY(${sourceIds})`,
+  );
+}
+
 export function createAcademyInsert(academies: IncomingAcademy[], updatedAt: Date): Sql {
   return sql`
     INSERT INTO academies (id, source_id, registration_number, updated_at, ${COLUMN_NAMES})

@@ -12,6 +12,14 @@ import { buildNeisCourses, buildOfficeCourses, type CourseDefaults } from "./bui
 import type { Course, Listing, PublicAcademy } from "./listing.ts";
 import type { LocatedRecord } from "./locateRecords.ts";
 
+interface ListingInputs {
+  schedule: TuitionSchedule | undefined;
+  position: Position | undefined;
+  /** A refresh omitted the academy, but it has an open account. */
+  isKeptOpen: boolean;
+  today: string;
+}
+
 interface SourcedCourses extends Pick<PublicAcademy, "courseSource" | "courseSourceDate"> {
   courses: Course[];
 }
@@ -50,9 +58,7 @@ function hasIncidentalAdultBand(grades: GradeBand[], courses: Course[]): boolean
 /** Combines what the public sources say about one academy. */
 export function buildListing(
   { record, address, addressText, region }: LocatedRecord,
-  schedule: TuitionSchedule | undefined,
-  position: Position | undefined,
-  today: string,
+  { schedule, position, isKeptOpen, today }: ListingInputs,
 ): Listing {
   const { fields } = record;
   const { name = "", category = "", courseList = "", status = "" } = fields;
@@ -66,7 +72,7 @@ export function buildListing(
     sourceId: getSourceId(record),
     sourceDate: getKnownDate(record.sourceDate),
     registrationNumber: record.registrationNumber,
-    status: record.isClosed || /폐원|폐소|말소/.test(status) ? "closed" : "open",
+    status: (record.isClosed && !isKeptOpen) || /폐원|폐소|말소/.test(status) ? "closed" : "open",
     name,
     type: fields.type === "교습소" ? "tutoring" : "academy",
     sido: address.province.sido,

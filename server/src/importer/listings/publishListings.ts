@@ -8,13 +8,13 @@ import type { Province } from "../parsers/provinces.ts";
 import { listRegionNames } from "../regions/queries.ts";
 import type { ImportTransaction } from "../runImport.ts";
 import { listTuitionSchedules } from "../tuition/queries.ts";
-import { listStoredAcademies } from "./academyQueries.ts";
+import { listOpenAccounts, listStoredAcademies } from "./academyQueries.ts";
 import { buildListing } from "./buildListing.ts";
 import { createListingInsert } from "./createListingInsert.ts";
 import { locateRecords, type LocatedRecord } from "./locateRecords.ts";
 import { updateListings } from "./updateListings.ts";
 
-/** Reads the tuition and positions of `sido`, and returns a function that builds its listings. */
+/** Reads what else is known about `records`, and returns a function that builds their listings. */
 async function loadListingBuilder(
   { db, startedAt }: ImportTransaction,
   sido: string,
@@ -27,14 +27,18 @@ async function loadListingBuilder(
   const positions = await listBuildingPositions(db, sido, [...buildingKeys]);
   const positionsByKey = new Map(positions.map((position) => [position.buildingKey, position]));
 
+  const omittedRecords = records.map(({ record }) => record).filter((record) => record.isClosed);
+  const openAccounts = await listOpenAccounts(db, omittedRecords.map(getSourceId));
+  const keptSourceIds = new Set(openAccounts.map((account) => account.sourceId));
+
   const today = formatSeoulDate(startedAt);
-  return (record: LocatedRecord) =>
-    buildListing(
-      record,
-      schedulesByKey.get(record.matchKey ?? ""),
-      positionsByKey.get(record.buildingKey ?? ""),
+  return (located: LocatedRecord) =>
+    buildListing(located, {
+      schedule: schedulesByKey.get(located.matchKey ?? ""),
+      position: positionsByKey.get(located.buildingKey ?? ""),
+      isKeptOpen: keptSourceIds.has(getSourceId(located.record)),
       today,
-    );
+    });
 }
 
 async function saveListings(

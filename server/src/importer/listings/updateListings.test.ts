@@ -82,7 +82,7 @@ describe("an owner's edits", () => {
     await api.db.query(
       "UPDATE academies SET name = '바른', owner_edited_fields = '{name}', course_source = 'owner'",
     );
-    await api.db.query("DELETE FROM courses");
+    await api.db.query("UPDATE courses SET monthly_fee_krw = 250000");
 
     const report = await importer.importDirectory([createDirectoryRow()]);
 

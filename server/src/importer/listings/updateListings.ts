@@ -1,4 +1,5 @@
 import { groupItems } from "../../collections.ts";
+import { updateCoverage } from "../../domain/courseCoverage.ts";
 import type { ImportTransaction } from "../runImport.ts";
 import { updateAcademies, type StoredAcademy } from "./academyQueries.ts";
 import { deleteCourses, listStoredCourses, upsertCourses } from "./courseQueries.ts";
@@ -10,12 +11,18 @@ export interface ListingUpdate extends Listing {
 }
 
 function planWrite(
-  { stored: { id }, academy, courses }: ListingUpdate,
+  { stored: { id, courseSource }, academy, courses }: ListingUpdate,
   storedCourses: StoredCourse[],
 ) {
   const { upsertedCourses, deletedCourseIds } = diffCourses(id, storedCourses, courses);
   const hasCourseChanges = upsertedCourses.length + deletedCourseIds.length > 0;
-  return { academy: { id, hasCourseChanges, ...academy }, upsertedCourses, deletedCourseIds };
+  // Public data must not restore the subject of a course that the owner has deleted.
+  const coverage = courseSource === "owner" ? updateCoverage(academy, courses, storedCourses) : {};
+  return {
+    academy: { id, hasCourseChanges, ...academy, ...coverage },
+    upsertedCourses,
+    deletedCourseIds,
+  };
 }
 
 /** Writes the listings that differ from their stored academies, and leaves the others untouched. */

@@ -1,6 +1,13 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { parseCapacity, parseDate, parsePhone, parsePosition, parseWholeNumber, removeNumberFormat } from "./values.ts";
+import {
+  parseCapacity,
+  parseDate,
+  parsePhone,
+  parsePosition,
+  parseWholeNumber,
+  removeNumberFormat,
+} from "./values.ts";
 
 describe("parseWholeNumber", () => {
   it("reads any amount that is formatted with separators and a unit", () => {

@@ -53,9 +53,9 @@ export async function* flattenExportRows(rows: Sheet["rows"]) {
   for await (const cells of rows) {
     if (header && isGroupStart(cells)) yield* flushGroup();
     if (!header && isExportHeader(cells)) {
- header = cells;
- serialIndex = findColumnIndexes(cells).get("serialNumber") ?? 0;
-}
+      header = cells;
+      serialIndex = findColumnIndexes(cells).get("serialNumber") ?? 0;
+    }
 
     if (header) group.push(cells);
     else yield cells;

@@ -39,7 +39,10 @@ describe("the national service's export", () => {
   it.each([
     ["a workbook", createWorkbook({ Sheet1: createExportRows([ALGEBRA]) })],
     ["CSV", createCsv(ALGEBRA)],
-    ["CSV in another column order", formatCsvCells(createExportRows([ALGEBRA]).map((cells) => cells.toReversed()))],
+    [
+      "CSV in another column order",
+      formatCsvCells(createExportRows([ALGEBRA]).map((cells) => cells.toReversed())),
+    ],
     ["CSV below a title", `교습비 현황\n\n${createCsv(ALGEBRA)}`],
   ])("reads three rows of %s as one course", async (_description, content) => {
     await importFiles(content);

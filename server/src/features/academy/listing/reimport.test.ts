@@ -76,6 +76,17 @@ it("keeps the owner's courses and updates the profile", async () => {
   });
 });
 
+it("removes the subject that an earlier release kept after the owner deleted its course", async () => {
+  const owner = await createImportedOwner();
+  await importer.importTuition([createTuitionRow(), createTuitionRow({ "교습과목(반)": "영어" })]);
+  await api.db.query("UPDATE academies SET course_source = 'owner'");
+  await api.db.query("DELETE FROM courses WHERE name = '영어'");
+
+  await importer.importDirectory([createDirectoryRow()]);
+
+  expect((await owner.getDetail()).subjects).toEqual(["math"]);
+});
+
 describe("after the owner deletes their account", () => {
   async function deleteOwnerWithEdits() {
     const owner = await createImportedOwner();

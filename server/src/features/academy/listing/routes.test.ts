@@ -73,13 +73,20 @@ describe("saveCourses", () => {
     ]);
   });
 
-  it("does not price the academy by a placeholder amount", async () => {
-    const owner = await createListingOwner(api);
+  it.each(["초등 수학 정규반 (보강 포함)", "특강 없는 정규반"])(
+    "publishes the price of %s when the owner marks it regular",
+    async (name) => {
+      const owner = await createListingOwner(api);
 
-    await owner.saveCourses([createCourseEdit({ monthlyFeeKRW: 1, isRegular: true })]).expect(204);
+      await owner
+        .saveCourses([
+          createCourseEdit({ name, monthlyFeeKRW: 210_000, extras: [], isRegular: true }),
+        ])
+        .expect(204);
 
-    expect((await owner.getDetail()).price).toBeNull();
-  });
+      expect((await owner.getDetail()).price.course.monthlyTotalKRW).toBe(210_000);
+    },
+  );
 
   it("neither changes nor deletes another academy's course", async () => {
     const owner = await createListingOwner(api);

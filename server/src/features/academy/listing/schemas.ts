@@ -42,7 +42,7 @@ const courseEditSchema = z
     extras: z
       .array(z.object({ label: createTextSchema(30), amountKRW: amountSchema.min(1) }))
       .max(10),
-    isRegular: z.boolean().describe("Stored as false when the name or fee is not a regular one."),
+    isRegular: z.boolean().describe("Only a regular course can set the price of the academy."),
   })
   .meta({ id: "CourseEdit" });
 export type CourseEdit = z.output<typeof courseEditSchema>;

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
-import { isRegularCourse } from "../../../domain/regularCourse.ts";
+import { updateCoverage } from "../../../domain/courseCoverage.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { enqueueJob } from "../../../jobs/queries.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
@@ -87,10 +87,7 @@ export async function saveCourses(context: Context, member: AcademyMember, chang
   const { accountId, academyId } = member;
   const profile = await beginListingEdit(context, member);
   const storedCourses = await listCourses(db, academyId);
-  const courses = changes.courses.map((course) => ({
-    ...course,
-    isRegular: course.isRegular && isRegularCourse(course),
-  }));
+  const { courses } = changes;
 
   const courseIds = new Set([...storedCourses, ...courses].map(({ id }) => id));
   for (const courseId of changes.deletedCourseIds) courseIds.delete(courseId);
@@ -102,11 +99,8 @@ export async function saveCourses(context: Context, member: AcademyMember, chang
   }
   await setOwnerCourseSource(db, academyId, formatSeoulDate(clock.now()));
 
-  // Search filters use the academy's subjects and grades, so they must cover its courses.
-  await applyProfileChanges(db, academyId, profile, {
-    subjects: [...new Set([...profile.subjects, ...courses.flatMap((course) => course.subjects)])],
-    grades: [...new Set([...profile.grades, ...courses.flatMap((course) => course.gradeBands)])],
-  });
+  const coverage = updateCoverage(profile, storedCourses, await listCourses(db, academyId));
+  await applyProfileChanges(db, academyId, profile, coverage);
 
   const amountChanges = findAmountChanges(storedCourses, changes);
   if (amountChanges.length > 0) {

@@ -20,6 +20,7 @@ export interface IndexedAcademy {
   category: string | null;
   buildingName: string | null;
   isVerified: boolean;
+  ownerEditedFields: string[];
   sido: string;
   sigungu: string;
   dong: string | null;

@@ -13,6 +13,7 @@ import {
   upsertAreas,
 } from "./areaQueries.ts";
 import { createAreaRow, createPriceRows, createSearchEntryRow } from "./indexRows.ts";
+import { applyOwnerCoverage } from "./ownerCoverage.ts";
 import {
   analyzeSearchIndex,
   flushTextIndex,
@@ -32,7 +33,7 @@ export async function refreshAcademyRows(db: Database, academyIds: string[]) {
   const subjects = new Set<string>();
   await lockAcademies(db, academyIds);
   for (const batch of splitIntoBatches(academyIds)) {
-    const academies = await listPublishedAcademies(db, batch);
+    const academies = (await listPublishedAcademies(db, batch)).map(applyOwnerCoverage);
     const entries = academies.filter(({ status }) => status === "open").map(createSearchEntryRow);
     const prices = academies.flatMap(createPriceRows);
     for (const dongKey of await replaceSearchEntries(db, batch, entries)) dongKeys.add(dongKey);
