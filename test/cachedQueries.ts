@@ -9,7 +9,7 @@ export async function readStorageText(): Promise<string> {
 
 /** Puts `text` in memory and in storage, as a screen that has since closed would. */
 export async function cacheQuery(queryKey: QueryKey, text: string): Promise<void> {
-  await queryClient.fetchQuery({ queryKey, queryFn: () => text, meta: { isCachedOffline: true } });
+  await queryClient.query({ queryKey, queryFn: () => text, meta: { isCachedOffline: true } });
   await waitFor(async () => expect(await readStorageText()).toContain(text));
 }
 

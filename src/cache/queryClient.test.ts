@@ -1,3 +1,6 @@
+import { waitFor } from "@testing-library/react-native";
+import { createRefusal } from "../../dev/fakeApi/errors";
+import { cacheQuery, observeQuery, readStorageText } from "../../test/cachedQueries";
 import { createAccountKey, createDirectoryKey } from "./queryKeys";
 import { invalidateQueries, queryClient } from "./queryClient";
 
@@ -13,4 +16,13 @@ describe("invalidateQueries", () => {
 
     expect(queryClient.getQueryState(queryKey)?.isInvalidated).toBe(expected);
   });
+});
+
+it("erases a stored query that the server refuses", async () => {
+  const queryKey = createAccountKey("user", "inboxItem", "item");
+  await cacheQuery(queryKey, "A deleted notice");
+
+  await observeQuery(queryKey, () => Promise.reject(createRefusal(404, "notFound"))).refetch();
+
+  await waitFor(async () => expect(await readStorageText()).not.toContain("A deleted notice"));
 });

@@ -1,4 +1,4 @@
-import { infiniteQueryOptions, useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import { infiniteQueryOptions, noop, useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { blockAuthor, deleteBlock, listBlocks, reportPost } from "../../api/community";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { eraseQueries } from "../../cache/eraseQueries";
@@ -27,7 +27,7 @@ export function useBlockAuthor() {
     mutationFn: blockAuthor,
     onSuccess() {
       for (const name of POST_QUERIES) void eraseQueries(createAccountKey(userId, name));
-      void queryClient.prefetchInfiniteQuery({ ...createBlocksQuery(userId), staleTime: 0 });
+      queryClient.infiniteQuery({ ...createBlocksQuery(userId), staleTime: 0 }).catch(noop);
     },
   });
 }

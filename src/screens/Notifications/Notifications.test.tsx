@@ -2,6 +2,8 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { NotificationsScreen } from ".";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { queryClient } from "../../cache/queryClient";
+import { createDirectoryKey } from "../../cache/queryKeys";
 
 beforeEach(() => {
   signInAs("parent");
@@ -28,6 +30,17 @@ describe("NotificationsScreen", () => {
     await userEvent.press(await screen.findByText(title));
 
     expect(navigationActions).toMatchObject([{ payload: { name: "AcademyDetail" } }]);
+  });
+
+  it("invalidates the queries that the pressed notification reports on", async () => {
+    const queryKey = createDirectoryKey("academy", "academy");
+    queryClient.setQueryData(queryKey, {});
+    const { title } = testEnvironment.api.notifications.addNotification({ kind: "tuitionChange" });
+    await renderScreen(NotificationsScreen);
+
+    await userEvent.press(await screen.findByText(title));
+
+    await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
   });
 
   it("marks all notifications as read", async () => {
