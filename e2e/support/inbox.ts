@@ -8,7 +8,11 @@ import type { ServerDriver, TestUser } from "./ServerDriver";
 
 const ENTRY_VALUES: RosterEntryValues = {
   name: "이서연",
+  school: null,
   grade: "middle1",
+  birthDate: null,
+  contacts: [],
+  note: null,
   status: "active",
   enrolledOn: "2026-01-01",
   paymentDay: 5,

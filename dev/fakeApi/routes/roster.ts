@@ -1,6 +1,16 @@
 import type { Schemas } from "../../../src/api/types";
 import type { FakeHandlers } from "../types";
 
+const NEW_ENTRY_FIELDS = {
+  school: null,
+  birthDate: null,
+  contacts: [],
+  note: null,
+  needsGradeConfirmation: false,
+  statusChanges: [],
+  upcomingClassChanges: [],
+};
+
 export function createRosterRoutes() {
   const classes: Schemas["RosterClass"][] = [];
   const entries: Schemas["RosterEntry"][] = [];
@@ -15,7 +25,13 @@ export function createRosterRoutes() {
     }),
     addRosterEntries({ body }) {
       for (const entry of body.entries) {
-        entries.push({ ...entry, isLinked: false, lastReminderAt: null, invoices: [] });
+        entries.push({
+          ...NEW_ENTRY_FIELDS,
+          ...entry,
+          isLinked: false,
+          lastReminderAt: null,
+          invoices: [],
+        });
       }
     },
     listRosterLinks: () => ({ items: links }),

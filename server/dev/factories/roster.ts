@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { ChildGrade } from "../../src/domain/enums.ts";
+import { getSchoolYear } from "../../src/domain/schoolGrade.ts";
+import type { Contact, RosterStatus } from "../../src/features/academy/rosterEntries/schemas.ts";
 import { insertRosterLink } from "../../src/features/academy/rosterLinks/queries.ts";
 import { formatSeoulMonth } from "../../src/time/seoulTime.ts";
 import type { AcademyFields } from "./academies.ts";
@@ -11,7 +13,13 @@ export interface RosterEntryFields {
   id: string;
   name: string;
   grade: ChildGrade | null;
-  status: "active" | "paused" | "withdrawn";
+  school?: string;
+  birthDate?: string;
+  contacts?: Contact[];
+  note?: string;
+  status: RosterStatus;
+  /** The first day of a status other than active. The default is enrolledOn. */
+  statusFromDate?: string;
   enrolledOn: string;
   paymentDay: number;
   amountKRW: number | null;
@@ -41,9 +49,19 @@ export async function createRosterEntry(
     classIds: [],
     ...overrides,
   };
-  const { classIds, childId, readableFrom, ...columns } = entry;
+  const { classIds, childId, readableFrom, status, statusFromDate, ...columns } = entry;
   const { accountId } = await getAcademyOwner({ db, clock }, academyId);
-  await insertRow(db, "roster_entries", { ...columns, accountId, createdAt: clock.now() });
+  await insertRow(db, "roster_entries", {
+    ...columns,
+    accountId,
+    gradeSchoolYear: getSchoolYear(formatSeoulMonth(clock.now())),
+    contacts: JSON.stringify(entry.contacts ?? []),
+    createdAt: clock.now(),
+  });
+  if (status !== "active") {
+    const fromDate = statusFromDate ?? entry.enrolledOn;
+    await insertRow(db, "roster_status_changes", { rosterEntryId: entry.id, status, fromDate });
+  }
   if (childId) {
     const dates = { linkedAt: clock.now(), readableFrom: readableFrom?.toISOString() ?? null };
     await insertRosterLink(db, { rosterEntryId: entry.id, childId }, dates);

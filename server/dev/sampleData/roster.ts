@@ -8,6 +8,7 @@ import { SAMPLE_CHILD_ID } from "./accounts.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
 import { SAMPLE_CLASSES } from "./directoryFeatured.ts";
 import { insertSampleInvoices } from "./invoices.ts";
+import { buildSampleRecord } from "./rosterRecords.ts";
 
 const PAYMENT_DAYS = [15, 1, 7, 3, 10, 25, 31, 20, 5];
 const OVERDUE_MONTH_COUNTS: Record<string, number> = { 강하린: 1, 오수아: 1, 노시현: 2 };
@@ -22,7 +23,7 @@ const STUDENTS = [
     SAMPLE_CLASSES[0].id,
     "middle1",
     320_000,
-    "김지우 박도윤 오수아 최서아 정은우 한지호 송예린 문하준",
+    "김지우 박도윤 오수아 최서아 김민준 김민준 송예린 문하준",
   ),
   listClassStudents(
     SAMPLE_CLASSES[1].id,
@@ -46,7 +47,7 @@ const STUDENTS = [
     SAMPLE_CLASSES[4].id,
     "elementary5",
     225_000,
-    "김하윤 이로운 박시아 최이안 정라온 장서우 유리아 구선우 남궁윤",
+    "김하윤 이예준 박시아 최이안 정라온 장서우 유리아 구선우 남궁윤",
   ),
 ].flat();
 
@@ -74,7 +75,7 @@ export async function loadSampleRoster(context: FactoryContext): Promise<void> {
   const currentMonth = formatSeoulMonth(context.clock.now());
   const enrolledOn = `${shiftMonth(currentMonth, -SAMPLE_ENROLLED_MONTH_COUNT)}-01`;
 
-  for (const { classId, ...entry } of SAMPLE_ROSTER) {
+  for (const [index, { classId, ...entry }] of SAMPLE_ROSTER.entries()) {
     if (entry.childId && entry.childId !== SAMPLE_CHILD_ID) {
       const name = entry.name.slice(1);
       const parent = await createUser(context, { displayName: `${name} 어머님` });
@@ -82,6 +83,7 @@ export async function loadSampleRoster(context: FactoryContext): Promise<void> {
     }
     const rosterEntry = await createRosterEntry(context, SAMPLE_ACADEMY_ID, {
       ...entry,
+      ...buildSampleRecord(entry.grade, index, currentMonth),
       enrolledOn,
       nextInvoiceMonth: `${shiftMonth(currentMonth, 1)}-01`,
       classIds: [classId],

@@ -60,6 +60,8 @@ export interface AccountScope {
   accountId: string;
   /** An instructor's classes. Null covers every student. */
   classIds: string[] | null;
+  /** The date on which a student must be in one of `classIds`. A session's memberships have it. */
+  today?: string;
 }
 
 /** A user's role in an open academy account. */

@@ -13,6 +13,8 @@ import {
 } from "../features/notifications/deliveryJobs.ts";
 import { mailAlarmJob } from "../features/notifications/mailAlarmJob.ts";
 import { rewriteDraftsJob } from "../features/academy/reports/model/rewriteDraftsJob.ts";
+import { notifyStatusChangesJob } from "../features/academy/roster/notifyStatusChangesJob.ts";
+import { revokeClassAccessJob } from "../features/academy/roster/revokeClassAccessJob.ts";
 import { purgeExpiredRowsJob } from "../features/workflows/retention/purgeJob.ts";
 import {
   endLocationSharesJob,
@@ -30,6 +32,7 @@ export const jobs: Job[] = [
   deliverUrgentPushesJob,
   endLocationSharesJob,
   mailAlarmJob,
+  notifyStatusChangesJob,
   notifyTuitionChangeJob,
   purgeAttendanceDataJob,
   purgeExpiredCodesJob,
@@ -39,6 +42,7 @@ export const jobs: Job[] = [
   recordWeeklySchedulesJob,
   restorePublicDataJob,
   retryRegistryChecksJob,
+  revokeClassAccessJob,
   rewriteDraftsJob,
   syncDirectoryJob,
 ];

@@ -25,6 +25,7 @@ const CHANGED_COLUMNS: Record<string, Record<string, string | null>> = {
     last_linked_child_id: null,
     last_linked_at: null,
     family_visible_from: null,
+    status: null,
   },
   sign_in_codes: { email_hash: "scope_hash" },
 };

@@ -30,6 +30,7 @@ export { pricePosition } from "./pricePosition";
 export { regions } from "./regions";
 export { reports } from "./reports";
 export { roster } from "./roster";
+export { rosterRecord } from "./rosterRecord";
 export { safety } from "./safety";
 export { search } from "./search";
 export { signedInPhones } from "./signedInPhones";

@@ -9,6 +9,8 @@ export const ROSTER_OPERATION_IDS = [
 
 export type RosterEdit = QueuedEdit<(typeof ROSTER_OPERATION_IDS)[number]>;
 
+const EMPTY_RECORD = { school: null, birthDate: null, contacts: [], note: null };
+
 /** Code point order is dictionary order for Hangul, and matches the server's. */
 function compareNames(first: RosterEntry, second: RosterEntry): number {
   if (first.name === second.name) return 0;
@@ -21,7 +23,11 @@ function applyEdit(entriesById: Map<string, RosterEntry>, edit: RosterEdit): voi
     case "addRosterEntries":
       for (const values of edit.input.body.entries.filter(({ id }) => !entriesById.has(id))) {
         entriesById.set(values.id, {
+          ...EMPTY_RECORD,
           ...values,
+          needsGradeConfirmation: false,
+          statusChanges: [],
+          upcomingClassChanges: [],
           isLinked: false,
           lastReminderAt: null,
           invoices: [],
@@ -48,13 +54,16 @@ export function applyRosterEdits(roster: Roster, edits: RosterEdit[]): Roster {
 }
 
 export function getRosterEntryValues(entry: RosterEntryValues): RosterEntryValues {
+  const { school, birthDate, contacts, note } = entry;
+  const record = { school, birthDate, contacts, note };
   const { name, grade, status, enrolledOn, paymentDay, amountKRW, classIds } = entry;
-  return { name, grade, status, enrolledOn, paymentDay, amountKRW, classIds };
+  return { ...record, name, grade, status, enrolledOn, paymentDay, amountKRW, classIds };
 }
 
 /** A student who enrolls on `today` (YYYY-MM-DD) pays on that day of each month. */
 export function createRosterEntryValues(today: string): RosterEntryValues {
   return {
+    ...EMPTY_RECORD,
     name: "",
     grade: null,
     status: "active",

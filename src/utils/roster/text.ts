@@ -10,12 +10,16 @@ export function formatPaymentDay(day: number): string {
   return day === LAST_PAYMENT_DAY ? t("payments.lastDay") : t("payments.dayOfMonth", { day });
 }
 
+export function listClassNames(classIds: string[], classes: Schemas["RosterClass"][]): string[] {
+  return classes.filter(({ id }) => classIds.includes(id)).map(({ name }) => name);
+}
+
 /** Returns the names of the entry's classes, or else its grade. */
 export function describeClasses(
   { classIds, grade }: Pick<RosterEntryValues, "classIds" | "grade">,
   classes: Schemas["RosterClass"][],
 ): string {
-  const names = classes.filter(({ id }) => classIds.includes(id)).map(({ name }) => name);
+  const names = listClassNames(classIds, classes);
   if (names.length > 0) return names.join(", ");
   return grade ? t(`domain.childGrade.${grade}`) : t("roster.noClass");
 }

@@ -47,6 +47,19 @@ export default {
     allowed: MANAGERS,
     createRequest: createLinkedRequest(() => ENTRY_BODY),
   },
+  changeRosterStatus: {
+    allowed: MANAGERS,
+    createRequest: createLinkedRequest(() => ({ status: "paused", fromDate: "2027-02-01" })),
+  },
+  changeRosterClasses: {
+    allowed: MANAGERS,
+    createRequest: createLinkedRequest((id) => ({
+      rosterEntryIds: [id],
+      fromDate: "2027-02-01",
+      addedClassIds: [],
+      removedClassIds: [],
+    })),
+  },
   deleteRosterEntry: { allowed: MANAGERS, createRequest: createLinkedRequest() },
   issueRosterInvite: { allowed: MANAGERS, createRequest: createUnlinkedRequest },
   revokeRosterInvite: { allowed: MANAGERS, createRequest: createUnlinkedRequest },

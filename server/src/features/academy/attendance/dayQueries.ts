@@ -3,8 +3,11 @@ import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { executeStatement, queryRow, queryRows, type Database } from "../../../db/query.ts";
 import {
   JOIN_ENTRY_ACADEMY,
+  matchActiveOn,
   matchEntriesInScope,
   matchFamilyReadable,
+  matchMembershipOn,
+  selectStatusOn,
 } from "../rosterEntries/sqlFragments.ts";
 import type { AttendanceBook, BookEntryKey, BookKey, ChildDay } from "./schemas.ts";
 import { CLASS_JSON, CLASS_MEMBERSHIPS, EVENT_JSON, selectIsTracked } from "./sqlFragments.ts";
@@ -22,7 +25,7 @@ export function listChildDays(db: Database, childIds: string[], date: string) {
         to_json(ARRAY(
           SELECT ${CLASS_JSON} FROM ${CLASS_MEMBERSHIPS}
           WHERE roster_entry_id = entry.id AND weekday = extract(dow FROM ${date}::date)::smallint
-            AND entry.status = 'active' AND entry.enrolled_on <= ${date}
+            AND ${matchActiveOn(date)} AND ${matchMembershipOn(date)}
           ORDER BY start_time)) AS classes,
         to_json(ARRAY(
           SELECT ${EVENT_JSON} FROM attendance_events AS event
@@ -30,7 +33,7 @@ export function listChildDays(db: Database, childIds: string[], date: string) {
             AND ${matchFamilyReadable(sql`at`)}
           ORDER BY at)) AS events
       FROM children AS child
-      JOIN roster_entries AS entry ON entry.child_id = child.id AND entry.status <> 'withdrawn'
+      JOIN roster_entries AS entry ON entry.child_id = child.id AND ${selectStatusOn(date)} <> 'withdrawn'
       ${JOIN_ENTRY_ACADEMY}
       WHERE child.id = ANY (${childIds}) AND account.closed_at IS NULL
       ORDER BY child.created_at, child.id, academy.name`,
@@ -55,7 +58,8 @@ export function getAttendanceBook(
         WHERE class.account_id = ${accountId} AND weekday = extract(dow FROM ${date})::smallint
       ), timetable AS (
         SELECT roster_entry_id AS id, json_agg(class_json ORDER BY start_time) AS classes
-        FROM day_slot JOIN roster_classes USING (class_id)
+        FROM day_slot JOIN roster_classes AS membership USING (class_id)
+        WHERE ${matchMembershipOn(date)}
         GROUP BY roster_entry_id
       ), visit AS (
         SELECT roster_entry_id AS id, json_agg(${EVENT_JSON} ORDER BY at) AS events
@@ -64,13 +68,13 @@ export function getAttendanceBook(
         GROUP BY roster_entry_id
       ), student AS MATERIALIZED (
         SELECT id, name, classes, events,
-          status = 'active' AND enrolled_on <= ${date} AS is_active,
+          ${matchActiveOn(date)} AS is_active,
           events IS NOT NULL OR ${selectIsTracked(accountId, date)} AS is_tracked,
           enrolled_on <= ${date} AND COALESCE(
             (SELECT extract(dow FROM ${date})::smallint = ANY (weekdays) FROM weekly_schedules
               WHERE ${isPastDate} AND roster_entry_id = entry.id AND from_date <= ${date}
               ORDER BY from_date DESC LIMIT 1),
-            status = 'active' AND classes IS NOT NULL) AS is_scheduled
+            ${matchActiveOn(date)} AND classes IS NOT NULL) AS is_scheduled
         FROM roster_entries AS entry LEFT JOIN timetable USING (id) LEFT JOIN visit USING (id)
         WHERE ${matchEntriesInScope(key)}
       )

@@ -1,8 +1,12 @@
 import sql from "sql-template-tag";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
-import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
+import {
+  JOIN_ENTRY_ACADEMY,
+  matchActiveOn,
+  matchMembershipOn,
+} from "../rosterEntries/sqlFragments.ts";
 import type { LateStudent } from "./notifications.ts";
-import { CURRENT_WEEKDAYS } from "./sqlFragments.ts";
+import { selectWeekdaysOn } from "./sqlFragments.ts";
 
 const ALERT_DELAY = sql`interval '15 minutes'`;
 /** An event this long before a class is its arrival, even when a missed scan labelled it "out". */
@@ -44,9 +48,9 @@ export function insertNotArrivedAlerts(db: Database, date: string, classes: Runn
       ), alert AS (
         INSERT INTO not_arrived_alerts (roster_entry_id, class_starts_at)
         SELECT entry.id, starts_at
-        FROM running_class JOIN roster_classes USING (class_id)
+        FROM running_class JOIN roster_classes AS membership USING (class_id)
         JOIN roster_entries AS entry ON entry.id = roster_entry_id
-        WHERE entry.status = 'active' AND entry.enrolled_on <= ${date}
+        WHERE ${matchActiveOn(date)} AND ${matchMembershipOn(date)}
           AND entry.child_id IN (SELECT child_id FROM subscriber)
           AND NOT EXISTS (SELECT FROM excused_absences WHERE roster_entry_id = entry.id AND date = ${date})
           AND (
@@ -81,13 +85,13 @@ export async function insertChangedSchedules(db: Database, accountId: string, to
       INSERT INTO weekly_schedules (roster_entry_id, from_date, weekdays)
       SELECT entry.id,
         CASE WHEN latest.weekdays IS NULL THEN least(entry.enrolled_on, ${today}) ELSE ${today} END,
-        ${CURRENT_WEEKDAYS}
+        ${selectWeekdaysOn(today)}
       FROM roster_entries AS entry
       LEFT JOIN LATERAL (
         SELECT weekdays FROM weekly_schedules WHERE roster_entry_id = entry.id
         ORDER BY from_date DESC LIMIT 1
       ) AS latest ON true
-      WHERE entry.account_id = ${accountId} AND latest.weekdays IS DISTINCT FROM ${CURRENT_WEEKDAYS}
+      WHERE entry.account_id = ${accountId} AND latest.weekdays IS DISTINCT FROM ${selectWeekdaysOn(today)}
       ON CONFLICT (roster_entry_id, from_date) DO UPDATE SET weekdays = excluded.weekdays`,
   );
 }

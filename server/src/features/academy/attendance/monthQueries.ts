@@ -5,6 +5,8 @@ import {
   FAMILY_READABLE_FROM,
   JOIN_ENTRY_ACADEMY,
   matchEntriesInScope,
+  matchMembershipOn,
+  selectStatusOn,
 } from "../rosterEntries/sqlFragments.ts";
 import type { MonthRecords } from "./calendar.ts";
 import type { AttendanceMonth } from "./schemas.ts";
@@ -29,7 +31,7 @@ function getScopeFragments(scope: MonthScope) {
   };
 }
 
-export function listMonthRows(db: Database, scope: MonthScope, month: string) {
+export function listMonthRows(db: Database, scope: MonthScope, month: string, today: string) {
   const { entryCondition, visibleFrom } = getScopeFragments(scope);
   const isInMonth = sql`date >= month.first_date AND date < month.first_date + interval '1 month'`;
   return queryRows<MonthRow>(
@@ -44,8 +46,9 @@ export function listMonthRows(db: Database, scope: MonthScope, month: string) {
           'lastTrackedDate', ${selectLastTrackedDate(sql`account.id`)},
           'currentSlots', ARRAY(
             SELECT json_build_object('weekday', weekday, 'end', left(end_time::text, 5))
-            FROM roster_classes JOIN timetable_slots USING (class_id)
-            WHERE roster_entry_id = entry.id AND entry.status = 'active'),
+            FROM roster_classes AS membership JOIN timetable_slots USING (class_id)
+            WHERE roster_entry_id = entry.id AND ${matchMembershipOn(today)}
+              AND ${selectStatusOn(today)} = 'active'),
           'weeklySchedules', ARRAY(
             SELECT json_build_object('fromDate', from_date, 'weekdays', weekdays)
             FROM weekly_schedules WHERE roster_entry_id = entry.id ORDER BY from_date),
@@ -64,6 +67,6 @@ export function listMonthRows(db: Database, scope: MonthScope, month: string) {
       ${JOIN_ENTRY_ACADEMY}
       CROSS JOIN (VALUES (${`${month}-01`}::date)) AS month (first_date)
       WHERE ${entryCondition}
-      ORDER BY account.closed_at DESC, entry.status, academy.name`,
+      ORDER BY account.closed_at DESC, ${selectStatusOn(today)}, academy.name`,
   );
 }

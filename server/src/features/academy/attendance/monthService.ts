@@ -12,7 +12,7 @@ export async function listAttendanceMonths(
 ): Promise<AttendanceMonth[]> {
   const now = clock.now();
   const localTime = { date: formatSeoulDate(now), time: formatSeoulTime(now) };
-  const rows = await listMonthRows(db, scope, month);
+  const rows = await listMonthRows(db, scope, month, localTime.date);
   return rows.map(({ records, ...entry }) => {
     const days = listCalendarDays(records, month, localTime);
     return { ...entry, summary: summarizeDays(days), days };

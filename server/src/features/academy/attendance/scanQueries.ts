@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
 import { queryOptionalRow, queryRow, type Database } from "../../../db/query.ts";
 import type { Point } from "../entrance/schemas.ts";
+import { selectStatusOn } from "../rosterEntries/sqlFragments.ts";
 import type { AttendanceEvent, AttendanceKind } from "./schemas.ts";
 import { EVENT_JSON } from "./sqlFragments.ts";
 
@@ -16,14 +17,19 @@ interface ScanTarget extends Point {
 }
 
 /** The lock on the roster entry serializes the events of one student at one academy. */
-export function findScanTargetForUpdate(db: Database, academyId: string, childId: string) {
+export function findScanTargetForUpdate(
+  db: Database,
+  academyId: string,
+  childId: string,
+  date: string,
+) {
   return queryOptionalRow<ScanTarget>(
     db,
     sql`
       SELECT academy.id AS "academyId", academy.name AS "academyName", academy.lat, academy.lng,
         account.id AS "accountId", code.nonce, child.id AS "childId", child.name AS "childName",
-        (SELECT id FROM roster_entries
-          WHERE child_id = child.id AND account_id = account.id AND status = 'active'
+        (SELECT id FROM roster_entries AS entry
+          WHERE child_id = child.id AND account_id = account.id AND ${selectStatusOn(date)} = 'active'
           FOR NO KEY UPDATE) AS "rosterEntryId"
       FROM entrance_codes AS code
       JOIN academy_accounts AS account ON account.id = code.account_id AND account.closed_at IS NULL

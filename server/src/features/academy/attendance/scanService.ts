@@ -66,7 +66,12 @@ async function saveScan(
 
 async function lockScanTarget(context: Context, student: PairedStudent, scan: Scan) {
   const { academyId, signature } = scan;
-  const target = await findScanTargetForUpdate(context.db, academyId, student.linkedChildId);
+  const target = await findScanTargetForUpdate(
+    context.db,
+    academyId,
+    student.linkedChildId,
+    formatSeoulDate(context.clock.now()),
+  );
   if (!target || !isSignatureValid(context, target, signature)) {
     throw new ApiError("invalidEntranceCode", `signature is not valid for academyId ${academyId}`);
   }

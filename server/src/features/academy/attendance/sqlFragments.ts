@@ -1,5 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
+import { matchMembershipOn, selectStatusOn } from "../rosterEntries/sqlFragments.ts";
 
 /** An AttendanceEvent of the row aliased `event`. */
 export const EVENT_JSON = sql`
@@ -18,11 +19,14 @@ export const CLASS_MEMBERSHIPS = sql`
   JOIN classes AS class ON class.id = membership.class_id
   JOIN timetable_slots AS slot ON slot.class_id = class.id`;
 
-/** The sorted weekdays on which the roster entry aliased `entry` has classes now. */
-export const CURRENT_WEEKDAYS = sql`
-  ARRAY(
-    SELECT DISTINCT weekday FROM roster_classes JOIN timetable_slots USING (class_id)
-    WHERE roster_entry_id = entry.id AND entry.status = 'active' ORDER BY weekday)`;
+/** The sorted weekdays on which the roster entry aliased `entry` has classes as of `date`. */
+export function selectWeekdaysOn(date: string): Sql {
+  return sql`ARRAY(
+    SELECT DISTINCT weekday FROM ${CLASS_MEMBERSHIPS}
+    WHERE roster_entry_id = entry.id AND ${matchMembershipOn(date)}
+      AND ${selectStatusOn(date)} = 'active'
+    ORDER BY weekday)`;
+}
 
 // A class without an event is an absence only while the student's attendance is tracked. An academy
 // may take no attendance, start with a few students, or stop.

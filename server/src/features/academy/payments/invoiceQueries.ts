@@ -2,7 +2,11 @@ import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
-import { FAMILY_READABLE_FROM, matchFamilyReadable } from "../rosterEntries/sqlFragments.ts";
+import {
+  FAMILY_READABLE_FROM,
+  matchFamilyReadable,
+  selectStatusOn,
+} from "../rosterEntries/sqlFragments.ts";
 import type { Invoice, InvoiceStatusChange } from "./schemas.ts";
 
 // The fragments below refer to a roster_entries row with the alias `entry`.
@@ -16,7 +20,7 @@ function selectComputedInvoices(currentMonth: string): Sql {
       entry.amount_krw, 'unpaid' AS status, NULL::timestamptz AS settled_at
     FROM generate_series(
       entry.next_invoice_month, ${`${currentMonth}-01`}::timestamp, interval '1 month') AS month
-    WHERE entry.status = 'active' AND entry.amount_krw IS DISTINCT FROM 0`;
+    WHERE ${selectStatusOn("infinity")} = 'active' AND entry.amount_krw IS DISTINCT FROM 0`;
 }
 
 /** A JSON array of the entry's invoices that meet `condition` on `invoice`, oldest first. */

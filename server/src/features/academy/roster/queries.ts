@@ -9,27 +9,72 @@ import {
   type Database,
 } from "../../../db/query.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
-import { formatSeoulMonth } from "../../../time/seoulTime.ts";
+import { getSchoolYear } from "../../../domain/schoolGrade.ts";
+import { formatSeoulDate, formatSeoulMonth } from "../../../time/seoulTime.ts";
 import { matchUnpaidOrCurrent, selectInvoices } from "../payments/invoiceQueries.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
-import { matchEntriesInScope } from "../rosterEntries/sqlFragments.ts";
-import type { Roster, RosterEntryDetail, RosterEntryEdit } from "./schemas.ts";
+import {
+  matchEntriesInScope,
+  selectClassIdsOn,
+  selectStatusOn,
+} from "../rosterEntries/sqlFragments.ts";
+import type {
+  NewRosterEntry,
+  Roster,
+  RosterEntry,
+  RosterEntryChanges,
+  RosterEntryDetail,
+} from "./schemas.ts";
 
-export function getRoster(db: Database, scope: AccountScope, now: Date): Promise<Roster> {
+/** `grade` is the one of `gradeSchoolYear`. */
+type StoredFields = Required<RosterEntryChanges> & { id: string; gradeSchoolYear: number };
+
+export type RosterRow = Omit<RosterEntry, "needsGradeConfirmation"> & { gradeSchoolYear: number };
+
+function selectStoredFields(today: string) {
+  return sql`
+    id, name, school, grade, grade_school_year AS "gradeSchoolYear", birth_date AS "birthDate",
+    contacts, note, enrolled_on AS "enrolledOn", ${selectStatusOn(today)} AS status,
+    payment_day AS "paymentDay", amount_krw AS "amountKRW",
+    to_json(${selectClassIdsOn(today)}) AS "classIds"`;
+}
+
+function selectUpcomingClassChanges(today: string) {
+  return selectJsonArray(sql`
+    SELECT class_id AS "classId", date AS "fromDate", kind
+    FROM roster_classes,
+      LATERAL (VALUES (from_date, 'added'), (until_date, 'removed')) AS bound (date, kind)
+    WHERE roster_entry_id = entry.id AND date > ${today} AND isfinite(date)
+    ORDER BY date, kind DESC`);
+}
+
+const STATUS_CHANGES = selectJsonArray(sql`
+  SELECT status, from_date AS "fromDate" FROM roster_status_changes
+  WHERE roster_entry_id = entry.id ORDER BY from_date`);
+
+export function getStoredFields(db: Database, rosterEntryId: string, today: string) {
+  return queryRow<StoredFields>(
+    db,
+    sql`SELECT ${selectStoredFields(today)} FROM roster_entries AS entry WHERE id = ${rosterEntryId}`,
+  );
+}
+
+export function getRoster(db: Database, scope: AccountScope, now: Date) {
+  const today = formatSeoulDate(now);
   const currentMonth = formatSeoulMonth(now);
   const classes = sql`
     SELECT id, name FROM classes WHERE account_id = ${scope.accountId}
       ${scope.classIds ? sql`AND id = ANY (${scope.classIds})` : empty}
     ORDER BY name COLLATE "C"`;
   const entries = sql`
-    SELECT id, name, grade, status, enrolled_on AS "enrolledOn", payment_day AS "paymentDay",
-      amount_krw AS "amountKRW", child_id IS NOT NULL AS "isLinked",
+    SELECT ${selectStoredFields(today)}, child_id IS NOT NULL AS "isLinked",
       ${formatInstantColumn(sql`last_reminder_at`)} AS "lastReminderAt",
-      ARRAY(SELECT class_id FROM roster_classes WHERE roster_entry_id = entry.id) AS "classIds",
+      ${STATUS_CHANGES} AS "statusChanges",
+      ${selectUpcomingClassChanges(today)} AS "upcomingClassChanges",
       ${selectInvoices(currentMonth, matchUnpaidOrCurrent(currentMonth))} AS invoices
     FROM roster_entries AS entry WHERE ${matchEntriesInScope(scope)}
-    ORDER BY name COLLATE "C", id`;
-  return queryRow<Roster>(
+    ORDER BY name COLLATE "C", created_at, id`;
+  return queryRow<{ classes: Roster["classes"]; entries: RosterRow[] }>(
     db,
     sql`SELECT ${selectJsonArray(classes)} AS classes, ${selectJsonArray(entries)} AS entries`,
   );
@@ -64,57 +109,38 @@ export async function lockRosterSize(db: Database, accountId: string): Promise<n
 export function insertRosterEntries(
   db: Database,
   accountId: string,
-  entries: RosterEntryEdit[],
+  entries: NewRosterEntry[],
   now: Date,
 ): Promise<number> {
   const monthStart = `${formatSeoulMonth(now)}-01`;
   return executeStatement(
     db,
     sql`
-      INSERT INTO roster_entries (id, account_id, name, grade, status, enrolled_on, payment_day,
-        amount_krw, next_invoice_month, created_at)
-      SELECT id, ${accountId}, name, grade, status, "enrolledOn", "paymentDay", "amountKRW",
-        greatest(${monthStart}::timestamp, date_trunc('month', "enrolledOn"::timestamp)), ${now}
-      FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS entry (id uuid, name text, grade text,
-        status text, "enrolledOn" date, "paymentDay" smallint, "amountKRW" integer)
+      INSERT INTO roster_entries (id, account_id, name, school, grade, grade_school_year,
+        birth_date, contacts, note, enrolled_on, created_at,
+        payment_day, amount_krw, next_invoice_month)
+      SELECT id, ${accountId}, name, school, grade, ${getSchoolYear(formatSeoulDate(now))},
+        "birthDate", coalesce(contacts, '[]'), note, "enrolledOn", ${now},
+        "paymentDay", "amountKRW",
+        greatest(${monthStart}::timestamp, date_trunc('month', "enrolledOn"::timestamp))
+      FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS entry (id uuid, name text, school text,
+        grade text, "birthDate" date, contacts jsonb, note text, "enrolledOn" date,
+        "paymentDay" smallint, "amountKRW" integer)
       ON CONFLICT DO NOTHING`,
   );
 }
 
-export async function updateRosterEntry(
-  db: Database,
-  accountId: string,
-  entry: Omit<RosterEntryEdit, "classIds">,
-) {
+export async function updateRosterEntry(db: Database, entry: StoredFields) {
   await executeStatement(
     db,
     sql`
       UPDATE roster_entries
-      SET name = ${entry.name}, grade = ${entry.grade}, status = ${entry.status},
-        enrolled_on = ${entry.enrolledOn}, payment_day = ${entry.paymentDay},
-        amount_krw = ${entry.amountKRW}
-      WHERE account_id = ${accountId} AND id = ${entry.id}`,
-  );
-}
-
-export async function replaceRosterClasses(
-  db: Database,
-  accountId: string,
-  entries: Pick<RosterEntryEdit, "id" | "classIds">[],
-) {
-  const rosterEntryIds = entries.map(({ id }) => id);
-  await executeStatement(
-    db,
-    sql`DELETE FROM roster_classes WHERE roster_entry_id = ANY (${rosterEntryIds})`,
-  );
-  await executeStatement(
-    db,
-    sql`
-      INSERT INTO roster_classes (roster_entry_id, class_id)
-      SELECT entry.id, class.id
-      FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS entry (id uuid, "classIds" uuid[])
-      JOIN classes AS class ON class.account_id = ${accountId} AND class.id = ANY (entry."classIds")
-      FOR KEY SHARE OF class`,
+      SET name = ${entry.name}, school = ${entry.school}, grade = ${entry.grade},
+        grade_school_year = ${entry.gradeSchoolYear}, birth_date = ${entry.birthDate},
+        contacts = ${JSON.stringify(entry.contacts)}, note = ${entry.note},
+        payment_day = ${entry.paymentDay}, amount_krw = ${entry.amountKRW},
+        enrolled_on = ${entry.enrolledOn}
+      WHERE id = ${entry.id}`,
   );
 }
 

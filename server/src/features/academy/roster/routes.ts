@@ -1,8 +1,10 @@
 import { academyParamsSchema } from "../../../domain/fields.ts";
 import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
-import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
+import { rosterEntryParamsSchema, statusChangeSchema } from "../rosterEntries/schemas.ts";
+import { changeRosterClasses } from "./classService.ts";
 import {
+  classChangeSchema,
   newRosterEntriesSchema,
   rosterEntryChangesSchema,
   rosterEntryDetailSchema,
@@ -15,6 +17,7 @@ import {
   getRosterEntryDetail,
   removeRosterEntry,
 } from "./service.ts";
+import { changeRosterStatus } from "./statusService.ts";
 
 export const rosterRoutes: Route[] = [
   defineRoute({
@@ -58,6 +61,27 @@ export const rosterRoutes: Route[] = [
     body: rosterEntryChangesSchema,
     handle: ({ actor, params, body }, context) =>
       editRosterEntry(context, actor, { ...body, id: params.rosterEntryId }),
+  }),
+  defineRoute({
+    operationId: "changeRosterStatus",
+    summary: "Pause, withdraw or resume a student from a date, replacing any later change",
+    method: "put",
+    path: "/academies/{academyId}/roster/{rosterEntryId}/status",
+    access: allowAcademyMember("manageRoster"),
+    params: rosterEntryParamsSchema,
+    body: statusChangeSchema,
+    handle: ({ actor, params, body }, context) =>
+      changeRosterStatus(context, actor, { ...body, rosterEntryId: params.rosterEntryId }),
+  }),
+  defineRoute({
+    operationId: "changeRosterClasses",
+    summary: "Add students to classes and remove them from others, from a date",
+    method: "post",
+    path: "/academies/{academyId}/class-changes",
+    access: allowAcademyMember("manageRoster"),
+    params: academyParamsSchema,
+    body: classChangeSchema,
+    handle: ({ actor, body }, { db }) => changeRosterClasses(db, actor, body),
   }),
   defineRoute({
     operationId: "deleteRosterEntry",

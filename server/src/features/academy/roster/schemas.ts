@@ -10,11 +10,17 @@ import {
 } from "../../../domain/fields.ts";
 import { invoiceSchema } from "../payments/schemas.ts";
 import { MAX_ENTRIES_PER_REQUEST } from "../rosterEntries/limits.ts";
-import { rosterStatusSchema } from "../rosterEntries/schemas.ts";
+import { contactSchema, rosterStatusSchema, statusChangeSchema } from "../rosterEntries/schemas.ts";
 
-const rosterEntryBodySchema = z.object({
+const MAX_CHANGED_CLASS_COUNT = 200;
+
+export const rosterEntryBodySchema = z.object({
   name: createTextSchema(40),
+  school: createTextSchema(40).nullable(),
   grade: childGradeSchema.nullable(),
+  birthDate: dateSchema.nullable(),
+  contacts: z.array(contactSchema).max(5).describe("The first is the primary contact."),
+  note: createTextSchema(1000).nullable(),
   status: rosterStatusSchema,
   enrolledOn: dateSchema,
   paymentDay: z.int().min(1).max(31).describe("A shorter month uses its last day."),
@@ -22,26 +28,46 @@ const rosterEntryBodySchema = z.object({
   classIds: z.array(idSchema).max(20).describe("An id that the academy does not have is ignored."),
 });
 
-export const rosterEntryChangesSchema = rosterEntryBodySchema.partial();
+export const rosterEntryChangesSchema = rosterEntryBodySchema
+  .partial()
+  .describe("A new status and new classIds apply from today.");
 export type RosterEntryChanges = z.output<typeof rosterEntryChangesSchema>;
 
 const rosterEntryEditSchema = rosterEntryBodySchema.extend({ id: idSchema });
-export type RosterEntryEdit = z.output<typeof rosterEntryEditSchema>;
 
-const newRosterEntrySchema = rosterEntryEditSchema.extend({
-  paidMonth: monthSchema
-    .optional()
-    .describe("A month that is already paid. Ignored when the entry gets no invoice for it."),
-});
+const newRosterEntrySchema = rosterEntryEditSchema
+  .partial({ school: true, birthDate: true, contacts: true, note: true })
+  .extend({
+    paidMonth: monthSchema
+      .optional()
+      .describe("A month that is already paid. Ignored when the entry gets no invoice for it."),
+  });
 export type NewRosterEntry = z.output<typeof newRosterEntrySchema>;
 
 export const newRosterEntriesSchema = z.object({
   entries: z.array(newRosterEntrySchema).min(1).max(MAX_ENTRIES_PER_REQUEST),
 });
 
+export const classChangeSchema = z.object({
+  rosterEntryIds: z.array(idSchema).min(1).max(MAX_ENTRIES_PER_REQUEST),
+  fromDate: dateSchema,
+  addedClassIds: rosterEntryBodySchema.shape.classIds,
+  removedClassIds: z.array(idSchema).max(MAX_CHANGED_CLASS_COUNT),
+});
+export type ClassChange = z.output<typeof classChangeSchema>;
+
+const upcomingClassChangeSchema = z
+  .object({ classId: idSchema, fromDate: dateSchema, kind: z.enum(["added", "removed"]) })
+  .meta({ id: "UpcomingClassChange" });
+
 const rosterEntrySchema = rosterEntryEditSchema
   .extend({
     paymentDay: rosterEntryBodySchema.shape.paymentDay.nullable(),
+    needsGradeConfirmation: z
+      .boolean()
+      .describe("True from 1 March for a preschool child or a graduate, until grade is saved."),
+    statusChanges: z.array(statusChangeSchema).describe("Past and future, oldest first."),
+    upcomingClassChanges: z.array(upcomingClassChangeSchema),
     isLinked: z.boolean(),
     lastReminderAt: instantSchema.nullable(),
     invoices: z.array(invoiceSchema).describe("The unpaid ones and this month's, oldest first."),
@@ -49,8 +75,9 @@ const rosterEntrySchema = rosterEntryEditSchema
   .meta({
     id: "RosterEntry",
     description:
-      "Without manageBilling, paymentDay, amountKRW and lastReminderAt are null and invoices is empty.",
+      "grade, status and classIds are today's. Without manageRoster, note is null. Without manageBilling, paymentDay, amountKRW and lastReminderAt are null and invoices is empty.",
   });
+export type RosterEntry = z.output<typeof rosterEntrySchema>;
 
 export const rosterSchema = z
   .object({

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Context } from "../../../dependencies.ts";
 import { hasPermission, type AcademyMember } from "../../../domain/academyRoles.ts";
+import { getGradeOnDate, getSchoolYear } from "../../../domain/schoolGrade.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { formatSeoulMonth } from "../../../time/seoulTime.ts";
+import { formatSeoulDate, formatSeoulMonth } from "../../../time/seoulTime.ts";
 import type { AuditEvent } from "../../identity/audit/events.ts";
 import { recordAuditEvent, recordAuditEvents } from "../../identity/audit/queries.ts";
 import { restartInvoices, storeInvoices } from "../payments/invoiceQueries.ts";
@@ -13,16 +14,21 @@ import type { LockedEntry } from "../rosterEntries/queries.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { notifyLinkedFamily } from "../rosterLinks/notifyLinkedFamily.ts";
 import { unlinkAsMember } from "../rosterLinks/unlinkService.ts";
+import { insertMemberships } from "./classQueries.ts";
+import { changeRosterClasses } from "./classService.ts";
 import {
   deleteRosterEntry,
   findRosterEntryDetail,
   getRoster,
+  getStoredFields,
   insertRosterEntries,
   lockRosterSize,
-  replaceRosterClasses,
   updateRosterEntry,
+  type RosterRow,
 } from "./queries.ts";
-import type { NewRosterEntry, Roster, RosterEntryChanges, RosterEntryEdit } from "./schemas.ts";
+import type { NewRosterEntry, Roster, RosterEntry, RosterEntryChanges } from "./schemas.ts";
+import { insertStatusChanges } from "./statusQueries.ts";
+import { changeRosterStatus } from "./statusService.ts";
 
 const HIDDEN_BILLING_FIELDS = {
   paymentDay: null,
@@ -31,15 +37,25 @@ const HIDDEN_BILLING_FIELDS = {
   invoices: [],
 };
 
+function advanceGrade({ gradeSchoolYear, ...entry }: RosterRow, today: string): RosterEntry {
+  if (!entry.grade) return { ...entry, needsGradeConfirmation: false };
+  const { grade, needsConfirmation } = getGradeOnDate(entry.grade, gradeSchoolYear, today);
+  return { ...entry, grade, needsGradeConfirmation: needsConfirmation };
+}
+
 export async function getMemberRoster(
   { db, clock }: Context,
   member: AcademyMember,
 ): Promise<Roster> {
-  const roster = await getRoster(db, member, clock.now());
-  if (hasPermission(member.role, "manageBilling")) return roster;
+  const { classes, entries } = await getRoster(db, member, clock.now());
+  const today = formatSeoulDate(clock.now());
+  const hiddenFields = {
+    ...(!hasPermission(member.role, "manageRoster") && { note: null }),
+    ...(!hasPermission(member.role, "manageBilling") && HIDDEN_BILLING_FIELDS),
+  };
   return {
-    ...roster,
-    entries: roster.entries.map((entry) => ({ ...entry, ...HIDDEN_BILLING_FIELDS })),
+    classes,
+    entries: entries.map((entry) => ({ ...advanceGrade(entry, today), ...hiddenFields })),
   };
 }
 
@@ -54,14 +70,14 @@ export async function getRosterEntryDetail(
 }
 
 /** The fields that decide an entry's invoices. */
-function getFeeFields({ status, paymentDay, amountKRW }: LockedEntry | RosterEntryEdit) {
-  return { status, paymentDay, amountKRW };
+function getFeeFields({ paymentDay, amountKRW }: LockedEntry | NewRosterEntry) {
+  return { paymentDay, amountKRW };
 }
 
 function buildFeeEvent(
   action: AuditEvent["action"],
   { accountId }: AcademyMember,
-  entry: LockedEntry | RosterEntryEdit,
+  entry: LockedEntry | NewRosterEntry,
 ) {
   return {
     action,
@@ -99,7 +115,17 @@ export async function addRosterEntries(
   if (rowCount !== entries.length) {
     throw new ApiError("rosterEntryExists", `${entries.length - rowCount} entry ids are taken`);
   }
-  await replaceRosterClasses(db, member.accountId, entries);
+  await insertMemberships(db, member.accountId, entries);
+  const today = formatSeoulDate(clock.now());
+  // An entry that is added as paused or withdrawn has no active day.
+  const statusChanges = entries
+    .filter(({ status }) => status !== "active")
+    .map(({ id, status, enrolledOn }) => ({
+      rosterEntryId: id,
+      status,
+      fromDate: enrolledOn < today ? enrolledOn : today,
+    }));
+  await insertStatusChanges(db, statusChanges, today);
   const events = entries.map((entry) => buildFeeEvent("rosterEntryAdded", member, entry));
   await recordAuditEvents(context, member, events);
   await recordPaidMonths(context, member, entries);
@@ -109,20 +135,29 @@ export async function addRosterEntries(
 export async function editRosterEntry(
   context: Context,
   member: AcademyMember,
-  { id, classIds, ...changes }: RosterEntryChanges & { id: string },
+  { id, status, classIds, ...changes }: RosterEntryChanges & { id: string },
 ) {
   const { db, clock } = context;
-  const storedEntry = await lockRosterEntry(db, { ...member, rosterEntryId: id });
-  const entry = { ...storedEntry, ...changes };
+  const today = formatSeoulDate(clock.now());
+  await lockRosterEntry(db, { ...member, rosterEntryId: id });
+  const storedEntry = await getStoredFields(db, id, today);
+  const gradeSchoolYear = changes.grade ? getSchoolYear(today) : storedEntry.gradeSchoolYear;
+  const entry = { ...storedEntry, ...changes, gradeSchoolYear };
   const currentMonth = formatSeoulMonth(clock.now());
   await storeInvoices(db, [id], currentMonth);
-  await updateRosterEntry(db, member.accountId, entry);
-  if (classIds) await replaceRosterClasses(db, member.accountId, [{ id, classIds }]);
+  await updateRosterEntry(db, entry);
   if (entry.status === "active") await restartInvoices(db, id, currentMonth);
 
-  const { childId, status } = entry;
-  if (childId && status !== storedEntry.status) {
-    await notifyLinkedFamily(context, { childId, academyId: member.academyId }, status);
+  if (status && status !== entry.status) {
+    await changeRosterStatus(context, member, { rosterEntryId: id, status, fromDate: today });
+  }
+  if (classIds) {
+    await changeRosterClasses(db, member, {
+      rosterEntryIds: [id],
+      fromDate: today,
+      addedClassIds: classIds.filter((classId) => !entry.classIds.includes(classId)),
+      removedClassIds: entry.classIds.filter((classId) => !classIds.includes(classId)),
+    });
   }
 
   const previous = getFeeFields(storedEntry);

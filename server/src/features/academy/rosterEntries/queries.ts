@@ -1,18 +1,13 @@
 import sql from "sql-template-tag";
-import { z } from "zod";
 import { queryRows, type Database } from "../../../db/query.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
-import type { ChildGrade } from "../../../domain/enums.ts";
-import { rosterStatusSchema } from "./schemas.ts";
 import { matchEntriesInScope } from "./sqlFragments.ts";
 
 export interface LockedEntry {
   id: string;
   name: string;
-  grade: ChildGrade | null;
   enrolledOn: string;
   childId: string | null;
-  status: z.output<typeof rosterStatusSchema>;
   paymentDay: number;
   amountKRW: number | null;
 }
@@ -22,8 +17,8 @@ export function lockRosterEntries(db: Database, scope: AccountScope, rosterEntry
   return queryRows<LockedEntry>(
     db,
     sql`
-      SELECT id, name, child_id AS "childId", status, payment_day AS "paymentDay",
-        amount_krw AS "amountKRW", grade, enrolled_on AS "enrolledOn"
+      SELECT id, name, child_id AS "childId", payment_day AS "paymentDay",
+        amount_krw AS "amountKRW", enrolled_on AS "enrolledOn"
       FROM roster_entries AS entry
       WHERE ${matchEntriesInScope(scope)} AND id = ANY (${rosterEntryIds})
       ORDER BY id FOR NO KEY UPDATE`,

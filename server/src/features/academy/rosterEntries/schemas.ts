@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
-import { academyParamsSchema, idSchema } from "../../../domain/fields.ts";
+import { academyParamsSchema, dateSchema, idSchema, phoneSchema } from "../../../domain/fields.ts";
 
 export const rosterEntryParamsSchema = academyParamsSchema.extend({ rosterEntryId: idSchema });
 export type RosterEntryKey = AccountScope & { rosterEntryId: string };
@@ -8,3 +8,17 @@ export type RosterEntryKey = AccountScope & { rosterEntryId: string };
 export const rosterStatusSchema = z
   .enum(["active", "paused", "withdrawn"])
   .meta({ id: "RosterStatus" });
+export type RosterStatus = z.output<typeof rosterStatusSchema>;
+
+export const statusChangeSchema = z
+  .object({ status: rosterStatusSchema, fromDate: dateSchema })
+  .meta({ id: "RosterStatusChange" });
+export type StatusChange = z.output<typeof statusChangeSchema>;
+
+export const contactSchema = z
+  .object({
+    relation: z.enum(["mother", "father", "guardian", "student"]).meta({ id: "ContactRelation" }),
+    phone: phoneSchema,
+  })
+  .meta({ id: "RosterContact" });
+export type Contact = z.output<typeof contactSchema>;

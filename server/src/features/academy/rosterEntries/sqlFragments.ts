@@ -8,11 +8,41 @@ export const JOIN_ENTRY_ACADEMY = sql`
   JOIN academy_accounts AS account ON account.id = entry.account_id
   JOIN academies AS academy ON academy.id = account.academy_id`;
 
+/** The entry's RosterStatus on `date`. It is also "active" before the enrollment date. */
+export function selectStatusOn(date: Sql | string): Sql {
+  return sql`coalesce(
+    (SELECT status_change.status FROM roster_status_changes AS status_change
+      WHERE status_change.roster_entry_id = entry.id AND status_change.from_date <= ${date}
+      ORDER BY status_change.from_date DESC LIMIT 1),
+    'active')`;
+}
+
+/** The rule for whether the student is enrolled, and neither paused nor withdrawn, on `date`. */
+export function matchActiveOn(date: Sql | string): Sql {
+  return sql`(entry.enrolled_on <= ${date} AND ${selectStatusOn(date)} = 'active')`;
+}
+
+/** Whether the roster_classes row aliased `membership` includes `date`. For a join from a class. */
+export function matchMembershipOn(date: Sql | string): Sql {
+  return sql`(membership.from_date <= ${date} AND membership.until_date > ${date})`;
+}
+
+/** The ids of the entry's classes on `date`, whatever its status. */
+export function selectClassIdsOn(date: Sql | string): Sql {
+  return sql`ARRAY(
+    SELECT membership.class_id FROM roster_classes AS membership
+    WHERE membership.roster_entry_id = entry.id AND ${matchMembershipOn(date)})`;
+}
+
+/** The rule for whether the student is in the class on `date`, whatever their status. */
+export function matchInClassOn(classId: Sql | string, date: Sql | string): Sql {
+  return sql`${classId} = ANY (${selectClassIdsOn(date)})`;
+}
+
 /** The rule for which students a member may read and write. */
-export function matchEntriesInScope({ accountId, classIds }: AccountScope): Sql {
+export function matchEntriesInScope({ accountId, classIds, today }: AccountScope): Sql {
   if (classIds === null) return sql`entry.account_id = ${accountId}`;
-  return sql`(entry.account_id = ${accountId} AND EXISTS (
-    SELECT FROM roster_classes WHERE roster_entry_id = entry.id AND class_id = ANY (${classIds})))`;
+  return sql`(entry.account_id = ${accountId} AND ${selectClassIdsOn(sql`${today}`)} && ${classIds})`;
 }
 
 /** The instant from which the entry's latest family reads its records: see getReadableFrom. */

@@ -20,12 +20,15 @@ export async function replaceInviteCode(
 }
 
 export function findInvite(db: Database, codeHash: Buffer, now: Date) {
-  return queryOptionalRow<RosterInvite & { rosterEntryId: string; accountId: string }>(
+  return queryOptionalRow<
+    RosterInvite & { rosterEntryId: string; accountId: string; gradeSchoolYear: number }
+  >(
     db,
     sql`
       SELECT academy.id AS "academyId", academy.name AS "academyName", academy.subjects,
         entry.name AS "studentName", entry.grade, entry.amount_krw AS "amountKRW",
-        entry.id AS "rosterEntryId", account.id AS "accountId"
+        entry.id AS "rosterEntryId", account.id AS "accountId",
+        entry.grade_school_year AS "gradeSchoolYear"
       FROM roster_invite_codes AS invite
       JOIN roster_entries AS entry ON entry.id = invite.roster_entry_id
       ${JOIN_ENTRY_ACADEMY}

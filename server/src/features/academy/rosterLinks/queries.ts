@@ -7,7 +7,7 @@ import {
   queryRows,
   type Database,
 } from "../../../db/query.ts";
-import { formatSeoulMonth } from "../../../time/seoulTime.ts";
+import { formatSeoulDate, formatSeoulMonth } from "../../../time/seoulTime.ts";
 import type { AcademyLink } from "../../family/accessChanges/academyChanges.ts";
 import type { NotificationKind } from "../../notifications/kinds.ts";
 import {
@@ -15,7 +15,7 @@ import {
   matchUnpaidOrCurrent,
   selectInvoices,
 } from "../payments/invoiceQueries.ts";
-import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
+import { JOIN_ENTRY_ACADEMY, selectStatusOn } from "../rosterEntries/sqlFragments.ts";
 import type { LinkHistory } from "./familyRules.ts";
 import type { RosterLink } from "./schemas.ts";
 
@@ -59,7 +59,8 @@ export function listRosterLinks(db: Database, childIds: string[], now: Date) {
     db,
     sql`
       SELECT entry.id AS "rosterEntryId", child.id AS "childId", child.name AS "childName",
-        academy.id AS "academyId", academy.name AS "academyName", entry.status,
+        academy.id AS "academyId", academy.name AS "academyName",
+        ${selectStatusOn(formatSeoulDate(now))} AS status,
         account.closed_at IS NOT NULL AS "isAccountClosed",
         entry.payment_day AS "paymentDay", ${selectInvoices(currentMonth, condition)} AS invoices
       FROM roster_entries AS entry

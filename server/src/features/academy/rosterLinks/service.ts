@@ -1,6 +1,8 @@
 import { runInTransaction, runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
+import { getGradeOnDate } from "../../../domain/schoolGrade.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { lockChild } from "../../family/children/service.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import { generateCode, hashCode, throttleCodeEntry } from "../../identity/codes/singleUseCodes.ts";
@@ -40,7 +42,9 @@ export async function revokeRosterInvite({ db }: Context, key: RosterEntryKey): 
 async function getInvite(context: Context, code: string) {
   const invite = await findInvite(context.db, hashCode(context, code), context.clock.now());
   if (!invite) throw new ApiError("invalidRosterInviteCode", "code is unknown, expired or used");
-  return invite;
+  const { grade, gradeSchoolYear } = invite;
+  const today = formatSeoulDate(context.clock.now());
+  return { ...invite, grade: grade && getGradeOnDate(grade, gradeSchoolYear, today).grade };
 }
 
 export async function previewRosterInvite(

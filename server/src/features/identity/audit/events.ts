@@ -12,6 +12,7 @@ export const auditActionSchema = z
     // The subject is the roster entry.
     "rosterEntryAdded",
     "rosterEntryDeleted",
+    "rosterStatusChanged",
     "feeChanged",
     "invoiceStatusChanged",
     "familyLinked",

@@ -9,6 +9,7 @@ import {
 } from "../../../db/query.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import type { Role } from "../../../domain/enums.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import type { SignedInDevice } from "./schemas.ts";
 
 /** The signed-in user, with every link that access policies need, read in one query. */
@@ -49,8 +50,8 @@ export function selectLinkColumns(userId: Sql | string): Sql {
     ${selectJsonArray(selectMemberships(userId))} AS memberships`;
 }
 
-export function findSessionByTokenHash(db: Database, tokenHash: Buffer, now: Date) {
-  return queryOptionalRow<Session & { lastUsedAt: string }>(
+export async function findSessionByTokenHash(db: Database, tokenHash: Buffer, now: Date) {
+  const session = await queryOptionalRow<Session & { lastUsedAt: string }>(
     db,
     sql`
       SELECT sessions.id AS "sessionId", users.id AS "userId", users.role,
@@ -61,6 +62,9 @@ export function findSessionByTokenHash(db: Database, tokenHash: Buffer, now: Dat
       JOIN users ON users.id = sessions.user_id
       WHERE sessions.token_hash = ${tokenHash} AND sessions.expires_at > ${now}`,
   );
+  if (!session) return null;
+  const today = formatSeoulDate(now);
+  return { ...session, memberships: session.memberships.map((member) => ({ ...member, today })) };
 }
 
 interface NewSession {

@@ -1,0 +1,41 @@
+import type { Context } from "../../../dependencies.ts";
+import type { AcademyMember } from "../../../domain/academyRoles.ts";
+import { formatSeoulDate, formatSeoulMonth, shiftDate } from "../../../time/seoulTime.ts";
+import { recordAuditEvent } from "../../identity/audit/queries.ts";
+import { restartInvoices, storeInvoices } from "../payments/invoiceQueries.ts";
+import type { StatusChange } from "../rosterEntries/schemas.ts";
+import { lockRosterEntry } from "../rosterEntries/service.ts";
+import { notifyLinkedFamily } from "../rosterLinks/notifyLinkedFamily.ts";
+import { deleteStatusChangesFrom, getStatusOn, insertStatusChanges } from "./statusQueries.ts";
+
+/** Applies `status` from `fromDate`, past or future, and replaces each change from that date on. */
+export async function changeRosterStatus(
+  context: Context,
+  member: AcademyMember,
+  { rosterEntryId, status, fromDate }: StatusChange & { rosterEntryId: string },
+): Promise<void> {
+  const { db, clock } = context;
+  const today = formatSeoulDate(clock.now());
+  const currentMonth = formatSeoulMonth(clock.now());
+  const { name, childId } = await lockRosterEntry(db, { ...member, rosterEntryId });
+  const previousStatus = await getStatusOn(db, rosterEntryId, today);
+  await storeInvoices(db, [rosterEntryId], currentMonth);
+
+  await deleteStatusChangesFrom(db, rosterEntryId, fromDate);
+  if (status !== (await getStatusOn(db, rosterEntryId, shiftDate(fromDate, -1)))) {
+    await insertStatusChanges(db, [{ rosterEntryId, status, fromDate }], today);
+  }
+  if (status === "active") await restartInvoices(db, rosterEntryId, currentMonth);
+
+  await recordAuditEvent(context, member, {
+    action: "rosterStatusChanged",
+    accountId: member.accountId,
+    subjectId: rosterEntryId,
+    subjectName: name,
+    details: { status, fromDate },
+  });
+  const currentStatus = await getStatusOn(db, rosterEntryId, today);
+  if (childId && currentStatus !== previousStatus) {
+    await notifyLinkedFamily(context, { childId, academyId: member.academyId }, currentStatus);
+  }
+}

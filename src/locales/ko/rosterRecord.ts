@@ -1,0 +1,3 @@
+export const rosterRecord = {
+  namesake: { phone: "전화 끝 {{digits}}", number: "{{number}}번" },
+};
