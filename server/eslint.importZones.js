@@ -6,6 +6,7 @@ const FEATURES_BY_DOMAIN = {
   workflows: ["account", "childDeletion", "health", "retention", "revocation", "support"],
   community: ["moderation", "questions", "reviews", "posts", "blocks"],
   academy: [
+    "changeRecord",
     "verification",
     "closing",
     "pricePosition",
@@ -22,6 +23,7 @@ const FEATURES_BY_DOMAIN = {
     "attendance",
     "entrance",
     "rosterEntries",
+    "memberInvites",
     "members",
     "accounts",
     "postCounts",

@@ -9,6 +9,7 @@ import { createFavoriteRoutes } from "./routes/favorites";
 import { createHealthRoutes } from "./routes/health";
 import { createInquiryRoutes } from "./routes/inquiries";
 import { createMarkerRoutes } from "./routes/markers";
+import { createMemberRoutes } from "./routes/members";
 import { createInboxRoutes } from "./routes/inbox";
 import { createNotificationRoutes } from "./routes/notifications";
 import { createRosterRoutes } from "./routes/roster";
@@ -32,6 +33,7 @@ export function createFakeApi() {
     health: createHealthRoutes(),
     inquiries: createInquiryRoutes(),
     markers: createMarkerRoutes(),
+    members: createMemberRoutes(),
     messages: createInboxRoutes(),
     notifications: createNotificationRoutes(),
     roster: createRosterRoutes(),

@@ -3,6 +3,7 @@ import { accountRoutes } from "./features/workflows/account/routes.ts";
 import { attendanceRoutes } from "./features/academy/attendance/routes.ts";
 import { sessionRoutes } from "./features/workflows/account/sessionRoutes.ts";
 import { signInRoutes } from "./features/workflows/account/signInRoutes.ts";
+import { changeRecordRoutes } from "./features/academy/changeRecord/routes.ts";
 import { childDeletionRoutes } from "./features/workflows/childDeletion/routes.ts";
 import { childRoutes } from "./features/family/children/routes.ts";
 import { comparisonRoutes } from "./features/directory/comparisons/routes.ts";
@@ -17,6 +18,8 @@ import { inquiryRoutes } from "./features/academy/inquiries/routes.ts";
 import { linkingRoutes } from "./features/family/linking/routes.ts";
 import { listingRoutes } from "./features/academy/listing/routes.ts";
 import { markerRoutes } from "./features/directory/markers/routes.ts";
+import { memberInviteRoutes } from "./features/academy/memberInvites/routes.ts";
+import { memberRoutes } from "./features/academy/members/routes.ts";
 import { suggestionRoutes } from "./features/directory/suggestions/routes.ts";
 import { moderationRoutes } from "./features/community/moderation/routes.ts";
 import { noticeRoutes } from "./features/academy/notices/routes.ts";
@@ -40,6 +43,7 @@ export const routes: Route[] = [
   ...academyRoutes,
   ...accountRoutes,
   ...attendanceRoutes,
+  ...changeRecordRoutes,
   ...childRoutes,
   ...childDeletionRoutes,
   ...comparisonRoutes,
@@ -55,6 +59,8 @@ export const routes: Route[] = [
   ...linkingRoutes,
   ...listingRoutes,
   ...markerRoutes,
+  ...memberInviteRoutes,
+  ...memberRoutes,
   ...moderationRoutes,
   ...noticeRoutes,
   ...notificationRoutes,

@@ -8,6 +8,7 @@ export type AccountQueryName =
   | "assessments"
   | "attendanceBook"
   | "blocks"
+  | "changes"
   | "childAttendance"
   | "childLinks"
   | "childAlarm"
@@ -27,6 +28,7 @@ export type AccountQueryName =
   | "notices"
   | "notificationSettings"
   | "notifications"
+  | "members"
   | "memberships"
   | "pricePosition"
   | "profile"
@@ -105,4 +107,13 @@ export const STUDENT_QUERIES: QueryName[] = [
   ...GRADE_QUERIES,
   ...NOTICE_QUERIES,
   ...REPORT_QUERIES,
+];
+
+/** What depends on the user's academies, roles and classes. */
+export const MEMBERSHIP_QUERIES: QueryName[] = [
+  "memberships",
+  "members",
+  "notificationSettings",
+  ...POST_QUERIES,
+  ...STUDENT_QUERIES,
 ];

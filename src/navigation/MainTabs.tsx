@@ -1,4 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { OpenSwitcherContext } from "../components/layout/TabSubtitle";
+import { ModeSwitcherSheet } from "../components/members/ModeSwitcherSheet";
+import { useMemberships } from "../hooks/api/useMemberships";
+import { useSheet } from "../hooks/useSheet";
 import { ComparisonConflictSheet } from "../screens/Compare/conflict/ComparisonConflictSheet";
 import { CompareScreen } from "../screens/Compare";
 import { GuestHomeScreen } from "../screens/GuestHome";
@@ -24,7 +28,17 @@ const HOME_SCREENS = {
 function HomeScreen() {
   const session = useSession();
   const Screen = HOME_SCREENS[session?.role ?? "guest"];
-  return <Screen key={session?.userId} />;
+  const switcherSheet = useSheet();
+  const memberships = useMemberships().data?.memberships ?? [];
+  // A parent who works at no academy finds the switcher in More.
+  const hasSwitcher = session?.role === "director" || memberships.length > 0;
+
+  return (
+    <OpenSwitcherContext value={hasSwitcher ? switcherSheet.open : null}>
+      <Screen key={session?.userId} />
+      <ModeSwitcherSheet {...switcherSheet.props} />
+    </OpenSwitcherContext>
+  );
 }
 
 export function MainTabs() {

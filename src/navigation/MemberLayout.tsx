@@ -9,13 +9,18 @@ import { EmptyState } from "../components/ui/EmptyState";
 import { useMemberships } from "../hooks/api/useMemberships";
 import { MembershipContext } from "../hooks/useCurrentAcademy";
 import { useSelectedMembership } from "../state/memberships";
+import type { RootStackParamList } from "../types/navigation";
+import { PERMISSIONS_BY_SCREEN } from "./screenPermissions";
 
-function MemberLayout({ children }: PropsWithChildren) {
+type MemberLayoutProps = PropsWithChildren<{ route?: { name: keyof RootStackParamList } }>;
+
+function MemberLayout({ route, children }: MemberLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useMemberships();
   const membership = useSelectedMembership(query.data?.memberships);
-  if (membership) {
+  const permission = route && PERMISSIONS_BY_SCREEN[route.name];
+  if (membership && (!permission || membership.permissions.includes(permission))) {
     // The key discards a form's state, which must not be saved to another academy.
     return (
       <MembershipContext key={membership.academy.id} value={membership}>
@@ -24,15 +29,17 @@ function MemberLayout({ children }: PropsWithChildren) {
     );
   }
 
+  const reason = membership ? "noPermission" : "noMembership";
   return (
     <StackScreen title={t("tabs.MyAcademy")}>
       <ScrollContent>
         <QueryContent query={query} skeleton={<ListCardShape />}>
           {() => (
             <EmptyState
-              title={t("myAcademy.ownerOnly")}
+              title={t(`myAcademy.${reason}.title`)}
+              message={t(`myAcademy.${reason}.message`)}
               action={{
-                label: t("myAcademy.showVerification"),
+                label: t("myAcademy.showHome"),
                 onPress: () => navigation.navigate("Tabs", { screen: "Home" }, { pop: true }),
               }}
             />
@@ -44,6 +51,6 @@ function MemberLayout({ children }: PropsWithChildren) {
 }
 
 /** The `layout` of a screen, or the `screenLayout` of a group, that calls useCurrentAcademy. */
-export function renderMemberLayout({ children }: PropsWithChildren) {
-  return <MemberLayout>{children}</MemberLayout>;
+export function renderMemberLayout({ route, children }: MemberLayoutProps) {
+  return <MemberLayout route={route}>{children}</MemberLayout>;
 }

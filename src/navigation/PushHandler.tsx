@@ -9,6 +9,7 @@ import { useDeviceServices } from "../services/DeviceServices";
 import type { DeviceNotification } from "../services/notifications";
 import { closeDialog } from "../state/dialog";
 import { useSession } from "../state/session";
+import { switchToNotificationTarget } from "../sync/modeSync";
 import { createNotificationAction } from "../utils/notificationRoutes";
 
 const pushDataSchema = v.object({
@@ -41,6 +42,7 @@ export function PushHandler() {
     markRead.mutate({ notificationId: data.notificationId });
     // A dialog would cover the screen that opens, which may be a child's alarm.
     closeDialog(false);
+    switchToNotificationTarget(data);
     navigation.dispatch(createNotificationAction(data) ?? CommonActions.navigate("Notifications"));
   });
 

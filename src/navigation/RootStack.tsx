@@ -12,6 +12,7 @@ import { directoryScreens } from "./groups/directory";
 import { familyScreens } from "./groups/family";
 import { inquiryScreens } from "./groups/inquiry";
 import { inboxScreens } from "./groups/inbox";
+import { memberScreens } from "./groups/members";
 import { notificationScreens } from "./groups/notification";
 import { rosterScreens } from "./groups/roster";
 import { safetyScreens } from "./groups/safety";
@@ -51,6 +52,7 @@ export function RootStack({ onReady }: { onReady: () => void }) {
         {familyScreens}
         {inquiryScreens}
         {inboxScreens}
+        {memberScreens}
         {notificationScreens}
         {rosterScreens}
         {safetyScreens}

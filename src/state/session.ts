@@ -40,6 +40,11 @@ export function useSession(): Session | null {
   return useSessionStore((state) => state.session);
 }
 
+/** True in both of an adult's modes, which differ only in what the third tab shows. */
+export function useIsAdult(): boolean {
+  return useSessionStore(({ session }) => session !== null && session.role !== "student");
+}
+
 /** Returns null for a guest, and after the session has expired. */
 export function getValidSession(): Session | null {
   const { session, hasExpired } = useSessionStore.getState();
@@ -53,7 +58,9 @@ export function setSession(session: Session | null): void {
 /** Does nothing unless `userId` is still signed in. */
 export function setSessionRole(userId: string, role: Session["role"]): void {
   const { session } = useSessionStore.getState();
-  if (session?.userId === userId && session.role !== role) setSession({ ...session, role });
+  if (session?.userId === userId && session.role !== role) {
+    useSessionStore.setState({ session: { ...session, role } });
+  }
 }
 
 /** Signs out at once. The account sync revokes the token when the server is reachable. */

@@ -8,6 +8,7 @@ import {
   loadComparison,
   startSavingComparison,
 } from "./comparisonSync";
+import { saveUnsavedMode } from "./modeSync";
 
 /** Reconciles the account with the server now, and whenever either may have changed. */
 export function startAccountSync(): () => void {
@@ -39,7 +40,10 @@ function syncAccount(): void {
 
 /** Takes a role that was changed on another phone, and gives the server the language for pushes. */
 async function syncProfile(): Promise<void> {
+  const { session } = useSessionStore.getState();
+  await saveUnsavedMode();
   const profile = await getProfile();
-  setSessionRole(profile.id, profile.role);
+  // A push that opens the app can switch the mode while these requests are in flight.
+  if (useSessionStore.getState().session === session) setSessionRole(profile.id, profile.role);
   if (profile.language !== getLanguage()) await updateProfile({ language: getLanguage() });
 }

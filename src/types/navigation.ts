@@ -25,7 +25,8 @@ type AccountParamList = {
   MyInfo: undefined;
   PairStudent: undefined;
   SignedInPhones: undefined;
-  SignIn: undefined;
+  /** `initialRole` is preselected for a new user. */
+  SignIn: { initialRole: Schemas["Role"] } | undefined;
 };
 
 type AttendanceParamList = {
@@ -117,6 +118,14 @@ type InboxParamList = {
   StudentReports: StudentParams;
 };
 
+type MemberParamList = {
+  AcceptMemberInvite: undefined;
+  Members: undefined;
+  MemberInvite: undefined;
+  MemberForm: { member: Schemas["Member"] & { role: Schemas["StaffRole"] } };
+  ChangeRecord: undefined;
+};
+
 type NotificationParamList = {
   Notifications: undefined;
   NotificationSettings: undefined;
@@ -159,6 +168,7 @@ export type RootStackParamList = {
   FamilyParamList &
   InquiryParamList &
   InboxParamList &
+  MemberParamList &
   NotificationParamList &
   RosterParamList &
   SafetyParamList;

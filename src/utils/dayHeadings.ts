@@ -4,7 +4,8 @@ import { formatDate, getSeoulDate, shiftDate } from "./dates";
 function formatDayHeading(date: string, today: string): string {
   if (date === today) return t("notifications.today");
   if (date === shiftDate(today, -1)) return t("notifications.yesterday");
-  return formatDate(date, "monthDayWeekday");
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatDate(date, isCurrentYear ? "monthDayWeekday" : "fullDate");
 }
 
 /** Returns a heading for the first of each Seoul day's items, by item id. `items` is sorted by time. */

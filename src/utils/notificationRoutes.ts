@@ -3,7 +3,7 @@ import type { Schemas } from "../api/types";
 import type { RootStackParamList } from "../types/navigation";
 
 /** A stored notification or a push's data. A newer server can send a kind that this build lacks. */
-interface NotificationTarget {
+export interface NotificationTarget {
   kind: string;
   childId?: string | null;
   academyId?: string | null;
@@ -58,6 +58,8 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
     return recordId ? { name: "RosterEntry", params: { rosterEntryId: recordId } } : null;
   },
   inquiry: () => ({ name: "InquiryBoard" }),
+  membershipChange: ({ academyId }) => (academyId ? { name: "Tabs", params: { screen: "Home" } } : null),
+  staffChange: () => ({ name: "Members" }),
   question: resolveThreadRoute,
   reply: resolveThreadRoute,
   review: resolveThreadRoute,

@@ -1,4 +1,7 @@
 import { randomUUID } from "node:crypto";
+import type { Context } from "../../src/dependencies.ts";
+import { issueMemberInvite } from "../../src/features/academy/memberInvites/service.ts";
+import type { MemberFields } from "../../src/features/academy/members/schemas.ts";
 import { addAcademyMember } from "../../src/features/academy/members/service.ts";
 import { getAcademyOwner } from "./academyOwners.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
@@ -24,6 +27,18 @@ export async function createAcademyMember(
   });
   if (!member) throw new Error(`userId ${user.id} is already a member of academyId ${academyId}`);
   return { ...user, accountId: member.accountId, memberId: member.memberId };
+}
+
+/** Returns an unused invite with its code. */
+export async function createMemberInvite(
+  context: Context,
+  academyId: string,
+  overrides: Partial<MemberFields> = {},
+) {
+  const owner = await getAcademyOwner(context, academyId);
+  const fields: MemberFields = { name: "오 선생님", role: "instructor", classIds: [], ...overrides };
+  const invite = { ...fields, id: randomUUID() };
+  return { ...invite, ...(await issueMemberInvite(context, owner, invite)) };
 }
 
 /** Creates a class without students or timetable slots. */

@@ -10,6 +10,7 @@ const TIME_COLUMNS = {
   sign_in_codes: "expires_at",
   link_codes: "expires_at",
   roster_invite_codes: "expires_at",
+  member_invites: "expires_at",
   throttles: "expires_at",
   idempotency_keys: "created_at",
   notifications: "created_at",

@@ -6,6 +6,7 @@ import { communityErrors } from "./definitions/community.ts";
 import { familyErrors } from "./definitions/family.ts";
 import { inquiryErrors } from "./definitions/inquiry.ts";
 import { inboxErrors } from "./definitions/inbox.ts";
+import { memberErrors } from "./definitions/members.ts";
 import { rosterErrors } from "./definitions/roster.ts";
 import { safetyErrors } from "./definitions/safety.ts";
 import { verificationErrors } from "./definitions/verification.ts";
@@ -19,6 +20,7 @@ export const errorCatalog = {
   ...familyErrors,
   ...inquiryErrors,
   ...inboxErrors,
+  ...memberErrors,
   ...rosterErrors,
   ...safetyErrors,
   ...verificationErrors,

@@ -54,7 +54,7 @@ export function ProfileSheet({ isOpen, onClose, profile, onSave }: ProfileSheetP
         {(field) => (
           <PhoneField
             label={t("account.phone")}
-            hint={t(profile.role === "parent" ? "account.parentPhoneHint" : "account.optional")}
+            hint={t(profile.role === "student" ? "account.optional" : "account.parentPhoneHint")}
             {...field}
           />
         )}

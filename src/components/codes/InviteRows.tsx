@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { useSheet } from "../../hooks/useSheet";
-import { showDialog } from "../../state/dialog";
 import { formatInstant } from "../../utils/dates";
 import { Sheet } from "../overlays/Sheet";
 import { Footnote } from "../ui/Footnote";
@@ -10,6 +9,7 @@ import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { Text } from "../ui/Text";
 import { TextButton } from "../ui/TextButton";
+import { confirmInviteRevocation } from "./confirmInviteRevocation";
 import { IssuedCodePanel } from "./IssuedCodePanel";
 
 interface InviteRowsProps {
@@ -46,13 +46,7 @@ export function InviteRows({
   }
 
   async function confirmAndRevoke() {
-    const isConfirmed = await showDialog({
-      title: t("linking.invite.revokeTitle"),
-      message: t("linking.invite.revokeMessage"),
-      confirmLabel: t("linking.invite.revoke"),
-      cancelLabel: t("common.close"),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmInviteRevocation();
     if (isConfirmed) await revokeCode();
   }
 

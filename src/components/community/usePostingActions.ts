@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useSession } from "../../state/session";
+import { useCanActAsParent } from "../../hooks/useCanActAsParent";
 import type { PostedAcademy } from "../../types/community";
 import type { IconName } from "../../types/icons";
 
@@ -11,11 +11,6 @@ export interface PostingAction {
   onPress: () => void;
 }
 
-/** A guest gets a parent's actions, and signs in when they submit. */
-function usePostingRole(): Schemas["Role"] {
-  return useSession()?.role ?? "parent";
-}
-
 /** Returns null if the user can neither write nor edit a review of `academy`. */
 export function useReviewAction(
   academy: PostedAcademy,
@@ -23,9 +18,9 @@ export function useReviewAction(
 ): PostingAction | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const role = usePostingRole();
+  const canPost = useCanActAsParent(academy.id);
   const review = page?.ownReview ?? undefined;
-  if (!page || role !== "parent" || academy.status !== "open" || review?.isHidden) return null;
+  if (!page || !canPost || academy.status !== "open" || review?.isHidden) return null;
 
   return {
     icon: "create-outline",
@@ -38,8 +33,8 @@ export function useReviewAction(
 export function useQuestionAction(academy: PostedAcademy): PostingAction | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const role = usePostingRole();
-  if (role !== "parent" || academy.status !== "open") return null;
+  const canPost = useCanActAsParent(academy.id);
+  if (!canPost || academy.status !== "open") return null;
 
   return {
     icon: "help-circle-outline",

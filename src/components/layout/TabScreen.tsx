@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, TAB_BAR_HEIGHT } from "../../constants/theme";
 import { Column, Row } from "../ui/Flex";
-import { Text } from "../ui/Text";
 import { ContentInsetContext } from "./ContentInsetContext";
 import { TabHeading } from "./TabHeading";
+import { TabSubtitle } from "./TabSubtitle";
 
 interface TabScreenProps {
   title: string;
@@ -31,9 +31,7 @@ export function TabScreen({
       <Row gap="sm" style={styles.header}>
         <Column fill>
           <TabHeading title={title} />
-          <Text variant="secondary" color="textMuted" numberOfLines={2}>
-            {subtitle}
-          </Text>
+          <TabSubtitle text={subtitle} />
         </Column>
         {actions}
       </Row>

@@ -26,6 +26,8 @@ const ICONS: Partial<Record<string, IconTileProps>> = {
   linkChange: { icon: "link", tone: "secondary" },
   familyLinkChange: { icon: "people", tone: "secondary" },
   ownLinkChange: { icon: "link", tone: "secondary" },
+  membershipChange: { icon: "id-card", tone: "secondary" },
+  staffChange: { icon: "id-card", tone: "secondary" },
   rosterLinkChange: { icon: "link", tone: "secondary" },
 } satisfies Record<KindOrTopic, IconTileProps>;
 

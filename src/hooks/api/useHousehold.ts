@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { getHousehold } from "../../api/household";
 import { getUsableData } from "../../cache/getUsableData";
 import { useAccountKey } from "../../cache/queryKeys";
-import { useSession } from "../../state/session";
+import { useIsAdult } from "../../state/session";
 import { applyHouseholdEdits, HOUSEHOLD_OPERATION_IDS } from "../../utils/family/householdEdits";
 import { useQueuedEdits } from "./useQueuedEdits";
 
@@ -11,7 +11,7 @@ export function useHousehold() {
   const query = useQuery({
     queryKey: useAccountKey("household"),
     queryFn: ({ signal }) => getHousehold({ signal }),
-    enabled: useSession()?.role === "parent",
+    enabled: useIsAdult(),
     meta: { isCachedOffline: true },
   });
   const edits = useQueuedEdits(HOUSEHOLD_OPERATION_IDS, query.dataUpdatedAt);

@@ -34,10 +34,11 @@ export function useSentInquiries() {
 }
 
 export function useInquiryBoard() {
-  const { id: academyId } = useCurrentAcademy();
+  const { id: academyId, hasPermission } = useCurrentAcademy();
   const query = useInfiniteQuery({
     queryKey: useAccountKey("inquiryBoard", academyId),
     queryFn: ({ pageParam, signal }) => getInquiryBoard(academyId, pageParam, { signal }),
+    enabled: hasPermission("manageInquiries"),
     // A parent can send an inquiry at any time.
     staleTime: 0,
     meta: { isCachedOffline: true },

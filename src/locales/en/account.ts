@@ -15,7 +15,7 @@ export const account: Translation<typeof ko.account> = {
   roleCaption: {
     parent: "Track tuition and get attendance alerts",
     student: "Check in by QR and use safety tools",
-    director: "Manage your academy and students",
+    director: "Work as a director, manager or instructor",
   },
   neighborhood: "Neighborhood",
   neighborhoodHint: "Choose one to compare with its average",

@@ -46,6 +46,6 @@ export const domain: Translation<typeof ko.domain> = {
   role: {
     parent: "Parent",
     student: "Student",
-    director: "Director",
+    director: "Academy staff",
   },
 };

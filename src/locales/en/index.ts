@@ -20,6 +20,7 @@ export { legal } from "./legal";
 export { linking } from "./linking";
 export { listing } from "./listing";
 export { map } from "./map";
+export { members } from "./members";
 export { more } from "./more";
 export { myAcademy } from "./myAcademy";
 export { notices } from "./notices";

@@ -2,7 +2,7 @@ import type * as ko from "../ko";
 import type { Translation } from "../Translation";
 
 export const myAcademy: Translation<typeof ko.myAcademy> = {
-  greeting: "Hello, Director",
+  greeting: { owner: "Hello, Director", manager: "Hello, Manager", instructor: "Hello, Teacher" },
   verifiedSubtitle: "{{name}} · Verified",
   tasks: "To do today",
   addStudents: {
@@ -16,6 +16,10 @@ export const myAcademy: Translation<typeof ko.myAcademy> = {
     message: "Parents read this before they get in touch.",
     progress: "{{doneCount}}/{{totalCount}}",
   },
-  ownerOnly: "Verify your academy to use this",
-  showVerification: "See verification status",
+  ownClasses: { title: "Your classes", studentCount: "{{count}} enrolled", emptyCaption: "Students appear once the director assigns you a class" },
+  otherVerification: "Verification of {{name}}",
+  noMembership: { title: "You don't belong to an academy", message: "Verify your academy, or enter a staff invite code." },
+  noPermission: { title: "Your role doesn't include this", message: "Ask the director if you need it." },
+  ownerSendsReports: "Save the draft. The director reviews and sends it.",
+  showHome: "Go home",
 };

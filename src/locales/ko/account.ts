@@ -12,7 +12,7 @@ export const account = {
   roleCaption: {
     parent: "학원비를 관리하고 등·하원 알림을 받아요",
     student: "QR로 출석하고 안심 도구를 써요",
-    director: "학원 정보와 원생을 관리해요",
+    director: "원장, 실장, 강사로 학원에서 일해요",
   },
   neighborhood: "우리 동네",
   neighborhoodHint: "동네를 고르면 평균 학원비와 비교해 드려요",

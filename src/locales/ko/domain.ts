@@ -43,6 +43,6 @@ export const domain = {
   role: {
     parent: "학부모",
     student: "학생",
-    director: "원장님",
+    director: "원장·강사",
   },
 };

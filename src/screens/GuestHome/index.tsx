@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
+import { AcceptMemberInviteRow } from "../../components/members/AcceptMemberInviteRow";
 import { SafetyTools } from "../../components/safety/SafetyTools";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
@@ -37,6 +38,9 @@ export function GuestHomeScreen() {
           </Column>
         </Card>
         <SafetyTools />
+        <Card variant="list">
+          <AcceptMemberInviteRow />
+        </Card>
         <RoleFeatures />
       </ScrollContent>
     </TabScreen>

@@ -7,7 +7,7 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { TextButton } from "../../components/ui/TextButton";
 import { useHousehold } from "../../hooks/api/useHousehold";
 import { useInboxItems, useMarkInboxItemsRead, type InboxFilter } from "../../hooks/api/useInbox";
-import { useSession } from "../../state/session";
+import { useIsAdult } from "../../state/session";
 import { ChildTrends } from "./components/ChildTrends";
 import { EmptyParentInbox } from "./components/EmptyParentInbox";
 import { InboxFilters } from "./components/InboxFilters";
@@ -15,7 +15,7 @@ import { InboxItemCard } from "./components/InboxItemCard";
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const isParent = useSession()?.role === "parent";
+  const isAdult = useIsAdult();
   const householdChildren = useHousehold().query.data?.children ?? [];
   const [filter, setFilter] = useState<InboxFilter>({});
   const query = useInboxItems(filter);
@@ -25,7 +25,7 @@ export function InboxScreen() {
     ({ id }) => !filter.childId || id === filter.childId,
   );
 
-  const header = isParent && (
+  const header = isAdult && (
     <>
       <InboxFilters householdChildren={householdChildren} filter={filter} onChange={setFilter} />
       {filter.kind === "grade" &&
@@ -47,7 +47,7 @@ export function InboxScreen() {
         header={header}
         skeleton={<TextCardShapes cardCount={4} />}
         emptyState={
-          isParent ? (
+          isAdult ? (
             <EmptyParentInbox filter={filter} />
           ) : (
             <EmptyState title={t("inbox.empty.notice")} message={t("inbox.empty.studentMessage")} />

@@ -42,7 +42,7 @@ export function useInquiryForm(academyId: string) {
     if (childGrade === null) return;
     const session = await requireSignIn();
     if (!session) return;
-    if (session.role !== "parent") {
+    if (session.role === "student") {
       showErrorToast(t("inquiries.form.parentsOnly"));
       return;
     }

@@ -10,6 +10,7 @@ import { Section } from "../../components/ui/Section";
 import { LEGAL_DOCUMENT_IDS } from "../../constants/account";
 import { useSession } from "../../state/session";
 import { GuestCard } from "./components/GuestCard";
+import { ModeCard } from "./components/ModeCard";
 import { PreferenceRows } from "./components/PreferenceRows";
 import { ProfileCard } from "./components/ProfileCard";
 
@@ -32,6 +33,7 @@ export function MoreScreen() {
     >
       <ScrollContent>
         {session ? <ProfileCard userRole={session.role} /> : <GuestCard />}
+        {session?.role !== "student" && <ModeCard />}
         {session && (
           <Section title={t("more.activity")}>
             <Card variant="list">
@@ -41,7 +43,7 @@ export function MoreScreen() {
                 title={t("favorites.title")}
                 onPress={() => navigation.navigate("Favorites")}
               />
-              {session.role === "parent" && (
+              {session.role !== "student" && (
                 <SettingsRow
                   icon="chatbubbles"
                   tone="primary"

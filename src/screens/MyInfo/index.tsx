@@ -39,7 +39,7 @@ export function MyInfoScreen() {
           {(profile) => (
             <>
               <ProfileDetails profile={profile} />
-              {profile.role === "parent" && <LinkedChildren profile={profile} />}
+              {profile.role !== "student" && <LinkedChildren profile={profile} />}
               {profile.role === "student" && <LinkedGuardians profile={profile} />}
             </>
           )}

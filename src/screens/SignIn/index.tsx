@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { getErrorMessage, isTransientError } from "../../api/errors";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
+import type { ScreenProps } from "../../types/navigation";
 import { CodeStep } from "./components/CodeStep";
 import { EmailStep } from "./components/EmailStep";
 import { ProfileStep } from "./components/ProfileStep";
@@ -14,10 +14,9 @@ import { useSignInFlow } from "./useSignInFlow";
 
 const STEP_COMPONENTS = { email: EmailStep, code: CodeStep, profile: ProfileStep };
 
-export function SignInScreen() {
+export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const flow = useSignInFlow(() => {
+  const flow = useSignInFlow(route.params?.initialRole ?? "parent", () => {
     if (navigation.isFocused()) navigation.goBack();
   });
   useExpiredSessionGuard();

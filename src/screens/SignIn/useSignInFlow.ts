@@ -19,10 +19,9 @@ interface SignInValues {
   acceptsPrivacyPolicy: boolean;
 }
 
-const DEFAULT_VALUES: SignInValues = {
+const DEFAULT_VALUES: Omit<SignInValues, "role"> = {
   email: "",
   code: "",
-  role: "parent",
   displayName: "",
   isOldEnough: false,
   acceptsTerms: false,
@@ -30,9 +29,9 @@ const DEFAULT_VALUES: SignInValues = {
 };
 
 /** The steps share one form, so returning to an earlier step loses no input. */
-export function useSignInFlow(onSignedIn: () => void) {
-  const { control, formState, getValues, handleSubmit, reset, setValue } = useForm({
-    defaultValues: DEFAULT_VALUES,
+export function useSignInFlow(initialRole: Schemas["Role"], onSignedIn: () => void) {
+  const { control, formState, getValues, handleSubmit, reset, setValue } = useForm<SignInValues>({
+    defaultValues: { ...DEFAULT_VALUES, role: initialRole },
   });
   const [step, setStep] = useState<SignInStep>("email");
   const [requestError, setRequestError] = useState<unknown>(null);

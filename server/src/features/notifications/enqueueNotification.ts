@@ -30,7 +30,7 @@ async function addressNotifications(
     if (content.recipients === "members") {
       return members
         .filter((member) => isMemberRecipient(member, content))
-        .map(({ userId, memberId }) => ({ ...fields, userId, memberId }));
+        .map(({ userId, memberId, academyId }) => ({ ...fields, userId, memberId, academyId }));
     }
     const family = familiesByChildId.get(content.childId ?? "") ?? [];
     return listRecipientIds(content, family).map((userId) => ({ ...fields, userId }));

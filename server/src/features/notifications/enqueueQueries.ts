@@ -45,6 +45,7 @@ export function lockMemberUsers(db: Database, accountIds: string[]) {
     db,
     sql`
       SELECT id AS "memberId", account_id AS "accountId", user_id AS "userId", role,
+        (SELECT academy_id FROM academy_accounts WHERE id = account_id) AS "academyId",
         to_json(ARRAY(SELECT class_id FROM academy_member_classes WHERE member_id = member.id))
           AS "taughtClassIds"
       FROM academy_members AS member WHERE account_id = ANY (${accountIds}) FOR KEY SHARE`,

@@ -23,7 +23,7 @@ export type Recipients = UserRecipients | MemberRecipients;
 
 export interface MemberUser extends Pick<
   AcademyMember,
-  "memberId" | "accountId" | "userId" | "role"
+  "memberId" | "accountId" | "academyId" | "userId" | "role"
 > {
   taughtClassIds: string[];
 }

@@ -7,8 +7,8 @@ import { Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { IconButton } from "../../../components/ui/IconButton";
 import { SPACE } from "../../../constants/theme";
+import { useCanActAsParent } from "../../../hooks/useCanActAsParent";
 import { useDeviceServices } from "../../../services/DeviceServices";
-import { useSession } from "../../../state/session";
 import { CompareButton } from "./CompareButton";
 
 interface AcademyFooterProps {
@@ -20,12 +20,11 @@ interface AcademyFooterProps {
 export function AcademyFooter({ academy, course }: AcademyFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const session = useSession();
+  const canInquire = useCanActAsParent(academy.id);
   const { systemApps } = useDeviceServices();
   const { id: academyId, name: academyName, phone, isVerified } = academy;
-  const canRoleInquire = session === null || session.role === "parent";
 
-  if (canRoleInquire && isVerified) {
+  if (canInquire && isVerified) {
     return (
       <Row wrap gap="sm" align="stretch">
         {phone !== null && (
@@ -48,7 +47,7 @@ export function AcademyFooter({ academy, course }: AcademyFooterProps) {
 
   return (
     <>
-      {canRoleInquire && (
+      {canInquire && (
         <Footnote>
           {t(phone === null ? "inquiries.unverified" : "inquiries.unverifiedWithPhone")}
         </Footnote>

@@ -8,8 +8,8 @@ import { TileGrid } from "./TileGrid";
 export function ActionTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // `status` decides only whether a parent can post, so it has no effect for the owner.
-  const { id, name } = useCurrentAcademy();
+  // `status` decides only whether a parent can post, so it has no effect for a member.
+  const { id, name, hasPermission } = useCurrentAcademy();
   const academy = { id, name, isVerified: true, status: "open" } as const;
 
   return (
@@ -34,35 +34,35 @@ export function ActionTiles() {
         label={t("reports.tile")}
         onPress={() => navigation.navigate("ReportList")}
       />
-      <ActionTile
+      {hasPermission("manageInquiries") && (<ActionTile
         icon="chatbubbles"
         tone="accent"
         label={t("inquiries.title")}
         onPress={() => navigation.navigate("InquiryBoard")}
-      />
-      <ActionTile
+      />)}
+      {hasPermission("editListing") && (<ActionTile
         icon="create"
         tone="secondary"
         label={t("myAcademy.listing")}
         onPress={() => navigation.navigate("Listing")}
-      />
-      <ActionTile
+      />)}
+      {hasPermission("editListing") && (<ActionTile
         icon="stats-chart"
         tone="success"
         label={t("pricePosition.tile")}
         onPress={() => navigation.navigate("PricePosition")}
-      />
-      <ActionTile
+      />)}
+      {hasPermission("answerPosts") && (<ActionTile
         icon="star"
         tone="warning"
         label={t("community.reviews.title")}
         onPress={() => navigation.navigate("Reviews", { academy })}
-      />
-      <ActionTile
+      />)}
+      {hasPermission("answerPosts") && (<ActionTile
         icon="help-circle"
         label={t("community.questions.title")}
         onPress={() => navigation.navigate("Questions", { academy })}
-      />
+      />)}
     </TileGrid>
   );
 }

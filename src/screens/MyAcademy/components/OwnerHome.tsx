@@ -9,26 +9,32 @@ import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { ActionTiles } from "./ActionTiles";
 import { AttendanceCard } from "./AttendanceCard";
 import { HeaderActions } from "./HeaderActions";
+import { MembersCard } from "./MembersCard";
+import { OtherVerification } from "./OtherVerification";
+import { OwnClassesSection } from "./OwnClassesSection";
 import { SetupCard } from "./SetupCard";
 import { TaskList } from "./TaskList";
 
 export function OwnerHome() {
   const { t } = useTranslation();
-  const { name } = useCurrentAcademy();
+  const { name, role, hasPermission } = useCurrentAcademy();
   const isRosterEmpty = useRoster().roster?.entries.length === 0;
 
   return (
     <TabScreen
-      title={t("myAcademy.greeting")}
+      title={t(`myAcademy.greeting.${role}`)}
       subtitle={t("myAcademy.verifiedSubtitle", { name })}
       actions={<HeaderActions />}
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
+        <OtherVerification />
         <RefusedProfileEdits />
         {!isRosterEmpty && <AttendanceCard />}
         <TaskList />
         <ActionTiles />
-        <SetupCard />
+        {role === "instructor" && <OwnClassesSection />}
+        {hasPermission("editListing") && <SetupCard />}
+        <MembersCard />
         <NotificationPrompt reason="academy" />
       </ScrollContent>
     </TabScreen>

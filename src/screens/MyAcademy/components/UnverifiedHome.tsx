@@ -23,7 +23,7 @@ export function UnverifiedHome({ query }: { query: UseQueryResult<Schemas["Membe
 
   return (
     <TabScreen
-      title={t("myAcademy.greeting")}
+      title={t("tabs.MyAcademy")}
       subtitle={formatInstant(useNow(), "monthDayWeekday")}
       actions={<NotificationBell />}
     >

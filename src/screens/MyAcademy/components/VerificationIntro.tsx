@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { AcceptMemberInviteRow } from "../../../components/members/AcceptMemberInviteRow";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
 import { Column } from "../../../components/ui/Flex";
@@ -35,6 +36,9 @@ export function VerificationIntro() {
           label={t("verification.intro.start")}
           onPress={() => navigation.navigate("Verification")}
         />
+      </Card>
+      <Card variant="list">
+        <AcceptMemberInviteRow />
       </Card>
       <Section title={t("verification.intro.benefits")}>
         <Card variant="list">

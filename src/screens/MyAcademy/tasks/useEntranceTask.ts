@@ -2,13 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useAttendanceBook } from "../../../hooks/api/useAttendanceBook";
 import { useToday } from "../../../hooks/time/useToday";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import type { DirectorTask } from "./directorTask";
 
 export function useEntranceTask(): DirectorTask | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasPermission } = useCurrentAcademy();
   const { data: book } = useAttendanceBook(useToday());
-  if (!book || book.hasEntranceCode) return null;
+  if (!hasPermission("editListing") || !book || book.hasEntranceCode) return null;
 
   return {
     icon: "qr-code",

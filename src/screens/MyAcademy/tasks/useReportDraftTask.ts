@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { INBOX_KIND_TILES } from "../../../constants/inbox";
 import { useReportDraftCounts } from "../../../hooks/api/useReports";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { formatDate } from "../../../utils/dates";
 import type { DirectorTask } from "./directorTask";
 
@@ -9,8 +10,9 @@ import type { DirectorTask } from "./directorTask";
 export function useReportDraftTask(): DirectorTask | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasPermission } = useCurrentAcademy();
   const latestDrafts = useReportDraftCounts().data?.items[0];
-  if (!latestDrafts) return null;
+  if (!hasPermission("sendReports") || !latestDrafts) return null;
 
   const { period, draftCount } = latestDrafts;
   return {

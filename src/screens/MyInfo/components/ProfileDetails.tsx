@@ -13,6 +13,8 @@ import { TextButton } from "../../../components/ui/TextButton";
 import { ROLE_TILES, ROLES } from "../../../constants/account";
 import { useSaveProfile } from "../../../hooks/api/useProfile";
 import { useSheet } from "../../../hooks/useSheet";
+import { useSession } from "../../../state/session";
+import { switchMode } from "../../../sync/modeSync";
 import { formatRegion, type Region } from "../../../utils/directory/regions";
 import { formatPhone } from "../../../utils/phone";
 
@@ -24,6 +26,13 @@ export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
   const roleSheet = useSheet();
   const regionSheet = useSheet();
   const { displayName, email, phone, neighborhood } = profile;
+  // The session has a switch of mode before the server does.
+  const currentRole = useSession()?.role ?? profile.role;
+
+  async function changeRole(role: Schemas["Role"]) {
+    if (role === "student" || currentRole === "student") await saveChanges({ role });
+    else switchMode(role);
+  }
 
   async function saveNeighborhood({ sido, sigungu = "", dong }: Region) {
     if (sido && dong) await saveChanges({ neighborhood: { sido, sigungu, dong } });
@@ -57,9 +66,9 @@ export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
           />
         )}
         <SettingsRow
-          {...ROLE_TILES[profile.role]}
+          {...ROLE_TILES[currentRole]}
           title={t("account.role")}
-          caption={t(`domain.role.${profile.role}`)}
+          caption={t(`domain.role.${currentRole}`)}
           onPress={email === null ? undefined : roleSheet.open}
         />
         <SettingsRow
@@ -69,7 +78,7 @@ export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
           caption={phone ? formatPhone(phone) : t("account.notSet")}
           onPress={profileSheet.open}
         />
-        {profile.role === "parent" && (
+        {currentRole !== "student" && (
           <SettingsRow
             icon="home"
             tone="accent"
@@ -88,8 +97,8 @@ export function ProfileDetails({ profile }: { profile: Schemas["Profile"] }) {
           label: t(`domain.role.${role}`),
           caption: t(`account.roleCaption.${role}`),
         }))}
-        value={profile.role}
-        onChange={(role) => saveChanges({ role })}
+        value={currentRole}
+        onChange={changeRole}
       />
       <RegionSheet
         {...regionSheet.props}

@@ -11,6 +11,7 @@ import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
 import { useMarkNotificationsRead } from "../../../hooks/api/useNotifications";
+import { switchToNotificationTarget } from "../../../sync/modeSync";
 import { createNotificationAction } from "../../../utils/notificationRoutes";
 import { formatInstant } from "../../../utils/dates";
 
@@ -25,7 +26,9 @@ export function NotificationCard({ notification }: { notification: Schemas["Noti
     void invalidateQueries(listChangedQueries(kind));
     if (!isRead) markRead.mutate({ notificationId: id });
     const action = createNotificationAction(notification);
-    if (action) navigation.dispatch(action);
+    if (!action) return;
+    switchToNotificationTarget(notification);
+    navigation.dispatch(action);
   }
 
   return (

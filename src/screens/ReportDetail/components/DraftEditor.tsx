@@ -14,6 +14,7 @@ import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
 import { IconButton } from "../../../components/ui/IconButton";
 import { TextButton } from "../../../components/ui/TextButton";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { useSheet } from "../../../hooks/useSheet";
 import { useDraftEditor } from "../useDraftEditor";
 
@@ -22,6 +23,8 @@ const LANGUAGES = ["ko", "en"] as const;
 export function DraftEditor({ report }: { report: Schemas["Report"] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasPermission } = useCurrentAcademy();
+  const canSend = hasPermission("sendReports");
   const editor = useDraftEditor(report);
   const languageSheet = useSheet();
   const isEmpty = editor.body.trim() === "";
@@ -29,17 +32,18 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
   const footer = (
     <Row gap="sm" align="stretch">
       <Button
-        variant="dashed"
+        fill={!canSend}
+        variant={canSend ? "dashed" : "filled"}
         label={t("reports.editor.save")}
         disabled={isEmpty || !editor.isDirty}
         onPress={editor.saveDraft}
       />
-      <Button
+      {canSend && (<Button
         fill
         label={t("reports.editor.send")}
         disabled={isEmpty || !report.isLinked || report.hasFamilyChanged}
         onPress={editor.confirmAndSend}
-      />
+      />)}
     </Row>
   );
 
@@ -61,15 +65,16 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
             icon="link-outline"
             message={t("reports.editor.unlinked")}
             action={
-              <TextButton
+              hasPermission("manageRoster") && (<TextButton
                 label={t("reports.editor.invite")}
                 onPress={() =>
                   navigation.navigate("RosterEntry", { rosterEntryId: report.rosterEntryId })
                 }
-              />
+              />)
             }
           />
         )}
+        {!canSend && <Banner icon="information-circle" tone="neutral" message={t("myAcademy.ownerSendsReports")} />}
         {report.hasFamilyChanged && (
           <Banner
             icon="alert-circle"

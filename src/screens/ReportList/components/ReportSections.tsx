@@ -8,6 +8,7 @@ import { StaleDataBanner } from "../../../components/layout/StaleDataBanner";
 import { VirtualSectionList } from "../../../components/layout/VirtualSectionList";
 import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../../components/ui/EmptyState";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import type { Selection } from "../../../hooks/useSelection";
 import { isSendable } from "../../../utils/reports";
 import { ReportCounts } from "./ReportCounts";
@@ -28,6 +29,7 @@ interface ReportSectionsProps {
 
 export function ReportSections({ query, selection, header }: ReportSectionsProps) {
   const { t } = useTranslation();
+  const canSend = useCurrentAcademy().hasPermission("sendReports");
   const data = getUsableData(query);
   const reports = data?.items ?? [];
   const drafts = reports
@@ -46,7 +48,7 @@ export function ReportSections({ query, selection, header }: ReportSectionsProps
         {
           id: "draft",
           title: t("reports.draftSection"),
-          action: sendableIds.length > 0 ? selectAllAction : undefined,
+          action: canSend && sendableIds.length > 0 ? selectAllAction : undefined,
           items: drafts,
         },
         { id: "sent", title: t("reports.sentSection"), items: sentReports },
@@ -54,6 +56,7 @@ export function ReportSections({ query, selection, header }: ReportSectionsProps
       renderItem={(report) => (
         <StudentReportRow
           report={report}
+          canSend={canSend}
           isChecked={selection.selectedIds.has(report.id)}
           onToggle={selection.toggleIds}
         />

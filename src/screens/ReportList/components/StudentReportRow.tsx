@@ -13,12 +13,14 @@ import { MIN_TOUCH_SIZE } from "../../../constants/theme";
 
 interface StudentReportRowProps {
   report: Schemas["ReportSummary"];
+  canSend: boolean;
   isChecked: boolean;
   onToggle: (reportIds: string[]) => void;
 }
 
 export const StudentReportRow = memo(function StudentReportRow({
   report,
+  canSend,
   isChecked,
   onToggle,
 }: StudentReportRowProps) {
@@ -26,7 +28,7 @@ export const StudentReportRow = memo(function StudentReportRow({
   const navigation = useNavigation();
   return (
     <Row>
-      {report.status === "draft" && (
+      {canSend && report.status === "draft" && (
         <Column style={styles.checkbox}>
           {report.isLinked && (
             <Touchable

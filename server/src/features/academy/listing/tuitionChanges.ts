@@ -72,8 +72,8 @@ function formatAmount(amountKRW: number | null): LocalizedText {
 }
 
 /** One line for each of the first changes, such as "중등 수학: 300,000원 → 320,000원". */
-export function describeAmountChanges(changes: AmountChange[]): LocalizedText {
-  const lines = changes.slice(0, MAX_LISTED_CHANGE_COUNT).map(({ label, oldKRW, newKRW }) => ({
+export function describeAmountChanges(changes: AmountChange[], maxListedCount = MAX_LISTED_CHANGE_COUNT): LocalizedText {
+  const lines = changes.slice(0, maxListedCount).map(({ label, oldKRW, newKRW }) => ({
     ko: `${label}: ${formatAmount(oldKRW).ko} → ${formatAmount(newKRW).ko}`,
     en: `${label}: ${formatAmount(oldKRW).en} → ${formatAmount(newKRW).en}`,
   }));

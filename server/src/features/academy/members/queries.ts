@@ -5,6 +5,8 @@ import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import type { Membership } from "./schemas.ts";
 
 export interface NewMember extends Pick<AcademyMember, "accountId" | "userId" | "role"> {
+  /** What the academy calls the member. Defaults to the user's display name. */
+  name?: string;
   /** An instructor's classes. */
   classIds?: string[];
 }
@@ -18,18 +20,20 @@ export interface ChangedMember extends Omit<AcademyMember, "classIds"> {
 const CHANGED_MEMBER_COLUMNS = sql`
   id AS "memberId", account_id AS "accountId", user_id AS "userId", role,
   (SELECT academy_id FROM academy_accounts WHERE id = account_id) AS "academyId",
-  (SELECT display_name FROM users WHERE id = user_id) AS "displayName"`;
+  coalesce(name, (SELECT display_name FROM users WHERE id = user_id)) AS "displayName"`;
+
+/** Requires academy_members under the alias `member`. */
+export const MEMBER_CLASSES = selectJsonArray(sql`
+  SELECT id, name FROM academy_member_classes JOIN classes ON id = class_id
+  WHERE member_id = member.id ORDER BY name COLLATE "C"`);
 
 /** Oldest first. */
 export function listMembershipRows(db: Database, userId: string) {
-  const classes = sql`
-    SELECT id, name FROM academy_member_classes JOIN classes ON id = class_id
-    WHERE member_id = member.id ORDER BY name COLLATE "C"`;
   return queryRows<Omit<Membership, "permissions">>(
     db,
     sql`
       SELECT json_build_object('id', academy.id, 'name', academy.name) AS academy, member.role,
-        ${selectJsonArray(classes)} AS classes
+        ${MEMBER_CLASSES} AS classes
       FROM academy_members AS member
       JOIN academy_accounts AS account ON account.id = member.account_id
       JOIN academies AS academy ON academy.id = account.academy_id
@@ -39,12 +43,13 @@ export function listMembershipRows(db: Database, userId: string) {
 }
 
 /** Returns null when the user is already a member. */
-export function insertMember(db: Database, { accountId, userId, role }: NewMember, now: Date) {
+export function insertMember(db: Database, member: NewMember, now: Date) {
+  const { accountId, userId, role, name = null } = member;
   return queryOptionalRow<ChangedMember>(
     db,
     sql`
-      INSERT INTO academy_members (account_id, user_id, role, joined_at)
-      VALUES (${accountId}, ${userId}, ${role}, ${now})
+      INSERT INTO academy_members (account_id, user_id, role, name, joined_at)
+      VALUES (${accountId}, ${userId}, ${role}, ${name}, ${now})
       ON CONFLICT (account_id, user_id) DO NOTHING
       RETURNING ${CHANGED_MEMBER_COLUMNS}`,
   );
@@ -59,7 +64,8 @@ export async function insertMemberClasses(db: Database, memberId: string, classI
       SELECT member.id, class.id
       FROM academy_members AS member JOIN classes AS class USING (account_id)
       WHERE member.id = ${memberId} AND class.id = ANY (${classIds})
-      FOR KEY SHARE OF class`,
+      FOR KEY SHARE OF class
+      ON CONFLICT DO NOTHING`,
   );
 }
 

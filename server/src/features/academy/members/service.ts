@@ -29,7 +29,7 @@ export async function listMemberships(db: Database, userId: string): Promise<Mem
 export async function recordMembershipChanges(
   context: DatabaseContext,
   actor: AuditActor,
-  action: "memberAdded" | "memberRemoved",
+  action: "memberAdded" | "memberRemoved" | "memberLeft",
   members: ChangedMember[],
 ): Promise<void> {
   const events = members.map(({ accountId, memberId, displayName, role }) => ({

@@ -8,7 +8,12 @@ export const auditActionSchema = z
     "tuitionChanged",
     // The subject is the member.
     "memberAdded",
+    "memberChanged",
     "memberRemoved",
+    "memberLeft",
+    // The subject is the member invite.
+    "memberInvited",
+    "memberInviteRevoked",
     // The subject is the roster entry.
     "rosterEntryAdded",
     "rosterEntryDeleted",

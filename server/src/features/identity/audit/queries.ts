@@ -15,11 +15,13 @@ export async function recordAuditEvents(
     sql`
       INSERT INTO audit_events (account_id, action, actor_kind, actor_user_id, actor_name,
         subject_id, subject_name, details, created_at)
-      SELECT "accountId", action, ${userId ? "user" : "operator"}, actor.id, actor.display_name,
+      SELECT "accountId", action, ${userId ? "user" : "operator"}, actor.id,
+        coalesce(member.name, actor.display_name),
         "subjectId", "subjectName", coalesce(details, '{}'), ${clock.now()}
       FROM jsonb_to_recordset(${JSON.stringify(events)}) AS event (
         "accountId" uuid, action text, "subjectId" uuid, "subjectName" text, details jsonb)
-      LEFT JOIN users AS actor ON actor.id = ${userId}`,
+      LEFT JOIN users AS actor ON actor.id = ${userId}
+      LEFT JOIN academy_members AS member ON member.account_id = "accountId" AND member.user_id = actor.id`,
   );
 }
 

@@ -11,6 +11,7 @@ export const purgeExpiredCodesJob = defineJob({
     await deleteRowsBefore(db, "sign_in_codes", now);
     await deleteRowsBefore(db, "link_codes", now);
     await deleteRowsBefore(db, "roster_invite_codes", now);
+    await deleteRowsBefore(db, "member_invites", now);
     await deleteRowsBefore(db, "throttles", now);
   },
 });

@@ -1,0 +1,14 @@
+import type { LocalizedText } from "../../../../domain/enums.ts";
+import type { ChangeCategory } from "../schemas.ts";
+
+/** How the change record shows one audit action. */
+export interface ChangeDefinition {
+  /** Selects the filter that lists the event, and the permission that it needs. */
+  category: ChangeCategory;
+  createTitle: (subjectName: string) => LocalizedText;
+  describeDetails?: (details: unknown, subjectName: string) => LocalizedText;
+}
+
+export function describeTransition(before: LocalizedText, after: LocalizedText): LocalizedText {
+  return { ko: `${before.ko} → ${after.ko}`, en: `${before.en} → ${after.en}` };
+}

@@ -1,0 +1,19 @@
+import type { AuditEvent } from "../../../identity/audit/events.ts";
+import { ACADEMY_DEFINITIONS } from "./academy.ts";
+import type { ChangeDefinition } from "./ChangeDefinition.ts";
+import { MEMBER_DEFINITIONS } from "./members.ts";
+import { MONEY_DEFINITIONS } from "./money.ts";
+import { STUDENT_DEFINITIONS } from "./students.ts";
+
+/** Every audit action needs an entry. Null marks one that is recorded without an accountId. */
+export const DEFINITIONS: Record<AuditEvent["action"], ChangeDefinition | null> = {
+  ...ACADEMY_DEFINITIONS,
+  ...MEMBER_DEFINITIONS,
+  ...MONEY_DEFINITIONS,
+  ...STUDENT_DEFINITIONS,
+  verificationDeclined: null,
+  postHidden: null,
+  postRestored: null,
+  postReportsDismissed: null,
+  publicDataImported: null,
+};

@@ -1,0 +1,86 @@
+import { z } from "zod";
+import type { LocalizedText } from "../../../../domain/enums.ts";
+import { formatLocalizedAmount } from "../../../../domain/localizedText.ts";
+import { describeAmountChanges } from "../../listing/tuitionChanges.ts";
+import { describeTransition, type ChangeDefinition } from "./ChangeDefinition.ts";
+
+const optionalAmountSchema = z.int().nullable();
+const feeSchema = z.object({ amountKRW: optionalAmountSchema, paymentDay: z.int(), status: z.enum(["active", "paused", "withdrawn"]) });
+const feeChangeSchema = z.object({ previous: feeSchema });
+
+const tuitionChangeSchema = z.object({
+  amountChanges: z.array(
+    z.object({ label: z.string(), oldKRW: optionalAmountSchema, newKRW: optionalAmountSchema }),
+  ),
+});
+
+const statusSchema = z.enum(["unpaid", "paid", "waived"]);
+const statusChangeSchema = z.object({
+  month: z.string(),
+  amountKRW: optionalAmountSchema,
+  previousStatus: statusSchema,
+  status: statusSchema,
+});
+
+const STATUS_NAMES = {
+  active: { ko: "재원", en: "Active" },
+  paused: { ko: "휴원", en: "Paused" },
+  withdrawn: { ko: "퇴원", en: "Withdrawn" },
+  unpaid: { ko: "미납", en: "Unpaid" },
+  paid: { ko: "납부", en: "Paid" },
+  waived: { ko: "면제", en: "Waived" },
+};
+
+function describeAmount(amountKRW: number | null): LocalizedText {
+  return amountKRW === null
+    ? { ko: "금액 미정", en: "No amount" }
+    : formatLocalizedAmount(amountKRW);
+}
+
+function describeMonth(month: string): LocalizedText {
+  const options = { year: "numeric", month: "long", timeZone: "UTC" } as const;
+  const date = new Date(month);
+  return { ko: date.toLocaleDateString("ko", options), en: date.toLocaleDateString("en", options) };
+}
+
+export function describeFee(details: unknown): LocalizedText {
+  const { amountKRW, paymentDay, status } = feeSchema.parse(details);
+  const amount = describeAmount(amountKRW);
+  return { ko: `${amount.ko} (${STATUS_NAMES[status].ko}, 매월 ${paymentDay}일)`, en: `${amount.en} (${STATUS_NAMES[status].en}, day ${paymentDay})` };
+}
+
+function describeStatusChange(details: unknown): LocalizedText {
+  const change = statusChangeSchema.parse(details);
+  const month = describeMonth(change.month);
+  const amount = describeAmount(change.amountKRW);
+  const status = describeTransition(STATUS_NAMES[change.previousStatus], STATUS_NAMES[change.status]);
+  return {
+    ko: `${month.ko} · ${amount.ko} · ${status.ko}`,
+    en: `${month.en} · ${amount.en} · ${status.en}`,
+  };
+}
+
+export const MONEY_DEFINITIONS = {
+  tuitionChanged: {
+    category: "money",
+    createTitle: () => ({ ko: "공개 학원비를 바꿨어요", en: "Changed the listed tuition" }),
+    describeDetails(details) {
+      const { amountChanges } = tuitionChangeSchema.parse(details);
+      return describeAmountChanges(amountChanges, amountChanges.length);
+    },
+  },
+  feeChanged: {
+    category: "money",
+    createTitle: (name) => ({ ko: `${name} 학생의 학원비를 바꿨어요`, en: `Changed ${name}'s fee` }),
+    describeDetails: (details) =>
+      describeTransition(describeFee(feeChangeSchema.parse(details).previous), describeFee(details)),
+  },
+  invoiceStatusChanged: {
+    category: "money",
+    createTitle: (name) => ({
+      ko: `${name} 학생의 수납 상태를 바꿨어요`,
+      en: `Changed ${name}'s payment status`,
+    }),
+    describeDetails: describeStatusChange,
+  },
+} satisfies Record<string, ChangeDefinition>;

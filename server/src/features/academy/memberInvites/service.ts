@@ -1,0 +1,108 @@
+import { runWithTransactionContext } from "../../../db/transaction.ts";
+import type { Context } from "../../../dependencies.ts";
+import type { AcademyMember } from "../../../domain/academyRoles.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import { recordAuditEvent } from "../../identity/audit/queries.ts";
+import { generateCode, hashCode, throttleCodeEntry } from "../../identity/codes/singleUseCodes.ts";
+import { consumeThrottle, type Throttle } from "../../identity/throttles/service.ts";
+import { lockUser } from "../../identity/users/queries.ts";
+import { lockOpenAccount } from "../accounts/service.ts";
+import { getAssignedClassIds, getAssignment } from "../members/assignment.ts";
+import { notifyOwnerOfJoining } from "../members/notifications.ts";
+import type { MemberFields, MemberInvite } from "../members/schemas.ts";
+import { addAcademyMember } from "../members/service.ts";
+import { deleteInvite, deleteInviteByCode, findInviteByCode, upsertInvite } from "./queries.ts";
+import type { MemberInvitePreview } from "./schemas.ts";
+
+const INVITE_LIFETIME = { days: 7 };
+
+export const MEMBER_INVITE_THROTTLE: Throttle = {
+  name: "memberInvite",
+  maxUseCount: 60,
+  window: { days: 1 },
+};
+
+function recordInviteEvent(
+  context: Context,
+  owner: AcademyMember,
+  action: "memberInvited" | "memberInviteRevoked",
+  invite: MemberInvite,
+) {
+  return recordAuditEvent(context, owner, {
+    action,
+    accountId: owner.accountId,
+    subjectId: invite.id,
+    subjectName: invite.name,
+    details: getAssignment(invite),
+  });
+}
+
+/** A repeated `id` replaces that invite and its code. */
+export async function issueMemberInvite(
+  context: Context,
+  owner: AcademyMember,
+  fields: MemberFields & { id: string },
+) {
+  await consumeThrottle(context, MEMBER_INVITE_THROTTLE, owner.accountId);
+  const { code, codeHash, expiresAt } = generateCode(context, INVITE_LIFETIME);
+  const classIds = getAssignedClassIds(fields.role, fields.classIds);
+
+  await runWithTransactionContext(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    await lockOpenAccount(db, owner.accountId);
+    const invite = await upsertInvite(db, owner, { ...fields, classIds, codeHash, expiresAt });
+    if (!invite) throw new ApiError("notFound", `inviteId ${fields.id} belongs to another academy`);
+    await recordInviteEvent(transactionContext, owner, "memberInvited", invite);
+  });
+  return { code, expiresAt };
+}
+
+export async function revokeMemberInvite(context: Context, owner: AcademyMember, inviteId: string) {
+  const invite = await deleteInvite(context.db, owner.accountId, inviteId);
+  if (!invite) throw new ApiError("memberInviteNotFound", `inviteId ${inviteId} does not exist`);
+  await recordInviteEvent(context, owner, "memberInviteRevoked", invite);
+}
+
+function createInvalidCodeError(): ApiError {
+  return new ApiError("invalidMemberInviteCode", "code is unknown, expired or used");
+}
+
+/** Counts one attempt by `userId`, so call it outside a transaction. */
+async function getInviteByCode(context: Context, userId: string, code: string) {
+  await throttleCodeEntry(context, userId);
+  const invite = await findInviteByCode(context.db, hashCode(context, code), context.clock.now());
+  if (!invite) throw createInvalidCodeError();
+  return invite;
+}
+
+export async function previewMemberInvite(
+  context: Context,
+  userId: string,
+  code: string,
+): Promise<MemberInvitePreview> {
+  const invite = await getInviteByCode(context, userId, code);
+  const { academyName, academyAddress, name, role, classes } = invite;
+  return { academyName, academyAddress, name, role, classes };
+}
+
+export async function acceptMemberInvite(context: Context, userId: string, code: string) {
+  const { accountId, academyName } = await getInviteByCode(context, userId, code);
+
+  return runWithTransactionContext(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    const user = await lockUser(db, userId);
+    if (!user || user.role === "student") {
+      throw new ApiError("forbidden", `userId ${userId} is no longer an adult's account`);
+    }
+    await lockOpenAccount(db, accountId);
+    const invite = await deleteInviteByCode(db, hashCode(context, code));
+    if (!invite) throw createInvalidCodeError();
+
+    const { name, role, classes } = invite;
+    const newMember = { accountId, userId, name, role, classIds: classes.map(({ id }) => id) };
+    const member = await addAcademyMember(transactionContext, { userId }, newMember);
+    if (!member) throw new ApiError("alreadyMember", `userId ${userId} is already a member`);
+    await notifyOwnerOfJoining(transactionContext, member, academyName);
+    return { academyId: member.academyId };
+  });
+}
