@@ -51,7 +51,7 @@ export class ServerDriver {
   }
 
   /** All tests share the sample accounts, so a test that writes creates its own user. */
-  getSampleUser(role: Schemas["Role"]) {
+  getSampleUser(role: Schemas["Role"] | Schemas["StaffRole"]) {
     return this.postDevRoute<TestUser>("/sample-sessions", { role });
   }
 

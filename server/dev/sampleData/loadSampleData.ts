@@ -4,6 +4,7 @@ import { runInTransaction } from "../../src/db/transaction.ts";
 import type { Dependencies } from "../../src/dependencies.ts";
 import { loadSampleAccounts } from "./accounts.ts";
 import { loadSampleAttendance } from "./attendance.ts";
+import { loadSampleChangeRecord } from "./changeRecord.ts";
 import { loadSampleDevices } from "./devices.ts";
 import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
@@ -33,6 +34,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleEnrollments(context);
     await loadSampleRoster(context);
     await loadSampleAttendance(context);
+    await loadSampleChangeRecord(context);
     await loadSamplePosts(context);
     await loadSampleInbox({ ...context, reportGenerator: null });
   });

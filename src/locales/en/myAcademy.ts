@@ -21,5 +21,6 @@ export const myAcademy: Translation<typeof ko.myAcademy> = {
   noMembership: { title: "You don't belong to an academy", message: "Verify your academy, or enter a staff invite code." },
   noPermission: { title: "Your role doesn't include this", message: "Ask the director if you need it." },
   ownerSendsReports: "Save the draft. The director reviews and sends it.",
+  sharedAssessment: "Other classes took this too, so you can change only your students' results.",
   showHome: "Go home",
 };

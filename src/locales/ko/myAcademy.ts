@@ -15,5 +15,6 @@ export const myAcademy = {
   noMembership: { title: "소속된 학원이 없어요", message: "학원을 인증하거나 직원 초대 코드를 입력하면 이용할 수 있어요." },
   noPermission: { title: "지금 역할로는 볼 수 없어요", message: "필요하면 원장님께 문의해 주세요." },
   ownerSendsReports: "초안을 저장해 두면 원장님이 확인하고 보내요.",
+  sharedAssessment: "다른 반도 함께 본 시험이라 맡은 학생의 성적만 고칠 수 있어요.",
   showHome: "홈으로 가기",
 };

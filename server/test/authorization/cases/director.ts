@@ -31,7 +31,7 @@ export default {
     },
   },
   withdrawVerification: { allowed: ADULTS },
-  getListing: { allowed: ["director"] },
+  getListing: { allowed: MANAGERS },
   updateAcademy: { allowed: ["director"], createRequest: () => ({ body: { capacity: 30 } }) },
   saveCourses: {
     allowed: ["director"],

@@ -8,6 +8,7 @@ import { useGradeForm } from "../useGradeForm";
 import { AssessmentFields } from "./AssessmentFields";
 import { EntryProgress } from "./EntryProgress";
 import { GradeRowList } from "./GradeRowList";
+import { SharedAssessmentBanner } from "./SharedAssessmentBanner";
 
 interface AssessmentFormProps {
   roster: Roster;
@@ -22,7 +23,7 @@ export function AssessmentForm({ roster, params }: AssessmentFormProps) {
     <StackScreen
       title={t(assessment ? "grades.form.editTitle" : "grades.enter")}
       actions={
-        assessment && (
+        assessment && !assessment.isShared && (
           <IconButton
             icon="trash-outline"
             label={t("grades.form.delete")}
@@ -40,7 +41,7 @@ export function AssessmentForm({ roster, params }: AssessmentFormProps) {
       <GradeRowList
         form={form}
         roster={roster}
-        header={<AssessmentFields control={form.control} />}
+        header={assessment?.isShared ? <SharedAssessmentBanner assessment={assessment} /> : <AssessmentFields control={form.control} />}
       />
     </StackScreen>
   );

@@ -40,6 +40,10 @@ export function ActionTiles() {
         label={t("inquiries.title")}
         onPress={() => navigation.navigate("InquiryBoard")}
       />)}
+      {/* The owner opens the timetable from the listing. */}
+      {hasPermission("manageCalendar") && !hasPermission("editListing") && (
+        <ActionTile icon="calendar" tone="success" label={t("listing.timetable.title")} onPress={() => navigation.navigate("TimetableEditor")} />
+      )}
       {hasPermission("editListing") && (<ActionTile
         icon="create"
         tone="secondary"

@@ -18,13 +18,20 @@ const sortKeySchema = z.tuple([dateSchema, idSchema]);
 
 const GRADE_TABLES = sql`grades JOIN roster_entries AS entry ON entry.id = grades.roster_entry_id`;
 
+function matchSharedAssessments(scope: AccountScope): Sql {
+  return sql`EXISTS (
+    SELECT FROM ${GRADE_TABLES}
+    WHERE assessment_id = assessments.id AND NOT ${matchEntriesInScope(scope)})`;
+}
+
 /** An instructor gets the assessments of their students, with only those students' grades. */
 function selectAssessments(scope: AccountScope, condition: Sql): Sql {
   const grades = sql`
     SELECT roster_entry_id AS "rosterEntryId", score, comment
     FROM ${GRADE_TABLES} WHERE assessment_id = assessments.id AND ${matchEntriesInScope(scope)}`;
   return sql`
-    SELECT id, title, subject, date, max_score AS max, ${selectJsonArray(grades)} AS grades
+    SELECT id, title, subject, date, max_score AS max, ${selectJsonArray(grades)} AS grades,
+      ${matchSharedAssessments(scope)} AS "isShared"
     FROM assessments
     WHERE account_id = ${scope.accountId} AND ${condition}
       ${scope.classIds ? sql`AND EXISTS (${grades})` : empty}`;
@@ -64,9 +71,7 @@ export function findSharedAssessment(db: Database, key: AssessmentKey) {
     db,
     sql`
       SELECT title, subject, date, max_score AS max FROM assessments
-      WHERE id = ${key.assessmentId} AND account_id = ${key.accountId} AND EXISTS (
-        SELECT FROM ${GRADE_TABLES}
-        WHERE assessment_id = assessments.id AND NOT ${matchEntriesInScope(key)})`,
+      WHERE id = ${key.assessmentId} AND account_id = ${key.accountId} AND ${matchSharedAssessments(key)}`,
   );
 }
 

@@ -89,8 +89,8 @@ export async function editAssessment(
   if (!assessment) {
     throw new ApiError("notFound", `assessmentId ${key.assessmentId} is not in the member's scope`);
   }
-  const { id, ...storedInput } = assessment;
-  const input = applyAssessmentChanges(storedInput, changes);
+  const { id, title, subject, date, max, grades } = assessment;
+  const input = applyAssessmentChanges({ title, subject, date, max, grades }, changes);
   const gradeCount = input.grades.length;
   if (gradeCount < 1 || gradeCount > MAX_GRADES_PER_ASSESSMENT) {
     throw new ApiError(

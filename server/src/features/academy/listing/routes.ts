@@ -21,7 +21,8 @@ export const listingRoutes: Route[] = [
     summary: "Get the editable parts of the owner's listing",
     method: "get",
     path: "/academies/{academyId}/listing",
-    access: allowAcademyMember("editListing"),
+    // A manager reads it to edit the timetable.
+    access: allowAcademyMember("manageCalendar"),
     params: academyParamsSchema,
     response: listingSchema,
     handle: ({ actor }, { db }) => getListing(db, actor),

@@ -76,6 +76,13 @@ export async function listNotices(db: Database, scope: AccountScope, { cursor, l
   return createPage(rows, limit, (row) => [row.sentAt, row.id]);
 }
 
+function selectRecipientsOutsideScope(key: NoticeKey) {
+  return sql`
+    SELECT 1 FROM ${RECIPIENT_TABLES}
+    WHERE item.notice_id = ${key.noticeId} AND entry.account_id = ${key.accountId}
+      AND NOT ${matchEntriesInScope(key)}`;
+}
+
 export function findNotice(db: Database, key: NoticeKey): Promise<Notice | null> {
   const recipients = sql`
     SELECT entry.id AS "rosterEntryId", entry.name, entry.child_id IS NOT NULL AS "isLinked",
@@ -85,20 +92,14 @@ export function findNotice(db: Database, key: NoticeKey): Promise<Notice | null>
   return queryOptionalRow<Notice>(
     db,
     sql`
-      SELECT id, title, body, sent_at AS "sentAt", ${selectJsonArray(recipients)} AS recipients
+      SELECT id, title, body, sent_at AS "sentAt", ${selectJsonArray(recipients)} AS recipients,
+        EXISTS (${selectRecipientsOutsideScope(key)}) AS "isShared"
       FROM notices AS notice WHERE id = ${key.noticeId} AND ${matchNoticesInScope(key)}`,
   );
 }
 
 export function hasRecipientOutsideScope(db: Database, key: NoticeKey): Promise<boolean> {
-  return hasRows(
-    db,
-    sql`
-      SELECT 1 FROM ${RECIPIENT_TABLES}
-      WHERE item.notice_id = ${key.noticeId} AND entry.account_id = ${key.accountId}
-        AND NOT ${matchEntriesInScope(key)}
-      LIMIT 1`,
-  );
+  return hasRows(db, sql`${selectRecipientsOutsideScope(key)} LIMIT 1`);
 }
 
 /** Also deletes its notifications, which quote the title. */

@@ -1,0 +1,67 @@
+import { addDays, subHours } from "date-fns";
+import { randomUUID } from "node:crypto";
+import type { Context } from "../../src/dependencies.ts";
+import type { AuditEvent } from "../../src/features/identity/audit/events.ts";
+import { recordAuditEvent } from "../../src/features/identity/audit/queries.ts";
+import { hashCode } from "../../src/features/identity/codes/singleUseCodes.ts";
+import { getAcademyOwner } from "../factories/academyOwners.ts";
+import { insertRow } from "../factories/insertRow.ts";
+import { SAMPLE_USERS } from "./accounts.ts";
+import { SAMPLE_ACADEMY_ID } from "./directory.ts";
+import { SAMPLE_CLASSES } from "./directoryFeatured.ts";
+import { SAMPLE_STAFF } from "./members.ts";
+
+const INVITE_CODE = "STAFF-2027A";
+const INVITE = { name: "박 선생님", role: "instructor" };
+const INVITE_CLASSES = SAMPLE_CLASSES.slice(2, 3);
+const FEE = { status: "active", paymentDay: 5, amountKRW: 320_000 };
+
+/** Oldest first. */
+const EVENTS: (AuditEvent & { userId: string; ageHours: number })[] = [
+  {
+    ageHours: 50,
+    userId: SAMPLE_STAFF.manager.id,
+    action: "rosterEntryAdded",
+    subjectName: "박도윤",
+    details: FEE,
+  },
+  {
+    ageHours: 24,
+    userId: SAMPLE_USERS.director.id,
+    action: "memberInvited",
+    subjectName: INVITE.name,
+    details: { role: INVITE.role, classNames: INVITE_CLASSES.map(({ name }) => name) },
+  },
+  {
+    ageHours: 3,
+    userId: SAMPLE_USERS.director.id,
+    action: "tuitionChanged",
+    details: { amountChanges: [{ label: "중등 수학 교재비", oldKRW: 15_000, newKRW: 20_000 }] },
+  },
+  {
+    ageHours: 1,
+    userId: SAMPLE_STAFF.manager.id,
+    action: "feeChanged",
+    subjectName: "박도윤",
+    details: { ...FEE, amountKRW: 300_000, previous: FEE },
+  },
+];
+
+/** Loads the sample academy's unused member invite and its latest changes. */
+export async function loadSampleChangeRecord(context: Context): Promise<void> {
+  const { db, clock } = context;
+  const { accountId, memberId } = await getAcademyOwner(context, SAMPLE_ACADEMY_ID);
+  await insertRow(db, "member_invites", {
+    ...INVITE,
+    id: randomUUID(),
+    accountId,
+    issuerMemberId: memberId,
+    classIds: INVITE_CLASSES.map(({ id }) => id),
+    codeHash: hashCode(context, INVITE_CODE),
+    expiresAt: addDays(clock.now(), 6),
+  });
+  for (const { userId, ageHours, ...event } of EVENTS) {
+    const pastClock = { now: () => subHours(clock.now(), ageHours) };
+    await recordAuditEvent({ db, clock: pastClock }, { userId }, { ...event, accountId });
+  }
+}
