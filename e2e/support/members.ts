@@ -28,8 +28,8 @@ export async function createAcademyWithClass(server: ServerDriver, name: string)
 /** Returns the code. */
 export async function inviteMember(server: ServerDriver, { director, academy }: OwnedAcademy, fields: InviteFields = {}): Promise<string> {
   const { code } = await server.callApi(director, "issueMemberInvite", {
-    path: { academyId: academy.id, inviteId: randomUUID() },
-    body: { name: "정 선생님", role: "instructor", classIds: [], ...fields },
+    path: { academyId: academy.id },
+    body: { id: randomUUID(), name: "정 선생님", role: "instructor", classIds: [], ...fields },
   });
   return code;
 }

@@ -17,8 +17,12 @@ export function leaveAcademy(academyId: string) {
   return callApi("leaveAcademy", { path: { academyId } });
 }
 
-export function issueMemberInvite(academyId: string, inviteId: string, body: RequestBody<"issueMemberInvite">) {
-  return callApi("issueMemberInvite", { path: { academyId, inviteId }, body });
+export function issueMemberInvite(academyId: string, body: RequestBody<"issueMemberInvite">) {
+  return callApi("issueMemberInvite", { path: { academyId }, body });
+}
+
+export function replaceMemberInviteCode(academyId: string, inviteId: string) {
+  return callApi("replaceMemberInviteCode", { path: { academyId, inviteId } });
 }
 
 export function revokeMemberInvite(academyId: string, inviteId: string, options: RequestOptions) {

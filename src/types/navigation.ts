@@ -107,7 +107,7 @@ type InboxParamList = {
     /** The stored assessment. The edit holds what differs from it. */
     assessment?: Schemas["Assessment"];
     /** The input of a refused edit. */
-    initialValues?: Schemas["Assessment"];
+    initialValues?: Omit<Schemas["Assessment"], "isShared">;
     refusedEditId?: string;
     subject?: Schemas["Subject"];
     rosterEntryIds?: string[];

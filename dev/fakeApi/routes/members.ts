@@ -6,6 +6,10 @@ import { OWNED_ACADEMY } from "./director";
 
 export const MEMBER_INVITE_CODE = "7KQ2M-X9RT4";
 
+function createIssuedCode(): Schemas["IssuedCode"] {
+  return { code: MEMBER_INVITE_CODE, expiresAt: addDays(new Date(), 7).toISOString() };
+}
+
 export function createMemberRoutes() {
   const members: Schemas["Member"][] = [];
   const invites: Schemas["MemberInvite"][] = [];
@@ -21,14 +25,12 @@ export function createMemberRoutes() {
     },
     removeMember: ({ path }) => members.splice(members.indexOf(findById(members, path.memberId)), 1),
     leaveAcademy: () => undefined,
-    issueMemberInvite({ path, body: { classIds, ...fields } }) {
-      const expiresAt = addDays(new Date(), 7).toISOString();
-      const invite = { ...fields, id: path.inviteId, classes: listClasses(classIds), expiresAt };
-      const storedInvite = invites.find(({ id }) => id === invite.id);
-      if (storedInvite) Object.assign(storedInvite, invite);
-      else invites.push(invite);
-      return { code: MEMBER_INVITE_CODE, expiresAt };
+    issueMemberInvite({ body: { classIds, ...fields } }) {
+      const issuedCode = createIssuedCode();
+      invites.push({ ...fields, classes: listClasses(classIds), expiresAt: issuedCode.expiresAt });
+      return issuedCode;
     },
+    replaceMemberInviteCode: createIssuedCode,
     revokeMemberInvite: ({ path }) => invites.splice(invites.indexOf(findById(invites, path.inviteId)), 1),
     previewMemberInvite: () => ({
       academyName: OWNED_ACADEMY.name,

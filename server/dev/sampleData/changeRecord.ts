@@ -1,5 +1,7 @@
-import { addDays, subHours } from "date-fns";
 import { randomUUID } from "node:crypto";
+import { addDays, subHours, subMonths } from "date-fns";
+import sql from "sql-template-tag";
+import { executeStatement } from "../../src/db/query.ts";
 import type { Context } from "../../src/dependencies.ts";
 import type { AuditEvent } from "../../src/features/identity/audit/events.ts";
 import { recordAuditEvent } from "../../src/features/identity/audit/queries.ts";
@@ -60,6 +62,11 @@ export async function loadSampleChangeRecord(context: Context): Promise<void> {
     codeHash: hashCode(context, INVITE_CODE),
     expiresAt: addDays(clock.now(), 6),
   });
+  // The members joined when the sample data loaded, which is later than EVENTS.
+  await executeStatement(
+    db,
+    sql`UPDATE audit_events SET created_at = ${subMonths(clock.now(), 6)} WHERE account_id = ${accountId}`,
+  );
   for (const { userId, ageHours, ...event } of EVENTS) {
     const pastClock = { now: () => subHours(clock.now(), ageHours) };
     await recordAuditEvent({ db, clock: pastClock }, { userId }, { ...event, accountId });

@@ -16,7 +16,7 @@ import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { Section } from "../ui/Section";
 
-export type MemberValues = RequestBody<"issueMemberInvite">;
+export type MemberValues = Required<RequestBody<"updateMember">>;
 
 const STAFF_ROLES = ["instructor", "manager"] as const;
 

@@ -37,11 +37,19 @@ export function useRemoveMember() {
   );
 }
 
-export function useIssueMemberInvite(inviteId: string) {
+export function useIssueMemberInvite() {
   const { id: academyId } = useCurrentAcademy();
   return useMutation({
     mutationFn: (fields: RequestBody<"issueMemberInvite">) =>
-      membersApi.issueMemberInvite(academyId, inviteId, fields),
+      membersApi.issueMemberInvite(academyId, fields),
+    meta: { invalidates: ["members"] },
+  });
+}
+
+export function useReplaceMemberInviteCode() {
+  const { id: academyId } = useCurrentAcademy();
+  return useMutation({
+    mutationFn: (inviteId: string) => membersApi.replaceMemberInviteCode(academyId, inviteId),
     meta: { invalidates: ["members"] },
   });
 }

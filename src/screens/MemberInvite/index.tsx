@@ -19,10 +19,10 @@ export function MemberInviteScreen({ navigation }: ScreenProps<"MemberInvite">) 
   const { t } = useTranslation();
   // A retry repeats the id, so that a lost response leaves no second invite.
   const [inviteId] = useState(() => randomUUID());
-  const codeRequest = useIssueMemberInvite(inviteId);
+  const codeRequest = useIssueMemberInvite();
   const { control, formState, handleSubmit } = useForm({ defaultValues: DEFAULT_VALUES });
   useDiscardGuard(formState.isDirty && !codeRequest.isSuccess);
-  const issueCode = handleSubmit((values) => codeRequest.mutateAsync(values));
+  const issueCode = handleSubmit((values) => codeRequest.mutateAsync({ ...values, id: inviteId }));
 
   if (codeRequest.isSuccess) {
     const { name, role } = codeRequest.variables;

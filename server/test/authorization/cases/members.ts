@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { createAcademyMember, createMemberInvite } from "../../../dev/factories/academyMembers.ts";
 import { createAcademyOwner } from "../../../dev/factories/academyOwners.ts";
 import type { TestApi } from "../../testApi.ts";
@@ -12,7 +13,7 @@ async function createMemberRequest({ academy }: Scenario, api: TestApi) {
 
 async function createInviteRequest({ academy }: Scenario, api: TestApi) {
   const { id: inviteId } = await createMemberInvite(api, academy.id);
-  return { params: { inviteId }, body: MEMBER_BODY };
+  return { params: { inviteId } };
 }
 
 /** No actor is a member of the inviting academy. */
@@ -27,7 +28,8 @@ export default {
   updateMember: { allowed: ["director"], createRequest: createMemberRequest },
   removeMember: { allowed: ["director"], createRequest: createMemberRequest },
   leaveAcademy: { allowed: ["manager", "instructor", "otherInstructor"] },
-  issueMemberInvite: { allowed: ["director"], createRequest: createInviteRequest },
+  issueMemberInvite: { allowed: ["director"], createRequest: () => ({ body: { ...MEMBER_BODY, id: randomUUID() } }) },
+  replaceMemberInviteCode: { allowed: ["director"], createRequest: createInviteRequest },
   revokeMemberInvite: { allowed: ["director"], createRequest: createInviteRequest },
   previewMemberInvite: { allowed: ADULTS, createRequest: createCodeRequest },
   acceptMemberInvite: { allowed: ADULTS, createRequest: createCodeRequest },

@@ -9,7 +9,7 @@ import { Footnote } from "../../../components/ui/Footnote";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { ACADEMY_ROLE_TILES } from "../../../constants/members";
-import { useIssueMemberInvite, useRevokeMemberInvite } from "../../../hooks/api/useMembers";
+import { useReplaceMemberInviteCode, useRevokeMemberInvite } from "../../../hooks/api/useMembers";
 import { showSuccessToast } from "../../../state/toast";
 import { describeMemberAccess } from "../../../utils/members";
 
@@ -20,11 +20,10 @@ interface InviteSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
 /** Replaces the code of an unused invite, or revokes it. */
 export function InviteSheet({ invite, ...sheetProps }: InviteSheetProps) {
   const { t } = useTranslation();
-  const { id, name, role, classes } = invite;
-  const codeRequest = useIssueMemberInvite(id);
+  const { id, name, role } = invite;
+  const codeRequest = useReplaceMemberInviteCode();
   const revocation = useRevokeMemberInvite();
-  const classIds = classes.map((academyClass) => academyClass.id);
-  const replaceCode = () => codeRequest.mutateAsync({ name, role, classIds });
+  const replaceCode = () => codeRequest.mutateAsync(id);
 
   async function confirmAndRevoke() {
     const isConfirmed = await confirmInviteRevocation();

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { queryOptionalRow, type Database } from "../../../db/query.ts";
+import { executeStatement, queryOptionalRow, type Database } from "../../../db/query.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import type { MemberFields, MemberInvite } from "../members/schemas.ts";
 import { INVITE_COLUMNS } from "../members/staffQueries.ts";
@@ -25,6 +25,15 @@ export function upsertInvite(db: Database, issuer: AcademyMember, invite: NewInv
           code_hash = excluded.code_hash, expires_at = excluded.expires_at
         WHERE invite.account_id = excluded.account_id
       RETURNING ${INVITE_COLUMNS}`,
+  );
+}
+
+export function updateInviteCode(db: Database, accountId: string, { id, codeHash, expiresAt }: Omit<NewInvite, keyof MemberFields>) {
+  return executeStatement(
+    db,
+    sql`
+      UPDATE member_invites SET code_hash = ${codeHash}, expires_at = ${expiresAt}
+      WHERE account_id = ${accountId} AND id = ${id}`,
   );
 }
 

@@ -11,7 +11,6 @@ import { MEMBER_INVITE_THROTTLE } from "./service.ts";
 
 const api = setUpTestApi();
 
-const INVITE_BODY = { name: "오 선생님", role: "instructor", classIds: [] };
 
 async function createInvitation(overrides = {}) {
   const { academy, director, owner } = await createAcademyOwner(api);
@@ -86,7 +85,7 @@ describe("acceptMemberInvite", () => {
   it.each([
     ["after 7 days", () => api.clock.advanceTime({ days: 7 })],
     ["after it is revoked", ({ director, invitePath }) => api.as(director).delete(invitePath)],
-    ["after it is replaced", ({ director, invitePath }) => api.as(director).put(invitePath).send(INVITE_BODY)],
+    ["after it is replaced", ({ director, invitePath }) => api.as(director).post(`${invitePath}/code`)],
     ["after the account is closed", ({ director }) => api.as(director).delete("/me")],
   ])("rejects a code %s", async (_title, invalidateCode) => {
     const invitation = await createInvitation();
@@ -126,8 +125,9 @@ describe("issueMemberInvite", () => {
     const { academy, director, owner } = await createAcademyOwner(api);
     await exhaustThrottle(MEMBER_INVITE_THROTTLE, owner.accountId);
 
-    const path = `/academies/${academy.id}/member-invites/${randomUUID()}`;
+    const path = `/academies/${academy.id}/member-invites`;
+    const body = { id: randomUUID(), name: "오 선생님", role: "instructor", classIds: [] };
 
-    expect((await api.as(director).put(path).send(INVITE_BODY)).status).toBe(429);
+    expect((await api.as(director).post(path).send(body)).status).toBe(429);
   });
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { academyParamsSchema, idSchema } from "../../../domain/fields.ts";
 import { allowAcademyMember, allowAdult } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { codeBodySchema, issuedCodeSchema } from "../../identity/codes/singleUseCodes.ts";
@@ -8,6 +9,7 @@ import {
   acceptMemberInvite,
   issueMemberInvite,
   previewMemberInvite,
+  replaceMemberInviteCode,
   revokeMemberInvite,
 } from "./service.ts";
 
@@ -15,16 +17,26 @@ import {
 export const memberInviteRoutes: Route[] = [
   defineRoute({
     operationId: "issueMemberInvite",
-    summary: "Invite a manager or an instructor, or replace that invite's code",
-    method: "put",
-    path: "/academies/{academyId}/member-invites/{inviteId}",
+    summary: "Invite a manager or an instructor",
+    method: "post",
+    path: "/academies/{academyId}/member-invites",
+    access: allowAcademyMember("manageMembers"),
+    isTransactional: false,
+    params: academyParamsSchema,
+    body: memberFieldsSchema.extend({ id: idSchema.describe("A retry repeats it.") }),
+    response: issuedCodeSchema,
+    handle: ({ actor, body }, context) => issueMemberInvite(context, actor, body),
+  }),
+  defineRoute({
+    operationId: "replaceMemberInviteCode",
+    summary: "Replace the code of an unused member invite",
+    method: "post",
+    path: "/academies/{academyId}/member-invites/{inviteId}/code",
     access: allowAcademyMember("manageMembers"),
     isTransactional: false,
     params: inviteParamsSchema,
-    body: memberFieldsSchema,
     response: issuedCodeSchema,
-    handle: ({ actor, params, body }, context) =>
-      issueMemberInvite(context, actor, { ...body, id: params.inviteId }),
+    handle: ({ actor, params }, context) => replaceMemberInviteCode(context, actor, params.inviteId),
   }),
   defineRoute({
     operationId: "revokeMemberInvite",

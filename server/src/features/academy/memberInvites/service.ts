@@ -11,7 +11,7 @@ import { getAssignedClassIds, getAssignment } from "../members/assignment.ts";
 import { notifyOwnerOfJoining } from "../members/notifications.ts";
 import type { MemberFields, MemberInvite } from "../members/schemas.ts";
 import { addAcademyMember } from "../members/service.ts";
-import { deleteInvite, deleteInviteByCode, findInviteByCode, upsertInvite } from "./queries.ts";
+import { deleteInvite, deleteInviteByCode, findInviteByCode, updateInviteCode, upsertInvite } from "./queries.ts";
 import type { MemberInvitePreview } from "./schemas.ts";
 
 const INVITE_LIFETIME = { days: 7 };
@@ -43,17 +43,25 @@ export async function issueMemberInvite(
   owner: AcademyMember,
   fields: MemberFields & { id: string },
 ) {
-  await consumeThrottle(context, MEMBER_INVITE_THROTTLE, owner.accountId);
   const { code, codeHash, expiresAt } = generateCode(context, INVITE_LIFETIME);
   const classIds = getAssignedClassIds(fields.role, fields.classIds);
 
   await runWithTransactionContext(context, async (transactionContext) => {
     const { db } = transactionContext;
     await lockOpenAccount(db, owner.accountId);
+    // Inside the transaction, so that only a stored invite counts.
+    await consumeThrottle(transactionContext, MEMBER_INVITE_THROTTLE, owner.accountId);
     const invite = await upsertInvite(db, owner, { ...fields, classIds, codeHash, expiresAt });
     if (!invite) throw new ApiError("notFound", `inviteId ${fields.id} belongs to another academy`);
     await recordInviteEvent(transactionContext, owner, "memberInvited", invite);
   });
+  return { code, expiresAt };
+}
+
+export async function replaceMemberInviteCode(context: Context, owner: AcademyMember, id: string) {
+  const { code, codeHash, expiresAt } = generateCode(context, INVITE_LIFETIME);
+  const rowCount = await updateInviteCode(context.db, owner.accountId, { id, codeHash, expiresAt });
+  if (rowCount === 0) throw new ApiError("memberInviteNotFound", `inviteId ${id} does not exist`);
   return { code, expiresAt };
 }
 

@@ -116,7 +116,20 @@ it.each([
   expect((await readBody(suffix)).items).toEqual([]);
 });
 
+it("returns isShared to an instructor for a notice of two classes", async () => {
+  const { notice, readBody } = await createSharedNotice();
+
+  expect((await readBody(`/notices/${notice.id}`)).isShared).toBe(true);
+});
+
 describe("an assessment of two classes", () => {
+  it("has isShared only for the instructor", async () => {
+    const { director, readBody } = await createSharedAssessment();
+
+    expect((await readBody("/assessments")).items).toMatchObject([{ isShared: true }]);
+    expect((await readBody("/assessments", director)).items).toMatchObject([{ isShared: false }]);
+  });
+
   it("shows an instructor only their students' grades", async () => {
     const { own, readBody } = await createSharedAssessment();
 
