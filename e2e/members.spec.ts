@@ -11,7 +11,9 @@ async function tapFirstPush(app: AppDriver, server: ServerDriver, user: TestUser
 }
 
 async function launchWithPushToken(app: AppDriver, user: TestUser) {
-  const registration = app.page.waitForResponse((response) => response.url().includes("push-token"));
+  const registration = app.page.waitForResponse((response) =>
+    response.url().includes("push-token"),
+  );
   await app.launch({ user });
   await registration;
 }
@@ -48,7 +50,9 @@ test.describe("members", { tag: "@members" }, () => {
     const path = { academyId: owned.academy.id };
     const { members } = await server.callApi(owned.director, "listMembers", { path });
 
-    await server.callApi(owned.director, "removeMember", { path: { ...path, memberId: members[1]?.id ?? "" } });
+    await server.callApi(owned.director, "removeMember", {
+      path: { ...path, memberId: members[1]?.id ?? "" },
+    });
     await tapFirstPush(app, server, user);
     await app.openTab("Home");
 
@@ -93,7 +97,9 @@ test.describe("members", { tag: "@members" }, () => {
     await expect(page.getByText(t("myAcademy.ownClasses.title"))).toBeVisible();
     await app.simulateDevice({ isOffline: false });
 
-    await expect.poll(() => server.callApi(parent, "getProfile", {})).toMatchObject({ role: "director" });
+    await expect
+      .poll(() => server.callApi(parent, "getProfile", {}))
+      .toMatchObject({ role: "director" });
   });
 
   test("a push opens in its own academy", async ({ app, page, server, t }) => {
@@ -112,7 +118,9 @@ test.describe("members", { tag: "@members" }, () => {
     await tapFirstPush(app, server, parent);
 
     await expect(page.getByText("둘째수학학원 · Verified")).toBeVisible();
-    await expect(page.getByRole("heading", { name: t("myAcademy.greeting.manager") })).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: t("myAcademy.greeting.manager") }),
+    ).toBeVisible();
   });
 
   for (const role of ["manager", "instructor"] as const) {

@@ -1,5 +1,10 @@
 import { expect, test } from "../support/fixtures";
-import { createAcademyWithClass, inviteMember, pressRow, submitInviteCode } from "../support/members";
+import {
+  createAcademyWithClass,
+  inviteMember,
+  pressRow,
+  submitInviteCode,
+} from "../support/members";
 import { createOverdueFamily } from "../support/roster";
 
 for (const role of ["director", "manager", "instructor"] as const) {
@@ -66,7 +71,14 @@ test("joining and switching", async ({ app, page, server, t, captureScreen }) =>
   await captureScreen("members-switcher-more");
 });
 
-test("empty, loading and failed lists", async ({ app, page, server, t, captureScreen, captureLoadingAndError }) => {
+test("empty, loading and failed lists", async ({
+  app,
+  page,
+  server,
+  t,
+  captureScreen,
+  captureLoadingAndError,
+}) => {
   const { director } = await server.createAcademyOwner("빈칸수학학원");
   async function launchScreen(name: "Members" | "ChangeRecord") {
     await app.launch({ user: director });
@@ -76,15 +88,24 @@ test("empty, loading and failed lists", async ({ app, page, server, t, captureSc
   await launchScreen("ChangeRecord");
   await page.getByRole("radio", { name: t("members.changes.category.money") }).click();
   await captureScreen("members-changes-empty");
-  await captureLoadingAndError("members-changes", "listChanges", () => launchScreen("ChangeRecord"));
+  await captureLoadingAndError("members-changes", "listChanges", () =>
+    launchScreen("ChangeRecord"),
+  );
   await captureLoadingAndError("members-list", "listMembers", () => launchScreen("Members"));
 });
 
 test("a closed academy, for a family", async ({ app, page, server, t, captureScreen }) => {
-  const { director, parent, child, academy, rosterEntry } = await createOverdueFamily(server, "늘푸른수학학원");
+  const { director, parent, child, academy, rosterEntry } = await createOverdueFamily(
+    server,
+    "늘푸른수학학원",
+  );
   await server.callApi(director, "sendNotice", {
     path: { academyId: academy.id },
-    body: { title: "그동안 감사했습니다", body: "이번 달로 수업을 마칩니다.", rosterEntryIds: [rosterEntry.id] },
+    body: {
+      title: "그동안 감사했습니다",
+      body: "이번 달로 수업을 마칩니다.",
+      rosterEntryIds: [rosterEntry.id],
+    },
   });
   await server.callApi(director, "deleteAccount", {});
   await app.launch({ user: parent });

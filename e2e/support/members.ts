@@ -26,7 +26,11 @@ export async function createAcademyWithClass(server: ServerDriver, name: string)
 }
 
 /** Returns the code. */
-export async function inviteMember(server: ServerDriver, { director, academy }: OwnedAcademy, fields: InviteFields = {}): Promise<string> {
+export async function inviteMember(
+  server: ServerDriver,
+  { director, academy }: OwnedAcademy,
+  fields: InviteFields = {},
+): Promise<string> {
   const { code } = await server.callApi(director, "issueMemberInvite", {
     path: { academyId: academy.id },
     body: { id: randomUUID(), name: "정 선생님", role: "instructor", classIds: [], ...fields },
@@ -34,7 +38,12 @@ export async function inviteMember(server: ServerDriver, { director, academy }: 
   return code;
 }
 
-export async function addMember(server: ServerDriver, owned: OwnedAcademy, user: TestUser, fields?: InviteFields): Promise<void> {
+export async function addMember(
+  server: ServerDriver,
+  owned: OwnedAcademy,
+  user: TestUser,
+  fields?: InviteFields,
+): Promise<void> {
   const code = await inviteMember(server, owned, fields);
   await server.callApi(user, "acceptMemberInvite", { body: { code } });
 }

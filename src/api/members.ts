@@ -5,7 +5,11 @@ export function listMembers(academyId: string, options: RequestOptions) {
   return callApi("listMembers", { path: { academyId } }, options);
 }
 
-export function updateMember(academyId: string, memberId: string, body: RequestBody<"updateMember">) {
+export function updateMember(
+  academyId: string,
+  memberId: string,
+  body: RequestBody<"updateMember">,
+) {
   return callApi("updateMember", { path: { academyId, memberId }, body });
 }
 
@@ -37,6 +41,10 @@ export function acceptMemberInvite(code: string) {
   return callApi("acceptMemberInvite", { body: { code } });
 }
 
-export function listChanges(academyId: string, query: RequestQuery<"listChanges">, options: RequestOptions) {
+export function listChanges(
+  academyId: string,
+  query: RequestQuery<"listChanges">,
+  options: RequestOptions,
+) {
   return callApi("listChanges", { path: { academyId }, query }, options);
 }

@@ -6,7 +6,9 @@ import type { RootStackParamList } from "../types/navigation";
  * Returns a function for an action that needs an account. For a guest it opens the sign-in screen
  * over the current one, which stays mounted, and resolves on return: to null if they went back.
  */
-export function useRequireSignIn(params?: RootStackParamList["SignIn"]): () => Promise<Session | null> {
+export function useRequireSignIn(
+  params?: RootStackParamList["SignIn"],
+): () => Promise<Session | null> {
   const navigation = useNavigation();
 
   return function requireSignIn() {

@@ -5,7 +5,9 @@ import type { RootStackParamList } from "../types/navigation";
  * The academy screens that some role may not open. No control leads that role there, but an earlier
  * notification can, and a role can change while the screen is open.
  */
-export const PERMISSIONS_BY_SCREEN: Partial<Record<keyof RootStackParamList, Schemas["AcademyPermission"]>> = {
+export const PERMISSIONS_BY_SCREEN: Partial<
+  Record<keyof RootStackParamList, Schemas["AcademyPermission"]>
+> = {
   AcademyProfile: "editListing",
   ChangeRecord: "manageBilling",
   CourseList: "editListing",

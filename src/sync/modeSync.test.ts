@@ -31,7 +31,9 @@ describe("switchToNotificationTarget", () => {
 
     switchToNotificationTarget({ kind: "inquiry", academyId: "second" });
 
-    expect(renderHook(() => useSelectedMembership(MEMBERSHIPS)).result.current).toBe(SECOND_MEMBERSHIP);
+    expect(renderHook(() => useSelectedMembership(MEMBERSHIPS)).result.current).toBe(
+      SECOND_MEMBERSHIP,
+    );
   });
 
   it.each([

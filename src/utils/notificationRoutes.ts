@@ -58,7 +58,8 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
     return recordId ? { name: "RosterEntry", params: { rosterEntryId: recordId } } : null;
   },
   inquiry: () => ({ name: "InquiryBoard" }),
-  membershipChange: ({ academyId }) => (academyId ? { name: "Tabs", params: { screen: "Home" } } : null),
+  membershipChange: ({ academyId }) =>
+    academyId ? { name: "Tabs", params: { screen: "Home" } } : null,
   staffChange: () => ({ name: "Members" }),
   question: resolveThreadRoute,
   reply: resolveThreadRoute,

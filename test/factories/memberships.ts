@@ -11,6 +11,12 @@ export const INSTRUCTOR_MEMBERSHIP: Schemas["Membership"] = {
 export const MANAGER_MEMBERSHIP: Schemas["Membership"] = {
   academy: OWNED_ACADEMY,
   role: "manager",
-  permissions: [...INSTRUCTOR_MEMBERSHIP.permissions, "manageInquiries", "manageRoster", "manageCalendar", "manageBilling"],
+  permissions: [
+    ...INSTRUCTOR_MEMBERSHIP.permissions,
+    "manageInquiries",
+    "manageRoster",
+    "manageCalendar",
+    "manageBilling",
+  ],
   classes: [],
 };

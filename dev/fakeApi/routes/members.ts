@@ -23,7 +23,8 @@ export function createMemberRoutes() {
       const member = Object.assign(findById(members, path.memberId), fields);
       if (classIds) member.classes = listClasses(classIds);
     },
-    removeMember: ({ path }) => members.splice(members.indexOf(findById(members, path.memberId)), 1),
+    removeMember: ({ path }) =>
+      members.splice(members.indexOf(findById(members, path.memberId)), 1),
     leaveAcademy: () => undefined,
     issueMemberInvite({ body: { classIds, ...fields } }) {
       const issuedCode = createIssuedCode();
@@ -31,7 +32,8 @@ export function createMemberRoutes() {
       return issuedCode;
     },
     replaceMemberInviteCode: createIssuedCode,
-    revokeMemberInvite: ({ path }) => invites.splice(invites.indexOf(findById(invites, path.inviteId)), 1),
+    revokeMemberInvite: ({ path }) =>
+      invites.splice(invites.indexOf(findById(invites, path.inviteId)), 1),
     previewMemberInvite: () => ({
       academyName: OWNED_ACADEMY.name,
       academyAddress: "서울특별시 강남구 삼성로 100",

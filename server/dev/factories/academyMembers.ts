@@ -36,7 +36,12 @@ export async function createMemberInvite(
   overrides: Partial<MemberFields> = {},
 ) {
   const owner = await getAcademyOwner(context, academyId);
-  const fields: MemberFields = { name: "오 선생님", role: "instructor", classIds: [], ...overrides };
+  const fields: MemberFields = {
+    name: "오 선생님",
+    role: "instructor",
+    classIds: [],
+    ...overrides,
+  };
   const invite = { ...fields, id: randomUUID() };
   return { ...invite, ...(await issueMemberInvite(context, owner, invite)) };
 }

@@ -16,7 +16,7 @@ import { SAMPLE_STAFF } from "./members.ts";
 const INVITE_CODE = "STAFF-2027A";
 const INVITE = { name: "박 선생님", role: "instructor" };
 const INVITE_CLASSES = SAMPLE_CLASSES.slice(2, 3);
-const FEE = { status: "active", paymentDay: 5, amountKRW: 320_000 };
+const FEE = { paymentDay: 5, amountKRW: 320_000 };
 
 /** Oldest first. */
 const EVENTS: (AuditEvent & { userId: string; ageHours: number })[] = [

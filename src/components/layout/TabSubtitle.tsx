@@ -22,7 +22,11 @@ export function TabSubtitle({ text }: { text: string }) {
   }
 
   return (
-    <Touchable aria-label={t("members.switcher.open", { name: text })} onPress={openSwitcher} style={styles.button}>
+    <Touchable
+      aria-label={t("members.switcher.open", { name: text })}
+      onPress={openSwitcher}
+      style={styles.button}
+    >
       <Row gap="xs">
         <Text variant="secondary" color="textMuted" numberOfLines={2}>
           {text}
@@ -35,5 +39,10 @@ export function TabSubtitle({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   // The padding enlarges the touch target, and the margin keeps the header's height.
-  button: { alignSelf: "flex-start", maxWidth: "100%", paddingVertical: SPACE.md, marginVertical: -SPACE.md },
+  button: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    paddingVertical: SPACE.md,
+    marginVertical: -SPACE.md,
+  },
 });

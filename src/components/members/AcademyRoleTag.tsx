@@ -5,5 +5,7 @@ import { Tag } from "../ui/Tag";
 
 export function AcademyRoleTag({ academyRole }: { academyRole: Schemas["AcademyRole"] }) {
   const { t } = useTranslation();
-  return <Tag tone={ACADEMY_ROLE_TILES[academyRole].tone} label={t(`members.role.${academyRole}`)} />;
+  return (
+    <Tag tone={ACADEMY_ROLE_TILES[academyRole].tone} label={t(`members.role.${academyRole}`)} />
+  );
 }

@@ -41,11 +41,15 @@ export function MemberFields({ control }: { control: Control<MemberValues> }) {
         </FormField>
       </Card>
       <FormField control={control} name="role">
-        {({ value, onChange }) => <RoleField label={t("members.form.role")} value={value} onChange={onChange} />}
+        {({ value, onChange }) => (
+          <RoleField label={t("members.form.role")} value={value} onChange={onChange} />
+        )}
       </FormField>
       {selectedRole === "instructor" && (
         <FormField control={control} name="classIds">
-          {({ value, onChange }) => <ClassesField label={t("members.form.classes")} value={value} onChange={onChange} />}
+          {({ value, onChange }) => (
+            <ClassesField label={t("members.form.classes")} value={value} onChange={onChange} />
+          )}
         </FormField>
       )}
     </>
@@ -83,7 +87,13 @@ function ClassesField({ label, value, onChange }: FieldProps<string[]>) {
       <QueryContent query={query} skeleton={<ListCardShape rowCount={1} />}>
         {({ classes }) => (
           <Card>
-            <Field isLabelHidden label={label} hint={t(classes.length > 0 ? "members.form.classesHint" : "members.form.noClassesHint")}>
+            <Field
+              isLabelHidden
+              label={label}
+              hint={t(
+                classes.length > 0 ? "members.form.classesHint" : "members.form.noClassesHint",
+              )}
+            >
               <ChipMultiSelect
                 label={label}
                 options={classes.map(({ id, name }) => ({ value: id, label: name }))}

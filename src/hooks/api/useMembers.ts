@@ -75,7 +75,10 @@ export function useAcceptMemberInvite() {
 }
 
 export function useLeaveAcademy() {
-  return useMutation({ mutationFn: membersApi.leaveAcademy, meta: { invalidates: ["memberships"] } });
+  return useMutation({
+    mutationFn: membersApi.leaveAcademy,
+    meta: { invalidates: ["memberships"] },
+  });
 }
 
 export function useChanges(category: Schemas["ChangeCategory"] | undefined) {

@@ -28,7 +28,8 @@ export const members: Translation<typeof ko.members> = {
     classes: "Classes",
     classesHint: "They see only these classes' students, and no fees.",
     noClassesHint: "You have no classes yet. Add them in the timetable, then assign them here.",
-    accountName: "Joined with the account “{{name}}”. They are told when their role or classes change.",
+    accountName:
+      "Joined with the account “{{name}}”. They are told when their role or classes change.",
   },
   invite: {
     action: "Invite",
@@ -72,7 +73,8 @@ export const members: Translation<typeof ko.members> = {
     confirmTitle: "Do you work here?",
     confirmMessage: "Check the academy and your role.",
     nameCaption: "Your name at the academy",
-    privacy: "The academy learns only your account's name. Your review of it is hidden while you work there.",
+    privacy:
+      "The academy learns only your account's name. Your review of it is hidden while you work there.",
     enterAnother: "Use another code",
     submit: "Join",
     done: "You joined {{name}}.",
@@ -90,7 +92,13 @@ export const members: Translation<typeof ko.members> = {
     caption: "See who changed payments and access",
     managerCaption: "See who changed payments and students",
     filter: "Kind of change",
-    category: { all: "All", money: "Fees", students: "Students", members: "Staff", academy: "Academy" },
+    category: {
+      all: "All",
+      money: "Fees",
+      students: "Students",
+      members: "Staff",
+      academy: "Academy",
+    },
     operator: "Hakwongil team",
     emptyTitle: "No changes yet",
     emptyMessage: "When something changes, you'll see who did it and when.",

@@ -16,10 +16,20 @@ export const myAcademy: Translation<typeof ko.myAcademy> = {
     message: "Parents read this before they get in touch.",
     progress: "{{doneCount}}/{{totalCount}}",
   },
-  ownClasses: { title: "Your classes", studentCount: "{{count}} enrolled", emptyCaption: "Students appear once the director assigns you a class" },
+  ownClasses: {
+    title: "Your classes",
+    studentCount: "{{count}} enrolled",
+    emptyCaption: "Students appear once the director assigns you a class",
+  },
   otherVerification: "Verification of {{name}}",
-  noMembership: { title: "You don't belong to an academy", message: "Verify your academy, or enter a staff invite code." },
-  noPermission: { title: "Your role doesn't include this", message: "Ask the director if you need it." },
+  noMembership: {
+    title: "You don't belong to an academy",
+    message: "Verify your academy, or enter a staff invite code.",
+  },
+  noPermission: {
+    title: "Your role doesn't include this",
+    message: "Ask the director if you need it.",
+  },
   ownerSendsReports: "Save the draft. The director reviews and sends it.",
   sharedAssessment: "Other classes took this too, so you can change only your students' results.",
   showHome: "Go home",

@@ -32,7 +32,8 @@ export const members = {
     waiting: "대기",
     sent: "초대를 보냈어요 · {{remainingTime}}",
     codeTitle: "초대 코드를 보내 주세요",
-    warning: "코드는 한 번만 쓸 수 있어요. 입력한 사람이 학생 정보를 보게 되니 본인에게만 보내 주세요.",
+    warning:
+      "코드는 한 번만 쓸 수 있어요. 입력한 사람이 학생 정보를 보게 되니 본인에게만 보내 주세요.",
     shareMessage:
       "{{academyName}}에서 함께 일해요. 학원길 앱의 더보기에서 ‘직원 초대 코드 입력’을 찾아 코드를 넣어 주세요.\n초대 코드: {{code}}",
     reissue: "새 코드 만들기",
@@ -51,7 +52,8 @@ export const members = {
     action: "학원에서 나가기",
     caption: "내가 남긴 기록은 학원에 남아요",
     title: "{{name}}에서 나갈까요?",
-    message: "학생과 기록을 더는 볼 수 없고, 원장님께 알림이 가요. 돌아오려면 새 초대 코드가 필요해요.",
+    message:
+      "학생과 기록을 더는 볼 수 없고, 원장님께 알림이 가요. 돌아오려면 새 초대 코드가 필요해요.",
     confirm: "나가기",
     done: "학원에서 나왔어요.",
   },

@@ -20,7 +20,9 @@ const OWNER_FILTERS: ChangeFilter[] = [...MANAGER_FILTERS, "members", "academy"]
 
 export function ChangeRecordScreen() {
   const { t } = useTranslation();
-  const filters = useCurrentAcademy().hasPermission("manageMembers") ? OWNER_FILTERS : MANAGER_FILTERS;
+  const filters = useCurrentAcademy().hasPermission("manageMembers")
+    ? OWNER_FILTERS
+    : MANAGER_FILTERS;
   const [filter, setFilter] = useState<ChangeFilter>("all");
   const query = useChanges(filter === "all" ? undefined : filter);
   const changes = query.data?.pages.flatMap((page) => page.items) ?? [];
@@ -34,13 +36,21 @@ export function ChangeRecordScreen() {
           <ChipSelect
             layout="scroll"
             label={t("members.changes.filter")}
-            options={filters.map((value) => ({ value, label: t(`members.changes.category.${value}`) }))}
+            options={filters.map((value) => ({
+              value,
+              label: t(`members.changes.category.${value}`),
+            }))}
             value={filter}
             onChange={setFilter}
           />
         }
         skeleton={<TextCardShapes cardCount={5} />}
-        emptyState={<EmptyState title={t("members.changes.emptyTitle")} message={t("members.changes.emptyMessage")} />}
+        emptyState={
+          <EmptyState
+            title={t("members.changes.emptyTitle")}
+            message={t("members.changes.emptyMessage")}
+          />
+        }
         renderItem={(change) => {
           const card = <ChangeCard change={change} />;
           const heading = dayHeadings.get(change.id);

@@ -46,11 +46,18 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<"MemberForm"
   }
 
   return (
-    <StackScreen title={t("members.form.editTitle")} footer={<Button label={t("common.save")} onPress={saveMember} />}>
+    <StackScreen
+      title={t("members.form.editTitle")}
+      footer={<Button label={t("common.save")} onPress={saveMember} />}
+    >
       <ScrollContent>
         <MemberFields control={control} />
         <Footnote>{t("members.form.accountName", { name: displayName })}</Footnote>
-        <TextButton color="dangerText" label={t("members.removal.action")} onPress={confirmAndRemove} />
+        <TextButton
+          color="dangerText"
+          label={t("members.removal.action")}
+          onPress={confirmAndRemove}
+        />
       </ScrollContent>
     </StackScreen>
   );

@@ -29,10 +29,19 @@ export function MemberInviteScreen({ navigation }: ScreenProps<"MemberInvite">) 
     return (
       <StackScreen
         key="code"
-        footer={<Button variant="dashed" label={t("members.invite.done")} onPress={() => navigation.goBack()} />}
+        footer={
+          <Button
+            variant="dashed"
+            label={t("members.invite.done")}
+            onPress={() => navigation.goBack()}
+          />
+        }
       >
         <ScrollContent>
-          <StepHeading title={t("members.invite.codeTitle")} message={`${name} · ${t(`members.role.${role}`)}`} />
+          <StepHeading
+            title={t("members.invite.codeTitle")}
+            message={`${name} · ${t(`members.role.${role}`)}`}
+          />
           <Card gap="lg">
             <MemberInviteCode issuedCode={codeRequest.data} onReissue={issueCode} />
           </Card>
@@ -41,7 +50,10 @@ export function MemberInviteScreen({ navigation }: ScreenProps<"MemberInvite">) 
     );
   }
   return (
-    <StackScreen title={t("members.invite.action")} footer={<Button label={t("members.invite.submit")} onPress={issueCode} />}>
+    <StackScreen
+      title={t("members.invite.action")}
+      footer={<Button label={t("members.invite.submit")} onPress={issueCode} />}
+    >
       <ScrollContent>
         <MemberFields control={control} />
       </ScrollContent>

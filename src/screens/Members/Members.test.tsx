@@ -19,7 +19,12 @@ it("shows a new code for an unused invite", async () => {
 });
 
 it("hides inviting and the change record from an instructor", async () => {
-  testEnvironment.api.members.members.push({ id: "owner", name: "Mr. Kim", role: "owner", classes: [] });
+  testEnvironment.api.members.members.push({
+    id: "owner",
+    name: "Mr. Kim",
+    role: "owner",
+    classes: [],
+  });
   await renderMemberScreen(MembersScreen, undefined, INSTRUCTOR_MEMBERSHIP);
 
   await screen.findByText("Mr. Kim");

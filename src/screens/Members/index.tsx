@@ -21,7 +21,11 @@ export function MembersScreen() {
       title={t("members.title")}
       footer={
         hasPermission("manageMembers") ? (
-          <Button icon="person-add" label={t("members.invite.action")} onPress={() => navigation.navigate("MemberInvite")} />
+          <Button
+            icon="person-add"
+            label={t("members.invite.action")}
+            onPress={() => navigation.navigate("MemberInvite")}
+          />
         ) : undefined
       }
     >

@@ -40,7 +40,8 @@ export function NoticeDetailScreen({ navigation, route }: ScreenProps<"NoticeDet
     <StackScreen
       title={t("notices.sentTitle")}
       actions={
-        query.data && !query.data.isShared && (
+        query.data &&
+        !query.data.isShared && (
           <IconButton icon="trash-outline" label={t("notices.delete")} onPress={confirmAndDelete} />
         )
       }

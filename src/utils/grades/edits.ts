@@ -19,7 +19,10 @@ function applyEdit(assessments: ListedAssessment[], edit: AssessmentEdit): Liste
 
   const hasPendingEdit = edit.status === "pending";
   if (edit.operationId === "saveAssessment") {
-    return [{ ...edit.input.body, id: assessmentId, isShared: false, hasPendingEdit }, ...otherAssessments];
+    return [
+      { ...edit.input.body, id: assessmentId, isShared: false, hasPendingEdit },
+      ...otherAssessments,
+    ];
   }
   return assessments.map((assessment) =>
     assessment.id === assessmentId

@@ -28,7 +28,10 @@ export default {
   updateMember: { allowed: ["director"], createRequest: createMemberRequest },
   removeMember: { allowed: ["director"], createRequest: createMemberRequest },
   leaveAcademy: { allowed: ["manager", "instructor", "otherInstructor"] },
-  issueMemberInvite: { allowed: ["director"], createRequest: () => ({ body: { ...MEMBER_BODY, id: randomUUID() } }) },
+  issueMemberInvite: {
+    allowed: ["director"],
+    createRequest: () => ({ body: { ...MEMBER_BODY, id: randomUUID() } }),
+  },
   replaceMemberInviteCode: { allowed: ["director"], createRequest: createInviteRequest },
   revokeMemberInvite: { allowed: ["director"], createRequest: createInviteRequest },
   previewMemberInvite: { allowed: ADULTS, createRequest: createCodeRequest },

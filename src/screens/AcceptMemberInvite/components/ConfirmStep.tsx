@@ -36,15 +36,26 @@ export function ConfirmStep({ invite, onCancel }: { invite: EnteredInvite; onCan
       footer={<Button label={t("members.accept.submit")} onPress={joinAcademy} />}
     >
       <ScrollContent>
-        <StepHeading title={t("members.accept.confirmTitle")} message={t("members.accept.confirmMessage")} />
+        <StepHeading
+          title={t("members.accept.confirmTitle")}
+          message={t("members.accept.confirmMessage")}
+        />
         <Card variant="list">
-          <ListRow leading={<IconTile icon="business" />} title={invite.academyName} caption={invite.academyAddress} />
+          <ListRow
+            leading={<IconTile icon="business" />}
+            title={invite.academyName}
+            caption={invite.academyAddress}
+          />
           <ListRow
             leading={<IconTile {...ACADEMY_ROLE_TILES[invite.role]} />}
             title={t(`members.role.${invite.role}`)}
             caption={describeMemberAccess(invite)}
           />
-          <ListRow leading={<IconTile icon="person" tone="success" />} title={invite.name} caption={t("members.accept.nameCaption")} />
+          <ListRow
+            leading={<IconTile icon="person" tone="success" />}
+            title={invite.name}
+            caption={t("members.accept.nameCaption")}
+          />
         </Card>
         <Footnote icon="lock-closed-outline">{t("members.accept.privacy")}</Footnote>
       </ScrollContent>

@@ -23,7 +23,8 @@ export function AssessmentForm({ roster, params }: AssessmentFormProps) {
     <StackScreen
       title={t(assessment ? "grades.form.editTitle" : "grades.enter")}
       actions={
-        assessment && !assessment.isShared && (
+        assessment &&
+        !assessment.isShared && (
           <IconButton
             icon="trash-outline"
             label={t("grades.form.delete")}
@@ -41,7 +42,13 @@ export function AssessmentForm({ roster, params }: AssessmentFormProps) {
       <GradeRowList
         form={form}
         roster={roster}
-        header={assessment?.isShared ? <SharedAssessmentBanner assessment={assessment} /> : <AssessmentFields control={form.control} />}
+        header={
+          assessment?.isShared ? (
+            <SharedAssessmentBanner assessment={assessment} />
+          ) : (
+            <AssessmentFields control={form.control} />
+          )
+        }
       />
     </StackScreen>
   );

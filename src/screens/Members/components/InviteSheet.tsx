@@ -47,7 +47,12 @@ export function InviteSheet({ invite, ...sheetProps }: InviteSheetProps) {
           <Footnote>{t("members.invite.reissueHint")}</Footnote>
           <Column gap="sm">
             <Button icon="refresh" label={t("members.invite.reissue")} onPress={replaceCode} />
-            <Button variant="dashed" tone="danger" label={t("linking.invite.revoke")} onPress={confirmAndRevoke} />
+            <Button
+              variant="dashed"
+              tone="danger"
+              label={t("linking.invite.revoke")}
+              onPress={confirmAndRevoke}
+            />
           </Column>
         </>
       )}

@@ -19,7 +19,11 @@ export function ManagementSection() {
           <ListRow
             leading={<IconTile icon="time" />}
             title={t("members.changes.title")}
-            caption={t(hasPermission("manageMembers") ? "members.changes.caption" : "members.changes.managerCaption")}
+            caption={t(
+              hasPermission("manageMembers")
+                ? "members.changes.caption"
+                : "members.changes.managerCaption",
+            )}
             onPress={() => navigation.navigate("ChangeRecord")}
           />
         )}

@@ -32,7 +32,9 @@ export function MemberList({ members, invites }: Omit<Schemas["MemberList"], "cl
             leading={<Avatar name={invite.name} toneIndex={members.length + index} />}
             title={invite.name}
             caption={t("members.invite.sent", {
-              remainingTime: formatRemainingTime(Math.max(0, differenceInSeconds(invite.expiresAt, now))),
+              remainingTime: formatRemainingTime(
+                Math.max(0, differenceInSeconds(invite.expiresAt, now)),
+              ),
             })}
             trailing={<Tag tone="neutral" label={t("members.invite.waiting")} />}
             onPress={() => inviteSheet.open(invite)}
@@ -60,7 +62,11 @@ function MemberRow({ member, toneIndex }: { member: Schemas["Member"]; toneIndex
       title={isCurrentUser ? t("members.currentUser", { name }) : name}
       caption={describeMemberAccess(member)}
       trailing={<AcademyRoleTag academyRole={role} />}
-      onPress={isEditable ? () => navigation.navigate("MemberForm", { member: { ...member, role } }) : undefined}
+      onPress={
+        isEditable
+          ? () => navigation.navigate("MemberForm", { member: { ...member, role } })
+          : undefined
+      }
     />
   );
 }

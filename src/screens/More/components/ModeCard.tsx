@@ -15,7 +15,12 @@ export function ModeCard() {
   return (
     <Card variant="list">
       {isAdult && (
-        <SettingsRow icon="swap-horizontal" tone="primary" title={t("members.switcher.title")} onPress={switcherSheet.open} />
+        <SettingsRow
+          icon="swap-horizontal"
+          tone="primary"
+          title={t("members.switcher.title")}
+          onPress={switcherSheet.open}
+        />
       )}
       <AcceptMemberInviteRow />
       <ModeSwitcherSheet {...switcherSheet.props} />

@@ -34,39 +34,54 @@ export function ActionTiles() {
         label={t("reports.tile")}
         onPress={() => navigation.navigate("ReportList")}
       />
-      {hasPermission("manageInquiries") && (<ActionTile
-        icon="chatbubbles"
-        tone="accent"
-        label={t("inquiries.title")}
-        onPress={() => navigation.navigate("InquiryBoard")}
-      />)}
+      {hasPermission("manageInquiries") && (
+        <ActionTile
+          icon="chatbubbles"
+          tone="accent"
+          label={t("inquiries.title")}
+          onPress={() => navigation.navigate("InquiryBoard")}
+        />
+      )}
       {/* The owner opens the timetable from the listing. */}
       {hasPermission("manageCalendar") && !hasPermission("editListing") && (
-        <ActionTile icon="calendar" tone="success" label={t("listing.timetable.title")} onPress={() => navigation.navigate("TimetableEditor")} />
+        <ActionTile
+          icon="calendar"
+          tone="success"
+          label={t("listing.timetable.title")}
+          onPress={() => navigation.navigate("TimetableEditor")}
+        />
       )}
-      {hasPermission("editListing") && (<ActionTile
-        icon="create"
-        tone="secondary"
-        label={t("myAcademy.listing")}
-        onPress={() => navigation.navigate("Listing")}
-      />)}
-      {hasPermission("editListing") && (<ActionTile
-        icon="stats-chart"
-        tone="success"
-        label={t("pricePosition.tile")}
-        onPress={() => navigation.navigate("PricePosition")}
-      />)}
-      {hasPermission("answerPosts") && (<ActionTile
-        icon="star"
-        tone="warning"
-        label={t("community.reviews.title")}
-        onPress={() => navigation.navigate("Reviews", { academy })}
-      />)}
-      {hasPermission("answerPosts") && (<ActionTile
-        icon="help-circle"
-        label={t("community.questions.title")}
-        onPress={() => navigation.navigate("Questions", { academy })}
-      />)}
+      {hasPermission("editListing") && (
+        <ActionTile
+          icon="create"
+          tone="secondary"
+          label={t("myAcademy.listing")}
+          onPress={() => navigation.navigate("Listing")}
+        />
+      )}
+      {hasPermission("editListing") && (
+        <ActionTile
+          icon="stats-chart"
+          tone="success"
+          label={t("pricePosition.tile")}
+          onPress={() => navigation.navigate("PricePosition")}
+        />
+      )}
+      {hasPermission("answerPosts") && (
+        <ActionTile
+          icon="star"
+          tone="warning"
+          label={t("community.reviews.title")}
+          onPress={() => navigation.navigate("Reviews", { academy })}
+        />
+      )}
+      {hasPermission("answerPosts") && (
+        <ActionTile
+          icon="help-circle"
+          label={t("community.questions.title")}
+          onPress={() => navigation.navigate("Questions", { academy })}
+        />
+      )}
     </TileGrid>
   );
 }

@@ -21,10 +21,15 @@ export function OtherVerification() {
         message={t("myAcademy.otherVerification", { name: verification.academyName })}
         caption={t(`verification.status.${verification.status}`)}
         action={
-          <TextButton label={t(isExpanded ? "common.close" : "common.showMore")} onPress={() => setIsExpanded(!isExpanded)} />
+          <TextButton
+            label={t(isExpanded ? "common.close" : "common.showMore")}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
         }
       />
-      {isExpanded && <VerificationStatus verification={verification} reason={verification.reason} />}
+      {isExpanded && (
+        <VerificationStatus verification={verification} reason={verification.reason} />
+      )}
     </>
   );
 }

@@ -23,7 +23,12 @@ export function OwnClassesSection() {
     <Section title={t("myAcademy.ownClasses.title")}>
       <Card variant="list">
         {classes.map(({ id, name }) => (
-          <ListRow key={id} leading={<IconTile {...ACADEMY_ROLE_TILES.instructor} />} title={name} caption={formatStudentCount(id)} />
+          <ListRow
+            key={id}
+            leading={<IconTile {...ACADEMY_ROLE_TILES.instructor} />}
+            title={name}
+            caption={formatStudentCount(id)}
+          />
         ))}
         {classes.length === 0 && (
           <ListRow

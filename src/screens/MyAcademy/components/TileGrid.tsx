@@ -6,11 +6,15 @@ import { Row } from "../../../components/ui/Flex";
 export function TileGrid({ children }: PropsWithChildren) {
   return (
     <Row wrap gap="sm" align="stretch">
-      {Children.map(children, (tile) => tile !== null && (
-        <Row align="stretch" style={styles.cell}>
-          {tile}
-        </Row>
-      ))}
+      {Children.map(
+        children,
+        (tile) =>
+          tile !== null && (
+            <Row align="stretch" style={styles.cell}>
+              {tile}
+            </Row>
+          ),
+      )}
     </Row>
   );
 }

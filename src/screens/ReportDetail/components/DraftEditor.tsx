@@ -38,12 +38,14 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
         disabled={isEmpty || !editor.isDirty}
         onPress={editor.saveDraft}
       />
-      {canSend && (<Button
-        fill
-        label={t("reports.editor.send")}
-        disabled={isEmpty || !report.isLinked || report.hasFamilyChanged}
-        onPress={editor.confirmAndSend}
-      />)}
+      {canSend && (
+        <Button
+          fill
+          label={t("reports.editor.send")}
+          disabled={isEmpty || !report.isLinked || report.hasFamilyChanged}
+          onPress={editor.confirmAndSend}
+        />
+      )}
     </Row>
   );
 
@@ -65,16 +67,24 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
             icon="link-outline"
             message={t("reports.editor.unlinked")}
             action={
-              hasPermission("manageRoster") && (<TextButton
-                label={t("reports.editor.invite")}
-                onPress={() =>
-                  navigation.navigate("RosterEntry", { rosterEntryId: report.rosterEntryId })
-                }
-              />)
+              hasPermission("manageRoster") && (
+                <TextButton
+                  label={t("reports.editor.invite")}
+                  onPress={() =>
+                    navigation.navigate("RosterEntry", { rosterEntryId: report.rosterEntryId })
+                  }
+                />
+              )
             }
           />
         )}
-        {!canSend && <Banner icon="information-circle" tone="neutral" message={t("myAcademy.ownerSendsReports")} />}
+        {!canSend && (
+          <Banner
+            icon="information-circle"
+            tone="neutral"
+            message={t("myAcademy.ownerSendsReports")}
+          />
+        )}
         {report.hasFamilyChanged && (
           <Banner
             icon="alert-circle"

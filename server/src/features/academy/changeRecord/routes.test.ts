@@ -1,5 +1,9 @@
 import { expect, it } from "vitest";
-import { createAcademyMember, createClass, createMemberInvite } from "../../../../dev/factories/academyMembers.ts";
+import {
+  createAcademyMember,
+  createClass,
+  createMemberInvite,
+} from "../../../../dev/factories/academyMembers.ts";
 import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { createRosterEntry } from "../../../../dev/factories/roster.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";

@@ -42,7 +42,11 @@ export const assessmentChangesSchema = assessmentInputSchema
 export type AssessmentChanges = z.output<typeof assessmentChangesSchema>;
 
 export const assessmentSchema = assessmentInputSchema
-  .extend({ id: z.uuid(), grades: z.array(gradeEntrySchema), isShared: z.boolean().describe("It also covers students outside an instructor's classes.") })
+  .extend({
+    id: z.uuid(),
+    grades: z.array(gradeEntrySchema),
+    isShared: z.boolean().describe("It also covers students outside an instructor's classes."),
+  })
   .meta({ id: "Assessment" });
 export type Assessment = z.output<typeof assessmentSchema>;
 

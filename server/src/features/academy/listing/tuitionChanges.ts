@@ -72,7 +72,10 @@ function formatAmount(amountKRW: number | null): LocalizedText {
 }
 
 /** One line for each of the first changes, such as "중등 수학: 300,000원 → 320,000원". */
-export function describeAmountChanges(changes: AmountChange[], maxListedCount = MAX_LISTED_CHANGE_COUNT): LocalizedText {
+export function describeAmountChanges(
+  changes: AmountChange[],
+  maxListedCount = MAX_LISTED_CHANGE_COUNT,
+): LocalizedText {
   const lines = changes.slice(0, maxListedCount).map(({ label, oldKRW, newKRW }) => ({
     ko: `${label}: ${formatAmount(oldKRW).ko} → ${formatAmount(newKRW).ko}`,
     en: `${label}: ${formatAmount(oldKRW).en} → ${formatAmount(newKRW).en}`,

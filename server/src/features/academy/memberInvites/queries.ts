@@ -28,7 +28,11 @@ export function upsertInvite(db: Database, issuer: AcademyMember, invite: NewInv
   );
 }
 
-export function updateInviteCode(db: Database, accountId: string, { id, codeHash, expiresAt }: Omit<NewInvite, keyof MemberFields>) {
+export function updateInviteCode(
+  db: Database,
+  accountId: string,
+  { id, codeHash, expiresAt }: Omit<NewInvite, keyof MemberFields>,
+) {
   return executeStatement(
     db,
     sql`

@@ -11,7 +11,6 @@ import { MEMBER_INVITE_THROTTLE } from "./service.ts";
 
 const api = setUpTestApi();
 
-
 async function createInvitation(overrides = {}) {
   const { academy, director, owner } = await createAcademyOwner(api);
   const academyClass = await createClass(api, academy.id);
@@ -24,7 +23,8 @@ async function createInvitation(overrides = {}) {
 
 const acceptInvite = (user, code) => api.as(user).post("/me/memberships").send({ code });
 const previewInvite = (user, code) => api.as(user).post("/me/member-invite-preview").send({ code });
-const listMemberships = async (user) => (await api.as(user).get("/me/memberships")).body.memberships;
+const listMemberships = async (user) =>
+  (await api.as(user).get("/me/memberships")).body.memberships;
 const exhaustThrottle = (throttle, subject) =>
   consumeAllowances(api, [{ throttle, subject }], throttle.maxUseCount);
 
@@ -85,7 +85,10 @@ describe("acceptMemberInvite", () => {
   it.each([
     ["after 7 days", () => api.clock.advanceTime({ days: 7 })],
     ["after it is revoked", ({ director, invitePath }) => api.as(director).delete(invitePath)],
-    ["after it is replaced", ({ director, invitePath }) => api.as(director).post(`${invitePath}/code`)],
+    [
+      "after it is replaced",
+      ({ director, invitePath }) => api.as(director).post(`${invitePath}/code`),
+    ],
     ["after the account is closed", ({ director }) => api.as(director).delete("/me")],
   ])("rejects a code %s", async (_title, invalidateCode) => {
     const invitation = await createInvitation();
@@ -110,7 +113,11 @@ describe("previewMemberInvite", () => {
 
     const { body } = await previewInvite(invitee, code);
 
-    expect(body).toMatchObject({ academyName: academy.name, role: "instructor", classes: [academyClass] });
+    expect(body).toMatchObject({
+      academyName: academy.name,
+      role: "instructor",
+      classes: [academyClass],
+    });
   });
 
   it("returns no classes for a manager", async () => {

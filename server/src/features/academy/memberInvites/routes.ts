@@ -36,7 +36,8 @@ export const memberInviteRoutes: Route[] = [
     isTransactional: false,
     params: inviteParamsSchema,
     response: issuedCodeSchema,
-    handle: ({ actor, params }, context) => replaceMemberInviteCode(context, actor, params.inviteId),
+    handle: ({ actor, params }, context) =>
+      replaceMemberInviteCode(context, actor, params.inviteId),
   }),
   defineRoute({
     operationId: "revokeMemberInvite",

@@ -11,7 +11,13 @@ import { getAssignedClassIds, getAssignment } from "../members/assignment.ts";
 import { notifyOwnerOfJoining } from "../members/notifications.ts";
 import type { MemberFields, MemberInvite } from "../members/schemas.ts";
 import { addAcademyMember } from "../members/service.ts";
-import { deleteInvite, deleteInviteByCode, findInviteByCode, updateInviteCode, upsertInvite } from "./queries.ts";
+import {
+  deleteInvite,
+  deleteInviteByCode,
+  findInviteByCode,
+  updateInviteCode,
+  upsertInvite,
+} from "./queries.ts";
 import type { MemberInvitePreview } from "./schemas.ts";
 
 const INVITE_LIFETIME = { days: 7 };

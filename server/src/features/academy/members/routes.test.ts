@@ -1,5 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { createAcademyMember, createClass, createMemberInvite } from "../../../../dev/factories/academyMembers.ts";
+import {
+  createAcademyMember,
+  createClass,
+  createMemberInvite,
+} from "../../../../dev/factories/academyMembers.ts";
 import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { listAuditEvents } from "../../../../test/auditEvents.ts";
 import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
@@ -15,8 +19,19 @@ async function createStaff() {
   const path = `/academies/${academy.id}`;
   const memberPath = `${path}/members/${instructor.memberId}`;
   const listMembers = async (user = director) => (await api.as(user).get(`${path}/members`)).body;
-  const updateInstructor = (changes) => api.as(director).patch(memberPath).send(changes).expect(204);
-  return { academy, academyClass, director, owner, instructor, path, memberPath, listMembers, updateInstructor };
+  const updateInstructor = (changes) =>
+    api.as(director).patch(memberPath).send(changes).expect(204);
+  return {
+    academy,
+    academyClass,
+    director,
+    owner,
+    instructor,
+    path,
+    memberPath,
+    listMembers,
+    updateInstructor,
+  };
 }
 
 describe("listMembers", () => {
@@ -53,7 +68,11 @@ describe("updateMember", () => {
 
     await updateInstructor({ name: "정 선생님" });
 
-    expect((await listMembers()).members[1]).toMatchObject({ name: "정 선생님", role: "instructor", classes: [academyClass] });
+    expect((await listMembers()).members[1]).toMatchObject({
+      name: "정 선생님",
+      role: "instructor",
+      classes: [academyClass],
+    });
   });
 
   it("removes the classes of an instructor who becomes a manager", async () => {
@@ -83,7 +102,10 @@ describe("updateMember", () => {
   it("rejects a change to the owner", async () => {
     const { director, owner, path } = await createStaff();
 
-    const { body } = await api.as(director).patch(`${path}/members/${owner.memberId}`).send({ role: "manager" });
+    const { body } = await api
+      .as(director)
+      .patch(`${path}/members/${owner.memberId}`)
+      .send({ role: "manager" });
 
     expect(body.code).toBe("ownerMembershipFixed");
   });

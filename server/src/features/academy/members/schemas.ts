@@ -3,7 +3,7 @@ import { academyPermissionSchema, academyRoleSchema } from "../../../domain/acad
 import { academyParamsSchema, idSchema, instantSchema } from "../../../domain/fields.ts";
 import { displayNameSchema } from "../../identity/users/schemas.ts";
 
-export const classNameSchema = z.object({ id: z.uuid(), name: z.string() }) ;
+export const classNameSchema = z.object({ id: z.uuid(), name: z.string() });
 
 export const membershipSchema = z
   .object({
@@ -16,7 +16,6 @@ export const membershipSchema = z
   })
   .meta({ id: "Membership" });
 export type Membership = z.output<typeof membershipSchema>;
-
 
 export const staffRoleSchema = academyRoleSchema.exclude(["owner"]).meta({ id: "StaffRole" });
 

@@ -29,6 +29,9 @@ const noticeRecipientSchema = z
   .meta({ id: "NoticeRecipient" });
 
 export const noticeSchema = sentNoticeSchema
-  .extend({ recipients: z.array(noticeRecipientSchema).describe("Unread first, then by name."), isShared: z.boolean().describe("It also covers students outside an instructor's classes.") })
+  .extend({
+    recipients: z.array(noticeRecipientSchema).describe("Unread first, then by name."),
+    isShared: z.boolean().describe("It also covers students outside an instructor's classes."),
+  })
   .meta({ id: "Notice" });
 export type Notice = z.output<typeof noticeSchema>;

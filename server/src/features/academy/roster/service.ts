@@ -74,8 +74,8 @@ function getFeeFields({ paymentDay, amountKRW }: LockedEntry | NewRosterEntry) {
   return { paymentDay, amountKRW };
 }
 
-function buildFeeEvent(
-  action: AuditEvent["action"],
+function buildFeeEvent<Action extends AuditEvent["action"]>(
+  action: Action,
   { accountId }: AcademyMember,
   entry: LockedEntry | NewRosterEntry,
 ) {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { DETAILS_SCHEMAS } from "./details.ts";
 
 export const auditActionSchema = z
   .enum([
@@ -36,8 +37,15 @@ export const auditActionSchema = z
 
 export type AuditActor = { userId: string } | "operator";
 
-export interface AuditEvent {
-  action: z.output<typeof auditActionSchema>;
+type AuditAction = z.output<typeof auditActionSchema>;
+
+type ActionWithDetails<Action> = Action extends keyof typeof DETAILS_SCHEMAS
+  ? { action: Action; details: z.input<(typeof DETAILS_SCHEMAS)[Action]> }
+  : { action: Action };
+
+export type AuditEvent = ActionWithDetails<AuditAction> & AuditEventFields;
+
+interface AuditEventFields {
   /** The academy account whose change record lists the event. */
   accountId?: string;
   subjectId?: string;

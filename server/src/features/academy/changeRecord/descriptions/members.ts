@@ -59,7 +59,10 @@ export const MEMBER_DEFINITIONS = {
   },
   memberLeft: {
     category: "members",
-    createTitle: (name) => ({ ko: `${appendHonorific(name)}이 학원에서 나갔어요`, en: `${name} left` }),
+    createTitle: (name) => ({
+      ko: `${appendHonorific(name)}이 학원에서 나갔어요`,
+      en: `${name} left`,
+    }),
     describeDetails: describeRole,
   },
 } satisfies Record<string, ChangeDefinition>;

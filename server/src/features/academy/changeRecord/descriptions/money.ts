@@ -1,31 +1,10 @@
-import { z } from "zod";
 import type { LocalizedText } from "../../../../domain/enums.ts";
 import { formatLocalizedAmount } from "../../../../domain/localizedText.ts";
+import { DETAILS_SCHEMAS, feeDetailsSchema } from "../../../identity/audit/details.ts";
 import { describeAmountChanges } from "../../listing/tuitionChanges.ts";
 import { describeTransition, type ChangeDefinition } from "./ChangeDefinition.ts";
 
-const optionalAmountSchema = z.int().nullable();
-const feeSchema = z.object({ amountKRW: optionalAmountSchema, paymentDay: z.int(), status: z.enum(["active", "paused", "withdrawn"]) });
-const feeChangeSchema = z.object({ previous: feeSchema });
-
-const tuitionChangeSchema = z.object({
-  amountChanges: z.array(
-    z.object({ label: z.string(), oldKRW: optionalAmountSchema, newKRW: optionalAmountSchema }),
-  ),
-});
-
-const statusSchema = z.enum(["unpaid", "paid", "waived"]);
-const statusChangeSchema = z.object({
-  month: z.string(),
-  amountKRW: optionalAmountSchema,
-  previousStatus: statusSchema,
-  status: statusSchema,
-});
-
 const STATUS_NAMES = {
-  active: { ko: "재원", en: "Active" },
-  paused: { ko: "휴원", en: "Paused" },
-  withdrawn: { ko: "퇴원", en: "Withdrawn" },
   unpaid: { ko: "미납", en: "Unpaid" },
   paid: { ko: "납부", en: "Paid" },
   waived: { ko: "면제", en: "Waived" },
@@ -44,16 +23,19 @@ function describeMonth(month: string): LocalizedText {
 }
 
 export function describeFee(details: unknown): LocalizedText {
-  const { amountKRW, paymentDay, status } = feeSchema.parse(details);
+  const { amountKRW, paymentDay } = feeDetailsSchema.parse(details);
   const amount = describeAmount(amountKRW);
-  return { ko: `${amount.ko} (${STATUS_NAMES[status].ko}, 매월 ${paymentDay}일)`, en: `${amount.en} (${STATUS_NAMES[status].en}, day ${paymentDay})` };
+  return { ko: `${amount.ko} (매월 ${paymentDay}일)`, en: `${amount.en} (day ${paymentDay})` };
 }
 
 function describeStatusChange(details: unknown): LocalizedText {
-  const change = statusChangeSchema.parse(details);
+  const change = DETAILS_SCHEMAS.invoiceStatusChanged.parse(details);
   const month = describeMonth(change.month);
   const amount = describeAmount(change.amountKRW);
-  const status = describeTransition(STATUS_NAMES[change.previousStatus], STATUS_NAMES[change.status]);
+  const status = describeTransition(
+    STATUS_NAMES[change.previousStatus],
+    STATUS_NAMES[change.status],
+  );
   return {
     ko: `${month.ko} · ${amount.ko} · ${status.ko}`,
     en: `${month.en} · ${amount.en} · ${status.en}`,
@@ -65,15 +47,21 @@ export const MONEY_DEFINITIONS = {
     category: "money",
     createTitle: () => ({ ko: "공개 학원비를 바꿨어요", en: "Changed the listed tuition" }),
     describeDetails(details) {
-      const { amountChanges } = tuitionChangeSchema.parse(details);
+      const { amountChanges } = DETAILS_SCHEMAS.tuitionChanged.parse(details);
       return describeAmountChanges(amountChanges, amountChanges.length);
     },
   },
   feeChanged: {
     category: "money",
-    createTitle: (name) => ({ ko: `${name} 학생의 학원비를 바꿨어요`, en: `Changed ${name}'s fee` }),
+    createTitle: (name) => ({
+      ko: `${name} 학생의 학원비를 바꿨어요`,
+      en: `Changed ${name}'s fee`,
+    }),
     describeDetails: (details) =>
-      describeTransition(describeFee(feeChangeSchema.parse(details).previous), describeFee(details)),
+      describeTransition(
+        describeFee(DETAILS_SCHEMAS.feeChanged.parse(details).previous),
+        describeFee(details),
+      ),
   },
   invoiceStatusChanged: {
     category: "money",
