@@ -17,6 +17,10 @@ export const DETAILS_SCHEMAS = {
   }),
   rosterEntryAdded: feeDetailsSchema,
   rosterEntryDeleted: feeDetailsSchema,
+  rosterStatusChanged: z.object({
+    status: z.enum(["active", "paused", "withdrawn"]),
+    fromDate: z.string(),
+  }),
   feeChanged: feeDetailsSchema.extend({ previous: feeDetailsSchema }),
   invoiceStatusChanged: z.object({
     month: z.string(),

@@ -12,3 +12,10 @@ export interface ChangeDefinition {
 export function describeTransition(before: LocalizedText, after: LocalizedText): LocalizedText {
   return { ko: `${before.ko} → ${after.ko}`, en: `${before.en} → ${after.en}` };
 }
+
+/** `isoDate` is YYYY-MM or YYYY-MM-DD. */
+export function describeDate(isoDate: string, format: Intl.DateTimeFormatOptions): LocalizedText {
+  const date = new Date(isoDate);
+  const options = { ...format, timeZone: "UTC" };
+  return { ko: date.toLocaleDateString("ko", options), en: date.toLocaleDateString("en", options) };
+}

@@ -2,7 +2,7 @@ import type { LocalizedText } from "../../../../domain/enums.ts";
 import { formatLocalizedAmount } from "../../../../domain/localizedText.ts";
 import { DETAILS_SCHEMAS, feeDetailsSchema } from "../../../identity/audit/details.ts";
 import { describeAmountChanges } from "../../listing/tuitionChanges.ts";
-import { describeTransition, type ChangeDefinition } from "./ChangeDefinition.ts";
+import { describeDate, describeTransition, type ChangeDefinition } from "./ChangeDefinition.ts";
 
 const STATUS_NAMES = {
   unpaid: { ko: "미납", en: "Unpaid" },
@@ -16,12 +16,6 @@ function describeAmount(amountKRW: number | null): LocalizedText {
     : formatLocalizedAmount(amountKRW);
 }
 
-function describeMonth(month: string): LocalizedText {
-  const options = { year: "numeric", month: "long", timeZone: "UTC" } as const;
-  const date = new Date(month);
-  return { ko: date.toLocaleDateString("ko", options), en: date.toLocaleDateString("en", options) };
-}
-
 export function describeFee(details: unknown): LocalizedText {
   const { amountKRW, paymentDay } = feeDetailsSchema.parse(details);
   const amount = describeAmount(amountKRW);
@@ -30,7 +24,7 @@ export function describeFee(details: unknown): LocalizedText {
 
 function describeStatusChange(details: unknown): LocalizedText {
   const change = DETAILS_SCHEMAS.invoiceStatusChanged.parse(details);
-  const month = describeMonth(change.month);
+  const month = describeDate(change.month, { year: "numeric", month: "long" });
   const amount = describeAmount(change.amountKRW);
   const status = describeTransition(
     STATUS_NAMES[change.previousStatus],

@@ -1,5 +1,22 @@
-import type { ChangeDefinition } from "./ChangeDefinition.ts";
+import type { LocalizedText } from "../../../../domain/enums.ts";
+import { DETAILS_SCHEMAS } from "../../../identity/audit/details.ts";
+import { describeDate, type ChangeDefinition } from "./ChangeDefinition.ts";
 import { describeFee } from "./money.ts";
+
+const STATUS_NAMES = {
+  active: { ko: "재원", en: "Active" },
+  paused: { ko: "휴원", en: "Paused" },
+  withdrawn: { ko: "퇴원", en: "Withdrawn" },
+};
+
+function describeRosterStatus(details: unknown): LocalizedText {
+  const { status, fromDate } = DETAILS_SCHEMAS.rosterStatusChanged.parse(details);
+  const date = describeDate(fromDate, { dateStyle: "long" });
+  return {
+    ko: `${date.ko}부터 ${STATUS_NAMES[status].ko}`,
+    en: `${STATUS_NAMES[status].en} from ${date.en}`,
+  };
+}
 
 export const STUDENT_DEFINITIONS = {
   rosterEntryAdded: {
@@ -14,6 +31,14 @@ export const STUDENT_DEFINITIONS = {
       en: `Deleted ${name} from the roster`,
     }),
     describeDetails: describeFee,
+  },
+  rosterStatusChanged: {
+    category: "students",
+    createTitle: (name) => ({
+      ko: `${name} 학생의 상태를 바꿨어요`,
+      en: `Changed ${name}'s status`,
+    }),
+    describeDetails: describeRosterStatus,
   },
   familyLinked: {
     category: "students",
