@@ -18,6 +18,7 @@ export function createTestServices() {
       openSettings: jest.fn(),
       openLocationSettings: jest.fn(),
       openDialer: jest.fn(),
+      openTextMessage: jest.fn(),
       shareText: jest.fn(),
     },
     tokenStorage: { read: jest.fn(), write: jest.fn(), clear: jest.fn() },

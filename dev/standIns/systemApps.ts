@@ -5,5 +5,7 @@ export const recordedSystemApps: SystemApps = {
   openSettings: () => recordSystemCall("openSettings"),
   openLocationSettings: () => recordSystemCall("openLocationSettings"),
   openDialer: (phoneNumber) => recordSystemCall("openDialer", phoneNumber),
+  openTextMessage: (phoneNumber, body) =>
+    recordSystemCall("openTextMessage", body ? `${phoneNumber}\n${body}` : phoneNumber),
   shareText: (text) => recordSystemCall("shareText", text),
 };

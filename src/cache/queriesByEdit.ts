@@ -24,6 +24,8 @@ export const QUERIES_BY_EDIT: Record<QueuedOperationId, QueryName[]> = {
   updateInquiry: ["inquiryBoard", "archivedInquiries"],
   addRosterEntries: STUDENT_QUERIES,
   updateRosterEntry: STUDENT_QUERIES,
+  changeRosterStatus: STUDENT_QUERIES,
+  changeRosterClasses: STUDENT_QUERIES,
   deleteRosterEntry: STUDENT_QUERIES,
   saveAssessment: GRADE_QUERIES,
   updateAssessment: GRADE_QUERIES,

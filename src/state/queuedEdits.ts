@@ -5,6 +5,8 @@ import { createPersistedStore } from "./createPersistedStore";
 export type QueuedOperationId =
   | "addFavorite"
   | "addRosterEntries"
+  | "changeRosterClasses"
+  | "changeRosterStatus"
   | "createChild"
   | "createEnrollment"
   | "deleteAssessment"

@@ -145,6 +145,9 @@ type RosterParamList = {
         refusedEditId?: string;
       }
     | undefined;
+  RosterStatus: { rosterEntryId: string; status?: "withdrawn" };
+  RosterClassChange: { rosterEntryIds: string[] };
+  RosterGrades: undefined;
   RosterPaste: undefined;
   AcceptRosterInvite: { childId?: string } | undefined;
 };

@@ -1,7 +1,12 @@
+import { shallow } from "zustand/shallow";
+
 /** Lists of a form, such as subjects or classes, have no order. */
 function isSameValue(first: unknown, second: unknown): boolean {
   if (!Array.isArray(first) || !Array.isArray(second)) return first === second;
-  return first.length === second.length && first.every((item) => second.includes(item));
+  return (
+    first.length === second.length &&
+    first.every((item) => second.some((other) => shallow(item, other)))
+  );
 }
 
 /**

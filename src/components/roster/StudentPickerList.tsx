@@ -2,6 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Selection } from "../../hooks/useSelection";
+import { useStudentNames } from "../../hooks/useStudentNames";
 import type { Roster } from "../../types/roster";
 import { matchesName } from "../../utils/names";
 import { SearchField } from "../forms/SearchField";
@@ -22,6 +23,7 @@ interface StudentPickerListProps {
 
 export function StudentPickerList({ query, roster, selection }: StudentPickerListProps) {
   const { t } = useTranslation();
+  const { formatStudentName } = useStudentNames();
   const [searchText, setSearchText] = useState("");
   const classes = roster?.classes ?? [];
   const activeEntries = useMemo(
@@ -46,6 +48,7 @@ export function StudentPickerList({ query, roster, selection }: StudentPickerLis
       renderItem={(entry) => (
         <StudentPickerRow
           entry={entry}
+          title={formatStudentName(entry.id, entry.name)}
           classes={classes}
           isChecked={selection.selectedIds.has(entry.id)}
           onToggle={selection.toggleIds}

@@ -8,6 +8,7 @@ import { ListRow } from "../ui/ListRow";
 
 interface StudentPickerRowProps {
   entry: RosterEntry;
+  title: string;
   classes: Roster["classes"];
   isChecked: boolean;
   onToggle: (rosterEntryIds: string[]) => void;
@@ -15,6 +16,7 @@ interface StudentPickerRowProps {
 
 export const StudentPickerRow = memo(function StudentPickerRow({
   entry,
+  title,
   classes,
   isChecked,
   onToggle,
@@ -24,7 +26,7 @@ export const StudentPickerRow = memo(function StudentPickerRow({
   return (
     <ListRow
       leading={<Avatar name={entry.name} size={40} />}
-      title={entry.name}
+      title={title}
       caption={describeClasses(entry, classes)}
       role="checkbox"
       aria-checked={isChecked}

@@ -18,7 +18,10 @@ export function useRoster() {
   const edits = useQueuedEdits(ROSTER_OPERATION_IDS, query.dataUpdatedAt);
   const data = getUsableData(query);
   // Applying an edit creates a new entry object, which would render its memoized row again.
-  const roster = useMemo(() => data && applyRosterEdits(data, edits), [data, edits]);
+  const roster = useMemo(() => {
+    const academyEdits = edits.filter(({ input }) => input.path.academyId === academyId);
+    return data && applyRosterEdits(data, academyEdits);
+  }, [data, edits, academyId]);
   return { query, roster };
 }
 

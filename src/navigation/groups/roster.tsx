@@ -1,8 +1,11 @@
 import { AcceptRosterInviteScreen } from "../../screens/AcceptRosterInvite";
 import { RosterScreen } from "../../screens/Roster";
+import { RosterClassChangeScreen } from "../../screens/RosterClassChange";
 import { RosterEntryScreen } from "../../screens/RosterEntry";
 import { RosterEntryFormScreen } from "../../screens/RosterEntryForm";
+import { RosterGradesScreen } from "../../screens/RosterGrades";
 import { RosterPasteScreen } from "../../screens/RosterPaste";
+import { RosterStatusScreen } from "../../screens/RosterStatus";
 import { renderMemberLayout } from "../MemberLayout";
 import { Stack } from "../Stack";
 
@@ -12,6 +15,9 @@ export const rosterScreens = (
       <Stack.Screen name="Roster" component={RosterScreen} />
       <Stack.Screen name="RosterEntry" component={RosterEntryScreen} />
       <Stack.Screen name="RosterEntryForm" component={RosterEntryFormScreen} />
+      <Stack.Screen name="RosterStatus" component={RosterStatusScreen} />
+      <Stack.Screen name="RosterClassChange" component={RosterClassChangeScreen} />
+      <Stack.Screen name="RosterGrades" component={RosterGradesScreen} />
       <Stack.Screen name="RosterPaste" component={RosterPasteScreen} />
     </Stack.Group>
     <Stack.Screen name="AcceptRosterInvite" component={AcceptRosterInviteScreen} />

@@ -6,17 +6,19 @@ import { ReminderSheet } from "../../components/payments/ReminderSheet";
 import { RefusedRosterEdits } from "../../components/roster/RefusedRosterEdits";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { IconButton } from "../../components/ui/IconButton";
 import { useRoster } from "../../hooks/api/useRoster";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import { useSelection } from "../../hooks/useSelection";
 import { useSheet } from "../../hooks/useSheet";
 import type { ScreenProps } from "../../types/navigation";
+import { HeaderActions } from "./components/HeaderActions";
 import { RosterList } from "./components/RosterList";
 import { SelectionActions } from "./components/SelectionActions";
 
 export function RosterScreen({ navigation, route }: ScreenProps<"Roster">) {
   const { t } = useTranslation();
   const { query, roster } = useRoster();
+  const canManage = useCurrentAcademy().hasPermission("manageRoster");
   const selection = useSelection();
   const reminderSheet = useSheet();
   const entries = roster?.entries ?? [];
@@ -27,20 +29,7 @@ export function RosterScreen({ navigation, route }: ScreenProps<"Roster">) {
   return (
     <StackScreen
       title={count > 0 ? t("roster.titleWithCount", { count }) : t("roster.title")}
-      actions={
-        <>
-          <IconButton
-            icon="clipboard-outline"
-            label={t("roster.paste.title")}
-            onPress={openPaste}
-          />
-          <IconButton
-            icon="person-add-outline"
-            label={t("roster.form.add")}
-            onPress={() => navigation.navigate("RosterEntryForm")}
-          />
-        </>
-      }
+      actions={canManage && <HeaderActions selectedIds={selectedEntries.map(({ id }) => id)} />}
       footer={
         selectedEntries.length > 0 && (
           <SelectionActions entries={selectedEntries} onRemind={reminderSheet.open} />

@@ -6,17 +6,21 @@ import { StudentProgressLinks } from "../../components/grades/StudentProgressLin
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
+import { MissingEntryState } from "../../components/roster/MissingEntryState";
 import { RefusedRosterEdits } from "../../components/roster/RefusedRosterEdits";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
-import { EmptyState } from "../../components/ui/EmptyState";
 import { Footnote } from "../../components/ui/Footnote";
 import { IconButton } from "../../components/ui/IconButton";
 import { useRoster, useRosterEntryDetail } from "../../hooks/api/useRoster";
+import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import type { ScreenProps } from "../../types/navigation";
 import type { RosterEntry } from "../../types/roster";
 import { getRosterEntryValues } from "../../utils/roster/edits";
+import { ContactSection } from "./components/ContactSection";
 import { DeleteEntryButton } from "./components/DeleteEntryButton";
 import { DetailSections } from "./components/DetailSections";
+import { HistorySection } from "./components/HistorySection";
+import { NoteSection } from "./components/NoteSection";
 import { ProfileCard } from "./components/ProfileCard";
 
 const SKELETON = (
@@ -48,23 +52,23 @@ function RecordSections({ entry }: { entry: RosterEntry }) {
 export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntry">) {
   const { t } = useTranslation();
   const { rosterEntryId } = route.params;
+  const { hasPermission } = useCurrentAcademy();
   const { query, roster } = useRoster();
   const entry = roster?.entries.find(({ id }) => id === rosterEntryId);
   // Started here so that it loads in parallel with the roster. DetailSections shares the result.
   useRosterEntryDetail(rosterEntryId, { isEnabled: !entry?.isLocalOnly });
 
   const paymentDay = entry?.paymentDay ?? null;
-  const editButton = entry && paymentDay !== null && (
-    <IconButton
-      icon="create-outline"
-      label={t("roster.form.edit")}
-      onPress={() =>
-        navigation.navigate("RosterEntryForm", {
-          rosterEntryId,
-          savedValues: getRosterEntryValues({ ...entry, paymentDay }),
-        })
-      }
-    />
+  const openForm =
+    entry && paymentDay !== null && hasPermission("manageRoster")
+      ? () =>
+          navigation.navigate("RosterEntryForm", {
+            rosterEntryId,
+            savedValues: getRosterEntryValues({ ...entry, paymentDay }),
+          })
+      : undefined;
+  const editButton = openForm && (
+    <IconButton icon="create-outline" label={t("roster.form.edit")} onPress={openForm} />
   );
 
   return (
@@ -76,19 +80,18 @@ export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntr
             entry ? (
               <>
                 <ProfileCard entry={entry} classes={classes} />
+                <ContactSection contacts={entry.contacts} onAdd={openForm} />
+                {entry.note !== null && <NoteSection note={entry.note} />}
+                <HistorySection entry={entry} classes={classes} />
                 {entry.isLocalOnly ? (
                   <Footnote>{t("roster.entry.localOnly")}</Footnote>
                 ) : (
                   <RecordSections entry={entry} />
                 )}
-                <DeleteEntryButton entry={entry} />
+                {hasPermission("manageRoster") && <DeleteEntryButton entry={entry} />}
               </>
             ) : (
-              <EmptyState
-                title={t("roster.entry.missingTitle")}
-                message={t("roster.entry.missingMessage")}
-                action={{ label: t("common.confirm"), onPress: () => navigation.goBack() }}
-              />
+              <MissingEntryState />
             )
           }
         </QueryContent>

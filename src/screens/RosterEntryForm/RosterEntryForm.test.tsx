@@ -7,7 +7,10 @@ import { getRosterEntryValues } from "../../utils/roster/edits";
 import { RosterEntryFormScreen } from ".";
 
 it("sends only the field that was changed", async () => {
-  const entry = buildRosterEntry({ name: "Minjun" });
+  const entry = buildRosterEntry({
+    name: "Minjun",
+    contacts: [{ relation: "mother", phone: "01000001001" }],
+  });
   testEnvironment.api.roster.entries.push(entry);
   await renderMemberScreen(RosterEntryFormScreen, {
     rosterEntryId: entry.id,

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../api/fieldLimits";
 import { ChildGradeField } from "../../components/forms/ChildGradeField";
-import { ChipField } from "../../components/forms/ChipField";
 import { DateField } from "../../components/forms/DateField";
 import { Field } from "../../components/forms/Field";
 import { FormField } from "../../components/forms/FormField";
@@ -17,9 +16,9 @@ import { ChipMultiSelect } from "../../components/ui/ChipMultiSelect";
 import { LinkRow } from "../../components/ui/LinkRow";
 import { useRoster } from "../../hooks/api/useRoster";
 import type { ScreenProps } from "../../types/navigation";
+import { BirthDateField } from "./components/BirthDateField";
+import { ContactFields } from "./components/ContactFields";
 import { useRosterEntryForm } from "./useRosterEntryForm";
-
-const STATUSES = ["active", "paused", "withdrawn"] as const;
 
 export function RosterEntryFormScreen({ navigation, route }: ScreenProps<"RosterEntryForm">) {
   const { t } = useTranslation();
@@ -48,25 +47,29 @@ export function RosterEntryFormScreen({ navigation, route }: ScreenProps<"Roster
               />
             )}
           </FormField>
-          {rosterEntryId !== undefined && (
-            <FormField control={control} name="status">
-              {(field) => (
-                <ChipField
-                  layout="segments"
-                  label={t("roster.form.status")}
-                  hint={field.value === "active" ? undefined : t("roster.form.inactiveHint")}
-                  options={STATUSES.map((value) => ({ value, label: t(`roster.status.${value}`) }))}
-                  {...field}
-                />
-              )}
-            </FormField>
-          )}
+          <ContactFields control={control} />
+        </Card>
+        <Card gap="lg">
+          <FormField control={control} name="school">
+            {({ value, ...field }) => (
+              <TextField
+                label={t("rosterRecord.school")}
+                placeholder={t("rosterRecord.schoolPlaceholder")}
+                maxLength={fieldLimits.updateRosterEntry.school}
+                value={value ?? ""}
+                {...field}
+              />
+            )}
+          </FormField>
           <FormField control={control} name="grade">
             {(field) => <ChildGradeField label={t("roster.form.grade")} {...field} />}
           </FormField>
           <FormField control={control} name="classIds">
             {({ value, onChange }) => (
-              <Field label={t("roster.form.classes")}>
+              <Field
+                label={t("roster.form.classes")}
+                hint={rosterEntryId && t("rosterRecord.classChange.formHint")}
+              >
                 <ChipMultiSelect
                   label={t("roster.form.classes")}
                   options={classes.map(({ id, name }) => ({ value: id, label: name }))}
@@ -97,6 +100,22 @@ export function RosterEntryFormScreen({ navigation, route }: ScreenProps<"Roster
           </FormField>
           <FormField control={control} name="enrolledOn">
             {(field) => <DateField label={t("roster.form.enrolledOn")} {...field} />}
+          </FormField>
+        </Card>
+        <Card gap="lg">
+          <BirthDateField control={control} />
+          <FormField control={control} name="note">
+            {({ value, ...field }) => (
+              <TextField
+                multiline
+                label={t("rosterRecord.note.title")}
+                placeholder={t("rosterRecord.note.placeholder")}
+                hint={t("rosterRecord.note.hint")}
+                maxLength={fieldLimits.updateRosterEntry.note}
+                value={value ?? ""}
+                {...field}
+              />
+            )}
           </FormField>
         </Card>
       </ScrollContent>

@@ -8,6 +8,10 @@ import { getSeoulDate } from "../../utils/dates";
 import { pickChangedFields } from "../../utils/pickChangedFields";
 import { createRosterEntryValues } from "../../utils/roster/edits";
 
+function trimToNull(text: string | null): string | null {
+  return text === null || text.trim() === "" ? null : text.trim();
+}
+
 export function useRosterEntryForm({
   rosterEntryId,
   savedValues,
@@ -22,7 +26,13 @@ export function useRosterEntryForm({
 
   function saveEntry(values: RosterEntryValues) {
     const label = values.name.trim();
-    const body = { ...values, name: label };
+    const body = {
+      ...values,
+      name: label,
+      school: trimToNull(values.school),
+      note: trimToNull(values.note),
+      contacts: values.contacts.filter(({ phone }) => phone !== ""),
+    };
     if (rosterEntryId) {
       submitEdit({
         operationId: "updateRosterEntry",

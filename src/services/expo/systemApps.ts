@@ -13,6 +13,12 @@ export const expoSystemApps: SystemApps = {
     await Linking.openURL(`tel:${phoneNumber.replace(/\D/g, "")}`);
   },
 
+  async openTextMessage(phoneNumber, body) {
+    const separator = Platform.OS === "ios" ? "&" : "?";
+    const query = body ? `${separator}body=${encodeURIComponent(body)}` : "";
+    await Linking.openURL(`sms:${phoneNumber.replace(/\D/g, "")}${query}`);
+  },
+
   async shareText(text) {
     await Share.share({ message: text });
   },

@@ -1,9 +1,13 @@
 import type { QueuedEdit } from "../../state/queuedEdits";
 import type { Roster, RosterEntry, RosterEntryValues } from "../../types/roster";
+import { getSeoulDate } from "../dates";
+import { applyClassChange, applyStatusChange } from "./datedChanges";
 
 export const ROSTER_OPERATION_IDS = [
   "addRosterEntries",
   "updateRosterEntry",
+  "changeRosterStatus",
+  "changeRosterClasses",
   "deleteRosterEntry",
 ] as const;
 
@@ -17,8 +21,13 @@ function compareNames(first: RosterEntry, second: RosterEntry): number {
   return first.name < second.name ? -1 : 1;
 }
 
-function applyEdit(entriesById: Map<string, RosterEntry>, edit: RosterEdit): void {
+function applyEdit(entriesById: Map<string, RosterEntry>, edit: RosterEdit, today: string): void {
   const hasPendingEdit = edit.status === "pending";
+  function updateEntry(id: string, getNextEntry: (entry: RosterEntry) => RosterEntry) {
+    const entry = entriesById.get(id);
+    if (entry) entriesById.set(id, { ...getNextEntry(entry), hasPendingEdit });
+  }
+
   switch (edit.operationId) {
     case "addRosterEntries":
       for (const values of edit.input.body.entries.filter(({ id }) => !entriesById.has(id))) {
@@ -36,11 +45,23 @@ function applyEdit(entriesById: Map<string, RosterEntry>, edit: RosterEdit): voi
         });
       }
       break;
-    case "updateRosterEntry": {
-      const entry = entriesById.get(edit.input.path.rosterEntryId);
-      if (entry) entriesById.set(entry.id, { ...entry, ...edit.input.body, hasPendingEdit });
+    case "updateRosterEntry":
+      updateEntry(edit.input.path.rosterEntryId, (entry) => ({
+        ...entry,
+        ...edit.input.body,
+        needsGradeConfirmation: entry.needsGradeConfirmation && edit.input.body.grade === undefined,
+      }));
       break;
-    }
+    case "changeRosterStatus":
+      updateEntry(edit.input.path.rosterEntryId, (entry) =>
+        applyStatusChange(entry, edit.input.body, today),
+      );
+      break;
+    case "changeRosterClasses":
+      for (const id of edit.input.body.rosterEntryIds) {
+        updateEntry(id, (entry) => applyClassChange(entry, edit.input.body, today));
+      }
+      break;
     case "deleteRosterEntry":
       entriesById.delete(edit.input.path.rosterEntryId);
   }
@@ -49,7 +70,7 @@ function applyEdit(entriesById: Map<string, RosterEntry>, edit: RosterEdit): voi
 export function applyRosterEdits(roster: Roster, edits: RosterEdit[]): Roster {
   if (edits.length === 0) return roster;
   const entriesById = new Map(roster.entries.map((entry) => [entry.id, entry]));
-  for (const edit of edits) applyEdit(entriesById, edit);
+  for (const edit of edits) applyEdit(entriesById, edit, getSeoulDate());
   return { ...roster, entries: [...entriesById.values()].sort(compareNames) };
 }
 

@@ -1,5 +1,6 @@
 import type { DirectorTask } from "./directorTask";
 import { useEntranceTask } from "./useEntranceTask";
+import { useGradeConfirmationTask } from "./useGradeConfirmationTask";
 import { useNewInquiriesTask } from "./useNewInquiriesTask";
 import { useOverdueTask } from "./useOverdueTask";
 import { useReportDraftTask } from "./useReportDraftTask";
@@ -12,6 +13,7 @@ export function useTasks(): DirectorTask[] {
     useOverdueTask(),
     useReportDraftTask(),
     useRosterSetupTask(),
+    useGradeConfirmationTask(),
     useEntranceTask(),
   ];
   return tasks.filter((task) => task !== null);

@@ -11,6 +11,7 @@ import { EmptyState } from "../../../components/ui/EmptyState";
 import { Column } from "../../../components/ui/Flex";
 import { useToday } from "../../../hooks/time/useToday";
 import type { Selection } from "../../../hooks/useSelection";
+import { useStudentNames } from "../../../hooks/useStudentNames";
 import type { Roster } from "../../../types/roster";
 import { matchesName } from "../../../utils/names";
 import { DEFAULT_FILTER_ID, listRosterFilters } from "../../../utils/roster/filters";
@@ -31,6 +32,7 @@ export function RosterList({
   initialFilterId = DEFAULT_FILTER_ID,
 }: RosterListProps) {
   const { t } = useTranslation();
+  const { formatStudentName } = useStudentNames();
   const today = useToday();
   const [searchText, setSearchText] = useState("");
   const [filterId, setFilterId] = useState(initialFilterId);
@@ -61,6 +63,7 @@ export function RosterList({
         <CardSegment isFirst={index === 0} isLast={index === listedEntries.length - 1}>
           <RosterRow
             entry={entry}
+            title={formatStudentName(entry.id, entry.name)}
             classes={roster.classes}
             today={today}
             isSelected={selection.selectedIds.has(entry.id)}

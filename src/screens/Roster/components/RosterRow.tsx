@@ -20,6 +20,7 @@ const MIN_AVATAR_WINDOW_WIDTH = 350;
 
 interface RosterRowProps {
   entry: RosterEntry;
+  title: string;
   classes: Schemas["RosterClass"][];
   today: string;
   isSelected: boolean;
@@ -28,6 +29,7 @@ interface RosterRowProps {
 
 export const RosterRow = memo(function RosterRow({
   entry,
+  title,
   classes,
   today,
   isSelected,
@@ -45,7 +47,7 @@ export const RosterRow = memo(function RosterRow({
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
-        aria-label={t("roster.selection.selectStudent", { name: entry.name })}
+        aria-label={t("roster.selection.selectStudent", { name: title })}
         onPress={() => onToggle([entry.id])}
         style={styles.checkbox}
       >
@@ -54,7 +56,7 @@ export const RosterRow = memo(function RosterRow({
       <Column fill>
         <ListRow
           leading={width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && <Avatar name={entry.name} />}
-          title={entry.name}
+          title={title}
           caption={[describeClasses(entry, classes), detail].filter(Boolean).join(" · ")}
           trailing={
             entry.hasPendingEdit ? <PendingTag /> : paymentState && <Tag {...paymentState} />

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { PendingTag } from "../../../components/edits/PendingTag";
+import { StatusTag } from "../../../components/roster/StatusTag";
 import { Avatar } from "../../../components/ui/Avatar";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
@@ -12,8 +13,6 @@ import { formatDate } from "../../../utils/dates";
 import { formatMoney } from "../../../utils/money";
 import { formatPaymentDay } from "../../../utils/roster/text";
 
-const STATUS_TONES = { active: "success", paused: "warning", withdrawn: "neutral" } as const;
-
 interface ProfileCardProps {
   entry: RosterEntry;
   classes: Schemas["RosterClass"][];
@@ -22,6 +21,9 @@ interface ProfileCardProps {
 export function ProfileCard({ entry, classes }: ProfileCardProps) {
   const { t } = useTranslation();
   const entryClasses = classes.filter(({ id }) => entry.classIds.includes(id));
+  const bornOn =
+    entry.birthDate && t("roster.entry.bornOn", { date: formatDate(entry.birthDate, "fullDate") });
+  const caption = [entry.school, bornOn].filter(Boolean).join(" · ");
 
   return (
     <Card variant="hero" gap="lg">
@@ -32,16 +34,18 @@ export function ProfileCard({ entry, classes }: ProfileCardProps) {
             {entry.name}
           </Text>
           <Row wrap gap="xs">
-            <Tag label={t(`roster.status.${entry.status}`)} tone={STATUS_TONES[entry.status]} />
+            <StatusTag status={entry.status} />
             {entry.grade && <Tag label={t(`domain.childGrade.${entry.grade}`)} tone="primary" />}
             {entryClasses.map(({ id, name }) => (
               <Tag key={id} label={name} tone="secondary" />
             ))}
             {entry.hasPendingEdit && <PendingTag />}
           </Row>
-          <Text variant="caption" color="textMuted">
-            {t("roster.entry.enrolledOn", { date: formatDate(entry.enrolledOn, "fullDate") })}
-          </Text>
+          {caption !== "" && (
+            <Text variant="caption" color="textMuted">
+              {caption}
+            </Text>
+          )}
         </Column>
       </Row>
       {entry.paymentDay !== null && (

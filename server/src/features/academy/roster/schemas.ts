@@ -9,7 +9,7 @@ import {
   monthSchema,
 } from "../../../domain/fields.ts";
 import { invoiceSchema } from "../payments/schemas.ts";
-import { MAX_ENTRIES_PER_REQUEST } from "../rosterEntries/limits.ts";
+import { MAX_ENTRIES_PER_REQUEST, MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 import { contactSchema, rosterStatusSchema, statusChangeSchema } from "../rosterEntries/schemas.ts";
 
 const MAX_CHANGED_CLASS_COUNT = 200;
@@ -49,7 +49,7 @@ export const newRosterEntriesSchema = z.object({
 });
 
 export const classChangeSchema = z.object({
-  rosterEntryIds: z.array(idSchema).min(1).max(MAX_ENTRIES_PER_REQUEST),
+  rosterEntryIds: z.array(idSchema).min(1).max(MAX_ROSTER_SIZE),
   fromDate: dateSchema,
   addedClassIds: rosterEntryBodySchema.shape.classIds,
   removedClassIds: z.array(idSchema).max(MAX_CHANGED_CLASS_COUNT),

@@ -40,7 +40,11 @@ const HIDDEN_BILLING_FIELDS = {
 function advanceGrade({ gradeSchoolYear, ...entry }: RosterRow, today: string): RosterEntry {
   if (!entry.grade) return { ...entry, needsGradeConfirmation: false };
   const { grade, needsConfirmation } = getGradeOnDate(entry.grade, gradeSchoolYear, today);
-  return { ...entry, grade, needsGradeConfirmation: needsConfirmation };
+  return {
+    ...entry,
+    grade,
+    needsGradeConfirmation: needsConfirmation && entry.status !== "withdrawn",
+  };
 }
 
 export async function getMemberRoster(

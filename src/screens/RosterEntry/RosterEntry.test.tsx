@@ -1,0 +1,33 @@
+import { screen } from "@testing-library/react-native";
+import { RosterEntryScreen } from ".";
+import { OWNER_MEMBERSHIP } from "../../../dev/fakeApi/routes/director";
+import { buildRosterEntry } from "../../../test/factories/roster";
+import { pressButton } from "../../../test/pressButton";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
+import { testEnvironment } from "../../../test/testEnvironment";
+
+async function renderEntry(membership = OWNER_MEMBERSHIP) {
+  const entry = buildRosterEntry({ contacts: [{ relation: "mother", phone: "01000001001" }] });
+  testEnvironment.api.roster.entries.push(entry);
+  await renderMemberScreen(RosterEntryScreen, { rosterEntryId: entry.id }, membership);
+  await screen.findByText("Mother");
+}
+
+it.each([
+  ["Call", "openDialer"],
+  ["Text", "openTextMessage"],
+])("passes the contact's phone from the %s button to %s", async (label, methodName) => {
+  await renderEntry();
+
+  await pressButton(`${label} Mother 010-0000-1001`);
+
+  expect(testEnvironment.services.systemApps[methodName]).toHaveBeenCalledWith("01000001001");
+});
+
+it("renders no editing control without manageRoster", async () => {
+  await renderEntry({ ...OWNER_MEMBERSHIP, role: "instructor", permissions: ["readRoster"] });
+
+  expect(screen.queryAllByRole("button", { name: /Edit student|Change status|Delete/ })).toEqual(
+    [],
+  );
+});
