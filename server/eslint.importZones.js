@@ -22,6 +22,7 @@ const FEATURES_BY_DOMAIN = {
     "payments",
     "attendance",
     "entrance",
+    "classes",
     "rosterEntries",
     "memberInvites",
     "members",

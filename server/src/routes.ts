@@ -1,6 +1,7 @@
 import { academyRoutes } from "./features/directory/academies/routes.ts";
 import { accountRoutes } from "./features/workflows/account/routes.ts";
 import { attendanceRoutes } from "./features/academy/attendance/routes.ts";
+import { classRoutes } from "./features/academy/classes/routes.ts";
 import { sessionRoutes } from "./features/workflows/account/sessionRoutes.ts";
 import { signInRoutes } from "./features/workflows/account/signInRoutes.ts";
 import { changeRecordRoutes } from "./features/academy/changeRecord/routes.ts";
@@ -43,6 +44,7 @@ export const routes: Route[] = [
   ...academyRoutes,
   ...accountRoutes,
   ...attendanceRoutes,
+  ...classRoutes,
   ...changeRecordRoutes,
   ...childRoutes,
   ...childDeletionRoutes,

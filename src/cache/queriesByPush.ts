@@ -1,5 +1,6 @@
 import type { Schemas } from "../api/types";
 import {
+  ACADEMY_ATTENDANCE_QUERIES,
   CHILD_LOCATION_QUERIES,
   FAMILY_ATTENDANCE_QUERIES,
   FAMILY_QUERIES,
@@ -18,6 +19,9 @@ const QUERIES_BY_KIND: Partial<Record<string, QueryName[]>> = {
   attendance: FAMILY_ATTENDANCE_QUERIES,
   attendanceCorrection: FAMILY_ATTENDANCE_QUERIES,
   notArrived: FAMILY_ATTENDANCE_QUERIES,
+  absenceReport: ACADEMY_ATTENDANCE_QUERIES,
+  absenceDecision: FAMILY_ATTENDANCE_QUERIES,
+  scheduleChange: FAMILY_ATTENDANCE_QUERIES,
   alarm: CHILD_LOCATION_QUERIES,
   alarmStopped: CHILD_LOCATION_QUERIES,
   locationSharingStarted: CHILD_LOCATION_QUERIES,

@@ -7,6 +7,9 @@ type KindOrTopic = Schemas["NotificationKind"] | Schemas["NotificationTopic"];
 const ICONS: Partial<Record<string, IconTileProps>> = {
   attendance: { icon: "checkmark-circle", tone: "success" },
   attendanceCorrection: { icon: "swap-horizontal", tone: "success" },
+  absenceReport: { icon: "hand-left", tone: "warning" },
+  absenceDecision: { icon: "checkmark-done", tone: "secondary" },
+  scheduleChange: { icon: "calendar", tone: "accent" },
   notArrived: { icon: "time", tone: "warning" },
   alarm: { icon: "warning", tone: "danger" },
   alarmStopped: { icon: "volume-mute", tone: "neutral" },

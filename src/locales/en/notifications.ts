@@ -35,6 +35,14 @@ export const notifications: Translation<typeof ko.notifications> = {
   },
   topics: {
     attendance: { title: "In and Out", caption: "Your child arrives or leaves" },
+    scheduleChange: {
+      title: "Schedule changes",
+      caption: "Closures, and cancelled, moved or make-up classes",
+    },
+    absenceReport: {
+      title: "Absence reports",
+      caption: "When a guardian reports an absence or a late arrival",
+    },
     notArrived: { title: "Not arrived", caption: "No arrival 15 minutes into a class" },
     alarm: { title: "Alarm", caption: "Your child sounds the alarm" },
     locationSharing: { title: "Location sharing", caption: "Requests, start and end" },

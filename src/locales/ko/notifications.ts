@@ -32,6 +32,8 @@ export const notifications = {
   },
   topics: {
     attendance: { title: "등원·하원", caption: "학원에 도착하고 나설 때" },
+    scheduleChange: { title: "일정 변경", caption: "휴원, 휴강, 시간 변경과 보강" },
+    absenceReport: { title: "결석 알림", caption: "보호자가 결석이나 지각을 알렸을 때" },
     notArrived: { title: "미등원", caption: "수업 시작 15분 뒤에도 안 왔을 때" },
     alarm: { title: "긴급 경보", caption: "아이가 경보음을 울렸을 때" },
     locationSharing: { title: "위치 공유", caption: "공유 요청, 시작과 종료" },

@@ -18,6 +18,8 @@ const GROUP_BY_TOPIC: Record<Schemas["NotificationTopic"], (typeof GROUPS)[numbe
   notArrived: "safety",
   alarm: "safety",
   locationSharing: "safety",
+  scheduleChange: "academy",
+  absenceReport: "safety",
   notice: "academy",
   grade: "academy",
   report: "academy",

@@ -34,6 +34,26 @@ export const attendanceErrors = {
     ko: "아직 오지 않은 시각으로는 기록할 수 없어요.",
     en: "That time hasn't come yet.",
   },
+  closureTooLong: {
+    status: 422,
+    ko: "휴원은 한 번에 92일까지 정할 수 있어요.",
+    en: "A closure can cover up to 92 days at a time.",
+  },
+  studentNotInClass: {
+    status: 422,
+    ko: "그날 이 반에 다니지 않는 학생이 있어요. 명단을 다시 확인해 주세요.",
+    en: "A student isn't in this class on that day. Check the list again.",
+  },
+  classSessionNotHeld: {
+    status: 409,
+    ko: "휴강하거나 휴원한 수업이에요.",
+    en: "This class is cancelled, or the academy is closed.",
+  },
+  classSessionEnded: {
+    status: 409,
+    ko: "이미 끝난 수업이에요. 학원에 직접 연락해 주세요.",
+    en: "This class has ended. Contact the academy instead.",
+  },
   entranceOutsideKorea: {
     status: 422,
     ko: "입구는 국내 위치로만 정할 수 있어요.",

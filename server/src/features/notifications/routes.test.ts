@@ -101,6 +101,7 @@ describe("notification settings", () => {
     const response = await api.as(student).get("/me/notification-settings");
 
     expect(response.body.items).toEqual([
+      { topic: "scheduleChange", isEnabled: true, isEditable: true },
       { topic: "locationSharing", isEnabled: true, isEditable: true },
       { topic: "notice", isEnabled: false, isEditable: true },
       { topic: "tuitionChange", isEnabled: true, isEditable: true },

@@ -1,12 +1,14 @@
 import sql from "sql-template-tag";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { type Database, executeStatement, queryOptionalRow, queryRow } from "../../../db/query.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import { COURSE_COLUMNS } from "../../directory/academies/queries.ts";
+import { selectLatestSlots } from "../classes/sqlFragments.ts";
 import type { AcademyProfile, Listing } from "./schemas.ts";
 
 const PROFILE_COLUMNS = sql`name, introduction, phone, subjects, grades, capacity`;
 
-export function getListing(db: Database, { academyId, accountId }: AcademyMember) {
+export function getListing(db: Database, { academyId, accountId }: AcademyMember, today: string) {
   return queryRow<Listing>(
     db,
     sql`
@@ -21,12 +23,10 @@ export function getListing(db: Database, { academyId, accountId }: AcademyMember
         ) AS instructor) AS instructors,
         (SELECT COALESCE(json_agg(class.*), '[]') FROM (
           SELECT id, name,
-            (SELECT COALESCE(json_agg(slot.*), '[]') FROM (
-              SELECT weekday, to_char(start_time, 'HH24:MI') AS start,
-                to_char(end_time, 'HH24:MI') AS "end"
-              FROM timetable_slots WHERE class_id = classes.id ORDER BY weekday, start_time
-            ) AS slot) AS slots
-          FROM classes WHERE account_id = ${accountId} ORDER BY name COLLATE "C"
+            ${selectJsonArray(selectLatestSlots(sql`classes.id`))} AS slots,
+            (SELECT max(change_date) FROM timetable_slots, unnest(ARRAY[from_date, until_date]) AS change_date
+              WHERE class_id = classes.id AND isfinite(change_date) AND change_date > ${today}) AS "fromDate"
+          FROM classes WHERE account_id = ${accountId} AND deleted_at IS NULL ORDER BY name COLLATE "C"
         ) AS class) AS classes
       FROM academies AS academy WHERE id = ${academyId}`,
   );

@@ -1,12 +1,12 @@
 import { academyParamsSchema } from "../../../domain/fields.ts";
 import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
-import { deleteClass } from "./classQueries.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
+import { classBodySchema, classParamsSchema } from "../classes/timetableSchemas.ts";
+import { deleteClass } from "../classes/timetableService.ts";
 import { deleteInstructor } from "./instructorQueries.ts";
 import { getListing } from "./queries.ts";
 import {
-  classBodySchema,
-  classParamsSchema,
   courseChangesSchema,
   instructorBodySchema,
   instructorParamsSchema,
@@ -25,7 +25,7 @@ export const listingRoutes: Route[] = [
     access: allowAcademyMember("manageCalendar"),
     params: academyParamsSchema,
     response: listingSchema,
-    handle: ({ actor }, { db }) => getListing(db, actor),
+    handle: ({ actor }, { db, clock }) => getListing(db, actor, formatSeoulDate(clock.now())),
   }),
 
   defineRoute({
@@ -91,6 +91,6 @@ export const listingRoutes: Route[] = [
     path: "/academies/{academyId}/classes/{classId}",
     access: allowAcademyMember("manageCalendar"),
     params: classParamsSchema,
-    handle: ({ actor, params }, { db }) => deleteClass(db, actor.accountId, params.classId),
+    handle: ({ actor, params }, context) => deleteClass(context, actor.accountId, params.classId),
   }),
 ];

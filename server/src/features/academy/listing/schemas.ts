@@ -8,9 +8,9 @@ import {
   hasUniqueItems,
   idSchema,
   phoneSchema,
-  timeSchema,
 } from "../../../domain/fields.ts";
 import { academySchema } from "../../directory/academies/schemas.ts";
+import { classBodySchema } from "../classes/timetableSchemas.ts";
 
 export const MAX_COURSE_COUNT = 1000;
 const MAX_MONTHLY_MINUTES = 31 * 24 * 60;
@@ -66,34 +66,6 @@ export const instructorBodySchema = z.object({
   subject: createTextSchema(60),
 });
 export type InstructorEdit = z.output<typeof instructorBodySchema> & { id: string };
-
-export const classParamsSchema = academyParamsSchema.extend({ classId: idSchema });
-
-const classSlotSchema = z
-  .object({
-    weekday: z.int().min(0).max(6).describe("0 is Sunday."),
-    start: timeSchema,
-    end: timeSchema,
-  })
-  .refine(({ start, end }) => start < end, { path: ["end"] });
-type ClassSlot = z.output<typeof classSlotSchema>;
-
-function hasNoOverlap(slots: ClassSlot[]): boolean {
-  return slots.every((slot, index) =>
-    slots
-      .slice(0, index)
-      .every(
-        ({ weekday, start, end }) =>
-          weekday !== slot.weekday || end <= slot.start || slot.end <= start,
-      ),
-  );
-}
-
-export const classBodySchema = z.object({
-  name: createTextSchema(40),
-  slots: z.array(classSlotSchema).min(1).max(49).refine(hasNoOverlap),
-});
-export type ClassEdit = z.output<typeof classBodySchema> & { id: string };
 
 export const listingSchema = academySchema
   .pick({

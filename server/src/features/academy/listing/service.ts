@@ -10,7 +10,9 @@ import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import { lockOpenAccount } from "../accounts/service.ts";
-import { listOtherClassNames, replaceSlots, upsertClass } from "./classQueries.ts";
+import { listOtherClassNames } from "../classes/timetableQueries.ts";
+import type { ClassEdit } from "../classes/timetableSchemas.ts";
+import { saveTimetable } from "../classes/timetableService.ts";
 import {
   deleteCourses,
   listCourses,
@@ -25,7 +27,6 @@ import {
   academyProfileChangesSchema,
   type AcademyProfile,
   type AcademyProfileChanges,
-  type ClassEdit,
   type CourseChanges,
   type InstructorEdit,
 } from "./schemas.ts";
@@ -146,8 +147,5 @@ export async function saveClass(context: Context, member: AcademyMember, classEd
   if (otherNames.includes(classEdit.name)) {
     throw new ApiError("duplicateClassName", `another class has the name ${classEdit.name}`);
   }
-  if (!(await upsertClass(db, member.accountId, classEdit))) {
-    throw new ApiError("notFound", `classId ${classEdit.id} belongs to another academy`);
-  }
-  await replaceSlots(db, classEdit);
+  await saveTimetable(context, member.accountId, classEdit);
 }

@@ -63,7 +63,7 @@ export async function insertMemberClasses(db: Database, memberId: string, classI
       INSERT INTO academy_member_classes (member_id, class_id)
       SELECT member.id, class.id
       FROM academy_members AS member JOIN classes AS class USING (account_id)
-      WHERE member.id = ${memberId} AND class.id = ANY (${classIds})
+      WHERE member.id = ${memberId} AND class.id = ANY (${classIds}) AND class.deleted_at IS NULL
       FOR KEY SHARE OF class
       ON CONFLICT DO NOTHING`,
   );

@@ -49,7 +49,7 @@ export function listInviteRows(db: Database, accountId: string, now: Date) {
 export function listAssignableClasses(db: Database, accountId: string) {
   return queryRows<Member["classes"][number]>(
     db,
-    sql`SELECT id, name FROM classes WHERE account_id = ${accountId} ORDER BY name COLLATE "C"`,
+    sql`SELECT id, name FROM classes WHERE account_id = ${accountId} AND deleted_at IS NULL ORDER BY name COLLATE "C"`,
   );
 }
 

@@ -22,6 +22,7 @@ export async function insertMemberships(
       SELECT entry.id, class.id, ${fromDate}
       FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS entry (id uuid, "classIds" uuid[])
       JOIN classes AS class ON class.account_id = ${accountId} AND class.id = ANY (entry."classIds")
+        AND class.deleted_at IS NULL
       FOR KEY SHARE OF class
       ON CONFLICT DO NOTHING`,
   );

@@ -63,7 +63,7 @@ export function getRoster(db: Database, scope: AccountScope, now: Date) {
   const today = formatSeoulDate(now);
   const currentMonth = formatSeoulMonth(now);
   const classes = sql`
-    SELECT id, name FROM classes WHERE account_id = ${scope.accountId}
+    SELECT id, name FROM classes WHERE account_id = ${scope.accountId} AND deleted_at IS NULL
       ${scope.classIds ? sql`AND id = ANY (${scope.classIds})` : empty}
     ORDER BY name COLLATE "C"`;
   const entries = sql`

@@ -24,6 +24,8 @@ const ROSTER_NOTIFICATION_KINDS: NotificationKind[] = [
   "attendance",
   "attendanceCorrection",
   "notArrived",
+  "absenceDecision",
+  "scheduleChange",
   "notice",
   "grade",
   "report",

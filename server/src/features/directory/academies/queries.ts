@@ -112,6 +112,7 @@ export function findPublishedAcademy(
   db: Database,
   academyId: string,
   selection: PriceSelection,
+  timetableDate: string,
 ): Promise<AcademyRow | null> {
   return queryOptionalRow<AcademyRow>(
     db,
@@ -138,6 +139,7 @@ export function findPublishedAcademy(
           FROM classes AS class JOIN timetable_slots AS slot ON slot.class_id = class.id
           JOIN academy_accounts AS account ON account.id = class.account_id
           WHERE account.academy_id = academy.id AND account.closed_at IS NULL
+            AND slot.from_date <= ${timetableDate} AND slot.until_date > ${timetableDate}
           ORDER BY slot.weekday, slot.start_time, class.name
         ) AS slot) AS timetable
       FROM academies AS academy

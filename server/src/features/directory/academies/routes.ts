@@ -26,6 +26,6 @@ export const academyRoutes = [
     params: academyParamsSchema,
     query: priceSelectionSchema,
     response: academySchema,
-    handle: ({ params, query }, { db }) => getAcademy(db, params.academyId, query),
+    handle: ({ params, query }, context) => getAcademy(context, params.academyId, query),
   }),
 ];

@@ -1,8 +1,10 @@
 import { z } from "zod";
 import type { Database } from "../../../db/query.ts";
+import type { DatabaseContext } from "../../../dependencies.ts";
 import { createTextSchema, idSchema } from "../../../domain/fields.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { createPage, decodeCursor } from "../../../http/pagination.ts";
+import { formatSeoulDate, shiftDate } from "../../../time/seoulTime.ts";
 import { calculateHourlyRate } from "../searchIndex/representativePrices.ts";
 import type { Origin } from "./distance.ts";
 import { comparePrice } from "./priceComparison.ts";
@@ -59,11 +61,13 @@ export async function searchAcademies(db: Database, query: SearchQuery): Promise
 }
 
 export async function getAcademy(
-  db: Database,
+  { db, clock }: DatabaseContext,
   academyId: string,
   selection: PriceSelection,
 ): Promise<Academy> {
-  const academy = await findPublishedAcademy(db, academyId, selection);
+  // An edit made after a class has started applies from tomorrow, and is published at once.
+  const timetableDate = shiftDate(formatSeoulDate(clock.now()), 1);
+  const academy = await findPublishedAcademy(db, academyId, selection, timetableDate);
   if (!academy) throw new ApiError("notFound", `no published academy has academyId ${academyId}`);
 
   const course = academy.price?.course;

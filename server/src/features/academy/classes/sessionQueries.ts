@@ -1,0 +1,78 @@
+import sql, { type Sql } from "sql-template-tag";
+import { queryRows, type Database } from "../../../db/query.ts";
+import type { AccountScope } from "../../../domain/academyRoles.ts";
+import { matchActiveOn, matchMembershipOn } from "../rosterEntries/sqlFragments.ts";
+import type { DayRow } from "./calendarQueries.ts";
+import type { ClassSession, DateRange } from "./schemas.ts";
+import { matchSlotOn, selectDates, selectDayColumns } from "./sqlFragments.ts";
+
+/** The classes of a member, of some students, or of any accounts. */
+export type SessionScope = AccountScope | { rosterEntryIds: string[] } | { classIds: string[] };
+
+export interface SessionRow extends Omit<ClassSession, "state">, DayRow {
+  isCancelled: boolean;
+  isReopened: boolean;
+  rosterEntryIds: string[];
+  laterEntryIds: string[];
+}
+
+function matchClasses(scope: SessionScope): Sql {
+  if ("rosterEntryIds" in scope) {
+    return sql`class.id = ANY (ARRAY(
+      SELECT class_id FROM roster_classes WHERE roster_entry_id = ANY (${scope.rosterEntryIds})))`;
+  }
+  const isInAccount = "accountId" in scope ? sql`class.account_id = ${scope.accountId}` : sql`true`;
+  return scope.classIds ? sql`${isInAccount} AND class.id = ANY (${scope.classIds})` : isInAccount;
+}
+
+function selectEntryIds(scope: SessionScope, entryCondition: Sql): Sql {
+  const isInScope =
+    "rosterEntryIds" in scope
+      ? sql`membership.roster_entry_id IN (SELECT unnest(${scope.rosterEntryIds}::uuid[]))`
+      : sql`true`;
+  return sql`to_json(ARRAY(
+    SELECT entry.id FROM roster_classes AS membership
+    JOIN roster_entries AS entry ON entry.id = membership.roster_entry_id
+    WHERE membership.class_id = class.id AND ${matchMembershipOn(sql`class_session.date`)}
+      AND (change.roster_entry_ids IS NULL OR entry.id = ANY (change.roster_entry_ids))
+      AND ${isInScope} AND ${entryCondition}))`;
+}
+
+/** Lists the timetable's sessions that were not moved, and the moved and make-up sessions. */
+export function listSessionRows(db: Database, scope: SessionScope, range: DateRange) {
+  return queryRows<SessionRow>(
+    db,
+    sql`
+      WITH class AS (
+        SELECT id, account_id, name FROM classes AS class WHERE ${matchClasses(scope)}
+      ), timetable_session AS (
+        SELECT get_class_session_id(class.id, day.date,
+            row_number() OVER (PARTITION BY class.id, day.date ORDER BY start_time)) AS id,
+          class_id, day.date, start_time, end_time, is_all_day, 'regular' AS kind
+        FROM class JOIN timetable_slots AS slot ON slot.class_id = class.id
+        JOIN ${selectDates(range)} AS day ON ${matchSlotOn(sql`day.date`)}
+      ), class_session AS (
+        SELECT * FROM timetable_session
+        UNION ALL
+        SELECT class_session_id, class_id, date, start_time, end_time, false,
+          CASE WHEN original_date IS NULL THEN 'makeUp' ELSE 'moved' END
+        FROM class JOIN class_session_changes ON class_id = class.id
+        WHERE date BETWEEN ${range.startDate} AND ${range.endDate}
+      )
+      SELECT class_session.id, class.id AS "classId", class.name AS "className", class_session.date,
+        left(class_session.start_time::text, 5) AS start, left(class_session.end_time::text, 5) AS "end",
+        is_all_day AS "isAllDay", kind, change.original_date AS "originalDate",
+        coalesce(change.note, '') AS note, change.is_cancelled IS TRUE AS "isCancelled",
+        change.is_reopened IS TRUE AS "isReopened",
+        ${selectDayColumns(sql`account.id`, sql`class_session.date`)},
+        ${selectEntryIds(scope, matchActiveOn(sql`class_session.date`))} AS "rosterEntryIds",
+        ${selectEntryIds(scope, sql`entry.enrolled_on > class_session.date`)} AS "laterEntryIds"
+      FROM class_session JOIN class ON class.id = class_session.class_id
+      JOIN academy_accounts AS account ON account.id = class.account_id
+      LEFT JOIN class_session_changes AS change ON change.class_session_id = class_session.id
+      WHERE (kind <> 'regular' OR change.date IS NULL)
+        AND (account.closed_at IS NULL
+          OR class_session.date + class_session.end_time <= account.closed_at AT TIME ZONE 'Asia/Seoul')
+      ORDER BY class_session.date, class_session.start_time, class.name COLLATE "C"`,
+  );
+}

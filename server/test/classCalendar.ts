@@ -1,0 +1,43 @@
+import { createScanningFamily, scheduleClass } from "../dev/factories/attendance.ts";
+import { getDayRange, getMonthRange } from "../src/features/academy/classes/dateRanges.ts";
+import { listClassSessions } from "../src/features/academy/classes/sessionService.ts";
+import type { TestApi } from "./testApi.ts";
+
+type FamilyOverrides = NonNullable<Parameters<typeof createScanningFamily>[1]>;
+
+/** Creates a linked student whose class meets on Mondays and Fridays from 16:00 to 18:00. */
+export async function createClassFamily(
+  api: TestApi,
+  rosterEntry: FamilyOverrides["rosterEntry"] = {},
+) {
+  const family = await createScanningFamily(api, { rosterEntry });
+  const { classId } = await scheduleClass(api, family.entryKey, { weekdays: [1, 5] });
+  const academyPath = `/academies/${family.academy.id}`;
+  const scope = { rosterEntryIds: [family.rosterEntry.id] };
+
+  /** Returns "class-sessions/{date}/{classSessionId}" for the student's first session on `date`. */
+  async function getSessionSuffix(date: string) {
+    const [roster] = await listClassSessions(api.db, scope, getDayRange(date));
+    if (!roster) throw new Error(`student has no class session on ${date}`);
+    return `class-sessions/${date}/${roster.classSession.id}`;
+  }
+
+  /** Returns "DD HH:mm" for each session of `month` at which the student is expected. */
+  async function listHeldSessions(month: string) {
+    return (await listClassSessions(api.db, scope, getMonthRange(month)))
+      .filter(
+        (roster) => roster.classSession.state === "scheduled" && roster.rosterEntryIds.length > 0,
+      )
+      .map(({ classSession }) => `${classSession.date.slice(8)} ${classSession.start}`);
+  }
+
+  return {
+    ...family,
+    classId,
+    academyPath,
+    asDirector: api.as(family.director),
+    getSessionSuffix,
+    getSessionPath: async (date: string) => `${academyPath}/${await getSessionSuffix(date)}`,
+    listHeldSessions,
+  };
+}
