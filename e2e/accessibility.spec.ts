@@ -28,6 +28,8 @@ test.describe("in the light theme", () => {
 
   test("a guest's screens have no serious violation", async ({ app, page, t }) => {
     await app.launch();
+    await expectAccessibleScreen(app, t("search.start.title"));
+    await app.pressButton(t("domain.subject.math"));
     await page.getByRole("checkbox").first().click();
     await expectAccessibleScreen(app, t("compare.tray.open"));
     await app.openTab("Compare");

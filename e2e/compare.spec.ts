@@ -9,8 +9,8 @@ test(
     const directory = new DirectoryDriver(page, t);
     await app.launch();
     await directory.addToComparison("한걸음수학학원", "생각나무수학교습소", "새봄수학과학학원");
-    await directory.searchByName("영어");
-    await expect(directory.cards.first()).toContainText("영어");
+    await directory.searchByName("피아노");
+    await expect(directory.cards.first()).toContainText("피아노");
     const [fourthToggle, fifthToggle] = [0, 1].map((index) =>
       directory.cards.nth(index).getByRole("checkbox"),
     );

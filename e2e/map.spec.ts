@@ -17,15 +17,15 @@ test("a pin's card adds its academy to the comparison", async ({ app, page, t })
   await expect(page.getByText("1 selected")).toBeVisible();
 });
 
-test("My location sets the region that the list shows", async ({ app, page }) => {
+test("My location lists the academies around the phone", async ({ app, page }) => {
   await app.launch({ simulation: { position: HAEUNDAE_POSITION } });
   await app.pressButton("Show map");
 
   await app.pressButton("My location");
-  await expect(page.getByRole("button", { name: "해운대구" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Area: Near me" })).toBeVisible();
   await app.pressButton("Show list");
 
-  await expect(page.getByRole("article").first()).toContainText("해운대구");
+  await expect(page.getByRole("article").first()).toContainText(/m · 좌동/);
 });
 
 test("a province's cluster opens into its districts", async ({ app, page }) => {

@@ -18,10 +18,10 @@ test(
     await directory.cards.first().hover();
     while (unseenNames.size > 0) {
       for (const cardText of await directory.cards.allInnerTexts()) {
-        const lines = cardText.split("\n");
-        expect(lines).toContain("Math");
-        expect(cardText).toContain("강남구");
-        for (const line of lines) unseenNames.delete(line);
+        const academy = items.find(({ name }) => cardText.split("\n").includes(name));
+        expect(cardText).toContain("Math");
+        expect(academy.sigungu).toBe("강남구");
+        unseenNames.delete(academy.name);
       }
       await page.mouse.wheel(0, 400);
     }

@@ -33,6 +33,8 @@ const FEATURES_BY_DOMAIN = {
   directory: [
     "comparisons",
     "favorites",
+    "notes",
+    "buildings",
     "markers",
     "suggestions",
     "academies",

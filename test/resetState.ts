@@ -6,6 +6,7 @@ import { initializeTranslations } from "../src/locales/i18n";
 import { clearComparisonConflict } from "../src/state/comparisonConflict";
 import { restorePersistedStores } from "../src/state/createPersistedStore";
 import { closeDialog, useDialogStore } from "../src/state/dialog";
+import { useSearchSessionStore } from "../src/state/search";
 import { setSearchMapView } from "../src/state/searchMapView";
 import { setSession } from "../src/state/session";
 import { useSheetStore } from "../src/state/sheets";
@@ -34,6 +35,7 @@ beforeEach(async () => {
   hideToast();
   clearComparisonConflict();
   setSearchMapView(null);
+  useSearchSessionStore.setState(useSearchSessionStore.getInitialState());
   await AsyncStorage.clear();
   await restorePersistedStores();
   stopEditQueue = startEditQueue();

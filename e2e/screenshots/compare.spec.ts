@@ -77,6 +77,7 @@ test("compare with changed and closed academies", async ({
   await overrideAcademy(page, closedAcademy, { status: "closed" });
   await overrideAcademy(page, changedAcademy, createExtremeValues(changedAcademy));
   await app.launch();
+  await directory.searchByName("피아노");
   await directory.cards.first().getByRole("checkbox").click();
   await directory.addToComparison(...ACADEMY_NAMES);
   await app.openTab("Compare");

@@ -86,7 +86,8 @@ test("search map loading, denied and failed", async ({
 for (const locationAccess of ["granted", "permissionDenied"]) {
   test(`sort by distance: ${locationAccess}`, async ({ app, page, t, captureScreen }) => {
     await app.launch({ simulation: { locationAccess } });
-    await app.pressButton(t("search.sortLabel", { sort: t("search.sort.tuition") }));
+    await new DirectoryDriver(page, t).selectGangnam();
+    await app.pressButton(t("search.sortLabel", { sort: t("search.sort.relevance") }));
     await page.getByRole("radio", { name: t("search.sort.distance") }).click();
     await expect(page.getByRole("dialog")).toHaveCount(0);
     await captureScreen(`map-distance-sort-${locationAccess}`);

@@ -5,7 +5,6 @@ test("search", async ({ app, page, t, captureScreen }) => {
   const directory = new DirectoryDriver(page, t);
   await app.launch();
   await captureScreen("search-first-launch");
-  await app.pressButton(t("search.dismissNotice"));
 
   await directory.openRegionSheet();
   await captureScreen("search-region-provinces");
@@ -13,6 +12,8 @@ test("search", async ({ app, page, t, captureScreen }) => {
   await directory.pressRegion("강남구");
   await captureScreen("search-region-neighborhoods");
   await directory.pressRegion("대치동");
+  await captureScreen("search-accuracy-notice");
+  await app.pressButton(t("search.dismissNotice"));
 
   await directory.openFilterSheet();
   await directory.sheet.getByRole("checkbox", { name: t("domain.subject.math") }).click();
@@ -53,6 +54,9 @@ test("search offline", async ({ app, page, t, captureScreen }) => {
   await captureScreen("search-offline-recent");
 });
 
-test("search loading and failed", async ({ app, captureLoadingAndError }) => {
-  await captureLoadingAndError("search", "searchAcademies", () => app.launch());
+test("search loading and failed", async ({ app, t, captureLoadingAndError }) => {
+  await captureLoadingAndError("search", "searchAcademies", async () => {
+    await app.launch();
+    await app.pressButton(t("search.start.nearby"));
+  });
 });

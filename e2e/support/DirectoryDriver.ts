@@ -6,6 +6,7 @@ import type { Schemas } from "../../src/api/types";
 export class DirectoryDriver {
   readonly cards: Locator;
   readonly sheet: Locator;
+  readonly input: Locator;
 
   constructor(
     private readonly page: Page,
@@ -13,11 +14,13 @@ export class DirectoryDriver {
   ) {
     this.cards = page.getByRole("article");
     this.sheet = page.getByRole("dialog");
+    this.input = page.getByRole("textbox", { name: t("search.textLabel") });
   }
 
   async openRegionSheet(): Promise<void> {
     await this.page
       .getByRole("button", { name: this.t("search.regionLabel", { region: "" }) })
+      .or(this.page.getByRole("button", { name: this.t("search.start.chooseRegion") }))
       .click();
   }
 
@@ -53,7 +56,8 @@ export class DirectoryDriver {
   }
 
   async searchByName(name: string): Promise<void> {
-    await this.page.getByRole("textbox", { name: this.t("search.nameLabel") }).fill(name);
+    await this.input.fill(name);
+    await this.input.press("Enter");
   }
 
   getCompareToggle(name: string): Locator {

@@ -30,7 +30,7 @@ export function createExtremeValues({ price }: Academy): Partial<Academy> {
   };
   return {
     name: "대치동생각하는힘을키우는프리미엄영재수학과학융합사고력전문입시제이관보습어학학원",
-    price: { ...price, course },
+    price: { ...price, course, comparison: null },
     courses: [course],
   };
 }

@@ -11,6 +11,8 @@ import { comparisonRoutes } from "./features/directory/comparisons/routes.ts";
 import { emailChangeRoutes } from "./features/identity/emailChange/routes.ts";
 import { enrollmentRoutes } from "./features/family/enrollments/routes.ts";
 import { entranceRoutes } from "./features/academy/entrance/routes.ts";
+import { buildingRoutes } from "./features/directory/buildings/routes.ts";
+import { academyNoteRoutes } from "./features/directory/notes/routes.ts";
 import { favoriteRoutes } from "./features/directory/favorites/routes.ts";
 import { gradeRoutes } from "./features/academy/grades/routes.ts";
 import { healthRoutes } from "./features/workflows/health/routes.ts";
@@ -52,7 +54,9 @@ export const routes: Route[] = [
   ...emailChangeRoutes,
   ...enrollmentRoutes,
   ...entranceRoutes,
+  ...buildingRoutes,
   ...favoriteRoutes,
+  ...academyNoteRoutes,
   ...gradeRoutes,
   ...healthRoutes,
   ...householdRoutes,

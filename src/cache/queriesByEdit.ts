@@ -11,6 +11,7 @@ import {
 export const QUERIES_BY_EDIT: Record<QueuedOperationId, QueryName[]> = {
   addFavorite: ["favorites"],
   removeFavorite: ["favorites"],
+  saveAcademyNote: ["academyNotes"],
   saveComparison: [],
   createChild: ["profile", "household", "childSafetyStatuses"],
   updateChild: FAMILY_QUERIES,

@@ -1,9 +1,17 @@
 /** Queries whose data is the same for everyone. */
 export type DirectoryQueryName =
-  "academy" | "enclosingRegion" | "markers" | "regions" | "search" | "supportContact";
+  | "academy"
+  | "buildingAcademies"
+  | "enclosingRegion"
+  | "markers"
+  | "regions"
+  | "search"
+  | "suggestions"
+  | "supportContact";
 
 /** Queries whose data depends on the account. */
 export type AccountQueryName =
+  | "academyNotes"
   | "archivedInquiries"
   | "assessments"
   | "attendanceBook"
@@ -56,7 +64,13 @@ export type QueryName = DirectoryQueryName | AccountQueryName;
 
 // Each group lists the queries that show one kind of record.
 
-export const PUBLIC_LISTING_QUERIES: QueryName[] = ["academy", "search", "markers", "favorites"];
+export const PUBLIC_LISTING_QUERIES: QueryName[] = [
+  "academy",
+  "buildingAcademies",
+  "search",
+  "markers",
+  "favorites",
+];
 export const POST_QUERIES: AccountQueryName[] = ["reviews", "questions", "thread"];
 export const NOTIFICATION_QUERIES: QueryName[] = ["notifications", "unreadNotificationCount"];
 

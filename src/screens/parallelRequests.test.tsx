@@ -38,7 +38,14 @@ describe("before any response", () => {
   it.each([
     {
       Screen: AcademyDetailScreen,
-      expected: ["getAcademy", "listFavorites", "listQuestions", "listReviews"],
+      expected: [
+        "getAcademy",
+        "listAcademyNotes",
+        "listBuildingAcademies",
+        "listFavorites",
+        "listQuestions",
+        "listReviews",
+      ],
     },
     { Screen: AcceptRosterInviteScreen, expected: ["getHousehold"] },
     { Screen: ChildAttendanceScreen, expected: ["getHousehold", "listChildAttendance"] },

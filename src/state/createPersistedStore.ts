@@ -1,9 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist, type PersistOptions } from "zustand/middleware";
+import { createJSONStorage, persist } from "zustand/middleware";
 
-type StoreOptions<State> = Required<Pick<PersistOptions<State>, "name" | "version">> &
-  Pick<PersistOptions<State>, "migrate">;
+interface StoreOptions<State> {
+  name: string;
+  version: number;
+  /** A method, so that an implementation can declare the stored shape as its parameter's type. */
+  migrate?(storedState: unknown, storedVersion: number): State;
+}
 
 const restoreCallbacks: (() => Promise<void>)[] = [];
 

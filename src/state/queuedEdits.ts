@@ -15,6 +15,7 @@ export type QueuedOperationId =
   | "deleteFeeChange"
   | "deleteRosterEntry"
   | "removeFavorite"
+  | "saveAcademyNote"
   | "saveAssessment"
   | "saveComparison"
   | "saveFeeChange"

@@ -1,33 +1,62 @@
 import { hashKey } from "@tanstack/react-query";
-import { disassemble } from "es-hangul";
+import type { Schemas } from "../api/types";
 import { createFilterQuery, type SearchCriteria } from "../utils/directory/searchCriteria";
 import { createPersistedStore } from "./createPersistedStore";
-import type { SearchState } from "./search";
 
 const MAX_RECENT_SEARCHES = 8;
 
-export type RecentSearch = SearchCriteria & Pick<SearchState, "sort">;
+export interface SavedResult {
+  academies: Schemas["AcademyCard"][];
+  savedAtMs: number;
+}
 
-/** The searches that returned results, newest first. Their results are in the offline cache. */
+export interface RecentSearch extends SearchCriteria {
+  sort: Schemas["AcademySort"];
+  /** Set for a search from the phone's position, which the offline cache does not hold. */
+  savedResult?: SavedResult;
+}
+
+type RecentSearchV1 = Pick<RecentSearch, "region" | "filters" | "sort"> & { nameQuery: string };
+
+function migrateRecentSearches({ searches }: { searches: RecentSearchV1[] }) {
+  return {
+    searches: searches.map(({ nameQuery, ...search }) => ({
+      ...search,
+      searchText: nameQuery,
+      isNearby: false,
+    })),
+  };
+}
+
+/** The searches that returned results, newest first. Each opens offline. */
 export const useRecentSearchStore = createPersistedStore<{ searches: RecentSearch[] }>(
-  { name: "recentSearches", version: 1 },
+  { name: "recentSearches", version: 2, migrate: migrateRecentSearches },
   { searches: [] },
 );
 
-/** Whether `search` repeats `earlierSearch`, or only continues typing its name. */
-function supersedesSearch(search: RecentSearch, earlierSearch: RecentSearch): boolean {
-  const hashFilters = (criteria: SearchCriteria) =>
-    hashKey([createFilterQuery({ ...criteria, nameQuery: "" })]);
-  if (hashFilters(search) !== hashFilters(earlierSearch)) return false;
-  if (earlierSearch.nameQuery === "") return search.nameQuery === "";
-  return disassemble(search.nameQuery).startsWith(disassemble(earlierSearch.nameQuery));
+export function hashCriteria(criteria: SearchCriteria): string {
+  return hashKey([createFilterQuery(criteria), criteria.isNearby]);
+}
+
+/** Omits the distances, because three of them would give the phone's position. */
+export function createSavedResult(cards: Schemas["AcademyCard"][], savedAtMs: number): SavedResult {
+  return { academies: cards.map((card) => ({ ...card, distanceM: null })), savedAtMs };
 }
 
 export function recordSearch(search: RecentSearch): void {
   useRecentSearchStore.setState(({ searches }) => {
-    const otherSearches = searches.filter(
-      (earlierSearch) => !supersedesSearch(search, earlierSearch),
-    );
+    const otherSearches = searches.filter((other) => hashCriteria(other) !== hashCriteria(search));
     return { searches: [search, ...otherSearches].slice(0, MAX_RECENT_SEARCHES) };
   });
+}
+
+export function clearRecentSearches(): void {
+  useRecentSearchStore.setState({ searches: [] });
+}
+
+export function useSavedResult(criteria: SearchCriteria): SavedResult | undefined {
+  const hash = hashCriteria(criteria);
+  return useRecentSearchStore(
+    ({ searches }) => searches.find((search) => hashCriteria(search) === hash)?.savedResult,
+  );
 }

@@ -49,7 +49,7 @@ type CommunityParamList = {
 };
 
 type DirectorParamList = {
-  Verification: undefined;
+  Verification: { academy: AcademyIdentity } | undefined;
   Listing: undefined;
   AcademyProfile: { changes: RequestBody<"updateAcademy">; refusedEditId: string } | undefined;
   CourseList: undefined;
@@ -73,6 +73,8 @@ type FamilyParamList = {
     /** The stored fields of `enrollmentId`. The edit holds what differs from them. */
     savedValues?: RequestBody<"updateEnrollment">;
     initialValues?: Partial<RequestBody<"createEnrollment">>;
+    /** The course that the fees in `initialValues` come from. */
+    courseId?: string;
     refusedEditId?: string;
   };
   FeeChange: {

@@ -4,6 +4,7 @@ import type { FakeHandlers } from "../types";
 
 export function createDirectoryRoutes() {
   const academies: (Schemas["Academy"] & Schemas["AcademyCard"])[] = [];
+  const buildingAcademies: Schemas["BuildingAcademy"][] = [];
   const regions: Schemas["Region"][] = [];
   const unknownCounts = { total: 0, subject: 0, grade: 0, tuition: 0, capacity: 0 };
   const filterSuggestions: Schemas["FilterSuggestion"][] = [];
@@ -19,7 +20,16 @@ export function createDirectoryRoutes() {
       ...searchNotices,
     }),
     listSearchSuggestions: () => ({ filters: filterSuggestions, academies, ...searchNotices }),
+    listBuildingAcademies: () => ({ items: buildingAcademies }),
     getAcademy: ({ path }) => findById(academies, path.academyId),
   };
-  return { handlers, academies, regions, unknownCounts, filterSuggestions, searchNotices };
+  return {
+    handlers,
+    academies,
+    buildingAcademies,
+    regions,
+    unknownCounts,
+    filterSuggestions,
+    searchNotices,
+  };
 }

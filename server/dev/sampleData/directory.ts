@@ -1,3 +1,4 @@
+import { subMonths } from "date-fns";
 import { refreshSearchIndex } from "../../src/features/directory/searchIndex/refreshSearchIndex.ts";
 import { formatSeoulDate } from "../../src/time/seoulTime.ts";
 import { insertRows, type FactoryContext } from "../factories/insertRow.ts";
@@ -11,6 +12,11 @@ export const SAMPLE_ACADEMY_ID = "00000000-0000-4000-8000-000000000001";
 /** Index 0 gives SAMPLE_ACADEMY_ID. */
 function createAcademyId(index: number): string {
   return String(index).padStart(8, "0") + SAMPLE_ACADEMY_ID.slice(8);
+}
+
+/** Spreads the academies over 18 years. The sample academy has been open for nine. */
+function getMonthsOpen(index: number): number {
+  return (110 + index * 47) % 216;
 }
 
 export async function loadSampleDirectory({ db, clock }: FactoryContext): Promise<void> {
@@ -27,10 +33,12 @@ export async function loadSampleDirectory({ db, clock }: FactoryContext): Promis
     ...region,
     ...center,
   }));
-  const academyRows = academies.map(({ courses, instructors, ...academy }) => ({
+  const academyRows = academies.map(({ courses, instructors, ...academy }, index) => ({
     ...academy,
     sourceId: `SAMPLE-${academy.registrationNumber}`,
     sourceDate,
+    openedOn: formatSeoulDate(subMonths(clock.now(), getMonthsOpen(index))),
+    instructorCount: academy.type === "academy" ? 2 + (index % 8) : 1,
     ...(courses.length > 0 && { courseSource: "office", courseSourceDate: sourceDate }),
     updatedAt: clock.now(),
   }));

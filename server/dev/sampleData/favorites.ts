@@ -1,10 +1,16 @@
 import { subDays } from "date-fns";
 import sql from "sql-template-tag";
 import { queryRows } from "../../src/db/query.ts";
-import { insertFavorite } from "../../src/features/directory/favorites/queries.ts";
+import { upsertFavorite } from "../../src/features/directory/favorites/queries.ts";
+import { upsertNote } from "../../src/features/directory/notes/queries.ts";
 import type { FactoryContext } from "../factories/insertRow.ts";
 import { SAMPLE_USERS } from "./accounts.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
+
+const SAMPLE_NOTES = [
+  "시험 4주 전부터 내신 대비. 형제 할인 물어보기",
+  "레벨 테스트는 토요일 오전 11시. 차량은 아파트 정문까지 와요.",
+];
 
 /** The sample parent saved the sample academy and three others in their neighborhood. */
 export async function loadSampleFavorites({ db, clock }: FactoryContext): Promise<void> {
@@ -16,6 +22,10 @@ export async function loadSampleFavorites({ db, clock }: FactoryContext): Promis
       ORDER BY id <> ${SAMPLE_ACADEMY_ID}, md5(name) LIMIT 4`,
   );
   for (const [index, academy] of academies.entries()) {
-    await insertFavorite(db, parent.id, academy.id, subDays(clock.now(), index));
+    const favorite = { academyId: academy.id, priceSelection: {} };
+    const savedAt = subDays(clock.now(), index);
+    await upsertFavorite(db, parent.id, favorite, savedAt);
+    const note = SAMPLE_NOTES[index];
+    if (note) await upsertNote(db, { userId: parent.id, academyId: academy.id }, note, savedAt);
   }
 }

@@ -1,66 +1,84 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PriceSelection } from "../../api/academies";
 import type { Schemas } from "../../api/types";
 import { SPACE } from "../../constants/theme";
-import { formatSido } from "../../utils/directory/regions";
+import { getSeoulDate } from "../../utils/dates";
+import {
+  formatArea,
+  formatSubjects,
+  formatYearsOpen,
+  joinCaption,
+} from "../../utils/directory/academyText";
+import type { Region } from "../../utils/directory/regions";
 import { formatDistance } from "../../utils/distance";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Flex";
 import { Icon } from "../ui/Icon";
+import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { AcademyPrice } from "./AcademyPrice";
-import { AcademyTags } from "./AcademyTags";
 import { AcademyTile } from "./AcademyTile";
 import { CompareToggle } from "./CompareToggle";
+
+/** On a narrower screen, or with larger text, the name needs the tile's space. */
+const MIN_WIDTH_WITH_TILE = 350;
 
 interface AcademyCardProps {
   academy: Schemas["AcademyCard"];
   /** The filters that chose `academy.price`, so that the detail screen shows the same average. */
   priceSelection?: PriceSelection;
-  /** District names repeat across the country, so a nationwide list names the province too. */
-  showsProvince?: boolean;
-  /** Called before the detail screen opens, such as to close the sheet that holds the card. */
-  onOpen?: () => void;
-  /** An IconButton beside the name. */
-  action?: ReactNode;
+  /** The widest level of the region to name. A list omits the levels that all its cards share. */
+  firstAreaLevel?: keyof Region;
+  /** Tells branches with one name apart. */
+  showsRoad?: boolean;
+  /** A row below the price. */
+  footer?: ReactNode;
 }
 
 export const AcademyCard = memo(function AcademyCard({
   academy,
   priceSelection,
-  showsProvince,
-  onOpen,
-  action,
+  firstAreaLevel = "dong",
+  showsRoad,
+  footer,
 }: AcademyCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sido, sigungu, dong, distanceM, rating, reviewCount } = academy;
-  const captionParts = [
-    t(`domain.academyType.${academy.type}`),
-    [(showsProvince || !sigungu) && formatSido(sido), sigungu, dong].filter(Boolean).join(" "),
+  const { width, fontScale } = useWindowDimensions();
+  const { subjects, distanceM, openedOn, rating, reviewCount } = academy;
+  const isOpen = academy.status === "open";
+  const selectedSubjects = subjects.filter((subject) => priceSelection?.subject?.includes(subject));
+  const caption = joinCaption([
     distanceM !== null && formatDistance(distanceM, academy.isDistanceApproximate),
+    formatArea(academy, firstAreaLevel),
+    showsRoad && academy.road,
+    academy.category
+      ? t(`search.card.category.${academy.category}`)
+      : formatSubjects([...new Set([...selectedSubjects, ...subjects])]),
+    isOpen && openedOn && formatYearsOpen(openedOn, getSeoulDate()),
     rating !== null && t("search.card.rating", { rating: rating.toFixed(1), count: reviewCount }),
-  ];
+  ]);
 
   function openDetail() {
-    onOpen?.();
     const courseId = academy.price?.course.id;
     navigation.navigate("AcademyDetail", { academyId: academy.id, courseId, priceSelection });
   }
 
   return (
-    <Card role="article" gap="sm" style={styles.card}>
-      <Row align="flex-start">
+    <Card role="article" style={styles.card}>
+      <Row gap="sm" align="flex-start">
         <Touchable onPress={openDetail} style={styles.summary}>
-          <Row gap="md" align="flex-start">
-            <AcademyTile academy={academy} />
+          <Row gap="md">
+            {width / fontScale >= MIN_WIDTH_WITH_TILE && (
+              <AcademyTile academy={academy} size={40} />
+            )}
             <Column fill>
               <Row gap="xs">
-                <Text variant="heading" numberOfLines={2}>
+                <Text weight="semiBold" numberOfLines={2}>
                   {academy.name}
                 </Text>
                 {academy.isVerified && (
@@ -69,28 +87,28 @@ export const AcademyCard = memo(function AcademyCard({
                   </View>
                 )}
               </Row>
-              <Text variant="caption" color="textMuted" style={styles.caption}>
-                {captionParts.filter(Boolean).join(" · ")}
+              <Text variant="caption" color="textMuted">
+                {caption}
               </Text>
-              <AcademyTags academy={academy} />
             </Column>
           </Row>
         </Touchable>
-        {action}
+        {isOpen ? (
+          <CompareToggle academy={academy} />
+        ) : (
+          <Tag tone="danger" label={t("search.card.closed")} />
+        )}
       </Row>
-      <Row gap="sm">
-        <Touchable onPress={openDetail} style={styles.price}>
-          <AcademyPrice price={academy.price} />
-        </Touchable>
-        {academy.status === "open" && <CompareToggle academy={academy} />}
-      </Row>
+      <Touchable onPress={openDetail} style={styles.price}>
+        <AcademyPrice academy={academy} />
+      </Touchable>
+      {footer}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACE.md },
+  card: { paddingTop: SPACE.md, paddingBottom: 0 },
   summary: { flex: 1 },
-  caption: { marginBottom: 6 },
-  price: { flex: 1 },
+  price: { paddingTop: 6, paddingBottom: SPACE.md },
 });

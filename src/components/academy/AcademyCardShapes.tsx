@@ -6,18 +6,18 @@ import { Column, Row } from "../ui/Flex";
 /** The skeleton of `cardCount` AcademyCards. */
 export function AcademyCardShapes({ cardCount = 4 }: { cardCount?: number }) {
   return Array.from({ length: cardCount }, (_, index) => (
-    <Card key={index} gap="lg">
+    <Card key={index} gap="md">
       <Row gap="md" align="flex-start">
-        <SkeletonBlock width={44} height={44} radius={RADIUS.input} />
+        <SkeletonBlock width={40} height={40} radius={RADIUS.input} />
         <Column fill gap="sm">
           <SkeletonBlock width="60%" height={18} />
           <SkeletonBlock width="45%" height={12} />
-          <SkeletonBlock width="70%" height={20} />
         </Column>
+        <SkeletonBlock width={64} height={32} radius={RADIUS.pill} />
       </Row>
       <Row justify="space-between">
-        <SkeletonBlock width="40%" height={22} />
-        <SkeletonBlock width={64} height={32} radius={RADIUS.pill} />
+        <SkeletonBlock width="40%" height={20} />
+        <SkeletonBlock width="30%" height={20} />
       </Row>
     </Card>
   ));

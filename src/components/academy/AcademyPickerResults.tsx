@@ -2,15 +2,12 @@ import { useTranslation } from "react-i18next";
 import type { AcademySearchQuery } from "../../api/academies";
 import type { Schemas } from "../../api/types";
 import { useAcademySearch } from "../../hooks/api/useAcademies";
-import { formatRegion } from "../../utils/directory/regions";
 import { NextPageStatus } from "../layout/NextPageStatus";
 import { QueryFallback } from "../layout/QueryFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";
 import { Column } from "../ui/Flex";
 import { Footnote } from "../ui/Footnote";
-import { ListRow } from "../ui/ListRow";
-import { Tag } from "../ui/Tag";
-import { AcademyTile } from "./AcademyTile";
+import { AcademyRow } from "./AcademyRow";
 
 interface AcademyPickerResultsProps {
   searchQuery: AcademySearchQuery;
@@ -27,14 +24,7 @@ export function AcademyPickerResults({ searchQuery, onSelect }: AcademyPickerRes
   return (
     <Column>
       {academies.map((academy) => (
-        <ListRow
-          key={academy.id}
-          leading={<AcademyTile academy={academy} />}
-          title={academy.name}
-          caption={formatRegion(academy)}
-          tags={academy.isVerified && <Tag tone="primary" label={t("search.card.verified")} />}
-          onPress={() => onSelect(academy)}
-        />
+        <AcademyRow key={academy.id} academy={academy} onPress={() => onSelect(academy)} />
       ))}
       {query.hasNextPage && <NextPageStatus query={query} />}
     </Column>

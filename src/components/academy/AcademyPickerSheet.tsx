@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { MAX_NAME_QUERY_LENGTH } from "../../api/academies";
+import { MAX_SEARCH_TEXT_LENGTH } from "../../api/academies";
 import type { Schemas } from "../../api/types";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useSearchStore } from "../../state/search";
@@ -43,7 +43,7 @@ function AcademyPicker({ onSelect }: Pick<AcademyPickerSheetProps, "onSelect">) 
   const { sido, sigungu } = useSearchStore((state) => state.region);
   const [region, setRegion] = useState<Region>({ sido, sigungu });
   const [typedName, setTypedName] = useState("");
-  const nameQuery = useDebouncedValue(typedName.trim());
+  const searchText = useDebouncedValue(typedName.trim());
   const minHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
 
   return (
@@ -51,20 +51,17 @@ function AcademyPicker({ onSelect }: Pick<AcademyPickerSheetProps, "onSelect">) 
       <SearchField
         autoFocus
         label={t("search.nameLabel")}
-        maxLength={MAX_NAME_QUERY_LENGTH}
+        maxLength={MAX_SEARCH_TEXT_LENGTH}
         value={typedName}
         onChange={setTypedName}
       />
       <Row>
         <RegionChip value={region} onChange={setRegion} />
       </Row>
-      {nameQuery === "" ? (
+      {searchText === "" ? (
         <Footnote>{t("search.picker.prompt")}</Footnote>
       ) : (
-        <AcademyPickerResults
-          searchQuery={{ ...region, searchText: nameQuery }}
-          onSelect={onSelect}
-        />
+        <AcademyPickerResults searchQuery={{ ...region, searchText }} onSelect={onSelect} />
       )}
     </Column>
   );

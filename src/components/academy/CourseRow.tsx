@@ -3,6 +3,7 @@ import type { Schemas } from "../../api/types";
 import { SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { formatHours, getListedHours } from "../../utils/directory/courses";
+import { formatCourseRate } from "../../utils/directory/priceText";
 import { formatMoney } from "../../utils/money";
 import { CheckMark } from "../ui/CheckMark";
 import { Column, Row } from "../ui/Flex";
@@ -20,13 +21,13 @@ export function CourseRow({ course, isSelected, onPress }: CourseRowProps) {
   const styles = useStyles();
   const hours = getListedHours(course);
   const hoursText = hours !== null && formatHours(hours, course.areMinutesEstimated);
+  const rate = formatCourseRate(course);
   const extrasKRW = course.monthlyTotalKRW - course.monthlyFeeKRW;
   const details = [
     !course.isRegular && t("academyDetail.irregularCourse"),
     hoursText &&
       (course.isRegular ? t("academyDetail.monthlyHours", { hours: hoursText }) : hoursText),
-    hours !== null &&
-      t("academyDetail.hourlyRate", { rate: formatMoney(course.monthlyFeeKRW / hours) }),
+    rate && t("academyDetail.hourlyRate", { rate }),
   ].filter(Boolean);
 
   return (

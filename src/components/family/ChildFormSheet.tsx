@@ -29,7 +29,9 @@ export interface ChildFormTarget {
   refusedEditId?: string;
 }
 
-type ChildFormSheetProps = ChildFormTarget & Pick<SheetProps, "isOpen" | "onClose">;
+interface ChildFormSheetProps extends ChildFormTarget, Pick<SheetProps, "isOpen" | "onClose"> {
+  onAdded?: (childId: string) => void;
+}
 
 export function ChildFormSheet({
   child,
@@ -37,6 +39,7 @@ export function ChildFormSheet({
   refusedEditId,
   isOpen,
   onClose,
+  onAdded,
 }: ChildFormSheetProps) {
   const { t } = useTranslation();
   const shownValues = { ...child, ...initialValues };
@@ -67,6 +70,7 @@ export function ChildFormSheet({
       refusedEditId,
     );
     onClose();
+    if (!child) onAdded?.(id);
   }
 
   return (

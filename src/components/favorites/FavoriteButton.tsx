@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import type { PriceSelection } from "../../api/academies";
 import { useFavorites } from "../../hooks/api/useFavorites";
 import { useNotificationPrompt } from "../../hooks/device/useNotificationPrompt";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
@@ -8,32 +9,38 @@ import { PendingTag } from "../edits/PendingTag";
 import { Row } from "../ui/Flex";
 import { IconButton } from "../ui/IconButton";
 
-export function FavoriteButton({ academy }: { academy: { id: string; name: string } }) {
+interface FavoriteButtonProps {
+  academy: { id: string; name: string };
+  /** The filters that chose the price on screen, which the favorite keeps. */
+  priceSelection?: PriceSelection;
+}
+
+export function FavoriteButton({ academy, priceSelection }: FavoriteButtonProps) {
   const { t } = useTranslation();
   const { haptics } = useDeviceServices();
   const requireSignIn = useRequireSignIn();
   const promptForNotifications = useNotificationPrompt();
-  const { favorites, setFavorite } = useFavorites();
+  const { favorites, addFavorite, removeFavorite } = useFavorites();
   const favorite = favorites.find(({ id }) => id === academy.id);
 
-  async function addFavorite() {
+  async function signInAndAdd() {
     if (!(await requireSignIn())) return;
     haptics.play("selection");
-    setFavorite(academy, true);
+    addFavorite(academy, priceSelection);
     showSuccessToast(t("favorites.added"));
     await promptForNotifications("favorite");
   }
 
-  function removeFavorite() {
-    setFavorite(academy, false);
+  function removeWithUndo() {
+    removeFavorite(academy);
     showSuccessToast(t("favorites.removed"), {
       label: t("common.undo"),
-      onPress: () => setFavorite(academy, true),
+      onPress: () => addFavorite(academy, favorite?.priceSelection),
     });
   }
 
   if (!favorite)
-    return <IconButton icon="heart-outline" label={t("favorites.add")} onPress={addFavorite} />;
+    return <IconButton icon="heart-outline" label={t("favorites.add")} onPress={signInAndAdd} />;
   return (
     <Row>
       {favorite.hasPendingEdit && <PendingTag />}
@@ -41,7 +48,7 @@ export function FavoriteButton({ academy }: { academy: { id: string; name: strin
         icon="heart"
         color="dangerText"
         label={t("favorites.remove")}
-        onPress={removeFavorite}
+        onPress={removeWithUndo}
       />
     </Row>
   );

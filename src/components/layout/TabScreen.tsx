@@ -10,6 +10,8 @@ import { TabSubtitle } from "./TabSubtitle";
 interface TabScreenProps {
   title: string;
   subtitle: string;
+  /** Gives the heading's space to the content. */
+  isHeadingHidden?: boolean;
   /** Round IconButtons. */
   actions?: ReactNode;
   /** The height of anything that floats above the tab bar. */
@@ -21,6 +23,7 @@ interface TabScreenProps {
 export function TabScreen({
   title,
   subtitle,
+  isHeadingHidden,
   actions,
   floatingHeight = 0,
   children,
@@ -28,13 +31,17 @@ export function TabScreen({
   const insets = useSafeAreaInsets();
   return (
     <Column fill style={{ paddingTop: insets.top }}>
-      <Row gap="sm" style={styles.header}>
-        <Column fill>
-          <TabHeading title={title} />
-          <TabSubtitle text={subtitle} />
-        </Column>
-        {actions}
-      </Row>
+      {isHeadingHidden ? (
+        <Column style={styles.spacer} />
+      ) : (
+        <Row gap="sm" style={styles.header}>
+          <Column fill>
+            <TabHeading title={title} />
+            <TabSubtitle text={subtitle} />
+          </Column>
+          {actions}
+        </Row>
+      )}
       <ContentInsetContext value={insets.bottom + TAB_BAR_HEIGHT + floatingHeight + SPACE.xxl}>
         {children}
       </ContentInsetContext>
@@ -43,5 +50,6 @@ export function TabScreen({
 }
 
 const styles = StyleSheet.create({
+  spacer: { height: SPACE.sm },
   header: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });

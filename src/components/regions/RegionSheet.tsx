@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { useRegionBounds } from "../../hooks/api/useRegions";
+import type { Action } from "../../hooks/useAction";
 import { formatSido, type Region } from "../../utils/directory/regions";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { Button } from "../ui/Button";
@@ -16,6 +17,8 @@ interface RegionSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   onChange: (region: Region) => unknown;
   /** Removes the choice of a whole district, province or the country. */
   isDongRequired?: boolean;
+  /** Adds the choice of searching around the phone. */
+  onSelectNearby?: Action;
 }
 
 /** Narrows from province to district to neighborhood, and closes when a region is chosen. */
@@ -26,6 +29,7 @@ export function RegionSheet({
   value,
   onChange,
   isDongRequired,
+  onSelectNearby,
 }: RegionSheetProps) {
   const { t } = useTranslation();
   const [browsedParent, setBrowsedParent] = useState<Region | null>(null);
@@ -44,6 +48,11 @@ export function RegionSheet({
     return onChange(region);
   }
 
+  function selectNearby() {
+    closeSheet();
+    return onSelectNearby?.();
+  }
+
   function selectOption({ sido, sigungu, dong }: Schemas["Region"]) {
     const district = { sido, sigungu: sigungu ?? undefined };
     if (dong !== null) return selectRegion({ ...district, dong });
@@ -56,6 +65,9 @@ export function RegionSheet({
       isOpen={isOpen}
       onClose={closeSheet}
       title={title ?? t("regions.title")}
+      action={
+        onSelectNearby && { icon: "navigate", label: t("search.nearby"), onPress: selectNearby }
+      }
       footer={
         !isDongRequired && (
           <Button

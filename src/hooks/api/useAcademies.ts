@@ -1,5 +1,10 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { searchAcademies, type AcademySearchQuery, type PriceSelection } from "../../api/academies";
+import {
+  listBuildingAcademies,
+  searchAcademies,
+  type AcademySearchQuery,
+  type PriceSelection,
+} from "../../api/academies";
 import { createAcademyQuery } from "../../cache/academyQuery";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { createDirectoryKey } from "../../cache/queryKeys";
@@ -30,4 +35,12 @@ export function useAcademy(academyId: string, priceSelection?: PriceSelection) {
   // Unlike isError, errorUpdateCount keeps its value during a retry.
   const hasFailed = selectionQuery.data === undefined && selectionQuery.errorUpdateCount > 0;
   return fallbackQuery.data !== undefined && hasFailed ? fallbackQuery : selectionQuery;
+}
+
+export function useBuildingAcademies(academyId: string) {
+  return useQuery({
+    queryKey: createDirectoryKey("buildingAcademies", academyId),
+    queryFn: ({ signal }) => listBuildingAcademies(academyId, { signal }),
+    meta: { isCachedOffline: true },
+  });
 }

@@ -1,15 +1,20 @@
 import { useQuery } from "@tanstack/react-query";
+import type { PriceSelection } from "../../api/academies";
 import { listFavorites } from "../../api/favorites";
 import { useAccountKey } from "../../cache/queryKeys";
 import { useSession } from "../../state/session";
 import { enqueueEdit } from "../../sync/editQueue";
+import type { AcademyIdentity } from "../../types/community";
 import { applyFavoriteEdits, FAVORITE_OPERATION_IDS } from "../../utils/directory/favorites";
 import { useQueuedEdits } from "./useQueuedEdits";
 
-function setFavorite(academy: { id: string; name: string }, isFavorite: boolean): void {
-  const edit = { input: { path: { academyId: academy.id } }, label: academy.name };
-  if (isFavorite) enqueueEdit({ ...edit, operationId: "addFavorite" });
-  else enqueueEdit({ ...edit, operationId: "removeFavorite" });
+function addFavorite({ id, name }: AcademyIdentity, priceSelection?: PriceSelection): void {
+  const input = { path: { academyId: id }, query: priceSelection };
+  enqueueEdit({ operationId: "addFavorite", input, label: name });
+}
+
+function removeFavorite({ id, name }: AcademyIdentity): void {
+  enqueueEdit({ operationId: "removeFavorite", input: { path: { academyId: id } }, label: name });
 }
 
 /** `favorites` includes queued edits, and is empty for a guest. */
@@ -21,5 +26,10 @@ export function useFavorites() {
     meta: { isCachedOffline: true },
   });
   const edits = useQueuedEdits(FAVORITE_OPERATION_IDS, query.dataUpdatedAt);
-  return { query, favorites: applyFavoriteEdits(query.data?.items ?? [], edits), setFavorite };
+  return {
+    query,
+    favorites: applyFavoriteEdits(query.data?.items ?? [], edits),
+    addFavorite,
+    removeFavorite,
+  };
 }

@@ -40,7 +40,7 @@ export const account: Translation<typeof ko.account> = {
     kept: "What stays",
     profile: {
       title: "Profile and activity",
-      body: "Email, phone number, favorites, comparison, notifications and contact details in inquiries",
+      body: "Email, phone number, favorites, academy notes, comparison, notifications and contact details in inquiries",
     },
     children: {
       title: "Children with no other guardian",

@@ -44,9 +44,21 @@ describe("AcademyDetailScreen", () => {
   it("says when the average covers the district", async () => {
     const course = buildCourse();
     const average = { level: "sigungu", areaName: "강남구", averageKRW: 400_000, sampleSize: 12 };
+    const percentiles = {
+      lowKRW: 200_000,
+      usualLowKRW: 300_000,
+      usualHighKRW: 450_000,
+      highKRW: 600_000,
+    };
+    const comparison = {
+      basis: "monthly",
+      amountKRW: 320_000,
+      differencePercent: -20,
+      area: { ...average, ...percentiles },
+    };
     await renderDetail({
       courses: [course],
-      price: { subject: "math", gradeBand: null, course, average },
+      price: { subject: "math", gradeBand: null, course, average, comparison },
     });
 
     expect(screen.getByText(/so this covers the district/)).toBeOnTheScreen();
@@ -77,6 +89,23 @@ describe("AcademyDetailScreen", () => {
 
     const [sharedText] = testEnvironment.services.systemApps.shareText.mock.lastCall;
     expect(sharedText.split("\n")).toContain(expectedLine);
+  });
+
+  it("says that no fee is listed for the selected subject", async () => {
+    const courses = [buildCourse({ subjects: ["english"] })];
+
+    await renderDetail({ courses, price: null }, { priceSelection: { subject: ["math"] } });
+
+    expect(screen.getByText("No Math fee is listed.")).toBeOnTheScreen();
+  });
+
+  it("lists the other academies in the building", async () => {
+    const neighbor = { id: "neighbor", name: "푸른숲", subjects: ["english"], floor: 4 };
+    testEnvironment.api.directory.buildingAcademies.push({ ...neighbor, monthlyTotalKRW: 290_000 });
+
+    await renderDetail();
+
+    expect(await screen.findByText("4F · English · ₩290,000 /mo")).toBeOnTheScreen();
   });
 
   it("dials the listed number", async () => {

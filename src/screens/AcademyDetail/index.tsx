@@ -4,24 +4,33 @@ import { FavoriteButton } from "../../components/favorites/FavoriteButton";
 import { ScreenFallback } from "../../components/layout/ScreenFallback";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
-import { useAcademy } from "../../hooks/api/useAcademies";
+import { useAcademy, useBuildingAcademies } from "../../hooks/api/useAcademies";
+import { useAcademyNotes } from "../../hooks/api/useAcademyNotes";
 import { useFavorites } from "../../hooks/api/useFavorites";
 import { useQuestions, useReviews } from "../../hooks/api/usePosts";
+import { useRequireSignIn } from "../../hooks/useRequireSignIn";
+import { useSheet } from "../../hooks/useSheet";
 import { switchComparedCourseWithUndo } from "../../state/comparisonActions";
 import type { ScreenProps } from "../../types/navigation";
 import { AcademyFooter } from "./components/AcademyFooter";
 import { AcademyHeader } from "./components/AcademyHeader";
 import { DetailShape } from "./components/DetailShape";
+import { NoteSheet } from "./components/NoteSheet";
 import { SectionScrollView } from "./components/SectionScrollView";
 import { ShareButton } from "./components/ShareButton";
 import { listSections } from "./listSections";
 
 export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
-  const query = useAcademy(route.params.academyId, route.params.priceSelection);
+  const { academyId, priceSelection } = route.params;
+  const query = useAcademy(academyId, priceSelection);
   // Started here so that they load in parallel with the academy. Their sections share the results.
-  const reviewQuery = useReviews(route.params.academyId);
-  const questionQuery = useQuestions(route.params.academyId);
+  const reviewQuery = useReviews(academyId);
+  const questionQuery = useQuestions(academyId);
+  const buildingQuery = useBuildingAcademies(academyId);
   useFavorites();
+  useAcademyNotes();
+  const requireSignIn = useRequireSignIn();
+  const noteSheet = useSheet();
   const [selectedCourseId, setSelectedCourseId] = useState(route.params.courseId);
   const [isHeaderVisible, setIsHeaderVisible] = useState(true);
   const academy = getUsableData(query);
@@ -36,17 +45,24 @@ export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
     setSelectedCourseId(courseId);
     switchComparedCourseWithUndo(academy, courseId);
   };
+  const editNote = async () => {
+    if (await requireSignIn()) noteSheet.open();
+  };
 
   return (
     <StackScreen
       title={isHeaderVisible ? undefined : academy.name}
       actions={
         <>
-          <FavoriteButton academy={academy} />
+          <FavoriteButton academy={academy} priceSelection={priceSelection} />
           <ShareButton academy={academy} course={course} />
         </>
       }
-      footer={academy.status === "open" && <AcademyFooter academy={academy} course={course} />}
+      footer={
+        academy.status === "open" && (
+          <AcademyFooter academy={academy} course={course} onEditNote={editNote} />
+        )
+      }
     >
       <SectionScrollView
         header={
@@ -55,12 +71,24 @@ export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
             <AcademyHeader academy={academy} />
           </>
         }
-        sections={listSections({ academy, course, onSelectCourse: selectCourse })}
+        sections={listSections({
+          academy,
+          course,
+          priceSelection,
+          onSelectCourse: selectCourse,
+          onEditNote: editNote,
+        })}
         onHeaderVisibilityChange={setIsHeaderVisible}
         onRefresh={() =>
-          Promise.all([query.refetch(), reviewQuery.refetch(), questionQuery.refetch()])
+          Promise.all([
+            query.refetch(),
+            reviewQuery.refetch(),
+            questionQuery.refetch(),
+            buildingQuery.refetch(),
+          ])
         }
       />
+      <NoteSheet academy={academy} {...noteSheet.props} />
     </StackScreen>
   );
 }

@@ -33,7 +33,7 @@ export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
       >
         <ScrollContent>
           <Card gap="lg">
-            <AcademyField canPrefillFees={isNew} />
+            <AcademyField canPrefillFees={isNew} initialCourseId={route.params.courseId} />
             <FormField control={form.control} name="subject" isRequired>
               {(field) => (
                 <ChipField

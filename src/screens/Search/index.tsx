@@ -1,43 +1,73 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TabScreen } from "../../components/layout/TabScreen";
-import { IconButton } from "../../components/ui/IconButton";
-import { useRegionBounds } from "../../hooks/api/useRegions";
+import { useRegionBounds, useRegions } from "../../hooks/api/useRegions";
 import { useComparisonStore } from "../../state/comparison";
-import { useSearchStore } from "../../state/search";
+import { useSearchSessionStore } from "../../state/search";
+import { sumBy } from "../../utils/collections";
+import { hasAnyCriterion } from "../../utils/directory/searchCriteria";
+import { formatNumber } from "../../utils/money";
 import { COMPARE_TRAY_HEIGHT, CompareTray } from "./components/CompareTray";
+import { FilterBar } from "./components/FilterBar";
 import { ResultList } from "./components/ResultList";
-import { SearchControls } from "./components/SearchControls";
+import { SearchInput } from "./components/SearchInput";
+import { StartContent } from "./components/StartContent";
+import { SuggestionLayer } from "./components/SuggestionLayer";
 import { SearchMap } from "./map/SearchMap";
+import { useSearchActions } from "./useSearchActions";
+import { useSearchCriteria } from "./useSearchCriteria";
 
 export function SearchScreen() {
   const { t } = useTranslation();
   const hasTray = useComparisonStore((state) => state.entries.length > 0);
   const trayHeight = hasTray ? COMPARE_TRAY_HEIGHT : 0;
   const [isMapShown, setIsMapShown] = useState(false);
+  const criteria = useSearchCriteria();
+  const actions = useSearchActions();
+  const hasScope = useSearchSessionStore((state) => state.scope !== null);
+  const isStart = !isMapShown && !hasScope && !hasAnyCriterion(criteria);
+  const hasHeading = useSearchSessionStore((state) => isStart && state.draftText === null);
+  const provinces = useRegions({}, { isEnabled: isStart }).data?.items ?? [];
+  const academyCount = sumBy(provinces, (province) => province.academyCount);
   // Started here so that the bounds load in parallel with the list, before the map needs them.
-  useRegionBounds(useSearchStore((state) => state.region));
+  useRegionBounds(criteria.region);
+
+  // A user who changes the search after a location fault no longer needs its banner.
+  const { setFault } = actions;
+  useEffect(() => setFault(null), [criteria, setFault]);
+
   return (
     <TabScreen
       title={t("search.title")}
-      subtitle={t("search.subtitle")}
-      floatingHeight={trayHeight}
-      actions={
-        <IconButton
-          variant="round"
-          icon={isMapShown ? "list" : "map-outline"}
-          label={t(isMapShown ? "map.search.showList" : "map.search.showMap")}
-          onPress={() => setIsMapShown(!isMapShown)}
-        />
+      subtitle={
+        academyCount > 0
+          ? t("search.subtitleWithCount", { amount: formatNumber(academyCount) })
+          : t("search.subtitle")
       }
+      isHeadingHidden={!hasHeading}
+      floatingHeight={trayHeight}
     >
-      <SearchControls />
-      {isMapShown ? (
-        <SearchMap trayHeight={trayHeight} onShowList={() => setIsMapShown(false)} />
-      ) : (
-        <ResultList />
-      )}
-      {hasTray && <CompareTray />}
+      <SearchInput region={criteria.region} />
+      <SuggestionLayer criteria={criteria}>
+        {isStart ? (
+          <StartContent actions={actions} onShowMap={() => setIsMapShown(true)} />
+        ) : (
+          <>
+            <FilterBar
+              criteria={criteria}
+              actions={actions}
+              isMapShown={isMapShown}
+              onToggleMap={() => setIsMapShown(!isMapShown)}
+            />
+            {isMapShown ? (
+              <SearchMap trayHeight={trayHeight} onShowList={() => setIsMapShown(false)} />
+            ) : (
+              <ResultList criteria={criteria} actions={actions} />
+            )}
+          </>
+        )}
+        {hasTray && <CompareTray />}
+      </SuggestionLayer>
     </TabScreen>
   );
 }

@@ -14,10 +14,12 @@ export function useFilterPreview(
   { isEnabled }: { isEnabled: boolean },
 ) {
   const filters = useDebouncedValue(draftFilters);
-  const searchQuery = useSearchQuery({ ...useSearchCriteria(), filters });
+  const criteria = useSearchCriteria();
+  const searchQuery = useSearchQuery({ ...criteria, filters });
+  const isOriginMissing = criteria.isNearby && searchQuery.lat === undefined;
   const { data } = useAcademySearch(searchQuery, {
     isEnabled: isEnabled && areFiltersValid(filters),
     keepsPreviousResult: true,
   });
-  return areFiltersValid(draftFilters) ? data?.pages[0] : undefined;
+  return areFiltersValid(draftFilters) && !isOriginMissing ? data?.pages[0] : undefined;
 }

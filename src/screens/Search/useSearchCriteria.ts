@@ -1,12 +1,15 @@
 import { useMemo } from "react";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useSearchSessionStore, useSearchStore } from "../../state/search";
-import type { SearchCriteria } from "../../utils/directory/searchCriteria";
+import { NEARBY_REGION, type SearchCriteria } from "../../utils/directory/searchCriteria";
 
-/** The Search tab's current criteria. The name follows the input once typing pauses. */
+/** The Search tab's current criteria. Text that is still being typed does not change them. */
 export function useSearchCriteria(): SearchCriteria {
-  const region = useSearchStore((state) => state.region);
+  const isNearby = useSearchSessionStore((state) => state.scope === "nearby");
+  const searchText = useSearchSessionStore((state) => state.searchText);
+  const region = useSearchStore((state) => (isNearby ? NEARBY_REGION : state.region));
   const filters = useSearchStore((state) => state.filters);
-  const nameQuery = useDebouncedValue(useSearchSessionStore((state) => state.nameQuery.trim()));
-  return useMemo(() => ({ region, filters, nameQuery }), [region, filters, nameQuery]);
+  return useMemo(
+    () => ({ region, isNearby, filters, searchText }),
+    [region, isNearby, filters, searchText],
+  );
 }

@@ -18,17 +18,21 @@ import {
   createVerificationValues,
   type VerificationValues,
 } from "./verificationValues";
+import type { ScreenProps } from "../../types/navigation";
 import { BusinessFields } from "./components/BusinessFields";
 import { ListedAcademyField } from "./components/ListedAcademyField";
 import { StudyRoomFields } from "./components/StudyRoomFields";
 
-export function VerificationScreen() {
+export function VerificationScreen({ route }: ScreenProps<"Verification">) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const submitVerification = useSubmitVerification();
-  const form = useForm({
-    defaultValues: createVerificationValues(useMemberships().data?.verification),
+  const form = useForm<VerificationValues>({
+    defaultValues: {
+      ...createVerificationValues(useMemberships().data?.verification),
+      ...(route.params && { isUnlisted: false, academy: route.params.academy }),
+    },
   });
   const isUnlisted = useWatch({ control: form.control, name: "isUnlisted" });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);

@@ -43,10 +43,16 @@ export function formatExtraLabel(label: string): string {
   return translations.find(([officialLabel]) => officialLabel === label)?.[1] ?? label;
 }
 
+/** `differencePercent` is negative below the average. */
+export function classifyDifference(differencePercent: number) {
+  if (Math.abs(differencePercent) < SIMILAR_PRICE_PERCENT) return "similar";
+  return differencePercent < 0 ? "lower" : "higher";
+}
+
 export function compareWithAverage(amountKRW: number, averageKRW: number) {
   const percent = Math.round((Math.abs(amountKRW - averageKRW) / averageKRW) * 100);
-  if (percent < SIMILAR_PRICE_PERCENT) return { position: "similar", percent } as const;
-  return { position: amountKRW < averageKRW ? "lower" : "higher", percent } as const;
+  const position = classifyDifference(amountKRW < averageKRW ? -percent : percent);
+  return { position, percent } as const;
 }
 
 /** The courses whose name contains `nameQuery`: the selected one, the regular ones, then the rest. */

@@ -8,8 +8,8 @@ describe("formatRegion", () => {
   });
 
   it("skips the district that 세종특별자치시 lacks", () => {
-    expect(formatRegion({ sido: "세종특별자치시", sigungu: "", dong: "보람동" }, " · ")).toBe(
-      "Sejong · 보람동",
+    expect(formatRegion({ sido: "세종특별자치시", sigungu: "", dong: "보람동" })).toBe(
+      "Sejong 보람동",
     );
   });
 

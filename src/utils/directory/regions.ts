@@ -17,12 +17,18 @@ export function formatSido(sido: string): string {
 }
 
 /** Returns "서울 강남구 대치동", or "전국" for a region with no level. */
-export function formatRegion(
-  { sido, sigungu, dong }: { [Level in keyof Region]?: string | null },
-  separator = " ",
-): string {
+export function formatRegion({
+  sido,
+  sigungu,
+  dong,
+}: { [Level in keyof Region]?: string | null }): string {
   if (!sido) return t("regions.nationwide");
-  return [formatSido(sido), sigungu, dong].filter(Boolean).join(separator);
+  return [formatSido(sido), sigungu, dong].filter(Boolean).join(" ");
+}
+
+/** The name of the narrowest level, such as "대치동". */
+export function formatRegionName({ sido, sigungu, dong }: Region): string {
+  return [dong, sigungu].find(Boolean) ?? formatRegion({ sido });
 }
 
 export function getChildLevel({ sido, sigungu }: Region): keyof Region {

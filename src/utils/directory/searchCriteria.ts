@@ -16,9 +16,16 @@ export interface SearchFilters {
 
 export interface SearchCriteria {
   region: Region;
+  /** Limits the search to NEARBY_RADIUS_M around the phone. `region` is then NEARBY_REGION. */
+  isNearby: boolean;
   filters: SearchFilters;
-  nameQuery: string;
+  searchText: string;
 }
+
+export const NEARBY_RADIUS_M = 2000;
+
+/** Excludes no district. A constant, because the map compares regions by identity. */
+export const NEARBY_REGION: Region = {};
 
 export const EMPTY_FILTERS: SearchFilters = {
   subjects: [],
@@ -44,6 +51,10 @@ export function hasActiveFilters(filters: SearchFilters): boolean {
   return listOptionalFields(filters).length > 0;
 }
 
+export function hasAnyCriterion({ region, filters, searchText }: SearchCriteria): boolean {
+  return region.sido !== undefined || hasActiveFilters(filters) || searchText !== "";
+}
+
 /** The query parameters that choose an academy's representative course. */
 export function createPriceSelection(filters: SearchFilters) {
   // A fixed order gives the same selection the same cache key.
@@ -57,13 +68,13 @@ export function createPriceSelection(filters: SearchFilters) {
 }
 
 /** The query parameters that the list and the map share. */
-export function createFilterQuery({ region, filters, nameQuery }: SearchCriteria) {
+export function createFilterQuery({ region, filters, searchText }: SearchCriteria) {
   return {
     ...region,
     ...createPriceSelection(filters),
     cap: filters.minCapacity ?? undefined,
     includeUnknown: filters.includeUnknown || undefined,
-    searchText: nameQuery.trim() || undefined,
+    searchText: searchText || undefined,
   };
 }
 

@@ -64,6 +64,11 @@ export const accountErrors = {
     ko: "대표 보호자는 연결을 해제할 수 없어요.",
     en: "The primary guardian can't be removed.",
   },
+  tooManyNotes: {
+    status: 422,
+    ko: "학원 메모가 가득 찼어요. 몇 개를 지운 뒤 다시 저장해 주세요.",
+    en: "Your academy notes are full. Delete a few and try again.",
+  },
   tooManyFavorites: {
     status: 422,
     ko: "관심 학원이 가득 찼어요. 몇 곳을 정리한 뒤 다시 담아 주세요.",

@@ -24,6 +24,8 @@ export default {
   listFavorites: { allowed: USERS },
   addFavorite: { allowed: USERS },
   removeFavorite: { allowed: USERS },
+  listAcademyNotes: { allowed: USERS },
+  saveAcademyNote: { allowed: USERS, createRequest: () => ({ body: { text: "메모" } }) },
   getComparison: { allowed: USERS },
   saveComparison: { allowed: USERS, createRequest: () => ({ body: { entries: [] } }) },
 } satisfies AuthorizationCases;

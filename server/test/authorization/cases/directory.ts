@@ -7,6 +7,7 @@ export default {
     allowed: EVERYONE,
     createRequest: () => ({ query: { searchText: "수학" } }),
   },
+  listBuildingAcademies: { allowed: EVERYONE },
   getAcademy: { allowed: EVERYONE },
   listMarkers: {
     allowed: EVERYONE,

@@ -8,6 +8,7 @@ import { Footnote } from "../../../components/ui/Footnote";
 import { IconButton } from "../../../components/ui/IconButton";
 import { SPACE } from "../../../constants/theme";
 import { useCanActAsParent } from "../../../hooks/useCanActAsParent";
+import type { Action } from "../../../hooks/useAction";
 import { useDeviceServices } from "../../../services/DeviceServices";
 import { CompareButton } from "./CompareButton";
 
@@ -15,9 +16,10 @@ interface AcademyFooterProps {
   academy: Schemas["Academy"];
   /** The course on screen, which is the one that joins the comparison. */
   course: Schemas["Course"] | null;
+  onEditNote: Action;
 }
 
-export function AcademyFooter({ academy, course }: AcademyFooterProps) {
+export function AcademyFooter({ academy, course, onEditNote }: AcademyFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canInquire = useCanActAsParent(academy.id);
@@ -52,11 +54,17 @@ export function AcademyFooter({ academy, course }: AcademyFooterProps) {
           {t(phone === null ? "inquiries.unverified" : "inquiries.unverifiedWithPhone")}
         </Footnote>
       )}
-      <Row gap="sm" align="stretch">
-        <CompareButton fill academy={academy} course={course} />
+      <Row wrap gap="sm" align="stretch">
+        <IconButton
+          variant="dashed"
+          icon="create-outline"
+          label={t("academyDetail.note.open")}
+          onPress={onEditNote}
+        />
+        <CompareButton academy={academy} course={course} style={styles.narrowButton} />
         {phone !== null && (
           <Button
-            fill
+            style={styles.narrowButton}
             icon="call"
             label={t("academyDetail.call")}
             onPress={() => systemApps.openDialer(phone)}

@@ -6,13 +6,13 @@ import { Button, type ButtonProps } from "../../../components/ui/Button";
 import { useColors } from "../../../hooks/useColors";
 import { showSuccessToast } from "../../../state/toast";
 
-interface CompareButtonProps extends Pick<ButtonProps, "fill" | "style"> {
+interface CompareButtonProps extends Pick<ButtonProps, "style"> {
   academy: Schemas["Academy"];
   course: Schemas["Course"] | null;
 }
 
 /** This screen has no tray, so a toast leads to the comparison. */
-export function CompareButton({ academy, course, fill, style }: CompareButtonProps) {
+export function CompareButton({ academy, course, style }: CompareButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { primarySoft } = useColors();
@@ -27,7 +27,6 @@ export function CompareButton({ academy, course, fill, style }: CompareButtonPro
 
   return (
     <Button
-      fill={fill}
       variant="dashed"
       style={[style, isCompared && { backgroundColor: primarySoft }]}
       {...props}

@@ -6,14 +6,10 @@ import { Figure } from "../../../components/ui/Figure";
 import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
-import {
-  formatExtraLabel,
-  formatHours,
-  getListedHours,
-  roundHours,
-} from "../../../utils/directory/courses";
-import { formatMoney, formatNumber } from "../../../utils/money";
-import { AverageComparison } from "./AverageComparison";
+import { formatExtraLabel, formatHours, getListedHours } from "../../../utils/directory/courses";
+import { formatCourseRate } from "../../../utils/directory/priceText";
+import { formatNumber } from "../../../utils/money";
+import { PriceRange } from "./PriceRange";
 
 interface CourseCostProps {
   course: Schemas["Course"];
@@ -24,13 +20,12 @@ interface CourseCostProps {
 export function CourseCost({ course, price }: CourseCostProps) {
   const { t } = useTranslation();
   const hours = getListedHours(course);
-  // Rounded hours are marked approximate, because the product shown would not equal the fee.
   const feeLabel =
     hours === null
       ? t("academyDetail.feeWithoutHours")
       : t("academyDetail.feeWithRate", {
-          rate: formatMoney(course.monthlyFeeKRW / hours),
-          hours: formatHours(hours, course.areMinutesEstimated || roundHours(hours) !== hours),
+          rate: formatCourseRate(course),
+          hours: formatHours(hours, course.areMinutesEstimated),
         });
 
   return (
@@ -56,7 +51,7 @@ export function CourseCost({ course, price }: CourseCostProps) {
           />
         ))}
       </Column>
-      {price && <AverageComparison price={price} />}
+      {price && <PriceRange price={price} />}
     </Column>
   );
 }

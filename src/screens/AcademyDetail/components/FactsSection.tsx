@@ -2,12 +2,14 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { FactCard } from "../../../components/ui/FactCard";
 import { Section } from "../../../components/ui/Section";
+import { formatDate } from "../../../utils/dates";
 import { formatPhone } from "../../../utils/phone";
+import { DirectorLink } from "./DirectorLink";
 import { SourceNote } from "./SourceNote";
 
 export function FactsSection({ academy }: { academy: Schemas["Academy"] }) {
   const { t } = useTranslation();
-  const { subjects, grades, capacity, phone } = academy;
+  const { subjects, grades, capacity, phone, openedOn } = academy;
   const facts = [
     { label: t("academyDetail.type"), value: t(`domain.academyType.${academy.type}`) },
     {
@@ -22,6 +24,7 @@ export function FactsSection({ academy }: { academy: Schemas["Academy"] }) {
       label: t("academyDetail.capacity"),
       value: capacity ? t("academyDetail.capacityValue", { count: capacity }) : null,
     },
+    { label: t("academyDetail.openedOn"), value: openedOn && formatDate(openedOn, "fullDate") },
     { label: t("academyDetail.phone"), value: phone && formatPhone(phone) },
     { label: t("academyDetail.registrationNumber"), value: academy.registrationNumber },
   ];
@@ -30,6 +33,7 @@ export function FactsSection({ academy }: { academy: Schemas["Academy"] }) {
     <Section title={t("academyDetail.sections.facts")}>
       <FactCard facts={facts} />
       {academy.sourceId !== null && <SourceNote source="neis" date={academy.sourceDate} />}
+      <DirectorLink academy={academy} />
     </Section>
   );
 }

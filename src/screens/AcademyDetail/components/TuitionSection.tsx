@@ -1,22 +1,29 @@
 import { useTranslation } from "react-i18next";
+import type { PriceSelection } from "../../../api/academies";
 import type { Schemas } from "../../../api/types";
 import { CourseSheet } from "../../../components/academy/CourseSheet";
 import { Card } from "../../../components/ui/Card";
 import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { LinkRow } from "../../../components/ui/LinkRow";
-import { Text } from "../../../components/ui/Text";
 import { useSheet } from "../../../hooks/useSheet";
 import { CourseCost } from "./CourseCost";
 import { SourceNote } from "./SourceNote";
+import { UnknownPrice } from "./UnknownPrice";
 
 export interface TuitionSectionProps {
   academy: Schemas["Academy"];
   course: Schemas["Course"] | null;
+  priceSelection: PriceSelection | undefined;
   onSelectCourse: (courseId: string) => void;
 }
 
-export function TuitionSection({ academy, course, onSelectCourse }: TuitionSectionProps) {
+export function TuitionSection({
+  academy,
+  course,
+  priceSelection,
+  onSelectCourse,
+}: TuitionSectionProps) {
   const { t } = useTranslation();
   const courseSheet = useSheet();
   const { courses, price, courseSource } = academy;
@@ -29,16 +36,7 @@ export function TuitionSection({ academy, course, onSelectCourse }: TuitionSecti
           // The average describes the representative course only.
           <CourseCost course={course} price={price?.course.id === course.id ? price : null} />
         ) : (
-          <Column gap="xs">
-            <Text variant="title">{t("search.card.undisclosed")}</Text>
-            <Text variant="secondary" color="textMuted">
-              {t(
-                courses.length > 0
-                  ? "academyDetail.noRegularCourseMessage"
-                  : "academyDetail.undisclosedMessage",
-              )}
-            </Text>
-          </Column>
+          <UnknownPrice academy={academy} priceSelection={priceSelection} />
         )}
         {otherCourseCount > 0 && (
           <LinkRow

@@ -17,8 +17,13 @@ import { CoursePicker } from "./CoursePicker";
 const MAX_LABEL_LENGTH = fieldLimits.updateEnrollment.label;
 const USER_INPUT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
+interface AcademyFieldProps {
+  canPrefillFees: boolean;
+  initialCourseId: string | undefined;
+}
+
 /** The academy's name, as free text or from the directory, where a course also gives the fees. */
-export function AcademyField({ canPrefillFees }: { canPrefillFees: boolean }) {
+export function AcademyField({ canPrefillFees, initialCourseId }: AcademyFieldProps) {
   const { t } = useTranslation();
   const { control, getValues, setValue } = useFormContext<EnrollmentValues>();
   const academyId = useWatch({ control, name: "academyId" });
@@ -71,7 +76,12 @@ export function AcademyField({ canPrefillFees }: { canPrefillFees: boolean }) {
         )}
       </FormField>
       {canPrefillFees && academyId !== null && (
-        <CoursePicker academyId={academyId} sheet={courseSheet} onSelect={selectCourse} />
+        <CoursePicker
+          academyId={academyId}
+          initialCourseId={initialCourseId}
+          sheet={courseSheet}
+          onSelect={selectCourse}
+        />
       )}
       <AcademyPickerSheet onSelect={selectAcademy} {...academySheet.props} />
     </Column>

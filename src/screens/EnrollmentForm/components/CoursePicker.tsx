@@ -12,18 +12,20 @@ import type { useSheet } from "../../../hooks/useSheet";
 
 interface CoursePickerProps {
   academyId: string;
+  initialCourseId: string | undefined;
   sheet: ReturnType<typeof useSheet>;
   onSelect: (course: Schemas["Course"]) => void;
 }
 
-export function CoursePicker({ academyId, sheet, onSelect }: CoursePickerProps) {
+export function CoursePicker({ academyId, initialCourseId, sheet, onSelect }: CoursePickerProps) {
   const { t } = useTranslation();
   const { data: academy, error, refetch } = useAcademy(academyId);
-  const [selectedCourse, setSelectedCourse] = useState<Schemas["Course"]>();
+  const [selectedCourseId, setSelectedCourseId] = useState(initialCourseId);
+  const selectedCourse = academy?.courses.find(({ id }) => id === selectedCourseId);
   const title = t("family.enrollment.chooseCourse");
 
   function selectCourse(course: Schemas["Course"]) {
-    setSelectedCourse(course);
+    setSelectedCourseId(course.id);
     onSelect(course);
   }
 

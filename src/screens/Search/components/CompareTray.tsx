@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { FadeInDown, FadeOutDown } from "react-native-reanimated";
@@ -9,8 +9,13 @@ import { Touchable } from "../../../components/ui/Touchable";
 import { DURATION_MS, RADIUS, SPACE, TAB_BAR_HEIGHT } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
 import { MAX_COMPARED_ACADEMIES, useComparisonCount } from "../../../state/comparison";
+import { reserveFooterHeight } from "../../../state/toast";
 
 export const COMPARE_TRAY_HEIGHT = 48;
+
+function reserveTrayHeight() {
+  return reserveFooterHeight(TAB_BAR_HEIGHT + COMPARE_TRAY_HEIGHT);
+}
 
 export function CompareTray() {
   const { t } = useTranslation();
@@ -18,6 +23,7 @@ export function CompareTray() {
   const navigation = useNavigation();
   const count = useComparisonCount();
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+  useFocusEffect(reserveTrayHeight);
 
   return (
     <Animated.View

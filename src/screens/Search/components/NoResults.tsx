@@ -1,15 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../components/ui/EmptyState";
-import { setNameQuery, updateSearch } from "../../../state/search";
+import { selectSearchRegion, submitSearchText, updateSearch } from "../../../state/search";
 import {
   EMPTY_FILTERS,
   hasActiveFilters,
+  NEARBY_RADIUS_M,
   type SearchCriteria,
 } from "../../../utils/directory/searchCriteria";
+import { formatDistance } from "../../../utils/distance";
+
+function searchAtAnyDistance(): void {
+  selectSearchRegion({});
+  updateSearch({ sort: "distance" });
+}
 
 /** Offers to widen the search by one step: the filters first, then the region, then the name. */
 export function NoResults({
-  criteria: { filters, region, nameQuery },
+  criteria: { filters, region, isNearby, searchText },
 }: {
   criteria: SearchCriteria;
 }) {
@@ -26,8 +33,17 @@ export function NoResults({
       />
     );
   }
+  if (isNearby) {
+    return (
+      <EmptyState
+        title={title}
+        message={t("search.empty.nearbyMessage", { distance: formatDistance(NEARBY_RADIUS_M) })}
+        action={{ label: t("search.empty.searchFarther"), onPress: searchAtAnyDistance }}
+      />
+    );
+  }
   if (region.sido) {
-    const onPress = () => updateSearch({ region: {} });
+    const onPress = () => selectSearchRegion({});
     return (
       <EmptyState
         title={title}
@@ -36,8 +52,8 @@ export function NoResults({
       />
     );
   }
-  if (nameQuery !== "") {
-    const onPress = () => setNameQuery("");
+  if (searchText !== "") {
+    const onPress = () => submitSearchText("");
     return (
       <EmptyState
         title={title}

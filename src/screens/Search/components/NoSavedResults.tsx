@@ -3,30 +3,15 @@ import { Sheet } from "../../../components/overlays/Sheet";
 import { Banner } from "../../../components/ui/Banner";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Column } from "../../../components/ui/Flex";
-import { IconTile } from "../../../components/ui/IconTile";
-import { ListRow } from "../../../components/ui/ListRow";
 import { useSheet } from "../../../hooks/useSheet";
 import { useRecentSearchStore, type RecentSearch } from "../../../state/recentSearches";
-import { setNameQuery, updateSearch } from "../../../state/search";
-import { formatRegion } from "../../../utils/directory/regions";
-import { formatFilterValues } from "../../../utils/directory/searchCriteria";
-
-function restoreSearch({ nameQuery, ...search }: RecentSearch): void {
-  updateSearch(search);
-  setNameQuery(nameQuery);
-}
-
-function describeSearch({ nameQuery, filters }: RecentSearch): string | undefined {
-  const parts = [nameQuery && `“${nameQuery}”`, ...Object.values(formatFilterValues(filters))];
-  return parts.filter(Boolean).join(" · ") || undefined;
-}
+import { RecentSearchRows } from "./RecentSearchRows";
 
 /** Shown offline for a search that is not cached. It leads to the searches that are. */
-export function NoSavedResults() {
+export function NoSavedResults({ onRestore }: { onRestore: (search: RecentSearch) => unknown }) {
   const { t } = useTranslation();
-  const searches = useRecentSearchStore((state) => state.searches);
+  const hasRecentSearches = useRecentSearchStore((state) => state.searches.length > 0);
   const sheet = useSheet();
-  const hasRecentSearches = searches.length > 0;
 
   return (
     <Column>
@@ -43,20 +28,12 @@ export function NoSavedResults() {
         }
       />
       <Sheet {...sheet.props} title={t("search.offline.recentTitle")}>
-        <Column>
-          {searches.map((search) => (
-            <ListRow
-              key={JSON.stringify(search)}
-              leading={<IconTile icon="time-outline" tone="neutral" />}
-              title={formatRegion(search.region)}
-              caption={describeSearch(search)}
-              onPress={() => {
-                sheet.close();
-                restoreSearch(search);
-              }}
-            />
-          ))}
-        </Column>
+        <RecentSearchRows
+          onSelect={(search) => {
+            sheet.close();
+            return onRestore(search);
+          }}
+        />
       </Sheet>
     </Column>
   );

@@ -1,17 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { RegionSheet } from "../../../components/regions/RegionSheet";
 import { Button } from "../../../components/ui/Button";
+import type { Action } from "../../../hooks/useAction";
 import { useSheet } from "../../../hooks/useSheet";
-import { updateSearch, useSearchSessionStore, useSearchStore } from "../../../state/search";
+import { selectSearchRegion } from "../../../state/search";
 
-/** Invites the user to choose a region while the list covers the country with no name to match. */
-export function RegionPrompt() {
+/** Invites the user to choose a region while the list covers the country. */
+export function RegionPrompt({ onSelectNearby }: { onSelectNearby: Action }) {
   const { t } = useTranslation();
-  const region = useSearchStore((state) => state.region);
-  const hasNameQuery = useSearchSessionStore((state) => state.nameQuery !== "");
   const sheet = useSheet();
-  if (region.sido || hasNameQuery) return null;
-
   return (
     <>
       <Button
@@ -22,8 +19,9 @@ export function RegionPrompt() {
       />
       <RegionSheet
         {...sheet.props}
-        value={region}
-        onChange={(value) => updateSearch({ region: value })}
+        value={{}}
+        onChange={selectSearchRegion}
+        onSelectNearby={onSelectNearby}
       />
     </>
   );

@@ -1,29 +1,40 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Schemas } from "../../../api/types";
-import { LocationFaultBanner } from "../../../components/permissions/LocationFaultBanner";
 import { SkeletonBlock } from "../../../components/skeletons/Skeleton";
 import { Column, Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
 import { SPACE } from "../../../constants/theme";
-import { updateSearch, useSearchStore } from "../../../state/search";
+import { updateSearch } from "../../../state/search";
+import type { SearchCriteria } from "../../../utils/directory/searchCriteria";
 import { formatNumber } from "../../../utils/money";
-import { useSortSelection } from "../useSearchSort";
+import type { SearchActions } from "../useSearchActions";
 import { AccuracyNotice } from "./AccuracyNotice";
 import { RegionPrompt } from "./RegionPrompt";
 import { SortButton } from "./SortButton";
+import { SportsSchoolNotice } from "./SportsSchoolNotice";
 import { UnknownValuesOffer } from "./UnknownValuesOffer";
 
-/** `result` is undefined while the first page loads. */
-export function ResultHeader({ result }: { result: Schemas["AcademySearchResult"] | undefined }) {
+interface ResultHeaderProps {
+  /** Undefined while the first page loads. */
+  result: Schemas["AcademySearchResult"] | undefined;
+  criteria: SearchCriteria;
+  sort: Schemas["AcademySort"];
+  actions: SearchActions;
+}
+
+export function ResultHeader({ result, criteria, sort, actions }: ResultHeaderProps) {
   const { t } = useTranslation();
-  const filters = useSearchStore((state) => state.filters);
-  const { selectSort, isLocating, fault } = useSortSelection();
+  const { region, isNearby, filters, searchText } = criteria;
+  // With a position and no text to match, relevance is distance.
+  const isNearestFirst = sort === "relevance" && isNearby && searchText === "";
   return (
     <Column style={styles.header}>
       <Column gap="sm">
-        <AccuracyNotice />
-        <RegionPrompt />
+        {result?.isSportsSchoolSearch ? <SportsSchoolNotice /> : <AccuracyNotice />}
+        {!region.sido && !isNearby && searchText === "" && (
+          <RegionPrompt onSelectNearby={actions.searchNearby} />
+        )}
       </Column>
       <Row gap="sm" justify="space-between" style={styles.summary}>
         {result ? (
@@ -36,13 +47,12 @@ export function ResultHeader({ result }: { result: Schemas["AcademySearchResult"
         ) : (
           <SkeletonBlock width={88} height={18} />
         )}
-        <SortButton isLocating={isLocating} onSelect={selectSort} />
+        <SortButton
+          sort={isNearestFirst ? "distance" : sort}
+          isLocating={actions.isLocating}
+          onSelect={actions.selectSort}
+        />
       </Row>
-      {fault && (
-        <Column style={styles.fault}>
-          <LocationFaultBanner fault={fault} onRetry={() => selectSort("distance")} />
-        </Column>
-      )}
       {result && (
         <UnknownValuesOffer
           filters={filters}
@@ -57,6 +67,5 @@ export function ResultHeader({ result }: { result: Schemas["AcademySearchResult"
 const styles = StyleSheet.create({
   // The last row's touch target already leaves a gap above the first card.
   header: { marginBottom: -SPACE.md },
-  fault: { marginBottom: SPACE.md },
   summary: { paddingHorizontal: SPACE.xs },
 });

@@ -3,45 +3,65 @@ import { useEffect, useMemo } from "react";
 import { AcademyCard } from "../../../components/academy/AcademyCard";
 import { AcademyCardShapes } from "../../../components/academy/AcademyCardShapes";
 import { PagedList } from "../../../components/layout/PagedList";
+import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { useAcademySearch } from "../../../hooks/api/useAcademies";
-import { recordSearch } from "../../../state/recentSearches";
-import { useSearchStore } from "../../../state/search";
-import { createPriceSelection } from "../../../utils/directory/searchCriteria";
-import { useSearchCriteria } from "../useSearchCriteria";
+import { createSavedResult, recordSearch } from "../../../state/recentSearches";
+import { hasNamesake } from "../../../utils/directory/academyText";
+import { getChildLevel } from "../../../utils/directory/regions";
+import { createPriceSelection, type SearchCriteria } from "../../../utils/directory/searchCriteria";
+import type { SearchActions } from "../useSearchActions";
 import { useSearchQuery } from "../useSearchQuery";
 import { NoResults } from "./NoResults";
-import { NoSavedResults } from "./NoSavedResults";
 import { ResultHeader } from "./ResultHeader";
+import { SavedResults } from "./SavedResults";
 
-export function ResultList() {
-  const criteria = useSearchCriteria();
-  const sort = useSearchStore((state) => state.sort);
+interface ResultListProps {
+  criteria: SearchCriteria;
+  actions: SearchActions;
+}
+
+export function ResultList({ criteria, actions }: ResultListProps) {
   const searchQuery = useSearchQuery(criteria);
-  const query = useAcademySearch(searchQuery);
+  const { sort } = searchQuery;
+  const hasOrigin = searchQuery.lat !== undefined;
+  // A recent nearby search that was opened offline.
+  const isOriginMissing = criteria.isNearby && !hasOrigin;
+  const query = useAcademySearch(searchQuery, { isEnabled: !isOriginMissing });
+  const { dataUpdatedAt } = query;
   const firstPage = query.data?.pages[0];
-  const hasResults = Boolean(firstPage?.totalCount);
+  const academies = query.data?.pages.flatMap((page) => page.items) ?? [];
   const priceSelection = useMemo(() => createPriceSelection(criteria.filters), [criteria.filters]);
 
   useEffect(() => {
-    if (hasResults) recordSearch({ ...criteria, sort });
-  }, [hasResults, criteria, sort]);
+    if (isOriginMissing || !firstPage?.totalCount) return;
+    const savedResult = hasOrigin ? createSavedResult(firstPage.items, dataUpdatedAt) : undefined;
+    recordSearch({ ...criteria, sort, savedResult });
+  }, [criteria, sort, hasOrigin, isOriginMissing, firstPage, dataUpdatedAt]);
+
+  const savedResults = <SavedResults criteria={criteria} actions={actions} />;
+  if (isOriginMissing) return <ScrollContent>{savedResults}</ScrollContent>;
 
   return (
     <PagedList
       // A new search starts at the top of the list.
       key={hashKey([searchQuery])}
       query={query}
-      header={(firstPage !== undefined || !query.isError) && <ResultHeader result={firstPage} />}
+      header={
+        (firstPage !== undefined || !query.isError) && (
+          <ResultHeader result={firstPage} criteria={criteria} sort={sort} actions={actions} />
+        )
+      }
       renderItem={(academy) => (
         <AcademyCard
           academy={academy}
           priceSelection={priceSelection}
-          showsProvince={!criteria.region.sido}
+          firstAreaLevel={criteria.isNearby ? "dong" : getChildLevel(criteria.region)}
+          showsRoad={criteria.searchText !== "" || hasNamesake(academy, academies)}
         />
       )}
       skeleton={<AcademyCardShapes />}
       emptyState={<NoResults criteria={criteria} />}
-      offlineState={<NoSavedResults />}
+      offlineState={savedResults}
     />
   );
 }

@@ -3,7 +3,6 @@ import type { Schemas } from "../../../api/types";
 import { OptionSheet } from "../../../components/overlays/OptionSheet";
 import { TextButton } from "../../../components/ui/TextButton";
 import { useSheet } from "../../../hooks/useSheet";
-import { useSortQuery } from "../useSearchSort";
 
 const SORT_ORDERS: Schemas["AcademySort"][] = [
   "relevance",
@@ -14,13 +13,13 @@ const SORT_ORDERS: Schemas["AcademySort"][] = [
 ];
 
 interface SortButtonProps {
+  sort: Schemas["AcademySort"];
   isLocating: boolean;
   onSelect: (sort: Schemas["AcademySort"]) => Promise<void>;
 }
 
-export function SortButton({ isLocating, onSelect }: SortButtonProps) {
+export function SortButton({ sort, isLocating, onSelect }: SortButtonProps) {
   const { t } = useTranslation();
-  const { sort } = useSortQuery();
   const sheet = useSheet();
   const label = isLocating ? t("map.search.locating") : t(`search.sort.${sort}`);
   return (

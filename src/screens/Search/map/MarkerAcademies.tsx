@@ -38,7 +38,6 @@ export function MarkerAcademies({ marker, criteria }: MarkerAcademiesProps) {
   const query = useAcademySearch({
     ...createFilterQuery(criteria),
     ...createMarkerQuery(marker),
-    sort: "tuition",
   });
   if (!query.data) return <CardFallback query={query} />;
 

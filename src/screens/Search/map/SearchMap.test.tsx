@@ -51,6 +51,7 @@ async function searchThisArea() {
 }
 
 async function selectDistanceSort() {
+  updateSearch({ region: SONGPA });
   await renderScreen(SearchScreen);
   await pressButton(/^Sort by/);
   await fireEventAsync.press(await screen.findByRole("radio", { name: "Nearest" }));
@@ -119,7 +120,7 @@ describe("the search map", () => {
     });
     await renderMap();
     await pressButton(/잠실동/);
-    await screen.findByText("잠실동");
+    await screen.findByRole("button", { name: /^잠실동,/ });
     holdResponses();
 
     await pressButton(/^All of 송파구/);
@@ -229,6 +230,21 @@ describe("the search map", () => {
     expect(getLastQuery("searchAcademies").sido).toBeUndefined();
   });
 
+  it("moves to the position on My location without changing the stored region", async () => {
+    testEnvironment.services.location.getCurrentPosition.mockResolvedValue({
+      status: "located",
+      position: { ...POINT, accuracyM: 10 },
+    });
+    updateSearch({ region: BUSAN });
+    await renderMap();
+
+    await pressButton("My location");
+
+    await waitFor(() => expect(listCameraMoves().at(-1)?.camera.center).toEqual(POINT));
+    await screen.findByText(/in view$/);
+    expect(useSearchStore.getState().region).toEqual(BUSAN);
+  });
+
   it("says so when the position is outside the map", async () => {
     const position = { lat: 48.85, lng: 2.35, accuracyM: 10 };
     testEnvironment.services.location.getCurrentPosition.mockResolvedValue({
@@ -285,6 +301,6 @@ describe("sort by distance", () => {
     await selectDistanceSort();
 
     expect(await screen.findByRole("button", { name: /open settings/i })).toBeOnTheScreen();
-    expect(useSearchStore.getState().sort).toBe("tuition");
+    expect(useSearchStore.getState().sort).toBe("relevance");
   });
 });

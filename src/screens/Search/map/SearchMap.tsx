@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MAP_ZOOM } from "../../../utils/map/geography";
 import { MapButton } from "../../../components/map/MapButton";
 import { MapView } from "../../../components/map/MapView";
 import { LocationFaultBanner } from "../../../components/permissions/LocationFaultBanner";
@@ -31,15 +30,13 @@ export function SearchMap({ trayHeight, onShowList }: SearchMapProps) {
   const criteria = useSearchCriteria();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = trayHeight + footerHeight;
-  const { bounds, markerRegion, hasMovedSinceSearch, searchArea, moveAndSearch, mapProps } =
+  const { bounds, markerRegion, hasMovedSinceSearch, searchArea, searchNearby, mapProps } =
     useSearchArea(criteria.region, bottomInset);
   const markerCriteria = { ...criteria, region: markerRegion };
   const markerQuery = useMarkers(createFilterQuery(markerCriteria), bounds);
   const results = markerQuery.data?.items ?? [];
   const selection = useMarkerSelection(results, criteria);
-  const device = useDeviceMarker((center) =>
-    moveAndSearch({ center, zoom: MAP_ZOOM.neighborhood }),
-  );
+  const device = useDeviceMarker(searchNearby);
 
   function dismissOverlays() {
     Keyboard.dismiss();

@@ -1,11 +1,10 @@
 import { useEffect, useRef, useState } from "react";
 import { COUNTRY_CAMERA } from "../../../utils/map/geography";
 import type { MapViewHandle } from "../../../components/map/MapView";
-import type { MapBounds, MapCamera, MapViewport } from "../../../utils/map/messages";
+import type { MapBounds, MapCamera, MapPoint, MapViewport } from "../../../utils/map/messages";
 import { useFetchEnclosingRegion } from "../../../hooks/api/useMarkers";
-import { updateSearch } from "../../../state/search";
+import { selectNearbyScope, selectSearchRegion, setSearchOrigin } from "../../../state/search";
 import { findSearchMapView, setSearchMapView } from "../../../state/searchMapView";
-import { reportError } from "../../../state/toast";
 import type { Region } from "../../../utils/directory/regions";
 import { useRegionCamera } from "./useRegionCamera";
 
@@ -29,7 +28,6 @@ export function useSearchArea(region: Region, bottomInset: number) {
   const [areaSearch, setAreaSearch] = useState<AreaSearch | null>(null);
   // The camera does not move to this region: an area search set it, or its view was restored.
   const framedRegionRef = useRef(restoredView?.region);
-  const searchesNextViewportRef = useRef(false);
 
   useEffect(() => {
     if (regionCamera && region !== framedRegionRef.current)
@@ -48,23 +46,23 @@ export function useSearchArea(region: Region, bottomInset: number) {
       const enclosingRegion = await fetchEnclosingRegion(areaBounds);
       framedRegionRef.current = enclosingRegion;
       setAreaSearch({ bounds: areaBounds, region: enclosingRegion });
-      updateSearch({ region: enclosingRegion });
+      selectSearchRegion(enclosingRegion);
     } catch (error) {
       setAreaSearch(null);
       throw error;
     }
   }
 
-  function moveAndSearch(camera: MapCamera) {
-    searchesNextViewportRef.current = true;
-    mapRef.current?.moveCamera(camera);
+  function searchNearby(position: MapPoint) {
+    framedRegionRef.current = undefined;
+    setRegionAtLastDrag(null);
+    setSearchOrigin(position);
+    selectNearbyScope();
   }
 
   function handleViewportChange(viewport: MapViewport) {
     setBounds(viewport.bounds);
     setCamera({ center: viewport.center, zoom: viewport.zoom, bottomInset });
-    if (searchesNextViewportRef.current) searchArea(viewport.bounds).catch(reportError);
-    searchesNextViewportRef.current = false;
   }
 
   const isSearchedView = areaSearch?.bounds === bounds && areaSearch.region === region;
@@ -74,7 +72,7 @@ export function useSearchArea(region: Region, bottomInset: number) {
     markerRegion: isSearchedView ? {} : region,
     hasMovedSinceSearch,
     searchArea,
-    moveAndSearch,
+    searchNearby,
     mapProps: {
       ref: mapRef,
       initialCamera: restoredView?.camera ?? regionCamera ?? COUNTRY_CAMERA,

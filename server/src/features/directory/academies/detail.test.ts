@@ -108,3 +108,10 @@ it.each([
 
   expect(body.road).toBe(expectedRoad);
 });
+
+it("returns the registered opening date, instructor count and building", async () => {
+  const facts = { openedOn: "2018-03-02", instructorCount: 5, buildingName: "해오름타워" };
+  const academy = await createAcademy(api, facts);
+
+  expect(await getAcademy(api, academy)).toMatchObject(facts);
+});

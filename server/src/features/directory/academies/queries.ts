@@ -21,7 +21,7 @@ type SummaryRow<Fields> = Omit<Fields, "road" | "price"> & {
   address: string;
   price: PriceRow | null;
 };
-type AcademyRow = SummaryRow<Omit<Academy, "hourlyRateKRW" | "monthlyHours" | "extras">>;
+type AcademyRow = SummaryRow<Omit<Academy, "floor" | "hourlyRateKRW" | "monthlyHours" | "extras">>;
 
 /** The fields of a Course, from the courses row `course`. */
 export const COURSE_COLUMNS = sql`
@@ -120,7 +120,8 @@ export function findPublishedAcademy(
       SELECT ${listSummaryColumns(selection)},
         academy.source_id AS "sourceId", academy.source_date AS "sourceDate",
         academy.registration_number AS "registrationNumber", academy.phone,
-        academy.introduction,
+        academy.introduction, academy.building_name AS "buildingName",
+        academy.instructor_count AS "instructorCount",
         COALESCE(academy.lat, dong.lat) AS lat, COALESCE(academy.lng, dong.lng) AS lng,
         COALESCE(academy.position_precision, CASE WHEN dong.lat IS NOT NULL THEN 'dong' END)
           AS "positionPrecision",

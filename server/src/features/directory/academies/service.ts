@@ -6,6 +6,7 @@ import { ApiError } from "../../../errors/ApiError.ts";
 import { createPage, decodeCursor } from "../../../http/pagination.ts";
 import { formatSeoulDate, shiftDate } from "../../../time/seoulTime.ts";
 import { calculateHourlyRate } from "../searchIndex/representativePrices.ts";
+import { extractFloor, extractRoad } from "./address.ts";
 import type { Origin } from "./distance.ts";
 import { comparePrice } from "./priceComparison.ts";
 import { findPublishedAcademy, listCardRows, type PriceRow } from "./queries.ts";
@@ -15,11 +16,6 @@ import type { PriceSelection, SearchQuery, SearchResult } from "./searchSchemas.
 import { isSportsSchoolSearch } from "./searchText.ts";
 
 const sortKeySchema = z.tuple([z.int32(), z.number(), createTextSchema(500, 0), idSchema]);
-
-/** "서울특별시 서초구 방배로28길 53, 3층" gives "방배로28길 53". */
-function extractRoad(address: string): string | null {
-  return /(?<=^|\s)\S+[로길] (지하 ?)?\d+(-\d+)?/.exec(address)?.[0] ?? null;
-}
 
 function createPrice(row: PriceRow | null, { grade }: PriceSelection): Academy["price"] {
   if (!row) return null;
@@ -74,6 +70,7 @@ export async function getAcademy(
   return {
     ...academy,
     road: extractRoad(academy.address),
+    floor: extractFloor(academy.address),
     price: createPrice(academy.price, selection),
     hourlyRateKRW: course ? calculateHourlyRate(course) : null,
     monthlyHours: course?.monthlyMinutes ? course.monthlyMinutes / 60 : null,

@@ -1,26 +1,33 @@
 import sql from "sql-template-tag";
 import { type Database, executeStatement, queryCount, queryRows } from "../../../db/query.ts";
+import type { PriceSelection } from "../academies/searchSchemas.ts";
 
-export async function listFavoriteIds(db: Database, userId: string) {
-  const rows = await queryRows<{ id: string }>(
+export interface Favorite {
+  academyId: string;
+  priceSelection: PriceSelection;
+}
+
+export function listFavoriteRows(db: Database, userId: string) {
+  return queryRows<Favorite>(
     db,
     sql`
-      SELECT academy_id AS id FROM favorites WHERE user_id = ${userId}
+      SELECT academy_id AS "academyId", price_selection AS "priceSelection"
+      FROM favorites WHERE user_id = ${userId}
       ORDER BY created_at DESC, academy_id`,
   );
-  return rows.map((row) => row.id);
 }
 
 export function countFavorites(db: Database, userId: string) {
   return queryCount(db, sql`SELECT count(*) FROM favorites WHERE user_id = ${userId}`);
 }
 
-export async function insertFavorite(db: Database, userId: string, academyId: string, now: Date) {
+export async function upsertFavorite(db: Database, userId: string, favorite: Favorite, now: Date) {
   await executeStatement(
     db,
     sql`
-      INSERT INTO favorites (user_id, academy_id, created_at) VALUES (${userId}, ${academyId}, ${now})
-      ON CONFLICT DO NOTHING`,
+      INSERT INTO favorites (user_id, academy_id, price_selection, created_at)
+      VALUES (${userId}, ${favorite.academyId}, ${JSON.stringify(favorite.priceSelection)}, ${now})
+      ON CONFLICT (user_id, academy_id) DO UPDATE SET price_selection = excluded.price_selection`,
   );
 }
 

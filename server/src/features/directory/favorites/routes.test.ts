@@ -3,7 +3,7 @@ import { expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
-import { insertFavorite } from "./queries.ts";
+import { upsertFavorite } from "./queries.ts";
 import { MAX_FAVORITE_COUNT } from "./service.ts";
 
 const api = setUpTestApi();
@@ -22,7 +22,12 @@ async function createUserWithFavorites(favoriteCount) {
   const user = await createUser(api);
   for (let index = 0; index < favoriteCount; index += 1) {
     const academy = await createAcademy(api, { status: "closed" });
-    await insertFavorite(api.db, user.id, academy.id, api.clock.now());
+    await upsertFavorite(
+      api.db,
+      user.id,
+      { academyId: academy.id, priceSelection: {} },
+      api.clock.now(),
+    );
   }
   return user;
 }

@@ -2,8 +2,9 @@ import { z } from "zod";
 import { academyParamsSchema } from "../../../domain/fields.ts";
 import { allowUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
-import { academyCardSchema } from "../academies/schemas.ts";
+import { priceSelectionSchema } from "../academies/searchSchemas.ts";
 import { deleteFavorite } from "./queries.ts";
+import { favoriteCardSchema } from "./schemas.ts";
 import { addFavorite, listFavorites } from "./service.ts";
 
 export const favoriteRoutes: Route[] = [
@@ -13,17 +14,19 @@ export const favoriteRoutes: Route[] = [
     method: "get",
     path: "/me/favorites",
     access: allowUser,
-    response: z.object({ items: z.array(academyCardSchema) }),
+    response: z.object({ items: z.array(favoriteCardSchema) }),
     handle: async ({ actor }, { db }) => ({ items: await listFavorites(db, actor.userId) }),
   }),
   defineRoute({
     operationId: "addFavorite",
-    summary: "Add an academy to the user's favorites",
+    summary: "Add an academy to the user's favorites, priced for a subject and grade band",
     method: "put",
     path: "/me/favorites/{academyId}",
     access: allowUser,
     params: academyParamsSchema,
-    handle: ({ actor, params }, context) => addFavorite(context, actor.userId, params.academyId),
+    query: priceSelectionSchema,
+    handle: ({ actor, params, query }, context) =>
+      addFavorite(context, actor.userId, { academyId: params.academyId, priceSelection: query }),
   }),
   defineRoute({
     operationId: "removeFavorite",

@@ -1,0 +1,23 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { EMPTY_FILTERS } from "../utils/directory/searchCriteria";
+import { restorePersistedStores } from "./createPersistedStore";
+import { useSearchStore } from "./search";
+
+it.each([
+  { sort: "tuition", expectedSort: "relevance" },
+  { sort: "rating", expectedSort: "rating" },
+])(
+  "restores a version 1 search by $sort in $expectedSort order",
+  async ({ sort, expectedSort }) => {
+    const state = {
+      region: { sido: "서울특별시" },
+      filters: { ...EMPTY_FILTERS, grade: "high" },
+      sort,
+    };
+    await AsyncStorage.setItem("search", JSON.stringify({ version: 1, state }));
+
+    await restorePersistedStores();
+
+    expect(useSearchStore.getState()).toEqual({ ...state, sort: expectedSort });
+  },
+);
