@@ -3,14 +3,24 @@
  * after it, so there is no cycle. A feature that is not listed cannot be imported inside its domain.
  */
 const FEATURES_BY_DOMAIN = {
-  workflows: ["account", "childDeletion", "health", "retention", "revocation", "support"],
+  workflows: [
+    "academyTransfer",
+    "account",
+    "childDeletion",
+    "health",
+    "retention",
+    "revocation",
+    "support",
+  ],
   community: ["moderation", "questions", "reviews", "posts", "blocks"],
   academy: [
     "changeRecord",
     "verification",
+    "ownership",
     "closing",
     "pricePosition",
     "listing",
+    "listingChanges",
     "inquiries",
     "roster",
     "rosterLinks",

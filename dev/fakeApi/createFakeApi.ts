@@ -12,6 +12,7 @@ import { createMarkerRoutes } from "./routes/markers";
 import { createMemberRoutes } from "./routes/members";
 import { createInboxRoutes } from "./routes/inbox";
 import { createNotificationRoutes } from "./routes/notifications";
+import { createOwnershipRoutes } from "./routes/ownership";
 import { createRosterRoutes } from "./routes/roster";
 import { createSafetyRoutes } from "./routes/safety";
 import { createSessionRoutes } from "./routes/sessions";
@@ -36,6 +37,7 @@ export function createFakeApi() {
     members: createMemberRoutes(),
     messages: createInboxRoutes(),
     notifications: createNotificationRoutes(),
+    ownership: createOwnershipRoutes(),
     roster: createRosterRoutes(),
     safety: createSafetyRoutes(),
     sessions: createSessionRoutes(),

@@ -58,7 +58,7 @@ test("operator decisions", async ({ app, page, server, t, captureScreen }) => {
   await app.openTab("Home");
   const businessNo = registry.numbers.matching;
   await fillStudyRoomForm(app, t, { ...registry, academyName: "도담공부방", businessNo });
-  await page.getByText(t("verification.studyRoom.note")).scrollIntoViewIfNeeded();
+  await page.getByText(t("verification.newListing.note")).scrollIntoViewIfNeeded();
   await captureScreen("director-verification-study-room");
   await app.pressButton(t("verification.form.submit"));
   await page.getByText(t("notifications.prompt.title")).hover();

@@ -24,7 +24,7 @@ interface BusinessInput {
 
 type VerificationInput = BusinessInput & { academyName: string };
 
-async function fillBusinessFields({ page }: AppDriver, t: TFunction, input: BusinessInput) {
+export async function fillBusinessFields({ page }: AppDriver, t: TFunction, input: BusinessInput) {
   for (const field of ["businessNo", "representativeName", "openingDate"] as const) {
     await page.getByRole("textbox", { name: t(`verification.${field}`) }).fill(input[field]);
   }
@@ -48,7 +48,7 @@ export async function fillStudyRoomForm(app: AppDriver, t: TFunction, input: Ver
   const directory = new DirectoryDriver(page, t);
   await app.pressButton(t("verification.intro.start"));
   await page.getByRole("radio", { name: t("verification.form.unlisted") }).click();
-  await page.getByRole("button", { name: t("verification.studyRoom.neighborhood") }).click();
+  await page.getByRole("button", { name: t("verification.newListing.neighborhood") }).click();
   for (const name of [t("regions.sido.서울특별시"), "강남구", "대치동"]) {
     await directory.pressRegion(name);
   }
@@ -58,7 +58,7 @@ export async function fillStudyRoomForm(app: AppDriver, t: TFunction, input: Ver
     ["roadAddress", "삼성로 212 은마아파트 3동 501호"],
     ["registrationNumber", "제2024-17호"],
   ] as const) {
-    await page.getByRole("textbox", { name: t(`verification.studyRoom.${field}`) }).fill(text);
+    await page.getByRole("textbox", { name: t(`verification.newListing.${field}`) }).fill(text);
   }
   await fillBusinessFields(app, t, input);
 }

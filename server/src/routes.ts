@@ -7,6 +7,7 @@ import { signInRoutes } from "./features/workflows/account/signInRoutes.ts";
 import { changeRecordRoutes } from "./features/academy/changeRecord/routes.ts";
 import { childDeletionRoutes } from "./features/workflows/childDeletion/routes.ts";
 import { childRoutes } from "./features/family/children/routes.ts";
+import { closingRoutes } from "./features/academy/closing/routes.ts";
 import { comparisonRoutes } from "./features/directory/comparisons/routes.ts";
 import { emailChangeRoutes } from "./features/identity/emailChange/routes.ts";
 import { enrollmentRoutes } from "./features/family/enrollments/routes.ts";
@@ -20,6 +21,7 @@ import { inboxRoutes } from "./features/academy/inbox/routes.ts";
 import { inquiryRoutes } from "./features/academy/inquiries/routes.ts";
 import { linkingRoutes } from "./features/family/linking/routes.ts";
 import { listingRoutes } from "./features/academy/listing/routes.ts";
+import { listingChangeRoutes } from "./features/academy/listingChanges/routes.ts";
 import { markerRoutes } from "./features/directory/markers/routes.ts";
 import { memberInviteRoutes } from "./features/academy/memberInvites/routes.ts";
 import { memberRoutes } from "./features/academy/members/routes.ts";
@@ -27,6 +29,7 @@ import { suggestionRoutes } from "./features/directory/suggestions/routes.ts";
 import { moderationRoutes } from "./features/community/moderation/routes.ts";
 import { noticeRoutes } from "./features/academy/notices/routes.ts";
 import { notificationRoutes } from "./features/notifications/routes.ts";
+import { ownershipRoutes } from "./features/academy/ownership/routes.ts";
 import { paymentRoutes } from "./features/academy/payments/routes.ts";
 import { postRoutes } from "./features/community/posts/routes.ts";
 import { pricePositionRoutes } from "./features/academy/pricePosition/routes.ts";
@@ -50,6 +53,7 @@ export const routes: Route[] = [
   ...changeRecordRoutes,
   ...childRoutes,
   ...childDeletionRoutes,
+  ...closingRoutes,
   ...comparisonRoutes,
   ...emailChangeRoutes,
   ...enrollmentRoutes,
@@ -63,6 +67,7 @@ export const routes: Route[] = [
   ...inboxRoutes,
   ...inquiryRoutes,
   ...linkingRoutes,
+  ...listingChangeRoutes,
   ...listingRoutes,
   ...markerRoutes,
   ...memberInviteRoutes,
@@ -70,6 +75,7 @@ export const routes: Route[] = [
   ...moderationRoutes,
   ...noticeRoutes,
   ...notificationRoutes,
+  ...ownershipRoutes,
   ...paymentRoutes,
   ...postRoutes,
   ...pricePositionRoutes,

@@ -5,11 +5,12 @@ import {
 } from "../dev/standIns/FixedBusinessRegistry.ts";
 import type {
   VerificationRequest,
-  StudyRoom,
+  NewListing,
 } from "../src/features/academy/verification/schemas.ts";
 import type { TestApi } from "./testApi.ts";
 
-export const STUDY_ROOM: StudyRoom = {
+export const STUDY_ROOM: NewListing = {
+  type: "studyRoom",
   name: "햇살공부방",
   sido: "서울특별시",
   sigungu: "강남구",

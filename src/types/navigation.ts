@@ -52,6 +52,8 @@ type DirectorParamList = {
   Verification: { academy: AcademyIdentity } | undefined;
   Listing: undefined;
   AcademyProfile: { changes: RequestBody<"updateAcademy">; refusedEditId: string } | undefined;
+  OwnershipTransfer: undefined;
+  CloseAcademy: undefined;
   CourseList: undefined;
   InstructorList: undefined;
   TimetableEditor: undefined;

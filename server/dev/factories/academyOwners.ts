@@ -3,7 +3,7 @@ import { queryRow } from "../../src/db/query.ts";
 import { runInTransaction } from "../../src/db/transaction.ts";
 import type { OperatorContext } from "../../src/dependencies.ts";
 import type { AcademyMember } from "../../src/domain/academyRoles.ts";
-import { closeAcademyAccount } from "../../src/features/academy/closing/service.ts";
+import { closeOwnAccount } from "../../src/features/academy/closing/service.ts";
 import { openAcademyAccount } from "../../src/features/academy/members/service.ts";
 import { createAcademy, type AcademyFields } from "./academies.ts";
 import type { FactoryContext } from "./insertRow.ts";
@@ -43,5 +43,5 @@ export async function createAcademyOwner(
 }
 
 export function closeAccount({ pool, clock }: OperatorContext, owner: AcademyMember) {
-  return runInTransaction(pool, (db) => closeAcademyAccount({ db, clock }, owner, owner.accountId));
+  return runInTransaction(pool, (db) => closeOwnAccount({ db, clock }, owner));
 }

@@ -1,5 +1,6 @@
 import type { Router } from "express";
 import { z } from "zod";
+import { declineListingChange } from "../../src/features/academy/listingChanges/operatorService.ts";
 import {
   approveVerification,
   declineVerification,
@@ -21,6 +22,8 @@ const decisionBodySchema = z.object({
   reason: z.string().default(""),
 });
 
+const rejectionBodySchema = z.object({ requestId: z.uuid(), reason: z.string() });
+
 /** Runs the operator's command on the verification of `userId`. */
 async function decideVerification(
   context: DevContext,
@@ -32,7 +35,8 @@ async function decideVerification(
   );
   if (!verification) throw new Error(`userId ${userId} has no ${status} verification`);
 
-  if (decision === "approve") return approveVerification(context, verification.id);
+  if (decision === "approve")
+    return approveVerification(context, verification.id, { isConfirmed: true });
   if (decision === "reject") return declineVerification(context, verification.id, reason);
   return revokeOwnership(context, z.uuid().parse(verification.academyId), reason);
 }
@@ -51,6 +55,12 @@ export function addBusinessRegistryRoutes(router: Router, context: DevContext): 
     const academy = await createAcademy(context, academyBodySchema.parse(request.body));
     context.businessRegistry.tradeNames.add(academy.name);
     response.json(academy);
+  });
+
+  router.post("/listing-change-rejections", async (request, response) => {
+    const { requestId, reason } = rejectionBodySchema.parse(request.body);
+    await declineListingChange(context, requestId, reason);
+    response.sendStatus(204);
   });
 
   router.post("/verification-decisions", async (request, response) => {

@@ -4,8 +4,14 @@ import { addImportCommands } from "./importCommands.ts";
 import { addMigrateCommand } from "./migrateCommand.ts";
 import { addModerationCommands } from "./moderationCommands.ts";
 import { addNotificationCommands } from "./notificationCommands.ts";
+import { addOwnershipCommands } from "./ownershipCommands.ts";
 import { addSearchIndexCommand } from "./searchIndexCommand.ts";
 import { addVerificationCommands } from "./verificationCommands.ts";
+
+// A reader such as `head` closes the pipe early. The command still completes its work.
+process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+  if (error.code !== "EPIPE") exitWithError(error);
+});
 
 const program = new Command("cli").description("Hakwongil operator commands");
 
@@ -13,6 +19,7 @@ addMigrateCommand(program);
 addImportCommands(program);
 addSearchIndexCommand(program);
 addVerificationCommands(program);
+addOwnershipCommands(program);
 addModerationCommands(program);
 addNotificationCommands(program);
 

@@ -1,5 +1,13 @@
 import { Option, type Command } from "commander";
-import { OperatorError } from "../errors/OperatorError.ts";
+import {
+  approveListingChange,
+  declineListingChange,
+} from "../features/academy/listingChanges/operatorService.ts";
+import {
+  findPendingChangeRequest,
+  listChangeRequestSummaries,
+  type ChangeRequestSummary,
+} from "../features/academy/listingChanges/queries.ts";
 import {
   approveVerification,
   declineVerification,
@@ -12,9 +20,9 @@ import {
   verificationStatusSchema,
   type VerificationStatus,
 } from "../features/academy/verification/schemas.ts";
-import { describeRevocation, revokeOwnership } from "../features/workflows/revocation/service.ts";
 import { runCommand } from "./commandContext.ts";
 import { parseId } from "./parseId.ts";
+import { parseReason } from "./parseReason.ts";
 
 /** Prints an object, because console.log then escapes control characters in the applicant's text. */
 function printVerification(verification: VerificationSummary): void {
@@ -30,16 +38,37 @@ function printVerification(verification: VerificationSummary): void {
       verification.openingDate,
     ].join(", "),
     academy: `${verification.academyName}, ${verification.address}`,
-    ...(verification.studyRoom
-      ? { newStudyRoomRegistration: verification.studyRoom.registrationNumber }
-      : { academyId: verification.academyId, currentOwner: verification.ownerEmail }),
+    ...(verification.newListing
+      ? {
+          newListingType: verification.newListing.type,
+          registrationNumber: verification.newListing.registrationNumber,
+        }
+      : {
+          academyId: verification.academyId,
+          currentOwner: verification.ownerEmail,
+          isNamedByOwner: verification.isNamedByOwner,
+        }),
+  });
+}
+
+function printChangeRequest(request: ChangeRequestSummary): void {
+  console.log({
+    claimId: request.id,
+    state: request.status,
+    submittedAt: request.createdAt,
+    director: request.ownerEmail,
+    academy: `${request.academyName}, ${request.address}`,
+    academyId: request.academyId,
+    ...(request.neighborhood
+      ? { newAddress: request.value, newDong: request.neighborhood.dong }
+      : { newName: request.value }),
   });
 }
 
 export function addVerificationCommands(program: Command): void {
   program
     .command("list-claims")
-    .description("list directors' claims, oldest first")
+    .description("list directors' claims, then their requests for a new name or address")
     .addOption(
       new Option("--status <status>").choices(verificationStatusSchema.options).default("pending"),
     )
@@ -47,17 +76,25 @@ export function addVerificationCommands(program: Command): void {
       runCommand(async ({ pool }) => {
         const verifications = await listVerifications(pool, status);
         verifications.forEach(printVerification);
-        console.log(`Claims with the status ${status}: ${verifications.length}`);
+        const requests = await listChangeRequestSummaries(
+          pool,
+          status === "verified" ? "approved" : status,
+        );
+        requests.forEach(printChangeRequest);
+        console.log(`Claims with the status ${status}: ${verifications.length + requests.length}`);
       }),
     );
 
   program
     .command("approve-claim")
-    .description("make the director of a pending claim the verified owner")
+    .description("make the director the verified owner, or publish their new name or address")
     .argument("<claimId>", "from list-claims", parseId)
-    .action((claimId: string) =>
+    .option("--confirm", "approve in spite of the doubts that the command named")
+    .action((claimId: string, { confirm }: { confirm?: boolean }) =>
       runCommand(async (context) => {
-        await approveVerification(context, claimId);
+        const changeRequest = await findPendingChangeRequest(context.pool, claimId);
+        if (changeRequest) await approveListingChange(context, claimId);
+        else await approveVerification(context, claimId, { isConfirmed: confirm });
         console.log("The claim is approved.");
       }),
     );
@@ -66,27 +103,13 @@ export function addVerificationCommands(program: Command): void {
     .command("reject-claim")
     .description("reject a pending claim")
     .argument("<claimId>", "from list-claims", parseId)
-    .requiredOption("--reason <text>", "shown to the director")
+    .requiredOption("--reason <text>", "shown to the director", parseReason)
     .action((claimId: string, { reason }: { reason: string }) =>
       runCommand(async (context) => {
-        await declineVerification(context, claimId, reason);
+        const changeRequest = await findPendingChangeRequest(context.pool, claimId);
+        if (changeRequest) await declineListingChange(context, claimId, reason);
+        else await declineVerification(context, claimId, reason);
         console.log("The claim is rejected.");
-      }),
-    );
-
-  program
-    .command("revoke-owner")
-    .description("close an academy's account and remove its listing edits")
-    .argument("<academyId>", "from list-claims --status verified", parseId)
-    .requiredOption("--reason <text>", "shown to the director")
-    .option("--confirm", "revoke; without it, only print what would change")
-    .action((academyId: string, options: { reason: string; confirm?: boolean }) =>
-      runCommand(async (context) => {
-        console.log(await describeRevocation(context.pool, academyId));
-        if (!options.confirm) throw new OperatorError("Nothing changed. Add --confirm to revoke.");
-
-        await revokeOwnership(context, academyId, options.reason);
-        console.log("The ownership is revoked.");
       }),
     );
 }

@@ -3,6 +3,7 @@ import {
   purgeAttendanceDataJob,
   recordWeeklySchedulesJob,
 } from "../features/academy/attendance/jobs.ts";
+import { eraseClosedAccountsJob } from "../features/academy/closing/eraseClosedAccountsJob.ts";
 import { purgeExpiredCodesJob } from "../features/workflows/retention/purgeExpiredCodesJob.ts";
 import { notifyTuitionChangeJob } from "../features/academy/listing/notifyTuitionChangeJob.ts";
 import { restorePublicDataJob } from "../features/academy/listing/restorePublicDataJob.ts";
@@ -31,6 +32,7 @@ export const jobs: Job[] = [
   deliverPushesJob,
   deliverUrgentPushesJob,
   endLocationSharesJob,
+  eraseClosedAccountsJob,
   mailAlarmJob,
   notifyStatusChangesJob,
   notifyTuitionChangeJob,

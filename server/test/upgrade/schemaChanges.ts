@@ -28,6 +28,7 @@ const CHANGED_COLUMNS: Record<string, Record<string, string | null>> = {
     status: null,
   },
   sign_in_codes: { email_hash: "scope_hash" },
+  verifications: { study_room: null },
 };
 
 export function getUpgradedTableName(tableName: string): string {

@@ -25,7 +25,7 @@ export function useListing() {
   });
 }
 
-/** `useListing` with the queued profile edits applied. */
+/** `useListing` with the queued profile edits applied. A queued name is only a request. */
 export function useEditedListing() {
   const query = useListing();
   const edits = useQueuedEdits(["updateAcademy"], query.dataUpdatedAt);
@@ -33,7 +33,7 @@ export function useEditedListing() {
   const listing =
     storedListing &&
     edits.reduce<Schemas["Listing"]>(
-      (result, edit) => ({ ...result, ...edit.input.body }),
+      (result, edit) => ({ ...result, ...edit.input.body, name: result.name }),
       storedListing,
     );
   return { query, listing, isProfilePending: edits.some((edit) => edit.status === "pending") };

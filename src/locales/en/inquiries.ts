@@ -30,6 +30,9 @@ export const inquiries: Translation<typeof ko.inquiries> = {
   sent: {
     title: "Sent inquiries",
     stage: { new: "Delivered", contacted: "Contacted", enrolled: "Enrolled" },
+    undelivered: "No longer delivered",
+    undeliveredNote:
+      "The academy's account closed, so nobody there can read this. Try calling them.",
     phone: "My number {{phone}}",
     emptyTitle: "No inquiries yet",
     emptyMessage: "You can ask any verified academy for a consultation from its page.",

@@ -13,7 +13,6 @@ export const listing: Translation<typeof ko.listing> = {
     title: "Profile",
     prompt: "Tell parents about your academy",
     summary: "Introduction, phone, subjects, capacity",
-    name: "Academy name",
     introduction: "Introduction",
     introductionPlaceholder: "How you teach, class sizes, homework: whatever parents ask about.",
     phone: "Phone",

@@ -84,17 +84,17 @@ export const verification: Translation<typeof ko.verification> = {
     revoked: {
       title: "Your verification was revoked",
       message:
-        "Your student records and listing edits were deleted too. Our team gave this reason.",
+        "The academy account is closed for this reason. If that's a mistake, tell our team within 30 days.",
     },
   },
   form: {
     title: "Verification",
     academySection: "Which academy do you run?",
     listed: "Listed",
-    unlisted: "New study room",
+    unlisted: "Not listed",
     academy: "Academy",
     academyPlaceholder: "Find by name",
-    addUnlisted: "Add an unlisted study room",
+    addUnlisted: "Not listed? Add it",
     alreadyOwned: "Another account has verified this academy.",
     alreadyOwnedCaption: "If you apply, our team will check who runs it.",
     businessSection: "Business registration",
@@ -112,14 +112,15 @@ export const verification: Translation<typeof ko.verification> = {
     throttled: "You've reached the request limit. Try again in 24 hours.",
     submit: "Submit",
   },
-  studyRoom: {
-    note: "Public data has no study rooms. Yours appears in search once our team approves it.",
-    name: "Study room name",
+  newListing: {
+    type: "Type",
+    note: "Public data lacks study rooms and new academies. Yours appears in search once our team approves it.",
+    name: "Listing name",
     neighborhood: "Neighborhood",
     roadAddress: "Road and building number",
     roadAddressPlaceholder: "e.g. 삼성로 212",
-    roadAddressHint: "Your unit number is never stored or shown.",
+    roadAddressHint: "A study room's unit number is never stored or shown.",
     registrationNumber: "Education office number",
-    registrationNumberHint: "From your private tutor certificate. It's shown on your listing.",
+    registrationNumberHint: "From your registration certificate. It's shown on your listing.",
   },
 };

@@ -27,6 +27,8 @@ export const inquiries = {
   sent: {
     title: "보낸 문의",
     stage: { new: "전달 완료", contacted: "연락받음", enrolled: "등록 완료" },
+    undelivered: "전달되지 않음",
+    undeliveredNote: "학원 계정이 닫혀서 학원에서 이 문의를 볼 수 없어요. 전화로 문의해 주세요.",
     phone: "내 번호 {{phone}}",
     emptyTitle: "아직 보낸 문의가 없어요",
     emptyMessage: "원장님이 인증한 학원에는 앱에서 바로 상담을 문의할 수 있어요.",

@@ -9,7 +9,6 @@ export const listing = {
     title: "학원 소개",
     prompt: "어떤 학원인지 알려 주세요",
     summary: "소개글, 전화번호, 과목, 정원",
-    name: "학원 이름",
     introduction: "소개글",
     introductionPlaceholder:
       "수업 방식, 한 반 인원, 숙제 관리처럼 학부모가 궁금해할 내용을 적어 주세요.",

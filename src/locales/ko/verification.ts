@@ -78,17 +78,17 @@ export const verification = {
     revoked: {
       title: "학원 인증이 취소되었어요",
       message:
-        "학생 기록과 직접 고친 학원 정보도 삭제되었어요. 운영팀이 남긴 사유를 확인해 주세요.",
+        "학원 계정이 닫혔어요. 운영팀이 남긴 사유를 확인하고, 잘못되었다면 30일 안에 알려 주세요.",
     },
   },
   form: {
     title: "학원 인증",
     academySection: "어느 학원을 운영하세요?",
     listed: "목록에서 찾기",
-    unlisted: "공부방 등록",
+    unlisted: "직접 등록",
     academy: "학원",
     academyPlaceholder: "학원 이름으로 찾기",
-    addUnlisted: "목록에 없는 공부방 등록",
+    addUnlisted: "목록에 없으면 직접 등록",
     alreadyOwned: "이미 다른 계정이 인증한 학원이에요.",
     alreadyOwnedCaption: "신청하면 운영팀이 실제 운영자를 확인해요.",
     businessSection: "사업자등록증 정보",
@@ -105,14 +105,15 @@ export const verification = {
     throttled: "신청 횟수를 넘었어요. 24시간 뒤에 다시 시도해 주세요.",
     submit: "인증 신청",
   },
-  studyRoom: {
-    note: "공부방은 공공 데이터에 없어요. 운영팀이 승인하면 검색에 공개돼요.",
-    name: "공부방 이름",
+  newListing: {
+    type: "종류",
+    note: "공부방과 새로 연 학원은 목록에 없을 수 있어요. 운영팀이 승인하면 검색에 공개돼요.",
+    name: "학원·공부방 이름",
     neighborhood: "동네",
     roadAddress: "도로명과 건물 번호",
     roadAddressPlaceholder: "예: 삼성로 212",
-    roadAddressHint: "동·호수는 저장하지도, 공개하지도 않아요.",
-    registrationNumber: "교육청 신고번호",
-    registrationNumberHint: "개인과외교습자 신고증명서의 번호예요. 학원 정보에 표시돼요.",
+    roadAddressHint: "공부방의 동·호수는 저장하지도, 공개하지도 않아요.",
+    registrationNumber: "교육청 등록·신고번호",
+    registrationNumberHint: "등록증명서나 신고증명서의 번호예요. 학원 정보에 표시돼요.",
   },
 };

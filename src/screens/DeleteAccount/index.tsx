@@ -11,6 +11,7 @@ import { Section } from "../../components/ui/Section";
 import { SwitchRow } from "../../components/ui/SwitchRow";
 import { useDeleteAccount } from "../../hooks/api/useAccount";
 import { useSession } from "../../state/session";
+import { OwnedAcademies } from "./components/OwnedAcademies";
 import { CONSEQUENCE_ICONS, listConsequences } from "./consequences";
 import { useHeldRoles } from "./useHeldRoles";
 
@@ -46,6 +47,7 @@ export function DeleteAccountScreen() {
     >
       <ScrollContent>
         <Banner icon="warning" tone="danger" message={t("account.deletion.warning")} />
+        <OwnedAcademies />
         {session?.role !== "student" && (
           <Card variant="list">
             <SwitchRow

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { getErrorMessage, hasErrorCode } from "../../api/errors";
 import type { Schemas } from "../../api/types";
 import { getUsableData } from "../../cache/getUsableData";
 import { ScreenFallback } from "../../components/layout/ScreenFallback";
@@ -10,6 +11,7 @@ import { MapView } from "../../components/map/MapView";
 import type { MapCamera } from "../../utils/map/messages";
 import { LocationFaultBanner } from "../../components/permissions/LocationFaultBanner";
 import { HeroCardShape } from "../../components/skeletons/SkeletonShapes";
+import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { Row } from "../../components/ui/Flex";
 import { Footnote } from "../../components/ui/Footnote";
@@ -24,6 +26,12 @@ function getInitialCamera({ position, dongPosition }: Schemas["Entrance"]): MapC
   return dongPosition ? { center: dongPosition, zoom: MAP_ZOOM.dong } : COUNTRY_CAMERA;
 }
 
+function isDistanceError(error: unknown): boolean {
+  return (
+    hasErrorCode(error, "entranceFarFromBuilding") || hasErrorCode(error, "entranceFarFromDong")
+  );
+}
+
 export function EntrancePositionScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,11 +41,17 @@ export function EntrancePositionScreen() {
   const allowLeaving = useDiscardGuard(chosenPoint !== null);
   const entrance = getUsableData(query);
   const point = chosenPoint ?? entrance?.position;
+  const isPointRefused = point === setEntrance.variables && isDistanceError(setEntrance.error);
   const title = t("entrance.position.title");
 
   async function savePosition() {
     if (!point) return;
-    await setEntrance.mutateAsync(point);
+    try {
+      await setEntrance.mutateAsync(point);
+    } catch (error) {
+      if (isDistanceError(error)) return;
+      throw error;
+    }
     showSuccessToast(t("entrance.position.saved"));
     allowLeaving();
     navigation.goBack();
@@ -54,6 +68,13 @@ export function EntrancePositionScreen() {
       footer={
         <>
           {fault && <LocationFaultBanner fault={fault} onRetry={chooseDevicePosition} />}
+          {isPointRefused && (
+            <Banner
+              icon="alert-circle"
+              tone="danger"
+              message={getErrorMessage(setEntrance.error)}
+            />
+          )}
           <Footnote>{t("entrance.position.hint", { distanceM: MAX_SCAN_DISTANCE_M })}</Footnote>
           <Row gap="sm" align="stretch">
             <Button

@@ -21,7 +21,7 @@ import {
 import type { ScreenProps } from "../../types/navigation";
 import { BusinessFields } from "./components/BusinessFields";
 import { ListedAcademyField } from "./components/ListedAcademyField";
-import { StudyRoomFields } from "./components/StudyRoomFields";
+import { NewListingFields } from "./components/NewListingFields";
 
 export function VerificationScreen({ route }: ScreenProps<"Verification">) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function VerificationScreen({ route }: ScreenProps<"Verification">) {
     } catch (error) {
       if (hasErrorCode(error, "invalidRoadAddress")) {
         const message = getErrorMessage(error);
-        form.setError("studyRoom.roadAddress", { message }, { shouldFocus: true });
+        form.setError("roadAddress", { message }, { shouldFocus: true });
       } else if (!hasErrorCode(error, "rateLimited")) {
         throw error;
       }
@@ -84,7 +84,7 @@ export function VerificationScreen({ route }: ScreenProps<"Verification">) {
                 value={isUnlisted}
                 onChange={(value) => form.setValue("isUnlisted", value)}
               />
-              {isUnlisted ? <StudyRoomFields /> : <ListedAcademyField />}
+              {isUnlisted ? <NewListingFields /> : <ListedAcademyField />}
             </Card>
           </Section>
           <Section title={t("verification.form.businessSection")}>

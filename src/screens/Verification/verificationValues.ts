@@ -1,19 +1,14 @@
 import { t } from "i18next";
 import type { RequestBody, Schemas } from "../../api/types";
 import { getSeoulDate } from "../../utils/dates";
-import type { Region } from "../../utils/directory/regions";
+import { createListingAddress, type AddressValues } from "../../utils/listing/addressValues";
 import { findBusinessNumberError } from "../../utils/verification/businessNumber";
 import { parseTypedDate } from "../../utils/verification/parseTypedDate";
 
-export interface VerificationValues {
+export interface VerificationValues extends AddressValues {
   isUnlisted: boolean;
   academy: { id: string; name: string; isVerified?: boolean } | null;
-  studyRoom: {
-    name: string;
-    region: Region | null;
-    roadAddress: string;
-    registrationNumber: string;
-  };
+  newListing: { type: Schemas["AcademyType"]; name: string; registrationNumber: string };
   businessNo: string;
   representativeName: string;
   openingDateText: string;
@@ -23,12 +18,20 @@ export interface VerificationValues {
 export function createVerificationValues(
   earlierVerification?: Schemas["Verification"] | null,
 ): VerificationValues {
-  const { academyId, academyName = "", studyRoom } = earlierVerification ?? {};
-  const { name = "", roadAddress = "", registrationNumber = "", ...region } = studyRoom ?? {};
+  const { academyId, academyName = "", newListing } = earlierVerification ?? {};
+  const {
+    type = "studyRoom",
+    name = "",
+    roadAddress = "",
+    registrationNumber = "",
+    ...region
+  } = newListing ?? {};
   return {
-    isUnlisted: Boolean(studyRoom),
+    isUnlisted: Boolean(newListing),
     academy: academyId ? { id: academyId, name: academyName } : null,
-    studyRoom: { name, roadAddress, registrationNumber, region: studyRoom ? region : null },
+    newListing: { type, name, registrationNumber },
+    region: newListing ? region : null,
+    roadAddress,
     businessNo: earlierVerification?.businessNo ?? "",
     representativeName: earlierVerification?.representativeName ?? "",
     openingDateText: earlierVerification?.openingDate ?? "",
@@ -44,9 +47,7 @@ export function createVerificationRequest(
   const business = { businessNo, representativeName, openingDate };
   if (!values.isUnlisted) return { ...business, academyId: values.academy?.id };
 
-  const { region, ...studyRoom } = values.studyRoom;
-  const { sido = "", sigungu = "", dong = "" } = region ?? {};
-  return { ...business, studyRoom: { ...studyRoom, sido, sigungu, dong } };
+  return { ...business, newListing: { ...values.newListing, ...createListingAddress(values) } };
 }
 
 export function validateBusinessNumber(digits: string): string | undefined {

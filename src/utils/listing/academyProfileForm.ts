@@ -1,10 +1,10 @@
 import type { RequestBody } from "../../api/types";
 import { pickChangedFields } from "../pickChangedFields";
 
-type ProfileChanges = RequestBody<"updateAcademy">;
+type ProfileChanges = Omit<RequestBody<"updateAcademy">, "name">;
 type Profile = Required<ProfileChanges>;
 
-export interface ProfileValues extends Pick<Profile, "name" | "subjects" | "grades"> {
+export interface ProfileValues extends Pick<Profile, "subjects" | "grades"> {
   introduction: string;
   phone: string;
   capacityText: string;
@@ -17,9 +17,8 @@ export function parseCapacity(text: string): number | null {
 }
 
 export function createProfileValues(profile: Profile): ProfileValues {
-  const { name, subjects, grades } = profile;
+  const { subjects, grades } = profile;
   return {
-    name,
     subjects,
     grades,
     introduction: profile.introduction ?? "",
@@ -30,7 +29,6 @@ export function createProfileValues(profile: Profile): ProfileValues {
 
 export function findProfileChanges(profile: Profile, values: ProfileValues): ProfileChanges {
   return pickChangedFields(profile, {
-    name: values.name.trim(),
     introduction: values.introduction.trim() || null,
     phone: values.phone || null,
     capacity: parseCapacity(values.capacityText),

@@ -16,8 +16,18 @@ export const verificationErrors = {
   },
   listingNotVerifiable: {
     status: 422,
-    ko: "운영 중인 학원만 인증할 수 있어요. 학원을 다시 선택하거나 공부방을 새로 등록해 주세요.",
-    en: "Only an open academy can be verified. Choose the academy again, or add a new study room.",
+    ko: "운영 중인 학원만 인증할 수 있어요. 학원을 다시 선택하거나 직접 등록해 주세요.",
+    en: "Only an open academy can be verified. Choose the academy again, or add it yourself.",
+  },
+  entranceFarFromBuilding: {
+    status: 422,
+    ko: "학원 건물에서 300m 넘게 떨어진 곳이에요. 지도에서 학원 입구를 골라 주세요.",
+    en: "That's over 300 m from your academy's building. Choose its entrance on the map.",
+  },
+  entranceFarFromDong: {
+    status: 422,
+    ko: "학원이 있는 동네에서 5km 넘게 떨어진 곳이에요. 지도에서 학원 입구를 골라 주세요.",
+    en: "That's over 5 km from your academy's neighborhood. Choose its entrance on the map.",
   },
   duplicateClassName: {
     status: 409,

@@ -21,6 +21,7 @@ import {
   type ProfileValues,
 } from "../../../utils/listing/academyProfileForm";
 import { formatNumber } from "../../../utils/money";
+import { ReviewedField } from "./ReviewedField";
 
 const LIMITS = fieldLimits.updateAcademy;
 
@@ -62,11 +63,10 @@ export function ProfileForm({ listing, changes, refusedEditId }: ProfileFormProp
     >
       <ScrollContent>
         <Card gap="lg">
-          <FormField control={control} name="name" isRequired>
-            {(field) => (
-              <TextField label={t("listing.profile.name")} maxLength={LIMITS.name} {...field} />
-            )}
-          </FormField>
+          <ReviewedField field="name" value={listing.name} />
+          <ReviewedField field="address" value={listing.address} />
+        </Card>
+        <Card gap="lg">
           <FormField control={control} name="introduction">
             {(field) => (
               <TextField

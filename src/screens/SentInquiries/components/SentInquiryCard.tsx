@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
+import { Footnote } from "../../../components/ui/Footnote";
 import { Icon } from "../../../components/ui/Icon";
 import { IconTile } from "../../../components/ui/IconTile";
 import { Tag } from "../../../components/ui/Tag";
@@ -16,17 +17,22 @@ const STAGE_TILES = {
   contacted: { icon: "call", tone: "primary" },
   enrolled: { icon: "school", tone: "success" },
 } as const;
+const UNDELIVERED_TILE = { icon: "alert-circle", tone: "warning" } as const;
 
 export function SentInquiryCard({ inquiry }: { inquiry: Schemas["SentInquiry"] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { academyId, stage } = inquiry;
+  const { academyId, stage, isAccountClosed } = inquiry;
+  const tile = isAccountClosed ? UNDELIVERED_TILE : STAGE_TILES[stage];
+  const statusLabel = t(
+    isAccountClosed ? "inquiries.sent.undelivered" : `inquiries.sent.stage.${stage}`,
+  );
 
   return (
     <Touchable onPress={() => navigation.navigate("AcademyDetail", { academyId })}>
       <Card gap="md">
         <Row gap="md">
-          <IconTile {...STAGE_TILES[stage]} />
+          <IconTile {...tile} />
           <Column fill>
             <Text variant="heading">{inquiry.academyName}</Text>
             <Text variant="caption" color="textMuted">
@@ -37,10 +43,11 @@ export function SentInquiryCard({ inquiry }: { inquiry: Schemas["SentInquiry"] }
         </Row>
         <Text variant="secondary">{inquiry.message}</Text>
         <Row wrap gap="xs">
-          <Tag tone={STAGE_TILES[stage].tone} label={t(`inquiries.sent.stage.${stage}`)} />
+          <Tag tone={tile.tone} label={statusLabel} />
           <Tag label={t(`domain.childGrade.${inquiry.childGrade}`)} />
           <Tag label={t("inquiries.sent.phone", { phone: formatPhone(inquiry.phone) })} />
         </Row>
+        {isAccountClosed && <Footnote>{t("inquiries.sent.undeliveredNote")}</Footnote>}
       </Card>
     </Touchable>
   );

@@ -1,24 +1,10 @@
-import { EARTH_RADIUS_M } from "../../../domain/geography.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
-import type { Point } from "../entrance/schemas.ts";
 import type { AttendanceEvent, AttendanceKind, Scan } from "./schemas.ts";
 
 const DUPLICATE_SCAN_WINDOW_MS = 120_000;
 const CORRECTION_WINDOW_MS = 600_000;
 const MAX_SCAN_DISTANCE_M = 150;
-
-const convertToRadians = (degrees: number) => (degrees * Math.PI) / 180;
-
-/** The haversine distance, rounded to a meter. */
-export function calculateDistanceM(from: Point, to: Point): number {
-  const haversine =
-    Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(convertToRadians(from.lat)) *
-      Math.cos(convertToRadians(to.lat)) *
-      Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
-  return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine))));
-}
 
 /** Returns the refusal of a scan whose position does not prove presence, or null. */
 export function findPositionRefusal(scan: Scan, distanceM: number): ApiError | null {

@@ -1,5 +1,6 @@
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
+import { calculateDistanceM } from "../../../domain/geography.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
@@ -7,7 +8,6 @@ import { isSignatureValid } from "../entrance/signature.ts";
 import { notifyEventRecorded } from "./notifications.ts";
 import { findLatestEvent, findScanTargetForUpdate, insertScan } from "./scanQueries.ts";
 import {
-  calculateDistanceM,
   findPositionRefusal,
   getNextScanKind,
   isDuplicateScan,

@@ -1,25 +1,20 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
-
-export interface ClosedAccount {
-  accountId: string;
-  academyId: string;
-  academyName: string;
-}
+import { executeStatement, queryOptionalRow, queryRow, type Database } from "../../../db/query.ts";
+import { NAMED_ACCOUNT_COLUMNS, type NamedAccount } from "../accounts/queries.ts";
+import type { ClosingPreview } from "./schemas.ts";
 
 /** Returns null when the account is already closed. */
 export function markAccountClosed(db: Database, accountId: string, now: Date) {
-  return queryOptionalRow<ClosedAccount>(
+  return queryOptionalRow<NamedAccount>(
     db,
     sql`
       UPDATE academy_accounts SET closed_at = ${now} WHERE id = ${accountId} AND closed_at IS NULL
-      RETURNING id AS "accountId", academy_id AS "academyId",
-        (SELECT name FROM academies WHERE id = academy_id) AS "academyName"`,
+      RETURNING ${NAMED_ACCOUNT_COLUMNS}`,
   );
 }
 
+/** The entrance code stays for a reopening. A scan accepts it only while the account is open. */
 export async function deleteAccountCodes(db: Database, accountId: string): Promise<void> {
-  await executeStatement(db, sql`DELETE FROM entrance_codes WHERE account_id = ${accountId}`);
   await executeStatement(
     db,
     sql`
@@ -42,11 +37,36 @@ export async function deleteOwnerVerification(db: Database, academyId: string): 
   );
 }
 
-export function listLinkedChildren(db: Database, accountId: string) {
-  return queryRows<{ childId: string }>(
+export function getClosingPreview(db: Database, accountId: string) {
+  const isInAccount = sql`account_id = ${accountId}`;
+  return queryRow<ClosingPreview>(
     db,
     sql`
-      SELECT child_id AS "childId" FROM roster_entries
-      WHERE account_id = ${accountId} AND child_id IS NOT NULL`,
+      SELECT
+        (SELECT count(*) FROM roster_entries WHERE ${isInAccount} AND status <> 'withdrawn')
+          AS "studentCount",
+        (SELECT count(child_id) FROM roster_entries WHERE ${isInAccount}) AS "familyCount",
+        (SELECT count(*) FROM academy_members WHERE ${isInAccount} AND role <> 'owner')
+          AS "staffCount",
+        (SELECT count(*) FROM inquiries WHERE ${isInAccount} AND stage = 'new' AND NOT is_archived)
+          AS "inquiryCount"`,
+  );
+}
+
+/** Locks and returns the academy's latest account that closed at or after `cutoff`. */
+export function findReopenableAccount(db: Database, academyId: string, cutoff: Date) {
+  return queryOptionalRow<NamedAccount>(
+    db,
+    sql`
+      SELECT ${NAMED_ACCOUNT_COLUMNS} FROM academy_accounts
+      WHERE academy_id = ${academyId} AND closed_at >= ${cutoff}
+      ORDER BY closed_at DESC LIMIT 1 FOR NO KEY UPDATE`,
+  );
+}
+
+export async function markAccountOpen(db: Database, accountId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE academy_accounts SET closed_at = NULL WHERE id = ${accountId}`,
   );
 }

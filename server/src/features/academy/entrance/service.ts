@@ -1,9 +1,13 @@
+import type { Database } from "../../../db/query.ts";
 import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import { isInsideKorea } from "../../../domain/geography.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import { createBuildingKey, parseAddress } from "../../../importer/parsers/address.ts";
 import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
 import { lockOpenAccount } from "../accounts/service.ts";
+import { findBuildingPoint, findDongPoint, getListingLocation } from "./addressQueries.ts";
+import { findEntranceRefusal, type AddressPosition } from "./positionRules.ts";
 import { getEntranceRow, replaceNonce, saveEntrancePosition } from "./queries.ts";
 import type { Entrance, Point } from "./schemas.ts";
 import { signEntranceCode } from "./signature.ts";
@@ -18,6 +22,24 @@ export async function getEntrance(
   return { ...positions, code: { signature, issuedAt } };
 }
 
+/** Returns the position of the listing's building, or else of its dong. */
+export async function findAddressPosition(
+  db: Database,
+  academyId: string,
+): Promise<AddressPosition | null> {
+  const { address, position } = await getListingLocation(db, academyId);
+  if (position?.precision === "building") return { ...position, precision: "building" };
+
+  const parsedAddress = parseAddress(address);
+  const buildingPoint =
+    parsedAddress &&
+    (await findBuildingPoint(db, parsedAddress.province.sido, createBuildingKey(parsedAddress)));
+  if (buildingPoint) return { ...buildingPoint, precision: "building" };
+
+  const dongPoint = await findDongPoint(db, academyId);
+  return dongPoint && { ...dongPoint, precision: "dong" };
+}
+
 export async function setEntrance(
   { db, clock }: DatabaseContext,
   member: AcademyMember,
@@ -27,6 +49,12 @@ export async function setEntrance(
     throw new ApiError("entranceOutsideKorea", `lat ${lat}, lng ${lng} is outside Korea`);
   }
   await lockOpenAccount(db, member.accountId);
+  const refusal = findEntranceRefusal(
+    { lat, lng },
+    await findAddressPosition(db, member.academyId),
+  );
+  if (refusal) throw refusal;
+
   await saveEntrancePosition(db, member, { lat, lng }, clock.now());
   await refreshSearchIndex(db, [member.academyId]);
 }

@@ -164,7 +164,8 @@ export async function listSentInquiries(
     db,
     sql`
       SELECT inquiry.id, academy.id AS "academyId", academy.name AS "academyName", inquiry.phone,
-        child_grade AS "childGrade", message, stage, inquiry.created_at AS "createdAt"
+        child_grade AS "childGrade", message, stage, inquiry.created_at AS "createdAt",
+        account.closed_at IS NOT NULL AS "isAccountClosed"
       FROM inquiries AS inquiry
       JOIN academy_accounts AS account ON account.id = inquiry.account_id
       JOIN academies AS academy ON academy.id = account.academy_id

@@ -53,6 +53,12 @@ export type InquiryBoardPage = z.output<typeof inquiryBoardPageSchema>;
 
 export const sentInquirySchema = inquirySchema
   .pick({ id: true, childGrade: true, stage: true, createdAt: true })
-  .extend({ academyId: z.uuid(), academyName: z.string(), phone: z.string(), message: z.string() })
+  .extend({
+    academyId: z.uuid(),
+    academyName: z.string(),
+    phone: z.string(),
+    message: z.string(),
+    isAccountClosed: z.boolean().describe("Nobody at the academy can read the inquiry any more."),
+  })
   .meta({ id: "SentInquiry" });
 export type SentInquiry = z.output<typeof sentInquirySchema>;

@@ -48,7 +48,7 @@ export async function updateAcademyProfile(
   await executeStatement(
     db,
     sql`
-      UPDATE academies SET name = ${profile.name}, introduction = ${profile.introduction},
+      UPDATE academies SET introduction = ${profile.introduction},
         phone = ${profile.phone}, subjects = ${profile.subjects}, grades = ${profile.grades},
         capacity = ${profile.capacity},
         owner_edited_fields = ARRAY(

@@ -20,7 +20,7 @@ const gradeBandsSchema = z.array(gradeBandSchema).max(10).refine(hasUniqueItems)
 
 export const academyProfileChangesSchema = z
   .object({
-    name: createTextSchema(100),
+    name: createTextSchema(100).describe("A new name becomes a request to the operator."),
     introduction: createTextSchema(2000).nullable(),
     phone: phoneSchema.nullable(),
     subjects: subjectsSchema.min(1),

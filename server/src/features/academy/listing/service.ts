@@ -13,6 +13,7 @@ import { lockOpenAccount } from "../accounts/service.ts";
 import { listOtherClassNames } from "../classes/timetableQueries.ts";
 import type { ClassEdit } from "../classes/timetableSchemas.ts";
 import { saveTimetable } from "../classes/timetableService.ts";
+import { requestListingChanges } from "../listingChanges/service.ts";
 import {
   deleteCourses,
   listCourses,
@@ -75,9 +76,10 @@ async function applyProfileChanges(
 export async function saveProfile(
   context: Context,
   member: AcademyMember,
-  changes: AcademyProfileChanges,
+  { name, ...changes }: AcademyProfileChanges,
 ) {
   const storedProfile = await beginListingEdit(context, member);
+  await requestListingChanges(context, member, { name });
   await applyProfileChanges(context.db, member.academyId, storedProfile, changes);
   await refreshSearchIndex(context.db, [member.academyId]);
 }

@@ -2,43 +2,65 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AuditActor } from "../../identity/audit/events.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { openAcademyAccount } from "../members/service.ts";
+import { findOfferedAccount, replaceOwner } from "../ownership/service.ts";
 import { updateVerification, type StoredVerification } from "./queries.ts";
 import type { RejectionReason } from "./schemas.ts";
 
-/** Makes the applicant the owner. Returns null, and changes nothing, if the academy has one. */
+export const REVOCATION_TITLE = {
+  ko: "학원 인증이 취소되었어요",
+  en: "Your verification was revoked",
+};
+
+/** Returns the new account's id, or null when the academy has an open account. */
+async function openVerifiedAccount(
+  context: DatabaseContext,
+  actor: AuditActor,
+  { userId, academyName }: StoredVerification,
+  academyId: string,
+) {
+  const owner = await openAcademyAccount(context, actor, { academyId, userId });
+  if (!owner) return null;
+
+  await enqueueNotification(context, {
+    kind: "verificationResult",
+    recipients: "members",
+    accountId: owner.accountId,
+    permission: "manageAccount",
+    academyId,
+    title: { ko: "학원 인증이 끝났어요", en: "Your academy is verified" },
+    body: {
+      ko: `이제 ${academyName} 정보를 직접 관리할 수 있어요.`,
+      en: `You can now manage ${academyName}.`,
+    },
+  });
+  return owner.accountId;
+}
+
+/**
+ * Makes the applicant the owner: of the account whose owner named them, or else of a new one.
+ * Returns null, and changes nothing, if the academy has an owner who did not name them.
+ */
 export async function grantOwnership(
-  { db, clock }: DatabaseContext,
+  context: DatabaseContext,
   actor: AuditActor,
   verification: StoredVerification,
   academyId: string,
 ) {
-  const { userId, academyName } = verification;
-  const owner = await openAcademyAccount({ db, clock }, actor, { academyId, userId });
-  if (!owner) return null;
+  const offeredAccount = await findOfferedAccount(context, academyId, verification.userId);
+  if (offeredAccount) await replaceOwner(context, actor, offeredAccount, verification.userId);
+  const accountId =
+    offeredAccount?.accountId ??
+    (await openVerifiedAccount(context, actor, verification, academyId));
+  if (!accountId) return null;
 
-  await updateVerification(db, {
+  await updateVerification(context.db, {
     ...verification,
     academyId,
-    studyRoom: null,
+    newListing: null,
     status: "verified",
     reason: null,
   });
-  await enqueueNotification(
-    { db, clock },
-    {
-      kind: "verificationResult",
-      recipients: "members",
-      accountId: owner.accountId,
-      permission: "manageAccount",
-      academyId,
-      title: { ko: "학원 인증이 끝났어요", en: "Your academy is verified" },
-      body: {
-        ko: `이제 ${academyName} 정보를 직접 관리할 수 있어요.`,
-        en: `You can now manage ${academyName}.`,
-      },
-    },
-  );
-  return owner;
+  return { accountId, academyId };
 }
 
 export async function rejectVerification(
@@ -53,7 +75,7 @@ export async function rejectVerification(
     recipients: [userId],
     title:
       reason === "revoked"
-        ? { ko: "학원 인증이 취소되었어요", en: "Your verification was revoked" }
+        ? REVOCATION_TITLE
         : { ko: "학원을 인증하지 못했어요", en: "We couldn't verify your academy" },
     body: {
       ko: `${academyName}: 우리 학원 탭에서 이유를 확인해 주세요.`,

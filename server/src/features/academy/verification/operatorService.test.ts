@@ -1,8 +1,13 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
-import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
+import { createAcademyMember } from "../../../../dev/factories/academyMembers.ts";
+import { closeAccount, createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
+import { createVerification } from "../../../../dev/factories/verifications.ts";
+import { TEST_BUSINESS_NUMBERS } from "../../../../dev/standIns/FixedBusinessRegistry.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { createApplicant, STUDY_ROOM } from "../../../../test/verifications.ts";
+import { getOwner } from "../accounts/queries.ts";
+import { nameSuccessor } from "../ownership/service.ts";
 import { approveVerification, declineVerification } from "./operatorService.ts";
 import { listVerifications } from "./queries.ts";
 
@@ -10,7 +15,7 @@ const api = setUpTestApi();
 
 async function createPendingVerification(target) {
   // A neighborhood is selectable only when it has a listing.
-  if (target.studyRoom) await createAcademy(api, { dong: target.studyRoom.dong });
+  if (target.newListing) await createAcademy(api, { dong: target.newListing.dong });
   const director = await createApplicant(api);
   await director.submitVerification(target).expect(204);
   const [{ id }] = await listVerifications(api.db, "pending");
@@ -43,10 +48,70 @@ describe("approveVerification", () => {
   });
 
   it("publishes a study room in search", async () => {
-    await createApprovedVerification({ studyRoom: STUDY_ROOM });
+    await createApprovedVerification({ newListing: STUDY_ROOM });
 
     const { body } = await api.guest.get("/academies").query({ searchText: "햇살" });
     expect(body.items).toMatchObject([{ name: "햇살공부방", type: "studyRoom", isVerified: true }]);
+  });
+
+  it("publishes a new academy with its floor", async () => {
+    const newListing = { ...STUDY_ROOM, type: "academy", roadAddress: "배움로 12, 3층" };
+
+    const { academyId } = await createApprovedVerification({ newListing });
+
+    const { body } = await api.guest.get(`/academies/${academyId}`);
+    expect(body).toMatchObject({ type: "academy", address: "서울특별시 강남구 배움로 12, 3층" });
+  });
+
+  it("transfers the account to the member whom its owner named", async () => {
+    const { academy, owner } = await createAcademyOwner(api);
+    const successor = await createAcademyMember(api, academy.id, { role: "manager" });
+    await nameSuccessor(api, owner, successor.memberId);
+    const { id } = await createVerification(api, {
+      userId: successor.id,
+      academyId: academy.id,
+      status: "pending",
+      reason: "operatorReview",
+    });
+
+    await approveVerification(api, id);
+
+    expect((await getOwner(api.db, owner.accountId)).userId).toBe(successor.id);
+  });
+
+  it("requires confirmation for a business that was never checked", async () => {
+    const { verificationId } = await createPendingVerification({
+      newListing: STUDY_ROOM,
+      businessNo: TEST_BUSINESS_NUMBERS.outage,
+    });
+
+    await expect(approveVerification(api, verificationId)).rejects.toThrow("never checked");
+  });
+
+  it("requires confirmation for a duplicate study room", async () => {
+    await createApprovedVerification({ newListing: STUDY_ROOM });
+    const { verificationId } = await createPendingVerification({ newListing: STUDY_ROOM });
+
+    await expect(approveVerification(api, verificationId)).rejects.toThrow("may duplicate");
+  });
+
+  it("requires confirmation while a closed account can be reopened", async () => {
+    const { academy, owner } = await createAcademyOwner(api);
+    await closeAccount(api, owner);
+    const { verificationId } = await createPendingVerification({ academyId: academy.id });
+
+    await expect(approveVerification(api, verificationId)).rejects.toThrow("reopens");
+  });
+
+  it("approves a doubtful verification once it is confirmed", async () => {
+    const { director, verificationId } = await createPendingVerification({
+      newListing: STUDY_ROOM,
+      businessNo: TEST_BUSINESS_NUMBERS.outage,
+    });
+
+    await approveVerification(api, verificationId, { isConfirmed: true });
+
+    expect((await director.listMemberships()).memberships).toHaveLength(1);
   });
 
   it("refuses an academy that has an owner", async () => {
@@ -57,7 +122,9 @@ describe("approveVerification", () => {
   });
 
   it("does not apply to a verification that replaced the reviewed one", async () => {
-    const { director, verificationId } = await createPendingVerification({ studyRoom: STUDY_ROOM });
+    const { director, verificationId } = await createPendingVerification({
+      newListing: STUDY_ROOM,
+    });
     await director.submitVerification({ academyId: (await createAcademy(api)).id });
 
     await expect(approveVerification(api, verificationId)).rejects.toThrow(
@@ -67,7 +134,7 @@ describe("approveVerification", () => {
 });
 
 it("shows the director the operator's reason for a rejection", async () => {
-  const { director, verificationId } = await createPendingVerification({ studyRoom: STUDY_ROOM });
+  const { director, verificationId } = await createPendingVerification({ newListing: STUDY_ROOM });
 
   await declineVerification(api, verificationId, "신고번호를 찾을 수 없어요.");
 

@@ -1,6 +1,14 @@
 import sql, { type Sql } from "sql-template-tag";
-import { type Database, hasRows, queryOptionalRow, queryRow } from "../../../db/query.ts";
-import type { StudyRoom } from "./schemas.ts";
+import {
+  type Database,
+  hasRows,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from "../../../db/query.ts";
+import { selectOwnerEmail } from "../accounts/queries.ts";
+import { formatListingAddress } from "../listingChanges/listingAddress.ts";
+import type { NewListing } from "./schemas.ts";
 
 export interface RequestedAcademy {
   id: string;
@@ -11,14 +19,6 @@ export interface RequestedAcademy {
   status: "open" | "closed" | "unpublished";
   ownerEmail: string | null;
   hasRevokedOwner: boolean;
-}
-
-export function selectOwnerEmail(academyId: Sql): Sql {
-  return sql`(
-    SELECT email FROM academy_accounts AS account
-    JOIN academy_members AS member ON member.account_id = account.id AND member.role = 'owner'
-    JOIN users ON users.id = member.user_id
-    WHERE account.academy_id = ${academyId})`;
 }
 
 export function findRequestedAcademy(db: Database, academyId: string) {
@@ -32,7 +32,23 @@ export function findRequestedAcademy(db: Database, academyId: string) {
   );
 }
 
-/** Whether another listing of the district has the same name, ignoring spaces and case. */
+/** Ignores spaces and case. */
+function matchName(name: string): Sql {
+  return sql`lower(replace(name, ' ', '')) = lower(replace(${name}, ' ', ''))`;
+}
+
+export function listSimilarListings(db: Database, newListing: NewListing) {
+  const { name, sido, sigungu, registrationNumber } = newListing;
+  return queryRows<{ id: string; name: string }>(
+    db,
+    sql`
+      SELECT id, name FROM academies
+      WHERE sido = ${sido} AND sigungu = ${sigungu} AND status = 'open'
+        AND (${matchName(name)} OR registration_number = ${registrationNumber})`,
+  );
+}
+
+/** Whether another listing of the district has the same name. */
 export function hasDuplicateName(db: Database, academy: RequestedAcademy): Promise<boolean> {
   return hasRows(
     db,
@@ -40,19 +56,19 @@ export function hasDuplicateName(db: Database, academy: RequestedAcademy): Promi
       SELECT 1 FROM academies
       WHERE sido = ${academy.sido} AND sigungu = ${academy.sigungu} AND id <> ${academy.id}
         AND status <> 'unpublished'
-        AND lower(replace(name, ' ', '')) = lower(replace(${academy.name}, ' ', ''))
+        AND ${matchName(academy.name)}
       LIMIT 1`,
   );
 }
 
-export async function insertStudyRoom(db: Database, studyRoom: StudyRoom, now: Date) {
-  const { name, sido, sigungu, dong, roadAddress, registrationNumber } = studyRoom;
-  const address = [sido, sigungu, roadAddress].filter(Boolean).join(" ");
+export async function insertNewListing(db: Database, newListing: NewListing, now: Date) {
+  const { type, name, sido, sigungu, dong, registrationNumber } = newListing;
+  const address = formatListingAddress(newListing);
   const { id } = await queryRow<{ id: string }>(
     db,
     sql`
       INSERT INTO academies (type, name, sido, sigungu, dong, address, registration_number, updated_at)
-      VALUES ('studyRoom', ${name}, ${sido}, ${sigungu}, ${dong}, ${address}, ${registrationNumber}, ${now})
+      VALUES (${type}, ${name}, ${sido}, ${sigungu}, ${dong}, ${address}, ${registrationNumber}, ${now})
       RETURNING id`,
   );
   return id;

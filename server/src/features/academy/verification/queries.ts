@@ -6,7 +6,7 @@ import {
   queryRows,
   type Database,
 } from "../../../db/query.ts";
-import { selectOwnerEmail } from "./ownershipQueries.ts";
+import { selectOwnerEmail } from "../accounts/queries.ts";
 import type { VerificationRequest, Verification, VerificationStatus } from "./schemas.ts";
 
 export interface StoredVerification extends Verification {
@@ -15,8 +15,8 @@ export interface StoredVerification extends Verification {
 }
 
 const VERIFICATION_COLUMNS = sql`
-  academy_id AS "academyId", study_room AS "studyRoom",
-  COALESCE((SELECT name FROM academies WHERE academies.id = academy_id), study_room ->> 'name')
+  academy_id AS "academyId", new_listing AS "newListing",
+  COALESCE((SELECT name FROM academies WHERE academies.id = academy_id), new_listing ->> 'name')
     AS "academyName",
   business_no AS "businessNo", representative_name AS "representativeName",
   opening_date AS "openingDate", status, reason, operator_note AS "operatorNote",
@@ -48,9 +48,9 @@ export function insertVerification(
   return queryRow<StoredVerification>(
     db,
     sql`
-      INSERT INTO verifications (user_id, academy_id, study_room, business_no, representative_name,
+      INSERT INTO verifications (user_id, academy_id, new_listing, business_no, representative_name,
         opening_date, status, reason, created_at)
-      VALUES (${userId}, ${request.academyId ?? null}, ${request.studyRoom ?? null}, ${request.businessNo},
+      VALUES (${userId}, ${request.academyId ?? null}, ${request.newListing ?? null}, ${request.businessNo},
         ${request.representativeName}, ${request.openingDate}, 'pending', 'registryCheck', ${createdAt})
       RETURNING ${STORED_COLUMNS}`,
   );
@@ -63,13 +63,23 @@ export async function deleteUnapprovedVerification(db: Database, userId: string)
   );
 }
 
-/** Locks the applicant first, so that their role and account cannot change during the decision. */
+/**
+ * Locks the applicant first, so that their role and account cannot change during the decision, and
+ * then the academy account, as the cancellation of a transfer does before it deletes this row.
+ */
 export async function findPendingVerificationForUpdate(db: Database, verificationId: string) {
   await executeStatement(
     db,
     sql`
       SELECT FROM users JOIN verifications ON user_id = users.id
       WHERE verifications.id = ${verificationId} FOR SHARE OF users`,
+  );
+  await executeStatement(
+    db,
+    sql`
+      SELECT FROM academy_accounts AS account JOIN verifications USING (academy_id)
+      WHERE verifications.id = ${verificationId} AND closed_at IS NULL
+      FOR NO KEY UPDATE OF account`,
   );
   return queryOptionalRow<StoredVerification>(
     db,
@@ -102,6 +112,7 @@ export interface VerificationSummary extends StoredVerification {
   email: string;
   address: string;
   ownerEmail: string | null;
+  isNamedByOwner: boolean;
 }
 
 export function listVerifications(db: Database, status: VerificationStatus) {
@@ -111,9 +122,15 @@ export function listVerifications(db: Database, status: VerificationStatus) {
       SELECT ${STORED_COLUMNS},
         (SELECT email FROM users WHERE users.id = user_id) AS email,
         COALESCE((SELECT address FROM academies WHERE academies.id = academy_id),
-          concat_ws(' ', study_room ->> 'sido', study_room ->> 'sigungu', study_room ->> 'roadAddress'))
+          concat_ws(' ', new_listing ->> 'sido', new_listing ->> 'sigungu', new_listing ->> 'roadAddress'))
           AS address,
-        ${selectOwnerEmail(sql`verifications.academy_id`)} AS "ownerEmail"
+        ${selectOwnerEmail(sql`verifications.academy_id`)} AS "ownerEmail",
+        EXISTS (
+          SELECT FROM ownership_transfers AS transfer
+          JOIN academy_members AS member ON member.id = transfer.member_id
+          JOIN academy_accounts AS account ON account.id = transfer.account_id
+          WHERE member.user_id = verifications.user_id AND account.academy_id = verifications.academy_id
+        ) AS "isNamedByOwner"
       FROM verifications
       WHERE ${status === "pending" ? IS_DECIDABLE : sql`status = ${status}`}
       ORDER BY created_at`,
@@ -121,13 +138,24 @@ export function listVerifications(db: Database, status: VerificationStatus) {
 }
 
 export async function updateVerification(db: Database, verification: StoredVerification) {
-  const { id, academyId, studyRoom, status, reason, operatorNote, checkedAt } = verification;
+  const { id, academyId, newListing, status, reason, operatorNote, checkedAt } = verification;
   await executeStatement(
     db,
     sql`
-      UPDATE verifications SET academy_id = ${academyId}, study_room = ${studyRoom},
+      UPDATE verifications SET academy_id = ${academyId}, new_listing = ${newListing},
         status = ${status}, reason = ${reason}, operator_note = ${operatorNote},
         checked_at = ${checkedAt}
       WHERE id = ${id}`,
+  );
+}
+
+/** Settles the pending or revoked verification of a user whom the operator made the owner. */
+export async function markOwnVerificationVerified(db: Database, academyId: string, userId: string) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE verifications SET status = 'verified', reason = NULL, operator_note = NULL
+      WHERE academy_id = ${academyId} AND user_id = ${userId}
+        AND (status = 'pending' OR reason = 'revoked')`,
   );
 }

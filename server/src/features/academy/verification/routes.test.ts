@@ -203,7 +203,7 @@ describe("an unlisted study room", () => {
     await createAcademy(api, { dong: STUDY_ROOM.dong });
     const director = await createApplicant(api);
     const response = await director.submitVerification({
-      studyRoom: { ...STUDY_ROOM, ...overrides },
+      newListing: { ...STUDY_ROOM, ...overrides },
     });
     return { director, response };
   }
@@ -223,7 +223,7 @@ describe("an unlisted study room", () => {
     const { director } = await submitStudyRoom({ roadAddress });
 
     const { verification } = await director.listMemberships();
-    expect(verification.studyRoom.roadAddress).toBe(expectedAddress);
+    expect(verification.newListing.roadAddress).toBe(expectedAddress);
   });
 
   it.each([

@@ -21,8 +21,7 @@ export const verificationRoutes: Route[] = [
 
   defineRoute({
     operationId: "submitVerification",
-    summary:
-      "Request verification for a listing or an unlisted study room, replacing an earlier request",
+    summary: "Request verification for an existing or a new listing, replacing an earlier request",
     method: "put",
     path: "/me/verification",
     access: allowAdult,

@@ -1,5 +1,7 @@
 import { z } from "zod";
+import { academyTypeSchema } from "../../../domain/enums.ts";
 import { createTextSchema, dateSchema, idSchema } from "../../../domain/fields.ts";
+import { listingAddressSchema } from "../listingChanges/schemas.ts";
 import { membershipSchema } from "../members/schemas.ts";
 
 export const verificationStatusSchema = z.enum(["pending", "verified", "rejected"]);
@@ -20,15 +22,12 @@ const reasonSchema = z
 type VerificationReason = z.output<typeof reasonSchema>;
 export type RejectionReason = Exclude<VerificationReason, "registryCheck" | "operatorReview">;
 
-const studyRoomSchema = z.object({
+const newListingSchema = listingAddressSchema.extend({
+  type: academyTypeSchema,
   name: createTextSchema(100),
-  sido: createTextSchema(40),
-  sigungu: createTextSchema(40, 0),
-  dong: createTextSchema(40),
-  roadAddress: createTextSchema(100).describe("Only the road name and building number are kept."),
   registrationNumber: createTextSchema(40).describe("Issued by the education office."),
 });
-export type StudyRoom = z.output<typeof studyRoomSchema>;
+export type NewListing = z.output<typeof newListingSchema>;
 
 const businessShape = {
   businessNo: z.string().regex(/^\d{10}$/),
@@ -39,20 +38,20 @@ const businessShape = {
 export const verificationRequestSchema = z
   .object({
     academyId: idSchema.optional(),
-    studyRoom: studyRoomSchema.optional(),
+    newListing: newListingSchema.optional(),
     ...businessShape,
   })
-  .refine(({ academyId, studyRoom }) => (academyId === undefined) !== (studyRoom === undefined), {
+  .refine(({ academyId, newListing }) => (academyId === undefined) !== (newListing === undefined), {
     path: ["academyId"],
   })
-  .describe("Has either academyId or studyRoom.");
+  .describe("Has either academyId or newListing.");
 export type VerificationRequest = z.output<typeof verificationRequestSchema>;
 
 const verificationSchema = z
   .object({
     academyId: z.uuid().nullable(),
     academyName: z.string(),
-    studyRoom: studyRoomSchema.nullable(),
+    newListing: newListingSchema.nullable(),
     ...businessShape,
     status: verificationStatusSchema,
     reason: reasonSchema.nullable(),

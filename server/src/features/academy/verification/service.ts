@@ -2,17 +2,16 @@ import type { Database } from "../../../db/query.ts";
 import { runInTransaction } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { parseRoad } from "../../../importer/parsers/address.ts";
-import { assertKnownNeighborhood } from "../../directory/regions/service.ts";
 import type { Session } from "../../identity/sessions/queries.ts";
 import { consumeThrottle, type Throttle } from "../../identity/throttles/service.ts";
 import { lockUser } from "../../identity/users/queries.ts";
+import { normalizeAddress } from "../listingChanges/listingAddress.ts";
 import { listMembershipRows } from "../members/queries.ts";
 import { isValidBusinessNumber } from "./businessNumber.ts";
 import { findRequestedAcademy } from "./ownershipQueries.ts";
 import { deleteUnapprovedVerification, insertVerification } from "./queries.ts";
 import { checkVerification } from "./registryCheck.ts";
-import type { VerificationRequest, StudyRoom } from "./schemas.ts";
+import type { VerificationRequest } from "./schemas.ts";
 
 /** Three registry calls must end within the app's 10-second request timeout. */
 const REQUEST_CALL_TIMEOUT_MS = 2500;
@@ -28,19 +27,6 @@ const CLIENT_THROTTLE: Throttle = {
   maxUseCount: 60,
   window: { days: 1 },
 };
-
-/** A study room is usually a home, so everything after the building number is discarded. */
-async function normalizeStudyRoom(db: Database, studyRoom: StudyRoom): Promise<StudyRoom> {
-  await assertKnownNeighborhood(db, studyRoom);
-  const road = parseRoad(studyRoom.roadAddress);
-  if (!road) {
-    throw new ApiError(
-      "invalidRoadAddress",
-      "studyRoom.roadAddress has no road and building number",
-    );
-  }
-  return { ...studyRoom, roadAddress: `${road.name} ${road.buildingNumber}` };
-}
 
 async function assertAcademyOpen(db: Database, academyId: string): Promise<void> {
   const academy = await findRequestedAcademy(db, academyId);
@@ -81,11 +67,12 @@ export async function submitVerification(
     throw new ApiError("invalidBusinessNumber", "businessNo has an invalid checksum");
   }
   if (request.academyId) await assertAcademyOpen(db, request.academyId);
-  const studyRoom = request.studyRoom && (await normalizeStudyRoom(db, request.studyRoom));
+  const newListing =
+    request.newListing && (await normalizeAddress(db, request.newListing.type, request.newListing));
 
   await consumeThrottle(context, USER_THROTTLE, userId);
   await consumeThrottle(context, CLIENT_THROTTLE, clientAddress);
 
-  const verification = await replaceVerification(context, userId, { ...request, studyRoom });
+  const verification = await replaceVerification(context, userId, { ...request, newListing });
   await checkVerification(context, verification, REQUEST_CALL_TIMEOUT_MS);
 }

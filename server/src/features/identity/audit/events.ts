@@ -5,9 +5,15 @@ export const auditActionSchema = z
   .enum([
     // The subject is the academy.
     "accountClosed",
+    "accountReopened",
     "ownerRevoked",
+    "listingChangeApproved",
+    "listingChangeDeclined",
     "tuitionChanged",
     // The subject is the member.
+    "successorNamed",
+    "transferCancelled",
+    "ownershipTransferred",
     "memberAdded",
     "memberChanged",
     "memberRemoved",

@@ -18,6 +18,16 @@ export function getUserLinks(db: Database, userId: string) {
   );
 }
 
+export async function lockMemberAccounts(db: Database, userId: string) {
+  await executeStatement(
+    db,
+    sql`
+      SELECT FROM academy_accounts
+      WHERE id IN (SELECT account_id FROM academy_members WHERE user_id = ${userId})
+      ORDER BY id FOR NO KEY UPDATE`,
+  );
+}
+
 export async function deleteUser(db: Database, userId: string) {
   await executeStatement(db, sql`DELETE FROM users WHERE id = ${userId}`);
 }

@@ -10,7 +10,13 @@ import { unlinkFromAllRosters } from "../../academy/rosterLinks/unlinkService.ts
 import { deletePostsByAuthor } from "../../community/posts/queries.ts";
 import { findChildForUpdate, listOtherGuardians } from "../../family/children/queries.ts";
 import { assertKnownNeighborhood } from "../../directory/regions/service.ts";
-import { deleteUser, getUserLinks, lockLinkedChild } from "./deletionQueries.ts";
+import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
+import {
+  deleteUser,
+  getUserLinks,
+  lockLinkedChild,
+  lockMemberAccounts,
+} from "./deletionQueries.ts";
 import { hasLinkedRecords, lockUser } from "../../identity/users/queries.ts";
 import { updateUser } from "./queries.ts";
 import type { DeletionQuery, ProfileChanges } from "./schemas.ts";
@@ -28,6 +34,18 @@ export async function updateProfile({ db }: Context, userId: string, changes: Pr
   await updateUser(db, userId, changes);
 }
 
+/** Closes the accounts that the user owns, and returns the ids of their academies. */
+async function endMemberships(context: Context, userId: string): Promise<string[]> {
+  // A transfer can change the user's role until the accounts are locked.
+  await lockMemberAccounts(context.db, userId);
+  const { memberships } = await getUserLinks(context.db, userId);
+  for (const member of memberships) {
+    if (member.role === "owner") await closeAcademyAccount(context, member, member.accountId);
+    else await removeAcademyMember(context, member, member);
+  }
+  return memberships.filter(({ role }) => role === "owner").map(({ academyId }) => academyId);
+}
+
 /**
  * Foreign keys delete or detach the user's records. Only a rule that a foreign key cannot express
  * needs a step here.
@@ -37,7 +55,7 @@ export async function deleteAccount(context: Context, userId: string, { posts }:
   await lockLinkedChild(db, userId);
   await lockUser(db, userId);
   await insertDeletedAccountTokens(db, userId);
-  const { childIds, linkedChildId, memberships } = await getUserLinks(db, userId);
+  const { childIds, linkedChildId } = await getUserLinks(db, userId);
 
   // A fixed lock order prevents a deadlock between two guardians who both delete their accounts.
   for (const childId of childIds.toSorted()) {
@@ -48,12 +66,9 @@ export async function deleteAccount(context: Context, userId: string, { posts }:
   }
   if (linkedChildId) await endOwnPairing(context, linkedChildId, userId);
 
-  for (const member of memberships) {
-    if (member.role === "owner") await closeAcademyAccount(context, member, member.accountId);
-    else await removeAcademyMember(context, member, member);
-  }
-
+  const closedAcademyIds = await endMemberships(context, userId);
   const postedAcademyIds = posts === "delete" ? await deletePostsByAuthor(db, userId) : [];
   await deleteUser(db, userId);
   await refreshPostCounts(db, [...new Set(postedAcademyIds)]);
+  await refreshSearchIndex(db, closedAcademyIds);
 }

@@ -18,7 +18,7 @@ const importer = setUpImporter(api);
 
 async function createApprovedVerification(target) {
   // A neighborhood is selectable only when it has a listing.
-  if (target.studyRoom) await createAcademy(api, { dong: target.studyRoom.dong });
+  if (target.newListing) await createAcademy(api, { dong: target.newListing.dong });
   const director = await createApplicant(api);
   await director.submitVerification(target).expect(204);
   await approveVerification(api, (await listVerifications(api.db, "pending"))[0].id);
@@ -41,6 +41,12 @@ describe("revokeOwnership", () => {
     const { academyId } = await createImportedOwner();
 
     expect(await describeRevocation(api.db, academyId)).toContain("Members who lose access: 1");
+  });
+
+  it("rejects an academy without an owner", async () => {
+    const academy = await createAcademy(api);
+
+    await expect(revokeOwner(academy.id)).rejects.toThrow("has no owner");
   });
 
   it("keeps the roster", async () => {
@@ -122,7 +128,7 @@ describe("revokeOwnership", () => {
   });
 
   it("unpublishes a study room that the owner added", async () => {
-    const { academyId } = await createApprovedVerification({ studyRoom: STUDY_ROOM });
+    const { academyId } = await createApprovedVerification({ newListing: STUDY_ROOM });
 
     await revokeOwner(academyId);
 

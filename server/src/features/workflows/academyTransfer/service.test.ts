@@ -1,0 +1,117 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, it } from "vitest";
+import { closeAccount, createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
+import { createScanningFamily, ENTRANCE_POSITION } from "../../../../dev/factories/attendance.ts";
+import { createUser } from "../../../../dev/factories/users.ts";
+import { listAuditEvents } from "../../../../test/auditEvents.ts";
+import { createCourseEdit } from "../../../../test/courseEdits.ts";
+import { getAcademy } from "../../../../test/directory.ts";
+import { createListingClient } from "../../../../test/listingOwner.ts";
+import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+import { transferAcademy } from "./service.ts";
+
+const api = setUpTestApi();
+
+async function transferToNewUser(academy) {
+  const user = await createUser(api, { role: "director" });
+  await transferAcademy(api, academy.id, user.email);
+  return user;
+}
+
+describe.each([
+  ["an open account", "ownershipTransferred", () => Promise.resolve()],
+  ["a closed account", "accountReopened", (owner) => closeAccount(api, owner)],
+])("the transfer of %s", (_description, auditAction, prepareAccount) => {
+  async function createTransferredAccount() {
+    const family = await createScanningFamily(api);
+    await prepareAccount(family.owner);
+    await api.db.query("DELETE FROM notifications");
+    return { ...family, newOwner: await transferToNewUser(family.academy) };
+  }
+
+  it("gives the new owner the roster", async () => {
+    const { newOwner, academy, rosterEntry } = await createTransferredAccount();
+
+    const { body } = await api.as(newOwner).get(`/academies/${academy.id}/roster`);
+
+    expect(body.entries).toMatchObject([{ id: rosterEntry.id }]);
+  });
+
+  it("leaves the former owner no membership", async () => {
+    const { director } = await createTransferredAccount();
+
+    expect((await api.as(director).get("/me/memberships")).body.memberships).toEqual([]);
+  });
+
+  it("accepts the printed entrance code", async () => {
+    const { student, code } = await createTransferredAccount();
+
+    const response = await api
+      .as(student)
+      .post("/attendance")
+      .send({ ...code, ...ENTRANCE_POSITION });
+
+    expect(response.ok).toBe(true);
+  });
+
+  it("notifies the families", async () => {
+    const { parent } = await createTransferredAccount();
+
+    expect(await listNotifiedUserIds(api, "familyLinkChange")).toEqual([parent.id]);
+  });
+
+  it("records the operator's action", async () => {
+    await createTransferredAccount();
+
+    expect(await listAuditEvents(api, auditAction)).toMatchObject([{ actorKind: "operator" }]);
+  });
+});
+
+describe("reopening", () => {
+  it.each([
+    ["an imported listing", {}],
+    ["a listing that its owner added", { sourceId: null, type: "studyRoom" }],
+  ])("restores the edits of %s", async (_description, fields) => {
+    const { director, academy, owner } = await createAcademyOwner(api, fields);
+    const client = createListingClient(api, director, academy.id);
+    await client.saveProfile({ introduction: "소수 정예", phone: "01000000001" }).expect(204);
+    await client.saveCourses([createCourseEdit()]).expect(204);
+    await client.putRecord("instructors", randomUUID(), { name: "김서연", subject: "수학" });
+    const detailBefore = await client.getDetail();
+    await closeAccount(api, owner);
+
+    const newOwner = await transferToNewUser(academy);
+
+    expect(await client.getDetail()).toEqual({ ...detailBefore, verifiedOwnerId: newOwner.id });
+  });
+
+  it("does not restore the home address of a deleted owner", async () => {
+    const { director, academy } = await createAcademyOwner(api, { sourceId: null });
+    await api.as(director).delete("/me").expect(204);
+
+    await transferToNewUser(academy);
+
+    expect((await getAcademy(api, academy)).address).toBe("서울특별시 강남구 대치동");
+  });
+
+  it("is rejected after 30 days", async () => {
+    const { academy, owner } = await createAcademyOwner(api);
+    await closeAccount(api, owner);
+    api.clock.advanceTime({ days: 30, seconds: 1 });
+
+    await expect(transferToNewUser(academy)).rejects.toThrow("in the last 30 days");
+  });
+});
+
+it.each([
+  ["No user has", () => "nobody@example.com"],
+  ["is a student", async () => (await createUser(api, { role: "student" })).email],
+  ["already owns", (director) => director.email],
+])("rejects a recipient with the message %j", async (expectedMessage, getEmail) => {
+  const { director, academy } = await createAcademyOwner(api);
+
+  const transfer = transferAcademy(api, academy.id, await getEmail(director));
+
+  await expect(transfer).rejects.toThrow(expectedMessage);
+});

@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+import { Card } from "../ui/Card";
+import { Section } from "../ui/Section";
+import { TransferRow } from "./TransferRow";
+
+/** What an owner is offered before their academy account closes. */
+export function BeforeClosingSection({ academyId }: { academyId: string }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("ownership.closing.beforeClosing")}>
+      <Card variant="list">
+        <TransferRow academyId={academyId} />
+      </Card>
+    </Section>
+  );
+}
