@@ -31,6 +31,7 @@ const QUERIES_BY_KIND: Partial<Record<string, QueryName[]>> = {
   inquiry: ["inquiryBoard"],
   verificationResult: [
     "memberships",
+    "members",
     "ownershipOffers",
     "ownershipTransfer",
     "listing",

@@ -10,6 +10,7 @@ export const PERMISSIONS_BY_SCREEN: Partial<
 > = {
   AcademyProfile: "editListing",
   ChangeRecord: "manageBilling",
+  CloseAcademy: "manageAccount",
   CourseList: "editListing",
   EntranceCode: "editListing",
   EntrancePosition: "editListing",
@@ -19,6 +20,7 @@ export const PERMISSIONS_BY_SCREEN: Partial<
   Listing: "editListing",
   MemberForm: "manageMembers",
   MemberInvite: "manageMembers",
+  OwnershipTransfer: "manageAccount",
   PricePosition: "editListing",
   RosterEntryForm: "manageRoster",
   TimetableEditor: "manageCalendar",

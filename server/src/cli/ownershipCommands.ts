@@ -1,5 +1,6 @@
 import type { Command } from "commander";
 import { OperatorError } from "../errors/OperatorError.ts";
+import { listAccountSummaries } from "../features/academy/accounts/queries.ts";
 import {
   describeTransfer,
   transferAcademy,
@@ -9,7 +10,6 @@ import { runCommand } from "./commandContext.ts";
 import { parseEmail } from "./parseEmail.ts";
 import { parseId } from "./parseId.ts";
 import { parseReason } from "./parseReason.ts";
-import { listAccountSummaries } from "../features/academy/accounts/queries.ts";
 
 export function addOwnershipCommands(program: Command): void {
   program

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { selectAcademy } from "../../state/memberships";
-import { SettingsRow } from "../account/SettingsRow";
+import { IconTile } from "../ui/IconTile";
+import { ListRow } from "../ui/ListRow";
 
 export function TransferRow({ academyId }: { academyId: string }) {
   const { t } = useTranslation();
@@ -13,9 +14,8 @@ export function TransferRow({ academyId }: { academyId: string }) {
   }
 
   return (
-    <SettingsRow
-      icon="key"
-      tone="secondary"
+    <ListRow
+      leading={<IconTile icon="key" tone="secondary" />}
       title={t("ownership.transfer.title")}
       caption={t("ownership.transfer.caption")}
       onPress={openTransfer}

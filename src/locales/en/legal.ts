@@ -55,7 +55,7 @@ export const legal: Translation<typeof ko.legal> = {
       },
       retention: {
         title: "Retention and erasure",
-        body: "We keep account data until you delete the account, and then erase it from our database at once. Notifications and alarms are erased after 90 days, a scan's coordinates after 24 hours, and a shared position when sharing ends. After deletion, a child with another guardian and an academy's own records remain, unlinked from you, and posts remain without an author unless you choose to delete them. An academy's record of changes to fees, staff and family links keeps your name and the time.",
+        body: "We keep account data until you delete the account, and then erase it from our database at once. Notifications and alarms are erased after 90 days, a scan's coordinates after 24 hours, and a shared position when sharing ends. After deletion, a child with another guardian and an academy's own records remain, unlinked from you, and posts remain without an author unless you choose to delete them. An academy's record of changes to fees, staff and family links keeps your name and the time. A closed academy account's records are erased after 30 days, except what linked families received and the payment ledger, which is kept for five years. A new owner takes over the records, and families are told.",
       },
       recipients: {
         title: "Who can see it",

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { TransferRow } from "../../../components/ownership/TransferRow";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
@@ -10,7 +11,7 @@ import { LeaveAcademyRow } from "./LeaveAcademyRow";
 export function ManagementSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, hasPermission } = useCurrentAcademy();
+  const { id, role, hasPermission } = useCurrentAcademy();
 
   return (
     <Section title={t("members.management")}>
@@ -26,6 +27,17 @@ export function ManagementSection() {
             )}
             onPress={() => navigation.navigate("ChangeRecord")}
           />
+        )}
+        {hasPermission("manageAccount") && (
+          <>
+            <TransferRow academyId={id} />
+            <ListRow
+              leading={<IconTile icon="lock-closed" tone="danger" />}
+              title={t("ownership.closing.title")}
+              caption={t("ownership.closing.caption")}
+              onPress={() => navigation.navigate("CloseAcademy")}
+            />
+          </>
         )}
         {role !== "owner" && <LeaveAcademyRow />}
       </Card>

@@ -12,6 +12,7 @@ import { HeaderActions } from "./HeaderActions";
 import { MembersCard } from "./MembersCard";
 import { OtherVerification } from "./OtherVerification";
 import { OwnClassesSection } from "./OwnClassesSection";
+import { OwnershipOfferCard } from "./OwnershipOfferCard";
 import { SetupCard } from "./SetupCard";
 import { TaskList } from "./TaskList";
 
@@ -28,6 +29,7 @@ export function OwnerHome() {
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <OtherVerification />
+        <OwnershipOfferCard />
         <RefusedProfileEdits />
         {!isRosterEmpty && <AttendanceCard />}
         <TaskList />

@@ -101,6 +101,17 @@ it.each(["notices", "assessments", "attendance_events"])(
   },
 );
 
+it("erases the private fields of a retained roster entry", async () => {
+  await createClosedAccount();
+  const contacts = JSON.stringify([{ relation: "mother", phone: "01000000001" }]);
+  await api.db.query("UPDATE roster_entries SET note = '땅콩 알레르기', contacts = $1", [contacts]);
+
+  await runJobAfter({ days: 31 });
+
+  const { rows } = await api.db.query("SELECT note, contacts FROM roster_entries");
+  expect(rows).toEqual([{ note: null, contacts: [] }]);
+});
+
 it("keeps a sent inquiry without the academy's note", async () => {
   await createClosedAccount();
 

@@ -43,12 +43,16 @@ export async function eraseAccountRecords(db: Database, accountId: string, ledge
     sql`
       DELETE FROM roster_entries AS entry
       WHERE ${isInAccount} AND child_id IS NULL AND NOT ${matchRetainedLedger(ledgerCutoff)}`,
+    sql`
+      UPDATE roster_entries SET school = NULL, birth_date = NULL, contacts = '[]', note = NULL
+      WHERE ${isInAccount} AND (num_nonnulls(school, birth_date, note) > 0 OR contacts <> '[]')`,
 
     createUnreadableDelete(sql`attendance_events`, sql`record.at`, accountId),
     createUnreadableDelete(sql`excused_absences`, sql`record.date + 1`, accountId),
     sql`DELETE FROM attendance_events WHERE ${isInAccount} AND NOT accepted`,
     sql`DELETE FROM classes WHERE ${isInAccount} AND ${hasNoFamily}`,
     sql`DELETE FROM closure_days WHERE ${isInAccount} AND ${hasNoFamily}`,
+    sql`DELETE FROM opened_holidays WHERE ${isInAccount} AND ${hasNoFamily}`,
 
     createUnreadableDelete(sql`inbox_items`, sql`record.created_at`, accountId),
     sql`

@@ -43,8 +43,7 @@ export function getClosingPreview(db: Database, accountId: string) {
     db,
     sql`
       SELECT
-        (SELECT count(*) FROM roster_entries WHERE ${isInAccount} AND status <> 'withdrawn')
-          AS "studentCount",
+        (SELECT count(*) FROM roster_entries WHERE ${isInAccount}) AS "studentCount",
         (SELECT count(child_id) FROM roster_entries WHERE ${isInAccount}) AS "familyCount",
         (SELECT count(*) FROM academy_members WHERE ${isInAccount} AND role <> 'owner')
           AS "staffCount",

@@ -7,7 +7,7 @@ export function listCandidates(db: Database, accountId: string) {
   return queryRows<TransferCandidate>(
     db,
     sql`
-      SELECT member.id AS "memberId", display_name AS "displayName", member.role,
+      SELECT member.id AS "memberId", coalesce(member.name, display_name) AS "displayName", member.role,
         joined_at AS "joinedAt"
       FROM academy_members AS member JOIN users ON users.id = member.user_id
       WHERE account_id = ${accountId} AND member.role <> 'owner'
@@ -25,7 +25,7 @@ export function findSuccessor(db: Database, accountId: string) {
   return queryOptionalRow<Successor>(
     db,
     sql`
-      SELECT successor.display_name AS "displayName", transfer.created_at AS "namedAt",
+      SELECT coalesce(member.name, successor.display_name) AS "displayName", transfer.created_at AS "namedAt",
         EXISTS (
           SELECT FROM verifications
           WHERE user_id = successor.id AND academy_id = account.academy_id AND status = 'pending'
@@ -39,7 +39,7 @@ export function findSuccessorMember(db: Database, accountId: string) {
     db,
     sql`
       SELECT member.id AS "memberId", successor.id AS "userId",
-        successor.display_name AS "displayName"
+        coalesce(member.name, successor.display_name) AS "displayName"
       ${FROM_TRANSFERS} WHERE account.id = ${accountId}`,
   );
 }
@@ -79,13 +79,13 @@ export async function deleteUserVerification(db: Database, academyId: string, us
   );
 }
 
-/** Returns false when the user is not a member. */
+/** Clears the staff name, which often names the former role. Returns false for a non-member. */
 export async function promoteToOwner(db: Database, accountId: string, userId: string) {
   const isUser = sql`account_id = ${accountId} AND user_id = ${userId}`;
   await executeStatement(
     db,
     sql`DELETE FROM academy_member_classes USING academy_members WHERE id = member_id AND ${isUser}`,
   );
-  const statement = sql`UPDATE academy_members SET role = 'owner' WHERE ${isUser}`;
+  const statement = sql`UPDATE academy_members SET role = 'owner', name = NULL WHERE ${isUser}`;
   return (await executeStatement(db, statement)) === 1;
 }

@@ -3,6 +3,7 @@ import { ACADEMY_DEFINITIONS } from "./academy.ts";
 import type { ChangeDefinition } from "./ChangeDefinition.ts";
 import { MEMBER_DEFINITIONS } from "./members.ts";
 import { MONEY_DEFINITIONS } from "./money.ts";
+import { OWNERSHIP_DEFINITIONS } from "./ownership.ts";
 import { STUDENT_DEFINITIONS } from "./students.ts";
 
 /** Every audit action needs an entry. Null marks one that is recorded without an accountId. */
@@ -10,6 +11,7 @@ export const DEFINITIONS: Record<AuditEvent["action"], ChangeDefinition | null> 
   ...ACADEMY_DEFINITIONS,
   ...MEMBER_DEFINITIONS,
   ...MONEY_DEFINITIONS,
+  ...OWNERSHIP_DEFINITIONS,
   ...STUDENT_DEFINITIONS,
   verificationDeclined: null,
   postHidden: null,
