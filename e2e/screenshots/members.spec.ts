@@ -32,7 +32,7 @@ test("inviting", async ({ app, page, server, t, captureScreen }) => {
   await page.getByRole("checkbox", { name: "중1 A반" }).click();
   await captureScreen("members-invite");
   await app.pressButton(t("members.invite.submit"));
-  await expect(page.getByText(t("members.invite.codeTitle"))).toBeVisible();
+  await expect(page.getByText(t("members.invite.warning"))).toBeVisible();
   await captureScreen("members-invite-code");
   await app.pressButton(t("members.invite.done"));
   await pressRow(app, "정 선생님");
