@@ -52,6 +52,10 @@ test.describe("in the light theme", () => {
     await expectAccessibleScreen(app, t("common.call"));
     await app.openScreen("PricePosition");
     await expectAccessibleScreen(app, t("pricePosition.chart.title"));
+    await app.openScreen("Members");
+    await expectAccessibleScreen(app, t("members.access.owner"));
+    await app.openScreen("MemberInvite");
+    await expectAccessibleScreen(app, t("members.form.classesHint"));
   });
 });
 

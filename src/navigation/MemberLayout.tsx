@@ -8,9 +8,9 @@ import { ListCardShape } from "../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../components/ui/EmptyState";
 import { useMemberships } from "../hooks/api/useMemberships";
 import { MembershipContext } from "../hooks/useCurrentAcademy";
-import { useSelectedMembership } from "../state/memberships";
 import type { RootStackParamList } from "../types/navigation";
 import { PERMISSIONS_BY_SCREEN } from "./screenPermissions";
+import { useScreenMembership } from "./useScreenMembership";
 
 type MemberLayoutProps = PropsWithChildren<{ route?: { name: keyof RootStackParamList } }>;
 
@@ -18,15 +18,10 @@ function MemberLayout({ route, children }: MemberLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useMemberships();
-  const membership = useSelectedMembership(query.data?.memberships);
+  const membership = useScreenMembership(query.data?.memberships);
   const permission = route && PERMISSIONS_BY_SCREEN[route.name];
   if (membership && (!permission || membership.permissions.includes(permission))) {
-    // The key discards a form's state, which must not be saved to another academy.
-    return (
-      <MembershipContext key={membership.academy.id} value={membership}>
-        {children}
-      </MembershipContext>
-    );
+    return <MembershipContext value={membership}>{children}</MembershipContext>;
   }
 
   const reason = membership ? "noPermission" : "noMembership";

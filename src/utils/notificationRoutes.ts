@@ -1,4 +1,4 @@
-import { CommonActions } from "@react-navigation/native";
+import { CommonActions, StackActions } from "@react-navigation/native";
 import type { Schemas } from "../api/types";
 import type { RootStackParamList } from "../types/navigation";
 
@@ -73,5 +73,8 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
 export function createNotificationAction(target: NotificationTarget) {
   const route = ROUTES_BY_KIND[target.kind]?.(target);
   if (!route) return null;
-  return CommonActions.navigate(route.name, route.params, { pop: route.name === "Tabs" });
+  if (route.name === "Tabs") return CommonActions.navigate(route.name, route.params, { pop: true });
+  // The same screen may be open for another academy, and `navigate` would reuse it.
+  if (target.academyId && !target.childId) return StackActions.push(route.name, route.params);
+  return CommonActions.navigate(route.name, route.params);
 }

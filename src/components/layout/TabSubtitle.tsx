@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { Row } from "../ui/Flex";
-import { Icon } from "../ui/Icon";
+import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
@@ -27,11 +27,11 @@ export function TabSubtitle({ text }: { text: string }) {
       onPress={openSwitcher}
       style={styles.button}
     >
-      <Row gap="xs">
+      <Row gap="sm">
         <Text variant="secondary" color="textMuted" numberOfLines={2}>
           {text}
         </Text>
-        <Icon name="chevron-down-circle" size={18} color="primaryText" />
+        <Tag icon="swap-horizontal" tone="primary" label={t("members.switcher.tag")} />
       </Row>
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { listMemberships, submitVerification, withdrawVerification } from "../..
 import { invalidateQueries, queryClient } from "../../cache/queryClient";
 import { createAccountKey, useAccountKey } from "../../cache/queryKeys";
 import { POST_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
-import { getStoredMemberships, setStoredMemberships } from "../../state/memberships";
+import { getStoredMemberships, selectAcademy, setStoredMemberships } from "../../state/memberships";
 import { useSession } from "../../state/session";
 
 const PENDING_POLLING_INTERVAL_MS = 30_000;
@@ -47,7 +47,10 @@ export function cacheMemberships(userId: string, memberships: Schemas["Membershi
 export function useSubmitVerification() {
   return useMutation({
     mutationFn: submitVerification,
-    onSuccess: () => invalidateQueries(["memberships"]),
+    onSuccess(_result, { academyId }) {
+      if (academyId) selectAcademy(academyId);
+      return invalidateQueries(["memberships"]);
+    },
     meta: { invalidates: [...PUBLIC_LISTING_QUERIES, ...POST_QUERIES] },
   });
 }

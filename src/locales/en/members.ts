@@ -82,6 +82,7 @@ export const members: Translation<typeof ko.members> = {
   switcher: {
     title: "Switch academy or family",
     open: "{{name}}, switch academy or family",
+    tag: "Switch",
     noAcademy: "No academy yet",
     verifyFirst: "Verify an academy",
     verifyAnother: "Verify another academy",

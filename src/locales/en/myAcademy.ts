@@ -23,7 +23,7 @@ export const myAcademy: Translation<typeof ko.myAcademy> = {
   },
   otherVerification: "Verification of {{name}}",
   noMembership: {
-    title: "You don't belong to an academy",
+    title: "You aren't on this academy's staff",
     message: "Verify your academy, or enter a staff invite code.",
   },
   noPermission: {

@@ -44,7 +44,8 @@ export const members = {
   removal: {
     action: "학원에서 내보내기",
     title: "학원에서 내보낼까요?",
-    message: "{{name}}의 접근이 바로 끝나고 알림이 가요. 남긴 기록은 그대로 있어요.",
+    message:
+      "‘{{name}}’에게 알림이 가고, 이제 학생과 기록을 볼 수 없어요. 남긴 기록은 그대로 있어요.",
     confirm: "내보내기",
     done: "학원에서 내보냈어요.",
   },
@@ -77,6 +78,7 @@ export const members = {
   switcher: {
     title: "학원·가족 전환",
     open: "{{name}}, 학원·가족 전환",
+    tag: "전환",
     noAcademy: "아직 연결된 학원이 없어요",
     verifyFirst: "새 학원 인증하기",
     verifyAnother: "다른 학원 인증하기",

@@ -21,7 +21,7 @@ export const myAcademy = {
   },
   otherVerification: "{{name}} 인증",
   noMembership: {
-    title: "소속된 학원이 없어요",
+    title: "이 학원에 소속되어 있지 않아요",
     message: "학원을 인증하거나 직원 초대 코드를 입력하면 이용할 수 있어요.",
   },
   noPermission: {

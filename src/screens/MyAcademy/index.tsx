@@ -1,7 +1,7 @@
 import { useMemberships } from "../../hooks/api/useMemberships";
 import { MembershipContext } from "../../hooks/useCurrentAcademy";
 import { useSelectedMembership } from "../../state/memberships";
-import { OwnerHome } from "./components/OwnerHome";
+import { MemberHome } from "./components/MemberHome";
 import { UnverifiedHome } from "./components/UnverifiedHome";
 
 export function MyAcademyScreen() {
@@ -11,7 +11,7 @@ export function MyAcademyScreen() {
 
   return (
     <MembershipContext key={membership.academy.id} value={membership}>
-      <OwnerHome />
+      <MemberHome />
     </MembershipContext>
   );
 }

@@ -58,6 +58,19 @@ it("describes a role change in the request's language", async () => {
   expect(items[0].detail).toBe("Manager → Instructor (중1 A반)");
 });
 
+it("describes only the changed part of a fee", async () => {
+  const { academy, manager, listChanges } = await createManagedAcademy();
+  const entry = await createRosterEntry(api, academy.id, { amountKRW: 300_000 });
+
+  await api
+    .as(manager)
+    .patch(`/academies/${academy.id}/roster/${entry.id}`)
+    .send({ amountKRW: 320_000 })
+    .expect(204);
+
+  expect((await listChanges(manager)).items[0].detail).toBe("300,000원 → 320,000원");
+});
+
 it("omits member events for a manager", async () => {
   const { manager, listChanges, deleteStudent } = await createManagedAcademy();
 

@@ -1,4 +1,5 @@
 import type { LocalizedText } from "../../../../domain/enums.ts";
+import { joinLocalizedLines } from "../../../../domain/localizedText.ts";
 import type { ChangeCategory } from "../schemas.ts";
 
 /** How the change record shows one audit action. */
@@ -11,6 +12,17 @@ export interface ChangeDefinition {
 
 export function describeTransition(before: LocalizedText, after: LocalizedText): LocalizedText {
   return { ko: `${before.ko} → ${after.ko}`, en: `${before.en} → ${after.en}` };
+}
+
+/** One line for each value that changed. */
+export function describeChangedValues(
+  values: { before: LocalizedText; after: LocalizedText }[],
+): LocalizedText {
+  return joinLocalizedLines(
+    values
+      .filter(({ before, after }) => before.ko !== after.ko)
+      .map(({ before, after }) => describeTransition(before, after)),
+  );
 }
 
 /** `isoDate` is YYYY-MM or YYYY-MM-DD. */

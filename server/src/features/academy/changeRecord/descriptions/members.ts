@@ -1,8 +1,8 @@
 import { z } from "zod";
 import type { LocalizedText } from "../../../../domain/enums.ts";
-import { appendHonorific, joinLocalizedLines } from "../../../../domain/localizedText.ts";
+import { appendHonorific } from "../../../../domain/localizedText.ts";
 import { assignmentSchema, describeAssignment } from "../../members/assignment.ts";
-import { describeTransition, type ChangeDefinition } from "./ChangeDefinition.ts";
+import { describeChangedValues, type ChangeDefinition } from "./ChangeDefinition.ts";
 
 const memberChangeSchema = assignmentSchema.extend({
   previous: assignmentSchema.extend({ name: z.string() }),
@@ -14,15 +14,10 @@ function describeRole(details: unknown): LocalizedText {
 
 function describeMemberChange(details: unknown, name: string): LocalizedText {
   const { previous, ...assignment } = memberChangeSchema.parse(details);
-  const transitions = [
+  return describeChangedValues([
     { before: { ko: previous.name, en: previous.name }, after: { ko: name, en: name } },
     { before: describeAssignment(previous), after: describeAssignment(assignment) },
-  ];
-  return joinLocalizedLines(
-    transitions
-      .filter(({ before, after }) => before.ko !== after.ko)
-      .map(({ before, after }) => describeTransition(before, after)),
-  );
+  ]);
 }
 
 export const MEMBER_DEFINITIONS = {

@@ -2,7 +2,12 @@ import type { LocalizedText } from "../../../../domain/enums.ts";
 import { formatLocalizedAmount } from "../../../../domain/localizedText.ts";
 import { DETAILS_SCHEMAS, feeDetailsSchema } from "../../../identity/audit/details.ts";
 import { describeAmountChanges } from "../../listing/tuitionChanges.ts";
-import { describeDate, describeTransition, type ChangeDefinition } from "./ChangeDefinition.ts";
+import {
+  describeChangedValues,
+  describeDate,
+  describeTransition,
+  type ChangeDefinition,
+} from "./ChangeDefinition.ts";
 
 const STATUS_NAMES = {
   unpaid: { ko: "미납", en: "Unpaid" },
@@ -16,10 +21,23 @@ function describeAmount(amountKRW: number | null): LocalizedText {
     : formatLocalizedAmount(amountKRW);
 }
 
+function describePaymentDay(day: number): LocalizedText {
+  return { ko: `매월 ${day}일 납부`, en: `Due on day ${day}` };
+}
+
 export function describeFee(details: unknown): LocalizedText {
   const { amountKRW, paymentDay } = feeDetailsSchema.parse(details);
   const amount = describeAmount(amountKRW);
-  return { ko: `${amount.ko} (매월 ${paymentDay}일)`, en: `${amount.en} (day ${paymentDay})` };
+  const day = describePaymentDay(paymentDay);
+  return { ko: `${amount.ko} · ${day.ko}`, en: `${amount.en} · ${day.en}` };
+}
+
+function describeFeeChange(details: unknown): LocalizedText {
+  const { previous, amountKRW, paymentDay } = DETAILS_SCHEMAS.feeChanged.parse(details);
+  return describeChangedValues([
+    { before: describeAmount(previous.amountKRW), after: describeAmount(amountKRW) },
+    { before: describePaymentDay(previous.paymentDay), after: describePaymentDay(paymentDay) },
+  ]);
 }
 
 function describeStatusChange(details: unknown): LocalizedText {
@@ -51,11 +69,7 @@ export const MONEY_DEFINITIONS = {
       ko: `${name} 학생의 학원비를 바꿨어요`,
       en: `Changed ${name}'s fee`,
     }),
-    describeDetails: (details) =>
-      describeTransition(
-        describeFee(DETAILS_SCHEMAS.feeChanged.parse(details).previous),
-        describeFee(details),
-      ),
+    describeDetails: describeFeeChange,
   },
   invoiceStatusChanged: {
     category: "money",

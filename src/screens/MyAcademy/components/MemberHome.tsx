@@ -16,7 +16,7 @@ import { OwnershipOfferCard } from "./OwnershipOfferCard";
 import { SetupCard } from "./SetupCard";
 import { TaskList } from "./TaskList";
 
-export function OwnerHome() {
+export function MemberHome() {
   const { t } = useTranslation();
   const { name, role, hasPermission } = useCurrentAcademy();
   const isRosterEmpty = useRoster().roster?.entries.length === 0;
@@ -33,8 +33,8 @@ export function OwnerHome() {
         <RefusedProfileEdits />
         {!isRosterEmpty && <AttendanceCard />}
         <TaskList />
-        <ActionTiles />
         {role === "instructor" && <OwnClassesSection />}
+        <ActionTiles />
         {hasPermission("editListing") && <SetupCard />}
         <MembersCard />
         <NotificationPrompt reason="academy" />
