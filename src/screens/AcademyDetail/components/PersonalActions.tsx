@@ -27,12 +27,12 @@ export function PersonalActions({ academy, course, onEditNote }: PersonalActions
   const requireSignIn = useRequireSignIn();
   const childSheet = useSheet();
   const note = useAcademyNotes().findNote(academy.id);
-  const canEnroll = academy.status === "open" && (session === null || session.role === "parent");
+  const canEnroll = academy.status === "open" && session?.role !== "student";
 
   async function chooseChild() {
     const role = (await requireSignIn())?.role;
-    if (role === "parent") childSheet.open();
-    else if (role) showErrorToast(t("academyDetail.enrollment.parentsOnly"));
+    if (role === "student") showErrorToast(t("academyDetail.enrollment.parentsOnly"));
+    else if (role) childSheet.open();
   }
 
   return (
