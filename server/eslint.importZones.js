@@ -7,6 +7,8 @@ const FEATURES_BY_DOMAIN = {
     "academyTransfer",
     "account",
     "childDeletion",
+    "familyTuition",
+    "familySchedule",
     "health",
     "retention",
     "revocation",

@@ -14,6 +14,7 @@ import { startAccountSync } from "./sync/accountSync";
 import { startAlarmSync } from "./sync/alarmSync";
 import { startDeviceNameSync } from "./sync/deviceNameSync";
 import { startEditQueue } from "./sync/editQueue";
+import { startFamilyPrefetch } from "./sync/familyPrefetch";
 import { startLocationShareSync } from "./sync/locationShareSync";
 import { startSignOutSync } from "./sync/signOutSync";
 
@@ -35,6 +36,7 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
   startAccessSync();
   startEditQueue();
   startAccountSync();
+  startFamilyPrefetch();
   if (services.deviceName) startDeviceNameSync(services.deviceName);
   if (useSessionStore.getState().hasExpired) openSignIn();
 

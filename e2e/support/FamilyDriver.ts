@@ -59,6 +59,13 @@ export class FamilyDriver {
     await this.fillField(this.t("family.fees.amount"), amountText);
   }
 
+  async addClassTimes(weekdayNames: string[]): Promise<void> {
+    await this.app.pressButton(this.t("planner.times.add"));
+    for (const name of weekdayNames) {
+      await this.app.page.getByRole("checkbox", { name, exact: true }).click();
+    }
+  }
+
   async selectAcademy(name: string): Promise<void> {
     await this.app.pressButton(this.t("family.enrollment.find"));
     await this.app.page.getByRole("dialog").locator("input").fill(name);

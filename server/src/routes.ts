@@ -14,6 +14,8 @@ import { enrollmentRoutes } from "./features/family/enrollments/routes.ts";
 import { entranceRoutes } from "./features/academy/entrance/routes.ts";
 import { buildingRoutes } from "./features/directory/buildings/routes.ts";
 import { academyNoteRoutes } from "./features/directory/notes/routes.ts";
+import { familyScheduleRoutes } from "./features/workflows/familySchedule/routes.ts";
+import { familyTuitionRoutes } from "./features/workflows/familyTuition/routes.ts";
 import { favoriteRoutes } from "./features/directory/favorites/routes.ts";
 import { gradeRoutes } from "./features/academy/grades/routes.ts";
 import { healthRoutes } from "./features/workflows/health/routes.ts";
@@ -59,6 +61,8 @@ export const routes: Route[] = [
   ...enrollmentRoutes,
   ...entranceRoutes,
   ...buildingRoutes,
+  ...familyScheduleRoutes,
+  ...familyTuitionRoutes,
   ...favoriteRoutes,
   ...academyNoteRoutes,
   ...gradeRoutes,

@@ -25,6 +25,8 @@ export type AccountQueryName =
   | "childSafetyStatuses"
   | "closingPreview"
   | "entrance"
+  | "familySchedule"
+  | "familyTuition"
   | "favorites"
   | "household"
   | "inbox"
@@ -90,6 +92,8 @@ export const OWN_LOCATION_QUERIES: QueryName[] = ["locationSharingStatus", "loca
 /** What a family reads through its links to academies. */
 export const LINKED_ACADEMY_QUERIES: QueryName[] = [
   "rosterLinks",
+  "familySchedule",
+  "familyTuition",
   "recentScores",
   "reviews",
   ...FAMILY_ATTENDANCE_QUERIES,

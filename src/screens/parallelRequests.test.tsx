@@ -53,6 +53,7 @@ describe("before any response", () => {
       Screen: ChildDetailScreen,
       expected: [
         "getChildLinks",
+        "getFamilyTuition",
         "getHousehold",
         "getProfile",
         "listChildSafetyStatuses",
@@ -66,11 +67,12 @@ describe("before any response", () => {
       expected: [
         "countUnreadInboxItems",
         "countUnreadNotifications",
+        "getFamilySchedule",
+        "getFamilyTuition",
         "getHousehold",
         "getProfile",
         "getTodayAttendance",
         "listChildSafetyStatuses",
-        "listRosterLinks",
       ],
     },
     { Screen: MyInfoScreen, expected: ["getHousehold", "getProfile"] },
@@ -92,6 +94,7 @@ describe("before any response", () => {
       expected: [
         "countUnreadInboxItems",
         "countUnreadNotifications",
+        "getFamilySchedule",
         "getLocationSharingStatus",
         "getProfile",
         "getTodayAttendance",

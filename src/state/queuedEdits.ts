@@ -1,5 +1,6 @@
 import type { RequestInput } from "../api/types";
 import { createPersistedStore } from "./createPersistedStore";
+import { migrateFeeEdit } from "./migrateFeeEdits";
 
 /** The writes that can wait for a connection. */
 export type QueuedOperationId =
@@ -13,13 +14,17 @@ export type QueuedOperationId =
   | "deleteChild"
   | "deleteEnrollment"
   | "deleteFeeChange"
+  | "deleteOneTimeCost"
   | "deleteRosterEntry"
+  | "markMonthPaid"
   | "removeFavorite"
   | "saveAcademyNote"
   | "saveAssessment"
   | "saveComparison"
   | "saveFeeChange"
+  | "saveOneTimeCost"
   | "signOut"
+  | "unmarkMonthPaid"
   | "updateAcademy"
   | "updateAssessment"
   | "updateChild"
@@ -49,9 +54,14 @@ export type QueuedEdit<Id extends QueuedOperationId = QueuedOperationId> = EditR
     userId: string;
   };
 
+function migrateEdits({ edits }: { edits: { operationId: string }[] }): { edits: QueuedEdit[] } {
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-type-assertion -- The migration returns each operation's current input.
+  return { edits: edits.map(migrateFeeEdit) as QueuedEdit[] };
+}
+
 /** The edits of every account on this phone, oldest first. */
 export const useQueuedEditsStore = createPersistedStore<{ edits: QueuedEdit[] }>(
-  { name: "queuedEdits", version: 1 },
+  { name: "queuedEdits", version: 2, migrate: migrateEdits },
   { edits: [] },
 );
 

@@ -1,4 +1,4 @@
-import type { Schemas } from "../api/types";
+import type { RequestBody, Schemas } from "../api/types";
 
 /** The records below are the server's, with the queued edits applied. */
 interface EditableRecord {
@@ -16,4 +16,17 @@ export interface Child extends Omit<Schemas["HouseholdChild"], "enrollments">, E
 
 export interface Household extends Omit<Schemas["Household"], "children">, EditableRecord {
   children: Child[];
+}
+
+/** A fee item in a form. `amountKRW` is the value of a MoneyField. */
+export interface FeeItemValues extends Omit<Schemas["FeeItem"], "amountKRW"> {
+  amountKRW: number | null;
+  recurrence: "monthly" | "oneTime";
+}
+
+/** The values with which the enrollment form opens. */
+export interface EnrollmentDraft extends Partial<
+  Omit<RequestBody<"createEnrollment">, "items" | "oneTimeCosts">
+> {
+  items?: FeeItemValues[];
 }

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { PriceSelection } from "../api/academies";
 import type { RequestBody, Schemas } from "../api/types";
+import type { EnrollmentDraft, FeeItemValues } from "./household";
 import type { LegalDocumentId } from "../constants/account";
 import type { AcademyLocation } from "../utils/directory/academyLocation";
 import type { AcademyIdentity, PostedAcademy } from "./community";
@@ -74,18 +75,22 @@ type FamilyParamList = {
     enrollmentId?: string;
     /** The stored fields of `enrollmentId`. The edit holds what differs from them. */
     savedValues?: RequestBody<"updateEnrollment">;
-    initialValues?: Partial<RequestBody<"createEnrollment">>;
-    /** The course that the fees in `initialValues` come from. */
-    courseId?: string;
+    initialValues?: EnrollmentDraft;
     refusedEditId?: string;
   };
   FeeChange: {
     childId: string;
     enrollmentId: string;
     month?: string;
-    items?: Schemas["FeeItem"][];
+    /** The month of the stored change that the form edits. Choosing another month moves it. */
+    previousMonth?: string;
+    items?: FeeItemValues[];
     refusedEditId?: string;
   };
+  FamilyWeek: undefined;
+  TuitionDue: undefined;
+  RefundEstimate: { childId: string; enrollmentId: string };
+  YearSummary: { year: number };
 };
 
 type InquiryParamList = {

@@ -61,9 +61,9 @@ export function formatInstant(instant: Date | string, style: DateStyle): string 
   return formatDate(getSeoulDateTime(instant), style);
 }
 
-/** Formats `time` (HH:mm) as "오후 4:00" or "4:00 PM". */
-export function formatTimeOfDay(time: string): string {
-  return formatDate(`${REFERENCE_SUNDAY}T${time}`, "time");
+/** Formats `time` (HH:mm), by default as "오후 4:00" or "4:00 PM". */
+export function formatTimeOfDay(time: string, style: DateStyle = "time"): string {
+  return formatDate(`${REFERENCE_SUNDAY}T${time}`, style);
 }
 
 /** Formats `weekday` (0 is Sunday) as "일" or "Sun". */

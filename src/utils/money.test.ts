@@ -56,7 +56,8 @@ describe("formatting", () => {
   it.each([
     [0.2, "+20%"],
     [-0.14, "−14%"],
-    [-0.001, "0%"],
+    [0, "0%"],
+    [-0.001, "under 1%"],
   ])("signs the ratio %d as %s", (ratio, expected) => {
     expect(formatSignedPercent(ratio)).toBe(expected);
   });

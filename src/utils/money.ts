@@ -23,7 +23,7 @@ export function formatSignedMoney(amountKRW: number): string {
 /** Returns "+20%" for a `ratio` of 0.2. Hermes has no `signDisplay` on iOS. */
 export function formatSignedPercent(ratio: number): string {
   const percent = Math.round(Math.abs(ratio) * 100);
-  if (percent === 0) return "0%";
+  if (percent === 0) return ratio === 0 ? "0%" : t("formats.underOnePercent");
   return `${ratio > 0 ? "+" : MINUS_SIGN}${formatNumber(percent)}%`;
 }
 

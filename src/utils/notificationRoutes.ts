@@ -66,6 +66,7 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
   review: resolveThreadRoute,
   tuitionChange: ({ academyId }) =>
     academyId ? { name: "AcademyDetail", params: { academyId } } : null,
+  tuitionDue: () => ({ name: "TuitionDue" }),
   verificationResult: () => ({ name: "Tabs", params: { screen: "Home" } }),
 } satisfies Partial<Record<Schemas["NotificationKind"], RouteResolver>>;
 

@@ -5,7 +5,19 @@ export function buildFeeItem(
   amountKRW: number,
   overrides: Partial<Schemas["FeeItem"]> = {},
 ): Schemas["FeeItem"] {
-  return { label: "Tuition", amountKRW, recurrence: "monthly", isDiscount: false, ...overrides };
+  return { label: "Tuition", amountKRW, isDiscount: false, ...overrides };
+}
+
+export function buildOneTimeCost(month: string, amountKRW: number): Schemas["OneTimeCost"] {
+  return { id: randomUUID(), month, label: "Textbook", amountKRW, isDiscount: false };
+}
+
+export function buildSchedule(
+  weekdays: number[],
+  start: string,
+  end: string,
+): Schemas["EnrollmentSchedule"] {
+  return { fromDate: "2020-01-01", slots: weekdays.map((weekday) => ({ weekday, start, end })) };
 }
 
 export function buildAverage(averageKRW: number): Schemas["AreaAverage"] {
@@ -17,13 +29,23 @@ export function buildEnrollment(
 ): Schemas["Enrollment"] {
   return {
     id: randomUUID(),
+    childId: "child",
     academyId: null,
+    courseId: null,
+    courseName: null,
     label: "Bareun Math",
     subject: "math",
     startMonth: "2020-01",
     endMonth: null,
     items: [buildFeeItem(250_000)],
     feeChanges: [],
+    oneTimeCosts: [],
+    schedules: [],
+    escortNote: null,
+    paymentDay: null,
+    paidMonths: [],
+    listedFee: null,
+    taxCertificateYears: [],
     average: null,
     ...overrides,
   };
@@ -32,12 +54,15 @@ export function buildEnrollment(
 export function buildChild(
   overrides: Partial<Schemas["HouseholdChild"]> = {},
 ): Schemas["HouseholdChild"] {
+  const { id = randomUUID(), enrollments = [] } = overrides;
+  for (const enrollment of enrollments) enrollment.childId = id;
   return {
-    id: randomUUID(),
+    id,
     name: "Jiwoo",
     grade: "middle1",
     isPrimaryGuardian: true,
-    enrollments: [],
+    needsGradeConfirmation: false,
+    enrollments,
     ...overrides,
   };
 }

@@ -1,4 +1,8 @@
 import type { Schemas } from "../../../src/api/types";
+import {
+  applyEnrollmentEdit,
+  createLocalEnrollment,
+} from "../../../src/utils/family/enrollmentEdits";
 import { findById } from "../errors";
 import type { FakeHandlers } from "../types";
 
@@ -8,36 +12,50 @@ export function createFamilyRoutes() {
     hasNeighborhood: true,
     children: [],
   };
+  const schedule: Schemas["FamilySchedule"] = {
+    endDate: "2099-12-31",
+    enrollments: [],
+    linkedSchedules: [],
+  };
+  const tuition: Schemas["FamilyTuition"] = { invoices: [], refundEstimates: [] };
 
   const findChild = (path: { childId: string }) => findById(household.children, path.childId);
   const findEnrollment = (path: { childId: string; enrollmentId: string }) =>
     findById(findChild(path).enrollments, path.enrollmentId);
 
-  function removeFeeChange(path: { childId: string; enrollmentId: string; month: string }) {
-    const enrollment = findEnrollment(path);
-    enrollment.feeChanges = enrollment.feeChanges.filter(({ month }) => month !== path.month);
+  function storeEdit(edit: Parameters<typeof applyEnrollmentEdit>[1]) {
+    const enrollment = findEnrollment(edit.input.path);
+    Object.assign(enrollment, applyEnrollmentEdit(enrollment, edit));
   }
 
   const handlers: FakeHandlers = {
     getHousehold: () => household,
+    getFamilySchedule: () => schedule,
+    getFamilyTuition: () => tuition,
     createChild: ({ body }) =>
-      household.children.push({ ...body, isPrimaryGuardian: true, enrollments: [] }),
+      household.children.push({
+        ...body,
+        isPrimaryGuardian: true,
+        needsGradeConfirmation: false,
+        enrollments: [],
+      }),
     updateChild: ({ path, body }) => Object.assign(findChild(path), body),
     deleteChild({ path }) {
       household.children = household.children.filter(({ id }) => id !== path.childId);
     },
     createEnrollment: ({ path, body }) =>
-      findChild(path).enrollments.push({ ...body, feeChanges: [], average: null }),
-    updateEnrollment: ({ path, body }) => Object.assign(findEnrollment(path), body),
+      findChild(path).enrollments.push(createLocalEnrollment(path.childId, body)),
     deleteEnrollment({ path }) {
       const child = findChild(path);
       child.enrollments = child.enrollments.filter(({ id }) => id !== path.enrollmentId);
     },
-    saveFeeChange({ path, body }) {
-      removeFeeChange(path);
-      findEnrollment(path).feeChanges.push({ month: path.month, items: body.items });
-    },
-    deleteFeeChange: ({ path }) => removeFeeChange(path),
+    updateEnrollment: (input) => storeEdit({ operationId: "updateEnrollment", input }),
+    saveFeeChange: (input) => storeEdit({ operationId: "saveFeeChange", input }),
+    deleteFeeChange: (input) => storeEdit({ operationId: "deleteFeeChange", input }),
+    saveOneTimeCost: (input) => storeEdit({ operationId: "saveOneTimeCost", input }),
+    deleteOneTimeCost: (input) => storeEdit({ operationId: "deleteOneTimeCost", input }),
+    markMonthPaid: (input) => storeEdit({ operationId: "markMonthPaid", input }),
+    unmarkMonthPaid: (input) => storeEdit({ operationId: "unmarkMonthPaid", input }),
   };
-  return { household, handlers };
+  return { household, schedule, tuition, handlers };
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { ChildGrade } from "../../src/domain/enums.ts";
+import { getSchoolYear } from "../../src/domain/schoolGrade.ts";
+import { formatSeoulDate } from "../../src/time/seoulTime.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 import { createUser } from "./users.ts";
 
@@ -21,7 +23,9 @@ export async function createChild(
   overrides: Partial<ChildFields> = {},
 ) {
   const child: ChildFields = { id: randomUUID(), name: "민준", grade: "middle1", ...overrides };
-  await insertRow(context.db, "children", { ...child, parentId, createdAt: context.clock.now() });
+  const createdAt = context.clock.now();
+  const gradeSchoolYear = getSchoolYear(formatSeoulDate(createdAt));
+  await insertRow(context.db, "children", { ...child, parentId, gradeSchoolYear, createdAt });
   await addGuardian(context, child.id, parentId);
   return child;
 }

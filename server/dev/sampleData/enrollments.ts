@@ -1,7 +1,13 @@
+import { insertPaidMonth } from "../../src/features/family/enrollments/feeQueries.ts";
 import { formatSeoulMonth, shiftMonth } from "../../src/time/seoulTime.ts";
-import { buildFeeItem, createEnrollment } from "../factories/enrollments.ts";
+import {
+  buildFeeItem,
+  buildOneTimeCost,
+  buildSchedule,
+  createEnrollment,
+} from "../factories/enrollments.ts";
 import type { FactoryContext } from "../factories/insertRow.ts";
-import { SAMPLE_CHILD_ID, SAMPLE_SIBLING_ID } from "./accounts.ts";
+import { SAMPLE_CHILD_ID, SAMPLE_SIBLING_ID, SAMPLE_USERS } from "./accounts.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
 
 /** The household's monthly totals rise from 620,000 to 900,000 KRW over six months. */
@@ -15,12 +21,18 @@ export async function loadSampleEnrollments(context: FactoryContext): Promise<vo
     academyId: SAMPLE_ACADEMY_ID,
     label: "한걸음수학학원",
     subject: "math",
+    courseName: "중등 수학 정규반",
+    escortNote: "혼자 와요",
     startMonth: getPastMonth(10),
     items: [buildFeeItem(248_000), textbookItem],
     feeChanges: [{ month: getPastMonth(1), items: [buildFeeItem(288_000), textbookItem] }],
   });
-  await createEnrollment(context, SAMPLE_CHILD_ID, {
+  const english = await createEnrollment(context, SAMPLE_CHILD_ID, {
     label: "푸른숲영어학원",
+    paymentDay: 1,
+    escortNote: "아빠가 데리러 가요",
+    schedule: buildSchedule([2, 4], "19:30", "21:00"),
+    oneTimeCosts: [buildOneTimeCost(getPastMonth(2), 24_000)],
     subject: "english",
     startMonth: getPastMonth(8),
     items: [buildFeeItem(210_000)],
@@ -40,8 +52,15 @@ export async function loadSampleEnrollments(context: FactoryContext): Promise<vo
   });
   await createEnrollment(context, SAMPLE_SIBLING_ID, {
     label: "푸른숲영어학원 초등부",
+    paymentDay: 25,
+    escortNote: "학원 차량",
+    schedule: buildSchedule([1, 3, 5, 6], "14:00", "15:30"),
     subject: "english",
     startMonth: currentMonth,
     items: [buildFeeItem(300_000), discountItem],
   });
+  for (const month of [getPastMonth(1), currentMonth]) {
+    const mark = { paidOn: `${month}-01`, userId: SAMPLE_USERS.parent.id };
+    await insertPaidMonth(context.db, { enrollmentId: english.id, month }, mark);
+  }
 }

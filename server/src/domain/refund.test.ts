@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { calculateRefund, type TeachingPeriod } from "./refund.ts";
+import { calculateRefund, listRefundSteps, type TeachingPeriod } from "./refund.ts";
 
 /** One session a day from 2 April, each as long as its entry in `sessionMinutes`. */
 function buildPeriod(sessionMinutes: number[]): TeachingPeriod {
@@ -49,4 +49,27 @@ describe("calculateRefund", () => {
   it("returns the whole amount of a period that starts after noticeDate", () => {
     expect(calculateRefund(300_000, buildPeriod([]), "2027-03-31").refundKRW).toBe(300_000);
   });
+});
+
+describe("listRefundSteps", () => {
+  it("returns the dates on which the refund drops", () => {
+    expect(listRefundSteps(300_000, TWELVE_SESSIONS)).toEqual([
+      { firstDate: "2027-04-01", lastDate: "2027-04-01", share: "all", refundKRW: 300_000 },
+      { firstDate: "2027-04-02", lastDate: "2027-04-04", share: "twoThirds", refundKRW: 200_000 },
+      { firstDate: "2027-04-05", lastDate: "2027-04-06", share: "half", refundKRW: 150_000 },
+      { firstDate: "2027-04-07", lastDate: "2027-04-30", share: "none", refundKRW: 0 },
+    ]);
+  });
+
+  it.each([[[]], [[60]], [[180, 60, 60, 60]], [[30, 90, 45, 120, 60]]])(
+    "agrees with calculateRefund at both ends of each step for session minutes %j",
+    (sessionMinutes) => {
+      const period = buildPeriod(sessionMinutes);
+
+      for (const { firstDate, lastDate, refundKRW } of listRefundSteps(280_000, period)) {
+        expect(calculateRefund(280_000, period, firstDate).refundKRW).toBe(refundKRW);
+        expect(calculateRefund(280_000, period, lastDate).refundKRW).toBe(refundKRW);
+      }
+    },
+  );
 });

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { shiftDate } from "../time/seoulTime.ts";
+import { listDates, shiftDate } from "../time/seoulTime.ts";
 
 export const refundShareSchema = z
   .enum(["all", "twoThirds", "half", "none"])
@@ -34,17 +34,40 @@ export function calculateRefund(
   period: TeachingPeriod,
   noticeDate: string,
 ): Refund {
-  const basis = period.sessions.length > 0 ? "sessions" : "calendarDays";
-  const units = basis === "sessions" ? period.sessions : listCalendarDays(period);
+  const units = listTeachingUnits(period);
   const elapsedUnits = units.filter(({ date }) => date <= noticeDate);
   const share = getRefundShare(sumMinutes(elapsedUnits), sumMinutes(units));
   return {
-    refundKRW: Math.ceil((amountKRW * SIXTHS_BY_SHARE[share]) / 6),
+    refundKRW: applyShare(amountKRW, share),
     share,
-    basis,
+    basis: period.sessions.length > 0 ? "sessions" : "calendarDays",
     elapsedCount: elapsedUnits.length,
     totalCount: units.length,
   };
+}
+
+/** Returns the ranges of notice dates in `period` that give the same refund, in date order. */
+export function listRefundSteps(amountKRW: number, period: TeachingPeriod) {
+  const units = listTeachingUnits(period).toSorted((a, b) => (a.date < b.date ? -1 : 1));
+  const totalMinutes = sumMinutes(units);
+  const sharesByDate = new Map<string, RefundShare>([[period.startDate, "all"]]);
+  let elapsedMinutes = 0;
+  for (const { date, minutes } of units) {
+    elapsedMinutes += minutes;
+    sharesByDate.set(date, getRefundShare(elapsedMinutes, totalMinutes));
+  }
+
+  const days = [...sharesByDate].map(([firstDate, share]) => ({ firstDate, share }));
+  const steps = days.filter(({ share }, index) => share !== days[index - 1]?.share);
+  return steps.map((step, index) => {
+    const nextStep = steps[index + 1];
+    const lastDate = nextStep ? shiftDate(nextStep.firstDate, -1) : period.endDate;
+    return { ...step, lastDate, refundKRW: applyShare(amountKRW, step.share) };
+  });
+}
+
+function applyShare(amountKRW: number, share: RefundShare): number {
+  return Math.ceil((amountKRW * SIXTHS_BY_SHARE[share]) / 6);
 }
 
 function getRefundShare(elapsedMinutes: number, totalMinutes: number): RefundShare {
@@ -53,12 +76,9 @@ function getRefundShare(elapsedMinutes: number, totalMinutes: number): RefundSha
   return elapsedMinutes * 2 < totalMinutes ? "half" : "none";
 }
 
-function listCalendarDays({ startDate, endDate }: TeachingPeriod): TeachingPeriod["sessions"] {
-  const days = [];
-  for (let date = startDate; date <= endDate; date = shiftDate(date, 1)) {
-    days.push({ date, minutes: 24 * 60 });
-  }
-  return days;
+function listTeachingUnits({ startDate, endDate, sessions }: TeachingPeriod) {
+  if (sessions.length > 0) return sessions;
+  return listDates(startDate, endDate).map((date) => ({ date, minutes: 24 * 60 }));
 }
 
 function sumMinutes(units: TeachingPeriod["sessions"]): number {

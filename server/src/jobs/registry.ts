@@ -16,6 +16,7 @@ import { mailAlarmJob } from "../features/notifications/mailAlarmJob.ts";
 import { rewriteDraftsJob } from "../features/academy/reports/model/rewriteDraftsJob.ts";
 import { notifyStatusChangesJob } from "../features/academy/roster/notifyStatusChangesJob.ts";
 import { revokeClassAccessJob } from "../features/academy/roster/revokeClassAccessJob.ts";
+import { remindTuitionDueJob } from "../features/workflows/familyTuition/remindTuitionDueJob.ts";
 import { purgeExpiredRowsJob } from "../features/workflows/retention/purgeJob.ts";
 import {
   endLocationSharesJob,
@@ -42,6 +43,7 @@ export const jobs: Job[] = [
   purgeAlarmsJob,
   purgeLocationAuditJob,
   recordWeeklySchedulesJob,
+  remindTuitionDueJob,
   restorePublicDataJob,
   retryRegistryChecksJob,
   revokeClassAccessJob,

@@ -54,3 +54,17 @@ export function shiftDate(date: string, dayCount: number): string {
 export function shiftMonth(month: string, monthCount: number): string {
   return formatSeoulMonth(addMonths(parseSeoulDateTime(`${month}-01`), monthCount, IN_SEOUL));
 }
+
+/** Lists every YYYY-MM-DD from `startDate` to `endDate`, inclusive. */
+export function listDates(startDate: string, endDate: string): string[] {
+  const dates = [];
+  for (let date = startDate; date <= endDate; date = shiftDate(date, 1)) dates.push(date);
+  return dates;
+}
+
+/** Returns the date of `day` in `month` (YYYY-MM), or the last day of a shorter month. */
+export function getDayInMonth(month: string, day: number): string {
+  const date = `${month}-${String(day).padStart(2, "0")}`;
+  const lastDate = shiftDate(`${shiftMonth(month, 1)}-01`, -1);
+  return date < lastDate ? date : lastDate;
+}

@@ -12,6 +12,8 @@ const CHANGED_COLUMNS: Record<string, Record<string, string | null>> = {
   attendance_events: ACCOUNT_COLUMN,
   classes: ACCOUNT_COLUMN,
   closure_days: ACCOUNT_COLUMN,
+  enrollments: { items: null },
+  fee_changes: { items: null },
   entrance_codes: ACCOUNT_COLUMN,
   grades: ACCOUNT_COLUMN,
   inquiries: ACCOUNT_COLUMN,

@@ -1,14 +1,15 @@
 import { useFieldArray, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { FeeItemValues } from "../../types/household";
 import {
   createFeeItemValues,
   MAX_FEE_ITEM_COUNT,
   validateDiscounts,
-  type FeeItemValues,
 } from "../../utils/family/enrollmentForms";
 import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
 import { Section } from "../ui/Section";
-import { FeeItemCard } from "./FeeItemCard";
+import { FeeItemFields } from "./FeeItemFields";
 
 /** Edits the `items` of the surrounding FormProvider. */
 export function FeeItemsSection() {
@@ -23,11 +24,12 @@ export function FeeItemsSection() {
   return (
     <Section title={t("family.fees.title")}>
       {fields.map(({ id }, index) => (
-        <FeeItemCard
-          key={id}
-          index={index}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
-        />
+        <Card key={id}>
+          <FeeItemFields
+            index={index}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          />
+        </Card>
       ))}
       {fields.length < MAX_FEE_ITEM_COUNT && (
         <Button

@@ -1,11 +1,8 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import {
-  parseFeeItems,
-  validateDiscounts,
-  type FeeItemValues,
-} from "../../utils/family/enrollmentForms";
-import { filterMonthlyItems, sumFeeItems } from "../../utils/family/fees";
+import type { FeeItemValues } from "../../types/household";
+import { parseFeeItems, validateDiscounts } from "../../utils/family/enrollmentForms";
+import { sumFeeItems } from "../../utils/family/fees";
 import { AmountRow } from "../money/AmountRow";
 import { Banner } from "../ui/Banner";
 import { Column } from "../ui/Flex";
@@ -19,8 +16,8 @@ export function FeeTotals() {
   const error = validateDiscounts(values);
   if (error) return <Banner icon="alert-circle" tone="danger" message={error} />;
 
-  const items = parseFeeItems(values);
-  const monthlyItems = filterMonthlyItems(items);
+  const monthlyItems = parseFeeItems(values, "monthly");
+  const items = [...monthlyItems, ...parseFeeItems(values, "oneTime")];
   return (
     <Column>
       {monthlyItems.length < items.length && (

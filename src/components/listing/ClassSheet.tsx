@@ -1,4 +1,4 @@
-import { useFieldArray, useForm } from "react-hook-form";
+import { FormProvider, useFieldArray, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../api/fieldLimits";
 import type { Schemas } from "../../api/types";
@@ -14,10 +14,15 @@ import { FormField } from "../forms/FormField";
 import { TextField } from "../forms/TextField";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { Button } from "../ui/Button";
-import { ScheduleFields, type ClassValues } from "./ScheduleFields";
+import { ScheduleFields } from "./ScheduleFields";
 
 const NEW_SCHEDULE: ClassSchedule = { weekdays: [], start: "16:00", end: "18:00" };
 const MAX_SCHEDULE_COUNT = fieldLimits.saveClass.slots / WEEKDAYS.length;
+
+interface ClassValues {
+  name: string;
+  schedules: ClassSchedule[];
+}
 
 interface ClassSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   /** A new class lacks a name or slots. */
@@ -27,9 +32,10 @@ interface ClassSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
 export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
   const { t } = useTranslation();
   const { id, name, slots } = timetableClass;
-  const { control, formState, handleSubmit } = useForm<ClassValues>({
+  const form = useForm<ClassValues>({
     defaultValues: { name, schedules: slots.length > 0 ? groupSlots(slots) : [NEW_SCHEDULE] },
   });
+  const { control, formState, handleSubmit } = form;
   const { fields, append, remove } = useFieldArray({ control, name: "schedules" });
   const classes = useListing().data?.classes ?? [];
   const saveClass = useSaveClass();
@@ -82,14 +88,15 @@ export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
           />
         )}
       </FormField>
-      {fields.map((field, index) => (
-        <ScheduleFields
-          key={field.id}
-          control={control}
-          index={index}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
-        />
-      ))}
+      <FormProvider {...form}>
+        {fields.map((field, index) => (
+          <ScheduleFields
+            key={field.id}
+            index={index}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          />
+        ))}
+      </FormProvider>
       {fields.length < MAX_SCHEDULE_COUNT && (
         <Button
           variant="dashed"

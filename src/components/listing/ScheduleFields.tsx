@@ -1,4 +1,4 @@
-import type { Control } from "react-hook-form";
+import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
@@ -9,22 +9,22 @@ import { Column, Row } from "../ui/Flex";
 import { TextButton } from "../ui/TextButton";
 import { WeekdaysField } from "./WeekdaysField";
 
-export interface ClassValues {
-  name: string;
+interface ScheduleValues {
   schedules: ClassSchedule[];
 }
 
 interface ScheduleFieldsProps {
-  control: Control<ClassValues>;
   index: number;
   onRemove?: () => void;
 }
 
-export function ScheduleFields({ control, index, onRemove }: ScheduleFieldsProps) {
+/** Edits one of the `schedules` of the surrounding FormProvider. */
+export function ScheduleFields({ index, onRemove }: ScheduleFieldsProps) {
   const { t } = useTranslation();
+  const { control } = useFormContext<ScheduleValues>();
   const styles = useStyles();
 
-  function validateEnd(end: string, { schedules }: ClassValues) {
+  function validateEnd(end: string, { schedules }: ScheduleValues) {
     const schedule = schedules[index];
     if (!schedule || end <= schedule.start) return t("listing.timetable.endBeforeStart");
     const isOverlapping = schedules.slice(0, index).some((other) => hasOverlap(schedule, other));

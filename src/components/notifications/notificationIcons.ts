@@ -20,6 +20,7 @@ const ICONS: Partial<Record<string, IconTileProps>> = {
   ...INBOX_KIND_TILES,
   paymentReminder: { icon: "card", tone: "accent" },
   tuitionChange: { icon: "pricetag", tone: "accent" },
+  tuitionDue: { icon: "wallet", tone: "warning" },
   inquiry: { icon: "call", tone: "accent" },
   question: { icon: "help-circle", tone: "primary" },
   reply: { icon: "chatbubble-ellipses", tone: "primary" },

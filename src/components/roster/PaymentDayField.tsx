@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSheet } from "../../hooks/useSheet";
 import { formatPaymentDay, LAST_PAYMENT_DAY } from "../../utils/roster/text";
-import type { FieldProps } from "../forms/Field";
-import { PickerField } from "../forms/PickerField";
+import { PickerField, type PickerLabelProps } from "../forms/PickerField";
 import { Sheet } from "../overlays/Sheet";
 import { Chip } from "../ui/Chip";
 import { ChipRow } from "../ui/ChipRow";
@@ -11,7 +10,21 @@ import { Footnote } from "../ui/Footnote";
 
 const DAYS = Array.from({ length: LAST_PAYMENT_DAY }, (_item, index) => index + 1);
 
-export function PaymentDayField({ label, hint, value, onChange }: FieldProps<number>) {
+interface PaymentDayFieldProps extends PickerLabelProps {
+  value: number | null;
+  onChange: (day: number) => void;
+  /** Makes the day optional. */
+  onClear?: () => void;
+}
+
+export function PaymentDayField({
+  label,
+  hint,
+  placeholder,
+  value,
+  onChange,
+  onClear,
+}: PaymentDayFieldProps) {
   const { t } = useTranslation();
   const sheet = useSheet();
 
@@ -20,15 +33,25 @@ export function PaymentDayField({ label, hint, value, onChange }: FieldProps<num
     sheet.close();
   }
 
+  function clearDay() {
+    onClear?.();
+    sheet.close();
+  }
+
   return (
     <>
       <PickerField
         label={label}
         hint={hint}
-        valueText={formatPaymentDay(value)}
+        placeholder={placeholder}
+        valueText={value === null ? null : formatPaymentDay(value)}
         onPress={sheet.open}
       />
-      <Sheet title={t("payments.paymentDay")} {...sheet.props}>
+      <Sheet
+        title={t("payments.paymentDay")}
+        action={onClear && { label: t("forms.clear"), onPress: clearDay }}
+        {...sheet.props}
+      >
         <ChipRow role="radiogroup" aria-label={label}>
           {DAYS.map((day) => (
             <Chip

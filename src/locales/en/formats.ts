@@ -3,12 +3,17 @@ import type { Translation } from "../Translation";
 
 export const formats: Translation<typeof ko.formats> = {
   money: "₩{{amount}}",
+  underOnePercent: "under 1%",
   justNow: "just now",
   minutesAgo: "{{count}} min ago",
   hoursAgo: "{{count}} hr ago",
   yesterday: "yesterday",
   datePatterns: {
     time: "h:mm a",
+    clockTime: "h:mm",
+    dayPeriod: "a",
+    hour: "haaaaa",
+    weekdayDay: "EEE d",
     monthDay: "MMM d",
     numericMonthDay: "M/d",
     monthDayWeekday: "EEEE, MMM d",

@@ -45,7 +45,6 @@ export const payments: Translation<typeof ko.payments> = {
     title_one: "{{count}} student is overdue",
     total: "{{amount}} in total",
   },
-  familyDue: "Fees due",
   reminder: {
     title: "Payment reminder",
     open: "Remind {{count}}",

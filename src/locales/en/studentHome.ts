@@ -14,7 +14,7 @@ export const studentHome: Translation<typeof ko.studentHome> = {
   noClass: { title: "No classes today", message: "Scan the QR code if you go to an extra class" },
   noAcademy: {
     title: "No academy yet",
-    message: "Classes appear once a parent enters the academy's invite code",
+    message: "Classes appear once a parent adds your academies",
   },
   pairing: {
     title: "Connect with your parent",

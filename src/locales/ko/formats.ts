@@ -1,11 +1,16 @@
 export const formats = {
   money: "{{amount}}원",
+  underOnePercent: "1% 미만",
   justNow: "방금",
   minutesAgo: "{{count}}분 전",
   hoursAgo: "{{count}}시간 전",
   yesterday: "어제",
   datePatterns: {
     time: "a h:mm",
+    clockTime: "h:mm",
+    dayPeriod: "a",
+    hour: "h시",
+    weekdayDay: "EEE d",
     monthDay: "M월 d일",
     numericMonthDay: "M/d",
     monthDayWeekday: "M월 d일 EEEE",

@@ -29,6 +29,7 @@ export { notifications } from "./notifications";
 export { ownership } from "./ownership";
 export { payments } from "./payments";
 export { permissions } from "./permissions";
+export { planner } from "./planner";
 export { pricePosition } from "./pricePosition";
 export { regions } from "./regions";
 export { reports } from "./reports";

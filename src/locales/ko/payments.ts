@@ -35,7 +35,6 @@ export const payments = {
     message: "학생마다 받지 않은 학원비 중 가장 오래된 한 달 치를 처리해요.",
   },
   task: { title: "납부일이 지난 학생 {{count}}명", total: "합계 {{amount}}" },
-  familyDue: "납부할 학원비",
   reminder: {
     title: "납부 안내",
     open: "{{count}}명에게 납부 안내",

@@ -10,7 +10,7 @@ export const studentHome = {
   noClass: { title: "오늘은 수업이 없어요", message: "보강을 가면 QR을 찍어 주세요" },
   noAcademy: {
     title: "아직 연결된 학원이 없어요",
-    message: "부모님이 학원의 초대 코드를 입력하면 수업이 보여요",
+    message: "부모님이 학원을 등록하면 수업이 보여요",
   },
   pairing: {
     title: "부모님과 연결해 볼까요?",

@@ -79,8 +79,12 @@ describe("for a parent", () => {
       name: "EnrollmentForm",
       params: {
         childId: "child",
-        courseId: academy.courses[0].id,
-        initialValues: { academyId: academy.id, subject: "math", items: [{ amountKRW: 320_000 }] },
+        initialValues: {
+          courseId: academy.courses[0].id,
+          academyId: academy.id,
+          subject: "math",
+          items: [{ amountKRW: 320_000 }],
+        },
       },
     });
   });

@@ -1,11 +1,12 @@
 import { CalendarLinkCard } from "../../components/attendance/CalendarLinkCard";
 import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
+import { TuitionDueSection } from "../../components/family/TuitionDueSection";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { LinkingSections } from "../../components/linking/LinkingSections";
-import { DueInvoicesSection } from "../../components/payments/DueInvoicesSection";
 import { LinkedAcademiesSection } from "../../components/roster/LinkedAcademiesSection";
 import { ChildLocationRow } from "../../components/safety/ChildLocationRow";
 import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
+import { useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
 import { useChild } from "../../hooks/api/useHousehold";
 import { useChildLinks } from "../../hooks/api/useLinking";
 import { useProfile } from "../../hooks/api/useProfile";
@@ -21,6 +22,7 @@ export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetai
   useChildLinks(route.params.childId, { isEnabled: !child?.isLocalOnly });
   useChildSafetyStatuses();
   useRosterLinks();
+  useFamilyTuition();
   useProfile();
 
   return (
@@ -35,8 +37,8 @@ export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetai
                 onPress={() => navigation.navigate("ChildAttendance", { childId: child.id })}
               />
             )}
-            <DueInvoicesSection childId={child.id} />
             <EnrollmentSections child={child} />
+            <TuitionDueSection shownChildren={[child]} />
             {!child.isLocalOnly && <LinkedAcademiesSection childId={child.id} />}
             {!child.isLocalOnly && <LinkingSections child={child} />}
             <DeleteChildButton child={child} />

@@ -9,15 +9,19 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
+import { useEnrollment } from "../../hooks/api/useHousehold";
 import type { ScreenProps } from "../../types/navigation";
 import { AcademyField } from "./components/AcademyField";
+import { EnrollmentPreview } from "./components/EnrollmentPreview";
 import { PeriodSection } from "./components/PeriodSection";
+import { TimesSection } from "./components/TimesSection";
 import { useEnrollmentForm } from "./useEnrollmentForm";
 
 /** Only a new enrollment has fee fields here. FeeChange edits later fees, from a chosen month. */
 export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
   const { t } = useTranslation();
   const { form, saveEnrollment } = useEnrollmentForm(route.params);
+  const { enrollment } = useEnrollment(route.params.childId, route.params.enrollmentId);
   const isNew = route.params.enrollmentId === undefined;
 
   return (
@@ -26,6 +30,7 @@ export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
         title={t(isNew ? "family.enrollment.add" : "family.enrollment.edit")}
         footer={
           <>
+            <EnrollmentPreview params={route.params} />
             {isNew && <FeeTotals />}
             <Button label={t("common.save")} onPress={saveEnrollment} />
           </>
@@ -33,7 +38,7 @@ export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
       >
         <ScrollContent>
           <Card gap="lg">
-            <AcademyField canPrefillFees={isNew} initialCourseId={route.params.courseId} />
+            <AcademyField canPrefillFees={isNew} />
             <FormField control={form.control} name="subject" isRequired>
               {(field) => (
                 <ChipField
@@ -45,7 +50,8 @@ export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
             </FormField>
           </Card>
           {isNew && <FeeItemsSection />}
-          <PeriodSection />
+          <TimesSection params={route.params} />
+          <PeriodSection firstChangeMonth={enrollment?.feeChanges[0]?.month} />
         </ScrollContent>
       </StackScreen>
     </FormProvider>

@@ -1,16 +1,24 @@
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
-import type { RootStackParamList } from "../../types/navigation";
 import { confirmDeletion } from "../../state/dialog";
-import type { Enrollment } from "../../types/household";
+import type { EditRequest } from "../../state/queuedEdits";
+import type { Enrollment, FeeItemValues } from "../../types/household";
+import type { RootStackParamList } from "../../types/navigation";
 import { formatDate, getSeoulMonth } from "../../utils/dates";
 import {
+  areSameItems,
+  convertToValues,
   createFeeItemValues,
-  parseFeeItems,
-  type FeeItemValues,
+  rebaseFeeItems,
+  splitFeeItems,
 } from "../../utils/family/enrollmentForms";
-import { clampMonth, getItemsInMonth } from "../../utils/family/fees";
+import {
+  clampMonth,
+  getFeePeriods,
+  getMonthlyItems,
+  isActiveInMonth,
+} from "../../utils/family/fees";
 
 interface FeeChangeValues {
   month: string;
@@ -19,31 +27,58 @@ interface FeeChangeValues {
 
 export function useFeeChangeForm(enrollment: Enrollment, params: RootStackParamList["FeeChange"]) {
   const { t } = useTranslation();
+  const { previousMonth, refusedEditId } = params;
+  const getStoredItems = (month: string) =>
+    getMonthlyItems(enrollment, clampMonth(enrollment, month));
+  const ensureOneItem = (items: FeeItemValues[]) =>
+    items.length > 0 ? items : [createFeeItemValues(t("family.fees.tuition"))];
 
-  function getStoredItems(month: string): FeeItemValues[] {
-    const items = getItemsInMonth(enrollment, clampMonth(enrollment, month));
-    return items.length > 0 ? items : [createFeeItemValues(t("family.fees.tuition"))];
-  }
-
-  const initialMonth = params.month ?? clampMonth(enrollment, getSeoulMonth());
+  const initialMonth = params.month ?? previousMonth ?? clampMonth(enrollment, getSeoulMonth());
   const form = useForm<FeeChangeValues>({
-    defaultValues: { month: initialMonth, items: params.items ?? getStoredItems(initialMonth) },
+    defaultValues: {
+      month: initialMonth,
+      items: ensureOneItem(params.items ?? convertToValues(getStoredItems(initialMonth))),
+    },
   });
-  const { isDirty } = form.formState;
-  const submitEdit = useSubmitEdit(isDirty, params.refusedEditId);
+  const submitEdit = useSubmitEdit(form.formState.isDirty, refusedEditId);
   const month = useWatch({ control: form.control, name: "month" });
-  const path = { childId: params.childId, enrollmentId: enrollment.id, month };
+  const isMoving = previousMonth !== undefined && month !== previousMonth;
+  const path = { childId: params.childId, enrollmentId: enrollment.id };
   const { label } = enrollment;
 
-  /** Shows the selected month's own fees, unless that would replace what the user has entered. */
+  /** A stored change moves whole. Otherwise the user's edits apply to the selected month's own fees. */
   function selectMonth(selectedMonth: string) {
-    if (isDirty || params.items) form.setValue("month", selectedMonth, { shouldValidate: true });
-    else form.reset({ month: selectedMonth, items: getStoredItems(selectedMonth) });
+    if (previousMonth === undefined) {
+      const items = rebaseFeeItems(
+        form.getValues("items"),
+        getStoredItems(month),
+        getStoredItems(selectedMonth),
+      );
+      form.setValue("items", ensureOneItem(items));
+    }
+    form.setValue("month", selectedMonth, { shouldValidate: true });
   }
 
-  function saveChange({ items }: FeeChangeValues) {
-    const body = { items: parseFeeItems(items) };
-    submitEdit({ operationId: "saveFeeChange", input: { path, body }, label });
+  function validateMonth(value: string): string | undefined {
+    if (!isActiveInMonth(enrollment, value)) return t("family.fees.monthOutside");
+    if (previousMonth === undefined || value === previousMonth) return undefined;
+    const isTaken = getFeePeriods(enrollment).some((period) => period.month === value);
+    return isTaken ? t("family.fees.monthTaken") : undefined;
+  }
+
+  function saveChange(values: FeeChangeValues) {
+    const { items, oneTimeCosts } = splitFeeItems(values.items, month);
+    const input = { path: { ...path, month }, body: { items, previousMonth } };
+    const costEdits = oneTimeCosts.map((body): EditRequest => ({
+      operationId: "saveOneTimeCost",
+      input: { path, body },
+      label,
+    }));
+    // A stored copy of unchanged fees would undo a raise that is later dated before it.
+    const isChanged =
+      isMoving || refusedEditId !== undefined || !areSameItems(items, getStoredItems(month));
+    if (isChanged) submitEdit({ operationId: "saveFeeChange", input, label }, ...costEdits);
+    else submitEdit(...costEdits);
   }
 
   async function removeChange() {
@@ -51,8 +86,17 @@ export function useFeeChangeForm(enrollment: Enrollment, params: RootStackParamL
       title: t("family.fees.removeChangeTitle", { month: formatDate(month, "yearMonth") }),
       message: t("family.fees.removeChangeMessage"),
     });
-    if (isConfirmed) submitEdit({ operationId: "deleteFeeChange", input: { path }, label });
+    if (!isConfirmed) return;
+    submitEdit({ operationId: "deleteFeeChange", input: { path: { ...path, month } }, label });
   }
 
-  return { form, month, selectMonth, saveChange: form.handleSubmit(saveChange), removeChange };
+  return {
+    form,
+    month,
+    isMoving,
+    selectMonth,
+    validateMonth,
+    saveChange: form.handleSubmit(saveChange),
+    removeChange,
+  };
 }

@@ -9,18 +9,19 @@ import { TabScreen } from "../../components/layout/TabScreen";
 import { AcceptGuardianInviteRow } from "../../components/linking/AcceptGuardianInviteRow";
 import { NotificationBell } from "../../components/notifications/NotificationBell";
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
-import { DueInvoicesSection } from "../../components/payments/DueInvoicesSection";
 import { AcceptRosterInviteRow } from "../../components/roster/AcceptRosterInviteRow";
 import { ChildSafetyCard } from "../../components/safety/ChildSafetyCard";
 import { SafetyTools } from "../../components/safety/SafetyTools";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Section } from "../../components/ui/Section";
+import { useFamilySchedule, useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
 import { useHousehold } from "../../hooks/api/useHousehold";
 import { useNow } from "../../hooks/time/useNow";
 import { useSheet } from "../../hooks/useSheet";
 import { formatInstant } from "../../utils/dates";
 import { HouseholdOverview } from "./components/HouseholdOverview";
 import { TodayAttendance } from "./components/TodayAttendance";
+import { UncachedHousehold } from "./components/UncachedHousehold";
 import { formatGreeting } from "./formatGreeting";
 
 const SKELETON = (
@@ -34,6 +35,9 @@ export function MyFamilyScreen() {
   const { t } = useTranslation();
   const { query, household } = useHousehold();
   const childSheet = useSheet();
+  // Started here so that they load in parallel with the household. The sections share the results.
+  useFamilySchedule();
+  useFamilyTuition();
 
   return (
     <TabScreen
@@ -50,12 +54,15 @@ export function MyFamilyScreen() {
         <ChildSafetyCard />
         <RefusedHouseholdEdits />
         <TodayAttendance />
-        <QueryContent query={query} skeleton={SKELETON}>
+        <QueryContent
+          query={query}
+          skeleton={SKELETON}
+          offlineState={<UncachedHousehold onAddChild={childSheet.open} />}
+        >
           {() =>
             household && <HouseholdOverview household={household} onAddChild={childSheet.open} />
           }
         </QueryContent>
-        <DueInvoicesSection />
         <SafetyTools />
         {household && (
           <Section title={t("family.invitesTitle")}>

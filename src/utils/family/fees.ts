@@ -4,27 +4,43 @@ import { sumBy } from "../collections";
 
 export type FeeItem = Schemas["FeeItem"];
 
-/** The fees from `month` until the next period. One-time items are charged in `month` only. */
+/** The monthly fees from `month` until the next period. */
 export type FeePeriod = Schemas["FeeChange"];
 
-export function getEnrollmentDetails(
-  enrollment: Enrollment,
-): Required<RequestBody<"updateEnrollment">> {
-  const { academyId, label, subject, startMonth, endMonth } = enrollment;
-  return { academyId, label, subject, startMonth, endMonth };
+type EnrollmentPeriod = Pick<Enrollment, "startMonth" | "endMonth">;
+type ChildAtAcademy = Pick<Enrollment, "childId" | "academyId">;
+
+export function getEnrollmentDetails(enrollment: Enrollment): RequestBody<"updateEnrollment"> {
+  return {
+    academyId: enrollment.academyId,
+    label: enrollment.label,
+    subject: enrollment.subject,
+    startMonth: enrollment.startMonth,
+    endMonth: enrollment.endMonth,
+    courseId: enrollment.courseId,
+    courseName: enrollment.courseName,
+    escortNote: enrollment.escortNote,
+    paymentDay: enrollment.paymentDay,
+    schedule: enrollment.schedules.at(-1),
+  };
+}
+
+/** Whether two records concern the same child at the same directory academy. */
+export function isSameLink(first: ChildAtAcademy, second: ChildAtAcademy): boolean {
+  return first.childId === second.childId && first.academyId === second.academyId;
 }
 
 /** Returns the month of the enrollment that is nearest to `month`. `endMonth` is inclusive. */
-export function clampMonth({ startMonth, endMonth }: Enrollment, month: string): string {
+export function clampMonth({ startMonth, endMonth }: EnrollmentPeriod, month: string): string {
   if (month < startMonth) return startMonth;
   return endMonth !== null && month > endMonth ? endMonth : month;
 }
 
-export function isActiveInMonth(enrollment: Enrollment, month: string): boolean {
+export function isActiveInMonth(enrollment: EnrollmentPeriod, month: string): boolean {
   return clampMonth(enrollment, month) === month;
 }
 
-export function hasEndedBefore(enrollment: Enrollment, month: string): boolean {
+export function hasEndedBefore(enrollment: EnrollmentPeriod, month: string): boolean {
   return clampMonth(enrollment, month) < month;
 }
 
@@ -34,16 +50,15 @@ export function getFeePeriods(enrollment: Enrollment): FeePeriod[] {
   return [{ month: enrollment.startMonth, items: enrollment.items }, ...changes];
 }
 
-export function filterMonthlyItems(items: FeeItem[]): FeeItem[] {
-  return items.filter((item) => item.recurrence === "monthly");
+export function getMonthlyItems(enrollment: Enrollment, month: string): FeeItem[] {
+  if (!isActiveInMonth(enrollment, month)) return [];
+  const latestChange = enrollment.feeChanges.filter((change) => change.month <= month).at(-1);
+  return (latestChange ?? enrollment).items;
 }
 
-export function getItemsInMonth(enrollment: Enrollment, month: string): FeeItem[] {
-  const period = getFeePeriods(enrollment)
-    .filter((candidate) => candidate.month <= month)
-    .at(-1);
-  if (!period || !isActiveInMonth(enrollment, month)) return [];
-  return period.month === month ? period.items : filterMonthlyItems(period.items);
+export function getOneTimeCosts(enrollment: Enrollment, month: string): Schemas["OneTimeCost"][] {
+  if (!isActiveInMonth(enrollment, month)) return [];
+  return enrollment.oneTimeCosts.filter((cost) => cost.month === month);
 }
 
 export function getSignedAmount({ amountKRW, isDiscount }: FeeItem): number {

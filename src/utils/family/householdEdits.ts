@@ -1,20 +1,22 @@
 import type { QueuedEdit } from "../../state/queuedEdits";
 import type { Child, Enrollment, Household } from "../../types/household";
+import {
+  applyEnrollmentEdit,
+  createLocalEnrollment,
+  ENROLLMENT_OPERATION_IDS,
+} from "./enrollmentEdits";
 
 export const HOUSEHOLD_OPERATION_IDS = [
   "createChild",
   "updateChild",
   "deleteChild",
   "createEnrollment",
-  "updateEnrollment",
   "deleteEnrollment",
-  "saveFeeChange",
-  "deleteFeeChange",
+  ...ENROLLMENT_OPERATION_IDS,
 ] as const;
 
 export type HouseholdEdit = QueuedEdit<(typeof HOUSEHOLD_OPERATION_IDS)[number]>;
 type ChildEdit = Exclude<HouseholdEdit, QueuedEdit<"createChild" | "deleteChild">>;
-type EnrollmentEdit = QueuedEdit<"updateEnrollment" | "saveFeeChange" | "deleteFeeChange">;
 
 /** Returns `household` as it will be once the server has applied `edits`. */
 export function applyHouseholdEdits(household: Household, edits: HouseholdEdit[]): Household {
@@ -32,7 +34,13 @@ function markEdited<Item extends object>(item: Item, edit: HouseholdEdit): Item 
 function editChildren(children: Child[], edit: HouseholdEdit): Child[] {
   if (edit.operationId === "createChild") {
     const isLocalOnly = edit.status === "pending";
-    const child = { ...edit.input.body, isLocalOnly, isPrimaryGuardian: true, enrollments: [] };
+    const child = {
+      ...edit.input.body,
+      isLocalOnly,
+      isPrimaryGuardian: true,
+      needsGradeConfirmation: false,
+      enrollments: [],
+    };
     return appendIfMissing(children, markEdited(child, edit));
   }
 
@@ -45,12 +53,13 @@ function editChildren(children: Child[], edit: HouseholdEdit): Child[] {
 
 function editChild(child: Child, edit: ChildEdit): Child {
   if (edit.operationId === "updateChild") {
-    const edited = { ...child, ...edit.input.body };
+    const needsGradeConfirmation = child.needsGradeConfirmation && !edit.input.body.grade;
+    const edited = { ...child, ...edit.input.body, needsGradeConfirmation };
     if (edited.grade === child.grade) return edited;
     return { ...edited, enrollments: child.enrollments.map(removeAverage) };
   }
   if (edit.operationId === "createEnrollment") {
-    const enrollment = markEdited({ ...edit.input.body, feeChanges: [], average: null }, edit);
+    const enrollment = markEdited(createLocalEnrollment(child.id, edit.input.body), edit);
     return { ...child, enrollments: appendIfMissing(child.enrollments, enrollment) };
   }
 
@@ -60,31 +69,13 @@ function editChild(child: Child, edit: ChildEdit): Child {
   }
   const enrollments = child.enrollments.map((enrollment) =>
     enrollment.id === enrollmentId
-      ? markEdited(editEnrollment(enrollment, edit), edit)
+      ? markEdited(applyEnrollmentEdit(enrollment, edit), edit)
       : enrollment,
   );
   return { ...child, enrollments };
 }
 
-function editEnrollment(enrollment: Enrollment, edit: EnrollmentEdit): Enrollment {
-  if (edit.operationId === "updateEnrollment") {
-    const edited = { ...enrollment, ...edit.input.body };
-    const hasSameAverage =
-      edited.academyId === enrollment.academyId && edited.subject === enrollment.subject;
-    return hasSameAverage ? edited : removeAverage(edited);
-  }
-
-  const { month } = edit.input.path;
-  const otherChanges = enrollment.feeChanges.filter((change) => change.month !== month);
-  if (edit.operationId === "deleteFeeChange") return { ...enrollment, feeChanges: otherChanges };
-
-  const { items } = edit.input.body;
-  if (month === enrollment.startMonth) return { ...enrollment, items };
-  const feeChanges = [...otherChanges, { month, items }];
-  return { ...enrollment, feeChanges: feeChanges.sort((a, b) => a.month.localeCompare(b.month)) };
-}
-
-/** Only the server knows the average for another academy, subject or grade. */
+/** Only the server knows the average for another grade. */
 function removeAverage(enrollment: Enrollment): Enrollment {
   return { ...enrollment, average: null };
 }

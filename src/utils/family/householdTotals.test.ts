@@ -1,4 +1,9 @@
-import { buildAverage, buildEnrollment, buildFeeItem } from "../../../test/factories/household";
+import {
+  buildAverage,
+  buildEnrollment,
+  buildFeeItem,
+  buildOneTimeCost,
+} from "../../../test/factories/household";
 import {
   calculateHouseholdTotal,
   calculateTotalChange,
@@ -7,7 +12,6 @@ import {
 } from "./householdTotals";
 
 const MONTH = "2027-01";
-const ONE_TIME = { recurrence: "oneTime" };
 
 /** The totals from 2026-08 to 2027-01 of an enrollment that costs 100 a month by default. */
 function calculateTrend(overrides) {
@@ -37,12 +41,10 @@ describe("calculateHouseholdTotal", () => {
     expect(calculateTrend({ endMonth: "2026-08", feeChanges })).toEqual([100, 0, 0, 0, 0, 0]);
   });
 
-  it("charges a one-time item in the first month of its period only", () => {
-    const feeChanges = [
-      { month: "2026-11", items: [buildFeeItem(100), buildFeeItem(50, ONE_TIME)] },
-    ];
+  it("charges a one-time cost in its month only", () => {
+    const oneTimeCosts = [buildOneTimeCost("2026-11", 50)];
 
-    expect(calculateTrend({ feeChanges })).toEqual([100, 100, 100, 150, 100, 100]);
+    expect(calculateTrend({ oneTimeCosts })).toEqual([100, 100, 100, 150, 100, 100]);
   });
 
   it("subtracts a discount", () => {
@@ -87,8 +89,8 @@ describe("compareWithNeighborhood", () => {
   });
 
   it("excludes one-time items", () => {
-    const items = [buildFeeItem(250_000), buildFeeItem(50_000, ONE_TIME)];
-    const enrollment = buildEnrollment({ average, items, startMonth: MONTH });
+    const oneTimeCosts = [buildOneTimeCost(MONTH, 50_000)];
+    const enrollment = buildEnrollment({ average, oneTimeCosts });
 
     expect(compareWithNeighborhood([enrollment], MONTH).comparedKRW).toBe(250_000);
   });

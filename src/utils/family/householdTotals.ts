@@ -1,7 +1,7 @@
 import type { Enrollment, Household } from "../../types/household";
 import { sumBy } from "../collections";
 import { shiftMonth } from "../dates";
-import { filterMonthlyItems, getItemsInMonth, isActiveInMonth, sumFeeItems } from "./fees";
+import { getMonthlyItems, getOneTimeCosts, isActiveInMonth, sumFeeItems } from "./fees";
 
 const TREND_MONTH_COUNT = 6;
 
@@ -17,8 +17,30 @@ export interface NeighborhoodComparison {
   comparedKRW: number;
 }
 
+interface AcademyGroup extends Pick<Enrollment, "label" | "subject"> {
+  key: string;
+  enrollments: Enrollment[];
+}
+
 export function getAllEnrollments(household: Household): Enrollment[] {
   return household.children.flatMap((child) => child.enrollments);
+}
+
+/** A free-text academy is identified by its name, whatever its spacing or case. */
+export function getAcademyKey({ academyId, label }: Pick<Enrollment, "academyId" | "label">) {
+  return academyId ?? label.replace(/\s/g, "").toLowerCase();
+}
+
+/** Each group takes the label and subject of its first enrollment. */
+export function groupByAcademy(enrollments: Enrollment[]): AcademyGroup[] {
+  const groups = new Map<string, AcademyGroup>();
+  for (const enrollment of enrollments) {
+    const { label, subject } = enrollment;
+    const key = getAcademyKey(enrollment);
+    const group = groups.get(key) ?? { key, label, subject, enrollments: [] };
+    groups.set(key, { ...group, enrollments: [...group.enrollments, enrollment] });
+  }
+  return [...groups.values()];
 }
 
 /** Returns the six months that end with `lastMonth`, oldest first. */
@@ -29,13 +51,13 @@ export function getTrendMonths(lastMonth: string): string[] {
 }
 
 export function calculateHouseholdTotal(enrollments: Enrollment[], month: string): number {
-  return sumFeeItems(enrollments.flatMap((enrollment) => getItemsInMonth(enrollment, month)));
+  const costs = enrollments.flatMap((enrollment) => getOneTimeCosts(enrollment, month));
+  return calculateRecurringTotal(enrollments, month) + sumFeeItems(costs);
 }
 
 /** Leaves out one-time items. */
 export function calculateRecurringTotal(enrollments: Enrollment[], month: string): number {
-  const items = enrollments.flatMap((enrollment) => getItemsInMonth(enrollment, month));
-  return sumFeeItems(filterMonthlyItems(items));
+  return sumFeeItems(enrollments.flatMap((enrollment) => getMonthlyItems(enrollment, month)));
 }
 
 /** Compares `month` with the month before it. */

@@ -1,6 +1,6 @@
 import { t } from "i18next";
-import type { RequestBody, Schemas } from "../../api/types";
-import type { Child } from "../../types/household";
+import type { Schemas } from "../../api/types";
+import type { Child, EnrollmentDraft } from "../../types/household";
 import { hasEndedBefore } from "../family/fees";
 import { normalizeName } from "../names";
 
@@ -21,7 +21,7 @@ export function createEnrollmentOffer(
   child: Child,
   { academyId, academyName, subjects, amountKRW }: RosterInvite,
   currentMonth: string,
-): Partial<RequestBody<"createEnrollment">> | null {
+): EnrollmentDraft | null {
   const isEnrolled = child.enrollments
     .filter((enrollment) => !hasEndedBefore(enrollment, currentMonth))
     .some(
@@ -31,7 +31,7 @@ export function createEnrollmentOffer(
     );
   if (isEnrolled) return null;
 
-  const offer: Partial<RequestBody<"createEnrollment">> = { academyId, label: academyName };
+  const offer: EnrollmentDraft = { academyId, label: academyName };
   if (subjects.length === 1) offer.subject = subjects[0];
   if (amountKRW !== null) {
     offer.items = [

@@ -19,6 +19,11 @@ export const familyErrors = {
     ko: "학원을 더 등록할 수 없어요. 그만둔 학원을 먼저 삭제해 주세요.",
     en: "You can't add any more academies. Delete one that has ended first.",
   },
+  tooManyOneTimeCosts: {
+    status: 422,
+    ko: "한 번만 내는 비용을 더 등록할 수 없어요. 지난 비용을 먼저 삭제해 주세요.",
+    en: "You can't add any more one-time costs. Delete an old one first.",
+  },
   endMonthBeforeStart: {
     status: 422,
     ko: "마지막 달은 시작한 달보다 빠를 수 없어요.",

@@ -2,9 +2,10 @@ import { randomUUID } from "node:crypto";
 import {
   buildEnrollment,
   buildFeeItem,
+  buildOneTimeCost,
   createEnrollment,
 } from "../../../dev/factories/enrollments.ts";
-import { ADULTS, type AuthorizationCases } from "../scenario.ts";
+import { ADULTS, USERS, type AuthorizationCases } from "../scenario.ts";
 
 const CHILD_DETAILS = { name: "서준", grade: "elementary4" };
 
@@ -15,13 +16,15 @@ function createEnrollmentCase(body?: object): AuthorizationCases[string] {
       const month = "2027-01";
       const feeChanges = [{ month, items: [buildFeeItem(280_000)] }];
       const enrollment = await createEnrollment(api, child.id, { feeChanges });
-      return { params: { enrollmentId: enrollment.id, month }, body };
+      return { params: { enrollmentId: enrollment.id, month, costId: randomUUID() }, body };
     },
   };
 }
 
 export default {
   getHousehold: { allowed: ADULTS },
+  getFamilySchedule: { allowed: USERS },
+  getFamilyTuition: { allowed: ADULTS },
   createChild: {
     allowed: ADULTS,
     createRequest: () => ({ body: { id: randomUUID(), ...CHILD_DETAILS } }),
@@ -33,4 +36,8 @@ export default {
   deleteEnrollment: createEnrollmentCase(),
   saveFeeChange: createEnrollmentCase({ items: [buildFeeItem(300_000)] }),
   deleteFeeChange: createEnrollmentCase(),
+  saveOneTimeCost: createEnrollmentCase(buildOneTimeCost("2027-01", 20_000)),
+  deleteOneTimeCost: createEnrollmentCase(),
+  markMonthPaid: createEnrollmentCase({ paidOn: "2027-01-08" }),
+  unmarkMonthPaid: createEnrollmentCase(),
 } satisfies AuthorizationCases;

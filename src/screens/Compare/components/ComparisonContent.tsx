@@ -11,6 +11,7 @@ import { useComparisonStore } from "../../../state/comparison";
 import { createComparisonPdf } from "../../../utils/comparison/createComparisonPdf";
 import { rankColumns } from "../../../utils/comparison/ranking";
 import { listTableNotes } from "../../../utils/comparison/tableText";
+import { AddToChildSection } from "./AddToChildSection";
 import { ColumnNotice } from "./ColumnNotice";
 import { ComparisonTable } from "./ComparisonTable";
 import { ConflictBanner } from "./ConflictBanner";
@@ -70,6 +71,7 @@ export function ComparisonContent({ onAddAcademy }: { onAddAcademy: () => void }
           onPress={() => pdf.share(createComparisonPdf(columns, new Date()))}
         />
       )}
+      <AddToChildSection columns={columns} />
       <Footnote>{t("search.accuracyNotice")}</Footnote>
     </ScrollContent>
   );

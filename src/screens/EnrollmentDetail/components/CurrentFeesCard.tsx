@@ -16,7 +16,8 @@ import { formatDate } from "../../../utils/dates";
 import { formatEnrollmentAverage } from "../../../utils/family/enrollmentText";
 import {
   clampMonth,
-  getItemsInMonth,
+  getMonthlyItems,
+  getOneTimeCosts,
   getSignedAmount,
   sumFeeItems,
 } from "../../../utils/family/fees";
@@ -27,7 +28,8 @@ export function CurrentFeesCard({ enrollment }: { enrollment: Enrollment }) {
   const navigation = useNavigation();
   const { academyId, subject } = enrollment;
   const month = clampMonth(enrollment, useCurrentMonth());
-  const items = getItemsInMonth(enrollment, month);
+  const monthlyItems = getMonthlyItems(enrollment, month);
+  const items = [...monthlyItems, ...getOneTimeCosts(enrollment, month)];
 
   return (
     <Card variant="hero" gap="md">
@@ -47,7 +49,7 @@ export function CurrentFeesCard({ enrollment }: { enrollment: Enrollment }) {
         {items.map((item, index) => (
           <AmountRow
             key={index}
-            label={`${item.label} · ${t(`family.fees.${item.recurrence}`)}`}
+            label={`${item.label} · ${t(index < monthlyItems.length ? "family.fees.monthly" : "family.fees.oneTime")}`}
             amountKRW={getSignedAmount(item)}
           />
         ))}

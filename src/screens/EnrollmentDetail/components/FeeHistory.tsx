@@ -2,16 +2,9 @@ import { useTranslation } from "react-i18next";
 import { AmountListRow } from "../../../components/money/AmountListRow";
 import { Card } from "../../../components/ui/Card";
 import { Section } from "../../../components/ui/Section";
-import { Tag } from "../../../components/ui/Tag";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
-import {
-  filterMonthlyItems,
-  getFeePeriods,
-  sumFeeItems,
-  type FeePeriod,
-} from "../../../utils/family/fees";
-import { formatSignedMoney } from "../../../utils/money";
+import { getFeePeriods, sumFeeItems, type FeePeriod } from "../../../utils/family/fees";
 
 interface FeeHistoryProps {
   enrollment: Enrollment;
@@ -22,16 +15,12 @@ export function FeeHistory({ enrollment, onPressPeriod }: FeeHistoryProps) {
   const { t } = useTranslation();
 
   function renderPeriod({ month, items }: FeePeriod) {
-    const monthlyKRW = sumFeeItems(filterMonthlyItems(items));
-    const oneTimeKRW = sumFeeItems(items) - monthlyKRW;
-    const oneTimeLabel = t("family.fees.oneTimeTotal", { amount: formatSignedMoney(oneTimeKRW) });
     return (
       <AmountListRow
         key={month}
         title={t("family.enrollment.fromMonth", { month: formatDate(month, "yearMonth") })}
         caption={items.map((item) => item.label).join(", ")}
-        tags={oneTimeKRW !== 0 && <Tag label={oneTimeLabel} />}
-        amountKRW={monthlyKRW}
+        amountKRW={sumFeeItems(items)}
         onPress={() => onPressPeriod(month)}
       />
     );

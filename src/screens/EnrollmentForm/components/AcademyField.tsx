@@ -10,20 +10,17 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { TextButton } from "../../../components/ui/TextButton";
 import { useSheet } from "../../../hooks/useSheet";
+import { findPublishedSlots, getCourseFields } from "../../../utils/family/enrollmentDraft";
 import { convertCourseToItems } from "../../../utils/family/enrollmentForms";
-import type { EnrollmentValues } from "../useEnrollmentForm";
+import { groupSlots } from "../../../utils/listing/classSchedules";
+import type { EnrollmentValues } from "../enrollmentValues";
 import { CoursePicker } from "./CoursePicker";
 
 const MAX_LABEL_LENGTH = fieldLimits.updateEnrollment.label;
 const USER_INPUT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-interface AcademyFieldProps {
-  canPrefillFees: boolean;
-  initialCourseId: string | undefined;
-}
-
 /** The academy's name, as free text or from the directory, where a course also gives the fees. */
-export function AcademyField({ canPrefillFees, initialCourseId }: AcademyFieldProps) {
+export function AcademyField({ canPrefillFees }: { canPrefillFees: boolean }) {
   const { t } = useTranslation();
   const { control, getValues, setValue } = useFormContext<EnrollmentValues>();
   const academyId = useWatch({ control, name: "academyId" });
@@ -35,16 +32,32 @@ export function AcademyField({ canPrefillFees, initialCourseId }: AcademyFieldPr
     if (subject) setValue("subject", subject, USER_INPUT_OPTIONS);
   }
 
+  function setCourse(course: Schemas["Course"] | null) {
+    const { courseId, courseName } = getCourseFields(course);
+    setValue("courseId", courseId, USER_INPUT_OPTIONS);
+    setValue("courseName", courseName, USER_INPUT_OPTIONS);
+  }
+
+  function setAcademyId(id: string | null) {
+    setValue("academyId", id, USER_INPUT_OPTIONS);
+    setCourse(null);
+  }
+
   function selectAcademy(academy: Schemas["AcademyCard"]) {
-    setValue("academyId", academy.id, USER_INPUT_OPTIONS);
+    setAcademyId(academy.id);
     setValue("label", academy.name.slice(0, MAX_LABEL_LENGTH), USER_INPUT_OPTIONS);
     suggestSubject(academy.subjects);
     if (canPrefillFees && academy.price) courseSheet.open();
   }
 
-  function selectCourse(course: Schemas["Course"]) {
-    setValue("items", convertCourseToItems(course), USER_INPUT_OPTIONS);
+  function selectCourse(course: Schemas["Course"], academy: Schemas["Academy"]) {
+    setCourse(course);
     suggestSubject(course.subjects);
+    if (canPrefillFees) setValue("items", convertCourseToItems(course), USER_INPUT_OPTIONS);
+    const slots = findPublishedSlots(academy, course);
+    if (slots && getValues("schedules").length === 0) {
+      setValue("schedules", groupSlots(slots), USER_INPUT_OPTIONS);
+    }
   }
 
   return (
@@ -59,10 +72,7 @@ export function AcademyField({ canPrefillFees, initialCourseId }: AcademyFieldPr
       ) : (
         <Row wrap justify="space-between">
           <Tag icon="checkmark-circle" tone="primary" label={t("family.enrollment.listed")} />
-          <TextButton
-            label={t("family.enrollment.unlink")}
-            onPress={() => setValue("academyId", null, USER_INPUT_OPTIONS)}
-          />
+          <TextButton label={t("family.enrollment.unlink")} onPress={() => setAcademyId(null)} />
         </Row>
       )}
       <FormField control={control} name="label" isRequired>
@@ -75,10 +85,12 @@ export function AcademyField({ canPrefillFees, initialCourseId }: AcademyFieldPr
           />
         )}
       </FormField>
-      {canPrefillFees && academyId !== null && (
+      {academyId !== null && (
         <CoursePicker
+          title={t(
+            canPrefillFees ? "family.enrollment.chooseCourse" : "family.enrollment.nameCourse",
+          )}
           academyId={academyId}
-          initialCourseId={initialCourseId}
           sheet={courseSheet}
           onSelect={selectCourse}
         />

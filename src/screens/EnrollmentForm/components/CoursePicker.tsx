@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../../api/errors";
 import type { Schemas } from "../../../api/types";
@@ -8,26 +8,21 @@ import { Footnote } from "../../../components/ui/Footnote";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { MIN_TOUCH_SIZE, RADIUS } from "../../../constants/theme";
 import { useAcademy } from "../../../hooks/api/useAcademies";
-import type { useSheet } from "../../../hooks/useSheet";
+import { useSheet } from "../../../hooks/useSheet";
+import type { EnrollmentValues } from "../enrollmentValues";
 
 interface CoursePickerProps {
+  title: string;
   academyId: string;
-  initialCourseId: string | undefined;
   sheet: ReturnType<typeof useSheet>;
-  onSelect: (course: Schemas["Course"]) => void;
+  onSelect: (course: Schemas["Course"], academy: Schemas["Academy"]) => void;
 }
 
-export function CoursePicker({ academyId, initialCourseId, sheet, onSelect }: CoursePickerProps) {
+export function CoursePicker({ title, academyId, sheet, onSelect }: CoursePickerProps) {
   const { t } = useTranslation();
   const { data: academy, error, refetch } = useAcademy(academyId);
-  const [selectedCourseId, setSelectedCourseId] = useState(initialCourseId);
-  const selectedCourse = academy?.courses.find(({ id }) => id === selectedCourseId);
-  const title = t("family.enrollment.chooseCourse");
-
-  function selectCourse(course: Schemas["Course"]) {
-    setSelectedCourseId(course.id);
-    onSelect(course);
-  }
+  const { control } = useFormContext<EnrollmentValues>();
+  const [courseId, courseName] = useWatch({ control, name: ["courseId", "courseName"] });
 
   if (!academy) {
     if (error) return <LinkRow icon="refresh" label={getErrorMessage(error)} onPress={refetch} />;
@@ -41,16 +36,12 @@ export function CoursePicker({ academyId, initialCourseId, sheet, onSelect }: Co
 
   return (
     <>
-      <LinkRow
-        icon="pricetags-outline"
-        label={selectedCourse?.name ?? title}
-        onPress={sheet.open}
-      />
+      <LinkRow icon="pricetags-outline" label={courseName ?? title} onPress={sheet.open} />
       <CourseSheet
         title={title}
         courses={academy.courses}
-        selectedCourseId={selectedCourse?.id}
-        onSelect={selectCourse}
+        selectedCourseId={courseId ?? undefined}
+        onSelect={(course) => onSelect(course, academy)}
         {...sheet.props}
       />
     </>

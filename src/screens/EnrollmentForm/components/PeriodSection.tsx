@@ -2,21 +2,43 @@ import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormField } from "../../../components/forms/FormField";
 import { MonthField } from "../../../components/forms/MonthField";
+import { PaymentDayField } from "../../../components/roster/PaymentDayField";
 import { Card } from "../../../components/ui/Card";
 import { Section } from "../../../components/ui/Section";
+import { formatDate } from "../../../utils/dates";
 import { validateEndMonth } from "../../../utils/family/enrollmentForms";
-import type { EnrollmentValues } from "../useEnrollmentForm";
+import type { EnrollmentValues } from "../enrollmentValues";
 
-export function PeriodSection() {
+export function PeriodSection({ firstChangeMonth }: { firstChangeMonth?: string }) {
   const { t } = useTranslation();
   const { control } = useFormContext<EnrollmentValues>();
+
+  function validateStartMonth(startMonth: string) {
+    if (!firstChangeMonth || startMonth < firstChangeMonth) return undefined;
+    return t("family.enrollment.startAfterChange", {
+      month: formatDate(firstChangeMonth, "yearMonth"),
+    });
+  }
 
   return (
     <Section title={t("family.enrollment.period")}>
       <Card gap="md">
-        <FormField control={control} name="startMonth">
+        <FormField control={control} name="paymentDay">
           {({ value, onChange }) => (
+            <PaymentDayField
+              label={t("planner.due.paymentDay")}
+              hint={t("planner.due.paymentDayHint")}
+              placeholder={t("planner.due.noPaymentDay")}
+              value={value}
+              onChange={onChange}
+              onClear={() => onChange(null)}
+            />
+          )}
+        </FormField>
+        <FormField control={control} name="startMonth" validate={validateStartMonth}>
+          {({ value, onChange, error }) => (
             <MonthField
+              error={error}
               label={t("family.enrollment.startMonth")}
               value={value}
               onChange={onChange}

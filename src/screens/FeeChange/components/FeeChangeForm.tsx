@@ -12,11 +12,11 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { TextButton } from "../../../components/ui/TextButton";
 import { SUBJECT_TILES } from "../../../constants/domain";
-import type { RootStackParamList } from "../../../types/navigation";
 import type { Enrollment } from "../../../types/household";
+import type { RootStackParamList } from "../../../types/navigation";
 import { formatDate } from "../../../utils/dates";
 import { formatEnrollmentPeriod } from "../../../utils/family/enrollmentText";
-import { getFeePeriods, isActiveInMonth } from "../../../utils/family/fees";
+import { getFeePeriods } from "../../../utils/family/fees";
 import { useFeeChangeForm } from "../useFeeChangeForm";
 
 interface FeeChangeFormProps {
@@ -26,16 +26,18 @@ interface FeeChangeFormProps {
 
 export function FeeChangeForm({ enrollment, params }: FeeChangeFormProps) {
   const { t } = useTranslation();
-  const { form, month, selectMonth, saveChange, removeChange } = useFeeChangeForm(
-    enrollment,
-    params,
-  );
-  const nextPeriod = getFeePeriods(enrollment).find((period) => period.month > month);
-  const hint = nextPeriod
-    ? t("family.fees.changeUntilHint", { month: formatDate(nextPeriod.month, "yearMonth") })
-    : t("family.fees.changeHint");
-  const validateMonth = (value: string) =>
-    isActiveInMonth(enrollment, value) ? undefined : t("family.fees.monthOutside");
+  const { form, month, isMoving, selectMonth, validateMonth, saveChange, removeChange } =
+    useFeeChangeForm(enrollment, params);
+
+  function getHint(): string {
+    if (isMoving && params.previousMonth) {
+      return t("family.fees.moveHint", { month: formatDate(params.previousMonth, "yearMonth") });
+    }
+    const nextPeriod = getFeePeriods(enrollment).find((period) => period.month > month);
+    return nextPeriod
+      ? t("family.fees.changeUntilHint", { month: formatDate(nextPeriod.month, "yearMonth") })
+      : t("family.fees.changeHint");
+  }
 
   return (
     <FormProvider {...form}>
@@ -59,7 +61,7 @@ export function FeeChangeForm({ enrollment, params }: FeeChangeFormProps) {
               {({ error }) => (
                 <MonthField
                   label={t("family.fees.changeMonth")}
-                  hint={hint}
+                  hint={getHint()}
                   error={error}
                   value={month}
                   onChange={selectMonth}
@@ -68,7 +70,7 @@ export function FeeChangeForm({ enrollment, params }: FeeChangeFormProps) {
             </FormField>
           </Card>
           <FeeItemsSection />
-          {enrollment.feeChanges.some((change) => change.month === month) && (
+          {!isMoving && enrollment.feeChanges.some((change) => change.month === month) && (
             <TextButton
               icon="trash-outline"
               color="dangerText"

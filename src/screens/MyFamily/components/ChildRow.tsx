@@ -5,12 +5,14 @@ import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { AmountListRow } from "../../../components/money/AmountListRow";
 import type { Child } from "../../../types/household";
 import { isActiveInMonth } from "../../../utils/family/fees";
-import { calculateHouseholdTotal } from "../../../utils/family/householdTotals";
+import { calculateHouseholdTotal, groupByAcademy } from "../../../utils/family/householdTotals";
 
 export function ChildRow({ child, month }: { child: Child; month: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = child.enrollments.filter((enrollment) => isActiveInMonth(enrollment, month)).length;
+  const count = groupByAcademy(
+    child.enrollments.filter((enrollment) => isActiveInMonth(enrollment, month)),
+  ).length;
 
   return (
     <AmountListRow

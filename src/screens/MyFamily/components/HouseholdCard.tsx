@@ -14,6 +14,14 @@ export function HouseholdCard({ household, month }: { household: Household; mont
   const breakdownSheet = useRecordSheet<string>();
   const enrollments = getAllEnrollments(household);
   const comparison = compareWithNeighborhood(enrollments, month);
+  // Only the primary guardian's neighborhood gives a free-text enrollment its average.
+  const needsNeighborhood =
+    !household.hasNeighborhood &&
+    comparison.excludedEnrollments.some(
+      ({ academyId, childId }) =>
+        academyId === null &&
+        household.children.some((child) => child.id === childId && child.isPrimaryGuardian),
+    );
 
   return (
     <Card variant="hero" gap="md">
@@ -27,7 +35,7 @@ export function HouseholdCard({ household, month }: { household: Household; mont
       <NeighborhoodSummary
         comparison={comparison}
         month={month}
-        hasNeighborhood={household.hasNeighborhood}
+        needsNeighborhood={needsNeighborhood}
       />
       {household.hasPendingEdit && (
         <Footnote icon="cloud-upload-outline">{t("family.household.includesPending")}</Footnote>

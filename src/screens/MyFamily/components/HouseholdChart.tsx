@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { BarChart, type Bar } from "../../../components/charts/BarChart";
-import { LineLegend } from "../../../components/charts/ReferenceLine";
 import { Column } from "../../../components/ui/Flex";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
@@ -10,6 +9,7 @@ import {
   type NeighborhoodComparison,
 } from "../../../utils/family/householdTotals";
 import { formatCompactMoney, formatMoney } from "../../../utils/money";
+import { ComparisonLegend } from "./ComparisonLegend";
 
 interface HouseholdChartProps {
   enrollments: Enrollment[];
@@ -27,9 +27,6 @@ export function HouseholdChart({
   const { t } = useTranslation();
   const { comparedEnrollments, comparedKRW, averageKRW } = comparison;
   const hasAverage = comparedEnrollments.length > 0;
-  const [areaName, ...otherAreaNames] = new Set(
-    comparedEnrollments.map(({ average }) => average?.areaName),
-  );
 
   function createBar(month: string): Bar {
     const totalKRW = calculateHouseholdTotal(enrollments, month);
@@ -51,11 +48,9 @@ export function HouseholdChart({
   return (
     <Column>
       {hasAverage && (
-        <LineLegend
-          label={t("family.average.line", {
-            area: otherAreaNames.length > 0 ? t("family.average.mixedArea") : areaName,
-            amount: formatMoney(averageKRW),
-          })}
+        <ComparisonLegend
+          comparison={comparison}
+          totalKRW={calculateHouseholdTotal(enrollments, currentMonth)}
         />
       )}
       <BarChart

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { TuitionDueSection } from "../../../components/family/TuitionDueSection";
 import { Card } from "../../../components/ui/Card";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { IconTile } from "../../../components/ui/IconTile";
@@ -9,7 +10,10 @@ import { useCurrentMonth } from "../../../hooks/time/useCurrentMonth";
 import type { Household } from "../../../types/household";
 import { getAllEnrollments } from "../../../utils/family/householdTotals";
 import { ChildRow } from "./ChildRow";
+import { GradeQuestionCard } from "./GradeQuestionCard";
 import { HouseholdCard } from "./HouseholdCard";
+import { TodaySection } from "./TodaySection";
+import { YearSummaryLink } from "./YearSummaryLink";
 
 interface HouseholdOverviewProps {
   household: Household;
@@ -37,9 +41,10 @@ export function HouseholdOverview({ household, onAddChild }: HouseholdOverviewPr
     );
   }
 
+  const hasEnrollments = getAllEnrollments(household).length > 0;
   return (
     <>
-      {getAllEnrollments(household).length > 0 ? (
+      {hasEnrollments ? (
         <HouseholdCard household={household} month={month} />
       ) : (
         <Card variant="list">
@@ -51,6 +56,12 @@ export function HouseholdOverview({ household, onAddChild }: HouseholdOverviewPr
           />
         </Card>
       )}
+      {household.children
+        .filter((child) => child.needsGradeConfirmation)
+        .map((child) => (
+          <GradeQuestionCard key={child.id} child={child} />
+        ))}
+      <TodaySection household={household} />
       <Section title={t("family.child.sectionTitle")} action={addChildAction}>
         <Card variant="list">
           {household.children.map((child) => (
@@ -58,6 +69,8 @@ export function HouseholdOverview({ household, onAddChild }: HouseholdOverviewPr
           ))}
         </Card>
       </Section>
+      <TuitionDueSection shownChildren={household.children} />
+      {hasEnrollments && <YearSummaryLink household={household} month={month} />}
     </>
   );
 }

@@ -10,22 +10,20 @@ import { NeighborhoodSheet } from "./NeighborhoodSheet";
 interface NeighborhoodSummaryProps {
   comparison: NeighborhoodComparison;
   month: string;
-  hasNeighborhood: boolean;
+  needsNeighborhood: boolean;
 }
 
 /** States the difference from the average, and which enrollments it leaves out. */
 export function NeighborhoodSummary({
   comparison,
   month,
-  hasNeighborhood,
+  needsNeighborhood,
 }: NeighborhoodSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
   const { comparedEnrollments, excludedEnrollments, comparedKRW, averageKRW } = comparison;
   const excludedLabels = excludedEnrollments.map(({ label }) => label).join(", ");
-  const needsNeighborhood =
-    !hasNeighborhood && excludedEnrollments.some(({ academyId }) => academyId === null);
 
   function describeDifference(): string {
     if (comparedKRW === averageKRW) return t("family.average.equal");

@@ -1,22 +1,23 @@
 import { useTranslation } from "react-i18next";
-import type { Schemas } from "../../../api/types";
+import { ClassSessionRow } from "../../../components/family/ClassSessionRow";
 import { SectionFallback } from "../../../components/layout/SectionFallback";
 import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
-import { useTodayAttendance } from "../../../hooks/api/useAttendance";
-import { ClassRow } from "./ClassRow";
+import { useFamilyClassSessions, useFamilySchedule } from "../../../hooks/api/useFamilyPlanner";
+import { useToday } from "../../../hooks/time/useToday";
+import { ClassTag } from "./ClassTag";
 
 export function TodayClasses() {
   const { t } = useTranslation();
-  const { query, childDays } = useTodayAttendance();
+  const { query, schedule } = useFamilySchedule();
 
   return (
     <Section title={t("studentHome.todayClasses")}>
-      {childDays ? (
-        <ClassList childDays={childDays} />
+      {schedule ? (
+        <ClassList hasAcademy={schedule.enrollments.length + schedule.linkedSchedules.length > 0} />
       ) : (
         <SectionFallback query={query} skeleton={<ListCardShape rowCount={2} />} />
       )}
@@ -24,21 +25,23 @@ export function TodayClasses() {
   );
 }
 
-function ClassList({ childDays }: { childDays: Schemas["ChildAttendanceDay"][] }) {
+function ClassList({ hasAcademy }: { hasAcademy: boolean }) {
   const { t } = useTranslation();
-  const rows = childDays
-    .flatMap((day) => day.classes.map((scheduledClass) => ({ day, scheduledClass })))
-    .sort((a, b) => a.scheduledClass.start.localeCompare(b.scheduledClass.start));
-  const emptyReason = childDays.length > 0 ? "noClass" : "noAcademy";
+  const { classSessions } = useFamilyClassSessions([useToday()]);
+  const emptyReason = hasAcademy ? "noClass" : "noAcademy";
 
   return (
     <Card variant="list">
-      {rows.map((row, index) => (
-        <ClassRow key={index} {...row} />
+      {classSessions.map((classSession, index) => (
+        <ClassSessionRow
+          key={index}
+          classSession={classSession}
+          stateTag={<ClassTag classSession={classSession} />}
+        />
       ))}
-      {rows.length === 0 && (
+      {classSessions.length === 0 && (
         <ListRow
-          leading={<IconTile icon={emptyReason === "noClass" ? "sunny" : "school"} tone="accent" />}
+          leading={<IconTile icon={hasAcademy ? "sunny" : "school"} tone="accent" />}
           title={t(`studentHome.${emptyReason}.title`)}
           caption={t(`studentHome.${emptyReason}.message`)}
         />

@@ -10,11 +10,7 @@ import {
 import { formatSeoulDate, formatSeoulMonth } from "../../../time/seoulTime.ts";
 import type { AcademyLink } from "../../family/accessChanges/academyChanges.ts";
 import type { NotificationKind } from "../../notifications/kinds.ts";
-import {
-  IS_VISIBLE_TO_FAMILY,
-  matchUnpaidOrCurrent,
-  selectInvoices,
-} from "../payments/invoiceQueries.ts";
+import { IS_UNPAID, IS_VISIBLE_TO_FAMILY, selectInvoices } from "../payments/invoiceQueries.ts";
 import { JOIN_ENTRY_ACADEMY, selectStatusOn } from "../rosterEntries/sqlFragments.ts";
 import type { LinkHistory } from "./familyRules.ts";
 import type { RosterLink } from "./schemas.ts";
@@ -53,9 +49,16 @@ export function getAcademyLink(db: Database, childId: string, academyId: string)
   );
 }
 
-export function listRosterLinks(db: Database, childIds: string[], now: Date) {
+/** Each link has its unpaid invoices, and the settled ones from `fromMonth` on. */
+export function listRosterLinks(
+  db: Database,
+  childIds: string[],
+  now: Date,
+  fromMonth = formatSeoulMonth(now),
+) {
   const currentMonth = formatSeoulMonth(now);
-  const condition = sql`${matchUnpaidOrCurrent(currentMonth)} AND ${IS_VISIBLE_TO_FAMILY}
+  const condition = sql`(${IS_UNPAID} OR invoice.month >= ${`${fromMonth}-01`})
+    AND ${IS_VISIBLE_TO_FAMILY}
     AND invoice.month <= coalesce(account.closed_at AT TIME ZONE 'Asia/Seoul', 'infinity')`;
   return queryRows<RosterLink>(
     db,

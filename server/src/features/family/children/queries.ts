@@ -6,6 +6,8 @@ import {
   queryOptionalRow,
   queryRows,
 } from "../../../db/query.ts";
+import { getSchoolYear } from "../../../domain/schoolGrade.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import type { ChildChanges, NewChild } from "./schemas.ts";
 
 /** Also makes `parentId` a guardian. Returns false when the child's id is taken. */
@@ -14,9 +16,9 @@ export async function insertChild(db: Database, parentId: string, child: NewChil
     db,
     sql`
       WITH child AS (
-        INSERT INTO children (id, parent_id, name, grade, phone, created_at)
-        VALUES (${child.id}, ${parentId}, ${child.name}, ${child.grade}, ${child.phone ?? null},
-          ${now})
+        INSERT INTO children (id, parent_id, name, grade, grade_school_year, phone, created_at)
+        VALUES (${child.id}, ${parentId}, ${child.name}, ${child.grade},
+          ${getSchoolYear(formatSeoulDate(now))}, ${child.phone ?? null}, ${now})
         ON CONFLICT (id) DO NOTHING
         RETURNING id, parent_id, created_at
       )
@@ -59,12 +61,14 @@ export function listOtherGuardians(db: Database, childId: string, excludedUserId
   );
 }
 
-export async function updateChild(db: Database, childId: string, changes: ChildChanges) {
+export async function updateChild(db: Database, childId: string, changes: ChildChanges, now: Date) {
   const { name, grade, phone } = changes;
+  const schoolYear = grade ? getSchoolYear(formatSeoulDate(now)) : null;
   await executeStatement(
     db,
     sql`
       UPDATE children SET name = coalesce(${name}, name), grade = coalesce(${grade}, grade),
+        grade_school_year = coalesce(${schoolYear}, grade_school_year),
         phone = ${phone === undefined ? sql`phone` : phone}
       WHERE id = ${childId}`,
   );

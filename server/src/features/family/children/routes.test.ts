@@ -30,7 +30,15 @@ describe("POST /children", () => {
     await postChild(parent, { id });
 
     expect(await getChildren(parent)).toEqual([
-      { id, name: "지우", grade: "middle1", phone: null, isPrimaryGuardian: true, enrollments: [] },
+      {
+        id,
+        name: "지우",
+        grade: "middle1",
+        phone: null,
+        needsGradeConfirmation: false,
+        isPrimaryGuardian: true,
+        enrollments: [],
+      },
     ]);
   });
 

@@ -54,7 +54,7 @@ export async function lockChildAsPrimaryGuardian(
 
 export async function editChild(context: Context, childId: string, changes: ChildChanges) {
   const { name, studentUserId } = await lockChild(context, childId);
-  await updateChild(context.db, childId, changes);
+  await updateChild(context.db, childId, changes, context.clock.now());
   if (studentUserId && changes.name && changes.name !== name) {
     await renamePairedStudent(context.db, studentUserId, changes.name);
   }

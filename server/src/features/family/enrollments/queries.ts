@@ -1,24 +1,45 @@
 import sql from "sql-template-tag";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
 import {
   type Database,
   executeStatement,
   queryCount,
   queryOptionalRow,
+  queryRows,
 } from "../../../db/query.ts";
-import type {
-  EnrollmentDetails,
-  EnrollmentKey,
-  FeeChange,
-  FeeItem,
-  NewEnrollment,
-} from "./schemas.ts";
+import type { EnrollmentKey, NewEnrollment, StoredEnrollment } from "./schemas.ts";
 
-function matchEnrollment({ childId, enrollmentId }: EnrollmentKey) {
+/** The fields of a StoredEnrollment. */
+export const ENROLLMENT_COLUMNS = sql`
+  enrollments.id, enrollments.child_id AS "childId", enrollments.academy_id AS "academyId",
+  enrollments.label, enrollments.subject, start_month AS "startMonth", end_month AS "endMonth",
+  course_id AS "courseId", course_name AS "courseName", escort_note AS "escortNote",
+  enrollments.payment_day AS "paymentDay", enrollments.items, enrollments.schedules,
+  ${selectJsonArray(sql`
+    SELECT month, items FROM fee_changes WHERE enrollment_id = enrollments.id ORDER BY month`)}
+    AS "feeChanges",
+  ${selectJsonArray(sql`
+    SELECT id, month, label, amount_krw AS "amountKRW", is_discount AS "isDiscount"
+    FROM one_time_costs WHERE enrollment_id = enrollments.id ORDER BY month, label, id`)}
+    AS "oneTimeCosts"`;
+
+export function matchEnrollment({ childId, enrollmentId }: EnrollmentKey) {
   return sql`enrollments.id = ${enrollmentId} AND enrollments.child_id = ${childId}`;
 }
 
 export function countEnrollments(db: Database, childId: string): Promise<number> {
   return queryCount(db, sql`SELECT count(*) FROM enrollments WHERE child_id = ${childId}`);
+}
+
+/** Lists the enrollments that have not ended before `month`. */
+export function listEnrollmentsFromMonth(db: Database, childIds: string[], month: string) {
+  return queryRows<StoredEnrollment>(
+    db,
+    sql`
+      SELECT ${ENROLLMENT_COLUMNS} FROM enrollments
+      WHERE child_id = ANY (${childIds}) AND (end_month IS NULL OR end_month >= ${month})
+      ORDER BY created_at, id`,
+  );
 }
 
 /** Returns false when the enrollment's id is taken. */
@@ -28,76 +49,44 @@ export async function insertEnrollment(
   enrollment: NewEnrollment,
   now: Date,
 ) {
-  const { id, academyId, label, subject, startMonth, endMonth, items } = enrollment;
+  const { id, academyId, label, subject, startMonth, endMonth, items, schedule } = enrollment;
+  const { courseId = null, courseName = null, escortNote = null, paymentDay = null } = enrollment;
   const rowCount = await executeStatement(
     db,
     sql`
-      INSERT INTO enrollments
-        (id, child_id, academy_id, label, subject, start_month, end_month, items, created_at)
+      INSERT INTO enrollments (id, child_id, academy_id, label, subject, start_month, end_month,
+        items, schedules, course_id, course_name, escort_note, payment_day, created_at)
       VALUES (${id}, ${childId}, ${academyId}, ${label}, ${subject}, ${startMonth}, ${endMonth},
-        ${JSON.stringify(items)}, ${now})
+        ${JSON.stringify(items)}, ${JSON.stringify(schedule ? [schedule] : [])}, ${courseId},
+        ${courseName}, ${escortNote}, ${paymentDay}, ${now})
       ON CONFLICT (id) DO NOTHING`,
   );
   return rowCount === 1;
 }
 
-interface LockedEnrollment extends EnrollmentDetails {
-  firstChangeMonth: string | null;
-}
-
 /** Locks the enrollment's row until the transaction ends. */
 export function findEnrollmentForUpdate(db: Database, key: EnrollmentKey) {
-  return queryOptionalRow<LockedEnrollment>(
+  return queryOptionalRow<StoredEnrollment>(
     db,
-    sql`
-      SELECT academy_id AS "academyId", label, subject, start_month AS "startMonth",
-        end_month AS "endMonth",
-        (SELECT min(month) FROM fee_changes WHERE enrollment_id = enrollments.id) AS "firstChangeMonth"
-      FROM enrollments WHERE ${matchEnrollment(key)} FOR UPDATE`,
+    sql`SELECT ${ENROLLMENT_COLUMNS} FROM enrollments WHERE ${matchEnrollment(key)} FOR UPDATE`,
   );
 }
 
-export async function updateEnrollment(
-  db: Database,
-  key: EnrollmentKey,
-  details: EnrollmentDetails,
-) {
+export async function updateEnrollment(db: Database, enrollment: StoredEnrollment) {
   await executeStatement(
     db,
     sql`
       UPDATE enrollments
-      SET academy_id = ${details.academyId}, label = ${details.label}, subject = ${details.subject},
-        start_month = ${details.startMonth}, end_month = ${details.endMonth}
-      WHERE ${matchEnrollment(key)}`,
-  );
-}
-
-export async function updateInitialItems(db: Database, key: EnrollmentKey, items: FeeItem[]) {
-  await executeStatement(
-    db,
-    sql`UPDATE enrollments SET items = ${JSON.stringify(items)} WHERE ${matchEnrollment(key)}`,
+      SET academy_id = ${enrollment.academyId}, label = ${enrollment.label},
+        subject = ${enrollment.subject}, start_month = ${enrollment.startMonth},
+        end_month = ${enrollment.endMonth}, items = ${JSON.stringify(enrollment.items)},
+        schedules = ${JSON.stringify(enrollment.schedules)}, course_id = ${enrollment.courseId},
+        course_name = ${enrollment.courseName}, escort_note = ${enrollment.escortNote},
+        payment_day = ${enrollment.paymentDay}
+      WHERE id = ${enrollment.id}`,
   );
 }
 
 export async function deleteEnrollment(db: Database, key: EnrollmentKey) {
   await executeStatement(db, sql`DELETE FROM enrollments WHERE ${matchEnrollment(key)}`);
-}
-
-export async function upsertFeeChange(db: Database, enrollmentId: string, change: FeeChange) {
-  await executeStatement(
-    db,
-    sql`
-      INSERT INTO fee_changes (enrollment_id, month, items)
-      VALUES (${enrollmentId}, ${change.month}, ${JSON.stringify(change.items)})
-      ON CONFLICT (enrollment_id, month) DO UPDATE SET items = excluded.items`,
-  );
-}
-
-export async function deleteFeeChange(db: Database, key: EnrollmentKey, month: string) {
-  await executeStatement(
-    db,
-    sql`
-      DELETE FROM fee_changes USING enrollments
-      WHERE ${matchEnrollment(key)} AND enrollment_id = enrollments.id AND month = ${month}`,
-  );
 }

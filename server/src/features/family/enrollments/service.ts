@@ -3,29 +3,29 @@ import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { isAcademyPublished } from "../../directory/academies/statusQueries.ts";
 import { lockChild } from "../children/service.ts";
+import { moveEarlierCosts, upsertOneTimeCosts } from "./feeQueries.ts";
 import {
   countEnrollments,
   findEnrollmentForUpdate,
   insertEnrollment,
   updateEnrollment,
-  updateInitialItems,
-  upsertFeeChange,
 } from "./queries.ts";
-import type {
-  EnrollmentChanges,
-  EnrollmentDetails,
-  EnrollmentKey,
-  FeeChange,
-  FeeItem,
-  NewEnrollment,
-} from "./schemas.ts";
+import {
+  appendSchedule,
+  type EnrollmentPeriod,
+  findNegativeMonth,
+  isActiveInMonth,
+} from "./rules.ts";
+import type { EnrollmentChanges, EnrollmentKey, NewEnrollment } from "./schemas.ts";
 
 export const MAX_ENROLLMENT_COUNT = 60;
+export const MAX_ONE_TIME_COST_COUNT = 300;
 
 export async function addEnrollment(context: Context, childId: string, enrollment: NewEnrollment) {
   const { db, clock } = context;
+  const { oneTimeCosts = [] } = enrollment;
   assertMonthOrder(enrollment);
-  assertFeesCoverDiscounts(enrollment.items);
+  assertActiveInMonths(enrollment, oneTimeCosts);
   await assertAcademyPublished(db, enrollment.academyId);
 
   await lockChild(context, childId);
@@ -39,35 +39,26 @@ export async function addEnrollment(context: Context, childId: string, enrollmen
   if (!isInserted) {
     throw new ApiError("familyRecordExists", `enrollment id ${enrollment.id} is taken`);
   }
+  await upsertOneTimeCosts(db, enrollment.id, oneTimeCosts);
+  await assertStoredFees(db, { childId, enrollmentId: enrollment.id });
 }
 
-export async function editEnrollment(db: Database, key: EnrollmentKey, changes: EnrollmentChanges) {
-  const { firstChangeMonth, ...storedDetails } = await lockEnrollment(db, key);
-  const details = { ...storedDetails, ...changes };
-  assertMonthOrder(details);
-  if (firstChangeMonth !== null && details.startMonth >= firstChangeMonth) {
-    throw new ApiError("startMonthAfterFeeChange", `startMonth must be before ${firstChangeMonth}`);
-  }
-  if (details.academyId !== storedDetails.academyId) {
-    await assertAcademyPublished(db, details.academyId);
-  }
-  await updateEnrollment(db, key, details);
+export async function editEnrollment(
+  db: Database,
+  key: EnrollmentKey,
+  { schedule, ...changes }: EnrollmentChanges,
+) {
+  const stored = await lockEnrollment(db, key);
+  const edited = { ...stored, ...changes, schedules: appendSchedule(stored.schedules, schedule) };
+  assertMonthOrder(edited);
+  if (edited.academyId !== stored.academyId) await assertAcademyPublished(db, edited.academyId);
+
+  await updateEnrollment(db, edited);
+  await moveEarlierCosts(db, edited.id, edited.startMonth);
+  await assertStoredFees(db, key);
 }
 
-export async function saveFeeChange(db: Database, key: EnrollmentKey, change: FeeChange) {
-  assertFeesCoverDiscounts(change.items);
-  const { startMonth, endMonth } = await lockEnrollment(db, key);
-  if (change.month < startMonth || (endMonth !== null && change.month > endMonth)) {
-    throw new ApiError(
-      "monthOutsideEnrollment",
-      `month ${change.month} is outside ${startMonth}..${endMonth ?? ""}`,
-    );
-  }
-  if (change.month === startMonth) await updateInitialItems(db, key, change.items);
-  else await upsertFeeChange(db, key.enrollmentId, change);
-}
-
-async function lockEnrollment(db: Database, key: EnrollmentKey) {
+export async function lockEnrollment(db: Database, key: EnrollmentKey) {
   const enrollment = await findEnrollmentForUpdate(db, key);
   if (enrollment) return enrollment;
   throw new ApiError("notFound", `childId ${key.childId} has no enrollmentId ${key.enrollmentId}`);
@@ -78,19 +69,38 @@ async function assertAcademyPublished(db: Database, academyId: string | null): P
   throw new ApiError("notFound", `academyId ${academyId} is not in the directory`);
 }
 
-function assertMonthOrder({ startMonth, endMonth }: EnrollmentDetails): void {
+function assertMonthOrder({ startMonth, endMonth }: EnrollmentPeriod): void {
   if (endMonth === null || endMonth >= startMonth) return;
   throw new ApiError("endMonthBeforeStart", `endMonth ${endMonth} is before ${startMonth}`);
 }
 
-/** Checks the first month, which has every item, and later months, which have the monthly ones. */
-function assertFeesCoverDiscounts(items: FeeItem[]): void {
-  const monthlyItems = items.filter((item) => item.recurrence === "monthly");
-  const lowestTotalKRW = Math.min(sumFeeItems(items), sumFeeItems(monthlyItems));
-  if (lowestTotalKRW >= 0) return;
-  throw new ApiError("discountExceedsFees", `items total ${lowestTotalKRW} in a month`);
+export function assertActiveInMonths(period: EnrollmentPeriod, records: { month: string }[]): void {
+  const record = records.find(({ month }) => !isActiveInMonth(period, month));
+  if (!record) return;
+  throw new ApiError(
+    "monthOutsideEnrollment",
+    `month ${record.month} is outside ${period.startMonth}..${period.endMonth ?? ""}`,
+  );
 }
 
-function sumFeeItems(items: FeeItem[]): number {
-  return items.reduce((total, item) => total + (item.isDiscount ? -1 : 1) * item.amountKRW, 0);
+/** Call it after a write, in the same transaction, which a refusal rolls back. */
+export async function assertStoredFees(db: Database, key: EnrollmentKey): Promise<void> {
+  const enrollment = await lockEnrollment(db, key);
+  const [firstChange] = enrollment.feeChanges;
+  if (firstChange && enrollment.startMonth >= firstChange.month) {
+    throw new ApiError(
+      "startMonthAfterFeeChange",
+      `startMonth must be before ${firstChange.month}`,
+    );
+  }
+  if (enrollment.oneTimeCosts.length > MAX_ONE_TIME_COST_COUNT) {
+    throw new ApiError(
+      "tooManyOneTimeCosts",
+      `an enrollment can have ${MAX_ONE_TIME_COST_COUNT} one-time costs`,
+    );
+  }
+  const negativeMonth = findNegativeMonth(enrollment);
+  if (negativeMonth) {
+    throw new ApiError("discountExceedsFees", `the total of month ${negativeMonth} is negative`);
+  }
 }

@@ -1,54 +1,80 @@
 import sql from "sql-template-tag";
-import { queryRow, type Database } from "../../../db/query.ts";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
+import { queryRow, queryRows, type Database } from "../../../db/query.ts";
+import type { ChildGrade } from "../../../domain/enums.ts";
 import { selectAreaAverage } from "../../directory/academies/averageQueries.ts";
-import type { Household } from "./schemas.ts";
+import { ENROLLMENT_COLUMNS } from "../enrollments/queries.ts";
+import type { Enrollment, Household, ListedFee } from "./schemas.ts";
 
-// A free-text enrollment uses the caller's neighborhood.
-const ENROLLMENT_AVERAGE = selectAreaAverage({
-  sido: sql`COALESCE(academies.sido, users.sido)`,
-  sigungu: sql`COALESCE(academies.sigungu, users.sigungu)`,
-  dong: sql`(CASE WHEN academies.id IS NULL THEN users.dong ELSE academies.dong END)`,
-  subject: sql`enrollments.subject`,
-  gradeBand: sql`rtrim(children.grade, '123456')`,
-});
+interface StoredChild {
+  id: string;
+  name: string;
+  grade: ChildGrade;
+  gradeSchoolYear: number;
+  phone: string | null;
+  isPrimaryGuardian: boolean;
+}
 
-const CHILD_ENROLLMENTS = sql`
-  SELECT json_build_object(
-    'id', enrollments.id,
-    'academyId', enrollments.academy_id,
-    'label', enrollments.label,
-    'subject', enrollments.subject,
-    'startMonth', enrollments.start_month,
-    'endMonth', enrollments.end_month,
-    'items', enrollments.items,
-    'feeChanges', ARRAY(
-      SELECT json_build_object('month', fee_changes.month, 'items', fee_changes.items)
-      FROM fee_changes WHERE enrollment_id = enrollments.id ORDER BY fee_changes.month),
-    'average', (SELECT to_json(average) FROM (${ENROLLMENT_AVERAGE}) AS average))
-  FROM enrollments
-  LEFT JOIN academies ON academies.id = enrollments.academy_id
-  WHERE enrollments.child_id = children.id
-  ORDER BY enrollments.created_at, enrollments.id`;
+interface EnrollmentRow extends Omit<Enrollment, "listedFee" | "taxCertificateYears"> {
+  /** The academy's courses that have the enrollment's courseId or courseName. */
+  listedFees: ListedFee[];
+}
 
-export function getHousehold(db: Database, userId: string) {
-  return queryRow<Household>(
+export function getGuardianWithChildren(db: Database, userId: string) {
+  const children = sql`
+    SELECT children.id, name, grade, grade_school_year AS "gradeSchoolYear", children.phone,
+      parent_id = users.id AS "isPrimaryGuardian"
+    FROM guardians JOIN children ON children.id = guardians.child_id
+    WHERE guardians.user_id = users.id
+    ORDER BY children.created_at, children.id`;
+  return queryRow<Omit<Household, "children"> & { children: StoredChild[] }>(
     db,
     sql`
-      SELECT users.display_name AS "displayName", users.dong IS NOT NULL AS "hasNeighborhood",
-        to_json(ARRAY(
-          SELECT json_build_object(
-            'id', children.id,
-            'name', children.name,
-            'grade', children.grade,
-            'phone', children.phone,
-            'isPrimaryGuardian', children.parent_id = users.id,
-            'enrollments', ARRAY(${CHILD_ENROLLMENTS}))
-          FROM guardians
-          JOIN children ON children.id = guardians.child_id
-          WHERE guardians.user_id = users.id
-          ORDER BY children.created_at, children.id
-        )) AS children
-      FROM users
-      WHERE users.id = ${userId}`,
+      SELECT display_name AS "displayName", dong IS NOT NULL AS "hasNeighborhood",
+        ${selectJsonArray(children)} AS children
+      FROM users WHERE id = ${userId}`,
+  );
+}
+
+// A free-text enrollment uses the primary guardian's neighborhood.
+const ENROLLMENT_AVERAGE = selectAreaAverage({
+  sido: sql`COALESCE(academies.sido, parent.sido)`,
+  sigungu: sql`COALESCE(academies.sigungu, parent.sigungu)`,
+  dong: sql`(CASE WHEN academies.id IS NULL THEN parent.dong ELSE academies.dong END)`,
+  subject: sql`enrollments.subject`,
+  gradeBand: sql`rtrim(current_grade.grade, '123456')`,
+});
+
+const LISTED_FEES = sql`
+  SELECT courses.id AS "courseId", monthly_fee_krw AS "monthlyFeeKRW",
+    monthly_total_krw AS "monthlyTotalKRW", academies.course_source AS source,
+    academies.course_source_date AS "sourceDate"
+  FROM courses
+  WHERE courses.academy_id = academies.id AND academies.course_source IS NOT NULL
+    AND (courses.id = enrollments.course_id OR courses.name = enrollments.course_name)`;
+
+/** `children` hold their current grades, which select the averages. */
+export function listHouseholdEnrollments(
+  db: Database,
+  userId: string,
+  children: { id: string; grade: ChildGrade }[],
+) {
+  const paidMonths = sql`
+    SELECT month, paid_on AS "paidOn", payer.display_name AS "payerName"
+    FROM paid_months LEFT JOIN users AS payer ON payer.id = user_id AND payer.id <> ${userId}
+    WHERE enrollment_id = enrollments.id ORDER BY month`;
+  return queryRows<EnrollmentRow>(
+    db,
+    sql`
+      SELECT ${ENROLLMENT_COLUMNS}, ${selectJsonArray(paidMonths)} AS "paidMonths",
+        ${selectJsonArray(LISTED_FEES)} AS "listedFees",
+        (SELECT to_json(average) FROM (${ENROLLMENT_AVERAGE}) AS average) AS average
+      FROM unnest(${children.map(({ id }) => id)}::uuid[], ${children.map(({ grade }) => grade)}::text[])
+        AS current_grade (child_id, grade)
+      JOIN children ON children.id = current_grade.child_id
+      JOIN users AS parent ON parent.id = children.parent_id
+      JOIN enrollments ON enrollments.child_id = children.id
+      LEFT JOIN academies ON academies.id = enrollments.academy_id
+      ORDER BY enrollments.created_at, enrollments.id`,
   );
 }

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
 import { buildFeeItem, createEnrollment } from "../../../../dev/factories/enrollments.ts";
 import {
+  addGuardian,
   createChild,
   createFamily,
   createTwoGuardianFamily,
@@ -106,5 +107,68 @@ describe("an enrollment's average", () => {
     await createPricedAcademies("대치동", [200_000, 300_000, 400_000]);
 
     expect(await getEnrollmentAverage(options)).toBeNull();
+  });
+});
+
+it("returns the primary guardian's average to a second guardian", async () => {
+  await createPricedAcademies("대치동", [200_000, 300_000, 400_000]);
+  const child = await createChild(api, (await createUser(api, HOME)).id);
+  const guardian = await createUser(api, { ...HOME, dong: "역삼동" });
+  await addGuardian(api, child.id, guardian.id);
+  await createEnrollment(api, child.id);
+
+  const { average } = (await getHousehold(guardian)).children[0].enrollments[0];
+
+  expect(average.areaName).toBe("대치동");
+});
+
+describe("listedFee", () => {
+  async function getListedFee(monthlyFees) {
+    const courses = monthlyFees.map((monthlyFeeKRW) => ({ name: "중등 수학", monthlyFeeKRW }));
+    const academy = await createAcademy(api, { courses });
+    const { parent, child } = await createFamily(api);
+    await createEnrollment(api, child.id, { academyId: academy.id, courseName: "중등 수학" });
+    return (await getHousehold(parent)).children[0].enrollments[0].listedFee;
+  }
+
+  it("is the fee of the course with courseName", async () => {
+    expect(await getListedFee([280_000])).toMatchObject({ monthlyFeeKRW: 280_000 });
+  });
+
+  it("is null when courseName is ambiguous and courseId matches no course", async () => {
+    expect(await getListedFee([280_000, 340_000])).toBeNull();
+  });
+});
+
+describe("on 1 March", () => {
+  async function setUpNewSchoolYear(grade) {
+    api.clock.setTime("2027-02-28T23:59:00+09:00");
+    const parent = await createUser(api);
+    const child = await createChild(api, parent.id, { grade });
+    api.clock.advanceTime({ minutes: 1 });
+    return { parent, child, getChild: async () => (await getHousehold(parent)).children[0] };
+  }
+
+  it("advances the grade", async () => {
+    const { getChild } = await setUpNewSchoolYear("elementary6");
+
+    expect(await getChild()).toMatchObject({ grade: "middle1", needsGradeConfirmation: false });
+  });
+
+  it("keeps the advanced grade when only the name is edited", async () => {
+    const { parent, child, getChild } = await setUpNewSchoolYear("elementary6");
+
+    await api.as(parent).patch(`/children/${child.id}`).send({ name: "하윤" });
+
+    expect((await getChild()).grade).toBe("middle1");
+  });
+
+  it("requests confirmation of preschool until the grade is saved", async () => {
+    const { parent, child, getChild } = await setUpNewSchoolYear("preschool");
+    expect((await getChild()).needsGradeConfirmation).toBe(true);
+
+    await api.as(parent).patch(`/children/${child.id}`).send({ grade: "preschool" });
+
+    expect((await getChild()).needsGradeConfirmation).toBe(false);
   });
 });

@@ -1,7 +1,7 @@
 import { allowAdult } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
-import { getHousehold } from "./queries.ts";
 import { householdSchema } from "./schemas.ts";
+import { getHousehold } from "./service.ts";
 
 export const householdRoutes = [
   // The app derives the monthly totals, so that they include its edits that are still queued.
@@ -12,6 +12,6 @@ export const householdRoutes = [
     path: "/me/household",
     access: allowAdult,
     response: householdSchema,
-    handle: ({ actor }, { db }) => getHousehold(db, actor.userId),
+    handle: ({ actor }, context) => getHousehold(context, actor.userId),
   }),
 ];

@@ -2,8 +2,12 @@ import sql from "sql-template-tag";
 import { executeStatement, queryRow, type Database } from "../../../db/query.ts";
 import type { Profile, ProfileChanges } from "./schemas.ts";
 
-export function getProfile(db: Database, userId: string) {
-  return queryRow<Profile>(
+interface StoredProfile extends Profile {
+  children: (Profile["children"][number] & { schoolYear: number })[];
+}
+
+export function getStoredProfile(db: Database, userId: string) {
+  return queryRow<StoredProfile>(
     db,
     sql`
       SELECT id, role, display_name AS "displayName", email, phone, language,
@@ -11,7 +15,8 @@ export function getProfile(db: Database, userId: string) {
           THEN json_build_object('sido', sido, 'sigungu', sigungu, 'dong', dong)
         END AS neighborhood,
         to_json(ARRAY(
-          SELECT json_build_object('id', children.id, 'name', name, 'grade', grade)
+          SELECT json_build_object('id', children.id, 'name', name, 'grade', grade,
+            'schoolYear', grade_school_year)
           FROM guardians JOIN children ON children.id = guardians.child_id
           WHERE guardians.user_id = users.id
           ORDER BY children.created_at, children.id

@@ -1,8 +1,7 @@
 import { allowUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
-import { getProfile } from "./queries.ts";
 import { deletionQuerySchema, profileChangesSchema, profileSchema } from "./schemas.ts";
-import { deleteAccount, updateProfile } from "./service.ts";
+import { deleteAccount, getProfile, updateProfile } from "./service.ts";
 
 export const accountRoutes: Route[] = [
   defineRoute({
@@ -12,7 +11,7 @@ export const accountRoutes: Route[] = [
     path: "/me",
     access: allowUser,
     response: profileSchema,
-    handle: ({ actor }, { db }) => getProfile(db, actor.userId),
+    handle: ({ actor }, context) => getProfile(context, actor.userId),
   }),
   defineRoute({
     operationId: "updateProfile",

@@ -1,5 +1,7 @@
 import type { Context } from "../../../dependencies.ts";
+import { getGradeOnDate } from "../../../domain/schoolGrade.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { removeDeletedGuardian } from "../../family/linking/guardianService.ts";
 import { endOwnPairing } from "../../family/linking/unpairingService.ts";
 import { insertDeletedAccountTokens } from "../../identity/sessions/queries.ts";
@@ -18,8 +20,18 @@ import {
   lockMemberAccounts,
 } from "./deletionQueries.ts";
 import { hasLinkedRecords, lockUser } from "../../identity/users/queries.ts";
-import { updateUser } from "./queries.ts";
-import type { DeletionQuery, ProfileChanges } from "./schemas.ts";
+import { getStoredProfile, updateUser } from "./queries.ts";
+import type { DeletionQuery, Profile, ProfileChanges } from "./schemas.ts";
+
+export async function getProfile({ db, clock }: Context, userId: string): Promise<Profile> {
+  const profile = await getStoredProfile(db, userId);
+  const today = formatSeoulDate(clock.now());
+  const children = profile.children.map(({ schoolYear, ...child }) => ({
+    ...child,
+    grade: getGradeOnDate(child.grade, schoolYear, today).grade,
+  }));
+  return { ...profile, children };
+}
 
 export async function updateProfile({ db }: Context, userId: string, changes: ProfileChanges) {
   const { role, neighborhood } = changes;

@@ -1,25 +1,27 @@
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { MAX_FEE_LABEL_LENGTH, type FeeItemValues } from "../../utils/family/enrollmentForms";
+import type { FeeItemValues } from "../../types/household";
+import { MAX_FEE_LABEL_LENGTH } from "../../utils/family/enrollmentForms";
 import { FormField } from "../forms/FormField";
 import { MoneyField } from "../forms/MoneyField";
 import { TextField } from "../forms/TextField";
 import { validateAmount, validateFee } from "../forms/validators";
-import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { ChipSelect } from "../ui/ChipSelect";
-import { Row } from "../ui/Flex";
+import { Column, Row } from "../ui/Flex";
 import { IconButton } from "../ui/IconButton";
 
 const RECURRENCES: FeeItemValues["recurrence"][] = ["monthly", "oneTime"];
 
-interface FeeItemCardProps {
+interface FeeItemFieldsProps {
   index: number;
+  isRecurrenceFixed?: boolean;
   onRemove?: () => void;
 }
 
-export function FeeItemCard({ index, onRemove }: FeeItemCardProps) {
+/** Edits one of the `items` of the surrounding FormProvider. */
+export function FeeItemFields({ index, isRecurrenceFixed, onRemove }: FeeItemFieldsProps) {
   const { t } = useTranslation();
   const { control } = useFormContext<{ items: FeeItemValues[] }>();
   const recurrenceOptions = RECURRENCES.map((value) => ({
@@ -28,7 +30,7 @@ export function FeeItemCard({ index, onRemove }: FeeItemCardProps) {
   }));
 
   return (
-    <Card gap="sm">
+    <Column gap="sm">
       <Row wrap gap="sm" align="flex-start">
         <View style={styles.field}>
           <FormField control={control} name={`items.${index}.label`} isRequired>
@@ -56,16 +58,18 @@ export function FeeItemCard({ index, onRemove }: FeeItemCardProps) {
         </View>
       </Row>
       <Row wrap gap="sm">
-        <FormField control={control} name={`items.${index}.recurrence`}>
-          {({ value, onChange }) => (
-            <ChipSelect
-              label={t("family.fees.recurrence")}
-              options={recurrenceOptions}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        </FormField>
+        {!isRecurrenceFixed && (
+          <FormField control={control} name={`items.${index}.recurrence`}>
+            {({ value, onChange }) => (
+              <ChipSelect
+                label={t("family.fees.recurrence")}
+                options={recurrenceOptions}
+                value={value}
+                onChange={onChange}
+              />
+            )}
+          </FormField>
+        )}
         <FormField control={control} name={`items.${index}.isDiscount`}>
           {({ value, onChange }) => (
             <Chip
@@ -87,7 +91,7 @@ export function FeeItemCard({ index, onRemove }: FeeItemCardProps) {
           />
         )}
       </Row>
-    </Card>
+    </Column>
   );
 }
 

@@ -1,48 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { fieldLimits } from "../../../api/fieldLimits";
-import type { Schemas } from "../../../api/types";
-import { ChildAvatar } from "../../../components/family/ChildAvatar";
-import { ChildFormSheet } from "../../../components/family/ChildFormSheet";
-import { SectionFallback } from "../../../components/layout/SectionFallback";
-import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
-import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
-import { Button } from "../../../components/ui/Button";
-import { Column } from "../../../components/ui/Flex";
-import { Footnote } from "../../../components/ui/Footnote";
-import { ListRow } from "../../../components/ui/ListRow";
-import { useHousehold } from "../../../hooks/api/useHousehold";
-import { useSheet } from "../../../hooks/useSheet";
-import { convertCourseToItems } from "../../../utils/family/enrollmentForms";
+import { useHousehold } from "../../hooks/api/useHousehold";
+import { useSheet } from "../../hooks/useSheet";
+import type { EnrollmentDraft } from "../../types/household";
+import { SectionFallback } from "../layout/SectionFallback";
+import { Sheet, type SheetProps } from "../overlays/Sheet";
+import { ListCardShape } from "../skeletons/SkeletonShapes";
+import { Button } from "../ui/Button";
+import { Column } from "../ui/Flex";
+import { Footnote } from "../ui/Footnote";
+import { ListRow } from "../ui/ListRow";
+import { ChildAvatar } from "./ChildAvatar";
+import { ChildFormSheet } from "./ChildFormSheet";
 
 interface EnrollmentChildSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
-  academy: Schemas["Academy"];
-  course: Schemas["Course"] | null;
+  draft: EnrollmentDraft;
 }
 
-/** Asks which child attends, then opens the enrollment form with the academy and course filled in. */
-export function EnrollmentChildSheet({
-  academy,
-  course,
-  ...sheetProps
-}: EnrollmentChildSheetProps) {
+/** Asks which child attends, then opens the enrollment form with `draft` filled in. */
+export function EnrollmentChildSheet({ draft, ...sheetProps }: EnrollmentChildSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formSheet = useSheet();
 
   function openEnrollmentForm(childId: string) {
-    const subject = course?.subjects[0] ?? academy.subjects[0];
     sheetProps.onClose();
-    navigation.navigate("EnrollmentForm", {
-      childId,
-      initialValues: {
-        academyId: academy.id,
-        label: academy.name.slice(0, fieldLimits.updateEnrollment.label),
-        ...(subject && { subject }),
-        ...(course && { items: convertCourseToItems(course) }),
-      },
-      courseId: course?.id,
-    });
+    navigation.navigate("EnrollmentForm", { childId, initialValues: draft });
   }
 
   function addChild() {
@@ -59,15 +42,14 @@ export function EnrollmentChildSheet({
         }
         {...sheetProps}
       >
-        <ChildRows academyId={academy.id} onSelect={openEnrollmentForm} />
+        <ChildRows academyId={draft.academyId} onSelect={openEnrollmentForm} />
       </Sheet>
       <ChildFormSheet onAdded={openEnrollmentForm} {...formSheet.props} />
     </>
   );
 }
 
-interface ChildRowsProps {
-  academyId: string;
+interface ChildRowsProps extends Pick<EnrollmentDraft, "academyId"> {
   onSelect: (childId: string) => void;
 }
 

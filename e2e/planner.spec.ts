@@ -1,0 +1,197 @@
+import { FamilyDriver } from "./support/FamilyDriver";
+import { expect, test } from "./support/fixtures";
+import {
+  addChild,
+  buildEnrollment,
+  buildSchedule,
+  EVERY_WEEKDAY,
+  getLastYear,
+  getToday,
+} from "./support/planner";
+
+const CHILD = { name: "Jiwoo", grade: "preschool" } as const;
+
+test(
+  "one form adds a fee, three weekdays and a payment day, and the week shows the overlap",
+  { tag: "@family-week" },
+  async ({ app, page, server, t }) => {
+    const parent = await server.createUser("parent");
+    await addChild(server, parent, CHILD, [
+      buildEnrollment("Piano", 150_000, { schedule: buildSchedule([3], "15:00", "16:20") }),
+    ]);
+    const family = new FamilyDriver(app, t);
+    await family.openDashboard(parent);
+    await page.getByRole("button", { name: /^Jiwoo.*1 academy/ }).click();
+    await app.pressButton("Add academy");
+    await family.fillEnrollment("Bareun Math", "250,000");
+    await family.addClassTimes(["Mon", "Wed", "Fri"]);
+    await family.pressRow("Payment day");
+    await family.selectOption("10");
+    const overlap = page
+      .getByText(/^Piano and Bareun Math overlap by 20.* on Wed/)
+      .filter({ visible: true });
+    await expect(overlap).toBeVisible();
+    await expect(page.getByText("₩400,000")).toBeVisible();
+    await family.pressSave();
+
+    await app.openTab("Home");
+    await app.pressButton("This week");
+
+    await expect(page.getByRole("button", { name: /4:00 PM – 5:00 PM · Bareun Math/ })).toHaveCount(
+      3,
+    );
+    await expect(overlap).toBeVisible();
+  },
+);
+
+test(
+  "a student's home shows the times that a parent entered",
+  { tag: "@family-week" },
+  async ({ app, page, server }) => {
+    const { parent, student, child } = await server.createFamily();
+    const schedule = buildSchedule(EVERY_WEEKDAY, "15:00", "16:00");
+    const body = buildEnrollment("Piano", 150_000, { schedule, escortNote: "Dad picks up" });
+    await server.callApi(parent, "createEnrollment", { path: { childId: child.id }, body });
+
+    await app.launch({ user: student });
+    await app.openTab("Home");
+
+    await expect(page.getByText("Until 4:00 · Dad picks up")).toBeVisible();
+  },
+);
+
+test(
+  "a payment that is checked offline reaches the server",
+  { tag: "@tuition-due" },
+  async ({ app, page, server, t }) => {
+    const parent = await server.createUser("parent");
+    await addChild(server, parent, CHILD, [
+      buildEnrollment("Piano", 150_000, { paymentDay: 20 }),
+      buildEnrollment("Bareun Math", 250_000),
+    ]);
+    await new FamilyDriver(app, t).openDashboard(parent);
+    await app.pressButton("See all");
+    await expect(page.getByText("₩0 of ₩400,000 paid")).toBeVisible();
+    await app.simulateDevice({ isOffline: true });
+
+    await page.getByRole("checkbox", { name: /^Piano/ }).click();
+    await expect(page.getByText("₩150,000 of ₩400,000 paid")).toBeVisible();
+    const response = page.waitForResponse(/paid-months/);
+    await app.simulateDevice({ isOffline: false });
+    await response;
+
+    const { children } = await server.callApi(parent, "getHousehold", {});
+    expect(children[0]?.enrollments[0]?.paidMonths).toMatchObject([{ paidOn: getToday() }]);
+  },
+);
+
+test(
+  "today's refund is readable offline after a restart",
+  { tag: "@refund-estimate" },
+  async ({ app, page, server, t }) => {
+    const parent = await server.createUser("parent");
+    const schedule = buildSchedule(EVERY_WEEKDAY, "15:00", "16:00");
+    await addChild(server, parent, CHILD, [buildEnrollment("Bareun", 300_000, { schedule })]);
+    const today = new Date(getToday());
+    const day = today.getUTCDate();
+    const dayCount = new Date(today.getUTCFullYear(), today.getUTCMonth() + 1, 0).getDate();
+    const expectedRefund = [
+      { applies: day * 3 < dayCount, text: "₩200,000" },
+      { applies: day * 2 < dayCount, text: "₩150,000" },
+    ].find(({ applies }) => applies);
+    const family = new FamilyDriver(app, t);
+    await family.openDashboard(parent);
+    await expect(page.getByRole("button", { name: /^Bareun Jiwoo/ })).toBeVisible();
+    await app.simulateDevice({ isOffline: true });
+    await app.restart();
+    await app.openTab("Home");
+
+    await page.getByRole("button", { name: /^Jiwoo.*1 academy/ }).click();
+    await family.pressRow("Bareun Math");
+    await family.pressRow("Refund estimate");
+
+    const headline = page.getByText(`${day} of ${dayCount} classes held.`).locator("..");
+    await expect(headline).toContainText(expectedRefund?.text ?? "₩0");
+  },
+);
+
+test(
+  "the year lists its totals and the certificates to ask for",
+  { tag: "@year-summary" },
+  async ({ app, page, server, t }) => {
+    const parent = await server.createUser("parent");
+    await addChild(server, parent, CHILD, [buildEnrollment("Piano", 100_000)]);
+    await addChild(server, parent, { name: "Minjun", grade: "middle2" }, [
+      buildEnrollment("Bareun Math", 250_000),
+    ]);
+    await new FamilyDriver(app, t).openDashboard(parent);
+
+    await page.getByRole("button", { name: /in review 1 tax certificate/ }).click();
+    if (getToday().slice(5) >= "03") await app.pressButton(t("forms.previousYear"));
+
+    await expect(page.getByText("4,200,000")).toBeVisible();
+    await expect(page.getByText("₩1,200,000")).toHaveCount(2);
+    const certificates = page
+      .getByRole("heading", { name: "Ask for a tax certificate" })
+      .locator("../..");
+    await expect(certificates).toContainText("Piano");
+    await expect(certificates).not.toContainText("Bareun Math");
+  },
+);
+
+test("My Family opens offline for the first time after sign-in", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const parent = await server.createUser("parent");
+  const response = page.waitForResponse("**/me/household");
+  await app.launch({ user: parent });
+  await (await response).finished();
+  await app.simulateDevice({ isOffline: true });
+
+  await app.openTab("Home");
+  await new FamilyDriver(app, t).addChild("Jiwoo");
+
+  await expect(page.getByRole("button", { name: /^Jiwoo/ })).toContainText("pending");
+});
+
+test("an academy from Compare fills in its course, fee and published times", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const { parent, child } = await server.createFamily();
+  const { items } = await server.callApi(null, "searchAcademies", {
+    query: { searchText: "한걸음수학학원" },
+  });
+  const entries = items.slice(0, 1).map(({ id, price }) => ({
+    academyId: id,
+    courseId: price?.course.id ?? null,
+    hours: null,
+    coveredHours: null,
+    quotedFeeKRW: null,
+    addedExtras: [],
+  }));
+  await server.callApi(parent, "saveComparison", { body: { entries } });
+  const family = new FamilyDriver(app, t);
+  await app.launch({ user: parent });
+  await app.openTab("Compare");
+
+  await app.pressButton("Enroll a child at 한걸음수학학원");
+  await page.getByRole("dialog").getByRole("button", { name: child.name }).click();
+  await family.pressRow("Use the academy's timetable");
+  await page.getByRole("radio", { name: "중2 정규반" }).click();
+  const response = page.waitForResponse(/enrollments$/);
+  await family.pressSave();
+  await response;
+
+  const { children } = await server.callApi(parent, "getHousehold", {});
+  const [enrollment] = children[0].enrollments;
+  expect(enrollment.items[0].amountKRW).toBe(enrollment.listedFee?.monthlyFeeKRW);
+  expect(enrollment.schedules[0].slots).toContainEqual(
+    expect.objectContaining({ weekday: 2, start: "17:00" }),
+  );
+});

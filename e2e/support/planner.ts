@@ -1,0 +1,52 @@
+import { randomUUID } from "node:crypto";
+import type { RequestBody, Schemas } from "../../src/api/types";
+import type { ServerDriver, TestUser } from "./ServerDriver";
+
+type NewEnrollment = RequestBody<"createEnrollment">;
+
+export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
+
+/** Returns YYYY-MM-DD in Seoul. */
+export function getToday(): string {
+  return new Date().toLocaleDateString("en-CA", { timeZone: "Asia/Seoul" });
+}
+
+export function getLastYear(): number {
+  return Number(getToday().slice(0, 4)) - 1;
+}
+
+export function buildSchedule(weekdays: number[], start: string, end: string) {
+  return { fromDate: "2020-01-01", slots: weekdays.map((weekday) => ({ weekday, start, end })) };
+}
+
+/** An enrollment that began in January of last year. */
+export function buildEnrollment(
+  label: string,
+  amountKRW: number,
+  overrides: Partial<NewEnrollment> = {},
+): NewEnrollment {
+  return {
+    id: randomUUID(),
+    academyId: null,
+    label,
+    subject: "math",
+    startMonth: `${getLastYear()}-01`,
+    endMonth: null,
+    items: [{ label: "수업료", amountKRW, isDiscount: false }],
+    ...overrides,
+  };
+}
+
+export async function addChild(
+  server: ServerDriver,
+  parent: TestUser,
+  child: { name: string; grade: Schemas["ChildGrade"] },
+  enrollments: NewEnrollment[],
+): Promise<string> {
+  const childId = randomUUID();
+  await server.callApi(parent, "createChild", { body: { id: childId, ...child } });
+  for (const body of enrollments) {
+    await server.callApi(parent, "createEnrollment", { path: { childId }, body });
+  }
+  return childId;
+}

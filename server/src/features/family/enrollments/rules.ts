@@ -1,0 +1,49 @@
+import type { EnrollmentSchedule, EnrollmentSlot, FeeItem, StoredEnrollment } from "./schemas.ts";
+
+/** Only the current week and teaching period read the schedules, so the oldest can be dropped. */
+const MAX_SCHEDULE_COUNT = 40;
+
+export type EnrollmentPeriod = Pick<StoredEnrollment, "startMonth" | "endMonth">;
+
+export function isActiveInMonth({ startMonth, endMonth }: EnrollmentPeriod, month: string) {
+  return month >= startMonth && (endMonth === null || month <= endMonth);
+}
+
+function sumFeeItems(items: FeeItem[]): number {
+  return items.reduce((total, item) => total + (item.isDiscount ? -1 : 1) * item.amountKRW, 0);
+}
+
+/** Excludes one-time costs. */
+export function calculateMonthlyFee(enrollment: StoredEnrollment, month: string): number {
+  if (!isActiveInMonth(enrollment, month)) return 0;
+  const latestChange = enrollment.feeChanges.findLast((change) => change.month <= month);
+  return sumFeeItems((latestChange ?? enrollment).items);
+}
+
+export function calculateMonthTotal(enrollment: StoredEnrollment, month: string): number {
+  if (!isActiveInMonth(enrollment, month)) return 0;
+  const costs = enrollment.oneTimeCosts.filter((cost) => cost.month === month);
+  return calculateMonthlyFee(enrollment, month) + sumFeeItems(costs);
+}
+
+/** Returns a month in which the discounts exceed the fees. */
+export function findNegativeMonth(enrollment: StoredEnrollment): string | undefined {
+  const { startMonth, feeChanges, oneTimeCosts } = enrollment;
+  const months = [startMonth, ...[...feeChanges, ...oneTimeCosts].map(({ month }) => month)];
+  return months.find(
+    (month) =>
+      calculateMonthlyFee(enrollment, month) < 0 || calculateMonthTotal(enrollment, month) < 0,
+  );
+}
+
+export function appendSchedule(schedules: EnrollmentSchedule[], schedule?: EnrollmentSchedule) {
+  if (!schedule) return schedules;
+  const earlierSchedules = schedules.filter(({ fromDate }) => fromDate < schedule.fromDate);
+  return [...earlierSchedules, schedule].slice(-MAX_SCHEDULE_COUNT);
+}
+
+export function getSlotsOnDate(schedules: EnrollmentSchedule[], date: string): EnrollmentSlot[] {
+  const schedule = schedules.findLast(({ fromDate }) => fromDate <= date) ?? schedules[0];
+  const weekday = new Date(date).getUTCDay();
+  return schedule?.slots.filter((slot) => slot.weekday === weekday) ?? [];
+}

@@ -1,0 +1,23 @@
+import sql from "sql-template-tag";
+import { queryRows, type Database } from "../../../db/query.ts";
+import { JOIN_ENTRY_ACADEMY } from "../../academy/rosterEntries/sqlFragments.ts";
+import type { LinkedSchedule } from "./schemas.ts";
+
+interface LinkedEntry extends Omit<LinkedSchedule, "classSessions"> {
+  rosterEntryId: string;
+}
+
+/** Lists the children's roster entries that an open academy account has put in a class. */
+export function listEntriesWithClasses(db: Database, childIds: string[]) {
+  return queryRows<LinkedEntry>(
+    db,
+    sql`
+      SELECT entry.id AS "rosterEntryId", entry.child_id AS "childId", academy.id AS "academyId",
+        academy.name AS "academyName", COALESCE(academy.subjects[1], 'other') AS subject
+      FROM roster_entries AS entry
+      ${JOIN_ENTRY_ACADEMY}
+      WHERE entry.child_id = ANY (${childIds}) AND account.closed_at IS NULL
+        AND EXISTS (SELECT FROM roster_classes WHERE roster_entry_id = entry.id)
+      ORDER BY academy.name, entry.id`,
+  );
+}

@@ -1,0 +1,25 @@
+import type { DatabaseContext } from "../../../dependencies.ts";
+import { formatSeoulDate, shiftDate } from "../../../time/seoulTime.ts";
+import { listEnrollmentsFromMonth } from "../../family/enrollments/queries.ts";
+import { listLinkedSchedules } from "./linkedSchedules.ts";
+import { type FamilySchedule, scheduledEnrollmentSchema } from "./schemas.ts";
+
+const DAY_COUNT = 14;
+
+/** Covers this week and the next, from Monday. */
+export async function getFamilySchedule(
+  { db, clock }: DatabaseContext,
+  childIds: string[],
+): Promise<FamilySchedule> {
+  const today = formatSeoulDate(clock.now());
+  const daysSinceMonday = (new Date(today).getUTCDay() + 6) % 7;
+  const startDate = shiftDate(today, -daysSinceMonday);
+  const endDate = shiftDate(startDate, DAY_COUNT - 1);
+  const enrollments = await listEnrollmentsFromMonth(db, childIds, startDate.slice(0, 7));
+  return {
+    endDate,
+    // Parsing removes the fees.
+    enrollments: enrollments.map((enrollment) => scheduledEnrollmentSchema.parse(enrollment)),
+    linkedSchedules: await listLinkedSchedules(db, childIds, { startDate, endDate }),
+  };
+}

@@ -1,0 +1,33 @@
+import type { DatabaseContext } from "../../../dependencies.ts";
+import { formatSeoulMonth, shiftMonth } from "../../../time/seoulTime.ts";
+import { listRosterLinks } from "../../academy/rosterLinks/queries.ts";
+import type { LinkedInvoice } from "./schemas.ts";
+
+interface ChildAtAcademy {
+  childId: string;
+  academyId: string | null;
+}
+
+export function isSameLink(first: ChildAtAcademy, second: ChildAtAcademy): boolean {
+  return first.childId === second.childId && first.academyId === second.academyId;
+}
+
+/** Lists the linked academies' unpaid invoices and those of this month and the last. */
+export async function listLinkedInvoices(
+  { db, clock }: DatabaseContext,
+  childIds: string[],
+): Promise<LinkedInvoice[]> {
+  const lastMonth = shiftMonth(formatSeoulMonth(clock.now()), -1);
+  const links = await listRosterLinks(db, childIds, clock.now(), lastMonth);
+  return links.flatMap(({ childId, academyId, academyName, invoices }) =>
+    invoices.map(({ month, dueOn, amountKRW, status }) => ({
+      childId,
+      academyId,
+      academyName,
+      month,
+      dueOn,
+      amountKRW: status === "waived" ? 0 : amountKRW,
+      balanceKRW: status === "unpaid" ? amountKRW : 0,
+    })),
+  );
+}

@@ -1,0 +1,62 @@
+import { expect, it } from "vitest";
+import { createEnrollment } from "../../../../dev/factories/enrollments.ts";
+import { createFamily, createTwoGuardianFamily } from "../../../../dev/factories/families.ts";
+import { createRosterFamily } from "../../../../dev/factories/roster.ts";
+import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+import { remindTuitionDueJob } from "./remindTuitionDueJob.ts";
+
+const api = setUpTestApi();
+
+async function runJob() {
+  await remindTuitionDueJob.execute({}, api);
+  return listNotifiedUserIds(api, "tuitionDue");
+}
+
+it("notifies every guardian, and no student, the day before paymentDay", async () => {
+  const { parent, guardian, child } = await createTwoGuardianFamily(api);
+  await createEnrollment(api, child.id, { paymentDay: 9 });
+
+  expect(await runJob()).toEqual([parent.id, guardian.id].sort());
+});
+
+it("notifies once when it runs twice", async () => {
+  await createEnrollment(api, (await createFamily(api)).child.id, { paymentDay: 9 });
+  await runJob();
+
+  expect(await runJob()).toHaveLength(1);
+});
+
+it("treats paymentDay 31 as the last day of February", async () => {
+  await createEnrollment(api, (await createFamily(api)).child.id, { paymentDay: 31 });
+  api.clock.setTime("2027-02-27T10:00:00+09:00");
+
+  expect(await runJob()).toHaveLength(1);
+});
+
+it.each([{ paymentDay: 10 }, { paymentDay: 9, endMonth: "2026-12" }, { paymentDay: 9, items: [] }])(
+  "skips an enrollment with %j",
+  async (overrides) => {
+    await createEnrollment(api, (await createFamily(api)).child.id, overrides);
+
+    expect(await runJob()).toEqual([]);
+  },
+);
+
+it("skips a month that is marked as paid", async () => {
+  const { parent, child } = await createFamily(api);
+  const { id } = await createEnrollment(api, child.id, { paymentDay: 9 });
+  await api
+    .as(parent)
+    .put(`/children/${child.id}/enrollments/${id}/paid-months/2027-01`)
+    .send({ paidOn: "2027-01-08" });
+
+  expect(await runJob()).toEqual([]);
+});
+
+it("skips an academy that sends invoices", async () => {
+  const { academy, child } = await createRosterFamily(api);
+  await createEnrollment(api, child.id, { academyId: academy.id, paymentDay: 9 });
+
+  expect(await runJob()).toEqual([]);
+});

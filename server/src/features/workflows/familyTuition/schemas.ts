@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { dateSchema, monthSchema } from "../../../domain/fields.ts";
+import { refundShareSchema } from "../../../domain/refund.ts";
+
+const linkedInvoiceSchema = z
+  .object({
+    childId: z.uuid(),
+    academyId: z.uuid(),
+    academyName: z.string(),
+    month: monthSchema,
+    dueOn: dateSchema,
+    amountKRW: z.int().nullable().describe("Null when the academy has entered no amount."),
+    balanceKRW: z
+      .int()
+      .nullable()
+      .describe("0 once settled. Null while an unknown amount is owed."),
+  })
+  .meta({ id: "LinkedInvoice" });
+export type LinkedInvoice = z.output<typeof linkedInvoiceSchema>;
+
+const refundEstimateSchema = z
+  .object({
+    enrollmentId: z.uuid(),
+    month: monthSchema,
+    periodKind: z.enum(["calendarMonth", "paymentDay"]),
+    startDate: dateSchema,
+    endDate: dateSchema,
+    amountKRW: z.int(),
+    sessionDates: z.array(dateSchema).describe("Empty when the estimate counts calendar days."),
+    steps: z
+      .array(
+        z.object({
+          firstDate: dateSchema,
+          lastDate: dateSchema,
+          share: refundShareSchema,
+          refundKRW: z.int(),
+        }),
+      )
+      .describe("The refund for each range of notice dates, in date order."),
+  })
+  .meta({ id: "RefundEstimate" });
+export type RefundEstimate = z.output<typeof refundEstimateSchema>;
+
+export const familyTuitionSchema = z
+  .object({
+    invoices: z
+      .array(linkedInvoiceSchema)
+      .describe("Unpaid, or from last month on. Each replaces its enrollments' due amount."),
+    refundEstimates: z.array(refundEstimateSchema),
+  })
+  .meta({ id: "FamilyTuition" });
+export type FamilyTuition = z.output<typeof familyTuitionSchema>;

@@ -1,0 +1,41 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { renderScreen } from "../../../test/renderScreen";
+import { WeekGrid } from "./WeekGrid";
+
+const DAYS = ["Mon", "Tue", "Wed", "Thu", "Fri"].map((label, index) => ({
+  weekday: index + 1,
+  label,
+}));
+
+function buildBlock(weekday, title) {
+  return {
+    weekday,
+    start: "16:00",
+    end: "17:00",
+    title,
+    description: title,
+    tone: "primary",
+    onPress: jest.fn(),
+  };
+}
+
+async function renderGrid(mondayBlockCount) {
+  const mondayBlocks = Array.from({ length: mondayBlockCount }, () => buildBlock(1, "Math"));
+  await renderScreen(() => (
+    <WeekGrid days={DAYS} blocks={[...mondayBlocks, buildBlock(2, "Art")]} />
+  ));
+}
+
+it("shows every day while the blocks are wide enough to label", async () => {
+  await renderGrid(2);
+
+  expect(screen.getByRole("button", { name: "Art" })).toBeOnTheScreen();
+});
+
+it("shows only the selected day when many blocks overlap", async () => {
+  await renderGrid(6);
+
+  await fireEventAsync.press(screen.getByRole("radio", { name: "Tue" }));
+
+  expect(screen.getAllByRole("button", { name: /Art|Math/ })).toHaveLength(1);
+});

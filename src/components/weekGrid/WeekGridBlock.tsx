@@ -1,0 +1,81 @@
+import { StyleSheet } from "react-native";
+import { MAX_COMPACT_FONT_SCALE, RADIUS } from "../../constants/theme";
+import { useColors } from "../../hooks/useColors";
+import { convertToHours } from "../../utils/listing/timetableLayout";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+import { HOUR_HEIGHT, type GridBlock } from "./types";
+
+const LINE_HEIGHT = 14;
+const VERTICAL_INSET = 8;
+
+interface WeekGridBlockProps {
+  block: GridBlock;
+  firstHour: number;
+  /** The block's position among those that it overlaps. */
+  columnIndex: number;
+  columnCount: number;
+}
+
+export function WeekGridBlock({ block, firstHour, columnIndex, columnCount }: WeekGridBlockProps) {
+  const colors = useColors();
+  const tone = block.isCancelled ? "neutral" : block.tone;
+  const startHour = convertToHours(block.start);
+  const height = Math.max(
+    (convertToHours(block.end) - startHour) * HOUR_HEIGHT,
+    LINE_HEIGHT + VERTICAL_INSET,
+  );
+  const lineCount = Math.floor((height - VERTICAL_INSET) / LINE_HEIGHT);
+  const hasCaption = Boolean(block.caption) && lineCount > 1;
+  const textProps = {
+    variant: "tag",
+    color: `${tone}Text`,
+    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+  } as const;
+
+  return (
+    <Touchable
+      aria-label={block.description}
+      onPress={block.onPress}
+      style={[
+        styles.block,
+        {
+          top: (startHour - firstHour) * HOUR_HEIGHT,
+          height,
+          left: `${(100 * columnIndex) / columnCount}%`,
+          width: `${100 / columnCount}%`,
+          backgroundColor: colors[`${tone}Soft`],
+          borderColor: block.isFlagged ? colors.dangerText : colors.surface,
+        },
+      ]}
+    >
+      <Text
+        {...textProps}
+        numberOfLines={hasCaption ? lineCount - 1 : lineCount}
+        style={[styles.text, block.isCancelled && styles.cancelled]}
+      >
+        {block.title}
+      </Text>
+      {hasCaption && (
+        <Text {...textProps} weight="regular" numberOfLines={1} style={styles.text}>
+          {block.caption}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    position: "absolute",
+    minWidth: 0,
+    minHeight: 0,
+    justifyContent: "flex-start",
+    paddingTop: 3,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.tag,
+    overflow: "hidden",
+  },
+  text: { marginHorizontal: "6%", fontSize: 11, lineHeight: LINE_HEIGHT },
+  cancelled: { textDecorationLine: "line-through" },
+});

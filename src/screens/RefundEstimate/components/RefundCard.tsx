@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { SegmentBar } from "../../../components/charts/SegmentBar";
+import { AmountRow } from "../../../components/money/AmountRow";
+import { MoneyFigure } from "../../../components/money/MoneyFigure";
+import { Card } from "../../../components/ui/Card";
+import { Column, Row } from "../../../components/ui/Flex";
+import { Tag } from "../../../components/ui/Tag";
+import { Text } from "../../../components/ui/Text";
+import { formatDate } from "../../../utils/dates";
+import { joinParts } from "../../../utils/family/classSessionText";
+import { countDaysUntil } from "../../../utils/family/dueItems";
+
+/** The stages of the teaching time, in sixths. */
+const STAGES = [
+  { share: "twoThirds", weight: 2 },
+  { share: "half", weight: 1 },
+  { share: "none", weight: 3 },
+];
+
+interface RefundCardProps {
+  label?: string;
+  estimate: Schemas["RefundEstimate"];
+  today: string;
+}
+
+export function RefundCard({ label, estimate, today }: RefundCardProps) {
+  const { t } = useTranslation();
+  const { month, startDate, endDate, sessionDates, steps } = estimate;
+  const step = steps.find(({ lastDate }) => lastDate >= today);
+  if (!step) return null;
+
+  const progress =
+    sessionDates.length > 0
+      ? t("planner.refund.sessionProgress", {
+          elapsed: sessionDates.filter((date) => date <= today).length,
+          total: sessionDates.length,
+        })
+      : t("planner.refund.dayProgress", {
+          elapsed: countDaysUntil(today, startDate) + 1,
+          total: countDaysUntil(endDate, startDate) + 1,
+        });
+
+  return (
+    <Card variant="hero" gap="md">
+      <Column gap="xs">
+        <Row wrap gap="xs" justify="space-between">
+          <Text role="heading" variant="heading">
+            {joinParts([label, formatDate(month, "month")])}
+          </Text>
+          <Tag tone="primary" label={t("planner.refund.ifToday")} />
+        </Row>
+        <MoneyFigure amountKRW={step.refundKRW} />
+        <Text variant="secondary" color="textMuted">
+          {`${progress} ${t(`planner.refund.share.${step.share}`)}`}
+        </Text>
+      </Column>
+      <SegmentBar
+        segments={STAGES.map(({ share, weight }) => ({
+          weight,
+          color: share === step.share ? "primary" : "neutralSoft",
+        }))}
+      />
+      <Column gap="xs">
+        <AmountRow isAmountBold label={t("planner.refund.amount")} amountKRW={estimate.amountKRW} />
+        <Row accessible wrap gap="md" justify="space-between">
+          <Text variant="secondary" color="textMuted">
+            {t("planner.refund.period")}
+          </Text>
+          <Text variant="secondary" weight="bold">
+            {`${formatDate(startDate, "monthDay")} – ${formatDate(endDate, "monthDay")}`}
+          </Text>
+        </Row>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,142 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { parseISO } from "date-fns/parseISO";
+import type { Schemas } from "../../api/types";
+import type { Child, Enrollment } from "../../types/household";
+import { sumBy } from "../collections";
+import { shiftMonth } from "../dates";
+import { getMonthlyItems, isActiveInMonth, isSameLink, type FeeItem } from "./fees";
+import { calculateHouseholdTotal } from "./householdTotals";
+
+export const DUE_SOON_DAYS = 7;
+
+type Invoice = Schemas["LinkedInvoice"];
+
+/** What one academy is owed for one child and month. The amounts are null when unknown. */
+export type DueItem = {
+  key: string;
+  child: Child;
+  label: string;
+  month: string;
+  dueOn: string | null;
+  amountKRW: number | null;
+  balanceKRW: number | null;
+} & (
+  | { source: "invoice" }
+  | { source: "enrollment"; enrollmentId: string; paidMonth?: Schemas["PaidMonth"] }
+);
+
+export interface FeeDifference {
+  invoice: Invoice;
+  invoicedKRW: number;
+  recordedKRW: number;
+  enrollment: Enrollment;
+  /** The enrollment's monthly items, with the difference added to the first fee. */
+  suggestedItems: FeeItem[];
+}
+
+/** Days 29 to 31 fall on the last day of a shorter month. */
+function getDueDate(month: string, paymentDay: number): string {
+  const day = Math.min(paymentDay, getDaysInMonth(parseISO(month)));
+  return `${month}-${String(day).padStart(2, "0")}`;
+}
+
+export function countDaysUntil(date: string, today: string): number {
+  return differenceInCalendarDays(parseISO(date), parseISO(today));
+}
+
+function createEnrollmentItem(child: Child, enrollment: Enrollment, month: string): DueItem {
+  const amountKRW = calculateHouseholdTotal([enrollment], month);
+  const paidMonth = enrollment.paidMonths.find((candidate) => candidate.month === month);
+  return {
+    key: enrollment.id + month,
+    source: "enrollment",
+    enrollmentId: enrollment.id,
+    child,
+    label: enrollment.label,
+    month,
+    dueOn: enrollment.paymentDay === null ? null : getDueDate(month, enrollment.paymentDay),
+    amountKRW,
+    balanceKRW: paidMonth ? 0 : amountKRW,
+    paidMonth,
+  };
+}
+
+function createInvoiceItem(child: Child, invoice: Invoice): DueItem {
+  const { academyId, academyName: label, month, dueOn, amountKRW, balanceKRW } = invoice;
+  const key = child.id + academyId + month;
+  return { key, source: "invoice", child, label, month, dueOn, amountKRW, balanceKRW };
+}
+
+/** Lists the month's amounts by due date. An invoice replaces its academy's enrollments. */
+export function listDueItems(children: Child[], invoices: Invoice[], month: string): DueItem[] {
+  const monthInvoices = invoices.filter((invoice) => invoice.month === month);
+  const getSortKey = ({ dueOn }: DueItem) => dueOn ?? `${month}-99`;
+  return children
+    .flatMap((child) => [
+      ...monthInvoices
+        .filter(({ childId }) => childId === child.id)
+        .map((invoice) => createInvoiceItem(child, invoice)),
+      ...child.enrollments
+        .filter((enrollment) => !monthInvoices.some((invoice) => isSameLink(invoice, enrollment)))
+        .map((enrollment) => createEnrollmentItem(child, enrollment, month)),
+    ])
+    .filter(({ amountKRW }) => amountKRW !== 0)
+    .sort((a, b) => getSortKey(a).localeCompare(getSortKey(b)));
+}
+
+export function isPaid({ balanceKRW }: DueItem): boolean {
+  return balanceKRW === 0;
+}
+
+/** The unpaid invoices of the months before `month`, oldest first. */
+export function listArrears(children: Child[], invoices: Invoice[], month: string): DueItem[] {
+  const earlierMonths = invoices.map((invoice) => invoice.month).filter((other) => other < month);
+  return [...new Set(earlierMonths)]
+    .sort()
+    .flatMap((earlierMonth) => listDueItems(children, invoices, earlierMonth))
+    .filter((item) => item.source === "invoice" && !isPaid(item));
+}
+
+/** Next month's amounts that are due within DUE_SOON_DAYS of `today`. */
+export function listEarlyItems(children: Child[], invoices: Invoice[], today: string): DueItem[] {
+  return listDueItems(children, invoices, shiftMonth(today.slice(0, 7), 1)).filter(
+    ({ dueOn }) => dueOn !== null && countDaysUntil(dueOn, today) <= DUE_SOON_DAYS,
+  );
+}
+
+/** Sums the known amounts. */
+export function sumDueItems(items: DueItem[]) {
+  return {
+    totalKRW: sumBy(items, ({ amountKRW }) => amountKRW ?? 0),
+    balanceKRW: sumBy(items, ({ balanceKRW }) => balanceKRW ?? 0),
+    unknownCount: items.filter(({ balanceKRW }) => balanceKRW === null).length,
+  };
+}
+
+/** Lists the month's invoices that differ from what the family recorded for their academy. */
+export function listFeeDifferences(
+  enrollments: Enrollment[],
+  invoices: Invoice[],
+  month: string,
+): FeeDifference[] {
+  return invoices.flatMap((invoice) => {
+    const billedEnrollments = enrollments.filter(
+      (enrollment) => isSameLink(enrollment, invoice) && isActiveInMonth(enrollment, month),
+    );
+    const [enrollment] = billedEnrollments;
+    const invoicedKRW = invoice.amountKRW;
+    const recordedKRW = calculateHouseholdTotal(billedEnrollments, month);
+    if (invoice.month !== month || !enrollment || !invoicedKRW || invoicedKRW === recordedKRW) {
+      return [];
+    }
+    const items = getMonthlyItems(enrollment, month);
+    const firstFee = items.find(({ isDiscount }) => !isDiscount);
+    const suggestedItems = items.map((item) =>
+      item === firstFee
+        ? { ...item, amountKRW: Math.max(0, item.amountKRW + invoicedKRW - recordedKRW) }
+        : item,
+    );
+    return [{ invoice, invoicedKRW, recordedKRW, enrollment, suggestedItems }];
+  });
+}
