@@ -1,5 +1,6 @@
 import type { DeviceServices } from "../src/services/DeviceServices";
 import { browserAudio } from "./standIns/audio";
+import { browserFilePicker } from "./standIns/filePicker";
 import { simulatedLocation } from "./standIns/location";
 import { browserMapHost } from "./standIns/mapHost";
 import { browserNetwork } from "./standIns/network";
@@ -13,6 +14,7 @@ export function createBrowserServices(): DeviceServices {
   return {
     audio: browserAudio,
     deviceName: "Galaxy S25",
+    filePicker: browserFilePicker,
     haptics: { play: () => undefined },
     keepAwake: { activate: () => () => undefined },
     location: simulatedLocation,

@@ -2,54 +2,40 @@ import { expect, test } from "./support/fixtures";
 import { listPushes } from "./support/pushes";
 import { createRosterFamily } from "./support/roster";
 
-test("a list that is pasted offline reaches the server after reconnecting", async ({
+test("a contact that is added offline reaches the server after reconnecting", async ({
   app,
   page,
   server,
 }) => {
-  const { director, academy } = await server.createAcademyOwner("붙여넣기수학학원");
+  const { director, academy, rosterEntry } = await createRosterFamily(server, "연락처수학학원");
   await app.launch({ user: director });
-  await app.openTab("Home");
-  await app.pressButton("Students");
-  await app.pressButton("Paste many students at once");
+  await app.openScreen("RosterEntry", { rosterEntryId: rosterEntry.id });
+  await app.pressButton("Edit student");
   await app.simulateDevice({ isOffline: true });
 
-  await page
-    .getByLabel("Student list")
-    .fill("원생 명단\n이름\t학년\t납부일\t학원비\n\n김지우\t초등 3학년\t말일\t30만");
-  await app.pressButton("Add 1 student");
+  await page.getByText("Add a contact").last().click();
+  await page.getByLabel("Contact 1", { exact: true }).fill("01000001001");
+  await app.pressButton("Save");
   await expect(page.getByText("Pending")).toBeVisible();
   await app.simulateDevice({ isOffline: false });
 
-  await expect(page.getByText("Pending")).toBeHidden();
-  const roster = await server.callApi(director, "getRoster", { path: { academyId: academy.id } });
-  expect(roster.entries).toMatchObject([
-    { name: "김지우", grade: "elementary3", paymentDay: 31, amountKRW: 300_000 },
-  ]);
+  await expect
+    .poll(() => server.callApi(director, "getRoster", { path: { academyId: academy.id } }))
+    .toMatchObject({ entries: [{ contacts: [{ relation: "mother", phone: "01000001001" }] }] });
 });
 
-test("a class that is created from a pasted list gets its students", async ({
-  app,
-  page,
-  server,
-}) => {
-  const { director, academy } = await server.createAcademyOwner("첫명단수학학원");
-  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+test("a pause is stored with its date", async ({ app, server }) => {
+  const { director, academy, rosterEntry } = await createRosterFamily(server, "휴원수학학원");
   await app.launch({ user: director });
-  await app.openScreen("RosterPaste");
-  await page.evaluate(() => navigator.clipboard.writeText("이름\t반\n김지우\t영재반"));
-  await app.pressButton("Paste from clipboard");
+  await app.openScreen("RosterEntry", { rosterEntryId: rosterEntry.id });
 
-  await app.pressButton("Create 영재반");
-  await page.getByRole("checkbox", { name: "Mon" }).click();
-  await app.pressButton("Save");
-  await app.pressButton("Add 1 student");
+  await app.pressButton("Change status");
+  await app.pressButton("Pause");
 
   await expect
     .poll(() => server.callApi(director, "getRoster", { path: { academyId: academy.id } }))
     .toMatchObject({
-      classes: [{ name: "영재반" }],
-      entries: [{ classIds: [expect.any(String)] }],
+      entries: [{ statusChanges: [{ status: "paused", fromDate: expect.any(String) }] }],
     });
 });
 

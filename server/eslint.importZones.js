@@ -21,6 +21,7 @@ const FEATURES_BY_DOMAIN = {
     "ownership",
     "closing",
     "pricePosition",
+    "rosterImport",
     "listing",
     "listingChanges",
     "inquiries",

@@ -6,6 +6,7 @@ export function createTestServices() {
   return {
     audio: { startLoop: jest.fn().mockResolvedValue(undefined), stopLoop: jest.fn() },
     deviceName: "Galaxy S25",
+    filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     haptics: { play: jest.fn() },
     keepAwake: { activate: jest.fn(() => jest.fn()) },
     location: createMockLocation(),

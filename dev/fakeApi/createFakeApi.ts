@@ -14,6 +14,7 @@ import { createInboxRoutes } from "./routes/inbox";
 import { createNotificationRoutes } from "./routes/notifications";
 import { createOwnershipRoutes } from "./routes/ownership";
 import { createRosterRoutes } from "./routes/roster";
+import { createRosterImportRoutes } from "./routes/rosterImport";
 import { createSafetyRoutes } from "./routes/safety";
 import { createSessionRoutes } from "./routes/sessions";
 import type { FakeHandlers } from "./types";
@@ -39,6 +40,7 @@ export function createFakeApi() {
     notifications: createNotificationRoutes(),
     ownership: createOwnershipRoutes(),
     roster: createRosterRoutes(),
+    rosterImport: createRosterImportRoutes(),
     safety: createSafetyRoutes(),
     sessions: createSessionRoutes(),
   };

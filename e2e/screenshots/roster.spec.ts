@@ -1,14 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "../support/fixtures";
 
-const PASTED_LIST = [
-  "2027년 1월 신입생 명단",
-  "이름\t학년\t반\t납부일\t학원비",
-  "도하람\t중1\t중1 정규반\t매월 5일\t32만",
-  "진서율\t초등 3학년\t영재반\t\t22만 5천",
-  "김지우\t중1\t\t말일\t",
-].join("\n");
-
 test("the roster and reminders", async ({ app, page, server, t, captureScreen }) => {
   await app.launch({ user: await server.getSampleUser("director") });
   await app.openTab("Home");
@@ -41,19 +33,6 @@ test("a student", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("roster-form");
   await page.getByRole("button", { name: t("payments.paymentDay") }).click();
   await captureScreen("roster-form-payment-day");
-});
-
-test("a pasted list", async ({ app, page, server, t, captureScreen }) => {
-  await app.launch({ user: await server.getSampleUser("director") });
-  await app.openScreen("RosterPaste");
-  await captureScreen("roster-paste-empty");
-  await page.getByLabel(t("roster.paste.label")).fill(PASTED_LIST);
-  await captureScreen("roster-paste-problems");
-  await page.getByText(t("roster.paste.columns")).scrollIntoViewIfNeeded();
-  await captureScreen("roster-paste-students");
-  await app.pressButton(t("roster.paste.missingClass.createNamed", { name: "영재반" }));
-  await expect(page.getByText(t("listing.timetable.add"))).toBeInViewport();
-  await captureScreen("roster-paste-class");
 });
 
 test("roster states", async ({ app, page, server, t, captureScreen, captureLoadingAndError }) => {

@@ -9,6 +9,8 @@ import { createRequestLog } from "./http/requestLog.ts";
 import { routes as allRoutes } from "./routes.ts";
 
 const MAX_BODY_SIZE = "256kb";
+/** Holds a 1 MB file in Base64. */
+const MAX_IMPORT_BODY_SIZE = "1.5mb";
 
 export function createApp(dependencies: Dependencies, routes = allRoutes): Express {
   const { settings, logger } = dependencies;
@@ -21,6 +23,7 @@ export function createApp(dependencies: Dependencies, routes = allRoutes): Expre
   app.use(createRequestLog(logger));
   // Helmet's other headers apply only to documents.
   app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), helmet.xFrameOptions());
+  app.use("/academies/:academyId/roster-import", express.json({ limit: MAX_IMPORT_BODY_SIZE }));
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));
   app.get("/account-deletion", helmet(), (_request, response) => {

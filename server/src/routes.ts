@@ -39,6 +39,7 @@ import { questionRoutes } from "./features/community/questions/routes.ts";
 import { regionRoutes } from "./features/directory/regions/routes.ts";
 import { reportRoutes } from "./features/academy/reports/routes.ts";
 import { reviewRoutes } from "./features/community/reviews/routes.ts";
+import { rosterImportRoutes } from "./features/academy/rosterImport/routes.ts";
 import { rosterRoutes } from "./features/academy/roster/routes.ts";
 import { rosterLinkRoutes } from "./features/academy/rosterLinks/routes.ts";
 import { safetyRoutes } from "./features/family/safety/routes.ts";
@@ -89,6 +90,7 @@ export const routes: Route[] = [
   ...reviewRoutes,
   ...rosterLinkRoutes,
   ...rosterRoutes,
+  ...rosterImportRoutes,
   ...safetyRoutes,
   ...sessionRoutes,
   ...signInRoutes,

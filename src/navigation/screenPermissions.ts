@@ -22,6 +22,10 @@ export const PERMISSIONS_BY_SCREEN: Partial<
   MemberInvite: "manageMembers",
   OwnershipTransfer: "manageAccount",
   PricePosition: "editListing",
+  RosterClassChange: "manageRoster",
   RosterEntryForm: "manageRoster",
+  RosterGrades: "manageRoster",
+  RosterImport: "manageRoster",
+  RosterStatus: "manageRoster",
   TimetableEditor: "manageCalendar",
 };

@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
 import type { DeviceAudio } from "./audio";
+import type { FilePicker } from "./filePicker";
 import type { Haptics } from "./haptics";
 import type { KeepAwake } from "./keepAwake";
 import type { DeviceLocation } from "./location";
@@ -16,6 +17,7 @@ export interface DeviceServices {
   audio: DeviceAudio;
   /** Such as "Galaxy S25". Null when the system does not provide it. */
   deviceName: string | null;
+  filePicker: FilePicker;
   haptics: Haptics;
   keepAwake: KeepAwake;
   location: DeviceLocation;

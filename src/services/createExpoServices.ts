@@ -1,6 +1,7 @@
 import type { DeviceServices } from "./DeviceServices";
 import { expoAudio } from "./expo/audio";
 import { expoDeviceName } from "./expo/deviceName";
+import { expoFilePicker } from "./expo/filePicker";
 import { expoHaptics } from "./expo/haptics";
 import { expoKeepAwake } from "./expo/keepAwake";
 import { expoLocation } from "./expo/location";
@@ -16,6 +17,7 @@ export function createExpoServices(): DeviceServices {
   return {
     audio: expoAudio,
     deviceName: expoDeviceName,
+    filePicker: expoFilePicker,
     haptics: expoHaptics,
     keepAwake: expoKeepAwake,
     location: expoLocation,

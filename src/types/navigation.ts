@@ -157,7 +157,7 @@ type RosterParamList = {
   RosterStatus: { rosterEntryId: string; status?: "withdrawn" };
   RosterClassChange: { rosterEntryIds: string[] };
   RosterGrades: undefined;
-  RosterPaste: undefined;
+  RosterImport: undefined;
   AcceptRosterInvite: { childId?: string } | undefined;
 };
 

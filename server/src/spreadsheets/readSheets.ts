@@ -11,11 +11,16 @@ export interface SpreadsheetFile {
   label: string;
   /** Called more than once. For an upload, it is `() => Readable.from(buffer)`. */
   openStream: () => Readable;
+  /** Of a CSV file. Each is detected when omitted. */
+  encoding?: string;
+  delimiter?: string;
 }
 
 export interface Sheet {
   /** Names the file, and the sheet of a workbook, in messages. */
   label: string;
+  /** Undefined outside a workbook. */
+  name?: string;
   rows: Iterable<unknown[]> | AsyncIterable<unknown[]>;
 }
 
@@ -49,12 +54,16 @@ function findMostFrequentDelimiter(text: string): string {
   return DELIMITERS.reduce((best, next) => (countCells(next) > countCells(best) ? next : best));
 }
 
+function detectEncoding(sample: Buffer): string {
+  const encoding = chardet.detect(sample);
+  return encoding?.startsWith("UTF") ? encoding : "cp949";
+}
+
 async function readCsvSheet(file: SpreadsheetFile, isGzipped: boolean): Promise<Sheet> {
   const sample = await readSample(openByteStream(file, isGzipped));
-  const detectedEncoding = chardet.detect(sample);
-  const encoding = detectedEncoding?.startsWith("UTF") ? detectedEncoding : "cp949";
+  const encoding = file.encoding ?? detectEncoding(sample);
   const parser = parse({
-    delimiter: findMostFrequentDelimiter(iconv.decode(sample, encoding)),
+    delimiter: file.delimiter ?? findMostFrequentDelimiter(iconv.decode(sample, encoding)),
     record_delimiter: ["\r\n", "\n", "\r"],
     relax_column_count: true,
     relax_quotes: true,
@@ -79,6 +88,7 @@ export async function readSheets(file: SpreadsheetFile): Promise<Sheet[]> {
     const sheets = await readWorkbook(await buffer(file.openStream()));
     return sheets.map(({ sheet, data }) => ({
       label: `${file.label} [${sheet.trim()}]`,
+      name: sheet,
       rows: data,
     }));
   }

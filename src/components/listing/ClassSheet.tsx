@@ -25,7 +25,7 @@ interface ClassValues {
 }
 
 interface ClassSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
-  /** A new class lacks a name or slots. */
+  /** A new class has no name, and an imported one has no slots. */
   timetableClass: Schemas["TimetableClass"];
 }
 
@@ -40,7 +40,7 @@ export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
   const classes = useListing().data?.classes ?? [];
   const saveClass = useSaveClass();
   const deleteClass = useDeleteClass();
-  const isNew = name === "" || slots.length === 0;
+  const isNew = name === "";
 
   function validateName(text: string) {
     const isDuplicate = classes.some((other) => other.id !== id && other.name === text.trim());

@@ -9,7 +9,7 @@ import {
 } from "../../utils/roster/edits";
 import { RefusedEdits } from "../edits/RefusedEdits";
 
-/** A deletion, a pasted list and an edit of a deleted student have no form to reopen. */
+/** Only one new student, or an edit of an existing one, has a form to reopen. */
 function getFormParams(
   edit: RosterEdit,
   entries: RosterEntry[],

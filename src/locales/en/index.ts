@@ -34,6 +34,7 @@ export { pricePosition } from "./pricePosition";
 export { regions } from "./regions";
 export { reports } from "./reports";
 export { roster } from "./roster";
+export { rosterImport } from "./rosterImport";
 export { rosterRecord } from "./rosterRecord";
 export { safety } from "./safety";
 export { search } from "./search";

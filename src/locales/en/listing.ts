@@ -101,6 +101,7 @@ export const listing: Translation<typeof ko.listing> = {
     count_one: "{{count}} class",
     add: "Add class",
     edit: "Edit class",
+    noSlots: "Tap to set its times",
     emptyHint: "No classes yet. Tap a time to add your first one.",
     hint: "Tap an empty time to add a class, or a weekday to enlarge it.",
     day: "{{weekday}}",

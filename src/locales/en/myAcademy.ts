@@ -7,7 +7,7 @@ export const myAcademy: Translation<typeof ko.myAcademy> = {
   tasks: "To do today",
   addStudents: {
     title: "Set up your roster",
-    caption: "Paste a spreadsheet to add everyone at once",
+    caption: "Import a spreadsheet to add everyone at once",
   },
   inviteGuardians: { title: "Link your first family", caption: "Open a student and send a code" },
   listing: "Listing",

@@ -19,7 +19,7 @@ export const roster: Translation<typeof ko.roster> = {
   },
   empty: {
     title: "No students yet",
-    message: "Paste the list from your spreadsheet to add everyone at once.",
+    message: "Import your spreadsheet to add everyone at once.",
   },
   noMatch: { title: "No students match", reset: "Show all students" },
   selection: {
@@ -59,52 +59,6 @@ export const roster: Translation<typeof ko.roster> = {
     deleteTitle: "Delete {{name}}?",
     deleteMessage:
       "Their attendance, grades and payments are erased for good. To keep the records, set the status to Withdrawn.",
-  },
-  paste: {
-    title: "Paste a list",
-    entry: "Paste many students at once",
-    label: "Student list",
-    placeholder: "Kim Jiwoo, Grade 7, 5th, 320000\nPark Doyun, Grade 6, 31st, 250000",
-    hint: "Copy from a spreadsheet or a chat, one student on each line. A name alone is enough.",
-    fromClipboard: "Paste from clipboard",
-    emptyClipboard: "The clipboard is empty. Copy your list first.",
-    columns:
-      "We read the name, grade, class, payment day and fee. Anything else, such as a phone number, is not saved.",
-    defaultPaymentDay: "Payment day for students without one",
-    problems: "{{count}} lines to check",
-    problems_one: "{{count}} line to check",
-    ready: "{{count}} students to add",
-    ready_one: "{{count}} student to add",
-    line: "Line {{lineNumber}} · {{text}}",
-    submit: "Add {{count}} students",
-    submit_one: "Add {{count}} student",
-    pastFees: {
-      title: "Already paid for {{month}}",
-      paid: "{{count}} students whose payment day has passed are marked paid. You can change each one later.",
-      paid_one: "1 student whose payment day has passed is marked paid. You can change this later.",
-      unpaid: "{{count}} students whose payment day has passed are added as due today.",
-      unpaid_one: "1 student whose payment day has passed is added as due today.",
-    },
-    missingClass: {
-      title: "{{count}} classes not in your timetable",
-      title_one: "{{count}} class not in your timetable",
-      create: "Create",
-      createNamed: "Create {{name}}",
-      note: "Set a class's days and times, and its students join it. Otherwise they are added without a class.",
-    },
-    problem: {
-      titleRow: "Skipped: it looks like a title or a total.",
-      missingName: "Skipped: no name found.",
-      nameTooLong: "Skipped: the name is too long.",
-      duplicateRow:
-        "Skipped: the same student is listed above. For a namesake, add A or B to the name.",
-      alreadyOnRoster: "Skipped: already on the roster. For a namesake, add A or B to the name.",
-      grade: "“{{text}}” isn't a grade we know. Added without a grade.",
-      paymentDay: "“{{text}}” isn't a payment day. Use 1 to 31.",
-      amountKRW: "“{{text}}” isn't an amount like 300000. Added without a fee.",
-      status: "“{{text}}” isn't a status we know. Added as active.",
-      unknownValue: "We couldn't read “{{text}}”. Added without it.",
-    },
   },
   family: {
     title: "Family",

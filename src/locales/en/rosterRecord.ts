@@ -7,6 +7,7 @@ export const rosterRecord: Translation<typeof ko.rosterRecord> = {
   schoolPlaceholder: "e.g. Saetbyeol Middle",
   birthDate: "Date of birth",
   invalidBirthDate: "Enter eight digits, such as 20140315.",
+  progress: "Attendance and progress",
   upcoming: "Upcoming",
   note: {
     title: "Note",

@@ -91,6 +91,7 @@ export const listing = {
     count: "반 {{count}}개",
     add: "반 추가",
     edit: "반 수정",
+    noSlots: "눌러서 수업 시간을 정해 주세요",
     emptyHint: "아직 반이 없어요. 수업이 있는 칸을 눌러 첫 반을 만들어 보세요.",
     hint: "빈칸을 눌러 반을 추가하고, 요일을 눌러 하루만 크게 보세요.",
     day: "{{weekday}}요일",

@@ -6,7 +6,7 @@ export const myAcademy = {
   },
   verifiedSubtitle: "{{name}} · 인증 완료",
   tasks: "오늘 할 일",
-  addStudents: { title: "학생 등록하기", caption: "엑셀 명단을 붙여 넣으면 한 번에 끝나요" },
+  addStudents: { title: "학생 등록하기", caption: "엑셀 명단을 가져오면 한 번에 끝나요" },
   inviteGuardians: { title: "보호자 초대하기", caption: "학생을 누르고 초대 코드를 보내 주세요" },
   listing: "학원 정보",
   setup: {

@@ -15,7 +15,7 @@ export const roster = {
   },
   empty: {
     title: "아직 등록한 학생이 없어요",
-    message: "쓰시던 엑셀 명단을 붙여 넣으면 한 번에 등록돼요.",
+    message: "쓰시던 엑셀 명단을 가져오면 한 번에 등록돼요.",
   },
   noMatch: { title: "조건에 맞는 학생이 없어요", reset: "전체 학생 보기" },
   selection: {
@@ -54,46 +54,6 @@ export const roster = {
     deleteTitle: "{{name}} 학생을 삭제할까요?",
     deleteMessage:
       "출석, 성적, 납부 기록이 모두 지워지고 되돌릴 수 없어요. 기록을 남기려면 상태를 퇴원으로 바꿔 주세요.",
-  },
-  paste: {
-    title: "명단 붙여넣기",
-    entry: "여러 명을 한 번에 붙여넣기",
-    label: "학생 명단",
-    placeholder: "김지우, 중1, 매월 5일, 32만\n박도윤, 초등 6학년, 말일, 25만",
-    hint: "엑셀이나 메신저에서 복사해 한 줄에 한 명씩 넣어 주세요. 이름만 있어도 돼요.",
-    fromClipboard: "복사한 내용 붙여넣기",
-    emptyClipboard: "복사한 내용이 없어요. 명단을 먼저 복사해 주세요.",
-    columns: "이름, 학년, 반, 납부일, 학원비를 읽어요. 전화번호 같은 다른 내용은 저장하지 않아요.",
-    defaultPaymentDay: "납부일이 없는 학생의 납부일",
-    problems: "확인할 줄 {{count}}개",
-    ready: "등록할 학생 {{count}}명",
-    line: "{{lineNumber}}행 · {{text}}",
-    submit: "{{count}}명 등록",
-    pastFees: {
-      title: "{{month}} 학원비를 이미 받았어요",
-      paid: "납부일이 지난 {{count}}명을 납부 완료로 등록해요. 나중에 학생마다 바꿀 수 있어요.",
-      unpaid: "납부일이 지난 {{count}}명을 오늘 납부할 학생으로 등록해요.",
-    },
-    missingClass: {
-      title: "시간표에 없는 반 {{count}}개",
-      create: "만들기",
-      createNamed: "{{name}} 만들기",
-      note: "요일과 시간만 정하면 학생들이 바로 배정돼요. 만들지 않으면 반 없이 등록해요.",
-    },
-    problem: {
-      titleRow: "제목이나 합계로 보여서 건너뛰어요.",
-      missingName: "이름을 찾지 못해서 건너뛰어요.",
-      nameTooLong: "이름이 너무 길어서 건너뛰어요.",
-      duplicateRow:
-        "위에 같은 학생이 있어서 건너뛰어요. 동명이인이면 이름 뒤에 A, B를 붙여 주세요.",
-      alreadyOnRoster: "이미 명단에 있어서 건너뛰어요. 동명이인이면 이름 뒤에 A, B를 붙여 주세요.",
-      grade: "‘{{text}}’ 학년을 읽지 못해서 학년 없이 등록해요.",
-      paymentDay: "‘{{text}}’ 납부일을 읽지 못했어요. 1~31일이나 말일로 적어 주세요.",
-      amountKRW:
-        "‘{{text}}’ 금액을 읽지 못해서 학원비 없이 등록해요. 300000이나 30만처럼 적어 주세요.",
-      status: "‘{{text}}’ 상태를 읽지 못해서 재원으로 등록해요.",
-      unknownValue: "‘{{text}}’ 부분은 읽지 못해서 빼고 등록해요.",
-    },
   },
   family: {
     title: "보호자",

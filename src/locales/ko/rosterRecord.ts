@@ -4,6 +4,7 @@ export const rosterRecord = {
   schoolPlaceholder: "예: 샛별중",
   birthDate: "생년월일",
   invalidBirthDate: "20140315처럼 여덟 자리로 입력해 주세요.",
+  progress: "출결과 학습",
   upcoming: "예정",
   note: {
     title: "메모",

@@ -4,7 +4,7 @@ import { RosterClassChangeScreen } from "../../screens/RosterClassChange";
 import { RosterEntryScreen } from "../../screens/RosterEntry";
 import { RosterEntryFormScreen } from "../../screens/RosterEntryForm";
 import { RosterGradesScreen } from "../../screens/RosterGrades";
-import { RosterPasteScreen } from "../../screens/RosterPaste";
+import { RosterImportScreen } from "../../screens/RosterImport";
 import { RosterStatusScreen } from "../../screens/RosterStatus";
 import { renderMemberLayout } from "../MemberLayout";
 import { Stack } from "../Stack";
@@ -18,7 +18,7 @@ export const rosterScreens = (
       <Stack.Screen name="RosterStatus" component={RosterStatusScreen} />
       <Stack.Screen name="RosterClassChange" component={RosterClassChangeScreen} />
       <Stack.Screen name="RosterGrades" component={RosterGradesScreen} />
-      <Stack.Screen name="RosterPaste" component={RosterPasteScreen} />
+      <Stack.Screen name="RosterImport" component={RosterImportScreen} />
     </Stack.Group>
     <Stack.Screen name="AcceptRosterInvite" component={AcceptRosterInviteScreen} />
   </>

@@ -24,7 +24,7 @@ export function RosterScreen({ navigation, route }: ScreenProps<"Roster">) {
   const entries = roster?.entries ?? [];
   const selectedEntries = entries.filter(({ id }) => selection.selectedIds.has(id));
   const count = entries.filter(({ status }) => status === "active").length;
-  const openPaste = () => navigation.navigate("RosterPaste");
+  const openImport = () => navigation.navigate("RosterImport");
 
   return (
     <StackScreen
@@ -49,12 +49,16 @@ export function RosterScreen({ navigation, route }: ScreenProps<"Roster">) {
           {roster ? (
             <EmptyState
               title={t("roster.empty.title")}
-              message={t("roster.empty.message")}
-              action={{
-                icon: "clipboard-outline",
-                label: t("roster.paste.entry"),
-                onPress: openPaste,
-              }}
+              message={canManage ? t("roster.empty.message") : undefined}
+              action={
+                canManage
+                  ? {
+                      icon: "document-attach-outline",
+                      label: t("rosterImport.entry"),
+                      onPress: openImport,
+                    }
+                  : undefined
+              }
             />
           ) : (
             <QueryFallback query={query} skeleton={<ListCardShape rowCount={8} />} />

@@ -11,6 +11,7 @@ import { RefusedRosterEdits } from "../../components/roster/RefusedRosterEdits";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Footnote } from "../../components/ui/Footnote";
 import { IconButton } from "../../components/ui/IconButton";
+import { Section } from "../../components/ui/Section";
 import { useRoster, useRosterEntryDetail } from "../../hooks/api/useRoster";
 import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import type { ScreenProps } from "../../types/navigation";
@@ -32,18 +33,21 @@ const SKELETON = (
 
 /** The sections that need the entry to exist on the server. */
 function RecordSections({ entry }: { entry: RosterEntry }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>
-      <CalendarLinkCard
-        onPress={() =>
-          navigation.navigate("StudentAttendance", {
-            rosterEntryId: entry.id,
-            studentName: entry.name,
-          })
-        }
-      />
-      <StudentProgressLinks entry={entry} />
+      <Section title={t("rosterRecord.progress")}>
+        <CalendarLinkCard
+          onPress={() =>
+            navigation.navigate("StudentAttendance", {
+              rosterEntryId: entry.id,
+              studentName: entry.name,
+            })
+          }
+        />
+        <StudentProgressLinks entry={entry} />
+      </Section>
       <DetailSections entry={entry} />
     </>
   );

@@ -53,7 +53,9 @@ export function TimetableEditorScreen() {
                         key={timetableClass.id}
                         leading={<IconTile icon="time" tone={getClassTone(index)} />}
                         title={timetableClass.name}
-                        caption={formatSlots(timetableClass.slots)}
+                        caption={
+                          formatSlots(timetableClass.slots) || t("listing.timetable.noSlots")
+                        }
                         onPress={() => sheet.open(timetableClass)}
                       />
                     ))}

@@ -25,7 +25,7 @@ export function isOverdue(invoice: Invoice, today: string): boolean {
 
 /** False for a student who gets no invoice. `today` is YYYY-MM-DD. */
 export function hasPaymentDayPassed(
-  { status, amountKRW, paymentDay }: RosterEntryValues,
+  { status, amountKRW, paymentDay }: Pick<RosterEntryValues, "status" | "amountKRW" | "paymentDay">,
   today: string,
 ): boolean {
   return status === "active" && amountKRW !== 0 && paymentDay < Number(today.slice(-2));

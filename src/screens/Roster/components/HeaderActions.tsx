@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { IconButton } from "../../../components/ui/IconButton";
 import { TextButton } from "../../../components/ui/TextButton";
+import { SPACE } from "../../../constants/theme";
 
 export function HeaderActions({ selectedIds }: { selectedIds: string[] }) {
   const { t } = useTranslation();
@@ -13,15 +15,16 @@ export function HeaderActions({ selectedIds }: { selectedIds: string[] }) {
         icon="swap-horizontal"
         label={t("rosterRecord.classChange.title")}
         onPress={() => navigation.navigate("RosterClassChange", { rosterEntryIds: selectedIds })}
+        style={styles.textButton}
       />
     );
   }
   return (
     <>
       <IconButton
-        icon="clipboard-outline"
-        label={t("roster.paste.title")}
-        onPress={() => navigation.navigate("RosterPaste")}
+        icon="document-attach-outline"
+        label={t("rosterImport.title")}
+        onPress={() => navigation.navigate("RosterImport")}
       />
       <IconButton
         icon="person-add-outline"
@@ -31,3 +34,5 @@ export function HeaderActions({ selectedIds }: { selectedIds: string[] }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ textButton: { marginRight: SPACE.sm } });

@@ -20,6 +20,7 @@ import {
   setOwnerCourseSource,
   upsertCourses,
 } from "./courseQueries.ts";
+import { MAX_CLASS_COUNT } from "../rosterEntries/limits.ts";
 import { countInstructors, upsertInstructor } from "./instructorQueries.ts";
 import { notifyTuitionChangeJob } from "./notifyTuitionChangeJob.ts";
 import { getAcademyProfileForUpdate, setUpdatedAt, updateAcademyProfile } from "./queries.ts";
@@ -34,7 +35,6 @@ import {
 import { describeAmountChanges, findAmountChanges } from "./tuitionChanges.ts";
 
 const MAX_INSTRUCTOR_COUNT = 200;
-const MAX_CLASS_COUNT = 200;
 
 /** Serializes the edit with other edits, imports and closing, and returns the stored profile. */
 async function beginListingEdit({ db, clock }: Context, { accountId, academyId }: AcademyMember) {

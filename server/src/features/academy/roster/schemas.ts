@@ -9,23 +9,35 @@ import {
   monthSchema,
 } from "../../../domain/fields.ts";
 import { invoiceSchema } from "../payments/schemas.ts";
-import { MAX_ENTRIES_PER_REQUEST, MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
+import {
+  MAX_CLASS_COUNT,
+  MAX_CLASSES_PER_ENTRY,
+  MAX_CONTACT_COUNT,
+  MAX_ENTRIES_PER_REQUEST,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_ROSTER_SIZE,
+} from "../rosterEntries/limits.ts";
 import { contactSchema, rosterStatusSchema, statusChangeSchema } from "../rosterEntries/schemas.ts";
 
-const MAX_CHANGED_CLASS_COUNT = 200;
-
 export const rosterEntryBodySchema = z.object({
-  name: createTextSchema(40),
-  school: createTextSchema(40).nullable(),
+  name: createTextSchema(MAX_NAME_LENGTH),
+  school: createTextSchema(MAX_NAME_LENGTH).nullable(),
   grade: childGradeSchema.nullable(),
   birthDate: dateSchema.nullable(),
-  contacts: z.array(contactSchema).max(5).describe("The first is the primary contact."),
-  note: createTextSchema(1000).nullable(),
+  contacts: z
+    .array(contactSchema)
+    .max(MAX_CONTACT_COUNT)
+    .describe("The first is the primary contact."),
+  note: createTextSchema(MAX_NOTE_LENGTH).nullable(),
   status: rosterStatusSchema,
   enrolledOn: dateSchema,
   paymentDay: z.int().min(1).max(31).describe("A shorter month uses its last day."),
   amountKRW: feeOrZeroSchema.nullable(),
-  classIds: z.array(idSchema).max(20).describe("An id that the academy does not have is ignored."),
+  classIds: z
+    .array(idSchema)
+    .max(MAX_CLASSES_PER_ENTRY)
+    .describe("An id that the academy does not have is ignored."),
 });
 
 export const rosterEntryChangesSchema = rosterEntryBodySchema
@@ -52,7 +64,7 @@ export const classChangeSchema = z.object({
   rosterEntryIds: z.array(idSchema).min(1).max(MAX_ROSTER_SIZE),
   fromDate: dateSchema,
   addedClassIds: rosterEntryBodySchema.shape.classIds,
-  removedClassIds: z.array(idSchema).max(MAX_CHANGED_CLASS_COUNT),
+  removedClassIds: z.array(idSchema).max(MAX_CLASS_COUNT),
 });
 export type ClassChange = z.output<typeof classChangeSchema>;
 
