@@ -63,6 +63,20 @@ export function findReopenableAccount(db: Database, academyId: string, cutoff: D
   );
 }
 
+/** Nobody could check in on the days between the closing and `today`, so they are not absences. */
+export async function insertClosedDays(db: Database, accountId: string, today: string) {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO closure_days (account_id, date)
+      SELECT id, closed_on + day_offset
+      FROM academy_accounts, CAST(closed_at AT TIME ZONE 'Asia/Seoul' AS date) AS closed_on,
+        generate_series(1, ${today}::date - closed_on - 1) AS day_offset
+      WHERE id = ${accountId}
+      ON CONFLICT DO NOTHING`,
+  );
+}
+
 export async function markAccountOpen(db: Database, accountId: string): Promise<void> {
   await executeStatement(
     db,

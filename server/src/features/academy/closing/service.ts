@@ -1,10 +1,12 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
 import type { AuditActor } from "../../identity/audit/events.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import type { NamedAccount } from "../accounts/queries.ts";
 import { lockOwnedAccount } from "../accounts/service.ts";
+import { deleteCodeWithoutEntrance } from "../entrance/queries.ts";
 import { resetListing } from "../listing/resetListing.ts";
 import { deleteAllChangeRequests } from "../listingChanges/queries.ts";
 import { deleteAllMembers } from "../members/queries.ts";
@@ -18,6 +20,7 @@ import {
   cancelModelRewrites,
   deleteAccountCodes,
   deleteOwnerVerification,
+  insertClosedDays,
   markAccountClosed,
   markAccountOpen,
 } from "./queries.ts";
@@ -75,9 +78,11 @@ export async function reopenAcademyAccount(
 ): Promise<void> {
   const { db, clock } = context;
   const { accountId, academyId, academyName } = account;
+  await insertClosedDays(db, accountId, formatSeoulDate(clock.now()));
   await markAccountOpen(db, accountId);
   await republishListing(db, academyId, clock.now());
   await restoreListingSnapshot(db, account);
+  await deleteCodeWithoutEntrance(db, accountId);
   await recordAuditEvent(context, "operator", {
     action: "accountReopened",
     accountId,

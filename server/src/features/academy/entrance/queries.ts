@@ -56,3 +56,14 @@ export async function replaceNonce(db: Database, accountId: string, now: Date): 
   );
   return rowCount === 1;
 }
+
+/** An open account has a code only while its listing has an entrance position. */
+export async function deleteCodeWithoutEntrance(db: Database, accountId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      DELETE FROM entrance_codes USING academy_accounts AS account, academies AS academy
+      WHERE account_id = ${accountId} AND account.id = account_id AND academy.id = academy_id
+        AND position_precision IS DISTINCT FROM 'entrance'`,
+  );
+}

@@ -253,6 +253,7 @@ describe("listSentInquiries", () => {
     expect((await listSent(parties)).items).toEqual([
       {
         id,
+        isAccountClosed: false,
         academyId: parties.academy.id,
         academyName: parties.academy.name,
         phone,

@@ -9,6 +9,7 @@ import { enqueueNotification } from "../../notifications/enqueueNotification.ts"
 import { findOpenAccountForUpdate } from "../accounts/queries.ts";
 import { getListingLocation } from "../entrance/addressQueries.ts";
 import { findEntranceRefusal } from "../entrance/positionRules.ts";
+import { deleteCodeWithoutEntrance } from "../entrance/queries.ts";
 import { findAddressPosition } from "../entrance/service.ts";
 import {
   findPendingChangeRequest,
@@ -88,6 +89,7 @@ async function moveListing(db: Database, request: ChangeRequestSummary, now: Dat
   } else if (addressPosition?.precision === "building") {
     await updatePosition(db, academyId, { ...addressPosition, precision: "building" });
   }
+  await deleteCodeWithoutEntrance(db, request.accountId);
 }
 
 export function approveListingChange({ pool, clock }: OperatorContext, id: string): Promise<void> {

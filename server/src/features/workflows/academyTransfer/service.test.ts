@@ -95,6 +95,26 @@ describe("reopening", () => {
     expect((await getAcademy(api, academy)).address).toBe("서울특별시 강남구 대치동");
   });
 
+  it("stores the days without an account as closure days", async () => {
+    const { academy, owner } = await createAcademyOwner(api);
+    await closeAccount(api, owner);
+    api.clock.advanceTime({ days: 3 });
+
+    await transferToNewUser(academy);
+
+    const { rows } = await api.db.query("SELECT date FROM closure_days ORDER BY date");
+    expect(rows).toEqual([{ date: "2027-01-09" }, { date: "2027-01-10" }]);
+  });
+
+  it("deletes an entrance code whose position was deleted with the owner", async () => {
+    const { director, academy } = await createScanningFamily(api);
+    await api.as(director).delete("/me").expect(204);
+
+    await transferToNewUser(academy);
+
+    expect((await api.db.query("SELECT FROM entrance_codes")).rowCount).toBe(0);
+  });
+
   it("is rejected after 30 days", async () => {
     const { academy, owner } = await createAcademyOwner(api);
     await closeAccount(api, owner);
