@@ -22,7 +22,7 @@ export const inquiries: Translation<typeof ko.inquiries> = {
     privacy:
       "Your name, number, child's grade and message go only to this academy's director. Deleting your account erases your contact details and message.",
     offline: "You can send this once you're online.",
-    parentsOnly: "Only a parent account can send an inquiry.",
+    parentsOnly: "A student account can't send an inquiry.",
     send: "Send inquiry",
     signInAndSend: "Sign in and send",
     sent: "Inquiry sent.",

@@ -19,7 +19,7 @@ export const inquiries = {
     privacy:
       "문의를 보내면 이름, 전화번호, 아이 학년과 문의 내용이 이 학원 원장님에게만 전달돼요. 탈퇴하면 연락처와 문의 내용도 지워져요.",
     offline: "인터넷에 연결되면 보낼 수 있어요.",
-    parentsOnly: "상담 문의는 학부모 계정으로 보낼 수 있어요.",
+    parentsOnly: "학생 계정으로는 상담 문의를 보낼 수 없어요.",
     send: "문의 보내기",
     signInAndSend: "로그인하고 보내기",
     sent: "문의를 보냈어요.",

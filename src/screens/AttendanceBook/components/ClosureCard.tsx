@@ -7,8 +7,11 @@ import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 
 export function ClosureCard({ book }: { book: Schemas["AttendanceBook"] }) {
   const { t } = useTranslation();
-  const path = { academyId: useCurrentAcademy().id, date: book.date };
+  const { id: academyId, hasPermission } = useCurrentAcademy();
+  const path = { academyId, date: book.date };
   const setClosureDay = useSetClosureDay();
+  if (!hasPermission("manageCalendar")) return null;
+
   return (
     <Card variant="list">
       <SwitchRow

@@ -19,15 +19,18 @@ export async function listLinkedInvoices(
 ): Promise<LinkedInvoice[]> {
   const lastMonth = shiftMonth(formatSeoulMonth(clock.now()), -1);
   const links = await listRosterLinks(db, childIds, clock.now(), lastMonth);
-  return links.flatMap(({ childId, academyId, academyName, invoices }) =>
-    invoices.map(({ month, dueOn, amountKRW, status }) => ({
-      childId,
-      academyId,
-      academyName,
-      month,
-      dueOn,
-      amountKRW: status === "waived" ? 0 : amountKRW,
-      balanceKRW: status === "unpaid" ? amountKRW : 0,
-    })),
+  return links.flatMap(({ childId, academyId, academyName, isAccountClosed, invoices }) =>
+    invoices
+      // Nobody can record a payment in a closed account, so its invoices would be overdue forever.
+      .filter(({ month }) => !isAccountClosed || month >= lastMonth)
+      .map(({ month, dueOn, amountKRW, status }) => ({
+        childId,
+        academyId,
+        academyName,
+        month,
+        dueOn,
+        amountKRW: status === "waived" ? 0 : amountKRW,
+        balanceKRW: status === "unpaid" ? amountKRW : 0,
+      })),
   );
 }

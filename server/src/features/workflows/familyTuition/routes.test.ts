@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { closeAccount, getAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import {
   buildFeeItem,
   buildOneTimeCost,
@@ -44,6 +45,15 @@ it("also estimates the period that starts on paymentDay", async () => {
 
 it("returns no estimate for an ended enrollment", async () => {
   expect(await getEstimates({ endMonth: "2026-12" })).toEqual([]);
+});
+
+it("omits a closed account's unpaid invoices from before last month", async () => {
+  const { parent, academy } = await createRosterFamily(api);
+  await closeAccount(api, await getAcademyOwner(api, academy.id));
+
+  api.clock.advanceTime({ months: 2 });
+
+  expect((await getTuition(parent)).invoices).toEqual([]);
 });
 
 it("returns a linked academy's invoice with its balance", async () => {
