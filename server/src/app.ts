@@ -3,6 +3,7 @@ import helmet from "helmet";
 import type { Dependencies } from "./dependencies.ts";
 import { ApiError } from "./errors/ApiError.ts";
 import { renderAccountDeletionPage } from "./features/workflows/support/accountDeletionPage.ts";
+import { createAppLinkRouter } from "./features/workflows/support/appLinkRouter.ts";
 import { createRouter } from "./http/createRouter.ts";
 import { createErrorHandler } from "./http/errorHandler.ts";
 import { createRequestLog } from "./http/requestLog.ts";
@@ -26,6 +27,7 @@ export function createApp(dependencies: Dependencies, routes = allRoutes): Expre
   app.use("/academies/:academyId/roster-import", express.json({ limit: MAX_IMPORT_BODY_SIZE }));
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));
+  app.use(createAppLinkRouter(settings));
   app.get("/account-deletion", helmet(), (_request, response) => {
     response.send(renderAccountDeletionPage(settings.SUPPORT_EMAIL));
   });

@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import dotenv from "dotenv";
 import { z } from "zod";
 import { OperatorError } from "./errors/OperatorError.ts";
+import { appLinkSettingsSchema } from "./features/workflows/support/appLinkSettings.ts";
 import { languageModelSettingsSchema } from "./integrations/languageModel/chatCompletionClient.ts";
 import { neisSettingsSchema } from "./integrations/neis/settings.ts";
 
@@ -21,6 +22,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  ...appLinkSettingsSchema.shape,
   ...neisSettingsSchema.shape,
   ...languageModelSettingsSchema.shape,
 });

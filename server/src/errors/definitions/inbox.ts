@@ -21,8 +21,13 @@ export const inboxErrors = {
   },
   reportAlreadySent: {
     status: 409,
-    ko: "이미 보낸 리포트는 바꿀 수 없어요.",
-    en: "A report can't be changed after it is sent.",
+    ko: "이미 보낸 리포트예요. 바꾸려면 정정해서 다시 보내 주세요.",
+    en: "This report was already sent. Send a correction to change it.",
+  },
+  reportNotCorrectable: {
+    status: 409,
+    ko: "지금 연결된 가족에게 보낸 리포트만 정정할 수 있어요.",
+    en: "Only a report that was sent to the linked family can be corrected.",
   },
   reportChanged: {
     status: 409,

@@ -8,6 +8,7 @@ import {
 } from "../../../dev/factories/inbox.ts";
 import { createRosterEntry } from "../../../dev/factories/roster.ts";
 import { queryRow } from "../../../src/db/query.ts";
+import { getReport, sendReports } from "../../../src/features/academy/reports/draftService.ts";
 import type { TestApi } from "../../testApi.ts";
 import {
   CLASS_MEMBERS,
@@ -67,6 +68,17 @@ export default {
     language: "ko",
     rosterEntryIds: [rosterEntry.id],
   })),
+  correctReport: {
+    allowed: ["director"],
+    async createRequest({ academy, child, owner }, api) {
+      const rosterEntry = await createRosterEntry(api, academy.id, { childId: child.id });
+      const draft = await createReportDraft(api, { academy, rosterEntry });
+      await sendReports(api, owner, [draft]);
+      const params = { reportId: draft.id };
+      const { revision, figures } = await getReport(api, { ...owner, ...params });
+      return { params, body: { revision, figures, body: "정정한 리포트" } };
+    },
+  },
   sendReports: {
     ...createStudentCase(({ draft }) => ({ reports: [draft] })),
     allowed: ["director"],

@@ -61,6 +61,11 @@ export default {
     })),
   },
   deleteRosterEntry: { allowed: MANAGERS, createRequest: createLinkedRequest() },
+  listRosterInvites: { allowed: MANAGERS },
+  issueRosterInvites: {
+    allowed: MANAGERS,
+    createRequest: createLinkedRequest((id) => ({ rosterEntryIds: [id] })),
+  },
   issueRosterInvite: { allowed: MANAGERS, createRequest: createUnlinkedRequest },
   revokeRosterInvite: { allowed: MANAGERS, createRequest: createUnlinkedRequest },
   unlinkRosterEntry: { allowed: MANAGERS, createRequest: createLinkedRequest() },

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { queryOptionalRow, queryRow, type Database } from "../../../db/query.ts";
+import { queryOptionalRow, queryRow, queryRows, type Database } from "../../../db/query.ts";
 import { IS_FAMILY_ITEM } from "../inboxDelivery/sqlFragments.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import { JOIN_ENTRY_ACADEMY, matchEntriesInScope } from "../rosterEntries/sqlFragments.ts";
@@ -52,4 +52,12 @@ export function findStudentGrades(db: Database, key: RosterEntryKey) {
       ${JOIN_ENTRY_ACADEMY}
       WHERE ${matchEntriesInScope(key)} AND entry.id = ${key.rosterEntryId}`,
   );
+}
+
+export async function listGradeIds(db: Database, assessmentId: string, rosterEntryIds: string[]) {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    sql`SELECT id FROM grades WHERE assessment_id = ${assessmentId} AND roster_entry_id = ANY (${rosterEntryIds})`,
+  );
+  return rows.map(({ id }) => id);
 }

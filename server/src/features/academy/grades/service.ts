@@ -3,7 +3,11 @@ import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import type { DeliveredItem, Recipient } from "../inboxDelivery/queries.ts";
-import { deliverToInboxes, requireRecipients } from "../inboxDelivery/service.ts";
+import {
+  deliverCorrections,
+  deliverToInboxes,
+  requireRecipients,
+} from "../inboxDelivery/service.ts";
 import { applyAssessmentChanges } from "./applyAssessmentChanges.ts";
 import {
   deleteAssessment,
@@ -14,6 +18,8 @@ import {
   upsertAssessment,
   type AssessmentKey,
 } from "./assessmentQueries.ts";
+import { listGradeIds } from "./gradeQueries.ts";
+import { listCorrectedEntryIds } from "./listCorrectedEntryIds.ts";
 import {
   MAX_GRADES_PER_ASSESSMENT,
   type AssessmentChanges,
@@ -50,6 +56,31 @@ function createPushText({ academyName, childName }: DeliveredItem) {
   };
 }
 
+function createCorrectionPushText({ academyName, childName }: DeliveredItem) {
+  return {
+    title: { ko: "학습 결과 정정", en: "Result corrected" },
+    body: {
+      ko: `${academyName}에서 ${childName} 학생의 학습 결과를 정정했어요.`,
+      en: `${academyName} corrected a result for ${childName}.`,
+    },
+  };
+}
+
+/** Compares stored values, because the database rounds a score to two decimals. */
+async function deliverGradeCorrections(
+  context: Context,
+  key: AssessmentKey,
+  previous: AssessmentInput,
+) {
+  const current = await findAssessment(context.db, key);
+  const rosterEntryIds = current ? listCorrectedEntryIds(previous, current) : [];
+  await deliverCorrections(context, {
+    kind: "grade",
+    recordIds: await listGradeIds(context.db, key.assessmentId, rosterEntryIds),
+    createPushText: createCorrectionPushText,
+  });
+}
+
 function createSharedAssessmentError({ assessmentId }: AssessmentKey) {
   return new ApiError(
     "sharedWithOtherClasses",
@@ -57,7 +88,7 @@ function createSharedAssessmentError({ assessmentId }: AssessmentKey) {
   );
 }
 
-/** Notifies the families of added grades only, so a correction or a retry sends no push. */
+/** Notifies the families of added and corrected grades only, so a retry sends no push. */
 export async function saveAssessment(
   context: Context,
   key: AssessmentKey,
@@ -72,11 +103,13 @@ export async function saveAssessment(
   if (sharedAssessment && !isDeepStrictEqual(sharedAssessment, sharedFields))
     throw createSharedAssessmentError(key);
 
+  const previous = await findAssessment(db, key);
   if (!(await upsertAssessment(db, key, input))) {
     throw new ApiError("notFound", `assessmentId ${key.assessmentId} is not in this academy`);
   }
   const records = await replaceGrades(db, key, input);
   await deliverToInboxes(context, { kind: "grade", records, createPushText });
+  if (previous) await deliverGradeCorrections(context, key, previous);
 }
 
 export async function editAssessment(

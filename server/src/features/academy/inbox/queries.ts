@@ -55,6 +55,9 @@ export async function listInboxItems(
     sql`
       SELECT item.id, item.kind, child.id AS "childId", child.name AS "childName",
         academy.name AS "academyName", item.created_at AS "createdAt",
+        item.corrected_at AS "correctedAt",
+        EXISTS (SELECT FROM inbox_reads
+          WHERE user_id = ${scope.userId} AND inbox_item_id = item.id AND is_opened) AS "isOpened",
         ${matchReadItems(scope.userId)} AS "isRead", ${ITEM_CONTENT} AS content
       FROM roster_entries AS entry
       JOIN children AS child ON child.id = entry.child_id
@@ -85,20 +88,20 @@ export function countUnreadItems(db: Database, scope: InboxScope) {
   );
 }
 
-/** Also marks the notifications that announced the items. */
+/** Also marks the notifications that announced the items. Only `scope.itemId` counts as opened. */
 export async function markItemsRead(db: Database, scope: InboxScope): Promise<void> {
   await executeStatement(
     db,
     sql`
       WITH inserted AS (
-        INSERT INTO inbox_reads (user_id, inbox_item_id)
-        SELECT ${scope.userId}, item.id
+        INSERT INTO inbox_reads (user_id, inbox_item_id, is_opened)
+        SELECT ${scope.userId}, item.id, ${scope.itemId !== undefined}
         FROM roster_entries AS entry
         JOIN inbox_items AS item ON ${matchItems(scope)}
         WHERE entry.child_id = ANY (${scope.childIds})
         ORDER BY item.id
         FOR KEY SHARE OF item
-        ON CONFLICT DO NOTHING
+        ON CONFLICT (user_id, inbox_item_id) DO UPDATE SET is_opened = true WHERE excluded.is_opened
         RETURNING inbox_item_id
       )
       UPDATE notifications SET is_read = true FROM inserted

@@ -15,7 +15,9 @@ const itemHeaderSchema = z.object({
   childName: z.string(),
   academyName: z.string(),
   createdAt: instantSchema,
-  isRead: z.boolean().describe("Whether this user has opened the item."),
+  correctedAt: instantSchema.nullable().describe("A correction also makes the item unread."),
+  isRead: z.boolean().describe("Whether this user has opened the item or marked all as read."),
+  isOpened: z.boolean().describe("Whether this user has opened the item."),
 });
 
 export const inboxItemSchema = z

@@ -3,6 +3,7 @@ import { queryRows, type Database } from "../../../db/query.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { JOIN_ENTRY_ACADEMY, matchEntriesInScope } from "../rosterEntries/sqlFragments.ts";
 import type { InboxKind } from "./schemas.ts";
+import { IS_FAMILY_ITEM } from "./sqlFragments.ts";
 
 export interface Recipient {
   rosterEntryId: string;
@@ -27,6 +28,15 @@ export interface DeliveredItem {
 }
 
 const RECORD_COLUMNS = { notice: sql`notice_id`, grade: sql`grade_id`, report: sql`report_id` };
+
+/** A DeliveredItem for each row of `item` whose entry has a linked family. */
+const SELECT_DELIVERED_ITEMS = sql`
+  SELECT item.id, child.id AS "childId", child.name AS "childName",
+    academy.id AS "academyId", academy.name AS "academyName"
+  FROM item
+  JOIN roster_entries AS entry ON entry.id = item.roster_entry_id
+  JOIN children AS child ON child.id = entry.child_id
+  ${JOIN_ENTRY_ACADEMY}`;
 
 /** The lock delays a concurrent deletion or unlink until the transaction ends. */
 export function lockRecipients(db: Database, scope: AccountScope, rosterEntryIds: string[]) {
@@ -61,11 +71,28 @@ export function insertInboxItems(
         FROM json_to_recordset(${JSON.stringify(records)}) AS record ("rosterEntryId" uuid, "recordId" uuid)
         RETURNING id, roster_entry_id
       )
-      SELECT item.id, child.id AS "childId", child.name AS "childName",
-        academy.id AS "academyId", academy.name AS "academyName"
-      FROM item
-      JOIN roster_entries AS entry ON entry.id = item.roster_entry_id
-      JOIN children AS child ON child.id = entry.child_id
-      ${JOIN_ENTRY_ACADEMY}`,
+      ${SELECT_DELIVERED_ITEMS}`,
+  );
+}
+
+/** Marks the items of `recordIds` as corrected and unread. Returns those that a linked family reads. */
+export function markItemsCorrected(
+  db: Database,
+  kind: InboxKind,
+  recordIds: string[],
+  correctedAt: Date,
+) {
+  return queryRows<DeliveredItem>(
+    db,
+    sql`
+      WITH item AS (
+        UPDATE inbox_items SET corrected_at = ${correctedAt}
+        WHERE ${RECORD_COLUMNS[kind]} = ANY (${recordIds})
+        RETURNING id, roster_entry_id, created_at
+      ), deleted_reads AS (
+        DELETE FROM inbox_reads USING item WHERE inbox_item_id = item.id
+      )
+      ${SELECT_DELIVERED_ITEMS}
+      WHERE ${IS_FAMILY_ITEM}`,
   );
 }

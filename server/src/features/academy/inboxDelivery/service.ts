@@ -7,6 +7,7 @@ import { enqueueNotifications } from "../../notifications/enqueueNotification.ts
 import {
   insertInboxItems,
   lockRecipients,
+  markItemsCorrected,
   type AddressedRecord,
   type DeliveredItem,
 } from "./queries.ts";
@@ -41,6 +42,23 @@ export async function deliverToInboxes(
   { kind, records, createPushText }: Delivery,
 ): Promise<void> {
   const items = await insertInboxItems(context.db, kind, records, context.clock.now());
+  await notifyFamilies(context, { kind, createPushText }, items);
+}
+
+/** Marks each record as corrected in its inbox and notifies the families that can read it. */
+export async function deliverCorrections(
+  context: Context,
+  { recordIds, ...delivery }: Omit<Delivery, "records"> & { recordIds: string[] },
+): Promise<void> {
+  const items = await markItemsCorrected(context.db, delivery.kind, recordIds, context.clock.now());
+  await notifyFamilies(context, delivery, items);
+}
+
+async function notifyFamilies(
+  context: Context,
+  { kind, createPushText }: Omit<Delivery, "records">,
+  items: DeliveredItem[],
+): Promise<void> {
   await enqueueNotifications(
     context,
     kind,

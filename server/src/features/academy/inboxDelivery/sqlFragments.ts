@@ -7,4 +7,4 @@ import { matchFamilyReadable } from "../rosterEntries/sqlFragments.ts";
 export const IS_FAMILY_ITEM = sql`
   item.roster_entry_id = entry.id AND ${matchFamilyReadable(sql`item.created_at`)}`;
 
-export const IS_READ_BY_FAMILY = sql`EXISTS (SELECT FROM inbox_reads WHERE inbox_item_id = item.id)`;
+export const IS_READ_BY_FAMILY = sql`EXISTS (SELECT FROM inbox_reads WHERE inbox_item_id = item.id AND is_opened)`;

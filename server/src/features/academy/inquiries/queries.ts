@@ -23,6 +23,7 @@ import {
   type InquiryBoardPage,
   type InquiryChanges,
   type NewInquiry,
+  type PhoneInquiry,
   type SentInquiry,
 } from "./schemas.ts";
 
@@ -40,6 +41,7 @@ interface InquiryKey {
 const stageKeysSchema = z.array(z.tuple([inquiryStageSchema, instantSchema, idSchema])).min(1);
 
 const INQUIRY_COLUMNS = sql`
+  source, reserved_entry_id AS "reservedEntryId",
   id, name, phone, child_grade AS "childGrade", message, stage, note, is_archived AS "isArchived",
   created_at AS "createdAt", updated_at AS "updatedAt"`;
 
@@ -74,6 +76,30 @@ export function insertInquiry(db: Database, inquiry: InquiryParties & NewInquiry
       VALUES (${inquiry.accountId}, ${inquiry.fromUserId}, ${inquiry.name}, ${inquiry.phone},
         ${inquiry.childGrade}, ${inquiry.message}, ${now}, ${now})
       RETURNING id`,
+  );
+}
+
+export function insertPhoneInquiry(
+  db: Database,
+  accountId: string,
+  inquiry: PhoneInquiry,
+  now: Date,
+) {
+  return queryRow<{ id: string }>(
+    db,
+    sql`
+      INSERT INTO inquiries (account_id, source, name, phone, child_grade, message, created_at, updated_at)
+      VALUES (${accountId}, 'phone', ${inquiry.name}, ${inquiry.phone},
+        ${inquiry.childGrade}, ${inquiry.message}, ${now}, ${now})
+      RETURNING id`,
+  );
+}
+
+/** An inquiry from the app stays, because its sender also reads it. */
+export async function deletePhoneInquiry(db: Database, { accountId, inquiryId }: InquiryKey) {
+  await executeStatement(
+    db,
+    sql`DELETE FROM inquiries WHERE id = ${inquiryId} AND account_id = ${accountId} AND source = 'phone'`,
   );
 }
 

@@ -5,7 +5,9 @@ import { allowAcademyMember, allowAdult } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../../http/pagination.ts";
 import {
+  deletePhoneInquiry,
   getInquiryBoard,
+  insertPhoneInquiry,
   listArchivedInquiries,
   listSentInquiries,
   updateInquiry,
@@ -15,6 +17,7 @@ import {
   inquiryChangesSchema,
   inquirySchema,
   newInquirySchema,
+  phoneInquirySchema,
   sentInquirySchema,
 } from "./schemas.ts";
 import { sendInquiry } from "./service.ts";
@@ -31,6 +34,29 @@ export const inquiryRoutes: Route[] = [
     response: z.object({ id: z.uuid() }),
     handle: ({ actor, params, body }, context) =>
       sendInquiry(context, { ...params, ...body, fromUserId: actor.userId }),
+  }),
+
+  defineRoute({
+    operationId: "addPhoneInquiry",
+    summary: "Record an inquiry that the academy received by phone",
+    method: "post",
+    path: "/academies/{academyId}/phone-inquiries",
+    access: allowAcademyMember("manageInquiries"),
+    params: academyParamsSchema,
+    body: phoneInquirySchema,
+    response: z.object({ id: z.uuid() }),
+    handle: ({ actor, body }, { db, clock }) =>
+      insertPhoneInquiry(db, actor.accountId, body, clock.now()),
+  }),
+
+  defineRoute({
+    operationId: "deletePhoneInquiry",
+    summary: "Delete an inquiry that a member recorded",
+    method: "delete",
+    path: "/academies/{academyId}/phone-inquiries/{inquiryId}",
+    access: allowAcademyMember("manageInquiries"),
+    params: academyParamsSchema.extend({ inquiryId: idSchema }),
+    handle: ({ actor, params }, { db }) => deletePhoneInquiry(db, { ...actor, ...params }),
   }),
 
   defineRoute({

@@ -16,6 +16,12 @@ export const newInquirySchema = z.object({
 });
 export type NewInquiry = z.output<typeof newInquirySchema>;
 
+export const phoneInquirySchema = newInquirySchema.extend({
+  childGrade: childGradeSchema.nullable(),
+  message: createTextSchema(500, 0),
+});
+export type PhoneInquiry = z.output<typeof phoneInquirySchema>;
+
 export const inquiryChangesSchema = z
   .object({ stage: inquiryStageSchema, note: createTextSchema(1000, 0), isArchived: z.boolean() })
   .partial();
@@ -31,7 +37,11 @@ export const inquirySchema = z
     id: z.uuid(),
     name: erasableTextSchema,
     phone: erasableTextSchema,
-    childGrade: childGradeSchema,
+    childGrade: childGradeSchema.nullable(),
+    source: z.enum(["app", "phone"]),
+    reservedEntryId: z
+      .uuid()
+      .describe("Add the student to the roster with this id, so that an inquiry is enrolled once."),
     message: erasableTextSchema,
     stage: inquiryStageSchema,
     note: z.string(),
@@ -52,10 +62,11 @@ export const inquiryBoardPageSchema = createPageSchema(inquirySchema)
 export type InquiryBoardPage = z.output<typeof inquiryBoardPageSchema>;
 
 export const sentInquirySchema = inquirySchema
-  .pick({ id: true, childGrade: true, stage: true, createdAt: true })
+  .pick({ id: true, stage: true, createdAt: true })
   .extend({
     academyId: z.uuid(),
     academyName: z.string(),
+    childGrade: childGradeSchema,
     phone: z.string(),
     message: z.string(),
     isAccountClosed: z.boolean().describe("Nobody at the academy can read the inquiry any more."),

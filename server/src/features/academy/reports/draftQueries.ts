@@ -102,3 +102,17 @@ export async function listFamilyChangedReportIds(db: Database, reportIds: string
   );
   return rows.map(({ id }) => id);
 }
+
+export async function updateSentReport(
+  db: Database,
+  reportId: string,
+  { body, figures, comments, isAiDraft }: NewDraft & DraftEdit,
+) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE reports SET body = ${body}, figures = ${JSON.stringify(figures)}, comments = ${comments},
+        is_ai_draft = ${isAiDraft}, revision = revision + 1
+      WHERE id = ${reportId}`,
+  );
+}

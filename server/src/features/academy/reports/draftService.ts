@@ -4,22 +4,34 @@ import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import type { DeliveredItem } from "../inboxDelivery/queries.ts";
 import { deliverToInboxes } from "../inboxDelivery/service.ts";
+import { getCurrentDraft, listCurrentDrafts } from "./currentDraftService.ts";
 import {
   deleteReport,
   listFamilyChangedReportIds,
   markReportsSent,
   updateDraftBody,
 } from "./draftQueries.ts";
-import { findReport, lockReports, type ReportKey } from "./readQueries.ts";
-import type { DraftEdit, ReportRevision } from "./schemas.ts";
+import {
+  findReport,
+  isReadableByLinkedFamily,
+  lockReports,
+  type ReportKey,
+} from "./readQueries.ts";
+import type { DraftEdit, Report, ReportRevision } from "./schemas.ts";
 
-export async function getReport(db: Database, key: ReportKey) {
+export async function getReport(context: Context, key: ReportKey): Promise<Report> {
+  const { db } = context;
   const report = await findReport(db, key);
   if (!report) throw new ApiError("notFound", `reportId ${key.reportId} does not exist`);
-  if (report.status === "sent" || !report.isEdited) return report;
+  if (report.status === "sent" && !(await isReadableByLinkedFamily(db, report.id))) return report;
 
+  const { draft, isOutdated } = await getCurrentDraft(context, key);
+  if (report.status === "sent") {
+    const { body, figures } = isOutdated ? draft : report;
+    return { ...report, isOutdated, correctionDraft: { body, figures } };
+  }
   const familyChangedIds = await listFamilyChangedReportIds(db, [report.id]);
-  return { ...report, hasFamilyChanged: familyChangedIds.length > 0 };
+  return { ...report, isOutdated, hasFamilyChanged: familyChangedIds.length > 0 };
 }
 
 async function requireDraft(db: Database, key: ReportKey): Promise<void> {
@@ -52,7 +64,7 @@ function createPushText({ academyName, childName }: DeliveredItem) {
 }
 
 /**
- * Skips reports that are already sent, have no linked family or were written for an earlier one. The
+ * Skips reports that are sent or outdated, have no linked family or were written for an earlier one. The
  * revision check keeps a text that the model wrote after the director's review from being sent unread.
  */
 export async function sendReports(
@@ -71,11 +83,11 @@ export async function sendReports(
   }
 
   const familyChangedReportIds = await listFamilyChangedReportIds(context.db, reportIds);
-  const drafts = reports.filter(
+  const linkedDrafts = reports.filter(
     ({ id, status, isLinked }) =>
       status === "draft" && isLinked && !familyChangedReportIds.includes(id),
   );
-  const changedDraft = drafts.find(({ id, revision }) => revision !== revisionsById.get(id));
+  const changedDraft = linkedDrafts.find(({ id, revision }) => revision !== revisionsById.get(id));
   if (changedDraft) {
     throw new ApiError(
       "reportChanged",
@@ -83,11 +95,20 @@ export async function sendReports(
     );
   }
 
+  const currentDrafts = await listCurrentDrafts(
+    context,
+    scope,
+    linkedDrafts.map(({ id }) => id),
+  );
+  const outdatedIds = new Set(
+    currentDrafts.filter(({ isOutdated }) => isOutdated).map(({ reportId }) => reportId),
+  );
+  const drafts = linkedDrafts.filter(({ id }) => !outdatedIds.has(id));
   await markReportsSent(
     context.db,
     drafts.map(({ id }) => id),
   );
   const records = drafts.map(({ id, rosterEntryId }) => ({ recordId: id, rosterEntryId }));
   await deliverToInboxes(context, { kind: "report", records, createPushText });
-  return { sentCount: drafts.length, familyChangedReportIds };
+  return { sentCount: drafts.length, familyChangedReportIds, outdatedReportIds: [...outdatedIds] };
 }

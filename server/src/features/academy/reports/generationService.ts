@@ -31,7 +31,7 @@ function getAttendanceFigures(summary: AttendanceSummary = summarizeDays([])): A
   return { scheduledCount, attendedCount, absentCount, extraVisitCount, ratePercent };
 }
 
-async function writeDrafts(
+export async function writeDrafts(
   context: Context,
   scope: AccountScope,
   { rosterEntryIds, period, language }: GenerationRequest,

@@ -1,8 +1,8 @@
 import sql, { type Sql } from "sql-template-tag";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
-import { queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import { hasRows, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
-import { IS_READ_BY_FAMILY } from "../inboxDelivery/sqlFragments.ts";
+import { IS_FAMILY_ITEM, IS_READ_BY_FAMILY } from "../inboxDelivery/sqlFragments.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import { matchEntriesInScope } from "../rosterEntries/sqlFragments.ts";
 import type { Report, ReportSummary } from "./schemas.ts";
@@ -61,7 +61,9 @@ export function findReport(db: Database, key: ReportKey) {
   return queryOptionalRow<Report>(
     db,
     sql`
-      SELECT ${SUMMARY_COLUMNS}, body, figures, language FROM ${REPORT_TABLES}
+      SELECT ${SUMMARY_COLUMNS}, body, figures, language,
+        (SELECT corrected_at FROM inbox_items WHERE report_id = report.id) AS "correctedAt"
+      FROM ${REPORT_TABLES}
       WHERE ${matchReportsInScope(key)} AND report.id = ${key.reportId}`,
   );
 }
@@ -75,5 +77,31 @@ export function countSendableDrafts(db: Database, scope: AccountScope) {
         AND NOT report.has_family_changed
       GROUP BY period
       ORDER BY period DESC`,
+  );
+}
+
+/** What a report's text was written from. */
+export interface ReportSource extends Pick<
+  Report,
+  "id" | "rosterEntryId" | "period" | "language" | "figures"
+> {
+  comments: string[];
+}
+
+export function listReportSources(db: Database, reportIds: string[]) {
+  return queryRows<ReportSource>(
+    db,
+    sql`
+      SELECT id, roster_entry_id AS "rosterEntryId", period, language, figures, comments
+      FROM reports WHERE id = ANY (${reportIds})`,
+  );
+}
+
+export function isReadableByLinkedFamily(db: Database, reportId: string): Promise<boolean> {
+  return hasRows(
+    db,
+    sql`
+      SELECT 1 FROM inbox_items AS item JOIN roster_entries AS entry ON ${IS_FAMILY_ITEM}
+      WHERE item.report_id = ${reportId} AND entry.child_id IS NOT NULL`,
   );
 }

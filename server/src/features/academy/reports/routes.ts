@@ -5,12 +5,14 @@ import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
+import { correctReport } from "./correctionService.ts";
 import { deleteDraft, editDraft, getReport, sendReports } from "./draftService.ts";
 import { generateReports } from "./generationService.ts";
 import { countSendableDrafts, findStudentReports, listPeriodReports } from "./readQueries.ts";
 import {
   draftEditSchema,
   generationRequestSchema,
+  reportCorrectionSchema,
   reportRevisionSchema,
   reportSchema,
   reportSummarySchema,
@@ -87,6 +89,9 @@ export const reportRoutes: Route[] = [
     body: z.object({ reports: z.array(reportRevisionSchema).min(1).max(MAX_ROSTER_SIZE) }),
     response: z.object({
       sentCount: z.int(),
+      outdatedReportIds: z
+        .array(z.uuid())
+        .describe("The drafts that were skipped because isOutdated is true."),
       familyChangedReportIds: z
         .array(z.uuid())
         .describe("The drafts that were skipped because hasFamilyChanged is true."),
@@ -102,7 +107,19 @@ export const reportRoutes: Route[] = [
     access: allowAcademyMember("draftReports"),
     params: reportParamsSchema,
     response: reportSchema,
-    handle: ({ actor, params }, { db }) => getReport(db, { ...actor, ...params }),
+    handle: ({ actor, params }, context) => getReport(context, { ...actor, ...params }),
+  }),
+
+  defineRoute({
+    operationId: "correctReport",
+    summary: "Replace a sent report. `figures` must be those of its current correctionDraft",
+    method: "post",
+    path: "/academies/{academyId}/reports/{reportId}/corrections",
+    access: allowAcademyMember("sendReports"),
+    params: reportParamsSchema,
+    body: reportCorrectionSchema,
+    handle: ({ actor, params, body }, context) =>
+      correctReport(context, { ...actor, ...params }, body),
   }),
 
   defineRoute({

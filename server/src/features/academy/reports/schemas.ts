@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { languageSchema, subjectSchema } from "../../../domain/enums.ts";
-import { createTextSchema, idSchema, monthSchema } from "../../../domain/fields.ts";
+import { createTextSchema, idSchema, instantSchema, monthSchema } from "../../../domain/fields.ts";
 import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 
 const attendanceFiguresSchema = z.object({
@@ -54,6 +54,17 @@ export const reportSchema = z
     ...reportSummarySchema.shape,
     ...reportContentSchema.shape,
     language: languageSchema,
+    correctedAt: instantSchema.nullable(),
+    isOutdated: z
+      .boolean()
+      .optional()
+      .describe("True when the records no longer give these figures. Such a draft is not sent."),
+    correctionDraft: reportContentSchema
+      .pick({ body: true, figures: true })
+      .optional()
+      .describe(
+        "The starting point of a correction, for a sent report that a linked family reads.",
+      ),
     hasFamilyChanged: z
       .boolean()
       .optional()
@@ -80,3 +91,10 @@ export type DraftEdit = z.output<typeof draftEditSchema>;
 
 export const reportRevisionSchema = z.object({ id: idSchema, revision: z.int32() });
 export type ReportRevision = z.output<typeof reportRevisionSchema>;
+
+export const reportCorrectionSchema = z.object({
+  revision: z.int32(),
+  body: draftEditSchema.shape.body,
+  figures: reportFiguresSchema,
+});
+export type ReportCorrection = z.output<typeof reportCorrectionSchema>;

@@ -88,7 +88,8 @@ export function findRosterEntryDetail(db: Database, key: RosterEntryKey, now: Da
         (SELECT json_build_object('childName', child.name, 'guardianName', parent.display_name)
           FROM children AS child JOIN users AS parent ON parent.id = child.parent_id
           WHERE child.id = entry.child_id) AS family,
-        (SELECT expires_at FROM roster_invite_codes
+        attendance_number AS "attendanceNumber",
+        (SELECT max(expires_at) FROM roster_invite_codes
           WHERE roster_entry_id = entry.id AND expires_at > ${now}) AS "inviteExpiresAt",
         ${selectInvoices(formatSeoulMonth(now))} AS invoices
       FROM roster_entries AS entry

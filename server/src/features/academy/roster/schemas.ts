@@ -18,7 +18,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_ROSTER_SIZE,
 } from "../rosterEntries/limits.ts";
-import { contactSchema, rosterStatusSchema, statusChangeSchema } from "../rosterEntries/schemas.ts";
+import { attendanceNumberSchema, contactSchema, rosterStatusSchema, statusChangeSchema } from "../rosterEntries/schemas.ts";
 
 export const rosterEntryBodySchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH),
@@ -102,6 +102,7 @@ export type Roster = z.output<typeof rosterSchema>;
 export const rosterEntryDetailSchema = z
   .object({
     family: z.object({ childName: z.string(), guardianName: z.string() }).nullable(),
+    attendanceNumber: attendanceNumberSchema,
     inviteExpiresAt: instantSchema.nullable(),
     invoices: z.array(invoiceSchema).describe("Every invoice, oldest first."),
   })

@@ -8,6 +8,7 @@ export interface LockedEntry {
   name: string;
   enrolledOn: string;
   childId: string | null;
+  attendanceNumber: number;
   paymentDay: number;
   amountKRW: number | null;
 }
@@ -18,7 +19,7 @@ export function lockRosterEntries(db: Database, scope: AccountScope, rosterEntry
     db,
     sql`
       SELECT id, name, child_id AS "childId", payment_day AS "paymentDay",
-        amount_krw AS "amountKRW", enrolled_on AS "enrolledOn"
+        amount_krw AS "amountKRW", enrolled_on AS "enrolledOn", attendance_number AS "attendanceNumber"
       FROM roster_entries AS entry
       WHERE ${matchEntriesInScope(scope)} AND id = ANY (${rosterEntryIds})
       ORDER BY id FOR NO KEY UPDATE`,

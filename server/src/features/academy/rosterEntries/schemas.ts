@@ -22,3 +22,9 @@ export const contactSchema = z
   })
   .meta({ id: "RosterContact" });
 export type Contact = z.output<typeof contactSchema>;
+
+export const attendanceNumberSchema = z
+  .int()
+  .min(1000)
+  .max(9999)
+  .describe("The student types it on a kiosk. It is unique in the academy.");

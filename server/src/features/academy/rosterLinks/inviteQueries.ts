@@ -1,21 +1,34 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, type Database } from "../../../db/query.ts";
+import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
-import type { RosterInvite } from "./schemas.ts";
+import type { PendingRosterInvite, RosterInvite } from "./schemas.ts";
 
-export async function replaceInviteCode(
-  db: Database,
-  rosterEntryId: string,
-  codeHash: Buffer,
-  expiresAt: string,
-) {
+interface NewInviteCode {
+  rosterEntryId: string;
+  codeHash: Buffer;
+  expiresAt: string;
+}
+
+export async function insertInviteCodes(db: Database, codes: NewInviteCode[]): Promise<void> {
   await executeStatement(
     db,
     sql`
       INSERT INTO roster_invite_codes (roster_entry_id, code_hash, expires_at)
-      VALUES (${rosterEntryId}, ${codeHash}, ${expiresAt})
-      ON CONFLICT (roster_entry_id)
-        DO UPDATE SET code_hash = excluded.code_hash, expires_at = excluded.expires_at`,
+      SELECT * FROM unnest(
+        ${codes.map((code) => code.rosterEntryId)}::uuid[],
+        ${codes.map((code) => code.codeHash)}::bytea[],
+        ${codes.map((code) => code.expiresAt)}::timestamptz[])`,
+  );
+}
+
+export function listPendingInvites(db: Database, accountId: string, now: Date) {
+  return queryRows<PendingRosterInvite>(
+    db,
+    sql`
+      SELECT entry.id AS "rosterEntryId", max(expires_at) AS "expiresAt"
+      FROM roster_invite_codes JOIN roster_entries AS entry ON entry.id = roster_entry_id
+      WHERE entry.account_id = ${accountId} AND expires_at > ${now}
+      GROUP BY entry.id`,
   );
 }
 
@@ -37,7 +50,7 @@ export function findInvite(db: Database, codeHash: Buffer, now: Date) {
   );
 }
 
-export async function deleteInviteCode(db: Database, rosterEntryId: string): Promise<void> {
+export async function deleteInviteCodes(db: Database, rosterEntryId: string): Promise<void> {
   await executeStatement(
     db,
     sql`DELETE FROM roster_invite_codes WHERE roster_entry_id = ${rosterEntryId}`,

@@ -66,7 +66,7 @@ export function listRosterLinks(
       SELECT entry.id AS "rosterEntryId", child.id AS "childId", child.name AS "childName",
         academy.id AS "academyId", academy.name AS "academyName",
         ${selectStatusOn(formatSeoulDate(now))} AS status,
-        account.closed_at IS NOT NULL AS "isAccountClosed",
+        account.closed_at IS NOT NULL AS "isAccountClosed", entry.attendance_number AS "attendanceNumber",
         entry.payment_day AS "paymentDay", ${selectInvoices(currentMonth, condition)} AS invoices
       FROM roster_entries AS entry
       JOIN children AS child ON child.id = entry.child_id

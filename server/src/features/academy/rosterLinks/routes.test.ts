@@ -99,7 +99,7 @@ describe("a roster invite", () => {
 
   it.each([
     ["14 days", () => api.clock.advanceTime({ days: 14 })],
-    ["a newer code", issueInvite],
+
     ["revocation", (owner) => api.as(owner.director).delete(`${getEntryUrl(owner)}/invite`)],
   ])("is invalid after %s", async (_cause, invalidateCode) => {
     const invitation = await createInvitation();

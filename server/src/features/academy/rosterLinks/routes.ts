@@ -1,11 +1,19 @@
 import { z } from "zod";
-import { childParamsSchema, idSchema } from "../../../domain/fields.ts";
+import { academyParamsSchema, childParamsSchema, idSchema } from "../../../domain/fields.ts";
 import { allowAcademyMember, allowAdult, allowGuardian } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { codeBodySchema, issuedCodeSchema } from "../../identity/codes/singleUseCodes.ts";
 import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
+import { listPendingInvites } from "./inviteQueries.ts";
+import { issueRosterInvites } from "./inviteService.ts";
 import { listRosterLinks } from "./queries.ts";
-import { rosterInviteSchema, rosterLinkSchema } from "./schemas.ts";
+import {
+  inviteRequestSchema,
+  issuedRosterInviteSchema,
+  pendingRosterInviteSchema,
+  rosterInviteSchema,
+  rosterLinkSchema,
+} from "./schemas.ts";
 import {
   acceptRosterInvite,
   issueRosterInvite,
@@ -17,6 +25,32 @@ import { unlinkAsGuardian, unlinkAsMember } from "./unlinkService.ts";
 // Routes that issue or read a code are not transactional: a code must not be stored as an
 // idempotent response, and a refused attempt must stay counted by its throttle.
 export const rosterLinkRoutes: Route[] = [
+  defineRoute({
+    operationId: "listRosterInvites",
+    summary: "List the roster entries that have a valid invite code, with its latest expiry",
+    method: "get",
+    path: "/academies/{academyId}/roster-invites",
+    access: allowAcademyMember("manageRoster"),
+    params: academyParamsSchema,
+    response: z.object({ items: z.array(pendingRosterInviteSchema) }),
+    handle: async ({ actor }, { db, clock }) => ({
+      items: await listPendingInvites(db, actor.accountId, clock.now()),
+    }),
+  }),
+  defineRoute({
+    operationId: "issueRosterInvites",
+    summary: "Issue an additional invite code for each of the entries that is not linked",
+    method: "post",
+    path: "/academies/{academyId}/roster-invites",
+    access: allowAcademyMember("manageRoster"),
+    isTransactional: false,
+    params: academyParamsSchema,
+    body: inviteRequestSchema,
+    response: z.object({ items: z.array(issuedRosterInviteSchema) }),
+    handle: async ({ actor, body }, context) => ({
+      items: await issueRosterInvites(context, actor, body.rosterEntryIds),
+    }),
+  }),
   defineRoute({
     operationId: "issueRosterInvite",
     summary: "Issue a code that links a roster entry to a child",
@@ -30,7 +64,7 @@ export const rosterLinkRoutes: Route[] = [
   }),
   defineRoute({
     operationId: "revokeRosterInvite",
-    summary: "Revoke a roster entry's unused invite code",
+    summary: "Revoke a roster entry's unused invite codes",
     method: "delete",
     path: "/academies/{academyId}/roster/{rosterEntryId}/invite",
     access: allowAcademyMember("manageRoster"),

@@ -1,7 +1,10 @@
 import { z } from "zod";
 import { childGradeSchema, subjectSchema } from "../../../domain/enums.ts";
+import { idSchema, instantSchema } from "../../../domain/fields.ts";
+import { issuedCodeSchema } from "../../identity/codes/singleUseCodes.ts";
 import { invoiceSchema } from "../payments/schemas.ts";
-import { rosterStatusSchema } from "../rosterEntries/schemas.ts";
+import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
+import { attendanceNumberSchema, rosterStatusSchema } from "../rosterEntries/schemas.ts";
 
 export const rosterInviteSchema = z
   .object({
@@ -15,6 +18,20 @@ export const rosterInviteSchema = z
   .meta({ id: "RosterInvite" });
 export type RosterInvite = z.output<typeof rosterInviteSchema>;
 
+export const inviteRequestSchema = z.object({
+  rosterEntryIds: z.array(idSchema).min(1).max(MAX_ROSTER_SIZE),
+});
+
+export const issuedRosterInviteSchema = issuedCodeSchema
+  .extend({ rosterEntryId: z.uuid(), attendanceNumber: attendanceNumberSchema })
+  .meta({ id: "IssuedRosterInvite" });
+
+export const pendingRosterInviteSchema = z.object({
+  rosterEntryId: z.uuid(),
+  expiresAt: instantSchema,
+});
+export type PendingRosterInvite = z.output<typeof pendingRosterInviteSchema>;
+
 export const rosterLinkSchema = z
   .object({
     rosterEntryId: z.uuid(),
@@ -23,6 +40,7 @@ export const rosterLinkSchema = z
     academyId: z.uuid(),
     academyName: z.string(),
     status: rosterStatusSchema,
+    attendanceNumber: attendanceNumberSchema,
     isAccountClosed: z
       .boolean()
       .describe("The family keeps what it received, and gets nothing new."),

@@ -1,42 +1,37 @@
-import { runInTransaction, runWithTransactionContext } from "../../../db/transaction.ts";
+import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import { getGradeOnDate } from "../../../domain/schoolGrade.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { lockChild } from "../../family/children/service.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
-import { generateCode, hashCode, throttleCodeEntry } from "../../identity/codes/singleUseCodes.ts";
+import { hashCode, throttleCodeEntry } from "../../identity/codes/singleUseCodes.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { invalidateDrafts } from "../reports/draftQueries.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { getReadableFrom, isFamilyChange } from "./familyRules.ts";
-import { deleteInviteCode, findInvite, replaceInviteCode } from "./inviteQueries.ts";
+import { deleteInviteCodes, findInvite } from "./inviteQueries.ts";
+import { issueRosterInvites } from "./inviteService.ts";
 import { notifyLinkedFamily } from "./notifyLinkedFamily.ts";
 import { getLinkHistory, insertRosterLink } from "./queries.ts";
 import type { RosterInvite } from "./schemas.ts";
-
-const INVITE_LIFETIME = { days: 14 };
 
 interface CodeEntry {
   code: string;
   userId: string;
 }
 
-export function issueRosterInvite(context: Context, key: RosterEntryKey) {
-  return runInTransaction(context.pool, async (db) => {
-    const { id, childId } = await lockRosterEntry(db, key);
-    if (childId) throw new ApiError("rosterEntryAlreadyLinked", `rosterEntryId ${id} is linked`);
-
-    const { code, codeHash, expiresAt } = generateCode(context, INVITE_LIFETIME);
-    await replaceInviteCode(db, id, codeHash, expiresAt);
-    return { code, expiresAt };
-  });
+export async function issueRosterInvite(context: Context, key: RosterEntryKey) {
+  const { id } = await lockRosterEntry(context.db, key);
+  const [invite] = await issueRosterInvites(context, key, [id]);
+  if (!invite) throw new ApiError("rosterEntryAlreadyLinked", `rosterEntryId ${id} is linked`);
+  return { code: invite.code, expiresAt: invite.expiresAt };
 }
 
 export async function revokeRosterInvite({ db }: Context, key: RosterEntryKey): Promise<void> {
   const { id } = await lockRosterEntry(db, key);
-  await deleteInviteCode(db, id);
+  await deleteInviteCodes(db, id);
 }
 
 async function getInvite(context: Context, code: string) {
@@ -78,7 +73,7 @@ async function linkChild(
   const { db, clock } = context;
   await lockChild(context, childId);
   await lockRosterEntry(db, { ...(await getInvite(context, code)), classIds: null });
-  // Read again under the lock: a concurrent request may have used or replaced the code.
+  // Read again under the lock: a concurrent request may have used or revoked the code.
   const { accountId, academyId, rosterEntryId, studentName } = await getInvite(context, code);
 
   const key = { rosterEntryId, childId };
@@ -90,7 +85,7 @@ async function linkChild(
   }
   // The drafts summarize the earlier family's records.
   if (isFamilyChange(history)) await invalidateDrafts(db, rosterEntryId);
-  await deleteInviteCode(db, rosterEntryId);
+  await deleteInviteCodes(db, rosterEntryId);
   await recordAuditEvent(
     context,
     { userId },

@@ -1,4 +1,5 @@
 import type { Language } from "../../../domain/enums.ts";
+import { renderPage } from "./renderPage.ts";
 
 const PAGE_TEXT = {
   ko: {
@@ -34,23 +35,8 @@ function renderSection(language: Language, supportEmail: string): string {
 
 /** The page that Google Play requires. The schema of `supportEmail` allows no HTML syntax. */
 export function renderAccountDeletionPage(supportEmail: string): string {
-  return `<!doctype html>
-<html lang="ko">
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${PAGE_TEXT.ko.heading}</title>
-    <style>
-      body { margin: 0; padding: 16px; background: #f8f5f2; color: #33364f; font: 16px/1.5 sans-serif; word-break: keep-all }
-      section { max-width: 480px; margin: 0 auto 16px; padding: 24px; border-radius: 20px; background: #fff }
-      h1 { margin: 0; font-size: 22px }
-      a { display: block; padding: 12px; border: 2px dashed #5d8bf4; border-radius: 14px; color: #2f5fd0; font-weight: bold; text-align: center }
-      ul { margin-bottom: 0; padding-left: 20px; color: #646b82; font-size: 14px }
-    </style>
-  </head>
-  <body>
-    ${renderSection("ko", supportEmail)}
-    ${renderSection("en", supportEmail)}
-  </body>
-</html>`;
+  return renderPage(
+    PAGE_TEXT.ko.heading,
+    renderSection("ko", supportEmail) + renderSection("en", supportEmail),
+  );
 }
