@@ -81,10 +81,27 @@ function withoutBackgroundFetch(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Opens the server's /invite URL in the app. Both systems verify only https hosts. */
+function createInviteLinkConfig(apiUrl: string): Pick<ExpoConfig, "ios" | "android"> {
+  if (!apiUrl.startsWith("https://")) return {};
+  const { hostname: host, pathname: path } = new URL(`${apiUrl.replace(/\/$/, "")}/invite`);
+  const intentFilter = {
+    action: "VIEW",
+    autoVerify: true,
+    category: ["BROWSABLE", "DEFAULT"],
+    data: { scheme: "https", host, path },
+  };
+  return {
+    ios: { associatedDomains: [`applinks:${host}`] },
+    android: { intentFilters: [intentFilter] },
+  };
+}
+
 /** @param rootDirectory The repository root, relative to the Expo project that reads the config. */
 export function createAppConfig(rootDirectory: string): ExpoConfig {
   const imageDirectory = `${rootDirectory}/assets/images`;
   const notificationIcon = `${imageDirectory}/notification-icon.png`;
+  const inviteLinkConfig = createInviteLinkConfig(String(process.env.EXPO_PUBLIC_API_URL));
   const microphoneOptions = {
     microphonePermission: ENGLISH_TEXT.NSMicrophoneUsageDescription,
     recordAudioAndroid: false,
@@ -100,11 +117,13 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
     icon: `${imageDirectory}/icon.png`,
     locales: { ko: createLocale(KOREAN_TEXT), en: createLocale(ENGLISH_TEXT) },
     ios: {
+      ...inviteLinkConfig.ios,
       bundleIdentifier: "kr.hakwongil.app",
       config: { usesNonExemptEncryption: false },
       privacyManifests: PRIVACY_MANIFEST,
     },
     android: {
+      ...inviteLinkConfig.android,
       package: "kr.hakwongil.app",
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       // AsyncStorage caches children's records.

@@ -1,4 +1,5 @@
 import type { DeviceServices } from "../src/services/DeviceServices";
+import { subscribeToSimulatedEvent } from "./deviceSimulation";
 import { browserAudio } from "./standIns/audio";
 import { browserFilePicker } from "./standIns/filePicker";
 import { simulatedLocation } from "./standIns/location";
@@ -17,6 +18,7 @@ export function createBrowserServices(): DeviceServices {
     filePicker: browserFilePicker,
     haptics: { play: () => undefined },
     keepAwake: { activate: () => () => undefined },
+    links: { subscribe: (listener) => subscribeToSimulatedEvent("openedLink", listener) },
     location: simulatedLocation,
     mapHost: browserMapHost,
     network: browserNetwork,

@@ -24,6 +24,8 @@ export interface DeviceSimulation {
   receivedNotification: DeviceNotification | null;
   /** Reset to null on delivery. Set before launch, it simulates a cold start. */
   tappedNotification: DeviceNotification | null;
+  /** Reset to null on delivery. Set before launch, it simulates a cold start. */
+  openedLink: string | null;
   playingSound: Sound | null;
   lastSharedPdf: PdfDocument | null;
   /** What the app asked of the operating system, oldest first. */
@@ -42,6 +44,7 @@ export const useDeviceSimulation = create<DeviceSimulation>(() => ({
   pushToken: `preview-${Math.random().toString(36).slice(2)}`,
   receivedNotification: null,
   tappedNotification: null,
+  openedLink: null,
   playingSound: null,
   lastSharedPdf: null,
   systemCalls: [],
@@ -54,7 +57,7 @@ export function recordSystemCall(name: string, argument?: string): Promise<void>
   return Promise.resolve();
 }
 
-type EventKey = "qrPayload" | "receivedNotification" | "tappedNotification";
+type EventKey = "openedLink" | "qrPayload" | "receivedNotification" | "tappedNotification";
 
 /** Delivers the current and each later value of `key` once. Returns the function that unsubscribes. */
 export function subscribeToSimulatedEvent<Key extends EventKey>(

@@ -9,6 +9,7 @@ export function createTestServices() {
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     haptics: { play: jest.fn() },
     keepAwake: { activate: jest.fn(() => jest.fn()) },
+    links: { subscribe: jest.fn(() => jest.fn()) },
     location: createMockLocation(),
     mapHost: createMockMapHost(),
     network: { subscribe: jest.fn() },

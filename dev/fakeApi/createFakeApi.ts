@@ -15,6 +15,7 @@ import { createNotificationRoutes } from "./routes/notifications";
 import { createOwnershipRoutes } from "./routes/ownership";
 import { createRosterRoutes } from "./routes/roster";
 import { createRosterImportRoutes } from "./routes/rosterImport";
+import { createRosterInviteRoutes } from "./routes/rosterInvites";
 import { createSafetyRoutes } from "./routes/safety";
 import { createSessionRoutes } from "./routes/sessions";
 import type { FakeHandlers } from "./types";
@@ -41,6 +42,7 @@ export function createFakeApi() {
     ownership: createOwnershipRoutes(),
     roster: createRosterRoutes(),
     rosterImport: createRosterImportRoutes(),
+    rosterInvites: createRosterInviteRoutes(),
     safety: createSafetyRoutes(),
     sessions: createSessionRoutes(),
   };

@@ -64,6 +64,11 @@ export function configureApiClient(connection: ApiConnection): void {
   Object.assign(httpClient.defaults, connection);
 }
 
+/** Returns the absolute URL of a page on the server. */
+export function getServerUrl(path: string): string {
+  return httpClient.getUri({ url: path });
+}
+
 /** Sends an operation of the OpenAPI file. Rejects with an ApiError or a NetworkError. */
 export async function callApi<Id extends OperationId>(
   operationId: Id,

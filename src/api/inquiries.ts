@@ -11,6 +11,18 @@ export function sendInquiry(
   return callApi("sendInquiry", { path: { academyId }, body }, options);
 }
 
+export function addPhoneInquiry(
+  academyId: string,
+  body: RequestBody<"addPhoneInquiry">,
+  options: RequestOptions,
+) {
+  return callApi("addPhoneInquiry", { path: { academyId }, body }, options);
+}
+
+export function deletePhoneInquiry(academyId: string, inquiryId: string) {
+  return callApi("deletePhoneInquiry", { path: { academyId, inquiryId } });
+}
+
 export function listSentInquiries(cursor: string | undefined, options: RequestOptions) {
   return callApi("listSentInquiries", { query: { cursor } }, options);
 }

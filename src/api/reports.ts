@@ -44,3 +44,12 @@ export function sendReports(
 ) {
   return callApi("sendReports", { path: { academyId }, body }, options);
 }
+
+export function correctReport(
+  academyId: string,
+  reportId: string,
+  body: RequestBody<"correctReport">,
+  options: RequestOptions,
+) {
+  return callApi("correctReport", { path: { academyId, reportId }, body }, options);
+}

@@ -13,6 +13,14 @@ export function getRosterEntry(path: RosterEntryPath, options: RequestOptions) {
   return callApi("getRosterEntry", { path }, options);
 }
 
+export function listRosterInvites(academyId: string, options: RequestOptions) {
+  return callApi("listRosterInvites", { path: { academyId } }, options);
+}
+
+export function issueRosterInvites(academyId: string, rosterEntryIds: string[]) {
+  return callApi("issueRosterInvites", { path: { academyId }, body: { rosterEntryIds } });
+}
+
 export function issueRosterInvite(path: RosterEntryPath) {
   return callApi("issueRosterInvite", { path });
 }

@@ -55,6 +55,7 @@ export type AccountQueryName =
   | "reviews"
   | "roster"
   | "rosterEntry"
+  | "rosterInvites"
   | "rosterLinks"
   | "sentInquiries"
   | "sessions"

@@ -16,6 +16,7 @@ import { memberScreens } from "./groups/members";
 import { notificationScreens } from "./groups/notification";
 import { rosterScreens } from "./groups/roster";
 import { safetyScreens } from "./groups/safety";
+import { InviteLinkHandler } from "./InviteLinkHandler";
 import { MainTabs } from "./MainTabs";
 import { navigationRef } from "./navigationRef";
 import { PushHandler } from "./PushHandler";
@@ -59,6 +60,7 @@ export function RootStack({ onReady }: { onReady: () => void }) {
       </Stack.Navigator>
       {isReady && <PushHandler />}
       {isReady && <FakeCallHandler />}
+      {isReady && <InviteLinkHandler />}
     </NavigationContainer>
   );
 }

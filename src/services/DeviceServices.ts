@@ -3,6 +3,7 @@ import type { DeviceAudio } from "./audio";
 import type { FilePicker } from "./filePicker";
 import type { Haptics } from "./haptics";
 import type { KeepAwake } from "./keepAwake";
+import type { DeviceLinks } from "./links";
 import type { DeviceLocation } from "./location";
 import type { MapHost } from "./mapHost";
 import type { NetworkStatus } from "./network";
@@ -20,6 +21,7 @@ export interface DeviceServices {
   filePicker: FilePicker;
   haptics: Haptics;
   keepAwake: KeepAwake;
+  links: DeviceLinks;
   location: DeviceLocation;
   mapHost: MapHost;
   network: NetworkStatus;

@@ -4,6 +4,7 @@ import { expoDeviceName } from "./expo/deviceName";
 import { expoFilePicker } from "./expo/filePicker";
 import { expoHaptics } from "./expo/haptics";
 import { expoKeepAwake } from "./expo/keepAwake";
+import { createExpoLinks } from "./expo/links";
 import { expoLocation } from "./expo/location";
 import { expoMapHost } from "./expo/mapHost";
 import { expoNetwork } from "./expo/network";
@@ -20,6 +21,7 @@ export function createExpoServices(): DeviceServices {
     filePicker: expoFilePicker,
     haptics: expoHaptics,
     keepAwake: expoKeepAwake,
+    links: createExpoLinks(),
     location: expoLocation,
     mapHost: expoMapHost,
     network: expoNetwork,

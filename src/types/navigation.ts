@@ -98,6 +98,7 @@ type InquiryParamList = {
   SentInquiries: undefined;
   InquiryBoard: undefined;
   InquiryArchive: undefined;
+  PhoneInquiryForm: undefined;
   PricePosition: undefined;
 };
 
@@ -158,7 +159,9 @@ type RosterParamList = {
   RosterClassChange: { rosterEntryIds: string[] };
   RosterGrades: undefined;
   RosterImport: undefined;
-  AcceptRosterInvite: { childId?: string } | undefined;
+  /** `code` comes from an invite link. */
+  AcceptRosterInvite: { childId?: string; code?: string } | undefined;
+  FamilyInvites: undefined;
 };
 
 type SafetyParamList = {

@@ -60,3 +60,14 @@ export function getAdjacentStages(stage: Schemas["InquiryStage"]) {
 export function formatSenderName({ name }: Schemas["Inquiry"]): string {
   return name ?? t("inquiries.deletedSender");
 }
+
+/** What an inquiry says about its student. Its name is the guardian's, so the form asks for one. */
+export function getInitialEntryValues({
+  reservedEntryId,
+  childGrade,
+  phone,
+  note,
+}: Schemas["Inquiry"]) {
+  const contacts: Schemas["RosterContact"][] = phone ? [{ relation: "guardian", phone }] : [];
+  return { id: reservedEntryId, grade: childGrade, contacts, note: note === "" ? null : note };
+}

@@ -4,6 +4,8 @@ import type { Schemas } from "../../src/api/types";
 export function buildInquiry(overrides: Partial<Schemas["Inquiry"]> = {}): Schemas["Inquiry"] {
   return {
     id: randomUUID(),
+    source: "app",
+    reservedEntryId: randomUUID(),
     name: "Harin",
     phone: "01000000351",
     childGrade: "middle2",

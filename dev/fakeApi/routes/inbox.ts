@@ -25,6 +25,7 @@ const DRAFT: Schemas["Report"] = {
   isModelPending: false,
   isLinked: true,
   isRead: false,
+  correctedAt: null,
 };
 
 export function createInboxRoutes() {
@@ -34,6 +35,7 @@ export function createInboxRoutes() {
     countUnreadInboxItems: () => ({ items: [] }),
     countReportDrafts: () => ({ items: [] }),
     getReport: () => report,
+    correctReport: ({ body }) => Object.assign(report, body),
     generateReports() {
       Object.assign(report, DRAFT);
       return { reportIds: [report.id], editedRosterEntryIds: [] };

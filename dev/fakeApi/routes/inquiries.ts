@@ -12,6 +12,22 @@ export function createInquiryRoutes() {
       sentInquiries.push(body);
       return { id: randomUUID() };
     },
+    addPhoneInquiry({ body }) {
+      const id = randomUUID();
+      const createdAt = new Date().toISOString();
+      receivedInquiries.push({
+        ...body,
+        id,
+        source: "phone",
+        reservedEntryId: randomUUID(),
+        stage: "new",
+        note: "",
+        isArchived: false,
+        createdAt,
+        updatedAt: createdAt,
+      });
+      return { id };
+    },
     getInquiryBoard: () => ({
       items: receivedInquiries.filter(({ isArchived }) => !isArchived),
       remainingCounts: { new: 0, contacted: 0, enrolled: 0 },

@@ -20,6 +20,7 @@ export function createRosterRoutes() {
     getRoster: () => ({ classes, entries }),
     getRosterEntry: ({ path }) => ({
       family: null,
+      attendanceNumber: 2741,
       inviteExpiresAt: null,
       invoices: entries.find(({ id }) => id === path.rosterEntryId)?.invoices ?? [],
     }),

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { StepHeading } from "../account/StepHeading";
 import { FormField } from "../forms/FormField";
@@ -15,6 +16,8 @@ interface InviteCodeFormProps {
   /** Says where the code comes from. */
   steps: string[];
   submitLabel: string;
+  /** Submitted when the form opens. */
+  initialCode?: string;
   /** A rejection becomes the field's error. */
   onSubmit: (code: string) => Promise<void>;
 }
@@ -25,10 +28,15 @@ export function InviteCodeForm({
   message,
   steps,
   submitLabel,
+  initialCode,
   onSubmit,
 }: InviteCodeFormProps) {
   const { t } = useTranslation();
   const form = useCodeForm(submitLabel, onSubmit);
+  const submitInitialCode = useEffectEvent(form.submitCode);
+  useEffect(() => {
+    if (initialCode) submitInitialCode(initialCode);
+  }, [initialCode]);
 
   return (
     <StackScreen footer={<Button {...form.buttonProps} />}>

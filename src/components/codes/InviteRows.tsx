@@ -17,6 +17,8 @@ interface InviteRowsProps {
   expiresAt: string | null;
   title: string;
   caption: string;
+  /** Replaces `caption` while a code is unused. The default says that a new code replaces it. */
+  pendingCaption?: string;
   instruction: string;
   /** Says what the code gives access to. */
   warning: string;
@@ -30,6 +32,7 @@ export function InviteRows({
   expiresAt,
   title,
   caption,
+  pendingCaption,
   instruction,
   warning,
   createShareMessage,
@@ -71,7 +74,7 @@ export function InviteRows({
       <ListRow
         leading={<IconTile icon="person-add" />}
         title={title}
-        caption={expiresAt ? t("linking.invite.replaceCaption") : caption}
+        caption={expiresAt ? (pendingCaption ?? t("linking.invite.replaceCaption")) : caption}
         onPress={issueCode}
       />
       {issuedCode && (

@@ -34,7 +34,10 @@ export function InquiryCard({ inquiry, headerAction, children }: InquiryCardProp
       <Row gap="sm" align="flex-start">
         <Row fill wrap style={styles.title}>
           <Text variant="heading">{name}</Text>
-          <Tag tone="primary" label={t(`domain.childGrade.${inquiry.childGrade}`)} />
+          {inquiry.childGrade && (
+            <Tag tone="primary" label={t(`domain.childGrade.${inquiry.childGrade}`)} />
+          )}
+          {inquiry.source === "phone" && <Tag label={t("inquiries.byPhone.tag")} />}
           {inquiry.hasPendingEdit && <PendingTag />}
         </Row>
         <Text variant="caption" color="textMuted" style={styles.age}>
@@ -42,9 +45,11 @@ export function InquiryCard({ inquiry, headerAction, children }: InquiryCardProp
         </Text>
         {headerAction !== undefined && <Row style={styles.headerAction}>{headerAction}</Row>}
       </Row>
-      <Text variant="secondary" color={message === null ? "textMuted" : "text"}>
-        {message ?? t("inquiries.erasedMessage")}
-      </Text>
+      {message !== "" && (
+        <Text variant="secondary" color={message === null ? "textMuted" : "text"}>
+          {message ?? t("inquiries.erasedMessage")}
+        </Text>
+      )}
       {note !== "" && (
         <Row gap="sm" align="flex-start" style={styles.note}>
           <Icon name="lock-closed-outline" size={16} color="textMuted" />

@@ -39,7 +39,17 @@ function LinkedAcademyRow({ link }: { link: Schemas["RosterLink"] }) {
       leading={<IconTile icon="school" />}
       title={academyName}
       caption={link.isAccountClosed ? t("roster.links.accountClosed") : statusCaption}
-      tags={settledInvoice && <Tag {...describeInvoice(settledInvoice)} />}
+      tags={
+        <>
+          {settledInvoice && <Tag {...describeInvoice(settledInvoice)} />}
+          {status === "active" && !link.isAccountClosed && (
+            <Tag
+              icon="keypad"
+              label={`${t("familyInvites.attendanceNumber.label")} ${link.attendanceNumber}`}
+            />
+          )}
+        </>
+      }
       trailing={
         <TextButton
           label={t("roster.family.unlink")}

@@ -1,5 +1,7 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import {
+  addPhoneInquiry,
+  deletePhoneInquiry,
   getInquiryBoard,
   listArchivedInquiries,
   listSentInquiries,
@@ -22,6 +24,22 @@ export function useSendInquiry(academyId: string) {
     (body: RequestBody<"sendInquiry">, options) => sendInquiry(academyId, body, options),
     { invalidates: ["sentInquiries"] },
   );
+}
+
+export function useAddPhoneInquiry() {
+  const { id: academyId } = useCurrentAcademy();
+  return useIdempotentMutation(
+    (body: RequestBody<"addPhoneInquiry">, options) => addPhoneInquiry(academyId, body, options),
+    { invalidates: ["inquiryBoard"] },
+  );
+}
+
+export function useDeletePhoneInquiry() {
+  const { id: academyId } = useCurrentAcademy();
+  return useMutation({
+    mutationFn: (inquiryId: string) => deletePhoneInquiry(academyId, inquiryId),
+    meta: { invalidates: ["inquiryBoard"] },
+  });
 }
 
 export function useSentInquiries() {

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import {
+  correctReport,
   countReportDrafts,
   deleteReportDraft,
   generateReports,
@@ -87,6 +88,15 @@ export function useSendReports() {
   const { id: academyId } = useCurrentAcademy();
   return useIdempotentMutation(
     (body: RequestBody<"sendReports">, options) => sendReports(academyId, body, options),
+    { invalidates: REPORT_QUERIES },
+  );
+}
+
+export function useCorrectReport(reportId: string) {
+  const { id: academyId } = useCurrentAcademy();
+  return useIdempotentMutation(
+    (body: RequestBody<"correctReport">, options) =>
+      correctReport(academyId, reportId, body, options),
     { invalidates: REPORT_QUERIES },
   );
 }

@@ -1,7 +1,11 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import * as rosterApi from "../../api/roster";
+import { invalidateQueries } from "../../cache/queryClient";
 import { useAccountKey } from "../../cache/queryKeys";
-import { LINKED_ACADEMY_QUERIES, STUDENT_QUERIES } from "../../cache/queryNames";
+import { LINKED_ACADEMY_QUERIES, STUDENT_QUERIES, type QueryName } from "../../cache/queryNames";
+import { useCurrentAcademy } from "../useCurrentAcademy";
+
+const INVITE_QUERIES: QueryName[] = ["rosterEntry", "rosterInvites"];
 
 /** The academies that a parent's children are linked to, with what is due at each. */
 export function useRosterLinks() {
@@ -30,17 +34,39 @@ export function useDeleteRosterLink() {
   });
 }
 
+export function useRosterInvites() {
+  const { id: academyId } = useCurrentAcademy();
+  return useQuery({
+    queryKey: useAccountKey("rosterInvites", academyId),
+    queryFn: ({ signal }) => rosterApi.listRosterInvites(academyId, { signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function useIssueRosterInvites() {
+  const { id: academyId } = useCurrentAcademy();
+  return useMutation({
+    mutationFn: (rosterEntryIds: string[]) =>
+      rosterApi.issueRosterInvites(academyId, rosterEntryIds),
+    meta: { invalidates: INVITE_QUERIES },
+    onSuccess({ items }, rosterEntryIds) {
+      // The server skips the students who were linked or deleted since the roster was fetched.
+      if (items.length < rosterEntryIds.length) void invalidateQueries(["roster"]);
+    },
+  });
+}
+
 export function useIssueRosterInvite() {
   return useMutation({
     mutationFn: rosterApi.issueRosterInvite,
-    meta: { invalidates: ["rosterEntry"] },
+    meta: { invalidates: INVITE_QUERIES },
   });
 }
 
 export function useRevokeRosterInvite() {
   return useMutation({
     mutationFn: rosterApi.revokeRosterInvite,
-    meta: { invalidates: ["rosterEntry"] },
+    meta: { invalidates: INVITE_QUERIES },
   });
 }
 

@@ -4,6 +4,8 @@ import type { Translation } from "../Translation";
 export const inbox: Translation<typeof ko.inbox> = {
   title: "Inbox",
   unreadButtonLabel: "Inbox, unread items",
+  corrected: "Corrected",
+  correctedAt: "Corrected by the academy on {{time}}.",
   unread: "New",
   markAllRead: "Mark all read",
   childFilter: "Child",

@@ -77,6 +77,25 @@ export const reports: Translation<typeof ko.reports> = {
     skippedMessage:
       "The linked family changed for {{names}}. Open the draft, copy what you want to keep, then regenerate it.",
   },
+  outdated: {
+    banner: "The records changed after this draft.",
+    caption: "Refresh it before you send it.",
+    refresh: "Refresh",
+    sentBanner: "Grades or attendance changed after this was sent.",
+    skippedMessage:
+      "Grades or attendance changed after the draft for {{names}}. Refresh, review and send again.",
+  },
+  correction: {
+    start: "Correct this report",
+    title: "Correct report",
+    refreshed: "Rewritten from the current records. Review it, then send.",
+    hint: "The family sees the earlier report until you send this.",
+    sentText: "What you sent before",
+    send: "Send correction",
+    confirmTitle: "Send this correction?",
+    confirmMessage: "It replaces the earlier report, and the guardians are notified.",
+    done: "Correction sent.",
+  },
   overwrite: {
     title: "Overwrite your edits?",
     batchTitle: "Regenerate {{count}} drafts that you edited?",
@@ -90,7 +109,7 @@ export const reports: Translation<typeof ko.reports> = {
     selected_one: "Send 1 report",
     confirmTitle: "Send {{count}} reports?",
     confirmTitle_one: "Send this report?",
-    confirmMessage: "Guardians are notified at once. A sent report can't be edited.",
+    confirmMessage: "Guardians are notified at once.",
     confirm: "Send now",
     done: "Sent {{count}} reports.",
     done_one: "Report sent.",

@@ -67,8 +67,6 @@ export const roster: Translation<typeof ko.roster> = {
     inviteCaption: "They get arrivals, notices and reminders",
     instruction: "Send this code to {{name}}'s parent. It works once.",
     warning: "Whoever enters the code can see this student's attendance, grades and fees.",
-    shareMessage:
-      "Hello from {{academyName}}. Get {{name}}'s arrival alerts and our news in the Hakwongil app.\nOpen My Family, tap “Enter an academy code”, and enter this within 14 days.\n\nInvite code: {{code}}",
     unlink: "Unlink",
     unlinkTitle: "Unlink this family?",
     unlinkMessage:

@@ -1,6 +1,8 @@
 export const inbox = {
   title: "소식함",
   unreadButtonLabel: "소식함, 읽지 않은 소식 있음",
+  corrected: "정정됨",
+  correctedAt: "{{time}}에 학원에서 정정했어요.",
   unread: "새 소식",
   markAllRead: "모두 읽음",
   childFilter: "아이",

@@ -10,6 +10,7 @@ export { editQueue } from "./editQueue";
 export { emailChange } from "./emailChange";
 export { entrance } from "./entrance";
 export { family } from "./family";
+export { familyInvites } from "./familyInvites";
 export { favorites } from "./favorites";
 export { formats } from "./formats";
 export { forms } from "./forms";

@@ -68,6 +68,25 @@ export const reports = {
     skippedMessage:
       "{{names}} 학생의 보호자가 바뀌었어요. 초안을 열어 필요한 문장을 복사해 두고 다시 만들어 주세요.",
   },
+  outdated: {
+    banner: "초안을 만든 뒤 기록이 바뀌었어요.",
+    caption: "최신 성적과 출석을 반영해야 보낼 수 있어요.",
+    refresh: "반영하기",
+    sentBanner: "리포트를 보낸 뒤 성적이나 출석 기록이 바뀌었어요.",
+    skippedMessage:
+      "초안을 만든 뒤 성적이나 출석이 바뀌었어요: {{names}}. 최신 기록을 반영하고 다시 보내 주세요.",
+  },
+  correction: {
+    start: "정정하기",
+    title: "리포트 정정",
+    refreshed: "최신 기록으로 다시 썼어요. 확인하고 보내 주세요.",
+    hint: "보내기 전까지 가족에게는 먼저 보낸 리포트가 보여요.",
+    sentText: "먼저 보낸 내용",
+    send: "정정해서 보내기",
+    confirmTitle: "정정한 리포트를 보낼까요?",
+    confirmMessage: "먼저 보낸 리포트가 이 내용으로 바뀌고, 보호자에게 정정 알림이 가요.",
+    done: "정정한 리포트를 보냈어요.",
+  },
   overwrite: {
     title: "고친 내용을 덮어쓸까요?",
     batchTitle: "직접 고친 초안 {{count}}건도 다시 만들까요?",
@@ -78,7 +97,7 @@ export const reports = {
   send: {
     selected: "리포트 {{count}}건 보내기",
     confirmTitle: "리포트 {{count}}건을 보낼까요?",
-    confirmMessage: "보호자에게 바로 알림이 가요. 보낸 뒤에는 고칠 수 없어요.",
+    confirmMessage: "보호자에게 바로 알림이 가요.",
     confirm: "지금 보내기",
     done: "리포트 {{count}}건을 보냈어요.",
   },

@@ -1,4 +1,5 @@
 import { AcceptRosterInviteScreen } from "../../screens/AcceptRosterInvite";
+import { FamilyInvitesScreen } from "../../screens/FamilyInvites";
 import { RosterScreen } from "../../screens/Roster";
 import { RosterClassChangeScreen } from "../../screens/RosterClassChange";
 import { RosterEntryScreen } from "../../screens/RosterEntry";
@@ -12,6 +13,7 @@ import { Stack } from "../Stack";
 export const rosterScreens = (
   <>
     <Stack.Group screenLayout={renderMemberLayout}>
+      <Stack.Screen name="FamilyInvites" component={FamilyInvitesScreen} />
       <Stack.Screen name="Roster" component={RosterScreen} />
       <Stack.Screen name="RosterEntry" component={RosterEntryScreen} />
       <Stack.Screen name="RosterEntryForm" component={RosterEntryFormScreen} />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { ResponseBody, Schemas } from "../../api/types";
 import { getUsableData } from "../../cache/getUsableData";
 import { invalidateAccountQueries } from "../../cache/queryClient";
+import { CorrectionBanner } from "../../components/inbox/CorrectionBanner";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
@@ -56,7 +57,7 @@ export function InboxItemScreen({ route }: ScreenProps<"InboxItem">) {
   );
   const recentScores = getUsableData(scoreQuery)?.items ?? [];
   const { mutate: markRead } = useMarkInboxItemsRead();
-  const shouldMarkRead = useIsOnline() && query.data?.isRead === false;
+  const shouldMarkRead = useIsOnline() && query.data?.isOpened === false;
 
   useEffect(() => {
     if (shouldMarkRead) markRead({ itemId });
@@ -66,7 +67,12 @@ export function InboxItemScreen({ route }: ScreenProps<"InboxItem">) {
     <StackScreen title={query.data ? t(`inbox.itemTitle.${query.data.kind}`) : t("inbox.title")}>
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <QueryContent query={query} skeleton={<HeroCardShape bodyHeight={200} />}>
-          {(item) => <ItemContent item={item} recentScores={recentScores} />}
+          {(item) => (
+            <>
+              <CorrectionBanner correctedAt={item.correctedAt} />
+              <ItemContent item={item} recentScores={recentScores} />
+            </>
+          )}
         </QueryContent>
       </ScrollContent>
     </StackScreen>

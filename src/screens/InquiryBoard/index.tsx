@@ -6,6 +6,7 @@ import { QueryFallback } from "../../components/layout/QueryFallback";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
+import { Button } from "../../components/ui/Button";
 import { IconButton } from "../../components/ui/IconButton";
 import { INQUIRY_OPERATION_IDS, useInquiryBoard } from "../../hooks/api/useInquiries";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
@@ -24,6 +25,13 @@ export function InquiryBoardScreen() {
   return (
     <StackScreen
       title={t("inquiries.title")}
+      footer={
+        <Button
+          icon="add"
+          label={t("inquiries.byPhone.add")}
+          onPress={() => navigation.navigate("PhoneInquiryForm")}
+        />
+      }
       actions={
         <IconButton
           icon="archive-outline"

@@ -5,12 +5,14 @@ import { TextCardShapes } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useNotices } from "../../hooks/api/useNotices";
+import { useRefetchOnFocus } from "../../hooks/useRefetchOnFocus";
 import type { ScreenProps } from "../../types/navigation";
 import { SentNoticeCard } from "./components/SentNoticeCard";
 
 export function NoticeListScreen({ navigation }: ScreenProps<"NoticeList">) {
   const { t } = useTranslation();
   const query = useNotices();
+  useRefetchOnFocus(query.refetch);
   return (
     <StackScreen
       title={t("notices.title")}

@@ -7,6 +7,7 @@ import { PeriodStepper } from "../../components/ui/PeriodStepper";
 import { useReports } from "../../hooks/api/useReports";
 import { useRoster } from "../../hooks/api/useRoster";
 import { useCurrentMonth } from "../../hooks/time/useCurrentMonth";
+import { useRefetchOnFocus } from "../../hooks/useRefetchOnFocus";
 import { useSelection } from "../../hooks/useSelection";
 import { useSheet } from "../../hooks/useSheet";
 import type { ScreenProps } from "../../types/navigation";
@@ -22,6 +23,7 @@ export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
   const [selectedPeriod, setSelectedPeriod] = useState(route.params?.period);
   const period = selectedPeriod ?? getDefaultReportPeriod(getSeoulDate(), roster?.entries ?? []);
   const query = useReports(period);
+  useRefetchOnFocus(query.refetch);
   // The roster decides between two default periods, so both load in parallel with it.
   useReports(shiftMonth(currentMonth, -1), { isEnabled: !roster && !selectedPeriod });
   const { generateDrafts, confirmAndSend } = useReportBatch(period);

@@ -1,15 +1,19 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { useGenerateReports, useSendReports } from "../../hooks/api/useReports";
+import { useStudentNames } from "../../hooks/useStudentNames";
 import { getLanguage } from "../../locales/i18n";
 import { showDialog } from "../../state/dialog";
 import { showErrorToast, showSuccessToast } from "../../state/toast";
+
+const MAX_NAME_COUNT = 10;
 
 /** Generates and sends the reports of `period` for many students. */
 export function useReportBatch(period: string) {
   const { t } = useTranslation();
   const generateReports = useGenerateReports();
   const sendReports = useSendReports();
+  const { formatStudentName } = useStudentNames();
   const request = { period, language: getLanguage() };
 
   /** Resolves to the number of replaced drafts. */
@@ -42,8 +46,27 @@ export function useReportBatch(period: string) {
     else if (!hasEditedDrafts) showErrorToast(t("reports.alreadySent"));
   }
 
+  function formatNames(drafts: Schemas["ReportSummary"][]): string {
+    const names = drafts
+      .slice(0, MAX_NAME_COUNT)
+      .map(({ rosterEntryId, studentName }) => formatStudentName(rosterEntryId, studentName))
+      .join(", ");
+    const otherCount = drafts.length - MAX_NAME_COUNT;
+    return otherCount > 0 ? t("notices.form.namesAndOthers", { names, otherCount }) : names;
+  }
+
+  async function confirmAndRefresh(drafts: Schemas["ReportSummary"][]) {
+    const isConfirmed = await showDialog({
+      title: t("reports.familyChanged.skippedTitle", { count: drafts.length }),
+      message: t("reports.outdated.skippedMessage", { names: formatNames(drafts) }),
+      confirmLabel: t("reports.outdated.refresh"),
+      cancelLabel: t("common.close"),
+    });
+    if (isConfirmed) await generateDrafts(drafts.map(({ rosterEntryId }) => rosterEntryId));
+  }
+
   function showSkippedDrafts(drafts: Schemas["ReportSummary"][]) {
-    const names = drafts.map(({ studentName }) => studentName).join(", ");
+    const names = formatNames(drafts);
     return showDialog({
       title: t("reports.familyChanged.skippedTitle", { count: drafts.length }),
       message: t("reports.familyChanged.skippedMessage", { names }),
@@ -59,12 +82,14 @@ export function useReportBatch(period: string) {
       confirmLabel: t("reports.send.confirm"),
     });
     if (!isConfirmed) return;
-    const { sentCount, familyChangedReportIds } = await sendReports.mutateAsync({
+    const { sentCount, familyChangedReportIds, outdatedReportIds } = await sendReports.mutateAsync({
       reports: drafts.map(({ id, revision }) => ({ id, revision })),
     });
     if (sentCount > 0) showSuccessToast(t("reports.send.done", { count: sentCount }));
     const skippedDrafts = drafts.filter(({ id }) => familyChangedReportIds.includes(id));
-    if (skippedDrafts.length > 0) void showSkippedDrafts(skippedDrafts);
+    if (skippedDrafts.length > 0) await showSkippedDrafts(skippedDrafts);
+    const outdatedDrafts = drafts.filter(({ id }) => outdatedReportIds.includes(id));
+    if (outdatedDrafts.length > 0) await confirmAndRefresh(outdatedDrafts);
   }
 
   return { generateDrafts, confirmAndSend };

@@ -7,6 +7,7 @@ import { HeroCardShape, ListCardShape } from "../../components/skeletons/Skeleto
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useStudentGrades } from "../../hooks/api/useGrades";
+import { useStudentNames } from "../../hooks/useStudentNames";
 import type { ScreenProps } from "../../types/navigation";
 import { GradeHistory } from "./components/GradeHistory";
 import { PendingGrades } from "./components/PendingGrades";
@@ -21,6 +22,7 @@ const SKELETON = (
 export function StudentGradesScreen({ navigation, route }: ScreenProps<"StudentGrades">) {
   const { t } = useTranslation();
   const { rosterEntryId, studentName } = route.params;
+  const { formatStudentName } = useStudentNames();
   const query = useStudentGrades(rosterEntryId);
 
   function openNewForm() {
@@ -32,7 +34,7 @@ export function StudentGradesScreen({ navigation, route }: ScreenProps<"StudentG
 
   return (
     <StackScreen
-      title={t("grades.student.title", { name: studentName })}
+      title={t("grades.student.title", { name: formatStudentName(rosterEntryId, studentName) })}
       footer={<Button icon="add" label={t("grades.enter")} onPress={openNewForm} />}
     >
       <ScrollContent onRefresh={query.refetch}>

@@ -14,6 +14,7 @@ import { INBOX_KIND_TILES } from "../../constants/inbox";
 import { useGenerateReports, useStudentReports } from "../../hooks/api/useReports";
 import { useCurrentMonth } from "../../hooks/time/useCurrentMonth";
 import { useSheet } from "../../hooks/useSheet";
+import { useStudentNames } from "../../hooks/useStudentNames";
 import { getLanguage } from "../../locales/i18n";
 import type { ScreenProps } from "../../types/navigation";
 import { formatDate, shiftMonth } from "../../utils/dates";
@@ -23,6 +24,7 @@ const SELECTABLE_MONTH_COUNT = 3;
 export function StudentReportsScreen({ navigation, route }: ScreenProps<"StudentReports">) {
   const { t } = useTranslation();
   const { rosterEntryId, studentName } = route.params;
+  const { formatStudentName } = useStudentNames();
   const query = useStudentReports(rosterEntryId);
   const generateReports = useGenerateReports();
   const currentMonth = useCurrentMonth();
@@ -57,7 +59,7 @@ export function StudentReportsScreen({ navigation, route }: ScreenProps<"Student
 
   return (
     <StackScreen
-      title={t("reports.student.title", { name: studentName })}
+      title={t("reports.student.title", { name: formatStudentName(rosterEntryId, studentName) })}
       footer={
         <Button
           label={t("reports.generate")}

@@ -5,7 +5,12 @@ import { usePreviewRosterInvite } from "../../../hooks/api/useRosterLinks";
 
 export type EnteredInvite = Schemas["RosterInvite"] & { code: string };
 
-export function CodeStep({ onFound }: { onFound: (invite: EnteredInvite) => void }) {
+interface CodeStepProps {
+  initialCode?: string;
+  onFound: (invite: EnteredInvite) => void;
+}
+
+export function CodeStep({ initialCode, onFound }: CodeStepProps) {
   const { t } = useTranslation();
   const preview = usePreviewRosterInvite();
 
@@ -19,6 +24,7 @@ export function CodeStep({ onFound }: { onFound: (invite: EnteredInvite) => void
       message={t("roster.accept.message")}
       steps={[t("roster.accept.askAcademy"), t("roster.accept.receiveCode")]}
       submitLabel={t("roster.accept.next")}
+      initialCode={initialCode}
       onSubmit={findInvite}
     />
   );

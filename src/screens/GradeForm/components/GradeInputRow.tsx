@@ -16,6 +16,8 @@ import { getScoreError, validateScore, type GradeFormValues } from "../../../uti
 interface GradeInputRowProps {
   control: Control<GradeFormValues>;
   name: string;
+  /** `name`, with what tells the student from a namesake. */
+  displayName: string;
   isPreschool: boolean;
   index: number;
   /** The row that the keyboard's return key focuses. Null for the last row that takes a score. */
@@ -28,6 +30,7 @@ interface GradeInputRowProps {
 export const GradeInputRow = memo(function GradeInputRow({
   control,
   name,
+  displayName,
   isPreschool,
   index,
   nextScoreIndex,
@@ -46,13 +49,13 @@ export const GradeInputRow = memo(function GradeInputRow({
       <Row gap="sm">
         <Avatar name={name} size={36} />
         <Column fill>
-          <Text weight="semiBold">{name}</Text>
+          <Text weight="semiBold">{displayName}</Text>
         </Column>
         {!hasCommentField && (
           <IconButton
             icon="chatbubble-ellipses-outline"
             color="textMuted"
-            label={t("grades.form.addComment", { name })}
+            label={t("grades.form.addComment", { name: displayName })}
             onPress={() => setIsCommentAdded(true)}
           />
         )}
@@ -70,7 +73,7 @@ export const GradeInputRow = memo(function GradeInputRow({
                   }}
                   error={getScoreError(field.value, max)}
                   isLabelHidden
-                  label={t("grades.form.scoreLabel", { name })}
+                  label={t("grades.form.scoreLabel", { name: displayName })}
                   placeholder={t("grades.form.scorePlaceholder")}
                   inputMode="decimal"
                   returnKeyType={hasNextScore ? "next" : "done"}
@@ -91,7 +94,7 @@ export const GradeInputRow = memo(function GradeInputRow({
               isLabelHidden
               multiline
               autoFocus={isCommentAdded}
-              label={t("grades.form.commentLabel", { name })}
+              label={t("grades.form.commentLabel", { name: displayName })}
               placeholder={t("grades.comment")}
               maxLength={fieldLimits.saveAssessment["grades.comment"]}
               style={styles.commentText}

@@ -7,6 +7,7 @@ import { CardSegment } from "../../../components/ui/CardSegment";
 import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { SPACE } from "../../../constants/theme";
+import { useStudentNames } from "../../../hooks/useStudentNames";
 import type { Roster } from "../../../types/roster";
 import {
   findNextScoreIndex,
@@ -26,6 +27,7 @@ interface GradeRowListProps {
 
 export function GradeRowList({ form: { control, getValues }, roster, header }: GradeRowListProps) {
   const { t } = useTranslation();
+  const { formatStudentName } = useStudentNames();
   const { setScoreInput, focusScore } = useScoreFocus();
   const { fields: rows, replace } = useFieldArray({
     control,
@@ -40,11 +42,12 @@ export function GradeRowList({ form: { control, getValues }, roster, header }: G
   return (
     <FormList
       items={rows}
-      renderItem={({ name, isPreschool }, index) => (
+      renderItem={({ rosterEntryId, name, isPreschool }, index) => (
         <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
           <GradeInputRow
             control={control}
             name={name}
+            displayName={formatStudentName(rosterEntryId, name)}
             isPreschool={isPreschool}
             index={index}
             nextScoreIndex={findNextScoreIndex(rows, index)}

@@ -51,7 +51,10 @@ export function InboxItemCard({ item, showsChild }: InboxItemCardProps) {
           <Text variant="caption" color="textMuted">
             {formatAge(item.createdAt)}
           </Text>
-          {!item.isRead && <Tag tone="accent" label={t("inbox.unread")} />}
+          <Row gap="xs">
+            {item.correctedAt !== null && <Tag tone="secondary" label={t("inbox.corrected")} />}
+            {!item.isRead && <Tag tone="accent" label={t("inbox.unread")} />}
+          </Row>
         </Row>
       </Card>
     </Touchable>

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { InquiryCard } from "../../../components/inquiries/InquiryCard";
@@ -6,9 +5,8 @@ import { Chip } from "../../../components/ui/Chip";
 import { IconButton } from "../../../components/ui/IconButton";
 import { useUpdateInquiry } from "../../../hooks/api/useInquiries";
 import { showSuccessToast } from "../../../state/toast";
-import { getSeoulDate } from "../../../utils/dates";
 import { formatSenderName, getAdjacentStages, type EditedInquiry } from "../../../utils/inquiries";
-import { createRosterEntryValues } from "../../../utils/roster/edits";
+import { RosterChip } from "./RosterChip";
 
 interface BoardCardProps {
   inquiry: EditedInquiry;
@@ -17,7 +15,6 @@ interface BoardCardProps {
 
 export function BoardCard({ inquiry, onOpen }: BoardCardProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const updateInquiry = useUpdateInquiry();
   const { previousStage, nextStage } = getAdjacentStages(inquiry.stage);
   const name = formatSenderName(inquiry);
@@ -37,11 +34,6 @@ export function BoardCard({ inquiry, onOpen }: BoardCardProps) {
     };
   }
 
-  function openRosterEntryForm() {
-    const initialValues = { ...createRosterEntryValues(getSeoulDate()), grade: inquiry.childGrade };
-    navigation.navigate("RosterEntryForm", { initialValues });
-  }
-
   return (
     <InquiryCard
       inquiry={inquiry}
@@ -58,7 +50,7 @@ export function BoardCard({ inquiry, onOpen }: BoardCardProps) {
       {nextStage ? (
         <Chip isCompact isSelected trailingIcon="arrow-forward" {...getMoveProps(nextStage)} />
       ) : (
-        <Chip isCompact isSelected label={t("roster.form.add")} onPress={openRosterEntryForm} />
+        <RosterChip inquiry={inquiry} />
       )}
     </InquiryCard>
   );

@@ -9,8 +9,10 @@ import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
-import { useUpdateInquiry } from "../../../hooks/api/useInquiries";
+import { TextButton } from "../../../components/ui/TextButton";
+import { useDeletePhoneInquiry, useUpdateInquiry } from "../../../hooks/api/useInquiries";
 import { useDeviceServices } from "../../../services/DeviceServices";
+import { confirmDeletion } from "../../../state/dialog";
 import { showSuccessToast } from "../../../state/toast";
 import { formatInstant } from "../../../utils/dates";
 import { formatSenderName } from "../../../utils/inquiries";
@@ -24,12 +26,19 @@ export function InquirySheet({ inquiry, isOpen, onClose }: InquirySheetProps) {
   const { t } = useTranslation();
   const { systemApps } = useDeviceServices();
   const updateInquiry = useUpdateInquiry();
+  const deletion = useDeletePhoneInquiry();
   const { phone, note } = inquiry;
   const { control, formState, getValues } = useForm({ defaultValues: { note } });
 
   function saveAndClose() {
     const editedNote = getValues("note").trim();
     if (editedNote !== note) updateInquiry(inquiry, { note: editedNote });
+    onClose();
+  }
+
+  async function confirmAndDelete() {
+    if (!(await confirmDeletion({ title: t("inquiries.byPhone.deleteTitle") }))) return;
+    await deletion.mutateAsync(inquiry.id);
     onClose();
   }
 
@@ -82,6 +91,14 @@ export function InquirySheet({ inquiry, isOpen, onClose }: InquirySheetProps) {
           />
         )}
       </FormField>
+      {inquiry.source === "phone" && (
+        <TextButton
+          icon="trash-outline"
+          color="dangerText"
+          label={t("inquiries.byPhone.delete")}
+          onPress={confirmAndDelete}
+        />
+      )}
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { StudentPickerSheet } from "../../../components/roster/StudentPickerShee
 import { Banner } from "../../../components/ui/Banner";
 import { useRoster } from "../../../hooks/api/useRoster";
 import { useSheet } from "../../../hooks/useSheet";
+import { useStudentNames } from "../../../hooks/useStudentNames";
 import type { RosterEntry } from "../../../types/roster";
 
 const MAX_UNLINKED_NAME_COUNT = 10;
@@ -12,6 +13,7 @@ const MAX_UNLINKED_NAME_COUNT = 10;
 export function RecipientField({ value, onChange, error }: Omit<FieldProps<string[]>, "label">) {
   const { t } = useTranslation();
   const sheet = useSheet();
+  const { formatStudentName } = useStudentNames();
   const selectedIds = new Set(value);
   const recipients = useRoster().roster?.entries.filter(({ id }) => selectedIds.has(id)) ?? [];
   const unlinkedRecipients = recipients.filter(({ isLinked }) => !isLinked);
@@ -19,7 +21,7 @@ export function RecipientField({ value, onChange, error }: Omit<FieldProps<strin
   function formatNames(entries: RosterEntry[], maxNameCount: number): string {
     const names = entries
       .slice(0, maxNameCount)
-      .map(({ name }) => name)
+      .map(({ id, name }) => formatStudentName(id, name))
       .join(", ");
     const otherCount = entries.length - maxNameCount;
     return otherCount > 0 ? t("notices.form.namesAndOthers", { names, otherCount }) : names;

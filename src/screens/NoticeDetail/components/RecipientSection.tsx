@@ -7,6 +7,7 @@ import { ExpandableList } from "../../../components/ui/ExpandableList";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
 import { Tag } from "../../../components/ui/Tag";
+import { useStudentNames } from "../../../hooks/useStudentNames";
 
 const PAGE_SIZE = 30;
 
@@ -20,6 +21,7 @@ function ReadStateTag({ recipient }: { recipient: Schemas["NoticeRecipient"] }) 
 export function RecipientSection({ recipients }: Pick<Schemas["Notice"], "recipients">) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatStudentName } = useStudentNames();
   const readCount = recipients.filter(({ isRead }) => isRead).length;
   return (
     <Section title={t("notices.readCount", { readCount, recipientCount: recipients.length })}>
@@ -31,7 +33,7 @@ export function RecipientSection({ recipients }: Pick<Schemas["Notice"], "recipi
             <ListRow
               key={recipient.rosterEntryId}
               leading={<Avatar name={recipient.name} size={36} />}
-              title={recipient.name}
+              title={formatStudentName(recipient.rosterEntryId, recipient.name)}
               trailing={<ReadStateTag recipient={recipient} />}
               onPress={() =>
                 navigation.navigate("RosterEntry", { rosterEntryId: recipient.rosterEntryId })

@@ -42,7 +42,9 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
         <Button
           fill
           label={t("reports.editor.send")}
-          disabled={isEmpty || !report.isLinked || report.hasFamilyChanged}
+          disabled={
+            isEmpty || !report.isLinked || report.hasFamilyChanged === true || report.isOutdated
+          }
           onPress={editor.confirmAndSend}
         />
       )}
@@ -90,6 +92,19 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
             icon="alert-circle"
             message={t("reports.familyChanged.banner")}
             caption={t("reports.familyChanged.caption")}
+          />
+        )}
+        {report.isOutdated && !report.hasFamilyChanged && (
+          <Banner
+            icon="alert-circle"
+            message={t("reports.outdated.banner")}
+            caption={t("reports.outdated.caption")}
+            action={
+              <TextButton
+                label={t("reports.outdated.refresh")}
+                onPress={() => editor.regenerateDraft(report.language)}
+              />
+            }
           />
         )}
         {report.isModelPending && (

@@ -10,6 +10,7 @@ import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import type { Selection } from "../../../hooks/useSelection";
+import { useStudentNames } from "../../../hooks/useStudentNames";
 import { isSendable } from "../../../utils/reports";
 import { ReportCounts } from "./ReportCounts";
 import { StudentReportRow } from "./StudentReportRow";
@@ -30,6 +31,7 @@ interface ReportSectionsProps {
 export function ReportSections({ query, selection, header }: ReportSectionsProps) {
   const { t } = useTranslation();
   const canSend = useCurrentAcademy().hasPermission("sendReports");
+  const { formatStudentName } = useStudentNames();
   const data = getUsableData(query);
   const reports = data?.items ?? [];
   const drafts = reports
@@ -56,6 +58,7 @@ export function ReportSections({ query, selection, header }: ReportSectionsProps
       renderItem={(report) => (
         <StudentReportRow
           report={report}
+          displayName={formatStudentName(report.rosterEntryId, report.studentName)}
           canSend={canSend}
           isChecked={selection.selectedIds.has(report.id)}
           onToggle={selection.toggleIds}

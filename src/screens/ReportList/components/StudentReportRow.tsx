@@ -14,6 +14,7 @@ import { MIN_TOUCH_SIZE } from "../../../constants/theme";
 interface StudentReportRowProps {
   report: Schemas["ReportSummary"];
   canSend: boolean;
+  displayName: string;
   isChecked: boolean;
   onToggle: (reportIds: string[]) => void;
 }
@@ -34,7 +35,7 @@ export const StudentReportRow = memo(function StudentReportRow({
             <Touchable
               role="checkbox"
               aria-checked={isChecked}
-              aria-label={t("reports.selectDraft", { name: report.studentName })}
+              aria-label={t("reports.selectDraft", { name: displayName })}
               onPress={() => onToggle([report.id])}
               style={styles.checkbox}
             >
@@ -46,7 +47,7 @@ export const StudentReportRow = memo(function StudentReportRow({
       <Column fill>
         <ListRow
           leading={<Avatar name={report.studentName} />}
-          title={report.studentName}
+          title={displayName}
           tags={<ReportTags report={report} />}
           onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
         />

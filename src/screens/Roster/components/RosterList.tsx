@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { SearchField } from "../../../components/forms/SearchField";
 import { StaleDataBanner } from "../../../components/layout/StaleDataBanner";
 import { VirtualList } from "../../../components/layout/VirtualList";
+import { InviteFamiliesRow } from "../../../components/roster/InviteFamiliesRow";
 import { RefusedRosterEdits } from "../../../components/roster/RefusedRosterEdits";
 import { CardSegment } from "../../../components/ui/CardSegment";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
@@ -76,6 +77,7 @@ export function RosterList({
           <Column gap="sm">
             <StaleDataBanner query={query} />
             <RefusedRosterEdits />
+            <InviteFamiliesRow roster={roster} />
             <SearchField label={t("roster.search")} value={searchText} onChange={setSearchText} />
             <ChipSelect
               layout="scroll"

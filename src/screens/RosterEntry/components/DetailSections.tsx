@@ -3,6 +3,7 @@ import { QueryFallback } from "../../../components/layout/QueryFallback";
 import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
 import { useRosterEntryDetail } from "../../../hooks/api/useRoster";
 import type { RosterEntry } from "../../../types/roster";
+import { AttendanceNumberCard } from "./AttendanceNumberCard";
 import { FamilySection } from "./FamilySection";
 import { InvoiceSection } from "./InvoiceSection";
 
@@ -13,6 +14,7 @@ export function DetailSections({ entry }: { entry: RosterEntry }) {
 
   return (
     <>
+      <AttendanceNumberCard attendanceNumber={detail.attendanceNumber} />
       <FamilySection entry={entry} detail={detail} />
       <InvoiceSection entry={entry} invoices={detail.invoices} />
     </>

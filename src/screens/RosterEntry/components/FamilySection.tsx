@@ -14,6 +14,7 @@ import {
 import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { showDialog } from "../../../state/dialog";
 import type { RosterEntry } from "../../../types/roster";
+import { createInviteMessage } from "../../../utils/roster/inviteLinks";
 
 interface FamilySectionProps {
   entry: RosterEntry;
@@ -59,10 +60,11 @@ export function FamilySection({ entry, detail: { family, inviteExpiresAt } }: Fa
             expiresAt={inviteExpiresAt}
             title={t("roster.family.invite")}
             caption={t("roster.family.inviteCaption")}
+            pendingCaption={t("familyInvites.keepsEarlierCodes")}
             instruction={t("roster.family.instruction", { name: entry.name })}
             warning={t("roster.family.warning")}
             createShareMessage={(code) =>
-              t("roster.family.shareMessage", { academyName: academy.name, name: entry.name, code })
+              createInviteMessage({ academyName: academy.name, name: entry.name, code })
             }
             requestCode={() => codeRequest.mutateAsync(path)}
             revokeCode={() => revocation.mutateAsync(path)}

@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { useHousehold } from "../../../hooks/api/useHousehold";
+import { CodeStep, type EnteredInvite } from "./CodeStep";
+import { ConfirmStep } from "./ConfirmStep";
+import { LinkedStep } from "./LinkedStep";
+
+interface InviteStepsProps {
+  linkCode?: string;
+  initialChildId?: string;
+}
+
+export function InviteSteps({ linkCode, initialChildId }: InviteStepsProps) {
+  const [initialCode, setInitialCode] = useState(linkCode);
+  const [invite, setInvite] = useState<EnteredInvite | null>(null);
+  const [linkedChildId, setLinkedChildId] = useState<string | null>(null);
+  // Started here so that it loads before the code is checked. The later steps share the result.
+  useHousehold();
+
+  function restartSteps() {
+    setInitialCode(undefined);
+    setInvite(null);
+  }
+
+  if (!invite) return <CodeStep initialCode={initialCode} onFound={setInvite} />;
+  if (linkedChildId) return <LinkedStep invite={invite} childId={linkedChildId} />;
+  return (
+    <ConfirmStep
+      invite={invite}
+      initialChildId={initialChildId}
+      onLinked={setLinkedChildId}
+      onCancel={restartSteps}
+    />
+  );
+}
