@@ -135,3 +135,15 @@ test("price position", async ({ app, page, server, t, captureScreen }) => {
   await app.simulateDevice({ isOffline: true });
   await captureScreen("price-position-small-sample-offline");
 });
+
+test("phone inquiry", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: (await server.createAcademyOwner("새싹영어학원")).director });
+  await app.openScreen("InquiryBoard");
+  await app.pressButton(t("inquiries.byPhone.add"));
+  await page.getByLabel(t("inquiries.byPhone.name")).fill("시윤 할머님");
+  await page.getByLabel(t("inquiries.byPhone.phone")).fill("01000003599");
+  await captureScreen("phone-inquiry-form");
+  await app.pressButton(t("common.save"));
+  await page.getByRole("article").waitFor();
+  await captureScreen("phone-inquiry-card");
+});

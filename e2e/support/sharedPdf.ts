@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import decodeQrCode from "jsqr";
 import { PNG } from "pngjs";
 
@@ -15,9 +15,9 @@ export async function openSharedPdf(appPage: Page): Promise<Page> {
   return posterPage;
 }
 
-export async function readQrCode(page: Page): Promise<string> {
-  const { data, width, height } = PNG.sync.read(await page.screenshot());
+export async function readQrCode(area: Page | Locator): Promise<string> {
+  const { data, width, height } = PNG.sync.read(await area.screenshot());
   const code = decodeQrCode(new Uint8ClampedArray(data), width, height);
-  if (!code) throw new Error("page shows no readable QR code");
+  if (!code) throw new Error("area shows no readable QR code");
   return code.data;
 }

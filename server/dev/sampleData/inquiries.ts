@@ -1,6 +1,8 @@
 import { subDays, subHours } from "date-fns";
 import type { ChildGrade } from "../../src/domain/enums.ts";
-import type { InquiryChanges } from "../../src/features/academy/inquiries/schemas.ts";
+import { insertPhoneInquiry, updateInquiry } from "../../src/features/academy/inquiries/queries.ts";
+import type { InquiryChanges, PhoneInquiry } from "../../src/features/academy/inquiries/schemas.ts";
+import { getAcademyOwner } from "../factories/academyOwners.ts";
 import { createInquiry } from "../factories/inquiries.ts";
 import type { FactoryContext } from "../factories/insertRow.ts";
 import { createUser } from "../factories/users.ts";
@@ -72,6 +74,13 @@ const SAMPLE_GROUPS: { state: InquiryChanges; inquiries: SampleInquiry[] }[] = [
   },
 ];
 
+const SAMPLE_PHONE_INQUIRY: PhoneInquiry = {
+  name: "시윤 할머님",
+  phone: "01000003599",
+  childGrade: "elementary6",
+  message: "전단을 보고 전화. 예비 중1반 시간과 수강료 문의",
+};
+
 export async function loadSampleInquiries(context: FactoryContext): Promise<void> {
   const now = context.clock.now();
   const samples = SAMPLE_GROUPS.flatMap(({ state, inquiries }) =>
@@ -93,6 +102,16 @@ export async function loadSampleInquiries(context: FactoryContext): Promise<void
       phone: `0100000${3501 + index}`,
     });
   }
+
+  const { accountId } = await getAcademyOwner(context, SAMPLE_ACADEMY_ID);
+  const calledAt = subHours(now, 30);
+  const { id: inquiryId } = await insertPhoneInquiry(
+    context.db,
+    accountId,
+    SAMPLE_PHONE_INQUIRY,
+    calledAt,
+  );
+  await updateInquiry(context.db, { accountId, inquiryId }, { stage: "contacted" }, calledAt);
 
   const { parent } = SAMPLE_USERS;
   await createInquiry(context, {

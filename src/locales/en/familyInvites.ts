@@ -13,7 +13,6 @@ export const familyInvites: Translation<typeof ko.familyInvites> = {
   linked: "Linked",
   pending: "Invited, {{time}}",
   noContact: "No contact",
-  relation: { mother: "Mother", father: "Father", guardian: "Guardian", student: "Student" },
   text: { action: "Text", label: "Text the invite for {{name}} ({{detail}})" },
   share: { action: "Share", label: "Share the invite for {{name}} ({{detail}})" },
   chooseContact: "Who should get it?",

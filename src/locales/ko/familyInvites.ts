@@ -10,7 +10,6 @@ export const familyInvites = {
   linked: "연결됨",
   pending: "초대 {{time}}",
   noContact: "연락처 없음",
-  relation: { mother: "어머니", father: "아버지", guardian: "보호자", student: "학생" },
   text: { action: "문자", label: "{{name}}({{detail}}) 보호자에게 초대 문자 보내기" },
   share: { action: "공유", label: "{{name}}({{detail}}) 초대 공유하기" },
   chooseContact: "누구에게 보낼까요?",

@@ -1,6 +1,6 @@
 import { useSession } from "../../state/session";
 import type { ScreenProps } from "../../types/navigation";
-import type { SignInStep } from "../SignIn/useSignInFlow";
+import { SignInStep } from "./components/SignInStep";
 import { InviteSteps } from "./components/InviteSteps";
 
 export function AcceptRosterInviteScreen({ route }: ScreenProps<"AcceptRosterInvite">) {

@@ -114,7 +114,7 @@ export function FamilyInvitesScreen() {
           title={t("familyInvites.chooseContact")}
           options={selectedInvitee.guardianContacts.map(({ relation, phone }) => ({
             value: phone,
-            label: t(`familyInvites.relation.${relation}`),
+            label: t(`rosterRecord.contacts.relation.${relation}`),
             caption: formatPhone(phone),
           }))}
           value={null}

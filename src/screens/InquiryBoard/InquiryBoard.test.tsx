@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildInquiry } from "../../../test/factories/inquiries";
+import { buildRosterEntry } from "../../../test/factories/roster";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { refuseOperation, testEnvironment } from "../../../test/testEnvironment";
@@ -57,6 +58,17 @@ describe("InquiryBoardScreen", () => {
     expect(navigationActions).toMatchObject([
       { payload: { name: "RosterEntryForm", params: { initialValues: { grade: "high2" } } } },
     ]);
+  });
+
+  it("opens the student of an inquiry that is already on the roster", async () => {
+    const inquiry = buildInquiry({ stage: "enrolled" });
+    testEnvironment.api.inquiries.receivedInquiries.push(inquiry);
+    testEnvironment.api.roster.entries.push(buildRosterEntry({ id: inquiry.reservedEntryId }));
+    const { navigationActions } = await renderMemberScreen(InquiryBoardScreen);
+
+    fireEvent.press(await screen.findByText("View student", { includeHiddenElements: true }));
+
+    expect(navigationActions).toMatchObject([{ payload: { name: "RosterEntry" } }]);
   });
 
   it("saves a typed note when the inquiry is archived", async () => {

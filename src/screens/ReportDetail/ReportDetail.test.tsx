@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { pressButton } from "../../../test/pressButton";
 import { ReportDetailScreen } from ".";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
@@ -61,6 +62,26 @@ describe("ReportDetailScreen", () => {
     await renderDraft({ isEdited: true, hasFamilyChanged: true });
 
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+  });
+
+  it("disables Send for an outdated draft", async () => {
+    await renderDraft({ isOutdated: true });
+
+    expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+  });
+
+  it("sends the correction draft of an outdated sent report", async () => {
+    const { report } = testEnvironment.api.messages;
+    const correctionDraft = { body: "Current text", figures: report.figures };
+    Object.assign(report, { status: "sent", isOutdated: true, correctionDraft });
+    await renderMemberScreen(ReportDetailScreen, { reportId: report.id });
+
+    await pressButton("Correct this report");
+    await userEvent.press(screen.getByText("Send correction"));
+    await userEvent.press(await screen.findByText("Send now"));
+
+    await screen.findByText("Correction sent.");
+    expect(report.body).toBe("Current text");
   });
 
   it("disables Send for a student without a linked family", async () => {

@@ -37,7 +37,9 @@ export function InviteeRow({ invitee, expiresAt, now, onSend }: InviteeRowProps)
     ? t("familyInvites.pending", {
         time: formatRemainingTime(Math.max(0, differenceInSeconds(expiresAt, now))),
       })
-    : guardianContacts.map(({ relation }) => t(`familyInvites.relation.${relation}`)).join(", ");
+    : guardianContacts
+        .map(({ relation }) => t(`rosterRecord.contacts.relation.${relation}`))
+        .join(", ");
   return (
     <ListRow
       {...rowProps}

@@ -21,6 +21,7 @@ interface StudentReportRowProps {
 
 export const StudentReportRow = memo(function StudentReportRow({
   report,
+  displayName,
   canSend,
   isChecked,
   onToggle,

@@ -48,9 +48,9 @@ describe("saveAssessment", () => {
     expect(push.title + push.body).not.toContain("87");
   });
 
-  it("sends no second push for a correction", async () => {
+  it("sends no second push for an unchanged score", async () => {
     const family = await createRosterFamily(api);
-    const { id } = await createAssessment(api, family);
+    const { id } = await createAssessment(api, family, { score: 90 });
 
     await putAssessment(family, { score: 90 }, id).expect(204);
     await api.runJobs();

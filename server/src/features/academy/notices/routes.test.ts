@@ -114,8 +114,9 @@ describe("sent notices", () => {
     await createNotice(api, family, {
       rosterEntryIds: [family.rosterEntry.id, classmate.rosterEntry.id],
     });
-    await api.as(family.parent).post("/me/inbox/read").send({}).expect(204);
-    await api.as(family.student).post("/me/inbox/read").send({}).expect(204);
+    const [{ id: itemId }] = await listInbox(api, family.parent);
+    await api.as(family.parent).post("/me/inbox/read").send({ itemId }).expect(204);
+    await api.as(family.student).post("/me/inbox/read").send({ itemId }).expect(204);
 
     const { body } = await api.as(family.director).get(getNoticesPath(family));
 

@@ -228,6 +228,7 @@ describe("an edited draft after a later link", () => {
     expect(await sendLatestRevision()).toEqual({
       sentCount: 0,
       familyChangedReportIds: [draft.id],
+      outdatedReportIds: [],
     });
   });
 

@@ -18,7 +18,12 @@ import {
   MAX_NOTE_LENGTH,
   MAX_ROSTER_SIZE,
 } from "../rosterEntries/limits.ts";
-import { attendanceNumberSchema, contactSchema, rosterStatusSchema, statusChangeSchema } from "../rosterEntries/schemas.ts";
+import {
+  attendanceNumberSchema,
+  contactSchema,
+  rosterStatusSchema,
+  statusChangeSchema,
+} from "../rosterEntries/schemas.ts";
 
 export const rosterEntryBodySchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH),
