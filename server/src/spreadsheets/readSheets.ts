@@ -25,6 +25,7 @@ export interface Sheet {
 }
 
 const SAMPLE_BYTE_COUNT = 64 * 1024;
+const MAX_RECORD_SIZE = 1024 * 1024;
 const GZIP_SIGNATURE = "1f8b";
 const XLSX_SIGNATURE = "504b0304";
 const XLS_SIGNATURE = "d0cf11e0";
@@ -65,6 +66,7 @@ async function readCsvSheet(file: SpreadsheetFile, isGzipped: boolean): Promise<
   const parser = parse({
     delimiter: file.delimiter ?? findMostFrequentDelimiter(iconv.decode(sample, encoding)),
     record_delimiter: ["\r\n", "\n", "\r"],
+    max_record_size: MAX_RECORD_SIZE,
     relax_column_count: true,
     relax_quotes: true,
   });

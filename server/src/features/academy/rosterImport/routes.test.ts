@@ -21,7 +21,7 @@ async function createImporter() {
     await post("", { table, rowNumbers, ...defaults, ...overrides }).expect(200);
     return (await api.as(director).get(`/academies/${academy.id}/roster`)).body;
   }
-  return { academy, readLines, readTable, previewLines, importLines };
+  return { academy, post, readLines, readTable, previewLines, importLines };
 }
 
 describe("readRosterSheets", () => {
@@ -66,6 +66,17 @@ describe("readRosterSheets", () => {
 });
 
 describe("previewRosterImport", () => {
+  it("rejects a table of more than MAX_CHARACTER_COUNT characters", async () => {
+    const { post } = await createImporter();
+
+    const response = await post("/preview", {
+      columns: [],
+      rows: [{ rowNumber: 1, cells: ["a".repeat(300_001)] }],
+    });
+
+    expect(response.status).toBe(422);
+  });
+
   it("reports an unreadable cell and keeps it in the note", async () => {
     const { students } = await (
       await createImporter()

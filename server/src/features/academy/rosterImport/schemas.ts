@@ -54,7 +54,8 @@ export const importTableSchema = z
       .array(
         z.object({ rowNumber: rowNumberSchema, cells: z.array(z.string()).max(MAX_COLUMN_COUNT) }),
       )
-      .max(MAX_ROW_COUNT),
+      .max(MAX_ROW_COUNT)
+      .refine((rows) => rows.flatMap(({ cells }) => cells).join("").length <= MAX_CHARACTER_COUNT),
   })
   .meta({ id: "RosterImportTable" });
 export type ImportTable = z.output<typeof importTableSchema>;
