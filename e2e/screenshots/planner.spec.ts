@@ -99,3 +99,30 @@ test("planner loading and failure", async ({ app, server, captureLoadingAndError
     await app.openScreen("TuitionDue", undefined);
   });
 });
+
+test("planner of the sample student", async ({ app, page, server, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("student") });
+  await app.openTab("Home");
+  await page.getByRole("heading").last().scrollIntoViewIfNeeded();
+  await captureScreen("planner-student-today");
+});
+
+test("planner in a new school year", async ({ app, page, server, t, captureScreen }) => {
+  const parent = await server.createUser("parent");
+  await addChild(server, parent, { name: "하윤", grade: "preschool" }, []);
+  await page.route("**/me/household", async (route) => {
+    const response = await route.fetch();
+    const household = await response.json();
+    household.children[0].needsGradeConfirmation = true;
+    await route.fulfill({ response, json: household });
+  });
+  await new FamilyDriver(app, t).openDashboard(parent);
+  await captureScreen("planner-dashboard-new-year");
+});
+
+test("planner offline with no cache", async ({ app, server, t, captureScreen }) => {
+  await app.launch({ user: await server.createUser("parent"), simulation: { isOffline: true } });
+  await app.openTab("Home");
+  await new FamilyDriver(app, t).addChild("하윤");
+  await captureScreen("planner-dashboard-uncached");
+});

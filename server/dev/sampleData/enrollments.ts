@@ -31,7 +31,7 @@ export async function loadSampleEnrollments(context: FactoryContext): Promise<vo
     label: "푸른숲영어학원",
     paymentDay: 1,
     escortNote: "아빠가 데리러 가요",
-    schedule: buildSchedule([2, 4], "19:30", "21:00"),
+    schedule: buildSchedule([2, 4, 0], "19:30", "21:00"),
     oneTimeCosts: [buildOneTimeCost(getPastMonth(2), 24_000)],
     subject: "english",
     startMonth: getPastMonth(8),

@@ -1,5 +1,6 @@
 import { tz } from "@date-fns/tz";
 import { addHours, addMonths, format } from "date-fns";
+import { millisecondsInDay } from "date-fns/constants";
 import { ko } from "date-fns/locale/ko";
 import type { LocalizedText } from "../domain/enums.ts";
 
@@ -57,9 +58,11 @@ export function shiftMonth(month: string, monthCount: number): string {
 
 /** Lists every YYYY-MM-DD from `startDate` to `endDate`, inclusive. */
 export function listDates(startDate: string, endDate: string): string[] {
-  const dates = [];
-  for (let date = startDate; date <= endDate; date = shiftDate(date, 1)) dates.push(date);
-  return dates;
+  const startMs = Date.parse(startDate);
+  const dayCount = (Date.parse(endDate) - startMs) / millisecondsInDay + 1;
+  return Array.from({ length: dayCount }, (_, index) =>
+    new Date(startMs + index * millisecondsInDay).toISOString().slice(0, 10),
+  );
 }
 
 /** Returns the date of `day` in `month` (YYYY-MM), or the last day of a shorter month. */

@@ -28,6 +28,6 @@ export function WeekdaysField({ label, error, value, onChange }: FieldProps<numb
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: SPACE.xs },
+  row: { columnGap: SPACE.xs / 2 },
   chip: { flexGrow: 1, maxWidth: "25%" },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { MAX_COMPACT_FONT_SCALE, RADIUS } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACE } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
 import { convertToHours } from "../../utils/listing/timetableLayout";
 import { Text } from "../ui/Text";
@@ -44,6 +44,7 @@ export function WeekGridBlock({ block, firstHour, columnIndex, columnCount }: We
           height,
           left: `${(100 * columnIndex) / columnCount}%`,
           width: `${100 / columnCount}%`,
+          paddingHorizontal: columnCount > 1 ? 2 : SPACE.xs,
           backgroundColor: colors[`${tone}Soft`],
           borderColor: block.isFlagged ? colors.dangerText : colors.surface,
         },
@@ -76,6 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tag,
     overflow: "hidden",
   },
-  text: { marginHorizontal: "6%", fontSize: 11, lineHeight: LINE_HEIGHT },
+  text: { fontSize: 11, lineHeight: LINE_HEIGHT },
   cancelled: { textDecorationLine: "line-through" },
 });

@@ -2,7 +2,9 @@ import { useQuery } from "@tanstack/react-query";
 import { createFamilyScheduleQuery, createFamilyTuitionQuery } from "../../cache/familyQueries";
 import { getUsableData } from "../../cache/getUsableData";
 import { useSession } from "../../state/session";
+import type { Enrollment } from "../../types/household";
 import { listClassSessions } from "../../utils/family/classSessions";
+import { isSameLink } from "../../utils/family/fees";
 import { getAllEnrollments } from "../../utils/family/householdTotals";
 import { useHousehold } from "./useHousehold";
 
@@ -30,4 +32,9 @@ export function useFamilyTuition() {
   const query = useQuery(createFamilyTuitionQuery(useSession()?.userId ?? null));
   const tuition = getUsableData(query);
   return { query, invoices: tuition?.invoices ?? [], isIncomplete: !tuition };
+}
+
+/** Whether the academy's invoices replace the child's typed amount and payment day. */
+export function useIsInvoiced(link: Pick<Enrollment, "childId" | "academyId">): boolean {
+  return useFamilyTuition().invoices.some((invoice) => isSameLink(invoice, link));
 }

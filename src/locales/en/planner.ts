@@ -54,6 +54,7 @@ export const planner: Translation<typeof ko.planner> = {
     paymentDay: "Payment day",
     noPaymentDay: "Not set",
     paymentDayHint: "Set one to be reminded the day before.",
+    billedHint: "The academy's invoice sets the date.",
     remaining: "Left to pay",
     progress: "{{paid}} of {{total}} paid",
     unknownAmount: "Amount not set",
@@ -117,7 +118,8 @@ export const planner: Translation<typeof ko.planner> = {
   listedFee: {
     registered: "Registered with the education office",
     published: "Published by the academy",
-    extras: "Extras",
+    total: "Listed for a month",
+    parts: "Tuition {{fee}} + extras {{extras}}",
     own: "You pay each month",
     date: "As of {{date}}",
     note: "Fees can differ with the number of classes, books, discounts or the date of the listing.",

@@ -9,7 +9,6 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
-import { useEnrollment } from "../../hooks/api/useHousehold";
 import type { ScreenProps } from "../../types/navigation";
 import { AcademyField } from "./components/AcademyField";
 import { EnrollmentPreview } from "./components/EnrollmentPreview";
@@ -21,7 +20,6 @@ import { useEnrollmentForm } from "./useEnrollmentForm";
 export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
   const { t } = useTranslation();
   const { form, saveEnrollment } = useEnrollmentForm(route.params);
-  const { enrollment } = useEnrollment(route.params.childId, route.params.enrollmentId);
   const isNew = route.params.enrollmentId === undefined;
 
   return (
@@ -51,7 +49,7 @@ export function EnrollmentFormScreen({ route }: ScreenProps<"EnrollmentForm">) {
           </Card>
           {isNew && <FeeItemsSection />}
           <TimesSection params={route.params} />
-          <PeriodSection firstChangeMonth={enrollment?.feeChanges[0]?.month} />
+          <PeriodSection params={route.params} />
         </ScrollContent>
       </StackScreen>
     </FormProvider>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { AmountRow } from "../../../components/money/AmountRow";
 import { Card } from "../../../components/ui/Card";
+import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { Section } from "../../../components/ui/Section";
 import { Text } from "../../../components/ui/Text";
@@ -10,6 +11,7 @@ import { formatDate } from "../../../utils/dates";
 import { joinParts } from "../../../utils/family/classSessionText";
 import { clampMonth } from "../../../utils/family/fees";
 import { calculateRecurringTotal } from "../../../utils/family/householdTotals";
+import { formatMoney } from "../../../utils/money";
 
 /** The directory's fee for the enrollment's course, beside what the family pays. */
 export function ListedFeeSection({ enrollment }: { enrollment: Enrollment }) {
@@ -29,8 +31,12 @@ export function ListedFeeSection({ enrollment }: { enrollment: Enrollment }) {
         <Text variant="secondary" weight="semiBold">
           {joinParts([enrollment.courseName, dateText])}
         </Text>
-        <AmountRow label={t("family.fees.tuition")} amountKRW={monthlyFeeKRW} />
-        {extrasKRW > 0 && <AmountRow label={t("planner.listedFee.extras")} amountKRW={extrasKRW} />}
+<Column>
+<AmountRow isAmountBold label={t("planner.listedFee.total")} amountKRW={monthlyTotalKRW} />
+{extrasKRW > 0 && (<Text variant="caption" color="textMuted" align="right">
+{t("planner.listedFee.parts", { fee: formatMoney(monthlyFeeKRW), extras: formatMoney(extrasKRW) })}
+</Text>)}
+</Column>
         <AmountRow
           isAmountBold
           label={t("planner.listedFee.own")}

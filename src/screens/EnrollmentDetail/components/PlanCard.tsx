@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
-import { useFamilySchedule } from "../../../hooks/api/useFamilyPlanner";
+import { useFamilySchedule, useIsInvoiced } from "../../../hooks/api/useFamilyPlanner";
 import { useToday } from "../../../hooks/time/useToday";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
@@ -20,6 +20,7 @@ export function PlanCard({ enrollment }: { enrollment: Enrollment }) {
   const isLinked = useFamilySchedule().linkedSchedules.some((linked) =>
     isSameLink(linked, enrollment),
   );
+  const isInvoiced = useIsInvoiced(enrollment);
   const { childId, id: enrollmentId, escortNote, paymentDay } = enrollment;
   const savedValues = getEnrollmentDetails(enrollment);
   const openForm = () =>
@@ -36,6 +37,11 @@ export function PlanCard({ enrollment }: { enrollment: Enrollment }) {
     ]);
   }
 
+  function describePaymentDay(): string {
+    if (isInvoiced) return t("planner.due.billedHint");
+    return paymentDay === null ? t("planner.due.paymentDayHint") : formatPaymentDay(paymentDay);
+  }
+
   return (
     <Card variant="list">
       <ListRow
@@ -47,9 +53,7 @@ export function PlanCard({ enrollment }: { enrollment: Enrollment }) {
       <ListRow
         leading={<IconTile icon="wallet" tone="warning" />}
         title={t("planner.due.paymentDay")}
-        caption={
-          paymentDay === null ? t("planner.due.paymentDayHint") : formatPaymentDay(paymentDay)
-        }
+        caption={describePaymentDay()}
         onPress={openForm}
       />
       <ListRow

@@ -1,17 +1,24 @@
-import { useFormContext } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormField } from "../../../components/forms/FormField";
 import { MonthField } from "../../../components/forms/MonthField";
 import { PaymentDayField } from "../../../components/roster/PaymentDayField";
 import { Card } from "../../../components/ui/Card";
 import { Section } from "../../../components/ui/Section";
+import { useIsInvoiced } from "../../../hooks/api/useFamilyPlanner";
+import { useEnrollment } from "../../../hooks/api/useHousehold";
+import type { RootStackParamList } from "../../../types/navigation";
 import { formatDate } from "../../../utils/dates";
 import { validateEndMonth } from "../../../utils/family/enrollmentForms";
 import type { EnrollmentValues } from "../enrollmentValues";
 
-export function PeriodSection({ firstChangeMonth }: { firstChangeMonth?: string }) {
+export function PeriodSection({ params }: { params: RootStackParamList["EnrollmentForm"] }) {
   const { t } = useTranslation();
   const { control } = useFormContext<EnrollmentValues>();
+  const { childId, enrollmentId } = params;
+  const firstChangeMonth = useEnrollment(childId, enrollmentId).enrollment?.feeChanges[0]?.month;
+  const academyId = useWatch({ control, name: "academyId" });
+  const isInvoiced = useIsInvoiced({ childId, academyId });
 
   function validateStartMonth(startMonth: string) {
     if (!firstChangeMonth || startMonth < firstChangeMonth) return undefined;
@@ -27,7 +34,7 @@ export function PeriodSection({ firstChangeMonth }: { firstChangeMonth?: string 
           {({ value, onChange }) => (
             <PaymentDayField
               label={t("planner.due.paymentDay")}
-              hint={t("planner.due.paymentDayHint")}
+              hint={t(isInvoiced ? "planner.due.billedHint" : "planner.due.paymentDayHint")}
               placeholder={t("planner.due.noPaymentDay")}
               value={value}
               onChange={onChange}

@@ -8,7 +8,7 @@ import type { RefundEstimate } from "./schemas.ts";
 /** A phone that is offline this long still has an estimate for the period that has begun. */
 const LOOKAHEAD_DAYS = 14;
 
-type Period = Pick<RefundEstimate, "month" | "periodKind" | "startDate" | "endDate">;
+type Period = Pick<RefundEstimate, "month" | "periodKind" | "startDate" | "endDate"> & { dates: string[] };
 
 /** Lists the teaching period that contains `today`, and the next if it starts soon. */
 export function listPeriods(startDay: number, today: string): Period[] {
@@ -16,12 +16,10 @@ export function listPeriods(startDay: number, today: string): Period[] {
   return [-1, 0, 1]
     .map((offset): Period => {
       const month = shiftMonth(today.slice(0, 7), offset);
-      return {
-        month,
-        periodKind: startDay === 1 ? "calendarMonth" : "paymentDay",
-        startDate: getDayInMonth(month, startDay),
-        endDate: shiftDate(getDayInMonth(shiftMonth(month, 1), startDay), -1),
-      };
+      const startDate = getDayInMonth(month, startDay);
+      const endDate = shiftDate(getDayInMonth(shiftMonth(month, 1), startDay), -1);
+      const periodKind = startDay === 1 ? "calendarMonth" : "paymentDay";
+      return { month, periodKind, startDate, endDate, dates: listDates(startDate, endDate) };
     })
     .filter(({ startDate, endDate }) => endDate >= today && startDate <= lastStartDate);
 }
@@ -29,7 +27,7 @@ export function listPeriods(startDay: number, today: string): Period[] {
 /** A `linkedSchedule` replaces the enrollment's weekly times. */
 export function estimateRefund(
   enrollment: StoredEnrollment,
-  period: Period,
+  { dates, ...period }: Period,
   linkedSchedule: LinkedSchedule | undefined,
 ): RefundEstimate {
   const { startDate, endDate } = period;
@@ -37,7 +35,7 @@ export function estimateRefund(
     linkedSchedule?.classSessions.filter(
       ({ date, status }) => date >= startDate && date <= endDate && status !== "cancelled",
     ) ??
-    listDates(startDate, endDate).flatMap((date) =>
+    dates.flatMap((date) =>
       getSlotsOnDate(enrollment.schedules, date).map(({ start, end }) => ({
         date,
         start,
