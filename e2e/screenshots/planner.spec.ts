@@ -103,7 +103,10 @@ test("planner loading and failure", async ({ app, server, captureLoadingAndError
 test("planner of the sample student", async ({ app, page, server, captureScreen }) => {
   await app.launch({ user: await server.getSampleUser("student") });
   await app.openTab("Home");
-  await page.getByRole("heading").last().scrollIntoViewIfNeeded();
+  await page
+    .getByRole("heading")
+    .last()
+    .evaluate((heading) => heading.scrollIntoView());
   await captureScreen("planner-student-today");
 });
 

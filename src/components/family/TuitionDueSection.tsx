@@ -37,7 +37,7 @@ export function TuitionDueSection({ shownChildren }: { shownChildren: Child[] })
       title={t("planner.due.title")}
       action={{ label: t("planner.due.seeAll"), onPress: openList }}
     >
-      {query.isPending ? (
+      {!query.isFetched ? (
         <SectionFallback query={query} skeleton={<ListCardShape rowCount={2} />} />
       ) : (
         <Card variant="list">
@@ -59,7 +59,7 @@ export function TuitionDueSection({ shownChildren }: { shownChildren: Child[] })
           )}
         </Card>
       )}
-      {isIncomplete && !query.isPending && <Footnote>{t("planner.incomplete")}</Footnote>}
+      {isIncomplete && query.isFetched && <Footnote>{t("planner.incomplete")}</Footnote>}
     </Section>
   );
 }

@@ -43,6 +43,7 @@ export function WeekGrid({ days, blocks }: WeekGridProps) {
   const selectedColumn =
     columns.find(({ weekday }) => weekday === selectedWeekday) ??
     usedColumns.find(({ isToday }) => isToday) ??
+    usedColumns.find(({ assignments }) => assignments.some(({ slot }) => slot.isFlagged)) ??
     usedColumns[0];
   const visibleColumns = columns.filter((column) => !isSingleDay || column === selectedColumn);
   const hours = listGridHours(blocks);
@@ -93,7 +94,7 @@ export function WeekGrid({ days, blocks }: WeekGridProps) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.sm },
-  body: { marginTop: SPACE.sm },
+  body: { marginTop: SPACE.md },
   hour: { height: HOUR_HEIGHT },
   hourLabel: { width: HOUR_AXIS_WIDTH, marginTop: -SPACE.sm, fontSize: 11 },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.neutralSoft },

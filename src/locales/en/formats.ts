@@ -13,7 +13,7 @@ export const formats: Translation<typeof ko.formats> = {
     clockTime: "h:mm",
     dayPeriod: "a",
     hour: "haaaaa",
-    weekdayDay: "EEE d",
+    weekdayDay: "EEE'\n'd",
     monthDay: "MMM d",
     numericMonthDay: "M/d",
     monthDayWeekday: "EEEE, MMM d",

@@ -142,7 +142,7 @@ export const planner: Translation<typeof ko.planner> = {
   newYear: {
     preschool: {
       question: "It's a new school year. Has {{name}} started elementary school?",
-      yes: "Started school",
+      yes: "Started",
       no: "Not yet",
     },
     graduate: {

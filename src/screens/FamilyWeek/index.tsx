@@ -83,7 +83,7 @@ export function FamilyWeekScreen() {
         </Row>
         <QueryContent query={query} skeleton={SKELETON}>
           {() =>
-            week.query.isPending ? (
+            !week.query.isFetched ? (
               <Skeleton>{SKELETON}</Skeleton>
             ) : (
               <>

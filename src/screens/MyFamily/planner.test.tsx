@@ -31,7 +31,7 @@ it("shows both compared amounts and the areas of the averages", async () => {
 });
 
 it.each([
-  ["Started school", "elementary1"],
+  ["Started", "elementary1"],
   ["Not yet", "preschool"],
 ])("sends the answer %s to the school year question as %s", async (answer, grade) => {
   await renderChild({ grade: "preschool", needsGradeConfirmation: true });

@@ -26,7 +26,8 @@ export function TuitionDueScreen() {
   const currentMonth = useCurrentMonth();
   const [month, setMonth] = useState(currentMonth);
   const { query, household } = useHousehold();
-  const isLoadingInvoices = useFamilyTuition().query.isPending;
+  // isPending would return during each retry, which mounting the list starts.
+  const isLoadingInvoices = !useFamilyTuition().query.isFetched;
   const months = [-1, 0, 1].map((offset) => shiftMonth(currentMonth, offset));
 
   return (

@@ -31,12 +31,21 @@ export function ListedFeeSection({ enrollment }: { enrollment: Enrollment }) {
         <Text variant="secondary" weight="semiBold">
           {joinParts([enrollment.courseName, dateText])}
         </Text>
-<Column>
-<AmountRow isAmountBold label={t("planner.listedFee.total")} amountKRW={monthlyTotalKRW} />
-{extrasKRW > 0 && (<Text variant="caption" color="textMuted" align="right">
-{t("planner.listedFee.parts", { fee: formatMoney(monthlyFeeKRW), extras: formatMoney(extrasKRW) })}
-</Text>)}
-</Column>
+        <Column>
+          <AmountRow
+            isAmountBold
+            label={t("planner.listedFee.total")}
+            amountKRW={monthlyTotalKRW}
+          />
+          {extrasKRW > 0 && (
+            <Text variant="caption" color="textMuted" align="right">
+              {t("planner.listedFee.parts", {
+                fee: formatMoney(monthlyFeeKRW),
+                extras: formatMoney(extrasKRW),
+              })}
+            </Text>
+          )}
+        </Column>
         <AmountRow
           isAmountBold
           label={t("planner.listedFee.own")}

@@ -45,7 +45,7 @@ export function TodaySection({ household }: { household: Household }) {
       title={t("planner.today.title")}
       action={{ label: t("planner.today.week"), onPress: openWeek }}
     >
-      {query.isPending ? (
+      {!query.isFetched ? (
         <SectionFallback query={query} skeleton={<ListCardShape rowCount={2} />} />
       ) : (
         <Card variant="list">
@@ -68,7 +68,7 @@ export function TodaySection({ household }: { household: Household }) {
           )}
         </Card>
       )}
-      {isIncomplete && !query.isPending && <Footnote>{t("planner.incomplete")}</Footnote>}
+      {isIncomplete && query.isFetched && <Footnote>{t("planner.incomplete")}</Footnote>}
     </Section>
   );
 }

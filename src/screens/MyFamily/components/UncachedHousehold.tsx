@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { PendingTag } from "../../../components/edits/PendingTag";
-import { ChildAvatar } from "../../../components/family/ChildAvatar";
+import { Avatar } from "../../../components/ui/Avatar";
 import { Card } from "../../../components/ui/Card";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { ListRow } from "../../../components/ui/ListRow";
@@ -17,10 +17,10 @@ export function UncachedHousehold({ onAddChild }: { onAddChild: () => void }) {
     <>
       {edits.length > 0 && (
         <Card variant="list">
-          {edits.map(({ input: { body: child } }) => (
+          {edits.map(({ input: { body: child } }, index) => (
             <ListRow
               key={child.id}
-              leading={<ChildAvatar child={child} />}
+              leading={<Avatar name={child.name} toneIndex={index} />}
               title={child.name}
               tags={<PendingTag />}
             />

@@ -8,7 +8,9 @@ import type { RefundEstimate } from "./schemas.ts";
 /** A phone that is offline this long still has an estimate for the period that has begun. */
 const LOOKAHEAD_DAYS = 14;
 
-type Period = Pick<RefundEstimate, "month" | "periodKind" | "startDate" | "endDate"> & { dates: string[] };
+type Period = Pick<RefundEstimate, "month" | "periodKind" | "startDate" | "endDate"> & {
+  dates: string[];
+};
 
 /** Lists the teaching period that contains `today`, and the next if it starts soon. */
 export function listPeriods(startDay: number, today: string): Period[] {
