@@ -37,9 +37,13 @@ for (const intervalMs of [120, 350]) {
       await app.openScreen("RosterEntry", { rosterEntryId: family.rosterEntry.id });
       const writes = recordWrites(page);
 
-      await doubleTap(page.getByRole("button", { name: /^Mark Jan.* paid$/ }), intervalMs);
+      const receiveButton = page.getByRole("button", { name: /received for/ });
+      const firstMonthLabel = await receiveButton.innerText();
 
-      await expect(page.getByRole("button", { name: /^Mark Feb.* paid$/ })).toBeVisible();
+      await doubleTap(receiveButton, intervalMs);
+
+      await expect(page.getByText("Paid", { exact: true })).toHaveCount(1);
+      await expect(receiveButton).not.toHaveText(firstMonthLabel, { useInnerText: true });
       expect(writes).toHaveLength(1);
     });
 

@@ -32,7 +32,7 @@ const FEATURES_BY_DOMAIN = {
     "grades",
     "notices",
     "inboxDelivery",
-    "payments",
+    "billing",
     "attendance",
     "entrance",
     "classes",

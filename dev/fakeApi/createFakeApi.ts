@@ -1,6 +1,7 @@
 import { createFakeAdapter, type RecordedRequest } from "./createFakeAdapter";
 import { createAccountRoutes } from "./routes/account";
 import { createAttendanceRoutes } from "./routes/attendance";
+import { createBillingRoutes } from "./routes/billing";
 import { createCommunityRoutes } from "./routes/community";
 import { createDirectorRoutes } from "./routes/director";
 import { createDirectoryRoutes } from "./routes/directory";
@@ -28,6 +29,7 @@ export function createFakeApi() {
   const features = {
     account: createAccountRoutes(),
     attendance: createAttendanceRoutes(),
+    billing: createBillingRoutes(),
     community: createCommunityRoutes(),
     director: createDirectorRoutes(),
     directory: createDirectoryRoutes(),

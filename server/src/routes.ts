@@ -32,7 +32,7 @@ import { moderationRoutes } from "./features/community/moderation/routes.ts";
 import { noticeRoutes } from "./features/academy/notices/routes.ts";
 import { notificationRoutes } from "./features/notifications/routes.ts";
 import { ownershipRoutes } from "./features/academy/ownership/routes.ts";
-import { paymentRoutes } from "./features/academy/payments/routes.ts";
+import { billingRoutes } from "./features/academy/billing/routes.ts";
 import { postRoutes } from "./features/community/posts/routes.ts";
 import { pricePositionRoutes } from "./features/academy/pricePosition/routes.ts";
 import { questionRoutes } from "./features/community/questions/routes.ts";
@@ -53,6 +53,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...attendanceRoutes,
   ...classRoutes,
+  ...billingRoutes,
   ...changeRecordRoutes,
   ...childRoutes,
   ...childDeletionRoutes,
@@ -81,7 +82,6 @@ export const routes: Route[] = [
   ...noticeRoutes,
   ...notificationRoutes,
   ...ownershipRoutes,
-  ...paymentRoutes,
   ...postRoutes,
   ...pricePositionRoutes,
   ...questionRoutes,

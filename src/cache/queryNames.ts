@@ -15,6 +15,8 @@ export type AccountQueryName =
   | "archivedInquiries"
   | "assessments"
   | "attendanceBook"
+  | "billingMonth"
+  | "billingSettings"
   | "blocks"
   | "changes"
   | "childAttendance"
@@ -27,11 +29,14 @@ export type AccountQueryName =
   | "entrance"
   | "familySchedule"
   | "familyTuition"
+  | "familyInvoice"
+  | "familyInvoices"
   | "favorites"
   | "household"
   | "inbox"
   | "inboxItem"
   | "inquiryBoard"
+  | "invoice"
   | "listing"
   | "listingChangeRequests"
   | "locationShares"
@@ -59,7 +64,9 @@ export type AccountQueryName =
   | "rosterLinks"
   | "sentInquiries"
   | "sessions"
+  | "settlement"
   | "studentAttendance"
+  | "studentFees"
   | "studentGrades"
   | "studentReports"
   | "thread"
@@ -82,6 +89,7 @@ export const POST_QUERIES: AccountQueryName[] = ["reviews", "questions", "thread
 export const NOTIFICATION_QUERIES: QueryName[] = ["notifications", "unreadNotificationCount"];
 
 export const INBOX_QUERIES: QueryName[] = ["inbox", "inboxItem", "unreadInboxCounts"];
+export const FAMILY_INVOICE_QUERIES: QueryName[] = ["familyInvoices", "familyInvoice"];
 export const FAMILY_ATTENDANCE_QUERIES: QueryName[] = ["todayAttendance", "childAttendance"];
 export const CHILD_LOCATION_QUERIES: QueryName[] = [
   "childAlarm",
@@ -95,6 +103,7 @@ export const LINKED_ACADEMY_QUERIES: QueryName[] = [
   "rosterLinks",
   "familySchedule",
   "familyTuition",
+  ...FAMILY_INVOICE_QUERIES,
   "recentScores",
   "reviews",
   ...FAMILY_ATTENDANCE_QUERIES,
@@ -112,7 +121,15 @@ export const FAMILY_QUERIES: QueryName[] = [
   ...NOTIFICATION_QUERIES,
 ];
 
-export const ROSTER_QUERIES: QueryName[] = ["roster", "rosterEntry", "reminderPreview"];
+export const ROSTER_QUERIES: QueryName[] = [
+  "roster",
+  "rosterEntry",
+  "reminderPreview",
+  "billingMonth",
+  "invoice",
+  "settlement",
+  "studentFees",
+];
 export const ACADEMY_ATTENDANCE_QUERIES: QueryName[] = ["attendanceBook", "studentAttendance"];
 export const GRADE_QUERIES: QueryName[] = ["assessments", "studentGrades"];
 export const NOTICE_QUERIES: QueryName[] = ["notices", "notice"];

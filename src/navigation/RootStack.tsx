@@ -6,6 +6,7 @@ import { FakeCallHandler } from "./FakeCallHandler";
 import { updateDialogDeferral } from "./fullScreenListeners";
 import { accountScreens } from "./groups/account";
 import { attendanceScreens } from "./groups/attendance";
+import { billingScreens } from "./groups/billing";
 import { communityScreens } from "./groups/community";
 import { directorScreens } from "./groups/director";
 import { directoryScreens } from "./groups/directory";
@@ -56,6 +57,7 @@ export function RootStack({ onReady }: { onReady: () => void }) {
         {memberScreens}
         {notificationScreens}
         {rosterScreens}
+        {billingScreens}
         {safetyScreens}
       </Stack.Navigator>
       {isReady && <PushHandler />}

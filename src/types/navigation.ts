@@ -141,6 +141,16 @@ type NotificationParamList = {
   NotificationSettings: undefined;
 };
 
+type BillingParamList = {
+  Billing: { filter: "refund" } | undefined;
+  BillingSettings: undefined;
+  Invoice: { invoiceId: string };
+  StudentFee: { rosterEntryId: string; fromMonth?: string };
+  ChargeForm: { rosterEntryId: string; month?: string } | undefined;
+  FamilyInvoices: { childId: string };
+  FamilyInvoice: { childId: string; invoiceId: string };
+};
+
 type RosterParamList = {
   Roster: { filter: "unpaid" } | undefined;
   RosterEntry: { rosterEntryId: string };
@@ -186,6 +196,7 @@ export type RootStackParamList = {
   MemberParamList &
   NotificationParamList &
   RosterParamList &
+  BillingParamList &
   SafetyParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -52,7 +52,12 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
   notArrived: resolveAttendanceRoute,
   familyLinkChange: ({ childId }) =>
     childId ? { name: "ChildDetail", params: { childId } } : null,
-  paymentReminder: ({ childId }) => (childId ? { name: "ChildDetail", params: { childId } } : null),
+  paymentReminder({ childId, recordId }) {
+    if (!childId) return null;
+    return recordId
+      ? { name: "FamilyInvoice", params: { childId, invoiceId: recordId } }
+      : { name: "FamilyInvoices", params: { childId } };
+  },
   rosterLinkChange({ childId, recordId }) {
     if (childId) return { name: "ChildDetail", params: { childId } };
     return recordId ? { name: "RosterEntry", params: { rosterEntryId: recordId } } : null;

@@ -2,13 +2,16 @@ import { randomUUID } from "expo-crypto";
 import type { Schemas } from "../../src/api/types";
 
 export function buildInvoice(overrides: Partial<Schemas["Invoice"]> = {}): Schemas["Invoice"] {
-  const { dueOn = "2026-01-05" } = overrides;
+  const { dueOn = "2026-01-05", status = "unpaid", amountKRW = 300_000 } = overrides;
   return {
+    id: randomUUID(),
     month: dueOn.slice(0, 7),
     dueOn,
-    amountKRW: 300_000,
-    status: "unpaid",
-    settledAt: null,
+    amountKRW,
+    status,
+    receivedKRW: status === "paid" ? (amountKRW ?? 0) : 0,
+    refundedKRW: 0,
+    balanceKRW: status === "unpaid" ? amountKRW : 0,
     ...overrides,
   };
 }

@@ -22,6 +22,7 @@ export function createRosterRoutes() {
       family: null,
       attendanceNumber: 2741,
       inviteExpiresAt: null,
+      hasPayments: false,
       invoices: entries.find(({ id }) => id === path.rosterEntryId)?.invoices ?? [],
     }),
     addRosterEntries({ body }) {

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { ChildGrade } from "../../src/domain/enums.ts";
 import { getSchoolYear } from "../../src/domain/schoolGrade.ts";
+import { issueDueInvoices } from "../../src/features/academy/billing/issueService.ts";
 import type { Contact, RosterStatus } from "../../src/features/academy/rosterEntries/schemas.ts";
 import { insertRosterLink } from "../../src/features/academy/rosterLinks/queries.ts";
-import { formatSeoulMonth } from "../../src/time/seoulTime.ts";
+import { formatSeoulMonth, parseSeoulDateTime } from "../../src/time/seoulTime.ts";
 import type { AcademyFields } from "./academies.ts";
 import { createAcademyOwner, getAcademyOwner } from "./academyOwners.ts";
 import { createFamily } from "./families.ts";
@@ -23,6 +24,7 @@ export interface RosterEntryFields {
   enrolledOn: string;
   paymentDay: number;
   amountKRW: number | null;
+  /** The first day of the first month to bill. */
   nextInvoiceMonth: string;
   childId: string | null;
   classIds: string[];
@@ -56,7 +58,10 @@ export async function createRosterEntry(
     accountId,
     gradeSchoolYear: getSchoolYear(formatSeoulMonth(clock.now())),
     contacts: JSON.stringify(entry.contacts ?? []),
-    createdAt: clock.now(),
+    // No month before an entry was added is billed.
+    createdAt: overrides.nextInvoiceMonth
+      ? parseSeoulDateTime(overrides.nextInvoiceMonth)
+      : clock.now(),
   });
   if (status !== "active") {
     const fromDate = statusFromDate ?? entry.enrolledOn;
@@ -71,6 +76,7 @@ export async function createRosterEntry(
     "roster_classes",
     classIds.map((classId) => ({ rosterEntryId: entry.id, classId })),
   );
+  await issueDueInvoices({ db, clock }, [entry.id]);
   return entry;
 }
 

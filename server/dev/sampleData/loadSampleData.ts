@@ -5,6 +5,7 @@ import type { Dependencies } from "../../src/dependencies.ts";
 import { loadSampleAccounts } from "./accounts.ts";
 import { loadSampleAttendance } from "./attendance.ts";
 import { loadSampleChangeRecord } from "./changeRecord.ts";
+import { loadSampleBilling } from "./billing.ts";
 import { loadSampleDevices } from "./devices.ts";
 import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
@@ -33,6 +34,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleInquiries(context);
     await loadSampleEnrollments(context);
     await loadSampleRoster(context);
+    await loadSampleBilling(context);
     await loadSampleAttendance(context);
     await loadSampleChangeRecord(context);
     await loadSamplePosts(context);

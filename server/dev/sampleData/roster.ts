@@ -7,11 +7,9 @@ import { createUser } from "../factories/users.ts";
 import { SAMPLE_CHILD_ID } from "./accounts.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
 import { SAMPLE_CLASSES } from "./directoryFeatured.ts";
-import { insertSampleInvoices } from "./invoices.ts";
 import { buildSampleRecord } from "./rosterRecords.ts";
 
 const PAYMENT_DAYS = [15, 1, 7, 3, 10, 25, 31, 20, 5];
-const OVERDUE_MONTH_COUNTS: Record<string, number> = { 강하린: 1, 오수아: 1, 노시현: 2 };
 const UNLINKED_NAMES = new Set(["문하준", "배지안", "류건우", "남궁윤"]);
 
 function listClassStudents(classId: string, grade: ChildGrade, amountKRW: number, names: string) {
@@ -81,13 +79,12 @@ export async function loadSampleRoster(context: FactoryContext): Promise<void> {
       const parent = await createUser(context, { displayName: `${name} 어머님` });
       await createChild(context, parent.id, { id: entry.childId, name, grade: entry.grade });
     }
-    const rosterEntry = await createRosterEntry(context, SAMPLE_ACADEMY_ID, {
+    await createRosterEntry(context, SAMPLE_ACADEMY_ID, {
       ...entry,
       ...buildSampleRecord(entry.grade, index, currentMonth),
       enrolledOn,
-      nextInvoiceMonth: `${shiftMonth(currentMonth, 1)}-01`,
+      nextInvoiceMonth: enrolledOn,
       classIds: [classId],
     });
-    await insertSampleInvoices(context, rosterEntry, OVERDUE_MONTH_COUNTS[entry.name] ?? 0);
   }
 }

@@ -1,6 +1,7 @@
 import type { LocalizedText } from "../domain/enums.ts";
 import { accountErrors } from "./definitions/account.ts";
 import { attendanceErrors } from "./definitions/attendance.ts";
+import { billingErrors } from "./definitions/billing.ts";
 import { commonErrors } from "./definitions/common.ts";
 import { communityErrors } from "./definitions/community.ts";
 import { familyErrors } from "./definitions/family.ts";
@@ -15,6 +16,7 @@ import { verificationErrors } from "./definitions/verification.ts";
 export const errorCatalog = {
   ...accountErrors,
   ...attendanceErrors,
+  ...billingErrors,
   ...commonErrors,
   ...communityErrors,
   ...familyErrors,

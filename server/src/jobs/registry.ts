@@ -12,6 +12,11 @@ import {
   deliverPushesJob,
   deliverUrgentPushesJob,
 } from "../features/notifications/deliveryJobs.ts";
+import {
+  issueInvoicesJob,
+  purgeExpiredLedgersJob,
+  sendDueRemindersJob,
+} from "../features/academy/billing/jobs.ts";
 import { mailAlarmJob } from "../features/notifications/mailAlarmJob.ts";
 import { rewriteDraftsJob } from "../features/academy/reports/model/rewriteDraftsJob.ts";
 import { notifyStatusChangesJob } from "../features/academy/roster/notifyStatusChangesJob.ts";
@@ -34,11 +39,13 @@ export const jobs: Job[] = [
   deliverUrgentPushesJob,
   endLocationSharesJob,
   eraseClosedAccountsJob,
+  issueInvoicesJob,
   mailAlarmJob,
   notifyStatusChangesJob,
   notifyTuitionChangeJob,
   purgeAttendanceDataJob,
   purgeExpiredCodesJob,
+  purgeExpiredLedgersJob,
   purgeExpiredRowsJob,
   purgeAlarmsJob,
   purgeLocationAuditJob,
@@ -48,5 +55,6 @@ export const jobs: Job[] = [
   retryRegistryChecksJob,
   revokeClassAccessJob,
   rewriteDraftsJob,
+  sendDueRemindersJob,
   syncDirectoryJob,
 ];

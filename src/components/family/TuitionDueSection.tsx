@@ -4,7 +4,13 @@ import { useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
 import { useToday } from "../../hooks/time/useToday";
 import type { Child } from "../../types/household";
 import { formatDate } from "../../utils/dates";
-import { isPaid, listArrears, listDueItems, listEarlyItems } from "../../utils/family/dueItems";
+import {
+  isPaid,
+  listArrears,
+  listDueItems,
+  listEarlyItems,
+  type DueItem,
+} from "../../utils/family/dueItems";
 import { SectionFallback } from "../layout/SectionFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";
 import { Card } from "../ui/Card";
@@ -32,6 +38,13 @@ export function TuitionDueSection({ shownChildren }: { shownChildren: Child[] })
 
   const openItems = items.filter((item) => !isPaid(item));
   const openList = () => navigation.navigate("TuitionDue");
+
+  function openItem(item: DueItem) {
+    if (item.source === "enrollment") openList();
+    else
+      navigation.navigate("FamilyInvoice", { childId: item.child.id, invoiceId: item.invoiceId });
+  }
+
   return (
     <Section
       title={t("planner.due.title")}
@@ -48,7 +61,7 @@ export function TuitionDueSection({ shownChildren }: { shownChildren: Child[] })
               leading={
                 <IconTile icon="wallet" tone={item.source === "invoice" ? "primary" : "warning"} />
               }
-              onPress={openList}
+              onPress={() => openItem(item)}
             />
           ))}
           {openItems.length === 0 && (

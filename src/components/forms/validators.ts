@@ -11,6 +11,15 @@ export function validateAmount(amountKRW: number): string | undefined {
   return t("forms.amountTooLarge", { amount: formatMoney(MAX_AMOUNT_KRW) });
 }
 
+/** For a payment, a charge or a reduction, which cannot be zero. */
+export function validatePositiveAmount(
+  amountKRW: number,
+  maxKRW = MAX_AMOUNT_KRW,
+): string | undefined {
+  if (amountKRW > maxKRW) return t("forms.amountTooLarge", { amount: formatMoney(maxKRW) });
+  return amountKRW > 0 ? undefined : t("forms.invalidAmount");
+}
+
 /** The `validate` function of a MoneyField for a fee. Zero means that nothing is charged. */
 export function validateFee(amountKRW: number): string | undefined {
   return amountKRW > 0 && amountKRW < valueRules.Fee.minimum

@@ -1,8 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { useDeleteRosterLink, useRosterLinks } from "../../hooks/api/useRosterLinks";
 import { showDialog } from "../../state/dialog";
-import { describeInvoice, isUnpaid } from "../../utils/roster/invoices";
+import { describeInvoice, isUnpaid } from "../../utils/billing/invoices";
 import { formatPaymentDay } from "../../utils/roster/text";
 import { SectionFallback } from "../layout/SectionFallback";
 import { ListCardShape } from "../skeletons/SkeletonShapes";
@@ -21,7 +22,7 @@ function LinkedAcademyRow({ link }: { link: Schemas["RosterLink"] }) {
   const settledInvoice = link.invoices.some(isUnpaid) ? undefined : link.invoices.at(-1);
   const statusCaption =
     status === "active"
-      ? `${t("payments.paymentDay")} · ${formatPaymentDay(link.paymentDay)}`
+      ? `${t("billing.paymentDay")} · ${formatPaymentDay(link.paymentDay)}`
       : t(`roster.status.${status}`);
 
   async function confirmAndUnlink() {
@@ -63,6 +64,7 @@ function LinkedAcademyRow({ link }: { link: Schemas["RosterLink"] }) {
 
 export function LinkedAcademiesSection({ childId }: { childId: string }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useRosterLinks();
   const links = query.data?.items.filter((link) => link.childId === childId) ?? [];
 
@@ -74,6 +76,11 @@ export function LinkedAcademiesSection({ childId }: { childId: string }) {
           {links.map((link) => (
             <LinkedAcademyRow key={link.rosterEntryId} link={link} />
           ))}
+          <ListRow
+            leading={<IconTile icon="receipt" tone="warning" />}
+            title={t("billing.family.title")}
+            onPress={() => navigation.navigate("FamilyInvoices", { childId })}
+          />
         </Card>
       )}
       <AcceptRosterInviteRow childId={childId} />

@@ -48,7 +48,7 @@ export function PaymentDayField({
         onPress={sheet.open}
       />
       <Sheet
-        title={t("payments.paymentDay")}
+        title={t("billing.paymentDay")}
         action={onClear && { label: t("forms.clear"), onPress: clearDay }}
         {...sheet.props}
       >
@@ -57,14 +57,14 @@ export function PaymentDayField({
             <Chip
               key={day}
               role="radio"
-              label={day === LAST_PAYMENT_DAY ? t("payments.lastDayOption") : String(day)}
+              label={day === LAST_PAYMENT_DAY ? t("billing.lastDayOption") : String(day)}
               isSelected={day === value}
               onPress={() => selectDay(day)}
               style={styles.day}
             />
           ))}
         </ChipRow>
-        <Footnote>{t("payments.shortMonthHint")}</Footnote>
+        <Footnote>{t("billing.shortMonthHint")}</Footnote>
       </Sheet>
     </>
   );

@@ -47,7 +47,8 @@ export const roster: Translation<typeof ko.roster> = {
     editClasses: "Create a class in the timetable",
     enrolledOn: "Enrollment date",
     amount: "Monthly fee",
-    feeHint: "A new fee or payment day applies from this month, unless it is already paid.",
+    feeHint:
+      "A new fee or payment day applies from the next invoice. To choose another month, open the student's Fee items.",
   },
   entry: {
     title: "Student",

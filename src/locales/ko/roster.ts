@@ -42,7 +42,8 @@ export const roster = {
     editClasses: "시간표에서 반 만들기",
     enrolledOn: "등록일",
     amount: "월 학원비",
-    feeHint: "바꾼 금액과 납부일은 아직 받지 않은 이번 달 학원비부터 적용돼요.",
+    feeHint:
+      "바꾼 금액과 납부일은 다음 청구서부터 적용돼요. 다른 달부터 바꾸려면 학생 정보의 ‘학원비 항목’을 열어 주세요.",
   },
   entry: {
     title: "학생 정보",

@@ -2,15 +2,18 @@ import { useTranslation } from "react-i18next";
 import { QueryFallback } from "../../components/layout/QueryFallback";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
-import { ReminderSheet } from "../../components/payments/ReminderSheet";
+import { ReminderSheet } from "../../components/billing/ReminderSheet";
 import { RefusedRosterEdits } from "../../components/roster/RefusedRosterEdits";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useRoster } from "../../hooks/api/useRoster";
 import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
+import { useRecordSheet } from "../../hooks/useRecordSheet";
 import { useSelection } from "../../hooks/useSelection";
 import { useSheet } from "../../hooks/useSheet";
 import type { ScreenProps } from "../../types/navigation";
+import type { RosterEntry } from "../../types/roster";
+import { BulkPaymentSheet } from "./components/BulkPaymentSheet";
 import { HeaderActions } from "./components/HeaderActions";
 import { RosterList } from "./components/RosterList";
 import { SelectionActions } from "./components/SelectionActions";
@@ -21,6 +24,7 @@ export function RosterScreen({ navigation, route }: ScreenProps<"Roster">) {
   const canManage = useCurrentAcademy().hasPermission("manageRoster");
   const selection = useSelection();
   const reminderSheet = useSheet();
+  const paymentSheet = useRecordSheet<RosterEntry[]>();
   const entries = roster?.entries ?? [];
   const selectedEntries = entries.filter(({ id }) => selection.selectedIds.has(id));
   const count = entries.filter(({ status }) => status === "active").length;
@@ -32,7 +36,11 @@ export function RosterScreen({ navigation, route }: ScreenProps<"Roster">) {
       actions={canManage && <HeaderActions selectedIds={selectedEntries.map(({ id }) => id)} />}
       footer={
         selectedEntries.length > 0 && (
-          <SelectionActions entries={selectedEntries} onRemind={reminderSheet.open} />
+          <SelectionActions
+            entries={selectedEntries}
+            onMarkPaid={() => paymentSheet.open(selectedEntries)}
+            onRemind={reminderSheet.open}
+          />
         )
       }
     >
@@ -65,7 +73,16 @@ export function RosterScreen({ navigation, route }: ScreenProps<"Roster">) {
           )}
         </ScrollContent>
       )}
+      {paymentSheet.record && (
+        <BulkPaymentSheet
+          key={paymentSheet.key}
+          entries={paymentSheet.record}
+          onRecorded={() => selection.replaceIds([])}
+          {...paymentSheet.props}
+        />
+      )}
       <ReminderSheet
+        isChosenByName
         rosterEntryIds={selectedEntries.map(({ id }) => id)}
         onSent={() => selection.replaceIds([])}
         {...reminderSheet.props}

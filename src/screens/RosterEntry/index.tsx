@@ -16,13 +16,16 @@ import { useRoster, useRosterEntryDetail } from "../../hooks/api/useRoster";
 import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import type { ScreenProps } from "../../types/navigation";
 import type { RosterEntry } from "../../types/roster";
+import { isUnpaid } from "../../utils/billing/invoices";
 import { getRosterEntryValues } from "../../utils/roster/edits";
 import { ContactSection } from "./components/ContactSection";
 import { DeleteEntryButton } from "./components/DeleteEntryButton";
 import { DetailSections } from "./components/DetailSections";
+import { FirstInvoiceOffer } from "./components/FirstInvoiceOffer";
 import { HistorySection } from "./components/HistorySection";
 import { NoteSection } from "./components/NoteSection";
 import { ProfileCard } from "./components/ProfileCard";
+import { ReceiveButton } from "./components/ReceiveButton";
 
 const SKELETON = (
   <>
@@ -62,6 +65,7 @@ export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntr
   // Started here so that it loads in parallel with the roster. DetailSections shares the result.
   useRosterEntryDetail(rosterEntryId, { isEnabled: !entry?.isLocalOnly });
 
+  const oldestUnpaid = entry?.invoices.find(isUnpaid);
   const paymentDay = entry?.paymentDay ?? null;
   const openForm =
     entry && paymentDay !== null && hasPermission("manageRoster")
@@ -76,7 +80,11 @@ export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntr
   );
 
   return (
-    <StackScreen title={t("roster.entry.title")} actions={editButton}>
+    <StackScreen
+      title={t("roster.entry.title")}
+      actions={editButton}
+      footer={oldestUnpaid && <ReceiveButton invoice={oldestUnpaid} />}
+    >
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <RefusedRosterEdits />
         <QueryContent query={query} skeleton={SKELETON}>
@@ -84,6 +92,7 @@ export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntr
             entry ? (
               <>
                 <ProfileCard entry={entry} classes={classes} />
+                <FirstInvoiceOffer entry={entry} />
                 <ContactSection contacts={entry.contacts} onAdd={openForm} />
                 {entry.note !== null && <NoteSection note={entry.note} />}
                 <HistorySection entry={entry} classes={classes} />

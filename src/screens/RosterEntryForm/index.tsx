@@ -92,7 +92,7 @@ export function RosterEntryFormScreen({ navigation, route }: ScreenProps<"Roster
           <FormField control={control} name="paymentDay">
             {(field) => (
               <PaymentDayField
-                label={t("payments.paymentDay")}
+                label={t("billing.paymentDay")}
                 hint={rosterEntryId ? t("roster.form.feeHint") : undefined}
                 {...field}
               />

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { Schemas } from "../../api/types";
 import { getSeoulDate, shiftDate } from "../../utils/dates";
-import { hasPaymentDayPassed } from "../../utils/roster/invoices";
+import { hasPaymentDayPassed } from "../../utils/billing/invoices";
 
 export type ImportOptions = ReturnType<typeof useImportOptions>;
 

@@ -22,7 +22,7 @@ export type DueItem = {
   amountKRW: number | null;
   balanceKRW: number | null;
 } & (
-  | { source: "invoice" }
+  | { source: "invoice"; invoiceId: string }
   | { source: "enrollment"; enrollmentId: string; paidMonth?: Schemas["PaidMonth"] }
 );
 
@@ -65,7 +65,17 @@ function createEnrollmentItem(child: Child, enrollment: Enrollment, month: strin
 function createInvoiceItem(child: Child, invoice: Invoice): DueItem {
   const { academyId, academyName: label, month, dueOn, amountKRW, balanceKRW } = invoice;
   const key = child.id + academyId + month;
-  return { key, source: "invoice", child, label, month, dueOn, amountKRW, balanceKRW };
+  return {
+    key,
+    source: "invoice",
+    invoiceId: invoice.id,
+    child,
+    label,
+    month,
+    dueOn,
+    amountKRW,
+    balanceKRW,
+  };
 }
 
 /** Lists the month's amounts by due date. An invoice replaces its academy's enrollments. */

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { Roster, RosterEntry } from "../../types/roster";
 import { shiftDate } from "../dates";
-import { isOverdue, isUnpaid } from "./invoices";
+import { isOverdue, isUnpaid } from "../billing/invoices";
 
 const DUE_SOON_DAY_COUNT = 3;
 

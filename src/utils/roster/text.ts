@@ -7,7 +7,7 @@ export const LAST_PAYMENT_DAY = 31;
 
 /** Returns "매월 5일" or "매월 말일". */
 export function formatPaymentDay(day: number): string {
-  return day === LAST_PAYMENT_DAY ? t("payments.lastDay") : t("payments.dayOfMonth", { day });
+  return day === LAST_PAYMENT_DAY ? t("billing.lastDay") : t("billing.dayOfMonth", { day });
 }
 
 export function listClassNames(classIds: string[], classes: Schemas["RosterClass"][]): string[] {

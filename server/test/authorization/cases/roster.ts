@@ -34,8 +34,6 @@ function createLinkedRequest(createBody?: (rosterEntryId: string) => object) {
   };
 }
 
-const createReminderRequest = createLinkedRequest((id) => ({ rosterEntryIds: [id] }));
-
 export default {
   getRoster: { allowed: MEMBERS },
   addRosterEntries: {
@@ -73,13 +71,4 @@ export default {
   acceptRosterInvite: { allowed: ["parent"], createRequest: createUnlinkedRequest },
   listRosterLinks: { allowed: ADULTS },
   deleteRosterLink: { allowed: ["parent"], createRequest: createLinkedRequest() },
-  setInvoiceStatus: {
-    allowed: MANAGERS,
-    createRequest: createLinkedRequest((rosterEntryId) => ({
-      invoices: [{ rosterEntryId, month: "2027-01" }],
-      status: "paid",
-    })),
-  },
-  previewPaymentReminders: { allowed: MANAGERS, createRequest: createReminderRequest },
-  sendPaymentReminders: { allowed: MANAGERS, createRequest: createReminderRequest },
 } satisfies AuthorizationCases;

@@ -14,7 +14,7 @@ import { useChild } from "../../../hooks/api/useHousehold";
 import type { RootStackParamList } from "../../../types/navigation";
 import { getSeoulMonth } from "../../../utils/dates";
 import { createEnrollmentOffer } from "../../../utils/roster/invites";
-import { formatFee } from "../../../utils/roster/invoices";
+import { formatFee } from "../../../utils/billing/invoices";
 
 interface LinkedStepProps {
   invite: Schemas["RosterInvite"];

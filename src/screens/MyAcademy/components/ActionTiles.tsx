@@ -19,6 +19,14 @@ export function ActionTiles() {
         label={t("roster.title")}
         onPress={() => navigation.navigate("Roster")}
       />
+      {hasPermission("manageBilling") && (
+        <ActionTile
+          icon="wallet"
+          tone="warning"
+          label={t("billing.title")}
+          onPress={() => navigation.navigate("Billing")}
+        />
+      )}
       <ActionTile
         {...INBOX_KIND_TILES.notice}
         label={t("notices.title")}

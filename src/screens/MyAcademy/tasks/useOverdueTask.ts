@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useRoster } from "../../../hooks/api/useRoster";
 import { useToday } from "../../../hooks/time/useToday";
 import { formatMoney } from "../../../utils/money";
-import { isOverdue, sumInvoices } from "../../../utils/roster/invoices";
+import { isOverdue, sumKnownBalances } from "../../../utils/billing/invoices";
 import type { DirectorTask } from "./directorTask";
 
 export function useOverdueTask(): DirectorTask | null {
@@ -15,15 +15,15 @@ export function useOverdueTask(): DirectorTask | null {
     .filter((invoices) => invoices.length > 0);
   if (overdueInvoicesByStudent.length === 0) return null;
 
-  const totalKRW = sumInvoices(overdueInvoicesByStudent.flat());
+  const totalKRW = sumKnownBalances(overdueInvoicesByStudent.flat());
   return {
     icon: "wallet",
     tone: "warning",
-    title: t("payments.task.title", { count: overdueInvoicesByStudent.length }),
+    title: t("billing.task.title", { count: overdueInvoicesByStudent.length }),
     caption:
       totalKRW > 0
-        ? t("payments.task.total", { amount: formatMoney(totalKRW) })
-        : t("payments.noAmount"),
+        ? t("billing.task.total", { amount: formatMoney(totalKRW) })
+        : t("billing.noAmount"),
     onPress: () => navigation.navigate("Roster", { filter: "unpaid" }),
   };
 }

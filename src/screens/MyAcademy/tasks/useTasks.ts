@@ -3,6 +3,7 @@ import { useEntranceTask } from "./useEntranceTask";
 import { useGradeConfirmationTask } from "./useGradeConfirmationTask";
 import { useNewInquiriesTask } from "./useNewInquiriesTask";
 import { useOverdueTask } from "./useOverdueTask";
+import { useRefundTask } from "./useRefundTask";
 import { useReportDraftTask } from "./useReportDraftTask";
 import { useRosterSetupTask } from "./useRosterSetupTask";
 
@@ -11,6 +12,7 @@ export function useTasks(): DirectorTask[] {
     // One hook for each task. It returns null while there is nothing to do.
     useNewInquiriesTask(),
     useOverdueTask(),
+    useRefundTask(),
     useReportDraftTask(),
     useRosterSetupTask(),
     useGradeConfirmationTask(),

@@ -16,6 +16,7 @@ import { useStudentNames } from "../../../hooks/useStudentNames";
 import type { Roster } from "../../../types/roster";
 import { matchesName } from "../../../utils/names";
 import { DEFAULT_FILTER_ID, listRosterFilters } from "../../../utils/roster/filters";
+import { useDeselectRemovedEntries } from "../useDeselectRemovedEntries";
 import { RosterRow } from "./RosterRow";
 import { SelectionHeader } from "./SelectionHeader";
 
@@ -50,6 +51,13 @@ export function RosterList({
         : (filters.find(({ id }) => id === filterId)?.entries ?? []);
     return searchedEntries.filter(({ name }) => matchesName(name, searchText));
   }, [roster, filters, filterId, searchText]);
+
+  // A paused or withdrawn student gets a reminder or a notice only when chosen by name.
+  const activeIds = listedEntries.filter(({ status }) => status === "active").map(({ id }) => id);
+  useDeselectRemovedEntries(
+    filters.find(({ id }) => id === filterId),
+    selection,
+  );
 
   function resetFilters() {
     setSearchText("");
@@ -87,7 +95,11 @@ export function RosterList({
               onChange={setFilterId}
             />
           </Column>
-          <SelectionHeader listedIds={listedEntries.map(({ id }) => id)} selection={selection} />
+          <SelectionHeader
+            listedCount={listedEntries.length}
+            selectableIds={activeIds}
+            selection={selection}
+          />
         </>
       }
       emptyState={

@@ -12,7 +12,7 @@ import { Tag } from "../../../components/ui/Tag";
 import { Touchable } from "../../../components/ui/Touchable";
 import { SPACE } from "../../../constants/theme";
 import type { RosterEntry } from "../../../types/roster";
-import { describePayments } from "../../../utils/roster/invoices";
+import { describePayments } from "../../../utils/billing/invoices";
 import { describeClasses, formatPaymentDay } from "../../../utils/roster/text";
 
 /** The narrowest window, at the default text size, that has room for the avatar. */

@@ -2,31 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
-import { useChangeInvoiceStatus } from "../../../hooks/api/usePayments";
-import { showDialog } from "../../../state/dialog";
 import type { RosterEntry } from "../../../types/roster";
-import { listOldestUnpaidInvoices } from "../../../utils/roster/invoices";
+import { listOldestUnpaidInvoices } from "../../../utils/billing/invoices";
 
 interface SelectionActionsProps {
   entries: RosterEntry[];
+  onMarkPaid: () => void;
   onRemind: () => void;
 }
 
-export function SelectionActions({ entries, onRemind }: SelectionActionsProps) {
+export function SelectionActions({ entries, onMarkPaid, onRemind }: SelectionActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const changeInvoiceStatus = useChangeInvoiceStatus();
   const rosterEntryIds = entries.map(({ id }) => id);
   const invoices = listOldestUnpaidInvoices(entries);
-
-  async function confirmAndMarkPaid() {
-    const isConfirmed = await showDialog({
-      title: t("payments.markPaid.title", { count: invoices.length }),
-      message: t("payments.markPaid.message"),
-      confirmLabel: t("payments.status.paid"),
-    });
-    if (isConfirmed) await changeInvoiceStatus({ invoices, status: "paid" }, "unpaid");
-  }
 
   return (
     <>
@@ -40,12 +29,12 @@ export function SelectionActions({ entries, onRemind }: SelectionActionsProps) {
         <Button
           fill
           variant="dashed"
-          label={t("payments.markPaid.action")}
+          label={t("billing.bulk.open")}
           disabled={invoices.length === 0}
-          onPress={confirmAndMarkPaid}
+          onPress={onMarkPaid}
         />
       </Row>
-      <Button label={t("payments.reminder.open", { count: entries.length })} onPress={onRemind} />
+      <Button label={t("billing.reminder.open", { count: entries.length })} onPress={onRemind} />
     </>
   );
 }

@@ -7,10 +7,13 @@ import { MIN_TOUCH_SIZE, SPACE } from "../../../constants/theme";
 import type { Selection } from "../../../hooks/useSelection";
 
 export function SelectionHeader({
-  listedIds,
+  listedCount,
+  selectableIds,
   selection,
 }: {
-  listedIds: string[];
+  listedCount: number;
+  /** What "Select all" selects. */
+  selectableIds: string[];
   selection: Selection;
 }) {
   const { t } = useTranslation();
@@ -22,7 +25,7 @@ export function SelectionHeader({
         <Text aria-live="polite" variant="heading">
           {count > 0
             ? t("roster.selection.count", { count })
-            : t("roster.selection.listed", { count: listedIds.length })}
+            : t("roster.selection.listed", { count: listedCount })}
         </Text>
       </Column>
       {count > 0 && (
@@ -32,10 +35,10 @@ export function SelectionHeader({
           onPress={() => selection.replaceIds([])}
         />
       )}
-      {listedIds.length > 0 && !selection.areAllSelected(listedIds) && (
+      {selectableIds.length > 0 && !selection.areAllSelected(selectableIds) && (
         <TextButton
           label={t("roster.selection.selectAll")}
-          onPress={() => selection.toggleIds(listedIds)}
+          onPress={() => selection.toggleIds(selectableIds)}
         />
       )}
     </Row>

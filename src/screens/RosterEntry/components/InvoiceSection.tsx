@@ -1,16 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
-import { ReminderSheet } from "../../../components/payments/ReminderSheet";
+import { InvoiceRow } from "../../../components/billing/InvoiceRow";
+import { ReminderSheet } from "../../../components/billing/ReminderSheet";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
 import { ExpandableList } from "../../../components/ui/ExpandableList";
+import { Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { Section } from "../../../components/ui/Section";
-import { useChangeInvoiceStatus } from "../../../hooks/api/usePayments";
 import { useSheet } from "../../../hooks/useSheet";
 import type { RosterEntry } from "../../../types/roster";
-import { formatInvoiceMonth, isUnpaid } from "../../../utils/roster/invoices";
-import { InvoiceRow } from "./InvoiceRow";
+import { hasBalance, isUnpaid } from "../../../utils/billing/invoices";
 
 const SETTLED_PAGE_SIZE = 3;
 
@@ -21,55 +22,59 @@ interface InvoiceSectionProps {
 
 export function InvoiceSection({ entry, invoices }: InvoiceSectionProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const reminderSheet = useSheet();
-  const changeInvoiceStatus = useChangeInvoiceStatus();
-  const oldestUnpaid = invoices.find(isUnpaid);
   const newestFirst = [...invoices].reverse();
-  const canRemind = oldestUnpaid !== undefined && entry.isLinked;
+  const canRemind = invoices.some(isUnpaid) && entry.isLinked;
 
-  const markPaid = ({ month }: Schemas["Invoice"]) =>
-    changeInvoiceStatus(
-      { invoices: [{ rosterEntryId: entry.id, month }], status: "paid" },
-      "unpaid",
-    );
   const renderInvoice = (invoice: Schemas["Invoice"]) => (
-    <InvoiceRow key={invoice.month} rosterEntryId={entry.id} invoice={invoice} />
+    <InvoiceRow
+      key={invoice.id}
+      invoice={invoice}
+      onPress={() => navigation.navigate("Invoice", { invoiceId: invoice.id })}
+    />
   );
 
   return (
     <Section
-      title={t("payments.title")}
+      title={t("billing.history")}
       action={
         canRemind
           ? {
               icon: "notifications-outline",
-              label: t("payments.reminder.title"),
+              label: t("billing.reminder.title"),
               onPress: reminderSheet.open,
             }
           : undefined
       }
     >
-      {oldestUnpaid && (
-        <Button
-          variant="dashed"
-          icon="checkmark"
-          label={t("payments.markPaid.month", { month: formatInvoiceMonth(oldestUnpaid) })}
-          onPress={() => markPaid(oldestUnpaid)}
-        />
-      )}
       {invoices.length === 0 ? (
-        <Footnote>{t("payments.noInvoices")}</Footnote>
+        <Footnote>{t("billing.noInvoices")}</Footnote>
       ) : (
         <Card variant="list">
-          {newestFirst.filter(isUnpaid).map(renderInvoice)}
+          {newestFirst.filter(hasBalance).map(renderInvoice)}
           <ExpandableList
-            items={newestFirst.filter((invoice) => !isUnpaid(invoice))}
+            items={newestFirst.filter((invoice) => !hasBalance(invoice))}
             pageSize={SETTLED_PAGE_SIZE}
             renderItem={renderInvoice}
           />
         </Card>
       )}
-      <ReminderSheet rosterEntryIds={[entry.id]} {...reminderSheet.props} />
+      <Row gap="sm" align="stretch">
+        <Button
+          fill
+          variant="dashed"
+          label={t("studentFee.title")}
+          onPress={() => navigation.navigate("StudentFee", { rosterEntryId: entry.id })}
+        />
+        <Button
+          fill
+          variant="dashed"
+          label={t("studentFee.charge.title")}
+          onPress={() => navigation.navigate("ChargeForm", { rosterEntryId: entry.id })}
+        />
+      </Row>
+      <ReminderSheet isChosenByName rosterEntryIds={[entry.id]} {...reminderSheet.props} />
     </Section>
   );
 }

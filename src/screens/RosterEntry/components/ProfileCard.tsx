@@ -55,7 +55,7 @@ export function ProfileCard({ entry, classes }: ProfileCardProps) {
               label: t("roster.form.amount"),
               value: entry.amountKRW === null ? "–" : formatMoney(entry.amountKRW),
             },
-            { label: t("payments.paymentDay"), value: formatPaymentDay(entry.paymentDay) },
+            { label: t("billing.paymentDay"), value: formatPaymentDay(entry.paymentDay) },
           ]}
         />
       )}

@@ -11,6 +11,7 @@ import { Banner } from "../../../components/ui/Banner";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
 import { ListRow } from "../../../components/ui/ListRow";
+import { useSettlement } from "../../../hooks/api/useBilling";
 import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { useStudentNames } from "../../../hooks/useStudentNames";
 import { useSubmitEdit } from "../../../hooks/useSubmitEdit";
@@ -18,6 +19,7 @@ import type { RosterEntry } from "../../../types/roster";
 import { getSeoulDate } from "../../../utils/dates";
 import { getStatusOn } from "../../../utils/roster/datedChanges";
 import { describeClasses } from "../../../utils/roster/text";
+import { SettlementPreview } from "./SettlementPreview";
 import { StatusEffects } from "./StatusEffects";
 
 const STATUSES = ["paused", "withdrawn", "active"] as const;
@@ -42,6 +44,11 @@ export function StatusForm({
   const isUnchanged =
     getStatusOn(entry.statusChanges, fromDate) === status &&
     entry.statusChanges.every((change) => change.fromDate <= fromDate);
+  const settlementQuery = useSettlement(
+    entry.id,
+    { status, fromDate },
+    { isEnabled: !isUnchanged && !entry.isLocalOnly },
+  );
 
   function saveStatus() {
     submitEdit({
@@ -58,7 +65,7 @@ export function StatusForm({
         <Button
           label={t(`rosterRecord.status.submit.${status}`)}
           tone={status === "withdrawn" ? "danger" : "primary"}
-          disabled={isUnchanged}
+          disabled={isUnchanged || settlementQuery.isLoading}
           onPress={saveStatus}
         />
       }
@@ -96,7 +103,10 @@ export function StatusForm({
             message={t("rosterRecord.status.unchanged", { status: t(`roster.status.${status}`) })}
           />
         ) : (
-          <StatusEffects entry={entry} status={status} fromDate={fromDate} />
+          <>
+            <SettlementPreview query={settlementQuery} />
+            <StatusEffects entry={entry} status={status} fromDate={fromDate} />
+          </>
         )}
       </ScrollContent>
     </StackScreen>

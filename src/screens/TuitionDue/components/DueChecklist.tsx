@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { DueItemRow } from "../../../components/family/DueItemRow";
 import { Card } from "../../../components/ui/Card";
 import { CheckMark } from "../../../components/ui/CheckMark";
@@ -19,6 +20,7 @@ function togglePaid(item: DueItem & { source: "enrollment" }): void {
 
 /** A row keeps its position when it is checked. Only the academy settles an invoice. */
 export function DueChecklist({ title, items }: { title: string; items: DueItem[] }) {
+  const navigation = useNavigation();
   if (items.length === 0) return null;
 
   function renderItem(item: DueItem) {
@@ -29,6 +31,12 @@ export function DueChecklist({ title, items }: { title: string; items: DueItem[]
           key={item.key}
           item={item}
           leading={<Icon name={icon} size={24} color="primaryText" />}
+          onPress={() =>
+            navigation.navigate("FamilyInvoice", {
+              childId: item.child.id,
+              invoiceId: item.invoiceId,
+            })
+          }
         />
       );
     }

@@ -7,7 +7,7 @@ import {
   createReportDraft,
 } from "../../../../dev/factories/inbox.ts";
 import { createInquiry } from "../../../../dev/factories/inquiries.ts";
-import { insertRow } from "../../../../dev/factories/insertRow.ts";
+import { createPayment } from "../../../../dev/factories/billing.ts";
 import { dumpTables } from "../../../../test/dumpTables.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { eraseClosedAccountsJob } from "./eraseClosedAccountsJob.ts";
@@ -25,13 +25,7 @@ async function createClosedAccount() {
     fromUserId: family.parent.id,
     note: "메모",
   });
-  await insertRow(api.db, "invoices", {
-    rosterEntryId: family.rosterEntry.id,
-    month: "2026-12-01",
-    dueOn: "2026-12-05",
-    status: "paid",
-    settledAt: api.clock.now(),
-  });
+  await createPayment(api, family);
   await closeAccount(api, family.owner);
   return family;
 }

@@ -1,12 +1,13 @@
 import { z } from "zod";
 import { runInTransaction } from "../../../db/transaction.ts";
 import { defineJob } from "../../../jobs/defineJob.ts";
+import { getLedgerCutoff } from "../billing/retention.ts";
 import {
   eraseAccountRecords,
   listAccountsClosedBefore,
   lockClosedAccount,
 } from "./erasureQueries.ts";
-import { getLedgerCutoff, getReopeningCutoff } from "./retention.ts";
+import { getReopeningCutoff } from "./retention.ts";
 
 /** Repeats for every closed account, because families unlink and ledgers expire later. */
 export const eraseClosedAccountsJob = defineJob({

@@ -1,5 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, hasRows, queryRows, type Database } from "../../../db/query.ts";
+import { createExpiredEntriesDelete } from "../billing/retentionQueries.ts";
 import { matchFamilyReadable } from "../rosterEntries/sqlFragments.ts";
 
 export function listAccountsClosedBefore(db: Database, cutoff: Date) {
@@ -19,13 +20,6 @@ export function lockClosedAccount(db: Database, accountId: string): Promise<bool
   );
 }
 
-/** The payment ledger's exception: `entry` and its invoices stay while one is newer than `cutoff`. */
-function matchRetainedLedger(cutoff: Date): Sql {
-  return sql`EXISTS (
-    SELECT FROM invoices
-    WHERE roster_entry_id = entry.id AND coalesce(settled_at, due_on) >= ${cutoff})`;
-}
-
 /** Deletes the rows of `table`, which has roster_entry_id, that no linked family can read. */
 function createUnreadableDelete(table: Sql, instant: Sql, accountId: string): Sql {
   return sql`
@@ -40,9 +34,7 @@ export async function eraseAccountRecords(db: Database, accountId: string, ledge
   const hasNoFamily = sql`NOT EXISTS (
     SELECT FROM roster_entries WHERE ${isInAccount} AND child_id IS NOT NULL)`;
   const statements = [
-    sql`
-      DELETE FROM roster_entries AS entry
-      WHERE ${isInAccount} AND child_id IS NULL AND NOT ${matchRetainedLedger(ledgerCutoff)}`,
+    createExpiredEntriesDelete(sql`${isInAccount} AND child_id IS NULL`, ledgerCutoff),
     sql`
       UPDATE roster_entries SET school = NULL, birth_date = NULL, contacts = '[]', note = NULL
       WHERE ${isInAccount} AND (num_nonnulls(school, birth_date, note) > 0 OR contacts <> '[]')`,

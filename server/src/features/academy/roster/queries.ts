@@ -11,12 +11,14 @@ import {
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { getSchoolYear } from "../../../domain/schoolGrade.ts";
 import { formatSeoulDate, formatSeoulMonth } from "../../../time/seoulTime.ts";
-import { matchUnpaidOrCurrent, selectInvoices } from "../payments/invoiceQueries.ts";
+import { HAS_PAYMENTS, matchOpenOrInMonth, selectInvoices } from "../billing/sqlFragments.ts";
 import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import {
   matchEntriesInScope,
+  NEXT_TUITION,
   selectClassIdsOn,
   selectStatusOn,
+  STATUS_CHANGES,
 } from "../rosterEntries/sqlFragments.ts";
 import type {
   NewRosterEntry,
@@ -35,7 +37,7 @@ function selectStoredFields(today: string) {
   return sql`
     id, name, school, grade, grade_school_year AS "gradeSchoolYear", birth_date AS "birthDate",
     contacts, note, enrolled_on AS "enrolledOn", ${selectStatusOn(today)} AS status,
-    payment_day AS "paymentDay", amount_krw AS "amountKRW",
+    payment_day AS "paymentDay", ${NEXT_TUITION} AS "amountKRW",
     to_json(${selectClassIdsOn(today)}) AS "classIds"`;
 }
 
@@ -47,10 +49,6 @@ function selectUpcomingClassChanges(today: string) {
     WHERE roster_entry_id = entry.id AND date > ${today} AND isfinite(date)
     ORDER BY date, kind DESC`);
 }
-
-const STATUS_CHANGES = selectJsonArray(sql`
-  SELECT status, from_date AS "fromDate" FROM roster_status_changes
-  WHERE roster_entry_id = entry.id ORDER BY from_date`);
 
 export function getStoredFields(db: Database, rosterEntryId: string, today: string) {
   return queryRow<StoredFields>(
@@ -71,7 +69,7 @@ export function getRoster(db: Database, scope: AccountScope, now: Date) {
       ${formatInstantColumn(sql`last_reminder_at`)} AS "lastReminderAt",
       ${STATUS_CHANGES} AS "statusChanges",
       ${selectUpcomingClassChanges(today)} AS "upcomingClassChanges",
-      ${selectInvoices(currentMonth, matchUnpaidOrCurrent(currentMonth))} AS invoices
+      ${selectInvoices(matchOpenOrInMonth(currentMonth))} AS invoices
     FROM roster_entries AS entry WHERE ${matchEntriesInScope(scope)}
     ORDER BY name COLLATE "C", created_at, id`;
   return queryRow<{ classes: Roster["classes"]; entries: RosterRow[] }>(
@@ -91,7 +89,7 @@ export function findRosterEntryDetail(db: Database, key: RosterEntryKey, now: Da
         attendance_number AS "attendanceNumber",
         (SELECT max(expires_at) FROM roster_invite_codes
           WHERE roster_entry_id = entry.id AND expires_at > ${now}) AS "inviteExpiresAt",
-        ${selectInvoices(formatSeoulMonth(now))} AS invoices
+        ${selectInvoices()} AS invoices, ${HAS_PAYMENTS} AS "hasPayments"
       FROM roster_entries AS entry
       WHERE ${matchEntriesInScope(key)} AND id = ${key.rosterEntryId}`,
   );
@@ -122,8 +120,7 @@ export function insertRosterEntries(
         payment_day, amount_krw, next_invoice_month)
       SELECT id, ${accountId}, name, school, grade, ${getSchoolYear(formatSeoulDate(now))},
         "birthDate", coalesce(contacts, '[]'), note, "enrolledOn", ${now},
-        "paymentDay", "amountKRW",
-        greatest(${monthStart}::timestamp, date_trunc('month', "enrolledOn"::timestamp))
+        "paymentDay", "amountKRW", ${monthStart}
       FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS entry (id uuid, name text, school text,
         grade text, "birthDate" date, contacts jsonb, note text, "enrolledOn" date,
         "paymentDay" smallint, "amountKRW" integer)
@@ -139,8 +136,7 @@ export async function updateRosterEntry(db: Database, entry: StoredFields) {
       SET name = ${entry.name}, school = ${entry.school}, grade = ${entry.grade},
         grade_school_year = ${entry.gradeSchoolYear}, birth_date = ${entry.birthDate},
         contacts = ${JSON.stringify(entry.contacts)}, note = ${entry.note},
-        payment_day = ${entry.paymentDay}, amount_krw = ${entry.amountKRW},
-        enrolled_on = ${entry.enrolledOn}
+        payment_day = ${entry.paymentDay}, enrolled_on = ${entry.enrolledOn}
       WHERE id = ${entry.id}`,
   );
 }

@@ -8,7 +8,7 @@ import {
   instantSchema,
   monthSchema,
 } from "../../../domain/fields.ts";
-import { invoiceSchema } from "../payments/schemas.ts";
+import { invoiceSchema } from "../billing/schemas.ts";
 import {
   MAX_CLASS_COUNT,
   MAX_CLASSES_PER_ENTRY,
@@ -38,7 +38,7 @@ export const rosterEntryBodySchema = z.object({
   status: rosterStatusSchema,
   enrolledOn: dateSchema,
   paymentDay: z.int().min(1).max(31).describe("A shorter month uses its last day."),
-  amountKRW: feeOrZeroSchema.nullable(),
+  amountKRW: feeOrZeroSchema.nullable().describe("The tuition, from the next invoice on."),
   classIds: z
     .array(idSchema)
     .max(MAX_CLASSES_PER_ENTRY)
@@ -87,7 +87,9 @@ const rosterEntrySchema = rosterEntryEditSchema
     upcomingClassChanges: z.array(upcomingClassChangeSchema),
     isLinked: z.boolean(),
     lastReminderAt: instantSchema.nullable(),
-    invoices: z.array(invoiceSchema).describe("The unpaid ones and this month's, oldest first."),
+    invoices: z
+      .array(invoiceSchema)
+      .describe("Those with a balance and this month's, oldest first."),
   })
   .meta({
     id: "RosterEntry",
@@ -110,6 +112,7 @@ export const rosterEntryDetailSchema = z
     attendanceNumber: attendanceNumberSchema,
     inviteExpiresAt: instantSchema.nullable(),
     invoices: z.array(invoiceSchema).describe("Every invoice, oldest first."),
+    hasPayments: z.boolean().describe("Such an entry can be withdrawn but not deleted."),
   })
   .meta({ id: "RosterEntryDetail" });
 export type RosterEntryDetail = z.output<typeof rosterEntryDetailSchema>;

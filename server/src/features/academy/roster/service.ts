@@ -3,11 +3,14 @@ import type { Context } from "../../../dependencies.ts";
 import { hasPermission, type AcademyMember } from "../../../domain/academyRoles.ts";
 import { getGradeOnDate, getSchoolYear } from "../../../domain/schoolGrade.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { formatSeoulDate, formatSeoulMonth } from "../../../time/seoulTime.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import type { AuditEvent } from "../../identity/audit/events.ts";
 import { recordAuditEvent, recordAuditEvents } from "../../identity/audit/queries.ts";
-import { restartInvoices, storeInvoices } from "../payments/invoiceQueries.ts";
-import { applyInvoiceStatus } from "../payments/service.ts";
+import { hasPayments } from "../billing/entryQueries.ts";
+import { changeTuition } from "../billing/feeService.ts";
+import { issueDueInvoices, prepareEntryChange } from "../billing/issueService.ts";
+import { recordPaidMonths } from "../billing/paymentService.ts";
+import { settleInvoices } from "../billing/settlementService.ts";
 import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 import type { LockedEntry } from "../rosterEntries/queries.ts";
@@ -70,7 +73,9 @@ export async function getRosterEntryDetail(
 ) {
   const detail = await findRosterEntryDetail(db, { ...member, rosterEntryId }, clock.now());
   if (!detail) throw createRosterEntryNotFoundError({ rosterEntryId });
-  return hasPermission(member.role, "manageBilling") ? detail : { ...detail, invoices: [] };
+  return hasPermission(member.role, "manageBilling")
+    ? detail
+    : { ...detail, invoices: [], hasPayments: false };
 }
 
 /** The fields that decide an entry's invoices. */
@@ -90,20 +95,6 @@ function buildFeeEvent<Action extends AuditEvent["action"]>(
     subjectName: entry.name,
     details: getFeeFields(entry),
   };
-}
-
-async function recordPaidMonths(
-  context: Context,
-  member: AcademyMember,
-  entries: NewRosterEntry[],
-) {
-  const invoices = entries.flatMap(({ id, paidMonth }) =>
-    paidMonth ? [{ rosterEntryId: id, month: paidMonth }] : [],
-  );
-  if (invoices.length === 0) return;
-  const rosterEntryIds = invoices.map(({ rosterEntryId }) => rosterEntryId);
-  await storeInvoices(context.db, rosterEntryIds, formatSeoulMonth(context.clock.now()));
-  await applyInvoiceStatus(context, member, { invoices, status: "paid" });
 }
 
 export async function addRosterEntries(
@@ -132,10 +123,14 @@ export async function addRosterEntries(
   await insertStatusChanges(db, statusChanges, today);
   const events = entries.map((entry) => buildFeeEvent("rosterEntryAdded", member, entry));
   await recordAuditEvents(context, member, events);
+  await issueDueInvoices(
+    context,
+    entries.map(({ id }) => id),
+  );
   await recordPaidMonths(context, member, entries);
 }
 
-/** A new amount or payment day applies from the current month, unless that invoice is settled. */
+/** A new amount or payment day applies from the next invoice on. */
 export async function editRosterEntry(
   context: Context,
   member: AcademyMember,
@@ -147,10 +142,12 @@ export async function editRosterEntry(
   const storedEntry = await getStoredFields(db, id, today);
   const gradeSchoolYear = changes.grade ? getSchoolYear(today) : storedEntry.gradeSchoolYear;
   const entry = { ...storedEntry, ...changes, gradeSchoolYear };
-  const currentMonth = formatSeoulMonth(clock.now());
-  await storeInvoices(db, [id], currentMonth);
+  const billingEntry = await prepareEntryChange(context, member.accountId, id);
+  if (entry.amountKRW !== storedEntry.amountKRW)
+    await changeTuition(context, member, billingEntry, entry.amountKRW);
   await updateRosterEntry(db, entry);
-  if (entry.status === "active") await restartInvoices(db, id, currentMonth);
+  if (entry.enrolledOn !== storedEntry.enrolledOn)
+    await settleInvoices(context, member, billingEntry, today);
 
   if (status && status !== entry.status) {
     await changeRosterStatus(context, member, { rosterEntryId: id, status, fromDate: today });
@@ -178,6 +175,9 @@ export async function removeRosterEntry(
 ) {
   const key = { ...member, rosterEntryId };
   const entry = await lockRosterEntry(context.db, key);
+  if (await hasPayments(context.db, rosterEntryId)) {
+    throw new ApiError("rosterEntryHasPayments", `rosterEntryId ${rosterEntryId} has payments`);
+  }
   await unlinkAsMember(context, member, rosterEntryId);
   await deleteRosterEntry(context.db, key);
   await recordAuditEvent(context, member, buildFeeEvent("rosterEntryDeleted", member, entry));

@@ -1,8 +1,9 @@
 import type { Context } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
-import { formatSeoulDate, formatSeoulMonth, shiftDate } from "../../../time/seoulTime.ts";
+import { formatSeoulDate, shiftDate } from "../../../time/seoulTime.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
-import { restartInvoices, storeInvoices } from "../payments/invoiceQueries.ts";
+import { prepareEntryChange } from "../billing/issueService.ts";
+import { settleInvoices } from "../billing/settlementService.ts";
 import type { StatusChange } from "../rosterEntries/schemas.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { notifyLinkedFamily } from "../rosterLinks/notifyLinkedFamily.ts";
@@ -16,16 +17,15 @@ export async function changeRosterStatus(
 ): Promise<void> {
   const { db, clock } = context;
   const today = formatSeoulDate(clock.now());
-  const currentMonth = formatSeoulMonth(clock.now());
   const { name, childId } = await lockRosterEntry(db, { ...member, rosterEntryId });
   const previousStatus = await getStatusOn(db, rosterEntryId, today);
-  await storeInvoices(db, [rosterEntryId], currentMonth);
+  const billingEntry = await prepareEntryChange(context, member.accountId, rosterEntryId);
 
   await deleteStatusChangesFrom(db, rosterEntryId, fromDate);
   if (status !== (await getStatusOn(db, rosterEntryId, shiftDate(fromDate, -1)))) {
     await insertStatusChanges(db, [{ rosterEntryId, status, fromDate }], today);
   }
-  if (status === "active") await restartInvoices(db, rosterEntryId, currentMonth);
+  await settleInvoices(context, member, billingEntry, fromDate);
 
   await recordAuditEvent(context, member, {
     action: "rosterStatusChanged",

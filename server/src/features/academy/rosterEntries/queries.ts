@@ -1,7 +1,7 @@
 import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../../db/query.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
-import { matchEntriesInScope } from "./sqlFragments.ts";
+import { matchEntriesInScope, NEXT_TUITION } from "./sqlFragments.ts";
 
 export interface LockedEntry {
   id: string;
@@ -19,7 +19,7 @@ export function lockRosterEntries(db: Database, scope: AccountScope, rosterEntry
     db,
     sql`
       SELECT id, name, child_id AS "childId", payment_day AS "paymentDay",
-        amount_krw AS "amountKRW", enrolled_on AS "enrolledOn", attendance_number AS "attendanceNumber"
+        ${NEXT_TUITION} AS "amountKRW", enrolled_on AS "enrolledOn", attendance_number AS "attendanceNumber"
       FROM roster_entries AS entry
       WHERE ${matchEntriesInScope(scope)} AND id = ANY (${rosterEntryIds})
       ORDER BY id FOR NO KEY UPDATE`,

@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 
 // Each fragment reads the roster_entries row aliased `entry`.
@@ -7,6 +8,19 @@ import type { AccountScope } from "../../../domain/academyRoles.ts";
 export const JOIN_ENTRY_ACADEMY = sql`
   JOIN academy_accounts AS account ON account.id = entry.account_id
   JOIN academies AS academy ON academy.id = account.academy_id`;
+
+/** A JSON array of the entry's status changes, oldest first. */
+export const STATUS_CHANGES = selectJsonArray(sql`
+  SELECT status, from_date AS "fromDate" FROM roster_status_changes
+  WHERE roster_entry_id = entry.id ORDER BY from_date`);
+
+/** The tuition of the entry's next invoice. `entry.amount_krw` is only the one that it started with. */
+export const NEXT_TUITION = sql`(
+  SELECT fee.tuition_krw FROM (
+    SELECT from_month, tuition_krw FROM roster_fee_changes
+    WHERE roster_entry_id = entry.id AND from_month <= entry.next_invoice_month
+    UNION ALL SELECT '-infinity', entry.amount_krw
+  ) AS fee ORDER BY fee.from_month DESC LIMIT 1)`;
 
 /** The entry's RosterStatus on `date`. It is also "active" before the enrollment date. */
 export function selectStatusOn(date: Sql | string): Sql {

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
-import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
+import { JOIN_ENTRY_ACADEMY, NEXT_TUITION } from "../rosterEntries/sqlFragments.ts";
 import type { PendingRosterInvite, RosterInvite } from "./schemas.ts";
 
 interface NewInviteCode {
@@ -39,7 +39,7 @@ export function findInvite(db: Database, codeHash: Buffer, now: Date) {
     db,
     sql`
       SELECT academy.id AS "academyId", academy.name AS "academyName", academy.subjects,
-        entry.name AS "studentName", entry.grade, entry.amount_krw AS "amountKRW",
+        entry.name AS "studentName", entry.grade, ${NEXT_TUITION} AS "amountKRW",
         entry.id AS "rosterEntryId", account.id AS "accountId",
         entry.grade_school_year AS "gradeSchoolYear"
       FROM roster_invite_codes AS invite

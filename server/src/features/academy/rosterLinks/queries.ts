@@ -10,7 +10,7 @@ import {
 import { formatSeoulDate, formatSeoulMonth } from "../../../time/seoulTime.ts";
 import type { AcademyLink } from "../../family/accessChanges/academyChanges.ts";
 import type { NotificationKind } from "../../notifications/kinds.ts";
-import { IS_UNPAID, IS_VISIBLE_TO_FAMILY, selectInvoices } from "../payments/invoiceQueries.ts";
+import { HAS_BALANCE, IS_VISIBLE_TO_FAMILY, selectInvoices } from "../billing/sqlFragments.ts";
 import { JOIN_ENTRY_ACADEMY, selectStatusOn } from "../rosterEntries/sqlFragments.ts";
 import type { LinkHistory } from "./familyRules.ts";
 import type { RosterLink } from "./schemas.ts";
@@ -49,17 +49,15 @@ export function getAcademyLink(db: Database, childId: string, academyId: string)
   );
 }
 
-/** Each link has its unpaid invoices, and the settled ones from `fromMonth` on. */
+/** Each link has its invoices with a balance, and the settled ones from `fromMonth` on. */
 export function listRosterLinks(
   db: Database,
   childIds: string[],
   now: Date,
   fromMonth = formatSeoulMonth(now),
 ) {
-  const currentMonth = formatSeoulMonth(now);
-  const condition = sql`(${IS_UNPAID} OR invoice.month >= ${`${fromMonth}-01`})
-    AND ${IS_VISIBLE_TO_FAMILY}
-    AND invoice.month <= coalesce(account.closed_at AT TIME ZONE 'Asia/Seoul', 'infinity')`;
+  const condition = sql`(${HAS_BALANCE} OR invoice.month >= ${`${fromMonth}-01`})
+    AND ${IS_VISIBLE_TO_FAMILY}`;
   return queryRows<RosterLink>(
     db,
     sql`
@@ -67,7 +65,7 @@ export function listRosterLinks(
         academy.id AS "academyId", academy.name AS "academyName",
         ${selectStatusOn(formatSeoulDate(now))} AS status,
         account.closed_at IS NOT NULL AS "isAccountClosed", entry.attendance_number AS "attendanceNumber",
-        entry.payment_day AS "paymentDay", ${selectInvoices(currentMonth, condition)} AS invoices
+        entry.payment_day AS "paymentDay", ${selectInvoices(condition)} AS invoices
       FROM roster_entries AS entry
       JOIN children AS child ON child.id = entry.child_id
       ${JOIN_ENTRY_ACADEMY}

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
+import { createPayment } from "../../../../dev/factories/billing.ts";
 import { createFamily } from "../../../../dev/factories/families.ts";
 import { createNotice, createReportDraft } from "../../../../dev/factories/inbox.ts";
 import { createRosterEntry, createRosterFamily } from "../../../../dev/factories/roster.ts";
@@ -191,12 +192,7 @@ describe("a later link", () => {
     createRosterFamily(api, { rosterEntry: { nextInvoiceMonth: "2026-12-01" } });
   const getReport = ({ director, academy }, { id }) =>
     api.as(director).get(`/academies/${academy.id}/reports/${id}`);
-  const payJanuary = ({ director, academy, rosterEntry }) =>
-    api
-      .as(director)
-      .put(`/academies/${academy.id}/invoices/status`)
-      .send({ invoices: [{ rosterEntryId: rosterEntry.id, month: "2027-01" }], status: "paid" })
-      .expect(204);
+  const payJanuary = (family) => createPayment(api, family);
 
   it.each([
     ["an unlink", unlinkAsDirector],

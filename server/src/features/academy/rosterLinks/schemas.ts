@@ -2,7 +2,7 @@ import { z } from "zod";
 import { childGradeSchema, subjectSchema } from "../../../domain/enums.ts";
 import { idSchema, instantSchema } from "../../../domain/fields.ts";
 import { issuedCodeSchema } from "../../identity/codes/singleUseCodes.ts";
-import { invoiceSchema } from "../payments/schemas.ts";
+import { invoiceSchema } from "../billing/schemas.ts";
 import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 import { attendanceNumberSchema, rosterStatusSchema } from "../rosterEntries/schemas.ts";
 
@@ -45,7 +45,9 @@ export const rosterLinkSchema = z
       .boolean()
       .describe("The family keeps what it received, and gets nothing new."),
     paymentDay: z.int(),
-    invoices: z.array(invoiceSchema).describe("The unpaid ones and this month's, oldest first."),
+    invoices: z
+      .array(invoiceSchema)
+      .describe("Those with a balance and this month's, oldest first."),
   })
   .meta({ id: "RosterLink" });
 export type RosterLink = z.output<typeof rosterLinkSchema>;

@@ -4,6 +4,7 @@ import { createChild } from "../../../../dev/factories/families.ts";
 import { createAssessment, createReportDraft } from "../../../../dev/factories/inbox.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { findReport } from "../reports/readQueries.ts";
+import { issueInvoicesJob } from "../billing/jobs.ts";
 import { issueRosterInvite } from "./service.ts";
 
 const api = setUpTestApi();
@@ -18,6 +19,7 @@ describe.each([
     await createAssessment(api, family);
     await createVisits(api, family.entryKey, ["2027-01-07"]);
     api.clock.advanceTime({ months: 1 });
+    await issueInvoicesJob.execute({}, api);
 
     const sibling = await createChild(api, family.parent.id, { name: "서준" });
     await client.delete(getDeletionPath(family)).expect(204);

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 const optionalAmountSchema = z.int().nullable();
-const invoiceStatusSchema = z.enum(["unpaid", "paid", "waived"]);
 
 export const feeDetailsSchema = z.object({ amountKRW: optionalAmountSchema, paymentDay: z.int() });
 
@@ -10,6 +9,27 @@ export const listingChangeDetailsSchema = z.object({
   newName: z.string().nullable(),
   reason: z.string().nullable(),
 });
+
+/** An invoice item also has a kind and a label, and a new total has the previous one. */
+export const ledgerDetailsSchema = z.object({
+  month: z.string(),
+  amountKRW: optionalAmountSchema,
+  previousKRW: optionalAmountSchema.optional(),
+  kind: z.string().optional(),
+  label: z.string().nullish(),
+});
+
+export const LEDGER_DETAILS_SCHEMAS = {
+  feeItemsChanged: ledgerDetailsSchema,
+  invoiceItemAdded: ledgerDetailsSchema,
+  invoiceItemRemoved: ledgerDetailsSchema,
+  invoiceRepriced: ledgerDetailsSchema,
+  invoiceSettled: ledgerDetailsSchema,
+  paymentRecorded: ledgerDetailsSchema,
+  paymentReversed: ledgerDetailsSchema,
+  refundRecorded: ledgerDetailsSchema,
+  refundReversed: ledgerDetailsSchema,
+};
 
 /**
  * The `details` that the change record reads, by action. They also type each recorded event. A
@@ -30,10 +50,6 @@ export const DETAILS_SCHEMAS = {
     fromDate: z.string(),
   }),
   feeChanged: feeDetailsSchema.extend({ previous: feeDetailsSchema }),
-  invoiceStatusChanged: z.object({
-    month: z.string(),
-    amountKRW: optionalAmountSchema,
-    previousStatus: invoiceStatusSchema,
-    status: invoiceStatusSchema,
-  }),
+  billingSettingsChanged: z.object({ fieldNames: z.array(z.string()) }),
+  ...LEDGER_DETAILS_SCHEMAS,
 };

@@ -23,14 +23,15 @@ export async function listLinkedInvoices(
     invoices
       // Nobody can record a payment in a closed account, so its invoices would be overdue forever.
       .filter(({ month }) => !isAccountClosed || month >= lastMonth)
-      .map(({ month, dueOn, amountKRW, status }) => ({
+      .map(({ id, month, dueOn, amountKRW, balanceKRW }) => ({
+        id,
         childId,
         academyId,
         academyName,
         month,
         dueOn,
-        amountKRW: status === "waived" ? 0 : amountKRW,
-        balanceKRW: status === "unpaid" ? amountKRW : 0,
+        amountKRW,
+        balanceKRW: balanceKRW === null ? null : Math.max(0, balanceKRW),
       })),
   );
 }

@@ -4,6 +4,7 @@ import { refundShareSchema } from "../../../domain/refund.ts";
 
 const linkedInvoiceSchema = z
   .object({
+    id: z.uuid(),
     childId: z.uuid(),
     academyId: z.uuid(),
     academyName: z.string(),

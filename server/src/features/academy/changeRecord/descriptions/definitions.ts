@@ -1,5 +1,6 @@
 import type { AuditEvent } from "../../../identity/audit/events.ts";
 import { ACADEMY_DEFINITIONS } from "./academy.ts";
+import { BILLING_DEFINITIONS } from "./billing.ts";
 import type { ChangeDefinition } from "./ChangeDefinition.ts";
 import { MEMBER_DEFINITIONS } from "./members.ts";
 import { MONEY_DEFINITIONS } from "./money.ts";
@@ -9,6 +10,7 @@ import { STUDENT_DEFINITIONS } from "./students.ts";
 /** Every audit action needs an entry. Null marks one that is recorded without an accountId. */
 export const DEFINITIONS: Record<AuditEvent["action"], ChangeDefinition | null> = {
   ...ACADEMY_DEFINITIONS,
+  ...BILLING_DEFINITIONS,
   ...MEMBER_DEFINITIONS,
   ...MONEY_DEFINITIONS,
   ...OWNERSHIP_DEFINITIONS,

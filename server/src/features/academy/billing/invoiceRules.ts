@@ -1,0 +1,45 @@
+import { getDayInMonth, listDates, shiftDate, shiftMonth } from "../../../time/seoulTime.ts";
+import { getFeeInMonth, listFeeLines } from "./feeRules.ts";
+import type { BillingEntry, InvoiceDraft, Period } from "./ledger.ts";
+
+/** Lists every YYYY-MM from `firstMonth` to `lastMonth`, inclusive. */
+export function listMonths(firstMonth: string, lastMonth: string): string[] {
+  const months = [];
+  for (let month = firstMonth; month <= lastMonth; month = shiftMonth(month, 1)) months.push(month);
+  return months;
+}
+
+/** A first period also covers the days between the enrollment and the payment day. */
+export function getTeachingPeriod(entry: BillingEntry, month: string): Period {
+  const startDay = entry.periodKind === "paymentDay" ? entry.paymentDay : 1;
+  const startDate = getDayInMonth(month, startDay);
+  const startsEarly = entry.enrolledOn.startsWith(month) && entry.enrolledOn < startDate;
+  return {
+    startDate: startsEarly ? entry.enrolledOn : startDate,
+    endDate: shiftDate(getDayInMonth(shiftMonth(month, 1), startDay), -1),
+  };
+}
+
+/** The days of `period` on which the student is enrolled, and neither paused nor withdrawn. */
+export function listActiveDates(
+  { enrolledOn, statusChanges }: BillingEntry,
+  period: Period,
+): string[] {
+  return listDates(period.startDate, period.endDate).filter((date) => {
+    const status = statusChanges.findLast(({ fromDate }) => fromDate <= date)?.status ?? "active";
+    return date >= enrolledOn && status === "active";
+  });
+}
+
+/** Null when the student has no active day or no fee. It is never due before the first active day. */
+export function draftMonthlyInvoice(entry: BillingEntry, month: string): InvoiceDraft | null {
+  if (month < entry.addedMonth || month < entry.enrolledOn.slice(0, 7)) return null;
+  const period = getTeachingPeriod(entry, month);
+  const [firstDate] = listActiveDates(entry, period);
+  const items = listFeeLines(getFeeInMonth(entry, month));
+  if (!firstDate || items.length === 0) return null;
+
+  const paymentDate = getDayInMonth(month, entry.paymentDay);
+  const dueOn = paymentDate < firstDate ? firstDate : paymentDate;
+  return { rosterEntryId: entry.id, month, dueOn, ...period, items };
+}

@@ -1,0 +1,152 @@
+import { isDeepStrictEqual } from "node:util";
+import type { Database } from "../../../db/query.ts";
+import type { DatabaseContext } from "../../../dependencies.ts";
+import type { AcademyMember } from "../../../domain/academyRoles.ts";
+import { formatSeoulMonth, shiftDate } from "../../../time/seoulTime.ts";
+import type { StatusChange } from "../rosterEntries/schemas.ts";
+import { recordLedgerEvents } from "./auditEvents.ts";
+import type { SettledInvoice, Settlement } from "./feeSchemas.ts";
+import { listEntryInvoices, saveInvoiceItems } from "./invoiceQueries.ts";
+import {
+  draftMonthlyInvoice,
+  getTeachingPeriod,
+  listActiveDates,
+  listMonths,
+} from "./invoiceRules.ts";
+import { findCredit, getBillingEntry } from "./issueService.ts";
+import {
+  getBilledAmount,
+  isFeeItem,
+  isSettlementItem,
+  sumKnownAmounts,
+  type BillingEntry,
+  type InvoiceDraft,
+  type LedgerInvoice,
+} from "./ledger.ts";
+import { getRefundDeadline, listCreditItems, listVoidItems } from "./reductionRules.ts";
+
+/** A change to the days on which a student is active. */
+interface DateChange {
+  before: BillingEntry;
+  after: BillingEntry;
+  fromDate: string;
+}
+
+type Addition = Pick<SettledInvoice, "action" | "working"> & { draft: InvoiceDraft };
+
+/** Decides the items that replace the settlement items of `month`. */
+async function planAddition(
+  db: Database,
+  { after, fromDate }: DateChange,
+  month: string,
+  invoice?: LedgerInvoice,
+): Promise<Addition | null> {
+  if (invoice && listActiveDates(after, invoice).length === 0) {
+    const items = listVoidItems(invoice, shiftDate(fromDate, -1));
+    return { action: "void", working: null, draft: { ...invoice, items } };
+  }
+  const isBilled = invoice?.items.some(isFeeItem) === true;
+  const feeInvoice = isBilled ? invoice : draftMonthlyInvoice(after, month);
+  if (!feeInvoice) return null;
+  const working = await findCredit(db, after, feeInvoice);
+  const items = [...(isBilled ? [] : feeInvoice.items), ...listCreditItems(working)];
+  return { action: working ? "credit" : "bill", working, draft: { ...feeInvoice, items } };
+}
+
+function buildPlan({ draft, ...addition }: Addition, invoice?: LedgerInvoice) {
+  const previousItems = invoice?.items ?? [];
+  const items = [...previousItems.filter((item) => !isSettlementItem(item)), ...draft.items];
+  const paidKRW = invoice ? invoice.receivedKRW - invoice.refundedKRW : 0;
+  const summary: SettledInvoice = {
+    ...addition,
+    month: draft.month,
+    previousKRW: getBilledAmount(previousItems),
+    amountKRW: getBilledAmount(items),
+    paidKRW,
+  };
+  const removedItemIds = previousItems.filter(isSettlementItem).map(({ id }) => id);
+  return { draft, removedItemIds, summary, balanceKRW: sumKnownAmounts(items) - paidKRW };
+}
+
+/** Plans each month up to the current one whose active days the change alters. */
+async function planSettlement(
+  { db, clock }: DatabaseContext,
+  change: DateChange,
+  invoices: LedgerInvoice[],
+) {
+  const { before, after } = change;
+  const plans = [];
+  const months = new Set([
+    ...invoices.map(({ month }) => month),
+    ...listMonths(after.addedMonth, formatSeoulMonth(clock.now())),
+  ]);
+  for (const month of [...months].sort()) {
+    const invoice = invoices.find((candidate) => candidate.month === month);
+    const period = invoice ?? getTeachingPeriod(after, month);
+    if (isDeepStrictEqual(listActiveDates(before, period), listActiveDates(after, period)))
+      continue;
+    const addition = await planAddition(db, change, month, invoice);
+    if (addition) plans.push(buildPlan(addition, invoice));
+  }
+  return plans;
+}
+
+/** What `settleInvoices` would do after `statusChange`, which replaces each change from its date on. */
+export async function previewSettlement(
+  context: DatabaseContext,
+  accountId: string,
+  { rosterEntryId, ...statusChange }: StatusChange & { rosterEntryId: string },
+): Promise<Settlement> {
+  const { fromDate } = statusChange;
+  const before = await getBillingEntry(context.db, accountId, rosterEntryId);
+  const earlierChanges = before.statusChanges.filter((change) => change.fromDate < fromDate);
+  const after = { ...before, statusChanges: [...earlierChanges, statusChange] };
+  const invoices = await listEntryInvoices(context.db, [rosterEntryId]);
+  const plans = await planSettlement(context, { before, after, fromDate }, invoices);
+
+  const summaries = plans.map(({ summary }) => summary);
+  const otherInvoices = invoices.filter(
+    ({ month }) => !summaries.some((summary) => summary.month === month),
+  );
+  const balances = [...plans, ...otherInvoices].map(({ balanceKRW }) => balanceKRW ?? 0);
+  return {
+    invoices: summaries,
+    refundKRW: balances.reduce((totalKRW, balanceKRW) => totalKRW + Math.max(0, -balanceKRW), 0),
+    owedKRW: balances.reduce((totalKRW, balanceKRW) => totalKRW + Math.max(0, balanceKRW), 0),
+    hasUnknownAmount:
+      summaries.some(({ amountKRW }) => amountKRW === null) ||
+      otherInvoices.some(({ balanceKRW }) => balanceKRW === null),
+    refundDueOn: getRefundDeadline(shiftDate(fromDate, -1)),
+  };
+}
+
+/**
+ * Voids, credits or bills invoices after a locked entry's statuses or enrollment date changed from
+ * `fromDate`. `before` is the result of `prepareEntryChange`.
+ */
+export async function settleInvoices(
+  context: DatabaseContext,
+  member: AcademyMember,
+  before: BillingEntry,
+  fromDate: string,
+) {
+  const { db, clock } = context;
+  const after = await getBillingEntry(db, member.accountId, before.id);
+  const invoices = await listEntryInvoices(db, [before.id]);
+  const plans = await planSettlement(context, { before, after, fromDate }, invoices);
+  const drafts = plans.map(({ draft }) => draft);
+  const removedItemIds = plans.flatMap((plan) => plan.removedItemIds);
+  await saveInvoiceItems(db, { drafts, removedItemIds }, clock.now());
+
+  await recordLedgerEvents(
+    context,
+    member,
+    plans
+      .filter(({ summary }) => summary.amountKRW !== summary.previousKRW)
+      .map(({ summary: { month, previousKRW, amountKRW } }) => ({
+        action: "invoiceSettled",
+        invoice: { rosterEntryId: after.id, studentName: after.name, month },
+        details: { previousKRW, amountKRW },
+      })),
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import { formatLineName } from "../../utils/billing/invoiceLines";
+import { describeInvoice, getHeadlineAmount } from "../../utils/billing/invoices";
+import { formatDate } from "../../utils/dates";
+import { MoneyFigure } from "../money/MoneyFigure";
+import { Card } from "../ui/Card";
+import { FactCard } from "../ui/FactCard";
+import { Column, Row } from "../ui/Flex";
+import { Tag } from "../ui/Tag";
+import { Text } from "../ui/Text";
+import { FeeGroup } from "./FeeGroup";
+import { FeeRow } from "./FeeRow";
+
+const HEADINGS = {
+  unpaid: "balance",
+  refundDue: "refundDue",
+  paid: "billed",
+  waived: "billed",
+  void: "billed",
+} as const;
+
+export function InvoiceCard({ invoice }: { invoice: Schemas["InvoiceDetail"] }) {
+  const { t } = useTranslation();
+  const headlineKRW = getHeadlineAmount(invoice);
+
+  return (
+    <Card variant="hero" gap="md">
+      <Row wrap gap="xs" justify="space-between">
+        <Text role="heading" variant="heading">
+          {t(`invoice.${HEADINGS[invoice.status]}`)}
+        </Text>
+        <Tag {...describeInvoice(invoice)} />
+      </Row>
+      {headlineKRW === null ? (
+        <Text variant="display">{t("billing.noAmount")}</Text>
+      ) : (
+        <MoneyFigure amountKRW={headlineKRW} />
+      )}
+      <Column gap="sm">
+        {invoice.items.map((item) => (
+          <FeeRow key={item.id} label={formatLineName(item)} amountKRW={item.amountKRW} />
+        ))}
+      </Column>
+      {invoice.amountKRW !== null && (
+        <FeeGroup>
+          <FeeRow label={t("invoice.billed")} amountKRW={invoice.amountKRW} />
+          <FeeRow label={t("invoice.received")} amountKRW={invoice.receivedKRW} />
+          {invoice.refundedKRW > 0 && (
+            <FeeRow label={t("invoice.refunded")} amountKRW={invoice.refundedKRW} />
+          )}
+        </FeeGroup>
+      )}
+    </Card>
+  );
+}
+
+export function InvoiceDates({ invoice }: { invoice: Schemas["InvoiceDetail"] }) {
+  const { t } = useTranslation();
+  const { status, dueOn, startDate, endDate, refundDueOn } = invoice;
+  const hasDeadline = status === "refundDue" && refundDueOn !== null;
+  return (
+    <FactCard
+      facts={[
+        {
+          label: t("invoice.refundDeadline"),
+          value: hasDeadline ? formatDate(refundDueOn, "fullDate") : null,
+        },
+        { label: t("invoice.dueDate"), value: formatDate(dueOn, "fullDate") },
+        {
+          label: t("invoice.period"),
+          value: `${formatDate(startDate, "monthDay")} – ${formatDate(endDate, "monthDay")}`,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import {
+  describeInvoice,
+  formatInvoiceMonth,
+  getHeadlineAmount,
+} from "../../utils/billing/invoices";
+import { formatDate } from "../../utils/dates";
+import { Tag } from "../ui/Tag";
+import { FeeListRow } from "./FeeListRow";
+
+interface InvoiceRowProps {
+  invoice: Schemas["Invoice"];
+  /** Replaces the due date. */
+  caption?: string;
+  onPress: () => void;
+}
+
+export function InvoiceRow({ invoice, caption, onPress }: InvoiceRowProps) {
+  const { t } = useTranslation();
+  return (
+    <FeeListRow
+      title={t("invoice.title", { month: formatInvoiceMonth(invoice) })}
+      caption={caption ?? t("billing.dueOn", { date: formatDate(invoice.dueOn, "monthDay") })}
+      tags={<Tag {...describeInvoice(invoice)} />}
+      amountKRW={getHeadlineAmount(invoice)}
+      onPress={onPress}
+    />
+  );
+}

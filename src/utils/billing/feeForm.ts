@@ -1,0 +1,44 @@
+import type { Schemas } from "../../api/types";
+import { sumBy } from "../collections";
+
+export interface FeeItemValues {
+  kind: Schemas["StudentFeeItem"]["kind"];
+  label: string;
+  amountKRW: number | null;
+  percent: string;
+}
+
+export interface FeeValues extends Omit<Schemas["StudentFee"], "items"> {
+  items: FeeItemValues[];
+}
+
+export function createFeeItemValues(item: Schemas["StudentFeeItem"]): FeeItemValues {
+  return item.kind === "percentDiscount"
+    ? { ...item, amountKRW: null, percent: String(item.percent) }
+    : { ...item, percent: "" };
+}
+
+export function parseFeeItem({
+  kind,
+  label,
+  amountKRW,
+  percent,
+}: FeeItemValues): Schemas["StudentFeeItem"] {
+  return kind === "percentDiscount"
+    ? { kind, label, percent: Number(percent) }
+    : { kind, label, amountKRW: amountKRW ?? 0 };
+}
+
+/** The total that the server will bill. Null while the tuition is unknown or an input is invalid. */
+export function calculateFeeTotal({
+  tuitionKRW,
+  items,
+}: Omit<FeeValues, "fromMonth">): number | null {
+  if (tuitionKRW === null) return null;
+  const itemsKRW = sumBy(items.map(parseFeeItem), (item) => {
+    if (item.kind === "percentDiscount") return -Math.round((tuitionKRW * item.percent) / 100);
+    return item.kind === "extra" ? item.amountKRW : -item.amountKRW;
+  });
+  const totalKRW = Math.max(0, tuitionKRW + itemsKRW);
+  return Number.isNaN(totalKRW) ? null : totalKRW;
+}

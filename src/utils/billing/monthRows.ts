@@ -1,0 +1,43 @@
+import type { Schemas } from "../../api/types";
+import { isOverdue, isUnpaid, sumAmounts } from "./invoices";
+
+export const MONTH_FILTERS = ["overdue", "upcoming", "paid", "refund", "waived"] as const;
+
+export type MonthFilter = (typeof MONTH_FILTERS)[number];
+
+export interface MonthRow extends Omit<Schemas["BilledStudent"], "invoices"> {
+  /** The oldest invoice that the filter matches. */
+  invoice: Schemas["Invoice"];
+  invoiceCount: number;
+  amountKRW: number | null;
+}
+
+function getMonthFilter(invoice: Schemas["Invoice"], today: string): MonthFilter | null {
+  if (isUnpaid(invoice)) return isOverdue(invoice, today) ? "overdue" : "upcoming";
+  if (invoice.status === "refundDue" || invoice.refundedKRW > 0) return "refund";
+  if (invoice.status === "void") return null;
+  return invoice.status === "paid" ? "paid" : "waived";
+}
+
+/** What is owed, what was or must be refunded, or what was billed. */
+function getListedAmount(invoice: Schemas["Invoice"], filter: MonthFilter): number | null {
+  if (filter === "refund") return invoice.refundedKRW - (invoice.balanceKRW ?? 0);
+  return isUnpaid(invoice) ? invoice.balanceKRW : invoice.amountKRW;
+}
+
+/** A student with an overdue month and an upcoming one has a row in both lists. */
+export function listMonthRows(
+  students: Schemas["BilledStudent"][],
+  filter: MonthFilter,
+  today: string,
+): MonthRow[] {
+  return students.flatMap((student) => {
+    const invoices = student.invoices.filter(
+      (invoice) => getMonthFilter(invoice, today) === filter,
+    );
+    const [invoice] = invoices;
+    if (!invoice) return [];
+    const amountKRW = sumAmounts(invoices.map((listed) => getListedAmount(listed, filter)));
+    return [{ ...student, invoice, invoiceCount: invoices.length, amountKRW }];
+  });
+}
