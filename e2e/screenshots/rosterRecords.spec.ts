@@ -33,6 +33,7 @@ test("a student's record and status", async ({ app, page, server, t, captureScre
   await app.pressButton(t("rosterRecord.status.title"));
   await captureScreen("roster-status");
   await app.pressButton(t("common.back"));
+  await page.getByText(t("rosterRecord.progress")).scrollIntoViewIfNeeded();
   await captureScreen("roster-record-history");
   await app.pressButton(t("roster.form.edit"));
   await captureScreen("roster-record-form");

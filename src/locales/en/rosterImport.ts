@@ -89,6 +89,7 @@ export const rosterImport: Translation<typeof ko.rosterImport> = {
     message: "Invite their families to send arrival alerts and notices.",
     setTimes: "Set the new classes' times",
     setTimesCaption: "A class needs times to appear in attendance",
+    invite: "Invite their families",
     showRoster: "Show students",
   },
 };

@@ -77,6 +77,7 @@ export const rosterImport = {
     message: "보호자를 초대하면 등·하원 알림과 공지를 보낼 수 있어요.",
     setTimes: "새 반의 수업 시간 정하기",
     setTimesCaption: "시간을 정하면 출석부에 나와요",
+    invite: "보호자 초대하기",
     showRoster: "학생 명단 보기",
   },
 };

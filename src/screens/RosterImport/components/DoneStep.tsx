@@ -20,7 +20,17 @@ export function DoneStep({ addedCount, hasNewClasses }: ImportResult) {
     <StackScreen
       title={t("rosterImport.title")}
       footer={
-        <Button label={t("rosterImport.done.showRoster")} onPress={() => navigation.goBack()} />
+        <>
+          <Button
+            variant="dashed"
+            label={t("rosterImport.done.showRoster")}
+            onPress={() => navigation.goBack()}
+          />
+          <Button
+            label={t("rosterImport.done.invite")}
+            onPress={() => navigation.navigate("FamilyInvites")}
+          />
+        </>
       }
     >
       <ScrollContent>
