@@ -47,7 +47,9 @@ test.describe("in the light theme", () => {
     await app.openScreen("Roster");
     await expectAccessibleScreen(app, t("roster.selection.selectAll"));
     await app.openScreen("AttendanceBook");
-    await expectAccessibleScreen(app, t("attendance.book.closure"));
+    await expectAccessibleScreen(app, t("rollCall.title"));
+    await app.openScreen("AcademyCalendar");
+    await expectAccessibleScreen(app, t("classCalendar.changedLegend"));
     await app.openScreen("InquiryBoard");
     await expectAccessibleScreen(app, t("common.call"));
     await app.openScreen("PricePosition");

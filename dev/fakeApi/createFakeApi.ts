@@ -2,6 +2,7 @@ import { createFakeAdapter, type RecordedRequest } from "./createFakeAdapter";
 import { createAccountRoutes } from "./routes/account";
 import { createAttendanceRoutes } from "./routes/attendance";
 import { createBillingRoutes } from "./routes/billing";
+import { createClassSessionRoutes } from "./routes/classSessions";
 import { createCommunityRoutes } from "./routes/community";
 import { createDirectorRoutes } from "./routes/director";
 import { createDirectoryRoutes } from "./routes/directory";
@@ -30,6 +31,7 @@ export function createFakeApi() {
     account: createAccountRoutes(),
     attendance: createAttendanceRoutes(),
     billing: createBillingRoutes(),
+    classSessions: createClassSessionRoutes(),
     community: createCommunityRoutes(),
     director: createDirectorRoutes(),
     directory: createDirectoryRoutes(),

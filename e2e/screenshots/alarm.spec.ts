@@ -1,5 +1,9 @@
 import { createPositionAtDistance } from "../../dev/samplePosition";
-import { buildAttendanceEvent, buildChildDay } from "../../test/factories/attendance";
+import {
+  buildAttendanceEvent,
+  buildChildDay,
+  buildStudentSession,
+} from "../../test/factories/attendance";
 import { expect, test } from "../support/fixtures";
 import { MapDriver } from "../support/MapDriver";
 import { createAlarmedFamily, createCallableFamily, holdToStopAlarm } from "../support/safety";
@@ -52,13 +56,13 @@ test("a guardian's alarm", async ({ app, page, server, t, captureScreen }) => {
   const items = [
     buildChildDay({
       childId: child.id,
-      classes: [],
+      classSessions: [],
       events: [buildAttendanceEvent("out", "15:40")],
     }),
     buildChildDay({
       childId: child.id,
       academyName: "푸른숲영어학원",
-      classes: [{ name: "중1 독해반", start: "16:30", end: "23:59" }],
+      classSessions: [buildStudentSession({ start: "16:30", end: "23:59" })],
     }),
   ].map((day) => ({ ...day, childName: child.name }));
   await page.route("**/me/attendance", (route) => route.fulfill({ json: { items } }));

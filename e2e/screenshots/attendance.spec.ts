@@ -3,6 +3,8 @@ import {
   buildAttendanceEvent,
   buildBookEntry,
   buildChildDay,
+  buildSessionSummary,
+  buildStudentSession,
 } from "../../test/factories/attendance";
 import { createScanningFamily } from "../support/attendance";
 import { expect, test } from "../support/fixtures";
@@ -16,24 +18,39 @@ const LONG_ACADEMY_NAME =
 async function simulateAfternoon(page: Page) {
   const date = new Date().toLocaleDateString("en-CA", { timeZone: "Asia/Seoul" });
   const arrival = buildAttendanceEvent("in", "15:58");
-  const earlyClass = { name: "초등 사고력반", start: "14:30", end: "16:00" };
+  const earlyClass = { className: "초등 사고력반", start: "14:30", end: "16:00" };
+  const listSessions = (overrides: Parameters<typeof buildStudentSession>[0]) => [
+    buildStudentSession({ date, ...overrides }),
+  ];
   const earlyVisit = [buildAttendanceEvent("in", "14:24"), buildAttendanceEvent("out", "16:01")];
   const items = [
-    buildChildDay({ events: [arrival] }),
+    buildChildDay({ events: [arrival], classSessions: listSessions({ status: "present" }) }),
     buildChildDay({
       academyName: "푸른숲영어학원",
       subject: "english",
-      classes: [{ name: "중등 문법", start: "19:00", end: "20:30" }],
+      classSessions: listSessions({ start: "19:00", end: "20:30" }),
     }),
   ];
   const entries = [
-    buildBookEntry({ name: "김하윤", classes: [earlyClass], events: earlyVisit }),
-    buildBookEntry({ name: "이로운", classes: [earlyClass], isExcused: true }),
-    buildBookEntry({ name: "김지우", events: [arrival] }),
-    buildBookEntry({ name: "박도윤" }),
-    buildBookEntry({ name: "강하린", classes: [], isScheduled: false }),
+    buildBookEntry({
+      name: "김하윤",
+      classSessions: listSessions({ ...earlyClass, status: "present" }),
+      events: earlyVisit,
+    }),
+    buildBookEntry({
+      name: "이로운",
+      classSessions: listSessions({ ...earlyClass, status: "excused" }),
+    }),
+    buildBookEntry({
+      name: "김지우",
+      classSessions: listSessions({ status: "present" }),
+      events: [arrival],
+    }),
+    buildBookEntry({ name: "박도윤", classSessions: listSessions({ status: "notArrived" }) }),
+    buildBookEntry({ name: "강하린", classSessions: [] }),
   ];
-  const book = { date, isClosed: false, hasEntranceCode: true, entries };
+  const classSessions = [buildSessionSummary(earlyClass), buildSessionSummary()];
+  const book = { date, isClosed: false, classSessions, entries };
   await page.clock.setSystemTime(`${date}T16:02+09:00`);
   await page.route("**/me/attendance", (route) => route.fulfill({ json: { date, items } }));
   await page.route(`**/attendance/${date}`, (route) => route.fulfill({ json: book }));
@@ -71,7 +88,7 @@ test("attendance book", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("attendance-book-student");
 
   await page
-    .getByText(t("attendance.event.scanned", { distanceM: 12 }))
+    .getByText(t("attendance.event.source.scan", { distanceM: 12 }))
     .first()
     .click();
   await captureScreen("attendance-book-correction");
@@ -91,7 +108,7 @@ test("calendar of a child", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("attendance-calendar-loaded");
 
   await page
-    .getByLabel(`, ${t("attendance.calendar.status.present")}`)
+    .getByLabel(`, ${t("attendance.presence.present")}`)
     .first()
     .click();
   await expect(page.getByRole("dialog").getByRole("heading")).toBeInViewport();
@@ -103,7 +120,7 @@ test("calendar without records", async ({ app, server, t, captureScreen }) => {
   await app.launch({ user: parent });
   await app.openScreen("ChildAttendance", { childId: child.id });
   await app.pressButton(t("forms.previousMonth"));
-  await captureScreen("attendance-calendar-untracked");
+  await captureScreen("attendance-calendar-unrecorded");
 });
 
 test("calendar of a student", async ({ app, page, server, t, captureScreen }) => {
@@ -114,11 +131,11 @@ test("calendar of a student", async ({ app, page, server, t, captureScreen }) =>
   await app.pressButton(t("attendance.book.openCalendar"));
   await app.pressButton(t("forms.nextMonth"));
   await page
-    .getByLabel(`, ${t("attendance.calendar.status.upcoming")}`)
+    .getByLabel(`, ${t("attendance.presence.upcoming")}`)
     .first()
     .click();
-  await expect(page.getByText(t("attendance.event.excuseCaption"))).toBeInViewport();
-  await captureScreen("attendance-calendar-excuse");
+  await expect(page.getByRole("dialog").getByText("중1 정규반").first()).toBeInViewport();
+  await captureScreen("attendance-calendar-upcoming");
 });
 
 test("entrance code", async ({ app, page, server, t, captureScreen, screenshotDirectory }) => {

@@ -160,10 +160,15 @@ test("sample academy", async ({ app, page, server, t, captureScreen }) => {
 
 test("simultaneous classes", async ({ app, page, server, captureScreen }) => {
   const { director, academy } = await server.createAcademyOwner("시간표학원");
-  for (const [index, name] of ["초등 사고력 심화반", "중1 A반", "중2 내신 집중반"].entries()) {
+  for (const [index, name] of [
+    "초등 사고력 심화반",
+    "중1 A반",
+    "중2 내신 집중반",
+    "고1 B반",
+  ].entries()) {
     const slots = [0, 1, 3].map((weekday) => ({
       weekday,
-      start: `1${5 + index}:00`,
+      start: `1${5 + (index % 2)}:00`,
       end: "18:30",
     }));
     const path = { academyId: academy.id, classId: randomUUID() };
@@ -171,11 +176,10 @@ test("simultaneous classes", async ({ app, page, server, captureScreen }) => {
   }
   await app.launch({ user: director });
   await app.openScreen("TimetableEditor");
-  const mondayButton = page.getByRole("button", { name: /^(월|Mon)$/ });
-  await expect(mondayButton).toBeVisible();
+  await expect(page.getByRole("radio", { name: /^(월|Mon)$/ })).toBeChecked();
   await captureScreen("director-timetable-simultaneous");
-  await mondayButton.click();
-  await captureScreen("director-timetable-day");
+  await page.getByRole("button", { name: "중1 A반" }).first().click();
+  await captureScreen("director-timetable-weekdays");
 });
 
 test("offline profile edit", async ({ app, page, server, t, captureScreen }) => {

@@ -10,9 +10,14 @@ interface ScanningFamily {
 }
 
 /** Creates a linked student with a daily class, at an academy that has an entrance code. */
-export async function createScanningFamily(server: ServerDriver, academyName: string) {
+export async function createScanningFamily(
+  server: ServerDriver,
+  academyName: string,
+  classmateNames: string[] = [],
+) {
   const family = await server.postDevRoute<ScanningFamily>("/scanning-families", {
     name: academyName,
+    classmateNames,
   });
   return { ...family, qrPayload: formatEntranceCode(family.code) };
 }

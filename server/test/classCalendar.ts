@@ -1,4 +1,6 @@
 import { createScanningFamily, scheduleClass } from "../dev/factories/attendance.ts";
+import { listAttendanceMonths } from "../src/features/academy/attendance/monthService.ts";
+import type { MarkEdit } from "../src/features/academy/attendance/sessionSchemas.ts";
 import { getDayRange, getMonthRange } from "../src/features/academy/classes/dateRanges.ts";
 import { listClassSessions } from "../src/features/academy/classes/sessionService.ts";
 import type { TestApi } from "./testApi.ts";
@@ -31,8 +33,33 @@ export async function createClassFamily(
       .map(({ classSession }) => `${classSession.date.slice(8)} ${classSession.start}`);
   }
 
+  async function markStudent(
+    date: string,
+    status: MarkEdit["status"],
+    rosterEntryId = family.rosterEntry.id,
+  ) {
+    const path = `${academyPath}/${await getSessionSuffix(date)}/roll-call`;
+    return api
+      .as(family.director)
+      .patch(path)
+      .send({ marks: [{ rosterEntryId, status }] });
+  }
+
+  async function getMonth(month: string) {
+    const [attendance] = await listAttendanceMonths(api, scope, month);
+    return attendance;
+  }
+
+  async function listStatuses(date: string) {
+    const day = (await getMonth(date.slice(0, 7)))?.days.find((other) => other.date === date);
+    return day?.classSessions.map(({ status }) => status);
+  }
+
   return {
     ...family,
+    markStudent,
+    getMonth,
+    listStatuses,
     classId,
     academyPath,
     asDirector: api.as(family.director),

@@ -28,12 +28,8 @@ export function getStudentAttendance(
   return callApi("getStudentAttendance", input, options);
 }
 
-export function setClosureDay(input: RequestInput<"setClosureDay">) {
-  return callApi("setClosureDay", input);
-}
-
-export function setExcusedAbsence(input: RequestInput<"setExcusedAbsence">) {
-  return callApi("setExcusedAbsence", input);
+export function getAttendanceOverview(academyId: string, options: RequestOptions) {
+  return callApi("getAttendanceOverview", { path: { academyId } }, options);
 }
 
 export function addAttendanceEvent(

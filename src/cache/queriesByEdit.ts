@@ -1,5 +1,6 @@
 import type { QueuedOperationId } from "../state/queuedEdits";
 import {
+  ACADEMY_ATTENDANCE_QUERIES,
   FAMILY_QUERIES,
   GRADE_QUERIES,
   PUBLIC_LISTING_QUERIES,
@@ -38,6 +39,7 @@ export const QUERIES_BY_EDIT: Record<QueuedOperationId, QueryName[]> = {
   changeRosterStatus: STUDENT_QUERIES,
   changeRosterClasses: STUDENT_QUERIES,
   deleteRosterEntry: STUDENT_QUERIES,
+  updateRollCall: ACADEMY_ATTENDANCE_QUERIES,
   saveAssessment: GRADE_QUERIES,
   updateAssessment: GRADE_QUERIES,
   deleteAssessment: GRADE_QUERIES,

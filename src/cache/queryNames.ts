@@ -14,9 +14,12 @@ export type AccountQueryName =
   | "academyNotes"
   | "archivedInquiries"
   | "assessments"
+  | "absenceReports"
+  | "academyCalendar"
   | "attendanceBook"
   | "billingMonth"
   | "billingSettings"
+  | "attendanceOverview"
   | "blocks"
   | "changes"
   | "childAttendance"
@@ -58,6 +61,7 @@ export type AccountQueryName =
   | "reportDraftCounts"
   | "reports"
   | "reviews"
+  | "rollCall"
   | "roster"
   | "rosterEntry"
   | "rosterInvites"
@@ -71,6 +75,7 @@ export type AccountQueryName =
   | "studentReports"
   | "thread"
   | "todayAttendance"
+  | "upcomingClassSessions"
   | "unreadInboxCounts"
   | "unreadNotificationCount";
 
@@ -90,7 +95,11 @@ export const NOTIFICATION_QUERIES: QueryName[] = ["notifications", "unreadNotifi
 
 export const INBOX_QUERIES: QueryName[] = ["inbox", "inboxItem", "unreadInboxCounts"];
 export const FAMILY_INVOICE_QUERIES: QueryName[] = ["familyInvoices", "familyInvoice"];
-export const FAMILY_ATTENDANCE_QUERIES: QueryName[] = ["todayAttendance", "childAttendance"];
+export const FAMILY_ATTENDANCE_QUERIES: QueryName[] = [
+  "todayAttendance",
+  "childAttendance",
+  "upcomingClassSessions",
+];
 export const CHILD_LOCATION_QUERIES: QueryName[] = [
   "childAlarm",
   "childLocation",
@@ -130,7 +139,14 @@ export const ROSTER_QUERIES: QueryName[] = [
   "settlement",
   "studentFees",
 ];
-export const ACADEMY_ATTENDANCE_QUERIES: QueryName[] = ["attendanceBook", "studentAttendance"];
+export const ACADEMY_ATTENDANCE_QUERIES: QueryName[] = [
+  "absenceReports",
+  "academyCalendar",
+  "attendanceBook",
+  "attendanceOverview",
+  "rollCall",
+  "studentAttendance",
+];
 export const GRADE_QUERIES: QueryName[] = ["assessments", "studentGrades"];
 export const NOTICE_QUERIES: QueryName[] = ["notices", "notice"];
 export const REPORT_QUERIES: QueryName[] = [

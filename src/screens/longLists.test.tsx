@@ -1,7 +1,11 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { OWNED_ACADEMY } from "../../dev/fakeApi/routes/director";
-import { buildBookEntry } from "../../test/factories/attendance";
+import {
+  buildBookEntry,
+  buildSessionSummary,
+  buildStudentSession,
+} from "../../test/factories/attendance";
 import { buildRosterEntry } from "../../test/factories/roster";
 import { renderMemberScreen } from "../../test/renderMemberScreen";
 import { testEnvironment } from "../../test/testEnvironment";
@@ -44,11 +48,13 @@ async function renderList(Screen) {
     const name = `Student ${String(index).padStart(4, "0")}`;
     const className = `Class ${Math.floor(index / CLASS_SIZE)}`;
     roster.entries.push(buildRosterEntry({ id: `entry-${index}`, name }));
+    if (index % CLASS_SIZE === 0)
+      attendance.book.classSessions.push(buildSessionSummary({ className }));
     attendance.book.entries.push(
       buildBookEntry({
         id: `entry-${index}`,
         name,
-        classes: [{ name: className, start: "16:00", end: "18:00" }],
+        classSessions: [buildStudentSession({ className })],
       }),
     );
     reports.push({ ...messages.report, id: `report-${index}`, studentName: name });
@@ -108,7 +114,7 @@ it("the attendance book renders no row again when a student's sheet opens", asyn
   const listRepeatedRenders = trackRepeatedRenders();
 
   await fireEventAsync.press(screen.getByText("Student 0001"));
-  await screen.findByText("Excused absence");
+  await screen.findByText("Record In");
 
   expect(listRepeatedRenders()).toEqual([]);
 });

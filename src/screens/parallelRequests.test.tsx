@@ -116,7 +116,7 @@ describe("before any response", () => {
       expected: [
         "countReportDrafts",
         "countUnreadNotifications",
-        "getAttendanceBook",
+        "getAttendanceOverview",
         "getInquiryBoard",
         "getListing",
         "getRoster",

@@ -30,6 +30,7 @@ export type QueuedOperationId =
   | "updateChild"
   | "updateEnrollment"
   | "updateInquiry"
+  | "updateRollCall"
   | "updateRosterEntry";
 
 /** A write of the API. A check of `operationId` narrows `input`. */

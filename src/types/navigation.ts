@@ -33,7 +33,12 @@ type AccountParamList = {
 type AttendanceParamList = {
   AttendanceScan: undefined;
   ChildAttendance: { childId: string; academyId?: string };
+  /** Without parameters it reports on the family's next class session. */
+  AbsenceReport: { childId: string; classSessionId: string } | undefined;
+  AbsenceReportList: undefined;
+  AcademyCalendar: { date: string } | undefined;
   AttendanceBook: undefined;
+  RollCall: { date: string; classSessionId: string };
   StudentAttendance: { rosterEntryId: string; studentName: string };
   EntranceCode: undefined;
   EntrancePosition: undefined;

@@ -1,7 +1,8 @@
 import { addSeconds } from "date-fns/addSeconds";
 import { t } from "i18next";
 import type { Schemas } from "../api/types";
-import { formatAge, formatInstant, getSeoulTime } from "./dates";
+import { isUnchecked } from "./attendance/rollCall";
+import { formatAge, formatInstant } from "./dates";
 
 /** A phone that is off reports no stop, so an older alarm is not described as sounding. */
 const SOUNDING_MAX_AGE_SECONDS = 5 * 60;
@@ -35,13 +36,10 @@ export function findLastRecord(days: ChildDay[]) {
 }
 
 /** A class that has started still counts while the child has not arrived for it. */
-function listExpectedClasses({ classes, events, isClosed, isExcused }: ChildDay, time: string) {
-  if (isClosed || isExcused) return [];
-  const latestEvent = events.at(-1);
-  const hasAttended = (start: string) =>
-    latestEvent !== undefined &&
-    (latestEvent.kind === "in" || getSeoulTime(latestEvent.at) > start);
-  return classes.filter(({ start, end }) => time < start || (time < end && !hasAttended(start)));
+function listExpectedClasses({ classSessions }: ChildDay, time: string) {
+  return classSessions.filter(
+    ({ end, status, report }) => time < end && isUnchecked(status) && report?.kind !== "absent",
+  );
 }
 
 /** Returns the class where one child is expected next at `time` (HH:mm). */

@@ -50,6 +50,9 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
   attendance: resolveAttendanceRoute,
   attendanceCorrection: resolveAttendanceRoute,
   notArrived: resolveAttendanceRoute,
+  absenceReport: () => ({ name: "AbsenceReportList" }),
+  scheduleChange: () => ({ name: "Tabs", params: { screen: "Home" } }),
+  absenceDecision: resolveAttendanceRoute,
   familyLinkChange: ({ childId }) =>
     childId ? { name: "ChildDetail", params: { childId } } : null,
   paymentReminder({ childId, recordId }) {

@@ -1,6 +1,33 @@
 import type { Schemas } from "../../src/api/types";
 
-const AFTERNOON_CLASS = { name: "중1 정규반", start: "16:00", end: "18:00" };
+/** Builds a session from 16:00 to 18:00 that has not started. */
+export function buildStudentSession(
+  overrides: Partial<Schemas["StudentSession"]> = {},
+): Schemas["StudentSession"] {
+  const className = overrides.className ?? "중1 정규반";
+  return {
+    id: `session-${className}`,
+    classId: `class-${className}`,
+    className,
+    date: "2027-01-08",
+    start: "16:00",
+    end: "18:00",
+    isAllDay: false,
+    kind: "regular",
+    state: "scheduled",
+    originalDate: null,
+    note: "",
+    status: "upcoming",
+    report: null,
+    ...overrides,
+  };
+}
+
+export function buildSessionSummary(
+  overrides: Partial<Schemas["ClassSessionSummary"]> = {},
+): Schemas["ClassSessionSummary"] {
+  return { studentCount: 8, attendedCount: 0, absentCount: 0, ...buildStudentSession(overrides) };
+}
 
 /** Builds a scan at `time` (HH:mm) in Seoul. */
 export function buildAttendanceEvent(
@@ -8,7 +35,17 @@ export function buildAttendanceEvent(
   time: string,
 ): Schemas["AttendanceEvent"] {
   const at = new Date(`2027-01-08T${time}+09:00`).toISOString();
-  return { id: `${kind}-${time}`, kind, at, distanceM: 12, isCorrected: false };
+  return { id: `${kind}-${time}`, kind, at, source: "scan", distanceM: 12, isCorrected: false };
+}
+
+export function buildAbsenceReport(): Schemas["AbsenceReport"] {
+  return {
+    kind: "absent",
+    reason: "sick",
+    note: "",
+    decision: "pending",
+    reportedAt: "2027-01-08T03:00:00.000Z",
+  };
 }
 
 export function buildChildDay(
@@ -20,11 +57,8 @@ export function buildChildDay(
     academyId: "academy",
     academyName: "한걸음수학학원",
     subject: "math",
-    classes: [AFTERNOON_CLASS],
+    classSessions: [buildStudentSession()],
     events: [],
-    isClosed: false,
-    isExcused: false,
-    isTracked: true,
     ...overrides,
   };
 }
@@ -36,11 +70,25 @@ export function buildBookEntry(
   return {
     id: `entry-${name}`,
     name,
-    isScheduled: true,
-    classes: [AFTERNOON_CLASS],
+    classSessions: [buildStudentSession()],
     events: [],
-    isExcused: false,
-    isTracked: true,
+    ...overrides,
+  };
+}
+
+export function buildRollCallStudent(
+  overrides: Partial<Schemas["RollCallStudent"]> = {},
+): Schemas["RollCallStudent"] {
+  const name = overrides.name ?? "김지우";
+  return {
+    id: `entry-${name}`,
+    name,
+    status: "unrecorded",
+    unmarkedStatus: "unrecorded",
+    isMarked: false,
+    markedByName: null,
+    arrival: null,
+    report: null,
     ...overrides,
   };
 }

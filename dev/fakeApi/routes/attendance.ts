@@ -6,10 +6,18 @@ import { OWNED_ACADEMY } from "./director";
 
 export function createAttendanceRoutes() {
   const childDays: Schemas["ChildAttendanceDay"][] = [];
+  const openDay = { isClosed: false, holidayName: null, closureNote: null };
   const book: Omit<Schemas["AttendanceBook"], "date"> = {
-    isClosed: false,
-    hasEntranceCode: true,
+    ...openDay,
+    classSessions: [],
     entries: [],
+  };
+  const overview: Omit<Schemas["AttendanceOverview"], "date"> = {
+    ...openDay,
+    classSessions: [],
+    unrecordedSessions: [],
+    pendingReportCount: 0,
+    hasEntranceCode: true,
   };
   const entrance: Schemas["Entrance"] = { code: null, position: null, dongPosition: null };
   const scanResult: Schemas["ScanResult"] = {
@@ -17,6 +25,7 @@ export function createAttendanceRoutes() {
       id: "scan",
       kind: "in",
       at: "2027-01-08T06:58:00.000Z",
+      source: "scan",
       distanceM: 80,
       isCorrected: false,
     },
@@ -32,9 +41,7 @@ export function createAttendanceRoutes() {
     getEntrance: () => entrance,
     setEntrance: ({ body }) => Object.assign(entrance, { position: body }),
     getAttendanceBook: ({ path }) => ({ ...book, date: path.date }),
-    setClosureDay: ({ body }) => Object.assign(book, body),
-    setExcusedAbsence: ({ path, body }) =>
-      Object.assign(findById(book.entries, path.rosterEntryId), body),
+    getAttendanceOverview: () => ({ ...overview, date: getSeoulDate() }),
     addAttendanceEvent({ path, body }) {
       const { events } = findById(book.entries, path.rosterEntryId);
       const at = new Date(`${path.date}T${body.time}+09:00`).toISOString();
@@ -42,10 +49,11 @@ export function createAttendanceRoutes() {
         id: `${path.rosterEntryId}-${events.length}`,
         kind: body.kind,
         at,
+        source: "member",
         distanceM: null,
         isCorrected: false,
       });
     },
   };
-  return { childDays, book, entrance, scanResult, handlers };
+  return { childDays, book, overview, entrance, scanResult, handlers };
 }

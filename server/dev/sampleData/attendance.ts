@@ -1,6 +1,9 @@
 import { addSeconds } from "date-fns";
+import { getAttendanceDate } from "../../src/features/academy/attendance/attendanceDate.ts";
+import type { ClassSession } from "../../src/features/academy/classes/schemas.ts";
+import { getSessionPeriod } from "../../src/features/academy/classes/sessionRules.ts";
+import { listClassSessions } from "../../src/features/academy/classes/sessionService.ts";
 import {
-  formatSeoulDate,
   formatSeoulMonth,
   parseSeoulDateTime,
   shiftDate,
@@ -8,91 +11,112 @@ import {
 } from "../../src/time/seoulTime.ts";
 import { getAcademyOwner } from "../factories/academyOwners.ts";
 import { insertRow, insertRows, type FactoryContext } from "../factories/insertRow.ts";
+import { SAMPLE_CHILD_ID } from "./accounts.ts";
+import { insertSampleCalendar } from "./calendar.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
-import { SAMPLE_CLASSES } from "./directoryFeatured.ts";
+import { SAMPLE_STAFF } from "./members.ts";
 import { SAMPLE_ENROLLED_MONTH_COUNT, SAMPLE_ROSTER } from "./roster.ts";
 import { SeededRandom } from "./SeededRandom.ts";
 
-type SampleClass = (typeof SAMPLE_CLASSES)[number];
 type SampleStudent = (typeof SAMPLE_ROSTER)[number];
 
 interface Lesson {
-  date: string;
-  sampleClass: SampleClass;
+  classSession: ClassSession;
   student: SampleStudent;
 }
 
-/** The public holidays that have a fixed date, as MM-DD. */
-const HOLIDAYS = new Set(["01-01", "03-01", "05-05", "06-06", "08-15", "10-03", "10-09", "12-25"]);
 const ATTENDANCE_PROBABILITY = 0.92;
+const LATE_PROBABILITY = 0.08;
 const EXCUSE_PROBABILITY = 0.4;
 
-function listDates(firstDate: string, lastDate: string): string[] {
-  const dates = [];
-  for (let date = firstDate; date <= lastDate; date = shiftDate(date, 1)) dates.push(date);
-  return dates;
+/** Every second student without a phone uses the kiosk. The others appear only in the roll call. */
+function checksIn(student: SampleStudent): boolean {
+  return Boolean(student.childId) || SAMPLE_ROSTER.indexOf(student) % 2 === 0;
 }
 
-function listLessons(date: string): Lesson[] {
-  const weekday = new Date(date).getUTCDay();
-  const classes = SAMPLE_CLASSES.filter(({ weekdays }) => weekdays.some((day) => day === weekday));
-  return classes.flatMap((sampleClass) =>
-    SAMPLE_ROSTER.filter(({ classId }) => classId === sampleClass.id).map((student) => ({
-      date,
-      sampleClass,
-      student,
-    })),
-  );
+function getRecordKey({ classSession, student }: Lesson) {
+  return { rosterEntryId: student.id, date: classSession.date, classSessionId: classSession.id };
 }
 
-/** The director enters the events of a student who has no linked family. */
-function buildVisitEvents({ date, sampleClass, student }: Lesson, random: SeededRandom) {
-  const arrivedAt = addSeconds(
-    parseSeoulDateTime(date, sampleClass.startTime),
-    random.getInteger(-840, 180),
-  );
-  const leftAt = addSeconds(
-    parseSeoulDateTime(date, sampleClass.endTime),
-    random.getInteger(60, 600),
-  );
+function buildVisitEvents({ classSession, student }: Lesson, random: SeededRandom) {
+  const { startsAt, endsAt } = getSessionPeriod(classSession);
+  const delaySeconds = random.getBoolean(LATE_PROBABILITY)
+    ? random.getInteger(660, 1320)
+    : random.getInteger(-840, 180);
   return [
-    { kind: "in", at: arrivedAt },
-    { kind: "out", at: leftAt },
+    { kind: "in", at: addSeconds(startsAt, delaySeconds) },
+    { kind: "out", at: addSeconds(endsAt, random.getInteger(60, 600)) },
   ].map((event) => ({
     ...event,
     rosterEntryId: student.id,
+    source: student.childId ? "scan" : "kiosk",
     distanceM: student.childId ? random.getInteger(3, 45) : null,
     accepted: true,
   }));
 }
 
-/** Follows the timetable up to the current instant, so that today has no event in the future. */
-export async function loadSampleAttendance({ db, clock }: FactoryContext): Promise<void> {
+/** Yesterday's roll is not taken, so that the home screen has an unrecorded session. */
+function buildRecords(lessons: Lesson[], now: Date) {
   const random = new SeededRandom(46);
-  const now = clock.now();
-  const firstDate = `${shiftMonth(formatSeoulMonth(now), -SAMPLE_ENROLLED_MONTH_COUNT)}-01`;
-  const dates = listDates(firstDate, formatSeoulDate(now));
-  const closedDates = dates.filter((date) => HOLIDAYS.has(date.slice(5)));
-  const lessons = dates.filter((date) => !closedDates.includes(date)).flatMap(listLessons);
-
+  const yesterday = shiftDate(getAttendanceDate(now), -1);
   const events = [];
-  const excusedAbsences = [];
+  const marks = [];
   for (const lesson of lessons) {
-    if (random.getBoolean(ATTENDANCE_PROBABILITY)) {
+    const hasAttended = random.getBoolean(ATTENDANCE_PROBABILITY);
+    if (hasAttended && checksIn(lesson.student)) {
       events.push(...buildVisitEvents(lesson, random).filter(({ at }) => at <= now));
-    } else if (random.getBoolean(EXCUSE_PROBABILITY)) {
-      excusedAbsences.push({ rosterEntryId: lesson.student.id, date: lesson.date });
+    } else if (lesson.classSession.date < yesterday) {
+      const absenceStatus = random.getBoolean(EXCUSE_PROBABILITY) ? "excused" : "absent";
+      const status = hasAttended ? "present" : absenceStatus;
+      marks.push({ ...getRecordKey(lesson), status, markedByUserId: SAMPLE_STAFF.manager.id });
     }
   }
+  return { events, marks };
+}
 
-  const { accountId } = await getAcademyOwner({ db, clock }, SAMPLE_ACADEMY_ID);
-  await insertRow(db, "entrance_codes", { accountId, issuedAt: parseSeoulDateTime(firstDate) });
-  await insertRows(
-    db,
-    "closure_days",
-    closedDates.map((date) => ({ accountId, date })),
+function buildAbsenceReports(lessons: Lesson[], now: Date) {
+  const comingLessons = lessons.filter(
+    ({ classSession, student }) =>
+      student.childId &&
+      student.childId !== SAMPLE_CHILD_ID &&
+      getSessionPeriod(classSession).startsAt > now,
   );
-  await insertRows(db, "excused_absences", excusedAbsences);
+  return [
+    { kind: "absent", reason: "sick", decision: "pending" },
+    { kind: "late", reason: "school", decision: "pending" },
+    { kind: "absent", reason: "family", decision: "excused" },
+  ].flatMap((report, index) => {
+    const lesson = comingLessons[index * 5];
+    return lesson ? { ...getRecordKey(lesson), ...report, reportedAt: now } : [];
+  });
+}
+
+/** Follows the timetable up to the current instant, so that today has no event in the future. */
+export async function loadSampleAttendance(context: FactoryContext): Promise<void> {
+  const { db, clock } = context;
+  const now = clock.now();
+  const owner = await getAcademyOwner(context, SAMPLE_ACADEMY_ID);
+  const { accountId } = owner;
+  await insertSampleCalendar(context, accountId);
+
+  const startDate = `${shiftMonth(formatSeoulMonth(now), -SAMPLE_ENROLLED_MONTH_COUNT)}-01`;
+  const rosters = await listClassSessions(db, owner, {
+    startDate,
+    endDate: shiftDate(getAttendanceDate(now), 7),
+  });
+  const lessons = rosters
+    .filter(({ classSession }) => classSession.state === "scheduled")
+    .flatMap(({ classSession, rosterEntryIds }) =>
+      SAMPLE_ROSTER.filter(({ id }) => rosterEntryIds.includes(id)).map((student) => ({
+        classSession,
+        student,
+      })),
+    );
+
+  const { events, marks } = buildRecords(lessons, now);
+  await insertRow(db, "entrance_codes", { accountId, issuedAt: parseSeoulDateTime(startDate) });
+  await insertRows(db, "attendance_marks", marks);
+  await insertRows(db, "absence_reports", buildAbsenceReports(lessons, now));
   await insertRows(
     db,
     "attendance_events",

@@ -71,3 +71,7 @@ export interface AcademyMember extends AccountScope {
   academyId: string;
   role: AcademyRole;
 }
+
+export function isClassInScope({ classIds }: AccountScope, classId: string): boolean {
+  return classIds === null || classIds.includes(classId);
+}

@@ -1,8 +1,4 @@
-import {
-  alertNotArrivedJob,
-  purgeAttendanceDataJob,
-  recordWeeklySchedulesJob,
-} from "../features/academy/attendance/jobs.ts";
+import { alertNotArrivedJob, purgeAttendanceDataJob } from "../features/academy/attendance/jobs.ts";
 import { eraseClosedAccountsJob } from "../features/academy/closing/eraseClosedAccountsJob.ts";
 import { purgeExpiredCodesJob } from "../features/workflows/retention/purgeExpiredCodesJob.ts";
 import { notifyTuitionChangeJob } from "../features/academy/listing/notifyTuitionChangeJob.ts";
@@ -49,7 +45,6 @@ export const jobs: Job[] = [
   purgeExpiredRowsJob,
   purgeAlarmsJob,
   purgeLocationAuditJob,
-  recordWeeklySchedulesJob,
   remindTuitionDueJob,
   restorePublicDataJob,
   retryRegistryChecksJob,

@@ -18,11 +18,12 @@ async function addInstructor(api: TestApi, { academy, owner }: Scenario, userId:
     "INSERT INTO roster_classes (roster_entry_id, class_id) SELECT id, $1 FROM roster_entries WHERE account_id = $2",
     [classId, accountId],
   );
+  const { rows } = await api.db.query<{ id: string }>("SELECT id FROM classes");
   await addAcademyMember(api, owner, {
     accountId,
     userId,
     role: "instructor",
-    classIds: [classId],
+    classIds: rows.map(({ id }) => id),
   });
 }
 
@@ -35,7 +36,7 @@ async function addOtherInstructor(api: TestApi, { academy, owner }: Scenario, us
 
 /**
  * Returns the user of `actorName`. Staff join here, after a case's records exist, so that the
- * instructor's class has every student of the case.
+ * instructor teaches every class and student of the case.
  */
 export async function resolveActor(
   api: TestApi,

@@ -7,6 +7,9 @@ import { getUpgradedRow, getUpgradedTableName } from "./schemaChanges.ts";
 const SEARCH_INDEX_TABLE =
   /^(academy_prices|search_entries|areas|area_\w+|(name_token|price|capacity)_counts)$/;
 
+/** These become class sessions and marks, which attendance.test.ts checks. */
+const WEEKDAY_HISTORY_TABLES = ["weekly_schedules", "excused_absences"];
+
 it.each(["1.0.0", "1.1.0"])("keeps every row of version %s", async (version) => {
   const { db, tablesBefore } = await upgradeDatabase(await createReleaseDatabase(version));
 
@@ -14,6 +17,7 @@ it.each(["1.0.0", "1.1.0"])("keeps every row of version %s", async (version) => 
 
   for (const [tableName, rowsBefore] of Object.entries(tablesBefore)) {
     if (SEARCH_INDEX_TABLE.test(tableName)) continue;
+    if (WEEKDAY_HISTORY_TABLES.includes(tableName)) continue;
     const upgradedRows = rowsBefore.map((row) => getUpgradedRow(tableName, JSON.parse(row)));
     const expectedRows = upgradedRows.map((row) => expect.objectContaining(row));
     expect(tablesAfter[getUpgradedTableName(tableName)].map((row) => JSON.parse(row))).toEqual(

@@ -3,12 +3,13 @@ import { StyleSheet } from "react-native";
 import type { Schemas } from "../../api/types";
 import { SPACE } from "../../constants/theme";
 import { useToday } from "../../hooks/time/useToday";
+import { listDayMarks } from "../../utils/attendance/calendar";
 import { HeroCardShape } from "../skeletons/SkeletonShapes";
 import { Card } from "../ui/Card";
 import { Footnote } from "../ui/Footnote";
 import { MonthCalendar } from "../ui/MonthCalendar";
 import { MonthSummaryCard } from "./MonthSummaryCard";
-import { StatusLegend, StatusMark } from "./StatusMark";
+import { StatusLegend, StatusMarks } from "./StatusMark";
 
 interface AttendanceMonthViewProps {
   month: string;
@@ -22,9 +23,9 @@ export function AttendanceMonthView({ month, attendance, onSelectDate }: Attenda
   const today = useToday();
 
   function getDayMark(date: string) {
-    const status = attendance.days.find((day) => day.date === date)?.status;
-    const label = status ? t(`attendance.calendar.status.${status}`) : "";
-    return { element: <StatusMark status={status} />, label };
+    const marks = attendance.days.filter((day) => day.date === date).flatMap(listDayMarks);
+    const label = marks.map((mark) => t(`attendance.presence.${mark}`)).join(", ");
+    return { element: <StatusMarks marks={marks} />, label };
   }
 
   return (
@@ -37,7 +38,7 @@ export function AttendanceMonthView({ month, attendance, onSelectDate }: Attenda
           onSelectDate={onSelectDate}
           getDayMark={getDayMark}
         />
-        <StatusLegend statuses={attendance.days.map((day) => day.status)} />
+        <StatusLegend marks={attendance.days.flatMap(listDayMarks)} />
       </Card>
       <Footnote>{t("attendance.calendar.rateNote")}</Footnote>
     </>

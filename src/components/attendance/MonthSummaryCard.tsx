@@ -6,13 +6,7 @@ import { Figure } from "../ui/Figure";
 import { Row } from "../ui/Flex";
 import { StatisticRow } from "../ui/StatisticRow";
 import { Text } from "../ui/Text";
-
-const STATISTICS = [
-  { status: "present", field: "attendedCount", color: "successText" },
-  { status: "absent", field: "absentCount", color: "dangerText" },
-  { status: "excused", field: "excusedCount", color: "secondaryText" },
-  { status: "extraVisit", field: "extraVisitCount", color: "primaryText" },
-] as const;
+import { PRESENCE_TILES } from "./presenceTiles";
 
 interface MonthSummaryCardProps {
   month: string;
@@ -21,7 +15,16 @@ interface MonthSummaryCardProps {
 
 export function MonthSummaryCard({ month, summary }: MonthSummaryCardProps) {
   const { t } = useTranslation();
-  const { ratePercent, attendedCount, scheduledCount } = summary;
+  const { ratePercent, attendedCount, lateCount, scheduledCount } = summary;
+  const statusCounts = [
+    { status: "present", count: attendedCount - lateCount },
+    { status: "late", count: lateCount },
+    { status: "absent", count: summary.absentCount },
+    { status: "excused", count: summary.excusedCount },
+  ] as const;
+  const otherCounts = (["unrecordedCount", "extraVisitCount"] as const)
+    .filter((field) => summary[field] > 0)
+    .map((field) => t(`attendance.calendar.${field}`, { count: summary[field] }));
   return (
     <Card variant="hero" gap="sm">
       <Row wrap gap="xs" justify="space-between">
@@ -40,12 +43,17 @@ export function MonthSummaryCard({ month, summary }: MonthSummaryCardProps) {
         <Figure isCentered value={String(ratePercent)} unit="%" />
       )}
       <StatisticRow
-        statistics={STATISTICS.map(({ status, field, color }) => ({
-          label: t(`attendance.calendar.status.${status}`),
-          value: String(summary[field]),
-          color: summary[field] > 0 ? color : "textMuted",
+        statistics={statusCounts.map(({ status, count }) => ({
+          label: t(`attendance.presence.${status}`),
+          value: String(count),
+          color: count > 0 ? `${PRESENCE_TILES[status].tone}Text` : "textMuted",
         }))}
       />
+      {otherCounts.length > 0 && (
+        <Text variant="caption" color="textMuted" align="center">
+          {otherCounts.join(" · ")}
+        </Text>
+      )}
     </Card>
   );
 }

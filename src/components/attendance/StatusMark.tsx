@@ -1,54 +1,52 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import type { Schemas } from "../../api/types";
-import { SPACE, type ColorName } from "../../constants/theme";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../constants/theme";
+import type { DayMark } from "../../utils/attendance/calendar";
 import { Row } from "../ui/Flex";
-import type { IconName } from "../../types/icons";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
+import { PRESENCE_TILES } from "./presenceTiles";
 
-type Status = Schemas["AttendanceStatus"];
+const MARK_SIZE = 16;
 
-const MARK_SIZE = 18;
-
-const MARKS_BY_STATUS: Record<Status, { name: IconName; color: ColorName; size?: number }> = {
-  present: { name: "checkmark-circle", color: "successText" },
-  absent: { name: "close-circle", color: "dangerText" },
-  excused: { name: "remove-circle", color: "secondaryText" },
-  extraVisit: { name: "add-circle", color: "primaryText" },
-  closed: { name: "moon", color: "textMuted", size: 14 },
-  upcoming: { name: "ellipse-outline", color: "textMuted", size: 14 },
-  untracked: { name: "remove", color: "textMuted", size: 14 },
-};
-
-const LEGEND_ORDER: Status[] = [
+const LEGEND_ORDER: DayMark[] = [
   "present",
+  "late",
   "absent",
   "excused",
   "extraVisit",
+  "notArrived",
+  "unrecorded",
+  "cancelled",
   "closed",
   "upcoming",
-  "untracked",
 ];
 
-/** Keeps its size without a status, so that the numbers of a week stay aligned. */
-export function StatusMark({ status }: { status?: Status }) {
+/** One icon for each session. Keeps its height without any, so that a week's numbers stay aligned. */
+export function StatusMarks({ marks }: { marks: DayMark[] }) {
   return (
-    <View style={styles.mark}>
-      {status && <Icon size={MARK_SIZE} {...MARKS_BY_STATUS[status]} />}
-    </View>
+    <Row wrap justify="center" style={styles.marks}>
+      {marks.map((mark, index) => (
+        <Icon
+          key={index}
+          size={MARK_SIZE}
+          name={PRESENCE_TILES[mark].icon}
+          color={`${PRESENCE_TILES[mark].tone}Text`}
+        />
+      ))}
+    </Row>
   );
 }
 
-export function StatusLegend({ statuses }: { statuses: Status[] }) {
+export function StatusLegend({ marks }: { marks: DayMark[] }) {
   const { t } = useTranslation();
   return (
     <Row aria-hidden wrap justify="center" style={styles.legend}>
-      {LEGEND_ORDER.filter((status) => statuses.includes(status)).map((status) => (
-        <Row key={status} gap="xs">
-          <StatusMark status={status} />
+      {LEGEND_ORDER.filter((mark) => marks.includes(mark)).map((mark) => (
+        <Row key={mark} gap="xs">
+          <StatusMarks marks={[mark]} />
           <Text variant="caption" color="textMuted">
-            {t(`attendance.calendar.status.${status}`)}
+            {t(`attendance.presence.${mark}`)}
           </Text>
         </Row>
       ))}
@@ -57,11 +55,6 @@ export function StatusLegend({ statuses }: { statuses: Status[] }) {
 }
 
 const styles = StyleSheet.create({
-  mark: {
-    width: MARK_SIZE,
-    height: MARK_SIZE + SPACE.xs,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  marks: { minHeight: MARK_SIZE + 6, alignContent: "center" },
   legend: { columnGap: SPACE.md, paddingTop: SPACE.sm },
 });

@@ -1,17 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useAddAttendanceEvent, useSetExcusedAbsence } from "../../hooks/api/useAttendanceBook";
-import { useToday } from "../../hooks/time/useToday";
+import { useAddAttendanceEvent } from "../../hooks/api/useAttendanceBook";
+import { useAttendanceDate } from "../../hooks/time/useAttendanceDate";
 import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
-import { isMissing } from "../../utils/attendance/book";
-import type { DayRecords } from "../../utils/attendance/calendar";
+import { getDefaultEventTime, type DayRecords } from "../../utils/attendance/calendar";
 import { getNextKind } from "../../utils/attendance/presence";
-import { formatDate, getSeoulTime } from "../../utils/dates";
+import { formatDate } from "../../utils/dates";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { Button } from "../ui/Button";
 import { Column } from "../ui/Flex";
-import { SwitchRow } from "../ui/SwitchRow";
 import { DayEventList } from "./DayEventList";
 import { EventCorrectionForm } from "./EventCorrectionForm";
 import { EventForm, type EventValues } from "./EventForm";
@@ -26,13 +25,14 @@ interface StudentDaySheetProps extends Pick<SheetProps, "isOpen" | "onClose" | "
   day: DayRecords;
 }
 
-/** Where a director adds, corrects and excuses one student's attendance on one day. */
+/** Where a member adds and corrects one student's events of a day, and opens its roll calls. */
 export function StudentDaySheet({ student, day, action, ...sheetProps }: StudentDaySheetProps) {
   const { t } = useTranslation();
-  const today = useToday();
-  const path = { academyId: useCurrentAcademy().id, rosterEntryId: student.id, date: day.date };
+  const navigation = useNavigation();
+  const today = useAttendanceDate();
+  const academy = useCurrentAcademy();
+  const path = { academyId: academy.id, rosterEntryId: student.id, date: day.date };
   const addEvent = useAddAttendanceEvent();
-  const setExcusedAbsence = useSetExcusedAbsence();
   const [step, setStep] = useState<SheetStep>({ name: "list" });
   const showList = () => setStep({ name: "list" });
   const nextKind = getNextKind(day.events);
@@ -40,6 +40,16 @@ export function StudentDaySheet({ student, day, action, ...sheetProps }: Student
   async function saveNewEvent(body: EventValues) {
     await addEvent.mutateAsync({ path, body });
     showList();
+  }
+
+  function getRollCallAction({ id, date, classId }: Schemas["ClassSession"]) {
+    const isOwnClass =
+      academy.role !== "instructor" || academy.classes.some((own) => own.id === classId);
+    if (!isOwnClass) return undefined;
+    return () => {
+      sheetProps.onClose();
+      navigation.navigate("RollCall", { date, classSessionId: id });
+    };
   }
 
   return (
@@ -58,21 +68,23 @@ export function StudentDaySheet({ student, day, action, ...sheetProps }: Student
       {step.name === "correct" && <EventCorrectionForm event={step.event} onDone={showList} />}
       {step.name === "list" && (
         <Column gap="sm">
-          <DayEventList day={day} onEventPress={(event) => setStep({ name: "correct", event })} />
-          {(isMissing(day.presence) || day.presence === "excused") && (
-            <SwitchRow
-              title={t("attendance.event.excuse")}
-              caption={t("attendance.event.excuseCaption")}
-              isOn={day.presence === "excused"}
-              onChange={(isExcused) => setExcusedAbsence.mutateAsync({ path, body: { isExcused } })}
-            />
-          )}
+          <DayEventList
+            day={day}
+            getSessionAction={getRollCallAction}
+            onEventPress={(event) => setStep({ name: "correct", event })}
+          />
           {day.date <= today && (
             <Button
               icon="add"
               label={t(`attendance.event.add.${nextKind}`)}
               onPress={() =>
-                setStep({ name: "add", initialValues: { kind: nextKind, time: getSeoulTime() } })
+                setStep({
+                  name: "add",
+                  initialValues: {
+                    kind: nextKind,
+                    time: getDefaultEventTime(day, nextKind, today),
+                  },
+                })
               }
             />
           )}

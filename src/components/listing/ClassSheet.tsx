@@ -4,12 +4,13 @@ import { fieldLimits } from "../../api/fieldLimits";
 import type { Schemas } from "../../api/types";
 import { useDeleteClass, useListing, useSaveClass } from "../../hooks/api/useListing";
 import { confirmDeletion } from "../../state/dialog";
-import { WEEKDAYS } from "../../utils/dates";
+import { WEEKDAYS, getSeoulDate } from "../../utils/dates";
 import {
   expandSchedules,
   groupSlots,
   type ClassSchedule,
 } from "../../utils/listing/classSchedules";
+import { DateField } from "../forms/DateField";
 import { FormField } from "../forms/FormField";
 import { TextField } from "../forms/TextField";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
@@ -22,6 +23,7 @@ const MAX_SCHEDULE_COUNT = fieldLimits.saveClass.slots / WEEKDAYS.length;
 interface ClassValues {
   name: string;
   schedules: ClassSchedule[];
+  fromDate: string | null;
 }
 
 interface ClassSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
@@ -31,9 +33,13 @@ interface ClassSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
 
 export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
   const { t } = useTranslation();
-  const { id, name, slots } = timetableClass;
+  const { id, name, slots, fromDate = null } = timetableClass;
   const form = useForm<ClassValues>({
-    defaultValues: { name, schedules: slots.length > 0 ? groupSlots(slots) : [NEW_SCHEDULE] },
+    defaultValues: {
+      name,
+      fromDate,
+      schedules: slots.length > 0 ? groupSlots(slots) : [NEW_SCHEDULE],
+    },
   });
   const { control, formState, handleSubmit } = form;
   const { fields, append, remove } = useFieldArray({ control, name: "schedules" });
@@ -47,11 +53,16 @@ export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
     return isDuplicate ? t("listing.timetable.duplicateName") : undefined;
   }
 
+  function validateFromDate(date: string) {
+    return !isNew && date < getSeoulDate() ? t("listing.timetable.pastFromDate") : undefined;
+  }
+
   async function submitClass(values: ClassValues) {
     await saveClass.mutateAsync({
       id,
       name: values.name,
       slots: expandSchedules(values.schedules),
+      fromDate: values.fromDate,
     });
     sheetProps.onClose();
   }
@@ -105,6 +116,16 @@ export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
           onPress={() => append(NEW_SCHEDULE, { shouldFocus: false })}
         />
       )}
+      <FormField control={control} name="fromDate" validate={validateFromDate}>
+        {(field) => (
+          <DateField
+            label={t("listing.timetable.fromDate")}
+            placeholder={t("listing.timetable.fromNow")}
+            hint={isNew ? undefined : t("listing.timetable.fromDateHint")}
+            {...field}
+          />
+        )}
+      </FormField>
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from "../ui/Card";
 import { Column } from "../ui/Flex";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
+import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 
 type Figures = Schemas["ReportFigures"];
@@ -20,6 +21,7 @@ interface ReportFiguresCardProps {
 function AttendanceRow({ attendance }: Pick<Figures, "attendance">) {
   const { t } = useTranslation();
   const { ratePercent, attendedCount, scheduledCount, extraVisitCount } = attendance;
+  const { excusedCount = 0, unrecordedCount = 0 } = attendance;
   const hasRate = ratePercent !== null;
   if (!hasRate && extraVisitCount === 0) return null;
   return (
@@ -30,6 +32,16 @@ function AttendanceRow({ attendance }: Pick<Figures, "attendance">) {
         hasRate
           ? t("reports.figures.attended", { attendedCount, count: scheduledCount })
           : t("reports.figures.noClasses")
+      }
+      tags={
+        <>
+          {excusedCount > 0 && (
+            <Tag tone="secondary" label={t("reports.figures.excused", { count: excusedCount })} />
+          )}
+          {unrecordedCount > 0 && (
+            <Tag label={t("attendance.calendar.unrecordedCount", { count: unrecordedCount })} />
+          )}
+        </>
       }
       trailing={
         <Text variant="title" isTabular>

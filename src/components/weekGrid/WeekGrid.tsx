@@ -7,6 +7,7 @@ import { assignColumns, listGridHours } from "../../utils/listing/timetableLayou
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Flex";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 import { HOUR_AXIS_WIDTH, HOUR_HEIGHT, type GridBlock, type GridDay } from "./types";
 import { WeekGridBlock } from "./WeekGridBlock";
 import { WeekGridHeader } from "./WeekGridHeader";
@@ -19,13 +20,15 @@ const HORIZONTAL_INSET = 2 * SPACE.lg + 2 * SPACE.sm + HOUR_AXIS_WIDTH;
 interface WeekGridProps {
   days: GridDay[];
   blocks: GridBlock[];
+  /** A shortcut on the empty hours, which screen readers skip. */
+  onHourPress?: (weekday: number, hour: number) => void;
 }
 
 /**
  * A timetable as wide as the screen's content, under a fixed weekday header. When overlapping blocks
  * would be too narrow to label, it shows one day, which the header selects.
  */
-export function WeekGrid({ days, blocks }: WeekGridProps) {
+export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const [selectedWeekday, setSelectedWeekday] = useState<number>();
@@ -75,6 +78,16 @@ export function WeekGrid({ days, blocks }: WeekGridProps) {
           <Row align="stretch" style={styles.columns}>
             {visibleColumns.map(({ weekday, assignments }) => (
               <Column key={weekday} fill>
+                {onHourPress &&
+                  hours.map((hour) => (
+                    <Touchable
+                      key={`hour ${hour}`}
+                      aria-hidden
+                      tabIndex={-1}
+                      onPress={() => onHourPress(weekday, hour)}
+                      style={styles.hour}
+                    />
+                  ))}
                 {assignments.map(({ slot, ...position }, index) => (
                   <WeekGridBlock
                     key={index}
@@ -95,7 +108,7 @@ export function WeekGrid({ days, blocks }: WeekGridProps) {
 const useStyles = createStylesHook((colors) => ({
   card: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.sm },
   body: { marginTop: SPACE.md },
-  hour: { height: HOUR_HEIGHT },
+  hour: { height: HOUR_HEIGHT, minWidth: 0 },
   hourLabel: { width: HOUR_AXIS_WIDTH, marginTop: -SPACE.sm, fontSize: 11 },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.neutralSoft },
   columns: { position: "absolute", top: 0, bottom: 0, left: HOUR_AXIS_WIDTH, right: 0 },

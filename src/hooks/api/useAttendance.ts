@@ -4,7 +4,7 @@ import * as attendanceApi from "../../api/attendance";
 import { getUsableData } from "../../cache/getUsableData";
 import { useAccountKey } from "../../cache/queryKeys";
 import { FAMILY_ATTENDANCE_QUERIES } from "../../cache/queryNames";
-import { useToday } from "../time/useToday";
+import { useAttendanceDate } from "../time/useAttendanceDate";
 
 /** A push refreshes the status at once. Polling covers a phone that receives none. */
 const POLLING_INTERVAL_MS = 60_000;
@@ -12,7 +12,7 @@ const POLLING_INTERVAL_MS = 60_000;
 /** The date is part of the key, so that a cached earlier day is never shown as today. */
 export function useTodayAttendance() {
   const query = useQuery({
-    queryKey: useAccountKey("todayAttendance", useToday()),
+    queryKey: useAccountKey("todayAttendance", useAttendanceDate()),
     queryFn: ({ signal }) => attendanceApi.getTodayAttendance({ signal }),
     refetchInterval: useIsFocused() && POLLING_INTERVAL_MS,
     meta: { isCachedOffline: true },

@@ -3,7 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import * as attendanceApi from "../../api/attendance";
 import { useAccountKey } from "../../cache/queryKeys";
 import { ACADEMY_ATTENDANCE_QUERIES } from "../../cache/queryNames";
-import { useToday } from "../time/useToday";
+import { useAttendanceDate } from "../time/useAttendanceDate";
 import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
@@ -13,7 +13,7 @@ const POLLING_INTERVAL_MS = 30_000;
 export function useAttendanceBook(date: string) {
   const { id } = useCurrentAcademy();
   const isFocused = useIsFocused();
-  const isToday = date === useToday();
+  const isToday = date === useAttendanceDate();
   return useQuery({
     queryKey: useAccountKey("attendanceBook", id, date),
     queryFn: ({ signal }) => attendanceApi.getAttendanceBook(id, date, { signal }),
@@ -31,17 +31,15 @@ export function useStudentAttendance(rosterEntryId: string, month: string) {
   });
 }
 
-export function useSetClosureDay() {
-  return useMutation({
-    mutationFn: attendanceApi.setClosureDay,
-    meta: { invalidates: ACADEMY_ATTENDANCE_QUERIES },
-  });
-}
-
-export function useSetExcusedAbsence() {
-  return useMutation({
-    mutationFn: attendanceApi.setExcusedAbsence,
-    meta: { invalidates: ACADEMY_ATTENDANCE_QUERIES },
+export function useAttendanceOverview() {
+  const { id } = useCurrentAcademy();
+  return useQuery({
+    queryKey: useAccountKey("attendanceOverview", id, useAttendanceDate()),
+    queryFn: ({ signal }) => attendanceApi.getAttendanceOverview(id, { signal }),
+    refetchInterval: POLLING_INTERVAL_MS,
+    // Otherwise each mark of a roll call would fetch the whole academy's week behind it.
+    subscribed: useIsFocused(),
+    meta: { isCachedOffline: true },
   });
 }
 

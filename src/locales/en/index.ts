@@ -1,7 +1,10 @@
 export { academyDetail } from "./academyDetail";
 export { account } from "./account";
 export { alarm } from "./alarm";
+export { absenceReports } from "./absenceReports";
 export { attendance } from "./attendance";
+export { classCalendar } from "./classCalendar";
+export { rollCall } from "./rollCall";
 export { common } from "./common";
 export { community } from "./community";
 export { compare } from "./compare";

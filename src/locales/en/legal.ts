@@ -51,7 +51,7 @@ export const legal: Translation<typeof ko.legal> = {
     sections: {
       collection: {
         title: "What we collect and why",
-        body: "• Sign-in: email, name or nickname, role and language\n• Optional: your and your child's phone numbers, and neighborhood\n• Family: children's names and grades, enrollments, fees, alarms and consent records\n• Academies: inquiries, rosters (with schools, birth dates, contacts and notes), attendance, payments, scores and reports\n• Director verification: business number, representative and opening date\n• Use of the app: favorites, academy notes, comparison, posts, push token, device name, a random installation ID and access logs\nYou may refuse, and can then still search and compare.",
+        body: "• Sign-in: email, name or nickname, role and language\n• Optional: your and your child's phone numbers, and neighborhood\n• Family: children's names and grades, enrollments, fees, absence reports sent to academies and their reasons, alarms and consent records\n• Academies: inquiries, rosters (with schools, birth dates, contacts and notes), attendance, payments, scores and reports\n• Director verification: business number, representative and opening date\n• Use of the app: favorites, academy notes, comparison, posts, push token, device name, a random installation ID and access logs\nYou may refuse, and can then still search and compare.",
       },
       retention: {
         title: "Retention and erasure",

@@ -36,6 +36,7 @@ export const reports: Translation<typeof ko.reports> = {
     attendance: "Attendance",
     attended: "{{attendedCount}} of {{count}} classes",
     attended_one: "{{attendedCount}} of 1 class",
+    excused: "{{count}} excused",
     noClasses: "No scheduled classes",
     visits: "{{count}} days",
     visits_one: "1 day",

@@ -30,6 +30,7 @@ export const reports = {
   figures: {
     attendance: "출석",
     attended: "수업 {{count}}회 중 {{attendedCount}}회",
+    excused: "인정 결석 {{count}}회",
     noClasses: "예정된 수업 없음",
     visits: "{{count}}회",
     average: "{{subject}} 평균",

@@ -16,7 +16,7 @@ async function openStoredClass() {
   const { listing } = testEnvironment.api.director;
   listing.classes = [STORED_CLASS];
   await renderMemberScreen(TimetableEditorScreen);
-  fireEvent.press(await screen.findByText("Class A"));
+  fireEvent.press((await screen.findAllByText("Class A")).at(-1));
   await screen.findByText("Edit class");
   return listing;
 }
@@ -28,7 +28,7 @@ it("keeps the id and slots of a renamed class", async () => {
   fireEvent.press(screen.getByText("Save"));
 
   await waitFor(() => expect(screen.queryByText("Edit class")).not.toBeOnTheScreen());
-  expect(listing.classes).toEqual([{ ...STORED_CLASS, name: "Class B" }]);
+  expect(listing.classes).toEqual([{ ...STORED_CLASS, name: "Class B", fromDate: null }]);
 });
 
 it("reports two times of one class that overlap", async () => {

@@ -12,10 +12,12 @@ import { Footnote } from "../../components/ui/Footnote";
 import { IconTile } from "../../components/ui/IconTile";
 import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
+import { Tag } from "../../components/ui/Tag";
 import { useListing } from "../../hooks/api/useListing";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
+import { formatDate } from "../../utils/dates";
 import { formatSlots, type ClassSlot } from "../../utils/listing/classSchedules";
-import { WeekGrid } from "./components/WeekGrid";
+import { TimetableGrid } from "./components/TimetableGrid";
 import { getClassTone } from "./getClassTone";
 
 export function TimetableEditorScreen() {
@@ -40,7 +42,7 @@ export function TimetableEditorScreen() {
               <Footnote>
                 {t(classes.length === 0 ? "listing.timetable.emptyHint" : "listing.timetable.hint")}
               </Footnote>
-              <WeekGrid
+              <TimetableGrid
                 classes={classes}
                 onClassPress={sheet.open}
                 onCellPress={(slot) => addClass([slot])}
@@ -55,6 +57,16 @@ export function TimetableEditorScreen() {
                         title={timetableClass.name}
                         caption={
                           formatSlots(timetableClass.slots) || t("listing.timetable.noSlots")
+                        }
+                        tags={
+                          timetableClass.fromDate && (
+                            <Tag
+                              tone="accent"
+                              label={t("listing.timetable.startsOn", {
+                                date: formatDate(timetableClass.fromDate, "monthDay"),
+                              })}
+                            />
+                          )
                         }
                         onPress={() => sheet.open(timetableClass)}
                       />

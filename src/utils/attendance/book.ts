@@ -1,76 +1,51 @@
-import { t } from "i18next";
 import type { Schemas } from "../../api/types";
-import { formatTimeOfDay, getSeoulDate, getSeoulTime } from "../dates";
-import { getPresence, type Presence } from "./presence";
+import { isUnchecked } from "./rollCall";
 
-type Book = Schemas["AttendanceBook"];
 type BookEntry = Schemas["AttendanceBookEntry"];
-
-export type BookRow = BookEntry & { presence: Presence };
-
-const MISSING_PRESENCES: Presence[] = ["upcoming", "late", "absent", "untracked"];
 
 export const BOOK_FILTERS = ["all", "missing", "in", "out"] as const;
 export type BookFilter = (typeof BOOK_FILTERS)[number];
 
+/** A student has one row for each of their sessions, or one without a status. */
+interface BookRow {
+  id: string;
+  entry: BookEntry;
+  status?: Schemas["AttendanceStatus"];
+}
+
 interface BookSection {
-  key: string;
-  /** The students' first class of the day. A past day may have none in the current timetable. */
-  scheduledClass?: Schemas["ScheduledClass"];
-  isScheduled: boolean;
+  /** Undefined for the students who are in none of the book's sessions. */
+  classSession?: Schemas["ClassSession"];
   rows: BookRow[];
 }
 
-function getEntryPresence({ date, isClosed }: Book, entry: BookEntry, now: Date): Presence {
-  const today = getSeoulDate(now);
-  if (date === today || entry.events.length > 0) {
-    return getPresence({ ...entry, isClosed }, getSeoulTime(now));
-  }
-  if (!entry.isScheduled) return "noClass";
-  if (isClosed) return "closed";
-  if (entry.isExcused) return "excused";
-  if (date > today) return "upcoming";
-  return entry.isTracked ? "absent" : "untracked";
+export function isMissing(status: Schemas["AttendanceStatus"]): boolean {
+  return status === "absent" || isUnchecked(status);
 }
 
-export function listBookRows(book: Book, now: Date): BookRow[] {
-  return book.entries.map((entry) => ({ ...entry, presence: getEntryPresence(book, entry, now) }));
-}
-
-export function isMissing(presence: Presence): boolean {
-  return MISSING_PRESENCES.includes(presence);
-}
-
-export function filterBookRows(rows: BookRow[], filter: BookFilter): BookRow[] {
-  if (filter === "all") return rows;
-  return rows.filter(({ presence }) =>
-    filter === "missing" ? isMissing(presence) : presence === filter,
+export function filterBookEntries(entries: BookEntry[], filter: BookFilter): BookEntry[] {
+  if (filter === "all") return entries;
+  return entries.filter(({ classSessions, events }) =>
+    filter === "missing"
+      ? classSessions.some(({ status }) => isMissing(status))
+      : events.at(-1)?.kind === filter,
   );
 }
 
-/** The keys sort by start time, and then "scheduled" before "unscheduled". */
-function getSectionKey({ classes: [firstClass], isScheduled }: BookRow): string {
-  if (firstClass) return `${firstClass.start} ${firstClass.name}`;
-  return isScheduled ? "scheduled" : "unscheduled";
-}
-
-export function groupRowsByClass(rows: BookRow[]): BookSection[] {
-  const sectionsByKey = new Map<string, BookSection>();
-  for (const row of rows) {
-    const key = getSectionKey(row);
-    const section = sectionsByKey.get(key) ?? {
-      key,
-      scheduledClass: row.classes[0],
-      isScheduled: row.isScheduled,
-      rows: [],
-    };
-    section.rows.push(row);
-    sectionsByKey.set(key, section);
+export function groupEntriesBySession(
+  classSessions: Schemas["ClassSession"][],
+  entries: BookEntry[],
+): BookSection[] {
+  const sectionsById = new Map<string, BookSection>(
+    classSessions.map((classSession) => [classSession.id, { classSession, rows: [] }]),
+  );
+  const otherRows: BookRow[] = [];
+  for (const entry of entries) {
+    const listedSessions = entry.classSessions.filter(({ id }) => sectionsById.has(id));
+    for (const { id, status } of listedSessions) {
+      sectionsById.get(id)?.rows.push({ id: `${id} ${entry.id}`, entry, status });
+    }
+    if (listedSessions.length === 0) otherRows.push({ id: entry.id, entry });
   }
-  return [...sectionsByKey.values()].sort((a, b) => a.key.localeCompare(b.key));
-}
-
-export function formatSectionTitle({ scheduledClass, isScheduled }: BookSection): string {
-  if (scheduledClass) return `${scheduledClass.name} · ${formatTimeOfDay(scheduledClass.start)}`;
-  return t(isScheduled ? "attendance.book.scheduledSection" : "attendance.book.unscheduledSection");
+  return [...sectionsById.values(), { rows: otherRows }];
 }

@@ -1,9 +1,23 @@
 import { t } from "i18next";
 import type { Schemas } from "../../api/types";
-import { formatInstant, formatTimeOfDay } from "../dates";
+import { formatDate, formatInstant, formatTimeOfDay } from "../dates";
+import type { ChildStatus } from "./presence";
 
-export function formatClassTime({ start, end }: Schemas["ScheduledClass"]): string {
-  return `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`;
+type ClassSession = Schemas["ClassSession"];
+
+export function formatClassName({ className, isAllDay }: ClassSession): string {
+  return isAllDay ? t("classCalendar.session.unnamed") : className;
+}
+
+export function formatClassTime({ start, end, isAllDay }: ClassSession): string {
+  return isAllDay
+    ? t("classCalendar.session.noTime")
+    : `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`;
+}
+
+/** Returns "1월 8일 금요일 · 오후 4:00". */
+export function formatSessionStart({ date, start }: ClassSession): string {
+  return `${formatDate(date, "monthDayWeekday")} · ${formatTimeOfDay(start)}`;
 }
 
 /** Returns "오후 3:58 등원" or "In 3:58 PM". */
@@ -11,18 +25,23 @@ export function formatEvent({ kind, at }: Schemas["AttendanceEvent"]): string {
   return t(`attendance.eventTime.${kind}`, { time: formatInstant(at, "time") });
 }
 
-/** Returns the academy with the time of the day's latest event, or else of its first class. */
-export function describeChildDay({
-  academyName,
-  events,
-  classes,
-}: Schemas["ChildAttendanceDay"]): string {
-  const latestEvent = events.at(-1);
-  const [firstClass] = classes;
-  if (latestEvent) {
-    const nonBreakingTime = formatInstant(latestEvent.at, "time").replace(" ", "\u00a0");
-    return `${academyName} · ${nonBreakingTime}`;
+/** Returns "결석 · 아파요 · 열이 나요". */
+export function formatAbsenceReport({ kind, reason, note }: Schemas["AbsenceReport"]): string {
+  return [t(`absenceReports.kind.${kind}`), t(`absenceReports.reason.${reason}`), note]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+/** Returns the academy with the time of the status's session or event. */
+export function describeChildStatus({
+  day: { academyName, events },
+  classSession,
+}: ChildStatus): string {
+  if (classSession && !classSession.isAllDay) {
+    return `${academyName} · ${t("attendance.today.classStart", { time: formatTimeOfDay(classSession.start) })}`;
   }
-  if (!firstClass) return academyName;
-  return `${academyName} · ${t("attendance.today.classStart", { time: formatTimeOfDay(firstClass.start) })}`;
+  const latestEvent = events.at(-1);
+  if (!latestEvent) return academyName;
+  const nonBreakingTime = formatInstant(latestEvent.at, "time").replace(" ", "\u00a0");
+  return `${academyName} · ${nonBreakingTime}`;
 }

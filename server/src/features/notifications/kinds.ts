@@ -125,10 +125,10 @@ export const TOPIC_ROLES: Record<NotificationTopic, Role[]> = {
 
 export type StoredSettings = Partial<Record<NotificationTopic, boolean>>;
 
-/** Every topic but notArrived is enabled by default. */
+/** Every topic is enabled by default. */
 export function isTopicEnabled(topic: NotificationTopic, storedSettings: StoredSettings): boolean {
   if (!isTopicEditable(topic)) return true;
-  return storedSettings[topic] ?? topic !== "notArrived";
+  return storedSettings[topic] ?? true;
 }
 
 export function isTopicEditable(topic: NotificationTopic): boolean {

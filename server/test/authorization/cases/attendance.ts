@@ -4,8 +4,10 @@ import {
   ENTRANCE_POSITION,
 } from "../../../dev/factories/attendance.ts";
 import { createRosterEntry } from "../../../dev/factories/roster.ts";
+import { insertReport } from "../../../src/features/academy/attendance/absenceReportQueries.ts";
 import type { TestApi } from "../../testApi.ts";
 import {
+  ADULTS,
   CLASS_MEMBERS,
   MANAGERS,
   MEMBERS,
@@ -13,6 +15,7 @@ import {
   type AuthorizationCases,
   type Scenario,
 } from "../scenario.ts";
+import { createSessionParams, createSessionRequestFactory } from "./classes.ts";
 
 /** Returns a createRequest that creates a student with one scan and adds `input` to their ids. */
 function createRequestFactory(input: { query?: object; body?: object } = {}) {
@@ -25,6 +28,7 @@ function createRequestFactory(input: { query?: object; body?: object } = {}) {
 }
 
 const MONTH_INPUT = { query: { month: "2027-01" } };
+const REPORT = { kind: "absent", reason: "sick", note: "" } as const;
 const EVENT_INPUT = { body: { kind: "out", time: "15:00" } };
 
 export default {
@@ -55,13 +59,30 @@ export default {
     allowed: CLASS_MEMBERS,
     createRequest: createRequestFactory(MONTH_INPUT),
   },
-  setClosureDay: {
-    allowed: MANAGERS,
-    createRequest: createRequestFactory({ body: { isClosed: true } }),
-  },
-  setExcusedAbsence: {
+  getAttendanceOverview: { allowed: MEMBERS },
+  getRollCall: { allowed: CLASS_MEMBERS, createRequest: createSessionRequestFactory() },
+  updateRollCall: {
     allowed: CLASS_MEMBERS,
-    createRequest: createRequestFactory({ body: { isExcused: true } }),
+    async createRequest(scenario, api) {
+      const params = await createSessionParams(scenario, api);
+      return {
+        params,
+        body: { marks: [{ rosterEntryId: params.rosterEntryId, status: "present" }] },
+      };
+    },
+  },
+  listUpcomingClassSessions: { allowed: ADULTS },
+  reportAbsence: { allowed: ["parent"], createRequest: createSessionRequestFactory(REPORT) },
+  withdrawAbsenceReport: { allowed: ["parent"], createRequest: createSessionRequestFactory() },
+  listAbsenceReports: { allowed: MEMBERS },
+  decideAbsenceReport: {
+    allowed: CLASS_MEMBERS,
+    async createRequest(scenario, api) {
+      const params = await createSessionParams(scenario, api);
+      const author = { userId: scenario.parent.id, childId: scenario.child.id };
+      await insertReport(api.db, { ...params, ...REPORT, ...author }, api.clock.now());
+      return { params, body: { decision: "excused" } };
+    },
   },
   addAttendanceEvent: { allowed: CLASS_MEMBERS, createRequest: createRequestFactory(EVENT_INPUT) },
   correctAttendanceEvent: {

@@ -1,19 +1,15 @@
 import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
-import {
-  BOOK_FILTERS,
-  filterBookRows,
-  type BookFilter,
-  type BookRow,
-} from "../../../utils/attendance/book";
+import { BOOK_FILTERS, filterBookEntries, type BookFilter } from "../../../utils/attendance/book";
 
 interface BookFiltersProps {
-  rows: BookRow[];
+  entries: Schemas["AttendanceBookEntry"][];
   value: BookFilter;
   onChange: (filter: BookFilter) => void;
 }
 
-export function BookFilters({ rows, value, onChange }: BookFiltersProps) {
+export function BookFilters({ entries, value, onChange }: BookFiltersProps) {
   const { t } = useTranslation();
   return (
     <ChipSelect
@@ -22,7 +18,7 @@ export function BookFilters({ rows, value, onChange }: BookFiltersProps) {
       options={BOOK_FILTERS.map((filter) => ({
         value: filter,
         label: t(`attendance.book.filter.${filter}`, {
-          count: filterBookRows(rows, filter).length,
+          count: filterBookEntries(entries, filter).length,
         }),
       }))}
       value={value}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { getUsableData } from "../../../cache/getUsableData";
@@ -10,21 +10,21 @@ import { QueryFallback } from "../../../components/layout/QueryFallback";
 import { StaleDataBanner } from "../../../components/layout/StaleDataBanner";
 import { VirtualSectionList } from "../../../components/layout/VirtualSectionList";
 import { ListCardShape } from "../../../components/skeletons/SkeletonShapes";
+import { Banner } from "../../../components/ui/Banner";
 import { Column } from "../../../components/ui/Flex";
-import { useNow } from "../../../hooks/time/useNow";
+import { useAttendanceDate } from "../../../hooks/time/useAttendanceDate";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
+import { useStudentNames } from "../../../hooks/useStudentNames";
 import {
-  filterBookRows,
-  formatSectionTitle,
-  groupRowsByClass,
-  listBookRows,
+  filterBookEntries,
+  groupEntriesBySession,
   type BookFilter,
-  type BookRow,
 } from "../../../utils/attendance/book";
-import { getSeoulDate } from "../../../utils/dates";
+import { getClosureReason } from "../../../utils/attendance/closures";
+import { formatClassName } from "../../../utils/attendance/text";
+import { formatTimeOfDay } from "../../../utils/dates";
 import { matchesName } from "../../../utils/names";
 import { BookFilters } from "./BookFilters";
-import { ClosureCard } from "./ClosureCard";
 import { EmptyBook } from "./EmptyBook";
 import { StudentRow } from "./StudentRow";
 
@@ -36,26 +36,39 @@ interface BookListProps {
 export function BookList({ query, header }: BookListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
+  const today = useAttendanceDate();
+  const { formatStudentName } = useStudentNames();
   const [searchText, setSearchText] = useState("");
   const [filter, setFilter] = useState<BookFilter>("all");
   const studentSheet = useRecordSheet<string>();
 
   const book = getUsableData(query);
-  const rows = useMemo(() => (book ? listBookRows(book, now) : []), [book, now]);
-  const matchingRows = useMemo(
-    () => rows.filter(({ name }) => matchesName(name, searchText)),
-    [rows, searchText],
-  );
-  const sections = groupRowsByClass(filterBookRows(matchingRows, filter)).map((section) => ({
-    id: section.key,
-    title: formatSectionTitle(section),
-    items: section.rows,
-  }));
-  const selectedRow = rows.find(({ id }) => id === studentSheet.record);
-  const isToday = book?.date === getSeoulDate(now);
+  const entries = book?.entries ?? [];
+  const matchingEntries = entries.filter(({ name }) => matchesName(name, searchText));
+  const sections = groupEntriesBySession(
+    book?.classSessions ?? [],
+    filterBookEntries(matchingEntries, filter),
+  ).map(({ classSession, rows }) => ({ ...getSectionHeading(classSession), items: rows }));
+  const selectedEntry = entries.find(({ id }) => id === studentSheet.record);
+  const selectedRow = selectedEntry && {
+    ...selectedEntry,
+    name: formatStudentName(selectedEntry.id, selectedEntry.name),
+  };
 
-  function openCalendar({ id, name }: BookRow) {
+  function getSectionHeading(classSession: Schemas["ClassSession"] | undefined) {
+    if (!classSession) return { id: "unscheduled", title: t("attendance.book.unscheduledSection") };
+    const { id, date, className, start, isAllDay } = classSession;
+    return {
+      id,
+      title: isAllDay ? formatClassName(classSession) : `${className} · ${formatTimeOfDay(start)}`,
+      action: {
+        label: t("rollCall.title"),
+        onPress: () => navigation.navigate("RollCall", { date, classSessionId: id }),
+      },
+    };
+  }
+
+  function openCalendar({ id, name }: Schemas["AttendanceBookEntry"]) {
     studentSheet.close();
     navigation.navigate("StudentAttendance", { rosterEntryId: id, studentName: name });
   }
@@ -64,27 +77,41 @@ export function BookList({ query, header }: BookListProps) {
     <>
       <VirtualSectionList
         sections={sections}
-        renderItem={(row) => <StudentRow {...row} isToday={isToday} onPress={studentSheet.open} />}
+        renderItem={({ entry, status }) => (
+          <StudentRow
+            {...entry}
+            displayName={formatStudentName(entry.id, entry.name)}
+            status={status}
+            isToday={book?.date === today}
+            onPress={studentSheet.open}
+          />
+        )}
         header={
           <>
             {header}
             {book && <StaleDataBanner query={query} />}
-            {book && <ClosureCard book={book} />}
-            {rows.length > 0 && (
+            {book?.isClosed && (
+              <Banner
+                icon="moon-outline"
+                message={t("attendance.book.closure")}
+                caption={getClosureReason(book)}
+              />
+            )}
+            {entries.length > 0 && (
               <Column gap="xs">
                 <SearchField
                   label={t("attendance.book.searchLabel")}
                   value={searchText}
                   onChange={setSearchText}
                 />
-                <BookFilters rows={matchingRows} value={filter} onChange={setFilter} />
+                <BookFilters entries={matchingEntries} value={filter} onChange={setFilter} />
               </Column>
             )}
           </>
         }
         emptyState={
           book ? (
-            <EmptyBook hasStudents={rows.length > 0} />
+            <EmptyBook hasStudents={entries.length > 0} />
           ) : (
             <QueryFallback query={query} skeleton={<ListCardShape rowCount={7} />} />
           )

@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
 import { PresenceTag } from "../../../components/attendance/PresenceTag";
 import { PRESENCE_TILES } from "../../../components/attendance/presenceTiles";
 import { Avatar } from "../../../components/ui/Avatar";
@@ -8,24 +9,36 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
 import { useAddAttendanceEvent } from "../../../hooks/api/useAttendanceBook";
+import { useAttendanceDate } from "../../../hooks/time/useAttendanceDate";
 import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { showSuccessToast } from "../../../state/toast";
-import { isMissing, type BookRow } from "../../../utils/attendance/book";
+import { isMissing } from "../../../utils/attendance/book";
 import { getNextKind } from "../../../utils/attendance/presence";
 import { formatEvent } from "../../../utils/attendance/text";
-import { getSeoulDate, getSeoulTime } from "../../../utils/dates";
+import { getSeoulTime } from "../../../utils/dates";
 
-interface StudentRowProps extends BookRow {
+type BookEntry = Schemas["AttendanceBookEntry"];
+
+interface StudentRowProps extends BookEntry {
+  displayName: string;
+  status?: Schemas["AttendanceStatus"];
   isToday: boolean;
   onPress: (rosterEntryId: string) => void;
 }
 
 /** Takes the row's fields as props, because they keep their identity when the book is refreshed. */
-export const StudentRow = memo(function StudentRow({ isToday, onPress, ...row }: StudentRowProps) {
+export const StudentRow = memo(function StudentRow({
+  displayName,
+  status,
+  isToday,
+  onPress,
+  ...row
+}: StudentRowProps) {
   // Renders the memoized row again when the language changes.
   useTranslation();
-  const { name, events, presence } = row;
-  const hasShortcut = isToday && (isMissing(presence) || presence === "in");
+  const { name, events } = row;
+  const hasShortcut =
+    isToday && (getNextKind(events) === "out" || (status !== undefined && isMissing(status)));
   const eventTags = events.map((event) => (
     <Tag key={event.id} tone={PRESENCE_TILES[event.kind].tone} label={formatEvent(event)} />
   ));
@@ -35,29 +48,35 @@ export const StudentRow = memo(function StudentRow({ isToday, onPress, ...row }:
       <Column fill>
         <ListRow
           leading={<Avatar name={name} />}
-          title={name}
+          title={displayName}
           tags={
-            events.length > 0 ? eventTags : row.isScheduled && <PresenceTag presence={presence} />
+            <>
+              {status && (status !== "present" || events.length === 0) && (
+                <PresenceTag presence={status} />
+              )}
+              {eventTags}
+            </>
           }
           hasChevron={!hasShortcut}
           onPress={() => onPress(row.id)}
         />
       </Column>
       {/* The key keeps a running request from passing to another student when the row is recycled. */}
-      {hasShortcut && <RecordNowChip key={row.id} row={row} />}
+      {hasShortcut && <RecordNowChip key={row.id} row={{ ...row, name: displayName }} />}
     </Row>
   );
 });
 
-function RecordNowChip({ row: { id, name, events } }: { row: BookRow }) {
+function RecordNowChip({ row: { id, name, events } }: { row: BookEntry }) {
   const { t } = useTranslation();
   const academyId = useCurrentAcademy().id;
+  const date = useAttendanceDate();
   const addEvent = useAddAttendanceEvent();
   const kind = getNextKind(events);
 
   async function recordEvent() {
     await addEvent.mutateAsync({
-      path: { academyId, rosterEntryId: id, date: getSeoulDate() },
+      path: { academyId, rosterEntryId: id, date },
       body: { kind, time: getSeoulTime() },
     });
     showSuccessToast(t(`attendance.book.recorded.${kind}`, { name }));

@@ -4,13 +4,15 @@ import type { Schemas } from "../../../api/types";
 import { AttendanceMonthView } from "../../../components/attendance/AttendanceMonthView";
 import { DayEventList } from "../../../components/attendance/DayEventList";
 import { Sheet } from "../../../components/overlays/Sheet";
+import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Section } from "../../../components/ui/Section";
-import { useToday } from "../../../hooks/time/useToday";
+import { useAttendanceDate } from "../../../hooks/time/useAttendanceDate";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import { getDayRecords } from "../../../utils/attendance/calendar";
+import { isUnchecked } from "../../../utils/attendance/rollCall";
 import { formatDate } from "../../../utils/dates";
 
 interface AcademyCalendarsProps {
@@ -31,7 +33,7 @@ export function AcademyCalendars({
 }: AcademyCalendarsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
+  const today = useAttendanceDate();
   const daySheet = useRecordSheet<string>();
   const attendance =
     attendanceMonths.find((item) => item.academyId === academyId) ?? attendanceMonths[0];
@@ -49,6 +51,18 @@ export function AcademyCalendars({
     );
   }
 
+  function getReportAction({ id, date, state, status, report }: Schemas["StudentSession"]) {
+    const isReportable =
+      date >= today && state === "scheduled" && (isUnchecked(status) || report !== null);
+    if (!isReportable) return undefined;
+    return () => {
+      daySheet.close();
+      navigation.navigate("AbsenceReport", { childId, classSessionId: id });
+    };
+  }
+
+  const selectedDay = getDayRecords(attendance, daySheet.record ?? today);
+  const reportAction = selectedDay.classSessions.map(getReportAction).find(Boolean);
   const todayRecords = getDayRecords(attendance, today);
   return (
     <>
@@ -70,8 +84,14 @@ export function AcademyCalendars({
       )}
       <AttendanceMonthView month={month} attendance={attendance} onSelectDate={daySheet.open} />
       {daySheet.record !== undefined && (
-        <Sheet title={formatDate(daySheet.record, "monthDayWeekday")} {...daySheet.props}>
-          <DayEventList day={getDayRecords(attendance, daySheet.record)} />
+        <Sheet
+          title={formatDate(daySheet.record, "monthDayWeekday")}
+          footer={
+            reportAction && <Button label={t("absenceReports.form.title")} onPress={reportAction} />
+          }
+          {...daySheet.props}
+        >
+          <DayEventList day={selectedDay} getSessionAction={getReportAction} />
         </Sheet>
       )}
     </>

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useAttendanceBook } from "../../../hooks/api/useAttendanceBook";
-import { useToday } from "../../../hooks/time/useToday";
+import { useAttendanceOverview } from "../../../hooks/api/useAttendanceBook";
 import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import type { DirectorTask } from "./directorTask";
 
@@ -9,8 +8,8 @@ export function useEntranceTask(): DirectorTask | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasPermission } = useCurrentAcademy();
-  const { data: book } = useAttendanceBook(useToday());
-  if (!hasPermission("editListing") || !book || book.hasEntranceCode) return null;
+  const { data: overview } = useAttendanceOverview();
+  if (!hasPermission("editListing") || !overview || overview.hasEntranceCode) return null;
 
   return {
     icon: "qr-code",

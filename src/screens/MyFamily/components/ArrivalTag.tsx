@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { PresenceTag } from "../../../components/attendance/PresenceTag";
 import { ClassProgressTag } from "../../../components/family/ClassProgressTag";
 import { Tag } from "../../../components/ui/Tag";
 import { useTodayAttendance } from "../../../hooks/api/useAttendance";
+import { findStudentSession } from "../../../utils/attendance/linkedSessions";
 import { formatTimeOfDay, getSeoulTime } from "../../../utils/dates";
 import { countMinutes, type FamilyClassSession } from "../../../utils/family/classSessions";
 import { isSameLink } from "../../../utils/family/fees";
@@ -9,11 +11,17 @@ import { isSameLink } from "../../../utils/family/fees";
 /** A check-in or check-out this close to a class belongs to it. */
 const EVENT_MARGIN_MINUTES = 60;
 
-/** The child's latest check-in or check-out for one of today's classes, or else its progress. */
+/** The child's status at one of today's classes, with the time of a check-in or check-out. */
 export function ArrivalTag({ classSession }: { classSession: FamilyClassSession }) {
   const { t } = useTranslation();
   const { start, end } = classSession;
-  const day = useTodayAttendance().childDays?.find((other) => isSameLink(other, classSession));
+  const { childDays } = useTodayAttendance();
+  const status = findStudentSession(childDays, classSession)?.status ?? "unrecorded";
+  if (status === "unrecorded" || status === "upcoming")
+    return <ClassProgressTag start={start} end={end} />;
+  if (status !== "present") return <PresenceTag presence={status} />;
+
+  const day = childDays?.find((other) => isSameLink(other, classSession));
   const event = day?.events
     .map(({ kind, at }) => ({ kind, time: getSeoulTime(at) }))
     .filter(({ kind, time }) =>
@@ -22,7 +30,7 @@ export function ArrivalTag({ classSession }: { classSession: FamilyClassSession 
         : time > start && countMinutes({ start: end, end: time }) <= EVENT_MARGIN_MINUTES,
     )
     .at(-1);
-  if (!event) return <ClassProgressTag start={start} end={end} />;
+  if (!event) return <PresenceTag presence={status} />;
 
   const time = formatTimeOfDay(event.time, "clockTime");
   return (

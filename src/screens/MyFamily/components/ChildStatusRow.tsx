@@ -6,16 +6,17 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import type { ChildStatus } from "../../../utils/attendance/presence";
-import { describeChildDay } from "../../../utils/attendance/text";
+import { describeChildStatus } from "../../../utils/attendance/text";
 import { formatSubjectName } from "../../../utils/family/childNames";
 
 interface ChildStatusRowProps extends ChildStatus {
   hasLocationChip: boolean;
 }
 
-export function ChildStatusRow({ day, presence, hasLocationChip }: ChildStatusRowProps) {
+export function ChildStatusRow({ hasLocationChip, ...status }: ChildStatusRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { day, presence } = status;
   const { childId, childName, academyId } = day;
 
   return (
@@ -27,7 +28,7 @@ export function ChildStatusRow({ day, presence, hasLocationChip }: ChildStatusRo
             name: childName,
             subject: formatSubjectName(childName),
           })}
-          caption={describeChildDay(day)}
+          caption={describeChildStatus(status)}
           hasChevron={!hasLocationChip}
           onPress={() => navigation.navigate("ChildAttendance", { childId, academyId })}
         />

@@ -1,22 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Card } from "../../../components/ui/Card";
+import { LinkRow } from "../../../components/ui/LinkRow";
+import { SPACE } from "../../../constants/theme";
 import { useTodayAttendance } from "../../../hooks/api/useAttendance";
 import { useChildSafetyStatuses } from "../../../hooks/api/useChildLocation";
 import { listChildStatuses } from "../../../utils/attendance/presence";
-import { getSeoulTime } from "../../../utils/dates";
 import { ChildStatusRow } from "./ChildStatusRow";
 
 export function TodayAttendance() {
-  const { query, childDays = [] } = useTodayAttendance();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { childDays = [] } = useTodayAttendance();
   // ChildSafetyCard already has the chip of a child who is sharing or has sounded the alarm.
   const chipChildIds = useChildSafetyStatuses()
     .filter(({ isPaired, shareStatus, alarmAt }) => isPaired && !shareStatus && alarmAt === null)
     .map(({ childId }) => childId);
-  // With the current time, cached data would report a child as late who has arrived since.
-  const statuses = listChildStatuses(childDays, getSeoulTime(new Date(query.dataUpdatedAt)));
+  const statuses = listChildStatuses(childDays);
   if (statuses.length === 0) return null;
 
   return (
-    <Card variant="list">
+    <Card variant="list" style={styles.card}>
       {statuses.map((status) => (
         <ChildStatusRow
           key={status.day.childId}
@@ -24,6 +29,13 @@ export function TodayAttendance() {
           {...status}
         />
       ))}
+      <LinkRow
+        icon="hand-left-outline"
+        label={t("absenceReports.form.title")}
+        onPress={() => navigation.navigate("AbsenceReport")}
+      />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingBottom: SPACE.md } });

@@ -2,10 +2,9 @@ import { isEqual, isSameMinute } from "date-fns";
 import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { formatSeoulDate, parseSeoulDateTime } from "../../../time/seoulTime.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
 import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
-import { deleteExcusedAbsence, insertExcusedAbsence } from "./dayQueries.ts";
+import { getAttendanceDate, parseAttendanceTime } from "./attendanceDate.ts";
 import {
   deleteEvent,
   findAcademyEventForUpdate,
@@ -30,7 +29,7 @@ export async function addManualEvent(context: Context, key: BookEntryKey, input:
   const { linkedStudent } = await lockEntry(context.db, key, event.at);
 
   const isInserted = await insertManualEvent(context.db, key, event);
-  if (isInserted && linkedStudent && key.date === formatSeoulDate(now)) {
+  if (isInserted && linkedStudent && key.date === getAttendanceDate(now)) {
     await notifyEventRecorded(context, linkedStudent, event);
   }
 }
@@ -61,16 +60,6 @@ export async function removeEvent(context: Context, key: EventKey) {
   if (event.linkedStudent) await notifyEventDeleted(context, event.linkedStudent, event);
 }
 
-export async function setExcusedAbsence(
-  { db, clock }: Context,
-  key: BookEntryKey,
-  isExcused: boolean,
-) {
-  await lockEntry(db, key, clock.now());
-  if (isExcused) await insertExcusedAbsence(db, key);
-  else await deleteExcusedAbsence(db, key);
-}
-
 async function applyCorrection(context: Context, event: StoredEvent, fields: EventFields) {
   if (event.kind === fields.kind && isEqual(event.at, fields.at)) return;
   await updateEvent(context.db, event.id, fields);
@@ -79,8 +68,8 @@ async function applyCorrection(context: Context, event: StoredEvent, fields: Eve
 
 /** The current minute resolves to `now`, so that the event sorts after a scan of that minute. */
 function resolveEventTime(date: string, time: string, now: Date): Date {
-  const at = parseSeoulDateTime(date, time);
-  if (date > formatSeoulDate(now) || at.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS) {
+  const at = parseAttendanceTime(date, time);
+  if (date > getAttendanceDate(now) || at.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS) {
     throw new ApiError("attendanceInFuture", `${date} ${time} is after ${now.toISOString()}`);
   }
   return at > now || isSameMinute(at, now) ? now : at;

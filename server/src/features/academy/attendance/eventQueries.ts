@@ -1,6 +1,7 @@
 import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, queryOptionalRow, type Database } from "../../../db/query.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
+import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import { matchEntriesInScope, matchFamilyReadable } from "../rosterEntries/sqlFragments.ts";
 import type { LinkedStudent } from "./notifications.ts";
 import type { AttendanceKind, BookEntryKey, EventKey } from "./schemas.ts";
@@ -30,7 +31,7 @@ function selectLinkedStudent(instant: Sql | Date): Sql {
 }
 
 /** Takes the lock that serializes scans. */
-export function findEntryForUpdate(db: Database, key: BookEntryKey, instant: Date) {
+export function findEntryForUpdate(db: Database, key: RosterEntryKey, instant: Date) {
   return queryOptionalRow<{ linkedStudent: LinkedStudent | null }>(
     db,
     sql`
@@ -73,8 +74,8 @@ export async function insertManualEvent(
   const rowCount = await executeStatement(
     db,
     sql`
-      INSERT INTO attendance_events (account_id, roster_entry_id, kind, at, accepted)
-      SELECT ${key.accountId}, ${key.rosterEntryId}, ${kind}, ${at}, true
+      INSERT INTO attendance_events (account_id, roster_entry_id, source, kind, at, accepted)
+      SELECT ${key.accountId}, ${key.rosterEntryId}, 'member', ${kind}, ${at}, true
       WHERE NOT EXISTS (
         SELECT FROM attendance_events
         WHERE roster_entry_id = ${key.rosterEntryId} AND date = ${key.date} AND accepted

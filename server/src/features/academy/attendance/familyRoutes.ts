@@ -2,19 +2,13 @@ import { z } from "zod";
 import { childParamsSchema, idSchema, monthSchema } from "../../../domain/fields.ts";
 import { allowGuardian, allowPairedStudent, allowUser } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
-import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { getFamilyChildIds } from "../../identity/sessions/service.ts";
-import { listChildDays } from "./dayQueries.ts";
+import { attendanceMonthSchema, todayAttendanceSchema } from "./daySchemas.ts";
 import { correctOwnScan } from "./editService.ts";
 import { listAttendanceMonths } from "./monthService.ts";
 import { recordScan } from "./scanService.ts";
-import {
-  attendanceKindSchema,
-  attendanceMonthSchema,
-  scanResultSchema,
-  scanSchema,
-  todayAttendanceSchema,
-} from "./schemas.ts";
+import { attendanceKindSchema, scanResultSchema, scanSchema } from "./schemas.ts";
+import { getTodayAttendance } from "./todayService.ts";
 
 export const familyRoutes = [
   defineRoute({
@@ -48,11 +42,7 @@ export const familyRoutes = [
     path: "/me/attendance",
     access: allowUser,
     response: todayAttendanceSchema,
-    async handle({ actor }, { db, clock }) {
-      const date = formatSeoulDate(clock.now());
-      const childIds = getFamilyChildIds(actor);
-      return { date, items: await listChildDays(db, childIds, date) };
-    },
+    handle: ({ actor }, context) => getTodayAttendance(context, getFamilyChildIds(actor)),
   }),
 
   defineRoute({
@@ -65,7 +55,7 @@ export const familyRoutes = [
     query: z.object({ month: monthSchema }),
     response: z.object({ items: z.array(attendanceMonthSchema) }),
     handle: async ({ params, query }, context) => ({
-      items: await listAttendanceMonths(context, params, query.month),
+      items: await listAttendanceMonths(context, { childIds: [params.childId] }, query.month),
     }),
   }),
 ];

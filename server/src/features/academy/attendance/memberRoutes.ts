@@ -1,21 +1,21 @@
 import { z } from "zod";
-import { monthSchema } from "../../../domain/fields.ts";
+import { academyParamsSchema, monthSchema } from "../../../domain/fields.ts";
 import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
-import { formatSeoulDate } from "../../../time/seoulTime.ts";
+import { classSessionParamsSchema, dateParamsSchema } from "../classes/schemas.ts";
 import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
-import { deleteClosureDay, getAttendanceBook, insertClosureDay } from "./dayQueries.ts";
-import { addManualEvent, correctEvent, removeEvent, setExcusedAbsence } from "./editService.ts";
-import { listAttendanceMonths } from "./monthService.ts";
+import { getAttendanceBook, getAttendanceOverview } from "./bookService.ts";
 import {
   attendanceBookSchema,
   attendanceMonthSchema,
-  bookEntryParamsSchema,
-  bookParamsSchema,
-  eventInputSchema,
-  eventParamsSchema,
-} from "./schemas.ts";
+  attendanceOverviewSchema,
+} from "./daySchemas.ts";
+import { addManualEvent, correctEvent, removeEvent } from "./editService.ts";
+import { listAttendanceMonths } from "./monthService.ts";
+import { getRollCall, updateRollCall } from "./rollCallService.ts";
+import { bookEntryParamsSchema, eventInputSchema, eventParamsSchema } from "./schemas.ts";
+import { rollCallEditSchema, rollCallSchema } from "./sessionSchemas.ts";
 
 export const memberRoutes = [
   defineRoute({
@@ -24,24 +24,44 @@ export const memberRoutes = [
     method: "get",
     path: "/academies/{academyId}/attendance/{date}",
     access: allowAcademyMember("manageAttendance"),
-    params: bookParamsSchema,
+    params: dateParamsSchema,
     response: attendanceBookSchema,
-    handle: ({ actor, params }, { db, clock }) =>
-      getAttendanceBook(db, { ...actor, ...params }, formatSeoulDate(clock.now())),
+    handle: ({ actor, params, language }, context) =>
+      getAttendanceBook(context, actor, params.date, language),
   }),
 
   defineRoute({
-    operationId: "setClosureDay",
-    summary: "Mark a day as closed or open",
-    method: "put",
-    path: "/academies/{academyId}/attendance/{date}/closure",
-    access: allowAcademyMember("manageCalendar"),
-    params: bookParamsSchema,
-    body: z.object({ isClosed: z.boolean() }),
-    handle: ({ actor, params, body }, { db }) =>
-      body.isClosed
-        ? insertClosureDay(db, { ...actor, ...params })
-        : deleteClosureDay(db, { ...actor, ...params }),
+    operationId: "getAttendanceOverview",
+    summary: "Read today's class sessions, and the earlier ones that are still unrecorded",
+    method: "get",
+    path: "/academies/{academyId}/attendance-overview",
+    access: allowAcademyMember("manageAttendance"),
+    params: academyParamsSchema,
+    response: attendanceOverviewSchema,
+    handle: ({ actor, language }, context) => getAttendanceOverview(context, actor, language),
+  }),
+
+  defineRoute({
+    operationId: "getRollCall",
+    summary: "Read each student's status at a class session",
+    method: "get",
+    path: "/academies/{academyId}/class-sessions/{date}/{classSessionId}/roll-call",
+    access: allowAcademyMember("manageAttendance"),
+    params: classSessionParamsSchema,
+    response: rollCallSchema,
+    handle: ({ actor, params }, context) => getRollCall(context, { ...actor, ...params }),
+  }),
+
+  defineRoute({
+    operationId: "updateRollCall",
+    summary: "Set or remove students' marks for a class session",
+    method: "patch",
+    path: "/academies/{academyId}/class-sessions/{date}/{classSessionId}/roll-call",
+    access: allowAcademyMember("manageAttendance"),
+    params: classSessionParamsSchema,
+    body: rollCallEditSchema,
+    handle: ({ actor, params, body }, context) =>
+      updateRollCall(context, { ...actor, ...params }, body),
   }),
 
   defineRoute({
@@ -59,18 +79,6 @@ export const memberRoutes = [
       if (attendance) return attendance;
       throw createRosterEntryNotFoundError(params);
     },
-  }),
-
-  defineRoute({
-    operationId: "setExcusedAbsence",
-    summary: "Excuse a student for a day, or withdraw the excuse",
-    method: "put",
-    path: "/academies/{academyId}/roster/{rosterEntryId}/attendance/{date}/excuse",
-    access: allowAcademyMember("manageAttendance"),
-    params: bookEntryParamsSchema,
-    body: z.object({ isExcused: z.boolean() }),
-    handle: ({ actor, params, body }, context) =>
-      setExcusedAbsence(context, { ...actor, ...params }, body.isExcused),
   }),
 
   defineRoute({

@@ -1,20 +1,56 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
-import { formatSeoulDate, formatSeoulTime } from "../../../time/seoulTime.ts";
-import { listCalendarDays, summarizeDays } from "./calendar.ts";
-import { listMonthRows, type MonthScope } from "./monthQueries.ts";
-import type { AttendanceMonth } from "./schemas.ts";
+import { getMonthRange } from "../classes/dateRanges.ts";
+import type { AttendanceMonth, AttendanceSummary, MonthDay } from "./daySchemas.ts";
+import type { StudentScope } from "./recordQueries.ts";
+import type { AttendanceStatus } from "./sessionSchemas.ts";
+import { isAttended } from "./statusRules.ts";
+import { describeDay, type StudentDay } from "./studentDays.ts";
+import { listStudentAttendance } from "./studentService.ts";
 
-/** Returns each roster entry's visits against its scheduled classes in `month` (YYYY-MM). */
+export function summarizeDays(days: MonthDay[]): AttendanceSummary {
+  const statuses = days.flatMap((day) => day.classSessions.map(({ status }) => status));
+  const countStatus = (status: AttendanceStatus) =>
+    statuses.filter((other) => other === status).length;
+  const attendedCount = statuses.filter(isAttended).length;
+  const scheduledCount = attendedCount + countStatus("absent");
+  return {
+    scheduledCount,
+    attendedCount,
+    lateCount: countStatus("late"),
+    absentCount: countStatus("absent"),
+    excusedCount: countStatus("excused"),
+    unrecordedCount: countStatus("unrecorded"),
+    extraVisitCount: days.filter((day) => day.isExtraVisit).length,
+    ratePercent: scheduledCount > 0 ? Math.round((100 * attendedCount) / scheduledCount) : null,
+  };
+}
+
+function createMonthDay(day: StudentDay): MonthDay {
+  const isExtraVisit =
+    day.events.length > 0 && !day.attendances.some(({ status }) => isAttended(status));
+  return { date: day.date, isExtraVisit, ...describeDay(day) };
+}
+
+/** Returns each student's sessions and visits in `month` (YYYY-MM), current academies first. */
 export async function listAttendanceMonths(
-  { db, clock }: DatabaseContext,
-  scope: MonthScope,
+  context: DatabaseContext,
+  scope: StudentScope,
   month: string,
 ): Promise<AttendanceMonth[]> {
-  const now = clock.now();
-  const localTime = { date: formatSeoulDate(now), time: formatSeoulTime(now) };
-  const rows = await listMonthRows(db, scope, month, localTime.date);
-  return rows.map(({ records, ...entry }) => {
-    const days = listCalendarDays(records, month, localTime);
-    return { ...entry, summary: summarizeDays(days), days };
-  });
+  const students = await listStudentAttendance(context, scope, getMonthRange(month));
+  return students
+    .sort(
+      (a, b) => Number(a.hasLeft) - Number(b.hasLeft) || a.academyName.localeCompare(b.academyName),
+    )
+    .map(({ rosterEntryId, studentName, academyId, academyName, ...student }) => {
+      const days = student.days.map(createMonthDay);
+      return {
+        rosterEntryId,
+        studentName,
+        academyId,
+        academyName,
+        summary: summarizeDays(days),
+        days,
+      };
+    });
 }

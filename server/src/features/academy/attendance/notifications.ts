@@ -1,4 +1,4 @@
-import type { Context } from "../../../dependencies.ts";
+import type { DatabaseContext } from "../../../dependencies.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
 import { formatLocalizedTime } from "../../../time/seoulTime.ts";
 import {
@@ -17,7 +17,6 @@ export interface LinkedStudent {
 
 export interface LateStudent extends LinkedStudent {
   classStartsAt: string;
-  guardianIds: string[];
 }
 
 interface EventSummary {
@@ -32,7 +31,11 @@ function addressGuardians({ childId, academyId }: LinkedStudent) {
   return { recipients: "guardians", childId, academyId } as const;
 }
 
-export function notifyEventRecorded(context: Context, student: LinkedStudent, event: EventSummary) {
+export function notifyEventRecorded(
+  context: DatabaseContext,
+  student: LinkedStudent,
+  event: EventSummary,
+) {
   const { childName, academyName } = student;
   const label = KIND_LABELS[event.kind];
   const time = formatLocalizedTime(event.at);
@@ -54,7 +57,21 @@ export function notifyEventRecorded(context: Context, student: LinkedStudent, ev
   });
 }
 
-function notifyCorrection(context: Context, student: LinkedStudent, body: LocalizedText) {
+/** The roll may be taken long after the arrival, so the text gives the time of the check. */
+export function notifyMarkedPresent(context: DatabaseContext, students: LinkedStudent[]) {
+  const time = formatLocalizedTime(context.clock.now());
+  const contents = students.map((student) => ({
+    ...addressGuardians(student),
+    title: { ko: "등원 알림", en: "In" },
+    body: {
+      ko: `${student.academyName}에서 ${time.ko}에 ${student.childName} 학생의 등원을 확인했어요.`,
+      en: `${student.academyName} confirmed at ${time.en} that ${student.childName} is there.`,
+    },
+  }));
+  return enqueueNotifications(context, "attendance", contents);
+}
+
+function notifyCorrection(context: DatabaseContext, student: LinkedStudent, body: LocalizedText) {
   return enqueueNotification(context, {
     ...addressGuardians(student),
     kind: "attendanceCorrection",
@@ -64,7 +81,7 @@ function notifyCorrection(context: Context, student: LinkedStudent, body: Locali
 }
 
 export function notifyEventCorrected(
-  context: Context,
+  context: DatabaseContext,
   student: LinkedStudent,
   event: EventSummary,
 ) {
@@ -77,7 +94,11 @@ export function notifyEventCorrected(
   });
 }
 
-export function notifyEventDeleted(context: Context, student: LinkedStudent, event: EventSummary) {
+export function notifyEventDeleted(
+  context: DatabaseContext,
+  student: LinkedStudent,
+  event: EventSummary,
+) {
   const { childName, academyName } = student;
   const label = KIND_LABELS[event.kind];
   const time = formatLocalizedTime(event.at, DATE_TIME_PATTERNS);
@@ -87,13 +108,12 @@ export function notifyEventDeleted(context: Context, student: LinkedStudent, eve
   });
 }
 
-export function notifyNotArrived(context: Context, students: LateStudent[]) {
-  const contents = students.map(({ childId, childName, academyId, academyName, ...alert }) => {
-    const time = formatLocalizedTime(alert.classStartsAt);
+export function notifyNotArrived(context: DatabaseContext, students: LateStudent[]) {
+  const contents = students.map((student) => {
+    const { childName, academyName } = student;
+    const time = formatLocalizedTime(student.classStartsAt);
     return {
-      recipients: alert.guardianIds,
-      childId,
-      academyId,
+      ...addressGuardians(student),
       title: { ko: "미등원 알림", en: "Not arrived" },
       body: {
         ko: `${academyName} ${time.ko} 수업에 ${childName} 학생의 등원 기록이 아직 없어요.`,

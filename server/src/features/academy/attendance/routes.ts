@@ -1,4 +1,5 @@
+import { absenceReportRoutes } from "./absenceReportRoutes.ts";
 import { familyRoutes } from "./familyRoutes.ts";
 import { memberRoutes } from "./memberRoutes.ts";
 
-export const attendanceRoutes = [...familyRoutes, ...memberRoutes];
+export const attendanceRoutes = [...familyRoutes, ...memberRoutes, ...absenceReportRoutes];

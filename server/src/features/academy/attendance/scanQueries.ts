@@ -1,9 +1,7 @@
 import sql from "sql-template-tag";
-import { queryOptionalRow, queryRow, type Database } from "../../../db/query.ts";
+import { executeStatement, queryOptionalRow, type Database } from "../../../db/query.ts";
 import type { Point } from "../entrance/schemas.ts";
 import { selectStatusOn } from "../rosterEntries/sqlFragments.ts";
-import type { AttendanceEvent, AttendanceKind } from "./schemas.ts";
-import { EVENT_JSON } from "./sqlFragments.ts";
 
 interface ScanTarget extends Point {
   accountId: string;
@@ -40,46 +38,19 @@ export function findScanTargetForUpdate(
   );
 }
 
-interface NewScan extends Point {
-  accountId: string;
-  rosterEntryId: string;
+interface ScanPosition extends Point {
+  eventId: string;
   childId: string;
   studentUserId: string;
-  kind: AttendanceKind;
-  at: Date;
-  distanceM: number;
-  accepted: boolean;
+  scannedAt: Date;
 }
 
-/** The latest accepted event within a day of `date`. Lock the roster entry first. */
-export function findLatestEvent(db: Database, rosterEntryId: string, date: string) {
-  return queryOptionalRow<{ event: AttendanceEvent; studentUserId: string | null }>(
+export async function insertScanPosition(db: Database, position: ScanPosition) {
+  await executeStatement(
     db,
     sql`
-      SELECT ${EVENT_JSON} AS event, student_user_id AS "studentUserId"
-      FROM attendance_events AS event
-      WHERE roster_entry_id = ${rosterEntryId} AND accepted
-        AND date BETWEEN ${date}::date - 1 AND ${date}::date + 1
-      ORDER BY at DESC LIMIT 1`,
+      INSERT INTO scan_positions (event_id, student_user_id, child_id, lat, lng, scanned_at)
+      VALUES (${position.eventId}, ${position.studentUserId}, ${position.childId}, ${position.lat},
+        ${position.lng}, ${position.scannedAt})`,
   );
-}
-
-/** Inserts the event and its position, and returns the event. */
-export async function insertScan(db: Database, scan: NewScan): Promise<AttendanceEvent> {
-  const { event } = await queryRow<{ event: AttendanceEvent }>(
-    db,
-    sql`
-      WITH event AS (
-        INSERT INTO attendance_events
-          (account_id, roster_entry_id, student_user_id, kind, at, distance_m, accepted)
-        VALUES (${scan.accountId}, ${scan.rosterEntryId}, ${scan.studentUserId}, ${scan.kind},
-          ${scan.at}, ${scan.distanceM}, ${scan.accepted})
-        RETURNING *
-      ), scan_position AS (
-        INSERT INTO scan_positions (event_id, student_user_id, child_id, lat, lng, scanned_at)
-        SELECT id, student_user_id, ${scan.childId}, ${scan.lat}, ${scan.lng}, at FROM event
-      )
-      SELECT ${EVENT_JSON} AS event FROM event`,
-  );
-  return event;
 }

@@ -1,8 +1,6 @@
 import { ApiError } from "../../../errors/ApiError.ts";
-import { formatSeoulDate } from "../../../time/seoulTime.ts";
-import type { AttendanceEvent, AttendanceKind, Scan } from "./schemas.ts";
+import type { Scan } from "./schemas.ts";
 
-const DUPLICATE_SCAN_WINDOW_MS = 120_000;
 const CORRECTION_WINDOW_MS = 600_000;
 const MAX_SCAN_DISTANCE_M = 150;
 
@@ -21,19 +19,6 @@ export function findPositionRefusal(scan: Scan, distanceM: number): ApiError | n
     return new ApiError("scanTooFar", detail);
   }
   return null;
-}
-
-export function isDuplicateScan(latestEvent: Pick<AttendanceEvent, "at">, now: Date): boolean {
-  return now.getTime() - Date.parse(latestEvent.at) <= DUPLICATE_SCAN_WINDOW_MS;
-}
-
-/** Kinds alternate, and each day starts with "in". */
-export function getNextScanKind(
-  latestEvent: Pick<AttendanceEvent, "at" | "kind"> | undefined,
-  now: Date,
-): AttendanceKind {
-  if (latestEvent?.kind !== "in") return "in";
-  return formatSeoulDate(new Date(latestEvent.at)) === formatSeoulDate(now) ? "out" : "in";
 }
 
 /** A student corrects a scan once, from its result card. Later corrections are the director's. */

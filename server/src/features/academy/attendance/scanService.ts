@@ -5,14 +5,11 @@ import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
 import { isSignatureValid } from "../entrance/signature.ts";
-import { notifyEventRecorded } from "./notifications.ts";
-import { findLatestEvent, findScanTargetForUpdate, insertScan } from "./scanQueries.ts";
-import {
-  findPositionRefusal,
-  getNextScanKind,
-  isDuplicateScan,
-  isScanCorrectable,
-} from "./scanRules.ts";
+import { findLatestEvent, insertCheckIn, type CheckIn } from "./checkInQueries.ts";
+import { getNextScanKind, isDuplicateCheckIn } from "./checkInRules.ts";
+import { recordCheckIn } from "./checkInService.ts";
+import { findScanTargetForUpdate, insertScanPosition } from "./scanQueries.ts";
+import { findPositionRefusal, isScanCorrectable } from "./scanRules.ts";
 import type { Scan, ScanResult } from "./schemas.ts";
 
 /** Commits a rejected scan before it throws the refusal. */
@@ -35,33 +32,28 @@ async function saveScan(
 ): Promise<ScanResult | ApiError> {
   const target = await lockScanTarget(context, student, scan);
   const { accountId, rosterEntryId, childId, academyName } = target;
+  const { db } = context;
   const now = context.clock.now();
+  const studentUserId = student.userId;
+  const distanceM = calculateDistanceM(target, scan);
+  const checkIn: CheckIn = { accountId, rosterEntryId, source: "scan", studentUserId, distanceM };
+  const position = { ...scan, childId, studentUserId, scannedAt: now };
 
-  const latest = await findLatestEvent(context.db, rosterEntryId, formatSeoulDate(now));
-  if (latest && isDuplicateScan(latest.event, now)) {
-    const { event, studentUserId } = latest;
-    const isCorrectable = studentUserId === student.userId && isScanCorrectable(event, now);
-    return { event, academyName, isDuplicate: true, isCorrectable };
+  const refusal = findPositionRefusal(scan, distanceM);
+  if (refusal) {
+    const latest = await findLatestEvent(db, rosterEntryId, now);
+    if (!latest || !isDuplicateCheckIn(latest, now)) {
+      const kind = getNextScanKind(latest, now);
+      const { id } = await insertCheckIn(db, checkIn, { kind, at: now, accepted: false });
+      await insertScanPosition(db, { ...position, eventId: id });
+      return refusal;
+    }
   }
 
-  const distanceM = calculateDistanceM(target, scan);
-  const refusal = findPositionRefusal(scan, distanceM);
-  const kind = getNextScanKind(latest?.event, now);
-  const event = await insertScan(context.db, {
-    ...scan,
-    accountId,
-    rosterEntryId,
-    childId,
-    studentUserId: student.userId,
-    kind,
-    at: now,
-    distanceM,
-    accepted: refusal === null,
-  });
-  if (refusal) return refusal;
-
-  await notifyEventRecorded(context, target, { kind, at: now });
-  return { event, academyName, isDuplicate: false, isCorrectable: true };
+  const { event, isDuplicate, ...result } = await recordCheckIn(context, checkIn);
+  if (!isDuplicate) await insertScanPosition(db, { ...position, eventId: event.id });
+  const isCorrectable = result.studentUserId === studentUserId && isScanCorrectable(event, now);
+  return { event, academyName, isDuplicate, isCorrectable };
 }
 
 async function lockScanTarget(context: Context, student: PairedStudent, scan: Scan) {

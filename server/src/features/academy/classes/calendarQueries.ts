@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
+import { executeStatement, queryRow, queryRows, type Database } from "../../../db/query.ts";
 import { matchActiveOn } from "../rosterEntries/sqlFragments.ts";
 import type { Closure, DateRange } from "./schemas.ts";
 import { selectDates, selectDayColumns } from "./sqlFragments.ts";
@@ -18,6 +18,11 @@ export function listDayRows(db: Database, accountId: string, range: DateRange) {
       SELECT day.date, ${selectDayColumns(accountId, sql`day.date`)}
       FROM ${selectDates(range)} AS day ORDER BY day.date`,
   );
+}
+
+export function getDayRow(db: Database, accountId: string, date: string) {
+  const day = sql`${date}::date`;
+  return queryRow<DayRow>(db, sql`SELECT ${day} AS date, ${selectDayColumns(accountId, day)}`);
 }
 
 export async function upsertClosureDays(db: Database, accountId: string, closure: Closure) {

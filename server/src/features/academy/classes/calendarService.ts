@@ -24,18 +24,10 @@ import { listClassSessions } from "./sessionService.ts";
 
 const MAX_CLOSURE_DAY_COUNT = 92;
 
-export async function listCalendarDays(
-  db: Database,
-  accountId: string,
-  range: DateRange,
-  language: Language,
-): Promise<CalendarDay[]> {
-  return (await listDayRows(db, accountId, range)).map((row) => ({
-    date: row.date,
-    isClosed: isDayClosed(row),
-    holidayName: findHolidayName(row.date)?.[language] ?? null,
-    closureNote: row.closureNote,
-  }));
+export function createCalendarDay(row: DayRow, language: Language): CalendarDay {
+  const { date, closureNote } = row;
+  const holidayName = findHolidayName(date)?.[language] ?? null;
+  return { date, isClosed: isDayClosed(row), holidayName, closureNote };
 }
 
 export async function getAcademyCalendar(
@@ -46,9 +38,10 @@ export async function getAcademyCalendar(
 ) {
   const range = getMonthRange(month);
   const rosters = await listClassSessions(db, scope, range);
+  const dayRows = await listDayRows(db, scope.accountId, range);
   return {
     hasHolidayData: hasHolidayData(Number(month.slice(0, 4))),
-    days: await listCalendarDays(db, scope.accountId, range, language),
+    days: dayRows.map((row) => createCalendarDay(row, language)),
     classSessions: rosters.map(({ classSession }) => classSession),
   };
 }

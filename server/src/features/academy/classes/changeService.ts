@@ -3,9 +3,8 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
-import { listDayRows, lockCalendar } from "./calendarQueries.ts";
+import { getDayRow, lockCalendar } from "./calendarQueries.ts";
 import { insertMakeUp, upsertCancellation, upsertMove } from "./changeQueries.ts";
-import { getDayRange } from "./dateRanges.ts";
 import {
   describeCancellation,
   describeMakeUp,
@@ -17,7 +16,7 @@ import { isDayClosed } from "./sessionRules.ts";
 import { getClassSession } from "./sessionService.ts";
 
 async function isClosedOn(db: Database, accountId: string, date: string): Promise<boolean> {
-  return (await listDayRows(db, accountId, getDayRange(date))).some(isDayClosed);
+  return isDayClosed(await getDayRow(db, accountId, date));
 }
 
 /** A change to an earlier day corrects the records, and notifies nobody. */

@@ -22,3 +22,8 @@ export function getSessionPeriod({
 }: Pick<ClassSession, "date" | "start" | "end">) {
   return { startsAt: parseSeoulDateTime(date, start), endsAt: parseSeoulDateTime(date, end) };
 }
+
+export function compareSessionTimes(first: ClassSession, second: ClassSession): number {
+  const getSortKey = ({ date, start, className }: ClassSession) => `${date} ${start} ${className}`;
+  return getSortKey(first).localeCompare(getSortKey(second));
+}

@@ -40,9 +40,11 @@ export async function eraseAccountRecords(db: Database, accountId: string, ledge
       WHERE ${isInAccount} AND (num_nonnulls(school, birth_date, note) > 0 OR contacts <> '[]')`,
 
     createUnreadableDelete(sql`attendance_events`, sql`record.at`, accountId),
-    createUnreadableDelete(sql`excused_absences`, sql`record.date + 1`, accountId),
+    createUnreadableDelete(sql`attendance_marks`, sql`record.date + 1`, accountId),
+    createUnreadableDelete(sql`absence_reports`, sql`record.reported_at`, accountId),
     sql`DELETE FROM attendance_events WHERE ${isInAccount} AND NOT accepted`,
     sql`DELETE FROM classes WHERE ${isInAccount} AND ${hasNoFamily}`,
+    sql`DELETE FROM opened_holidays WHERE ${isInAccount} AND ${hasNoFamily}`,
     sql`DELETE FROM closure_days WHERE ${isInAccount} AND ${hasNoFamily}`,
     sql`DELETE FROM opened_holidays WHERE ${isInAccount} AND ${hasNoFamily}`,
 

@@ -20,7 +20,7 @@ import { createRosterEntry, createRosterFamily } from "../../../../dev/factories
 import { createUser } from "../../../../dev/factories/users.ts";
 import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
-import { listRunningClasses } from "../attendance/jobQueries.ts";
+import { alertMissingStudents } from "../attendance/alertService.ts";
 import { issueRosterInvite } from "../rosterLinks/service.ts";
 
 const api = setUpTestApi();
@@ -62,7 +62,10 @@ describe("the family of a closed account", () => {
 
     const months = await readItems(parent, `/children/${child.id}/attendance?month=2027-01`);
 
-    expect(months[0].days.at(-1)).toMatchObject({ date: "2027-01-07", status: "present" });
+    expect(months[0].days.at(-1)).toMatchObject({
+      date: "2027-01-07",
+      classSessions: [{ status: "present" }],
+    });
   });
 
   it("has no class today", async () => {
@@ -124,7 +127,10 @@ describe("closeAcademyAccount", () => {
   it("excludes its classes from the not-arrived alert", async () => {
     await createClosedAccount();
 
-    expect(await listRunningClasses(api.db, "2027-01-08", "16:30")).toEqual([]);
+    api.clock.advanceTime({ minutes: 30 });
+    await alertMissingStudents(api);
+
+    expect(await listNotifiedUserIds(api, "notArrived")).toEqual([]);
   });
 });
 

@@ -17,7 +17,8 @@ const MEMBER_COLUMNS = sql`
 
 const INVITE_CLASSES = selectJsonArray(sql`
   SELECT id, name FROM classes
-  WHERE account_id = invite.account_id AND id = ANY (invite.class_ids) ORDER BY name COLLATE "C"`);
+  WHERE account_id = invite.account_id AND id = ANY (invite.class_ids) AND deleted_at IS NULL
+  ORDER BY name COLLATE "C"`);
 
 /** Requires member_invites under the alias `invite`. */
 export const INVITE_COLUMNS = sql`

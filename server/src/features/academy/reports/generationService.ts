@@ -1,9 +1,7 @@
 import type { Context } from "../../../dependencies.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { enqueueJob } from "../../../jobs/queries.ts";
-import { summarizeDays } from "../attendance/calendar.ts";
-import { listAttendanceMonths } from "../attendance/monthService.ts";
-import type { AttendanceSummary } from "../attendance/schemas.ts";
+import { listAttendanceMonths, summarizeDays } from "../attendance/monthService.ts";
 import { requireRecipients } from "../inboxDelivery/service.ts";
 import {
   getGradesByEntryId,
@@ -13,7 +11,7 @@ import {
 } from "./draftQueries.ts";
 import { rewriteDraftsJob } from "./model/rewriteDraftsJob.ts";
 import { listPeriodReports } from "./readQueries.ts";
-import type { AttendanceFigures, GenerationRequest } from "./schemas.ts";
+import type { GenerationRequest } from "./schemas.ts";
 import { calculateSubjectFigures } from "./subjectFigures.ts";
 import { writeReportBody } from "./text/reportText.ts";
 
@@ -24,11 +22,6 @@ function listLatestComments(grades: ReportGrade[], period: string): string[] {
     .filter(({ date, comment }) => date.startsWith(period) && comment !== "")
     .map(({ comment }) => comment);
   return [...new Set(comments)].slice(-MAX_COMMENT_COUNT);
-}
-
-function getAttendanceFigures(summary: AttendanceSummary = summarizeDays([])): AttendanceFigures {
-  const { scheduledCount, attendedCount, absentCount, extraVisitCount, ratePercent } = summary;
-  return { scheduledCount, attendedCount, absentCount, extraVisitCount, ratePercent };
 }
 
 export async function writeDrafts(
@@ -45,7 +38,7 @@ export async function writeDrafts(
   return recipients.map(({ rosterEntryId, studentName, academyName, isPreschool }) => {
     const grades = gradesByEntryId.get(rosterEntryId) ?? [];
     const figures = {
-      attendance: getAttendanceFigures(attendanceByEntryId.get(rosterEntryId)),
+      attendance: attendanceByEntryId.get(rosterEntryId) ?? summarizeDays([]),
       subjects: isPreschool ? [] : calculateSubjectFigures(grades, period),
     };
     const comments = listLatestComments(grades, period);

@@ -34,11 +34,11 @@ describe("generateReports", () => {
   it("reports 75% for six visits in eight scheduled classes", async () => {
     const { academy, rosterEntry, generateReport, getReport } = await createFamilyWithDraft();
     const entryKey = { academyId: academy.id, rosterEntryId: rosterEntry.id };
-    await scheduleClass(api, entryKey, { weekdays: [1, 5] });
+    await scheduleClass(api, entryKey, { weekdays: [1, 6] });
     await createVisits(
       api,
       entryKey,
-      ["04", "07", "11", "14", "18", "21"].map((day) => `2026-12-${day}`),
+      ["05", "07", "12", "14", "19", "21"].map((day) => `2026-12-${day}`),
     );
 
     await generateReport().expect(200);

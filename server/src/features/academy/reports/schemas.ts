@@ -1,14 +1,14 @@
 import { z } from "zod";
 import { languageSchema, subjectSchema } from "../../../domain/enums.ts";
 import { createTextSchema, idSchema, instantSchema, monthSchema } from "../../../domain/fields.ts";
+import { attendanceSummarySchema } from "../attendance/daySchemas.ts";
 import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 
-const attendanceFiguresSchema = z.object({
-  scheduledCount: z.int(),
-  attendedCount: z.int(),
-  absentCount: z.int(),
-  extraVisitCount: z.int().describe("Visits on days without a class."),
-  ratePercent: z.int().nullable().describe("Null when scheduledCount is 0."),
+/** A report that was written before class sessions lacks these three counts. */
+const attendanceFiguresSchema = attendanceSummarySchema.partial({
+  lateCount: true,
+  excusedCount: true,
+  unrecordedCount: true,
 });
 export type AttendanceFigures = z.output<typeof attendanceFiguresSchema>;
 

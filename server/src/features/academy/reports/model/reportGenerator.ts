@@ -16,6 +16,9 @@ export interface ReportGenerator {
 
 const summarySchema = createTextSchema(2000);
 
+const FULL_ATTENDANCE_PATTERN =
+  /개근|빠짐\s?없이|모든 수업|(perfect|full) attendance|attendance was perfect|every class/i;
+
 const WRITING_STYLES: LocalizedText = { ko: "polite Korean (해요체)", en: "plain, warm English" };
 
 function createInboxItems(
@@ -25,7 +28,9 @@ function createInboxItems(
   const instructions = [
     "You write the middle of a monthly learning report from an academy to a student's parents.",
     `Write two or three short paragraphs in ${WRITING_STYLES[language]}, from the JSON figures only.`,
-    "extraVisitCount counts visits on days without a class.",
+    "extraVisitCount counts visits outside class.",
+    "The rate leaves out excusedCount and unrecordedCount. Mention each that is above 0.",
+    "Claim full attendance only if absentCount, excusedCount and unrecordedCount are all 0.",
     "change is the difference in points from the previous month's average. Null means unknown.",
     "Write every number in digits, exactly as given. Use no other number, date or maximum score.",
     "Do not invent facts. If subjects is empty, do not mention tests or scores.",
@@ -54,6 +59,12 @@ export function createReportGenerator(settings: LanguageModelSettings): ReportGe
       if (unsupportedNumbers.length > 0) {
         throw new Error(
           `summary has numbers that are not in figures: ${unsupportedNumbers.join(", ")}`,
+        );
+      }
+      const { absentCount, unrecordedCount = 0 } = figures.attendance;
+      if (absentCount + unrecordedCount > 0 && FULL_ATTENDANCE_PATTERN.test(summary)) {
+        throw new Error(
+          `summary claims full attendance with absentCount ${absentCount} and unrecordedCount ${unrecordedCount}`,
         );
       }
       return summary;

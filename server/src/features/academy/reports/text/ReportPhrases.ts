@@ -7,6 +7,9 @@ export type ScoreTrend = "rising" | "falling" | "mixed" | "steady" | "unknown";
 export interface ReportPhrases {
   formatGreeting: (report: { academyName: string; studentName: string; period: string }) => string;
   describeAttendance: (attendance: AttendanceFigures) => string;
+  describeLateArrivals: (count: number) => string;
+  describeExcusedAbsences: (count: number) => string;
+  describeUnrecordedSessions: (count: number) => string;
   lowAttendanceRemark: string;
   describeSubject: (figures: SubjectFigures) => string;
   scaleRemark: string;

@@ -10,7 +10,14 @@ export const englishPhrases: ReportPhrases = {
   formatGreeting: ({ academyName, studentName, period }) =>
     `Hello from ${academyName}. Here is how ${studentName} did in ${format(parseISO(period), "MMMM")}.`,
 
-  describeAttendance({ scheduledCount, attendedCount, extraVisitCount, ratePercent }) {
+  describeAttendance({
+    scheduledCount,
+    attendedCount,
+    excusedCount,
+    unrecordedCount,
+    extraVisitCount,
+    ratePercent,
+  }) {
     const visitDays = formatCount(extraVisitCount, "day");
     if (ratePercent === null) {
       return extraVisitCount > 0
@@ -19,13 +26,18 @@ export const englishPhrases: ReportPhrases = {
     }
     const classes = formatCount(scheduledCount, "scheduled class", "scheduled classes");
     const extraVisits =
-      extraVisitCount > 0 ? ` Your child came in on ${visitDays} without a class.` : "";
+      extraVisitCount > 0 ? ` Your child came in on ${visitDays} outside class.` : "";
     if (attendedCount === 0) return `No attendance was recorded for the ${classes}.${extraVisits}`;
-    if (attendedCount === scheduledCount) {
+    if (attendedCount === scheduledCount && !excusedCount && !unrecordedCount) {
       return `Attendance was perfect, at ${attendedCount} of ${classes}.${extraVisits}`;
     }
     return `Your child attended ${attendedCount} of ${classes}, an attendance rate of ${ratePercent}%.${extraVisits}`;
   },
+
+  describeLateArrivals: (count) => `We recorded ${formatCount(count, "late arrival")}.`,
+  describeExcusedAbsences: (count) => `We did not count ${formatCount(count, "excused absence")}.`,
+  describeUnrecordedSessions: (count) =>
+    `We did not count ${formatCount(count, "class", "classes")} with no attendance record.`,
 
   lowAttendanceRemark: "Coming regularly makes it easier to keep up, so we appreciate your help.",
 

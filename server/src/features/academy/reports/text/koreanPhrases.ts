@@ -7,22 +7,32 @@ export const koreanPhrases: ReportPhrases = {
   formatGreeting: ({ academyName, studentName, period }) =>
     `안녕하세요. ${academyName}에서 ${studentName} 학생의 ${Number(period.slice(5))}월 학습 소식을 전해 드려요.`,
 
-  describeAttendance({ scheduledCount, attendedCount, extraVisitCount, ratePercent }) {
+  describeAttendance({
+    scheduledCount,
+    attendedCount,
+    excusedCount,
+    unrecordedCount,
+    extraVisitCount,
+    ratePercent,
+  }) {
     if (ratePercent === null) {
       return extraVisitCount > 0
         ? `한 달 동안 학원에 ${extraVisitCount}회 등원했어요.`
         : "이 기간에는 출석을 집계한 수업이 없었어요.";
     }
-    const extraVisits =
-      extraVisitCount > 0 ? ` 수업이 없는 날에 ${extraVisitCount}회 등원했어요.` : "";
+    const extraVisits = extraVisitCount > 0 ? ` 수업 외에 ${extraVisitCount}회 등원했어요.` : "";
     if (attendedCount === 0) {
       return `예정된 수업 ${scheduledCount}회 중 출석이 기록된 날은 없었어요.${extraVisits}`;
     }
-    if (attendedCount === scheduledCount) {
+    if (attendedCount === scheduledCount && !excusedCount && !unrecordedCount) {
       return `예정된 수업 ${scheduledCount}회에 빠짐없이 출석했어요.${extraVisits}`;
     }
     return `예정된 수업 ${scheduledCount}회 중 ${attendedCount}회 출석해 출석률은 ${ratePercent}%예요.${extraVisits}`;
   },
+
+  describeLateArrivals: (count) => `지각은 ${count}회 있었어요.`,
+  describeExcusedAbsences: (count) => `인정 결석 ${count}회는 출석률에서 뺐어요.`,
+  describeUnrecordedSessions: (count) => `출결 기록이 없는 수업 ${count}회는 집계하지 않았어요.`,
 
   lowAttendanceRemark: "수업의 흐름을 놓치지 않도록 가정에서도 등원을 챙겨 주세요.",
 

@@ -72,6 +72,12 @@ describe("writeReportBody", () => {
       "Attendance was perfect",
     ],
     [
+      "unrecorded sessions",
+      { attendance: { attendedCount: 8, ratePercent: 100, unrecordedCount: 3 } },
+      "출석률은 100%예요. 출결 기록이 없는 수업 3회는",
+      "rate of 100%. We did not count 3 classes",
+    ],
+    [
       "no attendance",
       { attendance: { attendedCount: 0, ratePercent: 0 } },
       "기록된 날은 없었어요",

@@ -33,9 +33,12 @@ function getScoreTrend(subjects: SubjectFigures[]): ScoreTrend {
 function writeBuiltInSummary({ figures: { attendance, subjects }, language }: ReportInput): string {
   const phrases = PHRASES[language];
   const attendanceSentences = [phrases.describeAttendance(attendance)];
-  // A rate of 0 can mean that the academy does not record attendance, so it gets no remark.
-  const ratePercent = attendance.ratePercent ?? 0;
-  if (ratePercent > 0 && ratePercent < LOW_ATTENDANCE_PERCENT) {
+  const { lateCount, excusedCount, unrecordedCount, ratePercent } = attendance;
+  if (lateCount) attendanceSentences.push(phrases.describeLateArrivals(lateCount));
+  if (excusedCount) attendanceSentences.push(phrases.describeExcusedAbsences(excusedCount));
+  if (unrecordedCount)
+    attendanceSentences.push(phrases.describeUnrecordedSessions(unrecordedCount));
+  if (ratePercent !== null && ratePercent < LOW_ATTENDANCE_PERCENT) {
     attendanceSentences.push(phrases.lowAttendanceRemark);
   }
   const paragraphs = [attendanceSentences.join(" ")];

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { getNextScanKind, isDuplicateScan } from "./scanRules.ts";
+import { getNextScanKind, isDuplicateCheckIn } from "./checkInRules.ts";
 
 const NOW = new Date("2027-01-12T16:00:00+09:00");
 
@@ -14,11 +14,11 @@ describe("getNextScanKind", () => {
   });
 });
 
-describe("isDuplicateScan", () => {
+describe("isDuplicateCheckIn", () => {
   it.each([
     [true, "15:58:00"],
     [false, "15:57:59"],
   ])("returns %s at 16:00:00 after an event at %s", (expected, time) => {
-    expect(isDuplicateScan({ at: `2027-01-12T${time}+09:00` }, NOW)).toBe(expected);
+    expect(isDuplicateCheckIn({ at: `2027-01-12T${time}+09:00` }, NOW)).toBe(expected);
   });
 });

@@ -1,0 +1,90 @@
+import { createScanningFamily } from "../support/attendance";
+import { expect, test } from "../support/fixtures";
+
+function getSeoulDateIn(dayCount: number): string {
+  return new Date(Date.now() + dayCount * 86_400_000).toLocaleDateString("en-CA", {
+    timeZone: "Asia/Seoul",
+  });
+}
+
+test("roll call", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.openTab("Home");
+  const sessionRow = page.getByRole("button", { name: /반.*\d:\d\d/ }).last();
+  await expect(sessionRow).toBeVisible();
+  await captureScreen("classes-home");
+
+  await sessionRow.click();
+  await expect(page.getByRole("radiogroup").first()).toBeVisible();
+  await captureScreen("classes-roll-call");
+
+  await page.getByText(t("rollCall.callGuardian")).first().click();
+  await expect(page.getByText(t("rollCall.excusedHint"))).toBeInViewport();
+  await captureScreen("classes-roll-call-student");
+
+  await app.simulateDevice({ isOffline: true });
+  await page
+    .getByRole("dialog")
+    .getByRole("radio", { name: t("attendance.presence.excused") })
+    .click();
+  await page.keyboard.press("Escape");
+  await captureScreen("classes-roll-call-pending");
+});
+
+test("roll call that does not load", async ({ app, server, captureLoadingAndError }) => {
+  await captureLoadingAndError("classes-roll-call", "getRollCall", async () => {
+    await app.launch({ user: await server.getSampleUser("director") });
+    await app.openScreen("RollCall", { date: "2027-01-04", classSessionId: crypto.randomUUID() });
+  });
+});
+
+test("academy calendar", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.openScreen("AcademyCalendar", { date: getSeoulDateIn(18) });
+  await captureScreen("classes-calendar-closure");
+
+  await app.pressButton(t("classCalendar.closure.title"));
+  await captureScreen("classes-calendar-closure-form");
+  await page.keyboard.press("Escape");
+
+  await app.openScreen("AcademyCalendar", { date: "2026-12-25" });
+  await captureScreen("classes-calendar-holiday");
+
+  await page.getByRole("button", { name: "중등 심화반" }).last().click();
+  await captureScreen("classes-calendar-session");
+  await page.getByText(t("classCalendar.change.move")).click();
+  await captureScreen("classes-calendar-move");
+  await page.keyboard.press("Escape");
+
+  await app.pressButton(t("classCalendar.makeUp.title"));
+  await page.getByRole("radio", { name: "중1 정규반" }).click();
+  await captureScreen("classes-calendar-make-up");
+});
+
+test("absence report of a guardian", async ({ app, page, server, t, captureScreen }) => {
+  const { parent } = await createScanningFamily(server, "한걸음수학학원 본원");
+  await app.launch({ user: parent });
+  await app.openScreen("AbsenceReport");
+  await page.getByRole("radio", { name: t("absenceReports.reason.sick") }).click();
+  await captureScreen("classes-absence-form");
+
+  await app.pressButton(t("absenceReports.form.send"));
+  await expect(page.getByText(t("absenceReports.form.sent"))).toBeVisible();
+  await app.openScreen("AbsenceReport");
+  await expect(page.getByText(t("absenceReports.form.sentState.pending"))).toBeVisible();
+  await captureScreen("classes-absence-sent");
+
+  await app.launch({ user: await server.createUser("parent") });
+  await app.openScreen("AbsenceReport");
+  await captureScreen("classes-absence-empty");
+});
+
+test("absence reports of an academy", async ({ app, server, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.openScreen("AbsenceReportList");
+  await captureScreen("classes-absence-list");
+
+  await app.launch({ user: (await server.createAcademyOwner("알림없는학원")).director });
+  await app.openScreen("AbsenceReportList");
+  await captureScreen("classes-absence-list-empty");
+});

@@ -1,0 +1,24 @@
+import type { DatabaseContext } from "../../../dependencies.ts";
+import { getDayRange } from "../classes/dateRanges.ts";
+import type { ClassSessionKey } from "../classes/schemas.ts";
+import { getClassSession } from "../classes/sessionService.ts";
+import { listParticipants } from "./studentDays.ts";
+import { listStudentAttendance } from "./studentService.ts";
+
+/** Returns a member's class session, and its students by rosterEntryId in order of name. */
+export async function getSessionParticipants(context: DatabaseContext, key: ClassSessionKey) {
+  const { classSession, rosterEntryIds, laterEntryIds } = await getClassSession(context.db, key);
+  const scope = { ...key, rosterEntryIds: [...rosterEntryIds, ...laterEntryIds] };
+  const students = await listStudentAttendance(context, scope, getDayRange(key.date), {
+    isRollCall: true,
+  });
+  const participants = listParticipants(students).filter(
+    (other) => other.classSession.id === classSession.id,
+  );
+  return {
+    classSession,
+    participantsById: new Map(
+      participants.map((participant) => [participant.student.rosterEntryId, participant]),
+    ),
+  };
+}

@@ -1,0 +1,175 @@
+import { describe, expect, it } from "vitest";
+import { createAcademyMember, createClass } from "../../../../dev/factories/academyMembers.ts";
+import { ENTRANCE_POSITION } from "../../../../dev/factories/attendance.ts";
+import { insertRow } from "../../../../dev/factories/insertRow.ts";
+import { createClassFamily } from "../../../../test/classCalendar.ts";
+import { listPushBodies } from "../../../../test/pushes.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+
+const api = setUpTestApi();
+
+const TODAY = "2027-01-08";
+const LAST_MONDAY = "2027-01-04";
+
+async function createRollCall(rosterEntry = {}) {
+  const family = await createClassFamily(api, rosterEntry);
+  const { asDirector, academyPath, getSessionPath, student, code } = family;
+  return {
+    ...family,
+    listStudents: async (date) =>
+      (await asDirector.get(`${await getSessionPath(date)}/roll-call`).expect(200)).body.students,
+    getOverview: async (member = family.director) =>
+      (await api.as(member).get(`${academyPath}/attendance-overview`).expect(200)).body,
+    sendScan: async () =>
+      (
+        await api
+          .as(student)
+          .post("/attendance")
+          .send({ ...code, ...ENTRANCE_POSITION })
+          .expect(200)
+      ).body,
+  };
+}
+
+describe("a mark", () => {
+  it("sets the status of a past session", async () => {
+    const { markStudent, listStudents } = await createRollCall();
+
+    await markStudent(LAST_MONDAY, "late");
+
+    expect(await listStudents(LAST_MONDAY)).toMatchObject([
+      { status: "late", unmarkedStatus: "unrecorded" },
+    ]);
+  });
+
+  it("is removed by a null status", async () => {
+    const { markStudent, listStatuses } = await createRollCall();
+    await markStudent(TODAY, "present");
+
+    await markStudent(TODAY, null);
+
+    expect(await listStatuses(TODAY)).toEqual(["unrecorded"]);
+  });
+
+  it("survives a later edit with keepsRecords", async () => {
+    const { markStudent, listStatuses, asDirector, getSessionPath, rosterEntry } =
+      await createRollCall();
+    await markStudent(TODAY, "absent");
+
+    await asDirector
+      .patch(`${await getSessionPath(TODAY)}/roll-call`)
+      .send({ marks: [{ rosterEntryId: rosterEntry.id, status: "present" }], keepsRecords: true })
+      .expect(204);
+
+    expect(await listStatuses(TODAY)).toEqual(["absent"]);
+  });
+
+  it.each([
+    ["2027-01-11", "attendanceInFuture"],
+    ["2027-01-01", "classSessionNotHeld"],
+  ])("of present on %s is rejected with %s", async (date, code) => {
+    const { markStudent } = await createRollCall();
+
+    expect((await markStudent(date, "present")).body.code).toBe(code);
+  });
+});
+
+describe("a present mark during the session", () => {
+  it("gives one push with the student's scan three minutes later", async () => {
+    const { markStudent, sendScan, parent } = await createRollCall();
+    await markStudent(TODAY, "present");
+
+    api.clock.advanceTime({ minutes: 3 });
+    await sendScan();
+
+    expect(await listPushBodies(api, parent)).toEqual([
+      "바른수학학원에서 오후 4:00에 민준 학생의 등원을 확인했어요.",
+    ]);
+  });
+
+  it.each([
+    [30, "in"],
+    [31, "out"],
+  ])("makes a scan %i minutes later %s", async (minutes, kind) => {
+    const { markStudent, sendScan } = await createRollCall();
+    await markStudent(TODAY, "present");
+
+    api.clock.advanceTime({ minutes });
+
+    expect((await sendScan()).event.kind).toBe(kind);
+  });
+
+  it("is withdrawn with a push when it becomes absent", async () => {
+    const { markStudent, parent } = await createRollCall();
+    await markStudent(TODAY, "present");
+
+    await markStudent(TODAY, "absent");
+
+    expect(await listPushBodies(api, parent)).toContainEqual(
+      expect.stringContaining("등원 기록을 취소했어요"),
+    );
+  });
+});
+
+it("pushes no present mark of a past session", async () => {
+  const { markStudent, parent } = await createRollCall();
+
+  await markStudent(LAST_MONDAY, "present");
+
+  expect(await listPushBodies(api, parent)).toEqual([]);
+});
+
+describe("a class whose students were entered today", () => {
+  it("is in an earlier day's book, at its own time", async () => {
+    const { asDirector, academyPath } = await createRollCall({ enrolledOn: TODAY });
+
+    const { body } = await asDirector.get(`${academyPath}/attendance/${LAST_MONDAY}`);
+
+    expect(body.classSessions).toMatchObject([{ start: "16:00", studentCount: 1 }]);
+  });
+
+  it("counts only the earlier sessions that were marked", async () => {
+    const { markStudent, getMonth } = await createRollCall({ enrolledOn: TODAY });
+
+    await markStudent("2026-12-28", "present");
+
+    expect((await getMonth("2026-12")).summary).toMatchObject({
+      attendedCount: 1,
+      unrecordedCount: 0,
+    });
+  });
+});
+
+describe("the overview", () => {
+  it("lists today's sessions and the last week's unrecorded ones", async () => {
+    const { getOverview } = await createRollCall();
+
+    expect(await getOverview()).toMatchObject({
+      classSessions: [{ date: TODAY }],
+      unrecordedSessions: [{ date: LAST_MONDAY }],
+    });
+  });
+
+  it("omits a past session once its roll is taken", async () => {
+    const { getOverview, markStudent } = await createRollCall();
+
+    await markStudent(LAST_MONDAY, "absent");
+
+    expect((await getOverview()).unrecordedSessions).toEqual([]);
+  });
+
+  it("omits another class of an instructor's student", async () => {
+    const { getOverview, academy, rosterEntry } = await createRollCall();
+    const { id: classId } = await createClass(api, academy.id);
+    await insertRow(api.db, "roster_classes", { rosterEntryId: rosterEntry.id, classId });
+    const instructor = await createAcademyMember(api, academy.id, {
+      role: "instructor",
+      classIds: [classId],
+    });
+
+    expect(await getOverview(instructor)).toMatchObject({
+      classSessions: [],
+      unrecordedSessions: [],
+    });
+  });
+});

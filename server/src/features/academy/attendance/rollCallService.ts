@@ -1,0 +1,136 @@
+import { subMinutes } from "date-fns";
+import type { DatabaseContext } from "../../../dependencies.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
+import type { ClassSessionKey } from "../classes/schemas.ts";
+import { getSessionPeriod } from "../classes/sessionRules.ts";
+import { lockRosterEntries } from "../rosterEntries/queries.ts";
+import { saveDecision } from "./absenceDecisionService.ts";
+import { alertGuardians } from "./alertService.ts";
+import {
+  deleteRollCallArrivals,
+  insertRollCallArrivals,
+  saveMarks,
+  type RollCallKey,
+} from "./markQueries.ts";
+import { notifyEventDeleted, notifyMarkedPresent } from "./notifications.ts";
+import { getSessionParticipants } from "./participantService.ts";
+import type { MarkEdit, RollCall, RollCallEdit } from "./sessionSchemas.ts";
+import { getAttendanceStatus } from "./statusRules.ts";
+import { findLinkedStudent, type Participant } from "./studentDays.ts";
+
+/** From this long before a session until its end, a present mark means that the student is there now. */
+const EARLY_MARK_MINUTES = 30;
+
+export async function getRollCall(
+  context: DatabaseContext,
+  key: ClassSessionKey,
+): Promise<RollCall> {
+  const { classSession, participantsById } = await getSessionParticipants(context, key);
+  const students = [...participantsById.values()].map((participant) => ({
+    id: participant.student.rosterEntryId,
+    name: participant.student.studentName,
+    status: participant.status,
+    unmarkedStatus: getAttendanceStatus({ ...participant, mark: null }, context.clock.now()),
+    isMarked: participant.mark !== null,
+    markedByName: participant.mark?.markedByName ?? null,
+    arrival: participant.arrival,
+    report: participant.report,
+  }));
+  return { classSession, students };
+}
+
+export async function updateRollCall(
+  context: DatabaseContext,
+  key: RollCallKey,
+  edit: RollCallEdit,
+) {
+  const { db } = context;
+  const now = context.clock.now();
+  await lockRosterEntries(
+    db,
+    key,
+    edit.marks.map(({ rosterEntryId }) => rosterEntryId),
+  );
+  const { classSession, participantsById } = await getSessionParticipants(context, key);
+  if (classSession.state !== "scheduled") {
+    throw new ApiError(
+      "classSessionNotHeld",
+      `classSessionId ${classSession.id} is ${classSession.state}`,
+    );
+  }
+  if (
+    key.date > formatSeoulDate(now) &&
+    edit.marks.some(({ status }) => status && status !== "excused")
+  ) {
+    throw new ApiError("attendanceInFuture", `status must be excused or null on ${key.date}`);
+  }
+
+  const changes = edit.marks.flatMap((mark) => {
+    const participant = participantsById.get(mark.rosterEntryId);
+    if (!participant) {
+      throw new ApiError(
+        "studentNotInClass",
+        `rosterEntryId ${mark.rosterEntryId} is not in the session`,
+      );
+    }
+    const hasRecord = participant.mark !== null || participant.arrival !== null;
+    return edit.keepsRecords && hasRecord ? [] : { mark, participant };
+  });
+  await saveMarks(
+    db,
+    key,
+    changes.map(({ mark }) => mark),
+  );
+
+  const listMarkedAs = (...statuses: MarkEdit["status"][]) =>
+    changes
+      .filter(({ mark }) => statuses.includes(mark.status))
+      .map(({ participant }) => participant);
+  const { startsAt, endsAt } = getSessionPeriod(classSession);
+  await withdrawArrivals(context, key, listMarkedAs("absent", "excused", null));
+  if (now >= subMinutes(startsAt, EARLY_MARK_MINUTES) && now < endsAt) {
+    await recordArrivals(context, key, listMarkedAs("present", "late"));
+  }
+  if (now >= startsAt && now < endsAt) await alertGuardians(context, listMarkedAs("absent"));
+  for (const participant of listMarkedAs("excused"))
+    await saveDecision(context, participant, "excused");
+}
+
+function indexStudents(participants: Participant[]) {
+  return new Map(participants.map(({ student }) => [student.rosterEntryId, student]));
+}
+
+/** The arrival tells the guardians, and makes the student's check-in after class a departure. */
+async function recordArrivals(
+  context: DatabaseContext,
+  key: RollCallKey,
+  participants: Participant[],
+) {
+  const studentsById = indexStudents(participants.filter(({ arrival }) => arrival === null));
+  const rows = await insertRollCallArrivals(
+    context.db,
+    key,
+    [...studentsById.keys()],
+    context.clock.now(),
+  );
+  const students = rows.flatMap(({ rosterEntryId }) => studentsById.get(rosterEntryId) ?? []);
+  await notifyMarkedPresent(
+    context,
+    students.flatMap((student) => findLinkedStudent(student) ?? []),
+  );
+}
+
+async function withdrawArrivals(
+  context: DatabaseContext,
+  key: RollCallKey,
+  participants: Participant[],
+) {
+  const studentsById = indexStudents(participants);
+  for (const event of await deleteRollCallArrivals(context.db, key, [...studentsById.keys()])) {
+    const student = studentsById.get(event.rosterEntryId);
+    const linkedStudent =
+      student && event.at >= (student.readableFrom ?? "") && findLinkedStudent(student);
+    if (linkedStudent) await notifyEventDeleted(context, linkedStudent, event);
+  }
+}

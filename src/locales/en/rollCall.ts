@@ -1,0 +1,38 @@
+import type * as ko from "../ko";
+import type { Translation } from "../Translation";
+
+export const rollCall: Translation<typeof ko.rollCall> = {
+  title: "Roll call",
+  mark: { present: "Present", late: "Late", absent: "Absent", excused: "Excused" },
+  unchecked: "To check",
+  source: { scan: "QR", kiosk: "kiosk", member: "by staff", rollCall: "roll call" },
+  reported: { absent: "Reported absent: {{reason}}", late: "Reported late: {{reason}}" },
+  markedBy: "Marked by {{name}}",
+  marked: "Marked by staff",
+  callGuardian: "Call a guardian",
+  markRemaining: "Everyone else is present ({{count}})",
+  noneRemaining: "Nobody left to mark",
+  confirmTitle: "Mark {{count}} students present?",
+  confirmTitle_one: "Mark this student present?",
+  namesAndOthers: "{{names}} and {{count}} more",
+  confirm: "Mark present",
+  removeMark: "Remove the mark",
+  excusedHint: "An excused absence doesn't count toward the rate.",
+  noContacts: "This student's record has no phone number.",
+  futureNote: "Before the day of the class you can only excuse a student.",
+  noStudents: "No students are in this class",
+  cancelled: "This class is cancelled",
+  closed: "The academy is closed on this day",
+  home: {
+    title: "Today's classes",
+    attended: "{{attendedCount}} of {{studentCount}} came",
+    studentCount: "{{count}} students",
+    studentCount_one: "{{count}} student",
+    uncheckedCount: "{{count}} to check",
+    unrecorded: "{{count}} classes still unrecorded",
+    unrecorded_one: "{{count}} class still unrecorded",
+    reports: "{{count}} absence reports",
+    reports_one: "{{count}} absence report",
+    reportsCaption: "Waiting for your decision",
+  },
+};

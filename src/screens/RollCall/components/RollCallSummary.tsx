@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { SessionKindTag } from "../../../components/attendance/SessionKindTag";
+import { PRESENCE_TILES } from "../../../components/attendance/presenceTiles";
+import { Card } from "../../../components/ui/Card";
+import { Row } from "../../../components/ui/Flex";
+import { StatisticRow } from "../../../components/ui/StatisticRow";
+import { Text } from "../../../components/ui/Text";
+import { isUnchecked, type RollCallStudent } from "../../../utils/attendance/rollCall";
+import { formatClassTime } from "../../../utils/attendance/text";
+import { formatDate } from "../../../utils/dates";
+
+const STATUSES = ["present", "late", "absent", "excused"] as const;
+
+interface RollCallSummaryProps {
+  classSession: Schemas["ClassSession"];
+  students: RollCallStudent[];
+}
+
+export function RollCallSummary({ classSession, students }: RollCallSummaryProps) {
+  const { t } = useTranslation();
+  const statusCounts = STATUSES.map((status) => ({
+    status,
+    count: students.filter((student) => student.status === status).length,
+  })).filter(({ status, count }) => status !== "excused" || count > 0);
+  const uncheckedCount = students.filter(({ status }) => isUnchecked(status)).length;
+
+  return (
+    <Card gap="sm">
+      <Row wrap gap="sm">
+        <Text variant="caption" color="textMuted">
+          {`${formatDate(classSession.date, "monthDayWeekday")} · ${formatClassTime(classSession)}`}
+        </Text>
+        <SessionKindTag classSession={classSession} />
+      </Row>
+      {students.length > 0 && (
+        <StatisticRow
+          statistics={[
+            ...statusCounts.map(({ status, count }) => ({
+              label: t(`rollCall.mark.${status}`),
+              value: String(count),
+              color: `${PRESENCE_TILES[status].tone}Text` as const,
+            })),
+            { label: t("rollCall.unchecked"), value: String(uncheckedCount), color: "textMuted" },
+          ]}
+        />
+      )}
+    </Card>
+  );
+}
