@@ -112,13 +112,17 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
     scheme: "hakwongil",
     version: "1.0.0",
     platforms: ["ios", "android"],
-    orientation: "portrait",
+    // Only the kiosk rotates. The app's stack locks every other screen to portrait.
+    orientation: "default",
     userInterfaceStyle: "automatic",
     icon: `${imageDirectory}/icon.png`,
     locales: { ko: createLocale(KOREAN_TEXT), en: createLocale(ENGLISH_TEXT) },
     ios: {
       ...inviteLinkConfig.ios,
       bundleIdentifier: "kr.hakwongil.app",
+      supportsTablet: true,
+      // iPadOS ignores a screen's orientation in an app that supports Split View.
+      requireFullScreen: true,
       config: { usesNonExemptEncryption: false },
       privacyManifests: PRIVACY_MANIFEST,
     },

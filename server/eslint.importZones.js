@@ -25,6 +25,7 @@ const FEATURES_BY_DOMAIN = {
     "listing",
     "listingChanges",
     "inquiries",
+    "kiosks",
     "roster",
     "rosterLinks",
     "inbox",

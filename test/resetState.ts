@@ -8,7 +8,7 @@ import { restorePersistedStores } from "../src/state/createPersistedStore";
 import { closeDialog, useDialogStore } from "../src/state/dialog";
 import { useSearchSessionStore } from "../src/state/search";
 import { setSearchMapView } from "../src/state/searchMapView";
-import { setSession } from "../src/state/session";
+import { setKioskSession, setSession } from "../src/state/session";
 import { useSheetStore } from "../src/state/sheets";
 import { hideToast } from "../src/state/toast";
 import { startEditQueue } from "../src/sync/editQueue";
@@ -29,6 +29,7 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   queryClient.clear();
   setSession(null);
+  setKioskSession(null);
   closeDialog(false);
   useDialogStore.setState(useDialogStore.getInitialState());
   useSheetStore.setState(useSheetStore.getInitialState());

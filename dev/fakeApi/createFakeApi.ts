@@ -10,6 +10,7 @@ import { createFamilyRoutes } from "./routes/family";
 import { createFavoriteRoutes } from "./routes/favorites";
 import { createHealthRoutes } from "./routes/health";
 import { createInquiryRoutes } from "./routes/inquiries";
+import { createKioskRoutes } from "./routes/kiosks";
 import { createMarkerRoutes } from "./routes/markers";
 import { createMemberRoutes } from "./routes/members";
 import { createInboxRoutes } from "./routes/inbox";
@@ -39,6 +40,7 @@ export function createFakeApi() {
     favorites: createFavoriteRoutes(),
     health: createHealthRoutes(),
     inquiries: createInquiryRoutes(),
+    kiosks: createKioskRoutes(),
     markers: createMarkerRoutes(),
     members: createMemberRoutes(),
     messages: createInboxRoutes(),

@@ -25,7 +25,7 @@ export class ServerDriver {
 
   /** Calls the API as `user`, or as a guest when it is null. */
   async callApi<Id extends OperationId>(
-    user: TestUser | null,
+    user: Pick<TestUser, "token"> | null,
     operationId: Id,
     input: RequestInput<Id>,
   ) {

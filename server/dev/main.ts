@@ -29,7 +29,7 @@ async function main(): Promise<void> {
 
   const app = express()
     // The browser preview is served from another origin; phones need no CORS headers.
-    .use(cors({ exposedHeaders: [ACCESS_VERSION_HEADER], maxAge: 600 }))
+    .use(cors({ exposedHeaders: [ACCESS_VERSION_HEADER, "Retry-After"], maxAge: 600 }))
     .use("/dev", createDevRouter({ ...dependencies, db: dependencies.pool }))
     .use(createApp(dependencies));
   await startServer(app, dependencies);

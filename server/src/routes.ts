@@ -1,3 +1,4 @@
+import { kioskRoutes } from "./features/academy/kiosks/routes.ts";
 import { academyRoutes } from "./features/directory/academies/routes.ts";
 import { accountRoutes } from "./features/workflows/account/routes.ts";
 import { attendanceRoutes } from "./features/academy/attendance/routes.ts";
@@ -72,6 +73,7 @@ export const routes: Route[] = [
   ...householdRoutes,
   ...inboxRoutes,
   ...inquiryRoutes,
+  ...kioskRoutes,
   ...linkingRoutes,
   ...listingChangeRoutes,
   ...listingRoutes,

@@ -56,7 +56,11 @@ httpClient.interceptors.response.use(
     if (!response?.data?.code) throw new NetworkError(error.message);
 
     updateSession(response, response.data.code);
-    throw new ApiError(response.status, response.data);
+    throw new ApiError(
+      response.status,
+      response.data,
+      Number(response.headers["retry-after"] ?? 0),
+    );
   },
 );
 

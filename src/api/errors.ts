@@ -7,10 +7,13 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: Schemas["ErrorCode"];
   readonly fields: Record<string, string>;
+  /** The Retry-After header, or 0 without one. */
+  readonly retryAfterSeconds: number;
 
-  constructor(status: number, response: Schemas["ErrorResponse"]) {
+  constructor(status: number, response: Schemas["ErrorResponse"], retryAfterSeconds = 0) {
     super(response.message, { cause: response.detail });
     this.status = status;
+    this.retryAfterSeconds = retryAfterSeconds;
     this.code = response.code;
     this.fields = response.fields ?? {};
   }

@@ -40,6 +40,8 @@ export type AccountQueryName =
   | "inboxItem"
   | "inquiryBoard"
   | "invoice"
+  | "kiosks"
+  | "kioskSession"
   | "listing"
   | "listingChangeRequests"
   | "locationShares"

@@ -2,6 +2,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { useState } from "react";
 import { COLORS_BY_SCHEME } from "../constants/theme";
 import { useThemeScheme } from "../hooks/useColors";
+import { KioskScreen } from "../screens/Kiosk";
+import { useSessionStore } from "../state/session";
 import { FakeCallHandler } from "./FakeCallHandler";
 import { updateDialogDeferral } from "./fullScreenListeners";
 import { accountScreens } from "./groups/account";
@@ -30,6 +32,7 @@ const NAVIGATION_THEMES = {
 
 export function RootStack({ onReady }: { onReady: () => void }) {
   const theme = NAVIGATION_THEMES[useThemeScheme()];
+  const kiosk = useSessionStore((state) => state.kiosk);
   const [isReady, setIsReady] = useState(false);
 
   function handleReady() {
@@ -44,25 +47,38 @@ export function RootStack({ onReady }: { onReady: () => void }) {
       onReady={handleReady}
       onStateChange={updateDialogDeferral}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={MainTabs} />
-        {accountScreens}
-        {attendanceScreens}
-        {communityScreens}
-        {directorScreens}
-        {directoryScreens}
-        {familyScreens}
-        {inquiryScreens}
-        {inboxScreens}
-        {memberScreens}
-        {notificationScreens}
-        {rosterScreens}
-        {billingScreens}
-        {safetyScreens}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, orientation: kiosk ? "all" : "portrait_up" }}
+      >
+        {/* A kiosk has no other screen, so no link, push or back gesture can open one. */}
+        {kiosk ? (
+          <Stack.Screen name="Kiosk">{() => <KioskScreen kiosk={kiosk} />}</Stack.Screen>
+        ) : (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            {accountScreens}
+            {attendanceScreens}
+            {communityScreens}
+            {directorScreens}
+            {directoryScreens}
+            {familyScreens}
+            {inquiryScreens}
+            {inboxScreens}
+            {memberScreens}
+            {notificationScreens}
+            {rosterScreens}
+            {billingScreens}
+            {safetyScreens}
+          </>
+        )}
       </Stack.Navigator>
-      {isReady && <PushHandler />}
-      {isReady && <FakeCallHandler />}
-      {isReady && <InviteLinkHandler />}
+      {isReady && !kiosk && (
+        <>
+          <PushHandler />
+          <FakeCallHandler />
+          <InviteLinkHandler />
+        </>
+      )}
     </NavigationContainer>
   );
 }

@@ -18,6 +18,7 @@ export const PERMISSIONS_BY_SCREEN: Partial<
   InquiryArchive: "manageInquiries",
   InquiryBoard: "manageInquiries",
   InstructorList: "editListing",
+  KioskSetup: "manageKiosks",
   Listing: "editListing",
   MemberForm: "manageMembers",
   MemberInvite: "manageMembers",

@@ -8,16 +8,25 @@ const sessionSchema = v.object({
   role: v.picklist(["parent", "student", "director"]),
 });
 const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
+const kioskSessionSchema = v.object({ token: v.string(), academyName: v.string() });
 const storedStatusSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ tokensToRevoke: v.array(v.string()), hasExpired: v.optional(v.boolean(), false) }),
+  v.object({
+    tokensToRevoke: v.array(v.string()),
+    hasExpired: v.optional(v.boolean(), false),
+    kiosk: v.nullish(kioskSessionSchema, null),
+  }),
 );
 
 export type Session = v.InferOutput<typeof sessionSchema>;
 
+export type KioskSession = v.InferOutput<typeof kioskSessionSchema>;
+
 interface SessionState {
   session: Session | null;
+  /** Set while the device is a kiosk, which has no user's session and shows one screen. */
+  kiosk: KioskSession | null;
   /**
    * True after the server refused the token. `session` stays, and with it the account's open forms,
    * until the user signs in again or leaves the sign-in screen.
@@ -31,6 +40,7 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({
   session: null,
+  kiosk: null,
   hasExpired: false,
   accessVersion: null,
   tokensToRevoke: [],
@@ -72,6 +82,10 @@ export function endSession(): void {
   }));
 }
 
+export function setKioskSession(kiosk: KioskSession | null): void {
+  useSessionStore.setState({ kiosk });
+}
+
 export function forgetRevokedToken(revokedToken: string): void {
   useSessionStore.setState(({ tokensToRevoke }) => ({
     tokensToRevoke: tokensToRevoke.filter((token) => token !== revokedToken),
@@ -100,8 +114,8 @@ export async function restoreSession(tokenStorage: TokenStorage): Promise<void> 
   setSession(storedSession.success ? storedSession.output : null);
   if (storedStatus.success) useSessionStore.setState(storedStatus.output);
 
-  useSessionStore.subscribe(({ session, hasExpired, tokensToRevoke }) => {
-    if (!session && tokensToRevoke.length === 0) void tokenStorage.clear();
-    else void tokenStorage.write(JSON.stringify({ ...session, hasExpired, tokensToRevoke }));
+  useSessionStore.subscribe(({ session, kiosk, hasExpired, tokensToRevoke }) => {
+    if (!session && !kiosk && tokensToRevoke.length === 0) void tokenStorage.clear();
+    else void tokenStorage.write(JSON.stringify({ ...session, kiosk, hasExpired, tokensToRevoke }));
   });
 }

@@ -141,6 +141,11 @@ type MemberParamList = {
   ChangeRecord: undefined;
 };
 
+type KioskParamList = {
+  Kiosk: undefined;
+  KioskSetup: undefined;
+};
+
 type NotificationParamList = {
   Notifications: undefined;
   NotificationSettings: undefined;
@@ -198,6 +203,7 @@ export type RootStackParamList = {
   FamilyParamList &
   InquiryParamList &
   InboxParamList &
+  KioskParamList &
   MemberParamList &
   NotificationParamList &
   RosterParamList &

@@ -14,6 +14,7 @@ export interface RosterEntryFields {
   id: string;
   name: string;
   grade: ChildGrade | null;
+  attendanceNumber?: number;
   school?: string;
   birthDate?: string;
   contacts?: Contact[];

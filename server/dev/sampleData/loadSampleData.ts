@@ -12,6 +12,7 @@ import { loadSampleEnrollments } from "./enrollments.ts";
 import { loadSampleFavorites } from "./favorites.ts";
 import { loadSampleInbox } from "./inbox.ts";
 import { loadSampleInquiries } from "./inquiries.ts";
+import { loadSampleKiosk } from "./kiosks.ts";
 import { loadSampleLocationShares } from "./locationShares.ts";
 import { loadSampleMembers } from "./members.ts";
 import { loadSampleNotifications } from "./notifications.ts";
@@ -28,6 +29,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleAccounts(context);
     await loadSampleDevices(context);
     await loadSampleMembers(context);
+    await loadSampleKiosk(context);
     await loadSampleNotifications(context);
     await loadSampleLocationShares(context);
     await loadSampleFavorites(context);

@@ -7,6 +7,7 @@ import { communityErrors } from "./definitions/community.ts";
 import { familyErrors } from "./definitions/family.ts";
 import { inquiryErrors } from "./definitions/inquiry.ts";
 import { inboxErrors } from "./definitions/inbox.ts";
+import { kioskErrors } from "./definitions/kiosk.ts";
 import { memberErrors } from "./definitions/members.ts";
 import { rosterErrors } from "./definitions/roster.ts";
 import { safetyErrors } from "./definitions/safety.ts";
@@ -23,6 +24,7 @@ export const errorCatalog = {
   ...inquiryErrors,
   ...inboxErrors,
   ...memberErrors,
+  ...kioskErrors,
   ...rosterErrors,
   ...safetyErrors,
   ...verificationErrors,

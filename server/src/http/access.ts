@@ -4,13 +4,14 @@ import {
   type AcademyPermission,
 } from "../domain/academyRoles.ts";
 import { ApiError } from "../errors/ApiError.ts";
+import type { KioskSession } from "../features/identity/sessions/kioskQueries.ts";
 import type { PairedStudent, Session } from "../features/identity/sessions/queries.ts";
 import { findMembership } from "../features/identity/sessions/service.ts";
 
 /** Decides who may call a route, and produces the `actor` that its handler receives. */
 export interface AccessPolicy<Actor, Params = unknown> {
-  token: "ignored" | "optional" | "required";
-  authorize: (session: Session | null, params: Params) => Actor;
+  token: "ignored" | "optional" | "required" | "kiosk";
+  authorize: (session: Session | null, params: Params, kiosk: KioskSession | null) => Actor;
 }
 
 function requireSession(session: Session | null): Session {
@@ -83,5 +84,15 @@ export const allowPairedStudent: AccessPolicy<PairedStudent> = {
     const { linkedChildId, ...session } = requireStudent(optionalSession);
     if (!linkedChildId) throw new ApiError("forbidden", "student is not paired with a child");
     return { ...session, linkedChildId };
+  },
+};
+
+/** The only policy that accepts a kiosk's token. */
+export const allowKiosk: AccessPolicy<KioskSession> = {
+  token: "kiosk",
+  authorize(session, _params, kiosk) {
+    if (kiosk) return kiosk;
+    requireSession(session);
+    throw new ApiError("forbidden", "bearer token must belong to a kiosk");
   },
 };

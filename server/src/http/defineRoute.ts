@@ -3,6 +3,7 @@ import { z } from "zod";
 import { runWithTransactionContext } from "../db/transaction.ts";
 import type { Context } from "../dependencies.ts";
 import type { Language } from "../domain/enums.ts";
+import { ApiError } from "../errors/ApiError.ts";
 import { runIdempotentWrite } from "../features/identity/idempotency/service.ts";
 import type { AccessPolicy } from "./access.ts";
 import { createInvalidTokenError, type Caller } from "./authenticate.ts";
@@ -85,15 +86,18 @@ export function defineRoute<
   const isPublicRead = method === "get" && access.token !== "required";
 
   async function execute(request: Request, caller: Caller, context: Context): Promise<unknown> {
-    const { session, invalidToken, clientAddress } = caller;
+    const { session, kiosk, invalidToken, clientAddress } = caller;
     if (invalidToken !== undefined && access.token !== "ignored") {
       throw await createInvalidTokenError(context, invalidToken);
+    }
+    if (kiosk && access.token !== "kiosk" && access.token !== "ignored") {
+      throw new ApiError("forbidden", `a kiosk's token cannot call ${operationId}`);
     }
     const language = getRequestLanguage(request);
     const params = parseOptionalInput<Params>(definition.params, request.params, language);
     const input = {
       params,
-      actor: access.authorize(session, params),
+      actor: access.authorize(session, params, kiosk),
       query: parseOptionalInput<Query>(definition.query, request.query, language),
       body: parseOptionalInput(definition.body, request.body, language),
       language,

@@ -19,6 +19,7 @@ const SECURITY_BY_TOKEN: Record<Route["token"], ZodOpenApiOperationObject["secur
   ignored: [],
   optional: [{}, { sessionToken: [] }],
   required: [{ sessionToken: [] }],
+  kiosk: [{ kioskToken: [] }],
 };
 
 const SHARED_SCHEMAS = {
@@ -66,7 +67,10 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     info: { title: "Hakwongil API", version: "1.0.0" },
     components: {
       schemas: SHARED_SCHEMAS,
-      securitySchemes: { sessionToken: { type: "http", scheme: "bearer" } },
+      securitySchemes: {
+        sessionToken: { type: "http", scheme: "bearer" },
+        kioskToken: { type: "http", scheme: "bearer" },
+      },
     },
     paths,
   });

@@ -2,6 +2,11 @@ import { RateLimiterMemory, RateLimiterRes } from "rate-limiter-flexible";
 import { ApiError } from "../errors/ApiError.ts";
 import type { Caller } from "./authenticate.ts";
 
+function getLimitKey({ session, kiosk, clientAddress }: Caller): string {
+  if (session) return `session:${session.sessionId}`;
+  return kiosk ? `kiosk:${kiosk.kioskId}` : `guest:${clientAddress}`;
+}
+
 /**
  * The general limit, counted in this process's memory. A caller without a valid session shares the
  * allowance of its address, whatever token it sends.
@@ -9,9 +14,9 @@ import type { Caller } from "./authenticate.ts";
 export function createRateLimit(requestsPerMinute: number) {
   const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
 
-  return async function consumeRateLimit({ session, clientAddress }: Caller): Promise<void> {
+  return async function consumeRateLimit(caller: Caller): Promise<void> {
     try {
-      await limiter.consume(session ? `session:${session.sessionId}` : `guest:${clientAddress}`);
+      await limiter.consume(getLimitKey(caller));
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       throw new ApiError("rateLimited", `limit of ${requestsPerMinute} requests in 60 s exceeded`, {

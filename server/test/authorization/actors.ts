@@ -1,5 +1,7 @@
 import { createClass } from "../../dev/factories/academyMembers.ts";
+import { KIOSK_NAME } from "../../dev/factories/kiosks.ts";
 import { createRosterEntry } from "../../dev/factories/roster.ts";
+import { createKiosk } from "../../src/features/academy/kiosks/service.ts";
 import {
   addAcademyMember,
   removeAcademyMember,
@@ -43,6 +45,7 @@ export async function resolveActor(
   scenario: Scenario,
   actorName: Exclude<ActorName, "guest">,
 ) {
+  if (actorName === "kiosk") return createKiosk(api, scenario.owner, KIOSK_NAME);
   const user = scenario[actorName];
   if (actorName === "manager") await addManager(api, scenario, user.id);
   if (actorName === "instructor") await addInstructor(api, scenario, user.id);

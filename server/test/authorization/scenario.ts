@@ -19,7 +19,7 @@ export const STUDENTS = ["student", "otherStudent"] as const;
 export const USERS = [...ADULTS, ...STUDENTS] as const;
 export const EVERYONE = ["guest", ...USERS] as const;
 
-export type ActorName = (typeof EVERYONE)[number];
+export type ActorName = (typeof EVERYONE)[number] | "kiosk";
 
 /** A household and an academy whose records a request targets, and an unrelated one of each. */
 export async function createScenario(api: TestApi) {

@@ -1,6 +1,7 @@
 import { crc32 } from "node:zlib";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { resolveActor } from "../authorization/actors.ts";
 import { createValidRequest, operations } from "../authorization/operations.ts";
 import { setUpTestApi } from "../testApi.ts";
 import { createRequestArbitrary } from "./requestArbitrary.ts";
@@ -16,6 +17,7 @@ describe.each(seeds)("generated input with seed %i", (seed) => {
   it.each(operations)("causes no server error in $operationId", async (operation) => {
     const validRequest = await createValidRequest(api, operation);
     const actorName = operation.allowed.find((name) => name !== "guest");
+    const { token } = await resolveActor(api, validRequest.scenario, actorName);
     const requests = fc.sample(createRequestArbitrary(operation, validRequest), {
       seed: crc32(operation.operationId, seed),
       numRuns: REQUESTS_PER_SEED,
@@ -24,7 +26,7 @@ describe.each(seeds)("generated input with seed %i", (seed) => {
 
     for (const request of requests) {
       const response = await api.guest[operation.method](request.url)
-        .auth(validRequest.scenario[actorName].token, { type: "bearer" })
+        .auth(token, { type: "bearer" })
         .type("json")
         .set(request.headers)
         .send(request.body);

@@ -14,7 +14,7 @@ import { useProfile } from "./useProfile";
 import { useUnsavedEditCount } from "./useQueuedEdits";
 import { POST_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
 
-function signOut(session: Session | null): void {
+export function signOut(session: Session | null): void {
   if (session) clearQueuedEdits(session.userId);
   endSession();
 }

@@ -20,6 +20,7 @@ export { forms } from "./forms";
 export { grades } from "./grades";
 export { inbox } from "./inbox";
 export { inquiries } from "./inquiries";
+export { kiosk } from "./kiosk";
 export { legal } from "./legal";
 export { linking } from "./linking";
 export { listing } from "./listing";

@@ -1,5 +1,6 @@
 import { AcceptMemberInviteScreen } from "../../screens/AcceptMemberInvite";
 import { ChangeRecordScreen } from "../../screens/ChangeRecord";
+import { KioskSetupScreen } from "../../screens/KioskSetup";
 import { MemberFormScreen } from "../../screens/MemberForm";
 import { MemberInviteScreen } from "../../screens/MemberInvite";
 import { MembersScreen } from "../../screens/Members";
@@ -10,6 +11,7 @@ export const memberScreens = (
   <>
     <Stack.Screen name="AcceptMemberInvite" component={AcceptMemberInviteScreen} />
     <Stack.Group screenLayout={renderMemberLayout}>
+      <Stack.Screen name="KioskSetup" component={KioskSetupScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="MemberInvite" component={MemberInviteScreen} />
       <Stack.Screen name="MemberForm" component={MemberFormScreen} />

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { invalidateAccountQueries } from "../../cache/queryClient";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
@@ -7,6 +8,7 @@ import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
 import { useMembers } from "../../hooks/api/useMembers";
 import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
+import { KioskSection } from "./components/KioskSection";
 import { ManagementSection } from "./components/ManagementSection";
 import { MemberList } from "./components/MemberList";
 
@@ -29,10 +31,11 @@ export function MembersScreen() {
         ) : undefined
       }
     >
-      <ScrollContent onRefresh={query.refetch}>
+      <ScrollContent onRefresh={invalidateAccountQueries}>
         <QueryContent query={query} skeleton={<ListCardShape rowCount={3} />}>
           {({ members, invites }) => <MemberList members={members} invites={invites} />}
         </QueryContent>
+        {hasPermission("manageKiosks") && <KioskSection />}
         <ManagementSection />
       </ScrollContent>
     </StackScreen>

@@ -7,6 +7,7 @@ import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import type { NamedAccount } from "../accounts/queries.ts";
 import { lockOwnedAccount } from "../accounts/service.ts";
 import { deleteCodeWithoutEntrance } from "../entrance/queries.ts";
+import { deleteAllKiosks } from "../kiosks/queries.ts";
 import { resetListing } from "../listing/resetListing.ts";
 import { deleteAllChangeRequests } from "../listingChanges/queries.ts";
 import { deleteAllMembers } from "../members/queries.ts";
@@ -48,6 +49,7 @@ export async function closeAcademyAccount(
   await insertListingSnapshot(db, account);
   const members = await deleteAllMembers(db, accountId);
   await deleteAccountCodes(db, accountId);
+  await deleteAllKiosks(db, accountId);
   await cancelModelRewrites(db, accountId);
   await deleteOwnerVerification(db, academyId);
   await deleteAllChangeRequests(db, accountId);

@@ -23,6 +23,9 @@ export const auditActionSchema = z
     // The subject is the member invite.
     "memberInvited",
     "memberInviteRevoked",
+    // The subject is the kiosk.
+    "kioskAdded",
+    "kioskRevoked",
     // The subject is the roster entry.
     "rosterEntryAdded",
     "rosterEntryDeleted",

@@ -1,6 +1,6 @@
-import { createHash, randomBytes } from "node:crypto";
 import { addDays, differenceInMinutes } from "date-fns";
 import type { DatabaseContext } from "../../../dependencies.ts";
+import { findKioskByTokenHash } from "./kioskQueries.ts";
 import {
   findSessionByTokenHash,
   hasDeletedAccountToken,
@@ -8,15 +8,11 @@ import {
   recordSessionUse,
   type Session,
 } from "./queries.ts";
+import { generateToken, hashToken } from "./tokens.ts";
 
 export const SESSION_LIFETIME_DAYS = 180;
 /** Keeps most requests from writing to their session. */
 const LAST_USE_PRECISION_MINUTES = 10;
-const TOKEN_BYTE_COUNT = 32;
-
-function hashToken(token: string): Buffer {
-  return createHash("sha256").update(token).digest();
-}
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
@@ -24,12 +20,12 @@ export async function createSession(
   userId: string,
   issuedByUserId: string | null = null,
 ): Promise<string> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString("base64url");
+  const { token, tokenHash } = generateToken();
   const createdAt = clock.now();
   await insertSession(db, {
     userId,
     issuedByUserId,
-    tokenHash: hashToken(token),
+    tokenHash,
     createdAt,
     expiresAt: addDays(createdAt, SESSION_LIFETIME_DAYS),
   });
@@ -48,6 +44,10 @@ export async function findSession(
     await recordSessionUse(db, session.sessionId, { lastUsedAt: now, expiresAt });
   }
   return session;
+}
+
+export function findKioskSession({ db }: DatabaseContext, token: string) {
+  return findKioskByTokenHash(db, hashToken(token));
 }
 
 export function isAccountDeleted({ db }: DatabaseContext, token: string): Promise<boolean> {

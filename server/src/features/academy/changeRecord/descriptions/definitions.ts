@@ -2,6 +2,7 @@ import type { AuditEvent } from "../../../identity/audit/events.ts";
 import { ACADEMY_DEFINITIONS } from "./academy.ts";
 import { BILLING_DEFINITIONS } from "./billing.ts";
 import type { ChangeDefinition } from "./ChangeDefinition.ts";
+import { KIOSK_DEFINITIONS } from "./kiosks.ts";
 import { MEMBER_DEFINITIONS } from "./members.ts";
 import { MONEY_DEFINITIONS } from "./money.ts";
 import { OWNERSHIP_DEFINITIONS } from "./ownership.ts";
@@ -11,6 +12,7 @@ import { STUDENT_DEFINITIONS } from "./students.ts";
 export const DEFINITIONS: Record<AuditEvent["action"], ChangeDefinition | null> = {
   ...ACADEMY_DEFINITIONS,
   ...BILLING_DEFINITIONS,
+  ...KIOSK_DEFINITIONS,
   ...MEMBER_DEFINITIONS,
   ...MONEY_DEFINITIONS,
   ...OWNERSHIP_DEFINITIONS,

@@ -1,0 +1,45 @@
+import { expect, it } from "vitest";
+import { closeAccount } from "../../../../dev/factories/academyOwners.ts";
+import { createKioskFamily } from "../../../../dev/factories/kiosks.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+import { routes } from "../../../routes.ts";
+import { deleteUserSessions } from "../../identity/sessions/queries.ts";
+import { listKiosks } from "./queries.ts";
+
+const api = setUpTestApi();
+
+const getSessionStatus = async (kiosk) => (await api.as(kiosk).get("/kiosk/session")).status;
+
+it("rejects a kiosk's token on every route that reads a user's session", async () => {
+  const { kiosk, academy } = await createKioskFamily(api);
+  const userRoutes = routes.filter(({ token }) => token === "required" || token === "optional");
+
+  for (const { method, path, operationId } of userRoutes) {
+    const { status } = await api.as(kiosk)[method](path.replaceAll(/\{\w+\}/g, academy.id));
+    expect({ operationId, status }).toEqual({ operationId, status: 403 });
+  }
+});
+
+it("ends when the owner revokes the kiosk", async () => {
+  const { kiosk, director, academy } = await createKioskFamily(api);
+
+  await api.as(director).delete(`/academies/${academy.id}/kiosks/${kiosk.id}`).expect(204);
+
+  expect(await getSessionStatus(kiosk)).toBe(401);
+});
+
+it("deletes the kiosks of an account that closes", async () => {
+  const { owner } = await createKioskFamily(api);
+
+  await closeAccount(api, owner);
+
+  expect(await listKiosks(api.db, owner.accountId)).toEqual([]);
+});
+
+it("stays valid after the owner's sessions end", async () => {
+  const { kiosk, director } = await createKioskFamily(api);
+
+  await deleteUserSessions(api.db, director.id);
+
+  expect(await getSessionStatus(kiosk)).toBe(200);
+});
