@@ -26,6 +26,8 @@ interface Lesson {
 }
 
 const ATTENDANCE_PROBABILITY = 0.92;
+/** Lower, so that the sample parent's calendar shows more than one status. */
+const SAMPLE_CHILD_ATTENDANCE_PROBABILITY = 0.8;
 const LATE_PROBABILITY = 0.08;
 const EXCUSE_PROBABILITY = 0.4;
 
@@ -62,7 +64,11 @@ function buildRecords(lessons: Lesson[], now: Date) {
   const events = [];
   const marks = [];
   for (const lesson of lessons) {
-    const hasAttended = random.getBoolean(ATTENDANCE_PROBABILITY);
+    const hasAttended = random.getBoolean(
+      lesson.student.childId === SAMPLE_CHILD_ID
+        ? SAMPLE_CHILD_ATTENDANCE_PROBABILITY
+        : ATTENDANCE_PROBABILITY,
+    );
     if (hasAttended && checksIn(lesson.student)) {
       events.push(...buildVisitEvents(lesson, random).filter(({ at }) => at <= now));
     } else if (lesson.classSession.date < yesterday) {

@@ -1,6 +1,6 @@
 export const absenceReports = {
   kind: { absent: "결석", late: "지각" },
-  reason: { sick: "아파요", school: "학교 일정", family: "가족 일정", other: "그 밖의 사정" },
+  reason: { sick: "아파요", school: "학교 일정", family: "가족 일정", other: "기타" },
   decision: { pending: "학원 확인 전", excused: "사유 인정", unexcused: "사유 미인정" },
   reportedAt: "{{time}}에 보호자가 알림",
   form: {

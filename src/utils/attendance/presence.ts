@@ -49,8 +49,9 @@ function listDayStatuses(day: ChildDay, latestEventTime: string | undefined): Ch
   }));
   const event = day.events.at(-1);
   const isMissing = statuses.some(({ presence }) => presence === "notArrived");
-  if (event && event.at === latestEventTime && !isMissing)
-    statuses.push({ day, presence: event.kind });
+  // A child who appears only in the roll call never checks out, so "in" would last all night.
+  const isCurrentEvent = event && event.at === latestEventTime && event.source !== "rollCall";
+  if (isCurrentEvent && !isMissing) statuses.push({ day, presence: event.kind });
   return [...statuses, { day, presence: "noClass" }];
 }
 

@@ -17,7 +17,7 @@ export function formatClassTime({ start, end, isAllDay }: ClassSession): string 
 
 /** Returns "1월 8일 금요일 · 오후 4:00". */
 export function formatSessionStart({ date, start }: ClassSession): string {
-  return `${formatDate(date, "monthDayWeekday")} · ${formatTimeOfDay(start)}`;
+  return `${formatDate(date, "monthDayWeekday")} · ${formatTimeOfDay(start).replace(" ", "\u00a0")}`;
 }
 
 /** Returns "오후 3:58 등원" or "In 3:58 PM". */

@@ -9,7 +9,6 @@ import type { TestApi } from "../../testApi.ts";
 import {
   ADULTS,
   CLASS_MEMBERS,
-  MANAGERS,
   MEMBERS,
   USERS,
   type AuthorizationCases,

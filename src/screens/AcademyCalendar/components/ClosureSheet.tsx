@@ -24,6 +24,11 @@ export function ClosureSheet({ date, ...sheetProps }: ClosureSheetProps) {
     defaultValues: { startDate: date, endDate: date, isClosed: true, note: "" },
   });
 
+  function changeStartDate(startDate: string) {
+    form.setValue("startDate", startDate, { shouldDirty: true });
+    if (form.getValues("endDate") < startDate) form.setValue("endDate", startDate);
+  }
+
   function validateEndDate(endDate: string, { startDate }: ClosureValues) {
     return endDate < startDate ? t("classCalendar.closure.endBeforeStart") : undefined;
   }
@@ -48,7 +53,13 @@ export function ClosureSheet({ date, ...sheetProps }: ClosureSheetProps) {
     >
       <FormProvider {...form}>
         <FormField control={form.control} name="startDate">
-          {(field) => <DateField label={t("classCalendar.closure.startDate")} {...field} />}
+          {(field) => (
+            <DateField
+              label={t("classCalendar.closure.startDate")}
+              {...field}
+              onChange={changeStartDate}
+            />
+          )}
         </FormField>
         <FormField control={form.control} name="endDate" validate={validateEndDate}>
           {(field) => <DateField label={t("classCalendar.closure.endDate")} {...field} />}

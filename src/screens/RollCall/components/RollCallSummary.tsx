@@ -10,7 +10,7 @@ import { isUnchecked, type RollCallStudent } from "../../../utils/attendance/rol
 import { formatClassTime } from "../../../utils/attendance/text";
 import { formatDate } from "../../../utils/dates";
 
-const STATUSES = ["present", "late", "absent", "excused"] as const;
+const STATUSES = ["present", "late", "absent"] as const;
 
 interface RollCallSummaryProps {
   classSession: Schemas["ClassSession"];
@@ -19,10 +19,11 @@ interface RollCallSummaryProps {
 
 export function RollCallSummary({ classSession, students }: RollCallSummaryProps) {
   const { t } = useTranslation();
+  const studentStatuses = students.map(({ status }) => (status === "excused" ? "absent" : status));
   const statusCounts = STATUSES.map((status) => ({
     status,
-    count: students.filter((student) => student.status === status).length,
-  })).filter(({ status, count }) => status !== "excused" || count > 0);
+    count: studentStatuses.filter((other) => other === status).length,
+  }));
   const uncheckedCount = students.filter(({ status }) => isUnchecked(status)).length;
 
   return (

@@ -2,7 +2,7 @@ import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../../db/query.ts";
 import { matchSlotOn } from "../classes/sqlFragments.ts";
 
-export interface AlertKey {
+interface AlertKey {
   rosterEntryId: string;
   classStartsAt: string;
 }

@@ -3,7 +3,6 @@ import {
   createAttendanceEvent,
   createPointAtDistance,
   createScanningFamily,
-  createVisits,
   scheduleClass,
 } from "../../../../dev/factories/attendance.ts";
 import { listPushBodies } from "../../../../test/pushes.ts";

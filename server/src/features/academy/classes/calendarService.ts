@@ -18,7 +18,7 @@ import { clearReopenings } from "./changeQueries.ts";
 import { getDayRange, getMonthRange } from "./dateRanges.ts";
 import { findHolidayName, hasHolidayData, isPublicHoliday } from "./holidays.ts";
 import { describeClosure, notifyScheduleChange } from "./notifications.ts";
-import type { CalendarDay, Closure, DateRange } from "./schemas.ts";
+import type { CalendarDay, Closure } from "./schemas.ts";
 import { isDayClosed } from "./sessionRules.ts";
 import { listClassSessions } from "./sessionService.ts";
 

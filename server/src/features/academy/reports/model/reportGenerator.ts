@@ -8,6 +8,7 @@ import {
 } from "../../../../integrations/languageModel/chatCompletionClient.ts";
 import type { ReportFigures } from "../schemas.ts";
 import { findUnsupportedNumbers } from "./findUnsupportedNumbers.ts";
+import { hasFalseAttendanceClaim } from "./hasFalseAttendanceClaim.ts";
 
 export interface ReportGenerator {
   /** Resolves to paragraphs that describe `figures`. Rejects when it has no acceptable text. */
@@ -15,9 +16,6 @@ export interface ReportGenerator {
 }
 
 const summarySchema = createTextSchema(2000);
-
-const FULL_ATTENDANCE_PATTERN =
-  /개근|빠짐\s?없이|모든 수업|(perfect|full) attendance|attendance was perfect|every class/i;
 
 const WRITING_STYLES: LocalizedText = { ko: "polite Korean (해요체)", en: "plain, warm English" };
 
@@ -61,11 +59,8 @@ export function createReportGenerator(settings: LanguageModelSettings): ReportGe
           `summary has numbers that are not in figures: ${unsupportedNumbers.join(", ")}`,
         );
       }
-      const { absentCount, unrecordedCount = 0 } = figures.attendance;
-      if (absentCount + unrecordedCount > 0 && FULL_ATTENDANCE_PATTERN.test(summary)) {
-        throw new Error(
-          `summary claims full attendance with absentCount ${absentCount} and unrecordedCount ${unrecordedCount}`,
-        );
+      if (hasFalseAttendanceClaim(summary, figures.attendance)) {
+        throw new Error("summary claims full attendance, which figures.attendance contradicts");
       }
       return summary;
     },
