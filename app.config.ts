@@ -36,16 +36,20 @@ const REASONS_BY_API_CATEGORY = {
   UserDefaults: ["CA92.1"],
 };
 
-/** What the privacy policy lists, in Apple's terms. */
+/** What the privacy policy lists, in Apple's terms. docs/release-checklist.md explains each. */
 const COLLECTED_DATA_TYPES = [
   "CoarseLocation",
+  "CustomerSupport",
   "DeviceID",
   "EmailAddress",
+  "Health",
   "Name",
   "OtherDataTypes",
   "OtherFinancialInfo",
   "OtherUserContent",
+  "PaymentInfo",
   "PhoneNumber",
+  "PhysicalAddress",
   "PreciseLocation",
   "UserID",
 ];
@@ -110,7 +114,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
     name: ENGLISH_TEXT.CFBundleDisplayName,
     slug: "hakwongil",
     scheme: "hakwongil",
-    version: "1.0.0",
+    version: "1.2.0",
     platforms: ["ios", "android"],
     // Only the kiosk rotates. The app's stack locks every other screen to portrait.
     orientation: "default",

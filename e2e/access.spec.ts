@@ -31,7 +31,6 @@ test("a replaced student phone erases the guardians' numbers", async ({ app, pag
 
   const { code } = await server.callApi(parent, "issuePairingCode", {
     path: { childId: child.id },
-    body: { hasConsented: true },
   });
   await server.callApi(null, "signInWithPairingCode", { body: { code } });
   await app.restart();

@@ -107,7 +107,6 @@ test("a child pairs by scanning the guardian's code", async ({ app, page, server
   await app.launch({ user: parent });
   await app.openScreen("ChildDetail", { childId: child.id });
   await page.getByRole("button", { name: "Pair a phone" }).click();
-  await page.getByRole("checkbox").click();
   await app.pressButton("Create pairing code");
   const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
 

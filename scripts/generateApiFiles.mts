@@ -1,6 +1,9 @@
-// Writes the app's API types, endpoint table, field limits and enum values from server/openapi.json.
+// Writes the app's API types, endpoint table, field limits and enum values from server/openapi.json,
+// and its offline copy of the server's legal texts.
 import { readFile, writeFile } from "node:fs/promises";
 import openapiTypescript, { astToString } from "openapi-typescript";
+import { LEGAL_TEXTS } from "../server/src/domain/legalTexts/legalTexts.ts";
+import { TERMS_VERSION } from "../server/src/domain/termsVersion.ts";
 
 interface JsonSchema {
   $ref?: string;
@@ -46,8 +49,12 @@ function collectLimits(schema: JsonSchema, path: string[] = []): [string, number
   return ownLimit === undefined ? limits : [...limits, [path.join("."), ownLimit]];
 }
 
-async function writeApiFile(fileName: string, source: string): Promise<void> {
-  const header = "// Generated from server/openapi.json by `npm run generate:api`. Do not edit.";
+async function writeApiFile(
+  fileName: string,
+  source: string,
+  inputPath = "server/openapi.json",
+): Promise<void> {
+  const header = `// Generated from ${inputPath} by \`npm run generate:api\`. Do not edit.`;
   await writeFile(`src/api/${fileName}`, `${header}\n\n${source}`);
 }
 
@@ -82,3 +89,9 @@ await writeApiFile(
   `${formatConstant("fieldLimits", fieldLimits)}\n${formatConstant("valueRules", valueRules)}`,
 );
 await writeApiFile("enumValues.ts", formatConstant("enumValues", enumValues));
+await writeApiFile(
+  "legalTexts.ts",
+  `export const TERMS_VERSION = "${TERMS_VERSION}";\n\n` +
+    `export const legalTexts = ${JSON.stringify(LEGAL_TEXTS, null, 2)};\n`,
+  "server/src/domain/legalTexts",
+);

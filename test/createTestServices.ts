@@ -21,6 +21,7 @@ export function createTestServices() {
       openLocationSettings: jest.fn(),
       openDialer: jest.fn(),
       openTextMessage: jest.fn(),
+      openUrl: jest.fn(),
       shareText: jest.fn(),
     },
     tokenStorage: { read: jest.fn(), write: jest.fn(), clear: jest.fn() },

@@ -3,6 +3,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { cleanupAsync } from "@testing-library/react-native/pure";
 import { queryClient } from "../src/cache/queryClient";
 import { initializeTranslations } from "../src/locales/i18n";
+import { useAppUpdateStore } from "../src/state/appUpdate";
 import { clearComparisonConflict } from "../src/state/comparisonConflict";
 import { restorePersistedStores } from "../src/state/createPersistedStore";
 import { closeDialog, useDialogStore } from "../src/state/dialog";
@@ -33,6 +34,7 @@ beforeEach(async () => {
   closeDialog(false);
   useDialogStore.setState(useDialogStore.getInitialState());
   useSheetStore.setState(useSheetStore.getInitialState());
+  useAppUpdateStore.setState({ isRequired: false });
   hideToast();
   clearComparisonConflict();
   setSearchMapView(null);

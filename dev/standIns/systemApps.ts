@@ -7,5 +7,6 @@ export const recordedSystemApps: SystemApps = {
   openDialer: (phoneNumber) => recordSystemCall("openDialer", phoneNumber),
   openTextMessage: (phoneNumber, body) =>
     recordSystemCall("openTextMessage", body ? `${phoneNumber}\n${body}` : phoneNumber),
+  openUrl: (url) => recordSystemCall("openUrl", url),
   shareText: (text) => recordSystemCall("shareText", text),
 };

@@ -36,9 +36,8 @@ test("a child's phones and guardians", async ({ app, page, server, t, captureScr
   await captureScreen("linking-sections");
 
   await page.getByRole("button", { name: t("linking.phone.pair") }).click();
-  await page.getByRole("checkbox").click();
-  await captureScreen("linking-consent");
-  await app.pressButton(t("linking.consent.submit"));
+  await captureScreen("linking-consent-confirmed");
+  await app.pressButton(t("consent.guardian.issueCode"));
   const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
   await captureScreen("linking-pairing-code");
   await server.callApi(null, "signInWithPairingCode", { body: { code } });

@@ -6,6 +6,7 @@ import { addBusinessRegistryRoutes } from "./routes/businessRegistry.ts";
 import { addPushRoutes } from "./routes/pushes.ts";
 import { addRosterRoutes } from "./routes/roster.ts";
 import { addSampleMapRoutes } from "./routes/sampleMap.ts";
+import { addConsentRoutes } from "./routes/consents.ts";
 import { addSignInCodeRoutes } from "./routes/signInCodes.ts";
 import { addTestLoginRoutes } from "./routes/testLogins.ts";
 
@@ -18,6 +19,7 @@ export function createDevRouter(context: DevContext): Router {
   addPushRoutes(router, context);
   addSampleMapRoutes(router);
   addSignInCodeRoutes(router, context);
+  addConsentRoutes(router, context);
   addBusinessRegistryRoutes(router, context);
   addRosterRoutes(router, context);
   addAttendanceRoutes(router, context);

@@ -2,7 +2,7 @@ import express, { type Express } from "express";
 import helmet from "helmet";
 import type { Dependencies } from "./dependencies.ts";
 import { ApiError } from "./errors/ApiError.ts";
-import { renderAccountDeletionPage } from "./features/workflows/support/accountDeletionPage.ts";
+import { createPageRouter } from "./features/workflows/support/createPageRouter.ts";
 import { createAppLinkRouter } from "./features/workflows/support/appLinkRouter.ts";
 import { createRouter } from "./http/createRouter.ts";
 import { createErrorHandler } from "./http/errorHandler.ts";
@@ -28,9 +28,7 @@ export function createApp(dependencies: Dependencies, routes = allRoutes): Expre
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));
   app.use(createAppLinkRouter(settings));
-  app.get("/account-deletion", helmet(), (_request, response) => {
-    response.send(renderAccountDeletionPage(settings.SUPPORT_EMAIL));
-  });
+  app.use(createPageRouter(settings.SUPPORT_EMAIL));
   app.use((request) => {
     throw new ApiError("notFound", `no route matches ${request.method} ${request.path}`);
   });

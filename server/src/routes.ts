@@ -22,6 +22,7 @@ import { gradeRoutes } from "./features/academy/grades/routes.ts";
 import { healthRoutes } from "./features/workflows/health/routes.ts";
 import { inboxRoutes } from "./features/academy/inbox/routes.ts";
 import { inquiryRoutes } from "./features/academy/inquiries/routes.ts";
+import { consentRoutes } from "./features/family/linking/consentRoutes.ts";
 import { linkingRoutes } from "./features/family/linking/routes.ts";
 import { listingRoutes } from "./features/academy/listing/routes.ts";
 import { listingChangeRoutes } from "./features/academy/listingChanges/routes.ts";
@@ -75,6 +76,7 @@ export const routes: Route[] = [
   ...inquiryRoutes,
   ...kioskRoutes,
   ...linkingRoutes,
+  ...consentRoutes,
   ...listingChangeRoutes,
   ...listingRoutes,
   ...markerRoutes,

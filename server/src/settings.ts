@@ -1,6 +1,7 @@
 import { fileURLToPath } from "node:url";
 import dotenv from "dotenv";
 import { z } from "zod";
+import { appVersionSchema } from "./domain/appVersion.ts";
 import { OperatorError } from "./errors/OperatorError.ts";
 import { appLinkSettingsSchema } from "./features/workflows/support/appLinkSettings.ts";
 import { languageModelSettingsSchema } from "./integrations/languageModel/chatCompletionClient.ts";
@@ -17,6 +18,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], "must be an IP address").optional(),
   SECRET_KEY: z.string().min(32),
   SUPPORT_EMAIL: z.email(),
+  MIN_APP_VERSION: appVersionSchema.optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
   PUBLIC_READ_POOL_SIZE: z.coerce.number().int().min(1).default(3),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

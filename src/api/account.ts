@@ -1,5 +1,6 @@
 import { getInstallationId } from "../state/installation";
 import { callApi, type RequestOptions } from "./client";
+import { TERMS_VERSION } from "./legalTexts";
 import type { RequestBody, RequestQuery } from "./types";
 
 export function requestSignInCode(email: string) {
@@ -34,12 +35,20 @@ export function updateProfile(body: RequestBody<"updateProfile">) {
   return callApi("updateProfile", { body });
 }
 
+export function acceptTerms() {
+  return callApi("acceptTerms", { body: { termsVersion: TERMS_VERSION } });
+}
+
 export function deleteAccount(query: RequestQuery<"deleteAccount">) {
   return callApi("deleteAccount", { query });
 }
 
 export function getSupportContact(options: RequestOptions) {
   return callApi("getSupportContact", {}, options);
+}
+
+export function getStoreLinks(options: RequestOptions) {
+  return callApi("getStoreLinks", {}, options);
 }
 
 export function getComparison() {

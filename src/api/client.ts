@@ -1,6 +1,8 @@
 import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
+import Constants from "expo-constants";
 import { REQUEST_TIMEOUT_MS } from "../constants/config";
 import { getLanguage } from "../locales/i18n";
+import { useAppUpdateStore } from "../state/appUpdate";
 import { guardCurrentTap } from "../state/doubleTapGuard";
 import { forgetDeletedAccount } from "../state/forgetDeletedAccount";
 import { expireSession, getValidSession, recordAccessVersion } from "../state/session";
@@ -34,6 +36,7 @@ function getAuthorizationHeader(token = getValidSession()?.token) {
 
 httpClient.interceptors.request.use((request) => {
   request.headers.set("Accept-Language", getLanguage());
+  request.headers.set("App-Version", Constants.expoConfig?.version);
   return request;
 });
 
@@ -56,6 +59,8 @@ httpClient.interceptors.response.use(
     if (!response?.data?.code) throw new NetworkError(error.message);
 
     updateSession(response, response.data.code);
+    if (response.data.code === "appUpdateRequired")
+      useAppUpdateStore.setState({ isRequired: true });
     throw new ApiError(
       response.status,
       response.data,

@@ -4,8 +4,16 @@ export function getChildLinks(childId: string, options: RequestOptions) {
   return callApi("getChildLinks", { path: { childId } }, options);
 }
 
+export function requestConsentCode(childId: string) {
+  return callApi("requestConsentCode", { path: { childId } });
+}
+
+export function confirmGuardianConsent({ childId, code }: { childId: string; code: string }) {
+  return callApi("confirmGuardianConsent", { path: { childId }, body: { code } });
+}
+
 export function issuePairingCode(childId: string) {
-  return callApi("issuePairingCode", { path: { childId }, body: { hasConsented: true } });
+  return callApi("issuePairingCode", { path: { childId } });
 }
 
 export function signInWithPairingCode(code: string) {

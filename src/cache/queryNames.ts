@@ -6,6 +6,7 @@ export type DirectoryQueryName =
   | "markers"
   | "regions"
   | "search"
+  | "storeLinks"
   | "suggestions"
   | "supportContact";
 

@@ -11,6 +11,3 @@ export const ROLE_TILES: Record<Schemas["Role"], IconTileProps> = {
 
 export const LEGAL_DOCUMENT_IDS = ["terms", "privacy", "location"] as const;
 export type LegalDocumentId = (typeof LEGAL_DOCUMENT_IDS)[number];
-
-/** The server records this date, as TERMS_VERSION, with each acceptance and consent. */
-export const LEGAL_EFFECTIVE_DATE = "2027-01-08";

@@ -14,6 +14,7 @@ import { StudentHomeScreen } from "../screens/StudentHome";
 import { useSession } from "../state/session";
 import { TabBar } from "./TabBar";
 import { ACCOUNT_TAB_LISTENERS, DIRECTORY_TAB_LISTENERS } from "./tabListeners";
+import { TabsGate } from "./TabsGate";
 import type { TabParamList } from "../types/navigation";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -47,7 +48,7 @@ export function MainTabs() {
   const initialRouteName = role === "student" || role === "director" ? "Home" : "Search";
 
   return (
-    <>
+    <TabsGate>
       <Tabs.Navigator
         initialRouteName={initialRouteName}
         backBehavior="initialRoute"
@@ -60,6 +61,6 @@ export function MainTabs() {
         <Tabs.Screen name="More" component={MoreScreen} listeners={ACCOUNT_TAB_LISTENERS} />
       </Tabs.Navigator>
       <ComparisonConflictSheet />
-    </>
+    </TabsGate>
   );
 }

@@ -22,6 +22,7 @@ type AccountParamList = {
   Credits: undefined;
   DeleteAccount: undefined;
   Favorites: undefined;
+  Support: undefined;
   LegalDocument: { documentId: LegalDocumentId };
   MyInfo: undefined;
   PairStudent: undefined;

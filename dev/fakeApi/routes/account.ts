@@ -1,4 +1,6 @@
+import { addMinutes } from "date-fns/addMinutes";
 import type { ResponseBody, Schemas } from "../../../src/api/types";
+import { findById } from "../errors";
 import type { FakeHandlers } from "../types";
 
 export function createAccountRoutes() {
@@ -10,10 +12,16 @@ export function createAccountRoutes() {
     phone: null,
     language: "en",
     neighborhood: null,
+    pendingTermsVersion: null,
     children: [],
     guardians: [],
   };
-  const childLinks: Schemas["ChildLinks"] = { guardians: [], student: null, inviteExpiresAt: null };
+  const childLinks: Schemas["ChildLinks"] = {
+    guardians: [],
+    student: null,
+    hasConfirmedConsent: true,
+    inviteExpiresAt: null,
+  };
   const comparison: ResponseBody<"getComparison"> = { entries: [] };
 
   const handlers: FakeHandlers = {
@@ -33,7 +41,23 @@ export function createAccountRoutes() {
     getProfile: () => profile,
     updateProfile: ({ body }) => Object.assign(profile, body),
     getSupportContact: () => ({ email: "support@example.com" }),
+    getStoreLinks: () => ({
+      appStoreUrl: "https://store.example.com/ios",
+      playStoreUrl: "https://store.example.com/android",
+    }),
+    acceptTerms() {
+      profile.pendingTermsVersion = null;
+    },
     getChildLinks: () => childLinks,
+    requestConsentCode: () => undefined,
+    confirmGuardianConsent({ path }) {
+      childLinks.hasConfirmedConsent = true;
+      findById(profile.children, path.childId).needsConsent = false;
+    },
+    issuePairingCode: () => ({
+      code: "AB3CD-EF4GH",
+      expiresAt: addMinutes(new Date(), 10).toISOString(),
+    }),
     getComparison: () => comparison,
     saveComparison: ({ body }) => Object.assign(comparison, body),
   };

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { ChildGrade } from "../../src/domain/enums.ts";
 import { getSchoolYear } from "../../src/domain/schoolGrade.ts";
+import { insertConsent } from "../../src/features/family/linking/consentQueries.ts";
+import { GUARDIAN_CONSENT } from "../../src/features/family/linking/consentService.ts";
 import { formatSeoulDate } from "../../src/time/seoulTime.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 import { createUser } from "./users.ts";
@@ -13,8 +15,10 @@ interface ChildFields {
   linkedStudentUserId?: string;
 }
 
+/** The guardian has already confirmed their consent. */
 export async function addGuardian(context: FactoryContext, childId: string, userId: string) {
   await insertRow(context.db, "guardians", { childId, userId, createdAt: context.clock.now() });
+  await insertConsent(context.db, { ...GUARDIAN_CONSENT, childId, userId }, context.clock.now());
 }
 
 export async function createChild(

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Language, Role } from "../../src/domain/enums.ts";
+import { TERMS_VERSION } from "../../src/domain/termsVersion.ts";
 import { createSession } from "../../src/features/identity/sessions/service.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 
@@ -9,6 +10,7 @@ export interface UserFields {
   email: string | null;
   displayName: string;
   language: Language;
+  termsVersion?: string | null;
   phone?: string;
   sido?: string;
   sigungu?: string;
@@ -26,6 +28,10 @@ export async function createUser(context: FactoryContext, overrides: Partial<Use
     language: "ko",
     ...overrides,
   };
-  await insertRow(context.db, "users", { ...user, createdAt: context.clock.now() });
+  await insertRow(context.db, "users", {
+    termsVersion: TERMS_VERSION,
+    ...user,
+    createdAt: context.clock.now(),
+  });
   return { ...user, token: await createSession(context, user.id) };
 }

@@ -1,2 +1,2 @@
-/** The effective date of the texts in the app's `legal` locale files. */
-export const TERMS_VERSION = "2027-01-08";
+/** The effective date of LEGAL_TEXTS. A user who accepted another version is asked again. */
+export const TERMS_VERSION = "2027-01-09";

@@ -3,6 +3,7 @@ import { createPoolContext, type Pools } from "../db/pools.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { ACCESS_VERSION_HEADER, authenticateRequest } from "./authenticate.ts";
 import type { Route, TrafficClass } from "./defineRoute.ts";
+import { assertSupportedAppVersion } from "./minAppVersion.ts";
 import { createRateLimit } from "./rateLimit.ts";
 
 const TRAFFIC_CLASSES: Record<TrafficClass, { poolName: keyof Pools; isRateLimited: boolean }> = {
@@ -37,6 +38,7 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
       response.locals.operationId = route.operationId;
       // Public routes too: a phone's HTTP cache writes the URL to disk, and it can hold a position.
       response.setHeader("Cache-Control", "no-store");
+      assertSupportedAppVersion(request, route.operationId, context.settings.MIN_APP_VERSION);
       const caller = await authenticateRequest(context, request);
       if (caller.session) response.setHeader(ACCESS_VERSION_HEADER, caller.session.accessVersion);
       if (isRateLimited) await consumeRateLimit(caller);

@@ -4,6 +4,7 @@ import type { Action } from "../../hooks/useAction";
 import { CheckboxField } from "../forms/CheckboxField";
 import { Button } from "../ui/Button";
 import { Column } from "../ui/Flex";
+import { Footnote } from "../ui/Footnote";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 
@@ -23,17 +24,18 @@ export function ConsentForm({ childName, onConsent }: { childName: string; onCon
           <ListRow
             key={name}
             leading={<IconTile {...tile} />}
-            title={t(`linking.consent.${name}.title`)}
-            caption={t(`linking.consent.${name}.body`)}
+            title={t(`legal.guardianConsent.${name}.title`)}
+            caption={t(`legal.guardianConsent.${name}.body`)}
           />
         ))}
       </Column>
       <CheckboxField
-        label={t("linking.consent.statement", { childName })}
+        label={t("legal.guardianConsent.statement", { childName })}
         value={hasConsented}
         onChange={setHasConsented}
       />
-      <Button label={t("linking.consent.submit")} disabled={!hasConsented} onPress={onConsent} />
+      <Button label={t("consent.guardian.sendMail")} disabled={!hasConsented} onPress={onConsent} />
+      <Footnote icon="mail-outline">{t("consent.guardian.mailHint")}</Footnote>
     </>
   );
 }

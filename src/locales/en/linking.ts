@@ -68,23 +68,6 @@ export const linking: Translation<typeof ko.linking> = {
     unpairAndDeleteMessage:
       "This withdraws your consent, deletes your child's student account and signs out their phone.",
   },
-  consent: {
-    personalData: {
-      title: "Personal data",
-      body: "Name, attendance and a push token are used for check-in and alerts, seen only by guardians and linked academies.",
-    },
-    location: {
-      title: "Location",
-      body: "A scan's position is erased after 24 hours. Only your child can turn sharing on, for up to 2 hours.",
-    },
-    withdrawal: {
-      title: "Withdraw at any time",
-      body: "Unpairing withdraws consent. You can track spending without it.",
-    },
-    statement:
-      "As {{childName}}'s legal guardian, I consent to this use of their data and location",
-    submit: "Create pairing code",
-  },
   guardians: {
     title: "Guardians",
     primary: "Primary guardian",

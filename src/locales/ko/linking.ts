@@ -62,22 +62,6 @@ export const linking = {
     unpairAndDeleteMessage:
       "동의를 철회하고 아이의 학생 계정을 삭제해요. 연결된 휴대폰은 로그아웃돼요.",
   },
-  consent: {
-    personalData: {
-      title: "아이의 개인정보",
-      body: "이름, 등·하원 기록, 알림용 기기 정보를 출석 확인과 알림에 써요. 보호자와 연결한 학원만 볼 수 있어요.",
-    },
-    location: {
-      title: "아이의 위치",
-      body: "출석 QR을 찍은 위치는 24시간 뒤 지워요. 위치 공유는 아이가 직접 켰을 때만, 최대 2시간 동안 돼요.",
-    },
-    withdrawal: {
-      title: "언제든 철회할 수 있어요",
-      body: "연결을 해제하면 동의도 철회돼요. 동의하지 않아도 교육비 관리는 쓸 수 있어요.",
-    },
-    statement: "{{childName}} 학생의 법정대리인으로서 개인정보와 위치정보 이용에 동의해요",
-    submit: "연결 코드 만들기",
-  },
   guardians: {
     title: "보호자",
     primary: "대표 보호자",

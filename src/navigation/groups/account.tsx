@@ -8,6 +8,7 @@ import { MyInfoScreen } from "../../screens/MyInfo";
 import { PairStudentScreen } from "../../screens/PairStudent";
 import { SignedInPhonesScreen } from "../../screens/SignedInPhones";
 import { SignInScreen } from "../../screens/SignIn";
+import { SupportScreen } from "../../screens/Support";
 import { Stack } from "../Stack";
 
 export const accountScreens = (
@@ -22,5 +23,6 @@ export const accountScreens = (
     <Stack.Screen name="PairStudent" component={PairStudentScreen} />
     <Stack.Screen name="SignedInPhones" component={SignedInPhonesScreen} />
     <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="Support" component={SupportScreen} />
   </Stack.Group>
 );

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { TERMS_VERSION } from "../../api/legalTexts";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { Banner } from "../../components/ui/Banner";
 import { Card } from "../../components/ui/Card";
 import { Column } from "../../components/ui/Flex";
 import { Text } from "../../components/ui/Text";
-import { LEGAL_EFFECTIVE_DATE } from "../../constants/account";
 import { useSupportContact } from "../../hooks/api/useSupportContact";
 import type { ScreenProps } from "../../types/navigation";
 import { formatDate } from "../../utils/dates";
@@ -32,7 +32,7 @@ export function LegalDocumentScreen({ route }: ScreenProps<"LegalDocument">) {
           icon="document-text-outline"
           tone="primary"
           message={t(`legal.${documentId}.summary`)}
-          caption={t("legal.effectiveDate", { date: formatDate(LEGAL_EFFECTIVE_DATE, "fullDate") })}
+          caption={t("legal.effectiveDate", { date: formatDate(TERMS_VERSION, "fullDate") })}
         />
         <Card gap="xl">
           {[...Object.values(sections), contactSection].map(({ title, body }, index) => (

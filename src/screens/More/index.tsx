@@ -75,6 +75,11 @@ export function MoreScreen() {
         <Section title={t("more.about")}>
           <Card variant="list">
             <SettingsRow
+              icon="help-buoy"
+              title={t("support.title")}
+              onPress={() => navigation.navigate("Support")}
+            />
+            <SettingsRow
               icon="library"
               title={t("more.credits.title")}
               onPress={() => navigation.navigate("Credits")}

@@ -7,6 +7,7 @@ import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { AcceptGuardianInviteRow } from "../../components/linking/AcceptGuardianInviteRow";
+import { PendingConsentCard } from "../../components/linking/PendingConsentCard";
 import { NotificationBell } from "../../components/notifications/NotificationBell";
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
 import { AcceptRosterInviteRow } from "../../components/roster/AcceptRosterInviteRow";
@@ -52,6 +53,7 @@ export function MyFamilyScreen() {
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <ChildSafetyCard />
+        <PendingConsentCard />
         <RefusedHouseholdEdits />
         <TodayAttendance />
         <QueryContent

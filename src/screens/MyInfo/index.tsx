@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { AccountExitRows } from "../../components/account/AccountExitRows";
 import { SettingsRow } from "../../components/account/SettingsRow";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
@@ -7,7 +8,6 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Card } from "../../components/ui/Card";
 import { Section } from "../../components/ui/Section";
-import { useConfirmSignOut } from "../../hooks/api/useAccount";
 import { useHousehold } from "../../hooks/api/useHousehold";
 import { useProfile } from "../../hooks/api/useProfile";
 import { useSession } from "../../state/session";
@@ -22,7 +22,6 @@ export function MyInfoScreen() {
   const query = useProfile();
   // Started here so that it loads in parallel with the profile. ChildAvatar shares the result.
   useHousehold();
-  const confirmSignOut = useConfirmSignOut();
 
   return (
     <StackScreen title={t("account.title")}>
@@ -58,19 +57,7 @@ export function MyInfoScreen() {
               title={t("community.blocks.title")}
               onPress={() => navigation.navigate("BlockedUsers")}
             />
-            <SettingsRow
-              icon="log-out"
-              title={t("account.signOut.action")}
-              hasChevron={false}
-              onPress={confirmSignOut}
-            />
-            <SettingsRow
-              icon="trash"
-              tone="danger"
-              title={t("account.deletion.action")}
-              titleColor="dangerText"
-              onPress={() => navigation.navigate("DeleteAccount")}
-            />
+            <AccountExitRows />
           </Card>
         </Section>
       </ScrollContent>

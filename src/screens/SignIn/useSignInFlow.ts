@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { hasErrorCode } from "../../api/errors";
+import { TERMS_VERSION } from "../../api/legalTexts";
 import type { Schemas } from "../../api/types";
 import { useRequestSignInCode, useVerifySignInCode } from "../../hooks/api/useAccount";
 import { useAction } from "../../hooks/useAction";
@@ -65,7 +66,10 @@ export function useSignInFlow(initialRole: Schemas["Role"], onSignedIn: () => vo
       await verification.mutateAsync({
         email: normalizeEmail(email),
         code,
-        profile: step === "profile" ? { role, displayName, hasAcceptedTerms: true } : undefined,
+        profile:
+          step === "profile"
+            ? { role, displayName, hasAcceptedTerms: true, termsVersion: TERMS_VERSION }
+            : undefined,
       });
       onSignedIn();
     } catch (error) {

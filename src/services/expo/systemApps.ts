@@ -19,6 +19,10 @@ export const expoSystemApps: SystemApps = {
     await Linking.openURL(`sms:${phoneNumber.replace(/\D/g, "")}${query}`);
   },
 
+  async openUrl(url) {
+    await Linking.openURL(url);
+  },
+
   async shareText(text) {
     await Share.share({ message: text });
   },

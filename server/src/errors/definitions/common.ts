@@ -44,6 +44,12 @@ export const commonErrors = {
     ko: "요청이 너무 많아요. {wait} 뒤에 다시 시도해 주세요.",
     en: "Too many requests. Try again in {wait}.",
   },
+  // Released apps keep a queued edit only after a 429 or a 5xx, and proxies count a 5xx as an outage.
+  appUpdateRequired: {
+    status: 429,
+    ko: "스토어에서 학원길을 업데이트해 주세요. 경보음과 위치 공유는 그대로 쓸 수 있어요.",
+    en: "Update Hakwongil in your app store. The alarm and location sharing still work.",
+  },
   internalError: {
     status: 500,
     ko: "문제가 생겼어요. 잠시 후 다시 시도해 주세요.",

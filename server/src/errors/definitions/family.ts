@@ -4,6 +4,21 @@ export const familyErrors = {
     ko: "대표 보호자만 할 수 있어요.",
     en: "Only the primary guardian can do that.",
   },
+  guardianConsentRequired: {
+    status: 422,
+    ko: "메일로 받은 번호로 보호자 동의를 먼저 확인해 주세요. 그 화면이 나오지 않으면 앱을 업데이트해 주세요.",
+    en: "First confirm your consent with the emailed code. If you don't see that step, update the app.",
+  },
+  invalidConsentCode: {
+    status: 422,
+    ko: "번호가 맞지 않아요. 메일에 적힌 번호를 다시 확인해 주세요.",
+    en: "That code isn't right. Check the email and try again.",
+  },
+  expiredConsentCode: {
+    status: 422,
+    ko: "더 이상 쓸 수 없는 번호예요. 메일을 다시 받아 주세요.",
+    en: "That code is no longer valid. Request a new one.",
+  },
   familyRecordExists: {
     status: 409,
     ko: "이미 등록된 내용이에요.",

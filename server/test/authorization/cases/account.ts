@@ -1,3 +1,4 @@
+import { TERMS_VERSION } from "../../../src/domain/termsVersion.ts";
 import { createUser } from "../../../dev/factories/users.ts";
 import { sendSignInCode } from "../../../src/features/identity/signIn/service.ts";
 import { EVERYONE, USERS, type AuthorizationCases } from "../scenario.ts";
@@ -20,6 +21,8 @@ export default {
   getProfile: { allowed: USERS },
   updateProfile: { allowed: USERS, createRequest: () => ({ body: { displayName: "이바다" } }) },
   deleteAccount: { allowed: USERS },
+  acceptTerms: { allowed: USERS, createRequest: () => ({ body: { termsVersion: TERMS_VERSION } }) },
+  getStoreLinks: { allowed: EVERYONE },
   getSupportContact: { allowed: EVERYONE },
   listFavorites: { allowed: USERS },
   addFavorite: { allowed: USERS },

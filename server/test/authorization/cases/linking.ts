@@ -16,9 +16,11 @@ async function createCodeRequest(api: TestApi, kind: LinkCodeKind) {
 
 export default {
   getChildLinks: { allowed: ["parent"] },
-  issuePairingCode: {
+  issuePairingCode: { allowed: ["parent"] },
+  requestConsentCode: { allowed: ["parent"] },
+  confirmGuardianConsent: {
     allowed: ["parent"],
-    createRequest: () => ({ body: { hasConsented: true } }),
+    createRequest: () => ({ body: { code: "123456" } }),
   },
   signInWithPairingCode: {
     allowed: EVERYONE,

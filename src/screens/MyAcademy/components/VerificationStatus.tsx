@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { SupportContactCard } from "../../../components/account/SupportContactCard";
 import { NotificationPrompt } from "../../../components/notifications/NotificationPrompt";
 import { Banner } from "../../../components/ui/Banner";
 import { Button } from "../../../components/ui/Button";
@@ -67,7 +68,13 @@ export function VerificationStatus({ verification, reason }: VerificationStatusP
           <Button label={t("verification.retry")} onPress={openForm} />
         )}
       </Card>
-      {isPending && <NotificationPrompt reason="academy" />}
+      {isPending ? (
+        <NotificationPrompt reason="academy" />
+      ) : (
+        <Section title={t("support.rejectedVerification")}>
+          <SupportContactCard />
+        </Section>
+      )}
       <Section
         title={t("verification.details")}
         action={isPending ? { label: t("common.edit"), onPress: openForm } : undefined}

@@ -8,6 +8,7 @@ import {
   type Database,
 } from "../../../db/query.ts";
 import type { LockedChild } from "../children/queries.ts";
+import { selectConsentingGuardianIds } from "./consentQueries.ts";
 import type { ChildLinks } from "./schemas.ts";
 
 export function isPairedByEmail(db: Database, child: LockedChild) {
@@ -41,6 +42,7 @@ export function getChildLinks(db: Database, childId: string, userId: string, now
             ))
           FROM users WHERE users.id = children.linked_student_user_id
         ) AS student,
+        ${userId} IN (${selectConsentingGuardianIds(childId)}) AS "hasConfirmedConsent",
         (
           SELECT expires_at FROM link_codes
           WHERE child_id = children.id AND issued_by_user_id = ${userId}
@@ -93,6 +95,13 @@ export function deleteExpiredStudentSessions(db: Database, now: Date) {
       DELETE FROM sessions USING children
       WHERE children.linked_student_user_id = sessions.user_id AND sessions.expires_at < ${now}
       RETURNING children.id, children.name`,
+  );
+}
+
+export function isGuardian(db: Database, childId: string, userId: string) {
+  return hasRows(
+    db,
+    sql`SELECT 1 FROM guardians WHERE child_id = ${childId} AND user_id = ${userId}`,
   );
 }
 

@@ -1,5 +1,5 @@
-import sql, { empty } from "sql-template-tag";
-import { executeStatement, type Database } from "../../../db/query.ts";
+import sql, { empty, type Sql } from "sql-template-tag";
+import { executeStatement, hasRows, type Database } from "../../../db/query.ts";
 
 interface Consent {
   childId: string;
@@ -7,6 +7,20 @@ interface Consent {
   scopes: string[];
   textVersion: string;
   method: string;
+}
+
+/** Earlier releases recorded "inAppCheckbox", which does not count as confirmed. */
+export const CONFIRMED_CONSENT_METHOD = "mailCode";
+
+/** A subquery: the ids of the guardians whose confirmed consent for `childId` is in force. */
+export function selectConsentingGuardianIds(childId: string | Sql): Sql {
+  return sql`
+    SELECT user_id FROM guardian_consents
+    WHERE child_id = ${childId} AND method = ${CONFIRMED_CONSENT_METHOD} AND withdrawn_at IS NULL`;
+}
+
+export function hasConfirmedConsent(db: Database, childId: string, userId: string) {
+  return hasRows(db, sql`SELECT 1 WHERE ${userId} IN (${selectConsentingGuardianIds(childId)})`);
 }
 
 /** Keeps the earlier record when the guardian has already consented to `textVersion`. */

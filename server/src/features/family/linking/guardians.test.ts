@@ -152,11 +152,7 @@ describe("removing a guardian", () => {
       const response = await runDuringTransaction(
         api,
         (context) => removeDeletedGuardian(context, child.id, guardian.id),
-        () =>
-          api
-            .as(guardian)
-            .post(`/children/${child.id}/${resourceName}`)
-            .send({ hasConsented: true }),
+        () => api.as(guardian).post(`/children/${child.id}/${resourceName}`),
       );
 
       expect(response.status).toBe(403);

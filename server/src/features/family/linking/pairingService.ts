@@ -1,7 +1,6 @@
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import type { Language } from "../../../domain/enums.ts";
-import { TERMS_VERSION } from "../../../domain/termsVersion.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { hasLinkedRecords, insertUser, lockUser } from "../../identity/users/queries.ts";
 import type { IssuedSession } from "../../identity/signIn/schemas.ts";
@@ -17,14 +16,8 @@ import {
 } from "../../identity/sessions/queries.ts";
 import { createSession, findSession } from "../../identity/sessions/service.ts";
 import { isPairedByEmail, setLinkedStudent } from "./childLinkQueries.ts";
-import { insertConsent } from "./consentQueries.ts";
+import { lockChildAsConsentingGuardian } from "./consentService.ts";
 import { issueLinkCode, redeemLinkCode } from "./linkCodeService.ts";
-
-const PAIRING_CONSENT = {
-  scopes: ["personalData", "location"],
-  textVersion: TERMS_VERSION,
-  method: "inAppCheckbox",
-};
 
 /** A pairing code must never open a session of an account that signs in by mail. */
 async function assertNotPairedByEmail({ db }: Context, child: LockedChild) {
@@ -35,13 +28,8 @@ async function assertNotPairedByEmail({ db }: Context, child: LockedChild) {
 
 export function issuePairingCode(context: Context, childId: string, userId: string) {
   return runWithTransactionContext(context, async (transactionContext) => {
-    const child = await lockChild(transactionContext, childId);
+    const child = await lockChildAsConsentingGuardian(transactionContext, { childId, userId });
     await assertNotPairedByEmail(transactionContext, child);
-    await insertConsent(
-      transactionContext.db,
-      { ...PAIRING_CONSENT, childId, userId },
-      context.clock.now(),
-    );
     return issueLinkCode(transactionContext, { kind: "pairing", childId, issuedByUserId: userId });
   });
 }

@@ -15,6 +15,7 @@ export const childLinksSchema = z
           .describe("Null while the student is signed out."),
       })
       .nullable(),
+    hasConfirmedConsent: z.boolean().describe("The caller's own, which a pairing code requires."),
     inviteExpiresAt: instantSchema.nullable().describe("Of the caller's unused guardian invite."),
   })
   .meta({ id: "ChildLinks" });

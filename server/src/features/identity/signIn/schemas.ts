@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { roleSchema } from "../../../domain/enums.ts";
+import { dateSchema } from "../../../domain/fields.ts";
 import { displayNameSchema } from "../users/schemas.ts";
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
@@ -19,7 +20,14 @@ export const requestCodeSchema = z.object({
 export type CodeRequest = z.output<typeof requestCodeSchema>;
 
 const newProfileSchema = z
-  .object({ role: roleSchema, displayName: displayNameSchema, hasAcceptedTerms: z.literal(true) })
+  .object({
+    role: roleSchema,
+    displayName: displayNameSchema,
+    hasAcceptedTerms: z.literal(true),
+    termsVersion: dateSchema
+      .optional()
+      .describe("Of the texts that the app showed. Without it, the user is asked again."),
+  })
   .meta({ id: "NewProfile" });
 
 export const verifyCodeSchema = requestCodeSchema.extend({

@@ -1,7 +1,6 @@
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import type { Language } from "../../../domain/enums.ts";
-import { TERMS_VERSION } from "../../../domain/termsVersion.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { findUserByEmail, insertUser } from "../users/queries.ts";
 import { createKeyedHash } from "../../../keyedHash.ts";
@@ -105,5 +104,9 @@ async function findOrCreateUser(
 
   // The rollback restores the code for the request that carries the profile.
   if (!profile) throw new ApiError("profileRequired", "profile is required for a new email");
-  return insertUser(db, { ...profile, email, language, termsVersion: TERMS_VERSION }, clock.now());
+  return insertUser(
+    db,
+    { ...profile, email, language, termsVersion: profile.termsVersion ?? null },
+    clock.now(),
+  );
 }

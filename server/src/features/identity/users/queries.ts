@@ -23,9 +23,10 @@ export function insertUser(db: Database, user: NewUser, now: Date) {
   return queryRow<UserIdentity>(
     db,
     sql`
-      INSERT INTO users (email, role, display_name, language, terms_version, created_at)
+      INSERT INTO users (email, role, display_name, language, terms_version, terms_accepted_at,
+        created_at)
       VALUES (${user.email}, ${user.role}, ${user.displayName}, ${user.language},
-        ${user.termsVersion}, ${now})
+        ${user.termsVersion}, ${user.termsVersion === null ? null : now}, ${now})
       RETURNING id, role`,
   );
 }

@@ -1,5 +1,8 @@
+import { z } from "zod";
+import { TERMS_VERSION } from "../../../domain/termsVersion.ts";
 import { allowUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
+import { recordTermsAcceptance } from "./queries.ts";
 import { deletionQuerySchema, profileChangesSchema, profileSchema } from "./schemas.ts";
 import { deleteAccount, getProfile, updateProfile } from "./service.ts";
 
@@ -21,6 +24,16 @@ export const accountRoutes: Route[] = [
     access: allowUser,
     body: profileChangesSchema,
     handle: ({ actor, body }, context) => updateProfile(context, actor.userId, body),
+  }),
+  defineRoute({
+    operationId: "acceptTerms",
+    summary: "Accept the current terms and privacy policy",
+    method: "put",
+    path: "/me/terms-acceptance",
+    access: allowUser,
+    body: z.object({ termsVersion: z.literal(TERMS_VERSION) }),
+    handle: ({ actor, body }, { db, clock }) =>
+      recordTermsAcceptance(db, actor.userId, body.termsVersion, clock.now()),
   }),
   defineRoute({
     operationId: "deleteAccount",

@@ -15,7 +15,20 @@ export const profileSchema = z
     phone: z.string().nullable(),
     language: languageSchema.describe("The language of pushes."),
     neighborhood: neighborhoodSchema.nullable(),
-    children: z.array(z.object({ id: z.uuid(), name: z.string(), grade: childGradeSchema })),
+    pendingTermsVersion: z
+      .string()
+      .nullable()
+      .describe("The version of the terms that the user has yet to accept."),
+    children: z.array(
+      z.object({
+        id: z.uuid(),
+        name: z.string(),
+        grade: childGradeSchema,
+        needsConsent: z
+          .boolean()
+          .describe("The child is paired, and no guardian has confirmed consent by mail."),
+      }),
+    ),
     guardians: z
       .array(z.object({ id: z.uuid(), displayName: z.string(), phone: z.string().nullable() }))
       .describe("The guardians of a paired student."),

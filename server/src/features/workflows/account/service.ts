@@ -1,5 +1,6 @@
 import type { Context } from "../../../dependencies.ts";
 import { getGradeOnDate } from "../../../domain/schoolGrade.ts";
+import { TERMS_VERSION } from "../../../domain/termsVersion.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { removeDeletedGuardian } from "../../family/linking/guardianService.ts";
@@ -24,13 +25,15 @@ import { getStoredProfile, updateUser } from "./queries.ts";
 import type { DeletionQuery, Profile, ProfileChanges } from "./schemas.ts";
 
 export async function getProfile({ db, clock }: Context, userId: string): Promise<Profile> {
-  const profile = await getStoredProfile(db, userId);
+  const { termsVersion, ...profile } = await getStoredProfile(db, userId);
   const today = formatSeoulDate(clock.now());
   const children = profile.children.map(({ schoolYear, ...child }) => ({
     ...child,
     grade: getGradeOnDate(child.grade, schoolYear, today).grade,
   }));
-  return { ...profile, children };
+  // A student without a mail address uses the app under a guardian's consent.
+  const needsAcceptance = profile.email !== null && termsVersion !== TERMS_VERSION;
+  return { ...profile, children, pendingTermsVersion: needsAcceptance ? TERMS_VERSION : null };
 }
 
 export async function updateProfile({ db }: Context, userId: string, changes: ProfileChanges) {

@@ -1,3 +1,4 @@
+import escapeHtml from "escape-html";
 import type { Language } from "../../../domain/enums.ts";
 
 /** The frame of a public page. `title` and `bodyHtml` are not escaped. */
@@ -16,11 +17,34 @@ export function renderPage(title: string, bodyHtml: string, language: Language =
     a { display: block; margin-top: 8px; padding: 12px; border: 2px dashed #5d8bf4; border-radius: 14px; color: #2f5fd0; font-weight: bold; text-align: center }
     a.filled { border: 2px solid #2f5fd0; background: #2f5fd0; color: #fff; text-decoration: none }
     code { display: block; font-size: 26px; font-weight: bold; letter-spacing: 2px; text-align: center; -webkit-user-select: all; user-select: all }
-    ul { margin-bottom: 0; padding-left: 20px; color: #646b82; font-size: 14px }
+    nav { display: flex; justify-content: center; gap: 8px; margin-bottom: 16px }
+    nav a { margin: 0; padding: 8px 20px }
+    article { margin-top: 24px }
+    article p { margin: 4px 0 0; white-space: pre-line; overflow-wrap: anywhere }
+    article p, small { color: #646b82 }
+    .summary { padding: 12px 16px; border-radius: 12px; background: #eaf0fe; color: #2f5fd0; font-weight: bold }
   </style>
 </head>
 <body>
 ${bodyHtml}
 </body>
 </html>`;
+}
+
+/** A page in Korean, then English. `renderContent` returns HTML. */
+export function renderBilingualPage(
+  title: string,
+  renderContent: (language: Language) => string,
+): string {
+  return renderPage(
+    title,
+    `<nav><a href="#ko">한국어</a><a href="#en" lang="en">English</a></nav>
+<div id="ko">${renderContent("ko")}</div>
+<div id="en" lang="en">${renderContent("en")}</div>`,
+  );
+}
+
+/** `title` and `body` are plain text. */
+export function renderArticle(title: string, body: string): string {
+  return `<article><h2>${escapeHtml(title)}</h2><p>${escapeHtml(body)}</p></article>`;
 }

@@ -1,0 +1,23 @@
+import { expect, it } from "vitest";
+import { TERMS_VERSION } from "../../src/domain/termsVersion.ts";
+import { createUpgradedApi } from "./upgradedApi.ts";
+
+it("asks a guardian of version 1.1.0 for the terms and for the confirmation of a checkbox consent", async () => {
+  const api = await createUpgradedApi();
+
+  expect((await api.as("parent").get("/me")).body).toMatchObject({
+    pendingTermsVersion: TERMS_VERSION,
+    children: [{ needsConsent: true }],
+  });
+});
+
+it("accepts an alarm from a pairing of version 1.1.0 before its guardian confirms", async () => {
+  const api = await createUpgradedApi();
+
+  const response = await api
+    .as("student")
+    .post("/me/alarm-alerts")
+    .send({ hasLocationAccess: false });
+
+  expect(response.status).toBe(200);
+});
