@@ -1,7 +1,7 @@
 export const consent = {
   guardian: {
     title: "보호자 동의",
-    pending: "{{childName}} 학생의 보호자 동의를 확인해 주세요",
+    pending: "{{childName}} 학생 보호자 동의 확인",
     pendingCaption: "메일로 한 번만 확인해요. 아이 휴대폰은 그대로 쓸 수 있어요.",
     sendMail: "동의서 메일 받기",
     mailHint: "메일에 적힌 번호로 아이마다 한 번만 확인해요.",

@@ -71,11 +71,11 @@ export const en: typeof ko = {
       },
       retention: {
         title: "Retention and erasure",
-        body: "• Account data: erased from our database as soon as you delete the account\n• A shared position: erased when sharing ends\n• A scan's coordinates: 24 hours\n• Notifications and alarms: 90 days\n• Student records: until the academy deletes them, or 30 days after its account closes. What a family received from a closed account stays until they unlink\n• The payment ledger, with the student's name: 5 years from the last payment, under the Academy Act\nA new owner takes over the records, and families are told.",
+        body: "• Account data: erased from our database as soon as you delete the account\n• A shared position: erased when sharing ends\n• A scan's coordinates: 24 hours\n• Notifications and alarms: 90 days\n• A report on a listing: until it is settled or you delete your account\n• Student records: until the academy deletes them, or 30 days after its account closes. What a family received from a closed account stays until they unlink\n• The payment ledger, with the student's name: 5 years from the last payment, under the Academy Act\nA new owner takes over the records, and families are told.",
       },
       afterDeletion: {
         title: "What stays after you delete your account",
-        body: "• A child with another guardian, and an academy's student records and ledger stay, unlinked from you.\n• Posts stay without an author, unless you choose to delete them.\n• Reports of posts and listings stay without their sender.\n• Receipts and an academy's record of changes to fees, staff and family links keep the name of who acted, and the time.\n• The hash of your email stays for 1 year, only to enforce a suspension and posting limits, such as one review for each academy. The address itself is not kept.",
+        body: "• A child with another guardian, and an academy's student records and ledger stay, unlinked from you.\n• Posts stay without an author, unless you choose to delete them.\n• Reports of posts stay without their sender.\n• Receipts and an academy's record of changes to fees, staff and family links keep the name of who acted, and the time.\n• The hash of your email stays for 1 year, only to enforce a suspension and posting limits, such as one review for each academy. The address itself is not kept.",
       },
       recipients: {
         title: "Who can see it",

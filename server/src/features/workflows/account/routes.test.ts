@@ -19,7 +19,7 @@ describe("GET /me", () => {
     const { parent, child } = await createFamily(api);
 
     expect((await getProfile(parent)).children).toEqual([
-      { id: child.id, name: child.name, grade: child.grade },
+      { id: child.id, name: child.name, grade: child.grade, needsConsent: false },
     ]);
   });
 
