@@ -4,17 +4,16 @@ import type { Dependencies } from "./dependencies.ts";
 import { ApiError } from "./errors/ApiError.ts";
 import { createPageRouter } from "./features/workflows/support/createPageRouter.ts";
 import { createAppLinkRouter } from "./features/workflows/support/appLinkRouter.ts";
+import { normalizeClientAddress } from "./http/clientAddress.ts";
 import { createRouter } from "./http/createRouter.ts";
 import { createErrorHandler } from "./http/errorHandler.ts";
+import { createRateLimit } from "./http/rateLimit.ts";
 import { createRequestLog } from "./http/requestLog.ts";
 import { routes as allRoutes } from "./routes.ts";
 
-const MAX_BODY_SIZE = "256kb";
-/** Holds a 1 MB file in Base64. */
-const MAX_IMPORT_BODY_SIZE = "1.5mb";
-
 export function createApp(dependencies: Dependencies, routes = allRoutes): Express {
   const { settings, logger } = dependencies;
+  const consumeRateLimit = createRateLimit(settings.RATE_LIMIT_PER_MINUTE);
   const app = express();
   app.set("trust proxy", settings.TRUSTED_PROXY_COUNT);
   app.disable("x-powered-by");
@@ -24,9 +23,13 @@ export function createApp(dependencies: Dependencies, routes = allRoutes): Expre
   app.use(createRequestLog(logger));
   // Helmet's other headers apply only to documents.
   app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), helmet.xFrameOptions());
-  app.use("/academies/:academyId/roster-import", express.json({ limit: MAX_IMPORT_BODY_SIZE }));
-  app.use(express.json({ limit: MAX_BODY_SIZE }));
-  app.use(createRouter(routes, dependencies));
+  app.use(createRouter(routes, dependencies, consumeRateLimit));
+  // Web pages and unknown paths read no session.
+  app.use(async (request, _response, next) => {
+    const clientAddress = normalizeClientAddress(request.ip);
+    await consumeRateLimit({ session: null, kiosk: null, clientAddress });
+    next();
+  });
   app.use(createAppLinkRouter(settings));
   app.use(createPageRouter(settings.SUPPORT_EMAIL));
   app.use((request) => {

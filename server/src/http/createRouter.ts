@@ -1,10 +1,11 @@
-import { Router } from "express";
+import { promisify } from "node:util";
+import express, { Router } from "express";
 import { createPoolContext, type Pools } from "../db/pools.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { ACCESS_VERSION_HEADER, authenticateRequest } from "./authenticate.ts";
 import type { Route, TrafficClass } from "./defineRoute.ts";
 import { assertSupportedAppVersion } from "./minAppVersion.ts";
-import { createRateLimit } from "./rateLimit.ts";
+import type { RateLimit } from "./rateLimit.ts";
 
 const TRAFFIC_CLASSES: Record<TrafficClass, { poolName: keyof Pools; isRateLimited: boolean }> = {
   standard: { poolName: "pool", isRateLimited: true },
@@ -26,13 +27,17 @@ function compareRoutes(a: Route, b: Route): number {
   return methodOrder || countPathParameters(a) - countPathParameters(b);
 }
 
-export function createRouter(routes: Route[], dependencies: Dependencies): Router {
+export function createRouter(
+  routes: Route[],
+  dependencies: Dependencies,
+  consumeRateLimit: RateLimit,
+): Router {
   const router = Router();
-  const consumeRateLimit = createRateLimit(dependencies.settings.RATE_LIMIT_PER_MINUTE);
 
   for (const route of routes.toSorted(compareRoutes)) {
     const { poolName, isRateLimited } = TRAFFIC_CLASSES[route.trafficClass];
     const context = createPoolContext(dependencies, poolName);
+    const parseBody = promisify(express.json({ limit: route.maxBodySize }));
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");
     router[route.method](expressPath, async (request, response) => {
       response.locals.operationId = route.operationId;
@@ -42,6 +47,7 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
       const caller = await authenticateRequest(context, request);
       if (caller.session) response.setHeader(ACCESS_VERSION_HEADER, caller.session.accessVersion);
       if (isRateLimited) await consumeRateLimit(caller);
+      await parseBody(request, response);
       const responseBody = await route.execute(request, caller, context);
       if (route.schemas.response) response.json(responseBody);
       else response.status(204).end();

@@ -10,6 +10,8 @@ import { createInvalidTokenError, type Caller } from "./authenticate.ts";
 import { getRequestLanguage } from "./language.ts";
 import { parseInput } from "./parseInput.ts";
 
+const DEFAULT_MAX_BODY_SIZE = "256kb";
+
 export const writeHeadersSchema = z.object({ "idempotency-key": z.uuid().optional() });
 
 export type TrafficClass = "standard" | "publicRead" | "alarm" | "healthCheck";
@@ -30,6 +32,7 @@ interface RouteMetadata {
    * a GET that a guest may send, and otherwise to "standard".
    */
   trafficClass?: TrafficClass;
+  maxBodySize?: string;
 }
 
 interface RouteInput<Params, Query, Body, Actor> {
@@ -123,6 +126,7 @@ export function defineRoute<
     path,
     isTransactional,
     trafficClass: definition.trafficClass ?? (isPublicRead ? "publicRead" : "standard"),
+    maxBodySize: definition.maxBodySize ?? DEFAULT_MAX_BODY_SIZE,
     token: access.token,
     schemas: definition,
     execute,

@@ -28,6 +28,14 @@ describe("after guests have used an address's allowance", () => {
     expect((await client.get(path).auth("unknown", BEARER)).status).toBe(429);
   });
 
+  it.each(["/account-deletion", "/unknown"])("rejects a guest on %s", async (path) => {
+    expect((await client.get(path)).status).toBe(429);
+  });
+
+  it("rejects a guest before parsing the body", async () => {
+    expect((await client.post("/auth/verify").type("json").send("{")).status).toBe(429);
+  });
+
   it("serves a guest at another address", async () => {
     expect((await client.get("/regions").set("X-Forwarded-For", "203.0.113.7")).status).toBe(200);
   });

@@ -2,7 +2,10 @@ import { RateLimiterMemory, RateLimiterRes } from "rate-limiter-flexible";
 import { ApiError } from "../errors/ApiError.ts";
 import type { Caller } from "./authenticate.ts";
 
-function getLimitKey({ session, kiosk, clientAddress }: Caller): string {
+export type RateLimit = ReturnType<typeof createRateLimit>;
+type LimitedCaller = Omit<Caller, "invalidToken">;
+
+function getLimitKey({ session, kiosk, clientAddress }: LimitedCaller): string {
   if (session) return `session:${session.sessionId}`;
   return kiosk ? `kiosk:${kiosk.kioskId}` : `guest:${clientAddress}`;
 }
@@ -14,7 +17,7 @@ function getLimitKey({ session, kiosk, clientAddress }: Caller): string {
 export function createRateLimit(requestsPerMinute: number) {
   const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
 
-  return async function consumeRateLimit(caller: Caller): Promise<void> {
+  return async function consumeRateLimit(caller: LimitedCaller): Promise<void> {
     try {
       await limiter.consume(getLimitKey(caller));
     } catch (error) {

@@ -11,12 +11,16 @@ import {
 } from "./schemas.ts";
 import { importRoster, previewRosterImport, readRosterSheets } from "./service.ts";
 
+/** Holds a 1 MB file in Base64. */
+const MAX_IMPORT_BODY_SIZE = "1.5mb";
+
 export const rosterImportRoutes: Route[] = [
   defineRoute({
     operationId: "readRosterSheets",
     summary: "Read pasted rows or a file, and propose a field for each column",
     method: "post",
     path: "/academies/{academyId}/roster-import/sheets",
+    maxBodySize: MAX_IMPORT_BODY_SIZE,
     isTransactional: false,
     access: allowAcademyMember("manageRoster"),
     params: academyParamsSchema,
@@ -29,6 +33,7 @@ export const rosterImportRoutes: Route[] = [
     summary: "List the students that a table would add, and the rows that it would skip",
     method: "post",
     path: "/academies/{academyId}/roster-import/preview",
+    maxBodySize: MAX_IMPORT_BODY_SIZE,
     isTransactional: false,
     access: allowAcademyMember("manageRoster"),
     params: academyParamsSchema,
@@ -41,6 +46,7 @@ export const rosterImportRoutes: Route[] = [
     summary: "Add a table's students and their missing classes",
     method: "post",
     path: "/academies/{academyId}/roster-import",
+    maxBodySize: MAX_IMPORT_BODY_SIZE,
     access: allowAcademyMember("manageRoster"),
     params: academyParamsSchema,
     body: importRequestSchema,
