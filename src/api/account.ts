@@ -24,7 +24,7 @@ export function revokeSession(sessionId: string) {
 }
 
 export function setDeviceName(deviceName: string) {
-  return callApi("setDeviceName", { body: { deviceName } });
+  return callApi("setDeviceName", { body: { deviceName, installationId: getInstallationId() } });
 }
 
 export function getProfile(options?: RequestOptions) {

@@ -99,6 +99,14 @@ export async function recordSessionUse(
   );
 }
 
+/** Returns false when the session already has a device name. */
+export function lockUnnamedSession(db: Database, sessionId: string) {
+  return hasRows(
+    db,
+    sql`SELECT 1 FROM sessions WHERE id = ${sessionId} AND device_name IS NULL FOR UPDATE`,
+  );
+}
+
 export async function setDeviceName(db: Database, sessionId: string, deviceName: string) {
   await executeStatement(
     db,

@@ -12,4 +12,8 @@ export const signedInDeviceSchema = z
   .meta({ id: "SignedInDevice" });
 export type SignedInDevice = z.output<typeof signedInDeviceSchema>;
 
-export const deviceNameBodySchema = z.object({ deviceName: createTextSchema(60) });
+export const deviceNameBodySchema = z.object({
+  deviceName: createTextSchema(60),
+  installationId: z.uuid().optional().describe("The value that the app sends with a sign-in."),
+});
+export type DeviceNameBody = z.output<typeof deviceNameBodySchema>;

@@ -41,10 +41,10 @@ async function identifyRequester(
   return { email, clientAddress, knownInstallationId: isKnown ? installationId : null };
 }
 
-async function recordInstallation(
+export async function recordInstallation(
   context: Context,
   userId: string,
-  { installationId }: CodeRequest,
+  { installationId }: Pick<CodeRequest, "installationId">,
 ) {
   if (!installationId) return;
   await insertKnownInstallation(context.db, userId, hashInstallationId(context, installationId));

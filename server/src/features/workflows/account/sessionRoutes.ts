@@ -2,9 +2,9 @@ import { z } from "zod";
 import { idSchema } from "../../../domain/fields.ts";
 import { allowUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
-import { listSessions, setDeviceName } from "../../identity/sessions/queries.ts";
+import { listSessions } from "../../identity/sessions/queries.ts";
 import { deviceNameBodySchema, signedInDeviceSchema } from "../../identity/sessions/schemas.ts";
-import { endOwnSession } from "./sessionService.ts";
+import { endOwnSession, recordDevice } from "./sessionService.ts";
 
 export const sessionRoutes: Route[] = [
   defineRoute({
@@ -25,7 +25,7 @@ export const sessionRoutes: Route[] = [
     path: "/me/device-name",
     access: allowUser,
     body: deviceNameBodySchema,
-    handle: ({ actor, body }, { db }) => setDeviceName(db, actor.sessionId, body.deviceName),
+    handle: ({ actor, body }, context) => recordDevice(context, actor, body),
   }),
   defineRoute({
     operationId: "revokeSession",

@@ -1,7 +1,25 @@
 import type { Context } from "../../../dependencies.ts";
 import { findChildForUpdate } from "../../family/children/queries.ts";
 import { endStudentSession } from "../../family/linking/unpairingService.ts";
-import { deleteSession, type Session } from "../../identity/sessions/queries.ts";
+import {
+  deleteSession,
+  lockUnnamedSession,
+  setDeviceName,
+  type Session,
+} from "../../identity/sessions/queries.ts";
+import type { DeviceNameBody } from "../../identity/sessions/schemas.ts";
+import { recordInstallation } from "../../identity/signIn/service.ts";
+
+/**
+ * Also records the installation, for a session that signed in without one. Only the first call does
+ * so, since each recorded installation has its own allowance of guesses.
+ */
+export async function recordDevice(context: Context, session: Session, device: DeviceNameBody) {
+  if (await lockUnnamedSession(context.db, session.sessionId)) {
+    await recordInstallation(context, session.userId, device);
+  }
+  await setDeviceName(context.db, session.sessionId, device.deviceName);
+}
 
 /** Does nothing when `sessionId` has already ended or belongs to another user. */
 export async function endOwnSession(

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it, vi } from "vitest";
+import { createUser } from "../../../../dev/factories/users.ts";
 import { findWrongCode } from "../../../../test/mailCodes.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 
@@ -170,4 +171,31 @@ describe("an installation that has signed in before", () => {
 
     expect((await createPhone(installation).signIn()).status).toBe(429);
   });
+});
+
+describe("a session that signed in without an installationId", () => {
+  it.each([
+    { index: 0, expectedStatus: 200 },
+    { index: 1, expectedStatus: 429 },
+  ])(
+    "returns $expectedStatus to its reported installation $index after strangers used every guess",
+    async ({ index, expectedStatus }) => {
+      const client = api.as(await createUser(api, { email: EMAIL }));
+      const installationIds = [randomUUID(), randomUUID()];
+      for (const installationId of installationIds) {
+        await client
+          .put("/me/device-name")
+          .send({ deviceName: "iPhone", installationId })
+          .expect(204);
+      }
+      await exhaustEmailGuesses();
+
+      const phone = createPhone({
+        address: "198.51.100.1",
+        installationId: installationIds[index],
+      });
+
+      expect((await phone.signIn()).status).toBe(expectedStatus);
+    },
+  );
 });
