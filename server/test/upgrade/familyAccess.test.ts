@@ -51,6 +51,19 @@ describe("a family of version 1.1.0", () => {
     expect(rows).toEqual(sessions.slice(1).map(({ id }) => ({ id })));
   });
 
+  it.each([
+    { email: null, expectedName: "민준" },
+    { email: "student@example.com", expectedName: "student" },
+  ])("names a student with email $email $expectedName", async ({ email, expectedName }) => {
+    const { database, studentId } = await createReleaseFamily();
+    await database.db.query("UPDATE users SET email = $1 WHERE id = $2", [email, studentId]);
+
+    const { db } = await upgradeDatabase(database);
+
+    const { rows } = await db.query("SELECT display_name FROM users WHERE id = $1", [studentId]);
+    expect(rows).toEqual([{ display_name: expectedName }]);
+  });
+
   it("keeps only the primary guardian's invite", async () => {
     const { database, parentId, guardianId, childId } = await createReleaseFamily();
     for (const issuedByUserId of [parentId, guardianId]) {

@@ -32,6 +32,7 @@ const CHANGED_COLUMNS: Record<string, Record<string, string | null>> = {
     status: null,
   },
   sign_in_codes: { email_hash: "scope_hash" },
+  users: { display_name: null },
   verifications: { study_room: null },
 };
 
