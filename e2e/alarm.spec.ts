@@ -45,6 +45,12 @@ test("the alarm stops when its button is held", async ({ app, server }) => {
   expect(await getPlayingSound(app)).toBeNull();
 });
 
+test("the alarm reports that its push was sent", async ({ app, page, server, t }) => {
+  await soundAlarm(app, (await server.createFamily()).student);
+
+  await expect(page.getByText(t("alarm.status.sent"))).toBeVisible(AFTER_COUNTDOWN);
+});
+
 test("a student tells the guardian that they are safe", async ({ app, server }) => {
   const { parent, student } = await server.createFamily();
   await soundAlarm(app, student);

@@ -22,14 +22,15 @@ test("a student's alarm", async ({ app, page, server, t, captureScreen }) => {
   await app.pressButton(t("alarm.resume"));
   await app.simulateDevice({ isOffline: false });
   await expect(page.getByText(t("alarm.position.live"))).toBeVisible();
-  await captureScreen("alarm-accepted");
+  await expect(page.getByText(t("alarm.status.sent"))).toBeVisible();
+  await captureScreen("alarm-sent");
 
   for (const [status, openerName] of [
-    ["sent", null],
+    ["accepted", null],
     ["opened", "엄마"],
   ] as const) {
     await page.route("**/me/alarm-alerts/*", (route) =>
-      route.fulfill({ json: { isPushAccepted: true, openerName } }),
+      route.fulfill({ json: { isPushAccepted: false, openerName } }),
     );
     await expect(page.getByText(t(`alarm.status.${status}`, { name: openerName }))).toBeVisible();
     await captureScreen(`alarm-${status}`);

@@ -13,6 +13,7 @@ import { createDatabaseIfMissing } from "./databases.ts";
 import { createDevRouter } from "./devRoutes.ts";
 import { loadSampleData } from "./sampleData/loadSampleData.ts";
 import { readDevSettings } from "./settings.ts";
+import { acceptPush } from "./standIns/acceptPush.ts";
 
 async function main(): Promise<void> {
   const settings = readDevSettings();
@@ -25,6 +26,7 @@ async function main(): Promise<void> {
   );
   const dependencies = { ...createCoreDependencies(settings, logger), ...createStandIns() };
   dependencies.mailer.onSend = ({ to, subject }) => logger.info(`mail to ${to}: ${subject}`);
+  dependencies.pushSender.onSend = (push) => acceptPush(dependencies.pool, push);
   await loadSampleData(dependencies);
 
   const app = express()

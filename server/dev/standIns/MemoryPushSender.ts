@@ -9,10 +9,12 @@ export interface SentPush {
 
 export class MemoryPushSender implements PushSender {
   readonly sentPushes: SentPush[] = [];
+  onSend?: (push: SentPush) => Promise<void>;
 
-  send(userId: string, title: string, body: string, data: PushData): Promise<void> {
-    this.sentPushes.push({ userId, title, body, data });
-    return Promise.resolve();
+  async send(userId: string, title: string, body: string, data: PushData): Promise<void> {
+    const push = { userId, title, body, data };
+    this.sentPushes.push(push);
+    await this.onSend?.(push);
   }
 
   /** Returns the user's pushes, oldest first. */
