@@ -27,3 +27,5 @@ jest.mock(
   () => ({ mapPageHtml: "<html></html>", tileArchiveAssetId: null }),
   { virtual: true },
 );
+
+jest.mock("expo-navigation-bar", () => ({ NavigationBar: jest.fn(() => null) }));

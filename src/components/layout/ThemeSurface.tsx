@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useLayoutEffect, useRef, type ReactNode } from "react";
@@ -31,6 +32,8 @@ export function ThemeSurface({ children }: { children: ReactNode }) {
   return (
     <View style={[styles.surface, { backgroundColor: COLORS_BY_SCHEME[scheme].background }]}>
       <StatusBar style={oppositeScheme} />
+      {/* React Native styles Android's three-button bar only at launch, by the system's theme. */}
+      <NavigationBar style={oppositeScheme} />
       {children}
       <Animated.View
         style={[
