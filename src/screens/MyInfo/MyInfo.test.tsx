@@ -2,6 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs } from "../../../test/testEnvironment";
+import { raiseAlert, startCountdown } from "../../state/alarm";
 import { useSessionStore } from "../../state/session";
 import { useSheetStore } from "../../state/sheets";
 import { enqueueEdit } from "../../sync/editQueue";
@@ -48,4 +49,15 @@ it("warns about pending edits before an offline sign-out", async () => {
   await pressControl("button", "Sign out");
 
   expect(await screen.findByText(/^1 change hasn't been sent yet/)).toBeOnTheScreen();
+});
+
+it("warns about an unsent alarm before a sign-out", async () => {
+  signInAs("student");
+  startCountdown();
+  raiseAlert();
+  await renderScreen(MyInfoScreen);
+
+  await pressControl("button", "Sign out");
+
+  expect(await screen.findByText(/^Your alarm hasn't reached your guardians/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { expoKeepAwake } from "./keepAwake";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
-  deactivateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 
 describe("expoKeepAwake", () => {
@@ -17,5 +17,14 @@ describe("expoKeepAwake", () => {
     const [[firstTag], [secondTag]] = activateKeepAwakeAsync.mock.calls;
     expect(deactivateKeepAwake).toHaveBeenCalledWith(firstTag);
     expect(deactivateKeepAwake).not.toHaveBeenCalledWith(secondTag);
+  });
+
+  it("deactivates after an activation that Android rejected for lack of an activity", async () => {
+    activateKeepAwakeAsync.mockRejectedValueOnce(new Error("MissingActivity"));
+
+    expoKeepAwake.activate()();
+    await new Promise((resolve) => setTimeout(resolve));
+
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 });

@@ -2,9 +2,10 @@ import * as SecureStore from "expo-secure-store";
 import { expoTokenStorage } from "./tokenStorage";
 
 jest.mock("expo-secure-store", () => ({
-  AFTER_FIRST_UNLOCK: "afterFirstUnlock",
+  // Only the iOS module defines the accessibility constants.
+  AFTER_FIRST_UNLOCK: jest.requireActual("react-native").Platform.select({ ios: 0 }),
   getItemAsync: async () => "stored value",
-  setItemAsync: jest.fn(),
+  setItemAsync: jest.fn(async () => undefined),
 }));
 
 describe("expoTokenStorage", () => {
@@ -22,7 +23,7 @@ describe("expoTokenStorage", () => {
     await expoTokenStorage.write("value");
 
     expect(SecureStore.setItemAsync).toHaveBeenCalledWith("session", "value", {
-      keychainAccessible: "afterFirstUnlock",
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
     });
   });
 });
