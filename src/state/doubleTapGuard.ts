@@ -13,6 +13,8 @@ export interface Tap {
 
 let currentTap: Tap | null = null;
 let guardedTap: Tap | null = null;
+/** The time of `guardedTap`, or of its latest repetition. */
+let lastTimestampMs = 0;
 
 function isRepetition(tap: Tap, previousTap: Tap): boolean {
   return (
@@ -23,8 +25,8 @@ function isRepetition(tap: Tap, previousTap: Tap): boolean {
 
 /** Returns false for a tap that repeats the guarded one. Each repetition extends the guard. */
 export function acceptTap(tap: Tap): boolean {
-  if (guardedTap && isRepetition(tap, guardedTap)) {
-    guardedTap = { ...guardedTap, timestampMs: tap.timestampMs };
+  if (guardedTap && isRepetition(tap, { ...guardedTap, timestampMs: lastTimestampMs })) {
+    lastTimestampMs = tap.timestampMs;
     return false;
   }
   currentTap = tap;
@@ -35,9 +37,19 @@ export function acceptTap(tap: Tap): boolean {
 }
 
 /**
+ * An emergency call neither arms nor extends the guard, so repeated taps cannot block it. Only the
+ * second half of a double tap on another control is rejected: it would silence a starting siren.
+ */
+export function acceptEmergencyTap(tap: Tap): boolean {
+  return !guardedTap || !isRepetition(tap, guardedTap);
+}
+
+/**
  * Ignores repetitions of the tap that is being handled, whichever control receives them. The HTTP
  * client, the edit queue and the overlays call this, so a screen that writes does not have to.
  */
 export function guardCurrentTap(): void {
-  if (currentTap) guardedTap = currentTap;
+  if (!currentTap) return;
+  guardedTap = currentTap;
+  lastTimestampMs = currentTap.timestampMs;
 }

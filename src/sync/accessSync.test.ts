@@ -156,3 +156,13 @@ it("keeps the selected academy after a higher Access-Version", async () => {
   const { result } = renderHook(() => useSelectedMembership(MEMBERSHIPS));
   expect(result.current.academy.id).toBe("branch");
 });
+
+it("caches a parent's household again after a higher Access-Version", async () => {
+  const { userId } = signInAs("parent");
+
+  await receiveAccessVersion(1);
+
+  await waitFor(() =>
+    expect(queryClient.getQueryData(createAccountKey(userId, "household"))).toBeDefined(),
+  );
+});

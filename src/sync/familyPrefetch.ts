@@ -19,7 +19,7 @@ export function startFamilyPrefetch(): () => void {
   };
 }
 
-function prefetchFamily(): void {
+export function prefetchFamily(): void {
   const session = getValidSession();
   if (session?.role !== "parent" || !onlineManager.isOnline() || !focusManager.isFocused()) return;
   void queryClient.prefetchQuery(createHouseholdQuery(session.userId));

@@ -5,11 +5,11 @@ import type { IconName } from "../../types/icons";
 import { Text } from "../ui/Text";
 import { Touchable, type TouchableProps } from "../ui/Touchable";
 
-interface AlarmButtonProps extends Pick<
+export interface AlarmButtonProps extends Pick<
   TouchableProps,
-  "aria-label" | "disabled" | "onPress" | "style"
+  "aria-label" | "disabled" | "isEmergency" | "onPress" | "style"
 > {
-  icon?: IconName;
+  icon: IconName;
   label: string;
   variant?: "filled" | "translucent" | "outlined";
   isLarge?: boolean;
@@ -19,7 +19,7 @@ interface AlarmButtonProps extends Pick<
 
 /** A button on the colored background of an alarm screen. */
 export function AlarmButton({
-  icon = "call",
+  icon,
   label,
   variant = "translucent",
   isLarge,

@@ -5,6 +5,7 @@ import { guardCurrentTap } from "../../state/doubleTapGuard";
 import { GuardedPressable } from "./GuardedPressable";
 
 const onSecondPress = jest.fn();
+const onCall = jest.fn(guardCurrentTap);
 let startTimeMs = 0;
 
 function renderControls(onFirstPress) {
@@ -12,6 +13,7 @@ function renderControls(onFirstPress) {
     <>
       <GuardedPressable aria-label="First" onPress={onFirstPress} />
       <GuardedPressable aria-label="Second" onPress={onSecondPress} />
+      <GuardedPressable isEmergency aria-label="Call" onPress={onCall} />
     </>
   ));
 }
@@ -51,6 +53,12 @@ describe("after a guarded tap", () => {
     for (const elapsedMs of [400, 800, 1200]) await tapControl("Second", elapsedMs);
 
     expect(onSecondPress).not.toHaveBeenCalled();
+  });
+
+  it("does not extend the guard against an emergency control", async () => {
+    for (const elapsedMs of [300, 600, 900]) await tapControl("Call", elapsedMs);
+
+    expect(onCall).toHaveBeenCalledTimes(2);
   });
 
   it("accepts a tap on the adjacent control", async () => {

@@ -1,8 +1,9 @@
 import { Pressable, type GestureResponderEvent, type PressableProps } from "react-native";
-import { acceptTap, type Tap } from "../../state/doubleTapGuard";
+import { acceptEmergencyTap, acceptTap, type Tap } from "../../state/doubleTapGuard";
 
-interface GuardedPressableProps extends PressableProps {
+export interface GuardedPressableProps extends PressableProps {
   onPress: () => void;
+  isEmergency?: boolean;
 }
 
 /** Returns null for a press without a position, as from TalkBack or a keyboard. */
@@ -12,10 +13,10 @@ function getTap(event?: GestureResponderEvent): Tap | null {
 }
 
 /** A Pressable that ignores the taps that state/doubleTapGuard rejects. */
-export function GuardedPressable({ onPress, ...props }: GuardedPressableProps) {
+export function GuardedPressable({ onPress, isEmergency, ...props }: GuardedPressableProps) {
   function handlePress(event: GestureResponderEvent) {
     const tap = getTap(event);
-    if (!tap || acceptTap(tap)) onPress();
+    if (!tap || (isEmergency ? acceptEmergencyTap(tap) : acceptTap(tap))) onPress();
   }
 
   return <Pressable role="button" onPress={handlePress} {...props} />;

@@ -1,9 +1,9 @@
-import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../constants/theme";
 import { useAction, type Action } from "../../hooks/useAction";
-import { GuardedPressable } from "./GuardedPressable";
+import { GuardedPressable, type GuardedPressableProps } from "./GuardedPressable";
 
-export interface TouchableProps extends Omit<PressableProps, "onPress" | "style"> {
+export interface TouchableProps extends Omit<GuardedPressableProps, "onPress" | "style"> {
   onPress: Action;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,17 +1,18 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { getProfile, updateProfile } from "../../api/account";
+import { updateProfile } from "../../api/account";
 import type { RequestBody } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
 import { POST_QUERIES } from "../../cache/queryNames";
 import { setSessionRole, useSession } from "../../state/session";
 import { showSuccessToast } from "../../state/toast";
+import { loadProfile } from "../../sync/loadProfile";
 
 /** Disabled for a guest. */
 export function useProfile() {
   return useQuery({
     queryKey: useAccountKey("profile"),
-    queryFn: ({ signal }) => getProfile({ signal }),
+    queryFn: ({ signal }) => loadProfile({ signal }),
     enabled: useSession() !== null,
     meta: { isCachedOffline: true },
   });

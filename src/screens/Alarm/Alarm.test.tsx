@@ -148,3 +148,15 @@ it("cancels a scheduled fake call", async () => {
 
   expect(useFakeCallStore.getState().scheduledCall).toBeNull();
 });
+
+it.each(["Call 112", "Call Mom"])("opens the dialer at each fast tap on %s", async (name) => {
+  await renderAlarm();
+
+  for (const timeStamp of [0, 200, 400]) {
+    const event = { nativeEvent: { pageX: 100, pageY: 600 }, timeStamp };
+    await fireEventAsync.press(screen.getByRole("button", { name }), event);
+    await advanceTime(200);
+  }
+
+  expect(testEnvironment.services.systemApps.openDialer).toHaveBeenCalledTimes(3);
+});

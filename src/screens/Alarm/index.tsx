@@ -2,6 +2,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AlarmButton } from "../../components/safety/AlarmButton";
+import { EmergencyCallButton } from "../../components/safety/EmergencyCallButton";
 import { FullScreen, FullScreenText } from "../../components/safety/FullScreen";
 import { Column } from "../../components/ui/Flex";
 import { POLICE_PHONE_NUMBER } from "../../constants/safety";
@@ -59,7 +60,7 @@ export function AlarmScreen({ navigation }: ScreenProps<"Alarm">) {
       footer={
         <Column gap="sm">
           <GuardianCallButtons onCall={callNumber} />
-          <AlarmButton
+          <EmergencyCallButton
             isLarge
             variant="filled"
             label={t("safety.callPolice")}

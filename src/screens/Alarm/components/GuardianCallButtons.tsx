@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { AlarmButton } from "../../../components/safety/AlarmButton";
+import { EmergencyCallButton } from "../../../components/safety/EmergencyCallButton";
 import { Row } from "../../../components/ui/Flex";
-import { useProfile } from "../../../hooks/api/useProfile";
+import { useGuardianContacts } from "../../../state/guardianContacts";
 
 /** Two buttons in a row, so that every guardian fits on a small phone. */
 export function GuardianCallButtons({ onCall }: { onCall: (phoneNumber: string) => unknown }) {
   const { t } = useTranslation();
-  const guardians = (useProfile().data?.guardians ?? []).flatMap(({ phone, ...guardian }) =>
+  const guardians = useGuardianContacts().flatMap(({ phone, ...guardian }) =>
     phone === null ? [] : { ...guardian, phone },
   );
   if (guardians.length === 0) return null;
@@ -17,7 +17,7 @@ export function GuardianCallButtons({ onCall }: { onCall: (phoneNumber: string) 
       {guardians.map(({ id, displayName, phone }) => {
         const callLabel = t("alarm.callGuardian", { name: displayName });
         return (
-          <AlarmButton
+          <EmergencyCallButton
             key={id}
             label={guardians.length === 1 ? callLabel : displayName}
             aria-label={callLabel}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AlarmButton } from "../../../components/safety/AlarmButton";
+import { EmergencyCallButton } from "../../../components/safety/EmergencyCallButton";
 import { Row } from "../../../components/ui/Flex";
 import { POLICE_PHONE_NUMBER } from "../../../constants/safety";
 import { useDeviceServices } from "../../../services/DeviceServices";
@@ -36,7 +37,7 @@ export function CallButtons({
           style={styles.childButton}
         />
       ) : (
-        <AlarmButton
+        <EmergencyCallButton
           variant="filled"
           screenColor={screenColor}
           label={t("alarm.guardian.callChild", { name: childName })}
@@ -44,7 +45,7 @@ export function CallButtons({
           style={styles.childButton}
         />
       )}
-      <AlarmButton
+      <EmergencyCallButton
         variant="outlined"
         label={POLICE_PHONE_NUMBER}
         aria-label={t("safety.callPolice")}
