@@ -25,7 +25,7 @@ test("a fake call rings on top of a dialog, and the form keeps its input", async
 
   await app.pressButton("Decline");
 
-  await expect(page.getByRole("dialog").getByRole("textbox")).toHaveValue("Minjun");
+  await expect(page.getByRole("dialog").getByLabel("Name", { exact: true })).toHaveValue("Minjun");
 });
 
 test("the alarm opens on top of a dialog", async ({ app, page, t }) => {
