@@ -42,3 +42,23 @@ describe("a class from 16:00 to 18:00", () => {
     expect(findNextClass(buildDays(status), time)).toBeUndefined();
   });
 });
+
+describe("a planned class from 14:00 to 15:00", () => {
+  const planned = { childId: "child", label: "Piano", start: "14:00", end: "15:00" };
+
+  it("is the next class at an academy that is not linked", () => {
+    expect(findNextClass([], "14:30", [planned])).toEqual({ start: "14:00", academyName: "Piano" });
+  });
+
+  it("is not the next class after it ends", () => {
+    expect(findNextClass([], "15:00", [planned])).toBeUndefined();
+  });
+
+  it("is ignored when its academy reports the day", () => {
+    const day = buildChildDay({ classSessions: [] });
+
+    expect(
+      findNextClass([day], "14:30", [{ ...planned, academyId: day.academyId }]),
+    ).toBeUndefined();
+  });
+});

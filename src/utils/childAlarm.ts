@@ -3,6 +3,8 @@ import { t } from "i18next";
 import type { Schemas } from "../api/types";
 import { isUnchecked } from "./attendance/rollCall";
 import { formatAge, formatInstant } from "./dates";
+import { excludeCancelled, type FamilyClassSession } from "./family/classSessions";
+import { isSameLink } from "./family/fees";
 
 /** A phone that is off reports no stop, so an older alarm is not described as sounding. */
 const SOUNDING_MAX_AGE_SECONDS = 5 * 60;
@@ -43,11 +45,19 @@ function listExpectedClasses({ classSessions }: ChildDay, time: string) {
 }
 
 /** Returns the class where one child is expected next at `time` (HH:mm). */
-export function findNextClass(days: ChildDay[], time: string) {
-  return days
-    .flatMap((day) =>
-      listExpectedClasses(day, time).map(({ start }) => ({ start, academyName: day.academyName })),
-    )
+export function findNextClass(
+  days: ChildDay[],
+  time: string,
+  plannedSessions: FamilyClassSession[] = [],
+) {
+  const linkedClasses = days.flatMap((day) =>
+    listExpectedClasses(day, time).map(({ start }) => ({ start, academyName: day.academyName })),
+  );
+  // An academy that is not linked records no arrival, so its class counts until it ends.
+  const otherClasses = excludeCancelled(plannedSessions)
+    .filter((planned) => time < planned.end && !days.some((day) => isSameLink(day, planned)))
+    .map(({ start, label }) => ({ start, academyName: label }));
+  return [...linkedClasses, ...otherClasses]
     .sort((first, second) => first.start.localeCompare(second.start))
     .at(0);
 }

@@ -2,19 +2,22 @@ import { useTranslation } from "react-i18next";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { useTodayAttendance } from "../../../hooks/api/useAttendance";
+import { useFamilyClassSessions } from "../../../hooks/api/useFamilyPlanner";
 import { useNow } from "../../../hooks/time/useNow";
 import { findLastRecord, findNextClass } from "../../../utils/childAlarm";
-import { formatInstant, formatTimeOfDay, getSeoulTime } from "../../../utils/dates";
+import { formatInstant, formatTimeOfDay, getSeoulDate, getSeoulTime } from "../../../utils/dates";
 
 /** Where the child was last recorded today, and where they are expected next. */
 export function ScheduleRows({ childId }: { childId: string }) {
   const { t } = useTranslation();
-  const time = getSeoulTime(useNow());
+  const now = useNow();
+  const { classSessions } = useFamilyClassSessions([getSeoulDate(now)]);
   const days = useTodayAttendance().childDays?.filter((day) => day.childId === childId);
   if (!days) return null;
 
   const record = findLastRecord(days);
-  const nextClass = findNextClass(days, time);
+  const plannedSessions = classSessions.filter((planned) => planned.childId === childId);
+  const nextClass = findNextClass(days, getSeoulTime(now), plannedSessions);
   return (
     <>
       <ListRow
