@@ -93,3 +93,28 @@ test("a parent reads the edited report offline after the director sends it", asy
   await expect(page.getByRole("heading", { name: "Learning report" })).toBeVisible();
   await expect(page.getByText("A strong month.").filter({ visible: true })).toBeVisible();
 });
+
+test("the notice list has the current read count after a notice closes", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const { director, parent, academy, rosterEntry } = await createRosterFamily(
+    server,
+    "읽음수학학원",
+  );
+  await server.callApi(director, "sendNotice", {
+    path: { academyId: academy.id },
+    body: { title: "Winter course", body: "Starts on Monday.", rosterEntryIds: [rosterEntry.id] },
+  });
+  await app.launch({ user: director });
+  await app.openScreen("NoticeList");
+  await page.getByText("Read by 0 of 1").click();
+  const { items } = await server.callApi(parent, "listInboxItems", { query: {} });
+  await server.callApi(parent, "markInboxItemsRead", { body: { itemId: items[0]?.id } });
+
+  await app.pressButton(t("common.back"));
+
+  await expect(page.getByRole("button", { name: "Read by 1 of 1" })).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { createUnlinkedRoster } from "../support/familyInvites";
 import { expect, test } from "../support/fixtures";
 import { API_PORT } from "../support/ports";
+import { createRosterFamily } from "../support/roster";
 import { openSharedPdf } from "../support/sharedPdf";
 
 test("family invites", async ({ app, page, server, t, captureScreen, screenshotDirectory }) => {
@@ -53,4 +54,17 @@ test("invite link", async ({ app, page, t, captureScreen }) => {
   await captureScreen("invite-link-guest");
   await page.goto(link);
   await captureScreen("invite-link-page");
+});
+
+test("attendance number", async ({ app, page, server, t, captureScreen }) => {
+  const { director, parent, child, rosterEntry } = await createRosterFamily(server, "바른수학학원");
+  const label = page.getByText(t("familyInvites.attendanceNumber.label"));
+  await app.launch({ user: director });
+  await app.openScreen("RosterEntry", { rosterEntryId: rosterEntry.id });
+  await label.scrollIntoViewIfNeeded();
+  await captureScreen("attendance-number-record");
+  await app.launch({ user: parent });
+  await app.openScreen("ChildDetail", { childId: child.id });
+  await label.scrollIntoViewIfNeeded();
+  await captureScreen("attendance-number-family");
 });

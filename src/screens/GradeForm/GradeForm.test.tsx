@@ -101,3 +101,14 @@ describe("an assessment whose highest score is in an unmounted row", () => {
     await waitFor(() => expect(listRequests("updateAssessment")).toHaveLength(1));
   });
 });
+
+it("labels the rows of namesakes with their schools", async () => {
+  const entries = ["샛별중", "해솔중"].map((school) =>
+    buildRosterEntry({ name: "김민준", school }),
+  );
+  testEnvironment.api.roster.entries.push(...entries);
+
+  await renderMemberScreen(GradeFormScreen, { rosterEntryIds: entries.map(({ id }) => id) });
+
+  expect(await screen.findByLabelText("Score for 김민준 (해솔중)")).toBeOnTheScreen();
+});
