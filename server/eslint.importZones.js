@@ -10,11 +10,14 @@ const FEATURES_BY_DOMAIN = {
     "familyTuition",
     "familySchedule",
     "health",
+    "operatorMail",
+    "listingCorrection",
     "retention",
     "revocation",
     "support",
+    "suspension",
   ],
-  community: ["moderation", "questions", "reviews", "posts", "blocks"],
+  community: ["listingReports", "moderation", "questions", "reviews", "posts", "blocks"],
   academy: [
     "changeRecord",
     "verification",
@@ -56,7 +59,7 @@ const FEATURES_BY_DOMAIN = {
     "regions",
   ],
   notifications: [],
-  identity: ["emailChange", "signIn", "idempotency", "codes", "throttles", "sessions", "users"],
+  identity: ["suspensions", "emailChange", "signIn", "idempotency", "codes", "throttles", "sessions", "users"],
 };
 
 function createZones(parentDirectory, directoryNames) {

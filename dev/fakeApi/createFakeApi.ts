@@ -11,6 +11,7 @@ import { createFavoriteRoutes } from "./routes/favorites";
 import { createHealthRoutes } from "./routes/health";
 import { createInquiryRoutes } from "./routes/inquiries";
 import { createKioskRoutes } from "./routes/kiosks";
+import { createListingReportRoutes } from "./routes/listingReports";
 import { createMarkerRoutes } from "./routes/markers";
 import { createMemberRoutes } from "./routes/members";
 import { createInboxRoutes } from "./routes/inbox";
@@ -41,6 +42,7 @@ export function createFakeApi() {
     health: createHealthRoutes(),
     inquiries: createInquiryRoutes(),
     kiosks: createKioskRoutes(),
+    listingReports: createListingReportRoutes(),
     markers: createMarkerRoutes(),
     members: createMemberRoutes(),
     messages: createInboxRoutes(),

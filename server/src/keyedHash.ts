@@ -1,7 +1,9 @@
 import { createHmac } from "node:crypto";
-import type { Dependencies } from "./dependencies.ts";
+import type { ServerSettings } from "./settings.ts";
 
-export type KeyContext = Pick<Dependencies, "settings">;
+export interface KeyContext {
+  settings: Pick<ServerSettings, "SECRET_KEY">;
+}
 
 /** An HMAC with SECRET_KEY, so a copy of the database is not enough to search for `value`. */
 export function createKeyedHash({ settings }: KeyContext, purpose: string, value: string): Buffer {

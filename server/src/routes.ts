@@ -26,6 +26,7 @@ import { consentRoutes } from "./features/family/linking/consentRoutes.ts";
 import { linkingRoutes } from "./features/family/linking/routes.ts";
 import { listingRoutes } from "./features/academy/listing/routes.ts";
 import { listingChangeRoutes } from "./features/academy/listingChanges/routes.ts";
+import { listingReportRoutes } from "./features/community/listingReports/routes.ts";
 import { markerRoutes } from "./features/directory/markers/routes.ts";
 import { memberInviteRoutes } from "./features/academy/memberInvites/routes.ts";
 import { memberRoutes } from "./features/academy/members/routes.ts";
@@ -78,6 +79,7 @@ export const routes: Route[] = [
   ...linkingRoutes,
   ...consentRoutes,
   ...listingChangeRoutes,
+  ...listingReportRoutes,
   ...listingRoutes,
   ...markerRoutes,
   ...memberInviteRoutes,

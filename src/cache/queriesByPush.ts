@@ -54,6 +54,8 @@ const QUERIES_BY_KIND: Partial<Record<string, QueryName[]>> = {
   question: POST_QUERIES,
   reply: POST_QUERIES,
   review: ["academy", ...POST_QUERIES],
+  listingReport: ["listingReports"],
+  listingReportResult: PUBLIC_LISTING_QUERIES,
   moderation: POST_QUERIES,
 } satisfies Record<Schemas["NotificationKind"], QueryName[]>;
 

@@ -45,6 +45,7 @@ export type AccountQueryName =
   | "kioskSession"
   | "listing"
   | "listingChangeRequests"
+  | "listingReports"
   | "locationShares"
   | "locationSharingStatus"
   | "notice"

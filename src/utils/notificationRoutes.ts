@@ -21,6 +21,9 @@ type RouteResolver = (target: NotificationTarget) => ScreenRoute | null;
 const resolveThreadRoute: RouteResolver = ({ recordId }) =>
   recordId ? { name: "Thread", params: { postId: recordId } } : null;
 
+const resolveAcademyRoute: RouteResolver = ({ academyId }) =>
+  academyId ? { name: "AcademyDetail", params: { academyId } } : null;
+
 const resolveAttendanceRoute: RouteResolver = ({ childId, academyId }) =>
   childId
     ? { name: "ChildAttendance", params: { childId, academyId: academyId ?? undefined } }
@@ -72,9 +75,9 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
   question: resolveThreadRoute,
   reply: resolveThreadRoute,
   review: resolveThreadRoute,
-  tuitionChange: ({ academyId }) =>
-    academyId ? { name: "AcademyDetail", params: { academyId } } : null,
-  tuitionDue: () => ({ name: "TuitionDue" }),
+  tuitionChange: resolveAcademyRoute,
+  listingReport: () => ({ name: "Listing" }),
+  listingReportResult: resolveAcademyRoute,
   verificationResult: () => ({ name: "Tabs", params: { screen: "Home" } }),
 } satisfies Partial<Record<Schemas["NotificationKind"], RouteResolver>>;
 

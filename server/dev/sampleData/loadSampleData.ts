@@ -13,6 +13,7 @@ import { loadSampleFavorites } from "./favorites.ts";
 import { loadSampleInbox } from "./inbox.ts";
 import { loadSampleInquiries } from "./inquiries.ts";
 import { loadSampleKiosk } from "./kiosks.ts";
+import { loadSampleListingReports } from "./listingReports.ts";
 import { loadSampleLocationShares } from "./locationShares.ts";
 import { loadSampleMembers } from "./members.ts";
 import { loadSampleNotifications } from "./notifications.ts";
@@ -40,6 +41,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleAttendance(context);
     await loadSampleChangeRecord(context);
     await loadSamplePosts(context);
+    await loadSampleListingReports(context);
     await loadSampleInbox({ ...context, reportGenerator: null });
   });
 }

@@ -1,11 +1,14 @@
 import { Command } from "commander";
 import { exitWithError } from "../errors/OperatorError.ts";
+import { addCorrectListingCommand } from "./correctListingCommand.ts";
+import { addHistoryCommands } from "./historyCommands.ts";
 import { addImportCommands } from "./importCommands.ts";
+import { addListingCommands } from "./listingCommands.ts";
 import { addMigrateCommand } from "./migrateCommand.ts";
 import { addModerationCommands } from "./moderationCommands.ts";
-import { addNotificationCommands } from "./notificationCommands.ts";
 import { addOwnershipCommands } from "./ownershipCommands.ts";
 import { addSearchIndexCommand } from "./searchIndexCommand.ts";
+import { addSuspensionCommands } from "./suspensionCommands.ts";
 import { addVerificationCommands } from "./verificationCommands.ts";
 
 // A reader such as `head` closes the pipe early. The command still completes its work.
@@ -21,6 +24,9 @@ addSearchIndexCommand(program);
 addVerificationCommands(program);
 addOwnershipCommands(program);
 addModerationCommands(program);
-addNotificationCommands(program);
+addSuspensionCommands(program);
+addListingCommands(program);
+addCorrectListingCommand(program);
+addHistoryCommands(program);
 
 program.parseAsync().catch(exitWithError);

@@ -1,8 +1,4 @@
-import { InvalidArgumentError } from "commander";
 import { idSchema } from "../domain/fields.ts";
+import { createParser } from "./createParser.ts";
 
-export function parseId(text: string): string {
-  const result = idSchema.safeParse(text);
-  if (!result.success) throw new InvalidArgumentError("Expected a UUID.");
-  return result.data;
-}
+export const parseId = createParser(idSchema, "a UUID");

@@ -1,10 +1,6 @@
-import { InvalidArgumentError } from "commander";
 import { createTextSchema } from "../domain/fields.ts";
+import { createParser } from "./createParser.ts";
 
 const MAX_REASON_LENGTH = 500;
 
-export function parseReason(text: string): string {
-  const result = createTextSchema(MAX_REASON_LENGTH).safeParse(text);
-  if (result.success) return result.data;
-  throw new InvalidArgumentError(`Expected a reason of 1 to ${MAX_REASON_LENGTH} characters.`);
-}
+export const parseReason = createParser(createTextSchema(MAX_REASON_LENGTH), `a reason of 1 to ${MAX_REASON_LENGTH} characters`);

@@ -7,6 +7,8 @@ const BATCH_ROW_COUNT = 5000;
 const TIME_COLUMNS = {
   sessions: "expires_at",
   deleted_account_tokens: "expires_at",
+  suspensions: "expires_at",
+  review_mailboxes: "expires_at",
   sign_in_codes: "expires_at",
   link_codes: "expires_at",
   roster_invite_codes: "expires_at",

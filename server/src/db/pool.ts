@@ -1,4 +1,5 @@
 import pg from "pg";
+import sql, { type Sql } from "sql-template-tag";
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const DEFAULT_STATEMENT_TIMEOUT_MS = 8000;
@@ -39,25 +40,30 @@ export function handleConnectionErrors(pool: pg.Pool, listener: (error: Error) =
   pool.on("error", listener);
 }
 
+/** Sent as a statement, because PgBouncer refuses these settings as startup parameters. */
+function createSettingsStatement(statementTimeoutMs: number, lockTimeoutMs: number): Sql {
+  const idleTransactionTimeoutMs =
+    statementTimeoutMs > 0 ? Math.max(statementTimeoutMs, MIN_IDLE_TRANSACTION_TIMEOUT_MS) : 0;
+  // JIT compilation takes longer than these statements run; the page cost is that of an SSD.
+  return sql`
+    SELECT set_config('statement_timeout', ${statementTimeoutMs}, false),
+      set_config('lock_timeout', ${lockTimeoutMs}, false),
+      set_config('idle_in_transaction_session_timeout', ${idleTransactionTimeoutMs}, false),
+      set_config('jit', 'off', false),
+      set_config('random_page_cost', '1.1', false)`;
+}
+
 export function createPool(options: PoolOptions): pg.Pool {
-  const { statementTimeoutMs = DEFAULT_STATEMENT_TIMEOUT_MS } = options;
+  const { statementTimeoutMs = DEFAULT_STATEMENT_TIMEOUT_MS, lockTimeoutMs = 0 } = options;
   const pool = new pg.Pool({
     connectionString: options.databaseUrl,
     max: options.size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: CONNECTION_LIFETIME_S * 1000,
     maxLifetimeSeconds: CONNECTION_LIFETIME_S,
-    statement_timeout: statementTimeoutMs,
-    ...(statementTimeoutMs > 0 && {
-      query_timeout: statementTimeoutMs + CLIENT_TIMEOUT_MARGIN_MS,
-      idle_in_transaction_session_timeout: Math.max(
-        statementTimeoutMs,
-        MIN_IDLE_TRANSACTION_TIMEOUT_MS,
-      ),
-    }),
-    lock_timeout: options.lockTimeoutMs,
-    // JIT compilation takes longer than these statements run; the page cost is that of an SSD.
-    options: "-c jit=off -c random_page_cost=1.1",
+    ...(statementTimeoutMs > 0 && { query_timeout: statementTimeoutMs + CLIENT_TIMEOUT_MARGIN_MS }),
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits the hook.
+    onConnect: (client) => client.query(createSettingsStatement(statementTimeoutMs, lockTimeoutMs)),
     types: createTypeParsers(),
   });
   handleConnectionErrors(pool, options.onConnectionError);

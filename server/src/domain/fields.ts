@@ -52,7 +52,13 @@ export const latitudeSchema = z.number().min(-90).max(90);
 
 export const longitudeSchema = z.number().min(-180).max(180);
 
-/** Trimmed NFC text. Refuses NUL and lone surrogates, which PostgreSQL cannot store. */
+/** Anything but spaces, controls, lone marks, zero-width characters, fillers and blank Braille. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/**
+ * Trimmed NFC text. Refuses text that only looks empty, and NUL and lone surrogates, which
+ * PostgreSQL cannot store.
+ */
 export function createTextSchema(maxLength: number, minLength = 1) {
   return z
     .string()
@@ -60,6 +66,7 @@ export function createTextSchema(maxLength: number, minLength = 1) {
     .normalize("NFC")
     .min(minLength)
     .max(maxLength)
+    .refine((text) => text === "" || VISIBLE_CHARACTER_PATTERN.test(text))
     .refine((text) => !text.includes("\0") && text.isWellFormed());
 }
 

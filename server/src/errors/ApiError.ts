@@ -4,6 +4,8 @@ interface ApiErrorOptions {
   /** Messages for the user, by the dotted path of the input field. */
   fields?: Record<string, string>;
   retryAfterSeconds?: number;
+  /** The count that the request exceeded. */
+  limit?: number;
 }
 
 /** A refusal. The catalog maps `code` to the HTTP status and the message for the user. */

@@ -14,9 +14,10 @@ function getWaitDuration(seconds: number): Duration {
   return { hours: Math.floor(minutes / 60), minutes: minutes % 60 };
 }
 
-/** Returns the catalog's message for the user, with `retryAfterSeconds` in place of {wait}. */
+/** Returns the catalog's message for the user, with the values of {wait} and {limit}. */
 export function formatErrorMessage({ code, options }: ApiError, language: Language): string {
   const duration = getWaitDuration(options.retryAfterSeconds ?? 0);
   const wait = formatDuration(duration, { locale: LOCALES[language] });
-  return errorCatalog[code][language].replace("{wait}", wait);
+  const limit = (options.limit ?? 0).toLocaleString(language);
+  return errorCatalog[code][language].replace("{wait}", wait).replace("{limit}", limit);
 }

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, type Database } from "../db/query.ts";
+import { executeStatement, queryRows, type Database } from "../db/query.ts";
 import type { Job } from "./defineJob.ts";
 
 interface EnqueueOptions {
@@ -23,6 +23,17 @@ export async function enqueueJob<Payload>(
       SELECT 1 FROM graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)},
         priority := ${priority}, max_attempts := ${maxAttempts},
         run_at := now() + ${delayMs} * interval '1 millisecond')`,
+  );
+}
+
+export function listFailedJobs(db: Database, since: Date) {
+  return queryRows<{ failedAt: string; job: string; attemptsLeft: number; error: string }>(
+    db,
+    sql`
+      SELECT updated_at AS "failedAt", task_identifier AS job,
+        max_attempts - attempts AS "attemptsLeft", last_error AS error
+      FROM graphile_worker.jobs WHERE last_error IS NOT NULL AND updated_at >= ${since}
+      ORDER BY updated_at`,
   );
 }
 

@@ -1,6 +1,7 @@
 import { alertNotArrivedJob, purgeAttendanceDataJob } from "../features/academy/attendance/jobs.ts";
 import { eraseClosedAccountsJob } from "../features/academy/closing/eraseClosedAccountsJob.ts";
 import { purgeExpiredCodesJob } from "../features/workflows/retention/purgeExpiredCodesJob.ts";
+import { flushTuitionChangesJob } from "../features/academy/listing/flushTuitionChangesJob.ts";
 import { notifyTuitionChangeJob } from "../features/academy/listing/notifyTuitionChangeJob.ts";
 import { restorePublicDataJob } from "../features/academy/listing/restorePublicDataJob.ts";
 import {
@@ -18,6 +19,7 @@ import { rewriteDraftsJob } from "../features/academy/reports/model/rewriteDraft
 import { notifyStatusChangesJob } from "../features/academy/roster/notifyStatusChangesJob.ts";
 import { revokeClassAccessJob } from "../features/academy/roster/revokeClassAccessJob.ts";
 import { remindTuitionDueJob } from "../features/workflows/familyTuition/remindTuitionDueJob.ts";
+import { mailOperatorJob } from "../features/workflows/operatorMail/mailOperatorJob.ts";
 import { purgeExpiredRowsJob } from "../features/workflows/retention/purgeJob.ts";
 import {
   endLocationSharesJob,
@@ -36,7 +38,9 @@ export const jobs: Job[] = [
   endLocationSharesJob,
   eraseClosedAccountsJob,
   issueInvoicesJob,
+  flushTuitionChangesJob,
   mailAlarmJob,
+  mailOperatorJob,
   notifyStatusChangesJob,
   notifyTuitionChangeJob,
   purgeAttendanceDataJob,

@@ -8,6 +8,7 @@ import {
   type RefCallBack,
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { hasVisibleCharacter } from "../../utils/visibleText";
 
 interface InputBinding<Value> {
   value: Value;
@@ -33,6 +34,10 @@ function isEmpty(value: unknown): boolean {
   return Array.isArray(value) ? value.length === 0 : value === null;
 }
 
+function isInvisibleText(value: unknown): boolean {
+  return typeof value === "string" && !hasVisibleCharacter(value);
+}
+
 /** Connects one input to react-hook-form: `{(field) => <TextField label="…" {...field} />}`. */
 export function FormField<Values extends FieldValues, Name extends FieldPath<Values>>({
   control,
@@ -48,6 +53,7 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
     rules: {
       validate(value, values) {
         if (isEmpty(value)) return isRequired ? t("forms.required") : undefined;
+        if (isInvisibleText(value)) return t("forms.invisibleText");
         return validate?.(value, values);
       },
     },

@@ -25,6 +25,8 @@ const ICONS: Partial<Record<string, IconTileProps>> = {
   question: { icon: "help-circle", tone: "primary" },
   reply: { icon: "chatbubble-ellipses", tone: "primary" },
   review: { icon: "star", tone: "warning" },
+  listingReport: { icon: "create", tone: "warning" },
+  listingReportResult: { icon: "create", tone: "primary" },
   moderation: { icon: "flag", tone: "neutral" },
   verificationResult: { icon: "shield-checkmark", tone: "primary" },
   linkChange: { icon: "link", tone: "secondary" },

@@ -95,6 +95,7 @@ export const academyDetail: Translation<typeof ko.academyDetail> = {
   registrationNumber: "Registration no.",
   source: {
     owner: "Entered by the director",
+    operator: "Corrected by our team",
     office: "Education office tuition records",
     neis: "NEIS open education data",
   },

@@ -2,6 +2,7 @@ import type * as ko from "../ko";
 import type { Translation } from "../Translation";
 
 export const forms: Translation<typeof ko.forms> = {
+  invisibleText: "Enter text that can be seen.",
   required: "This is required.",
   select: "Select",
   clear: "Clear",

@@ -27,6 +27,7 @@ export { legal } from "./legal";
 export { linking } from "./linking";
 export { listing } from "./listing";
 export { listingChanges } from "./listingChanges";
+export { listingReports } from "./listingReports";
 export { map } from "./map";
 export { members } from "./members";
 export { more } from "./more";

@@ -38,9 +38,9 @@ export const listing: Translation<typeof ko.listing> = {
     registrationNote:
       "An edit here doesn't register a fee with the education office. You can't charge more than the registered amount.",
     notificationNote:
-      "If an amount changes, {{count}} people who saved your academy get one notification.",
+      "If an amount changes, {{count}} people who saved your academy get one notification. Further edits are combined, up to 3 notifications a day.",
     notificationNote_one:
-      "If an amount changes, {{count}} person who saved your academy gets one notification.",
+      "If an amount changes, {{count}} person who saved your academy gets one notification. Further edits are combined, up to 3 notifications a day.",
     change: {
       added: "To be added",
       edited: "To be changed",

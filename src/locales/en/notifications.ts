@@ -54,7 +54,7 @@ export const notifications: Translation<typeof ko.notifications> = {
     inquiry: { title: "Inquiries", caption: "A parent asks for a consultation" },
     question: { title: "Questions", caption: "Someone asks about your academy" },
     review: { title: "Reviews", caption: "A parent reviews your academy" },
-    reply: { title: "Replies", caption: "Someone replies to your post" },
+    reply: { title: "Replies", caption: "Replies in your threads, and results of your reports" },
     verificationResult: { title: "Verification", caption: "Your academy's status changes" },
     linkChange: { title: "Links and invites", caption: "A code is used or a link changes" },
   },

@@ -83,6 +83,7 @@ export const academyDetail = {
   registrationNumber: "등록번호",
   source: {
     owner: "원장님이 직접 입력",
+    operator: "학원길 운영팀이 수정",
     office: "교육청 교습비 공개 자료",
     neis: "나이스 교육정보 개방 포털",
   },

@@ -1,4 +1,5 @@
 export const forms = {
+  invisibleText: "눈에 보이는 글자를 입력해 주세요.",
   required: "꼭 입력해 주세요.",
   select: "선택해 주세요",
   clear: "지우기",

@@ -45,7 +45,7 @@ export const notifications = {
     inquiry: { title: "상담 문의", caption: "학부모가 상담을 신청했을 때" },
     question: { title: "질문", caption: "새 질문이 올라왔을 때" },
     review: { title: "후기", caption: "새 후기가 올라왔을 때" },
-    reply: { title: "답글", caption: "내 글에 답글이 달렸을 때" },
+    reply: { title: "답글", caption: "참여한 글의 답글과 신고 결과" },
     verificationResult: { title: "인증 결과", caption: "학원 인증 상태가 바뀔 때" },
     linkChange: { title: "연결과 초대", caption: "코드가 쓰이거나 연결이 바뀔 때" },
   },

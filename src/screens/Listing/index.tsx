@@ -16,7 +16,9 @@ import { LinkRow } from "../../components/ui/LinkRow";
 import { Tag } from "../../components/ui/Tag";
 import { Text } from "../../components/ui/Text";
 import { useEditedListing } from "../../hooks/api/useListing";
+import { useListingReports } from "../../hooks/api/useListingReports";
 import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
+import { ListingReportSection } from "./components/ListingReportSection";
 
 const SKELETON = (
   <>
@@ -30,12 +32,13 @@ export function ListingScreen() {
   const navigation = useNavigation();
   const academyId = useCurrentAcademy().id;
   const { query, isProfilePending } = useEditedListing();
+  const reportQuery = useListingReports();
 
   return (
     <ListingLoader title={t("listing.title")} skeleton={SKELETON}>
       {(listing) => (
         <StackScreen title={t("listing.title")}>
-          <ScrollContent onRefresh={query.refetch}>
+          <ScrollContent onRefresh={() => Promise.all([query.refetch(), reportQuery.refetch()])}>
             <StaleDataBanner query={query} />
             <RefusedProfileEdits />
             <Card variant="hero" gap="md">
@@ -76,6 +79,7 @@ export function ListingScreen() {
                 />
               ))}
             </Card>
+            <ListingReportSection />
             <Footnote>{t("listing.refreshNote")}</Footnote>
           </ScrollContent>
         </StackScreen>

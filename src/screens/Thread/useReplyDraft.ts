@@ -5,6 +5,7 @@ import { useCreateReply } from "../../hooks/api/usePosts";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { showSuccessToast } from "../../state/toast";
+import { hasVisibleCharacter } from "../../utils/visibleText";
 
 /** The screen holds the draft, because the composer unmounts while a sign-in reloads the thread. */
 export function useReplyDraft(postId: string) {
@@ -12,7 +13,7 @@ export function useReplyDraft(postId: string) {
   const requireSignIn = useRequireSignIn();
   const creation = useCreateReply();
   const [text, setText] = useState("");
-  const isEmpty = text.trim() === "";
+  const isEmpty = !hasVisibleCharacter(text);
   useDiscardGuard(!isEmpty);
 
   async function sendReply() {

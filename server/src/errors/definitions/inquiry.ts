@@ -6,12 +6,12 @@ export const inquiryErrors = {
   },
   tooManyInquiries: {
     status: 422,
-    ko: "하루에 보낼 수 있는 문의를 모두 보냈어요. 내일 다시 보내 주세요.",
-    en: "You've reached the daily limit for inquiries. Please try again tomorrow.",
+    ko: "문의는 하루에 {limit}건까지 보낼 수 있어요. {wait} 뒤에 다시 보내 주세요.",
+    en: "You can send {limit} inquiries a day. Try again in {wait}.",
   },
   tooManyInquiriesToAcademy: {
     status: 422,
-    ko: "이 학원에는 이미 문의를 보냈어요. 연락을 기다리거나 내일 다시 보내 주세요.",
-    en: "This academy already has your inquiries. Wait for its call, or try again tomorrow.",
+    ko: "한 학원에는 하루에 {limit}건까지 문의할 수 있어요. 연락을 기다리거나 {wait} 뒤에 다시 보내 주세요.",
+    en: "You can send an academy {limit} inquiries a day. Wait for its call, or try again in {wait}.",
   },
 };

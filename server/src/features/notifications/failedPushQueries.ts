@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryRows, type Database } from "../../db/query.ts";
+import { executeStatement, queryRow, queryRows, type Database } from "../../db/query.ts";
 import type { NotificationKind } from "./kinds.ts";
 
 interface PushFailure {
@@ -17,6 +17,15 @@ export async function recordFailedPush(db: Database, failure: PushFailure, faile
       WHERE id = ${failure.notificationId} FOR KEY SHARE
       ON CONFLICT (notification_id) DO UPDATE
       SET reason = excluded.reason, failed_at = excluded.failed_at`,
+  );
+}
+
+export function summarizeFailedPushes(db: Database, since: Date) {
+  return queryRow<{ pushCount: number; lastFailedAt: string | null }>(
+    db,
+    sql`
+      SELECT count(*) AS "pushCount", max(failed_at) AS "lastFailedAt"
+      FROM failed_pushes WHERE failed_at >= ${since}`,
   );
 }
 

@@ -30,6 +30,8 @@ export const notificationKindSchema = z
     "question",
     "reply",
     "review",
+    "listingReport",
+    "listingReportResult",
     "moderation",
   ])
   .meta({ id: "NotificationKind" });
@@ -95,6 +97,8 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   question: { topic: "question", channelId: "general", priority: "normal" },
   reply: { topic: "reply", channelId: "general", priority: "normal" },
   review: { topic: "review", channelId: "general", priority: "normal" },
+  listingReport: { topic: "verificationResult", channelId: "general", priority: "normal" },
+  listingReportResult: { topic: "reply", channelId: "general", priority: "normal" },
   moderation: { topic: "reply", channelId: "general", priority: "normal" },
 };
 

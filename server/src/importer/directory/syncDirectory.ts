@@ -8,6 +8,7 @@ import type { ImportContext } from "../runImport.ts";
 import { getImportDates } from "../sourceDate.ts";
 import { DirectoryInput } from "./DirectoryInput.ts";
 import { saveDirectory, type RefreshOptions } from "./saveDirectory.ts";
+import { deleteSyncFailure } from "./syncStatusQueries.ts";
 
 /** Downloads every office's academies from the NEIS API and saves them as a complete refresh. */
 export async function syncDirectory(
@@ -31,5 +32,6 @@ export async function syncDirectory(
   }
 
   await saveDirectory(context, input, { ...options, isComplete: true }, report);
+  await deleteSyncFailure(context.pool);
   return report;
 }

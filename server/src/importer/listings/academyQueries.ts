@@ -18,37 +18,37 @@ export interface IncomingAcademy extends PublicAcademy {
 const STORED_ACADEMY_COLUMNS = sql`
   stored.id, stored.source_id AS "sourceId", stored.status, stored.course_source AS "courseSource"`;
 
-function isOwnerEdited(...columnNames: string[]): Sql {
-  return sql`stored.owner_edited_fields && ${columnNames}::text[]`;
+function isEdited(...columnNames: string[]): Sql {
+  return sql`(stored.owner_edited_fields || stored.operator_edited_fields) && ${columnNames}::text[]`;
 }
 
-// The public building position belongs to the public address, not to one that the owner entered.
-const HAS_OWNER_POSITION = sql`stored.position_precision = 'entrance' OR ${isOwnerEdited("address")}`;
-const HAS_OWNER_COURSES = sql`stored.course_source = 'owner'`;
+// The public building position belongs to the public address, not to an edited one.
+const HAS_EDITED_POSITION = sql`stored.position_precision = 'entrance' OR ${isEdited("address")}`;
+const HAS_EDITED_COURSES = sql`stored.course_source IN ('owner', 'operator')`;
 
 /** Each column that a refresh updates, with the condition under which it keeps its stored value. */
 const REFRESHED_COLUMNS = Object.entries({
   source_date: sql`false`,
-  status: sql`stored.status = 'unpublished'`,
-  name: isOwnerEdited("name"),
-  type: isOwnerEdited("type"),
-  sido: isOwnerEdited("address", "sido", "sigungu", "dong"),
-  sigungu: isOwnerEdited("address", "sido", "sigungu", "dong"),
-  dong: isOwnerEdited("address", "sido", "sigungu", "dong"),
-  address: isOwnerEdited("address"),
-  phone: isOwnerEdited("phone"),
-  subjects: isOwnerEdited("subjects"),
-  grades: isOwnerEdited("grades"),
-  capacity: isOwnerEdited("capacity"),
+  status: sql`stored.status = 'unpublished' OR ${isEdited("status")}`,
+  name: isEdited("name"),
+  type: isEdited("type"),
+  sido: isEdited("address", "sido", "sigungu", "dong"),
+  sigungu: isEdited("address", "sido", "sigungu", "dong"),
+  dong: isEdited("address", "sido", "sigungu", "dong"),
+  address: isEdited("address"),
+  phone: isEdited("phone"),
+  subjects: isEdited("subjects"),
+  grades: isEdited("grades"),
+  capacity: isEdited("capacity"),
   opened_on: sql`false`,
   instructor_count: sql`false`,
-  building_name: isOwnerEdited("address"),
+  building_name: isEdited("address"),
   category: sql`false`,
-  lat: HAS_OWNER_POSITION,
-  lng: HAS_OWNER_POSITION,
-  position_precision: HAS_OWNER_POSITION,
-  course_source: HAS_OWNER_COURSES,
-  course_source_date: HAS_OWNER_COURSES,
+  lat: HAS_EDITED_POSITION,
+  lng: HAS_EDITED_POSITION,
+  position_precision: HAS_EDITED_POSITION,
+  course_source: HAS_EDITED_COURSES,
+  course_source_date: HAS_EDITED_COURSES,
 }).map(([name, isKept]) => ({ name: raw(name), isKept }));
 
 const COLUMN_NAMES = join(REFRESHED_COLUMNS.map(({ name }) => name));
@@ -101,7 +101,7 @@ export function createAcademyInsert(academies: IncomingAcademy[], updatedAt: Dat
 }
 
 /**
- * Updates, locks and returns only the academies that change. The owner's edits are checked here,
+ * Updates, locks and returns only the academies that change. Edited fields are checked here,
  * under the row lock, so an edit that commits during the import is kept too.
  */
 export function updateAcademies(db: Database, academies: IncomingAcademy[], updatedAt: Date) {
@@ -112,7 +112,7 @@ export function updateAcademies(db: Database, academies: IncomingAcademy[], upda
         FROM (${selectIncomingAcademies(academies)}) AS incoming
         WHERE stored.id = incoming.id
           AND ((${STORED_VALUES}) IS DISTINCT FROM (${REFRESHED_VALUES})
-               OR (incoming."hasCourseChanges" AND (${HAS_OWNER_COURSES}) IS NOT TRUE))
+               OR (incoming."hasCourseChanges" AND (${HAS_EDITED_COURSES}) IS NOT TRUE))
         RETURNING ${STORED_ACADEMY_COLUMNS}`,
   );
 }

@@ -10,6 +10,10 @@ export interface ListingUpdate extends Listing {
   stored: StoredAcademy;
 }
 
+function isEditedSource(courseSource: string | null): boolean {
+  return courseSource === "owner" || courseSource === "operator";
+}
+
 function planWrite(
   { stored: { id, courseSource }, academy, courses }: ListingUpdate,
   storedCourses: StoredCourse[],
@@ -17,7 +21,7 @@ function planWrite(
   const { upsertedCourses, deletedCourseIds } = diffCourses(id, storedCourses, courses);
   const hasCourseChanges = upsertedCourses.length + deletedCourseIds.length > 0;
   // Public data must not restore the subject of a course that the owner has deleted.
-  const coverage = courseSource === "owner" ? updateCoverage(academy, courses, storedCourses) : {};
+  const coverage = isEditedSource(courseSource) ? updateCoverage(academy, courses, storedCourses) : {};
   return {
     academy: { id, hasCourseChanges, ...academy, ...coverage },
     upsertedCourses,
@@ -40,7 +44,7 @@ export async function updateListings(
   const academies = writes.map((write) => write.academy);
   const updatedAcademies = await updateAcademies(db, academies, startedAt);
   const idsWithPublicCourses = new Set(
-    updatedAcademies.filter(({ courseSource }) => courseSource !== "owner").map(({ id }) => id),
+    updatedAcademies.filter(({ courseSource }) => !isEditedSource(courseSource)).map(({ id }) => id),
   );
   const courseWrites = writes.filter(({ academy }) => idsWithPublicCourses.has(academy.id));
   await deleteCourses(

@@ -5,6 +5,7 @@ import { Section } from "../../../components/ui/Section";
 import { formatDate } from "../../../utils/dates";
 import { formatPhone } from "../../../utils/phone";
 import { DirectorLink } from "./DirectorLink";
+import { ListingReportLink } from "./ListingReportLink";
 import { SourceNote } from "./SourceNote";
 
 export function FactsSection({ academy }: { academy: Schemas["Academy"] }) {
@@ -33,6 +34,7 @@ export function FactsSection({ academy }: { academy: Schemas["Academy"] }) {
     <Section title={t("academyDetail.sections.facts")}>
       <FactCard facts={facts} />
       {academy.sourceId !== null && <SourceNote source="neis" date={academy.sourceDate} />}
+      <ListingReportLink academy={academy} />
       <DirectorLink academy={academy} />
     </Section>
   );

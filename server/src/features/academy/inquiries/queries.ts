@@ -57,16 +57,6 @@ export function findRecipientAccount(db: Database, academyId: string) {
   );
 }
 
-export function countSentInquiries(db: Database, parties: InquiryParties, since: Date) {
-  return queryRow<{ totalCount: number; sameAcademyCount: number }>(
-    db,
-    sql`
-      SELECT count(*) AS "totalCount",
-        count(*) FILTER (WHERE account_id = ${parties.accountId}) AS "sameAcademyCount"
-      FROM inquiries WHERE from_user_id = ${parties.fromUserId} AND created_at > ${since}`,
-  );
-}
-
 export function insertInquiry(db: Database, inquiry: InquiryParties & NewInquiry, now: Date) {
   return queryRow<{ id: string }>(
     db,

@@ -8,6 +8,7 @@ import {
 } from "../../../../dev/factories/academyOwners.ts";
 import { buildNewInquiry, createInquiry } from "../../../../dev/factories/inquiries.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
+import { recreateAccount } from "../../../../test/recreateAccount.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 
 const api = setUpTestApi();
@@ -97,17 +98,30 @@ describe("sendInquiry", () => {
 
   it("does not count inquiries that are 24 hours old", async () => {
     const parties = await createParties();
-    await addInquiry(parties);
-    await addInquiry(parties);
+    await sendInquiry(parties).expect(200);
+    await sendInquiry(parties).expect(200);
     api.clock.advanceTime({ hours: 24 });
 
     expect((await sendInquiry(parties)).status).toBe(200);
   });
 
+  it("counts the inquiries of a deleted account with the same address", async () => {
+    const parties = await createParties();
+    await sendInquiry(parties).expect(200);
+    await sendInquiry(parties).expect(200);
+    const parent = await recreateAccount(api, parties.parent);
+
+    const { body } = await sendInquiry({ ...parties, parent }).set("Accept-Language", "en");
+
+    expect(body.message).toBe(
+      "You can send an academy 2 inquiries a day. Wait for its call, or try again in 24 hours.",
+    );
+  });
+
   it("refuses the 11th inquiry in 24 hours across academies", async () => {
     const parties = await createParties();
     for (let index = 0; index < 10; index++) {
-      await addInquiry({ ...parties, ...(await createAcademyOwner(api)) });
+      await sendInquiry({ ...parties, ...(await createAcademyOwner(api)) }).expect(200);
     }
 
     const { body } = await sendInquiry(parties);

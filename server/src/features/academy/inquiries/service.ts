@@ -1,36 +1,37 @@
-import { subHours } from "date-fns";
 import type { Context } from "../../../dependencies.ts";
 import { appendHonorific } from "../../../domain/localizedText.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { lockUser } from "../../identity/users/queries.ts";
+import { authorizeSender } from "../../identity/suspensions/service.ts";
+import { consumeAllowances, type Throttle } from "../../identity/throttles/service.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import {
-  countSentInquiries,
   findRecipientAccount,
   insertInquiry,
   type InquiryParties,
 } from "./queries.ts";
 import type { NewInquiry } from "./schemas.ts";
 
-const MAX_DAILY_COUNT = 10;
-/** The second inquiry lets a parent correct the first. */
-const MAX_DAILY_COUNT_PER_ACADEMY = 2;
+const INQUIRY_THROTTLE: Throttle = {
+  name: "inquiry",
+  maxUseCount: 10,
+  window: { days: 1 },
+  errorCode: "tooManyInquiries",
+};
 
-async function enforceDailyLimits({ db, clock }: Context, parties: InquiryParties): Promise<void> {
-  await lockUser(db, parties.fromUserId);
-  const counts = await countSentInquiries(db, parties, subHours(clock.now(), 24));
-  if (counts.sameAcademyCount >= MAX_DAILY_COUNT_PER_ACADEMY) {
-    throw new ApiError(
-      "tooManyInquiriesToAcademy",
-      `accountId ${parties.accountId} accepts ${MAX_DAILY_COUNT_PER_ACADEMY} inquiries from a user in 24 hours`,
-    );
-  }
-  if (counts.totalCount >= MAX_DAILY_COUNT) {
-    throw new ApiError(
-      "tooManyInquiries",
-      `a user can send ${MAX_DAILY_COUNT} inquiries in 24 hours`,
-    );
-  }
+/** The second inquiry lets a parent correct the first. */
+const ACADEMY_INQUIRY_THROTTLE: Throttle = {
+  name: "academyInquiry",
+  maxUseCount: 2,
+  window: { days: 1 },
+  errorCode: "tooManyInquiriesToAcademy",
+};
+
+async function enforceDailyLimits(context: Context, parties: InquiryParties): Promise<void> {
+  const sender = await authorizeSender(context, parties.fromUserId);
+  await consumeAllowances(context, [
+    { throttle: ACADEMY_INQUIRY_THROTTLE, subject: `${sender} ${parties.accountId}` },
+    { throttle: INQUIRY_THROTTLE, subject: sender },
+  ]);
 }
 
 export async function sendInquiry(

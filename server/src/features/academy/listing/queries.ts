@@ -74,6 +74,8 @@ export async function eraseOwnerEdits(db: Database, academyId: string, now: Date
   const statements = [
     sql`
       UPDATE academies SET introduction = NULL, owner_edited_fields = '{}', updated_at = ${now},
+        operator_edited_fields = ARRAY(
+          SELECT unnest(operator_edited_fields) EXCEPT SELECT unnest(owner_edited_fields)),
         phone = CASE WHEN 'phone' = ANY(owner_edited_fields) THEN NULL ELSE phone END
       WHERE id = ${academyId}`,
     // A listing without public data is a study room, whose address is usually the owner's home.

@@ -1,11 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import { updateCoverage } from "../../../domain/courseCoverage.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { enqueueJob } from "../../../jobs/queries.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
@@ -21,8 +19,8 @@ import {
   upsertCourses,
 } from "./courseQueries.ts";
 import { MAX_CLASS_COUNT } from "../rosterEntries/limits.ts";
+import { enqueueTuitionChanges } from "./flushTuitionChangesJob.ts";
 import { countInstructors, upsertInstructor } from "./instructorQueries.ts";
-import { notifyTuitionChangeJob } from "./notifyTuitionChangeJob.ts";
 import { getAcademyProfileForUpdate, setUpdatedAt, updateAcademyProfile } from "./queries.ts";
 import {
   MAX_COURSE_COUNT,
@@ -32,7 +30,7 @@ import {
   type CourseChanges,
   type InstructorEdit,
 } from "./schemas.ts";
-import { describeAmountChanges, findAmountChanges } from "./tuitionChanges.ts";
+import { findAmountChanges } from "./tuitionChanges.ts";
 
 const MAX_INSTRUCTOR_COUNT = 200;
 
@@ -114,12 +112,7 @@ export async function saveCourses(context: Context, member: AcademyMember, chang
       subjectName: profile.name,
       details: { amountChanges },
     });
-    await enqueueJob(db, notifyTuitionChangeJob, {
-      changeId: randomUUID(),
-      academyId,
-      academyName: profile.name,
-      body: describeAmountChanges(amountChanges),
-    });
+    await enqueueTuitionChanges(context, accountId, amountChanges);
   }
   await refreshSearchIndex(db, [academyId]);
 }

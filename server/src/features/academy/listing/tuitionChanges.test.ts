@@ -6,9 +6,17 @@ import { createCourseEdit } from "../../../../test/courseEdits.ts";
 import { createListingOwner } from "../../../../test/listingOwner.ts";
 import { listPushBodies } from "../../../../test/pushes.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { getNextNotificationTime } from "./flushTuitionChangesJob.ts";
 import { notifyTuitionChangeJob } from "./notifyTuitionChangeJob.ts";
 
 const api = setUpTestApi();
+
+/** Skips the delay of the pending jobs. */
+async function listTuitionPushes(user) {
+  await api.db.query(`
+    SELECT FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())`);
+  return listPushBodies(api, user);
+}
 
 async function createFavoriteScenario(language = "ko") {
   const extras = [{ label: "차량비", amountKRW: 20_000 }];
@@ -32,7 +40,7 @@ it.each([
 
   await owner.saveCourses([{ ...course, ...changes }]).expect(204);
 
-  expect(await listPushBodies(api, parent)).toEqual([expectedBody]);
+  expect(await listTuitionPushes(parent)).toEqual([expectedBody]);
 });
 
 it.each([
@@ -45,7 +53,7 @@ it.each([
 
   await owner.saveCourses([{ ...course, ...changes }]).expect(204);
 
-  expect(await listPushBodies(api, parent)).toEqual([]);
+  expect(await listTuitionPushes(parent)).toEqual([]);
 });
 
 it("pushes once, in the recipient's language, for a save with many changes", async () => {
@@ -54,7 +62,7 @@ it("pushes once, in the recipient's language, for a save with many changes", asy
 
   await owner.saveCourses([{ ...course, monthlyFeeKRW: 280_000 }, ...newCourses]);
 
-  expect(await listPushBodies(api, parent)).toEqual([
+  expect(await listTuitionPushes(parent)).toEqual([
     "중등 수학: ₩300,000 → ₩280,000\nA: none → ₩450,000\nB: none → ₩450,000\nand 2 more",
   ]);
 });
@@ -64,7 +72,7 @@ it("pushes the old amount of a deleted course", async () => {
 
   await owner.saveCourses([], [course.id]).expect(204);
 
-  expect(await listPushBodies(api, parent)).toEqual(["중등 수학: 300,000원 → 없음"]);
+  expect(await listTuitionPushes(parent)).toEqual(["중등 수학: 300,000원 → 없음"]);
 });
 
 it("compares a new course with the deleted one of the same name", async () => {
@@ -72,7 +80,7 @@ it("compares a new course with the deleted one of the same name", async () => {
 
   await owner.saveCourses([{ ...course, id: randomUUID(), monthlyFeeKRW: 350_000 }], [course.id]);
 
-  expect(await listPushBodies(api, parent)).toEqual(["중등 수학: 300,000원 → 350,000원"]);
+  expect(await listTuitionPushes(parent)).toEqual(["중등 수학: 300,000원 → 350,000원"]);
 });
 
 it("pushes once when the same save arrives twice concurrently", async () => {
@@ -84,7 +92,47 @@ it("pushes once when the same save arrives twice concurrently", async () => {
     owner.saveCourses(courses).expect(204),
   ]);
 
-  expect(await listPushBodies(api, parent)).toHaveLength(1);
+  expect(await listTuitionPushes(parent)).toHaveLength(1);
+});
+
+it("pushes the first and last amount of 50 successive saves once", async () => {
+  const { owner, parent, course } = await createFavoriteScenario();
+
+  for (let increaseKRW = 1; increaseKRW <= 50; increaseKRW++) {
+    await owner.saveCourses([{ ...course, monthlyFeeKRW: 300_000 + increaseKRW }]).expect(204);
+  }
+
+  expect(await listTuitionPushes(parent)).toEqual(["중등 수학: 300,000원 → 300,050원"]);
+});
+
+it("pushes nothing for a change that the next save reverts", async () => {
+  const { owner, parent, course } = await createFavoriteScenario();
+
+  await owner.saveCourses([{ ...course, monthlyFeeKRW: 320_000 }]).expect(204);
+  await owner.saveCourses([course]).expect(204);
+
+  expect(await listTuitionPushes(parent)).toEqual([]);
+});
+
+it("pushes a save that follows a notification separately", async () => {
+  const { owner, parent, course } = await createFavoriteScenario();
+  await owner.saveCourses([{ ...course, monthlyFeeKRW: 320_000 }]).expect(204);
+  await listTuitionPushes(parent);
+
+  await owner.saveCourses([{ ...course, monthlyFeeKRW: 330_000 }]).expect(204);
+
+  expect((await listTuitionPushes(parent))[1]).toBe("중등 수학: 320,000원 → 330,000원");
+});
+
+it.each([
+  [[], "2027-01-08T12:00:03Z"],
+  [["2027-01-08T11:58:00Z"], "2027-01-08T12:08:00Z"],
+  [["2027-01-08T11:00:00Z", "2027-01-08T10:00:00Z"], "2027-01-08T12:00:03Z"],
+  [["2027-01-08T11:00:00Z", "2027-01-08T10:00:00Z", "2027-01-08T09:00:00Z"], "2027-01-09T09:00:00Z"],
+])("schedules the notification after %j for %s", (notificationTimes, expectedTime) => {
+  const now = new Date("2027-01-08T12:00:00Z");
+
+  expect(getNextNotificationTime(notificationTimes, now)).toEqual(new Date(expectedTime));
 });
 
 it("does not notify a holder of another academy's favorite", async () => {
@@ -93,7 +141,7 @@ it("does not notify a holder of another academy's favorite", async () => {
 
   await owner.saveCourses([{ ...course, monthlyFeeKRW: 320_000 }]).expect(204);
 
-  expect(await listPushBodies(api, otherParent)).toEqual([]);
+  expect(await listTuitionPushes(otherParent)).toEqual([]);
 });
 
 it("leaves the fan-out to the job", async () => {

@@ -3,8 +3,10 @@ import { formatLocalizedAmount, joinLocalizedLines } from "../../../domain/local
 import type { CourseChanges, CourseEdit } from "./schemas.ts";
 
 const MAX_LISTED_CHANGE_COUNT = 3;
+/** Bounds the work of a merge. Changes beyond it would only raise the "and N more" count. */
+const MAX_MERGED_CHANGE_COUNT = 1000;
 
-interface AmountChange {
+export interface AmountChange {
   label: string;
   /** Null for a new course or extra. */
   oldKRW: number | null;
@@ -65,6 +67,20 @@ export function findAmountChanges(
     changes.push({ label: name, oldKRW: monthlyFeeKRW, newKRW: null });
   }
   return changes.filter(({ oldKRW, newKRW }) => oldKRW !== newKRW);
+}
+
+/** Joins successive changes of one amount, and drops those that end where they began. */
+export function mergeAmountChanges(earlierChanges: AmountChange[], laterChanges: AmountChange[]): AmountChange[] {
+  const unjoinedChanges = new Set(laterChanges);
+  const joinedChanges = earlierChanges.map((earlier) => {
+    const later = [...unjoinedChanges].find(({ label, oldKRW }) => label === earlier.label && oldKRW === earlier.newKRW);
+    if (!later) return earlier;
+    unjoinedChanges.delete(later);
+    return { ...earlier, newKRW: later.newKRW };
+  });
+  return [...joinedChanges, ...unjoinedChanges]
+    .filter(({ oldKRW, newKRW }) => oldKRW !== newKRW)
+    .slice(0, MAX_MERGED_CHANGE_COUNT);
 }
 
 function formatAmount(amountKRW: number | null): LocalizedText {

@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import type { Post } from "../posts/schemas.ts";
 import type { PostReportReason } from "./schemas.ts";
@@ -9,13 +9,24 @@ interface PostReport {
   reason: PostReportReason;
 }
 
+export type StoredReportReason = PostReportReason | "wordFilter";
+
 interface ModeratedPost extends Pick<Post, "kind" | "rating" | "text"> {
   postId: string;
   academyName: string;
   authorEmail: string | null;
   hiddenAt: string | null;
+  decisionDueAt: string | null;
   firstReportedAt: string | null;
-  reasons: PostReportReason[];
+  reasons: StoredReportReason[];
+}
+
+export interface LockedPost {
+  academyId: string;
+  academyName: string;
+  authorId: string | null;
+  hiddenAt: string | null;
+  decisionDueAt: string | null;
 }
 
 /** A repeated report reopens a resolved one only if the post was edited since. */
@@ -31,42 +42,76 @@ export async function upsertPostReport(db: Database, report: PostReport, now: Da
   );
 }
 
-/** Lists the posts that have an unresolved report, or the hidden posts, oldest first. */
-export function listModeratedPosts(db: Database, status: "reported" | "hidden") {
-  const condition =
-    status === "hidden"
-      ? sql`hidden_at IS NOT NULL`
-      : sql`posts.id IN (SELECT post_id FROM post_reports WHERE resolved_at IS NULL)`;
+function listPosts(db: Database, condition: Sql) {
   return queryRows<ModeratedPost>(
     db,
     sql`
       SELECT posts.id AS "postId", kind, rating, text, academies.name AS "academyName",
-        users.email AS "authorEmail", hidden_at AS "hiddenAt",
+        users.email AS "authorEmail", hidden_at AS "hiddenAt", decision_due_at AS "decisionDueAt",
         (SELECT min(created_at) FROM post_reports WHERE post_id = posts.id) AS "firstReportedAt",
         ARRAY(SELECT reason FROM post_reports WHERE post_id = posts.id ORDER BY reason) AS reasons
       FROM posts JOIN academies ON academies.id = academy_id LEFT JOIN users ON users.id = author_id
       WHERE ${condition}
-      ORDER BY "hiddenAt", "firstReportedAt"`,
+      ORDER BY "hiddenAt", "firstReportedAt", posts.created_at`,
   );
+}
+
+/** Lists the posts that have an unresolved report, or the hidden posts, oldest first. */
+export function listModeratedPosts(db: Database, status: "reported" | "hidden") {
+  return listPosts(
+    db,
+    status === "hidden"
+      ? sql`hidden_at IS NOT NULL`
+      : sql`posts.id IN (SELECT post_id FROM post_reports WHERE resolved_at IS NULL)`,
+  );
+}
+
+export function listPostsDueBy(db: Database, cutoff: Date) {
+  return listPosts(db, sql`decision_due_at <= ${cutoff}`);
+}
+
+/** Lists the posts that contain `searchText`, or whose author has it as their mail address. */
+export function searchPosts(db: Database, searchText: string) {
+  return listPosts(db, sql`strpos(text, ${searchText}) > 0 OR users.email = lower(${searchText})`);
 }
 
 export function resolvePostReports(db: Database, postId: string, now: Date) {
-  return queryRows<{ reporterId: string | null }>(
+  return queryRows<{ reporterId: string | null; reason: StoredReportReason }>(
     db,
     sql`
       UPDATE post_reports SET resolved_at = ${now} WHERE post_id = ${postId} AND resolved_at IS NULL
-      RETURNING reporter_id AS "reporterId"`,
+      RETURNING reporter_id AS "reporterId", reason`,
   );
 }
 
-/** Returns null if the post does not exist or already has that visibility. */
-export function updateHiddenAt(db: Database, postId: string, hiddenAt: Date | null) {
-  return queryOptionalRow<{ academyId: string; academyName: string; authorId: string | null }>(
+/** The reports that the post's current hiding resolved. */
+export function listHidingReports(db: Database, postId: string) {
+  return queryRows<{ reporterId: string | null }>(
     db,
     sql`
-      UPDATE posts SET hidden_at = ${hiddenAt} FROM academies
-      WHERE posts.id = ${postId} AND academies.id = academy_id
-        AND (hidden_at IS NULL) = ${hiddenAt !== null}
-      RETURNING academy_id AS "academyId", academies.name AS "academyName", author_id AS "authorId"`,
+      SELECT reporter_id AS "reporterId" FROM post_reports JOIN posts ON posts.id = post_id
+      WHERE post_id = ${postId} AND resolved_at >= hidden_at`,
+  );
+}
+
+export function findPostForUpdate(db: Database, postId: string) {
+  return queryOptionalRow<LockedPost>(
+    db,
+    sql`
+      SELECT academy_id AS "academyId", academies.name AS "academyName", author_id AS "authorId",
+        hidden_at AS "hiddenAt", decision_due_at AS "decisionDueAt"
+      FROM posts JOIN academies ON academies.id = academy_id
+      WHERE posts.id = ${postId} FOR NO KEY UPDATE OF posts`,
+  );
+}
+
+export async function updateVisibility(
+  db: Database,
+  postId: string,
+  { hiddenAt, decisionDueAt }: { hiddenAt: Date | string | null; decisionDueAt: Date | null },
+) {
+  await executeStatement(
+    db,
+    sql`UPDATE posts SET hidden_at = ${hiddenAt}, decision_due_at = ${decisionDueAt} WHERE id = ${postId}`,
   );
 }

@@ -1,5 +1,6 @@
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import { authorizeSender } from "../../identity/suspensions/service.ts";
 import { lockVisiblePost } from "../posts/queries.ts";
 import { insertBlock } from "../blocks/queries.ts";
 import { upsertPostReport } from "./reportQueries.ts";
@@ -25,6 +26,7 @@ export async function reportPost(
   postId: string,
   reason: PostReportReason,
 ) {
+  await authorizeSender(context, reporterId);
   await lockOtherUserPost(context, reporterId, postId);
   await upsertPostReport(context.db, { postId, reporterId, reason }, context.clock.now());
 }

@@ -1,7 +1,31 @@
-// Only words with no harmless use; reports cover the rest. 시발점 and 수시발표 are ordinary words.
-const ABUSIVE_WORD_PATTERN =
-  /(?<![가-힣\d])[시씨]\d*[발팔](?!점)|ㅅㅂ|ㅆㅂ|ㅂㅅ|병신|개새끼|개색기|지랄|좆|미친[놈년]|fuck|\b(?:shit|bitch|asshole|cunt)s?\b/i;
+/** Whole words with no harmless reading. 날씨발표 and 씨발아 실험 only contain one. */
+const ABUSIVE_WORD_PATTERNS = [
+  /^(개?씨|개시)\d*[발팔]$/,
+  /^(개?[시씨]\d*[발팔]|미친|병신)(놈|새끼)/,
+  /^(개?씨\d*[발팔]년|개새끼|개색기|좆같)/,
+  /^(mother)?fuck(ers?|ing|ed)?$/,
+];
+
+const DOUBTFUL_PATTERN =
+  /[시씨]\d*[발팔]|[ㅅㅆ]ㅂ|ㅂㅅ|ㅈㄹ|병\d*신|개새끼|개색기|지랄|좆|존나|미친[놈년]|fuck|^(shit|bitch|asshole|cunt)s?$/;
+
+/** Common words that contain a doubtful one, so that the operator is not asked about them. */
+const ORDINARY_PATTERN =
+  /[시씨]발(점|표|달|송|급|생|전|행|령)|\d시발|병신(고|청)|[ㄱ-ㅎ]+(초|중|고|학원|유치원|동|역|아파트)/g;
+
+/** Drops the punctuation and invisible characters that can disguise a word. */
+function splitWords(text: string): string[] {
+  return text
+    .toLowerCase()
+    .replace(/[^\p{L}\d\s]|\p{Default_Ignorable_Code_Point}/gu, "")
+    .split(/\s+/);
+}
 
 export function containsAbusiveWord(text: string): boolean {
-  return ABUSIVE_WORD_PATTERN.test(text);
+  return splitWords(text).some((word) => ABUSIVE_WORD_PATTERNS.some((pattern) => pattern.test(word)));
+}
+
+/** Whether only a person can tell if the text is abusive. */
+export function containsDoubtfulWord(text: string): boolean {
+  return splitWords(text).some((word) => DOUBTFUL_PATTERN.test(word.replace(ORDINARY_PATTERN, " ")));
 }

@@ -2,7 +2,7 @@ import type { Context } from "../../../dependencies.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { hasBlocked } from "../blocks/queries.ts";
-import type { PostedAcademy } from "./queries.ts";
+import { listReplyRecipientIds, type PostedAcademy } from "./queries.ts";
 import type { Post } from "./schemas.ts";
 
 // No text quotes the post, because a notification outlives a hidden or deleted post.
@@ -15,7 +15,7 @@ const BODIES_BY_KIND: Record<Post["kind"], LocalizedText> = {
     ko: "새 질문이 답변을 기다리고 있어요.",
     en: "A new question is waiting for your answer.",
   },
-  reply: { ko: "내 글에 답글이 달렸어요.", en: "Your post has a new reply." },
+  reply: { ko: "내가 참여한 글에 새 답글이 달렸어요.", en: "A thread that you posted in has a new reply." },
 };
 
 interface AddedPost {
@@ -48,7 +48,7 @@ export async function notifyOfThread(
   });
 }
 
-export async function notifyOfReply(context: Context, post: AddedPost, recipientId: string | null) {
-  if (!recipientId || !(await shouldNotify(context, recipientId, post))) return;
-  await enqueueNotification(context, { ...buildContent("reply", post), recipients: [recipientId] });
+export async function notifyOfReply(context: Context, post: AddedPost) {
+  const recipients = await listReplyRecipientIds(context.db, post.threadId, post.authorId);
+  await enqueueNotification(context, { ...buildContent("reply", post), recipients });
 }

@@ -91,6 +91,30 @@ export function insertPost(db: Database, post: NewPost, now: Date) {
   );
 }
 
+/** The other authors of the thread's visible posts, except those who blocked `replyAuthorId`. */
+export async function listReplyRecipientIds(db: Database, threadId: string, replyAuthorId: string) {
+  const rows = await queryRows<{ userId: string }>(
+    db,
+    sql`
+      SELECT author_id AS "userId" FROM posts
+      WHERE (id = ${threadId} OR parent_post_id = ${threadId})
+        AND hidden_at IS NULL AND author_id <> ${replyAuthorId}
+      EXCEPT
+      SELECT blocker_id FROM blocks WHERE blocked_id = ${replyAuthorId}`,
+  );
+  return rows.map((row) => row.userId);
+}
+
+export async function upsertWordFilterReport(db: Database, postId: string, now: Date) {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO post_reports (post_id, reason, created_at) VALUES (${postId}, 'wordFilter', ${now})
+      ON CONFLICT (post_id) WHERE reason = 'wordFilter'
+      DO UPDATE SET created_at = excluded.created_at, resolved_at = NULL`,
+  );
+}
+
 /** Skips a hidden post: deleting a hidden review would let its author publish it again. */
 export function deleteVisiblePost(db: Database, postId: string, authorId: string) {
   return queryOptionalRow<{ academyId: string }>(

@@ -9,7 +9,10 @@ import {
 } from "../../../../dev/factories/posts.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
 import { listPushes } from "../../../../test/pushes.ts";
+import { recreateAccount } from "../../../../test/recreateAccount.ts";
+import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { listModeratedPosts } from "../moderation/reportQueries.ts";
 import { POST_THROTTLE } from "./postingRules.ts";
 
 const api = setUpTestApi();
@@ -151,14 +154,64 @@ describe("posting rules", () => {
     expect((await postQuestion(parent, academy)).status).toBe(200);
   });
 
-  it.each([
-    ["아 씨1발 별로", 422],
-    ["What the FUCK", 422],
-    ["시발점 교재를 쓰나요?", 200],
-    ["수시발표 뒤에도 3시발 셔틀이 있나요?", 200],
-  ])("answers the text %j with status %i", async (text, expectedStatus) => {
-    const [academy, parent] = [await createAcademy(api), await createUser(api)];
+  it("states the limit to a new account with the same address", async () => {
+    const { academy, parent } = await createParentAtPostLimit();
 
-    expect((await postQuestion(parent, academy, text)).status).toBe(expectedStatus);
+    const { body } = await postQuestion(await recreateAccount(api, parent), academy).set("Accept-Language", "en");
+
+    expect(body.message).toBe("You can post 15 times an hour. Try again in 1 hour.");
+  });
+
+  it.each(["아 씨1발 별로", "What the FUCK", "개씨발 학원", "씨.\u200b발"])("refuses the text %j", async (text) => {
+    const { body } = await postQuestion(await createUser(api), await createAcademy(api), text);
+
+    expect(body.code).toBe("abusiveText");
+  });
+
+  it.each([
+    "시발점 교재를 쓰나요?",
+    "수시발표 뒤에도 3시발 셔틀이 있나요?",
+    "감염병신고 절차가 빨라요",
+    "ㅂㅅ초등학교 근처인가요?",
+    "글씨발달에 좋아요",
+  ])("publishes the text %j without a report", async (text) => {
+    await postQuestion(await createUser(api), await createAcademy(api), text).expect(200);
+
+    expect(await listModeratedPosts(api.db, "reported")).toEqual([]);
+  });
+
+  it.each(["원장 ㅂㅅ 같음", "병신년생 반이 있나요?", "씨발아 실험을 하나요?"])("publishes and reports the text %j", async (text) => {
+    await postQuestion(await createUser(api), await createAcademy(api), text).expect(200);
+
+    expect(await listModeratedPosts(api.db, "reported")).toMatchObject([{ text, reasons: ["wordFilter"] }]);
+  });
+});
+
+describe("a reply in a thread with several authors", () => {
+  async function createAnsweredThread() {
+    const { academy, director } = await createAcademyOwner(api);
+    const [asker, otherParent] = [await createUser(api), await createUser(api)];
+    const question = await createQuestion(api, academy.id, { authorId: asker.id });
+    for (const { id: authorId } of [director, director, otherParent]) {
+      await createReply(api, question, { authorId });
+    }
+    return { question, asker, director, otherParent };
+  }
+
+  it("notifies each other author once", async () => {
+    const { question, asker, director, otherParent } = await createAnsweredThread();
+
+    await postReply(asker, question).expect(200);
+
+    expect(await listNotifiedUserIds(api, "reply")).toEqual([director.id, otherParent.id].toSorted());
+  });
+
+  it("skips an author who blocked the replier", async () => {
+    const { question, asker, director, otherParent } = await createAnsweredThread();
+    await createBlock(api, otherParent.id, asker.id);
+
+    await postReply(asker, question).expect(200);
+
+    expect(await listNotifiedUserIds(api, "reply")).toEqual([director.id]);
   });
 });

@@ -4,7 +4,7 @@ import { createPage, getCreationSortKey, type PageQuery } from "../../../http/pa
 import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
 import type { Session } from "../../identity/sessions/queries.ts";
 import { notifyOfReply } from "./notifications.ts";
-import { canReplyTo, validatePost } from "./postingRules.ts";
+import { canReplyTo, reportIfDoubtful, validatePost } from "./postingRules.ts";
 import { deleteVisiblePost, findThread, insertPost, lockVisiblePost } from "./queries.ts";
 import type { ThreadPage } from "./schemas.ts";
 
@@ -28,7 +28,7 @@ export async function createReply(context: Context, author: Session, postId: str
   const parentPost = await lockVisiblePost(db, postId, authorId);
   if (!parentPost) throw new ApiError("notFound", `postId ${postId} is not visible`);
 
-  const { academyId, kind, authorId: recipientId } = parentPost;
+  const { academyId, kind } = parentPost;
   if (!canReplyTo(author, kind, academyId)) {
     throw new ApiError("forbidden", `user cannot reply to postId ${postId} of kind ${kind}`);
   }
@@ -39,7 +39,8 @@ export async function createReply(context: Context, author: Session, postId: str
     { academyId, kind: "reply", authorId, text, parentPostId: postId, accountId },
     clock.now(),
   );
-  await notifyOfReply(context, { academy, threadId: postId, authorId }, recipientId);
+  await reportIfDoubtful(context, reply.id, text);
+  await notifyOfReply(context, { academy, threadId: postId, authorId });
   return reply;
 }
 

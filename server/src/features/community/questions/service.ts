@@ -4,7 +4,7 @@ import { createPage, getCreationSortKey, type PageQuery } from "../../../http/pa
 import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
 import type { Session } from "../../identity/sessions/queries.ts";
 import { notifyOfThread } from "../posts/notifications.ts";
-import { canReplyTo, validatePost } from "../posts/postingRules.ts";
+import { canReplyTo, reportIfDoubtful, validatePost } from "../posts/postingRules.ts";
 import { insertPost } from "../posts/queries.ts";
 import { findQuestionPage } from "./queries.ts";
 import type { QuestionPage } from "./schemas.ts";
@@ -40,6 +40,7 @@ export async function createQuestion(
     { academyId, kind: "question", authorId, text },
     clock.now(),
   );
+  await reportIfDoubtful(context, question.id, text);
   await notifyOfThread(context, "question", { academy, threadId: question.id, authorId });
   await refreshPostCounts(db, [academyId]);
   return question;

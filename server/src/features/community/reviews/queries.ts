@@ -53,11 +53,11 @@ export function insertReview(db: Database, review: AuthoredReview, now: Date) {
 }
 
 export function updateReviewContent(db: Database, review: AuthoredReview, now: Date) {
-  return queryOptionalRow<{ isHidden: boolean }>(
+  return queryOptionalRow<{ id: string; isHidden: boolean }>(
     db,
     sql`
       UPDATE posts SET rating = ${review.rating}, text = ${review.text}, edited_at = ${now}
       WHERE author_id = ${review.authorId} AND academy_id = ${review.academyId} AND kind = 'review'
-      RETURNING hidden_at IS NOT NULL AS "isHidden"`,
+      RETURNING id, hidden_at IS NOT NULL AS "isHidden"`,
   );
 }

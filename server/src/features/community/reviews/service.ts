@@ -4,8 +4,10 @@ import { createPage, getCreationSortKey, type PageQuery } from "../../../http/pa
 import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
 import type { Session } from "../../identity/sessions/queries.ts";
 import { findMembership } from "../../identity/sessions/service.ts";
+import { getMailboxUser } from "../../identity/suspensions/mailbox.ts";
 import { notifyOfThread } from "../posts/notifications.ts";
-import { canReplyTo, validatePost } from "../posts/postingRules.ts";
+import { canReplyTo, reportIfDoubtful, validatePost } from "../posts/postingRules.ts";
+import { insertReviewMailbox } from "./mailboxQueries.ts";
 import { findReviewPage, insertReview, updateReviewContent } from "./queries.ts";
 import type { ReviewBody, ReviewPage } from "./schemas.ts";
 import { summarizeRatings } from "./summarizeRatings.ts";
@@ -46,7 +48,12 @@ export async function createReview(
   const academy = await validatePost(context, author, academyId, body.text);
   const review = await insertReview(db, { ...body, academyId, authorId }, clock.now());
   if (!review) throw new ApiError("reviewExists", `user has a review of academyId ${academyId}`);
+  const { mailboxHash } = await getMailboxUser(context, authorId);
+  if (!(await insertReviewMailbox(db, review.id, mailboxHash))) {
+    throw new ApiError("mailboxReviewExists", `mailbox has a review of academyId ${academyId}`);
+  }
 
+  await reportIfDoubtful(context, review.id, body.text);
   await notifyOfThread(context, "review", { academy, threadId: review.id, authorId });
   await refreshPostCounts(db, [academyId]);
   return review;
@@ -67,5 +74,6 @@ export async function updateReview(
   if (review.isHidden) {
     throw new ApiError("reviewHidden", `user's review of academyId ${academyId} is hidden`);
   }
+  await reportIfDoubtful(context, review.id, body.text);
   await refreshPostCounts(db, [academyId]);
 }

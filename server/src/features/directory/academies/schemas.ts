@@ -154,7 +154,7 @@ export const academySchema = z
     monthlyHours: z.number().nullable(),
     extras: z.array(extraSchema),
     courses: z.array(courseSchema),
-    courseSource: z.enum(["owner", "office", "neis"]).nullable(),
+    courseSource: z.enum(["owner", "operator", "office", "neis"]).nullable(),
     courseSourceDate: z.iso.date().nullable(),
     instructors: z.array(instructorSchema),
     timetable: z.array(timetableSlotSchema),

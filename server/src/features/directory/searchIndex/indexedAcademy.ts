@@ -20,7 +20,7 @@ export interface IndexedAcademy {
   category: string | null;
   buildingName: string | null;
   isVerified: boolean;
-  ownerEditedFields: string[];
+  editedFields: string[];
   sido: string;
   sigungu: string;
   dong: string | null;

@@ -6,13 +6,13 @@ function intersectValues<Value>(courseValues: Value[], ownerValues: Value[]): Va
   return values.length === 0 && courseValues.length > 0 && ownerValues.length > 0 ? null : values;
 }
 
-/** A course must not match or price a subject or grade band that the owner has removed. */
+/** A course must not match or price a subject or grade band that an edit has removed. */
 export function applyOwnerCoverage(academy: IndexedAcademy): IndexedAcademy {
   const courses = academy.courses.flatMap((course) => {
-    const subjects = academy.ownerEditedFields.includes("subjects")
+    const subjects = academy.editedFields.includes("subjects")
       ? intersectValues(course.subjects, academy.subjects)
       : course.subjects;
-    const gradeBands = academy.ownerEditedFields.includes("grades")
+    const gradeBands = academy.editedFields.includes("grades")
       ? intersectValues(course.gradeBands, academy.grades)
       : course.gradeBands;
     return subjects && gradeBands ? [{ ...course, subjects, gradeBands }] : [];

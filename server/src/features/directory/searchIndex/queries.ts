@@ -60,7 +60,7 @@ export function listPublishedAcademies(db: Database, academyIds: string[]) {
     db,
     sql`
       SELECT id, status, name, type, category, building_name AS "buildingName", sido, sigungu, dong,
-        owner_edited_fields AS "ownerEditedFields",
+        owner_edited_fields || operator_edited_fields AS "editedFields",
         lat, lng, subjects, grades, capacity, review_count AS "reviewCount", rating_sum AS "ratingSum",
         ${VERIFIED_OWNER_ID} IS NOT NULL AS "isVerified", ${selectJsonArray(courses)} AS courses
       FROM academies AS academy WHERE id = ANY(${academyIds}) AND status <> 'unpublished'

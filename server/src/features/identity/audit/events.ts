@@ -9,6 +9,9 @@ export const auditActionSchema = z
     "ownerRevoked",
     "listingChangeApproved",
     "listingChangeDeclined",
+    "listingCorrected",
+    "listingCorrectionsRemoved",
+    "listingReportDismissed",
     "tuitionChanged",
     "billingSettingsChanged",
     "recordsExported",
@@ -47,10 +50,15 @@ export const auditActionSchema = z
     "verificationDeclined",
     // The subject is the post.
     "postHidden",
+    "postKeptHidden",
     "postRestored",
     "postReportsDismissed",
+    // The subject is the user, by name only.
+    "userSuspended",
+    "userUnsuspended",
     // These have no subject.
     "publicDataImported",
+    "searchIndexRebuilt",
   ])
   .meta({ id: "AuditAction" });
 

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement } from "../../../db/query.ts";
+import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AuditActor, AuditEvent } from "./events.ts";
 
@@ -32,4 +32,14 @@ export function recordAuditEvent(
   event: AuditEvent,
 ): Promise<void> {
   return recordAuditEvents(context, actor, [event]);
+}
+
+export function listOperatorEvents(db: Database, since: Date) {
+  return queryRows<AuditEvent & { createdAt: string }>(
+    db,
+    sql`
+      SELECT created_at AS "createdAt", action, subject_id AS "subjectId",
+        subject_name AS "subjectName", details
+      FROM audit_events WHERE actor_kind = 'operator' AND created_at >= ${since} ORDER BY id`,
+  );
 }

@@ -1,6 +1,7 @@
-import { add, differenceInSeconds, max, type Duration } from "date-fns";
+import { add, compareDesc, differenceInSeconds, type Duration } from "date-fns";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import type { ErrorCode } from "../../../errors/catalog.ts";
 import { createKeyedHash } from "../../../keyedHash.ts";
 import { decrementUseCount, incrementUseCount } from "./queries.ts";
 
@@ -9,6 +10,8 @@ export interface Throttle {
   name: string;
   maxUseCount: number;
   window: Duration;
+  /** Replaces `rateLimited` with an error whose message states this limit. */
+  errorCode?: ErrorCode;
 }
 
 /** One subject's count under a throttle. */
@@ -29,18 +32,19 @@ export async function consumeAllowances(context: Context, allowances: Allowance[
   const now = context.clock.now();
   const exceededWindows = [];
   for (const allowance of allowances) {
-    const { name, maxUseCount, window } = allowance.throttle;
-    const times = { now, nextExpiresAt: add(now, window) };
+    const { throttle } = allowance;
+    const times = { now, nextExpiresAt: add(now, throttle.window) };
     const keyHash = hashAllowance(context, allowance);
     const usage = await incrementUseCount(context.db, keyHash, useCount, times);
-    if (usage.useCount > maxUseCount) exceededWindows.push({ name, expiresAt: usage.expiresAt });
+    if (usage.useCount > throttle.maxUseCount) exceededWindows.push({ ...throttle, ...usage });
   }
-  if (exceededWindows.length === 0) return;
+  const [longest] = exceededWindows.toSorted((a, b) => compareDesc(a.expiresAt, b.expiresAt));
+  if (!longest) return;
 
   const names = exceededWindows.map(({ name }) => name).join(", ");
-  const retryAt = max(exceededWindows.map(({ expiresAt }) => expiresAt));
-  throw new ApiError("rateLimited", `maxUseCount exceeded for throttle ${names}`, {
-    retryAfterSeconds: differenceInSeconds(retryAt, now, { roundingMethod: "ceil" }),
+  throw new ApiError(longest.errorCode ?? "rateLimited", `maxUseCount exceeded for throttle ${names}`, {
+    retryAfterSeconds: differenceInSeconds(longest.expiresAt, now, { roundingMethod: "ceil" }),
+    limit: longest.maxUseCount,
   });
 }
 

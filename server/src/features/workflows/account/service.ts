@@ -11,6 +11,9 @@ import { removeAcademyMember } from "../../academy/members/service.ts";
 import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
 import { unlinkFromAllRosters } from "../../academy/rosterLinks/unlinkService.ts";
 import { deletePostsByAuthor } from "../../community/posts/queries.ts";
+import { retainReviewMailboxes } from "../../community/reviews/mailboxQueries.ts";
+import { getMailboxHashExpiry, getMailboxUser } from "../../identity/suspensions/mailbox.ts";
+import { retainSuspension } from "../../identity/suspensions/queries.ts";
 import { findChildForUpdate, listOtherGuardians } from "../../family/children/queries.ts";
 import { assertKnownNeighborhood } from "../../directory/regions/service.ts";
 import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
@@ -61,6 +64,14 @@ async function endMemberships(context: Context, userId: string): Promise<string[
   return memberships.filter(({ role }) => role === "owner").map(({ academyId }) => academyId);
 }
 
+/** A new account at the same address must not escape a suspension or repeat a review. */
+async function retainMailboxHash(context: Context, userId: string): Promise<void> {
+  const user = await getMailboxUser(context, userId);
+  const expiresAt = getMailboxHashExpiry(context.clock.now());
+  await retainSuspension(context.db, user, expiresAt);
+  await retainReviewMailboxes(context.db, user, expiresAt);
+}
+
 /**
  * Foreign keys delete or detach the user's records. Only a rule that a foreign key cannot express
  * needs a step here.
@@ -83,6 +94,7 @@ export async function deleteAccount(context: Context, userId: string, { posts }:
 
   const closedAcademyIds = await endMemberships(context, userId);
   const postedAcademyIds = posts === "delete" ? await deletePostsByAuthor(db, userId) : [];
+  await retainMailboxHash(context, userId);
   await deleteUser(db, userId);
   await refreshPostCounts(db, [...new Set(postedAcademyIds)]);
   await refreshSearchIndex(db, closedAcademyIds);

@@ -21,6 +21,8 @@ export const purgeExpiredRowsJob = defineJob({
     await endExpiredStudentSessions(context, now);
     await deleteRowsBefore(db, "sessions", now);
     await deleteRowsBefore(db, "deleted_account_tokens", now);
+    await deleteRowsBefore(db, "suspensions", now);
+    await deleteRowsBefore(db, "review_mailboxes", now);
     await deleteRowsBefore(db, "idempotency_keys", subDays(now, IDEMPOTENCY_KEY_RETENTION_DAYS));
     await deleteRowsBefore(db, "notifications", subDays(now, NOTIFICATION_RETENTION_DAYS));
     await deleteFailedJobs(db, FAILED_JOB_RETENTION_DAYS);
