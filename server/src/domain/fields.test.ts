@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { instantSchema, phoneSchema } from "./fields.ts";
+import { createTextSchema, instantSchema, phoneSchema } from "./fields.ts";
 
 describe("instantSchema", () => {
   it("accepts microseconds", () => {

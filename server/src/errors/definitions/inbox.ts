@@ -4,6 +4,16 @@ export const inboxErrors = {
     ko: "학생 명단에 없는 학생이 있어요. 학생을 다시 골라 주세요.",
     en: "A student is no longer on the roster. Choose the students again.",
   },
+  tooManyNotices: {
+    status: 429,
+    ko: "공지는 하루에 {limit}건까지 보낼 수 있어요. {wait} 뒤에 다시 보내 주세요.",
+    en: "An academy can send {limit} notices a day. Try again in {wait}.",
+  },
+  tooManyNoticeRecipients: {
+    status: 429,
+    ko: "공지는 받는 학생을 모두 더해 하루 {limit}명까지 보낼 수 있어요. 받는 학생을 줄이거나 {wait} 뒤에 다시 보내 주세요.",
+    en: "A day's notices can go to {limit} students in all. Choose fewer, or try again in {wait}.",
+  },
   sharedWithOtherClasses: {
     status: 403,
     ko: "다른 반 학생도 함께 들어 있어요. 원장님이나 실장님께 요청해 주세요.",

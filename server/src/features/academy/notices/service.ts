@@ -3,11 +3,13 @@ import type { Context } from "../../../dependencies.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { deliverToInboxes, requireRecipients } from "../inboxDelivery/service.ts";
+import { enforceNoticeLimits } from "./limits.ts";
 import { deleteNotice, hasRecipientOutsideScope, insertNotice, type NoticeKey } from "./queries.ts";
 import type { NoticeInput } from "./schemas.ts";
 
 export async function sendNotice(context: Context, scope: AccountScope, input: NoticeInput) {
   const recipients = await requireRecipients(context.db, scope, input.rosterEntryIds);
+  await enforceNoticeLimits(context, scope.accountId, recipients.length);
   const { id } = await insertNotice(context.db, scope.accountId, input, context.clock.now());
   await deliverToInboxes(context, {
     kind: "notice",
