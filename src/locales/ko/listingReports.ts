@@ -31,7 +31,7 @@ export const listingReports = {
   owner: {
     title: "확인할 제보",
     screens: {
-      AcademyProfile: "기본 정보 고치기",
+      AcademyProfile: "학원 소개 고치기",
       CourseList: "수업과 학원비 고치기",
       CloseAcademy: "문을 닫았다면 학원 계정 닫기",
     },

@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildAcademy } from "../../../test/factories/academies";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
@@ -72,6 +72,7 @@ it("keeps the details when the server refuses the report", async () => {
 
   await pressButton("Send report");
 
+  await waitFor(() => expect(screen.getByRole("button", { name: "Send report" })).not.toBeBusy());
   expect(screen.getByLabelText(/^What you know/)).toHaveDisplayValue("02-555-0202");
 });
 

@@ -70,6 +70,7 @@ export function ListingScreen() {
                 onPress={() => navigation.navigate("AcademyDetail", { academyId })}
               />
             </Card>
+            <ListingReportSection />
             <Card variant="list">
               {getListingSections(listing).map((section) => (
                 <ListingSectionRow
@@ -79,7 +80,6 @@ export function ListingScreen() {
                 />
               ))}
             </Card>
-            <ListingReportSection />
             <Footnote>{t("listing.refreshNote")}</Footnote>
           </ScrollContent>
         </StackScreen>

@@ -4,6 +4,11 @@ export const attendanceErrors = {
     ko: "쓸 수 없는 QR 코드예요. 선생님께 새 코드가 있는지 물어봐 주세요.",
     en: "This QR code isn't valid. Ask your teacher if there's a new one.",
   },
+  tooManyRefusedScans: {
+    status: 422,
+    ko: "한 시간 동안 {limit}번 넘게 위치가 맞지 않았어요. 학원 문 앞에서 다시 찍거나 선생님께 말해 주세요.",
+    en: "Your position didn't match over {limit} times in an hour. Scan at the academy's door, or tell your teacher.",
+  },
   notOnRoster: {
     status: 403,
     ko: "이 학원의 학생 명단에 없어요. 선생님께 물어봐 주세요.",

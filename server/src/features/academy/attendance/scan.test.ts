@@ -28,6 +28,24 @@ async function listStoredEvents() {
   return (await api.db.query(statement)).rows;
 }
 
+describe("after 12 refused scans", () => {
+  async function createRefusedStudent() {
+    const family = await createScanningFamily(api);
+    for (let index = 0; index < 12; index++) await sendScan(family, { distanceM: 400 });
+    return family;
+  }
+
+  it("has stored 10 of them", async () => {
+    await createRefusedStudent();
+
+    expect(await listStoredEvents()).toHaveLength(10);
+  });
+
+  it("accepts a valid scan", async () => {
+    expect((await sendScan(await createRefusedStudent())).status).toBe(200);
+  });
+});
+
 describe("position", () => {
   it("accepts a scan when distanceM is 150", async () => {
     const { body } = await sendScan(await createScanningFamily(api), { distanceM: 150 });

@@ -4,6 +4,7 @@ import { calculateDistanceM } from "../../../domain/geography.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
+import { consumeThrottle, type Throttle } from "../../identity/throttles/service.ts";
 import { isSignatureValid } from "../entrance/signature.ts";
 import { findLatestEvent, insertCheckIn, type CheckIn } from "./checkInQueries.ts";
 import { getNextScanKind, isDuplicateCheckIn } from "./checkInRules.ts";
@@ -11,6 +12,13 @@ import { recordCheckIn } from "./checkInService.ts";
 import { findScanTargetForUpdate, insertScanPosition } from "./scanQueries.ts";
 import { findPositionRefusal, isScanCorrectable } from "./scanRules.ts";
 import type { Scan, ScanResult } from "./schemas.ts";
+
+const REFUSED_SCAN_THROTTLE: Throttle = {
+  name: "refusedScan",
+  maxUseCount: 10,
+  window: { hours: 1 },
+  errorCode: "tooManyRefusedScans",
+};
 
 /** Commits a rejected scan before it throws the refusal. */
 export async function recordScan(
@@ -43,6 +51,7 @@ async function saveScan(
   if (refusal) {
     const latest = await findLatestEvent(db, rosterEntryId, now);
     if (!latest || !isDuplicateCheckIn(latest, now)) {
+      await consumeThrottle(context, REFUSED_SCAN_THROTTLE, rosterEntryId);
       const kind = getNextScanKind(latest, now);
       const { id } = await insertCheckIn(db, checkIn, { kind, at: now, accepted: false });
       await insertScanPosition(db, { ...position, eventId: id });

@@ -6,9 +6,8 @@ import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { findAddressPosition } from "../../academy/entrance/service.ts";
 import { deleteCourses, listCourses, upsertCourses } from "../../academy/listing/courseQueries.ts";
 import { updatePosition } from "../../academy/listingChanges/queries.ts";
-import { isKnownNeighborhood } from "../../directory/regions/queries.ts";
 import { applyFeeCorrections, type FeeCorrections } from "./feeCorrections.ts";
-import { clearBuilding, setOperatorCourseSource, updateListing, type ListingSummary } from "./queries.ts";
+import { clearBuilding, isLegalDong, setOperatorCourseSource, updateListing, type ListingSummary } from "./queries.ts";
 
 interface NewAddress {
   /** A whole road address, from the province on. */
@@ -35,7 +34,7 @@ async function locateAddress({ db }: DatabaseContext, { text, dong }: NewAddress
     throw new OperatorError(`"${text}" lacks a province, a district, a road or a building number.`);
   }
   const neighborhood = { sido: parsedAddress.province.sido, sigungu: parsedAddress.district, dong };
-  if (!(await isKnownNeighborhood(db, neighborhood))) {
+  if (!(await isLegalDong(db, neighborhood))) {
     throw new OperatorError(`${neighborhood.sido} ${neighborhood.sigungu} has no legal dong ${dong}.`);
   }
   return { ...neighborhood, address: text };

@@ -1,7 +1,8 @@
 import sql, { type Sql } from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import { executeStatement, hasRows, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import type { AcademyType, Subject } from "../../../domain/enums.ts";
 import { selectOwnerEmail } from "../../academy/accounts/queries.ts";
+import type { Neighborhood } from "../../directory/regions/schemas.ts";
 
 export const MAX_FOUND_LISTING_COUNT = 20;
 
@@ -46,6 +47,11 @@ export function searchListings(db: Database, words: string[]) {
 /** The lock also blocks a new academy account until the transaction ends. */
 export function findListingForUpdate(db: Database, academyId: string) {
   return queryOptionalRow<ListingSummary>(db, sql`${selectListings(sql`id = ${academyId}`)} FOR UPDATE`);
+}
+
+/** Also true for a dong that has no academy yet. */
+export function isLegalDong(db: Database, { sido, sigungu, dong }: Neighborhood) {
+  return hasRows(db, sql`SELECT 1 FROM regions WHERE sido = ${sido} AND sigungu = ${sigungu} AND dong = ${dong}`);
 }
 
 export async function updateListing(db: Database, listing: ListingSummary, now: Date) {
