@@ -100,10 +100,13 @@ describe("a closed academy account", () => {
     for (const member of members) expect((await send(api.as(member))).status).toBe(403);
   });
 
+  // These records belong to the public listing, not to the account.
+  const LISTING_RECORD_PATTERN = /\/(instructors|listing-reports)\//;
+
   it.each(
     memberOperations.filter(
       (operation) =>
-        nestedOperations.includes(operation) && !operation.path.includes("/instructors/"),
+        nestedOperations.includes(operation) && !LISTING_RECORD_PATTERN.test(operation.path),
     ),
   )("$operationId does not reach its records for the listing's next owner", async (operation) => {
     const { scenario, sendAs } = await prepareRequest(operation);

@@ -10,7 +10,8 @@ export function ListingReportLink({ academy }: { academy: Schemas["Academy"] }) 
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   const sheet = useSheet();
-  if (useSession()?.role === "student") return null;
+  const isStudent = useSession()?.role === "student";
+  if (isStudent) return null;
 
   async function openSheet() {
     if (await requireSignIn()) sheet.open();
