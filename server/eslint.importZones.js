@@ -59,7 +59,16 @@ const FEATURES_BY_DOMAIN = {
     "regions",
   ],
   notifications: [],
-  identity: ["suspensions", "emailChange", "signIn", "idempotency", "codes", "throttles", "sessions", "users"],
+  identity: [
+    "suspensions",
+    "emailChange",
+    "signIn",
+    "idempotency",
+    "codes",
+    "throttles",
+    "sessions",
+    "users",
+  ],
 };
 
 function createZones(parentDirectory, directoryNames) {

@@ -6,7 +6,11 @@ export interface ReportSettlement {
   outcome: Schemas["ListingReportOutcome"];
 }
 
-export function reportListing(academyId: string, body: RequestBody<"reportListing">, options: RequestOptions) {
+export function reportListing(
+  academyId: string,
+  body: RequestBody<"reportListing">,
+  options: RequestOptions,
+) {
   return callApi("reportListing", { path: { academyId }, body }, options);
 }
 
@@ -14,6 +18,14 @@ export function listListingReports(academyId: string, options: RequestOptions) {
   return callApi("listListingReports", { path: { academyId } }, options);
 }
 
-export function settleListingReport(academyId: string, { listingReportId, outcome }: ReportSettlement, options: RequestOptions) {
-  return callApi("settleListingReport", { path: { academyId, listingReportId }, body: { outcome } }, options);
+export function settleListingReport(
+  academyId: string,
+  { listingReportId, outcome }: ReportSettlement,
+  options: RequestOptions,
+) {
+  return callApi(
+    "settleListingReport",
+    { path: { academyId, listingReportId }, body: { outcome } },
+    options,
+  );
 }

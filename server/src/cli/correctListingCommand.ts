@@ -4,7 +4,10 @@ import { subjectSchema } from "../domain/enums.ts";
 import { createTextSchema, feeSchema, phoneSchema } from "../domain/fields.ts";
 import { OperatorError } from "../errors/OperatorError.ts";
 import type { Correction } from "../features/workflows/listingCorrection/applyCorrection.ts";
-import type { CourseFee, FeeCorrections } from "../features/workflows/listingCorrection/feeCorrections.ts";
+import type {
+  CourseFee,
+  FeeCorrections,
+} from "../features/workflows/listingCorrection/feeCorrections.ts";
 import { correctListing } from "../features/workflows/listingCorrection/service.ts";
 import { runCommand } from "./commandContext.ts";
 import { createParser } from "./createParser.ts";
@@ -20,17 +23,26 @@ interface CorrectionFlags extends Pick<Correction, "status" | "name" | "subjects
 const parseText = createParser(createTextSchema(100), "1 to 100 characters");
 
 const parsePhone = createParser(
-  z.string().transform((text) => text.replaceAll("-", "")).pipe(phoneSchema),
+  z
+    .string()
+    .transform((text) => text.replaceAll("-", ""))
+    .pipe(phoneSchema),
   "a Korean phone number",
 );
 
 const parseSubjects = createParser(
-  z.string().transform((text) => [...new Set(text.split(","))]).pipe(z.array(subjectSchema)),
+  z
+    .string()
+    .transform((text) => [...new Set(text.split(","))])
+    .pipe(z.array(subjectSchema)),
   `a comma-separated list of ${subjectSchema.options.join(", ")}`,
 );
 
 const parseFee = createParser(
-  z.string().transform((text) => Number(text.replaceAll(",", ""))).pipe(feeSchema),
+  z
+    .string()
+    .transform((text) => Number(text.replaceAll(",", "")))
+    .pipe(feeSchema),
   'a course and its monthly fee, such as "중등 수학=320000"',
 );
 
@@ -46,7 +58,8 @@ function appendCourse(text: string, previous: string[] = []): string[] {
 
 function createCorrection(flags: CorrectionFlags): Correction {
   const { status, name, subjects, address, dong, phone, ...courses } = flags;
-  if (Boolean(address) !== Boolean(dong)) throw new OperatorError("Give --address and --dong together.");
+  if (Boolean(address) !== Boolean(dong))
+    throw new OperatorError("Give --address and --dong together.");
   return {
     status,
     name,
@@ -69,7 +82,11 @@ export function addCorrectListingCommand(program: Command): void {
     .option("--phone <number>", "the phone number", parsePhone)
     .option("--no-phone", "remove the phone number")
     .option("--subjects <list>", "all its subjects, such as math,english", parseSubjects)
-    .option("--fee <course=KRW>", "a course's monthly fee, by name or id; repeatable", appendCourseFee)
+    .option(
+      "--fee <course=KRW>",
+      "a course's monthly fee, by name or id; repeatable",
+      appendCourseFee,
+    )
     .option("--add-course <name=KRW>", "repeatable", appendCourseFee)
     .option("--remove-course <course>", "by name or id; repeatable", appendCourse)
     .action((academyId: string, flags: CorrectionFlags) =>

@@ -23,7 +23,11 @@ export function addHistoryCommands(program: Command): void {
     program
       .command(name)
       .description(`list the ${label.toLowerCase()}, oldest first`)
-      .addOption(new Option("--days <count>", "how far back").choices(["1", "7", "30", "90", "365"]).default("7"))
+      .addOption(
+        new Option("--days <count>", "how far back")
+          .choices(["1", "7", "30", "90", "365"])
+          .default("7"),
+      )
       .action(({ days }: { days: string }) =>
         runCommand(async ({ pool, clock }) => {
           const since = subDays(clock.now(), Number(days));

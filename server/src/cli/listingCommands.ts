@@ -4,8 +4,16 @@ import type { OperatorContext } from "../dependencies.ts";
 import { listCourses } from "../features/academy/listing/courseQueries.ts";
 import { listUnsettledReports } from "../features/community/listingReports/queries.ts";
 import { isWaitingForOperator } from "../features/community/listingReports/service.ts";
-import { MAX_FOUND_LISTING_COUNT, listListingsById, searchListings, type ListingSummary } from "../features/workflows/listingCorrection/queries.ts";
-import { dismissListingReport, removeCorrections } from "../features/workflows/listingCorrection/service.ts";
+import {
+  MAX_FOUND_LISTING_COUNT,
+  listListingsById,
+  searchListings,
+  type ListingSummary,
+} from "../features/workflows/listingCorrection/queries.ts";
+import {
+  dismissListingReport,
+  removeCorrections,
+} from "../features/workflows/listingCorrection/service.ts";
 import { listOmittedAcademyIds } from "../importer/directory/syncStatusQueries.ts";
 import { runCommand } from "./commandContext.ts";
 import { parseId } from "./parseId.ts";
@@ -13,7 +21,10 @@ import { parseReason } from "./parseReason.ts";
 
 async function describeListing({ pool }: OperatorContext, listing: ListingSummary) {
   const courses = await listCourses(pool, listing.academyId);
-  return { ...listing, courses: courses.map(({ id, name, monthlyFeeKRW }) => `${name}=${monthlyFeeKRW} (${id})`) };
+  return {
+    ...listing,
+    courses: courses.map(({ id, name, monthlyFeeKRW }) => `${name}=${monthlyFeeKRW} (${id})`),
+  };
 }
 
 async function printListingReports(context: OperatorContext): Promise<void> {
@@ -73,7 +84,9 @@ export function addListingCommands(program: Command): void {
     .description(`list up to ${MAX_FOUND_LISTING_COUNT} listings, open or closed`)
     .argument("<word...>", "parts of the name or the address")
     .action((words: string[]) =>
-      runCommand(async (context) => printListings(context, await searchListings(context.pool, words))),
+      runCommand(async (context) =>
+        printListings(context, await searchListings(context.pool, words)),
+      ),
     );
 
   program

@@ -22,10 +22,15 @@ export function addModerationCommands(program: Command): void {
   program
     .command("list-posts")
     .description("list reported posts, hidden posts, or those whose final decision is due")
-    .addOption(new Option("--status <status>").choices(["reported", "hidden", "due"]).default("reported"))
+    .addOption(
+      new Option("--status <status>").choices(["reported", "hidden", "due"]).default("reported"),
+    )
     .action(({ status }: { status: "reported" | "hidden" | "due" }) =>
       runCommand(async ({ pool, clock }) => {
-        const posts = status === "due" ? await listPostsDueSoon(pool, clock.now()) : await listModeratedPosts(pool, status);
+        const posts =
+          status === "due"
+            ? await listPostsDueSoon(pool, clock.now())
+            : await listModeratedPosts(pool, status);
         printPosts(`Posts with the status ${status}`, posts);
       }),
     );
@@ -52,7 +57,9 @@ export function addModerationCommands(program: Command): void {
         const decisionDueAt = await hidePost(context, postId, flags.reason, options);
         console.log("The post is hidden.");
         if (decisionDueAt) {
-          console.log(`This is a rights complaint: run restore-post or keep-post-hidden before ${formatSeoulDate(decisionDueAt)}.`);
+          console.log(
+            `This is a rights complaint: run restore-post or keep-post-hidden before ${formatSeoulDate(decisionDueAt)}.`,
+          );
         }
       }),
     );

@@ -3,10 +3,13 @@ import { replaceDatabaseName } from "../../dev/databases.ts";
 import { runWithConnection } from "./connect.ts";
 
 const connect = (databaseUrl) => runWithConnection(databaseUrl, () => Promise.resolve());
-const getMissingDatabaseUrl = () => replaceDatabaseName(inject("templateDatabaseUrl"), "missing_database");
+const getMissingDatabaseUrl = () =>
+  replaceDatabaseName(inject("templateDatabaseUrl"), "missing_database");
 
 it("names PostgreSQL's reason for a refusal", async () => {
-  await expect(connect(getMissingDatabaseUrl())).rejects.toThrow(/^Cannot connect.*missing_database/);
+  await expect(connect(getMissingDatabaseUrl())).rejects.toThrow(
+    /^Cannot connect.*missing_database/,
+  );
 });
 
 it("names a CA file that does not exist", async () => {

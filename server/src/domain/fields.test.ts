@@ -35,9 +35,12 @@ describe("phoneSchema", () => {
   );
 });
 
-it.each(["\u3164", "\u200b", "\u2800 \u115f\ufe0f"])("rejects the invisible text %j in an optional field", (text) => {
-  expect(createTextSchema(10, 0).safeParse(text).success).toBe(false);
-});
+it.each(["\u3164", "\u200b", "\u2800 \u115f\ufe0f"])(
+  "rejects the invisible text %j in an optional field",
+  (text) => {
+    expect(createTextSchema(10, 0).safeParse(text).success).toBe(false);
+  },
+);
 
 it("keeps the joiners of an emoji", () => {
   expect(createTextSchema(10).parse("👩\u200d🏫")).toBe("👩\u200d🏫");

@@ -1,5 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
-import { listListingReports, reportListing, settleListingReport, type ReportSettlement } from "../../api/listingReports";
+import {
+  listListingReports,
+  reportListing,
+  settleListingReport,
+  type ReportSettlement,
+} from "../../api/listingReports";
 import type { RequestBody } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
 import { useCurrentAcademy } from "../useCurrentAcademy";

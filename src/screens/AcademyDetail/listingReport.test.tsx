@@ -52,7 +52,9 @@ it("sends the topic and the details", async () => {
   await pressButton("Send report");
 
   await screen.findByText("Report sent. Thank you.");
-  expect(listRequests("reportListing")).toMatchObject([{ body: { topic: "phone", details: "02-555-0202" } }]);
+  expect(listRequests("reportListing")).toMatchObject([
+    { body: { topic: "phone", details: "02-555-0202" } },
+  ]);
 });
 
 it.each([

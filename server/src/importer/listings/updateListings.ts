@@ -21,7 +21,9 @@ function planWrite(
   const { upsertedCourses, deletedCourseIds } = diffCourses(id, storedCourses, courses);
   const hasCourseChanges = upsertedCourses.length + deletedCourseIds.length > 0;
   // Public data must not restore the subject of a course that the owner has deleted.
-  const coverage = isEditedSource(courseSource) ? updateCoverage(academy, courses, storedCourses) : {};
+  const coverage = isEditedSource(courseSource)
+    ? updateCoverage(academy, courses, storedCourses)
+    : {};
   return {
     academy: { id, hasCourseChanges, ...academy, ...coverage },
     upsertedCourses,
@@ -44,7 +46,9 @@ export async function updateListings(
   const academies = writes.map((write) => write.academy);
   const updatedAcademies = await updateAcademies(db, academies, startedAt);
   const idsWithPublicCourses = new Set(
-    updatedAcademies.filter(({ courseSource }) => !isEditedSource(courseSource)).map(({ id }) => id),
+    updatedAcademies
+      .filter(({ courseSource }) => !isEditedSource(courseSource))
+      .map(({ id }) => id),
   );
   const courseWrites = writes.filter(({ academy }) => idsWithPublicCourses.has(academy.id));
   await deleteCourses(

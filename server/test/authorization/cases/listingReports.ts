@@ -2,7 +2,10 @@ import { createListingReport } from "../../../dev/factories/listingReports.ts";
 import { ADULTS, type AuthorizationCases } from "../scenario.ts";
 
 export default {
-  reportListing: { allowed: ADULTS, createRequest: () => ({ body: { topic: "phone", details: "" } }) },
+  reportListing: {
+    allowed: ADULTS,
+    createRequest: () => ({ body: { topic: "phone", details: "" } }),
+  },
   listListingReports: { allowed: ["director"] },
   settleListingReport: {
     allowed: ["director"],

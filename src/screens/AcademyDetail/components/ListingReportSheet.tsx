@@ -57,7 +57,13 @@ export function ListingReportSheet({ academy, isOpen, onClose }: ListingReportSh
       isOpen={isOpen}
       isDirty={formState.dirtyFields.details === true}
       onClose={closeSheet}
-      footer={<Button label={t("listingReports.submit")} disabled={!isOnline} onPress={handleSubmit(sendReport)} />}
+      footer={
+        <Button
+          label={t("listingReports.submit")}
+          disabled={!isOnline}
+          onPress={handleSubmit(sendReport)}
+        />
+      }
     >
       {!isOnline && <Banner icon="cloud-offline-outline" message={t("listingReports.offline")} />}
       <FormField control={control} name="topic" isRequired>
@@ -75,14 +81,18 @@ export function ListingReportSheet({ academy, isOpen, onClose }: ListingReportSh
         {(inputProps) => (
           <TextField
             multiline
-            label={t(areDetailsRequired ? "listingReports.details" : "listingReports.optionalDetails")}
+            label={t(
+              areDetailsRequired ? "listingReports.details" : "listingReports.optionalDetails",
+            )}
             placeholder={t(`listingReports.examples.${selectedTopic ?? "other"}`)}
             maxLength={fieldLimits.reportListing.details}
             {...inputProps}
           />
         )}
       </FormField>
-      <Footnote>{t(academy.isVerified ? "listingReports.ownerNote" : "listingReports.operatorNote")}</Footnote>
+      <Footnote>
+        {t(academy.isVerified ? "listingReports.ownerNote" : "listingReports.operatorNote")}
+      </Footnote>
     </Sheet>
   );
 }

@@ -45,15 +45,29 @@ export function ListingReportCard({ report }: { report: Schemas["ListingReport"]
         <IconTile icon={icon} tone="warning" />
         <Column fill>
           <Text weight="semiBold">{t(`listingReports.topics.${report.topic}`)}</Text>
-          <Text variant="caption" color="textMuted">{formatAge(report.createdAt)}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatAge(report.createdAt)}
+          </Text>
         </Column>
       </Row>
       {report.details !== "" && <Text variant="secondary">{report.details}</Text>}
       <Column gap="xs">
-        <LinkRow icon="create-outline" label={t(`listingReports.owner.screens.${screen}`)} onPress={() => navigation.navigate(screen)} />
+        <LinkRow
+          icon="create-outline"
+          label={t(`listingReports.owner.screens.${screen}`)}
+          onPress={() => navigation.navigate(screen)}
+        />
         <Row wrap gap="lg" justify="flex-end">
-          <TextButton color="textMuted" label={t("listingReports.owner.dismissed")} onPress={() => confirmAndSettle("dismissed")} />
-          <TextButton icon="checkmark" label={t("listingReports.owner.corrected")} onPress={() => confirmAndSettle("corrected")} />
+          <TextButton
+            color="textMuted"
+            label={t("listingReports.owner.dismissed")}
+            onPress={() => confirmAndSettle("dismissed")}
+          />
+          <TextButton
+            icon="checkmark"
+            label={t("listingReports.owner.corrected")}
+            onPress={() => confirmAndSettle("corrected")}
+          />
         </Row>
       </Column>
     </Card>

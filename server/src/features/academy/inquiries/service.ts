@@ -4,11 +4,7 @@ import { ApiError } from "../../../errors/ApiError.ts";
 import { authorizeSender } from "../../identity/suspensions/service.ts";
 import { consumeAllowances, type Throttle } from "../../identity/throttles/service.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
-import {
-  findRecipientAccount,
-  insertInquiry,
-  type InquiryParties,
-} from "./queries.ts";
+import { findRecipientAccount, insertInquiry, type InquiryParties } from "./queries.ts";
 import type { NewInquiry } from "./schemas.ts";
 
 const INQUIRY_THROTTLE: Throttle = {

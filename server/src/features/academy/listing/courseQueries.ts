@@ -42,11 +42,16 @@ export function upsertCourses(db: Database, academyId: string, courses: CourseEd
   );
 }
 
-export async function setOwnerCourseSource(db: Database, academyId: string, sourceDate: string) {
+export async function setCourseSource(
+  db: Database,
+  academyId: string,
+  source: "owner" | "operator",
+  sourceDate: string,
+) {
   await executeStatement(
     db,
     sql`
-      UPDATE academies SET course_source = 'owner', course_source_date = ${sourceDate}
+      UPDATE academies SET course_source = ${source}, course_source_date = ${sourceDate}
       WHERE id = ${academyId}`,
   );
 }

@@ -53,7 +53,11 @@ export const flushTuitionChangesJob = defineJob({
 });
 
 /** Adds `changes` to the academy's next notification. Call it while the academy is locked. */
-export async function enqueueTuitionChanges({ db, clock }: DatabaseContext, accountId: string, changes: AmountChange[]) {
+export async function enqueueTuitionChanges(
+  { db, clock }: DatabaseContext,
+  accountId: string,
+  changes: AmountChange[],
+) {
   const { pendingChanges, notificationTimes } = await getTuitionBatchForUpdate(db, accountId);
   await saveTuitionBatch(db, accountId, {
     pendingChanges: mergeAmountChanges(pendingChanges ?? [], changes),

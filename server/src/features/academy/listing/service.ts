@@ -12,12 +12,7 @@ import { listOtherClassNames } from "../classes/timetableQueries.ts";
 import type { ClassEdit } from "../classes/timetableSchemas.ts";
 import { saveTimetable } from "../classes/timetableService.ts";
 import { requestListingChanges } from "../listingChanges/service.ts";
-import {
-  deleteCourses,
-  listCourses,
-  setOwnerCourseSource,
-  upsertCourses,
-} from "./courseQueries.ts";
+import { deleteCourses, listCourses, setCourseSource, upsertCourses } from "./courseQueries.ts";
 import { MAX_CLASS_COUNT } from "../rosterEntries/limits.ts";
 import { enqueueTuitionChanges } from "./flushTuitionChangesJob.ts";
 import { countInstructors, upsertInstructor } from "./instructorQueries.ts";
@@ -98,7 +93,7 @@ export async function saveCourses(context: Context, member: AcademyMember, chang
   if ((await upsertCourses(db, academyId, courses)) < courses.length) {
     throw new ApiError("notFound", `a course id does not belong to academyId ${academyId}`);
   }
-  await setOwnerCourseSource(db, academyId, formatSeoulDate(clock.now()));
+  await setCourseSource(db, academyId, "owner", formatSeoulDate(clock.now()));
 
   const coverage = updateCoverage(profile, storedCourses, await listCourses(db, academyId));
   await applyProfileChanges(db, academyId, profile, coverage);

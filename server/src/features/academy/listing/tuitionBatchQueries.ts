@@ -9,7 +9,10 @@ interface TuitionBatch {
   notificationTimes: string[];
 }
 
-export async function getTuitionBatchForUpdate(db: Database, accountId: string): Promise<TuitionBatch> {
+export async function getTuitionBatchForUpdate(
+  db: Database,
+  accountId: string,
+): Promise<TuitionBatch> {
   const batch = await queryOptionalRow<TuitionBatch>(
     db,
     sql`

@@ -70,10 +70,15 @@ export function findAmountChanges(
 }
 
 /** Joins successive changes of one amount, and drops those that end where they began. */
-export function mergeAmountChanges(earlierChanges: AmountChange[], laterChanges: AmountChange[]): AmountChange[] {
+export function mergeAmountChanges(
+  earlierChanges: AmountChange[],
+  laterChanges: AmountChange[],
+): AmountChange[] {
   const unjoinedChanges = new Set(laterChanges);
   const joinedChanges = earlierChanges.map((earlier) => {
-    const later = [...unjoinedChanges].find(({ label, oldKRW }) => label === earlier.label && oldKRW === earlier.newKRW);
+    const later = [...unjoinedChanges].find(
+      ({ label, oldKRW }) => label === earlier.label && oldKRW === earlier.newKRW,
+    );
     if (!later) return earlier;
     unjoinedChanges.delete(later);
     return { ...earlier, newKRW: later.newKRW };

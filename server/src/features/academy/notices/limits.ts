@@ -1,5 +1,9 @@
 import type { Context } from "../../../dependencies.ts";
-import { consumeAllowances, consumeThrottle, type Throttle } from "../../identity/throttles/service.ts";
+import {
+  consumeAllowances,
+  consumeThrottle,
+  type Throttle,
+} from "../../identity/throttles/service.ts";
 
 const NOTICE_THROTTLE: Throttle = {
   name: "notice",
@@ -16,7 +20,15 @@ const RECIPIENT_THROTTLE: Throttle = {
   errorCode: "tooManyNoticeRecipients",
 };
 
-export async function enforceNoticeLimits(context: Context, accountId: string, recipientCount: number) {
+export async function enforceNoticeLimits(
+  context: Context,
+  accountId: string,
+  recipientCount: number,
+) {
   await consumeThrottle(context, NOTICE_THROTTLE, accountId);
-  await consumeAllowances(context, [{ throttle: RECIPIENT_THROTTLE, subject: accountId }], recipientCount);
+  await consumeAllowances(
+    context,
+    [{ throttle: RECIPIENT_THROTTLE, subject: accountId }],
+    recipientCount,
+  );
 }

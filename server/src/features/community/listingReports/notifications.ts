@@ -1,7 +1,10 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
 import { appendReason } from "../../../domain/localizedText.ts";
-import { enqueueNotification, enqueueNotifications } from "../../notifications/enqueueNotification.ts";
+import {
+  enqueueNotification,
+  enqueueNotifications,
+} from "../../notifications/enqueueNotification.ts";
 import type { SettledReport } from "./queries.ts";
 import type { ListingReportOutcome, ListingReportTopic } from "./schemas.ts";
 
@@ -15,7 +18,11 @@ const TOPIC_NAMES: Record<ListingReportTopic, LocalizedText> = {
   other: { ko: "학원", en: "listing" },
 };
 
-export function notifyOwnerOfReport(context: DatabaseContext, accountId: string, topic: ListingReportTopic) {
+export function notifyOwnerOfReport(
+  context: DatabaseContext,
+  accountId: string,
+  topic: ListingReportTopic,
+) {
   const { ko, en } = TOPIC_NAMES[topic];
   return enqueueNotification(context, {
     kind: "listingReport",

@@ -1,7 +1,12 @@
 import sql, { type Sql } from "sql-template-tag";
 import { queryRow, queryRows, type Database } from "../../../db/query.ts";
 import { selectOwnerEmail } from "../../academy/accounts/queries.ts";
-import { MAX_LISTED_REPORT_COUNT, type ListingReport, type ListingReportTopic, type NewListingReport } from "./schemas.ts";
+import {
+  MAX_LISTED_REPORT_COUNT,
+  type ListingReport,
+  type ListingReportTopic,
+  type NewListingReport,
+} from "./schemas.ts";
 
 export interface AuthoredReport extends NewListingReport {
   academyId: string;
@@ -72,6 +77,10 @@ export function deleteAcademyReport(db: Database, academyId: string, reportId: s
   return deleteReports(db, sql`academy_id = ${academyId} AND id = ${reportId}`);
 }
 
-export function deleteReportsByTopic(db: Database, academyId: string, topics: ListingReportTopic[]) {
+export function deleteReportsByTopic(
+  db: Database,
+  academyId: string,
+  topics: ListingReportTopic[],
+) {
   return deleteReports(db, sql`academy_id = ${academyId} AND topic = ANY (${topics})`);
 }

@@ -10,9 +10,15 @@ const api = setUpTestApi();
 
 const getPath = (academy) => `/academies/${academy.id}/listing-reports`;
 const sendReport = (user, academy, fields = {}) =>
-  api.as(user).post(getPath(academy)).send({ topic: "phone", details: "02-555-0202", ...fields });
+  api
+    .as(user)
+    .post(getPath(academy))
+    .send({ topic: "phone", details: "02-555-0202", ...fields });
 const settleReport = ({ director, academy }, report, outcome) =>
-  api.as(director).put(`${getPath(academy)}/${report.id}/outcome`).send({ outcome });
+  api
+    .as(director)
+    .put(`${getPath(academy)}/${report.id}/outcome`)
+    .send({ outcome });
 
 describe("reportListing", () => {
   it("lists the report for the owner without its reporter", async () => {
@@ -21,7 +27,12 @@ describe("reportListing", () => {
     await sendReport(await createUser(api), academy).expect(204);
 
     expect((await api.as(director).get(getPath(academy))).body.items).toEqual([
-      { id: expect.any(String), topic: "phone", details: "02-555-0202", createdAt: api.clock.now().toISOString() },
+      {
+        id: expect.any(String),
+        topic: "phone",
+        details: "02-555-0202",
+        createdAt: api.clock.now().toISOString(),
+      },
     ]);
   });
 
@@ -32,7 +43,9 @@ describe("reportListing", () => {
     await sendReport(parent, academy).expect(204);
     await sendReport(parent, academy).expect(204);
 
-    expect(await listPushBodies(api, director)).toEqual(["전화번호 정보가 실제와 다르다는 제보가 왔어요."]);
+    expect(await listPushBodies(api, director)).toEqual([
+      "전화번호 정보가 실제와 다르다는 제보가 왔어요.",
+    ]);
   });
 
   it("rejects the topic other without details", async () => {
@@ -67,6 +80,8 @@ describe("settleListingReport", () => {
   it("rejects a report of another academy", async () => {
     const report = await createListingReport(api, (await createAcademy(api)).id);
 
-    expect((await settleReport(await createAcademyOwner(api), report, "dismissed")).status).toBe(404);
+    expect((await settleReport(await createAcademyOwner(api), report, "dismissed")).status).toBe(
+      404,
+    );
   });
 });

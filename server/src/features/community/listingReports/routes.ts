@@ -3,7 +3,12 @@ import { academyParamsSchema } from "../../../domain/fields.ts";
 import { allowAcademyMember, allowAdult } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { listAcademyReports } from "./queries.ts";
-import { listingReportListSchema, listingReportParamsSchema, newListingReportSchema, outcomeSchema } from "./schemas.ts";
+import {
+  listingReportListSchema,
+  listingReportParamsSchema,
+  newListingReportSchema,
+  outcomeSchema,
+} from "./schemas.ts";
 import { reportListing, settleReport } from "./service.ts";
 
 export const listingReportRoutes: Route[] = [

@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { academyParamsSchema, createTextSchema, idSchema, instantSchema } from "../../../domain/fields.ts";
+import {
+  academyParamsSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+} from "../../../domain/fields.ts";
 
 export const MAX_LISTED_REPORT_COUNT = 20;
 
@@ -15,7 +20,9 @@ export type NewListingReport = z.output<typeof newListingReportSchema>;
 
 export const listingReportParamsSchema = academyParamsSchema.extend({ listingReportId: idSchema });
 
-export const outcomeSchema = z.enum(["corrected", "dismissed"]).meta({ id: "ListingReportOutcome" });
+export const outcomeSchema = z
+  .enum(["corrected", "dismissed"])
+  .meta({ id: "ListingReportOutcome" });
 export type ListingReportOutcome = z.output<typeof outcomeSchema>;
 
 const listingReportSchema = z

@@ -5,7 +5,12 @@ import { authorizeSender } from "../../identity/suspensions/service.ts";
 import { consumeThrottle, type Throttle } from "../../identity/throttles/service.ts";
 import { findPostedAcademy } from "../posts/queries.ts";
 import { notifyOfOutcome, notifyOwnerOfReport } from "./notifications.ts";
-import { deleteAcademyReport, upsertListingReport, type AuthoredReport, type UnsettledReport } from "./queries.ts";
+import {
+  deleteAcademyReport,
+  upsertListingReport,
+  type AuthoredReport,
+  type UnsettledReport,
+} from "./queries.ts";
 import type { ListingReportOutcome } from "./schemas.ts";
 
 const OWNER_RESPONSE_DAYS = 14;
@@ -25,7 +30,8 @@ export async function reportListing(context: Context, report: AuthoredReport): P
   await consumeThrottle(context, LISTING_REPORT_THROTTLE, sender);
 
   const { isNew } = await upsertListingReport(db, report, clock.now());
-  if (isNew && academy.owner) await notifyOwnerOfReport(context, academy.owner.accountId, report.topic);
+  if (isNew && academy.owner)
+    await notifyOwnerOfReport(context, academy.owner.accountId, report.topic);
 }
 
 export async function settleReport(
@@ -41,6 +47,9 @@ export async function settleReport(
 }
 
 /** The owner of an academy that has closed may never answer. */
-export function isWaitingForOperator({ ownerEmail, createdAt }: UnsettledReport, now: Date): boolean {
+export function isWaitingForOperator(
+  { ownerEmail, createdAt }: UnsettledReport,
+  now: Date,
+): boolean {
   return ownerEmail === null || differenceInDays(now, createdAt) >= OWNER_RESPONSE_DAYS;
 }

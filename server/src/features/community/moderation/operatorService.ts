@@ -4,7 +4,12 @@ import { OperatorError } from "../../../errors/OperatorError.ts";
 import { refreshPostCounts } from "../../academy/postCounts/queries.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import { notifyAuthor, notifyReporters } from "./notifications.ts";
-import { findPostForUpdate, listHidingReports, resolvePostReports, updateVisibility } from "./reportQueries.ts";
+import {
+  findPostForUpdate,
+  listHidingReports,
+  resolvePostReports,
+  updateVisibility,
+} from "./reportQueries.ts";
 import { getDecisionDueTime, isRightsReason } from "./rightsComplaints.ts";
 
 /**
@@ -24,7 +29,8 @@ export function hidePost(
 
     const hiddenAt = clock.now();
     const reports = await resolvePostReports(db, postId, hiddenAt);
-    const isTemporary = isRightsComplaint || reports.some((report) => isRightsReason(report.reason));
+    const isTemporary =
+      isRightsComplaint || reports.some((report) => isRightsReason(report.reason));
     const decisionDueAt = isTemporary ? getDecisionDueTime(hiddenAt) : null;
     await updateVisibility(db, postId, { hiddenAt, decisionDueAt });
     await recordAuditEvent(context, "operator", {
@@ -82,7 +88,10 @@ export function dismissPostReports(operatorContext: OperatorContext, postId: str
     if (!post || reports.length === 0) {
       throw new OperatorError(`postId ${postId} has no unresolved report`);
     }
-    await recordAuditEvent(context, "operator", { action: "postReportsDismissed", subjectId: postId });
+    await recordAuditEvent(context, "operator", {
+      action: "postReportsDismissed",
+      subjectId: postId,
+    });
     await notifyReporters(context, post, "dismissed", reports);
   });
 }

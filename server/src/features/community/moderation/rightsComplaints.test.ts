@@ -27,11 +27,14 @@ it.each([
   { reason: "falseClaim", days: 23, expectedCount: 1 },
   { reason: "personalData", days: 40, expectedCount: 1 },
   { reason: "advertising", days: 23, expectedCount: 0 },
-])("lists $expectedCount due posts $days days after hiding for $reason", async ({ reason, days, expectedCount }) => {
-  await createHiddenReview(reason);
+])(
+  "lists $expectedCount due posts $days days after hiding for $reason",
+  async ({ reason, days, expectedCount }) => {
+    await createHiddenReview(reason);
 
-  expect(await listDuePostsAfter(days)).toHaveLength(expectedCount);
-});
+    expect(await listDuePostsAfter(days)).toHaveLength(expectedCount);
+  },
+);
 
 it("lists a post that the operator marked as a rights complaint", async () => {
   await createHiddenReview("other", { isRightsComplaint: true });
@@ -57,7 +60,9 @@ describe.each([
     await decide(api, review.id, "사실 확인");
 
     for (const id of [review.authorId, reporter.id]) {
-      expect(await listPushBodies(api, { id })).toContainEqual(expect.stringContaining(expectedText));
+      expect(await listPushBodies(api, { id })).toContainEqual(
+        expect.stringContaining(expectedText),
+      );
     }
   });
 });

@@ -22,10 +22,14 @@ function splitWords(text: string): string[] {
 }
 
 export function containsAbusiveWord(text: string): boolean {
-  return splitWords(text).some((word) => ABUSIVE_WORD_PATTERNS.some((pattern) => pattern.test(word)));
+  return splitWords(text).some((word) =>
+    ABUSIVE_WORD_PATTERNS.some((pattern) => pattern.test(word)),
+  );
 }
 
 /** Whether only a person can tell if the text is abusive. */
 export function containsDoubtfulWord(text: string): boolean {
-  return splitWords(text).some((word) => DOUBTFUL_PATTERN.test(word.replace(ORDINARY_PATTERN, " ")));
+  return splitWords(text).some((word) =>
+    DOUBTFUL_PATTERN.test(word.replace(ORDINARY_PATTERN, " ")),
+  );
 }

@@ -15,7 +15,10 @@ const BODIES_BY_KIND: Record<Post["kind"], LocalizedText> = {
     ko: "새 질문이 답변을 기다리고 있어요.",
     en: "A new question is waiting for your answer.",
   },
-  reply: { ko: "내가 참여한 글에 새 답글이 달렸어요.", en: "A thread that you posted in has a new reply." },
+  reply: {
+    ko: "내가 참여한 글에 새 답글이 달렸어요.",
+    en: "A thread that you posted in has a new reply.",
+  },
 };
 
 interface AddedPost {

@@ -9,7 +9,12 @@ import { containsAbusiveWord, containsDoubtfulWord } from "./abusiveWords.ts";
 import { findPostedAcademy, upsertWordFilterReport, type PostedAcademy } from "./queries.ts";
 import type { Post } from "./schemas.ts";
 
-export const POST_THROTTLE: Throttle = { name: "post", maxUseCount: 15, window: { hours: 1 }, errorCode: "tooManyPosts" };
+export const POST_THROTTLE: Throttle = {
+  name: "post",
+  maxUseCount: 15,
+  window: { hours: 1 },
+  errorCode: "tooManyPosts",
+};
 
 /** An owner may answer a backlog of reviews and questions at once. */
 const OWNER_POST_THROTTLE: Throttle = { ...POST_THROTTLE, name: "ownerPost", maxUseCount: 200 };

@@ -157,16 +157,22 @@ describe("posting rules", () => {
   it("states the limit to a new account with the same address", async () => {
     const { academy, parent } = await createParentAtPostLimit();
 
-    const { body } = await postQuestion(await recreateAccount(api, parent), academy).set("Accept-Language", "en");
+    const { body } = await postQuestion(await recreateAccount(api, parent), academy).set(
+      "Accept-Language",
+      "en",
+    );
 
     expect(body.message).toBe("You can post 15 times an hour. Try again in 1 hour.");
   });
 
-  it.each(["아 씨1발 별로", "What the FUCK", "개씨발 학원", "씨.\u200b발"])("refuses the text %j", async (text) => {
-    const { body } = await postQuestion(await createUser(api), await createAcademy(api), text);
+  it.each(["아 씨1발 별로", "What the FUCK", "개씨발 학원", "씨.\u200b발"])(
+    "refuses the text %j",
+    async (text) => {
+      const { body } = await postQuestion(await createUser(api), await createAcademy(api), text);
 
-    expect(body.code).toBe("abusiveText");
-  });
+      expect(body.code).toBe("abusiveText");
+    },
+  );
 
   it.each([
     "시발점 교재를 쓰나요?",
@@ -180,11 +186,16 @@ describe("posting rules", () => {
     expect(await listModeratedPosts(api.db, "reported")).toEqual([]);
   });
 
-  it.each(["원장 ㅂㅅ 같음", "병신년생 반이 있나요?", "씨발아 실험을 하나요?"])("publishes and reports the text %j", async (text) => {
-    await postQuestion(await createUser(api), await createAcademy(api), text).expect(200);
+  it.each(["원장 ㅂㅅ 같음", "병신년생 반이 있나요?", "씨발아 실험을 하나요?"])(
+    "publishes and reports the text %j",
+    async (text) => {
+      await postQuestion(await createUser(api), await createAcademy(api), text).expect(200);
 
-    expect(await listModeratedPosts(api.db, "reported")).toMatchObject([{ text, reasons: ["wordFilter"] }]);
-  });
+      expect(await listModeratedPosts(api.db, "reported")).toMatchObject([
+        { text, reasons: ["wordFilter"] },
+      ]);
+    },
+  );
 });
 
 describe("a reply in a thread with several authors", () => {
@@ -203,7 +214,9 @@ describe("a reply in a thread with several authors", () => {
 
     await postReply(asker, question).expect(200);
 
-    expect(await listNotifiedUserIds(api, "reply")).toEqual([director.id, otherParent.id].toSorted());
+    expect(await listNotifiedUserIds(api, "reply")).toEqual(
+      [director.id, otherParent.id].toSorted(),
+    );
   });
 
   it("skips an author who blocked the replier", async () => {

@@ -8,7 +8,10 @@ import { setUpTestApi } from "../../../../test/testApi.ts";
 const api = setUpTestApi();
 
 function postReview(user, academy) {
-  return api.as(user).post(`/academies/${academy.id}/reviews`).send({ rating: 1, text: "별로예요." });
+  return api
+    .as(user)
+    .post(`/academies/${academy.id}/reviews`)
+    .send({ rating: 1, text: "별로예요." });
 }
 
 async function createReviewedAcademy() {
@@ -38,7 +41,10 @@ it("rejects a second review when the first was stored without a mailbox hash", a
 it("rejects a second review from the address with a +tag", async () => {
   const { academy } = await createReviewedAcademy();
 
-  const { body } = await postReview(await createUser(api, { email: "parent+2@example.com" }), academy);
+  const { body } = await postReview(
+    await createUser(api, { email: "parent+2@example.com" }),
+    academy,
+  );
 
   expect(body.code).toBe("mailboxReviewExists");
 });

@@ -42,10 +42,14 @@ export async function consumeAllowances(context: Context, allowances: Allowance[
   if (!longest) return;
 
   const names = exceededWindows.map(({ name }) => name).join(", ");
-  throw new ApiError(longest.errorCode ?? "rateLimited", `maxUseCount exceeded for throttle ${names}`, {
-    retryAfterSeconds: differenceInSeconds(longest.expiresAt, now, { roundingMethod: "ceil" }),
-    limit: longest.maxUseCount,
-  });
+  throw new ApiError(
+    longest.errorCode ?? "rateLimited",
+    `maxUseCount exceeded for throttle ${names}`,
+    {
+      retryAfterSeconds: differenceInSeconds(longest.expiresAt, now, { roundingMethod: "ceil" }),
+      limit: longest.maxUseCount,
+    },
+  );
 }
 
 export async function refundAllowances(context: Context, allowances: Allowance[], useCount = 1) {

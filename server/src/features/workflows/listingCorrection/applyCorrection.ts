@@ -4,10 +4,15 @@ import { OperatorError } from "../../../errors/OperatorError.ts";
 import { parseAddress } from "../../../importer/parsers/address.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { findAddressPosition } from "../../academy/entrance/service.ts";
-import { deleteCourses, listCourses, upsertCourses } from "../../academy/listing/courseQueries.ts";
+import {
+  deleteCourses,
+  listCourses,
+  setCourseSource,
+  upsertCourses,
+} from "../../academy/listing/courseQueries.ts";
 import { updatePosition } from "../../academy/listingChanges/queries.ts";
 import { applyFeeCorrections, type FeeCorrections } from "./feeCorrections.ts";
-import { clearBuilding, isLegalDong, setOperatorCourseSource, updateListing, type ListingSummary } from "./queries.ts";
+import { clearBuilding, isLegalDong, updateListing, type ListingSummary } from "./queries.ts";
 
 interface NewAddress {
   /** A whole road address, from the province on. */
@@ -35,7 +40,9 @@ async function locateAddress({ db }: DatabaseContext, { text, dong }: NewAddress
   }
   const neighborhood = { sido: parsedAddress.province.sido, sigungu: parsedAddress.district, dong };
   if (!(await isLegalDong(db, neighborhood))) {
-    throw new OperatorError(`${neighborhood.sido} ${neighborhood.sigungu} has no legal dong ${dong}.`);
+    throw new OperatorError(
+      `${neighborhood.sido} ${neighborhood.sigungu} has no legal dong ${dong}.`,
+    );
   }
   return { ...neighborhood, address: text };
 }
@@ -49,21 +56,40 @@ async function moveToBuilding({ db }: DatabaseContext, academyId: string): Promi
 }
 
 /** Makes the operator the source of all the listing's courses, including the unchanged ones. */
-async function correctCourses({ db, clock }: DatabaseContext, academyId: string, corrections: FeeCorrections) {
+async function correctCourses(
+  { db, clock }: DatabaseContext,
+  academyId: string,
+  corrections: FeeCorrections,
+) {
   const storedCourses = await listCourses(db, academyId);
   const courses = applyFeeCorrections(storedCourses, corrections);
-  const removedIds = storedCourses.map(({ id }) => id).filter((id) => !courses.some((course) => course.id === id));
+  const removedIds = storedCourses
+    .map(({ id }) => id)
+    .filter((id) => !courses.some((course) => course.id === id));
   await deleteCourses(db, academyId, removedIds);
   await upsertCourses(db, academyId, courses);
-  await setOperatorCourseSource(db, academyId, formatSeoulDate(clock.now()));
+  await setCourseSource(db, academyId, "operator", formatSeoulDate(clock.now()));
 }
 
 /** The caller refreshes the search index. */
-export async function applyCorrection(context: DatabaseContext, listing: ListingSummary, correction: Correction) {
+export async function applyCorrection(
+  context: DatabaseContext,
+  listing: ListingSummary,
+  correction: Correction,
+) {
   const { academyId } = listing;
-  const { status = listing.status, name = listing.name, phone = listing.phone, subjects = listing.subjects, address, courses } = correction;
+  const {
+    status = listing.status,
+    name = listing.name,
+    phone = listing.phone,
+    subjects = listing.subjects,
+    address,
+    courses,
+  } = correction;
   const location = address && (await locateAddress(context, address));
-  const correctedFields = [...new Set([...listing.correctedFields, ...listCorrectedFields(correction)])];
+  const correctedFields = [
+    ...new Set([...listing.correctedFields, ...listCorrectedFields(correction)]),
+  ];
   await updateListing(
     context.db,
     { ...listing, ...location, status, name, phone, subjects, correctedFields },

@@ -25,14 +25,21 @@ function getCourseId(courses: CourseEdit[], nameOrId: string): string {
 }
 
 function setFee(course: Omit<CourseEdit, "monthlyFeeKRW" | "isRegular">, monthlyFeeKRW: number) {
-  return { ...course, monthlyFeeKRW, isRegular: isRegularCourse({ name: course.name, monthlyFeeKRW }) };
+  return {
+    ...course,
+    monthlyFeeKRW,
+    isRegular: isRegularCourse({ name: course.name, monthlyFeeKRW }),
+  };
 }
 
 /** As in an import, the name gives the subjects and grade bands. */
 function createCourse({ course: name, monthlyFeeKRW }: CourseFee): CourseEdit {
   const subjects = findSubjects(name);
   const gradeBands = findCourseGradeBands(name, subjects);
-  return setFee({ id: randomUUID(), name, subjects, gradeBands, monthlyMinutes: null, extras: [] }, monthlyFeeKRW);
+  return setFee(
+    { id: randomUUID(), name, subjects, gradeBands, monthlyMinutes: null, extras: [] },
+    monthlyFeeKRW,
+  );
 }
 
 /** Returns all the listing's courses after the corrections. */
@@ -41,7 +48,9 @@ export function applyFeeCorrections(
   { fee = [], addCourse = [], removeCourse = [] }: FeeCorrections,
 ): CourseEdit[] {
   const removedIds = removeCourse.map((course) => getCourseId(courses, course));
-  const feesById = new Map(fee.map(({ course, monthlyFeeKRW }) => [getCourseId(courses, course), monthlyFeeKRW]));
+  const feesById = new Map(
+    fee.map(({ course, monthlyFeeKRW }) => [getCourseId(courses, course), monthlyFeeKRW]),
+  );
   const keptCourses = courses
     .filter(({ id }) => !removedIds.includes(id))
     .map((course) => {

@@ -1,5 +1,11 @@
 import sql, { type Sql } from "sql-template-tag";
-import { executeStatement, hasRows, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
+import {
+  executeStatement,
+  hasRows,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+} from "../../../db/query.ts";
 import type { AcademyType, Subject } from "../../../domain/enums.ts";
 import { selectOwnerEmail } from "../../academy/accounts/queries.ts";
 import type { Neighborhood } from "../../directory/regions/schemas.ts";
@@ -30,7 +36,10 @@ function selectListings(condition: Sql): Sql {
 }
 
 export function listListingsById(db: Database, academyIds: string[]) {
-  return queryRows<ListingSummary>(db, sql`${selectListings(sql`id = ANY (${academyIds})`)} ORDER BY name`);
+  return queryRows<ListingSummary>(
+    db,
+    sql`${selectListings(sql`id = ANY (${academyIds})`)} ORDER BY name`,
+  );
 }
 
 /** Each word must be part of the name or the address. */
@@ -46,12 +55,18 @@ export function searchListings(db: Database, words: string[]) {
 
 /** The lock also blocks a new academy account until the transaction ends. */
 export function findListingForUpdate(db: Database, academyId: string) {
-  return queryOptionalRow<ListingSummary>(db, sql`${selectListings(sql`id = ${academyId}`)} FOR UPDATE`);
+  return queryOptionalRow<ListingSummary>(
+    db,
+    sql`${selectListings(sql`id = ${academyId}`)} FOR UPDATE`,
+  );
 }
 
 /** Also true for a dong that has no academy yet. */
 export function isLegalDong(db: Database, { sido, sigungu, dong }: Neighborhood) {
-  return hasRows(db, sql`SELECT 1 FROM regions WHERE sido = ${sido} AND sigungu = ${sigungu} AND dong = ${dong}`);
+  return hasRows(
+    db,
+    sql`SELECT 1 FROM regions WHERE sido = ${sido} AND sigungu = ${sigungu} AND dong = ${dong}`,
+  );
 }
 
 export async function updateListing(db: Database, listing: ListingSummary, now: Date) {
@@ -71,15 +86,6 @@ export async function clearBuilding(db: Database, academyId: string) {
     db,
     sql`
       UPDATE academies SET building_name = NULL, lat = NULL, lng = NULL, position_precision = NULL
-      WHERE id = ${academyId}`,
-  );
-}
-
-export async function setOperatorCourseSource(db: Database, academyId: string, sourceDate: string) {
-  await executeStatement(
-    db,
-    sql`
-      UPDATE academies SET course_source = 'operator', course_source_date = ${sourceDate}
       WHERE id = ${academyId}`,
   );
 }

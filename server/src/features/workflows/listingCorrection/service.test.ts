@@ -4,7 +4,13 @@ import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { createListingReport } from "../../../../dev/factories/listingReports.ts";
 import { listAuditEvents } from "../../../../test/auditEvents.ts";
 import { getAcademy, searchAcademyNames } from "../../../../test/directory.ts";
-import { REGION_ROWS, createCoordinateRow, createDirectoryRow, createTuitionRow, setUpImporter } from "../../../../test/importer/fixtures.ts";
+import {
+  REGION_ROWS,
+  createCoordinateRow,
+  createDirectoryRow,
+  createTuitionRow,
+  setUpImporter,
+} from "../../../../test/importer/fixtures.ts";
 import { listPushBodies } from "../../../../test/pushes.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { listUnsettledReports } from "../../community/listingReports/queries.ts";
@@ -21,7 +27,10 @@ async function importAcademy() {
   await importer.importRegions(REGION_ROWS);
   await importer.importDirectory([createDirectoryRow()], options);
   await importer.importCoordinates(
-    [createCoordinateRow(), createCoordinateRow({ 소재지도로명주소: NEW_ADDRESS.text, WGS84위도: "37.51" })],
+    [
+      createCoordinateRow(),
+      createCoordinateRow({ 소재지도로명주소: NEW_ADDRESS.text, WGS84위도: "37.51" }),
+    ],
     options,
   );
   return (await importer.listAcademies())[0];
@@ -39,9 +48,20 @@ describe("correctListing", () => {
     [{ phone: null }, { phone: null }],
     [{ subjects: ["english"] }, { subjects: ["english"] }],
     [{ address: NEW_ADDRESS }, { address: NEW_ADDRESS.text, dong: "역삼동", lat: 37.51 }],
-    [FEE_CORRECTION, { courseSource: "operator", courses: [{ monthlyFeeKRW: 200_000 }, { monthlyFeeKRW: 320_000 }] }],
     [
-      { courses: { removeCourse: ["초등수학"], addCourse: [{ course: "고등 수학", monthlyFeeKRW: 450_000 }] } },
+      FEE_CORRECTION,
+      {
+        courseSource: "operator",
+        courses: [{ monthlyFeeKRW: 200_000 }, { monthlyFeeKRW: 320_000 }],
+      },
+    ],
+    [
+      {
+        courses: {
+          removeCourse: ["초등수학"],
+          addCourse: [{ course: "고등 수학", monthlyFeeKRW: 450_000 }],
+        },
+      },
       { courses: [{ name: "중등수학" }, { name: "고등 수학", gradeBands: ["high"] }] },
     ],
   ])("keeps %j through later imports", async (correction, expected) => {
@@ -85,7 +105,9 @@ describe("correctListing", () => {
 
     await correctListing(api, academyId, { phone: "025550202" });
 
-    expect(await listPushBodies(api, { id: reporterId })).toEqual([expect.stringContaining("고쳤어요")]);
+    expect(await listPushBodies(api, { id: reporterId })).toEqual([
+      expect.stringContaining("고쳤어요"),
+    ]);
   });
 
   it("records the correction", async () => {
@@ -93,13 +115,17 @@ describe("correctListing", () => {
 
     await correctListing(api, academy.id, { status: "closed" });
 
-    expect(await listAuditEvents(api, "listingCorrected")).toMatchObject([{ subjectId: academy.id, details: { status: "closed" } }]);
+    expect(await listAuditEvents(api, "listingCorrected")).toMatchObject([
+      { subjectId: academy.id, details: { status: "closed" } },
+    ]);
   });
 
   it("rejects a verified listing", async () => {
     const { academy } = await createAcademyOwner(api);
 
-    await expect(correctListing(api, academy.id, { phone: null })).rejects.toThrow("only its owner");
+    await expect(correctListing(api, academy.id, { phone: null })).rejects.toThrow(
+      "only its owner",
+    );
   });
 
   it.each([
@@ -133,5 +159,7 @@ it("notifies the reporter of a dismissal's reason", async () => {
 
   await dismissListingReport(api, report.id, "통화로 확인");
 
-  expect(await listPushBodies(api, { id: report.reporterId })).toEqual([expect.stringContaining("사유: 통화로 확인")]);
+  expect(await listPushBodies(api, { id: report.reporterId })).toEqual([
+    expect.stringContaining("사유: 통화로 확인"),
+  ]);
 });

@@ -17,7 +17,9 @@ async function lockUnverifiedListing(db: Database, academyId: string) {
   const listing = await findListingForUpdate(db, academyId);
   if (!listing) throw new OperatorError(`No listing has the academyId ${academyId}.`);
   if (await findOpenAccountId(db, academyId)) {
-    throw new OperatorError(`${listing.name} is verified, so only its owner edits it. If it has closed, run revoke-owner first.`);
+    throw new OperatorError(
+      `${listing.name} is verified, so only its owner edits it. If it has closed, run revoke-owner first.`,
+    );
   }
   return listing;
 }
@@ -34,7 +36,11 @@ function listAnsweredTopics(correction: Correction): ListingReportTopic[] {
 }
 
 /** Settles the reports about the corrected fields, and returns their count. */
-export function correctListing(operatorContext: OperatorContext, academyId: string, correction: Correction) {
+export function correctListing(
+  operatorContext: OperatorContext,
+  academyId: string,
+  correction: Correction,
+) {
   return runWithTransactionContext(operatorContext, async (context) => {
     const { db } = context;
     if (listCorrectedFields(correction).length === 0) {
@@ -73,7 +79,11 @@ export function removeCorrections(operatorContext: OperatorContext, academyId: s
   });
 }
 
-export function dismissListingReport(operatorContext: OperatorContext, reportId: string, reason: string) {
+export function dismissListingReport(
+  operatorContext: OperatorContext,
+  reportId: string,
+  reason: string,
+) {
   return runWithTransactionContext(operatorContext, async (context) => {
     const [report] = await deleteReportById(context.db, reportId);
     if (!report) throw new OperatorError(`No unsettled report has the reportId ${reportId}.`);

@@ -23,7 +23,9 @@ const neis = setUpNeisServer();
 async function listMailTexts(delay = {}) {
   api.clock.advanceTime(delay);
   await mailOperatorJob.execute({}, api);
-  return api.mailer.sentMails.filter(({ to }) => to === "support@example.com").map(({ text }) => text);
+  return api.mailer.sentMails
+    .filter(({ to }) => to === "support@example.com")
+    .map(({ text }) => text);
 }
 
 async function addListingReport() {
@@ -41,7 +43,10 @@ async function addNameRequest() {
 
 async function addPostReport() {
   const review = await createReview(api, (await createAcademy(api)).id);
-  await api.as(await createUser(api)).put(`/posts/${review.id}/report`).send({ reason: "abuse" });
+  await api
+    .as(await createUser(api))
+    .put(`/posts/${review.id}/report`)
+    .send({ reason: "abuse" });
 }
 
 async function addDuePost() {
@@ -55,7 +60,11 @@ async function addFailedPush() {
   const recipients = [(await createUser(api)).id];
   await enqueueNotification(api, { kind: "reply", recipients, title: text, body: text });
   const { rows } = await api.db.query("SELECT id FROM notifications");
-  await recordFailedPush(api.db, { notificationId: rows[0].id, reason: "timeout" }, api.clock.now());
+  await recordFailedPush(
+    api.db,
+    { notificationId: rows[0].id, reason: "timeout" },
+    api.clock.now(),
+  );
 }
 
 async function addOmittedAccount() {
@@ -120,24 +129,30 @@ it("sends one mail from concurrent runs", async () => {
 it.each([
   [59, 1],
   [60, 2],
-])("%i minutes after a mail, a new item brings the mail count to %i", async (minutes, expectedCount) => {
-  await addListingReport();
-  await listMailTexts();
+])(
+  "%i minutes after a mail, a new item brings the mail count to %i",
+  async (minutes, expectedCount) => {
+    await addListingReport();
+    await listMailTexts();
 
-  await addListingReport();
+    await addListingReport();
 
-  expect(await listMailTexts({ minutes })).toHaveLength(expectedCount);
-});
+    expect(await listMailTexts({ minutes })).toHaveLength(expectedCount);
+  },
+);
 
 it.each([
   [23, 1],
   [24, 2],
-])("%i hours after a mail, an unsettled item brings the mail count to %i", async (hours, expectedCount) => {
-  await addListingReport();
-  await listMailTexts();
+])(
+  "%i hours after a mail, an unsettled item brings the mail count to %i",
+  async (hours, expectedCount) => {
+    await addListingReport();
+    await listMailTexts();
 
-  expect(await listMailTexts({ hours })).toHaveLength(expectedCount);
-});
+    expect(await listMailTexts({ hours })).toHaveLength(expectedCount);
+  },
+);
 
 it("sends no reminder of an omitted account", async () => {
   await addOmittedAccount();
@@ -149,11 +164,14 @@ it("sends no reminder of an omitted account", async () => {
 it.each([
   [13, 0],
   [14, 1],
-])("after %i days, a report that the owner has not settled causes %i mails", async (days, expectedCount) => {
-  await createListingReport(api, (await createAcademyOwner(api)).academy.id);
+])(
+  "after %i days, a report that the owner has not settled causes %i mails",
+  async (days, expectedCount) => {
+    await createListingReport(api, (await createAcademyOwner(api)).academy.id);
 
-  expect(await listMailTexts({ days })).toHaveLength(expectedCount);
-});
+    expect(await listMailTexts({ days })).toHaveLength(expectedCount);
+  },
+);
 
 it("sends a refused mail at the next run", async () => {
   await addListingReport();

@@ -27,5 +27,8 @@ export async function reserveMail(db: Database, lastMail: LastMail, now: Date): 
 }
 
 export async function updateLastMail(db: Database, { sentAt, itemKeys }: LastMail): Promise<void> {
-  await executeStatement(db, sql`UPDATE last_operator_mail SET sent_at = ${sentAt}, item_keys = ${itemKeys}`);
+  await executeStatement(
+    db,
+    sql`UPDATE last_operator_mail SET sent_at = ${sentAt}, item_keys = ${itemKeys}`,
+  );
 }

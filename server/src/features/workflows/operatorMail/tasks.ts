@@ -1,6 +1,9 @@
 import { addMonths, subDays } from "date-fns";
 import type { DatabaseContext } from "../../../dependencies.ts";
-import { listOmittedAcademyIds, listStoppedSyncs } from "../../../importer/directory/syncStatusQueries.ts";
+import {
+  listOmittedAcademyIds,
+  listStoppedSyncs,
+} from "../../../importer/directory/syncStatusQueries.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { hasHolidayData } from "../../academy/classes/holidays.ts";
 import { listChangeRequestSummaries } from "../../academy/listingChanges/queries.ts";
@@ -37,12 +40,18 @@ async function listRequestTasks({ db, clock }: DatabaseContext): Promise<Operato
   const changes = await listChangeRequestSummaries(db, "pending");
   const reportedPosts = await listModeratedPosts(db, "reported");
   const duePosts = await listPostsDueSoon(db, now);
-  const reports = (await listUnsettledReports(db)).filter((report) => isWaitingForOperator(report, now));
+  const reports = (await listUnsettledReports(db)).filter((report) =>
+    isWaitingForOperator(report, now),
+  );
   return [
     createCountedTask("Claims of an academy", "list-claims", claims.map(getId)),
     createCountedTask("Requests for a new name or address", "list-claims", changes.map(getId)),
     createCountedTask("Reported posts", "list-posts", reportedPosts.map(getPostId)),
-    createCountedTask("Hidden posts that need a final decision", "list-posts --status due", duePosts.map(getPostId)),
+    createCountedTask(
+      "Hidden posts that need a final decision",
+      "list-posts --status due",
+      duePosts.map(getPostId),
+    ),
     createCountedTask("Listing reports", "list-listing-reports", reports.map(getId)),
   ];
 }
@@ -59,7 +68,11 @@ async function listServiceTasks({ db, clock }: DatabaseContext): Promise<Operato
       itemKeys: (await listStoppedSyncs(db, now)).map(({ stoppedAt }) => `sync ${stoppedAt}`),
     },
     {
-      ...createCountedTask("Verified academies that the public data omits", "list-omitted-listings", omittedIds),
+      ...createCountedTask(
+        "Verified academies that the public data omits",
+        "list-omitted-listings",
+        omittedIds,
+      ),
       isMailedOnce: true,
     },
     {

@@ -72,7 +72,11 @@ describe("suspendUser", () => {
     await createSuspendedUser();
 
     expect(await listAuditEvents(api, "userSuspended")).toEqual([
-      expect.objectContaining({ actorKind: "operator", subjectId: null, details: { reason: "광고" } }),
+      expect.objectContaining({
+        actorKind: "operator",
+        subjectId: null,
+        details: { reason: "광고" },
+      }),
     ]);
   });
 
@@ -114,6 +118,8 @@ it.each([
 
   await purgeExpiredRowsJob.execute({}, api);
 
-  const hashes = await api.db.query("SELECT FROM suspensions UNION ALL SELECT FROM review_mailboxes");
+  const hashes = await api.db.query(
+    "SELECT FROM suspensions UNION ALL SELECT FROM review_mailboxes",
+  );
   expect(hashes.rowCount).toBe(expectedCount);
 });
