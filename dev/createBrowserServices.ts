@@ -10,6 +10,7 @@ import { browserPdf } from "./standIns/pdf";
 import { simulatedQrScanner } from "./standIns/qrScanner";
 import { recordedSystemApps } from "./standIns/systemApps";
 import { browserTokenStorage } from "./standIns/tokenStorage";
+import { browserWorkbooks } from "./standIns/workbooks";
 
 export function createBrowserServices(): DeviceServices {
   return {
@@ -27,5 +28,6 @@ export function createBrowserServices(): DeviceServices {
     qrScanner: simulatedQrScanner,
     systemApps: recordedSystemApps,
     tokenStorage: browserTokenStorage,
+    workbooks: browserWorkbooks,
   };
 }

@@ -36,6 +36,7 @@ const FEATURES_BY_DOMAIN = {
     "grades",
     "notices",
     "inboxDelivery",
+    "workbook",
     "billing",
     "attendance",
     "entrance",

@@ -15,6 +15,7 @@ export function createTestServices() {
     network: { subscribe: jest.fn() },
     notifications: createMockNotifications(),
     pdf: { share: jest.fn().mockResolvedValue(undefined) },
+    workbooks: { share: jest.fn().mockResolvedValue(undefined) },
     qrScanner: createMockQrScanner(),
     systemApps: {
       openSettings: jest.fn(),

@@ -49,6 +49,7 @@ import { safetyRoutes } from "./features/family/safety/routes.ts";
 import { householdRoutes } from "./features/family/household/routes.ts";
 import { supportRoutes } from "./features/workflows/support/routes.ts";
 import { verificationRoutes } from "./features/academy/verification/routes.ts";
+import { workbookRoutes } from "./features/academy/workbook/routes.ts";
 import type { Route } from "./http/defineRoute.ts";
 
 export const routes: Route[] = [
@@ -103,4 +104,5 @@ export const routes: Route[] = [
   ...suggestionRoutes,
   ...supportRoutes,
   ...verificationRoutes,
+  ...workbookRoutes,
 ];

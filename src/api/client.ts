@@ -22,10 +22,10 @@ export interface RequestOptions {
   idempotencyKey?: string;
   /** Replaces the token of the current session. */
   token?: string;
+  timeoutMs?: number;
 }
 
 const httpClient = axios.create({
-  timeout: REQUEST_TIMEOUT_MS,
   // Serializes arrays as subject=math&subject=english.
   paramsSerializer: { indexes: null },
 });
@@ -82,7 +82,7 @@ export function getServerUrl(path: string): string {
 export async function callApi<Id extends OperationId>(
   operationId: Id,
   input: RequestInput<Id>,
-  { signal, idempotencyKey, token }: RequestOptions = {},
+  { signal, idempotencyKey, token, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions = {},
 ): Promise<ResponseBody<Id>> {
   const { method, path } = endpoints[operationId];
   if (method !== "get") guardCurrentTap();
@@ -93,6 +93,7 @@ export async function callApi<Id extends OperationId>(
     data: input.body,
     headers: { Authorization: getAuthorizationHeader(token), "Idempotency-Key": idempotencyKey },
     signal,
+    timeout: timeoutMs,
   });
   return response.data;
 }

@@ -12,6 +12,7 @@ import type { Pdf } from "./pdf";
 import type { QrScanner } from "./qrScanner";
 import type { SystemApps } from "./systemApps";
 import type { TokenStorage } from "./tokenStorage";
+import type { Workbooks } from "./workbooks";
 
 /** Everything that the app needs from the device. The entry point passes the implementations. */
 export interface DeviceServices {
@@ -30,6 +31,7 @@ export interface DeviceServices {
   qrScanner: QrScanner;
   systemApps: SystemApps;
   tokenStorage: TokenStorage;
+  workbooks: Workbooks;
 }
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

@@ -13,6 +13,7 @@ import { expoPdf } from "./expo/pdf";
 import { expoQrScanner } from "./expo/qrScanner";
 import { expoSystemApps } from "./expo/systemApps";
 import { expoTokenStorage } from "./expo/tokenStorage";
+import { expoWorkbooks } from "./expo/workbooks";
 
 export function createExpoServices(): DeviceServices {
   return {
@@ -30,5 +31,6 @@ export function createExpoServices(): DeviceServices {
     qrScanner: expoQrScanner,
     systemApps: expoSystemApps,
     tokenStorage: expoTokenStorage,
+    workbooks: expoWorkbooks,
   };
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { WorkbookRow } from "../billing/WorkbookExport";
 import { Card } from "../ui/Card";
 import { Section } from "../ui/Section";
 import { TransferRow } from "./TransferRow";
@@ -10,6 +11,7 @@ export function BeforeClosingSection({ academyId }: { academyId: string }) {
     <Section title={t("ownership.closing.beforeClosing")}>
       <Card variant="list">
         <TransferRow academyId={academyId} />
+<WorkbookRow academyId={academyId} />
       </Card>
     </Section>
   );

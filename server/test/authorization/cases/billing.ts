@@ -71,6 +71,7 @@ export default {
   previewSettlement: createMemberCase(undefined, { status: "withdrawn", fromDate: "2027-01-10" }),
   previewPaymentReminders: REMINDER_CASE,
   sendPaymentReminders: REMINDER_CASE,
+  exportRecords: { allowed: ["director"] },
   listFamilyInvoices: { allowed: ["parent"] },
   getFamilyInvoice: { allowed: ["parent"], createRequest: createInvoiceRequest() },
 } satisfies AuthorizationCases;

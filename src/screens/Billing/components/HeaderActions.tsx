@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { WorkbookButton } from "../../../components/billing/WorkbookExport";
 import { IconButton } from "../../../components/ui/IconButton";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 
 export function HeaderActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { id, hasPermission } = useCurrentAcademy();
 
   return (
     <>
@@ -18,6 +21,7 @@ export function HeaderActions() {
         label={t("billing.settings.title")}
         onPress={() => navigation.navigate("BillingSettings")}
       />
+{hasPermission("exportRecords") && <WorkbookButton academyId={id} />}
     </>
   );
 }

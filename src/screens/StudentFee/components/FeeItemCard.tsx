@@ -41,7 +41,7 @@ export function FeeItemCard({ control, index, onRemove }: FeeItemCardProps) {
           <TextField
             label={t("studentFee.itemName")}
             placeholder={t(`studentFee.placeholder.${category}`)}
-            maxLength={fieldLimits.addCharge.label}
+            maxLength={fieldLimits.saveStudentFee["items.label"]}
             {...field}
           />
         )}

@@ -1,13 +1,8 @@
 import type { LocalizedText } from "../../../../domain/enums.ts";
 import { DETAILS_SCHEMAS } from "../../../identity/audit/details.ts";
+import { STATUS_NAMES } from "../../rosterEntries/statusNames.ts";
 import { describeDate, type ChangeDefinition } from "./ChangeDefinition.ts";
 import { describeFee } from "./money.ts";
-
-const STATUS_NAMES = {
-  active: { ko: "재원", en: "Active" },
-  paused: { ko: "휴원", en: "Paused" },
-  withdrawn: { ko: "퇴원", en: "Withdrawn" },
-};
 
 function describeRosterStatus(details: unknown): LocalizedText {
   const { status, fromDate } = DETAILS_SCHEMAS.rosterStatusChanged.parse(details);
