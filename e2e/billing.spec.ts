@@ -4,89 +4,130 @@ import { expect, test } from "./support/fixtures";
 import { createRosterFamily } from "./support/roster";
 import { openSharedPdf } from "./support/sharedPdf";
 
-test("a parent gets the receipt of a partial payment", { tag: "@billing" }, async ({ app, page, server }) => {
-  const family = await createRosterFamily(server, "<b>영수증</b>수학학원");
-  const [{ id: invoiceId }] = await listInvoices(server, family);
-  await app.launch({ user: family.director });
-  await app.openScreen("Invoice", { invoiceId });
-  await app.pressButton("Partial");
-  await page.getByLabel("Amount received").fill("200000");
-  await page.getByRole("radio", { name: "Card" }).click();
-  await app.pressButton("Record payment");
-  await expect(page.getByRole("button", { name: "₩100,000 received" })).toBeVisible();
+test(
+  "a parent gets the receipt of a partial payment",
+  { tag: "@billing" },
+  async ({ app, page, server }) => {
+    const family = await createRosterFamily(server, "<b>영수증</b>수학학원");
+    const [{ id: invoiceId }] = await listInvoices(server, family);
+    await app.launch({ user: family.director });
+    await app.openScreen("Invoice", { invoiceId });
+    await app.pressButton("Partial");
+    await page.getByLabel("Amount received").fill("200000");
+    await page.getByRole("radio", { name: "Card" }).click();
+    await app.pressButton("Record payment");
+    await expect(page.getByRole("button", { name: "₩100,000 received" })).toBeVisible();
 
-  await app.launch({ user: family.parent });
-  await app.openScreen("FamilyInvoices", { childId: family.child.id });
-  await page.getByRole("button", { name: /invoice.*₩100,000/ }).click();
-  await app.pressButton("Receipt");
+    await app.launch({ user: family.parent });
+    await app.openScreen("FamilyInvoices", { childId: family.child.id });
+    await page.getByRole("button", { name: /invoice.*₩100,000/ }).click();
+    await app.pressButton("Receipt");
 
-  await expect((await openSharedPdf(page)).locator("body")).toContainText(/No\. 000001.*₩200,000.*Card.*<b>영수증<\/b>수학학원/s);
-});
+    await expect((await openSharedPdf(page)).locator("body")).toContainText(
+      /No\. 000001.*₩200,000.*Card.*<b>영수증<\/b>수학학원/s,
+    );
+  },
+);
 
-test("a discount changes the chosen month after a confirmation", { tag: "@billing" }, async ({ app, page, server }) => {
-  const student = await addStudent(server, await server.createAcademyOwner("할인수학학원"));
-  await app.launch({ user: student.director });
-  await app.openScreen("StudentFee", { rosterEntryId: student.rosterEntry.id, fromMonth: CURRENT_MONTH });
-  await app.pressButton("Discount");
-  await page.getByLabel("Item name").fill("Sibling");
-  await page.getByLabel("Percentage").fill("10");
+test(
+  "a discount changes the chosen month after a confirmation",
+  { tag: "@billing" },
+  async ({ app, page, server }) => {
+    const student = await addStudent(server, await server.createAcademyOwner("할인수학학원"));
+    await app.launch({ user: student.director });
+    await app.openScreen("StudentFee", {
+      rosterEntryId: student.rosterEntry.id,
+      fromMonth: CURRENT_MONTH,
+    });
+    await app.pressButton("Discount");
+    await page.getByLabel("Item name").fill("Sibling");
+    await page.getByLabel("Percentage").fill("10");
 
-  await app.pressButton("Save");
-  await expect(page.getByText("₩300,000 → ₩270,000")).toBeVisible();
-  await app.pressButton("Apply");
+    await app.pressButton("Save");
+    await expect(page.getByText("₩300,000 → ₩270,000")).toBeVisible();
+    await app.pressButton("Apply");
 
-  await expect.poll(() => listInvoices(server, student)).toMatchObject([{ amountKRW: 270_000 }]);
-});
+    await expect.poll(() => listInvoices(server, student)).toMatchObject([{ amountKRW: 270_000 }]);
+  },
+);
 
-test("paying a second overdue student leaves the first one's next month unpaid", { tag: "@billing" }, async ({ app, page, server }) => {
-  const owner = await server.createAcademyOwner("미납수학학원");
-  const first = await addStudent(server, owner, { name: "강하린" });
-  const second = await addStudent(server, owner, { name: "오수아" });
-  await server.callApi(owner.director, "addCharge", {
-    path: { academyId: owner.academy.id },
-    body: { rosterEntryIds: [first.rosterEntry.id, second.rosterEntry.id], kind: "arrears", month: "2026-03", label: "3월 학원비", amountKRW: 280_000 },
-  });
-  await app.launch({ user: owner.director });
-  await app.openScreen("Roster", { filter: "unpaid" });
+test(
+  "paying a second overdue student leaves the first one's next month unpaid",
+  { tag: "@billing" },
+  async ({ app, page, server }) => {
+    const owner = await server.createAcademyOwner("미납수학학원");
+    const first = await addStudent(server, owner, { name: "강하린" });
+    const second = await addStudent(server, owner, { name: "오수아" });
+    await server.callApi(owner.director, "addCharge", {
+      path: { academyId: owner.academy.id },
+      body: {
+        rosterEntryIds: [first.rosterEntry.id, second.rosterEntry.id],
+        kind: "arrears",
+        month: "2026-03",
+        label: "3월 학원비",
+        amountKRW: 280_000,
+      },
+    });
+    await app.launch({ user: owner.director });
+    await app.openScreen("Roster", { filter: "unpaid" });
 
-  for (const name of ["강하린", "오수아"]) {
-    const checkbox = page.getByRole("checkbox", { name: `Select ${name}`, includeHidden: true });
-    await checkbox.click();
-    await app.pressButton("Mark paid");
-    await app.pressButton("Record 1 payment");
-    await expect(checkbox).toBeHidden();
-  }
+    for (const name of ["강하린", "오수아"]) {
+      const checkbox = page.getByRole("checkbox", { name: `Select ${name}`, includeHidden: true });
+      await checkbox.click();
+      await app.pressButton("Mark paid");
+      await app.pressButton("Record 1 payment");
+      await expect(checkbox).toBeHidden();
+    }
 
-  expect(await listInvoices(server, first)).toMatchObject([{ status: "paid" }, { status: "unpaid" }]);
-});
+    expect(await listInvoices(server, first)).toMatchObject([
+      { status: "paid" },
+      { status: "unpaid" },
+    ]);
+  },
+);
 
-test("deleting a student who has paid leads to a withdrawal with its refund", { tag: "@refund" }, async ({ app, page, server }) => {
-  const student = await addStudent(server, await server.createAcademyOwner("환불수학학원"), { paidMonth: CURRENT_MONTH });
-  await page.clock.setSystemTime(`${CURRENT_MONTH}-05T12:00+09:00`);
-  await app.launch({ user: student.director });
-  await app.openScreen("RosterEntry", { rosterEntryId: student.rosterEntry.id });
-  await expect(page.getByText("Paid", { exact: true })).toBeVisible();
+test(
+  "deleting a student who has paid leads to a withdrawal with its refund",
+  { tag: "@refund" },
+  async ({ app, page, server }) => {
+    const student = await addStudent(server, await server.createAcademyOwner("환불수학학원"), {
+      paidMonth: CURRENT_MONTH,
+    });
+    await page.clock.setSystemTime(`${CURRENT_MONTH}-05T12:00+09:00`);
+    await app.launch({ user: student.director });
+    await app.openScreen("RosterEntry", { rosterEntryId: student.rosterEntry.id });
+    await expect(page.getByText("Paid", { exact: true })).toBeVisible();
 
-  await app.pressButton("Delete student");
-  await app.pressButton("Withdraw");
-  await expect(page.getByText("2/3 of ₩300,000")).toBeVisible();
-  await expect(page.getByText(/^By \w+ 9$/)).toBeVisible();
-  await app.pressButton("Withdraw");
-  await page.getByRole("button", { name: /To refund/ }).click();
-  await app.pressButton("₩200,000 refunded");
-  await app.pressButton("Record refund");
+    await app.pressButton("Delete student");
+    await app.pressButton("Withdraw");
+    await expect(page.getByText("2/3 of ₩300,000")).toBeVisible();
+    await expect(page.getByText(/^By \w+ 9$/)).toBeVisible();
+    await app.pressButton("Withdraw");
+    await page.getByRole("button", { name: /To refund/ }).click();
+    await app.pressButton("₩200,000 refunded");
+    await app.pressButton("Record refund");
 
-  await expect.poll(() => listInvoices(server, student)).toMatchObject([{ receivedKRW: 300_000, refundedKRW: 200_000, balanceKRW: 0 }]);
-});
+    await expect
+      .poll(() => listInvoices(server, student))
+      .toMatchObject([{ receivedKRW: 300_000, refundedKRW: 200_000, balanceKRW: 0 }]);
+  },
+);
 
-test("the owner shares the academy's workbook", { tag: "@export" }, async ({ app, page, server }) => {
-  await app.launch({ user: await server.getSampleUser("director") });
-  await app.openScreen("Billing");
-  await app.pressButton("Export records");
+test(
+  "the owner shares the academy's workbook",
+  { tag: "@export" },
+  async ({ app, page, server }) => {
+    await app.launch({ user: await server.getSampleUser("director") });
+    await app.openScreen("Billing");
+    await app.pressButton("Export records");
 
-  const [download] = await Promise.all([page.waitForEvent("download"), app.pressButton("Export")]);
+    const [download] = await Promise.all([
+      page.waitForEvent("download"),
+      app.pressButton("Export"),
+    ]);
 
-  const workbookPath = test.info().outputPath(download.suggestedFilename());
-  await download.saveAs(workbookPath);
-  expect(await readFile(workbookPath, "latin1")).toContain("xl/worksheets/sheet5.xml");
-});
+    const workbookPath = test.info().outputPath(download.suggestedFilename());
+    await download.saveAs(workbookPath);
+    expect(await readFile(workbookPath, "latin1")).toContain("xl/worksheets/sheet5.xml");
+  },
+);

@@ -51,15 +51,28 @@ test("a first invoice", async ({ app, page, server, t, captureScreen }) => {
 });
 
 test("a withdrawal's refund", async ({ app, page, server, t, captureScreen }) => {
-  const student = await addStudent(server, await server.createAcademyOwner("정산수학학원"), { amountKRW: 280_000, paidMonth: CURRENT_MONTH });
+  const student = await addStudent(server, await server.createAcademyOwner("정산수학학원"), {
+    amountKRW: 280_000,
+    paidMonth: CURRENT_MONTH,
+  });
   await page.clock.setSystemTime(`${CURRENT_MONTH}-08T12:00+09:00`);
   await app.launch({ user: student.director });
-  await app.openScreen("RosterStatus", { rosterEntryId: student.rosterEntry.id, status: "withdrawn" });
+  await app.openScreen("RosterStatus", {
+    rosterEntryId: student.rosterEntry.id,
+    status: "withdrawn",
+  });
   await page.getByText(t("invoice.settlement.law")).scrollIntoViewIfNeeded();
   await captureScreen("billing-withdrawal");
 });
 
-test("billing states and settings", async ({ app, page, server, t, captureScreen, captureLoadingAndError }) => {
+test("billing states and settings", async ({
+  app,
+  page,
+  server,
+  t,
+  captureScreen,
+  captureLoadingAndError,
+}) => {
   const { director } = await server.createAcademyOwner("새봄수학학원");
   await captureLoadingAndError("billing-month", "getBillingMonth", async () => {
     await app.launch({ user: director });
@@ -78,7 +91,9 @@ test("a family's invoices", async ({ app, page, server, t, captureScreen }) => {
   const { director, academy, parent, child } = await createOverdueFamily(server, "늘봄수학학원");
   await server.callApi(director, "updateBillingSettings", {
     path: { academyId: academy.id },
-    body: { bankAccount: { bankName: "예시은행", accountNumber: "000-0000-000000", holderName: "박원장" } },
+    body: {
+      bankAccount: { bankName: "예시은행", accountNumber: "000-0000-000000", holderName: "박원장" },
+    },
   });
   await app.launch({ user: parent });
   await app.openScreen("FamilyInvoices", { childId: child.id });

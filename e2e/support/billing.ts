@@ -10,9 +10,15 @@ interface Owner {
 }
 
 /** YYYY-MM in Seoul. */
-export const CURRENT_MONTH = new Date().toLocaleDateString("sv", { timeZone: "Asia/Seoul" }).slice(0, 7);
+export const CURRENT_MONTH = new Date()
+  .toLocaleDateString("sv", { timeZone: "Asia/Seoul" })
+  .slice(0, 7);
 
-export async function addStudent(server: ServerDriver, owner: Owner, overrides: Partial<NewEntry> = {}) {
+export async function addStudent(
+  server: ServerDriver,
+  owner: Owner,
+  overrides: Partial<NewEntry> = {},
+) {
   const rosterEntry: NewEntry = {
     id: randomUUID(),
     name: "김민준",
@@ -24,12 +30,18 @@ export async function addStudent(server: ServerDriver, owner: Owner, overrides: 
     classIds: [],
     ...overrides,
   };
-  await server.callApi(owner.director, "addRosterEntries", { path: { academyId: owner.academy.id }, body: { entries: [rosterEntry] } });
+  await server.callApi(owner.director, "addRosterEntries", {
+    path: { academyId: owner.academy.id },
+    body: { entries: [rosterEntry] },
+  });
   return { ...owner, rosterEntry };
 }
 
 /** Oldest first. */
-export async function listInvoices(server: ServerDriver, { director, academy, rosterEntry }: Owner & { rosterEntry: { id: string } }) {
+export async function listInvoices(
+  server: ServerDriver,
+  { director, academy, rosterEntry }: Owner & { rosterEntry: { id: string } },
+) {
   const path = { academyId: academy.id, rosterEntryId: rosterEntry.id };
   return (await server.callApi(director, "getRosterEntry", { path })).invoices;
 }

@@ -6,7 +6,9 @@ export async function readWorkbookRecords(workbook: Buffer) {
   return Object.fromEntries(
     sheets.map(({ sheet, data: [titles = [], ...rows] }) => [
       sheet,
-      rows.map((row) => Object.fromEntries(titles.map((title, index) => [String(title), row[index]]))),
+      rows.map((row) =>
+        Object.fromEntries(titles.map((title, index) => [String(title), row[index]])),
+      ),
     ]),
   );
 }

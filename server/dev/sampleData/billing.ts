@@ -2,7 +2,7 @@ import type { AcademyMember } from "../../src/domain/academyRoles.ts";
 import type { FeeChange } from "../../src/features/academy/billing/feeSchemas.ts";
 import { saveStudentFee } from "../../src/features/academy/billing/feeService.ts";
 import { listEntryInvoices } from "../../src/features/academy/billing/invoiceQueries.ts";
-import { addCharge } from "../../src/features/academy/billing/itemService.ts";
+import { addCharge, waiveInvoice } from "../../src/features/academy/billing/itemService.ts";
 import type { LedgerInvoice } from "../../src/features/academy/billing/ledger.ts";
 import {
   buildFullPayment,
@@ -13,6 +13,7 @@ import { editBillingSettings } from "../../src/features/academy/billing/settings
 import { groupItems } from "../../src/collections.ts";
 import { formatSeoulDate, parseSeoulDateTime, shiftMonth } from "../../src/time/seoulTime.ts";
 import { getAcademyOwner } from "../factories/academyOwners.ts";
+import { createPayment } from "../factories/billing.ts";
 import type { FactoryContext } from "../factories/insertRow.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
 import { SAMPLE_ROSTER } from "./roster.ts";
@@ -66,6 +67,28 @@ async function addFeeItems(context: FactoryContext, owner: AcademyMember, curren
   });
 }
 
+/** Refunds one cancelled session on the latest paid invoice. */
+async function addRefund(context: FactoryContext, owner: AcademyMember) {
+  const rosterEntryIds = SAMPLE_ROSTER.filter(({ name }) => name === "박도윤").map(({ id }) => id);
+  const invoice = (await listEntryInvoices(context.db, rosterEntryIds)).findLast(
+    ({ status }) => status === "paid",
+  );
+  if (!invoice) throw new Error("Expected a paid sample invoice, found 0");
+  const amountKRW = 36_000;
+  await waiveInvoice(context, owner, invoice.id, {
+    amountKRW,
+    label: "휴강 1회",
+    expectedBalanceKRW: 0,
+  });
+  const student = { owner, rosterEntry: { id: invoice.rosterEntryId } };
+  await createPayment(context, student, {
+    month: invoice.month,
+    kind: "refund",
+    amountKRW,
+    method: "transfer",
+  });
+}
+
 export async function loadSampleBilling(context: FactoryContext): Promise<void> {
   const { db, clock } = context;
   const today = formatSeoulDate(clock.now());
@@ -91,4 +114,5 @@ export async function loadSampleBilling(context: FactoryContext): Promise<void> 
       dayPayments,
     );
   }
+  await addRefund(context, owner);
 }

@@ -53,7 +53,8 @@ export function shiftDate(date: string, dayCount: number): string {
 
 /** Adds `monthCount` months to `month` (YYYY-MM). */
 export function shiftMonth(month: string, monthCount: number): string {
-  return formatSeoulMonth(addMonths(parseSeoulDateTime(`${month}-01`), monthCount, IN_SEOUL));
+  // The 15th is in the same month in every time zone, so this needs no slow time zone lookup.
+  return formatSeoulMonth(addMonths(parseSeoulDateTime(`${month}-15`), monthCount));
 }
 
 /** Lists every YYYY-MM-DD from `startDate` to `endDate`, inclusive. */

@@ -6,7 +6,12 @@ import { reversePayments } from "../../src/features/academy/billing/paymentServi
 import { previewSettlement } from "../../src/features/academy/billing/settlementService.ts";
 import { changeRosterStatus } from "../../src/features/academy/roster/statusService.ts";
 import type { RosterStatus } from "../../src/features/academy/rosterEntries/schemas.ts";
-import { formatSeoulDate, formatSeoulMonth, shiftDate, shiftMonth } from "../../src/time/seoulTime.ts";
+import {
+  formatSeoulDate,
+  formatSeoulMonth,
+  shiftDate,
+  shiftMonth,
+} from "../../src/time/seoulTime.ts";
 import { listStudentInvoices } from "../billing.ts";
 import type { TestApi } from "../testApi.ts";
 
@@ -40,7 +45,10 @@ function createStatusAction(status: RosterStatus): Action {
     const { owedKRW, refundKRW } = await previewSettlement(api, student.owner.accountId, change);
     await changeRosterStatus(api, student.owner, change);
     const invoices = await listStudentInvoices(api, student);
-    const balanceKRW = invoices.reduce((totalKRW, invoice) => totalKRW + (invoice.balanceKRW ?? 0), 0);
+    const balanceKRW = invoices.reduce(
+      (totalKRW, invoice) => totalKRW + (invoice.balanceKRW ?? 0),
+      0,
+    );
     student.previewErrorsKRW.push(balanceKRW - owedKRW + refundKRW);
   };
 }
@@ -56,17 +64,30 @@ const ACTIONS: Record<string, Action> = {
     if (payment) await reversePayments(api, owner, [payment.id]);
   },
   charge: (api, { owner, rosterEntry }, percent) =>
-    addCharge(api, owner, { rosterEntryIds: [rosterEntry.id], kind: "charge", month: formatSeoulMonth(api.clock.now()), label: "교재비", amountKRW: percent * 337 }),
+    addCharge(api, owner, {
+      rosterEntryIds: [rosterEntry.id],
+      kind: "charge",
+      month: formatSeoulMonth(api.clock.now()),
+      label: "교재비",
+      amountKRW: percent * 337,
+    }),
   discount: (api, { owner, rosterEntry }, percent) =>
     saveStudentFee(api, owner, rosterEntry.id, {
       fromMonth: shiftMonth(formatSeoulMonth(api.clock.now()), (percent % 3) - 1),
       tuitionKRW: 283_333,
-      items: [{ kind: "extra", label: "차량비", amountKRW: 30_000 }, { kind: "percentDiscount", label: "할인", percent }],
+      items: [
+        { kind: "extra", label: "차량비", amountKRW: 30_000 },
+        { kind: "percentDiscount", label: "할인", percent },
+      ],
     }),
   async waive(api, student, percent) {
     const invoice = (await listStudentInvoices(api, student)).at(-1);
     if (!invoice?.amountKRW) return;
-    await waiveInvoice(api, student.owner, invoice.id, { amountKRW: applyPercent(invoice.amountKRW, percent), expectedBalanceKRW: invoice.balanceKRW, label: null });
+    await waiveInvoice(api, student.owner, invoice.id, {
+      amountKRW: applyPercent(invoice.amountKRW, percent),
+      expectedBalanceKRW: invoice.balanceKRW,
+      label: null,
+    });
   },
   pause: createStatusAction("paused"),
   withdraw: createStatusAction("withdrawn"),

@@ -27,11 +27,26 @@ async function simulateYear(seed, periodKind) {
   const { owner, academy } = first;
   await editBillingSettings(api, owner, { periodKind });
   const { child } = await createFamily(api);
-  const rosterEntry = await createRosterEntry(api, academy.id, { name: "이서연", childId: child.id, paymentDay: 31 });
-  const students = [first, { owner, child, rosterEntry }].map((student) => ({ ...student, payments: [], previewErrorsKRW: [] }));
+  const rosterEntry = await createRosterEntry(api, academy.id, {
+    name: "이서연",
+    childId: child.id,
+    paymentDay: 31,
+  });
+  const students = [first, { owner, child, rosterEntry }].map((student) => ({
+    ...student,
+    payments: [],
+    previewErrorsKRW: [],
+  }));
 
   const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
-  for (const [index, { action: [, runAction], studentIndex, percent }] of steps.entries()) {
+  for (const [
+    index,
+    {
+      action: [, runAction],
+      studentIndex,
+      percent,
+    },
+  ] of steps.entries()) {
     await runInvoiceJobOn(api, shiftDate("2027-01-08", index * STEP_INTERVAL_DAYS));
     await runAction(api, students[studentIndex], percent);
   }
@@ -43,16 +58,24 @@ async function getExpectedSums(student) {
   const items = (await listStudentInvoices(api, student)).flatMap((invoice) => invoice.items);
   const billedKRW = sumField(items, "amountKRW");
   const [receivedKRW, refundedKRW] = ["payment", "refund"].map((kind) =>
-    sumField(student.payments.filter((payment) => payment.kind === kind), "amountKRW"),
+    sumField(
+      student.payments.filter((payment) => payment.kind === kind),
+      "amountKRW",
+    ),
   );
   return [billedKRW, receivedKRW, refundedKRW, billedKRW - receivedKRW + refundedKRW];
 }
 
 async function getMonthScreenSums({ accountId }) {
-  const halfYears = await Promise.all(["2027-06", "2027-12"].map((month) => getBillingMonth(api, accountId, month)));
+  const halfYears = await Promise.all(
+    ["2027-06", "2027-12"].map((month) => getBillingMonth(api, accountId, month)),
+  );
   const months = halfYears
     .flatMap(({ totals }) => totals)
-    .map((month) => ({ ...month, balanceKRW: month.overdueKRW + month.upcomingKRW - month.refundDueKRW }));
+    .map((month) => ({
+      ...month,
+      balanceKRW: month.overdueKRW + month.upcomingKRW - month.refundDueKRW,
+    }));
   return sumFields(months, ["billedKRW", "receivedKRW", "refundedKRW", "balanceKRW"]);
 }
 
@@ -72,14 +95,25 @@ it.each([
     expect(await getMonthScreenSums(owner)).toEqual(sumFields(expectedSums, [0, 1, 2, 3]));
     for (const [index, { child, rosterEntry, previewErrorsKRW }] of students.entries()) {
       const [, receivedKRW, refundedKRW] = expectedSums[index];
-      const listRows = (sheetName) => workbook[sheetName].filter(({ Name }) => Name === rosterEntry.name);
+      const listRows = (sheetName) =>
+        workbook[sheetName].filter(({ Name }) => Name === rosterEntry.name);
       const familyInvoices = await listFamilyInvoices(api.db, child.id);
       expect({
-        family: sumFields(familyInvoices, ["amountKRW", "receivedKRW", "refundedKRW", "balanceKRW"]),
+        family: sumFields(familyInvoices, [
+          "amountKRW",
+          "receivedKRW",
+          "refundedKRW",
+          "balanceKRW",
+        ]),
         workbook: sumFields(listRows("Invoices"), ["Billed", "Received", "Refunded", "Balance"]),
         incomeKRW: sumField(listRows("Income ledger"), "Amount"),
         previewErrorsKRW: previewErrorsKRW.filter(Boolean),
-      }).toEqual({ family: expectedSums[index], workbook: expectedSums[index], incomeKRW: receivedKRW - refundedKRW, previewErrorsKRW: [] });
+      }).toEqual({
+        family: expectedSums[index],
+        workbook: expectedSums[index],
+        incomeKRW: receivedKRW - refundedKRW,
+        previewErrorsKRW: [],
+      });
     }
   },
   TIMEOUT_MS,

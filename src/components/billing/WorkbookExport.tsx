@@ -10,7 +10,13 @@ export function WorkbookRow({ academyId }: { academyId: string }) {
   const { t } = useTranslation();
   const { confirmAndExport, isExporting } = useWorkbookExport(academyId);
   return (
-    <SettingsRow icon="download" tone="success" title={t("billing.workbook.title")} caption={t(isExporting ? "billing.workbook.progress" : "billing.workbook.caption")} onPress={confirmAndExport} />
+    <SettingsRow
+      icon="download"
+      tone="success"
+      title={t("billing.workbook.title")}
+      caption={t(isExporting ? "billing.workbook.progress" : "billing.workbook.caption")}
+      onPress={confirmAndExport}
+    />
   );
 }
 
@@ -19,9 +25,17 @@ export function WorkbookButton({ academyId }: { academyId: string }) {
   const colors = useColors();
   const { confirmAndExport, isExporting } = useWorkbookExport(academyId);
   return isExporting ? (
-    <ActivityIndicator aria-label={t("billing.workbook.progress")} color={colors.primaryText} style={styles.progress} />
+    <ActivityIndicator
+      aria-label={t("billing.workbook.progress")}
+      color={colors.primaryText}
+      style={styles.progress}
+    />
   ) : (
-    <IconButton icon="download-outline" label={t("billing.workbook.title")} onPress={confirmAndExport} />
+    <IconButton
+      icon="download-outline"
+      label={t("billing.workbook.title")}
+      onPress={confirmAndExport}
+    />
   );
 }
 

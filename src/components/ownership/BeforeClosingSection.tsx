@@ -11,7 +11,7 @@ export function BeforeClosingSection({ academyId }: { academyId: string }) {
     <Section title={t("ownership.closing.beforeClosing")}>
       <Card variant="list">
         <TransferRow academyId={academyId} />
-<WorkbookRow academyId={academyId} />
+        <WorkbookRow academyId={academyId} />
       </Card>
     </Section>
   );

@@ -18,7 +18,10 @@ export function useWorkbookExport(academyId: string) {
     });
     if (!isConfirmed) return;
     const { base64 } = await mutateAsync(academyId);
-    await workbooks.share({ base64, fileName: t("billing.workbook.fileName", { date: getSeoulDate() }) });
+    await workbooks.share({
+      base64,
+      fileName: t("billing.workbook.fileName", { date: getSeoulDate() }),
+    });
   }
 
   return { confirmAndExport, isExporting: isPending };

@@ -49,6 +49,7 @@ export const billing: Translation<typeof ko.billing> = {
     overdue: "Of which overdue",
     unknownAmounts: "{{count}} invoices with no amount are not in the totals.",
     unknownAmounts_one: "{{count}} invoice with no amount is not in the totals.",
+    arrears: "Unpaid from earlier",
     filterLabel: "Payment state",
     filter: {
       overdue: "Overdue",
@@ -98,14 +99,15 @@ export const billing: Translation<typeof ko.billing> = {
     emptyMessage: "Invoices from linked academies appear here.",
     note: "A payment appears here once the academy records it.",
   },
-workbook: {
-title: "Export records",
-caption: "Students, attendance, grades and income as an Excel file.",
-message: "This creates one Excel file with the student register, attendance, grades, invoices and the income ledger. It holds students' personal data, so send it only somewhere safe.",
-confirm: "Export",
-progress: "Creating the file…",
-fileName: "Academy records {{date}}",
-},
+  workbook: {
+    title: "Export records",
+    caption: "Students, attendance, grades and income as an Excel file.",
+    message:
+      "This creates one Excel file with the student register, attendance, grades, invoices and the income ledger. It holds students' personal data, so send it only somewhere safe.",
+    confirm: "Export",
+    progress: "Creating the file…",
+    fileName: "Academy records {{date}}",
+  },
   task: {
     refunds: "{{count}} refunds are due",
     refunds_one: "{{count}} refund is due",

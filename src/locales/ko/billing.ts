@@ -41,6 +41,7 @@ export const billing = {
     studentCount: "{{count}}명",
     overdue: "그중 납부일 지난 금액",
     unknownAmounts: "금액을 정하지 않은 청구서 {{count}}건은 합계에서 빠져요.",
+    arrears: "이전 달 미납",
     filterLabel: "수납 상태",
     filter: {
       overdue: "납부일 지남",
@@ -88,14 +89,15 @@ export const billing = {
     emptyMessage: "연결된 학원이 청구하면 여기에 모여요.",
     note: "낸 금액은 학원이 확인하고 기록하면 여기에 보여요.",
   },
-workbook: {
-title: "학원 기록 내보내기",
-caption: "학생, 출석, 성적, 수입 장부를 엑셀 파일로 받아요.",
-message: "수강생 대장, 출석부, 성적, 청구서, 수입 장부를 엑셀 파일 하나로 만들어요. 학생의 개인정보가 들어 있으니 안전한 곳에만 보내 주세요.",
-confirm: "내보내기",
-progress: "파일을 만들고 있어요…",
-fileName: "학원 기록 {{date}}",
-},
+  workbook: {
+    title: "학원 기록 내보내기",
+    caption: "학생, 출석, 성적, 수입 장부를 엑셀 파일로 받아요.",
+    message:
+      "수강생 대장, 출석부, 성적, 청구서, 수입 장부를 엑셀 파일 하나로 만들어요. 학생의 개인정보가 들어 있으니 안전한 곳에만 보내 주세요.",
+    confirm: "내보내기",
+    progress: "파일을 만들고 있어요…",
+    fileName: "학원 기록 {{date}}",
+  },
   task: {
     refunds: "돌려줄 환불 {{count}}건",
     title: "납부일이 지난 학생 {{count}}명",

@@ -18,6 +18,7 @@ import { useRecordSheet } from "../../hooks/useRecordSheet";
 import { useStudentNames } from "../../hooks/useStudentNames";
 import type { ScreenProps } from "../../types/navigation";
 import { formatInvoiceMonth } from "../../utils/billing/invoices";
+import { sumArrears } from "../../utils/billing/monthRows";
 import { HeaderActions } from "./components/HeaderActions";
 import { MonthChart } from "./components/MonthChart";
 import { MonthSummary } from "./components/MonthSummary";
@@ -74,7 +75,13 @@ export function BillingScreen({ route }: ScreenProps<"Billing">) {
           <Column gap="sm">
             <PeriodStepper month={month} maxMonth={currentMonth} onChange={setMonth} />
             {billing && <StaleDataBanner query={query} />}
-            {totals && filter.value && <MonthSummary totals={totals} {...filter} />}
+            {billing && totals && filter.value && (
+              <MonthSummary
+                totals={totals}
+                arrearsKRW={sumArrears(billing.students, month)}
+                {...filter}
+              />
+            )}
           </Column>
         }
         emptyState={

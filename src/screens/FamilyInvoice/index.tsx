@@ -17,10 +17,6 @@ import { showSuccessToast } from "../../state/toast";
 import type { ScreenProps } from "../../types/navigation";
 import { formatInvoiceMonth, isUnpaid } from "../../utils/billing/invoices";
 
-function formatAccount({ bankName, accountNumber }: Schemas["BankAccount"]): string {
-  return `${bankName} ${accountNumber}`;
-}
-
 export function FamilyInvoiceScreen({ route }: ScreenProps<"FamilyInvoice">) {
   const { t } = useTranslation();
   const query = useFamilyInvoice(route.params.childId, route.params.invoiceId);
@@ -34,8 +30,8 @@ export function FamilyInvoiceScreen({ route }: ScreenProps<"FamilyInvoice">) {
       />
     );
 
-  async function copyAccount(account: Schemas["BankAccount"]) {
-    await copyToClipboard(formatAccount(account));
+  async function copyAccount({ bankName, accountNumber }: Schemas["BankAccount"]) {
+    await copyToClipboard(`${bankName} ${accountNumber}`);
     showSuccessToast(t("billing.bank.copied"));
   }
 
@@ -59,7 +55,8 @@ export function FamilyInvoiceScreen({ route }: ScreenProps<"FamilyInvoice">) {
         <FactCard
           facts={[
             { label: t("billing.family.academy"), value: invoice.academyName },
-            { label: t("billing.bank.title"), value: bankAccount && formatAccount(bankAccount) },
+            { label: t("billing.bank.name"), value: bankAccount?.bankName ?? null },
+            { label: t("billing.bank.number"), value: bankAccount?.accountNumber ?? null },
             { label: t("billing.bank.holder"), value: bankAccount?.holderName ?? null },
           ]}
         />

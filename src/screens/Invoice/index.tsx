@@ -11,7 +11,6 @@ import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { HeroCardShape } from "../../components/skeletons/SkeletonShapes";
 import { IconButton } from "../../components/ui/IconButton";
 import { useInvoice } from "../../hooks/api/useBilling";
-import { useRecordSheet } from "../../hooks/useRecordSheet";
 import { useSheet } from "../../hooks/useSheet";
 import { useStudentNames } from "../../hooks/useStudentNames";
 import type { ScreenProps } from "../../types/navigation";
@@ -20,6 +19,7 @@ import { InvoiceMenu } from "./components/InvoiceMenu";
 import { PaymentButtons } from "./components/PaymentButtons";
 import { PaymentSheet, type PaymentDraft } from "./components/PaymentSheet";
 import { WaiverSheet } from "./components/WaiverSheet";
+import { useBalanceSheet } from "./useBalanceSheet";
 
 export function InvoiceScreen({ route }: ScreenProps<"Invoice">) {
   const { t } = useTranslation();
@@ -27,9 +27,8 @@ export function InvoiceScreen({ route }: ScreenProps<"Invoice">) {
   const query = useInvoice(route.params.invoiceId);
   const invoice = getUsableData(query);
   const menu = useSheet();
-  // Each sheet keeps the invoice that it opened with, so the server refuses an outdated balance.
-  const paymentSheet = useRecordSheet<PaymentDraft>();
-  const waiverSheet = useRecordSheet<Schemas["InvoiceDetail"]>();
+  const paymentSheet = useBalanceSheet<PaymentDraft>(invoice);
+  const waiverSheet = useBalanceSheet<{ invoice: Schemas["InvoiceDetail"] }>(invoice);
   if (!invoice)
     return (
       <ScreenFallback
@@ -65,7 +64,7 @@ export function InvoiceScreen({ route }: ScreenProps<"Invoice">) {
       <InvoiceMenu
         invoice={invoice}
         invoiceTitle={title}
-        onWaive={() => waiverSheet.open(invoice)}
+        onWaive={() => waiverSheet.open({ invoice })}
         {...menu.props}
       />
       {paymentSheet.record && (
@@ -80,7 +79,7 @@ export function InvoiceScreen({ route }: ScreenProps<"Invoice">) {
         <WaiverSheet
           key={`waiver-${waiverSheet.key}`}
           title={title}
-          invoice={waiverSheet.record}
+          {...waiverSheet.record}
           {...waiverSheet.props}
         />
       )}

@@ -6,7 +6,11 @@ const mockWrite = jest.fn();
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
-  File: jest.fn((...segments) => ({ uri: segments.join("/"), create: jest.fn(), write: mockWrite })),
+  File: jest.fn((...segments) => ({
+    uri: segments.join("/"),
+    create: jest.fn(),
+    write: mockWrite,
+  })),
 }));
 
 const shareWorkbook = () => expoWorkbooks.share({ base64: "UEsDBA==", fileName: "영어/수학 기록" });

@@ -1,5 +1,5 @@
 import type { Schemas } from "../../api/types";
-import { isOverdue, isUnpaid, sumAmounts } from "./invoices";
+import { isOverdue, isUnpaid, sumAmounts, sumKnownBalances } from "./invoices";
 
 export const MONTH_FILTERS = ["overdue", "upcoming", "paid", "refund", "waived"] as const;
 
@@ -23,6 +23,11 @@ function getMonthFilter(invoice: Schemas["Invoice"], today: string): MonthFilter
 function getListedAmount(invoice: Schemas["Invoice"], filter: MonthFilter): number | null {
   if (filter === "refund") return invoice.refundedKRW - (invoice.balanceKRW ?? 0);
   return isUnpaid(invoice) ? invoice.balanceKRW : invoice.amountKRW;
+}
+
+export function sumArrears(students: Schemas["BilledStudent"][], month: string): number {
+  const unpaidInvoices = students.flatMap(({ invoices }) => invoices.filter(isUnpaid));
+  return sumKnownBalances(unpaidInvoices.filter((invoice) => invoice.month < month));
 }
 
 /** A student with an overdue month and an upcoming one has a row in both lists. */

@@ -56,6 +56,14 @@ it("lists next month's amounts that are due within a week", () => {
   expect(listEarlyItems(children, [], "2027-01-31")).toMatchObject([{ dueOn: "2027-02-01" }]);
 });
 
+it("suggests no monthly fee from an invoice with one-time items", () => {
+  const enrollments = [buildEnrollment({ academyId: "academy" })];
+
+  expect(listFeeDifferences(enrollments, [{ ...INVOICE, hasOneTimeItems: true }], MONTH)).toEqual(
+    [],
+  );
+});
+
 it("suggests the fee that matches a differing invoice", () => {
   const enrollments = [buildEnrollment({ academyId: "academy" })];
 

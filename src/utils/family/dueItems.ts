@@ -131,6 +131,7 @@ export function listFeeDifferences(
   month: string,
 ): FeeDifference[] {
   return invoices.flatMap((invoice) => {
+    if (invoice.hasOneTimeItems) return [];
     const billedEnrollments = enrollments.filter(
       (enrollment) => isSameLink(enrollment, invoice) && isActiveInMonth(enrollment, month),
     );

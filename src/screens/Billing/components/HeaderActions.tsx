@@ -21,7 +21,7 @@ export function HeaderActions() {
         label={t("billing.settings.title")}
         onPress={() => navigation.navigate("BillingSettings")}
       />
-{hasPermission("exportRecords") && <WorkbookButton academyId={id} />}
+      {hasPermission("exportRecords") && <WorkbookButton academyId={id} />}
     </>
   );
 }

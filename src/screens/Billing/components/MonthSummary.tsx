@@ -23,12 +23,20 @@ const STATISTICS = [
 
 interface MonthSummaryProps {
   totals: Schemas["BillingTotals"];
+  /** What is unpaid from earlier months, which the lists include. */
+  arrearsKRW: number;
   rowCounts: Map<MonthFilter, number>;
   value: MonthFilter | null;
   onChange: (filter: MonthFilter) => void;
 }
 
-export function MonthSummary({ totals, rowCounts, value, onChange }: MonthSummaryProps) {
+export function MonthSummary({
+  totals,
+  arrearsKRW,
+  rowCounts,
+  value,
+  onChange,
+}: MonthSummaryProps) {
   const { t } = useTranslation();
   const {
     billedKRW,
@@ -77,6 +85,7 @@ export function MonthSummary({ totals, rowCounts, value, onChange }: MonthSummar
           <FeeRow label={t("billing.month.overdue")} amountKRW={overdueKRW} />
           <FeeRow label={t("invoice.refunded")} amountKRW={refundedKRW} />
           {refundDueKRW > 0 && <FeeRow label={t("invoice.refundDue")} amountKRW={refundDueKRW} />}
+          {arrearsKRW > 0 && <FeeRow label={t("billing.month.arrears")} amountKRW={arrearsKRW} />}
         </FeeGroup>
       </Card>
       {unknownCount > 0 && (

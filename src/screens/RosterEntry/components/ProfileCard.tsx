@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { FeeGroup } from "../../../components/billing/FeeGroup";
+import { FeeRow } from "../../../components/billing/FeeRow";
 import { PendingTag } from "../../../components/edits/PendingTag";
 import { StatusTag } from "../../../components/roster/StatusTag";
 import { Avatar } from "../../../components/ui/Avatar";
 import { Card } from "../../../components/ui/Card";
 import { Column, Row } from "../../../components/ui/Flex";
-import { StatisticRow } from "../../../components/ui/StatisticRow";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import type { RosterEntry } from "../../../types/roster";
 import { formatDate } from "../../../utils/dates";
-import { formatMoney } from "../../../utils/money";
 import { formatPaymentDay } from "../../../utils/roster/text";
 
 interface ProfileCardProps {
@@ -49,15 +49,12 @@ export function ProfileCard({ entry, classes }: ProfileCardProps) {
         </Column>
       </Row>
       {entry.paymentDay !== null && (
-        <StatisticRow
-          statistics={[
-            {
-              label: t("roster.form.amount"),
-              value: entry.amountKRW === null ? "–" : formatMoney(entry.amountKRW),
-            },
-            { label: t("billing.paymentDay"), value: formatPaymentDay(entry.paymentDay) },
-          ]}
-        />
+        <FeeGroup>
+          <FeeRow
+            label={`${t("invoice.itemKind.tuition")} · ${formatPaymentDay(entry.paymentDay)}`}
+            amountKRW={entry.amountKRW}
+          />
+        </FeeGroup>
       )}
     </Card>
   );

@@ -15,7 +15,6 @@ export function ReceiveButton({ invoice }: { invoice: Schemas["Invoice"] }) {
 
   return (
     <Button
-      icon="checkmark"
       label={
         invoice.balanceKRW === null
           ? t("billing.receiveMonth", { month })

@@ -68,6 +68,7 @@ export function selectOwnerEmail(academyId: Sql): Sql {
 
 export function listAccountSummaries(db: Database, nameText: string) {
   return queryRows<{
+    accountId: string;
     academyId: string;
     name: string;
     address: string;
@@ -76,7 +77,7 @@ export function listAccountSummaries(db: Database, nameText: string) {
   }>(
     db,
     sql`
-      SELECT academy.id AS "academyId", name, address,
+      SELECT academy.id AS "academyId", academy_accounts.id AS "accountId", name, address,
         CASE WHEN closed_at IS NULL THEN ${selectOwnerEmail(sql`academy.id`)} END AS owner,
         closed_at AS "closedAt"
       FROM academy_accounts JOIN academies AS academy ON academy.id = academy_id

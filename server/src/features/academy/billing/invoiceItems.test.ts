@@ -1,9 +1,11 @@
 import { describe, expect, it } from "vitest";
+import { closeAccount } from "../../../../dev/factories/academyOwners.ts";
 import { createPayment, getStudentInvoice } from "../../../../dev/factories/billing.ts";
 import { createBilledStudent, listStudentInvoices } from "../../../../test/billing.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { addCharge, prorateInvoice, removeInvoiceItem } from "./itemService.ts";
 import { getFamilyInvoice, getMemberInvoice } from "./readService.ts";
+import { editBillingSettings } from "./settingsService.ts";
 
 const api = setUpTestApi();
 
@@ -80,6 +82,21 @@ describe("proration", () => {
 });
 
 describe("getFamilyInvoice", () => {
+  it("returns no bank account after the academy account closed", async () => {
+    const student = await createBilledStudent(api);
+    const bankAccount = {
+      bankName: "예시은행",
+      accountNumber: "000-12-345678",
+      holderName: "박원장",
+    };
+    await editBillingSettings(api, student.owner, { bankAccount });
+    const { id } = await readInvoice(student);
+
+    await closeAccount(api, student.owner);
+
+    expect((await getFamilyInvoice(api.db, student.child.id, id)).bankAccount).toBeNull();
+  });
+
   it("rejects another child's invoice", async () => {
     const { child } = await createBilledStudent(api);
     const { id } = await readInvoice(await createBilledStudent(api));

@@ -20,22 +20,27 @@ export function getTeachingPeriod(entry: BillingEntry, month: string): Period {
   };
 }
 
-/** The days of `period` on which the student is enrolled, and neither paused nor withdrawn. */
-export function listActiveDates(
-  { enrolledOn, statusChanges }: BillingEntry,
-  period: Period,
-): string[] {
-  return listDates(period.startDate, period.endDate).filter((date) => {
-    const status = statusChanges.findLast(({ fromDate }) => fromDate <= date)?.status ?? "active";
-    return date >= enrolledOn && status === "active";
-  });
+/** Whether the student is enrolled, and neither paused nor withdrawn. */
+function isActiveOn({ enrolledOn, statusChanges }: BillingEntry, date: string): boolean {
+  const status = statusChanges.findLast(({ fromDate }) => fromDate <= date)?.status ?? "active";
+  return date >= enrolledOn && status === "active";
+}
+
+export function listActiveDates(entry: BillingEntry, { startDate, endDate }: Period): string[] {
+  return listDates(startDate, endDate).filter((date) => isActiveOn(entry, date));
+}
+
+export function findFirstActiveDate(entry: BillingEntry, { startDate, endDate }: Period) {
+  return [startDate, entry.enrolledOn, ...entry.statusChanges.map(({ fromDate }) => fromDate)]
+    .sort()
+    .find((date) => date >= startDate && date <= endDate && isActiveOn(entry, date));
 }
 
 /** Null when the student has no active day or no fee. It is never due before the first active day. */
 export function draftMonthlyInvoice(entry: BillingEntry, month: string): InvoiceDraft | null {
   if (month < entry.addedMonth || month < entry.enrolledOn.slice(0, 7)) return null;
   const period = getTeachingPeriod(entry, month);
-  const [firstDate] = listActiveDates(entry, period);
+  const firstDate = findFirstActiveDate(entry, period);
   const items = listFeeLines(getFeeInMonth(entry, month));
   if (!firstDate || items.length === 0) return null;
 

@@ -5,6 +5,7 @@ import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
 import type { BilledStudent, Invoice, InvoiceDetail, MonthTotals } from "./schemas.ts";
 import {
   INVOICE_COLUMNS,
+  IS_FEE_ITEM,
   IS_VISIBLE_TO_FAMILY,
   matchOpenOrInMonth,
   selectInvoices,
@@ -29,8 +30,7 @@ function findInvoiceDetail(db: Database, invoiceId: string, isReadable: Sql) {
         entry.id AS "rosterEntryId", entry.name AS "studentName", academy.name AS "academyName",
         (SELECT min(refund_due_on) FROM invoice_items WHERE invoice_id = invoice.id) AS "refundDueOn",
         ${ITEMS} AS items, ${PAYMENTS} AS payments,
-        (SELECT bank_account FROM billing_settings
-          WHERE account_id = account.id AND account.closed_at IS NULL) AS "bankAccount"
+        (SELECT bank_account FROM billing_settings WHERE account_id = account.id) AS "bankAccount"
       FROM invoices AS invoice JOIN roster_entries AS entry ON entry.id = invoice.roster_entry_id
       ${JOIN_ENTRY_ACADEMY}
       WHERE invoice.id = ${invoiceId} AND ${isReadable}`,
@@ -94,4 +94,18 @@ export function listBilledStudents(db: Database, accountId: string, month: strin
         WHERE invoice.account_id = ${accountId} AND ${isListed})
       ORDER BY name COLLATE "C", created_at, id`,
   );
+}
+
+/** The invoices among `invoiceIds` whose amount is not just the monthly fee. */
+export async function listIrregularInvoiceIds(
+  db: Database,
+  invoiceIds: string[],
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    sql`
+      SELECT DISTINCT invoice_id AS id FROM invoice_items AS item
+      WHERE invoice_id = ANY (${invoiceIds}) AND NOT ${IS_FEE_ITEM}`,
+  );
+  return rows.map(({ id }) => id);
 }

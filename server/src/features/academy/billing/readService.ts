@@ -3,7 +3,7 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import { formatSeoulDate, shiftMonth } from "../../../time/seoulTime.ts";
 import { createInvoiceNotFoundError } from "./errors.ts";
 import { listInvoicesById } from "./invoiceQueries.ts";
-import { listActiveDates, listMonths } from "./invoiceRules.ts";
+import { findFirstActiveDate, listMonths } from "./invoiceRules.ts";
 import { getBillingEntry } from "./issueService.ts";
 import { isAdjusted, listRemovableItems, type LedgerInvoice } from "./ledger.ts";
 import {
@@ -34,7 +34,7 @@ export async function findProrationOffer(db: Database, accountId: string, invoic
   if (invoice.status !== "unpaid" || invoice.amountKRW === null || isAdjusted(invoice.items))
     return null;
   const entry = await getBillingEntry(db, accountId, invoice.rosterEntryId);
-  const [firstDate] = listActiveDates(entry, invoice);
+  const firstDate = findFirstActiveDate(entry, invoice);
   if (!firstDate || firstDate === invoice.startDate) return null;
   return calculateProration(
     invoice.items,

@@ -58,3 +58,11 @@ export async function reserveReceiptNumbers(db: Database, accountId: string, cou
   );
   return lastNumber - count + 1;
 }
+
+/** Call it when an owner leaves, so that no family pays into their account. */
+export async function clearBankAccount(db: Database, accountId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE billing_settings SET bank_account = NULL WHERE account_id = ${accountId}`,
+  );
+}

@@ -26,6 +26,9 @@ export function matchOpenOrInMonth(month: string): Sql {
   return sql`(${HAS_BALANCE} OR invoice.month = ${`${month}-01`})`;
 }
 
+/** Reads the invoice_items row aliased `item`. */
+export const IS_FEE_ITEM = sql`item.kind IN ('tuition', 'extra', 'discount')`;
+
 /** Excludes the months, payments and adjustments of a family that was linked earlier. */
 export const IS_VISIBLE_TO_FAMILY = sql`(
   invoice.month >= date_trunc('month', ${FAMILY_READABLE_FROM} AT TIME ZONE 'Asia/Seoul')
@@ -34,7 +37,7 @@ export const IS_VISIBLE_TO_FAMILY = sql`(
     WHERE payment.invoice_id = invoice.id AND NOT ${matchFamilyReadable(sql`payment.created_at`)})
   AND NOT EXISTS (
     SELECT FROM invoice_items AS item
-    WHERE item.invoice_id = invoice.id AND item.kind NOT IN ('tuition', 'extra', 'discount')
+    WHERE item.invoice_id = invoice.id AND NOT ${IS_FEE_ITEM}
       AND NOT ${matchFamilyReadable(sql`item.created_at`)}))`;
 
 export const HAS_PAYMENTS = sql`EXISTS (

@@ -6,6 +6,7 @@ import type { AuditActor } from "../../identity/audit/events.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import type { NamedAccount } from "../accounts/queries.ts";
 import { lockOwnedAccount } from "../accounts/service.ts";
+import { clearBankAccount } from "../billing/settingsQueries.ts";
 import { deleteCodeWithoutEntrance } from "../entrance/queries.ts";
 import { deleteAllKiosks } from "../kiosks/queries.ts";
 import { resetListing } from "../listing/resetListing.ts";
@@ -50,6 +51,7 @@ export async function closeAcademyAccount(
   const members = await deleteAllMembers(db, accountId);
   await deleteAccountCodes(db, accountId);
   await deleteAllKiosks(db, accountId);
+  await clearBankAccount(db, accountId);
   await cancelModelRewrites(db, accountId);
   await deleteOwnerVerification(db, academyId);
   await deleteAllChangeRequests(db, accountId);

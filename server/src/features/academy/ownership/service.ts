@@ -5,6 +5,7 @@ import type { AuditActor } from "../../identity/audit/events.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import { findOpenAccountForUpdate, getOwner, type NamedAccount } from "../accounts/queries.ts";
 import { lockOwnedAccount } from "../accounts/service.ts";
+import { clearBankAccount } from "../billing/settingsQueries.ts";
 import { addAcademyMember, removeAcademyMember } from "../members/service.ts";
 import { notifyOfCancellation, notifyOfNewOwner, notifySuccessor } from "./notifications.ts";
 import {
@@ -96,6 +97,7 @@ export async function replaceOwner(
   const formerOwner = await getOwner(db, accountId);
   await deleteTransfer(db, accountId);
   await removeAcademyMember(context, actor, { accountId, memberId: formerOwner.memberId });
+  await clearBankAccount(db, accountId);
   await deleteUserVerification(db, account.academyId, formerOwner.userId);
   if (!(await promoteToOwner(db, accountId, userId))) {
     await addAcademyMember(context, actor, { accountId, userId, role: "owner" });

@@ -1,11 +1,11 @@
-import { splitIntoBatches } from "../../../collections.ts";
+import { groupItems, splitIntoBatches } from "../../../collections.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { Language, LocalizedText } from "../../../domain/enums.ts";
 import type { SheetRow } from "../../../spreadsheets/writeWorkbook.ts";
 import type { RegisterRow } from "./queries.ts";
 
-/** Each batch takes a few milliseconds of the event loop. */
-const STUDENT_BATCH_SIZE = 100;
+/** Other requests run between two batches. */
+const STUDENT_BATCH_SIZE = 50;
 
 export interface ExportContext extends DatabaseContext {
   accountId: string;
@@ -30,6 +30,9 @@ export function listStudentCells({ students }: ExportContext, rosterEntryId: str
   return student ? [student.number, student.name] : [null, null];
 }
 
+/** In class order, so that a batch needs the sessions of only a few classes. */
 export function listStudentBatches({ students }: ExportContext): Iterable<string[]> {
-  return splitIntoBatches([...students.keys()], STUDENT_BATCH_SIZE);
+  const studentsByClass = groupItems(students.values(), ({ classNames }) => classNames.join());
+  const rosterEntryIds = [...studentsByClass.values()].flat().map(({ id }) => id);
+  return splitIntoBatches(rosterEntryIds, STUDENT_BATCH_SIZE);
 }

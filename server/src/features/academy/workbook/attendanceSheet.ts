@@ -6,7 +6,12 @@ import { listAttendanceMonths } from "../attendance/monthService.ts";
 import type { AttendanceStatus } from "../attendance/sessionSchemas.ts";
 import { listMonths } from "../billing/invoiceRules.ts";
 import { findFirstAttendanceMonth } from "./queries.ts";
-import { listStudentBatches, listStudentCells, STUDENT_COLUMNS, type SheetDefinition } from "./SheetDefinition.ts";
+import {
+  listStudentBatches,
+  listStudentCells,
+  STUDENT_COLUMNS,
+  type SheetDefinition,
+} from "./SheetDefinition.ts";
 
 const DAYS_OF_MONTH = Array.from({ length: 31 }, (_value, index) => index + 1);
 
@@ -31,7 +36,9 @@ function describeDay({ classSessions, events }: MonthDay, language: Language): s
 }
 
 function listMonthCells({ summary, days }: AttendanceMonth, language: Language): SheetRow {
-  const textsByDay = new Map(days.map((day) => [Number(day.date.slice(8)), describeDay(day, language)]));
+  const textsByDay = new Map(
+    days.map((day) => [Number(day.date.slice(8)), describeDay(day, language)]),
+  );
   return [
     summary.attendedCount - summary.lateCount,
     summary.lateCount,
@@ -63,7 +70,11 @@ export const ATTENDANCE_SHEET: SheetDefinition = {
         const attendances = await listAttendanceMonths(context, { rosterEntryIds }, month);
         yield attendances
           .filter(({ days }) => days.length > 0)
-          .map((attendance) => [...listStudentCells(context, attendance.rosterEntryId), month, ...listMonthCells(attendance, context.language)]);
+          .map((attendance) => [
+            ...listStudentCells(context, attendance.rosterEntryId),
+            month,
+            ...listMonthCells(attendance, context.language),
+          ]);
       }
     }
   },

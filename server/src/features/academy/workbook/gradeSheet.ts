@@ -1,6 +1,11 @@
 import { SUBJECT_NAMES } from "../../../domain/subjectNames.ts";
 import { listGradeRows } from "./queries.ts";
-import { listStudentBatches, listStudentCells, STUDENT_COLUMNS, type SheetDefinition } from "./SheetDefinition.ts";
+import {
+  listStudentBatches,
+  listStudentCells,
+  STUDENT_COLUMNS,
+  type SheetDefinition,
+} from "./SheetDefinition.ts";
 
 export const GRADE_SHEET: SheetDefinition = {
   name: { ko: "성적", en: "Grades" },

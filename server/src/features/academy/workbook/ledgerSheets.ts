@@ -5,7 +5,13 @@ import type { SheetRow } from "../../../spreadsheets/writeWorkbook.ts";
 import { describeInvoiceLine } from "../billing/itemNames.ts";
 import type { InvoiceLine } from "../billing/schemas.ts";
 import { listInvoiceRows, listPaymentIds, listPaymentRows, type PaymentRow } from "./queries.ts";
-import { listStudentBatches, listStudentCells, STUDENT_COLUMNS, type ExportContext, type SheetDefinition } from "./SheetDefinition.ts";
+import {
+  listStudentBatches,
+  listStudentCells,
+  STUDENT_COLUMNS,
+  type ExportContext,
+  type SheetDefinition,
+} from "./SheetDefinition.ts";
 
 const UNKNOWN_AMOUNT = { ko: "금액 미정", en: "No amount" };
 const MONTH_COLUMN = { ko: "청구 월", en: "Invoice month", width: 14 };
@@ -33,7 +39,8 @@ const METHOD_NAMES = {
 };
 
 function describeItem(item: InvoiceLine, language: Language): string {
-  const amount = item.amountKRW === null ? UNKNOWN_AMOUNT : formatLocalizedAmount(Math.abs(item.amountKRW));
+  const amount =
+    item.amountKRW === null ? UNKNOWN_AMOUNT : formatLocalizedAmount(Math.abs(item.amountKRW));
   const sign = (item.amountKRW ?? 0) < 0 ? "-" : "";
   return `${describeInvoiceLine(item)[language]} ${sign}${amount[language]}`;
 }
@@ -99,7 +106,9 @@ export const INCOME_SHEET: SheetDefinition = {
     { ko: "기록한 사람", en: "Recorded by", width: 14 },
   ],
   async *listRows(context) {
-    for (const paymentIds of splitIntoBatches(await listPaymentIds(context.db, context.accountId))) {
+    for (const paymentIds of splitIntoBatches(
+      await listPaymentIds(context.db, context.accountId),
+    )) {
       const payments = await listPaymentRows(context.db, paymentIds);
       yield payments.map((payment) => createIncomeRow(context, payment));
     }

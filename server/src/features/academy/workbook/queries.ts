@@ -5,7 +5,12 @@ import type { ChildGrade, Subject } from "../../../domain/enums.ts";
 import type { Invoice, InvoiceLine, Payment } from "../billing/schemas.ts";
 import { INVOICE_COLUMNS } from "../billing/sqlFragments.ts";
 import type { Contact, RosterStatus, StatusChange } from "../rosterEntries/schemas.ts";
-import { NEXT_TUITION, selectClassIdsOn, selectStatusOn, STATUS_CHANGES } from "../rosterEntries/sqlFragments.ts";
+import {
+  NEXT_TUITION,
+  selectClassIdsOn,
+  selectStatusOn,
+  STATUS_CHANGES,
+} from "../rosterEntries/sqlFragments.ts";
 
 export interface RegisterRow {
   id: string;
@@ -123,5 +128,8 @@ export function listPaymentRows(db: Database, paymentIds: string[]) {
 }
 
 export function isAccountClosed(db: Database, accountId: string): Promise<boolean> {
-  return hasRows(db, sql`SELECT 1 FROM academy_accounts WHERE id = ${accountId} AND closed_at IS NOT NULL`);
+  return hasRows(
+    db,
+    sql`SELECT 1 FROM academy_accounts WHERE id = ${accountId} AND closed_at IS NOT NULL`,
+  );
 }

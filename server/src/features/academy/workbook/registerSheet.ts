@@ -27,7 +27,11 @@ function formatGrade(grade: ChildGrade, language: Language): string {
   return grade.replace(/^[a-z]+/, (level) => SCHOOL_LEVELS[level]?.[language] ?? level);
 }
 
-function createRow(student: RegisterRow & { number: number }, language: Language, today: string): SheetRow {
+function createRow(
+  student: RegisterRow & { number: number },
+  language: Language,
+  today: string,
+): SheetRow {
   const { grade, contacts, statusChanges } = student;
   const lastChange = statusChanges.at(-1);
   return [
@@ -38,12 +42,17 @@ function createRow(student: RegisterRow & { number: number }, language: Language
     student.birthDate,
     student.classNames.join(", "),
     ...Object.keys(CONTACT_COLUMNS).map((relation) =>
-      contacts.filter((contact) => contact.relation === relation).map(({ phone }) => phone).join(", "),
+      contacts
+        .filter((contact) => contact.relation === relation)
+        .map(({ phone }) => phone)
+        .join(", "),
     ),
     STATUS_NAMES[student.status][language],
     student.enrolledOn,
     lastChange?.status === "withdrawn" ? lastChange.fromDate : null,
-    statusChanges.map(({ fromDate, status }) => `${fromDate} ${STATUS_NAMES[status][language]}`).join(", "),
+    statusChanges
+      .map(({ fromDate, status }) => `${fromDate} ${STATUS_NAMES[status][language]}`)
+      .join(", "),
     student.amountKRW,
     student.paymentDay,
     student.note,

@@ -15,16 +15,24 @@ const readExport = async ({ owner }) => readWorkbookRecords(await exportRecords(
 
 describe("exportRecords", () => {
   it("keeps a formula, markup and a phone number's leading zero as text", async () => {
-    const student = await createBilledStudent(api, { name: "=1+1", note: '<b>&"메모"', contacts: [{ relation: "mother", phone: "01000000123" }] });
+    const student = await createBilledStudent(api, {
+      name: "=1+1",
+      note: '<b>&"메모"',
+      contacts: [{ relation: "mother", phone: "01000000123" }],
+    });
 
-    expect((await readExport(student)).Students).toMatchObject([{ Name: "=1+1", Note: '<b>&"메모"', "Mother's phone": "01000000123" }]);
+    expect((await readExport(student)).Students).toMatchObject([
+      { Name: "=1+1", Note: '<b>&"메모"', "Mother's phone": "01000000123" },
+    ]);
   });
 
   it("lists each session's status under its day", async () => {
     const family = await createClassFamily(api);
     await createVisits(api, family.entryKey, ["2027-01-04"]);
 
-    expect((await readExport(family)).Attendance).toMatchObject([{ Month: "2027-01", Present: 1, 4: expect.stringMatching(/^Present \d\d:\d\d/) }]);
+    expect((await readExport(family)).Attendance).toMatchObject([
+      { Month: "2027-01", Present: 1, 4: expect.stringMatching(/^Present \d\d:\d\d/) },
+    ]);
   });
 
   it("lists grades", async () => {
@@ -38,7 +46,9 @@ describe("exportRecords", () => {
     const student = await createBilledStudent(api, { amountKRW: null });
     await createPayment(api, student);
 
-    expect((await readExport(student))["Income ledger"]).toMatchObject([{ Amount: "No amount", Method: null }]);
+    expect((await readExport(student))["Income ledger"]).toMatchObject([
+      { Amount: "No amount", Method: null },
+    ]);
   });
 
   it("omits another academy's payments", async () => {
@@ -54,7 +64,9 @@ describe("exportClosedLedger", () => {
     await createPayment(api, student);
     await closeAccount(api, student.owner);
 
-    const workbook = await readWorkbookRecords(await exportClosedLedger(api, student.owner.accountId));
+    const workbook = await readWorkbookRecords(
+      await exportClosedLedger(api, student.owner.accountId),
+    );
 
     expect(workbook).toEqual({
       청구서: [expect.objectContaining({ 상태: "완납" })],

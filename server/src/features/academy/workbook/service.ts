@@ -15,7 +15,12 @@ import type { SheetDefinition } from "./SheetDefinition.ts";
 const LEDGER_SHEETS = [INVOICE_SHEET, INCOME_SHEET];
 const ALL_SHEETS = [REGISTER_SHEET, ATTENDANCE_SHEET, GRADE_SHEET, ...LEDGER_SHEETS];
 
-async function createWorkbook({ db, clock }: DatabaseContext, accountId: string, language: Language, sheets: SheetDefinition[]): Promise<Buffer> {
+async function createWorkbook(
+  { db, clock }: DatabaseContext,
+  accountId: string,
+  language: Language,
+  sheets: SheetDefinition[],
+): Promise<Buffer> {
   const rows = await listRegisterRows(db, accountId, formatSeoulDate(clock.now()));
   const students = new Map(rows.map((row, index) => [row.id, { ...row, number: index + 1 }]));
   return writeWorkbook(
@@ -27,7 +32,11 @@ async function createWorkbook({ db, clock }: DatabaseContext, accountId: string,
   );
 }
 
-export async function exportRecords(context: DatabaseContext, owner: AcademyMember, language: Language) {
+export async function exportRecords(
+  context: DatabaseContext,
+  owner: AcademyMember,
+  language: Language,
+) {
   const { accountId } = owner;
   const workbook = await createWorkbook(context, accountId, language, ALL_SHEETS);
   await recordAuditEvent(context, owner, { action: "recordsExported", accountId });

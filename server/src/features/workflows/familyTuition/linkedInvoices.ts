@@ -1,5 +1,6 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
 import { formatSeoulMonth, shiftMonth } from "../../../time/seoulTime.ts";
+import { listIrregularInvoiceIds } from "../../academy/billing/readQueries.ts";
 import { listRosterLinks } from "../../academy/rosterLinks/queries.ts";
 import type { LinkedInvoice } from "./schemas.ts";
 
@@ -19,6 +20,8 @@ export async function listLinkedInvoices(
 ): Promise<LinkedInvoice[]> {
   const lastMonth = shiftMonth(formatSeoulMonth(clock.now()), -1);
   const links = await listRosterLinks(db, childIds, clock.now(), lastMonth);
+  const invoiceIds = links.flatMap(({ invoices }) => invoices.map(({ id }) => id));
+  const irregularIds = await listIrregularInvoiceIds(db, invoiceIds);
   return links.flatMap(({ childId, academyId, academyName, isAccountClosed, invoices }) =>
     invoices
       // Nobody can record a payment in a closed account, so its invoices would be overdue forever.
@@ -32,6 +35,7 @@ export async function listLinkedInvoices(
         dueOn,
         amountKRW,
         balanceKRW: balanceKRW === null ? null : Math.max(0, balanceKRW),
+        hasOneTimeItems: irregularIds.includes(id),
       })),
   );
 }

@@ -15,6 +15,7 @@ const linkedInvoiceSchema = z
       .int()
       .nullable()
       .describe("0 once settled. Null while an unknown amount is owed."),
+    hasOneTimeItems: z.boolean().describe("Such as a textbook, a waiver or a proration."),
   })
   .meta({ id: "LinkedInvoice" });
 export type LinkedInvoice = z.output<typeof linkedInvoiceSchema>;
