@@ -106,6 +106,20 @@ it("erases the private fields of a retained roster entry", async () => {
   expect(rows).toEqual([{ note: null, contacts: [] }]);
 });
 
+it("erases the academy's bank account", async () => {
+  const { owner } = await createClosedAccount();
+  await api.db.query(`INSERT INTO billing_settings (bank_account, account_id) VALUES ($1, $2)
+     ON CONFLICT (account_id) DO UPDATE SET bank_account = $1`, [
+    { bankName: "국민은행", accountNumber: "123456789012", holderName: "박원장" },
+    owner.accountId,
+  ]);
+
+  await runJobAfter({ days: 31 });
+
+  const { rows } = await api.db.query("SELECT bank_account FROM billing_settings");
+  expect(rows).toEqual([{ bank_account: null }]);
+});
+
 it("keeps a sent inquiry without the academy's note", async () => {
   await createClosedAccount();
 

@@ -65,6 +65,7 @@ export async function eraseAccountRecords(db: Database, accountId: string, ledge
     sql`DELETE FROM inquiries WHERE ${isInAccount} AND from_user_id IS NULL`,
     sql`UPDATE inquiries SET note = '' WHERE ${isInAccount} AND note <> ''`,
 
+    sql`UPDATE billing_settings SET bank_account = NULL WHERE ${isInAccount} AND bank_account IS NOT NULL`,
     sql`DELETE FROM entrance_codes WHERE ${isInAccount}`,
     sql`DELETE FROM listing_snapshots WHERE ${isInAccount}`,
     sql`
