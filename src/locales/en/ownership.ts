@@ -88,13 +88,13 @@ export const ownership: Translation<typeof ko.ownership> = {
       records: {
         title: "Records are erased after 30 days",
         caption:
-          "Until then our team can reopen the account. The payment ledger is kept for five years",
+          "Verify again before then to get them back. The payment ledger is kept for five years",
       },
     },
     submit: "Close this account",
     confirmTitle: "Close {{name}}'s account?",
     confirmMessage:
-      "Families and staff are notified at once. You can't undo this in the app, and verifying again doesn't bring the records back.",
+      "Families and staff are notified at once. You lose the records unless you verify again within 30 days.",
     confirm: "Close it",
     done: "The academy account is closed.",
   },

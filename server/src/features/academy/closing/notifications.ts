@@ -44,8 +44,8 @@ export async function notifyOfReopening(context: DatabaseContext, account: Named
   await notifyLinkedFamilies(context, accountId, {
     title,
     body: {
-      ko: "운영팀이 확인한 원장님이 이전 기록을 볼 수 있고, 알림과 소식도 다시 와요. 원하지 않으면 학원 연결을 끊을 수 있어요.",
-      en: "An owner whom our team confirmed can see the earlier records, and alerts and news resume. You can unlink from the academy at any time.",
+      ko: "인증된 원장님이 이전 기록을 볼 수 있고, 알림과 소식도 다시 와요. 원하지 않으면 학원 연결을 끊을 수 있어요.",
+      en: "Its verified owner can see the earlier records, and alerts and news resume. You can unlink from the academy at any time.",
     },
   });
   await enqueueNotification(context, {

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRow, type Database } from "../../../db/query.ts";
+import { executeStatement, queryOptionalRow, queryRow, queryRows, type Database } from "../../../db/query.ts";
 import { NAMED_ACCOUNT_COLUMNS, type NamedAccount } from "../accounts/queries.ts";
 import type { ClosingPreview } from "./schemas.ts";
 
@@ -52,14 +52,30 @@ export function getClosingPreview(db: Database, accountId: string) {
   );
 }
 
+interface ClosedAccount extends NamedAccount {
+  /** Null when that user has been deleted. */
+  formerOwnerId: string | null;
+}
+
 /** Locks and returns the academy's latest account that closed at or after `cutoff`. */
 export function findReopenableAccount(db: Database, academyId: string, cutoff: Date) {
-  return queryOptionalRow<NamedAccount>(
+  return queryOptionalRow<ClosedAccount>(
     db,
     sql`
-      SELECT ${NAMED_ACCOUNT_COLUMNS} FROM academy_accounts
+      SELECT ${NAMED_ACCOUNT_COLUMNS}, owner_user_id AS "formerOwnerId"
+      FROM academy_accounts LEFT JOIN listing_snapshots ON account_id = id
       WHERE academy_id = ${academyId} AND closed_at >= ${cutoff}
-      ORDER BY closed_at DESC LIMIT 1 FOR NO KEY UPDATE`,
+      ORDER BY closed_at DESC LIMIT 1 FOR NO KEY UPDATE OF academy_accounts`,
+  );
+}
+
+/** Returns the accounts that `userId` owned until they closed, at or after `cutoff`. */
+export function listFormerAccounts(db: Database, userId: string, cutoff: Date) {
+  return queryRows<NamedAccount>(
+    db,
+    sql`
+      SELECT ${NAMED_ACCOUNT_COLUMNS} FROM academy_accounts JOIN listing_snapshots ON account_id = id
+      WHERE owner_user_id = ${userId} AND closed_at >= ${cutoff}`,
   );
 }
 

@@ -77,6 +77,7 @@ export async function closeOwnAccount(context: DatabaseContext, owner: AcademyMe
 /** Opens a closed account for `userId`. The transaction must end with `refreshSearchIndex`. */
 export async function reopenAcademyAccount(
   context: DatabaseContext,
+  actor: AuditActor,
   account: NamedAccount,
   userId: string,
 ): Promise<void> {
@@ -87,12 +88,12 @@ export async function reopenAcademyAccount(
   await republishListing(db, academyId, clock.now());
   await restoreListingSnapshot(db, account);
   await deleteCodeWithoutEntrance(db, accountId);
-  await recordAuditEvent(context, "operator", {
+  await recordAuditEvent(context, actor, {
     action: "accountReopened",
     accountId,
     subjectId: academyId,
     subjectName: academyName,
   });
-  await addAcademyMember(context, "operator", { accountId, userId, role: "owner" });
+  await addAcademyMember(context, actor, { accountId, userId, role: "owner" });
   await notifyOfReopening(context, account);
 }

@@ -1,14 +1,14 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
-import { findReopenableAccount } from "../closing/queries.ts";
+import { listFormerAccounts } from "../closing/queries.ts";
 import { getReopeningCutoff } from "../closing/retention.ts";
-import { findOpenAccountId } from "../accounts/queries.ts";
+import { findClosedAccount } from "./decisions.ts";
 import { listSimilarListings } from "./ownershipQueries.ts";
 import type { StoredVerification } from "./queries.ts";
 
 /** Returns one sentence for each reason why the operator must confirm the approval. */
 export async function listApprovalDoubts(
   { db, clock }: DatabaseContext,
-  { academyId, newListing, checkedAt }: StoredVerification,
+  { userId, academyId, newListing, checkedAt }: StoredVerification,
 ): Promise<string[]> {
   const doubts: string[] = [];
   if (checkedAt === null) doubts.push("The tax service has never checked this business.");
@@ -19,11 +19,18 @@ export async function listApprovalDoubts(
     );
   }
 
-  if (academyId && !(await findOpenAccountId(db, academyId))) {
-    const account = await findReopenableAccount(db, academyId, getReopeningCutoff(clock.now()));
-    if (account) {
-      doubts.push("Approving opens an empty account. transfer-academy reopens the closed one.");
-    }
+  const cutoff = getReopeningCutoff(clock.now());
+  for (const account of newListing ? await listFormerAccounts(db, userId, cutoff) : []) {
+    doubts.push(
+      `The applicant owned ${JSON.stringify(account.academyName)} (${account.academyId}), which transfer-academy reopens with its records.`,
+    );
+  }
+
+  const closedAccount = academyId === null ? null : await findClosedAccount({ db, clock }, academyId);
+  if (closedAccount && closedAccount.formerOwnerId !== userId) {
+    doubts.push("Approving opens an empty account. transfer-academy reopens the closed one.");
+  } else if (closedAccount) {
+    doubts.push("Approving reopens the applicant's closed account, with its records.");
   }
   return doubts;
 }

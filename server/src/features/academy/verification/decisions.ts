@@ -1,6 +1,10 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AuditActor } from "../../identity/audit/events.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
+import { findOpenAccountId } from "../accounts/queries.ts";
+import { findReopenableAccount } from "../closing/queries.ts";
+import { getReopeningCutoff } from "../closing/retention.ts";
+import { reopenAcademyAccount } from "../closing/service.ts";
 import { openAcademyAccount } from "../members/service.ts";
 import { findOfferedAccount, replaceOwner } from "../ownership/service.ts";
 import { updateVerification, type StoredVerification } from "./queries.ts";
@@ -36,8 +40,37 @@ async function openVerifiedAccount(
   return owner.accountId;
 }
 
+/** Locks and returns the account that can be reopened, unless the academy has an open one. */
+export async function findClosedAccount({ db, clock }: DatabaseContext, academyId: string) {
+  const account = await findReopenableAccount(db, academyId, getReopeningCutoff(clock.now()));
+  return (await findOpenAccountId(db, academyId)) ? null : account;
+}
+
+/** Returns the id of the account that the applicant now owns, or null when it has another owner. */
+async function assignAccount(
+  context: DatabaseContext,
+  actor: AuditActor,
+  verification: StoredVerification,
+  academyId: string,
+) {
+  const { userId } = verification;
+  const offeredAccount = await findOfferedAccount(context, academyId, userId);
+  if (offeredAccount) {
+    await replaceOwner(context, actor, offeredAccount, userId);
+    return offeredAccount.accountId;
+  }
+
+  const closedAccount = await findClosedAccount(context, academyId);
+  if (closedAccount?.formerOwnerId === userId) {
+    await reopenAcademyAccount(context, actor, closedAccount, userId);
+    return closedAccount.accountId;
+  }
+
+  return openVerifiedAccount(context, actor, verification, academyId);
+}
+
 /**
- * Makes the applicant the owner: of the account whose owner named them, or else of a new one.
+ * Makes the applicant the owner. The transaction must end with `refreshSearchIndex`.
  * Returns null, and changes nothing, if the academy has an owner who did not name them.
  */
 export async function grantOwnership(
@@ -46,11 +79,7 @@ export async function grantOwnership(
   verification: StoredVerification,
   academyId: string,
 ) {
-  const offeredAccount = await findOfferedAccount(context, academyId, verification.userId);
-  if (offeredAccount) await replaceOwner(context, actor, offeredAccount, verification.userId);
-  const accountId =
-    offeredAccount?.accountId ??
-    (await openVerifiedAccount(context, actor, verification, academyId));
+  const accountId = await assignAccount(context, actor, verification, academyId);
   if (!accountId) return null;
 
   await updateVerification(context.db, {

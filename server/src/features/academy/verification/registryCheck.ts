@@ -1,7 +1,8 @@
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import { BusinessRegistryError } from "../../../integrations/businessRegistry/BusinessRegistry.ts";
-import { grantOwnership, rejectVerification } from "./decisions.ts";
+import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
+import { findClosedAccount, grantOwnership, rejectVerification } from "./decisions.ts";
 import { findRequestedAcademy, hasDuplicateName } from "./ownershipQueries.ts";
 import {
   findPendingVerificationForUpdate,
@@ -47,6 +48,22 @@ async function queryRegistry(
     : { outcome: "operatorReview" };
 }
 
+/** Returns false when the operator must decide. */
+async function grantWithoutReview(
+  context: Context,
+  verification: StoredVerification,
+  academyId: string,
+): Promise<boolean> {
+  const { userId } = verification;
+  const closedAccount = await findClosedAccount(context, academyId);
+  // A new account would prevent the reopening of the other user's closed one.
+  if (closedAccount && closedAccount.formerOwnerId !== userId) return false;
+
+  if (!(await grantOwnership(context, { userId }, verification, academyId))) return false;
+  await refreshSearchIndex(context.db, [academyId]);
+  return true;
+}
+
 async function saveResult(context: Context, verificationId: string, result: CheckResult) {
   const pending = await findPendingVerificationForUpdate(context.db, verificationId);
   // The verification was withdrawn, replaced or decided during the registry calls.
@@ -59,12 +76,7 @@ async function saveResult(context: Context, verificationId: string, result: Chec
   }
   const isGranted =
     result.outcome === "verified" &&
-    (await grantOwnership(
-      context,
-      { userId: verification.userId },
-      verification,
-      result.academyId,
-    ));
+    (await grantWithoutReview(context, verification, result.academyId));
   if (!isGranted) {
     await updateVerification(context.db, { ...verification, reason: "operatorReview" });
   }

@@ -62,7 +62,7 @@ export function transferAcademy(
     const context = { db, clock };
     const { userId, account, ownerEmail } = await prepareTransfer(context, academyId, email);
     if (ownerEmail) await replaceOwner(context, "operator", account, userId);
-    else await reopenAcademyAccount(context, account, userId);
+    else await reopenAcademyAccount(context, "operator", account, userId);
     await markOwnVerificationVerified(db, academyId, userId);
     await refreshSearchIndex(db, [academyId]);
   });
