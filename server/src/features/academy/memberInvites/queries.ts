@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
 import { executeStatement, queryOptionalRow, type Database } from "../../../db/query.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
+import { MEMBER_CLASSES } from "../members/queries.ts";
 import type { MemberFields, MemberInvite } from "../members/schemas.ts";
 import { INVITE_COLUMNS } from "../members/staffQueries.ts";
 import type { MemberInvitePreview } from "./schemas.ts";
@@ -51,6 +52,28 @@ export function findInviteByCode(db: Database, codeHash: Buffer, now: Date) {
       JOIN academy_accounts AS account ON account.id = invite.account_id
       JOIN academies AS academy ON academy.id = account.academy_id
       WHERE invite.code_hash = ${codeHash} AND invite.expires_at > ${now}`,
+  );
+}
+
+/** Returns the current membership that `userId` got with the code, in the shape of its invite. */
+export function findAcceptedInvite(db: Database, userId: string, codeHash: Buffer) {
+  return queryOptionalRow<MemberInvitePreview & { accountId: string }>(
+    db,
+    sql`
+      SELECT member.name, member.role, ${MEMBER_CLASSES} AS classes, account.id AS "accountId",
+        academy.name AS "academyName", academy.address AS "academyAddress"
+      FROM academy_members AS member
+      JOIN academy_accounts AS account ON account.id = member.account_id
+      JOIN academies AS academy ON academy.id = account.academy_id
+      WHERE member.user_id = ${userId} AND member.invite_code_hash = ${codeHash}
+        AND member.role <> 'owner'`,
+  );
+}
+
+export async function saveAcceptedCode(db: Database, memberId: string, codeHash: Buffer) {
+  await executeStatement(
+    db,
+    sql`UPDATE academy_members SET invite_code_hash = ${codeHash} WHERE id = ${memberId}`,
   );
 }
 

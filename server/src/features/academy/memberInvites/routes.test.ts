@@ -65,6 +65,21 @@ describe("acceptMemberInvite", () => {
     expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 422]);
   });
 
+  it("returns the academy again to a retry", async () => {
+    const { academy, invitee, code } = await createInvitation();
+    await acceptInvite(invitee, code).expect(200);
+
+    expect((await acceptInvite(invitee, code)).body).toEqual({ academyId: academy.id });
+  });
+
+  it("rejects a retry after the membership ends", async () => {
+    const { academy, invitee, code } = await createInvitation();
+    await acceptInvite(invitee, code).expect(200);
+    await api.as(invitee).delete(`/academies/${academy.id}/membership`).expect(204);
+
+    expect((await acceptInvite(invitee, code)).body.code).toBe("invalidMemberInviteCode");
+  });
+
   it("keeps the code valid after a member enters it", async () => {
     const { director, invitee, code } = await createInvitation();
 

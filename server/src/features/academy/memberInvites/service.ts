@@ -14,7 +14,9 @@ import { addAcademyMember } from "../members/service.ts";
 import {
   deleteInvite,
   deleteInviteByCode,
+  findAcceptedInvite,
   findInviteByCode,
+  saveAcceptedCode,
   updateInviteCode,
   upsertInvite,
 } from "./queries.ts";
@@ -83,8 +85,12 @@ function createInvalidCodeError(): ApiError {
 
 /** Counts one attempt by `userId`, so call it outside a transaction. */
 async function getInviteByCode(context: Context, userId: string, code: string) {
+  const { db, clock } = context;
   await throttleCodeEntry(context, userId);
-  const invite = await findInviteByCode(context.db, hashCode(context, code), context.clock.now());
+  const codeHash = hashCode(context, code);
+  const invite =
+    (await findInviteByCode(db, codeHash, clock.now())) ??
+    (await findAcceptedInvite(db, userId, codeHash));
   if (!invite) throw createInvalidCodeError();
   return invite;
 }
@@ -99,6 +105,7 @@ export async function previewMemberInvite(
   return { academyName, academyAddress, name, role, classes };
 }
 
+/** A retry by the user who accepted the code returns the same result. */
 export async function acceptMemberInvite(context: Context, userId: string, code: string) {
   const { accountId, academyName } = await getInviteByCode(context, userId, code);
 
@@ -108,15 +115,19 @@ export async function acceptMemberInvite(context: Context, userId: string, code:
     if (!user || user.role === "student") {
       throw new ApiError("forbidden", `userId ${userId} is no longer an adult's account`);
     }
-    await lockOpenAccount(db, accountId);
-    const invite = await deleteInviteByCode(db, hashCode(context, code));
+    const { academyId } = await lockOpenAccount(db, accountId);
+    const codeHash = hashCode(context, code);
+    if (await findAcceptedInvite(db, userId, codeHash)) return { academyId };
+
+    const invite = await deleteInviteByCode(db, codeHash);
     if (!invite) throw createInvalidCodeError();
 
     const { name, role, classes } = invite;
     const newMember = { accountId, userId, name, role, classIds: classes.map(({ id }) => id) };
     const member = await addAcademyMember(transactionContext, { userId }, newMember);
     if (!member) throw new ApiError("alreadyMember", `userId ${userId} is already a member`);
+    await saveAcceptedCode(db, member.memberId, codeHash);
     await notifyOwnerOfJoining(transactionContext, member, academyName);
-    return { academyId: member.academyId };
+    return { academyId };
   });
 }
