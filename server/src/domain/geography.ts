@@ -8,12 +8,22 @@ interface Point {
   lng: number;
 }
 
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+export function isInsideBounds({ lat, lng }: Point, { south, west, north, east }: Bounds): boolean {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
 const KOREA_BOUNDS = { south: 33, west: 124.5, north: 38.7, east: 132 };
 
 /** Whether the WGS84 position is inside South Korea's bounding box. */
-export function isInsideKorea({ lat, lng }: Point): boolean {
-  const { south, west, north, east } = KOREA_BOUNDS;
-  return lat >= south && lat <= north && lng >= west && lng <= east;
+export function isInsideKorea(point: Point): boolean {
+  return isInsideBounds(point, KOREA_BOUNDS);
 }
 
 const convertToRadians = (degrees: number) => (degrees * Math.PI) / 180;

@@ -28,7 +28,7 @@ function getInitialCamera({ position, dongPosition }: Schemas["Entrance"]): MapC
 
 function isDistanceError(error: unknown): boolean {
   return (
-    hasErrorCode(error, "entranceFarFromBuilding") || hasErrorCode(error, "entranceFarFromDong")
+    hasErrorCode(error, "entranceFarFromBuilding") || hasErrorCode(error, "entranceFarFromDong") || hasErrorCode(error, "entranceOutsideProvince")
   );
 }
 

@@ -29,6 +29,11 @@ export const verificationErrors = {
     ko: "학원이 있는 동네에서 5km 넘게 떨어진 곳이에요. 지도에서 학원 입구를 골라 주세요.",
     en: "That's over 5 km from your academy's neighborhood. Choose its entrance on the map.",
   },
+  entranceOutsideProvince: {
+    status: 422,
+    ko: "학원이 있는 시·도를 벗어난 곳이에요. 지도에서 학원 입구를 골라 주세요.",
+    en: "That's outside your academy's city or province. Choose its entrance on the map.",
+  },
   duplicateClassName: {
     status: 409,
     ko: "같은 이름의 반이 이미 있어요.",

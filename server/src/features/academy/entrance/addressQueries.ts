@@ -8,10 +8,10 @@ export interface ListingPosition extends Point {
 }
 
 export function getListingLocation(db: Database, academyId: string) {
-  return queryRow<{ address: string; position: ListingPosition | null }>(
+  return queryRow<{ sido: string; address: string; position: ListingPosition | null }>(
     db,
     sql`
-      SELECT address, CASE WHEN lat IS NOT NULL
+      SELECT sido, address, CASE WHEN lat IS NOT NULL
         THEN json_build_object('lat', lat, 'lng', lng, 'precision', position_precision) END AS position
       FROM academies WHERE id = ${academyId}`,
   );

@@ -4,6 +4,8 @@ import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { createPointAtDistance, ENTRANCE_POSITION } from "../../../../dev/factories/attendance.ts";
 import { createCoordinateRow, setUpImporter } from "../../../../test/importer/fixtures.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { BOUNDS_BY_SIDO } from "../../../domain/provinceBounds.ts";
+import { PROVINCES } from "../../../importer/parsers/provinces.ts";
 
 const api = setUpTestApi();
 const importer = setUpImporter(api);
@@ -52,3 +54,13 @@ it.each(CASES)(
     expect([await setEntrance(limitM), await setEntrance(limitM + 50)]).toEqual([undefined, code]);
   },
 );
+
+it("rejects an entrance in another province when no coordinates are imported", async () => {
+  const setEntrance = await createEntranceSetter();
+
+  expect(await setEntrance(40_000)).toBe("entranceOutsideProvince");
+});
+
+it("has bounds for every province", () => {
+  expect(Object.keys(BOUNDS_BY_SIDO)).toEqual(PROVINCES.map(({ sido }) => sido));
+});

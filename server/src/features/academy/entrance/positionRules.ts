@@ -1,4 +1,5 @@
-import { calculateDistanceM } from "../../../domain/geography.ts";
+import { calculateDistanceM, isInsideBounds } from "../../../domain/geography.ts";
+import { BOUNDS_BY_SIDO } from "../../../domain/provinceBounds.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import type { Point } from "./schemas.ts";
 
@@ -8,13 +9,24 @@ const LIMITS = {
 } as const;
 
 /** Where public data locates an address. No entrance affects it, so small moves cannot shift it. */
-export interface AddressPosition extends Point {
-  precision: keyof typeof LIMITS;
+export type AddressPosition =
+  | (Point & { precision: keyof typeof LIMITS })
+  | { precision: "sido"; sido: string };
+
+function findProvinceRefusal(entrance: Point, sido: string) {
+  const bounds = BOUNDS_BY_SIDO[sido];
+  if (!bounds || isInsideBounds(entrance, bounds)) return null;
+  return new ApiError(
+    "entranceOutsideProvince",
+    `lat ${entrance.lat}, lng ${entrance.lng} is outside sido ${sido}`,
+  );
 }
 
-/** Returns null for an entrance near its address, or when the address has no known position. */
-export function findEntranceRefusal(entrance: Point, addressPosition: AddressPosition | null) {
-  if (!addressPosition) return null;
+/** Returns null for an entrance near its address. */
+export function findEntranceRefusal(entrance: Point, addressPosition: AddressPosition) {
+  if (addressPosition.precision === "sido") {
+    return findProvinceRefusal(entrance, addressPosition.sido);
+  }
   const { maxDistanceM, errorCode } = LIMITS[addressPosition.precision];
   const distanceM = calculateDistanceM(addressPosition, entrance);
   if (distanceM <= maxDistanceM) return null;

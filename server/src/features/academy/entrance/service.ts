@@ -22,12 +22,12 @@ export async function getEntrance(
   return { ...positions, code: { signature, issuedAt } };
 }
 
-/** Returns the position of the listing's building, or else of its dong. */
+/** Returns the position of the listing's building, else of its dong, else only its sido. */
 export async function findAddressPosition(
   db: Database,
   academyId: string,
-): Promise<AddressPosition | null> {
-  const { address, position } = await getListingLocation(db, academyId);
+): Promise<AddressPosition> {
+  const { sido, address, position } = await getListingLocation(db, academyId);
   if (position?.precision === "building") return { ...position, precision: "building" };
 
   const parsedAddress = parseAddress(address);
@@ -37,7 +37,7 @@ export async function findAddressPosition(
   if (buildingPoint) return { ...buildingPoint, precision: "building" };
 
   const dongPoint = await findDongPoint(db, academyId);
-  return dongPoint && { ...dongPoint, precision: "dong" };
+  return dongPoint ? { ...dongPoint, precision: "dong" } : { precision: "sido", sido };
 }
 
 export async function setEntrance(
