@@ -1,6 +1,6 @@
 import sql, { join, raw, type Sql } from "sql-template-tag";
 import { bindJson } from "../../db/bindJson.ts";
-import { queryRows, type Database } from "../../db/query.ts";
+import { executeStatement, queryRows, type Database } from "../../db/query.ts";
 import type { PublicAcademy } from "./listing.ts";
 
 export interface StoredAcademy {
@@ -79,6 +79,29 @@ export function listStoredAcademies(db: Database, sourceIds: string[]) {
     db,
     sql`SELECT ${STORED_ACADEMY_COLUMNS} FROM academies AS stored
         WHERE source_id = ANY(${sourceIds})`,
+  );
+}
+
+/** Returns the published listings that directors added. Public data has no study rooms. */
+export function listAddedAcademies(db: Database, sido: string) {
+  return queryRows<{ id: string; name: string; address: string }>(
+    db,
+    sql`SELECT id, name, address FROM academies
+        WHERE source_id IS NULL AND sido = ${sido} AND status = 'open' AND type <> 'studyRoom'`,
+  );
+}
+
+/** Does nothing when another academy has `sourceId`, or this one is no longer published. */
+export async function assignSourceId(
+  db: Database,
+  academyId: string,
+  { sourceId, registrationNumber }: PublicAcademy,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE academies SET source_id = ${sourceId}, registration_number = ${registrationNumber}
+        WHERE id = ${academyId} AND status = 'open'
+          AND NOT EXISTS (SELECT FROM academies WHERE source_id = ${sourceId})`,
   );
 }
 

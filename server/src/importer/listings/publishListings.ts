@@ -11,6 +11,7 @@ import { listTuitionSchedules } from "../tuition/queries.ts";
 import { listOpenAccounts, listStoredAcademies } from "./academyQueries.ts";
 import { buildListing } from "./buildListing.ts";
 import { createListingInsert } from "./createListingInsert.ts";
+import { linkAddedAcademies } from "./linkAddedAcademies.ts";
 import { locateRecords, type LocatedRecord } from "./locateRecords.ts";
 import { updateListings } from "./updateListings.ts";
 
@@ -48,6 +49,7 @@ async function saveListings(
 ) {
   const { db } = transaction;
   const buildRecordListing = await loadListingBuilder(transaction, sido, records);
+  await linkAddedAcademies(db, sido, records, buildRecordListing);
   const sourceIds = records.map(({ record }) => getSourceId(record));
   const storedAcademies = await listStoredAcademies(db, sourceIds);
   const storedBySourceId = new Map(storedAcademies.map((academy) => [academy.sourceId, academy]));
