@@ -1,6 +1,6 @@
 /**
  * Domains, and the features of each domain, from the top down. Code imports only from what is listed
- * after it, so there is no cycle. A feature that is not listed cannot be imported inside its domain.
+ * after it, so there is no cycle. test/importZones.test.ts fails for a directory that is not listed.
  */
 const FEATURES_BY_DOMAIN = {
   workflows: [
@@ -69,6 +69,7 @@ const FEATURES_BY_DOMAIN = {
     "throttles",
     "sessions",
     "users",
+    "audit",
   ],
 };
 
@@ -86,6 +87,11 @@ export const importZones = [
   ...Object.entries(FEATURES_BY_DOMAIN).flatMap(([domain, features]) =>
     createZones(`src/features/${domain}`, features),
   ),
+  {
+    target: ["src/db", "src/domain", "src/errors", "src/spreadsheets", "src/time"],
+    from: ["src/features", "src/importer"],
+    message: "Shared code must not import a feature or the importer.",
+  },
   {
     target: "src/**/*[qQ]ueries.ts",
     from: "src/**/*{[sS]ervice,[rR]outes}.ts",
