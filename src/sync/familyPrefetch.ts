@@ -7,7 +7,10 @@ import {
 import { queryClient } from "../cache/queryClient";
 import { getValidSession, useSessionStore } from "../state/session";
 
-/** Caches a parent's dashboard before its tab is opened, for offline use. Returns the stop function. */
+/** 
+ * Caches My Family for offline use before it is opened, also in the academy mode, which an adult
+ * can leave offline. Returns the stop function.
+ */
 export function startFamilyPrefetch(): () => void {
   const unsubscribeCallbacks = [onlineManager, focusManager, useSessionStore].map((source) =>
     source.subscribe(prefetchFamily),
@@ -21,7 +24,8 @@ export function startFamilyPrefetch(): () => void {
 
 export function prefetchFamily(): void {
   const session = getValidSession();
-  if (session?.role !== "parent" || !onlineManager.isOnline() || !focusManager.isFocused()) return;
+  if (!session || session.role === "student") return;
+  if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
   void queryClient.prefetchQuery(createHouseholdQuery(session.userId));
   void queryClient.prefetchQuery(createFamilyScheduleQuery(session.userId));
   void queryClient.prefetchQuery(createFamilyTuitionQuery(session.userId));
