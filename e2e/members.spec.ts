@@ -4,6 +4,8 @@ import { addMember, createAcademyWithClass, pressRow, submitInviteCode } from ".
 import { listPushes } from "./support/pushes";
 import type { ServerDriver, TestUser } from "./support/ServerDriver";
 import { signUp } from "./support/signIn";
+import { getSampleAcademy } from "./support/sampleAcademies";
+import { fillBusinessFields, getTestRegistry } from "./support/verification";
 
 async function tapFirstPush(app: AppDriver, server: ServerDriver, user: TestUser) {
   await expect.poll(() => listPushes(server, user)).toHaveLength(1);
@@ -142,4 +144,22 @@ test.describe("members", { tag: "@members" }, () => {
       expect(refusedUrls).toEqual([]);
     });
   }
+});
+
+test("shows a parent the status of a verification from Academy Detail", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const { id: academyId } = await getSampleAcademy(server, "생각나무수학교습소");
+  const registry = await getTestRegistry(server);
+  await app.launch({ user: await server.createUser("parent") });
+  await app.openScreen("AcademyDetail", { academyId });
+  await app.pressButton(t("academyDetail.directorPrompt"));
+  await fillBusinessFields(app, t, { ...registry, businessNo: registry.numbers.unrelated });
+
+  await app.pressButton(t("verification.form.submit"));
+
+  await expect(page.getByText(t("verification.reason.operatorReview.title"))).toBeVisible();
 });

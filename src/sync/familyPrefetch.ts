@@ -7,7 +7,7 @@ import {
 import { queryClient } from "../cache/queryClient";
 import { getValidSession, useSessionStore } from "../state/session";
 
-/** 
+/**
  * Caches My Family for offline use before it is opened, also in the academy mode, which an adult
  * can leave offline. Returns the stop function.
  */

@@ -28,7 +28,9 @@ function getInitialCamera({ position, dongPosition }: Schemas["Entrance"]): MapC
 
 function isDistanceError(error: unknown): boolean {
   return (
-    hasErrorCode(error, "entranceFarFromBuilding") || hasErrorCode(error, "entranceFarFromDong") || hasErrorCode(error, "entranceOutsideProvince")
+    hasErrorCode(error, "entranceFarFromBuilding") ||
+    hasErrorCode(error, "entranceFarFromDong") ||
+    hasErrorCode(error, "entranceOutsideProvince")
   );
 }
 

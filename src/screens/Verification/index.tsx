@@ -13,6 +13,7 @@ import { Section } from "../../components/ui/Section";
 import { useMemberships, useSubmitVerification } from "../../hooks/api/useMemberships";
 import { useIsOnline } from "../../hooks/device/useIsOnline";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { switchMode } from "../../sync/modeSync";
 import {
   createVerificationRequest,
   createVerificationValues,
@@ -37,11 +38,16 @@ export function VerificationScreen({ route }: ScreenProps<"Verification">) {
   const isUnlisted = useWatch({ control: form.control, name: "isUnlisted" });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
+  function showResult() {
+    switchMode("director");
+    navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+  }
+
   async function sendVerification(values: VerificationValues) {
     try {
       await submitVerification.mutateAsync(createVerificationRequest(values));
       allowLeaving();
-      if (navigation.isFocused()) navigation.goBack();
+      if (navigation.isFocused()) showResult();
     } catch (error) {
       if (hasErrorCode(error, "invalidRoadAddress")) {
         const message = getErrorMessage(error);

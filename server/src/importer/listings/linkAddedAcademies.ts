@@ -7,7 +7,10 @@ import type { LocatedRecord } from "./locateRecords.ts";
 
 /** A director often omits the suffix of the registered name. */
 function normalizeName(name: string): string {
-  return name.replaceAll(" ", "").replace(/(학원|교습소)$/, "").toLowerCase();
+  return name
+    .replaceAll(" ", "")
+    .replace(/(학원|교습소)$/, "")
+    .toLowerCase();
 }
 
 /**

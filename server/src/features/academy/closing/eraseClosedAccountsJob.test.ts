@@ -108,11 +108,14 @@ it("erases the private fields of a retained roster entry", async () => {
 
 it("erases the academy's bank account", async () => {
   const { owner } = await createClosedAccount();
-  await api.db.query(`INSERT INTO billing_settings (bank_account, account_id) VALUES ($1, $2)
-     ON CONFLICT (account_id) DO UPDATE SET bank_account = $1`, [
-    { bankName: "국민은행", accountNumber: "123456789012", holderName: "박원장" },
-    owner.accountId,
-  ]);
+  await api.db.query(
+    `INSERT INTO billing_settings (bank_account, account_id) VALUES ($1, $2)
+     ON CONFLICT (account_id) DO UPDATE SET bank_account = $1`,
+    [
+      { bankName: "국민은행", accountNumber: "123456789012", holderName: "박원장" },
+      owner.accountId,
+    ],
+  );
 
   await runJobAfter({ days: 31 });
 

@@ -1,5 +1,11 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, queryRow, queryRows, type Database } from "../../../db/query.ts";
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from "../../../db/query.ts";
 import { NAMED_ACCOUNT_COLUMNS, type NamedAccount } from "../accounts/queries.ts";
 import type { ClosingPreview } from "./schemas.ts";
 

@@ -10,8 +10,7 @@ const LIMITS = {
 
 /** Where public data locates an address. No entrance affects it, so small moves cannot shift it. */
 export type AddressPosition =
-  | (Point & { precision: keyof typeof LIMITS })
-  | { precision: "sido"; sido: string };
+  (Point & { precision: keyof typeof LIMITS }) | { precision: "sido"; sido: string };
 
 function findProvinceRefusal(entrance: Point, sido: string) {
   const bounds = BOUNDS_BY_SIDO[sido];

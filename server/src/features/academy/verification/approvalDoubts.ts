@@ -26,7 +26,8 @@ export async function listApprovalDoubts(
     );
   }
 
-  const closedAccount = academyId === null ? null : await findClosedAccount({ db, clock }, academyId);
+  const closedAccount =
+    academyId === null ? null : await findClosedAccount({ db, clock }, academyId);
   if (closedAccount && closedAccount.formerOwnerId !== userId) {
     doubts.push("Approving opens an empty account. transfer-academy reopens the closed one.");
   } else if (closedAccount) {
