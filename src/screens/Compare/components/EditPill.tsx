@@ -7,13 +7,16 @@ import { createStylesHook } from "../../../hooks/createStylesHook";
 /** Longer text, such as "약 21.7시간", needs the whole width of a narrow column. */
 const MAX_TEXT_LENGTH_WITH_ICON = 5;
 
+/** Each word is its own Text, because Android also breaks Korean text inside a word. */
 export function EditPill({ text }: { text: string }) {
   const styles = useStyles();
   return (
-    <Row justify="center" style={styles.pill}>
-      <Text variant="tag" color="primaryText" align="center" style={styles.text}>
-        {text}
-      </Text>
+    <Row wrap justify="center" style={styles.pill}>
+      {text.split(" ").map((word) => (
+        <Text key={word} variant="tag" color="primaryText" align="center" style={styles.text}>
+          {word}
+        </Text>
+      ))}
       {text.length <= MAX_TEXT_LENGTH_WITH_ICON && (
         <Icon name="pencil" size={11} color="primaryText" />
       )}
@@ -29,7 +32,8 @@ const useStyles = createStylesHook((colors) => ({
     width: "96%",
     maxWidth: 88,
     minHeight: 32,
-    gap: 2,
+    alignContent: "center",
+    columnGap: 3,
     paddingHorizontal: 2,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.card,
