@@ -1,7 +1,6 @@
 import type { Database } from "../../../db/query.ts";
 import { getArea, type AreaLevel } from "../regions/areaKeys.ts";
 import { mergeClusters } from "./mergeClusters.ts";
-import { placeDongMarkers } from "./placeDongMarkers.ts";
 import { listAreaClusters, listCellMarkers, listDongMarkers } from "./queries.ts";
 import type { ClusterMarker, Marker, MarkerQuery } from "./schemas.ts";
 
@@ -50,7 +49,7 @@ export async function listMarkers(db: Database, query: MarkerQuery): Promise<Mar
     // A power of two keeps the grid, and so the clusters, fixed while the map pans.
     const exponent = Math.max(Math.ceil(Math.log2(spacingDegrees)), MIN_CELL_SIZE_EXPONENT);
     const pins = await listCellMarkers(db, query, 2 ** exponent);
-    return placeDongMarkers(pins, await listDongMarkers(db, query), query, spacingDegrees);
+    return [...pins, ...(await listDongMarkers(db, query))];
   }
   const clusters = await listVisibleClusters(db, chooseAreaLevel(query, spanDegrees), query);
   return mergeClusters(clusters, spacingDegrees);
