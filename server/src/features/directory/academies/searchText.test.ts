@@ -56,6 +56,38 @@ it("requires every word", async () => {
   expect(await searchNames("새봄 분당")).toEqual([]);
 });
 
+it.each(["ㅅㅎ교습소", "대치 교습소"])("finds only a 교습소 for %s", async (searchText) => {
+  await createAcademy(api, { name: "생각나무수학교습소" });
+  await createAcademy(api, { name: "서현수학학원" });
+
+  expect(await searchNames(searchText)).toEqual(["생각나무수학교습소"]);
+});
+
+describe("a subject or grade word", () => {
+  it.each(["새봄 초등", "새봄 수학", "새봄수학학원"])(
+    "matches an unknown value beside the name in %s",
+    async (searchText) => {
+      await createAcademy(api, { name: "새봄학원", subjects: [], grades: [] });
+      await createAcademy(api, { name: "새봄영어", subjects: ["english"], grades: ["high"] });
+
+      expect(await searchNames(searchText)).toEqual(["새봄학원"]);
+    },
+  );
+
+  it("ranks a known value above an unknown one", async () => {
+    await createAcademy(api, { name: "새봄학원", subjects: [] });
+    await createAcademy(api, { name: "늘새봄학원", subjects: ["math"] });
+
+    expect(await searchNames("새봄 수학")).toEqual(["늘새봄학원", "새봄학원"]);
+  });
+
+  it("requires a known value beside a region", async () => {
+    await createAcademy(api, { name: "대치새봄학원", subjects: [] });
+
+    expect(await searchNames("대치 수학")).toEqual([]);
+  });
+});
+
 describe("relevance", () => {
   it("orders by whole name, start of the name, part of the name, then course", async () => {
     await createAcademy(api, { name: "가람학원", courses: [{ name: "새봄반" }] });

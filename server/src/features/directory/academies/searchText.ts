@@ -1,19 +1,29 @@
+import { GRADE_BAND_WORDS, startsTagWord, SUBJECT_WORDS } from "../searchIndex/tagWords.ts";
 import { createPlainText, createTextKey } from "../searchIndex/textKeys.ts";
+
+/** A key that a match must contain. */
+export interface SearchTerm {
+  key: string;
+  isInitials: boolean;
+  /** The kind of value that it names, such as "subject" for 수학. */
+  field: "subject" | "grade" | null;
+}
 
 export interface SearchWord {
   /** The typed letters and digits, in lower case. */
   text: string;
   /** The text key, without a final 학원 or 교습소. */
   key: string;
-  /** The keys that a match must contain: two for "분당수학", and otherwise only `key`. */
-  requiredKeys: string[];
+  /** Two for "분당수학", and otherwise one. */
+  terms: SearchTerm[];
   isInitials: boolean;
 }
 
 /** Each word costs work for every match, and further words rarely narrow a search. */
 const MAX_WORD_COUNT = 6;
 
-const TYPE_SUFFIX = /(학원|교습소)$/;
+/** People call every kind 학원, whereas 교습소 as a word of its own asks for that kind. */
+const TYPE_SUFFIX = /(학원|(?<=.)교습소)$/;
 /** Two or more consonants. The keyboard joins some pairs into one letter, as in ㅄ. */
 const INITIALS = /([ㄱ-ㅎ]{2,}|[ㄳㄵㄶㄺ-ㅀㅄ])/;
 const JOINED_SUBJECT =
@@ -28,16 +38,22 @@ export function splitJoinedSubject(text: string): string[] {
   return text.replace(TYPE_SUFFIX, "").split(JOINED_SUBJECT);
 }
 
-function createSearchWord(text: string): SearchWord {
-  return {
-    text,
-    key: createTextKey(text.replace(TYPE_SUFFIX, "")),
-    requiredKeys: splitJoinedSubject(text).map(createTextKey),
-    isInitials: INITIALS.test(text),
-  };
+function findNamedField(text: string): SearchTerm["field"] {
+  if (Object.values(SUBJECT_WORDS).flat().includes(text)) return "subject";
+  return startsTagWord(text, Object.values(GRADE_BAND_WORDS).flat()) ? "grade" : null;
 }
 
-/** Ignores punctuation, a repeated word, and 학원 or 교습소 as a word of its own. */
+function createSearchWord(text: string): SearchWord {
+  const isInitials = INITIALS.test(text);
+  const terms = splitJoinedSubject(text).map((part) => ({
+    key: createTextKey(part),
+    isInitials,
+    field: findNamedField(part),
+  }));
+  return { text, key: createTextKey(text.replace(TYPE_SUFFIX, "")), terms, isInitials };
+}
+
+/** Ignores punctuation, a repeated word, and 학원 as a word of its own. */
 export function parseSearchText(searchText = ""): SearchWord[] {
   const texts = searchText.split(/\s+/).flatMap((text) => createPlainText(text).split(INITIALS));
   const words = [...new Set(texts)].map(createSearchWord).filter((word) => word.key !== "");

@@ -1,22 +1,38 @@
 // SQL for typed words, on the search_entries row `entry`.
 import sql, { join, type Sql } from "sql-template-tag";
-import { createTextKey } from "../searchIndex/textKeys.ts";
-import type { SearchWord } from "./searchText.ts";
-
-/** A shorter key has no trigram, and is part of almost every entry. */
-export const MIN_SELECTIVE_KEY_LENGTH = 3;
+import { createTextKey, MIN_SELECTIVE_KEY_LENGTH } from "../searchIndex/textKeys.ts";
+import type { SearchTerm, SearchWord } from "./searchText.ts";
 
 const ACADEMY_SUFFIX_KEY = createTextKey("학원");
+
+const IS_FIELD_UNKNOWN = {
+  subject: sql`entry.subjects IS NULL`,
+  grade: sql`entry.has_unknown_grade_bands`,
+};
 
 const matchAnywhere = (keys: Sql, key: string) => sql`${keys} LIKE ${`%${key}%`}`;
 const matchStart = (keys: Sql, key: string) => sql`${keys} LIKE ${`% ${key}%`}`;
 
-export function isSelective({ key }: SearchWord): boolean {
+export function isSelective({ key }: SearchWord | SearchTerm): boolean {
   return key.length >= MIN_SELECTIVE_KEY_LENGTH;
 }
 
-function getSearchedKeys({ isInitials }: SearchWord): Sql {
+function getSearchedKeys({ isInitials }: SearchWord | SearchTerm): Sql {
   return isInitials ? sql`entry.initial_keys` : sql`entry.all_keys`;
+}
+
+/** The 대치 in the name of an academy in 대치동 was typed as a region. */
+function matchNameOnly({ key }: SearchTerm): Sql {
+  return sql`${matchAnywhere(sql`entry.name_keys`, key)} AND NOT ${matchStart(sql`entry.tag_keys`, key)}`;
+}
+
+/** An unknown value does not hide a typed name: "새봄 초등" finds a 새봄학원 that states no grade. */
+function matchTerm(term: SearchTerm, nameTerms: SearchTerm[]): Sql {
+  const hasKey = matchAnywhere(getSearchedKeys(term), term.key);
+  if (!term.field || nameTerms.length === 0) return hasKey;
+
+  const isNamed = join(nameTerms.map(matchNameOnly), " OR ");
+  return sql`(${hasKey} OR ${IS_FIELD_UNKNOWN[term.field]} AND (${isNamed}))`;
 }
 
 /** Every word must match. When all are short, such as "수" or "ㅎㄱ", the first must start the name. */
@@ -24,9 +40,9 @@ export function matchWords(words: SearchWord[]): Sql {
   const [firstWord] = words;
   if (!firstWord) return sql`TRUE`;
 
-  const conditions = words.flatMap((word) =>
-    word.requiredKeys.map((key) => matchAnywhere(getSearchedKeys(word), key)),
-  );
+  const terms = words.flatMap((word) => word.terms);
+  const nameTerms = terms.filter((term) => !term.field && isSelective(term));
+  const conditions = terms.map((term) => matchTerm(term, nameTerms));
   if (!words.some(isSelective)) {
     conditions.unshift(sql`${getSearchedKeys(firstWord)} LIKE ${` ${firstWord.key}%`}`);
   }

@@ -1,6 +1,7 @@
 // The words by which users name a region, subject or grade band. A typed word may be the start of one.
 import type { GradeBand, Subject } from "../../../domain/enums.ts";
 import { findProvinceByName } from "../../../importer/parsers/provinces.ts";
+import { createTextKey, MIN_SELECTIVE_KEY_LENGTH } from "./textKeys.ts";
 
 export const SUBJECT_WORDS: Record<Subject, string[]> = {
   korean: ["국어", "korean"],
@@ -28,4 +29,14 @@ export const GRADE_BAND_WORDS: Record<GradeBand, string[]> = {
 export function listRegionWords(regionName: string | null): string[] {
   if (!regionName) return [];
   return [...regionName.split(" "), ...(findProvinceByName(regionName)?.aliases ?? [])];
+}
+
+/** One syllable starts too many names to stand for a filter. */
+export function canNameFilter(word: string): boolean {
+  return word.length > 1 && createTextKey(word).length >= MIN_SELECTIVE_KEY_LENGTH;
+}
+
+export function startsTagWord(word: string, tagWords: string[]): boolean {
+  const key = createTextKey(word);
+  return canNameFilter(word) && tagWords.some((tagWord) => createTextKey(tagWord).startsWith(key));
 }

@@ -3,6 +3,9 @@
 // any database locale. After changing a rule here, add a migration that empties search_entries.
 import { convertHangulToQwerty, getChoseong } from "es-hangul";
 
+/** A shorter key has no trigram, and is part of almost every entry. */
+export const MIN_SELECTIVE_KEY_LENGTH = 3;
+
 /** Keeps only letters and digits, so the result has no LIKE wildcard. */
 export function createPlainText(text: string): string {
   return text.toLowerCase().replaceAll(/[^\p{L}\p{N}]/gu, "");

@@ -1,18 +1,11 @@
 import { gradeBandSchema, subjectSchema } from "../../../domain/enums.ts";
-import { MIN_SELECTIVE_KEY_LENGTH } from "../academies/textMatch.ts";
 import type { Region } from "../regions/schemas.ts";
-import { GRADE_BAND_WORDS, listRegionWords, SUBJECT_WORDS } from "../searchIndex/tagWords.ts";
-import { createTextKey } from "../searchIndex/textKeys.ts";
-
-/** One syllable starts too many names to stand for a filter. */
-export function canNameFilter(word: string): boolean {
-  return word.length > 1 && createTextKey(word).length >= MIN_SELECTIVE_KEY_LENGTH;
-}
-
-function startsTagWord(word: string, tagWords: string[]): boolean {
-  const key = createTextKey(word);
-  return canNameFilter(word) && tagWords.some((tagWord) => createTextKey(tagWord).startsWith(key));
-}
+import {
+  GRADE_BAND_WORDS,
+  listRegionWords,
+  startsTagWord,
+  SUBJECT_WORDS,
+} from "../searchIndex/tagWords.ts";
 
 /** Finds the subjects and the first grade band that `words` name. */
 export function extractSubjectsAndGrade(words: string[]) {

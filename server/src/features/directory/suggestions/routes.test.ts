@@ -82,4 +82,8 @@ describe("academies", () => {
       { name: "한걸음학원" },
     ]);
   });
+
+  it("omits the country's matches when every word is a subject or grade band", async () => {
+    expect((await getSuggestions("초등 수학")).academies).toEqual([]);
+  });
 });

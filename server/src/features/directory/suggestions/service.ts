@@ -8,8 +8,9 @@ import {
 import { searchAcademies } from "../academies/service.ts";
 import { isSelective } from "../academies/textMatch.ts";
 import { listRegionsByTextKeys } from "../regions/queries.ts";
+import { canNameFilter } from "../searchIndex/tagWords.ts";
 import { createTextKey } from "../searchIndex/textKeys.ts";
-import { canNameFilter, chooseRegions, extractSubjectsAndGrade } from "./filterWords.ts";
+import { chooseRegions, extractSubjectsAndGrade } from "./filterWords.ts";
 import type { FilterSuggestion, SuggestionQuery, Suggestions } from "./schemas.ts";
 
 const MAX_FILTER_SUGGESTION_COUNT = 3;
@@ -58,9 +59,13 @@ async function suggestFilters(db: Database, { searchText, ...selectedRegion }: S
 
 async function suggestAcademies(db: Database, { searchText, ...selectedRegion }: SuggestionQuery) {
   const search = { searchText, sort: "relevance", limit: MAX_ACADEMY_SUGGESTION_COUNT } as const;
-  const { items } = await searchAcademies(db, { ...search, ...selectedRegion });
-  if (items.length > 0 || !selectedRegion.sido) return items;
-  return (await searchAcademies(db, search)).items;
+  if (selectedRegion.sido) {
+    const { items } = await searchAcademies(db, { ...search, ...selectedRegion });
+    if (items.length > 0) return items;
+  }
+  // A subject or grade alone matches too much of the country to suggest any academy.
+  const terms = parseSearchText(searchText).flatMap((word) => word.terms);
+  return terms.every((term) => term.field) ? [] : (await searchAcademies(db, search)).items;
 }
 
 export async function listSuggestions(db: Database, query: SuggestionQuery): Promise<Suggestions> {
