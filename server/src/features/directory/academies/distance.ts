@@ -16,9 +16,11 @@ function projectOrigin({ lat, lng }: Origin): Sql {
   return sql`project_position(${lat ?? null}, ${lng ?? null})`;
 }
 
-/** NULL without an origin. */
-export function selectDistanceM(position: Sql, origin: Origin): Sql {
-  return sql`round((${position} <-> ${projectOrigin(origin)}) * ${getMetersPerUnit(origin)})`;
+/** Measures to the dong's point when `position` is NULL. NULL without an origin. */
+export function selectDistanceM(position: Sql, dongKey: Sql, origin: Origin): Sql {
+  const dongPosition = sql`(SELECT position FROM areas WHERE area_key = ${dongKey} AND name <> '')`;
+  const distance = sql`COALESCE(${position}, ${dongPosition}) <-> ${projectOrigin(origin)}`;
+  return sql`round((${distance}) * ${getMetersPerUnit(origin)})`;
 }
 
 export function matchRadius(position: Sql, origin: Origin, radiusM: number): Sql {

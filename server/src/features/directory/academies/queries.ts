@@ -91,14 +91,12 @@ function listSummaryColumns(selection: PriceSelection): Sql {
 
 /** Returns the published academies among `academyIds`, in that order. */
 export function listCardRows(db: Database, academyIds: string[], options: PriceSelection & Origin) {
-  const position = sql`COALESCE(
-    project_position(academy.lat, academy.lng),
-    (SELECT position FROM areas WHERE area_key = ${ACADEMY_DONG_KEY} AND name <> '')
-  )`;
+  const position = sql`project_position(academy.lat, academy.lng)`;
+  const distanceM = selectDistanceM(position, ACADEMY_DONG_KEY, options);
   return queryRows<SummaryRow<AcademyCard>>(
     db,
     sql`
-      SELECT ${listSummaryColumns(options)}, ${selectDistanceM(position, options)} AS "distanceM",
+      SELECT ${listSummaryColumns(options)}, ${distanceM} AS "distanceM",
         academy.lat IS NULL AS "isDistanceApproximate"
       FROM unnest(${academyIds}::uuid[]) WITH ORDINALITY AS requested (id, sort_index)
       JOIN academies AS academy USING (id)

@@ -18,10 +18,15 @@ function selectSubjectTotal(subject: SubjectKey, { grade }: PriceSelection): Sql
   return sql`(entry.monthly_totals -> ${getPriceKey(subject, grade ?? "any")})::bigint`;
 }
 
+function hasTuitionRange({ min = 0, max }: PriceSelection): boolean {
+  return min > 0 || max !== undefined;
+}
+
 /** The lowest monthly total of the selected subjects that is inside the tuition range. */
 export function selectMonthlyTotal(selection: PriceSelection): Sql {
   const totals = getSubjectKeys(selection).map((subject) => {
     const total = selectSubjectTotal(subject, selection);
+    if (!hasTuitionRange(selection)) return total;
     return sql`CASE WHEN ${matchTuitionRange(total, selection)} THEN ${total} END`;
   });
   return sql`LEAST(${join(totals)})`;
@@ -50,7 +55,7 @@ function matchGradeBand(grade: string): Sql {
 export function createNullableConditions(filters: SearchFilters) {
   const subject = filters.subject?.length ? sql`(entry.subjects && ${filters.subject})` : sql`TRUE`;
   const grade = filters.grade ? matchGradeBand(filters.grade) : sql`TRUE`;
-  const tuition = filters.min || filters.max !== undefined ? matchTuition(filters) : sql`TRUE`;
+  const tuition = hasTuitionRange(filters) ? matchTuition(filters) : sql`TRUE`;
   const capacity = filters.cap ? sql`(entry.capacity >= ${filters.cap})` : sql`TRUE`;
   const all = sql`(${subject} AND ${grade} AND ${capacity} AND ${tuition})`;
   return { subject, grade, tuition, capacity, all };

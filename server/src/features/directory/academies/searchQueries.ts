@@ -14,8 +14,8 @@ import { selectTextScore } from "./textMatch.ts";
 /** Every list is in ascending order of this key, which is also its cursor. */
 export type SortKey = [sortGroup: number, sortValue: number, plainName: string, academyId: string];
 
-/** Exceeds every price and distance, so that academies without one sort last. */
-const UNKNOWN_SORT_VALUE = 1e15;
+/** Exceeds every price and distance, so academies without one sort last, by their listing's score. */
+const UNKNOWN_SORT_VALUE = sql`1e15::float8 - entry.listing_score`;
 
 /** By relevance, the best text match comes first. Among equal matches, study halls come last. */
 function selectSortGroup({ sort, searchText }: SearchQuery): Sql {
@@ -23,14 +23,12 @@ function selectSortGroup({ sort, searchText }: SearchQuery): Sql {
   return sql`entry.is_ranked_last::integer - 2 * ${selectTextScore(parseSearchText(searchText))}`;
 }
 
-/** NULL when the entry has no value. */
+/** NULL when the entry has no value, as no entry has a distance without an origin. */
 function selectSortValue(query: SearchQuery): Sql {
-  const distanceM = selectDistanceM(sql`COALESCE(entry.position, dong.position)`, query);
   switch (query.sort) {
     case "relevance":
-      return query.lat === undefined ? sql`-entry.listing_score` : distanceM;
     case "distance":
-      return distanceM;
+      return selectDistanceM(sql`entry.position`, sql`entry.dong_key`, query);
     case "tuition":
       return selectMonthlyTotal(query);
     case "rating":
@@ -80,12 +78,11 @@ export function findMatches(db: Database, query: SearchQuery, cursor: SortKey | 
     sql`
       WITH candidate AS (
         SELECT ${selectSortGroup(query)} AS sort_group,
-          COALESCE(${selectSortValue(query)}, ${UNKNOWN_SORT_VALUE}::float8) AS sort_value,
+          COALESCE(${selectSortValue(query)}, ${UNKNOWN_SORT_VALUE}) AS sort_value,
           entry.plain_name, entry.academy_id,
           ${conditions.subject} AS has_subject, ${conditions.grade} AS has_grade,
           ${conditions.tuition} AS has_tuition, ${conditions.capacity} AS has_capacity
         FROM search_entries AS entry
-        LEFT JOIN areas AS dong ON dong.area_key = entry.dong_key AND dong.name <> ''
         WHERE ${matchRequiredFilters(query)} AND ${matchMarker(query)} AND ${matchNearby(query)}
           AND ${conditions.all} IS NOT FALSE
       ), page AS (

@@ -128,6 +128,24 @@ describe("the default order", () => {
     ]);
   });
 
+  it.each(["relevance", "tuition", "rating"])(
+    "lists the longest open first among bare listings sorted by %s",
+    async (sort) => {
+      await createAcademy(api, { name: "1등급학원" });
+      await createAcademy(api, { name: "가학원", openedOn: "2020-03-01" });
+      await createAcademy(api, { name: "나학원", openedOn: "1998-03-01" });
+
+      expect(await listNamesPageByPage({ sort })).toEqual(["나학원", "가학원", "1등급학원"]);
+    },
+  );
+
+  it("lists a reviewed academy before an older one", async () => {
+    await createAcademy(api, { name: "older", openedOn: "1956-04-01" });
+    await createAcademy(api, { name: "reviewed", reviewCount: 1, ratingSum: 5 });
+
+    expect(await listNamesPageByPage({})).toEqual(["reviewed", "older"]);
+  });
+
   it("lists a study hall last", async () => {
     await createAcademy(api, { name: "가독서실", category: "studyHall", courses: [{}] });
     await createAcademy(api, { name: "나학원" });

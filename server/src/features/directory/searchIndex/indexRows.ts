@@ -1,4 +1,5 @@
 // Rows by column name. migrations/0123_plain_search_index.sql describes the columns.
+import { differenceInCalendarDays } from "date-fns";
 import type { Area } from "../regions/areaKeys.ts";
 import type { IndexedAcademy } from "./indexedAcademy.ts";
 import {
@@ -13,7 +14,7 @@ export type SearchEntryRow = ReturnType<typeof createSearchEntryRow>;
 export type PriceRow = ReturnType<typeof createPriceRows>[number];
 export type AreaRow = ReturnType<typeof createAreaRow>;
 
-function createAreaKeys({ sido, sigungu, dong }: IndexedAcademy) {
+export function createAreaKeys({ sido, sigungu, dong }: IndexedAcademy) {
   return {
     sido_key: `${sido}/`,
     sigungu_key: `${sido}/${sigungu}/`,
@@ -21,11 +22,24 @@ function createAreaKeys({ sido, sigungu, dong }: IndexedAcademy) {
   };
 }
 
-/** How informative a listing is. Each fact outweighs all those after it. */
-function calculateListingScore({ isVerified, courses, reviewCount }: IndexedAcademy): number {
+/** Exceeds the days from any real opening date to AGE_REFERENCE_DATE. */
+const AGE_LIMIT_DAYS = 100_000;
+/** Fixed, so that scores stored on different days are comparable. */
+const AGE_REFERENCE_DATE = "2100-01-01";
+
+function calculateAgeDays({ openedOn }: IndexedAcademy): number {
+  const ageDays = openedOn ? differenceInCalendarDays(AGE_REFERENCE_DATE, openedOn) : 0;
+  return ageDays > 0 && ageDays < AGE_LIMIT_DAYS ? ageDays : 0;
+}
+
+/** How informative a listing is: each fact outweighs all those after it. The older one wins a tie. */
+function calculateListingScore(academy: IndexedAcademy): number {
+  const { isVerified, courses, reviewCount } = academy;
   const isPriced = courses.some((course) => course.isRegular);
   const hasHours = courses.some((course) => course.isRegular && course.monthlyMinutes !== null);
-  return (isVerified ? 8 : 0) + (isPriced ? 4 : 0) + (hasHours ? 2 : 0) + (reviewCount > 0 ? 1 : 0);
+  const factScore =
+    (isVerified ? 8 : 0) + (isPriced ? 4 : 0) + (hasHours ? 2 : 0) + (reviewCount > 0 ? 1 : 0);
+  return factScore * AGE_LIMIT_DAYS + calculateAgeDays(academy);
 }
 
 /** The mean rating. Among equal means, the academy with more reviews scores higher. */

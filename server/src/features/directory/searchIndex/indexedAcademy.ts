@@ -19,6 +19,7 @@ export interface IndexedAcademy {
   type: AcademyType;
   category: string | null;
   buildingName: string | null;
+  openedOn: string | null;
   isVerified: boolean;
   editedFields: string[];
   sido: string;

@@ -2,6 +2,7 @@
 // table would scan the whole table for each batch.
 import sql from "sql-template-tag";
 import { bindJson } from "../../../db/bindJson.ts";
+import { executeInBatches } from "../../../db/executeInBatches.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import {
   executeStatement,
@@ -11,7 +12,12 @@ import {
   type Database,
 } from "../../../db/query.ts";
 import type { IndexedAcademy } from "./indexedAcademy.ts";
-import type { PriceRow, SearchEntryRow } from "./indexRows.ts";
+import {
+  createAreaKeys,
+  createSearchEntryRow,
+  type PriceRow,
+  type SearchEntryRow,
+} from "./indexRows.ts";
 
 /** The user who owns the academies row `academy`, or NULL while it is not verified. */
 export const VERIFIED_OWNER_ID = sql`(
@@ -60,7 +66,7 @@ export function listPublishedAcademies(db: Database, academyIds: string[]) {
     db,
     sql`
       SELECT id, status, name, type, category, building_name AS "buildingName", sido, sigungu, dong,
-        owner_edited_fields || operator_edited_fields AS "editedFields",
+        owner_edited_fields || operator_edited_fields AS "editedFields", opened_on AS "openedOn",
         lat, lng, subjects, grades, capacity, review_count AS "reviewCount", rating_sum AS "ratingSum",
         ${VERIFIED_OWNER_ID} IS NOT NULL AS "isVerified", ${selectJsonArray(courses)} AS courses
       FROM academies AS academy WHERE id = ANY(${academyIds}) AND status <> 'unpublished'
@@ -72,19 +78,20 @@ export function listPublishedAcademies(db: Database, academyIds: string[]) {
 export async function replaceSearchEntries(
   db: Database,
   academyIds: string[],
-  rows: SearchEntryRow[],
+  openAcademies: IndexedAcademy[],
 ) {
   const deletedRows = await queryUnpreparedRows<Pick<SearchEntryRow, "dong_key">>(
     db,
     sql`DELETE FROM search_entries WHERE academy_id = ANY(${academyIds}) RETURNING dong_key`,
   );
-  await executeStatement(
+  await executeInBatches(
     db,
-    sql`
-      INSERT INTO search_entries (${ENTRY_COLUMNS})
-      SELECT ${ENTRY_COLUMNS} FROM jsonb_populate_recordset(NULL::search_entries, ${bindJson(rows)})`,
+    openAcademies,
+    (batch) => sql`
+      INSERT INTO search_entries (${ENTRY_COLUMNS}) SELECT ${ENTRY_COLUMNS}
+      FROM jsonb_populate_recordset(NULL::search_entries, ${bindJson(batch.map(createSearchEntryRow))})`,
   );
-  return [...deletedRows, ...rows].map((row) => row.dong_key);
+  return [...deletedRows, ...openAcademies.map(createAreaKeys)].map((row) => row.dong_key);
 }
 
 /** Returns the subjects of the deleted and the inserted rows. */
@@ -93,11 +100,12 @@ export async function replacePrices(db: Database, academyIds: string[], rows: Pr
     db,
     sql`DELETE FROM academy_prices WHERE academy_id = ANY(${academyIds}) RETURNING subject`,
   );
-  await executeStatement(
+  await executeInBatches(
     db,
-    sql`
+    rows,
+    (batch) => sql`
       INSERT INTO academy_prices
-      SELECT * FROM jsonb_populate_recordset(NULL::academy_prices, ${bindJson(rows)})`,
+      SELECT * FROM jsonb_populate_recordset(NULL::academy_prices, ${bindJson(batch)})`,
   );
   return [...deletedRows, ...rows].map((row) => row.subject);
 }

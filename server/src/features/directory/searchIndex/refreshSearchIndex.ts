@@ -24,6 +24,9 @@ import {
   replaceSearchEntries,
 } from "./queries.ts";
 
+/** Spans several INSERT statements, so that Node computes the next one's rows while one runs. */
+const ACADEMIES_PER_READ = 2500;
+
 /**
  * Recomputes the academies' own search entries and prices, and returns the dongs and subjects that
  * they had or have. Enough by itself after a change that affects no area: a rating or an owner.
@@ -32,11 +35,13 @@ export async function refreshAcademyRows(db: Database, academyIds: string[]) {
   const dongKeys = new Set<string>();
   const subjects = new Set<string>();
   await lockAcademies(db, academyIds);
-  for (const batch of splitIntoBatches(academyIds)) {
+  for (const batch of splitIntoBatches(academyIds, ACADEMIES_PER_READ)) {
     const academies = (await listPublishedAcademies(db, batch)).map(applyOwnerCoverage);
-    const entries = academies.filter(({ status }) => status === "open").map(createSearchEntryRow);
+    const openAcademies = academies.filter(({ status }) => status === "open");
     const prices = academies.flatMap(createPriceRows);
-    for (const dongKey of await replaceSearchEntries(db, batch, entries)) dongKeys.add(dongKey);
+    for (const dongKey of await replaceSearchEntries(db, batch, openAcademies)) {
+      dongKeys.add(dongKey);
+    }
     for (const subject of await replacePrices(db, batch, prices)) subjects.add(subject);
   }
   await flushTextIndex(db);
