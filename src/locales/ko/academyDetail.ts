@@ -2,7 +2,7 @@ export const academyDetail = {
   share: "공유하기",
   sharedPrice: "{{course}}: {{amount}}",
   sharedMonthlyPrice: "{{course}}: 월 {{amount}}",
-  rating: "★ {{rating}} (후기 {{count}})",
+  rating: "★\u00a0{{rating}}\u00a0(후기\u00a0{{count}})",
   closed: "문을 닫은 학원이에요.",
   closedCaption: "마지막으로 등록된 정보를 보여 드려요.",
   sectionsLabel: "바로 가기",
