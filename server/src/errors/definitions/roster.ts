@@ -6,8 +6,8 @@ export const rosterErrors = {
   },
   rosterFull: {
     status: 422,
-    ko: "학생을 더 등록할 수 없어요. 퇴원한 학생을 먼저 삭제해 주세요.",
-    en: "You can't add any more students. Delete some withdrawn students first.",
+    ko: "학생을 더 등록할 수 없어요. 수납 기록이 없는 퇴원 학생을 먼저 삭제해 주세요.",
+    en: "You can't add any more students. First delete some withdrawn students who have no payments.",
   },
   sheetEmpty: {
     status: 422,
