@@ -3,12 +3,17 @@ import { addDays, addMinutes, addSeconds, differenceInMilliseconds, max } from "
 import { z } from "zod";
 import { runInTransaction } from "../../../db/transaction.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
+import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import { defineJob } from "../../../jobs/defineJob.ts";
 import { enqueueJob } from "../../../jobs/queries.ts";
 import { findOpenAccountForShare } from "../accounts/queries.ts";
 import { getListingIdentity } from "../listingChanges/queries.ts";
 import { notifyTuitionChangeJob } from "./notifyTuitionChangeJob.ts";
-import { getTuitionBatchForUpdate, saveTuitionBatch } from "./tuitionBatchQueries.ts";
+import {
+  getTuitionBatchForUpdate,
+  hasFavoriteHolder,
+  saveTuitionBatch,
+} from "./tuitionBatchQueries.ts";
 import { describeAmountChanges, mergeAmountChanges, type AmountChange } from "./tuitionChanges.ts";
 
 const BATCH_WINDOW_SECONDS = 3;
@@ -55,9 +60,12 @@ export const flushTuitionChangesJob = defineJob({
 /** Adds `changes` to the academy's next notification. Call it while the academy is locked. */
 export async function enqueueTuitionChanges(
   { db, clock }: DatabaseContext,
-  accountId: string,
+  { accountId, academyId }: AcademyMember,
   changes: AmountChange[],
 ) {
+  // A change that concerns nobody must not delay the first one that does.
+  if (!(await hasFavoriteHolder(db, academyId))) return;
+
   const { pendingChanges, notificationTimes } = await getTuitionBatchForUpdate(db, accountId);
   await saveTuitionBatch(db, accountId, {
     pendingChanges: mergeAmountChanges(pendingChanges ?? [], changes),

@@ -107,7 +107,7 @@ export async function saveCourses(context: Context, member: AcademyMember, chang
       subjectName: profile.name,
       details: { amountChanges },
     });
-    await enqueueTuitionChanges(context, accountId, amountChanges);
+    await enqueueTuitionChanges(context, member, amountChanges);
   }
   await refreshSearchIndex(db, [academyId]);
 }

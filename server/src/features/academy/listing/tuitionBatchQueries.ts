@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, queryOptionalRow, type Database } from "../../../db/query.ts";
+import { executeStatement, hasRows, queryOptionalRow, type Database } from "../../../db/query.ts";
 import type { AmountChange } from "./tuitionChanges.ts";
 
 interface TuitionBatch {
@@ -7,6 +7,10 @@ interface TuitionBatch {
   pendingChanges: AmountChange[] | null;
   /** Newest first. */
   notificationTimes: string[];
+}
+
+export function hasFavoriteHolder(db: Database, academyId: string) {
+  return hasRows(db, sql`SELECT 1 FROM favorites WHERE academy_id = ${academyId}`);
 }
 
 export async function getTuitionBatchForUpdate(

@@ -114,6 +114,17 @@ it("pushes nothing for a change that the next save reverts", async () => {
   expect(await listTuitionPushes(parent)).toEqual([]);
 });
 
+it("omits a change that was saved before the first favorite", async () => {
+  const [owner, parent] = [await createListingOwner(api), await createUser(api)];
+  const course = createCourseEdit();
+  await owner.saveCourses([course]).expect(204);
+  await api.as(parent).put(`/me/favorites/${owner.academyId}`).expect(204);
+
+  await owner.saveCourses([{ ...course, monthlyFeeKRW: 470_000 }]).expect(204);
+
+  expect(await listTuitionPushes(parent)).toEqual(["고등 수학: 450,000원 → 470,000원"]);
+});
+
 it("pushes a save that follows a notification separately", async () => {
   const { owner, parent, course } = await createFavoriteScenario();
   await owner.saveCourses([{ ...course, monthlyFeeKRW: 320_000 }]).expect(204);
