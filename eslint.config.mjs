@@ -31,6 +31,11 @@ const HERMES_MISSING_OPTIONS = [
   "Property[key.name='signDisplay']",
 ];
 
+const EAGER_SCREEN = {
+  selector: "JSXOpeningElement[name.property.name='Screen'] > JSXAttribute[name.name='component']",
+  message: "Use getComponent={() => Screen}, which loads the module when the screen first opens.",
+};
+
 // From the top down. A directory of src/ imports only from its own layer and from those below it.
 const LAYERS = [
   ["navigation"],
@@ -95,6 +100,7 @@ export default defineConfig(
       "no-restricted-syntax": [
         "error",
         ...HERMES_MISSING_OPTIONS.map((selector) => ({ selector, message: HERMES_MESSAGE })),
+        EAGER_SCREEN,
       ],
       "no-restricted-imports": [
         "error",

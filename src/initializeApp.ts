@@ -5,6 +5,7 @@ import { invalidateAccountQueries } from "./cache/queryClient";
 import { FONT_FILES } from "./constants/fonts";
 import { initializeTranslations } from "./locales/i18n";
 import { closeAccountScreens, openSignIn } from "./navigation/sessionNavigation";
+import "./persistedStores";
 import type { DeviceServices } from "./services/DeviceServices";
 import { clearBrowsingHistory } from "./state/clearBrowsingHistory";
 import { restorePersistedStores } from "./state/createPersistedStore";

@@ -19,11 +19,12 @@ import type { TabParamList } from "../types/navigation";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
+// Each wrapper defers the import of its screen; see babel.config.js.
 const HOME_SCREENS = {
-  guest: GuestHomeScreen,
-  parent: MyFamilyScreen,
-  student: StudentHomeScreen,
-  director: MyAcademyScreen,
+  guest: () => <GuestHomeScreen />,
+  parent: () => <MyFamilyScreen />,
+  student: () => <StudentHomeScreen />,
+  director: () => <MyAcademyScreen />,
 };
 
 function HomeScreen() {
@@ -55,10 +56,10 @@ export function MainTabs() {
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
       >
-        <Tabs.Screen name="Search" component={SearchScreen} listeners={DIRECTORY_TAB_LISTENERS} />
-        <Tabs.Screen name="Compare" component={CompareScreen} listeners={DIRECTORY_TAB_LISTENERS} />
-        <Tabs.Screen name="Home" component={HomeScreen} listeners={ACCOUNT_TAB_LISTENERS} />
-        <Tabs.Screen name="More" component={MoreScreen} listeners={ACCOUNT_TAB_LISTENERS} />
+        <Tabs.Screen name="Search" getComponent={() => SearchScreen} listeners={DIRECTORY_TAB_LISTENERS} />
+        <Tabs.Screen name="Compare" getComponent={() => CompareScreen} listeners={DIRECTORY_TAB_LISTENERS} />
+        <Tabs.Screen name="Home" getComponent={() => HomeScreen} listeners={ACCOUNT_TAB_LISTENERS} />
+        <Tabs.Screen name="More" getComponent={() => MoreScreen} listeners={ACCOUNT_TAB_LISTENERS} />
       </Tabs.Navigator>
       <ComparisonConflictSheet />
     </TabsGate>

@@ -55,7 +55,7 @@ export function RootStack({ onReady }: { onReady: () => void }) {
           <Stack.Screen name="Kiosk">{() => <KioskScreen kiosk={kiosk} />}</Stack.Screen>
         ) : (
           <>
-            <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="Tabs" getComponent={() => MainTabs} />
             {accountScreens}
             {attendanceScreens}
             {communityScreens}

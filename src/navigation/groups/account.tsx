@@ -13,16 +13,16 @@ import { Stack } from "../Stack";
 
 export const accountScreens = (
   <Stack.Group>
-    <Stack.Screen name="AcceptGuardianInvite" component={AcceptGuardianInviteScreen} />
-    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-    <Stack.Screen name="Credits" component={CreditsScreen} />
-    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    <Stack.Screen name="Favorites" component={FavoritesScreen} />
-    <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
-    <Stack.Screen name="MyInfo" component={MyInfoScreen} />
-    <Stack.Screen name="PairStudent" component={PairStudentScreen} />
-    <Stack.Screen name="SignedInPhones" component={SignedInPhonesScreen} />
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="Support" component={SupportScreen} />
+    <Stack.Screen name="AcceptGuardianInvite" getComponent={() => AcceptGuardianInviteScreen} />
+    <Stack.Screen name="ChangeEmail" getComponent={() => ChangeEmailScreen} />
+    <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+    <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+    <Stack.Screen name="Favorites" getComponent={() => FavoritesScreen} />
+    <Stack.Screen name="LegalDocument" getComponent={() => LegalDocumentScreen} />
+    <Stack.Screen name="MyInfo" getComponent={() => MyInfoScreen} />
+    <Stack.Screen name="PairStudent" getComponent={() => PairStudentScreen} />
+    <Stack.Screen name="SignedInPhones" getComponent={() => SignedInPhonesScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen name="Support" getComponent={() => SupportScreen} />
   </Stack.Group>
 );

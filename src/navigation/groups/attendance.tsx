@@ -13,17 +13,17 @@ import { Stack } from "../Stack";
 
 export const attendanceScreens = (
   <Stack.Group>
-    <Stack.Screen name="AttendanceScan" component={AttendanceScanScreen} />
-    <Stack.Screen name="AbsenceReport" component={AbsenceReportScreen} />
-    <Stack.Screen name="ChildAttendance" component={ChildAttendanceScreen} />
+    <Stack.Screen name="AttendanceScan" getComponent={() => AttendanceScanScreen} />
+    <Stack.Screen name="AbsenceReport" getComponent={() => AbsenceReportScreen} />
+    <Stack.Screen name="ChildAttendance" getComponent={() => ChildAttendanceScreen} />
     <Stack.Group screenLayout={renderMemberLayout}>
-      <Stack.Screen name="AttendanceBook" component={AttendanceBookScreen} />
-      <Stack.Screen name="RollCall" component={RollCallScreen} />
-      <Stack.Screen name="AcademyCalendar" component={AcademyCalendarScreen} />
-      <Stack.Screen name="AbsenceReportList" component={AbsenceReportListScreen} />
-      <Stack.Screen name="StudentAttendance" component={StudentAttendanceScreen} />
-      <Stack.Screen name="EntranceCode" component={EntranceCodeScreen} />
-      <Stack.Screen name="EntrancePosition" component={EntrancePositionScreen} />
+      <Stack.Screen name="AttendanceBook" getComponent={() => AttendanceBookScreen} />
+      <Stack.Screen name="RollCall" getComponent={() => RollCallScreen} />
+      <Stack.Screen name="AcademyCalendar" getComponent={() => AcademyCalendarScreen} />
+      <Stack.Screen name="AbsenceReportList" getComponent={() => AbsenceReportListScreen} />
+      <Stack.Screen name="StudentAttendance" getComponent={() => StudentAttendanceScreen} />
+      <Stack.Screen name="EntranceCode" getComponent={() => EntranceCodeScreen} />
+      <Stack.Screen name="EntrancePosition" getComponent={() => EntrancePositionScreen} />
     </Stack.Group>
   </Stack.Group>
 );

@@ -11,13 +11,13 @@ import { Stack } from "../Stack";
 export const billingScreens = (
   <>
     <Stack.Group screenLayout={renderMemberLayout}>
-      <Stack.Screen name="Billing" component={BillingScreen} />
-      <Stack.Screen name="BillingSettings" component={BillingSettingsScreen} />
-      <Stack.Screen name="Invoice" component={InvoiceScreen} />
-      <Stack.Screen name="StudentFee" component={StudentFeeScreen} />
-      <Stack.Screen name="ChargeForm" component={ChargeFormScreen} />
+      <Stack.Screen name="Billing" getComponent={() => BillingScreen} />
+      <Stack.Screen name="BillingSettings" getComponent={() => BillingSettingsScreen} />
+      <Stack.Screen name="Invoice" getComponent={() => InvoiceScreen} />
+      <Stack.Screen name="StudentFee" getComponent={() => StudentFeeScreen} />
+      <Stack.Screen name="ChargeForm" getComponent={() => ChargeFormScreen} />
     </Stack.Group>
-    <Stack.Screen name="FamilyInvoices" component={FamilyInvoicesScreen} />
-    <Stack.Screen name="FamilyInvoice" component={FamilyInvoiceScreen} />
+    <Stack.Screen name="FamilyInvoices" getComponent={() => FamilyInvoicesScreen} />
+    <Stack.Screen name="FamilyInvoice" getComponent={() => FamilyInvoiceScreen} />
   </>
 );

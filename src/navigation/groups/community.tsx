@@ -8,12 +8,12 @@ import { Stack } from "../Stack";
 
 export const communityScreens = (
   <Stack.Group>
-    <Stack.Screen name="Reviews" component={ReviewsScreen} />
-    <Stack.Screen name="ReviewForm" component={ReviewFormScreen} />
-    <Stack.Screen name="Questions" component={QuestionsScreen} />
-    <Stack.Screen name="QuestionForm" component={QuestionFormScreen} />
+    <Stack.Screen name="Reviews" getComponent={() => ReviewsScreen} />
+    <Stack.Screen name="ReviewForm" getComponent={() => ReviewFormScreen} />
+    <Stack.Screen name="Questions" getComponent={() => QuestionsScreen} />
+    <Stack.Screen name="QuestionForm" getComponent={() => QuestionFormScreen} />
     {/* Without getId, a tapped push would move an open reply draft to another thread. */}
-    <Stack.Screen name="Thread" component={ThreadScreen} getId={({ params }) => params.postId} />
-    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="Thread" getComponent={() => ThreadScreen} getId={({ params }) => params.postId} />
+    <Stack.Screen name="BlockedUsers" getComponent={() => BlockedUsersScreen} />
   </Stack.Group>
 );

@@ -11,15 +11,15 @@ import { Stack } from "../Stack";
 
 export const directorScreens = (
   <Stack.Group>
-    <Stack.Screen name="Verification" component={VerificationScreen} />
+    <Stack.Screen name="Verification" getComponent={() => VerificationScreen} />
     <Stack.Group screenLayout={renderMemberLayout}>
-      <Stack.Screen name="OwnershipTransfer" component={OwnershipTransferScreen} />
-      <Stack.Screen name="CloseAcademy" component={CloseAcademyScreen} />
-      <Stack.Screen name="Listing" component={ListingScreen} />
-      <Stack.Screen name="AcademyProfile" component={AcademyProfileScreen} />
-      <Stack.Screen name="CourseList" component={CourseListScreen} />
-      <Stack.Screen name="InstructorList" component={InstructorListScreen} />
-      <Stack.Screen name="TimetableEditor" component={TimetableEditorScreen} />
+      <Stack.Screen name="OwnershipTransfer" getComponent={() => OwnershipTransferScreen} />
+      <Stack.Screen name="CloseAcademy" getComponent={() => CloseAcademyScreen} />
+      <Stack.Screen name="Listing" getComponent={() => ListingScreen} />
+      <Stack.Screen name="AcademyProfile" getComponent={() => AcademyProfileScreen} />
+      <Stack.Screen name="CourseList" getComponent={() => CourseListScreen} />
+      <Stack.Screen name="InstructorList" getComponent={() => InstructorListScreen} />
+      <Stack.Screen name="TimetableEditor" getComponent={() => TimetableEditorScreen} />
     </Stack.Group>
   </Stack.Group>
 );

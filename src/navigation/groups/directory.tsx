@@ -6,9 +6,9 @@ export const directoryScreens = (
   <Stack.Group>
     <Stack.Screen
       name="AcademyDetail"
-      component={AcademyDetailScreen}
+      getComponent={() => AcademyDetailScreen}
       getId={({ params }) => params.academyId}
     />
-    <Stack.Screen name="AcademyMap" component={AcademyMapScreen} />
+    <Stack.Screen name="AcademyMap" getComponent={() => AcademyMapScreen} />
   </Stack.Group>
 );

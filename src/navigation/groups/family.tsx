@@ -10,13 +10,13 @@ import { Stack } from "../Stack";
 
 export const familyScreens = (
   <Stack.Group>
-    <Stack.Screen name="ChildDetail" component={ChildDetailScreen} />
-    <Stack.Screen name="EnrollmentDetail" component={EnrollmentDetailScreen} />
-    <Stack.Screen name="EnrollmentForm" component={EnrollmentFormScreen} />
-    <Stack.Screen name="FeeChange" component={FeeChangeScreen} />
-    <Stack.Screen name="FamilyWeek" component={FamilyWeekScreen} />
-    <Stack.Screen name="RefundEstimate" component={RefundEstimateScreen} />
-    <Stack.Screen name="TuitionDue" component={TuitionDueScreen} />
-    <Stack.Screen name="YearSummary" component={YearSummaryScreen} />
+    <Stack.Screen name="ChildDetail" getComponent={() => ChildDetailScreen} />
+    <Stack.Screen name="EnrollmentDetail" getComponent={() => EnrollmentDetailScreen} />
+    <Stack.Screen name="EnrollmentForm" getComponent={() => EnrollmentFormScreen} />
+    <Stack.Screen name="FeeChange" getComponent={() => FeeChangeScreen} />
+    <Stack.Screen name="FamilyWeek" getComponent={() => FamilyWeekScreen} />
+    <Stack.Screen name="RefundEstimate" getComponent={() => RefundEstimateScreen} />
+    <Stack.Screen name="TuitionDue" getComponent={() => TuitionDueScreen} />
+    <Stack.Screen name="YearSummary" getComponent={() => YearSummaryScreen} />
   </Stack.Group>
 );

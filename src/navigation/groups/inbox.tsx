@@ -14,18 +14,18 @@ import { Stack } from "../Stack";
 
 export const inboxScreens = (
   <>
-    <Stack.Screen name="Inbox" component={InboxScreen} />
-    <Stack.Screen name="InboxItem" component={InboxItemScreen} />
+    <Stack.Screen name="Inbox" getComponent={() => InboxScreen} />
+    <Stack.Screen name="InboxItem" getComponent={() => InboxItemScreen} />
     <Stack.Group screenLayout={renderMemberLayout}>
-      <Stack.Screen name="NoticeList" component={NoticeListScreen} />
-      <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
-      <Stack.Screen name="NoticeComposer" component={NoticeComposerScreen} />
-      <Stack.Screen name="GradeList" component={GradeListScreen} />
-      <Stack.Screen name="GradeForm" component={GradeFormScreen} />
-      <Stack.Screen name="StudentGrades" component={StudentGradesScreen} />
-      <Stack.Screen name="ReportList" component={ReportListScreen} />
-      <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
-      <Stack.Screen name="StudentReports" component={StudentReportsScreen} />
+      <Stack.Screen name="NoticeList" getComponent={() => NoticeListScreen} />
+      <Stack.Screen name="NoticeDetail" getComponent={() => NoticeDetailScreen} />
+      <Stack.Screen name="NoticeComposer" getComponent={() => NoticeComposerScreen} />
+      <Stack.Screen name="GradeList" getComponent={() => GradeListScreen} />
+      <Stack.Screen name="GradeForm" getComponent={() => GradeFormScreen} />
+      <Stack.Screen name="StudentGrades" getComponent={() => StudentGradesScreen} />
+      <Stack.Screen name="ReportList" getComponent={() => ReportListScreen} />
+      <Stack.Screen name="ReportDetail" getComponent={() => ReportDetailScreen} />
+      <Stack.Screen name="StudentReports" getComponent={() => StudentReportsScreen} />
     </Stack.Group>
   </>
 );

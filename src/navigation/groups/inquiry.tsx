@@ -9,13 +9,13 @@ import { Stack } from "../Stack";
 
 export const inquiryScreens = (
   <Stack.Group>
-    <Stack.Screen name="InquiryForm" component={InquiryFormScreen} />
-    <Stack.Screen name="SentInquiries" component={SentInquiriesScreen} />
+    <Stack.Screen name="InquiryForm" getComponent={() => InquiryFormScreen} />
+    <Stack.Screen name="SentInquiries" getComponent={() => SentInquiriesScreen} />
     <Stack.Group screenLayout={renderMemberLayout}>
-      <Stack.Screen name="InquiryBoard" component={InquiryBoardScreen} />
-      <Stack.Screen name="PhoneInquiryForm" component={PhoneInquiryFormScreen} />
-      <Stack.Screen name="InquiryArchive" component={InquiryArchiveScreen} />
-      <Stack.Screen name="PricePosition" component={PricePositionScreen} />
+      <Stack.Screen name="InquiryBoard" getComponent={() => InquiryBoardScreen} />
+      <Stack.Screen name="PhoneInquiryForm" getComponent={() => PhoneInquiryFormScreen} />
+      <Stack.Screen name="InquiryArchive" getComponent={() => InquiryArchiveScreen} />
+      <Stack.Screen name="PricePosition" getComponent={() => PricePositionScreen} />
     </Stack.Group>
   </Stack.Group>
 );

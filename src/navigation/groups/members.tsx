@@ -9,13 +9,13 @@ import { Stack } from "../Stack";
 
 export const memberScreens = (
   <>
-    <Stack.Screen name="AcceptMemberInvite" component={AcceptMemberInviteScreen} />
+    <Stack.Screen name="AcceptMemberInvite" getComponent={() => AcceptMemberInviteScreen} />
     <Stack.Group screenLayout={renderMemberLayout}>
-      <Stack.Screen name="KioskSetup" component={KioskSetupScreen} />
-      <Stack.Screen name="Members" component={MembersScreen} />
-      <Stack.Screen name="MemberInvite" component={MemberInviteScreen} />
-      <Stack.Screen name="MemberForm" component={MemberFormScreen} />
-      <Stack.Screen name="ChangeRecord" component={ChangeRecordScreen} />
+      <Stack.Screen name="KioskSetup" getComponent={() => KioskSetupScreen} />
+      <Stack.Screen name="Members" getComponent={() => MembersScreen} />
+      <Stack.Screen name="MemberInvite" getComponent={() => MemberInviteScreen} />
+      <Stack.Screen name="MemberForm" getComponent={() => MemberFormScreen} />
+      <Stack.Screen name="ChangeRecord" getComponent={() => ChangeRecordScreen} />
     </Stack.Group>
   </>
 );

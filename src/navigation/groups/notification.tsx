@@ -4,7 +4,7 @@ import { Stack } from "../Stack";
 
 export const notificationScreens = (
   <Stack.Group>
-    <Stack.Screen name="Notifications" component={NotificationsScreen} />
-    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+    <Stack.Screen name="NotificationSettings" getComponent={() => NotificationSettingsScreen} />
   </Stack.Group>
 );

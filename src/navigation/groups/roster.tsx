@@ -13,15 +13,15 @@ import { Stack } from "../Stack";
 export const rosterScreens = (
   <>
     <Stack.Group screenLayout={renderMemberLayout}>
-      <Stack.Screen name="FamilyInvites" component={FamilyInvitesScreen} />
-      <Stack.Screen name="Roster" component={RosterScreen} />
-      <Stack.Screen name="RosterEntry" component={RosterEntryScreen} />
-      <Stack.Screen name="RosterEntryForm" component={RosterEntryFormScreen} />
-      <Stack.Screen name="RosterStatus" component={RosterStatusScreen} />
-      <Stack.Screen name="RosterClassChange" component={RosterClassChangeScreen} />
-      <Stack.Screen name="RosterGrades" component={RosterGradesScreen} />
-      <Stack.Screen name="RosterImport" component={RosterImportScreen} />
+      <Stack.Screen name="FamilyInvites" getComponent={() => FamilyInvitesScreen} />
+      <Stack.Screen name="Roster" getComponent={() => RosterScreen} />
+      <Stack.Screen name="RosterEntry" getComponent={() => RosterEntryScreen} />
+      <Stack.Screen name="RosterEntryForm" getComponent={() => RosterEntryFormScreen} />
+      <Stack.Screen name="RosterStatus" getComponent={() => RosterStatusScreen} />
+      <Stack.Screen name="RosterClassChange" getComponent={() => RosterClassChangeScreen} />
+      <Stack.Screen name="RosterGrades" getComponent={() => RosterGradesScreen} />
+      <Stack.Screen name="RosterImport" getComponent={() => RosterImportScreen} />
     </Stack.Group>
-    <Stack.Screen name="AcceptRosterInvite" component={AcceptRosterInviteScreen} />
+    <Stack.Screen name="AcceptRosterInvite" getComponent={() => AcceptRosterInviteScreen} />
   </>
 );

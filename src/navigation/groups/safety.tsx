@@ -11,19 +11,19 @@ const FULL_SCREEN_OPTIONS = { animation: "fade", gestureEnabled: false } as cons
 
 export const safetyScreens = (
   <Stack.Group>
-    <Stack.Screen name="LocationSharing" component={LocationSharingScreen} />
-    <Stack.Screen name="LiveMap" component={LiveMapScreen} />
+    <Stack.Screen name="LocationSharing" getComponent={() => LocationSharingScreen} />
+    <Stack.Screen name="LiveMap" getComponent={() => LiveMapScreen} />
     <Stack.Screen
       name="Alarm"
-      component={AlarmScreen}
+      getComponent={() => AlarmScreen}
       options={FULL_SCREEN_OPTIONS}
       listeners={fullScreenListeners}
     />
-    <Stack.Screen name="ChildAlarm" component={ChildAlarmScreen} listeners={fullScreenListeners} />
-    <Stack.Screen name="FakeCall" component={FakeCallScreen} />
+    <Stack.Screen name="ChildAlarm" getComponent={() => ChildAlarmScreen} listeners={fullScreenListeners} />
+    <Stack.Screen name="FakeCall" getComponent={() => FakeCallScreen} />
     <Stack.Screen
       name="IncomingCall"
-      component={IncomingCallScreen}
+      getComponent={() => IncomingCallScreen}
       options={FULL_SCREEN_OPTIONS}
       listeners={fullScreenListeners}
     />
