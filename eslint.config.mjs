@@ -88,6 +88,7 @@ export default defineConfig(
     files: ["index.ts", "App.tsx", "src/**"],
     ignores: TEST_FILES,
     rules: {
+      "import/no-extraneous-dependencies": "error",
       "import/no-restricted-paths": [
         "error",
         { basePath: import.meta.dirname, zones: LAYER_ZONES },

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 import type { Schemas } from "../api/types";
 import { OWNER_PERMISSIONS } from "../constants/academyPermissions";
 import { createPersistedStore } from "./createPersistedStore";
@@ -13,16 +13,15 @@ interface MembershipState {
 
 const INITIAL_STATE: MembershipState = { userId: null, memberships: [], selectedAcademyId: null };
 
-const version1Schema = z.object({
-  userId: z.string(),
-  academy: z.object({ id: z.string(), name: z.string() }),
+const version1Schema = v.object({
+  userId: v.string(),
+  academy: v.object({ id: v.string(), name: v.string() }),
 });
 
 /** Version 1 stored the one academy that the user owned. */
 function migrateVersion1(storedState: unknown): MembershipState {
-  const { data } = version1Schema.safeParse(storedState);
-  if (!data) return INITIAL_STATE;
-  const { userId, academy } = data;
+  if (!v.is(version1Schema, storedState)) return INITIAL_STATE;
+  const { userId, academy } = storedState;
   return {
     userId,
     memberships: [{ academy, role: "owner", permissions: OWNER_PERMISSIONS, classes: [] }],
