@@ -32,11 +32,19 @@ export function refuseOperation(
   };
 }
 
-/** Makes the fake API record every later request and never answer it. */
-export function holdResponses(): void {
+/** Makes the fake API answer no later request until the returned function is called. */
+export function holdResponses(): () => void {
+  const handlers: Partial<Record<string, (request: never) => unknown>> =
+    testEnvironment.api.handlers;
+  let releaseResponses: () => void;
+  const release = new Promise<void>((resolve) => {
+    releaseResponses = resolve;
+  });
   for (const operationId of Object.keys(endpoints)) {
-    Object.assign(testEnvironment.api.handlers, { [operationId]: () => new Promise(jest.fn()) });
+    const handler = handlers[operationId];
+    handlers[operationId] = (request) => release.then(() => handler?.(request));
   }
+  return () => releaseResponses();
 }
 
 /** Returns each operation that reached the fake API once, in alphabetical order. */

@@ -56,10 +56,26 @@ export function MainTabs() {
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
       >
-        <Tabs.Screen name="Search" getComponent={() => SearchScreen} listeners={DIRECTORY_TAB_LISTENERS} />
-        <Tabs.Screen name="Compare" getComponent={() => CompareScreen} listeners={DIRECTORY_TAB_LISTENERS} />
-        <Tabs.Screen name="Home" getComponent={() => HomeScreen} listeners={ACCOUNT_TAB_LISTENERS} />
-        <Tabs.Screen name="More" getComponent={() => MoreScreen} listeners={ACCOUNT_TAB_LISTENERS} />
+        <Tabs.Screen
+          name="Search"
+          getComponent={() => SearchScreen}
+          listeners={DIRECTORY_TAB_LISTENERS}
+        />
+        <Tabs.Screen
+          name="Compare"
+          getComponent={() => CompareScreen}
+          listeners={DIRECTORY_TAB_LISTENERS}
+        />
+        <Tabs.Screen
+          name="Home"
+          getComponent={() => HomeScreen}
+          listeners={ACCOUNT_TAB_LISTENERS}
+        />
+        <Tabs.Screen
+          name="More"
+          getComponent={() => MoreScreen}
+          listeners={ACCOUNT_TAB_LISTENERS}
+        />
       </Tabs.Navigator>
       <ComparisonConflictSheet />
     </TabsGate>

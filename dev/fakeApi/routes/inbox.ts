@@ -28,12 +28,42 @@ const DRAFT: Schemas["Report"] = {
   correctedAt: null,
 };
 
+const GRADE: Schemas["Grade"] = {
+  id: "grade",
+  academyId: "academy",
+  academyName: "한걸음수학학원",
+  title: "단원 평가",
+  subject: "math",
+  date: "2026-12-01",
+  score: 90,
+  max: 100,
+  comment: "",
+};
+
+const GRADE_ITEM: Schemas["InboxItem"] = {
+  id: "item",
+  childId: "child",
+  childName: "김지우",
+  academyName: GRADE.academyName,
+  createdAt: "2026-12-01T09:00:00.000Z",
+  correctedAt: null,
+  isRead: true,
+  isOpened: true,
+  kind: "grade",
+  content: GRADE,
+};
+
 export function createInboxRoutes() {
   const report = { ...DRAFT };
 
   const handlers: FakeHandlers = {
     countUnreadInboxItems: () => ({ items: [] }),
     countReportDrafts: () => ({ items: [] }),
+    listInboxItems: () => ({ items: [GRADE_ITEM], nextCursor: null }),
+    getInboxItem: () => GRADE_ITEM,
+    listRecentScores: () => ({ items: [GRADE] }),
+    listAssessments: () => ({ items: [], nextCursor: null }),
+    listReports: () => ({ items: [] }),
     getReport: () => report,
     correctReport: ({ body }) => Object.assign(report, body),
     generateReports() {

@@ -1,17 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
+import type { ShareStatus } from "../../utils/childLocation";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { SHARE_TILES } from "./shareTiles";
 
-export function ChildLocationRow({ childId }: { childId: string }) {
+interface ChildLocationRowProps {
+  childId: string;
+  shareStatus: ShareStatus | null;
+}
+
+export function ChildLocationRow({ childId, shareStatus }: ChildLocationRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const shareStatus = useChildSafetyStatuses().find(
-    (status) => status.childId === childId,
-  )?.shareStatus;
 
   return (
     <Card variant="list">

@@ -13,7 +13,11 @@ export const communityScreens = (
     <Stack.Screen name="Questions" getComponent={() => QuestionsScreen} />
     <Stack.Screen name="QuestionForm" getComponent={() => QuestionFormScreen} />
     {/* Without getId, a tapped push would move an open reply draft to another thread. */}
-    <Stack.Screen name="Thread" getComponent={() => ThreadScreen} getId={({ params }) => params.postId} />
+    <Stack.Screen
+      name="Thread"
+      getComponent={() => ThreadScreen}
+      getId={({ params }) => params.postId}
+    />
     <Stack.Screen name="BlockedUsers" getComponent={() => BlockedUsersScreen} />
   </Stack.Group>
 );

@@ -19,7 +19,11 @@ export const safetyScreens = (
       options={FULL_SCREEN_OPTIONS}
       listeners={fullScreenListeners}
     />
-    <Stack.Screen name="ChildAlarm" getComponent={() => ChildAlarmScreen} listeners={fullScreenListeners} />
+    <Stack.Screen
+      name="ChildAlarm"
+      getComponent={() => ChildAlarmScreen}
+      listeners={fullScreenListeners}
+    />
     <Stack.Screen name="FakeCall" getComponent={() => FakeCallScreen} />
     <Stack.Screen
       name="IncomingCall"

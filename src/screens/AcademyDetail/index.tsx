@@ -7,6 +7,7 @@ import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { useAcademy, useBuildingAcademies } from "../../hooks/api/useAcademies";
 import { useAcademyNotes } from "../../hooks/api/useAcademyNotes";
 import { useFavorites } from "../../hooks/api/useFavorites";
+import { useMemberships } from "../../hooks/api/useMemberships";
 import { useQuestions, useReviews } from "../../hooks/api/usePosts";
 import { useRequireSignIn } from "../../hooks/useRequireSignIn";
 import { useSheet } from "../../hooks/useSheet";
@@ -29,6 +30,7 @@ export function AcademyDetailScreen({ route }: ScreenProps<"AcademyDetail">) {
   const buildingQuery = useBuildingAcademies(academyId);
   useFavorites();
   useAcademyNotes();
+  useMemberships();
   const requireSignIn = useRequireSignIn();
   const noteSheet = useSheet();
   const [selectedCourseId, setSelectedCourseId] = useState(route.params.courseId);

@@ -20,7 +20,7 @@ export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetai
   const { query, child } = useChild(route.params.childId);
   // Started here so that they load in parallel with the household. The sections share the results.
   useChildLinks(route.params.childId, { isEnabled: !child?.isLocalOnly });
-  useChildSafetyStatuses();
+  const safetyStatus = useChildSafetyStatuses().find(({ childId }) => childId === child?.id);
   useRosterLinks();
   useFamilyTuition();
   useProfile();
@@ -31,7 +31,12 @@ export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetai
         {child && (
           <>
             <ChildSummaryCard child={child} />
-            {!child.isLocalOnly && <ChildLocationRow childId={child.id} />}
+            {!child.isLocalOnly && (
+              <ChildLocationRow
+                childId={child.id}
+                shareStatus={safetyStatus?.shareStatus ?? null}
+              />
+            )}
             {!child.isLocalOnly && (
               <CalendarLinkCard
                 onPress={() => navigation.navigate("ChildAttendance", { childId: child.id })}
