@@ -12,7 +12,7 @@ export function addLedgerCommand(program: Command): void {
     .argument("<file>", "the .xlsx file to create; it must not exist")
     .action((accountId: string, filePath: string) =>
       runCommand(async ({ pool, clock }) => {
-        const workbook = await exportClosedLedger({ db: pool, clock }, accountId);
+        const workbook = await exportClosedLedger({ pool, db: pool, clock }, accountId);
         await writeFile(filePath, workbook, { flag: "wx", mode: 0o600 });
         console.log(`Wrote ${filePath}.`);
       }),

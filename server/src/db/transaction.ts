@@ -30,3 +30,14 @@ export function runWithTransactionContext<Context extends { pool: Pool }, Result
 ): Promise<Result> {
   return runInTransaction(context.pool, (db) => callback({ ...context, db }));
 }
+
+/** Every statement of `callback` reads the database as it was at the first one. */
+export function runInSnapshot<Result>(
+  pool: Pool,
+  callback: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(pool, async (db) => {
+    await db.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY");
+    return callback(db);
+  });
+}

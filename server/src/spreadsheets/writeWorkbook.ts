@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { Worker } from "node:worker_threads";
 
 /** A string is always stored as text. Null leaves the cell empty. */
@@ -11,7 +12,11 @@ interface OutputSheet {
 
 async function sendRows(worker: Worker, sheets: OutputSheet[]): Promise<void> {
   for (const [sheetIndex, { batches }] of sheets.entries()) {
-    for await (const rows of batches) worker.postMessage({ sheetIndex, rows });
+    for await (const rows of batches) {
+      worker.postMessage({ sheetIndex, rows });
+      // Batches that are already in memory would otherwise block the event loop.
+      await setImmediate();
+    }
   }
   worker.postMessage(null);
 }

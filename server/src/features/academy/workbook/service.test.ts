@@ -6,6 +6,7 @@ import { createAssessment } from "../../../../dev/factories/inbox.ts";
 import { createBilledStudent } from "../../../../test/billing.ts";
 import { createClassFamily } from "../../../../test/classCalendar.ts";
 import { readWorkbookRecords } from "../../../../test/readWorkbookRecords.ts";
+import { runDuringTransaction } from "../../../../test/runDuringTransaction.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { exportClosedLedger, exportRecords } from "./service.ts";
 
@@ -49,6 +50,21 @@ describe("exportRecords", () => {
     expect((await readExport(student))["Income ledger"]).toMatchObject([
       { Amount: "No amount", Method: null },
     ]);
+  });
+
+  it("omits a payment that commits between the two ledger sheets", async () => {
+    const student = await createBilledStudent(api);
+
+    const workbook = await runDuringTransaction(
+      api,
+      async (context) => {
+        await createPayment(context, student);
+        await context.db.query("LOCK TABLE payments");
+      },
+      () => readExport(student),
+    );
+
+    expect(workbook).toMatchObject({ Invoices: [{ Received: 0 }], "Income ledger": [] });
   });
 
   it("omits another academy's payments", async () => {
