@@ -5,7 +5,7 @@ ALTER TABLE roster_entries
   ADD COLUMN attendance_number smallint CHECK (attendance_number BETWEEN 1000 AND 9999),
   ADD UNIQUE (attendance_number, account_id);
 
--- MAX_ROSTER_SIZE leaves two thirds of the numbers free, so the loop ends after a few draws.
+-- The roster's size limits leave a third of the numbers free, so the loop ends after a few draws.
 CREATE FUNCTION generate_attendance_number(entry_account_id uuid) RETURNS smallint
 LANGUAGE plpgsql AS $$
 DECLARE candidate smallint;

@@ -1,5 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
-import { executeStatement, type Database } from "../../../db/query.ts";
+import { executeStatement, queryCount, type Database } from "../../../db/query.ts";
 import { selectStatusOn } from "../rosterEntries/sqlFragments.ts";
 import { HAS_PAYMENTS, matchRetainedLedger } from "./sqlFragments.ts";
 
@@ -16,14 +16,28 @@ export function createExpiredEntriesDelete(condition: Sql, ledgerCutoff: Date): 
     DELETE FROM roster_entries WHERE id IN (SELECT id FROM expired)`;
 }
 
+function matchWithdrawnWithPayments(today: string): Sql {
+  return sql`
+    entry.id IN (SELECT roster_entry_id FROM roster_status_changes WHERE status = 'withdrawn')
+    AND ${selectStatusOn(today)} = 'withdrawn' AND ${selectStatusOn("infinity")} = 'withdrawn'
+    AND ${HAS_PAYMENTS}`;
+}
+
+/** Counts the withdrawn entries that cannot be deleted. */
+export function countRetainedEntries(db: Database, accountId: string, today: string) {
+  return queryCount(
+    db,
+    sql`
+      SELECT count(*) FROM roster_entries AS entry
+      WHERE account_id = ${accountId} AND ${matchWithdrawnWithPayments(today)}`,
+  );
+}
+
 export async function deleteExpiredWithdrawnEntries(
   db: Database,
   today: string,
   ledgerCutoff: Date,
 ) {
-  const condition = sql`
-    entry.id IN (SELECT roster_entry_id FROM roster_status_changes WHERE status = 'withdrawn')
-    AND ${selectStatusOn(today)} = 'withdrawn' AND ${selectStatusOn("infinity")} = 'withdrawn'
-    AND ${HAS_PAYMENTS}`;
+  const condition = matchWithdrawnWithPayments(today);
   await executeStatement(db, createExpiredEntriesDelete(condition, ledgerCutoff));
 }

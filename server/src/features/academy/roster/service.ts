@@ -10,9 +10,10 @@ import { hasPayments } from "../billing/entryQueries.ts";
 import { changeTuition } from "../billing/feeService.ts";
 import { issueDueInvoices, prepareEntryChange } from "../billing/issueService.ts";
 import { recordPaidMonths } from "../billing/paymentService.ts";
+import { countRetainedEntries } from "../billing/retentionQueries.ts";
 import { settleInvoices } from "../billing/settlementService.ts";
 import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
-import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
+import { MAX_RETAINED_ENTRY_COUNT, MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 import type { LockedEntry } from "../rosterEntries/queries.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { notifyLinkedFamily } from "../rosterLinks/notifyLinkedFamily.ts";
@@ -97,15 +98,22 @@ function buildFeeEvent<Action extends AuditEvent["action"]>(
   };
 }
 
+async function requireRosterCapacity({ db, clock }: Context, accountId: string, newCount: number) {
+  const entryCount = (await lockRosterSize(db, accountId)) + newCount;
+  if (entryCount <= MAX_ROSTER_SIZE) return;
+  const retainedCount = await countRetainedEntries(db, accountId, formatSeoulDate(clock.now()));
+  if (entryCount - Math.min(retainedCount, MAX_RETAINED_ENTRY_COUNT) > MAX_ROSTER_SIZE) {
+    throw new ApiError("rosterFull", `a roster can have ${MAX_ROSTER_SIZE} entries`);
+  }
+}
+
 export async function addRosterEntries(
   context: Context,
   member: AcademyMember,
   entries: NewRosterEntry[],
 ) {
   const { db, clock } = context;
-  if ((await lockRosterSize(db, member.accountId)) + entries.length > MAX_ROSTER_SIZE) {
-    throw new ApiError("rosterFull", `a roster can have ${MAX_ROSTER_SIZE} entries`);
-  }
+  await requireRosterCapacity(context, member.accountId, entries.length);
   const rowCount = await insertRosterEntries(db, member.accountId, entries, clock.now());
   if (rowCount !== entries.length) {
     throw new ApiError("rosterEntryExists", `${entries.length - rowCount} entry ids are taken`);

@@ -1,5 +1,8 @@
-/** Counts paused and withdrawn entries too. */
+/** Counts paused and withdrawn entries too, except the retained ones. */
 export const MAX_ROSTER_SIZE = 3000;
+
+/** Withdrawn entries with payments cannot be deleted, so this many do not count toward the size. */
+export const MAX_RETAINED_ENTRY_COUNT = 3000;
 
 export const MAX_ENTRIES_PER_REQUEST = 200;
 
