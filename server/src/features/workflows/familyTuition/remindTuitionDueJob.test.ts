@@ -1,7 +1,10 @@
-import { expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
+import { closeAccount } from "../../../../dev/factories/academyOwners.ts";
+import { createPayment } from "../../../../dev/factories/billing.ts";
 import { createEnrollment } from "../../../../dev/factories/enrollments.ts";
 import { createFamily, createTwoGuardianFamily } from "../../../../dev/factories/families.ts";
 import { createRosterFamily } from "../../../../dev/factories/roster.ts";
+import { createBilledStudent, runInvoiceJobOn } from "../../../../test/billing.ts";
 import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { remindTuitionDueJob } from "./remindTuitionDueJob.ts";
@@ -54,9 +57,55 @@ it("skips a month that is marked as paid", async () => {
   expect(await runJob()).toEqual([]);
 });
 
-it("skips an academy that sends invoices", async () => {
+it("ignores the typed paymentDay of an academy that sends invoices", async () => {
   const { academy, child } = await createRosterFamily(api);
   await createEnrollment(api, child.id, { academyId: academy.id, paymentDay: 9 });
 
   expect(await runJob()).toEqual([]);
+});
+
+describe("a linked academy's invoice", () => {
+  const createDueStudent = (overrides = {}) => createBilledStudent(api, { paymentDay: 9, ...overrides });
+
+  it("notifies of the balance the day before dueOn", async () => {
+    const student = await createDueStudent();
+    await createPayment(api, student, { amountKRW: 120_000 });
+
+    await runJob();
+
+    const { body } = await api.as(student.parent).get("/me/notifications");
+    expect(body.items).toMatchObject([{ kind: "tuitionDue", body: expect.stringContaining("180,000") }]);
+  });
+
+  it("notifies once when the job runs twice", async () => {
+    await createDueStudent();
+    await runJob();
+
+    expect(await runJob()).toHaveLength(1);
+  });
+
+  it("notifies on dueOn when that is the day of issue", async () => {
+    const { parent } = await createDueStudent({ paymentDay: 1 });
+    await runInvoiceJobOn(api, "2027-02-01");
+
+    expect(await runJob()).toEqual([parent.id]);
+  });
+
+  it("is skipped once paid", async () => {
+    await createPayment(api, await createDueStudent());
+
+    expect(await runJob()).toEqual([]);
+  });
+
+  it("is skipped for a withdrawn student", async () => {
+    await createDueStudent({ status: "withdrawn", statusFromDate: "2027-01-06" });
+
+    expect(await runJob()).toEqual([]);
+  });
+
+  it("is skipped for a closed account", async () => {
+    await closeAccount(api, (await createDueStudent()).owner);
+
+    expect(await runJob()).toEqual([]);
+  });
 });

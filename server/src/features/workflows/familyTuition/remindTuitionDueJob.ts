@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { groupItems, splitIntoBatches } from "../../../collections.ts";
 import { runWithTransactionContext } from "../../../db/transaction.ts";
-import type { DatabaseContext } from "../../../dependencies.ts";
+import type { Context, DatabaseContext } from "../../../dependencies.ts";
+import type { LocalizedText } from "../../../domain/enums.ts";
 import { formatLocalizedAmount, joinLocalizedLines } from "../../../domain/localizedText.ts";
 import { defineJob } from "../../../jobs/defineJob.ts";
-import { formatSeoulDate, getDayInMonth, shiftDate } from "../../../time/seoulTime.ts";
+import { formatSeoulDate, formatSeoulMonth, getDayInMonth, shiftDate } from "../../../time/seoulTime.ts";
 import { calculateMonthTotal } from "../../family/enrollments/rules.ts";
 import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
 import { enqueueNotifications } from "../../notifications/enqueueNotification.ts";
@@ -14,9 +15,18 @@ import {
   listChildIdsToRemind,
   listChildNames,
   markEnrollmentsReminded,
+  markInvoicesReminded,
+  type DueDate,
 } from "./reminderQueries.ts";
 
 const PAYMENT_DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
+
+interface DueItem {
+  childId: string;
+  label: string;
+  /** Null when unknown. */
+  balanceKRW: number | null;
+}
 
 export const remindTuitionDueJob = defineJob({
   name: "remindTuitionDue",
@@ -24,48 +34,67 @@ export const remindTuitionDueJob = defineJob({
   schedule: "0 1-11 * * *",
   payload: z.object({}),
   async run(_payload, context) {
-    const dueOn = shiftDate(formatSeoulDate(context.clock.now()), 1);
+    const today = formatSeoulDate(context.clock.now());
+    const dueOn = shiftDate(today, 1);
     const month = dueOn.slice(0, 7);
     const paymentDays = PAYMENT_DAYS.filter((day) => getDayInMonth(month, day) === dueOn);
-    const dueDate = { dueOn, paymentDays };
+    await remindFamilies(context, { dueOn, paymentDays }, { ko: "내일", en: "tomorrow" });
 
-    for (const childIds of splitIntoBatches(await listChildIdsToRemind(context.db, dueDate))) {
-      await runWithTransactionContext(context, async (transactionContext) => {
-        const enrollments = await markEnrollmentsReminded(transactionContext.db, childIds, dueDate);
-        await notifyGuardians(transactionContext, enrollments, month);
-      });
+    // An invoice that is due on the first of the month did not exist the day before.
+    if (today.endsWith("-01")) {
+      await remindFamilies(context, { dueOn: today, paymentDays: [] }, { ko: "오늘", en: "today" });
     }
   },
 });
 
+async function remindFamilies(context: Context, dueDate: DueDate, dayName: LocalizedText) {
+  for (const childIds of splitIntoBatches(await listChildIdsToRemind(context.db, dueDate))) {
+    await runWithTransactionContext(context, async (transactionContext) => {
+      const { db } = transactionContext;
+      const invoices = await markInvoicesReminded(db, childIds, dueDate.dueOn);
+      const enrollments = await markEnrollmentsReminded(db, childIds, dueDate);
+      const month = dueDate.dueOn.slice(0, 7);
+      const typedItems = await listTypedItems(transactionContext, enrollments, month);
+      await notifyGuardians(transactionContext, [...invoices, ...typedItems], dayName);
+    });
+  }
+}
+
 /** Skips academies that bill through the app, since their invoices have their own due dates. */
-async function notifyGuardians(
+async function listTypedItems(
   context: DatabaseContext,
   enrollments: StoredEnrollment[],
   month: string,
-) {
+): Promise<DueItem[]> {
+  const currentMonth = formatSeoulMonth(context.clock.now());
   const childIds = enrollments.map(({ childId }) => childId);
-  const invoices = await listLinkedInvoices(context, childIds);
-  const dueEnrollments = enrollments.filter(
-    (enrollment) =>
-      calculateMonthTotal(enrollment, month) > 0 &&
-      !invoices.some((invoice) => isSameLink(invoice, enrollment)),
+  const invoices = (await listLinkedInvoices(context, childIds)).filter(
+    (invoice) => invoice.month === currentMonth,
   );
-  const enrollmentsByChildId = groupItems(dueEnrollments, ({ childId }) => childId);
-  const children = await listChildNames(context.db, [...enrollmentsByChildId.keys()]);
+  return enrollments
+    .filter((enrollment) => !invoices.some((invoice) => isSameLink(invoice, enrollment)))
+    .map((enrollment) => ({ ...enrollment, balanceKRW: calculateMonthTotal(enrollment, month) }))
+    .filter(({ balanceKRW }) => balanceKRW > 0);
+}
+
+async function notifyGuardians(context: DatabaseContext, items: DueItem[], dayName: LocalizedText) {
+  const itemsByChildId = groupItems(items, ({ childId }) => childId);
+  const children = await listChildNames(context.db, [...itemsByChildId.keys()]);
 
   const contents = children.map(({ id, name }): NotificationContent => ({
     recipients: "guardians",
     childId: id,
-    title: { ko: `내일은 ${name} 학원비 내는 날이에요`, en: `${name}'s tuition is due tomorrow` },
-    body: joinLocalizedLines(
-      (enrollmentsByChildId.get(id) ?? []).map((enrollment) => formatDueLine(enrollment, month)),
-    ),
+    title: {
+      ko: `${dayName.ko}은 ${name} 학원비 내는 날이에요`,
+      en: `${name}'s tuition is due ${dayName.en}`,
+    },
+    body: joinLocalizedLines((itemsByChildId.get(id) ?? []).map(formatDueLine)),
   }));
   await enqueueNotifications(context, "tuitionDue", contents);
 }
 
-function formatDueLine(enrollment: StoredEnrollment, month: string) {
-  const amount = formatLocalizedAmount(calculateMonthTotal(enrollment, month));
-  return { ko: `${enrollment.label} ${amount.ko}`, en: `${enrollment.label} ${amount.en}` };
+function formatDueLine({ label, balanceKRW }: DueItem): LocalizedText {
+  if (balanceKRW === null) return { ko: label, en: label };
+  const amount = formatLocalizedAmount(balanceKRW);
+  return { ko: `${label} ${amount.ko}`, en: `${label} ${amount.en}` };
 }

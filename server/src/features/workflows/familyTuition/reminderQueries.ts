@@ -1,9 +1,12 @@
 import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../../db/query.ts";
+import type { Invoice } from "../../academy/billing/schemas.ts";
+import { INVOICE_COLUMNS, IS_UNPAID, IS_VISIBLE_TO_FAMILY } from "../../academy/billing/sqlFragments.ts";
+import { JOIN_ENTRY_ACADEMY, selectStatusOn } from "../../academy/rosterEntries/sqlFragments.ts";
 import { ENROLLMENT_COLUMNS } from "../../family/enrollments/queries.ts";
 import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
 
-interface DueDate {
+export interface DueDate {
   dueOn: string;
   /** The payment days that fall on `dueOn`. */
   paymentDays: number[];
@@ -17,10 +20,22 @@ function matchUnreminded({ dueOn, paymentDays }: DueDate) {
     AND NOT EXISTS (SELECT FROM paid_months WHERE enrollment_id = enrollments.id AND month = ${month})`;
 }
 
+function matchUnremindedInvoice(dueOn: string) {
+  return sql`
+    invoice.roster_entry_id = entry.id AND ${IS_UNPAID} AND invoice.due_on = ${dueOn}
+    AND invoice.reminded_due_on IS DISTINCT FROM invoice.due_on
+    AND entry.child_id IS NOT NULL AND account.closed_at IS NULL
+    AND ${selectStatusOn(dueOn)} = 'active' AND ${IS_VISIBLE_TO_FAMILY}`;
+}
+
 export async function listChildIdsToRemind(db: Database, dueDate: DueDate): Promise<string[]> {
   const rows = await queryRows<{ childId: string }>(
     db,
-    sql`SELECT DISTINCT child_id AS "childId" FROM enrollments WHERE ${matchUnreminded(dueDate)}`,
+    sql`
+      SELECT child_id AS "childId" FROM enrollments WHERE ${matchUnreminded(dueDate)}
+      UNION
+      SELECT entry.child_id FROM invoices AS invoice, roster_entries AS entry ${JOIN_ENTRY_ACADEMY}
+      WHERE ${matchUnremindedInvoice(dueDate.dueOn)}`,
   );
   return rows.map(({ childId }) => childId);
 }
@@ -33,6 +48,18 @@ export function markEnrollmentsReminded(db: Database, childIds: string[], dueDat
       UPDATE enrollments SET reminded_due_on = ${dueDate.dueOn}
       WHERE child_id = ANY (${childIds}) AND ${matchUnreminded(dueDate)}
       RETURNING ${ENROLLMENT_COLUMNS}`,
+  );
+}
+
+/** The same as `markEnrollmentsReminded`, for the invoices of linked academies. */
+export function markInvoicesReminded(db: Database, childIds: string[], dueOn: string) {
+  return queryRows<Invoice & { childId: string; label: string }>(
+    db,
+    sql`
+      UPDATE invoices AS invoice SET reminded_due_on = invoice.due_on
+      FROM roster_entries AS entry ${JOIN_ENTRY_ACADEMY}
+      WHERE entry.child_id = ANY (${childIds}) AND ${matchUnremindedInvoice(dueOn)}
+      RETURNING ${INVOICE_COLUMNS}, entry.child_id AS "childId", academy.name AS label`,
   );
 }
 
