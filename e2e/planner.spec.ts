@@ -4,6 +4,7 @@ import {
   addChild,
   buildEnrollment,
   buildSchedule,
+  compareAcademy,
   EVERY_WEEKDAY,
   getLastYear,
   getToday,
@@ -164,18 +165,7 @@ test("an academy from Compare fills in its course, fee and published times", asy
   t,
 }) => {
   const { parent, child } = await server.createFamily();
-  const { items } = await server.callApi(null, "searchAcademies", {
-    query: { searchText: "한걸음수학학원" },
-  });
-  const entries = items.slice(0, 1).map(({ id, price }) => ({
-    academyId: id,
-    courseId: price?.course.id ?? null,
-    hours: null,
-    coveredHours: null,
-    quotedFeeKRW: null,
-    addedExtras: [],
-  }));
-  await server.callApi(parent, "saveComparison", { body: { entries } });
+  await compareAcademy(server, parent, "한걸음수학학원");
   const family = new FamilyDriver(app, t);
   await app.launch({ user: parent });
   await app.openTab("Compare");

@@ -1,6 +1,7 @@
 import { FamilyDriver } from "../support/FamilyDriver";
 import { test } from "../support/fixtures";
-import { addChild, buildEnrollment, buildSchedule, getLastYear } from "../support/planner";
+import { addChild, buildEnrollment, buildSchedule, compareAcademy, getLastYear } from "../support/planner";
+import { createOverdueFamily } from "../support/roster";
 
 test("planner without linked academies", async ({ app, page, server, t, captureScreen }) => {
   const parent = await server.createUser("parent");
@@ -77,6 +78,31 @@ test("planner of the sample household", async ({ app, page, server, t, captureSc
   await family.pressRow(`한걸음수학학원 ${t("domain.subject.math")}`);
   await page.getByText(t("planner.listedFee.note")).scrollIntoViewIfNeeded();
   await captureScreen("planner-enrollment-listed-fee");
+});
+
+test("planner with a differing invoice", async ({ app, page, server, t, captureScreen }) => {
+  const { academy, parent, child } = await createOverdueFamily(server, "새길수학학원");
+  const body = buildEnrollment(academy.name, 210_000, { academyId: academy.id });
+  await server.callApi(parent, "createEnrollment", { path: { childId: child.id }, body });
+  await new FamilyDriver(app, t).openDashboard(parent);
+  await app.openScreen("TuitionDue", undefined);
+  await page.getByText(t("planner.due.updateFee")).scrollIntoViewIfNeeded();
+  await captureScreen("planner-due-difference");
+  await app.openScreen("RefundEstimate", { childId: child.id, enrollmentId: body.id });
+  await captureScreen("planner-refund-invoice");
+});
+
+test("planner from Compare", async ({ app, page, server, t, captureScreen }) => {
+  const academyName = "한걸음수학학원";
+  const { parent } = await server.createFamily();
+  await compareAcademy(server, parent, academyName);
+  await app.launch({ user: parent });
+  await app.openTab("Compare");
+  const row = page.getByRole("button", { name: t("planner.addFromCompare", { academyName }) });
+  await row.scrollIntoViewIfNeeded();
+  await captureScreen("planner-compare-add");
+  await row.click();
+  await captureScreen("planner-compare-child");
 });
 
 test("empty planner", async ({ app, server, t, captureScreen }) => {

@@ -50,3 +50,18 @@ export async function addChild(
   }
   return childId;
 }
+
+export async function compareAcademy(server: ServerDriver, parent: TestUser, academyName: string) {
+  const { items } = await server.callApi(null, "searchAcademies", {
+    query: { searchText: academyName },
+  });
+  const entries = items.slice(0, 1).map(({ id, price }) => ({
+    academyId: id,
+    courseId: price?.course.id ?? null,
+    hours: null,
+    coveredHours: null,
+    quotedFeeKRW: null,
+    addedExtras: [],
+  }));
+  await server.callApi(parent, "saveComparison", { body: { entries } });
+}

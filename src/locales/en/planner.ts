@@ -18,6 +18,7 @@ export const planner: Translation<typeof ko.planner> = {
     noTimes: "Add class times to see each day's plan here.",
   },
   week: {
+    allDays: "Week",
     title: "Weekly timetable",
     thisWeek: "This week",
     nextWeek: "Next week",
@@ -103,6 +104,10 @@ export const planner: Translation<typeof ko.planner> = {
       none: "From half on",
     },
     amount: "Monthly fees",
+    unpaid: "Not paid yet",
+    overpaid: "Paid in excess",
+    owed: "Owed after stopping",
+    owedTag: "{{amount}} owed",
     period: "Period",
     steps: "It depends on when you give notice",
     until: "Until {{date}}",
@@ -110,6 +115,12 @@ export const planner: Translation<typeof ko.planner> = {
     basis:
       "An estimate under Table 4 of the Enforcement Decree of the Private Teaching Institutes Act, assuming the fees are fully paid. One-time costs are left out, and books may not be refunded. Later months paid in advance come back in full. The academy must refund within 5 days.",
     byDays: "Without class times, this counts calendar days. Add them for a closer estimate.",
+    invoiceBasis:
+      "An estimate under Table 4 of the Enforcement Decree of the Private Teaching Institutes Act, from the academy's invoice and what you have paid. It assumes that all classes at this academy stop, and refunds no books. Later months paid in advance come back in full. The academy must refund within 5 days.",
+    invoiceByDays: "The academy has no timetable here, so this counts calendar days.",
+    settledTitle: "The academy has settled this period",
+    settledMessage: "The invoice has the amount as of the day classes stopped.",
+    openInvoice: "View invoice",
     sports: "Sports facilities such as taekwondo schools may follow other rules.",
     pending: "Unsent changes count once they are sent.",
     emptyTitle: "No fees to estimate from",

@@ -24,7 +24,7 @@ const SKELETON = (
   </>
 );
 
-export function RefundEstimateScreen({ route }: ScreenProps<"RefundEstimate">) {
+export function RefundEstimateScreen({ navigation, route }: ScreenProps<"RefundEstimate">) {
   const { t } = useTranslation();
   const { childId, enrollmentId } = route.params;
   const today = useToday();
@@ -38,7 +38,7 @@ export function RefundEstimateScreen({ route }: ScreenProps<"RefundEstimate">) {
       (other) =>
         other.enrollmentId === enrollmentId && other.startDate <= today && today <= other.endDate,
     );
-    const estimate = estimates.find((other) => other.periodKind === periodKind) ?? estimates[0];
+    const estimate = estimates.find((other) => other.invoiceId) ?? estimates.find((other) => other.periodKind === periodKind) ?? estimates[0];
     if (!estimate) {
       return (
         <EmptyState
@@ -47,11 +47,24 @@ export function RefundEstimateScreen({ route }: ScreenProps<"RefundEstimate">) {
         />
       );
     }
+    const { invoiceId } = estimate;
+    if (invoiceId && estimate.steps.length === 0) {
+      return (
+        <EmptyState
+          title={t("planner.refund.settledTitle")}
+          message={t("planner.refund.settledMessage")}
+          action={{
+            label: t("planner.refund.openInvoice"),
+            onPress: () => navigation.navigate("FamilyInvoice", { childId, invoiceId }),
+          }}
+        />
+      );
+    }
     return (
       <>
         <RefundCard label={enrollment?.label} estimate={estimate} today={today} />
         <RefundSteps steps={estimate.steps.filter(({ lastDate }) => lastDate >= today)} />
-        {estimates.length > 1 && (
+        {!invoiceId && estimates.length > 1 && (
           <ChipField
             label={t("planner.refund.periodKind")}
             options={estimates.map(({ periodKind: value }) => ({
@@ -63,10 +76,10 @@ export function RefundEstimateScreen({ route }: ScreenProps<"RefundEstimate">) {
           />
         )}
         {estimate.sessionDates.length === 0 && (
-          <Footnote icon="time-outline">{t("planner.refund.byDays")}</Footnote>
+          <Footnote icon="time-outline">{t(invoiceId ? "planner.refund.invoiceByDays" : "planner.refund.byDays")}</Footnote>
         )}
         {enrollment?.subject === "sports" && <Footnote>{t("planner.refund.sports")}</Footnote>}
-        <Footnote>{t("planner.refund.basis")}</Footnote>
+        <Footnote>{t(invoiceId ? "planner.refund.invoiceBasis" : "planner.refund.basis")}</Footnote>
       </>
     );
   }

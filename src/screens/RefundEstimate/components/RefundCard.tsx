@@ -26,7 +26,7 @@ interface RefundCardProps {
 
 export function RefundCard({ label, estimate, today }: RefundCardProps) {
   const { t } = useTranslation();
-  const { month, startDate, endDate, sessionDates, steps } = estimate;
+  const { month, startDate, endDate, balanceKRW, sessionDates, steps } = estimate;
   const step = steps.find(({ lastDate }) => lastDate >= today);
   if (!step) return null;
 
@@ -40,6 +40,10 @@ export function RefundCard({ label, estimate, today }: RefundCardProps) {
           elapsed: countDaysUntil(today, startDate) + 1,
           total: countDaysUntil(endDate, startDate) + 1,
         });
+  const rule =
+    balanceKRW > 0
+      ? t(`invoice.settlement.rule.${step.share}`)
+      : t(`planner.refund.share.${step.share}`);
 
   return (
     <Card variant="hero" gap="md">
@@ -50,9 +54,9 @@ export function RefundCard({ label, estimate, today }: RefundCardProps) {
           </Text>
           <Tag tone="primary" label={t("planner.refund.ifToday")} />
         </Row>
-        <MoneyFigure amountKRW={step.refundKRW} />
+        <MoneyFigure amountKRW={Math.max(0, step.refundKRW)} />
         <Text variant="secondary" color="textMuted">
-          {`${progress} ${t(`planner.refund.share.${step.share}`)}`}
+          {`${progress} ${rule}`}
         </Text>
       </Column>
       <SegmentBar
@@ -63,6 +67,16 @@ export function RefundCard({ label, estimate, today }: RefundCardProps) {
       />
       <Column gap="xs">
         <AmountRow isAmountBold label={t("planner.refund.amount")} amountKRW={estimate.amountKRW} />
+        {balanceKRW !== 0 && (
+          <AmountRow
+            isAmountBold
+            label={t(balanceKRW > 0 ? "planner.refund.unpaid" : "planner.refund.overpaid")}
+            amountKRW={Math.abs(balanceKRW)}
+          />
+        )}
+        {step.refundKRW < 0 && (
+          <AmountRow isAmountBold label={t("planner.refund.owed")} amountKRW={-step.refundKRW} />
+        )}
         <Row accessible wrap gap="md" justify="space-between">
           <Text variant="secondary" color="textMuted">
             {t("planner.refund.period")}

@@ -4,8 +4,10 @@ import { AmountListRow } from "../../../components/money/AmountListRow";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
 import { Section } from "../../../components/ui/Section";
+import { Tag } from "../../../components/ui/Tag";
 import type { IconTileProps } from "../../../types/icons";
 import { formatDate } from "../../../utils/dates";
+import { formatMoney } from "../../../utils/money";
 
 const SHARE_TILES: Record<Schemas["RefundShare"], IconTileProps> = {
   all: { icon: "checkmark-done-circle", tone: "success" },
@@ -29,7 +31,8 @@ export function RefundSteps({ steps }: Pick<Schemas["RefundEstimate"], "steps">)
                 : t("planner.refund.until", { date: formatDate(lastDate, "monthDay") })
             }
             caption={t(`planner.refund.stage.${share}`)}
-            amountKRW={refundKRW}
+            tags={refundKRW < 0 && <Tag tone="warning" label={t("planner.refund.owedTag", { amount: formatMoney(-refundKRW) })} />}
+            amountKRW={Math.max(0, refundKRW)}
           />
         ))}
       </Card>

@@ -1,20 +1,24 @@
 import sql, { type Sql } from "sql-template-tag";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
+import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
 import type { InvoiceDraft, LedgerInvoice } from "./ledger.ts";
-import { INVOICE_COLUMNS } from "./sqlFragments.ts";
+import { INVOICE_COLUMNS, IS_VISIBLE_TO_FAMILY } from "./sqlFragments.ts";
 
 const STORED_ITEMS = selectJsonArray(sql`
   SELECT id, kind, label, amount_krw AS "amountKRW",
     (created_at AT TIME ZONE 'Asia/Seoul')::date AS "createdOn"
   FROM invoice_items WHERE invoice_id = invoice.id ORDER BY sort_index`);
 
+const LEDGER_COLUMNS = sql`
+  ${INVOICE_COLUMNS}, start_date AS "startDate", end_date AS "endDate",
+  entry.id AS "rosterEntryId", entry.name AS "studentName", ${STORED_ITEMS} AS items`;
+
 function listLedgerInvoices(db: Database, condition: Sql) {
   return queryRows<LedgerInvoice>(
     db,
     sql`
-      SELECT ${INVOICE_COLUMNS}, start_date AS "startDate", end_date AS "endDate",
-        entry.id AS "rosterEntryId", entry.name AS "studentName", ${STORED_ITEMS} AS items
+      SELECT ${LEDGER_COLUMNS}
       FROM invoices AS invoice JOIN roster_entries AS entry ON entry.id = invoice.roster_entry_id
       WHERE ${condition} ORDER BY invoice.month`,
   );
@@ -28,6 +32,20 @@ export function listInvoicesById(db: Database, accountId: string, invoiceIds: st
   return listLedgerInvoices(
     db,
     sql`invoice.account_id = ${accountId} AND invoice.id = ANY (${invoiceIds})`,
+  );
+}
+
+/** The children's invoices from open accounts whose teaching period has not ended. */
+export function listCurrentFamilyInvoices(db: Database, childIds: string[], today: string) {
+  return queryRows<LedgerInvoice & { childId: string; academyId: string }>(
+    db,
+    sql`
+      SELECT ${LEDGER_COLUMNS}, entry.child_id AS "childId", academy.id AS "academyId"
+      FROM roster_entries AS entry JOIN invoices AS invoice ON invoice.roster_entry_id = entry.id
+      ${JOIN_ENTRY_ACADEMY}
+      WHERE entry.child_id = ANY (${childIds}) AND invoice.end_date >= ${today}
+        AND account.closed_at IS NULL AND ${IS_VISIBLE_TO_FAMILY}
+      ORDER BY invoice.month`,
   );
 }
 

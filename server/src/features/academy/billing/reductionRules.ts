@@ -18,7 +18,7 @@ export function getRefundDeadline(lastActiveDate: string): string {
 }
 
 /** The statute covers tuition and extras, and not a textbook or arrears. */
-function sumTeachingFee(items: InvoiceLine[]): number {
+export function sumTeachingFee(items: InvoiceLine[]): number {
   const feeItems = items.filter((item) => !isOneTimeItem(item) && !isSettlementItem(item));
   return Math.max(0, sumKnownAmounts(feeItems));
 }
@@ -56,6 +56,12 @@ export function findStopDate(activeDates: string[], period: Period): string | un
   );
 }
 
+/** The part of `period` from `startDate` on. */
+export function trimPeriod(period: TeachingPeriod, startDate: string): TeachingPeriod {
+  const sessions = period.sessions.filter(({ date }) => date >= startDate);
+  return { startDate, endDate: period.endDate, sessions };
+}
+
 /**
  * The statutory share of the fee, counted from the student's first active day. A student who returns
  * in the same period pays for the remaining sessions. Null when the student does not stop in it.
@@ -69,8 +75,7 @@ export function calculateCredit(
   const lastDate = findStopDate(activeDates, fullPeriod);
   if (!startDate || !lastDate) return null;
 
-  const sessions = fullPeriod.sessions.filter(({ date }) => date >= startDate);
-  const period = { startDate, endDate: fullPeriod.endDate, sessions };
+  const period = trimPeriod(fullPeriod, startDate);
   const feeKRW = sumTeachingFee(items);
   const { refundKRW, ...working } = calculateRefund(feeKRW, period, lastDate);
   const isResumed = (date: string) => date > lastDate && activeDates.includes(date);

@@ -54,8 +54,10 @@ export function estimateRefund(
   const amountKRW = calculateMonthlyFee(enrollment, period.month);
   return {
     enrollmentId: enrollment.id,
+    invoiceId: null,
     ...period,
     amountKRW,
+    balanceKRW: 0,
     sessionDates: sessions.map(({ date }) => date),
     steps: listRefundSteps(amountKRW, { startDate, endDate, sessions }),
   };

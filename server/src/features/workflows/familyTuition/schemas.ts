@@ -23,11 +23,13 @@ export type LinkedInvoice = z.output<typeof linkedInvoiceSchema>;
 const refundEstimateSchema = z
   .object({
     enrollmentId: z.uuid(),
+    invoiceId: z.uuid().nullable().describe("An invoice's estimate replaces the others on its dates."),
     month: monthSchema,
     periodKind: z.enum(["calendarMonth", "paymentDay"]),
     startDate: dateSchema,
     endDate: dateSchema,
     amountKRW: z.int(),
+    balanceKRW: z.int().describe("The unpaid part of the invoice, which each step deducts."),
     sessionDates: z.array(dateSchema).describe("Empty when the estimate counts calendar days."),
     steps: z
       .array(
@@ -35,10 +37,10 @@ const refundEstimateSchema = z
           firstDate: dateSchema,
           lastDate: dateSchema,
           share: refundShareSchema,
-          refundKRW: z.int(),
+          refundKRW: z.int().describe("Negative when the family would still owe."),
         }),
       )
-      .describe("The refund for each range of notice dates, in date order."),
+      .describe("The refund for each range of notice dates, in date order. Empty once settled."),
   })
   .meta({ id: "RefundEstimate" });
 export type RefundEstimate = z.output<typeof refundEstimateSchema>;

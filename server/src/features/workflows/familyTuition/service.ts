@@ -2,6 +2,7 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import { formatSeoulDate, shiftMonth } from "../../../time/seoulTime.ts";
 import { listEnrollmentsFromMonth } from "../../family/enrollments/queries.ts";
 import { listLinkedSchedules } from "../familySchedule/linkedSchedules.ts";
+import { listInvoiceEstimates } from "./invoiceEstimates.ts";
 import { isSameLink, listLinkedInvoices } from "./linkedInvoices.ts";
 import { estimateRefund, listPeriods } from "./refundEstimates.ts";
 import type { FamilyTuition } from "./schemas.ts";
@@ -36,5 +37,8 @@ async function listRefundEstimates({ db, clock }: DatabaseContext, childIds: str
         return periods.map((period) => estimateRefund(enrollment, period, linkedSchedule));
       });
   });
-  return estimates.filter(({ amountKRW }) => amountKRW > 0);
+  return [
+    ...(await listInvoiceEstimates(db, enrollments, today)),
+    ...estimates.filter(({ amountKRW }) => amountKRW > 0),
+  ];
 }

@@ -1,0 +1,70 @@
+import type { Database } from "../../../db/query.ts";
+import { listRefundSteps } from "../../../domain/refund.ts";
+import { listBillingEntries } from "../../academy/billing/entryQueries.ts";
+import { listCurrentFamilyInvoices } from "../../academy/billing/invoiceQueries.ts";
+import { listActiveDates } from "../../academy/billing/invoiceRules.ts";
+import {
+  isFeeItem,
+  isSettlementItem,
+  sumKnownAmounts,
+  type BillingEntry,
+  type LedgerInvoice,
+} from "../../academy/billing/ledger.ts";
+import { findStopDate, sumTeachingFee, trimPeriod } from "../../academy/billing/reductionRules.ts";
+import { loadTeachingPeriod } from "../../academy/billing/teachingPeriod.ts";
+import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
+import { isSameLink } from "./linkedInvoices.ts";
+import type { RefundEstimate } from "./schemas.ts";
+
+/** What `previewSettlement` would show the academy for this invoice, for each last active day. */
+async function estimateInvoiceRefund(
+  db: Database,
+  entry: BillingEntry,
+  invoice: LedgerInvoice,
+  today: string,
+): Promise<Omit<RefundEstimate, "enrollmentId">> {
+  const { id: invoiceId, month, startDate, endDate, items, receivedKRW, refundedKRW } = invoice;
+  const amountKRW = sumTeachingFee(items);
+  const billedKRW = sumKnownAmounts(items.filter((item) => !isSettlementItem(item)));
+  const balanceKRW = billedKRW - receivedKRW + refundedKRW;
+  const { periodKind } = entry;
+  const estimate = { invoiceId, month, periodKind, startDate, endDate, amountKRW, balanceKRW };
+
+  const activeDates = listActiveDates(entry, invoice);
+  const [firstDate] = activeDates;
+  const lastDate = findStopDate(activeDates, invoice) ?? endDate;
+  if (!firstDate || lastDate < today) return { ...estimate, sessionDates: [], steps: [] };
+
+  const period = trimPeriod(await loadTeachingPeriod(db, entry, invoice, today), firstDate);
+  return {
+    ...estimate,
+    startDate: firstDate,
+    sessionDates: period.sessions.map(({ date }) => date),
+    steps: listRefundSteps(amountKRW, period).map((step) => ({
+      ...step,
+      refundKRW: step.refundKRW - balanceKRW,
+    })),
+  };
+}
+
+/** Estimates each enrollment at a linked academy from its invoices that have a known fee. */
+export async function listInvoiceEstimates(
+  db: Database,
+  enrollments: StoredEnrollment[],
+  today: string,
+): Promise<RefundEstimate[]> {
+  const childIds = enrollments.map(({ childId }) => childId);
+  const invoices = await listCurrentFamilyInvoices(db, childIds, today);
+  const entries = await listBillingEntries(db, invoices.map(({ rosterEntryId }) => rosterEntryId));
+
+  const estimates = [];
+  for (const invoice of invoices) {
+    const entry = entries.find(({ id }) => id === invoice.rosterEntryId);
+    const billedEnrollments = enrollments.filter((enrollment) => isSameLink(enrollment, invoice));
+    const hasKnownFee = invoice.amountKRW !== null && invoice.items.some(isFeeItem);
+    if (!entry || !hasKnownFee || billedEnrollments.length === 0) continue;
+    const estimate = await estimateInvoiceRefund(db, entry, invoice, today);
+    estimates.push(...billedEnrollments.map(({ id }) => ({ ...estimate, enrollmentId: id })));
+  }
+  return estimates;
+}
