@@ -117,7 +117,7 @@ export const invoice: Translation<typeof ko.invoice> = {
     unchanged: "No issued invoice changes.",
     unavailable: "Couldn't load the amounts",
     unavailableCaption:
-      "If you go on, invoices are recalculated by the refund table once you are connected.",
+      "This can change invoices, so you need to see the amounts first. Connect and try again.",
   },
   receipt: {
     open: "Receipt",

@@ -7,7 +7,6 @@ import { Banner } from "../../../components/ui/Banner";
 import { TextButton } from "../../../components/ui/TextButton";
 import { SettlementCard } from "./SettlementCard";
 
-/** A status change is queued offline too, so a missing preview warns and does not block it. */
 export function SettlementPreview({ query }: { query: UseQueryResult<Schemas["Settlement"]> }) {
   const { t } = useTranslation();
   if (query.data) return <SettlementCard settlement={query.data} />;

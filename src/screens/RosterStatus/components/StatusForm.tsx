@@ -50,6 +50,9 @@ export function StatusForm({
     { isEnabled: !isUnchanged && !entry.isLocalOnly },
   );
 
+  // The change settles invoices, so their amounts must be on screen. An unsent entry has no invoice.
+  const canConfirm = entry.isLocalOnly || settlementQuery.data !== undefined;
+
   function saveStatus() {
     submitEdit({
       operationId: "changeRosterStatus",
@@ -65,7 +68,7 @@ export function StatusForm({
         <Button
           label={t(`rosterRecord.status.submit.${status}`)}
           tone={status === "withdrawn" ? "danger" : "primary"}
-          disabled={isUnchanged || settlementQuery.isLoading}
+          disabled={isUnchanged || !canConfirm}
           onPress={saveStatus}
         />
       }
