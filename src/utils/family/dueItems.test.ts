@@ -1,4 +1,4 @@
-import { buildChild, buildEnrollment } from "../../../test/factories/household";
+import { buildChild, buildEnrollment, buildOneTimeCost } from "../../../test/factories/household";
 import {
   listArrears,
   listDueItems,
@@ -69,5 +69,14 @@ it("suggests the fee that matches a differing invoice", () => {
 
   expect(listFeeDifferences(enrollments, [INVOICE], MONTH)).toMatchObject([
     { recordedKRW: 250_000, suggestedItems: [{ amountKRW: 320_000 }] },
+  ]);
+});
+
+it("excludes the family's one-time costs from the fee difference", () => {
+  const oneTimeCosts = [buildOneTimeCost(MONTH, 20_000)];
+  const enrollments = [buildEnrollment({ academyId: "academy", oneTimeCosts })];
+
+  expect(listFeeDifferences(enrollments, [INVOICE], MONTH)).toMatchObject([
+    { suggestedItems: [{ amountKRW: 320_000 }] },
   ]);
 });

@@ -6,7 +6,7 @@ import type { Child, Enrollment } from "../../types/household";
 import { sumBy } from "../collections";
 import { shiftMonth } from "../dates";
 import { getMonthlyItems, isActiveInMonth, isSameLink, type FeeItem } from "./fees";
-import { calculateHouseholdTotal } from "./householdTotals";
+import { calculateHouseholdTotal, calculateRecurringTotal } from "./householdTotals";
 
 export const DUE_SOON_DAYS = 7;
 
@@ -124,7 +124,7 @@ export function sumDueItems(items: DueItem[]) {
   };
 }
 
-/** Lists the month's invoices that differ from what the family recorded for their academy. */
+/** Lists the month's invoices that differ from the monthly fees recorded for their academy. */
 export function listFeeDifferences(
   enrollments: Enrollment[],
   invoices: Invoice[],
@@ -137,7 +137,7 @@ export function listFeeDifferences(
     );
     const [enrollment] = billedEnrollments;
     const invoicedKRW = invoice.amountKRW;
-    const recordedKRW = calculateHouseholdTotal(billedEnrollments, month);
+    const recordedKRW = calculateRecurringTotal(billedEnrollments, month);
     if (invoice.month !== month || !enrollment || !invoicedKRW || invoicedKRW === recordedKRW) {
       return [];
     }
