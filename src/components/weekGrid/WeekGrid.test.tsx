@@ -39,3 +39,32 @@ it("shows only the selected day when many blocks overlap", async () => {
 
   expect(screen.getAllByRole("button", { name: /Art|Math/ })).toHaveLength(1);
 });
+
+describe("blocks narrower than a touch target", () => {
+  async function selectMonday() {
+    await renderGrid(4);
+    await fireEventAsync.press(screen.getByRole("radio", { name: "Mon" }));
+  }
+
+  it("shows only the selected day", async () => {
+    await selectMonday();
+
+    expect(screen.queryByRole("button", { name: "Art" })).not.toBeOnTheScreen();
+  });
+
+  it("returns to the week", async () => {
+    await selectMonday();
+
+    await fireEventAsync.press(screen.getByRole("radio", { name: "Week" }));
+
+    expect(screen.getByRole("button", { name: "Art" })).toBeOnTheScreen();
+  });
+});
+
+it("makes a 30-minute block 44 points high", async () => {
+  const blocks = [{ ...buildBlock(1, "Piano"), end: "16:30" }];
+
+  await renderScreen(() => <WeekGrid days={DAYS} blocks={blocks} />);
+
+  expect(screen.getByRole("button", { name: "Piano" })).toHaveStyle({ height: 44 });
+});

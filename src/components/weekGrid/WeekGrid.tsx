@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { SPACE } from "../../constants/theme";
+import { MIN_TOUCH_SIZE, SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { formatTimeOfDay } from "../../utils/dates";
-import { assignColumns, listGridHours } from "../../utils/listing/timetableLayout";
+import { assignColumns, calculateHourHeight, listGridHours } from "../../utils/listing/timetableLayout";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Flex";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { HOUR_AXIS_WIDTH, HOUR_HEIGHT, type GridBlock, type GridDay } from "./types";
+import { HOUR_AXIS_WIDTH, type GridBlock, type GridDay } from "./types";
 import { WeekGridBlock } from "./WeekGridBlock";
 import { WeekGridHeader } from "./WeekGridHeader";
 
@@ -26,7 +26,8 @@ interface WeekGridProps {
 
 /**
  * A timetable as wide as the screen's content, under a fixed weekday header. When overlapping blocks
- * would be too narrow to label, it shows one day, which the header selects.
+ * would be too narrow to label, it shows one day, which the header selects. When they are narrower
+ * than a touch target, the header offers that view too.
  */
 export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
   const styles = useStyles();
@@ -40,8 +41,10 @@ export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
   const overlapCounts = columns.flatMap(({ assignments }) =>
     assignments.map(({ columnCount }) => columnCount),
   );
-  const isSingleDay =
-    (width - HORIZONTAL_INSET) / days.length / Math.max(1, ...overlapCounts) < MIN_BLOCK_WIDTH;
+  const blockWidth = (width - HORIZONTAL_INSET) / days.length / Math.max(1, ...overlapCounts);
+  const canShowWeek = blockWidth >= MIN_BLOCK_WIDTH;
+  const canSelectDay = blockWidth < MIN_TOUCH_SIZE;
+  const isSingleDay = !canShowWeek || (canSelectDay && selectedWeekday !== undefined);
   const usedColumns = columns.filter(({ assignments }) => assignments.length > 0);
   const selectedColumn =
     columns.find(({ weekday }) => weekday === selectedWeekday) ??
@@ -50,18 +53,20 @@ export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
     usedColumns[0];
   const visibleColumns = columns.filter((column) => !isSingleDay || column === selectedColumn);
   const hours = listGridHours(blocks);
+  const hourHeight = calculateHourHeight(blocks);
 
   return (
     <Card style={styles.card}>
       <WeekGridHeader
         days={days}
         selectedWeekday={isSingleDay ? selectedColumn?.weekday : undefined}
-        onSelect={setSelectedWeekday}
+        onSelect={canSelectDay ? setSelectedWeekday : undefined}
+        onSelectWeek={canShowWeek ? () => setSelectedWeekday(undefined) : undefined}
       />
       <ScrollView nestedScrollEnabled style={{ maxHeight: height * MAX_HEIGHT_RATIO }}>
         <View style={styles.body}>
           {hours.map((hour) => (
-            <Row key={hour} aria-hidden align="flex-start" style={styles.hour}>
+            <Row key={hour} aria-hidden align="flex-start" style={{ height: hourHeight }}>
               <Text
                 variant="tag"
                 weight="regular"
@@ -85,7 +90,7 @@ export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
                       aria-hidden
                       tabIndex={-1}
                       onPress={() => onHourPress(weekday, hour)}
-                      style={styles.hour}
+                      style={[styles.hour, { height: hourHeight }]}
                     />
                   ))}
                 {assignments.map(({ slot, ...position }, index) => (
@@ -93,6 +98,7 @@ export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
                     key={index}
                     block={slot}
                     firstHour={Math.min(...hours)}
+                    hourHeight={hourHeight}
                     {...position}
                   />
                 ))}
@@ -108,7 +114,7 @@ export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
 const useStyles = createStylesHook((colors) => ({
   card: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.sm },
   body: { marginTop: SPACE.md },
-  hour: { height: HOUR_HEIGHT, minWidth: 0 },
+  hour: { minWidth: 0 },
   hourLabel: { width: HOUR_AXIS_WIDTH, marginTop: -SPACE.sm, fontSize: 11 },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.neutralSoft },
   columns: { position: "absolute", top: 0, bottom: 0, left: HOUR_AXIS_WIDTH, right: 0 },

@@ -4,7 +4,7 @@ import { useColors } from "../../hooks/useColors";
 import { convertToHours } from "../../utils/listing/timetableLayout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { HOUR_HEIGHT, type GridBlock } from "./types";
+import type { GridBlock } from "./types";
 
 const LINE_HEIGHT = 14;
 const VERTICAL_INSET = 8;
@@ -12,17 +12,18 @@ const VERTICAL_INSET = 8;
 interface WeekGridBlockProps {
   block: GridBlock;
   firstHour: number;
+  hourHeight: number;
   /** The block's position among those that it overlaps. */
   columnIndex: number;
   columnCount: number;
 }
 
-export function WeekGridBlock({ block, firstHour, columnIndex, columnCount }: WeekGridBlockProps) {
+export function WeekGridBlock({ block, firstHour, hourHeight, columnIndex, columnCount }: WeekGridBlockProps) {
   const colors = useColors();
   const tone = block.isCancelled ? "neutral" : block.tone;
   const startHour = convertToHours(block.start);
   const height = Math.max(
-    (convertToHours(block.end) - startHour) * HOUR_HEIGHT,
+    (convertToHours(block.end) - startHour) * hourHeight,
     LINE_HEIGHT + VERTICAL_INSET,
   );
   const lineCount = Math.floor((height - VERTICAL_INSET) / LINE_HEIGHT);
@@ -40,7 +41,7 @@ export function WeekGridBlock({ block, firstHour, columnIndex, columnCount }: We
       style={[
         styles.block,
         {
-          top: (startHour - firstHour) * HOUR_HEIGHT,
+          top: (startHour - firstHour) * hourHeight,
           height,
           left: `${(100 * columnIndex) / columnCount}%`,
           width: `${100 / columnCount}%`,

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { DASHED_BORDER, MAX_COMPACT_FONT_SCALE, RADIUS, SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { Column, Row } from "../ui/Flex";
@@ -7,15 +8,19 @@ import { HOUR_AXIS_WIDTH, type GridDay } from "./types";
 
 interface WeekGridHeaderProps {
   days: GridDay[];
-  /** Given when the grid shows one day. The labels are then controls. */
+  /** Given when the grid shows one day. */
   selectedWeekday?: number;
-  onSelect: (weekday: number) => void;
+  /** Makes the labels controls. */
+  onSelect?: (weekday: number) => void;
+  /** Given when the grid can return from one day to the week. */
+  onSelectWeek?: () => void;
 }
 
-export function WeekGridHeader({ days, selectedWeekday, onSelect }: WeekGridHeaderProps) {
+export function WeekGridHeader({ days, selectedWeekday, onSelect, onSelectWeek }: WeekGridHeaderProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
 
-  if (selectedWeekday === undefined) {
+  if (!onSelect) {
     return (
       <Row style={styles.labels}>
         {days.map((day) => (
@@ -26,8 +31,14 @@ export function WeekGridHeader({ days, selectedWeekday, onSelect }: WeekGridHead
       </Row>
     );
   }
+  const isWeekShown = selectedWeekday === undefined;
   return (
-    <Row role="radiogroup">
+    <Row role="radiogroup" style={isWeekShown && styles.weekOptions}>
+      {!isWeekShown && onSelectWeek && (
+        <Touchable role="radio" aria-checked={false} onPress={onSelectWeek} style={styles.option}>
+          <DayLabel label={t("planner.week.allDays")} />
+        </Touchable>
+      )}
       {days.map((day) => (
         <Touchable
           key={day.weekday}
@@ -43,7 +54,7 @@ export function WeekGridHeader({ days, selectedWeekday, onSelect }: WeekGridHead
   );
 }
 
-function DayLabel({ label, isToday }: GridDay) {
+function DayLabel({ label, isToday }: Omit<GridDay, "weekday">) {
   return (
     <Text
       variant="tag"
@@ -59,6 +70,7 @@ function DayLabel({ label, isToday }: GridDay) {
 
 const useStyles = createStylesHook((colors) => ({
   labels: { paddingLeft: HOUR_AXIS_WIDTH, paddingVertical: SPACE.sm },
+  weekOptions: { paddingLeft: HOUR_AXIS_WIDTH },
   option: { flex: 1, minWidth: 0, borderRadius: RADIUS.input },
   selectedOption: {
     ...DASHED_BORDER,

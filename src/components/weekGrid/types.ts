@@ -1,6 +1,5 @@
 import type { Tone } from "../../constants/theme";
 
-export const HOUR_HEIGHT = 52;
 export const HOUR_AXIS_WIDTH = 30;
 
 export interface GridDay {

@@ -1,8 +1,11 @@
+import { MIN_TOUCH_SIZE } from "../../constants/theme";
 import { MINUTES_PER_HOUR } from "../directory/courses";
 import type { ClassSlot } from "./classSchedules";
 
 const DEFAULT_START_HOUR = 14;
 const DEFAULT_END_HOUR = 21;
+const MIN_HOUR_HEIGHT = 52;
+const MAX_HOUR_HEIGHT = 2 * MIN_TOUCH_SIZE;
 
 /** Returns 16.5 for "16:30". */
 export function convertToHours(time: string): number {
@@ -21,6 +24,14 @@ export function listGridHours(slots: ClassSlot[]): number[] {
   const startHour = Math.min(DEFAULT_START_HOUR, ...starts);
   const endHour = Math.max(DEFAULT_END_HOUR, ...ends);
   return Array.from({ length: endHour - startHour }, (_, index) => startHour + index);
+}
+
+/** The height of an hour that makes the shortest slot a touch target, for 30 minutes or more. */
+export function calculateHourHeight(slots: ClassSlot[]): number {
+  const heights = slots.map(
+    ({ start, end }) => MIN_TOUCH_SIZE / (convertToHours(end) - convertToHours(start)),
+  );
+  return Math.min(MAX_HOUR_HEIGHT, Math.ceil(Math.max(MIN_HOUR_HEIGHT, ...heights)));
 }
 
 /** Groups slots that overlap directly or through other slots, each group in order of start. */
