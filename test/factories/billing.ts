@@ -34,6 +34,7 @@ export function buildMemberInvoice(
     rosterEntryId: "entry",
     studentName: "김지우",
     academyName: "바른수학학원",
+    isAccountClosed: false,
     startDate: "2026-01-01",
     endDate: "2026-01-31",
     refundDueOn: null,

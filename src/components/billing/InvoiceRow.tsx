@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
-import type { Schemas } from "../../api/types";
 import {
   describeInvoice,
   formatInvoiceMonth,
   getHeadlineAmount,
+  type DescribedInvoice,
 } from "../../utils/billing/invoices";
 import { formatDate } from "../../utils/dates";
 import { Tag } from "../ui/Tag";
 import { FeeListRow } from "./FeeListRow";
 
 interface InvoiceRowProps {
-  invoice: Schemas["Invoice"];
+  invoice: DescribedInvoice;
   /** Replaces the due date. */
   caption?: string;
   onPress: () => void;

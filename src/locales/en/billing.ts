@@ -19,6 +19,7 @@ export const billing: Translation<typeof ko.billing> = {
     upcoming: "In {{count}} days",
     upcoming_one: "In {{count}} day",
     remindedToday: "Reminded",
+    accountClosed: "Record closed",
   },
   history: "Invoices",
   status: {
@@ -93,6 +94,7 @@ export const billing: Translation<typeof ko.billing> = {
       "Payment records are kept for five years. A withdrawn student is erased five years after their last payment.",
   },
   family: {
+    closedNote: "The academy no longer uses the app, so later payments don't show here. Ask it about the balance.",
     title: "Invoices and receipts",
     academy: "Academy",
     emptyTitle: "No invoices yet",

@@ -14,6 +14,7 @@ export const billing = {
     dueToday: "오늘 납부일",
     upcoming: "{{count}}일 남음",
     remindedToday: "오늘 안내함",
+    accountClosed: "기록 종료",
   },
   history: "청구와 수납",
   status: {
@@ -83,6 +84,7 @@ export const billing = {
       "수납 기록은 5년 동안 보관해야 해요. 퇴원한 학생은 마지막 수납 5년 뒤에 저절로 지워져요.",
   },
   family: {
+    closedNote: "학원이 앱 사용을 끝내서, 그 뒤에 낸 돈은 여기에 나오지 않아요. 남은 금액은 학원에 확인해 주세요.",
     title: "청구서와 영수증",
     academy: "학원",
     emptyTitle: "아직 받은 청구서가 없어요",

@@ -10,6 +10,8 @@ import { formatMoney } from "../money";
 
 type Invoice = Schemas["Invoice"];
 
+export type DescribedInvoice = Invoice & { isAccountClosed?: boolean };
+
 const STATUS_TONES = {
   paid: "success",
   waived: "secondary",
@@ -88,10 +90,12 @@ export function formatInvoiceMonth(
   return formatDate(month, month.slice(0, 4) === today.slice(0, 4) ? "month" : "yearMonth");
 }
 
-export function describeInvoice(invoice: Invoice, today = getSeoulDate()): PaymentState {
+export function describeInvoice(invoice: DescribedInvoice, today = getSeoulDate()): PaymentState {
   const { status } = invoice;
   if (status !== "unpaid")
     return { label: t(`billing.status.${status}`), tone: STATUS_TONES[status] };
+  // A closed account records no later payment, so the invoice may well be paid.
+  if (invoice.isAccountClosed) return { label: t("billing.tag.accountClosed"), tone: "neutral" };
 
   const count = differenceInCalendarDays(parseISO(invoice.dueOn), parseISO(today));
   if (count > 0) return { label: t("billing.tag.upcoming", { count }), tone: "neutral" };

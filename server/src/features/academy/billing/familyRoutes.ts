@@ -4,7 +4,7 @@ import { allowGuardian } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { listFamilyInvoices } from "./readQueries.ts";
 import { getFamilyInvoice } from "./readService.ts";
-import { invoiceDetailSchema, invoiceSchema } from "./schemas.ts";
+import { familyInvoiceSchema, invoiceDetailSchema } from "./schemas.ts";
 
 export const familyRoutes: Route[] = [
   defineRoute({
@@ -14,9 +14,7 @@ export const familyRoutes: Route[] = [
     path: "/children/{childId}/invoices",
     access: allowGuardian,
     params: childParamsSchema,
-    response: z.object({
-      items: z.array(z.object({ ...invoiceSchema.shape, academyName: z.string() })),
-    }),
+    response: z.object({ items: z.array(familyInvoiceSchema) }),
     handle: async ({ params }, { db }) => ({ items: await listFamilyInvoices(db, params.childId) }),
   }),
   defineRoute({

@@ -2,7 +2,7 @@ import sql, { type Sql } from "sql-template-tag";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
-import type { BilledStudent, Invoice, InvoiceDetail, MonthTotals } from "./schemas.ts";
+import type { BilledStudent, FamilyInvoice, InvoiceDetail, MonthTotals } from "./schemas.ts";
 import {
   INVOICE_COLUMNS,
   IS_FEE_ITEM,
@@ -10,6 +10,9 @@ import {
   matchOpenOrInMonth,
   selectInvoices,
 } from "./sqlFragments.ts";
+
+const ACADEMY_COLUMNS = sql`
+  academy.name AS "academyName", account.closed_at IS NOT NULL AS "isAccountClosed"`;
 
 const ITEMS = selectJsonArray(sql`
   SELECT id, kind, label, amount_krw AS "amountKRW"
@@ -27,7 +30,7 @@ function findInvoiceDetail(db: Database, invoiceId: string, isReadable: Sql) {
     db,
     sql`
       SELECT ${INVOICE_COLUMNS}, start_date AS "startDate", end_date AS "endDate",
-        entry.id AS "rosterEntryId", entry.name AS "studentName", academy.name AS "academyName",
+        entry.id AS "rosterEntryId", entry.name AS "studentName", ${ACADEMY_COLUMNS},
         (SELECT min(refund_due_on) FROM invoice_items WHERE invoice_id = invoice.id) AS "refundDueOn",
         ${ITEMS} AS items, ${PAYMENTS} AS payments,
         (SELECT bank_account FROM billing_settings WHERE account_id = account.id) AS "bankAccount"
@@ -51,10 +54,10 @@ export function findFamilyInvoice(db: Database, childId: string, invoiceId: stri
 
 /** Newest first. */
 export function listFamilyInvoices(db: Database, childId: string) {
-  return queryRows<Invoice & { academyName: string }>(
+  return queryRows<FamilyInvoice>(
     db,
     sql`
-      SELECT ${INVOICE_COLUMNS}, academy.name AS "academyName"
+      SELECT ${INVOICE_COLUMNS}, ${ACADEMY_COLUMNS}
       FROM roster_entries AS entry JOIN invoices AS invoice ON invoice.roster_entry_id = entry.id
       ${JOIN_ENTRY_ACADEMY}
       WHERE entry.child_id = ${childId} AND ${IS_VISIBLE_TO_FAMILY}

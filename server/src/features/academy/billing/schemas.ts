@@ -120,6 +120,7 @@ export const invoiceDetailSchema = z
     rosterEntryId: z.uuid(),
     studentName: z.string(),
     academyName: z.string(),
+    isAccountClosed: z.boolean().describe("No later payment is recorded in a closed account."),
     startDate: dateSchema,
     endDate: dateSchema,
     refundDueOn: dateSchema.nullable().describe("The deadline of a statutory refund."),
@@ -129,6 +130,12 @@ export const invoiceDetailSchema = z
   })
   .meta({ id: "InvoiceDetail" });
 export type InvoiceDetail = z.output<typeof invoiceDetailSchema>;
+
+export const familyInvoiceSchema = z.object({
+  ...invoiceSchema.shape,
+  ...invoiceDetailSchema.pick({ academyName: true, isAccountClosed: true }).shape,
+});
+export type FamilyInvoice = z.output<typeof familyInvoiceSchema>;
 
 export const memberInvoiceSchema = z
   .object({
