@@ -77,6 +77,10 @@ export function saveStudentFee(
   return callApi("saveStudentFee", { path, body }, options);
 }
 
+export function previewEnrollmentDate(path: EntryPath, enrolledOn: string) {
+  return callApi("previewEnrollmentDate", { path, query: { enrolledOn } });
+}
+
 export function previewSettlement(
   path: EntryPath,
   query: RequestQuery<"previewSettlement">,

@@ -33,6 +33,7 @@ export function createBillingRoutes() {
     listStudentFees: () => ({ fees }),
     previewStudentFee: () => ({ changedInvoices: [], keptMonths: [] }),
     saveStudentFee: ({ body }) => fees.push(body),
+    previewEnrollmentDate: () => ({ changedInvoices: [], keptMonths: [] }),
     previewSettlement: () => settlement,
     listFamilyInvoices: () => ({ items: invoices }),
     getFamilyInvoice: ({ path }) => findById(invoices, path.invoiceId),

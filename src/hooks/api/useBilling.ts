@@ -39,6 +39,14 @@ export function usePreviewStudentFee(rosterEntryId: string) {
   });
 }
 
+export function usePreviewEnrollmentDate() {
+  const { id: academyId } = useCurrentAcademy();
+  return useMutation({
+    mutationFn: ({ rosterEntryId, enrolledOn }: { rosterEntryId: string; enrolledOn: string }) =>
+      billingApi.previewEnrollmentDate({ academyId, rosterEntryId }, enrolledOn),
+  });
+}
+
 export function useSettlement(
   rosterEntryId: string,
   change: Schemas["RosterStatusChange"],

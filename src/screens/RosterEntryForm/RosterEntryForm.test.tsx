@@ -24,3 +24,35 @@ it("sends only the field that was changed", async () => {
     expect(listRequests("updateRosterEntry")[0]?.body).toEqual({ name: "Seojun" }),
   );
 });
+
+describe("an enrollment date that changes an invoice", () => {
+  async function submitEnrollmentDate() {
+    const entry = buildRosterEntry();
+    testEnvironment.api.roster.entries.push(entry);
+    testEnvironment.api.handlers.previewEnrollmentDate = () => ({
+      changedInvoices: [{ month: "2026-01", previousKRW: 300_000, amountKRW: 0 }],
+      keptMonths: [],
+    });
+    await renderMemberScreen(RosterEntryFormScreen, {
+      rosterEntryId: entry.id,
+      savedValues: getRosterEntryValues(entry),
+      initialValues: { enrolledOn: "2027-03-02" },
+    });
+    await pressButton("Save");
+    await screen.findByText(/₩300,000 → ₩0/);
+  }
+
+  it("is not sent while the amounts await confirmation", async () => {
+    await submitEnrollmentDate();
+
+    expect(listRequests("updateRosterEntry")).toEqual([]);
+  });
+
+  it("is sent after the confirmation", async () => {
+    await submitEnrollmentDate();
+
+    await pressButton("Apply");
+
+    await waitFor(() => expect(listRequests("updateRosterEntry")).toHaveLength(1));
+  });
+});

@@ -7,6 +7,7 @@ import type { RosterEntryValues } from "../../types/roster";
 import { getSeoulDate } from "../../utils/dates";
 import { pickChangedFields } from "../../utils/pickChangedFields";
 import { createRosterEntryValues } from "../../utils/roster/edits";
+import { useConfirmEnrollmentDate } from "./useConfirmEnrollmentDate";
 
 function trimToNull(text: string | null): string | null {
   return text === null || text.trim() === "" ? null : text.trim();
@@ -23,8 +24,9 @@ export function useRosterEntryForm({
     defaultValues: { ...createRosterEntryValues(getSeoulDate()), ...savedValues, ...initialValues },
   });
   const submitEdit = useSubmitEdit(formState.isDirty, refusedEditId);
+  const confirmEnrollmentDate = useConfirmEnrollmentDate();
 
-  function saveEntry(values: RosterEntryValues) {
+  async function saveEntry(values: RosterEntryValues) {
     const label = values.name.trim();
     const body = {
       ...values,
@@ -34,11 +36,13 @@ export function useRosterEntryForm({
       contacts: values.contacts.filter(({ phone }) => phone !== ""),
     };
     if (rosterEntryId) {
+      const changes = pickChangedFields(savedValues ?? {}, body);
+      if (changes.enrolledOn && !(await confirmEnrollmentDate(rosterEntryId, changes.enrolledOn))) return;
       submitEdit({
         operationId: "updateRosterEntry",
         input: {
           path: { academyId, rosterEntryId },
-          body: pickChangedFields(savedValues ?? {}, body),
+          body: changes,
         },
         label,
       });

@@ -2,16 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
+import { confirmInvoiceChanges } from "../../components/billing/confirmInvoiceChanges";
 import { usePreviewStudentFee } from "../../hooks/api/useBilling";
 import { useSaveStudentFee } from "../../hooks/api/useLedger";
 import { useRoster } from "../../hooks/api/useRoster";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useStudentNames } from "../../hooks/useStudentNames";
-import { showDialog } from "../../state/dialog";
 import { showSuccessToast } from "../../state/toast";
 import type { RootStackParamList } from "../../types/navigation";
 import { createFeeItemValues, parseFeeItem, type FeeValues } from "../../utils/billing/feeForm";
-import { formatFee, formatInvoiceMonth } from "../../utils/billing/invoices";
+import { formatInvoiceMonth } from "../../utils/billing/invoices";
 import { getSeoulMonth, shiftMonth } from "../../utils/dates";
 
 export type FeeFormOptions = RootStackParamList["StudentFee"] & {
@@ -40,28 +40,9 @@ export function useFeeForm({
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
-  async function confirmInvoiceChanges({
-    changedInvoices,
-    keptMonths,
-  }: Schemas["StudentFeePreview"]) {
-    const lines = [
-      ...changedInvoices.map(
-        (invoice) =>
-          `${formatInvoiceMonth(invoice)}: ${formatFee(invoice.previousKRW)} → ${formatFee(invoice.amountKRW)}`,
-      ),
-      ...keptMonths.map((month) => t("studentFee.kept", { month: formatInvoiceMonth({ month }) })),
-    ];
-    if (lines.length === 0) return true;
-    return showDialog({
-      title: t("studentFee.confirmTitle", { name }),
-      message: lines.join("\n"),
-      confirmLabel: t("studentFee.confirm"),
-    });
-  }
-
   async function confirmAndSave(values: FeeValues) {
     const fee = { ...values, items: values.items.map(parseFeeItem) };
-    if (!(await confirmInvoiceChanges(await previewFee(fee)))) return;
+    if (!(await confirmInvoiceChanges(name, await previewFee(fee)))) return;
     await saveFee(fee);
     showSuccessToast(
       t("studentFee.saved", { month: formatInvoiceMonth({ month: fee.fromMonth }) }),

@@ -68,6 +68,7 @@ export default {
   listStudentFees: createMemberCase(),
   previewStudentFee: createMemberCase(() => FEE),
   saveStudentFee: createMemberCase(() => FEE),
+  previewEnrollmentDate: createMemberCase(undefined, { enrolledOn: "2027-03-02" }),
   previewSettlement: createMemberCase(undefined, { status: "withdrawn", fromDate: "2027-01-10" }),
   previewPaymentReminders: REMINDER_CASE,
   sendPaymentReminders: REMINDER_CASE,

@@ -8,7 +8,7 @@ import {
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { changeRosterStatus } from "../roster/statusService.ts";
 import { addCharge } from "./itemService.ts";
-import { previewSettlement } from "./settlementService.ts";
+import { previewEnrollmentDate, previewSettlement } from "./settlementService.ts";
 
 const api = setUpTestApi();
 
@@ -138,4 +138,14 @@ describe("a pause", () => {
 
     expect(await listBalances(student)).toEqual([175_000]);
   });
+});
+
+it.each([
+  ["2027-03-02", [{ month: "2027-01", previousKRW: 300_000, amountKRW: 0 }]],
+  ["2025-03-02", []],
+])("previews the invoices that enrolledOn %s changes", async (enrolledOn, changedInvoices) => {
+  const { owner, rosterEntry } = await createBilledStudent(api);
+  const change = { rosterEntryId: rosterEntry.id, enrolledOn };
+
+  expect(await previewEnrollmentDate(api, owner.accountId, change)).toMatchObject({ changedInvoices });
 });

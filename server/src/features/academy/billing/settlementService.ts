@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
-import { formatSeoulMonth, shiftDate } from "../../../time/seoulTime.ts";
+import { formatSeoulDate, formatSeoulMonth, shiftDate } from "../../../time/seoulTime.ts";
 import type { StatusChange } from "../rosterEntries/schemas.ts";
 import { recordLedgerEvents } from "./auditEvents.ts";
 import type { SettledInvoice, Settlement } from "./feeSchemas.ts";
@@ -120,6 +120,26 @@ export async function previewSettlement(
   };
 }
 
+function listChangedInvoices(plans: { summary: SettledInvoice }[]) {
+  return plans
+    .map(({ summary: { month, previousKRW, amountKRW } }) => ({ month, previousKRW, amountKRW }))
+    .filter(({ previousKRW, amountKRW }) => amountKRW !== previousKRW);
+}
+
+/** The amounts that `settleInvoices` would change after the enrollment date became `enrolledOn`. */
+export async function previewEnrollmentDate(
+  context: DatabaseContext,
+  accountId: string,
+  { rosterEntryId, enrolledOn }: { rosterEntryId: string; enrolledOn: string },
+) {
+  const before = await getBillingEntry(context.db, accountId, rosterEntryId);
+  const after = { ...before, enrolledOn };
+  const fromDate = formatSeoulDate(context.clock.now());
+  const invoices = await listEntryInvoices(context.db, [rosterEntryId]);
+  const plans = await planSettlement(context, { before, after, fromDate }, invoices);
+  return { changedInvoices: listChangedInvoices(plans), keptMonths: [] };
+}
+
 /**
  * Voids, credits or bills invoices after a locked entry's statuses or enrollment date changed from
  * `fromDate`. `before` is the result of `prepareEntryChange`.
@@ -141,9 +161,7 @@ export async function settleInvoices(
   await recordLedgerEvents(
     context,
     member,
-    plans
-      .filter(({ summary }) => summary.amountKRW !== summary.previousKRW)
-      .map(({ summary: { month, previousKRW, amountKRW } }) => ({
+    listChangedInvoices(plans).map(({ month, previousKRW, amountKRW }) => ({
         action: "invoiceSettled",
         invoice: { rosterEntryId: after.id, studentName: after.name, month },
         details: { previousKRW, amountKRW },

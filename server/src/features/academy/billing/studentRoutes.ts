@@ -1,3 +1,5 @@
+import { z } from "zod";
+import { dateSchema } from "../../../domain/fields.ts";
 import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { rosterEntryParamsSchema, statusChangeSchema } from "../rosterEntries/schemas.ts";
@@ -8,7 +10,7 @@ import {
   studentFeesSchema,
 } from "./feeSchemas.ts";
 import { listStudentFees, previewStudentFee, saveStudentFee } from "./feeService.ts";
-import { previewSettlement } from "./settlementService.ts";
+import { previewEnrollmentDate, previewSettlement } from "./settlementService.ts";
 
 const access = allowAcademyMember("manageBilling");
 
@@ -47,6 +49,18 @@ export const studentRoutes: Route[] = [
     body: feeChangeSchema,
     handle: ({ actor, params, body }, context) =>
       saveStudentFee(context, actor, params.rosterEntryId, body),
+  }),
+  defineRoute({
+    operationId: "previewEnrollmentDate",
+    summary: "List the issued invoices that another enrollment date would change",
+    method: "get",
+    path: "/academies/{academyId}/roster/{rosterEntryId}/enrollment-date-preview",
+    access,
+    params: rosterEntryParamsSchema,
+    query: z.object({ enrolledOn: dateSchema }),
+    response: feePreviewSchema,
+    handle: ({ actor, params, query }, context) =>
+      previewEnrollmentDate(context, actor.accountId, { ...params, ...query }),
   }),
   defineRoute({
     operationId: "previewSettlement",
