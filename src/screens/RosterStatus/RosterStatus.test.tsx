@@ -30,3 +30,30 @@ it("enables the withdrawal after a retry loads the settlement", async () => {
 
   await waitFor(() => expect(screen.getByRole("button", { name: "Withdraw" })).toBeEnabled());
 });
+
+it("starts a corrected credit's working from the amount without the earlier credit", async () => {
+  const { roster, billing } = testEnvironment.api;
+  const entry = buildRosterEntry();
+  roster.entries.push(entry);
+  billing.settlement.invoices.push({
+    month: "2027-01",
+    action: "credit",
+    previousKRW: 100_000,
+    amountKRW: 150_000,
+    paidKRW: 0,
+    working: {
+      share: "half",
+      basis: "sessions",
+      elapsedCount: 4,
+      totalCount: 12,
+      lastDate: "2027-01-11",
+      feeKRW: 300_000,
+      resumedKRW: 0,
+      creditKRW: 150_000,
+    },
+  });
+
+  await renderMemberScreen(RosterStatusScreen, { rosterEntryId: entry.id, status: "withdrawn" });
+
+  expect(await screen.findByText("₩300,000")).toBeOnTheScreen();
+});

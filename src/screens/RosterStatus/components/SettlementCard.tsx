@@ -29,6 +29,8 @@ function CreditRows({ share, feeKRW, creditKRW, resumedKRW }: Schemas["CreditWor
 function SettledInvoiceGroup({ invoice }: { invoice: Schemas["SettledInvoice"] }) {
   const { t } = useTranslation();
   const { action, working, previousKRW, amountKRW, paidKRW } = invoice;
+  // After a corrected date, previousKRW includes the credit that this one replaces.
+  const originalKRW = working && amountKRW !== null ? amountKRW + working.creditKRW : previousKRW;
   return (
     <FeeGroup>
       <Text weight="semiBold">
@@ -44,8 +46,8 @@ function SettledInvoiceGroup({ invoice }: { invoice: Schemas["SettledInvoice"] }
           {t(`invoice.settlement.rule.${working.share}`)}
         </Text>
       )}
-      {amountKRW !== null && amountKRW !== previousKRW && previousKRW !== 0 && (
-        <FeeRow label={t("invoice.settlement.previous")} amountKRW={previousKRW} />
+      {amountKRW !== null && amountKRW !== originalKRW && originalKRW !== 0 && (
+        <FeeRow label={t("invoice.settlement.previous")} amountKRW={originalKRW} />
       )}
       {working && amountKRW !== null && <CreditRows {...working} />}
       <FeeRow label={t("invoice.billed")} amountKRW={amountKRW} />
