@@ -4,6 +4,7 @@ import { closeAccount } from "../../../../dev/factories/academyOwners.ts";
 import { getStudentInvoice } from "../../../../dev/factories/billing.ts";
 import { createBilledStudent } from "../../../../test/billing.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { runWithTransactionContext } from "../../../db/transaction.ts";
 import { findOpenAccountForUpdate } from "../accounts/queries.ts";
 import { replaceOwner } from "../ownership/service.ts";
 import { editBillingSettings } from "./settingsService.ts";
@@ -29,7 +30,7 @@ it("clears the bank account when the owner changes", async () => {
   const successor = await createAcademyMember(api, student.academy.id, { role: "manager" });
   const account = await findOpenAccountForUpdate(api.db, student.academy.id);
 
-  await replaceOwner(api, "operator", account, successor.id);
+  await runWithTransactionContext(api, (context) => replaceOwner(context, "operator", account, successor.id));
 
   expect((await getFamilyInvoice(student)).bankAccount).toBeNull();
 });
