@@ -45,7 +45,7 @@ const QUERIES_BY_KIND: Partial<Record<string, QueryName[]>> = {
   grade: ["recentScores", ...INBOX_QUERIES],
   report: INBOX_QUERIES,
   paymentReminder: ["rosterLinks", "familyTuition", ...FAMILY_INVOICE_QUERIES],
-  tuitionDue: ["household"],
+  tuitionDue: ["household", "familyTuition"],
   familyLinkChange: FAMILY_QUERIES,
   ownLinkChange: FAMILY_QUERIES,
   rosterLinkChange: [...LINKED_ACADEMY_QUERIES, ...STUDENT_QUERIES],

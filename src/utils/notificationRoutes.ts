@@ -64,6 +64,7 @@ const ROUTES_BY_KIND: Partial<Record<string, RouteResolver>> = {
       ? { name: "FamilyInvoice", params: { childId, invoiceId: recordId } }
       : { name: "FamilyInvoices", params: { childId } };
   },
+  tuitionDue: () => ({ name: "TuitionDue" }),
   rosterLinkChange({ childId, recordId }) {
     if (childId) return { name: "ChildDetail", params: { childId } };
     return recordId ? { name: "RosterEntry", params: { rosterEntryId: recordId } } : null;
