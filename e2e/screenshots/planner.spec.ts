@@ -1,6 +1,12 @@
 import { FamilyDriver } from "../support/FamilyDriver";
 import { test } from "../support/fixtures";
-import { addChild, buildEnrollment, buildSchedule, compareAcademy, getLastYear } from "../support/planner";
+import {
+  addChild,
+  buildEnrollment,
+  buildSchedule,
+  compareAcademy,
+  getLastYear,
+} from "../support/planner";
 import { createOverdueFamily } from "../support/roster";
 
 test("planner without linked academies", async ({ app, page, server, t, captureScreen }) => {

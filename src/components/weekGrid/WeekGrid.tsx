@@ -3,7 +3,11 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { formatTimeOfDay } from "../../utils/dates";
-import { assignColumns, calculateHourHeight, listGridHours } from "../../utils/listing/timetableLayout";
+import {
+  assignColumns,
+  calculateHourHeight,
+  listGridHours,
+} from "../../utils/listing/timetableLayout";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Flex";
 import { Text } from "../ui/Text";

@@ -18,7 +18,13 @@ interface WeekGridBlockProps {
   columnCount: number;
 }
 
-export function WeekGridBlock({ block, firstHour, hourHeight, columnIndex, columnCount }: WeekGridBlockProps) {
+export function WeekGridBlock({
+  block,
+  firstHour,
+  hourHeight,
+  columnIndex,
+  columnCount,
+}: WeekGridBlockProps) {
   const colors = useColors();
   const tone = block.isCancelled ? "neutral" : block.tone;
   const startHour = convertToHours(block.start);

@@ -16,7 +16,12 @@ interface WeekGridHeaderProps {
   onSelectWeek?: () => void;
 }
 
-export function WeekGridHeader({ days, selectedWeekday, onSelect, onSelectWeek }: WeekGridHeaderProps) {
+export function WeekGridHeader({
+  days,
+  selectedWeekday,
+  onSelect,
+  onSelectWeek,
+}: WeekGridHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 

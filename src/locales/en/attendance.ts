@@ -67,7 +67,7 @@ export const attendance: Translation<typeof ko.attendance> = {
       notArrived: "{{name}} hasn't checked in yet",
       absent: "{{name}} missed class today",
       unrecorded: "Today is a class day for {{name}}",
-      noClass: "{{name}} has no class today",
+      noClass: "{{name}} has no class here today",
     },
     classStart: "class at {{time}}",
   },

@@ -94,7 +94,8 @@ export const billing: Translation<typeof ko.billing> = {
       "Payment records are kept for five years. A withdrawn student is erased five years after their last payment.",
   },
   family: {
-    closedNote: "The academy no longer uses the app, so later payments don't show here. Ask it about the balance.",
+    closedNote:
+      "The academy no longer uses the app, so later payments don't show here. Ask it about the balance.",
     title: "Invoices and receipts",
     academy: "Academy",
     emptyTitle: "No invoices yet",
@@ -123,7 +124,7 @@ export const billing: Translation<typeof ko.billing> = {
     preview: "What parents receive",
     recipients: "Sending to {{count}} students",
     recipients_one: "Sending to {{count}} student",
-    rule: "Each message has that student's name and amount. A student gets at most one a day.",
+    rule: "Each message has that student's name and balance, including invoices not yet due. A student gets at most one a day.",
     send: "Send {{count}} reminders",
     send_one: "Send {{count}} reminder",
     sent: "Sent {{count}} reminders",

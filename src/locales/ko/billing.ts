@@ -54,7 +54,7 @@ export const billing = {
     severalMonths: "{{month}}부터 {{count}}개월분",
     chart: "최근 6개월 청구 금액",
     chartBar: "{{month}} 청구 {{billed}}, 받은 금액 {{received}}",
-    chartLegend: "진한 부분이 받은 금액이에요.",
+    chartLegend: "채워진 부분이 받은 금액이에요.",
     emptyTitle: "이 달에는 청구서가 없어요",
     emptyMessage: "학생을 등록하면 그날, 그 뒤로는 매달 1일에 청구서가 만들어져요.",
   },
@@ -84,7 +84,8 @@ export const billing = {
       "수납 기록은 5년 동안 보관해야 해요. 퇴원한 학생은 마지막 수납 5년 뒤에 저절로 지워져요.",
   },
   family: {
-    closedNote: "학원이 앱 사용을 끝내서, 그 뒤에 낸 돈은 여기에 나오지 않아요. 남은 금액은 학원에 확인해 주세요.",
+    closedNote:
+      "학원이 앱 사용을 끝내서, 그 뒤에 낸 돈은 여기에 나오지 않아요. 남은 금액은 학원에 확인해 주세요.",
     title: "청구서와 영수증",
     academy: "학원",
     emptyTitle: "아직 받은 청구서가 없어요",
@@ -110,7 +111,7 @@ export const billing = {
     open: "{{count}}명에게 납부 안내",
     preview: "보호자께 이렇게 보내요",
     recipients: "받는 학생 {{count}}명",
-    rule: "이름과 금액은 학생마다 바뀌고, 한 학생에게 하루 한 번만 보내요.",
+    rule: "이름과 금액은 학생마다 바뀌고, 납부일 전인 청구서도 들어가요. 한 학생에게 하루 한 번만 보내요.",
     send: "{{count}}명에게 보내기",
     sent: "{{count}}명에게 납부 안내를 보냈어요",
     nobody: "지금 안내를 보낼 학생이 없어요",

@@ -113,7 +113,8 @@ export const invoice = {
     unknownAmount: "금액을 정하지 않은 청구서는 계산에 넣지 못했어요.",
     unchanged: "이미 나간 청구서는 바뀌지 않아요.",
     unavailable: "정산 금액을 불러오지 못했어요",
-    unavailableCaption: "청구서가 바뀔 수 있어서 금액을 확인한 뒤에 처리할 수 있어요. 인터넷에 연결하고 다시 시도해 주세요.",
+    unavailableCaption:
+      "청구서가 바뀔 수 있어서 금액을 확인한 뒤에 처리할 수 있어요. 인터넷에 연결하고 다시 시도해 주세요.",
   },
   receipt: {
     open: "영수증",

@@ -62,7 +62,11 @@ export function FamilyInvoiceScreen({ route }: ScreenProps<"FamilyInvoice">) {
         />
         <InvoiceDates invoice={invoice} />
         <PaymentSection invoice={invoice} />
-        {isUnpaid(invoice) && <Footnote>{t(invoice.isAccountClosed ? "billing.family.closedNote" : "billing.family.note")}</Footnote>}
+        {isUnpaid(invoice) && (
+          <Footnote>
+            {t(invoice.isAccountClosed ? "billing.family.closedNote" : "billing.family.note")}
+          </Footnote>
+        )}
       </ScrollContent>
     </StackScreen>
   );

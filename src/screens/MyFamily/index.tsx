@@ -15,13 +15,13 @@ import { ChildSafetyCard } from "../../components/safety/ChildSafetyCard";
 import { SafetyTools } from "../../components/safety/SafetyTools";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Section } from "../../components/ui/Section";
+import { useTodayAttendance } from "../../hooks/api/useAttendance";
 import { useFamilySchedule, useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
 import { useHousehold } from "../../hooks/api/useHousehold";
 import { useNow } from "../../hooks/time/useNow";
 import { useSheet } from "../../hooks/useSheet";
 import { formatInstant } from "../../utils/dates";
 import { HouseholdOverview } from "./components/HouseholdOverview";
-import { TodayAttendance } from "./components/TodayAttendance";
 import { UncachedHousehold } from "./components/UncachedHousehold";
 import { formatGreeting } from "./formatGreeting";
 
@@ -39,6 +39,7 @@ export function MyFamilyScreen() {
   // Started here so that they load in parallel with the household. The sections share the results.
   useFamilySchedule();
   useFamilyTuition();
+  useTodayAttendance();
 
   return (
     <TabScreen
@@ -55,7 +56,6 @@ export function MyFamilyScreen() {
         <ChildSafetyCard />
         <PendingConsentCard />
         <RefusedHouseholdEdits />
-        <TodayAttendance />
         <QueryContent
           query={query}
           skeleton={SKELETON}

@@ -38,7 +38,10 @@ export function RefundEstimateScreen({ navigation, route }: ScreenProps<"RefundE
       (other) =>
         other.enrollmentId === enrollmentId && other.startDate <= today && today <= other.endDate,
     );
-    const estimate = estimates.find((other) => other.invoiceId) ?? estimates.find((other) => other.periodKind === periodKind) ?? estimates[0];
+    const estimate =
+      estimates.find((other) => other.invoiceId) ??
+      estimates.find((other) => other.periodKind === periodKind) ??
+      estimates[0];
     if (!estimate) {
       return (
         <EmptyState
@@ -76,7 +79,9 @@ export function RefundEstimateScreen({ navigation, route }: ScreenProps<"RefundE
           />
         )}
         {estimate.sessionDates.length === 0 && (
-          <Footnote icon="time-outline">{t(invoiceId ? "planner.refund.invoiceByDays" : "planner.refund.byDays")}</Footnote>
+          <Footnote icon="time-outline">
+            {t(invoiceId ? "planner.refund.invoiceByDays" : "planner.refund.byDays")}
+          </Footnote>
         )}
         {enrollment?.subject === "sports" && <Footnote>{t("planner.refund.sports")}</Footnote>}
         <Footnote>{t(invoiceId ? "planner.refund.invoiceBasis" : "planner.refund.basis")}</Footnote>

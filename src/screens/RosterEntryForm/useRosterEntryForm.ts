@@ -37,7 +37,8 @@ export function useRosterEntryForm({
     };
     if (rosterEntryId) {
       const changes = pickChangedFields(savedValues ?? {}, body);
-      if (changes.enrolledOn && !(await confirmEnrollmentDate(rosterEntryId, changes.enrolledOn))) return;
+      if (changes.enrolledOn && !(await confirmEnrollmentDate(rosterEntryId, changes.enrolledOn)))
+        return;
       submitEdit({
         operationId: "updateRosterEntry",
         input: {

@@ -12,6 +12,7 @@ import { getAllEnrollments } from "../../../utils/family/householdTotals";
 import { ChildRow } from "./ChildRow";
 import { GradeQuestionCard } from "./GradeQuestionCard";
 import { HouseholdCard } from "./HouseholdCard";
+import { TodayAttendance } from "./TodayAttendance";
 import { TodaySection } from "./TodaySection";
 import { YearSummaryLink } from "./YearSummaryLink";
 
@@ -61,6 +62,7 @@ export function HouseholdOverview({ household, onAddChild }: HouseholdOverviewPr
         .map((child) => (
           <GradeQuestionCard key={child.id} child={child} />
         ))}
+      <TodayAttendance />
       <TodaySection household={household} />
       <Section title={t("family.child.sectionTitle")} action={addChildAction}>
         <Card variant="list">

@@ -31,7 +31,14 @@ export function RefundSteps({ steps }: Pick<Schemas["RefundEstimate"], "steps">)
                 : t("planner.refund.until", { date: formatDate(lastDate, "monthDay") })
             }
             caption={t(`planner.refund.stage.${share}`)}
-            tags={refundKRW < 0 && <Tag tone="warning" label={t("planner.refund.owedTag", { amount: formatMoney(-refundKRW) })} />}
+            tags={
+              refundKRW < 0 && (
+                <Tag
+                  tone="warning"
+                  label={t("planner.refund.owedTag", { amount: formatMoney(-refundKRW) })}
+                />
+              )
+            }
             amountKRW={Math.max(0, refundKRW)}
           />
         ))}

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { SegmentBar } from "../../../components/charts/SegmentBar";
 import { PendingTag } from "../../../components/edits/PendingTag";
 import { FeeDifferenceBanners } from "../../../components/family/FeeDifferenceBanners";
+import { AmountRow } from "../../../components/money/AmountRow";
 import { MoneyFigure } from "../../../components/money/MoneyFigure";
 import { Card } from "../../../components/ui/Card";
 import { EmptyState } from "../../../components/ui/EmptyState";
@@ -30,21 +31,17 @@ export function MonthDueList({ household, month }: { household: Household; month
   const { children } = household;
   const items = listDueItems(children, invoices, month);
   const isCurrentMonth = today.startsWith(month);
+  const arrears = isCurrentMonth ? listArrears(children, invoices, month) : [];
 
   return (
     <>
       {items.length > 0 ? (
-        <BalanceCard items={items} />
+        <BalanceCard items={items} arrearsKRW={sumDueItems(arrears).balanceKRW} />
       ) : (
         <EmptyState title={t("planner.due.emptyTitle")} message={t("planner.due.emptyMessage")} />
       )}
       <FeeDifferenceBanners enrollments={getAllEnrollments(household)} month={month} />
-      {isCurrentMonth && (
-        <DueChecklist
-          title={t("planner.due.arrears")}
-          items={listArrears(children, invoices, month)}
-        />
-      )}
+      {isCurrentMonth && <DueChecklist title={t("planner.due.arrears")} items={arrears} />}
       <DueChecklist
         title={t("planner.due.list", { month: formatDate(month, "month"), count: items.length })}
         items={items}
@@ -61,7 +58,7 @@ export function MonthDueList({ household, month }: { household: Household; month
   );
 }
 
-function BalanceCard({ items }: { items: DueItem[] }) {
+function BalanceCard({ items, arrearsKRW }: { items: DueItem[]; arrearsKRW: number }) {
   const { t } = useTranslation();
   const { totalKRW, balanceKRW, unknownCount } = sumDueItems(items);
   const paidKRW = totalKRW - balanceKRW;
@@ -84,6 +81,9 @@ function BalanceCard({ items }: { items: DueItem[] }) {
       <Text variant="secondary" color="textMuted">
         {t("planner.due.progress", { total: formatMoney(totalKRW), paid: formatMoney(paidKRW) })}
       </Text>
+      {arrearsKRW > 0 && (
+        <AmountRow isAmountBold label={t("planner.due.arrears")} amountKRW={arrearsKRW} />
+      )}
       {unknownCount > 0 && (
         <Footnote>{t("planner.due.unknownCount", { count: unknownCount })}</Footnote>
       )}

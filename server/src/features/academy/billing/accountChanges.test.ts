@@ -30,7 +30,9 @@ it("clears the bank account when the owner changes", async () => {
   const successor = await createAcademyMember(api, student.academy.id, { role: "manager" });
   const account = await findOpenAccountForUpdate(api.db, student.academy.id);
 
-  await runWithTransactionContext(api, (context) => replaceOwner(context, "operator", account, successor.id));
+  await runWithTransactionContext(api, (context) =>
+    replaceOwner(context, "operator", account, successor.id),
+  );
 
   expect((await getFamilyInvoice(student)).bankAccount).toBeNull();
 });

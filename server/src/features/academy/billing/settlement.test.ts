@@ -147,5 +147,7 @@ it.each([
   const { owner, rosterEntry } = await createBilledStudent(api);
   const change = { rosterEntryId: rosterEntry.id, enrolledOn };
 
-  expect(await previewEnrollmentDate(api, owner.accountId, change)).toMatchObject({ changedInvoices });
+  expect(await previewEnrollmentDate(api, owner.accountId, change)).toMatchObject({
+    changedInvoices,
+  });
 });

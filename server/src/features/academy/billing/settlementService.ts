@@ -162,9 +162,9 @@ export async function settleInvoices(
     context,
     member,
     listChangedInvoices(plans).map(({ month, previousKRW, amountKRW }) => ({
-        action: "invoiceSettled",
-        invoice: { rosterEntryId: after.id, studentName: after.name, month },
-        details: { previousKRW, amountKRW },
-      })),
+      action: "invoiceSettled",
+      invoice: { rosterEntryId: after.id, studentName: after.name, month },
+      details: { previousKRW, amountKRW },
+    })),
   );
 }

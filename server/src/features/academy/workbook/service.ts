@@ -39,7 +39,10 @@ function readLedger({ pool, clock }: WorkbookContext, accountId: string, languag
     const rows = await listRegisterRows(db, accountId, formatSeoulDate(clock.now()));
     const students = new Map(rows.map((row, index) => [row.id, { ...row, number: index + 1 }]));
     const context = { db, clock, accountId, language, students };
-    const sheets = [await readSheet(INVOICE_SHEET, context), await readSheet(INCOME_SHEET, context)];
+    const sheets = [
+      await readSheet(INVOICE_SHEET, context),
+      await readSheet(INCOME_SHEET, context),
+    ];
     return { students, sheets };
   });
 }
@@ -53,7 +56,10 @@ async function createWorkbook(
 ): Promise<Buffer> {
   const { students, sheets } = await readLedger(context, accountId, language);
   const exportContext = { db: context.db, clock: context.clock, accountId, language, students };
-  return writeWorkbook([...recordSheets.map((sheet) => openSheet(sheet, exportContext)), ...sheets]);
+  return writeWorkbook([
+    ...recordSheets.map((sheet) => openSheet(sheet, exportContext)),
+    ...sheets,
+  ]);
 }
 
 export async function exportRecords(

@@ -55,7 +55,10 @@ export async function listInvoiceEstimates(
 ): Promise<RefundEstimate[]> {
   const childIds = enrollments.map(({ childId }) => childId);
   const invoices = await listCurrentFamilyInvoices(db, childIds, today);
-  const entries = await listBillingEntries(db, invoices.map(({ rosterEntryId }) => rosterEntryId));
+  const entries = await listBillingEntries(
+    db,
+    invoices.map(({ rosterEntryId }) => rosterEntryId),
+  );
 
   const estimates = [];
   for (const invoice of invoices) {

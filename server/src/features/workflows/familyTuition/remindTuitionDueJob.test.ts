@@ -65,7 +65,8 @@ it("ignores the typed paymentDay of an academy that sends invoices", async () =>
 });
 
 describe("a linked academy's invoice", () => {
-  const createDueStudent = (overrides = {}) => createBilledStudent(api, { paymentDay: 9, ...overrides });
+  const createDueStudent = (overrides = {}) =>
+    createBilledStudent(api, { paymentDay: 9, ...overrides });
 
   it("notifies of the balance the day before dueOn", async () => {
     const student = await createDueStudent();
@@ -74,7 +75,9 @@ describe("a linked academy's invoice", () => {
     await runJob();
 
     const { body } = await api.as(student.parent).get("/me/notifications");
-    expect(body.items).toMatchObject([{ kind: "tuitionDue", body: expect.stringContaining("180,000") }]);
+    expect(body.items).toMatchObject([
+      { kind: "tuitionDue", body: expect.stringContaining("180,000") },
+    ]);
   });
 
   it("notifies once when the job runs twice", async () => {

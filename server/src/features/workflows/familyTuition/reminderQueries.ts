@@ -1,7 +1,11 @@
 import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../../db/query.ts";
 import type { Invoice } from "../../academy/billing/schemas.ts";
-import { INVOICE_COLUMNS, IS_UNPAID, IS_VISIBLE_TO_FAMILY } from "../../academy/billing/sqlFragments.ts";
+import {
+  INVOICE_COLUMNS,
+  IS_UNPAID,
+  IS_VISIBLE_TO_FAMILY,
+} from "../../academy/billing/sqlFragments.ts";
 import { JOIN_ENTRY_ACADEMY, selectStatusOn } from "../../academy/rosterEntries/sqlFragments.ts";
 import { ENROLLMENT_COLUMNS } from "../../family/enrollments/queries.ts";
 import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";

@@ -23,7 +23,10 @@ export type LinkedInvoice = z.output<typeof linkedInvoiceSchema>;
 const refundEstimateSchema = z
   .object({
     enrollmentId: z.uuid(),
-    invoiceId: z.uuid().nullable().describe("An invoice's estimate replaces the others on its dates."),
+    invoiceId: z
+      .uuid()
+      .nullable()
+      .describe("An invoice's estimate replaces the others on its dates."),
     month: monthSchema,
     periodKind: z.enum(["calendarMonth", "paymentDay"]),
     startDate: dateSchema,
