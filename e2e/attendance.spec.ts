@@ -57,6 +57,15 @@ test(
   },
 );
 
+test("the poster preview shows a readable QR code", async ({ app, page, server }) => {
+  const { director, qrPayload } = await createScanningFamily(server, "미리보기학원");
+  await app.launch({ user: director });
+
+  await app.pressButton("Entrance QR code");
+
+  expect(await readQrCode(page.getByRole("img", { name: "Entrance QR code" }))).toBe(qrPayload);
+});
+
 test("a student scans the poster that a director printed", async ({ app, page, server }) => {
   const { director, student } = await createRosterFamily(server, "포스터확인학원");
   await app.launch({ user: director });

@@ -2,7 +2,6 @@ import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { setStringAsync as copyToClipboard } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 import { DASHED_BORDER, RADIUS, SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { useNow } from "../../hooks/time/useNow";
@@ -16,6 +15,7 @@ import { IconButton } from "../ui/IconButton";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { formatRemainingTime } from "./formatRemainingTime";
+import { QrCode } from "./QrCode";
 
 interface IssuedCodePanelProps {
   issuedCode: { code: string; expiresAt: string };
@@ -51,7 +51,7 @@ export function IssuedCodePanel(props: IssuedCodePanelProps) {
       <Column gap="md" align="center" style={styles.frame}>
         {hasQrCode && (
           <View accessible role="img" aria-label={t("linking.code.qrCode")} style={styles.qrCode}>
-            <QRCode value={issuedCode.code} size={176} quietZone={24} />
+            <QrCode value={issuedCode.code} size={176} />
           </View>
         )}
         <Text selectable isTabular variant="display" align="center" style={styles.code}>

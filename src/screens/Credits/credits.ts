@@ -25,7 +25,7 @@ export const LIBRARIES_BY_LICENSE = {
     "react-native-safe-area-context",
     "react-native-keyboard-controller",
     "react-native-svg",
-    "react-native-qrcode-svg",
+    "node-qrcode",
     "react-native-webview",
     "Async Storage",
     "FlashList",

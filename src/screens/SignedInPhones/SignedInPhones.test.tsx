@@ -1,5 +1,5 @@
 import { fireEventAsync, screen, within } from "@testing-library/react-native";
-import { subHours } from "date-fns";
+import { subHours } from "date-fns/subHours";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";

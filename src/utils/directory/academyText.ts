@@ -1,4 +1,5 @@
-import { differenceInYears, parseISO } from "date-fns";
+import { differenceInYears } from "date-fns/differenceInYears";
+import { parseISO } from "date-fns/parseISO";
 import { t } from "i18next";
 import type { Schemas } from "../../api/types";
 import { formatSido, type Region } from "./regions";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
+import { QrCode } from "../../../components/codes/QrCode";
 import { Card } from "../../../components/ui/Card";
 import { DisplayHeading } from "../../../components/ui/DisplayHeading";
 import { Column } from "../../../components/ui/Flex";
@@ -25,7 +25,7 @@ export function PosterPreview({ poster }: { poster: Poster }) {
       </Column>
       <View style={styles.frame}>
         <View accessible role="img" aria-label={t("entrance.title")} style={styles.code}>
-          <QRCode value={poster.payload} size={216} quietZone={28} />
+          <QrCode value={poster.payload} size={216} />
         </View>
       </View>
       <Text variant="caption" color="textMuted" align="center">
