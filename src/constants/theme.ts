@@ -91,6 +91,7 @@ export const RADIUS = {
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const MAX_CONTENT_WIDTH = 640;
 export const TAB_BAR_HEIGHT = 64;
 /** The space that stays visible below a focused input, for its hint or error. */
 export const FOCUSED_INPUT_MARGIN = 44;

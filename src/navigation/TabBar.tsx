@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Row } from "../components/ui/Flex";
 import { SPACE, TAB_BAR_HEIGHT } from "../constants/theme";
 import { useColors } from "../hooks/useColors";
+import { useContentWidth } from "../hooks/useContentWidth";
 import { useComparisonCount } from "../state/comparison";
 import { useSession } from "../state/session";
 import { TabButton } from "./TabButton";
@@ -13,6 +14,7 @@ import type { TabParamList } from "../types/navigation";
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { background } = useColors();
+  const { sideMargin } = useContentWidth();
   const isDirector = useSession()?.role === "director";
   const comparisonCount = useComparisonCount();
   const activeTab = state.routeNames[state.index];
@@ -35,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {!isBelowCompareTray && (
         <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
       )}
-      <Row role="tablist" justify="space-around" style={styles.tabs}>
+      <Row role="tablist" justify="space-around" style={[styles.tabs, { marginHorizontal: sideMargin }]}>
         <TabButton icon="search" label={t("tabs.Search")} {...bindTab("Search")} />
         <TabButton
           icon="podium"

@@ -5,6 +5,7 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
+import { useContentWidth } from "../../hooks/useContentWidth";
 import { reserveFooterHeight } from "../../state/toast";
 import { Column, Row } from "../ui/Flex";
 import { IconButton } from "../ui/IconButton";
@@ -27,6 +28,7 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { sideMargin } = useContentWidth();
   const navigation = useNavigation();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
@@ -34,7 +36,7 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
 
   return (
     <Column fill style={{ paddingTop: insets.top }}>
-      <Row style={styles.header}>
+      <Row style={[styles.header, { marginHorizontal: sideMargin }]}>
         <IconButton
           icon="chevron-back"
           label={t("common.back")}
@@ -51,7 +53,7 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
       </Row>
       <ContentInsetContext value={SPACE.xxl + (footer ? 0 : insets.bottom)}>
         <FooterHeightContext value={footerHeight}>
-          <Column fill>{children}</Column>
+          <Column fill style={{ marginHorizontal: sideMargin }}>{children}</Column>
         </FooterHeightContext>
       </ContentInsetContext>
       {Boolean(footer) && (
@@ -61,7 +63,7 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
             onLayout={({ nativeEvent }) =>
               setMeasuredFooterHeight(nativeEvent.layout.height - insets.bottom)
             }
-            style={[styles.footer, { paddingBottom: insets.bottom + SPACE.md }]}
+            style={[styles.footer, { paddingHorizontal: sideMargin + SPACE.lg, paddingBottom: insets.bottom + SPACE.md }]}
           >
             <SurfaceContext value>{footer}</SurfaceContext>
           </Column>
@@ -74,7 +76,6 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
 const useStyles = createStylesHook((colors) => ({
   header: { minHeight: 56, paddingLeft: SPACE.xs, paddingRight: SPACE.md },
   footer: {
-    paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,

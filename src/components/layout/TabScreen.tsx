@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, TAB_BAR_HEIGHT } from "../../constants/theme";
+import { useContentWidth } from "../../hooks/useContentWidth";
 import { Column, Row } from "../ui/Flex";
 import { ContentInsetContext } from "./ContentInsetContext";
 import { TabHeading } from "./TabHeading";
@@ -29,8 +30,9 @@ export function TabScreen({
   children,
 }: TabScreenProps) {
   const insets = useSafeAreaInsets();
+  const { sideMargin } = useContentWidth();
   return (
-    <Column fill style={{ paddingTop: insets.top }}>
+    <Column fill style={{ paddingTop: insets.top, marginHorizontal: sideMargin }}>
       {isHeadingHidden ? (
         <Column style={styles.spacer} />
       ) : (

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
-import { DURATION_MS, RADIUS, SPACE } from "../../constants/theme";
+import { DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { Column, Row } from "../ui/Flex";
 import { GuardedPressable } from "../ui/GuardedPressable";
@@ -122,6 +122,9 @@ const useStyles = createStylesHook((colors) => ({
   container: { flex: 1, justifyContent: "flex-end" },
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
   panel: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
+import { useContentWidth } from "../../hooks/useContentWidth";
 import { formatTimeOfDay } from "../../utils/dates";
 import {
   assignColumns,
@@ -35,7 +36,8 @@ interface WeekGridProps {
  */
 export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width } = useContentWidth();
+  const { height } = useWindowDimensions();
   const [selectedWeekday, setSelectedWeekday] = useState<number>();
 
   const columns = days.map((day) => ({

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from "react-native";
 import { MAX_FONT_SCALE, SPACE } from "../../constants/theme";
+import { useContentWidth } from "../../hooks/useContentWidth";
 import { sumBy } from "../../utils/collections";
 
 export const TABLE_PADDING = 6;
@@ -25,7 +26,7 @@ function measureAmountEm(text: string): number {
 export function useTableLayout(columnCount: number) {
   const window = useWindowDimensions();
   const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
-  const tableWidth = window.width - 2 * (SPACE.lg + TABLE_PADDING);
+  const tableWidth = useContentWidth().width - 2 * (SPACE.lg + TABLE_PADDING);
   const isLabelBeside = (LABEL_WIDTH + columnCount * MIN_CELL_WIDTH) * fontScale <= tableWidth;
   const labelWidth = isLabelBeside ? LABEL_WIDTH * fontScale : 0;
   const textWidth = (tableWidth - labelWidth) / columnCount - MIN_AMOUNT_GAP;

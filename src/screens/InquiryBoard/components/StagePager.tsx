@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
 import { SPACE } from "../../../constants/theme";
+import { useContentWidth } from "../../../hooks/useContentWidth";
 import type { StageColumn } from "../../../utils/inquiries";
 import { formatNumber } from "../../../utils/money";
 
@@ -17,7 +18,7 @@ interface StagePagerProps {
 /** One page for each stage. The scroll position decides which chip is selected. */
 export function StagePager({ columns, children }: StagePagerProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width } = useContentWidth();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
