@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { chooseRosterSheet } from "./support/rosterSheet";
+import { openSharedPdf } from "./support/sharedPdf";
 
 test.describe("roster import", { tag: "@roster-import" }, () => {
   test("imports 110 students with 13 columns in six taps, including the picker's", async ({
@@ -35,6 +36,22 @@ test.describe("roster import", { tag: "@roster-import" }, () => {
       paymentDay: 5,
       enrolledOn: "2026-03-02",
     });
+  });
+
+  test("imports 110 students and prints their slips in nine taps", async ({ app, page, server }) => {
+    const { director } = await server.createAcademyOwner("초대명단수학학원");
+    await app.launch({ user: director });
+
+    await app.openTab("Home");
+    await app.pressButton("Students");
+    await app.pressButton("Import a spreadsheet");
+    await chooseRosterSheet(page, "Choose a file");
+    await app.pressButton("Preview 110 students");
+    await app.pressButton("Add 110 students");
+    await app.pressButton("Invite their families");
+    await app.pressButton("Print 110 invite slips");
+
+    await expect((await openSharedPdf(page)).getByRole("article")).toHaveCount(110);
   });
 
   test("adds nobody when a sheet is imported again", async ({ app, page, server }) => {

@@ -1,3 +1,6 @@
+/** Whitespace and invisible characters, except a zero-width joiner inside an emoji. */
+const BLANK_RUN_PATTERN = /(?:(?!\u200d\p{Extended_Pictographic})[\s\p{Cc}\p{Cf}])+/gu;
+
 /** Returns NFC text with ASCII for full-width forms and one space for each run of whitespace. */
 export function convertCellToText(cell: unknown): string {
   if (typeof cell === "number") return String(cell);
@@ -9,7 +12,7 @@ export function convertCellToText(cell: unknown): string {
     .toWellFormed()
     .normalize("NFC")
     .replaceAll(/[！-～]+/g, (fullWidthText) => fullWidthText.normalize("NFKC"))
-    .replaceAll(/[\s\p{Cc}\p{Cf}]+/gu, " ")
+    .replaceAll(BLANK_RUN_PATTERN, " ")
     .trim();
 }
 
