@@ -45,6 +45,25 @@ describe("attendance of version 1.1.0", () => {
     expect(sessions).toEqual(["05 unrecorded", "16 unrecorded", "23 unrecorded"]);
   });
 
+  it("has no session during a pause that ended before the upgrade", async () => {
+    const sessions = await listUpgradedSessions(
+      `INSERT INTO weekly_schedules VALUES ('${ENTRY_ID}', '2026-11-10', '{}'), ('${ENTRY_ID}', '2026-11-24', '{4}')`,
+      "2026-11",
+    );
+
+    expect(sessions).toEqual(["05 unrecorded", "26 unrecorded"]);
+  });
+
+  it("counts a visit to a class on a public holiday", async () => {
+    const sessions = await listUpgradedSessions(
+      `INSERT INTO attendance_events (academy_id, roster_entry_id, kind, at, distance_m, accepted)
+         VALUES ('${ACADEMY_ID}', '${ENTRY_ID}', 'in', '2026-09-24 16:00+09', 10, true)`,
+      "2026-09",
+    );
+
+    expect(sessions).toContain("24 present");
+  });
+
   it("has the current weekdays when no schedule was recorded", async () => {
     expect(await listUpgradedSessions("DELETE FROM weekly_schedules", "2026-11")).toHaveLength(4);
   });
