@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { createAssessment } from "../../../../dev/factories/inbox.ts";
-import { createRosterFamily } from "../../../../dev/factories/roster.ts";
+import { createRosterEntry, createRosterFamily } from "../../../../dev/factories/roster.ts";
 import { listInbox } from "../../../../test/inbox.ts";
 import { listPushBodies } from "../../../../test/pushes.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
@@ -11,13 +11,14 @@ async function createReadGrade() {
   const family = await createRosterFamily(api);
   const { id } = await createAssessment(api, family, { score: 19 });
   await api.as(family.parent).post("/me/inbox/read").send({}).expect(204);
+  const path = `/academies/${family.academy.id}/assessments/${id}`;
   const editGrade = (changes) =>
     api
       .as(family.director)
-      .patch(`/academies/${family.academy.id}/assessments/${id}`)
+      .patch(path)
       .send({ grades: [{ rosterEntryId: family.rosterEntry.id, ...changes }] })
       .expect(204);
-  return { ...family, editGrade };
+  return { ...family, editGrade, path };
 }
 
 it("marks a corrected score as corrected and unread", async () => {
@@ -46,4 +47,22 @@ it("does not mark a grade whose score is unchanged", async () => {
   await editGrade({ score: 19, comment: "오답을 다시 풀었어요." });
 
   expect(await listInbox(api, parent)).toMatchObject([{ correctedAt: null, isRead: true }]);
+});
+
+it("notifies the guardian when the assessment is deleted", async () => {
+  const { parent, director, path } = await createReadGrade();
+
+  await api.as(director).delete(path).expect(204);
+
+  expect(await listPushBodies(api, parent)).toContainEqual(expect.stringContaining("취소했어요"));
+});
+
+it("notifies the guardian when the grade is removed from the assessment", async () => {
+  const { parent, director, academy, path } = await createReadGrade();
+  const classmate = await createRosterEntry(api, academy.id);
+  const grades = [{ rosterEntryId: classmate.id, score: 19, comment: "" }];
+
+  await api.as(director).put(path).send({ title: "단원 평가", subject: "math", date: "2026-12-10", max: 100, grades }).expect(204);
+
+  expect(await listPushBodies(api, parent)).toContainEqual(expect.stringContaining("취소했어요"));
 });

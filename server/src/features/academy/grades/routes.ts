@@ -67,7 +67,7 @@ export const gradeRoutes: Route[] = [
     path: "/academies/{academyId}/assessments/{assessmentId}",
     access: allowAcademyMember("manageGrades"),
     params: assessmentParamsSchema,
-    handle: ({ actor, params }, { db }) => removeAssessment(db, { ...actor, ...params }),
+    handle: ({ actor, params }, context) => removeAssessment(context, { ...actor, ...params }),
   }),
 
   defineRoute({

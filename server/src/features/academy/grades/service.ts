@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
-import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import type { DeliveredItem, Recipient } from "../inboxDelivery/queries.ts";
 import {
   deliverCorrections,
   deliverToInboxes,
+  notifyDeletions,
   requireRecipients,
 } from "../inboxDelivery/service.ts";
 import { applyAssessmentChanges } from "./applyAssessmentChanges.ts";
@@ -66,6 +66,26 @@ function createCorrectionPushText({ academyName, childName }: DeliveredItem) {
   };
 }
 
+function createDeletionPushText({ academyName, childName }: DeliveredItem) {
+  return {
+    title: { ko: "학습 결과 취소", en: "Result withdrawn" },
+    body: {
+      ko: `${academyName}에서 앞서 보낸 ${childName} 학생의 학습 결과 하나를 취소했어요.`,
+      en: `${academyName} withdrew a result that it sent for ${childName}.`,
+    },
+  };
+}
+
+async function notifyGradeDeletions(context: Context, key: AssessmentKey, grades: AssessmentInput["grades"]) {
+  if (grades.length === 0) return;
+  const rosterEntryIds = grades.map(({ rosterEntryId }) => rosterEntryId);
+  await notifyDeletions(context, {
+    kind: "grade",
+    recordIds: await listGradeIds(context.db, key.assessmentId, rosterEntryIds),
+    createPushText: createDeletionPushText,
+  });
+}
+
 /** Compares stored values, because the database rounds a score to two decimals. */
 async function deliverGradeCorrections(
   context: Context,
@@ -88,7 +108,7 @@ function createSharedAssessmentError({ assessmentId }: AssessmentKey) {
   );
 }
 
-/** Notifies the families of added and corrected grades only, so a retry sends no push. */
+/** Notifies the families of added, corrected and deleted grades only, so a retry sends no push. */
 export async function saveAssessment(
   context: Context,
   key: AssessmentKey,
@@ -107,6 +127,8 @@ export async function saveAssessment(
   if (!(await upsertAssessment(db, key, input))) {
     throw new ApiError("notFound", `assessmentId ${key.assessmentId} is not in this academy`);
   }
+  const deletedGrades = previous?.grades.filter((grade) => !rosterEntryIds.includes(grade.rosterEntryId));
+  await notifyGradeDeletions(context, key, deletedGrades ?? []);
   const records = await replaceGrades(db, key, input);
   await deliverToInboxes(context, { kind: "grade", records, createPushText });
   if (previous) await deliverGradeCorrections(context, key, previous);
@@ -134,8 +156,11 @@ export async function editAssessment(
   await saveAssessment(context, key, input);
 }
 
-export async function removeAssessment(db: Database, key: AssessmentKey): Promise<void> {
+export async function removeAssessment(context: Context, key: AssessmentKey): Promise<void> {
+  const { db } = context;
   await lockAssessment(db, key);
   if (await findSharedAssessment(db, key)) throw createSharedAssessmentError(key);
+  const assessment = await findAssessment(db, key);
+  await notifyGradeDeletions(context, key, assessment?.grades ?? []);
   await deleteAssessment(db, key);
 }

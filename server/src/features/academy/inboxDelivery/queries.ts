@@ -96,3 +96,14 @@ export function markItemsCorrected(
       WHERE ${IS_FAMILY_ITEM}`,
   );
 }
+
+/** Returns the items of `recordIds` that a linked family reads. */
+export function listDeliveredItems(db: Database, kind: InboxKind, recordIds: string[]) {
+  return queryRows<DeliveredItem>(
+    db,
+    sql`
+      WITH item AS (SELECT * FROM inbox_items WHERE ${RECORD_COLUMNS[kind]} = ANY (${recordIds}))
+      ${SELECT_DELIVERED_ITEMS}
+      WHERE ${IS_FAMILY_ITEM}`,
+  );
+}

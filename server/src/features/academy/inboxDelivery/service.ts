@@ -6,6 +6,7 @@ import { ApiError } from "../../../errors/ApiError.ts";
 import { enqueueNotifications } from "../../notifications/enqueueNotification.ts";
 import {
   insertInboxItems,
+  listDeliveredItems,
   lockRecipients,
   markItemsCorrected,
   type AddressedRecord,
@@ -54,10 +55,20 @@ export async function deliverCorrections(
   await notifyFamilies(context, delivery, items);
 }
 
+/** Notifies the families that can read the records. Call it before the records are deleted. */
+export async function notifyDeletions(
+  context: Context,
+  { recordIds, ...delivery }: Omit<Delivery, "records"> & { recordIds: string[] },
+): Promise<void> {
+  const items = await listDeliveredItems(context.db, delivery.kind, recordIds);
+  await notifyFamilies(context, delivery, items, { opensItem: false });
+}
+
 async function notifyFamilies(
   context: Context,
   { kind, createPushText }: Omit<Delivery, "records">,
   items: DeliveredItem[],
+  { opensItem = true } = {},
 ): Promise<void> {
   await enqueueNotifications(
     context,
@@ -67,7 +78,7 @@ async function notifyFamilies(
       recipients: kind === "notice" ? "family" : "guardians",
       childId: item.childId,
       academyId: item.academyId,
-      recordId: item.id,
+      recordId: opensItem ? item.id : undefined,
     })),
   );
 }
