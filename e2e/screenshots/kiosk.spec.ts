@@ -5,6 +5,7 @@ import {
   setUpKiosk,
   typeNumber,
 } from "../support/kiosk";
+import { createRosterFamily } from "../support/roster";
 
 const VIEWPORTS = {
   "phone-landscape": { width: 844, height: 390 },
@@ -48,4 +49,16 @@ test("kiosk refusals", async ({ app, page, server, t, captureScreen }) => {
   await page.reload();
   await expect(page.getByText(t("kiosk.revoked.title"))).toBeVisible();
   await captureScreen("kiosk-revoked");
+});
+
+test("attendance number change", async ({ app, page, server, t, captureScreen }) => {
+  const { director, rosterEntry } = await createRosterFamily(server, "새번호수학학원");
+  await app.launch({ user: director });
+  await app.openScreen("RosterEntry", { rosterEntryId: rosterEntry.id });
+  await app.pressButton(t("familyInvites.reissue.open"));
+  await captureScreen("attendance-number-confirm");
+
+  await app.pressButton(t("familyInvites.reissue.confirm"));
+  await expect(page.getByText(t("familyInvites.reissue.title"))).toBeHidden();
+  await captureScreen("attendance-number-changed");
 });

@@ -12,6 +12,10 @@ export function revokeKiosk(academyId: string, kioskId: string) {
   return callApi("revokeKiosk", { path: { academyId, kioskId } });
 }
 
+export function reissueAttendanceNumber(academyId: string, rosterEntryId: string, options: RequestOptions) {
+  return callApi("reissueAttendanceNumber", { path: { academyId, rosterEntryId } }, options);
+}
+
 export function getKioskSession(options: RequestOptions) {
   return callApi("getKioskSession", {}, options);
 }

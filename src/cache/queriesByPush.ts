@@ -50,7 +50,7 @@ const QUERIES_BY_KIND: Partial<Record<string, QueryName[]>> = {
   ownLinkChange: FAMILY_QUERIES,
   rosterLinkChange: [...LINKED_ACADEMY_QUERIES, ...STUDENT_QUERIES],
   membershipChange: MEMBERSHIP_QUERIES,
-  staffChange: ["members"],
+  staffChange: ["members", "kiosks"],
   question: POST_QUERIES,
   reply: POST_QUERIES,
   review: ["academy", ...POST_QUERIES],

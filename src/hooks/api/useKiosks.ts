@@ -7,6 +7,7 @@ import {
   listKiosks,
   previewKioskCheckIn,
   recordKioskCheckIn,
+  reissueAttendanceNumber,
   revokeKiosk,
 } from "../../api/kiosks";
 import { invalidateQueries } from "../../cache/queryClient";
@@ -14,6 +15,7 @@ import { createAccountKey, useAccountKey } from "../../cache/queryKeys";
 import { setKioskSession, useSession, type KioskSession } from "../../state/session";
 import { useCurrentAcademy } from "../useCurrentAcademy";
 import { signOut } from "./useAccount";
+import { useIdempotentMutation } from "./useIdempotentMutation";
 
 const SESSION_POLLING_INTERVAL_MS = 60_000;
 
@@ -33,6 +35,14 @@ export function useRevokeKiosk() {
     mutationFn: (kioskId: string) => revokeKiosk(academyId, kioskId),
     meta: { invalidates: ["kiosks", "changes"] },
   });
+}
+
+export function useReissueAttendanceNumber() {
+  const { id: academyId } = useCurrentAcademy();
+  return useIdempotentMutation(
+    (rosterEntryId: string, options) => reissueAttendanceNumber(academyId, rosterEntryId, options),
+    { invalidates: ["rosterEntry"] },
+  );
 }
 
 /** Turns this device into a kiosk. Signing out erases the account's data and pending edits. */

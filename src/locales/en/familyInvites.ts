@@ -26,6 +26,12 @@ export const familyInvites: Translation<typeof ko.familyInvites> = {
   message:
     "Hello from {{academyName}}. Get {{name}}'s arrival alerts and our news in the Hakwongil app. Open this link within 14 days.\n\n{{link}}\n\nInvite code: {{code}}",
   attendanceNumber: { label: "Attendance number", caption: "For the kiosk at the entrance" },
+  reissue: {
+    open: "Change the attendance number",
+    title: "Change this number?",
+    message: "The current number stops working at once. A linked family is notified.",
+    confirm: "New number",
+  },
   slip: {
     fileName: "{{academyName}} invite slips",
     addressee: "For {{name}}'s family",

@@ -71,7 +71,7 @@ export const roster: Translation<typeof ko.roster> = {
     unlink: "Unlink",
     unlinkTitle: "Unlink this family?",
     unlinkMessage:
-      "They will no longer see this student's records or alerts. Your own records stay.",
+      "They will no longer see this student's records or alerts. Your own records stay. If this is the wrong family, change the attendance number too.",
   },
   accept: {
     entry: "Enter an academy code",

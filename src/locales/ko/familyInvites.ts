@@ -22,6 +22,12 @@ export const familyInvites = {
   message:
     "안녕하세요, {{academyName}}입니다. 학원길 앱에서 {{name}} 학생의 등·하원 알림과 학원 소식을 받아 보세요. 14일 안에 아래 링크를 눌러 주세요.\n\n{{link}}\n\n초대 코드: {{code}}",
   attendanceNumber: { label: "출석 번호", caption: "입구의 출석 기기에서 눌러요" },
+  reissue: {
+    open: "출석 번호 바꾸기",
+    title: "출석 번호를 바꿀까요?",
+    message: "지금 번호는 바로 쓸 수 없게 돼요. 연결된 보호자에게는 알림을 보내요.",
+    confirm: "새 번호 받기",
+  },
   slip: {
     fileName: "{{academyName}} 보호자 초대장",
     addressee: "{{name}} 학생 보호자님께",

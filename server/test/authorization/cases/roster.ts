@@ -59,6 +59,7 @@ export default {
     })),
   },
   deleteRosterEntry: { allowed: MANAGERS, createRequest: createLinkedRequest() },
+  reissueAttendanceNumber: { allowed: MANAGERS, createRequest: createLinkedRequest() },
   listRosterInvites: { allowed: MANAGERS },
   issueRosterInvites: {
     allowed: MANAGERS,

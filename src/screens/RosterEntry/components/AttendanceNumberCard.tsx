@@ -1,11 +1,31 @@
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/ui/Card";
+import { Row } from "../../../components/ui/Flex";
+import { IconButton } from "../../../components/ui/IconButton";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Text } from "../../../components/ui/Text";
+import { useReissueAttendanceNumber } from "../../../hooks/api/useKiosks";
+import { showDialog } from "../../../state/dialog";
 
-export function AttendanceNumberCard({ attendanceNumber }: { attendanceNumber: number }) {
+interface AttendanceNumberCardProps {
+  rosterEntryId: string;
+  attendanceNumber: number;
+}
+
+export function AttendanceNumberCard({ rosterEntryId, attendanceNumber }: AttendanceNumberCardProps) {
   const { t } = useTranslation();
+  const reissue = useReissueAttendanceNumber();
+
+  async function confirmAndReissue() {
+    const isConfirmed = await showDialog({
+      title: t("familyInvites.reissue.title"),
+      message: t("familyInvites.reissue.message"),
+      confirmLabel: t("familyInvites.reissue.confirm"),
+    });
+    if (isConfirmed) await reissue.mutateAsync(rosterEntryId);
+  }
+
   return (
     <Card variant="list">
       <ListRow
@@ -13,9 +33,12 @@ export function AttendanceNumberCard({ attendanceNumber }: { attendanceNumber: n
         title={t("familyInvites.attendanceNumber.label")}
         caption={t("familyInvites.attendanceNumber.caption")}
         trailing={
-          <Text selectable isTabular variant="title">
+<Row>
+<Text selectable isTabular variant="title">
             {attendanceNumber}
-          </Text>
+</Text>
+<IconButton icon="refresh" label={t("familyInvites.reissue.open")} onPress={confirmAndReissue} />
+</Row>
         }
       />
     </Card>

@@ -14,7 +14,7 @@ export function DetailSections({ entry }: { entry: RosterEntry }) {
 
   return (
     <>
-      <AttendanceNumberCard attendanceNumber={detail.attendanceNumber} />
+      <AttendanceNumberCard rosterEntryId={entry.id} attendanceNumber={detail.attendanceNumber} />
       <FamilySection entry={entry} detail={detail} />
       <InvoiceSection entry={entry} invoices={detail.invoices} />
     </>

@@ -63,3 +63,12 @@ export function findActiveStudent(
         AND ${matchActiveOn(date)}`,
   );
 }
+
+export async function replaceAttendanceNumber(db: Database, rosterEntryId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE roster_entries SET attendance_number = generate_attendance_number(account_id)
+      WHERE id = ${rosterEntryId}`,
+  );
+}

@@ -3,10 +3,12 @@ import { runWithTransactionContext } from "../../../db/transaction.ts";
 import { academyParamsSchema, idSchema } from "../../../domain/fields.ts";
 import { allowAcademyMember, allowKiosk } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
+import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
+import { reissueAttendanceNumber } from "./attendanceNumberService.ts";
 import { previewKioskCheckIn, recordKioskCheckIn } from "./checkInService.ts";
-import { deleteKiosk, listKiosks } from "./queries.ts";
+import { listKiosks } from "./queries.ts";
 import { kioskCheckInSchema, kioskSchema, newKioskSchema, typedNumberSchema } from "./schemas.ts";
-import { createKiosk, revokeKiosk } from "./service.ts";
+import { createKiosk, endKioskSession, revokeKiosk } from "./service.ts";
 
 // A token must not be stored as an idempotent response, and a wrong number must stay counted by its
 // throttle, so those routes are not transactional.
@@ -46,6 +48,15 @@ export const kioskRoutes: Route[] = [
     handle: ({ actor, params }, context) => revokeKiosk(context, actor, params.kioskId),
   }),
   defineRoute({
+    operationId: "reissueAttendanceNumber",
+    summary: "Replace a student's attendance number with another random one",
+    method: "post",
+    path: "/academies/{academyId}/roster/{rosterEntryId}/attendance-number",
+    access: allowAcademyMember("manageRoster"),
+    params: rosterEntryParamsSchema,
+    handle: ({ actor, params }, context) => reissueAttendanceNumber(context, actor, params.rosterEntryId),
+  }),
+  defineRoute({
     operationId: "getKioskSession",
     summary: "Read the name of the calling kiosk's academy",
     method: "get",
@@ -60,9 +71,7 @@ export const kioskRoutes: Route[] = [
     method: "delete",
     path: "/kiosk/session",
     access: allowKiosk,
-    async handle({ actor }, { db }) {
-      await deleteKiosk(db, actor.accountId, actor.kioskId);
-    },
+    handle: ({ actor }, context) => endKioskSession(context, actor),
   }),
   defineRoute({
     operationId: "previewKioskCheckIn",

@@ -2,7 +2,9 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
+import type { KioskSession } from "../../identity/sessions/kioskQueries.ts";
 import { generateToken } from "../../identity/sessions/tokens.ts";
+import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { lockOpenAccount } from "../accounts/service.ts";
 import { deleteKiosk, insertKiosk, listKiosks } from "./queries.ts";
 
@@ -40,5 +42,30 @@ export async function revokeKiosk(
     accountId,
     subjectId: kioskId,
     subjectName: kiosk.name,
+  });
+}
+
+/** Anyone at the entrance can do this, so the owner is notified. */
+export async function endKioskSession(
+  context: DatabaseContext,
+  { accountId, kioskId, academyName }: KioskSession,
+): Promise<void> {
+  const kiosk = await deleteKiosk(context.db, accountId, kioskId);
+  if (!kiosk) return;
+  await recordAuditEvent(
+    context,
+    { userId: null, kioskName: kiosk.name },
+    { action: "kioskEnded", accountId, subjectId: kioskId, subjectName: kiosk.name },
+  );
+  await enqueueNotification(context, {
+    kind: "staffChange",
+    recipients: "members",
+    accountId,
+    permission: "manageKiosks",
+    title: { ko: "출석 기기가 해제됐어요", en: "Kiosk ended" },
+    body: {
+      ko: `${academyName}의 ‘${kiosk.name}’ 출석 기기를 누군가 그 기기에서 해제했어요. 다시 설정해야 학생들이 출석할 수 있어요.`,
+      en: `Someone ended the kiosk “${kiosk.name}” at ${academyName}. Set it up again so that students can check in.`,
+    },
   });
 }

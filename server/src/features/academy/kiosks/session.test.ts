@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { closeAccount } from "../../../../dev/factories/academyOwners.ts";
 import { createKioskFamily } from "../../../../dev/factories/kiosks.ts";
+import { listPushBodies } from "../../../../test/pushes.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { routes } from "../../../routes.ts";
 import { deleteUserSessions } from "../../identity/sessions/queries.ts";
@@ -42,4 +43,22 @@ it("stays valid after the owner's sessions end", async () => {
   await deleteUserSessions(api.db, director.id);
 
   expect(await getSessionStatus(kiosk)).toBe(200);
+});
+
+it("notifies the owner when it is ended on the device", async () => {
+  const { kiosk, director } = await createKioskFamily(api);
+
+  await api.as(kiosk).delete("/kiosk/session").expect(204);
+
+  expect(await listPushBodies(api, director)).toEqual([expect.stringContaining("그 기기에서 해제했어요")]);
+});
+
+it("adds to the change record when it is ended on the device", async () => {
+  const { kiosk, director, academy, owner } = await createKioskFamily(api);
+  const [{ name }] = await listKiosks(api.db, owner.accountId);
+
+  await api.as(kiosk).delete("/kiosk/session").expect(204);
+
+  const { body } = await api.as(director).get(`/academies/${academy.id}/changes`).expect(200);
+  expect(body.items[0]).toMatchObject({ actorName: name, title: expect.stringContaining(name) });
 });

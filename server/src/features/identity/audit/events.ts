@@ -29,6 +29,7 @@ export const auditActionSchema = z
     // The subject is the kiosk.
     "kioskAdded",
     "kioskRevoked",
+    "kioskEnded",
     // The subject is the roster entry.
     "rosterEntryAdded",
     "rosterEntryDeleted",
@@ -63,6 +64,12 @@ export const auditActionSchema = z
   .meta({ id: "AuditAction" });
 
 export type AuditActor = { userId: string } | "operator";
+
+/** An unidentified person at a kiosk. The change record shows the kiosk's name. */
+export interface KioskActor {
+  userId: null;
+  kioskName: string;
+}
 
 type AuditAction = z.output<typeof auditActionSchema>;
 

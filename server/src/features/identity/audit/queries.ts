@@ -1,22 +1,23 @@
 import sql from "sql-template-tag";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
-import type { AuditActor, AuditEvent } from "./events.ts";
+import type { AuditActor, AuditEvent, KioskActor } from "./events.ts";
 
 /** Records who made each change and when. Call it in the transaction that makes the changes. */
 export async function recordAuditEvents(
   { db, clock }: DatabaseContext,
-  actor: AuditActor,
+  actor: AuditActor | KioskActor,
   events: AuditEvent[],
 ): Promise<void> {
   const userId = actor === "operator" ? null : actor.userId;
+  const kioskName = actor !== "operator" && actor.userId === null ? actor.kioskName : null;
   await executeStatement(
     db,
     sql`
       INSERT INTO audit_events (account_id, action, actor_kind, actor_user_id, actor_name,
         subject_id, subject_name, details, created_at)
-      SELECT "accountId", action, ${userId ? "user" : "operator"}, actor.id,
-        coalesce(member.name, actor.display_name),
+      SELECT "accountId", action, ${actor === "operator" ? "operator" : "user"}, actor.id,
+        coalesce(member.name, actor.display_name, ${kioskName}),
         "subjectId", "subjectName", coalesce(details, '{}'), ${clock.now()}
       FROM jsonb_to_recordset(${JSON.stringify(events)}) AS event (
         "accountId" uuid, action text, "subjectId" uuid, "subjectName" text, details jsonb)
@@ -28,7 +29,7 @@ export async function recordAuditEvents(
 /** `recordAuditEvents` for one change. */
 export function recordAuditEvent(
   context: DatabaseContext,
-  actor: AuditActor,
+  actor: AuditActor | KioskActor,
   event: AuditEvent,
 ): Promise<void> {
   return recordAuditEvents(context, actor, [event]);

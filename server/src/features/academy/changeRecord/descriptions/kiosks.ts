@@ -15,4 +15,11 @@ export const KIOSK_DEFINITIONS = {
       en: `Removed the kiosk “${name}”`,
     }),
   },
+  kioskEnded: {
+    category: "members",
+    createTitle: (name) => ({
+      ko: `‘${name}’ 출석 기기를 그 기기에서 해제했어요`,
+      en: `Ended the kiosk “${name}” on the device`,
+    }),
+  },
 } satisfies Record<string, ChangeDefinition>;
