@@ -27,6 +27,9 @@ test("report corrections", async ({ app, page, server, t, captureScreen }) => {
   });
   await saveScore(81);
   await app.launch({ user: director });
+  await app.openScreen("ReportList", { period: "2026-12" });
+  await expect(page.getByText(t("reports.status.outdated"))).toBeVisible();
+  await captureScreen("report-outdated-list");
   await app.openScreen("ReportDetail", { reportId });
   await captureScreen("report-outdated-draft");
 

@@ -13,6 +13,10 @@ export function listStudentReports(
   return callApi("listStudentReports", { path: { academyId, rosterEntryId } }, options);
 }
 
+export function listOutdatedReportDrafts(academyId: string, period: string, options: RequestOptions) {
+  return callApi("listOutdatedReportDrafts", { path: { academyId }, query: { period } }, options);
+}
+
 export function countReportDrafts(academyId: string, options: RequestOptions) {
   return callApi("countReportDrafts", { path: { academyId } }, options);
 }

@@ -55,6 +55,7 @@ export type AccountQueryName =
   | "members"
   | "memberships"
   | "pricePosition"
+  | "outdatedReportDrafts"
   | "ownershipOffers"
   | "ownershipTransfer"
   | "profile"
@@ -158,6 +159,7 @@ export const REPORT_QUERIES: QueryName[] = [
   "report",
   "studentReports",
   "reportDraftCounts",
+  "outdatedReportDrafts",
 ];
 
 /** Every list of an academy that names its students. */

@@ -64,8 +64,13 @@ export function createInboxRoutes() {
     listRecentScores: () => ({ items: [GRADE] }),
     listAssessments: () => ({ items: [], nextCursor: null }),
     listReports: () => ({ items: [] }),
+    listOutdatedReportDrafts: () => ({ reportIds: report.isOutdated ? [report.id] : [] }),
     getReport: () => report,
     correctReport: ({ body }) => Object.assign(report, body),
+    updateReportDraft({ body: { refreshesFigures, ...edit } }) {
+      if (refreshesFigures) report.isOutdated = false;
+      return Object.assign(report, edit, { isEdited: true, revision: report.revision + 1 });
+    },
     generateReports() {
       Object.assign(report, DRAFT);
       return { reportIds: [report.id], editedRosterEntryIds: [] };

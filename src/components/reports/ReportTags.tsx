@@ -2,7 +2,12 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { Tag } from "../ui/Tag";
 
-export function ReportTags({ report }: { report: Schemas["ReportSummary"] }) {
+interface ReportTagsProps {
+  report: Schemas["ReportSummary"];
+  isOutdated?: boolean;
+}
+
+export function ReportTags({ report, isOutdated }: ReportTagsProps) {
   const { t } = useTranslation();
   if (report.status === "sent") {
     return report.isRead ? (
@@ -17,6 +22,7 @@ export function ReportTags({ report }: { report: Schemas["ReportSummary"] }) {
         tone="warning"
         label={t(report.isEdited ? "reports.status.edited" : "reports.status.draft")}
       />
+      {isOutdated && <Tag tone="danger" label={t("reports.status.outdated")} />}
       {report.isModelPending && (
         <Tag tone="secondary" icon="sparkles" label={t("reports.status.modelPending")} />
       )}

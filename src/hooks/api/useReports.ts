@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import {
   correctReport,
@@ -5,6 +6,7 @@ import {
   deleteReportDraft,
   generateReports,
   getReport,
+  listOutdatedReportDrafts,
   listReports,
   listStudentReports,
   sendReports,
@@ -27,6 +29,17 @@ export function useReports(period: string, { isEnabled = true } = {}) {
     refetchInterval: ({ state }) =>
       state.data?.items.some((report) => report.isModelPending) ? MODEL_POLLING_INTERVAL_MS : false,
     meta: { isCachedOffline: true },
+  });
+}
+
+/** Apart from useReports, which polls, because the server recomputes each draft's figures. */
+export function useOutdatedReportDrafts(period: string) {
+  const { id: academyId } = useCurrentAcademy();
+  return useQuery({
+    queryKey: useAccountKey("outdatedReportDrafts", academyId, period),
+    queryFn: ({ signal }) => listOutdatedReportDrafts(academyId, period, { signal }),
+    enabled: useIsFocused(),
+    staleTime: 0,
   });
 }
 

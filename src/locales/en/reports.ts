@@ -22,6 +22,7 @@ export const reports: Translation<typeof ko.reports> = {
   status: {
     draft: "Draft",
     edited: "Edited draft",
+    outdated: "Outdated",
     ai: "AI",
     modelPending: "Rewriting",
     sent: "Sent",
@@ -82,6 +83,8 @@ export const reports: Translation<typeof ko.reports> = {
     banner: "The records changed after this draft.",
     caption: "Refresh it before you send it.",
     refresh: "Refresh",
+    keptTitle: "Your edits are kept",
+    keptMessage: "The rate and averages are current. Check that the numbers in your text match before you send it.",
     sentBanner: "Grades or attendance changed after this was sent.",
     skippedMessage:
       "Grades or attendance changed after the draft for {{names}}. Refresh, review and send again.",

@@ -18,6 +18,7 @@ export const reports = {
   status: {
     draft: "초안",
     edited: "수정한 초안",
+    outdated: "기록 바뀜",
     ai: "AI 작성",
     modelPending: "다듬는 중",
     sent: "보냄",
@@ -73,6 +74,8 @@ export const reports = {
     banner: "초안을 만든 뒤 기록이 바뀌었어요.",
     caption: "최신 성적과 출석을 반영해야 보낼 수 있어요.",
     refresh: "반영하기",
+    keptTitle: "고친 글은 그대로 두었어요",
+    keptMessage: "출석률과 평균은 최신 기록으로 바꿨어요. 보내기 전에 글 속의 숫자와 맞는지 확인해 주세요.",
     sentBanner: "리포트를 보낸 뒤 성적이나 출석 기록이 바뀌었어요.",
     skippedMessage:
       "초안을 만든 뒤 성적이나 출석이 바뀌었어요: {{names}}. 최신 기록을 반영하고 다시 보내 주세요.",

@@ -70,6 +70,15 @@ describe("ReportDetailScreen", () => {
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
   });
 
+  it("keeps an edited text when an outdated draft is refreshed", async () => {
+    await renderDraft({ body: "My text", isEdited: true, isOutdated: true });
+
+    await pressButton("Refresh");
+
+    await screen.findByText("Your edits are kept");
+    expect(testEnvironment.api.messages.report).toMatchObject({ body: "My text", isOutdated: false });
+  });
+
   it("sends the correction draft of an outdated sent report", async () => {
     const { report } = testEnvironment.api.messages;
     const correctionDraft = { body: "Current text", figures: report.figures };

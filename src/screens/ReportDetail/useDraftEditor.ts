@@ -73,6 +73,19 @@ export function useDraftEditor(report: Schemas["Report"]) {
     if (reportIds.length > 0) showSuccessToast(t("reports.generated", { count: 1 }));
   }
 
+  /** Applies the current records, and keeps an edited text. */
+  async function refreshDraft() {
+    if (!isDirty && !report.isEdited) return regenerateDraft(report.language);
+    await updateDraft.mutateAsync({ body, isAiDraft, refreshesFigures: true });
+    setTypedDraft(null);
+    await showDialog({
+      title: t("reports.outdated.keptTitle"),
+      message: t("reports.outdated.keptMessage"),
+      confirmLabel: t("common.confirm"),
+      cancelLabel: null,
+    });
+  }
+
   async function confirmAndDelete() {
     const isConfirmed = await confirmDeletion({
       title: t("reports.editor.deleteTitle"),
@@ -90,6 +103,7 @@ export function useDraftEditor(report: Schemas["Report"]) {
     saveDraft,
     confirmAndSend,
     regenerateDraft,
+    refreshDraft,
     confirmAndDelete,
   };
 }

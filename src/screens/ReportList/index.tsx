@@ -4,7 +4,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { StudentPickerSheet } from "../../components/roster/StudentPickerSheet";
 import { Button } from "../../components/ui/Button";
 import { PeriodStepper } from "../../components/ui/PeriodStepper";
-import { useReports } from "../../hooks/api/useReports";
+import { useOutdatedReportDrafts, useReports } from "../../hooks/api/useReports";
 import { useRoster } from "../../hooks/api/useRoster";
 import { useCurrentMonth } from "../../hooks/time/useCurrentMonth";
 import { useRefetchOnFocus } from "../../hooks/useRefetchOnFocus";
@@ -26,6 +26,7 @@ export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
   useRefetchOnFocus(query.refetch);
   // The roster decides between two default periods, so both load in parallel with it.
   useReports(shiftMonth(currentMonth, -1), { isEnabled: !roster && !selectedPeriod });
+  const outdatedIds = useOutdatedReportDrafts(period).data?.reportIds ?? [];
   const { generateDrafts, confirmAndSend } = useReportBatch(period);
   const pickerSheet = useSheet();
   const selection = useSelection();
@@ -47,6 +48,7 @@ export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
     <StackScreen title={t("reports.title")} footer={footer}>
       <ReportSections
         query={query}
+        outdatedIds={outdatedIds}
         selection={selection}
         header={
           <PeriodStepper month={period} onChange={setSelectedPeriod} maxMonth={currentMonth} />

@@ -102,7 +102,7 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
             action={
               <TextButton
                 label={t("reports.outdated.refresh")}
-                onPress={() => editor.regenerateDraft(report.language)}
+                disabled={isEmpty} onPress={editor.refreshDraft}
               />
             }
           />

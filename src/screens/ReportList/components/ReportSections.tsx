@@ -24,11 +24,12 @@ const SKELETON = (
 
 interface ReportSectionsProps {
   query: UseQueryResult<ResponseBody<"listReports">>;
+  outdatedIds: string[];
   selection: Selection;
   header: ReactNode;
 }
 
-export function ReportSections({ query, selection, header }: ReportSectionsProps) {
+export function ReportSections({ query, outdatedIds, selection, header }: ReportSectionsProps) {
   const { t } = useTranslation();
   const canSend = useCurrentAcademy().hasPermission("sendReports");
   const { formatStudentName } = useStudentNames();
@@ -60,6 +61,7 @@ export function ReportSections({ query, selection, header }: ReportSectionsProps
           report={report}
           displayName={formatStudentName(report.rosterEntryId, report.studentName)}
           canSend={canSend}
+          isOutdated={outdatedIds.includes(report.id)}
           isChecked={selection.selectedIds.has(report.id)}
           onToggle={selection.toggleIds}
         />

@@ -15,6 +15,7 @@ interface StudentReportRowProps {
   report: Schemas["ReportSummary"];
   canSend: boolean;
   displayName: string;
+  isOutdated: boolean;
   isChecked: boolean;
   onToggle: (reportIds: string[]) => void;
 }
@@ -23,6 +24,7 @@ export const StudentReportRow = memo(function StudentReportRow({
   report,
   displayName,
   canSend,
+  isOutdated,
   isChecked,
   onToggle,
 }: StudentReportRowProps) {
@@ -49,7 +51,7 @@ export const StudentReportRow = memo(function StudentReportRow({
         <ListRow
           leading={<Avatar name={report.studentName} />}
           title={displayName}
-          tags={<ReportTags report={report} />}
+          tags={<ReportTags report={report} isOutdated={isOutdated} />}
           onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
         />
       </Column>

@@ -21,6 +21,10 @@ async function createDraft() {
     ...family,
     draft,
     getReport,
+    listOutdatedIds: async () =>
+      (await client.get(`${path}/outdated-report-drafts?period=2026-12`).expect(200)).body.reportIds,
+    refreshDraft: (body) =>
+      client.patch(`${path}/reports/${draft.id}`).send({ body, isAiDraft: false, refreshesFigures: true }).expect(200),
     correctScore: () =>
       client.patch(`${path}/assessments/${assessment.id}`).send({ grades }).expect(204),
     sendDraft: async () =>
@@ -36,6 +40,32 @@ describe("a draft whose score was corrected", () => {
     await correctScore();
 
     expect(await sendDraft()).toMatchObject({ sentCount: 0, outdatedReportIds: [draft.id] });
+  });
+
+  it("is listed as outdated", async () => {
+    const { draft, correctScore, listOutdatedIds } = await createDraft();
+    await correctScore();
+
+    expect(await listOutdatedIds()).toEqual([draft.id]);
+  });
+
+  it("keeps an added paragraph and updates the summary on a refresh", async () => {
+    const { correctScore, getReport, refreshDraft } = await createDraft();
+    const { body } = await getReport();
+    await correctScore();
+
+    await refreshDraft(`${body}\n\n질문이 많아졌어요.`);
+
+    expect((await getReport()).body).toMatch(/91점.*질문이 많아졌어요\.$/s);
+  });
+
+  it("is sent after a refresh", async () => {
+    const { correctScore, refreshDraft, sendDraft } = await createDraft();
+    await correctScore();
+
+    await refreshDraft("질문이 많아졌어요.");
+
+    expect(await sendDraft()).toMatchObject({ sentCount: 1 });
   });
 
   it("is sent after it is regenerated", async () => {

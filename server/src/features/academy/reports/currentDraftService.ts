@@ -1,14 +1,13 @@
-import { isDeepStrictEqual } from "node:util";
 import type { Context } from "../../../dependencies.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { languageSchema } from "../../../domain/enums.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import type { NewDraft } from "./draftQueries.ts";
 import { writeDrafts } from "./generationService.ts";
-import { listReportSources, type ReportKey, type ReportSource } from "./readQueries.ts";
+import { isOutdated } from "./isOutdated.ts";
+import { listPeriodReports, listReportSources, type ReportKey } from "./readQueries.ts";
 
 /** Returns each report's draft as today's records would give it, and whether the report differs. */
-export async function listCurrentDrafts(
+async function listCurrentDrafts(
   context: Context,
   scope: AccountScope,
   reportIds: string[],
@@ -26,15 +25,23 @@ export async function listCurrentDrafts(
       for (const draft of await writeDrafts(context, scope, request)) {
         const source = sourcesByEntryId.get(draft.rosterEntryId);
         if (source)
-          currentDrafts.push({ reportId: source.id, draft, isOutdated: isOutdated(source, draft) });
+          currentDrafts.push({ source, draft, isOutdated: isOutdated(source, draft) });
       }
     }
   }
   return currentDrafts;
 }
 
-function isOutdated(source: ReportSource, draft: NewDraft): boolean {
-  return !isDeepStrictEqual([source.figures, source.comments], [draft.figures, draft.comments]);
+/** Returns those of `reportIds` that no longer match the records. */
+export async function listOutdatedIds(context: Context, scope: AccountScope, reportIds: string[]) {
+  const currentDrafts = await listCurrentDrafts(context, scope, reportIds);
+  return currentDrafts.filter((draft) => draft.isOutdated).map(({ source }) => source.id);
+}
+
+export async function listOutdatedDraftIds(context: Context, scope: AccountScope, period: string) {
+  const reports = await listPeriodReports(context.db, scope, period);
+  const draftIds = reports.filter(({ status }) => status === "draft").map(({ id }) => id);
+  return listOutdatedIds(context, scope, draftIds);
 }
 
 export async function getCurrentDraft(context: Context, key: ReportKey) {

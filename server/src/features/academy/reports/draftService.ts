@@ -4,12 +4,13 @@ import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import type { DeliveredItem } from "../inboxDelivery/queries.ts";
 import { deliverToInboxes } from "../inboxDelivery/service.ts";
-import { getCurrentDraft, listCurrentDrafts } from "./currentDraftService.ts";
+import { getCurrentDraft, listOutdatedIds } from "./currentDraftService.ts";
 import {
   deleteReport,
   listFamilyChangedReportIds,
   markReportsSent,
   updateDraftBody,
+  updateDraftFigures,
 } from "./draftQueries.ts";
 import {
   findReport,
@@ -18,6 +19,7 @@ import {
   type ReportKey,
 } from "./readQueries.ts";
 import type { DraftEdit, Report, ReportRevision } from "./schemas.ts";
+import { replaceBuiltInSummary } from "./text/reportText.ts";
 
 export async function getReport(context: Context, key: ReportKey): Promise<Report> {
   const { db } = context;
@@ -43,9 +45,15 @@ async function requireDraft(db: Database, key: ReportKey): Promise<void> {
   }
 }
 
-export async function editDraft(db: Database, key: ReportKey, edit: DraftEdit) {
+export async function editDraft(context: Context, key: ReportKey, edit: DraftEdit) {
+  const { db } = context;
   await requireDraft(db, key);
-  return updateDraftBody(db, key.reportId, edit);
+  if (!edit.refreshesFigures) return updateDraftBody(db, key.reportId, edit);
+
+  const { source, draft } = await getCurrentDraft(context, key);
+  await updateDraftFigures(db, key.reportId, draft);
+  const body = replaceBuiltInSummary(edit.body, source, draft);
+  return updateDraftBody(db, key.reportId, { ...edit, body });
 }
 
 export async function deleteDraft(db: Database, key: ReportKey): Promise<void> {
@@ -95,14 +103,8 @@ export async function sendReports(
     );
   }
 
-  const currentDrafts = await listCurrentDrafts(
-    context,
-    scope,
-    linkedDrafts.map(({ id }) => id),
-  );
-  const outdatedIds = new Set(
-    currentDrafts.filter(({ isOutdated }) => isOutdated).map(({ reportId }) => reportId),
-  );
+  const linkedIds = linkedDrafts.map(({ id }) => id);
+  const outdatedIds = new Set(await listOutdatedIds(context, scope, linkedIds));
   const drafts = linkedDrafts.filter(({ id }) => !outdatedIds.has(id));
   await markReportsSent(
     context.db,

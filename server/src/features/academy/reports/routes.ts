@@ -6,6 +6,7 @@ import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 import { rosterEntryParamsSchema } from "../rosterEntries/schemas.ts";
 import { correctReport } from "./correctionService.ts";
+import { listOutdatedDraftIds } from "./currentDraftService.ts";
 import { deleteDraft, editDraft, getReport, sendReports } from "./draftService.ts";
 import { generateReports } from "./generationService.ts";
 import { countSendableDrafts, findStudentReports, listPeriodReports } from "./readQueries.ts";
@@ -61,6 +62,20 @@ export const reportRoutes: Route[] = [
     response: z.object({ items: z.array(z.object({ period: monthSchema, draftCount: z.int() })) }),
     handle: async ({ actor }, { db }) => ({
       items: await countSendableDrafts(db, actor),
+    }),
+  }),
+
+  defineRoute({
+    operationId: "listOutdatedReportDrafts",
+    summary: "List a month's drafts whose figures no longer match the records",
+    method: "get",
+    path: "/academies/{academyId}/outdated-report-drafts",
+    access: allowAcademyMember("draftReports"),
+    params: academyParamsSchema,
+    query: z.object({ period: monthSchema }),
+    response: z.object({ reportIds: z.array(z.uuid()) }),
+    handle: async ({ actor, query }, context) => ({
+      reportIds: await listOutdatedDraftIds(context, actor, query.period),
     }),
   }),
 
@@ -131,7 +146,7 @@ export const reportRoutes: Route[] = [
     params: reportParamsSchema,
     body: draftEditSchema,
     response: reportRevisionSchema,
-    handle: ({ actor, params, body }, { db }) => editDraft(db, { ...actor, ...params }, body),
+    handle: ({ actor, params, body }, context) => editDraft(context, { ...actor, ...params }, body),
   }),
 
   defineRoute({

@@ -171,7 +171,7 @@ describe("a director's edit", () => {
 
   it("is kept when it is saved during the request", async () => {
     const { key } = await createPendingDraft(async () => {
-      await editDraft(api.db, key, EDIT);
+      await editDraft(api, key, EDIT);
       return createValidReply();
     });
 
@@ -184,7 +184,7 @@ describe("a director's edit", () => {
     const { key } = await createPendingDraft(createValidReply);
     await api.runJobs();
 
-    await editDraft(api.db, key, EDIT);
+    await editDraft(api, key, EDIT);
 
     expect(await findReport(api.db, key)).toMatchObject({ isAiDraft: false });
   });

@@ -20,6 +20,8 @@ export interface ReportInput {
   comments: string[];
 }
 
+type SummaryInput = Pick<ReportInput, "figures" | "language">;
+
 function getScoreTrend(subjects: SubjectFigures[]): ScoreTrend {
   const changes = subjects.map(({ change }) => change).filter((change) => change !== null);
   if (changes.length === 0) return "unknown";
@@ -30,7 +32,7 @@ function getScoreTrend(subjects: SubjectFigures[]): ScoreTrend {
 }
 
 /** Without scores it does not mention tests, which also suits a preschool student. */
-function writeBuiltInSummary({ figures: { attendance, subjects }, language }: ReportInput): string {
+function writeBuiltInSummary({ figures: { attendance, subjects }, language }: SummaryInput): string {
   const phrases = PHRASES[language];
   const attendanceSentences = [phrases.describeAttendance(attendance)];
   const { lateCount, excusedCount, unrecordedCount, ratePercent } = attendance;
@@ -60,4 +62,9 @@ export function writeReportBody(input: ReportInput, summary = writeBuiltInSummar
     paragraphs.push([phrases.commentsHeading, ...commentLines].join("\n"));
   }
   return [...paragraphs, phrases.closing].join("\n\n");
+}
+
+/** Updates the summary inside an edited `body`. A summary that a member reworded stays as it is. */
+export function replaceBuiltInSummary(body: string, previous: SummaryInput, current: SummaryInput): string {
+  return body.replace(writeBuiltInSummary(previous), () => writeBuiltInSummary(current));
 }
