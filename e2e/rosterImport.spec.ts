@@ -38,7 +38,11 @@ test.describe("roster import", { tag: "@roster-import" }, () => {
     });
   });
 
-  test("imports 110 students and prints their slips in nine taps", async ({ app, page, server }) => {
+  test("imports 110 students and prints their slips in nine taps", async ({
+    app,
+    page,
+    server,
+  }) => {
     const { director } = await server.createAcademyOwner("초대명단수학학원");
     await app.launch({ user: director });
 

@@ -31,6 +31,43 @@ test("roll call", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("classes-roll-call-pending");
 });
 
+test("roll call with a visitor", async ({ app, page, server, t, captureScreen }) => {
+  const { director, code } = await createScanningFamily(server, "보강수학학원", ["박도윤"]);
+  await server.callApi(director, "addRosterEntries", {
+    path: { academyId: code.academyId },
+    body: {
+      entries: [
+        {
+          id: crypto.randomUUID(),
+          name: "최서아",
+          enrolledOn: "2026-03-02",
+          paymentDay: 5,
+          grade: null,
+          amountKRW: null,
+          status: "active",
+          classIds: [],
+        },
+      ],
+    },
+  });
+  await app.launch({ user: director });
+  await app.openTab("Home");
+  await page
+    .getByRole("button", { name: /반.*\d:\d\d/ })
+    .first()
+    .click();
+
+  await app.pressButton(t("rollCall.visitor.add"));
+  await page.getByRole("checkbox", { name: "최서아" }).click();
+  await app.pressButton(t("roster.picker.confirm", { count: 1 }));
+  await expect(page.getByRole("radiogroup", { name: "최서아" })).toBeVisible();
+  await captureScreen("classes-roll-call-visitor");
+
+  await page.getByRole("button", { name: "최서아" }).click();
+  await expect(page.getByText(t("rollCall.visitor.remove"))).toBeInViewport();
+  await captureScreen("classes-roll-call-visitor-sheet");
+});
+
 test("roll call that does not load", async ({ app, server, captureLoadingAndError }) => {
   await captureLoadingAndError("classes-roll-call", "getRollCall", async () => {
     await app.launch({ user: await server.getSampleUser("director") });

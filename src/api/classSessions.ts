@@ -28,3 +28,7 @@ export function moveClassSession(input: RequestInput<"moveClassSession">, option
 export function addMakeUpSession(input: RequestInput<"addMakeUpSession">, options: RequestOptions) {
   return callApi("addMakeUpSession", input, options);
 }
+
+export function changeSessionVisitors(input: RequestInput<"changeSessionVisitors">) {
+  return callApi("changeSessionVisitors", input);
+}

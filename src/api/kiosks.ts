@@ -12,7 +12,11 @@ export function revokeKiosk(academyId: string, kioskId: string) {
   return callApi("revokeKiosk", { path: { academyId, kioskId } });
 }
 
-export function reissueAttendanceNumber(academyId: string, rosterEntryId: string, options: RequestOptions) {
+export function reissueAttendanceNumber(
+  academyId: string,
+  rosterEntryId: string,
+  options: RequestOptions,
+) {
   return callApi("reissueAttendanceNumber", { path: { academyId, rosterEntryId } }, options);
 }
 

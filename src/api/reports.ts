@@ -13,7 +13,11 @@ export function listStudentReports(
   return callApi("listStudentReports", { path: { academyId, rosterEntryId } }, options);
 }
 
-export function listOutdatedReportDrafts(academyId: string, period: string, options: RequestOptions) {
+export function listOutdatedReportDrafts(
+  academyId: string,
+  period: string,
+  options: RequestOptions,
+) {
   return callApi("listOutdatedReportDrafts", { path: { academyId }, query: { period } }, options);
 }
 

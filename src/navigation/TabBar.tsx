@@ -37,7 +37,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {!isBelowCompareTray && (
         <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
       )}
-      <Row role="tablist" justify="space-around" style={[styles.tabs, { marginHorizontal: sideMargin }]}>
+      <Row
+        role="tablist"
+        justify="space-around"
+        style={[styles.tabs, { marginHorizontal: sideMargin }]}
+      >
         <TabButton icon="search" label={t("tabs.Search")} {...bindTab("Search")} />
         <TabButton
           icon="podium"

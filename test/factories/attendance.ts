@@ -87,6 +87,7 @@ export function buildRollCallStudent(
     unmarkedStatus: "unrecorded",
     isMarked: false,
     markedByName: null,
+    isVisitor: false,
     arrival: null,
     report: null,
     ...overrides,

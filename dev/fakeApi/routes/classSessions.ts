@@ -32,8 +32,10 @@ export function createClassSessionRoutes() {
 
     getRollCall: ({ path }) => ({
       classSession: findById(calendar.classSessions, path.classSessionId),
+      instructorNames: ["Jung"],
       students,
     }),
+    changeSessionVisitors: () => undefined,
     updateRollCall({ body }) {
       for (const { rosterEntryId, status } of body.marks) {
         const student = findById(students, rosterEntryId);

@@ -5,6 +5,7 @@ import type { Schemas } from "../../api/types";
 import { useAddAttendanceEvent } from "../../hooks/api/useAttendanceBook";
 import { useAttendanceDate } from "../../hooks/time/useAttendanceDate";
 import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
+import { useStudentNames } from "../../hooks/useStudentNames";
 import { getDefaultEventTime, type DayRecords } from "../../utils/attendance/calendar";
 import { getNextKind } from "../../utils/attendance/presence";
 import { formatDate } from "../../utils/dates";
@@ -28,6 +29,7 @@ interface StudentDaySheetProps extends Pick<SheetProps, "isOpen" | "onClose" | "
 /** Where a member adds and corrects one student's events of a day, and opens its roll calls. */
 export function StudentDaySheet({ student, day, action, ...sheetProps }: StudentDaySheetProps) {
   const { t } = useTranslation();
+  const { formatStudentName } = useStudentNames();
   const navigation = useNavigation();
   const today = useAttendanceDate();
   const academy = useCurrentAcademy();
@@ -54,7 +56,7 @@ export function StudentDaySheet({ student, day, action, ...sheetProps }: Student
 
   return (
     <Sheet
-      title={`${student.name} · ${formatDate(day.date, "monthDay")}`}
+      title={`${formatStudentName(student.id, student.name)} · ${formatDate(day.date, "monthDay")}`}
       action={step.name === "list" ? action : { label: t("common.cancel"), onPress: showList }}
       {...sheetProps}
     >

@@ -53,7 +53,9 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
       </Row>
       <ContentInsetContext value={SPACE.xxl + (footer ? 0 : insets.bottom)}>
         <FooterHeightContext value={footerHeight}>
-          <Column fill style={{ marginHorizontal: sideMargin }}>{children}</Column>
+          <Column fill style={{ marginHorizontal: sideMargin }}>
+            {children}
+          </Column>
         </FooterHeightContext>
       </ContentInsetContext>
       {Boolean(footer) && (
@@ -63,7 +65,10 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
             onLayout={({ nativeEvent }) =>
               setMeasuredFooterHeight(nativeEvent.layout.height - insets.bottom)
             }
-            style={[styles.footer, { paddingHorizontal: sideMargin + SPACE.lg, paddingBottom: insets.bottom + SPACE.md }]}
+            style={[
+              styles.footer,
+              { paddingHorizontal: sideMargin + SPACE.lg, paddingBottom: insets.bottom + SPACE.md },
+            ]}
           >
             <SurfaceContext value>{footer}</SurfaceContext>
           </Column>

@@ -40,3 +40,7 @@ export function useMoveClassSession() {
 export function useAddMakeUpSession() {
   return useIdempotentMutation(classSessionsApi.addMakeUpSession, CALENDAR_META);
 }
+
+export function useChangeSessionVisitors() {
+  return useMutation({ mutationFn: classSessionsApi.changeSessionVisitors, meta: CALENDAR_META });
+}

@@ -50,5 +50,10 @@ export function useRollCall(key: SessionKey) {
     () => (rollCall ? applyMarkEdits(rollCall, edits) : []),
     [rollCall, edits],
   );
-  return { query, classSession: rollCall?.classSession, students };
+  return {
+    query,
+    classSession: rollCall?.classSession,
+    instructorNames: rollCall?.instructorNames ?? [],
+    students,
+  };
 }

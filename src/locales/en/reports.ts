@@ -84,7 +84,8 @@ export const reports: Translation<typeof ko.reports> = {
     caption: "Refresh it before you send it.",
     refresh: "Refresh",
     keptTitle: "Your edits are kept",
-    keptMessage: "The rate and averages are current. Check that the numbers in your text match before you send it.",
+    keptMessage:
+      "The rate and averages are current. Check that the numbers in your text match before you send it.",
     sentBanner: "Grades or attendance changed after this was sent.",
     skippedMessage:
       "Grades or attendance changed after the draft for {{names}}. Refresh, review and send again.",

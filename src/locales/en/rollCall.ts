@@ -23,6 +23,7 @@ export const rollCall: Translation<typeof ko.rollCall> = {
   noStudents: "No students are in this class",
   cancelled: "This class is cancelled",
   closed: "The academy is closed on this day",
+  visitor: { label: "Make-up", add: "Add a make-up student", remove: "Cancel this make-up" },
   home: {
     title: "Today's classes",
     attended: "{{attendedCount}} of {{studentCount}} came",

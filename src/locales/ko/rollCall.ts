@@ -19,6 +19,7 @@ export const rollCall = {
   noStudents: "이 수업을 듣는 학생이 없어요",
   cancelled: "휴강한 수업이에요",
   closed: "학원이 쉬는 날이에요",
+  visitor: { label: "보강", add: "보강 학생 추가", remove: "이 학생의 보강 취소" },
   home: {
     title: "오늘 수업",
     attended: "출석 {{attendedCount}}/{{studentCount}}",

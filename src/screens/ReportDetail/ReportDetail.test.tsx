@@ -76,7 +76,10 @@ describe("ReportDetailScreen", () => {
     await pressButton("Refresh");
 
     await screen.findByText("Your edits are kept");
-    expect(testEnvironment.api.messages.report).toMatchObject({ body: "My text", isOutdated: false });
+    expect(testEnvironment.api.messages.report).toMatchObject({
+      body: "My text",
+      isOutdated: false,
+    });
   });
 
   it("sends the correction draft of an outdated sent report", async () => {

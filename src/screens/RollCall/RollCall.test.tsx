@@ -89,3 +89,15 @@ it("distinguishes namesakes by school", async () => {
 
   expect(await screen.findByText("김민준 (해솔중)")).toBeOnTheScreen();
 });
+
+it("shows the instructor's name", async () => {
+  await renderRollCall({ name: "Mina" });
+
+  expect(screen.getByText(/· Jung$/)).toBeOnTheScreen();
+});
+
+it("labels a visitor", async () => {
+  await renderRollCall({ name: "Mina", isVisitor: true });
+
+  expect(screen.getByText(/^Make-up ·/)).toBeOnTheScreen();
+});

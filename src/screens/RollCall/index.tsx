@@ -5,6 +5,7 @@ import { QueryFallback } from "../../components/layout/QueryFallback";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { VirtualList } from "../../components/layout/VirtualList";
+import { StudentPickerSheet } from "../../components/roster/StudentPickerSheet";
 import { ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Button } from "../../components/ui/Button";
 import { CardSegment } from "../../components/ui/CardSegment";
@@ -16,6 +17,7 @@ import { SPACE } from "../../constants/theme";
 import { useRollCall } from "../../hooks/api/useRollCall";
 import { useToday } from "../../hooks/time/useToday";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
+import { useSheet } from "../../hooks/useSheet";
 import { useStudentNames } from "../../hooks/useStudentNames";
 import type { ScreenProps } from "../../types/navigation";
 import { listRemainingStudents } from "../../utils/attendance/rollCall";
@@ -24,14 +26,20 @@ import { RollCallRow } from "./components/RollCallRow";
 import { RollCallSheet } from "./components/RollCallSheet";
 import { RollCallSummary } from "./components/RollCallSummary";
 import { useMarkActions } from "./useMarkActions";
+import { useVisitorActions } from "./useVisitorActions";
 
 export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
   const { t } = useTranslation();
   const { date, classSessionId } = route.params;
-  const { query, classSession, students } = useRollCall({ id: classSessionId, date });
+  const { query, classSession, instructorNames, students } = useRollCall({
+    id: classSessionId,
+    date,
+  });
   const { markStudent, markAllPresent } = useMarkActions(route.params);
   const { formatStudentName } = useStudentNames();
   const studentSheet = useRecordSheet<string>();
+  const visitorSheet = useSheet();
+  const { canChangeVisitors, addVisitors } = useVisitorActions(route.params);
   const isFuture = date > useToday();
 
   const listedStudents = classSession?.state === "scheduled" ? students : [];
@@ -95,14 +103,30 @@ export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
             <Column gap="md" style={styles.header}>
               <StaleDataBanner query={query} />
               <RefusedEdits operationIds={["updateRollCall"]} />
-              <RollCallSummary classSession={classSession} students={listedStudents} />
+              <RollCallSummary
+                classSession={classSession}
+                instructorNames={instructorNames}
+                students={listedStudents}
+              />
               {isFuture && <Footnote>{t("rollCall.futureNote")}</Footnote>}
             </Column>
           )
         }
+        footer={
+          canChangeVisitors && classSession?.state === "scheduled" ? (
+            <Column style={styles.footer}>
+              <Button
+                variant="dashed"
+                label={t("rollCall.visitor.add")}
+                onPress={visitorSheet.open}
+              />
+            </Column>
+          ) : null
+        }
         emptyState={renderEmptyState()}
         onRefresh={query.refetch}
       />
+      <StudentPickerSheet {...visitorSheet.props} selectedIds={[]} onConfirm={addVisitors} />
       {classSession && selectedStudent && (
         <RollCallSheet
           classSession={classSession}
@@ -116,4 +140,7 @@ export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACE.md } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACE.md },
+  footer: { paddingTop: SPACE.md },
+});

@@ -11,6 +11,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { PeriodStepper } from "../../components/ui/PeriodStepper";
 import { useStudentAttendance } from "../../hooks/api/useAttendanceBook";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
+import { useStudentNames } from "../../hooks/useStudentNames";
 import type { ScreenProps } from "../../types/navigation";
 import { getDayRecords } from "../../utils/attendance/calendar";
 import { getSeoulMonth } from "../../utils/dates";
@@ -18,12 +19,15 @@ import { getSeoulMonth } from "../../utils/dates";
 export function StudentAttendanceScreen({ route }: ScreenProps<"StudentAttendance">) {
   const { t } = useTranslation();
   const { rosterEntryId, studentName: name } = route.params;
+  const { formatStudentName } = useStudentNames();
   const [month, setMonth] = useState(getSeoulMonth);
   const query = useStudentAttendance(rosterEntryId, month);
   const daySheet = useRecordSheet<string>();
 
   return (
-    <StackScreen title={t("attendance.calendar.namedTitle", { name })}>
+    <StackScreen
+      title={t("attendance.calendar.namedTitle", { name: formatStudentName(rosterEntryId, name) })}
+    >
       <ScrollContent onRefresh={query.refetch}>
         <PeriodStepper month={month} onChange={setMonth} />
         <QueryContent query={query} skeleton={<AttendanceMonthShape />}>

@@ -46,6 +46,13 @@ export default {
     createRequest: createSessionRequestFactory({ isCancelled: true, note: "" }),
   },
   moveClassSession: { allowed: MANAGERS, createRequest: createSessionRequestFactory(NEW_TIME) },
+  changeSessionVisitors: {
+    allowed: MANAGERS,
+    createRequest: createSessionRequestFactory({
+      rosterEntryIds: [crypto.randomUUID()],
+      isVisiting: false,
+    }),
+  },
   addMakeUpSession: {
     allowed: MANAGERS,
     createRequest: createSessionRequestFactory({ ...NEW_TIME, rosterEntryIds: null }),

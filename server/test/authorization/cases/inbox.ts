@@ -61,7 +61,10 @@ export default {
   listStudentGrades: createStudentCase(),
   listRecentScores: { allowed: ["parent"] },
   listReports: { allowed: MEMBERS, createRequest: () => ({ query: { period: PERIOD } }) },
-  listOutdatedReportDrafts: { allowed: MEMBERS, createRequest: () => ({ query: { period: PERIOD } }) },
+  listOutdatedReportDrafts: {
+    allowed: MEMBERS,
+    createRequest: () => ({ query: { period: PERIOD } }),
+  },
   listStudentReports: createStudentCase(),
   countReportDrafts: { allowed: MEMBERS },
   generateReports: createStudentCase(({ rosterEntry }) => ({

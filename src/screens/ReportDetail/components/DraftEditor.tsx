@@ -102,7 +102,8 @@ export function DraftEditor({ report }: { report: Schemas["Report"] }) {
             action={
               <TextButton
                 label={t("reports.outdated.refresh")}
-                disabled={isEmpty} onPress={editor.refreshDraft}
+                disabled={isEmpty}
+                onPress={editor.refreshDraft}
               />
             }
           />

@@ -45,6 +45,7 @@ export const RollCallRow = memo(function RollCallRow({
           <Text weight="semiBold">{displayName}</Text>
           {/* One line in every state, so that a mark never moves the rows below. */}
           <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {student.isVisitor && `${t("rollCall.visitor.label")} · `}
             {describeStatusSource(student)}
           </Text>
         </Column>

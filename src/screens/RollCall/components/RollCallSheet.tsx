@@ -12,6 +12,7 @@ import { useRoster } from "../../../hooks/api/useRoster";
 import { useStudentNames } from "../../../hooks/useStudentNames";
 import type { RollCallStudent } from "../../../utils/attendance/rollCall";
 import type { MarkStudent } from "../useMarkActions";
+import { useVisitorActions } from "../useVisitorActions";
 
 interface RollCallSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   classSession: Schemas["ClassSession"];
@@ -32,24 +33,39 @@ export function RollCallSheet({
   const navigation = useNavigation();
   const { id, report, isMarked } = student;
   const studentName = useStudentNames().formatStudentName(id, student.name);
+  // An instructor's roster has no entry for a visitor.
   const contacts = useRoster().roster?.entries.find((entry) => entry.id === id)?.contacts;
+  const canOpenCalendar = !student.isVisitor || contacts !== undefined;
+  const { canChangeVisitors, removeVisitor } = useVisitorActions({
+    date: classSession.date,
+    classSessionId: classSession.id,
+  });
   const statuses: Schemas["MarkStatus"][] = isFuture
     ? ["excused"]
     : ["present", "late", "absent", "excused"];
 
   function openCalendar() {
     sheetProps.onClose();
-    navigation.navigate("StudentAttendance", { rosterEntryId: id, studentName });
+    navigation.navigate("StudentAttendance", { rosterEntryId: id, studentName: student.name });
+  }
+
+  function cancelVisit() {
+    sheetProps.onClose();
+    return removeVisitor(id);
   }
 
   return (
     <Sheet
       title={studentName}
-      action={{
-        icon: "calendar-outline",
-        label: t("attendance.book.openCalendar"),
-        onPress: openCalendar,
-      }}
+      action={
+        canOpenCalendar
+          ? {
+              icon: "calendar-outline",
+              label: t("attendance.book.openCalendar"),
+              onPress: openCalendar,
+            }
+          : undefined
+      }
       {...sheetProps}
     >
       <Column>
@@ -76,6 +92,9 @@ export function RollCallSheet({
           <Footnote icon="call-outline">{t("rollCall.noContacts")}</Footnote>
         )}
       </Column>
+      {student.isVisitor && canChangeVisitors && (
+        <TextButton color="dangerText" label={t("rollCall.visitor.remove")} onPress={cancelVisit} />
+      )}
     </Sheet>
   );
 }

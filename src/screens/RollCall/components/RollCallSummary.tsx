@@ -14,10 +14,11 @@ const STATUSES = ["present", "late", "absent"] as const;
 
 interface RollCallSummaryProps {
   classSession: Schemas["ClassSession"];
+  instructorNames: string[];
   students: RollCallStudent[];
 }
 
-export function RollCallSummary({ classSession, students }: RollCallSummaryProps) {
+export function RollCallSummary({ classSession, instructorNames, students }: RollCallSummaryProps) {
   const { t } = useTranslation();
   const studentStatuses = students.map(({ status }) => (status === "excused" ? "absent" : status));
   const statusCounts = STATUSES.map((status) => ({
@@ -25,12 +26,17 @@ export function RollCallSummary({ classSession, students }: RollCallSummaryProps
     count: studentStatuses.filter((other) => other === status).length,
   }));
   const uncheckedCount = students.filter(({ status }) => isUnchecked(status)).length;
+  const captionParts = [
+    formatDate(classSession.date, "monthDayWeekday"),
+    formatClassTime(classSession),
+    ...instructorNames,
+  ];
 
   return (
     <Card gap="sm">
       <Row wrap gap="sm">
         <Text variant="caption" color="textMuted">
-          {`${formatDate(classSession.date, "monthDayWeekday")} · ${formatClassTime(classSession)}`}
+          {captionParts.join(" · ")}
         </Text>
         <SessionKindTag classSession={classSession} />
       </Row>

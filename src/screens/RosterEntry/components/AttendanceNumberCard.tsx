@@ -13,7 +13,10 @@ interface AttendanceNumberCardProps {
   attendanceNumber: number;
 }
 
-export function AttendanceNumberCard({ rosterEntryId, attendanceNumber }: AttendanceNumberCardProps) {
+export function AttendanceNumberCard({
+  rosterEntryId,
+  attendanceNumber,
+}: AttendanceNumberCardProps) {
   const { t } = useTranslation();
   const reissue = useReissueAttendanceNumber();
 
@@ -33,12 +36,16 @@ export function AttendanceNumberCard({ rosterEntryId, attendanceNumber }: Attend
         title={t("familyInvites.attendanceNumber.label")}
         caption={t("familyInvites.attendanceNumber.caption")}
         trailing={
-<Row>
-<Text selectable isTabular variant="title">
-            {attendanceNumber}
-</Text>
-<IconButton icon="refresh" label={t("familyInvites.reissue.open")} onPress={confirmAndReissue} />
-</Row>
+          <Row>
+            <Text selectable isTabular variant="title">
+              {attendanceNumber}
+            </Text>
+            <IconButton
+              icon="refresh"
+              label={t("familyInvites.reissue.open")}
+              onPress={confirmAndReissue}
+            />
+          </Row>
         }
       />
     </Card>

@@ -65,7 +65,9 @@ export async function decideAbsenceReport(
   decision: Decision,
 ) {
   const { rosterEntryId } = key;
-  await lockRosterEntries(context.db, key, [rosterEntryId]);
+  await lockRosterEntries(context.db, { accountId: key.accountId, classIds: null }, [
+    rosterEntryId,
+  ]);
   const participant = (await getSessionParticipants(context, key)).participantsById.get(
     rosterEntryId,
   );

@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
 import { queryRows, type Database } from "../../../db/query.ts";
 import { matchSlotOn } from "../classes/sqlFragments.ts";
+import { CHECK_IN_LOOKBACK_DAYS } from "./statusRules.ts";
 
 interface AlertKey {
   rosterEntryId: string;
@@ -9,7 +10,8 @@ interface AlertKey {
 
 /**
  * Narrows each minute's work, and decides nothing: the linked students of every class that may be
- * running, without those who have an alert or whose latest event is an arrival for it.
+ * running who have a recent check-in, or a mark today. It omits those who have an alert, or whose
+ * latest event is an arrival for the class.
  */
 export async function listAlertCandidateIds(
   db: Database,
@@ -31,9 +33,19 @@ export async function listAlertCandidateIds(
         WHERE ${time}::time - start_time >= make_interval(mins => ${delayMinutes}) AND end_time > ${time}
       )
       SELECT DISTINCT entry.account_id, entry.id
-      FROM running_class JOIN roster_classes AS membership USING (class_id)
-      JOIN roster_entries AS entry ON entry.id = membership.roster_entry_id AND entry.child_id IS NOT NULL
-      WHERE membership.until_date > ${date}
+      FROM running_class CROSS JOIN LATERAL (
+        SELECT roster_entry_id AS id FROM roster_classes
+        WHERE class_id = running_class.class_id AND until_date > ${date}
+        UNION ALL
+        SELECT unnest(visitor_entry_ids) FROM class_session_changes WHERE class_id = running_class.class_id
+      ) AS student
+      JOIN roster_entries AS entry ON entry.id = student.id AND entry.child_id IS NOT NULL
+      WHERE EXISTS (
+          SELECT FROM attendance_events
+          WHERE roster_entry_id = entry.id AND accepted AND source IN ('scan', 'kiosk')
+            AND date >= ${date}::date - ${CHECK_IN_LOOKBACK_DAYS + 1}::integer
+          UNION ALL
+          SELECT FROM attendance_marks WHERE roster_entry_id = entry.id AND date = ${date})
         AND NOT EXISTS (
           SELECT FROM not_arrived_alerts WHERE roster_entry_id = entry.id AND class_starts_at = starts_at)
         AND (

@@ -2,13 +2,19 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import { getDayRange } from "../classes/dateRanges.ts";
 import type { ClassSessionKey } from "../classes/schemas.ts";
 import { getClassSession } from "../classes/sessionService.ts";
+import { listEntryIdsInScope } from "./rollCallQueries.ts";
 import { listParticipants } from "./studentDays.ts";
 import { listStudentAttendance } from "./studentService.ts";
 
 /** Returns a member's class session, and its students by rosterEntryId in order of name. */
 export async function getSessionParticipants(context: DatabaseContext, key: ClassSessionKey) {
-  const { classSession, rosterEntryIds, laterEntryIds } = await getClassSession(context.db, key);
-  const scope = { ...key, rosterEntryIds: [...rosterEntryIds, ...laterEntryIds] };
+  const { classSession, rosterEntryIds, laterEntryIds, visitorEntryIds } = await getClassSession(
+    context.db,
+    key,
+  );
+  const ownIds = await listEntryIdsInScope(context.db, key, [...rosterEntryIds, ...laterEntryIds]);
+  // The session's instructor also takes the roll of its visitors, who are in other classes.
+  const scope = { rosterEntryIds: [...ownIds, ...visitorEntryIds] };
   const students = await listStudentAttendance(context, scope, getDayRange(key.date), {
     isRollCall: true,
   });
@@ -17,6 +23,7 @@ export async function getSessionParticipants(context: DatabaseContext, key: Clas
   );
   return {
     classSession,
+    visitorEntryIds,
     participantsById: new Map(
       participants.map((participant) => [participant.student.rosterEntryId, participant]),
     ),

@@ -15,6 +15,7 @@ import {
 } from "./markQueries.ts";
 import { notifyEventDeleted, notifyMarkedPresent } from "./notifications.ts";
 import { getSessionParticipants } from "./participantService.ts";
+import { listInstructorNames } from "./rollCallQueries.ts";
 import type { MarkEdit, RollCall, RollCallEdit } from "./sessionSchemas.ts";
 import { getAttendanceStatus } from "./statusRules.ts";
 import { findLinkedStudent, type Participant } from "./studentDays.ts";
@@ -26,7 +27,10 @@ export async function getRollCall(
   context: DatabaseContext,
   key: ClassSessionKey,
 ): Promise<RollCall> {
-  const { classSession, participantsById } = await getSessionParticipants(context, key);
+  const { classSession, participantsById, visitorEntryIds } = await getSessionParticipants(
+    context,
+    key,
+  );
   const students = [...participantsById.values()].map((participant) => ({
     id: participant.student.rosterEntryId,
     name: participant.student.studentName,
@@ -34,10 +38,12 @@ export async function getRollCall(
     unmarkedStatus: getAttendanceStatus({ ...participant, mark: null }, context.clock.now()),
     isMarked: participant.mark !== null,
     markedByName: participant.mark?.markedByName ?? null,
+    isVisitor: visitorEntryIds.includes(participant.student.rosterEntryId),
     arrival: participant.arrival,
     report: participant.report,
   }));
-  return { classSession, students };
+  const instructorNames = await listInstructorNames(context.db, classSession.classId);
+  return { classSession, instructorNames, students };
 }
 
 export async function updateRollCall(
@@ -49,7 +55,7 @@ export async function updateRollCall(
   const now = context.clock.now();
   await lockRosterEntries(
     db,
-    key,
+    { accountId: key.accountId, classIds: null },
     edit.marks.map(({ rosterEntryId }) => rosterEntryId),
   );
   const { classSession, participantsById } = await getSessionParticipants(context, key);

@@ -86,13 +86,18 @@ const rollCallStudentSchema = z
     unmarkedStatus: attendanceStatusSchema.describe("The status once the mark is removed."),
     isMarked: z.boolean(),
     markedByName: z.string().nullable(),
+    isVisitor: z.boolean().describe("True for a student who attends as their make-up."),
     arrival: attendanceEventSchema.nullable(),
     report: absenceReportSchema.nullable(),
   })
   .meta({ id: "RollCallStudent" });
 
 export const rollCallSchema = z
-  .object({ classSession: classSessionSchema, students: z.array(rollCallStudentSchema) })
+  .object({
+    classSession: classSessionSchema,
+    instructorNames: z.array(z.string()),
+    students: z.array(rollCallStudentSchema),
+  })
   .meta({ id: "RollCall" });
 export type RollCall = z.output<typeof rollCallSchema>;
 

@@ -5,7 +5,7 @@ import type { AttendanceEvent } from "./schemas.ts";
 import type { AbsenceReport, AttendanceStatus, MarkStatus } from "./sessionSchemas.ts";
 
 const LATE_AFTER_MINUTES = 10;
-const CHECK_IN_LOOKBACK_HOURS = 30 * 24;
+export const CHECK_IN_LOOKBACK_DAYS = 30;
 
 /** What is known about one student at one class session. */
 export interface SessionRecord {
@@ -42,7 +42,7 @@ export function getAttendanceStatus(record: SessionRecord, now: Date): Attendanc
 
   const checksInNormally =
     lastCheckInAt !== null &&
-    new Date(lastCheckInAt) >= subHours(startsAt, CHECK_IN_LOOKBACK_HOURS);
+    new Date(lastCheckInAt) >= subHours(startsAt, CHECK_IN_LOOKBACK_DAYS * 24);
   if (!checksInNormally) return "unrecorded";
   return now < endsAt ? "notArrived" : "absent";
 }

@@ -1,4 +1,4 @@
-import { appendToGroup, groupItems } from "../../../collections.ts";
+import { appendToGroup, groupItems, splitIntoBatches } from "../../../collections.ts";
 import type { Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { ClassSession, DateRange } from "../classes/schemas.ts";
@@ -11,6 +11,7 @@ import {
   listMarks,
   listReports,
   listStudents,
+  type DayKey,
   type Student,
   type StudentScope,
 } from "./recordQueries.ts";
@@ -18,13 +19,14 @@ import type { AttendanceEvent } from "./schemas.ts";
 import { getAttendanceStatus, type SessionRecord } from "./statusRules.ts";
 import { limitToFamily, type StudentAttendance } from "./studentDays.ts";
 
-/** Events are keyed by rosterEntryId, and the others by createRecordKey. */
+/** Each batch has its own query for events, so other requests run between the batches. */
+const STUDENTS_PER_BATCH = 100;
+
+/** Both maps are keyed by createRecordKey. */
 async function getRecordMaps(db: Database, rosterEntryIds: string[], range: DateRange) {
-  const events = await listEvents(db, rosterEntryIds, range);
   const marks = await listMarks(db, rosterEntryIds, range);
   const reports = await listReports(db, rosterEntryIds, range);
   return {
-    events: groupItems(events, ({ rosterEntryId }) => rosterEntryId),
     marks: new Map(
       marks.map(({ rosterEntryId, date, classSessionId: id, ...mark }) => [
         createRecordKey(rosterEntryId, { id, date }),
@@ -66,10 +68,9 @@ function listParticipantIds(
 function createAttendance(
   student: Student,
   classSessions: ClassSession[],
-  records: RecordMaps,
+  { eventRows, ...records }: RecordMaps & { eventRows: (DayKey & AttendanceEvent)[] },
   now: Date,
 ): StudentAttendance {
-  const eventRows = records.events.get(student.rosterEntryId) ?? [];
   const checkIns = eventRows.filter(isCheckIn);
   const sessionsByDate = groupItems(classSessions, ({ date }) => date);
   const eventsByDate = new Map<string, AttendanceEvent[]>();
@@ -119,9 +120,20 @@ export async function listStudentAttendance(
     }
   }
 
-  const attendances = students.map((student) =>
-    createAttendance(student, sessionsByEntryId.get(student.rosterEntryId) ?? [], records, now),
-  );
+  const attendances: StudentAttendance[] = [];
+  for (const batch of splitIntoBatches(students, STUDENTS_PER_BATCH)) {
+    const events = await listEvents(
+      db,
+      batch.map(({ rosterEntryId }) => rosterEntryId),
+      range,
+    );
+    const eventsByEntryId = groupItems(events, ({ rosterEntryId }) => rosterEntryId);
+    for (const student of batch) {
+      const classSessions = sessionsByEntryId.get(student.rosterEntryId) ?? [];
+      const eventRows = eventsByEntryId.get(student.rosterEntryId) ?? [];
+      attendances.push(createAttendance(student, classSessions, { ...records, eventRows }, now));
+    }
+  }
   const isFamilyView = "childIds" in scope || ("accountId" in scope && scope.isFamilyView === true);
   return isFamilyView ? attendances.map(limitToFamily) : attendances;
 }

@@ -63,6 +63,20 @@ export function insertMakeUp(db: Database, accountId: string, makeUp: MakeUp & R
   );
 }
 
+export async function upsertVisitors(
+  db: Database,
+  { id, classId }: ClassSession,
+  visitorEntryIds: string[],
+) {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO class_session_changes (class_session_id, class_id, visitor_entry_ids)
+      VALUES (${id}, ${classId}, ${visitorEntryIds})
+      ON CONFLICT (class_session_id) DO UPDATE SET visitor_entry_ids = excluded.visitor_entry_ids`,
+  );
+}
+
 export async function clearReopenings(db: Database, classSessionIds: string[]) {
   await executeStatement(
     db,

@@ -20,7 +20,7 @@ async function isClosedOn(db: Database, accountId: string, date: string): Promis
 }
 
 /** A change to an earlier day corrects the records, and notifies nobody. */
-function isPastDate({ clock }: DatabaseContext, date: string): boolean {
+export function isPastDate({ clock }: DatabaseContext, date: string): boolean {
   return date < formatSeoulDate(clock.now());
 }
 

@@ -84,6 +84,17 @@ export function describeMakeUp(classSession: ClassSession): ScheduleMessage {
   };
 }
 
+export function describeMakeUpCancellation(classSession: ClassSession): ScheduleMessage {
+  const time = formatSessionTime(classSession);
+  return {
+    title: { ko: "보강 취소", en: "Make-up cancelled" },
+    body: {
+      ko: `${time.ko} ${classSession.className} 보강이 취소됐어요.`,
+      en: `The make-up in ${classSession.className} on ${time.en} is cancelled.`,
+    },
+  };
+}
+
 export async function notifyScheduleChange(
   context: DatabaseContext,
   rosterEntryIds: string[],

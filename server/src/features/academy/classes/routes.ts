@@ -12,8 +12,10 @@ import {
   dateParamsSchema,
   makeUpSchema,
   sessionMoveSchema,
+  visitorChangeSchema,
 } from "./schemas.ts";
 import { classParamsSchema } from "./timetableSchemas.ts";
+import { addVisitors, removeVisitors } from "./visitorService.ts";
 
 export const classRoutes = [
   defineRoute({
@@ -74,6 +76,21 @@ export const classRoutes = [
     body: sessionMoveSchema,
     handle: ({ actor, params, body }, context) =>
       moveSession(context, { ...actor, ...params }, body),
+  }),
+
+  defineRoute({
+    operationId: "changeSessionVisitors",
+    summary:
+      "Add students to a class session as their make-up or remove them, and notify their families",
+    method: "patch",
+    path: "/academies/{academyId}/class-sessions/{date}/{classSessionId}/visitors",
+    access: allowAcademyMember("manageCalendar"),
+    params: classSessionParamsSchema,
+    body: visitorChangeSchema,
+    handle({ actor, params, body }, context) {
+      const changeVisitors = body.isVisiting ? addVisitors : removeVisitors;
+      return changeVisitors(context, { ...actor, ...params }, body.rosterEntryIds);
+    },
   }),
 
   defineRoute({

@@ -78,6 +78,11 @@ export const makeUpSchema = z
   .refine(hasDuration, { path: ["end"] });
 export type MakeUp = z.output<typeof makeUpSchema> & { classId: string };
 
+export const visitorChangeSchema = z.object({
+  rosterEntryIds: z.array(idSchema).min(1).max(MAX_ROSTER_SIZE),
+  isVisiting: z.boolean().describe("False removes the students from the session's visitors."),
+});
+
 export const cancellationSchema = z.object({ isCancelled: z.boolean(), note: noteSchema });
 export type Cancellation = z.output<typeof cancellationSchema>;
 

@@ -14,12 +14,15 @@ export interface SessionRow extends Omit<ClassSession, "state">, DayRow {
   isReopened: boolean;
   rosterEntryIds: string[];
   laterEntryIds: string[];
+  visitorEntryIds: string[];
 }
 
 function matchClasses(scope: SessionScope): Sql {
   if ("rosterEntryIds" in scope) {
     return sql`class.id = ANY (ARRAY(
-      SELECT class_id FROM roster_classes WHERE roster_entry_id = ANY (${scope.rosterEntryIds})))`;
+      SELECT class_id FROM roster_classes WHERE roster_entry_id = ANY (${scope.rosterEntryIds})
+      UNION
+      SELECT class_id FROM class_session_changes WHERE visitor_entry_ids && ${scope.rosterEntryIds}))`;
   }
   const isInAccount = "accountId" in scope ? sql`class.account_id = ${scope.accountId}` : sql`true`;
   return scope.classIds ? sql`${isInAccount} AND class.id = ANY (${scope.classIds})` : isInAccount;
@@ -28,13 +31,17 @@ function matchClasses(scope: SessionScope): Sql {
 function selectEntryIds(scope: SessionScope, entryCondition: Sql): Sql {
   const isInScope =
     "rosterEntryIds" in scope
-      ? sql`membership.roster_entry_id IN (SELECT unnest(${scope.rosterEntryIds}::uuid[]))`
+      ? sql`entry.id IN (SELECT unnest(${scope.rosterEntryIds}::uuid[]))`
       : sql`true`;
   return sql`to_json(ARRAY(
     SELECT entry.id FROM roster_classes AS membership
     JOIN roster_entries AS entry ON entry.id = membership.roster_entry_id
     WHERE membership.class_id = class.id AND ${matchMembershipOn(sql`class_session.date`)}
       AND (change.roster_entry_ids IS NULL OR entry.id = ANY (change.roster_entry_ids))
+      AND ${isInScope} AND ${entryCondition}
+    UNION
+    SELECT entry.id FROM roster_entries AS entry
+    WHERE change.visitor_entry_ids <> '{}' AND entry.id = ANY (change.visitor_entry_ids)
       AND ${isInScope} AND ${entryCondition}))`;
 }
 
@@ -64,6 +71,7 @@ export function listSessionRows(db: Database, scope: SessionScope, range: DateRa
         is_all_day AS "isAllDay", kind, change.original_date AS "originalDate",
         coalesce(change.note, '') AS note, change.is_cancelled IS TRUE AS "isCancelled",
         change.is_reopened IS TRUE AS "isReopened",
+        to_json(coalesce(change.visitor_entry_ids, '{}')) AS "visitorEntryIds",
         ${selectDayColumns(sql`account.id`, sql`class_session.date`)},
         ${selectEntryIds(scope, matchActiveOn(sql`class_session.date`))} AS "rosterEntryIds",
         ${selectEntryIds(scope, sql`entry.enrolled_on > class_session.date`)} AS "laterEntryIds"

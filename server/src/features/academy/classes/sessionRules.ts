@@ -15,12 +15,21 @@ export function getSessionState(
   return isDayClosed(row) && !row.isReopened ? "closed" : "scheduled";
 }
 
-export function getSessionPeriod({
-  date,
-  start,
-  end,
-}: Pick<ClassSession, "date" | "start" | "end">) {
-  return { startsAt: parseSeoulDateTime(date, start), endsAt: parseSeoulDateTime(date, end) };
+type SessionTimes = Readonly<Pick<ClassSession, "date" | "start" | "end">>;
+
+/** A session's period is read several times for each of its students, and parsing it is slow. */
+const periodsBySession = new WeakMap<SessionTimes, { startsAt: Date; endsAt: Date }>();
+
+export function getSessionPeriod(classSession: SessionTimes) {
+  const cachedPeriod = periodsBySession.get(classSession);
+  if (cachedPeriod) return cachedPeriod;
+  const { date, start, end } = classSession;
+  const period = {
+    startsAt: parseSeoulDateTime(date, start),
+    endsAt: parseSeoulDateTime(date, end),
+  };
+  periodsBySession.set(classSession, period);
+  return period;
 }
 
 export function compareSessionTimes(first: ClassSession, second: ClassSession): number {

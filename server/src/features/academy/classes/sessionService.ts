@@ -7,10 +7,12 @@ import { getSessionState } from "./sessionRules.ts";
 
 export interface SessionRoster {
   classSession: ClassSession;
-  /** The students who are in the class, enrolled and active on the session's date. */
+  /** The class's students and the visitors who are enrolled and active on the session's date. */
   rosterEntryIds: string[];
   /** The class's students whose enrollment date is after the session's. */
   laterEntryIds: string[];
+  /** The students who were added to this session as their make-up. */
+  visitorEntryIds: string[];
 }
 
 function createSessionRoster(row: SessionRow): SessionRoster {
@@ -33,6 +35,7 @@ function createSessionRoster(row: SessionRow): SessionRoster {
     },
     rosterEntryIds: row.rosterEntryIds,
     laterEntryIds: row.laterEntryIds,
+    visitorEntryIds: row.visitorEntryIds,
   };
 }
 

@@ -62,7 +62,11 @@ it("notifies the guardian when the grade is removed from the assessment", async 
   const classmate = await createRosterEntry(api, academy.id);
   const grades = [{ rosterEntryId: classmate.id, score: 19, comment: "" }];
 
-  await api.as(director).put(path).send({ title: "단원 평가", subject: "math", date: "2026-12-10", max: 100, grades }).expect(204);
+  await api
+    .as(director)
+    .put(path)
+    .send({ title: "단원 평가", subject: "math", date: "2026-12-10", max: 100, grades })
+    .expect(204);
 
   expect(await listPushBodies(api, parent)).toContainEqual(expect.stringContaining("취소했어요"));
 });

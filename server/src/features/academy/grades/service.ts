@@ -76,7 +76,11 @@ function createDeletionPushText({ academyName, childName }: DeliveredItem) {
   };
 }
 
-async function notifyGradeDeletions(context: Context, key: AssessmentKey, grades: AssessmentInput["grades"]) {
+async function notifyGradeDeletions(
+  context: Context,
+  key: AssessmentKey,
+  grades: AssessmentInput["grades"],
+) {
   if (grades.length === 0) return;
   const rosterEntryIds = grades.map(({ rosterEntryId }) => rosterEntryId);
   await notifyDeletions(context, {
@@ -127,7 +131,9 @@ export async function saveAssessment(
   if (!(await upsertAssessment(db, key, input))) {
     throw new ApiError("notFound", `assessmentId ${key.assessmentId} is not in this academy`);
   }
-  const deletedGrades = previous?.grades.filter((grade) => !rosterEntryIds.includes(grade.rosterEntryId));
+  const deletedGrades = previous?.grades.filter(
+    (grade) => !rosterEntryIds.includes(grade.rosterEntryId),
+  );
   await notifyGradeDeletions(context, key, deletedGrades ?? []);
   const records = await replaceGrades(db, key, input);
   await deliverToInboxes(context, { kind: "grade", records, createPushText });

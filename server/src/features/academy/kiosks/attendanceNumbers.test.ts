@@ -40,7 +40,10 @@ it("returns the number to the linked family", async () => {
 });
 
 function reissueNumber({ director, academy, rosterEntry }) {
-  return api.as(director).post(`/academies/${academy.id}/roster/${rosterEntry.id}/attendance-number`).expect(204);
+  return api
+    .as(director)
+    .post(`/academies/${academy.id}/roster/${rosterEntry.id}/attendance-number`)
+    .expect(204);
 }
 
 it("replaces the number when it is reissued", async () => {
@@ -57,5 +60,7 @@ it("notifies the guardian of a reissued number", async () => {
 
   await reissueNumber(family);
 
-  expect(await listPushBodies(api, family.parent)).toEqual([expect.stringContaining("출석 번호를 바꿨어요")]);
+  expect(await listPushBodies(api, family.parent)).toEqual([
+    expect.stringContaining("출석 번호를 바꿨어요"),
+  ]);
 });

@@ -54,7 +54,8 @@ export const kioskRoutes: Route[] = [
     path: "/academies/{academyId}/roster/{rosterEntryId}/attendance-number",
     access: allowAcademyMember("manageRoster"),
     params: rosterEntryParamsSchema,
-    handle: ({ actor, params }, context) => reissueAttendanceNumber(context, actor, params.rosterEntryId),
+    handle: ({ actor, params }, context) =>
+      reissueAttendanceNumber(context, actor, params.rosterEntryId),
   }),
   defineRoute({
     operationId: "getKioskSession",

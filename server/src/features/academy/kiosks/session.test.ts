@@ -50,7 +50,9 @@ it("notifies the owner when it is ended on the device", async () => {
 
   await api.as(kiosk).delete("/kiosk/session").expect(204);
 
-  expect(await listPushBodies(api, director)).toEqual([expect.stringContaining("그 기기에서 해제했어요")]);
+  expect(await listPushBodies(api, director)).toEqual([
+    expect.stringContaining("그 기기에서 해제했어요"),
+  ]);
 });
 
 it("adds to the change record when it is ended on the device", async () => {

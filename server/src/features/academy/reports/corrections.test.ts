@@ -22,9 +22,13 @@ async function createDraft() {
     draft,
     getReport,
     listOutdatedIds: async () =>
-      (await client.get(`${path}/outdated-report-drafts?period=2026-12`).expect(200)).body.reportIds,
+      (await client.get(`${path}/outdated-report-drafts?period=2026-12`).expect(200)).body
+        .reportIds,
     refreshDraft: (body) =>
-      client.patch(`${path}/reports/${draft.id}`).send({ body, isAiDraft: false, refreshesFigures: true }).expect(200),
+      client
+        .patch(`${path}/reports/${draft.id}`)
+        .send({ body, isAiDraft: false, refreshesFigures: true })
+        .expect(200),
     correctScore: () =>
       client.patch(`${path}/assessments/${assessment.id}`).send({ grades }).expect(204),
     sendDraft: async () =>

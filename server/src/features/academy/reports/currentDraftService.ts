@@ -7,11 +7,7 @@ import { isOutdated } from "./isOutdated.ts";
 import { listPeriodReports, listReportSources, type ReportKey } from "./readQueries.ts";
 
 /** Returns each report's draft as today's records would give it, and whether the report differs. */
-async function listCurrentDrafts(
-  context: Context,
-  scope: AccountScope,
-  reportIds: string[],
-) {
+async function listCurrentDrafts(context: Context, scope: AccountScope, reportIds: string[]) {
   const sources = await listReportSources(context.db, reportIds);
   const currentDrafts = [];
   for (const period of new Set(sources.map((source) => source.period))) {
@@ -24,8 +20,7 @@ async function listCurrentDrafts(
       const request = { period, language, rosterEntryIds: [...sourcesByEntryId.keys()] };
       for (const draft of await writeDrafts(context, scope, request)) {
         const source = sourcesByEntryId.get(draft.rosterEntryId);
-        if (source)
-          currentDrafts.push({ source, draft, isOutdated: isOutdated(source, draft) });
+        if (source) currentDrafts.push({ source, draft, isOutdated: isOutdated(source, draft) });
       }
     }
   }

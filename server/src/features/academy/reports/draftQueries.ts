@@ -69,7 +69,11 @@ export function updateDraftBody(db: Database, reportId: string, { body, isAiDraf
   );
 }
 
-export async function updateDraftFigures(db: Database, reportId: string, { figures, comments }: NewDraft) {
+export async function updateDraftFigures(
+  db: Database,
+  reportId: string,
+  { figures, comments }: NewDraft,
+) {
   await executeStatement(
     db,
     sql`UPDATE reports SET figures = ${JSON.stringify(figures)}, comments = ${comments} WHERE id = ${reportId}`,

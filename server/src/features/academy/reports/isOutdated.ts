@@ -9,6 +9,13 @@ type ReportBasis = Pick<ReportInput, "figures" | "comments">;
  */
 export function isOutdated(stored: ReportBasis, current: ReportBasis): boolean {
   const impliedCounts = stored.figures.attendance.ratePercent === 100 ? { unrecordedCount: 0 } : {};
-  const attendance = { ...current.figures.attendance, ...impliedCounts, ...stored.figures.attendance };
-  return !isDeepStrictEqual([{ ...stored.figures, attendance }, stored.comments], [current.figures, current.comments]);
+  const attendance = {
+    ...current.figures.attendance,
+    ...impliedCounts,
+    ...stored.figures.attendance,
+  };
+  return !isDeepStrictEqual(
+    [{ ...stored.figures, attendance }, stored.comments],
+    [current.figures, current.comments],
+  );
 }

@@ -86,7 +86,12 @@ export type GenerationRequest = z.output<typeof generationRequestSchema>;
 export const draftEditSchema = z.object({
   body: createTextSchema(4000),
   isAiDraft: z.boolean().describe("The isAiDraft of the text that the director started from."),
-  refreshesFigures: z.boolean().optional().describe("Also applies the current records to the figures, and to an unedited summary in body."),
+  refreshesFigures: z
+    .boolean()
+    .optional()
+    .describe(
+      "Also applies the current records to the figures, and to an unedited summary in body.",
+    ),
 });
 export type DraftEdit = z.output<typeof draftEditSchema>;
 

@@ -32,7 +32,10 @@ function getScoreTrend(subjects: SubjectFigures[]): ScoreTrend {
 }
 
 /** Without scores it does not mention tests, which also suits a preschool student. */
-function writeBuiltInSummary({ figures: { attendance, subjects }, language }: SummaryInput): string {
+function writeBuiltInSummary({
+  figures: { attendance, subjects },
+  language,
+}: SummaryInput): string {
   const phrases = PHRASES[language];
   const attendanceSentences = [phrases.describeAttendance(attendance)];
   const { lateCount, excusedCount, unrecordedCount, ratePercent } = attendance;
@@ -65,6 +68,10 @@ export function writeReportBody(input: ReportInput, summary = writeBuiltInSummar
 }
 
 /** Updates the summary inside an edited `body`. A summary that a member reworded stays as it is. */
-export function replaceBuiltInSummary(body: string, previous: SummaryInput, current: SummaryInput): string {
+export function replaceBuiltInSummary(
+  body: string,
+  previous: SummaryInput,
+  current: SummaryInput,
+): string {
   return body.replace(writeBuiltInSummary(previous), () => writeBuiltInSummary(current));
 }
