@@ -9,6 +9,7 @@ import "./persistedStores";
 import type { DeviceServices } from "./services/DeviceServices";
 import { clearBrowsingHistory } from "./state/clearBrowsingHistory";
 import { restorePersistedStores } from "./state/createPersistedStore";
+import { migrateGuardianContacts } from "./state/migrateGuardianContacts";
 import { restoreSession, useSessionStore } from "./state/session";
 import { startAccessSync } from "./sync/accessSync";
 import { startAccountSync } from "./sync/accountSync";
@@ -29,7 +30,9 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
     loadFonts(FONT_FILES),
     restorePersistedStores(),
     restoreSession(services.tokenStorage),
-  ]).finally(initializeTranslations);
+  ])
+    .then(migrateGuardianContacts)
+    .finally(initializeTranslations);
   startLocationShareSync(services.location, restoration);
   await restoration;
   startAlarmSync(services.location);
