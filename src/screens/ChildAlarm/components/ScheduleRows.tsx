@@ -3,6 +3,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { useTodayAttendance } from "../../../hooks/api/useAttendance";
 import { useFamilyClassSessions } from "../../../hooks/api/useFamilyPlanner";
+import { useAttendanceDate } from "../../../hooks/time/useAttendanceDate";
 import { useNow } from "../../../hooks/time/useNow";
 import { findLastRecord, findNextClass } from "../../../utils/childAlarm";
 import { formatInstant, formatTimeOfDay, getSeoulDate, getSeoulTime } from "../../../utils/dates";
@@ -11,13 +12,17 @@ import { formatInstant, formatTimeOfDay, getSeoulDate, getSeoulTime } from "../.
 export function ScheduleRows({ childId }: { childId: string }) {
   const { t } = useTranslation();
   const now = useNow();
-  const { classSessions } = useFamilyClassSessions([getSeoulDate(now)]);
+  const today = getSeoulDate(now);
+  const attendanceDate = useAttendanceDate();
+  const { classSessions } = useFamilyClassSessions([today]);
   const days = useTodayAttendance().childDays?.filter((day) => day.childId === childId);
   if (!days) return null;
 
   const record = findLastRecord(days);
   const plannedSessions = classSessions.filter((planned) => planned.childId === childId);
-  const nextClass = findNextClass(days, getSeoulTime(now), plannedSessions);
+  // From midnight until the attendance day changes, `days` hold the classes of yesterday.
+  const currentDays = attendanceDate === today ? days : [];
+  const nextClass = findNextClass(currentDays, getSeoulTime(now), plannedSessions);
   return (
     <>
       <ListRow
