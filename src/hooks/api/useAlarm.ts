@@ -5,6 +5,7 @@ import { isTransientError } from "../../api/errors";
 import { getAlarmReceipt, getChildAlarm, markAlarmOpened } from "../../api/safety";
 import { useAccountKey } from "../../cache/queryKeys";
 import type { OwnAlert } from "../../state/alarm";
+import { useIsAppVisible } from "../device/useIsAppVisible";
 
 const POLLING_INTERVAL_MS = 3000;
 
@@ -36,7 +37,9 @@ export function useMarkAlarmOpened(childId: string, alarmId: string | undefined)
     mutationFn: markAlarmOpened,
     retry: (_failureCount, error) => isTransientError(error),
   });
+  // A reconnection also fetches the alarm while the phone is locked.
+  const isAppVisible = useIsAppVisible();
   useEffect(() => {
-    if (alarmId) mutate({ childId, alarmId });
-  }, [childId, alarmId, mutate]);
+    if (alarmId && isAppVisible) mutate({ childId, alarmId });
+  }, [childId, alarmId, isAppVisible, mutate]);
 }

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { focusManager } from "@tanstack/react-query";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import {
@@ -73,6 +74,26 @@ it("marks the alarm as opened", async () => {
   await waitFor(() =>
     expect(listRequests("markAlarmOpened")).toMatchObject([{ path: { alarmId: "alarm" } }]),
   );
+});
+
+describe("an alarm that loads in the background", () => {
+  beforeEach(async () => {
+    focusManager.setFocused(false);
+    await renderChildAlarm();
+    await screen.findByText("Jiwoo sounded the alarm");
+  });
+
+  afterEach(() => act(async () => focusManager.setFocused(undefined)));
+
+  it("is not marked as opened", () => {
+    expect(listRequests("markAlarmOpened")).toEqual([]);
+  });
+
+  it("is marked as opened when the app resumes", async () => {
+    await act(async () => focusManager.setFocused(true));
+
+    await waitFor(() => expect(listRequests("markAlarmOpened")).toHaveLength(1));
+  });
 });
 
 it.each([
