@@ -4,19 +4,24 @@ import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
 import { useColors } from "../../hooks/useColors";
 import { formatInstant } from "../../utils/dates";
 import { formatSubjectName } from "../../utils/family/childNames";
+import { NotificationPermissionBanner } from "../notifications/NotificationPermissionBanner";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { LocationChip } from "./LocationChip";
 import { SHARE_TILES } from "./shareTiles";
 
-/** A card for each child who has an active alarm or is sharing their location. */
+/**
+ * A card for each child who has an active alarm or is sharing their location, and a warning when
+ * this phone cannot show an alarm's push.
+ */
 export function ChildSafetyCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
+  const statuses = useChildSafetyStatuses();
 
-  return useChildSafetyStatuses().map(({ childId, childName, alarmAt, shareStatus }) => {
+  const cards = statuses.map(({ childId, childName, alarmAt, shareStatus }) => {
     if (alarmAt !== null) {
       return (
         <Card key={childId} variant="list" style={{ backgroundColor: colors.dangerSoft }}>
@@ -43,4 +48,11 @@ export function ChildSafetyCard() {
       )
     );
   });
+
+  return (
+    <>
+      {cards}
+      {statuses.some(({ isPaired }) => isPaired) && <NotificationPermissionBanner />}
+    </>
+  );
 }

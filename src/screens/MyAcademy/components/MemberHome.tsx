@@ -4,6 +4,7 @@ import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { TabScreen } from "../../../components/layout/TabScreen";
 import { RefusedProfileEdits } from "../../../components/listing/RefusedProfileEdits";
 import { NotificationPrompt } from "../../../components/notifications/NotificationPrompt";
+import { ChildSafetyCard } from "../../../components/safety/ChildSafetyCard";
 import { useRoster } from "../../../hooks/api/useRoster";
 import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { ActionTiles } from "./ActionTiles";
@@ -28,6 +29,7 @@ export function MemberHome() {
       actions={<HeaderActions />}
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>
+        <ChildSafetyCard />
         <OtherVerification />
         <OwnershipOfferCard />
         <RefusedProfileEdits />

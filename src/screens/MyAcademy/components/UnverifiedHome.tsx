@@ -5,6 +5,7 @@ import { QueryContent } from "../../../components/layout/QueryContent";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { TabScreen } from "../../../components/layout/TabScreen";
 import { NotificationBell } from "../../../components/notifications/NotificationBell";
+import { ChildSafetyCard } from "../../../components/safety/ChildSafetyCard";
 import { HeroCardShape, ListCardShape } from "../../../components/skeletons/SkeletonShapes";
 import { useNow } from "../../../hooks/time/useNow";
 import { formatInstant } from "../../../utils/dates";
@@ -28,6 +29,7 @@ export function UnverifiedHome({ query }: { query: UseQueryResult<Schemas["Membe
       actions={<NotificationBell />}
     >
       <ScrollContent onRefresh={query.refetch}>
+        <ChildSafetyCard />
         <QueryContent query={query} skeleton={SKELETON}>
           {({ verification }) =>
             verification?.reason ? (
