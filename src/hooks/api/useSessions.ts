@@ -11,5 +11,5 @@ export function useSignedInDevices() {
 }
 
 export function useRevokeSession() {
-  return useMutation({ mutationFn: revokeSession, meta: { invalidates: ["sessions"] } });
+  return useMutation({ mutationFn: revokeSession, meta: { invalidates: ["sessions", "childLinks"] } });
 }

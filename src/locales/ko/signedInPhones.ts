@@ -12,6 +12,6 @@ export const signedInPhones = {
   signOutLabel: "{{name}} 로그아웃",
   signOutTitle: "‘{{name}}’에서 로그아웃할까요?",
   signOutMessage:
-    "알림은 바로 멈춰요. 그 휴대폰에 저장된 내 정보는 인터넷에 연결해 앱을 열 때 지워져요.",
+    "알림은 바로 멈춰요. 그 휴대폰에 저장된 내 정보는 인터넷에 연결해 앱을 열 때 지워져요. 아직 쓰지 않은 보호자 초대 코드와 연결 코드도 취소돼요.",
   signedOut: "로그아웃했어요.",
 };

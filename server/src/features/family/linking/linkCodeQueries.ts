@@ -62,3 +62,10 @@ export async function deletePairingCodes(db: Database, childId: string) {
     sql`DELETE FROM link_codes WHERE child_id = ${childId} AND kind = 'pairing'`,
   );
 }
+
+export async function deleteIssuedLinkCodes(db: Database, userId: string, childIds: string[]) {
+  await executeStatement(
+    db,
+    sql`DELETE FROM link_codes WHERE child_id = ANY (${childIds}) AND issued_by_user_id = ${userId}`,
+  );
+}

@@ -4,7 +4,7 @@ import { allowUser } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { listSessions } from "../../identity/sessions/queries.ts";
 import { deviceNameBodySchema, signedInDeviceSchema } from "../../identity/sessions/schemas.ts";
-import { endOwnSession, recordDevice } from "./sessionService.ts";
+import { endOwnSession, recordDevice, revokeSession } from "./sessionService.ts";
 
 export const sessionRoutes: Route[] = [
   defineRoute({
@@ -34,7 +34,7 @@ export const sessionRoutes: Route[] = [
     path: "/me/sessions/{sessionId}",
     access: allowUser,
     params: z.object({ sessionId: idSchema }),
-    handle: ({ actor, params }, context) => endOwnSession(context, actor, params.sessionId),
+    handle: ({ actor, params }, context) => revokeSession(context, actor, params.sessionId),
   }),
   defineRoute({
     operationId: "signOut",

@@ -1,5 +1,6 @@
 import type { Context } from "../../../dependencies.ts";
 import { findChildForUpdate } from "../../family/children/queries.ts";
+import { deleteIssuedLinkCodes } from "../../family/linking/linkCodeQueries.ts";
 import { endStudentSession } from "../../family/linking/unpairingService.ts";
 import {
   deleteSession,
@@ -30,4 +31,10 @@ export async function endOwnSession(
   const child = linkedChildId ? await findChildForUpdate(context.db, linkedChildId) : null;
   if (child?.studentUserId === userId) await endStudentSession(context, child, sessionId);
   else await deleteSession(context.db, { userId, sessionId });
+}
+
+/** Whoever holds a lost phone can have read a guardian invite or a pairing code, so those end too. */
+export async function revokeSession(context: Context, session: Session, sessionId: string) {
+  await endOwnSession(context, session, sessionId);
+  await deleteIssuedLinkCodes(context.db, session.userId, session.childIds);
 }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { createChild } from "../../../../dev/factories/families.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { createSession, findSession } from "../../identity/sessions/service.ts";
@@ -46,6 +47,21 @@ describe("revokeSession", () => {
     await api.as(user).delete(`/me/sessions/${otherPhone.sessionId}`);
 
     expect((await api.as(otherPhone).get("/me")).body.code).toBe("unauthenticated");
+  });
+
+  it.each([
+    ["guardian-invite", "/me/guardianships", "invalidGuardianInviteCode"],
+    ["pairing-code", "/auth/pair", "invalidPairingCode"],
+  ])("revokes a %s that the phone issued", async (issuePath, redeemPath, expectedErrorCode) => {
+    const { user, otherPhone } = await createUserWithTwoPhones();
+    const child = await createChild(api, user.id);
+    const issued = await api.as(otherPhone).post(`/children/${child.id}/${issuePath}`).expect(200);
+    const stranger = await createUser(api);
+
+    await api.as(user).delete(`/me/sessions/${otherPhone.sessionId}`);
+
+    const response = await api.as(stranger).post(redeemPath).send({ code: issued.body.code });
+    expect(response.body.code).toBe(expectedErrorCode);
   });
 
   it("keeps the session of another user", async () => {
