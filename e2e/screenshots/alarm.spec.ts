@@ -114,3 +114,17 @@ test("a guardian's alarm without a response", async ({ app, page, server, t, cap
     await captureScreen(`alarm-guardian-${status}`);
   }
 });
+
+test("a guardian's alarm with notifications off", async ({
+  app,
+  page,
+  server,
+  t,
+  captureScreen,
+}) => {
+  const { parent } = await createAlarmedFamily(server);
+  await app.launch({ user: parent, simulation: { notificationPermission: "denied" } });
+  await app.openTab("Home");
+  await expect(page.getByText(t("notifications.permissionOffTitle"))).toBeVisible();
+  await captureScreen("alarm-guardian-home-notifications-off");
+});

@@ -24,3 +24,7 @@ export function updateNotificationSetting(topic: Schemas["NotificationTopic"], i
 export function registerPushToken(body: RequestBody<"registerPushToken">) {
   return callApi("registerPushToken", { body });
 }
+
+export function unregisterPushToken() {
+  return callApi("unregisterPushToken", {});
+}

@@ -1,7 +1,7 @@
-import { onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../test/renderScreen";
-import { signInAs, testEnvironment } from "../../test/testEnvironment";
+import { listRequests, signInAs, testEnvironment } from "../../test/testEnvironment";
 import { PushHandler } from "./PushHandler";
 
 const PUSH_TOKEN = { platform: "android", token: "first" };
@@ -74,6 +74,7 @@ describe("the push token", () => {
   it("is registered again after rotation", async () => {
     signInAs("parent");
     await renderScreen(PushHandler);
+    await waitFor(() => expect(listRegisteredTokens()).toEqual(["first"]));
 
     await emitEvent(testEnvironment.services.notifications.subscribeToPushToken, {
       ...PUSH_TOKEN,
@@ -83,12 +84,39 @@ describe("the push token", () => {
     await waitFor(() => expect(listRegisteredTokens()).toEqual(["first", "second"]));
   });
 
+  async function resumeWithPermission(status) {
+    testEnvironment.services.notifications.getPermission.mockResolvedValue(status);
+    await act(async () => focusManager.setFocused(false));
+    await act(async () => focusManager.setFocused(undefined));
+  }
+
+  it("is unregistered when the notification permission is revoked", async () => {
+    signInAs("parent");
+    await renderScreen(PushHandler);
+    await waitFor(() => expect(listRegisteredTokens()).toEqual(["first"]));
+
+    await resumeWithPermission("denied");
+
+    await waitFor(() => expect(listRegisteredTokens()).toEqual([]));
+  });
+
+  it("is registered only after the notification permission is granted", async () => {
+    signInAs("parent");
+    await resumeWithPermission("undetermined");
+    await renderScreen(PushHandler);
+    await waitFor(() => expect(listRequests("unregisterPushToken")).toHaveLength(1));
+
+    await resumeWithPermission("granted");
+
+    await waitFor(() => expect(listRegisteredTokens()).toEqual(["first"]));
+  });
+
   it("is registered on reconnection after a failure", async () => {
     signInAs("parent");
-    testEnvironment.services.notifications.getPushToken.mockRejectedValueOnce(
-      new Error("SERVICE_NOT_AVAILABLE"),
-    );
+    const { getPushToken } = testEnvironment.services.notifications;
+    getPushToken.mockRejectedValueOnce(new Error("SERVICE_NOT_AVAILABLE"));
     await renderScreen(PushHandler);
+    await waitFor(() => expect(getPushToken).toHaveBeenCalled());
 
     await act(async () => onlineManager.setOnline(false));
     await act(async () => onlineManager.setOnline(true));

@@ -42,6 +42,9 @@ export function createNotificationRoutes() {
     registerPushToken({ body }) {
       pushTokens.push(body);
     },
+    unregisterPushToken() {
+      pushTokens.length = 0;
+    },
   };
   return { handlers, addNotification, settings, pushTokens };
 }

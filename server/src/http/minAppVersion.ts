@@ -26,6 +26,7 @@ export const VERSION_EXEMPT_OPERATION_IDS = new Set([
   "getChildLocation",
   "requestLocationShare",
   "registerPushToken",
+  "unregisterPushToken",
   "listNotifications",
   "markNotificationsRead",
   // The session and the phone numbers that an alarm needs

@@ -11,5 +11,8 @@ export function useSignedInDevices() {
 }
 
 export function useRevokeSession() {
-  return useMutation({ mutationFn: revokeSession, meta: { invalidates: ["sessions", "childLinks"] } });
+  return useMutation({
+    mutationFn: revokeSession,
+    meta: { invalidates: ["sessions", "childLinks"] },
+  });
 }

@@ -1,18 +1,27 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { registerPushToken } from "../../api/notifications";
+import { registerPushToken, unregisterPushToken } from "../../api/notifications";
 import { useDeviceServices } from "../../services/DeviceServices";
 import type { DeviceNotifications, PushToken } from "../../services/notifications";
 import { useSession } from "../../state/session";
 import { useAppResume } from "./useAppResume";
+import { useDevicePermission } from "./useDevicePermission";
 import { useIsOnline } from "./useIsOnline";
 
-async function registerDevice(notifications: DeviceNotifications, rotatedToken?: PushToken) {
+/**
+ * FCM and APNs accept a push for a phone that may not show it. Such a phone has no token on the
+ * server, so that an alarm goes by mail and the student is not told that it was sent.
+ */
+async function syncPushToken(notifications: DeviceNotifications, rotatedToken?: PushToken) {
   try {
+    if ((await notifications.getPermission()) !== "granted") {
+      await unregisterPushToken();
+      return;
+    }
     const pushToken = rotatedToken ?? (await notifications.getPushToken());
     if (pushToken) await registerPushToken(pushToken);
   } catch {
-    // The user cannot act on this failure. The next resume or reconnection registers again.
+    // The user cannot act on this failure. The next resume or reconnection repeats the call.
   }
 }
 
@@ -22,6 +31,7 @@ export function usePushRegistration(): void {
   const { notifications } = useDeviceServices();
   const sessionToken = useSession()?.token;
   const isOnline = useIsOnline();
+  const permissionStatus = useDevicePermission("notifications").status;
 
   useEffect(() => {
     void notifications.configureChannels({
@@ -32,12 +42,12 @@ export function usePushRegistration(): void {
   }, [notifications, t]);
 
   useEffect(() => {
-    if (!sessionToken || !isOnline) return;
-    void registerDevice(notifications);
-    return notifications.subscribeToPushToken((token) => void registerDevice(notifications, token));
-  }, [notifications, sessionToken, isOnline]);
+    if (!sessionToken || !isOnline || !permissionStatus) return;
+    void syncPushToken(notifications);
+    return notifications.subscribeToPushToken((token) => void syncPushToken(notifications, token));
+  }, [notifications, sessionToken, isOnline, permissionStatus]);
 
   useAppResume(() => {
-    if (sessionToken) void registerDevice(notifications);
+    if (sessionToken) void syncPushToken(notifications);
   });
 }

@@ -115,6 +115,16 @@ describe("an alarm's mail", () => {
     expect(api.mailer.sentMails.map((mail) => mail.to)).toEqual([family.guardian.email]);
   });
 
+  it("goes to a guardian whose phone has unregistered its push token", async () => {
+    const family = await registerParentDevice(await createFamily(api));
+    await api.as(family.parent).delete("/me/push-token").expect(204);
+    await notifyGuardians(family, "alarm");
+
+    await runJobsAfter(60);
+
+    expect(api.mailer.sentMails.map((mail) => mail.to)).toEqual([family.parent.email]);
+  });
+
   it("is followed by the mail of the stop", async () => {
     await notifyGuardians(await createFailedPush("alarm"), "alarmStopped");
 

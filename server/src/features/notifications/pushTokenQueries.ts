@@ -32,6 +32,10 @@ export async function upsertPushToken(
   );
 }
 
+export async function deletePushToken(db: Database, sessionId: string) {
+  await executeStatement(db, sql`DELETE FROM push_tokens WHERE session_id = ${sessionId}`);
+}
+
 /** Keeps a token that was registered again after `invalidatedAt`. */
 export async function deleteInvalidPushToken(db: Database, token: string, invalidatedAt: Date) {
   await executeStatement(

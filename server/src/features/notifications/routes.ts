@@ -4,7 +4,7 @@ import { defineRoute, type Route } from "../../http/defineRoute.ts";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
 import { isTopicEditable, isTopicEnabled, notificationTopicSchema } from "./kinds.ts";
 import { isTopicListed } from "./listedTopics.ts";
-import { upsertPushToken } from "./pushTokenQueries.ts";
+import { deletePushToken, upsertPushToken } from "./pushTokenQueries.ts";
 import {
   countUnreadNotifications,
   getStoredSettings,
@@ -96,5 +96,14 @@ export const notificationRoutes: Route[] = [
     body: pushTokenSchema,
     handle: ({ actor, body }, { db, clock }) =>
       upsertPushToken(db, actor.sessionId, body, clock.now()),
+  }),
+
+  defineRoute({
+    operationId: "unregisterPushToken",
+    summary: "Remove the push token of a session whose phone does not show notifications",
+    method: "delete",
+    path: "/me/push-token",
+    access: allowUser,
+    handle: ({ actor }, { db }) => deletePushToken(db, actor.sessionId),
   }),
 ];

@@ -16,4 +16,5 @@ export default {
     allowed: USERS,
     createRequest: () => ({ body: { platform: "android", token: "phone" } }),
   },
+  unregisterPushToken: { allowed: USERS },
 } satisfies AuthorizationCases;
