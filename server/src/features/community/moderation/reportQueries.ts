@@ -42,14 +42,18 @@ export async function upsertPostReport(db: Database, report: PostReport, now: Da
   );
 }
 
+/** The reports of the relation `posts` that are unresolved, or that its current hiding resolved. */
+const CURRENT_REPORTS = sql`
+  post_reports WHERE post_id = posts.id AND (resolved_at IS NULL OR resolved_at >= hidden_at)`;
+
 function listPosts(db: Database, condition: Sql) {
   return queryRows<ModeratedPost>(
     db,
     sql`
       SELECT posts.id AS "postId", kind, rating, text, academies.name AS "academyName",
         users.email AS "authorEmail", hidden_at AS "hiddenAt", decision_due_at AS "decisionDueAt",
-        (SELECT min(created_at) FROM post_reports WHERE post_id = posts.id) AS "firstReportedAt",
-        ARRAY(SELECT reason FROM post_reports WHERE post_id = posts.id ORDER BY reason) AS reasons
+        (SELECT min(created_at) FROM ${CURRENT_REPORTS}) AS "firstReportedAt",
+        ARRAY(SELECT reason FROM ${CURRENT_REPORTS} ORDER BY reason) AS reasons
       FROM posts JOIN academies ON academies.id = academy_id LEFT JOIN users ON users.id = author_id
       WHERE ${condition}
       ORDER BY "hiddenAt", "firstReportedAt", posts.created_at`,

@@ -10,7 +10,7 @@ import { setUpTestApi } from "../../../../test/testApi.ts";
 import { createApplicant } from "../../../../test/verifications.ts";
 import { syncDirectoryJob } from "../../../importer/directory/syncDirectoryJob.ts";
 import { requestListingChanges } from "../../academy/listingChanges/service.ts";
-import { hidePost } from "../../community/moderation/operatorService.ts";
+import { dismissPostReports, hidePost } from "../../community/moderation/operatorService.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { recordFailedPush } from "../../notifications/failedPushQueries.ts";
 import { mailOperatorJob } from "./mailOperatorJob.ts";
@@ -41,12 +41,17 @@ async function addNameRequest() {
   await requestListingChanges(api, (await createAcademyOwner(api)).owner, { name: "새이름학원" });
 }
 
-async function addPostReport() {
-  const review = await createReview(api, (await createAcademy(api)).id);
+async function reportPost(postId) {
   await api
     .as(await createUser(api))
-    .put(`/posts/${review.id}/report`)
+    .put(`/posts/${postId}/report`)
     .send({ reason: "abuse" });
+}
+
+async function addPostReport() {
+  const review = await createReview(api, (await createAcademy(api)).id);
+  await reportPost(review.id);
+  return review.id;
 }
 
 async function addDuePost() {
@@ -153,6 +158,17 @@ it.each([
     expect(await listMailTexts({ hours })).toHaveLength(expectedCount);
   },
 );
+
+it("sends a mail for a post that is reported again after a dismissal", async () => {
+  const postId = await addPostReport();
+  await listMailTexts();
+  await dismissPostReports(api, postId);
+  api.clock.advanceTime({ hours: 2 });
+
+  await reportPost(postId);
+
+  expect(await listMailTexts()).toHaveLength(2);
+});
 
 it("sends no reminder of an omitted account", async () => {
   await addOmittedAccount();

@@ -35,7 +35,6 @@ function createCountedTask(label: string, command: string, ids: string[]): Opera
 async function listRequestTasks({ db, clock }: DatabaseContext): Promise<OperatorTask[]> {
   const now = clock.now();
   const getId = ({ id }: { id: string }) => id;
-  const getPostId = ({ postId }: { postId: string }) => postId;
   const claims = await listVerifications(db, "pending");
   const changes = await listChangeRequestSummaries(db, "pending");
   const reportedPosts = await listModeratedPosts(db, "reported");
@@ -46,11 +45,16 @@ async function listRequestTasks({ db, clock }: DatabaseContext): Promise<Operato
   return [
     createCountedTask("Claims of an academy", "list-claims", claims.map(getId)),
     createCountedTask("Requests for a new name or address", "list-claims", changes.map(getId)),
-    createCountedTask("Reported posts", "list-posts", reportedPosts.map(getPostId)),
+    createCountedTask(
+      "Reported posts",
+      "list-posts",
+      // A post that is reported again after a dismissal is a new item.
+      reportedPosts.map((post) => `${post.postId} ${post.firstReportedAt ?? ""}`),
+    ),
     createCountedTask(
       "Hidden posts that need a final decision",
       "list-posts --status due",
-      duePosts.map(getPostId),
+      duePosts.map((post) => post.postId),
     ),
     createCountedTask("Listing reports", "list-listing-reports", reports.map(getId)),
   ];
