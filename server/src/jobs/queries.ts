@@ -8,6 +8,8 @@ interface EnqueueOptions {
   maxAttempts?: number;
   /** Measured on PostgreSQL's clock, which the queue uses. */
   delayMs?: number;
+  /** Replaces the waiting job that has the same key. */
+  jobKey?: string;
 }
 
 /** Pass the transaction of the write that causes the job, so that both commit or neither does. */
@@ -15,13 +17,13 @@ export async function enqueueJob<Payload>(
   db: Database,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
-  { priority = 0, maxAttempts = job.maxAttempts, delayMs = 0 }: EnqueueOptions = {},
+  { priority = 0, maxAttempts = job.maxAttempts, delayMs = 0, jobKey }: EnqueueOptions = {},
 ): Promise<void> {
   await executeStatement(
     db,
     sql`
       SELECT 1 FROM graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)},
-        priority := ${priority}, max_attempts := ${maxAttempts},
+        priority := ${priority}, max_attempts := ${maxAttempts}, job_key := ${jobKey ?? null},
         run_at := now() + ${delayMs} * interval '1 millisecond')`,
   );
 }

@@ -16,7 +16,7 @@ import {
 } from "./tuitionBatchQueries.ts";
 import { describeAmountChanges, mergeAmountChanges, type AmountChange } from "./tuitionChanges.ts";
 
-const BATCH_WINDOW_SECONDS = 3;
+const DEBOUNCE_SECONDS = 10;
 const MIN_INTERVAL_MINUTES = 10;
 const MAX_DAILY_NOTIFICATION_COUNT = 3;
 
@@ -25,7 +25,7 @@ export function getNextNotificationTime(notificationTimes: string[], now: Date):
   const [latestTime] = notificationTimes;
   const dayStartTime = notificationTimes[MAX_DAILY_NOTIFICATION_COUNT - 1];
   return max([
-    addSeconds(now, BATCH_WINDOW_SECONDS),
+    addSeconds(now, DEBOUNCE_SECONDS),
     latestTime ? addMinutes(latestTime, MIN_INTERVAL_MINUTES) : now,
     dayStartTime ? addDays(dayStartTime, 1) : now,
   ]);
@@ -71,9 +71,9 @@ export async function enqueueTuitionChanges(
     pendingChanges: mergeAmountChanges(pendingChanges ?? [], changes),
     notificationTimes,
   });
-  if (pendingChanges) return;
 
   const now = clock.now();
   const delayMs = differenceInMilliseconds(getNextNotificationTime(notificationTimes, now), now);
-  await enqueueJob(db, flushTuitionChangesJob, { accountId }, { delayMs });
+  const jobKey = `${flushTuitionChangesJob.name} ${accountId}`;
+  await enqueueJob(db, flushTuitionChangesJob, { accountId }, { delayMs, jobKey });
 }

@@ -11,10 +11,13 @@ import { notifyTuitionChangeJob } from "./notifyTuitionChangeJob.ts";
 
 const api = setUpTestApi();
 
-/** Skips the delay of the pending jobs. */
-async function listTuitionPushes(user) {
+async function skipJobDelays() {
   await api.db.query(`
     SELECT FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())`);
+}
+
+async function listTuitionPushes(user) {
+  await skipJobDelays();
   return listPushBodies(api, user);
 }
 
@@ -105,6 +108,16 @@ it("pushes the first and last amount of 50 successive saves once", async () => {
   expect(await listTuitionPushes(parent)).toEqual(["중등 수학: 300,000원 → 300,050원"]);
 });
 
+it("postpones a due notification when another save follows", async () => {
+  const { owner, parent, course } = await createFavoriteScenario();
+  await owner.saveCourses([{ ...course, monthlyFeeKRW: 3_200_000 }]).expect(204);
+  await skipJobDelays();
+
+  await owner.saveCourses([{ ...course, monthlyFeeKRW: 320_000 }]).expect(204);
+
+  expect(await listPushBodies(api, parent)).toEqual([]);
+});
+
 it("pushes nothing for a change that the next save reverts", async () => {
   const { owner, parent, course } = await createFavoriteScenario();
 
@@ -136,9 +149,9 @@ it("pushes a save that follows a notification separately", async () => {
 });
 
 it.each([
-  [[], "2027-01-08T12:00:03Z"],
+  [[], "2027-01-08T12:00:10Z"],
   [["2027-01-08T11:58:00Z"], "2027-01-08T12:08:00Z"],
-  [["2027-01-08T11:00:00Z", "2027-01-08T10:00:00Z"], "2027-01-08T12:00:03Z"],
+  [["2027-01-08T11:00:00Z", "2027-01-08T10:00:00Z"], "2027-01-08T12:00:10Z"],
   [
     ["2027-01-08T11:00:00Z", "2027-01-08T10:00:00Z", "2027-01-08T09:00:00Z"],
     "2027-01-09T09:00:00Z",
