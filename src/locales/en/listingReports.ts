@@ -26,7 +26,8 @@ export const listingReports: Translation<typeof ko.listingReports> = {
     subject: "For example: it only teaches math now",
     other: "What is wrong, and what it should say",
   },
-  operatorNote: "Our team checks it and notifies you of the result.",
+  operatorNote:
+    "Our team checks it and notifies you of the result. A director who is verified meanwhile gets it without your name.",
   ownerNote: "The director gets this without your name. We'll notify you of the result.",
   offline: "You can send this once you're online.",
   submit: "Send report",
