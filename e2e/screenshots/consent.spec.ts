@@ -1,5 +1,6 @@
 import { requestConsentCode, restartOutdatedApp, submitConsentCode } from "../support/consent";
 import { expect, test } from "../support/fixtures";
+import { setUpKiosk } from "../support/kiosk";
 import { API_PORT } from "../support/ports";
 
 test("changed terms and an earlier pairing", async ({ app, page, server, t, captureScreen }) => {
@@ -40,6 +41,13 @@ test("a required update", async ({ app, page, server, t, captureScreen }) => {
   await restartOutdatedApp(page);
   await expect(page.getByRole("button", { name: t("appUpdate.openStore") })).toBeVisible();
   await captureScreen("app-update");
+});
+
+test("a kiosk's required update", async ({ app, page, server, t, captureScreen }) => {
+  await setUpKiosk({ app, server, t });
+  await restartOutdatedApp(page);
+  await expect(page.getByRole("button", { name: t("appUpdate.openStore") })).toBeVisible();
+  await captureScreen("app-update-kiosk");
 });
 
 test("support and the public pages", async ({ app, page, t, captureScreen }) => {

@@ -20,7 +20,7 @@ export async function submitConsentCode({ app, t }: SignInFixtures, code: string
 /** Restarts the app as if it were below MIN_APP_VERSION, which the shared server cannot set. */
 export async function restartOutdatedApp(page: Page) {
   const refusal = { code: "appUpdateRequired", detail: "", message: "" };
-  await page.route("**/me/notifications/unread-count", (route) =>
+  await page.route("**/{me/notifications/unread-count,kiosk/session}", (route) =>
     route.fulfill({ status: 429, json: refusal }),
   );
   await page.route("**/store-links", (route) =>

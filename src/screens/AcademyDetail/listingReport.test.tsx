@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { buildAcademy } from "../../../test/factories/academies";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
@@ -17,8 +17,8 @@ async function fillReport(topic, details) {
   signInAs("parent");
   await renderLink();
   await pressButton(PROMPT);
-  fireEvent.press(await screen.findByRole("radio", { name: topic }));
-  fireEvent.changeText(screen.getByLabelText(/^What you know/), details);
+  await fireEventAsync.press(await screen.findByRole("radio", { name: topic }));
+  await fireEventAsync.changeText(screen.getByLabelText(/^What you know/), details);
 }
 
 it("opens sign-in for a guest", async () => {
@@ -81,7 +81,7 @@ it("keeps the details when the server refuses the report", async () => {
 it("disables sending while offline", async () => {
   await fillReport("It has closed", "");
 
-  act(() => onlineManager.setOnline(false));
+  await act(async () => onlineManager.setOnline(false));
 
   expect(screen.getByRole("button", { name: "Send report" })).toBeDisabled();
 });

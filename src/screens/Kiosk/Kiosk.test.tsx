@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { screen, waitFor } from "@testing-library/react-native";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { testEnvironment } from "../../../test/testEnvironment";
+import { refuseOperation, testEnvironment } from "../../../test/testEnvironment";
 import { KioskScreen } from ".";
 
 function renderKiosk() {
@@ -47,4 +47,13 @@ it("disables the keypad while offline", async () => {
   await renderKiosk();
 
   expect(await screen.findByRole("button", { name: "1" })).toBeDisabled();
+});
+
+it("replaces the keypad with the store link after appUpdateRequired", async () => {
+  refuseOperation("getKioskSession", 429, "appUpdateRequired");
+
+  await renderKiosk();
+
+  await screen.findByRole("button", { name: "Update" });
+  expect(screen.queryByRole("button", { name: "1" })).toBeNull();
 });
