@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import { getMonthRange } from "../classes/dateRanges.ts";
 import type { AttendanceMonth, AttendanceSummary, MonthDay } from "./daySchemas.ts";
@@ -38,19 +39,16 @@ export async function listAttendanceMonths(
   month: string,
 ): Promise<AttendanceMonth[]> {
   const students = await listStudentAttendance(context, scope, getMonthRange(month));
-  return students
-    .sort(
-      (a, b) => Number(a.hasLeft) - Number(b.hasLeft) || a.academyName.localeCompare(b.academyName),
-    )
-    .map(({ rosterEntryId, studentName, academyId, academyName, ...student }) => {
-      const days = student.days.map(createMonthDay);
-      return {
-        rosterEntryId,
-        studentName,
-        academyId,
-        academyName,
-        summary: summarizeDays(days),
-        days,
-      };
-    });
+  students.sort(
+    (a, b) => Number(a.hasLeft) - Number(b.hasLeft) || a.academyName.localeCompare(b.academyName),
+  );
+  const months: AttendanceMonth[] = [];
+  for (const { rosterEntryId, studentName, academyId, academyName, ...student } of students) {
+    // Lets other requests run between the students of a large roster.
+    await setImmediate();
+    const days = student.days.map(createMonthDay);
+    const summary = summarizeDays(days);
+    months.push({ rosterEntryId, studentName, academyId, academyName, summary, days });
+  }
+  return months;
 }
