@@ -18,10 +18,12 @@ import { Section } from "../../components/ui/Section";
 import { useTodayAttendance } from "../../hooks/api/useAttendance";
 import { useFamilySchedule, useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
 import { useHousehold } from "../../hooks/api/useHousehold";
+import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
 import { useNow } from "../../hooks/time/useNow";
 import { useSheet } from "../../hooks/useSheet";
 import { formatInstant } from "../../utils/dates";
 import { HouseholdOverview } from "./components/HouseholdOverview";
+import { TodayAttendance } from "./components/TodayAttendance";
 import { UncachedHousehold } from "./components/UncachedHousehold";
 import { formatGreeting } from "./formatGreeting";
 
@@ -36,10 +38,11 @@ export function MyFamilyScreen() {
   const { t } = useTranslation();
   const { query, household } = useHousehold();
   const childSheet = useSheet();
+  const { childDays = [] } = useTodayAttendance();
+  const safetyStatuses = useChildSafetyStatuses();
   // Started here so that they load in parallel with the household. The sections share the results.
   useFamilySchedule();
   useFamilyTuition();
-  useTodayAttendance();
 
   return (
     <TabScreen
@@ -62,7 +65,15 @@ export function MyFamilyScreen() {
           offlineState={<UncachedHousehold onAddChild={childSheet.open} />}
         >
           {() =>
-            household && <HouseholdOverview household={household} onAddChild={childSheet.open} />
+            household && (
+              <HouseholdOverview
+                household={household}
+                attendanceCard={
+                  <TodayAttendance childDays={childDays} safetyStatuses={safetyStatuses} />
+                }
+                onAddChild={childSheet.open}
+              />
+            )
           }
         </QueryContent>
         <SafetyTools />

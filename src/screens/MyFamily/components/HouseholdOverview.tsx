@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TuitionDueSection } from "../../../components/family/TuitionDueSection";
 import { Card } from "../../../components/ui/Card";
@@ -12,16 +13,20 @@ import { getAllEnrollments } from "../../../utils/family/householdTotals";
 import { ChildRow } from "./ChildRow";
 import { GradeQuestionCard } from "./GradeQuestionCard";
 import { HouseholdCard } from "./HouseholdCard";
-import { TodayAttendance } from "./TodayAttendance";
 import { TodaySection } from "./TodaySection";
 import { YearSummaryLink } from "./YearSummaryLink";
 
 interface HouseholdOverviewProps {
   household: Household;
+  attendanceCard: ReactNode;
   onAddChild: () => void;
 }
 
-export function HouseholdOverview({ household, onAddChild }: HouseholdOverviewProps) {
+export function HouseholdOverview({
+  household,
+  attendanceCard,
+  onAddChild,
+}: HouseholdOverviewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const month = useCurrentMonth();
@@ -62,7 +67,7 @@ export function HouseholdOverview({ household, onAddChild }: HouseholdOverviewPr
         .map((child) => (
           <GradeQuestionCard key={child.id} child={child} />
         ))}
-      <TodayAttendance />
+      {attendanceCard}
       <TodaySection household={household} />
       <Section title={t("family.child.sectionTitle")} action={addChildAction}>
         <Card variant="list">

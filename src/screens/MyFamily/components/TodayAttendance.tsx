@@ -1,20 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/ui/Card";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { SPACE } from "../../../constants/theme";
-import { useTodayAttendance } from "../../../hooks/api/useAttendance";
-import { useChildSafetyStatuses } from "../../../hooks/api/useChildLocation";
+import type { useChildSafetyStatuses } from "../../../hooks/api/useChildLocation";
 import { listChildStatuses } from "../../../utils/attendance/presence";
 import { ChildStatusRow } from "./ChildStatusRow";
 
-export function TodayAttendance() {
+interface TodayAttendanceProps {
+  childDays: Schemas["ChildAttendanceDay"][];
+  safetyStatuses: ReturnType<typeof useChildSafetyStatuses>;
+}
+
+export function TodayAttendance({ childDays, safetyStatuses }: TodayAttendanceProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { childDays = [] } = useTodayAttendance();
   // ChildSafetyCard already has the chip of a child who is sharing or has sounded the alarm.
-  const chipChildIds = useChildSafetyStatuses()
+  const chipChildIds = safetyStatuses
     .filter(({ isPaired, shareStatus, alarmAt }) => isPaired && !shareStatus && alarmAt === null)
     .map(({ childId }) => childId);
   const statuses = listChildStatuses(childDays);
