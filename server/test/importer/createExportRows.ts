@@ -7,17 +7,18 @@ const HEADER_ROWS = [
 ];
 
 export interface ExportCourse {
-  serialNumber: number;
+  serialNumber?: number;
   name: string;
   period?: string;
+  minutes?: string;
   feeDate?: string;
 }
 
 /** Returns the cells of a 나이스 학원민원서비스 export with courses of one academy. */
 export function createExportRows(courses: ExportCourse[]): string[][] {
   const courseRows = courses.flatMap(
-    ({ serialNumber, name, period = "1개월0일", feeDate = "20260301" }) => [
-      `${serialNumber}|바른수학학원||서울특별시 강남구 배움로 12 3층(대치동)|4|보통교과|20|${period}|1200|430,000|400,000|30,000|${feeDate}`,
+    ({ serialNumber = "", name, period = "1개월0일", minutes = "1200", feeDate = "20260301" }) => [
+      `${serialNumber}|바른수학학원||서울특별시 강남구 배움로 12 3층(대치동)|4|보통교과|20|${period}|${minutes}|430,000|400,000|30,000|${feeDate}`,
       "|||||보습||||0|10,000|0|",
       `|||||${name}||||0|0|20,000|`,
     ],

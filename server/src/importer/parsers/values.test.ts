@@ -17,7 +17,15 @@ describe("parseWholeNumber", () => {
     fc.assert(property, { seed: 1 });
   });
 
-  it.each(["", "문의", "-5000", "150.000", "10~15만원"])("rejects %j", (text) => {
+  it.each([
+    ["5.214", 5214],
+    ["1.250.000", 1_250_000],
+    ["782.5", 782],
+  ])("reads %s as %i", (text, expectedNumber) => {
+    expect(parseWholeNumber(text)).toBe(expectedNumber);
+  });
+
+  it.each(["", "문의", "-5000", "150,000.000", "10~15만원"])("rejects %j", (text) => {
     expect(parseWholeNumber(text)).toBeNull();
   });
 });

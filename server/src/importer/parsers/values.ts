@@ -13,9 +13,12 @@ const MIN_OPENING_DATE = "1945-01-01";
 const MIN_FEE_KRW = 1000;
 const MAX_FEE_KRW = 20_000_000;
 
-/** Parses "150000", "150,000원", "₩150,000" or "782분". Returns null for any other text. */
+/** Parses "150000", "150,000원", "₩150.000" or "782분". Returns null for any other text. */
 export function parseWholeNumber(text = ""): number | null {
-  const digits = /^[₩\\]? ?(\d{1,3}(?:[, ]\d{3})+|\d+)(?:\.\d{1,2})? ?[원분명]?$/.exec(text)?.[1];
+  const digits =
+    /^[₩\\]? ?(\d{1,3}(?:[, ]\d{3})+|[1-9]\d{0,2}(?:\.\d{3})+|\d+)(?:\.\d{1,2})? ?[원분명]?$/.exec(
+      text,
+    )?.[1];
   return digits === undefined ? null : Number(digits.replaceAll(/\D/g, ""));
 }
 

@@ -5,7 +5,7 @@ import { SkippedRow } from "../files/readRows.ts";
 
 const COURSE_ROW_COUNT = 3;
 
-function isExportHeader(cells: unknown[]): boolean {
+function isExportHeader(cells: unknown[] = []): boolean {
   return cells.some((cell) => /^교습비 ?세부 ?내역$/.test(convertCellToText(cell)));
 }
 
@@ -15,10 +15,18 @@ function mergeHeaderRows([first = [], second = [], third = [], ...rest]: unknown
   return [headers, ...rest];
 }
 
+/** Returns three rows for a complete course or header. */
+function listContentRows(group: unknown[][]): unknown[][] {
+  const rows = group.filter((cells) => cells.some(hasText));
+  return isExportHeader(group[0]) ? mergeHeaderRows(rows) : rows;
+}
+
 function joinRows(group: unknown[][], columnCount: number): unknown[] | SkippedRow {
-  const rows = isExportHeader(group[0] ?? []) ? mergeHeaderRows(group) : group;
-  if (rows.length !== COURSE_ROW_COUNT)
+  const rows = listContentRows(group);
+  if (rows.length !== COURSE_ROW_COUNT) {
+    if (isExportHeader(group[0])) throw new Error("the export's header does not have five rows");
     return new SkippedRow("the course does not have three rows");
+  }
   if (rows.some((cells) => cells.slice(columnCount).some(hasText))) {
     return new SkippedRow("more cells than the header row");
   }
@@ -33,28 +41,29 @@ function joinRows(group: unknown[][], columnCount: number): unknown[] | SkippedR
 export async function* flattenExportRows(rows: Sheet["rows"]) {
   let header: unknown[] | undefined;
   let serialIndex = 0;
+  let nameIndex = 1;
   let group: unknown[][] = [];
 
   function* flushGroup() {
     if (!header) return;
-    yield joinRows(
-      group.filter((cells) => cells.some(hasText)),
-      header.length,
-    );
+    yield joinRows(group, header.length);
     yield* group.slice(1).map(() => []);
     group = [];
   }
 
   /** The serial number's cell is merged over its group, so the later rows omit or repeat it. */
   function isGroupStart(cells: unknown[]): boolean {
-    return hasText(cells[serialIndex]) && cells[serialIndex] !== group[0]?.[serialIndex];
+    if (hasText(cells[serialIndex])) return cells[serialIndex] !== group[0]?.[serialIndex];
+    return hasText(cells[nameIndex]) && listContentRows(group).length >= COURSE_ROW_COUNT;
   }
 
   for await (const cells of rows) {
     if (header && isGroupStart(cells)) yield* flushGroup();
     if (!header && isExportHeader(cells)) {
       header = cells;
-      serialIndex = findColumnIndexes(cells).get("serialNumber") ?? 0;
+      const indexes = findColumnIndexes(cells);
+      serialIndex = indexes.get("serialNumber") ?? serialIndex;
+      nameIndex = indexes.get("name") ?? nameIndex;
     }
 
     if (header) group.push(cells);

@@ -83,6 +83,33 @@ describe("the national service's export", () => {
     expect(await importer.listAcademies()).toMatchObject([{ instructor_count: null }]);
   });
 
+  it("reads minutes with a period as the thousands separator", async () => {
+    await importFiles(createCsv({ ...ALGEBRA, minutes: "5.214" }));
+
+    expect(await importer.listCourses()).toMatchObject([{ monthly_minutes: 5214 }]);
+  });
+
+  it("warns of minutes that are not a number", async () => {
+    const report = await importFiles(createCsv({ ...ALGEBRA, minutes: "주 2회" }));
+
+    expect(report.warnings).toContainEqual(expect.stringMatching(/총교습시간.*"주 2회"/));
+  });
+
+  it.each([
+    ["the first course", [{ name: "대수" }, GEOMETRY]],
+    ["a later course", [ALGEBRA, { name: "기하" }]],
+  ])("reads %s without a 순번", async (_description, courses) => {
+    await importFiles(createCsv(...courses));
+
+    expect(await listCourseNames()).toEqual(["대수", "기하"]);
+  });
+
+  it("rejects an incomplete header", async () => {
+    const content = formatCsvCells(createExportRows([ALGEBRA]).toSpliced(4, 1));
+
+    await expect(importFiles(content)).rejects.toThrow("header does not have five rows");
+  });
+
   it("reports a truncated course by its first row", async () => {
     const report = await importFiles(
       formatCsvCells(createExportRows([ALGEBRA, GEOMETRY]).slice(0, -1)),
@@ -105,6 +132,15 @@ describe("an academy in two parts of an export", () => {
     await importFiles(createCsv(GEOMETRY));
 
     expect(await listCourseNames()).toEqual(["대수", "기하"]);
+  });
+
+  it("joins a part whose first 순번 is empty", async () => {
+    await importFiles(
+      createCsv(ALGEBRA),
+      createCsv({ name: "기하" }, { serialNumber: 10_001, name: "통계" }),
+    );
+
+    expect(await listCourseNames()).toEqual(["대수", "기하", "통계"]);
   });
 
   it("joins parts that are concatenated in one file", async () => {

@@ -49,6 +49,14 @@ const EXTRA_COLUMNS: Column[] = [
   "uniformFee",
 ];
 
+/** The optional columns whose cell has a digit but is not a number, such as "주 2회". */
+export function listUnreadableColumns(row: Row): Column[] {
+  const columns: Column[] = ["minutes", "extrasTotal", ...EXTRA_COLUMNS];
+  return columns.filter(
+    (column) => /\d/.test(row[column] ?? "") && parseWholeNumber(row[column]) === null,
+  );
+}
+
 function parseExtras(row: Row): TuitionItem[] {
   const itemizedExtras = EXTRA_COLUMNS.map((column) => ({
     label: COLUMN_ALIASES[column][0],
