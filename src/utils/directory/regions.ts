@@ -10,6 +10,8 @@ export interface Region {
   dong?: string;
 }
 
+type NullableRegion = { [Level in keyof Region]?: string | null };
+
 /** Returns "서울" or "Seoul" for "서울특별시", and `sido` itself when it has no short name. */
 export function formatSido(sido: string): string {
   const shortNames: Partial<Record<string, string>> = t("regions.sido", { returnObjects: true });
@@ -17,11 +19,7 @@ export function formatSido(sido: string): string {
 }
 
 /** Returns "서울 강남구 대치동", or "전국" for a region with no level. */
-export function formatRegion({
-  sido,
-  sigungu,
-  dong,
-}: { [Level in keyof Region]?: string | null }): string {
+export function formatRegion({ sido, sigungu, dong }: NullableRegion): string {
   if (!sido) return t("regions.nationwide");
   return [formatSido(sido), sigungu, dong].filter(Boolean).join(" ");
 }
@@ -43,7 +41,7 @@ export function getParentRegion({ sido, sigungu, dong }: Region): Region {
 }
 
 /** Whether `region` is `area` or lies inside it. */
-export function containsRegion(area: Schemas["Region"], region: Region): boolean {
+export function containsRegion(area: NullableRegion, region: NullableRegion): boolean {
   return (["sido", "sigungu", "dong"] as const).every(
     (level) => !area[level] || area[level] === region[level],
   );

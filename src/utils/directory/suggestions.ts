@@ -1,5 +1,5 @@
 import type { Schemas } from "../../api/types";
-import type { Region } from "./regions";
+import { containsRegion, type Region } from "./regions";
 
 type FilterSuggestion = Schemas["FilterSuggestion"];
 
@@ -8,7 +8,10 @@ function isOnlyFilters({ subjects, grade, searchText }: FilterSuggestion): boole
   return searchText === "" && (subjects.length > 0 || grade !== null);
 }
 
-/** The filters that replace submitted text. Of dongs with one name, it prefers the selected province's. */
+/**
+ * The filters that replace submitted text. Of dongs with one name, it prefers the selected
+ * district's, then the selected province's.
+ */
 export function chooseFilterSuggestion(
   suggestions: FilterSuggestion[],
   selectedRegion: Region,
@@ -16,5 +19,18 @@ export function chooseFilterSuggestion(
   const candidates = suggestions.filter(isOnlyFilters);
   const [bestMatch] = candidates;
   const namesakes = candidates.filter(({ region }) => region?.dong === bestMatch?.region?.dong);
-  return namesakes.find(({ region }) => region?.sido === selectedRegion.sido) ?? bestMatch;
+  const provinceMatches = namesakes.filter(({ region }) => region?.sido === selectedRegion.sido);
+  const districtMatch = provinceMatches.find(
+    ({ region }) => region?.dong && region.sigungu === selectedRegion.sigungu,
+  );
+  return districtMatch ?? provinceMatches[0] ?? bestMatch;
+}
+
+/** Moves "시대인재 대치" to 대치동 when the selected region has no match and the best one is there. */
+export function chooseOtherRegion(
+  { filters, academies: [bestMatch] }: Schemas["SearchSuggestions"],
+  selectedRegion: Region,
+): FilterSuggestion | undefined {
+  if (!bestMatch || containsRegion(selectedRegion, bestMatch)) return undefined;
+  return filters.find(({ region }) => region && containsRegion(region, bestMatch));
 }

@@ -22,14 +22,17 @@ export function FilterSuggestionRow({ suggestion, criteria }: FilterSuggestionRo
     searchText && `“${searchText}”`,
     formatSelection({ subject: subjects, grade: grade ?? undefined }),
   ];
-  // academyCount covers the whole country when neither the words nor the criteria name a region.
-  const caption =
-    criteria.isNearby && !region
-      ? t("search.nearby")
-      : t("search.suggestions.regionCount", {
-          region: formatRegion(region ?? criteria.region),
+  const regionName = formatRegion(region ?? criteria.region);
+  // With an academyCount of 0, the result list still offers the academies with unknown values.
+  const regionCaption =
+    academyCount > 0
+      ? t("search.suggestions.regionCount", {
+          region: regionName,
           amount: formatNumber(academyCount),
-        });
+        })
+      : regionName;
+  // academyCount covers the whole country when neither the words nor the criteria name a region.
+  const caption = criteria.isNearby && !region ? t("search.nearby") : regionCaption;
 
   return (
     <ListRow

@@ -13,14 +13,17 @@ import {
   useSearchSessionStore,
 } from "../../../state/search";
 import type { Region } from "../../../utils/directory/regions";
-import { chooseFilterSuggestion } from "../../../utils/directory/suggestions";
+import { chooseFilterSuggestion, chooseOtherRegion } from "../../../utils/directory/suggestions";
 import { FilterSheet } from "./FilterSheet";
 
-/** Searches for the text at once, then turns it into filter chips if every word names a filter. */
+/** Searches for the text at once, then turns the words that name filters into chips. */
 async function submitWords(searchText: string, region: Region): Promise<void> {
   submitSearchText(searchText);
   const suggestions = await fetchSuggestions({ ...region, searchText });
-  const suggestion = chooseFilterSuggestion(suggestions?.filters ?? [], region);
+  if (!suggestions) return;
+
+  const suggestion =
+    chooseFilterSuggestion(suggestions.filters, region) ?? chooseOtherRegion(suggestions, region);
   const session = useSearchSessionStore.getState();
   const isTextUnchanged = session.draftText === null && session.searchText === searchText;
   if (suggestion && isTextUnchanged) applyFilterSuggestion(suggestion);

@@ -39,6 +39,11 @@ it.each([
   ["정자동 수학", JEONGJA],
   ["분당", JEONGJA],
   ["분당수학학원", JEONGJA],
+  ["분당초등수학", { ...JEONGJA, grades: ["elementary"] }],
+  ["정자1동 근처 수학학원 추천", JEONGJA],
+  ["중2수학", { grades: ["middle"] }],
+  ["중학교 2학년", { grades: ["middle"] }],
+  ["영어유치원", { subjects: ["english"], grades: ["preschool"] }],
   ["경북", { sido: "경상북도" }],
   ["중학생", { grades: ["middle"] }],
   ["파닉스", { courses: [{ name: "초등파닉스1회" }] }],
@@ -61,6 +66,13 @@ it.each(["ㅅㅎ교습소", "대치 교습소"])("finds only a 교습소 for %s"
   await createAcademy(api, { name: "서현수학학원" });
 
   expect(await searchNames(searchText)).toEqual(["생각나무수학교습소"]);
+});
+
+it("requires all of 어학원 as a word of its own", async () => {
+  await createAcademy(api, { name: "새봄어학원" });
+  await createAcademy(api, { name: "어울림수학학원" });
+
+  expect(await searchNames("대치 어학원")).toEqual(["새봄어학원"]);
 });
 
 describe("a subject or grade word", () => {

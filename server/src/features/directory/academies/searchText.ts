@@ -1,5 +1,6 @@
 import { GRADE_BAND_WORDS, startsTagWord, SUBJECT_WORDS } from "../searchIndex/tagWords.ts";
 import { createPlainText, createTextKey } from "../searchIndex/textKeys.ts";
+import { removeStopWords, replaceSynonym } from "./synonyms.ts";
 
 /** A key that a match must contain. */
 export interface SearchTerm {
@@ -14,7 +15,7 @@ export interface SearchWord {
   text: string;
   /** The text key, without a final 학원 or 교습소. */
   key: string;
-  /** Two for "분당수학", and otherwise one. */
+  /** Several for joined words such as "분당수학", and otherwise one. */
   terms: SearchTerm[];
   isInitials: boolean;
 }
@@ -22,20 +23,25 @@ export interface SearchWord {
 /** Each word costs work for every match, and further words rarely narrow a search. */
 const MAX_WORD_COUNT = 6;
 
-/** People call every kind 학원, whereas 교습소 as a word of its own asks for that kind. */
-const TYPE_SUFFIX = /(학원|(?<=.)교습소)$/;
+/** People call every kind 학원, whereas 교습소 or 어학원 as a word of its own asks for that kind. */
+const TYPE_SUFFIX = /((?<!^어)학원|(?<=.)교습소)$/;
 /** Two or more consonants. The keyboard joins some pairs into one letter, as in ㅄ. */
 const INITIALS = /([ㄱ-ㅎ]{2,}|[ㄳㄵㄶㄺ-ㅀㅄ])/;
 const JOINED_SUBJECT =
-  /(?<=..)(?<![중외한])(?=(?:국어|영어|수학|과학|코딩|음악|미술|피아노|논술)$)/;
+  /(?<=..)(?<![중외한])(?=(?:국어|영어|수학|과학|코딩|음악|미술|피아노|논술|파닉스|발레)$)/;
+const JOINED_GRADE_BAND = /(?<=..)(?=(?:유아|초등|중등|고등)$)/;
 
 const SPORTS_SCHOOL_WORD = /태권|합기도|검도|주짓수|복싱|줄넘기|축구|농구/;
 /** 수영 and 유도 are also parts of names, such as 수영구. */
 const FINAL_SPORTS_SCHOOL_WORD = /(^|\s)(수영|유도)\s?(장|관|교실|학원)?$/;
 
-/** Separates a final subject that was typed without a space: "분당수학학원" gives 분당 and 수학. */
-export function splitJoinedSubject(text: string): string[] {
-  return text.replace(TYPE_SUFFIX, "").split(JOINED_SUBJECT);
+/** Separates a final grade band and subject: "분당초등수학학원" gives 분당, 초등 and 수학. */
+export function splitJoinedWords(text: string): string[] {
+  return text
+    .replace(TYPE_SUFFIX, "")
+    .split(JOINED_SUBJECT)
+    .flatMap((part) => part.split(JOINED_GRADE_BAND))
+    .map(replaceSynonym);
 }
 
 function findNamedField(text: string): SearchTerm["field"] {
@@ -45,7 +51,7 @@ function findNamedField(text: string): SearchTerm["field"] {
 
 function createSearchWord(text: string): SearchWord {
   const isInitials = INITIALS.test(text);
-  const terms = splitJoinedSubject(text).map((part) => ({
+  const terms = splitJoinedWords(text).map((part) => ({
     key: createTextKey(part),
     isInitials,
     field: findNamedField(part),
@@ -53,10 +59,11 @@ function createSearchWord(text: string): SearchWord {
   return { text, key: createTextKey(text.replace(TYPE_SUFFIX, "")), terms, isInitials };
 }
 
-/** Ignores punctuation, a repeated word, and 학원 as a word of its own. */
+/** Ignores punctuation, a repeated word, a stop word, and 학원 as a word of its own. */
 export function parseSearchText(searchText = ""): SearchWord[] {
   const texts = searchText.split(/\s+/).flatMap((text) => createPlainText(text).split(INITIALS));
-  const words = [...new Set(texts)].map(createSearchWord).filter((word) => word.key !== "");
+  const indexedTexts = removeStopWords(texts.filter((text) => text !== "")).map(replaceSynonym);
+  const words = [...new Set(indexedTexts)].map(createSearchWord).filter((word) => word.key !== "");
   return words.slice(0, MAX_WORD_COUNT);
 }
 

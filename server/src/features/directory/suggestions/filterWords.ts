@@ -25,8 +25,21 @@ function preferLiteralNames(regions: Region[], words: string[]): Region[] {
   return literalMatches.length > 0 ? literalMatches : regions;
 }
 
-/** Keeps the regions that account for the most words: "분당 정자" is the 정자동 in 분당구 only. */
-export function chooseRegions(regions: Region[], words: string[]) {
+interface District {
+  sido?: string;
+  sigungu?: string;
+}
+
+function countSharedLevels(region: District, selectedRegion: District): number {
+  if (region.sido !== selectedRegion.sido) return 0;
+  return region.sigungu === selectedRegion.sigungu ? 2 : 1;
+}
+
+/**
+ * Keeps the regions that account for the most words: "분당 정자" is the 정자동 in 분당구 only. The
+ * largest comes first, then those in the selected district and province.
+ */
+export function chooseRegions(regions: Region[], words: string[], selectedRegion: District) {
   const choices = preferLiteralNames(regions, words).map(({ sido, sigungu, dong }) => {
     const regionWords = [sido, sigungu, dong].flatMap(listRegionWords);
     return {
@@ -35,5 +48,12 @@ export function chooseRegions(regions: Region[], words: string[]) {
     };
   });
   const minOtherWordCount = Math.min(...choices.map(({ otherWords }) => otherWords.length));
-  return choices.filter(({ otherWords }) => otherWords.length === minOtherWordCount);
+  const bestChoices = choices.filter(({ otherWords }) => otherWords.length === minOtherWordCount);
+  const alternatives = bestChoices
+    .slice(1)
+    .sort(
+      (a, b) =>
+        countSharedLevels(b.region, selectedRegion) - countSharedLevels(a.region, selectedRegion),
+    );
+  return [...bestChoices.slice(0, 1), ...alternatives];
 }

@@ -53,6 +53,29 @@ describe("filters", () => {
     ]);
   });
 
+  it("reads a school year as its grade band", async () => {
+    expect((await getSuggestions("인천 송도 초3 수학")).filters).toMatchObject([
+      { region: INCHEON_SONGDO, grade: "elementary", searchText: "", academyCount: 1 },
+    ]);
+  });
+
+  it("keeps filters that match only academies with an unknown value", async () => {
+    await createAcademy(api, { ...POHANG_SONGDO, subjects: ["art"], grades: [] });
+
+    expect((await getSuggestions("포항 송도 유아 미술")).filters).toMatchObject([
+      { subjects: ["art"], grade: "preschool", academyCount: 0 },
+    ]);
+  });
+
+  it("includes the selected province's dong when three others share its name", async () => {
+    await createAcademy(api, { sido: "강원특별자치도", sigungu: "강릉시", dong: "송도동" });
+    await createAcademy(api, { sido: "경기도", sigungu: "오산시", dong: "송도동" });
+
+    const { filters } = await getSuggestions("송도 수학", { sido: "경상북도" });
+
+    expect(filters[1].region).toEqual(POHANG_SONGDO);
+  });
+
   it("keeps the other words as searchText", async () => {
     expect((await getSuggestions("한걸음 송도")).filters).toMatchObject([
       { region: INCHEON_SONGDO, searchText: "한걸음" },

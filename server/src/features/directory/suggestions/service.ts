@@ -3,7 +3,7 @@ import { countMatches } from "../academies/searchQueries.ts";
 import {
   isSportsSchoolSearch,
   parseSearchText,
-  splitJoinedSubject,
+  splitJoinedWords,
 } from "../academies/searchText.ts";
 import { searchAcademies } from "../academies/service.ts";
 import { isSelective } from "../academies/textMatch.ts";
@@ -19,16 +19,16 @@ const MAX_ACADEMY_SUGGESTION_COUNT = 5;
 /** The ways to read the words as filters: one for each region that they can name. */
 async function interpretWords(
   db: Database,
-  searchText: string,
+  { searchText, ...selectedRegion }: SuggestionQuery,
 ): Promise<Omit<FilterSuggestion, "academyCount">[]> {
-  const words = parseSearchText(searchText).flatMap((word) => splitJoinedSubject(word.text));
+  const words = parseSearchText(searchText).flatMap((word) => splitJoinedWords(word.text));
   const { subjects, grade, otherWords } = extractSubjectsAndGrade(words);
   const regions = await listRegionsByTextKeys(
     db,
     otherWords.filter(canNameFilter).map(createTextKey),
   );
   if (regions.length > 0) {
-    return chooseRegions(regions, otherWords)
+    return chooseRegions(regions, otherWords, selectedRegion)
       .slice(0, MAX_FILTER_SUGGESTION_COUNT)
       .map((choice) => ({
         region: choice.region,
@@ -43,16 +43,20 @@ async function interpretWords(
     : [];
 }
 
-async function suggestFilters(db: Database, { searchText, ...selectedRegion }: SuggestionQuery) {
+async function suggestFilters(db: Database, query: SuggestionQuery) {
   const suggestions: FilterSuggestion[] = [];
-  for (const filters of await interpretWords(db, searchText)) {
-    const academyCount = await countMatches(db, {
-      ...(filters.region ?? selectedRegion),
+  for (const filters of await interpretWords(db, query)) {
+    const search = {
+      ...(filters.region ?? query),
       subject: filters.subjects,
       grade: filters.grade ?? undefined,
       searchText: filters.searchText,
-    });
-    if (academyCount > 0) suggestions.push({ ...filters, academyCount });
+    };
+    const academyCount = await countMatches(db, search);
+    // Few music and art academies state a grade. The result list offers those with unknown values.
+    const hasCandidates =
+      academyCount > 0 || (await countMatches(db, { ...search, includeUnknown: true })) > 0;
+    if (hasCandidates) suggestions.push({ ...filters, academyCount });
   }
   return suggestions;
 }
