@@ -16,7 +16,9 @@ export const assignmentSchema = z.object({
 });
 export type Assignment = z.output<typeof assignmentSchema>;
 
-export function getAssignment({ role, classes }: Pick<Member, "role" | "classes">): Assignment {
+type RoleAndClasses = Pick<Member, "role" | "classes">;
+
+export function getAssignment({ role, classes }: RoleAndClasses): Assignment {
   return { role, classNames: classes.map(({ name }) => name) };
 }
 
@@ -24,6 +26,13 @@ export function getAssignment({ role, classes }: Pick<Member, "role" | "classes"
 export function describeAssignment({ role, classNames }: Assignment): LocalizedText {
   const suffix = classNames.length > 0 ? ` (${classNames.join(", ")})` : "";
   return { ko: ROLE_NAMES[role].ko + suffix, en: ROLE_NAMES[role].en + suffix };
+}
+
+/** Whether `member` can read fewer students or records than `previous` could. */
+export function hasLostAccess(previous: RoleAndClasses, member: RoleAndClasses): boolean {
+  if (member.role !== "instructor") return false;
+  const classIds = member.classes.map(({ id }) => id);
+  return previous.role !== "instructor" || previous.classes.some(({ id }) => !classIds.includes(id));
 }
 
 /** Only an instructor has classes. */

@@ -8,6 +8,7 @@ import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { listAuditEvents } from "../../../../test/auditEvents.ts";
 import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 
 const api = setUpTestApi();
 
@@ -89,6 +90,30 @@ describe("updateMember", () => {
     await updateInstructor({ role: "manager" });
 
     expect(await listNotifiedUserIds(api, "membershipChange")).toEqual([instructor.id]);
+  });
+
+  it.each([
+    ["deletes", "a manager becomes an instructor", { role: "manager" }, { role: "instructor" }],
+    ["deletes", "an instructor loses a class", { role: "instructor" }, { classIds: [] }],
+    ["keeps", "an instructor becomes a manager", { role: "instructor" }, { role: "manager" }],
+    ["keeps", "an instructor is renamed", { role: "instructor" }, { name: "정 선생님" }],
+  ])("%s notifications about students when %s", async (effect, _description, initialFields, changes) => {
+    const { owner, academyClass, instructor, updateInstructor } = await createStaff();
+    await updateInstructor(initialFields);
+    await enqueueNotification(api, {
+      kind: "absenceReport",
+      recipients: "members",
+      accountId: owner.accountId,
+      permission: "manageAttendance",
+      classIds: [academyClass.id],
+      title: { ko: "결석 알림", en: "Reported absence" },
+      body: { ko: "김지우", en: "김지우" },
+    });
+
+    await updateInstructor(changes);
+
+    const userIds = await listNotifiedUserIds(api, "absenceReport");
+    expect(userIds.includes(instructor.id)).toBe(effect === "keeps");
   });
 
   it("records no event when nothing changes", async () => {

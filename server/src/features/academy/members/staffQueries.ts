@@ -89,3 +89,7 @@ export async function deleteOtherMemberClasses(db: Database, memberId: string, c
     sql`DELETE FROM academy_member_classes WHERE member_id = ${memberId} AND class_id <> ALL (${classIds})`,
   );
 }
+
+export async function deleteMemberNotifications(db: Database, memberId: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM notifications WHERE member_id = ${memberId}`);
+}

@@ -5,7 +5,7 @@ import { hasPermission, type AcademyMember } from "../../../domain/academyRoles.
 import { ApiError } from "../../../errors/ApiError.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
 import { lockOpenAccount } from "../accounts/service.ts";
-import { getAssignedClassIds, getAssignment } from "./assignment.ts";
+import { getAssignedClassIds, getAssignment, hasLostAccess } from "./assignment.ts";
 import {
   notifyMemberOfAssignment,
   notifyMemberOfRemoval,
@@ -15,6 +15,7 @@ import { deleteMember, insertMemberClasses, type MemberKey } from "./queries.ts"
 import type { MemberFields } from "./schemas.ts";
 import { recordMembershipChanges, removeAcademyMember } from "./service.ts";
 import {
+  deleteMemberNotifications,
   deleteOtherMemberClasses,
   findMemberForUpdate,
   listAssignableClasses,
@@ -62,6 +63,7 @@ export async function updateStaffMember(
 
   const member = await lockStaffMember(db, key);
   if (isDeepStrictEqual(member, previous)) return;
+  if (hasLostAccess(previous, member)) await deleteMemberNotifications(db, memberId);
   await recordAuditEvent(context, owner, {
     action: "memberChanged",
     accountId: owner.accountId,
