@@ -35,7 +35,7 @@ export const ownership: Translation<typeof ko.ownership> = {
       families: { title: "Linked families are told", caption: "They're notified of the new owner" },
       access: {
         title: "Your membership ends",
-        caption: "You no longer see its students or records",
+        caption: "You no longer see its students or records, and your bank account is removed",
       },
     },
   },
@@ -78,7 +78,7 @@ export const ownership: Translation<typeof ko.ownership> = {
         caption: "Senders see them as no longer delivered",
       },
       codes: {
-        title: "Entrance and invite codes stop working",
+        title: "Kiosks, entrance and invite codes stop working",
         caption: "Take down the printed QR code",
       },
       listing: {

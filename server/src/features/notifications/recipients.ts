@@ -14,8 +14,8 @@ interface MemberRecipients {
   recipients: "members";
   accountId: string;
   permission: AcademyPermission;
-  /** The classes that the notification concerns. An instructor must teach one of them. */
-  classIds?: string[];
+  /** An instructor must teach one of these classes. Null includes every instructor. */
+  classIds?: string[] | null;
   childId?: undefined;
 }
 
@@ -51,5 +51,6 @@ export function isMemberRecipient(
   { accountId, permission, classIds = [] }: MemberRecipients,
 ): boolean {
   if (member.accountId !== accountId || !hasPermission(member.role, permission)) return false;
-  return member.role !== "instructor" || member.taughtClassIds.some((id) => classIds.includes(id));
+  if (member.role !== "instructor" || classIds === null) return true;
+  return member.taughtClassIds.some((id) => classIds.includes(id));
 }

@@ -47,8 +47,8 @@ export async function notifyOfNewOwner(
   await notifyLinkedFamilies(context, accountId, {
     title,
     body: {
-      ko: "출결, 성적, 납부 기록은 그대로이고 이제 새 원장님이 볼 수 있어요. 원하지 않으면 학원 연결을 끊을 수 있어요.",
-      en: "Attendance, grades and payments stay, and the new owner can now see them. You can unlink from the academy at any time.",
+      ko: "출결, 성적, 납부 기록은 그대로이고 이제 새 원장님이 볼 수 있어요. 학원비를 보내기 전에 입금 계좌를 다시 확인해 주세요. 원하지 않으면 학원 연결을 끊을 수 있어요.",
+      en: "Attendance, grades and payments stay, and the new owner can now see them. Confirm the bank account before you pay. You can unlink from the academy at any time.",
     },
   });
   await enqueueNotification(context, {
@@ -56,9 +56,22 @@ export async function notifyOfNewOwner(
     recipients: "members",
     accountId,
     permission: "readRoster",
+    classIds: null,
     academyId,
     title,
     body: { ko: "학생과 기록은 그대로 남아 있어요.", en: "Every student and record stays." },
+  });
+  await enqueueNotification(context, {
+    kind: "verificationResult",
+    recipients: "members",
+    accountId,
+    permission: "manageAccount",
+    academyId,
+    title: { ko: "입금 계좌를 등록해 주세요", en: "Add your bank account" },
+    body: {
+      ko: `이전 원장님의 계좌는 ${academyName} 청구서에 나오지 않아요. 수납 설정에서 새 계좌를 등록하고, 출석 기기도 확인해 주세요.`,
+      en: `${academyName}'s invoices do not show the former owner's account. Add yours in the billing settings, and check the kiosks.`,
+    },
   });
   await enqueueNotification(context, {
     kind: "verificationResult",

@@ -92,6 +92,23 @@ describe("the successor's verification", () => {
     expect(await listNotifiedUserIds(api, "familyLinkChange")).toEqual([parent.id]);
   });
 
+  it("notifies an instructor", async () => {
+    const { successor, academyId } = await createNamedSuccessor();
+    const instructor = await createAcademyMember(api, academyId, { role: "instructor" });
+
+    await submitVerification(successor, academyId);
+
+    expect(await listNotifiedUserIds(api, "verificationResult")).toContain(instructor.id);
+  });
+
+  it("notifies the new owner that the bank account must be added", async () => {
+    const { successor } = await createCompletedTransfer();
+
+    const { body } = await api.as(successor).get("/me/notifications");
+
+    expect(body.items.map(({ title }) => title)).toContain("입금 계좌를 등록해 주세요");
+  });
+
   it("records the transfer", async () => {
     await createCompletedTransfer();
 
