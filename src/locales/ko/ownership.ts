@@ -30,7 +30,10 @@ export const ownership = {
         caption: "학생, 출결, 수납, 직원과 붙여 둔 출입 QR까지",
       },
       families: { title: "연결된 가족에게 알려요", caption: "원장님이 바뀌었다는 알림이 가요" },
-      access: { title: "나는 학원에서 나가요", caption: "학생과 기록을 더는 볼 수 없고, 등록해 둔 입금 계좌는 지워져요" },
+      access: {
+        title: "나는 학원에서 나가요",
+        caption: "학생과 기록을 더는 볼 수 없고, 등록해 둔 입금 계좌는 지워져요",
+      },
     },
   },
   offer: {
@@ -65,7 +68,10 @@ export const ownership = {
         title: "새 문의 {{count}}건에 답할 수 없어요",
         caption: "보낸 분에게는 전달되지 않는 문의로 보여요",
       },
-      codes: { title: "출입 QR, 출석 기기, 초대 코드가 멈춰요", caption: "입구에 붙여 둔 QR은 떼어 주세요" },
+      codes: {
+        title: "출입 QR, 출석 기기, 초대 코드가 멈춰요",
+        caption: "입구에 붙여 둔 QR은 떼어 주세요",
+      },
       listing: {
         title: "인증 배지와 직접 쓴 정보가 사라져요",
         caption: "공공 데이터만 남고, 직접 등록한 곳은 검색에서 빠져요",

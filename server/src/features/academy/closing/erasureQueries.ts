@@ -44,7 +44,6 @@ export async function eraseAccountRecords(db: Database, accountId: string, ledge
     createUnreadableDelete(sql`absence_reports`, sql`record.reported_at`, accountId),
     sql`DELETE FROM attendance_events WHERE ${isInAccount} AND NOT accepted`,
     sql`DELETE FROM classes WHERE ${isInAccount} AND ${hasNoFamily}`,
-    sql`DELETE FROM opened_holidays WHERE ${isInAccount} AND ${hasNoFamily}`,
     sql`DELETE FROM closure_days WHERE ${isInAccount} AND ${hasNoFamily}`,
     sql`DELETE FROM opened_holidays WHERE ${isInAccount} AND ${hasNoFamily}`,
 

@@ -56,8 +56,8 @@ export async function notifyOfReopening(context: DatabaseContext, account: Named
     academyId,
     title,
     body: {
-      ko: "학원 정보와 입구 위치를 확인하고, 함께 일하는 분을 다시 초대해 주세요.",
-      en: "Check the listing and the entrance position, and invite your staff again.",
+      ko: "학원 정보와 입구 위치를 확인해 주세요. 입금 계좌와 출석 기기는 다시 등록하고, 함께 일하는 분은 다시 초대해야 해요.",
+      en: "Check the listing and the entrance position. Add the bank account and kiosks again, and invite your staff again.",
     },
   });
 }

@@ -7,6 +7,7 @@ import {
   type Database,
 } from "../../../db/query.ts";
 import { NAMED_ACCOUNT_COLUMNS, type NamedAccount } from "../accounts/queries.ts";
+import type { DateRange } from "../classes/schemas.ts";
 import type { ClosingPreview } from "./schemas.ts";
 
 /** Returns null when the account is already closed. */
@@ -58,7 +59,8 @@ export function getClosingPreview(db: Database, accountId: string) {
   );
 }
 
-interface ClosedAccount extends NamedAccount {
+export interface ClosedAccount extends NamedAccount {
+  closedAt: string;
   /** Null when that user has been deleted. */
   formerOwnerId: string | null;
 }
@@ -68,7 +70,7 @@ export function findReopenableAccount(db: Database, academyId: string, cutoff: D
   return queryOptionalRow<ClosedAccount>(
     db,
     sql`
-      SELECT ${NAMED_ACCOUNT_COLUMNS}, owner_user_id AS "formerOwnerId"
+      SELECT ${NAMED_ACCOUNT_COLUMNS}, closed_at AS "closedAt", owner_user_id AS "formerOwnerId"
       FROM academy_accounts LEFT JOIN listing_snapshots ON account_id = id
       WHERE academy_id = ${academyId} AND closed_at >= ${cutoff}
       ORDER BY closed_at DESC LIMIT 1 FOR NO KEY UPDATE OF academy_accounts`,
@@ -85,16 +87,18 @@ export function listFormerAccounts(db: Database, userId: string, cutoff: Date) {
   );
 }
 
-/** Nobody could check in on the days between the closing and `today`, so they are not absences. */
-export async function insertClosedDays(db: Database, accountId: string, today: string) {
+/** Closes the days between `startDate` and `endDate`, exclusive. */
+export async function insertClosedDays(
+  db: Database,
+  accountId: string,
+  { startDate, endDate }: DateRange,
+) {
   await executeStatement(
     db,
     sql`
       INSERT INTO closure_days (account_id, date)
-      SELECT id, closed_on + day_offset
-      FROM academy_accounts, CAST(closed_at AT TIME ZONE 'Asia/Seoul' AS date) AS closed_on,
-        generate_series(1, ${today}::date - closed_on - 1) AS day_offset
-      WHERE id = ${accountId}
+      SELECT ${accountId}, ${startDate}::date + day_offset
+      FROM generate_series(1, ${endDate}::date - ${startDate}::date - 1) AS day_offset
       ON CONFLICT DO NOTHING`,
   );
 }

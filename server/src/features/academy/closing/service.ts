@@ -1,10 +1,8 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
-import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { refreshSearchIndex } from "../../directory/searchIndex/refreshSearchIndex.ts";
 import type { AuditActor } from "../../identity/audit/events.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
-import type { NamedAccount } from "../accounts/queries.ts";
 import { lockOwnedAccount } from "../accounts/service.ts";
 import { clearBankAccount } from "../billing/settingsQueries.ts";
 import { deleteCodeWithoutEntrance } from "../entrance/queries.ts";
@@ -13,6 +11,7 @@ import { resetListing } from "../listing/resetListing.ts";
 import { deleteAllChangeRequests } from "../listingChanges/queries.ts";
 import { deleteAllMembers } from "../members/queries.ts";
 import { addAcademyMember, recordMembershipChanges } from "../members/service.ts";
+import { excludeClosedPeriod } from "./closedPeriod.ts";
 import {
   notifyFamiliesOfClosing,
   notifyOfReopening,
@@ -22,9 +21,9 @@ import {
   cancelModelRewrites,
   deleteAccountCodes,
   deleteOwnerVerification,
-  insertClosedDays,
   markAccountClosed,
   markAccountOpen,
+  type ClosedAccount,
 } from "./queries.ts";
 import {
   insertListingSnapshot,
@@ -78,13 +77,13 @@ export async function closeOwnAccount(context: DatabaseContext, owner: AcademyMe
 export async function reopenAcademyAccount(
   context: DatabaseContext,
   actor: AuditActor,
-  account: NamedAccount,
+  account: ClosedAccount,
   userId: string,
 ): Promise<void> {
   const { db, clock } = context;
   const { accountId, academyId, academyName } = account;
-  await insertClosedDays(db, accountId, formatSeoulDate(clock.now()));
   await markAccountOpen(db, accountId);
+  await excludeClosedPeriod(context, account);
   await republishListing(db, academyId, clock.now());
   await restoreListingSnapshot(db, account);
   await deleteCodeWithoutEntrance(db, accountId);

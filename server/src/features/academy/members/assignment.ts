@@ -32,7 +32,9 @@ export function describeAssignment({ role, classNames }: Assignment): LocalizedT
 export function hasLostAccess(previous: RoleAndClasses, member: RoleAndClasses): boolean {
   if (member.role !== "instructor") return false;
   const classIds = member.classes.map(({ id }) => id);
-  return previous.role !== "instructor" || previous.classes.some(({ id }) => !classIds.includes(id));
+  return (
+    previous.role !== "instructor" || previous.classes.some(({ id }) => !classIds.includes(id))
+  );
 }
 
 /** Only an instructor has classes. */

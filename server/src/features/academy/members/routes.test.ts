@@ -97,24 +97,27 @@ describe("updateMember", () => {
     ["deletes", "an instructor loses a class", { role: "instructor" }, { classIds: [] }],
     ["keeps", "an instructor becomes a manager", { role: "instructor" }, { role: "manager" }],
     ["keeps", "an instructor is renamed", { role: "instructor" }, { name: "정 선생님" }],
-  ])("%s notifications about students when %s", async (effect, _description, initialFields, changes) => {
-    const { owner, academyClass, instructor, updateInstructor } = await createStaff();
-    await updateInstructor(initialFields);
-    await enqueueNotification(api, {
-      kind: "absenceReport",
-      recipients: "members",
-      accountId: owner.accountId,
-      permission: "manageAttendance",
-      classIds: [academyClass.id],
-      title: { ko: "결석 알림", en: "Reported absence" },
-      body: { ko: "김지우", en: "김지우" },
-    });
+  ])(
+    "%s notifications about students when %s",
+    async (effect, _description, initialFields, changes) => {
+      const { owner, academyClass, instructor, updateInstructor } = await createStaff();
+      await updateInstructor(initialFields);
+      await enqueueNotification(api, {
+        kind: "absenceReport",
+        recipients: "members",
+        accountId: owner.accountId,
+        permission: "manageAttendance",
+        classIds: [academyClass.id],
+        title: { ko: "결석 알림", en: "Reported absence" },
+        body: { ko: "김지우", en: "김지우" },
+      });
 
-    await updateInstructor(changes);
+      await updateInstructor(changes);
 
-    const userIds = await listNotifiedUserIds(api, "absenceReport");
-    expect(userIds.includes(instructor.id)).toBe(effect === "keeps");
-  });
+      const userIds = await listNotifiedUserIds(api, "absenceReport");
+      expect(userIds.includes(instructor.id)).toBe(effect === "keeps");
+    },
+  );
 
   it("records no event when nothing changes", async () => {
     const { updateInstructor } = await createStaff();

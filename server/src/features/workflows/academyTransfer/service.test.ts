@@ -1,7 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { closeAccount, createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
-import { createScanningFamily, ENTRANCE_POSITION } from "../../../../dev/factories/attendance.ts";
+import {
+  createScanningFamily,
+  ENTRANCE_POSITION,
+  scheduleClass,
+} from "../../../../dev/factories/attendance.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
 import { listAuditEvents } from "../../../../test/auditEvents.ts";
 import { createCourseEdit } from "../../../../test/courseEdits.ts";
@@ -9,6 +13,7 @@ import { getAcademy } from "../../../../test/directory.ts";
 import { createListingClient } from "../../../../test/listingOwner.ts";
 import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { listClassSessions } from "../../academy/classes/sessionService.ts";
 import { transferAcademy } from "./service.ts";
 
 const api = setUpTestApi();
@@ -53,6 +58,18 @@ describe.each([
       .send({ ...code, ...ENTRANCE_POSITION });
 
     expect(response.ok).toBe(true);
+  });
+
+  it("revokes the former owner's kiosks", async () => {
+    const { director, academy, owner } = await createAcademyOwner(api);
+    const kiosksPath = `/academies/${academy.id}/kiosks`;
+    const { body: kiosk } = await api.as(director).post(kiosksPath).send({ name: "입구" });
+    await api.as(kiosk).get("/kiosk/session").expect(200);
+    await prepareAccount(owner);
+
+    await transferToNewUser(academy);
+
+    await api.as(kiosk).get("/kiosk/session").expect(401);
   });
 
   it("notifies the families", async () => {
@@ -104,6 +121,25 @@ describe("reopening", () => {
 
     const { rows } = await api.db.query("SELECT date FROM closure_days ORDER BY date");
     expect(rows).toEqual([{ date: "2027-01-09" }, { date: "2027-01-10" }]);
+  });
+
+  it.each([
+    ["cancels the sessions that started", "10:00", "22:00", "cancelled"],
+    ["keeps the sessions that did not start", "22:00", "10:00", "scheduled"],
+  ])("%s while the account was closed", async (_description, closingTime, reopeningTime, state) => {
+    const { academy, owner, entryKey } = await createScanningFamily(api);
+    await scheduleClass(api, entryKey, { weekdays: [1, 3] });
+    api.clock.setTime(`2027-01-11T${closingTime}:00+09:00`);
+    await closeAccount(api, owner);
+    api.clock.setTime(`2027-01-13T${reopeningTime}:00+09:00`);
+
+    await transferToNewUser(academy);
+
+    const range = { startDate: "2027-01-11", endDate: "2027-01-13" };
+    expect(await listClassSessions(api.db, owner, range)).toMatchObject([
+      { classSession: { date: "2027-01-11", state } },
+      { classSession: { date: "2027-01-13", state } },
+    ]);
   });
 
   it("deletes an entrance code whose position was deleted with the owner", async () => {

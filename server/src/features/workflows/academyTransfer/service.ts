@@ -5,6 +5,7 @@ import { findOpenAccountForUpdate } from "../../academy/accounts/queries.ts";
 import { findReopenableAccount, getClosingPreview } from "../../academy/closing/queries.ts";
 import { getReopeningCutoff, REOPENING_WINDOW_DAYS } from "../../academy/closing/retention.ts";
 import { reopenAcademyAccount } from "../../academy/closing/service.ts";
+import { deleteAllKiosks } from "../../academy/kiosks/queries.ts";
 import { replaceOwner } from "../../academy/ownership/service.ts";
 import { requireAcademy } from "../../academy/verification/operatorService.ts";
 import { markOwnVerificationVerified } from "../../academy/verification/queries.ts";
@@ -24,14 +25,16 @@ async function prepareTransfer({ db, clock }: DatabaseContext, academyId: string
   const { name, ownerEmail } = await requireAcademy(db, academyId);
   if (ownerEmail === email) throw new OperatorError(`${email} already owns ${name}.`);
 
-  const account =
-    openAccount ?? (await findReopenableAccount(db, academyId, getReopeningCutoff(clock.now())));
+  const closedAccount = openAccount
+    ? null
+    : await findReopenableAccount(db, academyId, getReopeningCutoff(clock.now()));
+  const account = openAccount ?? closedAccount;
   if (!account) {
     throw new OperatorError(
       `${name} has no open account, and none that closed in the last ${REOPENING_WINDOW_DAYS} days. Its director must verify it in the app.`,
     );
   }
-  return { userId: user.id, account, ownerEmail };
+  return { userId: user.id, account, closedAccount, ownerEmail };
 }
 
 /** Describes what `transferAcademy` would change. */
@@ -45,7 +48,7 @@ export async function describeTransfer(
   return [
     `Academy: ${account.academyName}. New owner: ${email}.`,
     ownerEmail
-      ? `The membership of ${ownerEmail} ends. The staff and every record stay.`
+      ? `The membership of ${ownerEmail} ends, and the kiosks are signed out. The staff and every record stay.`
       : "Its closed account reopens with its records and family links, and without its staff.",
     `  Students whose records the new owner reads: ${studentCount}`,
     `  Families who are notified: ${familyCount}`,
@@ -60,9 +63,14 @@ export function transferAcademy(
 ): Promise<void> {
   return runInTransaction(pool, async (db) => {
     const context = { db, clock };
-    const { userId, account, ownerEmail } = await prepareTransfer(context, academyId, email);
-    if (ownerEmail) await replaceOwner(context, "operator", account, userId);
-    else await reopenAcademyAccount(context, "operator", account, userId);
+    const { userId, account, closedAccount } = await prepareTransfer(context, academyId, email);
+    if (closedAccount) {
+      await reopenAcademyAccount(context, "operator", closedAccount, userId);
+    } else {
+      await replaceOwner(context, "operator", account, userId);
+      // The former owner has not agreed to this transfer, and may still hold a kiosk's device.
+      await deleteAllKiosks(db, account.accountId);
+    }
     await markOwnVerificationVerified(db, academyId, userId);
     await refreshSearchIndex(db, [academyId]);
   });
