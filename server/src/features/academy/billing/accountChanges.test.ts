@@ -3,6 +3,7 @@ import { createAcademyMember } from "../../../../dev/factories/academyMembers.ts
 import { closeAccount } from "../../../../dev/factories/academyOwners.ts";
 import { getStudentInvoice } from "../../../../dev/factories/billing.ts";
 import { createBilledStudent } from "../../../../test/billing.ts";
+import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import { findOpenAccountForUpdate } from "../accounts/queries.ts";
@@ -35,6 +36,22 @@ it("clears the bank account when the owner changes", async () => {
   );
 
   expect((await getFamilyInvoice(student)).bankAccount).toBeNull();
+});
+
+it.each([
+  ["notifies the owner when a manager changes the bank account", "999-99-99999", 1],
+  ["notifies nobody when a manager saves the same bank account", BANK_ACCOUNT.accountNumber, 0],
+])("%s", async (_description, accountNumber, expectedCount) => {
+  const { academy } = await createStudentWithBankAccount();
+  const manager = await createAcademyMember(api, academy.id, { role: "manager" });
+
+  await api
+    .as(manager)
+    .patch(`/academies/${academy.id}/billing/settings`)
+    .send({ bankAccount: { ...BANK_ACCOUNT, accountNumber } })
+    .expect(204);
+
+  expect(await listNotifiedUserIds(api, "staffChange")).toHaveLength(expectedCount);
 });
 
 it("clears the bank account when the account closes", async () => {

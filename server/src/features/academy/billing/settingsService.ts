@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from "node:util";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
+import { notifyOwnerOfBankAccountChange } from "../members/notifications.ts";
 import type { BillingSettings } from "./schemas.ts";
 import { lockBillingSettings, updateBillingSettings } from "./settingsQueries.ts";
 
@@ -19,4 +21,8 @@ export async function editBillingSettings(
     accountId,
     details: { fieldNames },
   });
+  const { bankAccount = settings.bankAccount } = changes;
+  if (member.role !== "owner" && !isDeepStrictEqual(bankAccount, settings.bankAccount)) {
+    await notifyOwnerOfBankAccountChange(context, member);
+  }
 }

@@ -3,12 +3,12 @@ import type { LocalizedText } from "../../../domain/enums.ts";
 import { appendHonorific } from "../../../domain/localizedText.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { describeAssignment, getAssignment } from "./assignment.ts";
-import type { ChangedMember } from "./queries.ts";
+import type { ChangedMember, MemberKey } from "./queries.ts";
 import type { LockedMember } from "./staffQueries.ts";
 
 function notifyOwner(
   context: DatabaseContext,
-  { accountId, memberId }: ChangedMember,
+  { accountId, memberId }: MemberKey,
   message: { title: LocalizedText; body: LocalizedText },
 ) {
   return enqueueNotification(context, {
@@ -18,6 +18,16 @@ function notifyOwner(
     permission: "manageMembers",
     recordId: memberId,
     ...message,
+  });
+}
+
+export function notifyOwnerOfBankAccountChange(context: DatabaseContext, manager: MemberKey) {
+  return notifyOwner(context, manager, {
+    title: { ko: "입금 계좌가 바뀌었어요", en: "The bank account changed" },
+    body: {
+      ko: "실장님이 청구서에 나오는 계좌를 바꿨어요. 수납 설정에서 확인해 주세요.",
+      en: "A manager changed the account that invoices show. Check it in the billing settings.",
+    },
   });
 }
 
