@@ -117,5 +117,6 @@ export default defineConfig(
   },
   { files: [...TEST_FILES, "**/*.spec.ts"], extends: [tseslint.configs.disableTypeChecked] },
   { files: TEST_FILES, extends: [jest.configs["flat/recommended"]] },
+  { files: ["babel.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   { files: ["test/*.js"], languageOptions: { globals: jest.environments.globals.globals } },
 );

@@ -1,7 +1,7 @@
-import { AppDriver } from "./support/AppDriver";
+import type { AppDriver } from "./support/AppDriver";
 import { createUnlinkedRoster } from "./support/familyInvites";
 import { expect, test } from "./support/fixtures";
-import { ServerDriver } from "./support/ServerDriver";
+import type { ServerDriver } from "./support/ServerDriver";
 import { openSharedPdf, readQrCode } from "./support/sharedPdf";
 import { signUp } from "./support/signIn";
 

@@ -6,7 +6,6 @@ import {
   buildSchedule,
   compareAcademy,
   EVERY_WEEKDAY,
-  getLastYear,
   getToday,
 } from "./support/planner";
 

@@ -1,5 +1,5 @@
 import type { RequestBody, Schemas } from "../../src/api/types";
-import { ServerDriver } from "./ServerDriver";
+import type { ServerDriver } from "./ServerDriver";
 
 type NewEntry = RequestBody<"addRosterEntries">["entries"][number];
 

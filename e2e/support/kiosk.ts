@@ -1,4 +1,4 @@
-import { AppDriver } from "./AppDriver";
+import type { AppDriver } from "./AppDriver";
 import { createUnlinkedRoster } from "./familyInvites";
 import type { SignInFixtures } from "./signIn";
 

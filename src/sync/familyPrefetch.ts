@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { focusManager, noop, onlineManager } from "@tanstack/react-query";
 import {
   createFamilyScheduleQuery,
   createFamilyTuitionQuery,
@@ -26,7 +26,7 @@ export function prefetchFamily(): void {
   const session = getValidSession();
   if (!session || session.role === "student") return;
   if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
-  void queryClient.prefetchQuery(createHouseholdQuery(session.userId));
-  void queryClient.prefetchQuery(createFamilyScheduleQuery(session.userId));
-  void queryClient.prefetchQuery(createFamilyTuitionQuery(session.userId));
+  queryClient.query(createHouseholdQuery(session.userId)).catch(noop);
+  queryClient.query(createFamilyScheduleQuery(session.userId)).catch(noop);
+  queryClient.query(createFamilyTuitionQuery(session.userId)).catch(noop);
 }

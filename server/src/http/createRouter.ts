@@ -1,11 +1,13 @@
 import { promisify } from "node:util";
-import express, { Router } from "express";
+import express, { Router, type Request, type Response } from "express";
 import { createPoolContext, type Pools } from "../db/pools.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { ACCESS_VERSION_HEADER, authenticateRequest } from "./authenticate.ts";
 import type { Route, TrafficClass } from "./defineRoute.ts";
 import { assertSupportedAppVersion } from "./minAppVersion.ts";
 import type { RateLimit } from "./rateLimit.ts";
+
+type BodyParser = (request: Request, response: Response) => Promise<void>;
 
 const TRAFFIC_CLASSES: Record<TrafficClass, { poolName: keyof Pools; isRateLimited: boolean }> = {
   standard: { poolName: "pool", isRateLimited: true },
@@ -37,7 +39,7 @@ export function createRouter(
   for (const route of routes.toSorted(compareRoutes)) {
     const { poolName, isRateLimited } = TRAFFIC_CLASSES[route.trafficClass];
     const context = createPoolContext(dependencies, poolName);
-    const parseBody = promisify(express.json({ limit: route.maxBodySize }));
+    const parseBody: BodyParser = promisify(express.json({ limit: route.maxBodySize }));
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");
     router[route.method](expressPath, async (request, response) => {
       response.locals.operationId = route.operationId;

@@ -1,6 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { queryOptions, useQuery } from "@tanstack/react-query";
-import { useQueries } from "@tanstack/react-query";
+import { queryOptions, useQueries, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { getRollCall } from "../../api/classSessions";
 import type { Schemas } from "../../api/types";

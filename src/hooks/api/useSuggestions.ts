@@ -1,4 +1,4 @@
-import { keepPreviousData, queryOptions, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, noop, queryOptions, useQuery } from "@tanstack/react-query";
 import { listSearchSuggestions, type SuggestionQuery } from "../../api/academies";
 import { queryClient } from "../../cache/queryClient";
 import { createDirectoryKey } from "../../cache/queryKeys";
@@ -18,6 +18,6 @@ export function useSuggestions(query: SuggestionQuery) {
 /** Resolves to undefined when the request fails. */
 export async function fetchSuggestions(query: SuggestionQuery) {
   const options = createSuggestionsQuery(query);
-  await queryClient.prefetchQuery(options);
+  await queryClient.query(options).catch(noop);
   return queryClient.getQueryData(options.queryKey);
 }

@@ -46,12 +46,10 @@ async function addTextbook() {
   await fireEventAsync.press(screen.getAllByRole("radio", { name: "Once" })[1]);
 }
 
-/** Saves the form, and waits for the stored totals of May, June and July. */
-async function expectSavedTotals(enrollment, expected) {
-  await pressButton("Save");
-  const months = ["2020-05", "2020-06", "2020-07"];
-  await waitFor(() =>
-    expect(months.map((month) => calculateHouseholdTotal([enrollment], month))).toEqual(expected),
+/** The stored totals of May, June and July. */
+function calculateTotals(enrollment) {
+  return ["2020-05", "2020-06", "2020-07"].map((month) =>
+    calculateHouseholdTotal([enrollment], month),
   );
 }
 
@@ -60,8 +58,9 @@ it("does not copy a one-time cost into a later change", async () => {
 
   await fireEventAsync.changeText(screen.getByLabelText("Amount"), "110000");
   await selectMonth("Jul");
+  await pressButton("Save");
 
-  await expectSavedTotals(enrollment, [90_000, 110_000, 110_000]);
+  await waitFor(() => expect(calculateTotals(enrollment)).toEqual([90_000, 110_000, 110_000]));
 });
 
 it("keeps an earlier month's fee when a one-time cost is added to it", async () => {
@@ -69,16 +68,18 @@ it("keeps an earlier month's fee when a one-time cost is added to it", async () 
 
   await addTextbook();
   await selectMonth("May");
+  await pressButton("Save");
 
-  await expectSavedTotals(enrollment, [280_000, 300_000, 300_000]);
+  await waitFor(() => expect(calculateTotals(enrollment)).toEqual([280_000, 300_000, 300_000]));
 });
 
 it("stores no fee change for a one-time cost", async () => {
   const enrollment = await renderJuneFees({});
 
   await addTextbook();
+  await pressButton("Save");
 
-  await expectSavedTotals(enrollment, [250_000, 280_000, 250_000]);
+  await waitFor(() => expect(calculateTotals(enrollment)).toEqual([250_000, 280_000, 250_000]));
   expect(enrollment.feeChanges).toEqual([]);
 });
 
@@ -87,16 +88,18 @@ it("applies an earlier raise to a month with a one-time cost", async () => {
 
   await selectMonth("May");
   await fireEventAsync.changeText(await screen.findByLabelText("Amount"), "100000");
+  await pressButton("Save");
 
-  await expectSavedTotals(enrollment, [100_000, 120_000, 100_000]);
+  await waitFor(() => expect(calculateTotals(enrollment)).toEqual([100_000, 120_000, 100_000]));
 });
 
 it("restores the old fee in the month from which a change is moved", async () => {
   const enrollment = await renderJuneFees(WITH_RAISE, { previousMonth: "2020-06" });
 
   await selectMonth("Jul");
+  await pressButton("Save");
 
-  await expectSavedTotals(enrollment, [250_000, 250_000, 300_000]);
+  await waitFor(() => expect(calculateTotals(enrollment)).toEqual([250_000, 250_000, 300_000]));
 });
 
 it("rejects a startMonth on a fee change in the enrollment form", async () => {

@@ -8,7 +8,7 @@ import { Footnote } from "../../../components/ui/Footnote";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { MIN_TOUCH_SIZE, RADIUS } from "../../../constants/theme";
 import { useAcademy } from "../../../hooks/api/useAcademies";
-import { useSheet } from "../../../hooks/useSheet";
+import type { useSheet } from "../../../hooks/useSheet";
 import type { EnrollmentValues } from "../enrollmentValues";
 
 interface CoursePickerProps {

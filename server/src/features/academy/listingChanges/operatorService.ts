@@ -86,7 +86,7 @@ async function moveListing(db: Database, request: ChangeRequestSummary, now: Dat
   const addressPosition = await findAddressPosition(db, academyId);
   if (position?.precision === "entrance" && !findEntranceRefusal(position, addressPosition)) {
     await updatePosition(db, academyId, position);
-  } else if (addressPosition?.precision === "building") {
+  } else if (addressPosition.precision === "building") {
     await updatePosition(db, academyId, { ...addressPosition, precision: "building" });
   }
   await deleteCodeWithoutEntrance(db, request.accountId);

@@ -16,7 +16,6 @@ import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { MAX_RETAINED_ENTRY_COUNT, MAX_ROSTER_SIZE } from "../rosterEntries/limits.ts";
 import type { LockedEntry } from "../rosterEntries/queries.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
-import { notifyLinkedFamily } from "../rosterLinks/notifyLinkedFamily.ts";
 import { unlinkAsMember } from "../rosterLinks/unlinkService.ts";
 import { insertMemberships } from "./classQueries.ts";
 import { changeRosterClasses } from "./classService.ts";

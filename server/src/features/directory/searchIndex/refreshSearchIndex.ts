@@ -12,7 +12,7 @@ import {
   updateDongs,
   upsertAreas,
 } from "./areaQueries.ts";
-import { createAreaRow, createPriceRows, createSearchEntryRow } from "./indexRows.ts";
+import { createAreaRow, createPriceRows } from "./indexRows.ts";
 import { applyOwnerCoverage } from "./ownerCoverage.ts";
 import {
   analyzeSearchIndex,

@@ -50,7 +50,7 @@ async function locateAddress({ db }: DatabaseContext, { text, dong }: NewAddress
 async function moveToBuilding({ db }: DatabaseContext, academyId: string): Promise<void> {
   await clearBuilding(db, academyId);
   const position = await findAddressPosition(db, academyId);
-  if (position?.precision === "building") {
+  if (position.precision === "building") {
     await updatePosition(db, academyId, { ...position, precision: "building" });
   }
 }
