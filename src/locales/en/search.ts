@@ -60,6 +60,9 @@ export const search: Translation<typeof ko.search> = {
   },
   empty: {
     title: "No academies match",
+    unknownTitle: "Some academies may still fit",
+    unknownMessage: "Their listings do not say whether they meet your filters.",
+    showUnknown: "Show {{amount}} more",
     filtersMessage: "Fewer filters will show more academies.",
     clearFilters: "Clear filters",
     regionMessage: "It may be in another area.",

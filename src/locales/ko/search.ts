@@ -54,6 +54,9 @@ export const search = {
   },
   empty: {
     title: "조건에 맞는 학원이 없어요",
+    unknownTitle: "조건에 맞을 수도 있는 학원이 있어요",
+    unknownMessage: "등록된 정보만으로는 알 수 없어 빼 두었어요.",
+    showUnknown: "{{amount}}곳 보기",
     filtersMessage: "조건을 줄이면 더 많은 학원을 볼 수 있어요.",
     clearFilters: "조건 지우기",
     regionMessage: "다른 지역에 있을 수도 있어요.",

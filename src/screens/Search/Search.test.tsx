@@ -118,6 +118,17 @@ describe("SearchScreen", () => {
     expect(screen.getByText("609 with no listed subject are hidden.")).toBeOnTheScreen();
   });
 
+  it("requests the academies with an unknown grade from an empty list", async () => {
+    Object.assign(testEnvironment.api.directory.unknownCounts, { total: 97, grade: 97 });
+    updateSearch({ filters: { ...EMPTY_FILTERS, grade: "elementary" } });
+    await renderSearch([]);
+
+    await pressButton("Show 97 more");
+
+    await screen.findByText("Includes academies with no listed grade.");
+    expect(getLastSearchQuery().includeUnknown).toBe(true);
+  });
+
   it("opens the detail screen with the filters that priced the card", async () => {
     const academy = buildAcademy();
     updateSearch({ filters: { ...EMPTY_FILTERS, subjects: ["math"], grade: "middle" } });

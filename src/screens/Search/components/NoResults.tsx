@@ -8,21 +8,38 @@ import {
   type SearchCriteria,
 } from "../../../utils/directory/searchCriteria";
 import { formatDistance } from "../../../utils/distance";
+import { formatNumber } from "../../../utils/money";
 
 function searchAtAnyDistance(): void {
   selectSearchRegion({});
   updateSearch({ sort: "distance" });
 }
 
-/** Offers to widen the search by one step: the filters first, then the region, then the name. */
+interface NoResultsProps {
+  criteria: SearchCriteria;
+  /** The academies that are hidden only because a filtered value is unknown. */
+  unknownCount?: number;
+}
+
+/** Offers to widen the search by one step: unknown values, the filters, the region, then the name. */
 export function NoResults({
   criteria: { filters, region, isNearby, searchText },
-}: {
-  criteria: SearchCriteria;
-}) {
+  unknownCount = 0,
+}: NoResultsProps) {
   const { t } = useTranslation();
   const title = t("search.empty.title");
 
+  if (unknownCount > 0) {
+    const onPress = () => updateSearch({ filters: { ...filters, includeUnknown: true } });
+    const label = t("search.empty.showUnknown", { amount: formatNumber(unknownCount) });
+    return (
+      <EmptyState
+        title={t("search.empty.unknownTitle")}
+        message={t("search.empty.unknownMessage")}
+        action={{ label, onPress }}
+      />
+    );
+  }
   if (hasActiveFilters(filters)) {
     const onPress = () => updateSearch({ filters: EMPTY_FILTERS });
     return (

@@ -60,7 +60,7 @@ export function ResultList({ criteria, actions }: ResultListProps) {
         />
       )}
       skeleton={<AcademyCardShapes />}
-      emptyState={<NoResults criteria={criteria} />}
+      emptyState={<NoResults criteria={criteria} unknownCount={firstPage?.unknownCounts.total} />}
       offlineState={savedResults}
     />
   );
