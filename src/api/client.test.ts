@@ -35,7 +35,7 @@ describe("callApi", () => {
     await expect(callApi("getHealth", {})).rejects.toBeInstanceOf(NetworkError);
   });
 
-  it("expires the session when the server refuses its token", async () => {
+  it("expires the session when the server rejects its token", async () => {
     signInAs("parent");
     refuseOperation("getHealth", 401, "unauthenticated");
 

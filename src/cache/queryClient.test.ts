@@ -18,7 +18,7 @@ describe("invalidateQueries", () => {
   });
 });
 
-it("erases a stored query that the server refuses", async () => {
+it("erases a stored query that the server rejects", async () => {
   const queryKey = createAccountKey("user", "inboxItem", "item");
   await cacheQuery(queryKey, "A deleted notice");
 

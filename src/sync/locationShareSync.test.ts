@@ -126,7 +126,7 @@ describe("position updates", () => {
     expect(location.stopUpdates).toHaveBeenCalled();
   });
 
-  it("stop when the server refuses the share", async () => {
+  it("stop when the server rejects the share", async () => {
     await launchAndShare();
     refuseOperation("updateSharedPosition", 404, "locationShareEnded");
 

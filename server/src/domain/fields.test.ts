@@ -9,7 +9,7 @@ describe("instantSchema", () => {
   it.each([
     ["the year 0000", "0000-01-01T00:00:00Z"],
     ["a fraction of 300 digits", `2027-01-08T07:00:00.${"9".repeat(300)}Z`],
-  ])("refuses %s", (_name, instant) => {
+  ])("rejects %s", (_name, instant) => {
     expect(instantSchema.safeParse(instant).success).toBe(false);
   });
 });

@@ -37,13 +37,13 @@ function postRecord(user, body, idempotencyKey = randomUUID()) {
 }
 
 describe("authentication", () => {
-  it("refuses a guest before it validates the body", async () => {
+  it("rejects a guest before it validates the body", async () => {
     const response = await api.guest.post("/records").send({});
 
     expect(response.body.code).toBe("unauthenticated");
   });
 
-  it("refuses an expired session", async () => {
+  it("rejects an expired session", async () => {
     const user = await createUser(api);
     api.clock.advanceTime({ days: SESSION_LIFETIME_DAYS });
 
@@ -63,7 +63,7 @@ describe("validation", () => {
     expect(response.body.fields).toEqual({ name: "Use at most 5 characters." });
   });
 
-  it("refuses text with a NUL byte", async () => {
+  it("rejects text with a NUL byte", async () => {
     const response = await postRecord(await createUser(api), { name: "a\0b" });
 
     expect(response.status).toBe(422);

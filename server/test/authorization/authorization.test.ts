@@ -50,7 +50,7 @@ const restrictedOperations = coveredOperations.filter(
   ({ allowed }) => allowed.length < EVERYONE.length,
 );
 
-it.each(restrictedOperations)("$operationId refuses every other actor", async (operation) => {
+it.each(restrictedOperations)("$operationId rejects every other actor", async (operation) => {
   const { sendAs } = await prepareRequest(operation);
 
   for (const actorName of EVERYONE.filter((name) => !operation.allowed.includes(name))) {
@@ -89,7 +89,7 @@ describe("a closed academy account", () => {
     allowed.every((actorName) => MEMBERS.includes(actorName)),
   );
 
-  it.each(memberOperations)("$operationId refuses its former members", async (operation) => {
+  it.each(memberOperations)("$operationId rejects its former members", async (operation) => {
     const { scenario, send } = await prepareRequest(operation);
     const members = [];
     for (const actorName of operation.allowed)

@@ -32,15 +32,15 @@ function sendWrite(pool, write = (db) => db.query("SELECT 1")) {
   return supertest(createApp({ ...api, pool }, [route])).post("/write");
 }
 
-describe("a retryable 503", () => {
-  it("answers a refused connection", async () => {
+describe("a transient database error", () => {
+  it("returns 503 for a refused connection", async () => {
     const { pool, proxy } = await createProxiedPool();
     proxy.stopServer();
 
     expect(await sendWrite(pool)).toMatchObject(RETRYABLE_RESPONSE);
   });
 
-  it("answers a connection that closes inside a transaction", async () => {
+  it("returns 503 for a connection that closes inside a transaction", async () => {
     const { pool, proxy } = await createProxiedPool();
 
     const response = await sendWrite(pool, (db) => {
@@ -51,7 +51,7 @@ describe("a retryable 503", () => {
     expect(response).toMatchObject(RETRYABLE_RESPONSE);
   });
 
-  it("answers a connection that stops responding", async () => {
+  it("returns 503 for a connection that stops responding", async () => {
     const { pool, proxy } = await createProxiedPool({ statementTimeoutMs: SHORT_TIMEOUT_MS });
 
     const response = await sendWrite(pool, (db) => {
@@ -62,7 +62,7 @@ describe("a retryable 503", () => {
     expect(response).toMatchObject(RETRYABLE_RESPONSE);
   });
 
-  it("answers a statement timeout", async () => {
+  it("returns 503 for a statement timeout", async () => {
     const { pool } = await createProxiedPool({ statementTimeoutMs: SHORT_TIMEOUT_MS });
 
     const response = await sendWrite(pool, (db) => db.query("SELECT pg_sleep(20)"));
@@ -70,7 +70,7 @@ describe("a retryable 503", () => {
     expect(response).toMatchObject(RETRYABLE_RESPONSE);
   });
 
-  it("answers an exhausted pool", async () => {
+  it("returns 503 for an exhausted pool", async () => {
     const { pool } = await createProxiedPool({ size: 1 });
     const onlyClient = await pool.connect();
     onTestFinished(() => onlyClient.release());
@@ -79,7 +79,7 @@ describe("a retryable 503", () => {
     expect(await sendWrite(pool)).toMatchObject(RETRYABLE_RESPONSE);
   });
 
-  it("answers one of two writes in a deadlock", async () => {
+  it("returns 503 for one of two writes in a deadlock", async () => {
     const { pool } = await createProxiedPool();
     let lockCount = 0;
     const createLockingWrite = (firstKey, secondKey) => async (db) => {
@@ -98,7 +98,7 @@ describe("a retryable 503", () => {
   });
 });
 
-it("answers 500 for an SQL error that a retry would repeat", async () => {
+it("returns 500 for an SQL error that a retry would repeat", async () => {
   const response = await sendWrite(api.pool, (db) => db.query("SELECT 1 / 0"));
 
   expect(response.status).toBe(500);

@@ -41,7 +41,7 @@ describe("AcademyDetailScreen", () => {
     expect(screen.getByText("수학 150반")).toBeOnTheScreen();
   });
 
-  it("says when the average covers the district", async () => {
+  it("reports when the average covers the district", async () => {
     const course = buildCourse();
     const average = { level: "sigungu", areaName: "강남구", averageKRW: 400_000, sampleSize: 12 };
     const percentiles = {
@@ -91,7 +91,7 @@ describe("AcademyDetailScreen", () => {
     expect(sharedText.split("\n")).toContain(expectedLine);
   });
 
-  it("says that no fee is listed for the selected subject", async () => {
+  it("reports that no fee is listed for the selected subject", async () => {
     const courses = [buildCourse({ subjects: ["english"] })];
 
     await renderDetail({ courses, price: null }, { priceSelection: { subject: ["math"] } });

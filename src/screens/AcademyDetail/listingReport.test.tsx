@@ -68,7 +68,7 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it("keeps the details when the server refuses the report", async () => {
+it("keeps the details when the server rejects the report", async () => {
   await fillReport("Wrong phone", "02-555-0202");
   refuseOperation("reportListing", 429, "tooManyListingReports");
 

@@ -105,7 +105,7 @@ it("shows that an offline alert is not sent", async () => {
   expect(screen.getByText(/^Guardians not alerted yet/)).toBeOnTheScreen();
 });
 
-it("says that it keeps trying when it is stopped during a stalled request", async () => {
+it("reports that it keeps trying when it is stopped during a stalled request", async () => {
   await renderAlarm();
   holdResponses();
   await advanceTime(5100);
@@ -115,7 +115,7 @@ it("says that it keeps trying when it is stopped during a stalled request", asyn
   expect(await screen.findByText(/We'll keep trying/)).toBeOnTheScreen();
 });
 
-it("says that the siren is interrupted", async () => {
+it("reports that the siren is interrupted", async () => {
   await renderAlarm();
   const [, , onInterruption] = testEnvironment.services.audio.startLoop.mock.lastCall;
 

@@ -113,7 +113,7 @@ describe("CompareScreen", () => {
     expect(await screen.findByText("₩320,000 → ₩340,000")).toBeOnTheScreen();
   });
 
-  it("says that a compared academy has closed", async () => {
+  it("reports that a compared academy has closed", async () => {
     compareAcademy().status = "closed";
 
     await renderScreen(CompareScreen);

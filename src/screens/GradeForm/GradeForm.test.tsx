@@ -81,7 +81,7 @@ describe("an assessment whose highest score is in an unmounted row", () => {
     });
   });
 
-  it("refuses a maximum below that score and names the student", async () => {
+  it("rejects a maximum below that score and names the student", async () => {
     await typeText("Out of", "98");
 
     await pressButton("Save");

@@ -35,7 +35,7 @@ describe("InquiryFormScreen", () => {
     expect(testEnvironment.api.inquiries.sentInquiries).toEqual([]);
   });
 
-  it("keeps the message when the server refuses it", async () => {
+  it("keeps the message when the server rejects it", async () => {
     refuseOperation("sendInquiry", 422, "tooManyInquiries", "Try again tomorrow.");
 
     await submitForm();

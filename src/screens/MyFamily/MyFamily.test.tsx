@@ -47,7 +47,7 @@ describe("MyFamilyScreen", () => {
     expect(screen.getByText("Not compared, as there is no average: Piano")).toBeOnTheScreen();
   });
 
-  it("says when an average is the district's", async () => {
+  it("reports when an average is the district's", async () => {
     const average = { ...buildAverage(300_000), level: "sigungu", areaName: "강남구" };
     await renderFamily([buildEnrollment({ average })]);
 

@@ -93,7 +93,7 @@ describe("SearchScreen", () => {
     expect(screen.queryByText("Choose where you live")).toBeNull();
   });
 
-  it("says that an unknown price is not listed", async () => {
+  it("reports that an unknown price is not listed", async () => {
     await renderSearch([buildAcademy({ courses: [] })]);
 
     expect(screen.getByText("Tuition not listed")).toBeOnTheScreen();
@@ -162,7 +162,7 @@ describe("SearchScreen", () => {
     expect(getLastSearchQuery().includeUnknown).toBe(true);
   });
 
-  it("refuses a maximum tuition below the minimum", async () => {
+  it("rejects a maximum tuition below the minimum", async () => {
     await renderSearch();
     await pressButton("Filters");
 

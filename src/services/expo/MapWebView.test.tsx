@@ -59,7 +59,7 @@ describe("the map bridge", () => {
     expect(page.receivedMessages[0].scene.markers).toEqual([marker]);
   });
 
-  it("answers a byte range request with the archive's bytes", async () => {
+  it("returns the archive's bytes for a byte range request", async () => {
     const archive = Uint8Array.from({ length: 300_000 }, (_, index) => index % 251);
     const page = renderMap({}, async (offset, length) => archive.slice(offset, offset + length));
 
@@ -69,7 +69,7 @@ describe("the map bridge", () => {
     expect(page.receivedMessages).toEqual([{ type: "byteRangeResponse", requestId: 7, base64 }]);
   });
 
-  it("answers a failed read with null", async () => {
+  it("returns null for a failed read", async () => {
     const page = renderMap({}, () => Promise.reject(new Error("EIO")));
 
     await sendFromPage({ type: "byteRangeRequest", requestId: 7, offset: 0, length: 1 });
@@ -94,7 +94,7 @@ describe("the map bridge", () => {
   it.each([
     ["about:blank", true],
     ["https://example.com/", false],
-  ])("answers a navigation to %s with %s", (url, isAllowed) => {
+  ])("for a navigation to %s, returns %s", (url, isAllowed) => {
     renderMap();
 
     expect(getWebViewProps().onShouldStartLoadWithRequest({ url })).toBe(isAllowed);

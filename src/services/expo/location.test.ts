@@ -48,7 +48,7 @@ describe("expoLocation.getCurrentPosition", () => {
     expect((await expoLocation.getCurrentPosition()).position.isMocked).toBe(true);
   });
 
-  it("returns permissionDenied when the user refuses", async () => {
+  it("returns permissionDenied when the user rejects", async () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
 
     expect(await expoLocation.getCurrentPosition()).toEqual({ status: "permissionDenied" });

@@ -144,7 +144,7 @@ describe("formatRateCell and formatHoursCell", () => {
 });
 
 describe("listTableNotes", () => {
-  it("says that textbooks are excluded when a column has no textbook fee", () => {
+  it("reports that textbooks are excluded when a column has no textbook fee", () => {
     expect(listTableNotes(createFeeColumns(320_000))).toContain(
       "Textbooks aren't in a total unless the table shows them.",
     );

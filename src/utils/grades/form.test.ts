@@ -49,7 +49,7 @@ describe("validation", () => {
     expect(validateScore("21", { max: "20" })).toBe("At most 20");
   });
 
-  it("refuses rows that are all blank", () => {
+  it("rejects rows that are all blank", () => {
     expect(validateRows({ rows: [buildRow()], max: "100" })).toMatch(/at least one student/);
   });
 });

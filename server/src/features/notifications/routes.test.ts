@@ -129,7 +129,7 @@ describe("notification settings", () => {
     expect(api.pushSender.sentPushes).toHaveLength(1);
   });
 
-  it("refuses to disable the alarm", async () => {
+  it("rejects disabling the alarm topic", async () => {
     const response = await updateSetting(await createUser(api), "alarm", false);
 
     expect(response.body.code).toBe("invalidInput");
@@ -142,7 +142,7 @@ describe("PUT /me/push-token", () => {
     { platform: "ios", token: "abcd" },
     { platform: "android", token: "a\0b" },
     { platform: "android", token: "" },
-  ])("refuses %j", async (body) => {
+  ])("rejects %j", async (body) => {
     const response = await api
       .as(await createUser(api))
       .put("/me/push-token")

@@ -45,7 +45,7 @@ it("delivers a sign-in code to the SMTP server", async () => {
   ]);
 });
 
-it("rejects when the server refuses the recipient", async () => {
+it("rejects when the server rejects the recipient", async () => {
   const { settings } = await startLoopbackServer({
     onRcptTo: (_address, _session, callback) => callback(new Error("Unknown mailbox")),
   });

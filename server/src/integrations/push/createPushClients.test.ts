@@ -34,7 +34,7 @@ describe("createPushClients", () => {
   it.each([
     { description: "a file name", value: "key.pem" },
     { description: "an EC key", value: ecPem },
-  ])("refuses $description as FCM_PRIVATE_KEY", ({ value }) => {
+  ])("rejects $description as FCM_PRIVATE_KEY", ({ value }) => {
     expect(() => createPushClients({ FCM_PRIVATE_KEY: value }, systemClock)).toThrow(
       "FCM_PRIVATE_KEY: must be an RSA private key in PEM format",
     );

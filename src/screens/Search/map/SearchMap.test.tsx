@@ -245,7 +245,7 @@ describe("the search map", () => {
     expect(useSearchStore.getState().region).toEqual(BUSAN);
   });
 
-  it("says so when the position is outside the map", async () => {
+  it("reports so when the position is outside the map", async () => {
     const position = { lat: 48.85, lng: 2.35, accuracyM: 10 };
     testEnvironment.services.location.getCurrentPosition.mockResolvedValue({
       status: "located",

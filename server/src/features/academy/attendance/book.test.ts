@@ -123,7 +123,7 @@ describe("a manual event", () => {
   it.each([
     [1, { isDuplicate: true, event: { kind: "in" } }],
     [3, { isDuplicate: false, event: { kind: "out" } }],
-  ])("answers a scan %i minutes after its confirmation with %j", async (minutes, expected) => {
+  ])("for a scan %i minutes after its confirmation, returns %j", async (minutes, expected) => {
     const book = await createBook();
     await book.addEvent({ kind: "in", time: "15:50" });
     await book.sendScan(80);

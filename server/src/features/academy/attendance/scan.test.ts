@@ -63,7 +63,7 @@ describe("position", () => {
     [{ distanceM: 400, accuracyM: 3000 }, "scanAccuracyPoor"],
     [{ distanceM: 9000, accuracyM: 3000 }, "scanTooFar"],
     [{ isMocked: true }, "scanPositionMocked"],
-  ])("refuses %j with %s", async (overrides, code) => {
+  ])("rejects %j with %s", async (overrides, code) => {
     const response = await sendScan(await createScanningFamily(api), overrides);
 
     expect(response).toMatchObject({ status: 422, body: { code } });
@@ -90,7 +90,7 @@ describe("position", () => {
 
 describe("entrance code", () => {
   it.each([{ signature: "A".repeat(22) }, { signature: "서명" }, { academyId: randomUUID() }])(
-    "refuses the forged code %#",
+    "rejects the forged code %#",
     async (overrides) => {
       const { body } = await sendScan(await createScanningFamily(api), overrides);
 
@@ -98,7 +98,7 @@ describe("entrance code", () => {
     },
   );
 
-  it("refuses the previous code after a reissue", async () => {
+  it("rejects the previous code after a reissue", async () => {
     const family = await createScanningFamily(api);
 
     await api.as(family.director).post(`/academies/${family.academy.id}/entrance/code`).expect(204);
@@ -106,7 +106,7 @@ describe("entrance code", () => {
     expect((await sendScan(family)).body.code).toBe("invalidEntranceCode");
   });
 
-  it("refuses the code after the ownership ends", async () => {
+  it("rejects the code after the ownership ends", async () => {
     const family = await createScanningFamily(api);
 
     await api.as(family.director).delete("/me").expect(204);
@@ -115,7 +115,7 @@ describe("entrance code", () => {
   });
 
   it.each([{ childId: null }, { status: "paused" }, { status: "withdrawn" }])(
-    "refuses a student whose roster entry has %j",
+    "rejects a student whose roster entry has %j",
     async (rosterEntry) => {
       const response = await sendScan(await createScanningFamily(api, { rosterEntry }));
 

@@ -77,13 +77,13 @@ describe("saveAssessment", () => {
     expect(await listFamilyGrades(family)).toEqual([]);
   });
 
-  it("refuses a score above max", async () => {
+  it("rejects a score above max", async () => {
     const response = await putAssessment(await createRosterFamily(api), { score: 101 });
 
     expect(response.text).toContain("scoreAboveMax");
   });
 
-  it("refuses a score for a preschool student", async () => {
+  it("rejects a score for a preschool student", async () => {
     const family = await createRosterFamily(api, { rosterEntry: { grade: "preschool" } });
 
     const response = await putAssessment(family, { score: 0 });
@@ -99,7 +99,7 @@ describe("saveAssessment", () => {
     expect(response.status).toBe(204);
   });
 
-  it("refuses the id of another academy's assessment", async () => {
+  it("rejects the id of another academy's assessment", async () => {
     const { id } = await createAssessment(api, await createRosterFamily(api));
 
     const response = await putAssessment(await createRosterFamily(api), {}, id);

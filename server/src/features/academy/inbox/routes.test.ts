@@ -104,7 +104,7 @@ describe("listInboxItems", () => {
 });
 
 describe("getInboxItem", () => {
-  it("refuses a student the id of their own grade", async () => {
+  it("rejects a student the id of their own grade", async () => {
     const { parent, student } = await createFamilyWithItems();
     const [item] = await listInbox(api, parent, { kind: "grade" });
 

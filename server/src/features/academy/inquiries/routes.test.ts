@@ -63,7 +63,7 @@ describe("sendInquiry", () => {
     expect((await getBoard(parties)).items).toHaveLength(1);
   });
 
-  it("refuses an academy with no verified owner", async () => {
+  it("rejects an academy with no verified owner", async () => {
     const parties = { parent: await createUser(api), academy: await createAcademy(api) };
 
     const { body } = await sendInquiry(parties);
@@ -71,7 +71,7 @@ describe("sendInquiry", () => {
     expect(body.code).toBe("inquiriesUnavailable");
   });
 
-  it("refuses a closed academy", async () => {
+  it("rejects a closed academy", async () => {
     const { body } = await sendInquiry(await createParties({ status: "closed" }));
 
     expect(body.code).toBe("inquiriesUnavailable");
@@ -118,7 +118,7 @@ describe("sendInquiry", () => {
     );
   });
 
-  it("refuses the 11th inquiry in 24 hours across academies", async () => {
+  it("rejects the 11th inquiry in 24 hours across academies", async () => {
     const parties = await createParties();
     for (let index = 0; index < 10; index++) {
       await sendInquiry({ ...parties, ...(await createAcademyOwner(api)) }).expect(200);
@@ -173,7 +173,7 @@ describe("updateInquiry", () => {
     expect((await getBoard(parties)).items).toMatchObject([{ stage: "contacted" }]);
   });
 
-  it("answers 404 for an unknown inquiryId", async () => {
+  it("returns 404 for an unknown inquiryId", async () => {
     const response = await updateInquiry(
       await createParties(),
       { id: randomUUID() },

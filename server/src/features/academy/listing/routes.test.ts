@@ -91,7 +91,7 @@ describe("saveCourses", () => {
     expect((await otherOwner.getDetail()).courses).toEqual([course]);
   });
 
-  it("refuses a repeated id", async () => {
+  it("rejects a repeated id", async () => {
     const owner = await createListingOwner(api);
     const course = createCourseEdit();
 
@@ -142,7 +142,7 @@ describe("classes", () => {
     ]);
   });
 
-  it("refuses a second class of the same name", async () => {
+  it("rejects a second class of the same name", async () => {
     const owner = await createListingOwner(api);
     await owner.putRecord("classes", randomUUID(), { name: "A반", slots: [MONDAY_SLOT] });
 
@@ -160,7 +160,7 @@ describe("classes", () => {
       "overlaps another of the class",
       [MONDAY_SLOT, { ...MONDAY_SLOT, start: "17:55", end: "19:00" }],
     ],
-  ])("refuses a slot that %s", async (_name, slots) => {
+  ])("rejects a slot that %s", async (_name, slots) => {
     const owner = await createListingOwner(api);
 
     const response = await owner.putRecord("classes", randomUUID(), { name: "A반", slots });

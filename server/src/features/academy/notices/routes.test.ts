@@ -97,7 +97,7 @@ describe("sendNotice", () => {
     expect(body.deliveredCount).toBe(1);
   });
 
-  it("refuses another academy's student", async () => {
+  it("rejects another academy's student", async () => {
     const family = await createRosterFamily(api);
     const { rosterEntry } = await createRosterFamily(api);
 

@@ -117,7 +117,7 @@ it.each([
     { subject: "art", grade: "middle" },
     { subject: "math", gradeBand: "middle" },
   ],
-])("answers the query %o with the group %o", async (query, expectedGroup) => {
+])("for the query %o, returns the group %o", async (query, expectedGroup) => {
   const owner = await createOwner({
     subjects: ["math", "english"],
     courses: [{ subjects: ["english"] }, { subjects: ["math"] }],

@@ -117,7 +117,7 @@ describe("generateReports", () => {
     expect(await getReport()).toMatchObject({ status: "sent", revision: 1 });
   });
 
-  it("refuses another academy's student", async () => {
+  it("rejects another academy's student", async () => {
     const { generateReport } = await createFamilyWithDraft();
     const { rosterEntry } = await createRosterFamily(api);
 
@@ -176,7 +176,7 @@ describe("sendReports", () => {
     expect(response.body.sentCount).toBe(1);
   });
 
-  it("refuses another academy's draft", async () => {
+  it("rejects another academy's draft", async () => {
     const { sendReports } = await createFamilyWithDraft();
     const { draft: otherDraft } = await createFamilyWithDraft();
 

@@ -98,13 +98,13 @@ describe("adding students", () => {
     expect(await listEntries(owner)).toEqual([]);
   });
 
-  it.each([0, 32])("refuses paymentDay %i", async (paymentDay) => {
+  it.each([0, 32])("rejects paymentDay %i", async (paymentDay) => {
     const response = await addEntries(await createAcademyOwner(api), [buildEntry({ paymentDay })]);
 
     expect(response.status).toBe(422);
   });
 
-  it("refuses an entry beyond MAX_ROSTER_SIZE", async () => {
+  it("rejects an entry beyond MAX_ROSTER_SIZE", async () => {
     const { owner, academy, director } = await createAcademyOwner(api);
     const entries = Array.from({ length: MAX_ROSTER_SIZE }, () => buildEntry());
     await insertRosterEntries(api.db, owner.accountId, entries, api.clock.now());

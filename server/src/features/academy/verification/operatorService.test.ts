@@ -114,7 +114,7 @@ describe("approveVerification", () => {
     expect((await director.listMemberships()).memberships).toHaveLength(1);
   });
 
-  it("refuses an academy that has an owner", async () => {
+  it("rejects an academy that has an owner", async () => {
     const { academy } = await createAcademyOwner(api);
     const { verificationId } = await createPendingVerification({ academyId: academy.id });
 

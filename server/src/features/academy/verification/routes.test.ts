@@ -31,7 +31,7 @@ describe("submitVerification", () => {
     expect(body).toMatchObject({ isVerified: true, verifiedOwnerId: director.id });
   });
 
-  it("refuses a bad checksum before any registry call", async () => {
+  it("rejects a bad checksum before any registry call", async () => {
     const { academyId, director } = await createVerificationScenario();
 
     const response = await director.submitVerification({ academyId, businessNo: "9999100015" });
@@ -105,7 +105,7 @@ describe("submitVerification", () => {
     expect(response.body.code).toBe("alreadyVerified");
   });
 
-  it("refuses a closed listing", async () => {
+  it("rejects a closed listing", async () => {
     const { academyId, director } = await createVerificationScenario({ status: "closed" });
 
     const response = await director.submitVerification({ academyId });

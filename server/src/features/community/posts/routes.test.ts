@@ -60,7 +60,7 @@ describe("replies", () => {
     ["director", 200],
     ["otherDirector", 403],
     ["parent", 403],
-  ])("answers the %s's reply to a review with %i", async (userName, expectedStatus) => {
+  ])("for the %s's reply to a review, returns %i", async (userName, expectedStatus) => {
     const { academy, director, parent } = await createThread();
     const users = { director, parent, otherDirector: (await createAcademyOwner(api)).director };
     const review = await createReview(api, academy.id);
@@ -68,7 +68,7 @@ describe("replies", () => {
     expect((await postReply(users[userName], review)).status).toBe(expectedStatus);
   });
 
-  it("refuses a reply to a reply", async () => {
+  it("rejects a reply to a reply", async () => {
     const { parent, question } = await createThread();
 
     expect((await postReply(parent, await createReply(api, question))).status).toBe(403);
@@ -97,7 +97,7 @@ describe("replies", () => {
 });
 
 describe("pushes", () => {
-  it("tells the owner of a question", async () => {
+  it("notifies the owner of a question", async () => {
     const { academy, director, parent } = await createThread();
 
     await postQuestion(parent, academy);
@@ -105,7 +105,7 @@ describe("pushes", () => {
     expect(await listPushes(api, director)).toHaveLength(1);
   });
 
-  it("tells the question's author of a reply", async () => {
+  it("notifies the question's author of a reply", async () => {
     const { director, parent, question } = await createThread();
 
     await postReply(director, question);
@@ -140,7 +140,7 @@ describe("posting rules", () => {
     return { academy, parent };
   }
 
-  it("refuses a post past the limit", async () => {
+  it("rejects a post past the limit", async () => {
     const { academy, parent } = await createParentAtPostLimit();
 
     expect((await postQuestion(parent, academy)).status).toBe(429);
@@ -166,7 +166,7 @@ describe("posting rules", () => {
   });
 
   it.each(["아 씨1발 별로", "What the FUCK", "개씨발 학원", "씨.\u200b발"])(
-    "refuses the text %j",
+    "rejects the text %j",
     async (text) => {
       const { body } = await postQuestion(await createUser(api), await createAcademy(api), text);
 

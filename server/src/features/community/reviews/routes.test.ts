@@ -70,7 +70,7 @@ describe("createReview", () => {
     expect(new Set(responses.map((response) => response.status))).toEqual(new Set([200, 409]));
   });
 
-  it("refuses a closed academy", async () => {
+  it("rejects a closed academy", async () => {
     const academy = await createAcademy(api, { status: "closed" });
 
     expect((await postReview(await createUser(api), academy)).status).toBe(422);

@@ -83,13 +83,13 @@ it("returns a closed academy with its last price", async () => {
   });
 });
 
-it("answers 404 for an unpublished academy", async () => {
+it("returns 404 for an unpublished academy", async () => {
   const academy = await createAcademy(api, { status: "unpublished" });
 
   expect((await api.guest.get(`/academies/${academy.id}`)).status).toBe(404);
 });
 
-it("refuses a tuition range whose max is below its min", async () => {
+it("rejects a tuition range whose max is below its min", async () => {
   const academy = await createAcademy(api);
 
   const response = await api.guest.get(`/academies/${academy.id}`).query({ min: 2, max: 1 });

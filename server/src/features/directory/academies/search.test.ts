@@ -196,7 +196,7 @@ it.each([
   [{ radiusM: 1000 }, "lat"],
   [{ buildingLat: 37.5 }, "buildingLng"],
   [{ cursor: "invalid" }, "cursor"],
-])("refuses %j and names %s", async (query, parameterName) => {
+])("rejects %j and names %s", async (query, parameterName) => {
   const response = await api.guest.get("/academies").query(query).expect(422);
 
   expect(response.body.detail).toContain(parameterName);

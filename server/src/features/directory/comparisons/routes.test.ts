@@ -46,13 +46,13 @@ it("returns no entries of another user", async () => {
   expect(await getEntries(await createUser(api))).toEqual([]);
 });
 
-it("refuses a fifth academy", async () => {
+it("rejects a fifth academy", async () => {
   const entries = Array.from({ length: 5 }, createEntry);
 
   expect((await saveEntries(await createUser(api), entries)).status).toBe(422);
 });
 
-it("refuses a repeated academy", async () => {
+it("rejects a repeated academy", async () => {
   const entry = createEntry();
 
   expect((await saveEntries(await createUser(api), [entry, entry])).status).toBe(422);

@@ -69,23 +69,23 @@ it("removes only the caller's favorite", async () => {
   expect(await listFavorites(otherUser)).toHaveLength(1);
 });
 
-it("refuses an unknown academy", async () => {
+it("rejects an unknown academy", async () => {
   expect((await addFavorite(await createUser(api), { id: randomUUID() })).status).toBe(404);
 });
 
-it("refuses an unpublished academy", async () => {
+it("rejects an unpublished academy", async () => {
   const academy = await createAcademy(api, { status: "unpublished" });
 
   expect((await addFavorite(await createUser(api), academy)).status).toBe(404);
 });
 
-it("refuses a favorite past MAX_FAVORITE_COUNT", async () => {
+it("rejects a favorite past MAX_FAVORITE_COUNT", async () => {
   const user = await createUserWithFavorites(MAX_FAVORITE_COUNT);
 
   expect((await addFavorite(user, await createAcademy(api))).body.code).toBe("tooManyFavorites");
 });
 
-it("keeps to MAX_FAVORITE_COUNT for concurrent requests", async () => {
+it("enforces MAX_FAVORITE_COUNT for concurrent requests", async () => {
   const user = await createUserWithFavorites(MAX_FAVORITE_COUNT - 1);
   const academies = await Promise.all(Array.from({ length: 6 }, () => createAcademy(api)));
 

@@ -94,7 +94,7 @@ describe("street view", () => {
     expect(names).toEqual(["가학원", "나학원"]);
   });
 
-  it("refuses incomplete cluster bounds", async () => {
+  it("rejects incomplete cluster bounds", async () => {
     const response = await api.guest.get("/academies").query({ clusterNorth: 37.5 });
 
     expect(response.body.code).toBe("invalidInput");

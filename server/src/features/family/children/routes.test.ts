@@ -61,7 +61,7 @@ describe("POST /children", () => {
     expect(await getChildren(otherParent)).toEqual([]);
   });
 
-  it("refuses a child past MAX_CHILD_COUNT", async () => {
+  it("rejects a child past MAX_CHILD_COUNT", async () => {
     const parent = await createUser(api);
     for (let index = 0; index < MAX_CHILD_COUNT; index += 1) await createChild(api, parent.id);
 
@@ -70,7 +70,7 @@ describe("POST /children", () => {
     expect(response.body.code).toBe("tooManyChildren");
   });
 
-  it("keeps to MAX_CHILD_COUNT for concurrent requests", async () => {
+  it("enforces MAX_CHILD_COUNT for concurrent requests", async () => {
     const parent = await createUser(api);
 
     await Promise.all(Array.from({ length: MAX_CHILD_COUNT + 4 }, () => postChild(parent)));
@@ -124,7 +124,7 @@ describe("DELETE /children/{childId}", () => {
     expect(JSON.stringify(await dumpTables(api.db))).not.toContain(student.id);
   });
 
-  it("refuses a guardian who is not the primary one", async () => {
+  it("rejects a guardian who is not the primary one", async () => {
     const { child, guardian } = await createTwoGuardianFamily(api);
 
     const response = await api.as(guardian).delete(`/children/${child.id}`);

@@ -46,7 +46,7 @@ describe("createEnrollment", () => {
     [30, 422],
     [999, 422],
     [1000, 204],
-  ])("answers a monthly fee of %i with %i", async (amountKRW, expectedStatus) => {
+  ])("for a monthly fee of %i, returns %i", async (amountKRW, expectedStatus) => {
     const { client, url } = await setUpFamily();
 
     const response = await client
@@ -75,7 +75,7 @@ describe("createEnrollment", () => {
       { items: [discount], oneTimeCosts: [buildOneTimeCost("2026-12", 500_000)] },
       "discountExceedsFees",
     ],
-  ])("refuses %s", async (_description, overrides, expectedCode) => {
+  ])("rejects %s", async (_description, overrides, expectedCode) => {
     const { client, url } = await setUpFamily();
 
     const response = await client.post(url).send(buildEnrollment(overrides));
@@ -83,7 +83,7 @@ describe("createEnrollment", () => {
     expect(response.body.code).toBe(expectedCode);
   });
 
-  it("refuses the id of another household's enrollment", async () => {
+  it("rejects the id of another household's enrollment", async () => {
     const { enrollment } = await setUpEnrollment();
     const { client, url } = await setUpFamily();
 
@@ -92,7 +92,7 @@ describe("createEnrollment", () => {
     expect(response.status).toBe(409);
   });
 
-  it("refuses an enrollment past MAX_ENROLLMENT_COUNT", async () => {
+  it("rejects an enrollment past MAX_ENROLLMENT_COUNT", async () => {
     const { client, child, url } = await setUpFamily();
     await Promise.all(
       Array.from({ length: MAX_ENROLLMENT_COUNT }, () => createEnrollment(api, child.id)),
@@ -131,7 +131,7 @@ describe("updateEnrollment", () => {
     expect(await getEnrollments()).toMatchObject([{ endMonth: enrollment.startMonth }]);
   });
 
-  it("refuses a startMonth that reaches a fee change", async () => {
+  it("rejects a startMonth that reaches a fee change", async () => {
     const feeChanges = [buildFeeChange("2027-01", 300_000)];
     const { client, url, enrollment } = await setUpEnrollment({ feeChanges });
 
@@ -197,7 +197,7 @@ describe("saveFeeChange", () => {
   });
 
   it.each(["2026-11", "2027-03"])(
-    "refuses %s for an enrollment from 2026-12 to 2027-02",
+    "rejects %s for an enrollment from 2026-12 to 2027-02",
     async (month) => {
       const { client, url } = await setUpEnrollment({ startMonth: "2026-12", endMonth: "2027-02" });
 

@@ -145,7 +145,7 @@ describe("removing a guardian", () => {
   });
 
   it.each(["pairing-code", "guardian-invite"])(
-    "refuses their concurrent request for a %s",
+    "rejects their concurrent request for a %s",
     async (resourceName) => {
       const { child, guardian } = await createTwoGuardianFamily(api);
 
@@ -162,7 +162,7 @@ describe("removing a guardian", () => {
   it.each([
     ["guardian", 401],
     ["parent", 200],
-  ])("answers a session that the %s issued with %i", async (issuerName, expectedStatus) => {
+  ])("for a session that the %s issued, returns %i", async (issuerName, expectedStatus) => {
     const family = await createTwoGuardianFamily(api);
     const session = await pairPhone(family[issuerName], family.child);
 

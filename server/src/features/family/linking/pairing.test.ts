@@ -169,7 +169,7 @@ describe("a student who signs in by mail", () => {
     );
   });
 
-  it("refuses one of two codes that are redeemed concurrently", async () => {
+  it("rejects one of two codes that are redeemed concurrently", async () => {
     const student = await createUser(api, { role: "student" });
     const codes = [
       await issueCode(await createUnpairedFamily()),

@@ -183,7 +183,7 @@ describe("the two-hour limit", () => {
     });
   });
 
-  it("refuses a position before the job runs", async () => {
+  it("rejects a position before the job runs", async () => {
     const family = await createSharingFamily(api);
 
     api.clock.advanceTime({ hours: 2 });

@@ -74,7 +74,7 @@ describe("PUT /me/email", () => {
     it.each([
       [4, 204],
       [5, 422],
-    ])("answers the right codes after %i attempts with %i", async (count, expectedStatus) => {
+    ])("for the right codes after %i attempts, returns %i", async (count, expectedStatus) => {
       const change = await requestChange();
       for (let index = 0; index < count; index++) await putWrongChange(change);
 

@@ -58,7 +58,7 @@ describe("PATCH /me", () => {
     expect((await getProfile(user)).neighborhood).toEqual(NEIGHBORHOOD);
   });
 
-  it("refuses an unknown neighborhood", async () => {
+  it("rejects an unknown neighborhood", async () => {
     const response = await updateProfile(await createUser(api), { neighborhood: NEIGHBORHOOD });
 
     expect(response.body.code).toBe("unknownNeighborhood");
@@ -76,7 +76,7 @@ describe("PATCH /me", () => {
     ["parent", "student"],
     ["student", "parent"],
     ["director", "student"],
-  ])("refuses to make a linked %s a %s", async (currentRole, role) => {
+  ])("rejects changing a linked %s to a %s", async (currentRole, role) => {
     const users = { ...(await createFamily(api)), ...(await createAcademyOwner(api)) };
 
     expect((await updateProfile(users[currentRole], { role })).body.code).toBe("roleInUse");

@@ -24,7 +24,7 @@ async function requestCode(email = EMAIL) {
 }
 
 describe("POST /auth/request-code", () => {
-  it("answers a known and an unknown address alike", async () => {
+  it("returns the same response for a known and an unknown address", async () => {
     await createUser(api, { email: EMAIL });
 
     const known = await postCodeRequest(EMAIL);
@@ -49,7 +49,7 @@ describe("POST /auth/request-code", () => {
   });
 
   it.each(["mom", "mom@example", "mom@example.com, dad@example.com"])(
-    "refuses %j",
+    "rejects %j",
     async (email) => {
       expect((await postCodeRequest(email)).status).toBe(422);
     },
@@ -133,24 +133,24 @@ describe("POST /auth/verify", () => {
     expect((await verifyCode(code)).status).toBe(200);
   });
 
-  it("refuses a profile without accepted terms", async () => {
+  it("rejects a profile without accepted terms", async () => {
     const profile = { ...PROFILE, hasAcceptedTerms: false };
 
     expect((await verifyCode(await requestCode(), { profile })).status).toBe(422);
   });
 
-  it("refuses a wrong code", async () => {
+  it("rejects a wrong code", async () => {
     expect((await verifyCode(getWrongCode(await requestCode()))).status).toBe(401);
   });
 
-  it("refuses the code of another address", async () => {
+  it("rejects the code of another address", async () => {
     expect((await verifyCode(await requestCode("dad@example.com"))).status).toBe(401);
   });
 
   it.each([
     [599, 200],
     [600, 401],
-  ])("answers a code that is %i seconds old with %i", async (seconds, expectedStatus) => {
+  ])("for a code that is %i seconds old, returns %i", async (seconds, expectedStatus) => {
     const code = await requestCode();
     api.clock.advanceTime({ seconds });
 

@@ -16,7 +16,7 @@ async function createAppWithoutDatabase() {
 }
 
 describe("GET /health", () => {
-  it("answers 200 without the database", async () => {
+  it("returns 200 without the database", async () => {
     const response = await supertest(await createAppWithoutDatabase()).get("/health");
 
     expect(response.status).toBe(200);
@@ -24,13 +24,13 @@ describe("GET /health", () => {
 });
 
 describe("GET /ready", () => {
-  it("answers 200 when the database answers", async () => {
+  it("returns 200 when PostgreSQL is reachable", async () => {
     const response = await api.guest.get("/ready");
 
     expect(response.status).toBe(200);
   });
 
-  it("answers 503 without the database", async () => {
+  it("returns 503 without the database", async () => {
     const response = await supertest(await createAppWithoutDatabase()).get("/ready");
 
     expect(response.status).toBe(503);

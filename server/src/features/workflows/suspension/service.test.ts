@@ -31,7 +31,7 @@ describe("suspendUser", () => {
     ["reviews", { rating: 1, text: "별로예요." }],
     ["inquiries", buildNewInquiry()],
     ["listing-reports", { topic: "closed", details: "" }],
-  ])("refuses the user's %s", async (resource, input) => {
+  ])("rejects the user's %s", async (resource, input) => {
     const user = await createSuspendedUser();
     const { academy } = await createAcademyOwner(api);
 
