@@ -33,12 +33,12 @@ export function useReports(period: string, { isEnabled = true } = {}) {
 }
 
 /** Apart from useReports, which polls, because the server recomputes each draft's figures. */
-export function useOutdatedReportDrafts(period: string) {
+export function useOutdatedReportDrafts(period: string, { isEnabled = true } = {}) {
   const { id: academyId } = useCurrentAcademy();
   return useQuery({
     queryKey: useAccountKey("outdatedReportDrafts", academyId, period),
     queryFn: ({ signal }) => listOutdatedReportDrafts(academyId, period, { signal }),
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && isEnabled,
     staleTime: 0,
   });
 }

@@ -24,9 +24,12 @@ export function ReportListScreen({ route }: ScreenProps<"ReportList">) {
   const period = selectedPeriod ?? getDefaultReportPeriod(getSeoulDate(), roster?.entries ?? []);
   const query = useReports(period);
   useRefetchOnFocus(query.refetch);
-  // The roster decides between two default periods, so both load in parallel with it.
-  useReports(shiftMonth(currentMonth, -1), { isEnabled: !roster && !selectedPeriod });
   const outdatedIds = useOutdatedReportDrafts(period).data?.reportIds ?? [];
+  // The roster decides between two default periods, so both load in parallel with it.
+  const previousMonth = shiftMonth(currentMonth, -1);
+  const isPeriodUndecided = !roster && !selectedPeriod;
+  useReports(previousMonth, { isEnabled: isPeriodUndecided });
+  useOutdatedReportDrafts(previousMonth, { isEnabled: isPeriodUndecided });
   const { generateDrafts, confirmAndSend } = useReportBatch(period);
   const pickerSheet = useSheet();
   const selection = useSelection();
