@@ -13,6 +13,6 @@ export function useSignedInDevices() {
 export function useRevokeSession() {
   return useMutation({
     mutationFn: revokeSession,
-    meta: { invalidates: ["sessions", "childLinks"] },
+    meta: { invalidates: ["sessions", "childLinks", "members"] },
   });
 }

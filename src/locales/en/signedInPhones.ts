@@ -15,6 +15,6 @@ export const signedInPhones: Translation<typeof ko.signedInPhones> = {
   signOutLabel: "Sign out {{name}}",
   signOutTitle: "Sign out {{name}}?",
   signOutMessage:
-    "Its notifications stop now. Your data on it is erased when the app next opens online. Your unused guardian invites and pairing codes stop working.",
+    "Its notifications stop now. Your data on it is erased when the app next opens online. Your unused guardian and staff invites and pairing codes stop working.",
   signedOut: "The phone was signed out.",
 };

@@ -42,6 +42,17 @@ export function updateInviteCode(
   );
 }
 
+/** The invites stay listed, so that the owner can issue a new code for each. */
+export async function expireIssuedInvites(db: Database, userId: string, now: Date) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE member_invites SET expires_at = ${now}
+      WHERE expires_at > ${now}
+        AND issuer_member_id IN (SELECT id FROM academy_members WHERE user_id = ${userId})`,
+  );
+}
+
 export function findInviteByCode(db: Database, codeHash: Buffer, now: Date) {
   return queryOptionalRow<MemberInvitePreview & { accountId: string }>(
     db,

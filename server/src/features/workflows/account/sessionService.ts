@@ -1,4 +1,5 @@
 import type { Context } from "../../../dependencies.ts";
+import { expireIssuedInvites } from "../../academy/memberInvites/queries.ts";
 import { findChildForUpdate } from "../../family/children/queries.ts";
 import { deleteIssuedLinkCodes } from "../../family/linking/linkCodeQueries.ts";
 import { endStudentSession } from "../../family/linking/unpairingService.ts";
@@ -33,8 +34,9 @@ export async function endOwnSession(
   else await deleteSession(context.db, { userId, sessionId });
 }
 
-/** Whoever holds a lost phone can have read a guardian invite or a pairing code, so those end too. */
+/** Whoever holds a lost phone can have read an invite or a pairing code, so those end too. */
 export async function revokeSession(context: Context, session: Session, sessionId: string) {
   await endOwnSession(context, session, sessionId);
   await deleteIssuedLinkCodes(context.db, session.userId, session.childIds);
+  await expireIssuedInvites(context.db, session.userId, context.clock.now());
 }

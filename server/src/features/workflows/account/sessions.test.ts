@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { createMemberInvite } from "../../../../dev/factories/academyMembers.ts";
+import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { createChild } from "../../../../dev/factories/families.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
@@ -62,6 +64,18 @@ describe("revokeSession", () => {
 
     const response = await api.as(stranger).post(redeemPath).send({ code: issued.body.code });
     expect(response.body.code).toBe(expectedErrorCode);
+  });
+
+  it("revokes an owner's member invite code", async () => {
+    const { academy, director } = await createAcademyOwner(api);
+    const { sessionId } = await findSession(api, await createSession(api, director.id));
+    const { code } = await createMemberInvite(api, academy.id);
+    const stranger = await createUser(api);
+
+    await api.as(director).delete(`/me/sessions/${sessionId}`);
+
+    const response = await api.as(stranger).post("/me/memberships").send({ code });
+    expect(response.body.code).toBe("invalidMemberInviteCode");
   });
 
   it("keeps the session of another user", async () => {
