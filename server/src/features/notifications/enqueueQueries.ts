@@ -1,5 +1,6 @@
 // Recipient queries read the guardianship and membership tables of the domains above this one.
 import sql from "sql-template-tag";
+import { bindArray } from "../../db/bindArray.ts";
 import { queryRows, type Database } from "../../db/query.ts";
 import type { LocalizedText } from "../../domain/enums.ts";
 import type { NotificationKind } from "./kinds.ts";
@@ -30,12 +31,12 @@ export function lockFamilyUsers(db: Database, childIds: string[]) {
     db,
     sql`
       WITH guardian AS (
-        SELECT child_id, user_id FROM guardians WHERE child_id = ANY (${childIds}) FOR KEY SHARE
+        SELECT child_id, user_id FROM guardians WHERE child_id = ANY (${bindArray(childIds)}) FOR KEY SHARE
       )
       SELECT child_id AS "childId", user_id AS "userId", true AS "isGuardian" FROM guardian
       UNION ALL
       SELECT id, linked_student_user_id, false FROM children
-      WHERE id = ANY (${childIds}) AND linked_student_user_id IS NOT NULL`,
+      WHERE id = ANY (${bindArray(childIds)}) AND linked_student_user_id IS NOT NULL`,
   );
 }
 

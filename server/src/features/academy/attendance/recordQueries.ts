@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { hasRows, queryRows, type Database } from "../../../db/query.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import type { Subject } from "../../../domain/enums.ts";
@@ -48,10 +49,10 @@ export interface RecordKey extends DayKey {
 }
 
 function matchStudents(scope: StudentScope): Sql {
-  if ("childIds" in scope) return sql`entry.child_id = ANY (${scope.childIds})`;
+  if ("childIds" in scope) return sql`entry.child_id = ANY (${bindArray(scope.childIds)})`;
   const isInAccount = "accountId" in scope ? matchEntriesInScope(scope) : sql`true`;
   return scope.rosterEntryIds
-    ? sql`${isInAccount} AND entry.id = ANY (${scope.rosterEntryIds})`
+    ? sql`${isInAccount} AND entry.id = ANY (${bindArray(scope.rosterEntryIds)})`
     : isInAccount;
 }
 
@@ -78,7 +79,7 @@ export function listStudents(db: Database, scope: StudentScope, { startDate }: D
 }
 
 function matchRecords(rosterEntryIds: string[], { startDate, endDate }: DateRange): Sql {
-  return sql`roster_entry_id = ANY (${rosterEntryIds}) AND date BETWEEN ${startDate} AND ${endDate}`;
+  return sql`roster_entry_id = ANY (${bindArray(rosterEntryIds)}) AND date BETWEEN ${startDate} AND ${endDate}`;
 }
 
 const RECORD_KEY_COLUMNS = sql`roster_entry_id AS "rosterEntryId", date, class_session_id AS "classSessionId"`;

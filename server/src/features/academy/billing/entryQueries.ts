@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import {
   executeStatement,
@@ -28,7 +29,7 @@ export function listBillingEntries(db: Database, rosterEntryIds: string[]) {
         amount_krw AS "initialTuitionKRW", ${FEE_CHANGES} AS "feeChanges",
         ${STATUS_CHANGES} AS "statusChanges"
       FROM roster_entries AS entry LEFT JOIN billing_settings USING (account_id)
-      WHERE id = ANY (${rosterEntryIds})`,
+      WHERE id = ANY (${bindArray(rosterEntryIds)})`,
   );
 }
 

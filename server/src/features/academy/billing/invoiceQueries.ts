@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
 import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
@@ -31,7 +32,7 @@ export function listEntryInvoices(db: Database, rosterEntryIds: string[]) {
 export function listInvoicesById(db: Database, accountId: string, invoiceIds: string[]) {
   return listLedgerInvoices(
     db,
-    sql`invoice.account_id = ${accountId} AND invoice.id = ANY (${invoiceIds})`,
+    sql`invoice.account_id = ${accountId} AND invoice.id = ANY (${bindArray(invoiceIds)})`,
   );
 }
 
@@ -43,7 +44,7 @@ export function listCurrentFamilyInvoices(db: Database, childIds: string[], toda
       SELECT ${LEDGER_COLUMNS}, entry.child_id AS "childId", academy.id AS "academyId"
       FROM roster_entries AS entry JOIN invoices AS invoice ON invoice.roster_entry_id = entry.id
       ${JOIN_ENTRY_ACADEMY}
-      WHERE entry.child_id = ANY (${childIds}) AND invoice.end_date >= ${today}
+      WHERE entry.child_id = ANY (${bindArray(childIds)}) AND invoice.end_date >= ${today}
         AND account.closed_at IS NULL AND ${IS_VISIBLE_TO_FAMILY}
       ORDER BY invoice.month`,
   );
@@ -56,7 +57,7 @@ export async function lockInvoices(db: Database, accountId: string, invoiceIds: 
     sql`
       SELECT FROM roster_entries
       WHERE account_id = ${accountId}
-        AND id IN (SELECT roster_entry_id FROM invoices WHERE id = ANY (${invoiceIds}))
+        AND id IN (SELECT roster_entry_id FROM invoices WHERE id = ANY (${bindArray(invoiceIds)}))
       ORDER BY id FOR NO KEY UPDATE`,
   );
   return listInvoicesById(db, accountId, invoiceIds);

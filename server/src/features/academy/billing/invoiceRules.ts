@@ -1,4 +1,5 @@
 import { getDayInMonth, listDates, shiftDate, shiftMonth } from "../../../time/seoulTime.ts";
+import { isActiveOn } from "../rosterEntries/isActiveOn.ts";
 import { getFeeInMonth, listFeeLines } from "./feeRules.ts";
 import type { BillingEntry, InvoiceDraft, Period } from "./ledger.ts";
 
@@ -21,11 +22,6 @@ export function getTeachingPeriod(entry: BillingEntry, month: string): Period {
 }
 
 /** Whether the student is enrolled, and neither paused nor withdrawn. */
-function isActiveOn({ enrolledOn, statusChanges }: BillingEntry, date: string): boolean {
-  const status = statusChanges.findLast(({ fromDate }) => fromDate <= date)?.status ?? "active";
-  return date >= enrolledOn && status === "active";
-}
-
 export function listActiveDates(entry: BillingEntry, { startDate, endDate }: Period): string[] {
   return listDates(startDate, endDate).filter((date) => isActiveOn(entry, date));
 }

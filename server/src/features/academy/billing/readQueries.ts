@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
@@ -108,7 +109,7 @@ export async function listIrregularInvoiceIds(
     db,
     sql`
       SELECT DISTINCT invoice_id AS id FROM invoice_items AS item
-      WHERE invoice_id = ANY (${invoiceIds}) AND NOT ${IS_FEE_ITEM}`,
+      WHERE invoice_id = ANY (${bindArray(invoiceIds)}) AND NOT ${IS_FEE_ITEM}`,
   );
   return rows.map(({ id }) => id);
 }

@@ -1,7 +1,7 @@
 import sql, { type Sql } from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { queryRows, type Database } from "../../../db/query.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
-import { matchActiveOn, matchMembershipOn } from "../rosterEntries/sqlFragments.ts";
 import type { DayRow } from "./calendarQueries.ts";
 import type { ClassSession, DateRange } from "./schemas.ts";
 import { matchSlotOn, selectDates, selectDayColumns } from "./sqlFragments.ts";
@@ -12,37 +12,23 @@ export type SessionScope = AccountScope | { rosterEntryIds: string[] } | { class
 export interface SessionRow extends Omit<ClassSession, "state">, DayRow {
   isCancelled: boolean;
   isReopened: boolean;
-  rosterEntryIds: string[];
-  laterEntryIds: string[];
+  /** The students of a make-up session. Null is the whole class. */
+  selectedEntryIds: string[] | null;
   visitorEntryIds: string[];
 }
 
 function matchClasses(scope: SessionScope): Sql {
   if ("rosterEntryIds" in scope) {
+    const rosterEntryIds = bindArray(scope.rosterEntryIds);
     return sql`class.id = ANY (ARRAY(
-      SELECT class_id FROM roster_classes WHERE roster_entry_id = ANY (${scope.rosterEntryIds})
+      SELECT class_id FROM roster_classes WHERE roster_entry_id = ANY (${rosterEntryIds})
       UNION
-      SELECT class_id FROM class_session_changes WHERE visitor_entry_ids && ${scope.rosterEntryIds}))`;
+      SELECT class_id FROM class_session_changes WHERE visitor_entry_ids && ${rosterEntryIds}))`;
   }
   const isInAccount = "accountId" in scope ? sql`class.account_id = ${scope.accountId}` : sql`true`;
-  return scope.classIds ? sql`${isInAccount} AND class.id = ANY (${scope.classIds})` : isInAccount;
-}
-
-function selectEntryIds(scope: SessionScope, entryCondition: Sql): Sql {
-  const isInScope =
-    "rosterEntryIds" in scope
-      ? sql`entry.id IN (SELECT unnest(${scope.rosterEntryIds}::uuid[]))`
-      : sql`true`;
-  return sql`to_json(ARRAY(
-    SELECT entry.id FROM roster_classes AS membership
-    JOIN roster_entries AS entry ON entry.id = membership.roster_entry_id
-    WHERE membership.class_id = class.id AND ${matchMembershipOn(sql`class_session.date`)}
-      AND (change.roster_entry_ids IS NULL OR entry.id = ANY (change.roster_entry_ids))
-      AND ${isInScope} AND ${entryCondition}
-    UNION
-    SELECT entry.id FROM roster_entries AS entry
-    WHERE change.visitor_entry_ids <> '{}' AND entry.id = ANY (change.visitor_entry_ids)
-      AND ${isInScope} AND ${entryCondition}))`;
+  return scope.classIds
+    ? sql`${isInAccount} AND class.id = ANY (${bindArray(scope.classIds)})`
+    : isInAccount;
 }
 
 /** Lists the timetable's sessions that were not moved, and the moved and make-up sessions. */
@@ -73,8 +59,7 @@ export function listSessionRows(db: Database, scope: SessionScope, range: DateRa
         change.is_reopened IS TRUE AS "isReopened",
         to_json(coalesce(change.visitor_entry_ids, '{}')) AS "visitorEntryIds",
         ${selectDayColumns(sql`account.id`, sql`class_session.date`)},
-        ${selectEntryIds(scope, matchActiveOn(sql`class_session.date`))} AS "rosterEntryIds",
-        ${selectEntryIds(scope, sql`entry.enrolled_on > class_session.date`)} AS "laterEntryIds"
+        to_json(change.roster_entry_ids) AS "selectedEntryIds"
       FROM class_session JOIN class ON class.id = class_session.class_id
       JOIN academy_accounts AS account ON account.id = class.account_id
       LEFT JOIN class_session_changes AS change ON change.class_session_id = class_session.id

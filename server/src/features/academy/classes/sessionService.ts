@@ -1,8 +1,11 @@
+import { groupItems } from "../../../collections.ts";
 import type { Database } from "../../../db/query.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import { isActiveOn } from "../rosterEntries/isActiveOn.ts";
 import { getDayRange } from "./dateRanges.ts";
 import type { ClassSession, ClassSessionKey, DateRange } from "./schemas.ts";
 import { listSessionRows, type SessionRow, type SessionScope } from "./sessionQueries.ts";
+import { listSessionStudents, type SessionStudent } from "./sessionStudentQueries.ts";
 import { getSessionState } from "./sessionRules.ts";
 
 export interface SessionRoster {
@@ -15,7 +18,7 @@ export interface SessionRoster {
   visitorEntryIds: string[];
 }
 
-function createSessionRoster(row: SessionRow): SessionRoster {
+function createSessionRoster(row: SessionRow, students: SessionStudent[]): SessionRoster {
   const { id, classId, className, date, start, end, isAllDay, kind, originalDate } = row;
   const state = getSessionState(row);
   const note = state === "closed" ? (row.closureNote ?? "") : row.note;
@@ -33,10 +36,34 @@ function createSessionRoster(row: SessionRow): SessionRoster {
       originalDate,
       note,
     },
-    rosterEntryIds: row.rosterEntryIds,
-    laterEntryIds: row.laterEntryIds,
+    rosterEntryIds: students
+      .filter((student) => isActiveOn(student, date))
+      .map((student) => student.id),
+    laterEntryIds: students
+      .filter(({ enrolledOn }) => enrolledOn > date)
+      .map((student) => student.id),
     visitorEntryIds: row.visitorEntryIds,
   };
+}
+
+/** Gives each session the class's students on its date, and its visitors. */
+function createSessionRosters(rows: SessionRow[], students: SessionStudent[]): SessionRoster[] {
+  const studentsById = new Map(students.map((student) => [student.id, student]));
+  const membershipsByClassId = groupItems(
+    students.flatMap(({ memberships }) => memberships),
+    ({ classId }) => classId,
+  );
+  return rows.map((row) => {
+    const classEntryIds = (membershipsByClassId.get(row.classId) ?? [])
+      .filter(({ fromDate, untilDate }) => fromDate <= row.date && row.date < untilDate)
+      .map(({ rosterEntryId }) => rosterEntryId)
+      .filter((id) => row.selectedEntryIds?.includes(id) ?? true);
+    const entryIds = new Set([...classEntryIds, ...row.visitorEntryIds]);
+    return createSessionRoster(
+      row,
+      [...entryIds].flatMap((id) => studentsById.get(id) ?? []),
+    );
+  });
 }
 
 /**
@@ -48,13 +75,19 @@ export async function listClassSessions(
   scope: SessionScope,
   range: DateRange,
 ): Promise<SessionRoster[]> {
-  return (await listSessionRows(db, scope, range)).map(createSessionRoster);
+  const rows = await listSessionRows(db, scope, range);
+  if (rows.length === 0) return [];
+  const studentScope = "rosterEntryIds" in scope ? scope : { sessionRows: rows };
+  return createSessionRosters(rows, await listSessionStudents(db, studentScope, range));
 }
 
 export async function getClassSession(db: Database, key: ClassSessionKey): Promise<SessionRoster> {
   const { accountId, classIds, date, classSessionId } = key;
-  const rosters = await listClassSessions(db, { accountId, classIds }, getDayRange(date));
-  const roster = rosters.find(({ classSession }) => classSession.id === classSessionId);
+  const range = getDayRange(date);
+  const dayRows = await listSessionRows(db, { accountId, classIds }, range);
+  const sessionRows = dayRows.filter(({ id }) => id === classSessionId);
+  const students = await listSessionStudents(db, { sessionRows }, range);
+  const [roster] = createSessionRosters(sessionRows, students);
   if (roster) return roster;
   throw new ApiError("notFound", `classSessionId ${classSessionId} is not in scope on ${date}`);
 }

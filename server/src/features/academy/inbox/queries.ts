@@ -1,4 +1,5 @@
 import sql, { empty, type Sql } from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { matchKeysBefore } from "../../../db/keyset.ts";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
 import {
@@ -69,7 +70,7 @@ export async function listInboxItems(
         ORDER BY item.created_at DESC, item.id DESC
         LIMIT ${limit + 1}
       ) AS item
-      WHERE entry.child_id = ANY (${scope.childIds})
+      WHERE entry.child_id = ANY (${bindArray(scope.childIds)})
       ORDER BY item.created_at DESC, item.id DESC
       LIMIT ${limit + 1}`,
   );
@@ -83,7 +84,7 @@ export function countUnreadItems(db: Database, scope: InboxScope) {
       SELECT entry.child_id AS "childId", count(*) AS "unreadCount"
       FROM roster_entries AS entry
       JOIN inbox_items AS item ON ${matchItems(scope)}
-      WHERE entry.child_id = ANY (${scope.childIds}) AND NOT ${matchReadItems(scope.userId)}
+      WHERE entry.child_id = ANY (${bindArray(scope.childIds)}) AND NOT ${matchReadItems(scope.userId)}
       GROUP BY entry.child_id`,
   );
 }
@@ -98,7 +99,7 @@ export async function markItemsRead(db: Database, scope: InboxScope): Promise<vo
         SELECT ${scope.userId}, item.id, ${scope.itemId !== undefined}
         FROM roster_entries AS entry
         JOIN inbox_items AS item ON ${matchItems(scope)}
-        WHERE entry.child_id = ANY (${scope.childIds})
+        WHERE entry.child_id = ANY (${bindArray(scope.childIds)})
         ORDER BY item.id
         FOR KEY SHARE OF item
         ON CONFLICT (user_id, inbox_item_id) DO UPDATE SET is_opened = true WHERE excluded.is_opened

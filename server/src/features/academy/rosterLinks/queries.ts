@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import {
   executeStatement,
@@ -69,7 +70,7 @@ export function listRosterLinks(
       FROM roster_entries AS entry
       JOIN children AS child ON child.id = entry.child_id
       ${JOIN_ENTRY_ACADEMY}
-      WHERE entry.child_id = ANY (${childIds})
+      WHERE entry.child_id = ANY (${bindArray(childIds)})
       ORDER BY (SELECT max(id) FROM roster_links WHERE roster_entry_id = entry.id)`,
   );
 }

@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import type { Subject } from "../../../domain/enums.ts";
 import { ACADEMY_DONG_KEY } from "../regions/areaKeys.ts";
@@ -98,7 +99,7 @@ export function listCardRows(db: Database, academyIds: string[], options: PriceS
     sql`
       SELECT ${listSummaryColumns(options)}, ${distanceM} AS "distanceM",
         academy.lat IS NULL AS "isDistanceApproximate"
-      FROM unnest(${academyIds}::uuid[]) WITH ORDINALITY AS requested (id, sort_index)
+      FROM unnest(${bindArray(academyIds)}) WITH ORDINALITY AS requested (id, sort_index)
       JOIN academies AS academy USING (id)
       LEFT JOIN LATERAL (${selectPrice(options)}) AS price ON TRUE
       WHERE academy.status <> 'unpublished'

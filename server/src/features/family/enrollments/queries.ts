@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import {
   type Database,
@@ -37,7 +38,7 @@ export function listEnrollmentsFromMonth(db: Database, childIds: string[], month
     db,
     sql`
       SELECT ${ENROLLMENT_COLUMNS} FROM enrollments
-      WHERE child_id = ANY (${childIds}) AND (end_month IS NULL OR end_month >= ${month})
+      WHERE child_id = ANY (${bindArray(childIds)}) AND (end_month IS NULL OR end_month >= ${month})
       ORDER BY created_at, id`,
   );
 }

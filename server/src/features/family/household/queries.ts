@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { queryRow, queryRows, type Database } from "../../../db/query.ts";
 import type { ChildGrade } from "../../../domain/enums.ts";
@@ -59,6 +60,8 @@ export function listHouseholdEnrollments(
   userId: string,
   children: { id: string; grade: ChildGrade }[],
 ) {
+  const childIds = children.map(({ id }) => id);
+  const grades = children.map(({ grade }) => grade);
   const paidMonths = sql`
     SELECT month, paid_on AS "paidOn", payer.display_name AS "payerName"
     FROM paid_months LEFT JOIN users AS payer ON payer.id = user_id AND payer.id <> ${userId}
@@ -69,7 +72,7 @@ export function listHouseholdEnrollments(
       SELECT ${ENROLLMENT_COLUMNS}, ${selectJsonArray(paidMonths)} AS "paidMonths",
         ${selectJsonArray(LISTED_FEES)} AS "listedFees",
         (SELECT to_json(average) FROM (${ENROLLMENT_AVERAGE}) AS average) AS average
-      FROM unnest(${children.map(({ id }) => id)}::uuid[], ${children.map(({ grade }) => grade)}::text[])
+      FROM unnest(${bindArray(childIds)}, ${bindArray(grades, "text")})
         AS current_grade (child_id, grade)
       JOIN children ON children.id = current_grade.child_id
       JOIN users AS parent ON parent.id = children.parent_id

@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { bindArray } from "../../../db/bindArray.ts";
 import { queryRows, type Database } from "../../../db/query.ts";
 import { JOIN_ENTRY_ACADEMY } from "../../academy/rosterEntries/sqlFragments.ts";
 import type { LinkedSchedule } from "./schemas.ts";
@@ -16,7 +17,7 @@ export function listEntriesWithClasses(db: Database, childIds: string[]) {
         academy.name AS "academyName", COALESCE(academy.subjects[1], 'other') AS subject
       FROM roster_entries AS entry
       ${JOIN_ENTRY_ACADEMY}
-      WHERE entry.child_id = ANY (${childIds}) AND account.closed_at IS NULL
+      WHERE entry.child_id = ANY (${bindArray(childIds)}) AND account.closed_at IS NULL
         AND EXISTS (SELECT FROM roster_classes WHERE roster_entry_id = entry.id)
       ORDER BY academy.name, entry.id`,
   );
