@@ -11,7 +11,9 @@ const DOUBTFUL_PATTERN =
 
 /** Common words that contain a doubtful one, so that the operator is not asked about them. */
 const ORDINARY_PATTERN =
-  /[시씨]발(점|표|달|송|급|생|전|행|령)|\d시발|병신(고|청)|[ㄱ-ㅎ]+(초|중|고|학원|유치원|동|역|아파트)/g;
+  /[시씨]발(점|표|달|송|급|생|전|행|령|역|음)|(스쿨|키즈)존|\d시발|병신(고|청)|[ㄱ-ㅎ]+(초|중|고|학원|유치원|동|역|아파트)/g;
+
+const SPACE_BETWEEN_LETTERS_PATTERN = /(?<=(?:^| )\S) (?=\S(?: |$))/g;
 
 /** Drops the punctuation and invisible characters that can disguise a word. */
 function splitWords(text: string): string[] {
@@ -27,9 +29,14 @@ export function containsAbusiveWord(text: string): boolean {
   );
 }
 
+/** Joins each run of one-letter words, such as "병 신". */
+function joinSpacedLetters(words: string[]): string[] {
+  return words.join(" ").replace(SPACE_BETWEEN_LETTERS_PATTERN, "").split(" ");
+}
+
 /** Whether only a person can tell if the text is abusive. */
 export function containsDoubtfulWord(text: string): boolean {
-  return splitWords(text).some((word) =>
+  return joinSpacedLetters(splitWords(text)).some((word) =>
     DOUBTFUL_PATTERN.test(word.replace(ORDINARY_PATTERN, " ")),
   );
 }

@@ -180,13 +180,15 @@ describe("posting rules", () => {
     "감염병신고 절차가 빨라요",
     "ㅂㅅ초등학교 근처인가요?",
     "글씨발달에 좋아요",
+    "시 발표회가 있나요?",
+    "셔틀 시발역이 스쿨존나오기 전인가요?",
   ])("publishes the text %j without a report", async (text) => {
     await postQuestion(await createUser(api), await createAcademy(api), text).expect(200);
 
     expect(await listModeratedPosts(api.db, "reported")).toEqual([]);
   });
 
-  it.each(["원장 ㅂㅅ 같음", "병신년생 반이 있나요?", "씨발아 실험을 하나요?"])(
+  it.each(["원장 ㅂㅅ 같음", "씨 발 학원", "원장 개 새 끼", "병신년생 반이 있나요?", "씨발아 실험을 하나요?"])(
     "publishes and reports the text %j",
     async (text) => {
       await postQuestion(await createUser(api), await createAcademy(api), text).expect(200);
