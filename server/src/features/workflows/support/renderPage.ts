@@ -20,7 +20,8 @@ export function renderPage(title: string, bodyHtml: string, language: Language =
     nav { display: flex; justify-content: center; gap: 8px; margin-bottom: 16px }
     nav a { margin: 0; padding: 8px 20px }
     article { margin-top: 24px }
-    article p { margin: 4px 0 0; white-space: pre-line; overflow-wrap: anywhere }
+    article p { margin: 6px 0 0; overflow-wrap: anywhere }
+    .bullet { padding-left: 0.65em; text-indent: -0.65em }
     article p, small { color: #646b82 }
     .summary { padding: 12px 16px; border-radius: 12px; background: #eaf0fe; color: #2f5fd0; font-weight: bold }
   </style>
@@ -44,7 +45,12 @@ export function renderBilingualPage(
   );
 }
 
+function renderLine(line: string): string {
+  return `<p${line.startsWith("•") ? ' class="bullet"' : ""}>${escapeHtml(line)}</p>`;
+}
+
 /** `title` and `body` are plain text. */
 export function renderArticle(title: string, body: string): string {
-  return `<article><h2>${escapeHtml(title)}</h2><p>${escapeHtml(body)}</p></article>`;
+  const bodyHtml = body.split("\n").map(renderLine).join("");
+  return `<article><h2>${escapeHtml(title)}</h2>${bodyHtml}</article>`;
 }

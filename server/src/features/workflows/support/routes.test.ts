@@ -26,7 +26,7 @@ describe.each([
     const response = await api.guest.get(path).expect("Content-Type", /html/);
 
     for (const { body } of Object.values(LEGAL_TEXTS[language][documentId].sections)) {
-      expect(response.text).toContain(escapeHtml(body));
+      for (const line of body.split("\n")) expect(response.text).toContain(escapeHtml(line));
     }
   });
 });
