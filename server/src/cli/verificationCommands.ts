@@ -45,6 +45,7 @@ function printVerification(verification: VerificationSummary): void {
         }
       : {
           academyId: verification.academyId,
+          listingPhone: verification.listingPhone,
           currentOwner: verification.ownerEmail,
           isNamedByOwner: verification.isNamedByOwner,
         }),

@@ -38,6 +38,15 @@ it("lists a disputed verification with its applicant and the current owner", asy
   ]);
 });
 
+it("lists a verification with the listing's phone number", async () => {
+  const academy = await createAcademy(api, { phone: "0315550101" });
+  await createPendingVerification({ academyId: academy.id });
+
+  expect(await listVerifications(api.db, "pending")).toMatchObject([
+    { listingPhone: "0315550101" },
+  ]);
+});
+
 describe("approveVerification", () => {
   it("makes the applicant the owner", async () => {
     const academy = await createAcademy(api);

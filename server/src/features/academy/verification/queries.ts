@@ -111,6 +111,7 @@ export function listUncheckedVerifications(db: Database) {
 export interface VerificationSummary extends StoredVerification {
   email: string;
   address: string;
+  listingPhone: string | null;
   ownerEmail: string | null;
   isNamedByOwner: boolean;
 }
@@ -124,6 +125,7 @@ export function listVerifications(db: Database, status: VerificationStatus) {
         COALESCE((SELECT address FROM academies WHERE academies.id = academy_id),
           concat_ws(' ', new_listing ->> 'sido', new_listing ->> 'sigungu', new_listing ->> 'roadAddress'))
           AS address,
+        (SELECT phone FROM academies WHERE academies.id = academy_id) AS "listingPhone",
         ${selectOwnerEmail(sql`verifications.academy_id`)} AS "ownerEmail",
         EXISTS (
           SELECT FROM ownership_transfers AS transfer
