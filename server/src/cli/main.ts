@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import { exitWithError } from "../errors/OperatorError.ts";
 import { addCorrectListingCommand } from "./correctListingCommand.ts";
+import { addDeleteUserCommand } from "./deleteUserCommand.ts";
 import { addHistoryCommands } from "./historyCommands.ts";
 import { addImportCommands } from "./importCommands.ts";
 import { addListingCommands } from "./listingCommands.ts";
@@ -27,6 +28,7 @@ addOwnershipCommands(program);
 addLedgerCommand(program);
 addModerationCommands(program);
 addSuspensionCommands(program);
+addDeleteUserCommand(program);
 addListingCommands(program);
 addCorrectListingCommand(program);
 addHistoryCommands(program);

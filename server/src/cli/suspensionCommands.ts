@@ -1,13 +1,8 @@
 import type { Command } from "commander";
 import { suspendUser, unsuspendUser } from "../features/workflows/suspension/service.ts";
-import { parseSettings, readEnvironment, serverSettingsSchema } from "../settings.ts";
-import { runCommand } from "./commandContext.ts";
+import { readKeySettings, runCommand } from "./commandContext.ts";
 import { parseEmail } from "./parseEmail.ts";
 import { parseReason } from "./parseReason.ts";
-
-function readKeySettings() {
-  return parseSettings(serverSettingsSchema.pick({ SECRET_KEY: true }), readEnvironment());
-}
 
 export function addSuspensionCommands(program: Command): void {
   program

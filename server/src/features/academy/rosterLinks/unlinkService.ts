@@ -1,4 +1,4 @@
-import type { Context } from "../../../dependencies.ts";
+import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import type { AuditActor } from "../../identity/audit/events.ts";
 import { recordAuditEvent } from "../../identity/audit/queries.ts";
@@ -7,7 +7,7 @@ import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { notifyLinkedFamily } from "./notifyLinkedFamily.ts";
 import { endRosterLink, listChildLinkKeys, type RosterLinkKey } from "./queries.ts";
 
-async function unlinkChild(context: Context, actor: AuditActor, key: RosterLinkKey) {
+async function unlinkChild(context: DatabaseContext, actor: AuditActor, key: RosterLinkKey) {
   const link = await endRosterLink(context.db, key, context.clock.now());
   if (!link) return null;
   await recordAuditEvent(context, actor, {
@@ -34,7 +34,7 @@ export async function unlinkAsMember(
 }
 
 export async function unlinkAsGuardian(
-  context: Context,
+  context: DatabaseContext,
   guardian: AuditActor,
   key: RosterLinkKey,
 ): Promise<void> {
@@ -58,7 +58,7 @@ export async function unlinkAsGuardian(
 
 /** Call it before a child is deleted, so that the end of each link is dated and recorded. */
 export async function unlinkFromAllRosters(
-  context: Context,
+  context: DatabaseContext,
   guardian: AuditActor,
   childId: string,
 ): Promise<void> {

@@ -188,16 +188,19 @@ describe("posting rules", () => {
     expect(await listModeratedPosts(api.db, "reported")).toEqual([]);
   });
 
-  it.each(["원장 ㅂㅅ 같음", "씨 발 학원", "원장 개 새 끼", "병신년생 반이 있나요?", "씨발아 실험을 하나요?"])(
-    "publishes and reports the text %j",
-    async (text) => {
-      await postQuestion(await createUser(api), await createAcademy(api), text).expect(200);
+  it.each([
+    "원장 ㅂㅅ 같음",
+    "씨 발 학원",
+    "원장 개 새 끼",
+    "병신년생 반이 있나요?",
+    "씨발아 실험을 하나요?",
+  ])("publishes and reports the text %j", async (text) => {
+    await postQuestion(await createUser(api), await createAcademy(api), text).expect(200);
 
-      expect(await listModeratedPosts(api.db, "reported")).toMatchObject([
-        { text, reasons: ["wordFilter"] },
-      ]);
-    },
-  );
+    expect(await listModeratedPosts(api.db, "reported")).toMatchObject([
+      { text, reasons: ["wordFilter"] },
+    ]);
+  });
 });
 
 describe("a reply in a thread with several authors", () => {

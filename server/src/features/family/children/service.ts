@@ -1,5 +1,5 @@
 import type { Database } from "../../../db/query.ts";
-import type { Context } from "../../../dependencies.ts";
+import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { lockUser } from "../../identity/users/queries.ts";
 import { describeChildDeletion } from "../accessChanges/guardianChanges.ts";
@@ -34,14 +34,14 @@ export async function addChild({ db, clock }: Context, parentId: string, child: 
   await enforceChildLimit(db, parentId);
 }
 
-export async function lockChild({ db }: Context, childId: string) {
+export async function lockChild({ db }: DatabaseContext, childId: string) {
   const child = await findChildForUpdate(db, childId);
   if (!child) throw new ApiError("notFound", `childId ${childId} does not exist`);
   return child;
 }
 
 export async function lockChildAsPrimaryGuardian(
-  context: Context,
+  context: DatabaseContext,
   childId: string,
   userId: string,
 ) {
@@ -60,7 +60,7 @@ export async function editChild(context: Context, childId: string, changes: Chil
   }
 }
 
-export async function removeChild(context: Context, userId: string, childId: string) {
+export async function removeChild(context: DatabaseContext, userId: string, childId: string) {
   const child = await lockChildAsPrimaryGuardian(context, childId, userId);
   const otherGuardians = await listOtherGuardians(context.db, childId, userId);
   await deleteChild(context.db, childId);

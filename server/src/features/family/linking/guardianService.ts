@@ -1,5 +1,5 @@
 import { runWithTransactionContext } from "../../../db/transaction.ts";
-import type { Context } from "../../../dependencies.ts";
+import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { getUser } from "../../identity/users/queries.ts";
 import {
@@ -68,7 +68,11 @@ export async function removeGuardian(
 }
 
 /** For the deletion of `userId`'s account: the child passes to another guardian, or is deleted. */
-export async function removeDeletedGuardian(context: Context, childId: string, userId: string) {
+export async function removeDeletedGuardian(
+  context: DatabaseContext,
+  childId: string,
+  userId: string,
+) {
   const child = await findChildForUpdate(context.db, childId);
   if (!child) return;
   const [successor] = await listOtherGuardians(context.db, childId, userId);
@@ -83,7 +87,7 @@ export async function removeDeletedGuardian(context: Context, childId: string, u
 }
 
 /** The guardian's codes and notifications for the child are deleted by their foreign keys. */
-async function revokeGuardianAccess(context: Context, child: LockedChild, userId: string) {
+async function revokeGuardianAccess(context: DatabaseContext, child: LockedChild, userId: string) {
   await withdrawConsents(context.db, { childId: child.id, userId }, context.clock.now());
   await deleteGuardian(context.db, child.id, userId);
   await revokeIssuedPairing(context, child, userId);

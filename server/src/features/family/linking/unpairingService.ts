@@ -1,5 +1,5 @@
 import { runWithTransactionContext } from "../../../db/transaction.ts";
-import type { Context } from "../../../dependencies.ts";
+import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import { deleteSession } from "../../identity/sessions/queries.ts";
 import { notifyAccessChanges } from "../accessChanges/notifyAccessChanges.ts";
 import { describeStudentSignOut, describeUnpairing } from "../accessChanges/phoneChanges.ts";
@@ -15,13 +15,13 @@ import {
 import { withdrawConsents } from "./consentQueries.ts";
 import { deletePairingCodes } from "./linkCodeQueries.ts";
 
-export async function unpairStudent(context: Context, childId: string) {
+export async function unpairStudent(context: DatabaseContext, childId: string) {
   await unlinkStudent(context, await lockChild(context, childId));
   await deletePairingCodes(context.db, childId);
   await withdrawConsents(context.db, { childId }, context.clock.now());
 }
 
-export async function endOwnPairing(context: Context, childId: string, userId: string) {
+export async function endOwnPairing(context: DatabaseContext, childId: string, userId: string) {
   const { studentUserId } = await lockChild(context, childId);
   // A concurrent request can have ended or replaced the pairing.
   if (studentUserId === userId) await unpairStudent(context, childId);
@@ -29,7 +29,7 @@ export async function endOwnPairing(context: Context, childId: string, userId: s
 
 /** Ends the session, or the pairing by mail, that a code of `guardianId` gave the student. */
 export async function revokeIssuedPairing(
-  context: Context,
+  context: DatabaseContext,
   child: LockedChild,
   guardianId: string,
 ) {
@@ -61,7 +61,7 @@ export function endExpiredStudentSessions(context: Context, now: Date) {
   });
 }
 
-async function unlinkStudent(context: Context, child: LockedChild) {
+async function unlinkStudent(context: DatabaseContext, child: LockedChild) {
   if (!child.studentUserId) return;
   await setLinkedStudent(context.db, child.id, null);
   await notifyAccessChanges(context, [describeUnpairing(child, child.studentUserId)]);

@@ -58,6 +58,7 @@ export const auditActionSchema = z
     "userSuspended",
     "userUnsuspended",
     // These have no subject.
+    "userDeleted",
     "publicDataImported",
     "searchIndexRebuilt",
   ])

@@ -1,7 +1,8 @@
-import type { Context } from "../../../dependencies.ts";
+import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import { getGradeOnDate } from "../../../domain/schoolGrade.ts";
 import { TERMS_VERSION } from "../../../domain/termsVersion.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import type { KeyContext } from "../../../keyedHash.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { removeDeletedGuardian } from "../../family/linking/guardianService.ts";
 import { endOwnPairing } from "../../family/linking/unpairingService.ts";
@@ -53,7 +54,7 @@ export async function updateProfile({ db }: Context, userId: string, changes: Pr
 }
 
 /** Closes the accounts that the user owns, and returns the ids of their academies. */
-async function endMemberships(context: Context, userId: string): Promise<string[]> {
+async function endMemberships(context: DatabaseContext, userId: string): Promise<string[]> {
   // A transfer can change the user's role until the accounts are locked.
   await lockMemberAccounts(context.db, userId);
   const { memberships } = await getUserLinks(context.db, userId);
@@ -65,7 +66,10 @@ async function endMemberships(context: Context, userId: string): Promise<string[
 }
 
 /** A new account at the same address must not escape a suspension or repeat a review. */
-async function retainMailboxHash(context: Context, userId: string): Promise<void> {
+async function retainMailboxHash(
+  context: DatabaseContext & KeyContext,
+  userId: string,
+): Promise<void> {
   const user = await getMailboxUser(context, userId);
   const expiresAt = getMailboxHashExpiry(context.clock.now());
   await retainSuspension(context.db, user, expiresAt);
@@ -76,7 +80,11 @@ async function retainMailboxHash(context: Context, userId: string): Promise<void
  * Foreign keys delete or detach the user's records. Only a rule that a foreign key cannot express
  * needs a step here.
  */
-export async function deleteAccount(context: Context, userId: string, { posts }: DeletionQuery) {
+export async function deleteAccount(
+  context: DatabaseContext & KeyContext,
+  userId: string,
+  { posts }: DeletionQuery,
+) {
   const { db } = context;
   await lockLinkedChild(db, userId);
   await lockUser(db, userId);

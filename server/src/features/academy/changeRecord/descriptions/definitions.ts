@@ -27,6 +27,7 @@ export const DEFINITIONS: Record<AuditEvent["action"], ChangeDefinition | null> 
   listingReportDismissed: null,
   userSuspended: null,
   userUnsuspended: null,
+  userDeleted: null,
   searchIndexRebuilt: null,
   publicDataImported: null,
 };
