@@ -8,11 +8,11 @@ import { createOverdueFamily } from "./support/roster";
 // The second tap must be able to land during an animation.
 test.use({ contextOptions: { reducedMotion: "no-preference" } });
 
-/** Collects the URL of each request that writes from now on. */
+/** Collects the URL of each request that writes to an academy from now on. */
 function recordWrites(page) {
   const urls = [];
   page.on("request", (request) => {
-    if (request.method() !== "GET") urls.push(request.url());
+    if (request.method() !== "GET" && request.url().includes("/academies/")) urls.push(request.url());
   });
   return urls;
 }

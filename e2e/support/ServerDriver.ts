@@ -1,3 +1,4 @@
+import { Agent } from "node:http";
 import axios from "axios";
 import { endpoints } from "../../src/api/endpoints";
 import { fillPathTemplate } from "../../src/api/pathTemplate";
@@ -21,6 +22,8 @@ export class ServerDriver {
     baseURL: `http://127.0.0.1:${API_PORT}`,
     paramsSerializer: { indexes: null },
     proxy: false,
+    // The server can close an idle connection just as a request reuses it.
+    httpAgent: new Agent({ keepAlive: false }),
   });
 
   /** Calls the API as `user`, or as a guest when it is null. */
