@@ -12,7 +12,8 @@ test.use({ contextOptions: { reducedMotion: "no-preference" } });
 function recordWrites(page) {
   const urls = [];
   page.on("request", (request) => {
-    if (request.method() !== "GET" && request.url().includes("/academies/")) urls.push(request.url());
+    if (request.method() !== "GET" && request.url().includes("/academies/"))
+      urls.push(request.url());
   });
   return urls;
 }

@@ -14,7 +14,11 @@ async function renderDraft(overrides = {}) {
 async function regenerateDraft(dialogAnswer: string) {
   await userEvent.press(screen.getByText("Regenerate"));
   await userEvent.press(await screen.findByText("Write in English"));
-  await userEvent.press(await screen.findByText(dialogAnswer));
+  // The dialog is mounted again when the sheet below it has closed.
+  await waitFor(() =>
+    expect(screen.queryByText("Write in English", { includeHiddenElements: true })).toBeNull(),
+  );
+  await pressButton(dialogAnswer);
 }
 
 describe("ReportDetailScreen", () => {
