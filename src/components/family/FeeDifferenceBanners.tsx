@@ -17,7 +17,7 @@ interface FeeDifferenceBannersProps {
 export function FeeDifferenceBanners({ enrollments, month }: FeeDifferenceBannersProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { invoices } = useFamilyTuition();
+  const { invoices } = useFamilyTuition().billing;
 
   function openFeeChange({ enrollment, suggestedItems }: FeeDifference) {
     const items = convertToValues(suggestedItems);

@@ -28,11 +28,11 @@ export function TuitionDueSection({ shownChildren }: { shownChildren: Child[] })
   const navigation = useNavigation();
   const today = useToday();
   const month = today.slice(0, 7);
-  const { query, invoices, isIncomplete } = useFamilyTuition();
+  const { query, billing, isIncomplete } = useFamilyTuition();
   const items = [
-    ...listArrears(shownChildren, invoices, month),
-    ...listDueItems(shownChildren, invoices, month),
-    ...listEarlyItems(shownChildren, invoices, today),
+    ...listArrears(shownChildren, billing, month),
+    ...listDueItems(shownChildren, billing, month),
+    ...listEarlyItems(shownChildren, billing, today),
   ];
   if (items.length === 0) return null;
 

@@ -4,6 +4,7 @@ import { getUsableData } from "../../cache/getUsableData";
 import { useSession } from "../../state/session";
 import type { Enrollment } from "../../types/household";
 import { listClassSessions } from "../../utils/family/classSessions";
+import type { LinkedBilling } from "../../utils/family/dueItems";
 import { isSameLink } from "../../utils/family/fees";
 import { getAllEnrollments } from "../../utils/family/householdTotals";
 import { useHousehold } from "./useHousehold";
@@ -31,10 +32,11 @@ export function useFamilyClassSessions(dates: string[]) {
 export function useFamilyTuition() {
   const query = useQuery(createFamilyTuitionQuery(useSession()?.userId ?? null));
   const tuition = getUsableData(query);
-  return { query, invoices: tuition?.invoices ?? [], isIncomplete: !tuition };
+  const billing: LinkedBilling = tuition ?? { invoices: [], uninvoicedMonths: [] };
+  return { query, billing, isIncomplete: !tuition };
 }
 
 /** Whether the academy's invoices replace the child's typed amount and payment day. */
 export function useIsInvoiced(link: Pick<Enrollment, "childId" | "academyId">): boolean {
-  return useFamilyTuition().invoices.some((invoice) => isSameLink(invoice, link));
+  return useFamilyTuition().billing.invoices.some((invoice) => isSameLink(invoice, link));
 }

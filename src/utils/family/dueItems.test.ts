@@ -18,6 +18,8 @@ const INVOICE = {
   balanceKRW: 120_000,
 };
 
+const buildBilling = (...invoices) => ({ invoices, uninvoicedMonths: [] });
+
 const buildChildren = (...overridesList) => [
   buildChild({
     id: "child",
@@ -26,26 +28,40 @@ const buildChildren = (...overridesList) => [
 ];
 
 it("puts paymentDay 31 on the last day of February", () => {
-  expect(listDueItems(buildChildren({ paymentDay: 31 }), [], MONTH)[0].dueOn).toBe("2027-02-28");
+  expect(listDueItems(buildChildren({ paymentDay: 31 }), buildBilling(), MONTH)[0].dueOn).toBe("2027-02-28");
 });
 
 it("replaces all of an academy's enrollments with its invoice", () => {
   const children = buildChildren({ academyId: "academy" }, { academyId: "academy" }, {});
 
-  expect(sumDueItems(listDueItems(children, [INVOICE], MONTH))).toMatchObject({
+  expect(sumDueItems(listDueItems(children, buildBilling(INVOICE), MONTH))).toMatchObject({
     totalKRW: 570_000,
     balanceKRW: 370_000,
   });
 });
 
+function listUninvoicedItems(dueOn) {
+  const uninvoicedMonths = [{ childId: "child", academyId: "academy", month: MONTH, dueOn }];
+  const children = buildChildren({ academyId: "academy", paymentDay: 1 });
+  return listDueItems(children, { invoices: [], uninvoicedMonths }, MONTH);
+}
+
+it("uses the linked academy's due date before the invoice is issued", () => {
+  expect(listUninvoicedItems("2027-02-25")).toMatchObject([{ dueOn: "2027-02-25" }]);
+});
+
+it("omits a month that the linked academy does not bill", () => {
+  expect(listUninvoicedItems(null)).toEqual([]);
+});
+
 it("counts an invoice without an amount as unknown", () => {
   const invoice = { ...INVOICE, amountKRW: null, balanceKRW: null };
 
-  expect(sumDueItems(listDueItems(buildChildren(), [invoice], MONTH)).unknownCount).toBe(1);
+  expect(sumDueItems(listDueItems(buildChildren(), buildBilling(invoice), MONTH)).unknownCount).toBe(1);
 });
 
 it("lists only invoices as arrears", () => {
-  expect(listArrears(buildChildren({}), [INVOICE], "2027-03")).toMatchObject([
+  expect(listArrears(buildChildren({}), buildBilling(INVOICE), "2027-03")).toMatchObject([
     { source: "invoice" },
   ]);
 });
@@ -53,7 +69,7 @@ it("lists only invoices as arrears", () => {
 it("lists next month's amounts that are due within a week", () => {
   const children = buildChildren({ paymentDay: 1 }, { paymentDay: 20 });
 
-  expect(listEarlyItems(children, [], "2027-01-31")).toMatchObject([{ dueOn: "2027-02-01" }]);
+  expect(listEarlyItems(children, buildBilling(), "2027-01-31")).toMatchObject([{ dueOn: "2027-02-01" }]);
 });
 
 it("suggests no monthly fee from an invoice with one-time items", () => {

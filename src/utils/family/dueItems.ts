@@ -12,6 +12,8 @@ export const DUE_SOON_DAYS = 7;
 
 type Invoice = Schemas["LinkedInvoice"];
 
+export type LinkedBilling = Pick<Schemas["FamilyTuition"], "invoices" | "uninvoicedMonths">;
+
 /** What one academy is owed for one child and month. The amounts are null when unknown. */
 export type DueItem = {
   key: string;
@@ -78,9 +80,24 @@ function createInvoiceItem(child: Child, invoice: Invoice): DueItem {
   };
 }
 
+/** A linked academy decides the due date, and is owed nothing by a paused or withdrawn student. */
+function findEnrollmentItem(
+  child: Child,
+  enrollment: Enrollment,
+  { uninvoicedMonths }: LinkedBilling,
+  month: string,
+): DueItem | null {
+  const item = createEnrollmentItem(child, enrollment, month);
+  const linkedMonth = uninvoicedMonths.find(
+    (candidate) => candidate.month === month && isSameLink(candidate, enrollment),
+  );
+  if (!linkedMonth) return item;
+  return linkedMonth.dueOn === null ? null : { ...item, dueOn: linkedMonth.dueOn };
+}
+
 /** Lists the month's amounts by due date. An invoice replaces its academy's enrollments. */
-export function listDueItems(children: Child[], invoices: Invoice[], month: string): DueItem[] {
-  const monthInvoices = invoices.filter((invoice) => invoice.month === month);
+export function listDueItems(children: Child[], billing: LinkedBilling, month: string): DueItem[] {
+  const monthInvoices = billing.invoices.filter((invoice) => invoice.month === month);
   const getSortKey = ({ dueOn }: DueItem) => dueOn ?? `${month}-99`;
   return children
     .flatMap((child) => [
@@ -89,7 +106,7 @@ export function listDueItems(children: Child[], invoices: Invoice[], month: stri
         .map((invoice) => createInvoiceItem(child, invoice)),
       ...child.enrollments
         .filter((enrollment) => !monthInvoices.some((invoice) => isSameLink(invoice, enrollment)))
-        .map((enrollment) => createEnrollmentItem(child, enrollment, month)),
+        .flatMap((enrollment) => findEnrollmentItem(child, enrollment, billing, month) ?? []),
     ])
     .filter(({ amountKRW }) => amountKRW !== 0)
     .sort((a, b) => getSortKey(a).localeCompare(getSortKey(b)));
@@ -100,17 +117,17 @@ export function isPaid({ balanceKRW }: DueItem): boolean {
 }
 
 /** The unpaid invoices of the months before `month`, oldest first. */
-export function listArrears(children: Child[], invoices: Invoice[], month: string): DueItem[] {
-  const earlierMonths = invoices.map((invoice) => invoice.month).filter((other) => other < month);
+export function listArrears(children: Child[], billing: LinkedBilling, month: string): DueItem[] {
+  const earlierMonths = billing.invoices.map((invoice) => invoice.month).filter((other) => other < month);
   return [...new Set(earlierMonths)]
     .sort()
-    .flatMap((earlierMonth) => listDueItems(children, invoices, earlierMonth))
+    .flatMap((earlierMonth) => listDueItems(children, billing, earlierMonth))
     .filter((item) => item.source === "invoice" && !isPaid(item));
 }
 
 /** Next month's amounts that are due within DUE_SOON_DAYS of `today`. */
-export function listEarlyItems(children: Child[], invoices: Invoice[], today: string): DueItem[] {
-  return listDueItems(children, invoices, shiftMonth(today.slice(0, 7), 1)).filter(
+export function listEarlyItems(children: Child[], billing: LinkedBilling, today: string): DueItem[] {
+  return listDueItems(children, billing, shiftMonth(today.slice(0, 7), 1)).filter(
     ({ dueOn }) => dueOn !== null && countDaysUntil(dueOn, today) <= DUE_SOON_DAYS,
   );
 }

@@ -27,11 +27,11 @@ import { DueChecklist } from "./DueChecklist";
 export function MonthDueList({ household, month }: { household: Household; month: string }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { invoices, isIncomplete } = useFamilyTuition();
+  const { billing, isIncomplete } = useFamilyTuition();
   const { children } = household;
-  const items = listDueItems(children, invoices, month);
+  const items = listDueItems(children, billing, month);
   const isCurrentMonth = today.startsWith(month);
-  const arrears = isCurrentMonth ? listArrears(children, invoices, month) : [];
+  const arrears = isCurrentMonth ? listArrears(children, billing, month) : [];
 
   return (
     <>
@@ -49,7 +49,7 @@ export function MonthDueList({ household, month }: { household: Household; month
       {isCurrentMonth && (
         <DueChecklist
           title={t("planner.due.early")}
-          items={listEarlyItems(children, invoices, today)}
+          items={listEarlyItems(children, billing, today)}
         />
       )}
       {isIncomplete && <Footnote>{t("planner.incomplete")}</Footnote>}

@@ -24,8 +24,8 @@ export async function listLinkedInvoices(
   const irregularIds = await listIrregularInvoiceIds(db, invoiceIds);
   return links.flatMap(({ childId, academyId, academyName, isAccountClosed, invoices }) =>
     invoices
-      // Nobody can record a payment in a closed account, so its invoices would be overdue forever.
-      .filter(({ month }) => !isAccountClosed || month >= lastMonth)
+      // Nobody can record a payment in a closed account, so an unpaid invoice would stay overdue.
+      .filter(({ month, status }) => !isAccountClosed || (status !== "unpaid" && month >= lastMonth))
       .map(({ id, month, dueOn, amountKRW, balanceKRW }) => ({
         id,
         childId,

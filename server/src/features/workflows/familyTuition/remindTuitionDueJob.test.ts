@@ -7,6 +7,7 @@ import { createRosterFamily } from "../../../../dev/factories/roster.ts";
 import { createBilledStudent, runInvoiceJobOn } from "../../../../test/billing.ts";
 import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { editBillingSettings } from "../../academy/billing/settingsService.ts";
 import { remindTuitionDueJob } from "./remindTuitionDueJob.ts";
 
 const api = setUpTestApi();
@@ -64,6 +65,25 @@ it("ignores the typed paymentDay of an academy that sends invoices", async () =>
   expect(await runJob()).toEqual([]);
 });
 
+it("ignores the typed paymentDay in the month after a withdrawal", async () => {
+  const { academy, child } = await createRosterFamily(api, {
+    rosterEntry: { status: "withdrawn", statusFromDate: "2026-12-29" },
+  });
+  await createEnrollment(api, child.id, { academyId: academy.id, paymentDay: 9 });
+
+  expect(await runJob()).toEqual([]);
+});
+
+it("uses the typed paymentDay in the month after the academy account closed", async () => {
+  const family = await createRosterFamily(api);
+  await createEnrollment(api, family.child.id, { academyId: family.academy.id, paymentDay: 1 });
+  await createPayment(api, family);
+  await closeAccount(api, family.owner);
+  api.clock.setTime("2027-01-31T10:00:00+09:00");
+
+  expect(await runJob()).toEqual([family.parent.id]);
+});
+
 describe("a linked academy's invoice", () => {
   const createDueStudent = (overrides = {}) =>
     createBilledStudent(api, { paymentDay: 9, ...overrides });
@@ -92,6 +112,26 @@ describe("a linked academy's invoice", () => {
     await runInvoiceJobOn(api, "2027-02-01");
 
     expect(await runJob()).toEqual([parent.id]);
+  });
+
+  it("is skipped on dueOn when the academy sends an automatic reminder", async () => {
+    const { owner } = await createDueStudent({ paymentDay: 1 });
+    await editBillingSettings(api, owner, { isAutoReminderEnabled: true });
+    await runInvoiceJobOn(api, "2027-02-01");
+
+    expect(await runJob()).toEqual([]);
+  });
+
+  it("is skipped when a guardian marked the month as paid before its issue", async () => {
+    const { parent, child, academy } = await createDueStudent({ paymentDay: 1 });
+    const { id } = await createEnrollment(api, child.id, { academyId: academy.id });
+    await api
+      .as(parent)
+      .put(`/children/${child.id}/enrollments/${id}/paid-months/2027-02`)
+      .send({ paidOn: "2027-01-08" });
+    await runInvoiceJobOn(api, "2027-02-01");
+
+    expect(await runJob()).toEqual([]);
   });
 
   it("is skipped once paid", async () => {

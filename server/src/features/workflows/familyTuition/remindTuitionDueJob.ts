@@ -7,7 +7,6 @@ import { formatLocalizedAmount, joinLocalizedLines } from "../../../domain/local
 import { defineJob } from "../../../jobs/defineJob.ts";
 import {
   formatSeoulDate,
-  formatSeoulMonth,
   getDayInMonth,
   shiftDate,
 } from "../../../time/seoulTime.ts";
@@ -23,6 +22,7 @@ import {
   markInvoicesReminded,
   type DueDate,
 } from "./reminderQueries.ts";
+import { listUninvoicedMonths } from "./uninvoicedMonths.ts";
 
 const PAYMENT_DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
 
@@ -43,20 +43,21 @@ export const remindTuitionDueJob = defineJob({
     const dueOn = shiftDate(today, 1);
     const month = dueOn.slice(0, 7);
     const paymentDays = PAYMENT_DAYS.filter((day) => getDayInMonth(month, day) === dueOn);
-    await remindFamilies(context, { dueOn, paymentDays }, { ko: "내일", en: "tomorrow" });
+    await remindFamilies(context, { dueOn, paymentDays, isToday: false });
 
     // An invoice that is due on the first of the month did not exist the day before.
     if (today.endsWith("-01")) {
-      await remindFamilies(context, { dueOn: today, paymentDays: [] }, { ko: "오늘", en: "today" });
+      await remindFamilies(context, { dueOn: today, paymentDays: [], isToday: true });
     }
   },
 });
 
-async function remindFamilies(context: Context, dueDate: DueDate, dayName: LocalizedText) {
+async function remindFamilies(context: Context, dueDate: DueDate) {
+  const dayName = dueDate.isToday ? { ko: "오늘", en: "today" } : { ko: "내일", en: "tomorrow" };
   for (const childIds of splitIntoBatches(await listChildIdsToRemind(context.db, dueDate))) {
     await runWithTransactionContext(context, async (transactionContext) => {
       const { db } = transactionContext;
-      const invoices = await markInvoicesReminded(db, childIds, dueDate.dueOn);
+      const invoices = await markInvoicesReminded(db, childIds, dueDate);
       const enrollments = await markEnrollmentsReminded(db, childIds, dueDate);
       const month = dueDate.dueOn.slice(0, 7);
       const typedItems = await listTypedItems(transactionContext, enrollments, month);
@@ -71,13 +72,13 @@ async function listTypedItems(
   enrollments: StoredEnrollment[],
   month: string,
 ): Promise<DueItem[]> {
-  const currentMonth = formatSeoulMonth(context.clock.now());
   const childIds = enrollments.map(({ childId }) => childId);
-  const invoices = (await listLinkedInvoices(context, childIds)).filter(
-    (invoice) => invoice.month === currentMonth,
-  );
+  const linkedMonths = [
+    ...(await listLinkedInvoices(context, childIds)),
+    ...(await listUninvoicedMonths(context, childIds)),
+  ].filter((linked) => linked.month === month);
   return enrollments
-    .filter((enrollment) => !invoices.some((invoice) => isSameLink(invoice, enrollment)))
+    .filter((enrollment) => !linkedMonths.some((linked) => isSameLink(linked, enrollment)))
     .map((enrollment) => ({ ...enrollment, balanceKRW: calculateMonthTotal(enrollment, month) }))
     .filter(({ balanceKRW }) => balanceKRW > 0);
 }

@@ -14,6 +14,7 @@ export interface DueDate {
   dueOn: string;
   /** The payment days that fall on `dueOn`. */
   paymentDays: number[];
+  isToday: boolean;
 }
 
 function matchUnreminded({ dueOn, paymentDays }: DueDate) {
@@ -24,12 +25,23 @@ function matchUnreminded({ dueOn, paymentDays }: DueDate) {
     AND NOT EXISTS (SELECT FROM paid_months WHERE enrollment_id = enrollments.id AND month = ${month})`;
 }
 
-function matchUnremindedInvoice(dueOn: string) {
+/** A guardian marked the month before its invoice was listed, and the academy has yet to record it. */
+const IS_MARKED_PAID = sql`(invoice.received_krw = 0 AND EXISTS (
+  SELECT FROM enrollments JOIN paid_months ON paid_months.enrollment_id = enrollments.id
+  WHERE enrollments.child_id = entry.child_id AND enrollments.academy_id = academy.id
+    AND paid_months.month = to_char(invoice.month, 'YYYY-MM')))`;
+
+/** `sendDueRemindersJob` notifies the account's families on the due date. */
+const HAS_AUTO_REMINDERS = sql`EXISTS (
+  SELECT FROM billing_settings WHERE account_id = account.id AND is_auto_reminder_enabled)`;
+
+function matchUnremindedInvoice({ dueOn, isToday }: DueDate) {
   return sql`
     invoice.roster_entry_id = entry.id AND ${IS_UNPAID} AND invoice.due_on = ${dueOn}
     AND invoice.reminded_due_on IS DISTINCT FROM invoice.due_on
     AND entry.child_id IS NOT NULL AND account.closed_at IS NULL
-    AND ${selectStatusOn(dueOn)} = 'active' AND ${IS_VISIBLE_TO_FAMILY}`;
+    AND ${selectStatusOn(dueOn)} = 'active' AND ${IS_VISIBLE_TO_FAMILY}
+    AND NOT ${IS_MARKED_PAID} AND NOT (${isToday} AND ${HAS_AUTO_REMINDERS})`;
 }
 
 export async function listChildIdsToRemind(db: Database, dueDate: DueDate): Promise<string[]> {
@@ -39,7 +51,7 @@ export async function listChildIdsToRemind(db: Database, dueDate: DueDate): Prom
       SELECT child_id AS "childId" FROM enrollments WHERE ${matchUnreminded(dueDate)}
       UNION
       SELECT entry.child_id FROM invoices AS invoice, roster_entries AS entry ${JOIN_ENTRY_ACADEMY}
-      WHERE ${matchUnremindedInvoice(dueDate.dueOn)}`,
+      WHERE ${matchUnremindedInvoice(dueDate)}`,
   );
   return rows.map(({ childId }) => childId);
 }
@@ -56,13 +68,13 @@ export function markEnrollmentsReminded(db: Database, childIds: string[], dueDat
 }
 
 /** The same as `markEnrollmentsReminded`, for the invoices of linked academies. */
-export function markInvoicesReminded(db: Database, childIds: string[], dueOn: string) {
+export function markInvoicesReminded(db: Database, childIds: string[], dueDate: DueDate) {
   return queryRows<Invoice & { childId: string; label: string }>(
     db,
     sql`
       UPDATE invoices AS invoice SET reminded_due_on = invoice.due_on
       FROM roster_entries AS entry ${JOIN_ENTRY_ACADEMY}
-      WHERE entry.child_id = ANY (${childIds}) AND ${matchUnremindedInvoice(dueOn)}
+      WHERE entry.child_id = ANY (${childIds}) AND ${matchUnremindedInvoice(dueDate)}
       RETURNING ${INVOICE_COLUMNS}, entry.child_id AS "childId", academy.name AS label`,
   );
 }

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { closeAccount, getAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
+import { createPayment } from "../../../../dev/factories/billing.ts";
 import {
   buildFeeItem,
   buildOneTimeCost,
@@ -47,13 +48,45 @@ it("returns no estimate for an ended enrollment", async () => {
   expect(await getEstimates({ endMonth: "2026-12" })).toEqual([]);
 });
 
-it("omits a closed account's unpaid invoices from before last month", async () => {
+it("omits a closed account's unpaid invoice", async () => {
   const { parent, academy } = await createRosterFamily(api);
   await closeAccount(api, await getAcademyOwner(api, academy.id));
 
-  api.clock.advanceTime({ months: 2 });
-
   expect((await getTuition(parent)).invoices).toEqual([]);
+});
+
+it("returns a closed account's paid invoice", async () => {
+  const family = await createRosterFamily(api);
+  await createPayment(api, family);
+  await closeAccount(api, family.owner);
+
+  expect((await getTuition(family.parent)).invoices).toMatchObject([{ balanceKRW: 0 }]);
+});
+
+it("returns the due date of next month's invoice", async () => {
+  const { parent } = await createRosterFamily(api, { rosterEntry: { paymentDay: 31 } });
+
+  expect((await getTuition(parent)).uninvoicedMonths).toMatchObject([
+    { month: "2027-02", dueOn: "2027-02-28" },
+  ]);
+});
+
+const PAUSED = { rosterEntry: { status: "paused", statusFromDate: "2026-12-20" } };
+
+it("returns no due date for the whole months of a pause", async () => {
+  const { parent } = await createRosterFamily(api, PAUSED);
+
+  expect((await getTuition(parent)).uninvoicedMonths).toMatchObject([
+    { month: "2027-01", dueOn: null },
+    { month: "2027-02", dueOn: null },
+  ]);
+});
+
+it("returns no estimate for a whole month of a pause", async () => {
+  const { parent, child, academy } = await createRosterFamily(api, PAUSED);
+  await createEnrollment(api, child.id, { academyId: academy.id });
+
+  expect((await getTuition(parent)).refundEstimates).toEqual([]);
 });
 
 it("returns a linked academy's invoice with its balance", async () => {

@@ -20,6 +20,18 @@ const linkedInvoiceSchema = z
   .meta({ id: "LinkedInvoice" });
 export type LinkedInvoice = z.output<typeof linkedInvoiceSchema>;
 
+const uninvoicedMonthSchema = z
+  .object({
+    childId: z.uuid(),
+    academyId: z.uuid(),
+    month: monthSchema,
+    dueOn: dateSchema
+      .nullable()
+      .describe("Of the coming invoice. Null when a paused or withdrawn student gets none."),
+  })
+  .meta({ id: "UninvoicedMonth" });
+export type UninvoicedMonth = z.output<typeof uninvoicedMonthSchema>;
+
 const refundEstimateSchema = z
   .object({
     enrollmentId: z.uuid(),
@@ -53,6 +65,7 @@ export const familyTuitionSchema = z
     invoices: z
       .array(linkedInvoiceSchema)
       .describe("Unpaid, or from last month on. Each replaces its enrollments' due amount."),
+    uninvoicedMonths: z.array(uninvoicedMonthSchema).describe("From last month to the next."),
     refundEstimates: z.array(refundEstimateSchema),
   })
   .meta({ id: "FamilyTuition" });

@@ -5,20 +5,23 @@ import { listLinkedSchedules } from "../familySchedule/linkedSchedules.ts";
 import { listInvoiceEstimates } from "./invoiceEstimates.ts";
 import { isSameLink, listLinkedInvoices } from "./linkedInvoices.ts";
 import { estimateRefund, listPeriods } from "./refundEstimates.ts";
-import type { FamilyTuition } from "./schemas.ts";
+import type { FamilyTuition, UninvoicedMonth } from "./schemas.ts";
+import { listUninvoicedMonths } from "./uninvoicedMonths.ts";
 
 export async function getFamilyTuition(
   context: DatabaseContext,
   childIds: string[],
 ): Promise<FamilyTuition> {
+  const uninvoicedMonths = await listUninvoicedMonths(context, childIds);
   return {
     invoices: await listLinkedInvoices(context, childIds),
-    refundEstimates: await listRefundEstimates(context, childIds),
+    uninvoicedMonths,
+    refundEstimates: await listRefundEstimates(context, childIds, uninvoicedMonths),
   };
 }
 
 /** An academy counts from the first of the month or from the payment day, so both are estimated. */
-async function listRefundEstimates({ db, clock }: DatabaseContext, childIds: string[]) {
+async function listRefundEstimates({ db, clock }: DatabaseContext, childIds: string[], uninvoicedMonths: UninvoicedMonth[]) {
   const today = formatSeoulDate(clock.now());
   const previousMonth = shiftMonth(today.slice(0, 7), -1);
   const enrollments = await listEnrollmentsFromMonth(db, childIds, previousMonth);
@@ -34,7 +37,10 @@ async function listRefundEstimates({ db, clock }: DatabaseContext, childIds: str
       .filter(({ paymentDay }) => startDay === 1 || startDay === paymentDay)
       .flatMap((enrollment) => {
         const linkedSchedule = linkedSchedules.find((linked) => isSameLink(linked, enrollment));
-        return periods.map((period) => estimateRefund(enrollment, period, linkedSchedule));
+        const inactiveMonths = uninvoicedMonths
+          .filter((uninvoiced) => uninvoiced.dueOn === null && isSameLink(uninvoiced, enrollment))
+          .map(({ month }) => month);
+        return periods.filter(({ month }) => !inactiveMonths.includes(month)).map((period) => estimateRefund(enrollment, period, linkedSchedule));
       });
   });
   return [
