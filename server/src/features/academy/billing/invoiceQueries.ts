@@ -116,3 +116,7 @@ export async function postponeSettledInvoices(
         AND status <> 'unpaid' AND due_on < ${dueOn}`,
   );
 }
+
+export async function updateInvoiceDueDate(db: Database, invoiceId: string, dueOn: string) {
+  await executeStatement(db, sql`UPDATE invoices SET due_on = ${dueOn} WHERE id = ${invoiceId}`);
+}

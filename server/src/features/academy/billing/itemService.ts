@@ -12,6 +12,7 @@ import { getTeachingPeriod } from "./invoiceRules.ts";
 import { issueDueInvoices } from "./issueService.ts";
 import { listRemovableItems, sumKnownAmounts, type InvoiceDraft } from "./ledger.ts";
 import { findProrationOffer } from "./readService.ts";
+import { buildProrationItem } from "./reductionRules.ts";
 import type { NewCharge, NewWaiver } from "./requestSchemas.ts";
 import type { InvoiceLine } from "./schemas.ts";
 
@@ -108,8 +109,7 @@ export async function prorateInvoice(
       `invoiceId ${invoiceId} has no offer of reductionKRW ${reductionKRW}`,
     );
   }
-  const label = `${offer.billedCount}/${offer.totalCount}`;
-  await addItem(context, member, [invoice], { kind: "proration", label, amountKRW: -reductionKRW });
+  await addItem(context, member, [invoice], buildProrationItem(offer));
 }
 
 export async function removeInvoiceItem(

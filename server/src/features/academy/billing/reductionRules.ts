@@ -49,6 +49,10 @@ export function calculateProration(
   return amountKRW < feeKRW ? { ...counts, firstDate, reductionKRW: feeKRW - amountKRW } : null;
 }
 
+export function buildProrationItem({ billedCount, totalCount, reductionKRW }: Proration): NewItem {
+  return { kind: "proration", label: `${billedCount}/${totalCount}`, amountKRW: -reductionKRW };
+}
+
 /** The last day before the student's first pause or withdrawal inside `period`. */
 export function findStopDate(activeDates: string[], period: Period): string | undefined {
   return activeDates.find(

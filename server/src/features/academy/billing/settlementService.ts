@@ -22,25 +22,26 @@ import {
   type BillingEntry,
   type InvoiceDraft,
   type LedgerInvoice,
+  type StoredItem,
 } from "./ledger.ts";
 import { getRefundDeadline, listCreditItems, listVoidItems } from "./reductionRules.ts";
+import { findProrationChange, postponeDueDates, type EntryChange } from "./startDateChanges.ts";
 
 /** A change to the days on which a student is active. */
-interface DateChange {
-  before: BillingEntry;
-  after: BillingEntry;
+interface DateChange extends EntryChange {
   fromDate: string;
 }
 
-type Addition = Pick<SettledInvoice, "action" | "working"> & { draft: InvoiceDraft };
+type Addition = Pick<SettledInvoice, "action" | "working"> & { draft: InvoiceDraft; replacedItemId?: string };
 
-/** Decides the items that replace the settlement items of `month`. */
+/** Decides the items that replace the settlement items and an outdated proration of `month`. */
 async function planAddition(
   db: Database,
-  { after, fromDate }: DateChange,
+  change: DateChange,
   month: string,
   invoice?: LedgerInvoice,
 ): Promise<Addition | null> {
+  const { after, fromDate } = change;
   if (invoice && listActiveDates(after, invoice).length === 0) {
     const items = listVoidItems(invoice, shiftDate(fromDate, -1));
     return { action: "void", working: null, draft: { ...invoice, items } };
@@ -48,14 +49,16 @@ async function planAddition(
   const isBilled = invoice?.items.some(isFeeItem) === true;
   const feeInvoice = isBilled ? invoice : draftMonthlyInvoice(after, month);
   if (!feeInvoice) return null;
-  const working = await findCredit(db, after, feeInvoice);
-  const items = [...(isBilled ? [] : feeInvoice.items), ...listCreditItems(working)];
-  return { action: working ? "credit" : "bill", working, draft: { ...feeInvoice, items } };
+  const proration = invoice && (await findProrationChange(db, change, invoice));
+  const working = await findCredit(db, after, { ...feeInvoice, items: proration?.items ?? feeInvoice.items });
+  const items = [...(isBilled ? [] : feeInvoice.items), ...(proration?.addedItems ?? []), ...listCreditItems(working)];
+  return { action: working ? "credit" : "bill", working, draft: { ...feeInvoice, items }, replacedItemId: proration?.replacedItemId };
 }
 
-function buildPlan({ draft, ...addition }: Addition, invoice?: LedgerInvoice) {
+function buildPlan({ draft, replacedItemId, ...addition }: Addition, invoice?: LedgerInvoice) {
   const previousItems = invoice?.items ?? [];
-  const items = [...previousItems.filter((item) => !isSettlementItem(item)), ...draft.items];
+  const isReplaced = (item: StoredItem) => isSettlementItem(item) || item.id === replacedItemId;
+  const items = [...previousItems.filter((item) => !isReplaced(item)), ...draft.items];
   const paidKRW = invoice ? invoice.receivedKRW - invoice.refundedKRW : 0;
   const summary: SettledInvoice = {
     ...addition,
@@ -64,7 +67,7 @@ function buildPlan({ draft, ...addition }: Addition, invoice?: LedgerInvoice) {
     amountKRW: getBilledAmount(items),
     paidKRW,
   };
-  const removedItemIds = previousItems.filter(isSettlementItem).map(({ id }) => id);
+  const removedItemIds = previousItems.filter(isReplaced).map(({ id }) => id);
   return { draft, removedItemIds, summary, balanceKRW: sumKnownAmounts(items) - paidKRW };
 }
 
@@ -157,6 +160,7 @@ export async function settleInvoices(
   const drafts = plans.map(({ draft }) => draft);
   const removedItemIds = plans.flatMap((plan) => plan.removedItemIds);
   await saveInvoiceItems(db, { drafts, removedItemIds }, clock.now());
+  await postponeDueDates(db, { before, after }, invoices);
 
   await recordLedgerEvents(
     context,
