@@ -98,6 +98,19 @@ test("planner with a differing invoice", async ({ app, page, server, t, captureS
   await captureScreen("planner-refund-invoice");
 });
 
+test("planner with a duplicate enrollment", async ({ app, page, server, t, captureScreen }) => {
+  const { parent, child } = await createOverdueFamily(server, "한길수학학원");
+  const body = buildEnrollment("한길수학", 210_000);
+  await server.callApi(parent, "createEnrollment", { path: { childId: child.id }, body });
+  await new FamilyDriver(app, t).openDashboard(parent);
+  await app.openScreen("TuitionDue", undefined);
+  await page.getByText(t("planner.duplicate.question")).waitFor();
+  await captureScreen("planner-due-duplicate");
+  await app.pressButton(t("planner.duplicate.merge"));
+  await page.getByText(t("planner.due.updateFee")).waitFor();
+  await captureScreen("planner-due-merged");
+});
+
 test("planner from Compare", async ({ app, page, server, t, captureScreen }) => {
   const academyName = "한걸음수학학원";
   const { parent } = await server.createFamily();

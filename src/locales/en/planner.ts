@@ -49,6 +49,13 @@ export const planner: Translation<typeof ko.planner> = {
   preview: {
     total: "Household in {{month}}",
   },
+  duplicate: {
+    title: "Is it one you already added?",
+    hint: "If so, merge it, and its classes and tuition won't be listed twice.",
+    question: "Is this academy listed twice?",
+    merge: "Merge",
+    merged: "Merged into one academy",
+  },
   due: {
     title: "Tuition due",
     seeAll: "See all",

@@ -46,6 +46,13 @@ export const planner = {
   preview: {
     total: "{{month}} 우리 집 교육비",
   },
+  duplicate: {
+    title: "이미 적어 둔 학원인가요?",
+    hint: "같은 학원이라면 합쳐 주세요. 수업과 학원비가 두 번 나오지 않아요.",
+    question: "같은 학원이 두 번 나오나요?",
+    merge: "합치기",
+    merged: "한 학원으로 합쳤어요",
+  },
   due: {
     title: "낼 학원비",
     seeAll: "모두 보기",

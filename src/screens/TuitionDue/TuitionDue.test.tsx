@@ -1,8 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
 import { buildChild, buildEnrollment } from "../../../test/factories/household";
+import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { getSeoulDate, getSeoulMonth } from "../../utils/dates";
 import { TuitionDueScreen } from ".";
 
 it("lists the typed amounts as incomplete when the invoices fail to load", async () => {
@@ -19,4 +21,28 @@ it("lists the typed amounts as incomplete when the invoices fail to load", async
 
   expect(await screen.findByText(/^Linked academies haven't loaded/)).toBeOnTheScreen();
   expect(await screen.findByRole("checkbox", { name: /Bareun Math/ })).toBeOnTheScreen();
+});
+
+it("replaces a free-text enrollment with the invoice after a merge", async () => {
+  signInAs("parent");
+  const enrollment = buildEnrollment({ academyId: null });
+  const { childId } = enrollment;
+  const { household, tuition } = testEnvironment.api.family;
+  household.children.push(buildChild({ id: childId, enrollments: [enrollment] }));
+  tuition.invoices.push({
+    id: "invoice",
+    childId,
+    academyId: "academy",
+    academyName: "Daechi Bareun Math Academy",
+    month: getSeoulMonth(),
+    dueOn: getSeoulDate(),
+    amountKRW: 250_000,
+    balanceKRW: 250_000,
+  });
+  await renderScreen(TuitionDueScreen);
+  await screen.findByRole("checkbox");
+
+  await pressButton("Merge");
+
+  await waitFor(() => expect(screen.queryByRole("checkbox")).toBeNull());
 });

@@ -1,18 +1,22 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { assignAcademy } from "../../../components/family/assignAcademy";
 import { ScrollContent } from "../../../components/layout/ScrollContent";
 import { StackScreen } from "../../../components/layout/StackScreen";
 import { Button } from "../../../components/ui/Button";
 import { Card } from "../../../components/ui/Card";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Row } from "../../../components/ui/Flex";
+import { Footnote } from "../../../components/ui/Footnote";
 import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
+import { TextButton } from "../../../components/ui/TextButton";
 import { useChild } from "../../../hooks/api/useHousehold";
 import type { RootStackParamList } from "../../../types/navigation";
 import { getSeoulMonth } from "../../../utils/dates";
+import { listFreeTextEnrollments } from "../../../utils/family/freeTextEnrollments";
 import { createEnrollmentOffer } from "../../../utils/roster/invites";
 import { formatFee } from "../../../utils/billing/invoices";
 
@@ -26,6 +30,7 @@ export function LinkedStep({ invite, childId }: LinkedStepProps) {
   const navigation = useNavigation();
   const { child } = useChild(childId);
   const offer = child && createEnrollmentOffer(child, invite, getSeoulMonth());
+  const freeTextEnrollments = listFreeTextEnrollments(child?.enrollments ?? [], getSeoulMonth());
   const closeScreen = () => navigation.goBack();
   const openEnrollmentForm = (params: RootStackParamList["EnrollmentForm"]) =>
     navigation.dispatch(StackActions.replace("EnrollmentForm", params));
@@ -50,6 +55,23 @@ export function LinkedStep({ invite, childId }: LinkedStepProps) {
           title={t("roster.accept.doneTitle")}
           message={t("roster.accept.doneMessage", { academyName: invite.academyName })}
         />
+        {freeTextEnrollments.length > 0 && (
+          <Section title={t("planner.duplicate.title")}>
+            <Card variant="list">
+              {freeTextEnrollments.map((enrollment) => (
+                <ListRow
+                  key={enrollment.id}
+                  leading={<IconTile icon="school" />}
+                  title={enrollment.label}
+                  trailing={
+                    <TextButton label={t("planner.duplicate.merge")} onPress={() => assignAcademy(enrollment, invite.academyId)} />
+                  }
+                />
+              ))}
+            </Card>
+            <Footnote>{t("planner.duplicate.hint")}</Footnote>
+          </Section>
+        )}
         {offer && (
           <Section title={t("roster.accept.enrollmentOffer")}>
             <Card variant="list">

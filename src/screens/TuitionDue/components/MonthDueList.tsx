@@ -23,6 +23,7 @@ import {
 import { getAllEnrollments } from "../../../utils/family/householdTotals";
 import { formatMoney } from "../../../utils/money";
 import { DueChecklist } from "./DueChecklist";
+import { DuplicateBanners } from "./DuplicateBanners";
 
 export function MonthDueList({ household, month }: { household: Household; month: string }) {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ export function MonthDueList({ household, month }: { household: Household; month
       ) : (
         <EmptyState title={t("planner.due.emptyTitle")} message={t("planner.due.emptyMessage")} />
       )}
+      <DuplicateBanners enrollments={getAllEnrollments(household)} month={month} />
       <FeeDifferenceBanners enrollments={getAllEnrollments(household)} month={month} />
       {isCurrentMonth && <DueChecklist title={t("planner.due.arrears")} items={arrears} />}
       <DueChecklist
