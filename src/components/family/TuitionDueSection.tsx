@@ -30,7 +30,7 @@ export function TuitionDueSection({ shownChildren }: { shownChildren: Child[] })
   const month = today.slice(0, 7);
   const { query, billing, isIncomplete } = useFamilyTuition();
   const items = [
-    ...listArrears(shownChildren, billing, month),
+    ...listArrears(shownChildren, billing, today),
     ...listDueItems(shownChildren, billing, month),
     ...listEarlyItems(shownChildren, billing, today),
   ];

@@ -71,7 +71,7 @@ export const planner: Translation<typeof ko.planner> = {
     list: "{{count}} payments in {{month}}",
     list_one: "1 payment in {{month}}",
     hint: "Tap what you have paid. Other guardians see it too. An academy's invoice changes when the academy records your payment.",
-    arrears: "Earlier invoices",
+    arrears: "Unpaid from earlier months",
     early: "Early next month",
     invoice: "Academy's invoice",
     invoicePaid: "Received by the academy",

@@ -66,7 +66,7 @@ export const planner = {
     unknownCount: "금액이 정해지지 않은 청구서 {{count}}건은 빠져 있어요.",
     list: "{{month}} 학원비 {{count}}건",
     hint: "낸 학원비를 눌러 표시해 주세요. 다른 보호자에게도 보여요. 학원이 보낸 청구서는 학원에서 수납하면 바뀌어요.",
-    arrears: "지난달까지 남은 청구서",
+    arrears: "지난달까지 남은 학원비",
     early: "다음 달 초에 낼 학원비",
     invoice: "학원이 보낸 청구서",
     invoicePaid: "학원에서 수납했어요",

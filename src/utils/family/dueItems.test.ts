@@ -60,8 +60,21 @@ it("counts an invoice without an amount as unknown", () => {
   expect(sumDueItems(listDueItems(buildChildren(), buildBilling(invoice), MONTH)).unknownCount).toBe(1);
 });
 
-it("lists only invoices as arrears", () => {
-  expect(listArrears(buildChildren({}), buildBilling(INVOICE), "2027-03")).toMatchObject([
+it.each([
+  { paidOn: null, balances: [250_000] },
+  { paidOn: "2027-03-01", balances: [0] },
+  { paidOn: "2027-02-28", balances: [] },
+])("lists arrears $balances on 1 March when February's paidOn is $paidOn", ({ paidOn, balances }) => {
+  const january = { month: "2027-01", paidOn: "2027-01-31" };
+  const paidMonths = paidOn ? [january, { month: MONTH, paidOn }] : [january];
+
+  const arrears = listArrears(buildChildren({ paymentDay: 31, paidMonths }), buildBilling(), "2027-03-01");
+
+  expect(arrears.map(({ balanceKRW }) => balanceKRW)).toEqual(balances);
+});
+
+it("lists only invoices as arrears of a family that marks no months", () => {
+  expect(listArrears(buildChildren({}), buildBilling(INVOICE), "2027-03-01")).toMatchObject([
     { source: "invoice" },
   ]);
 });

@@ -116,13 +116,28 @@ export function isPaid({ balanceKRW }: DueItem): boolean {
   return balanceKRW === 0;
 }
 
-/** The unpaid invoices of the months before `month`, oldest first. */
-export function listArrears(children: Child[], billing: LinkedBilling, month: string): DueItem[] {
-  const earlierMonths = billing.invoices.map((invoice) => invoice.month).filter((other) => other < month);
-  return [...new Set(earlierMonths)]
+/**
+ * Last month's amount of an enrollment that was marked as paid the month before, so the family uses
+ * the marks. One that was marked today stays listed, so that its row does not move.
+ */
+function isLateEnrollmentItem(item: DueItem & { source: "enrollment" }, today: string): boolean {
+  const enrollment = item.child.enrollments.find(({ id }) => id === item.enrollmentId);
+  const markedMonths = enrollment?.paidMonths.map(({ month }) => month) ?? [];
+  return (
+    today.startsWith(shiftMonth(item.month, 1)) &&
+    markedMonths.includes(shiftMonth(item.month, -1)) &&
+    (item.paidMonth?.paidOn ?? today) === today
+  );
+}
+
+/** The unpaid amounts of the months before `today`, oldest first. */
+export function listArrears(children: Child[], billing: LinkedBilling, today: string): DueItem[] {
+  const lastMonth = shiftMonth(today.slice(0, 7), -1);
+  const earlierMonths = billing.invoices.map(({ month }) => month).filter((month) => month < lastMonth);
+  return [...new Set([...earlierMonths, lastMonth])]
     .sort()
-    .flatMap((earlierMonth) => listDueItems(children, billing, earlierMonth))
-    .filter((item) => item.source === "invoice" && !isPaid(item));
+    .flatMap((month) => listDueItems(children, billing, month))
+    .filter((item) => (item.source === "invoice" ? !isPaid(item) : isLateEnrollmentItem(item, today)));
 }
 
 /** Next month's amounts that are due within DUE_SOON_DAYS of `today`. */

@@ -32,7 +32,7 @@ export function MonthDueList({ household, month }: { household: Household; month
   const { children } = household;
   const items = listDueItems(children, billing, month);
   const isCurrentMonth = today.startsWith(month);
-  const arrears = isCurrentMonth ? listArrears(children, billing, month) : [];
+  const arrears = isCurrentMonth ? listArrears(children, billing, today) : [];
 
   return (
     <>
