@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "../support/fixtures";
+import { buildEnrollment } from "../support/planner";
 
 test("the roster and reminders", async ({ app, page, server, t, captureScreen }) => {
   await app.launch({ user: await server.getSampleUser("director") });
@@ -75,6 +76,8 @@ test("a parent's invite and fees", async ({ app, page, server, t, captureScreen 
     },
   });
   const { code } = await server.callApi(director, "issueRosterInvite", { path });
+  const body = buildEnrollment("늘푸른 수학", 250_000);
+  await server.callApi(parent, "createEnrollment", { path: { childId: child.id }, body });
   await app.launch({ user: parent });
   await app.openScreen("AcceptRosterInvite");
   await captureScreen("roster-accept-code");
