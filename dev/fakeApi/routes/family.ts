@@ -17,7 +17,11 @@ export function createFamilyRoutes() {
     enrollments: [],
     linkedSchedules: [],
   };
-  const tuition: Schemas["FamilyTuition"] = { invoices: [], uninvoicedMonths: [], refundEstimates: [] };
+  const tuition: Schemas["FamilyTuition"] = {
+    invoices: [],
+    uninvoicedMonths: [],
+    refundEstimates: [],
+  };
 
   const findChild = (path: { childId: string }) => findById(household.children, path.childId);
   const findEnrollment = (path: { childId: string; enrollmentId: string }) =>

@@ -28,7 +28,9 @@ const buildChildren = (...overridesList) => [
 ];
 
 it("puts paymentDay 31 on the last day of February", () => {
-  expect(listDueItems(buildChildren({ paymentDay: 31 }), buildBilling(), MONTH)[0].dueOn).toBe("2027-02-28");
+  expect(listDueItems(buildChildren({ paymentDay: 31 }), buildBilling(), MONTH)[0].dueOn).toBe(
+    "2027-02-28",
+  );
 });
 
 it("replaces all of an academy's enrollments with its invoice", () => {
@@ -57,21 +59,30 @@ it("omits a month that the linked academy does not bill", () => {
 it("counts an invoice without an amount as unknown", () => {
   const invoice = { ...INVOICE, amountKRW: null, balanceKRW: null };
 
-  expect(sumDueItems(listDueItems(buildChildren(), buildBilling(invoice), MONTH)).unknownCount).toBe(1);
+  expect(
+    sumDueItems(listDueItems(buildChildren(), buildBilling(invoice), MONTH)).unknownCount,
+  ).toBe(1);
 });
 
 it.each([
   { paidOn: null, balances: [250_000] },
   { paidOn: "2027-03-01", balances: [0] },
   { paidOn: "2027-02-28", balances: [] },
-])("lists arrears $balances on 1 March when February's paidOn is $paidOn", ({ paidOn, balances }) => {
-  const january = { month: "2027-01", paidOn: "2027-01-31" };
-  const paidMonths = paidOn ? [january, { month: MONTH, paidOn }] : [january];
+])(
+  "lists arrears $balances on 1 March when February's paidOn is $paidOn",
+  ({ paidOn, balances }) => {
+    const january = { month: "2027-01", paidOn: "2027-01-31" };
+    const paidMonths = paidOn ? [january, { month: MONTH, paidOn }] : [january];
 
-  const arrears = listArrears(buildChildren({ paymentDay: 31, paidMonths }), buildBilling(), "2027-03-01");
+    const arrears = listArrears(
+      buildChildren({ paymentDay: 31, paidMonths }),
+      buildBilling(),
+      "2027-03-01",
+    );
 
-  expect(arrears.map(({ balanceKRW }) => balanceKRW)).toEqual(balances);
-});
+    expect(arrears.map(({ balanceKRW }) => balanceKRW)).toEqual(balances);
+  },
+);
 
 it("lists only invoices as arrears of a family that marks no months", () => {
   expect(listArrears(buildChildren({}), buildBilling(INVOICE), "2027-03-01")).toMatchObject([
@@ -82,7 +93,9 @@ it("lists only invoices as arrears of a family that marks no months", () => {
 it("lists next month's amounts that are due within a week", () => {
   const children = buildChildren({ paymentDay: 1 }, { paymentDay: 20 });
 
-  expect(listEarlyItems(children, buildBilling(), "2027-01-31")).toMatchObject([{ dueOn: "2027-02-01" }]);
+  expect(listEarlyItems(children, buildBilling(), "2027-01-31")).toMatchObject([
+    { dueOn: "2027-02-01" },
+  ]);
 });
 
 it("suggests no monthly fee from an invoice with one-time items", () => {

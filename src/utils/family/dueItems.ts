@@ -133,15 +133,23 @@ function isLateEnrollmentItem(item: DueItem & { source: "enrollment" }, today: s
 /** The unpaid amounts of the months before `today`, oldest first. */
 export function listArrears(children: Child[], billing: LinkedBilling, today: string): DueItem[] {
   const lastMonth = shiftMonth(today.slice(0, 7), -1);
-  const earlierMonths = billing.invoices.map(({ month }) => month).filter((month) => month < lastMonth);
+  const earlierMonths = billing.invoices
+    .map(({ month }) => month)
+    .filter((month) => month < lastMonth);
   return [...new Set([...earlierMonths, lastMonth])]
     .sort()
     .flatMap((month) => listDueItems(children, billing, month))
-    .filter((item) => (item.source === "invoice" ? !isPaid(item) : isLateEnrollmentItem(item, today)));
+    .filter((item) =>
+      item.source === "invoice" ? !isPaid(item) : isLateEnrollmentItem(item, today),
+    );
 }
 
 /** Next month's amounts that are due within DUE_SOON_DAYS of `today`. */
-export function listEarlyItems(children: Child[], billing: LinkedBilling, today: string): DueItem[] {
+export function listEarlyItems(
+  children: Child[],
+  billing: LinkedBilling,
+  today: string,
+): DueItem[] {
   return listDueItems(children, billing, shiftMonth(today.slice(0, 7), 1)).filter(
     ({ dueOn }) => dueOn !== null && countDaysUntil(dueOn, today) <= DUE_SOON_DAYS,
   );

@@ -64,7 +64,10 @@ export function LinkedStep({ invite, childId }: LinkedStepProps) {
                   leading={<IconTile icon="school" />}
                   title={enrollment.label}
                   trailing={
-                    <TextButton label={t("planner.duplicate.merge")} onPress={() => assignAcademy(enrollment, invite.academyId)} />
+                    <TextButton
+                      label={t("planner.duplicate.merge")}
+                      onPress={() => assignAcademy(enrollment, invite.academyId)}
+                    />
                   }
                 />
               ))}

@@ -23,7 +23,10 @@ export function DuplicateBanners({ enrollments, month }: DuplicateBannersProps) 
       message={t("planner.duplicate.question")}
       caption={`${enrollment.label} · ${invoice.academyName}`}
       action={
-        <TextButton label={t("planner.duplicate.merge")} onPress={() => assignAcademy(enrollment, invoice.academyId)} />
+        <TextButton
+          label={t("planner.duplicate.merge")}
+          onPress={() => assignAcademy(enrollment, invoice.academyId)}
+        />
       }
     />
   ));

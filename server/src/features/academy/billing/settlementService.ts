@@ -32,7 +32,10 @@ interface DateChange extends EntryChange {
   fromDate: string;
 }
 
-type Addition = Pick<SettledInvoice, "action" | "working"> & { draft: InvoiceDraft; replacedItemId?: string };
+type Addition = Pick<SettledInvoice, "action" | "working"> & {
+  draft: InvoiceDraft;
+  replacedItemId?: string;
+};
 
 /** Decides the items that replace the settlement items and an outdated proration of `month`. */
 async function planAddition(
@@ -50,9 +53,21 @@ async function planAddition(
   const feeInvoice = isBilled ? invoice : draftMonthlyInvoice(after, month);
   if (!feeInvoice) return null;
   const proration = invoice && (await findProrationChange(db, change, invoice));
-  const working = await findCredit(db, after, { ...feeInvoice, items: proration?.items ?? feeInvoice.items });
-  const items = [...(isBilled ? [] : feeInvoice.items), ...(proration?.addedItems ?? []), ...listCreditItems(working)];
-  return { action: working ? "credit" : "bill", working, draft: { ...feeInvoice, items }, replacedItemId: proration?.replacedItemId };
+  const working = await findCredit(db, after, {
+    ...feeInvoice,
+    items: proration?.items ?? feeInvoice.items,
+  });
+  const items = [
+    ...(isBilled ? [] : feeInvoice.items),
+    ...(proration?.addedItems ?? []),
+    ...listCreditItems(working),
+  ];
+  return {
+    action: working ? "credit" : "bill",
+    working,
+    draft: { ...feeInvoice, items },
+    replacedItemId: proration?.replacedItemId,
+  };
 }
 
 function buildPlan({ draft, replacedItemId, ...addition }: Addition, invoice?: LedgerInvoice) {

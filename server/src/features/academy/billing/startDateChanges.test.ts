@@ -43,5 +43,8 @@ it("postpones a voided invoice's dueOn to the day of the return", async () => {
 
   await changeStatus(student, "active", "2027-01-19");
 
-  expect(await getStudentInvoice(api, student)).toMatchObject({ status: "unpaid", dueOn: "2027-01-19" });
+  expect(await getStudentInvoice(api, student)).toMatchObject({
+    status: "unpaid",
+    dueOn: "2027-01-19",
+  });
 });

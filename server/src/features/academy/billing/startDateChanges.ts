@@ -17,7 +17,11 @@ function findChangedStartDate({ before, after }: EntryChange, invoice: LedgerInv
 }
 
 /** Recalculates an accepted proration, unless a waiver was decided on the prorated amount. */
-export async function findProrationChange(db: Database, change: EntryChange, invoice: LedgerInvoice) {
+export async function findProrationChange(
+  db: Database,
+  change: EntryChange,
+  invoice: LedgerInvoice,
+) {
   const firstDate = findChangedStartDate(change, invoice);
   const previousItem = invoice.items.find(({ kind }) => kind === "proration");
   const hasWaiver = invoice.items.some(({ kind }) => kind === "waiver");
@@ -31,9 +35,14 @@ export async function findProrationChange(db: Database, change: EntryChange, inv
 }
 
 /** A fee is never due before the student's first active day. */
-export async function postponeDueDates(db: Database, change: EntryChange, invoices: LedgerInvoice[]) {
+export async function postponeDueDates(
+  db: Database,
+  change: EntryChange,
+  invoices: LedgerInvoice[],
+) {
   for (const invoice of invoices) {
     const firstDate = findChangedStartDate(change, invoice);
-    if (firstDate && invoice.dueOn < firstDate) await updateInvoiceDueDate(db, invoice.id, firstDate);
+    if (firstDate && invoice.dueOn < firstDate)
+      await updateInvoiceDueDate(db, invoice.id, firstDate);
   }
 }

@@ -25,7 +25,9 @@ export async function listLinkedInvoices(
   return links.flatMap(({ childId, academyId, academyName, isAccountClosed, invoices }) =>
     invoices
       // Nobody can record a payment in a closed account, so an unpaid invoice would stay overdue.
-      .filter(({ month, status }) => !isAccountClosed || (status !== "unpaid" && month >= lastMonth))
+      .filter(
+        ({ month, status }) => !isAccountClosed || (status !== "unpaid" && month >= lastMonth),
+      )
       .map(({ id, month, dueOn, amountKRW, balanceKRW }) => ({
         id,
         childId,

@@ -5,11 +5,7 @@ import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
 import { formatLocalizedAmount, joinLocalizedLines } from "../../../domain/localizedText.ts";
 import { defineJob } from "../../../jobs/defineJob.ts";
-import {
-  formatSeoulDate,
-  getDayInMonth,
-  shiftDate,
-} from "../../../time/seoulTime.ts";
+import { formatSeoulDate, getDayInMonth, shiftDate } from "../../../time/seoulTime.ts";
 import { calculateMonthTotal } from "../../family/enrollments/rules.ts";
 import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
 import { enqueueNotifications } from "../../notifications/enqueueNotification.ts";

@@ -21,7 +21,11 @@ export async function getFamilyTuition(
 }
 
 /** An academy counts from the first of the month or from the payment day, so both are estimated. */
-async function listRefundEstimates({ db, clock }: DatabaseContext, childIds: string[], uninvoicedMonths: UninvoicedMonth[]) {
+async function listRefundEstimates(
+  { db, clock }: DatabaseContext,
+  childIds: string[],
+  uninvoicedMonths: UninvoicedMonth[],
+) {
   const today = formatSeoulDate(clock.now());
   const previousMonth = shiftMonth(today.slice(0, 7), -1);
   const enrollments = await listEnrollmentsFromMonth(db, childIds, previousMonth);
@@ -40,7 +44,9 @@ async function listRefundEstimates({ db, clock }: DatabaseContext, childIds: str
         const inactiveMonths = uninvoicedMonths
           .filter((uninvoiced) => uninvoiced.dueOn === null && isSameLink(uninvoiced, enrollment))
           .map(({ month }) => month);
-        return periods.filter(({ month }) => !inactiveMonths.includes(month)).map((period) => estimateRefund(enrollment, period, linkedSchedule));
+        return periods
+          .filter(({ month }) => !inactiveMonths.includes(month))
+          .map((period) => estimateRefund(enrollment, period, linkedSchedule));
       });
   });
   return [
