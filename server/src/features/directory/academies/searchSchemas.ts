@@ -28,6 +28,8 @@ export const longitudeParameterSchema = createNumberParameter(
   longitudeSchema.refine(isProjectable),
 );
 
+const amountParameterSchema = createNumberParameter(amountSchema.optional()).optional();
+
 const subjectsParameterSchema = z
   .preprocess((value) => [...new Set([value].flat())], z.array(subjectSchema))
   .optional()
@@ -41,17 +43,22 @@ function checkTuitionRange(
   context.addIssue({ code: "custom", path: ["max"], message: "must not be less than min" });
 }
 
+function requireTogether<Name extends string>(...names: Name[]) {
+  return (query: Partial<Record<Name, number>>, context: z.RefinementCtx): void => {
+    const missingName = names.find((name) => query[name] === undefined);
+    if (!missingName || names.every((name) => query[name] === undefined)) return;
+    const message = `${names.join(", ")} must be given together`;
+    context.addIssue({ code: "custom", path: [missingName], message });
+  };
+}
+
 /** The parameters that choose an academy's representative course. */
 export const priceSelectionSchema = z
   .object({
     subject: subjectsParameterSchema,
     grade: gradeBandSchema.optional(),
-    min: createNumberParameter(amountSchema.optional())
-      .optional()
-      .describe("Lowest monthly total in KRW."),
-    max: createNumberParameter(amountSchema.optional())
-      .optional()
-      .describe("Highest monthly total in KRW."),
+    min: amountParameterSchema.describe("Lowest monthly total in KRW."),
+    max: amountParameterSchema.describe("Highest monthly total in KRW."),
   })
   .superRefine(checkTuitionRange);
 export type PriceSelection = z.output<typeof priceSelectionSchema>;
@@ -109,10 +116,9 @@ export const searchQuerySchema = searchFiltersSchema
       .optional()
       .describe("With sido, sigungu and dong, lists the academies of a dong marker."),
   })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    path: ["lng"],
-    error: "lat and lng must be given together",
-  })
+  .superRefine(requireTogether("lat", "lng"))
+  .superRefine(requireTogether("buildingLat", "buildingLng"))
+  .superRefine(requireTogether("clusterSouth", "clusterWest", "clusterNorth", "clusterEast"))
   .refine(({ sort, lat }) => sort !== "distance" || lat !== undefined, {
     path: ["lat"],
     error: "required when sort is distance",
@@ -120,21 +126,7 @@ export const searchQuerySchema = searchFiltersSchema
   .refine(({ radiusM, lat }) => radiusM === undefined || lat !== undefined, {
     path: ["lat"],
     error: "required with radiusM",
-  })
-  .refine((query) => (query.buildingLat === undefined) === (query.buildingLng === undefined), {
-    path: ["buildingLng"],
-    error: "buildingLat and buildingLng must be given together",
-  })
-  .refine(
-    ({ clusterSouth, clusterWest, clusterNorth, clusterEast }) => {
-      const bounds = [clusterSouth, clusterWest, clusterNorth, clusterEast];
-      return !bounds.includes(undefined) || bounds.every((bound) => bound === undefined);
-    },
-    {
-      path: ["clusterSouth"],
-      error: "clusterSouth, clusterWest, clusterNorth and clusterEast must be given together",
-    },
-  );
+  });
 export type SearchQuery = z.output<typeof searchQuerySchema>;
 
 export const searchResultSchema = createPageSchema(academyCardSchema)

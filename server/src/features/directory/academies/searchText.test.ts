@@ -41,6 +41,10 @@ it.each([
   ["분당수학학원", JEONGJA],
   ["분당초등수학", { ...JEONGJA, grades: ["elementary"] }],
   ["정자1동 근처 수학학원 추천", JEONGJA],
+  ["분당 수학 잘하는 학원", JEONGJA],
+  ["정자동 수학과외", JEONGJA],
+  ["분당영수학원", { ...JEONGJA, subjects: ["english", "math"] }],
+  ["국영수", { subjects: ["korean", "english", "math"] }],
   ["중2수학", { grades: ["middle"] }],
   ["중학교 2학년", { grades: ["middle"] }],
   ["영어유치원", { subjects: ["english"], grades: ["preschool"] }],
@@ -54,6 +58,17 @@ it.each([
 
   expect(await searchNames(searchText)).toEqual(["새봄학원"]);
 });
+
+it.each(["분당황소", "정자동황소", "분당생각하는황소수학학원"])(
+  "reads %s as a region joined to a name",
+  async (searchText) => {
+    await createAcademy(api, { ...JEONGJA, name: "생각하는황소학원" });
+    await createAcademy(api, { ...JEONGJA, name: "새봄학원" });
+    await createAcademy(api, { name: "생각하는황소대치학원" });
+
+    expect(await searchNames(searchText)).toEqual(["생각하는황소학원"]);
+  },
+);
 
 it("requires every word", async () => {
   await createAcademy(api, { name: "새봄학원" });

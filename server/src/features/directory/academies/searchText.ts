@@ -1,6 +1,6 @@
 import { GRADE_BAND_WORDS, startsTagWord, SUBJECT_WORDS } from "../searchIndex/tagWords.ts";
 import { createPlainText, createTextKey } from "../searchIndex/textKeys.ts";
-import { removeStopWords, replaceSynonym } from "./synonyms.ts";
+import { expandAbbreviation, removeStopWords, replaceSynonym } from "./synonyms.ts";
 
 /** A key that a match must contain. */
 export interface SearchTerm {
@@ -8,6 +8,8 @@ export interface SearchTerm {
   isInitials: boolean;
   /** The kind of value that it names, such as "subject" for 수학. */
   field: "subject" | "grade" | null;
+  /** The ways to read it as a region and a name, such as 분당 and 황소. The shortest region is first. */
+  splits: { regionKey: string; nameKey: string }[];
 }
 
 export interface SearchWord {
@@ -24,11 +26,11 @@ export interface SearchWord {
 const MAX_WORD_COUNT = 6;
 
 /** People call every kind 학원, whereas 교습소 or 어학원 as a word of its own asks for that kind. */
-const TYPE_SUFFIX = /((?<!^어)학원|(?<=.)교습소)$/;
+const TYPE_SUFFIX = /((?<!^어)학원|(?<=.)(교습소|과외))$/;
 /** Two or more consonants. The keyboard joins some pairs into one letter, as in ㅄ. */
 const INITIALS = /([ㄱ-ㅎ]{2,}|[ㄳㄵㄶㄺ-ㅀㅄ])/;
 const JOINED_SUBJECT =
-  /(?<=..)(?<![중외한])(?=(?:국어|영어|수학|과학|코딩|음악|미술|피아노|논술|파닉스|발레)$)/;
+  /(?<=..)(?<![중외한])(?=(?:국어|영어|수학|과학|코딩|음악|미술|피아노|논술|파닉스|발레|국영수|(?<!국)영수)$)/;
 const JOINED_GRADE_BAND = /(?<=..)(?=(?:유아|초등|중등|고등)$)/;
 
 const SPORTS_SCHOOL_WORD = /태권|합기도|검도|주짓수|복싱|줄넘기|축구|농구/;
@@ -41,7 +43,16 @@ export function splitJoinedWords(text: string): string[] {
     .replace(TYPE_SUFFIX, "")
     .split(JOINED_SUBJECT)
     .flatMap((part) => part.split(JOINED_GRADE_BAND))
-    .map(replaceSynonym);
+    .map(replaceSynonym)
+    .flatMap(expandAbbreviation);
+}
+
+/** Regions are typed with two or three syllables, and names with at least two. */
+function listRegionSplits(text: string): SearchTerm["splits"] {
+  return [/^([가-힣]{2})(.{2,})/, /^([가-힣]{3})(.{2,})/].flatMap((pattern) => {
+    const [, region, name] = pattern.exec(text) ?? [];
+    return region && name ? { regionKey: createTextKey(region), nameKey: createTextKey(name) } : [];
+  });
 }
 
 function findNamedField(text: string): SearchTerm["field"] {
@@ -55,6 +66,7 @@ function createSearchWord(text: string): SearchWord {
     key: createTextKey(part),
     isInitials,
     field: findNamedField(part),
+    splits: listRegionSplits(part),
   }));
   return { text, key: createTextKey(text.replace(TYPE_SUFFIX, "")), terms, isInitials };
 }

@@ -14,12 +14,18 @@ const SYNONYMS: [pattern: RegExp, indexedWord: string][] = [
 ];
 
 /** Every school has years 1 to 3, so they name no grade band. */
-const STOP_WORD = /^(추천|근처|주변|인근|후기|가격|비용|학원비|수강료|[1-3]학년)$/;
+const STOP_WORD =
+  /^(추천|근처|주변|인근|후기|가격|비용|학원비|수강료|과외|곳|(잘하는|잘가르치는|유명한|괜찮은|저렴한)(곳|학원)?|[1-3]학년)$/;
 
 /** Returns 중등 for 중2, and `word` itself when it is no synonym. */
 export function replaceSynonym(word: string): string {
   const synonym = SYNONYMS.find(([pattern]) => pattern.test(word));
   return synonym ? word.replace(...synonym) : word;
+}
+
+export function expandAbbreviation(word: string): string[] {
+  if (word === "국영수") return ["국어", "영어", "수학"];
+  return word === "영수" ? ["영어", "수학"] : [word];
 }
 
 /** Keeps `words` when all are stop words, because a search without words matches everything. */

@@ -26,9 +26,24 @@ function matchNameOnly({ key }: SearchTerm): Sql {
   return sql`${matchAnywhere(sql`entry.name_keys`, key)} AND NOT ${matchStart(sql`entry.tag_keys`, key)}`;
 }
 
+/** Every reading has the shortest region and the shortest name, so the text index looks those up. */
+function matchKeyOrSplit(term: SearchTerm): Sql {
+  const hasKey = matchAnywhere(getSearchedKeys(term), term.key);
+  const [firstSplit, lastSplit] = [term.splits.at(0), term.splits.at(-1)];
+  if (!firstSplit || !lastSplit) return hasKey;
+
+  const splitConditions = term.splits.map(
+    ({ regionKey, nameKey }) =>
+      sql`${matchStart(sql`entry.tag_keys`, regionKey)} AND ${matchAnywhere(sql`entry.name_keys`, nameKey)}`,
+  );
+  return sql`(${matchAnywhere(sql`entry.all_keys`, firstSplit.regionKey)}
+    AND ${matchAnywhere(sql`entry.all_keys`, lastSplit.nameKey)}
+    AND (${join([hasKey, ...splitConditions], " OR ")}))`;
+}
+
 /** An unknown value does not hide a typed name: "새봄 초등" finds a 새봄학원 that states no grade. */
 function matchTerm(term: SearchTerm, nameTerms: SearchTerm[]): Sql {
-  const hasKey = matchAnywhere(getSearchedKeys(term), term.key);
+  const hasKey = matchKeyOrSplit(term);
   if (!term.field || nameTerms.length === 0) return hasKey;
 
   const isNamed = join(nameTerms.map(matchNameOnly), " OR ");

@@ -3,20 +3,25 @@ import { queryUnpreparedRows, type Database } from "../../../db/query.ts";
 import { matchBounds } from "../academies/distance.ts";
 import { matchFilters, selectMonthlyTotal } from "../academies/searchFilters.ts";
 import type { AreaLevel } from "../regions/areaKeys.ts";
+import { BOUNDS_MARGIN_DEGREES } from "../searchIndex/areaQueries.ts";
 import type { ClusterMarker, Marker, MarkerQuery } from "./schemas.ts";
 
 /** Old city centers have a dong for every few blocks, and more bubbles than this do not fit. */
 const MAX_DONG_MARKER_COUNT = 100;
 
+const AREA_NAMES = sql`json_build_array(COALESCE(NULLIF(name, ''), NULLIF(sigungu, ''), sido))`;
+
+function selectVisibleKeys(level: AreaLevel, view: MarkerQuery): Sql {
+  return sql`SELECT area_key FROM areas WHERE level = ${level} AND ${matchBounds(sql`position`, view)}`;
+}
+
 /** Selects each area whose point is in view and that has a match, with its `match_count`. */
 function selectVisibleAreas(level: AreaLevel, view: MarkerQuery, isMatch: Sql): Sql {
   const keyColumn = raw(`entry.${level}_key`);
-  const visibleKeys = sql`
-    SELECT area_key FROM areas WHERE level = ${level} AND ${matchBounds(sql`position`, view)}`;
   return sql`
     SELECT * FROM areas JOIN (
       SELECT ${keyColumn} AS area_key, count(*) AS match_count FROM search_entries AS entry
-      WHERE ${keyColumn} = ANY(ARRAY(${visibleKeys})) AND ${isMatch}
+      WHERE ${keyColumn} = ANY(ARRAY(${selectVisibleKeys(level, view)})) AND ${isMatch}
       GROUP BY ${keyColumn}
     ) AS matches USING (area_key)`;
 }
@@ -27,8 +32,35 @@ export function listAreaClusters(db: Database, level: AreaLevel, query: MarkerQu
     db,
     sql`
       SELECT 'cluster' AS kind, lat, lng, match_count AS "academyCount",
-        json_build_array(COALESCE(NULLIF(name, ''), NULLIF(sigungu, ''), sido)) AS "areaNames", bounds
+        ${AREA_NAMES} AS "areaNames", bounds
       FROM (${selectVisibleAreas(level, query, matchFilters(query))}) AS area
+      ORDER BY match_count DESC, area_key`,
+  );
+}
+
+/**
+ * Returns one cluster for each dong's matches in view, largest first. It lies at their mean position,
+ * because a rural dong's point can be kilometers away, and its bounds are narrow enough to show pins.
+ */
+export function listDongClusters(db: Database, query: MarkerQuery) {
+  return queryUnpreparedRows<ClusterMarker>(
+    db,
+    sql`
+      WITH matches AS (
+        SELECT dong_key AS area_key, count(*) AS match_count, avg(lat) AS lat, avg(lng) AS lng
+        FROM search_entries AS entry
+        WHERE ${matchFilters(query)} AND (${matchBounds(sql`entry.position`, query)}
+          OR entry.position IS NULL AND dong_key = ANY(ARRAY(${selectVisibleKeys("dong", query)})))
+        GROUP BY dong_key
+      )
+      SELECT 'cluster' AS kind, center.lat, center.lng, match_count AS "academyCount",
+        ${AREA_NAMES} AS "areaNames",
+        json_build_object(
+          'south', center.lat - ${BOUNDS_MARGIN_DEGREES}, 'west', center.lng - ${BOUNDS_MARGIN_DEGREES},
+          'north', center.lat + ${BOUNDS_MARGIN_DEGREES}, 'east', center.lng + ${BOUNDS_MARGIN_DEGREES}
+        ) AS bounds
+      FROM matches JOIN areas USING (area_key),
+        LATERAL (SELECT COALESCE(matches.lat, areas.lat), COALESCE(matches.lng, areas.lng)) AS center (lat, lng)
       ORDER BY match_count DESC, area_key`,
   );
 }

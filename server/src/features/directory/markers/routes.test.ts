@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createAcademy } from "../../../../dev/factories/academies.ts";
+import { insertRow } from "../../../../dev/factories/insertRow.ts";
 import { searchAcademyNames } from "../../../../test/directory.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { refreshSearchIndex } from "../searchIndex/refreshSearchIndex.ts";
@@ -137,6 +138,32 @@ describe("street view", () => {
 
     expect(body.totalCount).toBe(900);
     expect(body.items.length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
+  });
+});
+
+describe("district view", () => {
+  const DISTRICT_VIEW = { south: 37.45, west: 127, north: 37.55, east: 127.1 };
+
+  it("counts an academy whose dong's point is outside the view", async () => {
+    await insertRow(api.db, "regions", { code: "1168010600", ...DAECHI, lat: 37.56, lng: 127.06 });
+    await createLocatedAcademy();
+
+    expect(await listMarkers(DISTRICT_VIEW)).toMatchObject([
+      { ...POSITION, areaNames: ["대치동"], academyCount: 1 },
+    ]);
+  });
+
+  it("counts an academy with no position at its dong's point", async () => {
+    await insertRow(api.db, "regions", { code: "1168010600", ...DAECHI, ...POSITION });
+    await createAcademy(api);
+
+    expect(await listMarkers(DISTRICT_VIEW)).toMatchObject([{ ...POSITION, academyCount: 1 }]);
+  });
+
+  it("returns pins for a selected dong", async () => {
+    await createLocatedAcademy();
+
+    expect(await listMarkers({ ...DISTRICT_VIEW, ...DAECHI })).toMatchObject([{ kind: "academy" }]);
   });
 });
 

@@ -1,7 +1,7 @@
 import type { Database } from "../../../db/query.ts";
 import { getArea, type AreaLevel } from "../regions/areaKeys.ts";
 import { mergeClusters } from "./mergeClusters.ts";
-import { listAreaClusters, listCellMarkers, listDongMarkers } from "./queries.ts";
+import { listAreaClusters, listCellMarkers, listDongClusters, listDongMarkers } from "./queries.ts";
 import type { ClusterMarker, Marker, MarkerQuery } from "./schemas.ts";
 
 /** The widest view that shows each kind of marker. One degree is about 100 km. */
@@ -36,16 +36,20 @@ async function listVisibleClusters(
   level: AreaLevel,
   query: MarkerQuery,
 ): Promise<ClusterMarker[]> {
+  if (level === "dong") return listDongClusters(db, query);
+
   const clusters = await listAreaClusters(db, level, query);
-  if (clusters.length > 0 || level === "dong") return clusters;
+  if (clusters.length > 0) return clusters;
   return listVisibleClusters(db, level === "sido" ? "sigungu" : "dong", query);
 }
 
 export async function listMarkers(db: Database, query: MarkerQuery): Promise<Marker[]> {
   const spanDegrees = Math.max(query.north - query.south, query.east - query.west);
   const spacingDegrees = spanDegrees / MAX_MARKERS_PER_SIDE;
+  // The view that fits a large selected dong would otherwise show a single cluster.
+  const maxPinSpanDegrees = query.dong ? MAX_SPAN_DEGREES.dong : MAX_SPAN_DEGREES.street;
 
-  if (spanDegrees <= MAX_SPAN_DEGREES.street) {
+  if (spanDegrees <= maxPinSpanDegrees) {
     // A power of two keeps the grid, and so the clusters, fixed while the map pans.
     const exponent = Math.max(Math.ceil(Math.log2(spacingDegrees)), MIN_CELL_SIZE_EXPONENT);
     const pins = await listCellMarkers(db, query, 2 ** exponent);

@@ -70,6 +70,15 @@ it("gives a district bounds around its dongs", async () => {
   expect(district.bounds).toEqual({ south: 37.482, west: 127.032, north: 37.518, east: 127.068 });
 });
 
+it("gives a dong bounds that contain its outermost academies", async () => {
+  await createAcademy(api, { lat: 37.48, lng: 127.04, positionPrecision: "building" });
+  await createAcademy(api, { lat: 37.52, lng: 127.08, positionPrecision: "building" });
+
+  const [dong] = await listRegions(GANGNAM);
+
+  expect(dong.bounds).toEqual({ south: 37.48, west: 127.04, north: 37.52, east: 127.08 });
+});
+
 it("prefers a dong's imported point to its academies' positions", async () => {
   await createAcademy(api, { lat: 37.49, lng: 127.05, positionPrecision: "building" });
   const center = { lat: 37.5, lng: 127.06 };

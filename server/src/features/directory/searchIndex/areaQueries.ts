@@ -5,7 +5,7 @@ import { matchKeyPrefix } from "../regions/areaKeys.ts";
 import type { AreaRow } from "./indexRows.ts";
 
 /** About half the width of an urban dong. */
-const BOUNDS_MARGIN_DEGREES = 0.008;
+export const BOUNDS_MARGIN_DEGREES = 0.008;
 
 /** Academies share their areas' rows, so one transaction at a time recomputes them. */
 export async function lockAreas(db: Database): Promise<void> {
@@ -31,19 +31,25 @@ export async function listDongKeys(db: Database): Promise<string[]> {
   return rows.map((row) => row.key);
 }
 
-/** Counts each dong's academies. Its point comes from `regions`, else from those academies. */
+/** A dong's point comes from `regions`, else from its academies. Its bounds contain them all. */
 export async function updateDongs(db: Database, dongKeys: string[]): Promise<void> {
   await executeStatement(
     db,
     sql`
-      UPDATE areas SET (academy_count, lat, lng) = (
-        SELECT entries.count, COALESCE(region.lat, entries.lat), COALESCE(region.lng, entries.lng)
+      UPDATE areas SET (academy_count, lat, lng, bounds) = (
+        SELECT entries.count, center.lat, center.lng, json_build_object(
+          'south', LEAST(south, center.lat - ${BOUNDS_MARGIN_DEGREES}),
+          'west', LEAST(west, center.lng - ${BOUNDS_MARGIN_DEGREES}),
+          'north', GREATEST(north, center.lat + ${BOUNDS_MARGIN_DEGREES}),
+          'east', GREATEST(east, center.lng + ${BOUNDS_MARGIN_DEGREES}))
         FROM (
-          SELECT count(*), avg(lat) AS lat, avg(lng) AS lng
+          SELECT count(*), avg(lat) AS lat, avg(lng) AS lng,
+            min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east
           FROM search_entries WHERE dong_key = areas.area_key
         ) AS entries
         LEFT JOIN regions AS region
-          ON (region.sido, region.sigungu, region.dong) = (areas.sido, areas.sigungu, areas.name)
+          ON (region.sido, region.sigungu, region.dong) = (areas.sido, areas.sigungu, areas.name),
+        LATERAL (SELECT COALESCE(region.lat, entries.lat), COALESCE(region.lng, entries.lng)) AS center (lat, lng)
       )
       WHERE area_key = ANY(${dongKeys})`,
   );
@@ -62,10 +68,10 @@ export async function updateAreasFromDongs(db: Database, areaKeys: string[]): Pr
           round((sum(lat * academy_count) / sum(academy_count) FILTER (WHERE lat IS NOT NULL))::numeric, 6),
           round((sum(lng * academy_count) / sum(academy_count) FILTER (WHERE lng IS NOT NULL))::numeric, 6),
           CASE WHEN count(lat) > 0 THEN json_build_object(
-            'south', (percentile_disc(0.02) WITHIN GROUP (ORDER BY lat) - ${BOUNDS_MARGIN_DEGREES})::real,
-            'west', (percentile_disc(0.02) WITHIN GROUP (ORDER BY lng) - ${BOUNDS_MARGIN_DEGREES})::real,
-            'north', (percentile_disc(0.98) WITHIN GROUP (ORDER BY lat) + ${BOUNDS_MARGIN_DEGREES})::real,
-            'east', (percentile_disc(0.98) WITHIN GROUP (ORDER BY lng) + ${BOUNDS_MARGIN_DEGREES})::real
+            'south', percentile_disc(0.02) WITHIN GROUP (ORDER BY (bounds ->> 'south')::float8),
+            'west', percentile_disc(0.02) WITHIN GROUP (ORDER BY (bounds ->> 'west')::float8),
+            'north', percentile_disc(0.98) WITHIN GROUP (ORDER BY (bounds ->> 'north')::float8),
+            'east', percentile_disc(0.98) WITHIN GROUP (ORDER BY (bounds ->> 'east')::float8)
           ) END
         FROM areas AS dong
         WHERE dong.level = 'dong' AND dong.academy_count > 0

@@ -1,15 +1,7 @@
 import type { AcademyType, GradeBand, Subject } from "../../../domain/enums.ts";
+import type { Course } from "../academies/schemas.ts";
 
-export interface IndexedCourse {
-  id: string;
-  name: string;
-  subjects: Subject[];
-  gradeBands: GradeBand[];
-  monthlyFeeKRW: number;
-  monthlyTotalKRW: number;
-  monthlyMinutes: number | null;
-  isRegular: boolean;
-}
+export type IndexedCourse = Omit<Course, "areMinutesEstimated" | "extras">;
 
 /** Everything that the search index is derived from. */
 export interface IndexedAcademy {

@@ -82,6 +82,20 @@ describe("filters", () => {
     ]);
   });
 
+  it("keeps the 학원 of a name in searchText", async () => {
+    await createAcademy(api, { ...INCHEON_SONGDO, name: "청담어학원" });
+
+    expect((await getSuggestions("송도 청담어학원")).filters).toMatchObject([
+      { searchText: "청담어학원" },
+    ]);
+  });
+
+  it("reads 영수 as two subjects", async () => {
+    expect((await getSuggestions("포항 송도 영수")).filters).toMatchObject([
+      { subjects: ["english", "math"], searchText: "" },
+    ]);
+  });
+
   it("counts in the request's region when no word names one", async () => {
     expect((await getSuggestions("수학", POHANG_SONGDO)).filters).toMatchObject([
       { academyCount: 1 },

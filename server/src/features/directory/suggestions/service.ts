@@ -4,6 +4,7 @@ import {
   isSportsSchoolSearch,
   parseSearchText,
   splitJoinedWords,
+  type SearchWord,
 } from "../academies/searchText.ts";
 import { searchAcademies } from "../academies/service.ts";
 import { isSelective } from "../academies/textMatch.ts";
@@ -16,12 +17,20 @@ import type { FilterSuggestion, SuggestionQuery, Suggestions } from "./schemas.t
 const MAX_FILTER_SUGGESTION_COUNT = 3;
 const MAX_ACADEMY_SUGGESTION_COUNT = 5;
 
+/** Restores the suffix that parsing removed: 청담어 was typed as 청담어학원. */
+function joinAsTyped(words: string[], typedWords: SearchWord[]): string {
+  return words
+    .map((word) => typedWords.find(({ key }) => key === createTextKey(word))?.text ?? word)
+    .join(" ");
+}
+
 /** The ways to read the words as filters: one for each region that they can name. */
 async function interpretWords(
   db: Database,
   { searchText, ...selectedRegion }: SuggestionQuery,
 ): Promise<Omit<FilterSuggestion, "academyCount">[]> {
-  const words = parseSearchText(searchText).flatMap((word) => splitJoinedWords(word.text));
+  const typedWords = parseSearchText(searchText);
+  const words = typedWords.flatMap((word) => splitJoinedWords(word.text));
   const { subjects, grade, otherWords } = extractSubjectsAndGrade(words);
   const regions = await listRegionsByTextKeys(
     db,
@@ -34,12 +43,12 @@ async function interpretWords(
         region: choice.region,
         subjects,
         grade,
-        searchText: choice.otherWords.join(" "),
+        searchText: joinAsTyped(choice.otherWords, typedWords),
       }));
   }
   const hasFilterWords = otherWords.length < words.length;
   return hasFilterWords
-    ? [{ region: null, subjects, grade, searchText: otherWords.join(" ") }]
+    ? [{ region: null, subjects, grade, searchText: joinAsTyped(otherWords, typedWords) }]
     : [];
 }
 
