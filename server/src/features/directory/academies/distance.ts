@@ -13,11 +13,12 @@ function getMetersPerUnit({ lat = 0 }: Origin): number {
 }
 
 function projectOrigin({ lat, lng }: Origin): Sql {
-  return sql`project_position(${lat ?? null}, ${lng ?? null})`;
+  return sql`project_position(${lat}, ${lng})`;
 }
 
 /** Measures to the dong's point when `position` is NULL. NULL without an origin. */
 export function selectDistanceM(position: Sql, dongKey: Sql, origin: Origin): Sql {
+  if (origin.lat === undefined) return sql`NULL::float8`;
   const dongPosition = sql`(SELECT position FROM areas WHERE area_key = ${dongKey} AND name <> '')`;
   const distance = sql`COALESCE(${position}, ${dongPosition}) <-> ${projectOrigin(origin)}`;
   return sql`round((${distance}) * ${getMetersPerUnit(origin)})`;

@@ -3,6 +3,7 @@ import { queryUnpreparedRows, type Database } from "../../../db/query.ts";
 import { matchBounds } from "../academies/distance.ts";
 import { matchFilters, selectMonthlyTotal } from "../academies/searchFilters.ts";
 import type { AreaLevel } from "../regions/areaKeys.ts";
+import type { Bounds } from "../regions/schemas.ts";
 import { BOUNDS_MARGIN_DEGREES } from "../searchIndex/areaQueries.ts";
 import type { ClusterMarker, Marker, MarkerQuery } from "./schemas.ts";
 
@@ -78,39 +79,29 @@ export function listDongMarkers(db: Database, query: MarkerQuery) {
   );
 }
 
-/** One marker for each grid cell: its only academy, its only building, or a cluster. */
-function selectCellMarkers(query: MarkerQuery, cellSizeDegrees: number): Sql {
-  return sql`
-    SELECT CASE
-      WHEN count(*) = 1 THEN json_build_object(
-        'kind', 'academy', 'lat', min(lat), 'lng', min(lng), 'academyCount', 1,
-        'academyId', (array_agg(academy_id))[1],
-        'name', (SELECT name FROM academies WHERE id = (array_agg(entry.academy_id))[1]),
-        'monthlyTotalKRW', min(monthly_total_krw))
-      WHEN min(lat) = max(lat) AND min(lng) = max(lng) THEN json_build_object(
-        'kind', 'building', 'lat', min(lat), 'lng', min(lng), 'academyCount', count(*),
-        'lowestMonthlyTotalKRW', min(monthly_total_krw))
-      ELSE json_build_object(
-        'kind', 'cluster', 'lat', avg(lat), 'lng', avg(lng), 'academyCount', count(*),
-        'areaNames', '[]'::json,
-        'bounds', json_build_object('south', min(lat), 'west', min(lng), 'north', max(lat), 'east', max(lng)))
-    END AS marker
-    FROM (
-      SELECT academy_id, lat, lng, ${selectMonthlyTotal(query)} AS monthly_total_krw
-      FROM search_entries AS entry
-      WHERE ${matchBounds(sql`entry.position`, query)} AND ${matchFilters(query)}
-    ) AS entry
-    GROUP BY floor(lat / ${cellSizeDegrees}), floor(lng / ${cellSizeDegrees})`;
+/** The matches in one cell: their bounds and their mean position. */
+export interface GridCell extends Bounds {
+  lat: number;
+  lng: number;
+  academyCount: number;
+  lowestMonthlyTotalKRW: number | null;
+  /** Null unless academyCount is 1. */
+  academy: { academyId: string; name: string } | null;
 }
 
-export async function listCellMarkers(
-  db: Database,
-  query: MarkerQuery,
-  cellSizeDegrees: number,
-): Promise<Marker[]> {
-  const rows = await queryUnpreparedRows<{ marker: Marker }>(
+export function listGridCells(db: Database, query: MarkerQuery, cellSizeDegrees: number) {
+  return queryUnpreparedRows<GridCell>(
     db,
-    selectCellMarkers(query, cellSizeDegrees),
+    sql`
+      SELECT avg(lat) AS lat, avg(lng) AS lng,
+        min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east,
+        count(*) AS "academyCount", min(${selectMonthlyTotal(query)}) AS "lowestMonthlyTotalKRW",
+        CASE WHEN count(*) = 1 THEN (
+          SELECT json_build_object('academyId', id, 'name', name)
+          FROM academies WHERE id = (array_agg(entry.academy_id))[1]
+        ) END AS academy
+      FROM search_entries AS entry
+      WHERE ${matchBounds(sql`entry.position`, query)} AND ${matchFilters(query)}
+      GROUP BY floor(entry.lat / ${cellSizeDegrees}), floor(entry.lng / ${cellSizeDegrees})`,
   );
-  return rows.map((row) => row.marker);
 }

@@ -1,7 +1,8 @@
 import type { Database } from "../../../db/query.ts";
 import { getArea, type AreaLevel } from "../regions/areaKeys.ts";
+import { createCellMarker } from "./createCellMarker.ts";
 import { mergeClusters } from "./mergeClusters.ts";
-import { listAreaClusters, listCellMarkers, listDongClusters, listDongMarkers } from "./queries.ts";
+import { listAreaClusters, listDongClusters, listDongMarkers, listGridCells } from "./queries.ts";
 import type { ClusterMarker, Marker, MarkerQuery } from "./schemas.ts";
 
 /** The widest view that shows each kind of marker. One degree is about 100 km. */
@@ -52,8 +53,8 @@ export async function listMarkers(db: Database, query: MarkerQuery): Promise<Mar
   if (spanDegrees <= maxPinSpanDegrees) {
     // A power of two keeps the grid, and so the clusters, fixed while the map pans.
     const exponent = Math.max(Math.ceil(Math.log2(spacingDegrees)), MIN_CELL_SIZE_EXPONENT);
-    const pins = await listCellMarkers(db, query, 2 ** exponent);
-    return [...pins, ...(await listDongMarkers(db, query))];
+    const cells = await listGridCells(db, query, 2 ** exponent);
+    return [...cells.map(createCellMarker), ...(await listDongMarkers(db, query))];
   }
   const clusters = await listVisibleClusters(db, chooseAreaLevel(query, spanDegrees), query);
   return mergeClusters(clusters, spacingDegrees);
