@@ -3,10 +3,10 @@ import { queryRow, type Database } from "../../../db/query.ts";
 import {
   selectAreaAverage,
   selectAreaPrices,
-  selectCityAverage,
   type PriceGroup,
 } from "../../directory/academies/averageQueries.ts";
 import type { AreaAverage } from "../../directory/academies/schemas.ts";
+import { selectCityAverage } from "./cityAverageQueries.ts";
 import type { PricePosition, PricePositionQuery, PricePositionReport } from "./schemas.ts";
 
 export interface PriceSample extends AreaAverage {

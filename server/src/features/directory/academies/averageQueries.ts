@@ -1,11 +1,10 @@
 import sql, { type Sql } from "sql-template-tag";
-import { matchKeyPrefix } from "../regions/areaKeys.ts";
 import type { PriceComparison } from "./schemas.ts";
 
-const MIN_AVERAGE_SAMPLE_SIZE = 3;
+export const MIN_AVERAGE_SAMPLE_SIZE = 3;
 
 /** Rounds to 1,000 and to 100 won. More digits would suggest a precision that a small sample lacks. */
-const AVERAGE_SCALES = { monthly: sql`-3`, hourly: sql`-2` };
+export const AVERAGE_SCALES = { monthly: sql`-3`, hourly: sql`-2` };
 
 /** A bound value, or an expression such as a column of the enclosing query. */
 type TextOperand = Sql | string | null;
@@ -19,29 +18,19 @@ export interface PriceGroup {
   gradeBand: TextOperand;
 }
 
-/** The 시 or 군 inside a province, or '' in a metropolitan city. 전남광주통합특별시 has both kinds. */
-function selectCityWithinSido({ sido, sigungu }: Pick<PriceGroup, "sido" | "sigungu">): Sql {
-  return sql`CASE WHEN ${sido}::text ~ '(도|통합특별시)$'
-    THEN COALESCE(substring(${sigungu}::text FROM '^[^ ]+[시군](?= |$)'), '') ELSE '' END`;
-}
-
-function createKeyPrefixes({ sido, sigungu, dong }: PriceGroup) {
+function selectAreaKeys({ sido, sigungu, dong }: PriceGroup) {
   const sigunguKey = sql`${sido}::text || '/' || ${sigungu}::text || '/'`;
-  return {
-    dong: sql`(${sigunguKey} || NULLIF(${dong}::text, '') || '/')`,
-    sigungu: sql`(${sigunguKey})`,
-    city: sql`(${sido}::text || '/' || ${selectCityWithinSido({ sido, sigungu })})`,
-  };
+  return { sigungu: sigunguKey, dong: sql`${sigunguKey} || NULLIF(${dong}::text, '') || '/'` };
 }
 
-function matchSubjectAndGradeBand({ subject, gradeBand }: PriceGroup): Sql {
+export function matchSubjectAndGradeBand({ subject, gradeBand }: PriceGroup): Sql {
   return sql`area.subject = COALESCE(${subject}::text, 'any')
     AND area.grade_band = COALESCE(${gradeBand}::text, 'any')`;
 }
 
 /** Matches the rows of the group's dong and district that have enough priced academies. */
 function matchNeighborhood(group: PriceGroup): Sql {
-  const { dong, sigungu } = createKeyPrefixes(group);
+  const { dong, sigungu } = selectAreaKeys(group);
   return sql`area.area_key = ANY(ARRAY[${dong}, ${sigungu}]) AND ${matchSubjectAndGradeBand(group)}
     AND area.academy_count >= ${MIN_AVERAGE_SAMPLE_SIZE}`;
 }
@@ -77,22 +66,9 @@ export function selectUsualRange(group: PriceGroup, academyType: Sql): Sql {
     LIMIT 1`;
 }
 
-/** Selects the city's areaName, averageKRW and sampleSize, or no row for too few priced academies. */
-export function selectCityAverage(group: PriceGroup): Sql {
-  return sql`
-    SELECT COALESCE(NULLIF(${selectCityWithinSido(group)}, ''), ${group.sido}::text) AS "areaName",
-      round(sum(area.average_krw * area.academy_count) / sum(area.academy_count), ${AVERAGE_SCALES.monthly})
-        AS "averageKRW",
-      sum(area.academy_count) AS "sampleSize"
-    FROM area_averages AS area
-    WHERE ${matchSubjectAndGradeBand(group)} AND area.basis = 'monthly' AND area.level = 'sigungu'
-      AND ${matchKeyPrefix(sql`area.area_key`, createKeyPrefixes(group).city)}
-    HAVING sum(area.academy_count) >= ${MIN_AVERAGE_SAMPLE_SIZE}`;
-}
-
 /** Selects `academy_id` and `monthly_total_krw` of each open, priced academy in the area. */
 export function selectAreaPrices(group: PriceGroup, level: "dong" | "sigungu"): Sql {
-  const { dong, sigungu } = createKeyPrefixes(group);
+  const { dong, sigungu } = selectAreaKeys(group);
   return sql`
     SELECT area.academy_id, area.monthly_total_krw FROM academy_prices AS area
     WHERE ${matchSubjectAndGradeBand(group)} AND area.sigungu_key = ${sigungu}

@@ -119,13 +119,9 @@ export const searchQuerySchema = searchFiltersSchema
   .superRefine(requireTogether("lat", "lng"))
   .superRefine(requireTogether("buildingLat", "buildingLng"))
   .superRefine(requireTogether("clusterSouth", "clusterWest", "clusterNorth", "clusterEast"))
-  .refine(({ sort, lat }) => sort !== "distance" || lat !== undefined, {
+  .refine(({ sort, radiusM, lat }) => lat !== undefined || (sort !== "distance" && !radiusM), {
     path: ["lat"],
-    error: "required when sort is distance",
-  })
-  .refine(({ radiusM, lat }) => radiusM === undefined || lat !== undefined, {
-    path: ["lat"],
-    error: "required with radiusM",
+    error: "required with radiusM, and when sort is distance",
   });
 export type SearchQuery = z.output<typeof searchQuerySchema>;
 

@@ -4,12 +4,11 @@ import { expandAbbreviation, removeStopWords, replaceSynonym } from "./synonyms.
 
 /** A key that a match must contain. */
 export interface SearchTerm {
+  text: string;
   key: string;
   isInitials: boolean;
   /** The kind of value that it names, such as "subject" for 수학. */
   field: "subject" | "grade" | null;
-  /** The ways to read it as a region and a name, such as 분당 and 황소. The shortest region is first. */
-  splits: { regionKey: string; nameKey: string }[];
 }
 
 export interface SearchWord {
@@ -47,14 +46,6 @@ export function splitJoinedWords(text: string): string[] {
     .flatMap(expandAbbreviation);
 }
 
-/** Regions are typed with two or three syllables, and names with at least two. */
-function listRegionSplits(text: string): SearchTerm["splits"] {
-  return [/^([가-힣]{2})(.{2,})/, /^([가-힣]{3})(.{2,})/].flatMap((pattern) => {
-    const [, region, name] = pattern.exec(text) ?? [];
-    return region && name ? { regionKey: createTextKey(region), nameKey: createTextKey(name) } : [];
-  });
-}
-
 function findNamedField(text: string): SearchTerm["field"] {
   if (Object.values(SUBJECT_WORDS).flat().includes(text)) return "subject";
   return startsTagWord(text, Object.values(GRADE_BAND_WORDS).flat()) ? "grade" : null;
@@ -63,10 +54,10 @@ function findNamedField(text: string): SearchTerm["field"] {
 function createSearchWord(text: string): SearchWord {
   const isInitials = INITIALS.test(text);
   const terms = splitJoinedWords(text).map((part) => ({
+    text: part,
     key: createTextKey(part),
     isInitials,
     field: findNamedField(part),
-    splits: listRegionSplits(part),
   }));
   return { text, key: createTextKey(text.replace(TYPE_SUFFIX, "")), terms, isInitials };
 }

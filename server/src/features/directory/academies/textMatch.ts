@@ -4,6 +4,8 @@ import { createTextKey, MIN_SELECTIVE_KEY_LENGTH } from "../searchIndex/textKeys
 import type { SearchTerm, SearchWord } from "./searchText.ts";
 
 const ACADEMY_SUFFIX_KEY = createTextKey("학원");
+/** The third syllable can end the region (정자동황소) or start the name (분당한걸음). */
+const REGION_AND_NAME = /^([가-힣]{2})([가-힣]?)(.{2,})$/u;
 
 const IS_FIELD_UNKNOWN = {
   subject: sql`entry.subjects IS NULL`,
@@ -26,24 +28,25 @@ function matchNameOnly({ key }: SearchTerm): Sql {
   return sql`${matchAnywhere(sql`entry.name_keys`, key)} AND NOT ${matchStart(sql`entry.tag_keys`, key)}`;
 }
 
-/** Every reading has the shortest region and the shortest name, so the text index looks those up. */
-function matchKeyOrSplit(term: SearchTerm): Sql {
-  const hasKey = matchAnywhere(getSearchedKeys(term), term.key);
-  const [firstSplit, lastSplit] = [term.splits.at(0), term.splits.at(-1)];
-  if (!firstSplit || !lastSplit) return hasKey;
+function matchRegionAndName(region: string, name: string): Sql {
+  return sql`${matchStart(sql`entry.tag_keys`, createTextKey(region))}
+    AND ${matchAnywhere(sql`entry.name_keys`, createTextKey(name))}`;
+}
 
-  const splitConditions = term.splits.map(
-    ({ regionKey, nameKey }) =>
-      sql`${matchStart(sql`entry.tag_keys`, regionKey)} AND ${matchAnywhere(sql`entry.name_keys`, nameKey)}`,
-  );
-  return sql`(${matchAnywhere(sql`entry.all_keys`, firstSplit.regionKey)}
-    AND ${matchAnywhere(sql`entry.all_keys`, lastSplit.nameKey)}
-    AND (${join([hasKey, ...splitConditions], " OR ")}))`;
+/** Every reading of a joined word has its prefix and suffix, so the text index looks those up. */
+function matchText(term: SearchTerm): Sql {
+  const hasKey = matchAnywhere(getSearchedKeys(term), term.key);
+  const [, prefix, middle = "", suffix] = REGION_AND_NAME.exec(term.text) ?? [];
+  if (!prefix || !suffix) return hasKey;
+  return sql`(${matchAnywhere(sql`entry.all_keys`, createTextKey(prefix))}
+    AND ${matchAnywhere(sql`entry.all_keys`, createTextKey(suffix))}
+    AND (${hasKey} OR ${matchRegionAndName(prefix, middle + suffix)}
+      OR ${matchRegionAndName(prefix + middle, suffix)}))`;
 }
 
 /** An unknown value does not hide a typed name: "새봄 초등" finds a 새봄학원 that states no grade. */
 function matchTerm(term: SearchTerm, nameTerms: SearchTerm[]): Sql {
-  const hasKey = matchKeyOrSplit(term);
+  const hasKey = matchText(term);
   if (!term.field || nameTerms.length === 0) return hasKey;
 
   const isNamed = join(nameTerms.map(matchNameOnly), " OR ");
