@@ -4,7 +4,7 @@ import { matchBounds } from "../academies/distance.ts";
 import { matchFilters, selectMonthlyTotal } from "../academies/searchFilters.ts";
 import type { AreaLevel } from "../regions/areaKeys.ts";
 import type { Bounds } from "../regions/schemas.ts";
-import { BOUNDS_MARGIN_DEGREES } from "../searchIndex/areaQueries.ts";
+import { MIN_MARGIN_DEGREES } from "../searchIndex/areaQueries.ts";
 import type { ClusterMarker, Marker, MarkerQuery } from "./schemas.ts";
 
 /** Old city centers have a dong for every few blocks, and more bubbles than this do not fit. */
@@ -57,8 +57,8 @@ export function listDongClusters(db: Database, query: MarkerQuery) {
       SELECT 'cluster' AS kind, center.lat, center.lng, match_count AS "academyCount",
         ${AREA_NAMES} AS "areaNames",
         json_build_object(
-          'south', center.lat - ${BOUNDS_MARGIN_DEGREES}, 'west', center.lng - ${BOUNDS_MARGIN_DEGREES},
-          'north', center.lat + ${BOUNDS_MARGIN_DEGREES}, 'east', center.lng + ${BOUNDS_MARGIN_DEGREES}
+          'south', center.lat - ${MIN_MARGIN_DEGREES}, 'west', center.lng - ${MIN_MARGIN_DEGREES},
+          'north', center.lat + ${MIN_MARGIN_DEGREES}, 'east', center.lng + ${MIN_MARGIN_DEGREES}
         ) AS bounds
       FROM matches JOIN areas USING (area_key),
         LATERAL (SELECT COALESCE(matches.lat, areas.lat), COALESCE(matches.lng, areas.lng)) AS center (lat, lng)

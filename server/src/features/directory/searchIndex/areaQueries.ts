@@ -4,8 +4,9 @@ import { executeStatement, queryRows, type Database } from "../../../db/query.ts
 import { matchKeyPrefix } from "../regions/areaKeys.ts";
 import type { AreaRow } from "./indexRows.ts";
 
-/** About half the width of an urban dong. */
-export const BOUNDS_MARGIN_DEGREES = 0.008;
+/** From a dong's point to its bounds. The maximum keeps one wrong position from widening the view. */
+export const MIN_MARGIN_DEGREES = 0.008;
+const MAX_MARGIN_DEGREES = 0.08;
 
 /** Academies share their areas' rows, so one transaction at a time recomputes them. */
 export async function lockAreas(db: Database): Promise<void> {
@@ -31,17 +32,17 @@ export async function listDongKeys(db: Database): Promise<string[]> {
   return rows.map((row) => row.key);
 }
 
-/** A dong's point comes from `regions`, else from its academies. Its bounds contain them all. */
+/** A dong's point comes from `regions`, else from its academies. Its bounds contain them. */
 export async function updateDongs(db: Database, dongKeys: string[]): Promise<void> {
   await executeStatement(
     db,
     sql`
       UPDATE areas SET (academy_count, lat, lng, bounds) = (
         SELECT entries.count, center.lat, center.lng, json_build_object(
-          'south', LEAST(south, center.lat - ${BOUNDS_MARGIN_DEGREES}),
-          'west', LEAST(west, center.lng - ${BOUNDS_MARGIN_DEGREES}),
-          'north', GREATEST(north, center.lat + ${BOUNDS_MARGIN_DEGREES}),
-          'east', GREATEST(east, center.lng + ${BOUNDS_MARGIN_DEGREES}))
+          'south', GREATEST(LEAST(south, center.lat - ${MIN_MARGIN_DEGREES}), center.lat - ${MAX_MARGIN_DEGREES}),
+          'west', GREATEST(LEAST(west, center.lng - ${MIN_MARGIN_DEGREES}), center.lng - ${MAX_MARGIN_DEGREES}),
+          'north', LEAST(GREATEST(north, center.lat + ${MIN_MARGIN_DEGREES}), center.lat + ${MAX_MARGIN_DEGREES}),
+          'east', LEAST(GREATEST(east, center.lng + ${MIN_MARGIN_DEGREES}), center.lng + ${MAX_MARGIN_DEGREES}))
         FROM (
           SELECT count(*), avg(lat) AS lat, avg(lng) AS lng,
             min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east
