@@ -93,3 +93,26 @@ export function buildRollCallStudent(
     ...overrides,
   };
 }
+
+export function buildAttendanceMonth(
+  overrides: Partial<Schemas["AttendanceMonth"]> = {},
+): Schemas["AttendanceMonth"] {
+  return {
+    rosterEntryId: "entry",
+    studentName: "김지우",
+    academyId: "academy",
+    academyName: "한걸음수학학원",
+    summary: {
+      scheduledCount: 8,
+      attendedCount: 6,
+      lateCount: 0,
+      absentCount: 2,
+      excusedCount: 0,
+      unrecordedCount: 0,
+      extraVisitCount: 0,
+      ratePercent: 75,
+    },
+    days: [],
+    ...overrides,
+  };
+}
