@@ -41,7 +41,7 @@ export function AbsenceReportScreen({ route, navigation }: ScreenProps<"AbsenceR
     await reportAbsence.mutateAsync({ path, body: { ...values, reason } });
     showSuccessToast(t("absenceReports.form.sent"));
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

@@ -56,7 +56,7 @@ export function EntrancePositionScreen() {
     }
     showSuccessToast(t("entrance.position.saved"));
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   if (!entrance) {

@@ -28,7 +28,7 @@ export function QuestionFormScreen({ navigation, route }: ScreenProps<"QuestionF
     await creation.mutateAsync({ academyId: academy.id, text });
     allowLeaving();
     showSuccessToast(t("community.questionForm.done"));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

@@ -34,7 +34,7 @@ export function ReviewFormScreen({ navigation, route }: ScreenProps<"ReviewForm"
     if (rating === null || !(await saveReview({ rating, text }))) return;
     allowLeaving();
     showSuccessToast(t("community.reviewForm.done"));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
