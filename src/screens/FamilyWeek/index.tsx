@@ -31,7 +31,7 @@ export function FamilyWeekScreen() {
   const { t } = useTranslation();
   const { systemApps } = useDeviceServices();
   const today = useToday();
-  const [childId, setChildId] = useState(ALL_CHILDREN);
+  const [selectedChildId, setSelectedChildId] = useState(ALL_CHILDREN);
   const [isNextWeek, setIsNextWeek] = useState(false);
   const timesSheet = useSheet();
   const dates = listWeekDates(isNextWeek ? shiftDate(today, WEEKDAYS.length) : today);
@@ -39,6 +39,7 @@ export function FamilyWeekScreen() {
   const week = useFamilyClassSessions(dates);
 
   const children = household?.children ?? [];
+  const childId = children.find(({ id }) => id === selectedChildId)?.id ?? ALL_CHILDREN;
   const isShown = (id: string) => childId === ALL_CHILDREN || id === childId;
   const shownChildren = children.filter(({ id }) => isShown(id));
   const classSessions = week.classSessions.filter((classSession) => isShown(classSession.childId));
@@ -72,7 +73,7 @@ export function FamilyWeekScreen() {
                 ...children.map(({ id, name }) => ({ value: id, label: name })),
               ]}
               value={childId}
-              onChange={setChildId}
+              onChange={setSelectedChildId}
             />
           )}
           <TextButton

@@ -17,7 +17,10 @@ export function InboxScreen() {
   const { t } = useTranslation();
   const isAdult = useIsAdult();
   const householdChildren = useHousehold().query.data?.children ?? [];
-  const [filter, setFilter] = useState<InboxFilter>({});
+  const [selectedFilter, setSelectedFilter] = useState<InboxFilter>({});
+  // The selected child can leave the household while the screen is open.
+  const childId = householdChildren.find(({ id }) => id === selectedFilter.childId)?.id;
+  const filter = { ...selectedFilter, childId };
   const query = useInboxItems(filter);
   const markRead = useMarkInboxItemsRead();
   const hasUnread = query.data?.pages.some((page) => page.items.some((item) => !item.isRead));
@@ -27,7 +30,7 @@ export function InboxScreen() {
 
   const header = isAdult && (
     <>
-      <InboxFilters householdChildren={householdChildren} filter={filter} onChange={setFilter} />
+      <InboxFilters householdChildren={householdChildren} filter={filter} onChange={setSelectedFilter} />
       {filter.kind === "grade" &&
         selectedChildren.map((child) => <ChildTrends key={child.id} child={child} />)}
     </>
