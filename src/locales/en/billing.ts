@@ -85,6 +85,7 @@ export const billing: Translation<typeof ko.billing> = {
     number: "Account number",
     holder: "Account holder",
     invalidNumber: "Enter the whole number, with digits and hyphens only.",
+    deleteTitle: "Delete this bank account?",
     copy: "Copy bank account",
     copied: "Bank account copied.",
   },

@@ -75,6 +75,7 @@ export const billing = {
     number: "계좌번호",
     holder: "예금주",
     invalidNumber: "계좌번호를 숫자와 - 로만 끝까지 입력해 주세요.",
+    deleteTitle: "입금 계좌를 삭제할까요?",
     copy: "계좌번호 복사",
     copied: "계좌번호를 복사했어요.",
   },

@@ -32,7 +32,7 @@ export function ChargeFormScreen({ navigation, route: { params } }: ScreenProps<
   const currentMonth = useToday().slice(0, 7);
   const chargeMonth = params?.month ?? currentMonth;
   const addCharge = useAddCharge();
-  const { control, formState, handleSubmit, setValue } = useForm<ChargeValues>({
+  const { control, formState, getValues, handleSubmit, setValue } = useForm<ChargeValues>({
     defaultValues: {
       rosterEntryIds: params ? [params.rosterEntryId] : [],
       kind: "charge",
@@ -46,9 +46,12 @@ export function ChargeFormScreen({ navigation, route: { params } }: ScreenProps<
   const validateMonth = (month: string) =>
     month > currentMonth ? t("studentFee.charge.futureMonth") : undefined;
 
+  const getDefaultMonth = (chargeKind: ChargeValues["kind"]) =>
+    chargeKind === "arrears" ? shiftMonth(currentMonth, -1) : chargeMonth;
+
   function selectKind(nextKind: ChargeValues["kind"]) {
     setValue("kind", nextKind);
-    setValue("month", nextKind === "arrears" ? shiftMonth(currentMonth, -1) : chargeMonth);
+    if (getValues("month") === getDefaultMonth(kind)) setValue("month", getDefaultMonth(nextKind));
   }
 
   async function confirmAndAdd({ amountKRW, ...values }: ChargeValues) {

@@ -7,6 +7,7 @@ import { TextField } from "../../../components/forms/TextField";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Button } from "../../../components/ui/Button";
 import { useUpdateBillingSettings } from "../../../hooks/api/useBilling";
+import { confirmDeletion } from "../../../state/dialog";
 
 const LIMITS = fieldLimits.updateBillingSettings;
 const ACCOUNT_NUMBER_PATTERN = new RegExp(valueRules.BankAccountNumber.pattern);
@@ -29,12 +30,16 @@ export function BankAccountSheet({ bankAccount, ...sheetProps }: BankAccountShee
     sheetProps.onClose();
   }
 
+  async function confirmAndDelete() {
+    if (await confirmDeletion({ title: t("billing.bank.deleteTitle") })) await saveAccount(null);
+  }
+
   return (
     <Sheet
       title={t("billing.bank.title")}
       action={
         bankAccount
-          ? { label: t("common.delete"), color: "dangerText", onPress: () => saveAccount(null) }
+          ? { label: t("common.delete"), color: "dangerText", onPress: confirmAndDelete }
           : undefined
       }
       isDirty={formState.isDirty}

@@ -1,0 +1,55 @@
+import { screen } from "@testing-library/react-native";
+import { fillField } from "../../../test/fillField";
+import { installFakeClock } from "../../../test/installFakeClock";
+import { pressButton } from "../../../test/pressButton";
+import { renderMemberScreen } from "../../../test/renderMemberScreen";
+import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
+import { BillingSettingsScreen } from ".";
+
+const ACCOUNT_NUMBER = "110-123-456789";
+
+async function submitBankAccount(accountNumber: string) {
+  await renderMemberScreen(BillingSettingsScreen);
+  await pressButton(/Bank account/);
+  await fillField("Bank", "신한");
+  await fillField("Account number", accountNumber);
+  await fillField("Account holder", "박원장");
+  await pressButton("Save");
+}
+
+installFakeClock();
+
+it("sends only bankAccount from the bank account sheet", async () => {
+  await submitBankAccount(ACCOUNT_NUMBER);
+
+  expect(listRequests("updateBillingSettings").map(({ body }) => body)).toEqual([
+    { bankAccount: { bankName: "신한", accountNumber: ACCOUNT_NUMBER, holderName: "박원장" } },
+  ]);
+});
+
+it("rejects an accountNumber with letters", async () => {
+  await submitBankAccount("110-ABC");
+
+  expect(await screen.findByText(/^Enter the whole number/)).toBeOnTheScreen();
+});
+
+it("keeps the input when the save fails", async () => {
+  refuseOperation("updateBillingSettings", 403, "forbidden", "No access.");
+
+  await submitBankAccount(ACCOUNT_NUMBER);
+
+  expect(await screen.findByText("No access.")).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(ACCOUNT_NUMBER)).toBeOnTheScreen();
+});
+
+it("requires confirmation to delete the bank account", async () => {
+  const { settings } = testEnvironment.api.billing;
+  settings.bankAccount = { bankName: "신한", accountNumber: ACCOUNT_NUMBER, holderName: "박원장" };
+  await renderMemberScreen(BillingSettingsScreen);
+  await pressButton(/Bank account/);
+
+  await pressButton("Delete");
+
+  expect(await screen.findByText("Delete this bank account?")).toBeOnTheScreen();
+  expect(listRequests("updateBillingSettings")).toEqual([]);
+});
