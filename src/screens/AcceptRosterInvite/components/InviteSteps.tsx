@@ -12,7 +12,7 @@ interface InviteStepsProps {
 export function InviteSteps({ linkCode, initialChildId }: InviteStepsProps) {
   const [initialCode, setInitialCode] = useState(linkCode);
   const [invite, setInvite] = useState<EnteredInvite | null>(null);
-  const [linkedChildId, setLinkedChildId] = useState<string | null>(null);
+  const [link, setLink] = useState<{ invite: EnteredInvite; childId: string } | null>(null);
   // Started here so that it loads before the code is checked. The later steps share the result.
   useHousehold();
 
@@ -21,13 +21,13 @@ export function InviteSteps({ linkCode, initialChildId }: InviteStepsProps) {
     setInvite(null);
   }
 
+  if (link) return <LinkedStep {...link} />;
   if (!invite) return <CodeStep initialCode={initialCode} onFound={setInvite} />;
-  if (linkedChildId) return <LinkedStep invite={invite} childId={linkedChildId} />;
   return (
     <ConfirmStep
       invite={invite}
       initialChildId={initialChildId}
-      onLinked={setLinkedChildId}
+      onLinked={(childId) => setLink({ invite, childId })}
       onCancel={restartSteps}
     />
   );
