@@ -52,11 +52,10 @@ export function AbsenceReportListScreen({ navigation }: ScreenProps<"AbsenceRepo
           </Card>
         )}
         header={
-          items &&
-          items.length > 0 && (
+          items && (
             <>
               <StaleDataBanner query={query} />
-              <Footnote>{t("absenceReports.list.note")}</Footnote>
+              {items.length > 0 && <Footnote>{t("absenceReports.list.note")}</Footnote>}
             </>
           )
         }

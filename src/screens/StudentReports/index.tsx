@@ -30,8 +30,8 @@ export function StudentReportsScreen({ navigation, route }: ScreenProps<"Student
   const currentMonth = useCurrentMonth();
   const monthSheet = useSheet();
 
-  const findReportId = (period: string) =>
-    query.data?.items.find((report) => report.period === period)?.id;
+  const findReportId = (period: string, reports = query.data) =>
+    reports?.items.find((report) => report.period === period)?.id;
   const openReport = (reportId: string) => navigation.navigate("ReportDetail", { reportId });
 
   async function generateReport(period: string) {
@@ -40,7 +40,8 @@ export function StudentReportsScreen({ navigation, route }: ScreenProps<"Student
       language: getLanguage(),
       rosterEntryIds: [rosterEntryId],
     });
-    return reportIds[0];
+    // The server skips a report that was edited or sent after the list was loaded.
+    return reportIds[0] ?? findReportId(period, (await query.refetch({ throwOnError: true })).data);
   }
 
   async function openMonth(period: string) {
