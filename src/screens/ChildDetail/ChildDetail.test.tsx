@@ -1,0 +1,38 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { buildChild } from "../../../test/factories/household";
+import { installFakeClock } from "../../../test/installFakeClock";
+import { pressButton } from "../../../test/pressButton";
+import { renderScreen } from "../../../test/renderScreen";
+import { signInAs, testEnvironment } from "../../../test/testEnvironment";
+import type { Schemas } from "../../api/types";
+import { ChildDetailScreen } from ".";
+
+function renderChild(overrides: Partial<Schemas["HouseholdChild"]> = {}) {
+  signInAs("parent");
+  testEnvironment.api.family.household.children.push(buildChild({ id: "child", ...overrides }));
+  return renderScreen(ChildDetailScreen, { childId: "child" });
+}
+
+installFakeClock();
+
+it("deletes the child after confirmation", async () => {
+  await renderChild();
+
+  await pressButton("Delete child");
+  await pressButton("Delete");
+
+  await waitFor(() => expect(testEnvironment.api.family.household.children).toEqual([]));
+});
+
+it("hides deletion from a guardian who is not primary", async () => {
+  await renderChild({ isPrimaryGuardian: false });
+  await screen.findByText(/^Only the primary guardian/);
+
+  expect(screen.queryByText("Delete child")).toBeNull();
+});
+
+it("shows the missing state when childId is not in the household", async () => {
+  await renderChild({ id: "sibling" });
+
+  expect(await screen.findByText("We can't find this record")).toBeOnTheScreen();
+});

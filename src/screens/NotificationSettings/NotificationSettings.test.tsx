@@ -1,0 +1,51 @@
+import { screen } from "@testing-library/react-native";
+import { installFakeClock } from "../../../test/installFakeClock";
+import { pressButton, pressControl } from "../../../test/pressButton";
+import { renderScreen } from "../../../test/renderScreen";
+import { listRequests, refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
+import { NotificationSettingsScreen } from ".";
+
+function renderSettings() {
+  signInAs("parent");
+  testEnvironment.api.notifications.settings.push(
+    { topic: "notice", isEnabled: true, isEditable: true },
+    { topic: "alarm", isEnabled: true, isEditable: false },
+  );
+  return renderScreen(NotificationSettingsScreen);
+}
+
+installFakeClock();
+
+it("disables an editable topic", async () => {
+  await renderSettings();
+
+  await pressControl("switch", /Notices/);
+
+  expect(listRequests("updateNotificationSetting")).toMatchObject([{ path: { topic: "notice" }, body: { isEnabled: false } }]);
+});
+
+it("reverts the switch when the update fails", async () => {
+  refuseOperation("updateNotificationSetting", 429, "rateLimited", "Too many requests.");
+  await renderSettings();
+
+  await pressControl("switch", /Notices/);
+  await screen.findByText("Too many requests.");
+
+  expect(await screen.findByRole("switch", { name: /Notices/, checked: true })).toBeOnTheScreen();
+});
+
+it("renders no switch when isEditable is false", async () => {
+  await renderSettings();
+  await screen.findByText("Always on");
+
+  expect(screen.queryByRole("switch", { name: /Alarm/ })).toBeNull();
+});
+
+it("opens the system settings when the permission is denied", async () => {
+  testEnvironment.services.notifications.getPermission.mockResolvedValue("denied");
+  await renderSettings();
+
+  await pressButton("Open settings");
+
+  expect(testEnvironment.services.systemApps.openSettings).toHaveBeenCalledTimes(1);
+});
