@@ -10,7 +10,12 @@ import { AbsenceReportListScreen } from ".";
 installFakeClock();
 
 it("stores the decision on a pending report", async () => {
-  testEnvironment.api.classSessions.reportedAbsences.push({ rosterEntryId: "entry", studentName: "김지우", classSession: buildStudentSession(), report: buildAbsenceReport() });
+  testEnvironment.api.classSessions.reportedAbsences.push({
+    rosterEntryId: "entry",
+    studentName: "김지우",
+    classSession: buildStudentSession(),
+    report: buildAbsenceReport(),
+  });
   await renderMemberScreen(AbsenceReportListScreen);
 
   await pressControl("radio", "Excuse");

@@ -19,9 +19,15 @@ installFakeClock();
 it("sends a pin to the map for a building position", async () => {
   await renderMap("building");
 
-  await fireEventAsync(screen.getByLabelText(/^Map of/), "message", JSON.stringify({ type: "ready" }));
+  await fireEventAsync(
+    screen.getByLabelText(/^Map of/),
+    "message",
+    JSON.stringify({ type: "ready" }),
+  );
 
-  expect(testEnvironment.services.mapHost.getScene()?.markers).toMatchObject([{ kind: "pin", ...POSITION }]);
+  expect(testEnvironment.services.mapHost.getScene()?.markers).toMatchObject([
+    { kind: "pin", ...POSITION },
+  ]);
 });
 
 it("warns that a dong position is approximate", async () => {

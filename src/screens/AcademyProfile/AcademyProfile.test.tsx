@@ -18,7 +18,9 @@ installFakeClock();
 it("sends only the changed fields", async () => {
   await saveCapacity("40");
 
-  await waitFor(() => expect(listRequests("updateAcademy").map(({ body }) => body)).toEqual([{ capacity: 40 }]));
+  await waitFor(() =>
+    expect(listRequests("updateAcademy").map(({ body }) => body)).toEqual([{ capacity: 40 }]),
+  );
 });
 
 it("rejects a capacity of 0", async () => {

@@ -16,7 +16,10 @@ async function submitCode(code: string) {
 installFakeClock();
 
 it("names the child after the invite is accepted", async () => {
-  testEnvironment.api.handlers.acceptGuardianInvite = () => ({ childId: "child", childName: "Jiwoo" });
+  testEnvironment.api.handlers.acceptGuardianInvite = () => ({
+    childId: "child",
+    childName: "Jiwoo",
+  });
 
   await submitCode("AB3CD-EF4GH");
 

@@ -3,7 +3,12 @@ import { buildChild } from "../../../test/factories/household";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { holdResponses, listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
+import {
+  holdResponses,
+  listRequests,
+  signInAs,
+  testEnvironment,
+} from "../../../test/testEnvironment";
 import { AcceptRosterInviteScreen } from ".";
 
 const INVITE_CODE = "AB3CD-EF4GH";
@@ -11,8 +16,18 @@ const INVITE_CODE = "AB3CD-EF4GH";
 async function openInviteLink() {
   signInAs("parent");
   const { family, handlers } = testEnvironment.api;
-  family.household.children.push(buildChild({ name: "하린" }), buildChild({ id: "jiwoo", name: "지우" }));
-  handlers.previewRosterInvite = () => ({ academyId: "academy", academyName: "한걸음수학학원", subjects: ["math"], studentName: "김지우", grade: null, amountKRW: 300_000 });
+  family.household.children.push(
+    buildChild({ name: "하린" }),
+    buildChild({ id: "jiwoo", name: "지우" }),
+  );
+  handlers.previewRosterInvite = () => ({
+    academyId: "academy",
+    academyName: "한걸음수학학원",
+    subjects: ["math"],
+    studentName: "김지우",
+    grade: null,
+    amountKRW: 300_000,
+  });
   handlers.acceptRosterInvite = () => undefined;
   await renderScreen(AcceptRosterInviteScreen, { code: INVITE_CODE });
   await screen.findByText("지우");
@@ -25,7 +40,9 @@ it("links the child whose name matches the roster entry", async () => {
 
   await pressButton("Link");
 
-  expect(listRequests("acceptRosterInvite")).toMatchObject([{ path: { childId: "jiwoo" }, body: { code: INVITE_CODE } }]);
+  expect(listRequests("acceptRosterInvite")).toMatchObject([
+    { path: { childId: "jiwoo" }, body: { code: INVITE_CODE } },
+  ]);
 });
 
 it("reports a link that completes after the steps were restarted", async () => {

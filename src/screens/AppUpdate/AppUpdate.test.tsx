@@ -12,7 +12,9 @@ it("opens the store URL of the platform", async () => {
 
   await pressButton("Update");
 
-  expect(testEnvironment.services.systemApps.openUrl).toHaveBeenCalledWith("https://store.example.com/ios");
+  expect(testEnvironment.services.systemApps.openUrl).toHaveBeenCalledWith(
+    "https://store.example.com/ios",
+  );
 });
 
 it("opens the alarm while offline", async () => {

@@ -9,10 +9,29 @@ import { BillingScreen } from ".";
 function addOverdueAndPaidStudents() {
   const { totals, students } = testEnvironment.api.billing.month;
   const dueOn = "2027-01-05";
-  totals.push({ month: "2027-01", billedKRW: 600_000, receivedKRW: 300_000, refundedKRW: 0, overdueKRW: 300_000, upcomingKRW: 0, refundDueKRW: 0, unknownCount: 0 });
+  totals.push({
+    month: "2027-01",
+    billedKRW: 600_000,
+    receivedKRW: 300_000,
+    refundedKRW: 0,
+    overdueKRW: 300_000,
+    upcomingKRW: 0,
+    refundDueKRW: 0,
+    unknownCount: 0,
+  });
   students.push(
-    { id: "jiwoo", name: "김지우", lastReminderAt: null, invoices: [buildInvoice({ id: "overdue", dueOn })] },
-    { id: "harin", name: "이하린", lastReminderAt: null, invoices: [buildInvoice({ dueOn, status: "paid" })] },
+    {
+      id: "jiwoo",
+      name: "김지우",
+      lastReminderAt: null,
+      invoices: [buildInvoice({ id: "overdue", dueOn })],
+    },
+    {
+      id: "harin",
+      name: "이하린",
+      lastReminderAt: null,
+      invoices: [buildInvoice({ dueOn, status: "paid" })],
+    },
   );
 }
 
@@ -24,7 +43,9 @@ it("opens the invoice of an overdue student", async () => {
 
   await pressButton(/김지우/);
 
-  expect(navigationActions).toMatchObject([{ payload: { name: "Invoice", params: { invoiceId: "overdue" } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "Invoice", params: { invoiceId: "overdue" } } },
+  ]);
 });
 
 it("hides the reminder button for the paid filter", async () => {

@@ -9,7 +9,14 @@ import { ChangeRecordScreen } from ".";
 installFakeClock();
 
 it("attributes a change without actorName to the operator", async () => {
-  testEnvironment.api.members.changes.push({ id: "change", category: "academy", title: "Name changed", detail: null, actorName: null, createdAt: "2027-01-05T07:00:00.000Z" });
+  testEnvironment.api.members.changes.push({
+    id: "change",
+    category: "academy",
+    title: "Name changed",
+    detail: null,
+    actorName: null,
+    createdAt: "2027-01-05T07:00:00.000Z",
+  });
 
   await renderMemberScreen(ChangeRecordScreen);
 

@@ -28,7 +28,15 @@ it("adds a charge to the current month after confirmation", async () => {
   await submitCharge();
 
   expect(listRequests("addCharge")).toMatchObject([
-    { body: { rosterEntryIds: ["entry"], kind: "charge", month: "2027-01", label: "Textbook", amountKRW: 25_000 } },
+    {
+      body: {
+        rosterEntryIds: ["entry"],
+        kind: "charge",
+        month: "2027-01",
+        label: "Textbook",
+        amountKRW: 25_000,
+      },
+    },
   ]);
 });
 
@@ -38,7 +46,9 @@ it("defaults arrears to the previous month", async () => {
 
   await submitCharge();
 
-  expect(listRequests("addCharge")).toMatchObject([{ body: { kind: "arrears", month: "2026-12" } }]);
+  expect(listRequests("addCharge")).toMatchObject([
+    { body: { kind: "arrears", month: "2026-12" } },
+  ]);
 });
 
 it("keeps a selected month when the kind changes", async () => {

@@ -29,5 +29,7 @@ it("navigates to AcceptRosterInvite when no academy is linked", async () => {
 
   await pressButton("Enter academy invite code");
 
-  expect(navigationActions).toMatchObject([{ payload: { name: "AcceptRosterInvite", params: { childId: "child" } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "AcceptRosterInvite", params: { childId: "child" } } },
+  ]);
 });

@@ -5,8 +5,11 @@ import { CreditsScreen } from ".";
 
 installFakeClock();
 
-it.each(["OpenStreetMap contributors", "Pretendard"])("shows the attribution for %s", async (name) => {
-  await renderScreen(CreditsScreen);
+it.each(["OpenStreetMap contributors", "Pretendard"])(
+  "shows the attribution for %s",
+  async (name) => {
+    await renderScreen(CreditsScreen);
 
-  expect(screen.getByText(name, { exact: false })).toBeOnTheScreen();
-});
+    expect(screen.getByText(name, { exact: false })).toBeOnTheScreen();
+  },
+);

@@ -9,7 +9,10 @@ import { EntrancePositionScreen } from ".";
 const POSITION = createPositionAtDistance(0);
 
 async function chooseDevicePosition(accuracyM: number) {
-  testEnvironment.services.location.getCurrentPosition.mockResolvedValue({ status: "located", position: { ...POSITION, accuracyM } });
+  testEnvironment.services.location.getCurrentPosition.mockResolvedValue({
+    status: "located",
+    position: { ...POSITION, accuracyM },
+  });
   await renderMemberScreen(EntrancePositionScreen);
   await pressButton("My location");
 }
@@ -21,7 +24,10 @@ it("saves the device position", async () => {
 
   await pressButton("Save");
 
-  expect(testEnvironment.api.attendance.entrance.position).toEqual({ lat: POSITION.lat, lng: POSITION.lng });
+  expect(testEnvironment.api.attendance.entrance.position).toEqual({
+    lat: POSITION.lat,
+    lng: POSITION.lng,
+  });
 });
 
 it("rejects a device position when accuracyM is 51", async () => {

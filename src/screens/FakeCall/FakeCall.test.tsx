@@ -14,7 +14,10 @@ it("schedules the call with the selected caller and delay", async () => {
 
   await pressButton("Ring in 15 seconds");
 
-  expect(useFakeCallStore.getState().scheduledCall).toEqual({ callerName: "Dad", ringsAtMs: Date.now() + 15_000 });
+  expect(useFakeCallStore.getState().scheduledCall).toEqual({
+    callerName: "Dad",
+    ringsAtMs: Date.now() + 15_000,
+  });
 });
 
 it("uses the default caller when customName is empty", async () => {

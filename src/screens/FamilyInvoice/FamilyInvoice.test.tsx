@@ -11,7 +11,9 @@ const BANK_ACCOUNT = { bankName: "신한", accountNumber: "110-123-456789", hold
 
 async function renderInvoice(overrides: Partial<Schemas["MemberInvoice"]> = {}) {
   signInAs("parent");
-  testEnvironment.api.billing.invoices.push(buildMemberInvoice({ bankAccount: BANK_ACCOUNT, ...overrides }));
+  testEnvironment.api.billing.invoices.push(
+    buildMemberInvoice({ bankAccount: BANK_ACCOUNT, ...overrides }),
+  );
   await renderScreen(FamilyInvoiceScreen, { childId: "child", invoiceId: "invoice" });
   await screen.findByText("Tuition");
 }

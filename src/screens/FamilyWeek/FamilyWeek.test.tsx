@@ -10,8 +10,14 @@ import { FamilyWeekScreen } from ".";
 function renderSiblingsWeek() {
   signInAs("parent");
   const buildChildWithClass = (name: string, label: string) =>
-    buildChild({ name, enrollments: [buildEnrollment({ label, schedules: [buildSchedule([1], "16:00", "18:00")] })] });
-  testEnvironment.api.family.household.children.push(buildChildWithClass("Jiwoo", "Bareun Math"), buildChildWithClass("Harin", "Sori Piano"));
+    buildChild({
+      name,
+      enrollments: [buildEnrollment({ label, schedules: [buildSchedule([1], "16:00", "18:00")] })],
+    });
+  testEnvironment.api.family.household.children.push(
+    buildChildWithClass("Jiwoo", "Bareun Math"),
+    buildChildWithClass("Harin", "Sori Piano"),
+  );
   return renderScreen(FamilyWeekScreen);
 }
 
@@ -23,7 +29,9 @@ it("shares only the selected child's classes", async () => {
 
   await pressButton("Share timetable");
 
-  expect(testEnvironment.services.systemApps.shareText).toHaveBeenCalledWith(expect.stringMatching(/^Monday, Jan 4 · .+ · Harin · Sori Piano$/));
+  expect(testEnvironment.services.systemApps.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/^Monday, Jan 4 · .+ · Harin · Sori Piano$/),
+  );
 });
 
 it("shows all children after the selected child is deleted", async () => {

@@ -22,10 +22,16 @@ it("shows the empty state after the last favorite is removed", async () => {
 
 it("opens a noted academy that is not a favorite", async () => {
   signInAs("parent");
-  testEnvironment.api.favorites.notesByAcademyId.set("academy", { academyId: "academy", academyName: "한걸음수학학원", text: "Level test on Saturday" });
+  testEnvironment.api.favorites.notesByAcademyId.set("academy", {
+    academyId: "academy",
+    academyName: "한걸음수학학원",
+    text: "Level test on Saturday",
+  });
   const { navigationActions } = await renderScreen(FavoritesScreen);
 
   await pressButton(/Level test on Saturday/);
 
-  expect(navigationActions).toMatchObject([{ payload: { name: "AcademyDetail", params: { academyId: "academy" } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "AcademyDetail", params: { academyId: "academy" } } },
+  ]);
 });

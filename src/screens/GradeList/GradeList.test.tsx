@@ -7,7 +7,12 @@ import type { Schemas } from "../../api/types";
 import { GradeListScreen } from ".";
 
 const ASSESSMENT: Schemas["Assessment"] = {
-  id: "assessment", title: "Unit 3 test", subject: "english", date: "2027-01-05", max: 100, isShared: false,
+  id: "assessment",
+  title: "Unit 3 test",
+  subject: "english",
+  date: "2027-01-05",
+  max: 100,
+  isShared: false,
   grades: [
     { rosterEntryId: "jiwoo", score: 90, comment: "" },
     { rosterEntryId: "harin", score: 70, comment: "" },
@@ -33,5 +38,7 @@ it("opens a new form with the latest assessment's subject", async () => {
 
   await pressButton("Enter grades");
 
-  expect(navigationActions).toMatchObject([{ payload: { name: "GradeForm", params: { subject: "english" } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "GradeForm", params: { subject: "english" } } },
+  ]);
 });

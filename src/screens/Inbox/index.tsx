@@ -30,7 +30,11 @@ export function InboxScreen() {
 
   const header = isAdult && (
     <>
-      <InboxFilters householdChildren={householdChildren} filter={filter} onChange={setSelectedFilter} />
+      <InboxFilters
+        householdChildren={householdChildren}
+        filter={filter}
+        onChange={setSelectedFilter}
+      />
       {filter.kind === "grade" &&
         selectedChildren.map((child) => <ChildTrends key={child.id} child={child} />)}
     </>

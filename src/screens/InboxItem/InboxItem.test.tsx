@@ -2,7 +2,12 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { buildNoticeItem, NOTICE } from "../../../test/factories/inbox";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { renderScreen } from "../../../test/renderScreen";
-import { listRequests, refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
+import {
+  listRequests,
+  refuseOperation,
+  signInAs,
+  testEnvironment,
+} from "../../../test/testEnvironment";
 import type { Schemas } from "../../api/types";
 import { InboxItemScreen } from ".";
 
@@ -20,7 +25,9 @@ installFakeClock();
 it("marks an unopened item read once", async () => {
   await renderItem(buildNoticeItem());
 
-  await waitFor(() => expect(listRequests("markInboxItemsRead")).toMatchObject([{ body: { itemId: "item" } }]));
+  await waitFor(() =>
+    expect(listRequests("markInboxItemsRead")).toMatchObject([{ body: { itemId: "item" } }]),
+  );
 });
 
 it("sends no read receipt for an opened item", async () => {

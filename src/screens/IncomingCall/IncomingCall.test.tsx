@@ -11,7 +11,11 @@ installFakeClock();
 it("starts the ringtone on mount", async () => {
   await renderCall();
 
-  expect(testEnvironment.services.audio.startLoop).toHaveBeenCalledWith("ringtone", "Mom", expect.any(Function));
+  expect(testEnvironment.services.audio.startLoop).toHaveBeenCalledWith(
+    "ringtone",
+    "Mom",
+    expect.any(Function),
+  );
 });
 
 it("stops the ringtone when the call is accepted", async () => {

@@ -10,7 +10,10 @@ import { InquiryArchiveScreen } from ".";
 async function renderArchive() {
   const { handlers, inquiries } = testEnvironment.api;
   inquiries.receivedInquiries.push(buildInquiry({ isArchived: true }));
-  handlers.listArchivedInquiries = () => ({ items: inquiries.receivedInquiries.filter(({ isArchived }) => isArchived), nextCursor: null });
+  handlers.listArchivedInquiries = () => ({
+    items: inquiries.receivedInquiries.filter(({ isArchived }) => isArchived),
+    nextCursor: null,
+  });
   await renderMemberScreen(InquiryArchiveScreen);
   await screen.findByText("Restore");
 }

@@ -10,7 +10,8 @@ installFakeClock();
 
 it("lists an added instructor", async () => {
   const { director, handlers } = testEnvironment.api;
-  handlers.saveInstructor = ({ path, body }) => director.listing.instructors.push({ ...body, id: path.instructorId });
+  handlers.saveInstructor = ({ path, body }) =>
+    director.listing.instructors.push({ ...body, id: path.instructorId });
   await renderMemberScreen(InstructorListScreen);
   await pressButton("Add instructor");
   await fillField("Name", "Jung");

@@ -17,7 +17,13 @@ installFakeClock();
 it("marks a position older than three minutes as stale", async () => {
   await renderLiveMap({
     remainingSeconds: 3600,
-    position: { lat: 37.5, lng: 127.06, accuracyM: 10, at: "2027-01-08T02:56:00.000Z", ageSeconds: 240 },
+    position: {
+      lat: 37.5,
+      lng: 127.06,
+      accuracyM: 10,
+      at: "2027-01-08T02:56:00.000Z",
+      ageSeconds: 240,
+    },
   });
 
   expect(await screen.findByText("No recent update")).toBeOnTheScreen();
@@ -37,11 +43,15 @@ it("navigates to pairing when the child has no paired phone", async () => {
 
   await pressButton("Pair a phone");
 
-  expect(navigationActions).toMatchObject([{ payload: { name: "ChildDetail", params: { childId: "child" } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "ChildDetail", params: { childId: "child" } } },
+  ]);
 });
 
 it("redirects to ChildAlarm when an alarm has no position", async () => {
   const { navigationActions } = await renderLiveMap({ alarmAt: "2027-01-08T02:59:00.000Z" });
 
-  await waitFor(() => expect(navigationActions).toMatchObject([{ payload: { name: "ChildAlarm" } }]));
+  await waitFor(() =>
+    expect(navigationActions).toMatchObject([{ payload: { name: "ChildAlarm" } }]),
+  );
 });

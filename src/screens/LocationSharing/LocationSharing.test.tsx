@@ -2,7 +2,12 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { listRequests, refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
+import {
+  listRequests,
+  refuseOperation,
+  signInAs,
+  testEnvironment,
+} from "../../../test/testEnvironment";
 import { LocationSharingScreen } from ".";
 
 installFakeClock();

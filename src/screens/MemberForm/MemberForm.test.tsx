@@ -5,7 +5,14 @@ import { listRequests, testEnvironment } from "../../../test/testEnvironment";
 import type { Schemas } from "../../api/types";
 import { MemberFormScreen } from ".";
 
-const MEMBER: Schemas["Member"] = { id: "member", name: "Ms. Jung", displayName: "Jung", role: "instructor", classes: [], isCurrentUser: false };
+const MEMBER: Schemas["Member"] = {
+  id: "member",
+  name: "Ms. Jung",
+  displayName: "Jung",
+  role: "instructor",
+  classes: [],
+  isCurrentUser: false,
+};
 
 function renderForm() {
   testEnvironment.api.members.members.push({ ...MEMBER });

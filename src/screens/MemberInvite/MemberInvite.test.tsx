@@ -19,7 +19,9 @@ it("shares the issued code", async () => {
 
   await pressButton("Send invite");
 
-  expect(testEnvironment.services.systemApps.shareText).toHaveBeenCalledWith(expect.stringContaining(MEMBER_INVITE_CODE));
+  expect(testEnvironment.services.systemApps.shareText).toHaveBeenCalledWith(
+    expect.stringContaining(MEMBER_INVITE_CODE),
+  );
 });
 
 it("repeats the invite id in a retry", async () => {

@@ -28,7 +28,9 @@ it("sends the notice to the preselected students after confirmation", async () =
 
   await sendNotice();
 
-  expect(listRequests("sendNotice")).toMatchObject([{ body: { title: NOTICE.title, body: NOTICE.body, rosterEntryIds: ["entry"] } }]);
+  expect(listRequests("sendNotice")).toMatchObject([
+    { body: { title: NOTICE.title, body: NOTICE.body, rosterEntryIds: ["entry"] } },
+  ]);
 });
 
 it("keeps the text when the request fails", async () => {

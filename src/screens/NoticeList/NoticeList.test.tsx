@@ -15,11 +15,15 @@ function renderNotices(items: Schemas["NoticeSummary"][]) {
 installFakeClock();
 
 it("opens the pressed notice", async () => {
-  const { navigationActions } = await renderNotices([{ ...NOTICE, readCount: 1, recipientCount: 2 }]);
+  const { navigationActions } = await renderNotices([
+    { ...NOTICE, readCount: 1, recipientCount: 2 },
+  ]);
 
   await pressButton(new RegExp(NOTICE.title));
 
-  expect(navigationActions).toMatchObject([{ payload: { name: "NoticeDetail", params: { noticeId: NOTICE.id } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "NoticeDetail", params: { noticeId: NOTICE.id } } },
+  ]);
 });
 
 it("opens the composer from the empty state", async () => {

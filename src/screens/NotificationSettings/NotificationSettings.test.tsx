@@ -2,7 +2,12 @@ import { screen } from "@testing-library/react-native";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { listRequests, refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
+import {
+  listRequests,
+  refuseOperation,
+  signInAs,
+  testEnvironment,
+} from "../../../test/testEnvironment";
 import { NotificationSettingsScreen } from ".";
 
 function renderSettings() {
@@ -21,7 +26,9 @@ it("disables an editable topic", async () => {
 
   await pressControl("switch", /Notices/);
 
-  expect(listRequests("updateNotificationSetting")).toMatchObject([{ path: { topic: "notice" }, body: { isEnabled: false } }]);
+  expect(listRequests("updateNotificationSetting")).toMatchObject([
+    { path: { topic: "notice" }, body: { isEnabled: false } },
+  ]);
 });
 
 it("reverts the switch when the update fails", async () => {

@@ -18,7 +18,11 @@ async function openScanner() {
 installFakeClock();
 
 it("signs a guest in with a scanned pairing code", async () => {
-  testEnvironment.api.handlers.signInWithPairingCode = () => ({ token: "token", userId: "student", role: "student" });
+  testEnvironment.api.handlers.signInWithPairingCode = () => ({
+    token: "token",
+    userId: "student",
+    role: "student",
+  });
   await openScanner();
 
   await fireEventAsync(await screen.findByTestId("qrScanner"), "scan", PAIRING_CODE);

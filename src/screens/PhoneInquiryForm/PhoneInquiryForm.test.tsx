@@ -19,7 +19,9 @@ installFakeClock();
 it("saves an inquiry with only a name and a phone number", async () => {
   await submitInquiry("010-0000-0351");
 
-  expect(testEnvironment.api.inquiries.receivedInquiries).toMatchObject([{ name: "Harin", phone: "01000000351", childGrade: null }]);
+  expect(testEnvironment.api.inquiries.receivedInquiries).toMatchObject([
+    { name: "Harin", phone: "01000000351", childGrade: null },
+  ]);
 });
 
 it("rejects an incomplete phone number", async () => {

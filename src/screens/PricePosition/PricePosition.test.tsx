@@ -15,8 +15,16 @@ installFakeClock();
 
 it("loads the position of the selected subject", async () => {
   testEnvironment.api.handlers.getPricePosition = ({ query }) => ({
-    groups: GROUPS, favoriteCount: 0,
-    position: { subject: query?.subject ?? "math", gradeBand: null, courseName: "정규반", monthlyTotalKRW: 300_000, neighborhood: null, city: null },
+    groups: GROUPS,
+    favoriteCount: 0,
+    position: {
+      subject: query?.subject ?? "math",
+      gradeBand: null,
+      courseName: "정규반",
+      monthlyTotalKRW: 300_000,
+      neighborhood: null,
+      city: null,
+    },
   });
   await renderMemberScreen(PricePositionScreen);
 
@@ -26,7 +34,11 @@ it("loads the position of the selected subject", async () => {
 });
 
 it("navigates to CourseList when no course has a price", async () => {
-  testEnvironment.api.handlers.getPricePosition = () => ({ groups: [], position: null, favoriteCount: 0 });
+  testEnvironment.api.handlers.getPricePosition = () => ({
+    groups: [],
+    position: null,
+    favoriteCount: 0,
+  });
   const { navigationActions } = await renderMemberScreen(PricePositionScreen);
 
   await pressButton("Add tuition");

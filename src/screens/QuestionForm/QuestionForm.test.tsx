@@ -24,7 +24,9 @@ it("posts the question to the academy", async () => {
 
   await submitQuestion();
 
-  expect(listRequests("createQuestion")).toMatchObject([{ path: { academyId: "academy" }, body: { text: QUESTION_TEXT } }]);
+  expect(listRequests("createQuestion")).toMatchObject([
+    { path: { academyId: "academy" }, body: { text: QUESTION_TEXT } },
+  ]);
 });
 
 it("navigates a guest to SignIn with the text kept", async () => {

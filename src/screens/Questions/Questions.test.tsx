@@ -19,7 +19,11 @@ it("opens the form from the empty state", async () => {
 });
 
 it("lists a closed academy's questions without the ask action", async () => {
-  testEnvironment.api.handlers.listQuestions = () => ({ items: [buildPost()], nextCursor: null, questionCount: 1 });
+  testEnvironment.api.handlers.listQuestions = () => ({
+    items: [buildPost()],
+    nextCursor: null,
+    questionCount: 1,
+  });
 
   await renderScreen(QuestionsScreen, { academy: buildAcademy({ status: "closed" }) });
 

@@ -9,7 +9,15 @@ import { RefundEstimateScreen } from ".";
 function renderEstimate(overrides: Partial<Schemas["RefundEstimate"]> = {}) {
   signInAs("parent");
   testEnvironment.api.family.tuition.refundEstimates.push({
-    enrollmentId: "enrollment", invoiceId: null, month: "2026-12", periodKind: "paymentDay", startDate: "2026-12-27", endDate: "2027-01-26", amountKRW: 300_000, balanceKRW: 0, sessionDates: [],
+    enrollmentId: "enrollment",
+    invoiceId: null,
+    month: "2026-12",
+    periodKind: "paymentDay",
+    startDate: "2026-12-27",
+    endDate: "2027-01-26",
+    amountKRW: 300_000,
+    balanceKRW: 0,
+    sessionDates: [],
     steps: [
       { firstDate: "2026-12-27", lastDate: "2027-01-05", share: "twoThirds", refundKRW: 200_000 },
       { firstDate: "2027-01-06", lastDate: "2027-01-10", share: "half", refundKRW: 150_000 },
@@ -34,7 +42,9 @@ it("opens the invoice of a settled period", async () => {
 
   await pressButton("View invoice");
 
-  expect(navigationActions).toMatchObject([{ payload: { name: "FamilyInvoice", params: { invoiceId: "invoice" } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "FamilyInvoice", params: { invoiceId: "invoice" } } },
+  ]);
 });
 
 it("shows the empty state after the period's endDate", async () => {

@@ -8,10 +8,15 @@ import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
 import { ReportListScreen } from ".";
 
-const renderReports = (membership = OWNER_MEMBERSHIP) => renderMemberScreen(ReportListScreen, { period: "2026-12" }, membership);
+const renderReports = (membership = OWNER_MEMBERSHIP) =>
+  renderMemberScreen(ReportListScreen, { period: "2026-12" }, membership);
 
 async function sendAllDrafts(outdatedReportIds: string[] = []) {
-  testEnvironment.api.handlers.sendReports = () => ({ sentCount: 1 - outdatedReportIds.length, outdatedReportIds, familyChangedReportIds: [] });
+  testEnvironment.api.handlers.sendReports = () => ({
+    sentCount: 1 - outdatedReportIds.length,
+    outdatedReportIds,
+    familyChangedReportIds: [],
+  });
   await renderReports();
   await pressButton("Select all");
   await pressButton("Send 1 report");
@@ -21,14 +26,23 @@ async function sendAllDrafts(outdatedReportIds: string[] = []) {
 installFakeClock();
 
 beforeEach(() => {
-  const unlinkedDraft = buildReportSummary({ id: "unlinked", rosterEntryId: "harin", studentName: "이하린", isLinked: false });
-  testEnvironment.api.handlers.listReports = () => ({ items: [buildReportSummary(), unlinkedDraft] });
+  const unlinkedDraft = buildReportSummary({
+    id: "unlinked",
+    rosterEntryId: "harin",
+    studentName: "이하린",
+    isLinked: false,
+  });
+  testEnvironment.api.handlers.listReports = () => ({
+    items: [buildReportSummary(), unlinkedDraft],
+  });
 });
 
 it("sends only the drafts with a linked family", async () => {
   await sendAllDrafts();
 
-  expect(listRequests("sendReports")).toMatchObject([{ body: { reports: [{ id: "report", revision: 1 }] } }]);
+  expect(listRequests("sendReports")).toMatchObject([
+    { body: { reports: [{ id: "report", revision: 1 }] } },
+  ]);
 });
 
 it("names the student whose outdated draft was skipped", async () => {

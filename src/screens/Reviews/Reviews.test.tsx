@@ -11,7 +11,8 @@ const OWN_REVIEW = { rating: 4, text: "Small classes." };
 function renderWithOwnReview({ isHidden }: { isHidden: boolean }) {
   signInAs("parent");
   testEnvironment.api.handlers.listReviews = () => ({
-    items: [], nextCursor: null,
+    items: [],
+    nextCursor: null,
     summary: { rating: null, reviewCount: 0, distribution: [], blockedCount: 0 },
     ownReview: { ...OWN_REVIEW, isHidden },
   });
@@ -25,7 +26,9 @@ it("opens the form with the user's existing review", async () => {
 
   await pressButton("Edit your review");
 
-  expect(navigationActions).toMatchObject([{ payload: { name: "ReviewForm", params: { review: OWN_REVIEW } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "ReviewForm", params: { review: OWN_REVIEW } } },
+  ]);
 });
 
 it("hides the edit action for a review that the operator hid", async () => {

@@ -15,7 +15,19 @@ function renderInquiries(items: Schemas["SentInquiry"][]) {
 installFakeClock();
 
 it("marks an inquiry to a closed account as undelivered", async () => {
-  await renderInquiries([{ id: "inquiry", academyId: "academy", academyName: "한걸음수학학원", stage: "new", childGrade: "middle1", phone: "01000000351", message: "Is there an evening class?", createdAt: "2027-01-05T07:00:00.000Z", isAccountClosed: true }]);
+  await renderInquiries([
+    {
+      id: "inquiry",
+      academyId: "academy",
+      academyName: "한걸음수학학원",
+      stage: "new",
+      childGrade: "middle1",
+      phone: "01000000351",
+      message: "Is there an evening class?",
+      createdAt: "2027-01-05T07:00:00.000Z",
+      isAccountClosed: true,
+    },
+  ]);
 
   expect(await screen.findByText("No longer delivered")).toBeOnTheScreen();
 });

@@ -7,7 +7,10 @@ import { StudentAttendanceScreen } from ".";
 
 async function openDay(label: string) {
   testEnvironment.api.handlers.getStudentAttendance = () => buildAttendanceMonth();
-  await renderMemberScreen(StudentAttendanceScreen, { rosterEntryId: "entry", studentName: "김지우" });
+  await renderMemberScreen(StudentAttendanceScreen, {
+    rosterEntryId: "entry",
+    studentName: "김지우",
+  });
   await fireEventAsync.press(await screen.findByLabelText(label));
 }
 
@@ -20,7 +23,9 @@ it("records an arrival on the selected past day", async () => {
   await fireEventAsync.press(await screen.findByText("Record In"));
   await fireEventAsync.press(await screen.findByText("Save"));
 
-  expect(listRequests("addAttendanceEvent")).toMatchObject([{ path: { rosterEntryId: "entry", date: "2027-01-07" }, body: { kind: "in" } }]);
+  expect(listRequests("addAttendanceEvent")).toMatchObject([
+    { path: { rosterEntryId: "entry", date: "2027-01-07" }, body: { kind: "in" } },
+  ]);
 });
 
 it("hides recording for a future day", async () => {

@@ -22,7 +22,9 @@ it("applies a new tuition from the next month by default", async () => {
 
   await pressButton("Save");
 
-  expect(listRequests("saveStudentFee")).toMatchObject([{ body: { fromMonth: "2027-02", tuitionKRW: 320_000 } }]);
+  expect(listRequests("saveStudentFee")).toMatchObject([
+    { body: { fromMonth: "2027-02", tuitionKRW: 320_000 } },
+  ]);
 });
 
 it("saves nothing when the invoice change preview is cancelled", async () => {

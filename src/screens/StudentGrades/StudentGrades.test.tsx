@@ -6,7 +6,8 @@ import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { StudentGradesScreen } from ".";
 
-const renderGrades = () => renderMemberScreen(StudentGradesScreen, { rosterEntryId: "entry", studentName: "김지우" });
+const renderGrades = () =>
+  renderMemberScreen(StudentGradesScreen, { rosterEntryId: "entry", studentName: "김지우" });
 
 installFakeClock();
 
@@ -24,5 +25,7 @@ it("opens a form for the student while offline", async () => {
 
   await pressButton("Enter grades");
 
-  expect(navigationActions).toMatchObject([{ payload: { name: "GradeForm", params: { rosterEntryIds: ["entry"] } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "GradeForm", params: { rosterEntryIds: ["entry"] } } },
+  ]);
 });

@@ -13,7 +13,10 @@ function renderReports(items: Schemas["ReportSummary"][], generatedIds: string[]
   const { handlers } = testEnvironment.api;
   handlers.listStudentReports = () => ({ items });
   handlers.generateReports = () => ({ reportIds: generatedIds, editedRosterEntryIds: [] });
-  return renderMemberScreen(StudentReportsScreen, { rosterEntryId: "entry", studentName: "김지우" });
+  return renderMemberScreen(StudentReportsScreen, {
+    rosterEntryId: "entry",
+    studentName: "김지우",
+  });
 }
 
 async function selectDecember() {

@@ -23,7 +23,13 @@ beforeEach(() => {
   signInAs("parent");
   const replies: Post[] = [];
   const { handlers } = testEnvironment.api;
-  handlers.getThread = () => ({ post: buildPost(), academy: OWNED_ACADEMY, canReply: true, items: replies, nextCursor: null });
+  handlers.getThread = () => ({
+    post: buildPost(),
+    academy: OWNED_ACADEMY,
+    canReply: true,
+    items: replies,
+    nextCursor: null,
+  });
   handlers.createReply = ({ body }) => {
     replies.push(buildPost({ id: "reply", kind: "reply", text: body.text }));
     return { id: "reply" };

@@ -4,7 +4,12 @@ import { fillField } from "../../../test/fillField";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { listRequests, refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
+import {
+  listRequests,
+  refuseOperation,
+  signInAs,
+  testEnvironment,
+} from "../../../test/testEnvironment";
 import { VerificationScreen } from ".";
 
 const VALID_BUSINESS_NUMBER = "1234567891";
@@ -25,7 +30,15 @@ it("submits the business with openingDate in ISO format", async () => {
 
   await submitBusiness(VALID_BUSINESS_NUMBER);
 
-  expect(listRequests("submitVerification")).toMatchObject([{ body: { academyId: OWNED_ACADEMY.id, businessNo: VALID_BUSINESS_NUMBER, openingDate: "2019-03-04" } }]);
+  expect(listRequests("submitVerification")).toMatchObject([
+    {
+      body: {
+        academyId: OWNED_ACADEMY.id,
+        businessNo: VALID_BUSINESS_NUMBER,
+        openingDate: "2019-03-04",
+      },
+    },
+  ]);
 });
 
 it("rejects a wrong checksum without a request", async () => {
