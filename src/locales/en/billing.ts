@@ -74,7 +74,7 @@ export const billing: Translation<typeof ko.billing> = {
       paymentDay: "A month from each student's payment day",
     },
     periodNote:
-      "Proration and refunds use the teaching period. A change applies from the next invoice.",
+      "Proration and refunds use the teaching period. A change applies from the next invoice, whose period can then overlap the last one or leave a gap. Settle those days with a waiver or a charge.",
     autoReminder: "Remind on the due date",
     autoReminderCaption: "Sent once, at about 10 AM, to families who have not paid.",
   },

@@ -64,7 +64,7 @@ export const billing = {
       calendarMonth: "매달 1일부터 말일까지",
       paymentDay: "학생의 납부일부터 한 달",
     },
-    periodNote: "수업 기간은 일할 계산과 환불의 기준이에요. 바꾸면 다음 청구서부터 적용돼요.",
+    periodNote: "수업 기간은 일할 계산과 환불의 기준이에요. 바꾸면 다음 청구서부터 적용돼요. 이때 지난 청구서와 겹치거나 비는 날은 감면이나 추가 청구로 맞춰 주세요.",
     autoReminder: "납부일에 자동으로 안내",
     autoReminderCaption: "아직 내지 않은 보호자께 오전 10시쯤 한 번 보내요.",
   },
