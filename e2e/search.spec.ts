@@ -6,11 +6,15 @@ test(
   { tag: "@acceptance-01" },
   async ({ app, page, server, t }) => {
     const directory = new DirectoryDriver(page, t);
-    const query = { sido: "서울특별시", sigungu: "강남구", subject: ["math"], limit: 100 };
+    // Other tests add academies to 강남구 while this one runs.
+    const query = { sido: "서울특별시", sigungu: "서초구", subject: ["math"], limit: 100 };
     const { items, totalCount } = await server.callApi(null, "searchAcademies", { query });
     await app.launch();
 
-    await directory.selectGangnam();
+    await directory.openRegionSheet();
+    await directory.pressRegion("Seoul");
+    await directory.pressRegion("서초구");
+    await directory.submitSheet();
     await directory.selectSubject("math");
 
     await expect(page.getByRole("heading", { name: `${totalCount} academies` })).toBeVisible();
@@ -20,7 +24,7 @@ test(
       for (const cardText of await directory.cards.allInnerTexts()) {
         const academy = items.find(({ name }) => cardText.split("\n").includes(name));
         expect(cardText).toContain("Math");
-        expect(academy.sigungu).toBe("강남구");
+        expect(academy.sigungu).toBe("서초구");
         unseenNames.delete(academy.name);
       }
       await page.mouse.wheel(0, 400);

@@ -16,7 +16,9 @@ async function regenerateDraft(dialogAnswer: string) {
   await userEvent.press(await screen.findByText("Write in English"));
   // The dialog is mounted again when the sheet below it has closed.
   await waitFor(() =>
-    expect(screen.queryByText("Write in English", { includeHiddenElements: true })).toBeNull(),
+    expect(
+      screen.queryByText("Write in English", { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
   );
   await pressButton(dialogAnswer);
 }
