@@ -23,3 +23,7 @@ export function groupItems<Item>(
   for (const item of items) appendToGroup(groups, getKey(item), item);
   return groups;
 }
+
+export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}

@@ -5,8 +5,19 @@ export function formatLocalizedAmount(amountKRW: number): LocalizedText {
   return { ko: `${digits}원`, en: `₩${digits}` };
 }
 
+function joinLocalizedTexts(texts: LocalizedText[], separator: string): LocalizedText {
+  return {
+    ko: texts.map(({ ko }) => ko).join(separator),
+    en: texts.map(({ en }) => en).join(separator),
+  };
+}
+
 export function joinLocalizedLines(lines: LocalizedText[]): LocalizedText {
-  return { ko: lines.map(({ ko }) => ko).join("\n"), en: lines.map(({ en }) => en).join("\n") };
+  return joinLocalizedTexts(lines, "\n");
+}
+
+export function joinLocalizedParts(parts: LocalizedText[]): LocalizedText {
+  return joinLocalizedTexts(parts, " · ");
 }
 
 export function appendReason(text: LocalizedText, reason?: string): LocalizedText {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { sumBy } from "../collections.ts";
 import { listDates, shiftDate } from "../time/seoulTime.ts";
 
 export const refundShareSchema = z
@@ -82,5 +83,5 @@ function listTeachingUnits({ startDate, endDate, sessions }: TeachingPeriod) {
 }
 
 function sumMinutes(units: TeachingPeriod["sessions"]): number {
-  return units.reduce((total, { minutes }) => total + minutes, 0);
+  return sumBy(units, ({ minutes }) => minutes);
 }

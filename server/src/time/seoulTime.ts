@@ -46,6 +46,11 @@ export function parseSeoulDateTime(date: string, time = "00:00"): Date {
   return new Date(`${date}T${time}+09:00`);
 }
 
+/** Returns the weekday of `date` (YYYY-MM-DD), where 0 is Sunday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
 /** Adds `dayCount` days to `date` (YYYY-MM-DD). */
 export function shiftDate(date: string, dayCount: number): string {
   return formatSeoulDate(addHours(parseSeoulDateTime(date), dayCount * 24));

@@ -1,3 +1,4 @@
+import { sumBy } from "../../collections.ts";
 import { COLUMN_ALIASES, type Column, type Row } from "../files/columns.ts";
 import { SkippedRow } from "../files/readRows.ts";
 import { createAcademyMatchKey, parseAddress } from "../parsers/address.ts";
@@ -62,7 +63,7 @@ function parseExtras(row: Row): TuitionItem[] {
     label: COLUMN_ALIASES[column][0],
     amountKRW: parseWholeNumber(row[column]) ?? 0,
   }));
-  const itemizedKRW = itemizedExtras.reduce((sum, extra) => sum + extra.amountKRW, 0);
+  const itemizedKRW = sumBy(itemizedExtras, (extra) => extra.amountKRW);
   // Some sheets have no column for a fee that their total includes.
   const remainderKRW = (parseWholeNumber(row.extrasTotal) ?? 0) - itemizedKRW;
   return [...itemizedExtras, { label: "기타 경비", amountKRW: remainderKRW }].filter((extra) =>

@@ -1,7 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
-import { formatSeoulDate, formatSeoulTime, shiftDate } from "../../../time/seoulTime.ts";
+import {
+  formatSeoulDate,
+  formatSeoulTime,
+  getWeekday,
+  shiftDate,
+} from "../../../time/seoulTime.ts";
 import { getDayRange } from "./dateRanges.ts";
 import { listClassSessions } from "./sessionService.ts";
 import {
@@ -23,7 +28,7 @@ async function getEarliestChangeDate(
   const rosters = await listClassSessions(db, { classIds: [classId] }, getDayRange(today));
   const hasStarted = [
     ...rosters.map(({ classSession }) => classSession),
-    ...newSlots.filter(({ weekday }) => weekday === new Date(today).getUTCDay()),
+    ...newSlots.filter(({ weekday }) => weekday === getWeekday(today)),
   ].some(({ start }) => start <= formatSeoulTime(clock.now()));
   return hasStarted ? shiftDate(today, 1) : today;
 }

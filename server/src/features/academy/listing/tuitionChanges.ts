@@ -1,3 +1,4 @@
+import { sumBy } from "../../../collections.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
 import { formatLocalizedAmount, joinLocalizedLines } from "../../../domain/localizedText.ts";
 import type { CourseChanges, CourseEdit } from "./schemas.ts";
@@ -15,8 +16,8 @@ export interface AmountChange {
 }
 
 function sumExtras({ extras }: CourseEdit, label: string): number | null {
-  const amounts = extras.filter((extra) => extra.label === label).map((extra) => extra.amountKRW);
-  return amounts.length === 0 ? null : amounts.reduce((sum, amount) => sum + amount);
+  const matchingExtras = extras.filter((extra) => extra.label === label);
+  return matchingExtras.length === 0 ? null : sumBy(matchingExtras, (extra) => extra.amountKRW);
 }
 
 function serializeExtraAmounts({ extras }: CourseEdit): string {

@@ -1,3 +1,4 @@
+import { sumBy } from "../../../collections.ts";
 import { subjectSchema, type Subject } from "../../../domain/enums.ts";
 import { shiftMonth } from "../../../time/seoulTime.ts";
 import type { Grade } from "../grades/schemas.ts";
@@ -10,7 +11,7 @@ function roundToTenth(value: number): number {
 }
 
 function calculateAverage(values: number[]): number {
-  return roundToTenth(values.reduce((total, value) => total + value, 0) / values.length);
+  return roundToTenth(sumBy(values, (value) => value) / values.length);
 }
 
 function listPercentages(grades: Score[], subject: Subject, month: string): number[] {

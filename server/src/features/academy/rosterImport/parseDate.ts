@@ -4,7 +4,6 @@ const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ")
 /** Day 0 of a spreadsheet's serial dates. */
 const SERIAL_EPOCH = "1899-12-30";
 const MIN_DATE = "1930-01-01";
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 type DateParts = [year: string, month: string, day: string];
 
@@ -21,8 +20,7 @@ function listReadings(text: string): string[] {
   if (/^(\d{6}|\d{8})$/.test(text)) return [formatParts(splitDigits(text))];
   // Five digits are a serial date, or YYMMDD without its leading zero.
   if (/^\d{5}$/.test(text)) {
-    const serialDate = new Date(Date.parse(SERIAL_EPOCH) + Number(text) * MS_PER_DAY);
-    return [serialDate.toISOString().slice(0, 10), formatParts(splitDigits(`0${text}`))];
+    return [shiftDate(SERIAL_EPOCH, Number(text)), formatParts(splitDigits(`0${text}`))];
   }
 
   const [first = "", second = "", third = "", ...rest] = text.match(/\d+/g) ?? [];

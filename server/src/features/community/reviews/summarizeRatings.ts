@@ -1,3 +1,4 @@
+import { sumBy } from "../../../collections.ts";
 import { RATINGS } from "../../academy/postCounts/queries.ts";
 import type { RatingSummary } from "./schemas.ts";
 
@@ -10,8 +11,8 @@ export function summarizeRatings(ratingCounts: number[], blockedRatings: number[
     const blockedCount = blockedRatings.filter((value) => value === rating).length;
     return { rating, reviewCount: (ratingCounts[rating - 1] ?? 0) - blockedCount };
   });
-  const reviewCount = distribution.reduce((sum, entry) => sum + entry.reviewCount, 0);
-  const ratingSum = distribution.reduce((sum, entry) => sum + entry.rating * entry.reviewCount, 0);
+  const reviewCount = sumBy(distribution, (entry) => entry.reviewCount);
+  const ratingSum = sumBy(distribution, (entry) => entry.rating * entry.reviewCount);
   return {
     rating: reviewCount === 0 ? null : Math.round((ratingSum * 10) / reviewCount) / 10,
     reviewCount,

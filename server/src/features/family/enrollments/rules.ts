@@ -1,3 +1,5 @@
+import { sumBy } from "../../../collections.ts";
+import { getWeekday } from "../../../time/seoulTime.ts";
 import type { EnrollmentSchedule, EnrollmentSlot, FeeItem, StoredEnrollment } from "./schemas.ts";
 
 /** Only the current week and teaching period read the schedules, so the oldest can be dropped. */
@@ -10,7 +12,7 @@ export function isActiveInMonth({ startMonth, endMonth }: EnrollmentPeriod, mont
 }
 
 function sumFeeItems(items: FeeItem[]): number {
-  return items.reduce((total, item) => total + (item.isDiscount ? -1 : 1) * item.amountKRW, 0);
+  return sumBy(items, ({ isDiscount, amountKRW }) => (isDiscount ? -amountKRW : amountKRW));
 }
 
 /** Excludes one-time costs. */
@@ -44,6 +46,6 @@ export function appendSchedule(schedules: EnrollmentSchedule[], schedule?: Enrol
 
 export function getSlotsOnDate(schedules: EnrollmentSchedule[], date: string): EnrollmentSlot[] {
   const schedule = schedules.findLast(({ fromDate }) => fromDate <= date) ?? schedules[0];
-  const weekday = new Date(date).getUTCDay();
+  const weekday = getWeekday(date);
   return schedule?.slots.filter((slot) => slot.weekday === weekday) ?? [];
 }

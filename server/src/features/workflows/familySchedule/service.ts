@@ -1,5 +1,5 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
-import { formatSeoulDate, shiftDate } from "../../../time/seoulTime.ts";
+import { formatSeoulDate, getWeekday, shiftDate } from "../../../time/seoulTime.ts";
 import { listEnrollmentsFromMonth } from "../../family/enrollments/queries.ts";
 import { listLinkedSchedules } from "./linkedSchedules.ts";
 import { type FamilySchedule, scheduledEnrollmentSchema } from "./schemas.ts";
@@ -12,7 +12,7 @@ export async function getFamilySchedule(
   childIds: string[],
 ): Promise<FamilySchedule> {
   const today = formatSeoulDate(clock.now());
-  const daysSinceMonday = (new Date(today).getUTCDay() + 6) % 7;
+  const daysSinceMonday = (getWeekday(today) + 6) % 7;
   const startDate = shiftDate(today, -daysSinceMonday);
   const endDate = shiftDate(startDate, DAY_COUNT - 1);
   const enrollments = await listEnrollmentsFromMonth(db, childIds, startDate.slice(0, 7));

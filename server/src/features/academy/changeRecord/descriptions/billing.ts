@@ -1,4 +1,5 @@
 import type { LocalizedText } from "../../../../domain/enums.ts";
+import { joinLocalizedParts } from "../../../../domain/localizedText.ts";
 import { DETAILS_SCHEMAS, ledgerDetailsSchema } from "../../../identity/audit/details.ts";
 import { describeInvoiceLine } from "../../billing/itemNames.ts";
 import { billingSettingsSchema, invoiceLineSchema } from "../../billing/schemas.ts";
@@ -11,14 +12,10 @@ const SETTING_NAMES = {
   isAutoReminderEnabled: { ko: "자동 납부 안내", en: "Automatic reminder" },
 };
 
-function joinParts(parts: LocalizedText[]): LocalizedText {
-  return { ko: parts.map(({ ko }) => ko).join(" · "), en: parts.map(({ en }) => en).join(" · ") };
-}
-
 function describeLedgerChange(details: unknown): LocalizedText {
   const { month, kind, previousKRW, amountKRW } = ledgerDetailsSchema.parse(details);
   const amount = describeAmount(amountKRW);
-  return joinParts([
+  return joinLocalizedParts([
     describeDate(month, { year: "numeric", month: "long" }),
     ...(kind ? [describeInvoiceLine(invoiceLineSchema.parse(details))] : []),
     previousKRW === undefined ? amount : describeTransition(describeAmount(previousKRW), amount),
@@ -52,7 +49,7 @@ export const BILLING_DEFINITIONS = {
     createTitle: () => ({ ko: "수납 설정을 바꿨어요", en: "Changed the billing settings" }),
     describeDetails(details) {
       const { fieldNames } = DETAILS_SCHEMAS.billingSettingsChanged.parse(details);
-      return joinParts(
+      return joinLocalizedParts(
         fieldNames.map((name) => SETTING_NAMES[billingSettingsSchema.keyof().parse(name)]),
       );
     },
