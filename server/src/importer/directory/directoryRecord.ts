@@ -69,6 +69,16 @@ export function getFieldDate(record: DirectoryRecord, field: RecordField): strin
   return record.olderFieldDates[field] ?? record.sourceDate;
 }
 
+function readRecordFields(row: Row): DirectoryRecord["fields"] {
+  const fields: DirectoryRecord["fields"] = {};
+  for (const field of RECORD_FIELDS) {
+    const text = row[field];
+    if (text === undefined || (text === "" && FIELDS_IGNORED_WHEN_BLANK.includes(field))) continue;
+    fields[field] = text;
+  }
+  return fields;
+}
+
 export function parseDirectoryRow(row: Row, dates: ImportDates): DirectoryRecord | SkippedRow {
   const { name = "" } = row;
   const registrationNumber = removeNumberFormat(row.registrationNumber);
@@ -91,16 +101,10 @@ export function parseDirectoryRow(row: Row, dates: ImportDates): DirectoryRecord
   const sourceDate = parseRowDate(row, dates);
   if (sourceDate instanceof SkippedRow) return sourceDate;
 
-  const fields: DirectoryRecord["fields"] = {};
-  for (const field of RECORD_FIELDS) {
-    const text = row[field];
-    if (text === undefined || (text === "" && FIELDS_IGNORED_WHEN_BLANK.includes(field))) continue;
-    fields[field] = text;
-  }
   return {
     officeCode,
     registrationNumber,
-    fields,
+    fields: readRecordFields(row),
     sourceDate,
     olderFieldDates: {},
     lastListedDate: sourceDate,

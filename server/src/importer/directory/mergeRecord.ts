@@ -1,5 +1,20 @@
 import { getLaterDate, UNKNOWN_DATE } from "../sourceDate.ts";
-import { getFieldDate, RECORD_FIELDS, type DirectoryRecord } from "./directoryRecord.ts";
+import {
+  getFieldDate,
+  RECORD_FIELDS,
+  type DirectoryRecord,
+  type RecordField,
+} from "./directoryRecord.ts";
+
+function selectFieldSource(
+  stored: DirectoryRecord,
+  incoming: DirectoryRecord,
+  field: RecordField,
+): DirectoryRecord {
+  if (!(field in incoming.fields)) return stored;
+  if (!(field in stored.fields)) return incoming;
+  return getFieldDate(stored, field) > incoming.sourceDate ? stored : incoming;
+}
 
 /**
  * Takes each field from the newer record that has it; `incoming` wins a tie. `refreshDate` is the
@@ -27,9 +42,7 @@ export function mergeRecord(
     isClosed: stored.isClosed && isOutdated,
   };
   for (const field of RECORD_FIELDS) {
-    const isStoredNewer =
-      field in stored.fields && getFieldDate(stored, field) > incoming.sourceDate;
-    const source = isStoredNewer || !(field in incoming.fields) ? stored : incoming;
+    const source = selectFieldSource(stored, incoming, field);
     const text = source.fields[field];
     if (text === undefined) continue;
 

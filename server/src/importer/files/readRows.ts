@@ -33,6 +33,10 @@ interface Header {
 
 const MAX_HEADER_ROW_NUMBER = 30;
 
+function createHeader(cells: unknown[], indexes: ColumnIndexes): Header {
+  return { indexes, minCellCount: Math.max(...indexes.values()) + 1, maxCellCount: cells.length };
+}
+
 /** A truncated download or an unquoted comma would otherwise be read as a wrong value. */
 function checkCellCount(cells: unknown[], header: Header): SkippedRow | null {
   if (cells.length < header.minCellCount) return new SkippedRow("fewer cells than the header row");
@@ -68,15 +72,10 @@ export async function readSheetRows<Value>(
       if (rowNumber > MAX_HEADER_ROW_NUMBER) break;
       const indexes = findColumnIndexes(cells);
       const missingColumns = reader.requiredColumns.filter((column) => !indexes.has(column));
-      if (missingColumns.length < fewestMissingColumns.length)
+      if (missingColumns.length < fewestMissingColumns.length) {
         fewestMissingColumns = missingColumns;
-      if (missingColumns.length === 0) {
-        header = {
-          indexes,
-          minCellCount: Math.max(...indexes.values()) + 1,
-          maxCellCount: cells.length,
-        };
       }
+      if (missingColumns.length === 0) header = createHeader(cells, indexes);
       continue;
     }
 

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { appendToGroup } from "../../collections.ts";
 import { ImportReport } from "../ImportReport.ts";
 import { publishProvince } from "../listings/publishListings.ts";
-import { PROVINCES } from "../parsers/provinces.ts";
+import { PROVINCES, type Province } from "../parsers/provinces.ts";
 import { runImportTransaction, type ImportContext, type ImportTransaction } from "../runImport.ts";
 import {
   createUndatedFileError,
@@ -41,6 +41,24 @@ async function saveSchedules(
   report.countRecords({ addedCount: schedulesToWrite.length - changedCount, changedCount });
 }
 
+async function importProvinceSchedules(
+  transaction: ImportTransaction,
+  province: Province,
+  schedules: TuitionSchedule[],
+): Promise<void> {
+  await saveSchedules(transaction, province.sido, schedules);
+  const records = await publishProvince(transaction, province);
+
+  const listedKeys = new Set(records.map((record) => record.matchKey));
+  const importedKeys = [...new Set(schedules.map((schedule) => schedule.matchKey))];
+  const unmatchedCount = importedKeys.filter((matchKey) => !listedKeys.has(matchKey)).length;
+  if (unmatchedCount === 0) return;
+  transaction.report.warnings.push(
+    `${unmatchedCount} of ${importedKeys.length} tuition schedules in ${province.sido} match ` +
+      "no academy by name and address. They apply once the directory lists the academy.",
+  );
+}
+
 /** Imports the course fees that an education office or the national service publishes. */
 export async function importTuition(
   context: ImportContext,
@@ -61,19 +79,7 @@ export async function importTuition(
   await runImportTransaction(context, report, async (transaction) => {
     for (const province of PROVINCES) {
       const schedules = schedulesBySido.get(province.sido);
-      if (!schedules) continue;
-
-      await saveSchedules(transaction, province.sido, schedules);
-      const records = await publishProvince(transaction, province);
-      const listedKeys = new Set(records.map((record) => record.matchKey));
-      const importedKeys = [...new Set(schedules.map((schedule) => schedule.matchKey))];
-      const unmatchedCount = importedKeys.filter((matchKey) => !listedKeys.has(matchKey)).length;
-      if (unmatchedCount > 0) {
-        report.warnings.push(
-          `${unmatchedCount} of ${importedKeys.length} tuition schedules in ${province.sido} match ` +
-            "no academy by name and address. They apply once the directory lists the academy.",
-        );
-      }
+      if (schedules) await importProvinceSchedules(transaction, province, schedules);
     }
   });
   return report;

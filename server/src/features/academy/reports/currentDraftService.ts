@@ -4,7 +4,32 @@ import { languageSchema } from "../../../domain/enums.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { writeDrafts } from "./generationService.ts";
 import { isOutdated } from "./isOutdated.ts";
-import { listPeriodReports, listReportSources, type ReportKey } from "./readQueries.ts";
+import {
+  listPeriodReports,
+  listReportSources,
+  type ReportKey,
+  type ReportSource,
+} from "./readQueries.ts";
+
+/** Writes the drafts of those `sources` that have `period` and `language`, in one batch. */
+async function writeCurrentDrafts(
+  context: Context,
+  scope: AccountScope,
+  sources: ReportSource[],
+  { period, language }: Pick<ReportSource, "period" | "language">,
+) {
+  const batch = sources.filter(
+    (source) => source.period === period && source.language === language,
+  );
+  if (batch.length === 0) return [];
+  const sourcesByEntryId = new Map(batch.map((source) => [source.rosterEntryId, source]));
+  const request = { period, language, rosterEntryIds: [...sourcesByEntryId.keys()] };
+  const drafts = await writeDrafts(context, scope, request);
+  return drafts.flatMap((draft) => {
+    const source = sourcesByEntryId.get(draft.rosterEntryId);
+    return source ? { source, draft, isOutdated: isOutdated(source, draft) } : [];
+  });
+}
 
 /** Returns each report's draft as today's records would give it, and whether the report differs. */
 async function listCurrentDrafts(context: Context, scope: AccountScope, reportIds: string[]) {
@@ -12,16 +37,9 @@ async function listCurrentDrafts(context: Context, scope: AccountScope, reportId
   const currentDrafts = [];
   for (const period of new Set(sources.map((source) => source.period))) {
     for (const language of languageSchema.options) {
-      const batch = sources.filter(
-        (source) => source.period === period && source.language === language,
+      currentDrafts.push(
+        ...(await writeCurrentDrafts(context, scope, sources, { period, language })),
       );
-      if (batch.length === 0) continue;
-      const sourcesByEntryId = new Map(batch.map((source) => [source.rosterEntryId, source]));
-      const request = { period, language, rosterEntryIds: [...sourcesByEntryId.keys()] };
-      for (const draft of await writeDrafts(context, scope, request)) {
-        const source = sourcesByEntryId.get(draft.rosterEntryId);
-        if (source) currentDrafts.push({ source, draft, isOutdated: isOutdated(source, draft) });
-      }
     }
   }
   return currentDrafts;
