@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../hooks/time/useToday";
 import { formatDate } from "../../utils/dates";
-import { joinParts } from "../../utils/family/classSessionText";
 import { countDaysUntil, DUE_SOON_DAYS, isPaid, type DueItem } from "../../utils/family/dueItems";
+import { joinParts } from "../../utils/joinParts";
 import { formatMoney } from "../../utils/money";
 import { AmountListRow } from "../money/AmountListRow";
 import { ListRow, type ListRowProps } from "../ui/ListRow";

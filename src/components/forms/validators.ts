@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import { valueRules } from "../../api/fieldLimits";
+import { isCompleteSignInCode } from "../../utils/account/signIn";
 import { MAX_MONTHLY_HOURS, MIN_MONTHLY_HOURS, parseHours } from "../../utils/directory/courses";
 import { formatMoney, MAX_AMOUNT_KRW } from "../../utils/money";
 import { isValidPhone } from "../../utils/phone";
@@ -36,4 +37,8 @@ export function validatePhone(digits: string): string | undefined {
 export function validateHours(text: string): string | undefined {
   if (parseHours(text) !== null) return undefined;
   return t("forms.invalidHours", { min: MIN_MONTHLY_HOURS, max: MAX_MONTHLY_HOURS });
+}
+
+export function validateSignInCode(code: string): string | undefined {
+  return isCompleteSignInCode(code) ? undefined : t("signIn.code.incomplete");
 }

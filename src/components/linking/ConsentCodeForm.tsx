@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { useConfirmGuardianConsent } from "../../hooks/api/useConsent";
 import { useProfile } from "../../hooks/api/useProfile";
 import type { Action } from "../../hooks/useAction";
-import { isCompleteCode } from "../../utils/account/signIn";
 import { DigitCodeField } from "../account/DigitCodeField";
 import { ResendCodeButton } from "../account/ResendCodeButton";
 import { useCodeForm } from "../codes/useCodeForm";
 import { FormField } from "../forms/FormField";
+import { validateSignInCode } from "../forms/validators";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Flex";
 import { Text } from "../ui/Text";
@@ -32,12 +32,7 @@ export function ConsentCodeForm({ childId, sentAt, onResend, onConfirmed }: Cons
       <Text variant="secondary" color="textMuted">
         {t("consent.guardian.mailSent", { email })}
       </Text>
-      <FormField
-        control={control}
-        name="code"
-        isRequired
-        validate={(code) => (isCompleteCode(code) ? undefined : t("signIn.code.incomplete"))}
-      >
+      <FormField control={control} name="code" isRequired validate={validateSignInCode}>
         {(field) => <DigitCodeField label={t("consent.guardian.code")} {...field} />}
       </FormField>
       <Button {...buttonProps} />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { RequestBody, Schemas } from "../../api/types";
+import { confirmOverwrite } from "../../components/reports/confirmOverwrite";
 import {
   useDeleteReportDraft,
   useGenerateReports,
@@ -50,19 +51,9 @@ export function useDraftEditor(report: Schemas["Report"]) {
     closeEditor();
   }
 
-  function confirmOverwrite() {
-    return showDialog({
-      title: t("reports.overwrite.title"),
-      message: t("reports.overwrite.message"),
-      confirmLabel: t("reports.overwrite.confirm"),
-      cancelLabel: t("reports.overwrite.keep"),
-      isDestructive: true,
-    });
-  }
-
   async function regenerateDraft(language: Schemas["Language"]) {
     const overwritesEdits = isDirty || report.isEdited;
-    if (overwritesEdits && !(await confirmOverwrite())) return;
+    if (overwritesEdits && !(await confirmOverwrite(t("reports.overwrite.title")))) return;
     const { reportIds } = await generateReports.mutateAsync({
       period: report.period,
       rosterEntryIds: [report.rosterEntryId],

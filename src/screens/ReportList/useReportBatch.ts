@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
+import { confirmOverwrite } from "../../components/reports/confirmOverwrite";
 import { useGenerateReports, useSendReports } from "../../hooks/api/useReports";
 import { useStudentNames } from "../../hooks/useStudentNames";
 import { getLanguage } from "../../locales/i18n";
@@ -18,14 +19,8 @@ export function useReportBatch(period: string) {
 
   /** Resolves to the number of replaced drafts. */
   async function confirmAndOverwrite(rosterEntryIds: string[]): Promise<number> {
-    const isConfirmed = await showDialog({
-      title: t("reports.overwrite.batchTitle", { count: rosterEntryIds.length }),
-      message: t("reports.overwrite.message"),
-      confirmLabel: t("reports.overwrite.confirm"),
-      cancelLabel: t("reports.overwrite.keep"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return 0;
+    const title = t("reports.overwrite.batchTitle", { count: rosterEntryIds.length });
+    if (!(await confirmOverwrite(title))) return 0;
     const { reportIds } = await generateReports.mutateAsync({
       ...request,
       rosterEntryIds,

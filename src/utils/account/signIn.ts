@@ -10,7 +10,7 @@ export function isValidEmail(text: string): boolean {
   return EMAIL_PATTERN.test(normalizeEmail(text));
 }
 
-export function isCompleteCode(code: string): boolean {
+export function isCompleteSignInCode(code: string): boolean {
   return code.length === SIGN_IN_CODE_LENGTH;
 }
 

@@ -1,12 +1,10 @@
 import { t } from "i18next";
 import type { Child } from "../../types/household";
+import { groupItems } from "../collections";
 import { formatDate, formatTimeOfDay } from "../dates";
 import { formatDuration } from "../durations";
+import { joinParts } from "../joinParts";
 import type { FamilyClassSession, Overlap } from "./classSessions";
-
-export function joinParts(parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
 
 /** Returns undefined for an only child, whom a row need not name. */
 export function getSiblingName(children: Child[], childId: string): string | undefined {
@@ -36,10 +34,9 @@ export function describeClassSession(classSession: FamilyClassSession, children:
 export function describeOverlaps(overlaps: Overlap[], children: Child[]): string[] {
   const getPairKey = ({ first, second, minuteCount }: Overlap) =>
     [first.childId, first.label, second.label, minuteCount].join();
-  const sentences = overlaps.map((overlap) => {
-    const weekdays = overlaps
-      .filter((other) => getPairKey(other) === getPairKey(overlap))
-      .map(({ first }) => formatDate(first.date, "weekday"));
+  const sentences = [...groupItems(overlaps, getPairKey).values()].map((pairOverlaps) => {
+    const [overlap] = pairOverlaps;
+    const weekdays = pairOverlaps.map(({ first }) => formatDate(first.date, "weekday"));
     const sentence = t("planner.week.overlap", {
       weekdays: weekdays.join("·"),
       first: overlap.first.label,

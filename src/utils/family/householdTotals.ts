@@ -1,5 +1,5 @@
 import type { Enrollment, Household } from "../../types/household";
-import { sumBy } from "../collections";
+import { groupItems, sumBy } from "../collections";
 import { shiftMonth } from "../dates";
 import { getMonthlyItems, getOneTimeCosts, isActiveInMonth, sumFeeItems } from "./fees";
 
@@ -33,14 +33,10 @@ export function getAcademyKey({ academyId, label }: Pick<Enrollment, "academyId"
 
 /** Each group takes the label and subject of its first enrollment. */
 export function groupByAcademy(enrollments: Enrollment[]): AcademyGroup[] {
-  const groups = new Map<string, AcademyGroup>();
-  for (const enrollment of enrollments) {
-    const { label, subject } = enrollment;
-    const key = getAcademyKey(enrollment);
-    const group = groups.get(key) ?? { key, label, subject, enrollments: [] };
-    groups.set(key, { ...group, enrollments: [...group.enrollments, enrollment] });
-  }
-  return [...groups.values()];
+  return [...groupItems(enrollments, getAcademyKey)].map(([key, group]) => {
+    const [{ label, subject }] = group;
+    return { key, label, subject, enrollments: group };
+  });
 }
 
 /** Returns the six months that end with `lastMonth`, oldest first. */

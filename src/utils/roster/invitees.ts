@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import type { Schemas } from "../../api/types";
 import type { Roster, RosterEntry } from "../../types/roster";
+import { joinParts } from "../joinParts";
 import { getNamesakeLabels } from "./namesakes";
 import { describeClasses } from "./text";
 
@@ -28,7 +29,7 @@ export function listInvitees(roster: Roster, t: TFunction): Invitee[] {
         name,
         isLinked,
         classText,
-        detail: parts.filter(Boolean).join(" · "),
+        detail: joinParts(parts),
         guardianContacts: contacts.filter(({ relation }) => relation !== "student"),
       };
     });

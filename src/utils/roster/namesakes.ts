@@ -1,5 +1,7 @@
 import type { TFunction } from "i18next";
 import type { Roster, RosterEntry } from "../../types/roster";
+import { groupItems } from "../collections";
+import { joinParts } from "../joinParts";
 import { normalizeName } from "../names";
 import { listClassNames } from "./text";
 
@@ -23,7 +25,7 @@ function listLabels(namesakes: RosterEntry[], getters: DetailGetter[]): string[]
   let labels = namesakes.map(() => "");
   for (const getDetail of getters) {
     const longerLabels = namesakes.map((entry, index) =>
-      [labels[index], getDetail(entry, index)].filter(Boolean).join(" · "),
+      joinParts([labels[index], getDetail(entry, index)]),
     );
     if (new Set(longerLabels).size > new Set(labels).size) labels = longerLabels;
   }
@@ -32,12 +34,7 @@ function listLabels(namesakes: RosterEntry[], getters: DetailGetter[]): string[]
 
 /** Returns, by rosterEntryId, what tells each student apart from the others of the same name. */
 export function getNamesakeLabels({ classes, entries }: Roster, t: TFunction): Map<string, string> {
-  const entriesByName = new Map<string, RosterEntry[]>();
-  for (const entry of entries) {
-    const name = normalizeName(entry.name);
-    entriesByName.set(name, [...(entriesByName.get(name) ?? []), entry]);
-  }
-
+  const entriesByName = groupItems(entries, ({ name }) => normalizeName(name));
   const getters = listDetailGetters(classes, t);
   const labelsById = new Map<string, string>();
   for (const namesakes of entriesByName.values()) {

@@ -11,6 +11,7 @@ import { Section } from "../../../components/ui/Section";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import { formatClassName, formatClassTime } from "../../../utils/attendance/text";
 import { formatDate } from "../../../utils/dates";
+import { joinParts } from "../../../utils/joinParts";
 import { ClosureRows } from "./ClosureRows";
 import { SessionSheet } from "./SessionSheet";
 
@@ -46,9 +47,7 @@ export function DaySchedule({ calendar, date, canEdit }: DayScheduleProps) {
                 <IconTile icon="school" tone={state === "scheduled" ? "primary" : "neutral"} />
               }
               title={formatClassName(classSession)}
-              caption={[formatClassTime(classSession), state !== "closed" && note]
-                .filter(Boolean)
-                .join(" · ")}
+              caption={joinParts([formatClassTime(classSession), state !== "closed" && note])}
               tags={<SessionKindTag classSession={classSession} />}
               trailing={state !== "scheduled" && <PresenceTag presence={state} />}
               onPress={() => openSession(classSession)}

@@ -3,11 +3,11 @@ import { DigitCodeField } from "../../../components/account/DigitCodeField";
 import { ResendCodeButton } from "../../../components/account/ResendCodeButton";
 import { StepHeading } from "../../../components/account/StepHeading";
 import { FormField } from "../../../components/forms/FormField";
+import { validateSignInCode } from "../../../components/forms/validators";
 import { Card } from "../../../components/ui/Card";
 import { Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { TextButton } from "../../../components/ui/TextButton";
-import { isCompleteCode } from "../../../utils/account/signIn";
 import { CODE_FIELDS, type CodeRequest, type EmailChangeFlow } from "../useEmailChangeFlow";
 
 interface CodesStepProps extends CodeRequest {
@@ -29,7 +29,7 @@ export function CodesStep({ flow, currentEmail, newEmail, sentAt }: CodesStepPro
             control={flow.codesControl}
             name={name}
             isRequired
-            validate={(code) => (isCompleteCode(code) ? undefined : t("signIn.code.incomplete"))}
+            validate={validateSignInCode}
           >
             {(field) => (
               <DigitCodeField

@@ -4,6 +4,7 @@ import { Button } from "../../../components/ui/Button";
 import { Text } from "../../../components/ui/Text";
 import type { Action } from "../../../hooks/useAction";
 import type { ComparisonColumn } from "../../../utils/comparison/columns";
+import { joinParts } from "../../../utils/joinParts";
 
 export interface ColumnSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   column: ComparisonColumn;
@@ -31,7 +32,7 @@ export function ColumnSheet({
       footer={<Button label={t("common.save")} onPress={onSave} />}
     >
       <Text variant="secondary" color="textMuted">
-        {[column.academyName, column.course?.name].filter(Boolean).join(" · ")}
+        {joinParts([column.academyName, column.course?.name])}
       </Text>
       {children}
     </Sheet>

@@ -10,6 +10,7 @@ import { Column } from "../../../components/ui/Flex";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
+import { joinParts } from "../../../utils/joinParts";
 
 interface EntryChecklistProps {
   title: string;
@@ -19,13 +20,11 @@ interface EntryChecklistProps {
 }
 
 function formatSummary({ course, cost }: ComparisonColumn): string {
-  return [
+  return joinParts([
     course?.name,
     cost.hours && formatHours(cost.hours),
     cost.totalKRW && formatMoney(cost.totalKRW),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
 }
 
 export function EntryChecklist({ title, entries, selectedEntries, onChange }: EntryChecklistProps) {

@@ -8,9 +8,9 @@ import { Text } from "../../../components/ui/Text";
 import { useCurrentMonth } from "../../../hooks/time/useCurrentMonth";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
-import { joinParts } from "../../../utils/family/classSessionText";
 import { clampMonth } from "../../../utils/family/fees";
 import { calculateRecurringTotal } from "../../../utils/family/householdTotals";
+import { joinParts } from "../../../utils/joinParts";
 import { formatMoney } from "../../../utils/money";
 
 /** The directory's fee for the enrollment's course, beside what the family pays. */

@@ -7,8 +7,8 @@ import { useFamilySchedule, useIsInvoiced } from "../../../hooks/api/useFamilyPl
 import { useToday } from "../../../hooks/time/useToday";
 import type { Enrollment } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
-import { joinParts } from "../../../utils/family/classSessionText";
 import { getEnrollmentDetails, isSameLink } from "../../../utils/family/fees";
+import { joinParts } from "../../../utils/joinParts";
 import { formatSlots } from "../../../utils/listing/classSchedules";
 import { formatPaymentDay } from "../../../utils/roster/text";
 

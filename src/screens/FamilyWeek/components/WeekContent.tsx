@@ -23,9 +23,9 @@ import {
   describeClassSession,
   formatSessionStatus,
   getSiblingName,
-  joinParts,
 } from "../../../utils/family/classSessionText";
 import { getAcademyKey } from "../../../utils/family/householdTotals";
+import { joinParts } from "../../../utils/joinParts";
 
 const SCHOOL_DAY_COUNT = 5;
 

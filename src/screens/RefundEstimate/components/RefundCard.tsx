@@ -8,8 +8,8 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { formatDate } from "../../../utils/dates";
-import { joinParts } from "../../../utils/family/classSessionText";
 import { countDaysUntil } from "../../../utils/family/dueItems";
+import { joinParts } from "../../../utils/joinParts";
 
 /** The stages of the teaching time, in sixths. */
 const STAGES = [

@@ -13,6 +13,7 @@ import { Touchable } from "../../../components/ui/Touchable";
 import { SPACE } from "../../../constants/theme";
 import type { RosterEntry } from "../../../types/roster";
 import { describePayments } from "../../../utils/billing/invoices";
+import { joinParts } from "../../../utils/joinParts";
 import { describeClasses, formatPaymentDay } from "../../../utils/roster/text";
 
 /** The narrowest window, at the default text size, that has room for the avatar. */
@@ -57,7 +58,7 @@ export const RosterRow = memo(function RosterRow({
         <ListRow
           leading={width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && <Avatar name={entry.name} />}
           title={title}
-          caption={[describeClasses(entry, classes), detail].filter(Boolean).join(" · ")}
+          caption={joinParts([describeClasses(entry, classes), detail])}
           trailing={
             entry.hasPendingEdit ? <PendingTag /> : paymentState && <Tag {...paymentState} />
           }

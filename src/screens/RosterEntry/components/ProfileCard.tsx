@@ -11,6 +11,7 @@ import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import type { RosterEntry } from "../../../types/roster";
 import { formatDate } from "../../../utils/dates";
+import { joinParts } from "../../../utils/joinParts";
 import { formatPaymentDay } from "../../../utils/roster/text";
 
 interface ProfileCardProps {
@@ -23,7 +24,7 @@ export function ProfileCard({ entry, classes }: ProfileCardProps) {
   const entryClasses = classes.filter(({ id }) => entry.classIds.includes(id));
   const bornOn =
     entry.birthDate && t("roster.entry.bornOn", { date: formatDate(entry.birthDate, "fullDate") });
-  const caption = [entry.school, bornOn].filter(Boolean).join(" · ");
+  const caption = joinParts([entry.school, bornOn]);
 
   return (
     <Card variant="hero" gap="lg">

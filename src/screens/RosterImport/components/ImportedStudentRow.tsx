@@ -3,6 +3,7 @@ import type { Schemas } from "../../../api/types";
 import { CheckMark } from "../../../components/ui/CheckMark";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Tag } from "../../../components/ui/Tag";
+import { joinParts } from "../../../utils/joinParts";
 import { formatMoney } from "../../../utils/money";
 import { formatPhone } from "../../../utils/phone";
 import { formatPaymentDay } from "../../../utils/roster/text";
@@ -37,7 +38,7 @@ export function ImportedStudentRow({
       paymentDay && formatPaymentDay(paymentDay),
       isPaid && t("rosterImport.pastFees.tag"),
     ],
-  ].map((details) => details.filter(Boolean).join(" · "));
+  ].map(joinParts);
 
   return (
     <ListRow

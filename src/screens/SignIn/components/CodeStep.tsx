@@ -4,11 +4,12 @@ import { DigitCodeField } from "../../../components/account/DigitCodeField";
 import { ResendCodeButton } from "../../../components/account/ResendCodeButton";
 import { StepHeading } from "../../../components/account/StepHeading";
 import { FormField } from "../../../components/forms/FormField";
+import { validateSignInCode } from "../../../components/forms/validators";
 import { Card } from "../../../components/ui/Card";
 import { Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { TextButton } from "../../../components/ui/TextButton";
-import { isCompleteCode, normalizeEmail } from "../../../utils/account/signIn";
+import { isCompleteSignInCode, normalizeEmail } from "../../../utils/account/signIn";
 import type { SignInFlow } from "../useSignInFlow";
 
 export function CodeStep({ flow }: { flow: SignInFlow }) {
@@ -19,18 +20,13 @@ export function CodeStep({ flow }: { flow: SignInFlow }) {
     <>
       <StepHeading title={t("signIn.code.title")} message={t("signIn.code.message", { email })} />
       <Card gap="xs">
-        <FormField
-          control={flow.control}
-          name="code"
-          isRequired
-          validate={(code) => (isCompleteCode(code) ? undefined : t("signIn.code.incomplete"))}
-        >
+        <FormField control={flow.control} name="code" isRequired validate={validateSignInCode}>
           {({ onChange, ...field }) => (
             <DigitCodeField
               label={t("signIn.code.label")}
               onChange={(code) => {
                 onChange(code);
-                if (isCompleteCode(code) && code !== field.value) flow.submitStep();
+                if (isCompleteSignInCode(code) && code !== field.value) flow.submitStep();
               }}
               {...field}
             />
