@@ -14,7 +14,7 @@ it.each([
   expect(headers[headerName]).toEqual(expectedValue);
 });
 
-it("gives the account deletion page a content security policy", async () => {
+it("sets a content security policy on the account deletion page", async () => {
   const { headers } = await api.guest.get("/account-deletion");
 
   expect(headers["content-security-policy"]).toContain("default-src 'self'");

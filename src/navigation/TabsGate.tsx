@@ -11,7 +11,7 @@ export function TabsGate({ children }: PropsWithChildren) {
   const pendingTermsVersion = useProfile().data?.pendingTermsVersion;
 
   if (isUpdateRequired) return <AppUpdateScreen />;
-  // A build asks only for the texts that it contains.
+  // A build requests consent only to the texts that it contains.
   if (pendingTermsVersion === TERMS_VERSION) return <TermsUpdateScreen />;
   return children;
 }

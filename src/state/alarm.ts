@@ -7,7 +7,7 @@ export interface OwnAlert {
   id: string;
   startedAtMs: number;
   delivery: "sending" | "retrying" | "accepted" | "unpaired" | "refused";
-  /** Null while the siren sounds. `isConfirmed` tells whether the server has this stop. */
+  /** Null while the siren sounds. `isConfirmed` is true once the server has this stop. */
   stop: { atMs: number; isSafe: boolean; isConfirmed: boolean } | null;
 }
 

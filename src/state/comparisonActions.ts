@@ -23,7 +23,7 @@ export function showComparisonLimit(): void {
   showErrorToast(t("compare.limit", { count: MAX_COMPARED_ACADEMIES }));
 }
 
-/** Returns false, and tells the user, when the comparison is full. */
+/** Returns false, and notifies the user, when the comparison is full. */
 export function addToComparison(
   academy: ComparableAcademy,
   course = academy.price?.course ?? null,

@@ -30,7 +30,7 @@ export function areUpdatesNeeded(): boolean {
   return findValidShare() !== null || isAlarmAwaitingShare();
 }
 
-/** Resolves to whether the phone has location access, and tells the server when it has none. */
+/** Resolves to whether the phone has location access, and notifies the server if it has none. */
 async function checkAccess(location: DeviceLocation): Promise<boolean> {
   const hasAccess = await canReadPosition(location);
   usePositionUpdateStore.setState({ isPaused: !hasAccess });

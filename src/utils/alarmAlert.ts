@@ -25,7 +25,7 @@ export function getAlertStatus(alert: OwnAlert, receipt?: Schemas["AlarmReceipt"
 
 export type StopStatus = "alertPending" | "refused" | "stopPending" | "stopped" | "safe";
 
-/** What the student must know after the siren has stopped. Null when that is nothing. */
+/** Returns what to show the student after the siren has stopped, or null. */
 export function getStopStatus(alert: OwnAlert, nowMs: number): StopStatus | null {
   const { stop, delivery } = alert;
   if (!stop) return null;

@@ -8,7 +8,7 @@ import { createBuildingFinder } from "./buildings.ts";
 import { createSampleMapArchive } from "./createSampleMapArchive.ts";
 import { TOWNS } from "./towns.ts";
 
-it("gives every town shops, apartments, a school, a park and a stream", () => {
+it("generates shops, apartments, a school, a park and a stream in every town", () => {
   for (const town of TOWNS) {
     expect(listBlocks(town).map((block) => block.landUse)).toEqual(
       expect.arrayContaining(["shops", "apartments", "school", "park", "stream"]),

@@ -4,7 +4,7 @@ const GRADES = childGradeSchema.options;
 
 export interface CurrentGrade {
   grade: ChildGrade;
-  /** True when only a person can tell: a preschool child may have started school, or left high3. */
+  /** True when a user must confirm it: a preschool child may have started school, or left high3. */
   needsConfirmation: boolean;
 }
 

@@ -24,7 +24,7 @@ interface RouteMetadata {
   path: string;
   /**
    * A write runs in one transaction and honors the Idempotency-Key header. Set this to false when
-   * the handler calls an outside service or must commit before it refuses the request.
+   * the handler calls an outside service or must commit before it rejects the request.
    */
   isTransactional?: boolean;
   /**
@@ -53,7 +53,7 @@ interface RouteDefinition<Params, Query, Body, Actor, Response> extends RouteMet
   body?: z.ZodType<Body>;
   /** Returns the fields that a retry with the same Idempotency-Key must repeat. The default is all. */
   selectStableFields?: (body: Body) => object;
-  /** Without a response schema the route answers 204. */
+  /** Without a response schema the route returns 204. */
   response?: z.ZodType<Response>;
   handle: (
     input: RouteInput<Params, Query, Body, Actor>,

@@ -87,7 +87,7 @@ describe("an import in progress", () => {
     expect(response.body.items).toMatchObject([{ name: "바른수학학원" }]);
   });
 
-  it("lets a director save an academy that it does not change", async () => {
+  it("allows a director to save an academy that it does not change", async () => {
     const owner = await createAcademyOwner(api);
     let response;
 

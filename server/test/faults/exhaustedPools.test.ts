@@ -33,7 +33,7 @@ it("runs a search without a connection of the general pool", async () => {
   expect((await api.as(user).get("/academies")).status).toBe(200);
 });
 
-it("gives each write of a student's alarm the alarm traffic class", () => {
+it("assigns each write of a student's alarm the alarm traffic class", () => {
   const alarmWrites = routes.filter(
     ({ method, path }) => method !== "get" && path.startsWith("/me/alarm-alerts"),
   );

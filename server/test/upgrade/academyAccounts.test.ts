@@ -11,7 +11,7 @@ async function readBody(token, path) {
 }
 
 describe("an academy of version 1.1.0", () => {
-  it("gives its owner the roster and classes", async () => {
+  it("returns the roster and classes to its owner", async () => {
     expect(await readBody("director", `/academies/${ACADEMY_ID}/roster`)).toMatchObject({
       classes: [{ name: "중1 정규반" }],
       entries: [{ name: "김민준" }, { name: "박초대" }, { name: "이재연결" }],

@@ -78,7 +78,7 @@ it.each([
   expect(await upgradeEntry(fields)).toEqual(STORED_INVOICES);
 });
 
-it("gives the family a receipt for a paid month, with an unknown method", async () => {
+it("issues the family a receipt for a paid month, with an unknown method", async () => {
   const client = (await createUpgradedApi()).as("parent");
   const { body: list } = await client.get(`/children/${CHILD_ID}/invoices`).expect(200);
 

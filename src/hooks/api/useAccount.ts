@@ -33,7 +33,7 @@ export function useVerifySignInCode() {
   });
 }
 
-/** Returns a function that asks first, and says what signing out would lose. */
+/** Returns a function that signs out after a confirmation that lists what would be lost. */
 export function useConfirmSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const session = useSession();

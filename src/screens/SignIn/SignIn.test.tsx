@@ -134,7 +134,7 @@ describe("an owner's sign-in", () => {
     expect(getValidSession()).toEqual(session);
   });
 
-  it("lets My Academy request the roster before any response", async () => {
+  it("allows My Academy to request the roster before any response", async () => {
     await signInAsOwner();
 
     await renderScreen(MyAcademyScreen);

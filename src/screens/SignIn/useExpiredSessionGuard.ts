@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { showDialog } from "../../state/dialog";
 import { setSession, useSessionStore } from "../../state/session";
 
-/** Leaving sign-in ends an expired session and closes its forms, so it asks first. */
+/** Leaving sign-in ends an expired session and closes its forms, so it needs confirmation. */
 export function useExpiredSessionGuard(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -64,7 +64,7 @@ describe("calculateMonthlyCost", () => {
     ).toBe(250_000);
   });
 
-  it("gives a partial total of the known amounts when the course lists no hours", () => {
+  it("returns a partial total of the known amounts when the course lists no hours", () => {
     const course = buildCourse({
       monthlyFeeKRW: 200_000,
       monthlyMinutes: null,
@@ -104,7 +104,7 @@ describe("calculateMonthlyCost", () => {
     });
   });
 
-  it("gives a partial total for a quoted fee without hours", () => {
+  it("returns a partial total for a quoted fee without hours", () => {
     expect(calculateMonthlyCost(null, { ...NO_ASSUMPTIONS, quotedFeeKRW: 280_000 })).toMatchObject({
       totalKRW: 280_000,
       isPartial: true,

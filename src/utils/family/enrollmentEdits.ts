@@ -16,7 +16,7 @@ type EnrollmentEdit = {
   [Id in EnrollmentOperationId]: { operationId: Id; input: RequestInput<Id> };
 }[EnrollmentOperationId];
 
-/** Returns the enrollment that `body` creates, without the figures that only the server knows. */
+/** Returns the enrollment that `body` creates, without the figures that only the server computes. */
 export function createLocalEnrollment(
   childId: string,
   { schedule, ...body }: RequestBody<"createEnrollment">,
@@ -75,7 +75,7 @@ export function applyEnrollmentEdit(enrollment: Enrollment, edit: EnrollmentEdit
   }
 }
 
-/** Only the server knows the average or listed fee of another academy, subject or course. */
+/** Only the server computes the average or listed fee of another academy, subject or course. */
 export function applyEnrollmentChanges(
   enrollment: Enrollment,
   { schedule, ...changes }: RequestBody<"updateEnrollment">,

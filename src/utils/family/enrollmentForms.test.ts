@@ -2,7 +2,7 @@ import { buildCourse } from "../../../test/factories/academies";
 import { convertCourseToItems } from "./enrollmentForms";
 
 describe("convertCourseToItems", () => {
-  it("gives a monthly item for the fee and for each extra", () => {
+  it("returns a monthly item for the fee and for each extra", () => {
     const course = buildCourse({
       monthlyFeeKRW: 288_000,
       extras: [{ label: "Books", amountKRW: 32_000 }],
@@ -14,7 +14,7 @@ describe("convertCourseToItems", () => {
     ]);
   });
 
-  it("gives a one-time item for a course that is not regular", () => {
+  it("returns a one-time item for a course that is not regular", () => {
     const [item] = convertCourseToItems(buildCourse({ isRegular: false }));
 
     expect(item.recurrence).toBe("oneTime");

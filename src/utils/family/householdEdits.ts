@@ -75,7 +75,7 @@ function editChild(child: Child, edit: ChildEdit): Child {
   return { ...child, enrollments };
 }
 
-/** Only the server knows the average for another grade. */
+/** Only the server computes the average for another grade. */
 function removeAverage(enrollment: Enrollment): Enrollment {
   return { ...enrollment, average: null };
 }

@@ -39,7 +39,7 @@ describe("convertRowsToGrades", () => {
     );
   });
 
-  it("gives a comment without a score a null score", () => {
+  it("returns a null score for a comment without a score", () => {
     expect(convertRowsToGrades([buildRow({ comment: "Absent" })])).toMatchObject([{ score: null }]);
   });
 });

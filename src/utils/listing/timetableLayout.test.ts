@@ -10,7 +10,7 @@ function describeColumns(slots) {
   );
 }
 
-it("gives consecutive slots the full width", () => {
+it("assigns consecutive slots the full width", () => {
   expect(describeColumns(createSlots("16:00-17:00", "17:00-18:00"))).toEqual(["0/1", "0/1"]);
 });
 

@@ -12,7 +12,7 @@ const SLIPS_PER_PAGE = 8;
 
 export type Slip = Schemas["IssuedRosterInvite"] & {
   name: string;
-  /** The class, and what tells the student from a namesake. */
+  /** The class, and the label that distinguishes the student from a namesake. */
   detail: string;
 };
 

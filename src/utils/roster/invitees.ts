@@ -7,7 +7,7 @@ import { describeClasses } from "./text";
 
 export interface Invitee extends Pick<RosterEntry, "id" | "name" | "isLinked"> {
   classText: string;
-  /** `classText`, after what tells the student from a namesake. */
+  /** `classText`, after the label that distinguishes the student from a namesake. */
   detail: string;
   guardianContacts: Schemas["RosterContact"][];
 }

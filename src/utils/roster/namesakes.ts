@@ -20,7 +20,7 @@ function listDetailGetters(classes: Roster["classes"], t: TFunction): DetailGett
   ];
 }
 
-/** Adds each detail that tells more of `namesakes` apart. */
+/** Adds each detail that distinguishes more of `namesakes`. */
 function listLabels(namesakes: RosterEntry[], getters: DetailGetter[]): string[] {
   let labels = namesakes.map(() => "");
   for (const getDetail of getters) {
@@ -32,7 +32,7 @@ function listLabels(namesakes: RosterEntry[], getters: DetailGetter[]): string[]
   return labels;
 }
 
-/** Returns, by rosterEntryId, what tells each student apart from the others of the same name. */
+/** Returns, by rosterEntryId, the label that distinguishes each student from their namesakes. */
 export function getNamesakeLabels({ classes, entries }: Roster, t: TFunction): Map<string, string> {
   const entriesByName = groupItems(entries, ({ name }) => normalizeName(name));
   const getters = listDetailGetters(classes, t);

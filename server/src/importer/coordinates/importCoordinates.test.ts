@@ -64,7 +64,7 @@ describe("importCoordinates", () => {
     expect(await importer.listAcademies()).toMatchObject([{ lat: null }, { lat: 37.5 }]);
   });
 
-  it("gives a dong without a point the position of its academies", async () => {
+  it("assigns a dong without a point the position of its academies", async () => {
     await importer.importRegions(REGION_ROWS);
 
     await importer.importCoordinates([createCoordinateRow()]);

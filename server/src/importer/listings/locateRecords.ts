@@ -15,7 +15,7 @@ export interface LocatedRecord {
   address: Address;
   addressText: string;
   region: RegionName | null;
-  /** More than one when the address omits or predates the 구 that tells two dongs apart. */
+  /** More than one when the address omits or predates the 구 that distinguishes two dongs. */
   candidateRegions: RegionName[];
   buildingKey: string | null;
   matchKey: string | null;

@@ -12,7 +12,7 @@ import { IconButton } from "../../../components/ui/IconButton";
 import { SPACE } from "../../../constants/theme";
 import { formatExtraLabel } from "../../../utils/directory/courses";
 import type { CourseValues } from "../../../utils/listing/courseForm";
-import { validatePositiveAmount } from "../validators";
+import { validateCourseAmount } from "../validators";
 
 /** The six extras that 학원법 시행령 별표 1 permits. */
 const PERMITTED_LABELS = ["재료비", "차량비", "모의고사비", "급식비", "피복비", "기숙사비"];
@@ -51,7 +51,7 @@ export function ExtraFields() {
                 control={control}
                 name={`extras.${index}.amountKRW`}
                 isRequired
-                validate={validatePositiveAmount}
+                validate={validateCourseAmount}
               >
                 {(field) => (
                   <MoneyField

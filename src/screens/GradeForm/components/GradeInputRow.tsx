@@ -16,7 +16,7 @@ import { getScoreError, validateScore, type GradeFormValues } from "../../../uti
 interface GradeInputRowProps {
   control: Control<GradeFormValues>;
   name: string;
-  /** `name`, with what tells the student from a namesake. */
+  /** `name`, with the label that distinguishes the student from a namesake. */
   displayName: string;
   isPreschool: boolean;
   index: number;

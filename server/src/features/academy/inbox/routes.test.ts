@@ -35,19 +35,19 @@ const getUnreadCounts = async (user) =>
   (await api.as(user).get("/me/inbox/unread-counts")).body.items;
 
 describe("listInboxItems", () => {
-  it("gives a guardian every kind, newest first", async () => {
+  it("returns every kind to a guardian, newest first", async () => {
     const { parent } = await createFamilyWithItems();
 
     expect(await listKinds(parent)).toEqual(["report", "grade", "notice"]);
   });
 
-  it("gives a student only notices", async () => {
+  it("returns only notices to a student", async () => {
     const { student } = await createFamilyWithItems();
 
     expect(await listKinds(student)).toEqual(["notice"]);
   });
 
-  it("gives a student nothing for kind=grade", async () => {
+  it("returns nothing to a student for kind=grade", async () => {
     const { student } = await createFamilyWithItems();
 
     expect(await listKinds(student, { kind: "grade" })).toEqual([]);
@@ -62,7 +62,7 @@ describe("listInboxItems", () => {
     expect(await listKinds(parent, { childId: sibling.id })).toEqual(["notice"]);
   });
 
-  it("gives nothing for another family's childId", async () => {
+  it("returns nothing for another family's childId", async () => {
     const { child } = await createFamilyWithItems();
 
     expect(await listKinds(await createUser(api), { childId: child.id })).toEqual([]);

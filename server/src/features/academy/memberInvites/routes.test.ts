@@ -29,7 +29,7 @@ const exhaustThrottle = (throttle, subject) =>
   consumeAllowances(api, [{ throttle, subject }], throttle.maxUseCount);
 
 describe("acceptMemberInvite", () => {
-  it("gives a user in the parent mode the invite's role and classes", async () => {
+  it("grants a user in the parent mode the invite's role and classes", async () => {
     const { academyClass, invitee, code } = await createInvitation();
 
     await acceptInvite(invitee, code).expect(200);

@@ -56,7 +56,7 @@ describe("submitVerification", () => {
     );
   });
 
-  it("gives no listing to the valid number of an unrelated business", async () => {
+  it("assigns no listing to the valid number of an unrelated business", async () => {
     const { academyId, director } = await createVerificationScenario();
 
     await director.submitVerification({ academyId, businessNo: TEST_BUSINESS_NUMBERS.unrelated });
@@ -64,7 +64,7 @@ describe("submitVerification", () => {
     expect(await director.listMemberships()).toMatchObject(IN_OPERATOR_REVIEW);
   });
 
-  it("gives no listing of the same name in another district", async () => {
+  it("assigns no listing of the same name in another district", async () => {
     const { academyId, director } = await createVerificationScenario({ sigungu: "서초구" });
 
     await director.submitVerification({ academyId });
@@ -72,7 +72,7 @@ describe("submitVerification", () => {
     expect(await director.listMemberships()).toMatchObject(IN_OPERATOR_REVIEW);
   });
 
-  it("gives no listing whose name another listing of the district shares", async () => {
+  it("assigns no listing whose name another listing of the district shares", async () => {
     const { academyId, director } = await createVerificationScenario();
     await createAcademy(api, { name: "새봄 수학과학 학원" });
 

@@ -34,7 +34,7 @@ function joinSpacedLetters(words: string[]): string[] {
   return words.join(" ").replace(SPACE_BETWEEN_LETTERS_PATTERN, "").split(" ");
 }
 
-/** Whether only a person can tell if the text is abusive. */
+/** Whether the text is ambiguous, and so needs a manual review for abuse. */
 export function containsDoubtfulWord(text: string): boolean {
   return joinSpacedLetters(splitWords(text)).some((word) =>
     DOUBTFUL_PATTERN.test(word.replace(ORDINARY_PATTERN, " ")),

@@ -48,7 +48,7 @@ describe("replies", () => {
     expect(body.items).toMatchObject([{ replyCount: 2, topReply: { isByOwner: true } }]);
   });
 
-  it("gives no badge to the owner of another academy", async () => {
+  it("returns no badge for the owner of another academy", async () => {
     const { question } = await createThread();
 
     await postReply((await createAcademyOwner(api)).director, question);

@@ -52,7 +52,7 @@ describe("POST /children", () => {
     expect(await getChildren(parent)).toHaveLength(1);
   });
 
-  it("gives no access to another household's child through its id", async () => {
+  it("grants no access to another household's child through its id", async () => {
     const { child } = await createFamily(api);
     const otherParent = await createUser(api);
 
@@ -97,7 +97,7 @@ describe("PATCH /children/{childId}", () => {
     expect((await api.as(student).get("/me")).body.displayName).toBe("서준");
   });
 
-  it("lets a second guardian change the name and grade", async () => {
+  it("allows a second guardian to change the name and grade", async () => {
     const { parent, child, guardian } = await createTwoGuardianFamily(api);
 
     await api.as(guardian).patch(`/children/${child.id}`).send({ name: "서준", grade: "high1" });

@@ -111,7 +111,7 @@ describe("paid months", () => {
     ]);
   });
 
-  it("lets the other guardian remove a mark", async () => {
+  it("allows the other guardian to remove a mark", async () => {
     const { client, guardian, url, getEnrollment } = await setUpEnrollment();
     await client.put(`${url}/paid-months/2027-01`).send({ paidOn: "2027-01-05" });
 

@@ -38,10 +38,10 @@ export function listTaxCertificateYears(
     calculateMonthlyFee(enrollment, month) > 0 &&
     isCreditable(enrollment.subject, storedGrade, month);
   return Array.from({ length: YEAR_COUNT }, (_, index) => currentYear - index).filter((year) =>
-    listMonths(year).some(hasCreditableFee),
+    listYearMonths(year).some(hasCreditableFee),
   );
 }
 
-function listMonths(year: number): string[] {
+function listYearMonths(year: number): string[] {
   return Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, "0")}`);
 }

@@ -46,7 +46,7 @@ describe("a pairing code", () => {
     });
   });
 
-  it("gives a second phone the same user", async () => {
+  it("returns the same user to a second phone", async () => {
     const family = await createFamily(api);
 
     expect((await redeemCode(await issueCode(family))).body.userId).toBe(family.student.id);

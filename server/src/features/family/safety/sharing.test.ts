@@ -34,7 +34,7 @@ describe("starting", () => {
     ]);
   });
 
-  it("gives concurrent requests one share", async () => {
+  it("creates one share for concurrent requests", async () => {
     const family = await createFamily(api);
     await api.as(family.student).put("/me/location-consent");
 

@@ -17,7 +17,7 @@ it.each(["ab01c-defgh", " AB01C DEFGH\n", "AB01CDEFGH", "ABOlC–DEFGH", "ＡＢ
   },
 );
 
-it("gives another hash with another SECRET_KEY", () => {
+it("returns another hash with another SECRET_KEY", () => {
   const otherContext = { settings: { SECRET_KEY: "second key" } };
 
   expect(hashCode(otherContext, "AB01C-DEFGH")).not.toEqual(hashCode(context, "AB01C-DEFGH"));

@@ -35,7 +35,7 @@ describe.each([
     return { ...family, newOwner: await transferToNewUser(family.academy) };
   }
 
-  it("gives the new owner the roster", async () => {
+  it("transfers the roster to the new owner", async () => {
     const { newOwner, academy, rosterEntry } = await createTransferredAccount();
 
     const { body } = await api.as(newOwner).get(`/academies/${academy.id}/roster`);

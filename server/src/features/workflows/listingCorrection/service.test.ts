@@ -73,7 +73,7 @@ describe("correctListing", () => {
     expect(await getAcademy(api, academy)).toMatchObject(expected);
   });
 
-  it("lets an import update the other fields", async () => {
+  it("allows an import to update the other fields", async () => {
     const academy = await importAcademy();
 
     await correctListing(api, academy.id, { name: "새이름학원" });

@@ -92,7 +92,7 @@ describe("suspendUser", () => {
 });
 
 describe("unsuspendUser", () => {
-  it("lets a new account with the same address post", async () => {
+  it("allows a new account with the same address to post", async () => {
     const user = await recreateAccount(api, await createSuspendedUser());
 
     await unsuspendUser(api, user.email);
