@@ -7,7 +7,7 @@ import { notifyDecision } from "./absenceNotifications.ts";
 import { listReportedEntryIds, updateDecision } from "./absenceReportQueries.ts";
 import { getLastReportableDate } from "./absenceReportService.ts";
 import { saveMarks, type RollCallKey } from "./markQueries.ts";
-import { getSessionParticipants } from "./participantService.ts";
+import { getSessionParticipants, listVisitorParticipants } from "./participantService.ts";
 import type { MarkStatus, ReportedAbsence } from "./sessionSchemas.ts";
 import { listParticipants, type Participant } from "./studentDays.ts";
 import { listStudentAttendance } from "./studentService.ts";
@@ -31,7 +31,9 @@ export async function listReportedAbsences(
   const startDate = shiftDate(formatSeoulDate(now), -LOOKBACK_DAY_COUNT);
   const rosterEntryIds = await listReportedEntryIds(context.db, scope, startDate);
   const range = { startDate, endDate: getLastReportableDate(now) };
-  return listParticipants(await listStudentAttendance(context, { ...scope, rosterEntryIds }, range))
+  const students = await listStudentAttendance(context, { ...scope, rosterEntryIds }, range);
+  const visitors = await listVisitorParticipants(context, scope, range);
+  return [...listParticipants(students), ...visitors]
     .filter(
       ({ classSession }) =>
         classSession.state === "scheduled" && isClassInScope(scope, classSession.classId),

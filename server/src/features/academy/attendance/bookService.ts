@@ -5,10 +5,12 @@ import { shiftDate } from "../../../time/seoulTime.ts";
 import { getDayRow } from "../classes/calendarQueries.ts";
 import { createCalendarDay } from "../classes/calendarService.ts";
 import { getDayRange } from "../classes/dateRanges.ts";
+import type { DateRange } from "../classes/schemas.ts";
 import { compareSessionTimes } from "../classes/sessionRules.ts";
 import { listReportedAbsences } from "./absenceDecisionService.ts";
 import { getAttendanceDate } from "./attendanceDate.ts";
 import type { AttendanceBook, AttendanceOverview } from "./daySchemas.ts";
+import { listVisitorParticipants } from "./participantService.ts";
 import { hasEntranceCode } from "./recordQueries.ts";
 import type { SessionSummary } from "./sessionSchemas.ts";
 import { isAttended } from "./statusRules.ts";
@@ -18,9 +20,15 @@ import { listStudentAttendance } from "./studentService.ts";
 const UNRECORDED_LOOKBACK_DAYS = 7;
 
 /** Returns the member's sessions that have students, in order of time. */
-function summarizeSessions(students: StudentAttendance[], scope: AccountScope): SessionSummary[] {
+async function summarizeSessions(
+  context: DatabaseContext,
+  scope: AccountScope,
+  range: DateRange,
+  students: StudentAttendance[],
+): Promise<SessionSummary[]> {
+  const visitors = await listVisitorParticipants(context, scope, range);
   const summariesById = new Map<string, SessionSummary>();
-  for (const { classSession, status } of listParticipants(students)) {
+  for (const { classSession, status } of [...listParticipants(students), ...visitors]) {
     const summary = summariesById.get(classSession.id) ?? {
       ...classSession,
       studentCount: 0,
@@ -48,7 +56,7 @@ export async function getAttendanceBook(
   });
   return {
     ...createCalendarDay(await getDayRow(context.db, scope.accountId, date), language),
-    classSessions: summarizeSessions(students, scope),
+    classSessions: await summarizeSessions(context, scope, getDayRange(date), students),
     entries: students
       .filter(({ isActive, days }) => isActive || days.length > 0)
       .map(({ rosterEntryId, studentName, days }) => ({
@@ -67,7 +75,8 @@ export async function getAttendanceOverview(
   const { db, clock } = context;
   const today = getAttendanceDate(clock.now());
   const range = { startDate: shiftDate(today, -UNRECORDED_LOOKBACK_DAYS), endDate: today };
-  const summaries = summarizeSessions(await listStudentAttendance(context, scope, range), scope);
+  const students = await listStudentAttendance(context, scope, range);
+  const summaries = await summarizeSessions(context, scope, range, students);
   const reportedAbsences = await listReportedAbsences(context, scope);
   return {
     ...createCalendarDay(await getDayRow(db, scope.accountId, today), language),

@@ -58,6 +58,37 @@ it("lists the visitor and the instructor in the instructor's roll call", async (
   });
 });
 
+it.each(["attendance-overview", `attendance/${SATURDAY}`])(
+  "counts the visitor in the instructor's %s",
+  async (path) => {
+    const { setVisiting, createInstructorClient, academyPath } = await createOtherSession();
+    const asInstructor = await createInstructorClient();
+    await setVisiting(true).expect(204);
+    api.clock.setTime(`${SATURDAY}T15:00:00+09:00`);
+
+    const { body } = await asInstructor.get(`${academyPath}/${path}`);
+
+    expect(body.classSessions).toMatchObject([{ studentCount: 2 }]);
+  },
+);
+
+it("lists only the visited session's absence report for the instructor", async () => {
+  const session = await createOtherSession();
+  const asInstructor = await session.createInstructorClient();
+  await session.setVisiting(true).expect(204);
+  for (const date of [SATURDAY, "2027-01-11"]) {
+    await api
+      .as(session.parent)
+      .put(`/children/${session.child.id}/${await session.getSessionSuffix(date)}/absence-report`)
+      .send({ kind: "absent", reason: "other", note: "" })
+      .expect(204);
+  }
+
+  const { body } = await asInstructor.get(`${session.academyPath}/absence-reports`);
+
+  expect(body.items).toMatchObject([{ studentName: "김민준", classSession: { date: SATURDAY } }]);
+});
+
 it("counts the instructor's mark in the visitor's month", async () => {
   const session = await createOtherSession();
   const asInstructor = await session.createInstructorClient();
