@@ -30,6 +30,18 @@ function isUninterrupted(
   });
 }
 
+/** Whether `arrival` was for a session before `classSession`. */
+function isEarlierArrival(
+  arrival: AttendanceEvent,
+  classSession: ClassSession,
+  daySessions: ClassSession[],
+) {
+  return daySessions.some(
+    (other) =>
+      other.start < classSession.start && getSessionPeriod(other).endsAt > new Date(arrival.at),
+  );
+}
+
 /** Whether the student came for an earlier session, and left as `classSession` began. */
 function isEarlierDeparture(
   departure: AttendanceEvent,
@@ -37,27 +49,17 @@ function isEarlierDeparture(
   classSession: ClassSession,
   daySessions: ClassSession[],
 ) {
-  const hasEarlierSession = daySessions.some(
-    (other) =>
-      other.start < classSession.start && getSessionPeriod(other).endsAt > new Date(arrival.at),
-  );
   const { startsAt } = getSessionPeriod(classSession);
   return (
-    hasEarlierSession && new Date(departure.at) <= addMinutes(startsAt, DEPARTURE_DELAY_MINUTES)
+    isEarlierArrival(arrival, classSession, daySessions) && new Date(departure.at) <= addMinutes(startsAt, DEPARTURE_DELAY_MINUTES)
   );
 }
 
-/**
- * Returns the event that shows that the student was at `classSession`: an arrival, or the departure
- * of a student who did not check in. Both lists are the student's day, in order of time.
- */
-export function findArrival(
+function findVisitEvent(
   classSession: ClassSession,
   daySessions: ClassSession[],
-  dayEvents: AttendanceEvent[],
+  events: AttendanceEvent[],
 ): AttendanceEvent | null {
-  // A roll call's event follows from a mark, which covers only its own session.
-  const events = dayEvents.filter(({ source }) => source !== "rollCall");
   if (classSession.isAllDay) return events[0] ?? null;
 
   const { startsAt, endsAt } = getSessionPeriod(classSession);
@@ -77,4 +79,32 @@ export function findArrival(
       ({ kind, at }) => kind === "in" && new Date(at) > startsAt && new Date(at) < endsAt,
     ) ?? null
   );
+}
+
+/**
+ * Returns the event that shows that the student was at `classSession`: an arrival, or the departure
+ * of a student who did not check in. Both lists are the student's day, in order of time.
+ */
+export function findArrival(
+  classSession: ClassSession,
+  daySessions: ClassSession[],
+  dayEvents: AttendanceEvent[],
+): AttendanceEvent | null {
+  // A roll call's event follows from a mark, which covers only its own session.
+  const events = dayEvents.filter(({ source }) => source !== "rollCall");
+  const event = findVisitEvent(classSession, daySessions, events);
+  // A departure without a check-in can end a visit that another session's roll call recorded.
+  const endsOtherVisit =
+    event?.kind === "out" && findVisitEvent(classSession, daySessions, dayEvents) === null;
+  return endsOtherVisit ? null : event;
+}
+
+/** Whether an earlier session's roll call recorded a visit that continues into `classSession`. */
+export function hasEarlierRollCallVisit(
+  classSession: ClassSession,
+  daySessions: ClassSession[],
+  dayEvents: AttendanceEvent[],
+): boolean {
+  const event = findVisitEvent(classSession, daySessions, dayEvents);
+  return event?.source === "rollCall" && isEarlierArrival(event, classSession, daySessions);
 }

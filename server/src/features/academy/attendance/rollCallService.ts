@@ -101,10 +101,20 @@ export async function updateRollCall(
   if (now >= startsAt && now < endsAt) await alertGuardians(context, listMarkedAs("absent"));
   for (const participant of listMarkedAs("excused"))
     await saveDecision(context, participant, "excused");
+  for (const participant of listMarkedAs("absent").filter(hasExcusedAbsence))
+    await saveDecision(context, participant, "unexcused");
+}
+
+function hasExcusedAbsence({ report }: Participant): boolean {
+  return report?.kind === "absent" && report.decision === "excused";
 }
 
 function indexStudents(participants: Participant[]) {
   return new Map(participants.map(({ student }) => [student.rosterEntryId, student]));
+}
+
+function hasRecordedVisit({ arrival, isMarkedEarlier }: Participant): boolean {
+  return arrival !== null || isMarkedEarlier;
 }
 
 /** The arrival tells the guardians, and makes the student's check-in after class a departure. */
@@ -113,7 +123,7 @@ async function recordArrivals(
   key: RollCallKey,
   participants: Participant[],
 ) {
-  const studentsById = indexStudents(participants.filter(({ arrival }) => arrival === null));
+  const studentsById = indexStudents(participants.filter((other) => !hasRecordedVisit(other)));
   const rows = await insertRollCallArrivals(
     context.db,
     key,
@@ -121,9 +131,13 @@ async function recordArrivals(
     context.clock.now(),
   );
   const students = rows.flatMap(({ rosterEntryId }) => studentsById.get(rosterEntryId) ?? []);
+  // The last push for these students was the not-arrived alert of the absent mark.
+  const correctedStudents = participants
+    .filter((other) => hasRecordedVisit(other) && other.mark?.status === "absent")
+    .map(({ student }) => student);
   await notifyMarkedPresent(
     context,
-    students.flatMap((student) => findLinkedStudent(student) ?? []),
+    [...students, ...correctedStudents].flatMap((student) => findLinkedStudent(student) ?? []),
   );
 }
 

@@ -14,6 +14,8 @@ export interface SessionRecord {
   report: AbsenceReport | null;
   /** The event that shows that the student was there: see findArrival. */
   arrival: AttendanceEvent | null;
+  /** The student was marked present at an earlier session, and has not left. */
+  isMarkedEarlier: boolean;
   /** The student's latest scan or kiosk entry before the session. */
   lastCheckInAt: string | null;
 }
@@ -43,7 +45,7 @@ export function getAttendanceStatus(record: SessionRecord, now: Date): Attendanc
   const checksInNormally =
     lastCheckInAt !== null &&
     new Date(lastCheckInAt) >= subHours(startsAt, CHECK_IN_LOOKBACK_DAYS * 24);
-  if (!checksInNormally) return "unrecorded";
+  if (!checksInNormally || record.isMarkedEarlier) return "unrecorded";
   return now < endsAt ? "notArrived" : "absent";
 }
 

@@ -4,7 +4,7 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import type { ClassSession, DateRange } from "../classes/schemas.ts";
 import { getSessionPeriod } from "../classes/sessionRules.ts";
 import { listClassSessions, type SessionRoster } from "../classes/sessionService.ts";
-import { findArrival } from "./arrivalRules.ts";
+import { findArrival, hasEarlierRollCallVisit } from "./arrivalRules.ts";
 import { isCheckIn } from "./checkInRules.ts";
 import {
   listEvents,
@@ -90,6 +90,7 @@ function createAttendance(
         mark: records.marks.get(key) ?? null,
         report: records.reports.get(key) ?? null,
         arrival: findArrival(classSession, daySessions, events),
+        isMarkedEarlier: hasEarlierRollCallVisit(classSession, daySessions, events),
         lastCheckInAt: checkIns.findLast(({ at }) => at < startsAt)?.at ?? student.lastCheckInAt,
       };
       return { ...record, status: getAttendanceStatus(record, now) };
