@@ -70,7 +70,7 @@ function getChangesByDate({ owner, classId, rosterEntryIds }) {
         slots: buildSlots([1], "17:00", "19:00"),
         fromDate,
       });
-      await changeRosterClasses(api.db, owner, {
+      await changeRosterClasses(api, owner, {
         rosterEntryIds,
         fromDate,
         addedClassIds: [NEXT_CLASS_ID],

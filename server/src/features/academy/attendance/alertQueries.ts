@@ -35,7 +35,7 @@ export async function listAlertCandidateIds(
       SELECT DISTINCT entry.account_id, entry.id
       FROM running_class CROSS JOIN LATERAL (
         SELECT roster_entry_id AS id FROM roster_classes
-        WHERE class_id = running_class.class_id AND until_date > ${date}
+        WHERE class_id = running_class.class_id AND until_date >= ${date}
         UNION ALL
         SELECT unnest(visitor_entry_ids) FROM class_session_changes WHERE class_id = running_class.class_id
       ) AS student

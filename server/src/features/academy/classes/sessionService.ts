@@ -18,6 +18,14 @@ export interface SessionRoster {
   visitorEntryIds: string[];
 }
 
+/** A status change does not apply to a session that had ended when it was saved that day. */
+function isActiveForSession(student: SessionStudent, { date, end }: SessionRow): boolean {
+  const statusChanges = student.statusChanges.filter(
+    ({ fromDate, fromTime }) => fromDate !== date || fromTime < end,
+  );
+  return isActiveOn({ enrolledOn: student.enrolledOn, statusChanges }, date);
+}
+
 function createSessionRoster(row: SessionRow, students: SessionStudent[]): SessionRoster {
   const { id, classId, className, date, start, end, isAllDay, kind, originalDate } = row;
   const state = getSessionState(row);
@@ -37,7 +45,7 @@ function createSessionRoster(row: SessionRow, students: SessionStudent[]): Sessi
       note,
     },
     rosterEntryIds: students
-      .filter((student) => isActiveOn(student, date))
+      .filter((student) => isActiveForSession(student, row))
       .map((student) => student.id),
     laterEntryIds: students
       .filter(({ enrolledOn }) => enrolledOn > date)
@@ -54,8 +62,9 @@ function createSessionRosters(rows: SessionRow[], students: SessionStudent[]): S
     ({ classId }) => classId,
   );
   return rows.map((row) => {
+    const startDateTime = `${row.date} ${row.start}`;
     const classEntryIds = (membershipsByClassId.get(row.classId) ?? [])
-      .filter(({ fromDate, untilDate }) => fromDate <= row.date && row.date < untilDate)
+      .filter(({ fromDateTime, untilDateTime }) => fromDateTime <= startDateTime && startDateTime < untilDateTime)
       .map(({ rosterEntryId }) => rosterEntryId)
       .filter((id) => row.selectedEntryIds?.includes(id) ?? true);
     const entryIds = new Set([...classEntryIds, ...row.visitorEntryIds]);

@@ -14,12 +14,13 @@ export async function insertMemberships(
   accountId: string,
   entries: { id: string; classIds: string[] }[],
   fromDate = "-infinity",
+  fromTime = "00:00",
 ) {
   await executeStatement(
     db,
     sql`
-      INSERT INTO roster_classes (roster_entry_id, class_id, from_date)
-      SELECT entry.id, class.id, ${fromDate}
+      INSERT INTO roster_classes (roster_entry_id, class_id, from_date, from_time)
+      SELECT entry.id, class.id, ${fromDate}, ${fromTime}
       FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS entry (id uuid, "classIds" uuid[])
       JOIN classes AS class ON class.account_id = ${accountId} AND class.id = ANY (entry."classIds")
         AND class.deleted_at IS NULL
@@ -33,7 +34,7 @@ function matchMemberships({ rosterEntryIds, classIds }: MembershipChange) {
 }
 
 /** Removes `fromDate` and every later date from the memberships. */
-export async function endMemberships(db: Database, change: MembershipChange) {
+export async function endMemberships(db: Database, change: MembershipChange, fromTime: string) {
   const { fromDate } = change;
   await executeStatement(
     db,
@@ -42,7 +43,7 @@ export async function endMemberships(db: Database, change: MembershipChange) {
   await executeStatement(
     db,
     sql`
-      UPDATE roster_classes SET until_date = ${fromDate}
+      UPDATE roster_classes SET until_date = ${fromDate}, until_time = ${fromTime}
       WHERE ${matchMemberships(change)} AND until_date > ${fromDate}`,
   );
 }
@@ -52,7 +53,7 @@ export async function extendMemberships(db: Database, change: MembershipChange) 
   await executeStatement(
     db,
     sql`
-      UPDATE roster_classes SET until_date = 'infinity'
+      UPDATE roster_classes SET until_date = 'infinity', until_time = DEFAULT
       WHERE ${matchMemberships(change)} AND until_date = ${change.fromDate}`,
   );
 }

@@ -85,7 +85,7 @@ describe("changeRosterClasses", () => {
     const { id: newId } = await createClass(api, academy.id, "B반");
     const { id } = await createRosterEntry(api, academy.id, { classIds: [oldId] });
     const moveStudent = (removedId, addedId, fromDate, scope = owner) =>
-      changeRosterClasses(api.db, scope, {
+      changeRosterClasses(api, scope, {
         rosterEntryIds: [id],
         removedClassIds: [removedId],
         addedClassIds: [addedId],

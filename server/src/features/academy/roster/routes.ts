@@ -81,7 +81,7 @@ export const rosterRoutes: Route[] = [
     access: allowAcademyMember("manageRoster"),
     params: academyParamsSchema,
     body: classChangeSchema,
-    handle: ({ actor, body }, { db }) => changeRosterClasses(db, actor, body),
+    handle: ({ actor, body }, context) => changeRosterClasses(context, actor, body),
   }),
   defineRoute({
     operationId: "deleteRosterEntry",

@@ -160,7 +160,7 @@ export async function editRosterEntry(
     await changeRosterStatus(context, member, { rosterEntryId: id, status, fromDate: today });
   }
   if (classIds) {
-    await changeRosterClasses(db, member, {
+    await changeRosterClasses(context, member, {
       rosterEntryIds: [id],
       fromDate: today,
       addedClassIds: classIds.filter((classId) => !entry.classIds.includes(classId)),

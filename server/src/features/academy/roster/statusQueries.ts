@@ -22,12 +22,13 @@ export async function insertStatusChanges(
   db: Database,
   changes: (StatusChange & { rosterEntryId: string })[],
   today: string,
+  fromTime = "00:00",
 ) {
   await executeStatement(
     db,
     sql`
-      INSERT INTO roster_status_changes (roster_entry_id, from_date, status, is_notification_pending)
-      SELECT "rosterEntryId", "fromDate", status, "fromDate" > ${today}
+      INSERT INTO roster_status_changes (roster_entry_id, from_date, from_time, status, is_notification_pending)
+      SELECT "rosterEntryId", "fromDate", ${fromTime}, status, "fromDate" > ${today}
       FROM jsonb_to_recordset(${JSON.stringify(changes)})
         AS status_change ("rosterEntryId" uuid, "fromDate" date, status text)`,
   );

@@ -7,6 +7,7 @@ import { settleInvoices } from "../billing/settlementService.ts";
 import type { StatusChange } from "../rosterEntries/schemas.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { notifyLinkedFamily } from "../rosterLinks/notifyLinkedFamily.ts";
+import { getChangeTime } from "./getChangeTime.ts";
 import { deleteStatusChangesFrom, getStatusOn, insertStatusChanges } from "./statusQueries.ts";
 
 /** Applies `status` from `fromDate`, past or future, and replaces each change from that date on. */
@@ -23,7 +24,8 @@ export async function changeRosterStatus(
 
   await deleteStatusChangesFrom(db, rosterEntryId, fromDate);
   if (status !== (await getStatusOn(db, rosterEntryId, shiftDate(fromDate, -1)))) {
-    await insertStatusChanges(db, [{ rosterEntryId, status, fromDate }], today);
+    const fromTime = getChangeTime(fromDate, clock.now());
+    await insertStatusChanges(db, [{ rosterEntryId, status, fromDate }], today, fromTime);
   }
   await settleInvoices(context, member, billingEntry, fromDate);
 

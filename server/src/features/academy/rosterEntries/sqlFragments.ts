@@ -36,8 +36,8 @@ export function matchActiveOn(date: Sql | string): Sql {
   return sql`(entry.enrolled_on <= ${date} AND ${selectStatusOn(date)} = 'active')`;
 }
 
-/** Whether the roster_classes row aliased `membership` includes `date`. For a join from a class. */
-export function matchMembershipOn(date: Sql | string): Sql {
+/** Whether the roster_classes row aliased `membership` includes `date`. */
+function matchMembershipOn(date: Sql | string): Sql {
   return sql`(membership.from_date <= ${date} AND membership.until_date > ${date})`;
 }
 
