@@ -51,7 +51,8 @@ function isEarlierDeparture(
 ) {
   const { startsAt } = getSessionPeriod(classSession);
   return (
-    isEarlierArrival(arrival, classSession, daySessions) && new Date(departure.at) <= addMinutes(startsAt, DEPARTURE_DELAY_MINUTES)
+    isEarlierArrival(arrival, classSession, daySessions) &&
+    new Date(departure.at) <= addMinutes(startsAt, DEPARTURE_DELAY_MINUTES)
   );
 }
 

@@ -64,7 +64,10 @@ function createSessionRosters(rows: SessionRow[], students: SessionStudent[]): S
   return rows.map((row) => {
     const startDateTime = `${row.date} ${row.start}`;
     const classEntryIds = (membershipsByClassId.get(row.classId) ?? [])
-      .filter(({ fromDateTime, untilDateTime }) => fromDateTime <= startDateTime && startDateTime < untilDateTime)
+      .filter(
+        ({ fromDateTime, untilDateTime }) =>
+          fromDateTime <= startDateTime && startDateTime < untilDateTime,
+      )
       .map(({ rosterEntryId }) => rosterEntryId)
       .filter((id) => row.selectedEntryIds?.includes(id) ?? true);
     const entryIds = new Set([...classEntryIds, ...row.visitorEntryIds]);

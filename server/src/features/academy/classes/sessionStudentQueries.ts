@@ -15,7 +15,12 @@ export interface SessionStudent {
   /** Oldest first. */
   statusChanges: (StatusChange & { fromTime: string })[];
   /** Each includes fromDateTime and excludes untilDateTime, clamped to the requested range. */
-  memberships: { rosterEntryId: string; classId: string; fromDateTime: string; untilDateTime: string }[];
+  memberships: {
+    rosterEntryId: string;
+    classId: string;
+    fromDateTime: string;
+    untilDateTime: string;
+  }[];
 }
 
 function selectDateTime(timestamp: Sql): Sql {

@@ -97,6 +97,11 @@ function formatNoteLine({ heading, text }: Cell): string {
   return /^(|비고|메모|notes?|memo)$/i.test(heading) ? text : `${heading}: ${text}`;
 }
 
+/** A contact stores only digits, so words such as the number's owner need the note. */
+function isAnnotatedPhone({ field, text }: Cell): boolean {
+  return field.endsWith("Phone") && /\p{L}/u.test(text);
+}
+
 /** A cell that cannot be read is reported and kept in the note, so that nothing is lost. */
 export function readStudent(
   row: ImportRow,
@@ -122,6 +127,7 @@ export function readStudent(
     const fields = cell.text.length <= MAX_VALUE_LENGTH ? readCell(cell, context) : null;
     if (fields && !Object.values(fields).includes(null)) {
       Object.assign(student, fields);
+      if (isAnnotatedPhone(cell)) noteLines.push(formatNoteLine(cell));
     } else {
       student.unreadCells.push({ field: cell.field, text: cell.text });
       noteLines.push(formatNoteLine(cell));

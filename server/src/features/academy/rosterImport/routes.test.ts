@@ -66,6 +66,16 @@ describe("readRosterSheets", () => {
 });
 
 describe("previewRosterImport", () => {
+  it("keeps the words beside a phone number in the note", async () => {
+    const { previewLines } = await createImporter();
+
+    const { students } = await previewLines("이름\t연락처", "김민준\t010-0000-1001(할머니)");
+
+    expect(students).toMatchObject([
+      { contacts: [{ phone: "01000001001" }], note: "연락처: 010-0000-1001(할머니)" },
+    ]);
+  });
+
   it("rejects a table of more than MAX_CHARACTER_COUNT characters", async () => {
     const { post } = await createImporter();
 
