@@ -25,11 +25,8 @@ test("compare", async ({ app, page, t, captureScreen, screenshotDirectory }) => 
 
   await app.pressButton(t("compare.add"));
   await captureScreen("compare-picker-empty");
-  await directory.sheet.getByRole("textbox").fill("수학교습소");
-  const firstMatch = directory.sheet
-    .getByRole("button", { name: "수학교습소" })
-    .filter({ hasNotText: ACADEMY_NAMES[1] })
-    .first();
+  await directory.sheet.getByRole("textbox").fill("디딤터");
+  const firstMatch = directory.sheet.getByRole("button", { name: "디딤터" }).first();
   await expect(firstMatch).toBeVisible();
   await captureScreen("compare-picker");
   await firstMatch.click();

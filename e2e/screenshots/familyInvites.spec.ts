@@ -5,7 +5,7 @@ import { createRosterFamily } from "../support/roster";
 import { openSharedPdf } from "../support/sharedPdf";
 
 test("family invites", async ({ app, page, server, t, captureScreen, screenshotDirectory }) => {
-  const { director } = await createUnlinkedRoster(server, "한걸음수학학원");
+  const { director } = await createUnlinkedRoster(server, "이음수학학원");
   await app.launch({ user: director });
   await app.openScreen("FamilyInvites");
   await captureScreen("family-invites-unlinked");

@@ -1,14 +1,14 @@
 import { expect, test } from "../support/fixtures";
-import { API_PORT } from "../support/ports";
 
-test("recovery screen", async ({ page, t, captureScreen }) => {
+test("recovery screen", async ({ app, page, t, captureScreen }) => {
+  await app.launch();
   // A card with no fields causes a render error.
   await page.route(
     (url) => url.pathname === "/academies",
     async (route) => route.fulfill({ response: await route.fetch(), json: { items: [{}] } }),
   );
 
-  await page.goto(`/?apiPort=${API_PORT}`);
+  await app.pressButton(t("search.start.nearby"));
 
   await expect(page.getByText(t("common.recoveryTitle"))).toBeVisible();
   await captureScreen("app-recovery");

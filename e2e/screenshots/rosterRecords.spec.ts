@@ -4,7 +4,7 @@ import { addStudent } from "../support/inbox";
 import { chooseRosterSheet } from "../support/rosterSheet";
 
 test("a roster import", async ({ app, page, server, t, captureScreen }) => {
-  const { director } = await server.createAcademyOwner("한걸음수학학원");
+  const { director } = await server.createAcademyOwner("모아수학학원");
   await app.launch({ user: director });
   await app.openScreen("RosterImport");
   await captureScreen("roster-import-source");

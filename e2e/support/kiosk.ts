@@ -4,7 +4,7 @@ import type { SignInFixtures } from "./signIn";
 
 /** Turns the app into a kiosk of a new academy. `attendanceNumber` is 강하린's. */
 export async function setUpKiosk({ app, server, t }: SignInFixtures) {
-  const { director, academy, rosterEntryId } = await createUnlinkedRoster(server, "한걸음수학학원");
+  const { director, academy, rosterEntryId } = await createUnlinkedRoster(server, "다온수학학원");
   const { attendanceNumber } = await server.callApi(director, "getRosterEntry", {
     path: { academyId: academy.id, rosterEntryId },
   });
