@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { addDays, subHours, subMonths } from "date-fns";
+import { addDays, subDays, subHours, subMonths } from "date-fns";
 import sql from "sql-template-tag";
 import { executeStatement } from "../../src/db/query.ts";
 import type { Context } from "../../src/dependencies.ts";
@@ -38,14 +38,14 @@ const EVENTS: (AuditEvent & { userId: string; ageHours: number })[] = [
     ageHours: 3,
     userId: SAMPLE_USERS.director.id,
     action: "tuitionChanged",
-    details: { amountChanges: [{ label: "중등 수학 교재비", oldKRW: 15_000, newKRW: 20_000 }] },
+    details: { amountChanges: [{ label: "중등 수학 교재비", oldKRW: 30_000, newKRW: 32_000 }] },
   },
   {
     ageHours: 1,
     userId: SAMPLE_STAFF.manager.id,
     action: "feeChanged",
     subjectName: "박도윤",
-    details: { ...FEE, amountKRW: 300_000, previous: FEE },
+    details: { ...FEE, previous: { ...FEE, amountKRW: 300_000 } },
   },
 ];
 
@@ -62,10 +62,15 @@ export async function loadSampleChangeRecord(context: Context): Promise<void> {
     codeHash: hashCode(context, INVITE_CODE),
     expiresAt: addDays(clock.now(), 6),
   });
-  // The members joined when the sample data loaded, which is later than EVENTS.
+  // The member and billing events have lower ids than EVENTS, so they need earlier timestamps.
   await executeStatement(
     db,
-    sql`UPDATE audit_events SET created_at = ${subMonths(clock.now(), 6)} WHERE account_id = ${accountId}`,
+    sql`
+      UPDATE audit_events
+      SET created_at = CASE action
+        WHEN 'memberAdded' THEN ${subMonths(clock.now(), 6)}::timestamptz
+        ELSE ${subDays(clock.now(), 3)} END
+      WHERE account_id = ${accountId}`,
   );
   for (const { userId, ageHours, ...event } of EVENTS) {
     const pastClock = { now: () => subHours(clock.now(), ageHours) };

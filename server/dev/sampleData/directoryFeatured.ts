@@ -109,7 +109,7 @@ export const SAMPLE_CLASSES = [
   {
     id: "00000000-0000-4000-8000-000000000301",
     name: "중1 정규반",
-    weekdays: [1, 3],
+    weekdays: [1, 3, 5],
     startTime: "16:00",
     endTime: "18:00",
   },

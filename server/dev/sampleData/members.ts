@@ -30,10 +30,10 @@ async function insertSampleClasses(context: FactoryContext): Promise<void> {
   await insertRows(context.db, "timetable_slots", slotRows);
 }
 
-/** Loads the sample academy's classes, its manager, and the instructor of its first two classes. */
+/** Loads the sample academy's classes, its manager, and an instructor with a class on every day. */
 export async function loadSampleMembers(context: FactoryContext): Promise<void> {
   const { manager, instructor } = SAMPLE_STAFF;
-  const classIds = SAMPLE_CLASSES.slice(0, 2).map(({ id }) => id);
+  const classIds = [SAMPLE_CLASSES[0].id, SAMPLE_CLASSES[1].id, SAMPLE_CLASSES[3].id];
   await insertSampleClasses(context);
   await createAcademyMember(context, SAMPLE_ACADEMY_ID, { role: "manager" }, manager);
   await createAcademyMember(
