@@ -29,3 +29,17 @@ export function matchesName(name: string, searchText: string): boolean {
     matchesInitials(normalizedName, normalizedSearch)
   );
 }
+
+const COMPOUND_FAMILY_NAME = /^(남궁|제갈|독고)[가-힣]{1,2}$/;
+/** Excludes nicknames such as 현우맘 and 윤서네, which start with a given name. */
+const THREE_SYLLABLE_NAME = /^[가-힣]{2}(?![맘네님])[가-힣]$/;
+
+function getFamilyNameLength(name: string): number {
+  if (COMPOUND_FAMILY_NAME.test(name)) return 2;
+  return THREE_SYLLABLE_NAME.test(name) ? 1 : 0;
+}
+
+/** Skips a Korean family name, which many people share. */
+export function getInitial(name: string): string {
+  return Array.from(name)[getFamilyNameLength(name)]?.toUpperCase() ?? "";
+}

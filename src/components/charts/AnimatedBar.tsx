@@ -21,10 +21,11 @@ interface AnimatedBarProps {
 /** An SVG bar that grows upward from `baselineY`. */
 export function AnimatedBar({ x, width, baselineY, height, color }: AnimatedBarProps) {
   const currentHeight = useSharedValue(0);
-  const animatedProps = useAnimatedProps(() => ({
-    y: baselineY - currentHeight.get(),
-    height: currentHeight.get(),
-  }));
+  const animatedProps = useAnimatedProps(() => {
+    // withTiming extrapolates below 0 if the first frame's timestamp precedes its start time.
+    const drawnHeight = Math.max(0, currentHeight.get());
+    return { y: baselineY - drawnHeight, height: drawnHeight };
+  });
 
   useEffect(() => {
     currentHeight.set(

@@ -1,4 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../constants/theme";
 import { Column } from "../ui/Flex";
 import type { IconName } from "../../types/icons";
 import { Icon } from "../ui/Icon";
@@ -32,7 +34,7 @@ export function PickerField({
   return (
     <Field {...labelProps}>
       <Touchable aria-label={`${labelProps.label}: ${text}`} onPress={onPress} style={boxStyle}>
-        <Column fill>
+        <Column fill style={styles.value}>
           <Text color={valueText === null ? "textMuted" : "text"}>{text}</Text>
         </Column>
         <Icon name={icon} size={18} color="textMuted" />
@@ -40,3 +42,5 @@ export function PickerField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ value: { paddingVertical: SPACE.sm } });

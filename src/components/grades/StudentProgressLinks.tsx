@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { INBOX_KIND_TILES } from "../../constants/inbox";
 import type { RosterEntry } from "../../types/roster";
-import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 
@@ -12,7 +11,7 @@ export function StudentProgressLinks({ entry }: { entry: RosterEntry }) {
   const navigation = useNavigation();
   const params = { rosterEntryId: entry.id, studentName: entry.name };
   return (
-    <Card variant="list">
+    <>
       <ListRow
         leading={<IconTile {...INBOX_KIND_TILES.grade} />}
         title={t("grades.title")}
@@ -25,6 +24,6 @@ export function StudentProgressLinks({ entry }: { entry: RosterEntry }) {
         caption={t("reports.student.linkCaption")}
         onPress={() => navigation.navigate("StudentReports", params)}
       />
-    </Card>
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { ShareStatus } from "../../utils/childLocation";
-import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { ListRow } from "../ui/ListRow";
 import { SHARE_TILES } from "./shareTiles";
@@ -16,15 +15,13 @@ export function ChildLocationRow({ childId, shareStatus }: ChildLocationRowProps
   const navigation = useNavigation();
 
   return (
-    <Card variant="list">
-      <ListRow
-        leading={
-          shareStatus ? <IconTile {...SHARE_TILES[shareStatus]} /> : <IconTile icon="navigate" />
-        }
-        title={t("safety.liveMap.title")}
-        caption={t(shareStatus ? `safety.family.share.${shareStatus}` : "safety.family.rowCaption")}
-        onPress={() => navigation.navigate("LiveMap", { childId })}
-      />
-    </Card>
+    <ListRow
+      leading={
+        shareStatus ? <IconTile {...SHARE_TILES[shareStatus]} /> : <IconTile icon="navigate" />
+      }
+      title={t("safety.liveMap.title")}
+      caption={t(shareStatus ? `safety.family.share.${shareStatus}` : "safety.family.rowCaption")}
+      onPress={() => navigation.navigate("LiveMap", { childId })}
+    />
   );
 }

@@ -1,16 +1,11 @@
 import { RADIUS, type Tone } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
 import { sumBy } from "../../utils/collections";
+import { getInitial } from "../../utils/names";
 import { Column } from "./Flex";
 import { Text } from "./Text";
 
 const TONES: Tone[] = ["primary", "secondary", "accent", "success", "warning"];
-
-/** A three-syllable Korean name starts with the family name, which many people share. */
-function getInitial(name: string): string {
-  const initialIndex = /^[가-힣]{3}$/.test(name) ? 1 : 0;
-  return Array.from(name)[initialIndex]?.toUpperCase() ?? "";
-}
 
 interface AvatarProps {
   name: string;

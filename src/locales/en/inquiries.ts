@@ -20,7 +20,7 @@ export const inquiries: Translation<typeof ko.inquiries> = {
     message: "Message",
     messagePlaceholder: "What would you like to know, and when is a good time to call?",
     privacy:
-      "Your name, number, child's grade and message go only to this academy's director. Deleting your account erases your contact details and message.",
+      "Your name, number, child's grade and message go only to this academy's director and managers. Deleting your account erases your contact details and message.",
     offline: "You can send this once you're online.",
     parentsOnly: "A student account can't send an inquiry.",
     send: "Send inquiry",
@@ -79,7 +79,7 @@ export const inquiries: Translation<typeof ko.inquiries> = {
   },
   note: {
     label: "Private note",
-    hint: "Only you can see this.",
+    hint: "Only the director and managers can see this.",
     placeholder: "e.g. Level test on Saturday at 11",
   },
   archive: {

@@ -47,7 +47,7 @@ export const account = {
     },
     academyRecords: {
       title: "학원 인증과 소속",
-      body: "원장이라면 학원 계정이 닫혀요. 직접 입력한 소개·학원비가 지워지고, 직원도 원생 명단과 출입 QR을 쓸 수 없어요",
+      body: "원장이라면 학원 계정이 닫혀요. 직접 입력한 소개·학원비가 지워지고, 직원도 원생 명단과 출석 QR을 쓸 수 없어요",
     },
     sharedChildren: {
       title: "다른 보호자가 있는 아이",

@@ -61,7 +61,7 @@ export const attendance = {
       notArrived: "{{name}} 등원 기록이 아직 없어요",
       absent: "{{subject}} 오늘 수업에 결석했어요",
       unrecorded: "오늘은 {{name}} 수업 날이에요",
-      noClass: "{{name}} · 오늘 이 학원 수업은 없어요",
+      noClass: "{{name}} · 등원일이 아니에요",
     },
     classStart: "{{time}} 수업",
   },

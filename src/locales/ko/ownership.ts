@@ -27,7 +27,7 @@ export const ownership = {
       },
       records: {
         title: "기록은 모두 그대로 남아요",
-        caption: "학생, 출결, 수납, 직원과 붙여 둔 출입 QR까지",
+        caption: "학생, 출결, 수납, 직원과 붙여 둔 출석 QR까지",
       },
       families: { title: "연결된 가족에게 알려요", caption: "원장님이 바뀌었다는 알림이 가요" },
       access: {
@@ -69,7 +69,7 @@ export const ownership = {
         caption: "보낸 분에게는 전달되지 않는 문의로 보여요",
       },
       codes: {
-        title: "출입 QR, 출석 기기, 초대 코드가 멈춰요",
+        title: "출석 QR, 출석 기기, 초대 코드가 멈춰요",
         caption: "입구에 붙여 둔 QR은 떼어 주세요",
       },
       listing: {

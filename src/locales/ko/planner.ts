@@ -68,7 +68,7 @@ export const planner = {
     hint: "낸 학원비를 눌러 표시해 주세요. 다른 보호자에게도 보여요. 학원이 보낸 청구서는 학원에서 수납하면 바뀌어요.",
     arrears: "지난달까지 남은 학원비",
     early: "다음 달 초에 낼 학원비",
-    invoice: "학원이 보낸 청구서",
+    invoice: "학원 청구서",
     invoicePaid: "학원에서 수납했어요",
     partlyPaid: "{{amount}} 냈어요",
     paidOn: "{{date}}에 냈어요",
@@ -147,7 +147,7 @@ export const planner = {
     noCertificates: "세액공제 대상으로 보이는 학원이 없어요",
     taxBasis:
       "소득세법 제59조의4를 바탕으로 한 예상이에요. 초등학교 입학 전의 학원비와, 2026년부터는 초등 2학년 이하(또는 만 9세 미만)의 예체능 학원비가 대상이에요. 주 1회 이상 다니는 월 단위 수업이어야 해요. 학원에 교육비 납입증명서를 요청하고, 교습소와 공부방은 대상인지 먼저 확인해 주세요.",
-    emptyTitle: "이 해에는 기록한 교육비가 없어요",
+    emptyTitle: "기록한 교육비가 없어요",
   },
   newYear: {
     preschool: {

@@ -1,10 +1,11 @@
-import { CalendarLinkCard } from "../../components/attendance/CalendarLinkCard";
+import { CalendarLinkRow } from "../../components/attendance/CalendarLinkRow";
 import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
 import { TuitionDueSection } from "../../components/family/TuitionDueSection";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { LinkingSections } from "../../components/linking/LinkingSections";
 import { LinkedAcademiesSection } from "../../components/roster/LinkedAcademiesSection";
 import { ChildLocationRow } from "../../components/safety/ChildLocationRow";
+import { Card } from "../../components/ui/Card";
 import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
 import { useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
 import { useChild } from "../../hooks/api/useHousehold";
@@ -32,15 +33,15 @@ export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetai
           <>
             <ChildSummaryCard child={child} />
             {!child.isLocalOnly && (
-              <ChildLocationRow
-                childId={child.id}
-                shareStatus={safetyStatus?.shareStatus ?? null}
-              />
-            )}
-            {!child.isLocalOnly && (
-              <CalendarLinkCard
-                onPress={() => navigation.navigate("ChildAttendance", { childId: child.id })}
-              />
+              <Card variant="list">
+                <ChildLocationRow
+                  childId={child.id}
+                  shareStatus={safetyStatus?.shareStatus ?? null}
+                />
+                <CalendarLinkRow
+                  onPress={() => navigation.navigate("ChildAttendance", { childId: child.id })}
+                />
+              </Card>
             )}
             <EnrollmentSections child={child} />
             <TuitionDueSection shownChildren={[child]} />

@@ -9,6 +9,7 @@ import { Text } from "../../components/ui/Text";
 import { useSupportContact } from "../../hooks/api/useSupportContact";
 import type { ScreenProps } from "../../types/navigation";
 import { formatDate } from "../../utils/dates";
+import { SectionBody } from "./components/SectionBody";
 
 export function LegalDocumentScreen({ route }: ScreenProps<"LegalDocument">) {
   const { t } = useTranslation();
@@ -38,9 +39,7 @@ export function LegalDocumentScreen({ route }: ScreenProps<"LegalDocument">) {
           {[...Object.values(sections), contactSection].map(({ title, body }, index) => (
             <Column key={title} gap="xs">
               <Text role="heading" variant="heading">{`${index + 1}. ${title}`}</Text>
-              <Text selectable color="textMuted">
-                {body}
-              </Text>
+              <SectionBody body={body} />
             </Column>
           ))}
         </Card>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { invalidateAccountQueries } from "../../cache/queryClient";
-import { CalendarLinkCard } from "../../components/attendance/CalendarLinkCard";
+import { CalendarLinkRow } from "../../components/attendance/CalendarLinkRow";
 import { StudentProgressLinks } from "../../components/grades/StudentProgressLinks";
 import { QueryContent } from "../../components/layout/QueryContent";
 import { ScrollContent } from "../../components/layout/ScrollContent";
@@ -9,6 +9,7 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { MissingEntryState } from "../../components/roster/MissingEntryState";
 import { RefusedRosterEdits } from "../../components/roster/RefusedRosterEdits";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
+import { Card } from "../../components/ui/Card";
 import { Footnote } from "../../components/ui/Footnote";
 import { IconButton } from "../../components/ui/IconButton";
 import { Section } from "../../components/ui/Section";
@@ -41,15 +42,17 @@ function RecordSections({ entry }: { entry: RosterEntry }) {
   return (
     <>
       <Section title={t("rosterRecord.progress")}>
-        <CalendarLinkCard
-          onPress={() =>
-            navigation.navigate("StudentAttendance", {
-              rosterEntryId: entry.id,
-              studentName: entry.name,
-            })
-          }
-        />
-        <StudentProgressLinks entry={entry} />
+        <Card variant="list">
+          <CalendarLinkRow
+            onPress={() =>
+              navigation.navigate("StudentAttendance", {
+                rosterEntryId: entry.id,
+                studentName: entry.name,
+              })
+            }
+          />
+          <StudentProgressLinks entry={entry} />
+        </Card>
       </Section>
       <DetailSections entry={entry} />
     </>

@@ -42,6 +42,6 @@ export function CallControls() {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: SPACE.lg, paddingBottom: SPACE.sm },
+  grid: { rowGap: SPACE.lg, paddingBottom: SPACE.xxl },
   control: { width: "33.3%" },
 });

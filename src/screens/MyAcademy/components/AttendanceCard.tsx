@@ -86,7 +86,7 @@ function SessionLists({ overview }: { overview: Schemas["AttendanceOverview"] })
       <ExpandableList
         items={openSessions}
         pageSize={TODAY_PAGE_SIZE}
-        renderItem={(summary) => <SessionSummaryRow key={summary.id} summary={summary} isToday />}
+        renderItem={(summary) => <SessionSummaryRow key={summary.id} summary={summary} />}
       />
       {pendingReportCount > 0 && (
         <ListRow

@@ -12,16 +12,12 @@ import { useNow } from "../../../hooks/time/useNow";
 import { formatClassName } from "../../../utils/attendance/text";
 import { formatDate, formatTimeOfDay, getSeoulDate, getSeoulTime } from "../../../utils/dates";
 
-interface SessionSummaryRowProps {
-  summary: Schemas["ClassSessionSummary"];
-  isToday?: boolean;
-}
-
-export function SessionSummaryRow({ summary, isToday = false }: SessionSummaryRowProps) {
+export function SessionSummaryRow({ summary }: { summary: Schemas["ClassSessionSummary"] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const { id, date, start, state, studentCount, attendedCount, absentCount } = summary;
+  const isToday = date === getSeoulDate(now);
   const uncheckedCount = studentCount - attendedCount - absentCount;
   const isPending = useQueuedEdits(["updateRollCall"], Infinity).some(
     ({ input }) => input.path.classSessionId === id,
@@ -35,7 +31,7 @@ export function SessionSummaryRow({ summary, isToday = false }: SessionSummaryRo
         ...PRESENCE_TILES.present,
         label: t("rollCall.home.attended", { attendedCount, studentCount }),
       };
-    if (date === getSeoulDate(now) && getSeoulTime(now) < start) {
+    if (isToday && getSeoulTime(now) < start) {
       return {
         icon: "school",
         tone: "primary",

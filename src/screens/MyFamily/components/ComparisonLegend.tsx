@@ -13,7 +13,7 @@ interface ComparisonLegendProps {
   totalKRW: number;
 }
 
-/** Names the two compared amounts, and the rest of this month's bar. */
+/** Names the average, and the parts of this month's bar if only one of them is compared. */
 export function ComparisonLegend({ comparison, totalKRW }: ComparisonLegendProps) {
   const { t } = useTranslation();
   const { comparedEnrollments, comparedKRW, averageKRW } = comparison;
@@ -21,10 +21,12 @@ export function ComparisonLegend({ comparison, totalKRW }: ComparisonLegendProps
 
   return (
     <Column gap="xs">
-      <BarLegend
-        color="primary"
-        label={t("family.average.comparedPart", { amount: formatMoney(comparedKRW) })}
-      />
+      {totalKRW !== comparedKRW && (
+        <BarLegend
+          color="primary"
+          label={t("family.average.comparedPart", { amount: formatMoney(comparedKRW) })}
+        />
+      )}
       <LineLegend
         label={t("family.average.line", {
           area: [...areaNames].join("·"),
