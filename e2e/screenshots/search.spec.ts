@@ -34,7 +34,7 @@ test("search", async ({ app, page, t, captureScreen }) => {
   await directory.cards.first().getByRole("checkbox").click();
   await captureScreen("search-results");
 
-  await directory.searchByName("없는 학원");
+  await directory.searchByName("없는이름");
   await expect(page.getByText(t("search.empty.title"))).toBeVisible();
   await captureScreen("search-empty");
 });
