@@ -54,6 +54,14 @@ test("inquiry board", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("inquiries-board-sheet");
 });
 
+test("enrolled inquiries", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.openScreen("InquiryBoard");
+  await page.getByRole("radio", { name: t("inquiries.stage.enrolled") }).click();
+  await expect(page.getByText(t("roster.form.add")).first()).toBeInViewport({ ratio: 1 });
+  await captureScreen("inquiries-board-enrolled");
+});
+
 test("long names and a deleted sender", async ({ app, page, server, t, captureScreen }) => {
   const { director, parent } = await createReceivedInquiry(server, "긴이름문의학원", {
     name: LONG_NAME,

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import type { Schemas } from "../../../api/types";
 import { InquiryCard } from "../../../components/inquiries/InquiryCard";
 import { Chip } from "../../../components/ui/Chip";
@@ -7,6 +8,9 @@ import { useUpdateInquiry } from "../../../hooks/api/useInquiries";
 import { showSuccessToast } from "../../../state/toast";
 import { formatSenderName, getAdjacentStages, type EditedInquiry } from "../../../utils/inquiries";
 import { RosterChip } from "./RosterChip";
+
+/** On a narrower screen, or with larger text, three labelled chips do not fit on one line. */
+const MIN_WIDTH_WITH_BACK_LABEL = 375;
 
 interface BoardCardProps {
   inquiry: EditedInquiry;
@@ -18,6 +22,8 @@ export function BoardCard({ inquiry, onOpen }: BoardCardProps) {
   const updateInquiry = useUpdateInquiry();
   const { previousStage, nextStage } = getAdjacentStages(inquiry.stage);
   const name = formatSenderName(inquiry);
+  const { width, fontScale } = useWindowDimensions();
+  const hasBackLabel = width / fontScale >= MIN_WIDTH_WITH_BACK_LABEL;
 
   function getMoveProps(stage: Schemas["InquiryStage"]) {
     const label = t(`inquiries.stage.${stage}`);
@@ -46,7 +52,12 @@ export function BoardCard({ inquiry, onOpen }: BoardCardProps) {
         />
       }
     >
-      {previousStage && <Chip isCompact icon="arrow-back" {...getMoveProps(previousStage)} />}
+      {previousStage &&
+        (hasBackLabel ? (
+          <Chip isCompact icon="arrow-back" {...getMoveProps(previousStage)} />
+        ) : (
+          <IconButton icon="arrow-back" color="textMuted" {...getMoveProps(previousStage)} />
+        ))}
       {nextStage ? (
         <Chip isCompact isSelected trailingIcon="arrow-forward" {...getMoveProps(nextStage)} />
       ) : (
