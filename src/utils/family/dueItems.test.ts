@@ -42,6 +42,20 @@ it("replaces all of an academy's enrollments with its invoice", () => {
   });
 });
 
+it("adds the subject to the labels of two subjects at one academy", () => {
+  const children = buildChildren(
+    { label: "NS", subject: "math" },
+    { label: "NS", subject: "science" },
+    { label: "Piano", subject: "music" },
+  );
+
+  expect(listDueItems(children, buildBilling(), MONTH).map(({ label }) => label)).toEqual([
+    "NS · Math",
+    "NS · Science",
+    "Piano",
+  ]);
+});
+
 function listUninvoicedItems(dueOn) {
   const uninvoicedMonths = [{ childId: "child", academyId: "academy", month: MONTH, dueOn }];
   const children = buildChildren({ academyId: "academy", paymentDay: 1 });

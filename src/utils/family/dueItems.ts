@@ -5,6 +5,7 @@ import type { Schemas } from "../../api/types";
 import type { Child, Enrollment } from "../../types/household";
 import { sumBy } from "../collections";
 import { shiftMonth } from "../dates";
+import { formatEnrollmentLabel } from "./enrollmentText";
 import { getMonthlyItems, isActiveInMonth, isSameLink, type FeeItem } from "./fees";
 import { calculateHouseholdTotal, calculateRecurringTotal } from "./householdTotals";
 
@@ -55,7 +56,7 @@ function createEnrollmentItem(child: Child, enrollment: Enrollment, month: strin
     source: "enrollment",
     enrollmentId: enrollment.id,
     child,
-    label: enrollment.label,
+    label: formatEnrollmentLabel(enrollment, child.enrollments),
     month,
     dueOn: enrollment.paymentDay === null ? null : getDueDate(month, enrollment.paymentDay),
     amountKRW,

@@ -1,7 +1,21 @@
 import { t } from "i18next";
 import type { Enrollment } from "../../types/household";
 import { formatDate } from "../dates";
+import { joinParts } from "../joinParts";
 import { formatMoney } from "../money";
+import { getAcademyKey } from "./householdTotals";
+
+/** Adds the subject when `enrollments` hold another subject of the same child and academy. */
+export function formatEnrollmentLabel(enrollment: Enrollment, enrollments: Enrollment[]): string {
+  const { childId, label, subject } = enrollment;
+  const hasOtherSubject = enrollments.some(
+    (other) =>
+      other.childId === childId &&
+      other.subject !== subject &&
+      getAcademyKey(other) === getAcademyKey(enrollment),
+  );
+  return hasOtherSubject ? joinParts([label, t(`domain.subject.${subject}`)]) : label;
+}
 
 export function formatEnrollmentPeriod({ startMonth, endMonth }: Enrollment): string {
   const start = formatDate(startMonth, "yearMonth");

@@ -7,6 +7,7 @@ import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Column } from "../../../components/ui/Flex";
 import type { Child, Household } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
+import { formatEnrollmentLabel } from "../../../utils/family/enrollmentText";
 import { isActiveInMonth } from "../../../utils/family/fees";
 import { calculateHouseholdTotal, getAllEnrollments } from "../../../utils/family/householdTotals";
 
@@ -40,7 +41,7 @@ function ChildBreakdown({ child, month }: { child: Child; month: string }) {
       {enrollments.map((enrollment) => (
         <AmountRow
           key={enrollment.id}
-          label={enrollment.label}
+          label={formatEnrollmentLabel(enrollment, enrollments)}
           amountKRW={calculateHouseholdTotal([enrollment], month)}
         />
       ))}

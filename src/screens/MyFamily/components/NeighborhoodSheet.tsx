@@ -6,7 +6,7 @@ import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { IconTile } from "../../../components/ui/IconTile";
 import { SUBJECT_TILES } from "../../../constants/domain";
-import { formatEnrollmentAverage } from "../../../utils/family/enrollmentText";
+import { formatEnrollmentAverage, formatEnrollmentLabel } from "../../../utils/family/enrollmentText";
 import {
   calculateRecurringTotal,
   type NeighborhoodComparison,
@@ -26,7 +26,7 @@ export function NeighborhoodSheet({ comparison, month, ...sheetProps }: Neighbor
           <AmountListRow
             key={enrollment.id}
             leading={<IconTile {...SUBJECT_TILES[enrollment.subject]} />}
-            title={enrollment.label}
+            title={formatEnrollmentLabel(enrollment, comparison.comparedEnrollments)}
             caption={formatEnrollmentAverage(enrollment)}
             amountKRW={calculateRecurringTotal([enrollment], month)}
           />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Footnote } from "../../../components/ui/Footnote";
 import { LinkRow } from "../../../components/ui/LinkRow";
 import { useSheet } from "../../../hooks/useSheet";
+import { formatEnrollmentLabel } from "../../../utils/family/enrollmentText";
 import type { NeighborhoodComparison } from "../../../utils/family/householdTotals";
 import { formatMoney } from "../../../utils/money";
 import { NeighborhoodSheet } from "./NeighborhoodSheet";
@@ -23,7 +24,8 @@ export function NeighborhoodSummary({
   const navigation = useNavigation();
   const sheet = useSheet();
   const { comparedEnrollments, excludedEnrollments, comparedKRW, averageKRW } = comparison;
-  const excludedLabels = excludedEnrollments.map(({ label }) => label).join(", ");
+  const enrollments = [...comparedEnrollments, ...excludedEnrollments];
+  const excludedLabels = excludedEnrollments.map((enrollment) => formatEnrollmentLabel(enrollment, enrollments)).join(", ");
 
   function describeDifference(): string {
     if (comparedKRW === averageKRW) return t("family.average.equal");

@@ -31,6 +31,17 @@ it("notifies once when it runs twice", async () => {
   expect(await runJob()).toHaveLength(1);
 });
 
+it("sums two subjects at one academy into one line", async () => {
+  const { parent, child } = await createFamily(api);
+  await createEnrollment(api, child.id, { paymentDay: 9, subject: "math" });
+  await createEnrollment(api, child.id, { paymentDay: 9, subject: "science" });
+
+  await runJob();
+
+  const { body } = await api.as(parent).get("/me/notifications");
+  expect(body.items).toMatchObject([{ body: "바른수학학원 500,000원" }]);
+});
+
 it("treats paymentDay 31 as the last day of February", async () => {
   await createEnrollment(api, (await createFamily(api)).child.id, { paymentDay: 31 });
   api.clock.setTime("2027-02-27T10:00:00+09:00");

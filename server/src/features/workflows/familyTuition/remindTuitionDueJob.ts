@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { groupItems, splitIntoBatches } from "../../../collections.ts";
+import { groupItems, splitIntoBatches, sumBy } from "../../../collections.ts";
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
@@ -73,10 +73,20 @@ async function listTypedItems(
     ...(await listLinkedInvoices(context, childIds)),
     ...(await listUninvoicedMonths(context, childIds)),
   ].filter((linked) => linked.month === month);
-  return enrollments
-    .filter((enrollment) => !linkedMonths.some((linked) => isSameLink(linked, enrollment)))
-    .map((enrollment) => ({ ...enrollment, balanceKRW: calculateMonthTotal(enrollment, month) }))
-    .filter(({ balanceKRW }) => balanceKRW > 0);
+  const typedEnrollments = enrollments.filter(
+    (enrollment) => !linkedMonths.some((linked) => isSameLink(linked, enrollment)),
+  );
+  return sumByAcademy(typedEnrollments, month);
+}
+
+/** Returns one item for all of a child's subjects at an academy, unless their total is 0. */
+function sumByAcademy(enrollments: StoredEnrollment[], month: string): DueItem[] {
+  const groups = groupItems(enrollments, ({ childId, label }) => childId + label);
+  return [...groups.values()].flatMap((group) => {
+    const [first] = group;
+    const balanceKRW = sumBy(group, (enrollment) => calculateMonthTotal(enrollment, month));
+    return first && balanceKRW > 0 ? [{ childId: first.childId, label: first.label, balanceKRW }] : [];
+  });
 }
 
 async function notifyGuardians(context: DatabaseContext, items: DueItem[], dayName: LocalizedText) {
