@@ -98,6 +98,17 @@ it.each([
   },
 );
 
+it("lists an enrollment without marks as arrears when another was marked for that month", () => {
+  const children = buildChildren(
+    { label: "Piano", paidMonths: [{ month: MONTH, paidOn: "2027-02-10" }] },
+    { label: "Taekwondo", paymentDay: 31 },
+  );
+
+  expect(listArrears(children, buildBilling(), "2027-03-01")).toMatchObject([
+    { label: "Taekwondo" },
+  ]);
+});
+
 it("lists only invoices as arrears of a family that marks no months", () => {
   expect(listArrears(buildChildren({}), buildBilling(INVOICE), "2027-03-01")).toMatchObject([
     { source: "invoice" },

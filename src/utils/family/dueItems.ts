@@ -118,15 +118,17 @@ export function isPaid({ balanceKRW }: DueItem): boolean {
 }
 
 /**
- * Last month's amount of an enrollment that was marked as paid the month before, so the family uses
- * the marks. One that was marked today stays listed, so that its row does not move.
+ * Last month's unmarked amount, if the family uses the marks: any of the child's enrollments has one
+ * for that month or the month before. One marked today stays listed, so that its row does not move.
  */
 function isLateEnrollmentItem(item: DueItem & { source: "enrollment" }, today: string): boolean {
-  const enrollment = item.child.enrollments.find(({ id }) => id === item.enrollmentId);
-  const markedMonths = enrollment?.paidMonths.map(({ month }) => month) ?? [];
+  const recentMonths = [shiftMonth(item.month, -1), item.month];
+  const usesMarks = item.child.enrollments
+    .flatMap(({ paidMonths }) => paidMonths)
+    .some(({ month }) => recentMonths.includes(month));
   return (
     today.startsWith(shiftMonth(item.month, 1)) &&
-    markedMonths.includes(shiftMonth(item.month, -1)) &&
+    usesMarks &&
     (item.paidMonth?.paidOn ?? today) === today
   );
 }

@@ -6,7 +6,10 @@ import { Column } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
 import { IconTile } from "../../../components/ui/IconTile";
 import { SUBJECT_TILES } from "../../../constants/domain";
-import { formatEnrollmentAverage, formatEnrollmentLabel } from "../../../utils/family/enrollmentText";
+import {
+  formatEnrollmentAverage,
+  formatEnrollmentLabel,
+} from "../../../utils/family/enrollmentText";
 import {
   calculateRecurringTotal,
   type NeighborhoodComparison,

@@ -25,7 +25,9 @@ export function NeighborhoodSummary({
   const sheet = useSheet();
   const { comparedEnrollments, excludedEnrollments, comparedKRW, averageKRW } = comparison;
   const enrollments = [...comparedEnrollments, ...excludedEnrollments];
-  const excludedLabels = excludedEnrollments.map((enrollment) => formatEnrollmentLabel(enrollment, enrollments)).join(", ");
+  const excludedLabels = excludedEnrollments
+    .map((enrollment) => formatEnrollmentLabel(enrollment, enrollments))
+    .join(", ");
 
   function describeDifference(): string {
     if (comparedKRW === averageKRW) return t("family.average.equal");

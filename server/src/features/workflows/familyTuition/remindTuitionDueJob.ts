@@ -85,7 +85,9 @@ function sumByAcademy(enrollments: StoredEnrollment[], month: string): DueItem[]
   return [...groups.values()].flatMap((group) => {
     const [first] = group;
     const balanceKRW = sumBy(group, (enrollment) => calculateMonthTotal(enrollment, month));
-    return first && balanceKRW > 0 ? [{ childId: first.childId, label: first.label, balanceKRW }] : [];
+    return first && balanceKRW > 0
+      ? [{ childId: first.childId, label: first.label, balanceKRW }]
+      : [];
   });
 }
 
