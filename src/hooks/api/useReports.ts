@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import {
   correctReport,
@@ -38,8 +37,9 @@ export function useOutdatedReportDrafts(period: string, { isEnabled = true } = {
   return useQuery({
     queryKey: useAccountKey("outdatedReportDrafts", academyId, period),
     queryFn: ({ signal }) => listOutdatedReportDrafts(academyId, period, { signal }),
-    enabled: useIsFocused() && isEnabled,
-    staleTime: 0,
+    enabled: isEnabled,
+    // Any grade or attendance edit can change the result, so each visit to the list fetches it.
+    gcTime: 0,
   });
 }
 
