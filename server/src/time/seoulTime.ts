@@ -71,6 +71,13 @@ export function listDates(startDate: string, endDate: string): string[] {
   );
 }
 
+/** Lists every YYYY-MM from `firstMonth` to `lastMonth`, inclusive. */
+export function listMonths(firstMonth: string, lastMonth: string): string[] {
+  const months = [];
+  for (let month = firstMonth; month <= lastMonth; month = shiftMonth(month, 1)) months.push(month);
+  return months;
+}
+
 /** Returns the date of `day` in `month` (YYYY-MM), or the last day of a shorter month. */
 export function getDayInMonth(month: string, day: number): string {
   const date = `${month}-${String(day).padStart(2, "0")}`;

@@ -44,7 +44,7 @@ export async function listReportedAbsences(
     .sort((first, second) => second.report.reportedAt.localeCompare(first.report.reportedAt));
 }
 
-/** Stores the decision and tells the guardians. Does nothing for a student without a report. */
+/** Stores the decision and notifies the guardians. Does nothing for a student without a report. */
 export async function saveDecision(
   context: DatabaseContext,
   participant: Participant,

@@ -2,7 +2,11 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate, shiftDate } from "../../../time/seoulTime.ts";
 import { getDayRange } from "../classes/dateRanges.ts";
-import { compareSessionTimes, getSessionPeriod } from "../classes/sessionRules.ts";
+import {
+  assertSessionHeld,
+  compareSessionTimes,
+  getSessionPeriod,
+} from "../classes/sessionRules.ts";
 import { notifyAbsenceReported, notifyReportWithdrawn } from "./absenceNotifications.ts";
 import { deleteReport, insertReport, lockChildEntries } from "./absenceReportQueries.ts";
 import type { AbsenceReportInput, ChildSession } from "./sessionSchemas.ts";
@@ -56,12 +60,7 @@ async function lockReportableSession(context: DatabaseContext, key: ChildSession
     );
   }
   const { classSession } = participant;
-  if (classSession.state !== "scheduled") {
-    throw new ApiError(
-      "classSessionNotHeld",
-      `classSessionId ${classSessionId} is ${classSession.state}`,
-    );
-  }
+  assertSessionHeld(classSession);
   if (getSessionPeriod(classSession).endsAt <= now) {
     throw new ApiError(
       "classSessionEnded",

@@ -111,7 +111,7 @@ describe("a manual event", () => {
     expect(body.code).toBe("attendanceInFuture");
   });
 
-  it("gives one arrival with a scan three minutes later", async () => {
+  it("records one arrival with a scan three minutes later", async () => {
     const book = await createBook();
     await book.addEvent({ kind: "in", time: "15:57" });
 

@@ -75,7 +75,7 @@ describe("a mark", () => {
 });
 
 describe("a present mark during the session", () => {
-  it("gives one push with the student's scan three minutes later", async () => {
+  it("sends one push with the student's scan three minutes later", async () => {
     const { markStudent, sendScan, parent } = await createRollCall();
     await markStudent(TODAY, "present");
 

@@ -3,7 +3,7 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import type { ClassSessionKey } from "../classes/schemas.ts";
-import { getSessionPeriod } from "../classes/sessionRules.ts";
+import { assertSessionHeld, getSessionPeriod } from "../classes/sessionRules.ts";
 import { lockRosterEntries } from "../rosterEntries/queries.ts";
 import { saveDecision } from "./absenceDecisionService.ts";
 import { alertGuardians } from "./alertService.ts";
@@ -46,6 +46,21 @@ export async function getRollCall(
   return { classSession, instructorNames, students };
 }
 
+/** Pairs each mark with its participant. With `keepsRecords`, skips those who have a record. */
+function listMarkChanges(edit: RollCallEdit, participantsById: Map<string, Participant>) {
+  return edit.marks.flatMap((mark) => {
+    const participant = participantsById.get(mark.rosterEntryId);
+    if (!participant) {
+      throw new ApiError(
+        "studentNotInClass",
+        `rosterEntryId ${mark.rosterEntryId} is not in the session`,
+      );
+    }
+    const hasRecord = participant.mark !== null || participant.arrival !== null;
+    return edit.keepsRecords && hasRecord ? [] : { mark, participant };
+  });
+}
+
 export async function updateRollCall(
   context: DatabaseContext,
   key: RollCallKey,
@@ -59,12 +74,7 @@ export async function updateRollCall(
     edit.marks.map(({ rosterEntryId }) => rosterEntryId),
   );
   const { classSession, participantsById } = await getSessionParticipants(context, key);
-  if (classSession.state !== "scheduled") {
-    throw new ApiError(
-      "classSessionNotHeld",
-      `classSessionId ${classSession.id} is ${classSession.state}`,
-    );
-  }
+  assertSessionHeld(classSession);
   if (
     key.date > formatSeoulDate(now) &&
     edit.marks.some(({ status }) => status && status !== "excused")
@@ -72,17 +82,7 @@ export async function updateRollCall(
     throw new ApiError("attendanceInFuture", `status must be excused or null on ${key.date}`);
   }
 
-  const changes = edit.marks.flatMap((mark) => {
-    const participant = participantsById.get(mark.rosterEntryId);
-    if (!participant) {
-      throw new ApiError(
-        "studentNotInClass",
-        `rosterEntryId ${mark.rosterEntryId} is not in the session`,
-      );
-    }
-    const hasRecord = participant.mark !== null || participant.arrival !== null;
-    return edit.keepsRecords && hasRecord ? [] : { mark, participant };
-  });
+  const changes = listMarkChanges(edit, participantsById);
   await saveMarks(
     db,
     key,
@@ -117,7 +117,7 @@ function hasRecordedVisit({ arrival, isMarkedEarlier }: Participant): boolean {
   return arrival !== null || isMarkedEarlier;
 }
 
-/** The arrival tells the guardians, and makes the student's check-in after class a departure. */
+/** The arrival notifies the guardians, and makes the student's check-in after class a departure. */
 async function recordArrivals(
   context: DatabaseContext,
   key: RollCallKey,

@@ -1,14 +1,14 @@
 import { isDeepStrictEqual } from "node:util";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
-import { formatSeoulMonth } from "../../../time/seoulTime.ts";
+import { formatSeoulMonth, listMonths } from "../../../time/seoulTime.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { recordLedgerEvents } from "./auditEvents.ts";
 import { deleteFeeChangesAfter, upsertFeeChange } from "./entryQueries.ts";
 import { getFeeInMonth, listFeeLines } from "./feeRules.ts";
 import type { FeeChange } from "./feeSchemas.ts";
 import { listEntryInvoices, saveInvoiceItems } from "./invoiceQueries.ts";
-import { draftMonthlyInvoice, listMonths } from "./invoiceRules.ts";
+import { draftMonthlyInvoice } from "./invoiceRules.ts";
 import { findCredit, getBillingEntry, prepareEntryChange } from "./issueService.ts";
 import {
   getBilledAmount,

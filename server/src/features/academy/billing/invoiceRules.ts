@@ -3,13 +3,6 @@ import { isActiveOn } from "../rosterEntries/isActiveOn.ts";
 import { getFeeInMonth, listFeeLines } from "./feeRules.ts";
 import type { BillingEntry, InvoiceDraft, Period } from "./ledger.ts";
 
-/** Lists every YYYY-MM from `firstMonth` to `lastMonth`, inclusive. */
-export function listMonths(firstMonth: string, lastMonth: string): string[] {
-  const months = [];
-  for (let month = firstMonth; month <= lastMonth; month = shiftMonth(month, 1)) months.push(month);
-  return months;
-}
-
 /** A first period also covers the days between the enrollment and the payment day. */
 export function getTeachingPeriod(entry: BillingEntry, month: string): Period {
   const startDay = entry.periodKind === "paymentDay" ? entry.paymentDay : 1;

@@ -1,10 +1,10 @@
 import type { Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
-import { formatSeoulMonth, shiftMonth } from "../../../time/seoulTime.ts";
+import { formatSeoulMonth, listMonths, shiftMonth } from "../../../time/seoulTime.ts";
 import { createRosterEntryNotFoundError } from "../rosterEntries/errors.ts";
 import { advanceNextInvoiceMonth, listBillingEntries } from "./entryQueries.ts";
 import { saveInvoiceItems } from "./invoiceQueries.ts";
-import { draftMonthlyInvoice, listActiveDates, listMonths } from "./invoiceRules.ts";
+import { draftMonthlyInvoice, listActiveDates } from "./invoiceRules.ts";
 import type { BillingEntry, InvoiceDraft } from "./ledger.ts";
 import { calculateCredit, findStopDate, listCreditItems } from "./reductionRules.ts";
 import { loadTeachingPeriod } from "./teachingPeriod.ts";

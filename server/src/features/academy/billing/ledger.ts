@@ -1,3 +1,4 @@
+import { sumBy } from "../../../collections.ts";
 import type { StatusChange } from "../rosterEntries/schemas.ts";
 import type { FeeChange } from "./feeSchemas.ts";
 import type { BillingSettings, Invoice, InvoiceLine } from "./schemas.ts";
@@ -69,7 +70,7 @@ export function isAdjusted(items: InvoiceLine[]): boolean {
 }
 
 export function sumKnownAmounts(records: { amountKRW: number | null }[]): number {
-  return records.reduce((totalKRW, { amountKRW }) => totalKRW + (amountKRW ?? 0), 0);
+  return sumBy(records, ({ amountKRW }) => amountKRW ?? 0);
 }
 
 /** Null when the tuition is unknown and no item cancels it. */

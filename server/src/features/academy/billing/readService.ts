@@ -1,9 +1,9 @@
 import type { Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
-import { formatSeoulDate, shiftMonth } from "../../../time/seoulTime.ts";
+import { formatSeoulDate, listMonths, shiftMonth } from "../../../time/seoulTime.ts";
 import { createInvoiceNotFoundError } from "./errors.ts";
 import { listInvoicesById } from "./invoiceQueries.ts";
-import { findFirstActiveDate, listMonths } from "./invoiceRules.ts";
+import { findFirstActiveDate } from "./invoiceRules.ts";
 import { getBillingEntry } from "./issueService.ts";
 import { isAdjusted, listRemovableItems, type LedgerInvoice } from "./ledger.ts";
 import {

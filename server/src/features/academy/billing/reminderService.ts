@@ -4,7 +4,11 @@ import type { Language, LocalizedText } from "../../../domain/enums.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { enqueueNotifications } from "../../notifications/enqueueNotification.ts";
 import { lockRosterEntries } from "../rosterEntries/queries.ts";
-import { listReminderCandidates, updateLastReminderAt } from "./reminderQueries.ts";
+import {
+  listReminderCandidates,
+  updateLastReminderAt,
+  type ReminderCandidate,
+} from "./reminderQueries.ts";
 import type { ReminderSelection, SkippedReminder } from "./reminderSchemas.ts";
 import { createReminderText, sumBalances } from "./reminderText.ts";
 
@@ -18,6 +22,24 @@ interface Reminder {
   body: LocalizedText;
 }
 
+function planReminder(
+  candidate: ReminderCandidate,
+  isChosenByName: ReminderSelection["isChosenByName"],
+  today: string,
+): Reminder | SkippedReminder {
+  const { rosterEntryId, childId, lastReminderAt, invoices } = candidate;
+  const invoiceId = invoices[0]?.id;
+  const lastReminderDate = lastReminderAt && formatSeoulDate(new Date(lastReminderAt));
+  if (!candidate.hasUnpaidInvoice) return { rosterEntryId, reason: "nothingDue" };
+  if (!candidate.isActive && !isChosenByName) return { rosterEntryId, reason: "notActive" };
+  if (childId === null) return { rosterEntryId, reason: "notLinked" };
+  if (!invoiceId) return { rosterEntryId, reason: "dueBeforeLink" };
+  if (lastReminderDate === today) return { rosterEntryId, reason: "remindedToday" };
+
+  const balanceKRW = sumBalances(invoices);
+  return { rosterEntryId, childId, invoiceId, balanceKRW, ...createReminderText(candidate) };
+}
+
 async function planReminders(
   { db, clock }: DatabaseContext,
   accountId: string,
@@ -28,24 +50,9 @@ async function planReminders(
   const skipped: SkippedReminder[] = [];
 
   for (const candidate of await listReminderCandidates(db, accountId, rosterEntryIds, today)) {
-    const { rosterEntryId, childId, isActive, lastReminderAt, hasUnpaidInvoice, invoices } =
-      candidate;
-    const lastReminderDate = lastReminderAt && formatSeoulDate(new Date(lastReminderAt));
-    const invoiceId = invoices[0]?.id;
-    const balanceKRW = sumBalances(invoices);
-    if (!hasUnpaidInvoice) skipped.push({ rosterEntryId, reason: "nothingDue" });
-    else if (!isActive && !isChosenByName) skipped.push({ rosterEntryId, reason: "notActive" });
-    else if (childId === null) skipped.push({ rosterEntryId, reason: "notLinked" });
-    else if (!invoiceId) skipped.push({ rosterEntryId, reason: "dueBeforeLink" });
-    else if (lastReminderDate === today) skipped.push({ rosterEntryId, reason: "remindedToday" });
-    else
-      reminders.push({
-        rosterEntryId,
-        childId,
-        invoiceId,
-        balanceKRW,
-        ...createReminderText(candidate),
-      });
+    const plan = planReminder(candidate, isChosenByName, today);
+    if ("reason" in plan) skipped.push(plan);
+    else reminders.push(plan);
   }
   return { reminders, skipped };
 }

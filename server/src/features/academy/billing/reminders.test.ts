@@ -59,7 +59,7 @@ it("omits an amount that the academy has not entered", async () => {
   expect(reminders[0].body).toContain("1월 학원비 (납부일 1월 5일)");
 });
 
-it("gives one reminder for concurrent sends", async () => {
+it("sends one reminder for concurrent sends", async () => {
   const family = await createStudent();
 
   await Promise.all(Array.from({ length: 8 }, () => sendReminder(family)));

@@ -1,18 +1,19 @@
 import { isDeepStrictEqual } from "node:util";
+import { sumBy } from "../../../collections.ts";
 import type { Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
-import { formatSeoulDate, formatSeoulMonth, shiftDate } from "../../../time/seoulTime.ts";
+import {
+  formatSeoulDate,
+  formatSeoulMonth,
+  listMonths,
+  shiftDate,
+} from "../../../time/seoulTime.ts";
 import type { StatusChange } from "../rosterEntries/schemas.ts";
 import { recordLedgerEvents } from "./auditEvents.ts";
 import type { SettledInvoice, Settlement } from "./feeSchemas.ts";
 import { listEntryInvoices, saveInvoiceItems } from "./invoiceQueries.ts";
-import {
-  draftMonthlyInvoice,
-  getTeachingPeriod,
-  listActiveDates,
-  listMonths,
-} from "./invoiceRules.ts";
+import { draftMonthlyInvoice, getTeachingPeriod, listActiveDates } from "./invoiceRules.ts";
 import { findCredit, getBillingEntry } from "./issueService.ts";
 import {
   getBilledAmount,
@@ -129,8 +130,8 @@ export async function previewSettlement(
   const balances = [...plans, ...otherInvoices].map(({ balanceKRW }) => balanceKRW ?? 0);
   return {
     invoices: summaries,
-    refundKRW: balances.reduce((totalKRW, balanceKRW) => totalKRW + Math.max(0, -balanceKRW), 0),
-    owedKRW: balances.reduce((totalKRW, balanceKRW) => totalKRW + Math.max(0, balanceKRW), 0),
+    refundKRW: sumBy(balances, (balanceKRW) => Math.max(0, -balanceKRW)),
+    owedKRW: sumBy(balances, (balanceKRW) => Math.max(0, balanceKRW)),
     hasUnknownAmount:
       summaries.some(({ amountKRW }) => amountKRW === null) ||
       otherInvoices.some(({ balanceKRW }) => balanceKRW === null),

@@ -1,3 +1,4 @@
+import { ApiError } from "../../../errors/ApiError.ts";
 import { parseSeoulDateTime } from "../../../time/seoulTime.ts";
 import type { DayRow } from "./calendarQueries.ts";
 import { isPublicHoliday } from "./holidays.ts";
@@ -13,6 +14,12 @@ export function getSessionState(
 ): ClassSession["state"] {
   if (row.isCancelled) return "cancelled";
   return isDayClosed(row) && !row.isReopened ? "closed" : "scheduled";
+}
+
+export function assertSessionHeld({ id, state }: ClassSession): void {
+  if (state !== "scheduled") {
+    throw new ApiError("classSessionNotHeld", `classSessionId ${id} is ${state}`);
+  }
 }
 
 type SessionTimes = Readonly<Pick<ClassSession, "date" | "start" | "end">>;

@@ -10,6 +10,7 @@ import {
   notifyScheduleChange,
 } from "./notifications.ts";
 import type { ClassSessionKey } from "./schemas.ts";
+import { assertSessionHeld } from "./sessionRules.ts";
 import { getClassSession } from "./sessionService.ts";
 
 /** Adds students to one session as their make-up. Skips those whom the session already expects. */
@@ -21,12 +22,7 @@ export async function addVisitors(
   const { db } = context;
   await lockCalendar(db, key.accountId);
   const { classSession, rosterEntryIds, visitorEntryIds } = await getClassSession(db, key);
-  if (classSession.state !== "scheduled") {
-    throw new ApiError(
-      "classSessionNotHeld",
-      `classSessionId ${classSession.id} is ${classSession.state}`,
-    );
-  }
+  assertSessionHeld(classSession);
   const entries = await lockRosterEntries(db, key, requestedIds);
   if (entries.length < new Set(requestedIds).size)
     throw new ApiError("notFound", "rosterEntryIds has an id that is not in the account");

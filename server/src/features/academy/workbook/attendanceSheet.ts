@@ -1,10 +1,9 @@
 import type { Language, LocalizedText } from "../../../domain/enums.ts";
 import type { SheetRow } from "../../../spreadsheets/writeWorkbook.ts";
-import { formatSeoulMonth, formatSeoulTime } from "../../../time/seoulTime.ts";
+import { formatSeoulMonth, formatSeoulTime, listMonths } from "../../../time/seoulTime.ts";
 import type { AttendanceMonth, MonthDay } from "../attendance/daySchemas.ts";
 import { listAttendanceMonths } from "../attendance/monthService.ts";
 import type { AttendanceStatus } from "../attendance/sessionSchemas.ts";
-import { listMonths } from "../billing/invoiceRules.ts";
 import { findFirstAttendanceMonth } from "./queries.ts";
 import {
   listStudentBatches,
