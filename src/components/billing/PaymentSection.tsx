@@ -5,6 +5,7 @@ import type { IconTileProps } from "../../types/icons";
 import { createReceiptPdf } from "../../utils/billing/createReceiptPdf";
 import { formatFee } from "../../utils/billing/invoices";
 import { formatDate } from "../../utils/dates";
+import { joinParts } from "../../utils/joinParts";
 import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { IconTile } from "../ui/IconTile";
@@ -39,13 +40,12 @@ function PaymentRow({
   return (
     <ListRow
       leading={<IconTile {...getPaymentTile(payment)} />}
-      title={[formatFee(amountKRW), method && t(`invoice.method.${method}`)]
-        .filter(Boolean)
-        .join(" · ")}
+      title={joinParts([formatFee(amountKRW), method && t(`invoice.method.${method}`)])}
       titleColor={isReversed ? "textMuted" : undefined}
-      caption={[formatDate(paidOn, "monthDay"), name && t("invoice.recordedBy", { name })]
-        .filter(Boolean)
-        .join(" · ")}
+      caption={joinParts([
+        formatDate(paidOn, "monthDay"),
+        name && t("invoice.recordedBy", { name }),
+      ])}
       tags={
         <>
           {kind === "refund" && <Tag tone="accent" label={t("invoice.refundTag")} />}

@@ -1,10 +1,10 @@
 import { t } from "i18next";
 import { toString as renderQrCode } from "qrcode";
 import { MASCOT_COLORS, MASCOT_PATHS } from "../../constants/mascot";
-import { getLanguage } from "../../locales/i18n";
 import type { PdfDocument } from "../../services/pdf";
 import { formatInstant } from "../dates";
 import { escapeHtml } from "../escapeHtml";
+import { renderHtmlDocument } from "../renderHtmlDocument";
 import { POSTER_COLORS, POSTER_STYLES } from "./posterStyles";
 
 const STEPS = ["open", "press", "scan"] as const;
@@ -38,19 +38,11 @@ export async function createPosterPdf({
     (step, index) => `<li><b>${index + 1}</b>${t(`entrance.poster.steps.${step}`)}</li>`,
   );
   const issueNote = t("entrance.issuedAt", { date: formatInstant(issuedAt, "fullDate") });
-  const html = `<!DOCTYPE html>
-<html lang="${getLanguage()}">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <style>${POSTER_STYLES}</style>
-</head>
-<body>
+  const bodyHtml = `
   <header>${MASCOT_SVG}<h1>${t("entrance.poster.headline")}</h1><h2>${escapeHtml(academyName)}</h2></header>
   <div class="code">${await renderQrCode(payload, { type: "svg" })}</div>
   <ol>${steps.join("")}</ol>
-  <footer>${t("entrance.poster.footer")}<small>${t("entrance.poster.brand")} · ${issueNote}</small></footer>
-</body>
-</html>`;
+  <footer>${t("entrance.poster.footer")}<small>${t("entrance.poster.brand")} · ${issueNote}</small></footer>`;
+  const html = renderHtmlDocument({ styles: POSTER_STYLES, bodyHtml });
   return { html, fileName: t("entrance.poster.fileName", { academyName }) };
 }

@@ -1,6 +1,7 @@
 import { t } from "i18next";
 import type { Schemas } from "../../api/types";
 import { formatDate, formatInstant, formatTimeOfDay } from "../dates";
+import { joinParts } from "../joinParts";
 import type { ChildStatus } from "./presence";
 
 type ClassSession = Schemas["ClassSession"];
@@ -27,9 +28,7 @@ export function formatEvent({ kind, at }: Schemas["AttendanceEvent"]): string {
 
 /** Returns "결석 · 아파요 · 열이 나요". */
 export function formatAbsenceReport({ kind, reason, note }: Schemas["AbsenceReport"]): string {
-  return [t(`absenceReports.kind.${kind}`), t(`absenceReports.reason.${reason}`), note]
-    .filter(Boolean)
-    .join(" · ");
+  return joinParts([t(`absenceReports.kind.${kind}`), t(`absenceReports.reason.${reason}`), note]);
 }
 
 /** Returns the academy with the time of the status's session or event. */

@@ -1,9 +1,9 @@
 import { t } from "i18next";
-import { getLanguage } from "../../locales/i18n";
 import type { PdfDocument } from "../../services/pdf";
 import { formatInstant, getSeoulDate } from "../dates";
 import { escapeHtml } from "../escapeHtml";
 import { formatMoney } from "../money";
+import { renderHtmlDocument } from "../renderHtmlDocument";
 import type { ComparisonColumn } from "./columns";
 import { PDF_COLORS, PDF_STYLES } from "./pdfStyles";
 import { MONTHS_PER_YEAR, rankColumns, type Ranking } from "./ranking";
@@ -98,15 +98,7 @@ export function createComparisonPdf(columns: ComparisonColumn[], now: Date): Pdf
     columns.some(({ cost }) => cost.isPartial) && t("compare.pdf.partialNote"),
     t("search.accuracyNotice"),
   ];
-  const html = `<!DOCTYPE html>
-<html lang="${getLanguage()}">
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${fileName}</title>
-    <style>${PDF_STYLES}</style>
-  </head>
-  <body>
+  const bodyHtml = `
     <header>
       <div class="spread">
         <h1>${t("compare.title")}</h1>
@@ -119,8 +111,7 @@ export function createComparisonPdf(columns: ComparisonColumn[], now: Date): Pdf
     </header>
     ${renderTable(columns, ranking)}
     ${ranking ? renderYearlyCosts(ranking) : ""}
-    <footer>${notes.filter(Boolean).join("<br>")}</footer>
-  </body>
-</html>`;
+    <footer>${notes.filter(Boolean).join("<br>")}</footer>`;
+  const html = renderHtmlDocument({ title: fileName, styles: PDF_STYLES, bodyHtml });
   return { html, fileName };
 }

@@ -1,10 +1,10 @@
 import { t } from "i18next";
 import { toString as renderQrCode } from "qrcode";
 import type { Schemas } from "../../api/types";
-import { getLanguage } from "../../locales/i18n";
 import type { PdfDocument } from "../../services/pdf";
 import { formatInstant } from "../dates";
 import { escapeHtml } from "../escapeHtml";
+import { renderHtmlDocument } from "../renderHtmlDocument";
 import { createInviteLink } from "./inviteLinks";
 import { SLIP_STYLES } from "./slipStyles";
 
@@ -45,14 +45,7 @@ export async function createSlipsPdf(academyName: string, slips: Slip[]): Promis
       `<section>${articles.slice(startIndex, startIndex + SLIPS_PER_PAGE).join("")}</section>`,
     );
   }
-  const html = `<!DOCTYPE html>
-<html lang="${getLanguage()}">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <style>${SLIP_STYLES}</style>
-</head>
-<body>${pages.join("")}</body>
-</html>`;
+  const bodyHtml = pages.join("");
+  const html = renderHtmlDocument({ styles: SLIP_STYLES, bodyHtml });
   return { html, fileName: t("familyInvites.slip.fileName", { academyName }) };
 }

@@ -11,6 +11,7 @@ import {
 } from "../../../utils/billing/invoices";
 import type { MonthRow } from "../../../utils/billing/monthRows";
 import { formatDate } from "../../../utils/dates";
+import { joinParts } from "../../../utils/joinParts";
 import { formatMoney } from "../../../utils/money";
 
 interface StudentRowProps {
@@ -50,7 +51,7 @@ export function StudentRow({ row, title, month, today }: StudentRowProps) {
     <FeeListRow
       leading={<Avatar name={row.name} />}
       title={title}
-      caption={details.filter(Boolean).join(" · ")}
+      caption={joinParts(details)}
       tags={invoice.status === "refundDue" && <Tag {...describeInvoice(invoice)} />}
       amountKRW={row.amountKRW}
       onPress={openInvoices}
