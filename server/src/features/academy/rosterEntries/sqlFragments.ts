@@ -48,11 +48,6 @@ export function selectClassIdsOn(date: Sql | string): Sql {
     WHERE membership.roster_entry_id = entry.id AND ${matchMembershipOn(date)})`;
 }
 
-/** The rule for whether the student is in the class on `date`, whatever their status. */
-export function matchInClassOn(classId: Sql | string, date: Sql | string): Sql {
-  return sql`${classId} = ANY (${selectClassIdsOn(date)})`;
-}
-
 /** The rule for which students a member may read and write. */
 export function matchEntriesInScope({ accountId, classIds, today }: AccountScope): Sql {
   if (classIds === null) return sql`entry.account_id = ${accountId}`;
