@@ -1,7 +1,15 @@
 import type { AcademyType, GradeBand, Subject } from "../../../domain/enums.ts";
-import type { Course } from "../academies/schemas.ts";
 
-export type IndexedCourse = Omit<Course, "areMinutesEstimated" | "extras">;
+export interface IndexedCourse {
+  id: string;
+  name: string;
+  subjects: Subject[];
+  gradeBands: GradeBand[];
+  monthlyFeeKRW: number;
+  monthlyTotalKRW: number;
+  monthlyMinutes: number | null;
+  isRegular: boolean;
+}
 
 /** Everything that the search index is derived from. */
 export interface IndexedAcademy {

@@ -69,7 +69,7 @@ describe.each([
 
     await transferToNewUser(academy);
 
-    await api.as(kiosk).get("/kiosk/session").expect(401);
+    expect((await api.as(kiosk).get("/kiosk/session")).status).toBe(401);
   });
 
   it("notifies the families", async () => {
