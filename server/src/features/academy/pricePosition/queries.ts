@@ -1,4 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
+import { selectJsonRow } from "../../../db/jsonArray.ts";
 import { queryRow, type Database } from "../../../db/query.ts";
 import {
   selectAreaAverage,
@@ -71,8 +72,8 @@ export function getPricePositionRow(db: Database, academyId: string, query: Pric
         (SELECT to_json(price_position.*) FROM (
           SELECT ${GROUP_COLUMNS}, monthly_total_krw AS "monthlyTotalKRW",
             (SELECT name FROM courses WHERE id = own_price.course_id) AS "courseName",
-            (SELECT to_json(sample.*) FROM (${NEIGHBORHOOD_SAMPLE}) AS sample) AS neighborhood,
-            (SELECT to_json(city.*) FROM (${selectCityAverage(OWN_PRICE_GROUP)}) AS city) AS city
+            ${selectJsonRow(NEIGHBORHOOD_SAMPLE)} AS neighborhood,
+            ${selectJsonRow(selectCityAverage(OWN_PRICE_GROUP))} AS city
           FROM (${selectClosestPrice(query)}) AS own_price
         ) AS price_position) AS position
       FROM academies AS academy WHERE id = ${academyId}`,

@@ -1,5 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import { bindArray } from "../../../db/bindArray.ts";
+import { selectJsonArray, selectJsonRow } from "../../../db/jsonArray.ts";
 import { queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import type { Subject } from "../../../domain/enums.ts";
 import { ACADEMY_DONG_KEY } from "../regions/areaKeys.ts";
@@ -36,11 +37,6 @@ const ACADEMY_REGION = {
   sigungu: sql`academy.sigungu`,
   dong: sql`academy.dong`,
 };
-
-/** The only row of `statement` as a JSON object, or NULL when it has none. */
-function selectJsonRow(statement: Sql): Sql {
-  return sql`(SELECT to_json(fields.*) FROM (${statement}) AS fields)`;
-}
 
 /** Selects the cheapest academy_prices row of the selected subjects, preferring the tuition range. */
 function selectPrice(selection: PriceSelection): Sql {
@@ -113,6 +109,18 @@ export function findPublishedAcademy(
   selection: PriceSelection,
   timetableDate: string,
 ): Promise<AcademyRow | null> {
+  const courses = sql`
+    SELECT ${COURSE_COLUMNS} FROM courses AS course WHERE academy_id = academy.id ORDER BY sort_index`;
+  const instructors = sql`
+    SELECT id, name, subject FROM instructors WHERE academy_id = academy.id ORDER BY sort_index`;
+  const slots = sql`
+    SELECT slot.id, class.id AS "classId", class.name AS "className", slot.weekday,
+      to_char(slot.start_time, 'HH24:MI') AS start, to_char(slot.end_time, 'HH24:MI') AS "end"
+    FROM classes AS class JOIN timetable_slots AS slot ON slot.class_id = class.id
+    JOIN academy_accounts AS account ON account.id = class.account_id
+    WHERE account.academy_id = academy.id AND account.closed_at IS NULL
+      AND slot.from_date <= ${timetableDate} AND slot.until_date > ${timetableDate}
+    ORDER BY slot.weekday, slot.start_time, class.name`;
   return queryOptionalRow<AcademyRow>(
     db,
     sql`
@@ -126,22 +134,8 @@ export function findPublishedAcademy(
           AS "positionPrecision",
         academy.course_source AS "courseSource", academy.course_source_date AS "courseSourceDate",
         ${VERIFIED_OWNER_ID} AS "verifiedOwnerId", academy.updated_at AS "updatedAt",
-        (SELECT COALESCE(json_agg(course.*), '[]') FROM (
-          SELECT ${COURSE_COLUMNS} FROM courses AS course
-          WHERE course.academy_id = academy.id ORDER BY course.sort_index
-        ) AS course) AS courses,
-        (SELECT COALESCE(json_agg(instructor.*), '[]') FROM (
-          SELECT id, name, subject FROM instructors WHERE academy_id = academy.id ORDER BY sort_index
-        ) AS instructor) AS instructors,
-        (SELECT COALESCE(json_agg(slot.*), '[]') FROM (
-          SELECT slot.id, class.id AS "classId", class.name AS "className", slot.weekday,
-            to_char(slot.start_time, 'HH24:MI') AS start, to_char(slot.end_time, 'HH24:MI') AS "end"
-          FROM classes AS class JOIN timetable_slots AS slot ON slot.class_id = class.id
-          JOIN academy_accounts AS account ON account.id = class.account_id
-          WHERE account.academy_id = academy.id AND account.closed_at IS NULL
-            AND slot.from_date <= ${timetableDate} AND slot.until_date > ${timetableDate}
-          ORDER BY slot.weekday, slot.start_time, class.name
-        ) AS slot) AS timetable
+        ${selectJsonArray(courses)} AS courses, ${selectJsonArray(instructors)} AS instructors,
+        ${selectJsonArray(slots)} AS timetable
       FROM academies AS academy
       LEFT JOIN LATERAL (${selectPrice(selection)}) AS price ON TRUE
       LEFT JOIN areas AS dong ON dong.area_key = ${ACADEMY_DONG_KEY} AND dong.name <> ''

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { bindArray } from "../../../db/bindArray.ts";
-import { selectJsonArray } from "../../../db/jsonArray.ts";
+import { selectJsonArray, selectJsonRow } from "../../../db/jsonArray.ts";
 import { queryRow, queryRows, type Database } from "../../../db/query.ts";
 import type { ChildGrade } from "../../../domain/enums.ts";
 import { selectAreaAverage } from "../../directory/academies/averageQueries.ts";
@@ -71,7 +71,7 @@ export function listHouseholdEnrollments(
     sql`
       SELECT ${ENROLLMENT_COLUMNS}, ${selectJsonArray(paidMonths)} AS "paidMonths",
         ${selectJsonArray(LISTED_FEES)} AS "listedFees",
-        (SELECT to_json(average) FROM (${ENROLLMENT_AVERAGE}) AS average) AS average
+        ${selectJsonRow(ENROLLMENT_AVERAGE)} AS average
       FROM unnest(${bindArray(childIds)}, ${bindArray(grades, "text")})
         AS current_grade (child_id, grade)
       JOIN children ON children.id = current_grade.child_id
