@@ -1,21 +1,5 @@
+import { enumValues } from "../api/enumValues";
 import type { Schemas } from "../api/types";
 
-/** The server decides a member's permissions. This list serves until it has answered. */
-export const OWNER_PERMISSIONS: Schemas["AcademyPermission"][] = [
-  "editListing",
-  "answerPosts",
-  "manageMembers",
-  "manageKiosks",
-  "sendReports",
-  "exportRecords",
-  "manageAccount",
-  "manageInquiries",
-  "manageRoster",
-  "manageCalendar",
-  "manageBilling",
-  "readRoster",
-  "manageAttendance",
-  "manageNotices",
-  "manageGrades",
-  "draftReports",
-];
+/** An owner has every permission. A stored academy uses this list until the server has responded. */
+export const OWNER_PERMISSIONS: Schemas["AcademyPermission"][] = [...enumValues.AcademyPermission];
