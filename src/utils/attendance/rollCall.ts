@@ -5,6 +5,10 @@ import { formatInstant } from "../dates";
 
 export type RollCallStudent = Schemas["RollCallStudent"] & { isPending?: boolean };
 
+function hasRecord({ isMarked, arrival, report }: RollCallStudent): boolean {
+  return isMarked || arrival !== null || report !== null;
+}
+
 /** A student whom no edit names keeps their identity, so their row does not render again. */
 export function applyMarkEdits(
   { classSession, students }: Schemas["RollCall"],
@@ -18,7 +22,7 @@ export function applyMarkEdits(
       continue;
     for (const { rosterEntryId, status } of input.body.marks) {
       const student = studentsById.get(rosterEntryId);
-      if (!student || (input.body.keepsRecords && (student.isMarked || student.arrival))) continue;
+      if (!student || (input.body.keepsRecords && hasRecord(student))) continue;
       studentsById.set(rosterEntryId, {
         ...student,
         status: status ?? student.unmarkedStatus,

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createAcademyMember, createClass } from "../../../../dev/factories/academyMembers.ts";
 import { ENTRANCE_POSITION } from "../../../../dev/factories/attendance.ts";
 import { insertRow } from "../../../../dev/factories/insertRow.ts";
+import { createRosterEntry } from "../../../../dev/factories/roster.ts";
 import { createClassFamily } from "../../../../test/classCalendar.ts";
 import { listPushBodies } from "../../../../test/pushes.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
@@ -18,6 +19,14 @@ async function createRollCall(rosterEntry = {}) {
     ...family,
     listStudents: async (date) =>
       (await asDirector.get(`${await getSessionPath(date)}/roll-call`).expect(200)).body.students,
+    markAllPresent: async (rosterEntryIds = [family.rosterEntry.id]) =>
+      asDirector
+        .patch(`${await getSessionPath(TODAY)}/roll-call`)
+        .send({
+          marks: rosterEntryIds.map((rosterEntryId) => ({ rosterEntryId, status: "present" })),
+          keepsRecords: true,
+        })
+        .expect(204),
     getOverview: async (member = family.director) =>
       (await api.as(member).get(`${academyPath}/attendance-overview`).expect(200)).body,
     sendScan: async () =>
@@ -51,19 +60,6 @@ describe("a mark", () => {
     expect(await listStatuses(TODAY)).toEqual(["unrecorded"]);
   });
 
-  it("survives a later edit with keepsRecords", async () => {
-    const { markStudent, listStatuses, asDirector, getSessionPath, rosterEntry } =
-      await createRollCall();
-    await markStudent(TODAY, "absent");
-
-    await asDirector
-      .patch(`${await getSessionPath(TODAY)}/roll-call`)
-      .send({ marks: [{ rosterEntryId: rosterEntry.id, status: "present" }], keepsRecords: true })
-      .expect(204);
-
-    expect(await listStatuses(TODAY)).toEqual(["absent"]);
-  });
-
   it.each([
     ["2027-01-11", "attendanceInFuture"],
     ["2027-01-01", "classSessionNotHeld"],
@@ -71,6 +67,40 @@ describe("a mark", () => {
     const { markStudent } = await createRollCall();
 
     expect((await markStudent(date, "present")).body.code).toBe(code);
+  });
+});
+
+describe("an edit with keepsRecords", () => {
+  it("keeps an earlier mark", async () => {
+    const { markStudent, markAllPresent, listStatuses } = await createRollCall();
+    await markStudent(TODAY, "absent");
+
+    await markAllPresent();
+
+    expect(await listStatuses(TODAY)).toEqual(["absent"]);
+  });
+
+  it("skips a student whose guardian has reported an absence", async () => {
+    const { markAllPresent, listStatuses, parent, child, getSessionSuffix } =
+      await createRollCall();
+    await api
+      .as(parent)
+      .put(`/children/${child.id}/${await getSessionSuffix(TODAY)}/absence-report`)
+      .send({ kind: "absent", reason: "sick", note: "" })
+      .expect(204);
+
+    await markAllPresent();
+
+    expect(await listStatuses(TODAY)).toEqual(["unrecorded"]);
+  });
+
+  it("marks the other students when one is no longer in the session", async () => {
+    const { markAllPresent, listStatuses, academy, rosterEntry } = await createRollCall();
+    const removedEntry = await createRosterEntry(api, academy.id);
+
+    await markAllPresent([removedEntry.id, rosterEntry.id]);
+
+    expect(await listStatuses(TODAY)).toEqual(["present"]);
   });
 });
 

@@ -46,18 +46,22 @@ export async function getRollCall(
   return { classSession, instructorNames, students };
 }
 
-/** Pairs each mark with its participant. With `keepsRecords`, skips those who have a record. */
+function hasRecord({ mark, arrival, report }: Participant): boolean {
+  return mark !== null || arrival !== null || report !== null;
+}
+
+/** Pairs each mark with its participant. See `keepsRecords` for the marks that are skipped. */
 function listMarkChanges(edit: RollCallEdit, participantsById: Map<string, Participant>) {
   return edit.marks.flatMap((mark) => {
     const participant = participantsById.get(mark.rosterEntryId);
+    if (edit.keepsRecords && (!participant || hasRecord(participant))) return [];
     if (!participant) {
       throw new ApiError(
         "studentNotInClass",
         `rosterEntryId ${mark.rosterEntryId} is not in the session`,
       );
     }
-    const hasRecord = participant.mark !== null || participant.arrival !== null;
-    return edit.keepsRecords && hasRecord ? [] : { mark, participant };
+    return { mark, participant };
   });
 }
 

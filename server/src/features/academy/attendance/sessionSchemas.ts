@@ -116,6 +116,8 @@ export const rollCallEditSchema = z.object({
   keepsRecords: z
     .boolean()
     .optional()
-    .describe("Skips a student who has a mark or an arrival by the time the edit is applied."),
+    .describe(
+      "Skips a student who has a mark, an arrival or a report, or has left the session, by the time the edit is applied.",
+    ),
 });
 export type RollCallEdit = z.output<typeof rollCallEditSchema>;
