@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { isTransientError } from "../../api/errors";
 import { getAlarmReceipt, getChildAlarm, markAlarmOpened } from "../../api/safety";
 import { useAccountKey } from "../../cache/queryKeys";
+import { NOTIFICATION_QUERIES } from "../../cache/queryNames";
 import type { OwnAlert } from "../../state/alarm";
 import { useIsAppVisible } from "../device/useIsAppVisible";
 
@@ -36,6 +37,7 @@ export function useMarkAlarmOpened(childId: string, alarmId: string | undefined)
   const { mutate } = useMutation({
     mutationFn: markAlarmOpened,
     retry: (_failureCount, error) => isTransientError(error),
+    meta: { invalidates: NOTIFICATION_QUERIES },
   });
   // A reconnection also fetches the alarm while the phone is locked.
   const isAppVisible = useIsAppVisible();

@@ -1,6 +1,8 @@
+import type { Database } from "../../db/query.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import type { PushClients, PushMessage } from "../../integrations/push/PushClient.ts";
 import type { PushData, PushSender } from "../../integrations/push/PushSender.ts";
+import { listEarlierPendingAlarms } from "./alarmQueries.ts";
 import { recordFailedPush } from "./failedPushQueries.ts";
 import { isAlarmKind, NOTIFICATION_KINDS } from "./kinds.ts";
 import {
@@ -17,6 +19,11 @@ const MAX_BODY_LENGTH = 400;
 function truncateText(text: string, maxLength: number): string {
   const codePoints = Array.from(text);
   return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join("")}…`;
+}
+
+async function isAlarmPending(db: Database, stopNotificationId: string, sessionId: string) {
+  const alarms = await listEarlierPendingAlarms(db, stopNotificationId);
+  return alarms.some(({ deliveredSessionIds }) => !deliveredSessionIds.includes(sessionId));
 }
 
 type SenderDependencies = Pick<Dependencies, "pool" | "alarmPool" | "clock" | "logger">;
@@ -58,10 +65,15 @@ export class DevicePushSender implements PushSender {
 
   private async sendToDevice({ sessionId, service, token }: Device, message: PushMessage) {
     const { clock, logger } = this.dependencies;
-    const { notificationId } = message.data;
+    const { notificationId, kind } = message.data;
     const pool = this.getPool(message);
     const client = this.clients[service];
     if (!client) return;
+
+    // A stop that overtook its alarm would leave the alarm as the device's latest push.
+    if (kind === "alarmStopped" && (await isAlarmPending(pool, notificationId, sessionId))) {
+      throw new Error(`sessionId ${sessionId} has not accepted the alarm that precedes the stop`);
+    }
 
     const result = await client.send(token, message);
     switch (result.status) {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, it, vi } from "vitest";
 import {
   createChild,
@@ -6,19 +7,22 @@ import {
 } from "../../../dev/factories/families.ts";
 import { setUpTestApi } from "../../../test/testApi.ts";
 import { PushError } from "../../integrations/push/PushError.ts";
+import { createSession } from "../identity/sessions/service.ts";
 import { DevicePushSender } from "./DevicePushSender.ts";
 import { enqueueNotification } from "./enqueueNotification.ts";
 import { listFailedPushes } from "./failedPushQueries.ts";
 
 const api = setUpTestApi();
+const ALARM_ID = randomUUID();
 let fcm;
 
 beforeEach(() => {
   fcm = {
     isAvailable: true,
+    failingToken: null,
     acceptedKinds: [],
-    send(_token, { data }) {
-      if (!fcm.isAvailable) return Promise.reject(new PushError("HTTP 503"));
+    send(token, { data }) {
+      if (!fcm.isAvailable || token === fcm.failingToken) return Promise.reject(new PushError("HTTP 503"));
       fcm.acceptedKinds.push(data.kind);
       return Promise.resolve({ status: "accepted" });
     },
@@ -38,11 +42,25 @@ async function notifyGuardians({ child }, kind, text = kind) {
     kind,
     recipients: "guardians",
     childId: child.id,
+    recordId: ALARM_ID,
     title,
     body: title,
   });
   await api.runJobs();
 }
+
+/** Returns a family whose parent has a working phone, and a second one whose pushes fail. */
+async function createFamilyWithFailingPhone() {
+  const family = await registerParentDevice(await createFamily(api));
+  const token = await createSession(api, family.parent.id);
+  fcm.failingToken = "secondPhone";
+  const pushToken = { platform: "android", token: fcm.failingToken };
+  await api.as({ token }).put("/me/push-token").send(pushToken).expect(204);
+  return family;
+}
+
+const openAlarm = ({ child, parent }) =>
+  api.as(parent).put(`/children/${child.id}/alarms/${ALARM_ID}/opened`).expect(204);
 
 /** Returns a family whose push of `kind` has failed once. FCM stays unavailable. */
 async function createFailedPush(kind) {
@@ -88,7 +106,30 @@ describe("an alarm's push", () => {
     await notifyGuardians(family, "alarmStopped");
 
     await runJobsAfter(15);
+    await runJobsAfter(15);
+
+    expect(fcm.acceptedKinds).toEqual(["alarm", "alarmStopped"]);
+  });
+});
+
+describe("a stop's push to a guardian with a failing second phone", () => {
+  it("is sent to the working phone at once", async () => {
+    const family = await createFamilyWithFailingPhone();
+    await notifyGuardians(family, "alarm");
+
+    await notifyGuardians(family, "alarmStopped");
+
+    expect(fcm.acceptedKinds).toEqual(["alarm", "alarmStopped"]);
+  });
+
+  it("follows the alarm on the second phone when that recovers", async () => {
+    const family = await createFamilyWithFailingPhone();
+    await notifyGuardians(family, "alarm");
     await runJobsAfter(1);
+    await notifyGuardians(family, "alarmStopped");
+    Object.assign(fcm, { failingToken: null, acceptedKinds: [] });
+
+    for (const seconds of [1, 15, 15]) await runJobsAfter(seconds);
 
     expect(fcm.acceptedKinds).toEqual(["alarm", "alarmStopped"]);
   });
@@ -106,9 +147,30 @@ describe("an alarm's mail", () => {
     expect(api.mailer.sentMails).toHaveLength(expectedCount);
   });
 
-  it("goes only to the guardian for whom no device accepted the push", async () => {
+  it("goes to a guardian who has not opened the accepted push", async () => {
+    const family = await registerParentDevice(await createFamily(api));
+    await notifyGuardians(family, "alarm");
+
+    await runJobsAfter(60);
+
+    expect(api.mailer.sentMails.map((mail) => mail.to)).toEqual([family.parent.email]);
+  });
+
+  it("is not sent for the accepted stop of an opened alarm", async () => {
+    const family = await registerParentDevice(await createFamily(api));
+    await notifyGuardians(family, "alarm");
+    await openAlarm(family);
+    await notifyGuardians(family, "alarmStopped");
+
+    await runJobsAfter(60);
+
+    expect(api.mailer.sentMails).toEqual([]);
+  });
+
+  it("skips only the guardian who opened the alarm", async () => {
     const family = await registerParentDevice(await createTwoGuardianFamily(api));
     await notifyGuardians(family, "alarm");
+    await openAlarm(family);
 
     await runJobsAfter(60);
 
@@ -143,7 +205,7 @@ describe("an alarm's mail", () => {
 
     await runJobsAfter(60);
 
-    expect(api.mailer.sentMails).toEqual([]);
+    expect(api.mailer.sentMails.map((mail) => mail.subject)).toEqual(["[학원길] alarm"]);
   });
 
   it("is retried after an SMTP failure", async () => {

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { executeStatement, hasRows, queryOptionalRow, type Database } from "../../db/query.ts";
+import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../db/query.ts";
 import type { Language } from "../../domain/enums.ts";
 
 export async function insertPendingAlarmPushes(db: Database, notificationIds: string[]) {
@@ -16,28 +16,48 @@ export async function deletePendingAlarmPush(db: Database, notificationId: strin
   );
 }
 
-/** Whether an earlier alarm of the notification's child has yet to be pushed to its user. */
-export function hasEarlierPendingAlarm(db: Database, notificationId: string): Promise<boolean> {
-  return hasRows(
+/** Returns the `deliveredSessionIds` of each earlier alarm of the child that is still being pushed. */
+export function listEarlierPendingAlarms(db: Database, notificationId: string) {
+  return queryRows<{ deliveredSessionIds: string[] }>(
     db,
     sql`
-      SELECT 1 FROM pending_alarm_pushes AS pending
+      SELECT alarm.delivered_session_ids AS "deliveredSessionIds"
+      FROM pending_alarm_pushes AS pending
       JOIN notifications AS alarm ON alarm.id = pending.notification_id
       JOIN notifications AS later USING (user_id, child_id)
-      WHERE later.id = ${notificationId} AND alarm.id < later.id
-      LIMIT 1`,
+      WHERE later.id = ${notificationId} AND alarm.id < later.id`,
   );
 }
 
-/** Returns null when a device has accepted the push, or the notification was deleted. */
-export function findUnreachedRecipient(db: Database, notificationId: string) {
-  return queryOptionalRow<{ email: string; language: Language }>(
+interface AlarmRecipient {
+  email: string;
+  language: Language;
+  isPushAccepted: boolean;
+  /** The user has read this notification, or another one about the same alarm. */
+  hasOpenedAlarm: boolean;
+}
+
+/** Returns null when the notification was deleted. */
+export function findAlarmRecipient(db: Database, notificationId: string) {
+  return queryOptionalRow<AlarmRecipient>(
     db,
     sql`
-      SELECT users.email, users.language
+      SELECT users.email, users.language, delivered_session_ids <> '{}' AS "isPushAccepted",
+        EXISTS (
+          SELECT FROM notifications AS other
+          WHERE other.user_id = users.id AND other.record_id = notifications.record_id AND other.is_read
+        ) AS "hasOpenedAlarm"
       FROM notifications
       JOIN users ON users.id = notifications.user_id
-      WHERE notifications.id = ${notificationId} AND notifications.delivered_session_ids = '{}'
-        AND users.email IS NOT NULL`,
+      WHERE notifications.id = ${notificationId} AND users.email IS NOT NULL`,
+  );
+}
+
+export async function markAlarmNotificationsRead(db: Database, userId: string, alarmId: string) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE notifications SET is_read = true
+      WHERE user_id = ${userId} AND record_id = ${alarmId} AND NOT is_read`,
   );
 }

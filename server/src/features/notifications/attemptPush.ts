@@ -1,21 +1,9 @@
 import { differenceInMilliseconds } from "date-fns";
 import type { Context } from "../../dependencies.ts";
 import { PushError } from "../../integrations/push/PushError.ts";
-import { hasEarlierPendingAlarm } from "./alarmQueries.ts";
 import type { PendingPush } from "./deliveryQueries.ts";
-import { ALARM_RETRY_WINDOW_MS, getRetryDelayMs } from "./deliveryRules.ts";
+import { getRetryDelayMs } from "./deliveryRules.ts";
 import { recordFailedPush } from "./failedPushQueries.ts";
-
-const PENDING_ALARM_POLL_INTERVAL_MS = 1000;
-
-/** A stop that overtook its alarm would leave the alarm as the guardian's latest push. */
-async function isWaitingForAlarm({ db, clock }: Context, { data, createdAt }: PendingPush) {
-  return (
-    data.kind === "alarmStopped" &&
-    differenceInMilliseconds(clock.now(), createdAt) < ALARM_RETRY_WINDOW_MS &&
-    (await hasEarlierPendingAlarm(db, data.notificationId))
-  );
-}
 
 /** Returns the delay of the next attempt in ms, or null when the push is sent or given up. */
 export async function attemptPush(
@@ -23,8 +11,6 @@ export async function attemptPush(
   push: PendingPush,
   retryCount: number,
 ): Promise<number | null> {
-  if (await isWaitingForAlarm(context, push)) return PENDING_ALARM_POLL_INTERVAL_MS;
-
   const { db, clock, logger, pushSender } = context;
   const { notificationId, userId, kind } = push.data;
   const startedAt = clock.now();

@@ -4,11 +4,15 @@ import { getRetryDelayMs, isSuperseded } from "./deliveryRules.ts";
 describe("getRetryDelayMs for an alarm", () => {
   const attempt = {
     kind: "alarm",
-    retryCount: 0,
+    retryCount: 1,
     durationMs: 0,
     notificationAgeMs: 0,
     retryAfterMs: 0,
   };
+
+  it("returns 1 s for the first retry", () => {
+    expect(getRetryDelayMs({ ...attempt, retryCount: 0 })).toBe(1000);
+  });
 
   it("ignores Retry-After", () => {
     expect(getRetryDelayMs({ ...attempt, retryAfterMs: 60_000 })).toBe(13_000);

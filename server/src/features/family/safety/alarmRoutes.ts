@@ -2,7 +2,6 @@ import { z } from "zod";
 import { childParamsSchema } from "../../../domain/fields.ts";
 import { allowGuardian, allowPairedStudent } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
-import { markAlarmOpened } from "./alarmQueries.ts";
 import {
   alarmAlertSchema,
   alarmParamsSchema,
@@ -10,7 +9,7 @@ import {
   alarmStopSchema,
   childAlarmSchema,
 } from "./alarmSchemas.ts";
-import { getAlarmReceipt, getChildAlarm, sendAlarmAlert, stopAlarm } from "./alarmService.ts";
+import { getAlarmReceipt, getChildAlarm, openAlarm, sendAlarmAlert, stopAlarm } from "./alarmService.ts";
 import { activeShareSchema } from "./schemas.ts";
 
 export const alarmRoutes = [
@@ -69,6 +68,6 @@ export const alarmRoutes = [
     path: "/children/{childId}/alarms/{alarmId}/opened",
     access: allowGuardian,
     params: childParamsSchema.extend(alarmParamsSchema.shape),
-    handle: ({ actor, params }, { db }) => markAlarmOpened(db, params, actor.userId),
+    handle: ({ actor, params }, context) => openAlarm(context, params, actor.userId),
   }),
 ];

@@ -3,6 +3,7 @@ import { differenceInSeconds, max } from "date-fns";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import type { PairedStudent } from "../../identity/sessions/queries.ts";
+import { markAlarmNotificationsRead } from "../../notifications/alarmQueries.ts";
 import { notifyAlarm, notifyAlarmStopped } from "./alarmNotifications.ts";
 import {
   findAlarm,
@@ -10,6 +11,7 @@ import {
   findChildContact,
   findLatestAlarm,
   insertAlarm,
+  markAlarmOpened,
   markAlarmStopped,
   type AlarmKey,
 } from "./alarmQueries.ts";
@@ -55,6 +57,11 @@ export async function stopAlarm(
   const latestAlarm = await findLatestAlarm(db, child.id);
   if (latestAlarm?.id !== alarmId) return;
   await notifyAlarmStopped(context, child, { alarmId, stoppedAt, isSafe });
+}
+
+export async function openAlarm({ db }: Context, alarmKey: AlarmKey, guardianId: string) {
+  await markAlarmOpened(db, alarmKey, guardianId);
+  await markAlarmNotificationsRead(db, guardianId, alarmKey.alarmId);
 }
 
 export async function getAlarmReceipt({ db }: Context, alarmKey: AlarmKey) {

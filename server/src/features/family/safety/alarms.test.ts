@@ -95,6 +95,16 @@ describe("an alarm's receipt", () => {
   });
 });
 
+it("marks an opened alarm's notification read for that guardian only", async () => {
+  const alarm = await soundAlarm(await createTwoGuardianFamily(api));
+  const isAlarmRead = async (guardian) =>
+    (await api.as(guardian).get("/me/notifications").expect(200)).body.items[0].isRead;
+
+  await openAlarm(alarm, alarm.guardian);
+
+  expect([await isAlarmRead(alarm.guardian), await isAlarmRead(alarm.parent)]).toEqual([true, false]);
+});
+
 describe("stopping an alarm", () => {
   it.each([
     { safeFlags: [false], expected: [STOPPED_BODY] },
