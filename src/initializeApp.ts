@@ -17,7 +17,7 @@ import { startAlarmSync } from "./sync/alarmSync";
 import { startDeviceNameSync } from "./sync/deviceNameSync";
 import { startEditQueue } from "./sync/editQueue";
 import { startFamilyPrefetch } from "./sync/familyPrefetch";
-import { startLocationShareSync } from "./sync/locationShareSync";
+import { startLocationShareSync, subscribeToPositions } from "./sync/locationShareSync";
 import { startSignOutSync } from "./sync/signOutSync";
 
 /** Loads what the first screen needs, and connects the stores to the device services. */
@@ -33,9 +33,10 @@ export async function initializeApp(services: DeviceServices): Promise<void> {
   ])
     .then(migrateGuardianContacts)
     .finally(initializeTranslations);
-  startLocationShareSync(services.location, restoration);
+  subscribeToPositions(services.location, restoration);
   await restoration;
   startAlarmSync(services.location);
+  startLocationShareSync(services.location);
   startSignOutSync();
   startAccessSync();
   startEditQueue();

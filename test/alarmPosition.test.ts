@@ -3,7 +3,7 @@ import { expoLocation } from "../src/services/expo/location";
 import { endAlarm, raiseAlert, startCountdown } from "../src/state/alarm";
 import { storeConsent, usePositionUpdateStore } from "../src/state/locationShare";
 import { startAlarmSync } from "../src/sync/alarmSync";
-import { startLocationShareSync } from "../src/sync/locationShareSync";
+import { startLocationShareSync, subscribeToPositions } from "../src/sync/locationShareSync";
 import { locationDevice, resetLocationDevice } from "./expoMocks/location";
 import { listRequests, refuseOperation, signInAs, testEnvironment } from "./testEnvironment";
 
@@ -41,7 +41,8 @@ beforeEach(async () => {
   signInAs("student");
   testEnvironment.api.safety.status.activeShare = testEnvironment.api.safety.share;
   stopCallbacks = [
-    startLocationShareSync(expoLocation, Promise.resolve()),
+    subscribeToPositions(expoLocation, Promise.resolve()),
+    startLocationShareSync(expoLocation),
     startAlarmSync(expoLocation),
   ];
   await flushPromises();

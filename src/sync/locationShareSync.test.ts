@@ -7,7 +7,7 @@ import {
 } from "../../test/testEnvironment";
 import { useLocationShareStore } from "../state/locationShare";
 import { expireSession, setSession } from "../state/session";
-import { startLocationShareSync, startSharing, stopSharing } from "./locationShareSync";
+import { startLocationShareSync, startSharing, stopSharing, subscribeToPositions } from "./locationShareSync";
 
 const POSITION = { lat: 37.498765, lng: 127.061234, accuracyM: 12 };
 
@@ -26,7 +26,8 @@ function storeShare({ userId }) {
 }
 
 async function launchApp(restoration = Promise.resolve()) {
-  stopSync = startLocationShareSync(location, restoration);
+  subscribeToPositions(location, restoration);
+  void restoration.then(() => (stopSync = startLocationShareSync(location)));
   await jest.advanceTimersByTimeAsync(0);
 }
 

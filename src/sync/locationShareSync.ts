@@ -115,53 +115,62 @@ async function sendPosition(location: DeviceLocation, position: Position) {
  * Call this before `restoration` settles: a background launch reports a position as soon as the
  * bundle has been evaluated.
  */
-export function startLocationShareSync(location: DeviceLocation, restoration: Promise<unknown>) {
-  const stateRestored = Promise.allSettled([restoration]);
+export function subscribeToPositions(location: DeviceLocation, restoration: Promise<unknown>) {
+  return location.subscribeToUpdates(async (position) => {
+    await Promise.allSettled([restoration]);
+    await sendPosition(location, position);
+  });
+}
 
-  async function checkShare(): Promise<void> {
-    await stateRestored;
-    if (findValidShare()) await followAccessChange(location);
-    else if (useLocationShareStore.getState().share) await stopSharing(location);
-    else await confirmStoppedShare();
+/** Pauses or resumes a valid share, stops an expired one, or repeats a failed end request. */
+function checkShare(location: DeviceLocation): Promise<void> {
+  if (findValidShare()) return followAccessChange(location);
+  if (useLocationShareStore.getState().share) return stopSharing(location);
+  return confirmStoppedShare();
+}
+
+/** The timer runs only while there is a share or an unconfirmed stop. */
+function startPeriodicCheck(location: DeviceLocation): () => void {
+  let timer: ReturnType<typeof setInterval> | undefined;
+
+  function restartTimer(): void {
+    const { share, stoppedShare } = useLocationShareStore.getState();
+    clearInterval(timer);
+    if (share || stoppedShare?.isConfirmed === false) {
+      timer = setInterval(() => void checkShare(location), CHECK_INTERVAL_MS);
+    }
   }
 
-  async function resumeShare(): Promise<void> {
-    await stateRestored;
-    await (areUpdatesNeeded() ? startPositionUpdates(location) : stopSharing(location));
-  }
+  restartTimer();
+  const unsubscribe = useLocationShareStore.subscribe(restartTimer);
+  return function stopPeriodicCheck() {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
 
-  async function followAlarm(hasAlarmStarted: boolean): Promise<void> {
-    await stateRestored;
-    await (hasAlarmStarted ? startPositionUpdates(location) : stopUnneededUpdates(location));
-  }
+function resumeShare(location: DeviceLocation): Promise<void> {
+  return areUpdatesNeeded() ? startPositionUpdates(location) : stopSharing(location);
+}
 
-  let checkTimer: ReturnType<typeof setInterval> | undefined;
+/** Keeps the position updates in step with the share and the alarm. Call it after the restoration. */
+export function startLocationShareSync(location: DeviceLocation): () => void {
   const unsubscribeCallbacks = [
-    useLocationShareStore.subscribe(({ share, stoppedShare }) => {
-      clearInterval(checkTimer);
-      if (share || stoppedShare?.isConfirmed === false) {
-        checkTimer = setInterval(() => void checkShare(), CHECK_INTERVAL_MS);
-      }
-    }),
-    location.subscribeToUpdates(async (position) => {
-      await stateRestored;
-      await sendPosition(location, position);
-    }),
-    useAlarmStore.subscribe(({ countdownStartedAtMs }, previousState) => {
-      void followAlarm(
-        countdownStartedAtMs !== null && previousState.countdownStartedAtMs === null,
-      );
-    }),
-    useSessionStore.subscribe(() => void checkShare()),
-    onlineManager.subscribe(() => void checkShare()),
+    startPeriodicCheck(location),
+    useSessionStore.subscribe(() => void checkShare(location)),
+    onlineManager.subscribe(() => void checkShare(location)),
     focusManager.subscribe((isFocused) => {
-      if (isFocused) void resumeShare();
+      if (isFocused) void resumeShare(location);
+    }),
+    useAlarmStore.subscribe((state, previousState) => {
+      const hasAlarmStarted =
+        state.countdownStartedAtMs !== null && previousState.countdownStartedAtMs === null;
+      void (hasAlarmStarted ? startPositionUpdates(location) : stopUnneededUpdates(location));
     }),
   ];
-  void resumeShare();
+  void resumeShare(location);
 
   return function stopLocationShareSync() {
-    clearInterval(checkTimer);
     for (const unsubscribe of unsubscribeCallbacks) unsubscribe();
   };
 }
