@@ -7,7 +7,12 @@ import {
 } from "../../test/testEnvironment";
 import { useLocationShareStore } from "../state/locationShare";
 import { expireSession, setSession } from "../state/session";
-import { startLocationShareSync, startSharing, stopSharing, subscribeToPositions } from "./locationShareSync";
+import {
+  startLocationShareSync,
+  startSharing,
+  stopSharing,
+  subscribeToPositions,
+} from "./locationShareSync";
 
 const POSITION = { lat: 37.498765, lng: 127.061234, accuracyM: 12 };
 

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { hasErrorCode } from "../../api/errors";
 import * as rosterApi from "../../api/roster";
 import { invalidateQueries } from "../../cache/queryClient";
 import { useAccountKey } from "../../cache/queryKeys";
@@ -20,9 +21,27 @@ export function usePreviewRosterInvite() {
   return useMutation({ mutationFn: rosterApi.previewRosterInvite });
 }
 
+interface InviteAcceptance {
+  childId: string;
+  academyId: string;
+  code: string;
+}
+
+/** Also succeeds when an attempt whose response was lost, or another guardian, has used `code`. */
+async function linkChild({ childId, academyId, code }: InviteAcceptance): Promise<void> {
+  try {
+    await rosterApi.acceptRosterInvite({ childId, code });
+  } catch (error) {
+    if (!hasErrorCode(error, "invalidRosterInviteCode")) throw error;
+    const { items } = await rosterApi.listRosterLinks({});
+    if (!items.some((link) => link.childId === childId && link.academyId === academyId))
+      throw error;
+  }
+}
+
 export function useAcceptRosterInvite() {
   return useMutation({
-    mutationFn: rosterApi.acceptRosterInvite,
+    mutationFn: linkChild,
     meta: { invalidates: LINKED_ACADEMY_QUERIES },
   });
 }

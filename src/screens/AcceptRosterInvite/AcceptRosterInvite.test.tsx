@@ -6,6 +6,7 @@ import { renderScreen } from "../../../test/renderScreen";
 import {
   holdResponses,
   listRequests,
+  refuseOperation,
   signInAs,
   testEnvironment,
 } from "../../../test/testEnvironment";
@@ -54,6 +55,29 @@ it("reports a link that completes after the steps were restarted", async () => {
   releaseResponses();
 
   expect(await screen.findByText("Academy linked")).toBeOnTheScreen();
+});
+
+describe("a code that is used after its preview", () => {
+  async function linkWithUsedCode(linkedChildId) {
+    await openInviteLink();
+    refuseOperation("acceptRosterInvite", 422, "invalidRosterInviteCode");
+    testEnvironment.api.handlers.listRosterLinks = () => ({
+      items: [{ childId: linkedChildId, academyId: "academy" }],
+    });
+    await pressButton("Link");
+  }
+
+  it("succeeds when the child is linked to the academy", async () => {
+    await linkWithUsedCode("jiwoo");
+
+    expect(await screen.findByText("Academy linked")).toBeOnTheScreen();
+  });
+
+  it("fails when only a sibling is linked", async () => {
+    await linkWithUsedCode("sibling");
+
+    expect(screen.queryByText("Academy linked")).toBeNull();
+  });
 });
 
 it("navigates a guest to SignIn", async () => {

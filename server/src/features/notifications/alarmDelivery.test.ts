@@ -22,7 +22,8 @@ beforeEach(() => {
     failingToken: null,
     acceptedKinds: [],
     send(token, { data }) {
-      if (!fcm.isAvailable || token === fcm.failingToken) return Promise.reject(new PushError("HTTP 503"));
+      if (!fcm.isAvailable || token === fcm.failingToken)
+        return Promise.reject(new PushError("HTTP 503"));
       fcm.acceptedKinds.push(data.kind);
       return Promise.resolve({ status: "accepted" });
     },

@@ -33,7 +33,8 @@ interface FailedAttempt {
 export function getRetryDelayMs(attempt: FailedAttempt): number | null {
   if (isAlarmKind(attempt.kind)) {
     if (attempt.notificationAgeMs >= ALARM_RETRY_WINDOW_MS) return null;
-    const intervalMs = attempt.retryCount === 0 ? FIRST_ALARM_RETRY_INTERVAL_MS : ALARM_RETRY_INTERVAL_MS;
+    const intervalMs =
+      attempt.retryCount === 0 ? FIRST_ALARM_RETRY_INTERVAL_MS : ALARM_RETRY_INTERVAL_MS;
     return Math.max(intervalMs - attempt.durationMs, 0);
   }
   const backoffMs = RETRY_DELAYS_MS[attempt.retryCount];

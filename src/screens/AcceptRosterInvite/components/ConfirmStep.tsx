@@ -41,7 +41,11 @@ export function ConfirmStep({ invite, initialChildId, onLinked, onCancel }: Conf
 
   async function linkChild() {
     if (!child) return;
-    await acceptance.mutateAsync({ childId: child.id, code: invite.code });
+    await acceptance.mutateAsync({
+      childId: child.id,
+      academyId: invite.academyId,
+      code: invite.code,
+    });
     onLinked(child.id);
   }
 

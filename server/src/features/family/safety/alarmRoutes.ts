@@ -9,7 +9,13 @@ import {
   alarmStopSchema,
   childAlarmSchema,
 } from "./alarmSchemas.ts";
-import { getAlarmReceipt, getChildAlarm, openAlarm, sendAlarmAlert, stopAlarm } from "./alarmService.ts";
+import {
+  getAlarmReceipt,
+  getChildAlarm,
+  openAlarm,
+  sendAlarmAlert,
+  stopAlarm,
+} from "./alarmService.ts";
 import { activeShareSchema } from "./schemas.ts";
 
 export const alarmRoutes = [

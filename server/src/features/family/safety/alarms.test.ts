@@ -102,7 +102,10 @@ it("marks an opened alarm's notification read for that guardian only", async () 
 
   await openAlarm(alarm, alarm.guardian);
 
-  expect([await isAlarmRead(alarm.guardian), await isAlarmRead(alarm.parent)]).toEqual([true, false]);
+  expect([await isAlarmRead(alarm.guardian), await isAlarmRead(alarm.parent)]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 describe("stopping an alarm", () => {
