@@ -2,6 +2,7 @@ import { createScanningFamily, scheduleClass } from "../dev/factories/attendance
 import { listAttendanceMonths } from "../src/features/academy/attendance/monthService.ts";
 import type { MarkEdit } from "../src/features/academy/attendance/sessionSchemas.ts";
 import { getDayRange, getMonthRange } from "../src/features/academy/classes/dateRanges.ts";
+import { listSessionRows } from "../src/features/academy/classes/sessionQueries.ts";
 import { listClassSessions } from "../src/features/academy/classes/sessionService.ts";
 import type { TestApi } from "./testApi.ts";
 
@@ -19,17 +20,18 @@ export async function createClassFamily(
 
   /** Returns "class-sessions/{date}/{classSessionId}" for the student's first session on `date`. */
   async function getSessionSuffix(date: string) {
-    const [roster] = await listClassSessions(api.db, scope, getDayRange(date));
-    if (!roster) throw new Error(`student has no class session on ${date}`);
-    return `class-sessions/${date}/${roster.classSession.id}`;
+    const [row] = await listSessionRows(api.db, scope, getDayRange(date));
+    if (!row) throw new Error(`student has no class session on ${date}`);
+    return `class-sessions/${date}/${row.id}`;
   }
 
   /** Returns "DD HH:mm" for each session of `month` at which the student is expected. */
   async function listHeldSessions(month: string) {
-    return (await listClassSessions(api.db, scope, getMonthRange(month)))
-      .filter(
-        (roster) => roster.classSession.state === "scheduled" && roster.rosterEntryIds.length > 0,
-      )
+    const range = getMonthRange(month);
+    const classIds = (await listSessionRows(api.db, scope, range)).map((row) => row.classId);
+    return (await listClassSessions(api.db, { classIds }, range))
+      .filter(({ classSession }) => classSession.state === "scheduled")
+      .filter(({ rosterEntryIds }) => rosterEntryIds.includes(family.rosterEntry.id))
       .map(({ classSession }) => `${classSession.date.slice(8)} ${classSession.start}`);
   }
 

@@ -64,8 +64,10 @@ function findVisitEvent(
   if (classSession.isAllDay) return events[0] ?? null;
 
   const { startsAt, endsAt } = getSessionPeriod(classSession);
-  const previous = events.findLast(({ at }) => new Date(at) <= startsAt);
-  const next = events.find(({ at }) => new Date(at) > startsAt);
+  const earlierCount = events.filter(({ at }) => Date.parse(at) <= startsAt.getTime()).length;
+  const previous = events[earlierCount - 1];
+  const laterEvents = events.slice(earlierCount);
+  const [next] = laterEvents;
   if (previous?.kind === "in") {
     const hasStayed =
       next?.kind === "out"
@@ -75,11 +77,7 @@ function findVisitEvent(
   } else if (next?.kind === "out" && new Date(next.at) <= getBreakLimit(classSession)) {
     return next;
   }
-  return (
-    events.find(
-      ({ kind, at }) => kind === "in" && new Date(at) > startsAt && new Date(at) < endsAt,
-    ) ?? null
-  );
+  return laterEvents.find(({ kind, at }) => kind === "in" && new Date(at) < endsAt) ?? null;
 }
 
 /**
@@ -106,6 +104,7 @@ export function hasEarlierRollCallVisit(
   daySessions: ClassSession[],
   dayEvents: AttendanceEvent[],
 ): boolean {
+  if (!dayEvents.some(({ source }) => source === "rollCall")) return false;
   const event = findVisitEvent(classSession, daySessions, dayEvents);
   return event?.source === "rollCall" && isEarlierArrival(event, classSession, daySessions);
 }

@@ -27,7 +27,7 @@ export function findLatestEvent(db: Database, rosterEntryId: string, now: Date) 
       SELECT ${EVENT_COLUMNS}, student_user_id AS "studentUserId", confirmed_at AS "confirmedAt"
       FROM attendance_events AS event
       WHERE roster_entry_id = ${rosterEntryId} AND accepted AND date >= ${getAttendanceDate(now)}::date - 1
-      ORDER BY at DESC LIMIT 1`,
+      ORDER BY event.at DESC LIMIT 1`,
   );
 }
 

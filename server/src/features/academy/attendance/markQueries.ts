@@ -12,20 +12,20 @@ export async function saveMarks(
   { date, classSessionId, userId }: RollCallKey,
   marks: MarkEdit[],
 ) {
+  const clearedIds = marks.filter(({ status }) => !status).map((mark) => mark.rosterEntryId);
   await executeStatement(
     db,
     sql`
-      DELETE FROM attendance_marks
-      WHERE roster_entry_id = ANY (${marks.map(({ rosterEntryId }) => rosterEntryId)})
-        AND date = ${date} AND class_session_id = ${classSessionId}`,
-  );
-  await executeStatement(
-    db,
-    sql`
+      WITH cleared AS (
+        DELETE FROM attendance_marks
+        WHERE roster_entry_id = ANY (${clearedIds}) AND date = ${date} AND class_session_id = ${classSessionId}
+      )
       INSERT INTO attendance_marks (roster_entry_id, date, class_session_id, status, marked_by_user_id)
       SELECT "rosterEntryId", ${date}, ${classSessionId}, status, ${userId}
       FROM jsonb_to_recordset(${JSON.stringify(marks)}) AS mark ("rosterEntryId" uuid, status text)
-      WHERE status IS NOT NULL`,
+      WHERE status IS NOT NULL
+      ON CONFLICT (roster_entry_id, date, class_session_id)
+      DO UPDATE SET status = excluded.status, marked_by_user_id = excluded.marked_by_user_id`,
   );
 }
 

@@ -2,29 +2,36 @@ import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { getDayRange } from "../classes/dateRanges.ts";
 import type { ClassSessionKey, DateRange } from "../classes/schemas.ts";
-import { getClassSession, listClassSessions } from "../classes/sessionService.ts";
+import {
+  createClassSession,
+  createSessionRosters,
+  getSessionWithDayRows,
+  listClassSessions,
+} from "../classes/sessionService.ts";
+import { createStudentAttendance, groupSessionsByStudent } from "./attendanceRules.ts";
+import { listRollCallStudents } from "./recordQueries.ts";
 import { listEntryIdsInScope } from "./rollCallQueries.ts";
 import { listParticipants } from "./studentDays.ts";
 import { listStudentAttendance } from "./studentService.ts";
 
 /** Returns a member's class session, and its students by rosterEntryId in order of name. */
 export async function getSessionParticipants(context: DatabaseContext, key: ClassSessionKey) {
-  const { classSession, rosterEntryIds, laterEntryIds, visitorEntryIds } = await getClassSession(
-    context.db,
-    key,
-  );
-  const ownIds = await listEntryIdsInScope(context.db, key, [...rosterEntryIds, ...laterEntryIds]);
-  // The session's instructor also takes the roll of its visitors, who are in other classes.
-  const scope = { rosterEntryIds: [...ownIds, ...visitorEntryIds] };
-  const students = await listStudentAttendance(context, scope, getDayRange(key.date), {
-    isRollCall: true,
+  const now = context.clock.now();
+  const { row, dayRows } = await getSessionWithDayRows(context.db, key);
+  const students = await listRollCallStudents(context.db, key, row);
+  // A student's arrival can be for an earlier session of the day.
+  const rosters = createSessionRosters(dayRows, students);
+  const sessionsByEntryId = groupSessionsByStudent(rosters, students, { now, isRollCall: true });
+  const attendances = students.map((student) => {
+    const classSessions = sessionsByEntryId.get(student.rosterEntryId) ?? [];
+    return createStudentAttendance(student, classSessions, getDayRange(key.date), now);
   });
-  const participants = listParticipants(students).filter(
-    (other) => other.classSession.id === classSession.id,
+  const participants = listParticipants(attendances).filter(
+    ({ classSession }) => classSession.id === row.id,
   );
   return {
-    classSession,
-    visitorEntryIds,
+    classSession: createClassSession(row),
+    visitorEntryIds: row.visitorEntryIds,
     participantsById: new Map(
       participants.map((participant) => [participant.student.rosterEntryId, participant]),
     ),

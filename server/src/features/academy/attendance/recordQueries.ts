@@ -1,15 +1,22 @@
 import sql, { type Sql } from "sql-template-tag";
 import { bindArray } from "../../../db/bindArray.ts";
+import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { hasRows, queryRows, type Database } from "../../../db/query.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import type { Subject } from "../../../domain/enums.ts";
+import { getDayRange } from "../classes/dateRanges.ts";
 import type { DateRange } from "../classes/schemas.ts";
+import type { SessionRow } from "../classes/sessionQueries.ts";
+import {
+  matchSessionStudents,
+  selectSessionStudentColumns,
+  type SessionStudent,
+} from "../classes/sessionStudentQueries.ts";
 import {
   FAMILY_READABLE_FROM,
   JOIN_ENTRY_ACADEMY,
-  matchActiveOn,
   matchEntriesInScope,
-  selectStatusOn,
 } from "../rosterEntries/sqlFragments.ts";
 import type { AttendanceEvent } from "./schemas.ts";
 import type { AbsenceReport, MarkStatus } from "./sessionSchemas.ts";
@@ -31,21 +38,25 @@ export interface Student {
   child: { childId: string; childName: string } | null;
   /** Null when the family reads every record. */
   readableFrom: string | null;
-  /** On the range's first day. */
-  isActive: boolean;
-  /** Withdrawn on the range's first day, or in a closed account. */
-  hasLeft: boolean;
-  /** The latest scan or kiosk entry before the range. */
-  lastCheckInAt: string | null;
 }
 
-export interface DayKey {
+export interface RecordKey {
   rosterEntryId: string;
   date: string;
+  classSessionId: string;
 }
 
-export interface RecordKey extends DayKey {
-  classSessionId: string;
+export type SessionKey = Omit<RecordKey, "rosterEntryId">;
+
+/** A student with the records of a date range. */
+export interface StudentRow extends Student, SessionStudent {
+  isAccountClosed: boolean;
+  /** The latest scan or kiosk entry before the range. */
+  lastCheckInAt: string | null;
+  /** In order of time. */
+  events: (AttendanceEvent & { date: string })[];
+  marks: (SessionKey & { status: MarkStatus; markedByName: string | null })[];
+  reports: (SessionKey & AbsenceReport)[];
 }
 
 function matchStudents(scope: StudentScope): Sql {
@@ -56,62 +67,58 @@ function matchStudents(scope: StudentScope): Sql {
     : isInAccount;
 }
 
-export function listStudents(db: Database, scope: StudentScope, { startDate }: DateRange) {
-  return queryRows<Student>(
+/** The records of a StudentRow, for the roster_entries row aliased `entry`. */
+function selectRecordColumns({ startDate, endDate }: DateRange): Sql {
+  const isInRange = sql`roster_entry_id = entry.id AND date BETWEEN ${startDate} AND ${endDate}`;
+  const events = sql`
+    SELECT date, ${EVENT_COLUMNS} FROM attendance_events AS event
+    WHERE ${isInRange} AND accepted ORDER BY event.date, event.at`;
+  const marks = sql`
+    SELECT date, class_session_id AS "classSessionId", status,
+      (SELECT coalesce(member.name, users.display_name) FROM users
+        LEFT JOIN academy_members AS member
+          ON member.user_id = users.id AND member.account_id = entry.account_id
+        WHERE users.id = marked_by_user_id) AS "markedByName"
+    FROM attendance_marks WHERE ${isInRange}`;
+  const reports = sql`
+    SELECT date, class_session_id AS "classSessionId", kind, reason, coalesce(note, '') AS note,
+      decision, ${formatInstantColumn(sql`reported_at`)} AS "reportedAt"
+    FROM absence_reports LEFT JOIN absence_report_notes ON report_id = id WHERE ${isInRange}`;
+  return sql`
+    ${selectJsonArray(events)} AS events, ${selectJsonArray(marks)} AS marks,
+    ${selectJsonArray(reports)} AS reports,
+    (SELECT at FROM attendance_events
+      WHERE roster_entry_id = entry.id AND date < ${startDate} AND accepted
+        AND source IN ('scan', 'kiosk')
+      ORDER BY date DESC, at DESC LIMIT 1) AS "lastCheckInAt"`;
+}
+
+function listStudentRows(db: Database, condition: Sql, range: DateRange) {
+  return queryRows<StudentRow>(
     db,
     sql`
-      SELECT entry.id AS "rosterEntryId", entry.name AS "studentName", account.id AS "accountId",
-        academy.id AS "academyId", academy.name AS "academyName",
-        coalesce(academy.subjects[1], 'other') AS subject,
+      SELECT entry.name AS "studentName", account.id AS "accountId",
+        account.closed_at IS NOT NULL AS "isAccountClosed", academy.id AS "academyId",
+        academy.name AS "academyName", coalesce(academy.subjects[1], 'other') AS subject,
         (SELECT json_build_object('childId', id, 'childName', name) FROM children
           WHERE id = entry.child_id) AS child,
         nullif(${FAMILY_READABLE_FROM}, '-infinity') AS "readableFrom",
-        ${matchActiveOn(startDate)} AS "isActive",
-        account.closed_at IS NOT NULL OR ${selectStatusOn(startDate)} = 'withdrawn' AS "hasLeft",
-        (SELECT at FROM attendance_events
-          WHERE roster_entry_id = entry.id AND date < ${startDate} AND accepted
-            AND source IN ('scan', 'kiosk')
-          ORDER BY date DESC, at DESC LIMIT 1) AS "lastCheckInAt"
+        ${selectSessionStudentColumns(range)}, ${selectRecordColumns(range)}
       FROM roster_entries AS entry ${JOIN_ENTRY_ACADEMY}
-      WHERE ${matchStudents(scope)}
+      WHERE ${condition}
       ORDER BY entry.name COLLATE "C", entry.id`,
   );
 }
 
-function matchRecords(rosterEntryIds: string[], { startDate, endDate }: DateRange): Sql {
-  return sql`roster_entry_id = ANY (${bindArray(rosterEntryIds)}) AND date BETWEEN ${startDate} AND ${endDate}`;
+export function listStudents(db: Database, scope: StudentScope, range: DateRange) {
+  return listStudentRows(db, matchStudents(scope), range);
 }
 
-const RECORD_KEY_COLUMNS = sql`roster_entry_id AS "rosterEntryId", date, class_session_id AS "classSessionId"`;
-
-export function listEvents(db: Database, rosterEntryIds: string[], range: DateRange) {
-  return queryRows<DayKey & AttendanceEvent>(
-    db,
-    sql`
-      SELECT roster_entry_id AS "rosterEntryId", date, ${EVENT_COLUMNS} FROM attendance_events AS event
-      WHERE ${matchRecords(rosterEntryIds, range)} AND accepted ORDER BY at`,
-  );
-}
-
-export function listMarks(db: Database, rosterEntryIds: string[], range: DateRange) {
-  return queryRows<RecordKey & { status: MarkStatus; markedByName: string | null }>(
-    db,
-    sql`
-      SELECT ${RECORD_KEY_COLUMNS}, status,
-        (SELECT display_name FROM users WHERE id = marked_by_user_id) AS "markedByName"
-      FROM attendance_marks WHERE ${matchRecords(rosterEntryIds, range)}`,
-  );
-}
-
-export function listReports(db: Database, rosterEntryIds: string[], range: DateRange) {
-  return queryRows<RecordKey & AbsenceReport>(
-    db,
-    sql`
-      SELECT ${RECORD_KEY_COLUMNS}, kind, reason, coalesce(note, '') AS note, decision,
-        reported_at AS "reportedAt"
-      FROM absence_reports LEFT JOIN absence_report_notes ON report_id = id
-      WHERE ${matchRecords(rosterEntryIds, range)}`,
-  );
+/** The session's instructor also takes the roll of its visitors, who are in other classes. */
+export function listRollCallStudents(db: Database, scope: AccountScope, row: SessionRow) {
+  const range = getDayRange(row.date);
+  const isReadable = sql`${matchEntriesInScope(scope)} OR entry.id = ANY (${row.visitorEntryIds})`;
+  return listStudentRows(db, sql`${matchSessionStudents([row], range)} AND (${isReadable})`, range);
 }
 
 export function hasEntranceCode(db: Database, accountId: string): Promise<boolean> {

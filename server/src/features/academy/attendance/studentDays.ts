@@ -16,6 +16,10 @@ export interface StudentDay {
 }
 
 export interface StudentAttendance extends Student {
+  /** On the range's first day. */
+  isActive: boolean;
+  /** Withdrawn on the range's first day, or in a closed account. */
+  hasLeft: boolean;
   /** Only the days with a session or an event. */
   days: StudentDay[];
 }
@@ -45,7 +49,7 @@ export function limitToFamily(student: StudentAttendance): StudentAttendance {
 export function listParticipants(students: StudentAttendance[]): Participant[] {
   return students.flatMap((student) =>
     student.days.flatMap((day) =>
-      day.attendances.map((attendance) => ({ ...attendance, student })),
+      day.attendances.map((attendance) => ({ student, ...attendance })),
     ),
   );
 }
@@ -55,7 +59,7 @@ export function createStudentSession({
   status,
   report,
 }: SessionAttendance): StudentSession {
-  return { ...classSession, status, report };
+  return { status, report, ...classSession };
 }
 
 /** The response fields of a student's day. */

@@ -1,8 +1,8 @@
 import { differenceInMinutes } from "date-fns";
 import type { Database } from "../../../db/query.ts";
 import type { TeachingPeriod } from "../../../domain/refund.ts";
-import { getSessionPeriod } from "../classes/sessionRules.ts";
-import { listClassSessions } from "../classes/sessionService.ts";
+import { listSessionRows } from "../classes/sessionQueries.ts";
+import { getSessionPeriod, getSessionState } from "../classes/sessionRules.ts";
 import { listClassIdsOn } from "./entryQueries.ts";
 import type { BillingEntry, Period } from "./ledger.ts";
 
@@ -17,13 +17,12 @@ export async function loadTeachingPeriod(
   date: string,
 ): Promise<TeachingPeriod> {
   const classIds = await listClassIdsOn(db, entry.id, date);
-  const sessions = (await listClassSessions(db, { classIds }, { startDate, endDate }))
-    .filter(
-      ({ classSession }) => classSession.state === "scheduled" && classSession.kind !== "makeUp",
-    )
-    .map(({ classSession }) => {
-      const { startsAt, endsAt } = getSessionPeriod(classSession);
-      return { date: classSession.date, minutes: differenceInMinutes(endsAt, startsAt) };
+  const rows = await listSessionRows(db, { classIds }, { startDate, endDate });
+  const sessions = rows
+    .filter((row) => getSessionState(row) === "scheduled" && row.kind !== "makeUp")
+    .map((row) => {
+      const { startsAt, endsAt } = getSessionPeriod(row);
+      return { date: row.date, minutes: differenceInMinutes(endsAt, startsAt) };
     });
   return { startDate, endDate, sessions };
 }

@@ -7,7 +7,7 @@ import type { ClassSession, DateRange } from "./schemas.ts";
 import { matchSlotOn, selectDates, selectDayColumns } from "./sqlFragments.ts";
 
 /** The classes of a member, of some students, or of any accounts. */
-export type SessionScope = AccountScope | { rosterEntryIds: string[] } | { classIds: string[] };
+type SessionScope = AccountScope | { rosterEntryIds: string[] } | { classIds: string[] };
 
 export interface SessionRow extends Omit<ClassSession, "state">, DayRow {
   isCancelled: boolean;

@@ -1,10 +1,11 @@
-import { groupItems } from "../../../collections.ts";
+import { appendToGroup } from "../../../collections.ts";
 import type { Database } from "../../../db/query.ts";
+import { isClassInScope, type AccountScope } from "../../../domain/academyRoles.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
 import { isActiveOn } from "../rosterEntries/isActiveOn.ts";
 import { getDayRange } from "./dateRanges.ts";
 import type { ClassSession, ClassSessionKey, DateRange } from "./schemas.ts";
-import { listSessionRows, type SessionRow, type SessionScope } from "./sessionQueries.ts";
+import { listSessionRows, type SessionRow } from "./sessionQueries.ts";
 import { listSessionStudents, type SessionStudent } from "./sessionStudentQueries.ts";
 import { getSessionState } from "./sessionRules.ts";
 
@@ -26,80 +27,92 @@ function isActiveForSession(student: SessionStudent, { date, end }: SessionRow):
   return isActiveOn({ enrolledOn: student.enrolledOn, statusChanges }, date);
 }
 
-function createSessionRoster(row: SessionRow, students: SessionStudent[]): SessionRoster {
+export function createClassSession(row: SessionRow): ClassSession {
   const { id, classId, className, date, start, end, isAllDay, kind, originalDate } = row;
   const state = getSessionState(row);
   const note = state === "closed" ? (row.closureNote ?? "") : row.note;
+  return { id, classId, className, date, start, end, isAllDay, kind, state, originalDate, note };
+}
+
+/** Whether the student is a visitor, or is in the class when the session starts and is selected. */
+function isInSession({ rosterEntryId, memberships }: SessionStudent, row: SessionRow): boolean {
+  if (row.visitorEntryIds.includes(rosterEntryId)) return true;
+  const startDateTime = `${row.date} ${row.start}`;
+  const isInClass = memberships.some(
+    ({ classId, fromDateTime, untilDateTime }) =>
+      classId === row.classId && fromDateTime <= startDateTime && startDateTime < untilDateTime,
+  );
+  return isInClass && (row.selectedEntryIds?.includes(rosterEntryId) ?? true);
+}
+
+function createSessionRoster(row: SessionRow, candidates: SessionStudent[]): SessionRoster {
+  const students = candidates.filter((student) => isInSession(student, row));
   return {
-    classSession: {
-      id,
-      classId,
-      className,
-      date,
-      start,
-      end,
-      isAllDay,
-      kind,
-      state,
-      originalDate,
-      note,
-    },
+    classSession: createClassSession(row),
     rosterEntryIds: students
       .filter((student) => isActiveForSession(student, row))
-      .map((student) => student.id),
+      .map(({ rosterEntryId }) => rosterEntryId),
     laterEntryIds: students
-      .filter(({ enrolledOn }) => enrolledOn > date)
-      .map((student) => student.id),
+      .filter(({ enrolledOn }) => enrolledOn > row.date)
+      .map(({ rosterEntryId }) => rosterEntryId),
     visitorEntryIds: row.visitorEntryIds,
   };
 }
 
-/** Gives each session the class's students on its date, and its visitors. */
-function createSessionRosters(rows: SessionRow[], students: SessionStudent[]): SessionRoster[] {
-  const studentsById = new Map(students.map((student) => [student.id, student]));
-  const membershipsByClassId = groupItems(
-    students.flatMap(({ memberships }) => memberships),
-    ({ classId }) => classId,
-  );
+/** Gives each session those of `students` who are in it. */
+export function createSessionRosters(
+  rows: SessionRow[],
+  students: SessionStudent[],
+): SessionRoster[] {
+  const studentsById = new Map(students.map((student) => [student.rosterEntryId, student]));
+  const studentsByClassId = new Map<string, SessionStudent[]>();
+  for (const student of students) {
+    for (const { classId } of student.memberships)
+      appendToGroup(studentsByClassId, classId, student);
+  }
   return rows.map((row) => {
-    const startDateTime = `${row.date} ${row.start}`;
-    const classEntryIds = (membershipsByClassId.get(row.classId) ?? [])
-      .filter(
-        ({ fromDateTime, untilDateTime }) =>
-          fromDateTime <= startDateTime && startDateTime < untilDateTime,
-      )
-      .map(({ rosterEntryId }) => rosterEntryId)
-      .filter((id) => row.selectedEntryIds?.includes(id) ?? true);
-    const entryIds = new Set([...classEntryIds, ...row.visitorEntryIds]);
-    return createSessionRoster(
-      row,
-      [...entryIds].flatMap((id) => studentsById.get(id) ?? []),
-    );
+    const classStudents = studentsByClassId.get(row.classId) ?? [];
+    const visitors = row.visitorEntryIds.flatMap((id) => studentsById.get(id) ?? []);
+    return createSessionRoster(row, [...new Set([...classStudents, ...visitors])]);
   });
 }
 
 /**
- * The only source of class sessions, in order of time. A session is held when its state is
- * "scheduled", and a student is expected at it when `rosterEntryIds` has their id.
+ * Lists the classes' sessions in order of time. A session is held when its state is "scheduled",
+ * and a student is expected at it when `rosterEntryIds` has their id.
  */
 export async function listClassSessions(
   db: Database,
-  scope: SessionScope,
+  scope: AccountScope | { classIds: string[] },
   range: DateRange,
 ): Promise<SessionRoster[]> {
   const rows = await listSessionRows(db, scope, range);
   if (rows.length === 0) return [];
-  const studentScope = "rosterEntryIds" in scope ? scope : { sessionRows: rows };
-  return createSessionRosters(rows, await listSessionStudents(db, studentScope, range));
+  return createSessionRosters(rows, await listSessionStudents(db, rows, range));
+}
+
+/** `listClassSessions` for the classes of `students`. The rosters hold no other student. */
+export async function listStudentClassSessions(
+  db: Database,
+  students: SessionStudent[],
+  range: DateRange,
+): Promise<SessionRoster[]> {
+  if (students.length === 0) return [];
+  const rosterEntryIds = students.map(({ rosterEntryId }) => rosterEntryId);
+  return createSessionRosters(await listSessionRows(db, { rosterEntryIds }, range), students);
+}
+
+/** Returns the row of a member's session, and every row of the account on the same day. */
+export async function getSessionWithDayRows(db: Database, key: ClassSessionKey) {
+  const { accountId, date, classSessionId } = key;
+  const dayRows = await listSessionRows(db, { accountId, classIds: null }, getDayRange(date));
+  const row = dayRows.find(({ id }) => id === classSessionId);
+  if (row && isClassInScope(key, row.classId)) return { row, dayRows };
+  throw new ApiError("notFound", `classSessionId ${classSessionId} is not in scope on ${date}`);
 }
 
 export async function getClassSession(db: Database, key: ClassSessionKey): Promise<SessionRoster> {
-  const { accountId, classIds, date, classSessionId } = key;
-  const range = getDayRange(date);
-  const dayRows = await listSessionRows(db, { accountId, classIds }, range);
-  const sessionRows = dayRows.filter(({ id }) => id === classSessionId);
-  const students = await listSessionStudents(db, { sessionRows }, range);
-  const [roster] = createSessionRosters(sessionRows, students);
-  if (roster) return roster;
-  throw new ApiError("notFound", `classSessionId ${classSessionId} is not in scope on ${date}`);
+  const { row } = await getSessionWithDayRows(db, key);
+  const students = await listSessionStudents(db, [row], getDayRange(key.date));
+  return createSessionRoster(row, students);
 }

@@ -6,8 +6,12 @@ export interface StatusHistory {
   statusChanges: StatusChange[];
 }
 
+/** The rule of selectStatusOn, for an entry that is already loaded. */
+export function getStatusOn({ statusChanges }: StatusHistory, date: string) {
+  return statusChanges.findLast(({ fromDate }) => fromDate <= date)?.status ?? "active";
+}
+
 /** The rule of matchActiveOn, for an entry that is already loaded. */
-export function isActiveOn({ enrolledOn, statusChanges }: StatusHistory, date: string): boolean {
-  const status = statusChanges.findLast(({ fromDate }) => fromDate <= date)?.status ?? "active";
-  return enrolledOn <= date && status === "active";
+export function isActiveOn(history: StatusHistory, date: string): boolean {
+  return history.enrolledOn <= date && getStatusOn(history, date) === "active";
 }

@@ -33,12 +33,13 @@ export function listTaxCertificateYears(
   currentMonth: string,
 ): number[] {
   const currentYear = Number(currentMonth.slice(0, 4));
+  const startYear = Number(enrollment.startMonth.slice(0, 4));
   const hasCreditableFee = (month: string) =>
     month <= currentMonth &&
     calculateMonthlyFee(enrollment, month) > 0 &&
     isCreditable(enrollment.subject, storedGrade, month);
-  return Array.from({ length: YEAR_COUNT }, (_, index) => currentYear - index).filter((year) =>
-    listYearMonths(year).some(hasCreditableFee),
+  return Array.from({ length: YEAR_COUNT }, (_, index) => currentYear - index).filter(
+    (year) => year >= startYear && listYearMonths(year).some(hasCreditableFee),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Database } from "../../../db/query.ts";
 import type { ClassSession, DateRange } from "../../academy/classes/schemas.ts";
-import { listClassSessions } from "../../academy/classes/sessionService.ts";
+import { listStudentClassSessions } from "../../academy/classes/sessionService.ts";
 import { listEntriesWithClasses } from "./queries.ts";
 import type { LinkedSchedule } from "./schemas.ts";
 
@@ -10,13 +10,13 @@ export async function listLinkedSchedules(
   childIds: string[],
   range: DateRange,
 ): Promise<LinkedSchedule[]> {
-  const entries = await listEntriesWithClasses(db, childIds);
-  if (entries.length === 0) return [];
-
-  const scope = { rosterEntryIds: entries.map(({ rosterEntryId }) => rosterEntryId) };
-  const rosters = await listClassSessions(db, scope, range);
-  return entries.map(({ rosterEntryId, ...entry }) => ({
-    ...entry,
+  const entries = await listEntriesWithClasses(db, childIds, range);
+  const rosters = await listStudentClassSessions(db, entries, range);
+  return entries.map(({ rosterEntryId, childId, academyId, academyName, subject }) => ({
+    childId,
+    academyId,
+    academyName,
+    subject,
     classSessions: rosters
       .filter(({ rosterEntryIds }) => rosterEntryIds.includes(rosterEntryId))
       .map(({ classSession }) => {

@@ -1,19 +1,22 @@
 import sql from "sql-template-tag";
 import { bindArray } from "../../../db/bindArray.ts";
 import { queryRows, type Database } from "../../../db/query.ts";
+import type { DateRange } from "../../academy/classes/schemas.ts";
+import {
+  selectSessionStudentColumns,
+  type SessionStudent,
+} from "../../academy/classes/sessionStudentQueries.ts";
 import { JOIN_ENTRY_ACADEMY } from "../../academy/rosterEntries/sqlFragments.ts";
 import type { LinkedSchedule } from "./schemas.ts";
 
-interface LinkedEntry extends Omit<LinkedSchedule, "classSessions"> {
-  rosterEntryId: string;
-}
+type LinkedEntry = Omit<LinkedSchedule, "classSessions"> & SessionStudent;
 
 /** Lists the children's roster entries that an open academy account has put in a class. */
-export function listEntriesWithClasses(db: Database, childIds: string[]) {
+export function listEntriesWithClasses(db: Database, childIds: string[], range: DateRange) {
   return queryRows<LinkedEntry>(
     db,
     sql`
-      SELECT entry.id AS "rosterEntryId", entry.child_id AS "childId", academy.id AS "academyId",
+      SELECT ${selectSessionStudentColumns(range)}, entry.child_id AS "childId", academy.id AS "academyId",
         academy.name AS "academyName", COALESCE(academy.subjects[1], 'other') AS subject
       FROM roster_entries AS entry
       ${JOIN_ENTRY_ACADEMY}
