@@ -13,7 +13,7 @@ import { routes as allRoutes } from "./routes.ts";
 
 export function createApp(dependencies: Dependencies, routes = allRoutes): Express {
   const { settings, logger } = dependencies;
-  const consumeRateLimit = createRateLimit(settings.RATE_LIMIT_PER_MINUTE);
+  const rateLimit = createRateLimit(dependencies);
   const app = express();
   app.set("trust proxy", settings.TRUSTED_PROXY_COUNT);
   app.disable("x-powered-by");
@@ -23,11 +23,10 @@ export function createApp(dependencies: Dependencies, routes = allRoutes): Expre
   app.use(createRequestLog(logger));
   // Helmet's other headers apply only to documents.
   app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), helmet.xFrameOptions());
-  app.use(createRouter(routes, dependencies, consumeRateLimit));
+  app.use(createRouter(routes, dependencies, rateLimit));
   // Web pages and unknown paths read no session.
   app.use(async (request, _response, next) => {
-    const clientAddress = normalizeClientAddress(request.ip);
-    await consumeRateLimit({ session: null, kiosk: null, clientAddress });
+    await rateLimit.consumeAddressAllowance(normalizeClientAddress(request.ip));
     next();
   });
   app.use(createAppLinkRouter(settings));

@@ -1,19 +1,20 @@
 import { promisify } from "node:util";
-import express, { Router, type Request, type Response } from "express";
+import express, { Router, type Request, type RequestHandler, type Response } from "express";
 import { createPoolContext, type Pools } from "../db/pools.ts";
 import type { Dependencies } from "../dependencies.ts";
-import { ACCESS_VERSION_HEADER, authenticateRequest } from "./authenticate.ts";
+import { admitCaller } from "./admitCaller.ts";
+import { ACCESS_VERSION_HEADER, assertTokenAccepted, readCredentials } from "./authenticate.ts";
 import type { Route, TrafficClass } from "./defineRoute.ts";
 import { assertSupportedAppVersion } from "./minAppVersion.ts";
 import type { RateLimit } from "./rateLimit.ts";
 
 type BodyParser = (request: Request, response: Response) => Promise<void>;
 
-const TRAFFIC_CLASSES: Record<TrafficClass, { poolName: keyof Pools; isRateLimited: boolean }> = {
-  standard: { poolName: "pool", isRateLimited: true },
-  publicRead: { poolName: "publicReadPool", isRateLimited: true },
-  alarm: { poolName: "alarmPool", isRateLimited: false },
-  healthCheck: { poolName: "pool", isRateLimited: false },
+const POOL_NAMES: Record<TrafficClass, keyof Pools> = {
+  standard: "pool",
+  publicRead: "publicReadPool",
+  alarm: "alarmPool",
+  healthCheck: "pool",
 };
 
 function countPathParameters(route: Route): number {
@@ -29,31 +30,41 @@ function compareRoutes(a: Route, b: Route): number {
   return methodOrder || countPathParameters(a) - countPathParameters(b);
 }
 
+function createHandler(
+  route: Route,
+  dependencies: Dependencies,
+  rateLimit: RateLimit,
+): RequestHandler {
+  const context = createPoolContext(dependencies, POOL_NAMES[route.trafficClass]);
+  const parseBody: BodyParser = promisify(express.json({ limit: route.maxBodySize }));
+
+  return async (request, response) => {
+    response.locals.operationId = route.operationId;
+    // Public routes too: a phone's HTTP cache writes the URL to disk, and it can hold a position.
+    response.setHeader("Cache-Control", "no-store");
+    assertSupportedAppVersion(request, route.operationId, context.settings.MIN_APP_VERSION);
+
+    const credentials = readCredentials(request);
+    const caller = await admitCaller(context, rateLimit, credentials, route.trafficClass);
+    if (caller.session) response.setHeader(ACCESS_VERSION_HEADER, caller.session.accessVersion);
+    await parseBody(request, response);
+    await assertTokenAccepted(context, caller, route);
+
+    const responseBody = await route.execute(request, caller, context);
+    if (route.schemas.response) response.json(responseBody);
+    else response.status(204).end();
+  };
+}
+
 export function createRouter(
   routes: Route[],
   dependencies: Dependencies,
-  consumeRateLimit: RateLimit,
+  rateLimit: RateLimit,
 ): Router {
   const router = Router();
-
   for (const route of routes.toSorted(compareRoutes)) {
-    const { poolName, isRateLimited } = TRAFFIC_CLASSES[route.trafficClass];
-    const context = createPoolContext(dependencies, poolName);
-    const parseBody: BodyParser = promisify(express.json({ limit: route.maxBodySize }));
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");
-    router[route.method](expressPath, async (request, response) => {
-      response.locals.operationId = route.operationId;
-      // Public routes too: a phone's HTTP cache writes the URL to disk, and it can hold a position.
-      response.setHeader("Cache-Control", "no-store");
-      assertSupportedAppVersion(request, route.operationId, context.settings.MIN_APP_VERSION);
-      const caller = await authenticateRequest(context, request);
-      if (caller.session) response.setHeader(ACCESS_VERSION_HEADER, caller.session.accessVersion);
-      if (isRateLimited) await consumeRateLimit(caller);
-      await parseBody(request, response);
-      const responseBody = await route.execute(request, caller, context);
-      if (route.schemas.response) response.json(responseBody);
-      else response.status(204).end();
-    });
+    router[route.method](expressPath, createHandler(route, dependencies, rateLimit));
   }
   return router;
 }

@@ -3,10 +3,9 @@ import { z } from "zod";
 import { runWithTransactionContext } from "../db/transaction.ts";
 import type { Context } from "../dependencies.ts";
 import type { Language } from "../domain/enums.ts";
-import { ApiError } from "../errors/ApiError.ts";
 import { runIdempotentWrite } from "../features/identity/idempotency/service.ts";
 import type { AccessPolicy } from "./access.ts";
-import { createInvalidTokenError, type Caller } from "./authenticate.ts";
+import type { Caller } from "./authenticate.ts";
 import { getRequestLanguage } from "./language.ts";
 import { parseInput } from "./parseInput.ts";
 
@@ -28,8 +27,8 @@ interface RouteMetadata {
    */
   isTransactional?: boolean;
   /**
-   * Selects the connection pool and the rate limit in createRouter.ts. Defaults to "publicRead" for
-   * a GET that a guest may send, and otherwise to "standard".
+   * Selects the connection pool and the rate limit. Defaults to "publicRead" for a GET that a guest
+   * may send, and otherwise to "standard".
    */
   trafficClass?: TrafficClass;
   maxBodySize?: string;
@@ -76,6 +75,42 @@ function parseOptionalInput<Output>(
   return schema ? parseInput(schema, input, language) : (undefined as Output);
 }
 
+/** Authorizes before it parses the query and the body, so a forbidden caller sees no field error. */
+function readRouteInput<Params, Query, Body, Actor, Response>(
+  definition: RouteDefinition<Params, Query, Body, Actor, Response>,
+  request: Request,
+  { session, kiosk, clientAddress }: Caller,
+): RouteInput<Params, Query, Body, Actor> {
+  const language = getRequestLanguage(request);
+  const params = parseOptionalInput<Params>(definition.params, request.params, language);
+  const actor = definition.access.authorize(session, params, kiosk);
+  const query = parseOptionalInput<Query>(definition.query, request.query, language);
+  const body = parseOptionalInput(definition.body, request.body, language);
+  return { params, query, body, actor, language, clientAddress };
+}
+
+/** Runs the handler in one transaction, and once for each Idempotency-Key of a user. */
+function executeWrite<Params, Query, Body, Actor, Response>(
+  definition: RouteDefinition<Params, Query, Body, Actor, Response>,
+  request: Request,
+  caller: Caller,
+  context: Context,
+): Promise<unknown> {
+  const { operationId, handle, selectStableFields } = definition;
+  const input = readRouteInput(definition, request, caller);
+  const { params, query, body, language } = input;
+  const key = parseInput(writeHeadersSchema, request.headers, language)["idempotency-key"];
+  const userId = caller.session?.userId;
+
+  return runWithTransactionContext(context, (transactionContext) => {
+    const write = () => handle(input, transactionContext);
+    if (!key || !userId) return write();
+    const stableInput = { params, query, body: selectStableFields?.(body) ?? body };
+    const attempt = { userId, key, operationId, input: stableInput };
+    return runIdempotentWrite(transactionContext, attempt, write);
+  });
+}
+
 /** Declares a route once for validation, authorization, handler types and the OpenAPI file. */
 export function defineRoute<
   Actor,
@@ -88,37 +123,6 @@ export function defineRoute<
   const isTransactional = definition.isTransactional ?? method !== "get";
   const isPublicRead = method === "get" && access.token !== "required";
 
-  async function execute(request: Request, caller: Caller, context: Context): Promise<unknown> {
-    const { session, kiosk, invalidToken, clientAddress } = caller;
-    if (invalidToken !== undefined && access.token !== "ignored") {
-      throw await createInvalidTokenError(context, invalidToken);
-    }
-    if (kiosk && access.token !== "kiosk" && access.token !== "ignored") {
-      throw new ApiError("forbidden", `a kiosk's token cannot call ${operationId}`);
-    }
-    const language = getRequestLanguage(request);
-    const params = parseOptionalInput<Params>(definition.params, request.params, language);
-    const input = {
-      params,
-      actor: access.authorize(session, params, kiosk),
-      query: parseOptionalInput<Query>(definition.query, request.query, language),
-      body: parseOptionalInput(definition.body, request.body, language),
-      language,
-      clientAddress,
-    };
-    if (!isTransactional) return handle(input, context);
-
-    const key = parseInput(writeHeadersSchema, request.headers, language)["idempotency-key"];
-    return runWithTransactionContext(context, (transactionContext) => {
-      const write = () => handle(input, transactionContext);
-      if (!key || !session) return write();
-      const scope = { userId: session.userId, key, operationId };
-      const body = definition.selectStableFields?.(input.body) ?? input.body;
-      const stableInput = { params, query: input.query, body };
-      return runIdempotentWrite(transactionContext, { ...scope, input: stableInput }, write);
-    });
-  }
-
   return {
     operationId,
     summary,
@@ -129,6 +133,9 @@ export function defineRoute<
     maxBodySize: definition.maxBodySize ?? DEFAULT_MAX_BODY_SIZE,
     token: access.token,
     schemas: definition,
-    execute,
+    execute: (request, caller, context) =>
+      isTransactional
+        ? executeWrite(definition, request, caller, context)
+        : handle(readRouteInput(definition, request, caller), context),
   };
 }

@@ -17,7 +17,10 @@ export interface Session {
   sessionId: string;
   userId: string;
   role: Role;
-  /** Increases each time that the user loses an access. */
+  /**
+   * Increases each time that the user loses an access. It is a count, because max(id) would miss a
+   * revocation that commits after one with a higher id.
+   */
   accessVersion: number;
   /** The children of whom the user is a guardian. */
   childIds: string[];
@@ -65,6 +68,19 @@ export async function findSessionByTokenHash(db: Database, tokenHash: Buffer, no
   if (!session) return null;
   const today = formatSeoulDate(now);
   return { ...session, memberships: session.memberships.map((member) => ({ ...member, today })) };
+}
+
+/** Returns those of `tokenHashes` that belong to an unexpired session or to a kiosk. */
+export async function listValidTokenHashes(db: Database, tokenHashes: Buffer[], now: Date) {
+  const rows = await queryRows<{ tokenHash: Buffer }>(
+    db,
+    sql`
+      SELECT token_hash AS "tokenHash" FROM sessions
+      WHERE token_hash = ANY (${tokenHashes}) AND expires_at > ${now}
+      UNION ALL
+      SELECT token_hash FROM kiosks WHERE token_hash = ANY (${tokenHashes})`,
+  );
+  return rows.map((row) => row.tokenHash);
 }
 
 interface NewSession {
