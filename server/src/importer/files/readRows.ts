@@ -33,7 +33,15 @@ interface Header {
 
 const MAX_HEADER_ROW_NUMBER = 30;
 
-function createHeader(cells: unknown[], indexes: ColumnIndexes): Header {
+function listMissingColumns(cells: unknown[], requiredColumns: Column[]): Column[] {
+  const indexes = findColumnIndexes(cells);
+  return requiredColumns.filter((column) => !indexes.has(column));
+}
+
+/** Returns null when `cells` lacks a required column. */
+function parseHeader(cells: unknown[], requiredColumns: Column[]): Header | null {
+  if (listMissingColumns(cells, requiredColumns).length > 0) return null;
+  const indexes = findColumnIndexes(cells);
   return { indexes, minCellCount: Math.max(...indexes.values()) + 1, maxCellCount: cells.length };
 }
 
@@ -49,49 +57,60 @@ function createMissingColumnError(label: string, columns: Column[]): OperatorErr
   return new OperatorError(`${label}: missing column ${headers}. Nothing was imported.`);
 }
 
+/** Throws when a row has only some of `requiredColumns`, and names what the closest row lacks. */
+function assertNoPartialHeader(label: string, rows: unknown[][], requiredColumns: Column[]): void {
+  const [missingColumns = requiredColumns] = rows
+    .map((cells) => listMissingColumns(cells, requiredColumns))
+    .toSorted((first, second) => first.length - second.length);
+  if (missingColumns.length < requiredColumns.length) {
+    throw createMissingColumnError(label, missingColumns);
+  }
+}
+
+function parseDataRow<Value>(
+  cells: unknown[] | SkippedRow,
+  header: Header,
+  reader: RowReader<Value>,
+): Value | SkippedRow {
+  if (cells instanceof SkippedRow) return cells;
+  return checkCellCount(cells, header) ?? reader.parseRow(createRow(cells, header.indexes));
+}
+
+/** Skips blank rows, which still count in `rowNumber`. */
+async function* numberRows(rows: Sheet["rows"] | AsyncIterable<unknown[] | SkippedRow>) {
+  let rowNumber = 0;
+  for await (const cells of rows) {
+    rowNumber += 1;
+    if (cells instanceof SkippedRow || cells.some(hasText)) yield { cells, rowNumber };
+  }
+}
+
 /** Returns false for a sheet with none of the required columns, such as a cover sheet. */
 export async function readSheetRows<Value>(
-  sheet: Sheet,
+  { label, rows }: Sheet,
   reader: RowReader<Value>,
   report: ImportReport,
 ): Promise<boolean> {
+  const headerCandidates: unknown[][] = [];
   let header: Header | null = null;
-  let fewestMissingColumns = reader.requiredColumns;
-  let rowNumber = 0;
 
-  for await (const cells of reader.flattenRows?.(sheet.rows) ?? sheet.rows) {
-    rowNumber += 1;
-    if (cells instanceof SkippedRow) {
-      report.countRow(sheet.label);
-      report.countSkippedRow(cells.reason, `${sheet.label} row ${rowNumber}`);
-      continue;
-    }
-    if (!cells.some(hasText)) continue;
-
-    if (!header) {
-      if (rowNumber > MAX_HEADER_ROW_NUMBER) break;
-      const indexes = findColumnIndexes(cells);
-      const missingColumns = reader.requiredColumns.filter((column) => !indexes.has(column));
-      if (missingColumns.length < fewestMissingColumns.length) {
-        fewestMissingColumns = missingColumns;
-      }
-      if (missingColumns.length === 0) header = createHeader(cells, indexes);
-      continue;
-    }
-
-    report.countRow(sheet.label);
-    const value =
-      checkCellCount(cells, header) ?? reader.parseRow(createRow(cells, header.indexes));
-    if (value instanceof SkippedRow) {
-      report.countSkippedRow(value.reason, `${sheet.label} row ${rowNumber}`);
-    } else {
-      await reader.onValue(value);
+  for await (const { cells, rowNumber } of numberRows(reader.flattenRows?.(rows) ?? rows)) {
+    if (header) {
+      report.countRow(label);
+      const value = parseDataRow(cells, header, reader);
+      if (value instanceof SkippedRow)
+        report.countSkippedRow(value.reason, `${label} row ${rowNumber}`);
+      else await reader.onValue(value);
+    } else if (rowNumber > MAX_HEADER_ROW_NUMBER) {
+      break;
+    } else if (Array.isArray(cells)) {
+      headerCandidates.push(cells);
+      header = parseHeader(cells, reader.requiredColumns);
     }
   }
 
-  if (header) return true;
-  if (fewestMissingColumns.length === reader.requiredColumns.length) return false;
-  throw createMissingColumnError(sheet.label, fewestMissingColumns);
+  if (!header) assertNoPartialHeader(label, headerCandidates, reader.requiredColumns);
+  return header !== null;
 }
 
 /** Passes each data row of the file to `reader`. An unreadable file throws an OperatorError. */

@@ -80,6 +80,44 @@ function findLikeliestCandidate(located: LocatedRecord, records: LocatedRecord[]
   return likeliest ?? null;
 }
 
+function groupNeighborsByRoad(records: LocatedRecord[]): Map<string, Neighbor[]> {
+  const neighborsByRoad = new Map<string, Neighbor[]>();
+  for (const { region, address } of records) {
+    if (!region || !address.road) continue;
+    const { name, buildingNumber } = address.road;
+    appendToGroup(neighborsByRoad, name, { region, buildingNumber });
+  }
+  return neighborsByRoad;
+}
+
+/** The region of the nearest academy on the road of `address`, or else near its junction. */
+function findNeighborRegion(
+  address: Address,
+  neighborsByRoad: Map<string, Neighbor[]>,
+  regionIndex: RegionIndex,
+): RegionName | null {
+  for (const road of [address.road, findJunction(address)]) {
+    if (!road) continue;
+    const neighbors = (neighborsByRoad.get(road.name) ?? []).filter(({ region }) =>
+      regionIndex.canContain(region, address),
+    );
+    if (neighbors.length > 0) return findNearestRegion(road.buildingNumber, neighbors);
+  }
+  return null;
+}
+
+function inferRegion(
+  located: LocatedRecord,
+  neighborRegion: RegionName | null,
+  records: LocatedRecord[],
+): RegionName | null {
+  if (located.candidateRegions.length === 0) return neighborRegion;
+  return (
+    located.candidateRegions.find(({ sigungu }) => sigungu === neighborRegion?.sigungu) ??
+    findLikeliestCandidate(located, records)
+  );
+}
+
 /**
  * Finds the legal dong of each record of one province. An address that names none takes the dong
  * of the nearest academy on the same road.
@@ -87,35 +125,11 @@ function findLikeliestCandidate(located: LocatedRecord, records: LocatedRecord[]
 export function locateRecords(records: DirectoryRecord[], regions: RegionName[]): LocatedRecord[] {
   const regionIndex = new RegionIndex(regions);
   const locatedRecords = records.flatMap((record) => locateRecord(record, regionIndex) ?? []);
+  const neighborsByRoad = groupNeighborsByRoad(locatedRecords);
 
-  const neighborsByRoad = new Map<string, Neighbor[]>();
-  for (const { region, address } of locatedRecords) {
-    if (!region || !address.road) continue;
-    const { name, buildingNumber } = address.road;
-    appendToGroup(neighborsByRoad, name, { region, buildingNumber });
-  }
-
-  function findNeighborRegion(address: Address, road: Address["road"]): RegionName | null {
-    if (!road) return null;
-    const neighbors = (neighborsByRoad.get(road.name) ?? []).filter(({ region }) =>
-      regionIndex.canContain(region, address),
-    );
-    return findNearestRegion(road.buildingNumber, neighbors);
-  }
-
-  function inferRegion(located: LocatedRecord): RegionName | null {
-    const { address, candidateRegions } = located;
-    const neighborRegion =
-      findNeighborRegion(address, address.road) ??
-      findNeighborRegion(address, findJunction(address));
-    if (candidateRegions.length === 0) return neighborRegion;
-    return (
-      candidateRegions.find(({ sigungu }) => sigungu === neighborRegion?.sigungu) ??
-      findLikeliestCandidate(located, locatedRecords)
-    );
-  }
-
-  return locatedRecords.map((located) =>
-    located.region ? located : { ...located, region: inferRegion(located) },
-  );
+  return locatedRecords.map((located) => {
+    if (located.region) return located;
+    const neighborRegion = findNeighborRegion(located.address, neighborsByRoad, regionIndex);
+    return { ...located, region: inferRegion(located, neighborRegion, locatedRecords) };
+  });
 }

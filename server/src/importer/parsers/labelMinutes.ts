@@ -50,6 +50,13 @@ function createLabelMinutes(minutes: number, isEstimated = false): LabelMinutes 
   return { monthlyMinutes: Math.round(minutes), isEstimated };
 }
 
+/** Returns null when the label states a number of weeks that is not one month. */
+function convertWeeklyMinutes(weeklyMinutes: number, text: string): LabelMinutes | null {
+  const weekCount = findNumber(/[*×xX(, 회](\d+(?:\.\d+)?)주(?! ?\d ?[회일])/, text);
+  if (weekCount === null) return createLabelMinutes(weeklyMinutes * ASSUMED_WEEKS_PER_MONTH, true);
+  return weekCount >= 4 && weekCount <= 5 ? createLabelMinutes(weeklyMinutes * weekCount) : null;
+}
+
 /** Returns the monthly class time that a course label states, or null when it is not clear. */
 export function parseLabelMinutes(label: string): LabelMinutes | null {
   const text = label.replace(/(?<!\d)(\d),(\d{3})분/, "$1$2분");
@@ -64,12 +71,8 @@ export function parseLabelMinutes(label: string): LabelMinutes | null {
   if (minutes > MAX_SESSION_MINUTES) return createLabelMinutes(minutes);
 
   const weeklyMinutes = sumWeeklySessions(text);
-  if (weeklyMinutes === 0) {
-    const isTotal = minutes >= MIN_MONTHLY_TOTAL_MINUTES && /\(\d+분\)/.test(text);
-    return isTotal ? createLabelMinutes(minutes) : null;
-  }
+  if (weeklyMinutes > 0) return convertWeeklyMinutes(weeklyMinutes, text);
 
-  const weekCount = findNumber(/[*×xX(, 회](\d+(?:\.\d+)?)주(?! ?\d ?[회일])/, text);
-  if (weekCount === null) return createLabelMinutes(weeklyMinutes * ASSUMED_WEEKS_PER_MONTH, true);
-  return weekCount >= 4 && weekCount <= 5 ? createLabelMinutes(weeklyMinutes * weekCount) : null;
+  const isBracketedTotal = minutes >= MIN_MONTHLY_TOTAL_MINUTES && /\(\d+분\)/.test(text);
+  return isBracketedTotal ? createLabelMinutes(minutes) : null;
 }

@@ -5,8 +5,25 @@ import { SkippedRow } from "../files/readRows.ts";
 
 const COURSE_ROW_COUNT = 3;
 
+interface ExportLayout {
+  columnCount: number;
+  serialIndex: number;
+  nameIndex: number;
+}
+
 function isExportHeader(cells: unknown[] = []): boolean {
   return cells.some((cell) => /^교습비 ?세부 ?내역$/.test(convertCellToText(cell)));
+}
+
+/** Returns null unless `cells` is the first row of an export's header. */
+function parseExportLayout(cells: unknown[]): ExportLayout | null {
+  if (!isExportHeader(cells)) return null;
+  const indexes = findColumnIndexes(cells);
+  return {
+    columnCount: cells.length,
+    serialIndex: indexes.get("serialNumber") ?? 0,
+    nameIndex: indexes.get("name") ?? 1,
+  };
 }
 
 /** The first three header rows all describe a course's first row; 기타경비 세부내역 is a caption. */
@@ -33,41 +50,38 @@ function joinRows(group: unknown[][], columnCount: number): unknown[] | SkippedR
   return rows.flatMap((cells) => Array.from({ length: columnCount }, (_, index) => cells[index]));
 }
 
+/** The group as one row, then empty rows that preserve the row numbers. */
+function flattenGroup(group: unknown[][], { columnCount }: ExportLayout) {
+  return [joinRows(group, columnCount), ...group.slice(1).map(() => [])];
+}
+
+/** The serial number's cell is merged over its group, so the later rows omit or repeat it. */
+function startsNextGroup(cells: unknown[], group: unknown[][], layout: ExportLayout): boolean {
+  const [firstRow] = group;
+  if (!firstRow) return false;
+  const serialNumber = cells[layout.serialIndex];
+  if (hasText(serialNumber)) return serialNumber !== firstRow[layout.serialIndex];
+  return hasText(cells[layout.nameIndex]) && listContentRows(group).length >= COURSE_ROW_COUNT;
+}
+
 /**
  * The export of 나이스 학원민원서비스 has five header rows, then three rows for each course. Yields
- * each such group as one row, then empty rows that preserve the row numbers. Rows of any other
- * layout are yielded unchanged.
+ * each such group as one row. Rows of any other layout are yielded unchanged.
  */
 export async function* flattenExportRows(rows: Sheet["rows"]) {
-  let header: unknown[] | undefined;
-  let serialIndex = 0;
-  let nameIndex = 1;
+  let layout: ExportLayout | null = null;
   let group: unknown[][] = [];
 
-  function* flushGroup() {
-    if (!header) return;
-    yield joinRows(group, header.length);
-    yield* group.slice(1).map(() => []);
-    group = [];
-  }
-
-  /** The serial number's cell is merged over its group, so the later rows omit or repeat it. */
-  function isGroupStart(cells: unknown[]): boolean {
-    if (hasText(cells[serialIndex])) return cells[serialIndex] !== group[0]?.[serialIndex];
-    return hasText(cells[nameIndex]) && listContentRows(group).length >= COURSE_ROW_COUNT;
-  }
-
   for await (const cells of rows) {
-    if (header && isGroupStart(cells)) yield* flushGroup();
-    if (!header && isExportHeader(cells)) {
-      header = cells;
-      const indexes = findColumnIndexes(cells);
-      serialIndex = indexes.get("serialNumber") ?? serialIndex;
-      nameIndex = indexes.get("name") ?? nameIndex;
+    layout ??= parseExportLayout(cells);
+    if (!layout) {
+      yield cells;
+    } else if (startsNextGroup(cells, group, layout)) {
+      yield* flattenGroup(group, layout);
+      group = [cells];
+    } else {
+      group.push(cells);
     }
-
-    if (header) group.push(cells);
-    else yield cells;
   }
-  yield* flushGroup();
+  if (layout) yield* flattenGroup(group, layout);
 }

@@ -1,5 +1,5 @@
 import { COLUMN_ALIASES, type Column, type Row } from "../files/columns.ts";
-import { readFileRows } from "../files/readRows.ts";
+import { readFileRows, type RowReader } from "../files/readRows.ts";
 import type { ImportReport } from "../ImportReport.ts";
 import { parseDate, parseWholeNumber } from "../parsers/values.ts";
 import { getLaterDate, UNKNOWN_DATE, type ImportDates } from "../sourceDate.ts";
@@ -10,6 +10,12 @@ import {
   REQUIRED_TUITION_COLUMNS,
   type TuitionSchedule,
 } from "./tuitionRow.ts";
+
+/** What a row of the national service's export says about the file. */
+interface ExportRow {
+  serialNumber: number | null;
+  feeDate: string;
+}
 
 /** An export numbers its courses consecutively, so an empty 순번 follows from the others. */
 function fillSerialNumbers(serialNumbers: (number | null)[]): number[] {
@@ -32,61 +38,74 @@ function markExportPart(schedules: TuitionSchedule[], serialNumbers: number[]): 
   }
 }
 
-/** Returns one schedule for each academy of the file. */
-export async function readSchedules(path: string, dates: ImportDates, report: ImportReport) {
-  const schedulesByKey = new Map<string, TuitionSchedule>();
-  const exportSerialNumbers: (number | null)[] = [];
-  const unreadableColumns = new Set<Column>();
-  let academyCells: Pick<Row, "name" | "address"> = {};
-  let fileDate = UNKNOWN_DATE;
+function parseExportRow(row: Row, today: string): ExportRow {
+  const feeDate = parseDate(row.feeDate);
+  return {
+    serialNumber: parseWholeNumber(row.serialNumber),
+    feeDate: feeDate && feeDate <= today ? feeDate : UNKNOWN_DATE,
+  };
+}
 
-  /** An export states no date of its own, but it is at least as recent as its latest fee change. */
-  function trackExportRow(row: Row) {
-    const feeDate = parseDate(row.feeDate);
-    if (feeDate && feeDate <= dates.today) fileDate = getLaterDate(fileDate, feeDate);
-    exportSerialNumbers.push(parseWholeNumber(row.serialNumber));
-  }
+/** An export states no date of its own, but it is at least as recent as its latest fee change. */
+function fillSourceDates(schedules: TuitionSchedule[], exportRows: ExportRow[]): TuitionSchedule[] {
+  const fileDate = [
+    ...schedules.map(({ sourceDate }) => sourceDate),
+    ...exportRows.map(({ feeDate }) => feeDate),
+  ].reduce(getLaterDate, UNKNOWN_DATE);
+  return schedules.map((schedule) =>
+    schedule.sourceDate === UNKNOWN_DATE ? { ...schedule, sourceDate: fileDate } : schedule,
+  );
+}
 
-  function reportUnreadableCells(row: Row) {
+function mergeSchedule(schedulesByKey: Map<string, TuitionSchedule>, incoming: TuitionSchedule) {
+  const key = `${incoming.sido}|${incoming.matchKey}`;
+  const schedule = schedulesByKey.get(key) ?? { ...incoming, courses: [] };
+  schedule.courses.push(...incoming.courses);
+  schedule.instructorCount ??= incoming.instructorCount;
+  schedule.sourceDate = getLaterDate(schedule.sourceDate, incoming.sourceDate);
+  schedulesByKey.set(key, schedule);
+}
+
+/** Returns a function that warns once for each column with a cell that is not a number. */
+function createUnreadableCellReporter(path: string, report: ImportReport) {
+  const reportedColumns = new Set<Column>();
+  return function reportUnreadableCells(row: Row): void {
     for (const column of listUnreadableColumns(row)) {
-      if (unreadableColumns.has(column)) continue;
-      unreadableColumns.add(column);
+      if (reportedColumns.has(column)) continue;
+      reportedColumns.add(column);
       report.warnings.push(
         `${path}: ${COLUMN_ALIASES[column][0]} was ignored where it is not a number, such as "${row[column]}".`,
       );
     }
-  }
+  };
+}
 
-  function parseRow(row: Row) {
-    reportUnreadableCells(row);
-    if (row.feeDate !== undefined) trackExportRow(row);
-    // Where an academy's cells are merged across its courses, only the first row has their text.
-    const isContinuation = !row.name && !row.address && Boolean(row.courseName);
-    if (!isContinuation) academyCells = { name: row.name, address: row.address };
-    return parseTuitionRow({ ...row, ...academyCells }, dates);
-  }
+/** Where an academy's cells are merged across its courses, only the first row has their text. */
+function isContinuationRow(row: Row): boolean {
+  return !row.name && !row.address && Boolean(row.courseName);
+}
 
-  function addCourses(incoming: TuitionSchedule) {
-    const key = `${incoming.sido}|${incoming.matchKey}`;
-    const schedule = schedulesByKey.get(key) ?? { ...incoming, courses: [] };
-    schedule.courses.push(...incoming.courses);
-    schedule.instructorCount ??= incoming.instructorCount;
-    schedule.sourceDate = getLaterDate(schedule.sourceDate, incoming.sourceDate);
-    schedulesByKey.set(key, schedule);
-    fileDate = getLaterDate(fileDate, incoming.sourceDate);
-  }
+/** Returns one schedule for each academy of the file. */
+export async function readSchedules(path: string, dates: ImportDates, report: ImportReport) {
+  const reportUnreadableCells = createUnreadableCellReporter(path, report);
+  const schedulesByKey = new Map<string, TuitionSchedule>();
+  const exportRows: ExportRow[] = [];
+  let academyCells: Pick<Row, "name" | "address"> = {};
 
-  const reader = {
+  const reader: RowReader<TuitionSchedule> = {
     requiredColumns: REQUIRED_TUITION_COLUMNS,
     flattenRows: flattenExportRows,
-    parseRow,
-    onValue: addCourses,
+    parseRow(row) {
+      reportUnreadableCells(row);
+      if (row.feeDate !== undefined) exportRows.push(parseExportRow(row, dates.today));
+      if (!isContinuationRow(row)) academyCells = { name: row.name, address: row.address };
+      return parseTuitionRow({ ...row, ...academyCells }, dates);
+    },
+    onValue: (incoming) => mergeSchedule(schedulesByKey, incoming),
   };
   await readFileRows(path, reader, report);
 
-  const schedules = Array.from(schedulesByKey.values(), (schedule) =>
-    schedule.sourceDate === UNKNOWN_DATE ? { ...schedule, sourceDate: fileDate } : schedule,
-  );
-  markExportPart(schedules, fillSerialNumbers(exportSerialNumbers));
+  const schedules = fillSourceDates([...schedulesByKey.values()], exportRows);
+  markExportPart(schedules, fillSerialNumbers(exportRows.map((row) => row.serialNumber)));
   return schedules;
 }
