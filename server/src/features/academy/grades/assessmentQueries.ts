@@ -93,27 +93,42 @@ export async function upsertAssessment(
   return rowCount === 1;
 }
 
-/** Makes `grades` the scope's only grades of the assessment. Returns those that are in no inbox. */
-export function replaceGrades(db: Database, key: AssessmentKey, { grades, max }: AssessmentInput) {
-  const { accountId, assessmentId } = key;
+export async function upsertGrades(
+  db: Database,
+  { accountId, assessmentId }: AssessmentKey,
+  { grades, max }: AssessmentInput,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO grades (account_id, assessment_id, roster_entry_id, score, max_score, comment)
+      SELECT ${accountId}, ${assessmentId}, "rosterEntryId", score, ${max}, comment
+      FROM json_to_recordset(${JSON.stringify(grades)})
+        AS grade ("rosterEntryId" uuid, score numeric, comment text)
+      ON CONFLICT (assessment_id, roster_entry_id) DO UPDATE
+        SET score = excluded.score, max_score = excluded.max_score, comment = excluded.comment`,
+  );
+}
+
+export async function deleteGrades(db: Database, assessmentId: string, rosterEntryIds: string[]) {
+  await executeStatement(
+    db,
+    sql`DELETE FROM grades WHERE assessment_id = ${assessmentId} AND roster_entry_id = ANY (${rosterEntryIds})`,
+  );
+}
+
+/** The grades of `rosterEntryIds` that are in no inbox. */
+export function listUndeliveredGrades(
+  db: Database,
+  assessmentId: string,
+  rosterEntryIds: string[],
+) {
   return queryRows<AddressedRecord>(
     db,
     sql`
-      WITH saved AS (
-        INSERT INTO grades (account_id, assessment_id, roster_entry_id, score, max_score, comment)
-        SELECT ${accountId}, ${assessmentId}, "rosterEntryId", score, ${max}, comment
-        FROM json_to_recordset(${JSON.stringify(grades)})
-          AS grade ("rosterEntryId" uuid, score numeric, comment text)
-        ON CONFLICT (assessment_id, roster_entry_id) DO UPDATE
-          SET score = excluded.score, max_score = excluded.max_score, comment = excluded.comment
-        RETURNING id, roster_entry_id
-      ), deleted AS (
-        DELETE FROM grades USING roster_entries AS entry
-        WHERE entry.id = grades.roster_entry_id AND ${matchEntriesInScope(key)}
-          AND assessment_id = ${assessmentId} AND grades.id NOT IN (SELECT id FROM saved)
-      )
-      SELECT id AS "recordId", roster_entry_id AS "rosterEntryId" FROM saved
-      WHERE NOT EXISTS (SELECT FROM inbox_items WHERE grade_id = saved.id)`,
+      SELECT id AS "recordId", roster_entry_id AS "rosterEntryId" FROM grades
+      WHERE assessment_id = ${assessmentId} AND roster_entry_id = ANY (${rosterEntryIds})
+        AND NOT EXISTS (SELECT FROM inbox_items WHERE grade_id = grades.id)`,
   );
 }
 

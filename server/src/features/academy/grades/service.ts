@@ -11,11 +11,13 @@ import {
 import { applyAssessmentChanges } from "./applyAssessmentChanges.ts";
 import {
   deleteAssessment,
+  deleteGrades,
   findAssessment,
   findSharedAssessment,
+  listUndeliveredGrades,
   lockAssessment,
-  replaceGrades,
   upsertAssessment,
+  upsertGrades,
   type AssessmentKey,
 } from "./assessmentQueries.ts";
 import { listGradeIds } from "./gradeQueries.ts";
@@ -76,7 +78,7 @@ function createDeletionPushText({ academyName, childName }: DeliveredItem) {
   };
 }
 
-async function notifyGradeDeletions(
+async function withdrawGrades(
   context: Context,
   key: AssessmentKey,
   grades: AssessmentInput["grades"],
@@ -88,6 +90,7 @@ async function notifyGradeDeletions(
     recordIds: await listGradeIds(context.db, key.assessmentId, rosterEntryIds),
     createPushText: createDeletionPushText,
   });
+  await deleteGrades(context.db, key.assessmentId, rosterEntryIds);
 }
 
 /** Compares stored values, because the database rounds a score to two decimals. */
@@ -134,8 +137,9 @@ export async function saveAssessment(
   const deletedGrades = previous?.grades.filter(
     (grade) => !rosterEntryIds.includes(grade.rosterEntryId),
   );
-  await notifyGradeDeletions(context, key, deletedGrades ?? []);
-  const records = await replaceGrades(db, key, input);
+  await withdrawGrades(context, key, deletedGrades ?? []);
+  await upsertGrades(db, key, input);
+  const records = await listUndeliveredGrades(db, key.assessmentId, rosterEntryIds);
   await deliverToInboxes(context, { kind: "grade", records, createPushText });
   if (previous) await deliverGradeCorrections(context, key, previous);
 }
@@ -167,6 +171,6 @@ export async function removeAssessment(context: Context, key: AssessmentKey): Pr
   await lockAssessment(db, key);
   if (await findSharedAssessment(db, key)) throw createSharedAssessmentError(key);
   const assessment = await findAssessment(db, key);
-  await notifyGradeDeletions(context, key, assessment?.grades ?? []);
+  await withdrawGrades(context, key, assessment?.grades ?? []);
   await deleteAssessment(db, key);
 }

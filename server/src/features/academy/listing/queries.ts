@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { type Database, executeStatement, queryOptionalRow, queryRow } from "../../../db/query.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
@@ -8,26 +8,30 @@ import type { AcademyProfile, Listing } from "./schemas.ts";
 
 const PROFILE_COLUMNS = sql`name, introduction, phone, subjects, grades, capacity`;
 
+/** Each class with its newest timetable, and that timetable's start if it is after `today`. */
+function selectClasses(accountId: string, today: string): Sql {
+  const futureChangeDate = sql`
+    SELECT max(change_date) FROM timetable_slots, unnest(ARRAY[from_date, until_date]) AS change_date
+    WHERE class_id = classes.id AND isfinite(change_date) AND change_date > ${today}`;
+  return sql`
+    SELECT id, name, ${selectJsonArray(selectLatestSlots(sql`classes.id`))} AS slots,
+      (${futureChangeDate}) AS "fromDate"
+    FROM classes WHERE account_id = ${accountId} AND deleted_at IS NULL ORDER BY name COLLATE "C"`;
+}
+
 export function getListing(db: Database, { academyId, accountId }: AcademyMember, today: string) {
+  const courses = sql`
+    SELECT ${COURSE_COLUMNS} FROM courses AS course WHERE academy_id = academy.id ORDER BY sort_index`;
+  const instructors = sql`
+    SELECT id, name, subject FROM instructors WHERE academy_id = academy.id ORDER BY sort_index`;
   return queryRow<Listing>(
     db,
     sql`
       SELECT ${PROFILE_COLUMNS}, address, course_source AS "courseSource",
         (SELECT count(*) FROM favorites WHERE academy_id = academy.id) AS "favoriteCount",
-        (SELECT COALESCE(json_agg(course.*), '[]') FROM (
-          SELECT ${COURSE_COLUMNS} FROM courses AS course
-          WHERE academy_id = academy.id ORDER BY sort_index
-        ) AS course) AS courses,
-        (SELECT COALESCE(json_agg(instructor.*), '[]') FROM (
-          SELECT id, name, subject FROM instructors WHERE academy_id = academy.id ORDER BY sort_index
-        ) AS instructor) AS instructors,
-        (SELECT COALESCE(json_agg(class.*), '[]') FROM (
-          SELECT id, name,
-            ${selectJsonArray(selectLatestSlots(sql`classes.id`))} AS slots,
-            (SELECT max(change_date) FROM timetable_slots, unnest(ARRAY[from_date, until_date]) AS change_date
-              WHERE class_id = classes.id AND isfinite(change_date) AND change_date > ${today}) AS "fromDate"
-          FROM classes WHERE account_id = ${accountId} AND deleted_at IS NULL ORDER BY name COLLATE "C"
-        ) AS class) AS classes
+        ${selectJsonArray(courses)} AS courses,
+        ${selectJsonArray(instructors)} AS instructors,
+        ${selectJsonArray(selectClasses(accountId, today))} AS classes
       FROM academies AS academy WHERE id = ${academyId}`,
   );
 }

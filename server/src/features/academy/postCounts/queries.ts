@@ -1,5 +1,5 @@
 // The counts depend on memberships, so this module reads the posts of the domain above this one.
-import sql, { join } from "sql-template-tag";
+import sql, { join, type Sql } from "sql-template-tag";
 import { executeStatement, type Database } from "../../../db/query.ts";
 import { lockAcademies } from "../../directory/searchIndex/queries.ts";
 import { refreshAcademyRows } from "../../directory/searchIndex/refreshSearchIndex.ts";
@@ -18,6 +18,18 @@ const RATING_COUNTS = join(
   RATINGS.map((rating) => sql`count(*) FILTER (WHERE rating = ${rating})`),
 );
 
+/** One row for each academy, also when it has no public post. */
+function selectPostTotals(academyIds: string[]): Sql {
+  return sql`
+    SELECT academy.id AS academy_id, count(rating) AS review_count,
+      coalesce(sum(rating), 0) AS rating_sum, ARRAY[${RATING_COUNTS}] AS rating_counts,
+      count(*) FILTER (WHERE kind = 'question') AS question_count
+    FROM academies AS academy
+    LEFT JOIN posts AS post ON post.academy_id = academy.id AND ${IS_POST_PUBLIC}
+    WHERE academy.id = ANY(${academyIds})
+    GROUP BY academy.id`;
+}
+
 /**
  * Recomputes post_counts, each academy's rating and its search index. Like refreshSearchIndex, call
  * it once and last in the transaction.
@@ -31,23 +43,16 @@ export async function refreshPostCounts(db: Database, academyIds: string[]): Pro
   await executeStatement(
     db,
     sql`
-      WITH counted AS (
-        SELECT academy.id AS academy_id, totals.*
-        FROM academies AS academy, LATERAL (
-          SELECT count(rating) AS review_count, coalesce(sum(rating), 0) AS rating_sum,
-            ARRAY[${RATING_COUNTS}] AS rating_counts,
-            count(*) FILTER (WHERE kind = 'question') AS question_count
-          FROM posts AS post WHERE academy_id = academy.id AND ${IS_POST_PUBLIC}
-        ) AS totals
-        WHERE academy.id = ANY(${academyIds})
-      ), stored AS (
-        INSERT INTO post_counts (academy_id, rating_counts, question_count)
-        SELECT academy_id, rating_counts, question_count FROM counted
-        ON CONFLICT (academy_id) DO UPDATE
-        SET rating_counts = excluded.rating_counts, question_count = excluded.question_count
-      )
-      UPDATE academies SET review_count = counted.review_count, rating_sum = counted.rating_sum
-      FROM counted WHERE id = academy_id`,
+      INSERT INTO post_counts (academy_id, rating_counts, question_count)
+      SELECT academy_id, rating_counts, question_count FROM (${selectPostTotals(academyIds)}) AS totals
+      ON CONFLICT (academy_id) DO UPDATE
+      SET rating_counts = excluded.rating_counts, question_count = excluded.question_count`,
+  );
+  await executeStatement(
+    db,
+    sql`
+      UPDATE academies SET review_count = totals.review_count, rating_sum = totals.rating_sum
+      FROM (${selectPostTotals(academyIds)}) AS totals WHERE id = totals.academy_id`,
   );
   await refreshAcademyRows(db, academyIds);
 }

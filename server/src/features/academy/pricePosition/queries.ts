@@ -1,5 +1,5 @@
 import sql, { type Sql } from "sql-template-tag";
-import { selectJsonRow } from "../../../db/jsonArray.ts";
+import { selectJsonArray, selectJsonRow } from "../../../db/jsonArray.ts";
 import { queryRow, type Database } from "../../../db/query.ts";
 import {
   selectAreaAverage,
@@ -60,22 +60,23 @@ function selectClosestPrice({ subject, grade }: PricePositionQuery): Sql {
     LIMIT 1`;
 }
 
+function selectPosition(query: PricePositionQuery): Sql {
+  return sql`
+    SELECT ${GROUP_COLUMNS}, monthly_total_krw AS "monthlyTotalKRW",
+      (SELECT name FROM courses WHERE id = own_price.course_id) AS "courseName",
+      ${selectJsonRow(NEIGHBORHOOD_SAMPLE)} AS neighborhood,
+      ${selectJsonRow(selectCityAverage(OWN_PRICE_GROUP))} AS city
+    FROM (${selectClosestPrice(query)}) AS own_price`;
+}
+
 export function getPricePositionRow(db: Database, academyId: string, query: PricePositionQuery) {
+  const groups = sql`SELECT ${GROUP_COLUMNS} FROM (${OWN_PRICES}) AS own_price`;
   return queryRow<PricePositionRow>(
     db,
     sql`
-      SELECT
-        (SELECT count(*) FROM favorites WHERE academy_id = academy.id) AS "favoriteCount",
-        (SELECT COALESCE(json_agg(price_group.*), '[]') FROM (
-          SELECT ${GROUP_COLUMNS} FROM (${OWN_PRICES}) AS own_price
-        ) AS price_group) AS groups,
-        (SELECT to_json(price_position.*) FROM (
-          SELECT ${GROUP_COLUMNS}, monthly_total_krw AS "monthlyTotalKRW",
-            (SELECT name FROM courses WHERE id = own_price.course_id) AS "courseName",
-            ${selectJsonRow(NEIGHBORHOOD_SAMPLE)} AS neighborhood,
-            ${selectJsonRow(selectCityAverage(OWN_PRICE_GROUP))} AS city
-          FROM (${selectClosestPrice(query)}) AS own_price
-        ) AS price_position) AS position
+      SELECT (SELECT count(*) FROM favorites WHERE academy_id = academy.id) AS "favoriteCount",
+        ${selectJsonArray(groups)} AS groups,
+        ${selectJsonRow(selectPosition(query))} AS position
       FROM academies AS academy WHERE id = ${academyId}`,
   );
 }

@@ -5,33 +5,44 @@ import { findClosedAccount } from "./decisions.ts";
 import { listSimilarListings } from "./ownershipQueries.ts";
 import type { StoredVerification } from "./queries.ts";
 
+async function listNewListingDoubts(
+  { db, clock }: DatabaseContext,
+  { userId, newListing }: StoredVerification,
+): Promise<string[]> {
+  if (!newListing) return [];
+  const similarListings = await listSimilarListings(db, newListing);
+  const formerAccounts = await listFormerAccounts(db, userId, getReopeningCutoff(clock.now()));
+  return [
+    ...similarListings.map(
+      ({ id, name }) =>
+        `It may duplicate ${JSON.stringify(name)} (${id}), which has the same district and the same name or registration number.`,
+    ),
+    ...formerAccounts.map(
+      ({ academyId, academyName }) =>
+        `The applicant owned ${JSON.stringify(academyName)} (${academyId}), which transfer-academy reopens with its records.`,
+    ),
+  ];
+}
+
+async function listClosedAccountDoubts(
+  context: DatabaseContext,
+  { userId, academyId }: StoredVerification,
+): Promise<string[]> {
+  const closedAccount = academyId === null ? null : await findClosedAccount(context, academyId);
+  if (!closedAccount) return [];
+  return closedAccount.formerOwnerId === userId
+    ? ["Approving reopens the applicant's closed account, with its records."]
+    : ["Approving opens an empty account. transfer-academy reopens the closed one."];
+}
+
 /** Returns one sentence for each reason why the operator must confirm the approval. */
 export async function listApprovalDoubts(
-  { db, clock }: DatabaseContext,
-  { userId, academyId, newListing, checkedAt }: StoredVerification,
+  context: DatabaseContext,
+  verification: StoredVerification,
 ): Promise<string[]> {
-  const doubts: string[] = [];
-  if (checkedAt === null) doubts.push("The tax service has never checked this business.");
-
-  for (const { id, name } of newListing ? await listSimilarListings(db, newListing) : []) {
-    doubts.push(
-      `It may duplicate ${JSON.stringify(name)} (${id}), which has the same district and the same name or registration number.`,
-    );
-  }
-
-  const cutoff = getReopeningCutoff(clock.now());
-  for (const account of newListing ? await listFormerAccounts(db, userId, cutoff) : []) {
-    doubts.push(
-      `The applicant owned ${JSON.stringify(account.academyName)} (${account.academyId}), which transfer-academy reopens with its records.`,
-    );
-  }
-
-  const closedAccount =
-    academyId === null ? null : await findClosedAccount({ db, clock }, academyId);
-  if (closedAccount && closedAccount.formerOwnerId !== userId) {
-    doubts.push("Approving opens an empty account. transfer-academy reopens the closed one.");
-  } else if (closedAccount) {
-    doubts.push("Approving reopens the applicant's closed account, with its records.");
-  }
-  return doubts;
+  return [
+    ...(verification.checkedAt ? [] : ["The tax service has never checked this business."]),
+    ...(await listNewListingDoubts(context, verification)),
+    ...(await listClosedAccountDoubts(context, verification)),
+  ];
 }

@@ -116,23 +116,27 @@ export interface VerificationSummary extends StoredVerification {
   isNamedByOwner: boolean;
 }
 
+/** Whether the academy's owner has named the applicant in an ownership transfer. */
+const IS_NAMED_BY_OWNER = sql`EXISTS (
+  SELECT FROM ownership_transfers AS transfer
+  JOIN academy_members AS member ON member.id = transfer.member_id
+  JOIN academy_accounts AS account ON account.id = transfer.account_id
+  WHERE member.user_id = verifications.user_id AND account.academy_id = verifications.academy_id)`;
+
+const LISTING_ADDRESS = sql`COALESCE(
+  (SELECT address FROM academies WHERE academies.id = academy_id),
+  concat_ws(' ', new_listing ->> 'sido', new_listing ->> 'sigungu', new_listing ->> 'roadAddress'))`;
+
 export function listVerifications(db: Database, status: VerificationStatus) {
   return queryRows<VerificationSummary>(
     db,
     sql`
       SELECT ${STORED_COLUMNS},
         (SELECT email FROM users WHERE users.id = user_id) AS email,
-        COALESCE((SELECT address FROM academies WHERE academies.id = academy_id),
-          concat_ws(' ', new_listing ->> 'sido', new_listing ->> 'sigungu', new_listing ->> 'roadAddress'))
-          AS address,
+        ${LISTING_ADDRESS} AS address,
         (SELECT phone FROM academies WHERE academies.id = academy_id) AS "listingPhone",
         ${selectOwnerEmail(sql`verifications.academy_id`)} AS "ownerEmail",
-        EXISTS (
-          SELECT FROM ownership_transfers AS transfer
-          JOIN academy_members AS member ON member.id = transfer.member_id
-          JOIN academy_accounts AS account ON account.id = transfer.account_id
-          WHERE member.user_id = verifications.user_id AND account.academy_id = verifications.academy_id
-        ) AS "isNamedByOwner"
+        ${IS_NAMED_BY_OWNER} AS "isNamedByOwner"
       FROM verifications
       WHERE ${status === "pending" ? IS_DECIDABLE : sql`status = ${status}`}
       ORDER BY created_at`,

@@ -1,4 +1,5 @@
 import sql, { empty } from "sql-template-tag";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
 import {
   executeStatement,
   queryOptionalRow,
@@ -48,6 +49,11 @@ export function findThread(
   { cursor, limit }: PageQuery,
 ) {
   const sortKey = decodeCursor(cursor, instantSortKeySchema);
+  const replies = sql`
+    SELECT ${selectPostColumns(viewerId)} FROM posts AS post
+    WHERE post.parent_post_id = ${postId} AND ${filterVisiblePosts(viewerId)}
+      ${sortKey ? sql`AND (post.created_at, post.id) > (${sortKey[0]}, ${sortKey[1]})` : empty}
+    ORDER BY post.created_at, post.id LIMIT ${limit + 1}`;
   return queryOptionalRow<
     Post & { academy: { id: string; name: string }; isAcademyOpen: boolean; replies: Post[] }
   >(
@@ -56,12 +62,7 @@ export function findThread(
       SELECT ${selectPostColumns(viewerId)},
         json_build_object('id', academy.id, 'name', academy.name) AS academy,
         academy.status = 'open' AS "isAcademyOpen",
-        (SELECT coalesce(json_agg(reply ORDER BY "createdAt", id), '[]') FROM (
-          SELECT ${selectPostColumns(viewerId)} FROM posts AS post
-          WHERE post.parent_post_id = ${postId} AND ${filterVisiblePosts(viewerId)}
-            ${sortKey ? sql`AND (post.created_at, post.id) > (${sortKey[0]}, ${sortKey[1]})` : empty}
-          ORDER BY post.created_at, post.id LIMIT ${limit + 1}
-        ) AS reply) AS replies
+        ${selectJsonArray(replies)} AS replies
       FROM posts AS post JOIN academies AS academy ON academy.id = post.academy_id
       WHERE post.id = ${postId} AND post.kind <> 'reply' AND academy.status <> 'unpublished'
         AND ${filterVisiblePosts(viewerId)}`,

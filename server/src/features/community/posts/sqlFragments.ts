@@ -1,5 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
+import { selectJsonArray, selectJsonRow } from "../../../db/jsonArray.ts";
 import { matchKeysBefore } from "../../../db/keyset.ts";
 import { decodeCursor, instantSortKeySchema, type PageQuery } from "../../../http/pagination.ts";
 import { IS_POST_PUBLIC } from "../../academy/postCounts/queries.ts";
@@ -38,24 +39,19 @@ export function selectThreadPreviews(
   { cursor, limit }: PageQuery,
 ): Sql {
   const sortKey = decodeCursor(cursor, instantSortKeySchema);
-  const replies = sql`
-    posts AS post WHERE post.parent_post_id = thread.id AND ${filterVisiblePosts(viewerId)}`;
-  return sql`(
-    SELECT coalesce(json_agg(preview ORDER BY "createdAt" DESC, id DESC), '[]') FROM (
-      SELECT thread.*,
-        (SELECT count(*) FROM ${replies}) AS "replyCount",
-        (SELECT to_json(reply) FROM (
-          SELECT ${selectPostColumns(viewerId)} FROM ${replies}
-          ORDER BY "isByOwner" DESC, post.created_at, post.id LIMIT 1
-        ) AS reply) AS "topReply"
-      FROM (
-        SELECT ${selectPostColumns(viewerId)} FROM posts AS post
-        WHERE post.academy_id = academy.id AND post.kind = ${kind}
-          AND ${filterVisiblePosts(viewerId)}
-          AND ${matchKeysBefore(sql`post.created_at, post.id`, sortKey)}
-        ORDER BY post.created_at DESC, post.id DESC LIMIT ${limit + 1}
-      ) AS thread
-    ) AS preview)`;
+  const threads = sql`
+    SELECT ${selectPostColumns(viewerId)} FROM posts AS post
+    WHERE post.academy_id = academy.id AND post.kind = ${kind} AND ${filterVisiblePosts(viewerId)}
+      AND ${matchKeysBefore(sql`post.created_at, post.id`, sortKey)}
+    ORDER BY post.created_at DESC, post.id DESC LIMIT ${limit + 1}`;
+  const isVisibleReply = sql`post.parent_post_id = thread.id AND ${filterVisiblePosts(viewerId)}`;
+  const topReply = sql`
+    SELECT ${selectPostColumns(viewerId)} FROM posts AS post WHERE ${isVisibleReply}
+    ORDER BY "isByOwner" DESC, post.created_at, post.id LIMIT 1`;
+  return selectJsonArray(sql`
+    SELECT thread.*, ${selectJsonRow(topReply)} AS "topReply",
+      (SELECT count(*) FROM posts AS post WHERE ${isVisibleReply}) AS "replyCount"
+    FROM (${threads}) AS thread ORDER BY "createdAt" DESC, id DESC`);
 }
 
 /**

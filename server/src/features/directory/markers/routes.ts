@@ -1,6 +1,6 @@
 import { allowAnyone } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
-import { getEnclosingRegion } from "./enclosingRegionQueries.ts";
+import { getEnclosingRegion } from "./enclosingRegion.ts";
 import {
   enclosingRegionSchema,
   markerListSchema,

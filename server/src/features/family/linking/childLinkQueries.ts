@@ -1,5 +1,6 @@
-import sql from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
+import { selectJsonArray, selectJsonRow } from "../../../db/jsonArray.ts";
 import {
   executeStatement,
   hasRows,
@@ -18,36 +19,37 @@ export function isPairedByEmail(db: Database, child: LockedChild) {
   );
 }
 
+/** The guardians of the row `children`, the primary one first. */
+const GUARDIANS = sql`
+  SELECT users.id, display_name AS "displayName", users.id = children.parent_id AS "isPrimary"
+  FROM guardians JOIN users ON users.id = guardians.user_id
+  WHERE guardians.child_id = children.id
+  ORDER BY "isPrimary" DESC, guardians.created_at, users.id`;
+
+/** The paired student of the row `children`, with their newest session. */
+function selectStudent(now: Date): Sql {
+  const newestSession = sql`
+    SELECT id, device_name AS "deviceName", ${formatInstantColumn(sql`created_at`)} AS "createdAt"
+    FROM sessions WHERE user_id = users.id AND expires_at > ${now}
+    ORDER BY created_at DESC LIMIT 1`;
+  return sql`
+    SELECT display_name AS "displayName", email IS NOT NULL AS "hasEmail",
+      ${selectJsonRow(newestSession)} AS session
+    FROM users WHERE id = children.linked_student_user_id`;
+}
+
 export function getChildLinks(db: Database, childId: string, userId: string, now: Date) {
+  const inviteExpiry = sql`
+    SELECT expires_at FROM link_codes
+    WHERE child_id = ${childId} AND issued_by_user_id = ${userId}
+      AND kind = 'guardianInvite' AND expires_at > ${now}`;
   return queryRow<ChildLinks>(
     db,
     sql`
-      SELECT
-        to_json(ARRAY(
-          SELECT json_build_object(
-            'id', users.id, 'displayName', display_name, 'isPrimary', users.id = children.parent_id)
-          FROM guardians JOIN users ON users.id = guardians.user_id
-          WHERE guardians.child_id = children.id
-          ORDER BY users.id <> children.parent_id, guardians.created_at, users.id
-        )) AS guardians,
-        (
-          SELECT json_build_object(
-            'displayName', display_name,
-            'hasEmail', email IS NOT NULL,
-            'session', (
-              SELECT json_build_object('id', sessions.id, 'deviceName', device_name,
-                'createdAt', ${formatInstantColumn(sql`sessions.created_at`)})
-              FROM sessions WHERE sessions.user_id = users.id AND expires_at > ${now}
-              ORDER BY sessions.created_at DESC LIMIT 1
-            ))
-          FROM users WHERE users.id = children.linked_student_user_id
-        ) AS student,
+      SELECT ${selectJsonArray(GUARDIANS)} AS guardians,
+        ${selectJsonRow(selectStudent(now))} AS student,
         ${userId} IN (${selectConsentingGuardianIds(childId)}) AS "hasConfirmedConsent",
-        (
-          SELECT expires_at FROM link_codes
-          WHERE child_id = children.id AND issued_by_user_id = ${userId}
-            AND kind = 'guardianInvite' AND expires_at > ${now}
-        ) AS "inviteExpiresAt"
+        (${inviteExpiry}) AS "inviteExpiresAt"
       FROM children WHERE id = ${childId}`,
   );
 }

@@ -1,6 +1,7 @@
 import { subHours } from "date-fns";
 import sql, { type Sql } from "sql-template-tag";
 import { formatInstantColumn } from "../../../db/formatInstantColumn.ts";
+import { selectJsonRow } from "../../../db/jsonArray.ts";
 import { hasRows, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import type { ChildLocation, ChildSafetyStatus } from "./schemas.ts";
 import { selectActiveShare } from "./shareQueries.ts";
@@ -23,38 +24,41 @@ function selectIsPaired(now: Date): Sql {
     WHERE sessions.user_id = children.linked_student_user_id AND sessions.expires_at > ${now})`;
 }
 
+/** The end of the child's latest share, if it is recent. A share that is active ends `now`. */
+function selectRecentShareEnd(childId: string, now: Date): Sql {
+  return sql`
+    SELECT ended_at FROM (
+      SELECT least(ended_at, expires_at, ${now}) AS ended_at FROM location_shares
+      WHERE child_id = ${childId} ORDER BY started_at DESC LIMIT 1
+    ) AS last_share
+    WHERE ended_at > ${subHours(now, RECENT_EVENT_HOURS)}`;
+}
+
+const SHARED_POSITION = sql`
+  SELECT lat, lng, accuracy_m AS "accuracyM", ${formatInstantColumn(sql`received_at`)} AS at,
+    age_seconds AS "ageSeconds"
+  FROM active_share WHERE received_at IS NOT NULL`;
+
 /** The only query that returns a shared position. The same statement writes its audit record. */
 export function discloseChildLocation(
   db: Database,
   { childId, guardianId }: { childId: string; guardianId: string },
   now: Date,
 ) {
+  const insertView = sql`
+    INSERT INTO location_views (share_id, viewer_user_id, position_received_at, viewed_at)
+    SELECT id, ${guardianId}, received_at, ${now} FROM active_share WHERE received_at IS NOT NULL
+    ON CONFLICT DO NOTHING`;
   return queryOptionalRow<ChildLocation>(
     db,
     sql`
-      WITH active_share AS (${selectActiveShare(childId, now)}), audit AS (
-        INSERT INTO location_views (share_id, viewer_user_id, position_received_at, viewed_at)
-        SELECT id, ${guardianId}, received_at, ${now} FROM active_share WHERE received_at IS NOT NULL
-        ON CONFLICT DO NOTHING
-      )
+      WITH active_share AS (${selectActiveShare(childId, now)}), audit AS (${insertView})
       SELECT children.name AS "childName", ${selectIsPaired(now)} AS "isPaired",
         ${selectActiveAlarmTime(now)} AS "alarmAt",
         remaining_seconds AS "remainingSeconds", is_paused IS TRUE AS "isPaused",
-        CASE WHEN active_share.id IS NULL
-          AND last_share.ended_at > ${subHours(now, RECENT_EVENT_HOURS)}
-          THEN last_share.ended_at
-        END AS "endedAt",
-        CASE WHEN received_at IS NOT NULL THEN json_build_object(
-          'lat', lat, 'lng', lng, 'accuracyM', accuracy_m,
-          'at', ${formatInstantColumn(sql`received_at`)},
-          'ageSeconds', age_seconds)
-        END AS position
-      FROM children
-      LEFT JOIN active_share ON true
-      LEFT JOIN LATERAL (
-        SELECT least(ended_at, expires_at, ${now}) AS ended_at FROM location_shares
-        WHERE child_id = children.id ORDER BY started_at DESC LIMIT 1
-      ) AS last_share ON true
+        CASE WHEN active_share.id IS NULL THEN (${selectRecentShareEnd(childId, now)}) END AS "endedAt",
+        ${selectJsonRow(SHARED_POSITION)} AS position
+      FROM children LEFT JOIN active_share ON true
       WHERE children.id = ${childId}`,
   );
 }

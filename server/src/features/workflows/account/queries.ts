@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { executeStatement, queryRow, type Database } from "../../../db/query.ts";
 import { selectConsentingGuardianIds } from "../../family/linking/consentQueries.ts";
 import type { Profile, ProfileChanges } from "./schemas.ts";
@@ -7,6 +8,24 @@ interface StoredProfile extends Omit<Profile, "pendingTermsVersion"> {
   termsVersion: string | null;
   children: (Profile["children"][number] & { schoolYear: number })[];
 }
+
+/** The children of whom the row `users` is a guardian. */
+const CHILDREN = sql`
+  SELECT children.id, name, grade, grade_school_year AS "schoolYear",
+    linked_student_user_id IS NOT NULL
+      AND NOT EXISTS (${selectConsentingGuardianIds(sql`children.id`)}) AS "needsConsent"
+  FROM guardians JOIN children ON children.id = guardians.child_id
+  WHERE guardians.user_id = users.id
+  ORDER BY children.created_at, children.id`;
+
+/** The guardians of the row `users`, if it is a paired student. */
+const GUARDIANS = sql`
+  SELECT guardian.id, guardian.display_name AS "displayName", guardian.phone
+  FROM children
+  JOIN guardians ON guardians.child_id = children.id
+  JOIN users AS guardian ON guardian.id = guardians.user_id
+  WHERE children.linked_student_user_id = users.id
+  ORDER BY guardians.created_at, guardian.id`;
 
 export function getStoredProfile(db: Database, userId: string) {
   return queryRow<StoredProfile>(
@@ -17,24 +36,8 @@ export function getStoredProfile(db: Database, userId: string) {
         CASE WHEN dong IS NOT NULL
           THEN json_build_object('sido', sido, 'sigungu', sigungu, 'dong', dong)
         END AS neighborhood,
-        to_json(ARRAY(
-          SELECT json_build_object('id', children.id, 'name', name, 'grade', grade,
-            'schoolYear', grade_school_year,
-            'needsConsent', linked_student_user_id IS NOT NULL
-              AND NOT EXISTS (${selectConsentingGuardianIds(sql`children.id`)}))
-          FROM guardians JOIN children ON children.id = guardians.child_id
-          WHERE guardians.user_id = users.id
-          ORDER BY children.created_at, children.id
-        )) AS children,
-        to_json(ARRAY(
-          SELECT json_build_object(
-            'id', guardian.id, 'displayName', guardian.display_name, 'phone', guardian.phone)
-          FROM children
-          JOIN guardians ON guardians.child_id = children.id
-          JOIN users AS guardian ON guardian.id = guardians.user_id
-          WHERE children.linked_student_user_id = users.id
-          ORDER BY guardians.created_at, guardian.id
-        )) AS guardians
+        ${selectJsonArray(CHILDREN)} AS children,
+        ${selectJsonArray(GUARDIANS)} AS guardians
       FROM users WHERE id = ${userId}`,
   );
 }
