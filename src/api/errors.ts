@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import type { Schemas } from "./types";
 
-/** The server answered with an error. `message` is written for the user. */
+/** The server returned an error. `message` is written for the user. */
 export class ApiError extends Error {
   override name = "ApiError";
   readonly status: number;
@@ -19,7 +19,7 @@ export class ApiError extends Error {
   }
 }
 
-/** The API gave no answer: no connection, a timeout, or a reply from a proxy in between. */
+/** The API sent no response: no connection, a timeout, or a response from a proxy. */
 export class NetworkError extends Error {
   override name = "NetworkError";
 }

@@ -46,6 +46,20 @@ export const useSessionStore = create<SessionState>(() => ({
   tokensToRevoke: [],
 }));
 
+type SessionChange = { kind: "signedOut" | "expired"; session: Session } | { kind: "renewed" };
+
+/** A switch to another account counts as the sign-out of the previous `session`. */
+export function findSessionChange(
+  state: SessionState,
+  previous: SessionState,
+): SessionChange | null {
+  if (previous.session && previous.session.userId !== state.session?.userId) {
+    return { kind: "signedOut", session: previous.session };
+  }
+  if (!state.session || state.hasExpired === previous.hasExpired) return null;
+  return state.hasExpired ? { kind: "expired", session: state.session } : { kind: "renewed" };
+}
+
 export function useSession(): Session | null {
   return useSessionStore((state) => state.session);
 }

@@ -6,7 +6,7 @@ import { createPersistedStore } from "../state/createPersistedStore";
 import { setGuardianContacts } from "../state/guardianContacts";
 import { clearStoredMemberships, setStoredMemberships } from "../state/memberships";
 import { removeEdits } from "../state/queuedEdits";
-import { useSessionStore, type Session } from "../state/session";
+import { findSessionChange, useSessionStore, type Session } from "../state/session";
 import { prefetchFamily } from "./familyPrefetch";
 import { loadProfile } from "./loadProfile";
 
@@ -18,12 +18,13 @@ const cachedAccessStore = createPersistedStore(
 
 /** Erases what the phone holds of an account whenever one of its accesses or its session ends. */
 export function startAccessSync(): () => void {
-  return useSessionStore.subscribe(({ session, hasExpired, accessVersion }, previousState) => {
-    const previousUserId = previousState.session?.userId;
-    if (previousUserId && previousUserId !== session?.userId) {
-      void handleSignOut(previousUserId);
-    } else if (session && hasExpired && !previousState.hasExpired) {
-      void handleExpiry(session);
+  return useSessionStore.subscribe((state, previousState) => {
+    const { session, accessVersion } = state;
+    const change = findSessionChange(state, previousState);
+    if (change?.kind === "signedOut") {
+      void handleSignOut(change.session.userId);
+    } else if (change?.kind === "expired") {
+      void handleExpiry(change.session);
     } else if (session && accessVersion !== null && accessVersion !== previousState.accessVersion) {
       void handleAccessVersion(session, accessVersion);
     }

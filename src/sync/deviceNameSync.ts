@@ -1,7 +1,8 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { onlineManager } from "@tanstack/react-query";
 import { setDeviceName } from "../api/account";
 import { fieldLimits } from "../api/fieldLimits";
-import { getValidSession, useSessionStore } from "../state/session";
+import { getValidSession } from "../state/session";
+import { subscribeToSyncTriggers } from "./subscribeToSyncTriggers";
 
 /** Names this phone in the account's list of signed-in phones, once for each launch and sign-in. */
 export function startDeviceNameSync(deviceName: string): () => void {
@@ -16,14 +17,6 @@ export function startDeviceNameSync(deviceName: string): () => void {
     });
   }
 
-  const unsubscribeCallbacks = [
-    onlineManager.subscribe(reportDeviceName),
-    focusManager.subscribe(reportDeviceName),
-    useSessionStore.subscribe(reportDeviceName),
-  ];
   reportDeviceName();
-
-  return function stopDeviceNameSync() {
-    for (const unsubscribe of unsubscribeCallbacks) unsubscribe();
-  };
+  return subscribeToSyncTriggers(reportDeviceName);
 }

@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { callApi } from "../api/client";
 import { getErrorMessage, hasErrorCode, isRetryableError } from "../api/errors";
@@ -17,6 +17,7 @@ import {
 } from "../state/queuedEdits";
 import { getValidSession, useSessionStore } from "../state/session";
 import { reportError } from "../state/toast";
+import { subscribeToSyncTriggers } from "./subscribeToSyncTriggers";
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -49,16 +50,11 @@ export function retryEdit(editId: string): void {
 
 /** Sends pending edits now, and on each reconnect, resume and sign-in. Returns the stop function. */
 export function startEditQueue(): () => void {
-  const requestFlush = () => void flushEdits();
-  const unsubscribeCallbacks = [
-    onlineManager.subscribe(requestFlush),
-    focusManager.subscribe(requestFlush),
-    useSessionStore.subscribe(requestFlush),
-  ];
-  requestFlush();
+  const unsubscribe = subscribeToSyncTriggers(() => void flushEdits());
+  void flushEdits();
 
   return function stopEditQueue() {
-    for (const unsubscribe of unsubscribeCallbacks) unsubscribe();
+    unsubscribe();
     clearTimeout(retryTimer);
     retryCount = 0;
   };
@@ -85,10 +81,7 @@ async function flushEdits(): Promise<void> {
         scheduleRetry();
         break;
       }
-      setEditState(edit.id, { status: "refused", errorMessage: getErrorMessage(error) });
-      reportError(error);
-      // A refusal often means that the record changed on the server.
-      void invalidateQueries(QUERIES_BY_EDIT[edit.operationId]);
+      markEditRefused(edit, error);
     }
     retryCount = 0;
   }
@@ -108,6 +101,13 @@ function markEditApplied({ id, operationId }: QueuedEdit): void {
   removeEdits(
     (edit) => edit.status === "applied" && now - edit.appliedAt > APPLIED_EDIT_RETENTION_MS,
   );
+  void invalidateQueries(QUERIES_BY_EDIT[operationId]);
+}
+
+function markEditRefused({ id, operationId }: QueuedEdit, error: unknown): void {
+  setEditState(id, { status: "refused", errorMessage: getErrorMessage(error) });
+  reportError(error);
+  // A refusal often means that the record changed on the server.
   void invalidateQueries(QUERIES_BY_EDIT[operationId]);
 }
 

@@ -46,27 +46,29 @@ function hasSameTerms(first: Course | null, second: Course | null): boolean {
   return terms.every((term) => first?.[term] === second?.[term]);
 }
 
+/** Takes the course from the newer of `snapshot` and `listing`. */
+function selectCourse({ entry, snapshot, listing }: ColumnSources): Course | null {
+  const isListingNewer = listing && listing.fetchedAtMs >= (snapshot?.savedAtMs ?? 0);
+  if (!isListingNewer) return snapshot?.course ?? null;
+  return findCurrentCourse(listing.academy, entry.courseId, snapshot?.course?.name);
+}
+
+function findChange({ entry, snapshot }: ColumnSources, course: Course | null) {
+  if (snapshot)
+    return hasSameTerms(snapshot.course, course) ? null : { previousCourse: snapshot.course };
+  const isReplaced = entry.courseId !== null && entry.courseId !== course?.id;
+  return isReplaced ? { previousCourse: null } : null;
+}
+
 /** Combines an entry with the newer of its snapshot and its listing. Null while it has neither. */
-export function resolveColumn({
-  entry,
-  listing,
-  isDeleted = false,
-  ...sources
-}: ColumnSources): ComparisonColumn | null {
+export function resolveColumn(sources: ColumnSources): ComparisonColumn | null {
+  const { entry, listing, isDeleted = false } = sources;
   // The user may have chosen another course on another phone.
-  const snapshot =
-    (sources.snapshot?.course?.id ?? null) === entry.courseId ? sources.snapshot : undefined;
+  const isSnapshotOfCourse = (sources.snapshot?.course?.id ?? null) === entry.courseId;
+  const snapshot = isSnapshotOfCourse ? sources.snapshot : undefined;
   if (!snapshot && !listing && !isDeleted) return null;
 
-  const previousCourse = snapshot?.course ?? null;
-  const course =
-    listing && listing.fetchedAtMs >= (snapshot?.savedAtMs ?? 0)
-      ? findCurrentCourse(listing.academy, entry.courseId, previousCourse?.name)
-      : previousCourse;
-  const hasChanged = snapshot
-    ? !hasSameTerms(previousCourse, course)
-    : entry.courseId !== null && entry.courseId !== course?.id;
-
+  const course = selectCourse({ entry, snapshot, listing });
   return {
     entry,
     academyName:
@@ -76,6 +78,6 @@ export function resolveColumn({
     cost: calculateMonthlyCost(course, entry),
     updatedAtMs: Math.max(listing?.fetchedAtMs ?? 0, snapshot?.savedAtMs ?? 0),
     isClosed: isDeleted || listing?.academy.status === "closed",
-    change: hasChanged ? { previousCourse } : null,
+    change: findChange({ entry, snapshot }, course),
   };
 }

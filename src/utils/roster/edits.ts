@@ -1,3 +1,4 @@
+import type { RequestBody } from "../../api/types";
 import type { QueuedEdit } from "../../state/queuedEdits";
 import type { Roster, RosterEntry, RosterEntryValues } from "../../types/roster";
 import { getSeoulDate } from "../dates";
@@ -13,12 +14,29 @@ export const ROSTER_OPERATION_IDS = [
 
 export type RosterEdit = QueuedEdit<(typeof ROSTER_OPERATION_IDS)[number]>;
 
+type AddedEntryValues = RequestBody<"addRosterEntries">["entries"][number];
+
 const EMPTY_RECORD = { school: null, birthDate: null, contacts: [], note: null };
 
 /** Code point order is dictionary order for Hangul, and matches the server's. */
 function compareNames(first: RosterEntry, second: RosterEntry): number {
   if (first.name === second.name) return 0;
   return first.name < second.name ? -1 : 1;
+}
+
+function createAddedEntry(values: AddedEntryValues, hasPendingEdit: boolean): RosterEntry {
+  return {
+    ...EMPTY_RECORD,
+    ...values,
+    needsGradeConfirmation: false,
+    statusChanges: [],
+    upcomingClassChanges: [],
+    isLinked: false,
+    lastReminderAt: null,
+    invoices: [],
+    hasPendingEdit,
+    isLocalOnly: hasPendingEdit,
+  };
 }
 
 function applyEdit(entriesById: Map<string, RosterEntry>, edit: RosterEdit, today: string): void {
@@ -31,18 +49,7 @@ function applyEdit(entriesById: Map<string, RosterEntry>, edit: RosterEdit, toda
   switch (edit.operationId) {
     case "addRosterEntries":
       for (const values of edit.input.body.entries.filter(({ id }) => !entriesById.has(id))) {
-        entriesById.set(values.id, {
-          ...EMPTY_RECORD,
-          ...values,
-          needsGradeConfirmation: false,
-          statusChanges: [],
-          upcomingClassChanges: [],
-          isLinked: false,
-          lastReminderAt: null,
-          invoices: [],
-          hasPendingEdit,
-          isLocalOnly: hasPendingEdit,
-        });
+        entriesById.set(values.id, createAddedEntry(values, hasPendingEdit));
       }
       break;
     case "updateRosterEntry":

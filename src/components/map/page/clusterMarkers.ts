@@ -31,6 +31,36 @@ function createSingleGroup(marker: MapMarker, zoom: number): MarkerGroup {
   };
 }
 
+function getAcademyCount(marker: MapMarker): number {
+  return marker.count ?? 1;
+}
+
+/** `members` must be sorted with the largest first, which is the order of the area names. */
+function createClusterMarker(members: MapMarker[], [lng = 0, lat = 0]: number[]): MapMarker {
+  const count = members.reduce((sum, member) => sum + getAcademyCount(member), 0);
+  const areaNames = members.flatMap((member) => member.areaNames ?? []);
+  const text = count.toLocaleString("en-US");
+  const label = [...areaNames, text].join(", ");
+  return { id: `${lat},${lng}`, kind: "cluster", lat, lng, count, areaNames, text, label };
+}
+
+function createClusterGroup(
+  index: Supercluster<MapMarker, object>,
+  clusterId: number,
+  coordinates: number[],
+): MarkerGroup {
+  const members = index
+    .getLeaves(clusterId, Infinity)
+    .map((leaf) => leaf.properties)
+    .sort((first, second) => getAcademyCount(second) - getAcademyCount(first));
+  const expansionZoom = index.getClusterExpansionZoom(clusterId);
+  return {
+    marker: createClusterMarker(members, coordinates),
+    memberIds: members.map((member) => member.id),
+    expansionZoom: expansionZoom <= MAP_ZOOM.max ? expansionZoom : null,
+  };
+}
+
 /** Merges the search results that would overlap at `zoom`. */
 export function clusterMarkers(markers: MapMarker[], zoom: number): MarkerGroup[] {
   const index = new Supercluster<MapMarker, object>({
@@ -51,34 +81,11 @@ export function clusterMarkers(markers: MapMarker[], zoom: number): MarkerGroup[
 
   const clusteredGroups = index
     .getClusters([-180, -90, 180, 90], zoom)
-    .map(({ properties, geometry }): MarkerGroup => {
-      if (!("cluster" in properties)) return createSingleGroup(properties, zoom);
-
-      const members = index
-        .getLeaves(properties.cluster_id, Infinity)
-        .map((leaf) => leaf.properties);
-      const count = members.reduce((sum, member) => sum + (member.count ?? 1), 0);
-      const areaNames = members
-        .sort((first, second) => (second.count ?? 1) - (first.count ?? 1))
-        .flatMap((member) => member.areaNames ?? []);
-      const text = count.toLocaleString("en-US");
-      const [lng = 0, lat = 0] = geometry.coordinates;
-      const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
-      return {
-        marker: {
-          id: `${lat},${lng}`,
-          kind: "cluster",
-          lat,
-          lng,
-          count,
-          areaNames,
-          text,
-          label: [...areaNames, text].join(", "),
-        },
-        memberIds: members.map((member) => member.id),
-        expansionZoom: expansionZoom <= MAP_ZOOM.max ? expansionZoom : null,
-      };
-    });
+    .map(({ properties, geometry }) =>
+      "cluster" in properties
+        ? createClusterGroup(index, properties.cluster_id, geometry.coordinates)
+        : createSingleGroup(properties, zoom),
+    );
   const otherMarkers = markers.filter((marker) => !isClusterable(marker, zoom));
   return [...clusteredGroups, ...otherMarkers.map((marker) => createSingleGroup(marker, zoom))];
 }
