@@ -1,7 +1,6 @@
 import pg from "pg";
 import { OperatorError } from "../errors/OperatorError.ts";
-
-const CONNECTION_TIMEOUT_MS = 5000;
+import { CONNECTION_TIMEOUT_MS } from "./pool.ts";
 
 /** A host name with several addresses fails with an AggregateError, whose own message is empty. */
 function describeCause(error: unknown): string {

@@ -1,13 +1,13 @@
 import pg from "pg";
 import sql, { type Sql } from "sql-template-tag";
 
-const CONNECTION_TIMEOUT_MS = 5000;
+export const CONNECTION_TIMEOUT_MS = 5000;
 const DEFAULT_STATEMENT_TIMEOUT_MS = 8000;
 
 /** A new connection plans each statement again, and an old one holds every plan that it has used. */
 const CONNECTION_LIFETIME_S = 600;
 
-/** PostgreSQL cannot report its timeout over a dead link, so the client's expires this much later. */
+/** PostgreSQL cannot report its timeout over a broken connection, so the client's expires this much later. */
 const CLIENT_TIMEOUT_MARGIN_MS = 1000;
 
 /** Releases the locks of a process that froze or lost its network inside a transaction. */

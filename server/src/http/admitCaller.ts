@@ -1,5 +1,10 @@
 import type { Context } from "../dependencies.ts";
-import { authenticate, createGuestCaller, type Caller, type Credentials } from "./authenticate.ts";
+import {
+  authenticateCaller,
+  createGuestCaller,
+  type Caller,
+  type Credentials,
+} from "./authenticate.ts";
 import type { TrafficClass } from "./defineRoute.ts";
 import type { RateLimit } from "./rateLimit.ts";
 
@@ -20,7 +25,7 @@ export async function admitCaller(
     await rateLimit.assertAddressAllowsToken(clientAddress, token);
     if (trafficClass !== "alarm") await rateLimit.consumeTokenAllowance(token);
   }
-  const caller = await authenticate(context, credentials);
+  const caller = await authenticateCaller(context, credentials);
   if (!caller.session && !caller.kiosk) await rateLimit.consumeAddressAllowance(clientAddress);
   return caller;
 }

@@ -37,7 +37,10 @@ export function createGuestCaller({ clientAddress }: Credentials): Caller {
   return { token: undefined, clientAddress, session: null, kiosk: null };
 }
 
-export async function authenticate(context: Context, credentials: Credentials): Promise<Caller> {
+export async function authenticateCaller(
+  context: Context,
+  credentials: Credentials,
+): Promise<Caller> {
   if (credentials.token === undefined) return createGuestCaller(credentials);
   const session = await findSession(context, credentials.token);
   const kiosk = session ? null : await findKioskSession(context, credentials.token);

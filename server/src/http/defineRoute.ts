@@ -75,7 +75,7 @@ function parseOptionalInput<Output>(
   return schema ? parseInput(schema, input, language) : (undefined as Output);
 }
 
-/** Authorizes before it parses the query and the body, so a forbidden caller sees no field error. */
+/** Authorizes before it parses the query and the body, so a forbidden caller receives no field error. */
 function readRouteInput<Params, Query, Body, Actor, Response>(
   definition: RouteDefinition<Params, Query, Body, Actor, Response>,
   request: Request,

@@ -11,7 +11,7 @@ import {
   type TuitionSchedule,
 } from "./tuitionRow.ts";
 
-/** What a row of the national service's export says about the file. */
+/** The cells of a row in the national service's export that describe the file. */
 interface ExportRow {
   serialNumber: number | null;
   feeDate: string;

@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 import { bindJson } from "../../../db/bindJson.ts";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
 import { matchKeyPrefix } from "../regions/areaKeys.ts";
@@ -32,25 +32,34 @@ export async function listDongKeys(db: Database): Promise<string[]> {
   return rows.map((row) => row.key);
 }
 
+/** The `edge` of the entries, limited to between the two margins below `center`. */
+function selectLowerBound(edge: Sql, center: Sql): Sql {
+  return sql`GREATEST(LEAST(${edge}, ${center} - ${MIN_MARGIN_DEGREES}), ${center} - ${MAX_MARGIN_DEGREES})`;
+}
+
+function selectUpperBound(edge: Sql, center: Sql): Sql {
+  return sql`LEAST(GREATEST(${edge}, ${center} + ${MIN_MARGIN_DEGREES}), ${center} + ${MAX_MARGIN_DEGREES})`;
+}
+
 /** A dong's point comes from `regions`, else from its academies. Its bounds contain them. */
 export async function updateDongs(db: Database, dongKeys: string[]): Promise<void> {
+  const entryTotals = sql`
+    SELECT count(*), avg(lat) AS lat, avg(lng) AS lng,
+      min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east
+    FROM search_entries WHERE dong_key = areas.area_key`;
+  const lat = sql`COALESCE(region.lat, entries.lat)`;
+  const lng = sql`COALESCE(region.lng, entries.lng)`;
+  const bounds = sql`json_build_object(
+    'south', ${selectLowerBound(sql`south`, lat)}, 'west', ${selectLowerBound(sql`west`, lng)},
+    'north', ${selectUpperBound(sql`north`, lat)}, 'east', ${selectUpperBound(sql`east`, lng)})`;
   await executeStatement(
     db,
     sql`
       UPDATE areas SET (academy_count, lat, lng, bounds) = (
-        SELECT entries.count, center.lat, center.lng, json_build_object(
-          'south', GREATEST(LEAST(south, center.lat - ${MIN_MARGIN_DEGREES}), center.lat - ${MAX_MARGIN_DEGREES}),
-          'west', GREATEST(LEAST(west, center.lng - ${MIN_MARGIN_DEGREES}), center.lng - ${MAX_MARGIN_DEGREES}),
-          'north', LEAST(GREATEST(north, center.lat + ${MIN_MARGIN_DEGREES}), center.lat + ${MAX_MARGIN_DEGREES}),
-          'east', LEAST(GREATEST(east, center.lng + ${MIN_MARGIN_DEGREES}), center.lng + ${MAX_MARGIN_DEGREES}))
-        FROM (
-          SELECT count(*), avg(lat) AS lat, avg(lng) AS lng,
-            min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east
-          FROM search_entries WHERE dong_key = areas.area_key
-        ) AS entries
+        SELECT entries.count, ${lat}, ${lng}, ${bounds}
+        FROM (${entryTotals}) AS entries
         LEFT JOIN regions AS region
-          ON (region.sido, region.sigungu, region.dong) = (areas.sido, areas.sigungu, areas.name),
-        LATERAL (SELECT COALESCE(region.lat, entries.lat), COALESCE(region.lng, entries.lng)) AS center (lat, lng)
+          ON (region.sido, region.sigungu, region.dong) = (areas.sido, areas.sigungu, areas.name)
       )
       WHERE area_key = ANY(${dongKeys})`,
   );

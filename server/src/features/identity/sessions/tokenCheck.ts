@@ -6,7 +6,7 @@ import { hashToken } from "./tokens.ts";
 const BATCH_INTERVAL_MS = 20;
 
 /**
- * Returns a function that tells whether a token belongs to a session or a kiosk. Calls within
+ * Returns a function that checks whether a token belongs to a session or a kiosk. Calls within
  * BATCH_INTERVAL_MS share one query, so the database load does not grow with the number of calls.
  */
 export function createBatchedTokenCheck({ db, clock }: DatabaseContext) {
