@@ -42,6 +42,10 @@ it.each([
   ["분당초등수학", { ...JEONGJA, grades: ["elementary"] }],
   ["정자1동 근처 수학학원 추천", JEONGJA],
   ["분당 수학 잘하는 학원", JEONGJA],
+  ["정자동에 있는 수학학원", JEONGJA],
+  ["분당수학학원추천", JEONGJA],
+  ["분당정자수학", JEONGJA],
+  ["수학분당", JEONGJA],
   ["정자동 수학과외", JEONGJA],
   ["분당영수학원", { ...JEONGJA, subjects: ["english", "math"] }],
   ["국영수", { subjects: ["korean", "english", "math"] }],
@@ -59,7 +63,7 @@ it.each([
   expect(await searchNames(searchText)).toEqual(["새봄학원"]);
 });
 
-it.each(["분당황소", "정자동황소", "분당생각하는황소수학학원"])(
+it.each(["분당황소", "정자동황소", "황소분당", "황소정자동", "분당생각하는황소수학학원"])(
   "reads %s as a region joined to a name",
   async (searchText) => {
     await createAcademy(api, { ...JEONGJA, name: "생각하는황소학원" });

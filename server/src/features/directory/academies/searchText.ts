@@ -21,6 +21,12 @@ export interface SearchWord {
   isInitials: boolean;
 }
 
+export interface JoinedWord {
+  /** The part that may name a region, subject or grade band. */
+  tag: string;
+  word: string;
+}
+
 /** Each word costs work for every match, and further words rarely narrow a search. */
 const MAX_WORD_COUNT = 6;
 
@@ -31,6 +37,14 @@ const INITIALS = /([ㄱ-ㅎ]{2,}|[ㄳㄵㄶㄺ-ㅀㅄ])/;
 const JOINED_SUBJECT =
   /(?<=..)(?<![중외한])(?=(?:국어|영어|수학|과학|코딩|음악|미술|피아노|논술|파닉스|발레|국영수|(?<!국)영수)$)/;
 const JOINED_GRADE_BAND = /(?<=..)(?=(?:유아|초등|중등|고등)$)/;
+
+/** Two or three syllables at either end: 분당황소, 정자동황소, 황소분당 and 황소정자동. */
+const JOINED_TAGS = [
+  /^(?<tag>[가-힣]{2})(?<word>.{2,})$/u,
+  /^(?<tag>[가-힣]{3})(?<word>.{2,})$/u,
+  /^(?<word>.{2,})(?<tag>[가-힣]{2})$/u,
+  /^(?<word>.{2,})(?<tag>[가-힣]{3})$/u,
+];
 
 const SPORTS_SCHOOL_WORD = /태권|합기도|검도|주짓수|복싱|줄넘기|축구|농구/;
 /** 수영 and 유도 are also parts of names, such as 수영구. */
@@ -44,6 +58,14 @@ export function splitJoinedWords(text: string): string[] {
     .flatMap((part) => part.split(JOINED_GRADE_BAND))
     .map(replaceSynonym)
     .flatMap(expandAbbreviation);
+}
+
+/** Only an academy's own tags can tell which split is right, so this lists every candidate. */
+export function listTagSplits(text: string): JoinedWord[] {
+  return JOINED_TAGS.flatMap((pattern) => {
+    const { tag, word } = pattern.exec(text)?.groups ?? {};
+    return tag && word ? { tag, word } : [];
+  });
 }
 
 function findNamedField(text: string): SearchTerm["field"] {

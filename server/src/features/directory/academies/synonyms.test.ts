@@ -12,11 +12,15 @@ describe("replaceSynonym", () => {
     ["과탐", "과학"],
     ["목5동", "목동"],
     ["송도1동", "송도"],
+    ["분당점", "분당"],
+    ["대치역", "대치"],
+    ["송도국제도시", "송도"],
+    ["분당에서", "분당"],
   ])("replaces %s with %s", (word, expectedWord) => {
     expect(replaceSynonym(word)).toBe(expectedWord);
   });
 
-  it.each(["21세기", "최고1", "성수동1가", "101동"])("returns %s unchanged", (word) => {
+  it.each(["21세기", "최고1", "성수동1가", "101동", "만점"])("returns %s unchanged", (word) => {
     expect(replaceSynonym(word)).toBe(word);
   });
 });

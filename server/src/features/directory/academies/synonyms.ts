@@ -11,11 +11,13 @@ const SYNONYMS: [pattern: RegExp, indexedWord: string][] = [
   // Listings have the legal dong, which the numbered administrative dongs divide: 목5동, 송도1동.
   [/^([가-힣])\d\d?동$/, "$1동"],
   [/^([가-힣]{2,3})\d\d?동$/, "$1"],
+  // Endings that only qualify a region or a name: 분당점, 대치역, 송도국제도시, 분당에서, 수학학원추천.
+  [/^(.{2,}?)(지?점|캠퍼스|역|(신|국제)도시|에서?|근처|주변|추천)$/, "$1"],
 ];
 
 /** Every school has years 1 to 3, so they name no grade band. */
 const STOP_WORD =
-  /^(추천|근처|주변|인근|후기|가격|비용|학원비|수강료|과외|곳|(잘하는|잘가르치는|유명한|괜찮은|저렴한)(곳|학원)?|[1-3]학년)$/;
+  /^(추천|근처|주변|인근|후기|가격|비용|학원비|수강료|과외|곳|있는|(잘하는|잘가르치는|유명한|괜찮은|저렴한)(곳|학원)?|[1-3]학년)$/;
 
 /** Returns 중등 for 중2, and `word` itself when it is no synonym. */
 export function replaceSynonym(word: string): string {

@@ -1,11 +1,9 @@
 // SQL for typed words, on the search_entries row `entry`.
 import sql, { join, type Sql } from "sql-template-tag";
 import { createTextKey, MIN_SELECTIVE_KEY_LENGTH } from "../searchIndex/textKeys.ts";
-import type { SearchTerm, SearchWord } from "./searchText.ts";
+import { listTagSplits, type JoinedWord, type SearchTerm, type SearchWord } from "./searchText.ts";
 
 const ACADEMY_SUFFIX_KEY = createTextKey("학원");
-/** The third syllable can end the region (정자동황소) or start the name (분당한걸음). */
-const REGION_AND_NAME = /^([가-힣]{2})([가-힣]?)(.{2,})$/u;
 
 const IS_FIELD_UNKNOWN = {
   subject: sql`entry.subjects IS NULL`,
@@ -28,20 +26,19 @@ function matchNameOnly({ key }: SearchTerm): Sql {
   return sql`${matchAnywhere(sql`entry.name_keys`, key)} AND NOT ${matchStart(sql`entry.tag_keys`, key)}`;
 }
 
-function matchRegionAndName(region: string, name: string): Sql {
-  return sql`${matchStart(sql`entry.tag_keys`, createTextKey(region))}
-    AND ${matchAnywhere(sql`entry.name_keys`, createTextKey(name))}`;
+function matchTagAndWord({ tag, word }: JoinedWord): Sql {
+  return sql`${matchStart(sql`entry.tag_keys`, createTextKey(tag))}
+    AND ${matchAnywhere(sql`entry.all_keys`, createTextKey(word))}`;
 }
 
-/** Every reading of a joined word has its prefix and suffix, so the text index looks those up. */
+/** Every split of a joined word keeps its first and last two letters, so the text index looks those up. */
 function matchText(term: SearchTerm): Sql {
   const hasKey = matchAnywhere(getSearchedKeys(term), term.key);
-  const [, prefix, middle = "", suffix] = REGION_AND_NAME.exec(term.text) ?? [];
-  if (!prefix || !suffix) return hasKey;
-  return sql`(${matchAnywhere(sql`entry.all_keys`, createTextKey(prefix))}
-    AND ${matchAnywhere(sql`entry.all_keys`, createTextKey(suffix))}
-    AND (${hasKey} OR ${matchRegionAndName(prefix, middle + suffix)}
-      OR ${matchRegionAndName(prefix + middle, suffix)}))`;
+  const splits = listTagSplits(term.text);
+  if (splits.length === 0) return hasKey;
+  return sql`(${matchAnywhere(sql`entry.all_keys`, createTextKey(term.text.slice(0, 2)))}
+    AND ${matchAnywhere(sql`entry.all_keys`, createTextKey(term.text.slice(-2)))}
+    AND (${hasKey} OR ${join(splits.map(matchTagAndWord), " OR ")}))`;
 }
 
 /** An unknown value does not hide a typed name: "새봄 초등" finds a 새봄학원 that states no grade. */
