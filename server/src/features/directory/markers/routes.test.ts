@@ -160,10 +160,11 @@ describe("district view", () => {
     expect(await listMarkers(DISTRICT_VIEW)).toMatchObject([{ ...POSITION, academyCount: 1 }]);
   });
 
-  it("returns pins for a selected dong", async () => {
+  it("returns pins for a selected dong in a view that is 0.3 degrees tall", async () => {
+    const view = { ...DISTRICT_VIEW, south: 37.35, north: 37.65 };
     await createLocatedAcademy();
 
-    expect(await listMarkers({ ...DISTRICT_VIEW, ...DAECHI })).toMatchObject([{ kind: "academy" }]);
+    expect(await listMarkers({ ...view, ...DAECHI })).toMatchObject([{ kind: "academy" }]);
   });
 });
 

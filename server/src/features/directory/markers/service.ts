@@ -6,7 +6,7 @@ import { listAreaClusters, listDongClusters, listDongMarkers, listGridCells } fr
 import type { ClusterMarker, Marker, MarkerQuery } from "./schemas.ts";
 
 /** The widest view that shows each kind of marker. One degree is about 100 km. */
-const MAX_SPAN_DEGREES = { street: 0.06, dong: 0.15, sigungu: 1.2 };
+const MAX_SPAN_DEGREES = { street: 0.06, dong: 0.15, selectedDong: 0.35, sigungu: 1.2 };
 
 /** How many markers fit along the longer side of a phone's map. It also bounds the response. */
 const MAX_MARKERS_PER_SIDE = 14;
@@ -48,7 +48,7 @@ export async function listMarkers(db: Database, query: MarkerQuery): Promise<Mar
   const spanDegrees = Math.max(query.north - query.south, query.east - query.west);
   const spacingDegrees = spanDegrees / MAX_MARKERS_PER_SIDE;
   // The view that fits a large selected dong would otherwise show a single cluster.
-  const maxPinSpanDegrees = query.dong ? MAX_SPAN_DEGREES.dong : MAX_SPAN_DEGREES.street;
+  const maxPinSpanDegrees = query.dong ? MAX_SPAN_DEGREES.selectedDong : MAX_SPAN_DEGREES.street;
 
   if (spanDegrees <= maxPinSpanDegrees) {
     // A power of two keeps the grid, and so the clusters, fixed while the map pans.
