@@ -59,3 +59,16 @@ it("shows the unavailable state for notFound", async () => {
 
   expect(await screen.findByText("This post isn't available")).toBeOnTheScreen();
 });
+
+it("completes the deletion of a post that the server has already deleted", async () => {
+  const thread = { academy: OWNED_ACADEMY, canReply: true, items: [], nextCursor: null };
+  testEnvironment.api.handlers.getThread = () => ({ ...thread, post: buildPost({ isOwn: true }) });
+  refuseOperation("deletePost", 404, "notFound");
+  await renderScreen(ThreadScreen, { postId: "post" });
+
+  await pressButton("Options for the post by Harin");
+  await pressButton("Delete post");
+  await pressButton("Delete");
+
+  expect(await screen.findByText("Your post was deleted.")).toBeOnTheScreen();
+});

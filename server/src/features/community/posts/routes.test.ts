@@ -36,6 +36,14 @@ async function createThread() {
   return { academy, director, parent, question };
 }
 
+it("stores a run of blank lines as one", async () => {
+  const academy = await createAcademy(api);
+
+  const { body } = await postQuestion(await createUser(api), academy, "셔틀\n \n\n\n있나요?");
+
+  expect((await getThread(body)).post.text).toBe("셔틀\n\n있나요?");
+});
+
 describe("replies", () => {
   it("previews the owner's reply before an earlier one", async () => {
     const { academy, director, question } = await createThread();

@@ -6,7 +6,14 @@ export const ratingSchema = z.int().min(1).max(5);
 
 export const postParamsSchema = z.object({ postId: idSchema });
 
-export const postBodySchema = z.object({ text: createTextSchema(1000) });
+/** A run of blank lines would push every other post off the screen. */
+function collapseBlankLines(text: string): string {
+  return text.replaceAll(/\n\s*\n/g, "\n\n");
+}
+
+export const postBodySchema = z.object({
+  text: createTextSchema(1000).overwrite(collapseBlankLines),
+});
 
 export const createdPostSchema = z.object({ id: idSchema });
 
