@@ -9,8 +9,8 @@ import { SAMPLE_NEIGHBORHOODS } from "./directoryNeighborhoods.ts";
 /** The academy that the sample director owns. */
 export const SAMPLE_ACADEMY_ID = "00000000-0000-4000-8000-000000000001";
 
-/** Index 0 gives SAMPLE_ACADEMY_ID. */
-function createAcademyId(index: number): string {
+/** Index 0 gives SAMPLE_ACADEMY_ID. FEATURED_ACADEMIES have the first indexes. */
+export function createAcademyId(index: number): string {
   return String(index).padStart(8, "0") + SAMPLE_ACADEMY_ID.slice(8);
 }
 

@@ -9,7 +9,7 @@ import { loadSampleBilling } from "./billing.ts";
 import { loadSampleDevices } from "./devices.ts";
 import { loadSampleDirectory } from "./directory.ts";
 import { loadSampleEnrollments } from "./enrollments.ts";
-import { loadSampleFavorites } from "./favorites.ts";
+import { loadSampleComparison, loadSampleFavorites } from "./favorites.ts";
 import { loadSampleInbox } from "./inbox.ts";
 import { loadSampleInquiries } from "./inquiries.ts";
 import { loadSampleKiosk } from "./kiosks.ts";
@@ -34,6 +34,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleNotifications(context);
     await loadSampleLocationShares(context);
     await loadSampleFavorites(context);
+    await loadSampleComparison(context);
     await loadSampleInquiries(context);
     await loadSampleEnrollments(context);
     await loadSampleRoster(context);
