@@ -6,6 +6,9 @@ export const MINUTES_PER_HOUR = 60;
 export const MIN_MONTHLY_HOURS = 0.5;
 export const MAX_MONTHLY_HOURS = 31 * 24;
 
+/** From here on, a decimal would overstate the precision of approximate hours. */
+const MIN_WHOLE_HOURS = 10;
+
 /** A price within this many percent of the average counts as similar. */
 const SIMILAR_PRICE_PERCENT = 5;
 
@@ -17,11 +20,11 @@ export function roundHours(hours: number): number {
   return Number(hours.toFixed(1));
 }
 
-/** Returns "16.5시간", or "약 21.7시간" for hours that are estimated or rounded. */
+/** Returns "16.5시간", or "약 22시간" for hours that are estimated or rounded. */
 export function formatHours(hours: number, isEstimated = false): string {
-  const isApproximate = isEstimated || roundHours(hours) !== hours;
-  const key = isApproximate ? "academyDetail.estimatedHours" : "academyDetail.hours";
-  return t(key, { hours: roundHours(hours) });
+  if (!isEstimated && roundHours(hours) === hours) return t("academyDetail.hours", { hours });
+  const approximateHours = hours < MIN_WHOLE_HOURS ? roundHours(hours) : Math.round(hours);
+  return t("academyDetail.estimatedHours", { hours: approximateHours });
 }
 
 const HOURS_PATTERN = /^(\d+\.?\d*|\.\d+)(?:(?:시간|h|hours?)(?:([0-5]?\d)(?:분|m|min))?)?$/;

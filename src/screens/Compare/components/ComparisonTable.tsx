@@ -6,7 +6,7 @@ import { SPACE } from "../../../constants/theme";
 import type { ComparisonColumn } from "../../../utils/comparison/columns";
 import type { Ranking } from "../../../utils/comparison/ranking";
 import { formatRateCell, listExtraRows } from "../../../utils/comparison/tableText";
-import { TABLE_PADDING } from "../useTableLayout";
+import { TABLE_PADDING, useTableLayout } from "../useTableLayout";
 import { AcademyCell } from "./AcademyCell";
 import { AmountTableRow } from "./AmountTableRow";
 import { CourseCell } from "./CourseCell";
@@ -23,12 +23,16 @@ interface ComparisonTableProps {
 
 export function ComparisonTable({ columns, ranking }: ComparisonTableProps) {
   const { t } = useTranslation();
+  const { isLabelBeside } = useTableLayout(columns.length);
+  const totalRow = <TotalRow columns={columns} ranking={ranking} />;
   const renderCells = (Cell: ComponentType<{ column: ComparisonColumn }>) =>
     columns.map((column) => <Cell key={column.entry.academyId} column={column} />);
 
   return (
     <Card role="table" aria-label={t("compare.title")} style={styles.table}>
       <TableRow>{renderCells(AcademyCell)}</TableRow>
+      {/* Labels above their cells make the table taller than the screen, so the totals come first. */}
+      {!isLabelBeside && totalRow}
       <TableRow label={t("compare.rows.course")}>{renderCells(CourseCell)}</TableRow>
       <AmountTableRow
         label={t("compare.rows.hourlyRate")}
@@ -44,7 +48,7 @@ export function ComparisonTable({ columns, ranking }: ComparisonTableProps) {
         <AmountTableRow key={row.label} {...row} />
       ))}
       <TableRow label={t("compare.rows.addedExtras")}>{renderCells(ExtrasCell)}</TableRow>
-      <TotalRow columns={columns} ranking={ranking} />
+      {isLabelBeside && totalRow}
     </Card>
   );
 }

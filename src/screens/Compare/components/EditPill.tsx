@@ -4,7 +4,7 @@ import { Text } from "../../../components/ui/Text";
 import { DASHED_BORDER, RADIUS, SPACE } from "../../../constants/theme";
 import { createStylesHook } from "../../../hooks/createStylesHook";
 
-/** Longer text, such as "약 21.7시간", needs the whole width of a narrow column. */
+/** Longer text, such as "약 22시간", needs the whole width of a narrow column. */
 const MAX_TEXT_LENGTH_WITH_ICON = 5;
 
 /** Each word is its own Text, because Android also breaks Korean text inside a word. */
