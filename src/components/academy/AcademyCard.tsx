@@ -6,14 +6,10 @@ import type { PriceSelection } from "../../api/academies";
 import type { Schemas } from "../../api/types";
 import { SPACE } from "../../constants/theme";
 import { getSeoulDate } from "../../utils/dates";
-import {
-  formatArea,
-  formatSubjects,
-  formatYearsOpen,
-  joinCaption,
-} from "../../utils/directory/academyText";
+import { formatArea, formatSubjects, formatYearsOpen } from "../../utils/directory/academyText";
 import type { Region } from "../../utils/directory/regions";
 import { formatDistance } from "../../utils/distance";
+import { joinParts } from "../../utils/joinParts";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Flex";
 import { Icon } from "../ui/Icon";
@@ -31,8 +27,8 @@ interface AcademyCardProps {
   academy: Schemas["AcademyCard"];
   /** The filters that chose `academy.price`, so that the detail screen shows the same average. */
   priceSelection?: PriceSelection;
-  /** The widest level of the region to name. A list omits the levels that all its cards share. */
-  firstAreaLevel?: keyof Region;
+  /** The widest level of the region to name. Null when every card in the list has the same dong. */
+  firstAreaLevel?: keyof Region | null;
   /** Tells branches with one name apart. */
   showsRoad?: boolean;
   /** A row below the price. */
@@ -52,9 +48,9 @@ export const AcademyCard = memo(function AcademyCard({
   const { subjects, distanceM, openedOn, rating, reviewCount } = academy;
   const isOpen = academy.status === "open";
   const selectedSubjects = subjects.filter((subject) => priceSelection?.subject?.includes(subject));
-  const caption = joinCaption([
+  const caption = joinParts([
     distanceM !== null && formatDistance(distanceM, academy.isDistanceApproximate),
-    formatArea(academy, firstAreaLevel),
+    firstAreaLevel && formatArea(academy, firstAreaLevel),
     showsRoad && academy.road,
     academy.category
       ? t(`search.card.category.${academy.category}`)

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import type { Action } from "../../hooks/useAction";
-import { joinCaption } from "../../utils/directory/academyText";
 import { formatRegion } from "../../utils/directory/regions";
+import { joinParts } from "../../utils/joinParts";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";
 import { AcademyTile } from "./AcademyTile";
@@ -19,7 +19,7 @@ export function AcademyRow({ academy, onPress }: AcademyRowProps) {
     <ListRow
       leading={<AcademyTile academy={academy} size={40} />}
       title={academy.name}
-      caption={joinCaption([formatRegion(academy), academy.road])}
+      caption={joinParts([formatRegion(academy), academy.road])}
       tags={academy.isVerified && <Tag tone="primary" label={t("search.card.verified")} />}
       onPress={onPress}
     />

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../constants/theme";
 import { formatSido, getChildLevel, type Region } from "../../utils/directory/regions";
 import { Chip } from "../ui/Chip";
+import { ChipRow } from "../ui/ChipRow";
 import { Row } from "../ui/Flex";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
@@ -22,23 +23,25 @@ export function RegionSteps({ parent, onChange }: RegionStepsProps) {
   if (sigungu) steps.push({ label: sigungu, parent: { sido } });
 
   return (
-    <Row wrap gap="xs" style={styles.steps}>
-      {steps.map((step) => (
-        <Fragment key={step.label}>
-          <Chip
-            isSelected
-            label={step.label}
-            trailingIcon="close"
-            aria-label={t("regions.change", { area: step.label })}
-            onPress={() => onChange(step.parent)}
-          />
-          <Icon name="chevron-forward" size={14} color="textMuted" />
-        </Fragment>
-      ))}
-      <Text role="heading" variant="secondary" weight="semiBold" color="textMuted">
-        {t(`regions.level.${getChildLevel(parent)}`)}
-      </Text>
-    </Row>
+    <ChipRow isScrollable>
+      <Row gap="xs" style={styles.steps}>
+        {steps.map((step) => (
+          <Fragment key={step.label}>
+            <Chip
+              isSelected
+              label={step.label}
+              trailingIcon="close"
+              aria-label={t("regions.change", { area: step.label })}
+              onPress={() => onChange(step.parent)}
+            />
+            <Icon name="chevron-forward" size={14} color="textMuted" />
+          </Fragment>
+        ))}
+        <Text role="heading" variant="secondary" weight="semiBold" color="textMuted">
+          {t(`regions.level.${getChildLevel(parent)}`)}
+        </Text>
+      </Row>
+    </ChipRow>
   );
 }
 

@@ -11,6 +11,8 @@ export interface ListRowProps extends Pick<ViewProps, "role" | "aria-label" | "a
   title: string;
   titleColor?: ColorName;
   caption?: string;
+  /** Truncates a caption that a user wrote. */
+  maxCaptionLineCount?: number;
   /** Tags that follow the caption. */
   tags?: ReactNode;
   leading?: ReactNode;
@@ -24,6 +26,7 @@ export function ListRow({
   title,
   titleColor,
   caption,
+  maxCaptionLineCount,
   tags,
   leading,
   trailing,
@@ -40,7 +43,7 @@ export function ListRow({
         </Text>
         <Row wrap gap="xs">
           {caption !== undefined && (
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" numberOfLines={maxCaptionLineCount}>
               {caption}
             </Text>
           )}

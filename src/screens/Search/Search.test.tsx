@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildAcademy } from "../../../test/factories/academies";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
@@ -93,7 +93,7 @@ describe("SearchScreen", () => {
     expect(screen.queryByText("Choose where you live")).toBeNull();
   });
 
-  it("reports that an unknown price is not listed", async () => {
+  it("labels an unknown price as not listed", async () => {
     await renderSearch([buildAcademy({ courses: [] })]);
 
     expect(screen.getByText("Tuition not listed")).toBeOnTheScreen();
@@ -110,10 +110,30 @@ describe("SearchScreen", () => {
     expect(screen.queryByText(/역삼로 3/)).toBeNull();
   });
 
+  it("omits the selected dong from each card", async () => {
+    const academy = buildAcademy();
+    const { sido, sigungu, dong } = academy;
+    updateSearch({ region: { sido, sigungu, dong } });
+
+    await renderSearch([academy]);
+
+    expect(screen.getByRole("button", { name: new RegExp(academy.name) })).not.toHaveTextContent(
+      new RegExp(dong),
+    );
+  });
+
+  it("shows a chip for the capacity filter while it is set", async () => {
+    updateSearch({ filters: { ...EMPTY_FILTERS, minCapacity: 10 } });
+
+    await renderSearch();
+
+    expect(screen.getByRole("button", { name: "10+ seats" })).toBeOnTheScreen();
+  });
+
   it("counts the academies that are hidden only by an unknown subject", async () => {
     Object.assign(testEnvironment.api.directory.unknownCounts, { total: 609, subject: 609 });
     updateSearch({ filters: { ...EMPTY_FILTERS, subjects: ["math"] } });
-    await renderSearch([]);
+    await renderSearch();
 
     expect(screen.getByText("609 with no listed subject are hidden.")).toBeOnTheScreen();
   });
@@ -125,8 +145,17 @@ describe("SearchScreen", () => {
 
     await pressButton("Show 97 more");
 
-    await screen.findByText("Includes academies with no listed grade.");
-    expect(getLastSearchQuery().includeUnknown).toBe(true);
+    await waitFor(() => expect(getLastSearchQuery().includeUnknown).toBe(true));
+    await screen.findByText("0 academies");
+  });
+
+  it("offers the academies with an unknown grade once in an empty list", async () => {
+    Object.assign(testEnvironment.api.directory.unknownCounts, { total: 97, grade: 97 });
+    updateSearch({ filters: { ...EMPTY_FILTERS, grade: "elementary" } });
+
+    await renderSearch([]);
+
+    expect(screen.getAllByText(/97/)).toHaveLength(1);
   });
 
   it("opens the detail screen with the filters that priced the card", async () => {
@@ -183,6 +212,14 @@ describe("SearchScreen", () => {
     expect(useSearchStore.getState().filters).toEqual(EMPTY_FILTERS);
   });
 
+  it("names the filters that leave the list empty", async () => {
+    updateSearch({ filters: { ...EMPTY_FILTERS, subjects: ["art"], grade: "middle" } });
+
+    await renderSearch([]);
+
+    expect(screen.getByText("Try again without “Art · Middle”.")).toBeOnTheScreen();
+  });
+
   it("offers to clear the filters when nothing matches", async () => {
     updateSearch({ filters: { ...EMPTY_FILTERS, subjects: ["art"] } });
     await renderSearch([]);
@@ -192,7 +229,7 @@ describe("SearchScreen", () => {
     expect(await screen.findByRole("button", { name: "Subject" })).toBeOnTheScreen();
   });
 
-  it("leads from an unsaved search back to a recent one while offline", async () => {
+  it("opens a recent search from an uncached one while offline", async () => {
     await renderSearch([buildAcademy({ name: "저장된학원" })]);
     act(() => {
       onlineManager.setOnline(false);

@@ -2,14 +2,9 @@ import { differenceInYears } from "date-fns/differenceInYears";
 import { parseISO } from "date-fns/parseISO";
 import { t } from "i18next";
 import type { Schemas } from "../../api/types";
-import { joinParts } from "../joinParts";
 import { formatSido, type Region } from "./regions";
 
 const MAX_NAMED_SUBJECT_COUNT = 2;
-
-export function joinCaption(parts: (string | false | null | undefined)[]): string {
-  return joinParts(parts);
-}
 
 /** The completed years between two YYYY-MM-DD dates. */
 export function countYearsOpen(openedOn: string, today: string): number {

@@ -7,8 +7,9 @@ import { Column, Row } from "../../../components/ui/Flex";
 import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { SPACE } from "../../../constants/theme";
-import { formatFloor, joinCaption } from "../../../utils/directory/academyText";
+import { formatFloor } from "../../../utils/directory/academyText";
 import { formatRegion } from "../../../utils/directory/regions";
+import { joinParts } from "../../../utils/joinParts";
 import { KeyFigures } from "./KeyFigures";
 
 const MAX_DISPLAY_NAME_LENGTH = 9;
@@ -48,7 +49,7 @@ export function AcademyHeader({ academy }: { academy: Schemas["Academy"] }) {
             {academy.name}
           </Text>
           <Text variant="secondary" color="textMuted">
-            {joinCaption(captionParts)}
+            {joinParts(captionParts)}
           </Text>
         </Column>
       </Row>

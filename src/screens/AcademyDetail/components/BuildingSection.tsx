@@ -9,7 +9,8 @@ import { ListRow } from "../../../components/ui/ListRow";
 import { Section } from "../../../components/ui/Section";
 import { useBuildingAcademies } from "../../../hooks/api/useAcademies";
 import { useSheet } from "../../../hooks/useSheet";
-import { formatFloor, formatSubjects, joinCaption } from "../../../utils/directory/academyText";
+import { formatFloor, formatSubjects } from "../../../utils/directory/academyText";
+import { joinParts } from "../../../utils/joinParts";
 import { formatMoney } from "../../../utils/money";
 
 const PREVIEW_COUNT = 3;
@@ -30,7 +31,7 @@ export function BuildingSection({ academyId }: { academyId: string }) {
       key={academy.id}
       leading={<AcademyTile academy={academy} size={40} />}
       title={academy.name}
-      caption={joinCaption([
+      caption={joinParts([
         academy.floor !== null && formatFloor(academy.floor),
         formatSubjects(academy.subjects),
         academy.monthlyTotalKRW === null

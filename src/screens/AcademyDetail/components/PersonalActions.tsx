@@ -39,6 +39,7 @@ export function PersonalActions({ academy, course, onEditNote }: PersonalActions
           leading={<IconTile icon="create" tone="warning" size={40} />}
           title={t("academyDetail.note.title")}
           caption={note?.text ?? t("academyDetail.note.caption")}
+          maxCaptionLineCount={4}
           tags={note?.hasPendingEdit && <PendingTag />}
           onPress={onEditNote}
         />

@@ -27,6 +27,7 @@ export function NotedAcademies({ notes }: { notes: AcademyNote[] }) {
               leading={<IconTile icon="create" tone="warning" size={40} />}
               title={academyName}
               caption={text}
+              maxCaptionLineCount={2}
               tags={hasPendingEdit && <PendingTag />}
               onPress={() => navigation.navigate("AcademyDetail", { academyId })}
             />

@@ -13,7 +13,7 @@ import { formatFilterValues, type SearchCriteria } from "../../../utils/director
 import type { SearchActions } from "../useSearchActions";
 import { FilterSheet } from "./FilterSheet";
 
-const FILTER_NAMES = ["subject", "grade", "tuition", "capacity"] as const;
+const MAIN_FILTER_NAMES = ["subject", "grade", "tuition"] as const;
 
 interface FilterBarProps {
   criteria: SearchCriteria;
@@ -22,7 +22,7 @@ interface FilterBarProps {
   onToggleMap: () => void;
 }
 
-/** The region chip, a chip for each filter, and the switch between the list and the map. */
+/** The region chip, the filter chips, and the switch between the list and the map. */
 export function FilterBar({ criteria, actions, isMapShown, onToggleMap }: FilterBarProps) {
   const { t } = useTranslation();
   const storedRegion = useSearchStore((state) => state.region);
@@ -40,7 +40,7 @@ export function FilterBar({ criteria, actions, isMapShown, onToggleMap }: Filter
               isNearby={criteria.isNearby}
               onSelectNearby={actions.searchNearby}
             />
-            {FILTER_NAMES.map((name) => (
+            {MAIN_FILTER_NAMES.map((name) => (
               <Chip
                 key={name}
                 label={filterValues[name] ?? t(`search.filters.${name}`)}
@@ -48,6 +48,9 @@ export function FilterBar({ criteria, actions, isMapShown, onToggleMap }: Filter
                 onPress={filterSheet.open}
               />
             ))}
+            {filterValues.capacity && (
+              <Chip isSelected label={filterValues.capacity} onPress={filterSheet.open} />
+            )}
           </ChipRow>
         </Column>
         <IconButton

@@ -3,11 +3,13 @@ import { EmptyState } from "../../../components/ui/EmptyState";
 import { selectSearchRegion, submitSearchText, updateSearch } from "../../../state/search";
 import {
   EMPTY_FILTERS,
+  formatFilterValues,
   hasActiveFilters,
   NEARBY_RADIUS_M,
   type SearchCriteria,
 } from "../../../utils/directory/searchCriteria";
 import { formatDistance } from "../../../utils/distance";
+import { joinParts } from "../../../utils/joinParts";
 import { formatNumber } from "../../../utils/money";
 
 function searchAtAnyDistance(): void {
@@ -45,7 +47,9 @@ export function NoResults({
     return (
       <EmptyState
         title={title}
-        message={t("search.empty.filtersMessage")}
+        message={t("search.empty.filtersMessage", {
+          filters: joinParts(Object.values(formatFilterValues(filters))),
+        })}
         action={{ label: t("search.empty.clearFilters"), onPress }}
       />
     );

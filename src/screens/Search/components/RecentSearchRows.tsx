@@ -7,13 +7,13 @@ import {
   useRecentSearchStore,
   type RecentSearch,
 } from "../../../state/recentSearches";
-import { joinCaption } from "../../../utils/directory/academyText";
 import { formatRegion } from "../../../utils/directory/regions";
 import { formatFilterValues } from "../../../utils/directory/searchCriteria";
+import { joinParts } from "../../../utils/joinParts";
 
 function describeSearch({ searchText, filters }: RecentSearch): string | undefined {
   const parts = [searchText && `“${searchText}”`, ...Object.values(formatFilterValues(filters))];
-  return joinCaption(parts) || undefined;
+  return joinParts(parts) || undefined;
 }
 
 export function RecentSearchRows({ onSelect }: { onSelect: (search: RecentSearch) => unknown }) {

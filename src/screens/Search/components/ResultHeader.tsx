@@ -53,7 +53,8 @@ export function ResultHeader({ result, criteria, sort, actions }: ResultHeaderPr
           onSelect={actions.selectSort}
         />
       </Row>
-      {result && (
+      {/* An empty list makes this offer itself. */}
+      {result && result.totalCount > 0 && (
         <UnknownValuesOffer
           filters={filters}
           unknownCounts={result.unknownCounts}

@@ -20,6 +20,12 @@ interface ResultListProps {
   actions: SearchActions;
 }
 
+/** A card omits the levels of the region that the search already names. */
+function getFirstAreaLevel({ isNearby, region }: SearchCriteria) {
+  if (isNearby) return "dong";
+  return region.dong ? null : getChildLevel(region);
+}
+
 export function ResultList({ criteria, actions }: ResultListProps) {
   const searchQuery = useSearchQuery(criteria);
   const { sort } = searchQuery;
@@ -55,7 +61,7 @@ export function ResultList({ criteria, actions }: ResultListProps) {
         <AcademyCard
           academy={academy}
           priceSelection={priceSelection}
-          firstAreaLevel={criteria.isNearby ? "dong" : getChildLevel(criteria.region)}
+          firstAreaLevel={getFirstAreaLevel(criteria)}
           showsRoad={criteria.searchText !== "" || hasNamesake(academy, academies)}
         />
       )}

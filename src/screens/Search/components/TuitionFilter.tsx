@@ -25,6 +25,7 @@ export function TuitionFilter({ filters, errors, onChange }: TuitionFilterProps)
             isLabelHidden
             label={t("search.filters.minTuition")}
             placeholder={t("search.filters.minPlaceholder")}
+            unit={t("search.filters.tuitionUnit")}
             value={filters.minTuitionKRW}
             onChange={(minTuitionKRW) => onChange({ minTuitionKRW })}
           />
@@ -37,6 +38,7 @@ export function TuitionFilter({ filters, errors, onChange }: TuitionFilterProps)
             isLabelHidden
             label={t("search.filters.maxTuition")}
             placeholder={t("search.filters.maxPlaceholder")}
+            unit={t("search.filters.tuitionUnit")}
             value={filters.maxTuitionKRW}
             onChange={(maxTuitionKRW) => onChange({ maxTuitionKRW })}
           />
