@@ -108,7 +108,7 @@ export function generateSampleAcademies(): SampleAcademy[] {
         phone: `0700000${random.getInteger(1000, 9999)}`,
         subjects: [template.subject],
         grades: [...new Set(courses.flatMap((course) => course.gradeBands))],
-        courses: random.getBoolean(0.82) ? courses : [],
+        courses: random.getBoolean(0.93) ? courses : [],
         ...(random.getBoolean(0.92) && { capacity }),
         ...(random.getBoolean(0.9) && position),
         ...(random.getBoolean(0.3)

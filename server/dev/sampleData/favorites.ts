@@ -13,13 +13,13 @@ const SAMPLE_NOTES = [
   "레벨 테스트는 토요일 오전 11시. 차량은 아파트 정문까지 와요.",
 ];
 
-/** The sample parent saved the sample academy and three others in their neighborhood. */
+/** The sample parent saved the sample academy and three priced ones in their neighborhood. */
 export async function loadSampleFavorites({ db, clock }: FactoryContext): Promise<void> {
   const { parent } = SAMPLE_USERS;
   const academies = await queryRows<{ id: string }>(
     db,
     sql`
-      SELECT id FROM academies WHERE dong = ${parent.dong}
+      SELECT id FROM academies WHERE dong = ${parent.dong} AND course_source IS NOT NULL
       ORDER BY id <> ${SAMPLE_ACADEMY_ID}, md5(name) LIMIT 4`,
   );
   for (const [index, academy] of academies.entries()) {
