@@ -27,7 +27,7 @@ interface AcademyCardProps {
   academy: Schemas["AcademyCard"];
   /** The filters that chose `academy.price`, so that the detail screen shows the same average. */
   priceSelection?: PriceSelection;
-  /** The widest level of the region to name. Null when every card in the list has the same dong. */
+  /** The widest level of the region to name. Null names no level. */
   firstAreaLevel?: keyof Region | null;
   /** Tells branches with one name apart. */
   showsRoad?: boolean;

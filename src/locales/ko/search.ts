@@ -46,7 +46,7 @@ export const search = {
     applyWithCount: "학원 {{amount}}곳 보기",
   },
   unknown: {
-    hidden: "{{fields}} 정보가 없는 {{amount}}곳은 빠져요.",
+    hidden: "{{fields}} 정보가 없는 학원 {{amount}}곳",
     included: "{{fields}} 정보가 없는 곳도 함께 보여요.",
     show: "함께 보기",
     hide: "빼기",

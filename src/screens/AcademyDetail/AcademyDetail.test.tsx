@@ -41,7 +41,7 @@ describe("AcademyDetailScreen", () => {
     expect(screen.getByText("수학 150반")).toBeOnTheScreen();
   });
 
-  it("reports when the average covers the district", async () => {
+  it("shows a note when the average covers the district", async () => {
     const course = buildCourse();
     const average = { level: "sigungu", areaName: "강남구", averageKRW: 400_000, sampleSize: 12 };
     const percentiles = {
@@ -91,7 +91,7 @@ describe("AcademyDetailScreen", () => {
     expect(sharedText.split("\n")).toContain(expectedLine);
   });
 
-  it("reports that no fee is listed for the selected subject", async () => {
+  it("names the selected subject when it has no fee", async () => {
     const courses = [buildCourse({ subjects: ["english"] })];
 
     await renderDetail({ courses, price: null }, { priceSelection: { subject: ["math"] } });
@@ -116,10 +116,15 @@ describe("AcademyDetailScreen", () => {
     expect(testEnvironment.services.systemApps.openDialer).toHaveBeenCalledWith("025550100");
   });
 
-  it("offers no comparison for a closed academy", async () => {
+  it("shows a banner for a closed academy", async () => {
     await renderDetail({ status: "closed" });
 
     expect(screen.getByText("This academy has closed.")).toBeOnTheScreen();
+  });
+
+  it("hides the compare button for a closed academy", async () => {
+    await renderDetail({ status: "closed" });
+
     expect(screen.queryByRole("checkbox", { name: /to compare/ })).toBeNull();
   });
 });

@@ -67,7 +67,7 @@ it("searches by the trimmed text when no word names a filter", async () => {
   await waitFor(() => expect(getLastSearchQuery()?.searchText).toBe("ㅎㄱㅇ"));
 });
 
-it("reports that sports schools are not listed", async () => {
+it("shows a notice for a sports school search", async () => {
   testEnvironment.api.directory.searchNotices.isSportsSchoolSearch = true;
 
   await typeText("태권도");

@@ -26,12 +26,13 @@ interface ResultHeaderProps {
 export function ResultHeader({ result, criteria, sort, actions }: ResultHeaderProps) {
   const { t } = useTranslation();
   const { region, isNearby, filters, searchText } = criteria;
+  const isEmpty = result?.totalCount === 0;
   // With a position and no text to match, relevance is distance.
   const isNearestFirst = sort === "relevance" && isNearby && searchText === "";
   return (
     <Column style={styles.header}>
       <Column gap="sm">
-        {result?.isSportsSchoolSearch ? <SportsSchoolNotice /> : <AccuracyNotice />}
+        {result?.isSportsSchoolSearch ? <SportsSchoolNotice /> : !isEmpty && <AccuracyNotice />}
         {!region.sido && !isNearby && searchText === "" && (
           <RegionPrompt onSelectNearby={actions.searchNearby} />
         )}
@@ -54,7 +55,7 @@ export function ResultHeader({ result, criteria, sort, actions }: ResultHeaderPr
         />
       </Row>
       {/* An empty list makes this offer itself. */}
-      {result && result.totalCount > 0 && (
+      {result && !isEmpty && (
         <UnknownValuesOffer
           filters={filters}
           unknownCounts={result.unknownCounts}

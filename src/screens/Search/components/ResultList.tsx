@@ -20,10 +20,9 @@ interface ResultListProps {
   actions: SearchActions;
 }
 
-/** A card omits the levels of the region that the search already names. */
+/** A card omits the levels of the region that the search names. A nearby card has a distance instead. */
 function getFirstAreaLevel({ isNearby, region }: SearchCriteria) {
-  if (isNearby) return "dong";
-  return region.dong ? null : getChildLevel(region);
+  return isNearby || region.dong ? null : getChildLevel(region);
 }
 
 export function ResultList({ criteria, actions }: ResultListProps) {

@@ -101,12 +101,19 @@ describe("a report", () => {
 });
 
 describe("a hidden review", () => {
-  it("leaves the list and the rating", async () => {
-    const { academy, reader, review, reviewsPath } = await createReviewedAcademy();
+  it("is omitted from the list", async () => {
+    const { reader, review, reviewsPath } = await createReviewedAcademy();
 
     await hidePost(api, review.id, "광고");
 
     expect((await getBody(reader, reviewsPath)).items).toMatchObject([{ rating: 5 }]);
+  });
+
+  it("is omitted from the academy's rating", async () => {
+    const { academy, reader, review } = await createReviewedAcademy();
+
+    await hidePost(api, review.id, "광고");
+
     expect(await getBody(reader, `/academies/${academy.id}`)).toMatchObject({ rating: 5 });
   });
 
@@ -161,7 +168,7 @@ describe("a hidden review", () => {
     expect(response.status).toBe(409);
   });
 
-  it("is announced to its author and its reporter", async () => {
+  it("notifies its author and its reporter", async () => {
     const { reader, author, review } = await createReviewedAcademy();
     await reportPost(reader, review);
 
