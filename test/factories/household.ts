@@ -43,6 +43,7 @@ export function buildEnrollment(
     schedules: [],
     escortNote: null,
     paymentDay: null,
+    isAutoPaid: false,
     paidMonths: [],
     listedFee: null,
     taxCertificateYears: [],

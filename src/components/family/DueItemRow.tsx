@@ -28,6 +28,7 @@ export function DueItemRow({ item, ...props }: DueItemRowProps) {
         ? t("planner.due.invoicePaid")
         : joinParts([dueDate, t("planner.due.invoice")]);
     }
+    if (item.isAutoPaid) return joinParts([dueDate, t("planner.due.autoPay")]);
     if (!item.paidMonth) return dueDate;
     const date = formatDate(item.paidMonth.paidOn, "monthDay");
     const name = item.paidMonth.payerName;

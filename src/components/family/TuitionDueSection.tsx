@@ -31,7 +31,7 @@ export function TuitionDueSection({ shownChildren }: { shownChildren: Child[] })
   const { query, billing, isIncomplete } = useFamilyTuition();
   const items = [
     ...listArrears(shownChildren, billing, today),
-    ...listDueItems(shownChildren, billing, month),
+    ...listDueItems(shownChildren, billing, month, today),
     ...listEarlyItems(shownChildren, billing, today),
   ];
   if (items.length === 0) return null;

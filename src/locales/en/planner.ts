@@ -62,6 +62,8 @@ export const planner: Translation<typeof ko.planner> = {
     paymentDay: "Payment day",
     noPaymentDay: "Not set",
     paymentDayHint: "Set one to be reminded the day before.",
+    autoPay: "Autopay",
+    autoPayHint: "Counts as paid on the payment day, with no reminder.",
     billedHint: "The academy's invoice sets the date.",
     remaining: "Left to pay",
     progress: "{{paid}} of {{total}} paid",

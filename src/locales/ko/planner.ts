@@ -59,6 +59,8 @@ export const planner = {
     paymentDay: "내는 날",
     noPaymentDay: "정하지 않음",
     paymentDayHint: "정해 두면 하루 전에 알려 드려요.",
+    autoPay: "자동 납부",
+    autoPayHint: "자동이체나 정기 결제라면 알림 없이 내는 날에 낸 것으로 표시해요.",
     billedHint: "학원이 보낸 청구서의 날짜를 따라요.",
     remaining: "남은 금액",
     progress: "{{total}} 중 {{paid}}을 냈어요",

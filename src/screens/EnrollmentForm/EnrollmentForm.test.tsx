@@ -36,6 +36,15 @@ describe("EnrollmentFormScreen", () => {
     expect(await screen.findByText(/^₩30 is too low/)).toBeOnTheScreen();
   });
 
+  it("saves isAutoPaid when the switch is on", async () => {
+    const child = await renderForm("300000", { paymentDay: 25 });
+    fireEvent.press(screen.getByRole("switch", { name: /^Autopay/ }));
+
+    pressSave();
+
+    await waitFor(() => expect(child.enrollments).toMatchObject([{ isAutoPaid: true }]));
+  });
+
   it("sends only the fields that differ from savedValues", async () => {
     signInAs("parent");
     const enrollment = buildEnrollment();

@@ -36,6 +36,7 @@ export function createDefaultValues({ savedValues, initialValues }: FormParams):
     startMonth: getSeoulMonth(),
     endMonth: null,
     paymentDay: null,
+    isAutoPaid: false,
     items: [createFeeItemValues(t("family.fees.tuition"))],
     ...givenValues,
     escortNote: escortNote ?? "",
@@ -64,6 +65,7 @@ export function parseDetails(values: EnrollmentValues, params: FormParams) {
     startMonth,
     endMonth,
     paymentDay,
+    isAutoPaid: paymentDay !== null && values.isAutoPaid,
     escortNote: values.escortNote.trim() || null,
     ...(hasChangedTimes(schedules, params) && { schedule }),
   };

@@ -26,7 +26,7 @@ export type DueItem = {
   balanceKRW: number | null;
 } & (
   | { source: "invoice"; invoiceId: string }
-  | { source: "enrollment"; enrollmentId: string; paidMonth?: Schemas["PaidMonth"] }
+  | { source: "enrollment"; enrollmentId: string; isAutoPaid: boolean; paidMonth?: Schemas["PaidMonth"] }
 );
 
 export interface FeeDifference {
@@ -39,7 +39,8 @@ export interface FeeDifference {
 }
 
 /** Days 29 to 31 fall on the last day of a shorter month. */
-function getDueDate(month: string, paymentDay: number): string {
+function getDueDate(month: string, paymentDay: number | null): string | null {
+  if (paymentDay === null) return null;
   const day = Math.min(paymentDay, getDaysInMonth(parseISO(month)));
   return `${month}-${String(day).padStart(2, "0")}`;
 }
@@ -48,9 +49,15 @@ export function countDaysUntil(date: string, today: string): number {
   return differenceInCalendarDays(parseISO(date), parseISO(today));
 }
 
-function createEnrollmentItem(child: Child, enrollment: Enrollment, month: string): DueItem {
+function createEnrollmentItem(
+  child: Child,
+  enrollment: Enrollment,
+  { month, dueOn, today }: { month: string; dueOn: string | null; today: string },
+): DueItem {
   const amountKRW = calculateHouseholdTotal([enrollment], month);
   const paidMonth = enrollment.paidMonths.find((candidate) => candidate.month === month);
+  const isAutoPaid = enrollment.isAutoPaid && dueOn !== null;
+  const isSettled = paidMonth !== undefined || (isAutoPaid && dueOn <= today);
   return {
     key: enrollment.id + month,
     source: "enrollment",
@@ -58,9 +65,10 @@ function createEnrollmentItem(child: Child, enrollment: Enrollment, month: strin
     child,
     label: formatEnrollmentLabel(enrollment, child.enrollments),
     month,
-    dueOn: enrollment.paymentDay === null ? null : getDueDate(month, enrollment.paymentDay),
+    dueOn,
     amountKRW,
-    balanceKRW: paidMonth ? 0 : amountKRW,
+    balanceKRW: isSettled ? 0 : amountKRW,
+    isAutoPaid,
     paidMonth,
   };
 }
@@ -87,17 +95,18 @@ function findEnrollmentItem(
   enrollment: Enrollment,
   { uninvoicedMonths }: LinkedBilling,
   month: string,
+  today: string,
 ): DueItem | null {
-  const item = createEnrollmentItem(child, enrollment, month);
   const linkedMonth = uninvoicedMonths.find(
     (candidate) => candidate.month === month && isSameLink(candidate, enrollment),
   );
-  if (!linkedMonth) return item;
-  return linkedMonth.dueOn === null ? null : { ...item, dueOn: linkedMonth.dueOn };
+  if (linkedMonth?.dueOn === null) return null;
+  const dueOn = linkedMonth?.dueOn ?? getDueDate(month, enrollment.paymentDay);
+  return createEnrollmentItem(child, enrollment, { month, dueOn, today });
 }
 
 /** Lists the month's amounts by due date. An invoice replaces its academy's enrollments. */
-export function listDueItems(children: Child[], billing: LinkedBilling, month: string): DueItem[] {
+export function listDueItems(children: Child[], billing: LinkedBilling, month: string, today: string): DueItem[] {
   const monthInvoices = billing.invoices.filter((invoice) => invoice.month === month);
   const getSortKey = ({ dueOn }: DueItem) => dueOn ?? `${month}-99`;
   return children
@@ -107,7 +116,7 @@ export function listDueItems(children: Child[], billing: LinkedBilling, month: s
         .map((invoice) => createInvoiceItem(child, invoice)),
       ...child.enrollments
         .filter((enrollment) => !monthInvoices.some((invoice) => isSameLink(invoice, enrollment)))
-        .flatMap((enrollment) => findEnrollmentItem(child, enrollment, billing, month) ?? []),
+        .flatMap((enrollment) => findEnrollmentItem(child, enrollment, billing, month, today) ?? []),
     ])
     .filter(({ amountKRW }) => amountKRW !== 0)
     .sort((a, b) => getSortKey(a).localeCompare(getSortKey(b)));
@@ -129,6 +138,7 @@ function isLateEnrollmentItem(item: DueItem & { source: "enrollment" }, today: s
   return (
     today.startsWith(shiftMonth(item.month, 1)) &&
     usesMarks &&
+    !item.isAutoPaid &&
     (item.paidMonth?.paidOn ?? today) === today
   );
 }
@@ -141,7 +151,7 @@ export function listArrears(children: Child[], billing: LinkedBilling, today: st
     .filter((month) => month < lastMonth);
   return [...new Set([...earlierMonths, lastMonth])]
     .sort()
-    .flatMap((month) => listDueItems(children, billing, month))
+    .flatMap((month) => listDueItems(children, billing, month, today))
     .filter((item) =>
       item.source === "invoice" ? !isPaid(item) : isLateEnrollmentItem(item, today),
     );
@@ -153,7 +163,7 @@ export function listEarlyItems(
   billing: LinkedBilling,
   today: string,
 ): DueItem[] {
-  return listDueItems(children, billing, shiftMonth(today.slice(0, 7), 1)).filter(
+  return listDueItems(children, billing, shiftMonth(today.slice(0, 7), 1), today).filter(
     ({ dueOn }) => dueOn !== null && countDaysUntil(dueOn, today) <= DUE_SOON_DAYS,
   );
 }

@@ -27,6 +27,7 @@ export function createLocalEnrollment(
     courseName: null,
     escortNote: null,
     paymentDay: null,
+    isAutoPaid: false,
     schedules: schedule ? [schedule] : [],
     feeChanges: [],
     oneTimeCosts: [],

@@ -21,6 +21,7 @@ export function getEnrollmentDetails(enrollment: Enrollment): RequestBody<"updat
     courseName: enrollment.courseName,
     escortNote: enrollment.escortNote,
     paymentDay: enrollment.paymentDay,
+    isAutoPaid: enrollment.isAutoPaid,
     schedule: enrollment.schedules.at(-1),
   };
 }

@@ -21,7 +21,7 @@ export function PlanCard({ enrollment }: { enrollment: Enrollment }) {
     isSameLink(linked, enrollment),
   );
   const isInvoiced = useIsInvoiced(enrollment);
-  const { childId, id: enrollmentId, escortNote, paymentDay } = enrollment;
+  const { childId, id: enrollmentId, escortNote, paymentDay, isAutoPaid } = enrollment;
   const savedValues = getEnrollmentDetails(enrollment);
   const openForm = () =>
     navigation.navigate("EnrollmentForm", { childId, enrollmentId, savedValues });
@@ -39,7 +39,8 @@ export function PlanCard({ enrollment }: { enrollment: Enrollment }) {
 
   function describePaymentDay(): string {
     if (isInvoiced) return t("planner.due.billedHint");
-    return paymentDay === null ? t("planner.due.paymentDayHint") : formatPaymentDay(paymentDay);
+    if (paymentDay === null) return t("planner.due.paymentDayHint");
+    return joinParts([formatPaymentDay(paymentDay), isAutoPaid && t("planner.due.autoPay")]);
   }
 
   return (

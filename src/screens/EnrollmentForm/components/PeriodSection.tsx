@@ -5,6 +5,7 @@ import { MonthField } from "../../../components/forms/MonthField";
 import { PaymentDayField } from "../../../components/roster/PaymentDayField";
 import { Card } from "../../../components/ui/Card";
 import { Section } from "../../../components/ui/Section";
+import { SwitchRow } from "../../../components/ui/SwitchRow";
 import { useIsInvoiced } from "../../../hooks/api/useFamilyPlanner";
 import { useEnrollment } from "../../../hooks/api/useHousehold";
 import type { RootStackParamList } from "../../../types/navigation";
@@ -17,7 +18,7 @@ export function PeriodSection({ params }: { params: RootStackParamList["Enrollme
   const { control } = useFormContext<EnrollmentValues>();
   const { childId, enrollmentId } = params;
   const firstChangeMonth = useEnrollment(childId, enrollmentId).enrollment?.feeChanges[0]?.month;
-  const academyId = useWatch({ control, name: "academyId" });
+  const [academyId, paymentDay] = useWatch({ control, name: ["academyId", "paymentDay"] });
   const isInvoiced = useIsInvoiced({ childId, academyId });
 
   function validateStartMonth(startMonth: string) {
@@ -42,6 +43,18 @@ export function PeriodSection({ params }: { params: RootStackParamList["Enrollme
             />
           )}
         </FormField>
+        {paymentDay !== null && !isInvoiced && (
+          <FormField control={control} name="isAutoPaid">
+            {({ value, onChange }) => (
+              <SwitchRow
+                title={t("planner.due.autoPay")}
+                caption={t("planner.due.autoPayHint")}
+                isOn={value}
+                onChange={onChange}
+              />
+            )}
+          </FormField>
+        )}
         <FormField control={control} name="startMonth" validate={validateStartMonth}>
           {({ value, onChange, error }) => (
             <MonthField

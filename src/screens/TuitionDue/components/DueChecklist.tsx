@@ -18,7 +18,7 @@ function togglePaid(item: DueItem & { source: "enrollment" }): void {
   );
 }
 
-/** A row keeps its position when it is checked. Only the academy settles an invoice. */
+/** A row keeps its position when it is checked. Invoices and automatic payments have no checkbox. */
 export function DueChecklist({ title, items }: { title: string; items: DueItem[] }) {
   const navigation = useNavigation();
   if (items.length === 0) return null;
@@ -35,6 +35,22 @@ export function DueChecklist({ title, items }: { title: string; items: DueItem[]
             navigation.navigate("FamilyInvoice", {
               childId: item.child.id,
               invoiceId: item.invoiceId,
+            })
+          }
+        />
+      );
+    }
+    if (item.isAutoPaid) {
+      const icon = isPaid(item) ? "checkmark-circle" : "repeat";
+      return (
+        <DueItemRow
+          key={item.key}
+          item={item}
+          leading={<Icon name={icon} size={24} color="primaryText" />}
+          onPress={() =>
+            navigation.navigate("EnrollmentDetail", {
+              childId: item.child.id,
+              enrollmentId: item.enrollmentId,
             })
           }
         />

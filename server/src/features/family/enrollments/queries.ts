@@ -15,7 +15,8 @@ export const ENROLLMENT_COLUMNS = sql`
   enrollments.id, enrollments.child_id AS "childId", enrollments.academy_id AS "academyId",
   enrollments.label, enrollments.subject, start_month AS "startMonth", end_month AS "endMonth",
   course_id AS "courseId", course_name AS "courseName", escort_note AS "escortNote",
-  enrollments.payment_day AS "paymentDay", enrollments.items, enrollments.schedules,
+  enrollments.payment_day AS "paymentDay", is_auto_paid AS "isAutoPaid", enrollments.items,
+  enrollments.schedules,
   ${selectJsonArray(sql`
     SELECT month, items FROM fee_changes WHERE enrollment_id = enrollments.id ORDER BY month`)}
     AS "feeChanges",
@@ -51,15 +52,16 @@ export async function insertEnrollment(
   now: Date,
 ) {
   const { id, academyId, label, subject, startMonth, endMonth, items, schedule } = enrollment;
-  const { courseId = null, courseName = null, escortNote = null, paymentDay = null } = enrollment;
+  const { courseId = null, courseName = null, escortNote = null } = enrollment;
+  const { paymentDay = null, isAutoPaid = false } = enrollment;
   const rowCount = await executeStatement(
     db,
     sql`
       INSERT INTO enrollments (id, child_id, academy_id, label, subject, start_month, end_month,
-        items, schedules, course_id, course_name, escort_note, payment_day, created_at)
+        items, schedules, course_id, course_name, escort_note, payment_day, is_auto_paid, created_at)
       VALUES (${id}, ${childId}, ${academyId}, ${label}, ${subject}, ${startMonth}, ${endMonth},
         ${JSON.stringify(items)}, ${JSON.stringify(schedule ? [schedule] : [])}, ${courseId},
-        ${courseName}, ${escortNote}, ${paymentDay}, ${now})
+        ${courseName}, ${escortNote}, ${paymentDay}, ${isAutoPaid}, ${now})
       ON CONFLICT (id) DO NOTHING`,
   );
   return rowCount === 1;
@@ -83,7 +85,7 @@ export async function updateEnrollment(db: Database, enrollment: StoredEnrollmen
         end_month = ${enrollment.endMonth}, items = ${JSON.stringify(enrollment.items)},
         schedules = ${JSON.stringify(enrollment.schedules)}, course_id = ${enrollment.courseId},
         course_name = ${enrollment.courseName}, escort_note = ${enrollment.escortNote},
-        payment_day = ${enrollment.paymentDay}
+        payment_day = ${enrollment.paymentDay}, is_auto_paid = ${enrollment.isAutoPaid}
       WHERE id = ${enrollment.id}`,
   );
 }

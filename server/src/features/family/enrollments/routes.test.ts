@@ -105,6 +105,14 @@ describe("createEnrollment", () => {
 });
 
 describe("updateEnrollment", () => {
+  it("stores isAutoPaid", async () => {
+    const { client, url, getEnrollments } = await setUpEnrollment({ paymentDay: 25 });
+
+    await client.patch(url).send({ isAutoPaid: true });
+
+    expect(await getEnrollments()).toMatchObject([{ isAutoPaid: true }]);
+  });
+
   it("keeps the fields of an earlier edit that the body omits", async () => {
     const { client, url, getEnrollments } = await setUpEnrollment();
     const earlierChanges = { label: "푸른숲영어학원", startMonth: "2026-03" };

@@ -79,6 +79,7 @@ const optionalDetailsSchema = z.object({
   courseName: createTextSchema(300).nullable(),
   escortNote: createTextSchema(40).nullable().describe("Who takes the child."),
   paymentDay: z.int().min(1).max(31).nullable(),
+  isAutoPaid: z.boolean().describe("Each month counts as paid from its paymentDay on."),
 });
 
 const editableFieldsSchema = requiredDetailsSchema.extend({

@@ -20,7 +20,8 @@ export interface DueDate {
 function matchUnreminded({ dueOn, paymentDays }: DueDate) {
   const month = dueOn.slice(0, 7);
   return sql`
-    payment_day = ANY (${paymentDays}) AND reminded_due_on IS DISTINCT FROM ${dueOn}
+    payment_day = ANY (${paymentDays}) AND NOT is_auto_paid
+    AND reminded_due_on IS DISTINCT FROM ${dueOn}
     AND start_month <= ${month} AND (end_month IS NULL OR end_month >= ${month})
     AND NOT EXISTS (SELECT FROM paid_months WHERE enrollment_id = enrollments.id AND month = ${month})`;
 }
