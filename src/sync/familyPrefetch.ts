@@ -26,7 +26,14 @@ export function prefetchFamily(): void {
   const session = getValidSession();
   if (!session || session.role === "student") return;
   if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
-  queryClient.query(createHouseholdQuery(session.userId)).catch(noop);
-  queryClient.query(createFamilyScheduleQuery(session.userId)).catch(noop);
-  queryClient.query(createFamilyTuitionQuery(session.userId)).catch(noop);
+  fetchFamily(session.userId).catch(noop);
+}
+
+async function fetchFamily(userId: string): Promise<void> {
+  const { children } = await queryClient.query(createHouseholdQuery(userId));
+  if (children.length === 0) return;
+  await Promise.all([
+    queryClient.query(createFamilyScheduleQuery(userId)),
+    queryClient.query(createFamilyTuitionQuery(userId)),
+  ]);
 }
