@@ -1,8 +1,10 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { hasErrorCode } from "../../api/errors";
 import * as linkingApi from "../../api/linking";
 import { useAccountKey } from "../../cache/queryKeys";
 import { CHILD_LOCATION_QUERIES, FAMILY_QUERIES } from "../../cache/queryNames";
 import { getValidSession, setSession } from "../../state/session";
+import { loadProfile } from "../../sync/loadProfile";
 
 const POLLING_INTERVAL_MS = 3000;
 
@@ -16,11 +18,22 @@ export function useChildLinks(childId: string, { isEnabled = true, isPolling = f
   });
 }
 
+/** Also succeeds when an attempt whose response was lost has used `code`. */
+async function pairStudent(code: string): Promise<void> {
+  try {
+    await linkingApi.pairStudent(code);
+  } catch (error) {
+    const isPaired =
+      hasErrorCode(error, "invalidPairingCode") && (await loadProfile()).guardians.length > 0;
+    if (!isPaired) throw error;
+  }
+}
+
 /** Signs a guest in as the child, or pairs a student who has signed in by mail. */
 export function useRedeemPairingCode() {
   return useMutation({
     async mutationFn(code: string) {
-      if (getValidSession()) await linkingApi.pairStudent(code);
+      if (getValidSession()) await pairStudent(code);
       else setSession(await linkingApi.signInWithPairingCode(code));
     },
     meta: { invalidates: FAMILY_QUERIES },

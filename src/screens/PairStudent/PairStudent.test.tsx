@@ -1,10 +1,11 @@
 import { onlineManager } from "@tanstack/react-query";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { createRefusal } from "../../../dev/fakeApi/errors";
 import { fillField } from "../../../test/fillField";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
-import { testEnvironment } from "../../../test/testEnvironment";
+import { signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { getValidSession } from "../../state/session";
 import { PairStudentScreen } from ".";
 
@@ -28,6 +29,19 @@ it("signs a guest in with a scanned pairing code", async () => {
   await fireEventAsync(await screen.findByTestId("qrScanner"), "scan", PAIRING_CODE);
 
   await waitFor(() => expect(getValidSession()).toMatchObject({ userId: "student" }));
+});
+
+it("reports success when an earlier attempt has paired the signed-in student", async () => {
+  signInAs("student");
+  testEnvironment.api.account.profile.guardians = [{ id: "mom", displayName: "Mom", phone: null }];
+  testEnvironment.api.handlers.pairStudent = () =>
+    Promise.reject(createRefusal(422, "invalidPairingCode", "The code is used."));
+  await renderScreen(PairStudentScreen);
+  await fillField("Pairing code", PAIRING_CODE);
+
+  await pressButton("Pair");
+
+  expect(await screen.findByText("You're paired!")).toBeOnTheScreen();
 });
 
 it("rejects a QR payload that is not a pairing code", async () => {

@@ -1,6 +1,7 @@
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import { hashCode } from "../../identity/codes/singleUseCodes.ts";
 import { getUser } from "../../identity/users/queries.ts";
 import {
   describeGuardianDeletion,
@@ -18,6 +19,7 @@ import {
 } from "../children/service.ts";
 import { deleteGuardian, insertGuardian, setPrimaryGuardian } from "./childLinkQueries.ts";
 import { withdrawConsents } from "./consentQueries.ts";
+import { findAcceptedGuardianInvite, setAcceptedInvite } from "./linkCodeQueries.ts";
 import { issueLinkCode, redeemLinkCode } from "./linkCodeService.ts";
 import { revokeIssuedPairing } from "./unpairingService.ts";
 
@@ -32,7 +34,12 @@ export function issueGuardianInvite(context: Context, childId: string, userId: s
   });
 }
 
-export function acceptGuardianInvite(context: Context, code: string, userId: string) {
+export async function acceptGuardianInvite(context: Context, code: string, userId: string) {
+  const codeHash = hashCode(context, code);
+  const acceptedInvite = await findAcceptedGuardianInvite(context.db, userId, codeHash);
+  // This is a retry after a lost response.
+  if (acceptedInvite) return acceptedInvite;
+
   const entry = { kind: "guardianInvite", code, throttleSubject: userId } as const;
   return redeemLinkCode(context, entry, async (transactionContext, { child }) => {
     const { db, clock } = transactionContext;
@@ -40,6 +47,7 @@ export function acceptGuardianInvite(context: Context, code: string, userId: str
       throw new ApiError("alreadyGuardian", `user is already a guardian of childId ${child.id}`);
     }
     await enforceChildLimit(db, userId);
+    await setAcceptedInvite(db, { childId: child.id, userId }, codeHash);
     const guardian = await getUser(db, userId);
     await notifyAccessChanges(transactionContext, [describeNewGuardian(child, guardian)]);
     return { childId: child.id, childName: child.name };

@@ -71,6 +71,21 @@ describe("a guardian invite", () => {
     );
   });
 
+  it("returns the child when the same user repeats the acceptance", async () => {
+    const { child, invitee, code } = await createInvitation();
+    await acceptInvite(invitee, code);
+
+    expect((await acceptInvite(invitee, code)).body).toMatchObject({ childId: child.id });
+  });
+
+  it("rejects the code of a guardian who was removed since accepting it", async () => {
+    const { parent, child, invitee, code } = await createInvitation();
+    await acceptInvite(invitee, code);
+    await removeGuardian(parent, child, invitee);
+
+    expect((await acceptInvite(invitee, code)).body.code).toBe("invalidGuardianInviteCode");
+  });
+
   it("expires after 24 hours", async () => {
     const { invitee, code } = await createInvitation();
     api.clock.advanceTime({ hours: 24 });

@@ -46,6 +46,29 @@ export async function consumeLinkCode(db: Database, codeHash: Buffer) {
   return rowCount === 1;
 }
 
+export async function setAcceptedInvite(
+  db: Database,
+  { childId, userId }: { childId: string; userId: string },
+  codeHash: Buffer,
+) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE guardians SET invite_code_hash = ${codeHash}
+      WHERE child_id = ${childId} AND user_id = ${userId}`,
+  );
+}
+
+export function findAcceptedGuardianInvite(db: Database, userId: string, codeHash: Buffer) {
+  return queryOptionalRow<{ childId: string; childName: string }>(
+    db,
+    sql`
+      SELECT children.id AS "childId", children.name AS "childName"
+      FROM guardians JOIN children ON children.id = guardians.child_id
+      WHERE guardians.user_id = ${userId} AND invite_code_hash = ${codeHash}`,
+  );
+}
+
 export async function deleteLinkCode(db: Database, key: LinkCodeKey) {
   await executeStatement(
     db,
