@@ -102,6 +102,17 @@ it("restores the old fee in the month from which a change is moved", async () =>
   await waitFor(() => expect(calculateTotals(enrollment)).toEqual([250_000, 250_000, 300_000]));
 });
 
+it("sends the fee that the form started from as expectedFeeKRW", async () => {
+  await renderJuneFees(WITH_RAISE);
+
+  await fireEventAsync.changeText(screen.getByLabelText("Amount"), "310000");
+  await pressButton("Save");
+
+  await waitFor(() =>
+    expect(listRequests("saveFeeChange")).toMatchObject([{ body: { expectedFeeKRW: 300_000 } }]),
+  );
+});
+
 it("rejects a startMonth on a fee change in the enrollment form", async () => {
   const { enrollment, path } = storeEnrollment(WITH_RAISE);
   await renderScreen(EnrollmentFormScreen, {

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
@@ -18,6 +19,7 @@ import {
   getFeePeriods,
   getMonthlyItems,
   isActiveInMonth,
+  sumFeeItems,
 } from "../../utils/family/fees";
 
 interface FeeChangeValues {
@@ -28,8 +30,10 @@ interface FeeChangeValues {
 export function useFeeChangeForm(enrollment: Enrollment, params: RootStackParamList["FeeChange"]) {
   const { t } = useTranslation();
   const { previousMonth, refusedEditId } = params;
+  // A refetch does not change the inputs, so they are compared with the fees that they came from.
+  const [initialEnrollment] = useState(enrollment);
   const getStoredItems = (month: string) =>
-    getMonthlyItems(enrollment, clampMonth(enrollment, month));
+    getMonthlyItems(initialEnrollment, clampMonth(initialEnrollment, month));
   const ensureOneItem = (items: FeeItemValues[]) =>
     items.length > 0 ? items : [createFeeItemValues(t("family.fees.tuition"))];
 
@@ -68,7 +72,8 @@ export function useFeeChangeForm(enrollment: Enrollment, params: RootStackParamL
 
   function saveChange(values: FeeChangeValues) {
     const { items, oneTimeCosts } = splitFeeItems(values.items, month);
-    const input = { path: { ...path, month }, body: { items, previousMonth } };
+    const expectedFeeKRW = sumFeeItems(getStoredItems(previousMonth ?? month));
+    const input = { path: { ...path, month }, body: { items, previousMonth, expectedFeeKRW } };
     const costEdits = oneTimeCosts.map((body): EditRequest => ({
       operationId: "saveOneTimeCost",
       input: { path, body },

@@ -49,6 +49,11 @@ export const familyErrors = {
     ko: "시작한 달은 학원비가 바뀐 달보다 빨라야 해요. 학원비 변경 기록을 먼저 지워 주세요.",
     en: "The first month must be before any fee change. Remove that fee change first.",
   },
+  feeChangedMeanwhile: {
+    status: 409,
+    ko: "그사이 다른 휴대폰에서 학원비를 바꿨어요. 바뀐 금액을 확인하고 ‘고치기’를 눌러 주세요.",
+    en: "These fees were changed on another phone. Check the new amounts, then tap Fix.",
+  },
   monthOutsideEnrollment: {
     status: 422,
     ko: "학원에 다니는 기간 안의 달을 골라 주세요.",

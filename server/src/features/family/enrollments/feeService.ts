@@ -1,4 +1,5 @@
 import type { Database } from "../../../db/query.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
 import {
   deleteFeeChange,
   deleteMonthCosts,
@@ -8,13 +9,18 @@ import {
   upsertOneTimeCosts,
 } from "./feeQueries.ts";
 import { findEnrollmentForUpdate, updateEnrollment } from "./queries.ts";
+import { calculateMonthlyFee } from "./rules.ts";
 import type { EnrollmentKey, EnrollmentMonthKey, FeeChangeBody, OneTimeCost } from "./schemas.ts";
 import { assertActiveInMonths, assertStoredFees, lockEnrollment } from "./service.ts";
 
 export async function saveFeeChange(db: Database, key: EnrollmentMonthKey, body: FeeChangeBody) {
-  const { items, previousMonth, oneTimeCosts } = body;
+  const { items, previousMonth, expectedFeeKRW, oneTimeCosts } = body;
   const enrollment = await lockEnrollment(db, key);
   assertActiveInMonths(enrollment, [key, ...(oneTimeCosts ?? [])]);
+  const storedFeeKRW = calculateMonthlyFee(enrollment, previousMonth ?? key.month);
+  if (expectedFeeKRW !== undefined && expectedFeeKRW !== storedFeeKRW) {
+    throw new ApiError("feeChangedMeanwhile", "expectedFeeKRW differs from the stored monthly fee");
+  }
 
   if (previousMonth) await deleteFeeChange(db, { ...key, month: previousMonth });
   if (key.month === enrollment.startMonth) await updateEnrollment(db, { ...enrollment, items });

@@ -21,6 +21,22 @@ async function setUpEnrollment(overrides = {}) {
   return { client: api.as(parent), parent, guardian, child, id, url, getEnrollment };
 }
 
+describe("saveFeeChange with expectedFeeKRW", () => {
+  async function saveFee(expectedFeeKRW) {
+    const { client, url } = await setUpEnrollment({ feeChanges: [CHANGE] });
+    const items = [buildFeeItem(230_000)];
+    return client.put(`${url}/fee-changes/${CHANGE.month}`).send({ items, expectedFeeKRW });
+  }
+
+  it("accepts the stored fee", async () => {
+    expect((await saveFee(300_000)).status).toBe(204);
+  });
+
+  it("rejects a fee that another guardian has since changed", async () => {
+    expect((await saveFee(250_000)).body.code).toBe("feeChangedMeanwhile");
+  });
+});
+
 describe("saveOneTimeCost", () => {
   it("replaces the cost with the same id", async () => {
     const { client, url, getEnrollment } = await setUpEnrollment({ oneTimeCosts: [COST] });

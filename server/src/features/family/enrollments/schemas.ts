@@ -47,6 +47,10 @@ export type FeeChange = z.output<typeof feeChangeSchema>;
 export const feeChangeBodySchema = z.object({
   items: feeItemsSchema,
   previousMonth: monthSchema.optional().describe("The month of the change that this one replaces."),
+  expectedFeeKRW: z
+    .int()
+    .optional()
+    .describe("The monthly fee that the user was editing. Rejected when the stored fee differs."),
   oneTimeCosts: oneTimeCostsSchema.optional().describe("Replaces the month's one-time costs."),
 });
 export type FeeChangeBody = z.output<typeof feeChangeBodySchema>;
