@@ -61,6 +61,15 @@ describe("blocks narrower than a touch target", () => {
   });
 });
 
+it("omits the early hours of other days when it shows one day", async () => {
+  const mondayBlocks = Array.from({ length: 6 }, () => buildBlock(1, "Math"));
+  const blocks = [...mondayBlocks, { ...buildBlock(2, "Art"), start: "10:00" }];
+
+  await renderScreen(() => <WeekGrid days={DAYS} blocks={blocks} />);
+
+  expect(screen.getAllByRole("button", { name: "Math" })[0]).toHaveStyle({ top: 2 * 52 });
+});
+
 it("makes a 30-minute block 44 points high", async () => {
   const blocks = [{ ...buildBlock(1, "Piano"), end: "16:30" }];
 

@@ -18,7 +18,7 @@ import { WeekGridBlock } from "./WeekGridBlock";
 import { WeekGridHeader } from "./WeekGridHeader";
 
 /** The narrowest block that fits two Hangul syllables on a line. */
-const MIN_BLOCK_WIDTH = 28;
+const MIN_BLOCK_WIDTH = 24;
 const MAX_HEIGHT_RATIO = 0.7;
 const HORIZONTAL_INSET = 2 * SPACE.lg + 2 * SPACE.sm + HOUR_AXIS_WIDTH;
 
@@ -47,7 +47,8 @@ export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
   const overlapCounts = columns.flatMap(({ assignments }) =>
     assignments.map(({ columnCount }) => columnCount),
   );
-  const blockWidth = (width - HORIZONTAL_INSET) / days.length / Math.max(1, ...overlapCounts);
+  const gridWidth = width - HORIZONTAL_INSET;
+  const blockWidth = gridWidth / days.length / Math.max(1, ...overlapCounts);
   const canShowWeek = blockWidth >= MIN_BLOCK_WIDTH;
   const canSelectDay = blockWidth < MIN_TOUCH_SIZE;
   const isSingleDay = !canShowWeek || (canSelectDay && selectedWeekday !== undefined);
@@ -58,7 +59,9 @@ export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
     usedColumns.find(({ assignments }) => assignments.some(({ slot }) => slot.isFlagged)) ??
     usedColumns[0];
   const visibleColumns = columns.filter((column) => !isSingleDay || column === selectedColumn);
-  const hours = listGridHours(blocks);
+  const hours = listGridHours(
+    blocks.filter((block) => visibleColumns.some(({ weekday }) => weekday === block.weekday)),
+  );
   const hourHeight = calculateHourHeight(blocks);
 
   return (
@@ -105,6 +108,7 @@ export function WeekGrid({ days, blocks, onHourPress }: WeekGridProps) {
                     block={slot}
                     firstHour={Math.min(...hours)}
                     hourHeight={hourHeight}
+                    dayWidth={gridWidth / visibleColumns.length}
                     {...position}
                   />
                 ))}

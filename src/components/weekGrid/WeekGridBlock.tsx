@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACE } from "../../constants/theme";
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACE } from "../../constants/theme";
 import { useColors } from "../../hooks/useColors";
 import { convertToHours } from "../../utils/listing/timetableLayout";
 import { Text } from "../ui/Text";
@@ -13,6 +13,7 @@ interface WeekGridBlockProps {
   block: GridBlock;
   firstHour: number;
   hourHeight: number;
+  dayWidth: number;
   /** The block's position among those that it overlaps. */
   columnIndex: number;
   columnCount: number;
@@ -22,6 +23,7 @@ export function WeekGridBlock({
   block,
   firstHour,
   hourHeight,
+  dayWidth,
   columnIndex,
   columnCount,
 }: WeekGridBlockProps) {
@@ -34,8 +36,11 @@ export function WeekGridBlock({
   );
   const lineCount = Math.floor((height - VERTICAL_INSET) / LINE_HEIGHT);
   const hasCaption = Boolean(block.caption) && lineCount > 1;
+  // Without padding, a seventh of the smallest phone still fits three Hangul syllables.
+  const isNarrow = dayWidth / columnCount < MIN_TOUCH_SIZE;
   const textProps = {
     variant: "tag",
+    align: isNarrow ? "center" : undefined,
     color: `${tone}Text`,
     maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
   } as const;
@@ -51,7 +56,7 @@ export function WeekGridBlock({
           height,
           left: `${(100 * columnIndex) / columnCount}%`,
           width: `${100 / columnCount}%`,
-          paddingHorizontal: columnCount > 1 ? 2 : SPACE.xs,
+          paddingHorizontal: isNarrow ? 0 : SPACE.xs,
           backgroundColor: colors[`${tone}Soft`],
           borderColor: block.isFlagged ? colors.dangerText : colors.surface,
         },

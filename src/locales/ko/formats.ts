@@ -10,7 +10,7 @@ export const formats = {
     clockTime: "h:mm",
     dayPeriod: "a",
     hour: "h시",
-    weekdayDay: "EEE d",
+    weekdayDay: "EEE'\n'd",
     monthDay: "M월 d일",
     numericMonthDay: "M/d",
     monthDayWeekday: "M월 d일 EEEE",

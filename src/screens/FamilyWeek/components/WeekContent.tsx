@@ -21,6 +21,7 @@ import {
 } from "../../../utils/family/classSessions";
 import {
   describeClassSession,
+  formatBlockTitle,
   formatSessionStatus,
   getSiblingName,
 } from "../../../utils/family/classSessionText";
@@ -67,8 +68,7 @@ export function WeekContent({ dates, classSessions, shownChildren }: WeekContent
       weekday: getWeekday(date),
       start,
       end,
-      // A block has room for a few syllables only.
-      title: label.replace(/(.)(학원|교습소)/, "$1"),
+      title: formatBlockTitle(label),
       caption:
         formatSessionStatus(classSession) ??
         getSiblingName(shownChildren, childId) ??
