@@ -48,7 +48,7 @@ export async function loadSampleAccounts(context: FactoryContext): Promise<void>
   await createChild(context, parent.id, {
     id: SAMPLE_SIBLING_ID,
     name: "서준",
-    grade: "elementary4",
+    grade: "elementary2",
   });
   await assignAcademyOwner(context, SAMPLE_ACADEMY_ID, director.id);
   await createVerification(context, {

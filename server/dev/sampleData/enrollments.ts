@@ -47,7 +47,7 @@ export async function loadSampleEnrollments(context: FactoryContext): Promise<vo
       },
     ],
   });
-  await createEnrollment(context, SAMPLE_SIBLING_ID, {
+  const piano = await createEnrollment(context, SAMPLE_SIBLING_ID, {
     label: "소리샘피아노",
     subject: "music",
     startMonth: getPastMonth(7),
@@ -57,6 +57,7 @@ export async function loadSampleEnrollments(context: FactoryContext): Promise<vo
   await createEnrollment(context, SAMPLE_SIBLING_ID, {
     label: "푸른숲영어학원 초등부",
     paymentDay: 25,
+    isAutoPaid: true,
     escortNote: "학원 차량",
     schedule: buildSchedule([1, 3, 5], "14:00", "15:30"),
     subject: "english",
@@ -65,15 +66,20 @@ export async function loadSampleEnrollments(context: FactoryContext): Promise<vo
   });
   await createEnrollment(context, SAMPLE_SIBLING_ID, {
     label: "그림터미술",
-    paymentDay: 20,
+    paymentDay: 31,
     escortNote: "할머니가 데려다줘요",
     schedule: buildSchedule([2, 4], "15:00", "16:30"),
     subject: "art",
     startMonth: currentMonth,
     items: [buildTuitionItem(110_000)],
   });
-  for (const month of [getPastMonth(1), currentMonth]) {
-    const mark = { paidOn: `${month}-01`, userId: SAMPLE_USERS.parent.id };
-    await insertPaidMonth(context.db, { enrollmentId: english.id, month }, mark);
+  const paidMonths = [
+    { enrollmentId: piano.id, month: getPastMonth(1) },
+    { enrollmentId: english.id, month: getPastMonth(1) },
+    { enrollmentId: english.id, month: currentMonth },
+  ];
+  for (const key of paidMonths) {
+    const mark = { paidOn: `${key.month}-01`, userId: SAMPLE_USERS.parent.id };
+    await insertPaidMonth(context.db, key, mark);
   }
 }
