@@ -19,6 +19,7 @@ test("planner without linked academies", async ({ app, page, server, t, captureS
   });
   const childId = await addChild(server, parent, { name: "서준", grade: "elementary2" }, [
     english,
+    buildEnrollment("푸른숲영어학원", 100_000, { subject: "korean", paymentDay: 10 }),
     buildEnrollment("피아노", 160_000, {
       subject: "music",
       paymentDay: 3,
@@ -28,6 +29,7 @@ test("planner without linked academies", async ({ app, page, server, t, captureS
     buildEnrollment("태권도", 150_000, {
       subject: "sports",
       paymentDay: 25,
+      isAutoPaid: true,
       schedule: buildSchedule([4], "16:10", "17:10"),
     }),
   ]);
@@ -49,7 +51,7 @@ test("planner without linked academies", async ({ app, page, server, t, captureS
   await app.pressButton(t("planner.times.add"));
   await captureScreen("planner-week-picker");
   await family.pressRow("태권도");
-  await page.getByText(t("planner.due.paymentDayHint")).scrollIntoViewIfNeeded();
+  await page.getByText(t("planner.due.autoPayHint")).scrollIntoViewIfNeeded();
   await captureScreen("planner-form-times");
 
   await app.openScreen("TuitionDue", undefined);
@@ -72,7 +74,6 @@ test("planner without linked academies", async ({ app, page, server, t, captureS
 test("planner of the sample household", async ({ app, page, server, t, captureScreen }) => {
   const family = new FamilyDriver(app, t);
   await family.openDashboard(await server.getSampleUser("parent"));
-  await captureScreen("planner-dashboard-top");
   await page.getByRole("heading", { name: t("planner.due.title") }).scrollIntoViewIfNeeded();
   await captureScreen("planner-dashboard-today");
   await app.openScreen("FamilyWeek", undefined);
@@ -92,7 +93,7 @@ test("planner with a differing invoice", async ({ app, page, server, t, captureS
   await server.callApi(parent, "createEnrollment", { path: { childId: child.id }, body });
   await new FamilyDriver(app, t).openDashboard(parent);
   await app.openScreen("TuitionDue", undefined);
-  await page.getByText(t("planner.due.updateFee")).scrollIntoViewIfNeeded();
+  await page.getByRole("button", { name: t("planner.due.updateFee") }).scrollIntoViewIfNeeded();
   await captureScreen("planner-due-difference");
   await app.openScreen("RefundEstimate", { childId: child.id, enrollmentId: body.id });
   await captureScreen("planner-refund-invoice");
@@ -107,7 +108,7 @@ test("planner with a duplicate enrollment", async ({ app, page, server, t, captu
   await page.getByText(t("planner.duplicate.question")).waitFor();
   await captureScreen("planner-due-duplicate");
   await app.pressButton(t("planner.duplicate.merge"));
-  await page.getByText(t("planner.due.updateFee")).waitFor();
+  await page.getByRole("button", { name: t("planner.due.updateFee") }).waitFor();
   await captureScreen("planner-due-merged");
 });
 

@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../api/fieldLimits";
 import type { RequestBody, Schemas } from "../../api/types";
+import { useCurrentMonth } from "../../hooks/time/useCurrentMonth";
 import { enqueueEdit } from "../../sync/editQueue";
 import type { Child } from "../../types/household";
 import { pickChangedFields } from "../../utils/pickChangedFields";
@@ -14,6 +15,8 @@ import { TextField } from "../forms/TextField";
 import { validatePhone } from "../forms/validators";
 import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { Button } from "../ui/Button";
+
+const WINTER_BREAK_MONTHS = ["12", "01", "02"];
 
 interface ChildValues {
   name: string;
@@ -42,6 +45,8 @@ export function ChildFormSheet({
   onAdded,
 }: ChildFormSheetProps) {
   const { t } = useTranslation();
+  // Families then name the coming grade, as in 예비 중1.
+  const isWinterBreak = WINTER_BREAK_MONTHS.includes(useCurrentMonth().slice(5));
   const shownValues = { ...child, ...initialValues };
   const { name: initialName = "", grade: initialGrade = null } = shownValues;
   const initialPhone = shownValues.phone ?? "";
@@ -93,7 +98,13 @@ export function ChildFormSheet({
         )}
       </FormField>
       <FormField control={control} name="grade" isRequired>
-        {(field) => <ChildGradeField label={t("family.child.grade")} {...field} />}
+        {(field) => (
+          <ChildGradeField
+            label={t("family.child.grade")}
+            hint={isWinterBreak ? t("family.child.gradeHint") : undefined}
+            {...field}
+          />
+        )}
       </FormField>
       <FormField control={control} name="phone" validate={validatePhone}>
         {(field) => (

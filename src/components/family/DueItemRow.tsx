@@ -21,8 +21,10 @@ export function DueItemRow({ item, ...props }: DueItemRowProps) {
   const amountKRW = isPaid(item) ? item.amountKRW : item.balanceKRW;
   const paidKRW = (item.amountKRW ?? 0) - (item.balanceKRW ?? 0);
 
-  function describeState(): string | null {
-    const dueDate = item.dueOn && formatDate(item.dueOn, "monthDay");
+  function describeState(): string {
+    const dueDate = item.dueOn
+      ? formatDate(item.dueOn, "monthDay")
+      : formatDate(item.month, "month");
     if (item.source === "invoice") {
       return isPaid(item)
         ? t("planner.due.invoicePaid")

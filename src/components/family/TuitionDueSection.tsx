@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
+import { useHousehold } from "../../hooks/api/useHousehold";
 import { useToday } from "../../hooks/time/useToday";
-import type { Child } from "../../types/household";
 import { formatDate } from "../../utils/dates";
 import {
   isPaid,
@@ -22,18 +22,19 @@ import { DueItemRow } from "./DueItemRow";
 
 const MAX_ROW_COUNT = 3;
 
-/** The next amounts to pay for `shownChildren`, with a link to the month's whole list. */
-export function TuitionDueSection({ shownChildren }: { shownChildren: Child[] }) {
+/** The next amounts to pay for `childId` or else every child, with a link to the whole list. */
+export function TuitionDueSection({ childId }: { childId?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const month = today.slice(0, 7);
   const { query, billing, isIncomplete } = useFamilyTuition();
+  const children = useHousehold().household?.children ?? [];
   const items = [
-    ...listArrears(shownChildren, billing, today),
-    ...listDueItems(shownChildren, billing, month, today),
-    ...listEarlyItems(shownChildren, billing, today),
-  ];
+    ...listArrears(children, billing, today),
+    ...listDueItems(children, billing, month, today),
+    ...listEarlyItems(children, billing, today),
+  ].filter(({ child }) => childId === undefined || child.id === childId);
   if (items.length === 0) return null;
 
   const openItems = items.filter((item) => !isPaid(item));

@@ -16,7 +16,7 @@ export const family: Translation<typeof ko.family> = {
     barLabel: "{{month}}: {{amount}}",
     includesPending: "These figures include unsent changes. Averages update once they are sent.",
     emptyMonth: "No academies in this month.",
-    emptyTitle: "Add an academy",
+    emptyTitle: "Record your tuition",
     emptyMessage: "You'll see this month's total and the six-month trend.",
   },
   average: {
@@ -45,9 +45,10 @@ export const family: Translation<typeof ko.family> = {
     name: "Name",
     namePlaceholder: "e.g. Jiwoo",
     grade: "Grade",
+    gradeHint: "The grade until February. It moves up by itself on March 1.",
     academyCount: "{{count}} academies",
     academyCount_one: "1 academy",
-    noAcademy: "No academies",
+    noFees: "No fees recorded this month",
     emptyTitle: "Add your first child",
     emptyMessage: "Keep tuition, arrivals and academy news in one place.",
     delete: "Delete child",
@@ -131,6 +132,7 @@ export const family: Translation<typeof ko.family> = {
     title: "With you on the way to class",
     message: "Start with your email. No password needed.",
     pairStudent: "I have a student code",
+    featuresTitle: "What you can do",
     audience: "Show features for",
     features: {
       household: {

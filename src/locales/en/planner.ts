@@ -15,6 +15,7 @@ export const planner: Translation<typeof ko.planner> = {
     out: "Out {{time}}",
     noClass: "Nothing scheduled today",
     next: "Next: {{weekday}} {{time}}, {{label}}",
+    noSchedule: "No class times",
     noTimes: "Add class times to see each day's plan here.",
   },
   week: {
@@ -65,17 +66,18 @@ export const planner: Translation<typeof ko.planner> = {
     autoPay: "Autopay",
     autoPayHint: "Counts as paid on the payment day, with no reminder.",
     billedHint: "The academy's invoice sets the date.",
-    remaining: "Left to pay",
+    remaining: "Left to pay for {{month}}",
     progress: "{{paid}} of {{total}} paid",
     unknownAmount: "Amount not set",
     unknownCount: "{{count}} invoices without an amount are left out.",
     unknownCount_one: "1 invoice without an amount is left out.",
     list: "{{count}} payments in {{month}}",
     list_one: "1 payment in {{month}}",
-    hint: "Tap what you have paid. Other guardians see it too. An academy's invoice changes when the academy records your payment.",
+    hint: "Tap what you have paid. Other guardians see it too.",
+    invoiceHint: "An academy's invoice changes when the academy records your payment.",
     arrears: "Unpaid from earlier months",
     early: "Early next month",
-    invoice: "Academy's invoice",
+    invoice: "Invoice",
     invoicePaid: "Received by the academy",
     partlyPaid: "{{amount}} paid",
     paidOn: "Paid {{date}}",
@@ -145,7 +147,7 @@ export const planner: Translation<typeof ko.planner> = {
     note: "Fees can differ with the number of classes, books, discounts or the date of the listing.",
   },
   year: {
-    title: "The year",
+    title: "Yearly spending",
     link: "{{year}} in review",
     linkCaption: "By child, academy and month",
     certificateCount: "{{count}} tax certificates to ask for",
@@ -157,7 +159,7 @@ export const planner: Translation<typeof ko.planner> = {
     noCertificates: "No academy seems to qualify for the tax credit",
     taxBasis:
       "An estimate under Article 59-4 of the Income Tax Act. Academy fees count before a child starts school and, from 2026, for arts and sports up to grade 2 (or under age 9). The course must be monthly and meet at least weekly. Ask the academy for a certificate of payment, and check first whether a tutoring center or study room qualifies.",
-    emptyTitle: "No spending recorded in this year",
+    emptyTitle: "No spending recorded",
   },
   newYear: {
     preschool: {

@@ -31,6 +31,25 @@ it("hides deletion from a guardian who is not primary", async () => {
   expect(screen.queryByText("Delete child")).toBeNull();
 });
 
+it("links to the live map of a paired child", async () => {
+  const student = { displayName: "Jiwoo", hasEmail: true, session: null };
+  Object.assign(testEnvironment.api.account.childLinks, { student });
+
+  await renderChild();
+
+  expect(await screen.findByText("Live Map")).toBeOnTheScreen();
+});
+
+it.each(["Live Map", "Attendance calendar"])(
+  "hides %s for a child with no phone and no linked academy",
+  async (title) => {
+    await renderChild();
+    await screen.findByText("Pair a phone");
+
+    expect(screen.queryByText(title)).toBeNull();
+  },
+);
+
 it("shows the missing state when childId is not in the household", async () => {
   await renderChild({ id: "sibling" });
 

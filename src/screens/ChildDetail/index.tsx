@@ -1,11 +1,8 @@
-import { CalendarLinkRow } from "../../components/attendance/CalendarLinkRow";
 import { HouseholdRecordContent } from "../../components/family/HouseholdRecordContent";
 import { TuitionDueSection } from "../../components/family/TuitionDueSection";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { LinkingSections } from "../../components/linking/LinkingSections";
 import { LinkedAcademiesSection } from "../../components/roster/LinkedAcademiesSection";
-import { ChildLocationRow } from "../../components/safety/ChildLocationRow";
-import { Card } from "../../components/ui/Card";
 import { useChildSafetyStatuses } from "../../hooks/api/useChildLocation";
 import { useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
 import { useChild } from "../../hooks/api/useHousehold";
@@ -13,11 +10,12 @@ import { useChildLinks } from "../../hooks/api/useLinking";
 import { useProfile } from "../../hooks/api/useProfile";
 import { useRosterLinks } from "../../hooks/api/useRosterLinks";
 import type { ScreenProps } from "../../types/navigation";
+import { ChildActivityCard } from "./components/ChildActivityCard";
 import { ChildSummaryCard } from "./components/ChildSummaryCard";
 import { DeleteChildButton } from "./components/DeleteChildButton";
 import { EnrollmentSections } from "./components/EnrollmentSections";
 
-export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetail">) {
+export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">) {
   const { query, child } = useChild(route.params.childId);
   // Started here so that they load in parallel with the household. The sections share the results.
   useChildLinks(route.params.childId, { isEnabled: !child?.isLocalOnly });
@@ -32,19 +30,14 @@ export function ChildDetailScreen({ navigation, route }: ScreenProps<"ChildDetai
         {child && (
           <>
             <ChildSummaryCard child={child} />
-            {!child.isLocalOnly && (
-              <Card variant="list">
-                <ChildLocationRow
-                  childId={child.id}
-                  shareStatus={safetyStatus?.shareStatus ?? null}
-                />
-                <CalendarLinkRow
-                  onPress={() => navigation.navigate("ChildAttendance", { childId: child.id })}
-                />
-              </Card>
-            )}
             <EnrollmentSections child={child} />
-            <TuitionDueSection shownChildren={[child]} />
+            {!child.isLocalOnly && (
+              <ChildActivityCard
+                childId={child.id}
+                shareStatus={safetyStatus?.shareStatus ?? null}
+              />
+            )}
+            <TuitionDueSection childId={child.id} />
             {!child.isLocalOnly && <LinkedAcademiesSection childId={child.id} />}
             {!child.isLocalOnly && <LinkingSections child={child} />}
             <DeleteChildButton child={child} />

@@ -8,6 +8,7 @@ import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { Column } from "../../components/ui/Flex";
 import { Mascot } from "../../components/ui/Mascot";
+import { Section } from "../../components/ui/Section";
 import { Text } from "../../components/ui/Text";
 import { RoleFeatures } from "./components/RoleFeatures";
 
@@ -38,10 +39,14 @@ export function GuestHomeScreen() {
           </Column>
         </Card>
         <SafetyTools />
-        <Card variant="list">
-          <AcceptMemberInviteRow />
-        </Card>
-        <RoleFeatures />
+        <Section title={t("family.guest.featuresTitle")}>
+          <RoleFeatures />
+        </Section>
+        <Section title={t("family.invitesTitle")}>
+          <Card variant="list">
+            <AcceptMemberInviteRow />
+          </Card>
+        </Section>
       </ScrollContent>
     </TabScreen>
   );

@@ -8,6 +8,7 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
 import { Banner } from "../../components/ui/Banner";
+import { Card } from "../../components/ui/Card";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Footnote } from "../../components/ui/Footnote";
 import { useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
@@ -68,15 +69,18 @@ export function RefundEstimateScreen({ navigation, route }: ScreenProps<"RefundE
         <RefundCard label={enrollment?.label} estimate={estimate} today={today} />
         <RefundSteps steps={estimate.steps.filter(({ lastDate }) => lastDate >= today)} />
         {!invoiceId && estimates.length > 1 && (
-          <ChipField
-            label={t("planner.refund.periodKind")}
-            options={estimates.map(({ periodKind: value }) => ({
-              value,
-              label: t(`planner.refund.${value}`),
-            }))}
-            value={estimate.periodKind}
-            onChange={setPeriodKind}
-          />
+          <Card>
+            <ChipField
+              layout="segments"
+              label={t("planner.refund.periodKind")}
+              options={estimates.map(({ periodKind: value }) => ({
+                value,
+                label: t(`planner.refund.${value}`),
+              }))}
+              value={estimate.periodKind}
+              onChange={setPeriodKind}
+            />
+          </Card>
         )}
         {estimate.sessionDates.length === 0 && (
           <Footnote icon="time-outline">

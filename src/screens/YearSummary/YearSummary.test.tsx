@@ -27,7 +27,7 @@ it("shows the empty state for a year before the first enrollment", async () => {
 
   await pressButton("Previous year");
 
-  expect(screen.getByText("No spending recorded in this year")).toBeOnTheScreen();
+  expect(screen.getByText("No spending recorded")).toBeOnTheScreen();
 });
 
 it("disables the step to a future year", async () => {

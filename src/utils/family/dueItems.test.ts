@@ -29,9 +29,9 @@ const buildChildren = (...overridesList) => [
 ];
 
 it("puts paymentDay 31 on the last day of February", () => {
-  expect(listDueItems(buildChildren({ paymentDay: 31 }), buildBilling(), MONTH, TODAY)[0].dueOn).toBe(
-    "2027-02-28",
-  );
+  expect(
+    listDueItems(buildChildren({ paymentDay: 31 }), buildBilling(), MONTH, TODAY)[0].dueOn,
+  ).toBe("2027-02-28");
 });
 
 it("replaces all of an academy's enrollments with its invoice", () => {
@@ -122,6 +122,19 @@ it.each([
     expect(listDueItems(children, buildBilling(), MONTH, TODAY)).toMatchObject([{ balanceKRW }]);
   },
 );
+
+it("lists a child's unmarked amount as arrears when only a sibling's was marked", () => {
+  const children = [
+    ...buildChildren({ label: "Taekwondo" }),
+    buildChild({
+      enrollments: [buildEnrollment({ paidMonths: [{ month: MONTH, paidOn: "2027-02-10" }] })],
+    }),
+  ];
+
+  expect(listArrears(children, buildBilling(), "2027-03-01")).toMatchObject([
+    { label: "Taekwondo" },
+  ]);
+});
 
 it("omits an automatic payment from the arrears", () => {
   const children = buildChildren(

@@ -26,7 +26,12 @@ export type DueItem = {
   balanceKRW: number | null;
 } & (
   | { source: "invoice"; invoiceId: string }
-  | { source: "enrollment"; enrollmentId: string; isAutoPaid: boolean; paidMonth?: Schemas["PaidMonth"] }
+  | {
+      source: "enrollment";
+      enrollmentId: string;
+      isAutoPaid: boolean;
+      paidMonth?: Schemas["PaidMonth"];
+    }
 );
 
 export interface FeeDifference {
@@ -106,7 +111,12 @@ function findEnrollmentItem(
 }
 
 /** Lists the month's amounts by due date. An invoice replaces its academy's enrollments. */
-export function listDueItems(children: Child[], billing: LinkedBilling, month: string, today: string): DueItem[] {
+export function listDueItems(
+  children: Child[],
+  billing: LinkedBilling,
+  month: string,
+  today: string,
+): DueItem[] {
   const monthInvoices = billing.invoices.filter((invoice) => invoice.month === month);
   const getSortKey = ({ dueOn }: DueItem) => dueOn ?? `${month}-99`;
   return children
@@ -116,7 +126,9 @@ export function listDueItems(children: Child[], billing: LinkedBilling, month: s
         .map((invoice) => createInvoiceItem(child, invoice)),
       ...child.enrollments
         .filter((enrollment) => !monthInvoices.some((invoice) => isSameLink(invoice, enrollment)))
-        .flatMap((enrollment) => findEnrollmentItem(child, enrollment, billing, month, today) ?? []),
+        .flatMap(
+          (enrollment) => findEnrollmentItem(child, enrollment, billing, month, today) ?? [],
+        ),
     ])
     .filter(({ amountKRW }) => amountKRW !== 0)
     .sort((a, b) => getSortKey(a).localeCompare(getSortKey(b)));
@@ -126,35 +138,35 @@ export function isPaid({ balanceKRW }: DueItem): boolean {
   return balanceKRW === 0;
 }
 
-/**
- * Last month's unmarked amount, if the family uses the marks: any of the child's enrollments has one
- * for that month or the month before. One marked today stays listed, so that its row does not move.
- */
-function isLateEnrollmentItem(item: DueItem & { source: "enrollment" }, today: string): boolean {
-  const recentMonths = [shiftMonth(item.month, -1), item.month];
-  const usesMarks = item.child.enrollments
-    .flatMap(({ paidMonths }) => paidMonths)
-    .some(({ month }) => recentMonths.includes(month));
-  return (
-    today.startsWith(shiftMonth(item.month, 1)) &&
-    usesMarks &&
-    !item.isAutoPaid &&
-    (item.paidMonth?.paidOn ?? today) === today
-  );
+/** Whether any enrollment has a paid mark for `month` or the month before. */
+function usesPaidMarks(children: Child[], month: string): boolean {
+  const recentMonths = [shiftMonth(month, -1), month];
+  return children
+    .flatMap(({ enrollments }) => enrollments.flatMap(({ paidMonths }) => paidMonths))
+    .some((paidMonth) => recentMonths.includes(paidMonth.month));
 }
 
-/** The unpaid amounts of the months before `today`, oldest first. */
+/**
+ * The unpaid invoices of the months before `today`, oldest first, and last month's unmarked amounts
+ * if the family uses the marks. One marked today stays listed, so that its row does not move.
+ */
 export function listArrears(children: Child[], billing: LinkedBilling, today: string): DueItem[] {
   const lastMonth = shiftMonth(today.slice(0, 7), -1);
+  const usesMarks = usesPaidMarks(children, lastMonth);
   const earlierMonths = billing.invoices
     .map(({ month }) => month)
     .filter((month) => month < lastMonth);
+
+  function isLate(item: DueItem): boolean {
+    if (item.source === "invoice") return !isPaid(item);
+    if (!usesMarks || item.month !== lastMonth) return false;
+    return !isPaid(item) || item.paidMonth?.paidOn === today;
+  }
+
   return [...new Set([...earlierMonths, lastMonth])]
     .sort()
     .flatMap((month) => listDueItems(children, billing, month, today))
-    .filter((item) =>
-      item.source === "invoice" ? !isPaid(item) : isLateEnrollmentItem(item, today),
-    );
+    .filter(isLate);
 }
 
 /** Next month's amounts that are due within DUE_SOON_DAYS of `today`. */

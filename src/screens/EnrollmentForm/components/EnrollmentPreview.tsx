@@ -9,7 +9,7 @@ import { formatDate, shiftDate, WEEKDAYS } from "../../../utils/dates";
 import { findOverlaps, listClassSessions } from "../../../utils/family/classSessions";
 import { describeOverlaps } from "../../../utils/family/classSessionText";
 import { createLocalEnrollment } from "../../../utils/family/enrollmentEdits";
-import { splitFeeItems } from "../../../utils/family/enrollmentForms";
+import { splitFeeItems, validateDiscounts } from "../../../utils/family/enrollmentForms";
 import { calculateHouseholdTotal, getAllEnrollments } from "../../../utils/family/householdTotals";
 import { expandSchedules } from "../../../utils/listing/classSchedules";
 import { parseDetails, type EnrollmentValues } from "../enrollmentValues";
@@ -56,7 +56,7 @@ export function EnrollmentPreview({ params }: { params: RootStackParamList["Enro
           {describeOverlaps(overlaps, []).join("\n")}
         </Text>
       )}
-      {enrollmentId === DRAFT_ID && others.length > 0 && (
+      {enrollmentId === DRAFT_ID && others.length > 0 && !validateDiscounts(values.items) && (
         <AmountRow
           label={t("planner.preview.total", { month: formatDate(month, "month") })}
           amountKRW={totalKRW}

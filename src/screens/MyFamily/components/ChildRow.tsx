@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { PendingTag } from "../../../components/edits/PendingTag";
 import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { AmountListRow } from "../../../components/money/AmountListRow";
+import { ListRow } from "../../../components/ui/ListRow";
 import type { Child } from "../../../types/household";
 import { isActiveInMonth } from "../../../utils/family/fees";
 import { calculateHouseholdTotal, groupByAcademy } from "../../../utils/family/householdTotals";
@@ -13,15 +14,19 @@ export function ChildRow({ child, month }: { child: Child; month: string }) {
   const count = groupByAcademy(
     child.enrollments.filter((enrollment) => isActiveInMonth(enrollment, month)),
   ).length;
+  const rowProps = {
+    leading: <ChildAvatar child={child} />,
+    title: `${child.name} · ${t(`domain.childGrade.${child.grade}`)}`,
+    tags: child.hasPendingEdit && <PendingTag />,
+    onPress: () => navigation.navigate("ChildDetail", { childId: child.id }),
+  };
 
+  if (count === 0) return <ListRow caption={t("family.child.noFees")} {...rowProps} />;
   return (
     <AmountListRow
-      leading={<ChildAvatar child={child} />}
-      title={`${child.name} · ${t(`domain.childGrade.${child.grade}`)}`}
-      caption={count > 0 ? t("family.child.academyCount", { count }) : t("family.child.noAcademy")}
-      tags={child.hasPendingEdit && <PendingTag />}
+      caption={t("family.child.academyCount", { count })}
       amountKRW={calculateHouseholdTotal(child.enrollments, month)}
-      onPress={() => navigation.navigate("ChildDetail", { childId: child.id })}
+      {...rowProps}
     />
   );
 }

@@ -76,7 +76,7 @@ export function HouseholdOverview({
           ))}
         </Card>
       </Section>
-      <TuitionDueSection shownChildren={household.children} />
+      <TuitionDueSection />
       {hasEnrollments && <YearSummaryLink household={household} month={month} />}
     </>
   );

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { ChildAvatar } from "../../../components/family/ChildAvatar";
 import { MonthTotalHeadline } from "../../../components/family/MonthTotalHeadline";
-import { AmountListRow } from "../../../components/money/AmountListRow";
 import { AmountRow } from "../../../components/money/AmountRow";
 import { Sheet, type SheetProps } from "../../../components/overlays/Sheet";
 import { Column } from "../../../components/ui/Flex";
+import { Footnote } from "../../../components/ui/Footnote";
 import type { Child, Household } from "../../../types/household";
 import { formatDate } from "../../../utils/dates";
 import { formatEnrollmentLabel } from "../../../utils/family/enrollmentText";
@@ -32,12 +31,12 @@ function ChildBreakdown({ child, month }: { child: Child; month: string }) {
   const enrollments = child.enrollments.filter((enrollment) => isActiveInMonth(enrollment, month));
   return (
     <Column gap="xs">
-      <AmountListRow
-        leading={<ChildAvatar child={child} size={36} />}
-        title={child.name}
-        caption={enrollments.length === 0 ? t("family.household.emptyMonth") : undefined}
+      <AmountRow
+        isTotal
+        label={child.name}
         amountKRW={calculateHouseholdTotal(enrollments, month)}
       />
+      {enrollments.length === 0 && <Footnote>{t("family.household.emptyMonth")}</Footnote>}
       {enrollments.map((enrollment) => (
         <AmountRow
           key={enrollment.id}

@@ -40,10 +40,12 @@ export function NeighborhoodSummary({
   return (
     <>
       {comparedEnrollments.length > 0 && (
-        <LinkRow icon="analytics-outline" label={describeDifference()} onPress={sheet.open} />
-      )}
-      {excludedEnrollments.length > 0 && (
-        <Footnote>{t("family.average.excluded", { labels: excludedLabels })}</Footnote>
+        <>
+          <LinkRow icon="analytics-outline" label={describeDifference()} onPress={sheet.open} />
+          {excludedEnrollments.length > 0 && (
+            <Footnote>{t("family.average.excluded", { labels: excludedLabels })}</Footnote>
+          )}
+        </>
       )}
       {needsNeighborhood && (
         <LinkRow

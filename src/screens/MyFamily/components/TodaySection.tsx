@@ -30,14 +30,17 @@ export function TodaySection({ household }: { household: Household }) {
   const todaySessions = classSessions.filter(({ date }) => date === today);
   const openWeek = () => navigation.navigate("FamilyWeek");
 
-  function describeNextClass(): string {
+  function describeEmptyDay() {
     const [nextSession] = excludeCancelled(classSessions);
-    if (!nextSession) return t("planner.today.noTimes");
-    return t("planner.today.next", {
+    if (!nextSession) {
+      return { title: t("planner.today.noSchedule"), caption: t("planner.today.noTimes") };
+    }
+    const caption = t("planner.today.next", {
       weekday: formatDate(nextSession.date, "weekday"),
       time: formatTimeOfDay(nextSession.start),
       label: nextSession.label,
     });
+    return { title: t("planner.today.noClass"), caption };
   }
 
   return (
@@ -61,9 +64,8 @@ export function TodaySection({ household }: { household: Household }) {
           {todaySessions.length === 0 && (
             <ListRow
               leading={<IconTile icon="sunny" tone="accent" />}
-              title={t("planner.today.noClass")}
-              caption={describeNextClass()}
               onPress={openWeek}
+              {...describeEmptyDay()}
             />
           )}
         </Card>

@@ -30,6 +30,7 @@ export function RefundCard({ label, estimate, today }: RefundCardProps) {
   const step = steps.find(({ lastDate }) => lastDate >= today);
   if (!step) return null;
 
+  const stageIndex = STAGES.findIndex(({ share }) => share === step.share);
   const progress =
     sessionDates.length > 0
       ? t("planner.refund.sessionProgress", {
@@ -60,9 +61,9 @@ export function RefundCard({ label, estimate, today }: RefundCardProps) {
         </Text>
       </Column>
       <SegmentBar
-        segments={STAGES.map(({ share, weight }) => ({
+        segments={STAGES.map(({ weight }, index) => ({
           weight,
-          color: share === step.share ? "primary" : "neutralSoft",
+          color: index <= stageIndex ? "primary" : "neutralSoft",
         }))}
       />
       <Column gap="xs">

@@ -37,7 +37,7 @@ export function MonthDueList({ household, month }: { household: Household; month
   return (
     <>
       {items.length > 0 ? (
-        <BalanceCard items={items} arrearsKRW={sumDueItems(arrears).balanceKRW} />
+        <BalanceCard month={month} items={items} arrearsKRW={sumDueItems(arrears).balanceKRW} />
       ) : (
         <EmptyState title={t("planner.due.emptyTitle")} message={t("planner.due.emptyMessage")} />
       )}
@@ -55,12 +55,23 @@ export function MonthDueList({ household, month }: { household: Household; month
         />
       )}
       {isIncomplete && <Footnote>{t("planner.incomplete")}</Footnote>}
-      {items.length > 0 && <Footnote>{t("planner.due.hint")}</Footnote>}
+      {items.some(({ source }) => source === "enrollment") && (
+        <Footnote>{t("planner.due.hint")}</Footnote>
+      )}
+      {items.some(({ source }) => source === "invoice") && (
+        <Footnote icon="link">{t("planner.due.invoiceHint")}</Footnote>
+      )}
     </>
   );
 }
 
-function BalanceCard({ items, arrearsKRW }: { items: DueItem[]; arrearsKRW: number }) {
+interface BalanceCardProps {
+  month: string;
+  items: DueItem[];
+  arrearsKRW: number;
+}
+
+function BalanceCard({ month, items, arrearsKRW }: BalanceCardProps) {
   const { t } = useTranslation();
   const { totalKRW, balanceKRW, unknownCount } = sumDueItems(items);
   const paidKRW = totalKRW - balanceKRW;
@@ -69,7 +80,7 @@ function BalanceCard({ items, arrearsKRW }: { items: DueItem[]; arrearsKRW: numb
     <Card variant="hero" gap="sm">
       <Row gap="xs" justify="space-between">
         <Text role="heading" variant="heading">
-          {t("planner.due.remaining")}
+          {t("planner.due.remaining", { month: formatDate(month, "month") })}
         </Text>
         {items.some(({ child }) => child.hasPendingEdit) && <PendingTag />}
       </Row>

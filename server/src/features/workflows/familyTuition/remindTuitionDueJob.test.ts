@@ -49,14 +49,16 @@ it("treats paymentDay 31 as the last day of February", async () => {
   expect(await runJob()).toHaveLength(1);
 });
 
-it.each([{ paymentDay: 10 }, { paymentDay: 9, endMonth: "2026-12" }, { paymentDay: 9, items: [] }, { paymentDay: 9, isAutoPaid: true }])(
-  "skips an enrollment with %j",
-  async (overrides) => {
-    await createEnrollment(api, (await createFamily(api)).child.id, overrides);
+it.each([
+  { paymentDay: 10 },
+  { paymentDay: 9, endMonth: "2026-12" },
+  { paymentDay: 9, items: [] },
+  { paymentDay: 9, isAutoPaid: true },
+])("skips an enrollment with %j", async (overrides) => {
+  await createEnrollment(api, (await createFamily(api)).child.id, overrides);
 
-    expect(await runJob()).toEqual([]);
-  },
-);
+  expect(await runJob()).toEqual([]);
+});
 
 it("skips a month that is marked as paid", async () => {
   const { parent, child } = await createFamily(api);
