@@ -79,6 +79,7 @@ export const family: Translation<typeof ko.family> = {
     endMonth: "Last month",
     ongoing: "Still attending",
     fromMonth: "From {{month}}",
+    untilMonth: "until {{month}}",
     endBeforeStart: "The last month can't be before the first month.",
     startAfterChange:
       "The fees changed in {{month}}. Choose an earlier month, or remove that change first.",

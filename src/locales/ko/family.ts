@@ -72,6 +72,7 @@ export const family = {
     endMonth: "마지막 달",
     ongoing: "계속 다녀요",
     fromMonth: "{{month}}부터",
+    untilMonth: "{{month}}까지",
     endBeforeStart: "마지막 달은 시작한 달보다 빠를 수 없어요.",
     startAfterChange:
       "{{month}}에 학원비가 바뀌었어요. 그보다 앞선 달을 고르거나 그 변경을 먼저 지워 주세요.",

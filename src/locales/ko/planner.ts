@@ -93,7 +93,7 @@ export const planner = {
     periodKind: "학원이 한 달을 세는 방법",
     calendarMonth: "1일부터",
     paymentDay: "내는 날부터",
-    sessionProgress: "{{total}}번 중 {{elapsed}}번 수업했어요.",
+    sessionProgress: "오늘까지 수업은 {{total}}번 중 {{elapsed}}번이에요.",
     dayProgress: "{{total}}일 중 {{elapsed}}일이 지났어요.",
     share: {
       all: "낸 돈을 모두 돌려받아요.",

@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { buildChild } from "../../../test/factories/household";
+import { buildChild, buildEnrollment } from "../../../test/factories/household";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
@@ -29,6 +29,12 @@ it("hides deletion from a guardian who is not primary", async () => {
   await screen.findByText(/^Only the primary guardian/);
 
   expect(screen.queryByText("Delete child")).toBeNull();
+});
+
+it("shows the last month of an enrollment that is ending", async () => {
+  await renderChild({ enrollments: [buildEnrollment({ endMonth: "2027-02" })] });
+
+  expect(await screen.findByText("Math · until Feb")).toBeOnTheScreen();
 });
 
 it("links to the live map of a paired child", async () => {

@@ -51,12 +51,6 @@ export function MoreScreen() {
                   onPress={() => navigation.navigate("SentInquiries")}
                 />
               )}
-              <SettingsRow
-                icon="notifications"
-                tone="accent"
-                title={t("notifications.title")}
-                onPress={() => navigation.navigate("Notifications")}
-              />
             </Card>
           </Section>
         )}

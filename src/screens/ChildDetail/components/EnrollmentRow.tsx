@@ -6,9 +6,11 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { SUBJECT_TILES } from "../../../constants/domain";
 import type { Enrollment } from "../../../types/household";
+import { formatDate } from "../../../utils/dates";
 import { formatEnrollmentPeriod } from "../../../utils/family/enrollmentText";
 import { isActiveInMonth } from "../../../utils/family/fees";
 import { calculateHouseholdTotal } from "../../../utils/family/householdTotals";
+import { joinParts } from "../../../utils/joinParts";
 
 interface EnrollmentRowProps {
   childId: string;
@@ -20,8 +22,9 @@ interface EnrollmentRowProps {
 export function EnrollmentRow({ childId, enrollment, month }: EnrollmentRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { subject, endMonth } = enrollment;
   const rowProps = {
-    leading: <IconTile {...SUBJECT_TILES[enrollment.subject]} />,
+    leading: <IconTile {...SUBJECT_TILES[subject]} />,
     title: enrollment.label,
     tags: enrollment.hasPendingEdit && <PendingTag />,
     onPress: () =>
@@ -33,7 +36,10 @@ export function EnrollmentRow({ childId, enrollment, month }: EnrollmentRowProps
   }
   return (
     <AmountListRow
-      caption={t(`domain.subject.${enrollment.subject}`)}
+      caption={joinParts([
+        t(`domain.subject.${subject}`),
+        endMonth && t("family.enrollment.untilMonth", { month: formatDate(endMonth, "month") }),
+      ])}
       amountKRW={calculateHouseholdTotal([enrollment], month)}
       {...rowProps}
     />

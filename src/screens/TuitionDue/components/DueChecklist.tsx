@@ -23,37 +23,22 @@ export function DueChecklist({ title, items }: { title: string; items: DueItem[]
   const navigation = useNavigation();
   if (items.length === 0) return null;
 
+  function renderLinkRow(item: DueItem, unpaidIcon: "link" | "repeat", onPress: () => void) {
+    const icon = isPaid(item) ? "checkmark-circle" : unpaidIcon;
+    const leading = <Icon name={icon} size={24} color="primaryText" />;
+    return <DueItemRow key={item.key} item={item} leading={leading} onPress={onPress} />;
+  }
+
   function renderItem(item: DueItem) {
+    const childId = item.child.id;
     if (item.source === "invoice") {
-      const icon = isPaid(item) ? "checkmark-circle" : "link";
-      return (
-        <DueItemRow
-          key={item.key}
-          item={item}
-          leading={<Icon name={icon} size={24} color="primaryText" />}
-          onPress={() =>
-            navigation.navigate("FamilyInvoice", {
-              childId: item.child.id,
-              invoiceId: item.invoiceId,
-            })
-          }
-        />
+      return renderLinkRow(item, "link", () =>
+        navigation.navigate("FamilyInvoice", { childId, invoiceId: item.invoiceId }),
       );
     }
     if (item.isAutoPaid) {
-      const icon = isPaid(item) ? "checkmark-circle" : "repeat";
-      return (
-        <DueItemRow
-          key={item.key}
-          item={item}
-          leading={<Icon name={icon} size={24} color="primaryText" />}
-          onPress={() =>
-            navigation.navigate("EnrollmentDetail", {
-              childId: item.child.id,
-              enrollmentId: item.enrollmentId,
-            })
-          }
-        />
+      return renderLinkRow(item, "repeat", () =>
+        navigation.navigate("EnrollmentDetail", { childId, enrollmentId: item.enrollmentId }),
       );
     }
     return (
