@@ -10,7 +10,7 @@ import type { DeviceServices } from "./services/DeviceServices";
 import { clearBrowsingHistory } from "./state/clearBrowsingHistory";
 import { restorePersistedStores } from "./state/createPersistedStore";
 import { migrateGuardianContacts } from "./state/migrateGuardianContacts";
-import { restoreSession, useSessionStore } from "./state/session";
+import { findSessionChange, restoreSession, useSessionStore } from "./state/session";
 import { startAccessSync } from "./sync/accessSync";
 import { startAccountSync } from "./sync/accountSync";
 import { startAlarmSync } from "./sync/alarmSync";
@@ -20,42 +20,60 @@ import { startFamilyPrefetch } from "./sync/familyPrefetch";
 import { startLocationShareSync, subscribeToPositions } from "./sync/locationShareSync";
 import { startSignOutSync } from "./sync/signOutSync";
 
-/** Loads what the first screen needs, and connects the stores to the device services. */
-export async function initializeApp(services: DeviceServices): Promise<void> {
-  onlineManager.setEventListener(services.network.subscribe);
-  AppState.addEventListener("change", (status) => focusManager.setFocused(status === "active"));
+async function restoreState({ tokenStorage }: DeviceServices): Promise<void> {
+  try {
+    await Promise.all([
+      loadFonts(FONT_FILES),
+      restorePersistedStores(),
+      restoreSession(tokenStorage),
+    ]);
+    await migrateGuardianContacts();
+  } finally {
+    // The recovery screen needs the translations when a step fails.
+    await initializeTranslations();
+  }
+}
 
-  // The recovery screen needs the translations when one of these steps fails.
-  const restoration = Promise.all([
-    loadFonts(FONT_FILES),
-    restorePersistedStores(),
-    restoreSession(services.tokenStorage),
-  ])
-    .then(migrateGuardianContacts)
-    .finally(initializeTranslations);
-  subscribeToPositions(services.location, restoration);
-  await restoration;
-  startAlarmSync(services.location);
-  startLocationShareSync(services.location);
+function startSyncs({ location, deviceName }: DeviceServices): void {
+  startAlarmSync(location);
+  startLocationShareSync(location);
   startSignOutSync();
   startAccessSync();
   startEditQueue();
   startAccountSync();
   startFamilyPrefetch();
-  if (services.deviceName) startDeviceNameSync(services.deviceName);
+  if (deviceName) startDeviceNameSync(deviceName);
+}
+
+/** Keeps the open screens and the shown notifications consistent with the session. */
+function watchSession({ notifications }: DeviceServices): void {
   if (useSessionStore.getState().hasExpired) openSignIn();
 
-  useSessionStore.subscribe(({ session, hasExpired }, previousState) => {
-    const previousUserId = previousState.session?.userId;
-    if (previousUserId && previousUserId !== session?.userId) {
-      void services.notifications.dismissAll();
-      clearBrowsingHistory();
-      closeAccountScreens();
-    } else if (hasExpired && !previousState.hasExpired) {
-      void services.notifications.dismissAll();
-      openSignIn();
-    } else if (!hasExpired && previousState.hasExpired) {
-      void invalidateAccountQueries();
+  useSessionStore.subscribe((state, previousState) => {
+    switch (findSessionChange(state, previousState)?.kind) {
+      case "signedOut":
+        void notifications.dismissAll();
+        clearBrowsingHistory();
+        closeAccountScreens();
+        break;
+      case "expired":
+        void notifications.dismissAll();
+        openSignIn();
+        break;
+      case "renewed":
+        void invalidateAccountQueries();
     }
   });
+}
+
+/** Loads what the first screen needs, and connects the stores to the device services. */
+export async function initializeApp(services: DeviceServices): Promise<void> {
+  onlineManager.setEventListener(services.network.subscribe);
+  AppState.addEventListener("change", (status) => focusManager.setFocused(status === "active"));
+
+  const restoration = restoreState(services);
+  subscribeToPositions(services.location, restoration);
+  await restoration;
+  startSyncs(services);
+  watchSession(services);
 }

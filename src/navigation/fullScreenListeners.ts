@@ -2,7 +2,7 @@ import { Keyboard } from "react-native";
 import { closeDialog, useDialogStore } from "../state/dialog";
 import { guardCurrentTap } from "../state/doubleTapGuard";
 import { hideToast } from "../state/toast";
-import { navigationRef } from "./navigationRef";
+import { isUninterruptibleScreenOpen } from "./navigationRef";
 
 /** The navigation listeners of the alarm and the fake call, which nothing may cover. */
 export const fullScreenListeners = {
@@ -18,6 +18,5 @@ export const fullScreenListeners = {
 
 /** A dialog that opens during the alarm or a call, as after a slow request, waits until it ends. */
 export function updateDialogDeferral(): void {
-  const routeName = navigationRef.getCurrentRoute()?.name;
-  useDialogStore.setState({ isDeferred: routeName === "Alarm" || routeName === "IncomingCall" });
+  useDialogStore.setState({ isDeferred: isUninterruptibleScreenOpen() });
 }

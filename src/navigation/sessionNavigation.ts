@@ -1,7 +1,4 @@
-import { navigationRef } from "./navigationRef";
-
-/** Sign-in would hide the alarm's call buttons, or show a bystander that a call is fake. */
-const UNINTERRUPTIBLE_SCREENS = new Set<string | undefined>(["Alarm", "IncomingCall"]);
+import { isUninterruptibleScreenOpen, navigationRef } from "./navigationRef";
 
 function retryAfterEvent(eventName: "ready" | "state"): void {
   const removeListener = navigationRef.addListener(eventName, () => {
@@ -13,8 +10,7 @@ function retryAfterEvent(eventName: "ready" | "state"): void {
 /** Opens sign-in over the current screen, or after an uninterruptible screen has closed. */
 export function openSignIn(): void {
   if (!navigationRef.isReady()) retryAfterEvent("ready");
-  else if (UNINTERRUPTIBLE_SCREENS.has(navigationRef.getCurrentRoute()?.name))
-    retryAfterEvent("state");
+  else if (isUninterruptibleScreenOpen()) retryAfterEvent("state");
   else navigationRef.navigate("SignIn");
 }
 

@@ -18,25 +18,35 @@ interface EntryState {
 
 const IDLE_STATE: EntryState = { digits: "", givenName: null, message: null };
 
-export function useKioskEntry(kiosk: KioskSession) {
-  const { haptics } = useDeviceServices();
-  const { preview, checkIn } = useKioskRequests(kiosk);
-  const [state, setState] = useState(IDLE_STATE);
-  const [pauseSeconds, setPauseSeconds] = useState(0);
-  const { digits, givenName } = state;
-  const isBusy = preview.isPending || checkIn.isPending;
+/** Like useState, but the value falls by 1 each second until it is 0. */
+function useSecondsCountdown() {
+  const [seconds, setSeconds] = useState(0);
+  useEffect(() => {
+    if (seconds === 0) return undefined;
+    const timer = setTimeout(() => setSeconds(seconds - 1), 1000);
+    return () => clearTimeout(timer);
+  }, [seconds]);
+  return [seconds, setSeconds] as const;
+}
 
+/** Returns to IDLE_STATE after IDLE_TIMEOUT_MS without a change, unless a request is running. */
+function useEntryState(isBusy: boolean) {
+  const [state, setState] = useState(IDLE_STATE);
   useEffect(() => {
     if (isBusy || state === IDLE_STATE) return undefined;
     const timer = setTimeout(() => setState(IDLE_STATE), IDLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [state, isBusy]);
+  return [state, setState] as const;
+}
 
-  useEffect(() => {
-    if (pauseSeconds === 0) return undefined;
-    const timer = setTimeout(() => setPauseSeconds(pauseSeconds - 1), 1000);
-    return () => clearTimeout(timer);
-  }, [pauseSeconds]);
+export function useKioskEntry(kiosk: KioskSession) {
+  const { haptics } = useDeviceServices();
+  const { preview, checkIn } = useKioskRequests(kiosk);
+  const isBusy = preview.isPending || checkIn.isPending;
+  const [state, setState] = useEntryState(isBusy);
+  const [pauseSeconds, setPauseSeconds] = useSecondsCountdown();
+  const { digits, givenName } = state;
 
   function showFailure(error: unknown) {
     haptics.play("error");

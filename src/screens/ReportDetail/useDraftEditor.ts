@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { RequestBody, Schemas } from "../../api/types";
 import { confirmOverwrite } from "../../components/reports/confirmOverwrite";
+import { confirmSending } from "../../components/reports/confirmSending";
 import {
   useDeleteReportDraft,
   useGenerateReports,
@@ -37,12 +38,7 @@ export function useDraftEditor(report: Schemas["Report"]) {
   }
 
   async function confirmAndSend() {
-    const isConfirmed = await showDialog({
-      title: t("reports.send.confirmTitle", { count: 1 }),
-      message: t("reports.send.confirmMessage"),
-      confirmLabel: t("reports.send.confirm"),
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmSending(1))) return;
     const { id, revision } = isDirty ? await updateDraft.mutateAsync({ body, isAiDraft }) : report;
     const { sentCount } = await sendReports.mutateAsync({ reports: [{ id, revision }] });
     // The refetch then shows the cause: the report was already sent, or the link has changed.
