@@ -40,7 +40,7 @@ httpClient.interceptors.request.use((request) => {
   return request;
 });
 
-/** Applies what `response` says about the session, unless the session has changed since. */
+/** Applies the session status in `response`, unless the session has changed since. */
 function updateSession({ config, headers }: AxiosResponse, errorCode?: Schemas["ErrorCode"]) {
   if (config.headers.Authorization !== getAuthorizationHeader()) return;
   if (errorCode === "unauthenticated") expireSession();

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { confirmDiscard } from "../state/dialog";
 
-/** Asks before a screen with unsaved input closes. Call the returned function after saving. */
+/** Requests confirmation before a screen with unsaved input closes. Call the returned function after saving. */
 export function useDiscardGuard(isDirty: boolean): () => void {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);

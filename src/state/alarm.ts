@@ -15,7 +15,7 @@ interface AlarmState {
   userId: string | null;
   /** Set during the seconds in which the student can still cancel the alarm. */
   countdownStartedAtMs: number | null;
-  /** The latest alert. It replaces an earlier one, which would tell the guardians nothing more. */
+  /** The latest alert. It replaces an earlier one, which it makes redundant. */
   alert: OwnAlert | null;
 }
 

@@ -64,7 +64,7 @@ export async function startSharing(
   await startSendingPositions(location);
 }
 
-/** Stops the updates at once, also offline. The server is told as soon as it is reachable. */
+/** Stops the updates at once, also offline. The server is notified as soon as it is reachable. */
 export async function stopSharing(location: DeviceLocation): Promise<void> {
   const { share } = useLocationShareStore.getState();
   if (share) {

@@ -10,7 +10,7 @@ export type Enrollment = Schemas["Enrollment"] & EditableRecord;
 
 export interface Child extends Omit<Schemas["HouseholdChild"], "enrollments">, EditableRecord {
   enrollments: Enrollment[];
-  /** True until the server has stored the child, and can answer requests about them. */
+  /** True until the server has stored the child, and can serve requests about them. */
   isLocalOnly?: boolean;
 }
 

@@ -5,7 +5,7 @@ export type RosterEntryValues = Required<RequestBody<"updateRosterEntry">>;
 /** The server's entry, with the queued edits applied. */
 export type RosterEntry = Schemas["RosterEntry"] & {
   hasPendingEdit?: boolean;
-  /** True until the server has stored the entry, and can answer requests about it. */
+  /** True until the server has stored the entry, and can serve requests about it. */
   isLocalOnly?: boolean;
 };
 

@@ -61,7 +61,7 @@ export function formatSenderName({ name }: Schemas["Inquiry"]): string {
   return name ?? t("inquiries.deletedSender");
 }
 
-/** What an inquiry says about its student. Its name is the guardian's, so the form asks for one. */
+/** An inquiry's values for its student. Its name is the guardian's, so the form asks for one. */
 export function getInitialEntryValues({
   reservedEntryId,
   childGrade,

@@ -29,7 +29,7 @@ export async function deleteRowsBefore(
 ): Promise<void> {
   const table = raw(tableName);
   const timeColumn = raw(TIME_COLUMNS[tableName]);
-  // Without ORDER BY, a plan that does not know the cutoff would read the whole table.
+  // Without ORDER BY, a generic plan would read the whole table.
   const statement = sql`
     DELETE FROM ${table}
     WHERE ctid = ANY (ARRAY(

@@ -9,7 +9,7 @@ const HEARTBEAT_TIMEOUT_MS = 60_000;
 const MIN_CONSECUTIVE_HEARTBEATS = 3;
 
 /**
- * graphile-worker keeps the lock of a killed process for four hours. A lock's age cannot tell a
+ * graphile-worker keeps the lock of a killed process for four hours. A lock's age cannot distinguish a
  * killed process from a long job, so each process records which of its worker pools are alive, and
  * unlocks the jobs of pools that no process reports. Call the result every HEARTBEAT_INTERVAL_MS.
  */

@@ -30,7 +30,7 @@ function waitForFailureOrAbort(events: WorkerEvents, signal: AbortSignal): Promi
 
 /**
  * Keeps the pool's id in `livePoolIds` until its last worker stops, and resolves then. The pool's
- * own promise cannot tell: in graphile-worker 0.17 it never settles after several results could not
+ * own promise is unusable: in graphile-worker 0.17 it never settles after several results could not
  * be recorded, and the jobs of a pool that stays in `livePoolIds` are never unlocked.
  */
 function trackWorkers(events: WorkerEvents, livePoolIds: Set<string>): Promise<void> {

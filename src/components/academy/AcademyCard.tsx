@@ -29,7 +29,7 @@ interface AcademyCardProps {
   priceSelection?: PriceSelection;
   /** The widest level of the region to name. Null names no level. */
   firstAreaLevel?: keyof Region | null;
-  /** Tells branches with one name apart. */
+  /** Distinguishes branches with one name. */
   showsRoad?: boolean;
   /** A row below the price. */
   footer?: ReactNode;

@@ -13,7 +13,7 @@ import { useCodeForm } from "./useCodeForm";
 interface InviteCodeFormProps {
   title: string;
   message: string;
-  /** Says where the code comes from. */
+  /** Describes where the code comes from. */
   steps: string[];
   submitLabel: string;
   /** Submitted when the form opens. */

@@ -17,10 +17,10 @@ interface InviteRowsProps {
   expiresAt: string | null;
   title: string;
   caption: string;
-  /** Replaces `caption` while a code is unused. The default says that a new code replaces it. */
+  /** Replaces `caption` while a code is unused. The default states that a new code replaces it. */
   pendingCaption?: string;
   instruction: string;
-  /** Says what the code gives access to. */
+  /** Describes what the code gives access to. */
   warning: string;
   createShareMessage: (code: string) => string;
   requestCode: () => Promise<Schemas["IssuedCode"]>;

@@ -3,7 +3,7 @@ import { useNow } from "../../hooks/time/useNow";
 import { getSeoulTime } from "../../utils/dates";
 import { Tag } from "../ui/Tag";
 
-/** Says by the clock alone whether one of today's classes is running or over. */
+/** Shows by the clock alone whether one of today's classes is running or over. */
 export function ClassProgressTag({ start, end }: { start: string; end: string }) {
   const { t } = useTranslation();
   const time = getSeoulTime(useNow());

@@ -23,7 +23,7 @@ export interface MapEventHandlers {
   onDrag?: () => void;
 }
 
-/** Keeps the page in sync with `scene`, answers its byte range requests and reports its events. */
+/** Keeps the page in sync with `scene`, serves its byte range requests and reports its events. */
 export function useMapBridge(
   scene: MapScene,
   initialCamera: MapCamera,

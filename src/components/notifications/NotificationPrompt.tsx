@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useNotificationPrompt } from "../../hooks/device/useNotificationPrompt";
 import type { NotificationPromptReason } from "../../state/notificationPrompts";
 
-/** Asks for the notification permission when its screen is in front. */
+/** Requests the notification permission when its screen is focused. */
 export function NotificationPrompt({ reason }: { reason: NotificationPromptReason }) {
   const promptForNotifications = useNotificationPrompt();
   const isFocused = useIsFocused();

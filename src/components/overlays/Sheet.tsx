@@ -4,7 +4,7 @@ import { SheetLayer } from "./SheetLayer";
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
 
 export interface SheetProps extends SheetPanelProps {
-  /** Asks before the sheet closes by drag, backdrop or Android back. */
+  /** Requests confirmation before the sheet closes by drag, backdrop or Android back. */
   isDirty?: boolean;
 }
 

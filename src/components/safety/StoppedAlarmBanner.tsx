@@ -13,7 +13,7 @@ const APPEARANCES = {
   safe: { icon: "checkmark-circle", tone: "success" },
 } as const;
 
-/** Tells a student what happens to their alert after the alarm screen has closed. */
+/** Shows a student what happens to their alert after the alarm screen has closed. */
 export function StoppedAlarmBanner() {
   const { t } = useTranslation();
   const alert = useAlarmStore((state) => state.alert);

@@ -32,7 +32,7 @@ export function useChildAlarm(childId: string) {
   });
 }
 
-/** Tells the student that a guardian has `alarmId` on screen. */
+/** Notifies the student that a guardian has `alarmId` on screen. */
 export function useMarkAlarmOpened(childId: string, alarmId: string | undefined): void {
   const { mutate } = useMutation({
     mutationFn: markAlarmOpened,

@@ -4,7 +4,7 @@ import type { Schemas } from "../../api/types";
 import { useAccountKey } from "../../cache/queryKeys";
 import { useCurrentAcademy } from "../useCurrentAcademy";
 
-/** The server answers with the closest group for which the academy has a price. */
+/** The server returns the closest group for which the academy has a price. */
 export function usePricePosition(group: Schemas["PriceGroup"]) {
   const { id: academyId } = useCurrentAcademy();
   return useQuery({

@@ -4,7 +4,7 @@ import { showDialog } from "../../state/dialog";
 import { showSuccessToast } from "../../state/toast";
 import { isAlertPending } from "../../utils/alarmAlert";
 
-/** Says what the guardians will learn, and offers "I'm safe". Call it before `endAlarm`. */
+/** Shows what the guardians will receive, and offers "I'm safe". Call it before `endAlarm`. */
 export async function announceStop(): Promise<void> {
   const { countdownStartedAtMs, alert } = useAlarmStore.getState();
   if (countdownStartedAtMs !== null) {

@@ -4,7 +4,7 @@ import type { InterruptionListener } from "../audio";
 const RETRY_DELAY_MS = 1000;
 
 /**
- * Plays until the returned function is called. expo-audio pauses for good when earphones
+ * Plays until the returned function is called. expo-audio pauses permanently when earphones
  * disconnect, when another app takes the audio focus, and from the lock screen's button.
  */
 export function playContinuously(player: AudioPlayer, onInterruption: InterruptionListener) {

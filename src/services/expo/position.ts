@@ -24,7 +24,7 @@ async function readFreshLocation(): Promise<Location.LocationObject | null> {
   return location;
 }
 
-/** Returns null when the device has neither a fresh nor a recent position. */
+/** Returns null when the device has neither a current nor a recent position. */
 export async function readPosition(): Promise<Position | null> {
   const location =
     (await readFreshLocation()) ??

@@ -10,7 +10,7 @@ export function createTileArchive(assetId: number): TileArchive {
       const { localUri } = await Asset.fromModule(assetId).downloadAsync();
       if (localUri === null) throw new Error(`Tile archive asset ${assetId} has no localUri`);
 
-      // The default mode also asks for write access, which iOS refuses inside the app bundle.
+      // The default mode also requests write access, which iOS denies inside the app bundle.
       const handle = new File(localUri).open(FileMode.ReadOnly);
       try {
         handle.offset = offset;

@@ -32,7 +32,7 @@ export function formatPriceComparison(
   if (differencePercent === null) return t("search.average.checkHours");
   const position = classifyDifference(differencePercent);
   const differenceRatio = differencePercent / 100;
-  // Fees differ widely by subject, so a difference from the average of all of them says so.
+  // Fees differ widely by subject, so a difference from the average of all of them is labeled.
   if (subject === null && position !== "similar") {
     const difference = formatSignedPercent(differenceRatio);
     return t(`search.average.${basis}.allSubjects`, { difference });

@@ -23,7 +23,7 @@ export function formatEnrollmentPeriod({ startMonth, endMonth }: Enrollment): st
   return endMonth === startMonth ? start : `${start} – ${formatDate(endMonth, "yearMonth")}`;
 }
 
-/** Names the average's area and sample size, and says when it is the district's. */
+/** Names the average's area and sample size, and states when it is the district's. */
 export function formatEnrollmentAverage({ average }: Enrollment): string {
   if (!average) return t("family.average.none");
   return t(`family.average.${average.level}`, {

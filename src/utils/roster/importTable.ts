@@ -15,7 +15,7 @@ const SINGLE_COLUMN_FIELDS: ImportField[] = [
   "status",
 ];
 
-/** When a field takes one column, the column that had it goes to the note. */
+/** When a field takes one column, the column that had it is assigned to the note. */
 export function assignField(
   table: ImportTable,
   columnIndex: number,

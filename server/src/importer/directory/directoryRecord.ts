@@ -32,7 +32,7 @@ export const REQUIRED_DIRECTORY_COLUMNS: Column[] = [
   "address",
 ];
 
-// Some files have these columns and leave them blank in every row, so a blank says nothing.
+// Some files have these columns and leave them blank in every row, so a blank is not a value.
 const FIELDS_IGNORED_WHEN_BLANK: RecordField[] = [
   "courseList",
   "tuitionDisclosure",
@@ -40,7 +40,7 @@ const FIELDS_IGNORED_WHEN_BLANK: RecordField[] = [
   "openedOn",
 ];
 
-/** What the NEIS directory says about one academy. Dates are YYYY-MM-DD. */
+/** One academy's values in the NEIS directory. Dates are YYYY-MM-DD. */
 export interface DirectoryRecord {
   officeCode: string;
   registrationNumber: string;

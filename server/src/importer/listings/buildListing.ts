@@ -55,7 +55,7 @@ function hasIncidentalAdultBand(grades: GradeBand[], courses: Course[]): boolean
   return isAdultOnly && courses.some((course) => course.gradeBands.length === 0);
 }
 
-/** Combines what the public sources say about one academy. */
+/** Combines one academy's values from the public sources. */
 export function buildListing(
   { record, address, addressText, region }: LocatedRecord,
   { schedule, position, isKeptOpen, today }: ListingInputs,

@@ -2,7 +2,7 @@ import { gradeBandSchema, type GradeBand, type Subject } from "../../domain/enum
 import { SCHOOL_SUBJECTS } from "./subjects.ts";
 
 // 초급, 중고급 and 초중급 are levels. 초등고학년 and 초등고 are the upper elementary years.
-// The category suffix (유아/초·중·고) only says that the students are minors.
+// The category suffix (유아/초·중·고) only means that the students are minors.
 const NON_GRADE_PATTERN =
   /(?:[초중][,.·/]?){0,2}[초중고]급|(?<=초등 ?\(?)[중고](?!등)|유아\/초·중·고/g;
 // Runs such as 초중고, 중고등, 유초등 and 초,중등.

@@ -11,12 +11,12 @@ export interface BusinessRegistration {
   district?: string;
 }
 
-/** The registry gave no usable answer. The message contains no key and no personal data. */
+/** The registry sent no valid response. The message contains no key and no personal data. */
 export class BusinessRegistryError extends Error {
   override name = "BusinessRegistryError";
 }
 
-/** Each method rejects with a BusinessRegistryError when it has no answer within `timeoutMs`. */
+/** Each method rejects with a BusinessRegistryError when it has no response within `timeoutMs`. */
 export interface BusinessRegistry {
   getStatus: (businessNo: string, timeoutMs: number) => Promise<BusinessStatus>;
   /** Whether every given field matches. A mismatch does not identify the field. */

@@ -47,7 +47,7 @@ interface Page {
 }
 
 async function fetchResponse(url: URL) {
-  // The API answers "Accept: application/json" with HTTP 500.
+  // The API responds to "Accept: application/json" with HTTP 500.
   const request = { headers: { Accept: "*/*" }, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) };
   // Messages name only the host because the URL contains the key.
   const response = await fetch(url, request).catch(() => {

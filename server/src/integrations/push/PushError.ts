@@ -1,6 +1,6 @@
 const MAX_RETRY_AFTER_MS = 3_600_000;
 
-/** A response of FCM or APNs that asks for a retry. */
+/** A response of FCM or APNs that requests a retry. */
 export class PushError extends Error {
   override readonly name = "PushError";
   /** 0 unless the Retry-After header holds a number of seconds. */

@@ -30,7 +30,7 @@ function describeSample({ areaName, subject, academyType, sampleSize }: Schemas[
   });
 }
 
-/** Says why the academy has no price, and what its neighbors usually charge. */
+/** Shows why the academy has no price, and what its neighbors usually charge. */
 export function UnknownPrice({ academy, priceSelection }: UnknownPriceProps) {
   const { usualRange } = academy;
   return (

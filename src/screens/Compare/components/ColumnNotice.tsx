@@ -6,7 +6,7 @@ import { setComparedCourse } from "../../../state/comparisonActions";
 import type { ComparisonColumn } from "../../../utils/comparison/columns";
 import { formatMoney } from "../../../utils/money";
 
-/** Says that a compared academy has closed, or that its course has changed. */
+/** Shows that a compared academy has closed, or that its course has changed. */
 export function ColumnNotice({ column }: { column: ComparisonColumn }) {
   const { t } = useTranslation();
   const { academyName: name, change, course } = column;

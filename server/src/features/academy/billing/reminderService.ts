@@ -80,7 +80,7 @@ export async function sendReminders(
   scope: AccountScope & { academyId: string },
   selection: ReminderSelection,
 ) {
-  // A concurrent send or payment holds these locks until it commits, so the plan sees its result.
+  // A concurrent send or payment holds these locks until it commits, so the plan reads its result.
   await lockRosterEntries(context.db, scope, selection.rosterEntryIds);
   const { reminders, skipped } = await planReminders(context, scope.accountId, selection);
 

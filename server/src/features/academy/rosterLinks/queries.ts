@@ -142,7 +142,7 @@ export async function endRosterLink(
   );
   if (!link) return null;
 
-  // A separate statement also sees the notifications of a send that the update waited for.
+  // A separate statement also reads the notifications of a send that the update waited for.
   await executeStatement(
     db,
     sql`

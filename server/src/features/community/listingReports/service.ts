@@ -46,7 +46,7 @@ export async function settleReport(
   await notifyOfOutcome(context, reports, outcome);
 }
 
-/** The owner of an academy that has closed may never answer. */
+/** The owner of an academy that has closed may never respond. */
 export function isWaitingForOperator(
   { ownerEmail, createdAt }: UnsettledReport,
   now: Date,

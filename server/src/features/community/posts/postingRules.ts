@@ -16,7 +16,7 @@ export const POST_THROTTLE: Throttle = {
   errorCode: "tooManyPosts",
 };
 
-/** An owner may answer a backlog of reviews and questions at once. */
+/** An owner may reply to a backlog of reviews and questions at once. */
 const OWNER_POST_THROTTLE: Throttle = { ...POST_THROTTLE, name: "ownerPost", maxUseCount: 200 };
 
 /** Applies the rules that every new or edited post shares, and returns its academy. */
