@@ -153,7 +153,7 @@ export const ACADEMY_ATTENDANCE_QUERIES: QueryName[] = [
   "studentAttendance",
 ];
 export const GRADE_QUERIES: QueryName[] = ["assessments", "studentGrades"];
-export const NOTICE_QUERIES: QueryName[] = ["notices", "notice"];
+const NOTICE_QUERIES: QueryName[] = ["notices", "notice"];
 export const REPORT_QUERIES: QueryName[] = [
   "reports",
   "report",

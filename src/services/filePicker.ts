@@ -1,4 +1,4 @@
-export interface PickedFile {
+interface PickedFile {
   name: string;
   /** Null when the file is larger than `maxSizeBytes`. */
   base64: string | null;

@@ -1,4 +1,4 @@
-export interface Workbook {
+interface Workbook {
   /** An .xlsx file. */
   base64: string;
   /** Without the extension. May hold users' text: the service removes unsafe characters. */

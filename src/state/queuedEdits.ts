@@ -43,7 +43,7 @@ export type EditRequest<Id extends QueuedOperationId = QueuedOperationId> = {
   };
 }[Id];
 
-export type EditState =
+type EditState =
   | { status: "pending" }
   | { status: "applied"; appliedAt: number }
   | { status: "refused"; errorMessage: string };

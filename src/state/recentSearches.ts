@@ -5,7 +5,7 @@ import { createPersistedStore } from "./createPersistedStore";
 
 const MAX_RECENT_SEARCHES = 8;
 
-export interface SavedResult {
+interface SavedResult {
   academies: Schemas["AcademyCard"][];
   savedAtMs: number;
 }

@@ -6,7 +6,7 @@ import type { MapPoint } from "../utils/map/messages";
 import { createPersistedStore } from "./createPersistedStore";
 import { setSearchMapView } from "./searchMapView";
 
-export interface SearchState {
+interface SearchState {
   region: Region;
   filters: SearchFilters;
   sort: Schemas["AcademySort"];

@@ -9,7 +9,7 @@ interface SearchMapView {
 }
 
 /** The search map's last view, which outlives the map while the list is shown. */
-export const useSearchMapViewStore = create<{ view: SearchMapView | null }>(() => ({ view: null }));
+const useSearchMapViewStore = create<{ view: SearchMapView | null }>(() => ({ view: null }));
 
 /** Returns null once another region has been picked. */
 export function findSearchMapView(region: Region): SearchMapView | null {

@@ -23,7 +23,7 @@ export function getAlertStatus(alert: OwnAlert, receipt?: Schemas["AlarmReceipt"
   return receipt.isPushAccepted ? "sent" : alert.delivery;
 }
 
-export type StopStatus = "alertPending" | "refused" | "stopPending" | "stopped" | "safe";
+type StopStatus = "alertPending" | "refused" | "stopPending" | "stopped" | "safe";
 
 /** Returns what to show the student after the siren has stopped, or null. */
 export function getStopStatus(alert: OwnAlert, nowMs: number): StopStatus | null {

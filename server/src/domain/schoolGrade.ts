@@ -2,7 +2,7 @@ import { type ChildGrade, childGradeSchema } from "./enums.ts";
 
 const GRADES = childGradeSchema.options;
 
-export interface CurrentGrade {
+interface CurrentGrade {
   grade: ChildGrade;
   /** True when a user must confirm it: a preschool child may have started school, or left high3. */
   needsConfirmation: boolean;

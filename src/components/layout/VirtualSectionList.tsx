@@ -6,7 +6,7 @@ import { Column } from "../ui/Flex";
 import { Section, type SectionProps } from "../ui/Section";
 import { VirtualList, type VirtualListProps } from "./VirtualList";
 
-export interface ListSection<Item> extends Pick<SectionProps, "title" | "action"> {
+interface ListSection<Item> extends Pick<SectionProps, "title" | "action"> {
   id: string;
   items: Item[];
 }

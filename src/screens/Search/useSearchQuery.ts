@@ -7,7 +7,7 @@ import {
   type SearchCriteria,
 } from "../../utils/directory/searchCriteria";
 
-export type SortedSearchQuery = AcademySearchQuery & { sort: Schemas["AcademySort"] };
+type SortedSearchQuery = AcademySearchQuery & { sort: Schemas["AcademySort"] };
 
 /** The request that lists `criteria` in the selected order. Distance needs an origin. */
 export function useSearchQuery(criteria: SearchCriteria): SortedSearchQuery {

@@ -19,7 +19,7 @@ export interface ComparisonColumn {
   change: { previousCourse: Course | null } | null;
 }
 
-export interface ColumnSources {
+interface ColumnSources {
   entry: ComparisonEntry;
   snapshot?: ComparisonSnapshot;
   listing?: { academy: Schemas["Academy"]; fetchedAtMs: number };

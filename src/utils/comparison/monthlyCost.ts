@@ -5,7 +5,7 @@ import { getListedHours } from "../directory/courses";
 
 type Course = Schemas["Course"];
 
-export type CostAssumptions = Omit<ComparisonEntry, "academyId" | "courseId">;
+type CostAssumptions = Omit<ComparisonEntry, "academyId" | "courseId">;
 
 export interface MonthlyCost {
   /** Not rounded, so that unedited hours give back the fee exactly. */

@@ -17,7 +17,7 @@ const TEXTBOOK_LABEL = "교재비";
 /** Absorbs the floating-point error of dividing a fee by fractional hours. */
 const RATE_TOLERANCE_KRW = 1e-6;
 
-export interface ExtraRow {
+interface ExtraRow {
   label: string;
   /** One for each column. */
   amountTexts: string[];

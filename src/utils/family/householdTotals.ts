@@ -5,7 +5,7 @@ import { getMonthlyItems, getOneTimeCosts, isActiveInMonth, sumFeeItems } from "
 
 const TREND_MONTH_COUNT = 6;
 
-export type TotalChange =
+type TotalChange =
   { kind: "new" } | { kind: "unchanged" } | { kind: "changed"; amountKRW: number; ratio: number };
 
 export interface NeighborhoodComparison {

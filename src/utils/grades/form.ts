@@ -7,7 +7,7 @@ import { parseScore } from "./scores";
 type SavedGrade = Schemas["Assessment"]["grades"][number];
 
 /** One student's inputs, as typed. */
-export interface GradeRow {
+interface GradeRow {
   rosterEntryId: string;
   name: string;
   isPreschool: boolean;

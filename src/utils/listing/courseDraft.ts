@@ -4,7 +4,7 @@ import { sumBy } from "../collections";
 type CourseEdit = Schemas["CourseEdit"];
 
 /** Unsaved changes. They are saved together, so that parents get one notification for all. */
-export type CourseDraft = RequestBody<"saveCourses">;
+type CourseDraft = RequestBody<"saveCourses">;
 
 export const EMPTY_COURSE_DRAFT: CourseDraft = { courses: [], deletedCourseIds: [] };
 

@@ -10,7 +10,7 @@ import { SLIP_STYLES } from "./slipStyles";
 
 const SLIPS_PER_PAGE = 8;
 
-export type Slip = Schemas["IssuedRosterInvite"] & {
+type Slip = Schemas["IssuedRosterInvite"] & {
   name: string;
   /** The class, and the label that distinguishes the student from a namesake. */
   detail: string;

@@ -4,7 +4,7 @@ import { formatRecordLabel, RECORD_FIELDS, type DirectoryRecord } from "./direct
 import { findRenumberings } from "./findRenumberings.ts";
 import { mergeRecord } from "./mergeRecord.ts";
 
-export interface OfficeInput {
+interface OfficeInput {
   incomingRecords: DirectoryRecord[];
   /** An invalid row still shows that its academy exists. */
   skippedNumbers: string[];

@@ -10,7 +10,7 @@ export interface StoredAcademy {
   courseSource: string | null;
 }
 
-export interface IncomingAcademy extends PublicAcademy {
+interface IncomingAcademy extends PublicAcademy {
   id: string;
   hasCourseChanges?: boolean;
 }

@@ -6,7 +6,7 @@ import { deleteCourses, listStoredCourses, upsertCourses } from "./courseQueries
 import { diffCourses } from "./diffCourses.ts";
 import type { Listing, StoredCourse } from "./listing.ts";
 
-export interface ListingUpdate extends Listing {
+interface ListingUpdate extends Listing {
   stored: StoredAcademy;
 }
 

@@ -1,4 +1,4 @@
-export interface LabelMinutes {
+interface LabelMinutes {
   monthlyMinutes: number;
   isEstimated: boolean;
 }

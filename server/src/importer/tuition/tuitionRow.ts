@@ -7,7 +7,7 @@ import { isPlausibleFee, parseCount, parseWholeNumber } from "../parsers/values.
 import { parseRowDate, type ImportDates } from "../sourceDate.ts";
 
 /** One file of the national service's export, which numbers a district's courses across files. */
-export interface ExportPart {
+interface ExportPart {
   firstSerialNumber: number;
   lastSerialNumber: number;
   sourceDate: string;

@@ -1,5 +1,5 @@
 /** In pixels. `x` and `y` are the top left corner. */
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;

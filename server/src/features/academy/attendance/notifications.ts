@@ -15,7 +15,7 @@ export interface LinkedStudent {
   academyName: string;
 }
 
-export interface LateStudent extends LinkedStudent {
+interface LateStudent extends LinkedStudent {
   classStartsAt: string;
 }
 

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { instantSchema } from "../../../domain/fields.ts";
 import { pageQuerySchema } from "../../../http/pagination.ts";
 
-export const changeCategorySchema = z
+const changeCategorySchema = z
   .enum(["money", "students", "members", "academy"])
   .meta({ id: "ChangeCategory" });
 export type ChangeCategory = z.output<typeof changeCategorySchema>;

@@ -8,7 +8,7 @@ import type { ClassSession, DateRange } from "./schemas.ts";
 
 type SessionTime = Pick<ClassSession, "date" | "start">;
 
-export interface ScheduleMessage {
+interface ScheduleMessage {
   title: LocalizedText;
   body: LocalizedText;
 }

@@ -11,7 +11,7 @@ import { selectOwnerEmail, type NamedAccount } from "../accounts/queries.ts";
 import type { ListingPosition } from "../entrance/addressQueries.ts";
 import type { ChangeRequest, ListingAddress } from "./schemas.ts";
 
-export interface NewChangeRequest extends Pick<ChangeRequest, "field" | "value"> {
+interface NewChangeRequest extends Pick<ChangeRequest, "field" | "value"> {
   neighborhood: Omit<ListingAddress, "roadAddress"> | null;
 }
 

@@ -14,7 +14,7 @@ export const assignmentSchema = z.object({
   role: academyRoleSchema,
   classNames: z.array(z.string()).default([]),
 });
-export type Assignment = z.output<typeof assignmentSchema>;
+type Assignment = z.output<typeof assignmentSchema>;
 
 type RoleAndClasses = Pick<Member, "role" | "classes">;
 

@@ -28,7 +28,7 @@ export const memberFieldsSchema = z.object({
 });
 export type MemberFields = z.output<typeof memberFieldsSchema>;
 
-export const memberSchema = z
+const memberSchema = z
   .object({
     id: z.uuid(),
     name: z.string().describe("What the academy calls the member."),
@@ -40,7 +40,7 @@ export const memberSchema = z
   .meta({ id: "Member" });
 export type Member = z.output<typeof memberSchema>;
 
-export const memberInviteSchema = z
+const memberInviteSchema = z
   .object({
     id: z.uuid(),
     name: z.string(),

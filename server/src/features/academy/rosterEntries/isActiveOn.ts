@@ -1,6 +1,6 @@
 import type { StatusChange } from "./schemas.ts";
 
-export interface StatusHistory {
+interface StatusHistory {
   enrolledOn: string;
   /** Oldest first. */
   statusChanges: StatusChange[];

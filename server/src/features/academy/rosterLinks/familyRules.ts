@@ -1,4 +1,4 @@
-export interface EarlierLink {
+interface EarlierLink {
   /** The primary guardian of the link's child. Null after that user is deleted. */
   parentId: string | null;
   /** Null when the family reads the entry's records from its start. */

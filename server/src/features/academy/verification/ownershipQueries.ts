@@ -10,7 +10,7 @@ import { selectOwnerEmail } from "../accounts/queries.ts";
 import { formatListingAddress } from "../listingChanges/listingAddress.ts";
 import type { NewListing } from "./schemas.ts";
 
-export interface RequestedAcademy {
+interface RequestedAcademy {
   id: string;
   sourceId: string | null;
   name: string;

@@ -10,7 +10,7 @@ export const regionFilterShape = {
   dong: regionNameSchema.describe("Needs sido and sigungu."),
 };
 
-export type RegionFilter = z.output<z.ZodObject<typeof regionFilterShape>>;
+type RegionFilter = z.output<z.ZodObject<typeof regionFilterShape>>;
 
 /** District and neighborhood names repeat across the country, so each needs its parent. */
 export function checkRegionFilter(filter: RegionFilter, context: z.RefinementCtx): void {

@@ -92,7 +92,7 @@ export async function updateAreasFromDongs(db: Database, areaKeys: string[]): Pr
 }
 
 /** `areaKeys` must include the district of each dong in it. */
-export interface PriceScope {
+interface PriceScope {
   areaKeys: string[];
   subjects: string[];
 }

@@ -3,9 +3,9 @@ import type { IndexedAcademy, IndexedCourse } from "./indexedAcademy.ts";
 
 /** "any" means that none is selected. */
 export type SubjectKey = Subject | "any";
-export type GradeBandKey = GradeBand | "any";
+type GradeBandKey = GradeBand | "any";
 
-export interface RepresentativePrice {
+interface RepresentativePrice {
   subject: SubjectKey;
   gradeBand: GradeBandKey;
   /** With no subject selected, an art course is still compared with art, not with every subject. */

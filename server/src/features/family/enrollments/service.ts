@@ -19,7 +19,7 @@ import {
 import type { EnrollmentChanges, EnrollmentKey, NewEnrollment } from "./schemas.ts";
 
 export const MAX_ENROLLMENT_COUNT = 60;
-export const MAX_ONE_TIME_COST_COUNT = 300;
+const MAX_ONE_TIME_COST_COUNT = 300;
 
 export async function addEnrollment(context: Context, childId: string, enrollment: NewEnrollment) {
   const { db, clock } = context;

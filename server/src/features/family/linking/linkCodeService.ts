@@ -22,7 +22,7 @@ interface CodeEntry {
   throttleSubject: string;
 }
 
-export interface RedeemedCode {
+interface RedeemedCode {
   child: LockedChild;
   issuedByUserId: string;
 }

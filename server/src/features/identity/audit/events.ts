@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { DETAILS_SCHEMAS } from "./details.ts";
 
-export const auditActionSchema = z
+const auditActionSchema = z
   .enum([
     // The subject is the academy.
     "accountClosed",

@@ -10,7 +10,7 @@ import { consumeAllowances, refundAllowances, type Allowance } from "../throttle
 import { CODE_LIFETIME_MINUTES } from "./limits.ts";
 import { deleteCodes, insertCode, lockLiveCodes, recordFailedAttempt } from "./queries.ts";
 
-export type GuessResult = "matched" | "mismatched" | "expired";
+type GuessResult = "matched" | "mismatched" | "expired";
 
 function hashScope(context: Context, scope: string): Buffer {
   return createKeyedHash(context, "signInEmail", scope);
