@@ -93,3 +93,10 @@ export async function deleteOtherMemberClasses(db: Database, memberId: string, c
 export async function deleteMemberNotifications(db: Database, memberId: string): Promise<void> {
   await executeStatement(db, sql`DELETE FROM notifications WHERE member_id = ${memberId}`);
 }
+
+export async function deleteIssuedRosterInvites(db: Database, memberId: string) {
+  await executeStatement(
+    db,
+    sql`DELETE FROM roster_invite_codes WHERE issuer_member_id = ${memberId}`,
+  );
+}

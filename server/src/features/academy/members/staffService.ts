@@ -15,6 +15,7 @@ import { deleteMember, insertMemberClasses, type MemberKey } from "./queries.ts"
 import type { MemberFields } from "./schemas.ts";
 import { recordMembershipChanges, removeAcademyMember } from "./service.ts";
 import {
+  deleteIssuedRosterInvites,
   deleteMemberNotifications,
   deleteOtherMemberClasses,
   findMemberForUpdate,
@@ -64,6 +65,7 @@ export async function updateStaffMember(
   const member = await lockStaffMember(db, key);
   if (isDeepStrictEqual(member, previous)) return;
   if (hasLostAccess(previous, member)) await deleteMemberNotifications(db, memberId);
+  if (!hasPermission(member.role, "manageRoster")) await deleteIssuedRosterInvites(db, memberId);
   await recordAuditEvent(context, owner, {
     action: "memberChanged",
     accountId: owner.accountId,

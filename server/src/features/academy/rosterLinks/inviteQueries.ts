@@ -9,12 +9,12 @@ interface NewInviteCode {
   expiresAt: string;
 }
 
-export async function insertInviteCodes(db: Database, codes: NewInviteCode[]): Promise<void> {
+export async function insertInviteCodes(db: Database, issuerMemberId: string, codes: NewInviteCode[]): Promise<void> {
   await executeStatement(
     db,
     sql`
-      INSERT INTO roster_invite_codes (roster_entry_id, code_hash, expires_at)
-      SELECT * FROM unnest(
+      INSERT INTO roster_invite_codes (issuer_member_id, roster_entry_id, code_hash, expires_at)
+      SELECT ${issuerMemberId}::uuid, * FROM unnest(
         ${codes.map((code) => code.rosterEntryId)}::uuid[],
         ${codes.map((code) => code.codeHash)}::bytea[],
         ${codes.map((code) => code.expiresAt)}::timestamptz[])`,

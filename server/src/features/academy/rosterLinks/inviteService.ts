@@ -16,15 +16,17 @@ const ISSUE_THROTTLE: Throttle = {
   window: { days: 1 },
 };
 
-/** Skips linked entries and ids outside `scope`. An entry's earlier codes stay valid. */
+export type InviteIssuer = AccountScope & { memberId: string };
+
+/** Skips linked entries and ids outside the issuer's scope. An entry's earlier codes stay valid. */
 export function issueRosterInvites(
   context: Context,
-  scope: AccountScope,
+  issuer: InviteIssuer,
   rosterEntryIds: string[],
 ) {
   return runWithTransactionContext(context, async (transactionContext) => {
     const { db } = transactionContext;
-    const entries = await lockRosterEntries(db, scope, rosterEntryIds);
+    const entries = await lockRosterEntries(db, issuer, rosterEntryIds);
     const invites = entries
       .filter(({ childId }) => childId === null)
       .map(({ id, attendanceNumber }) => ({
@@ -32,9 +34,9 @@ export function issueRosterInvites(
         attendanceNumber,
         ...generateCode(context, INVITE_LIFETIME),
       }));
-    const allowance = { throttle: ISSUE_THROTTLE, subject: scope.accountId };
+    const allowance = { throttle: ISSUE_THROTTLE, subject: issuer.accountId };
     await consumeAllowances(transactionContext, [allowance], invites.length);
-    await insertInviteCodes(db, invites);
+    await insertInviteCodes(db, issuer.memberId, invites);
     return invites.map(({ codeHash, ...invite }) => invite);
   });
 }

@@ -12,7 +12,7 @@ import type { RosterEntryKey } from "../rosterEntries/schemas.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { getReadableFrom, isFamilyChange } from "./familyRules.ts";
 import { deleteInviteCodes, findInvite } from "./inviteQueries.ts";
-import { issueRosterInvites } from "./inviteService.ts";
+import { issueRosterInvites, type InviteIssuer } from "./inviteService.ts";
 import { notifyLinkedFamily } from "./notifyLinkedFamily.ts";
 import { getLinkHistory, insertRosterLink } from "./queries.ts";
 import type { RosterInvite } from "./schemas.ts";
@@ -22,7 +22,7 @@ interface CodeEntry {
   userId: string;
 }
 
-export async function issueRosterInvite(context: Context, key: RosterEntryKey) {
+export async function issueRosterInvite(context: Context, key: RosterEntryKey & InviteIssuer) {
   const { id } = await lockRosterEntry(context.db, key);
   const [invite] = await issueRosterInvites(context, key, [id]);
   if (!invite) throw new ApiError("rosterEntryAlreadyLinked", `rosterEntryId ${id} is linked`);
