@@ -3,7 +3,9 @@ import { createPayment, type BilledStudent } from "../../dev/factories/billing.t
 import { saveStudentFee } from "../../src/features/academy/billing/feeService.ts";
 import { addCharge, waiveInvoice } from "../../src/features/academy/billing/itemService.ts";
 import { reversePayments } from "../../src/features/academy/billing/paymentService.ts";
+import { editBillingSettings } from "../../src/features/academy/billing/settingsService.ts";
 import { previewSettlement } from "../../src/features/academy/billing/settlementService.ts";
+import { editRosterEntry } from "../../src/features/academy/roster/service.ts";
 import { changeRosterStatus } from "../../src/features/academy/roster/statusService.ts";
 import type { RosterStatus } from "../../src/features/academy/rosterEntries/schemas.ts";
 import {
@@ -89,6 +91,10 @@ const ACTIONS: Record<string, Action> = {
       label: null,
     });
   },
+  changePaymentDay: (api, { owner, rosterEntry }, percent) =>
+    editRosterEntry(api, owner, { id: rosterEntry.id, paymentDay: (percent % 31) + 1 }),
+  changePeriodKind: (api, { owner }, percent) =>
+    editBillingSettings(api, owner, { periodKind: percent > 50 ? "paymentDay" : "calendarMonth" }),
   pause: createStatusAction("paused"),
   withdraw: createStatusAction("withdrawn"),
   resume: createStatusAction("active"),

@@ -6,7 +6,7 @@ import { listFamilyInvoices } from "../../src/features/academy/billing/readQueri
 import { getBillingMonth } from "../../src/features/academy/billing/readService.ts";
 import { editBillingSettings } from "../../src/features/academy/billing/settingsService.ts";
 import { exportRecords } from "../../src/features/academy/workbook/service.ts";
-import { shiftDate } from "../../src/time/seoulTime.ts";
+import { shiftDate, shiftMonth } from "../../src/time/seoulTime.ts";
 import { createBilledStudent, listStudentInvoices, runInvoiceJobOn } from "../billing.ts";
 import { readWorkbookRecords } from "../readWorkbookRecords.ts";
 import { setUpTestApi } from "../testApi.ts";
@@ -114,6 +114,22 @@ it.each([
         incomeKRW: receivedKRW - refundedKRW,
         previewErrorsKRW: [],
       });
+    }
+  },
+  TIMEOUT_MS,
+);
+
+it(
+  "leaves no overlap or gap between the periods of consecutive months in a random year",
+  async () => {
+    const { students } = await simulateYear(5, "paymentDay");
+
+    for (const student of students) {
+      const invoices = await listStudentInvoices(api, student);
+      for (const { month, endDate } of invoices) {
+        const next = invoices.find((invoice) => invoice.month === shiftMonth(month, 1));
+        if (next) expect(next.startDate).toBe(shiftDate(endDate, 1));
+      }
     }
   },
   TIMEOUT_MS,

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { formatLineName } from "../../utils/billing/invoiceLines";
+import { formatLineName, isTransitionTuition } from "../../utils/billing/invoiceLines";
 import { describeInvoice, getHeadlineAmount } from "../../utils/billing/invoices";
 import { formatDate } from "../../utils/dates";
 import { MoneyFigure } from "../money/MoneyFigure";
@@ -50,6 +50,11 @@ export function InvoiceCard({ invoice }: { invoice: Schemas["InvoiceDetail"] }) 
             <FeeRow label={t("invoice.refunded")} amountKRW={invoice.refundedKRW} />
           )}
         </FeeGroup>
+      )}
+      {invoice.items.some(isTransitionTuition) && (
+        <Text variant="caption" color="textMuted">
+          {t("invoice.transitionNote")}
+        </Text>
       )}
     </Card>
   );

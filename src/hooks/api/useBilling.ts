@@ -75,7 +75,7 @@ export function useUpdateBillingSettings() {
   return useMutation({
     mutationFn: (changes: RequestBody<"updateBillingSettings">) =>
       billingApi.updateBillingSettings(academyId, changes),
-    meta: { invalidates: ["billingSettings", "reminderPreview"] },
+    meta: { invalidates: ["billingSettings", "reminderPreview", "invoice"] },
   });
 }
 

@@ -74,7 +74,13 @@ export const billing: Translation<typeof ko.billing> = {
       paymentDay: "A month from each student's payment day",
     },
     periodNote:
-      "Proration and refunds use the teaching period. A change applies from the next invoice, whose period can then overlap the last one or leave a gap. Settle those days with a waiver or a charge.",
+      "Proration and refunds use the teaching period. When it or a payment day changes, each day is still billed exactly once.",
+    periodChange: {
+      title: "Change the teaching period?",
+      message:
+        "Each next invoice starts the day after the last one ends. That one invoice is calculated by days, so its amount differs.\n\nIn the month that you add your first students, this month's invoices get the new dates and keep their amounts.",
+      confirm: "Change",
+    },
     autoReminder: "Remind on the due date",
     autoReminderCaption: "Sent once, at about 10 AM, to families who have not paid.",
   },

@@ -12,6 +12,8 @@ export const invoice: Translation<typeof ko.invoice> = {
   refundDeadline: "Refund deadline",
   dueDate: "Due date",
   period: "Teaching period",
+  transitionNote: "The teaching period or payment day changed, so this one invoice is calculated by days.",
+  tuitionForDays: "Tuition ({{days}} days)",
   itemKind: {
     tuition: "Tuition",
     extra: "Extra",
@@ -90,6 +92,7 @@ export const invoice: Translation<typeof ko.invoice> = {
     otherOwed: "Still owed for other months",
     deadline: "By {{date}}",
     previous: "Billed before",
+    later: "The month not yet begun",
     resumed: "Classes after returning",
     action: {
       void: "{{month}} invoice is voided",
@@ -105,7 +108,7 @@ export const invoice: Translation<typeof ko.invoice> = {
       all: "Teaching has not begun, so all of it is credited.",
       twoThirds: "That is under a third, so two thirds are credited.",
       half: "That is under half, so half is credited.",
-      none: "That is half or more, so nothing is credited.",
+      none: "That is half or more, so nothing is credited for this month.",
     },
     share: {
       all: "All of {{amount}}",

@@ -9,6 +9,8 @@ export const invoice = {
   refundDeadline: "환불 기한",
   dueDate: "납부일",
   period: "수업 기간",
+  transitionNote: "수업 기간이나 납부일이 바뀌어서, 이번 청구서만 날짜 수로 계산했어요.",
+  tuitionForDays: "수업료 ({{days}}일분)",
   itemKind: {
     tuition: "수업료",
     extra: "기타 비용",
@@ -87,6 +89,7 @@ export const invoice = {
     otherOwed: "다른 달에 받을 금액",
     deadline: "{{date}}까지",
     previous: "원래 청구 금액",
+    later: "아직 시작하지 않은 달",
     resumed: "복귀한 뒤의 수업",
     action: {
       void: "{{month}} 청구서를 취소해요",
@@ -102,7 +105,7 @@ export const invoice = {
       all: "수업 시작 전이라 전액을 빼요.",
       twoThirds: "3분의 1이 지나기 전이라 3분의 2를 빼요.",
       half: "절반이 지나기 전이라 절반을 빼요.",
-      none: "절반 이상 지나서 빼는 금액이 없어요.",
+      none: "절반 이상 지나서 이 달에서는 빼지 않아요.",
     },
     share: {
       all: "{{amount}} 전액",

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { fillField } from "../../../test/fillField";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
@@ -51,5 +51,15 @@ it("requires confirmation to delete the bank account", async () => {
   await pressButton("Delete");
 
   expect(await screen.findByText("Delete this bank account?")).toBeOnTheScreen();
+  expect(listRequests("updateBillingSettings")).toEqual([]);
+});
+
+it("requires confirmation to change periodKind", async () => {
+  await renderMemberScreen(BillingSettingsScreen);
+  await pressButton(/Teaching period/);
+
+  await fireEvent.press(await screen.findByRole("radio", { name: /payment day/ }));
+
+  expect(await screen.findByText("Change the teaching period?")).toBeOnTheScreen();
   expect(listRequests("updateBillingSettings")).toEqual([]);
 });

@@ -13,6 +13,7 @@ import { SwitchRow } from "../../components/ui/SwitchRow";
 import { useBillingSettings, useUpdateBillingSettings } from "../../hooks/api/useBilling";
 import { useRecordSheet } from "../../hooks/useRecordSheet";
 import { useSheet } from "../../hooks/useSheet";
+import { showDialog } from "../../state/dialog";
 import { BankAccountSheet } from "./components/BankAccountSheet";
 
 const PERIOD_KINDS = ["calendarMonth", "paymentDay"] as const;
@@ -26,6 +27,16 @@ function SettingsContent({
   const { mutateAsync: updateSettings } = useUpdateBillingSettings();
   const accountSheet = useRecordSheet<Schemas["BankAccount"] | null>();
   const periodSheet = useSheet();
+
+  async function confirmPeriodKind(value: typeof periodKind) {
+    if (value === periodKind) return;
+    const isConfirmed = await showDialog({
+      title: t("billing.settings.periodChange.title"),
+      message: t("billing.settings.periodChange.message"),
+      confirmLabel: t("billing.settings.periodChange.confirm"),
+    });
+    if (isConfirmed) await updateSettings({ periodKind: value });
+  }
 
   return (
     <>
@@ -69,7 +80,7 @@ function SettingsContent({
           label: t(`billing.settings.period.${value}`),
         }))}
         value={periodKind}
-        onChange={(value) => updateSettings({ periodKind: value })}
+        onChange={confirmPeriodKind}
         {...periodSheet.props}
       />
     </>

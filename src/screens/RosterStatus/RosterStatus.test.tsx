@@ -48,6 +48,7 @@ it("starts a corrected credit's working from the amount without the earlier cred
       totalCount: 12,
       lastDate: "2027-01-11",
       feeKRW: 300_000,
+      laterKRW: 0,
       resumedKRW: 0,
       creditKRW: 150_000,
     },

@@ -7,5 +7,11 @@ const NAMED_KINDS: Schemas["InvoiceItemKind"][] = ["extra", "discount", "charge"
 export function formatLineName({ kind, label }: Schemas["InvoiceLine"]): string {
   const name = t(`invoice.itemKind.${kind}`);
   if (label === null) return name;
+  if (kind === "tuition") return t("invoice.tuitionForDays", { days: label });
   return NAMED_KINDS.includes(kind) ? label : `${name} (${label})`;
+}
+
+/** Only the tuition of a transition period has a label: its days over those of a regular period. */
+export function isTransitionTuition({ kind, label }: Schemas["InvoiceLine"]): boolean {
+  return kind === "tuition" && label !== null;
 }

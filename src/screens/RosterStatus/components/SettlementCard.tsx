@@ -12,15 +12,15 @@ import { formatInvoiceMonth } from "../../../utils/billing/invoices";
 import { formatDate } from "../../../utils/dates";
 import { formatMoney } from "../../../utils/money";
 
-function CreditRows({ share, feeKRW, creditKRW, resumedKRW }: Schemas["CreditWorking"]) {
+function CreditRows({ share, feeKRW, laterKRW, creditKRW, resumedKRW }: Schemas["CreditWorking"]) {
   const { t } = useTranslation();
-  if (share === "none") return null;
   return (
     <>
-      <FeeRow
+      {share !== "none" && (<FeeRow
         label={t(`invoice.settlement.share.${share}`, { amount: formatMoney(feeKRW) })}
-        amountKRW={-creditKRW - resumedKRW}
-      />
+        amountKRW={laterKRW - creditKRW - resumedKRW}
+      />)}
+      {laterKRW > 0 && <FeeRow label={t("invoice.settlement.later")} amountKRW={-laterKRW} />}
       {resumedKRW > 0 && <FeeRow label={t("invoice.settlement.resumed")} amountKRW={resumedKRW} />}
     </>
   );

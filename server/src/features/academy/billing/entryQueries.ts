@@ -12,11 +12,17 @@ import { selectClassIdsOn, STATUS_CHANGES } from "../rosterEntries/sqlFragments.
 import type { FeeChange } from "./feeSchemas.ts";
 import type { BillingEntry } from "./ledger.ts";
 import { DEFAULT_SETTINGS } from "./settingsQueries.ts";
-import { HAS_PAYMENTS } from "./sqlFragments.ts";
+import { HAS_PAYMENTS, PERIOD_COLUMNS } from "./sqlFragments.ts";
 
 const FEE_CHANGES = selectJsonArray(sql`
   SELECT to_char(from_month, 'YYYY-MM') AS "fromMonth", tuition_krw AS "tuitionKRW", items
   FROM roster_fee_changes WHERE roster_entry_id = entry.id ORDER BY from_month`);
+
+const INVOICED_PERIODS = selectJsonArray(sql`
+  SELECT to_char(month, 'YYYY-MM') AS month, ${PERIOD_COLUMNS}
+  FROM invoices
+  WHERE roster_entry_id = entry.id
+    AND month >= date_trunc('month', entry.created_at AT TIME ZONE 'Asia/Seoul')`);
 
 export function listBillingEntries(db: Database, rosterEntryIds: string[]) {
   return queryRows<BillingEntry>(
@@ -27,7 +33,7 @@ export function listBillingEntries(db: Database, rosterEntryIds: string[]) {
         to_char(next_invoice_month, 'YYYY-MM') AS "nextInvoiceMonth", payment_day AS "paymentDay",
         coalesce(period_kind, ${DEFAULT_SETTINGS.periodKind}) AS "periodKind",
         amount_krw AS "initialTuitionKRW", ${FEE_CHANGES} AS "feeChanges",
-        ${STATUS_CHANGES} AS "statusChanges"
+        ${STATUS_CHANGES} AS "statusChanges", ${INVOICED_PERIODS} AS "invoicedPeriods"
       FROM roster_entries AS entry LEFT JOIN billing_settings USING (account_id)
       WHERE id = ANY (${bindArray(rosterEntryIds)})`,
   );
@@ -42,6 +48,14 @@ export async function lockUnbilledEntryIds(db: Database, month: string, limit: n
       JOIN academy_accounts AS account ON account.id = entry.account_id
       WHERE entry.next_invoice_month <= ${`${month}-01`} AND account.closed_at IS NULL
       LIMIT ${limit} FOR NO KEY UPDATE OF entry SKIP LOCKED`,
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function lockAccountEntryIds(db: Database, accountId: string) {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    sql`SELECT id FROM roster_entries WHERE account_id = ${accountId} ORDER BY id FOR NO KEY UPDATE`,
   );
   return rows.map(({ id }) => id);
 }

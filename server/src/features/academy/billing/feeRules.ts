@@ -1,5 +1,5 @@
 import type { Fee } from "./feeSchemas.ts";
-import { sumKnownAmounts, type BillingEntry } from "./ledger.ts";
+import { countDays, sumKnownAmounts, type BillingEntry, type InvoicePeriod } from "./ledger.ts";
 import type { InvoiceLine } from "./schemas.ts";
 
 export function getFeeInMonth(entry: BillingEntry, month: string): Fee {
@@ -25,4 +25,25 @@ export function listFeeLines({ tuitionKRW, items }: Fee): InvoiceLine[] {
     if (discountKRW > 0) lines.push({ kind: "discount", label, amountKRW: -discountKRW });
   }
   return lines;
+}
+
+/**
+ * A transition period is billed by calendar days, rounded down to the won. Its tuition's label is
+ * "dayCount/regularDayCount".
+ */
+export function listPeriodFeeLines(fee: Fee, period: InvoicePeriod): InvoiceLine[] {
+  const { regularDayCount } = period;
+  if (regularDayCount === null) return listFeeLines(fee);
+
+  const dayCount = countDays(period);
+  const scaleAmount = (amountKRW: number) => Math.floor((amountKRW * dayCount) / regularDayCount);
+  const lines = listFeeLines({
+    tuitionKRW: fee.tuitionKRW === null ? null : scaleAmount(fee.tuitionKRW),
+    items: fee.items.map((item) =>
+      item.kind === "percentDiscount" ? item : { ...item, amountKRW: scaleAmount(item.amountKRW) },
+    ),
+  });
+  return lines.map((line) =>
+    line.kind === "tuition" ? { ...line, label: `${dayCount}/${regularDayCount}` } : line,
+  );
 }

@@ -57,7 +57,8 @@ const creditWorkingSchema = z
     elapsedCount: z.int(),
     totalCount: z.int(),
     share: refundShareSchema,
-    feeKRW: z.int().describe("The billed amount without one-time charges and arrears."),
+    feeKRW: z.int().describe("The running month's fee, without one-time charges and arrears."),
+    laterKRW: z.int().describe("The fee for the rest of a period of over a month, credited in full."),
     resumedKRW: z.int().describe("The fee for the rest of the period after a pause ends."),
     creditKRW: z.int(),
   })

@@ -5,10 +5,10 @@ import { formatSeoulMonth, listMonths } from "../../../time/seoulTime.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { recordLedgerEvents } from "./auditEvents.ts";
 import { deleteFeeChangesAfter, upsertFeeChange } from "./entryQueries.ts";
-import { getFeeInMonth, listFeeLines } from "./feeRules.ts";
+import { getFeeInMonth, listFeeLines, listPeriodFeeLines } from "./feeRules.ts";
 import type { FeeChange } from "./feeSchemas.ts";
 import { listEntryInvoices, saveInvoiceItems } from "./invoiceQueries.ts";
-import { draftMonthlyInvoice } from "./invoiceRules.ts";
+import { draftMonthlyInvoice, getTeachingPeriod } from "./invoiceRules.ts";
 import { findCredit, getBillingEntry, prepareEntryChange } from "./issueService.ts";
 import {
   getBilledAmount,
@@ -32,11 +32,11 @@ async function planRepricing(
   change: FeeChange,
 ) {
   const invoices = await listEntryInvoices(db, [entry.id]);
-  const lines = listFeeLines(change);
   const plans = [];
   const keptMonths = [];
   for (const month of listMonths(change.fromMonth, formatSeoulMonth(clock.now()))) {
     const invoice = invoices.find((candidate) => candidate.month === month);
+    const lines = listPeriodFeeLines(change, getTeachingPeriod(entry, month));
     const previousItems = invoice?.items ?? [];
     const feeItems = previousItems.filter(isFeeItem);
     const previousLines = feeItems.map(({ kind, label, amountKRW }) => ({

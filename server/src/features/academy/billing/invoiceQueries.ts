@@ -3,8 +3,8 @@ import { bindArray } from "../../../db/bindArray.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
 import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
-import type { InvoiceDraft, LedgerInvoice } from "./ledger.ts";
-import { INVOICE_COLUMNS, IS_VISIBLE_TO_FAMILY } from "./sqlFragments.ts";
+import type { InvoiceDraft, LedgerInvoice, Period } from "./ledger.ts";
+import { INVOICE_COLUMNS, IS_VISIBLE_TO_FAMILY, PERIOD_COLUMNS } from "./sqlFragments.ts";
 
 const STORED_ITEMS = selectJsonArray(sql`
   SELECT id, kind, label, amount_krw AS "amountKRW",
@@ -12,7 +12,7 @@ const STORED_ITEMS = selectJsonArray(sql`
   FROM invoice_items WHERE invoice_id = invoice.id ORDER BY sort_index`);
 
 const LEDGER_COLUMNS = sql`
-  ${INVOICE_COLUMNS}, start_date AS "startDate", end_date AS "endDate",
+  ${INVOICE_COLUMNS}, ${PERIOD_COLUMNS},
   entry.id AS "rosterEntryId", entry.name AS "studentName", ${STORED_ITEMS} AS items`;
 
 function listLedgerInvoices(db: Database, condition: Sql) {
@@ -77,10 +77,13 @@ export async function saveInvoiceItems(
   await executeStatement(
     db,
     sql`
-      INSERT INTO invoices (account_id, roster_entry_id, month, due_on, start_date, end_date)
-      SELECT entry.account_id, entry.id, to_date(month, 'YYYY-MM'), "dueOn", "startDate", "endDate"
+      INSERT INTO invoices (account_id, roster_entry_id, month, due_on, start_date, end_date,
+        regular_day_count)
+      SELECT entry.account_id, entry.id, to_date(month, 'YYYY-MM'), "dueOn", "startDate", "endDate",
+        "regularDayCount"
       FROM jsonb_to_recordset(${JSON.stringify(drafts)})
-        AS draft ("rosterEntryId" uuid, month text, "dueOn" date, "startDate" date, "endDate" date)
+        AS draft ("rosterEntryId" uuid, month text, "dueOn" date, "startDate" date, "endDate" date,
+          "regularDayCount" smallint)
       JOIN roster_entries AS entry ON entry.id = draft."rosterEntryId"
       ON CONFLICT (roster_entry_id, month) DO NOTHING`,
   );
@@ -119,4 +122,13 @@ export async function postponeSettledInvoices(
 
 export async function updateInvoiceDueDate(db: Database, invoiceId: string, dueOn: string) {
   await executeStatement(db, sql`UPDATE invoices SET due_on = ${dueOn} WHERE id = ${invoiceId}`);
+}
+
+export async function updateInvoicePeriod(db: Database, invoiceId: string, period: Period) {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE invoices SET start_date = ${period.startDate}, end_date = ${period.endDate}
+      WHERE id = ${invoiceId}`,
+  );
 }

@@ -1,17 +1,36 @@
 import { getDayInMonth, listDates, shiftDate, shiftMonth } from "../../../time/seoulTime.ts";
 import { isActiveOn } from "../rosterEntries/isActiveOn.ts";
-import { getFeeInMonth, listFeeLines } from "./feeRules.ts";
-import type { BillingEntry, InvoiceDraft, Period } from "./ledger.ts";
+import { getFeeInMonth, listPeriodFeeLines } from "./feeRules.ts";
+import { countDays, type BillingEntry, type InvoiceDraft, type InvoicePeriod, type Period } from "./ledger.ts";
 
 /** A first period also covers the days between the enrollment and the payment day. */
-export function getTeachingPeriod(entry: BillingEntry, month: string): Period {
+export function getRegularPeriod(entry: BillingEntry, month: string): Period {
   const startDay = entry.periodKind === "paymentDay" ? entry.paymentDay : 1;
   const startDate = getDayInMonth(month, startDay);
-  const startsEarly = entry.enrolledOn.startsWith(month) && entry.enrolledOn < startDate;
+  const isFirst = entry.invoicedPeriods.every((period) => period.month >= month);
+  const startsEarly = isFirst && entry.enrolledOn.startsWith(month) && entry.enrolledOn < startDate;
   return {
     startDate: startsEarly ? entry.enrolledOn : startDate,
     endDate: shiftDate(getDayInMonth(shiftMonth(month, 1), startDay), -1),
   };
+}
+
+/**
+ * The period of the month's invoice. A new one adjoins the invoices of the months before and after
+ * it, so that each day is billed once. After a change of periodKind or paymentDay, that makes one
+ * transition period longer or shorter than the regular one.
+ */
+export function getTeachingPeriod(entry: BillingEntry, month: string): InvoicePeriod {
+  const [previous, invoiced, next] = [shiftMonth(month, -1), month, shiftMonth(month, 1)].map(
+    (otherMonth) => entry.invoicedPeriods.find((period) => period.month === otherMonth),
+  );
+  if (invoiced) return invoiced;
+
+  const regular = getRegularPeriod(entry, month);
+  const startDate = previous ? shiftDate(previous.endDate, 1) : regular.startDate;
+  const endDate = next ? shiftDate(next.startDate, -1) : regular.endDate;
+  const isRegular = startDate === regular.startDate && endDate === regular.endDate;
+  return { startDate, endDate, regularDayCount: isRegular ? null : countDays(regular) };
 }
 
 /** Whether the student is enrolled, and neither paused nor withdrawn. */
@@ -30,7 +49,7 @@ export function draftMonthlyInvoice(entry: BillingEntry, month: string): Invoice
   if (month < entry.addedMonth || month < entry.enrolledOn.slice(0, 7)) return null;
   const period = getTeachingPeriod(entry, month);
   const firstDate = findFirstActiveDate(entry, period);
-  const items = listFeeLines(getFeeInMonth(entry, month));
+  const items = listPeriodFeeLines(getFeeInMonth(entry, month), period);
   if (!firstDate || items.length === 0) return null;
 
   const paymentDate = getDayInMonth(month, entry.paymentDay);

@@ -1,4 +1,5 @@
 import { sumBy } from "../../../collections.ts";
+import { listDates } from "../../../time/seoulTime.ts";
 import type { StatusChange } from "../rosterEntries/schemas.ts";
 import type { FeeChange } from "./feeSchemas.ts";
 import type { BillingSettings, Invoice, InvoiceLine } from "./schemas.ts";
@@ -7,6 +8,11 @@ import type { BillingSettings, Invoice, InvoiceLine } from "./schemas.ts";
 export interface Period {
   startDate: string;
   endDate: string;
+}
+
+export interface InvoicePeriod extends Period {
+  /** The days that one monthly fee covers. Null unless this is a transition period. */
+  regularDayCount: number | null;
 }
 
 /** What decides a student's invoices. */
@@ -24,6 +30,8 @@ export interface BillingEntry {
   /** Oldest first, as is statusChanges. */
   feeChanges: FeeChange[];
   statusChanges: StatusChange[];
+  /** From addedMonth on. An earlier invoice holds only arrears or charges. */
+  invoicedPeriods: (InvoicePeriod & { month: string })[];
 }
 
 export interface NewItem extends InvoiceLine {
@@ -35,7 +43,7 @@ export interface StoredItem extends InvoiceLine {
   createdOn: string;
 }
 
-export interface LedgerInvoice extends Invoice, Period {
+export interface LedgerInvoice extends Invoice, InvoicePeriod {
   rosterEntryId: string;
   studentName: string;
   /** Oldest first. */
@@ -43,11 +51,15 @@ export interface LedgerInvoice extends Invoice, Period {
 }
 
 /** Items for a student's month. The dates apply when that month has no invoice yet. */
-export interface InvoiceDraft extends Period {
+export interface InvoiceDraft extends InvoicePeriod {
   rosterEntryId: string;
   month: string;
   dueOn: string;
   items: NewItem[];
+}
+
+export function countDays({ startDate, endDate }: Period): number {
+  return listDates(startDate, endDate).length;
 }
 
 /** Comes from the student's monthly fee. */

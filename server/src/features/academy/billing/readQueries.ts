@@ -108,8 +108,10 @@ export async function listIrregularInvoiceIds(
   const rows = await queryRows<{ id: string }>(
     db,
     sql`
-      SELECT DISTINCT invoice_id AS id FROM invoice_items AS item
-      WHERE invoice_id = ANY (${bindArray(invoiceIds)}) AND NOT ${IS_FEE_ITEM}`,
+      SELECT DISTINCT invoice.id
+      FROM invoices AS invoice JOIN invoice_items AS item ON item.invoice_id = invoice.id
+      WHERE invoice.id = ANY (${bindArray(invoiceIds)})
+        AND (NOT ${IS_FEE_ITEM} OR invoice.regular_day_count IS NOT NULL)`,
   );
   return rows.map(({ id }) => id);
 }

@@ -1,7 +1,8 @@
 import { calculateRefund, type TeachingPeriod } from "../../../domain/refund.ts";
-import { listDates, shiftDate } from "../../../time/seoulTime.ts";
+import { getDayInMonth, listDates, shiftDate, shiftMonth } from "../../../time/seoulTime.ts";
 import type { CreditWorking } from "./feeSchemas.ts";
 import {
+  countDays,
   isOneTimeItem,
   isSettlementItem,
   sumKnownAmounts,
@@ -12,6 +13,7 @@ import {
 import type { InvoiceLine, Proration } from "./schemas.ts";
 
 const REFUND_DEADLINE_DAYS = 5;
+const MAX_MONTH_DAY_COUNT = 31;
 
 export function getRefundDeadline(lastActiveDate: string): string {
   return shiftDate(lastActiveDate, REFUND_DEADLINE_DAYS);
@@ -67,6 +69,25 @@ export function trimPeriod(period: TeachingPeriod, startDate: string): TeachingP
 }
 
 /**
+ * The statute refunds a period of over a month by the month: a share of the month that contains
+ * `date`, and all of the rest, `laterKRW`. The fee is divided by calendar days.
+ */
+export function getRunningMonth(feeKRW: number, period: TeachingPeriod, date: string) {
+  const dayCount = countDays(period);
+  if (dayCount <= MAX_MONTH_DAY_COUNT) return { period, feeKRW, laterKRW: 0 };
+
+  const { startDate } = period;
+  const nextMonth = shiftMonth(startDate.slice(0, 7), 1);
+  const rest = trimPeriod(period, getDayInMonth(nextMonth, Number(startDate.slice(-2))));
+  const restKRW = Math.floor((feeKRW * countDays(rest)) / dayCount);
+  if (date >= rest.startDate) return { period: rest, feeKRW: restKRW, laterKRW: 0 };
+
+  const endDate = shiftDate(rest.startDate, -1);
+  const sessions = period.sessions.filter((session) => session.date <= endDate);
+  return { period: { startDate, endDate, sessions }, feeKRW: feeKRW - restKRW, laterKRW: restKRW };
+}
+
+/**
  * The statutory share of the fee, counted from the student's first active day. A student who returns
  * in the same period pays for the remaining sessions. Null when the student does not stop in it.
  */
@@ -80,11 +101,13 @@ export function calculateCredit(
   if (!startDate || !lastDate) return null;
 
   const period = trimPeriod(fullPeriod, startDate);
-  const feeKRW = sumTeachingFee(items);
-  const { refundKRW, ...working } = calculateRefund(feeKRW, period, lastDate);
+  const periodFeeKRW = sumTeachingFee(items);
+  const { period: month, feeKRW, laterKRW } = getRunningMonth(periodFeeKRW, period, lastDate);
+  const { refundKRW: shareKRW, ...working } = calculateRefund(feeKRW, month, lastDate);
+  const refundKRW = shareKRW + laterKRW;
   const isResumed = (date: string) => date > lastDate && activeDates.includes(date);
-  const resumedKRW = Math.min(refundKRW, prorateFee(feeKRW, period, isResumed).amountKRW);
-  return { ...working, lastDate, feeKRW, resumedKRW, creditKRW: refundKRW - resumedKRW };
+  const resumedKRW = Math.min(refundKRW, prorateFee(periodFeeKRW, period, isResumed).amountKRW);
+  return { ...working, lastDate, feeKRW, laterKRW, resumedKRW, creditKRW: refundKRW - resumedKRW };
 }
 
 export function listCreditItems(working: CreditWorking | null): NewItem[] {

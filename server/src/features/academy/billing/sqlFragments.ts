@@ -10,6 +10,9 @@ export const INVOICE_COLUMNS = sql`
   received_krw AS "receivedKRW", refunded_krw AS "refundedKRW",
   CASE WHEN unknown_billed_count = unknown_received_count THEN balance_krw END AS "balanceKRW"`;
 
+export const PERIOD_COLUMNS = sql`
+  start_date AS "startDate", end_date AS "endDate", regular_day_count AS "regularDayCount"`;
+
 /** A JSON array of the entry's invoices that meet `condition`, oldest first. */
 export function selectInvoices(condition = sql`true`): Sql {
   return selectJsonArray(sql`

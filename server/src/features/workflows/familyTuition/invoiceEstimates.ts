@@ -10,7 +10,7 @@ import {
   type BillingEntry,
   type LedgerInvoice,
 } from "../../academy/billing/ledger.ts";
-import { findStopDate, sumTeachingFee, trimPeriod } from "../../academy/billing/reductionRules.ts";
+import { findStopDate, getRunningMonth, sumTeachingFee, trimPeriod } from "../../academy/billing/reductionRules.ts";
 import { loadTeachingPeriod } from "../../academy/billing/teachingPeriod.ts";
 import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
 import { isSameLink } from "./linkedInvoices.ts";
@@ -35,14 +35,18 @@ async function estimateInvoiceRefund(
   const lastDate = findStopDate(activeDates, invoice) ?? endDate;
   if (!firstDate || lastDate < today) return { ...estimate, sessionDates: [], steps: [] };
 
-  const period = trimPeriod(await loadTeachingPeriod(db, entry, invoice, today), firstDate);
+  const activePeriod = trimPeriod(await loadTeachingPeriod(db, entry, invoice, today), firstDate);
+  const { period, feeKRW, laterKRW } = getRunningMonth(amountKRW, activePeriod, today);
   return {
     ...estimate,
-    startDate: firstDate,
+    startDate: period.startDate,
+    endDate: period.endDate,
+    amountKRW: feeKRW,
+    balanceKRW: balanceKRW - laterKRW,
     sessionDates: period.sessions.map(({ date }) => date),
-    steps: listRefundSteps(amountKRW, period).map((step) => ({
+    steps: listRefundSteps(feeKRW, period).map((step) => ({
       ...step,
-      refundKRW: step.refundKRW - balanceKRW,
+      refundKRW: step.refundKRW + laterKRW - balanceKRW,
     })),
   };
 }
