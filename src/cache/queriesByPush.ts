@@ -38,7 +38,7 @@ const QUERIES_BY_KIND: Partial<Record<string, QueryName[]>> = {
     "listing",
     "listingChangeRequests",
     "entrance",
-    "attendanceBook",
+    "attendanceOverview",
     ...PUBLIC_LISTING_QUERIES,
   ],
   notice: INBOX_QUERIES,

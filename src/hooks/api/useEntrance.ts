@@ -19,7 +19,7 @@ export function useSetEntrance() {
   const { id } = useCurrentAcademy();
   return useMutation({
     mutationFn: (point: RequestBody<"setEntrance">) => setEntrance(id, point),
-    meta: { invalidates: ["entrance", "attendanceBook", ...PUBLIC_LISTING_QUERIES] },
+    meta: { invalidates: ["entrance", "attendanceOverview", ...PUBLIC_LISTING_QUERIES] },
   });
 }
 
