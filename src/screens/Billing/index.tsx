@@ -18,7 +18,7 @@ import { useRecordSheet } from "../../hooks/useRecordSheet";
 import { useStudentNames } from "../../hooks/useStudentNames";
 import type { ScreenProps } from "../../types/navigation";
 import { formatInvoiceMonth } from "../../utils/billing/invoices";
-import { sumArrears } from "../../utils/billing/monthRows";
+import { isUnpaidFilter, sumArrears, sumOverdue } from "../../utils/billing/monthRows";
 import { HeaderActions } from "./components/HeaderActions";
 import { MonthChart } from "./components/MonthChart";
 import { MonthSummary } from "./components/MonthSummary";
@@ -43,14 +43,13 @@ export function BillingScreen({ route }: ScreenProps<"Billing">) {
   const totals = billing?.totals.at(-1);
   const { rows, ...filter } = useMonthFilter(billing?.students, today, route.params?.filter);
   const reminderSheet = useRecordSheet<string[]>();
-  const canRemind = filter.value === "overdue" || filter.value === "upcoming";
 
   return (
     <StackScreen
       title={t("billing.month.title", { month: formatInvoiceMonth({ month }) })}
       actions={<HeaderActions />}
       footer={
-        canRemind && (
+        isUnpaidFilter(filter.value) && (
           <Button
             label={t("billing.reminder.open", { count: rows.length })}
             onPress={() => reminderSheet.open(rows.map(({ id }) => id))}
@@ -78,6 +77,7 @@ export function BillingScreen({ route }: ScreenProps<"Billing">) {
             {billing && totals && filter.value && (
               <MonthSummary
                 totals={totals}
+                overdueKRW={sumOverdue(billing.students, month, today)}
                 arrearsKRW={sumArrears(billing.students, month)}
                 {...filter}
               />

@@ -1,5 +1,5 @@
 import { buildInvoice } from "../../../test/factories/roster";
-import { listMonthRows } from "./monthRows";
+import { listMonthRows, sumOverdue } from "./monthRows";
 
 const listRows = (filter, invoices) =>
   listMonthRows([{ id: "entry", invoices: invoices.map(buildInvoice) }], filter, "2027-01-08");
@@ -22,4 +22,27 @@ it("lists a partly refunded invoice with its whole refund", () => {
   const invoice = { status: "refundDue", refundedKRW: 50_000, balanceKRW: -150_000 };
 
   expect(listRows("refund", [invoice])).toMatchObject([{ amountKRW: 200_000 }]);
+});
+
+it("orders unpaid rows by dueOn", () => {
+  const students = ["2027-01-31", "2027-01-15"].map((dueOn) => ({
+    id: dueOn,
+    invoices: [buildInvoice({ dueOn })],
+  }));
+
+  const rows = listMonthRows(students, "upcoming", "2027-01-08");
+
+  expect(rows.map(({ id }) => id)).toEqual(["2027-01-15", "2027-01-31"]);
+});
+
+it.each([
+  ["2027-01-25", 0],
+  ["2027-01-26", 300_000],
+])("sums only the month's balances that are overdue on %s", (today, expectedKRW) => {
+  const invoices = [
+    buildInvoice({ month: "2026-12", dueOn: "2026-12-25" }),
+    buildInvoice({ month: "2027-01", dueOn: "2027-01-25" }),
+  ];
+
+  expect(sumOverdue([{ invoices }], "2027-01", today)).toBe(expectedKRW);
 });

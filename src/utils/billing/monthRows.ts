@@ -12,6 +12,10 @@ export interface MonthRow extends Omit<Schemas["BilledStudent"], "invoices"> {
   amountKRW: number | null;
 }
 
+export function isUnpaidFilter(filter: MonthFilter | null): boolean {
+  return filter === "overdue" || filter === "upcoming";
+}
+
 function getMonthFilter(invoice: Schemas["Invoice"], today: string): MonthFilter | null {
   if (isUnpaid(invoice)) return isOverdue(invoice, today) ? "overdue" : "upcoming";
   if (invoice.status === "refundDue" || invoice.refundedKRW > 0) return "refund";
@@ -30,13 +34,24 @@ export function sumArrears(students: Schemas["BilledStudent"][], month: string):
   return sumKnownBalances(unpaidInvoices.filter((invoice) => invoice.month < month));
 }
 
-/** A student with an overdue month and an upcoming one has a row in both lists. */
+/** Unlike the totals' overdueKRW, this stays right when a due date passes while they are cached. */
+export function sumOverdue(students: Schemas["BilledStudent"][], month: string, today: string) {
+  const invoices = students.flatMap((student) => student.invoices);
+  return sumKnownBalances(
+    invoices.filter((invoice) => invoice.month === month && isOverdue(invoice, today)),
+  );
+}
+
+/**
+ * A student with an overdue month and an upcoming one has a row in both lists. Those two lists are
+ * ordered by due date.
+ */
 export function listMonthRows(
   students: Schemas["BilledStudent"][],
   filter: MonthFilter,
   today: string,
 ): MonthRow[] {
-  return students.flatMap((student) => {
+  const rows = students.flatMap((student) => {
     const invoices = student.invoices.filter(
       (invoice) => getMonthFilter(invoice, today) === filter,
     );
@@ -45,4 +60,7 @@ export function listMonthRows(
     const amountKRW = sumAmounts(invoices.map((listed) => getListedAmount(listed, filter)));
     return [{ ...student, invoice, invoiceCount: invoices.length, amountKRW }];
   });
+  return isUnpaidFilter(filter)
+    ? rows.sort((a, b) => a.invoice.dueOn.localeCompare(b.invoice.dueOn))
+    : rows;
 }

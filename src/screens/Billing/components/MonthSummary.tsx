@@ -23,6 +23,7 @@ const STATISTICS = [
 
 interface MonthSummaryProps {
   totals: Schemas["BillingTotals"];
+  overdueKRW: number;
   /** What is unpaid from earlier months, which the lists include. */
   arrearsKRW: number;
   rowCounts: Map<MonthFilter, number>;
@@ -32,6 +33,7 @@ interface MonthSummaryProps {
 
 export function MonthSummary({
   totals,
+  overdueKRW,
   arrearsKRW,
   rowCounts,
   value,
@@ -43,11 +45,16 @@ export function MonthSummary({
     receivedKRW,
     refundedKRW,
     refundDueKRW,
-    overdueKRW,
-    upcomingKRW,
     unknownCount,
   } = totals;
-  const settledKRW = billedKRW - overdueKRW - upcomingKRW;
+  const unpaidKRW = totals.overdueKRW + totals.upcomingKRW;
+  const settledKRW = billedKRW - unpaidKRW;
+  const optionalRows = [
+    { label: t("billing.month.overdue"), amountKRW: overdueKRW },
+    { label: t("invoice.refunded"), amountKRW: refundedKRW },
+    { label: t("invoice.refundDue"), amountKRW: refundDueKRW },
+    { label: t("billing.month.arrears"), amountKRW: arrearsKRW },
+  ].filter(({ amountKRW }) => amountKRW > 0);
 
   return (
     <Column gap="md" style={styles.summary}>
@@ -70,7 +77,7 @@ export function MonthSummary({
           segments={[
             { weight: settledKRW, color: "successText" },
             { weight: overdueKRW, color: "dangerText" },
-            { weight: upcomingKRW, color: "neutralSoft" },
+            { weight: unpaidKRW - overdueKRW, color: "neutralSoft" },
           ]}
         />
         <StatisticRow
@@ -82,10 +89,9 @@ export function MonthSummary({
         />
         <FeeGroup>
           <FeeRow label={t("invoice.billed")} amountKRW={billedKRW} />
-          <FeeRow label={t("billing.month.overdue")} amountKRW={overdueKRW} />
-          <FeeRow label={t("invoice.refunded")} amountKRW={refundedKRW} />
-          {refundDueKRW > 0 && <FeeRow label={t("invoice.refundDue")} amountKRW={refundDueKRW} />}
-          {arrearsKRW > 0 && <FeeRow label={t("billing.month.arrears")} amountKRW={arrearsKRW} />}
+          {optionalRows.map((row) => (
+            <FeeRow key={row.label} {...row} />
+          ))}
         </FeeGroup>
       </Card>
       {unknownCount > 0 && (
