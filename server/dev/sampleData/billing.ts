@@ -1,3 +1,4 @@
+import { min } from "date-fns";
 import type { AcademyMember } from "../../src/domain/academyRoles.ts";
 import type { FeeChange } from "../../src/features/academy/billing/feeSchemas.ts";
 import { saveStudentFee } from "../../src/features/academy/billing/feeService.ts";
@@ -31,16 +32,22 @@ const OVERDUE_MONTH_COUNTS: Record<string, number> = { 강하린: 1, 오수아: 
 const PARTIAL_PAYER_NAME = "강하린";
 const METHODS = ["card", "transfer", "card", "cash"] as const;
 
-/** Pays each invoice on its due date, except the latest ones of the overdue students. */
+/** Every third family pays on the first, so that a month has income from its first day. */
+function getPaymentDate({ month, dueOn }: LedgerInvoice, studentIndex: number, today: string) {
+  if (studentIndex % 3 === 1) return `${month}-01`;
+  return dueOn < today ? dueOn : null;
+}
+
+/** Pays each invoice on time, except the latest ones of the overdue students. */
 function listPayments(invoices: LedgerInvoice[], today: string): Required<NewPayment>[] {
   return SAMPLE_ROSTER.flatMap(({ id, name }, index) => {
     const payments = invoices
-      .filter(({ rosterEntryId, dueOn }) => rosterEntryId === id && dueOn < today)
-      .map((invoice) => ({
-        ...buildFullPayment(invoice),
-        paidOn: invoice.dueOn,
-        method: METHODS[index % METHODS.length] ?? null,
-      }));
+      .filter(({ rosterEntryId }) => rosterEntryId === id)
+      .flatMap((invoice) => {
+        const paidOn = getPaymentDate(invoice, index, today);
+        const method = METHODS[index % METHODS.length] ?? null;
+        return paidOn ? [{ ...buildFullPayment(invoice), paidOn, method }] : [];
+      });
     const [missedPayment] = payments.splice(payments.length - (OVERDUE_MONTH_COUNTS[name] ?? 0));
     if (missedPayment && name === PARTIAL_PAYER_NAME)
       payments.push({ ...missedPayment, amountKRW: 200_000 });
@@ -109,7 +116,7 @@ export async function loadSampleBilling(context: FactoryContext): Promise<void> 
   const payments = listPayments(invoices, today).sort((a, b) => a.paidOn.localeCompare(b.paidOn));
   for (const [paidOn, dayPayments] of groupItems(payments, (payment) => payment.paidOn)) {
     await recordPayments(
-      { db, clock: { now: () => parseSeoulDateTime(paidOn, "19:00") } },
+      { db, clock: { now: () => min([parseSeoulDateTime(paidOn, "19:00"), clock.now()]) } },
       owner,
       dayPayments,
     );

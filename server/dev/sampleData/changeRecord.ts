@@ -16,17 +16,9 @@ import { SAMPLE_STAFF } from "./members.ts";
 const INVITE_CODE = "STAFF-2027A";
 const INVITE = { name: "박 선생님", role: "instructor" };
 const INVITE_CLASSES = SAMPLE_CLASSES.slice(2, 3);
-const FEE = { paymentDay: 5, amountKRW: 320_000 };
 
 /** Oldest first. */
 const EVENTS: (AuditEvent & { userId: string; ageHours: number })[] = [
-  {
-    ageHours: 50,
-    userId: SAMPLE_STAFF.manager.id,
-    action: "rosterEntryAdded",
-    subjectName: "박도윤",
-    details: FEE,
-  },
   {
     ageHours: 24,
     userId: SAMPLE_USERS.director.id,
@@ -45,7 +37,7 @@ const EVENTS: (AuditEvent & { userId: string; ageHours: number })[] = [
     userId: SAMPLE_STAFF.manager.id,
     action: "feeChanged",
     subjectName: "박도윤",
-    details: { ...FEE, previous: { ...FEE, amountKRW: 300_000 } },
+    details: { paymentDay: 1, amountKRW: 320_000, previous: { paymentDay: 1, amountKRW: 300_000 } },
   },
 ];
 

@@ -138,7 +138,7 @@ export const SAMPLE_CLASSES = [
     id: "00000000-0000-4000-8000-000000000305",
     name: "초등 사고력반",
     weekdays: [2, 5],
-    startTime: "15:00",
-    endTime: "16:30",
+    startTime: "14:30",
+    endTime: "16:00",
   },
 ] as const;
