@@ -2,32 +2,43 @@ import { readFile } from "node:fs/promises";
 import { addStudent, CURRENT_MONTH, listInvoices } from "./support/billing";
 import { expect, test } from "./support/fixtures";
 import { createRosterFamily } from "./support/roster";
+import type { ServerDriver } from "./support/ServerDriver";
 import { openSharedPdf } from "./support/sharedPdf";
 
-test(
-  "a parent gets the receipt of a partial payment",
-  { tag: "@billing" },
-  async ({ app, page, server }) => {
-    const family = await createRosterFamily(server, "<b>영수증</b>수학학원");
-    const [{ id: invoiceId }] = await listInvoices(server, family);
-    await app.launch({ user: family.director });
-    await app.openScreen("Invoice", { invoiceId });
-    await app.pressButton("Partial");
-    await page.getByLabel("Amount received").fill("200000");
-    await page.getByRole("radio", { name: "Card" }).click();
-    await app.pressButton("Record payment");
-    await expect(page.getByRole("button", { name: "₩100,000 received" })).toBeVisible();
+test("a partial payment leaves the rest due", { tag: "@billing" }, async ({ app, page, server }) => {
+  const student = await addStudent(server, await server.createAcademyOwner("분납수학학원"));
+  const [{ id: invoiceId }] = await listInvoices(server, student);
+  await app.launch({ user: student.director });
+  await app.openScreen("Invoice", { invoiceId });
 
-    await app.launch({ user: family.parent });
-    await app.openScreen("FamilyInvoices", { childId: family.child.id });
-    await page.getByRole("button", { name: /invoice.*₩100,000/ }).click();
-    await app.pressButton("Receipt");
+  await app.pressButton("Partial");
+  await page.getByLabel("Amount received").fill("200000");
+  await app.pressButton("Record payment");
 
-    await expect((await openSharedPdf(page)).locator("body")).toContainText(
-      /No\. 000001.*₩200,000.*Card.*<b>영수증<\/b>수학학원/s,
-    );
-  },
-);
+  await expect(page.getByRole("button", { name: "₩100,000 received" })).toBeVisible();
+});
+
+test("a parent gets the receipt of a payment", { tag: "@billing" }, async ({ app, page, server }) => {
+  const family = await createRosterFamily(server, "<b>영수증</b>수학학원");
+  const [{ id: invoiceId }] = await listInvoices(server, family);
+  await server.callApi(family.director, "recordPayments", {
+    path: { academyId: family.academy.id },
+    body: {
+      payments: [
+        { invoiceId, kind: "payment", amountKRW: 200_000, expectedBalanceKRW: 300_000, method: "card" },
+      ],
+    },
+  });
+  await app.launch({ user: family.parent });
+  await app.openScreen("FamilyInvoices", { childId: family.child.id });
+
+  await page.getByRole("button", { name: /invoice.*₩100,000/ }).click();
+  await app.pressButton("Receipt");
+
+  await expect((await openSharedPdf(page)).locator("body")).toContainText(
+    /No\. 000001.*₩200,000.*Card.*<b>영수증<\/b>수학학원/s,
+  );
+});
 
 test(
   "a discount changes the chosen month after a confirmation",
@@ -86,23 +97,38 @@ test(
   },
 );
 
-test(
-  "deleting a student who has paid leads to a withdrawal with its refund",
-  { tag: "@refund" },
-  async ({ app, page, server }) => {
-    const student = await addStudent(server, await server.createAcademyOwner("환불수학학원"), {
-      paidMonth: CURRENT_MONTH,
-    });
-    await page.clock.setSystemTime(`${CURRENT_MONTH}-05T12:00+09:00`);
+test.describe("a student who has paid", { tag: "@refund" }, () => {
+  const WITHDRAWAL_DATE = `${CURRENT_MONTH}-05`;
+
+  async function addPaidStudent(server: ServerDriver) {
+    const owner = await server.createAcademyOwner("환불수학학원");
+    return addStudent(server, owner, { paidMonth: CURRENT_MONTH });
+  }
+
+  test("is offered a withdrawal with its refund instead of a deletion", async ({ app, page, server }) => {
+    const student = await addPaidStudent(server);
+    await page.clock.setSystemTime(`${WITHDRAWAL_DATE}T12:00+09:00`);
     await app.launch({ user: student.director });
     await app.openScreen("RosterEntry", { rosterEntryId: student.rosterEntry.id });
-    await expect(page.getByText("Paid", { exact: true })).toBeVisible();
+    await page.getByText("Paid", { exact: true }).waitFor();
 
     await app.pressButton("Delete student");
     await app.pressButton("Withdraw");
+
     await expect(page.getByText("2/3 of ₩300,000")).toBeVisible();
     await expect(page.getByText(/^By \w+ 9$/)).toBeVisible();
-    await app.pressButton("Withdraw");
+  });
+
+  test("has no balance after the refund of a withdrawal is recorded", async ({ app, page, server }) => {
+    const student = await addPaidStudent(server);
+    const rosterEntryId = student.rosterEntry.id;
+    await server.callApi(student.director, "changeRosterStatus", {
+      path: { academyId: student.academy.id, rosterEntryId },
+      body: { status: "withdrawn", fromDate: WITHDRAWAL_DATE },
+    });
+    await app.launch({ user: student.director });
+    await app.openScreen("RosterEntry", { rosterEntryId });
+
     await page.getByRole("button", { name: /To refund/ }).click();
     await app.pressButton("₩200,000 refunded");
     await app.pressButton("Record refund");
@@ -110,8 +136,8 @@ test(
     await expect
       .poll(() => listInvoices(server, student))
       .toMatchObject([{ receivedKRW: 300_000, refundedKRW: 200_000, balanceKRW: 0 }]);
-  },
-);
+  });
+});
 
 test(
   "the owner shares the academy's workbook",

@@ -65,7 +65,7 @@ test("a withdrawal's refund", async ({ app, page, server, t, captureScreen }) =>
   await captureScreen("billing-withdrawal");
 });
 
-test("billing states and settings", async ({
+test("the billing month without data", async ({
   app,
   page,
   server,
@@ -82,9 +82,28 @@ test("billing states and settings", async ({
   await app.pressButton(t("common.tryAgain"));
   await expect(page.getByText(t("billing.month.emptyTitle"))).toBeVisible();
   await captureScreen("billing-month-empty");
-  await app.pressButton(t("billing.settings.title"));
+});
+
+test("the billing settings", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: (await server.createAcademyOwner("설정수학학원")).director });
+  await app.openScreen("BillingSettings");
   await expect(page.getByText(t("billing.bank.empty"))).toBeVisible();
   await captureScreen("billing-settings");
+  await page.getByRole("button", { name: t("invoice.period") }).click();
+  await captureScreen("billing-settings-period");
+  await page.getByRole("radio", { name: t("billing.settings.period.paymentDay") }).click();
+  await expect(page.getByText(t("billing.settings.periodChange.title"))).toBeVisible();
+  await captureScreen("billing-settings-period-change");
+});
+
+test("the bank account", async ({ app, page, server, t, captureScreen }) => {
+  await app.launch({ user: await server.getSampleUser("director") });
+  await app.openScreen("BillingSettings");
+  await page.getByRole("button", { name: t("billing.bank.title") }).click();
+  await captureScreen("billing-bank-account");
+  await app.pressButton(t("common.delete"));
+  await expect(page.getByText(t("billing.bank.deleteTitle"))).toBeVisible();
+  await captureScreen("billing-bank-account-deletion");
 });
 
 test("a family's invoices", async ({ app, page, server, t, captureScreen }) => {
