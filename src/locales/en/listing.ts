@@ -38,9 +38,9 @@ export const listing: Translation<typeof ko.listing> = {
     registrationNote:
       "An edit here doesn't register a fee with the education office. You can't charge more than the registered amount.",
     notificationNote:
-      "If an amount changes, {{count}} people who saved your academy get one notification. Further edits are combined, up to 3 notifications a day.",
+      "If an amount changes, {{count}} people who saved your academy are notified.",
     notificationNote_one:
-      "If an amount changes, {{count}} person who saved your academy gets one notification. Further edits are combined, up to 3 notifications a day.",
+      "If an amount changes, {{count}} person who saved your academy is notified.",
     change: {
       added: "To be added",
       edited: "To be changed",
@@ -115,7 +115,7 @@ export const listing: Translation<typeof ko.listing> = {
     addSchedule: "Add another time",
     fromDate: "Times apply from",
     fromNow: "The next class",
-    fromDateHint: "Earlier classes and their attendance stay as they are.",
+    fromDateHint: "Past classes and attendance are kept.",
     startsOn: "From {{date}}",
     pastFromDate: "Choose today or a later day.",
     removeSchedule: "Remove this time",

@@ -3,7 +3,6 @@ import type { Translation } from "../Translation";
 
 export const myAcademy: Translation<typeof ko.myAcademy> = {
   greeting: { owner: "Hello, Director", manager: "Hello, Manager", instructor: "Hello, Teacher" },
-  verifiedSubtitle: "{{name}} · Verified",
   tasks: "To do today",
   addStudents: {
     title: "Set up your roster",

@@ -34,7 +34,7 @@ export const listing = {
     registrationNote:
       "여기서 고쳐도 교육청에 등록되지는 않아요. 등록한 교습비보다 많이 받을 수 없어요.",
     notificationNote:
-      "금액이 바뀌면 관심 학원에 담은 {{count}}명에게 알림이 한 번 가요. 잇달아 고친 내용은 묶어서 하루 3번까지 알려요.",
+      "금액이 바뀌면 관심 학원에 담은 {{count}}명에게 알림이 가요.",
     change: {
       added: "추가 예정",
       edited: "수정 예정",

@@ -4,7 +4,6 @@ export const myAcademy = {
     manager: "안녕하세요, 실장님",
     instructor: "안녕하세요, 선생님",
   },
-  verifiedSubtitle: "{{name}} · 인증 완료",
   tasks: "오늘 할 일",
   addStudents: { title: "학생 등록하기", caption: "엑셀 명단을 가져오면 한 번에 끝나요" },
   inviteGuardians: { title: "보호자 초대하기", caption: "학생을 누르고 초대 코드를 보내 주세요" },

@@ -27,6 +27,14 @@ it("sends only bankAccount from the bank account sheet", async () => {
   ]);
 });
 
+it("replaces the spaces of a pasted accountNumber with hyphens", async () => {
+  await submitBankAccount("110 123 456789 ");
+
+  expect(listRequests("updateBillingSettings")).toMatchObject([
+    { body: { bankAccount: { accountNumber: ACCOUNT_NUMBER } } },
+  ]);
+});
+
 it("rejects an accountNumber with letters", async () => {
   await submitBankAccount("110-ABC");
 

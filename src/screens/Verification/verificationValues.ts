@@ -7,7 +7,7 @@ import { parseTypedDate } from "../../utils/verification/parseTypedDate";
 
 export interface VerificationValues extends AddressValues {
   isUnlisted: boolean;
-  academy: { id: string; name: string; isVerified?: boolean } | null;
+  academy: { id: string; name: string; location?: string; isVerified?: boolean } | null;
   newListing: { type: Schemas["AcademyType"]; name: string; registrationNumber: string };
   businessNo: string;
   representativeName: string;

@@ -61,6 +61,8 @@ export function BankAccountSheet({ bankAccount, ...sheetProps }: BankAccountShee
             label={t("billing.bank.number")}
             keyboardType="numbers-and-punctuation"
             {...field}
+            // Bank apps copy a number with spaces between its groups.
+            onChange={(text) => field.onChange(text.trim().replace(/\s+/g, "-"))}
           />
         )}
       </FormField>

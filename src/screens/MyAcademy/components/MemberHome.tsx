@@ -25,7 +25,7 @@ export function MemberHome() {
   return (
     <TabScreen
       title={t(`myAcademy.greeting.${role}`)}
-      subtitle={t("myAcademy.verifiedSubtitle", { name })}
+      subtitle={name}
       actions={<HeaderActions />}
     >
       <ScrollContent onRefresh={invalidateAccountQueries}>

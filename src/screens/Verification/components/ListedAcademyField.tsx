@@ -6,6 +6,8 @@ import { PickerField } from "../../../components/forms/PickerField";
 import { Banner } from "../../../components/ui/Banner";
 import { Button } from "../../../components/ui/Button";
 import { useSheet } from "../../../hooks/useSheet";
+import { joinCaption } from "../../../utils/directory/academyText";
+import { formatRegion } from "../../../utils/directory/regions";
 import type { VerificationValues } from "../verificationValues";
 
 export function ListedAcademyField() {
@@ -22,6 +24,7 @@ export function ListedAcademyField() {
             label={t("verification.form.academy")}
             placeholder={t("verification.form.academyPlaceholder")}
             valueText={value?.name ?? null}
+            hint={value?.location}
             error={error}
             onPress={sheet.open}
           />
@@ -33,7 +36,7 @@ export function ListedAcademyField() {
             />
           )}
           <AcademyPickerSheet
-            onSelect={({ id, name, isVerified }) => onChange({ id, name, isVerified })}
+            onSelect={(academy) => onChange({ ...academy, location: joinCaption([formatRegion(academy), academy.road]) })}
             footer={
               <Button
                 variant="dashed"
