@@ -1,11 +1,12 @@
 import { callApi, type RequestOptions } from "./client";
+import type { RequestBody } from "./types";
 
 export function listKiosks(academyId: string, options: RequestOptions) {
   return callApi("listKiosks", { path: { academyId } }, options);
 }
 
-export function createKiosk(academyId: string, name: string) {
-  return callApi("createKiosk", { path: { academyId }, body: { name } });
+export function createKiosk(academyId: string, body: RequestBody<"createKiosk">) {
+  return callApi("createKiosk", { path: { academyId }, body });
 }
 
 export function revokeKiosk(academyId: string, kioskId: string) {

@@ -1,4 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 import { hasErrorCode } from "../../api/errors";
 import {
   createKiosk,
@@ -49,9 +51,11 @@ export function useReissueAttendanceNumber() {
 export function useStartKiosk() {
   const academy = useCurrentAcademy();
   const session = useSession();
+  // A retry after a lost response must not add a second kiosk.
+  const [id] = useState(randomUUID);
   return useMutation({
     async mutationFn(name: string) {
-      const { token } = await createKiosk(academy.id, name);
+      const { token } = await createKiosk(academy.id, { id, name });
       signOut(session);
       setKioskSession({ token, academyName: academy.name });
     },

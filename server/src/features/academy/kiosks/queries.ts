@@ -2,7 +2,6 @@ import sql from "sql-template-tag";
 import {
   executeStatement,
   queryOptionalRow,
-  queryRow,
   queryRows,
   type Database,
 } from "../../../db/query.ts";
@@ -10,17 +9,21 @@ import { matchActiveOn } from "../rosterEntries/sqlFragments.ts";
 import type { Kiosk } from "./schemas.ts";
 
 interface NewKiosk {
+  id: string;
   accountId: string;
   name: string;
   tokenHash: Buffer;
 }
 
-export function insertKiosk(db: Database, { accountId, name, tokenHash }: NewKiosk, now: Date) {
-  return queryRow<{ id: string }>(
+/** Returns null when `id` belongs to another account. */
+export function upsertKiosk(db: Database, { id, accountId, name, tokenHash }: NewKiosk, now: Date) {
+  return queryOptionalRow<{ id: string }>(
     db,
     sql`
-      INSERT INTO kiosks (account_id, name, token_hash, created_at)
-      VALUES (${accountId}, ${name}, ${tokenHash}, ${now})
+      INSERT INTO kiosks (id, account_id, name, token_hash, created_at)
+      VALUES (${id}, ${accountId}, ${name}, ${tokenHash}, ${now})
+      ON CONFLICT (id) DO UPDATE SET name = excluded.name, token_hash = excluded.token_hash
+        WHERE kiosks.account_id = excluded.account_id
       RETURNING id`,
   );
 }

@@ -35,7 +35,7 @@ export const kioskRoutes: Route[] = [
     response: z.object({ id: z.uuid(), token: z.string() }),
     handle: ({ actor, body }, context) =>
       runWithTransactionContext(context, (transactionContext) =>
-        createKiosk(transactionContext, actor, body.name),
+        createKiosk(transactionContext, actor, body.name, body.id),
       ),
   }),
   defineRoute({

@@ -1,8 +1,11 @@
 import { z } from "zod";
-import { createTextSchema, instantSchema } from "../../../domain/fields.ts";
+import { createTextSchema, idSchema, instantSchema } from "../../../domain/fields.ts";
 import { attendanceKindSchema } from "../attendance/schemas.ts";
 
-export const newKioskSchema = z.object({ name: createTextSchema(40) });
+export const newKioskSchema = z.object({
+  id: idSchema.optional().describe("A repeated id replaces that kiosk's token."),
+  name: createTextSchema(40),
+});
 
 export const kioskSchema = z
   .object({

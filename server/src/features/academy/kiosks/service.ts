@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
@@ -6,20 +7,23 @@ import type { KioskSession } from "../../identity/sessions/kioskQueries.ts";
 import { generateToken } from "../../identity/sessions/tokens.ts";
 import { enqueueNotification } from "../../notifications/enqueueNotification.ts";
 import { lockOpenAccount } from "../accounts/service.ts";
-import { deleteKiosk, insertKiosk, listKiosks } from "./queries.ts";
+import { deleteKiosk, listKiosks, upsertKiosk } from "./queries.ts";
 
 const MAX_KIOSK_COUNT = 10;
 
 /** Returns the kiosk's bearer token. Only its hash is stored. */
-export async function createKiosk(context: DatabaseContext, owner: AcademyMember, name: string) {
+export async function createKiosk(context: DatabaseContext, owner: AcademyMember, name: string, id: string = randomUUID()) {
   const { db, clock } = context;
   const { accountId } = owner;
   await lockOpenAccount(db, accountId);
-  if ((await listKiosks(db, accountId)).length >= MAX_KIOSK_COUNT) {
+  const otherKiosks = (await listKiosks(db, accountId)).filter((kiosk) => kiosk.id !== id);
+  if (otherKiosks.length >= MAX_KIOSK_COUNT) {
     throw new ApiError("tooManyKiosks", `an account can have ${MAX_KIOSK_COUNT} kiosks`);
   }
   const { token, tokenHash } = generateToken();
-  const { id } = await insertKiosk(db, { accountId, name, tokenHash }, clock.now());
+  if (!(await upsertKiosk(db, { id, accountId, name, tokenHash }, clock.now()))) {
+    throw new ApiError("notFound", `kioskId ${id} belongs to another account`);
+  }
   await recordAuditEvent(context, owner, {
     action: "kioskAdded",
     accountId,

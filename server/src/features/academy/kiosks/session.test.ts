@@ -29,6 +29,25 @@ it("ends when the owner revokes the kiosk", async () => {
   expect(await getSessionStatus(kiosk)).toBe(401);
 });
 
+it("adds no second kiosk when a setup is retried with the same id", async () => {
+  const { kiosk, director, academy, owner } = await createKioskFamily(api);
+  const body = { id: kiosk.id, name: "입구 태블릿" };
+
+  await api.as(director).post(`/academies/${academy.id}/kiosks`).send(body).expect(200);
+
+  expect(await listKiosks(api.db, owner.accountId)).toHaveLength(1);
+});
+
+it("stays valid when another account sends its id", async () => {
+  const { kiosk } = await createKioskFamily(api);
+  const { director, academy } = await createKioskFamily(api);
+  const body = { id: kiosk.id, name: "입구 태블릿" };
+
+  await api.as(director).post(`/academies/${academy.id}/kiosks`).send(body).expect(404);
+
+  expect(await getSessionStatus(kiosk)).toBe(200);
+});
+
 it("deletes the kiosks of an account that closes", async () => {
   const { owner } = await createKioskFamily(api);
 
