@@ -3,7 +3,7 @@ import { executeStatement, queryRows, type Database } from "../../../db/query.ts
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
 import type { Payment } from "./schemas.ts";
 
-type Recorder = Pick<AcademyMember, "accountId" | "userId">;
+type Recorder = Pick<AcademyMember, "accountId" | "memberId">;
 
 interface PaymentRow extends Pick<Payment, "id" | "kind" | "amountKRW"> {
   invoiceId: string;
@@ -13,8 +13,12 @@ export interface NewPaymentRow extends PaymentRow, Pick<Payment, "paidOn" | "met
   receiptNumber: number | null;
 }
 
-function selectRecorderName({ userId }: Recorder) {
-  return sql`(SELECT display_name FROM users WHERE id = ${userId})`;
+/** The name that the academy knows, as in the change record. */
+function selectRecorderName({ memberId }: Recorder) {
+  return sql`(
+    SELECT coalesce(member.name, display_name)
+    FROM academy_members AS member JOIN users ON users.id = member.user_id
+    WHERE member.id = ${memberId})`;
 }
 
 export async function insertPayments(

@@ -49,6 +49,16 @@ describe("a payment", () => {
     });
   });
 
+  it("names its recorder as the academy does", async () => {
+    const { academy, path, client, postPayment, readInvoice } = await createInvoice();
+    const manager = await createAcademyMember(api, academy.id, { role: "manager" });
+    await client.patch(`${path}/members/${manager.memberId}`).send({ name: "한 실장" });
+
+    await postPayment({}, manager).expect(200);
+
+    expect((await readInvoice()).payments).toMatchObject([{ recorderName: "한 실장" }]);
+  });
+
   it("settles an unknown amount, which stays unknown", async () => {
     const { postPayment, readInvoice } = await createInvoice({ amountKRW: null });
 
