@@ -18,10 +18,16 @@ it("returns no amount when a balance is unknown", () => {
   expect(listRows("overdue", [{ amountKRW: null }, {}])).toMatchObject([{ amountKRW: null }]);
 });
 
-it("lists a partly refunded invoice with its whole refund", () => {
+it("lists a partly refunded invoice with the remaining refund", () => {
   const invoice = { status: "refundDue", refundedKRW: 50_000, balanceKRW: -150_000 };
 
-  expect(listRows("refund", [invoice])).toMatchObject([{ amountKRW: 200_000 }]);
+  expect(listRows("refund", [invoice])).toMatchObject([{ amountKRW: 150_000 }]);
+});
+
+it("lists a fully refunded invoice with its refund", () => {
+  const invoice = { status: "paid", refundedKRW: 50_000, balanceKRW: 0 };
+
+  expect(listRows("refund", [invoice])).toMatchObject([{ amountKRW: 50_000 }]);
 });
 
 it("orders unpaid rows by dueOn", () => {

@@ -1,5 +1,5 @@
 import type { Schemas } from "../../api/types";
-import { isOverdue, isUnpaid, sumAmounts, sumKnownBalances } from "./invoices";
+import { getHeadlineAmount, hasBalance, isOverdue, isUnpaid, sumAmounts, sumKnownBalances } from "./invoices";
 
 export const MONTH_FILTERS = ["overdue", "upcoming", "paid", "refund", "waived"] as const;
 
@@ -23,10 +23,10 @@ function getMonthFilter(invoice: Schemas["Invoice"], today: string): MonthFilter
   return invoice.status === "paid" ? "paid" : "waived";
 }
 
-/** What is owed, what was or must be refunded, or what was billed. */
+/** What is still to pay or to refund, or else what was refunded or billed. */
 function getListedAmount(invoice: Schemas["Invoice"], filter: MonthFilter): number | null {
-  if (filter === "refund") return invoice.refundedKRW - (invoice.balanceKRW ?? 0);
-  return isUnpaid(invoice) ? invoice.balanceKRW : invoice.amountKRW;
+  const isRefunded = filter === "refund" && !hasBalance(invoice);
+  return isRefunded ? invoice.refundedKRW : getHeadlineAmount(invoice);
 }
 
 export function sumArrears(students: Schemas["BilledStudent"][], month: string): number {

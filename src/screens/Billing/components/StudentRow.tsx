@@ -30,7 +30,7 @@ export function StudentRow({ row, title, month, today }: StudentRowProps) {
     const firstMonth = formatInvoiceMonth(invoice, today);
     if (invoiceCount > 1)
       return t("billing.month.severalMonths", { month: firstMonth, count: invoiceCount });
-    return invoice.month === month
+    return invoice.month === month && invoice.status !== "refundDue"
       ? formatDate(invoice.dueOn, "monthDay")
       : t("invoice.title", { month: firstMonth });
   }
@@ -45,6 +45,9 @@ export function StudentRow({ row, title, month, today }: StudentRowProps) {
     isUnpaid(invoice) &&
       invoice.receivedKRW > 0 &&
       t("invoice.receivedAmount", { amount: formatMoney(invoice.receivedKRW) }),
+    invoice.status === "refundDue" &&
+      invoice.refundedKRW > 0 &&
+      t("invoice.refundedAmount", { amount: formatMoney(invoice.refundedKRW) }),
     isUnpaid(invoice) && isRemindedOn(row, today) && t("billing.tag.remindedToday"),
   ];
   return (
