@@ -5,40 +5,54 @@ import { createRosterFamily } from "./support/roster";
 import type { ServerDriver } from "./support/ServerDriver";
 import { openSharedPdf } from "./support/sharedPdf";
 
-test("a partial payment leaves the rest due", { tag: "@billing" }, async ({ app, page, server }) => {
-  const student = await addStudent(server, await server.createAcademyOwner("분납수학학원"));
-  const [{ id: invoiceId }] = await listInvoices(server, student);
-  await app.launch({ user: student.director });
-  await app.openScreen("Invoice", { invoiceId });
+test(
+  "a partial payment leaves the rest due",
+  { tag: "@billing" },
+  async ({ app, page, server }) => {
+    const student = await addStudent(server, await server.createAcademyOwner("분납수학학원"));
+    const [{ id: invoiceId }] = await listInvoices(server, student);
+    await app.launch({ user: student.director });
+    await app.openScreen("Invoice", { invoiceId });
 
-  await app.pressButton("Partial");
-  await page.getByLabel("Amount received").fill("200000");
-  await app.pressButton("Record payment");
+    await app.pressButton("Partial");
+    await page.getByLabel("Amount received").fill("200000");
+    await app.pressButton("Record payment");
 
-  await expect(page.getByRole("button", { name: "₩100,000 received" })).toBeVisible();
-});
+    await expect(page.getByRole("button", { name: "₩100,000 received" })).toBeVisible();
+  },
+);
 
-test("a parent gets the receipt of a payment", { tag: "@billing" }, async ({ app, page, server }) => {
-  const family = await createRosterFamily(server, "<b>영수증</b>수학학원");
-  const [{ id: invoiceId }] = await listInvoices(server, family);
-  await server.callApi(family.director, "recordPayments", {
-    path: { academyId: family.academy.id },
-    body: {
-      payments: [
-        { invoiceId, kind: "payment", amountKRW: 200_000, expectedBalanceKRW: 300_000, method: "card" },
-      ],
-    },
-  });
-  await app.launch({ user: family.parent });
-  await app.openScreen("FamilyInvoices", { childId: family.child.id });
+test(
+  "a parent gets the receipt of a payment",
+  { tag: "@billing" },
+  async ({ app, page, server }) => {
+    const family = await createRosterFamily(server, "<b>영수증</b>수학학원");
+    const [{ id: invoiceId }] = await listInvoices(server, family);
+    await server.callApi(family.director, "recordPayments", {
+      path: { academyId: family.academy.id },
+      body: {
+        payments: [
+          {
+            invoiceId,
+            kind: "payment",
+            amountKRW: 200_000,
+            expectedBalanceKRW: 300_000,
+            method: "card",
+          },
+        ],
+      },
+    });
+    await app.launch({ user: family.parent });
+    await app.openScreen("FamilyInvoices", { childId: family.child.id });
 
-  await page.getByRole("button", { name: /invoice.*₩100,000/ }).click();
-  await app.pressButton("Receipt");
+    await page.getByRole("button", { name: /invoice.*₩100,000/ }).click();
+    await app.pressButton("Receipt");
 
-  await expect((await openSharedPdf(page)).locator("body")).toContainText(
-    /No\. 000001.*₩200,000.*Card.*<b>영수증<\/b>수학학원/s,
-  );
-});
+    await expect((await openSharedPdf(page)).locator("body")).toContainText(
+      /No\. 000001.*₩200,000.*Card.*<b>영수증<\/b>수학학원/s,
+    );
+  },
+);
 
 test(
   "a discount changes the chosen month after a confirmation",
@@ -105,7 +119,11 @@ test.describe("a student who has paid", { tag: "@refund" }, () => {
     return addStudent(server, owner, { paidMonth: CURRENT_MONTH });
   }
 
-  test("is offered a withdrawal with its refund instead of a deletion", async ({ app, page, server }) => {
+  test("is offered a withdrawal with its refund instead of a deletion", async ({
+    app,
+    page,
+    server,
+  }) => {
     const student = await addPaidStudent(server);
     await page.clock.setSystemTime(`${WITHDRAWAL_DATE}T12:00+09:00`);
     await app.launch({ user: student.director });
@@ -119,7 +137,11 @@ test.describe("a student who has paid", { tag: "@refund" }, () => {
     await expect(page.getByText(/^By \w+ 9$/)).toBeVisible();
   });
 
-  test("has no balance after the refund of a withdrawal is recorded", async ({ app, page, server }) => {
+  test("has no balance after the refund of a withdrawal is recorded", async ({
+    app,
+    page,
+    server,
+  }) => {
     const student = await addPaidStudent(server);
     const rosterEntryId = student.rosterEntry.id;
     await server.callApi(student.director, "changeRosterStatus", {

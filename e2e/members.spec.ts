@@ -1,6 +1,12 @@
 import type { AppDriver } from "./support/AppDriver";
 import { expect, test } from "./support/fixtures";
-import { addMember, createAcademyWithClass, inviteMember, pressRow, submitInviteCode } from "./support/members";
+import {
+  addMember,
+  createAcademyWithClass,
+  inviteMember,
+  pressRow,
+  submitInviteCode,
+} from "./support/members";
 import { listPushes } from "./support/pushes";
 import type { ServerDriver, TestUser } from "./support/ServerDriver";
 import { signUp } from "./support/signIn";

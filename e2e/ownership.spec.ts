@@ -27,7 +27,10 @@ test.describe("ownership transfer", { tag: "@ownership-transfer" }, () => {
     await addMember(server, owned, successor);
     const path = { academyId: owned.academy.id };
     const { members } = await server.callApi(owned.director, "listMembers", { path });
-    await server.callApi(owned.director, "nameSuccessor", { path, body: { memberId: members[1].id } });
+    await server.callApi(owned.director, "nameSuccessor", {
+      path,
+      body: { memberId: members[1].id },
+    });
     await app.launch({ user: successor });
     await app.openTab("Home");
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
+import { useToday } from "../../hooks/time/useToday";
 import { formatLineName, isTransitionTuition } from "../../utils/billing/invoiceLines";
 import { describeInvoice, getHeadlineAmount } from "../../utils/billing/invoices";
 import { formatDate } from "../../utils/dates";
@@ -22,6 +23,7 @@ const HEADINGS = {
 
 export function InvoiceCard({ invoice }: { invoice: Schemas["InvoiceDetail"] }) {
   const { t } = useTranslation();
+  const today = useToday();
   const headlineKRW = getHeadlineAmount(invoice);
 
   return (
@@ -30,7 +32,7 @@ export function InvoiceCard({ invoice }: { invoice: Schemas["InvoiceDetail"] }) 
         <Text role="heading" variant="heading">
           {t(`invoice.${HEADINGS[invoice.status]}`)}
         </Text>
-        <Tag {...describeInvoice(invoice)} />
+        <Tag {...describeInvoice(invoice, today)} />
       </Row>
       {headlineKRW === null ? (
         <Text variant="display">{t("billing.noAmount")}</Text>

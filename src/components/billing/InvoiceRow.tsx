@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useToday } from "../../hooks/time/useToday";
 import {
   describeInvoice,
   formatInvoiceMonth,
@@ -18,11 +19,12 @@ interface InvoiceRowProps {
 
 export function InvoiceRow({ invoice, caption, onPress }: InvoiceRowProps) {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <FeeListRow
       title={t("invoice.title", { month: formatInvoiceMonth(invoice) })}
       caption={caption ?? t("billing.dueOn", { date: formatDate(invoice.dueOn, "monthDay") })}
-      tags={<Tag {...describeInvoice(invoice)} />}
+      tags={<Tag {...describeInvoice(invoice, today)} />}
       amountKRW={getHeadlineAmount(invoice)}
       onPress={onPress}
     />

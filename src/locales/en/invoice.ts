@@ -12,7 +12,8 @@ export const invoice: Translation<typeof ko.invoice> = {
   refundDeadline: "Refund deadline",
   dueDate: "Due date",
   period: "Teaching period",
-  transitionNote: "The teaching period or payment day changed, so this one invoice is calculated by days.",
+  transitionNote:
+    "The teaching period or payment day changed, so this one invoice is calculated by days.",
   tuitionForDays: "Tuition ({{days}} days)",
   itemKind: {
     tuition: "Tuition",

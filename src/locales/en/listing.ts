@@ -37,8 +37,7 @@ export const listing: Translation<typeof ko.listing> = {
     importedMessage: "After your first save, you maintain all of them.",
     registrationNote:
       "An edit here doesn't register a fee with the education office. You can't charge more than the registered amount.",
-    notificationNote:
-      "If an amount changes, {{count}} people who saved your academy are notified.",
+    notificationNote: "If an amount changes, {{count}} people who saved your academy are notified.",
     notificationNote_one:
       "If an amount changes, {{count}} person who saved your academy is notified.",
     change: {

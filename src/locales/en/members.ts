@@ -48,7 +48,8 @@ export const members: Translation<typeof ko.members> = {
   removal: {
     action: "Remove from academy",
     title: "Remove from the academy?",
-    message: "{{name}} loses access right away and is notified. What they recorded stays, and the family invite codes they made stop working.",
+    message:
+      "{{name}} loses access right away and is notified. What they recorded stays, and the family invite codes they made stop working.",
     confirm: "Remove",
     done: "Removed from the academy.",
   },

@@ -33,8 +33,7 @@ export const listing = {
     importedMessage: "한 번 저장하면 그때부터 모든 수업을 직접 관리해요.",
     registrationNote:
       "여기서 고쳐도 교육청에 등록되지는 않아요. 등록한 교습비보다 많이 받을 수 없어요.",
-    notificationNote:
-      "금액이 바뀌면 관심 학원에 담은 {{count}}명에게 알림이 가요.",
+    notificationNote: "금액이 바뀌면 관심 학원에 담은 {{count}}명에게 알림이 가요.",
     change: {
       added: "추가 예정",
       edited: "수정 예정",

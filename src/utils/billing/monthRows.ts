@@ -1,5 +1,12 @@
 import type { Schemas } from "../../api/types";
-import { getHeadlineAmount, hasBalance, isOverdue, isUnpaid, sumAmounts, sumKnownBalances } from "./invoices";
+import {
+  getHeadlineAmount,
+  hasBalance,
+  isOverdue,
+  isUnpaid,
+  sumAmounts,
+  sumKnownBalances,
+} from "./invoices";
 
 export const MONTH_FILTERS = ["overdue", "upcoming", "paid", "refund", "waived"] as const;
 

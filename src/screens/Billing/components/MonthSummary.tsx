@@ -40,13 +40,7 @@ export function MonthSummary({
   onChange,
 }: MonthSummaryProps) {
   const { t } = useTranslation();
-  const {
-    billedKRW,
-    receivedKRW,
-    refundedKRW,
-    refundDueKRW,
-    unknownCount,
-  } = totals;
+  const { billedKRW, receivedKRW, refundedKRW, refundDueKRW, unknownCount } = totals;
   const unpaidKRW = totals.overdueKRW + totals.upcomingKRW;
   const settledKRW = billedKRW - unpaidKRW;
   const optionalRows = [

@@ -23,11 +23,7 @@ export function MemberHome() {
   const isRosterEmpty = useRoster().roster?.entries.length === 0;
 
   return (
-    <TabScreen
-      title={t(`myAcademy.greeting.${role}`)}
-      subtitle={name}
-      actions={<HeaderActions />}
-    >
+    <TabScreen title={t(`myAcademy.greeting.${role}`)} subtitle={name} actions={<HeaderActions />}>
       <ScrollContent onRefresh={invalidateAccountQueries}>
         <ChildSafetyCard />
         <OtherVerification />

@@ -16,10 +16,12 @@ function CreditRows({ share, feeKRW, laterKRW, creditKRW, resumedKRW }: Schemas[
   const { t } = useTranslation();
   return (
     <>
-      {share !== "none" && (<FeeRow
-        label={t(`invoice.settlement.share.${share}`, { amount: formatMoney(feeKRW) })}
-        amountKRW={laterKRW - creditKRW - resumedKRW}
-      />)}
+      {share !== "none" && (
+        <FeeRow
+          label={t(`invoice.settlement.share.${share}`, { amount: formatMoney(feeKRW) })}
+          amountKRW={laterKRW - creditKRW - resumedKRW}
+        />
+      )}
       {laterKRW > 0 && <FeeRow label={t("invoice.settlement.later")} amountKRW={-laterKRW} />}
       {resumedKRW > 0 && <FeeRow label={t("invoice.settlement.resumed")} amountKRW={resumedKRW} />}
     </>

@@ -36,7 +36,9 @@ export function ListedAcademyField() {
             />
           )}
           <AcademyPickerSheet
-            onSelect={(academy) => onChange({ ...academy, location: joinCaption([formatRegion(academy), academy.road]) })}
+            onSelect={(academy) =>
+              onChange({ ...academy, location: joinCaption([formatRegion(academy), academy.road]) })
+            }
             footer={
               <Button
                 variant="dashed"

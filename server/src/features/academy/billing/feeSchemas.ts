@@ -58,7 +58,9 @@ const creditWorkingSchema = z
     totalCount: z.int(),
     share: refundShareSchema,
     feeKRW: z.int().describe("The running month's fee, without one-time charges and arrears."),
-    laterKRW: z.int().describe("The fee for the rest of a period of over a month, credited in full."),
+    laterKRW: z
+      .int()
+      .describe("The fee for the rest of a period of over a month, credited in full."),
     resumedKRW: z.int().describe("The fee for the rest of the period after a pause ends."),
     creditKRW: z.int(),
   })

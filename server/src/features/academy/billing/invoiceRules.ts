@@ -1,7 +1,13 @@
 import { getDayInMonth, listDates, shiftDate, shiftMonth } from "../../../time/seoulTime.ts";
 import { isActiveOn } from "../rosterEntries/isActiveOn.ts";
 import { getFeeInMonth, listPeriodFeeLines } from "./feeRules.ts";
-import { countDays, type BillingEntry, type InvoiceDraft, type InvoicePeriod, type Period } from "./ledger.ts";
+import {
+  countDays,
+  type BillingEntry,
+  type InvoiceDraft,
+  type InvoicePeriod,
+  type Period,
+} from "./ledger.ts";
 
 /** A first period also covers the days between the enrollment and the payment day. */
 export function getRegularPeriod(entry: BillingEntry, month: string): Period {

@@ -96,7 +96,11 @@ export type BankAccount = z.output<typeof bankAccountSchema>;
 
 export const billingSettingsSchema = z
   .object({
-    periodKind: z.enum(["calendarMonth", "paymentDay"]).describe("Applies to later invoices, and in the account's first month to the issued ones too."),
+    periodKind: z
+      .enum(["calendarMonth", "paymentDay"])
+      .describe(
+        "Applies to later invoices, and in the account's first month to the issued ones too.",
+      ),
     bankAccount: bankAccountSchema.nullable(),
     isAutoReminderEnabled: z.boolean(),
   })

@@ -24,8 +24,7 @@ async function correctFirstPeriods({ db, clock }: DatabaseContext, rosterEntryId
   const invoices = await listEntryInvoices(db, rosterEntryIds);
   for (const entry of entries.filter(({ statusChanges }) => statusChanges.length === 0)) {
     const invoice = invoices.findLast(({ rosterEntryId }) => rosterEntryId === entry.id);
-    if (invoice?.month !== month || isAdjusted(invoice.items))
-      continue;
+    if (invoice?.month !== month || isAdjusted(invoice.items)) continue;
     await updateInvoicePeriod(db, invoice.id, getRegularPeriod(entry, month));
   }
 }
@@ -43,7 +42,8 @@ export async function editBillingSettings(
   await issueDueInvoices(context, rosterEntryIds);
   const settings = await lockBillingSettings(context.db, accountId);
   await updateBillingSettings(context.db, accountId, { ...settings, ...changes });
-  if (changes.periodKind !== settings.periodKind) await correctFirstPeriods(context, rosterEntryIds);
+  if (changes.periodKind !== settings.periodKind)
+    await correctFirstPeriods(context, rosterEntryIds);
   await recordAuditEvent(context, member, {
     action: "billingSettingsChanged",
     accountId,

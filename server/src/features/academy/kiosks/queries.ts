@@ -1,10 +1,5 @@
 import sql from "sql-template-tag";
-import {
-  executeStatement,
-  queryOptionalRow,
-  queryRows,
-  type Database,
-} from "../../../db/query.ts";
+import { executeStatement, queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import { matchActiveOn } from "../rosterEntries/sqlFragments.ts";
 import type { Kiosk } from "./schemas.ts";
 

@@ -12,7 +12,12 @@ import { deleteKiosk, listKiosks, upsertKiosk } from "./queries.ts";
 const MAX_KIOSK_COUNT = 10;
 
 /** Returns the kiosk's bearer token. Only its hash is stored. */
-export async function createKiosk(context: DatabaseContext, owner: AcademyMember, name: string, id: string = randomUUID()) {
+export async function createKiosk(
+  context: DatabaseContext,
+  owner: AcademyMember,
+  name: string,
+  id: string = randomUUID(),
+) {
   const { db, clock } = context;
   const { accountId } = owner;
   await lockOpenAccount(db, accountId);

@@ -9,7 +9,11 @@ interface NewInviteCode {
   expiresAt: string;
 }
 
-export async function insertInviteCodes(db: Database, issuerMemberId: string, codes: NewInviteCode[]): Promise<void> {
+export async function insertInviteCodes(
+  db: Database,
+  issuerMemberId: string,
+  codes: NewInviteCode[],
+): Promise<void> {
   await executeStatement(
     db,
     sql`

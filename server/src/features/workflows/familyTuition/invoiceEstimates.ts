@@ -10,7 +10,12 @@ import {
   type BillingEntry,
   type LedgerInvoice,
 } from "../../academy/billing/ledger.ts";
-import { findStopDate, getRunningMonth, sumTeachingFee, trimPeriod } from "../../academy/billing/reductionRules.ts";
+import {
+  findStopDate,
+  getRunningMonth,
+  sumTeachingFee,
+  trimPeriod,
+} from "../../academy/billing/reductionRules.ts";
 import { loadTeachingPeriod } from "../../academy/billing/teachingPeriod.ts";
 import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
 import { isSameLink } from "./linkedInvoices.ts";
