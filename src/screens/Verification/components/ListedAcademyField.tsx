@@ -6,8 +6,8 @@ import { PickerField } from "../../../components/forms/PickerField";
 import { Banner } from "../../../components/ui/Banner";
 import { Button } from "../../../components/ui/Button";
 import { useSheet } from "../../../hooks/useSheet";
-import { joinCaption } from "../../../utils/directory/academyText";
 import { formatRegion } from "../../../utils/directory/regions";
+import { joinParts } from "../../../utils/joinParts";
 import type { VerificationValues } from "../verificationValues";
 
 export function ListedAcademyField() {
@@ -37,7 +37,7 @@ export function ListedAcademyField() {
           )}
           <AcademyPickerSheet
             onSelect={(academy) =>
-              onChange({ ...academy, location: joinCaption([formatRegion(academy), academy.road]) })
+              onChange({ ...academy, location: joinParts([formatRegion(academy), academy.road]) })
             }
             footer={
               <Button
