@@ -29,51 +29,76 @@ interface Cell extends ImportColumn {
   text: string;
 }
 
-interface RowContext {
-  /** The fields that earlier cells of the row supplied. */
-  student: ImportedStudent;
-  school: string | undefined;
-  today: string;
+const RELATIONS_BY_FIELD = {
+  motherPhone: "mother",
+  fatherPhone: "father",
+  guardianPhone: "guardian",
+  studentPhone: "student",
+} as const;
+
+/** Returns false, and leaves the field unchanged, when `value` is null. */
+function setField<Field extends keyof ImportedStudent>(
+  student: ImportedStudent,
+  field: Field,
+  value: ImportedStudent[Field] | null,
+): boolean {
+  if (value === null) return false;
+  student[field] = value;
+  return true;
 }
 
-/** Returns one field of the student, whose value is null when the cell is unreadable. */
-type CellReader = (
-  cell: Cell,
-  row: RowContext,
-) => { [Field in keyof ImportedStudent]?: ImportedStudent[Field] | null };
-
-function createPhoneReader(relation: Contact["relation"]): CellReader {
-  return ({ text }, { student }) => {
-    const phones = parsePhones(text);
-    const contacts = phones && [
-      ...student.contacts,
-      ...phones.map((phone) => ({ relation, phone })),
-    ];
-    return { contacts: contacts && contacts.length <= MAX_CONTACT_COUNT ? contacts : null };
-  };
+function appendContacts(contacts: Contact[], text: string, relation: Contact["relation"]) {
+  const phones = parsePhones(text);
+  if (!phones || contacts.length + phones.length > MAX_CONTACT_COUNT) return null;
+  return [...contacts, ...phones.map((phone) => ({ relation, phone }))];
 }
 
-const readClassNames: CellReader = ({ text }, { student }) => {
-  const names = [...student.classNames, ...splitClassNames(text)];
+function appendClassNames(classNames: string[], text: string) {
+  const names = [...classNames, ...splitClassNames(text)];
   const isValid =
     names.length <= MAX_CLASSES_PER_ENTRY && names.every(({ length }) => length <= MAX_NAME_LENGTH);
-  return { classNames: isValid ? names : null };
-};
+  return isValid ? names : null;
+}
 
-const CELL_READERS: Partial<Record<ImportField, CellReader>> = {
-  school: ({ text }) => ({ school: text.length <= MAX_NAME_LENGTH ? text : null }),
-  grade: ({ text }, { school }) => ({ grade: parseGrade(text, school) }),
-  classes: readClassNames,
-  motherPhone: createPhoneReader("mother"),
-  fatherPhone: createPhoneReader("father"),
-  guardianPhone: createPhoneReader("guardian"),
-  studentPhone: createPhoneReader("student"),
-  amountKRW: ({ text, heading }) => ({ amountKRW: parseFee(text, heading) }),
-  paymentDay: ({ text }) => ({ paymentDay: parsePaymentDay(text) }),
-  birthDate: ({ text }, { today }) => ({ birthDate: parseDate(text, today) }),
-  enrolledOn: ({ text }, { today }) => ({ enrolledOn: parseDate(text, today) }),
-  status: ({ text }) => ({ status: parseStatus(text) }),
-};
+/** Stores the cell in its field of `student`. Returns false when the cell is unreadable. */
+function storeCell(
+  student: ImportedStudent,
+  { field, heading, text }: Cell,
+  { school, today }: { school: string | undefined; today: string },
+): boolean {
+  if (field === "name" || field === "note" || field === "ignored") return true;
+  if (text.length > MAX_VALUE_LENGTH) return false;
+  switch (field) {
+    case "school":
+      return setField(student, field, text.length <= MAX_NAME_LENGTH ? text : null);
+    case "grade":
+      return setField(student, field, parseGrade(text, school));
+    case "amountKRW":
+      return setField(student, field, parseFee(text, heading));
+    case "paymentDay":
+      return setField(student, field, parsePaymentDay(text));
+    case "birthDate":
+    case "enrolledOn":
+      return setField(student, field, parseDate(text, today));
+    case "status":
+      return setField(student, field, parseStatus(text));
+    case "classes":
+      return setField(student, "classNames", appendClassNames(student.classNames, text));
+    default:
+      return setField(student, "contacts", appendContacts(student.contacts, text, RELATIONS_BY_FIELD[field]));
+  }
+}
+
+/** Omits the empty cells and the placeholders. */
+function listCells(row: ImportRow, columns: ImportColumn[]): Cell[] {
+  return columns
+    .map(({ field, heading }, index) => ({
+      field,
+      heading: convertCellToText(heading),
+      text: convertCellToText(row.cells[index]),
+    }))
+    .filter(({ text }) => !PLACEHOLDER_PATTERN.test(text));
+}
 
 function createStudent(rowNumber: number, name: string): ImportedStudent {
   return {
@@ -102,40 +127,31 @@ function isAnnotatedPhone({ field, text }: Cell): boolean {
   return field.endsWith("Phone") && /\p{L}/u.test(text);
 }
 
+/** The text beyond MAX_NOTE_LENGTH is reported as unread. */
+function storeNote(student: ImportedStudent, cells: Cell[]): void {
+  const note = cells.map(formatNoteLine).join("\n");
+  student.note = note.slice(0, MAX_NOTE_LENGTH).toWellFormed() || null;
+  if (note.length > MAX_NOTE_LENGTH)
+    student.unreadCells.push({ field: "note", text: note.slice(MAX_NOTE_LENGTH) });
+}
+
 /** A cell that cannot be read is reported and kept in the note, so that nothing is lost. */
 export function readStudent(
   row: ImportRow,
   columns: ImportColumn[],
   today: string,
 ): ImportedStudent {
-  const cells = columns
-    .map(({ field, heading }, index) => ({
-      field,
-      heading: convertCellToText(heading),
-      text: convertCellToText(row.cells[index]),
-    }))
-    .filter(({ text }) => !PLACEHOLDER_PATTERN.test(text));
+  const cells = listCells(row, columns);
   const findText = (field: ImportField) => cells.find((cell) => cell.field === field)?.text;
   const student = createStudent(row.rowNumber, findText("name") ?? "");
-  const context = { student, school: findText("school"), today };
+  const school = findText("school");
 
-  const noteLines: string[] = [];
+  const noteCells: Cell[] = [];
   for (const cell of cells) {
-    const readCell = CELL_READERS[cell.field];
-    if (cell.field === "note") noteLines.push(formatNoteLine(cell));
-    if (!readCell) continue;
-    const fields = cell.text.length <= MAX_VALUE_LENGTH ? readCell(cell, context) : null;
-    if (fields && !Object.values(fields).includes(null)) {
-      Object.assign(student, fields);
-      if (isAnnotatedPhone(cell)) noteLines.push(formatNoteLine(cell));
-    } else {
-      student.unreadCells.push({ field: cell.field, text: cell.text });
-      noteLines.push(formatNoteLine(cell));
-    }
+    const isRead = storeCell(student, cell, { school, today });
+    if (!isRead) student.unreadCells.push({ field: cell.field, text: cell.text });
+    if (!isRead || cell.field === "note" || isAnnotatedPhone(cell)) noteCells.push(cell);
   }
-
-  const note = noteLines.join("\n");
-  if (note.length > MAX_NOTE_LENGTH)
-    student.unreadCells.push({ field: "note", text: note.slice(MAX_NOTE_LENGTH) });
-  return { ...student, note: note.slice(0, MAX_NOTE_LENGTH).toWellFormed() || null };
+  storeNote(student, noteCells);
+  return student;
 }
