@@ -1,9 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
-import { BackHandler, Modal, Platform } from "react-native";
+import { AccessibilityInfo, BackHandler, Modal, Platform } from "react-native";
 import { create } from "zustand";
 import { renderScreen } from "../../../test/renderScreen";
 import { DURATION_MS } from "../../constants/theme";
 import { showDialog } from "../../state/dialog";
+import { showErrorToast } from "../../state/toast";
 import { Sheet } from "./Sheet";
 
 const useOpenTitles = create(() => ({ titles: [], isMenuMounted: true }));
@@ -90,6 +91,46 @@ describe("a sheet that opens while another closes", () => {
     await advanceTime(300);
 
     expect(screen.getByText("Report")).toBeOnTheScreen();
+  });
+});
+
+describe("a dialog that opens while a sheet closes", () => {
+  it("mounts once", async () => {
+    await renderSheets(["Menu"]);
+    await changeSheets({ titles: [] });
+    const addListener = jest.spyOn(BackHandler, "addEventListener").mockClear();
+
+    await act(async () => void showDialog({ title: "Block?", confirmLabel: "OK" }));
+    await advanceTime(DURATION_MS.sheet);
+
+    expect(screen.getByText("Block?")).toBeOnTheScreen();
+    expect(addListener).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("a toast above a sheet that closes", () => {
+  async function closeSheetBelowToast() {
+    await renderSheets(["Menu"]);
+    await act(async () => showErrorToast("Failed"));
+    await advanceTime(3000);
+    await changeSheets({ titles: [] });
+    await advanceTime(DURATION_MS.sheet);
+  }
+
+  it("is announced once", async () => {
+    const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
+
+    await closeSheetBelowToast();
+
+    expect(announce).toHaveBeenCalledTimes(1);
+  });
+
+  it("keeps its timeout", async () => {
+    await closeSheetBelowToast();
+
+    await advanceTime(3000);
+
+    expect(screen.queryByText("Failed")).toBeNull();
   });
 });
 

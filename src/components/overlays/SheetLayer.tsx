@@ -25,7 +25,8 @@ export function SheetLayer({ isOpen, label, onRequestClose, children }: SheetLay
     <GestureHandlerRootView>
       <SheetIdContext value={sheetId}>
         {children}
-        <OverlayHost />
+        {/* A dialog waits for a closing sheet, or it would mount again in the layer below. */}
+        {isOpen && <OverlayHost />}
       </SheetIdContext>
     </GestureHandlerRootView>
   );

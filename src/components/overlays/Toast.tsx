@@ -1,34 +1,19 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TAB_BAR_HEIGHT } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
-import { useDeviceServices } from "../../services/DeviceServices";
 import { hideToast, useToastStore, type ToastContent } from "../../state/toast";
 import { Row } from "../ui/Flex";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { TextButton } from "../ui/TextButton";
 
-const SHORT_DURATION_MS = 2500;
-const LONG_DURATION_MS = 6000;
-
 export function Toast({ toast }: { toast: ToastContent }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { haptics } = useDeviceServices();
   const footerHeight = useToastStore((state) => state.footerHeight);
   const bottomOffset = Math.max(TAB_BAR_HEIGHT + SPACE.xxl, footerHeight + SPACE.sm);
   const { kind, message, action } = toast;
-
-  useEffect(() => {
-    haptics.play(toast.kind);
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const isBrief = toast.kind === "success" && !toast.action;
-    const timer = setTimeout(hideToast, isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast, haptics]);
 
   return (
     <KeyboardStickyView

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 import { renderScreen } from "../../../test/renderScreen";
 import { NetworkError } from "../../api/errors";
 import { Button } from "./Button";
@@ -22,5 +22,16 @@ describe("Button", () => {
     fireEvent.press(screen.getByText("Send"));
 
     expect(await screen.findByText("We couldn't reach the server. Try again.")).toBeOnTheScreen();
+  });
+
+  it("hides that toast when the action is retried", async () => {
+    const onPress = jest.fn().mockRejectedValueOnce(new NetworkError());
+    await renderScreen(() => <Button label="Send" onPress={onPress} />);
+    await fireEventAsync.press(screen.getByText("Send"));
+    await screen.findByText(/couldn't reach/);
+
+    await fireEventAsync.press(screen.getByText("Send"));
+
+    expect(screen.queryByText(/couldn't reach/)).toBeNull();
   });
 });
