@@ -54,7 +54,7 @@ export const roster: Translation<typeof ko.roster> = {
     title: "Student",
     bornOn: "Born {{date}}",
     missingTitle: "Student not found",
-    missingMessage: "This student was deleted from the roster.",
+    missingMessage: "This student was deleted from the roster, or isn't in your classes.",
     localOnly: "You can invite a parent and record payments once this student has been sent.",
     delete: "Delete student",
     deleteTitle: "Delete {{name}}?",

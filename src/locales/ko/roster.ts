@@ -49,7 +49,7 @@ export const roster = {
     title: "학생 정보",
     bornOn: "{{date}}생",
     missingTitle: "학생을 찾을 수 없어요",
-    missingMessage: "명단에서 삭제된 학생이에요.",
+    missingMessage: "명단에서 삭제되었거나 내가 맡은 반의 학생이 아니에요.",
     localOnly: "등록이 전송되면 보호자 초대와 납부 관리를 할 수 있어요.",
     delete: "학생 삭제",
     deleteTitle: "{{name}} 학생을 삭제할까요?",

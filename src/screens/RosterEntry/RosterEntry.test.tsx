@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { RosterEntryScreen } from ".";
 import { OWNER_MEMBERSHIP } from "../../../dev/fakeApi/routes/director";
+import { INSTRUCTOR_MEMBERSHIP } from "../../../test/factories/memberships";
 import { buildRosterEntry } from "../../../test/factories/roster";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
@@ -24,10 +25,11 @@ it.each([
   expect(testEnvironment.services.systemApps[methodName]).toHaveBeenCalledWith("01000001001");
 });
 
-it("renders no editing control without manageRoster", async () => {
-  await renderEntry({ ...OWNER_MEMBERSHIP, role: "instructor", permissions: ["readRoster"] });
+it("offers an instructor only the contacts and the student's records", async () => {
+  await renderEntry(INSTRUCTOR_MEMBERSHIP);
+  await screen.findByText("Attendance number");
 
-  expect(screen.queryAllByRole("button", { name: /Edit student|Change status|Delete/ })).toEqual(
-    [],
-  );
+  expect(
+    screen.queryAllByRole("button", { name: /edit|change|delete|invite|unlink|fee|charge/i }),
+  ).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/ui/Button";
 import { Row } from "../../../components/ui/Flex";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import type { RosterEntry } from "../../../types/roster";
 import { listOldestUnpaidInvoices } from "../../../utils/billing/invoices";
 
@@ -15,17 +16,18 @@ export function SelectionActions({ entries, onMarkPaid, onRemind }: SelectionAct
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rosterEntryIds = entries.map(({ id }) => id);
+  const canManageBilling = useCurrentAcademy().hasPermission("manageBilling");
   const invoices = listOldestUnpaidInvoices(entries);
+  const noticeProps = {
+    label: t("roster.selection.writeNotice"),
+    onPress: () => navigation.navigate("NoticeComposer", { rosterEntryIds }),
+  };
+  if (!canManageBilling) return <Button {...noticeProps} />;
 
   return (
     <>
       <Row gap="sm">
-        <Button
-          fill
-          variant="dashed"
-          label={t("roster.selection.writeNotice")}
-          onPress={() => navigation.navigate("NoticeComposer", { rosterEntryIds })}
-        />
+        <Button fill variant="dashed" {...noticeProps} />
         <Button
           fill
           variant="dashed"

@@ -6,6 +6,7 @@ import { IconTile } from "../../../components/ui/IconTile";
 import { ListRow } from "../../../components/ui/ListRow";
 import { Text } from "../../../components/ui/Text";
 import { useReissueAttendanceNumber } from "../../../hooks/api/useKiosks";
+import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 import { showDialog } from "../../../state/dialog";
 
 interface AttendanceNumberCardProps {
@@ -18,6 +19,7 @@ export function AttendanceNumberCard({
   attendanceNumber,
 }: AttendanceNumberCardProps) {
   const { t } = useTranslation();
+  const canReissue = useCurrentAcademy().hasPermission("manageRoster");
   const reissue = useReissueAttendanceNumber();
 
   async function confirmAndReissue() {
@@ -40,11 +42,11 @@ export function AttendanceNumberCard({
             <Text selectable isTabular variant="title">
               {attendanceNumber}
             </Text>
-            <IconButton
+            {canReissue && <IconButton
               icon="refresh"
               label={t("familyInvites.reissue.open")}
               onPress={confirmAndReissue}
-            />
+            />}
           </Row>
         }
       />
