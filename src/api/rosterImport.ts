@@ -1,4 +1,4 @@
-import { callApi } from "./client";
+import { callApi, type RequestOptions } from "./client";
 import type { RequestBody } from "./types";
 
 export function readRosterSheets(academyId: string, body: RequestBody<"readRosterSheets">) {
@@ -9,6 +9,6 @@ export function previewRosterImport(academyId: string, body: RequestBody<"previe
   return callApi("previewRosterImport", { path: { academyId }, body });
 }
 
-export function importRoster(academyId: string, body: RequestBody<"importRoster">) {
-  return callApi("importRoster", { path: { academyId }, body });
+export function importRoster(academyId: string, body: RequestBody<"importRoster">, options: RequestOptions) {
+  return callApi("importRoster", { path: { academyId }, body }, options);
 }

@@ -3,6 +3,7 @@ import { importRoster, previewRosterImport, readRosterSheets } from "../../api/r
 import type { RequestBody } from "../../api/types";
 import { STUDENT_QUERIES } from "../../cache/queryNames";
 import { useCurrentAcademy } from "../useCurrentAcademy";
+import { useIdempotentMutation } from "./useIdempotentMutation";
 
 export function useReadRosterSheets() {
   const { id: academyId } = useCurrentAcademy();
@@ -20,8 +21,8 @@ export function usePreviewRosterImport() {
 
 export function useImportRoster() {
   const { id: academyId } = useCurrentAcademy();
-  return useMutation({
-    mutationFn: (body: RequestBody<"importRoster">) => importRoster(academyId, body),
-    meta: { invalidates: [...STUDENT_QUERIES, "listing"] },
-  });
+  return useIdempotentMutation(
+    (body: RequestBody<"importRoster">, options) => importRoster(academyId, body, options),
+    { invalidates: [...STUDENT_QUERIES, "listing"] },
+  );
 }

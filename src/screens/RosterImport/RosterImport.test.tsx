@@ -3,7 +3,7 @@ import { RosterImportScreen } from ".";
 import { buildRosterEntry } from "../../../test/factories/roster";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
-import { listRequests, testEnvironment } from "../../../test/testEnvironment";
+import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-20T12:00:00+09:00") }));
 afterEach(() => jest.useRealTimers());
@@ -45,6 +45,19 @@ it("deselects every student whose name is on the roster with one press", async (
   await pressButton("Leave out");
 
   expect(screen.getByRole("button", { name: "Add 0 students" })).toBeDisabled();
+});
+
+it("retries an import with the same idempotency key", async () => {
+  refuseOperation("importRoster", 503, "internal", "Try later.");
+  await openPreviewStep();
+  await submitImport();
+  await screen.findByText("Try later.");
+
+  await pressButton("Add 1 student");
+
+  await waitFor(() => expect(listRequests("importRoster")).toHaveLength(2));
+  const keys = listRequests("importRoster").map(({ headers }) => headers["Idempotency-Key"]);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
 describe("on January 20", () => {
