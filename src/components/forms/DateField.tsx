@@ -15,7 +15,13 @@ interface DateFieldProps extends PickerLabelProps {
 
 export function DateField({ value, onChange, maxDate, ...labelProps }: DateFieldProps) {
   const sheet = useSheet();
-  const [visibleMonth, setVisibleMonth] = useState(() => value?.slice(0, 7) ?? getSeoulMonth());
+  const month = value?.slice(0, 7) ?? getSeoulMonth();
+  const [visibleMonth, setVisibleMonth] = useState(month);
+
+  function openCalendar() {
+    setVisibleMonth(month);
+    sheet.open();
+  }
 
   function selectDate(date: string) {
     onChange(date);
@@ -27,7 +33,7 @@ export function DateField({ value, onChange, maxDate, ...labelProps }: DateField
       <PickerField
         icon="calendar-outline"
         valueText={value && formatDate(value, "fullDate")}
-        onPress={sheet.open}
+        onPress={openCalendar}
         {...labelProps}
       />
       <Sheet title={labelProps.label} {...sheet.props}>

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSheet } from "../../hooks/useSheet";
 import { formatTimeOfDay } from "../../utils/dates";
@@ -19,28 +20,40 @@ const MINUTE_OPTIONS = Array.from({ length: 12 }, (_, index) => ({
   label: padNumber(index * 5),
 }));
 
-/** A time of day as HH:mm, in five-minute steps. */
+/** A time of day as HH:mm, in five-minute steps. `onChange` runs once, when the sheet closes. */
 export function TimeField({ value, onChange, ...labelProps }: FieldProps<string>) {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const hour = Number(value.slice(0, 2));
-  const minute = Number(value.slice(3));
+  const [draftTime, setDraftTime] = useState(value);
+  const hour = Number(draftTime.slice(0, 2));
+  const minute = Number(draftTime.slice(3));
   const periodStartHour = hour < 12 ? 0 : 12;
   const setTime = (newHour: number, newMinute: number) =>
-    onChange(`${padNumber(newHour)}:${padNumber(newMinute)}`);
+    setDraftTime(`${padNumber(newHour)}:${padNumber(newMinute)}`);
+
+  function openSheet() {
+    setDraftTime(value);
+    sheet.open();
+  }
+
+  function closeSheet() {
+    onChange(draftTime);
+    sheet.close();
+  }
 
   return (
     <>
       <PickerField
         icon="time-outline"
         valueText={formatTimeOfDay(value)}
-        onPress={sheet.open}
+        onPress={openSheet}
         {...labelProps}
       />
       <Sheet
         title={labelProps.label}
-        footer={<Button label={t("common.confirm")} onPress={sheet.close} />}
+        footer={<Button label={t("common.confirm")} onPress={closeSheet} />}
         {...sheet.props}
+        onClose={closeSheet}
       >
         <ChipSelect
           layout="segments"

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SPACE } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { hasOverlap, type ClassSchedule } from "../../utils/listing/classSchedules";
+import { shiftEndTime } from "../../utils/shiftEndTime";
 import { FormField } from "../forms/FormField";
 import { TimeField } from "../forms/TimeField";
 import { Column, Row } from "../ui/Flex";
@@ -21,8 +22,14 @@ interface ScheduleFieldsProps {
 /** Edits one of the `schedules` of the surrounding FormProvider. */
 export function ScheduleFields({ index, onRemove }: ScheduleFieldsProps) {
   const { t } = useTranslation();
-  const { control } = useFormContext<ScheduleValues>();
+  const { control, getValues, setValue } = useFormContext<ScheduleValues>();
   const styles = useStyles();
+
+  function changeStart(start: string) {
+    const end = shiftEndTime(getValues(`schedules.${index}`), start);
+    setValue(`schedules.${index}.start`, start, { shouldDirty: true });
+    setValue(`schedules.${index}.end`, end, { shouldDirty: true, shouldValidate: true });
+  }
 
   function validateEnd(end: string, { schedules }: ScheduleValues) {
     const schedule = schedules[index];
@@ -39,7 +46,7 @@ export function ScheduleFields({ index, onRemove }: ScheduleFieldsProps) {
       <Row gap="sm" align="flex-start">
         <Column fill>
           <FormField control={control} name={`schedules.${index}.start`}>
-            {(field) => <TimeField label={t("listing.timetable.start")} {...field} />}
+            {(field) => <TimeField label={t("listing.timetable.start")} {...field} onChange={changeStart} />}
           </FormField>
         </Column>
         <Column fill>

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { DASHED_BORDER, MAX_COMPACT_FONT_SCALE, RADIUS } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/createStylesHook";
+import { useToday } from "../../hooks/time/useToday";
 import { formatDate, formatWeekday, shiftDate, WEEKDAYS } from "../../utils/dates";
 import { Column, Row } from "./Flex";
 import { Text } from "./Text";
@@ -28,6 +29,7 @@ export function MonthCalendar({
   getDayMark,
 }: MonthCalendarProps) {
   const styles = useStyles();
+  const today = useToday();
   const firstDay = parseISO(month);
   const weeks = Array.from({ length: getWeeksInMonth(firstDay) }, (_, weekIndex) =>
     WEEKDAYS.map((weekday) => shiftDate(`${month}-01`, weekIndex * 7 + weekday - getDay(firstDay))),
@@ -36,6 +38,7 @@ export function MonthCalendar({
   function renderDay(date: string) {
     if (!date.startsWith(month)) return <View key={date} style={styles.cell} />;
     const isSelected = date === selectedDate;
+    const isEmphasized = isSelected || date === today;
     const mark = getDayMark?.(date);
     return (
       <Touchable
@@ -47,8 +50,8 @@ export function MonthCalendar({
       >
         <Text
           variant="secondary"
-          weight={isSelected ? "bold" : "regular"}
-          color={isSelected ? "primaryText" : "text"}
+          weight={isEmphasized ? "bold" : "regular"}
+          color={isEmphasized ? "primaryText" : "text"}
           isTabular
         >
           {Number(date.slice(8))}

@@ -22,6 +22,18 @@ it("cancels a session", async () => {
   expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
 });
 
+it("keeps a session's duration when its start moves", async () => {
+  await renderCalendar({ classSessions: [buildStudentSession({ className: "Algebra", start: "16:00", end: "17:30" })] });
+  await userEvent.press(await screen.findByText("Algebra"));
+  await userEvent.press(await screen.findByText(/^Move/));
+
+  await userEvent.press(await screen.findByText("4:00 PM"));
+  await userEvent.press(await screen.findByRole("radio", { name: "7" }));
+  await userEvent.press(screen.getByText("OK"));
+
+  expect(await screen.findByText("8:30 PM")).toBeOnTheScreen();
+});
+
 it("reopens only the days of the selected closure", async () => {
   const buildDay = (date, closureNote) => ({
     date,

@@ -5,32 +5,39 @@ import { DateField } from "../../../components/forms/DateField";
 import { FormField } from "../../../components/forms/FormField";
 import { TimeField } from "../../../components/forms/TimeField";
 import { Column, Row } from "../../../components/ui/Flex";
+import { shiftEndTime } from "../../../utils/shiftEndTime";
 
 type SessionTime = Pick<Schemas["ClassSession"], "date" | "start" | "end">;
 
 /** Edits the `date`, `start` and `end` of the surrounding FormProvider. */
 export function SessionTimeFields() {
   const { t } = useTranslation();
-  const { control } = useFormContext<SessionTime>();
+  const { control, getValues, setValue } = useFormContext<SessionTime>();
   const validateEnd = (end: string, { start }: SessionTime) =>
     end > start ? undefined : t("listing.timetable.endBeforeStart");
+
+  function changeStart(start: string) {
+    const end = shiftEndTime(getValues(), start);
+    setValue("start", start, { shouldDirty: true });
+    setValue("end", end, { shouldDirty: true, shouldValidate: true });
+  }
+
   return (
     <>
       <FormField control={control} name="date">
         {(field) => <DateField label={t("classCalendar.date")} {...field} />}
       </FormField>
       <Row gap="sm" align="flex-start">
-        {(["start", "end"] as const).map((name) => (
-          <Column key={name} fill>
-            <FormField
-              control={control}
-              name={name}
-              validate={name === "end" ? validateEnd : undefined}
-            >
-              {(field) => <TimeField label={t(`listing.timetable.${name}`)} {...field} />}
-            </FormField>
-          </Column>
-        ))}
+        <Column fill>
+          <FormField control={control} name="start">
+            {(field) => <TimeField label={t("listing.timetable.start")} {...field} onChange={changeStart} />}
+          </FormField>
+        </Column>
+        <Column fill>
+          <FormField control={control} name="end" validate={validateEnd}>
+            {(field) => <TimeField label={t("listing.timetable.end")} {...field} />}
+          </FormField>
+        </Column>
       </Row>
     </>
   );
