@@ -12,10 +12,11 @@ export function useStudentNames() {
   const { roster } = useRoster();
   return useMemo(() => {
     const labelsById = roster && getNamesakeLabels(roster, t);
+    const getNamesakeLabel = (rosterEntryId: string) => labelsById?.get(rosterEntryId);
     const formatStudentName = (rosterEntryId: string, name: string) => {
-      const label = labelsById?.get(rosterEntryId);
+      const label = getNamesakeLabel(rosterEntryId);
       return label ? `${name} (${label})` : name;
     };
-    return { formatStudentName };
+    return { formatStudentName, getNamesakeLabel };
   }, [roster, t]);
 }

@@ -31,9 +31,9 @@ const SAMPLE_CHILD_ATTENDANCE_PROBABILITY = 0.8;
 const LATE_PROBABILITY = 0.08;
 const EXCUSE_PROBABILITY = 0.4;
 
-/** Every second student without a phone uses the kiosk. The others appear only in the roll call. */
+/** Every seventh student, and so one of each class, appears only in the roll call. */
 function checksIn(student: SampleStudent): boolean {
-  return Boolean(student.childId) || SAMPLE_ROSTER.indexOf(student) % 2 === 0;
+  return SAMPLE_ROSTER.indexOf(student) % 7 !== 6;
 }
 
 function getRecordKey({ classSession, student }: Lesson) {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { AttendanceBookScreen } from ".";
 import {
@@ -13,6 +13,8 @@ function renderBook(...entries) {
   testEnvironment.api.attendance.book.entries.push(...entries.map(buildBookEntry));
   return renderMemberScreen(AttendanceBookScreen);
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe("AttendanceBookScreen", () => {
   it("records an arrival with one press", async () => {
@@ -32,6 +34,16 @@ describe("AttendanceBookScreen", () => {
     );
 
     expect(await screen.findByText("Not in 1")).toBeOnTheScreen();
+  });
+
+  it("moves to the new day at 04:00", async () => {
+    jest.useFakeTimers({ now: new Date("2027-02-01T03:59:30+09:00") });
+    await renderBook({ name: "Mina" });
+    await screen.findByText("Sunday, Jan 31");
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(await screen.findByText("Monday, Feb 1")).toBeOnTheScreen();
   });
 
   it("lists a student under each of their sessions", async () => {

@@ -12,7 +12,8 @@ import { DayStepper } from "./components/DayStepper";
 export function AttendanceBookScreen({ navigation }: ScreenProps<"AttendanceBook">) {
   const { t } = useTranslation();
   const today = useAttendanceDate();
-  const [date, setDate] = useState(today);
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const date = selectedDate ?? today;
   const query = useAttendanceBook(date);
 
   return (
@@ -21,7 +22,7 @@ export function AttendanceBookScreen({ navigation }: ScreenProps<"AttendanceBook
       actions={
         <>
           {date !== today && (
-            <TextButton label={t("attendance.book.today")} onPress={() => setDate(today)} />
+            <TextButton label={t("attendance.book.today")} onPress={() => setSelectedDate(undefined)} />
           )}
           <IconButton
             icon="hand-left-outline"
@@ -31,7 +32,7 @@ export function AttendanceBookScreen({ navigation }: ScreenProps<"AttendanceBook
         </>
       }
     >
-      <BookList query={query} header={<DayStepper date={date} onChange={setDate} />} />
+      <BookList query={query} header={<DayStepper date={date} onChange={setSelectedDate} />} />
     </StackScreen>
   );
 }

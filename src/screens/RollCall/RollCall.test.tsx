@@ -30,7 +30,7 @@ async function renderRollCall(...overrides) {
     date: classSession.date,
     classSessionId: classSession.id,
   });
-  await screen.findByText("To check");
+  await screen.findAllByText("To check");
   return students;
 }
 
@@ -87,7 +87,13 @@ it("distinguishes namesakes by school", async () => {
 
   await renderRollCall(...namesakes);
 
-  expect(await screen.findByText("김민준 (해솔중)")).toBeOnTheScreen();
+  expect(await screen.findByText("해솔중")).toBeOnTheScreen();
+});
+
+it("suggests a call only for a student who was expected to check in", async () => {
+  await renderRollCall({ name: "Mina", status: "notArrived" }, { name: "Jun", status: "unrecorded" });
+
+  expect(screen.getAllByText("Call a guardian")).toHaveLength(1);
 });
 
 it("shows the instructor's name", async () => {

@@ -36,7 +36,7 @@ export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
     date,
   });
   const { markStudent, markAllPresent } = useMarkActions(route.params);
-  const { formatStudentName } = useStudentNames();
+  const { formatStudentName, getNamesakeLabel } = useStudentNames();
   const studentSheet = useRecordSheet<string>();
   const visitorSheet = useSheet();
   const { canChangeVisitors, addVisitors } = useVisitorActions(route.params);
@@ -92,6 +92,7 @@ export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
             <RollCallRow
               {...student}
               displayName={formatStudentName(student.id, student.name)}
+              namesakeLabel={getNamesakeLabel(student.id)}
               isFuture={isFuture}
               onMark={markStudent}
               onPress={studentSheet.open}

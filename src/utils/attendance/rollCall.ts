@@ -62,5 +62,6 @@ export function describeStatusSource({
     });
   if (markedByName) return t("rollCall.markedBy", { name: markedByName });
   if (isMarked) return t("rollCall.marked");
-  return t(status === "upcoming" ? "attendance.presence.upcoming" : "rollCall.callGuardian");
+  if (status === "upcoming") return t("attendance.presence.upcoming");
+  return t(status === "unrecorded" ? "rollCall.unchecked" : "rollCall.callGuardian");
 }

@@ -22,8 +22,8 @@ export function formatSessionStart({ date, start }: ClassSession): string {
 }
 
 /** Returns "오후 3:58 등원" or "In 3:58 PM". */
-export function formatEvent({ kind, at }: Schemas["AttendanceEvent"]): string {
-  return t(`attendance.eventTime.${kind}`, { time: formatInstant(at, "time") });
+export function formatEvent({ kind, at }: Schemas["AttendanceEvent"], timeStyle: "time" | "clockTime" = "time"): string {
+  return t(`attendance.eventTime.${kind}`, { time: formatInstant(at, timeStyle) });
 }
 
 /** Returns "결석 · 아파요 · 열이 나요". */

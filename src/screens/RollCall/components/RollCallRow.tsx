@@ -17,6 +17,7 @@ const MIN_AVATAR_SCREEN_WIDTH = 360;
 
 interface RollCallRowProps extends RollCallStudent {
   displayName: string;
+  namesakeLabel: string | undefined;
   isFuture: boolean;
   onMark: MarkStudent;
   onPress: (rosterEntryId: string) => void;
@@ -25,6 +26,7 @@ interface RollCallRowProps extends RollCallStudent {
 /** Takes the student's fields as props, because they keep their identity when the list is refreshed. */
 export const RollCallRow = memo(function RollCallRow({
   displayName,
+  namesakeLabel,
   isFuture,
   onMark,
   onPress,
@@ -42,7 +44,10 @@ export const RollCallRow = memo(function RollCallRow({
       <Touchable onPress={() => onPress(student.id)} style={styles.student}>
         {width >= MIN_AVATAR_SCREEN_WIDTH && <Avatar name={student.name} />}
         <Column fill>
-          <Text weight="semiBold">{displayName}</Text>
+          <Row wrap align="baseline" style={styles.name}>
+            <Text weight="semiBold">{student.name}</Text>
+            {namesakeLabel && <Text variant="caption">{namesakeLabel}</Text>}
+          </Row>
           {/* One line in every state, so that a mark never moves the rows below. */}
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {student.isVisitor && `${t("rollCall.visitor.label")} · `}
@@ -104,6 +109,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingVertical: 10,
   },
+  name: { columnGap: SPACE.xs },
   buttons: { gap: 2, marginRight: -SPACE.xs },
   button: {
     alignItems: "center",

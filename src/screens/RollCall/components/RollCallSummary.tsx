@@ -11,6 +11,7 @@ import { formatClassTime } from "../../../utils/attendance/text";
 import { formatDate } from "../../../utils/dates";
 
 const STATUSES = ["present", "late", "absent"] as const;
+const NO_BREAK_SPACE = "\u00a0";
 
 interface RollCallSummaryProps {
   classSession: Schemas["ClassSession"];
@@ -36,7 +37,7 @@ export function RollCallSummary({ classSession, instructorNames, students }: Rol
     <Card gap="sm">
       <Row wrap gap="sm">
         <Text variant="caption" color="textMuted">
-          {captionParts.join(" · ")}
+          {captionParts.map((part) => part.replaceAll(" ", NO_BREAK_SPACE)).join(" · ")}
         </Text>
         <SessionKindTag classSession={classSession} />
       </Row>
