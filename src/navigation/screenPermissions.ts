@@ -9,7 +9,10 @@ export const PERMISSIONS_BY_SCREEN: Partial<
   Record<keyof RootStackParamList, Schemas["AcademyPermission"]>
 > = {
   AcademyProfile: "editListing",
+  Billing: "manageBilling",
+  BillingSettings: "manageBilling",
   ChangeRecord: "manageBilling",
+  ChargeForm: "manageBilling",
   CloseAcademy: "manageAccount",
   CourseList: "editListing",
   EntranceCode: "editListing",
@@ -18,6 +21,7 @@ export const PERMISSIONS_BY_SCREEN: Partial<
   InquiryArchive: "manageInquiries",
   InquiryBoard: "manageInquiries",
   InstructorList: "editListing",
+  Invoice: "manageBilling",
   KioskSetup: "manageKiosks",
   Listing: "editListing",
   MemberForm: "manageMembers",
@@ -30,5 +34,6 @@ export const PERMISSIONS_BY_SCREEN: Partial<
   RosterGrades: "manageRoster",
   RosterImport: "manageRoster",
   RosterStatus: "manageRoster",
+  StudentFee: "manageBilling",
   TimetableEditor: "manageCalendar",
 };
