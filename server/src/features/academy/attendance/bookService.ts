@@ -7,6 +7,7 @@ import { createCalendarDay } from "../classes/calendarService.ts";
 import { getDayRange } from "../classes/dateRanges.ts";
 import type { DateRange } from "../classes/schemas.ts";
 import { compareSessionTimes } from "../classes/sessionRules.ts";
+import { listClassesCreatedAfter } from "../classes/timetableQueries.ts";
 import { listReportedAbsences } from "./absenceDecisionService.ts";
 import { getAttendanceDate } from "./attendanceDate.ts";
 import type { AttendanceBook, AttendanceOverview } from "./daySchemas.ts";
@@ -67,6 +68,11 @@ export async function getAttendanceBook(
   };
 }
 
+function isUnrecorded(summary: SessionSummary): boolean {
+  const { state, isAllDay, studentCount, attendedCount, absentCount } = summary;
+  return state === "scheduled" && !isAllDay && attendedCount + absentCount < studentCount;
+}
+
 export async function getAttendanceOverview(
   context: DatabaseContext,
   scope: AccountScope,
@@ -78,15 +84,15 @@ export async function getAttendanceOverview(
   const students = await listStudentAttendance(context, scope, range);
   const summaries = await summarizeSessions(context, scope, range, students);
   const reportedAbsences = await listReportedAbsences(context, scope);
+  const newClasses = await listClassesCreatedAfter(db, scope.accountId, range.startDate);
+  // A new class's timetable also describes the past, when nobody could take its roll.
+  const precedesClass = ({ classId, date }: SessionSummary) =>
+    newClasses.some(({ id, createdOn }) => id === classId && date < createdOn);
   return {
     ...createCalendarDay(await getDayRow(db, scope.accountId, today), language),
     classSessions: summaries.filter(({ date }) => date === today),
     unrecordedSessions: summaries
-      .filter(({ date, state, isAllDay }) => date < today && state === "scheduled" && !isAllDay)
-      .filter(
-        ({ studentCount, attendedCount, absentCount }) =>
-          attendedCount + absentCount < studentCount,
-      )
+      .filter((summary) => summary.date < today && isUnrecorded(summary) && !precedesClass(summary))
       .reverse(),
     pendingReportCount: reportedAbsences.filter(({ report }) => report.decision === "pending")
       .length,

@@ -1,3 +1,4 @@
+import sql from "sql-template-tag";
 import { describe, expect, it } from "vitest";
 import { createAcademyMember, createClass } from "../../../../dev/factories/academyMembers.ts";
 import { ENTRANCE_POSITION } from "../../../../dev/factories/attendance.ts";
@@ -6,6 +7,7 @@ import { createRosterEntry } from "../../../../dev/factories/roster.ts";
 import { createClassFamily } from "../../../../test/classCalendar.ts";
 import { listPushBodies } from "../../../../test/pushes.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
+import { executeStatement } from "../../../db/query.ts";
 
 const api = setUpTestApi();
 
@@ -184,6 +186,14 @@ describe("the overview", () => {
     const { getOverview, markStudent } = await createRollCall();
 
     await markStudent(LAST_MONDAY, "absent");
+
+    expect((await getOverview()).unrecordedSessions).toEqual([]);
+  });
+
+  it("omits the sessions before the day on which their class was entered", async () => {
+    const { getOverview, classId } = await createRollCall();
+
+    await executeStatement(api.db, sql`UPDATE classes SET created_on = ${TODAY} WHERE id = ${classId}`);
 
     expect((await getOverview()).unrecordedSessions).toEqual([]);
   });

@@ -28,6 +28,15 @@ export function upsertClass(
   );
 }
 
+export function listClassesCreatedAfter(db: Database, accountId: string, date: string) {
+  return queryRows<{ id: string; createdOn: string }>(
+    db,
+    sql`
+      SELECT id, created_on AS "createdOn" FROM classes
+      WHERE account_id = ${accountId} AND created_on > ${date}`,
+  );
+}
+
 export function listLatestSlots(db: Database, classId: string) {
   return queryRows<ClassSlot>(db, selectLatestSlots(classId));
 }
