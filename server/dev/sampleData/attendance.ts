@@ -1,4 +1,4 @@
-import { addSeconds } from "date-fns";
+import { addSeconds, subHours } from "date-fns";
 import { getAttendanceDate } from "../../src/features/academy/attendance/attendanceDate.ts";
 import type { ClassSession } from "../../src/features/academy/classes/schemas.ts";
 import { getSessionPeriod } from "../../src/features/academy/classes/sessionRules.ts";
@@ -93,7 +93,7 @@ function buildAbsenceReports(lessons: Lesson[], now: Date) {
     { kind: "absent", reason: "family", decision: "excused" },
   ].flatMap((report, index) => {
     const lesson = comingLessons[index * 5];
-    return lesson ? { ...getRecordKey(lesson), ...report, reportedAt: now } : [];
+    return lesson ? { ...getRecordKey(lesson), ...report, reportedAt: subHours(now, index + 1) } : [];
   });
 }
 

@@ -18,7 +18,7 @@ export const classCalendar: Translation<typeof ko.classCalendar> = {
     movedFrom: "Moved from {{date}}",
     makeUp: "Make-up",
   },
-  change: { move: "Move this class", cancel: "Cancel this class", hold: "Hold this class" },
+  change: { move: "Move this class", cancel: "Cancel this class", hold: "Run this class anyway" },
   closure: {
     title: "Add closure",
     startDate: "First day",

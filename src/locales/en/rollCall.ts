@@ -6,7 +6,7 @@ export const rollCall: Translation<typeof ko.rollCall> = {
   mark: { present: "Present", late: "Late", absent: "Absent", excused: "Excused" },
   unchecked: "To check",
   source: { scan: "QR", kiosk: "kiosk", member: "by staff", rollCall: "roll call" },
-  reported: { absent: "Reported absent: {{reason}}", late: "Reported late: {{reason}}" },
+  reported: { absent: "Absent: {{reason}}", late: "Late: {{reason}}" },
   markedBy: "Marked by {{name}}",
   marked: "Marked by staff",
   callGuardian: "Call a guardian",

@@ -36,6 +36,12 @@ describe("AttendanceBookScreen", () => {
     expect(await screen.findByText("Not in 1")).toBeOnTheScreen();
   });
 
+  it("does not count a student who is missing from another instructor's class", async () => {
+    await renderBook({ classSessions: [buildStudentSession({ id: "other class" })] });
+
+    expect(await screen.findByText("Not in 0")).toBeOnTheScreen();
+  });
+
   it("moves to the new day at 04:00", async () => {
     jest.useFakeTimers({ now: new Date("2027-02-01T03:59:30+09:00") });
     await renderBook({ name: "Mina" });

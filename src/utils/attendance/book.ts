@@ -23,11 +23,17 @@ export function isMissing(status: Schemas["AttendanceStatus"]): boolean {
   return status === "absent" || isUnchecked(status);
 }
 
-export function filterBookEntries(entries: BookEntry[], filter: BookFilter): BookEntry[] {
+/** An instructor's `bookSessions` omit the other classes of their students. */
+export function filterBookEntries(
+  bookSessions: Schemas["ClassSession"][],
+  entries: BookEntry[],
+  filter: BookFilter,
+): BookEntry[] {
   if (filter === "all") return entries;
+  const sessionIds = new Set(bookSessions.map(({ id }) => id));
   return entries.filter(({ classSessions, events }) =>
     filter === "missing"
-      ? classSessions.some(({ status }) => isMissing(status))
+      ? classSessions.some(({ id, status }) => sessionIds.has(id) && isMissing(status))
       : events.at(-1)?.kind === filter,
   );
 }

@@ -48,8 +48,12 @@ export function DaySchedule({ calendar, date, canEdit }: DayScheduleProps) {
               }
               title={formatClassName(classSession)}
               caption={joinParts([formatClassTime(classSession), state !== "closed" && note])}
-              tags={<SessionKindTag classSession={classSession} />}
-              trailing={state !== "scheduled" && <PresenceTag presence={state} />}
+              tags={
+                <>
+                  <SessionKindTag classSession={classSession} />
+                  {state !== "scheduled" && <PresenceTag presence={state} />}
+                </>
+              }
               onPress={() => openSession(classSession)}
             />
           );

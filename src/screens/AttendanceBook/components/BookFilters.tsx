@@ -1,15 +1,14 @@
 import { useTranslation } from "react-i18next";
-import type { Schemas } from "../../../api/types";
 import { ChipSelect } from "../../../components/ui/ChipSelect";
-import { BOOK_FILTERS, filterBookEntries, type BookFilter } from "../../../utils/attendance/book";
+import { BOOK_FILTERS, type BookFilter } from "../../../utils/attendance/book";
 
 interface BookFiltersProps {
-  entries: Schemas["AttendanceBookEntry"][];
+  countEntries: (filter: BookFilter) => number;
   value: BookFilter;
   onChange: (filter: BookFilter) => void;
 }
 
-export function BookFilters({ entries, value, onChange }: BookFiltersProps) {
+export function BookFilters({ countEntries, value, onChange }: BookFiltersProps) {
   const { t } = useTranslation();
   return (
     <ChipSelect
@@ -18,7 +17,7 @@ export function BookFilters({ entries, value, onChange }: BookFiltersProps) {
       options={BOOK_FILTERS.map((filter) => ({
         value: filter,
         label: t(`attendance.book.filter.${filter}`, {
-          count: filterBookEntries(entries, filter).length,
+          count: countEntries(filter),
         }),
       }))}
       value={value}

@@ -45,10 +45,10 @@ export function BookList({ query, header }: BookListProps) {
   const book = getUsableData(query);
   const entries = book?.entries ?? [];
   const matchingEntries = entries.filter(({ name }) => matchesName(name, searchText));
-  const sections = groupEntriesBySession(
-    book?.classSessions ?? [],
-    filterBookEntries(matchingEntries, filter),
-  ).map(({ classSession, rows }) => ({ ...getSectionHeading(classSession), items: rows }));
+  const bookSessions = book?.classSessions ?? [];
+  const listEntries = (bookFilter: BookFilter) =>
+    filterBookEntries(bookSessions, matchingEntries, bookFilter);
+  const sections = groupEntriesBySession(bookSessions, listEntries(filter)).map(({ classSession, rows }) => ({ ...getSectionHeading(classSession), items: rows }));
   const selectedEntry = entries.find(({ id }) => id === studentSheet.record);
   const selectedRow = selectedEntry && {
     ...selectedEntry,
@@ -104,7 +104,7 @@ export function BookList({ query, header }: BookListProps) {
                   value={searchText}
                   onChange={setSearchText}
                 />
-                <BookFilters entries={matchingEntries} value={filter} onChange={setFilter} />
+                <BookFilters countEntries={(bookFilter) => listEntries(bookFilter).length} value={filter} onChange={setFilter} />
               </Column>
             )}
           </>

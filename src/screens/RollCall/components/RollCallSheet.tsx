@@ -70,6 +70,7 @@ export function RollCallSheet({
     >
       <Column>
         <ChipField
+          layout="segments"
           label={t("attendance.book.filterLabel")}
           hint={t("rollCall.excusedHint")}
           options={statuses.map((value) => ({ value, label: t(`attendance.presence.${value}`) }))}
