@@ -10,6 +10,7 @@ function getSeoulDateIn(dayCount: number): string {
 test("roll call", async ({ app, page, server, t, captureScreen }) => {
   await app.launch({ user: await server.getSampleUser("director") });
   await app.openTab("Home");
+  // The last row is yesterday's session, which the sample data always leaves unfinished.
   const sessionRow = page.getByRole("button", { name: /반.*\d:\d\d/ }).last();
   await expect(sessionRow).toBeVisible();
   await captureScreen("classes-home");
@@ -18,7 +19,10 @@ test("roll call", async ({ app, page, server, t, captureScreen }) => {
   await expect(page.getByRole("radiogroup").first()).toBeVisible();
   await captureScreen("classes-roll-call");
 
-  await page.getByText(t("rollCall.callGuardian")).first().click();
+  await page
+    .getByRole("button", { name: t("rollCall.unchecked") })
+    .first()
+    .click();
   await expect(page.getByText(t("rollCall.excusedHint"))).toBeInViewport();
   await captureScreen("classes-roll-call-student");
 

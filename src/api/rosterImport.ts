@@ -9,6 +9,10 @@ export function previewRosterImport(academyId: string, body: RequestBody<"previe
   return callApi("previewRosterImport", { path: { academyId }, body });
 }
 
-export function importRoster(academyId: string, body: RequestBody<"importRoster">, options: RequestOptions) {
+export function importRoster(
+  academyId: string,
+  body: RequestBody<"importRoster">,
+  options: RequestOptions,
+) {
   return callApi("importRoster", { path: { academyId }, body }, options);
 }

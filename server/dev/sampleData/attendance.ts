@@ -93,7 +93,9 @@ function buildAbsenceReports(lessons: Lesson[], now: Date) {
     { kind: "absent", reason: "family", decision: "excused" },
   ].flatMap((report, index) => {
     const lesson = comingLessons[index * 5];
-    return lesson ? { ...getRecordKey(lesson), ...report, reportedAt: subHours(now, index + 1) } : [];
+    return lesson
+      ? { ...getRecordKey(lesson), ...report, reportedAt: subHours(now, index + 1) }
+      : [];
   });
 }
 

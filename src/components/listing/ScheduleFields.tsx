@@ -46,7 +46,9 @@ export function ScheduleFields({ index, onRemove }: ScheduleFieldsProps) {
       <Row gap="sm" align="flex-start">
         <Column fill>
           <FormField control={control} name={`schedules.${index}.start`}>
-            {(field) => <TimeField label={t("listing.timetable.start")} {...field} onChange={changeStart} />}
+            {(field) => (
+              <TimeField label={t("listing.timetable.start")} {...field} onChange={changeStart} />
+            )}
           </FormField>
         </Column>
         <Column fill>

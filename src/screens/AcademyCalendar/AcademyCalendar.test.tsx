@@ -23,7 +23,9 @@ it("cancels a session", async () => {
 });
 
 it("keeps a session's duration when its start moves", async () => {
-  await renderCalendar({ classSessions: [buildStudentSession({ className: "Algebra", start: "16:00", end: "17:30" })] });
+  await renderCalendar({
+    classSessions: [buildStudentSession({ className: "Algebra", start: "16:00", end: "17:30" })],
+  });
   await userEvent.press(await screen.findByText("Algebra"));
   await userEvent.press(await screen.findByText(/^Move/));
 

@@ -22,7 +22,10 @@ export function AttendanceBookScreen({ navigation }: ScreenProps<"AttendanceBook
       actions={
         <>
           {date !== today && (
-            <TextButton label={t("attendance.book.today")} onPress={() => setSelectedDate(undefined)} />
+            <TextButton
+              label={t("attendance.book.today")}
+              onPress={() => setSelectedDate(undefined)}
+            />
           )}
           <IconButton
             icon="hand-left-outline"

@@ -91,7 +91,10 @@ it("distinguishes namesakes by school", async () => {
 });
 
 it("suggests a call only for a student who was expected to check in", async () => {
-  await renderRollCall({ name: "Mina", status: "notArrived" }, { name: "Jun", status: "unrecorded" });
+  await renderRollCall(
+    { name: "Mina", status: "notArrived" },
+    { name: "Jun", status: "unrecorded" },
+  );
 
   expect(screen.getAllByText("Call a guardian")).toHaveLength(1);
 });

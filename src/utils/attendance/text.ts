@@ -22,7 +22,10 @@ export function formatSessionStart({ date, start }: ClassSession): string {
 }
 
 /** Returns "오후 3:58 등원" or "In 3:58 PM". */
-export function formatEvent({ kind, at }: Schemas["AttendanceEvent"], timeStyle: "time" | "clockTime" = "time"): string {
+export function formatEvent(
+  { kind, at }: Schemas["AttendanceEvent"],
+  timeStyle: "time" | "clockTime" = "time",
+): string {
   return t(`attendance.eventTime.${kind}`, { time: formatInstant(at, timeStyle) });
 }
 

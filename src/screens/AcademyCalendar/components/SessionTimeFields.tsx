@@ -30,7 +30,9 @@ export function SessionTimeFields() {
       <Row gap="sm" align="flex-start">
         <Column fill>
           <FormField control={control} name="start">
-            {(field) => <TimeField label={t("listing.timetable.start")} {...field} onChange={changeStart} />}
+            {(field) => (
+              <TimeField label={t("listing.timetable.start")} {...field} onChange={changeStart} />
+            )}
           </FormField>
         </Column>
         <Column fill>

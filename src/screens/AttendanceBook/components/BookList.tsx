@@ -48,7 +48,9 @@ export function BookList({ query, header }: BookListProps) {
   const bookSessions = book?.classSessions ?? [];
   const listEntries = (bookFilter: BookFilter) =>
     filterBookEntries(bookSessions, matchingEntries, bookFilter);
-  const sections = groupEntriesBySession(bookSessions, listEntries(filter)).map(({ classSession, rows }) => ({ ...getSectionHeading(classSession), items: rows }));
+  const sections = groupEntriesBySession(bookSessions, listEntries(filter)).map(
+    ({ classSession, rows }) => ({ ...getSectionHeading(classSession), items: rows }),
+  );
   const selectedEntry = entries.find(({ id }) => id === studentSheet.record);
   const selectedRow = selectedEntry && {
     ...selectedEntry,
@@ -104,7 +106,11 @@ export function BookList({ query, header }: BookListProps) {
                   value={searchText}
                   onChange={setSearchText}
                 />
-                <BookFilters countEntries={(bookFilter) => listEntries(bookFilter).length} value={filter} onChange={setFilter} />
+                <BookFilters
+                  countEntries={(bookFilter) => listEntries(bookFilter).length}
+                  value={filter}
+                  onChange={setFilter}
+                />
               </Column>
             )}
           </>

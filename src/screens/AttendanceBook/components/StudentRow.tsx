@@ -40,7 +40,11 @@ export const StudentRow = memo(function StudentRow({
   const hasShortcut =
     isToday && (getNextKind(events) === "out" || (status !== undefined && isMissing(status)));
   const eventTags = events.map((event) => (
-    <Tag key={event.id} tone={PRESENCE_TILES[event.kind].tone} label={formatEvent(event, "clockTime")} />
+    <Tag
+      key={event.id}
+      tone={PRESENCE_TILES[event.kind].tone}
+      label={formatEvent(event, "clockTime")}
+    />
   ));
 
   return (

@@ -42,11 +42,13 @@ export function AttendanceNumberCard({
             <Text selectable isTabular variant="title">
               {attendanceNumber}
             </Text>
-            {canReissue && <IconButton
-              icon="refresh"
-              label={t("familyInvites.reissue.open")}
-              onPress={confirmAndReissue}
-            />}
+            {canReissue && (
+              <IconButton
+                icon="refresh"
+                label={t("familyInvites.reissue.open")}
+                onPress={confirmAndReissue}
+              />
+            )}
           </Row>
         }
       />

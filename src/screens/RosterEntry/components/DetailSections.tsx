@@ -18,7 +18,9 @@ export function DetailSections({ entry }: { entry: RosterEntry }) {
     <>
       <AttendanceNumberCard rosterEntryId={entry.id} attendanceNumber={detail.attendanceNumber} />
       {hasPermission("manageRoster") && <FamilySection entry={entry} detail={detail} />}
-      {hasPermission("manageBilling") && <InvoiceSection entry={entry} invoices={detail.invoices} />}
+      {hasPermission("manageBilling") && (
+        <InvoiceSection entry={entry} invoices={detail.invoices} />
+      )}
     </>
   );
 }

@@ -193,7 +193,10 @@ describe("the overview", () => {
   it("omits the sessions before the day on which their class was entered", async () => {
     const { getOverview, classId } = await createRollCall();
 
-    await executeStatement(api.db, sql`UPDATE classes SET created_on = ${TODAY} WHERE id = ${classId}`);
+    await executeStatement(
+      api.db,
+      sql`UPDATE classes SET created_on = ${TODAY} WHERE id = ${classId}`,
+    );
 
     expect((await getOverview()).unrecordedSessions).toEqual([]);
   });

@@ -85,7 +85,11 @@ function storeCell(
     case "classes":
       return setField(student, "classNames", appendClassNames(student.classNames, text));
     default:
-      return setField(student, "contacts", appendContacts(student.contacts, text, RELATIONS_BY_FIELD[field]));
+      return setField(
+        student,
+        "contacts",
+        appendContacts(student.contacts, text, RELATIONS_BY_FIELD[field]),
+      );
   }
 }
 
