@@ -3,9 +3,9 @@ import { createSampleMapArchive } from "../sampleMap/createSampleMapArchive.ts";
 
 export function addSampleMapRoutes(router: Router): void {
   // Generated on the first request, because a build with MAP_TILES_PATH never sends one.
-  let archive: Buffer | undefined;
-  router.get("/sample-map.pmtiles", (_request, response) => {
+  let archive: Promise<Buffer> | undefined;
+  router.get("/sample-map.pmtiles", async (_request, response) => {
     archive ??= createSampleMapArchive();
-    response.send(archive);
+    response.send(await archive);
   });
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { fromGeojsonVt, type Feature } from "@maplibre/vt-pbf";
 import type { BBox } from "geojson";
 import { GeoJSONVT } from "@maplibre/geojson-vt";
@@ -30,10 +31,18 @@ function encodeTile(features: Feature[]): Uint8Array {
   return fromGeojsonVt(layers, { version: 2, extent: TILE_EXTENT });
 }
 
-/** A PMTiles archive of the real coastline, with a fictional town at each sample neighborhood. */
-export function createSampleMapArchive(): Buffer {
+/**
+ * A PMTiles archive of the real coastline, with a fictional town at each sample neighborhood.
+ * It takes seconds, so it yields to the event loop after each town and each tile.
+ */
+export async function createSampleMapArchive(): Promise<Buffer> {
+  const townFeatures = [];
+  for (const town of TOWNS) {
+    townFeatures.push(...createTownFeatures(town));
+    await setImmediate();
+  }
   const tileIndex = new GeoJSONVT(
-    { type: "FeatureCollection", features: [createSea(), ...TOWNS.flatMap(createTownFeatures)] },
+    { type: "FeatureCollection", features: [createSea(), ...townFeatures] },
     { maxZoom: TILE_ZOOM.street, extent: TILE_EXTENT, buffer: 128 },
   );
   const tiles: Tile[] = [];
@@ -42,8 +51,9 @@ export function createSampleMapArchive(): Buffer {
       const features = tileIndex
         .getTile(zoom, x, y)
         ?.features.filter(({ tags }) => tags?.minZoom <= zoom);
-      if (features?.length)
-        tiles.push({ tileId: zxyToTileId(zoom, x, y), data: encodeTile(features) });
+      if (!features?.length) continue;
+      tiles.push({ tileId: zxyToTileId(zoom, x, y), data: encodeTile(features) });
+      await setImmediate();
     }
   }
   return encodeArchive(tiles, TILE_ZOOM.country, TILE_ZOOM.street);

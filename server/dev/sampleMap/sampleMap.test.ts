@@ -34,7 +34,7 @@ it("maps each sample address to one position", () => {
 });
 
 it("writes an archive whose tile at the sample academy names its road", async () => {
-  const bytes = createSampleMapArchive();
+  const bytes = await createSampleMapArchive();
   const archive = new PMTiles({
     getKey: () => "sample",
     getBytes: async (offset, length) => ({
