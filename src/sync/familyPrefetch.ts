@@ -5,21 +5,16 @@ import {
   createHouseholdQuery,
 } from "../cache/familyQueries";
 import { queryClient } from "../cache/queryClient";
-import { getValidSession, useSessionStore } from "../state/session";
+import { getValidSession } from "../state/session";
+import { subscribeToSyncTriggers } from "./subscribeToSyncTriggers";
 
 /**
  * Caches My Family for offline use before it is opened, also in the academy mode, which an adult
  * can leave offline. Returns the stop function.
  */
 export function startFamilyPrefetch(): () => void {
-  const unsubscribeCallbacks = [onlineManager, focusManager, useSessionStore].map((source) =>
-    source.subscribe(prefetchFamily),
-  );
   prefetchFamily();
-
-  return function stopFamilyPrefetch() {
-    for (const unsubscribe of unsubscribeCallbacks) unsubscribe();
-  };
+  return subscribeToSyncTriggers(prefetchFamily);
 }
 
 export function prefetchFamily(): void {

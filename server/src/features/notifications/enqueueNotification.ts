@@ -10,7 +10,26 @@ import {
   type NotificationContent,
 } from "./enqueueQueries.ts";
 import type { NotificationKind } from "./kinds.ts";
-import { isMemberRecipient, listRecipientIds } from "./recipients.ts";
+import {
+  isMemberRecipient,
+  listRecipientIds,
+  type FamilyUser,
+  type MemberUser,
+} from "./recipients.ts";
+
+function addressContent(
+  content: NotificationContent,
+  family: FamilyUser[],
+  members: MemberUser[],
+): NewNotification[] {
+  const { recipients, ...fields } = content;
+  if (content.recipients !== "members") {
+    return listRecipientIds(content, family).map((userId) => ({ ...fields, userId }));
+  }
+  return members
+    .filter((member) => isMemberRecipient(member, content))
+    .map(({ userId, memberId, academyId }) => ({ ...fields, userId, memberId, academyId }));
+}
 
 /** Returns one notification for each recipient of each of `contents`. */
 async function addressNotifications(
@@ -25,16 +44,9 @@ async function addressNotifications(
   );
   const members = accountIds.length > 0 ? await lockMemberUsers(db, accountIds) : [];
 
-  return contents.flatMap((content) => {
-    const { recipients, ...fields } = content;
-    if (content.recipients === "members") {
-      return members
-        .filter((member) => isMemberRecipient(member, content))
-        .map(({ userId, memberId, academyId }) => ({ ...fields, userId, memberId, academyId }));
-    }
-    const family = familiesByChildId.get(content.childId ?? "") ?? [];
-    return listRecipientIds(content, family).map((userId) => ({ ...fields, userId }));
-  });
+  return contents.flatMap((content) =>
+    addressContent(content, familiesByChildId.get(content.childId ?? "") ?? [], members),
+  );
 }
 
 /**

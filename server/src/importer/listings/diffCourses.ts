@@ -20,6 +20,26 @@ function hasSameTerms(stored: Course, incoming: Course): boolean {
   );
 }
 
+/** Pairs each incoming course with at most one stored course, and returns the stored ones left. */
+function matchCourses(storedCourses: StoredCourse[], incomingCourses: Course[]) {
+  const unmatchedCourses = [...storedCourses];
+  const matches = new Map<Course, StoredCourse>();
+
+  function addMatches(isMatch: (stored: Course, incoming: Course) => boolean): void {
+    for (const incoming of incomingCourses.filter((course) => !matches.has(course))) {
+      const stored = unmatchedCourses.find((course) => isMatch(course, incoming));
+      if (!stored) continue;
+      matches.set(incoming, stored);
+      unmatchedCourses.splice(unmatchedCourses.indexOf(stored), 1);
+    }
+  }
+
+  // Names repeat within an academy, so identical courses are paired first.
+  addMatches(hasSameTerms);
+  addMatches(hasSameName);
+  return { matches, unmatchedCourses };
+}
+
 /**
  * Returns the writes that turn `storedCourses` into `incomingCourses`. Saved comparisons refer to
  * course ids, so a course keeps its id for as long as it keeps its name.
@@ -29,20 +49,7 @@ export function diffCourses(
   storedCourses: StoredCourse[],
   incomingCourses: Course[],
 ): CourseChanges {
-  const unmatchedCourses = [...storedCourses];
-  const matches = new Map<Course, StoredCourse>();
-
-  // Names repeat within an academy, so identical courses are paired first.
-  for (const isMatch of [hasSameTerms, hasSameName]) {
-    for (const incoming of incomingCourses) {
-      if (matches.has(incoming)) continue;
-      const stored = unmatchedCourses.find((course) => isMatch(course, incoming));
-      if (!stored) continue;
-      matches.set(incoming, stored);
-      unmatchedCourses.splice(unmatchedCourses.indexOf(stored), 1);
-    }
-  }
-
+  const { matches, unmatchedCourses } = matchCourses(storedCourses, incomingCourses);
   const upsertedCourses = incomingCourses.flatMap((incoming, sortIndex) => {
     const stored = matches.get(incoming);
     const course = { id: stored?.id ?? createOrderedId(), academyId, sortIndex, ...incoming };

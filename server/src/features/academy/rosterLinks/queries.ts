@@ -106,17 +106,20 @@ export async function insertRosterLink(
   const rowCount = await executeStatement(
     db,
     sql`
-      WITH linked_entry AS (
-        UPDATE roster_entries AS entry SET child_id = ${childId}
-        WHERE id = ${rosterEntryId} AND NOT EXISTS (
-          SELECT FROM roster_entries WHERE child_id = ${childId} AND account_id = entry.account_id)
-        RETURNING id, child_id
-      )
-      INSERT INTO roster_links (roster_entry_id, child_id, parent_id, linked_at, readable_from)
-      SELECT linked_entry.id, child.id, child.parent_id, ${linkedAt}, ${readableFrom}
-      FROM linked_entry JOIN children AS child ON child.id = linked_entry.child_id`,
+      UPDATE roster_entries AS entry SET child_id = ${childId}
+      WHERE id = ${rosterEntryId} AND NOT EXISTS (
+        SELECT FROM roster_entries WHERE child_id = ${childId} AND account_id = entry.account_id)`,
   );
-  return rowCount === 1;
+  if (rowCount === 0) return false;
+
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO roster_links (roster_entry_id, child_id, parent_id, linked_at, readable_from)
+      SELECT ${rosterEntryId}, id, parent_id, ${linkedAt}, ${readableFrom}
+      FROM children WHERE id = ${childId}`,
+  );
+  return true;
 }
 
 /** Also deletes the family's notifications about the entry. Returns null if there is no such link. */
@@ -128,20 +131,18 @@ export async function endRosterLink(
   const link = await queryOptionalRow<RemovedLink>(
     db,
     sql`
-      WITH entry AS (
-        UPDATE roster_entries SET child_id = NULL
-        WHERE id = ${rosterEntryId} AND child_id = ${childId}
-        RETURNING id, account_id, name
-      ), link AS (
-        UPDATE roster_links SET unlinked_at = ${now} FROM entry
-        WHERE roster_entry_id = entry.id AND child_id = ${childId} AND unlinked_at IS NULL
-      )
-      SELECT academy.id AS "academyId", entry.name AS "studentName", account.id AS "accountId"
-      FROM entry
-      ${JOIN_ENTRY_ACADEMY}`,
+      UPDATE roster_entries AS entry SET child_id = NULL FROM academy_accounts AS account
+      WHERE entry.id = ${rosterEntryId} AND child_id = ${childId} AND account.id = entry.account_id
+      RETURNING academy_id AS "academyId", entry.name AS "studentName", account_id AS "accountId"`,
   );
   if (!link) return null;
 
+  await executeStatement(
+    db,
+    sql`
+      UPDATE roster_links SET unlinked_at = ${now}
+      WHERE roster_entry_id = ${rosterEntryId} AND child_id = ${childId} AND unlinked_at IS NULL`,
+  );
   // A separate statement also reads the notifications of a send that the update waited for.
   await executeStatement(
     db,
