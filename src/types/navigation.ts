@@ -33,7 +33,7 @@ type AccountParamList = {
 
 type AttendanceParamList = {
   AttendanceScan: undefined;
-  ChildAttendance: { childId: string; academyId?: string };
+  ChildAttendance: { childId: string; academyId?: string; month?: string };
   /** Without parameters it reports on the family's next class session. */
   AbsenceReport: { childId: string; classSessionId: string } | undefined;
   AbsenceReportList: undefined;

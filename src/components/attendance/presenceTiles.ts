@@ -13,6 +13,7 @@ export const PRESENCE_TILES: Record<Presence | DayMark, { icon: IconName; tone: 
   unrecorded: { icon: "help-circle-outline", tone: "neutral" },
   upcoming: { icon: "time-outline", tone: "neutral" },
   notArrived: { icon: "alert-circle", tone: "warning" },
+  absenceReported: { icon: "hand-left", tone: "secondary" },
   cancelled: { icon: "ban", tone: "neutral" },
   closed: { icon: "moon", tone: "neutral" },
   extraVisit: { icon: "add-circle", tone: "primary" },

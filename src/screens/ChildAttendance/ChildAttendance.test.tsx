@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { buildAttendanceMonth } from "../../../test/factories/attendance";
+import { buildAttendanceMonth, buildStudentSession } from "../../../test/factories/attendance";
+import { buildChild } from "../../../test/factories/household";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
@@ -22,6 +23,32 @@ it("requests the previous month from the stepper", async () => {
 
   expect(await screen.findByText("Attendance in Dec")).toBeOnTheScreen();
   expect(listRequests("listChildAttendance").at(-1)?.query).toEqual({ month: "2026-12" });
+});
+
+describe("a child who has not arrived", () => {
+  function renderMissingChild() {
+    const child = buildChild({ id: "child", name: "Mina", phone: "01012345678" });
+    testEnvironment.api.family.household.children.push(child);
+    const classSessions = [buildStudentSession({ status: "notArrived" })];
+    const days = [{ date: "2027-01-08", classSessions, events: [] }];
+    return renderAttendance([buildAttendanceMonth({ days })]);
+  }
+
+  it("can be called", async () => {
+    await renderMissingChild();
+
+    await pressButton("Call Mina");
+
+    expect(testEnvironment.services.systemApps.openDialer).toHaveBeenCalledWith("01012345678");
+  });
+
+  it("can be reported absent from today's class", async () => {
+    const { navigationActions } = await renderMissingChild();
+
+    await pressButton(/중1 정규반/);
+
+    expect(navigationActions).toMatchObject([{ payload: { name: "AbsenceReport" } }]);
+  });
 });
 
 it("navigates to AcceptRosterInvite when no academy is linked", async () => {

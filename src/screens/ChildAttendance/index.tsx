@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AttendanceMonthShape } from "../../components/attendance/AttendanceMonthView";
 import { QueryContent } from "../../components/layout/QueryContent";
@@ -7,15 +6,16 @@ import { StackScreen } from "../../components/layout/StackScreen";
 import { PeriodStepper } from "../../components/ui/PeriodStepper";
 import { useChildAttendance } from "../../hooks/api/useAttendance";
 import { useChild } from "../../hooks/api/useHousehold";
+import { useAttendanceDate } from "../../hooks/time/useAttendanceDate";
 import type { ScreenProps } from "../../types/navigation";
-import { getSeoulMonth } from "../../utils/dates";
 import { AcademyCalendars } from "./components/AcademyCalendars";
 
 export function ChildAttendanceScreen({ route, navigation }: ScreenProps<"ChildAttendance">) {
   const { t } = useTranslation();
-  const { childId, academyId } = route.params;
+  const currentMonth = useAttendanceDate().slice(0, 7);
+  // A tapped notification replaces the parameters, so an open screen returns to the current month.
+  const { childId, academyId, month = currentMonth } = route.params;
   const { child } = useChild(childId);
-  const [month, setMonth] = useState(getSeoulMonth);
   const query = useChildAttendance(childId, month);
 
   return (
@@ -27,7 +27,9 @@ export function ChildAttendanceScreen({ route, navigation }: ScreenProps<"ChildA
       }
     >
       <ScrollContent onRefresh={query.refetch}>
-        {query.data?.items.length !== 0 && <PeriodStepper month={month} onChange={setMonth} />}
+        {query.data?.items.length !== 0 && (
+          <PeriodStepper month={month} onChange={(next) => navigation.setParams({ month: next })} />
+        )}
         <QueryContent query={query} skeleton={<AttendanceMonthShape />}>
           {({ items }) => (
             <AcademyCalendars

@@ -1,9 +1,16 @@
 import type { Schemas } from "../../api/types";
+import { isUnchecked } from "./rollCall";
 
 type ChildDay = Schemas["ChildAttendanceDay"];
 
 /** What to tell about a student's day: their latest event, or the server's status of a session. */
-export type Presence = Schemas["AttendanceKind"] | Schemas["AttendanceStatus"] | "noClass";
+export type Presence =
+  Schemas["AttendanceKind"] | Schemas["AttendanceStatus"] | "absenceReported" | "noClass";
+
+/** A child whose absence a guardian has reported is not expected, so not missing either. */
+export function getSessionPresence({ status, report }: Schemas["StudentSession"]): Presence {
+  return isUnchecked(status) && report?.kind === "absent" ? "absenceReported" : status;
+}
 
 export function getOppositeKind(kind: Schemas["AttendanceKind"]): Schemas["AttendanceKind"] {
   return kind === "in" ? "out" : "in";
@@ -15,10 +22,11 @@ export function getNextKind(events: Schemas["AttendanceEvent"][]): Schemas["Atte
 
 /** What a guardian needs first. A departure outranks a later class, because the child is on the way. */
 const PRESENCE_PRIORITY: Presence[] = [
-  "in",
   "notArrived",
+  "in",
   "out",
   "upcoming",
+  "absenceReported",
   "absent",
   "late",
   "present",
@@ -44,14 +52,13 @@ function getLatestEventTime(day: ChildDay): string {
 function listDayStatuses(day: ChildDay, latestEventTime: string | undefined): ChildStatus[] {
   const statuses = day.classSessions.map((classSession): ChildStatus => ({
     day,
-    presence: classSession.status,
+    presence: getSessionPresence(classSession),
     classSession,
   }));
   const event = day.events.at(-1);
-  const isMissing = statuses.some(({ presence }) => presence === "notArrived");
   // A child who appears only in the roll call never checks out, so "in" would last all night.
   const isCurrentEvent = event && event.at === latestEventTime && event.source !== "rollCall";
-  if (isCurrentEvent && !isMissing) statuses.push({ day, presence: event.kind });
+  if (isCurrentEvent) statuses.push({ day, presence: event.kind });
   return [...statuses, { day, presence: "noClass" }];
 }
 

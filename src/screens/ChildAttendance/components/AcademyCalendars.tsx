@@ -12,8 +12,10 @@ import { Section } from "../../../components/ui/Section";
 import { useAttendanceDate } from "../../../hooks/time/useAttendanceDate";
 import { useRecordSheet } from "../../../hooks/useRecordSheet";
 import { getDayRecords } from "../../../utils/attendance/calendar";
+import { getSessionPresence } from "../../../utils/attendance/presence";
 import { isUnchecked } from "../../../utils/attendance/rollCall";
 import { formatDate } from "../../../utils/dates";
+import { ContactRows } from "./ContactRows";
 
 interface AcademyCalendarsProps {
   childId: string;
@@ -64,6 +66,7 @@ export function AcademyCalendars({
   const selectedDay = getDayRecords(attendance, daySheet.record ?? today);
   const reportAction = selectedDay.classSessions.map(getReportAction).find(Boolean);
   const todayRecords = getDayRecords(attendance, today);
+  const isMissing = todayRecords.classSessions.map(getSessionPresence).includes("notArrived");
   return (
     <>
       <ChipSelect
@@ -75,10 +78,11 @@ export function AcademyCalendars({
         value={attendance.academyId}
         onChange={onAcademyChange}
       />
-      {todayRecords.events.length > 0 && (
+      {todayRecords.classSessions.length + todayRecords.events.length > 0 && (
         <Section title={t("attendance.book.today")}>
           <Card variant="list">
-            <DayEventList day={todayRecords} />
+            <DayEventList day={todayRecords} getSessionAction={getReportAction} />
+            {isMissing && <ContactRows childId={childId} />}
           </Card>
         </Section>
       )}
