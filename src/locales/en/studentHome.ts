@@ -8,6 +8,7 @@ export const studentHome: Translation<typeof ko.studentHome> = {
   classCount_one: "You have {{count}} class today",
   arrivalPrompt: "At your academy?",
   departurePrompt: "Scan again when you leave",
+  farewell: "Well done! Take care",
   scan: "Scan attendance QR",
   todayClasses: "Today's classes",
   startingSoon: "Soon",

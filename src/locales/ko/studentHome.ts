@@ -4,6 +4,7 @@ export const studentHome = {
   classCount: "오늘 수업이 {{count}}개 있어요",
   arrivalPrompt: "학원에 도착했나요?",
   departurePrompt: "집에 갈 때 한 번 더 찍어요",
+  farewell: "수고했어요! 조심히 가요",
   scan: "출석 QR 찍기",
   todayClasses: "오늘 수업",
   startingSoon: "곧 시작",

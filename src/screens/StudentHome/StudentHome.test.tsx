@@ -1,6 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
-import { buildAttendanceEvent, buildChildDay } from "../../../test/factories/attendance";
+import {
+  buildAttendanceEvent,
+  buildChildDay,
+  buildStudentSession,
+} from "../../../test/factories/attendance";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
@@ -13,15 +17,25 @@ beforeEach(() => {
   signInAs("student");
 });
 
-it("prompts for the departure scan after an arrival", async () => {
-  const { account, attendance } = testEnvironment.api;
-  account.profile.guardians.push({ id: "guardian", displayName: "Mom", phone: null });
-  attendance.childDays.push(buildChildDay({ events: [buildAttendanceEvent("in", "11:00")] }));
+it.each([
+  { kinds: ["in"], status: "present", expected: "Scan again when you leave" },
+  { kinds: ["in", "out"], status: "present", expected: "Well done! Take care" },
+  { kinds: ["in", "out"], status: "upcoming", expected: "At your academy?" },
+])(
+  "after $kinds with a class that is $status shows $expected",
+  async ({ kinds, status, expected }) => {
+    const { account, attendance } = testEnvironment.api;
+    account.profile.guardians.push({ id: "guardian", displayName: "Mom", phone: null });
+    const events = kinds.map((kind) => buildAttendanceEvent(kind, "11:00"));
+    attendance.childDays.push(
+      buildChildDay({ events, classSessions: [buildStudentSession({ status })] }),
+    );
 
-  await renderScreen(StudentHomeScreen);
+    await renderScreen(StudentHomeScreen);
 
-  expect(await screen.findByText("Scan again when you leave")).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
 
 it("navigates a student without a guardian to PairStudent", async () => {
   const { navigationActions } = await renderScreen(StudentHomeScreen);

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useTodayAttendance } from "../../hooks/api/useAttendance";
 import { useFamilyClassSessions } from "../../hooks/api/useFamilyPlanner";
 import { useToday } from "../../hooks/time/useToday";
-import { findStudentSession } from "../../utils/attendance/linkedSessions";
+import { findSessionPresence } from "../../utils/attendance/linkedSessions";
 import { formatDate } from "../../utils/dates";
 import { excludeCancelled } from "../../utils/family/classSessions";
 
@@ -12,7 +12,8 @@ export function useSubtitle(): string {
   const today = useToday();
   const { childDays } = useTodayAttendance();
   const count = excludeCancelled(useFamilyClassSessions([today]).classSessions).filter(
-    (classSession) => findStudentSession(childDays, classSession)?.status !== "excused",
+    (classSession) =>
+      !["excused", "absenceReported"].includes(findSessionPresence(childDays, classSession)),
   ).length;
   return count > 0 ? t("studentHome.classCount", { count }) : formatDate(today, "monthDayWeekday");
 }

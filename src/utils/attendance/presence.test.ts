@@ -1,4 +1,5 @@
 import {
+  buildAbsenceReport,
   buildAttendanceEvent,
   buildChildDay,
   buildStudentSession,
@@ -27,6 +28,27 @@ describe("listChildStatuses", () => {
     ];
 
     expect(listChildStatuses(days)).toMatchObject([{ day: { academyId: "second" } }]);
+  });
+
+  it("reports a missing arrival although the child has not scanned out of another academy", () => {
+    const days = [
+      buildChildDay({ academyId: "first", events: [buildAttendanceEvent("in", "13:00")] }),
+      buildChildDay({ classSessions: [buildStudentSession({ status: "notArrived" })] }),
+    ];
+
+    expect(listChildStatuses(days)).toMatchObject([{ presence: "notArrived" }]);
+  });
+
+  it.each([
+    ["notArrived", "absent", "absenceReported"],
+    ["notArrived", "late", "notArrived"],
+    ["present", "absent", "present"],
+  ])("for status %s and a report of kind %s returns %s", (status, kind, presence) => {
+    const classSession = buildStudentSession({ status, report: { ...buildAbsenceReport(), kind } });
+
+    const statuses = listChildStatuses([buildChildDay({ classSessions: [classSession] })]);
+
+    expect(statuses).toMatchObject([{ presence }]);
   });
 
   it("prefers an academy with a class to one without", () => {

@@ -3,7 +3,7 @@ import { PresenceTag } from "../../../components/attendance/PresenceTag";
 import { ClassProgressTag } from "../../../components/family/ClassProgressTag";
 import { Tag } from "../../../components/ui/Tag";
 import { useTodayAttendance } from "../../../hooks/api/useAttendance";
-import { findStudentSession } from "../../../utils/attendance/linkedSessions";
+import { findSessionPresence } from "../../../utils/attendance/linkedSessions";
 import { formatTimeOfDay, getSeoulTime } from "../../../utils/dates";
 import { countMinutes, type FamilyClassSession } from "../../../utils/family/classSessions";
 import { isSameLink } from "../../../utils/family/fees";
@@ -16,10 +16,10 @@ export function ArrivalTag({ classSession }: { classSession: FamilyClassSession 
   const { t } = useTranslation();
   const { start, end } = classSession;
   const { childDays } = useTodayAttendance();
-  const status = findStudentSession(childDays, classSession)?.status ?? "unrecorded";
-  if (status === "unrecorded" || status === "upcoming")
+  const presence = findSessionPresence(childDays, classSession);
+  if (presence === "unrecorded" || presence === "upcoming")
     return <ClassProgressTag start={start} end={end} />;
-  if (status !== "present") return <PresenceTag presence={status} />;
+  if (presence !== "present") return <PresenceTag presence={presence} />;
 
   const day = childDays?.find((other) => isSameLink(other, classSession));
   const event = day?.events
@@ -30,7 +30,7 @@ export function ArrivalTag({ classSession }: { classSession: FamilyClassSession 
         : time > start && countMinutes({ start: end, end: time }) <= EVENT_MARGIN_MINUTES,
     )
     .at(-1);
-  if (!event) return <PresenceTag presence={status} />;
+  if (!event) return <PresenceTag presence={presence} />;
 
   const time = formatTimeOfDay(event.time, "clockTime");
   return (

@@ -4,7 +4,7 @@ import { ClassProgressTag } from "../../../components/family/ClassProgressTag";
 import { Tag } from "../../../components/ui/Tag";
 import { useTodayAttendance } from "../../../hooks/api/useAttendance";
 import { useNow } from "../../../hooks/time/useNow";
-import { findStudentSession } from "../../../utils/attendance/linkedSessions";
+import { findSessionPresence } from "../../../utils/attendance/linkedSessions";
 import { getSeoulTime } from "../../../utils/dates";
 import { countMinutes, type FamilyClassSession } from "../../../utils/family/classSessions";
 
@@ -15,9 +15,9 @@ export function ClassTag({ classSession }: { classSession: FamilyClassSession })
   const { t } = useTranslation();
   const time = getSeoulTime(useNow());
   const { start, end } = classSession;
-  const status = findStudentSession(useTodayAttendance().childDays, classSession)?.status;
-  if (status && status !== "unrecorded" && status !== "upcoming")
-    return <PresenceTag presence={status} />;
+  const presence = findSessionPresence(useTodayAttendance().childDays, classSession);
+  if (presence !== "unrecorded" && presence !== "upcoming")
+    return <PresenceTag presence={presence} />;
 
   const isStartingSoon =
     time < start && countMinutes({ start: time, end: start }) <= STARTING_SOON_MINUTES;
