@@ -8,6 +8,8 @@ export function useUpcomingClassSessions() {
   return useQuery({
     queryKey: useAccountKey("upcomingClassSessions"),
     queryFn: ({ signal }) => absenceReportsApi.listUpcomingClassSessions({ signal }),
+    // The form selects the first session, which in a cached list may have ended.
+    gcTime: 0,
   });
 }
 

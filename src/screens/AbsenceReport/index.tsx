@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { getUsableData } from "../../cache/getUsableData";
@@ -30,6 +31,12 @@ export function AbsenceReportScreen({ route, navigation }: ScreenProps<"AbsenceR
   const selectedSession = classSessionId
     ? classSessions.find((other) => other.id === classSessionId && other.childId === childId)
     : classSessions[0];
+
+  // A refetch can put another child or day first, so the default is fixed once it is shown.
+  useEffect(() => {
+    if (classSessionId || !selectedSession) return;
+    navigation.setParams({ childId: selectedSession.childId, classSessionId: selectedSession.id });
+  }, [classSessionId, selectedSession, navigation]);
 
   async function submitReport({ reason, ...values }: AbsenceValues) {
     if (!selectedSession || !reason) return;

@@ -28,9 +28,9 @@ function describeSession({ childName, academyName, className }: ChildSession): s
 export function SessionPicker({ classSessions, selectedSession, onChange }: SessionPickerProps) {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const nextSessions = classSessions.filter(
-    (first) => first === classSessions.find(({ childId }) => childId === first.childId),
-  );
+  const nextSessions = classSessions
+    .filter((first) => first === classSessions.find(({ childId }) => childId === first.childId))
+    .sort((first, second) => first.childName.localeCompare(second.childName));
 
   return (
     <>
