@@ -89,17 +89,24 @@ export function countUnreadItems(db: Database, scope: InboxScope) {
   );
 }
 
-/** Also marks the notifications that announced the items. Only `scope.itemId` counts as opened. */
-export async function markItemsRead(db: Database, scope: InboxScope): Promise<void> {
+/** Matches `itemId` and the copies of its notice, which siblings each receive. */
+function matchItemCopies(itemId: string): Sql {
+  return sql`(item.id = ${itemId}
+    OR item.notice_id = (SELECT notice_id FROM inbox_items WHERE id = ${itemId}))`;
+}
+
+/** Also marks the notifications that announced the items. Only `itemId` counts as opened. */
+export async function markItemsRead(db: Database, { itemId, ...scope }: InboxScope): Promise<void> {
   await executeStatement(
     db,
     sql`
       WITH inserted AS (
         INSERT INTO inbox_reads (user_id, inbox_item_id, is_opened)
-        SELECT ${scope.userId}, item.id, ${scope.itemId !== undefined}
+        SELECT ${scope.userId}, item.id, ${itemId !== undefined}
         FROM roster_entries AS entry
         JOIN inbox_items AS item ON ${matchItems(scope)}
         WHERE entry.child_id = ANY (${bindArray(scope.childIds)})
+          ${itemId ? sql`AND ${matchItemCopies(itemId)}` : empty}
         ORDER BY item.id
         FOR KEY SHARE OF item
         ON CONFLICT (user_id, inbox_item_id) DO UPDATE SET is_opened = true WHERE excluded.is_opened

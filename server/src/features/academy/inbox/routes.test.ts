@@ -115,6 +115,18 @@ describe("getInboxItem", () => {
 });
 
 describe("markInboxItemsRead", () => {
+  it("marks a sibling's copy of the opened notice", async () => {
+    const family = await createRosterFamily(api);
+    const sibling = await createChild(api, family.parent.id);
+    const siblingEntry = await createRosterEntry(api, family.academy.id, { childId: sibling.id });
+    await createNotice(api, family, { rosterEntryIds: [family.rosterEntry.id, siblingEntry.id] });
+    const [item] = await listInbox(api, family.parent);
+
+    await markRead(family.parent, { itemId: item.id });
+
+    expect(await listInbox(api, family.parent)).toMatchObject([{ isRead: true }, { isRead: true }]);
+  });
+
   it("marks only the given item", async () => {
     const { parent, child } = await createFamilyWithItems();
     const [item] = await listInbox(api, parent);
