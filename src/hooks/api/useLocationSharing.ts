@@ -66,7 +66,7 @@ export function useStopSharing() {
   });
 }
 
-/** Ends a share that another of the student's phones started. */
+/** Ends a share that this phone has not stored, as after a lost response. */
 export function useEndLocationShare() {
   return useMutation({
     mutationFn: safetyApi.endLocationShare,

@@ -20,7 +20,7 @@ export const alarm: Translation<typeof ko.alarm> = {
     sent: "Sent to your guardians.\nNot opened yet.",
     opened: "{{name}} opened your alert",
     unpaired: "You have no linked guardian to alert.",
-    refused: "Your guardians weren't alerted.\nCall them.",
+    refused: "Guardians not alerted.\nCall them.",
   },
   position: {
     live: "Sharing your location",

@@ -33,7 +33,7 @@ export const safety: Translation<typeof ko.safety> = {
     sendFailed: "Your location isn't getting through. We'll send it when you're connected.",
     stopPending:
       "You've stopped sending. Your last location will be erased when you're back online.",
-    otherPhone: "Sharing that you turned on elsewhere is still on.",
+    notSending: "Your guardians expect your location. Turn the switch on again to send it.",
     turnOff: "Turn off",
     noticeTitle: "Sharing your location with your guardians",
     noticeBody: "It turns off 2 hours after you turned it on.",
@@ -73,6 +73,7 @@ export const safety: Translation<typeof ko.safety> = {
     retention: "Last 6 months",
     emptyTitle: "Nothing yet",
     emptyMessage: "When a guardian looks at your location, it shows here.",
+    since: "Since {{time}}",
     noViewers: "No one has looked.",
     deletedViewer: "Former guardian",
     viewCount: "{{count}} views",

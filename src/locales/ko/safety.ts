@@ -28,7 +28,7 @@ export const safety = {
     foreground: "이 휴대폰은 학원길이 화면에 보일 때만 위치를 보내요. 화면을 켜 두세요.",
     sendFailed: "지금은 위치를 보내지 못하고 있어요. 연결되면 다시 보낼게요.",
     stopPending: "이제 위치를 보내지 않아요. 마지막으로 보낸 위치는 인터넷에 연결되면 지워져요.",
-    otherPhone: "다른 곳에서 켠 위치 공유가 아직 켜져 있어요.",
+    notSending: "보호자가 위치를 기다리고 있어요. 보내려면 스위치를 다시 켜 주세요.",
     turnOff: "끄기",
     noticeTitle: "보호자에게 위치를 보내고 있어요",
     noticeBody: "켠 지 2시간이 지나면 저절로 꺼져요.",
@@ -68,6 +68,7 @@ export const safety = {
     retention: "최근 6개월",
     emptyTitle: "아직 기록이 없어요",
     emptyMessage: "보호자가 내 위치를 보면 여기에 남아요.",
+    since: "{{time}}부터",
     noViewers: "본 사람이 없어요.",
     deletedViewer: "탈퇴한 보호자",
     viewCount: "{{count}}번 확인",
@@ -105,11 +106,11 @@ export const safety = {
     auditNote: "누가 언제 위치를 봤는지 아이도 알 수 있어요.",
     notSharing: {
       title: "위치를 공유하고 있지 않아요",
-      message: "위치 공유는 아이가 직접 켜요. 요청하면 아이 휴대폰으로 알림이 가요.",
+      message: "위치 공유는 아이가 직접 켜요.\n요청하면 아이에게 알림이 가요.",
     },
     waiting: {
       title: "첫 위치를 기다리고 있어요",
-      message: "아이가 위치 공유를 켰어요. 위치가 오면 지도가 바로 열려요.",
+      message: "아이가 위치 공유를 켰어요.\n위치가 오면 지도가 바로 열려요.",
     },
     noAccess: {
       title: "아이 휴대폰의 위치가 꺼졌어요",
@@ -117,7 +118,7 @@ export const safety = {
     },
     ended: {
       title: "위치 공유가 끝났어요",
-      message: "공유가 끝나면 위치를 지워요. 더 확인하려면 다시 요청해 주세요.",
+      message: "공유가 끝나면 위치를 지워요.\n더 확인하려면 다시 요청해 주세요.",
     },
     endedAt: "{{time}}에 공유가 끝났어요",
     unpaired: {

@@ -129,7 +129,7 @@ it("does not count down to an alert that an expired session cannot send", async 
 
   await act(async () => expireSession());
 
-  expect(screen.getByText("Your guardians weren't alerted. Call them.")).toBeOnTheScreen();
+  expect(screen.getByText("Guardians not alerted. Call them.")).toBeOnTheScreen();
 });
 
 it("pauses the siren for a call to a guardian", async () => {

@@ -50,7 +50,7 @@ export function PositionRow({ childId }: { childId: string }) {
       <ListRow
         leading={<IconTile {...SHARE_TILES[isDisconnected ? "stale" : state.status]} />}
         title={t(`safety.liveMap.${isDisconnected ? "disconnected" : state.status}`)}
-        caption={`${formatPositionTime(position)} · ${formatAccuracy(position)}\n${coordinates}`}
+        caption={[formatPositionTime(position), formatAccuracy(position), coordinates].join("\n")}
         onPress={openLiveMap}
       />
     </>

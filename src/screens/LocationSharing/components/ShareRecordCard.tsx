@@ -7,9 +7,8 @@ import { Tag } from "../../../components/ui/Tag";
 import { Text } from "../../../components/ui/Text";
 import { formatInstant } from "../../../utils/dates";
 
-function formatTimeRange(start: string, end: string | null): string {
+function formatTimeRange(start: string, end: string): string {
   const startTime = formatInstant(start, "time");
-  if (end === null) return `${startTime} –`;
   const endTime = formatInstant(end, "time");
   return startTime === endTime ? startTime : `${startTime} – ${endTime}`;
 }
@@ -23,7 +22,9 @@ export function ShareRecordCard({ record }: { record: Schemas["LocationShareReco
           {formatInstant(record.startedAt, "monthDayWeekday")}
         </Text>
         <Text variant="caption" color="textMuted">
-          {formatTimeRange(record.startedAt, record.endedAt)}
+          {record.endedAt === null
+            ? t("safety.audit.since", { time: formatInstant(record.startedAt, "time") })
+            : formatTimeRange(record.startedAt, record.endedAt)}
         </Text>
       </Row>
       {record.viewers.length === 0 && (

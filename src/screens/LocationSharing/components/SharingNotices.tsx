@@ -34,7 +34,7 @@ export function SharingNotices() {
     return (
       <Banner
         icon="phone-portrait-outline"
-        message={t("safety.sharing.otherPhone")}
+        message={t("safety.sharing.notSending")}
         action={
           <TextButton
             color="warningText"
