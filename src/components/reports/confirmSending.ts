@@ -1,10 +1,13 @@
 import { t } from "i18next";
 import { showDialog } from "../../state/dialog";
+import { formatDate } from "../../utils/dates";
+import { formatStudentNames } from "./formatStudentNames";
 
-export function confirmSending(reportCount: number): Promise<boolean> {
+export function confirmSending(period: string, studentNames: string[]): Promise<boolean> {
+  const summary = `${formatDate(period, "month")} · ${formatStudentNames(studentNames)}`;
   return showDialog({
-    title: t("reports.send.confirmTitle", { count: reportCount }),
-    message: t("reports.send.confirmMessage"),
+    title: t("reports.send.confirmTitle", { count: studentNames.length }),
+    message: `${summary}\n${t("reports.send.confirmMessage")}`,
     confirmLabel: t("reports.send.confirm"),
   });
 }

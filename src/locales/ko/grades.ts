@@ -2,7 +2,7 @@ export const grades = {
   title: "성적",
   enter: "성적 입력",
   emptyTitle: "아직 입력한 성적이 없어요",
-  emptyMessage: "반 전체의 점수를 한 화면에서 입력할 수 있어요.",
+  emptyMessage: "반 전체의 점수를 한 화면에서 입력해요.",
   studentCount: "{{count}}명",
   average: "평균",
   highest: "최고",

@@ -3,7 +3,7 @@ export const notices = {
   compose: "공지 쓰기",
   sentTitle: "보낸 공지",
   emptyTitle: "아직 보낸 공지가 없어요",
-  emptyMessage: "휴원이나 특강 소식을 보내고, 누가 읽었는지 확인해 보세요.",
+  emptyMessage: "휴원이나 특강 소식을 보내고,\n누가 읽었는지 확인해 보세요.",
   readCount: "{{recipientCount}}명 중 {{readCount}}명 읽음",
   read: "읽음",
   unread: "안 읽음",

@@ -6,7 +6,7 @@ export const reports = {
   generated: "초안 {{count}}건을 만들었어요.",
   alreadySent: "고른 학생에게는 이 달의 리포트를 이미 보냈어요.",
   emptyTitle: "아직 만든 리포트가 없어요",
-  emptyMessage: "출석과 성적으로 초안을 써 드려요. 확인하고 보내기만 하세요.",
+  emptyMessage: "출석과 성적으로 초안을 써 드려요.\n확인하고 보내기만 하세요.",
   draftSection: "보내지 않은 초안",
   sentSection: "보낸 리포트",
   selectAll: "모두 선택",

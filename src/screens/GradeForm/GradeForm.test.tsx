@@ -1,9 +1,10 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { GradeFormScreen } from ".";
 import { buildRosterEntry } from "../../../test/factories/roster";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
-import { listRequests, testEnvironment } from "../../../test/testEnvironment";
+import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
+import { invalidateQueries } from "../../cache/queryClient";
 import * as textField from "../../components/forms/TextField";
 import { useQueuedEditsStore } from "../../state/queuedEdits";
 
@@ -100,6 +101,18 @@ describe("an assessment whose highest score is in an unmounted row", () => {
 
     await waitFor(() => expect(listRequests("updateAssessment")).toHaveLength(1));
   });
+});
+
+it("selects the academy's only subject when the listing loads after the roster", async () => {
+  const { handlers } = testEnvironment.api;
+  const listing = { ...handlers.getListing(), subjects: ["art"] };
+  refuseOperation("getListing", 500, "internalError");
+  await renderForm({ rosterEntryIds: addStudents(2) });
+
+  handlers.getListing = () => listing;
+  await act(() => invalidateQueries(["listing"]));
+
+  expect(await screen.findByRole("button", { name: "Subject: Art" })).toBeOnTheScreen();
 });
 
 it("labels the rows of namesakes with their schools", async () => {

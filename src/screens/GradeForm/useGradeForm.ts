@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
@@ -50,9 +50,13 @@ export function useGradeForm(roster: Roster, params: GradeFormParams) {
   const { subjects = [] } = useListing().data ?? {};
   const onlySubject = subjects.length === 1 ? subjects[0] : undefined;
   const form = useForm<GradeFormValues>({
-    defaultValues: getInitialValues(roster, { ...params, subject: params.subject ?? onlySubject }),
+    defaultValues: getInitialValues(roster, params),
     mode: "onChange",
   });
+  // The listing can load after the roster, when the form is already open.
+  useEffect(() => {
+    if (onlySubject && form.getValues("subject") === null) form.setValue("subject", onlySubject);
+  }, [onlySubject, form]);
   // A grade whose student the initial roster lacked has no row, and must not count as removed.
   const [initialEntryIds] = useState(() => new Set(roster.entries.map(({ id }) => id)));
   const submitEdit = useSubmitEdit(form.formState.isDirty, params.refusedEditId);

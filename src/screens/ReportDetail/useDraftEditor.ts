@@ -38,7 +38,7 @@ export function useDraftEditor(report: Schemas["Report"]) {
   }
 
   async function confirmAndSend() {
-    if (!(await confirmSending(1))) return;
+    if (!(await confirmSending(report.period, [report.studentName]))) return;
     const { id, revision } = isDirty ? await updateDraft.mutateAsync({ body, isAiDraft }) : report;
     const { sentCount } = await sendReports.mutateAsync({ reports: [{ id, revision }] });
     // The refetch then shows the cause: the report was already sent, or the link has changed.

@@ -45,6 +45,15 @@ it("sends only the drafts with a linked family", async () => {
   ]);
 });
 
+it("names the month and the students before sending", async () => {
+  await renderReports();
+  await pressButton("Select all");
+
+  await pressButton("Send 1 report");
+
+  expect(await screen.findByText(/^Dec · 김지우/)).toBeOnTheScreen();
+});
+
 it("names the student whose outdated draft was skipped", async () => {
   await sendAllDrafts(["report"]);
 

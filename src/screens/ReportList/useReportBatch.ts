@@ -45,7 +45,7 @@ export function useReportBatch(period: string) {
   }
 
   async function confirmAndSend(drafts: Schemas["ReportSummary"][]) {
-    if (!(await confirmSending(drafts.length))) return;
+    if (!(await confirmSending(period, listNames(drafts)))) return;
     const { sentCount, familyChangedReportIds, outdatedReportIds } = await sendReports.mutateAsync({
       reports: drafts.map(({ id, revision }) => ({ id, revision })),
     });
