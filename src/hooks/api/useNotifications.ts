@@ -54,6 +54,7 @@ export function useNotificationSettings() {
 export function useUpdateNotificationSetting(topic: Schemas["NotificationTopic"]) {
   return useMutation({
     mutationFn: (isEnabled: boolean) => updateNotificationSetting(topic, isEnabled),
-    onSuccess: () => invalidateQueries(["notificationSettings"]),
+    // A request whose response was lost may have switched the alerts off.
+    onSettled: () => invalidateQueries(["notificationSettings"]),
   });
 }

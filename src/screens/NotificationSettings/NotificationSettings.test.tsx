@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { createRefusal } from "../../../dev/fakeApi/errors";
 import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
@@ -39,6 +40,20 @@ it("reverts the switch when the update fails", async () => {
   await screen.findByText("Too many requests.");
 
   expect(await screen.findByRole("switch", { name: /Notices/, checked: true })).toBeOnTheScreen();
+});
+
+it("shows the stored setting when only the response fails", async () => {
+  const { handlers, notifications } = testEnvironment.api;
+  handlers.updateNotificationSetting = () => {
+    notifications.settings[0].isEnabled = false;
+    throw createRefusal(502, "internalError", "Try again.");
+  };
+  await renderSettings();
+
+  await pressControl("switch", /Notices/);
+  await screen.findByText("Try again.");
+
+  expect(await screen.findByRole("switch", { name: /Notices/, checked: false })).toBeOnTheScreen();
 });
 
 it("renders no switch when isEditable is false", async () => {
