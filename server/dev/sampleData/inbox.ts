@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { subDays, subHours } from "date-fns";
+import { min, subDays, subHours } from "date-fns";
 import sql from "sql-template-tag";
 import { executeStatement } from "../../src/db/query.ts";
 import type { Context } from "../../src/dependencies.ts";
@@ -28,6 +28,7 @@ import { SeededRandom } from "./SeededRandom.ts";
 const SAMPLE_CHILD_SCORES = [68, 72, 70, 76, 74, 78, 84, 80, 86, 88, 94];
 const ASSESSMENT_INTERVAL_DAYS = 15;
 const REPORT_MONTH_COUNT = 5;
+const LAST_DAY_FOR_PREVIOUS_MONTH = 20;
 const MAX_UNREAD_AGE_DAYS = 2;
 
 function listClassStudents(classId: string | undefined) {
@@ -53,7 +54,7 @@ async function loadAssessments(context: Context, owner: AcademyMember): Promise<
         score: childId === SAMPLE_CHILD_ID ? sampleChildScore : random.getInteger(62, 98),
         comment:
           childId === SAMPLE_CHILD_ID || random.getBoolean(0.2)
-            ? random.pickItem(SAMPLE_COMMENTS)
+            ? (SAMPLE_COMMENTS[index % SAMPLE_COMMENTS.length] ?? "")
             : "",
       }));
       await saveAssessment(
@@ -71,13 +72,16 @@ async function loadAssessments(context: Context, owner: AcademyMember): Promise<
   }
 }
 
-/** Last month's reports of one class stay drafts. */
+/** Ends with the month that the app's report list opens on, in which one class's reports stay drafts. */
 async function loadReports(context: Context, owner: AcademyMember): Promise<void> {
   const rosterEntryIds = SAMPLE_ROSTER.filter(({ childId }) => childId).map(({ id }) => id);
   const unsentIds = listClassStudents(SAMPLE_CLASSES[3].id).map(({ id }) => id);
-  for (let ageMonths = REPORT_MONTH_COUNT; ageMonths >= 1; ageMonths -= 1) {
-    const period = shiftMonth(formatSeoulMonth(context.clock.now()), -ageMonths);
-    const pastContext = backdateContext(context, parseSeoulDateTime(`${shiftMonth(period, 1)}-01`));
+  const now = context.clock.now();
+  const latestPeriod = formatSeoulMonth(subDays(now, LAST_DAY_FOR_PREVIOUS_MONTH));
+  for (let ageMonths = REPORT_MONTH_COUNT - 1; ageMonths >= 0; ageMonths -= 1) {
+    const period = shiftMonth(latestPeriod, -ageMonths);
+    const sentAt = parseSeoulDateTime(`${shiftMonth(period, 1)}-01`, "14:00");
+    const pastContext = backdateContext(context, min([sentAt, now]));
     await generateReports(pastContext, owner, {
       period,
       language: "ko",
@@ -87,7 +91,7 @@ async function loadReports(context: Context, owner: AcademyMember): Promise<void
     await sendReports(
       pastContext,
       owner,
-      drafts.filter(({ rosterEntryId }) => ageMonths > 1 || !unsentIds.includes(rosterEntryId)),
+      drafts.filter(({ rosterEntryId }) => ageMonths > 0 || !unsentIds.includes(rosterEntryId)),
     );
   }
 }

@@ -31,7 +31,6 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleDevices(context);
     await loadSampleMembers(context);
     await loadSampleKiosk(context);
-    await loadSampleNotifications(context);
     await loadSampleLocationShares(context);
     await loadSampleFavorites(context);
     await loadSampleComparison(context);
@@ -43,6 +42,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
     await loadSampleChangeRecord(context);
     await loadSamplePosts(context);
     await loadSampleListingReports(context);
+    await loadSampleNotifications(context);
     await loadSampleInbox({ ...context, reportGenerator: null });
   });
 }

@@ -8,7 +8,10 @@ import {
 } from "../../notifications/enqueueNotification.ts";
 import type { EndedShare } from "./shareQueries.ts";
 
-export function notifyShareStarted(context: Context, { id, name }: LockedChild) {
+export function notifyShareStarted(
+  context: Context,
+  { id, name }: Pick<LockedChild, "id" | "name">,
+) {
   const time = formatLocalizedTime(context.clock.now());
   return enqueueNotification(context, {
     kind: "locationSharingStarted",
