@@ -52,12 +52,13 @@ export async function markNotificationsRead(
   userId: string,
   { notificationId, includesEarlier }: { notificationId: string; includesEarlier?: boolean },
 ): Promise<void> {
+  const selectSortKey = sql`SELECT created_at, id FROM notifications WHERE id = ${notificationId}`;
   await executeStatement(
     db,
     sql`
       UPDATE notifications SET is_read = true
       WHERE user_id = ${userId} AND NOT is_read
-        AND ${includesEarlier ? sql`id <= ${notificationId}` : sql`id = ${notificationId}`}`,
+        AND ${includesEarlier ? sql`(created_at, id) <= (${selectSortKey})` : sql`id = ${notificationId}`}`,
   );
 }
 

@@ -75,6 +75,16 @@ describe("POST /me/notifications/read", () => {
     expect(await listReadStates(user)).toEqual([false, true, true]);
   });
 
+  it("marks an earlier notification with a higher id with includesEarlier", async () => {
+    const { user, notificationIds } = await createRecipient(1);
+    api.clock.advanceTime({ minutes: -1 });
+    await createNotification(api, user.id);
+
+    await markRead(user, { notificationId: notificationIds[0], includesEarlier: true });
+
+    expect(await listReadStates(user)).toEqual([true, true]);
+  });
+
   it("leaves another user's notification unread", async () => {
     const { user, notificationIds } = await createRecipient(1);
 
