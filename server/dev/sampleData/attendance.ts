@@ -36,6 +36,12 @@ function checksIn(student: SampleStudent): boolean {
   return SAMPLE_ROSTER.indexOf(student) % 7 !== 6;
 }
 
+/** The sample child attends all of the last week's classes, so that the parent has recent alerts. */
+function getAttendanceProbability({ classSession, student }: Lesson, yesterday: string): number {
+  if (student.childId !== SAMPLE_CHILD_ID) return ATTENDANCE_PROBABILITY;
+  return classSession.date > shiftDate(yesterday, -7) ? 1 : SAMPLE_CHILD_ATTENDANCE_PROBABILITY;
+}
+
 function getRecordKey({ classSession, student }: Lesson) {
   return { rosterEntryId: student.id, date: classSession.date, classSessionId: classSession.id };
 }
@@ -64,11 +70,7 @@ function buildRecords(lessons: Lesson[], now: Date) {
   const events = [];
   const marks = [];
   for (const lesson of lessons) {
-    const hasAttended = random.getBoolean(
-      lesson.student.childId === SAMPLE_CHILD_ID
-        ? SAMPLE_CHILD_ATTENDANCE_PROBABILITY
-        : ATTENDANCE_PROBABILITY,
-    );
+    const hasAttended = random.getBoolean(getAttendanceProbability(lesson, yesterday));
     if (hasAttended && checksIn(lesson.student)) {
       events.push(...buildVisitEvents(lesson, random).filter(({ at }) => at <= now));
     } else if (lesson.classSession.date < yesterday) {
