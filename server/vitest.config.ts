@@ -8,7 +8,9 @@ export default defineConfig({
     isolate: false,
     // Workers mostly wait for PostgreSQL, and more could exceed its default connection limit.
     maxWorkers: 3,
-    env: { TZ: "UTC" },
+    restoreMocks: true,
+    // On small, temporary databases, JIT compilation and waiting for the disk only cost time.
+    env: { TZ: "UTC", PGOPTIONS: "-c jit=off -c synchronous_commit=off" },
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

@@ -6,12 +6,11 @@ export async function dumpTables(db: Database): Promise<Record<string, string[]>
   const { rows: tables } = await db.query<{ name: string }>(
     "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'",
   );
-  const rowsByTable: Record<string, string[]> = {};
-  for (const { name } of tables) {
-    const { rows } = await db.query<{ json: string }>(
-      `SELECT to_jsonb(table_row)::text AS json FROM ${pg.escapeIdentifier(name)} AS table_row ORDER BY 1`,
-    );
-    rowsByTable[name] = rows.map((row) => row.json);
-  }
-  return rowsByTable;
+  const selects = tables.map(
+    ({ name }) => `
+      SELECT ${pg.escapeLiteral(name)} AS name,
+        ARRAY(SELECT to_jsonb(table_row)::text FROM ${pg.escapeIdentifier(name)} AS table_row ORDER BY 1) AS "jsonRows"`,
+  );
+  const { rows } = await db.query<{ name: string; jsonRows: string[] }>(selects.join(" UNION ALL"));
+  return Object.fromEntries(rows.map(({ name, jsonRows }) => [name, jsonRows]));
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { createAcademy } from "../../dev/factories/academies.ts";
 import { createScanningFamily, ENTRANCE_POSITION } from "../../dev/factories/attendance.ts";
 import { createAssessment, createReportDraft } from "../../dev/factories/inbox.ts";
@@ -14,11 +14,11 @@ const api = setUpTestApi();
 /** Each starts work that calls one outside service, with `callService` in place of that call. */
 const WORK_BY_SERVICE = {
   async SMTP(callService) {
-    api.mailer.send = callService;
+    vi.spyOn(api.mailer, "send").mockImplementation(callService);
     await api.guest.post("/auth/request-code").send({ email: "mom@example.com" });
   },
   async tax(callService) {
-    api.businessRegistry.getStatus = callService;
+    vi.spyOn(api.businessRegistry, "getStatus").mockImplementation(callService);
     const applicant = await createApplicant(api);
     await applicant.submitVerification({ academyId: (await createAcademy(api)).id });
   },
