@@ -1,5 +1,7 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findChromiumPath } from "./e2e/support/chromium";
+import { CLOCK_OFFSET_MS } from "./e2e/support/clock";
 import { API_PORT, PREVIEW_PORT } from "./e2e/support/ports";
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -20,7 +22,8 @@ const screenshotProjects = (["light", "dark"] as const).flatMap((colorScheme) =>
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // One more than the cores, because some tests wait for a countdown.
+  workers: Math.min(availableParallelism() + 1, 4),
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -43,8 +46,14 @@ export default defineConfig({
     {
       command: "node --import tsx dev/temporaryServer.ts",
       cwd: "server",
-      url: `http://127.0.0.1:${API_PORT}/ready`,
-      env: { PORT: String(API_PORT), LOG_LEVEL: "warn", RATE_LIMIT_PER_MINUTE: "100000" },
+      // The first request for the sample map blocks the server for seconds, so no test sends it.
+      url: `http://127.0.0.1:${API_PORT}/dev/sample-map.pmtiles`,
+      env: {
+        PORT: String(API_PORT),
+        CLOCK_OFFSET_MS: String(CLOCK_OFFSET_MS),
+        LOG_LEVEL: "warn",
+        RATE_LIMIT_PER_MINUTE: "100000",
+      },
       stdout: "pipe",
       timeout: SERVER_START_TIMEOUT_MS,
       gracefulShutdown: { signal: "SIGTERM", timeout: 20_000 },

@@ -1,13 +1,14 @@
 import AxeBuilder from "@axe-core/playwright";
+import type { RootStackParamList } from "../src/types/navigation";
 import type { AppDriver } from "./support/AppDriver";
+import { createScanningFamily } from "./support/attendance";
 import { expect, test } from "./support/fixtures";
 import { getSampleAcademy } from "./support/sampleAcademies";
 
 const FAILING_IMPACTS = new Set<unknown>(["serious", "critical"]);
 
-/** Checks the open screen once `loadedText` is visible. A violation does not end the test. */
-async function expectAccessibleScreen({ page }: AppDriver, loadedText: string) {
-  await expect(page.getByText(loadedText).filter({ visible: true }).first()).toBeVisible();
+/** A violation does not end the test. */
+async function expectNoViolation({ page }: AppDriver, screenDescription: string) {
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   // The only frame is the map's canvas. Legacy mode skips the extra page that frames would need.
   const { violations } = await new AxeBuilder({ page })
@@ -20,7 +21,25 @@ async function expectAccessibleScreen({ page }: AppDriver, loadedText: string) {
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
     );
-  expect.soft(failures, `violations on the screen with "${loadedText}"`).toEqual([]);
+  expect.soft(failures, `violations on ${screenDescription}`).toEqual([]);
+}
+
+/** Checks the open screen once `loadedText` is visible. */
+async function expectAccessibleScreen(app: AppDriver, loadedText: string) {
+  await expect(app.page.getByText(loadedText).filter({ visible: true }).first()).toBeVisible();
+  await expectNoViolation(app, `the screen with "${loadedText}"`);
+}
+
+/** Opens each screen above the tabs, with its parameters, and checks it. */
+async function expectAccessibleScreens(app: AppDriver, paramsByName: Partial<RootStackParamList>) {
+  const moreTab = app.page.getByRole("tab", { name: "More" });
+  for (const [name, params] of Object.entries(paramsByName)) {
+    await app.openTab("More");
+    await expect(moreTab).toBeVisible();
+    await app.openScreen(name, params);
+    await expect(moreTab).toBeHidden();
+    await expectNoViolation(app, name);
+  }
 }
 
 test.describe("in the light theme", () => {
@@ -59,6 +78,47 @@ test.describe("in the light theme", () => {
     await app.openScreen("MemberInvite");
     await expectAccessibleScreen(app, t("members.form.classesHint"));
   });
+
+  test("a director's records and forms have no serious violation", async ({ app, server }) => {
+    await app.launch({ user: await server.getSampleUser("director") });
+
+    await expectAccessibleScreens(app, {
+      Billing: undefined,
+      BillingSettings: undefined,
+      RosterEntryForm: undefined,
+      RosterImport: undefined,
+      NoticeList: undefined,
+      NoticeComposer: undefined,
+      GradeList: undefined,
+      ReportList: undefined,
+      Listing: undefined,
+      CourseList: undefined,
+      KioskSetup: undefined,
+    });
+  });
+
+  test("a roll call has no serious violation", async ({ app, page, server }) => {
+    const { director } = await createScanningFamily(server, "접근성확인학원", ["강하린"]);
+    await app.launch({ user: director });
+
+    await page.getByRole("button", { name: "중1 정규반" }).first().click();
+
+    await expectAccessibleScreen(app, "강하린");
+  });
+
+  test("an academy's posts and forms have no serious violation", async ({ app, server }) => {
+    const academy = await getSampleAcademy(server, "한걸음수학학원");
+    await app.launch({ user: await server.getSampleUser("parent") });
+
+    await expectAccessibleScreens(app, {
+      Reviews: { academy },
+      ReviewForm: { academy },
+      Questions: { academy },
+      InquiryForm: { academyId: academy.id, academyName: academy.name },
+      SentInquiries: undefined,
+      Favorites: undefined,
+    });
+  });
 });
 
 test.describe("in the dark theme", () => {
@@ -82,6 +142,26 @@ test.describe("in the dark theme", () => {
     await expectAccessibleScreen(app, t("more.activity"));
   });
 
+  test("a family's records and forms have no serious violation", async ({ app, server }) => {
+    const parent = await server.getSampleUser("parent");
+    const { children } = await server.callApi(parent, "getHousehold", {});
+    const childId = children[0].id;
+    await app.launch({ user: parent });
+
+    await expectAccessibleScreens(app, {
+      FamilyWeek: undefined,
+      TuitionDue: undefined,
+      YearSummary: { year: 2026 },
+      EnrollmentForm: { childId },
+      ChildAttendance: { childId },
+      FamilyInvoices: { childId },
+      AbsenceReport: undefined,
+      Notifications: undefined,
+      NotificationSettings: undefined,
+      MyInfo: undefined,
+    });
+  });
+
   test("a student's screens have no serious violation", async ({ app, server, t }) => {
     await app.launch({ user: await server.getSampleUser("student") });
     await expectAccessibleScreen(app, t("studentHome.todayClasses"));
@@ -91,5 +171,13 @@ test.describe("in the dark theme", () => {
     await expectAccessibleScreen(app, t("safety.fakeCall.delay"));
     await app.openScreen("AttendanceScan");
     await expectAccessibleScreen(app, t("attendance.scan.scanning.title"));
+  });
+
+  test("the alarm has no serious violation", async ({ app, server }) => {
+    await app.launch({ user: (await server.createFamily()).student });
+
+    await app.pressButton("Alarm");
+
+    await expectAccessibleScreen(app, "Press and hold to stop");
   });
 });

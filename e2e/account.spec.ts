@@ -1,4 +1,3 @@
-import { AppDriver } from "./support/AppDriver";
 import { FamilyDriver } from "./support/FamilyDriver";
 import { expect, test } from "./support/fixtures";
 import { signIn, signUp } from "./support/signIn";
@@ -102,7 +101,12 @@ test("a second account sees nothing of the first", async ({ app, page, server, t
   expect(storedText).not.toMatch(new RegExp([parent.id, parent.token, child.id].join("|")));
 });
 
-test("a child pairs by scanning the guardian's code", async ({ app, page, server, browser }) => {
+test("a child pairs by scanning the guardian's code", async ({
+  app,
+  page,
+  server,
+  secondApp: childApp,
+}) => {
   const { parent, child } = await server.createFamily();
   await app.launch({ user: parent });
   await app.openScreen("ChildDetail", { childId: child.id });
@@ -110,7 +114,6 @@ test("a child pairs by scanning the guardian's code", async ({ app, page, server
   await app.pressButton("Create pairing code");
   const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
 
-  const childApp = new AppDriver(await browser.newPage());
   await childApp.launch({ simulation: { qrPayload: code } });
   await childApp.openScreen("SignIn");
   await childApp.page.getByRole("button", { name: "Use a pairing code" }).click();
@@ -118,5 +121,4 @@ test("a child pairs by scanning the guardian's code", async ({ app, page, server
 
   await expect(childApp.page.getByText("You're paired!").first()).toBeVisible();
   await expect(page.getByText("Phone paired!")).toBeVisible();
-  await childApp.page.close();
 });

@@ -52,7 +52,7 @@ test(
 );
 
 test(
-  "a guardian reports an absence in three taps, and the academy excuses it",
+  "a guardian reports an absence in three taps",
   { tag: "@absence-report" },
   async ({ app, page, server }) => {
     const { parent, director } = await createScanningFamily(server, "결석알림학원");
@@ -64,10 +64,25 @@ test(
     await app.pressButton("Send to the academy");
 
     await expect.poll(() => listPushes(server, director)).toMatchObject([{ title: "결석 알림" }]);
+  },
+);
+
+test(
+  "the academy excuses a reported absence",
+  { tag: "@absence-report" },
+  async ({ app, page, server }) => {
+    const { parent, child, director } = await createScanningFamily(server, "결석인정학원");
+    const [session] = (await server.callApi(parent, "listUpcomingClassSessions", {})).items;
+    await server.callApi(parent, "reportAbsence", {
+      path: { childId: child.id, date: session.date, classSessionId: session.id },
+      body: { kind: "absent", reason: "sick", note: "" },
+    });
     await app.launch({ user: director });
     await app.openTab("Home");
+
     await page.getByRole("button", { name: "1 absence report" }).click();
     await page.getByRole("radio", { name: "Excuse", exact: true }).click();
+
     await expect
       .poll(async () => (await server.callApi(parent, "listUpcomingClassSessions", {})).items[0])
       .toMatchObject({ status: "excused" });

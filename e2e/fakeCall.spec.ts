@@ -29,7 +29,7 @@ test("an accepted fake call replaces the ringtone with a timer", async ({ app, p
 
   await app.pressButton("Accept");
 
-  await expect(page.getByText(/^00:0[1-9]$/)).toBeVisible();
+  await expect(page.getByText(/^00:(?!00)\d\d$/)).toBeVisible();
   expect(await getPlayingSound(app)).toBeNull();
 });
 

@@ -1,12 +1,6 @@
 import { FamilyDriver } from "./support/FamilyDriver";
 import { expect, test } from "./support/fixtures";
 
-function getLastMonthName() {
-  const seoulTime = new Date(new Date().toLocaleString("en-US", { timeZone: "Asia/Seoul" }));
-  seoulTime.setDate(0);
-  return seoulTime.toLocaleString("en-US", { month: "short" });
-}
-
 test(
   "a fee that rises from 250,000 to 300,000 shows +50,000 (+20%)",
   { tag: "@acceptance-05" },
@@ -17,8 +11,8 @@ test(
     await family.openEnrollmentForm("Jiwoo");
     await family.fillEnrollment("Bareun Math", "250,000");
     await family.pressRow("First month");
-    if (getLastMonthName() === "Dec") await app.pressButton(t("forms.previousYear"));
-    await family.selectOption(getLastMonthName());
+    await app.pressButton(t("forms.previousYear"));
+    await family.selectOption("Dec");
     await family.pressSave();
 
     await family.pressRow("Bareun Math");

@@ -3,7 +3,7 @@ import { addStudent, selectAllStudents } from "./support/inbox";
 import { listPushes } from "./support/pushes";
 import { createRosterFamily } from "./support/roster";
 
-test("a student opens a notice from its push, and the director sees it read", async ({
+test("a director's notice is pushed to the student", async ({
   app,
   page,
   server,
@@ -20,18 +20,29 @@ test("a student opens a notice from its push, and the director sees it read", as
   await page.getByLabel("Message").fill("Classes resume on Tuesday.");
   await app.pressButton("Send");
   await app.pressButton("Send now");
+
   await expect.poll(() => listPushes(server, student)).toHaveLength(1);
+  const { items } = await server.callApi(student, "listInboxItems", { query: {} });
+  expect(JSON.stringify(items)).toContain("Classes resume on Tuesday.");
+});
 
-  await app.launch({ user: student });
+test("a notice that a student opens from its push is marked read", async ({ app, page, server }) => {
+  const { director, student, academy, rosterEntry } = await createRosterFamily(server, "공지읽음학원");
+  const path = { academyId: academy.id };
+  await server.callApi(director, "sendNotice", {
+    path,
+    body: { title: "Closed", body: "Classes resume on Tuesday.", rosterEntryIds: [rosterEntry.id] },
+  });
+  await expect.poll(() => listPushes(server, student)).toHaveLength(1);
   const [tappedNotification] = await listPushes(server, student);
-  const readResponse = page.waitForResponse("**/me/inbox/read");
-  await app.simulateDevice({ tappedNotification });
-  await expect(page.getByText("Classes resume on Tuesday.")).toBeVisible();
-  await readResponse;
+  await app.launch({ user: student });
 
-  await app.launch({ user: director });
-  await app.openScreen("NoticeList");
-  await expect(page.getByText("Read by 1 of 1")).toBeVisible();
+  await app.simulateDevice({ tappedNotification });
+
+  await expect(page.getByText("Classes resume on Tuesday.")).toBeVisible();
+  await expect
+    .poll(() => server.callApi(director, "listNotices", { path }))
+    .toMatchObject({ items: [{ readCount: 1 }] });
 });
 
 test("grades typed offline are pending, then reach the parent", async ({

@@ -1,5 +1,5 @@
 import { createPositionAtDistance } from "../dev/samplePosition";
-import { AppDriver } from "./support/AppDriver";
+import type { AppDriver } from "./support/AppDriver";
 import { expect, test as baseTest } from "./support/fixtures";
 import { MapDriver } from "./support/MapDriver";
 
@@ -7,7 +7,7 @@ const AFTER_POLLING = { timeout: 20_000 };
 
 /** `app` is a student who is sharing, and `guardianApp` shows that student's live map. */
 const test = baseTest.extend<{ guardianApp: AppDriver }>({
-  async guardianApp({ app, page, server, browser }, provide) {
+  async guardianApp({ app, page, server, secondApp: guardianApp }, provide) {
     const { parent, student } = await server.createFamily();
     await app.launch({ user: student });
     await app.openTab("Home");
@@ -16,13 +16,11 @@ const test = baseTest.extend<{ guardianApp: AppDriver }>({
     await app.pressButton("Agree and turn on");
     await expect(page.getByText("just now")).toBeVisible();
 
-    const guardianApp = new AppDriver(await browser.newPage());
     await guardianApp.launch({ user: parent });
     await guardianApp.openTab("Home");
     await guardianApp.pressButton("민준's location");
     await expect(new MapDriver(guardianApp.page).getMarkers("person")).toBeVisible();
     await provide(guardianApp);
-    await guardianApp.page.close();
   },
 });
 

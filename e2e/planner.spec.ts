@@ -1,3 +1,4 @@
+import { getSeoulDate } from "./support/clock";
 import { FamilyDriver } from "./support/FamilyDriver";
 import { expect, test } from "./support/fixtures";
 import {
@@ -6,7 +7,6 @@ import {
   buildSchedule,
   compareAcademy,
   EVERY_WEEKDAY,
-  getToday,
 } from "./support/planner";
 
 const CHILD = { name: "Jiwoo", grade: "preschool" } as const;
@@ -81,7 +81,7 @@ test(
     await response;
 
     const { children } = await server.callApi(parent, "getHousehold", {});
-    expect(children[0]?.enrollments[0]?.paidMonths).toMatchObject([{ paidOn: getToday() }]);
+    expect(children[0]?.enrollments[0]?.paidMonths).toMatchObject([{ paidOn: getSeoulDate() }]);
   },
 );
 
@@ -92,13 +92,6 @@ test(
     const parent = await server.createUser("parent");
     const schedule = buildSchedule(EVERY_WEEKDAY, "15:00", "16:00");
     await addChild(server, parent, CHILD, [buildEnrollment("Bareun", 300_000, { schedule })]);
-    const today = new Date(getToday());
-    const day = today.getUTCDate();
-    const dayCount = new Date(today.getUTCFullYear(), today.getUTCMonth() + 1, 0).getDate();
-    const expectedRefund = [
-      { applies: day * 3 < dayCount, text: "₩200,000" },
-      { applies: day * 2 < dayCount, text: "₩150,000" },
-    ].find(({ applies }) => applies);
     const family = new FamilyDriver(app, t);
     await family.openDashboard(parent);
     await expect(page.getByRole("button", { name: /^Bareun Jiwoo/ })).toBeVisible();
@@ -110,8 +103,8 @@ test(
     await family.pressRow("Bareun Math");
     await family.pressRow("Refund estimate");
 
-    const headline = page.getByText(`${day} of ${dayCount} classes held.`).locator("..");
-    await expect(headline).toContainText(expectedRefund?.text ?? "₩0");
+    const headline = page.getByText("11 of 31 classes held.").locator("..");
+    await expect(headline).toContainText("₩150,000");
   },
 );
 
@@ -127,7 +120,6 @@ test(
     await new FamilyDriver(app, t).openDashboard(parent);
 
     await page.getByRole("button", { name: /in review 1 tax certificate/ }).click();
-    if (getToday().slice(5) >= "03") await app.pressButton(t("forms.previousYear"));
 
     await expect(page.getByText("4,200,000")).toBeVisible();
     await expect(page.getByText("₩1,200,000")).toHaveCount(2);

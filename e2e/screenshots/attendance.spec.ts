@@ -7,6 +7,7 @@ import {
   buildStudentSession,
 } from "../../test/factories/attendance";
 import { createScanningFamily } from "../support/attendance";
+import { getSeoulDate } from "../support/clock";
 import { expect, test } from "../support/fixtures";
 import { MapDriver } from "../support/MapDriver";
 import { openSharedPdf } from "../support/sharedPdf";
@@ -16,7 +17,7 @@ const LONG_ACADEMY_NAME =
 
 /** Today's records depend on the hour of the run, so these screens get those of an afternoon. */
 async function simulateAfternoon(page: Page) {
-  const date = new Date().toLocaleDateString("en-CA", { timeZone: "Asia/Seoul" });
+  const date = getSeoulDate();
   const arrival = buildAttendanceEvent("in", "15:58");
   const earlyClass = { className: "초등 사고력반", start: "14:30", end: "16:00" };
   const listSessions = (overrides: Parameters<typeof buildStudentSession>[0]) => [

@@ -1,11 +1,6 @@
 import { createScanningFamily } from "../support/attendance";
+import { getSeoulDate } from "../support/clock";
 import { expect, test } from "../support/fixtures";
-
-function getSeoulDateIn(dayCount: number): string {
-  return new Date(Date.now() + dayCount * 86_400_000).toLocaleDateString("en-CA", {
-    timeZone: "Asia/Seoul",
-  });
-}
 
 test("roll call", async ({ app, page, server, t, captureScreen }) => {
   await app.launch({ user: await server.getSampleUser("director") });
@@ -81,7 +76,7 @@ test("roll call that does not load", async ({ app, server, captureLoadingAndErro
 
 test("academy calendar", async ({ app, page, server, t, captureScreen }) => {
   await app.launch({ user: await server.getSampleUser("director") });
-  await app.openScreen("AcademyCalendar", { date: getSeoulDateIn(18) });
+  await app.openScreen("AcademyCalendar", { date: getSeoulDate(18) });
   await captureScreen("classes-calendar-closure");
 
   await app.pressButton(t("classCalendar.closure.title"));

@@ -1,5 +1,6 @@
 import { createPositionAtDistance } from "../../dev/samplePosition";
 import { buildAttendanceEvent, buildChildDay } from "../../test/factories/attendance";
+import { getSeoulDate } from "../support/clock";
 import { expect, test } from "../support/fixtures";
 import { MapDriver } from "../support/MapDriver";
 
@@ -117,7 +118,7 @@ test("live map without street tiles", async ({ app, page, server, t, captureScre
 
 test("location chip in today's status card", async ({ app, page, server, t, captureScreen }) => {
   const { parent, child } = await server.createFamily();
-  const date = new Date().toLocaleDateString("en-CA", { timeZone: "Asia/Seoul" });
+  const date = getSeoulDate();
   const events = [buildAttendanceEvent("in", "15:58")];
   const items = [buildChildDay({ childId: child.id, childName: child.name, events })];
   await page.route("**/me/attendance", (route) => route.fulfill({ json: { date, items } }));

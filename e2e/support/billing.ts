@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { RequestBody } from "../../src/api/types";
+import { getSeoulDate } from "./clock";
 import type { ServerDriver, TestUser } from "./ServerDriver";
 
 type NewEntry = RequestBody<"addRosterEntries">["entries"][number];
@@ -10,9 +11,7 @@ interface Owner {
 }
 
 /** YYYY-MM in Seoul. */
-export const CURRENT_MONTH = new Date()
-  .toLocaleDateString("sv", { timeZone: "Asia/Seoul" })
-  .slice(0, 7);
+export const CURRENT_MONTH = getSeoulDate().slice(0, 7);
 
 export async function addStudent(
   server: ServerDriver,

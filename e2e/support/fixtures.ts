@@ -1,13 +1,16 @@
-import { test as baseTest, expect } from "@playwright/test";
+import { test as baseTest, expect, type Page } from "@playwright/test";
 import { createInstance, type TFunction } from "i18next";
 import type { OperationId } from "../../src/api/types";
 import * as en from "../../src/locales/en";
 import * as ko from "../../src/locales/ko";
 import { AppDriver } from "./AppDriver";
+import { shiftBrowserClock } from "./clock";
 import { ServerDriver } from "./ServerDriver";
 
 interface Fixtures {
   app: AppDriver;
+  /** Another phone, with its own storage. */
+  secondApp: AppDriver;
   server: ServerDriver;
   /** The app's text in the project's language, for tests that run in both languages. */
   t: TFunction;
@@ -23,12 +26,21 @@ interface Fixtures {
   ) => Promise<void>;
 }
 
+async function provideApp(page: Page, provide: (app: AppDriver) => Promise<void>) {
+  const uncaughtErrors: Error[] = [];
+  page.on("pageerror", (error) => uncaughtErrors.push(error));
+  await shiftBrowserClock(page.context());
+  await provide(new AppDriver(page));
+  expect(uncaughtErrors).toEqual([]);
+}
+
 export const test = baseTest.extend<Fixtures>({
-  async app({ page }, provide) {
-    const uncaughtErrors: Error[] = [];
-    page.on("pageerror", (error) => uncaughtErrors.push(error));
-    await provide(new AppDriver(page));
-    expect(uncaughtErrors).toEqual([]);
+  app: ({ page }, provide) => provideApp(page, provide),
+
+  async secondApp({ browser }, provide) {
+    const page = await browser.newPage();
+    await provideApp(page, provide);
+    await page.close();
   },
 
   server: new ServerDriver(),

@@ -1,18 +1,14 @@
 import { randomUUID } from "node:crypto";
 import type { RequestBody, Schemas } from "../../src/api/types";
+import { getSeoulDate } from "./clock";
 import type { ServerDriver, TestUser } from "./ServerDriver";
 
 type NewEnrollment = RequestBody<"createEnrollment">;
 
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
-/** Returns YYYY-MM-DD in Seoul. */
-export function getToday(): string {
-  return new Date().toLocaleDateString("en-CA", { timeZone: "Asia/Seoul" });
-}
-
 export function getLastYear(): number {
-  return Number(getToday().slice(0, 4)) - 1;
+  return Number(getSeoulDate().slice(0, 4)) - 1;
 }
 
 export function buildSchedule(weekdays: number[], start: string, end: string) {

@@ -28,7 +28,7 @@ function writeFileIfChanged(filePath: string, content: Buffer): void {
 export function prepareMapAssets(tilesPath: string | undefined): void {
   if (tilesPath) writeFileIfChanged(ARCHIVE_PATH, readTileArchive(tilesPath));
   else
-    console.warn(
+    console.info(
       "The map shows sample towns in development and an outline in a release. For real streets, build a tile archive (docs/map.md) and set MAP_TILES_PATH.",
     );
 

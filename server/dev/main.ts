@@ -24,7 +24,8 @@ async function main(): Promise<void> {
     settings.LOG_LEVEL,
     pretty({ singleLine: true, ignore: "pid,hostname" }),
   );
-  const dependencies = { ...createCoreDependencies(settings, logger), ...createStandIns() };
+  const clock = { now: () => new Date(Date.now() + settings.CLOCK_OFFSET_MS) };
+  const dependencies = { ...createCoreDependencies(settings, logger), ...createStandIns(), clock };
   dependencies.mailer.onSend = ({ to, subject }) => logger.info(`mail to ${to}: ${subject}`);
   dependencies.pushSender.onSend = (push) => acceptPush(dependencies.pool, push);
   await loadSampleData(dependencies);

@@ -1,9 +1,5 @@
-import {
-  parseSettings,
-  readEnvironment,
-  serverSettingsSchema,
-  type ServerSettings,
-} from "../src/settings.ts";
+import { z } from "zod";
+import { parseSettings, readEnvironment, serverSettingsSchema } from "../src/settings.ts";
 
 const DEV_DEFAULTS = {
   DATABASE_URL: "postgres://postgres:postgres@localhost:5432/hakwongil_dev",
@@ -11,6 +7,11 @@ const DEV_DEFAULTS = {
   SUPPORT_EMAIL: "support@example.com",
 };
 
-export function readDevSettings(): ServerSettings {
-  return parseSettings(serverSettingsSchema, { ...DEV_DEFAULTS, ...readEnvironment() });
+const devSettingsSchema = serverSettingsSchema.extend({
+  /** The end-to-end tests set it, so that every run starts at the same date and time. */
+  CLOCK_OFFSET_MS: z.coerce.number().default(0),
+});
+
+export function readDevSettings() {
+  return parseSettings(devSettingsSchema, { ...DEV_DEFAULTS, ...readEnvironment() });
 }
