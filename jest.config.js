@@ -7,7 +7,10 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // The default leaves one core to the parent process, which is idle.
+  maxWorkers: "100%",
+  // With a cold cache, a test can include the transform of the screens that it opens.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,

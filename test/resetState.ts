@@ -13,7 +13,11 @@ import { setKioskSession, setSession } from "../src/state/session";
 import { useSheetStore } from "../src/state/sheets";
 import { hideToast } from "../src/state/toast";
 import { startEditQueue } from "../src/sync/editQueue";
+import { failOnConsole } from "./failOnConsole";
 import { resetTestEnvironment } from "./testEnvironment";
+
+/** A Friday. */
+const TEST_START_TIME = new Date("2027-01-08T12:00:00+09:00");
 
 let stopEditQueue: () => void;
 
@@ -26,6 +30,8 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
+  // This also discards the timers of the previous test.
+  jest.useFakeTimers({ now: TEST_START_TIME });
   resetTestEnvironment();
   onlineManager.setOnline(true);
   queryClient.clear();
@@ -49,3 +55,5 @@ afterEach(async () => {
   // The library's own cleanup yields to timers first, which would update the tree outside act().
   await cleanupAsync();
 });
+
+failOnConsole();

@@ -29,9 +29,6 @@ async function resumeAfter(durationMs) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it.each([
   { elapsedMs: 14_999, expectedCount: 0 },
   { elapsedMs: 15_000, expectedCount: 1 },

@@ -99,7 +99,7 @@ async function recordRequests(renderTestScreen) {
   // Rendering a response can start another query. TanStack Query notifies React in a timer.
   while (queryClient.isFetching() > 0) {
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-    await act(() => new Promise((resolve) => setTimeout(resolve)));
+    await act(() => jest.advanceTimersByTimeAsync(0));
   }
   return { initialRequests, allRequests: serializeRequests() };
 }

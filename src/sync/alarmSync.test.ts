@@ -39,14 +39,12 @@ async function restartApp() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   signInAs("student");
   stopSync = startAlarmSync(testEnvironment.services.location);
 });
 
 afterEach(() => {
   stopSync();
-  jest.useRealTimers();
 });
 
 describe("a failed alert", () => {

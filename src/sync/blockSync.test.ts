@@ -1,4 +1,3 @@
-import { waitFor } from "@testing-library/react-native";
 import { cacheQuery, readStorageText } from "../../test/cachedQueries";
 import { signInAs, testEnvironment } from "../../test/testEnvironment";
 import { createAccountKey } from "../cache/queryKeys";
@@ -27,8 +26,9 @@ it("erases the stored posts after a block on another phone", async () => {
 
 it("stores the block list after a block on another phone", async () => {
   await syncBlocks(session);
+  await jest.advanceTimersByTimeAsync(0);
 
-  await waitFor(async () => expect(await readStorageText()).toContain("Bada"));
+  expect(await readStorageText()).toContain("Bada");
 });
 
 it("keeps posts that were stored after the latest block", async () => {

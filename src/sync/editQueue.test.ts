@@ -12,9 +12,6 @@ import { clearQueuedEdits, useQueuedEditsStore } from "../state/queuedEdits";
 import { setSession } from "../state/session";
 import { enqueueEdit } from "./editQueue";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function setUpQueue({ isOnline = true } = {}) {
   const updateChild = jest.fn();
   testEnvironment.api.handlers.updateChild = updateChild;

@@ -11,13 +11,11 @@ import { startSignOutSync } from "./signOutSync";
 let stopSync;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   stopSync = startSignOutSync();
 });
 
 afterEach(() => {
   stopSync();
-  jest.useRealTimers();
 });
 
 it("revokes the token of an offline sign-out after reconnecting", async () => {

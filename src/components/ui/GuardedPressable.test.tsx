@@ -27,9 +27,7 @@ function tapControl(label, elapsedMs, pageX = 100) {
 
 beforeEach(() => {
   startTimeMs += 60_000;
-  jest.useFakeTimers();
 });
-afterEach(() => jest.useRealTimers());
 
 describe("after a guarded tap", () => {
   beforeEach(async () => {

@@ -28,13 +28,11 @@ async function renderAlarm(role = "student") {
 let stopAlarmSync;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   stopAlarmSync = startAlarmSync(testEnvironment.services.location);
 });
 
 afterEach(() => {
   stopAlarmSync();
-  jest.useRealTimers();
 });
 
 it("sends no alert during the first five seconds", async () => {

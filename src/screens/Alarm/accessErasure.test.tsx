@@ -26,7 +26,6 @@ const raiseAccessVersion = () => changeSession(() => recordAccessVersion(1));
 let stopCallbacks;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   stopCallbacks = [startAccessSync(), startAlarmSync(testEnvironment.services.location)];
   signInAs("student");
   testEnvironment.api.account.profile.guardians = [{ id: "1", displayName: "Mom", phone: PHONE }];
@@ -36,7 +35,6 @@ beforeEach(async () => {
 
 afterEach(() => {
   for (const stopSync of stopCallbacks) stopSync();
-  jest.useRealTimers();
 });
 
 describe("a higher Access-Version", () => {

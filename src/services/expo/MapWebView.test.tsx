@@ -37,8 +37,6 @@ function sendFromPage(message) {
   return act(async () => getWebViewProps().onMessage({ nativeEvent: { data } }));
 }
 
-afterEach(() => jest.useRealTimers());
-
 it("ignores the system font size", () => {
   renderMap();
 
@@ -135,7 +133,6 @@ describe("the map page's lifecycle", () => {
   });
 
   it("fails when the page is not ready within READY_TIMEOUT_MS", () => {
-    jest.useFakeTimers();
     renderMap();
 
     act(() => jest.advanceTimersByTime(READY_TIMEOUT_MS));

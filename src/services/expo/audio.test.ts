@@ -12,13 +12,11 @@ const onInterruption = jest.fn();
 const startSiren = () => expoAudio.startLoop("siren", "Alarm", onInterruption);
 
 beforeEach(() => {
-  jest.useFakeTimers();
   audioDevice.isInCall = false;
 });
 
 afterEach(() => {
   expoAudio.stopLoop("siren");
-  jest.useRealTimers();
 });
 
 describe("expoAudio", () => {

@@ -12,7 +12,7 @@ describe("expoKeepAwake", () => {
     expoKeepAwake.activate();
 
     deactivateFirst();
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.advanceTimersByTimeAsync(0);
 
     const [[firstTag], [secondTag]] = activateKeepAwakeAsync.mock.calls;
     expect(deactivateKeepAwake).toHaveBeenCalledWith(firstTag);
@@ -23,7 +23,7 @@ describe("expoKeepAwake", () => {
     activateKeepAwakeAsync.mockRejectedValueOnce(new Error("MissingActivity"));
 
     expoKeepAwake.activate()();
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });

@@ -19,14 +19,11 @@ const APPROXIMATE_PERMISSION = Platform.select({
 });
 
 beforeEach(() => {
-  jest.useFakeTimers();
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.getCurrentPositionAsync.mockResolvedValue(LOCATION);
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe("expoLocation.getCurrentPosition", () => {
   it("returns the position with its accuracy", async () => {

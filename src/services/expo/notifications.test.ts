@@ -26,7 +26,7 @@ function launchWithTap() {
 
 async function receiveAlarm() {
   await receivePush(CONTENT, "safety-v2");
-  await new Promise((resolve) => setTimeout(resolve));
+  await jest.advanceTimersByTimeAsync(0);
 }
 
 beforeEach(() => void resetPhone());
@@ -118,7 +118,7 @@ describe("expoNotifications", () => {
     const [emitToken] = Notifications.addPushTokenListener.mock.lastCall;
 
     for (const data of ["first", "first", "second"]) emitToken({ data });
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(tokens).toEqual(["first", "second"]);
   });

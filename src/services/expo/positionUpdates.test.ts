@@ -27,11 +27,8 @@ function deliverLocations(...locations) {
   return runTask({ data: { locations }, error: null });
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 afterEach(async () => {
   await positionUpdates.stopUpdates();
-  jest.useRealTimers();
 });
 
 describe("positionUpdates in a native build", () => {

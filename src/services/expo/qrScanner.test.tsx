@@ -43,7 +43,7 @@ describe("expoQrScanner", () => {
     const { onScan, cameraProps } = renderScanner();
 
     cameraProps.onBarcodeScanned({ data: "first" });
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.advanceTimersByTimeAsync(0);
     cameraProps.onBarcodeScanned({ data: "second" });
 
     expect(onScan).toHaveBeenLastCalledWith("second");

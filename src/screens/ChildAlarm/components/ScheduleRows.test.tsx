@@ -10,7 +10,7 @@ import { ScheduleRows } from "./ScheduleRows";
 
 /** On 8 January the child left Piano at 15:10, and has no record for Math from 16:00 to 18:00. */
 async function renderRowsAt(seoulDateTime) {
-  jest.useFakeTimers({ now: new Date(`${seoulDateTime}+09:00`) });
+  jest.setSystemTime(new Date(`${seoulDateTime}+09:00`));
   signInAs("parent");
   testEnvironment.api.attendance.childDays.push(
     buildChildDay({
@@ -27,8 +27,6 @@ async function renderRowsAt(seoulDateTime) {
   await renderScreen(() => <ScheduleRows childId="child" />);
   await screen.findByText("Next class");
 }
-
-afterEach(() => jest.useRealTimers());
 
 it("shows the running class for which the child has not arrived", async () => {
   await renderRowsAt("2027-01-08T16:30");
