@@ -3,12 +3,7 @@ import { addStudent, selectAllStudents } from "./support/inbox";
 import { listPushes } from "./support/pushes";
 import { createRosterFamily } from "./support/roster";
 
-test("a director's notice is pushed to the student", async ({
-  app,
-  page,
-  server,
-  t,
-}) => {
+test("a director's notice is pushed to the student", async ({ app, page, server, t }) => {
   const { director, student } = await createRosterFamily(server, "공지시험학원");
   await app.launch({ user: director });
   await app.openTab("Home");
@@ -26,8 +21,15 @@ test("a director's notice is pushed to the student", async ({
   expect(JSON.stringify(items)).toContain("Classes resume on Tuesday.");
 });
 
-test("a notice that a student opens from its push is marked read", async ({ app, page, server }) => {
-  const { director, student, academy, rosterEntry } = await createRosterFamily(server, "공지읽음학원");
+test("a notice that a student opens from its push is marked read", async ({
+  app,
+  page,
+  server,
+}) => {
+  const { director, student, academy, rosterEntry } = await createRosterFamily(
+    server,
+    "공지읽음학원",
+  );
   const path = { academyId: academy.id };
   await server.callApi(director, "sendNotice", {
     path,
