@@ -8,50 +8,53 @@ interface AlertKey {
   classStartsAt: string;
 }
 
-/**
- * Narrows each minute's work, and decides nothing: the linked students of every class that may be
- * running who have a recent check-in, or a mark today. It omits those who have an alert, or whose
- * latest event is an arrival for the class.
- */
-export async function listAlertCandidateIds(
-  db: Database,
-  date: string,
-  time: string,
-  delayMinutes: number,
-) {
+interface RunningSession {
+  classId: string;
+  startsAt: Date;
+  visitorEntryIds: string[];
+}
+
+/** The classes that have a weekly time, or a moved or make-up session, at `time` on `date`. */
+export async function listRunningClassIds(db: Database, date: string, time: string) {
+  const isRunning = sql`start_time <= ${time} AND end_time > ${time}`;
   const rows = await queryRows<{ id: string }>(
     db,
     sql`
-      WITH running_class AS (
-        SELECT class_id, (${date}::date + start_time) AT TIME ZONE 'Asia/Seoul' AS starts_at
-        FROM (
-          SELECT class_id, start_time, end_time FROM timetable_slots AS slot
-          WHERE ${matchSlotOn(sql`${date}::date`)}
-          UNION ALL
-          SELECT class_id, start_time, end_time FROM class_session_changes WHERE date = ${date}
-        ) AS class_time
-        WHERE ${time}::time - start_time >= make_interval(mins => ${delayMinutes}) AND end_time > ${time}
-      )
+      SELECT class_id AS id FROM timetable_slots AS slot
+      WHERE ${matchSlotOn(sql`${date}::date`)} AND ${isRunning}
+      UNION
+      SELECT class_id FROM class_session_changes WHERE date = ${date} AND ${isRunning}`,
+  );
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * Narrows each minute's work, and decides nothing: the linked students of `sessions` who can be
+ * missing and have no alert yet.
+ */
+export async function listAlertCandidateIds(db: Database, date: string, sessions: RunningSession[]) {
+  const hasRecentCheckIn = sql`EXISTS (
+    SELECT FROM attendance_events
+    WHERE roster_entry_id = entry.id AND accepted AND source IN ('scan', 'kiosk')
+      AND date >= ${date}::date - ${CHECK_IN_LOOKBACK_DAYS + 1}::integer)`;
+  const hasMark = sql`EXISTS (
+    SELECT FROM attendance_marks WHERE roster_entry_id = entry.id AND date = ${date})`;
+  const hasAlert = sql`EXISTS (
+    SELECT FROM not_arrived_alerts WHERE roster_entry_id = entry.id AND class_starts_at = "startsAt")`;
+  const isLatestEventArrival = sql`(
+    SELECT kind = 'in' AND at >= "startsAt" - interval '1 hour' FROM attendance_events
+    WHERE roster_entry_id = entry.id AND date = ${date} AND accepted
+    ORDER BY at DESC LIMIT 1)`;
+  const rows = await queryRows<{ id: string }>(
+    db,
+    sql`
       SELECT DISTINCT entry.account_id, entry.id
-      FROM running_class CROSS JOIN LATERAL (
-        SELECT roster_entry_id AS id FROM roster_classes
-        WHERE class_id = running_class.class_id AND until_date >= ${date}
-        UNION ALL
-        SELECT unnest(visitor_entry_ids) FROM class_session_changes WHERE class_id = running_class.class_id
-      ) AS student
-      JOIN roster_entries AS entry ON entry.id = student.id AND entry.child_id IS NOT NULL
-      WHERE EXISTS (
-          SELECT FROM attendance_events
-          WHERE roster_entry_id = entry.id AND accepted AND source IN ('scan', 'kiosk')
-            AND date >= ${date}::date - ${CHECK_IN_LOOKBACK_DAYS + 1}::integer
-          UNION ALL
-          SELECT FROM attendance_marks WHERE roster_entry_id = entry.id AND date = ${date})
-        AND NOT EXISTS (
-          SELECT FROM not_arrived_alerts WHERE roster_entry_id = entry.id AND class_starts_at = starts_at)
-        AND (
-          SELECT kind = 'in' AND at >= starts_at - interval '1 hour' FROM attendance_events
-          WHERE roster_entry_id = entry.id AND date = ${date} AND accepted
-          ORDER BY at DESC LIMIT 1) IS NOT TRUE
+      FROM jsonb_to_recordset(${JSON.stringify(sessions)})
+        AS class_session ("classId" uuid, "startsAt" timestamptz, "visitorEntryIds" uuid[])
+      JOIN roster_entries AS entry ON entry.id = ANY ("visitorEntryIds" || ARRAY(
+        SELECT roster_entry_id FROM roster_classes WHERE class_id = "classId" AND until_date >= ${date}))
+      WHERE entry.child_id IS NOT NULL AND ${isLatestEventArrival} IS NOT TRUE
+        AND NOT ${hasAlert} AND (${hasRecentCheckIn} OR ${hasMark})
       ORDER BY entry.account_id, entry.id`,
   );
   return rows.map(({ id }) => id);

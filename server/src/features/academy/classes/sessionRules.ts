@@ -22,7 +22,7 @@ export function assertSessionHeld({ id, state }: ClassSession): void {
   }
 }
 
-type SessionTimes = Readonly<Pick<ClassSession, "date" | "start" | "end">>;
+export type SessionTimes = Readonly<Pick<ClassSession, "date" | "start" | "end">>;
 
 /** A session's period is read several times for each of its students, and parsing it is slow. */
 const periodsBySession = new WeakMap<SessionTimes, { startsAt: Date; endsAt: Date }>();
