@@ -4,7 +4,7 @@ import { dateSchema, timeSchema } from "../../../domain/fields.ts";
 import { storedEnrollmentSchema } from "../../family/enrollments/schemas.ts";
 
 /** An enrollment without its money, which a student must not read. */
-export const scheduledEnrollmentSchema = storedEnrollmentSchema
+const scheduledEnrollmentSchema = storedEnrollmentSchema
   .pick({
     id: true,
     childId: true,
@@ -17,6 +17,7 @@ export const scheduledEnrollmentSchema = storedEnrollmentSchema
     schedules: true,
   })
   .meta({ id: "ScheduledEnrollment" });
+export type ScheduledEnrollment = z.output<typeof scheduledEnrollmentSchema>;
 
 const linkedSessionSchema = z
   .object({

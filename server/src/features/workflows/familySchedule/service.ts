@@ -1,8 +1,8 @@
 import type { DatabaseContext } from "../../../dependencies.ts";
 import { formatSeoulDate, getWeekday, shiftDate } from "../../../time/seoulTime.ts";
-import { listEnrollmentsFromMonth } from "../../family/enrollments/queries.ts";
 import { listLinkedSchedules } from "./linkedSchedules.ts";
-import { type FamilySchedule, scheduledEnrollmentSchema } from "./schemas.ts";
+import { listScheduledEnrollments } from "./queries.ts";
+import type { FamilySchedule } from "./schemas.ts";
 
 const DAY_COUNT = 14;
 
@@ -15,11 +15,9 @@ export async function getFamilySchedule(
   const daysSinceMonday = (getWeekday(today) + 6) % 7;
   const startDate = shiftDate(today, -daysSinceMonday);
   const endDate = shiftDate(startDate, DAY_COUNT - 1);
-  const enrollments = await listEnrollmentsFromMonth(db, childIds, startDate.slice(0, 7));
   return {
     endDate,
-    // Parsing removes the fees.
-    enrollments: enrollments.map((enrollment) => scheduledEnrollmentSchema.parse(enrollment)),
+    enrollments: await listScheduledEnrollments(db, childIds, startDate.slice(0, 7)),
     linkedSchedules: await listLinkedSchedules(db, childIds, { startDate, endDate }),
   };
 }
