@@ -32,7 +32,11 @@ export async function listRunningClassIds(db: Database, date: string, time: stri
  * Narrows each minute's work, and decides nothing: the linked students of `sessions` who can be
  * missing and have no alert yet.
  */
-export async function listAlertCandidateIds(db: Database, date: string, sessions: RunningSession[]) {
+export async function listAlertCandidateIds(
+  db: Database,
+  date: string,
+  sessions: RunningSession[],
+) {
   const hasRecentCheckIn = sql`EXISTS (
     SELECT FROM attendance_events
     WHERE roster_entry_id = entry.id AND accepted AND source IN ('scan', 'kiosk')

@@ -8,7 +8,11 @@ import {
   queryRows,
   type Database,
 } from "../../../db/query.ts";
-import { selectClassIdsOn, STATUS_CHANGES } from "../rosterEntries/sqlFragments.ts";
+import {
+  JOIN_ENTRY_ACADEMY,
+  selectClassIdsOn,
+  STATUS_CHANGES,
+} from "../rosterEntries/sqlFragments.ts";
 import type { FeeChange } from "./feeSchemas.ts";
 import type { BillingEntry } from "./ledger.ts";
 import { DEFAULT_SETTINGS } from "./settingsQueries.ts";
@@ -24,18 +28,42 @@ const INVOICED_PERIODS = selectJsonArray(sql`
   WHERE roster_entry_id = entry.id
     AND month >= date_trunc('month', entry.created_at AT TIME ZONE 'Asia/Seoul')`);
 
+const BILLING_ENTRY_COLUMNS = sql`
+  entry.id, entry.account_id AS "accountId", entry.name, enrolled_on AS "enrolledOn",
+  to_char(entry.created_at AT TIME ZONE 'Asia/Seoul', 'YYYY-MM') AS "addedMonth",
+  to_char(next_invoice_month, 'YYYY-MM') AS "nextInvoiceMonth", payment_day AS "paymentDay",
+  coalesce(period_kind, ${DEFAULT_SETTINGS.periodKind}) AS "periodKind",
+  amount_krw AS "initialTuitionKRW", ${FEE_CHANGES} AS "feeChanges",
+  ${STATUS_CHANGES} AS "statusChanges", ${INVOICED_PERIODS} AS "invoicedPeriods"`;
+
 export function listBillingEntries(db: Database, rosterEntryIds: string[]) {
   return queryRows<BillingEntry>(
     db,
     sql`
-      SELECT id, account_id AS "accountId", name, enrolled_on AS "enrolledOn",
-        to_char(created_at AT TIME ZONE 'Asia/Seoul', 'YYYY-MM') AS "addedMonth",
-        to_char(next_invoice_month, 'YYYY-MM') AS "nextInvoiceMonth", payment_day AS "paymentDay",
-        coalesce(period_kind, ${DEFAULT_SETTINGS.periodKind}) AS "periodKind",
-        amount_krw AS "initialTuitionKRW", ${FEE_CHANGES} AS "feeChanges",
-        ${STATUS_CHANGES} AS "statusChanges", ${INVOICED_PERIODS} AS "invoicedPeriods"
+      SELECT ${BILLING_ENTRY_COLUMNS}
       FROM roster_entries AS entry LEFT JOIN billing_settings USING (account_id)
       WHERE id = ANY (${bindArray(rosterEntryIds)})`,
+  );
+}
+
+export interface FamilyBillingEntry extends BillingEntry {
+  childId: string;
+  academyId: string;
+  academyName: string;
+  isAccountClosed: boolean;
+}
+
+/** Lists the children's entries in the order in which they were linked. */
+export function listFamilyBillingEntries(db: Database, childIds: string[]) {
+  return queryRows<FamilyBillingEntry>(
+    db,
+    sql`
+      SELECT ${BILLING_ENTRY_COLUMNS}, entry.child_id AS "childId", academy.id AS "academyId",
+        academy.name AS "academyName", account.closed_at IS NOT NULL AS "isAccountClosed"
+      FROM roster_entries AS entry LEFT JOIN billing_settings USING (account_id)
+      ${JOIN_ENTRY_ACADEMY}
+      WHERE entry.child_id = ANY (${bindArray(childIds)})
+      ORDER BY (SELECT max(id) FROM roster_links WHERE roster_entry_id = entry.id)`,
   );
 }
 

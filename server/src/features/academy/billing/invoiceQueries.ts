@@ -2,9 +2,13 @@ import sql, { type Sql } from "sql-template-tag";
 import { bindArray } from "../../../db/bindArray.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { executeStatement, queryRows, type Database } from "../../../db/query.ts";
-import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
 import type { InvoiceDraft, LedgerInvoice, Period } from "./ledger.ts";
-import { INVOICE_COLUMNS, IS_VISIBLE_TO_FAMILY, PERIOD_COLUMNS } from "./sqlFragments.ts";
+import {
+  HAS_BALANCE,
+  INVOICE_COLUMNS,
+  IS_VISIBLE_TO_FAMILY,
+  PERIOD_COLUMNS,
+} from "./sqlFragments.ts";
 
 const STORED_ITEMS = selectJsonArray(sql`
   SELECT id, kind, label, amount_krw AS "amountKRW",
@@ -36,17 +40,12 @@ export function listInvoicesById(db: Database, accountId: string, invoiceIds: st
   );
 }
 
-/** The children's invoices from open accounts whose teaching period has not ended. */
-export function listCurrentFamilyInvoices(db: Database, childIds: string[], today: string) {
-  return queryRows<LedgerInvoice & { childId: string; academyId: string }>(
+/** The children's invoices that have a balance, and the settled ones from `fromMonth` on. */
+export function listFamilyInvoices(db: Database, childIds: string[], fromMonth: string) {
+  return listLedgerInvoices(
     db,
-    sql`
-      SELECT ${LEDGER_COLUMNS}, entry.child_id AS "childId", academy.id AS "academyId"
-      FROM roster_entries AS entry JOIN invoices AS invoice ON invoice.roster_entry_id = entry.id
-      ${JOIN_ENTRY_ACADEMY}
-      WHERE entry.child_id = ANY (${bindArray(childIds)}) AND invoice.end_date >= ${today}
-        AND account.closed_at IS NULL AND ${IS_VISIBLE_TO_FAMILY}
-      ORDER BY invoice.month`,
+    sql`entry.child_id = ANY (${bindArray(childIds)}) AND ${IS_VISIBLE_TO_FAMILY}
+      AND (${HAS_BALANCE} OR invoice.month >= ${`${fromMonth}-01`})`,
   );
 }
 

@@ -1,12 +1,10 @@
 import sql, { type Sql } from "sql-template-tag";
-import { bindArray } from "../../../db/bindArray.ts";
 import { selectJsonArray } from "../../../db/jsonArray.ts";
 import { queryOptionalRow, queryRows, type Database } from "../../../db/query.ts";
 import { JOIN_ENTRY_ACADEMY } from "../rosterEntries/sqlFragments.ts";
 import type { BilledStudent, FamilyInvoice, InvoiceDetail, MonthTotals } from "./schemas.ts";
 import {
   INVOICE_COLUMNS,
-  IS_FEE_ITEM,
   IS_VISIBLE_TO_FAMILY,
   matchOpenOrInMonth,
   selectInvoices,
@@ -98,20 +96,4 @@ export function listBilledStudents(db: Database, accountId: string, month: strin
         WHERE invoice.account_id = ${accountId} AND ${isListed})
       ORDER BY name COLLATE "C", created_at, id`,
   );
-}
-
-/** The invoices among `invoiceIds` whose amount is not just the monthly fee. */
-export async function listIrregularInvoiceIds(
-  db: Database,
-  invoiceIds: string[],
-): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
-    db,
-    sql`
-      SELECT DISTINCT invoice.id
-      FROM invoices AS invoice JOIN invoice_items AS item ON item.invoice_id = invoice.id
-      WHERE invoice.id = ANY (${bindArray(invoiceIds)})
-        AND (NOT ${IS_FEE_ITEM} OR invoice.regular_day_count IS NOT NULL)`,
-  );
-  return rows.map(({ id }) => id);
 }

@@ -1,7 +1,5 @@
 import type { Database } from "../../../db/query.ts";
 import { listRefundSteps } from "../../../domain/refund.ts";
-import { listBillingEntries } from "../../academy/billing/entryQueries.ts";
-import { listCurrentFamilyInvoices } from "../../academy/billing/invoiceQueries.ts";
 import { listActiveDates } from "../../academy/billing/invoiceRules.ts";
 import {
   isFeeItem,
@@ -18,6 +16,7 @@ import {
 } from "../../academy/billing/reductionRules.ts";
 import { loadTeachingPeriod } from "../../academy/billing/teachingPeriod.ts";
 import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
+import type { FamilyLedger } from "./familyLedgers.ts";
 import { isSameLink } from "./linkedInvoices.ts";
 import type { RefundEstimate } from "./schemas.ts";
 
@@ -56,27 +55,25 @@ async function estimateInvoiceRefund(
   };
 }
 
-/** Estimates each enrollment at a linked academy from its invoices that have a known fee. */
+function hasKnownFee({ amountKRW, items }: LedgerInvoice): boolean {
+  return amountKRW !== null && items.some(isFeeItem);
+}
+
+/** Estimates each enrollment at an open linked academy from its current invoices with a known fee. */
 export async function listInvoiceEstimates(
   db: Database,
+  ledgers: FamilyLedger[],
   enrollments: StoredEnrollment[],
   today: string,
 ): Promise<RefundEstimate[]> {
-  const childIds = enrollments.map(({ childId }) => childId);
-  const invoices = await listCurrentFamilyInvoices(db, childIds, today);
-  const entries = await listBillingEntries(
-    db,
-    invoices.map(({ rosterEntryId }) => rosterEntryId),
-  );
-
   const estimates = [];
-  for (const invoice of invoices) {
-    const entry = entries.find(({ id }) => id === invoice.rosterEntryId);
-    const billedEnrollments = enrollments.filter((enrollment) => isSameLink(enrollment, invoice));
-    const hasKnownFee = invoice.amountKRW !== null && invoice.items.some(isFeeItem);
-    if (!entry || !hasKnownFee || billedEnrollments.length === 0) continue;
-    const estimate = await estimateInvoiceRefund(db, entry, invoice, today);
-    estimates.push(...billedEnrollments.map(({ id }) => ({ ...estimate, enrollmentId: id })));
+  for (const { entry, invoices } of ledgers) {
+    const billedEnrollments = enrollments.filter((enrollment) => isSameLink(enrollment, entry));
+    if (entry.isAccountClosed || billedEnrollments.length === 0) continue;
+    for (const invoice of invoices.filter(({ endDate }) => endDate >= today).filter(hasKnownFee)) {
+      const estimate = await estimateInvoiceRefund(db, entry, invoice, today);
+      estimates.push(...billedEnrollments.map(({ id }) => ({ ...estimate, enrollmentId: id })));
+    }
   }
   return estimates;
 }

@@ -1,7 +1,6 @@
-import type { DatabaseContext } from "../../../dependencies.ts";
 import { formatSeoulMonth, shiftMonth } from "../../../time/seoulTime.ts";
-import { listIrregularInvoiceIds } from "../../academy/billing/readQueries.ts";
-import { listRosterLinks } from "../../academy/rosterLinks/queries.ts";
+import { isFeeItem, type LedgerInvoice } from "../../academy/billing/ledger.ts";
+import type { FamilyLedger } from "./familyLedgers.ts";
 import type { LinkedInvoice } from "./schemas.ts";
 
 interface ChildAtAcademy {
@@ -13,31 +12,31 @@ export function isSameLink(first: ChildAtAcademy, second: ChildAtAcademy): boole
   return first.childId === second.childId && first.academyId === second.academyId;
 }
 
+/** Whether the amount is not just the monthly fee. */
+function isIrregular({ items, regularDayCount }: LedgerInvoice): boolean {
+  return regularDayCount !== null || !items.every(isFeeItem);
+}
+
 /** Lists the linked academies' unpaid invoices and those of this month and the last. */
-export async function listLinkedInvoices(
-  { db, clock }: DatabaseContext,
-  childIds: string[],
-): Promise<LinkedInvoice[]> {
-  const lastMonth = shiftMonth(formatSeoulMonth(clock.now()), -1);
-  const links = await listRosterLinks(db, childIds, clock.now(), lastMonth);
-  const invoiceIds = links.flatMap(({ invoices }) => invoices.map(({ id }) => id));
-  const irregularIds = await listIrregularInvoiceIds(db, invoiceIds);
-  return links.flatMap(({ childId, academyId, academyName, isAccountClosed, invoices }) =>
+export function listLinkedInvoices(ledgers: FamilyLedger[], now: Date): LinkedInvoice[] {
+  const lastMonth = shiftMonth(formatSeoulMonth(now), -1);
+  return ledgers.flatMap(({ entry, invoices }) =>
     invoices
       // Nobody can record a payment in a closed account, so an unpaid invoice would stay overdue.
       .filter(
-        ({ month, status }) => !isAccountClosed || (status !== "unpaid" && month >= lastMonth),
+        ({ month, status }) =>
+          !entry.isAccountClosed || (status !== "unpaid" && month >= lastMonth),
       )
-      .map(({ id, month, dueOn, amountKRW, balanceKRW }) => ({
-        id,
-        childId,
-        academyId,
-        academyName,
-        month,
-        dueOn,
-        amountKRW,
-        balanceKRW: balanceKRW === null ? null : Math.max(0, balanceKRW),
-        hasOneTimeItems: irregularIds.includes(id),
+      .map((invoice) => ({
+        id: invoice.id,
+        childId: entry.childId,
+        academyId: entry.academyId,
+        academyName: entry.academyName,
+        month: invoice.month,
+        dueOn: invoice.dueOn,
+        amountKRW: invoice.amountKRW,
+        balanceKRW: invoice.balanceKRW === null ? null : Math.max(0, invoice.balanceKRW),
+        hasOneTimeItems: isIrregular(invoice),
       })),
   );
 }

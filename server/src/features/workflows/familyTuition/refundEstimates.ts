@@ -8,12 +8,10 @@ import type { RefundEstimate } from "./schemas.ts";
 /** A phone that is offline this long still has an estimate for the period that has begun. */
 const LOOKAHEAD_DAYS = 14;
 
-type Period = Pick<RefundEstimate, "month" | "periodKind" | "startDate" | "endDate"> & {
-  dates: string[];
-};
+type Period = Pick<RefundEstimate, "month" | "periodKind" | "startDate" | "endDate">;
 
 /** Lists the teaching period that contains `today`, and the next if it starts soon. */
-export function listPeriods(startDay: number, today: string): Period[] {
+function listPeriods(startDay: number, today: string): Period[] {
   const lastStartDate = shiftDate(today, LOOKAHEAD_DAYS);
   return [-1, 0, 1]
     .map((offset): Period => {
@@ -21,15 +19,20 @@ export function listPeriods(startDay: number, today: string): Period[] {
       const startDate = getDayInMonth(month, startDay);
       const endDate = shiftDate(getDayInMonth(shiftMonth(month, 1), startDay), -1);
       const periodKind = startDay === 1 ? "calendarMonth" : "paymentDay";
-      return { month, periodKind, startDate, endDate, dates: listDates(startDate, endDate) };
+      return { month, periodKind, startDate, endDate };
     })
     .filter(({ startDate, endDate }) => endDate >= today && startDate <= lastStartDate);
+}
+
+/** An academy counts from the first of the month or from the payment day, so both are estimated. */
+export function listEstimatedPeriods({ paymentDay }: StoredEnrollment, today: string): Period[] {
+  return [...new Set([1, paymentDay ?? 1])].flatMap((startDay) => listPeriods(startDay, today));
 }
 
 /** A `linkedSchedule` replaces the enrollment's weekly times. */
 export function estimateRefund(
   enrollment: StoredEnrollment,
-  { dates, ...period }: Period,
+  period: Period,
   linkedSchedule: LinkedSchedule | undefined,
 ): RefundEstimate {
   const { startDate, endDate } = period;
@@ -37,7 +40,7 @@ export function estimateRefund(
     linkedSchedule?.classSessions.filter(
       ({ date, status }) => date >= startDate && date <= endDate && status !== "cancelled",
     ) ??
-    dates.flatMap((date) =>
+    listDates(startDate, endDate).flatMap((date) =>
       getSlotsOnDate(enrollment.schedules, date).map(({ start, end }) => ({
         date,
         start,

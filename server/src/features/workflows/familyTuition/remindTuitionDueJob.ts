@@ -10,6 +10,7 @@ import { calculateMonthTotal } from "../../family/enrollments/rules.ts";
 import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
 import { enqueueNotifications } from "../../notifications/enqueueNotification.ts";
 import type { NotificationContent } from "../../notifications/enqueueQueries.ts";
+import { listFamilyLedgers } from "./familyLedgers.ts";
 import { isSameLink, listLinkedInvoices } from "./linkedInvoices.ts";
 import {
   listChildIdsToRemind,
@@ -69,9 +70,11 @@ async function listTypedItems(
   month: string,
 ): Promise<DueItem[]> {
   const childIds = enrollments.map(({ childId }) => childId);
+  const ledgers = await listFamilyLedgers(context, childIds);
+  const now = context.clock.now();
   const linkedMonths = [
-    ...(await listLinkedInvoices(context, childIds)),
-    ...(await listUninvoicedMonths(context, childIds)),
+    ...listLinkedInvoices(ledgers, now),
+    ...listUninvoicedMonths(ledgers, now),
   ].filter((linked) => linked.month === month);
   const typedEnrollments = enrollments.filter(
     (enrollment) => !linkedMonths.some((linked) => isSameLink(linked, enrollment)),

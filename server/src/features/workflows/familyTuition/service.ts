@@ -1,56 +1,77 @@
+import type { Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
-import { formatSeoulDate, shiftMonth } from "../../../time/seoulTime.ts";
+import { formatSeoulDate, formatSeoulMonth, shiftMonth } from "../../../time/seoulTime.ts";
 import { listEnrollmentsFromMonth } from "../../family/enrollments/queries.ts";
+import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
 import { listLinkedSchedules } from "../familySchedule/linkedSchedules.ts";
+import type { LinkedSchedule } from "../familySchedule/schemas.ts";
+import { listFamilyLedgers, type FamilyLedger } from "./familyLedgers.ts";
 import { listInvoiceEstimates } from "./invoiceEstimates.ts";
 import { isSameLink, listLinkedInvoices } from "./linkedInvoices.ts";
-import { estimateRefund, listPeriods } from "./refundEstimates.ts";
-import type { FamilyTuition, UninvoicedMonth } from "./schemas.ts";
+import { estimateRefund, listEstimatedPeriods } from "./refundEstimates.ts";
+import type { FamilyTuition, RefundEstimate, UninvoicedMonth } from "./schemas.ts";
 import { listUninvoicedMonths } from "./uninvoicedMonths.ts";
 
 export async function getFamilyTuition(
   context: DatabaseContext,
   childIds: string[],
 ): Promise<FamilyTuition> {
-  const uninvoicedMonths = await listUninvoicedMonths(context, childIds);
+  const { db } = context;
+  const now = context.clock.now();
+  const today = formatSeoulDate(now);
+  const ledgers = await listFamilyLedgers(context, childIds);
+  const enrollments = await listEnrollmentsFromMonth(
+    db,
+    childIds,
+    shiftMonth(formatSeoulMonth(now), -1),
+  );
+  const linkedSchedules = await listEstimatedSchedules(db, ledgers, enrollments, today);
+  const uninvoicedMonths = listUninvoicedMonths(ledgers, now);
   return {
-    invoices: await listLinkedInvoices(context, childIds),
+    invoices: listLinkedInvoices(ledgers, now),
     uninvoicedMonths,
-    refundEstimates: await listRefundEstimates(context, childIds, uninvoicedMonths),
+    refundEstimates: [
+      ...(await listInvoiceEstimates(db, ledgers, enrollments, today)),
+      ...enrollments.flatMap((enrollment) =>
+        listFeeEstimates(enrollment, linkedSchedules, uninvoicedMonths, today),
+      ),
+    ],
   };
 }
 
-/** An academy counts from the first of the month or from the payment day, so both are estimated. */
-async function listRefundEstimates(
-  { db, clock }: DatabaseContext,
-  childIds: string[],
-  uninvoicedMonths: UninvoicedMonth[],
-) {
-  const today = formatSeoulDate(clock.now());
-  const previousMonth = shiftMonth(today.slice(0, 7), -1);
-  const enrollments = await listEnrollmentsFromMonth(db, childIds, previousMonth);
-  const linkedSchedules = await listLinkedSchedules(db, childIds, {
-    startDate: `${previousMonth}-01`,
-    endDate: `${shiftMonth(previousMonth, 3)}-15`,
-  });
+/** Reads the linked academies' sessions in the periods that are estimated. */
+async function listEstimatedSchedules(
+  db: Database,
+  ledgers: FamilyLedger[],
+  enrollments: StoredEnrollment[],
+  today: string,
+): Promise<LinkedSchedule[]> {
+  const linkedEnrollments = enrollments.filter((enrollment) =>
+    ledgers.some(({ entry }) => isSameLink(entry, enrollment)),
+  );
+  const dates = linkedEnrollments
+    .flatMap((enrollment) => listEstimatedPeriods(enrollment, today))
+    .flatMap(({ startDate, endDate }) => [startDate, endDate])
+    .sort();
+  const [startDate, endDate] = [dates[0], dates.at(-1)];
+  if (!startDate || !endDate) return [];
+  const childIds = linkedEnrollments.map(({ childId }) => childId);
+  return listLinkedSchedules(db, childIds, { startDate, endDate });
+}
 
-  const startDays = new Set([1, ...enrollments.flatMap(({ paymentDay }) => paymentDay ?? [])]);
-  const estimates = [...startDays].flatMap((startDay) => {
-    const periods = listPeriods(startDay, today);
-    return enrollments
-      .filter(({ paymentDay }) => startDay === 1 || startDay === paymentDay)
-      .flatMap((enrollment) => {
-        const linkedSchedule = linkedSchedules.find((linked) => isSameLink(linked, enrollment));
-        const inactiveMonths = uninvoicedMonths
-          .filter((uninvoiced) => uninvoiced.dueOn === null && isSameLink(uninvoiced, enrollment))
-          .map(({ month }) => month);
-        return periods
-          .filter(({ month }) => !inactiveMonths.includes(month))
-          .map((period) => estimateRefund(enrollment, period, linkedSchedule));
-      });
-  });
-  return [
-    ...(await listInvoiceEstimates(db, enrollments, today)),
-    ...estimates.filter(({ amountKRW }) => amountKRW > 0),
-  ];
+/** Estimates from the fee that the family entered. */
+function listFeeEstimates(
+  enrollment: StoredEnrollment,
+  linkedSchedules: LinkedSchedule[],
+  uninvoicedMonths: UninvoicedMonth[],
+  today: string,
+): RefundEstimate[] {
+  const linkedSchedule = linkedSchedules.find((linked) => isSameLink(linked, enrollment));
+  const inactiveMonths = uninvoicedMonths
+    .filter((uninvoiced) => uninvoiced.dueOn === null && isSameLink(uninvoiced, enrollment))
+    .map(({ month }) => month);
+  return listEstimatedPeriods(enrollment, today)
+    .filter(({ month }) => !inactiveMonths.includes(month))
+    .map((period) => estimateRefund(enrollment, period, linkedSchedule))
+    .filter(({ amountKRW }) => amountKRW > 0);
 }

@@ -1,13 +1,11 @@
-import type { DatabaseContext } from "../../../dependencies.ts";
 import { formatSeoulMonth, shiftMonth } from "../../../time/seoulTime.ts";
-import { listBillingEntries } from "../../academy/billing/entryQueries.ts";
 import {
   draftMonthlyInvoice,
   findFirstActiveDate,
   getTeachingPeriod,
 } from "../../academy/billing/invoiceRules.ts";
 import type { BillingEntry } from "../../academy/billing/ledger.ts";
-import { listRosterLinks } from "../../academy/rosterLinks/queries.ts";
+import type { FamilyLedger } from "./familyLedgers.ts";
 import type { UninvoicedMonth } from "./schemas.ts";
 
 /** Whether the student is paused or withdrawn for the whole teaching period of `month`. */
@@ -24,21 +22,11 @@ function findUninvoicedMonth(entry: BillingEntry, month: string) {
 }
 
 /** Lists the months, from the last to the next, that an open account bills later or not at all. */
-export async function listUninvoicedMonths(
-  { db, clock }: DatabaseContext,
-  childIds: string[],
-): Promise<UninvoicedMonth[]> {
-  const months = [-1, 0, 1].map((offset) => shiftMonth(formatSeoulMonth(clock.now()), offset));
-  const links = await listRosterLinks(db, childIds, clock.now());
-  const entries = await listBillingEntries(
-    db,
-    links.map(({ rosterEntryId }) => rosterEntryId),
-  );
-  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-
-  return links.flatMap(({ rosterEntryId, childId, academyId, isAccountClosed }) => {
-    const entry = entriesById.get(rosterEntryId);
-    if (!entry || isAccountClosed) return [];
+export function listUninvoicedMonths(ledgers: FamilyLedger[], now: Date): UninvoicedMonth[] {
+  const months = [-1, 0, 1].map((offset) => shiftMonth(formatSeoulMonth(now), offset));
+  return ledgers.flatMap(({ entry }) => {
+    const { childId, academyId, isAccountClosed } = entry;
+    if (isAccountClosed) return [];
     return months.flatMap((month) => {
       const uninvoicedMonth = findUninvoicedMonth(entry, month);
       return uninvoicedMonth ? [{ childId, academyId, ...uninvoicedMonth }] : [];
