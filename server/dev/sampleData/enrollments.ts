@@ -49,6 +49,8 @@ export async function loadSampleEnrollments(context: FactoryContext): Promise<vo
   });
   const piano = await createEnrollment(context, SAMPLE_SIBLING_ID, {
     label: "소리샘피아노",
+    // Fills the days of the current week that lie in last month.
+    schedule: buildSchedule([1, 2, 3, 4, 5], "14:00", "15:00"),
     subject: "music",
     startMonth: getPastMonth(7),
     endMonth: getPastMonth(1),

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { buildChild, buildEnrollment } from "../../../test/factories/household";
+import { buildChild, buildEnrollment, buildSchedule } from "../../../test/factories/household";
 import { renderScreen } from "../../../test/renderScreen";
 import { listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { getEnrollmentDetails } from "../../utils/family/fees";
 import { EnrollmentFormScreen } from ".";
 
-async function renderForm(amountText, overrides = {}) {
+async function renderForm(amountText, overrides = {}, enrollments = []) {
   signInAs("parent");
-  const child = buildChild();
+  const child = buildChild({ enrollments });
   testEnvironment.api.family.household.children.push(child);
   const initialValues = { label: "Piano", subject: "music", ...overrides };
   await renderScreen(EnrollmentFormScreen, { childId: child.id, initialValues });
@@ -34,6 +34,20 @@ describe("EnrollmentFormScreen", () => {
     pressSave();
 
     expect(await screen.findByText(/^₩30 is too low/)).toBeOnTheScreen();
+  });
+
+  it("previews the household's total with the new fee", async () => {
+    await renderForm("150000", {}, [buildEnrollment()]);
+
+    expect(await screen.findByText("₩400,000")).toBeOnTheScreen();
+  });
+
+  it("previews an overlap with the child's other class", async () => {
+    const math = buildEnrollment({ schedules: [buildSchedule([3], "16:00", "17:00")] });
+
+    await renderForm("150000", { schedule: buildSchedule([3], "15:00", "16:20") }, [math]);
+
+    expect(await screen.findByText(/^Piano and Bareun Math overlap by 20/)).toBeOnTheScreen();
   });
 
   it("saves isAutoPaid when the switch is on", async () => {
