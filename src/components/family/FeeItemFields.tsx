@@ -57,37 +57,38 @@ export function FeeItemFields({ index, isRecurrenceFixed, onRemove }: FeeItemFie
           </FormField>
         </View>
       </Row>
-      <Row wrap gap="sm">
-        {!isRecurrenceFixed && (
-          <FormField control={control} name={`items.${index}.recurrence`}>
+      <Row align="flex-start">
+        <Row wrap gap="sm" style={styles.options}>
+          {!isRecurrenceFixed && (
+            <FormField control={control} name={`items.${index}.recurrence`}>
+              {({ value, onChange }) => (
+                <ChipSelect
+                  label={t("family.fees.recurrence")}
+                  options={recurrenceOptions}
+                  value={value}
+                  onChange={onChange}
+                />
+              )}
+            </FormField>
+          )}
+          <FormField control={control} name={`items.${index}.isDiscount`}>
             {({ value, onChange }) => (
-              <ChipSelect
-                label={t("family.fees.recurrence")}
-                options={recurrenceOptions}
-                value={value}
-                onChange={onChange}
+              <Chip
+                role="checkbox"
+                icon={value ? "checkbox" : "square-outline"}
+                label={t("family.fees.discount")}
+                isSelected={value}
+                onPress={() => onChange(!value)}
               />
             )}
           </FormField>
-        )}
-        <FormField control={control} name={`items.${index}.isDiscount`}>
-          {({ value, onChange }) => (
-            <Chip
-              role="checkbox"
-              icon={value ? "checkbox" : "square-outline"}
-              label={t("family.fees.discount")}
-              isSelected={value}
-              onPress={() => onChange(!value)}
-            />
-          )}
-        </FormField>
+        </Row>
         {onRemove && (
           <IconButton
             icon="trash-outline"
             color="textMuted"
             label={t("family.fees.removeItem", { number: index + 1 })}
             onPress={onRemove}
-            style={styles.removeButton}
           />
         )}
       </Row>
@@ -98,5 +99,5 @@ export function FeeItemFields({ index, isRecurrenceFixed, onRemove }: FeeItemFie
 const styles = StyleSheet.create({
   // The two fields stack on a phone that is too narrow for an eight-digit amount beside its label.
   field: { flexGrow: 1, flexBasis: 140 },
-  removeButton: { marginLeft: "auto" },
+  options: { flex: 1 },
 });

@@ -56,7 +56,7 @@ export const account: Translation<typeof ko.account> = {
     },
     sharedChildren: {
       title: "Children with another guardian",
-      body: "That guardian keeps their records",
+      body: "That guardian keeps their records. A child's phone that you paired must be paired again",
     },
     rosterEntries: {
       title: "The academy's own records",

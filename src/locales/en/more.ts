@@ -6,6 +6,7 @@ export const more: Translation<typeof ko.more> = {
   guestTitle: "Do more with an account",
   guestMessage: "Save favorites, track spending and get attendance alerts.",
   activity: "Activity",
+  staff: "For academy staff",
   settings: "Settings",
   about: "About Hakwongil",
   version: "Version",

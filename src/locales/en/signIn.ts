@@ -21,7 +21,7 @@ export const signIn: Translation<typeof ko.signIn> = {
   },
   code: {
     title: "Check your email",
-    message: "We sent a 6-digit code to {{email}}.",
+    message: "We sent a 6-digit code to this address.",
     label: "Sign-in code",
     incomplete: "Enter all 6 digits.",
     submit: "Continue",
@@ -37,7 +37,7 @@ export const signIn: Translation<typeof ko.signIn> = {
     acceptsTerms: "I accept the terms of service",
     acceptsPrivacyPolicy: "I accept the privacy policy",
     incomplete: "Enter a name and check all three items.",
-    agreementRequired: "Check this to create your account.",
+    agreementRequired: "Please check this.",
     underageHelp: "Under 14? Ask your guardian for a pairing code instead.",
     submit: "Create account",
   },

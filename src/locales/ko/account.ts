@@ -51,7 +51,7 @@ export const account = {
     },
     sharedChildren: {
       title: "다른 보호자가 있는 아이",
-      body: "아이의 기록은 그 보호자가 이어서 관리해요",
+      body: "아이의 기록은 그 보호자가 이어서 관리해요. 내가 연결한 아이 휴대폰은 다시 연결해야 해요",
     },
     rosterEntries: {
       title: "학원이 가진 원생 기록",

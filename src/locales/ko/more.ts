@@ -3,6 +3,7 @@ export const more = {
   guestTitle: "로그인하면 더 편해요",
   guestMessage: "관심 학원을 모아 두고, 교육비와 등·하원 알림을 챙겨 보세요.",
   activity: "내 활동",
+  staff: "학원 관계자",
   settings: "설정",
   about: "학원길 정보",
   version: "앱 버전",

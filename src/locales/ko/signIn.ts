@@ -18,7 +18,7 @@ export const signIn = {
   },
   code: {
     title: "메일을 보냈어요",
-    message: "{{email}} 주소로 6자리 인증번호를 보냈어요.",
+    message: "아래 주소로 6자리 인증번호를 보냈어요.",
     label: "인증번호",
     incomplete: "숫자 6자리를 모두 입력해 주세요.",
     submit: "확인",
@@ -34,7 +34,7 @@ export const signIn = {
     acceptsTerms: "이용약관에 동의해요",
     acceptsPrivacyPolicy: "개인정보 수집·이용에 동의해요",
     incomplete: "이름을 쓰고 세 항목에 모두 체크해 주세요.",
-    agreementRequired: "가입하려면 이 항목에 체크해 주세요.",
+    agreementRequired: "꼭 체크해 주세요.",
     underageHelp: "만 14세 미만이라면 보호자께 연결 코드를 받아 시작해 주세요.",
     submit: "시작하기",
   },

@@ -33,7 +33,6 @@ export function MoreScreen() {
     >
       <ScrollContent>
         {session ? <ProfileCard userRole={session.role} /> : <GuestCard />}
-        {session?.role !== "student" && <ModeCard />}
         {session && (
           <Section title={t("more.activity")}>
             <Card variant="list">
@@ -52,6 +51,11 @@ export function MoreScreen() {
                 />
               )}
             </Card>
+          </Section>
+        )}
+        {session?.role !== "student" && (
+          <Section title={t("more.staff")}>
+            <ModeCard />
           </Section>
         )}
         <Section title={t("more.settings")}>

@@ -90,7 +90,7 @@ it("shows no error for a partly typed code", async () => {
 it("names the address that the code went to", async () => {
   await submitEmail(" Mom@Example.com ");
 
-  expect(await screen.findByText("We sent a 6-digit code to mom@example.com.")).toBeOnTheScreen();
+  expect(await screen.findByText("mom@example.com")).toBeOnTheScreen();
 });
 
 it("shows the server's message for a wrong code", async () => {
@@ -110,7 +110,7 @@ it("requires each agreement from a new user", async () => {
 
   await pressButton("Create account");
 
-  expect(await screen.findAllByText("Check this to create your account.")).toHaveLength(3);
+  expect(await screen.findAllByText("Please check this.")).toHaveLength(3);
 });
 
 describe("an owner's sign-in", () => {

@@ -8,6 +8,7 @@ import { validateSignInCode } from "../../../components/forms/validators";
 import { Card } from "../../../components/ui/Card";
 import { Row } from "../../../components/ui/Flex";
 import { Footnote } from "../../../components/ui/Footnote";
+import { Text } from "../../../components/ui/Text";
 import { TextButton } from "../../../components/ui/TextButton";
 import { isCompleteSignInCode, normalizeEmail } from "../../../utils/account/signIn";
 import type { SignInFlow } from "../useSignInFlow";
@@ -18,8 +19,11 @@ export function CodeStep({ flow }: { flow: SignInFlow }) {
 
   return (
     <>
-      <StepHeading title={t("signIn.code.title")} message={t("signIn.code.message", { email })} />
-      <Card gap="xs">
+      <StepHeading title={t("signIn.code.title")} message={t("signIn.code.message")} />
+      <Card gap="sm">
+        <Text variant="heading" color="primaryText">
+          {email}
+        </Text>
         <FormField control={flow.control} name="code" isRequired validate={validateSignInCode}>
           {({ onChange, ...field }) => (
             <DigitCodeField
