@@ -1,4 +1,5 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { create } from "zustand";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -6,9 +7,38 @@ import { ChildFormSheet } from "./ChildFormSheet";
 
 const CHILD = { name: "Jiwoo", grade: "middle1", phone: "01012345678" };
 
+const useSheetProps = create(() => ({ isOpen: true, child: { ...CHILD, id: "child" } }));
+
 function EditSheet() {
-  return <ChildFormSheet isOpen child={{ ...CHILD, id: "child" }} onClose={jest.fn()} />;
+  return <ChildFormSheet {...useSheetProps()} onClose={jest.fn()} />;
 }
+
+beforeEach(() => useSheetProps.setState(useSheetProps.getInitialState()));
+
+describe("a typed name", () => {
+  async function typeName() {
+    signInAs("parent");
+    await renderScreen(EditSheet);
+    await fireEventAsync.changeText(await screen.findByLabelText("Name"), "Jiwon");
+  }
+
+  it("stays when the stored child changes", async () => {
+    await typeName();
+
+    act(() => useSheetProps.setState({ child: { ...CHILD, id: "child", grade: "middle2" } }));
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Jiwon");
+  });
+
+  it("is discarded when the sheet opens again", async () => {
+    await typeName();
+
+    act(() => useSheetProps.setState({ isOpen: false }));
+    act(() => useSheetProps.setState({ isOpen: true }));
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Jiwoo");
+  });
+});
 
 it.each([
   { text: "010-9999-8888", expected: "01099998888" },

@@ -55,7 +55,12 @@ export function ChildFormSheet({
   });
 
   useEffect(() => {
-    if (isOpen) reset({ name: initialName, grade: initialGrade, phone: initialPhone });
+    if (isOpen) reset();
+  }, [isOpen, reset]);
+  // Another guardian's edit can arrive while the sheet is open. It changes only the untouched fields.
+  useEffect(() => {
+    const values = { name: initialName, grade: initialGrade, phone: initialPhone };
+    if (isOpen) reset(values, { keepDirtyValues: true });
   }, [isOpen, initialName, initialGrade, initialPhone, reset]);
 
   function saveChild({ name, grade, phone }: ChildValues) {
