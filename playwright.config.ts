@@ -46,7 +46,7 @@ export default defineConfig({
     {
       command: "node --import tsx dev/temporaryServer.ts",
       cwd: "server",
-      // The first request for the sample map blocks the server for seconds, so no test sends it.
+      // The first request generates the sample map, which takes seconds, so no test sends it.
       url: `http://127.0.0.1:${API_PORT}/dev/sample-map.pmtiles`,
       env: {
         PORT: String(API_PORT),
@@ -59,7 +59,7 @@ export default defineConfig({
       gracefulShutdown: { signal: "SIGTERM", timeout: 20_000 },
     },
     {
-      command: "npm run export:preview && npx sirv dev/dist --dev --quiet --host 127.0.0.1",
+      command: "npm run export:preview && npx sirv dev/dist --maxage 3600 --quiet --host 127.0.0.1",
       // sirv gives an inherited PORT precedence over its --port option.
       env: { PORT: String(PREVIEW_PORT) },
       port: PREVIEW_PORT,
