@@ -70,7 +70,7 @@ test.describe("a form that is open when the session expires", () => {
   });
 });
 
-test("a second account sees nothing of the first", async ({ app, page, server, t }) => {
+test("a second account has none of the first account's data", async ({ app, page, server, t }) => {
   const { academy } = await server.createAcademyOwner("첫계정수학학원");
   const { parent, child } = await server.createFamily();
   const entry = {

@@ -51,7 +51,7 @@ test("the alarm reports that its push was sent", async ({ app, page, server, t }
   await expect(page.getByText(t("alarm.status.sent"))).toBeVisible(AFTER_COUNTDOWN);
 });
 
-test("a student tells the guardian that they are safe", async ({ app, server }) => {
+test("a student sends the guardian a safety confirmation", async ({ app, server }) => {
   const { parent, student } = await server.createFamily();
   await soundAlarm(app, student);
   await app.pressButton("Call 112");

@@ -26,7 +26,7 @@ test(
 );
 
 test(
-  "a scan 400 m from the academy is refused and sends no push",
+  "a scan 400 m from the academy is rejected and sends no push",
   { tag: "@acceptance-07" },
   async ({ app, page, server }) => {
     const { student, parent, qrPayload } = await createScanningFamily(server, "거리확인학원");

@@ -23,7 +23,7 @@ test(
 );
 
 test(
-  "a parent gets the receipt of a payment",
+  "a parent receives the receipt of a payment",
   { tag: "@billing" },
   async ({ app, page, server }) => {
     const family = await createRosterFamily(server, "<b>영수증</b>수학학원");

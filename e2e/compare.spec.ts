@@ -3,7 +3,7 @@ import { expect, test } from "./support/fixtures";
 import { openSharedPdf } from "./support/sharedPdf";
 
 test(
-  "the fourth academy is accepted and the fifth is refused",
+  "the fourth academy is accepted and the fifth is rejected",
   { tag: "@acceptance-02" },
   async ({ app, page, t }) => {
     const directory = new DirectoryDriver(page, t);

@@ -1,7 +1,7 @@
 import { requestConsentCode, restartOutdatedApp, submitConsentCode } from "./support/consent";
 import { expect, test } from "./support/fixtures";
 
-test("a guardian gets a pairing code after confirming by mail", async ({
+test("a guardian receives a pairing code after confirming by mail", async ({
   app,
   page,
   server,

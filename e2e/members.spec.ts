@@ -45,7 +45,12 @@ test.describe("members", { tag: "@members" }, () => {
     ]);
   });
 
-  test("a new user joins by code and sees only their class", async ({ app, page, server, t }) => {
+  test("a new user joins by code and can read only their class", async ({
+    app,
+    page,
+    server,
+    t,
+  }) => {
     const owned = await createAcademyWithClass(server, "합류수학학원");
     const code = await inviteMember(server, owned, { classIds: [owned.classId] });
 
@@ -61,7 +66,7 @@ test.describe("members", { tag: "@members" }, () => {
     await expect(page.getByText("박도윤")).toHaveCount(0);
   });
 
-  test("a removal takes the academy off the member's phone", async ({ app, page, server, t }) => {
+  test("a removal erases the academy from the member's phone", async ({ app, page, server, t }) => {
     const owned = await server.createAcademyOwner("퇴사수학학원");
     const user = await server.createUser("director");
     await addMember(server, owned, user);
@@ -144,7 +149,7 @@ test.describe("members", { tag: "@members" }, () => {
   });
 
   for (const role of ["manager", "instructor"] as const) {
-    test(`the ${role}'s screens get no 403 response`, async ({ app, page, server, t }) => {
+    test(`the ${role}'s screens receive no 403 response`, async ({ app, page, server, t }) => {
       const refusedUrls: string[] = [];
       page.on("response", (response) => {
         if (response.status() === 403) refusedUrls.push(response.url());

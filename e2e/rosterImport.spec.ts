@@ -58,7 +58,7 @@ test.describe("roster import", { tag: "@roster-import" }, () => {
     await expect((await openSharedPdf(page)).getByRole("article")).toHaveCount(110);
   });
 
-  test("adds nobody when a sheet is imported again", async ({ app, page, server }) => {
+  test("adds no student when a sheet is imported again", async ({ app, page, server }) => {
     const { director } = await server.createAcademyOwner("재등록수학학원");
     await app.launch({ user: director });
     await app.openScreen("Roster");

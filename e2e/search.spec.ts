@@ -2,7 +2,7 @@ import { DirectoryDriver } from "./support/DirectoryDriver";
 import { expect, test } from "./support/fixtures";
 
 test(
-  "a guest sees only the math academies of the chosen district",
+  "a guest's search lists only the math academies of the chosen district",
   { tag: "@acceptance-01" },
   async ({ app, page, server, t }) => {
     const directory = new DirectoryDriver(page, t);

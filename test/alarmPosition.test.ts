@@ -72,7 +72,7 @@ describe("a phone that is locked during the countdown", () => {
     expect(listSentLatitudes()).toEqual([37.1]);
   });
 
-  it("stays in background mode", async () => {
+  it("remains in background mode", async () => {
     await startAlarm();
 
     await lockPhone();

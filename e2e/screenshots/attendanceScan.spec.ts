@@ -27,7 +27,7 @@ test("scan results", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("attendance-scan-corrected");
 });
 
-test("scan refusals", async ({ app, page, server, t, captureScreen }) => {
+test("scan rejections", async ({ app, page, server, t, captureScreen }) => {
   const { student, code, qrPayload } = await createScanningFamily(server, "푸른들수학학원");
   const otherFamily = await createScanningFamily(server, "푸른산수학학원");
   const position = createPositionAtDistance(80);

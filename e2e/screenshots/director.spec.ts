@@ -83,7 +83,7 @@ test("operator decisions", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("director-status-revoked");
 });
 
-test("refused profile edit", async ({ app, page, server, t, captureScreen }) => {
+test("rejected profile edit", async ({ app, page, server, t, captureScreen }) => {
   const { director, academy } = await server.createAcademyOwner("소개거절학원");
   // The form allows no invalid input, so the request's body is replaced.
   await page.route(`**/academies/${academy.id}`, (route, request) =>

@@ -68,7 +68,7 @@ test("first use", async ({ app, server, t, captureScreen }) => {
   await captureScreen("family-form-invalid");
 });
 
-test("pending and refused edits with long names", async ({
+test("pending and rejected edits with long names", async ({
   app,
   page,
   server,

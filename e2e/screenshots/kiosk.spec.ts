@@ -38,7 +38,7 @@ test("kiosk check-in", async ({ app, page, server, t, captureScreen }) => {
   }
 });
 
-test("kiosk refusals", async ({ app, page, server, t, captureScreen }) => {
+test("kiosk rejections", async ({ app, page, server, t, captureScreen }) => {
   await setUpKiosk({ app, server, t });
   await exceedWrongNumberLimit({ app, server, t });
   await captureScreen("kiosk-paused");

@@ -53,7 +53,7 @@ describe("callApi", () => {
     expect(testEnvironment.api.requests[0].headers.Authorization).toBeUndefined();
   });
 
-  it("keeps a new session when the refused token belongs to the previous one", async () => {
+  it("keeps a new session when the rejected token belongs to the previous one", async () => {
     signInAs("parent");
     testEnvironment.api.handlers.getHealth = () => {
       signInAs("director");

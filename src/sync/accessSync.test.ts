@@ -92,7 +92,7 @@ describe("an open screen's query", () => {
     await waitFor(() => expect(observer.getCurrentResult().data).toBe("Nothing yet"));
   });
 
-  it("loses its data when that fetch fails", async () => {
+  it("erases its data when that fetch fails", async () => {
     const { queryKey } = await signInWithCachedInbox();
     const observer = observeQuery(queryKey, rejectRequest);
 
@@ -101,7 +101,7 @@ describe("an open screen's query", () => {
     await waitFor(() => expect(observer.getCurrentResult().data).toBeUndefined());
   });
 
-  it("loses its data when a student's session is revoked", async () => {
+  it("erases its data when a student's session is revoked", async () => {
     const { queryKey } = await signInWithCachedInbox("student");
     const observer = observeQuery(queryKey, rejectRequest);
 
@@ -111,7 +111,7 @@ describe("an open screen's query", () => {
   });
 });
 
-it("reads Access-Version from a refusal", async () => {
+it("reads Access-Version from a rejection", async () => {
   const { queryKey } = await signInWithCachedInbox();
   refuseOperation("getProfile", 403, "forbidden");
 

@@ -87,7 +87,7 @@ it("sends the app's language to the server", async () => {
   await waitFor(() => expect(profile.language).toBe("en"));
 });
 
-it("takes a role that was changed on another phone", async () => {
+it("applies a role that was changed on another phone", async () => {
   const { profile } = testEnvironment.api.account;
   profile.role = "director";
 

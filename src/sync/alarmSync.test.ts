@@ -114,7 +114,7 @@ describe("a failed alert", () => {
     expect(listBodies("sendAlarmAlert")).toMatchObject([{ elapsedSeconds: 100 }]);
   });
 
-  it("requests no share after the student has said that they are safe", async () => {
+  it("requests no share after the student's safety confirmation", async () => {
     await soundAlarm({ isOnline: false });
     endAlarm();
     declareSafe();
@@ -134,7 +134,7 @@ describe("a failed alert", () => {
     expect(listOperations()).toEqual([]);
   });
 
-  it("is not repeated after a refusal", async () => {
+  it("is not repeated after a rejection", async () => {
     refuseOperation("sendAlarmAlert", 403, "forbidden");
     await soundAlarm();
 

@@ -98,7 +98,7 @@ describe("delivery", () => {
   });
 });
 
-describe("refusal", () => {
+describe("rejection", () => {
   it("keeps the input with the server's message", async () => {
     setUpQueue().updateChild.mockRejectedValue(createRefusal(422, "invalidInput", "Check it."));
 
@@ -120,7 +120,7 @@ describe("refusal", () => {
     expect(getEdits().map((edit) => edit.status)).toEqual(["refused", "applied"]);
   });
 
-  it("removes a refused edit when its correction is enqueued", async () => {
+  it("removes a rejected edit when its correction is enqueued", async () => {
     setUpQueue().updateChild.mockRejectedValueOnce(createRefusal(422, "invalidInput"));
     await enqueueChild("first");
 
@@ -129,7 +129,7 @@ describe("refusal", () => {
     expect(getEdits().map((edit) => edit.label)).toEqual(["corrected"]);
   });
 
-  it("treats a repeated 500 as a refusal", async () => {
+  it("treats a repeated 500 as a rejection", async () => {
     setUpQueue().updateChild.mockRejectedValue(createRefusal(500, "internalError"));
 
     await enqueueChild("first");
@@ -161,7 +161,7 @@ describe("refetching", () => {
     expect(observer.getCurrentResult().data).toBe("fresh");
   });
 
-  it("refetches after a refusal", async () => {
+  it("refetches after a rejection", async () => {
     setUpQueue().updateChild.mockRejectedValue(createRefusal(403, "forbidden"));
     const observer = await observeAccountQuery("stale");
 

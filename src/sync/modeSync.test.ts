@@ -41,7 +41,7 @@ describe("switchToNotificationTarget", () => {
     ["parent", "director", { kind: "attendance", childId: "child", academyId: "second" }],
     ["parent", "parent", { kind: "tuitionChange", academyId: "favorite" }],
     ["student", "student", { kind: "notice", childId: "child" }],
-  ])("gives the role %s to a %s for %j", (expectedMode, initialMode, target) => {
+  ])("assigns the role %s to a %s for %j", (expectedMode, initialMode, target) => {
     setStoredMemberships(signInAs(initialMode).userId, MEMBERSHIPS);
 
     switchToNotificationTarget(target);

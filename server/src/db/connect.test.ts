@@ -6,7 +6,7 @@ const connect = (databaseUrl) => runWithConnection(databaseUrl, () => Promise.re
 const getMissingDatabaseUrl = () =>
   replaceDatabaseName(inject("templateDatabaseUrl"), "missing_database");
 
-it("names PostgreSQL's reason for a refusal", async () => {
+it("names PostgreSQL's reason for a rejection", async () => {
   await expect(connect(getMissingDatabaseUrl())).rejects.toThrow(
     /^Cannot connect.*missing_database/,
   );

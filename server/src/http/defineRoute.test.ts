@@ -123,7 +123,7 @@ describe("writes", () => {
     expect(second.body).toEqual({ id: first.body.id });
   });
 
-  it("releases the Idempotency-Key of a refused request", async () => {
+  it("releases the Idempotency-Key of a rejected request", async () => {
     const user = await createUser(api);
     const key = randomUUID();
     await postRecord(user, { name: "a", shouldFail: true }, key);

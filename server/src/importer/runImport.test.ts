@@ -57,7 +57,7 @@ describe("imports", () => {
     "coordinates tuition directory regions",
     "directory coordinates regions tuition",
     "tuition regions coordinates directory",
-  ])("give the same listing in the order %s", async (order) => {
+  ])("produce the same listing in the order %s", async (order) => {
     await runImports(order.split(" "));
 
     expect(await importer.listAcademies()).toMatchObject([
@@ -77,7 +77,7 @@ describe("imports", () => {
 });
 
 describe("an import in progress", () => {
-  it("leaves search answering from the previous directory", async () => {
+  it("serves searches from the previous directory", async () => {
     let response;
 
     await runDuringImport(async () => {
@@ -117,7 +117,7 @@ describe("an import in progress", () => {
     expect(await importer.listAcademies()).toMatchObject([{ name: "바른수학학원" }]);
   });
 
-  it("keeps an edit that the owner commits meanwhile", async () => {
+  it("keeps an edit that the owner commits concurrently", async () => {
     await runDuringImport(({ db }) =>
       db.query("UPDATE academies SET name = '바른', owner_edited_fields = '{name}'"),
     );

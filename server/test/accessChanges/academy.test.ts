@@ -86,7 +86,7 @@ describe("an edit of a roster entry", () => {
     },
   );
 
-  it("notifies nobody when status stays the same", async () => {
+  it("sends no notification when status remains the same", async () => {
     const family = await createLinkedFamily();
 
     await editEntry(family, { name: "김서준", status: "active" });

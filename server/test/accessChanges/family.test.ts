@@ -105,7 +105,7 @@ describe("a change of guardians", () => {
     expect(await listPushTitles(family[userName])).toEqual(["Guardian removed"]);
   });
 
-  it("notifies nobody when guardianId is not a guardian", async () => {
+  it("sends no notification when guardianId is not a guardian", async () => {
     const family = await createEnglishFamily();
 
     await removeGuardian({ ...family, guardian: await createUser(api) });
@@ -153,7 +153,7 @@ describe("Access-Version", () => {
     expect(await getAccessVersion(family[userName])).toBe("1");
   });
 
-  it("stays the same for a guardian who keeps their access", async () => {
+  it("remains the same for a guardian who keeps their access", async () => {
     const family = await createEnglishFamily();
 
     await removeGuardian(family);
@@ -161,7 +161,7 @@ describe("Access-Version", () => {
     expect(await getAccessVersion(family.parent)).toBe("0");
   });
 
-  it("is sent with a refusal", async () => {
+  it("is sent with a rejection", async () => {
     const family = await createEnglishFamily();
     await removeGuardian(family);
 

@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { TERMS_VERSION } from "../../src/domain/termsVersion.ts";
 import { createUpgradedApi } from "./upgradedApi.ts";
 
-it("asks a guardian of version 1.1.0 for the terms and for the confirmation of a checkbox consent", async () => {
+it("requires the terms and the confirmation of a checkbox consent from a guardian of version 1.1.0", async () => {
   const api = await createUpgradedApi();
 
   expect((await api.as("parent").get("/me")).body).toMatchObject({

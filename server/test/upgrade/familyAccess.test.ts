@@ -34,7 +34,7 @@ async function createReleaseFamily() {
 }
 
 describe("a family of version 1.1.0", () => {
-  it("loses only the student's earlier session", async () => {
+  it("revokes only the student's earlier session", async () => {
     const { database, parentId, studentId } = await createReleaseFamily();
     const sessions = [studentId, studentId, parentId, parentId].map((userId, index) => ({
       id: randomUUID(),

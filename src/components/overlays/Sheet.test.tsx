@@ -30,7 +30,7 @@ describe("Sheet", () => {
     expect(screen.queryByText("First")).toBeNull();
   });
 
-  it("stays open with unsaved input when the user keeps editing", async () => {
+  it("remains open with unsaved input when the user keeps editing", async () => {
     const onClose = jest.fn();
     await renderScreen(() => (
       <Sheet isOpen isDirty title="Form" onClose={onClose}>

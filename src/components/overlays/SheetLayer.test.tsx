@@ -135,7 +135,7 @@ describe("a toast above a sheet that closes", () => {
 });
 
 describe("the back button", () => {
-  it("asks before it discards a sheet's input", async () => {
+  it("requires a confirmation before it discards a sheet's input", async () => {
     await renderSheets(["Class"]);
 
     await emitModalEvent("onRequestClose");
@@ -143,7 +143,7 @@ describe("the back button", () => {
     expect(screen.getByText("Keep editing")).toBeOnTheScreen();
   });
 
-  it("does not ask while a saved sheet slides out", async () => {
+  it("requires no confirmation while a saved sheet slides out", async () => {
     await renderSheets(["Class"]);
     await changeSheets({ titles: [] });
 

@@ -79,7 +79,7 @@ describe("AttendanceScanScreen", () => {
     ["scanPositionMocked", "This isn't your real location"],
     ["invalidEntranceCode", "That code didn't work"],
     ["notOnRoster", "Is this your academy?"],
-  ])("explains the refusal %s", async (code, title) => {
+  ])("explains the rejection %s", async (code, title) => {
     refuseOperation("recordScan", 422, code);
 
     await scanPayload();

@@ -55,7 +55,7 @@ it("sends both codes with the normalized address", async () => {
   );
 });
 
-it("clears only the refused code", async () => {
+it("clears only the rejected code", async () => {
   testEnvironment.api.handlers.changeEmail = () => {
     throw new ApiError(422, { code: "invalidInput", fields: { newEmailCode: "Wrong code." } });
   };

@@ -37,7 +37,7 @@ it("sends an edit and a deletion in one request, without the unchanged course", 
   ]);
 });
 
-it("keeps the draft when the save is refused", async () => {
+it("keeps the draft when the save is rejected", async () => {
   const saveCourses = await renderCourses("Algebra");
   saveCourses.mockImplementation(() => {
     throw createRefusal(422, "invalidInput", "Please check what you entered.");

@@ -31,7 +31,7 @@ it("reports the deletion when an earlier attempt's response was lost", async () 
   expect(useSessionStore.getState()).toMatchObject({ session: null, hasExpired: false });
 });
 
-it("stays signed in when the server is unreachable", async () => {
+it("remains signed in when the server is unreachable", async () => {
   const session = signInAs("parent");
   onlineManager.setOnline(false);
 

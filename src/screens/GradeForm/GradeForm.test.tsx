@@ -91,7 +91,7 @@ describe("an assessment whose highest score is in an unmounted row", () => {
     expect(useQueuedEditsStore.getState().edits).toEqual([]);
   });
 
-  it("saves after a refused maximum is corrected", async () => {
+  it("saves after a rejected maximum is corrected", async () => {
     await typeText("Out of", "5");
     await pressButton("Save");
     await screen.findByText(/^Check the score/);

@@ -81,7 +81,7 @@ describe("InquiryBoardScreen", () => {
     await waitFor(() => expect(inquiry).toMatchObject({ note: "Call in March", isArchived: true }));
   });
 
-  it("reports a move that the server refused", async () => {
+  it("reports a move that the server rejected", async () => {
     await renderBoard();
     refuseOperation("updateInquiry", 404, "notFound");
 

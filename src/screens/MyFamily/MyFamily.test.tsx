@@ -91,7 +91,7 @@ describe("MyFamilyScreen", () => {
     expect(screen.getByText(/^Seojun · /)).toBeOnTheScreen();
   });
 
-  it("shows the server's message for a refused edit", async () => {
+  it("shows the server's message for a rejected edit", async () => {
     refuseNewChildren();
     await renderFamily();
 
@@ -100,7 +100,7 @@ describe("MyFamilyScreen", () => {
     expect(await screen.findAllByText("No more children.")).not.toHaveLength(0);
   });
 
-  it("reopens a refused edit with its input", async () => {
+  it("reopens a rejected edit with its input", async () => {
     refuseNewChildren();
     await renderFamily();
     await addChild("Seojun");
@@ -111,7 +111,7 @@ describe("MyFamilyScreen", () => {
     expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Seojun");
   });
 
-  it("keeps a refused child's id in the correction", async () => {
+  it("keeps a rejected child's id in the correction", async () => {
     refuseNewChildren();
     await renderFamily();
     await addChild("Seojun");

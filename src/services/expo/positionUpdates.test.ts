@@ -86,7 +86,7 @@ describe("positionUpdates in a native build", () => {
     expect(await positionUpdates.startUpdates(NOTICE)).toBe("foreground");
   });
 
-  it("stays stopped when stopUpdates is called during a start", async () => {
+  it("remains stopped when stopUpdates is called during a start", async () => {
     Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error("app is in the background"));
 
     await Promise.all([positionUpdates.startUpdates(NOTICE), positionUpdates.stopUpdates()]);

@@ -39,7 +39,7 @@ describe("createComparisonPdf", () => {
     );
   });
 
-  it("carries the accuracy notice", () => {
+  it("includes the accuracy notice", () => {
     const { html } = createComparisonPdf([buildComparisonColumn(buildAcademy())], NOW);
 
     expect(html).toContain("Confirm with the academy");

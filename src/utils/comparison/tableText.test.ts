@@ -20,7 +20,7 @@ const listTagLabels = (columns) =>
   columns.map((column) => getTotalTag(column, rankColumns(columns))?.label);
 
 describe("getTotalTag", () => {
-  it("marks the lowest total and gives the others their difference", () => {
+  it("marks the lowest total and returns the others' differences", () => {
     expect(listTagLabels(createFeeColumns(370_000, 320_000))).toEqual(["+50,000", "Lowest"]);
   });
 
@@ -72,7 +72,7 @@ describe("getTotalTag", () => {
     expect(listTagLabels([column])).toEqual(["Not regular, partial"]);
   });
 
-  it("never ranks a partial total lowest, or lets it displace the lowest complete total", () => {
+  it("never ranks a partial total lowest, even below the lowest complete total", () => {
     const courseArbitrary = fc.record({
       monthlyFeeKRW: fc.integer({ min: 1, max: 1_000_000 }),
       monthlyMinutes: fc.option(fc.integer({ min: 1, max: 6000 }), { freq: 3 }),
@@ -108,7 +108,7 @@ describe("formatTotalCell", () => {
 });
 
 describe("listExtraRows", () => {
-  it("puts listed and added extras with the same name in one row", () => {
+  it("merges listed and added extras with the same name into one row", () => {
     const columns = [
       createCourseColumn({ extras: [{ label: "교재비", amountKRW: 50_000 }] }),
       createCourseColumn({}, { addedExtras: [{ label: "Textbooks", amountKRW: 30_000 }] }),

@@ -6,7 +6,7 @@ describe("createAcademyLocation", () => {
     ["entrance", "pin"],
     ["building", "pin"],
     ["dong", "dong"],
-  ])("gives positionPrecision %s a marker of kind %s", (positionPrecision, expectedKind) => {
+  ])("maps positionPrecision %s to a marker of kind %s", (positionPrecision, expectedKind) => {
     const academy = buildAcademy({ lat: 37.5, lng: 127, positionPrecision });
 
     expect(createAcademyLocation(academy).marker.kind).toBe(expectedKind);

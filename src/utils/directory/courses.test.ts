@@ -26,7 +26,7 @@ describe("compareWithAverage", () => {
     [86_000, "lower", 14],
     [96_000, "similar", 4],
     [105_000, "higher", 5],
-  ])("places %d against 100,000 as %s", (amountKRW, position, percent) => {
+  ])("classifies %d against 100,000 as %s", (amountKRW, position, percent) => {
     expect(compareWithAverage(amountKRW, 100_000)).toEqual({ position, percent });
   });
 });

@@ -11,7 +11,7 @@ function createEdit(operationId, academyId) {
   };
 }
 
-it("puts a pending favorite first, under the edit's label", () => {
+it("sorts a pending favorite first, under the edit's label", () => {
   expect(applyFavoriteEdits([card], [createEdit("addFavorite", "new")])).toMatchObject([
     { id: "new", name: "Edited academy", card: null, hasPendingEdit: true },
     { id: "saved", hasPendingEdit: false },

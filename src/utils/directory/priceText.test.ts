@@ -31,7 +31,7 @@ describe("formatUsualRange", () => {
     expect(formatUsualRange(range, "tutoring")).toBe("Local: usually ~₩190K–280K");
   });
 
-  it("names another type that the prices come from", () => {
+  it("names another type that the prices are calculated from", () => {
     expect(formatUsualRange(range, "academy")).toMatch(/tutoring/i);
   });
 });

@@ -19,7 +19,7 @@ describe("formatRegion", () => {
 });
 
 describe("sortByProvince", () => {
-  it("puts 서울 and 경기 before provinces that precede them alphabetically", () => {
+  it("sorts 서울 and 경기 before provinces that precede them alphabetically", () => {
     const regions = ["강원특별자치도", "경기도", "서울특별시"].map((sido) => ({ sido }));
 
     expect(sortByProvince(regions).map(({ sido }) => sido)).toEqual([

@@ -28,7 +28,7 @@ const buildChildren = (...overridesList) => [
   }),
 ];
 
-it("puts paymentDay 31 on the last day of February", () => {
+it("clamps paymentDay 31 to the last day of February", () => {
   expect(
     listDueItems(buildChildren({ paymentDay: 31 }), buildBilling(), MONTH, TODAY)[0].dueOn,
   ).toBe("2027-02-28");

@@ -148,7 +148,7 @@ describe("an alarm's mail", () => {
     expect(api.mailer.sentMails).toHaveLength(expectedCount);
   });
 
-  it("goes to a guardian who has not opened the accepted push", async () => {
+  it("is sent to a guardian who has not opened the accepted push", async () => {
     const family = await registerParentDevice(await createFamily(api));
     await notifyGuardians(family, "alarm");
 
@@ -178,7 +178,7 @@ describe("an alarm's mail", () => {
     expect(api.mailer.sentMails.map((mail) => mail.to)).toEqual([family.guardian.email]);
   });
 
-  it("goes to a guardian whose phone has unregistered its push token", async () => {
+  it("is sent to a guardian whose phone has unregistered its push token", async () => {
     const family = await registerParentDevice(await createFamily(api));
     await api.as(family.parent).delete("/me/push-token").expect(204);
     await notifyGuardians(family, "alarm");

@@ -192,7 +192,7 @@ describe("source dates", () => {
     expect(await importer.listAcademies()).toMatchObject([{ phone: "025550101" }]);
   });
 
-  it("takes a column from the newest file that has it", async () => {
+  it("copies a column from the newest file that has it", async () => {
     await importer.importDirectory([createDirectoryRow({ 전화번호: undefined })], NEWER);
     await importer.importDirectory([createDirectoryRow()], OLDER);
 

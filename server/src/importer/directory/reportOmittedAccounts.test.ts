@@ -24,7 +24,7 @@ async function importOwnedAcademy() {
 }
 
 describe("an academy with an account that a complete refresh omits", () => {
-  it("stays in Search", async () => {
+  it("remains in Search", async () => {
     const { academy } = await importOwnedAcademy();
 
     await importer.importDirectory(OTHER_ROWS, COMPLETE);

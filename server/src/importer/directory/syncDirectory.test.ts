@@ -74,7 +74,7 @@ describe("syncDirectoryJob", () => {
     expect(neis.requestCount).toBe(0);
   });
 
-  it("does not ask for a retry when the key is refused", async () => {
+  it("reports no retryable error when the key is rejected", async () => {
     await expect(runJob("wrong")).resolves.toBeUndefined();
   });
 });

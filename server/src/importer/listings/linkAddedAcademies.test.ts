@@ -17,15 +17,18 @@ async function createAddedAcademy(overrides = {}) {
 }
 
 describe("an academy that a director added", () => {
-  it.each(["바른수학학원", "바른 수학"])("takes its public record when named %s", async (name) => {
-    const { id } = await createAddedAcademy({ name });
+  it.each(["바른수학학원", "바른 수학"])(
+    "is linked to its public record when named %s",
+    async (name) => {
+      const { id } = await createAddedAcademy({ name });
 
-    await importer.importDirectory([createDirectoryRow()]);
+      await importer.importDirectory([createDirectoryRow()]);
 
-    expect(await importer.listAcademies()).toMatchObject([
-      { id, source_id: "B10-1001", name: "바른수학학원" },
-    ]);
-  });
+      expect(await importer.listAcademies()).toMatchObject([
+        { id, source_id: "B10-1001", name: "바른수학학원" },
+      ]);
+    },
+  );
 
   it("keeps its entrance position", async () => {
     await createAddedAcademy({ lat: 37.5, lng: 127.06, positionPrecision: "entrance" });

@@ -32,17 +32,17 @@ describe("locateRecords", () => {
     expect(locateAddress(address)).toBe(expected);
   });
 
-  it("does not take a building wing for a dong", () => {
+  it("does not parse a building wing as a dong", () => {
     expect(locateAddress("경기도 파주시 배움로 1 (상가동)")).toBeNull();
   });
 
-  it("takes a missing dong from the nearest building on the road", () => {
+  it("copies a missing dong from the nearest building on the road", () => {
     const neighbors = ["경기도 파주시 배움로 2 (목동)", "경기도 파주시 배움로 98 (목동동)"];
 
     expect(locateAddress("경기도 파주시 배움로 90", ...neighbors)).toBe("파주시 목동동");
   });
 
-  it("takes the dong of a side street from its main road", () => {
+  it("copies the dong of a side street from its main road", () => {
     const neighbor = "경기도 파주시 배움로 98 (목동동)";
 
     expect(locateAddress("경기도 파주시 배움로96번길 3", neighbor)).toBe("파주시 목동동");

@@ -65,7 +65,7 @@ describe("importTuition", () => {
     ]);
   });
 
-  it("treats minutes that give an absurd hourly rate as unknown", async () => {
+  it("treats minutes that produce an absurd hourly rate as unknown", async () => {
     await importer.importTuition([createTuitionRow({ "총교습시간(분)": "1" })]);
 
     expect(await importer.listCourses()).toMatchObject([{ monthly_minutes: null }]);

@@ -43,7 +43,7 @@ describe("APNs request", () => {
     });
   });
 
-  it("puts the data under the top-level key body", async () => {
+  it("nests the data under the top-level key body", async () => {
     const { server, sendPush } = await setUpClient();
     const { title, body, data } = PUSH_MESSAGE;
 
@@ -157,7 +157,7 @@ describe("APNs connection", () => {
     await expect.poll(() => server.sockets).toHaveLength(2);
   });
 
-  it("rejects when it is refused", async () => {
+  it("rejects when the connection is refused", async () => {
     const { server, sendPush } = await setUpClient();
     server.stopServer();
 

@@ -50,7 +50,7 @@ describe("addCircuitBreaker", () => {
     expect(send).toHaveBeenCalledTimes(4);
   });
 
-  it("stays closed while the service responds with errors", async () => {
+  it("remains closed while the service responds with errors", async () => {
     const { send, sendPushes } = await setUpFailedClient(
       new PushError("HTTP 429"),
       FAILURE_THRESHOLD,

@@ -83,7 +83,7 @@ describe("the academy's decision", () => {
   it.each([
     ["excused", "excused"],
     ["unexcused", "absent"],
-  ])("of %s gives the status %s", async (decision, status) => {
+  ])("of %s produces the status %s", async (decision, status) => {
     const { sendReport, decideReport, listStatuses } = await createReporter();
     await sendReport();
 

@@ -103,7 +103,7 @@ describe("a manual event", () => {
     expect(await listPushBodies(api, book.parent)).toEqual([]);
   });
 
-  it("is refused for a time in the future", async () => {
+  it("is rejected for a time in the future", async () => {
     const book = await createBook();
 
     const { body } = await book.addEvent({ kind: "in", time: "16:05" });
@@ -133,7 +133,7 @@ describe("a manual event", () => {
     expect((await book.sendScan(80)).body).toMatchObject(expected);
   });
 
-  it("makes the student's next scan Out", async () => {
+  it("classifies the student's next scan as Out", async () => {
     const book = await createBook();
 
     await book.addEvent({ kind: "in", time: "14:00" });
@@ -147,7 +147,7 @@ describe("the attendance day", () => {
     ["00:03", "out"],
     ["03:59", "out"],
     ["04:00", "in"],
-  ])("after an arrival at 21:50 makes a scan at %s %s", async (time, kind) => {
+  ])("after an arrival at 21:50 classifies a scan at %s as %s", async (time, kind) => {
     const book = await createBook();
     api.clock.setTime(`${TODAY}T21:50+09:00`);
     await book.sendScan(80);

@@ -72,7 +72,7 @@ describe("a present mark at the first of two sessions", () => {
   it.each([
     ["absent", "18:03"],
     ["present", "19:03"],
-  ])("makes the second session %s with a departure at %s", async (status, time) => {
+  ])("marks the second session %s with a departure at %s", async (status, time) => {
     const family = await createConsecutiveSessions();
     await family.markPresentAt(0, "16:05");
 

@@ -50,7 +50,7 @@ describe("a student's month", () => {
     expect(await getSummary()).toMatchObject({ ratePercent: 86, extraVisitCount: 1 });
   });
 
-  it("has no rate at an academy that takes no attendance", async () => {
+  it("has no rate at an academy that records no attendance", async () => {
     const { getSummary } = await createStudent({}, []);
 
     expect(await getSummary()).toMatchObject({ unrecordedCount: 7, ratePercent: null });
@@ -91,7 +91,7 @@ describe("three missed sessions before two attended ones", () => {
   const createLateStarter = () =>
     createStudent({ enrolledOn: "2026-12-11" }, ["2026-12-21", "2026-12-28"]);
 
-  it("give 40% once the roll is taken", async () => {
+  it("produce 40% once the roll is taken", async () => {
     const { getSummary, markStudent } = await createLateStarter();
 
     for (const day of ["11", "14", "18"]) await markStudent(`2026-12-${day}`, "absent");
@@ -99,7 +99,7 @@ describe("three missed sessions before two attended ones", () => {
     expect((await getSummary()).ratePercent).toBe(40);
   });
 
-  it("give no report of full attendance before the roll is taken", async () => {
+  it("produce no report of full attendance before the roll is taken", async () => {
     const { asDirector, academyPath, rosterEntry } = await createLateStarter();
     const request = { period: "2026-12", language: "ko", rosterEntryIds: [rosterEntry.id] };
 

@@ -58,7 +58,7 @@ describe("the not-arrived alert", () => {
   it.each([
     ["16:05", 1],
     ["18:00", 0],
-  ])("after an absent mark at %s gives %i pushes", async (time, pushCount) => {
+  ])("after an absent mark at %s produces %i pushes", async (time, pushCount) => {
     const { parent, markStudent } = await createClassFamily(api);
     api.clock.setTime(`${TODAY}T${time}+09:00`);
 
@@ -108,7 +108,7 @@ describe("the not-arrived alert", () => {
     ["in", "13:00", 0],
     ["in", "15:55", 0],
     ["out", "15:20", 1],
-  ])("after %s at %s gives %i alerts", async (kind, time, alertCount) => {
+  ])("after %s at %s produces %i alerts", async (kind, time, alertCount) => {
     const { entryKey } = await createExpectedStudent();
 
     await createAttendanceEvent(api, entryKey, { kind, at: parseSeoulDateTime(TODAY, time) });

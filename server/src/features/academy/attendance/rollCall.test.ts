@@ -122,7 +122,7 @@ describe("a present mark during the session", () => {
   it.each([
     [30, "in"],
     [31, "out"],
-  ])("makes a scan %i minutes later %s", async (minutes, kind) => {
+  ])("classifies a scan %i minutes later as %s", async (minutes, kind) => {
     const { markStudent, sendScan } = await createRollCall();
     await markStudent(TODAY, "present");
 

@@ -28,7 +28,7 @@ async function listStoredEvents() {
   return (await api.db.query(statement)).rows;
 }
 
-describe("after 12 refused scans", () => {
+describe("after 12 rejected scans", () => {
   async function createRefusedStudent() {
     const family = await createScanningFamily(api);
     for (let index = 0; index < 12; index++) await sendScan(family, { distanceM: 400 });
@@ -181,7 +181,7 @@ describe("alternation", () => {
 });
 
 describe("push", () => {
-  it("carries the event's time when it is sent later", async () => {
+  it("includes the event's time when it is sent later", async () => {
     const family = await createScanningFamily(api);
     await sendScan(family);
 
@@ -233,7 +233,7 @@ describe("a student's correction", () => {
     expect(titles.toSorted()).toEqual(["등원 알림", "출결 정정"]);
   });
 
-  it("is refused after ten minutes", async () => {
+  it("is rejected after ten minutes", async () => {
     const family = await createScanningFamily(api);
     const { event } = (await sendScan(family)).body;
 
@@ -242,7 +242,7 @@ describe("a student's correction", () => {
     expect((await sendCorrection(family, event.id, "out")).body.code).toBe("scanNotCorrectable");
   });
 
-  it("is refused for an event that is already corrected", async () => {
+  it("is rejected for an event that is already corrected", async () => {
     const family = await createScanningFamily(api);
     const { event } = (await sendScan(family)).body;
     await sendCorrection(family, event.id, "out");

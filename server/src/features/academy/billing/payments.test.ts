@@ -59,7 +59,7 @@ describe("a payment", () => {
     expect((await readInvoice()).payments).toMatchObject([{ recorderName: "한 실장" }]);
   });
 
-  it("settles an unknown amount, which stays unknown", async () => {
+  it("settles an unknown amount, which remains unknown", async () => {
     const { postPayment, readInvoice } = await createInvoice({ amountKRW: null });
 
     await postPayment().expect(200);

@@ -117,7 +117,7 @@ describe("a withdrawal", () => {
 });
 
 describe("a pause", () => {
-  it("gets no invoice until the month of the return", async () => {
+  it("receives no invoice until the month of the return", async () => {
     const student = await createBilledStudent(api);
     await changeStatus(student, "paused", "2027-02-01");
     await runInvoiceJobOn(api, "2027-04-12");

@@ -116,7 +116,7 @@ describe("a closure", () => {
     );
   });
 
-  it("notifies nobody of past days", async () => {
+  it("sends no notification for past days", async () => {
     const calendar = await createCalendar();
 
     await calendar.setClosure("2027-01-04", "2027-01-07").expect(204);

@@ -56,7 +56,7 @@ describe("the family of a closed account", () => {
     expect(await readItems(parent, "/me/inbox/items")).toHaveLength(2);
   });
 
-  it("keeps its visits and gets no later absence", async () => {
+  it("keeps its visits and receives no later absence", async () => {
     const { parent, child } = await createClosedAccount();
     api.clock.advanceTime({ days: 5 });
 
@@ -74,7 +74,7 @@ describe("the family of a closed account", () => {
     expect(await readItems(parent, "/me/attendance")).toEqual([]);
   });
 
-  it("gets no invoice for a later month", async () => {
+  it("receives no invoice for a later month", async () => {
     const { parent } = await createClosedAccount();
     api.clock.advanceTime({ months: 2 });
 

@@ -46,7 +46,7 @@ describe("the entrance", () => {
     expect(body.items).toMatchObject([{ id: owner.academy.id, distanceM: 0 }]);
   });
 
-  it("is refused outside Korea", async () => {
+  it("is rejected outside Korea", async () => {
     const owner = await createOwner();
 
     const { body } = await owner.setEntrance({ lat: 0, lng: 0 });

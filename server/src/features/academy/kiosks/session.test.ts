@@ -38,7 +38,7 @@ it("adds no second kiosk when a setup is retried with the same id", async () => 
   expect(await listKiosks(api.db, owner.accountId)).toHaveLength(1);
 });
 
-it("stays valid when another account sends its id", async () => {
+it("remains valid when another account sends its id", async () => {
   const { kiosk } = await createKioskFamily(api);
   const { director, academy } = await createKioskFamily(api);
   const body = { id: kiosk.id, name: "입구 태블릿" };
@@ -56,7 +56,7 @@ it("deletes the kiosks of an account that closes", async () => {
   expect(await listKiosks(api.db, owner.accountId)).toEqual([]);
 });
 
-it("stays valid after the owner's sessions end", async () => {
+it("remains valid after the owner's sessions end", async () => {
   const { kiosk, director } = await createKioskFamily(api);
 
   await deleteUserSessions(api.db, director.id);

@@ -124,7 +124,7 @@ describe("the successor's verification", () => {
     expect(rows).toEqual([{ user_id: successor.id, status: "verified" }]);
   });
 
-  it("stays pending for a business that does not match the listing", async () => {
+  it("remains pending for a business that does not match the listing", async () => {
     const { director, successor, academyId, path } = await createNamedSuccessor();
 
     await submitVerification(successor, academyId, TEST_BUSINESS_NUMBERS.unrelated);

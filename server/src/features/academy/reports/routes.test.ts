@@ -185,7 +185,7 @@ describe("sendReports", () => {
     expect(response.status).toBe(404);
   });
 
-  it.each(["editReport", "deleteReport"])("makes %s fail afterwards", async (action) => {
+  it.each(["editReport", "deleteReport"])("rejects %s afterwards", async (action) => {
     const family = await createFamilyWithDraft();
 
     await family.sendReports().expect(200);

@@ -171,7 +171,7 @@ describe("the grade", () => {
     ]);
   });
 
-  it("stays advanced after an edit of another field", async () => {
+  it("remains advanced after an edit of another field", async () => {
     const student = await createRosterFamily(api, { rosterEntry: { grade: "middle1" } });
     setDate("2027-03-02");
 

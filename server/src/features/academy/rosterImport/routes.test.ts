@@ -152,7 +152,7 @@ describe("importRoster", () => {
     expect(entries).toHaveLength(2);
   });
 
-  it("adds nobody twice when the same sheet is imported concurrently", async () => {
+  it("adds no duplicate student when the same sheet is imported concurrently", async () => {
     const { importLines } = await createImporter();
 
     const rosters = await Promise.all([importLines(NAMESAKE_LINES), importLines(NAMESAKE_LINES)]);

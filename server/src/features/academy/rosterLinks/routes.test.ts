@@ -111,7 +111,7 @@ describe("a roster invite", () => {
     expect(body.code).toBe("invalidRosterInviteCode");
   });
 
-  it("is refused for a child who is already on that roster", async () => {
+  it("is rejected for a child who is already on that roster", async () => {
     const invitation = await createInvitation();
     await createRosterEntry(api, invitation.academy.id, { childId: invitation.child.id });
 
@@ -216,7 +216,7 @@ describe("a later link", () => {
     expect(await listLinks(newFamily)).toMatchObject([{ invoices: [] }]);
   });
 
-  it("gets no reminder of the earlier family's arrears", async () => {
+  it("receives no reminder of the earlier family's arrears", async () => {
     const firstFamily = await createFamilyInArrears();
     await payJanuary(firstFamily);
     await unlinkAsDirector(firstFamily);

@@ -51,7 +51,7 @@ describe.each([
     ]);
   });
 
-  it("gets the earlier grades in the next report", async () => {
+  it("receives the earlier grades in the next report", async () => {
     const family = await relinkSibling();
 
     const { id: reportId } = await createReportDraft(api, family);

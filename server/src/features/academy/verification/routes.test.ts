@@ -229,7 +229,7 @@ describe("an unlisted study room", () => {
   it.each([
     ["invalidRoadAddress", { roadAddress: "햇살아파트 101동 1203호" }],
     ["unknownNeighborhood", { dong: "없는동" }],
-  ])("is refused with %s", async (expectedCode, overrides) => {
+  ])("is rejected with %s", async (expectedCode, overrides) => {
     const { response } = await submitStudyRoom(overrides);
 
     expect(response.body.code).toBe(expectedCode);

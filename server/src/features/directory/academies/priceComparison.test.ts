@@ -68,14 +68,14 @@ describe("usualRange of an unpriced academy", () => {
     });
   });
 
-  it("comes from its own type where that is priced", async () => {
+  it("is calculated from its own type where that is priced", async () => {
     await createNeighbors({}, { type: "tutoring" });
     await createNeighbors({}, { dong: "역삼동" });
 
     expect(await getUsualRange()).toMatchObject({ academyType: "academy", level: "sigungu" });
   });
 
-  it("names the other type that it comes from", async () => {
+  it("names the other type that it is calculated from", async () => {
     await createNeighbors({}, { type: "tutoring" });
 
     expect(await getUsualRange()).toMatchObject({ academyType: "tutoring" });

@@ -56,7 +56,7 @@ it("lists the neighborhoods of 세종 directly under the province", async () => 
   expect(regions).toMatchObject([{ level: "dong", sigungu: "", dong: "새롬동" }]);
 });
 
-it("gives a district bounds around its dongs", async () => {
+it("returns a district's bounds around its dongs", async () => {
   await createAcademy(api, { lat: 37.49, lng: 127.06, positionPrecision: "building" });
   await createAcademy(api, {
     dong: "역삼동",
@@ -75,7 +75,7 @@ it("gives a district bounds around its dongs", async () => {
   });
 });
 
-it("gives a dong bounds that contain its outermost academies", async () => {
+it("returns a dong's bounds that contain its outermost academies", async () => {
   await createAcademy(api, { lat: 37.48, lng: 127.04, positionPrecision: "building" });
   await createAcademy(api, { lat: 37.52, lng: 127.08, positionPrecision: "building" });
 

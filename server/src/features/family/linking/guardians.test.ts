@@ -54,7 +54,7 @@ describe("a guardian invite", () => {
     ]);
   });
 
-  it("is refused to a guardian who is not primary", async () => {
+  it("is rejected for a guardian who is not primary", async () => {
     const { child, guardian } = await createTwoGuardianFamily(api);
 
     const response = await api.as(guardian).post(`/children/${child.id}/guardian-invite`);
@@ -62,7 +62,7 @@ describe("a guardian invite", () => {
     expect(response.body.code).toBe("primaryGuardianRequired");
   });
 
-  it("works once", async () => {
+  it("is valid for one use", async () => {
     const { invitee, code } = await createInvitation();
     await acceptInvite(invitee, code);
 
@@ -101,7 +101,7 @@ describe("a guardian invite", () => {
     expect((await acceptInvite(invitee, code)).body.code).toBe("invalidGuardianInviteCode");
   });
 
-  it("stays valid after its issuer enters it", async () => {
+  it("remains valid after its issuer enters it", async () => {
     const { parent, invitee, code } = await createInvitation();
     await acceptInvite(parent, code).expect(422);
 
@@ -116,7 +116,7 @@ describe("a guardian invite", () => {
     );
   });
 
-  it("is refused for a guardian of MAX_CHILD_COUNT children", async () => {
+  it("is rejected for a guardian of MAX_CHILD_COUNT children", async () => {
     const { invitee, code } = await createInvitation();
     await Promise.all(Array.from({ length: MAX_CHILD_COUNT }, () => createChild(api, invitee.id)));
 
@@ -125,22 +125,25 @@ describe("a guardian invite", () => {
 });
 
 describe("removing a guardian", () => {
-  it.each(["parent", "guardian"])("ends their reads when the %s asks", async (actorName) => {
-    const family = await createTwoGuardianFamily(api);
-    const { child, guardian } = family;
+  it.each(["parent", "guardian"])(
+    "ends their reads at the request of the %s",
+    async (actorName) => {
+      const family = await createTwoGuardianFamily(api);
+      const { child, guardian } = family;
 
-    await removeGuardian(family[actorName], child, guardian);
+      await removeGuardian(family[actorName], child, guardian);
 
-    expect((await api.as(guardian).get(`/children/${child.id}/links`)).status).toBe(403);
-  });
+      expect((await api.as(guardian).get(`/children/${child.id}/links`)).status).toBe(403);
+    },
+  );
 
-  it("is refused when an invited guardian names someone else", async () => {
+  it("is rejected when an invited guardian names another user", async () => {
     const { parent, child, guardian } = await createTwoGuardianFamily(api);
 
     expect((await removeGuardian(guardian, child, parent)).status).toBe(403);
   });
 
-  it("is refused for the primary guardian", async () => {
+  it("is rejected for the primary guardian", async () => {
     const { parent, child } = await createTwoGuardianFamily(api);
 
     expect((await removeGuardian(parent, child, parent)).body.code).toBe(

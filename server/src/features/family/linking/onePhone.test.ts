@@ -46,7 +46,7 @@ describe("pairing another phone", () => {
 });
 
 describe("a student who signs in by mail", () => {
-  it("loses their other sessions by pairing", async () => {
+  it("has other sessions revoked by pairing", async () => {
     const parent = await createUser(api);
     const child = await createChild(api, parent.id);
     const student = await createUser(api, { role: "student" });

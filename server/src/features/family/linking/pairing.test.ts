@@ -52,7 +52,7 @@ describe("a pairing code", () => {
     expect((await redeemCode(await issueCode(family))).body.userId).toBe(family.student.id);
   });
 
-  it("works for one of three concurrent requests", async () => {
+  it("succeeds for one of three concurrent requests", async () => {
     const code = await issueCode(await createUnpairedFamily());
 
     const responses = await Promise.all([code, code, code].map(redeemCode));
@@ -75,7 +75,7 @@ describe("a pairing code", () => {
     expect((await redeemCode(firstCode)).body.code).toBe("invalidPairingCode");
   });
 
-  it("is refused when the next code is issued during its use", async () => {
+  it("is rejected when the next code is issued during its use", async () => {
     const family = await createUnpairedFamily();
     const firstCode = await issueCode(family);
     const key = { kind: "pairing", childId: family.child.id, issuedByUserId: family.parent.id };
@@ -91,7 +91,7 @@ describe("a pairing code", () => {
     expect(await errorCode).toBe("invalidPairingCode");
   });
 
-  it("is refused after too many wrong entries", async () => {
+  it("is rejected after too many wrong entries", async () => {
     const code = await issueCode(await createUnpairedFamily());
     await Promise.all(Array(CODE_ENTRY_THROTTLE.maxUseCount).fill("AAAAA-AAAAA").map(redeemCode));
 

@@ -58,7 +58,7 @@ describe("an alarm alert", () => {
   it.each([
     { minutes: 119, expected: "2027-01-08T07:00:00.000Z" },
     { minutes: 120, expected: null },
-  ])("gives alarmAt $expected after $minutes minutes", async ({ minutes, expected }) => {
+  ])("sets alarmAt to $expected after $minutes minutes", async ({ minutes, expected }) => {
     const family = await createFamily(api);
     await sendAlert(family);
 
@@ -97,7 +97,7 @@ describe("a request to share", () => {
     expect((await requestShare(family)).body.code).toBe("rateLimited");
   });
 
-  it("is refused when the student is signed out", async () => {
+  it("is rejected when the student is signed out", async () => {
     const family = await createFamily(api);
     await api.as(family.student).post("/auth/signout");
 

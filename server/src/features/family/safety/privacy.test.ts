@@ -39,7 +39,7 @@ async function listShares({ student }, query = {}) {
 }
 
 describe("a shared position", () => {
-  it("is refused to the director of the child's academy", async () => {
+  it("is rejected for the director of the child's academy", async () => {
     const { director, student, child } = await createRosterFamily(api);
     await createLocationShare(api, student);
 
@@ -48,7 +48,7 @@ describe("a shared position", () => {
     expect(response.status).toBe(403);
   });
 
-  it("is refused to a removed guardian", async () => {
+  it("is rejected for a removed guardian", async () => {
     const family = await createSharingFamily(api);
     const guardian = await createRemovedGuardian(family);
 

@@ -17,7 +17,7 @@ const sendPosition = ({ student, share }, position = NEXT_POSITION) =>
   api.as(student).put(`/me/location-shares/${share.id}/position`).send(position);
 
 describe("starting", () => {
-  it("is refused without the student's consent", async () => {
+  it("is rejected without the student's consent", async () => {
     const response = await startShare(await createFamily(api));
 
     expect(response.body.code).toBe("locationConsentRequired");

@@ -58,7 +58,7 @@ describe("during a role change", () => {
 });
 
 describe("while a user becomes an owner", () => {
-  it("a request for the student role is refused", async () => {
+  it("a request for the student role is rejected", async () => {
     const user = await createUser(api, { role: "parent" });
     const academy = await createAcademy(api);
 

@@ -126,7 +126,7 @@ describe("POST /auth/verify", () => {
     expect((await verifyCode(await requestCode())).body.memberships).toEqual([]);
   });
 
-  it("keeps the code valid while it asks a new user for a profile", async () => {
+  it("keeps the code valid while a new user's profile is required", async () => {
     const code = await requestCode();
 
     expect((await verifyCode(code, { profile: undefined })).body.code).toBe("profileRequired");

@@ -74,7 +74,7 @@ describe("mail limits", () => {
     expect(statuses).toEqual(Array(200).fill(200));
   });
 
-  it("signs in the owner after strangers requested 20 codes", async () => {
+  it("signs in the owner after other clients requested 20 codes", async () => {
     await repeatAction(20, (index) => createStranger(index).requestCode());
 
     expect((await createPhone().signIn()).status).toBe(200);
@@ -86,7 +86,7 @@ describe("mail limits", () => {
     expect(api.mailer.sentMails).toHaveLength(60);
   });
 
-  it("does not count one client's refused requests against the mailbox", async () => {
+  it("does not count one client's rejected requests against the mailbox", async () => {
     await repeatAction(70, createStranger(1).postCodeRequest);
 
     expect((await createPhone().signIn()).status).toBe(200);
@@ -148,7 +148,7 @@ describe("guess limits", () => {
 });
 
 describe("an installation that has signed in before", () => {
-  it("signs in after strangers used every guess", async () => {
+  it("signs in after other clients used every guess", async () => {
     const phone = createPhone({ address: "198.51.100.1" });
     await phone.signIn();
     await exhaustEmailGuesses();
@@ -156,7 +156,7 @@ describe("an installation that has signed in before", () => {
     expect((await phone.signIn()).status).toBe(200);
   });
 
-  it("signs in after strangers used every mail", async () => {
+  it("signs in after other clients used every mail", async () => {
     const phone = createPhone();
     await phone.signIn();
     await repeatAction(60, (index) => createStranger(index).postCodeRequest());
@@ -178,7 +178,7 @@ describe("a session that signed in without an installationId", () => {
     { index: 0, expectedStatus: 200 },
     { index: 1, expectedStatus: 429 },
   ])(
-    "returns $expectedStatus to its reported installation $index after strangers used every guess",
+    "returns $expectedStatus to its reported installation $index after other clients used every guess",
     async ({ index, expectedStatus }) => {
       const client = api.as(await createUser(api, { email: EMAIL }));
       const installationIds = [randomUUID(), randomUUID()];

@@ -189,7 +189,7 @@ it.each([
   },
 );
 
-it("sends a refused mail at the next run", async () => {
+it("sends a rejected mail at the next run", async () => {
   await addListingReport();
   vi.spyOn(api.mailer, "send").mockRejectedValueOnce(new Error("refused"));
   await listMailTexts();
