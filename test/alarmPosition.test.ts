@@ -36,7 +36,6 @@ async function lockPhone() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   resetLocationDevice();
   signInAs("student");
   testEnvironment.api.safety.status.activeShare = testEnvironment.api.safety.share;
@@ -50,7 +49,6 @@ beforeEach(async () => {
 
 afterEach(() => {
   for (const stopSync of stopCallbacks) stopSync();
-  jest.useRealTimers();
 });
 
 describe("a phone that is locked during the countdown", () => {

@@ -44,13 +44,11 @@ async function launchAndShare() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   location = testEnvironment.services.location;
 });
 
 afterEach(() => {
   stopSync();
-  jest.useRealTimers();
 });
 
 describe("a position", () => {

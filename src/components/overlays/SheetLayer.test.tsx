@@ -42,9 +42,6 @@ const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(dura
 const listModals = () => screen.UNSAFE_queryAllByType(Modal);
 const emitModalEvent = (name) => act(async () => listModals().at(-1).props[name]());
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe("a nested sheet", () => {
   it("is a second modal on Android only", async () => {
     await renderSheets(["Class", "Time"]);

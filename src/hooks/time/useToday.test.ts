@@ -1,8 +1,5 @@
 import { act, renderHook } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { useToday } from "./useToday";
-
-installFakeClock();
 
 it("returns the next date at midnight in Seoul", () => {
   jest.setSystemTime(new Date("2027-01-31T23:59:50+09:00"));

@@ -1,13 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
 import { buildAbsenceReport, buildStudentSession } from "../../../test/factories/attendance";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressControl } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { AbsenceReportListScreen } from ".";
-
-installFakeClock();
 
 it("stores the decision on a pending report", async () => {
   testEnvironment.api.classSessions.reportedAbsences.push({

@@ -1,6 +1,5 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { buildAcademy } from "../../../test/factories/academies";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import type { Schemas } from "../../api/types";
@@ -13,8 +12,6 @@ function renderMap(positionPrecision: Schemas["Academy"]["positionPrecision"]) {
   const location = createAcademyLocation(buildAcademy({ ...POSITION, positionPrecision }));
   return renderScreen(AcademyMapScreen, { ...location });
 }
-
-installFakeClock();
 
 it("sends a pin to the map for a building position", async () => {
   await renderMap("building");

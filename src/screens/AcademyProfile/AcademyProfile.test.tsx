@@ -1,6 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
@@ -12,8 +11,6 @@ async function saveCapacity(text: string) {
   await fillField("Capacity", text);
   await pressButton("Save");
 }
-
-installFakeClock();
 
 it("sends only the changed fields", async () => {
   await saveCapacity("40");

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -12,8 +11,6 @@ async function submitCode(code: string) {
   await fillField("Invite code", code);
   await pressButton("Accept invite");
 }
-
-installFakeClock();
 
 it("names the child after the invite is accepted", async () => {
   testEnvironment.api.handlers.acceptGuardianInvite = () => ({

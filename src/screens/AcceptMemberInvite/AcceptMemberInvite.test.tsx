@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 import { OWNED_ACADEMY } from "../../../dev/fakeApi/routes/director";
 import { MEMBER_INVITE_CODE } from "../../../dev/fakeApi/routes/members";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { listRequests, signInAs } from "../../../test/testEnvironment";
@@ -15,8 +14,6 @@ async function submitCodeAs(role: Schemas["Role"]) {
   await fillField("Invite code", MEMBER_INVITE_CODE);
   await pressButton("Next");
 }
-
-installFakeClock();
 
 it("accepts the invite after its preview", async () => {
   await submitCodeAs("director");

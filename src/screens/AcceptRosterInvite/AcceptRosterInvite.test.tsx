@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { buildChild } from "../../../test/factories/household";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import {
@@ -33,8 +32,6 @@ async function openInviteLink() {
   await renderScreen(AcceptRosterInviteScreen, { code: INVITE_CODE });
   await screen.findByText("지우");
 }
-
-installFakeClock();
 
 it("links the child whose name matches the roster entry", async () => {
   await openInviteLink();

@@ -1,11 +1,8 @@
 import { onlineManager } from "@tanstack/react-query";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { AppUpdateScreen } from ".";
-
-installFakeClock();
 
 it("opens the store URL of the platform", async () => {
   await renderScreen(AppUpdateScreen);

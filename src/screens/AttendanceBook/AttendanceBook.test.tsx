@@ -14,8 +14,6 @@ function renderBook(...entries) {
   return renderMemberScreen(AttendanceBookScreen);
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe("AttendanceBookScreen", () => {
   it("records an arrival with one press", async () => {
     await renderBook({ name: "Mina" });
@@ -43,7 +41,7 @@ describe("AttendanceBookScreen", () => {
   });
 
   it("moves to the new day at 04:00", async () => {
-    jest.useFakeTimers({ now: new Date("2027-02-01T03:59:30+09:00") });
+    jest.setSystemTime(new Date("2027-02-01T03:59:30+09:00"));
     await renderBook({ name: "Mina" });
     await screen.findByText("Sunday, Jan 31");
 

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { buildInvoice } from "../../../test/factories/roster";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
@@ -34,8 +33,6 @@ function addOverdueAndPaidStudents() {
     },
   );
 }
-
-installFakeClock();
 
 it("opens the invoice of an overdue student", async () => {
   addOverdueAndPaidStudents();

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
@@ -16,8 +15,6 @@ async function submitBankAccount(accountNumber: string) {
   await fillField("Account holder", "박원장");
   await pressButton("Save");
 }
-
-installFakeClock();
 
 it("sends only bankAccount from the bank account sheet", async () => {
   await submitBankAccount(ACCOUNT_NUMBER);

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -10,8 +9,6 @@ async function unblockOnlyUser() {
   await renderScreen(BlockedUsersScreen);
   await pressButton("Unblock Harin");
 }
-
-installFakeClock();
 
 beforeEach(() => {
   const items = [{ id: "block", displayName: "Harin", createdAt: "2027-01-05T07:00:00.000Z" }];

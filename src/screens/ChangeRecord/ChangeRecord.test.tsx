@@ -1,12 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { MANAGER_MEMBERSHIP } from "../../../test/factories/memberships";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressControl } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
 import { ChangeRecordScreen } from ".";
-
-installFakeClock();
 
 it("attributes a change without actorName to the operator", async () => {
   testEnvironment.api.members.changes.push({

@@ -1,7 +1,6 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { buildRosterEntry } from "../../../test/factories/roster";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
@@ -19,8 +18,6 @@ async function submitCharge() {
   await pressButton("Add to invoice");
   await pressButton("Charge");
 }
-
-installFakeClock();
 
 it("adds a charge to the current month after confirmation", async () => {
   await fillCharge();

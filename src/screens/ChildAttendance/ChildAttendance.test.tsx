@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildAttendanceMonth, buildStudentSession } from "../../../test/factories/attendance";
 import { buildChild } from "../../../test/factories/household";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -13,8 +12,6 @@ function renderAttendance(items: Schemas["AttendanceMonth"][]) {
   testEnvironment.api.handlers.listChildAttendance = () => ({ items });
   return renderScreen(ChildAttendanceScreen, { childId: "child" });
 }
-
-installFakeClock();
 
 it("requests the previous month from the stepper", async () => {
   await renderAttendance([buildAttendanceMonth()]);

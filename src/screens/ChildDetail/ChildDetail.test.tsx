@@ -1,6 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildChild, buildEnrollment } from "../../../test/factories/household";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -12,8 +11,6 @@ function renderChild(overrides: Partial<Schemas["HouseholdChild"]> = {}) {
   testEnvironment.api.family.household.children.push(buildChild({ id: "child", ...overrides }));
   return renderScreen(ChildDetailScreen, { childId: "child" });
 }
-
-installFakeClock();
 
 it("deletes the child after confirmation", async () => {
   await renderChild();

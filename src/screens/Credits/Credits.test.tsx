@@ -1,9 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { renderScreen } from "../../../test/renderScreen";
 import { CreditsScreen } from ".";
-
-installFakeClock();
 
 it.each(["OpenStreetMap contributors", "Pretendard"])(
   "shows the attribution for %s",

@@ -1,11 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { EntranceCodeScreen } from ".";
-
-installFakeClock();
 
 it("navigates to EntrancePosition when no code exists", async () => {
   const { navigationActions } = await renderMemberScreen(EntranceCodeScreen);

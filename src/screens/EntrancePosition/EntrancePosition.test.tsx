@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { createPositionAtDistance } from "../../../dev/samplePosition";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { refuseOperation, testEnvironment } from "../../../test/testEnvironment";
@@ -16,8 +15,6 @@ async function chooseDevicePosition(accuracyM: number) {
   await renderMemberScreen(EntrancePositionScreen);
   await pressButton("My location");
 }
-
-installFakeClock();
 
 it("saves the device position", async () => {
   await chooseDevicePosition(50);

@@ -1,11 +1,8 @@
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { useFakeCallStore } from "../../state/fakeCall";
 import { FakeCallScreen } from ".";
-
-installFakeClock();
 
 it("schedules the call with the selected caller and delay", async () => {
   await renderScreen(FakeCallScreen);

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { buildMemberInvoice } from "../../../test/factories/billing";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -17,8 +16,6 @@ async function renderInvoice(overrides: Partial<Schemas["MemberInvoice"]> = {}) 
   await renderScreen(FamilyInvoiceScreen, { childId: "child", invoiceId: "invoice" });
   await screen.findByText("Tuition");
 }
-
-installFakeClock();
 
 it("copies the bank account of an unpaid invoice", async () => {
   await renderInvoice();

@@ -1,11 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { buildMemberInvoice } from "../../../test/factories/billing";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { FamilyInvoicesScreen } from ".";
-
-installFakeClock();
 
 it("labels a closed account's unpaid invoice as closed instead of overdue", async () => {
   signInAs("parent");

@@ -1,6 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
 import { buildChild, buildEnrollment, buildSchedule } from "../../../test/factories/household";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -20,8 +19,6 @@ function renderSiblingsWeek() {
   );
   return renderScreen(FamilyWeekScreen);
 }
-
-installFakeClock();
 
 it("shares only the selected child's classes", async () => {
   await renderSiblingsWeek();

@@ -1,12 +1,9 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { buildAcademy } from "../../../test/factories/academies";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { FavoritesScreen } from ".";
-
-installFakeClock();
 
 it("shows the empty state after the last favorite is removed", async () => {
   signInAs("parent");

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
@@ -19,8 +18,6 @@ const ASSESSMENT: Schemas["Assessment"] = {
     { rosterEntryId: "doyun", score: null, comment: "Absent" },
   ],
 };
-
-installFakeClock();
 
 beforeEach(() => {
   testEnvironment.api.handlers.listAssessments = () => ({ items: [ASSESSMENT], nextCursor: null });

@@ -1,9 +1,6 @@
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { GuestHomeScreen } from ".";
-
-installFakeClock();
 
 it.each([
   ["SignIn", "Sign in"],

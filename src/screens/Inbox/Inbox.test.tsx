@@ -1,14 +1,11 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { buildChild } from "../../../test/factories/household";
 import { buildNoticeItem } from "../../../test/factories/inbox";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { invalidateAccountQueries } from "../../cache/queryClient";
 import { InboxScreen } from ".";
-
-installFakeClock();
 
 it("removes the unread tag after marking all items read", async () => {
   signInAs("parent");

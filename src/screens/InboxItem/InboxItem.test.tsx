@@ -1,6 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildNoticeItem, NOTICE } from "../../../test/factories/inbox";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { renderScreen } from "../../../test/renderScreen";
 import {
   listRequests,
@@ -19,8 +18,6 @@ async function renderItem(item: Schemas["InboxItem"]) {
   await renderScreen(InboxItemScreen, { itemId: item.id });
   await screen.findByText(NOTICE.body);
 }
-
-installFakeClock();
 
 it("marks an unopened item read once", async () => {
   await renderItem(buildNoticeItem());

@@ -1,12 +1,9 @@
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { IncomingCallScreen } from ".";
 
 const renderCall = () => renderScreen(IncomingCallScreen, { callerName: "Mom" });
-
-installFakeClock();
 
 it("starts the ringtone on mount", async () => {
   await renderCall();

@@ -1,7 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
 import { buildInquiry } from "../../../test/factories/inquiries";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
@@ -17,8 +16,6 @@ async function renderArchive() {
   await renderMemberScreen(InquiryArchiveScreen);
   await screen.findByText("Restore");
 }
-
-installFakeClock();
 
 it("removes a restored inquiry from the list", async () => {
   await renderArchive();

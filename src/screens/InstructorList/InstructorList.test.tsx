@@ -1,12 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { InstructorListScreen } from ".";
-
-installFakeClock();
 
 it("lists an added instructor", async () => {
   const { director, handlers } = testEnvironment.api;

@@ -1,12 +1,9 @@
 import { onlineManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { renderScreen } from "../../../test/renderScreen";
 import { LegalDocumentScreen } from ".";
 
 const renderPrivacyPolicy = () => renderScreen(LegalDocumentScreen, { documentId: "privacy" });
-
-installFakeClock();
 
 it("shows the support address in the contact section", async () => {
   await renderPrivacyPolicy();

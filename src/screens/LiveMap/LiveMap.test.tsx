@@ -1,5 +1,4 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -11,8 +10,6 @@ function renderLiveMap(location: Partial<Schemas["ChildLocation"]> = {}) {
   Object.assign(testEnvironment.api.safety.childLocation, location);
   return renderScreen(LiveMapScreen, { childId: "child" });
 }
-
-installFakeClock();
 
 it("marks a position older than three minutes as stale", async () => {
   await renderLiveMap({

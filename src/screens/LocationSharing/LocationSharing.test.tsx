@@ -1,5 +1,4 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import {
@@ -9,8 +8,6 @@ import {
   testEnvironment,
 } from "../../../test/testEnvironment";
 import { LocationSharingScreen } from ".";
-
-installFakeClock();
 
 beforeEach(() => {
   signInAs("student");

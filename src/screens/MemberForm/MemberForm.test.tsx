@@ -1,4 +1,3 @@
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
@@ -18,8 +17,6 @@ function renderForm() {
   testEnvironment.api.members.members.push({ ...MEMBER });
   return renderMemberScreen(MemberFormScreen, { member: MEMBER });
 }
-
-installFakeClock();
 
 it("sends only the changed fields", async () => {
   await renderForm();

@@ -1,6 +1,5 @@
 import { MEMBER_INVITE_CODE } from "../../../dev/fakeApi/routes/members";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
@@ -11,8 +10,6 @@ async function submitInvite() {
   await fillField("Name", "Ms. Jung");
   await pressButton("Create invite code");
 }
-
-installFakeClock();
 
 it("shares the issued code", async () => {
   await submitInvite();

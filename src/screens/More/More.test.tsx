@@ -1,13 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs } from "../../../test/testEnvironment";
 import { usePreferencesStore } from "../../state/preferences";
 import { MoreScreen } from ".";
-
-installFakeClock();
 
 it("stores the selected theme", async () => {
   await renderScreen(MoreScreen);

@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 import { NOTICE } from "../../../test/factories/inbox";
 import { buildRosterEntry } from "../../../test/factories/roster";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
@@ -19,8 +18,6 @@ async function sendNotice() {
   await pressButton("Send");
   await pressButton("Send now");
 }
-
-installFakeClock();
 
 it("sends the notice to the preselected students after confirmation", async () => {
   testEnvironment.api.handlers.sendNotice = () => ({ id: NOTICE.id, deliveredCount: 1 });

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { NOTICE } from "../../../test/factories/inbox";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
@@ -15,8 +14,6 @@ async function renderNotice({ isShared = false } = {}) {
   await renderMemberScreen(NoticeDetailScreen, { noticeId: NOTICE.id });
   await screen.findByText(NOTICE.body);
 }
-
-installFakeClock();
 
 it("counts the recipients who have read the notice", async () => {
   await renderNotice();

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { NOTICE } from "../../../test/factories/inbox";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
@@ -11,8 +10,6 @@ function renderNotices(items: Schemas["NoticeSummary"][]) {
   testEnvironment.api.handlers.listNotices = () => ({ items, nextCursor: null });
   return renderMemberScreen(NoticeListScreen);
 }
-
-installFakeClock();
 
 it("opens the pressed notice", async () => {
   const { navigationActions } = await renderNotices([

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import {
@@ -19,8 +18,6 @@ function renderSettings() {
   );
   return renderScreen(NotificationSettingsScreen);
 }
-
-installFakeClock();
 
 it("disables an editable topic", async () => {
   await renderSettings();

@@ -2,7 +2,6 @@ import { onlineManager } from "@tanstack/react-query";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -15,8 +14,6 @@ async function openScanner() {
   await renderScreen(PairStudentScreen);
   await pressButton("Scan QR code");
 }
-
-installFakeClock();
 
 it("signs a guest in with a scanned pairing code", async () => {
   testEnvironment.api.handlers.signInWithPairingCode = () => ({

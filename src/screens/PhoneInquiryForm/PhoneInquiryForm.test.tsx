@@ -1,7 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
@@ -13,8 +12,6 @@ async function submitInquiry(phone: string) {
   await fillField("Phone number", phone);
   await pressButton("Save");
 }
-
-installFakeClock();
 
 it("saves an inquiry with only a name and a phone number", async () => {
   await submitInquiry("010-0000-0351");

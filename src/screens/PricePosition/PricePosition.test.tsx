@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
@@ -10,8 +9,6 @@ const GROUPS: Schemas["PriceGroup"][] = [
   { subject: "math", gradeBand: null },
   { subject: "english", gradeBand: null },
 ];
-
-installFakeClock();
 
 it("loads the position of the selected subject", async () => {
   testEnvironment.api.handlers.getPricePosition = ({ query }) => ({

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildAcademy } from "../../../test/factories/academies";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -15,8 +14,6 @@ async function submitQuestion() {
   await pressButton("Post question");
   return view;
 }
-
-installFakeClock();
 
 it("posts the question to the academy", async () => {
   signInAs("parent");

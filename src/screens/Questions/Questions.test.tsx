@@ -1,13 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { buildAcademy } from "../../../test/factories/academies";
 import { buildPost } from "../../../test/factories/community";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { QuestionsScreen } from ".";
-
-installFakeClock();
 
 it("opens the form from the empty state", async () => {
   const { navigationActions } = await renderScreen(QuestionsScreen, { academy: buildAcademy() });

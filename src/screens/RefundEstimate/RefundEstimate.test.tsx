@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -27,8 +26,6 @@ function renderEstimate(overrides: Partial<Schemas["RefundEstimate"]> = {}) {
   });
   return renderScreen(RefundEstimateScreen, { childId: "child", enrollmentId: "enrollment" });
 }
-
-installFakeClock();
 
 it("starts from the step that contains the current date", async () => {
   await renderEstimate();

@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 import { OWNER_MEMBERSHIP } from "../../../dev/fakeApi/routes/director";
 import { buildReportSummary } from "../../../test/factories/inbox";
 import { INSTRUCTOR_MEMBERSHIP } from "../../../test/factories/memberships";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
@@ -22,8 +21,6 @@ async function sendAllDrafts(outdatedReportIds: string[] = []) {
   await pressButton("Send 1 report");
   await pressButton("Send now");
 }
-
-installFakeClock();
 
 beforeEach(() => {
   const unlinkedDraft = buildReportSummary({

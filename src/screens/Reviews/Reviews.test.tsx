@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { buildAcademy } from "../../../test/factories/academies";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -18,8 +17,6 @@ function renderWithOwnReview({ isHidden }: { isHidden: boolean }) {
   });
   return renderScreen(ReviewsScreen, { academy: buildAcademy() });
 }
-
-installFakeClock();
 
 it("opens the form with the user's existing review", async () => {
   const { navigationActions } = await renderWithOwnReview({ isHidden: false });

@@ -5,8 +5,7 @@ import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
 
-beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-20T12:00:00+09:00") }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date("2027-01-20T12:00:00+09:00")));
 
 async function openColumnStep() {
   await renderMemberScreen(RosterImportScreen);

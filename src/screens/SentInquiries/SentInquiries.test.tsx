@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -11,8 +10,6 @@ function renderInquiries(items: Schemas["SentInquiry"][]) {
   testEnvironment.api.handlers.listSentInquiries = () => ({ items, nextCursor: null });
   return renderScreen(SentInquiriesScreen);
 }
-
-installFakeClock();
 
 it("marks an inquiry to a closed account as undelivered", async () => {
   await renderInquiries([

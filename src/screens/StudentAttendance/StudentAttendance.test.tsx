@@ -1,6 +1,5 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { buildAttendanceMonth } from "../../../test/factories/attendance";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
 import { StudentAttendanceScreen } from ".";
@@ -13,8 +12,6 @@ async function openDay(label: string) {
   });
   await fireEventAsync.press(await screen.findByLabelText(label));
 }
-
-installFakeClock();
 
 it("records an arrival on the selected past day", async () => {
   testEnvironment.api.handlers.addAttendanceEvent = () => undefined;

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildRosterEntry } from "../../../test/factories/roster";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
@@ -13,8 +12,6 @@ async function renderFeeForm() {
   billing.fees.push({ fromMonth: "2026-01", tuitionKRW: 300_000, items: [] });
   await renderMemberScreen(StudentFeeScreen, { rosterEntryId: "entry" });
 }
-
-installFakeClock();
 
 it("applies a new tuition from the next month by default", async () => {
   await renderFeeForm();

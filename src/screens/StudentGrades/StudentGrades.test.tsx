@@ -1,6 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
@@ -8,8 +7,6 @@ import { StudentGradesScreen } from ".";
 
 const renderGrades = () =>
   renderMemberScreen(StudentGradesScreen, { rosterEntryId: "entry", studentName: "김지우" });
-
-installFakeClock();
 
 it("shows the empty state for a student without grades", async () => {
   testEnvironment.api.handlers.listStudentGrades = () => ({ items: [] });

@@ -5,13 +5,10 @@ import {
   buildChildDay,
   buildStudentSession,
 } from "../../../test/factories/attendance";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { StudentHomeScreen } from ".";
-
-installFakeClock();
 
 beforeEach(() => {
   signInAs("student");

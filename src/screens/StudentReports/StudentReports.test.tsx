@@ -1,6 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildReportSummary } from "../../../test/factories/inbox";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
@@ -23,8 +22,6 @@ async function selectDecember() {
   await pressButton("Generate report");
   await pressControl("radio", /December 2026/);
 }
-
-installFakeClock();
 
 it("generates and opens the report of the selected month", async () => {
   const { navigationActions } = await renderReports([], ["report"]);

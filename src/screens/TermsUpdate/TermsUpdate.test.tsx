@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { listRequests, signInAs } from "../../../test/testEnvironment";
@@ -10,8 +9,6 @@ async function checkTerms() {
   await renderScreen(TermsUpdateScreen);
   await pressControl("checkbox", /terms of service/);
 }
-
-installFakeClock();
 
 it("disables acceptance while the privacy policy is unchecked", async () => {
   await checkTerms();

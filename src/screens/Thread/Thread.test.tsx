@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 import { OWNED_ACADEMY } from "../../../dev/fakeApi/routes/director";
 import { buildPost } from "../../../test/factories/community";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { refuseOperation, signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -16,8 +15,6 @@ async function sendReply() {
   await fillField("Your reply", REPLY_TEXT);
   await pressButton("Send");
 }
-
-installFakeClock();
 
 beforeEach(() => {
   signInAs("parent");

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { OWNED_ACADEMY } from "../../../dev/fakeApi/routes/director";
 import { fillField } from "../../../test/fillField";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import {
@@ -22,8 +21,6 @@ async function submitBusiness(businessNo: string) {
   await fillField("Opening date", "2019.3.4");
   await pressButton("Submit");
 }
-
-installFakeClock();
 
 it("submits the business with openingDate in ISO format", async () => {
   testEnvironment.api.handlers.submitVerification = () => undefined;

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { buildChild, buildEnrollment } from "../../../test/factories/household";
-import { installFakeClock } from "../../../test/installFakeClock";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -13,8 +12,6 @@ async function renderYear(year: number) {
   await renderScreen(YearSummaryScreen, { year });
   await screen.findByText(`Spending in ${year}`);
 }
-
-installFakeClock();
 
 it("sums only the enrolled months of the year", async () => {
   await renderYear(2026);
