@@ -38,6 +38,7 @@ describe("formatting", () => {
   it.each([
     ["ko", 620_000, "62만"],
     ["ko", 45_000, "4.5만"],
+    ["ko", 15_390_000, "1539만"],
     ["en", 620_000, "620K"],
     ["en", 999_900, "1M"],
   ])("abbreviates in %s: %d as %s", (language, amountKRW, expected) => {

@@ -31,7 +31,7 @@ export function formatSignedPercent(ratio: number): string {
 export function formatCompactMoney(amountKRW: number): string {
   const formatInUnit = (unitSize: number, unit: string) => {
     const value = amountKRW / unitSize;
-    return formatNumber(Number(value.toFixed(Math.abs(value) < 10 ? 1 : 0))) + unit;
+    return `${Number(value.toFixed(Math.abs(value) < 10 ? 1 : 0))}${unit}`;
   };
   if (Math.abs(amountKRW) < 10_000) return formatNumber(Math.round(amountKRW));
   if (getLanguage() === "ko") return formatInUnit(10_000, "만");

@@ -21,16 +21,23 @@ const HEADINGS = {
   void: "billed",
 } as const;
 
-export function InvoiceCard({ invoice }: { invoice: Schemas["InvoiceDetail"] }) {
+interface InvoiceCardProps {
+  invoice: Schemas["InvoiceDetail"];
+  /** Words the amounts from the side of the payer. */
+  isFamilyView?: boolean;
+}
+
+export function InvoiceCard({ invoice, isFamilyView = false }: InvoiceCardProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const labelGroup = isFamilyView ? "invoice.family" : "invoice";
   const headlineKRW = getHeadlineAmount(invoice);
 
   return (
     <Card variant="hero" gap="md">
       <Row wrap gap="xs" justify="space-between">
         <Text role="heading" variant="heading">
-          {t(`invoice.${HEADINGS[invoice.status]}`)}
+          {t(`${labelGroup}.${HEADINGS[invoice.status]}`)}
         </Text>
         <Tag {...describeInvoice(invoice, today)} />
       </Row>
@@ -47,9 +54,9 @@ export function InvoiceCard({ invoice }: { invoice: Schemas["InvoiceDetail"] }) 
       {invoice.amountKRW !== null && (
         <FeeGroup>
           <FeeRow label={t("invoice.billed")} amountKRW={invoice.amountKRW} />
-          <FeeRow label={t("invoice.received")} amountKRW={invoice.receivedKRW} />
+          <FeeRow label={t(`${labelGroup}.received`)} amountKRW={invoice.receivedKRW} />
           {invoice.refundedKRW > 0 && (
-            <FeeRow label={t("invoice.refunded")} amountKRW={invoice.refundedKRW} />
+            <FeeRow label={t(`${labelGroup}.refunded`)} amountKRW={invoice.refundedKRW} />
           )}
         </FeeGroup>
       )}

@@ -22,7 +22,7 @@ export function InvoiceRow({ invoice, caption, onPress }: InvoiceRowProps) {
   const today = useToday();
   return (
     <FeeListRow
-      title={t("invoice.title", { month: formatInvoiceMonth(invoice) })}
+      title={t("invoice.title", { month: formatInvoiceMonth(invoice, today) })}
       caption={caption ?? t("billing.dueOn", { date: formatDate(invoice.dueOn, "monthDay") })}
       tags={<Tag {...describeInvoice(invoice, today)} />}
       amountKRW={getHeadlineAmount(invoice)}

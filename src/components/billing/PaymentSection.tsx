@@ -40,10 +40,11 @@ function PaymentRow({
   return (
     <ListRow
       leading={<IconTile {...getPaymentTile(payment)} />}
-      title={joinParts([formatFee(amountKRW), method && t(`invoice.method.${method}`)])}
+      title={formatFee(amountKRW)}
       titleColor={isReversed ? "textMuted" : undefined}
       caption={joinParts([
         formatDate(paidOn, "monthDay"),
+        method && t(`invoice.method.${method}`),
         name && t("invoice.recordedBy", { name }),
       ])}
       tags={

@@ -66,6 +66,7 @@ export const billing: Translation<typeof ko.billing> = {
     emptyTitle: "No invoices in this month",
     emptyMessage:
       "A student gets an invoice when you add them, and then on the first of each month.",
+    openRoster: "Open the roster",
   },
   settings: {
     title: "Billing settings",

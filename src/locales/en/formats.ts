@@ -21,6 +21,7 @@ export const formats: Translation<typeof ko.formats> = {
     fullDate: "MMM d, yyyy",
     month: "MMM",
     yearMonth: "MMMM yyyy",
+    shortYearMonth: "MMM yyyy",
     year: "yyyy",
     weekday: "EEE",
   },

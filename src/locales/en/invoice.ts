@@ -9,6 +9,13 @@ export const invoice: Translation<typeof ko.invoice> = {
   received: "Received",
   refunded: "Refunded",
   refundDue: "Refund due",
+  family: {
+    balance: "To pay",
+    billed: "Billed",
+    received: "You paid",
+    refunded: "Refunded to you",
+    refundDue: "Your refund",
+  },
   refundDeadline: "Refund deadline",
   dueDate: "Due date",
   period: "Teaching period",

@@ -57,6 +57,7 @@ export const billing = {
     chartLegend: "채워진 부분이 받은 금액이에요.",
     emptyTitle: "이 달에는 청구서가 없어요",
     emptyMessage: "학생을 등록하면 그날, 그 뒤로는 매달 1일에 청구서가 만들어져요.",
+    openRoster: "학생 명단 열기",
   },
   settings: {
     title: "수납 설정",

@@ -18,6 +18,7 @@ export const formats = {
     fullDate: "yyyy년 M월 d일",
     month: "M월",
     yearMonth: "yyyy년 M월",
+    shortYearMonth: "yyyy년 M월",
     year: "yyyy년",
     weekday: "EEE",
   },

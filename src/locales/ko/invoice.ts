@@ -6,6 +6,13 @@ export const invoice = {
   received: "받은 금액",
   refunded: "환불한 금액",
   refundDue: "환불할 금액",
+  family: {
+    balance: "낼 금액",
+    billed: "청구 금액",
+    received: "낸 금액",
+    refunded: "환불받은 금액",
+    refundDue: "환불받을 금액",
+  },
   refundDeadline: "환불 기한",
   dueDate: "납부일",
   period: "수업 기간",

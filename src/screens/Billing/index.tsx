@@ -32,7 +32,7 @@ const SKELETON = (
   </>
 );
 
-export function BillingScreen({ route }: ScreenProps<"Billing">) {
+export function BillingScreen({ navigation, route }: ScreenProps<"Billing">) {
   const { t } = useTranslation();
   const { formatStudentName } = useStudentNames();
   const today = useToday();
@@ -89,6 +89,7 @@ export function BillingScreen({ route }: ScreenProps<"Billing">) {
             <EmptyState
               title={t("billing.month.emptyTitle")}
               message={t("billing.month.emptyMessage")}
+              action={{ label: t("billing.month.openRoster"), onPress: () => navigation.navigate("Roster") }}
             />
           ) : (
             <QueryFallback query={query} skeleton={SKELETON} />

@@ -36,3 +36,9 @@ it("warns that the balance of a closed account is not updated", async () => {
 
   expect(screen.getByText(/^The academy no longer uses the app/)).toBeOnTheScreen();
 });
+
+it("labels receivedKRW as paid by the family", async () => {
+  await renderInvoice({ balanceKRW: 100_000, receivedKRW: 200_000 });
+
+  expect(screen.getByText("You paid")).toBeOnTheScreen();
+});

@@ -51,7 +51,7 @@ export function FamilyInvoiceScreen({ route }: ScreenProps<"FamilyInvoice">) {
     >
       <ScrollContent onRefresh={query.refetch}>
         <StaleDataBanner query={query} />
-        <InvoiceCard invoice={invoice} />
+        <InvoiceCard isFamilyView invoice={invoice} />
         <FactCard
           facts={[
             { label: t("billing.family.academy"), value: invoice.academyName },

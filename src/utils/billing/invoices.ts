@@ -87,7 +87,7 @@ export function formatInvoiceMonth(
   { month }: Pick<Invoice, "month">,
   today = getSeoulDate(),
 ): string {
-  return formatDate(month, month.slice(0, 4) === today.slice(0, 4) ? "month" : "yearMonth");
+  return formatDate(month, month.slice(0, 4) === today.slice(0, 4) ? "month" : "shortYearMonth");
 }
 
 export function describeInvoice(invoice: DescribedInvoice, today = getSeoulDate()): PaymentState {
