@@ -36,7 +36,7 @@ async function planRepricing(
   const keptMonths = [];
   for (const month of listMonths(change.fromMonth, formatSeoulMonth(clock.now()))) {
     const invoice = invoices.find((candidate) => candidate.month === month);
-    const lines = listPeriodFeeLines(change, getTeachingPeriod(entry, month));
+    const lines = listPeriodFeeLines(change, invoice ?? getTeachingPeriod(entry, month));
     const previousItems = invoice?.items ?? [];
     const feeItems = previousItems.filter(isFeeItem);
     const previousLines = feeItems.map(({ kind, label, amountKRW }) => ({

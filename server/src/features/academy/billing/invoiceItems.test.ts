@@ -36,6 +36,18 @@ describe("a charge", () => {
     });
   });
 
+  it.each([
+    ["skips an equal charge", {}, 325_000],
+    ["adds a charge with another label", { label: "문제집" }, 350_000],
+  ])("%s in the same month", async (_description, fields, expectedKRW) => {
+    const student = await createBilledStudent(api);
+    await chargeStudent(student);
+
+    await chargeStudent(student, fields);
+
+    expect((await readInvoice(student)).amountKRW).toBe(expectedKRW);
+  });
+
   it("rejects a student of another academy", async () => {
     const { owner } = await createBilledStudent(api);
     const { rosterEntry } = await createBilledStudent(api);

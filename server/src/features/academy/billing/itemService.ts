@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import type { Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
@@ -7,7 +8,7 @@ import { lockRosterEntries } from "../rosterEntries/queries.ts";
 import { buildItemEvent, recordLedgerEvents } from "./auditEvents.ts";
 import { listBillingEntries } from "./entryQueries.ts";
 import { createInvoiceNotFoundError, requireBalance } from "./errors.ts";
-import { lockInvoices, postponeSettledInvoices, saveInvoiceItems } from "./invoiceQueries.ts";
+import { listEntryInvoices, lockInvoices, postponeSettledInvoices, saveInvoiceItems } from "./invoiceQueries.ts";
 import { getTeachingPeriod } from "./invoiceRules.ts";
 import { issueDueInvoices } from "./issueService.ts";
 import { listRemovableItems, sumKnownAmounts, type InvoiceDraft } from "./ledger.ts";
@@ -36,12 +37,23 @@ async function addItem(
   await recordLedgerEvents(context, member, events);
 }
 
+/** Omits each student whose invoice has this charge, so that two members cannot both add it. */
+async function listUnchargedIds(db: Database, { rosterEntryIds, month, ...charge }: NewCharge) {
+  const isSameCharge = ({ kind, label, amountKRW }: InvoiceLine) =>
+    isDeepStrictEqual({ kind, label, amountKRW }, charge);
+  const chargedIds = (await listEntryInvoices(db, rosterEntryIds))
+    .filter((invoice) => invoice.month === month && invoice.items.some(isSameCharge))
+    .map(({ rosterEntryId }) => rosterEntryId);
+  return rosterEntryIds.filter((id) => !chargedIds.includes(id));
+}
+
 /** Adds a one-time charge, or arrears from before the app, to each student's invoice of `month`. */
 export async function addCharge(
   context: DatabaseContext,
   member: AcademyMember,
-  { rosterEntryIds, month, ...item }: NewCharge,
+  charge: NewCharge,
 ) {
+  const { rosterEntryIds, month, ...item } = charge;
   const { db, clock } = context;
   const today = formatSeoulDate(clock.now());
   if (month > today.slice(0, 7)) {
@@ -59,10 +71,11 @@ export async function addCharge(
   }
   await issueDueInvoices(context, rosterEntryIds);
 
+  const unchargedIds = await listUnchargedIds(db, charge);
   const chargeDueOn = shiftDate(today, CHARGE_DUE_DAYS);
   if (item.kind === "charge")
-    await postponeSettledInvoices(db, rosterEntryIds, { month, dueOn: chargeDueOn });
-  const invoices = (await listBillingEntries(db, rosterEntryIds)).map((entry) => ({
+    await postponeSettledInvoices(db, unchargedIds, { month, dueOn: chargeDueOn });
+  const invoices = (await listBillingEntries(db, unchargedIds)).map((entry) => ({
     rosterEntryId: entry.id,
     studentName: entry.name,
     month,
