@@ -146,6 +146,8 @@ test("setting the entrance removes its task from My Academy", async ({ app, page
   await task.click();
 
   for (const label of ["Set the entrance", "My location", "Save"]) await app.pressButton(label);
+  await page.getByRole("button", { name: t("entrance.print") }).waitFor();
+  await app.openTab("Home");
 
   await expect(task).toHaveCount(0);
 });
