@@ -1,8 +1,9 @@
 import type { LocalizedText } from "./enums.ts";
 
 export function formatLocalizedAmount(amountKRW: number): LocalizedText {
-  const digits = amountKRW.toLocaleString("en-US");
-  return { ko: `${digits}원`, en: `₩${digits}` };
+  const digits = Math.abs(amountKRW).toLocaleString("en-US");
+  const sign = amountKRW < 0 ? "-" : "";
+  return { ko: `${sign}${digits}원`, en: `${sign}₩${digits}` };
 }
 
 function joinLocalizedTexts(texts: LocalizedText[], separator: string): LocalizedText {

@@ -40,9 +40,8 @@ const METHOD_NAMES = {
 
 function describeItem(item: InvoiceLine, language: Language): string {
   const amount =
-    item.amountKRW === null ? UNKNOWN_AMOUNT : formatLocalizedAmount(Math.abs(item.amountKRW));
-  const sign = (item.amountKRW ?? 0) < 0 ? "-" : "";
-  return `${describeInvoiceLine(item)[language]} ${sign}${amount[language]}`;
+    item.amountKRW === null ? UNKNOWN_AMOUNT : formatLocalizedAmount(item.amountKRW);
+  return `${describeInvoiceLine(item)[language]} ${amount[language]}`;
 }
 
 export const INVOICE_SHEET: SheetDefinition = {
