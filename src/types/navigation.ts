@@ -163,7 +163,8 @@ type BillingParamList = {
 };
 
 type RosterParamList = {
-  Roster: { filter: "unpaid" } | undefined;
+  /** `filter` is "unpaid" or a class id. */
+  Roster: { filter: string } | undefined;
   RosterEntry: { rosterEntryId: string };
   RosterEntryForm:
     | {

@@ -20,6 +20,12 @@ const INVITE_CLASSES = SAMPLE_CLASSES.slice(2, 3);
 /** Oldest first. */
 const EVENTS: (AuditEvent & { userId: string; ageHours: number })[] = [
   {
+    ageHours: 50,
+    userId: SAMPLE_STAFF.manager.id,
+    action: "familyUnlinked",
+    subjectName: "문하준",
+  },
+  {
     ageHours: 24,
     userId: SAMPLE_USERS.director.id,
     action: "memberInvited",

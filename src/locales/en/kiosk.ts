@@ -29,7 +29,6 @@ export const kiosk: Translation<typeof ko.kiosk> = {
     title: "Kiosks",
     lastUsed: "Last used: {{age}}",
     unused: "Not used yet",
-    scope: "Check-in only",
     add: "Use this device as a kiosk",
     addCaption: "Students without a phone type a number",
     revoke: "Remove",

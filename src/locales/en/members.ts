@@ -4,7 +4,7 @@ import type { Translation } from "../Translation";
 export const members: Translation<typeof ko.members> = {
   title: "Staff",
   entryCaption: {
-    owner: "Invites, change record and academy settings",
+    owner: "Invites, kiosks and the change record",
     manager: "Colleagues and the change record",
     instructor: "Colleagues and their classes",
   },
@@ -17,7 +17,7 @@ export const members: Translation<typeof ko.members> = {
   currentUser: "{{name}} (you)",
   noClasses: "No classes yet",
   aloneHint:
-    "If you work alone, there is nothing to do here. Managers and instructors use their own accounts and see only their part.",
+    "If you work alone, you need no invites. Managers and instructors use their own accounts and see only their part.",
   management: "Manage academy",
   form: {
     editTitle: "Role and classes",

@@ -44,7 +44,8 @@ export const studentFee: Translation<typeof ko.studentFee> = {
     submit: "Add to invoice",
     confirmTitle: "Charge {{count}} students?",
     confirmTitle_one: "Charge {{count}} student?",
-    confirmMessage: "{{month}} invoice · {{label}}\n{{amount}} each, {{total}} in total\nStudents who already have this item and amount are skipped.",
+    confirmMessage:
+      "{{month}} invoice · {{label}}\n{{amount}} each, {{total}} in total\nStudents who already have this item and amount are skipped.",
     confirm: "Charge",
     added: "The charge was added.",
   },

@@ -26,7 +26,6 @@ export const kiosk = {
     title: "출석 기기",
     lastUsed: "{{age}} 사용",
     unused: "아직 사용 전",
-    scope: "출석만 할 수 있어요",
     add: "이 기기를 출석 기기로 쓰기",
     addCaption: "휴대폰이 없는 학생도 번호로 출석해요",
     revoke: "해제",

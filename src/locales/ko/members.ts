@@ -1,7 +1,7 @@
 export const members = {
   title: "함께 일하는 사람",
   entryCaption: {
-    owner: "실장·강사 초대, 변경 기록, 학원 관리",
+    owner: "직원 초대, 출석 기기, 변경 기록",
     manager: "동료와 변경 기록 보기",
     instructor: "동료와 맡은 반 보기",
   },

@@ -40,7 +40,8 @@ export const studentFee = {
     futureMonth: "이번 달이나 그 전 달을 골라 주세요.",
     submit: "청구서에 넣기",
     confirmTitle: "{{count}}명에게 청구할까요?",
-    confirmMessage: "{{month}} 청구서 · {{label}}\n한 명당 {{amount}}, 합계 {{total}}\n이름과 금액이 같은 항목이 이미 있는 학생은 빼요.",
+    confirmMessage:
+      "{{month}} 청구서 · {{label}}\n한 명당 {{amount}}, 합계 {{total}}\n이름과 금액이 같은 항목이 이미 있는 학생은 빼요.",
     confirm: "청구하기",
     added: "청구서에 넣었어요.",
   },

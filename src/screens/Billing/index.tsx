@@ -89,7 +89,10 @@ export function BillingScreen({ navigation, route }: ScreenProps<"Billing">) {
             <EmptyState
               title={t("billing.month.emptyTitle")}
               message={t("billing.month.emptyMessage")}
-              action={{ label: t("billing.month.openRoster"), onPress: () => navigation.navigate("Roster") }}
+              action={{
+                label: t("billing.month.openRoster"),
+                onPress: () => navigation.navigate("Roster"),
+              }}
             />
           ) : (
             <QueryFallback query={query} skeleton={SKELETON} />

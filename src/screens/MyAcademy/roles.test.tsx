@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { INSTRUCTOR_MEMBERSHIP, MANAGER_MEMBERSHIP } from "../../../test/factories/memberships";
+import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 import { queryClient } from "../../cache/queryClient";
@@ -10,10 +11,18 @@ async function renderHome(membership) {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
-it("shows an instructor their classes", async () => {
-  await renderHome(INSTRUCTOR_MEMBERSHIP);
+it("opens the roster of an instructor's class", async () => {
+  const { navigationActions } = await renderMemberScreen(
+    MyAcademyScreen,
+    undefined,
+    INSTRUCTOR_MEMBERSHIP,
+  );
 
-  expect(screen.getByText("중1 A반")).toBeOnTheScreen();
+  await pressButton(/중1 A반/);
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: "Roster", params: { filter: INSTRUCTOR_MEMBERSHIP.classes[0].id } } },
+  ]);
 });
 
 it.each([

@@ -34,7 +34,7 @@ function KioskRow({ kiosk }: { kiosk: Schemas["Kiosk"] }) {
     <ListRow
       leading={<IconTile icon="keypad" tone="warning" />}
       title={name}
-      caption={`${usage} · ${t("kiosk.list.scope")}`}
+      caption={usage}
       trailing={
         <TextButton
           color="dangerText"

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/ui/Card";
 import { IconTile } from "../../../components/ui/IconTile";
@@ -10,6 +11,7 @@ import { useCurrentAcademy } from "../../../hooks/useCurrentAcademy";
 /** An instructor's classes. */
 export function OwnClassesSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { classes } = useCurrentAcademy();
   const activeEntries = useRoster().roster?.entries.filter(({ status }) => status === "active");
 
@@ -28,6 +30,7 @@ export function OwnClassesSection() {
             leading={<IconTile {...ACADEMY_ROLE_TILES.instructor} />}
             title={name}
             caption={formatStudentCount(id)}
+            onPress={() => navigation.navigate("Roster", { filter: id })}
           />
         ))}
         {classes.length === 0 && (

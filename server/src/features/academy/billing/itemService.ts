@@ -8,7 +8,12 @@ import { lockRosterEntries } from "../rosterEntries/queries.ts";
 import { buildItemEvent, recordLedgerEvents } from "./auditEvents.ts";
 import { listBillingEntries } from "./entryQueries.ts";
 import { createInvoiceNotFoundError, requireBalance } from "./errors.ts";
-import { listEntryInvoices, lockInvoices, postponeSettledInvoices, saveInvoiceItems } from "./invoiceQueries.ts";
+import {
+  listEntryInvoices,
+  lockInvoices,
+  postponeSettledInvoices,
+  saveInvoiceItems,
+} from "./invoiceQueries.ts";
 import { getTeachingPeriod } from "./invoiceRules.ts";
 import { issueDueInvoices } from "./issueService.ts";
 import { listRemovableItems, sumKnownAmounts, type InvoiceDraft } from "./ledger.ts";

@@ -39,8 +39,7 @@ const METHOD_NAMES = {
 };
 
 function describeItem(item: InvoiceLine, language: Language): string {
-  const amount =
-    item.amountKRW === null ? UNKNOWN_AMOUNT : formatLocalizedAmount(item.amountKRW);
+  const amount = item.amountKRW === null ? UNKNOWN_AMOUNT : formatLocalizedAmount(item.amountKRW);
   return `${describeInvoiceLine(item)[language]} ${amount[language]}`;
 }
 
