@@ -3,7 +3,7 @@ import type { InquiryChanges, NewInquiry } from "../../src/features/academy/inqu
 import { getAcademyOwner } from "./academyOwners.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 
-type InquiryOverrides = Partial<NewInquiry> & InquiryChanges & { createdAt?: Date };
+type InquiryOverrides = Partial<NewInquiry> & InquiryChanges & { createdAt?: Date; reservedEntryId?: string };
 
 export function buildNewInquiry(overrides: Partial<NewInquiry> = {}): NewInquiry {
   return {

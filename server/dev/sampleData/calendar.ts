@@ -13,10 +13,10 @@ import { formatSeoulDate, shiftDate } from "../../src/time/seoulTime.ts";
 import { insertRow, type FactoryContext } from "../factories/insertRow.ts";
 import { SAMPLE_CLASSES } from "./directoryFeatured.ts";
 
-/** Adds one of each calendar change to the coming weeks, and keeps today open. */
+/** Adds one of each calendar change to the coming weeks, and keeps the last three days open. */
 export async function insertSampleCalendar({ db, clock }: FactoryContext, accountId: string) {
   const today = formatSeoulDate(clock.now());
-  for (const date of [shiftDate(today, -1), today].filter(isPublicHoliday)) {
+  for (const date of [shiftDate(today, -2), shiftDate(today, -1), today].filter(isPublicHoliday)) {
     await insertOpenedHoliday(db, accountId, date);
   }
   await upsertClosureDays(db, accountId, {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { subDays, subHours } from "date-fns";
 import type { ChildGrade } from "../../src/domain/enums.ts";
 import { insertPhoneInquiry, updateInquiry } from "../../src/features/academy/inquiries/queries.ts";
@@ -8,6 +9,7 @@ import type { FactoryContext } from "../factories/insertRow.ts";
 import { createUser } from "../factories/users.ts";
 import { SAMPLE_USERS } from "./accounts.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
+import { SAMPLE_ROSTER } from "./roster.ts";
 
 type SampleInquiry = [
   ageHours: number,
@@ -60,7 +62,7 @@ const SAMPLE_GROUPS: { state: InquiryChanges; inquiries: SampleInquiry[] }[] = [
   {
     state: { stage: "enrolled" },
     inquiries: [
-      [900, "하린 어머님", "middle2", "서술형 문제를 자주 틀려서 상담받고 싶어요."],
+      [120, "세아 어머님", "middle2", "서술형 문제를 자주 틀려서 상담받고 싶어요."],
       [2100, "도윤 아버님", "middle1", "대치동으로 이사 왔어요. 학기 중에도 들어갈 수 있나요?"],
       [3400, "수아 어머님", "middle1", "친구 소개로 연락드려요. 같은 반에 자리가 있을까요?"],
     ],
@@ -81,6 +83,12 @@ const SAMPLE_PHONE_INQUIRY: PhoneInquiry = {
   message: "전단을 보고 전화. 예비 중1반 시간과 수강료 문의",
 };
 
+/** `guardianName` starts with the child's given name. A child who is not on the roster gets a new id. */
+function getReservedEntryId(guardianName: string): string {
+  const entry = SAMPLE_ROSTER.find(({ name }) => guardianName.startsWith(`${name.slice(1)} `));
+  return entry?.id ?? randomUUID();
+}
+
 export async function loadSampleInquiries(context: FactoryContext): Promise<void> {
   const now = context.clock.now();
   const samples = SAMPLE_GROUPS.flatMap(({ state, inquiries }) =>
@@ -99,6 +107,7 @@ export async function loadSampleInquiries(context: FactoryContext): Promise<void
       ...sample,
       academyId: SAMPLE_ACADEMY_ID,
       fromUserId: sender.id,
+      reservedEntryId: sample.stage === "enrolled" ? getReservedEntryId(sample.name) : randomUUID(),
       phone: `0100000${3501 + index}`,
     });
   }
@@ -122,6 +131,7 @@ export async function loadSampleInquiries(context: FactoryContext): Promise<void
     childGrade: "middle1",
     message: "수학 학원은 처음이에요. 수업을 한 번 들어 보고 결정할 수 있을까요?",
     stage: "enrolled",
+    reservedEntryId: getReservedEntryId(parent.displayName),
     createdAt: subDays(now, 250),
   });
 }

@@ -1,9 +1,6 @@
-import { useState } from "react";
 import { useSheet } from "../../hooks/useSheet";
-import { formatDate, getSeoulMonth } from "../../utils/dates";
-import { Sheet } from "../overlays/Sheet";
-import { MonthCalendar } from "../ui/MonthCalendar";
-import { PeriodStepper } from "../ui/PeriodStepper";
+import { formatDate } from "../../utils/dates";
+import { DateSheet } from "./DateSheet";
 import { PickerField, type PickerLabelProps } from "./PickerField";
 
 interface DateFieldProps extends PickerLabelProps {
@@ -15,40 +12,15 @@ interface DateFieldProps extends PickerLabelProps {
 
 export function DateField({ value, onChange, maxDate, ...labelProps }: DateFieldProps) {
   const sheet = useSheet();
-  const month = value?.slice(0, 7) ?? getSeoulMonth();
-  const [visibleMonth, setVisibleMonth] = useState(month);
-
-  function openCalendar() {
-    setVisibleMonth(month);
-    sheet.open();
-  }
-
-  function selectDate(date: string) {
-    onChange(date);
-    sheet.close();
-  }
-
   return (
     <>
       <PickerField
         icon="calendar-outline"
         valueText={value && formatDate(value, "fullDate")}
-        onPress={openCalendar}
+        onPress={sheet.open}
         {...labelProps}
       />
-      <Sheet title={labelProps.label} {...sheet.props}>
-        <PeriodStepper
-          month={visibleMonth}
-          onChange={setVisibleMonth}
-          maxMonth={maxDate?.slice(0, 7)}
-        />
-        <MonthCalendar
-          month={visibleMonth}
-          selectedDate={value}
-          onSelectDate={selectDate}
-          maxDate={maxDate}
-        />
-      </Sheet>
+      <DateSheet title={labelProps.label} value={value} onChange={onChange} maxDate={maxDate} {...sheet.props} />
     </>
   );
 }

@@ -2,9 +2,12 @@ import { t } from "i18next";
 import type { Schemas } from "../../api/types";
 import { formatDate, formatInstant, formatTimeOfDay } from "../dates";
 import { joinParts } from "../joinParts";
+import { preventLineBreaks } from "../preventLineBreaks";
 import type { ChildStatus } from "./presence";
 
 type ClassSession = Schemas["ClassSession"];
+
+const formatUnbrokenTime = (time: string) => preventLineBreaks(formatTimeOfDay(time));
 
 export function formatClassName({ className, isAllDay }: ClassSession): string {
   return isAllDay ? t("classCalendar.session.unnamed") : className;
@@ -13,12 +16,12 @@ export function formatClassName({ className, isAllDay }: ClassSession): string {
 export function formatClassTime({ start, end, isAllDay }: ClassSession): string {
   return isAllDay
     ? t("classCalendar.session.noTime")
-    : `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`;
+    : `${formatUnbrokenTime(start)} – ${formatUnbrokenTime(end)}`;
 }
 
 /** Returns "1월 8일 금요일 · 오후 4:00". */
 export function formatSessionStart({ date, start }: ClassSession): string {
-  return `${formatDate(date, "monthDayWeekday")} · ${formatTimeOfDay(start).replace(" ", "\u00a0")}`;
+  return `${formatDate(date, "monthDayWeekday")} · ${formatUnbrokenTime(start)}`;
 }
 
 /** Returns "오후 3:58 등원" or "In 3:58 PM". */
@@ -40,10 +43,9 @@ export function describeChildStatus({
   classSession,
 }: ChildStatus): string {
   if (classSession && !classSession.isAllDay) {
-    return `${academyName} · ${t("attendance.today.classStart", { time: formatTimeOfDay(classSession.start) })}`;
+    return `${academyName} · ${t("attendance.today.classStart", { time: formatUnbrokenTime(classSession.start) })}`;
   }
   const latestEvent = events.at(-1);
   if (!latestEvent) return academyName;
-  const nonBreakingTime = formatInstant(latestEvent.at, "time").replace(" ", "\u00a0");
-  return `${academyName} · ${nonBreakingTime}`;
+  return `${academyName} · ${preventLineBreaks(formatInstant(latestEvent.at, "time"))}`;
 }

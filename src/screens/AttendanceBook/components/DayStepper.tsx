@@ -1,12 +1,9 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Sheet } from "../../../components/overlays/Sheet";
+import { DateSheet } from "../../../components/forms/DateSheet";
 import { Row } from "../../../components/ui/Flex";
 import { Icon } from "../../../components/ui/Icon";
 import { IconButton } from "../../../components/ui/IconButton";
-import { MonthCalendar } from "../../../components/ui/MonthCalendar";
-import { PeriodStepper } from "../../../components/ui/PeriodStepper";
 import { Text } from "../../../components/ui/Text";
 import { Touchable } from "../../../components/ui/Touchable";
 import { useSheet } from "../../../hooks/useSheet";
@@ -20,19 +17,6 @@ interface DayStepperProps {
 export function DayStepper({ date, onChange }: DayStepperProps) {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const month = date.slice(0, 7);
-  const [visibleMonth, setVisibleMonth] = useState(month);
-
-  function openCalendar() {
-    setVisibleMonth(month);
-    sheet.open();
-  }
-
-  function selectDate(selectedDate: string) {
-    onChange(selectedDate);
-    sheet.close();
-  }
-
   return (
     <Row>
       <IconButton
@@ -40,7 +24,7 @@ export function DayStepper({ date, onChange }: DayStepperProps) {
         label={t("attendance.book.previousDay")}
         onPress={() => onChange(shiftDate(date, -1))}
       />
-      <Touchable onPress={openCalendar} style={styles.date}>
+      <Touchable onPress={sheet.open} style={styles.date}>
         <Row gap="sm" justify="center">
           <Text aria-live="polite" variant="heading">
             {formatDate(date, "monthDayWeekday")}
@@ -53,10 +37,7 @@ export function DayStepper({ date, onChange }: DayStepperProps) {
         label={t("attendance.book.nextDay")}
         onPress={() => onChange(shiftDate(date, 1))}
       />
-      <Sheet title={t("attendance.book.chooseDate")} {...sheet.props}>
-        <PeriodStepper month={visibleMonth} onChange={setVisibleMonth} />
-        <MonthCalendar month={visibleMonth} selectedDate={date} onSelectDate={selectDate} />
-      </Sheet>
+      <DateSheet title={t("attendance.book.chooseDate")} value={date} onChange={onChange} {...sheet.props} />
     </Row>
   );
 }

@@ -9,9 +9,9 @@ import { Text } from "../../../components/ui/Text";
 import { isUnchecked, type RollCallStudent } from "../../../utils/attendance/rollCall";
 import { formatClassTime } from "../../../utils/attendance/text";
 import { formatDate } from "../../../utils/dates";
+import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 
 const STATUSES = ["present", "late", "absent"] as const;
-const NO_BREAK_SPACE = "\u00a0";
 
 interface RollCallSummaryProps {
   classSession: Schemas["ClassSession"];
@@ -37,7 +37,7 @@ export function RollCallSummary({ classSession, instructorNames, students }: Rol
     <Card gap="sm">
       <Row wrap gap="sm">
         <Text variant="caption" color="textMuted">
-          {captionParts.map((part) => part.replaceAll(" ", NO_BREAK_SPACE)).join(" · ")}
+          {captionParts.map(preventLineBreaks).join(" · ")}
         </Text>
         <SessionKindTag classSession={classSession} />
       </Row>
