@@ -14,7 +14,7 @@ import { insertRow, insertRows, type FactoryContext } from "../factories/insertR
 import { SAMPLE_CHILD_ID } from "./accounts.ts";
 import { insertSampleCalendar } from "./calendar.ts";
 import { SAMPLE_ACADEMY_ID } from "./directory.ts";
-import { SAMPLE_STAFF } from "./members.ts";
+import { SAMPLE_INSTRUCTOR_CLASS_IDS, SAMPLE_STAFF } from "./members.ts";
 import { SAMPLE_ENROLLED_MONTH_COUNT, SAMPLE_ROSTER } from "./roster.ts";
 import { SeededRandom } from "./SeededRandom.ts";
 
@@ -85,6 +85,7 @@ function buildRecords(lessons: Lesson[], now: Date) {
 function buildAbsenceReports(lessons: Lesson[], now: Date) {
   const comingLessons = lessons.filter(
     ({ classSession, student }) =>
+      SAMPLE_INSTRUCTOR_CLASS_IDS.includes(classSession.classId) &&
       student.childId &&
       student.childId !== SAMPLE_CHILD_ID &&
       getSessionPeriod(classSession).startsAt > now,

@@ -20,6 +20,8 @@ export const SAMPLE_STAFF = {
   },
 } satisfies Record<string, Partial<UserFields>>;
 
+export const SAMPLE_INSTRUCTOR_CLASS_IDS: string[] = [SAMPLE_CLASSES[0].id, SAMPLE_CLASSES[1].id, SAMPLE_CLASSES[3].id];
+
 async function insertSampleClasses(context: FactoryContext): Promise<void> {
   const { accountId } = await getAcademyOwner(context, SAMPLE_ACADEMY_ID);
   const classRows = SAMPLE_CLASSES.map(({ id, name }) => ({ id, name, accountId }));
@@ -33,13 +35,12 @@ async function insertSampleClasses(context: FactoryContext): Promise<void> {
 /** Loads the sample academy's classes, its manager, and an instructor with a class on every day. */
 export async function loadSampleMembers(context: FactoryContext): Promise<void> {
   const { manager, instructor } = SAMPLE_STAFF;
-  const classIds = [SAMPLE_CLASSES[0].id, SAMPLE_CLASSES[1].id, SAMPLE_CLASSES[3].id];
   await insertSampleClasses(context);
   await createAcademyMember(context, SAMPLE_ACADEMY_ID, { role: "manager" }, manager);
   await createAcademyMember(
     context,
     SAMPLE_ACADEMY_ID,
-    { role: "instructor", classIds },
+    { role: "instructor", classIds: SAMPLE_INSTRUCTOR_CLASS_IDS },
     instructor,
   );
 }
