@@ -44,6 +44,7 @@ export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
 
   const listedStudents = classSession?.state === "scheduled" ? students : [];
   const remainingStudents = listRemainingStudents(listedStudents);
+  const canMarkAll = listedStudents.length > 0 && !isFuture;
   const selectedStudent = listedStudents.find(({ id }) => id === studentSheet.record);
   const openCalendar = () => navigation.navigate("AcademyCalendar", { date }, { pop: true });
 
@@ -71,7 +72,10 @@ export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
         />
       }
       footer={
-        listedStudents.length > 0 && !isFuture ? (
+        canMarkAll && (
+          <>
+          {/* Above the list, a banner that comes and goes would move the rows between two marks. */}
+          <StaleDataBanner query={query} />
           <Button
             label={
               remainingStudents.length > 0
@@ -81,7 +85,8 @@ export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
             disabled={remainingStudents.length === 0}
             onPress={() => markAllPresent(remainingStudents)}
           />
-        ) : undefined
+          </>
+        )
       }
     >
       <VirtualList
@@ -102,7 +107,7 @@ export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
         header={
           classSession && (
             <Column gap="md" style={styles.header}>
-              <StaleDataBanner query={query} />
+              {!canMarkAll && <StaleDataBanner query={query} />}
               <RefusedEdits operationIds={["updateRollCall"]} />
               <RollCallSummary
                 classSession={classSession}
