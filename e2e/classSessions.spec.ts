@@ -95,7 +95,7 @@ test("closing the academy for today notifies a family", async ({ app, server }) 
   await app.openScreen("AcademyCalendar");
 
   await app.pressButton("Add closure");
-  await app.pressButton("Close the academy");
+  await app.pressButton("Close on these days");
 
   await expect.poll(() => listPushes(server, parent)).toMatchObject([{ title: "휴원 안내" }]);
 });

@@ -3,7 +3,8 @@ import type { InquiryChanges, NewInquiry } from "../../src/features/academy/inqu
 import { getAcademyOwner } from "./academyOwners.ts";
 import { insertRow, type FactoryContext } from "./insertRow.ts";
 
-type InquiryOverrides = Partial<NewInquiry> & InquiryChanges & { createdAt?: Date; reservedEntryId?: string };
+type InquiryOverrides = Partial<NewInquiry> &
+  InquiryChanges & { createdAt?: Date; reservedEntryId?: string };
 
 export function buildNewInquiry(overrides: Partial<NewInquiry> = {}): NewInquiry {
   return {

@@ -20,7 +20,11 @@ export const SAMPLE_STAFF = {
   },
 } satisfies Record<string, Partial<UserFields>>;
 
-export const SAMPLE_INSTRUCTOR_CLASS_IDS: string[] = [SAMPLE_CLASSES[0].id, SAMPLE_CLASSES[1].id, SAMPLE_CLASSES[3].id];
+export const SAMPLE_INSTRUCTOR_CLASS_IDS: string[] = [
+  SAMPLE_CLASSES[0].id,
+  SAMPLE_CLASSES[1].id,
+  SAMPLE_CLASSES[3].id,
+];
 
 async function insertSampleClasses(context: FactoryContext): Promise<void> {
   const { accountId } = await getAcademyOwner(context, SAMPLE_ACADEMY_ID);

@@ -20,7 +20,13 @@ export function DateField({ value, onChange, maxDate, ...labelProps }: DateField
         onPress={sheet.open}
         {...labelProps}
       />
-      <DateSheet title={labelProps.label} value={value} onChange={onChange} maxDate={maxDate} {...sheet.props} />
+      <DateSheet
+        title={labelProps.label}
+        value={value}
+        onChange={onChange}
+        maxDate={maxDate}
+        {...sheet.props}
+      />
     </>
   );
 }

@@ -16,6 +16,8 @@ interface ChipProps extends Omit<TouchableProps, "children"> {
   trailingIcon?: IconName;
   /** The smaller, outlined form for an action inside a card. */
   isCompact?: boolean;
+  /** Fills its share of the row, and so needs less padding. */
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -25,6 +27,8 @@ export function Chip({
   icon,
   trailingIcon,
   isCompact,
+  isStretched,
+  style,
   onPress,
   ...props
 }: ChipProps) {
@@ -43,6 +47,7 @@ export function Chip({
       role={role}
       aria-checked={role === "button" ? undefined : isSelected}
       onPress={handlePress}
+      style={[isStretched && styles.stretched, style]}
       {...props}
     >
       <Row
@@ -52,6 +57,7 @@ export function Chip({
           styles.pill,
           isOnSurface && styles.onSurface,
           isCompact && styles.compact,
+          isStretched && styles.stretchedPill,
           isSelected && styles.selected,
         ]}
       >
@@ -88,5 +94,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  stretched: { flexGrow: 1 },
+  stretchedPill: { paddingHorizontal: SPACE.xs },
   selected: { ...DASHED_BORDER, borderColor: colors.primary, backgroundColor: colors.primarySoft },
 }));

@@ -34,7 +34,8 @@ export function ChipSelect<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[layout === "segments" && styles.segment, layout === "grid" && styles.gridCell]}
+          isStretched={layout === "segments" || layout === "grid"}
+          style={layout === "grid" && styles.gridCell}
         />
       ))}
     </ChipRow>
@@ -42,6 +43,5 @@ export function ChipSelect<Value>({
 }
 
 const styles = StyleSheet.create({
-  segment: { flexGrow: 1 },
-  gridCell: { flexGrow: 1, flexBasis: "21%" },
+  gridCell: { flexBasis: "21%" },
 });

@@ -24,7 +24,7 @@ export const classCalendar: Translation<typeof ko.classCalendar> = {
     startDate: "First day",
     endDate: "Last day",
     endBeforeStart: "Choose the first day or a later one.",
-    submit: "Close the academy",
+    submit: "Close on these days",
     removeDay: "Reopen this day",
     removeRange: "Reopen all its days",
     removeTitle: "Reopen {{dates}}?",

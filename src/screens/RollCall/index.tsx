@@ -74,17 +74,17 @@ export function RollCallScreen({ route, navigation }: ScreenProps<"RollCall">) {
       footer={
         canMarkAll && (
           <>
-          {/* Above the list, a banner that comes and goes would move the rows between two marks. */}
-          <StaleDataBanner query={query} />
-          <Button
-            label={
-              remainingStudents.length > 0
-                ? t("rollCall.markRemaining", { count: remainingStudents.length })
-                : t("rollCall.noneRemaining")
-            }
-            disabled={remainingStudents.length === 0}
-            onPress={() => markAllPresent(remainingStudents)}
-          />
+            {/* Above the list, a banner that comes and goes would move the rows between two marks. */}
+            <StaleDataBanner query={query} />
+            <Button
+              label={
+                remainingStudents.length > 0
+                  ? t("rollCall.markRemaining", { count: remainingStudents.length })
+                  : t("rollCall.noneRemaining")
+              }
+              disabled={remainingStudents.length === 0}
+              onPress={() => markAllPresent(remainingStudents)}
+            />
           </>
         )
       }

@@ -37,7 +37,12 @@ export function DayStepper({ date, onChange }: DayStepperProps) {
         label={t("attendance.book.nextDay")}
         onPress={() => onChange(shiftDate(date, 1))}
       />
-      <DateSheet title={t("attendance.book.chooseDate")} value={date} onChange={onChange} {...sheet.props} />
+      <DateSheet
+        title={t("attendance.book.chooseDate")}
+        value={date}
+        onChange={onChange}
+        {...sheet.props}
+      />
     </Row>
   );
 }
