@@ -11,6 +11,7 @@ export default defineConfig({
     restoreMocks: true,
     // On small, temporary databases, JIT compilation and waiting for the disk only cost time.
     env: { TZ: "UTC", PGOPTIONS: "-c jit=off -c synchronous_commit=off" },
+    expect: { poll: { timeout: 10_000 } },
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

@@ -23,10 +23,6 @@ let stopEditQueue: () => void;
 
 beforeAll(async () => {
   await initializeTranslations();
-  // A garbage collection timer would keep the Jest worker alive.
-  queryClient.setQueryDefaults([], { gcTime: Infinity });
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
 });
 
 beforeEach(async () => {

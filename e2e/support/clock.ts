@@ -20,6 +20,7 @@ export async function shiftBrowserClock(context: BrowserContext): Promise<void> 
     Date.now = () => getSystemTime() + offsetMs;
     window.Date = new Proxy(Date, {
       construct: (target, values, newTarget): object =>
+        // eslint-disable-next-line @typescript-eslint/no-unsafe-return -- Reflect.construct returns any.
         Reflect.construct(target, values.length > 0 ? values : [target.now()], newTarget),
     });
   }, CLOCK_OFFSET_MS);
