@@ -28,6 +28,9 @@ export function addToComparison(
   academy: ComparableAcademy,
   course = academy.price?.course ?? null,
 ): boolean {
+  // The column's snapshot holds the course that the user chose, which `course` must not replace.
+  if (findComparisonEntry(academy.id)) return true;
+
   const isInserted = insertComparisonEntry({
     academyId: academy.id,
     courseId: course?.id ?? null,

@@ -128,6 +128,18 @@ describe("CompareScreen", () => {
     expect(await screen.findByText("한걸음 has closed, so it isn't ranked.")).toBeOnTheScreen();
   });
 
+  it("keeps the chosen course offline when its academy is added again", async () => {
+    const chosenCourse = buildCourse({ name: "고등 심화" });
+    const academy = buildAcademy({ courses: [buildCourse(), chosenCourse] });
+    addToComparison(academy, chosenCourse);
+    onlineManager.setOnline(false);
+
+    addToComparison(academy);
+    await renderScreen(CompareScreen);
+
+    expect(await screen.findByText("고등 심화")).toBeOnTheScreen();
+  });
+
   it("shows the stored course offline when the listing is not cached", async () => {
     onlineManager.setOnline(false);
     compareAcademy({ monthlyFeeKRW: 320_000, monthlyMinutes: 960 });
