@@ -76,6 +76,7 @@ test("blocks and account deletion", async ({ app, page, server, t, captureScreen
   await page.getByRole("switch").click();
   await captureScreen("community-delete-account");
   await app.openScreen("Thread", { postId: crypto.randomUUID() });
+  await expect(page.getByText(t("community.thread.unavailableTitle"))).toBeVisible();
   await captureScreen("community-thread-unavailable");
   await app.openScreen("BlockedUsers");
   await captureScreen("community-blocks-empty");

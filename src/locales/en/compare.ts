@@ -34,11 +34,11 @@ export const compare: Translation<typeof ko.compare> = {
   partialHint:
     "A total is partial when the fee or the hours are unknown. Enter them to rank it too.",
   currencyNote: "In KRW",
-  approximateAmount: "~{{amount}}",
+  approximateAmount: "≈{{amount}}",
   reset: "Reset",
   notes: {
     entered: "* Entered by you, not from the listing.",
-    approximate: "~ Approximate, so rate × hours may differ a little from the fee.",
+    approximate: "≈ Approximate, so rate × hours may differ a little from the fee.",
     textbooks: "Textbooks aren't in a total unless the table shows them.",
   },
   course: {

@@ -26,7 +26,7 @@ export const academyDetail = {
   basementFloor: "지하 {{floor}}층",
   openedOn: "개원일",
   figures: {
-    openedIn: "{{year}}년 개원",
+    openedIn: "{{year}} 개원",
     years: "{{count}}년",
     firstYear: "첫해",
     capacity: { label: "동시 정원", value: "{{amount}}명" },

@@ -108,6 +108,12 @@ describe("AcademyDetailScreen", () => {
     expect(await screen.findByText("4F · English · ₩290,000 /mo")).toBeOnTheScreen();
   });
 
+  it("labels an instructorCount of 1 in the singular", async () => {
+    await renderDetail({ instructors: [], instructorCount: 1 });
+
+    expect(screen.getByText("Teacher")).toBeOnTheScreen();
+  });
+
   it("dials the listed number", async () => {
     await renderDetail({ phone: "025550100" });
 

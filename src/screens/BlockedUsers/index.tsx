@@ -10,12 +10,13 @@ import { BlockRow } from "./components/BlockRow";
 export function BlockedUsersScreen() {
   const { t } = useTranslation();
   const query = useBlocks();
+  const hasBlocks = query.data?.pages.some((page) => page.items.length > 0);
   return (
     <StackScreen title={t("community.blocks.title")}>
       <PagedList
         query={query}
         skeleton={<ListCardShape rowCount={3} />}
-        header={<Footnote>{t("community.blocks.note")}</Footnote>}
+        header={hasBlocks && <Footnote>{t("community.blocks.note")}</Footnote>}
         renderItem={(block) => <BlockRow block={block} />}
         emptyState={
           <EmptyState

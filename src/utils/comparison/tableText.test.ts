@@ -134,9 +134,9 @@ describe("formatRateCell and formatHoursCell", () => {
   it.each([
     [320_000, 960, "20,000", "16h"],
     [252_000, 1512, "10,000", "25.2h"],
-    [260_000, 1300, "12,000", "~22h"],
-    [104_000, 520, "12,000", "~8.7h"],
-    [100_000, 180, "~33,333", "3h"],
+    [260_000, 1300, "12,000", "≈22h"],
+    [104_000, 520, "12,000", "≈8.7h"],
+    [100_000, 180, "≈33,333", "3h"],
   ])("formats %i KRW for %i minutes as %s × %s", (monthlyFeeKRW, monthlyMinutes, rate, hours) => {
     const column = createCourseColumn({ monthlyFeeKRW, monthlyMinutes });
 

@@ -4,7 +4,7 @@ import { formatCourseRate, formatPriceComparison, formatUsualRange } from "./pri
 it.each([
   { basis: "hourly", differencePercent: -13, expected: "13% less an hour" },
   { basis: "hourly", differencePercent: 4, expected: "Average hourly rate" },
-  { basis: "hourly", differencePercent: 130, expected: "~2.3× the hourly avg" },
+  { basis: "hourly", differencePercent: 130, expected: "≈2.3× the hourly avg" },
   { basis: "monthly", differencePercent: 18, expected: "18% above avg" },
   { basis: "monthly", differencePercent: null, expected: "Check the hours" },
 ])("formats a $basis difference of $differencePercent", ({ expected, ...comparison }) => {
@@ -13,7 +13,7 @@ it.each([
 
 it.each([
   { monthlyMinutes: 960, expected: "₩15,000" },
-  { monthlyMinutes: 1260, expected: "~₩11,429" },
+  { monthlyMinutes: 1260, expected: "≈₩11,429" },
   { monthlyMinutes: null, expected: null },
 ])("formats the rate of 240,000 for $monthlyMinutes minutes", ({ monthlyMinutes, expected }) => {
   expect(formatCourseRate(buildCourse({ monthlyFeeKRW: 240_000, monthlyMinutes }))).toBe(expected);
@@ -28,7 +28,7 @@ describe("formatUsualRange", () => {
   };
 
   it("omits the academy's own type", () => {
-    expect(formatUsualRange(range, "tutoring")).toBe("Local: usually ~₩190K–280K");
+    expect(formatUsualRange(range, "tutoring")).toBe("Local: usually ≈₩190K–280K");
   });
 
   it("names another type that the prices are calculated from", () => {

@@ -22,7 +22,7 @@ export function KeyFigures({ academy }: { academy: Schemas["Academy"] }) {
   const statistics = counts.flatMap<{ label: string; value: string }>(({ name, count }) => {
     if (!count) return [];
     const value = t(`academyDetail.figures.${name}.value`, { amount: formatNumber(count) });
-    return { label: t(`academyDetail.figures.${name}.label`), value };
+    return { label: t(`academyDetail.figures.${name}.label`, { count }), value };
   });
   if (openedOn && academy.status === "open") {
     const count = countYearsOpen(openedOn, today);

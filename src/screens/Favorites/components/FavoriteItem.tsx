@@ -21,22 +21,27 @@ export function FavoriteItem({ favorite, noteText, showsRoad }: FavoriteItemProp
   const navigation = useNavigation();
   const styles = useStyles();
   const { id: academyId, card, priceSelection } = favorite;
-  const button = <FavoriteButton academy={favorite} priceSelection={priceSelection} />;
+  const footer = (
+    <Row gap="sm" style={styles.footer}>
+      {noteText !== undefined && <Icon name="create-outline" size={17} color="textMuted" />}
+      <Column fill>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {noteText ?? card?.price?.course.name ?? card?.road}
+        </Text>
+      </Column>
+      <FavoriteButton academy={favorite} priceSelection={priceSelection} />
+    </Row>
+  );
 
   if (!card) {
     return (
       <Card variant="list">
-        <Row gap="sm">
-          <Column fill>
-            <ListRow
-              leading={<IconTile icon="school" tone="neutral" />}
-              title={favorite.name}
-              hasChevron={false}
-              onPress={() => navigation.navigate("AcademyDetail", { academyId, priceSelection })}
-            />
-          </Column>
-          {button}
-        </Row>
+        <ListRow
+          leading={<IconTile icon="school" tone="neutral" size={40} />}
+          title={favorite.name}
+          onPress={() => navigation.navigate("AcademyDetail", { academyId, priceSelection })}
+        />
+        {footer}
       </Card>
     );
   }
@@ -45,19 +50,9 @@ export function FavoriteItem({ favorite, noteText, showsRoad }: FavoriteItemProp
     <AcademyCard
       academy={card}
       priceSelection={priceSelection}
-      firstAreaLevel="sido"
+      firstAreaLevel="sigungu"
       showsRoad={showsRoad}
-      footer={
-        <Row gap="sm" style={styles.footer}>
-          {noteText !== undefined && <Icon name="create-outline" size={17} color="textMuted" />}
-          <Column fill>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {noteText ?? card.price?.course.name ?? card.road}
-            </Text>
-          </Column>
-          {button}
-        </Row>
-      }
+      footer={footer}
     />
   );
 }
