@@ -19,11 +19,20 @@ test(
 
     await expect(page.getByText("Checked In!")).toBeVisible();
     await expect.poll(() => listPushes(server, parent)).toMatchObject([{ title: "In" }]);
-    await app.launch({ user: parent });
-    await app.openTab("Home");
-    await expect(page.getByText("민준 has arrived")).toBeVisible();
   },
 );
+
+test("a parent's home shows a scanned arrival", async ({ app, page, server }) => {
+  const { student, parent, code } = await createScanningFamily(server, "도착확인학원");
+  await server.callApi(student, "recordScan", {
+    body: { ...code, ...createPositionAtDistance(80) },
+  });
+
+  await app.launch({ user: parent });
+  await app.openTab("Home");
+
+  await expect(page.getByText("민준 has arrived")).toBeVisible();
+});
 
 test(
   "a scan 400 m from the academy is rejected and sends no push",

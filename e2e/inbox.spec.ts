@@ -18,7 +18,7 @@ test("a director's notice is pushed to the student", async ({ app, page, server,
 
   await expect.poll(() => listPushes(server, student)).toHaveLength(1);
   const { items } = await server.callApi(student, "listInboxItems", { query: {} });
-  expect(JSON.stringify(items)).toContain("Classes resume on Tuesday.");
+  expect(items).toMatchObject([{ content: { body: "Classes resume on Tuesday." } }]);
 });
 
 test("a notice that a student opens from its push is marked read", async ({
@@ -77,12 +77,7 @@ test("grades typed offline are pending, then reach the parent", async ({
   await expect(page.getByRole("button", { name: /Unit 3 test/ })).toContainText("87.5");
 });
 
-test("a parent reads the edited report offline after the director sends it", async ({
-  app,
-  page,
-  server,
-  t,
-}) => {
+test("a director's edited report reaches the parent", async ({ app, page, server, t }) => {
   const { director, parent, rosterEntry } = await createRosterFamily(server, "리포트시험학원");
   await app.launch({ user: director });
   await app.openScreen("ReportList");
@@ -92,8 +87,26 @@ test("a parent reads the edited report offline after the director sends it", asy
   await page.getByLabel("Report text").fill("A strong month.");
   await app.pressButton("Send");
   await app.pressButton("Send now");
-  await expect(page.getByText("Sent reports")).toBeVisible();
 
+  await expect(page.getByText("Sent reports")).toBeVisible();
+  const { items } = await server.callApi(parent, "listInboxItems", { query: {} });
+  expect(items).toMatchObject([{ content: { body: "A strong month." } }]);
+});
+
+test("a parent reads a report offline after a restart", async ({ app, page, server }) => {
+  const { director, parent, academy, rosterEntry } = await createRosterFamily(
+    server,
+    "리포트읽기학원",
+  );
+  const { reportIds } = await server.callApi(director, "generateReports", {
+    path: { academyId: academy.id },
+    body: { period: "2026-12", language: "en", rosterEntryIds: [rosterEntry.id] },
+  });
+  const path = { academyId: academy.id, reportId: reportIds[0] };
+  const body = { body: "A strong month.", isAiDraft: false };
+  await server.callApi(director, "updateReportDraft", { path, body });
+  const { id, revision } = await server.callApi(director, "getReport", { path });
+  await server.callApi(director, "sendReports", { path, body: { reports: [{ id, revision }] } });
   await app.launch({ user: parent });
   await app.openTab("Home");
   await app.pressButton("Inbox, unread items");

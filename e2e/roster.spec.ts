@@ -1,3 +1,4 @@
+import { addStudent } from "./support/billing";
 import { expect, test } from "./support/fixtures";
 import { listPushes } from "./support/pushes";
 import { createRosterFamily } from "./support/roster";
@@ -39,13 +40,8 @@ test("a pause is stored with its date", async ({ app, server }) => {
     });
 });
 
-test("a parent links a child by code and adds the offered enrollment", async ({
-  app,
-  page,
-  server,
-}) => {
+test("a director adds a student and issues their invite code", async ({ app, page, server }) => {
   const { director, academy } = await server.createAcademyOwner("초대수학학원");
-  const { parent } = await server.createFamily();
   await app.launch({ user: director });
   await app.openTab("Home");
   await app.pressButton("Students");
@@ -54,11 +50,35 @@ test("a parent links a child by code and adds the offered enrollment", async ({
   await page.getByLabel("Monthly fee").fill("280000");
   await app.pressButton("Save");
   await page.getByRole("button", { name: "김민준" }).click();
-  await page.getByRole("button", { name: "Invite a parent" }).click();
-  const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
 
+  await page.getByRole("button", { name: "Invite a parent" }).click();
+
+  const code = await page.getByText(/^\w{5}-\w{5}$/).innerText();
+  const parent = await server.createUser("parent");
+  const invite = await server.callApi(parent, "previewRosterInvite", { body: { code } });
+  expect(invite).toMatchObject({
+    academyId: academy.id,
+    studentName: "김민준",
+    amountKRW: 280_000,
+  });
+});
+
+test("a parent who links a child by code can add the offered enrollment", async ({
+  app,
+  page,
+  server,
+}) => {
+  const owner = await server.createAcademyOwner("연결수학학원");
+  const { director, academy, rosterEntry } = await addStudent(server, owner, {
+    amountKRW: 280_000,
+  });
+  const { code } = await server.callApi(director, "issueRosterInvite", {
+    path: { academyId: academy.id, rosterEntryId: rosterEntry.id },
+  });
+  const { parent } = await server.createFamily();
   await app.launch({ user: parent });
   await app.openTab("Home");
+
   await app.pressButton("Enter an academy code");
   await page.getByLabel("Invite code", { exact: true }).fill(code);
   await app.pressButton("Next");
