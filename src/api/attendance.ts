@@ -43,6 +43,6 @@ export function correctAttendanceEvent(input: RequestInput<"correctAttendanceEve
   return callApi("correctAttendanceEvent", input);
 }
 
-export function deleteAttendanceEvent(input: RequestInput<"deleteAttendanceEvent">) {
-  return callApi("deleteAttendanceEvent", input);
+export function deleteAttendanceEvent(input: RequestInput<"deleteAttendanceEvent">, options: RequestOptions) {
+  return callApi("deleteAttendanceEvent", input, options);
 }

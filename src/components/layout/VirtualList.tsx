@@ -5,6 +5,7 @@ import { SPACE } from "../../constants/theme";
 import type { Action } from "../../hooks/useAction";
 import { Column } from "../ui/Flex";
 import { useScrollProps } from "./useScrollProps";
+import { VirtualListCell } from "./VirtualListCell";
 
 export interface VirtualListProps<Item> {
   items: Item[] | undefined;
@@ -42,6 +43,7 @@ export function VirtualList<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <View style={!isContiguous && styles.spacedItem}>{renderItem(item, index)}</View>
       )}
+      CellRendererComponent={VirtualListCell}
       ListHeaderComponent={
         <Column gap={isContiguous ? undefined : "md"}>
           {header}

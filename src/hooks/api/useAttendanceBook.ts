@@ -57,8 +57,7 @@ export function useCorrectAttendanceEvent() {
 }
 
 export function useDeleteAttendanceEvent() {
-  return useMutation({
-    mutationFn: attendanceApi.deleteAttendanceEvent,
-    meta: { invalidates: ACADEMY_ATTENDANCE_QUERIES },
+  return useIdempotentMutation(attendanceApi.deleteAttendanceEvent, {
+    invalidates: ACADEMY_ATTENDANCE_QUERIES,
   });
 }

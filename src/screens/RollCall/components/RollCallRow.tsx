@@ -79,16 +79,15 @@ function MarkButton({ status, isSelected, onPress }: MarkButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { tone } = PRESENCE_TILES[status];
-  const selectedStyle = {
-    borderColor: colors[`${tone}Text`],
-    backgroundColor: colors[`${tone}Soft`],
-  };
+  const colorStyle = isSelected
+    ? { borderColor: colors[`${tone}Text`], backgroundColor: colors[`${tone}Soft`] }
+    : { borderColor: colors.surface, backgroundColor: colors.neutralSoft };
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.button, isSelected && selectedStyle]}
+      style={[styles.button, colorStyle]}
     >
       <Text
         variant="tag"
@@ -115,7 +114,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: SPACE.xs,
     borderWidth: 1,
-    borderColor: "transparent",
     borderRadius: RADIUS.input,
   },
 });
