@@ -43,6 +43,9 @@ export function correctAttendanceEvent(input: RequestInput<"correctAttendanceEve
   return callApi("correctAttendanceEvent", input);
 }
 
-export function deleteAttendanceEvent(input: RequestInput<"deleteAttendanceEvent">, options: RequestOptions) {
+export function deleteAttendanceEvent(
+  input: RequestInput<"deleteAttendanceEvent">,
+  options: RequestOptions,
+) {
   return callApi("deleteAttendanceEvent", input, options);
 }

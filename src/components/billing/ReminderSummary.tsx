@@ -6,6 +6,7 @@ import { useRoster } from "../../hooks/api/useRoster";
 import { createStylesHook } from "../../hooks/createStylesHook";
 import { useStudentNames } from "../../hooks/useStudentNames";
 import { formatMoney } from "../../utils/money";
+import { preventLineBreaks } from "../../utils/preventLineBreaks";
 import { Banner } from "../ui/Banner";
 import { Column, Row } from "../ui/Flex";
 import { Footnote } from "../ui/Footnote";
@@ -45,7 +46,7 @@ function StudentGroupRow({ icon, tone, title, students }: StudentGroupRowProps) 
     .map(({ id, name }) => {
       const balanceKRW = balancesById.get(id);
       const label = formatStudentName(id, name);
-      return balanceKRW ? `${label} ${formatMoney(balanceKRW)}` : label;
+      return preventLineBreaks(balanceKRW ? `${label} ${formatMoney(balanceKRW)}` : label);
     })
     .join(", ");
   const count = entries.length - listedEntries.length;

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { View } from "react-native";
 import { pressButton } from "../../../test/pressButton";
@@ -20,13 +20,16 @@ function FilteredList({ remainingId }) {
 }
 
 it.each([
-["removed", "first"],
-["moved", "second"],
+  ["removed", "first"],
+  ["moved", "second"],
 ])("does not throw for a late layout event of a %s row", async (_change, remainingId) => {
   await renderScreen(() => <FilteredList remainingId={remainingId} />);
-  const { onLayout } = screen.UNSAFE_getAllByType(View).find(({ props }) => props.index === 1).props;
+  const { onLayout } = screen
+    .UNSAFE_getAllByType(View)
+    .find(({ props }) => props.index === 1).props;
 
   await pressButton("Filter");
 
-  expect(() => onLayout({ nativeEvent: { layout: { width: 1, height: 1 } } })).not.toThrow();
+  const event = { nativeEvent: { layout: { width: 1, height: 1 } } };
+  expect(() => act(() => onLayout(event))).not.toThrow();
 });

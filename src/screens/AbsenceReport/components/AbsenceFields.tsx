@@ -40,7 +40,12 @@ export function AbsenceFields({ control }: { control: Control<AbsenceValues> }) 
         </FormField>
         <FormField control={control} name="reason" isRequired>
           {(field) => (
-            <ChipField label={t("absenceReports.form.reasonLabel")} options={reasons} {...field} />
+            <ChipField
+              layout="segments"
+              label={t("absenceReports.form.reasonLabel")}
+              options={reasons}
+              {...field}
+            />
           )}
         </FormField>
         <FormField control={control} name="note">

@@ -45,6 +45,7 @@ export function ContactFields({ control }: { control: Control<RosterEntryValues>
             {(field) => (
               <ChipField
                 isLabelHidden
+                layout="segments"
                 label={t("rosterRecord.contacts.relationOf", { number: index + 1 })}
                 options={options}
                 {...field}
