@@ -8,7 +8,11 @@ import { findLastRecord, findNextClass, formatAlarmSummary } from "./childAlarm"
 it.each([
   { ageSeconds: 60, stoppedAt: null, expected: /Still sounding$/ },
   { ageSeconds: 300, stoppedAt: null, expected: /No word that it stopped$/ },
-  { ageSeconds: 300, stoppedAt: "2027-01-08T07:02:00Z", expected: /Stopped at 4:02\sPM$/ },
+  {
+    ageSeconds: 300,
+    stoppedAt: "2027-01-08T07:02:00Z",
+    expected: /^4 min ago · Stopped at 4:02\sPM$/,
+  },
 ])("summarizes an alarm as $expected after $ageSeconds s", ({ expected, ...alarm }) => {
   expect(formatAlarmSummary({ ...alarm, startedAt: "2027-01-08T07:01:00Z" })).toMatch(expected);
 });

@@ -20,7 +20,7 @@ export function getAlarmPhase(alarm: Alarm | null): "active" | "stopped" | "safe
 
 /** Returns "4:01 PM · 1 min ago · Still sounding" or "5 min ago · Stopped at 4:02 PM". */
 export function formatAlarmSummary({ startedAt, ageSeconds, stoppedAt }: Alarm): string {
-  const age = formatAge(startedAt, addSeconds(startedAt, ageSeconds));
+  const age = formatAge(stoppedAt ?? startedAt, addSeconds(startedAt, ageSeconds));
   if (stoppedAt) {
     return `${age} · ${t("alarm.guardian.stoppedAt", { time: formatInstant(stoppedAt, "time") })}`;
   }

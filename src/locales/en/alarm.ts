@@ -89,7 +89,7 @@ export const alarm: Translation<typeof ko.alarm> = {
     nextClass: {
       title: "Next class",
       at: "{{academy}} at {{time}}",
-      none: "No more classes today at linked academies",
+      none: "No more classes today",
     },
   },
 };

@@ -89,7 +89,7 @@ export const alarm = {
     nextClass: {
       title: "다음 일정",
       at: "{{academy}} {{time}}",
-      none: "연결된 학원에 오늘 남은 수업이 없어요",
+      none: "오늘 남은 수업이 없어요",
     },
   },
 };

@@ -45,16 +45,18 @@ export function AlarmHeader({ childName, alarm, children }: AlarmHeaderProps) {
       </Touchable>
       <Column aria-live="polite" gap="sm" align="center">
         <Ionicons aria-hidden name={icon} size={56} color={FULL_SCREEN_COLORS.text} />
-        <DisplayHeading
-          align="center"
-          numberOfLines={3}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.heading}
-        >
-          {alarm
-            ? t(`alarm.guardian.${phase}`, { name: formatSubjectName(childName) })
-            : t("alarm.guardian.title")}
-        </DisplayHeading>
+        <Column justify="center" style={styles.headingFrame}>
+          <DisplayHeading
+            align="center"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.heading}
+          >
+            {alarm
+              ? t(`alarm.guardian.${phase}`, { name: formatSubjectName(childName) })
+              : t("alarm.guardian.title")}
+          </DisplayHeading>
+        </Column>
         {/* The space keeps the line's height, so that no button moves when the alarm has loaded. */}
         <FullScreenText>{alarm ? formatAlarmSummary(alarm) : "\u00a0"}</FullScreenText>
       </Column>
@@ -66,5 +68,7 @@ export function AlarmHeader({ childName, alarm, children }: AlarmHeaderProps) {
 const styles = StyleSheet.create({
   header: { paddingTop: SPACE.xxl, paddingHorizontal: SPACE.xl, paddingBottom: CARD_OVERLAP + 32 },
   backButton: { position: "absolute", top: 6, left: SPACE.xs, zIndex: 1, alignItems: "center" },
+  // Two lines, so that no button moves when a longer heading replaces the first.
+  headingFrame: { minHeight: 72 },
   heading: { fontSize: 28, lineHeight: 36, color: FULL_SCREEN_COLORS.text },
 });
