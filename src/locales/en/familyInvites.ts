@@ -18,7 +18,6 @@ export const familyInvites: Translation<typeof ko.familyInvites> = {
   chooseContact: "Who should get it?",
   print: "Print {{count}} invite slips",
   print_one: "Print 1 invite slip",
-  offline: "You can invite once you're online.",
   alreadyLinked: "Already linked, or no longer on the roster.",
   keepsEarlierCodes: "Earlier slips and codes keep working",
   emptyTitle: "No one to invite yet",

@@ -14,11 +14,10 @@ export const familyInvites = {
   share: { action: "공유", label: "{{name}}({{detail}}) 초대 공유하기" },
   chooseContact: "누구에게 보낼까요?",
   print: "초대장 {{count}}장 인쇄",
-  offline: "인터넷에 연결되면 초대할 수 있어요.",
   alreadyLinked: "그사이 보호자가 연결됐거나 명단에서 빠진 학생이에요.",
   keepsEarlierCodes: "먼저 나눠 준 초대장과 코드도 계속 쓸 수 있어요",
   emptyTitle: "초대할 학생이 없어요",
-  emptyMessage: "학생을 등록하면 모든 보호자를 한 번에 초대할 수 있어요.",
+  emptyMessage: "학생을 등록하면\n모든 보호자를 한 번에 초대할 수 있어요.",
   message:
     "안녕하세요, {{academyName}}입니다. 학원길 앱에서 {{name}} 학생의 등·하원 알림과 학원 소식을 받아 보세요. 14일 안에 아래 링크를 눌러 주세요.\n\n{{link}}\n\n초대 코드: {{code}}",
   attendanceNumber: { label: "출석 번호", caption: "입구의 출석 기기에서 눌러요" },

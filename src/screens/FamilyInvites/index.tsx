@@ -7,7 +7,6 @@ import { StaleDataBanner } from "../../components/layout/StaleDataBanner";
 import { VirtualSectionList } from "../../components/layout/VirtualSectionList";
 import { OptionSheet } from "../../components/overlays/OptionSheet";
 import { HeroCardShape, ListCardShape } from "../../components/skeletons/SkeletonShapes";
-import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { useRoster } from "../../hooks/api/useRoster";
@@ -50,15 +49,12 @@ export function FamilyInvitesScreen() {
   }
 
   const footer = unlinkedInvitees.length > 0 && (
-    <>
-      {!isOnline && <Banner icon="cloud-offline-outline" message={t("familyInvites.offline")} />}
-      <Button
-        icon="print"
-        label={t("familyInvites.print", { count: unlinkedInvitees.length })}
-        disabled={!isOnline}
-        onPress={() => printSlips(unlinkedInvitees)}
-      />
-    </>
+    <Button
+      icon="print"
+      label={t("familyInvites.print", { count: unlinkedInvitees.length })}
+      disabled={!isOnline}
+      onPress={() => printSlips(unlinkedInvitees)}
+    />
   );
 
   return (
