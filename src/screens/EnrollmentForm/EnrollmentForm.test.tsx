@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildChild, buildEnrollment, buildSchedule } from "../../../test/factories/household";
+import { pressButton, pressControl } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { listRequests, signInAs, testEnvironment } from "../../../test/testEnvironment";
 import { getEnrollmentDetails } from "../../utils/family/fees";
@@ -48,6 +49,16 @@ describe("EnrollmentFormScreen", () => {
     await renderForm("150000", { schedule: buildSchedule([3], "15:00", "16:20") }, [math]);
 
     expect(await screen.findByText(/^Piano and Bareun Math overlap by 20/)).toBeOnTheScreen();
+  });
+
+  it("saves the selected paymentDay", async () => {
+    const child = await renderForm("300000");
+    await pressButton(/^Payment day/);
+    await pressControl("radio", "10");
+
+    pressSave();
+
+    await waitFor(() => expect(child.enrollments).toMatchObject([{ paymentDay: 10 }]));
   });
 
   it("saves isAutoPaid when the switch is on", async () => {
