@@ -36,6 +36,7 @@ export function WeekGridBlock({
   );
   const lineCount = Math.floor((height - VERTICAL_INSET) / LINE_HEIGHT);
   const hasCaption = Boolean(block.caption) && lineCount > 1;
+  const captionLineCount = lineCount > 4 ? 2 : 1;
   // Without padding, a seventh of the smallest phone still fits three Hangul syllables.
   const isNarrow = dayWidth / columnCount < MIN_TOUCH_SIZE;
   const textProps = {
@@ -64,13 +65,13 @@ export function WeekGridBlock({
     >
       <Text
         {...textProps}
-        numberOfLines={hasCaption ? lineCount - 1 : lineCount}
+        numberOfLines={hasCaption ? lineCount - captionLineCount : lineCount}
         style={[styles.text, block.isCancelled && styles.cancelled]}
       >
         {block.title}
       </Text>
       {hasCaption && (
-        <Text {...textProps} weight="regular" numberOfLines={1} style={styles.text}>
+        <Text {...textProps} weight="regular" numberOfLines={captionLineCount} style={styles.text}>
           {block.caption}
         </Text>
       )}
