@@ -34,6 +34,7 @@ export async function loadSampleEnrollments(context: FactoryContext): Promise<vo
   const english = await createEnrollment(context, SAMPLE_CHILD_ID, {
     label: "푸른숲영어학원",
     paymentDay: 1,
+    isAutoPaid: true,
     escortNote: "아빠가 데리러 가요",
     schedule: buildSchedule([2, 4, 6, 0], "19:30", "21:00"),
     oneTimeCosts: [buildOneTimeCost(getPastMonth(2), 24_000)],
@@ -58,8 +59,7 @@ export async function loadSampleEnrollments(context: FactoryContext): Promise<vo
   });
   await createEnrollment(context, SAMPLE_SIBLING_ID, {
     label: "푸른숲영어학원 초등부",
-    paymentDay: 25,
-    isAutoPaid: true,
+    paymentDay: 31,
     escortNote: "학원 차량",
     schedule: buildSchedule([1, 3, 5], "14:00", "15:30"),
     subject: "english",

@@ -26,6 +26,7 @@ import {
   purgeAlarmsJob,
   purgeLocationAuditJob,
 } from "../features/family/safety/jobs.ts";
+import { markAutomaticPaymentsJob } from "../features/family/enrollments/markAutomaticPaymentsJob.ts";
 import { retryRegistryChecksJob } from "../features/academy/verification/retryRegistryChecksJob.ts";
 import { syncDirectoryJob } from "../importer/directory/syncDirectoryJob.ts";
 import type { Job } from "./defineJob.ts";
@@ -41,6 +42,7 @@ export const jobs: Job[] = [
   flushTuitionChangesJob,
   mailAlarmJob,
   mailOperatorJob,
+  markAutomaticPaymentsJob,
   notifyStatusChangesJob,
   notifyTuitionChangeJob,
   purgeAttendanceDataJob,

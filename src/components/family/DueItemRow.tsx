@@ -30,7 +30,6 @@ export function DueItemRow({ item, ...props }: DueItemRowProps) {
         ? t("planner.due.invoicePaid")
         : joinParts([dueDate, t("planner.due.invoice")]);
     }
-    if (item.isAutoPaid) return joinParts([dueDate, t("planner.due.autoPay")]);
     if (!item.paidMonth) return dueDate;
     const date = formatDate(item.paidMonth.paidOn, "monthDay");
     const name = item.paidMonth.payerName;
@@ -39,7 +38,11 @@ export function DueItemRow({ item, ...props }: DueItemRowProps) {
 
   const rowProps = {
     title: item.label,
-    caption: joinParts([item.child.name, describeState()]),
+    caption: joinParts([
+      item.child.name,
+      describeState(),
+      item.source === "enrollment" && item.isAutoPaid && t("planner.due.autoPay"),
+    ]),
     tags: !isPaid(item) && (
       <>
         {item.dueOn !== null && <DueDateTag dueOn={item.dueOn} />}

@@ -32,7 +32,7 @@ export function TuitionDueSection({ childId }: { childId?: string }) {
   const children = useHousehold().household?.children ?? [];
   const items = [
     ...listArrears(children, billing, today),
-    ...listDueItems(children, billing, month, today),
+    ...listDueItems(children, billing, month),
     ...listEarlyItems(children, billing, today),
   ].filter(({ child }) => childId === undefined || child.id === childId);
   if (items.length === 0) return null;

@@ -21,7 +21,7 @@ export const linking = {
     scanning: "보호자 휴대폰의 QR 코드를 비춰 주세요.",
     otherCode: "연결 코드가 아니에요. 보호자 휴대폰의 QR 코드를 비춰 주세요.",
     cameraFailed: "카메라를 켜지 못했어요. 코드를 직접 입력해 주세요.",
-    openFamily: "보호자 휴대폰에서 학원길의 ‘우리 가족’을 열어요.",
+    openFamily: "보호자 앱에서 ‘우리 가족’을 열어요.",
     openChild: "‘우리 아이’에서 내 이름을 눌러요.",
     issueCode: "‘휴대폰 연결하기’를 누르면 코드가 나와요.",
     privacy:
@@ -85,7 +85,7 @@ export const linking = {
       "코드를 입력한 분은 {{childName}} 학생의 교육비, 등·하원, 성적, 공유 위치를 볼 수 있어요.",
     shareMessage:
       "학원길에서 우리 아이 소식을 함께 받아요.\n초대 코드: {{code}}\n학부모로 로그인한 뒤 ‘우리 가족’에서 ‘보호자 초대 코드 입력’을 눌러 주세요. 24시간 동안 쓸 수 있어요.",
-    waiting: "수락을 기다리고 있어요",
+    waiting: "수락 대기 중",
     validUntil: "{{time}}까지",
     revoke: "초대 취소",
     revokeTitle: "초대를 취소할까요?",

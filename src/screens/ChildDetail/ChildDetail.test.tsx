@@ -35,8 +35,9 @@ it("shows the last month of an enrollment that is ending", async () => {
 });
 
 it("links to the live map of a paired child", async () => {
-  const student = { displayName: "Jiwoo", hasEmail: true, session: null };
-  Object.assign(testEnvironment.api.account.childLinks, { student });
+  testEnvironment.api.handlers.listChildSafetyStatuses = () => ({
+    items: [{ childId: "child", childName: "Jiwoo", isPaired: true, share: null, alarmAt: null }],
+  });
 
   await renderChild();
 

@@ -34,6 +34,7 @@ export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">) {
             {!child.isLocalOnly && (
               <ChildActivityCard
                 childId={child.id}
+                isPaired={safetyStatus?.isPaired ?? false}
                 shareStatus={safetyStatus?.shareStatus ?? null}
               />
             )}

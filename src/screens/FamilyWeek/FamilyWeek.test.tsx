@@ -31,6 +31,19 @@ it("shares only the selected child's classes", async () => {
   );
 });
 
+it("warns when two classes of one child overlap", async () => {
+  signInAs("parent");
+  const enrollments = [
+    buildEnrollment({ label: "Piano", schedules: [buildSchedule([3], "15:00", "16:20")] }),
+    buildEnrollment({ schedules: [buildSchedule([3], "16:00", "17:00")] }),
+  ];
+  testEnvironment.api.family.household.children.push(buildChild({ enrollments }));
+
+  await renderScreen(FamilyWeekScreen);
+
+  expect(await screen.findByText(/^Piano and Bareun Math overlap by 20/)).toBeOnTheScreen();
+});
+
 it("shows all children after the selected child is deleted", async () => {
   await renderSiblingsWeek();
   await pressControl("radio", "Harin");

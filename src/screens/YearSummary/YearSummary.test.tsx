@@ -19,6 +19,15 @@ it("sums only the enrolled months of the year", async () => {
   expect(screen.getAllByText("₩2,500,000")[0]).toBeOnTheScreen();
 });
 
+it("adds the children's totals", async () => {
+  const enrollments = [buildEnrollment({ startMonth: "2026-11" })];
+  testEnvironment.api.family.household.children.push(buildChild({ enrollments }));
+
+  await renderYear(2026);
+
+  expect(screen.getByText(/3,000,000/)).toBeOnTheScreen();
+});
+
 it("shows the empty state for a year before the first enrollment", async () => {
   await renderYear(2026);
 

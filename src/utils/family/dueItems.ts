@@ -57,12 +57,11 @@ export function countDaysUntil(date: string, today: string): number {
 function createEnrollmentItem(
   child: Child,
   enrollment: Enrollment,
-  { month, dueOn, today }: { month: string; dueOn: string | null; today: string },
+  month: string,
+  dueOn: string | null,
 ): DueItem {
   const amountKRW = calculateHouseholdTotal([enrollment], month);
   const paidMonth = enrollment.paidMonths.find((candidate) => candidate.month === month);
-  const isAutoPaid = enrollment.isAutoPaid && dueOn !== null;
-  const isSettled = paidMonth !== undefined || (isAutoPaid && dueOn <= today);
   return {
     key: enrollment.id + month,
     source: "enrollment",
@@ -72,8 +71,8 @@ function createEnrollmentItem(
     month,
     dueOn,
     amountKRW,
-    balanceKRW: isSettled ? 0 : amountKRW,
-    isAutoPaid,
+    balanceKRW: paidMonth ? 0 : amountKRW,
+    isAutoPaid: enrollment.isAutoPaid,
     paidMonth,
   };
 }
@@ -100,23 +99,17 @@ function findEnrollmentItem(
   enrollment: Enrollment,
   { uninvoicedMonths }: LinkedBilling,
   month: string,
-  today: string,
 ): DueItem | null {
   const linkedMonth = uninvoicedMonths.find(
     (candidate) => candidate.month === month && isSameLink(candidate, enrollment),
   );
   if (linkedMonth?.dueOn === null) return null;
   const dueOn = linkedMonth?.dueOn ?? getDueDate(month, enrollment.paymentDay);
-  return createEnrollmentItem(child, enrollment, { month, dueOn, today });
+  return createEnrollmentItem(child, enrollment, month, dueOn);
 }
 
 /** Lists the month's amounts by due date. An invoice replaces its academy's enrollments. */
-export function listDueItems(
-  children: Child[],
-  billing: LinkedBilling,
-  month: string,
-  today: string,
-): DueItem[] {
+export function listDueItems(children: Child[], billing: LinkedBilling, month: string): DueItem[] {
   const monthInvoices = billing.invoices.filter((invoice) => invoice.month === month);
   const getSortKey = ({ dueOn }: DueItem) => dueOn ?? `${month}-99`;
   return children
@@ -126,9 +119,7 @@ export function listDueItems(
         .map((invoice) => createInvoiceItem(child, invoice)),
       ...child.enrollments
         .filter((enrollment) => !monthInvoices.some((invoice) => isSameLink(invoice, enrollment)))
-        .flatMap(
-          (enrollment) => findEnrollmentItem(child, enrollment, billing, month, today) ?? [],
-        ),
+        .flatMap((enrollment) => findEnrollmentItem(child, enrollment, billing, month) ?? []),
     ])
     .filter(({ amountKRW }) => amountKRW !== 0)
     .sort((a, b) => getSortKey(a).localeCompare(getSortKey(b)));
@@ -138,11 +129,12 @@ export function isPaid({ balanceKRW }: DueItem): boolean {
   return balanceKRW === 0;
 }
 
-/** Whether any enrollment has a paid mark for `month` or the month before. */
+/** Whether a guardian has marked any enrollment as paid for `month` or the month before. */
 function usesPaidMarks(children: Child[], month: string): boolean {
   const recentMonths = [shiftMonth(month, -1), month];
   return children
-    .flatMap(({ enrollments }) => enrollments.flatMap(({ paidMonths }) => paidMonths))
+    .flatMap(({ enrollments }) => enrollments.filter(({ isAutoPaid }) => !isAutoPaid))
+    .flatMap(({ paidMonths }) => paidMonths)
     .some((paidMonth) => recentMonths.includes(paidMonth.month));
 }
 
@@ -165,7 +157,7 @@ export function listArrears(children: Child[], billing: LinkedBilling, today: st
 
   return [...new Set([...earlierMonths, lastMonth])]
     .sort()
-    .flatMap((month) => listDueItems(children, billing, month, today))
+    .flatMap((month) => listDueItems(children, billing, month))
     .filter(isLate);
 }
 
@@ -175,7 +167,7 @@ export function listEarlyItems(
   billing: LinkedBilling,
   today: string,
 ): DueItem[] {
-  return listDueItems(children, billing, shiftMonth(today.slice(0, 7), 1), today).filter(
+  return listDueItems(children, billing, shiftMonth(today.slice(0, 7), 1)).filter(
     ({ dueOn }) => dueOn !== null && countDaysUntil(dueOn, today) <= DUE_SOON_DAYS,
   );
 }

@@ -43,7 +43,7 @@ export function PeriodSection({ params }: { params: RootStackParamList["Enrollme
             />
           )}
         </FormField>
-        {paymentDay !== null && !isInvoiced && (
+        {paymentDay !== null && (
           <FormField control={control} name="isAutoPaid">
             {({ value, onChange }) => (
               <SwitchRow

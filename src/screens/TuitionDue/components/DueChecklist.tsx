@@ -18,27 +18,26 @@ function togglePaid(item: DueItem & { source: "enrollment" }): void {
   );
 }
 
-/** A row keeps its position when it is checked. Invoices and automatic payments have no checkbox. */
+/** A row keeps its position when it is checked. Only the academy settles an invoice. */
 export function DueChecklist({ title, items }: { title: string; items: DueItem[] }) {
   const navigation = useNavigation();
   if (items.length === 0) return null;
 
-  function renderLinkRow(item: DueItem, unpaidIcon: "link" | "repeat", onPress: () => void) {
-    const icon = isPaid(item) ? "checkmark-circle" : unpaidIcon;
-    const leading = <Icon name={icon} size={24} color="primaryText" />;
-    return <DueItemRow key={item.key} item={item} leading={leading} onPress={onPress} />;
-  }
-
   function renderItem(item: DueItem) {
-    const childId = item.child.id;
     if (item.source === "invoice") {
-      return renderLinkRow(item, "link", () =>
-        navigation.navigate("FamilyInvoice", { childId, invoiceId: item.invoiceId }),
-      );
-    }
-    if (item.isAutoPaid) {
-      return renderLinkRow(item, "repeat", () =>
-        navigation.navigate("EnrollmentDetail", { childId, enrollmentId: item.enrollmentId }),
+      const icon = isPaid(item) ? "checkmark-circle" : "link";
+      return (
+        <DueItemRow
+          key={item.key}
+          item={item}
+          leading={<Icon name={icon} size={24} color="primaryText" />}
+          onPress={() =>
+            navigation.navigate("FamilyInvoice", {
+              childId: item.child.id,
+              invoiceId: item.invoiceId,
+            })
+          }
+        />
       );
     }
     return (

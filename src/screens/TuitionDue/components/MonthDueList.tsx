@@ -30,7 +30,7 @@ export function MonthDueList({ household, month }: { household: Household; month
   const today = useToday();
   const { billing, isIncomplete } = useFamilyTuition();
   const { children } = household;
-  const items = listDueItems(children, billing, month, today);
+  const items = listDueItems(children, billing, month);
   const isCurrentMonth = today.startsWith(month);
   const arrears = isCurrentMonth ? listArrears(children, billing, today) : [];
 

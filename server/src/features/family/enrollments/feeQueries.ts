@@ -77,6 +77,23 @@ export async function insertPaidMonth(
   );
 }
 
+export async function insertAutomaticPaidMonths(
+  db: Database,
+  paidOn: string,
+  paymentDays: number[],
+) {
+  const month = paidOn.slice(0, 7);
+  await executeStatement(
+    db,
+    sql`
+      INSERT INTO paid_months (enrollment_id, month, paid_on)
+      SELECT id, ${month}, ${paidOn} FROM enrollments
+      WHERE is_auto_paid AND payment_day = ANY (${paymentDays})
+        AND start_month <= ${month} AND (end_month IS NULL OR end_month >= ${month})
+      ON CONFLICT DO NOTHING`,
+  );
+}
+
 export async function deletePaidMonth(db: Database, key: EnrollmentMonthKey) {
   await executeStatement(
     db,

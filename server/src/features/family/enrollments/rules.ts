@@ -1,9 +1,11 @@
 import { sumBy } from "../../../collections.ts";
-import { getWeekday } from "../../../time/seoulTime.ts";
+import { getDayInMonth, getWeekday } from "../../../time/seoulTime.ts";
 import type { EnrollmentSchedule, EnrollmentSlot, FeeItem, StoredEnrollment } from "./schemas.ts";
 
 /** Only the current week and teaching period read the schedules, so the oldest can be dropped. */
 const MAX_SCHEDULE_COUNT = 40;
+
+const PAYMENT_DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
 
 export type EnrollmentPeriod = Pick<StoredEnrollment, "startMonth" | "endMonth">;
 
@@ -36,6 +38,11 @@ export function findNegativeMonth(enrollment: StoredEnrollment): string | undefi
     (month) =>
       calculateMonthlyFee(enrollment, month) < 0 || calculateMonthTotal(enrollment, month) < 0,
   );
+}
+
+/** Days 29 to 31 fall on the last day of a shorter month. */
+export function listPaymentDaysOn(date: string): number[] {
+  return PAYMENT_DAYS.filter((day) => getDayInMonth(date.slice(0, 7), day) === date);
 }
 
 export function appendSchedule(schedules: EnrollmentSchedule[], schedule?: EnrollmentSchedule) {

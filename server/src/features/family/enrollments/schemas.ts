@@ -83,7 +83,7 @@ const optionalDetailsSchema = z.object({
   courseName: createTextSchema(300).nullable(),
   escortNote: createTextSchema(40).nullable().describe("Who takes the child."),
   paymentDay: z.int().min(1).max(31).nullable(),
-  isAutoPaid: z.boolean().describe("Each month counts as paid from its paymentDay on."),
+  isAutoPaid: z.boolean().describe("The server marks each month as paid on its paymentDay."),
 });
 
 const editableFieldsSchema = requiredDetailsSchema.extend({

@@ -5,8 +5,8 @@ import type { Context, DatabaseContext } from "../../../dependencies.ts";
 import type { LocalizedText } from "../../../domain/enums.ts";
 import { formatLocalizedAmount, joinLocalizedLines } from "../../../domain/localizedText.ts";
 import { defineJob } from "../../../jobs/defineJob.ts";
-import { formatSeoulDate, getDayInMonth, shiftDate } from "../../../time/seoulTime.ts";
-import { calculateMonthTotal } from "../../family/enrollments/rules.ts";
+import { formatSeoulDate, shiftDate } from "../../../time/seoulTime.ts";
+import { calculateMonthTotal, listPaymentDaysOn } from "../../family/enrollments/rules.ts";
 import type { StoredEnrollment } from "../../family/enrollments/schemas.ts";
 import { enqueueNotifications } from "../../notifications/enqueueNotification.ts";
 import type { NotificationContent } from "../../notifications/enqueueQueries.ts";
@@ -20,8 +20,6 @@ import {
   type DueDate,
 } from "./reminderQueries.ts";
 import { listUninvoicedMonths } from "./uninvoicedMonths.ts";
-
-const PAYMENT_DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
 
 interface DueItem {
   childId: string;
@@ -38,8 +36,7 @@ export const remindTuitionDueJob = defineJob({
   async run(_payload, context) {
     const today = formatSeoulDate(context.clock.now());
     const dueOn = shiftDate(today, 1);
-    const month = dueOn.slice(0, 7);
-    const paymentDays = PAYMENT_DAYS.filter((day) => getDayInMonth(month, day) === dueOn);
+    const paymentDays = listPaymentDaysOn(dueOn);
     await remindFamilies(context, { dueOn, paymentDays, isToday: false });
 
     // An invoice that is due on the first of the month did not exist the day before.

@@ -1,0 +1,30 @@
+import { expect, it } from "vitest";
+import { createEnrollment } from "../../../../dev/factories/enrollments.ts";
+import { createFamily } from "../../../../dev/factories/families.ts";
+import { setUpTestApi } from "../../../../test/testApi.ts";
+import { markAutomaticPaymentsJob } from "./markAutomaticPaymentsJob.ts";
+
+const api = setUpTestApi();
+
+async function runJobOnLastDayOfFebruary(overrides) {
+  api.clock.setTime("2027-02-28T00:05:00+09:00");
+  const { parent, child } = await createFamily(api);
+  await createEnrollment(api, child.id, { isAutoPaid: true, paymentDay: 28, ...overrides });
+  await markAutomaticPaymentsJob.execute({}, api);
+  return (await api.as(parent).get("/me/household")).body.children[0].enrollments[0].paidMonths;
+}
+
+it.each([28, 31])("marks February as paid for paymentDay %i", async (paymentDay) => {
+  expect(await runJobOnLastDayOfFebruary({ paymentDay })).toEqual([
+    { month: "2027-02", paidOn: "2027-02-28", payerName: null },
+  ]);
+});
+
+it.each([
+  { isAutoPaid: false },
+  { paymentDay: 27 },
+  { startMonth: "2027-03" },
+  { endMonth: "2027-01" },
+])("skips an enrollment with %j", async (overrides) => {
+  expect(await runJobOnLastDayOfFebruary(overrides)).toEqual([]);
+});
