@@ -35,7 +35,7 @@ export const members: Translation<typeof ko.members> = {
     action: "Invite",
     submit: "Create invite code",
     waiting: "Waiting",
-    sent: "Invited · {{remainingTime}}",
+    sent: "Invite: {{remainingTime}}",
     codeTitle: "Send this invite code",
     warning: "The code works once. Whoever enters it sees your students, so send it only to them.",
     shareMessage:

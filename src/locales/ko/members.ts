@@ -30,7 +30,7 @@ export const members = {
     action: "초대하기",
     submit: "초대 코드 만들기",
     waiting: "대기",
-    sent: "초대를 보냈어요 · {{remainingTime}}",
+    sent: "초대 코드 {{remainingTime}}",
     codeTitle: "초대 코드를 보내 주세요",
     warning:
       "코드는 한 번만 쓸 수 있어요. 입력한 사람이 학생 정보를 보게 되니 본인에게만 보내 주세요.",

@@ -36,7 +36,7 @@ export function MemberList({ members, invites }: Omit<Schemas["MemberList"], "cl
                 Math.max(0, differenceInSeconds(invite.expiresAt, now)),
               ),
             })}
-            tags={<Tag tone="neutral" label={t("members.invite.waiting")} />}
+            trailing={<Tag tone="neutral" label={t("members.invite.waiting")} />}
             onPress={() => inviteSheet.open(invite)}
           />
         ))}
@@ -61,7 +61,7 @@ function MemberRow({ member, toneIndex }: { member: Schemas["Member"]; toneIndex
       leading={<Avatar name={name} toneIndex={toneIndex} />}
       title={isCurrentUser ? t("members.currentUser", { name }) : name}
       caption={describeMemberAccess(member)}
-      tags={<AcademyRoleTag academyRole={role} />}
+      trailing={<AcademyRoleTag academyRole={role} />}
       onPress={
         isEditable
           ? () => navigation.navigate("MemberForm", { member: { ...member, role } })
