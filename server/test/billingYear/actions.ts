@@ -70,7 +70,7 @@ const ACTIONS: Record<string, Action> = {
       rosterEntryIds: [rosterEntry.id],
       kind: "charge",
       month: formatSeoulMonth(api.clock.now()),
-      label: "교재비",
+      label: `교재비 ${formatSeoulDate(api.clock.now())}`,
       amountKRW: percent * 337,
     }),
   discount: (api, { owner, rosterEntry }, percent) =>

@@ -3,16 +3,16 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../constants/theme";
 import { useWorkbookExport } from "../../hooks/api/useWorkbook";
 import { useColors } from "../../hooks/useColors";
-import { SettingsRow } from "../account/SettingsRow";
 import { IconButton } from "../ui/IconButton";
+import { IconTile } from "../ui/IconTile";
+import { ListRow } from "../ui/ListRow";
 
 export function WorkbookRow({ academyId }: { academyId: string }) {
   const { t } = useTranslation();
   const { confirmAndExport, isExporting } = useWorkbookExport(academyId);
   return (
-    <SettingsRow
-      icon="download"
-      tone="success"
+    <ListRow
+      leading={<IconTile icon="download" tone="success" />}
       title={t("billing.workbook.title")}
       caption={t(isExporting ? "billing.workbook.progress" : "billing.workbook.caption")}
       onPress={confirmAndExport}

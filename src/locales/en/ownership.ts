@@ -13,7 +13,7 @@ export const ownership: Translation<typeof ko.ownership> = {
     confirmTitle: "Name the next owner?",
     confirmMessage:
       "As soon as {{name}} passes verification, they own {{academyName}} and your membership ends.",
-    confirm: "Name",
+    confirm: "Confirm",
     namedAt: "Named on {{time}}",
     waiting: "Waiting for their verification",
     inReview: "Their business is in review",
@@ -35,7 +35,8 @@ export const ownership: Translation<typeof ko.ownership> = {
       families: { title: "Linked families are told", caption: "They're notified of the new owner" },
       access: {
         title: "Your membership ends",
-        caption: "You no longer see its students or records, and your bank account is removed",
+        caption:
+          "You no longer see its students or records. Your bank account and the invite codes you made are removed",
       },
     },
   },

@@ -48,7 +48,9 @@ export const roster: Translation<typeof ko.roster> = {
     enrolledOn: "Enrollment date",
     amount: "Monthly fee",
     feeHint:
-      "A new fee or payment day applies from the next invoice. To choose another month, open the student's Fee items.",
+      "Applies from the next invoice. To choose another month, open the student's Fee items.",
+    paymentDayHint:
+      "Applies from the next invoice. If teaching periods start on the payment day, that one invoice is calculated by days.",
   },
   entry: {
     title: "Student",

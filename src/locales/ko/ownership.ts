@@ -32,7 +32,7 @@ export const ownership = {
       families: { title: "연결된 가족에게 알려요", caption: "원장님이 바뀌었다는 알림이 가요" },
       access: {
         title: "나는 학원에서 나가요",
-        caption: "학생과 기록을 더는 볼 수 없고, 등록해 둔 입금 계좌는 지워져요",
+        caption: "학생과 기록을 더는 볼 수 없고, 입금 계좌와 내가 만든 초대 코드는 지워져요",
       },
     },
   },

@@ -70,14 +70,15 @@ export function EntrancePositionScreen() {
       footer={
         <>
           {fault && <LocationFaultBanner fault={fault} onRetry={chooseDevicePosition} />}
-          {isPointRefused && (
+          {isPointRefused ? (
             <Banner
               icon="alert-circle"
               tone="danger"
               message={getErrorMessage(setEntrance.error)}
             />
+          ) : (
+            <Footnote>{t("entrance.position.hint", { distanceM: MAX_SCAN_DISTANCE_M })}</Footnote>
           )}
-          <Footnote>{t("entrance.position.hint", { distanceM: MAX_SCAN_DISTANCE_M })}</Footnote>
           <Row gap="sm" align="stretch">
             <Button
               variant="dashed"

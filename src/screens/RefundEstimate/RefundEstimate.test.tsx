@@ -15,6 +15,7 @@ function renderEstimate(overrides: Partial<Schemas["RefundEstimate"]> = {}) {
     startDate: "2026-12-27",
     endDate: "2027-01-26",
     amountKRW: 300_000,
+    laterKRW: 0,
     balanceKRW: 0,
     sessionDates: [],
     steps: [
@@ -32,6 +33,12 @@ it("starts from the step that contains the current date", async () => {
 
   expect(await screen.findByText("13 of 31 days passed. You get half back.")).toBeOnTheScreen();
   expect(screen.queryByText("Until Jan 5")).toBeNull();
+});
+
+it("lists laterKRW of a period of over a month", async () => {
+  await renderEstimate({ laterKRW: 240_000 });
+
+  expect(await screen.findByText("The month not yet begun")).toBeOnTheScreen();
 });
 
 it("opens the invoice of a settled period", async () => {

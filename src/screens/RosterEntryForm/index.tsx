@@ -87,13 +87,19 @@ export function RosterEntryFormScreen({ navigation, route }: ScreenProps<"Roster
         </Card>
         <Card gap="lg">
           <FormField control={control} name="amountKRW" validate={validateFee}>
-            {(field) => <MoneyField label={t("roster.form.amount")} {...field} />}
+            {(field) => (
+              <MoneyField
+                label={t("roster.form.amount")}
+                hint={rosterEntryId ? t("roster.form.feeHint") : undefined}
+                {...field}
+              />
+            )}
           </FormField>
           <FormField control={control} name="paymentDay">
             {(field) => (
               <PaymentDayField
                 label={t("billing.paymentDay")}
-                hint={rosterEntryId ? t("roster.form.feeHint") : undefined}
+                hint={rosterEntryId ? t("roster.form.paymentDayHint") : undefined}
                 {...field}
               />
             )}

@@ -9,6 +9,11 @@ export const billingErrors = {
     ko: "청구서에 남은 금액과 맞지 않아요. 금액을 다시 확인해 주세요.",
     en: "That amount doesn't fit what is left on the invoice. Check it again.",
   },
+  chargeExists: {
+    status: 409,
+    ko: "이름과 금액이 같은 항목이 이미 청구서에 있어요. 한 번 더 청구하려면 이름을 다르게 적어 주세요.",
+    en: "The invoice already has an item with this name and amount. To charge it again, use another name.",
+  },
   billingDateInFuture: {
     status: 422,
     ko: "아직 오지 않은 날짜로는 기록할 수 없어요.",

@@ -54,6 +54,7 @@ export default {
   })),
   addCharge: createMemberCase(({ rosterEntryId }) => ({
     ...CHARGE,
+    label: "특강비",
     rosterEntryIds: [rosterEntryId],
   })),
   waiveInvoice: createMemberCase(({ balanceKRW }) => ({

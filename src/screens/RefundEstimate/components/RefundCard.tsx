@@ -26,7 +26,7 @@ interface RefundCardProps {
 
 export function RefundCard({ label, estimate, today }: RefundCardProps) {
   const { t } = useTranslation();
-  const { month, startDate, endDate, balanceKRW, sessionDates, steps } = estimate;
+  const { month, startDate, endDate, laterKRW, balanceKRW, sessionDates, steps } = estimate;
   const step = steps.find(({ lastDate }) => lastDate >= today);
   if (!step) return null;
 
@@ -42,7 +42,7 @@ export function RefundCard({ label, estimate, today }: RefundCardProps) {
           total: countDaysUntil(endDate, startDate) + 1,
         });
   const rule =
-    balanceKRW > 0
+    balanceKRW > 0 || laterKRW > 0
       ? t(`invoice.settlement.rule.${step.share}`)
       : t(`planner.refund.share.${step.share}`);
 
@@ -68,6 +68,9 @@ export function RefundCard({ label, estimate, today }: RefundCardProps) {
       />
       <Column gap="xs">
         <AmountRow isAmountBold label={t("planner.refund.amount")} amountKRW={estimate.amountKRW} />
+        {laterKRW > 0 && (
+          <AmountRow isAmountBold label={t("invoice.settlement.later")} amountKRW={laterKRW} />
+        )}
         {balanceKRW !== 0 && (
           <AmountRow
             isAmountBold

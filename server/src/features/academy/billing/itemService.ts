@@ -77,6 +77,9 @@ export async function addCharge(
   await issueDueInvoices(context, rosterEntryIds);
 
   const unchargedIds = await listUnchargedIds(db, charge);
+  if (unchargedIds.length === 0) {
+    throw new ApiError("chargeExists", `each invoice of month ${month} has an equal ${item.kind}`);
+  }
   const chargeDueOn = shiftDate(today, CHARGE_DUE_DAYS);
   if (item.kind === "charge")
     await postponeSettledInvoices(db, unchargedIds, { month, dueOn: chargeDueOn });

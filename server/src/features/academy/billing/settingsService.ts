@@ -35,14 +35,15 @@ export async function editBillingSettings(
   changes: Partial<BillingSettings>,
 ) {
   const { accountId } = member;
+  const { periodKind } = changes;
   const fieldNames = Object.keys(changes);
   if (fieldNames.length === 0) return;
   // A payment also locks its entry before the settings.
-  const rosterEntryIds = changes.periodKind ? await lockAccountEntryIds(context.db, accountId) : [];
+  const rosterEntryIds = periodKind ? await lockAccountEntryIds(context.db, accountId) : [];
   await issueDueInvoices(context, rosterEntryIds);
   const settings = await lockBillingSettings(context.db, accountId);
   await updateBillingSettings(context.db, accountId, { ...settings, ...changes });
-  if (changes.periodKind !== settings.periodKind)
+  if (periodKind && periodKind !== settings.periodKind)
     await correctFirstPeriods(context, rosterEntryIds);
   await recordAuditEvent(context, member, {
     action: "billingSettingsChanged",

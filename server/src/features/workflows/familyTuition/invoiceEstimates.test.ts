@@ -71,6 +71,19 @@ it.each([
   },
 );
 
+it("adds the second month of a transition period to each step", async () => {
+  const student = await createEnrolledStudent({ amountKRW: 310_000, paymentDay: 25 });
+  await runInvoiceJobOn(api, "2027-02-01");
+  await editBillingSettings(api, student.owner, { periodKind: "paymentDay" });
+  await runInvoiceJobOn(api, "2027-03-01");
+  await createPayment(api, student, { month: "2027-03" });
+
+  const estimate = await findInvoiceEstimate(student);
+
+  expect(estimate).toMatchObject({ amountKRW: 310_000, laterKRW: 240_000, balanceKRW: 0 });
+  expect(estimate.steps.at(-1).refundKRW).toBe(240_000);
+});
+
 it("returns no steps after the academy has settled a withdrawal", async () => {
   const student = await createEnrolledStudent();
   await changeRosterStatus(api, student.owner, buildWithdrawal(student, "2027-01-06"));

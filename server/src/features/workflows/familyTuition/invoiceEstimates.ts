@@ -37,7 +37,8 @@ async function estimateInvoiceRefund(
   const activeDates = listActiveDates(entry, invoice);
   const [firstDate] = activeDates;
   const lastDate = findStopDate(activeDates, invoice) ?? endDate;
-  if (!firstDate || lastDate < today) return { ...estimate, sessionDates: [], steps: [] };
+  if (!firstDate || lastDate < today)
+    return { ...estimate, laterKRW: 0, sessionDates: [], steps: [] };
 
   const activePeriod = trimPeriod(await loadTeachingPeriod(db, entry, invoice, today), firstDate);
   const { period, feeKRW, laterKRW } = getRunningMonth(amountKRW, activePeriod, today);
@@ -46,7 +47,7 @@ async function estimateInvoiceRefund(
     startDate: period.startDate,
     endDate: period.endDate,
     amountKRW: feeKRW,
-    balanceKRW: balanceKRW - laterKRW,
+    laterKRW,
     sessionDates: period.sessions.map(({ date }) => date),
     steps: listRefundSteps(feeKRW, period).map((step) => ({
       ...step,

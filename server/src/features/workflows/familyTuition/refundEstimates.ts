@@ -60,6 +60,7 @@ export function estimateRefund(
     invoiceId: null,
     ...period,
     amountKRW,
+    laterKRW: 0,
     balanceKRW: 0,
     sessionDates: sessions.map(({ date }) => date),
     steps: listRefundSteps(amountKRW, { startDate, endDate, sessions }),

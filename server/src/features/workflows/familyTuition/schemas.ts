@@ -44,6 +44,9 @@ const refundEstimateSchema = z
     startDate: dateSchema,
     endDate: dateSchema,
     amountKRW: z.int(),
+    laterKRW: z
+      .int()
+      .describe("The fee for the rest of a period of over a month, which each step includes."),
     balanceKRW: z.int().describe("The unpaid part of the invoice, which each step deducts."),
     sessionDates: z.array(dateSchema).describe("Empty when the estimate counts calendar days."),
     steps: z
