@@ -127,6 +127,7 @@ async function recordArrivals(
   key: RollCallKey,
   participants: Participant[],
 ) {
+  if (participants.length === 0) return;
   const studentsById = indexStudents(participants.filter((other) => !hasRecordedVisit(other)));
   const rows = await insertRollCallArrivals(
     context.db,
@@ -150,6 +151,7 @@ async function withdrawArrivals(
   key: RollCallKey,
   participants: Participant[],
 ) {
+  if (participants.length === 0) return;
   const studentsById = indexStudents(participants);
   for (const event of await deleteRollCallArrivals(context.db, key, [...studentsById.keys()])) {
     const student = studentsById.get(event.rosterEntryId);

@@ -54,15 +54,11 @@ export function selectThreadPreviews(
     FROM (${threads}) AS thread ORDER BY "createdAt" DESC, id DESC`);
 }
 
-/**
- * Selects the posts of the relation `academy` that post_counts includes and the viewer blocked.
- * OFFSET 0 forces one index lookup for each block. A plain join can scan every post of the academy.
- */
+/** Selects the posts of the relation `academy` that post_counts includes and the viewer blocked. */
 export function selectBlockedPosts(kind: "review" | "question", viewerId: string | null): Sql {
+  const blockedIds = sql`ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId})`;
   return sql`
-    SELECT post.rating FROM blocks, LATERAL (
-      SELECT * FROM posts
-      WHERE author_id = blocked_id AND academy_id = academy.id OFFSET 0
-    ) AS post
-    WHERE blocker_id = ${viewerId} AND post.kind = ${kind} AND ${IS_POST_PUBLIC}`;
+    SELECT post.rating FROM posts AS post
+    WHERE post.academy_id = academy.id AND post.author_id = ANY (${blockedIds})
+      AND post.kind = ${kind} AND ${IS_POST_PUBLIC}`;
 }
