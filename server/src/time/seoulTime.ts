@@ -1,5 +1,5 @@
 import { tz } from "@date-fns/tz";
-import { addHours, addMonths, format } from "date-fns";
+import { addMonths, format } from "date-fns";
 import { millisecondsInDay } from "date-fns/constants";
 import { ko } from "date-fns/locale/ko";
 import type { LocalizedText } from "../domain/enums.ts";
@@ -9,6 +9,8 @@ const IN_SEOUL = { in: tz("Asia/Seoul") };
 
 /** Seoul has had no daylight saving time since 1988. */
 const SEOUL_OFFSET_MS = 9 * 60 * 60 * 1000;
+
+const SHORTEST_MONTH_DAY_COUNT = 28;
 
 /** Returns YYYY-MM-DDTHH:mm. A time zone lookup would take a tenth of a small request's time. */
 function formatSeoulDateTime(instant: Date): string {
@@ -53,7 +55,7 @@ export function getWeekday(date: string): number {
 
 /** Adds `dayCount` days to `date` (YYYY-MM-DD). */
 export function shiftDate(date: string, dayCount: number): string {
-  return formatSeoulDate(addHours(parseSeoulDateTime(date), dayCount * 24));
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Adds `monthCount` months to `month` (YYYY-MM). */
@@ -81,6 +83,7 @@ export function listMonths(firstMonth: string, lastMonth: string): string[] {
 /** Returns the date of `day` in `month` (YYYY-MM), or the last day of a shorter month. */
 export function getDayInMonth(month: string, day: number): string {
   const date = `${month}-${String(day).padStart(2, "0")}`;
+  if (day <= SHORTEST_MONTH_DAY_COUNT) return date;
   const lastDate = shiftDate(`${shiftMonth(month, 1)}-01`, -1);
   return date < lastDate ? date : lastDate;
 }

@@ -53,6 +53,18 @@ describe("a mark", () => {
     ]);
   });
 
+  it("returns the academy's name for the member who set it", async () => {
+    const { markStudent, listStudents, director } = await createRollCall();
+    await executeStatement(
+      api.db,
+      sql`UPDATE academy_members SET name = '정 선생님' WHERE user_id = ${director.id}`,
+    );
+
+    await markStudent(TODAY, "present");
+
+    expect(await listStudents(TODAY)).toMatchObject([{ markedByName: "정 선생님" }]);
+  });
+
   it("is removed by a null status", async () => {
     const { markStudent, listStatuses } = await createRollCall();
     await markStudent(TODAY, "present");
