@@ -10,7 +10,6 @@ import { setUpTestApi } from "../../../../test/testApi.ts";
 import { editRosterEntry } from "../roster/service.ts";
 import { saveStudentFee } from "./feeService.ts";
 import { waiveInvoice } from "./itemService.ts";
-import { listIrregularInvoiceIds } from "./readQueries.ts";
 import { editBillingSettings } from "./settingsService.ts";
 import { previewSettlement } from "./settlementService.ts";
 
@@ -133,9 +132,14 @@ describe("a transition invoice", () => {
   });
 
   it("is irregular, so that a family does not take it for the monthly fee", async () => {
-    const { id } = (await listStudentInvoices(api, await createTransitionStudent())).at(-1);
+    const { parent } = await createTransitionStudent();
 
-    expect(await listIrregularInvoiceIds(api.db, [id])).toEqual([id]);
+    const { body } = await api.as(parent).get("/me/tuition").expect(200);
+
+    expect(body.invoices.slice(-2)).toMatchObject([
+      { month: "2027-02", hasOneTimeItems: false },
+      { month: "2027-03", hasOneTimeItems: true },
+    ]);
   });
 
   it.each([
