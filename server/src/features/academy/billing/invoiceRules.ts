@@ -22,6 +22,19 @@ export function getRegularPeriod(entry: BillingEntry, month: string): Period {
 }
 
 /**
+ * The start of a period that follows no invoice. A return before `regularStartDate` belongs to the
+ * previous month's period, so the next invoice covers it when that month has been skipped.
+ */
+function getStartDateAfterGap(entry: BillingEntry, month: string, regularStartDate: string) {
+  if (month !== entry.nextInvoiceMonth) return regularStartDate;
+  const earlyReturn = entry.statusChanges.find(
+    ({ status, fromDate }) =>
+      status === "active" && fromDate.startsWith(month) && fromDate < regularStartDate,
+  );
+  return earlyReturn?.fromDate ?? regularStartDate;
+}
+
+/**
  * The period of the month's invoice. A new one adjoins the invoices of the months before and after
  * it, so that each day is billed once. After a change of periodKind or paymentDay, that makes one
  * transition period longer or shorter than the regular one.
@@ -33,7 +46,9 @@ export function getTeachingPeriod(entry: BillingEntry, month: string): InvoicePe
   if (invoiced) return invoiced;
 
   const regular = getRegularPeriod(entry, month);
-  const startDate = previous ? shiftDate(previous.endDate, 1) : regular.startDate;
+  const startDate = previous
+    ? shiftDate(previous.endDate, 1)
+    : getStartDateAfterGap(entry, month, regular.startDate);
   const endDate = next ? shiftDate(next.startDate, -1) : regular.endDate;
   const isRegular = startDate === regular.startDate && endDate === regular.endDate;
   return { startDate, endDate, regularDayCount: isRegular ? null : countDays(regular) };

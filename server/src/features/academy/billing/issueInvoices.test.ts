@@ -9,8 +9,10 @@ import {
 } from "../../../../test/billing.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { editRosterEntry } from "../roster/service.ts";
+import { changeRosterStatus } from "../roster/statusService.ts";
 import { previewStudentFee, saveStudentFee } from "./feeService.ts";
 import { waiveInvoice } from "./itemService.ts";
+import { editBillingSettings } from "./settingsService.ts";
 
 const api = setUpTestApi();
 
@@ -74,6 +76,25 @@ describe("issueInvoicesJob", () => {
     await runInvoiceJobOn(api, "2027-03-04");
 
     expect(await listMonths(student)).toEqual(["2027-01", "2027-02", "2027-03"]);
+  });
+
+  it("bills from a scheduled return that a periodKind change left outside every period", async () => {
+    const student = await createBilledStudent(api, { paymentDay: 25, amountKRW: 310_000 });
+    const { owner, rosterEntry } = student;
+    const changeStatus = (status, fromDate) =>
+      changeRosterStatus(api, owner, { rosterEntryId: rosterEntry.id, status, fromDate });
+    await changeStatus("paused", "2027-02-01");
+    await changeStatus("active", "2027-03-10");
+    await runInvoiceJobOn(api, "2027-02-01");
+    await editBillingSettings(api, owner, { periodKind: "paymentDay" });
+
+    await runInvoiceJobOn(api, "2027-03-01");
+
+    expect((await listStudentInvoices(api, student)).at(-1)).toMatchObject({
+      startDate: "2027-03-10",
+      endDate: "2027-04-24",
+      amountKRW: 460_000,
+    });
   });
 
   it("skips a closed account", async () => {
