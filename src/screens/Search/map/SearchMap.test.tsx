@@ -9,7 +9,7 @@ import {
   refuseOperation,
   testEnvironment,
 } from "../../../../test/testEnvironment";
-import { updateSearch, useSearchStore } from "../../../state/search";
+import { setSearchOrigin, updateSearch, useSearchStore } from "../../../state/search";
 import { EMPTY_FILTERS } from "../../../utils/directory/searchCriteria";
 import { SearchScreen } from "..";
 
@@ -234,6 +234,16 @@ describe("the search map", () => {
     await waitFor(() => expect(listCameraMoves().at(-1)?.camera.center).toEqual(POINT));
     await screen.findByText(/in view$/);
     expect(useSearchStore.getState().region).toEqual(BUSAN);
+  });
+
+  it("marks a position that was found while the list was shown", async () => {
+    setSearchOrigin(POINT);
+
+    await renderMap();
+
+    expect(testEnvironment.services.mapHost.getScene().markers).toMatchObject([
+      { kind: "device", ...POINT },
+    ]);
   });
 
   it("shows an error when the position is outside the map", async () => {

@@ -3,14 +3,15 @@ import { useTranslation } from "react-i18next";
 import { containsPoint, MAP_BOUNDS } from "../../../utils/map/geography";
 import type { MapCircle, MapMarker, MapPoint } from "../../../utils/map/messages";
 import { useCurrentPosition } from "../../../hooks/device/useCurrentPosition";
-import type { Position } from "../../../services/location";
+import { useSearchSessionStore } from "../../../state/search";
 import { showErrorToast } from "../../../state/toast";
 
-/** The phone's position as a marker with its accuracy circle, once `locateDevice` has found it. */
+/** The search's origin as a marker, with an accuracy circle once `locateDevice` has measured one. */
 export function useDeviceMarker(onLocated: (point: MapPoint) => void) {
   const { t } = useTranslation();
   const { requestPosition, fault, setFault } = useCurrentPosition({ allowsApproximate: true });
-  const [position, setPosition] = useState<Position | null>(null);
+  const origin = useSearchSessionStore((state) => state.origin);
+  const [accuracyM, setAccuracyM] = useState<number | null>(null);
 
   async function locateDevice() {
     const currentPosition = await requestPosition();
@@ -19,16 +20,15 @@ export function useDeviceMarker(onLocated: (point: MapPoint) => void) {
       showErrorToast(t("map.search.outsideKorea"));
       return;
     }
-    setPosition(currentPosition);
+    setAccuracyM(currentPosition.accuracyM);
     onLocated(currentPosition);
   }
 
   const markers: MapMarker[] = [];
   const circles: MapCircle[] = [];
-  if (position) {
-    const { lat, lng, accuracyM } = position;
-    markers.push({ id: "device", kind: "device", lat, lng, label: t("map.myLocation") });
-    if (accuracyM !== null) circles.push({ lat, lng, radiusM: accuracyM });
+  if (origin) {
+    markers.push({ id: "device", kind: "device", ...origin, label: t("map.myLocation") });
+    if (accuracyM !== null) circles.push({ ...origin, radiusM: accuracyM });
   }
   return { markers, circles, locateDevice, fault, clearFault: () => setFault(null) };
 }
