@@ -77,6 +77,7 @@ export async function insertPaidMonth(
   );
 }
 
+/** Marks each enrollment once for `paidOn`. */
 export async function insertAutomaticPaidMonths(
   db: Database,
   paidOn: string,
@@ -86,10 +87,14 @@ export async function insertAutomaticPaidMonths(
   await executeStatement(
     db,
     sql`
+      WITH due AS (
+        UPDATE enrollments SET auto_paid_on = ${paidOn}
+        WHERE is_auto_paid AND payment_day = ANY (${paymentDays})
+          AND auto_paid_on IS DISTINCT FROM ${paidOn}
+          AND start_month <= ${month} AND (end_month IS NULL OR end_month >= ${month})
+        RETURNING id)
       INSERT INTO paid_months (enrollment_id, month, paid_on)
-      SELECT id, ${month}, ${paidOn} FROM enrollments
-      WHERE is_auto_paid AND payment_day = ANY (${paymentDays})
-        AND start_month <= ${month} AND (end_month IS NULL OR end_month >= ${month})
+      SELECT id, ${month}, ${paidOn} FROM due
       ON CONFLICT DO NOTHING`,
   );
 }

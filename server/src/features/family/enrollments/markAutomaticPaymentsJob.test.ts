@@ -28,3 +28,17 @@ it.each([
 ])("skips an enrollment with %j", async (overrides) => {
   expect(await runJobOnLastDayOfFebruary(overrides)).toEqual([]);
 });
+
+it("does not restore a mark that a guardian removed", async () => {
+  api.clock.setTime("2027-02-28T00:05:00+09:00");
+  const { parent, child } = await createFamily(api);
+  const { id } = await createEnrollment(api, child.id, { isAutoPaid: true, paymentDay: 28 });
+  await markAutomaticPaymentsJob.execute({}, api);
+  const path = `/children/${child.id}/enrollments/${id}/paid-months/2027-02`;
+  await api.as(parent).delete(path).expect(204);
+
+  await markAutomaticPaymentsJob.execute({}, api);
+
+  const { body } = await api.as(parent).get("/me/household");
+  expect(body.children[0].enrollments[0].paidMonths).toEqual([]);
+});

@@ -6,8 +6,8 @@ import { listPaymentDaysOn } from "./rules.ts";
 
 export const markAutomaticPaymentsJob = defineJob({
   name: "markAutomaticPayments",
-  // 00:05 in Seoul. It runs once a day, so that a guardian can unmark a payment that failed.
-  schedule: "5 15 * * *",
+  // Hourly, so that an outage does not skip a payment day.
+  schedule: "5 * * * *",
   payload: z.object({}),
   async run(_payload, { db, clock }) {
     const today = formatSeoulDate(clock.now());
