@@ -49,7 +49,7 @@ export const notifications: Translation<typeof ko.notifications> = {
     notice: { title: "Notices", caption: "An academy sends a notice" },
     grade: { title: "Grades", caption: "A new grade is recorded" },
     report: { title: "Learning reports", caption: "A new report arrives" },
-    paymentReminder: { title: "Payments", caption: "An academy sends a reminder" },
+    paymentReminder: { title: "Payments", caption: "Tuition is due, or an academy reminds you" },
     tuitionChange: { title: "Tuition changes", caption: "A favorite changes its fees" },
     inquiry: { title: "Inquiries", caption: "A parent asks for a consultation" },
     question: { title: "Questions", caption: "Someone asks about your academy" },

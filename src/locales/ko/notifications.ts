@@ -40,7 +40,7 @@ export const notifications = {
     notice: { title: "공지", caption: "학원에서 공지를 보냈을 때" },
     grade: { title: "성적", caption: "새 성적이 등록됐을 때" },
     report: { title: "학습 리포트", caption: "새 리포트가 도착했을 때" },
-    paymentReminder: { title: "납부 안내", caption: "학원에서 납부를 안내할 때" },
+    paymentReminder: { title: "납부 안내", caption: "납부일 전날과 학원이 안내할 때" },
     tuitionChange: { title: "학원비 변경", caption: "관심 학원이 금액을 바꿀 때" },
     inquiry: { title: "상담 문의", caption: "학부모가 상담을 신청했을 때" },
     question: { title: "질문", caption: "새 질문이 올라왔을 때" },
