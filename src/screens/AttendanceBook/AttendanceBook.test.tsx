@@ -1,17 +1,25 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent, within } from "@testing-library/react-native";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { AttendanceBookScreen } from ".";
 import {
+  buildAttendanceEvent,
   buildBookEntry,
   buildSessionSummary,
   buildStudentSession,
 } from "../../../test/factories/attendance";
-import { testEnvironment } from "../../../test/testEnvironment";
+import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
 
 function renderBook(...entries) {
   testEnvironment.api.attendance.book.classSessions.push(buildSessionSummary());
   testEnvironment.api.attendance.book.entries.push(...entries.map(buildBookEntry));
   return renderMemberScreen(AttendanceBookScreen);
+}
+
+async function confirmEventDeletion() {
+  await userEvent.press(screen.getByText("Delete"));
+  const dialog = await screen.findByLabelText(/In 11:00 AM.*\?$/);
+  await userEvent.press(within(dialog).getByText("Delete"));
+  await screen.findByText("Try later.");
 }
 
 describe("AttendanceBookScreen", () => {
@@ -21,6 +29,19 @@ describe("AttendanceBookScreen", () => {
     await userEvent.press(await screen.findByLabelText("Check Mina in now"));
 
     expect(await screen.findByLabelText("Check Mina out now")).toBeOnTheScreen();
+  });
+
+  it("retries an event's deletion with the same idempotency key", async () => {
+    refuseOperation("deleteAttendanceEvent", 503, "internal", "Try later.");
+    await renderBook({ name: "Mina", events: [buildAttendanceEvent("in", "11:00")] });
+    await userEvent.press(await screen.findByText("Mina"));
+    await userEvent.press(await screen.findByText("In 11:00 AM"));
+
+    await confirmEventDeletion();
+    await confirmEventDeletion();
+
+    const keys = listRequests("deleteAttendanceEvent").map(({ headers }) => headers["Idempotency-Key"]);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
   it("counts only expected students without an event as not in", async () => {
