@@ -3,6 +3,9 @@ import { chooseRosterSheet } from "./support/rosterSheet";
 import { openSharedPdf } from "./support/sharedPdf";
 
 test.describe("roster import", { tag: "@roster-import" }, () => {
+  // The server rejects a file beyond MAX_READER_COUNT concurrent ones, so these tests run in order.
+  test.describe.configure({ mode: "default" });
+
   test("imports 110 students with 13 columns in six taps, including the picker's", async ({
     app,
     page,
