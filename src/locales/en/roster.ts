@@ -54,6 +54,7 @@ export const roster: Translation<typeof ko.roster> = {
   },
   entry: {
     title: "Student",
+    namedTitle: "{{name}}'s record",
     bornOn: "Born {{date}}",
     missingTitle: "Student not found",
     missingMessage: "This student was deleted from the roster, or isn't in your classes.",

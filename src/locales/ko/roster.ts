@@ -49,6 +49,7 @@ export const roster = {
   },
   entry: {
     title: "학생 정보",
+    namedTitle: "{{name}} 학생",
     bornOn: "{{date}}생",
     missingTitle: "학생을 찾을 수 없어요",
     missingMessage: "명단에서 삭제되었거나 내가 맡은 반의 학생이 아니에요.",

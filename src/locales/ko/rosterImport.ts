@@ -7,7 +7,7 @@ export const rosterImport = {
     chooseFile: "파일 고르기",
     fileTooLarge: "파일이 1MB를 넘어요. 명단 시트만 따로 저장하거나 복사해서 붙여 넣어 주세요.",
     label: "또는 복사해서 붙여넣기",
-    placeholder: "김지우, 샛별중, 중1, 010-0000-0001\n박도윤, 해솔초, 초6, 010-0000-0002",
+    placeholder: "김지우, 중1, 010-0000-0001\n박도윤, 초6, 010-0000-0002",
     hint: "한 줄에 한 명씩 넣어 주세요. 직접 쓸 때는 쉼표로 나눠 주세요.",
     textTooLong: "한 번에 30만 자까지 붙여 넣을 수 있어요.",
     fromClipboard: "복사한 내용 붙여넣기",

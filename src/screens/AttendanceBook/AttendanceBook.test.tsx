@@ -40,7 +40,9 @@ describe("AttendanceBookScreen", () => {
     await confirmEventDeletion();
     await confirmEventDeletion();
 
-    const keys = listRequests("deleteAttendanceEvent").map(({ headers }) => headers["Idempotency-Key"]);
+    const keys = listRequests("deleteAttendanceEvent").map(
+      ({ headers }) => headers["Idempotency-Key"],
+    );
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 

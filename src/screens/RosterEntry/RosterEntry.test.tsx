@@ -8,7 +8,10 @@ import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { testEnvironment } from "../../../test/testEnvironment";
 
 async function renderEntry(membership = OWNER_MEMBERSHIP) {
-  const entry = buildRosterEntry({ contacts: [{ relation: "mother", phone: "01000001001" }] });
+  const entry = buildRosterEntry({
+    name: "Mina",
+    contacts: [{ relation: "mother", phone: "01000001001" }],
+  });
   testEnvironment.api.roster.entries.push(entry);
   await renderMemberScreen(RosterEntryScreen, { rosterEntryId: entry.id }, membership);
   await screen.findByText("Mother");
@@ -23,6 +26,12 @@ it.each([
   await pressButton(`${label} Mother 010-0000-1001`);
 
   expect(testEnvironment.services.systemApps[methodName]).toHaveBeenCalledWith("01000001001");
+});
+
+it("names the student in the header, which stays above the payment button", async () => {
+  await renderEntry();
+
+  expect(screen.getByText("Mina's record")).toBeOnTheScreen();
 });
 
 it("offers an instructor only the contacts and the student's records", async () => {

@@ -15,6 +15,7 @@ import { IconButton } from "../../components/ui/IconButton";
 import { Section } from "../../components/ui/Section";
 import { useRoster, useRosterEntryDetail } from "../../hooks/api/useRoster";
 import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
+import { useStudentNames } from "../../hooks/useStudentNames";
 import type { ScreenProps } from "../../types/navigation";
 import type { RosterEntry } from "../../types/roster";
 import { isUnpaid } from "../../utils/billing/invoices";
@@ -64,6 +65,7 @@ export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntr
   const { rosterEntryId } = route.params;
   const { hasPermission } = useCurrentAcademy();
   const { query, roster } = useRoster();
+  const { formatStudentName } = useStudentNames();
   const entry = roster?.entries.find(({ id }) => id === rosterEntryId);
   // Started here so that it loads in parallel with the roster. DetailSections shares the result.
   useRosterEntryDetail(rosterEntryId, { isEnabled: !entry?.isLocalOnly });
@@ -84,7 +86,11 @@ export function RosterEntryScreen({ navigation, route }: ScreenProps<"RosterEntr
 
   return (
     <StackScreen
-      title={t("roster.entry.title")}
+      title={
+        entry
+          ? t("roster.entry.namedTitle", { name: formatStudentName(entry.id, entry.name) })
+          : t("roster.entry.title")
+      }
       actions={editButton}
       footer={oldestUnpaid && <ReceiveButton invoice={oldestUnpaid} />}
     >
