@@ -22,7 +22,7 @@ describe("a typed name", () => {
     await fireEventAsync.changeText(await screen.findByLabelText("Name"), "Jiwon");
   }
 
-  it("stays when the stored child changes", async () => {
+  it("remains when the stored child changes", async () => {
     await typeName();
 
     act(() => useSheetProps.setState({ child: { ...CHILD, id: "child", grade: "middle2" } }));

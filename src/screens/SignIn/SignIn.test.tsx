@@ -87,7 +87,7 @@ it("shows no error for a partly typed code", async () => {
   expect(screen.queryByText("Enter all 6 digits.")).not.toBeOnTheScreen();
 });
 
-it("names the address that the code went to", async () => {
+it("names the address that the code was sent to", async () => {
   await submitEmail(" Mom@Example.com ");
 
   expect(await screen.findByText("mom@example.com")).toBeOnTheScreen();
