@@ -11,3 +11,7 @@ export function getFamilySchedule(options: RequestOptions) {
 export function getFamilyTuition(options: RequestOptions) {
   return callApi("getFamilyTuition", {}, options);
 }
+
+export function listRefundEstimates(options: RequestOptions) {
+  return callApi("listRefundEstimates", {}, options);
+}

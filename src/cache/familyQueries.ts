@@ -1,5 +1,10 @@
 import { queryOptions } from "@tanstack/react-query";
-import { getFamilySchedule, getFamilyTuition, getHousehold } from "../api/household";
+import {
+  getFamilySchedule,
+  getFamilyTuition,
+  getHousehold,
+  listRefundEstimates,
+} from "../api/household";
 import { createAccountKey } from "./queryKeys";
 
 export function createHouseholdQuery(userId: string | null) {
@@ -22,6 +27,14 @@ export function createFamilyTuitionQuery(userId: string | null) {
   return queryOptions({
     queryKey: createAccountKey(userId, "familyTuition"),
     queryFn: ({ signal }) => getFamilyTuition({ signal }),
+    meta: { isCachedOffline: true },
+  });
+}
+
+export function createRefundEstimatesQuery(userId: string | null) {
+  return queryOptions({
+    queryKey: createAccountKey(userId, "refundEstimates"),
+    queryFn: ({ signal }) => listRefundEstimates({ signal }),
     meta: { isCachedOffline: true },
   });
 }

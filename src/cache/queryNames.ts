@@ -33,6 +33,7 @@ export type AccountQueryName =
   | "entrance"
   | "familySchedule"
   | "familyTuition"
+  | "refundEstimates"
   | "familyInvoice"
   | "familyInvoices"
   | "favorites"
@@ -117,6 +118,7 @@ export const LINKED_ACADEMY_QUERIES: QueryName[] = [
   "rosterLinks",
   "familySchedule",
   "familyTuition",
+  "refundEstimates",
   ...FAMILY_INVOICE_QUERIES,
   "recentScores",
   "reviews",

@@ -23,21 +23,24 @@ it.each([
   expect(queryClient.getQueryData(queryKey) !== undefined).toBe(isCached);
 });
 
-describe.each(["getFamilySchedule", "getFamilyTuition"])("%s", (operationId) => {
-  it("is requested for an adult with a child", async () => {
-    signInAs("director");
-    testEnvironment.api.family.household.children.push(buildChild());
+describe.each(["getFamilySchedule", "getFamilyTuition", "listRefundEstimates"])(
+  "%s",
+  (operationId) => {
+    it("is requested for an adult with a child", async () => {
+      signInAs("director");
+      testEnvironment.api.family.household.children.push(buildChild());
 
-    await runPrefetch();
+      await runPrefetch();
 
-    expect(listRequests(operationId)).toHaveLength(1);
-  });
+      expect(listRequests(operationId)).toHaveLength(1);
+    });
 
-  it("is not requested for an adult with no child", async () => {
-    signInAs("director");
+    it("is not requested for an adult with no child", async () => {
+      signInAs("director");
 
-    await runPrefetch();
+      await runPrefetch();
 
-    expect(listRequests(operationId)).toEqual([]);
-  });
-});
+      expect(listRequests(operationId)).toEqual([]);
+    });
+  },
+);

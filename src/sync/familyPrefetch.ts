@@ -1,8 +1,10 @@
 import { focusManager, noop, onlineManager } from "@tanstack/react-query";
+import { millisecondsInDay } from "date-fns/constants";
 import {
   createFamilyScheduleQuery,
   createFamilyTuitionQuery,
   createHouseholdQuery,
+  createRefundEstimatesQuery,
 } from "../cache/familyQueries";
 import { queryClient } from "../cache/queryClient";
 import { getValidSession } from "../state/session";
@@ -30,5 +32,7 @@ async function fetchFamily(userId: string): Promise<void> {
   await Promise.all([
     queryClient.query(createFamilyScheduleQuery(userId)),
     queryClient.query(createFamilyTuitionQuery(userId)),
+    // The response covers the next 14 days, and its screen fetches it again when it opens.
+    queryClient.query({ ...createRefundEstimatesQuery(userId), staleTime: millisecondsInDay }),
   ]);
 }

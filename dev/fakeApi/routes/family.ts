@@ -20,8 +20,8 @@ export function createFamilyRoutes() {
   const tuition: Schemas["FamilyTuition"] = {
     invoices: [],
     uninvoicedMonths: [],
-    refundEstimates: [],
   };
+  const refundEstimates: Schemas["RefundEstimate"][] = [];
 
   const findChild = (path: { childId: string }) => findById(household.children, path.childId);
   const findEnrollment = (path: { childId: string; enrollmentId: string }) =>
@@ -36,6 +36,7 @@ export function createFamilyRoutes() {
     getHousehold: () => household,
     getFamilySchedule: () => schedule,
     getFamilyTuition: () => tuition,
+    listRefundEstimates: () => ({ items: refundEstimates }),
     createChild: ({ body }) =>
       household.children.push({
         ...body,
@@ -61,5 +62,5 @@ export function createFamilyRoutes() {
     markMonthPaid: (input) => storeEdit({ operationId: "markMonthPaid", input }),
     unmarkMonthPaid: (input) => storeEdit({ operationId: "unmarkMonthPaid", input }),
   };
-  return { household, schedule, tuition, handlers };
+  return { household, schedule, tuition, refundEstimates, handlers };
 }

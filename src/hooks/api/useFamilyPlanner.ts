@@ -1,5 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { createFamilyScheduleQuery, createFamilyTuitionQuery } from "../../cache/familyQueries";
+import {
+  createFamilyScheduleQuery,
+  createFamilyTuitionQuery,
+  createRefundEstimatesQuery,
+} from "../../cache/familyQueries";
 import { getUsableData } from "../../cache/getUsableData";
 import { useSession } from "../../state/session";
 import type { Enrollment } from "../../types/household";
@@ -34,6 +38,10 @@ export function useFamilyTuition() {
   const tuition = getUsableData(query);
   const billing: LinkedBilling = tuition ?? { invoices: [], uninvoicedMonths: [] };
   return { query, billing, isIncomplete: !tuition };
+}
+
+export function useRefundEstimates() {
+  return useQuery(createRefundEstimatesQuery(useSession()?.userId ?? null));
 }
 
 /** Whether the academy's invoices replace the child's typed amount and payment day. */

@@ -7,7 +7,7 @@ import { RefundEstimateScreen } from ".";
 
 function renderEstimate(overrides: Partial<Schemas["RefundEstimate"]> = {}) {
   signInAs("parent");
-  testEnvironment.api.family.tuition.refundEstimates.push({
+  testEnvironment.api.family.refundEstimates.push({
     enrollmentId: "enrollment",
     invoiceId: null,
     month: "2026-12",

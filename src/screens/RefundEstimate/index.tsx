@@ -11,7 +11,7 @@ import { Banner } from "../../components/ui/Banner";
 import { Card } from "../../components/ui/Card";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Footnote } from "../../components/ui/Footnote";
-import { useFamilyTuition } from "../../hooks/api/useFamilyPlanner";
+import { useRefundEstimates } from "../../hooks/api/useFamilyPlanner";
 import { useEnrollment } from "../../hooks/api/useHousehold";
 import { useToday } from "../../hooks/time/useToday";
 import type { ScreenProps } from "../../types/navigation";
@@ -30,12 +30,12 @@ export function RefundEstimateScreen({ navigation, route }: ScreenProps<"RefundE
   const { childId, enrollmentId } = route.params;
   const today = useToday();
   const { enrollment } = useEnrollment(childId, enrollmentId);
-  const { query } = useFamilyTuition();
+  const query = useRefundEstimates();
   const [periodKind, setPeriodKind] =
     useState<Schemas["RefundEstimate"]["periodKind"]>("calendarMonth");
 
-  function renderEstimate({ refundEstimates }: Schemas["FamilyTuition"]) {
-    const estimates = refundEstimates.filter(
+  function renderEstimate({ items }: Schemas["RefundEstimateList"]) {
+    const estimates = items.filter(
       (other) =>
         other.enrollmentId === enrollmentId && other.startDate <= today && today <= other.endDate,
     );

@@ -7,7 +7,7 @@ import { listDates, shiftDate } from "../../../time/seoulTime.ts";
 import { editBillingSettings } from "../../academy/billing/settingsService.ts";
 import { previewSettlement } from "../../academy/billing/settlementService.ts";
 import { changeRosterStatus } from "../../academy/roster/statusService.ts";
-import { getFamilyTuition } from "./service.ts";
+import { listRefundEstimates } from "./service.ts";
 
 const api = setUpTestApi();
 
@@ -20,7 +20,7 @@ async function createEnrolledStudent(overrides = {}) {
 }
 
 async function findInvoiceEstimate({ child }) {
-  const { refundEstimates } = await getFamilyTuition(api, [child.id]);
+  const refundEstimates = await listRefundEstimates(api, [child.id]);
   return refundEstimates.find(({ invoiceId }) => invoiceId !== null);
 }
 

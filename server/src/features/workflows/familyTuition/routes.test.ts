@@ -14,11 +14,12 @@ import { setUpTestApi } from "../../../../test/testApi.ts";
 const api = setUpTestApi();
 
 const getTuition = async (user) => (await api.as(user).get("/me/tuition")).body;
+const listEstimates = async (user) => (await api.as(user).get("/me/refund-estimates")).body.items;
 
 async function getEstimates(overrides) {
   const { parent, child } = await createFamily(api);
   await createEnrollment(api, child.id, { items: [buildFeeItem(300_000)], ...overrides });
-  return (await getTuition(parent)).refundEstimates;
+  return listEstimates(parent);
 }
 
 it("returns the dates on which the refund of 13 sessions drops", async () => {
@@ -86,7 +87,7 @@ it("returns no estimate for a whole month of a pause", async () => {
   const { parent, child, academy } = await createRosterFamily(api, PAUSED);
   await createEnrollment(api, child.id, { academyId: academy.id });
 
-  expect((await getTuition(parent)).refundEstimates).toEqual([]);
+  expect(await listEstimates(parent)).toEqual([]);
 });
 
 it("returns a linked academy's invoice with its balance", async () => {

@@ -63,13 +63,16 @@ const refundEstimateSchema = z
   .meta({ id: "RefundEstimate" });
 export type RefundEstimate = z.output<typeof refundEstimateSchema>;
 
+export const refundEstimateListSchema = z
+  .object({ items: z.array(refundEstimateSchema) })
+  .meta({ id: "RefundEstimateList" });
+
 export const familyTuitionSchema = z
   .object({
     invoices: z
       .array(linkedInvoiceSchema)
       .describe("Unpaid, or from last month on. Each replaces its enrollments' due amount."),
     uninvoicedMonths: z.array(uninvoicedMonthSchema).describe("From last month to the next."),
-    refundEstimates: z.array(refundEstimateSchema),
   })
   .meta({ id: "FamilyTuition" });
 export type FamilyTuition = z.output<typeof familyTuitionSchema>;

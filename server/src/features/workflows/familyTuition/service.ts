@@ -16,6 +16,18 @@ export async function getFamilyTuition(
   context: DatabaseContext,
   childIds: string[],
 ): Promise<FamilyTuition> {
+  const now = context.clock.now();
+  const ledgers = await listFamilyLedgers(context, childIds);
+  return {
+    invoices: listLinkedInvoices(ledgers, now),
+    uninvoicedMonths: listUninvoicedMonths(ledgers, now),
+  };
+}
+
+export async function listRefundEstimates(
+  context: DatabaseContext,
+  childIds: string[],
+): Promise<RefundEstimate[]> {
   const { db } = context;
   const now = context.clock.now();
   const today = formatSeoulDate(now);
@@ -27,16 +39,12 @@ export async function getFamilyTuition(
   );
   const linkedSchedules = await listEstimatedSchedules(db, ledgers, enrollments, today);
   const uninvoicedMonths = listUninvoicedMonths(ledgers, now);
-  return {
-    invoices: listLinkedInvoices(ledgers, now),
-    uninvoicedMonths,
-    refundEstimates: [
-      ...(await listInvoiceEstimates(db, ledgers, enrollments, today)),
-      ...enrollments.flatMap((enrollment) =>
-        listFeeEstimates(enrollment, linkedSchedules, uninvoicedMonths, today),
-      ),
-    ],
-  };
+  return [
+    ...(await listInvoiceEstimates(db, ledgers, enrollments, today)),
+    ...enrollments.flatMap((enrollment) =>
+      listFeeEstimates(enrollment, linkedSchedules, uninvoicedMonths, today),
+    ),
+  ];
 }
 
 /** Reads the linked academies' sessions in the periods that are estimated. */
