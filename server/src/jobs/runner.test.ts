@@ -39,11 +39,22 @@ function startRunner(blockedKind = "notice") {
   return { sentKinds, logLines, unblockPushes };
 }
 
+async function isDatabaseIdle(client, databaseName) {
+  const { rows } = await client.query(
+    `SELECT bool_and(state IS NOT DISTINCT FROM 'idle' AND state_change < now() - interval '100 ms') AS "isIdle"
+     FROM pg_stat_activity WHERE datname = $1 AND usename = user`,
+    [databaseName],
+  );
+  return rows[0].isIdle;
+}
+
 /** Ends and refuses connections to this file's database while `callback` runs. */
 async function runDuringOutage(callback) {
   const { DATABASE_URL } = api.settings;
   const name = getDatabaseName(DATABASE_URL);
   await runWithConnection(replaceDatabaseName(DATABASE_URL, "postgres"), async (client) => {
+    // New workers fetch at once, and graphile-worker prints a stack trace for an interrupted fetch.
+    await vi.waitUntil(() => isDatabaseIdle(client, name), POLL_OPTIONS);
     await client.query(`ALTER DATABASE "${name}" ALLOW_CONNECTIONS false`);
     try {
       await client.query(
