@@ -71,7 +71,7 @@ export function previewStudentFee(path: EntryPath, body: Schemas["StudentFee"]) 
 
 export function saveStudentFee(
   path: EntryPath,
-  body: Schemas["StudentFee"],
+  body: RequestBody<"saveStudentFee">,
   options: RequestOptions,
 ) {
   return callApi("saveStudentFee", { path, body }, options);

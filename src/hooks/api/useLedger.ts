@@ -76,7 +76,7 @@ export function useRemoveInvoiceItem(invoiceId: string) {
 }
 
 export function useSaveStudentFee(rosterEntryId: string) {
-  return useLedgerWrite((academyId, fee: Schemas["StudentFee"], options) =>
+  return useLedgerWrite((academyId, fee: RequestBody<"saveStudentFee">, options) =>
     billingApi.saveStudentFee({ academyId, rosterEntryId }, fee, options),
   );
 }

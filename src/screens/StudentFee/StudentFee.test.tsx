@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { createRefusal } from "../../../dev/fakeApi/errors";
 import { buildRosterEntry } from "../../../test/factories/roster";
 import { fillField } from "../../../test/fillField";
 import { pressButton } from "../../../test/pressButton";
@@ -45,4 +46,38 @@ it("rejects a discount of 101 percent", async () => {
   await pressButton("Save");
 
   expect(await screen.findByText("Enter a number from 1 to 100.")).toBeOnTheScreen();
+});
+
+describe("after studentFeeChanged", () => {
+  const SHUTTLE = { kind: "extra", label: "Shuttle", amountKRW: 30_000 };
+  const STORED_FEE = { fromMonth: "2027-02", tuitionKRW: 300_000, items: [SHUTTLE] };
+
+  async function saveStaleFee() {
+    await renderFeeForm();
+    await fillField("Tuition", "320000");
+    testEnvironment.api.billing.fees.push(STORED_FEE);
+    testEnvironment.api.handlers.saveStudentFee = jest
+      .fn()
+      .mockRejectedValueOnce(createRefusal(409, "studentFeeChanged", "Check them."));
+    await pressButton("Save");
+    await screen.findByText("Check them.");
+  }
+
+  it("shows the input with the other member's item", async () => {
+    await saveStaleFee();
+
+    expect(screen.getByDisplayValue("320,000")).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("Shuttle")).toBeOnTheScreen();
+  });
+
+  it("sends the stored fees as expectedFees of the next save", async () => {
+    await saveStaleFee();
+
+    await pressButton("Save");
+
+    expect(listRequests("saveStudentFee")).toMatchObject([
+      { body: { expectedFees: [{ items: [] }] } },
+      { body: { expectedFees: [{ items: [] }, STORED_FEE] } },
+    ]);
+  });
 });

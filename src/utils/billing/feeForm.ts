@@ -1,3 +1,4 @@
+import { hashKey } from "@tanstack/react-query";
 import type { Schemas } from "../../api/types";
 import { sumBy } from "../collections";
 
@@ -12,7 +13,7 @@ export interface FeeValues extends Omit<Schemas["StudentFee"], "items"> {
   items: FeeItemValues[];
 }
 
-export function createFeeItemValues(item: Schemas["StudentFeeItem"]): FeeItemValues {
+function createFeeItemValues(item: Schemas["StudentFeeItem"]): FeeItemValues {
   return item.kind === "percentDiscount"
     ? { ...item, amountKRW: null, percent: String(item.percent) }
     : { ...item, percent: "" };
@@ -27,6 +28,31 @@ export function parseFeeItem({
   return kind === "percentDiscount"
     ? { kind, label, percent: Number(percent) }
     : { kind, label, amountKRW: amountKRW ?? 0 };
+}
+
+export function createFeeValues(fee: Schemas["StudentFee"]): FeeValues {
+  return { ...fee, items: fee.items.map(createFeeItemValues) };
+}
+
+function includesItem(items: Schemas["StudentFeeItem"][], item: Schemas["StudentFeeItem"]) {
+  return items.some((candidate) => hashKey([candidate]) === hashKey([item]));
+}
+
+/** Merges the changes from `baseFee` to `storedFee` into `editedFee`, which wins a conflict. */
+export function rebaseStudentFee({
+  baseFee,
+  editedFee,
+  storedFee,
+}: Record<"baseFee" | "editedFee" | "storedFee", Schemas["StudentFee"]>): Schemas["StudentFee"] {
+  const keptItems = editedFee.items.filter(
+    (item) => !includesItem(baseFee.items, item) || includesItem(storedFee.items, item),
+  );
+  const addedItems = storedFee.items.filter(
+    (item) =>
+      !includesItem(baseFee.items, item) && !keptItems.some(({ label }) => label === item.label),
+  );
+  const { tuitionKRW } = editedFee.tuitionKRW === baseFee.tuitionKRW ? storedFee : editedFee;
+  return { ...editedFee, tuitionKRW, items: [...keptItems, ...addedItems] };
 }
 
 /** The total that the server will bill. Null while the tuition is unknown or an input is invalid. */

@@ -4,6 +4,11 @@ export const billingErrors = {
     ko: "청구서가 방금 바뀌어서 기록하지 않았어요. 남은 금액을 다시 확인해 주세요.",
     en: "This invoice has just changed, so nothing was recorded. Check its balance again.",
   },
+  studentFeeChanged: {
+    status: 409,
+    ko: "그사이 학원비 항목이 바뀌었어요. 바뀐 내용을 확인하고 다시 저장해 주세요.",
+    en: "These fee items have just changed. Check them, then save again.",
+  },
   amountExceedsInvoice: {
     status: 422,
     ko: "청구서에 남은 금액과 맞지 않아요. 금액을 다시 확인해 주세요.",

@@ -1,7 +1,6 @@
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { fieldLimits } from "../../../api/fieldLimits";
-import type { Schemas } from "../../../api/types";
 import { FeeGroup } from "../../../components/billing/FeeGroup";
 import { FeeRow } from "../../../components/billing/FeeRow";
 import { FormField } from "../../../components/forms/FormField";
@@ -15,14 +14,14 @@ import { Card } from "../../../components/ui/Card";
 import { Row } from "../../../components/ui/Flex";
 import {
   calculateFeeTotal,
-  createFeeItemValues,
+  createFeeValues,
   type FeeItemValues,
 } from "../../../utils/billing/feeForm";
 import { formatInvoiceMonth } from "../../../utils/billing/invoices";
 import { useFeeForm, type FeeFormOptions } from "../useFeeForm";
 import { FeeItemCard } from "./FeeItemCard";
 
-export function FeeForm({ fees, ...options }: FeeFormOptions & { fees: Schemas["StudentFee"][] }) {
+export function FeeForm(options: FeeFormOptions) {
   const { t } = useTranslation();
   const { control, name, submitForm } = useFeeForm(options);
   const { fields, append, remove } = useFieldArray({ control, name: "items" });
@@ -63,7 +62,7 @@ export function FeeForm({ fees, ...options }: FeeFormOptions & { fees: Schemas["
             )}
           </FormField>
           <FeeGroup>
-            {fees.map((fee, index) => (
+            {options.fees.map((fee, index) => (
               <FeeRow
                 key={fee.fromMonth}
                 label={
@@ -73,7 +72,7 @@ export function FeeForm({ fees, ...options }: FeeFormOptions & { fees: Schemas["
                         month: formatInvoiceMonth({ month: fee.fromMonth }),
                       })
                 }
-                amountKRW={calculateFeeTotal({ ...fee, items: fee.items.map(createFeeItemValues) })}
+                amountKRW={calculateFeeTotal(createFeeValues(fee))}
               />
             ))}
           </FeeGroup>

@@ -31,6 +31,15 @@ export const feeChangeSchema = feeSchema
   .meta({ id: "StudentFee" });
 export type FeeChange = z.output<typeof feeChangeSchema>;
 
+export const feeChangeBodySchema = z.object({
+  ...feeChangeSchema.shape,
+  expectedFees: z
+    .array(feeChangeSchema)
+    .optional()
+    .describe("The result of listStudentFees that the edit started from."),
+});
+export type FeeChangeBody = z.output<typeof feeChangeBodySchema>;
+
 export const studentFeesSchema = z.object({
   fees: z.array(feeChangeSchema).describe("The current month's fee, then each later change."),
 });

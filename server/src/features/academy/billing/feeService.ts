@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from "node:util";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
+import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulMonth, listMonths } from "../../../time/seoulTime.ts";
 import { lockRosterEntry } from "../rosterEntries/service.ts";
 import { recordLedgerEvents } from "./auditEvents.ts";
 import { deleteFeeChangesAfter, upsertFeeChange } from "./entryQueries.ts";
 import { getFeeInMonth, listFeeLines, listPeriodFeeLines } from "./feeRules.ts";
-import type { FeeChange } from "./feeSchemas.ts";
+import type { FeeChange, FeeChangeBody } from "./feeSchemas.ts";
 import { listEntryInvoices, saveInvoiceItems } from "./invoiceQueries.ts";
 import { draftMonthlyInvoice, getTeachingPeriod } from "./invoiceRules.ts";
 import { findCredit, getBillingEntry, prepareEntryChange } from "./issueService.ts";
@@ -119,9 +120,16 @@ export async function saveStudentFee(
   context: DatabaseContext,
   member: AcademyMember,
   rosterEntryId: string,
-  change: FeeChange,
+  { expectedFees, ...change }: FeeChangeBody,
 ) {
   await lockRosterEntry(context.db, { ...member, rosterEntryId });
+  const { fees } = await listStudentFees(context, member.accountId, rosterEntryId);
+  if (expectedFees && !isDeepStrictEqual(expectedFees, fees)) {
+    throw new ApiError(
+      "studentFeeChanged",
+      `expectedFees differs from the stored fees of rosterEntryId ${rosterEntryId}`,
+    );
+  }
   const entry = await prepareEntryChange(context, member.accountId, rosterEntryId);
   await deleteFeeChangesAfter(context.db, rosterEntryId, change.fromMonth);
   await applyFeeChange(context, member, entry, change);

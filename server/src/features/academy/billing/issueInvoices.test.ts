@@ -10,7 +10,7 @@ import {
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { editRosterEntry } from "../roster/service.ts";
 import { changeRosterStatus } from "../roster/statusService.ts";
-import { previewStudentFee, saveStudentFee } from "./feeService.ts";
+import { listStudentFees, previewStudentFee, saveStudentFee } from "./feeService.ts";
 import { waiveInvoice } from "./itemService.ts";
 import { editBillingSettings } from "./settingsService.ts";
 
@@ -155,6 +155,30 @@ describe("a fee change", () => {
     await runInvoiceJobOn(api, "2027-03-01");
 
     expect(await listAmounts(student)).toEqual(expectedAmounts);
+  });
+
+  const listFees = async ({ owner, rosterEntry }) =>
+    (await listStudentFees(api, owner.accountId, rosterEntry.id)).fees;
+
+  it("accepts expectedFees that equal the response of listStudentFees", async () => {
+    const student = await createBilledStudent(api);
+    const items = [{ kind: "percentDiscount", label: "형제 할인", percent: 10 }];
+    await saveFee(student, { fromMonth: "2027-02", items });
+    const expectedFees = JSON.parse(JSON.stringify(await listFees(student)));
+
+    await saveFee(student, { fromMonth: "2027-02", expectedFees });
+
+    expect((await listFees(student)).at(-1).items).toEqual([]);
+  });
+
+  it("rejects expectedFees that predate another save", async () => {
+    const student = await createBilledStudent(api);
+    const expectedFees = await listFees(student);
+    await saveFee(student, { fromMonth: "2027-02" });
+
+    await expect(saveFee(student, { fromMonth: "2027-02", expectedFees })).rejects.toMatchObject({
+      code: "studentFeeChanged",
+    });
   });
 
   it("previews the invoices that it changes", async () => {

@@ -4,6 +4,7 @@ import { allowAcademyMember } from "../../../http/access.ts";
 import { defineRoute, type Route } from "../../../http/defineRoute.ts";
 import { rosterEntryParamsSchema, statusChangeSchema } from "../rosterEntries/schemas.ts";
 import {
+  feeChangeBodySchema,
   feeChangeSchema,
   feePreviewSchema,
   settlementSchema,
@@ -46,7 +47,7 @@ export const studentRoutes: Route[] = [
     path: "/academies/{academyId}/roster/{rosterEntryId}/fees",
     access,
     params: rosterEntryParamsSchema,
-    body: feeChangeSchema,
+    body: feeChangeBodySchema,
     handle: ({ actor, params, body }, context) =>
       saveStudentFee(context, actor, params.rosterEntryId, body),
   }),
