@@ -1,6 +1,7 @@
-import sql from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 import { type Database, executeStatement } from "../../../db/query.ts";
 import { matchEnrollment } from "./queries.ts";
+import { listPaymentDaysOn } from "./rules.ts";
 import type { EnrollmentKey, EnrollmentMonthKey, FeeChange, OneTimeCost } from "./schemas.ts";
 
 function matchEnrollmentId(key: EnrollmentKey) {
@@ -77,24 +78,30 @@ export async function insertPaidMonth(
   );
 }
 
-/** Marks each enrollment once for `paidOn`. */
+/**
+ * Marks the month of `today` for each autopay enrollment whose payment day has come, or for
+ * `enrollmentId` only. Each month is marked once, so a mark that a guardian removed stays removed.
+ */
 export async function insertAutomaticPaidMonths(
   db: Database,
-  paidOn: string,
-  paymentDays: number[],
+  today: string,
+  enrollmentId?: string,
 ) {
-  const month = paidOn.slice(0, 7);
+  const month = today.slice(0, 7);
+  const firstDate = `${month}-01`;
+  const lastPaymentDay = Math.max(...listPaymentDaysOn(today));
   await executeStatement(
     db,
     sql`
       WITH due AS (
-        UPDATE enrollments SET auto_paid_on = ${paidOn}
-        WHERE is_auto_paid AND payment_day = ANY (${paymentDays})
-          AND auto_paid_on IS DISTINCT FROM ${paidOn}
+        UPDATE enrollments SET auto_paid_on = least(${firstDate}::date + payment_day - 1, ${today})
+        WHERE is_auto_paid AND payment_day <= ${lastPaymentDay}
+          AND (auto_paid_on IS NULL OR auto_paid_on < ${firstDate})
           AND start_month <= ${month} AND (end_month IS NULL OR end_month >= ${month})
-        RETURNING id)
+          ${enrollmentId ? sql`AND id = ${enrollmentId}` : empty}
+        RETURNING id, auto_paid_on)
       INSERT INTO paid_months (enrollment_id, month, paid_on)
-      SELECT id, ${month}, ${paidOn} FROM due
+      SELECT id, ${month}, auto_paid_on FROM due
       ON CONFLICT DO NOTHING`,
   );
 }

@@ -20,9 +20,15 @@ it.each([28, 31])("marks February as paid for paymentDay %i", async (paymentDay)
   ]);
 });
 
+it("dates the mark of an earlier paymentDay by that day", async () => {
+  expect(await runJobOnLastDayOfFebruary({ paymentDay: 5 })).toMatchObject([
+    { paidOn: "2027-02-05" },
+  ]);
+});
+
 it.each([
   { isAutoPaid: false },
-  { paymentDay: 27 },
+  { paymentDay: null },
   { startMonth: "2027-03" },
   { endMonth: "2027-01" },
 ])("skips an enrollment with %j", async (overrides) => {
@@ -30,12 +36,13 @@ it.each([
 });
 
 it("does not restore a mark that a guardian removed", async () => {
-  api.clock.setTime("2027-02-28T00:05:00+09:00");
+  api.clock.setTime("2027-02-27T00:05:00+09:00");
   const { parent, child } = await createFamily(api);
-  const { id } = await createEnrollment(api, child.id, { isAutoPaid: true, paymentDay: 28 });
+  const { id } = await createEnrollment(api, child.id, { isAutoPaid: true, paymentDay: 27 });
   await markAutomaticPaymentsJob.execute({}, api);
   const path = `/children/${child.id}/enrollments/${id}/paid-months/2027-02`;
   await api.as(parent).delete(path).expect(204);
+  api.clock.setTime("2027-02-28T00:05:00+09:00");
 
   await markAutomaticPaymentsJob.execute({}, api);
 

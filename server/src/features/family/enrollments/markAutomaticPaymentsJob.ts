@@ -2,7 +2,6 @@ import { z } from "zod";
 import { defineJob } from "../../../jobs/defineJob.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { insertAutomaticPaidMonths } from "./feeQueries.ts";
-import { listPaymentDaysOn } from "./rules.ts";
 
 export const markAutomaticPaymentsJob = defineJob({
   name: "markAutomaticPayments",
@@ -10,7 +9,6 @@ export const markAutomaticPaymentsJob = defineJob({
   schedule: "5 * * * *",
   payload: z.object({}),
   async run(_payload, { db, clock }) {
-    const today = formatSeoulDate(clock.now());
-    await insertAutomaticPaidMonths(db, today, listPaymentDaysOn(today));
+    await insertAutomaticPaidMonths(db, formatSeoulDate(clock.now()));
   },
 });

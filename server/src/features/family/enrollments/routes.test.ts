@@ -30,6 +30,21 @@ async function setUpEnrollment(overrides = {}) {
 const buildFeeChange = (month, amountKRW) => ({ month, items: [buildFeeItem(amountKRW)] });
 
 describe("createEnrollment", () => {
+  it.each([
+    [5, [{ month: "2027-01", paidOn: "2027-01-05" }]],
+    [12, []],
+  ])(
+    "on the 11th, sets paidMonths for an autopay paymentDay of %i",
+    async (paymentDay, expected) => {
+      api.clock.setTime("2027-01-11T10:00:00+09:00");
+      const { client, url, getEnrollments } = await setUpFamily();
+
+      await client.post(url).send(buildEnrollment({ isAutoPaid: true, paymentDay }));
+
+      expect(await getEnrollments()).toMatchObject([{ paidMonths: expected }]);
+    },
+  );
+
   it("stores a free-text enrollment with its items", async () => {
     const { client, url, getEnrollments } = await setUpFamily();
     const enrollment = buildEnrollment();
@@ -111,6 +126,18 @@ describe("updateEnrollment", () => {
     await client.patch(url).send({ isAutoPaid: true });
 
     expect(await getEnrollments()).toMatchObject([{ isAutoPaid: true }]);
+  });
+
+  it("marks the month as paid when an autopay paymentDay moves before today", async () => {
+    api.clock.setTime("2027-01-11T10:00:00+09:00");
+    const { client, url, getEnrollments } = await setUpEnrollment({
+      isAutoPaid: true,
+      paymentDay: 25,
+    });
+
+    await client.patch(url).send({ paymentDay: 5 });
+
+    expect(await getEnrollments()).toMatchObject([{ paidMonths: [{ paidOn: "2027-01-05" }] }]);
   });
 
   it("keeps the fields of an earlier edit that the body omits", async () => {

@@ -41,7 +41,7 @@ export const enrollmentRoutes = [
     access: allowGuardian,
     params: enrollmentParamsSchema,
     body: enrollmentChangesSchema,
-    handle: ({ params, body }, { db }) => editEnrollment(db, params, body),
+    handle: ({ params, body }, context) => editEnrollment(context, params, body),
   }),
 
   defineRoute({

@@ -1,9 +1,10 @@
 import type { Database } from "../../../db/query.ts";
 import type { Context } from "../../../dependencies.ts";
 import { ApiError } from "../../../errors/ApiError.ts";
+import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { isAcademyPublished } from "../../directory/academies/statusQueries.ts";
 import { lockChild } from "../children/service.ts";
-import { moveEarlierCosts, upsertOneTimeCosts } from "./feeQueries.ts";
+import { insertAutomaticPaidMonths, moveEarlierCosts, upsertOneTimeCosts } from "./feeQueries.ts";
 import {
   countEnrollments,
   findEnrollmentForUpdate,
@@ -41,10 +42,11 @@ export async function addEnrollment(context: Context, childId: string, enrollmen
   }
   await upsertOneTimeCosts(db, enrollment.id, oneTimeCosts);
   await assertStoredFees(db, { childId, enrollmentId: enrollment.id });
+  await insertAutomaticPaidMonths(db, formatSeoulDate(clock.now()), enrollment.id);
 }
 
 export async function editEnrollment(
-  db: Database,
+  { db, clock }: Context,
   key: EnrollmentKey,
   { schedule, ...changes }: EnrollmentChanges,
 ) {
@@ -56,6 +58,7 @@ export async function editEnrollment(
   await updateEnrollment(db, edited);
   await moveEarlierCosts(db, edited.id, edited.startMonth);
   await assertStoredFees(db, key);
+  await insertAutomaticPaidMonths(db, formatSeoulDate(clock.now()), edited.id);
 }
 
 export async function lockEnrollment(db: Database, key: EnrollmentKey) {
