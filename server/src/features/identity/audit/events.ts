@@ -1,68 +1,65 @@
-import { z } from "zod";
+import type { z } from "zod";
 import type { DETAILS_SCHEMAS } from "./details.ts";
 
-const auditActionSchema = z
-  .enum([
-    // The subject is the academy.
-    "accountClosed",
-    "accountReopened",
-    "ownerRevoked",
-    "listingChangeApproved",
-    "listingChangeDeclined",
-    "listingCorrected",
-    "listingCorrectionsRemoved",
-    "listingReportDismissed",
-    "tuitionChanged",
-    "billingSettingsChanged",
-    "recordsExported",
-    // The subject is the member.
-    "successorNamed",
-    "transferCancelled",
-    "ownershipTransferred",
-    "memberAdded",
-    "memberChanged",
-    "memberRemoved",
-    "memberLeft",
-    // The subject is the member invite.
-    "memberInvited",
-    "memberInviteRevoked",
-    // The subject is the kiosk.
-    "kioskAdded",
-    "kioskRevoked",
-    "kioskEnded",
-    // The subject is the roster entry.
-    "rosterEntryAdded",
-    "rosterEntryDeleted",
-    "rosterStatusChanged",
-    "feeChanged",
-    "feeItemsChanged",
-    "invoiceItemAdded",
-    "invoiceItemRemoved",
-    "invoiceRepriced",
-    "invoiceSettled",
-    "paymentRecorded",
-    "paymentReversed",
-    "refundRecorded",
-    "refundReversed",
-    "familyLinked",
-    "familyUnlinked",
-    // The subject is the verification.
-    "verificationApproved",
-    "verificationDeclined",
-    // The subject is the post.
-    "postHidden",
-    "postKeptHidden",
-    "postRestored",
-    "postReportsDismissed",
-    // The subject is the user, by name only.
-    "userSuspended",
-    "userUnsuspended",
-    // These have no subject.
-    "userDeleted",
-    "publicDataImported",
-    "searchIndexRebuilt",
-  ])
-  .meta({ id: "AuditAction" });
+type AuditAction =
+  // The subject is the academy.
+  | "accountClosed"
+  | "accountReopened"
+  | "ownerRevoked"
+  | "listingChangeApproved"
+  | "listingChangeDeclined"
+  | "listingCorrected"
+  | "listingCorrectionsRemoved"
+  | "listingReportDismissed"
+  | "tuitionChanged"
+  | "billingSettingsChanged"
+  | "recordsExported"
+  // The subject is the member.
+  | "successorNamed"
+  | "transferCancelled"
+  | "ownershipTransferred"
+  | "memberAdded"
+  | "memberChanged"
+  | "memberRemoved"
+  | "memberLeft"
+  // The subject is the member invite.
+  | "memberInvited"
+  | "memberInviteRevoked"
+  // The subject is the kiosk.
+  | "kioskAdded"
+  | "kioskRevoked"
+  | "kioskEnded"
+  // The subject is the roster entry.
+  | "rosterEntryAdded"
+  | "rosterEntryDeleted"
+  | "rosterStatusChanged"
+  | "feeChanged"
+  | "feeItemsChanged"
+  | "invoiceItemAdded"
+  | "invoiceItemRemoved"
+  | "invoiceRepriced"
+  | "invoiceSettled"
+  | "paymentRecorded"
+  | "paymentReversed"
+  | "refundRecorded"
+  | "refundReversed"
+  | "familyLinked"
+  | "familyUnlinked"
+  // The subject is the verification.
+  | "verificationApproved"
+  | "verificationDeclined"
+  // The subject is the post.
+  | "postHidden"
+  | "postKeptHidden"
+  | "postRestored"
+  | "postReportsDismissed"
+  // The subject is the user, by name only.
+  | "userSuspended"
+  | "userUnsuspended"
+  // These have no subject.
+  | "userDeleted"
+  | "publicDataImported"
+  | "searchIndexRebuilt";
 
 export type AuditActor = { userId: string } | "operator";
 
@@ -71,8 +68,6 @@ export interface KioskActor {
   userId: null;
   kioskName: string;
 }
-
-type AuditAction = z.output<typeof auditActionSchema>;
 
 type ActionWithDetails<Action> = Action extends keyof typeof DETAILS_SCHEMAS
   ? { action: Action; details: z.input<(typeof DETAILS_SCHEMAS)[Action]> }
