@@ -114,7 +114,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
     name: ENGLISH_TEXT.CFBundleDisplayName,
     slug: "hakwongil",
     scheme: "hakwongil",
-    version: "1.2.0",
+    version: "1.3.0",
     platforms: ["ios", "android"],
     // Only the kiosk rotates. The app's stack locks every other screen to portrait.
     orientation: "default",

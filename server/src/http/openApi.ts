@@ -64,7 +64,7 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
   }
   return createDocument({
     openapi: "3.1.0",
-    info: { title: "Hakwongil API", version: "1.2.0" },
+    info: { title: "Hakwongil API", version: "1.3.0" },
     components: {
       schemas: SHARED_SCHEMAS,
       securitySchemes: {
