@@ -18,6 +18,19 @@ it.each([
 
     await restorePersistedStores();
 
-    expect(useSearchStore.getState()).toEqual({ ...state, sort: expectedSort });
+    expect(useSearchStore.getState()).toMatchObject({ ...state, sort: expectedSort });
   },
 );
+
+it("restores a version 2 search as chosen in the pickers", async () => {
+  const state = { region: { sido: "서울특별시" }, filters: EMPTY_FILTERS, sort: "tuition" };
+  await AsyncStorage.setItem("search", JSON.stringify({ version: 2, state }));
+
+  await restorePersistedStores();
+
+  expect(useSearchStore.getState()).toEqual({
+    ...state,
+    isRegionFromText: false,
+    areFiltersFromText: false,
+  });
+});

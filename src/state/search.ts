@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import type { Schemas } from "../api/types";
-import type { Region } from "../utils/directory/regions";
+import { findCommonRegion, type NullableRegion, type Region } from "../utils/directory/regions";
 import { EMPTY_FILTERS, type SearchFilters } from "../utils/directory/searchCriteria";
 import type { MapPoint } from "../utils/map/messages";
 import { createPersistedStore } from "./createPersistedStore";
@@ -10,7 +10,13 @@ interface SearchState {
   region: Region;
   filters: SearchFilters;
   sort: Schemas["AcademySort"];
+  /** Whether search text set `region`, rather than a picker. */
+  isRegionFromText: boolean;
+  /** Whether search text set `filters`, rather than a picker. */
+  areFiltersFromText: boolean;
 }
+
+type SearchStateV2 = Pick<SearchState, "region" | "filters" | "sort">;
 
 export const DEFAULT_SORT = "relevance";
 
@@ -18,14 +24,21 @@ export const DEFAULT_SORT = "relevance";
 const ORIGIN_DECIMAL_PLACES = 4;
 
 /** Version 1 stored "tuition" as its default order, which few users chose. */
-function migrateSearch(state: SearchState): SearchState {
-  return state.sort === "tuition" ? { ...state, sort: DEFAULT_SORT } : state;
+function migrateSearch(state: SearchStateV2, storedVersion: number): SearchState {
+  const sort = storedVersion === 1 && state.sort === "tuition" ? DEFAULT_SORT : state.sort;
+  return { ...state, sort, isRegionFromText: false, areFiltersFromText: false };
 }
 
 /** Kept across restarts, so that the app opens on a search whose results are cached. */
 export const useSearchStore = createPersistedStore<SearchState>(
-  { name: "search", version: 2, migrate: migrateSearch },
-  { region: {}, filters: EMPTY_FILTERS, sort: DEFAULT_SORT },
+  { name: "search", version: 3, migrate: migrateSearch },
+  {
+    region: {},
+    filters: EMPTY_FILTERS,
+    sort: DEFAULT_SORT,
+    isRegionFromText: false,
+    areFiltersFromText: false,
+  },
 );
 
 interface SearchSession {
@@ -49,8 +62,13 @@ export const useSearchSessionStore = create<SearchSession>(() => ({
   isNoticeDismissed: false,
 }));
 
+/** A changed region or filter counts as chosen in a picker, unless `changes` says otherwise. */
 export function updateSearch(changes: Partial<SearchState>): void {
-  useSearchStore.setState(changes);
+  useSearchStore.setState({
+    ...(changes.region && { isRegionFromText: false }),
+    ...(changes.filters && { areFiltersFromText: false }),
+    ...changes,
+  });
 }
 
 export function selectSearchRegion(region: Region): void {
@@ -74,6 +92,20 @@ export function submitSearchText(text: string): void {
   useSearchSessionStore.setState({ searchText: text.trim(), draftText: null });
 }
 
+/** Removes the filters that earlier text set. Filters chosen in a picker stay. */
+export function startTextSearch(text: string): void {
+  const { areFiltersFromText } = useSearchStore.getState();
+  if (areFiltersFromText && text !== "") updateSearch({ filters: EMPTY_FILTERS });
+  submitSearchText(text);
+}
+
+/** Widens a region that earlier text set until it contains `academy`. A picker's region stays. */
+export function widenRegionFromText(academy: NullableRegion): void {
+  const { region, isRegionFromText } = useSearchStore.getState();
+  if (!isRegionFromText || useSearchSessionStore.getState().scope === "nearby") return;
+  useSearchStore.setState({ region: findCommonRegion(region, academy) });
+}
+
 /** An emptied input applies at once, because it has no suggestions. */
 export function setDraftText(draftText: string): void {
   if (draftText === "") submitSearchText("");
@@ -83,8 +115,11 @@ export function setDraftText(draftText: string): void {
 /** Replaces every filter, so that the results are the academies that the suggestion counted. */
 export function applyFilterSuggestion(suggestion: Schemas["FilterSuggestion"]): void {
   const { region, subjects, grade, searchText } = suggestion;
-  if (region) selectSearchRegion(region);
-  updateSearch({ filters: { ...EMPTY_FILTERS, subjects, grade } });
+  if (region) {
+    selectSearchRegion(region);
+    updateSearch({ isRegionFromText: true });
+  }
+  updateSearch({ filters: { ...EMPTY_FILTERS, subjects, grade }, areFiltersFromText: true });
   submitSearchText(searchText);
 }
 

@@ -47,7 +47,7 @@ export function SearchScreen() {
       isHeadingHidden={!hasHeading}
       floatingHeight={trayHeight}
     >
-      <SearchInput region={criteria.region} />
+      <SearchInput region={criteria.region} onRestore={actions.restoreSearch} />
       <SuggestionLayer criteria={criteria}>
         {isStart ? (
           <StartContent actions={actions} onShowMap={() => setIsMapShown(true)} />

@@ -14,7 +14,8 @@ import {
 function applyRecentSearch({ isNearby, region, filters, sort, searchText }: RecentSearch): void {
   if (isNearby) selectNearbyScope();
   else selectSearchRegion(region);
-  updateSearch({ filters, sort });
+  // The next text replaces a recent search's filters, as it does those of earlier text.
+  updateSearch({ filters, sort, areFiltersFromText: true });
   submitSearchText(searchText);
 }
 

@@ -10,7 +10,7 @@ export interface Region {
   dong?: string;
 }
 
-type NullableRegion = { [Level in keyof Region]?: string | null };
+export type NullableRegion = { [Level in keyof Region]?: string | null };
 
 /** Returns "서울" or "Seoul" for "서울특별시", and `sido` itself when it has no short name. */
 export function formatSido(sido: string): string {
@@ -45,6 +45,11 @@ export function containsRegion(area: NullableRegion, region: NullableRegion): bo
   return (["sido", "sigungu", "dong"] as const).every(
     (level) => !area[level] || area[level] === region[level],
   );
+}
+
+/** The narrowest of `area` and its ancestors that contains `region`. */
+export function findCommonRegion(area: Region, region: NullableRegion): Region {
+  return containsRegion(area, region) ? area : findCommonRegion(getParentRegion(area), region);
 }
 
 /** Puts provinces in the customary order of `regions.sido`. Lower levels keep their order. */

@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Sheet } from "../../../components/overlays/Sheet";
 import { Banner } from "../../../components/ui/Banner";
 import { EmptyState } from "../../../components/ui/EmptyState";
 import { Column } from "../../../components/ui/Flex";
 import { useSheet } from "../../../hooks/useSheet";
 import { useRecentSearchStore, type RecentSearch } from "../../../state/recentSearches";
-import { RecentSearchRows } from "./RecentSearchRows";
+import { RecentSearchSheet } from "./RecentSearchSheet";
 
 /** Shown offline for a search that is not cached. It leads to the searches that are. */
 export function NoSavedResults({ onRestore }: { onRestore: (search: RecentSearch) => unknown }) {
@@ -27,14 +26,7 @@ export function NoSavedResults({ onRestore }: { onRestore: (search: RecentSearch
             : undefined
         }
       />
-      <Sheet {...sheet.props} title={t("search.offline.recentTitle")}>
-        <RecentSearchRows
-          onSelect={(search) => {
-            sheet.close();
-            return onRestore(search);
-          }}
-        />
-      </Sheet>
+      <RecentSearchSheet {...sheet.props} onRestore={onRestore} />
     </Column>
   );
 }

@@ -4,35 +4,26 @@ import { MAX_SEARCH_TEXT_LENGTH } from "../../../api/academies";
 import { SearchField } from "../../../components/forms/SearchField";
 import { IconButton } from "../../../components/ui/IconButton";
 import { SPACE } from "../../../constants/theme";
-import { fetchSuggestions } from "../../../hooks/api/useSuggestions";
 import { useSheet } from "../../../hooks/useSheet";
-import {
-  applyFilterSuggestion,
-  setDraftText,
-  submitSearchText,
-  useSearchSessionStore,
-} from "../../../state/search";
+import { useRecentSearchStore } from "../../../state/recentSearches";
+import { setDraftText, useSearchSessionStore } from "../../../state/search";
 import type { Region } from "../../../utils/directory/regions";
-import { chooseFilterSuggestion, chooseOtherRegion } from "../../../utils/directory/suggestions";
+import { submitWords } from "../textSearch";
+import type { SearchActions } from "../useSearchActions";
 import { FilterSheet } from "./FilterSheet";
+import { RecentSearchSheet } from "./RecentSearchSheet";
 
-/** Searches for the text at once, then turns the words that name filters into chips. */
-async function submitWords(searchText: string, region: Region): Promise<void> {
-  submitSearchText(searchText);
-  const suggestions = await fetchSuggestions({ ...region, searchText });
-  if (!suggestions) return;
-
-  const suggestion =
-    chooseFilterSuggestion(suggestions.filters, region) ?? chooseOtherRegion(suggestions, region);
-  const session = useSearchSessionStore.getState();
-  const isTextUnchanged = session.draftText === null && session.searchText === searchText;
-  if (suggestion && isTextUnchanged) applyFilterSuggestion(suggestion);
+interface SearchInputProps {
+  region: Region;
+  onRestore: SearchActions["restoreSearch"];
 }
 
-export function SearchInput({ region }: { region: Region }) {
+export function SearchInput({ region, onRestore }: SearchInputProps) {
   const { t } = useTranslation();
   const text = useSearchSessionStore((state) => state.draftText ?? state.searchText);
+  const hasRecentSearches = useRecentSearchStore((state) => state.searches.length > 0);
   const filterSheet = useSheet();
+  const recentSheet = useSheet();
 
   return (
     <View style={styles.container}>
@@ -43,15 +34,26 @@ export function SearchInput({ region }: { region: Region }) {
         onChange={setDraftText}
         onSubmitEditing={() => void submitWords(text.trim(), region)}
         trailing={
-          <IconButton
-            icon="options-outline"
-            color="primaryText"
-            label={t("search.filters.title")}
-            onPress={filterSheet.open}
-          />
+          <>
+            {text === "" && hasRecentSearches && (
+              <IconButton
+                icon="time-outline"
+                color="textMuted"
+                label={t("search.offline.recentTitle")}
+                onPress={recentSheet.open}
+              />
+            )}
+            <IconButton
+              icon="options-outline"
+              color="primaryText"
+              label={t("search.filters.title")}
+              onPress={filterSheet.open}
+            />
+          </>
         }
       />
       <FilterSheet {...filterSheet.props} />
+      <RecentSearchSheet {...recentSheet.props} onRestore={onRestore} />
     </View>
   );
 }

@@ -11,8 +11,8 @@ import { LinkRow } from "../../../components/ui/LinkRow";
 import { Section } from "../../../components/ui/Section";
 import { useSuggestions } from "../../../hooks/api/useSuggestions";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
-import { submitSearchText } from "../../../state/search";
 import type { SearchCriteria } from "../../../utils/directory/searchCriteria";
+import { submitLiteralText } from "../textSearch";
 import { FilterSuggestionRow } from "./FilterSuggestionRow";
 import { SportsSchoolNotice } from "./SportsSchoolNotice";
 
@@ -25,7 +25,7 @@ export function Suggestions({ text, criteria }: { text: string; criteria: Search
 
   function searchForText() {
     Keyboard.dismiss();
-    submitSearchText(text);
+    void submitLiteralText(text, criteria.region);
   }
 
   function openAcademy(academyId: string) {
