@@ -6,6 +6,7 @@ export const search: Translation<typeof ko.search> = {
   subtitle: "Local tuition at a glance",
   subtitleWithCount: "{{amount}} academies across Korea",
   textLabel: "Name, area or subject",
+  textPlaceholder: "Name or area",
   nearby: "Near me",
   nameLabel: "Academy name",
   regionLabel: "Area: {{region}}",

@@ -3,6 +3,7 @@ export const search = {
   subtitle: "우리 동네 학원비를 한눈에",
   subtitleWithCount: "전국 학원 {{amount}}곳을 한눈에",
   textLabel: "학원 이름, 동네, 과목",
+  textPlaceholder: "학원 이름, 동네, 과목",
   nearby: "내 주변",
   nameLabel: "학원 이름 또는 초성",
   regionLabel: "지역: {{region}}",

@@ -29,6 +29,7 @@ export function SearchInput({ region, onRestore }: SearchInputProps) {
     <View style={styles.container}>
       <SearchField
         label={t("search.textLabel")}
+        placeholder={t("search.textPlaceholder")}
         maxLength={MAX_SEARCH_TEXT_LENGTH}
         value={text}
         onChange={setDraftText}
