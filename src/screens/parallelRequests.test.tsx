@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { OWNED_ACADEMY } from "../../dev/fakeApi/routes/director";
 import { buildAcademy } from "../../test/factories/academies";
 import { buildRollCallStudent, buildStudentSession } from "../../test/factories/attendance";
 import { buildChild, buildEnrollment } from "../../test/factories/household";
@@ -107,7 +108,7 @@ async function recordRequests(renderTestScreen) {
 beforeEach(() => {
   const { classSessions, directory, family, handlers, roster } = testEnvironment.api;
   handlers.listChildAttendance = () => ({ items: [] });
-  directory.academies.push(...ACADEMIES);
+  directory.academies.push(...ACADEMIES, buildAcademy(OWNED_ACADEMY));
   family.household.children.push(
     buildChild({ id: PARAMS.childId, enrollments: [buildEnrollment()] }),
   );

@@ -1,10 +1,12 @@
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { GradeFormScreen } from ".";
+import { buildAcademy } from "../../../test/factories/academies";
+import { INSTRUCTOR_MEMBERSHIP } from "../../../test/factories/memberships";
 import { buildRosterEntry } from "../../../test/factories/roster";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, refuseOperation, testEnvironment } from "../../../test/testEnvironment";
-import { invalidateQueries } from "../../cache/queryClient";
+import { queryClient } from "../../cache/queryClient";
 import * as textField from "../../components/forms/TextField";
 import { useQueuedEditsStore } from "../../state/queuedEdits";
 
@@ -104,13 +106,24 @@ describe("an assessment whose highest score is in an unmounted row", () => {
 });
 
 it("selects the academy's only subject when the listing loads after the roster", async () => {
-  const { handlers } = testEnvironment.api;
-  const listing = { ...handlers.getListing(), subjects: ["art"] };
-  refuseOperation("getListing", 500, "internalError");
+  refuseOperation("getAcademy", 500, "internalError");
   await renderForm({ rosterEntryIds: addStudents(2) });
 
-  handlers.getListing = () => listing;
-  await act(() => invalidateQueries(["listing"]));
+  testEnvironment.api.handlers.getAcademy = () => buildAcademy({ subjects: ["art"] });
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByRole("button", { name: "Subject: Art" })).toBeOnTheScreen();
+});
+
+it("selects the academy's only subject for an instructor", async () => {
+  testEnvironment.api.handlers.getAcademy = () => buildAcademy({ subjects: ["art"] });
+  refuseOperation("getListing", 403, "forbidden");
+
+  await renderMemberScreen(
+    GradeFormScreen,
+    { rosterEntryIds: addStudents(2) },
+    INSTRUCTOR_MEMBERSHIP,
+  );
 
   expect(await screen.findByRole("button", { name: "Subject: Art" })).toBeOnTheScreen();
 });

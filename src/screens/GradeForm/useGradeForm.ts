@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { useListing } from "../../hooks/api/useListing";
+import { useAcademy } from "../../hooks/api/useAcademies";
 import { useCurrentAcademy } from "../../hooks/useCurrentAcademy";
 import { useSubmitEdit } from "../../hooks/useSubmitEdit";
 import type { RootStackParamList } from "../../types/navigation";
@@ -47,7 +47,8 @@ function getInitialValues(
 export function useGradeForm(roster: Roster, params: GradeFormParams) {
   const { t } = useTranslation();
   const { id: academyId } = useCurrentAcademy();
-  const { subjects = [] } = useListing().data ?? {};
+  // The public listing, because an instructor may not call getListing.
+  const { subjects = [] } = useAcademy(academyId).data ?? {};
   const onlySubject = subjects.length === 1 ? subjects[0] : undefined;
   const form = useForm<GradeFormValues>({
     defaultValues: getInitialValues(roster, params),
