@@ -76,3 +76,8 @@ export const familyTuitionSchema = z
   })
   .meta({ id: "FamilyTuition" });
 export type FamilyTuition = z.output<typeof familyTuitionSchema>;
+
+export const tuitionWithEstimatesSchema = z.object({
+  ...familyTuitionSchema.shape,
+  refundEstimates: z.array(refundEstimateSchema),
+});
