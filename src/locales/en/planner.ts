@@ -91,6 +91,8 @@ export const planner: Translation<typeof ko.planner> = {
     emptyTitle: "Nothing to pay this month",
     emptyMessage: "Add an academy to see what is due each month.",
     difference: "{{label}} billed {{invoiced}}; your record says {{recorded}}.",
+    unbilled:
+      "{{label}} lists your child as paused or withdrawn; your spending still counts {{recorded}}.",
     updateFee: "Update",
   },
   refund: {

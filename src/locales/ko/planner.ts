@@ -84,6 +84,7 @@ export const planner = {
     emptyTitle: "이 달에는 낼 학원비가 없어요",
     emptyMessage: "다니는 학원을 등록하면 매달 낼 돈을 모아 드려요.",
     difference: "{{label}} 청구서는 {{invoiced}}, 내 기록은 {{recorded}}이에요.",
+    unbilled: "{{label}}에서 휴원이나 퇴원으로 되어 있는데, 교육비에는 {{recorded}}이 들어 있어요.",
     updateFee: "기록 고치기",
   },
   refund: {

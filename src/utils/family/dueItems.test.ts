@@ -4,6 +4,7 @@ import {
   listDueItems,
   listEarlyItems,
   listFeeDifferences,
+  listUnbilledEnrollments,
   sumDueItems,
 } from "./dueItems";
 
@@ -166,4 +167,27 @@ it("excludes the family's one-time costs from the fee difference", () => {
   expect(listFeeDifferences(enrollments, [INVOICE], MONTH)).toMatchObject([
     { suggestedItems: [{ amountKRW: 320_000 }] },
   ]);
+});
+
+describe("listUnbilledEnrollments", () => {
+  function countUnbilled(dueOn, overrides = {}) {
+    const enrollment = buildEnrollment({ childId: "child", academyId: "academy", ...overrides });
+    const uninvoicedMonths = [{ childId: "child", academyId: "academy", month: MONTH, dueOn }];
+    return listUnbilledEnrollments([enrollment], { invoices: [], uninvoicedMonths }, MONTH).length;
+  }
+
+  it("lists a fee in a month in which the student is inactive", () => {
+    expect(countUnbilled(null)).toBe(1);
+  });
+
+  it("omits a month that the academy bills later", () => {
+    expect(countUnbilled("2027-02-05")).toBe(0);
+  });
+
+  it.each([{ endMonth: "2027-01" }, { items: [] }, { academyId: "other" }])(
+    "omits an enrollment with %j",
+    (overrides) => {
+      expect(countUnbilled(null, overrides)).toBe(0);
+    },
+  );
 });

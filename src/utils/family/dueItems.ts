@@ -34,7 +34,7 @@ export type DueItem = {
     }
 );
 
-export interface FeeDifference {
+interface FeeDifference {
   invoice: Invoice;
   invoicedKRW: number;
   recordedKRW: number;
@@ -207,4 +207,20 @@ export function listFeeDifferences(
     );
     return [{ invoice, invoicedKRW, recordedKRW, enrollment, suggestedItems }];
   });
+}
+
+/** Lists the enrollments with a fee in a `month` for which their academy has the student as inactive. */
+export function listUnbilledEnrollments(
+  enrollments: Enrollment[],
+  { uninvoicedMonths }: LinkedBilling,
+  month: string,
+): Enrollment[] {
+  const inactiveLinks = uninvoicedMonths.filter(
+    (candidate) => candidate.month === month && candidate.dueOn === null,
+  );
+  return enrollments.filter(
+    (enrollment) =>
+      inactiveLinks.some((link) => isSameLink(link, enrollment)) &&
+      calculateRecurringTotal([enrollment], month) > 0,
+  );
 }
