@@ -1,4 +1,4 @@
-import { GRADE_BAND_WORDS, startsTagWord, SUBJECT_WORDS } from "../searchIndex/tagWords.ts";
+import { GRADE_BAND_WORDS, listTagCompletions, SUBJECT_WORDS } from "../searchIndex/tagWords.ts";
 import { createPlainText, createTextKey } from "../searchIndex/textKeys.ts";
 import { expandAbbreviation, removeStopWords, replaceSynonym } from "./synonyms.ts";
 
@@ -70,7 +70,8 @@ export function listTagSplits(text: string): JoinedWord[] {
 
 function findNamedField(text: string): SearchTerm["field"] {
   if (Object.values(SUBJECT_WORDS).flat().includes(text)) return "subject";
-  return startsTagWord(text, Object.values(GRADE_BAND_WORDS).flat()) ? "grade" : null;
+  const gradeWords = Object.values(GRADE_BAND_WORDS).flat();
+  return listTagCompletions(text).some((word) => gradeWords.includes(word)) ? "grade" : null;
 }
 
 function createSearchWord(text: string): SearchWord {

@@ -25,6 +25,10 @@ export const GRADE_BAND_WORDS: Record<GradeBand, string[]> = {
   adult: ["성인"],
 };
 
+const SUBJECT_AND_GRADE_TAGS = [...Object.values(SUBJECT_WORDS), ...Object.values(GRADE_BAND_WORDS)]
+  .flat()
+  .map((text) => ({ text, key: createTextKey(text) }));
+
 /** "성남시 분당구" is two words, and a province also has its short and former names. */
 export function listRegionWords(regionName: string | null): string[] {
   if (!regionName) return [];
@@ -39,4 +43,11 @@ export function canNameFilter(word: string): boolean {
 export function startsTagWord(word: string, tagWords: string[]): boolean {
   const key = createTextKey(word);
   return canNameFilter(word) && tagWords.some((tagWord) => createTextKey(tagWord).startsWith(key));
+}
+
+/** Lists the subject and grade band words that start with `word`. */
+export function listTagCompletions(word: string): string[] {
+  if (!canNameFilter(word)) return [];
+  const key = createTextKey(word);
+  return SUBJECT_AND_GRADE_TAGS.filter((tag) => tag.key.startsWith(key)).map(({ text }) => text);
 }

@@ -3,13 +3,15 @@ import type { Region } from "../regions/schemas.ts";
 import {
   GRADE_BAND_WORDS,
   listRegionWords,
+  listTagCompletions,
   startsTagWord,
   SUBJECT_WORDS,
 } from "../searchIndex/tagWords.ts";
 
 /** Finds the subjects and the first grade band that `words` name. */
 export function extractSubjectsAndGrade(words: string[]) {
-  const isNamed = (tagWords: string[]) => words.some((word) => startsTagWord(word, tagWords));
+  const completions = words.flatMap(listTagCompletions);
+  const isNamed = (tagWords: string[]) => tagWords.some((word) => completions.includes(word));
   const subjects = subjectSchema.options.filter((subject) => isNamed(SUBJECT_WORDS[subject]));
   const grade = gradeBandSchema.options.find((band) => isNamed(GRADE_BAND_WORDS[band])) ?? null;
   const tagWords = [
