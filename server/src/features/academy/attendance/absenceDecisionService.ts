@@ -70,9 +70,8 @@ export async function decideAbsenceReport(
   await lockRosterEntries(context.db, { accountId: key.accountId, classIds: null }, [
     rosterEntryId,
   ]);
-  const participant = (await getSessionParticipants(context, key)).participantsById.get(
-    rosterEntryId,
-  );
+  const { participantsById } = await getSessionParticipants(context, key, [rosterEntryId]);
+  const participant = participantsById.get(rosterEntryId);
   if (!participant?.report) {
     throw new ApiError("notFound", `rosterEntryId ${rosterEntryId} has no report for the session`);
   }

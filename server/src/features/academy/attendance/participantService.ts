@@ -1,7 +1,9 @@
+import type { Database } from "../../../db/query.ts";
 import type { DatabaseContext } from "../../../dependencies.ts";
 import type { AccountScope } from "../../../domain/academyRoles.ts";
 import { getDayRange } from "../classes/dateRanges.ts";
 import type { ClassSessionKey, DateRange } from "../classes/schemas.ts";
+import type { SessionRow } from "../classes/sessionQueries.ts";
 import {
   createClassSession,
   createSessionRosters,
@@ -14,11 +16,31 @@ import { listEntryIdsInScope } from "./rollCallQueries.ts";
 import { listParticipants } from "./studentDays.ts";
 import { listStudentAttendance } from "./studentService.ts";
 
-/** Returns a member's class session, and its students by rosterEntryId in order of name. */
-export async function getSessionParticipants(context: DatabaseContext, key: ClassSessionKey) {
+/** Whether a session offers a student who enrolled after it depends on the whole class. */
+async function listRequiredStudents(
+  db: Database,
+  scope: AccountScope,
+  row: SessionRow,
+  rosterEntryIds?: string[],
+) {
+  const students = await listRollCallStudents(db, scope, row, rosterEntryIds);
+  const needsWholeClass =
+    rosterEntryIds && students.some(({ enrolledOn }) => enrolledOn > row.date);
+  return needsWholeClass ? listRollCallStudents(db, scope, row) : students;
+}
+
+/**
+ * Returns a member's class session, and its students by rosterEntryId in order of name. With
+ * `rosterEntryIds`, it may omit the other students.
+ */
+export async function getSessionParticipants(
+  context: DatabaseContext,
+  key: ClassSessionKey,
+  rosterEntryIds?: string[],
+) {
   const now = context.clock.now();
   const { row, dayRows } = await getSessionWithDayRows(context.db, key);
-  const students = await listRollCallStudents(context.db, key, row);
+  const students = await listRequiredStudents(context.db, key, row, rosterEntryIds);
   // A student's arrival can be for an earlier session of the day.
   const rosters = createSessionRosters(dayRows, students);
   const sessionsByEntryId = groupSessionsByStudent(rosters, students, { now, isRollCall: true });

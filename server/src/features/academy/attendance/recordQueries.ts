@@ -115,10 +115,17 @@ export function listStudents(db: Database, scope: StudentScope, range: DateRange
 }
 
 /** The session's instructor also takes the roll of its visitors, who are in other classes. */
-export function listRollCallStudents(db: Database, scope: AccountScope, row: SessionRow) {
+export function listRollCallStudents(
+  db: Database,
+  scope: AccountScope,
+  row: SessionRow,
+  rosterEntryIds?: string[],
+) {
   const range = getDayRange(row.date);
+  const isRequested = rosterEntryIds ? matchStudents({ rosterEntryIds }) : sql`true`;
   const isReadable = sql`${matchEntriesInScope(scope)} OR entry.id = ANY (${row.visitorEntryIds})`;
-  return listStudentRows(db, sql`${matchSessionStudents([row], range)} AND (${isReadable})`, range);
+  const condition = sql`${matchSessionStudents([row], range)} AND ${isRequested} AND (${isReadable})`;
+  return listStudentRows(db, condition, range);
 }
 
 export function hasEntranceCode(db: Database, accountId: string): Promise<boolean> {

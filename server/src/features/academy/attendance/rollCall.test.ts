@@ -163,6 +163,16 @@ it("pushes no present mark of a past session", async () => {
   expect(await listPushBodies(api, parent)).toEqual([]);
 });
 
+it("rejects a mark before a student's enrollment when a classmate was enrolled", async () => {
+  const { markStudent, academy, classId } = await createRollCall();
+  const { id } = await createRosterEntry(api, academy.id, {
+    enrolledOn: TODAY,
+    classIds: [classId],
+  });
+
+  expect((await markStudent(LAST_MONDAY, "present", id)).body.code).toBe("studentNotInClass");
+});
+
 describe("a class whose students were entered today", () => {
   it("is in an earlier day's book, at its own time", async () => {
     const { asDirector, academyPath } = await createRollCall({ enrolledOn: TODAY });

@@ -72,12 +72,13 @@ export async function updateRollCall(
 ) {
   const { db } = context;
   const now = context.clock.now();
-  await lockRosterEntries(
-    db,
-    { accountId: key.accountId, classIds: null },
-    edit.marks.map(({ rosterEntryId }) => rosterEntryId),
+  const rosterEntryIds = edit.marks.map(({ rosterEntryId }) => rosterEntryId);
+  await lockRosterEntries(db, { accountId: key.accountId, classIds: null }, rosterEntryIds);
+  const { classSession, participantsById } = await getSessionParticipants(
+    context,
+    key,
+    rosterEntryIds,
   );
-  const { classSession, participantsById } = await getSessionParticipants(context, key);
   assertSessionHeld(classSession);
   if (
     key.date > formatSeoulDate(now) &&
