@@ -65,3 +65,29 @@ describe("callApi", () => {
     expect(useSessionStore.getState().session.role).toBe("director");
   });
 });
+
+describe("a repeated deletion", () => {
+  const path = { academyId: "academy", reportId: "report", childId: "child", guardianId: "user" };
+
+  it.each([
+    ["deleteReportDraft", 404, "notFound"],
+    ["deleteChild", 403, "forbidden"],
+    ["removeGuardian", 403, "forbidden"],
+    ["endOwnPairing", 403, "forbidden"],
+    ["endKioskSession", 401, "unauthenticated"],
+  ])("resolves when %s returns %i %s", async (operationId, status, code) => {
+    refuseOperation(operationId, status, code);
+
+    await expect(callApi(operationId, { path })).resolves.toBeUndefined();
+  });
+
+  it.each([
+    ["deleteReportDraft", 403, "forbidden"],
+    ["deleteChild", 403, "primaryGuardianRequired"],
+    ["updateReportDraft", 404, "notFound"],
+  ])("rejects when %s returns %i %s", async (operationId, status, code) => {
+    refuseOperation(operationId, status, code);
+
+    await expect(callApi(operationId, { path })).rejects.toMatchObject({ code });
+  });
+});

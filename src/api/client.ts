@@ -7,7 +7,7 @@ import { guardCurrentTap } from "../state/doubleTapGuard";
 import { forgetDeletedAccount } from "../state/forgetDeletedAccount";
 import { expireSession, getValidSession, recordAccessVersion } from "../state/session";
 import { endpoints } from "./endpoints";
-import { ApiError, NetworkError } from "./errors";
+import { ApiError, hasErrorCode, NetworkError } from "./errors";
 import { fillPathTemplate } from "./pathTemplate";
 import type { OperationId, RequestInput, ResponseBody, Schemas } from "./types";
 
@@ -24,6 +24,14 @@ export interface RequestOptions {
   token?: string;
   timeoutMs?: number;
 }
+
+/** A deletion that ends the caller's access is refused with this code when it is repeated. */
+const ENDED_ACCESS_CODES: Partial<Record<OperationId, Schemas["ErrorCode"]>> = {
+  deleteChild: "forbidden",
+  endKioskSession: "unauthenticated",
+  endOwnPairing: "forbidden",
+  removeGuardian: "forbidden",
+};
 
 const httpClient = axios.create({
   // Serializes arrays as subject=math&subject=english.
@@ -78,8 +86,7 @@ export function getServerUrl(path: string): string {
   return httpClient.getUri({ url: path });
 }
 
-/** Sends an operation of the OpenAPI file. Rejects with an ApiError or a NetworkError. */
-export async function callApi<Id extends OperationId>(
+async function sendRequest<Id extends OperationId>(
   operationId: Id,
   input: RequestInput<Id>,
   { signal, idempotencyKey, token, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions = {},
@@ -96,4 +103,28 @@ export async function callApi<Id extends OperationId>(
     timeout: timeoutMs,
   });
   return response.data;
+}
+
+/** Whether another user, or a request whose response was lost, has deleted the record. */
+function isAlreadyDeleted(operationId: OperationId, error: unknown): boolean {
+  if (endpoints[operationId].method !== "delete") return false;
+  return hasErrorCode(error, ENDED_ACCESS_CODES[operationId] ?? "notFound");
+}
+
+/**
+ * Sends an operation of the OpenAPI file. Rejects with an ApiError or a NetworkError. The deletion
+ * of a record that is already deleted succeeds.
+ */
+export async function callApi<Id extends OperationId>(
+  operationId: Id,
+  input: RequestInput<Id>,
+  options?: RequestOptions,
+): Promise<ResponseBody<Id>> {
+  try {
+    return await sendRequest(operationId, input, options);
+  } catch (error) {
+    if (!isAlreadyDeleted(operationId, error)) throw error;
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-type-assertion -- No DELETE operation has a response body.
+    return undefined as ResponseBody<Id>;
+  }
 }

@@ -9,7 +9,6 @@ import {
   listReviews,
   updateReview,
 } from "../../api/community";
-import { hasErrorCode } from "../../api/errors";
 import { CURSOR_PAGING } from "../../cache/cursorPaging";
 import { useAccountKey } from "../../cache/queryKeys";
 import { POST_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
@@ -65,18 +64,9 @@ export function useCreateReply() {
   return useIdempotentMutation(createReply, { invalidates: POST_QUERIES });
 }
 
-/** A request whose response was lost, or another phone, may have deleted the post already. */
-async function deletePostIfPresent(postId: string): Promise<void> {
-  try {
-    await deletePost(postId);
-  } catch (error) {
-    if (!hasErrorCode(error, "notFound")) throw error;
-  }
-}
-
 export function useDeletePost() {
   return useMutation({
-    mutationFn: deletePostIfPresent,
+    mutationFn: deletePost,
     meta: { invalidates: [...POST_QUERIES, ...PUBLIC_LISTING_QUERIES] },
   });
 }
