@@ -59,10 +59,13 @@ export function ClassSheet({ timetableClass, ...sheetProps }: ClassSheetProps) {
 
   async function submitClass(values: ClassValues) {
     await saveClass.mutateAsync({
-      id,
-      name: values.name,
-      slots: expandSchedules(values.schedules),
-      fromDate: values.fromDate,
+      savedValues: { id, name, slots, fromDate },
+      values: {
+        id,
+        name: values.name,
+        slots: expandSchedules(values.schedules),
+        fromDate: values.fromDate,
+      },
     });
     sheetProps.onClose();
   }

@@ -12,6 +12,8 @@ import { getUsableData } from "../../cache/getUsableData";
 import { invalidateQueries } from "../../cache/queryClient";
 import { useAccountKey } from "../../cache/queryKeys";
 import { ACADEMY_ATTENDANCE_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
+import { guardCurrentTap } from "../../state/doubleTapGuard";
+import { mergeClassEdit, mergeEdit, type RecordEdit } from "../../utils/listing/mergeEdits";
 import { useCurrentAcademy } from "../useCurrentAcademy";
 import { useQueuedEdits } from "./useQueuedEdits";
 
@@ -56,8 +58,36 @@ function useListingMutation<Input>(send: (academyId: string, input: Input) => Pr
   });
 }
 
-export const useSaveCourses = () => useListingMutation(saveCourses);
-export const useSaveInstructor = () => useListingMutation(saveInstructor);
+interface CourseChanges {
+  edits: RecordEdit<Schemas["CourseEdit"]>[];
+  deletedCourseIds: string[];
+}
+
+/** A write that replaces a whole record first merges its edit with the server's current values. */
+function fetchLatestListing(academyId: string) {
+  // The write starts too late to be attributed to the tap.
+  guardCurrentTap();
+  return getListing(academyId, {});
+}
+
+async function saveCourseChanges(academyId: string, { edits, deletedCourseIds }: CourseChanges) {
+  const listing = await fetchLatestListing(academyId);
+  const courses = edits.map((edit) => mergeEdit(edit, listing.courses));
+  return saveCourses(academyId, { courses, deletedCourseIds });
+}
+
+async function saveInstructorEdit(academyId: string, edit: RecordEdit<Schemas["Instructor"]>) {
+  const { instructors } = await fetchLatestListing(academyId);
+  return saveInstructor(academyId, mergeEdit(edit, instructors));
+}
+
+async function saveClassEdit(academyId: string, edit: RecordEdit<Schemas["TimetableClass"]>) {
+  const { classes } = await fetchLatestListing(academyId);
+  return saveClass(academyId, mergeClassEdit(edit, classes));
+}
+
+export const useSaveCourses = () => useListingMutation(saveCourseChanges);
+export const useSaveInstructor = () => useListingMutation(saveInstructorEdit);
 export const useDeleteInstructor = () => useListingMutation(deleteInstructor);
-export const useSaveClass = () => useListingMutation(saveClass);
+export const useSaveClass = () => useListingMutation(saveClassEdit);
 export const useDeleteClass = () => useListingMutation(deleteClass);

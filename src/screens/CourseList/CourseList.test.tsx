@@ -37,6 +37,19 @@ it("sends an edit and a deletion in one request, without the unchanged course", 
   ]);
 });
 
+it("keeps another member's new course name when the fee is changed", async () => {
+  const saveCourses = await renderCourses("Algebra");
+  await changeMonthlyFee("Algebra", "350000");
+  testEnvironment.api.director.listing.courses = [buildCourse({ id: "Algebra", name: "Math I" })];
+
+  await pressText("Save 1 change");
+  await screen.findByText("Courses saved.");
+
+  expect(saveCourses.mock.calls[0][0].body.courses).toMatchObject([
+    { name: "Math I", monthlyFeeKRW: 350_000 },
+  ]);
+});
+
 it("keeps the draft when the save is rejected", async () => {
   const saveCourses = await renderCourses("Algebra");
   saveCourses.mockImplementation(() => {

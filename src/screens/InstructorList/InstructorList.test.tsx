@@ -19,6 +19,22 @@ it("lists an added instructor", async () => {
   expect(await screen.findByText("Geometry")).toBeOnTheScreen();
 });
 
+it("keeps another member's new subject when the instructor is renamed", async () => {
+  const { director, handlers } = testEnvironment.api;
+  const instructor = { id: "instructor", name: "Jung", subject: "Geometry" };
+  director.listing.instructors = [instructor];
+  handlers.saveInstructor = ({ body }) => Object.assign(director.listing.instructors[0], body);
+  await renderMemberScreen(InstructorListScreen);
+  await pressButton(/Geometry/);
+  await fillField("Name", "Jeong");
+  director.listing.instructors = [{ ...instructor, subject: "Algebra" }];
+
+  await pressButton("Save");
+
+  await screen.findByText("Jeong");
+  expect(screen.getByText("Algebra")).toBeOnTheScreen();
+});
+
 it("shows the empty state after the last instructor is deleted", async () => {
   const { director, handlers } = testEnvironment.api;
   director.listing.instructors.push({ id: "instructor", name: "Jung", subject: "Geometry" });

@@ -16,6 +16,7 @@ import {
   listDraftCourses,
   putDraftCourse,
   revertDraftCourse,
+  type DraftCourse,
 } from "../../../utils/listing/courseDraft";
 import { createCourseValues, type CourseValues } from "../../../utils/listing/courseForm";
 import { CourseFormSheet } from "./CourseFormSheet";
@@ -24,6 +25,8 @@ import { DraftCourseList } from "./DraftCourseList";
 export function CourseEditor({ listing }: { listing: Schemas["Listing"] }) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState(EMPTY_COURSE_DRAFT);
+  // Each edited course as the server had it when its form was first opened, by id.
+  const [savedCourses, setSavedCourses] = useState<Record<string, Schemas["CourseEdit"]>>({});
   const sheet = useRecordSheet<CourseValues>();
   const saveCourses = useSaveCourses();
   const courses = listDraftCourses(listing.courses, draft);
@@ -36,8 +39,17 @@ export function CourseEditor({ listing }: { listing: Schemas["Listing"] }) {
     sheet.open(createCourseValues({ id: randomUUID(), subjects }));
   }
 
+  function editCourse(course: DraftCourse) {
+    if (course.change === null) setSavedCourses({ ...savedCourses, [course.id]: course });
+    sheet.open(createCourseValues(course));
+  }
+
   async function saveDraft() {
-    await saveCourses.mutateAsync(draft);
+    await saveCourses.mutateAsync({
+      edits: draft.courses.map((values) => ({ savedValues: savedCourses[values.id], values })),
+      deletedCourseIds: draft.deletedCourseIds,
+    });
+    setSavedCourses({});
     // An edit made during the request stays in the draft.
     setDraft((currentDraft) => (currentDraft === draft ? EMPTY_COURSE_DRAFT : currentDraft));
     showSuccessToast(t("listing.courses.saved"));
@@ -67,7 +79,7 @@ export function CourseEditor({ listing }: { listing: Schemas["Listing"] }) {
       <DraftCourseList
         courses={courses}
         isImported={listing.courseSource === "neis" || listing.courseSource === "office"}
-        onEdit={(course) => sheet.open(createCourseValues(course))}
+        onEdit={editCourse}
         onRevert={({ id }) => setDraft(revertDraftCourse(draft, id))}
       />
       {sheet.record && (

@@ -22,7 +22,7 @@ export function InstructorSheet({ instructor, ...sheetProps }: InstructorSheetPr
   const isNew = instructor.name === "";
 
   async function submitInstructor(values: Schemas["Instructor"]) {
-    await saveInstructor.mutateAsync(values);
+    await saveInstructor.mutateAsync({ savedValues: instructor, values });
     sheetProps.onClose();
   }
 
