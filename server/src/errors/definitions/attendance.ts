@@ -49,6 +49,11 @@ export const attendanceErrors = {
     ko: "그날 이 반에 다니지 않는 학생이 있어요. 명단을 다시 확인해 주세요.",
     en: "A student isn't in this class on that day. Check the list again.",
   },
+  classSessionExists: {
+    status: 409,
+    ko: "같은 시간에 이 반의 수업이 이미 있어요.",
+    en: "This class already has a session at that time.",
+  },
   classSessionNotHeld: {
     status: 409,
     ko: "휴강하거나 휴원한 수업이에요.",

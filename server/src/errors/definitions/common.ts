@@ -16,8 +16,8 @@ export const commonErrors = {
   },
   forbidden: {
     status: 403,
-    ko: "이 계정으로는 이용할 수 없어요.",
-    en: "This account can't do that.",
+    ko: "이 계정으로는 이용할 수 없어요. 삭제되었거나 권한이 바뀌었을 수 있어요.",
+    en: "This account can't do that. It may have been deleted, or your access may have changed.",
   },
   notFound: {
     status: 404,

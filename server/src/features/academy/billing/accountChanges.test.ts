@@ -2,6 +2,7 @@ import { expect, it } from "vitest";
 import { createAcademyMember } from "../../../../dev/factories/academyMembers.ts";
 import { closeAccount } from "../../../../dev/factories/academyOwners.ts";
 import { getStudentInvoice } from "../../../../dev/factories/billing.ts";
+import { listAuditEvents } from "../../../../test/auditEvents.ts";
 import { createBilledStudent } from "../../../../test/billing.ts";
 import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
@@ -52,6 +53,14 @@ it.each([
     .expect(204);
 
   expect(await listNotifiedUserIds(api, "staffChange")).toHaveLength(expectedCount);
+});
+
+it("records a repeated change of the settings once", async () => {
+  const { owner } = await createStudentWithBankAccount();
+
+  await editBillingSettings(api, owner, { bankAccount: BANK_ACCOUNT });
+
+  expect(await listAuditEvents(api, "billingSettingsChanged")).toHaveLength(1);
 });
 
 it("clears the bank account when the account closes", async () => {

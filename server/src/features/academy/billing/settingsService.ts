@@ -42,7 +42,9 @@ export async function editBillingSettings(
   const rosterEntryIds = periodKind ? await lockAccountEntryIds(context.db, accountId) : [];
   await issueDueInvoices(context, rosterEntryIds);
   const settings = await lockBillingSettings(context.db, accountId);
-  await updateBillingSettings(context.db, accountId, { ...settings, ...changes });
+  const newSettings = { ...settings, ...changes };
+  await updateBillingSettings(context.db, accountId, newSettings);
+  if (isDeepStrictEqual(newSettings, settings)) return;
   if (periodKind && periodKind !== settings.periodKind)
     await correctFirstPeriods(context, rosterEntryIds);
   await recordAuditEvent(context, member, {

@@ -212,3 +212,35 @@ describe("a change to one session", () => {
     ]);
   });
 });
+
+describe("a second make-up session", () => {
+  it("is rejected at the time of the first", async () => {
+    const { addMakeUp } = await createCalendar();
+    await addMakeUp().expect(204);
+
+    expect((await addMakeUp()).body.code).toBe("classSessionExists");
+  });
+
+  it("is accepted at another time of the day", async () => {
+    const { addMakeUp } = await createCalendar();
+    await addMakeUp().expect(204);
+
+    expect((await addMakeUp({ start: "13:00", end: "15:00" })).status).toBe(204);
+  });
+
+  it("is accepted after the first is cancelled", async () => {
+    const { addMakeUp, setCancelled } = await createCalendar();
+    await addMakeUp().expect(204);
+    await setCancelled(SATURDAY.date, true);
+
+    expect((await addMakeUp()).status).toBe(204);
+  });
+
+  it("is accepted for another student", async () => {
+    const { addMakeUp, academy, classId, rosterEntry } = await createCalendar();
+    const classmate = await createRosterEntry(api, academy.id, { name: "이서연", classIds: [classId] });
+    await addMakeUp({ rosterEntryIds: [rosterEntry.id] }).expect(204);
+
+    expect((await addMakeUp({ rosterEntryIds: [classmate.id] })).status).toBe(204);
+  });
+});

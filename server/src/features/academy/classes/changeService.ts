@@ -5,6 +5,7 @@ import { ApiError } from "../../../errors/ApiError.ts";
 import { formatSeoulDate } from "../../../time/seoulTime.ts";
 import { getDayRow, lockCalendar } from "./calendarQueries.ts";
 import { insertMakeUp, upsertCancellation, upsertMove } from "./changeQueries.ts";
+import { getDayRange } from "./dateRanges.ts";
 import {
   describeCancellation,
   describeMakeUp,
@@ -13,7 +14,7 @@ import {
 } from "./notifications.ts";
 import type { Cancellation, ClassSessionKey, MakeUp, SessionMove } from "./schemas.ts";
 import { isDayClosed } from "./sessionRules.ts";
-import { getClassSession } from "./sessionService.ts";
+import { getClassSession, listClassSessions, type SessionRoster } from "./sessionService.ts";
 
 async function isClosedOn(db: Database, accountId: string, date: string): Promise<boolean> {
   return isDayClosed(await getDayRow(db, accountId, date));
@@ -69,6 +70,20 @@ export async function moveSession(
   await notifyScheduleChange(context, affectedIds, describeMove(classSession, move), move.note);
 }
 
+/** Whether the class holds another session at the same time for all of the session's students. */
+async function isDuplicateSession(db: Database, { classSession, rosterEntryIds }: SessionRoster) {
+  const { id, classId, date, start, end } = classSession;
+  const daySessions = await listClassSessions(db, { classIds: [classId] }, getDayRange(date));
+  return daySessions.some(
+    ({ classSession: other, rosterEntryIds: otherEntryIds }) =>
+      other.id !== id &&
+      other.state === "scheduled" &&
+      other.start === start &&
+      other.end === end &&
+      rosterEntryIds.every((rosterEntryId) => otherEntryIds.includes(rosterEntryId)),
+  );
+}
+
 export async function addMakeUpSession(
   context: DatabaseContext,
   scope: AccountScope,
@@ -76,6 +91,7 @@ export async function addMakeUpSession(
 ) {
   const { db } = context;
   const { date, classId, note } = makeUp;
+  await lockCalendar(db, scope.accountId);
   const isReopened = await isClosedOn(db, scope.accountId, date);
   const inserted = await insertMakeUp(db, scope.accountId, { ...makeUp, isReopened });
   if (!inserted) throw new ApiError("notFound", `classId ${classId} is not in the account`);
@@ -90,6 +106,12 @@ export async function addMakeUpSession(
     throw new ApiError(
       "studentNotInClass",
       `rosterEntryId ${missingId} is not in classId ${classId} on ${date}`,
+    );
+  }
+  if (await isDuplicateSession(db, { classSession, rosterEntryIds })) {
+    throw new ApiError(
+      "classSessionExists",
+      `classId ${classId} has a session on ${date} at ${makeUp.start}`,
     );
   }
   if (isPastDate(context, date)) return;

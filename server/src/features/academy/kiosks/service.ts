@@ -21,14 +21,17 @@ export async function createKiosk(
   const { db, clock } = context;
   const { accountId } = owner;
   await lockOpenAccount(db, accountId);
-  const otherKiosks = (await listKiosks(db, accountId)).filter((kiosk) => kiosk.id !== id);
-  if (otherKiosks.length >= MAX_KIOSK_COUNT) {
+  const kiosks = await listKiosks(db, accountId);
+  const isRetry = kiosks.some((kiosk) => kiosk.id === id);
+  if (!isRetry && kiosks.length >= MAX_KIOSK_COUNT) {
     throw new ApiError("tooManyKiosks", `an account can have ${MAX_KIOSK_COUNT} kiosks`);
   }
   const { token, tokenHash } = generateToken();
   if (!(await upsertKiosk(db, { id, accountId, name, tokenHash }, clock.now()))) {
     throw new ApiError("notFound", `kioskId ${id} belongs to another account`);
   }
+  if (isRetry) return { id, token };
+
   await recordAuditEvent(context, owner, {
     action: "kioskAdded",
     accountId,

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { closeAccount } from "../../../../dev/factories/academyOwners.ts";
 import { createKioskFamily } from "../../../../dev/factories/kiosks.ts";
+import { listAuditEvents } from "../../../../test/auditEvents.ts";
 import { listPushBodies } from "../../../../test/pushes.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { routes } from "../../../routes.ts";
@@ -36,6 +37,15 @@ it("adds no second kiosk when a setup is retried with the same id", async () => 
   await api.as(director).post(`/academies/${academy.id}/kiosks`).send(body).expect(200);
 
   expect(await listKiosks(api.db, owner.accountId)).toHaveLength(1);
+});
+
+it("records a retried setup once", async () => {
+  const { kiosk, director, academy } = await createKioskFamily(api);
+  const body = { id: kiosk.id, name: "입구 태블릿" };
+
+  await api.as(director).post(`/academies/${academy.id}/kiosks`).send(body).expect(200);
+
+  expect(await listAuditEvents(api, "kioskAdded")).toHaveLength(1);
 });
 
 it("remains valid when another account sends its id", async () => {

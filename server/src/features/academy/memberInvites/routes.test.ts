@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { createClass, createMemberInvite } from "../../../../dev/factories/academyMembers.ts";
 import { createAcademyOwner } from "../../../../dev/factories/academyOwners.ts";
 import { createUser } from "../../../../dev/factories/users.ts";
+import { listAuditEvents } from "../../../../test/auditEvents.ts";
 import { listNotifiedUserIds } from "../../../../test/storedNotifications.ts";
 import { setUpTestApi } from "../../../../test/testApi.ts";
 import { CODE_ENTRY_THROTTLE } from "../../identity/codes/singleUseCodes.ts";
@@ -152,4 +153,19 @@ describe("issueMemberInvite", () => {
 
     expect((await api.as(director).post(path).send(body)).status).toBe(429);
   });
+});
+
+it.each([
+  ["records a retried invite once", "오 선생님", 1],
+  ["records an invite again when its retry changes a field", "최 선생님", 2],
+])("%s", async (_description, retriedName, expectedCount) => {
+  const { academy, director } = await createAcademyOwner(api);
+  const fields = { id: randomUUID(), role: "manager", classIds: [] };
+
+  for (const name of ["오 선생님", retriedName]) {
+    await api.as(director).post(`/academies/${academy.id}/member-invites`).send({ ...fields, name }).expect(200);
+    api.clock.advanceTime({ seconds: 20 });
+  }
+
+  expect(await listAuditEvents(api, "memberInvited")).toHaveLength(expectedCount);
 });

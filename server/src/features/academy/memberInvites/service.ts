@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { runWithTransactionContext } from "../../../db/transaction.ts";
 import type { Context } from "../../../dependencies.ts";
 import type { AcademyMember } from "../../../domain/academyRoles.ts";
@@ -11,6 +12,7 @@ import { getAssignedClassIds, getAssignment } from "../members/assignment.ts";
 import { notifyOwnerOfJoining } from "../members/notifications.ts";
 import type { MemberFields, MemberInvite } from "../members/schemas.ts";
 import { addAcademyMember } from "../members/service.ts";
+import { listInviteRows } from "../members/staffQueries.ts";
 import {
   deleteInvite,
   deleteInviteByCode,
@@ -45,6 +47,10 @@ function recordInviteEvent(
   });
 }
 
+function hasSameFields(first: MemberInvite, second: MemberInvite): boolean {
+  return isDeepStrictEqual({ ...first, expiresAt: null }, { ...second, expiresAt: null });
+}
+
 /** A repeated `id` replaces that invite and its code. */
 export async function issueMemberInvite(
   context: Context,
@@ -59,8 +65,11 @@ export async function issueMemberInvite(
     await lockOpenAccount(db, owner.accountId);
     // Inside the transaction, so that only a stored invite counts.
     await consumeThrottle(transactionContext, MEMBER_INVITE_THROTTLE, owner.accountId);
+    const earlierInvites = await listInviteRows(db, owner.accountId, context.clock.now());
     const invite = await upsertInvite(db, owner, { ...fields, classIds, codeHash, expiresAt });
     if (!invite) throw new ApiError("notFound", `inviteId ${fields.id} belongs to another academy`);
+    // This is a retry after a lost response.
+    if (earlierInvites.some((earlier) => hasSameFields(earlier, invite))) return;
     await recordInviteEvent(transactionContext, owner, "memberInvited", invite);
   });
   return { code, expiresAt };

@@ -34,6 +34,16 @@ describe("starting", () => {
     ]);
   });
 
+  it("pushes once when the request is repeated", async () => {
+    const family = await createFamily(api);
+    await api.as(family.student).put("/me/location-consent");
+
+    await startShare(family);
+    await startShare(family).expect(200);
+
+    expect(await listPushBodies(api, family.parent)).toHaveLength(1);
+  });
+
   it("creates one share for concurrent requests", async () => {
     const family = await createFamily(api);
     await api.as(family.student).put("/me/location-consent");

@@ -15,6 +15,7 @@ import {
   deleteChildShares,
   endChildShares,
   endShareById,
+  getSharingStatus,
   insertShare,
   renewShare,
   updatePosition,
@@ -68,11 +69,12 @@ export async function withdrawLocationConsent(context: Context, student: PairedS
 
 export async function startShare(context: Context, student: PairedStudent) {
   const child = await lockPairing(context, student);
+  const { activeShare } = await getSharingStatus(context.db, child.id, context.clock.now());
   const share = await activateShare(context, student);
   if (!share) {
     throw new ApiError("locationConsentRequired", `childId ${child.id} has no location consent`);
   }
-  await notifyShareStarted(context, child);
+  if (share.id !== activeShare?.id) await notifyShareStarted(context, child);
   return share;
 }
 
