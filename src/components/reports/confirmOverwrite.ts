@@ -11,3 +11,13 @@ export function confirmOverwrite(title: string): Promise<boolean> {
     isDestructive: true,
   });
 }
+
+/** Resolves to whether the user agrees to replace a text that was saved during their edit. */
+export function confirmConflictOverwrite(): Promise<boolean> {
+  return showDialog({
+    title: t("reports.overwrite.conflictTitle"),
+    message: t("reports.overwrite.conflictMessage"),
+    confirmLabel: t("reports.overwrite.confirm"),
+    isDestructive: true,
+  });
+}

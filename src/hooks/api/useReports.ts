@@ -80,6 +80,12 @@ export function useGenerateReports() {
   });
 }
 
+/** Returns a function that fetches the report as the server has it now. */
+export function useFetchLatestReport(reportId: string) {
+  const { id: academyId } = useCurrentAcademy();
+  return () => getReport(academyId, reportId, {});
+}
+
 export function useUpdateReportDraft(reportId: string) {
   const { id: academyId } = useCurrentAcademy();
   return useMutation({

@@ -106,6 +106,8 @@ export const reports: Translation<typeof ko.reports> = {
     batchTitle: "Regenerate {{count}} drafts that you edited?",
     batchTitle_one: "Regenerate 1 draft that you edited?",
     message: "Regenerating replaces what you wrote.",
+    conflictTitle: "This draft changed while you were editing",
+    conflictMessage: "Someone may have saved another text. Saving replaces it with yours.",
     confirm: "Overwrite",
     keep: "Keep edits",
   },

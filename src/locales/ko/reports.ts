@@ -96,6 +96,8 @@ export const reports = {
     title: "고친 내용을 덮어쓸까요?",
     batchTitle: "직접 고친 초안 {{count}}건도 다시 만들까요?",
     message: "다시 만들면 직접 고친 내용이 사라져요.",
+    conflictTitle: "고치는 사이 초안이 바뀌었어요",
+    conflictMessage: "다른 분이 저장한 내용일 수 있어요. 저장하면 지금 쓴 내용으로 바뀌어요.",
     confirm: "덮어쓰기",
     keep: "그대로 두기",
   },

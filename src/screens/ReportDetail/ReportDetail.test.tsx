@@ -64,6 +64,34 @@ describe("ReportDetailScreen", () => {
     expect(input).toHaveDisplayValue("My text");
   });
 
+  it.each([
+    ["Cancel", "Their text"],
+    ["Overwrite", "My text"],
+  ])("answers another member's saved text with %s, which stores %s", async (answer, expectedBody) => {
+    const { report, input } = await renderDraft();
+    fireEvent.changeText(input, "My text");
+    Object.assign(report, { body: "Their text", isEdited: true });
+
+    await pressButton("Save draft");
+    await screen.findByText("This draft changed while you were editing");
+    await pressButton(answer);
+
+    await waitFor(() => expect(screen.queryByText("Overwrite")).not.toBeOnTheScreen());
+    await waitFor(() => expect(report.body).toBe(expectedBody));
+  });
+
+  it("saves a second edit without a question", async () => {
+    const { report, input } = await renderDraft();
+    fireEvent.changeText(input, "First text");
+    await pressButton("Save draft");
+    await screen.findByText("Saved.");
+
+    fireEvent.changeText(input, "Second text");
+    await pressButton("Save draft");
+
+    await waitFor(() => expect(report.body).toBe("Second text"));
+  });
+
   it("disables Send for a draft that was written for an earlier family", async () => {
     await renderDraft({ isEdited: true, hasFamilyChanged: true });
 

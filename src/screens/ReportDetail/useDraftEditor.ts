@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { RequestBody, Schemas } from "../../api/types";
-import { confirmOverwrite } from "../../components/reports/confirmOverwrite";
+import type { Schemas } from "../../api/types";
+import { confirmConflictOverwrite, confirmOverwrite } from "../../components/reports/confirmOverwrite";
 import { confirmSending } from "../../components/reports/confirmSending";
 import {
   useDeleteReportDraft,
+  useFetchLatestReport,
   useGenerateReports,
   useSendReports,
   useUpdateReportDraft,
@@ -14,17 +15,25 @@ import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { confirmDeletion, showDialog } from "../../state/dialog";
 import { showSuccessToast } from "../../state/toast";
 
+interface TypedDraft extends Pick<Schemas["Report"], "body" | "isAiDraft"> {
+  /** The stored text that `body` is meant to replace. */
+  savedBody: string;
+}
+
 /** Shows the server's text until the director types. After that, a refetch does not replace it. */
 export function useDraftEditor(report: Schemas["Report"]) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const fetchLatestReport = useFetchLatestReport(report.id);
   const updateDraft = useUpdateReportDraft(report.id);
   const deleteDraft = useDeleteReportDraft(report.id);
   const generateReports = useGenerateReports();
   const sendReports = useSendReports();
-  const [typedDraft, setTypedDraft] = useState<RequestBody<"updateReportDraft"> | null>(null);
+  const [typedDraft, setTypedDraft] = useState<TypedDraft | null>(null);
   const { body, isAiDraft } = typedDraft ?? report;
-  const isDirty = body.trim().normalize("NFC") !== report.body;
+  const savedBody = typedDraft?.savedBody ?? report.body;
+  const normalizedBody = body.trim().normalize("NFC");
+  const isDirty = normalizedBody !== report.body;
   const allowLeaving = useDiscardGuard(isDirty);
 
   function closeEditor() {
@@ -32,14 +41,27 @@ export function useDraftEditor(report: Schemas["Report"]) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  /** Resolves to null when the user declines to replace a text that another member has saved. */
+  async function storeDraft(options?: { refreshesFigures: boolean }) {
+    const latestReport = await fetchLatestReport();
+    const hasConflict =
+      latestReport.isEdited && ![savedBody, normalizedBody].includes(latestReport.body);
+    if (hasConflict && !(await confirmConflictOverwrite())) return null;
+
+    const storedReport = await updateDraft.mutateAsync({ body, isAiDraft, ...options });
+    setTypedDraft((draft) => draft && { ...draft, savedBody: normalizedBody });
+    return storedReport;
+  }
+
   async function saveDraft() {
-    await updateDraft.mutateAsync({ body, isAiDraft });
-    showSuccessToast(t("common.saved"));
+    if (await storeDraft()) showSuccessToast(t("common.saved"));
   }
 
   async function confirmAndSend() {
     if (!(await confirmSending(report.period, [report.studentName]))) return;
-    const { id, revision } = isDirty ? await updateDraft.mutateAsync({ body, isAiDraft }) : report;
+    const storedReport = isDirty ? await storeDraft() : report;
+    if (!storedReport) return;
+    const { id, revision } = storedReport;
     const { sentCount } = await sendReports.mutateAsync({ reports: [{ id, revision }] });
     // The refetch then shows the cause: the report was already sent, or the link has changed.
     if (sentCount === 0) return;
@@ -63,7 +85,7 @@ export function useDraftEditor(report: Schemas["Report"]) {
   /** Applies the current records, and keeps an edited text. */
   async function refreshDraft() {
     if (!isDirty && !report.isEdited) return regenerateDraft(report.language);
-    await updateDraft.mutateAsync({ body, isAiDraft, refreshesFigures: true });
+    if (!(await storeDraft({ refreshesFigures: true }))) return;
     setTypedDraft(null);
     await showDialog({
       title: t("reports.outdated.keptTitle"),
@@ -86,7 +108,7 @@ export function useDraftEditor(report: Schemas["Report"]) {
     body,
     isAiDraft,
     isDirty,
-    setBody: (text: string) => setTypedDraft({ body: text, isAiDraft }),
+    setBody: (text: string) => setTypedDraft({ body: text, isAiDraft, savedBody }),
     saveDraft,
     confirmAndSend,
     regenerateDraft,
