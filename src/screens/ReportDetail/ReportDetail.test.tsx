@@ -67,18 +67,21 @@ describe("ReportDetailScreen", () => {
   it.each([
     ["Cancel", "Their text"],
     ["Overwrite", "My text"],
-  ])("answers another member's saved text with %s, which stores %s", async (answer, expectedBody) => {
-    const { report, input } = await renderDraft();
-    fireEvent.changeText(input, "My text");
-    Object.assign(report, { body: "Their text", isEdited: true });
+  ])(
+    "answers another member's saved text with %s, which stores %s",
+    async (answer, expectedBody) => {
+      const { report, input } = await renderDraft();
+      fireEvent.changeText(input, "My text");
+      Object.assign(report, { body: "Their text", isEdited: true });
 
-    await pressButton("Save draft");
-    await screen.findByText("This draft changed while you were editing");
-    await pressButton(answer);
+      await pressButton("Save draft");
+      await screen.findByText("This draft changed while you were editing");
+      await pressButton(answer);
 
-    await waitFor(() => expect(screen.queryByText("Overwrite")).not.toBeOnTheScreen());
-    await waitFor(() => expect(report.body).toBe(expectedBody));
-  });
+      await waitFor(() => expect(screen.queryByText("Overwrite")).not.toBeOnTheScreen());
+      await waitFor(() => expect(report.body).toBe(expectedBody));
+    },
+  );
 
   it("saves a second edit without a question", async () => {
     const { report, input } = await renderDraft();

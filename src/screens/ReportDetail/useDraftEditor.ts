@@ -2,7 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { confirmConflictOverwrite, confirmOverwrite } from "../../components/reports/confirmOverwrite";
+import {
+  confirmConflictOverwrite,
+  confirmOverwrite,
+} from "../../components/reports/confirmOverwrite";
 import { confirmSending } from "../../components/reports/confirmSending";
 import {
   useDeleteReportDraft,

@@ -238,7 +238,10 @@ describe("a second make-up session", () => {
 
   it("is accepted for another student", async () => {
     const { addMakeUp, academy, classId, rosterEntry } = await createCalendar();
-    const classmate = await createRosterEntry(api, academy.id, { name: "이서연", classIds: [classId] });
+    const classmate = await createRosterEntry(api, academy.id, {
+      name: "이서연",
+      classIds: [classId],
+    });
     await addMakeUp({ rosterEntryIds: [rosterEntry.id] }).expect(204);
 
     expect((await addMakeUp({ rosterEntryIds: [classmate.id] })).status).toBe(204);

@@ -12,9 +12,15 @@ import {
   describeMove,
   notifyScheduleChange,
 } from "./notifications.ts";
-import type { Cancellation, ClassSessionKey, MakeUp, SessionMove } from "./schemas.ts";
+import type {
+  Cancellation,
+  ClassSession,
+  ClassSessionKey,
+  MakeUp,
+  SessionMove,
+} from "./schemas.ts";
 import { isDayClosed } from "./sessionRules.ts";
-import { getClassSession, listClassSessions, type SessionRoster } from "./sessionService.ts";
+import { getClassSession, listClassSessions } from "./sessionService.ts";
 
 async function isClosedOn(db: Database, accountId: string, date: string): Promise<boolean> {
   return isDayClosed(await getDayRow(db, accountId, date));
@@ -70,8 +76,12 @@ export async function moveSession(
   await notifyScheduleChange(context, affectedIds, describeMove(classSession, move), move.note);
 }
 
-/** Whether the class holds another session at the same time for all of the session's students. */
-async function isDuplicateSession(db: Database, { classSession, rosterEntryIds }: SessionRoster) {
+/** Whether the class holds another session at the same time for all of `rosterEntryIds`. */
+async function isDuplicateSession(
+  db: Database,
+  classSession: ClassSession,
+  rosterEntryIds: string[],
+) {
   const { id, classId, date, start, end } = classSession;
   const daySessions = await listClassSessions(db, { classIds: [classId] }, getDayRange(date));
   return daySessions.some(
@@ -108,7 +118,7 @@ export async function addMakeUpSession(
       `rosterEntryId ${missingId} is not in classId ${classId} on ${date}`,
     );
   }
-  if (await isDuplicateSession(db, { classSession, rosterEntryIds })) {
+  if (await isDuplicateSession(db, classSession, rosterEntryIds)) {
     throw new ApiError(
       "classSessionExists",
       `classId ${classId} has a session on ${date} at ${makeUp.start}`,

@@ -163,7 +163,11 @@ it.each([
   const fields = { id: randomUUID(), role: "manager", classIds: [] };
 
   for (const name of ["오 선생님", retriedName]) {
-    await api.as(director).post(`/academies/${academy.id}/member-invites`).send({ ...fields, name }).expect(200);
+    await api
+      .as(director)
+      .post(`/academies/${academy.id}/member-invites`)
+      .send({ ...fields, name })
+      .expect(200);
     api.clock.advanceTime({ seconds: 20 });
   }
 
