@@ -134,7 +134,7 @@ describe("a transition invoice", () => {
   it("is irregular, so that a family does not take it for the monthly fee", async () => {
     const { parent } = await createTransitionStudent();
 
-    const { body } = await api.as(parent).get("/me/tuition-due").expect(200);
+    const { body } = await api.as(parent).get("/me/tuition").expect(200);
 
     expect(body.invoices.slice(-2)).toMatchObject([
       { month: "2027-02", hasOneTimeItems: false },

@@ -1,10 +1,6 @@
 import { allowAdult } from "../../../http/access.ts";
 import { defineRoute } from "../../../http/defineRoute.ts";
-import {
-  familyTuitionSchema,
-  refundEstimateListSchema,
-  tuitionWithEstimatesSchema,
-} from "./schemas.ts";
+import { familyTuitionSchema, refundEstimateListSchema } from "./schemas.ts";
 import { getFamilyTuition, listRefundEstimates } from "./service.ts";
 
 export const familyTuitionRoutes = [
@@ -12,7 +8,7 @@ export const familyTuitionRoutes = [
     operationId: "getFamilyTuition",
     summary: "Read the linked academies' invoices and the months that they have not billed",
     method: "get",
-    path: "/me/tuition-due",
+    path: "/me/tuition",
     access: allowAdult,
     response: familyTuitionSchema,
     handle: ({ actor }, context) => getFamilyTuition(context, actor.childIds),
@@ -26,19 +22,6 @@ export const familyTuitionRoutes = [
     response: refundEstimateListSchema,
     handle: async ({ actor }, context) => ({
       items: await listRefundEstimates(context, actor.childIds),
-    }),
-  }),
-  // Delete this route once MIN_APP_VERSION is above 1.2.0.
-  defineRoute({
-    operationId: "getTuitionWithEstimates",
-    summary: "Read the tuition due and the refund estimates together, as app 1.2.0 does",
-    method: "get",
-    path: "/me/tuition",
-    access: allowAdult,
-    response: tuitionWithEstimatesSchema,
-    handle: async ({ actor }, context) => ({
-      ...(await getFamilyTuition(context, actor.childIds)),
-      refundEstimates: await listRefundEstimates(context, actor.childIds),
     }),
   }),
 ];

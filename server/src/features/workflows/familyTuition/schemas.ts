@@ -76,8 +76,3 @@ export const familyTuitionSchema = z
   })
   .meta({ id: "FamilyTuition" });
 export type FamilyTuition = z.output<typeof familyTuitionSchema>;
-
-export const tuitionWithEstimatesSchema = z.object({
-  ...familyTuitionSchema.shape,
-  refundEstimates: z.array(refundEstimateSchema),
-});
