@@ -1,5 +1,5 @@
 import { MutationCache, QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
-import { hasErrorCode } from "../api/errors";
+import { hasErrorCode, NetworkError } from "../api/errors";
 import { offlinePersister, removeStoredQueries } from "./offlineCache";
 import { ACCOUNT_SCOPE, hasQueryName } from "./queryKeys";
 import type { QueryName } from "./queryNames";
@@ -9,7 +9,7 @@ const STALE_TIME_MS = 30_000;
 declare module "@tanstack/react-query" {
   interface Register {
     queryMeta: { isCachedOffline?: boolean };
-    /** `invalidates` names the queries whose data a successful mutation changes. */
+    /** `invalidates` names the queries whose data the mutation changes. */
     mutationMeta: { invalidates: QueryName[] };
   }
 }
@@ -32,8 +32,10 @@ export const queryClient = new QueryClient({
     },
   }),
   mutationCache: new MutationCache({
-    onSuccess(_data, _variables, _result, mutation) {
-      if (mutation.meta) void invalidateQueries(mutation.meta.invalidates);
+    onSettled(_data, error, _variables, _result, { meta }) {
+      // The server may have applied a request whose response was lost.
+      const mayBeApplied = !error || error instanceof NetworkError;
+      if (meta && mayBeApplied) void invalidateQueries(meta.invalidates);
     },
   }),
 });

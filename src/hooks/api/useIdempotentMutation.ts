@@ -1,7 +1,18 @@
-import { hashKey, useMutation, type MutationMeta } from "@tanstack/react-query";
+import { hashKey, onlineManager, useMutation, type MutationMeta } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 import type { RequestOptions } from "../../api/client";
+import { NetworkError } from "../../api/errors";
+
+/**
+ * Mutation options that repeat a request without a response once. Otherwise an applied write would
+ * show an error beside the fetched result, and the user could enter it a second time.
+ */
+export const LOST_RESPONSE_RETRY = {
+  retry: (failureCount: number, error: Error) =>
+    failureCount === 0 && error instanceof NetworkError && onlineManager.isOnline(),
+  retryDelay: 0,
+};
 
 /**
  * A mutation for a Send button. A retry with the same variables reuses its idempotency key, so a
@@ -14,6 +25,7 @@ export function useIdempotentMutation<Variables, Result>(
   const keysByVariablesRef = useRef(new Map<string, string>());
 
   return useMutation({
+    ...LOST_RESPONSE_RETRY,
     meta,
     async mutationFn(variables: Variables) {
       const keysByVariables = keysByVariablesRef.current;

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AxiosError } from "axios";
 import { createRefusal } from "../../../dev/fakeApi/errors";
 import { buildMemberInvoice, buildPayment } from "../../../test/factories/billing";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
-import { testEnvironment } from "../../../test/testEnvironment";
+import { listRequests, testEnvironment } from "../../../test/testEnvironment";
 import { InvoiceScreen } from ".";
 
 async function renderInvoice(overrides) {
@@ -39,6 +40,33 @@ it("fetches the balance again after invoiceChanged", async () => {
   testEnvironment.api.handlers.recordPayments = () => {
     throw createRefusal(409, "invoiceChanged");
   };
+
+  await pressButton("₩300,000 received");
+  await pressButton("Record payment");
+
+  expect(
+    await screen.findByText("₩100,000 received", { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+it("repeats a payment with its idempotency key after a lost response", async () => {
+  await renderInvoice();
+  jest
+    .spyOn(testEnvironment.api.handlers, "recordPayments")
+    .mockRejectedValueOnce(new AxiosError("timeout"));
+
+  await pressButton("₩300,000 received");
+  await pressButton("Record payment");
+
+  await screen.findByText("Undo");
+  const keys = listRequests("recordPayments").map(({ headers }) => headers["Idempotency-Key"]);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+it("fetches the balance again when no attempt gets a response", async () => {
+  await renderInvoice();
+  testEnvironment.api.billing.invoices[0] = buildMemberInvoice({ balanceKRW: 100_000 });
+  testEnvironment.api.handlers.recordPayments = () => Promise.reject(new AxiosError("timeout"));
 
   await pressButton("₩300,000 received");
   await pressButton("Record payment");
