@@ -7,6 +7,7 @@ import { invalidateQueries } from "../../cache/queryClient";
 import { useAccountKey } from "../../cache/queryKeys";
 import { MEMBERSHIP_QUERIES } from "../../cache/queryNames";
 import { useCurrentAcademy } from "../useCurrentAcademy";
+import { useEndMembership } from "./useEndMembership";
 import { useIdempotentMutation } from "./useIdempotentMutation";
 
 export function useMembers() {
@@ -75,10 +76,7 @@ export function useAcceptMemberInvite() {
 }
 
 export function useLeaveAcademy() {
-  return useMutation({
-    mutationFn: membersApi.leaveAcademy,
-    meta: { invalidates: ["memberships"] },
-  });
+  return useEndMembership(membersApi.leaveAcademy, { invalidates: ["memberships"] });
 }
 
 export function useChanges(category: Schemas["ChangeCategory"] | undefined) {

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import type { Schemas } from "../../api/types";
+import { hasErrorCode } from "../../api/errors";
+import type { RequestBody, Schemas } from "../../api/types";
 import { listMemberships, submitVerification, withdrawVerification } from "../../api/verification";
 import { invalidateQueries, queryClient } from "../../cache/queryClient";
 import { createAccountKey, useAccountKey } from "../../cache/queryKeys";
@@ -43,10 +44,19 @@ export function cacheMemberships(userId: string, memberships: Schemas["Membershi
   setStoredMemberships(userId, memberships);
 }
 
+/** An attempt whose response was lost may have made the user the owner already. */
+async function submitVerificationUnlessOwner(body: RequestBody<"submitVerification">) {
+  try {
+    await submitVerification(body);
+  } catch (error) {
+    if (!hasErrorCode(error, "alreadyVerified")) throw error;
+  }
+}
+
 /** Resolves after the memberships are fetched again, so My Academy shows no earlier state. */
 export function useSubmitVerification() {
   return useMutation({
-    mutationFn: submitVerification,
+    mutationFn: submitVerificationUnlessOwner,
     onSuccess(_result, { academyId }) {
       if (academyId) selectAcademy(academyId);
       return invalidateQueries(["memberships"]);

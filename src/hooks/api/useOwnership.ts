@@ -11,6 +11,7 @@ import {
 import { useAccountKey } from "../../cache/queryKeys";
 import { POST_QUERIES, PUBLIC_LISTING_QUERIES } from "../../cache/queryNames";
 import { useCurrentAcademy } from "../useCurrentAcademy";
+import { useEndMembership } from "./useEndMembership";
 
 export function useOwnershipTransfer() {
   const { id } = useCurrentAcademy();
@@ -64,8 +65,7 @@ export function useClosingPreview(academyId: string) {
 }
 
 export function useCloseAcademyAccount() {
-  return useMutation({
-    mutationFn: closeAcademyAccount,
-    meta: { invalidates: ["memberships", ...PUBLIC_LISTING_QUERIES, ...POST_QUERIES] },
+  return useEndMembership(closeAcademyAccount, {
+    invalidates: ["memberships", ...PUBLIC_LISTING_QUERIES, ...POST_QUERIES],
   });
 }

@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { AxiosError } from "axios";
+import { createRefusal } from "../../../dev/fakeApi/errors";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
-import { testEnvironment } from "../../../test/testEnvironment";
+import { refuseOperation, testEnvironment } from "../../../test/testEnvironment";
 import { CloseAcademyScreen } from ".";
 
 it("lists only the effects whose count is not zero", async () => {
@@ -22,4 +24,31 @@ it("sends no request when the confirmation is cancelled", async () => {
   await pressButton("Cancel");
 
   expect(closeAcademyAccount).not.toHaveBeenCalled();
+});
+
+describe("forbidden", () => {
+  async function closeAccount() {
+    await renderMemberScreen(CloseAcademyScreen);
+    await pressButton("Close this account");
+    await pressButton("Close it");
+  }
+
+  it("reports the closing after a lost response", async () => {
+    testEnvironment.api.handlers.closeAcademyAccount = jest
+      .fn()
+      .mockRejectedValueOnce(new AxiosError("timeout"))
+      .mockRejectedValue(createRefusal(403, "forbidden"));
+
+    await closeAccount();
+
+    expect(await screen.findByText("The academy account is closed.")).toBeOnTheScreen();
+  });
+
+  it("shows the error of a first attempt", async () => {
+    refuseOperation("closeAcademyAccount", 403, "forbidden", "No access.");
+
+    await closeAccount();
+
+    expect(await screen.findByText("No access.")).toBeOnTheScreen();
+  });
 });

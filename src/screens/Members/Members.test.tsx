@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { AxiosError } from "axios";
+import { createRefusal } from "../../../dev/fakeApi/errors";
 import { MEMBER_INVITE_CODE } from "../../../dev/fakeApi/routes/members";
 import { INSTRUCTOR_MEMBERSHIP } from "../../../test/factories/memberships";
 import { pressButton } from "../../../test/pressButton";
@@ -30,4 +32,17 @@ it("hides inviting and the change record from an instructor", async () => {
   await screen.findByText("Mr. Kim");
 
   expect(screen.queryByRole("button", { name: /Invite|Change record/ })).toBeNull();
+});
+
+it("reports the departure when a retry after a lost response is forbidden", async () => {
+  testEnvironment.api.handlers.leaveAcademy = jest
+    .fn()
+    .mockRejectedValueOnce(new AxiosError("timeout"))
+    .mockRejectedValue(createRefusal(403, "forbidden"));
+  await renderMemberScreen(MembersScreen, undefined, INSTRUCTOR_MEMBERSHIP);
+
+  await pressButton(/Leave this academy/);
+  await pressButton("Leave");
+
+  expect(await screen.findByText("You left the academy.")).toBeOnTheScreen();
 });

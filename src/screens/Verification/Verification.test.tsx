@@ -15,11 +15,12 @@ const VALID_BUSINESS_NUMBER = "1234567891";
 
 async function submitBusiness(businessNo: string) {
   signInAs("director");
-  await renderScreen(VerificationScreen, { academy: OWNED_ACADEMY });
+  const result = await renderScreen(VerificationScreen, { academy: OWNED_ACADEMY });
   await fillField("Business number", businessNo);
   await fillField("Representative", "박원장");
   await fillField("Opening date", "2019.3.4");
   await pressButton("Submit");
+  return result;
 }
 
 it("submits the business with openingDate in ISO format", async () => {
@@ -52,4 +53,12 @@ it("keeps the input after rateLimited", async () => {
 
   expect(await screen.findByText(/^You've reached the request limit/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("박원장")).toBeOnTheScreen();
+});
+
+it("shows the result when a retry gets alreadyVerified", async () => {
+  refuseOperation("submitVerification", 409, "alreadyVerified");
+
+  const { navigationActions } = await submitBusiness(VALID_BUSINESS_NUMBER);
+
+  expect(navigationActions).toMatchObject([{ payload: { name: "Tabs" } }]);
 });
