@@ -20,6 +20,8 @@ export function DueItemRow({ item, ...props }: DueItemRowProps) {
   const { t } = useTranslation();
   const amountKRW = isPaid(item) ? item.amountKRW : item.balanceKRW;
   const paidKRW = (item.amountKRW ?? 0) - (item.balanceKRW ?? 0);
+  // A cost that was added to a paid month has no due date.
+  const isAddedCost = item.source === "enrollment" && item.paidMonth !== undefined && !isPaid(item);
 
   function describeState(): string {
     const dueDate = item.dueOn
@@ -31,6 +33,7 @@ export function DueItemRow({ item, ...props }: DueItemRowProps) {
         : joinParts([dueDate, t("planner.due.invoice")]);
     }
     if (!item.paidMonth) return dueDate;
+    if (isAddedCost) return t("planner.due.addedCost", { month: formatDate(item.month, "month") });
     const date = formatDate(item.paidMonth.paidOn, "monthDay");
     const name = item.paidMonth.payerName;
     return name ? t("planner.due.paidBy", { date, name }) : t("planner.due.paidOn", { date });
@@ -41,11 +44,11 @@ export function DueItemRow({ item, ...props }: DueItemRowProps) {
     caption: joinParts([
       item.child.name,
       describeState(),
-      item.source === "enrollment" && item.isAutoPaid && t("planner.due.autoPay"),
+      item.source === "enrollment" && item.isAutoPaid && !isAddedCost && t("planner.due.autoPay"),
     ]),
     tags: !isPaid(item) && (
       <>
-        {item.dueOn !== null && <DueDateTag dueOn={item.dueOn} />}
+        {item.dueOn !== null && !isAddedCost && <DueDateTag dueOn={item.dueOn} />}
         {paidKRW > 0 && (
           <Tag label={t("planner.due.partlyPaid", { amount: formatMoney(paidKRW) })} />
         )}

@@ -79,6 +79,7 @@ export const planner: Translation<typeof ko.planner> = {
     early: "Early next month",
     invoice: "Invoice",
     invoicePaid: "Received by the academy",
+    addedCost: "Added for {{month}}",
     partlyPaid: "{{amount}} paid",
     paidOn: "Paid {{date}}",
     paidBy: "Paid {{date}} by {{name}}",

@@ -74,6 +74,7 @@ export const planner = {
     early: "다음 달 초에 낼 학원비",
     invoice: "청구서",
     invoicePaid: "학원에서 수납했어요",
+    addedCost: "{{month}} 추가 비용",
     partlyPaid: "{{amount}} 냈어요",
     paidOn: "{{date}}에 냈어요",
     paidBy: "{{date}}에 냈어요 ({{name}})",

@@ -1,6 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { createRefusal } from "../../../dev/fakeApi/errors";
-import { buildChild, buildEnrollment } from "../../../test/factories/household";
+import { buildChild, buildEnrollment, buildOneTimeCost } from "../../../test/factories/household";
 import { pressButton } from "../../../test/pressButton";
 import { renderScreen } from "../../../test/renderScreen";
 import { signInAs, testEnvironment } from "../../../test/testEnvironment";
@@ -55,4 +55,19 @@ it("replaces a free-text enrollment with the invoice after a merge", async () =>
   await pressButton("Merge");
 
   await waitFor(() => expect(screen.queryByRole("checkbox")).toBeNull());
+});
+
+it("marks a cost that was added to a paid month as paid", async () => {
+  signInAs("parent");
+  const month = getSeoulMonth();
+  const enrollment = buildEnrollment({
+    oneTimeCosts: [buildOneTimeCost(month, 20_000)],
+    paidMonths: [{ month, paidOn: `${month}-01`, payerName: null, oneTimeKRW: 0 }],
+  });
+  testEnvironment.api.family.household.children.push(buildChild({ id: enrollment.childId, enrollments: [enrollment] }));
+  await renderScreen(TuitionDueScreen);
+
+  await fireEventAsync.press(await screen.findByRole("checkbox", { name: /Added for Jan/, checked: false }));
+
+  expect(await screen.findByRole("checkbox", { checked: true })).toBeOnTheScreen();
 });

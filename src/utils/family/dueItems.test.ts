@@ -86,8 +86,8 @@ it.each([
 ])(
   "lists arrears $balances on 1 March when February's paidOn is $paidOn",
   ({ paidOn, balances }) => {
-    const january = { month: "2027-01", paidOn: "2027-01-31" };
-    const paidMonths = paidOn ? [january, { month: MONTH, paidOn }] : [january];
+    const january = { month: "2027-01", paidOn: "2027-01-31", oneTimeKRW: 0 };
+    const paidMonths = paidOn ? [january, { month: MONTH, paidOn, oneTimeKRW: 0 }] : [january];
 
     const arrears = listArrears(
       buildChildren({ paymentDay: 31, paidMonths }),
@@ -101,7 +101,7 @@ it.each([
 
 it("lists an enrollment without marks as arrears when another was marked for that month", () => {
   const children = buildChildren(
-    { label: "Piano", paidMonths: [{ month: MONTH, paidOn: "2027-02-10" }] },
+    { label: "Piano", paidMonths: [{ month: MONTH, paidOn: "2027-02-10", oneTimeKRW: 0 }] },
     { label: "Taekwondo", paymentDay: 31 },
   );
 
@@ -114,7 +114,7 @@ it("lists a child's unmarked amount as arrears when only a sibling's was marked"
   const children = [
     ...buildChildren({ label: "Taekwondo" }),
     buildChild({
-      enrollments: [buildEnrollment({ paidMonths: [{ month: MONTH, paidOn: "2027-02-10" }] })],
+      enrollments: [buildEnrollment({ paidMonths: [{ month: MONTH, paidOn: "2027-02-10", oneTimeKRW: 0 }] })],
     }),
   ];
 
@@ -124,7 +124,7 @@ it("lists a child's unmarked amount as arrears when only a sibling's was marked"
 });
 
 it("lists no arrears when the only marks are automatic", () => {
-  const paidMonths = [{ month: MONTH, paidOn: "2027-02-10" }];
+  const paidMonths = [{ month: MONTH, paidOn: "2027-02-10", oneTimeKRW: 0 }];
   const children = buildChildren({ isAutoPaid: true, paidMonths }, {});
 
   expect(listArrears(children, buildBilling(), "2027-03-01")).toEqual([]);
@@ -190,4 +190,17 @@ describe("listUnbilledEnrollments", () => {
       expect(countUnbilled(null, overrides)).toBe(0);
     },
   );
+});
+
+it.each([
+  { oneTimeKRW: 0, balanceKRW: 20_000 },
+  { oneTimeKRW: 20_000, balanceKRW: 0 },
+  { oneTimeKRW: 50_000, balanceKRW: 0 },
+])("leaves $balanceKRW of a cost of 20000 due when the mark covers $oneTimeKRW", ({ oneTimeKRW, balanceKRW }) => {
+  const children = buildChildren({
+    oneTimeCosts: [buildOneTimeCost(MONTH, 20_000)],
+    paidMonths: [{ month: MONTH, paidOn: "2027-02-10", oneTimeKRW }],
+  });
+
+  expect(listDueItems(children, buildBilling(), MONTH)).toMatchObject([{ balanceKRW }]);
 });

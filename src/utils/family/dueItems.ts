@@ -6,7 +6,7 @@ import type { Child, Enrollment } from "../../types/household";
 import { sumBy } from "../collections";
 import { shiftMonth } from "../dates";
 import { formatEnrollmentLabel } from "./enrollmentText";
-import { getMonthlyItems, isActiveInMonth, isSameLink, type FeeItem } from "./fees";
+import { getMonthlyItems, getOneTimeCosts, isActiveInMonth, isSameLink, sumFeeItems, type FeeItem } from "./fees";
 import { calculateHouseholdTotal, calculateRecurringTotal } from "./householdTotals";
 
 export const DUE_SOON_DAYS = 7;
@@ -54,6 +54,11 @@ export function countDaysUntil(date: string, today: string): number {
   return differenceInCalendarDays(parseISO(date), parseISO(today));
 }
 
+/** The one-time costs that were added after the month was marked as paid. */
+function calculateAddedCosts(enrollment: Enrollment, { month, oneTimeKRW }: Schemas["PaidMonth"]) {
+  return Math.max(0, sumFeeItems(getOneTimeCosts(enrollment, month)) - oneTimeKRW);
+}
+
 function createEnrollmentItem(
   child: Child,
   enrollment: Enrollment,
@@ -71,7 +76,7 @@ function createEnrollmentItem(
     month,
     dueOn,
     amountKRW,
-    balanceKRW: paidMonth ? 0 : amountKRW,
+    balanceKRW: paidMonth ? Math.min(amountKRW, calculateAddedCosts(enrollment, paidMonth)) : amountKRW,
     isAutoPaid: enrollment.isAutoPaid,
     paidMonth,
   };

@@ -1,5 +1,6 @@
 import type { RequestBody, RequestInput } from "../../api/types";
 import type { Enrollment } from "../../types/household";
+import { getOneTimeCosts, sumFeeItems } from "./fees";
 
 export const ENROLLMENT_OPERATION_IDS = [
   "updateEnrollment",
@@ -65,11 +66,10 @@ export function applyEnrollmentEdit(enrollment: Enrollment, edit: EnrollmentEdit
         oneTimeCosts: oneTimeCosts.filter(({ id }) => id !== input.path.costId),
       };
     case "markMonthPaid": {
-      const paidMonth = { month: input.path.month, paidOn: input.body.paidOn, payerName: null };
-      return {
-        ...enrollment,
-        paidMonths: [...excludeMonth(paidMonths, paidMonth.month), paidMonth],
-      };
+      const { month } = input.path;
+      const oneTimeKRW = sumFeeItems(getOneTimeCosts(enrollment, month));
+      const paidMonth = { month, paidOn: input.body.paidOn, payerName: null, oneTimeKRW };
+      return { ...enrollment, paidMonths: [...excludeMonth(paidMonths, month), paidMonth] };
     }
     case "unmarkMonthPaid":
       return { ...enrollment, paidMonths: excludeMonth(paidMonths, input.path.month) };

@@ -1,4 +1,4 @@
-import sql, { empty } from "sql-template-tag";
+import sql, { empty, type Sql } from "sql-template-tag";
 import { type Database, executeStatement } from "../../../db/query.ts";
 import { matchEnrollment } from "./queries.ts";
 import { listPaymentDaysOn } from "./rules.ts";
@@ -63,7 +63,13 @@ export async function deleteMonthCosts(db: Database, key: EnrollmentMonthKey) {
   );
 }
 
-/** When both guardians mark a month, the first mark stays. */
+function selectOneTimeTotal(enrollmentId: Sql | string, month: string) {
+  return sql`(
+    SELECT coalesce(sum(CASE WHEN is_discount THEN -amount_krw ELSE amount_krw END), 0)
+    FROM one_time_costs WHERE enrollment_id = ${enrollmentId} AND month = ${month})`;
+}
+
+/** When both guardians mark a month, the first mark stays, unless the second covers more costs. */
 export async function insertPaidMonth(
   db: Database,
   { enrollmentId, month }: Omit<EnrollmentMonthKey, "childId">,
@@ -72,9 +78,12 @@ export async function insertPaidMonth(
   await executeStatement(
     db,
     sql`
-      INSERT INTO paid_months (enrollment_id, month, paid_on, user_id)
-      VALUES (${enrollmentId}, ${month}, ${paidOn}, ${userId})
-      ON CONFLICT DO NOTHING`,
+      INSERT INTO paid_months (enrollment_id, month, paid_on, user_id, one_time_krw)
+      VALUES (${enrollmentId}, ${month}, ${paidOn}, ${userId},
+        ${selectOneTimeTotal(enrollmentId, month)})
+      ON CONFLICT (enrollment_id, month) DO UPDATE SET paid_on = excluded.paid_on,
+        user_id = excluded.user_id, one_time_krw = excluded.one_time_krw
+      WHERE excluded.one_time_krw > paid_months.one_time_krw`,
   );
 }
 
@@ -100,8 +109,8 @@ export async function insertAutomaticPaidMonths(
           AND start_month <= ${month} AND (end_month IS NULL OR end_month >= ${month})
           ${enrollmentId ? sql`AND id = ${enrollmentId}` : empty}
         RETURNING id, auto_paid_on)
-      INSERT INTO paid_months (enrollment_id, month, paid_on)
-      SELECT id, ${month}, auto_paid_on FROM due
+      INSERT INTO paid_months (enrollment_id, month, paid_on, one_time_krw)
+      SELECT id, ${month}, auto_paid_on, ${selectOneTimeTotal(sql`due.id`, month)} FROM due
       ON CONFLICT DO NOTHING`,
   );
 }

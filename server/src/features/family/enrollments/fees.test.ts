@@ -123,7 +123,31 @@ describe("paid months", () => {
     await client.put(`${url}/paid-months/2027-01`).send({ paidOn: "2027-01-05" });
 
     expect((await getEnrollment(guardian)).paidMonths).toEqual([
-      { month: "2027-01", paidOn: "2027-01-05", payerName: parent.displayName },
+      { month: "2027-01", paidOn: "2027-01-05", payerName: parent.displayName, oneTimeKRW: 0 },
+    ]);
+  });
+
+  async function setUpCostAfterMark() {
+    const setup = await setUpEnrollment({ oneTimeCosts: [COST] });
+    const { client, url } = setup;
+    await client.put(`${url}/paid-months/2027-01`).send({ paidOn: "2027-01-05" });
+    await client.post(`${url}/one-time-costs`).send(buildOneTimeCost("2027-01", 5_000)).expect(204);
+    return setup;
+  }
+
+  it("excludes a later one-time cost from oneTimeKRW", async () => {
+    const { getEnrollment } = await setUpCostAfterMark();
+
+    expect((await getEnrollment()).paidMonths).toMatchObject([{ oneTimeKRW: 20_000 }]);
+  });
+
+  it("covers a later one-time cost with a second mark", async () => {
+    const { client, url, getEnrollment } = await setUpCostAfterMark();
+
+    await client.put(`${url}/paid-months/2027-01`).send({ paidOn: "2027-01-09" });
+
+    expect((await getEnrollment()).paidMonths).toMatchObject([
+      { paidOn: "2027-01-09", oneTimeKRW: 25_000 },
     ]);
   });
 

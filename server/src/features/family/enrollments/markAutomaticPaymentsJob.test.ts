@@ -16,7 +16,7 @@ async function runJobOnLastDayOfFebruary(overrides) {
 
 it.each([28, 31])("marks February as paid for paymentDay %i", async (paymentDay) => {
   expect(await runJobOnLastDayOfFebruary({ paymentDay })).toEqual([
-    { month: "2027-02", paidOn: "2027-02-28", payerName: null },
+    { month: "2027-02", paidOn: "2027-02-28", payerName: null, oneTimeKRW: 0 },
   ]);
 });
 

@@ -63,7 +63,8 @@ export function listHouseholdEnrollments(
   const childIds = children.map(({ id }) => id);
   const grades = children.map(({ grade }) => grade);
   const paidMonths = sql`
-    SELECT month, paid_on AS "paidOn", payer.display_name AS "payerName"
+    SELECT month, paid_on AS "paidOn", payer.display_name AS "payerName",
+      one_time_krw AS "oneTimeKRW"
     FROM paid_months LEFT JOIN users AS payer ON payer.id = user_id AND payer.id <> ${userId}
     WHERE enrollment_id = enrollments.id ORDER BY month`;
   return queryRows<EnrollmentRow>(

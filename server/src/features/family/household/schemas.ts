@@ -20,6 +20,7 @@ const paidMonthSchema = z
     month: monthSchema,
     paidOn: dateSchema,
     payerName: z.string().nullable().describe("Set when another guardian marked the month."),
+    oneTimeKRW: z.int().describe("The total of the one-time costs that the mark covers."),
   })
   .meta({ id: "PaidMonth" });
 
