@@ -88,7 +88,8 @@ async function addRefund(context: FactoryContext, owner: AcademyMember) {
     expectedBalanceKRW: 0,
   });
   const student = { owner, rosterEntry: { id: invoice.rosterEntryId } };
-  await createPayment(context, student, {
+  const refundedAt = min([parseSeoulDateTime(`${invoice.month}-02`, "15:00"), context.clock.now()]);
+  await createPayment({ ...context, clock: { now: () => refundedAt } }, student, {
     month: invoice.month,
     kind: "refund",
     amountKRW,

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { addDays, subDays, subHours, subMonths } from "date-fns";
+import { addDays, subHours, subMonths } from "date-fns";
 import sql from "sql-template-tag";
 import { executeStatement } from "../../src/db/query.ts";
 import type { Context } from "../../src/dependencies.ts";
@@ -47,6 +47,30 @@ const EVENTS: (AuditEvent & { userId: string; ageHours: number })[] = [
   },
 ];
 
+/** Dates the setup before the first invoice, and a fee or an item on the first of its month. */
+async function backdateEvents({ db, clock }: Context, accountId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`
+      UPDATE audit_events
+      SET created_at = least(created_at, coalesce(
+        (details ->> 'month' || '-01T10:00+09')::timestamptz, ${subMonths(clock.now(), 7)}))
+      WHERE account_id = ${accountId} AND action NOT IN ('paymentRecorded', 'refundRecorded')`,
+  );
+}
+
+/** The change record is ordered by id, so the events are inserted again in order of time. */
+async function sortEvents({ db }: Context, accountId: string): Promise<void> {
+  const columns = sql`account_id, action, actor_kind, actor_user_id, actor_name, subject_id,
+    subject_name, details, created_at`;
+  await executeStatement(
+    db,
+    sql`
+      WITH events AS (DELETE FROM audit_events WHERE account_id = ${accountId} RETURNING *)
+      INSERT INTO audit_events (${columns}) SELECT ${columns} FROM events ORDER BY created_at, id`,
+  );
+}
+
 /** Loads the sample academy's unused member invite and its latest changes. */
 export async function loadSampleChangeRecord(context: Context): Promise<void> {
   const { db, clock } = context;
@@ -60,18 +84,10 @@ export async function loadSampleChangeRecord(context: Context): Promise<void> {
     codeHash: hashCode(context, INVITE_CODE),
     expiresAt: addDays(clock.now(), 6),
   });
-  // The member and billing events have lower ids than EVENTS, so they need earlier timestamps.
-  await executeStatement(
-    db,
-    sql`
-      UPDATE audit_events
-      SET created_at = CASE action
-        WHEN 'memberAdded' THEN ${subMonths(clock.now(), 6)}::timestamptz
-        ELSE ${subDays(clock.now(), 3)} END
-      WHERE account_id = ${accountId}`,
-  );
+  await backdateEvents(context, accountId);
   for (const { userId, ageHours, ...event } of EVENTS) {
     const pastClock = { now: () => subHours(clock.now(), ageHours) };
     await recordAuditEvent({ db, clock: pastClock }, { userId }, { ...event, accountId });
   }
+  await sortEvents(context, accountId);
 }

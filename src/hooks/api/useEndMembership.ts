@@ -7,7 +7,10 @@ import { LOST_RESPONSE_RETRY } from "./useIdempotentMutation";
  * A mutation that ends the caller's own membership. The server authorizes before it reads an
  * idempotency key, so `forbidden` after a lost response means that the earlier attempt succeeded.
  */
-export function useEndMembership(send: (academyId: string) => Promise<unknown>, meta: MutationMeta) {
+export function useEndMembership(
+  send: (academyId: string) => Promise<unknown>,
+  meta: MutationMeta,
+) {
   const hasLostResponseRef = useRef(false);
 
   return useMutation({

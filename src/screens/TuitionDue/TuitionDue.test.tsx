@@ -64,10 +64,14 @@ it("marks a cost that was added to a paid month as paid", async () => {
     oneTimeCosts: [buildOneTimeCost(month, 20_000)],
     paidMonths: [{ month, paidOn: `${month}-01`, payerName: null, oneTimeKRW: 0 }],
   });
-  testEnvironment.api.family.household.children.push(buildChild({ id: enrollment.childId, enrollments: [enrollment] }));
+  testEnvironment.api.family.household.children.push(
+    buildChild({ id: enrollment.childId, enrollments: [enrollment] }),
+  );
   await renderScreen(TuitionDueScreen);
 
-  await fireEventAsync.press(await screen.findByRole("checkbox", { name: /Added for Jan/, checked: false }));
+  await fireEventAsync.press(
+    await screen.findByRole("checkbox", { name: /Added for Jan/, checked: false }),
+  );
 
   expect(await screen.findByRole("checkbox", { checked: true })).toBeOnTheScreen();
 });

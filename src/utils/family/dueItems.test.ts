@@ -114,7 +114,9 @@ it("lists a child's unmarked amount as arrears when only a sibling's was marked"
   const children = [
     ...buildChildren({ label: "Taekwondo" }),
     buildChild({
-      enrollments: [buildEnrollment({ paidMonths: [{ month: MONTH, paidOn: "2027-02-10", oneTimeKRW: 0 }] })],
+      enrollments: [
+        buildEnrollment({ paidMonths: [{ month: MONTH, paidOn: "2027-02-10", oneTimeKRW: 0 }] }),
+      ],
     }),
   ];
 
@@ -196,11 +198,14 @@ it.each([
   { oneTimeKRW: 0, balanceKRW: 20_000 },
   { oneTimeKRW: 20_000, balanceKRW: 0 },
   { oneTimeKRW: 50_000, balanceKRW: 0 },
-])("leaves $balanceKRW of a cost of 20000 due when the mark covers $oneTimeKRW", ({ oneTimeKRW, balanceKRW }) => {
-  const children = buildChildren({
-    oneTimeCosts: [buildOneTimeCost(MONTH, 20_000)],
-    paidMonths: [{ month: MONTH, paidOn: "2027-02-10", oneTimeKRW }],
-  });
+])(
+  "leaves $balanceKRW of a cost of 20000 due when the mark covers $oneTimeKRW",
+  ({ oneTimeKRW, balanceKRW }) => {
+    const children = buildChildren({
+      oneTimeCosts: [buildOneTimeCost(MONTH, 20_000)],
+      paidMonths: [{ month: MONTH, paidOn: "2027-02-10", oneTimeKRW }],
+    });
 
-  expect(listDueItems(children, buildBilling(), MONTH)).toMatchObject([{ balanceKRW }]);
-});
+    expect(listDueItems(children, buildBilling(), MONTH)).toMatchObject([{ balanceKRW }]);
+  },
+);

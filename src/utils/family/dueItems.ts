@@ -6,7 +6,14 @@ import type { Child, Enrollment } from "../../types/household";
 import { sumBy } from "../collections";
 import { shiftMonth } from "../dates";
 import { formatEnrollmentLabel } from "./enrollmentText";
-import { getMonthlyItems, getOneTimeCosts, isActiveInMonth, isSameLink, sumFeeItems, type FeeItem } from "./fees";
+import {
+  getMonthlyItems,
+  getOneTimeCosts,
+  isActiveInMonth,
+  isSameLink,
+  sumFeeItems,
+  type FeeItem,
+} from "./fees";
 import { calculateHouseholdTotal, calculateRecurringTotal } from "./householdTotals";
 
 export const DUE_SOON_DAYS = 7;
@@ -76,7 +83,9 @@ function createEnrollmentItem(
     month,
     dueOn,
     amountKRW,
-    balanceKRW: paidMonth ? Math.min(amountKRW, calculateAddedCosts(enrollment, paidMonth)) : amountKRW,
+    balanceKRW: paidMonth
+      ? Math.min(amountKRW, calculateAddedCosts(enrollment, paidMonth))
+      : amountKRW,
     isAutoPaid: enrollment.isAutoPaid,
     paidMonth,
   };
