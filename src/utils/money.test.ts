@@ -19,7 +19,7 @@ describe("parseMoney", () => {
     expect(parseMoney(text)).toBe(325_000);
   });
 
-  it.each(["", "원", "300.000", "-5", "30만 40만"])("returns null for %j", (text) => {
+  it.each(["", "원", "300.000", "-5", "30만 40만", "3만5"])("returns null for %j", (text) => {
     expect(parseMoney(text)).toBeNull();
   });
 });

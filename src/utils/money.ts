@@ -39,6 +39,8 @@ export function formatCompactMoney(amountKRW: number): string {
 }
 
 const AMOUNT_PATTERN = /^(?:(\d+(?:\.\d+)?)만)?(?:(\d+(?:\.\d+)?)천)?(\d+)?$/;
+/** In speech "3만5" is 35,000, and read literally it is 30,005. */
+const AMBIGUOUS_AMOUNT_PATTERN = /[만천]\d$/;
 
 /** Reads "300,000", "300000원", "30만" or "32만 5천". Returns null for any other text. */
 export function parseMoney(text: string): number | null {
@@ -47,7 +49,7 @@ export function parseMoney(text: string): number | null {
     .replace(/[\s,]/g, "")
     .replace(/^₩|(원|krw|won)$/gi, "");
   const match = compactText === "" ? null : AMOUNT_PATTERN.exec(compactText);
-  if (!match) return null;
+  if (!match || AMBIGUOUS_AMOUNT_PATTERN.test(compactText)) return null;
 
   const [, tenThousands = 0, thousands = 0, ones = 0] = match;
   return Math.round(Number(tenThousands) * 10_000 + Number(thousands) * 1000 + Number(ones));

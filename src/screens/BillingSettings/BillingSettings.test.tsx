@@ -32,6 +32,14 @@ it("replaces the spaces of a pasted accountNumber with hyphens", async () => {
   ]);
 });
 
+it("converts the full-width digits of accountNumber", async () => {
+  await submitBankAccount("１１０－１２３－４５６７８９");
+
+  expect(listRequests("updateBillingSettings")).toMatchObject([
+    { body: { bankAccount: { accountNumber: ACCOUNT_NUMBER } } },
+  ]);
+});
+
 it("rejects an accountNumber with letters", async () => {
   await submitBankAccount("110-ABC");
 

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { buildRosterEntry } from "../../../test/factories/roster";
+import { fillField } from "../../../test/fillField";
 import { pressButton } from "../../../test/pressButton";
 import { renderMemberScreen } from "../../../test/renderMemberScreen";
 import { listRequests, testEnvironment } from "../../../test/testEnvironment";
@@ -23,6 +24,33 @@ it("sends only the field that was changed", async () => {
   await waitFor(() =>
     expect(listRequests("updateRosterEntry")[0]?.body).toEqual({ name: "Seojun" }),
   );
+});
+
+describe("birthDate", () => {
+  async function submitBirthDate(text: string) {
+    await renderMemberScreen(RosterEntryFormScreen, { initialValues: { name: "Minjun" } });
+    await fillField("Date of birth", text);
+    await pressButton("Save");
+  }
+
+  it.each(["20140305", "140305", "2014. 3. 5.", "２０１４０３０５"])(
+    "is parsed from %j",
+    async (text) => {
+      await submitBirthDate(text);
+
+      await waitFor(() =>
+        expect(listRequests("addRosterEntries")).toMatchObject([
+          { body: { entries: [{ birthDate: "2014-03-05" }] } },
+        ]),
+      );
+    },
+  );
+
+  it.each(["20140230", "20990305", "unknown"])("shows an error for %j", async (text) => {
+    await submitBirthDate(text);
+
+    expect(await screen.findByText(/^Enter eight digits/)).toBeOnTheScreen();
+  });
 });
 
 describe("an enrollment date that changes an invoice", () => {

@@ -5,6 +5,7 @@ import { useSubmitEdit } from "../../hooks/useSubmitEdit";
 import type { RootStackParamList } from "../../types/navigation";
 import type { RosterEntryValues } from "../../types/roster";
 import { getSeoulDate } from "../../utils/dates";
+import { parseTypedDate } from "../../utils/parseTypedDate";
 import { pickChangedFields } from "../../utils/pickChangedFields";
 import { createRosterEntryValues } from "../../utils/roster/edits";
 import { useConfirmEnrollmentDate } from "./useConfirmEnrollmentDate";
@@ -32,6 +33,7 @@ export function useRosterEntryForm({
       ...values,
       name: label,
       school: trimToNull(values.school),
+      birthDate: parseTypedDate(values.birthDate ?? ""),
       note: trimToNull(values.note),
       contacts: values.contacts.filter(({ phone }) => phone !== ""),
     };

@@ -3,7 +3,7 @@ import type { RequestBody, Schemas } from "../../api/types";
 import { getSeoulDate } from "../../utils/dates";
 import { createListingAddress, type AddressValues } from "../../utils/listing/addressValues";
 import { findBusinessNumberError } from "../../utils/verification/businessNumber";
-import { parseTypedDate } from "../../utils/verification/parseTypedDate";
+import { parseTypedDate } from "../../utils/parseTypedDate";
 
 export interface VerificationValues extends AddressValues {
   isUnlisted: boolean;

@@ -16,5 +16,9 @@ export function isCompleteSignInCode(code: string): boolean {
 
 /** Returns the digits of a partly typed code, or the code inside a pasted mail. */
 export function extractSignInCode(text: string): string {
-  return /\b\d{6}\b/.exec(text)?.[0] ?? text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+  const normalizedText = text.normalize("NFKC");
+  return (
+    /\b\d{6}\b/.exec(normalizedText)?.[0] ??
+    normalizedText.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH)
+  );
 }

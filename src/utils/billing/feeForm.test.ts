@@ -1,4 +1,4 @@
-import { rebaseStudentFee } from "./feeForm";
+import { parsePercent, rebaseStudentFee } from "./feeForm";
 
 const buildShuttle = (amountKRW) => ({ kind: "extra", label: "Shuttle", amountKRW });
 const BASE_FEE = { fromMonth: "2027-02", tuitionKRW: 300_000, items: [buildShuttle(30_000)] };
@@ -26,5 +26,15 @@ it.each([
   expect(rebaseStudentFee({ baseFee: BASE_FEE, editedFee, storedFee })).toEqual({
     ...BASE_FEE,
     ...expectedFields,
+  });
+});
+
+describe("parsePercent", () => {
+  it.each(["10", "10%", " 10 % ", "１０％"])("reads %j as 10", (text) => {
+    expect(parsePercent(text)).toBe(10);
+  });
+
+  it.each(["", "0", "101", "1000", "-5", "12.5"])("returns null for %j", (text) => {
+    expect(parsePercent(text)).toBeNull();
   });
 });

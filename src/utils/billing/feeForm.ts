@@ -19,6 +19,12 @@ function createFeeItemValues(item: Schemas["StudentFeeItem"]): FeeItemValues {
     : { ...item, percent: "" };
 }
 
+/** Reads "10" or "10%". Returns null unless `text` is an integer from 1 to 100. */
+export function parsePercent(text: string): number | null {
+  const match = /^(100|[1-9]\d?)\s*%?$/.exec(text.normalize("NFKC").trim());
+  return match && Number(match[1]);
+}
+
 export function parseFeeItem({
   kind,
   label,
@@ -26,7 +32,7 @@ export function parseFeeItem({
   percent,
 }: FeeItemValues): Schemas["StudentFeeItem"] {
   return kind === "percentDiscount"
-    ? { kind, label, percent: Number(percent) }
+    ? { kind, label, percent: parsePercent(percent) ?? 0 }
     : { kind, label, amountKRW: amountKRW ?? 0 };
 }
 

@@ -62,7 +62,7 @@ export function BankAccountSheet({ bankAccount, ...sheetProps }: BankAccountShee
             keyboardType="numbers-and-punctuation"
             {...field}
             // Bank apps copy a number with spaces between its groups.
-            onChange={(text) => field.onChange(text.trim().replace(/\s+/g, "-"))}
+            onChange={(text) => field.onChange(text.normalize("NFKC").trim().replace(/\s+/g, "-"))}
           />
         )}
       </FormField>

@@ -10,10 +10,9 @@ import { Card } from "../../../components/ui/Card";
 import { Row } from "../../../components/ui/Flex";
 import { Text } from "../../../components/ui/Text";
 import { TextButton } from "../../../components/ui/TextButton";
-import type { FeeValues } from "../../../utils/billing/feeForm";
+import { parsePercent, type FeeValues } from "../../../utils/billing/feeForm";
 
 const DISCOUNT_KINDS = ["percentDiscount", "discount"] as const;
-const PERCENT_PATTERN = /^(100|[1-9]\d?)$/;
 
 interface FeeItemCardProps {
   control: Control<FeeValues>;
@@ -26,7 +25,7 @@ export function FeeItemCard({ control, index, onRemove }: FeeItemCardProps) {
   const kind = useWatch({ control, name: `items.${index}.kind` });
   const category = kind === "extra" ? "extra" : "discount";
   const validatePercent = (text: string) =>
-    PERCENT_PATTERN.test(text) ? undefined : t("studentFee.invalidPercent");
+    parsePercent(text) === null ? t("studentFee.invalidPercent") : undefined;
 
   return (
     <Card gap="md">
@@ -72,7 +71,6 @@ export function FeeItemCard({ control, index, onRemove }: FeeItemCardProps) {
               label={t("studentFee.percent")}
               unit="%"
               keyboardType="number-pad"
-              maxLength={3}
               {...field}
             />
           )}

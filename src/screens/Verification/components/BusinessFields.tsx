@@ -9,7 +9,7 @@ import {
   formatBusinessNumber,
   normalizeBusinessNumber,
 } from "../../../utils/verification/businessNumber";
-import { parseTypedDate } from "../../../utils/verification/parseTypedDate";
+import { parseTypedDate } from "../../../utils/parseTypedDate";
 import {
   validateBusinessNumber,
   validateOpeningDate,

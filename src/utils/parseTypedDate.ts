@@ -1,5 +1,5 @@
 import { isExists } from "date-fns/isExists";
-import { getSeoulDate } from "../dates";
+import { getSeoulDate } from "./dates";
 
 const COMPACT_DATE_PATTERN = /^(\d{4}|\d{2})(\d{2})(\d{2})$/;
 const SEPARATED_DATE_PATTERN = /^(\d{4}|\d{2})[\s.,/년-]+(\d{1,2})[\s.,/월-]+(\d{1,2})[\s.일]*$/;
