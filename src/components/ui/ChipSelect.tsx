@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native";
+import { SPACE } from "../../constants/theme";
 import { Chip } from "./Chip";
 import { ChipRow } from "./ChipRow";
+import { Row } from "./Flex";
 
 export interface SelectOption<Value> {
   value: Value;
@@ -25,23 +27,39 @@ export function ChipSelect<Value>({
   onChange,
   layout = "wrap",
 }: ChipSelectProps<Value>) {
+  const chips = options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      role="radio"
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+      isStretched={layout === "segments" || layout === "grid"}
+      style={layout === "grid" && styles.gridCell}
+    />
+  ));
+  // Four segments that exceed one line wrap two and two, which leaves no chip alone on a line.
+  const wrapsInPairs = layout === "segments" && chips.length === 4;
+
   return (
     <ChipRow role="radiogroup" aria-label={label} isScrollable={layout === "scroll"}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          isStretched={layout === "segments" || layout === "grid"}
-          style={layout === "grid" && styles.gridCell}
-        />
-      ))}
+      {wrapsInPairs ? (
+        <>
+          <Row wrap style={styles.pair}>
+            {chips.slice(0, 2)}
+          </Row>
+          <Row wrap style={styles.pair}>
+            {chips.slice(2)}
+          </Row>
+        </>
+      ) : (
+        chips
+      )}
     </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
   gridCell: { flexBasis: "21%" },
+  pair: { flexGrow: 1, maxWidth: "100%", columnGap: SPACE.sm },
 });

@@ -85,6 +85,7 @@ function MarkButton({ status, isSelected, onPress }: MarkButtonProps) {
   return (
     <Touchable
       role="radio"
+      aria-label={t(`rollCall.mark.${status}`)}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.button, colorStyle]}
@@ -96,6 +97,17 @@ function MarkButton({ status, isSelected, onPress }: MarkButtonProps) {
       >
         {t(`rollCall.mark.${status}`)}
       </Text>
+      {/* "Excused" replaces "Absent" in the same button, so both take the width of the longer. */}
+      {status === "absent" && (
+        <Text
+          aria-hidden
+          variant="tag"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.widthSpacer}
+        >
+          {t("rollCall.mark.excused")}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -116,4 +128,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.input,
   },
+  widthSpacer: { height: 0, opacity: 0 },
 });
