@@ -22,6 +22,15 @@ it("cancels a session", async () => {
   expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
 });
 
+it("disables the move while the date and times are unchanged", async () => {
+  await renderCalendar({ classSessions: [buildStudentSession({ className: "Algebra" })] });
+
+  await userEvent.press(await screen.findByText("Algebra"));
+  await userEvent.press(await screen.findByText("Move this class"));
+
+  expect(await screen.findByRole("button", { name: "Move this class" })).toBeDisabled();
+});
+
 it("keeps a session's duration when its start moves", async () => {
   await renderCalendar({
     classSessions: [buildStudentSession({ className: "Algebra", start: "16:00", end: "17:30" })],

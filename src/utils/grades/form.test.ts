@@ -53,3 +53,7 @@ describe("validation", () => {
     expect(validateRows({ rows: [buildRow()], max: "100" })).toMatch(/at least one student/);
   });
 });
+
+it("does not compare a score with an invalid max", () => {
+  expect(validateScore("80", { max: "0" })).toBeUndefined();
+});

@@ -78,11 +78,15 @@ export function convertRowsToGrades(rows: GradeRow[]): SavedGrade[] {
   }));
 }
 
-export function validateMax(text: string): string | undefined {
+function parseMax(text: string): number | null {
   const max = parseScore(text);
-  const limit = fieldLimits.saveAssessment.max;
-  const isValid = max !== null && Number.isInteger(max) && max >= 1 && max <= limit;
-  return isValid ? undefined : t("grades.form.invalidMax", { limit });
+  if (max === null || !Number.isInteger(max)) return null;
+  return max >= 1 && max <= fieldLimits.saveAssessment.max ? max : null;
+}
+
+export function validateMax(text: string): string | undefined {
+  if (parseMax(text) !== null) return undefined;
+  return t("grades.form.invalidMax", { limit: fieldLimits.saveAssessment.max });
 }
 
 export function validateScore(
@@ -90,7 +94,7 @@ export function validateScore(
   values: Pick<GradeFormValues, "max">,
 ): string | undefined {
   const score = parseScore(text);
-  const max = parseScore(values.max);
+  const max = parseMax(values.max);
   if (score === null) return t("grades.form.invalidScore");
   return max !== null && score > max ? t("grades.form.scoreAboveMax", { max }) : undefined;
 }

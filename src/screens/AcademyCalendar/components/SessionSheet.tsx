@@ -41,6 +41,8 @@ export function SessionSheet({ classSession, onRollCallPress, ...sheetProps }: S
   const setCancelled = useSetClassSessionCancelled();
   const [change, setChange] = useState<Change>();
   const form = useForm({ defaultValues: { date, start, end, note: "" } });
+  const { dirtyFields } = form.formState;
+  const isTimeChanged = dirtyFields.date || dirtyFields.start || dirtyFields.end;
   const stateChange = state === "scheduled" ? "cancel" : "hold";
   const changes: Change[] = isAllDay ? [stateChange] : ["move", stateChange];
 
@@ -64,6 +66,7 @@ export function SessionSheet({ classSession, onRollCallPress, ...sheetProps }: S
           <Button
             tone={change === "cancel" ? "danger" : "primary"}
             label={t(`classCalendar.change.${change}`)}
+            disabled={change === "move" && !isTimeChanged}
             onPress={form.handleSubmit(submitChange)}
           />
         )
