@@ -32,6 +32,7 @@ it.each([
   ["면제", "", 0],
   ["30", "수강료", null],
   ["원", "", null],
+  ["3만5", "", null],
 ])("parseFee(%j, %j) returns %j", (cell, heading, expected) => {
   expect(parseFee(cell, heading)).toBe(expected);
 });

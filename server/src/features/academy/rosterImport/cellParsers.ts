@@ -55,6 +55,8 @@ export function parseFee(cell: string, heading = ""): number | null {
     .replaceAll(/^(월|₩|￦|\\|krw)|(원|₩|krw|won)$/g, "")
     .replaceAll(/[,.'](?=\d{3}(?!\d))/g, "");
   if (/^(무료|면제)$/.test(text)) return 0;
+  // Ambiguous: in speech "3만5" is 35,000, and read literally it is 30,005.
+  if (/[만천]\d$/.test(text)) return null;
   const match = /^(?=\d)(?:(\d+(?:\.\d+)?)만)?(?:(\d+)천)?(\d+(?:\.\d+)?)?$/.exec(text);
   if (!match) return null;
 
