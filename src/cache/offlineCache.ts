@@ -5,7 +5,7 @@ const KEY_PREFIX = "query";
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Raise this when a cached response changes shape; older entries are then discarded. */
-const CACHE_FORMAT_VERSION = "4";
+const CACHE_FORMAT_VERSION = "3";
 
 // Android allows 6 MB in total and 2 MB for one value, and a Hangul character takes three bytes.
 // The rest stays free for pending edits.
