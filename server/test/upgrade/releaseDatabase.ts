@@ -9,6 +9,7 @@ import { migrateAndIndex } from "../../src/migrateAndIndex.ts";
 import { dumpTables } from "../dumpTables.ts";
 
 const MIGRATION_COUNTS = { "1.0.0": 22, "1.1.0": 27 };
+const MIGRATION_COUNT_OF_1_2_0 = 79;
 
 export type ReleaseVersion = keyof typeof MIGRATION_COUNTS;
 export type ReleaseDatabase = Awaited<ReturnType<typeof createEmptyReleaseDatabase>>;
@@ -33,6 +34,14 @@ export async function createReleaseDatabase(version: ReleaseVersion) {
   await database.db.query(await readFile(new URL(`${version}.sql`, import.meta.url), "utf8"));
   // The student's second phone. The upgrade keeps one session, which familyAccess.test.ts covers.
   await database.db.query("DELETE FROM sessions WHERE issued_by_user_id IS NOT NULL");
+  return database;
+}
+
+/** The rows of 1.1.0.sql, as version 1.2.0 upgraded them. */
+export async function createDatabaseOf1_2_0() {
+  const database = await createReleaseDatabase("1.1.0");
+  const count = MIGRATION_COUNT_OF_1_2_0 - MIGRATION_COUNTS["1.1.0"];
+  await migrateDatabase(database.databaseUrl, count);
   return database;
 }
 
