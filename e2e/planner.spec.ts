@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { getSeoulDate } from "./support/clock";
 import { FamilyDriver } from "./support/FamilyDriver";
 import { expect, test } from "./support/fixtures";
@@ -8,6 +9,7 @@ import {
   compareAcademy,
   EVERY_WEEKDAY,
 } from "./support/planner";
+import type { ServerDriver, TestUser } from "./support/ServerDriver";
 
 const CHILD = { name: "Jiwoo", grade: "preschool" } as const;
 
@@ -136,30 +138,42 @@ test("My Family opens offline for the first time after sign-in", async ({
   await expect(page.getByRole("button", { name: /^Jiwoo/ })).toContainText("pending");
 });
 
-test("an academy from Compare fills in its course, fee and published times", async ({
-  app,
-  page,
-  server,
-  t,
-}) => {
-  const { parent, child } = await server.createFamily();
-  await compareAcademy(server, parent, "한걸음수학학원");
-  const family = new FamilyDriver(app, t);
-  await app.launch({ user: parent });
-  await app.openTab("Compare");
+test.describe("an academy from Compare", () => {
+  let parent: TestUser;
 
-  await app.pressButton("Enroll a child at 한걸음수학학원");
-  await page.getByRole("dialog").getByRole("button", { name: child.name }).click();
-  await family.pressRow("Use the academy's timetable");
-  await page.getByRole("radio", { name: "중2 정규반" }).click();
-  const response = page.waitForResponse(/enrollments$/);
-  await family.pressSave();
-  await response;
+  test.beforeEach(async ({ app, page, server }) => {
+    const family = await server.createFamily();
+    parent = family.parent;
+    await compareAcademy(server, parent, "한걸음수학학원");
+    await app.launch({ user: parent });
+    await app.openTab("Compare");
+    await app.pressButton("Enroll a child at 한걸음수학학원");
+    await page.getByRole("dialog").getByRole("button", { name: family.child.name }).click();
+  });
 
-  const { children } = await server.callApi(parent, "getHousehold", {});
-  const [enrollment] = children[0].enrollments;
-  expect(enrollment.items[0].amountKRW).toBe(enrollment.listedFee?.monthlyFeeKRW);
-  expect(enrollment.schedules[0].slots).toContainEqual(
-    expect.objectContaining({ weekday: 2, start: "17:00" }),
-  );
+  async function saveEnrollment(family: FamilyDriver, page: Page, server: ServerDriver) {
+    const response = page.waitForResponse(/enrollments$/);
+    await family.pressSave();
+    await response;
+    const { children } = await server.callApi(parent, "getHousehold", {});
+    return children[0].enrollments[0];
+  }
+
+  test("fills in its course's fee", async ({ app, page, server, t }) => {
+    const enrollment = await saveEnrollment(new FamilyDriver(app, t), page, server);
+
+    expect(enrollment.items[0].amountKRW).toBe(enrollment.listedFee?.monthlyFeeKRW);
+  });
+
+  test("fills in its published times", async ({ app, page, server, t }) => {
+    const family = new FamilyDriver(app, t);
+    await family.pressRow("Use the academy's timetable");
+    await page.getByRole("radio", { name: "중2 정규반" }).click();
+
+    const enrollment = await saveEnrollment(family, page, server);
+
+    expect(enrollment.schedules[0].slots).toContainEqual(
+      expect.objectContaining({ weekday: 2, start: "17:00" }),
+    );
+  });
 });
