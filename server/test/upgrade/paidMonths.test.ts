@@ -12,7 +12,12 @@ it("makes a paid mark of 1.2.0 cover the one-time costs of its own month", async
     { month: "2030-03", amountKRW: 70_000, isDiscount: false },
   ];
   for (const cost of costs) {
-    await insertRow(database.db, "one_time_costs", { enrollmentId, id: randomUUID(), label: "교재", ...cost });
+    await insertRow(database.db, "one_time_costs", {
+      enrollmentId,
+      id: randomUUID(),
+      label: "교재",
+      ...cost,
+    });
   }
   for (const month of ["2030-01", "2030-02"]) {
     await insertRow(database.db, "paid_months", { enrollmentId, month, paidOn: `${month}-05` });
