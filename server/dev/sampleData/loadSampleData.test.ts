@@ -11,31 +11,37 @@ const LOAD_TIMEOUT_MS = 120_000;
 
 const api = setUpTestApi();
 
-beforeEach(async () => {
+async function loadSampleRecords() {
   setDate(api, "2027-01-20");
   await loadSampleData(api);
-}, LOAD_TIMEOUT_MS);
-
-async function listEventDates(action) {
-  const rows = await queryRows(
-    api.db,
-    sql`SELECT action, created_at AS "createdAt" FROM audit_events ORDER BY id`,
-  );
-  return rows.filter((row) => !action || row.action === action).map(({ createdAt }) => createdAt);
+  return {
+    events: await queryRows(
+      api.db,
+      sql`SELECT action, created_at AS "createdAt" FROM audit_events ORDER BY id`,
+    ),
+    invoices: await listEntryInvoices(api.db, [SAMPLE_ROSTER[0].id]),
+  };
 }
 
-it("records the changes in order of time", async () => {
-  const dates = await listEventDates();
+let records;
+
+// Loaded once: statistics taken from the emptied tables can make a later load time out.
+beforeEach(async () => {
+  records ??= await loadSampleRecords();
+}, LOAD_TIMEOUT_MS);
+
+it("records the changes in order of time", () => {
+  const dates = records.events.map(({ createdAt }) => createdAt);
 
   expect(dates).toEqual(dates.toSorted());
 });
 
-it("dates a payment's event on the day of the payment", async () => {
-  expect((await listEventDates("paymentRecorded"))[0]).toMatch(/^2026-07-01/);
+it("dates a payment's event on the day of the payment", () => {
+  const event = records.events.find(({ action }) => action === "paymentRecorded");
+
+  expect(event.createdAt).toMatch(/^2026-07-01/);
 });
 
-it("leaves the sample family no late invoice after its payment day", async () => {
-  const invoices = await listEntryInvoices(api.db, [SAMPLE_ROSTER[0].id]);
-
-  expect(invoices.at(-1)).toMatchObject({ dueOn: "2027-01-15", status: "paid" });
+it("leaves the sample family no late invoice after its payment day", () => {
+  expect(records.invoices.at(-1)).toMatchObject({ dueOn: "2027-01-15", status: "paid" });
 });
