@@ -24,7 +24,10 @@ test("email change", async ({ app, page, server, t, captureScreen }) => {
   await captureScreen("email-change-offline");
 
   await app.simulateDevice({ isOffline: false });
-  await app.pressButton(t("common.tryAgain"));
+  await page
+    .getByRole("button", { name: t("common.tryAgain") })
+    .last()
+    .click();
   await expect(page.getByText(t("emailChange.done"))).toBeVisible();
   await captureScreen("email-change-done");
 });
