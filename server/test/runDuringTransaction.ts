@@ -14,6 +14,8 @@ export async function runDuringTransaction<Result>(
   const { pendingResult } = await runWithTransactionContext(context, async (transactionContext) => {
     await firstWrite(transactionContext);
     const pendingResult = Promise.resolve(secondWrite());
+    // It can reject before the commit returns, which would count as an unhandled rejection.
+    pendingResult.catch(() => undefined);
     await waitForBlockedProcess(context.db);
     return { pendingResult };
   });
