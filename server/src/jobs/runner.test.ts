@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import pg from "pg";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { z } from "zod";
 import { getDatabaseName, replaceDatabaseName } from "../../dev/databases.ts";
@@ -6,6 +7,7 @@ import { createNotification } from "../../dev/factories/notifications.ts";
 import { createUser } from "../../dev/factories/users.ts";
 import { setUpTestApi } from "../../test/testApi.ts";
 import { runWithConnection } from "../db/connect.ts";
+import { handleConnectionErrors } from "../db/pool.ts";
 import { createLogger } from "../logger.ts";
 import { defineJob } from "./defineJob.ts";
 import { enqueueJob } from "./queries.ts";
@@ -48,6 +50,15 @@ async function isDatabaseIdle(client, databaseName) {
   return rows[0].isIdle;
 }
 
+/** Returns the number of backends that were still running. */
+async function terminateBackends(client, databaseName) {
+  const { rowCount } = await client.query(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user",
+    [databaseName],
+  );
+  return rowCount;
+}
+
 /** Ends and refuses connections to this file's database while `callback` runs. */
 async function runDuringOutage(callback) {
   const { DATABASE_URL } = api.settings;
@@ -57,10 +68,8 @@ async function runDuringOutage(callback) {
     await vi.waitUntil(() => isDatabaseIdle(client, name), POLL_OPTIONS);
     await client.query(`ALTER DATABASE "${name}" ALLOW_CONNECTIONS false`);
     try {
-      await client.query(
-        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user",
-        [name],
-      );
+      // A backend exits some time after its signal, and a fetch on it would be interrupted.
+      await vi.waitUntil(async () => (await terminateBackends(client, name)) === 0, POLL_OPTIONS);
       await callback();
     } finally {
       await client.query(`ALTER DATABASE "${name}" ALLOW_CONNECTIONS true`);
@@ -111,18 +120,22 @@ describe("superviseWorkerPool", { timeout: 40_000 }, () => {
     const logger = createLogger("error", { write: (line) => logLines.push(line) });
     const livePoolIds = new Set();
     const controller = new AbortController();
+    // As in startJobRunner: graphile-worker removes its own pool's error listener when it stops.
+    const pgPool = new pg.Pool({ connectionString: api.settings.DATABASE_URL });
+    handleConnectionErrors(pgPool, (error) => logger.warn(error));
     const supervisor = superviseWorkerPool(
       {
         ...createRunnerOptions({ ...api, logger }, [job]),
-        connectionString: api.settings.DATABASE_URL,
+        pgPool,
         concurrency: jobCount,
         parsedCronItems: [],
       },
       { logger, livePoolIds, signal: controller.signal },
     );
-    onTestFinished(() => {
+    onTestFinished(async () => {
       controller.abort();
-      return supervisor;
+      await supervisor;
+      await pgPool.end();
     });
     await vi.waitUntil(() => jobFinishers.length === jobCount, POLL_OPTIONS);
     return { jobFinishers, livePoolIds, logLines };
