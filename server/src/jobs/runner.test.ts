@@ -50,15 +50,6 @@ async function isDatabaseIdle(client, databaseName) {
   return rows[0].isIdle;
 }
 
-/** Returns the number of backends that were still running. */
-async function terminateBackends(client, databaseName) {
-  const { rowCount } = await client.query(
-    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user",
-    [databaseName],
-  );
-  return rowCount;
-}
-
 /** Ends and refuses connections to this file's database while `callback` runs. */
 async function runDuringOutage(callback) {
   const { DATABASE_URL } = api.settings;
@@ -68,8 +59,10 @@ async function runDuringOutage(callback) {
     await vi.waitUntil(() => isDatabaseIdle(client, name), POLL_OPTIONS);
     await client.query(`ALTER DATABASE "${name}" ALLOW_CONNECTIONS false`);
     try {
-      // A backend exits some time after its signal, and a fetch on it would be interrupted.
-      await vi.waitUntil(async () => (await terminateBackends(client, name)) === 0, POLL_OPTIONS);
+      await client.query(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user",
+        [name],
+      );
       await callback();
     } finally {
       await client.query(`ALTER DATABASE "${name}" ALLOW_CONNECTIONS true`);
